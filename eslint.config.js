@@ -1,0 +1,117 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const typescriptEslint = require('typescript-eslint');
+
+const APP_IMPORT_PATHS = [
+  {
+    name: 'lucide-react-native',
+    allowTypeImports: true,
+    message: 'Import lucide-react-native/icons/<name>; the barrel adds 1.9 MB to the bundle.',
+  },
+  { name: 'react-native', importNames: ['Alert'], message: 'Use the Dialog primitive.' },
+];
+const DEV_IMPORT_PATTERN = { regex: '(^|/)dev/', message: 'mobile/ must not import dev/.' };
+const NATIVE_ADAPTER_PATTERN = {
+  regex: '/adapters/native/',
+  message: 'Only entry points import native adapters.',
+};
+const REACT_PATTERN = {
+  regex: '^(react|expo|zustand|@react|@expo)',
+  message: 'domain/ and services/ import neither React nor native modules.',
+};
+
+/** Forbids imports from higherLayers, and from extraPatterns, in the given source directories. */
+function restrictLayer(directories, higherLayers, extraPatterns = []) {
+  const layerPattern = {
+    regex: `^(\\.\\./)+(${higherLayers.join('|')})(/|$)`,
+    message: 'Imports go screens → components and hooks → store → services → adapters and domain.',
+  };
+  const patterns = [DEV_IMPORT_PATTERN, NATIVE_ADAPTER_PATTERN, layerPattern, ...extraPatterns];
+  return {
+    files: directories.map(directory => `mobile/src/${directory}/**`),
+    rules: { 'no-restricted-imports': ['error', { paths: APP_IMPORT_PATHS, patterns }] },
+  };
+}
+
+const MISSING_ON_HERMES = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'crypto' },
+  ...['DisplayNames', 'PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map(
+    property => ({ object: 'Intl', property }),
+  ),
+].map(restriction => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
+module.exports = defineConfig([
+  globalIgnores(['**/*.generated.ts', '**/.expo', '.cache', 'server', 'test-results']),
+  expoConfig,
+  {
+    // tsc reports the same errors without parsing every dependency a second time.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/default': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      ...typescriptEslint.configs.recommended.at(-1).rules,
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', ['external', 'internal'], ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      'max-lines': ['error', 300],
+      'no-nested-ternary': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*', 'mobile/test/**', 'tests/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['mobile/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: APP_IMPORT_PATHS, patterns: [DEV_IMPORT_PATTERN] },
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_ON_HERMES,
+        { property: 'localeCompare', message: 'Hermes builds a collator for each call.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+          message: 'Hermes has no iterator helpers; call Array.from first.',
+        },
+      ],
+    },
+  },
+  restrictLayer(['components', 'hooks'], ['screens']),
+  restrictLayer(['store'], ['screens', 'components', 'hooks']),
+  restrictLayer(['services'], ['screens', 'components', 'hooks', 'store'], [REACT_PATTERN]),
+  restrictLayer(
+    ['domain'],
+    ['screens', 'components', 'hooks', 'store', 'services', 'adapters'],
+    [REACT_PATTERN],
+  ),
+]);

@@ -1,0 +1,48 @@
+/** CIELAB coordinates for the D65 white point. */
+export type Lab = readonly [lightness: number, a: number, b: number];
+
+export type Binder = 'acrylic' | 'enamel' | 'lacquer' | 'oil';
+export type AppearanceCategory = 'metallic' | 'transparent' | 'opaque';
+export type CatalogSection = 'model' | 'art' | 'craft';
+
+export interface Brand {
+  id: string;
+  name: string;
+  aliases: readonly string[];
+  /** 0 is the most popular brand. */
+  popularityRank: number;
+}
+
+export interface PaintType {
+  id: string;
+  brandId: string;
+  name: string;
+}
+
+/** A catalog paint or a custom paint. */
+export interface Paint {
+  id: string;
+  brand: Brand;
+  /** null for a custom paint. */
+  type: PaintType | null;
+  /** The code as printed on the pot; null when the pot has none. */
+  code: string | null;
+  name: string;
+  /** hex and lab are both null when the color is unknown or the paint is colorless. */
+  hex: string | null;
+  lab: Lab | null;
+  standards: readonly string[];
+  binder: Binder | null;
+  /** Vocabulary keys in display order, such as `binder.acrylic` and `finish.matte`. */
+  attributeKeys: readonly string[];
+  appearanceCategory: AppearanceCategory;
+  section: CatalogSection;
+  volumeMl: number | null;
+  /** Shared by all sizes and releases of one paint; equals id when there is no other variant. */
+  variantGroupId: string;
+  isDiscontinued: boolean;
+  replacementId: string | null;
+  /** Other codes and SKUs that identify this paint. */
+  codeAliases: readonly string[];
+  barcodes: readonly string[];
+}

@@ -1,0 +1,38 @@
+import { lab65 } from 'culori';
+
+import type { Brand, Lab, Paint } from '../src/domain/catalog/paint';
+
+export function buildBrand(overrides: Partial<Brand> = {}): Brand {
+  return { id: 'tamiya', name: 'Tamiya', aliases: [], popularityRank: 1, ...overrides };
+}
+
+function convertHexToLab(hex: string): Lab {
+  const { l, a, b } = lab65(hex)!;
+  return [l, a, b];
+}
+
+/** lab follows hex and variantGroupId follows id unless overrides sets them. */
+export function buildPaint(overrides: Partial<Paint> = {}): Paint {
+  const { id = 'tamiya/flat-black', hex = '#1A1A1A', brand = buildBrand() } = overrides;
+  return {
+    id,
+    brand,
+    type: { id: `${brand.id}/acrylics`, brandId: brand.id, name: 'Acrylics' },
+    code: 'XF-1',
+    name: 'Flat black',
+    hex,
+    lab: hex === null ? null : convertHexToLab(hex),
+    standards: [],
+    binder: 'acrylic',
+    attributeKeys: ['binder.acrylic', 'finish.matte'],
+    appearanceCategory: 'opaque',
+    section: 'model',
+    volumeMl: 10,
+    variantGroupId: id,
+    isDiscontinued: false,
+    replacementId: null,
+    codeAliases: [],
+    barcodes: [],
+    ...overrides,
+  };
+}
