@@ -33,6 +33,7 @@ export function buildPaint(overrides: Partial<Paint> = {}): Paint {
     replacementId: null,
     codeAliases: [],
     barcodes: [],
+    sortIndex: 0,
     ...overrides,
   };
 }

@@ -45,4 +45,6 @@ export interface Paint {
   /** Other codes and SKUs that identify this paint. */
   codeAliases: readonly string[];
   barcodes: readonly string[];
+  /** Orders the paints of one type by code: XF-2 before XF-10. */
+  sortIndex: number;
 }

@@ -1,0 +1,66 @@
+const NON_ASCII_PATTERN = /[^ -~]/;
+const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+const IGNORED_CHARACTER_PATTERN = /['`´‘’™®©]/g;
+const UNDECOMPOSED_LETTER_PATTERN = /[ßæœøłđı]/g;
+/** Latin, Greek and Cyrillic letters, digits, kana without the middle dot, and ideographs. */
+const WORD_PATTERN = /[a-z0-9\u0370-\u04ff\u3041-\u30fa\u30fc\u4e00-\u9fff]+/g;
+const LEADING_ZERO_PATTERN = /(^|\D)0+(?=\d)/g;
+
+/** Letters for which Unicode defines no decomposition. */
+const ASCII_BY_LETTER: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+};
+
+export const US_SPELLING_BY_UK_SPELLING: Readonly<Record<string, string>> = {
+  grey: 'gray',
+  colour: 'color',
+  armour: 'armor',
+  aluminium: 'aluminum',
+  ochre: 'ocher',
+  sulphur: 'sulfur',
+};
+const UK_SPELLING_PATTERN = new RegExp(Object.keys(US_SPELLING_BY_UK_SPELLING).join('|'), 'g');
+
+function foldCharacters(text: string): string {
+  const plainText = text.replace(IGNORED_CHARACTER_PATTERN, '');
+  // normalize calls into Java on Android, so ASCII text skips it.
+  if (!NON_ASCII_PATTERN.test(plainText)) return plainText.toLowerCase();
+  return plainText
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_MARK_PATTERN, '')
+    .replace(UNDECOMPOSED_LETTER_PATTERN, letter => ASCII_BY_LETTER[letter] ?? letter);
+}
+
+/** Splits text at punctuation and spaces, ignoring case, accents, width and UK spelling. */
+export function splitWords(text: string): string[] {
+  const foldedText = foldCharacters(text).replace(
+    UK_SPELLING_PATTERN,
+    spelling => US_SPELLING_BY_UK_SPELLING[spelling] ?? spelling,
+  );
+  return foldedText.match(WORD_PATTERN) ?? [];
+}
+
+/** `Olivgrün / Sea-Grey` becomes `olivgrun sea gray`. */
+export function normalizeText(text: string): string {
+  return splitWords(text).join(' ');
+}
+
+/** `rlm02` becomes `rlm2`; the zeros inside `71001` stay. */
+export function removeLeadingZeros(word: string): string {
+  return word.includes('0') ? word.replace(LEADING_ZERO_PATTERN, '$1') : word;
+}
+
+/**
+ * The comparison key of a code, standard or barcode: `XF-01` and `xf 1` become `xf1`, `70.950`
+ * becomes `70950`, and a UPC-A barcode equals its EAN-13 form.
+ */
+export function normalizeCode(code: string): string {
+  return removeLeadingZeros(splitWords(code).join(''));
+}

@@ -1,0 +1,53 @@
+import { uniq, uniqBy } from 'es-toolkit';
+
+import { createCatalog } from '../src/domain/catalog/catalog';
+import type { Catalog } from '../src/domain/catalog/catalog';
+import { applyCatalogChanges, EMPTY_CATALOG_DATA } from '../src/domain/catalog/catalogData';
+import type { CatalogChanges, CatalogData, PaintRemoval } from '../src/domain/catalog/catalogData';
+import type { Paint } from '../src/domain/catalog/paint';
+
+const ATTRIBUTE_LABELS = {
+  'binder.acrylic': { en: 'Acrylic', de: 'Acryl' },
+  'binder.enamel': { en: 'Enamel', de: 'Email' },
+  'binder.lacquer': { en: 'Lacquer', de: 'Lack' },
+  'binder.oil': { en: 'Oil', de: 'Öl' },
+  'finish.matte': { en: 'Matte', de: 'Matt' },
+  'finish.satin': { en: 'Satin', de: 'Seidenmatt' },
+  'finish.gloss': { en: 'Gloss', de: 'Glänzend' },
+  'finish.metallic': { en: 'Metallic', de: 'Metallic' },
+};
+
+/** The brands, types and standards are those that paints refer to. */
+export function buildCatalogChanges(
+  paints: readonly Paint[],
+  removals: PaintRemoval[] = [],
+): CatalogChanges {
+  return {
+    metadata: {
+      brands: uniqBy(
+        paints.map(paint => paint.brand),
+        brand => brand.id,
+      ),
+      types: uniqBy(
+        paints.map(paint => paint.type!),
+        type => type.id,
+      ),
+      standards: uniq(paints.flatMap(paint => paint.standards)).map(code => ({ code, hex: null })),
+      standardsNotice: 'Screen colors only approximate the standards.',
+      attributeLabels: ATTRIBUTE_LABELS,
+    },
+    records: paints.map(({ brand, type, ...fields }) => ({ ...fields, typeId: type!.id })),
+    removals,
+  };
+}
+
+export function buildCatalogData(
+  paints: readonly Paint[],
+  removals: PaintRemoval[] = [],
+): CatalogData {
+  return applyCatalogChanges(EMPTY_CATALOG_DATA, buildCatalogChanges(paints, removals));
+}
+
+export function buildCatalog(paints: readonly Paint[], removals: PaintRemoval[] = []): Catalog {
+  return createCatalog(buildCatalogData(paints, removals));
+}
