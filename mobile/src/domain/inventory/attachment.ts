@@ -1,0 +1,62 @@
+import { omit } from 'es-toolkit';
+import { z } from 'zod';
+
+import { idSchema, timestampSchema } from './fields';
+import type { Inventory } from './inventory';
+import { undeleteModel } from './modelEdits';
+
+// contentHash and drivePath become file paths, and a backup file can supply any value for them.
+const CONTENT_HASH_PATTERN = /^[0-9a-f]{64}$/;
+const DRIVE_PATH_PATTERN = /^\/[^/.][^/]*$/;
+
+export const attachmentSchema = z.object({
+  id: idSchema,
+  modelId: idSchema,
+  diaryEntryId: idSchema.nullable(),
+  kind: z.enum(['photo', 'document', 'model3d']),
+  fileName: z.string(),
+  bytes: z.number(),
+  drivePath: z.string().regex(DRIVE_PATH_PATTERN),
+  /** SHA-256 of the content, in lowercase hexadecimal. */
+  contentHash: z.string().regex(CONTENT_HASH_PATTERN),
+  createdAt: timestampSchema,
+});
+export type Attachment = z.infer<typeof attachmentSchema>;
+export type AttachmentKind = Attachment['kind'];
+
+const attachmentDraftSchema = attachmentSchema.omit({ createdAt: true });
+export type AttachmentDraft = z.infer<typeof attachmentDraftSchema>;
+
+export const attachmentEditSchema = z.discriminatedUnion('type', [
+  /** Adds each attachment, or replaces the one with the same id. */
+  z.object({ type: z.literal('saveAttachments'), attachments: z.array(attachmentDraftSchema) }),
+  z.object({ type: z.literal('removeAttachments'), attachmentIds: z.array(idSchema) }),
+]);
+
+function saveAttachments(
+  inventory: Inventory,
+  drafts: AttachmentDraft[],
+  editedAt: string,
+): Inventory {
+  const attachments = { ...inventory.attachments };
+  for (const draft of drafts) {
+    attachments[draft.id] = { ...draft, createdAt: attachments[draft.id]?.createdAt ?? editedAt };
+  }
+  return drafts.reduce((result, draft) => undeleteModel(result, draft.modelId, editedAt), {
+    ...inventory,
+    attachments,
+  });
+}
+
+export function applyAttachmentEdit(
+  inventory: Inventory,
+  edit: z.infer<typeof attachmentEditSchema>,
+  editedAt: string,
+): Inventory {
+  switch (edit.type) {
+    case 'saveAttachments':
+      return saveAttachments(inventory, edit.attachments, editedAt);
+    case 'removeAttachments':
+      return { ...inventory, attachments: omit(inventory.attachments, edit.attachmentIds) };
+  }
+}

@@ -1,0 +1,30 @@
+import { keyBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import { idSchema } from './fields';
+import type { Inventory } from './inventory';
+
+export const customPaintSchema = z.object({
+  id: idSchema,
+  brandName: z.string(),
+  code: z.string().nullable(),
+  name: z.string(),
+  hex: z
+    .string()
+    .regex(/^#[0-9a-f]{6}$/i)
+    .nullable(),
+});
+export type CustomPaint = z.infer<typeof customPaintSchema>;
+
+export const customPaintEditSchema = z.object({
+  type: z.literal('saveCustomPaints'),
+  paints: z.array(customPaintSchema),
+});
+
+export function applyCustomPaintEdit(
+  inventory: Inventory,
+  edit: z.infer<typeof customPaintEditSchema>,
+): Inventory {
+  const savedPaints = keyBy(edit.paints, paint => paint.id);
+  return { ...inventory, customPaints: { ...inventory.customPaints, ...savedPaints } };
+}

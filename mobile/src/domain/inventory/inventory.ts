@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { attachmentSchema } from './attachment';
+import { colorListSchema } from './colorList';
+import { customPaintSchema } from './customPaint';
+import { diaryEntrySchema } from './diaryEntry';
+import { modelSchema } from './model';
+import { paintStateSchema } from './paintState';
+import { savedSearchSchema } from './savedSearch';
+import { todoItemSchema } from './todoItem';
+
+/** Increment for any change to a record or an edit: an older release would strip a new field. */
+export const INVENTORY_FORMAT_VERSION = 1;
+
+export const inventorySchema = z.object({
+  formatVersion: z.literal(INVENTORY_FORMAT_VERSION),
+  paintStates: z.record(z.string(), paintStateSchema),
+  /** The paints whose state is owned, in the user's order. */
+  stashPaintIds: z.array(z.string()),
+  /** The paints whose state is toBuy, in the user's order. */
+  toBuyPaintIds: z.array(z.string()),
+  favoriteTypeIds: z.array(z.string()),
+  lists: z.record(z.string(), colorListSchema),
+  customPaints: z.record(z.string(), customPaintSchema),
+  paintIdByBarcode: z.record(z.string(), z.string()),
+  /** Includes deleted models; getModels and getModel exclude them. */
+  models: z.record(z.string(), modelSchema),
+  diaryEntries: z.record(z.string(), diaryEntrySchema),
+  todoItems: z.record(z.string(), todoItemSchema),
+  attachments: z.record(z.string(), attachmentSchema),
+  savedSearches: z.record(z.string(), savedSearchSchema),
+});
+
+/** All data of one account. An edit copies what it changes and shares every other reference. */
+export type Inventory = z.infer<typeof inventorySchema>;
+
+export const EMPTY_INVENTORY: Inventory = {
+  formatVersion: INVENTORY_FORMAT_VERSION,
+  paintStates: {},
+  stashPaintIds: [],
+  toBuyPaintIds: [],
+  favoriteTypeIds: [],
+  lists: {},
+  customPaints: {},
+  paintIdByBarcode: {},
+  models: {},
+  diaryEntries: {},
+  todoItems: {},
+  attachments: {},
+  savedSearches: {},
+};

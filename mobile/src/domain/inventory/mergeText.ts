@@ -1,0 +1,15 @@
+const CONFLICT_SEPARATOR = '\n\n———\n\n';
+
+interface TextVersions {
+  storedText: string;
+  /** The text that the user started editing from. */
+  previousText: string;
+  editedText: string;
+}
+
+/** Returns editedText, or both texts if another device changed storedText after previousText. */
+export function mergeText({ storedText, previousText, editedText }: TextVersions): string {
+  if (storedText === previousText || storedText === editedText) return editedText;
+  if (editedText === previousText) return storedText;
+  return [storedText, editedText].filter(text => text !== '').join(CONFLICT_SEPARATOR);
+}

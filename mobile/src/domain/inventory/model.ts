@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+import { idSchema, timestampSchema } from './fields';
+import { paintRequirementSchema } from './paintRequirement';
+
+export const MAX_MODEL_NAME_LENGTH = 100;
+export const MODEL_STATUSES = ['planned', 'building', 'finished', 'disposed'] as const;
+export type ModelStatus = (typeof MODEL_STATUSES)[number];
+
+/** The fields that an updateModel edit overwrites. */
+export const modelFieldsSchema = z.object({
+  name: z.string().min(1).max(MAX_MODEL_NAME_LENGTH),
+  maker: z.string().nullable(),
+  kitNumber: z.string().nullable(),
+  scaleDenominator: z.int().positive().nullable(),
+  status: z.enum(MODEL_STATUSES),
+  shopId: idSchema.nullable(),
+  /** Free text for a kit that came from no listed shop. */
+  purchaseSource: z.string().nullable(),
+  purchaseDate: z.iso.date().nullable(),
+  price: z.number().nonnegative().nullable(),
+  coverAttachmentId: idSchema.nullable(),
+});
+export type ModelFields = z.infer<typeof modelFieldsSchema>;
+
+export const modelSchema = modelFieldsSchema.extend({
+  id: idSchema,
+  /** Can exceed MAX_NOTES_LENGTH after mergeText kept two versions. */
+  notes: z.string(),
+  requirements: z.array(paintRequirementSchema),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  deletedAt: timestampSchema.nullable(),
+});
+export type Model = z.infer<typeof modelSchema>;
+
+export const DEFAULT_MODEL_FIELDS: Omit<ModelFields, 'name'> = {
+  maker: null,
+  kitNumber: null,
+  scaleDenominator: null,
+  status: 'planned',
+  shopId: null,
+  purchaseSource: null,
+  purchaseDate: null,
+  price: null,
+  coverAttachmentId: null,
+};

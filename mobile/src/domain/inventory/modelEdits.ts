@@ -1,0 +1,90 @@
+import { z } from 'zod';
+
+import { idSchema, MAX_NOTES_LENGTH } from './fields';
+import type { Inventory } from './inventory';
+import { mergeText } from './mergeText';
+import { DEFAULT_MODEL_FIELDS, type Model, modelFieldsSchema } from './model';
+import { paintRequirementSchema } from './paintRequirement';
+
+const notesSchema = z.string().max(MAX_NOTES_LENGTH);
+
+const newModelSchema = modelFieldsSchema.partial().extend({
+  id: idSchema,
+  name: modelFieldsSchema.shape.name,
+  notes: notesSchema.optional(),
+  requirements: z.array(paintRequirementSchema).optional(),
+});
+export type NewModel = z.infer<typeof newModelSchema>;
+
+export const modelEditSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('createModels'), models: z.array(newModelSchema) }),
+  z.object({
+    type: z.literal('updateModel'),
+    modelId: idSchema,
+    changes: modelFieldsSchema.partial(),
+  }),
+  z.object({
+    type: z.literal('setModelNotes'),
+    modelId: idSchema,
+    notes: notesSchema,
+    previousNotes: z.string(),
+  }),
+  z.object({ type: z.literal('deleteModel'), modelId: idSchema }),
+]);
+
+export function updateModel(
+  inventory: Inventory,
+  modelId: string,
+  editedAt: string,
+  getChanges: (model: Model) => Partial<Model>,
+): Inventory {
+  const model = inventory.models[modelId];
+  if (!model) return inventory;
+  const updatedModel = { ...model, ...getChanges(model), updatedAt: editedAt };
+  return { ...inventory, models: { ...inventory.models, [modelId]: updatedModel } };
+}
+
+/** Clears deletedAt, so that content added to a model deleted on another device stays reachable. */
+export function undeleteModel(inventory: Inventory, modelId: string, editedAt: string): Inventory {
+  return updateModel(inventory, modelId, editedAt, () => ({ deletedAt: null }));
+}
+
+function createModels(inventory: Inventory, newModels: NewModel[], editedAt: string): Inventory {
+  const models = { ...inventory.models };
+  for (const newModel of newModels) {
+    models[newModel.id] ??= {
+      ...DEFAULT_MODEL_FIELDS,
+      notes: '',
+      requirements: [],
+      ...newModel,
+      createdAt: editedAt,
+      updatedAt: editedAt,
+      deletedAt: null,
+    };
+  }
+  return { ...inventory, models };
+}
+
+export function applyModelEdit(
+  inventory: Inventory,
+  edit: z.infer<typeof modelEditSchema>,
+  editedAt: string,
+): Inventory {
+  switch (edit.type) {
+    case 'createModels':
+      return createModels(inventory, edit.models, editedAt);
+    case 'updateModel':
+      return updateModel(inventory, edit.modelId, editedAt, () => edit.changes);
+    case 'setModelNotes':
+      return updateModel(inventory, edit.modelId, editedAt, model => ({
+        notes: mergeText({
+          storedText: model.notes,
+          previousText: edit.previousNotes,
+          editedText: edit.notes,
+        }),
+        deletedAt: null,
+      }));
+    case 'deleteModel':
+      return updateModel(inventory, edit.modelId, editedAt, () => ({ deletedAt: editedAt }));
+  }
+}

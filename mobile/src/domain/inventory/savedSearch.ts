@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { idSchema } from './fields';
+import type { Inventory } from './inventory';
+import { MODEL_STATUSES } from './model';
+import { omitRecord } from './records';
+
+export const savedSearchSchema = z.object({
+  id: idSchema,
+  name: z.string().min(1),
+  query: z.string(),
+  statuses: z.array(z.enum(MODEL_STATUSES)),
+  shopId: idSchema.nullable(),
+});
+export type SavedSearch = z.infer<typeof savedSearchSchema>;
+
+export const savedSearchEditSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('saveSearch'), search: savedSearchSchema }),
+  z.object({ type: z.literal('deleteSavedSearch'), searchId: idSchema }),
+]);
+
+export function applySavedSearchEdit(
+  inventory: Inventory,
+  edit: z.infer<typeof savedSearchEditSchema>,
+): Inventory {
+  switch (edit.type) {
+    case 'saveSearch':
+      return {
+        ...inventory,
+        savedSearches: { ...inventory.savedSearches, [edit.search.id]: edit.search },
+      };
+    case 'deleteSavedSearch':
+      return { ...inventory, savedSearches: omitRecord(inventory.savedSearches, edit.searchId) };
+  }
+}

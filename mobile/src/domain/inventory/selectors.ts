@@ -1,0 +1,75 @@
+import { groupBy, sortBy } from 'es-toolkit';
+
+import type { Attachment } from './attachment';
+import type { ColorList } from './colorList';
+import type { DiaryEntry } from './diaryEntry';
+import type { Inventory } from './inventory';
+import type { Model } from './model';
+import type { TodoItem } from './todoItem';
+
+const NO_RECORDS: readonly never[] = [];
+
+/** Caches by reference, because a store selector must return a stable value for a stable input. */
+function memoizeByReference<Input extends object, Output>(
+  compute: (input: Input) => Output,
+): (input: Input) => Output {
+  const cache = new WeakMap<Input, Output>();
+  return input => {
+    const output = cache.get(input) ?? compute(input);
+    cache.set(input, output);
+    return output;
+  };
+}
+
+function groupByModel<T extends { modelId: string; createdAt: string }>(
+  records: Record<string, T>,
+): Record<string, T[]> {
+  return groupBy(Object.values(records), record => record.modelId);
+}
+
+/** Returns a function that selects the records of one model, oldest first. */
+function createModelRecordSelector<T extends { modelId: string; createdAt: string }>(
+  getRecords: (inventory: Inventory) => Record<string, T>,
+): (inventory: Inventory, modelId: string) => readonly T[] {
+  const groupRecords = memoizeByReference(groupByModel<T>);
+  const sortRecords = memoizeByReference((records: T[]) => sortBy(records, ['createdAt']));
+  return (inventory, modelId) => {
+    const records = groupRecords(getRecords(inventory))[modelId];
+    return records ? sortRecords(records) : NO_RECORDS;
+  };
+}
+
+const filterModels = memoizeByReference((models: Inventory['models']) =>
+  Object.values(models).filter(model => model.deletedAt === null),
+);
+const sortLists = memoizeByReference((lists: Inventory['lists']) =>
+  sortBy(Object.values(lists), ['createdAt']),
+);
+const filterFavoriteIds = memoizeByReference((paintStates: Inventory['paintStates']) =>
+  Object.keys(paintStates).filter(paintId => paintStates[paintId]?.favorite),
+);
+
+export function getModels(inventory: Inventory): readonly Model[] {
+  return filterModels(inventory.models);
+}
+
+export function getModel(inventory: Inventory, modelId: string): Model | undefined {
+  const model = inventory.models[modelId];
+  return model?.deletedAt === null ? model : undefined;
+}
+
+export function getLists(inventory: Inventory): readonly ColorList[] {
+  return sortLists(inventory.lists);
+}
+
+export function getFavoritePaintIds(inventory: Inventory): readonly string[] {
+  return filterFavoriteIds(inventory.paintStates);
+}
+
+export const getDiaryEntries = createModelRecordSelector<DiaryEntry>(
+  inventory => inventory.diaryEntries,
+);
+export const getTodoItems = createModelRecordSelector<TodoItem>(inventory => inventory.todoItems);
+export const getAttachments = createModelRecordSelector<Attachment>(
+  inventory => inventory.attachments,
+);
