@@ -12,7 +12,7 @@ function revertArray(current: unknown[], before: unknown[], after: unknown[]): u
   const currentByKey = indexElements(current);
   const beforeByKey = indexElements(before);
   const afterByKey = indexElements(after);
-  const result = current
+  const result: unknown[] = current
     .map(element => {
       const key = getElementKey(element);
       return isEqual(element, afterByKey.get(key)) ? beforeByKey.get(key) : element;
