@@ -32,5 +32,10 @@ module.exports = {
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
-  ].map(project => ({ ...project, rootDir: __dirname })),
+  ].map(project => ({
+    ...project,
+    rootDir: __dirname,
+    // culori/fn is an ES module; the CommonJS bundle has the same exports.
+    moduleNameMapper: { '^culori/fn$': 'culori/require' },
+  })),
 };

@@ -1,14 +1,8 @@
-import { lab65 } from 'culori';
-
-import type { Brand, Lab, Paint } from '../src/domain/catalog/paint';
+import type { Brand, Paint } from '../src/domain/catalog/paint';
+import { convertHexToLab } from '../src/domain/color/convertColor';
 
 export function buildBrand(overrides: Partial<Brand> = {}): Brand {
   return { id: 'tamiya', name: 'Tamiya', aliases: [], popularityRank: 1, ...overrides };
-}
-
-function convertHexToLab(hex: string): Lab {
-  const { l, a, b } = lab65(hex)!;
-  return [l, a, b];
 }
 
 /** lab follows hex and variantGroupId follows id unless overrides sets them. */

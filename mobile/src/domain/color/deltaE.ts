@@ -1,0 +1,46 @@
+import { differenceCiede2000 } from 'culori/fn';
+
+import type { Lab } from '../catalog/paint';
+
+export const MAX_CLOSE_DELTA_E = 5;
+
+// The symbols in this file are those of Sharma, Wu and Dalal (2005).
+/** Upper bound of S_L for L* from 0 to 100, so ΔE ≥ |ΔL*| / MAX_LIGHTNESS_WEIGHT. */
+export const MAX_LIGHTNESS_WEIGHT = 1.75;
+/** Upper bound of 1 + G, the factor that scales a*. */
+const MAX_A_SCALE = 1.5;
+/** S_C = 1 + 0.045 × mean chroma, and S_H never exceeds S_C. */
+const CHROMA_WEIGHT_SLOPE = 0.045;
+/** Lower bounds of 1 - |R_T| / 2. R_T is negligible unless one color has a negative b*. */
+const MIN_ROTATION_FACTOR = { withBlue: 0.13, withoutBlue: 0.99 };
+
+const getCiede2000 = differenceCiede2000();
+
+/** Returns the CIEDE2000 color difference. */
+export function getDeltaE(first: Lab, second: Lab): number {
+  return getCiede2000(
+    { mode: 'lab65', l: first[0], a: first[1], b: first[2] },
+    { mode: 'lab65', l: second[0], a: second[1], b: second[2] },
+  );
+}
+
+export function isCloseDeltaE(deltaE: number): boolean {
+  return deltaE <= MAX_CLOSE_DELTA_E;
+}
+
+/** Returns a function that is cheaper than getDeltaE(target, lab) and never exceeds it. */
+export function createDeltaELowerBound(target: Lab): (lab: Lab) => number {
+  const [targetLightness, targetA, targetB] = target;
+  const maxTargetChroma = Math.hypot(MAX_A_SCALE * targetA, targetB);
+  const { sqrt } = Math;
+  return lab => {
+    const lightnessTerm = (lab[0] - targetLightness) / MAX_LIGHTNESS_WEIGHT;
+    const deltaA = lab[1] - targetA;
+    const deltaB = lab[2] - targetB;
+    const distance = sqrt(deltaA * deltaA + deltaB * deltaB);
+    const chromaTerm = distance / (1 + CHROMA_WEIGHT_SLOPE * (maxTargetChroma + distance / 2));
+    const rotationFactor =
+      targetB < 0 || lab[2] < 0 ? MIN_ROTATION_FACTOR.withBlue : MIN_ROTATION_FACTOR.withoutBlue;
+    return sqrt(lightnessTerm * lightnessTerm + rotationFactor * chromaTerm * chromaTerm);
+  };
+}

@@ -1,0 +1,87 @@
+import { clamp } from 'es-toolkit';
+
+import { type ColoredPaint, hasColor } from './coloredPaint';
+import { createDeltaELowerBound, getDeltaE, MAX_LIGHTNESS_WEIGHT } from './deltaE';
+import { compareTiedPaints, type PaintMatch } from './paintMatch';
+import type { AppearanceCategory, Lab, Paint } from '../catalog/paint';
+
+interface NearestPaintOptions {
+  maxResultCount: number;
+  maxDeltaE?: number;
+  /** Applies before maxResultCount. */
+  isIncluded?: (paint: ColoredPaint) => boolean;
+  /** Sorts first among equal ΔE values. */
+  preferredCategory?: AppearanceCategory;
+}
+
+/** Bucket i holds the paints whose L* rounds to i. */
+type LightnessIndex = readonly (readonly ColoredPaint[])[];
+
+const MAX_LIGHTNESS = 100;
+
+const indexByPaints = new WeakMap<readonly Paint[], LightnessIndex>();
+
+function getLightnessIndex(paints: readonly Paint[]): LightnessIndex {
+  const cachedIndex = indexByPaints.get(paints);
+  if (cachedIndex) return cachedIndex;
+  const buckets = Array.from({ length: MAX_LIGHTNESS + 1 }, (): ColoredPaint[] => []);
+  for (const paint of paints) {
+    if (hasColor(paint)) buckets[Math.round(paint.lab[0])]?.push(paint);
+  }
+  indexByPaints.set(paints, buckets);
+  return buckets;
+}
+
+/** Inserts match into the sorted matches, which keep the best paint of each variant group. */
+function insertMatch(
+  matches: PaintMatch[],
+  match: PaintMatch,
+  preferredCategory: AppearanceCategory,
+): void {
+  const isWorseMatch = (other: PaintMatch): boolean =>
+    (other.deltaE - match.deltaE ||
+      compareTiedPaints(other.paint, match.paint, preferredCategory)) > 0;
+
+  const variant = matches.find(other => other.paint.variantGroupId === match.paint.variantGroupId);
+  if (variant && !isWorseMatch(variant)) return;
+  if (variant) matches.splice(matches.indexOf(variant), 1);
+  const index = matches.findIndex(isWorseMatch);
+  matches.splice(index === -1 ? matches.length : index, 0, match);
+}
+
+/**
+ * Returns the paints with the lowest ΔE2000 to targetLab in ascending order, one for each variant
+ * group. The index is cached by the identity of paints, so do not mutate that array.
+ */
+export function findNearestPaints(
+  paints: readonly Paint[],
+  targetLab: Lab,
+  options: NearestPaintOptions,
+): PaintMatch[] {
+  const { maxResultCount, isIncluded, preferredCategory = 'opaque' } = options;
+  const buckets = getLightnessIndex(paints);
+  const getLowerBound = createDeltaELowerBound(targetLab);
+  const matches: PaintMatch[] = [];
+  let maxDeltaE = options.maxDeltaE ?? Infinity;
+
+  function scanBucket(bucketIndex: number): void {
+    for (const paint of buckets[bucketIndex] ?? []) {
+      if (getLowerBound(paint.lab) > maxDeltaE || (isIncluded && !isIncluded(paint))) continue;
+      const deltaE = getDeltaE(targetLab, paint.lab);
+      if (deltaE > maxDeltaE) continue;
+      insertMatch(matches, { paint, deltaE }, preferredCategory);
+      if (matches.length > maxResultCount) matches.pop();
+      maxDeltaE = matches[maxResultCount - 1]?.deltaE ?? maxDeltaE;
+    }
+  }
+
+  const startIndex = clamp(Math.round(targetLab[0]), 0, MAX_LIGHTNESS);
+  scanBucket(startIndex);
+  // A paint that is offset buckets away differs from targetLab by at least offset - 1 in L*.
+  for (let offset = 1; offset <= MAX_LIGHTNESS; offset++) {
+    if ((offset - 1) / MAX_LIGHTNESS_WEIGHT > maxDeltaE) break;
+    scanBucket(startIndex - offset);
+    scanBucket(startIndex + offset);
+  }
+  return matches;
+}
