@@ -1,0 +1,40 @@
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic.alias_generators import to_camel
+
+from tinlet.api import health
+from tinlet.api.error_handlers import ERROR_RESPONSES, register_error_handlers
+from tinlet.api.request_log import RequestLogMiddleware
+from tinlet.context import AppContext
+
+API_ROUTERS = [
+    health.router,
+]
+
+GZIP_LEVEL = 4
+
+
+def create_api() -> FastAPI:
+    """Create the routes that openapi.json describes. They need no settings until a request."""
+    app = FastAPI(
+        title="Tinlet API",
+        version=version("tinlet"),
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        docs_url=None,
+        redoc_url=None,
+    )
+    for router in API_ROUTERS:
+        app.include_router(router)
+    register_error_handlers(app)
+    return app
+
+
+def create_app(context: AppContext) -> FastAPI:
+    app = create_api()
+    app.state.context = context
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(RequestLogMiddleware)
+    return app

@@ -1,0 +1,46 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tinlet.clock import get_current_time
+from tinlet.models.base import Base
+
+AccountId = Annotated[UUID, mapped_column(ForeignKey("accounts.id", ondelete="CASCADE"))]
+
+
+class IdentityProvider(StrEnum):
+    APPLE = "apple"
+    GOOGLE = "google"
+
+
+class Account(Base):
+    __tablename__ = "accounts"
+    __table_args__ = (UniqueConstraint("provider", "subject"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    provider: Mapped[IdentityProvider]
+    subject: Mapped[str]
+    email: Mapped[str | None]
+    trial_ends_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class SessionToken(Base):
+    __tablename__ = "session_tokens"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    account_id: Mapped[AccountId] = mapped_column(index=True)
+    expires_at: Mapped[datetime]
+
+
+class UsedTrial(Base):
+    """All that remains of a deleted account. It prevents a second trial for the same identity."""
+
+    __tablename__ = "used_trials"
+
+    identity_hash: Mapped[str] = mapped_column(primary_key=True)
+    trial_ends_at: Mapped[datetime]

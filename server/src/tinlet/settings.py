@@ -1,0 +1,43 @@
+"""Settings, read from environment variables with the same names in upper case."""
+
+from pathlib import Path
+from typing import Annotated, TypeVar
+
+from pydantic import Field, PositiveInt, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MEGABYTE = 1024 * 1024
+
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings of commands that need only the database."""
+
+    model_config = SettingsConfigDict(extra="ignore", env_ignore_empty=True, frozen=True)
+
+    database_url: DatabaseUrl
+    database_pool_size: PositiveInt = 10
+
+
+class Settings(DatabaseSettings):
+    """The settings that every entry point passes to the API and the worker."""
+
+    secret_key: Annotated[SecretStr, Field(min_length=32)]
+    storage_directory: Path
+    celery_broker_url: SecretStr | None = None
+    max_file_bytes: PositiveInt = 250 * MEGABYTE
+    account_quota_bytes: PositiveInt = 5 * 1024 * MEGABYTE
+    max_snapshot_bytes: PositiveInt = 20 * MEGABYTE
+
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read settings_class, or exit with the names, never the values, of the invalid settings."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("\n  ".join(["Invalid settings:", *problems])) from None
