@@ -1,0 +1,20 @@
+export interface BlobInfo {
+  /** SHA-256 in lowercase hexadecimal. */
+  contentHash: string;
+  byteCount: number;
+}
+
+/** Binary files on the device. Contents never pass through JavaScript memory. */
+export interface BlobStore {
+  inspectFile(uri: string): Promise<BlobInfo>;
+  /** Atomically moves a temporary file to the relative path, replacing any file there. */
+  storeFile(temporaryUri: string, path: string): Promise<void>;
+  discardTemporaryFile(temporaryUri: string): Promise<void>;
+  /** Resolves with null if no file is stored at path. */
+  findUri(path: string): Promise<string | null>;
+  listFileNames(directoryPath: string): Promise<string[]>;
+  /** Resolves also if the file does not exist. */
+  remove(path: string): Promise<void>;
+  /** Offers the file to other apps under fileName. */
+  openInOtherApp(uri: string, fileName: string): Promise<void>;
+}

@@ -1,0 +1,13 @@
+/** The user's iCloud Drive or Google Drive. A drivePath is a slash followed by a file name. */
+export interface CloudDrive {
+  /** False if the drive is disabled or signed out. Being offline does not make it unavailable. */
+  isAvailable(): Promise<boolean>;
+  /** Creates or overwrites the file. */
+  save(drivePath: string, sourceUri: string): Promise<void>;
+  /** Resolves also if the file does not exist. */
+  remove(drivePath: string): Promise<void>;
+  /** Resolves with the URI of a temporary copy; rejects if the file is not obtainable. */
+  download(drivePath: string): Promise<string>;
+  /** An opaque value that changes with the file's content; null if the file is not visible. */
+  getRevision(drivePath: string): Promise<string | null>;
+}

@@ -1,0 +1,12 @@
+export interface EncodedImage {
+  /** A temporary local file. */
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export interface ImageProcessor {
+  /** Re-encodes as an upright JPEG without metadata. A smaller image is not enlarged. */
+  encodeJpeg(sourceUri: string, maxEdgePx: number): Promise<EncodedImage>;
+  readBytes(image: EncodedImage): Promise<Uint8Array>;
+}

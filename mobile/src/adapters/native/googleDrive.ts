@@ -1,0 +1,75 @@
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
+import { Mutex } from 'es-toolkit';
+import {
+  CloudStorage,
+  CloudStorageError,
+  CloudStorageErrorCode,
+  CloudStorageProvider,
+  CloudStorageScope,
+} from 'react-native-cloud-storage';
+
+import type { CloudDrive } from '../CloudDrive';
+import { createCloudStorageFiles } from './cloudStorageFiles';
+
+/** Grants access only to files that this app created. Sign-in must request it. */
+export const GOOGLE_DRIVE_SCOPE = 'https://www.googleapis.com/auth/drive.file';
+
+const APP_DIRECTORY = '/Tinlet';
+const METADATA_TIMEOUT_MS = 10_000;
+
+function isAuthenticationError(error: unknown): boolean {
+  return (
+    error instanceof CloudStorageError && error.code === CloudStorageErrorCode.AUTHENTICATION_FAILED
+  );
+}
+
+export function createGoogleDrive(): CloudDrive {
+  const storage = new CloudStorage(CloudStorageProvider.GoogleDrive, {
+    scope: CloudStorageScope.Documents,
+    timeout: METADATA_TIMEOUT_MS,
+  });
+  const files = createCloudStorageFiles(storage);
+  // Google Drive allows duplicate names, which concurrent writes would create.
+  const writeMutex = new Mutex();
+
+  /** The library never refreshes its access token, so an expired one is replaced here, once. */
+  async function runAuthorized<T>(operation: () => Promise<T>): Promise<T> {
+    const { accessToken } = await GoogleSignin.getTokens();
+    storage.setProviderOptions({ accessToken });
+    try {
+      return await operation();
+    } catch (error) {
+      if (!isAuthenticationError(error)) throw error;
+      await GoogleSignin.clearCachedAccessToken(accessToken);
+      storage.setProviderOptions({ accessToken: (await GoogleSignin.getTokens()).accessToken });
+      return operation();
+    }
+  }
+
+  return {
+    async isAvailable() {
+      if (!GoogleSignin.getCurrentUser()?.scopes.includes(GOOGLE_DRIVE_SCOPE)) return false;
+      try {
+        // isCloudAvailable is true for any token, so only a real request detects a revoked grant.
+        await runAuthorized(() => storage.exists(APP_DIRECTORY));
+        return true;
+      } catch (error) {
+        return !isAuthenticationError(error);
+      }
+    },
+    async save(drivePath, sourceUri) {
+      await writeMutex.acquire();
+      try {
+        await runAuthorized(async () => {
+          if (!(await storage.exists(APP_DIRECTORY))) await storage.mkdir(APP_DIRECTORY);
+          await files.save(APP_DIRECTORY + drivePath, sourceUri);
+        });
+      } finally {
+        writeMutex.release();
+      }
+    },
+    remove: drivePath => runAuthorized(() => files.remove(APP_DIRECTORY + drivePath)),
+    download: drivePath => runAuthorized(() => files.download(APP_DIRECTORY + drivePath)),
+    getRevision: drivePath => runAuthorized(() => files.getRevision(APP_DIRECTORY + drivePath)),
+  };
+}

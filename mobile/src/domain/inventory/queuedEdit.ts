@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { applyEdits, inventoryEditSchema } from './applyEdit';
+import { idSchema, timestampSchema } from './fields';
+import { type Inventory, INVENTORY_FORMAT_VERSION } from './inventory';
+
+/** The edits of one user action, which are stored and synced atomically. */
+export const queuedEditSchema = z.object({
+  formatVersion: z.literal(INVENTORY_FORMAT_VERSION),
+  /** Random for each launch, so that a cloned device never reuses a sequence. */
+  streamId: idSchema,
+  sequence: z.int().positive(),
+  editedAt: timestampSchema,
+  edits: z.array(inventoryEditSchema),
+});
+export type QueuedEdit = z.infer<typeof queuedEditSchema>;
+
+export function applyQueuedEdits(
+  inventory: Inventory,
+  queuedEdits: readonly QueuedEdit[],
+): Inventory {
+  return queuedEdits.reduce(
+    (result, { edits, editedAt }) => applyEdits(result, edits, editedAt),
+    inventory,
+  );
+}
+
+export function isRestoreEdit(queuedEdit: QueuedEdit): boolean {
+  return queuedEdit.edits.some(edit => edit.type === 'restoreInventory');
+}

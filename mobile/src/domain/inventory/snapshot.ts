@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { EMPTY_INVENTORY, INVENTORY_FORMAT_VERSION, inventorySchema } from './inventory';
+import { applyQueuedEdits, type QueuedEdit } from './queuedEdit';
+import { type ParseResult, parseStoredText } from './storedFormat';
+
+const snapshotSchema = z.object({
+  formatVersion: z.literal(INVENTORY_FORMAT_VERSION),
+  /** For each streamId, the highest sequence that inventory includes. */
+  lastSequenceByStream: z.record(z.string(), z.number()),
+  inventory: inventorySchema,
+});
+export type Snapshot = z.infer<typeof snapshotSchema>;
+
+export const EMPTY_SNAPSHOT: Snapshot = {
+  formatVersion: INVENTORY_FORMAT_VERSION,
+  lastSequenceByStream: {},
+  inventory: EMPTY_INVENTORY,
+};
+
+export function parseSnapshot(text: string): ParseResult<Snapshot> {
+  return parseStoredText(text, snapshotSchema);
+}
+
+function getLastSequence(snapshot: Snapshot, streamId: string): number {
+  return snapshot.lastSequenceByStream[streamId] ?? 0;
+}
+
+export function includesEdit(snapshot: Snapshot, queuedEdit: QueuedEdit): boolean {
+  return queuedEdit.sequence <= getLastSequence(snapshot, queuedEdit.streamId);
+}
+
+/** False if snapshot lacks an edit of other, as after the server was restored from a backup. */
+export function includesSnapshot(snapshot: Snapshot, other: Snapshot): boolean {
+  return Object.entries(other.lastSequenceByStream).every(
+    ([streamId, sequence]) => sequence <= getLastSequence(snapshot, streamId),
+  );
+}
+
+export function appendEdits(snapshot: Snapshot, pendingEdits: readonly QueuedEdit[]): Snapshot {
+  const lastSequenceByStream = { ...snapshot.lastSequenceByStream };
+  for (const { streamId, sequence } of pendingEdits) lastSequenceByStream[streamId] = sequence;
+  return {
+    ...snapshot,
+    lastSequenceByStream,
+    inventory: applyQueuedEdits(snapshot.inventory, pendingEdits),
+  };
+}
