@@ -1,0 +1,69 @@
+import dayjs from 'dayjs';
+import 'dayjs/locale/de';
+import 'dayjs/locale/es';
+import 'dayjs/locale/fr';
+import 'dayjs/locale/ja';
+import relativeTime from 'dayjs/plugin/relativeTime';
+import { memoize } from 'es-toolkit';
+
+import type { Language } from '../domain/language';
+
+/** An ISO 8601 date or timestamp, or milliseconds since the Unix epoch. */
+type DateInput = string | number;
+
+export interface Formatters {
+  /** Shows exactly fractionDigitCount digits after the decimal separator. */
+  formatNumber(value: number, fractionDigitCount?: number): string;
+  formatBytes(byteCount: number): string;
+  formatDate(date: DateInput): string;
+  formatDateTime(date: DateInput): string;
+  /** For example "in 4 minutes" or "2 days ago". */
+  formatRelativeTime(date: DateInput, nowMs: number): string;
+}
+
+const BYTE_UNITS = ['KB', 'MB', 'GB'];
+const FRENCH_BYTE_UNITS = ['Ko', 'Mo', 'Go'];
+const BYTE_UNIT_FACTOR = 1000;
+
+dayjs.extend(relativeTime);
+
+/** regionCode selects the regional form of language, such as the day-first dates of en-GB. */
+export function createFormatters(language: Language, regionCode: string | null): Formatters {
+  const locale = regionCode === null ? language : `${language}-${regionCode}`;
+  const dateOptions = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+  const timeOptions = { hour: 'numeric', minute: '2-digit' } as const;
+  const dateFormat = new Intl.DateTimeFormat(locale, dateOptions);
+  const dateTimeFormat = new Intl.DateTimeFormat(locale, { ...dateOptions, ...timeOptions });
+  const getNumberFormat = memoize(
+    (digitCount: number) =>
+      new Intl.NumberFormat(locale, {
+        minimumFractionDigits: digitCount,
+        maximumFractionDigits: digitCount,
+      }),
+  );
+
+  function formatNumber(value: number, fractionDigitCount = 0): string {
+    return getNumberFormat(fractionDigitCount).format(value);
+  }
+
+  function formatBytes(byteCount: number): string {
+    const units = language === 'fr' ? FRENCH_BYTE_UNITS : BYTE_UNITS;
+    let value = byteCount / BYTE_UNIT_FACTOR;
+    let unitIndex = 0;
+    while (Math.round(value) >= BYTE_UNIT_FACTOR && unitIndex < units.length - 1) {
+      value /= BYTE_UNIT_FACTOR;
+      unitIndex += 1;
+    }
+    const hasFraction = value < 10 && Math.round(value * 10) % 10 !== 0;
+    return `${formatNumber(value, hasFraction ? 1 : 0)} ${units[unitIndex]}`;
+  }
+
+  return {
+    formatNumber,
+    formatBytes,
+    // dayjs reads a date without a time as local midnight; Date would read it as UTC.
+    formatDate: date => dateFormat.format(dayjs(date).toDate()),
+    formatDateTime: date => dateTimeFormat.format(dayjs(date).toDate()),
+    formatRelativeTime: (date, nowMs) => dayjs(date).locale(language).from(nowMs),
+  };
+}

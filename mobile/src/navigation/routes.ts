@@ -1,0 +1,78 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type PaintListSource =
+  { kind: 'stash' | 'toBuy' | 'favorites' } | { kind: 'list'; listId: string };
+
+export type ColorMapSource =
+  | PaintListSource
+  | { kind: 'type'; typeId: string }
+  | { kind: 'model'; modelId: string }
+  | { kind: 'paint'; paintId: string };
+
+export type MixTarget =
+  | { kind: 'paint'; paintId: string }
+  | { kind: 'standard'; standard: string }
+  | { kind: 'color'; hex: string };
+
+/** The first screen of each tab's stack. */
+export type TabRootParamList = {
+  Home: undefined;
+  Catalog: undefined;
+  Lists: undefined;
+  Models: undefined;
+  Settings: undefined;
+};
+
+/** Screens that open within the current stack, so the tab bar stays when it is visible. */
+export type BrowseParamList = {
+  Brand: { brandId: string };
+  PaintType: { typeId: string };
+  Standard: { standard: string };
+  Search: { isStashFirst: boolean };
+  PaintList: { source: PaintListSource };
+  Model: { modelId: string };
+};
+
+/** Screens that cover the tab bar. */
+export type FullScreenParamList = {
+  PaintDetail: { paintId: string };
+  CustomPaintEditor: { paintId?: string; query?: string };
+  SimilarPaints: { paintId: string };
+  ColorMap: { source: ColorMapSource };
+  SchemeWheel: { paintId?: string };
+  ScaleCalculator: undefined;
+  Mix: { target?: MixTarget; modelId?: string };
+  PhotoColor: { modelId?: string };
+  ModelEditor: { modelId?: string };
+  KitInstructions: { modelId: string };
+  Import: { destination?: PaintListSource };
+  Export: undefined;
+  Scan: { mode: 'add' | 'check' };
+  Storage: undefined;
+  Backups: undefined;
+  Paywall: undefined;
+  Account: undefined;
+  About: undefined;
+};
+
+export type TabParamList = {
+  [Name in keyof TabRootParamList as `${Name}Tab`]:
+    NavigatorScreenParams<Pick<TabRootParamList, Name> & BrowseParamList> | undefined;
+};
+
+export type AppParamList = TabRootParamList &
+  BrowseParamList &
+  FullScreenParamList & { Tabs: NavigatorScreenParams<TabParamList> };
+
+export type ScreenProps<Name extends keyof AppParamList> = NativeStackScreenProps<
+  AppParamList,
+  Name
+>;
+
+export function useAppNavigation(): NativeStackNavigationProp<AppParamList> {
+  return useNavigation();
+}
