@@ -1,0 +1,18 @@
+export type DevicePlatform = 'ios' | 'android';
+
+export interface DeviceLocale {
+  /** ISO 639-1 codes, most preferred first. */
+  languageCodes: string[];
+  /** ISO 3166-1 alpha-2 code; null when the device reports none. */
+  regionCode: string | null;
+  decimalSeparator: string;
+}
+
+export interface Device {
+  platform: DevicePlatform;
+  appVersion: string;
+  getLocale(): DeviceLocale;
+  createUuid(): string;
+  /** Milliseconds since the Unix epoch. */
+  getTimeMs(): number;
+}

@@ -1,0 +1,7 @@
+export type Unsubscribe = () => void;
+
+export interface Lifecycle {
+  /** listener runs each time the app returns to the foreground. */
+  onResume(listener: () => void): Unsubscribe;
+  onConnectivityChange(listener: (isConnected: boolean) => void): Unsubscribe;
+}

@@ -1,0 +1,50 @@
+import { noop } from 'es-toolkit';
+
+import type { SecretStore } from '../../adapters/SecretStore';
+import { sessionSchema, type Session } from '../../domain/account/session';
+import { parseStoredJson } from '../../domain/parseStoredJson';
+import { createEmitter, type Subscribe } from '../createEmitter';
+
+/** Holds the session of the signed-in account. */
+export interface SessionService {
+  getSession(): Session | null;
+  /** Rejects when the secret store cannot be read, which is not a sign-out. */
+  loadSession(): Promise<Session | null>;
+  saveSession(session: Session): Promise<void>;
+  clearSession(): Promise<void>;
+  /** Ends the session if token is its token; a late 401 for an earlier session is ignored. */
+  expireSession(token: string): void;
+  onSessionExpired: Subscribe<void>;
+}
+
+const SESSION_KEY = 'session';
+
+export function createSessionService(secretStore: SecretStore): SessionService {
+  const expiryEmitter = createEmitter();
+  let currentSession: Session | null = null;
+
+  async function clearSession(): Promise<void> {
+    currentSession = null;
+    await secretStore.removeItem(SESSION_KEY);
+  }
+
+  return {
+    getSession: () => currentSession,
+    async loadSession() {
+      currentSession ??= parseStoredJson(sessionSchema, await secretStore.getItem(SESSION_KEY));
+      return currentSession;
+    },
+    async saveSession(session) {
+      await secretStore.setItem(SESSION_KEY, JSON.stringify(session));
+      currentSession = session;
+    },
+    clearSession,
+    expireSession(token) {
+      if (token !== currentSession?.token) return;
+      // A token that stays in the secret store is refused again at the next launch.
+      clearSession().catch(noop);
+      expiryEmitter.emit();
+    },
+    onSessionExpired: expiryEmitter.subscribe,
+  };
+}

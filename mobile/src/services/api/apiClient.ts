@@ -1,0 +1,52 @@
+import axios, { HttpStatusCode, type AxiosInstance } from 'axios';
+import axiosRetry, { exponentialDelay, isSafeRequestError } from 'axios-retry';
+
+import { getResponseStatus, SignedOutError } from './apiFailure';
+
+export type ApiClient = AxiosInstance;
+
+/** The address and credential of the API, for each transport that reaches it. */
+export interface ApiConnection {
+  baseUrl: string;
+  /** null while the connection's account is not signed in. */
+  getToken(): string | null;
+  /** Reports that the server answered token with HTTP 401. */
+  reportUnauthorized(token: string): void;
+}
+
+const TIMEOUT_MS = 10_000;
+const RETRY_COUNT = 2;
+const BEARER_PREFIX = 'Bearer ';
+
+export function createAuthorizationHeaders(token: string): { Authorization: string } {
+  return { Authorization: BEARER_PREFIX + token };
+}
+
+export function createApiClient(connection: ApiConnection): ApiClient {
+  const client = axios.create({ baseURL: connection.baseUrl, timeout: TIMEOUT_MS });
+
+  client.interceptors.request.use(config => {
+    if (!config.headers.hasAuthorization()) {
+      const token = connection.getToken();
+      if (token === null) throw new SignedOutError();
+      config.headers.set(createAuthorizationHeaders(token));
+    }
+    return config;
+  });
+
+  client.interceptors.response.use(undefined, (error: unknown) => {
+    if (axios.isAxiosError(error) && getResponseStatus(error) === HttpStatusCode.Unauthorized) {
+      const authorization = String(error.config?.headers.getAuthorization());
+      connection.reportUnauthorized(authorization.slice(BEARER_PREFIX.length));
+    }
+    throw error;
+  });
+
+  // Only reads are retried here; each write has its own queue. TIMEOUT_MS covers all attempts.
+  axiosRetry(client, {
+    retries: RETRY_COUNT,
+    retryCondition: isSafeRequestError,
+    retryDelay: exponentialDelay,
+  });
+  return client;
+}

@@ -1,0 +1,23 @@
+import { HttpStatusCode, isAxiosError } from 'axios';
+
+/** `offline` includes a timeout; `refused` is any other 4xx; `unexpected` is not an HTTP error. */
+export type ApiFailure = 'offline' | 'unauthorized' | 'server' | 'refused' | 'unexpected';
+
+export class SignedOutError extends Error {
+  constructor() {
+    super('request not sent: the account is not signed in');
+  }
+}
+
+export function getResponseStatus(error: unknown): number | undefined {
+  return isAxiosError(error) ? error.response?.status : undefined;
+}
+
+export function getApiFailure(error: unknown): ApiFailure {
+  if (error instanceof SignedOutError) return 'unauthorized';
+  if (!isAxiosError(error)) return 'unexpected';
+  const status = getResponseStatus(error);
+  if (status === undefined) return 'offline';
+  if (status === HttpStatusCode.Unauthorized) return 'unauthorized';
+  return status >= HttpStatusCode.InternalServerError ? 'server' : 'refused';
+}

@@ -1,0 +1,51 @@
+import { memoize } from 'es-toolkit';
+
+import type { Adapters } from '../adapters/Adapters';
+import { createSessionService, type SessionService } from './account/sessionService';
+import { createSignInService, type SignInService } from './account/signInService';
+import { createApiClient, type ApiConnection } from './api/apiClient';
+import { createAccountServices, type AccountServices } from './createAccountServices';
+
+/** The services of the whole device, shared by the screens and the background task. */
+export interface Services {
+  adapters: Adapters;
+  /** The address of the API and of the website. */
+  serverUrl: string;
+  session: SessionService;
+  signIn: SignInService;
+  /** Returns the same instance for each call with one accountId. */
+  getAccountServices(accountId: string): AccountServices;
+}
+
+export function createServices(adapters: Adapters, serverUrl: string): Services {
+  const session = createSessionService(adapters.secretStore);
+  const connection: ApiConnection = {
+    baseUrl: serverUrl,
+    getToken: () => session.getSession()?.token ?? null,
+    reportUnauthorized: session.expireSession,
+  };
+  const apiClient = createApiClient(connection);
+
+  // Work that outlives a sign-out must not continue with the next account's token.
+  function createAccountConnection(accountId: string): ApiConnection {
+    return {
+      ...connection,
+      getToken: () =>
+        session.getSession()?.account.id === accountId ? connection.getToken() : null,
+    };
+  }
+
+  return {
+    adapters,
+    serverUrl,
+    session,
+    signIn: createSignInService({ adapters, apiClient, session }),
+    getAccountServices: memoize((accountId: string) =>
+      createAccountServices({
+        accountId,
+        adapters,
+        connection: createAccountConnection(accountId),
+      }),
+    ),
+  };
+}

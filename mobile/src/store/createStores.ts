@@ -1,0 +1,23 @@
+import { memoize } from 'es-toolkit';
+
+import { createAccountStores, type AccountStores } from './createAccountStores';
+import { createPreferencesStore, type PreferencesStore } from './preferencesStore';
+import { createSessionStore, type SessionStore } from './sessionStore';
+import type { Services } from '../services/createServices';
+
+export interface Stores {
+  serverUrl: string;
+  preferences: PreferencesStore;
+  session: SessionStore;
+  /** Returns the same instance for each call with one accountId. */
+  getAccountStores(accountId: string): AccountStores;
+}
+
+export function createStores(services: Services): Stores {
+  return {
+    serverUrl: services.serverUrl,
+    preferences: createPreferencesStore(services.adapters.keyValueStore),
+    session: createSessionStore(services),
+    getAccountStores: memoize((accountId: string) => createAccountStores(services, accountId)),
+  };
+}

@@ -1,0 +1,16 @@
+import type { Stores } from './createStores';
+import type { Unsubscribe } from '../adapters/Lifecycle';
+import type { Services } from '../services/createServices';
+
+/** Loads the account's data and keeps it current until the returned function is called. */
+export function startAccount(services: Services, stores: Stores, accountId: string): Unsubscribe {
+  const { lifecycle } = services.adapters;
+  const { entitlement } = services.getAccountServices(accountId);
+  // The stores subscribe to the services, so they must exist before anything loads.
+  stores.getAccountStores(accountId);
+
+  void entitlement.loadEntitlement().finally(entitlement.refreshEntitlement);
+
+  const subscriptions = [lifecycle.onResume(entitlement.refreshEntitlement)];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}

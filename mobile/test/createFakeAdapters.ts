@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+
+import { createElement } from 'react';
+
+import { createFakeBilling } from './createFakeBilling';
+import { createFakeFileStore, createFakeKeyValueStore } from './createFakeStorage';
+import type { Device } from '../src/adapters/Device';
+import type { SignInButtonProps } from '../src/adapters/IdentityProvider';
+import { createEmitter } from '../src/services/createEmitter';
+
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
+
+function createFakeDevice(): Device {
+  return {
+    platform: 'ios',
+    appVersion: '1.0.0',
+    getLocale: () => ({ languageCodes: ['en'], regionCode: 'US', decimalSeparator: '.' }),
+    createUuid: randomUUID,
+    getTimeMs: () => Date.now(),
+  };
+}
+
+function createFakeLifecycle() {
+  const resumeEmitter = createEmitter();
+  const connectivityEmitter = createEmitter<boolean>();
+  return {
+    onResume: resumeEmitter.subscribe,
+    onConnectivityChange: connectivityEmitter.subscribe,
+    emitResume: resumeEmitter.emit,
+    emitConnectivityChange: connectivityEmitter.emit,
+  };
+}
+
+function createFakeIdentityProvider() {
+  return {
+    // A host element, because tests of services load this file without React Native.
+    SignInButton: ({ onPress }: SignInButtonProps) =>
+      createElement('Text', { role: 'button', onPress }, 'Sign in with a test account'),
+    signIn: jest.fn().mockResolvedValue({ identityToken: 'identity', authorizationCode: 'code' }),
+    signOut: jest.fn().mockResolvedValue(undefined),
+  };
+}
+
+export function createFakeAdapters() {
+  return {
+    billing: createFakeBilling(),
+    device: createFakeDevice(),
+    fileStore: createFakeFileStore(),
+    haptics: { playLightImpact: jest.fn() },
+    identityProvider: createFakeIdentityProvider(),
+    keyValueStore: createFakeKeyValueStore(),
+    lifecycle: createFakeLifecycle(),
+    links: {
+      openUrl: jest.fn().mockResolvedValue(undefined),
+      openAppSettings: jest.fn().mockResolvedValue(undefined),
+    },
+    secretStore: createFakeKeyValueStore(),
+    sharing: {
+      shareTextFile: jest.fn().mockResolvedValue(undefined),
+      shareMessage: jest.fn().mockResolvedValue(undefined),
+    },
+  };
+}
