@@ -1,0 +1,44 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+
+import { createImageProcessor } from './imageProcessor';
+
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+async function encodeImage(width: number, height: number) {
+  const image = {
+    width,
+    height,
+    release: jest.fn(),
+    saveAsync: jest.fn(async () => ({ uri: 'file:///out.jpg' })),
+  };
+  const context = { resize: jest.fn(), release: jest.fn(), renderAsync: async () => image };
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
+  await createImageProcessor().encodeJpeg('file:///in.heic', 2048);
+  return { context, image };
+}
+
+describe('encodeJpeg', () => {
+  it.each([
+    [4032, 3024, { width: 2048 }],
+    [3024, 4032, { height: 2048 }],
+  ])('limits the long edge of a %i×%i image', async (width, height, expectedSize) => {
+    const { context } = await encodeImage(width, height);
+
+    expect(context.resize).toHaveBeenCalledWith(expectedSize);
+  });
+
+  it('does not enlarge a small image', async () => {
+    const { context } = await encodeImage(800, 600);
+
+    expect(context.resize).not.toHaveBeenCalled();
+  });
+
+  it('re-encodes a small image, which drops its location data', async () => {
+    const { image } = await encodeImage(800, 600);
+
+    expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.85 });
+  });
+});

@@ -1,0 +1,14 @@
+import { mergeText } from './mergeText';
+
+describe('mergeText', () => {
+  it.each([
+    ['storedText is unchanged', 'base', 'edited', 'edited'],
+    ['both devices wrote the same text', 'edited', 'edited', 'edited'],
+    ['editedText is unchanged', 'stored', 'base', 'stored'],
+    ['storedText was cleared', '', 'edited', 'edited'],
+    ['editedText was cleared and storedText changed', 'stored', '', 'stored'],
+    ['both texts changed', 'stored', 'edited', 'stored\n\n———\n\nedited'],
+  ])('loses no text when %s', (_, storedText, editedText, expectedText) => {
+    expect(mergeText({ storedText, previousText: 'base', editedText })).toBe(expectedText);
+  });
+});
