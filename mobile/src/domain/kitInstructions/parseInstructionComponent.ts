@@ -1,0 +1,92 @@
+import type { Token } from './tokenizeInstruction';
+
+export interface PaintCode {
+  /** The brand that is printed directly before the code. */
+  brandName: string | null;
+  code: string;
+}
+
+/** One ingredient of a line. Any of its codes, or any paint with its standard, satisfies it. */
+export interface InstructionComponent {
+  codes: PaintCode[];
+  standard: string | null;
+  /** A percentage or a number of parts; null when the line states neither. */
+  amount: number | null;
+  /** The text around the codes: color names and usage. */
+  textSegments: string[];
+}
+
+const SEGMENT_SEPARATOR = /\t| {2,}| - |[–—|:;=()[\]●■•*]/;
+const AQUEOUS_CODE = /^H\d/;
+
+function normalizeStandard(text: string): string {
+  const system = /^[a-z]+/i.exec(text.replaceAll('.', ''))?.[0] ?? '';
+  const number = /\d+$/.exec(text)?.[0] ?? '';
+  return `${system.toUpperCase()} ${number}`;
+}
+
+function normalizeCode(text: string): string {
+  return text
+    .replace(/[ [\]]/g, '')
+    .replace(',', '.')
+    .toUpperCase();
+}
+
+/**
+ * Selects the tokens that are paint codes. The codes of a line are adjacent; once text follows
+ * them, "B12" is a kit part unless a brand or an alternative marker introduces it.
+ */
+function selectCodeTokens(tokens: readonly Token[]): Map<Token, PaintCode> {
+  const codesByToken = new Map<Token, PaintCode>();
+  let previousToken: Token | undefined;
+  let isInTrailingText = false;
+
+  for (const token of tokens.filter(({ kind }) => kind !== 'separator')) {
+    const brandName = previousToken?.kind === 'brand' ? previousToken.text : null;
+    const isAlternative = token.kind === 'code' && previousToken?.kind === 'alternative';
+    const isCodeLike = token.kind === 'code' || token.kind === 'number';
+    if (isCodeLike && (!isInTrailingText || brandName !== null || isAlternative)) {
+      codesByToken.set(token, { brandName, code: normalizeCode(token.text) });
+      isInTrailingText = false;
+    } else if (token.kind === 'word' && codesByToken.size > 0) {
+      isInTrailingText = true;
+    }
+    previousToken = token;
+  }
+  return codesByToken;
+}
+
+/** Hasegawa and Trumpeter print the Mr. Color code beside the Aqueous code, without its "C". */
+function restoreMrColorPrefix(codes: PaintCode[]): PaintCode[] {
+  const aqueousIndex = codes.findIndex(({ code }) => AQUEOUS_CODE.test(code));
+  const mrColorCode = [codes[aqueousIndex - 1], codes[aqueousIndex + 1]].find(
+    neighbor => neighbor?.brandName === null && /^\d{1,3}$/.test(neighbor.code),
+  );
+  if (aqueousIndex === -1 || !mrColorCode) {
+    return codes;
+  }
+  return codes.map(entry => (entry === mrColorCode ? { ...entry, code: `C${entry.code}` } : entry));
+}
+
+function extractTextSegments(tokens: readonly Token[], codes: Map<Token, PaintCode>): string[] {
+  const isText = (token: Token): boolean =>
+    !codes.has(token) && !['standard', 'amount', 'ratio', 'brand'].includes(token.kind);
+  return tokens
+    .map(token => (isText(token) ? token.text : '\t'))
+    .join('')
+    .split(SEGMENT_SEPARATOR)
+    .map(segment => segment.replace(/^[\s,./#+-]+|[\s,./#+-]+$/g, ''))
+    .filter(segment => !/^(or|oder|ou|n[or])?$/i.test(segment));
+}
+
+export function parseInstructionComponent(tokens: readonly Token[]): InstructionComponent {
+  const codesByToken = selectCodeTokens(tokens);
+  const standardText = tokens.find(({ kind }) => kind === 'standard')?.text;
+  const amountText = tokens.find(({ kind }) => kind === 'amount')?.text.match(/\d+/)?.[0];
+  return {
+    codes: restoreMrColorPrefix(Array.from(codesByToken.values())),
+    standard: standardText === undefined ? null : normalizeStandard(standardText),
+    amount: amountText === undefined ? null : Number(amountText),
+    textSegments: extractTextSegments(tokens, codesByToken),
+  };
+}

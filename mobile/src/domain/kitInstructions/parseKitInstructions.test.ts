@@ -1,0 +1,154 @@
+import fc from 'fast-check';
+
+import { parseKitInstructions } from './parseKitInstructions';
+
+const BRAND_NAMES = ['Tamiya', 'Revell', 'Humbrol', 'Vallejo', 'Mr Hobby', 'Model Master'];
+
+function parseComponents(text) {
+  return parseKitInstructions(text, BRAND_NAMES).flatMap(line => line.components);
+}
+
+/** Returns one string for each line, such as "H12 / C33 + Revell 5". */
+function parseCodes(text) {
+  const formatCode = ({ brandName, code }) => (brandName ? `${brandName} ${code}` : code);
+  return parseKitInstructions(text, BRAND_NAMES).map(({ components }) =>
+    components.map(({ codes }) => codes.map(formatCode).join(' / ')).join(' + '),
+  );
+}
+
+describe('codes', () => {
+  it.each([
+    ['XF-71 Cockpit green\tcockpit walls', 'XF-71'],
+    ['X-1 ● Black / Schwarz / Noir', 'X-1'],
+    ['ＸＦ－１　フラットブラック', 'XF-1'],
+    ['フラットブラックXF-1', 'XF-1'],
+    ['xf 2 flat white', 'XF2'],
+    ['Cockpit walls: XF-71', 'XF-71'],
+    ['Step 3: XF-71', 'XF-71'],
+    ['Anthrazit, matt 9', '9'],
+    ['No. 30 Matt Dark Green', '30'],
+    ['Humbrol – 33 – Black', 'Humbrol 33'],
+    ['70,950 Black', '70.950'],
+    ['A.MIG-0046 Matt black', 'A.MIG-0046'],
+    ['4768AP Flat black', '4768AP'],
+  ])('reads the code of %j', (text, expectedCodes) => {
+    expect(parseCodes(text)).toEqual([expectedCodes]);
+  });
+
+  it.each([
+    ['H12 / C33 flat black', 'H12 / C33'],
+    ['H 12 C 33 MMP-047 FLAT BLACK', 'H12 / C33 / MMP-047'],
+    ['H[12] [33] FLAT BLACK', 'H12 / C33'],
+    ['33 H12 Flat black', 'C33 / H12'],
+    ['AS-12(XF-16)', 'AS-12 / XF-16'],
+    ['XF-1 Flat black or Humbrol 33', 'XF-1 / Humbrol 33'],
+  ])('reads the alternatives of %j', (text, expectedCodes) => {
+    expect(parseCodes(text)).toEqual([expectedCodes]);
+  });
+
+  it.each([
+    'XF-1 seat B12',
+    'XF-1 parts A12, B3',
+    'XF-1 23 ml',
+    'XF-1 blades 1 to 4',
+    'XF-1 wings + tail',
+  ])('reads no second code from the usage of %j', text => {
+    expect(parseCodes(text)).toEqual(['XF-1']);
+  });
+
+  it.each(['XF-1, XF-2, X-11', 'XF-1 XF-2 X-11', 'XF-1 tyres; XF-2 bands; X-11 struts'])(
+    'splits the enumeration %j into lines',
+    text => {
+      expect(parseCodes(text)).toEqual(['XF-1', 'XF-2', 'X-11']);
+    },
+  );
+});
+
+describe('labels', () => {
+  it.each(['A: 33', 'A = 33', '(A) 33', 'C) 33', 'C - 33', '1. 33', '2) 33', '- 33', 'Ⓐ 33'])(
+    'ignores the label of %j',
+    text => {
+      expect(parseCodes(text)).toEqual(['33']);
+    },
+  );
+
+  it('reads a leading C as a label when other lines have labels', () => {
+    expect(parseCodes('B 9 Anthrazit\nC 91 Eisen')).toEqual(['9', '91']);
+  });
+});
+
+describe('mixes', () => {
+  it.each([
+    ['XF-2 70% + XF-19 30% underside', [70, 30]],
+    ['70 % XF-2 + 30 % XF-19', [70, 30]],
+    ['XF-2 (70%) + XF-19 (30%)', [70, 30]],
+    ['XF-2:7+XF-19:3', [7, 3]],
+    ['XF-2 + XF-19 (7:3)', [7, 3]],
+    ['XF-2 : XF-19 = 7 : 3', [7, 3]],
+    ['7 parts XF-2 + 3 parts XF-19', [7, 3]],
+    ['XF-2 + XF-19', [null, null]],
+  ])('reads the components of %j', (text, [firstAmount, secondAmount]) => {
+    expect(parseComponents(text)).toMatchObject([
+      { codes: [{ code: 'XF-2' }], amount: firstAmount },
+      { codes: [{ code: 'XF-19' }], amount: secondAmount },
+    ]);
+  });
+
+  it('reads a Revell mix whose codes follow the color names', () => {
+    expect(parseCodes('B 75% Weiß, matt 5 + 25% Grau, matt 57')).toEqual(['5 + 57']);
+  });
+
+  it('reads alternatives within a mix', () => {
+    expect(parseCodes('H1/C1 80% + H2/C2 20%')).toEqual(['H1 / C1 + H2 / C2']);
+  });
+});
+
+describe('standards', () => {
+  it.each([
+    ['RLM 02 wheel wells', 'RLM 02'],
+    ['H70 C60 RLM02 GRAY', 'RLM 02'],
+    ['F.S. 36118', 'FS 36118'],
+    ['ral-7028', 'RAL 7028'],
+    ['BS381C:637', 'BS 637'],
+  ])('normalizes the standard of %j', (text, expectedStandard) => {
+    expect(parseComponents(text)).toMatchObject([{ standard: expectedStandard }]);
+  });
+});
+
+describe('headings', () => {
+  it('applies a brand heading to the lines below it', () => {
+    const lines = parseKitInstructions('Humbrol paints:\n33\n\nRevell\n9', BRAND_NAMES);
+
+    expect(lines.map(line => line.brandName)).toEqual(['Humbrol', 'Revell']);
+  });
+
+  it('applies the brands of a table header to its columns', () => {
+    const table =
+      'Mr.Hobby\tVallejo\tModel Master\tTamiya\tHumbrol\nFlat black\t33 H12\t950\t---\tXF1\t33';
+
+    expect(parseCodes(table)).toEqual(['C33 / H12 / Vallejo 950 / XF1 / Humbrol 33']);
+  });
+});
+
+describe('text', () => {
+  it('splits the text around the codes into segments', () => {
+    expect(parseComponents('A: H12 / C33 flat black - propeller')).toMatchObject([
+      { textSegments: ['flat black', 'propeller'] },
+    ]);
+  });
+
+  it('keeps a line that has no code', () => {
+    expect(parseComponents('Dark sea grey')).toMatchObject([
+      { codes: [], textSegments: ['Dark sea grey'] },
+    ]);
+  });
+
+  it('returns at least one component for each line of arbitrary input', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'grapheme' }), text =>
+        parseKitInstructions(text, BRAND_NAMES).every(line => line.components.length > 0),
+      ),
+      { seed: 1 },
+    );
+  });
+});
