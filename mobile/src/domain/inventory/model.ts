@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './fields';
 import { paintRequirementSchema } from './paintRequirement';
+import { shopSchema } from '../shops/shop';
 
 export const MAX_MODEL_NAME_LENGTH = 100;
 export const MODEL_STATUSES = ['planned', 'building', 'finished', 'disposed'] as const;
@@ -14,11 +15,14 @@ export const modelFieldsSchema = z.object({
   kitNumber: z.string().nullable(),
   scaleDenominator: z.int().positive().nullable(),
   status: z.enum(MODEL_STATUSES),
-  shopId: idSchema.nullable(),
+  /** A copy of the directory entry, which is shown once the shop has left the directory. */
+  shop: shopSchema.nullable(),
   /** Free text for a kit that came from no listed shop. */
   purchaseSource: z.string().nullable(),
   purchaseDate: z.iso.date().nullable(),
   price: z.number().nonnegative().nullable(),
+  /** A code or symbol as the user typed it, such as EUR or £. */
+  currency: z.string().nullable(),
   coverAttachmentId: idSchema.nullable(),
 });
 export type ModelFields = z.infer<typeof modelFieldsSchema>;
@@ -39,9 +43,10 @@ export const DEFAULT_MODEL_FIELDS: Omit<ModelFields, 'name'> = {
   kitNumber: null,
   scaleDenominator: null,
   status: 'planned',
-  shopId: null,
+  shop: null,
   purchaseSource: null,
   purchaseDate: null,
   price: null,
+  currency: null,
   coverAttachmentId: null,
 };

@@ -2,21 +2,45 @@ import { z } from 'zod';
 
 import { idSchema } from './fields';
 
-const requirementTargetSchema = z.discriminatedUnion('kind', [
-  /** Any one of paintIds satisfies the requirement; the first is preferred. */
-  z.object({ kind: z.literal('paint'), paintIds: z.array(idSchema).min(1) }),
-  z.object({
-    kind: z.literal('mix'),
-    components: z.array(z.object({ paintId: idSchema, parts: z.number().positive() })).min(2),
-  }),
-  z.object({ kind: z.literal('standard'), standard: z.string().min(1) }),
-]);
+export const MAX_USAGE_LENGTH = 200;
+
+const requirementComponentSchema = z.object({
+  /** Alternatives in order of preference. When empty, any paint with standard is accepted. */
+  paintIds: z.array(idSchema),
+  standard: z.string().nullable(),
+  /** The component's share of a mix. */
+  parts: z.int().positive(),
+  substitutePaintId: idSchema.nullable(),
+});
+export type RequirementComponent = z.infer<typeof requirementComponentSchema>;
 
 export const paintRequirementSchema = z.object({
   id: idSchema,
-  usage: z.string().nullable(),
-  target: requirementTargetSchema,
-  /** The accepted substitute's paint id, keyed by the paint id or standard that it replaces. */
-  substitutes: z.record(z.string(), idSchema),
+  usage: z.string().max(MAX_USAGE_LENGTH).nullable(),
+  /** More than one component is a mix. */
+  components: z.array(requirementComponentSchema).min(1),
 });
 export type PaintRequirement = z.infer<typeof paintRequirementSchema>;
+
+export function createComponent(fields: Partial<RequirementComponent>): RequirementComponent {
+  return { paintIds: [], standard: null, parts: 1, substitutePaintId: null, ...fields };
+}
+
+/** Identifies the color that component asks for: its preferred paint id, or else its standard. */
+export function getComponentKey(component: RequirementComponent): string {
+  return component.paintIds[0] ?? component.standard ?? '';
+}
+
+/** Sets the substitute in every requirement that uses the color, including mixes. */
+export function setSubstitute(
+  requirements: readonly PaintRequirement[],
+  componentKey: string,
+  substitutePaintId: string | null,
+): PaintRequirement[] {
+  return requirements.map(requirement => ({
+    ...requirement,
+    components: requirement.components.map(component =>
+      getComponentKey(component) === componentKey ? { ...component, substitutePaintId } : component,
+    ),
+  }));
+}

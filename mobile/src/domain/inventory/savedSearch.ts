@@ -5,12 +5,15 @@ import type { Inventory } from './inventory';
 import { MODEL_STATUSES } from './model';
 import { omitRecord } from './records';
 
+export const MAX_SEARCH_NAME_LENGTH = 60;
+
 export const savedSearchSchema = z.object({
   id: idSchema,
-  name: z.string().min(1),
+  name: z.string().min(1).max(MAX_SEARCH_NAME_LENGTH),
   query: z.string(),
   statuses: z.array(z.enum(MODEL_STATUSES)),
   shopId: idSchema.nullable(),
+  isReadyOnly: z.boolean(),
 });
 export type SavedSearch = z.infer<typeof savedSearchSchema>;
 

@@ -1,0 +1,30 @@
+import { indexModelsByPaint } from './paintUsage';
+import { buildCatalog } from '../../../test/buildCatalog';
+import { buildModel } from '../../../test/buildInventory';
+import { buildPaint } from '../../../test/buildPaint';
+import { buildRequirement } from '../../../test/buildRequirement';
+
+const gray = buildPaint({ id: 'gray', standards: ['RLM 02'] });
+const largeGray = buildPaint({ id: 'large-gray', variantGroupId: 'gray' });
+const white = buildPaint({ id: 'white' });
+const catalog = buildCatalog([gray, largeGray, white]);
+
+describe('indexModelsByPaint', () => {
+  it.each([
+    ['another variant', [buildRequirement(largeGray)]],
+    ['an alternative', [buildRequirement({ paintIds: ['white', 'gray'] })]],
+    ['a standard', [buildRequirement({ standard: 'RLM 02' })]],
+    ['a substitute', [buildRequirement({ paintIds: ['white'], substitutePaintId: 'gray' })]],
+    ['two requirements', [buildRequirement(gray), buildRequirement(white, gray)]],
+  ])('returns a model once when it uses the paint through %s', (_, requirements) => {
+    const model = buildModel({ requirements });
+
+    expect(indexModelsByPaint([model], catalog.getPaint)(gray)).toEqual([model]);
+  });
+
+  it('omits a model that does not use the paint', () => {
+    const model = buildModel({ requirements: [buildRequirement(white)] });
+
+    expect(indexModelsByPaint([model], catalog.getPaint)(gray)).toEqual([]);
+  });
+});

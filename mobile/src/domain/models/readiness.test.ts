@@ -1,0 +1,111 @@
+import { getMissingPaints, getPaintsInUse, getReadiness } from './readiness';
+import { buildBrand, buildPaint } from '../../../test/buildPaint';
+import { buildRequirement, buildStashIndex } from '../../../test/buildRequirement';
+
+const vallejo = buildBrand({ id: 'vallejo', popularityRank: 0 });
+const hataka = buildBrand({ id: 'hataka', popularityRank: 9 });
+const black = buildPaint({ id: 'black' });
+const largeBlack = buildPaint({ id: 'large-black', variantGroupId: 'black' });
+const white = buildPaint({ id: 'white' });
+const gray = buildPaint({ id: 'gray' });
+const vallejoRlm02 = buildPaint({ id: 'vallejo-rlm-02', brand: vallejo, standards: ['RLM 02'] });
+const hatakaRlm02 = buildPaint({ id: 'hataka-rlm-02', brand: hataka, standards: ['RLM 02'] });
+const hatakaBlue = buildPaint({ id: 'hataka-blue', brand: hataka });
+const PAINTS = [black, largeBlack, white, gray, vallejoRlm02, hatakaRlm02, hatakaBlue];
+
+function getMissingIds(requirements, inventory) {
+  const readiness = getReadiness(requirements, buildStashIndex(PAINTS, inventory));
+  return getMissingPaints(readiness).map(paint => paint.id);
+}
+
+describe('single paints', () => {
+  it('reports the required paints that are not owned', () => {
+    const requirements = [black, white, gray].map(paint => buildRequirement(paint));
+
+    expect(getMissingIds(requirements, { owned: [white] })).toEqual(['black', 'gray']);
+  });
+
+  it('counts another variant of a paint as owned', () => {
+    expect(getMissingIds([buildRequirement(black)], { owned: [largeBlack] })).toEqual([]);
+  });
+
+  it('counts a paint that is absent from the catalog as missing', () => {
+    const requirements = [buildRequirement({ paintIds: ['unknown'] })];
+
+    expect(getReadiness(requirements, buildStashIndex(PAINTS)).missingComponents).toHaveLength(1);
+  });
+});
+
+describe('alternatives', () => {
+  const requirements = [buildRequirement({ paintIds: ['black', 'gray'] })];
+
+  it('accepts any owned alternative', () => {
+    expect(getMissingIds(requirements, { owned: [gray] })).toEqual([]);
+  });
+
+  it('reports only the first alternative', () => {
+    expect(getMissingIds(requirements, {})).toEqual(['black']);
+  });
+
+  it('reports the alternative that is already on To-buy', () => {
+    expect(getMissingIds(requirements, { toBuy: [gray] })).toEqual(['gray']);
+  });
+});
+
+describe('mixes', () => {
+  it('requires every component', () => {
+    expect(getMissingIds([buildRequirement(white, gray)], { owned: [white] })).toEqual(['gray']);
+  });
+
+  it('counts a paint once when it is also required alone', () => {
+    const requirements = [buildRequirement(white), buildRequirement(white, gray)];
+
+    expect(getMissingIds(requirements, {})).toEqual(['white', 'gray']);
+  });
+});
+
+describe('standards', () => {
+  const requirements = [buildRequirement({ standard: 'RLM 02' })];
+
+  it('accepts any owned paint with the standard', () => {
+    expect(getMissingIds(requirements, { owned: [hatakaRlm02] })).toEqual([]);
+  });
+
+  it('reports the paint of the most popular brand for an empty stash', () => {
+    expect(getMissingIds(requirements, {})).toEqual(['vallejo-rlm-02']);
+  });
+
+  it('reports the paint of the type with the most owned paints', () => {
+    expect(getMissingIds(requirements, { owned: [hatakaBlue] })).toEqual(['hataka-rlm-02']);
+  });
+
+  it('does not replace a named paint by an owned paint with its standard', () => {
+    const namedPaint = buildRequirement({ paintIds: ['gray'], standard: 'RLM 02' });
+
+    expect(getMissingIds([namedPaint], { owned: [hatakaRlm02] })).toEqual(['gray']);
+  });
+});
+
+describe('substitutes', () => {
+  const requirements = [buildRequirement({ paintIds: ['black'], substitutePaintId: 'gray' })];
+
+  it('accepts an owned substitute', () => {
+    expect(getMissingIds(requirements, { owned: [gray] })).toEqual([]);
+  });
+
+  it('reports the paint again when the substitute is no longer owned', () => {
+    expect(getMissingIds(requirements, {})).toEqual(['black']);
+  });
+
+  it('lists the substitute as the paint in use', () => {
+    const readiness = getReadiness(requirements, buildStashIndex(PAINTS, { owned: [gray] }));
+
+    expect(getPaintsInUse(readiness)).toMatchObject([{ id: 'gray' }]);
+  });
+
+  it('prefers the required paint to its substitute once both are owned', () => {
+    const readiness = getReadiness(requirements, buildStashIndex(PAINTS, { owned: [gray, black] }));
+
+    expect(getPaintsInUse(readiness)).toMatchObject([{ id: 'black' }]);
+  });
+});

@@ -1,0 +1,64 @@
+import { countBy, memoize, once } from 'es-toolkit';
+
+import type { Catalog } from '../catalog/catalog';
+import type { Paint } from '../catalog/paint';
+import { compareTiedPaints } from '../color/paintMatch';
+
+export type PaintLookup = (paintId: string) => Paint | undefined;
+
+interface StashSources {
+  catalog: Catalog;
+  /** Resolves custom paints as well as catalog paints. */
+  getPaint: PaintLookup;
+  stashPaints: readonly Paint[];
+  toBuyPaints: readonly Paint[];
+}
+
+/** The ownership queries that requirements need. Any size or release of a paint counts as it. */
+export interface StashIndex {
+  stashPaints: readonly Paint[];
+  getPaint: PaintLookup;
+  isOwned(paint: Paint): boolean;
+  isOnToBuy(paint: Paint): boolean;
+  getOwnedWithStandard(standard: string): Paint[];
+  /** An owned paint with standard, or else the most suitable one to buy. */
+  selectPaintForStandard(standard: string): Paint | undefined;
+  getStandardHex(standard: string): string | null;
+}
+
+export function createStashIndex(sources: StashSources): StashIndex {
+  const { catalog, getPaint, stashPaints, toBuyPaints } = sources;
+  const ownedGroupIds = new Set(stashPaints.map(paint => paint.variantGroupId));
+  const toBuyGroupIds = new Set(toBuyPaints.map(paint => paint.variantGroupId));
+  const getOwnedCountByTypeId = once(() => countBy(stashPaints, paint => paint.type?.id ?? ''));
+
+  const isOwned = (paint: Paint): boolean => ownedGroupIds.has(paint.variantGroupId);
+  const isOnToBuy = (paint: Paint): boolean => toBuyGroupIds.has(paint.variantGroupId);
+  const countOwnedOfType = (paint: Paint): number =>
+    getOwnedCountByTypeId()[paint.type?.id ?? ''] ?? 0;
+
+  function selectPaintForStandard(standard: string): Paint | undefined {
+    const paints = catalog.getPaintsWithStandard(standard);
+    return (
+      paints.find(isOwned) ??
+      paints.find(isOnToBuy) ??
+      [...paints].sort(
+        (first, second) =>
+          Number(first.isDiscontinued) - Number(second.isDiscontinued) ||
+          countOwnedOfType(second) - countOwnedOfType(first) ||
+          compareTiedPaints(first, second, 'opaque'),
+      )[0]
+    );
+  }
+
+  return {
+    stashPaints,
+    getPaint,
+    isOwned,
+    isOnToBuy,
+    getOwnedWithStandard: standard => catalog.getPaintsWithStandard(standard).filter(isOwned),
+    selectPaintForStandard: memoize(selectPaintForStandard),
+    getStandardHex: standard =>
+      catalog.standards.find(({ code }) => code === standard)?.hex ?? null,
+  };
+}

@@ -1,0 +1,48 @@
+import { getReadiness, isActiveModel } from './readiness';
+import type { StashIndex } from './stashIndex';
+import type { Paint } from '../catalog/paint';
+import type { Model } from '../inventory/model';
+
+export interface PurchaseSuggestion {
+  paint: Paint;
+  /** The planned and building models that lack paint. */
+  models: Model[];
+  /** The entries of models that lack nothing else, apart from paints already on To-buy. */
+  completedModels: Model[];
+  /** The sum over models of paint's share of their missing paints. */
+  completionScore: number;
+}
+
+/** Ranks the missing paints that are not on To-buy by the number of models that they complete. */
+export function suggestPurchases(
+  models: readonly Model[],
+  stash: StashIndex,
+  maxResultCount: number,
+): PurchaseSuggestion[] {
+  const suggestionByGroupId = new Map<string, PurchaseSuggestion>();
+
+  for (const model of models.filter(isActiveModel)) {
+    const unlistedComponents = getReadiness(model.requirements, stash).missingComponents.filter(
+      ({ paint }) => !paint || !stash.isOnToBuy(paint),
+    );
+    for (const { paint } of unlistedComponents) {
+      if (!paint) continue;
+      let suggestion = suggestionByGroupId.get(paint.variantGroupId);
+      if (!suggestion) {
+        suggestion = { paint, models: [], completedModels: [], completionScore: 0 };
+        suggestionByGroupId.set(paint.variantGroupId, suggestion);
+      }
+      suggestion.models.push(model);
+      suggestion.completionScore += 1 / unlistedComponents.length;
+      if (unlistedComponents.length === 1) suggestion.completedModels.push(model);
+    }
+  }
+
+  return Array.from(suggestionByGroupId.values())
+    .sort(
+      (first, second) =>
+        second.completedModels.length - first.completedModels.length ||
+        second.completionScore - first.completionScore,
+    )
+    .slice(0, maxResultCount);
+}
