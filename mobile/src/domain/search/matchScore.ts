@@ -1,0 +1,20 @@
+/** How well one query word matches one paint. A word that does not match scores 0. */
+export const MATCH_SCORE = {
+  /** The start of a word of the brand or the type. */
+  typePrefix: 1,
+  attribute: 2,
+  /** The start of a code, a standard or a word of the name. */
+  prefix: 3,
+  typeWord: 4,
+  /** The number of a code, such as 1 in XF-1. */
+  codeNumber: 5,
+  nameWord: 6,
+  brandWord: 7,
+  standard: 8,
+  codeAlias: 9,
+  code: 10,
+} as const;
+
+/** A posting is `(index << SCORE_BIT_COUNT) | score`, where index refers to a paint or a type. */
+export const SCORE_BIT_COUNT = 4;
+export const SCORE_MASK = (1 << SCORE_BIT_COUNT) - 1;

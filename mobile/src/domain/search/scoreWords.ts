@@ -1,0 +1,83 @@
+import { MATCH_SCORE, SCORE_BIT_COUNT, SCORE_MASK } from './matchScore';
+import { removeLeadingZeros, US_SPELLING_BY_UK_SPELLING } from './normalize';
+import type { WordScores } from './relevance';
+import type { SearchIndex } from './searchIndex';
+import { findPostingRange } from './termTable';
+import type { TermTable } from './termTable';
+
+/** `A.MIG-0618` has the most parts of any common code. */
+const MAX_JOINED_WORD_COUNT = 4;
+const MIN_ATTRIBUTE_PREFIX_LENGTH = 3;
+const TRAILING_ZERO_PATTERN = /\D0$/;
+
+function raisePaintScores(scores: Uint8Array, table: TermTable, term: string, prefixScore: number): void {
+  const { postings } = table;
+  const { start, wholeEnd, prefixEnd } = findPostingRange(table, term);
+  for (let offset = start; offset < prefixEnd; offset++) {
+    const posting = postings[offset]!;
+    const paintIndex = posting >> SCORE_BIT_COUNT;
+    const score = offset < wholeEnd ? posting & SCORE_MASK : prefixScore;
+    if (scores[paintIndex]! < score) scores[paintIndex] = score;
+  }
+}
+
+function fillTypeScores(scores: Uint8Array, index: SearchIndex, terms: readonly string[]): void {
+  const { typeTerms, typeRunStarts } = index;
+  for (const term of terms) {
+    const { start, wholeEnd, prefixEnd } = findPostingRange(typeTerms, term);
+    for (let offset = start; offset < prefixEnd; offset++) {
+      const posting = typeTerms.postings[offset]!;
+      const runIndex = posting >> SCORE_BIT_COUNT;
+      const runStart = typeRunStarts[runIndex]!;
+      const score = offset < wholeEnd ? posting & SCORE_MASK : MATCH_SCORE.typePrefix;
+      if (scores[runStart]! < score) scores.fill(score, runStart, typeRunStarts[runIndex + 1]);
+    }
+  }
+}
+
+/** Returns, for each paint, the score of the best match among terms. */
+function scoreTerms(index: SearchIndex, terms: readonly string[]): Uint8Array {
+  const scores = new Uint8Array(index.baseRelevances.length);
+  // Types come first, because they overwrite whole runs of paints.
+  fillTypeScores(scores, index, terms);
+  for (const term of terms) {
+    raisePaintScores(scores, index.paintTerms, term, MATCH_SCORE.prefix);
+    if (term.length >= MIN_ATTRIBUTE_PREFIX_LENGTH) {
+      raisePaintScores(scores, index.attributeTerms, term, MATCH_SCORE.attribute);
+    }
+  }
+  return scores;
+}
+
+/** A half-typed `gre` is on its way to `gray`, and `rlm0` to any term that starts with `rlm`. */
+function expandPartialTerm(term: string): string[] {
+  if (TRAILING_ZERO_PATTERN.test(term)) return [term, term.slice(0, -1)];
+  const usSpellings = Object.entries(US_SPELLING_BY_UK_SPELLING)
+    .filter(([ukSpelling, usSpelling]) => ukSpelling.startsWith(term) && !usSpelling.startsWith(term))
+    // Without its last letter, the spelling scores as the prefix match that it is.
+    .map(([, usSpelling]) => usSpelling.slice(0, -1));
+  return [term, ...usSpellings];
+}
+
+/** The word itself and the word joined with its neighbors, since a code may be typed with spaces. */
+function getTermsOfWord(words: readonly string[], wordIndex: number): string[] {
+  const terms: string[] = [];
+  for (let start = Math.max(0, wordIndex + 1 - MAX_JOINED_WORD_COUNT); start <= wordIndex; start++) {
+    const maxEnd = Math.min(words.length, start + MAX_JOINED_WORD_COUNT);
+    for (let end = wordIndex + 1; end <= maxEnd; end++) {
+      terms.push(removeLeadingZeros(words.slice(start, end).join('')));
+    }
+  }
+  return terms.flatMap(expandPartialTerm);
+}
+
+/** correctionsByWord[i] holds other spellings that count as a match for words[i]. */
+export function scoreWords(
+  index: SearchIndex,
+  words: readonly string[],
+  correctionsByWord: readonly (readonly string[])[] = [],
+): WordScores {
+  return words.map((_, wordIndex) =>
+    scoreTerms(index, getTermsOfWord(words, wordIndex).concat(correctionsByWord[wordIndex] ?? [])),
+  );
+}

@@ -1,0 +1,81 @@
+import type { Paint } from '../catalog/paint';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
+import { extractPaintTerms, extractTypeTerms } from './extractTerms';
+import type { ScoreByTerm } from './extractTerms';
+import { MATCH_SCORE, SCORE_BIT_COUNT } from './matchScore';
+import { splitWords } from './normalize';
+import { getBaseRelevance } from './relevance';
+import { addPosting, buildTermTable } from './termTable';
+import type { PostingsByTerm, TermTable } from './termTable';
+
+/** A JSON value that indexes an array of paints. */
+export interface SearchIndex {
+  /** Names, codes and standards. A posting refers to a paint. */
+  paintTerms: TermTable;
+  /** Binders and finishes. A posting refers to a paint. */
+  attributeTerms: TermTable;
+  /** Brands and types. A posting refers to a run of consecutive paints of one type. */
+  typeTerms: TermTable;
+  /** The paint index at which each run starts, followed by the paint count. */
+  typeRunStarts: readonly number[];
+  nameWordCounts: readonly number[];
+  baseRelevances: readonly number[];
+}
+
+const PAINT_COUNT_PER_STEP = 50;
+const SEARCHABLE_ATTRIBUTE_PATTERN = /^(?:binder|finish)\.(\w+)$/;
+
+function addPostings(postingsByTerm: PostingsByTerm, scoreByTerm: ScoreByTerm, index: number): void {
+  scoreByTerm.forEach((score, term) =>
+    addPosting(postingsByTerm, term, (index << SCORE_BIT_COUNT) | score),
+  );
+}
+
+function extractAttributeTerms(paint: Paint): ScoreByTerm {
+  const terms = paint.attributeKeys.flatMap(key => SEARCHABLE_ATTRIBUTE_PATTERN.exec(key)?.[1] ?? []);
+  return new Map(terms.map(term => [term, MATCH_SCORE.attribute]));
+}
+
+function* forEachPaint(
+  paints: readonly Paint[],
+  progress: number,
+  visitPaint: (paint: Paint, paintIndex: number) => void,
+): SlicedTask<void> {
+  for (let paintIndex = 0; paintIndex < paints.length; paintIndex++) {
+    visitPaint(paints[paintIndex]!, paintIndex);
+    if (paintIndex % PAINT_COUNT_PER_STEP === 0) yield progress;
+  }
+}
+
+export function* buildSearchIndex(paints: readonly Paint[]): SlicedTask<SearchIndex> {
+  const wordsOfNames: string[][] = [];
+  const vocabulary = new Set<string>();
+  yield* forEachPaint(paints, 0, paint => {
+    const words = splitWords(paint.name);
+    wordsOfNames.push(words);
+    words.forEach(word => vocabulary.add(word));
+  });
+
+  const paintPostings: PostingsByTerm = new Map();
+  const attributePostings: PostingsByTerm = new Map();
+  const typePostings: PostingsByTerm = new Map();
+  const typeRunStarts: number[] = [];
+  yield* forEachPaint(paints, 0.2, (paint, paintIndex) => {
+    const previousPaint = paints[paintIndex - 1];
+    if (paint.brand !== previousPaint?.brand || paint.type !== previousPaint.type) {
+      addPostings(typePostings, extractTypeTerms(paint), typeRunStarts.length);
+      typeRunStarts.push(paintIndex);
+    }
+    addPostings(paintPostings, extractPaintTerms(paint, wordsOfNames[paintIndex]!, vocabulary), paintIndex);
+    addPostings(attributePostings, extractAttributeTerms(paint), paintIndex);
+  });
+
+  return {
+    paintTerms: yield* buildTermTable(paintPostings, 0.8),
+    attributeTerms: yield* buildTermTable(attributePostings, 1),
+    typeTerms: yield* buildTermTable(typePostings, 1),
+    typeRunStarts: [...typeRunStarts, paints.length],
+    nameWordCounts: wordsOfNames.map(words => words.length),
+    baseRelevances: paints.map(getBaseRelevance),
+  };
+}

@@ -1,0 +1,73 @@
+import { groupBy } from 'es-toolkit';
+
+/**
+ * An inverted index. The postings of terms[i] are postings[offsets[i]] up to postings[offsets[i + 1]].
+ * terms is sorted, so the postings of all terms with one prefix are contiguous too.
+ */
+export interface TermTable {
+  terms: readonly string[];
+  offsets: readonly number[];
+  postings: readonly number[];
+}
+
+export type PostingsByTerm = Map<string, number[]>;
+
+/** Offsets into postings: start to wholeEnd for the term, and on to prefixEnd for longer terms. */
+export interface PostingRange {
+  start: number;
+  wholeEnd: number;
+  prefixEnd: number;
+}
+
+const HIGHEST_CHARACTER = '\uffff';
+
+export function addPosting(postingsByTerm: PostingsByTerm, term: string, posting: number): void {
+  const postings = postingsByTerm.get(term);
+  if (postings) postings.push(posting);
+  else postingsByTerm.set(term, [posting]);
+}
+
+/** Sorts the terms in buckets and yields progress after each, so that no step blocks for long. */
+export function* buildTermTable(
+  postingsByTerm: PostingsByTerm,
+  progress: number,
+): Generator<number, TermTable, void> {
+  const terms: string[] = [];
+  const offsets = [0];
+  const postings: number[] = [];
+  const termsByBucket = groupBy(Array.from(postingsByTerm.keys()), term => term.slice(0, 2));
+  for (const bucket of Object.keys(termsByBucket).sort()) {
+    for (const term of termsByBucket[bucket]!.sort()) {
+      terms.push(term);
+      postingsByTerm.get(term)!.forEach(posting => postings.push(posting));
+      offsets.push(postings.length);
+    }
+    yield progress;
+  }
+  return { terms, offsets, postings };
+}
+
+/** Returns the index of the first term that is not less than text. */
+function findLowerBound(terms: readonly string[], text: string): number {
+  let low = 0;
+  let high = terms.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (terms[middle]! < text) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function hasTermWithPrefix({ terms }: TermTable, prefix: string): boolean {
+  return terms[findLowerBound(terms, prefix)]?.startsWith(prefix) ?? false;
+}
+
+export function findPostingRange({ terms, offsets }: TermTable, term: string): PostingRange {
+  const firstIndex = findLowerBound(terms, term);
+  return {
+    start: offsets[firstIndex]!,
+    wholeEnd: offsets[terms[firstIndex] === term ? firstIndex + 1 : firstIndex]!,
+    prefixEnd: offsets[findLowerBound(terms, term + HIGHEST_CHARACTER)]!,
+  };
+}
