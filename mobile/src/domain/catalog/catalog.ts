@@ -1,4 +1,4 @@
-import { groupBy, once, range, sum } from 'es-toolkit';
+import { groupBy, once, range, uniq } from 'es-toolkit';
 
 import type { CatalogData, ColorStandard } from './catalogData';
 import type { Brand, Paint, PaintType } from './paint';
@@ -14,7 +14,7 @@ export interface IndexRange {
 
 /**
  * The immutable catalog. Paints and look-up tables are built on first use, and one paint is always
- * the same object. Only getPaint and getVariants return a paint that the server removed.
+ * the same object.
  */
 export interface Catalog {
   paintCount: number;
@@ -77,8 +77,7 @@ function computeTypeRanges({ metadata, typePaintCounts }: CatalogData): Map<stri
 
 export function createCatalog(data: CatalogData): Catalog {
   const { metadata, table } = data;
-  const paintCount = sum(data.typePaintCounts);
-  const listedRows = table.rows.slice(0, paintCount);
+  const paintCount = table.rows.length;
   const rangeByTypeId = computeTypeRanges(data);
   const types = metadata.types.filter(type => rangeByTypeId.has(type.id));
   const typesByBrandId = groupBy(types, type => type.brandId);
@@ -86,14 +85,14 @@ export function createCatalog(data: CatalogData): Catalog {
   const typeById = new Map(metadata.types.map(type => [type.id, type]));
   const paintCache = new Array<Paint | undefined>(table.rows.length).fill(undefined);
 
-  const getIndexesByStandard = once(() => groupRowIndexes(listedRows, COLUMN.standards));
-  const getIndexesByBarcode = once(() => groupRowIndexes(listedRows, COLUMN.barcodes));
+  const getIndexesByStandard = once(() => groupRowIndexes(table.rows, COLUMN.standards));
+  const getIndexesByBarcode = once(() => groupRowIndexes(table.rows, COLUMN.barcodes));
   const getIndexesByGroupId = once(() => groupRowIndexes(table.rows, COLUMN.variantGroupId));
   const getIndexById = once(() => {
     const indexById = new Map<string, number>();
     table.rows.forEach((row, rowIndex) => indexById.set(row[COLUMN.id], rowIndex));
     for (const { id, replacementId } of data.removals) {
-      const replacementIndex = indexById.get(replacementId ?? id);
+      const replacementIndex = indexById.get(replacementId);
       if (replacementIndex !== undefined) indexById.set(id, replacementIndex);
     }
     return indexById;
@@ -137,15 +136,10 @@ export function createCatalog(data: CatalogData): Catalog {
   }
 
   function getVariants(paint: Paint): Paint[] {
-    const { variantGroupId } = paint;
-    // The row whose id equals variantGroupId stores no group id, so it is looked up by id.
-    const otherIds = (getIndexesByGroupId().get(variantGroupId) ?? []).map(
-      paintIndex => getPaintAt(paintIndex).id,
-    );
-    const variants = [variantGroupId, ...otherIds]
-      .flatMap(paintId => getPaint(paintId) ?? [])
-      .filter(variant => variant.variantGroupId === variantGroupId);
-    return variants.length > 0 ? Array.from(new Set(variants)) : [paint];
+    // The default variant, whose id is the variantGroupId, stores no group id in its row.
+    const defaultVariant = getPaint(paint.variantGroupId) ?? paint;
+    const otherVariants = (getIndexesByGroupId().get(paint.variantGroupId) ?? []).map(getPaintAt);
+    return uniq([defaultVariant, ...otherVariants]);
   }
 
   function getAttributeLabel(attributeKey: string, language: string): string {

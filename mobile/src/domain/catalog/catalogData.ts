@@ -1,4 +1,4 @@
-import { groupBy, partition, sortBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 
 import type { Brand, PaintType } from './paint';
 import { decodePaintTable, encodePaintTable } from './paintTable';
@@ -20,10 +20,10 @@ export interface CatalogMetadata {
   attributeLabels: Readonly<Record<string, Readonly<Record<string, string>>>>;
 }
 
-/** An id that left the catalog. replacementId is the paint's new id if it was renamed. */
+/** An id that left the catalog, and the id that the same paint has now. */
 export interface PaintRemoval {
   id: string;
-  replacementId: string | null;
+  replacementId: string;
 }
 
 export interface CatalogChanges {
@@ -35,9 +35,9 @@ export interface CatalogChanges {
 /** The catalog as one JSON value. */
 export interface CatalogData {
   metadata: CatalogMetadata;
-  /** The listed paints by brand popularity, type and code, followed by the removed paints. */
+  /** Ordered by brand popularity, then type, then code. */
   table: PaintTable;
-  /** The number of listed paints for each element of metadata.types. */
+  /** The number of paints for each element of metadata.types. */
   typePaintCounts: readonly number[];
   removals: readonly PaintRemoval[];
 }
@@ -58,40 +58,33 @@ function mergeById<Item extends { id: string }>(
   return Array.from(newItemById.values()).concat(oldItems.filter(({ id }) => !newItemById.has(id)));
 }
 
-/** Keeps brands and types that the server no longer lists, because removed paints refer to them. */
-function mergeMetadata(oldMetadata: CatalogMetadata, metadata: CatalogMetadata): CatalogMetadata {
-  const brands = sortBy(mergeById(oldMetadata.brands, metadata.brands), ['popularityRank']);
-  const typesByBrandId = groupBy(
-    mergeById(oldMetadata.types, metadata.types),
-    type => type.brandId,
-  );
+function sortMetadata(metadata: CatalogMetadata): CatalogMetadata {
+  const brands = sortBy(metadata.brands, ['popularityRank']);
+  const typesByBrandId = groupBy(metadata.types, type => type.brandId);
   return { ...metadata, brands, types: brands.flatMap(brand => typesByBrandId[brand.id] ?? []) };
 }
 
-/** Applies a download. A removed paint keeps its row, so that it stays in the user's lists. */
+/** Applies a download. Throws if it would lose a paint whose type is not in changes.metadata. */
 export function applyCatalogChanges(data: CatalogData, changes: CatalogChanges): CatalogData {
-  const metadata = mergeMetadata(data.metadata, changes.metadata);
+  const metadata = sortMetadata(changes.metadata);
   const changedIds = new Set(changes.records.map(record => record.id));
-  const unchangedRemovals = data.removals.filter(removal => !changedIds.has(removal.id));
-  const removals = mergeById(unchangedRemovals, changes.removals);
+  const removals = mergeById(data.removals, changes.removals).filter(({ id }) => !changedIds.has(id));
+  const removedIds = new Set(removals.map(removal => removal.id));
+  const keptRecords = decodePaintTable(data.table).filter(({ id }) => !removedIds.has(id));
+  const records = mergeById(keptRecords, changes.records);
 
   const typeIds = new Set(metadata.types.map(type => type.id));
-  const orphan = changes.records.find(record => !typeIds.has(record.typeId));
+  const orphan = records.find(record => !typeIds.has(record.typeId));
   if (orphan) throw new Error(`Paint ${orphan.id} has the unknown typeId ${orphan.typeId}`);
 
-  const removedIds = new Set(removals.map(removal => removal.id));
-  const [removedRecords, listedRecords] = partition(
-    mergeById(decodePaintTable(data.table), changes.records),
-    record => removedIds.has(record.id),
-  );
-  const recordsByTypeId = groupBy(listedRecords, record => record.typeId);
+  const recordsByTypeId = groupBy(records, record => record.typeId);
   const recordGroups = metadata.types.map(type =>
     (recordsByTypeId[type.id] ?? []).sort((first, second) => first.sortIndex - second.sortIndex),
   );
   return {
     metadata,
-    table: encodePaintTable(recordGroups.flat().concat(removedRecords)),
-    typePaintCounts: recordGroups.map(records => records.length),
+    table: encodePaintTable(recordGroups.flat()),
+    typePaintCounts: recordGroups.map(group => group.length),
     removals,
   };
 }

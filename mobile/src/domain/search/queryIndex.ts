@@ -10,10 +10,12 @@ import { findTypoCorrections } from './typos';
 
 export interface IndexMatches {
   /** Most relevant first; equally relevant paints keep the order of the indexed array. */
-  paintIndexes: number[];
+  paintIndexes: readonly number[];
   /** Whether the matches needed the correction of a typing error. */
   isCorrected: boolean;
 }
+
+export const NO_MATCHES: IndexMatches = { paintIndexes: [], isCorrected: false };
 
 const MAX_QUERY_WORD_COUNT = 10;
 const MIN_CORRECTED_WORD_LENGTH = 3;
@@ -81,7 +83,7 @@ function rankWithCorrection(index: SearchIndex, words: string[], scope?: readonl
 /** Finds the paints that match every word of query, among the paint indexes in scope if given. */
 export function queryIndex(index: SearchIndex, query: string, scope?: readonly number[]): IndexMatches {
   const words = splitWords(query).slice(0, MAX_QUERY_WORD_COUNT);
-  if (words.length === 0) return { paintIndexes: [], isCorrected: false };
+  if (words.length === 0) return NO_MATCHES;
   const paintIndexes = rankPaints(index, scoreWords(index, words), scope);
   if (paintIndexes.length > 0) return { paintIndexes, isCorrected: false };
   const correctedIndexes = rankWithCorrection(index, words, scope);

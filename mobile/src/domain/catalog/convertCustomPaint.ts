@@ -1,0 +1,42 @@
+import { convertHexToLab } from '../color/convertColor';
+import type { CustomPaint } from '../inventory/customPaint';
+import { normalizeText } from '../search/normalize';
+import type { Paint } from './paint';
+
+const paintByCustomPaint = new WeakMap<CustomPaint, Paint>();
+
+function buildPaint({ id, brandName, code, name, hex }: CustomPaint): Paint {
+  return {
+    id,
+    brand: {
+      id: `custom/${normalizeText(brandName)}`,
+      name: brandName,
+      aliases: [],
+      popularityRank: Number.MAX_SAFE_INTEGER,
+    },
+    type: null,
+    code,
+    name,
+    hex,
+    lab: hex === null ? null : convertHexToLab(hex),
+    standards: [],
+    binder: null,
+    attributeKeys: [],
+    appearanceCategory: 'opaque',
+    section: 'model',
+    volumeMl: null,
+    variantGroupId: id,
+    isDiscontinued: false,
+    replacementId: null,
+    codeAliases: [],
+    barcodes: [],
+    sortIndex: 0,
+  };
+}
+
+/** Returns the same object for the same customPaint, so that memoized rows do not render again. */
+export function convertCustomPaint(customPaint: CustomPaint): Paint {
+  const paint = paintByCustomPaint.get(customPaint) ?? buildPaint(customPaint);
+  paintByCustomPaint.set(customPaint, paint);
+  return paint;
+}

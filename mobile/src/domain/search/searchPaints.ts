@@ -1,0 +1,114 @@
+import type { Catalog } from '../catalog/catalog';
+import type { Paint } from '../catalog/paint';
+import { normalizeCode } from './normalize';
+import { queryIndex } from './queryIndex';
+import type { IndexMatches } from './queryIndex';
+import { queryPaints, removeNeedlessCorrections } from './queryPaints';
+import { EMPTY_SEARCH_FILTER, matchesFilter } from './searchFilter';
+import type { SearchFilter } from './searchFilter';
+import type { SearchIndex } from './searchIndex';
+
+export interface IndexedCatalog {
+  catalog: Catalog;
+  /** Indexes catalog.getAllPaints(). */
+  index: SearchIndex;
+}
+
+/** The user's paints in the form that a search reads for every match. */
+export interface SearchInventory {
+  customPaints: readonly Paint[];
+  ownedPaintIds: ReadonlySet<string>;
+  /** For the index of each variant of an owned paint, the variant that is owned. */
+  ownedVariantByIndex: ReadonlyMap<number, Paint>;
+}
+
+export interface SearchOptions {
+  maxResultCount: number;
+  filter?: SearchFilter;
+  inventory?: SearchInventory;
+  isStashFirst?: boolean;
+}
+
+export interface SearchResult {
+  /** One paint for each variant group: the owned variant, or else the best match. */
+  paints: Paint[];
+  isCorrected: boolean;
+}
+
+const BARCODE_PATTERN = /^\d{7,13}$/;
+
+const EMPTY_SEARCH_INVENTORY: SearchInventory = {
+  customPaints: [],
+  ownedPaintIds: new Set(),
+  ownedVariantByIndex: new Map(),
+};
+
+export function buildSearchInventory(
+  catalog: Catalog,
+  ownedPaints: readonly Paint[],
+  customPaints: readonly Paint[],
+): SearchInventory {
+  const ownedVariantByIndex = new Map<number, Paint>();
+  for (const ownedPaint of ownedPaints) {
+    for (const variant of catalog.getVariants(ownedPaint)) {
+      const paintIndex = catalog.getPaintIndex(variant.id);
+      if (paintIndex !== undefined) ownedVariantByIndex.set(paintIndex, ownedPaint);
+    }
+  }
+  return { customPaints, ownedPaintIds: new Set(ownedPaints.map(({ id }) => id)), ownedVariantByIndex };
+}
+
+export function queryCatalog(
+  { catalog, index }: IndexedCatalog,
+  query: string,
+  scope?: readonly number[],
+): IndexMatches {
+  const barcodeIndexes = BARCODE_PATTERN.test(normalizeCode(query))
+    ? catalog.getPaintsWithBarcode(query).map(paint => catalog.getPaintIndex(paint.id)!)
+    : [];
+  if (barcodeIndexes.length === 0) return queryIndex(index, query, scope);
+  const paintIndexes = barcodeIndexes.filter(paintIndex => scope?.includes(paintIndex) ?? true);
+  return { paintIndexes, isCorrected: false };
+}
+
+/** Searches the catalog and the custom paints by name, code, brand, type, standard or barcode. */
+export function searchPaints(
+  indexedCatalog: IndexedCatalog,
+  query: string,
+  options: SearchOptions,
+): SearchResult {
+  const { catalog } = indexedCatalog;
+  const { maxResultCount, filter = EMPTY_SEARCH_FILTER, isStashFirst = false } = options;
+  const { customPaints, ownedPaintIds, ownedVariantByIndex } = options.inventory ?? EMPTY_SEARCH_INVENTORY;
+  const [catalogMatches, customMatches] = removeNeedlessCorrections(
+    queryCatalog(indexedCatalog, query),
+    queryPaints(customPaints, query),
+  );
+
+  const paintByGroupId = new Map<string, Paint>();
+  function addPaint(paint: Paint): void {
+    if (!paintByGroupId.has(paint.variantGroupId)) paintByGroupId.set(paint.variantGroupId, paint);
+  }
+  function addMatches(isOwnedRequired: boolean): void {
+    for (const paint of customMatches.paintIndexes.map(index => customPaints[index]!)) {
+      const isOwned = ownedPaintIds.has(paint.id);
+      if ((isOwned || !isOwnedRequired) && matchesFilter(filter, paint, isOwned)) addPaint(paint);
+    }
+    for (const paintIndex of catalogMatches.paintIndexes) {
+      if (paintByGroupId.size >= maxResultCount) return;
+      const ownedVariant = ownedVariantByIndex.get(paintIndex);
+      if (isOwnedRequired && !ownedVariant) continue;
+      // Reading the traits avoids building the many paints that the filter rejects.
+      if (matchesFilter(filter, catalog.getTraitsAt(paintIndex), ownedVariant !== undefined)) {
+        addPaint(ownedVariant ?? catalog.getPaintAt(paintIndex));
+      }
+    }
+  }
+
+  if (isStashFirst || filter.ownership === 'owned') addMatches(true);
+  if (filter.ownership !== 'owned') addMatches(false);
+  return {
+    paints: Array.from(paintByGroupId.values()).slice(0, maxResultCount),
+    isCorrected: catalogMatches.isCorrected || customMatches.isCorrected,
+  };
+}
