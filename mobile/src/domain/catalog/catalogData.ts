@@ -42,6 +42,12 @@ export interface CatalogData {
   removals: readonly PaintRemoval[];
 }
 
+export class UnknownPaintTypeError extends Error {
+  constructor({ id, typeId }: PaintRecord) {
+    super(`paint ${id} has typeId ${typeId}, which is not in the metadata`);
+  }
+}
+
 export const EMPTY_CATALOG_DATA: CatalogData = {
   metadata: { brands: [], types: [], standards: [], standardsNotice: '', attributeLabels: {} },
   table: { typeIds: [], traits: [], rows: [] },
@@ -75,7 +81,7 @@ export function applyCatalogChanges(data: CatalogData, changes: CatalogChanges):
 
   const typeIds = new Set(metadata.types.map(type => type.id));
   const orphan = records.find(record => !typeIds.has(record.typeId));
-  if (orphan) throw new Error(`Paint ${orphan.id} has the unknown typeId ${orphan.typeId}`);
+  if (orphan) throw new UnknownPaintTypeError(orphan);
 
   const recordsByTypeId = groupBy(records, record => record.typeId);
   const recordGroups = metadata.types.map(type =>

@@ -1,3 +1,4 @@
+import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 import { extractPaintTerms, extractTypeTerms } from './extractTerms';
@@ -78,4 +79,14 @@ export function* buildSearchIndex(paints: readonly Paint[]): SlicedTask<SearchIn
     nameWordCounts: wordsOfNames.map(words => words.length),
     baseRelevances: paints.map(getBaseRelevance),
   };
+}
+
+export function* buildCatalogIndex(catalog: Catalog): SlicedTask<SearchIndex> {
+  // getAllPaints would build all paints in one long step.
+  const paints: Paint[] = [];
+  for (const type of catalog.types) {
+    paints.push(...catalog.getPaintsOfType(type.id));
+    yield 0;
+  }
+  return yield* buildSearchIndex(paints);
 }

@@ -1,0 +1,100 @@
+import { delay, Mutex, noop, once } from 'es-toolkit';
+
+import { createCatalogCache, type CachedCatalog } from './catalogCache';
+import { downloadCatalog, type DownloadProgress } from './downloadCatalog';
+import type { FileStore } from '../../adapters/FileStore';
+import { createCatalog, type Catalog } from '../../domain/catalog/catalog';
+import { UnknownPaintTypeError } from '../../domain/catalog/catalogData';
+import { runInTimeSlices } from '../../domain/scheduling/runInTimeSlices';
+import { buildCatalogIndex } from '../../domain/search/searchIndex';
+import type { IndexedCatalog } from '../../domain/search/searchPaints';
+import type { ApiClient } from '../api/apiClient';
+import { getApiFailure, type ApiFailure } from '../api/apiFailure';
+import { createEmitter, type Subscribe } from '../createEmitter';
+
+export interface CatalogStatus {
+  isCacheRead: boolean;
+  /** null until the cache is read or the first download is complete. */
+  catalog: Catalog | null;
+  /** Lags behind catalog while its index is read or built. */
+  indexedCatalog: IndexedCatalog | null;
+  progress: DownloadProgress | null;
+  /** Why the last refresh failed; null while one runs and after one succeeded. */
+  failure: ApiFailure | null;
+}
+
+export interface CatalogService {
+  /** Reads the cache on the first call, then downloads the changes. Never rejects. */
+  refreshCatalog(): Promise<void>;
+  onStatusChange: Subscribe<Partial<CatalogStatus>>;
+}
+
+interface Dependencies {
+  apiClient: ApiClient;
+  fileStore: FileStore;
+}
+
+export function createCatalogService({ apiClient, fileStore }: Dependencies): CatalogService {
+  const cache = createCatalogCache(fileStore);
+  const { emit: updateStatus, subscribe } = createEmitter<Partial<CatalogStatus>>();
+  const refreshMutex = new Mutex();
+  let current: CachedCatalog | null = null;
+  let indexing = new AbortController();
+
+  async function loadSearchIndex(catalog: Catalog, updatedAt: string | null, signal: AbortSignal): Promise<void> {
+    // Lets the first screen render before the index is parsed.
+    await delay(0);
+    const cached = await cache.readSearchIndex();
+    const isCached = cached?.updatedAt === updatedAt;
+    const index = isCached ? cached.index : await runInTimeSlices(buildCatalogIndex(catalog), { signal });
+    if (index === null || signal.aborted) return;
+    updateStatus({ indexedCatalog: { catalog, index } });
+    // After a failed write, the next launch builds the index again.
+    if (!isCached) await cache.writeSearchIndex({ updatedAt, index }).catch(noop);
+  }
+
+  function publishCatalog(cachedCatalog: CachedCatalog): void {
+    current = cachedCatalog;
+    const catalog = createCatalog(cachedCatalog.data);
+    updateStatus({ catalog });
+    indexing.abort();
+    indexing = new AbortController();
+    void loadSearchIndex(catalog, cachedCatalog.updatedAt, indexing.signal);
+  }
+
+  const readCache = once(async () => {
+    const cachedCatalog = await cache.readCatalog();
+    if (cachedCatalog) publishCatalog(cachedCatalog);
+    updateStatus({ isCacheRead: true });
+  });
+
+  async function downloadChanges(): Promise<void> {
+    const onProgress = (progress: DownloadProgress): void => updateStatus({ progress });
+    const dependencies = { apiClient, pageCache: cache, onProgress };
+    const downloaded = await downloadCatalog(dependencies, current).catch(async (error: unknown) => {
+      if (!(error instanceof UnknownPaintTypeError)) throw error;
+      // The cached paints do not descend from the server's catalog, so none of them is reused.
+      await cache.removePages();
+      return downloadCatalog(dependencies, null);
+    });
+    if (downloaded === current) return;
+    await cache.writeCatalog(downloaded);
+    publishCatalog(downloaded);
+    await cache.removePages();
+  }
+
+  async function refreshCatalog(): Promise<void> {
+    await refreshMutex.acquire();
+    try {
+      updateStatus({ failure: null });
+      await readCache();
+      await downloadChanges();
+    } catch (error) {
+      updateStatus({ failure: getApiFailure(error) });
+    } finally {
+      refreshMutex.release();
+    }
+  }
+
+  return { refreshCatalog, onStatusChange: subscribe };
+}
