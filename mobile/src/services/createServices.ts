@@ -4,6 +4,7 @@ import type { Adapters } from '../adapters/Adapters';
 import { createSessionService, type SessionService } from './account/sessionService';
 import { createSignInService, type SignInService } from './account/signInService';
 import { createApiClient, type ApiConnection } from './api/apiClient';
+import { createCatalogService, type CatalogService } from './catalog/catalogService';
 import { createAccountServices, type AccountServices } from './createAccountServices';
 
 /** The services of the whole device, shared by the screens and the background task. */
@@ -13,6 +14,7 @@ export interface Services {
   serverUrl: string;
   session: SessionService;
   signIn: SignInService;
+  catalog: CatalogService;
   /** Returns the same instance for each call with one accountId. */
   getAccountServices(accountId: string): AccountServices;
 }
@@ -40,6 +42,7 @@ export function createServices(adapters: Adapters, serverUrl: string): Services 
     serverUrl,
     session,
     signIn: createSignInService({ adapters, apiClient, session }),
+    catalog: createCatalogService({ apiClient, fileStore: adapters.fileStore }),
     getAccountServices: memoize((accountId: string) =>
       createAccountServices({
         accountId,

@@ -1,5 +1,6 @@
 import { memoize } from 'es-toolkit';
 
+import { createCatalogStore, type CatalogStore } from './catalogStore';
 import { createAccountStores, type AccountStores } from './createAccountStores';
 import { createPreferencesStore, type PreferencesStore } from './preferencesStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
@@ -9,6 +10,7 @@ export interface Stores {
   serverUrl: string;
   preferences: PreferencesStore;
   session: SessionStore;
+  catalog: CatalogStore;
   /** Returns the same instance for each call with one accountId. */
   getAccountStores(accountId: string): AccountStores;
 }
@@ -18,6 +20,7 @@ export function createStores(services: Services): Stores {
     serverUrl: services.serverUrl,
     preferences: createPreferencesStore(services.adapters.keyValueStore),
     session: createSessionStore(services),
+    catalog: createCatalogStore(services.catalog),
     getAccountStores: memoize((accountId: string) => createAccountStores(services, accountId)),
   };
 }

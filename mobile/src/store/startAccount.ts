@@ -10,7 +10,12 @@ export function startAccount(services: Services, stores: Stores, accountId: stri
   stores.getAccountStores(accountId);
 
   void entitlement.loadEntitlement().finally(entitlement.refreshEntitlement);
+  void services.catalog.refreshCatalog();
 
-  const subscriptions = [lifecycle.onResume(entitlement.refreshEntitlement)];
+  const subscriptions = [
+    lifecycle.onResume(services.catalog.refreshCatalog),
+    lifecycle.onConnectivityChange(isConnected => isConnected && services.catalog.refreshCatalog()),
+    lifecycle.onResume(entitlement.refreshEntitlement),
+  ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

@@ -74,7 +74,9 @@ function sortMetadata(metadata: CatalogMetadata): CatalogMetadata {
 export function applyCatalogChanges(data: CatalogData, changes: CatalogChanges): CatalogData {
   const metadata = sortMetadata(changes.metadata);
   const changedIds = new Set(changes.records.map(record => record.id));
-  const removals = mergeById(data.removals, changes.removals).filter(({ id }) => !changedIds.has(id));
+  const removals = mergeById(data.removals, changes.removals).filter(
+    ({ id }) => !changedIds.has(id),
+  );
   const removedIds = new Set(removals.map(removal => removal.id));
   const keptRecords = decodePaintTable(data.table).filter(({ id }) => !removedIds.has(id));
   const records = mergeById(keptRecords, changes.records);

@@ -1,7 +1,7 @@
+import type { Paint } from './paint';
 import { convertHexToLab } from '../color/convertColor';
 import type { CustomPaint } from '../inventory/customPaint';
 import { normalizeText } from '../search/normalize';
-import type { Paint } from './paint';
 
 const paintByCustomPaint = new WeakMap<CustomPaint, Paint>();
 

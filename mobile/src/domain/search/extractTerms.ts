@@ -1,6 +1,6 @@
-import type { Paint } from '../catalog/paint';
 import { MATCH_SCORE } from './matchScore';
 import { normalizeCode, removeLeadingZeros, splitWords } from './normalize';
+import type { Paint } from '../catalog/paint';
 
 export type ScoreByTerm = Map<string, number>;
 
@@ -38,7 +38,9 @@ export function extractPaintTerms(
   paint.standards.forEach(standard =>
     addWordAndParts(scoreByTerm, normalizeCode(standard), MATCH_SCORE.standard),
   );
-  paint.codeAliases.forEach(alias => addTerm(scoreByTerm, normalizeCode(alias), MATCH_SCORE.codeAlias));
+  paint.codeAliases.forEach(alias =>
+    addTerm(scoreByTerm, normalizeCode(alias), MATCH_SCORE.codeAlias),
+  );
   if (paint.code !== null) {
     addTerm(scoreByTerm, normalizeCode(paint.code), MATCH_SCORE.code);
     addTerm(scoreByTerm, LAST_NUMBER_PATTERN.exec(paint.code)?.[0] ?? '', MATCH_SCORE.codeNumber);

@@ -1,8 +1,8 @@
-import type { Paint } from '../catalog/paint';
 import { splitWords } from './normalize';
 import { queryPaints, removeNeedlessCorrections } from './queryPaints';
 import { queryCatalog } from './searchPaints';
 import type { IndexedCatalog } from './searchPaints';
+import type { Paint } from '../catalog/paint';
 
 function findMatchingPaints(
   paints: readonly Paint[],
@@ -39,6 +39,8 @@ export function filterPaints(
   indexedCatalog: IndexedCatalog | null = null,
 ): readonly Paint[] {
   if (splitWords(query).length === 0) return paints;
-  const matchingIds = new Set(findMatchingPaints(paints, query, indexedCatalog).map(({ id }) => id));
+  const matchingIds = new Set(
+    findMatchingPaints(paints, query, indexedCatalog).map(({ id }) => id),
+  );
   return paints.filter(paint => matchingIds.has(paint.id));
 }

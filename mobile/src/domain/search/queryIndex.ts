@@ -22,7 +22,11 @@ const MIN_CORRECTED_WORD_LENGTH = 3;
 const MIN_SPLIT_PART_LENGTH = 3;
 const LETTERS_THEN_DIGITS_PATTERN = /^(\D{2,})(\d+)$/;
 
-function rankPaints(index: SearchIndex, wordScores: WordScores, scope?: readonly number[]): number[] {
+function rankPaints(
+  index: SearchIndex,
+  wordScores: WordScores,
+  scope?: readonly number[],
+): number[] {
   const { nameWordCounts, baseRelevances } = index;
   const indexesByRelevance: Record<number, number[]> = {};
   function addIfMatching(paintIndex: number): void {
@@ -63,7 +67,11 @@ function insertMissingSpace(index: SearchIndex, word: string): string[] {
   return splits.find(isPlausible) ?? [word];
 }
 
-function rankWithCorrection(index: SearchIndex, words: string[], scope?: readonly number[]): number[] {
+function rankWithCorrection(
+  index: SearchIndex,
+  words: string[],
+  scope?: readonly number[],
+): number[] {
   const isKnownWord = (word: string): boolean => isKnownPrefix(index, removeLeadingZeros(word));
   const unknownWords = words.filter(word => !isKnownWord(word));
   const suspectWords = unknownWords.length > 0 ? unknownWords : words;
@@ -72,16 +80,24 @@ function rankWithCorrection(index: SearchIndex, words: string[], scope?: readonl
       ? findTypoCorrections(removeLeadingZeros(word), text => isKnownPrefix(index, text))
       : [],
   );
-  const spacedWords = words.flatMap(word => (isKnownWord(word) ? word : insertMissingSpace(index, word)));
+  const spacedWords = words.flatMap(word =>
+    isKnownWord(word) ? word : insertMissingSpace(index, word),
+  );
 
   const spacedMatches =
-    spacedWords.length > words.length ? rankPaints(index, scoreWords(index, spacedWords), scope) : [];
+    spacedWords.length > words.length
+      ? rankPaints(index, scoreWords(index, spacedWords), scope)
+      : [];
   if (spacedMatches.length > 0 || correctionsByWord.flat().length === 0) return spacedMatches;
   return rankPaints(index, scoreWords(index, words, correctionsByWord), scope);
 }
 
 /** Finds the paints that match every word of query, among the paint indexes in scope if given. */
-export function queryIndex(index: SearchIndex, query: string, scope?: readonly number[]): IndexMatches {
+export function queryIndex(
+  index: SearchIndex,
+  query: string,
+  scope?: readonly number[],
+): IndexMatches {
   const words = splitWords(query).slice(0, MAX_QUERY_WORD_COUNT);
   if (words.length === 0) return NO_MATCHES;
   const paintIndexes = rankPaints(index, scoreWords(index, words), scope);

@@ -1,9 +1,9 @@
-import type { Paint } from '../catalog/paint';
-import { runToCompletion } from '../scheduling/runToCompletion';
 import { NO_MATCHES, queryIndex } from './queryIndex';
 import type { IndexMatches } from './queryIndex';
 import { buildSearchIndex } from './searchIndex';
 import type { SearchIndex } from './searchIndex';
+import type { Paint } from '../catalog/paint';
+import { runToCompletion } from '../scheduling/runToCompletion';
 
 const indexByPaints = new WeakMap<readonly Paint[], SearchIndex>();
 

@@ -1,5 +1,5 @@
-import type { Paint } from '../catalog/paint';
 import { MATCH_SCORE } from './matchScore';
+import type { Paint } from '../catalog/paint';
 
 /** For each query word, the MATCH_SCORE of every paint. */
 export type WordScores = readonly Uint8Array[];

@@ -10,7 +10,12 @@ const MAX_JOINED_WORD_COUNT = 4;
 const MIN_ATTRIBUTE_PREFIX_LENGTH = 3;
 const TRAILING_ZERO_PATTERN = /\D0$/;
 
-function raisePaintScores(scores: Uint8Array, table: TermTable, term: string, prefixScore: number): void {
+function raisePaintScores(
+  scores: Uint8Array,
+  table: TermTable,
+  term: string,
+  prefixScore: number,
+): void {
   const { postings } = table;
   const { start, wholeEnd, prefixEnd } = findPostingRange(table, term);
   for (let offset = start; offset < prefixEnd; offset++) {
@@ -53,7 +58,9 @@ function scoreTerms(index: SearchIndex, terms: readonly string[]): Uint8Array {
 function expandPartialTerm(term: string): string[] {
   if (TRAILING_ZERO_PATTERN.test(term)) return [term, term.slice(0, -1)];
   const usSpellings = Object.entries(US_SPELLING_BY_UK_SPELLING)
-    .filter(([ukSpelling, usSpelling]) => ukSpelling.startsWith(term) && !usSpelling.startsWith(term))
+    .filter(
+      ([ukSpelling, usSpelling]) => ukSpelling.startsWith(term) && !usSpelling.startsWith(term),
+    )
     // Without its last letter, the spelling scores as the prefix match that it is.
     .map(([, usSpelling]) => usSpelling.slice(0, -1));
   return [term, ...usSpellings];
@@ -62,7 +69,11 @@ function expandPartialTerm(term: string): string[] {
 /** The word itself and the word joined with its neighbors, since a code may be typed with spaces. */
 function getTermsOfWord(words: readonly string[], wordIndex: number): string[] {
   const terms: string[] = [];
-  for (let start = Math.max(0, wordIndex + 1 - MAX_JOINED_WORD_COUNT); start <= wordIndex; start++) {
+  for (
+    let start = Math.max(0, wordIndex + 1 - MAX_JOINED_WORD_COUNT);
+    start <= wordIndex;
+    start++
+  ) {
     const maxEnd = Math.min(words.length, start + MAX_JOINED_WORD_COUNT);
     for (let end = wordIndex + 1; end <= maxEnd; end++) {
       terms.push(removeLeadingZeros(words.slice(start, end).join('')));

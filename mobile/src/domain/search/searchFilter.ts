@@ -2,7 +2,12 @@ import type { Binder } from '../catalog/paint';
 import type { PaintTraits } from '../catalog/paintTable';
 
 export const BINDERS: readonly Binder[] = ['acrylic', 'enamel', 'lacquer', 'oil'];
-export const FINISH_KEYS = ['finish.matte', 'finish.satin', 'finish.gloss', 'effect.metallic'] as const;
+export const FINISH_KEYS = [
+  'finish.matte',
+  'finish.satin',
+  'finish.gloss',
+  'effect.metallic',
+] as const;
 
 export type OwnershipFilter = 'all' | 'owned' | 'notOwned';
 
@@ -22,11 +27,17 @@ export const EMPTY_SEARCH_FILTER: SearchFilter = {
 };
 
 export function countActiveFilters(filter: SearchFilter): number {
-  const flagCount = [filter.ownership !== 'all', filter.isDiscontinuedHidden].filter(Boolean).length;
+  const flagCount = [filter.ownership !== 'all', filter.isDiscontinuedHidden].filter(
+    Boolean,
+  ).length;
   return flagCount + filter.binders.length + filter.finishKeys.length;
 }
 
-export function matchesFilter(filter: SearchFilter, traits: PaintTraits, isOwned: boolean): boolean {
+export function matchesFilter(
+  filter: SearchFilter,
+  traits: PaintTraits,
+  isOwned: boolean,
+): boolean {
   const { ownership, binders, finishKeys } = filter;
   if (ownership === (isOwned ? 'notOwned' : 'owned')) return false;
   if (filter.isDiscontinuedHidden && traits.isDiscontinued) return false;

@@ -1,6 +1,3 @@
-import type { Catalog } from '../catalog/catalog';
-import type { Paint } from '../catalog/paint';
-import type { SlicedTask } from '../scheduling/runInTimeSlices';
 import { extractPaintTerms, extractTypeTerms } from './extractTerms';
 import type { ScoreByTerm } from './extractTerms';
 import { MATCH_SCORE, SCORE_BIT_COUNT } from './matchScore';
@@ -8,6 +5,9 @@ import { splitWords } from './normalize';
 import { getBaseRelevance } from './relevance';
 import { addPosting, buildTermTable } from './termTable';
 import type { PostingsByTerm, TermTable } from './termTable';
+import type { Catalog } from '../catalog/catalog';
+import type { Paint } from '../catalog/paint';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 /** A JSON value that indexes an array of paints. */
 export interface SearchIndex {
@@ -26,14 +26,20 @@ export interface SearchIndex {
 const PAINT_COUNT_PER_STEP = 50;
 const SEARCHABLE_ATTRIBUTE_PATTERN = /^(?:binder|finish)\.(\w+)$/;
 
-function addPostings(postingsByTerm: PostingsByTerm, scoreByTerm: ScoreByTerm, index: number): void {
+function addPostings(
+  postingsByTerm: PostingsByTerm,
+  scoreByTerm: ScoreByTerm,
+  index: number,
+): void {
   scoreByTerm.forEach((score, term) =>
     addPosting(postingsByTerm, term, (index << SCORE_BIT_COUNT) | score),
   );
 }
 
 function extractAttributeTerms(paint: Paint): ScoreByTerm {
-  const terms = paint.attributeKeys.flatMap(key => SEARCHABLE_ATTRIBUTE_PATTERN.exec(key)?.[1] ?? []);
+  const terms = paint.attributeKeys.flatMap(
+    key => SEARCHABLE_ATTRIBUTE_PATTERN.exec(key)?.[1] ?? [],
+  );
   return new Map(terms.map(term => [term, MATCH_SCORE.attribute]));
 }
 
@@ -67,7 +73,11 @@ export function* buildSearchIndex(paints: readonly Paint[]): SlicedTask<SearchIn
       addPostings(typePostings, extractTypeTerms(paint), typeRunStarts.length);
       typeRunStarts.push(paintIndex);
     }
-    addPostings(paintPostings, extractPaintTerms(paint, wordsOfNames[paintIndex]!, vocabulary), paintIndex);
+    addPostings(
+      paintPostings,
+      extractPaintTerms(paint, wordsOfNames[paintIndex]!, vocabulary),
+      paintIndex,
+    );
     addPostings(attributePostings, extractAttributeTerms(paint), paintIndex);
   });
 

@@ -1,5 +1,3 @@
-import type { Catalog } from '../catalog/catalog';
-import type { Paint } from '../catalog/paint';
 import { normalizeCode } from './normalize';
 import { queryIndex } from './queryIndex';
 import type { IndexMatches } from './queryIndex';
@@ -7,6 +5,8 @@ import { queryPaints, removeNeedlessCorrections } from './queryPaints';
 import { EMPTY_SEARCH_FILTER, matchesFilter } from './searchFilter';
 import type { SearchFilter } from './searchFilter';
 import type { SearchIndex } from './searchIndex';
+import type { Catalog } from '../catalog/catalog';
+import type { Paint } from '../catalog/paint';
 
 export interface IndexedCatalog {
   catalog: Catalog;
@@ -55,7 +55,11 @@ export function buildSearchInventory(
       if (paintIndex !== undefined) ownedVariantByIndex.set(paintIndex, ownedPaint);
     }
   }
-  return { customPaints, ownedPaintIds: new Set(ownedPaints.map(({ id }) => id)), ownedVariantByIndex };
+  return {
+    customPaints,
+    ownedPaintIds: new Set(ownedPaints.map(({ id }) => id)),
+    ownedVariantByIndex,
+  };
 }
 
 export function queryCatalog(
@@ -79,7 +83,8 @@ export function searchPaints(
 ): SearchResult {
   const { catalog } = indexedCatalog;
   const { maxResultCount, filter = EMPTY_SEARCH_FILTER, isStashFirst = false } = options;
-  const { customPaints, ownedPaintIds, ownedVariantByIndex } = options.inventory ?? EMPTY_SEARCH_INVENTORY;
+  const { customPaints, ownedPaintIds, ownedVariantByIndex } =
+    options.inventory ?? EMPTY_SEARCH_INVENTORY;
   const [catalogMatches, customMatches] = removeNeedlessCorrections(
     queryCatalog(indexedCatalog, query),
     queryPaints(customPaints, query),

@@ -5,7 +5,10 @@ const DIGIT_PATTERN = /\d/;
  * Returns the strings that differ from word by one missing, extra, wrong or transposed letter and
  * that isKnownPrefix accepts. Digits are never changed, because another number is another paint.
  */
-export function findTypoCorrections(word: string, isKnownPrefix: (text: string) => boolean): string[] {
+export function findTypoCorrections(
+  word: string,
+  isKnownPrefix: (text: string) => boolean,
+): string[] {
   const candidates = new Set<string>();
   for (let position = 0; position < word.length; position++) {
     const head = word.slice(0, position);

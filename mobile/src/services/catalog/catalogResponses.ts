@@ -1,4 +1,8 @@
-import type { CatalogMetadata, ColorStandard, PaintRemoval } from '../../domain/catalog/catalogData';
+import type {
+  CatalogMetadata,
+  ColorStandard,
+  PaintRemoval,
+} from '../../domain/catalog/catalogData';
 import type { Brand, PaintType } from '../../domain/catalog/paint';
 import type { PaintRecord } from '../../domain/catalog/paintTable';
 

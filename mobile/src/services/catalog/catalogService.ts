@@ -41,12 +41,18 @@ export function createCatalogService({ apiClient, fileStore }: Dependencies): Ca
   let current: CachedCatalog | null = null;
   let indexing = new AbortController();
 
-  async function loadSearchIndex(catalog: Catalog, updatedAt: string | null, signal: AbortSignal): Promise<void> {
+  async function loadSearchIndex(
+    catalog: Catalog,
+    updatedAt: string | null,
+    signal: AbortSignal,
+  ): Promise<void> {
     // Lets the first screen render before the index is parsed.
     await delay(0);
     const cached = await cache.readSearchIndex();
     const isCached = cached?.updatedAt === updatedAt;
-    const index = isCached ? cached.index : await runInTimeSlices(buildCatalogIndex(catalog), { signal });
+    const index = isCached
+      ? cached.index
+      : await runInTimeSlices(buildCatalogIndex(catalog), { signal });
     if (index === null || signal.aborted) return;
     updateStatus({ indexedCatalog: { catalog, index } });
     // After a failed write, the next launch builds the index again.
@@ -71,12 +77,14 @@ export function createCatalogService({ apiClient, fileStore }: Dependencies): Ca
   async function downloadChanges(): Promise<void> {
     const onProgress = (progress: DownloadProgress): void => updateStatus({ progress });
     const dependencies = { apiClient, pageCache: cache, onProgress };
-    const downloaded = await downloadCatalog(dependencies, current).catch(async (error: unknown) => {
-      if (!(error instanceof UnknownPaintTypeError)) throw error;
-      // The cached paints do not descend from the server's catalog, so none of them is reused.
-      await cache.removePages();
-      return downloadCatalog(dependencies, null);
-    });
+    const downloaded = await downloadCatalog(dependencies, current).catch(
+      async (error: unknown) => {
+        if (!(error instanceof UnknownPaintTypeError)) throw error;
+        // The cached paints do not descend from the server's catalog, so none of them is reused.
+        await cache.removePages();
+        return downloadCatalog(dependencies, null);
+      },
+    );
     if (downloaded === current) return;
     await cache.writeCatalog(downloaded);
     publishCatalog(downloaded);

@@ -48,7 +48,11 @@ export async function downloadCatalog(
     onProgress({ paintCount: records.length, totalCount });
     [page] = await Promise.all([
       fetchPaintPage(apiClient, updatedSince, nextCursor),
-      pageCache.writePage(pageIndex, { updatedSince, table: encodePaintTable(pageRecords), nextCursor }),
+      pageCache.writePage(pageIndex, {
+        updatedSince,
+        table: encodePaintTable(pageRecords),
+        nextCursor,
+      }),
     ]);
   }
   records.push(...page.items.map(convertPaintResponse));
@@ -58,6 +62,10 @@ export async function downloadCatalog(
   const { removals, catalogUpdatedAt: updatedAt } = page;
   if (current && updatedAt === current.updatedAt) return current;
   const metadata = await fetchCatalogMetadata(apiClient);
-  const data = applyCatalogChanges(current?.data ?? EMPTY_CATALOG_DATA, { metadata, records, removals });
+  const data = applyCatalogChanges(current?.data ?? EMPTY_CATALOG_DATA, {
+    metadata,
+    records,
+    removals,
+  });
   return { updatedAt, data };
 }
