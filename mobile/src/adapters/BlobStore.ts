@@ -12,7 +12,6 @@ export interface BlobStore {
   discardTemporaryFile(temporaryUri: string): Promise<void>;
   /** Resolves with null if no file is stored at path. */
   findUri(path: string): Promise<string | null>;
-  listFileNames(directoryPath: string): Promise<string[]>;
   /** Resolves also if the file does not exist. */
   remove(path: string): Promise<void>;
   /** Offers the file to other apps under fileName. */

@@ -1,6 +1,4 @@
 export interface CameraPermission {
   /** Shows the system prompt if the user has not decided yet; resolves with true if granted. */
   requestAccess(): Promise<boolean>;
-  /** Opens this app's page in the system settings. */
-  openSettings(): Promise<void>;
 }

@@ -21,10 +21,6 @@ export function createBlobStore(): BlobStore {
       const file = new File(Paths.document, path);
       return file.exists ? file.uri : null;
     },
-    async listFileNames(directoryPath) {
-      const directory = new Directory(Paths.document, directoryPath);
-      return directory.exists ? directory.list().map(entry => entry.name) : [];
-    },
     remove: async path => deleteFileIfExists(new File(Paths.document, path)),
     async openInOtherApp(uri, fileName) {
       // A stored file is named by its hash, and other apps need the original name and extension.

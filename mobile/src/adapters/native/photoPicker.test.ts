@@ -8,7 +8,7 @@ jest.mock('react-native-image-picker', () => ({
 }));
 
 function createPicker({ isCameraGranted = true } = {}) {
-  return createPhotoPicker({ requestAccess: async () => isCameraGranted, openSettings: jest.fn() });
+  return createPhotoPicker({ requestAccess: async () => isCameraGranted });
 }
 
 describe('pickPhotos', () => {

@@ -1,0 +1,28 @@
+import type { Adapters } from '../adapters/Adapters';
+import type { KeyValueStore } from '../adapters/KeyValueStore';
+
+export type StorageAdapters = Pick<Adapters, 'fileStore' | 'keyValueStore'>;
+
+/** The directory of an account's files, and the prefix of its keys. */
+export function getAccountPath(accountId: string): string {
+  return `accounts/${accountId}`;
+}
+
+async function listKeys(keyValueStore: KeyValueStore, path: string): Promise<string[]> {
+  return (await keyValueStore.getAllKeys()).filter(key => key.startsWith(`${path}/`));
+}
+
+/** Reads the entries under path, in ascending key order. */
+export async function readEntries(
+  keyValueStore: KeyValueStore,
+  path: string,
+): ReturnType<KeyValueStore['multiGet']> {
+  return keyValueStore.multiGet((await listKeys(keyValueStore, path)).sort());
+}
+
+export async function eraseAccountStorage(adapters: StorageAdapters, accountId: string): Promise<void> {
+  const { fileStore, keyValueStore } = adapters;
+  const accountPath = getAccountPath(accountId);
+  await keyValueStore.multiRemove(await listKeys(keyValueStore, accountPath));
+  await fileStore.removeDirectory(accountPath);
+}

@@ -1,0 +1,124 @@
+import { union } from 'es-toolkit';
+
+import { type AcceptedSnapshot, createInventoryStorage, type InventoryAdapters, type InventoryStorage } from './inventoryStorage';
+import type { RecoveryCopies } from './recoveryCopies';
+import type { InventoryEdit } from '../../domain/inventory/applyEdit';
+import { EMPTY_INVENTORY, type Inventory } from '../../domain/inventory/inventory';
+import { createInverseEdit } from '../../domain/inventory/inverseEdit';
+import { applyQueuedEdits, createQueuedEdit, isRestoreEdit, type QueuedEdit } from '../../domain/inventory/queuedEdit';
+import type { FormatProblem } from '../../domain/inventory/storedFormat';
+import { createObservableState, type ObservableState } from '../createObservableState';
+import { createTaskQueue } from '../createTaskQueue';
+
+export interface InventoryState {
+  loadStatus: 'loading' | 'loaded' | 'failed';
+  /** The last synced snapshot with the pending edits applied. */
+  inventory: Inventory;
+  unsyncedEditCount: number;
+  /** Set if part of the data on this device was skipped when it was loaded. */
+  storageProblem: FormatProblem | null;
+}
+
+export type DispatchResult =
+  | { status: 'stored'; getInverseEdit: () => InventoryEdit }
+  /** `refused` means that the entitlement has expired; `invalid` that the schema rejected an edit. */
+  | { status: 'refused' | 'invalid' | 'writeFailed' };
+
+export interface InventoryService
+  extends ObservableState<InventoryState>, Pick<InventoryStorage, 'getSyncedSnapshot' | 'getPendingEdits'> {
+  /** Reads storage once, or again after a failure; resolves with true on success. */
+  loadInventory(): Promise<boolean>;
+  /** The only write path. The state changes synchronously and reverts if the write fails. */
+  dispatchEdit(edits: readonly InventoryEdit[]): Promise<DispatchResult>;
+  acceptSnapshot(accepted: AcceptedSnapshot): Promise<void>;
+}
+
+interface Dependencies {
+  accountId: string;
+  adapters: InventoryAdapters;
+  recoveryCopies: RecoveryCopies;
+  requireEditAccess: () => boolean;
+}
+
+export function createInventoryService(dependencies: Dependencies): InventoryService {
+  const { accountId, adapters, recoveryCopies, requireEditAccess } = dependencies;
+  const storage = createInventoryStorage(adapters, accountId);
+  const enqueueWrite = createTaskQueue();
+  const { getState, setState, onStateChange } = createObservableState<InventoryState>({
+    loadStatus: 'loading',
+    inventory: EMPTY_INVENTORY,
+    unsyncedEditCount: 0,
+    storageProblem: null,
+  });
+  const streamId = adapters.device.createUuid();
+  const unwrittenEdits = new Set<QueuedEdit>();
+  let sequence = 0;
+
+  function computeState(): Pick<InventoryState, 'inventory' | 'unsyncedEditCount'> {
+    const pendingEdits = union(storage.getPendingEdits(), Array.from(unwrittenEdits));
+    return {
+      inventory: applyQueuedEdits(storage.getSyncedSnapshot().snapshot.inventory, pendingEdits),
+      unsyncedEditCount: pendingEdits.length,
+    };
+  }
+
+  function isLoaded(): boolean {
+    return getState().loadStatus === 'loaded';
+  }
+
+  function loadInventory(): Promise<boolean> {
+    return enqueueWrite(async () => {
+      if (isLoaded()) return true;
+      try {
+        const storageProblem = await storage.loadStoredData();
+        setState({ ...computeState(), loadStatus: 'loaded', storageProblem });
+      } catch {
+        setState({ loadStatus: 'failed' });
+      }
+      return isLoaded();
+    });
+  }
+
+  async function writeEdit(queuedEdit: QueuedEdit, previousInventory: Inventory): Promise<void> {
+    try {
+      if (isRestoreEdit(queuedEdit)) await recoveryCopies.saveCopy(previousInventory, 'beforeRestore');
+      await storage.storeEdit(queuedEdit);
+    } finally {
+      unwrittenEdits.delete(queuedEdit);
+    }
+  }
+
+  async function dispatchEdit(edits: readonly InventoryEdit[]): Promise<DispatchResult> {
+    if (!requireEditAccess()) return { status: 'refused' };
+    if (!isLoaded() && !(await loadInventory())) return { status: 'writeFailed' };
+
+    sequence += 1;
+    const editedAt = new Date(adapters.device.getTimeMs()).toISOString();
+    const queuedEdit = createQueuedEdit({ streamId, sequence, editedAt }, edits);
+    if (queuedEdit === null) return { status: 'invalid' };
+
+    const { inventory: before, unsyncedEditCount } = getState();
+    const after = applyQueuedEdits(before, [queuedEdit]);
+    unwrittenEdits.add(queuedEdit);
+    const write = enqueueWrite(() => writeEdit(queuedEdit, before));
+    setState({ inventory: after, unsyncedEditCount: unsyncedEditCount + 1 });
+    try {
+      await write;
+      return { status: 'stored', getInverseEdit: () => createInverseEdit(before, after) };
+    } catch {
+      setState(computeState());
+      return { status: 'writeFailed' };
+    }
+  }
+
+  return {
+    getState,
+    onStateChange,
+    getSyncedSnapshot: storage.getSyncedSnapshot,
+    getPendingEdits: storage.getPendingEdits,
+    loadInventory,
+    dispatchEdit,
+    acceptSnapshot: accepted =>
+      enqueueWrite(() => storage.storeSnapshot(accepted).finally(() => setState(computeState()))),
+  };
+}

@@ -1,0 +1,28 @@
+import { createStore, useStore, type StoreApi } from 'zustand';
+
+import { useAccountStores } from './storeContext';
+import { getPaintState, type PaintState } from '../domain/inventory/paintState';
+import type { InventoryService, InventoryState } from '../services/inventory/inventoryService';
+
+/** Components dispatch through useDispatchEdit, which also reports a failure and offers Undo. */
+type InventoryStoreState = InventoryState & Pick<InventoryService, 'dispatchEdit' | 'loadInventory'>;
+
+export type InventoryStore = StoreApi<InventoryStoreState>;
+
+export function createInventoryStore(service: InventoryService): InventoryStore {
+  const store = createStore<InventoryStoreState>(() => ({
+    ...service.getState(),
+    dispatchEdit: service.dispatchEdit,
+    loadInventory: service.loadInventory,
+  }));
+  service.onStateChange(state => store.setState(state));
+  return store;
+}
+
+export function useInventoryStore<Value>(selector: (state: InventoryStoreState) => Value): Value {
+  return useStore(useAccountStores().inventory, selector);
+}
+
+export function usePaintState(paintId: string): PaintState {
+  return useInventoryStore(state => getPaintState(state.inventory, paintId));
+}
