@@ -47,10 +47,12 @@ function createFakeBlobStore(localFiles: LocalFiles) {
 
 function createFakeCloudDrive(localFiles: LocalFiles, driveFiles: Map<string, string>) {
   const cloudDrive: Omit<CloudDrive, 'isAvailable'> = {
-    save: async (drivePath, sourceUri) => void driveFiles.set(drivePath, readFile(localFiles, sourceUri)),
+    save: async (drivePath, sourceUri) =>
+      void driveFiles.set(drivePath, readFile(localFiles, sourceUri)),
     remove: async drivePath => void driveFiles.delete(drivePath),
     download: async drivePath => createTemporaryFile(localFiles, readFile(driveFiles, drivePath)),
-    getRevision: async drivePath => driveFiles.has(drivePath) ? hashContent(readFile(driveFiles, drivePath)) : null,
+    getRevision: async drivePath =>
+      driveFiles.has(drivePath) ? hashContent(readFile(driveFiles, drivePath)) : null,
   };
   return { ...cloudDrive, isAvailable: jest.fn().mockResolvedValue(true), files: driveFiles };
 }

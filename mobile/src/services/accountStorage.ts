@@ -20,7 +20,10 @@ export async function readEntries(
   return keyValueStore.multiGet((await listKeys(keyValueStore, path)).sort());
 }
 
-export async function eraseAccountStorage(adapters: StorageAdapters, accountId: string): Promise<void> {
+export async function eraseAccountStorage(
+  adapters: StorageAdapters,
+  accountId: string,
+): Promise<void> {
   const { fileStore, keyValueStore } = adapters;
   const accountPath = getAccountPath(accountId);
   await keyValueStore.multiRemove(await listKeys(keyValueStore, accountPath));

@@ -5,7 +5,8 @@ import { getPaintState, type PaintState } from '../domain/inventory/paintState';
 import type { InventoryService, InventoryState } from '../services/inventory/inventoryService';
 
 /** Components dispatch through useDispatchEdit, which also reports a failure and offers Undo. */
-type InventoryStoreState = InventoryState & Pick<InventoryService, 'dispatchEdit' | 'loadInventory'>;
+type InventoryStoreState = InventoryState &
+  Pick<InventoryService, 'dispatchEdit' | 'loadInventory'>;
 
 export type InventoryStore = StoreApi<InventoryStoreState>;
 

@@ -1,11 +1,21 @@
 import { union } from 'es-toolkit';
 
-import { type AcceptedSnapshot, createInventoryStorage, type InventoryAdapters, type InventoryStorage } from './inventoryStorage';
+import {
+  type AcceptedSnapshot,
+  createInventoryStorage,
+  type InventoryAdapters,
+  type InventoryStorage,
+} from './inventoryStorage';
 import type { RecoveryCopies } from './recoveryCopies';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
 import { EMPTY_INVENTORY, type Inventory } from '../../domain/inventory/inventory';
 import { createInverseEdit } from '../../domain/inventory/inverseEdit';
-import { applyQueuedEdits, createQueuedEdit, isRestoreEdit, type QueuedEdit } from '../../domain/inventory/queuedEdit';
+import {
+  applyQueuedEdits,
+  createQueuedEdit,
+  isRestoreEdit,
+  type QueuedEdit,
+} from '../../domain/inventory/queuedEdit';
 import type { FormatProblem } from '../../domain/inventory/storedFormat';
 import { createObservableState, type ObservableState } from '../createObservableState';
 import { createTaskQueue } from '../createTaskQueue';
@@ -25,7 +35,9 @@ export type DispatchResult =
   | { status: 'refused' | 'invalid' | 'writeFailed' };
 
 export interface InventoryService
-  extends ObservableState<InventoryState>, Pick<InventoryStorage, 'getSyncedSnapshot' | 'getPendingEdits'> {
+  extends
+    ObservableState<InventoryState>,
+    Pick<InventoryStorage, 'getSyncedSnapshot' | 'getPendingEdits'> {
   /** Reads storage once, or again after a failure; resolves with true on success. */
   loadInventory(): Promise<boolean>;
   /** The only write path. The state changes synchronously and reverts if the write fails. */
@@ -81,7 +93,8 @@ export function createInventoryService(dependencies: Dependencies): InventorySer
 
   async function writeEdit(queuedEdit: QueuedEdit, previousInventory: Inventory): Promise<void> {
     try {
-      if (isRestoreEdit(queuedEdit)) await recoveryCopies.saveCopy(previousInventory, 'beforeRestore');
+      if (isRestoreEdit(queuedEdit))
+        await recoveryCopies.saveCopy(previousInventory, 'beforeRestore');
       await storage.storeEdit(queuedEdit);
     } finally {
       unwrittenEdits.delete(queuedEdit);

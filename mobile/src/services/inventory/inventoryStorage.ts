@@ -24,12 +24,18 @@ export interface InventoryStorage {
   storeSnapshot(accepted: AcceptedSnapshot): Promise<void>;
 }
 
-export function createInventoryStorage(adapters: InventoryAdapters, accountId: string): InventoryStorage {
+export function createInventoryStorage(
+  adapters: InventoryAdapters,
+  accountId: string,
+): InventoryStorage {
   const accountPath = getAccountPath(accountId);
 
   /** Unreadable text is copied to a file of its own before its location is reused. */
   function quarantineText(text: string): Promise<void> {
-    return adapters.fileStore.writeText(`${accountPath}/unreadable/${adapters.device.createUuid()}.txt`, text);
+    return adapters.fileStore.writeText(
+      `${accountPath}/unreadable/${adapters.device.createUuid()}.txt`,
+      text,
+    );
   }
 
   const snapshotCache = createSnapshotCache(adapters, accountPath, quarantineText);
