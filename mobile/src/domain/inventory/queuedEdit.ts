@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { applyEdits, inventoryEditSchema } from './applyEdit';
+import { applyEdits, type InventoryEdit, inventoryEditSchema } from './applyEdit';
 import { idSchema, timestampSchema } from './fields';
 import { type Inventory, INVENTORY_FORMAT_VERSION } from './inventory';
 import { parseStoredJson } from '../parseStoredJson';
