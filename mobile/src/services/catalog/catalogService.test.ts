@@ -1,0 +1,155 @@
+import axios from 'axios';
+import MockAdapter from 'axios-mock-adapter';
+
+import { createCatalogService, type CatalogStatus } from './catalogService';
+import { buildCatalogChanges } from '../../../test/buildCatalog';
+import { buildBrand, buildPaint } from '../../../test/buildPaint';
+import { createFakeFileStore } from '../../../test/createFakeStorage';
+import { searchPaints, type IndexedCatalog } from '../../domain/search/searchPaints';
+
+const PAINTS = ['black', 'white', 'red'].map((id, sortIndex) => buildPaint({ id, name: id, sortIndex }));
+
+let fileStore: ReturnType<typeof createFakeFileStore>;
+const apiClient = axios.create();
+const api = new MockAdapter(apiClient);
+
+/** Serves one paint a page; the page at failingCursor fails with a network error. */
+function serveCatalog({ paints = PAINTS, removals = [], updatedAt = 'v1', failingCursor = '' } = {}) {
+  const { metadata, records } = buildCatalogChanges(paints);
+  api.reset();
+  api.onGet('/brands').reply(200, metadata.brands);
+  api.onGet('/types').reply(200, metadata.types);
+  api.onGet('/standards').reply(200, { notice: '', items: [] });
+  api.onGet('/attributes').reply(200, []);
+  api.onGet('/paints', { params: expect.objectContaining({ cursor: failingCursor }) }).networkError();
+  api.onGet('/paints').reply(({ params }) => {
+    const start = Number(params.cursor);
+    const isLastPage = start + 1 >= records.length;
+    const page = {
+      items: records.slice(start, start + 1).map(record => ({ ...record, name: { en: record.name } })),
+      removals: isLastPage ? removals : [],
+      nextCursor: isLastPage ? null : String(start + 1),
+      totalCount: records.length,
+      catalogUpdatedAt: updatedAt,
+    };
+    return [200, page];
+  });
+}
+
+/** Launches the service on the shared fileStore and waits for its first refresh and its index. */
+async function launchService() {
+  const service = createCatalogService({ apiClient, fileStore });
+  const updates: Partial<CatalogStatus>[] = [];
+  const getStatus = (): CatalogStatus => Object.assign({ catalog: null }, ...updates);
+  const isIndexed = () => getStatus().catalog === (getStatus().indexedCatalog?.catalog ?? null);
+  service.onStatusChange(update => updates.push(update));
+  await service.refreshCatalog();
+  while (!isIndexed()) await new Promise(resolve => service.onStatusChange(resolve));
+  const status = getStatus();
+  return { ...status, updates, paintIds: status.catalog?.getAllPaints().map(paint => paint.id) };
+}
+
+function getPaintRequestParams() {
+  return api.history.get.filter(({ url }) => url === '/paints').map(({ params }) => params);
+}
+
+function findPaintIds(indexedCatalog: IndexedCatalog, query: string) {
+  return searchPaints(indexedCatalog, query, { maxResultCount: 10 }).paints.map(paint => paint.id);
+}
+
+beforeEach(() => {
+  fileStore = createFakeFileStore();
+  serveCatalog();
+});
+
+describe('without a cache', () => {
+  it('downloads every page', async () => {
+    expect((await launchService()).paintIds).toEqual(['black', 'white', 'red']);
+  });
+
+  it('reports progress after each page', async () => {
+    const { updates } = await launchService();
+
+    expect(updates.flatMap(update => update.progress?.paintCount ?? [])).toEqual([1, 2, 3]);
+  });
+
+  it('publishes no partial catalog when a page fails', async () => {
+    serveCatalog({ failingCursor: '2' });
+
+    expect(await launchService()).toMatchObject({ catalog: null, failure: 'offline' });
+  });
+
+  it('resumes an interrupted download at the page that failed', async () => {
+    serveCatalog({ failingCursor: '2' });
+    await launchService();
+    serveCatalog();
+
+    const { paintIds } = await launchService();
+
+    expect(getPaintRequestParams()).toMatchObject([{ cursor: '2' }]);
+    expect(paintIds).toEqual(['black', 'white', 'red']);
+  });
+
+  it('removes the pages of a finished download', async () => {
+    await launchService();
+
+    expect(await fileStore.listFileNames('catalog/download')).toEqual([]);
+  });
+});
+
+describe('with a cache', () => {
+  beforeEach(launchService);
+
+  it('searches the cached catalog while the server is unreachable', async () => {
+    api.reset();
+    api.onAny().networkError();
+
+    const { indexedCatalog } = await launchService();
+
+    expect(findPaintIds(indexedCatalog, 'white')).toEqual(['white']);
+  });
+
+  it('requests only the changes since the timestamp that the server gave', async () => {
+    serveCatalog({ paints: [] });
+
+    await launchService();
+
+    expect(api.history.get).toMatchObject([{ url: '/paints', params: { updatedSince: 'v1' } }]);
+  });
+
+  it('resolves an id that a refresh renamed', async () => {
+    const removals = [{ id: 'red', replacementId: 'scarlet' }];
+    serveCatalog({ paints: [buildPaint({ id: 'scarlet' })], removals, updatedAt: 'v2' });
+
+    const { catalog } = await launchService();
+
+    expect(catalog.getPaint('red').id).toBe('scarlet');
+  });
+
+  it('indexes a paint that a refresh added', async () => {
+    serveCatalog({ paints: [buildPaint({ id: 'blue', name: 'Blue' })], updatedAt: 'v2' });
+
+    const { indexedCatalog } = await launchService();
+
+    expect(findPaintIds(indexedCatalog, 'blue')).toEqual(['blue']);
+  });
+
+  it('keeps the cached catalog when the refreshed one cannot be written', async () => {
+    serveCatalog({ paints: [buildPaint({ id: 'blue' })], updatedAt: 'v2' });
+    fileStore.writeText = jest.fn().mockRejectedValue(new Error('ENOSPC'));
+
+    expect((await launchService()).paintIds).toEqual(['black', 'white', 'red']);
+  });
+
+  it('downloads everything again when the cache is corrupt', async () => {
+    fileStore.files.set('catalog/catalog.json', '{"formatVersion":1,"content":{"upda');
+
+    expect((await launchService()).paintIds).toEqual(['black', 'white', 'red']);
+  });
+
+  it('downloads everything again when the server has an unrelated catalog', async () => {
+    serveCatalog({ paints: [buildPaint({ id: 'other', brand: buildBrand({ id: 'revell' }) })], updatedAt: 'v2' });
+
+    expect((await launchService()).paintIds).toEqual(['other']);
+  });
+});
