@@ -33,7 +33,10 @@ describe('createCatalog', () => {
   });
 
   it('resolves the former id of a renamed paint', () => {
-    const catalog = buildCatalog([buildPaint({ id: 'new' })], [{ id: 'old', replacementId: 'new' }]);
+    const catalog = buildCatalog(
+      [buildPaint({ id: 'new' })],
+      [{ id: 'old', replacementId: 'new' }],
+    );
 
     expect(catalog.getPaint('old')?.id).toBe('new');
   });
@@ -49,7 +52,11 @@ describe('createCatalog', () => {
 
   it('lists the variants of a paint, the default variant first', () => {
     const largePot = buildPaint({ id: 'large', variantGroupId: 'small' });
-    const catalog = buildCatalog([largePot, buildPaint({ id: 'small' }), buildPaint({ id: 'other' })]);
+    const catalog = buildCatalog([
+      largePot,
+      buildPaint({ id: 'small' }),
+      buildPaint({ id: 'other' }),
+    ]);
 
     expect(getIds(catalog.getVariants(largePot))).toEqual(['small', 'large']);
   });
@@ -79,7 +86,10 @@ describe('createCatalog', () => {
 });
 
 describe('applyCatalogChanges', () => {
-  const data = buildCatalogData([buildPaint({ id: 'first', sortIndex: 0 }), buildPaint({ id: 'last', sortIndex: 2 })]);
+  const data = buildCatalogData([
+    buildPaint({ id: 'first', sortIndex: 0 }),
+    buildPaint({ id: 'last', sortIndex: 2 }),
+  ]);
 
   it('inserts a new paint at its sortIndex', () => {
     const changes = buildCatalogChanges([buildPaint({ id: 'middle', sortIndex: 1 })]);
@@ -98,7 +108,10 @@ describe('applyCatalogChanges', () => {
   });
 
   it('stops listing a removed id', () => {
-    const changes = buildCatalogChanges([buildPaint({ id: 'new' })], [{ id: 'first', replacementId: 'new' }]);
+    const changes = buildCatalogChanges(
+      [buildPaint({ id: 'new' })],
+      [{ id: 'first', replacementId: 'new' }],
+    );
 
     const catalog = createCatalog(applyCatalogChanges(data, changes));
 
@@ -106,9 +119,14 @@ describe('applyCatalogChanges', () => {
   });
 
   it('prefers a paint to an earlier removal of its id', () => {
-    const renamedData = buildCatalogData([buildPaint({ id: 'new' })], [{ id: 'old', replacementId: 'new' }]);
+    const renamedData = buildCatalogData(
+      [buildPaint({ id: 'new' })],
+      [{ id: 'old', replacementId: 'new' }],
+    );
 
-    const catalog = createCatalog(applyCatalogChanges(renamedData, buildCatalogChanges([buildPaint({ id: 'old' })])));
+    const catalog = createCatalog(
+      applyCatalogChanges(renamedData, buildCatalogChanges([buildPaint({ id: 'old' })])),
+    );
 
     expect(catalog.getPaint('old')?.id).toBe('old');
   });

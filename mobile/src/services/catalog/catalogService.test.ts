@@ -7,26 +7,37 @@ import { buildBrand, buildPaint } from '../../../test/buildPaint';
 import { createFakeFileStore } from '../../../test/createFakeStorage';
 import { searchPaints, type IndexedCatalog } from '../../domain/search/searchPaints';
 
-const PAINTS = ['black', 'white', 'red'].map((id, sortIndex) => buildPaint({ id, name: id, sortIndex }));
+const PAINTS = ['black', 'white', 'red'].map((id, sortIndex) =>
+  buildPaint({ id, name: id, sortIndex }),
+);
 
 let fileStore: ReturnType<typeof createFakeFileStore>;
 const apiClient = axios.create();
 const api = new MockAdapter(apiClient);
 
 /** Serves one paint a page; the page at failingCursor fails with a network error. */
-function serveCatalog({ paints = PAINTS, removals = [], updatedAt = 'v1', failingCursor = '' } = {}) {
+function serveCatalog({
+  paints = PAINTS,
+  removals = [],
+  updatedAt = 'v1',
+  failingCursor = '',
+} = {}) {
   const { metadata, records } = buildCatalogChanges(paints);
   api.reset();
   api.onGet('/brands').reply(200, metadata.brands);
   api.onGet('/types').reply(200, metadata.types);
   api.onGet('/standards').reply(200, { notice: '', items: [] });
   api.onGet('/attributes').reply(200, []);
-  api.onGet('/paints', { params: expect.objectContaining({ cursor: failingCursor }) }).networkError();
+  api
+    .onGet('/paints', { params: expect.objectContaining({ cursor: failingCursor }) })
+    .networkError();
   api.onGet('/paints').reply(({ params }) => {
     const start = Number(params.cursor);
     const isLastPage = start + 1 >= records.length;
     const page = {
-      items: records.slice(start, start + 1).map(record => ({ ...record, name: { en: record.name } })),
+      items: records
+        .slice(start, start + 1)
+        .map(record => ({ ...record, name: { en: record.name } })),
       removals: isLastPage ? removals : [],
       nextCursor: isLastPage ? null : String(start + 1),
       totalCount: records.length,
@@ -148,7 +159,10 @@ describe('with a cache', () => {
   });
 
   it('downloads everything again when the server has an unrelated catalog', async () => {
-    serveCatalog({ paints: [buildPaint({ id: 'other', brand: buildBrand({ id: 'revell' }) })], updatedAt: 'v2' });
+    serveCatalog({
+      paints: [buildPaint({ id: 'other', brand: buildBrand({ id: 'revell' }) })],
+      updatedAt: 'v2',
+    });
 
     expect((await launchService()).paintIds).toEqual(['other']);
   });
