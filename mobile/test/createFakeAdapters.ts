@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createElement } from 'react';
 
 import { createFakeBilling } from './createFakeBilling';
+import { createFakeFileAdapters } from './createFakeFileAdapters';
 import { createFakeFileStore, createFakeKeyValueStore } from './createFakeStorage';
 import type { Device } from '../src/adapters/Device';
 import type { SignInButtonProps } from '../src/adapters/IdentityProvider';
@@ -43,6 +44,7 @@ function createFakeIdentityProvider() {
 
 export function createFakeAdapters() {
   return {
+    ...createFakeFileAdapters(),
     billing: createFakeBilling(),
     device: createFakeDevice(),
     fileStore: createFakeFileStore(),

@@ -1,24 +1,38 @@
 import type { Billing } from './Billing';
+import type { BlobStore } from './BlobStore';
+import type { CameraPermission } from './CameraPermission';
+import type { CloudDrive } from './CloudDrive';
 import type { Device } from './Device';
+import type { DocumentPicker } from './DocumentPicker';
 import type { FileStore } from './FileStore';
+import type { FileTransfer } from './FileTransfer';
 import type { Haptics } from './Haptics';
 import type { IdentityProvider } from './IdentityProvider';
+import type { ImageProcessor } from './ImageProcessor';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Lifecycle } from './Lifecycle';
 import type { Links } from './Links';
+import type { PhotoPicker } from './PhotoPicker';
 import type { SecretStore } from './SecretStore';
 import type { Sharing } from './Sharing';
 
 /** Everything the app needs from the platform. An entry point supplies it. */
 export interface Adapters {
   billing: Billing;
+  blobStore: BlobStore;
+  cameraPermission: CameraPermission;
+  cloudDrive: CloudDrive;
   device: Device;
+  documentPicker: DocumentPicker;
   fileStore: FileStore;
+  fileTransfer: FileTransfer;
   haptics: Haptics;
   identityProvider: IdentityProvider;
+  imageProcessor: ImageProcessor;
   keyValueStore: KeyValueStore;
   lifecycle: Lifecycle;
   links: Links;
+  photoPicker: PhotoPicker;
   secretStore: SecretStore;
   sharing: Sharing;
 }

@@ -1,3 +1,5 @@
+import { createInventoryService, type InventoryService } from './inventory/inventoryService';
+import { createRecoveryCopies } from './inventory/recoveryCopies';
 import type { Adapters } from '../adapters/Adapters';
 import { createEntitlementService, type EntitlementService } from './account/entitlementService';
 import { createApiClient, type ApiConnection } from './api/apiClient';
@@ -6,6 +8,7 @@ import { createApiClient, type ApiConnection } from './api/apiClient';
 export interface AccountServices {
   accountId: string;
   entitlement: EntitlementService;
+  inventory: InventoryService;
 }
 
 interface Dependencies {
@@ -19,9 +22,17 @@ export function createAccountServices(dependencies: Dependencies): AccountServic
   const { accountId, adapters, connection } = dependencies;
   const apiClient = createApiClient(connection);
   const entitlement = createEntitlementService({ accountId, adapters, apiClient });
+  const recoveryCopies = createRecoveryCopies(adapters, accountId);
+  const inventory = createInventoryService({
+    accountId,
+    adapters,
+    recoveryCopies,
+    requireEditAccess: entitlement.requireEditAccess,
+  });
 
   return {
     accountId,
     entitlement,
+    inventory,
   };
 }

@@ -5,10 +5,11 @@ import type { Services } from '../services/createServices';
 /** Loads the account's data and keeps it current until the returned function is called. */
 export function startAccount(services: Services, stores: Stores, accountId: string): Unsubscribe {
   const { lifecycle } = services.adapters;
-  const { entitlement } = services.getAccountServices(accountId);
+  const { entitlement, inventory } = services.getAccountServices(accountId);
   // The stores subscribe to the services, so they must exist before anything loads.
   stores.getAccountStores(accountId);
 
+  void inventory.loadInventory();
   void entitlement.loadEntitlement().finally(entitlement.refreshEntitlement);
   void services.catalog.refreshCatalog();
 

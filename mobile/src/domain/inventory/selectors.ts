@@ -1,5 +1,6 @@
 import { groupBy, sortBy } from 'es-toolkit';
 
+import { memoizeByReference } from '../memoizeByReference';
 import type { Attachment } from './attachment';
 import type { ColorList } from './colorList';
 import type { DiaryEntry } from './diaryEntry';
@@ -8,18 +9,6 @@ import type { Model } from './model';
 import type { TodoItem } from './todoItem';
 
 const NO_RECORDS: readonly never[] = [];
-
-/** Caches by reference, because a store selector must return a stable value for a stable input. */
-function memoizeByReference<Input extends object, Output>(
-  compute: (input: Input) => Output,
-): (input: Input) => Output {
-  const cache = new WeakMap<Input, Output>();
-  return input => {
-    const output = cache.get(input) ?? compute(input);
-    cache.set(input, output);
-    return output;
-  };
-}
 
 function groupByModel<T extends { modelId: string; createdAt: string }>(
   records: Record<string, T>,
