@@ -41,6 +41,7 @@ export function applyEdit(inventory: Inventory, edit: InventoryEdit, editedAt: s
     case 'setTypeFavorite':
       return applyPaintStateEdit(inventory, edit, editedAt);
     case 'updatePaintStock':
+    case 'setPaintStocks':
       return applyStockEdit(inventory, edit, editedAt);
     case 'createList':
     case 'renameList':

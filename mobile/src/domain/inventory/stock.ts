@@ -1,25 +1,49 @@
+import { countBy, mapValues, orderBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { idSchema } from './fields';
 import type { Inventory } from './inventory';
-import { updatePaintStates } from './paintState';
+import { getPaintState, updatePaintStates } from './paintState';
 
-export const stockEditSchema = z.object({
-  type: z.literal('updatePaintStock'),
-  paintIds: z.array(idSchema).readonly(),
-  changes: z
-    .object({
-      quantity: z.int().min(1),
-      isLowStock: z.boolean(),
-      storageLocation: z.string().nullable(),
-    })
-    .partial(),
+export const MAX_QUANTITY = 999;
+
+const stockSchema = z.object({
+  quantity: z.int().min(1),
+  isLowStock: z.boolean(),
+  storageLocation: z.string().nullable(),
 });
+export type Stock = z.infer<typeof stockSchema>;
+
+export const stockEditSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('updatePaintStock'),
+    paintIds: z.array(idSchema).readonly(),
+    changes: stockSchema.partial(),
+  }),
+  z.object({ type: z.literal('setPaintStocks'), stockByPaintId: z.record(idSchema, stockSchema) }),
+]);
 
 export function applyStockEdit(
   inventory: Inventory,
   edit: z.infer<typeof stockEditSchema>,
   editedAt: string,
 ): Inventory {
-  return updatePaintStates(inventory, edit.paintIds, edit.changes, editedAt);
+  if (edit.type === 'updatePaintStock') {
+    return updatePaintStates(inventory, edit.paintIds, edit.changes, editedAt);
+  }
+  const changedStates = mapValues(edit.stockByPaintId, (stock, paintId) => ({
+    ...getPaintState(inventory, paintId),
+    ...stock,
+    updatedAt: editedAt,
+  }));
+  return { ...inventory, paintStates: { ...inventory.paintStates, ...changedStates } };
+}
+
+/** Returns the storage locations of the stash, most used first. */
+export function getStorageLocations(inventory: Inventory): string[] {
+  const locations = inventory.stashPaintIds.flatMap(
+    paintId => getPaintState(inventory, paintId).storageLocation ?? [],
+  );
+  const counts = Object.entries(countBy(locations, location => location));
+  return orderBy(counts, [([, count]) => count], ['desc']).map(([location]) => location);
 }
