@@ -62,7 +62,6 @@ export function applyEdit(inventory: Inventory, edit: InventoryEdit, editedAt: s
     case 'addRequirements':
     case 'updateRequirement':
     case 'removeRequirements':
-    case 'setSubstitute':
       return applyRequirementEdit(inventory, edit, editedAt);
     case 'saveDiaryEntry':
     case 'deleteDiaryEntry':

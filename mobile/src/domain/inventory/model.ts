@@ -21,7 +21,7 @@ export const modelFieldsSchema = z.object({
   purchaseSource: z.string().nullable(),
   purchaseDate: z.iso.date().nullable(),
   price: z.number().nonnegative().nullable(),
-  /** A code or symbol as the user typed it, such as EUR or £. */
+  /** ISO 4217 code. */
   currency: z.string().nullable(),
   coverAttachmentId: idSchema.nullable(),
 });

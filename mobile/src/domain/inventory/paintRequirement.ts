@@ -30,17 +30,3 @@ export function createComponent(fields: Partial<RequirementComponent>): Requirem
 export function getComponentKey(component: RequirementComponent): string {
   return component.paintIds[0] ?? component.standard ?? '';
 }
-
-/** Sets the substitute in every requirement that uses the color, including mixes. */
-export function setSubstitute(
-  requirements: readonly PaintRequirement[],
-  componentKey: string,
-  substitutePaintId: string | null,
-): PaintRequirement[] {
-  return requirements.map(requirement => ({
-    ...requirement,
-    components: requirement.components.map(component =>
-      getComponentKey(component) === componentKey ? { ...component, substitutePaintId } : component,
-    ),
-  }));
-}

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { idSchema } from './fields';
 import type { Inventory } from './inventory';
 import { updateModel } from './modelEdits';
-import { type PaintRequirement, paintRequirementSchema, setSubstitute } from './paintRequirement';
+import { type PaintRequirement, paintRequirementSchema } from './paintRequirement';
 
 export const requirementEditSchema = z.discriminatedUnion('type', [
   z.object({
@@ -23,12 +23,6 @@ export const requirementEditSchema = z.discriminatedUnion('type', [
     modelId: idSchema,
     requirementIds: z.array(idSchema),
   }),
-  z.object({
-    type: z.literal('setSubstitute'),
-    modelId: idSchema,
-    componentKey: z.string(),
-    substitutePaintId: idSchema.nullable(),
-  }),
 ]);
 type RequirementEdit = z.infer<typeof requirementEditSchema>;
 
@@ -45,8 +39,6 @@ function editRequirements(
       );
     case 'removeRequirements':
       return requirements.filter(requirement => !edit.requirementIds.includes(requirement.id));
-    case 'setSubstitute':
-      return setSubstitute(requirements, edit.componentKey, edit.substitutePaintId);
   }
 }
 

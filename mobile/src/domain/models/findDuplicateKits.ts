@@ -1,0 +1,21 @@
+import type { Model } from '../inventory/model';
+import { memoizeByReference } from '../memoizeByReference';
+import { normalizeCode } from '../search/normalize';
+
+type Kit = Pick<Model, 'id' | 'maker' | 'kitNumber'>;
+
+const normalizeKit = memoizeByReference((kit: Kit) => ({
+  maker: normalizeCode(kit.maker ?? ''),
+  kitNumber: normalizeCode(kit.kitNumber ?? ''),
+}));
+
+/** Returns the other models with kit's number. Makers reuse numbers, so known makers must match. */
+export function findDuplicateKits(models: readonly Model[], kit: Kit): Model[] {
+  const { maker, kitNumber } = normalizeKit(kit);
+  if (kitNumber === '') return [];
+  return models.filter(model => {
+    const other = normalizeKit(model);
+    const hasSameMaker = maker === '' || other.maker === '' || maker === other.maker;
+    return model.id !== kit.id && other.kitNumber === kitNumber && hasSameMaker;
+  });
+}

@@ -1,0 +1,71 @@
+import { differenceBy, isEqual, uniqBy } from 'es-toolkit';
+
+import type { InventoryEdit } from '../inventory/applyEdit';
+import { getComponentKey, type PaintRequirement } from '../inventory/paintRequirement';
+
+function getRecipeKey({ components }: PaintRequirement): string {
+  return components.map(component => `${component.parts} ${getComponentKey(component)}`).join('\n');
+}
+
+function getRecipeAndUsageKey(requirement: PaintRequirement): string {
+  return `${getRecipeKey(requirement)}\n${requirement.usage ?? ''}`;
+}
+
+/** Appends each addition unless its paints are already listed and it names no new usage. */
+export function appendRequirements(
+  requirements: readonly PaintRequirement[],
+  additions: readonly PaintRequirement[],
+): PaintRequirement[] {
+  const listedKeys = new Set(
+    requirements.flatMap(requirement => [
+      getRecipeAndUsageKey(requirement),
+      getRecipeAndUsageKey({ ...requirement, usage: null }),
+    ]),
+  );
+  const newRequirements = uniqBy(additions, getRecipeAndUsageKey).filter(
+    addition => !listedKeys.has(getRecipeAndUsageKey(addition)),
+  );
+  return [...requirements, ...newRequirements];
+}
+
+/** Sets the substitute in every requirement that uses the color, including mixes. */
+export function setSubstitute(
+  requirements: readonly PaintRequirement[],
+  componentKey: string,
+  substitutePaintId: string | null,
+): PaintRequirement[] {
+  return requirements.map(requirement => ({
+    ...requirement,
+    components: requirement.components.map(component =>
+      getComponentKey(component) === componentKey ? { ...component, substitutePaintId } : component,
+    ),
+  }));
+}
+
+/** Returns the edits that turn previousRequirements into requirements. */
+export function createRequirementEdits(
+  modelId: string,
+  previousRequirements: readonly PaintRequirement[],
+  requirements: readonly PaintRequirement[],
+): InventoryEdit[] {
+  const previousById = new Map(previousRequirements.map(previous => [previous.id, previous]));
+  const removedIds = differenceBy(previousRequirements, requirements, ({ id }) => id).map(
+    ({ id }) => id,
+  );
+  const addedRequirements = requirements.filter(({ id }) => !previousById.has(id));
+  const edits: InventoryEdit[] = [];
+
+  if (removedIds.length > 0) {
+    edits.push({ type: 'removeRequirements', modelId, requirementIds: removedIds });
+  }
+  if (addedRequirements.length > 0) {
+    edits.push({ type: 'addRequirements', modelId, requirements: addedRequirements });
+  }
+  for (const { id, ...fields } of requirements) {
+    const previous = previousById.get(id);
+    if (!previous || isEqual(previous, { id, ...fields })) continue;
+    const changes = pickBy(fields, (value, key) => !isEqual(value, previous[key]));
+    edits.push({ type: 'updateRequirement', modelId, requirementId: id, changes });
+  }
+  return edits;
+}
