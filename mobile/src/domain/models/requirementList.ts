@@ -1,4 +1,4 @@
-import { differenceBy, isEqual, uniqBy } from 'es-toolkit';
+import { differenceBy, isEqual, pickBy, uniqBy } from 'es-toolkit';
 
 import type { InventoryEdit } from '../inventory/applyEdit';
 import { getComponentKey, type PaintRequirement } from '../inventory/paintRequirement';
