@@ -2,13 +2,17 @@ import os
 
 import pytest
 from fastapi.testclient import TestClient
+from joserfc.jwk import RSAKey
 
+from tests.accounts import sign_in
 from tinlet.app import create_app
-from tinlet.context import AppContext, Integrations
+from tinlet.context import AppContext
 from tinlet.database import create_database, create_database_engine, migrate_database
 from tinlet.models.base import Base
 from tinlet.settings import DatabaseSettings
+from tinlet_dev.app import create_dev_integrations
 from tinlet_dev.databases import create_database_if_missing, derive_database_url, drop_database
+from tinlet_dev.identity import LocalIssuer
 from tinlet_dev.settings import DevSettings
 
 
@@ -44,9 +48,14 @@ def settings(database_url, tmp_path):
     )
 
 
+@pytest.fixture(scope="session")
+def issuer():
+    return LocalIssuer(RSAKey.generate_key(2048))
+
+
 @pytest.fixture
-def integrations():
-    return Integrations()
+def integrations(issuer):
+    return create_dev_integrations(issuer)
 
 
 @pytest.fixture
@@ -64,3 +73,13 @@ def app(context):
 @pytest.fixture
 def anonymous_client(app):
     return TestClient(app)
+
+
+@pytest.fixture
+def client(app, issuer):
+    return sign_in(TestClient(app), issuer.issue_token("alice"))
+
+
+@pytest.fixture
+def other_client(app, issuer):
+    return sign_in(TestClient(app), issuer.issue_token("bob"))

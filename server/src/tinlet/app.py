@@ -1,16 +1,34 @@
 from importlib.metadata import version
 
 from fastapi import FastAPI
-from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
-from tinlet.api import health
+from tinlet.api import (
+    account,
+    entitlements,
+    files,
+    health,
+    live,
+    sessions,
+    snapshot_versions,
+    snapshots,
+)
+from tinlet.api.body_limit import BodyLimitMiddleware
 from tinlet.api.error_handlers import ERROR_RESPONSES, register_error_handlers
 from tinlet.api.request_log import RequestLogMiddleware
+from tinlet.api.uploads import BINARY_MEDIA_TYPE
 from tinlet.context import AppContext
 
 API_ROUTERS = [
     health.router,
+    sessions.router,
+    account.router,
+    entitlements.router,
+    files.router,
+    snapshots.router,
+    snapshot_versions.router,
+    live.router,
 ]
 
 GZIP_LEVEL = 4
@@ -35,6 +53,11 @@ def create_api() -> FastAPI:
 def create_app(context: AppContext) -> FastAPI:
     app = create_api()
     app.state.context = context
-    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(
+        GZipMiddleware,
+        compresslevel=GZIP_LEVEL,
+        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, BINARY_MEDIA_TYPE),
+    )
     app.add_middleware(RequestLogMiddleware)
     return app

@@ -6,6 +6,9 @@ import typer
 
 from tinlet.app import create_api
 from tinlet.database import create_database_engine, migrate_database
+from tinlet.http_server import run_http_server
+from tinlet.jobs.worker import run_worker
+from tinlet.main import create_production_context
 from tinlet.settings import DatabaseSettings, load_settings
 
 cli = typer.Typer(help="Tinlet server.", no_args_is_help=True, pretty_exceptions_enable=False)
@@ -18,6 +21,26 @@ def run_migrations() -> None:
     """Bring the database at DATABASE_URL to the current schema."""
     migrate_database(create_database_engine(load_settings(DatabaseSettings)))
     typer.echo("The database is up to date.")
+
+
+@cli.command("serve")
+def serve_api(host: str = "127.0.0.1", port: int = 8000, processes: int = 1) -> None:
+    """Serve the API and the website."""
+    # Fails once on an invalid setting; uvicorn would restart a failing child process forever.
+    create_production_context()
+    run_http_server(
+        "tinlet.main:create_production_app", host=host, port=port, process_count=processes
+    )
+
+
+@cli.command("worker")
+def start_worker(
+    scheduler: Annotated[bool, typer.Option(help="Enable on exactly one worker.")] = True,
+) -> None:
+    """Run the background jobs."""
+    context = create_production_context()
+    schedule_path = context.settings.storage_directory / "schedule" if scheduler else None
+    run_worker(context, schedule_path=schedule_path, log_level="INFO")
 
 
 @cli.command("openapi")

@@ -3,12 +3,15 @@
 from pathlib import Path
 from typing import Annotated, TypeVar
 
-from pydantic import Field, PositiveInt, SecretStr, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import BeforeValidator, Field, FilePath, PositiveInt, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MEGABYTE = 1024 * 1024
 
 DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+CommaSeparatedList = Annotated[
+    list[str], NoDecode, BeforeValidator(lambda text: [item.strip() for item in text.split(",")])
+]
 
 
 class DatabaseSettings(BaseSettings):
@@ -29,6 +32,24 @@ class Settings(DatabaseSettings):
     max_file_bytes: PositiveInt = 250 * MEGABYTE
     account_quota_bytes: PositiveInt = 5 * 1024 * MEGABYTE
     max_snapshot_bytes: PositiveInt = 20 * MEGABYTE
+
+
+class ProductionSettings(Settings):
+    """Adds the credentials of the external services. None of them has a default."""
+
+    subscription_product_ids: CommaSeparatedList
+    apple_bundle_id: str
+    apple_app_id: int
+    apple_team_id: str
+    apple_sign_in_key_id: str
+    apple_sign_in_key_path: FilePath
+    apple_store_issuer_id: str
+    apple_store_key_id: str
+    apple_store_key_path: FilePath
+    apple_root_certificate_path: FilePath
+    google_web_client_id: str
+    google_package_name: str
+    google_service_account_path: FilePath
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)

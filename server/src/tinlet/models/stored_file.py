@@ -1,4 +1,5 @@
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column
@@ -14,3 +15,11 @@ class StoredFile(Base):
     content_hash: Mapped[str] = mapped_column(primary_key=True)
     byte_count: Mapped[int] = mapped_column(BigInteger)
     deleted_at: Mapped[datetime | None] = mapped_column(index=True)
+
+
+class PendingDirectoryRemoval(Base):
+    """A deleted account whose files are still on disk."""
+
+    __tablename__ = "pending_directory_removals"
+
+    account_id: Mapped[UUID] = mapped_column(primary_key=True)

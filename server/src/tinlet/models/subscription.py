@@ -24,6 +24,7 @@ class Subscription(Base):
     receipt_token: Mapped[str]
     product_id: Mapped[str]
     is_entitled: Mapped[bool]
-    expires_at: Mapped[datetime]
+    # None until the first payment completes.
+    expires_at: Mapped[datetime | None]
     # None once the store has nothing more to report.
     next_check_at: Mapped[datetime | None] = mapped_column(index=True)

@@ -24,6 +24,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("provider", "subject", name=op.f("uq_accounts_provider_subject")),
     )
     op.create_table(
+        "pending_directory_removals",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("account_id", name=op.f("pk_pending_directory_removals")),
+    )
+    op.create_table(
         "used_trials",
         sa.Column("identity_hash", sa.Text(), nullable=False),
         sa.Column("trial_ends_at", sa.DateTime(timezone=True), nullable=False),
@@ -119,7 +124,7 @@ def upgrade() -> None:
         sa.Column("receipt_token", sa.Text(), nullable=False),
         sa.Column("product_id", sa.Text(), nullable=False),
         sa.Column("is_entitled", sa.Boolean(), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["account_id"],
@@ -150,4 +155,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_session_tokens_account_id"), table_name="session_tokens")
     op.drop_table("session_tokens")
     op.drop_table("used_trials")
+    op.drop_table("pending_directory_removals")
     op.drop_table("accounts")

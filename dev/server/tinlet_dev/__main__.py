@@ -1,0 +1,44 @@
+from typing import Annotated
+
+import typer
+
+from tinlet.context import create_context
+from tinlet.http_server import run_http_server
+from tinlet.jobs.worker import run_worker
+from tinlet.settings import load_settings
+from tinlet_dev.app import create_dev_integrations, load_local_issuer
+from tinlet_dev.databases import get_database_name
+from tinlet_dev.prepare import prepare_database
+from tinlet_dev.settings import DevSettings
+
+cli = typer.Typer(help="Tinlet development server.", pretty_exceptions_enable=False)
+
+
+@cli.command("prepare")
+def prepare_environment(
+    sample: Annotated[bool, typer.Option(help="Load only the sample catalog.")] = False,
+    reset: Annotated[bool, typer.Option(help="Drop the database first.")] = False,
+) -> None:
+    """Create, migrate and seed the database at DATABASE_URL."""
+    settings = load_settings(DevSettings)
+    prepare_database(settings, should_reset=reset)
+
+
+@cli.command("serve")
+def serve_api(port: int = 8000, host: str = "127.0.0.1") -> None:
+    """Serve the API with test logins and stand-ins for the external services."""
+    run_http_server("tinlet_dev.app:create_dev_app", host=host, port=port)
+
+
+@cli.command("worker")
+def start_worker() -> None:
+    """Run the Celery worker and its scheduler."""
+    settings = load_settings(DevSettings)
+    context = create_context(settings, create_dev_integrations(load_local_issuer()))
+    schedule_name = f"schedule-{get_database_name(settings.database_url)}"
+    run_worker(
+        context, schedule_path=settings.storage_directory / schedule_name, log_level="WARNING"
+    )
+
+
+cli()

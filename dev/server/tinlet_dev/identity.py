@@ -1,0 +1,57 @@
+"""A local issuer of identity tokens. The server verifies them like those of Apple and Google."""
+
+import os
+import time
+from contextlib import suppress
+from pathlib import Path
+from tempfile import NamedTemporaryFile
+
+from joserfc import jwt
+from joserfc.jwk import KeySet, RSAKey
+
+from tinlet.integrations.identity import TrustedIssuer
+from tinlet.models.account import IdentityProvider
+
+ISSUER_NAME = "https://issuer.tinlet.test"
+AUDIENCE = "tinlet-dev"
+TOKEN_LIFETIME_SECONDS = 3600
+
+
+class LocalIssuer:
+    def __init__(self, private_key: RSAKey) -> None:
+        self._private_key = private_key
+        self._key_set = KeySet([private_key])
+
+    def get_key_set(self, key_id: str | None) -> KeySet:
+        return self._key_set
+
+    def build_trusted_issuer(self) -> TrustedIssuer:
+        return TrustedIssuer(
+            provider=IdentityProvider.APPLE,
+            issuer_names=[ISSUER_NAME],
+            audience=AUDIENCE,
+            key_source=self,
+        )
+
+    def issue_token(self, subject: str) -> str:
+        issued_at = int(time.time())
+        claims = {
+            "iss": ISSUER_NAME,
+            "aud": AUDIENCE,
+            "sub": subject,
+            "email": f"{subject}@example.com",
+            "iat": issued_at,
+            "exp": issued_at + TOKEN_LIFETIME_SECONDS,
+        }
+        return jwt.encode({"alg": "RS256", "kid": self._private_key.kid}, claims, self._private_key)
+
+
+def load_or_create_key(key_path: Path) -> RSAKey:
+    if not key_path.exists():
+        key_path.parent.mkdir(parents=True, exist_ok=True)
+        # The link is atomic and never overwrites, so processes that start together share one key.
+        with NamedTemporaryFile(dir=key_path.parent) as file, suppress(FileExistsError):
+            file.write(RSAKey.generate_key(2048).as_pem(private=True))
+            file.flush()
+            os.link(file.name, key_path)
+    return RSAKey.import_key(key_path.read_bytes())

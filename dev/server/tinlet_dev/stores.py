@@ -1,0 +1,35 @@
+"""Stand-ins for the app stores and for Apple's revocation endpoint."""
+
+import logging
+from datetime import timedelta
+from uuid import UUID
+
+from tinlet.clock import get_current_time
+from tinlet.integrations.receipts import InvalidReceiptError, Purchase
+
+logger = logging.getLogger("tinlet.dev")
+
+
+class FakeReceiptVerifier:
+    """Accepts the tokens `dev:active:<productId>` and `dev:expired:<productId>`."""
+
+    def verify_receipt(self, receipt_token: str, *, account_id: UUID) -> Purchase:
+        match receipt_token.split(":"):
+            case ["dev", "active", product_id]:
+                remaining_days = 365 if "year" in product_id else 30
+            case ["dev", "expired", product_id]:
+                remaining_days = -5
+            case _:
+                raise InvalidReceiptError("token must match dev:(active|expired):<productId>")
+        return Purchase(
+            purchase_id=f"dev-{account_id}",
+            buyer_account_id=account_id,
+            product_id=product_id,
+            is_entitled=remaining_days > 0,
+            expires_at=get_current_time() + timedelta(days=remaining_days),
+        )
+
+
+class LoggingRevoker:
+    def revoke_authorization(self, *, authorization_code: str, subject: str) -> None:
+        logger.info("revoked the authorization of subject %r", subject)

@@ -1,0 +1,19 @@
+from http import HTTPStatus
+
+from fastapi import APIRouter
+
+from tinlet.api.authentication import CurrentAccount
+from tinlet.api.dependencies import ContextDependency
+from tinlet.schemas.accounts import AccountDeletionRequest
+from tinlet.services import account_deletion
+
+router = APIRouter(tags=["account"])
+
+
+@router.delete("/account", status_code=HTTPStatus.NO_CONTENT)
+def delete_account(
+    context: ContextDependency, account: CurrentAccount, body: AccountDeletionRequest | None = None
+) -> None:
+    """Deletes the account with its sessions, snapshots and files. It cancels no subscription."""
+    authorization_code = body.authorization_code if body else None
+    account_deletion.delete_account(context, account, authorization_code=authorization_code)

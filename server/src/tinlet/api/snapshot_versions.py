@@ -1,0 +1,49 @@
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Path
+
+from tinlet.api.authentication import CurrentAccount
+from tinlet.api.dependencies import DatabaseDependency
+from tinlet.models.snapshot import SnapshotVersionKind
+from tinlet.schemas.snapshots import SnapshotContent, SnapshotVersionSummary
+from tinlet.services.accounts import lock_account
+from tinlet.services.snapshot_versions import get_version, list_versions, save_version
+from tinlet.services.snapshots import decompress_content, get_snapshot
+
+router = APIRouter(prefix="/snapshot/versions", tags=["snapshots"])
+
+
+@router.get("")
+def list_snapshot_versions(
+    database: DatabaseDependency, account: CurrentAccount
+) -> list[SnapshotVersionSummary]:
+    """Lists the versions of the last 30 days, newest first."""
+    with database.begin() as session:
+        versions = list_versions(session, account.id)
+    return [SnapshotVersionSummary.model_validate(version) for version in versions]
+
+
+@router.post("", status_code=HTTPStatus.CREATED)
+def create_snapshot_version(
+    database: DatabaseDependency, account: CurrentAccount
+) -> SnapshotVersionSummary:
+    """Saves the current snapshot before a restore. Errors: 404 `snapshot_not_found`."""
+    with database.begin() as session:
+        lock_account(session, account.id)
+        snapshot = get_snapshot(session, account.id)
+        version = save_version(session, snapshot, SnapshotVersionKind.BEFORE_RESTORE)
+    return SnapshotVersionSummary.model_validate(version)
+
+
+@router.get("/{versionId}")
+def get_snapshot_version(
+    database: DatabaseDependency,
+    account: CurrentAccount,
+    version_id: Annotated[UUID, Path(alias="versionId")],
+) -> SnapshotContent:
+    """Returns the content of a version. Errors: 404 `version_not_found`."""
+    with database.begin() as session:
+        version = get_version(session, account.id, version_id)
+    return decompress_content(version)

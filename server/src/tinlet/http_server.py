@@ -1,0 +1,39 @@
+import uvicorn
+
+SHUTDOWN_TIMEOUT_SECONDS = 20
+# Longer than the 60 s for which common proxies keep an idle connection.
+KEEP_ALIVE_SECONDS = 75
+MAX_WEBSOCKET_MESSAGE_BYTES = 16 * 1024
+
+LOG_CONFIGURATION = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"line": {"format": "%(asctime)s %(levelname)s %(message)s"}},
+    "handlers": {
+        "stdout": {
+            "class": "logging.StreamHandler",
+            "formatter": "line",
+            "stream": "ext://sys.stdout",
+        }
+    },
+    # At INFO, the HTTP client would log URLs that contain purchase tokens.
+    "root": {"handlers": ["stdout"], "level": "WARNING"},
+    "loggers": {"tinlet": {"level": "INFO"}, "uvicorn": {"level": "INFO"}},
+}
+
+
+def run_http_server(app_factory_name: str, *, host: str, port: int, process_count: int = 1) -> None:
+    uvicorn.run(
+        app_factory_name,
+        factory=True,
+        host=host,
+        port=port,
+        workers=process_count,
+        access_log=False,
+        server_header=False,
+        log_config=LOG_CONFIGURATION,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
+    )

@@ -1,0 +1,80 @@
+"""Keeps uploaded files on disk as `files/<account_id>/<content_hash>`."""
+
+import hashlib
+import os
+import shutil
+from collections.abc import AsyncIterable, AsyncIterator
+from contextlib import asynccontextmanager, suppress
+from dataclasses import dataclass
+from datetime import datetime
+from pathlib import Path
+from uuid import UUID, uuid4
+
+import aiofiles
+import aiofiles.os
+from anyio import to_thread
+
+
+@dataclass(frozen=True, kw_only=True)
+class StagedFile:
+    path: Path
+    content_hash: str
+    byte_count: int
+
+
+class FileStorage:
+    def __init__(self, storage_directory: Path) -> None:
+        self._files_directory = storage_directory / "files"
+        self._staging_directory = storage_directory / "staging"
+
+    def get_file_path(self, account_id: UUID, content_hash: str) -> Path:
+        return self._files_directory / str(account_id) / content_hash
+
+    @asynccontextmanager
+    async def stage_file(self, chunks: AsyncIterable[bytes]) -> AsyncIterator[StagedFile]:
+        """Write and flush chunks to a temporary file, which is removed unless it is published."""
+        await aiofiles.os.makedirs(self._staging_directory, exist_ok=True)
+        path = self._staging_directory / uuid4().hex
+        digest = hashlib.sha256()
+        byte_count = 0
+        try:
+            async with aiofiles.open(path, "xb") as file:
+                async for chunk in chunks:
+                    digest.update(chunk)
+                    byte_count += await file.write(chunk)
+                await file.flush()
+                await to_thread.run_sync(os.fsync, file.fileno())
+            yield StagedFile(path=path, content_hash=digest.hexdigest(), byte_count=byte_count)
+        finally:
+            with suppress(FileNotFoundError):
+                await aiofiles.os.remove(path)
+
+    def publish_file(self, account_id: UUID, staged_file: StagedFile) -> None:
+        path = self.get_file_path(account_id, staged_file.content_hash)
+        if not path.parent.exists():
+            path.parent.mkdir(parents=True, exist_ok=True)
+            flush_directory(self._files_directory)
+        staged_file.path.replace(path)
+        flush_directory(path.parent)
+
+    def remove_file(self, account_id: UUID, content_hash: str) -> None:
+        self.get_file_path(account_id, content_hash).unlink(missing_ok=True)
+
+    def remove_account_directory(self, account_id: UUID) -> None:
+        with suppress(FileNotFoundError):
+            shutil.rmtree(self._files_directory / str(account_id))
+
+    def remove_staged_files(self, *, modified_before: datetime) -> None:
+        for path in self._staging_directory.glob("*"):
+            with suppress(FileNotFoundError):
+                if path.stat().st_mtime < modified_before.timestamp():
+                    path.unlink()
+
+
+def flush_directory(directory: Path) -> None:
+    """Make the new entries of directory survive a power failure."""
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)

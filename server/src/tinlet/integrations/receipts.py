@@ -1,0 +1,40 @@
+"""The interface of the app stores' receipt verification."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Protocol
+from uuid import UUID
+
+from tinlet.errors import InvalidInputError, ServiceUnavailableError
+
+
+class InvalidReceiptError(InvalidInputError):
+    def __init__(self, message: str) -> None:
+        super().__init__("invalid_receipt", message)
+
+
+class StoreUnavailableError(ServiceUnavailableError):
+    def __init__(self, message: str) -> None:
+        super().__init__("store_unavailable", message)
+
+
+@dataclass(frozen=True, kw_only=True)
+class Purchase:
+    """The current state of a subscription according to its store."""
+
+    purchase_id: str
+    buyer_account_id: UUID
+    product_id: str
+    is_entitled: bool
+    expires_at: datetime | None
+    replaced_purchase_id: str | None = None
+    # The payment or its acknowledgement is outstanding.
+    is_incomplete: bool = False
+
+
+class ReceiptVerifier(Protocol):
+    def verify_receipt(self, receipt_token: str, *, account_id: UUID) -> Purchase:
+        """Ask the store about a receipt. account_id is the buyer if the store names none.
+
+        Raises InvalidReceiptError or StoreUnavailableError.
+        """

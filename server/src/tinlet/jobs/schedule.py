@@ -1,0 +1,24 @@
+"""Periodic jobs. Each is idempotent and finds its work in our tables, so a lost message is safe."""
+
+from collections.abc import Callable
+from datetime import timedelta
+
+from tinlet.context import AppContext
+from tinlet.jobs.broker import purge_consumed_messages
+from tinlet.services.account_deletion import remove_pending_directories
+from tinlet.services.files import purge_deleted_files, purge_staged_files
+from tinlet.services.sessions import purge_expired_sessions
+from tinlet.services.snapshot_versions import purge_expired_versions
+from tinlet.services.subscriptions import recheck_subscriptions
+
+Job = Callable[[AppContext], None]
+
+SCHEDULE: list[tuple[Job, timedelta]] = [
+    (recheck_subscriptions, timedelta(minutes=15)),
+    (remove_pending_directories, timedelta(hours=1)),
+    (purge_deleted_files, timedelta(hours=1)),
+    (purge_staged_files, timedelta(hours=1)),
+    (purge_expired_versions, timedelta(hours=1)),
+    (purge_expired_sessions, timedelta(hours=1)),
+    (purge_consumed_messages, timedelta(hours=1)),
+]

@@ -1,0 +1,51 @@
+from datetime import timedelta
+from pathlib import Path
+
+from celery import Celery
+
+from tinlet.context import AppContext
+from tinlet.jobs.broker import get_broker_configuration
+from tinlet.jobs.schedule import SCHEDULE, Job
+
+WORKER_ARGUMENTS = [
+    "--quiet",
+    "worker",
+    "--pool=threads",
+    "--concurrency=4",
+    # The PostgreSQL broker has no fanout, which these features need.
+    "--without-gossip",
+    "--without-mingle",
+    "--without-heartbeat",
+]
+
+
+def create_celery_app(context: AppContext) -> Celery:
+    celery_app = Celery("tinlet")
+    celery_app.conf.update(
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+        worker_enable_remote_control=False,
+        **get_broker_configuration(context.settings),
+    )
+    for job, interval in SCHEDULE:
+        register_job(celery_app, context, job, interval)
+    return celery_app
+
+
+def register_job(celery_app: Celery, context: AppContext, job: Job, interval: timedelta) -> None:
+    @celery_app.task(name=job.__name__, shared=False)
+    def run_job() -> None:
+        job(context)
+
+    # A message expires when its successor is due, so an outage builds no backlog.
+    seconds = interval.total_seconds()
+    celery_app.add_periodic_task(seconds, run_job.s(), name=job.__name__, expires=seconds)
+
+
+def run_worker(context: AppContext, *, schedule_path: Path | None, log_level: str) -> None:
+    """Process jobs until terminated. With schedule_path, the worker also runs Celery beat."""
+    arguments = [*WORKER_ARGUMENTS, f"--loglevel={log_level}"]
+    if schedule_path:
+        schedule_path.parent.mkdir(parents=True, exist_ok=True)
+        arguments += ["--beat", f"--schedule={schedule_path}"]
+    create_celery_app(context).start(arguments)

@@ -1,0 +1,43 @@
+import logging
+
+from sqlalchemy import select
+
+from tinlet.context import AppContext
+from tinlet.models.account import Account, IdentityProvider, UsedTrial
+from tinlet.models.stored_file import PendingDirectoryRemoval
+from tinlet.schemas.changes import Topic
+from tinlet.services.accounts import hash_identity, lock_account
+from tinlet.services.changes import announce_change
+
+logger = logging.getLogger(__name__)
+
+
+def delete_account(
+    context: AppContext, account: Account, *, authorization_code: str | None
+) -> None:
+    identity_hash = hash_identity(account, context.settings.secret_key)
+    with context.database.begin() as session:
+        # Foreign keys cascade to sessions, subscriptions, file rows and snapshots.
+        session.delete(lock_account(session, account.id))
+        session.merge(UsedTrial(identity_hash=identity_hash, trial_ends_at=account.trial_ends_at))
+        session.add(PendingDirectoryRemoval(account_id=account.id))
+        # The account's other devices then make a request, receive HTTP 401 and sign out.
+        announce_change(session, Topic.ENTITLEMENT, account_id=account.id)
+    remove_pending_directories(context)
+    if authorization_code and account.provider == IdentityProvider.APPLE:
+        context.integrations.apple_revoker.revoke_authorization(
+            authorization_code=authorization_code, subject=account.subject
+        )
+
+
+def remove_pending_directories(context: AppContext) -> None:
+    """Remove the files of deleted accounts. The worker repeats a removal that failed."""
+    query = select(PendingDirectoryRemoval).with_for_update(skip_locked=True)
+    with context.database.begin() as session:
+        for removal in session.scalars(query).all():
+            try:
+                context.file_storage.remove_account_directory(removal.account_id)
+            except OSError:
+                logger.exception("cannot remove the files of account %s", removal.account_id)
+            else:
+                session.delete(removal)

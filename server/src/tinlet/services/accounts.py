@@ -1,0 +1,54 @@
+import hmac
+from datetime import timedelta
+from uuid import UUID
+
+from pydantic import SecretStr
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from tinlet.clock import get_current_time
+from tinlet.errors import UnauthorizedError
+from tinlet.integrations.identity import Identity
+from tinlet.models.account import Account, UsedTrial
+
+TRIAL_DURATION = timedelta(days=14)
+
+
+def hash_identity(identity: Identity | Account, secret_key: SecretStr) -> str:
+    message = f"used-trial:{identity.provider}:{identity.subject}"
+    return hmac.new(secret_key.get_secret_value().encode(), message.encode(), "sha256").hexdigest()
+
+
+def find_or_create_account(
+    session: Session, identity: Identity, *, secret_key: SecretStr
+) -> tuple[Account, bool]:
+    """Return the account of identity and whether this call created it."""
+    query = select(Account).filter_by(provider=identity.provider, subject=identity.subject)
+    if account := session.scalar(query):
+        account.email = identity.email or account.email
+        return account, False
+
+    used_trial = session.get(UsedTrial, hash_identity(identity, secret_key))
+    trial_ends_at = used_trial.trial_ends_at if used_trial else get_current_time() + TRIAL_DURATION
+    # A concurrent request can insert the same identity first.
+    inserted_id = session.scalar(
+        insert(Account)
+        .values(
+            provider=identity.provider,
+            subject=identity.subject,
+            email=identity.email,
+            trial_ends_at=trial_ends_at,
+        )
+        .on_conflict_do_nothing()
+        .returning(Account.id)
+    )
+    return session.scalars(query).one(), inserted_id is not None
+
+
+def lock_account(session: Session, account_id: UUID) -> Account:
+    """Serialize the writes to one account's rows until the transaction ends."""
+    account = session.get(Account, account_id, with_for_update={"key_share": True})
+    if account is None:
+        raise UnauthorizedError("invalid_token", f"account {account_id} was deleted")
+    return account

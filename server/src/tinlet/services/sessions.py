@@ -1,0 +1,80 @@
+import hashlib
+import secrets
+from datetime import timedelta
+
+from sqlalchemy import delete, select, update
+
+from tinlet.clock import get_current_time
+from tinlet.context import AppContext
+from tinlet.errors import UnauthorizedError
+from tinlet.integrations.identity import verify_identity_token
+from tinlet.models.account import Account, SessionToken
+from tinlet.schemas.accounts import AccountSummary, CreatedSession
+from tinlet.services.accounts import find_or_create_account
+from tinlet.services.entitlements import get_entitlement
+
+SESSION_TOKEN_PREFIX = "tinlet_"
+SESSION_LIFETIME = timedelta(days=180)
+SESSION_RENEWAL_INTERVAL = timedelta(days=1)
+
+
+def hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()
+
+
+def create_session(context: AppContext, identity_token: str) -> CreatedSession:
+    identity = verify_identity_token(identity_token, context.integrations.identity_issuers)
+    token = SESSION_TOKEN_PREFIX + secrets.token_urlsafe(32)
+    expires_at = get_current_time() + SESSION_LIFETIME
+    with context.database.begin() as session:
+        account, is_new_account = find_or_create_account(
+            session, identity, secret_key=context.settings.secret_key
+        )
+        session.add(
+            SessionToken(token_hash=hash_token(token), account_id=account.id, expires_at=expires_at)
+        )
+        return CreatedSession(
+            token=token,
+            account=AccountSummary.model_validate(account),
+            is_new_account=is_new_account,
+            entitlement=get_entitlement(session, account),
+        )
+
+
+def authenticate_token(context: AppContext, token: str) -> Account:
+    """Return the account of a session token or an identity token."""
+    if token.startswith(SESSION_TOKEN_PREFIX):
+        return authenticate_session_token(context, token)
+    identity = verify_identity_token(token, context.integrations.identity_issuers)
+    with context.database.begin() as session:
+        account, _ = find_or_create_account(
+            session, identity, secret_key=context.settings.secret_key
+        )
+        return account
+
+
+def authenticate_session_token(context: AppContext, token: str) -> Account:
+    now = get_current_time()
+    is_current = (SessionToken.token_hash == hash_token(token)) & (SessionToken.expires_at > now)
+    query = select(Account, SessionToken.expires_at).join(SessionToken).where(is_current)
+    with context.database.begin() as session:
+        row = session.execute(query).first()
+        if row is None:
+            raise UnauthorizedError("invalid_token", "session token is unknown, revoked or expired")
+        account, expires_at = row
+        new_expires_at = now + SESSION_LIFETIME
+        if new_expires_at - expires_at > SESSION_RENEWAL_INTERVAL:
+            session.execute(
+                update(SessionToken).where(is_current).values(expires_at=new_expires_at)
+            )
+        return account
+
+
+def revoke_session(context: AppContext, token: str) -> None:
+    with context.database.begin() as session:
+        session.execute(delete(SessionToken).filter_by(token_hash=hash_token(token)))
+
+
+def purge_expired_sessions(context: AppContext) -> None:
+    with context.database.begin() as session:
+        session.execute(delete(SessionToken).where(SessionToken.expires_at <= get_current_time()))
