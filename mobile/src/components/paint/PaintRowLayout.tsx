@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Swatch } from './Swatch';
+import type { Paint } from '../../domain/catalog/paint';
+import { spacing } from '../../theme/tokens.generated';
+import { SelectionMark, Text, Touchable } from '../primitives';
+
+export interface PaintRowLayoutProps {
+  paint: Paint;
+  /** Defaults to the paint's swatch. */
+  leading?: ReactNode;
+  /** A string is shown as one muted line. Defaults to the brand and type. */
+  metadata?: ReactNode;
+  /** Static content inside the pressable area, such as a badge, a value or a chevron. */
+  accessory?: ReactNode;
+  /** Controls after the pressable area, such as toggles. */
+  trailing?: ReactNode;
+  /** When set, the row has selectionRole and shows a selection mark. */
+  isSelected?: boolean;
+  selectionRole?: 'checkbox' | 'radio';
+  onPress?: () => void;
+  onLongPress?: () => void;
+}
+
+export function joinMetadata(parts: readonly (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function PaintRowLayout({
+  paint,
+  leading = <Swatch paint={paint} />,
+  metadata = joinMetadata([paint.brand.name, paint.type?.name]),
+  accessory,
+  trailing,
+  isSelected,
+  selectionRole = 'checkbox',
+  onPress,
+  onLongPress,
+}: PaintRowLayoutProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const metadataLineCount = Math.ceil(fontScale);
+  const mainStyle = [styles.main, Boolean(trailing) && styles.mainBeforeControls];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <Text numberOfLines={metadataLineCount + 1}>
+          {paint.code !== null && <Text variant="bodyStrong">{paint.code} </Text>}
+          {paint.name}
+        </Text>
+        {typeof metadata === 'string' ? (
+          <Text variant="metadata" color="tertiaryText" numberOfLines={metadataLineCount}>
+            {metadata}
+          </Text>
+        ) : (
+          metadata
+        )}
+      </View>
+      {Boolean(accessory) && <View style={styles.accessory}>{accessory}</View>}
+      {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          role={isSelected === undefined ? 'button' : selectionRole}
+          aria-checked={isSelected}
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+          style={mainStyle}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={mainStyle}>{content}</View>
+      )}
+      {Boolean(trailing) && <View style={styles.controls}>{trailing}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    minHeight: 66,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  mainBeforeControls: { paddingRight: spacing.xs },
+  texts: { flex: 1 },
+  accessory: { maxWidth: '40%', alignItems: 'flex-end' },
+  controls: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+});

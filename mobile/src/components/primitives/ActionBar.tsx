@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { readableWidthStyle, useBottomInset } from './layout';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+
+interface ActionBarProps {
+  /** Lays the buttons out side by side; give each a flex. */
+  isRow?: boolean;
+  children: ReactNode;
+}
+
+/** Docks a screen's main buttons at its bottom edge, and above the keyboard while that is open. */
+export function ActionBar({ isRow = false, children }: ActionBarProps): ReactNode {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  return (
+    <KeyboardStickyView offset={{ opened: bottomInset }}>
+      <View style={[styles.bar, { paddingBottom: bottomInset }]}>
+        <View style={[styles.content, isRow && styles.row]}>{children}</View>
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.divider },
+  content: {
+    ...readableWidthStyle,
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+}));

@@ -1,0 +1,94 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonAction } from './Button';
+import { IconTile } from './IconTile';
+import { SwatchIllustration } from './SwatchIllustration';
+import { Text } from './Text';
+import type { Tone } from './tones';
+import { spacing } from '../../theme/tokens.generated';
+
+interface EmptyStateProps {
+  title: string;
+  message?: string;
+  /** Replaces the swatch illustration. */
+  icon?: LucideIcon;
+  tone?: Tone;
+  action?: ButtonAction & { isBusy?: boolean };
+  secondaryAction?: ButtonAction;
+}
+
+interface ErrorStateProps extends Pick<
+  EmptyStateProps,
+  'title' | 'message' | 'icon' | 'secondaryAction'
+> {
+  isRetrying?: boolean;
+  onRetry: () => void;
+}
+
+export function EmptyState({
+  title,
+  message,
+  icon,
+  tone,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      {icon ? <IconTile icon={icon} tone={tone} size={64} isRound /> : <SwatchIllustration />}
+      <View style={styles.texts}>
+        <Text role="heading" variant="subtitle" weight={600} align="center">
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text color="secondaryText" align="center">
+            {message}
+          </Text>
+        )}
+      </View>
+      {(action ?? secondaryAction) && (
+        <View style={styles.buttons}>
+          {action && <Button {...action} />}
+          {secondaryAction && <Button {...secondaryAction} variant="secondary" />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function ErrorState({
+  icon = CircleAlert,
+  isRetrying,
+  onRetry,
+  ...stateProps
+}: ErrorStateProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      {...stateProps}
+      icon={icon}
+      tone="error"
+      action={{ label: t('common.retry'), isBusy: isRetrying, onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 400,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 20,
+    paddingVertical: spacing.xl,
+  },
+  texts: { alignSelf: 'stretch', gap: spacing.sm },
+  buttons: { width: '100%', maxWidth: 320, gap: 10, marginTop: spacing.md },
+});

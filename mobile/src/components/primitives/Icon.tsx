@@ -1,0 +1,28 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '../../theme/theme';
+import { useTheme } from '../../theme/ThemeProvider';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorName;
+  fill?: ColorName;
+}
+
+/** A decorative icon; the control around it carries the accessibility label. */
+export function Icon({ icon: Glyph, size = 22, color = 'text', fill }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph
+        size={size}
+        color={colors[color]}
+        fill={fill ? colors[fill] : 'none'}
+        strokeWidth={1.9}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Button, type ButtonAction } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { type Tone, TONE_COLORS } from './tones';
+import { useTheme } from '../../theme/ThemeProvider';
+import { radii, spacing } from '../../theme/tokens.generated';
+
+interface InlineMessageProps {
+  title?: string;
+  message?: string;
+  tone?: Exclude<Tone, 'primary'>;
+  icon?: LucideIcon;
+  action?: ButtonAction;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A banner within a screen. Its button moves below the text when both do not fit on one line. */
+export function InlineMessage({
+  title,
+  message,
+  tone = 'accent',
+  icon,
+  action,
+  style,
+}: InlineMessageProps): ReactNode {
+  const { colors } = useTheme();
+  const { background, foreground } = TONE_COLORS[tone];
+  const toneStyle = {
+    backgroundColor: colors[background],
+    borderColor: colors[tone === 'accent' ? 'accentOutline' : background],
+  };
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.banner, toneStyle, style]}
+    >
+      <View style={styles.content}>
+        {icon && <Icon icon={icon} size={20} color={foreground} />}
+        <View style={styles.texts}>
+          {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
+          {message !== undefined && (
+            <Text variant="metadata" color="secondaryText">
+              {message}
+            </Text>
+          )}
+        </View>
+      </View>
+      {action && <Button {...action} size="small" style={styles.button} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    padding: 14,
+    borderRadius: radii.card,
+    borderWidth: 1,
+  },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 170,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  texts: { flex: 1 },
+  button: { maxWidth: '100%' },
+});

@@ -1,0 +1,120 @@
+import { BottomSheetFlatList, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type FlatListProps, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, type ButtonAction } from './Button';
+import { Divider } from './Card';
+import { IconButton } from './IconButton';
+import { SheetFrame } from './SheetFrame';
+import { Text } from './Text';
+import { spacing } from '../../theme/tokens.generated';
+
+export interface SheetBaseProps {
+  isVisible: boolean;
+  title: string;
+  /** A text button beside the title, such as Reset. */
+  action?: ButtonAction;
+  onClose: () => void;
+}
+
+interface SheetProps extends SheetBaseProps {
+  /** false lets rows run from edge to edge. */
+  isPadded?: boolean;
+  /** Keep a text input's state in a component inside children, or its cursor jumps. */
+  children: ReactNode;
+}
+
+interface ListSheetProps<Item>
+  extends
+    SheetBaseProps,
+    Pick<
+      FlatListProps<Item>,
+      'data' | 'renderItem' | 'keyExtractor' | 'ListEmptyComponent' | 'ListFooterComponent'
+    > {
+  /** Content between the title and the rows, such as a SearchBar. */
+  header?: ReactNode;
+  snapPoints?: string[];
+}
+
+const LIST_SNAP_POINTS = ['55%', '100%'];
+
+function SheetHeader({ title, action, onClose }: Omit<SheetBaseProps, 'isVisible'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="section" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      {action && <Button {...action} variant="text" size="small" />}
+      <IconButton icon={X} variant="tonal" label={t('common.close')} onPress={onClose} />
+    </View>
+  );
+}
+
+/** A bottom sheet as tall as its content, which scrolls when it exceeds the window. */
+export function Sheet({
+  isVisible,
+  title,
+  action,
+  onClose,
+  isPadded = true,
+  children,
+}: SheetProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <SheetFrame title={title} onClose={onClose}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <SheetHeader title={title} action={action} onClose={onClose} />
+        <View style={[isPadded && styles.padded, { paddingBottom: bottom + spacing.lg }]}>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </SheetFrame>
+  );
+}
+
+/** A bottom sheet with a virtualized list. It opens at half height and expands when dragged. */
+export function ListSheet<Item>({
+  isVisible,
+  title,
+  action,
+  onClose,
+  header,
+  snapPoints = LIST_SNAP_POINTS,
+  ...listProps
+}: ListSheetProps<Item>): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <SheetFrame title={title} snapPoints={snapPoints} onClose={onClose}>
+      <SheetHeader title={title} action={action} onClose={onClose} />
+      {header}
+      <BottomSheetFlatList
+        {...listProps}
+        ItemSeparatorComponent={Divider}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottom + spacing.lg }}
+      />
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  title: { flex: 1 },
+  padded: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,99 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Overlay } from './Overlay';
+import { IsInSheetContext } from './TextInput';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { spacing } from '../../theme/tokens.generated';
+
+interface SheetFrameProps {
+  title: string;
+  /** Fixed heights; without them the sheet is as tall as its content. */
+  snapPoints?: string[];
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const MAX_SHEET_WIDTH = 600;
+const ANIMATION_CONFIG = { duration: 250 };
+
+function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      accessibilityLabel={t('common.dismiss')}
+      accessibilityHint={t('common.close')}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, styles.backdrop]}
+    />
+  );
+}
+
+// The library's background and handle have accessibility labels in English only.
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+export function SheetFrame({ title, snapPoints, onClose, children }: SheetFrameProps): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  // A keyboard that the screen left open would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <BottomSheet
+        accessible={false}
+        accessibilityLabel={null}
+        accessibilityRole={null}
+        animationConfigs={ANIMATION_CONFIG}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        enableBlurKeyboardOnGesture
+        enableDynamicSizing={snapPoints === undefined}
+        enablePanDownToClose
+        keyboardBlurBehavior="restore"
+        snapPoints={snapPoints}
+        topInset={top + spacing.xl}
+        onClose={onClose}
+        style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+      >
+        <IsInSheetContext value>{children}</IsInSheetContext>
+      </BottomSheet>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    pointerEvents: 'none',
+  },
+  handle: {
+    width: 44,
+    height: 5,
+    alignSelf: 'center',
+    marginTop: 10,
+    marginBottom: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.outline,
+  },
+}));

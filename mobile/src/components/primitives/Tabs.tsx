@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import type { SingleChoiceProps } from './option';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+
+/** Underline tabs. They share the width, and scroll when their labels do not fit. */
+export function Tabs<Value>({ options, value, onChange }: SingleChoiceProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      <View role="tablist" style={styles.tabList}>
+        {options.map(option => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={String(option.value)}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <Text
+                variant="control"
+                weight={isSelected ? 600 : 500}
+                color={isSelected ? 'text' : 'tertiaryText'}
+              >
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+  scrollView: {
+    flexGrow: 0,
+    flexShrink: 0,
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+  },
+  content: { flexGrow: 1 },
+  tabList: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.lg },
+  tab: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderBottomWidth: 2,
+    borderColor: colors.surface,
+  },
+  selectedTab: { borderColor: colors.primary },
+}));

@@ -1,0 +1,44 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '../../theme/tokens.generated';
+
+interface ContentStyleOptions {
+  /** Uses the full window width instead of the readable width. */
+  isWide?: boolean;
+  /** false lets rows run from edge to edge. */
+  isPadded?: boolean;
+}
+
+export const readableWidthStyle: ViewStyle = {
+  width: '100%',
+  maxWidth: sizes.readableWidth,
+  alignSelf: 'center',
+};
+
+export function useIsWideLayout(): boolean {
+  return useWindowDimensions().width >= sizes.wideLayoutWidth;
+}
+
+/** The bottom safe-area inset, or 0 on a screen whose tab bar already covers it. */
+export function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return useContext(BottomTabBarHeightContext) === undefined ? bottom : 0;
+}
+
+/** The contentContainerStyle of a screen's scroll view or list. */
+export function useContentStyle({
+  isWide = false,
+  isPadded = true,
+}: ContentStyleOptions = {}): ViewStyle {
+  const padding = isPadded ? spacing.lg : 0;
+  return {
+    ...(isWide ? null : readableWidthStyle),
+    flexGrow: 1,
+    paddingTop: padding,
+    paddingHorizontal: padding,
+    paddingBottom: spacing.xl + useBottomInset(),
+  };
+}
