@@ -1,27 +1,21 @@
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { useStores } from './storeContext';
-import type { CatalogService, CatalogStatus } from '../services/catalog/catalogService';
+import type { CatalogService, CatalogState } from '../services/catalog/catalogService';
 
-interface CatalogState extends CatalogStatus {
-  refreshCatalog: () => Promise<void>;
-}
+type CatalogStoreState = CatalogState & Pick<CatalogService, 'refreshCatalog'>;
 
-export type CatalogStore = StoreApi<CatalogState>;
+export type CatalogStore = StoreApi<CatalogStoreState>;
 
 export function createCatalogStore(service: CatalogService): CatalogStore {
-  const store = createStore<CatalogState>(() => ({
-    isCacheRead: false,
-    catalog: null,
-    indexedCatalog: null,
-    progress: null,
-    failure: null,
+  const store = createStore<CatalogStoreState>(() => ({
+    ...service.getState(),
     refreshCatalog: service.refreshCatalog,
   }));
-  service.onStatusChange(changes => store.setState(changes));
+  service.onStateChange(state => store.setState(state));
   return store;
 }
 
-export function useCatalogStore<Value>(selector: (state: CatalogState) => Value): Value {
+export function useCatalogStore<Value>(selector: (state: CatalogStoreState) => Value): Value {
   return useStore(useStores().catalog, selector);
 }

@@ -1,5 +1,6 @@
 import type { Stores } from './createStores';
 import type { Unsubscribe } from '../adapters/Lifecycle';
+import { followPaintRenames } from '../services/catalog/followPaintRenames';
 import type { Services } from '../services/createServices';
 
 /** Loads the account's data and keeps it current until the returned function is called. */
@@ -14,6 +15,7 @@ export function startAccount(services: Services, stores: Stores, accountId: stri
   void services.catalog.refreshCatalog();
 
   const subscriptions = [
+    followPaintRenames(services.catalog, inventory),
     lifecycle.onResume(services.catalog.refreshCatalog),
     lifecycle.onConnectivityChange(isConnected => isConnected && services.catalog.refreshCatalog()),
     lifecycle.onResume(entitlement.refreshEntitlement),

@@ -28,6 +28,8 @@ export interface Catalog {
   getTypesOfBrand(brandId: string): readonly PaintType[];
   /** Follows renames, so the id of the result can differ from paintId. */
   getPaint(paintId: string): Paint | undefined;
+  /** Returns the current id for each of paintIds that is a former id. */
+  findRenames(paintIds: readonly string[]): Record<string, string>;
   /** Builds every paint on the first call. */
   getAllPaints(): readonly Paint[];
   getPaintsOfType(typeId: string): readonly Paint[];
@@ -83,6 +85,7 @@ export function createCatalog(data: CatalogData): Catalog {
   const typesByBrandId = groupBy(types, type => type.brandId);
   const brandById = new Map(metadata.brands.map(brand => [brand.id, brand]));
   const typeById = new Map(metadata.types.map(type => [type.id, type]));
+  const newIdByOldId = new Map(data.removals.map(({ id, replacementId }) => [id, replacementId]));
   const paintCache = new Array<Paint | undefined>(table.rows.length).fill(undefined);
 
   const getIndexesByStandard = once(() => groupRowIndexes(table.rows, COLUMN.standards));
@@ -91,10 +94,6 @@ export function createCatalog(data: CatalogData): Catalog {
   const getIndexById = once(() => {
     const indexById = new Map<string, number>();
     table.rows.forEach((row, rowIndex) => indexById.set(row[COLUMN.id], rowIndex));
-    for (const { id, replacementId } of data.removals) {
-      const replacementIndex = indexById.get(replacementId);
-      if (replacementIndex !== undefined) indexById.set(id, replacementIndex);
-    }
     return indexById;
   });
 
@@ -109,8 +108,13 @@ export function createCatalog(data: CatalogData): Catalog {
   }
 
   function getPaint(paintId: string): Paint | undefined {
-    const paintIndex = getIndexById().get(paintId);
+    const paintIndex = getIndexById().get(newIdByOldId.get(paintId) ?? paintId);
     return paintIndex === undefined ? undefined : getPaintAt(paintIndex);
+  }
+
+  function findRenames(paintIds: readonly string[]): Record<string, string> {
+    const oldIds = paintIds.filter(paintId => newIdByOldId.has(paintId));
+    return Object.fromEntries(oldIds.map(oldId => [oldId, newIdByOldId.get(oldId)!]));
   }
 
   function getIndexRangeOfType(typeId: string): IndexRange {
@@ -157,6 +161,7 @@ export function createCatalog(data: CatalogData): Catalog {
     getType: typeId => typeById.get(typeId),
     getTypesOfBrand,
     getPaint,
+    findRenames,
     getAllPaints: once(() => range(paintCount).map(getPaintAt)),
     getPaintsOfType,
     getPaintsOfBrand: brandId => getTypesOfBrand(brandId).flatMap(({ id }) => getPaintsOfType(id)),

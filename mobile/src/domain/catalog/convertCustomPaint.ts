@@ -1,9 +1,8 @@
 import type { Paint } from './paint';
 import { convertHexToLab } from '../color/convertColor';
 import type { CustomPaint } from '../inventory/customPaint';
+import { memoizeByReference } from '../memoizeByReference';
 import { normalizeText } from '../search/normalize';
-
-const paintByCustomPaint = new WeakMap<CustomPaint, Paint>();
 
 function buildPaint({ id, brandName, code, name, hex }: CustomPaint): Paint {
   return {
@@ -35,8 +34,4 @@ function buildPaint({ id, brandName, code, name, hex }: CustomPaint): Paint {
 }
 
 /** Returns the same object for the same customPaint, so that memoized rows do not render again. */
-export function convertCustomPaint(customPaint: CustomPaint): Paint {
-  const paint = paintByCustomPaint.get(customPaint) ?? buildPaint(customPaint);
-  paintByCustomPaint.set(customPaint, paint);
-  return paint;
-}
+export const convertCustomPaint = memoizeByReference(buildPaint);

@@ -8,6 +8,7 @@ import { applyDiaryEdit, diaryEditSchema } from './diaryEntry';
 import { type Inventory, inventorySchema } from './inventory';
 import { applyInverseEdit, inverseEditSchema } from './inverseEdit';
 import { applyModelEdit, modelEditSchema } from './modelEdits';
+import { applyPaintReferenceEdit, paintReferenceEditSchema } from './paintReferences';
 import { applyPaintStateEdit, paintStateEditSchema } from './paintState';
 import { applyRequirementEdit, requirementEditSchema } from './requirementEdits';
 import { applySavedSearchEdit, savedSearchEditSchema } from './savedSearch';
@@ -19,6 +20,7 @@ export const inventoryEditSchema = z.discriminatedUnion('type', [
   stockEditSchema,
   listEditSchema,
   customPaintEditSchema,
+  paintReferenceEditSchema,
   barcodeLinkEditSchema,
   modelEditSchema,
   requirementEditSchema,
@@ -51,7 +53,10 @@ export function applyEdit(inventory: Inventory, edit: InventoryEdit, editedAt: s
     case 'movePaintInList':
       return applyListEdit(inventory, edit, editedAt);
     case 'saveCustomPaints':
+    case 'deleteCustomPaint':
       return applyCustomPaintEdit(inventory, edit);
+    case 'replacePaintIds':
+      return applyPaintReferenceEdit(inventory, edit);
     case 'linkBarcode':
       return applyBarcodeLinkEdit(inventory, edit);
     case 'createModels':

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 import { idSchema } from './fields';
 import type { Inventory } from './inventory';
+import { mapPaintIds } from './paintReferences';
+import { omitRecord } from './records';
 
 export const customPaintSchema = z.object({
   id: idSchema,
@@ -16,15 +18,21 @@ export const customPaintSchema = z.object({
 });
 export type CustomPaint = z.infer<typeof customPaintSchema>;
 
-export const customPaintEditSchema = z.object({
-  type: z.literal('saveCustomPaints'),
-  paints: z.array(customPaintSchema),
-});
+export const customPaintEditSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('saveCustomPaints'), paints: z.array(customPaintSchema) }),
+  z.object({ type: z.literal('deleteCustomPaint'), paintId: idSchema }),
+]);
 
 export function applyCustomPaintEdit(
   inventory: Inventory,
   edit: z.infer<typeof customPaintEditSchema>,
 ): Inventory {
+  if (edit.type === 'deleteCustomPaint') {
+    return {
+      ...mapPaintIds(inventory, paintId => (paintId === edit.paintId ? null : paintId)),
+      customPaints: omitRecord(inventory.customPaints, edit.paintId),
+    };
+  }
   const savedPaints = keyBy(edit.paints, paint => paint.id);
   return { ...inventory, customPaints: { ...inventory.customPaints, ...savedPaints } };
 }

@@ -1,18 +1,17 @@
 import { NO_MATCHES, queryIndex } from './queryIndex';
 import type { IndexMatches } from './queryIndex';
 import { buildSearchIndex } from './searchIndex';
-import type { SearchIndex } from './searchIndex';
 import type { Paint } from '../catalog/paint';
+import { memoizeByReference } from '../memoizeByReference';
 import { runToCompletion } from '../scheduling/runToCompletion';
 
-const indexByPaints = new WeakMap<readonly Paint[], SearchIndex>();
+const getIndex = memoizeByReference((paints: readonly Paint[]) =>
+  runToCompletion(buildSearchIndex(paints)),
+);
 
 /** Searches a short array, such as the custom paints, which is indexed on its first query. */
 export function queryPaints(paints: readonly Paint[], query: string): IndexMatches {
-  if (paints.length === 0) return NO_MATCHES;
-  const index = indexByPaints.get(paints) ?? runToCompletion(buildSearchIndex(paints));
-  indexByPaints.set(paints, index);
-  return queryIndex(index, query);
+  return paints.length === 0 ? NO_MATCHES : queryIndex(getIndex(paints), query);
 }
 
 /** A typing error is forgiven only if neither of two indexes matches the query as it was typed. */

@@ -1,7 +1,7 @@
 import axios from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 
-import { createCatalogService, type CatalogStatus } from './catalogService';
+import { createCatalogService } from './catalogService';
 import { buildCatalogChanges } from '../../../test/buildCatalog';
 import { buildBrand, buildPaint } from '../../../test/buildPaint';
 import { createFakeFileStore } from '../../../test/createFakeStorage';
@@ -50,14 +50,17 @@ function serveCatalog({
 /** Launches the service on the shared fileStore and waits for its first refresh and its index. */
 async function launchService() {
   const service = createCatalogService({ apiClient, fileStore });
-  const updates: Partial<CatalogStatus>[] = [];
-  const getStatus = (): CatalogStatus => Object.assign({ catalog: null }, ...updates);
-  const isIndexed = () => getStatus().catalog === (getStatus().indexedCatalog?.catalog ?? null);
-  service.onStatusChange(update => updates.push(update));
+  const { getState, onStateChange } = service;
+  const reportedPaintCounts = new Set<number>();
+  onStateChange(({ progress }) => progress && reportedPaintCounts.add(progress.paintCount));
   await service.refreshCatalog();
-  while (!isIndexed()) await new Promise(resolve => service.onStatusChange(resolve));
-  const status = getStatus();
-  return { ...status, updates, paintIds: status.catalog?.getAllPaints().map(paint => paint.id) };
+  while (getState().catalog !== (getState().indexedCatalog?.catalog ?? null)) {
+    await new Promise(onStateChange);
+  }
+  const paintIds = getState()
+    .catalog?.getAllPaints()
+    .map(paint => paint.id);
+  return { ...getState(), reportedPaintCounts, paintIds };
 }
 
 function getPaintRequestParams() {
@@ -79,9 +82,9 @@ describe('without a cache', () => {
   });
 
   it('reports progress after each page', async () => {
-    const { updates } = await launchService();
+    const { reportedPaintCounts } = await launchService();
 
-    expect(updates.flatMap(update => update.progress?.paintCount ?? [])).toEqual([1, 2, 3]);
+    expect([...reportedPaintCounts]).toEqual([1, 2, 3]);
   });
 
   it('publishes no partial catalog when a page fails', async () => {

@@ -1,4 +1,4 @@
-import { delay, Mutex, noop, once } from 'es-toolkit';
+import { delay, noop, once } from 'es-toolkit';
 
 import { createCatalogCache, type CachedCatalog } from './catalogCache';
 import { downloadCatalog, type DownloadProgress } from './downloadCatalog';
@@ -10,9 +10,10 @@ import { buildCatalogIndex } from '../../domain/search/searchIndex';
 import type { IndexedCatalog } from '../../domain/search/searchPaints';
 import type { ApiClient } from '../api/apiClient';
 import { getApiFailure, type ApiFailure } from '../api/apiFailure';
-import { createEmitter, type Subscribe } from '../createEmitter';
+import { createObservableState, type ObservableState } from '../createObservableState';
+import { createTaskQueue } from '../createTaskQueue';
 
-export interface CatalogStatus {
+export interface CatalogState {
   isCacheRead: boolean;
   /** null until the cache is read or the first download is complete. */
   catalog: Catalog | null;
@@ -23,10 +24,9 @@ export interface CatalogStatus {
   failure: ApiFailure | null;
 }
 
-export interface CatalogService {
+export interface CatalogService extends ObservableState<CatalogState> {
   /** Reads the cache on the first call, then downloads the changes. Never rejects. */
   refreshCatalog(): Promise<void>;
-  onStatusChange: Subscribe<Partial<CatalogStatus>>;
 }
 
 interface Dependencies {
@@ -36,8 +36,14 @@ interface Dependencies {
 
 export function createCatalogService({ apiClient, fileStore }: Dependencies): CatalogService {
   const cache = createCatalogCache(fileStore);
-  const { emit: updateStatus, subscribe } = createEmitter<Partial<CatalogStatus>>();
-  const refreshMutex = new Mutex();
+  const { getState, setState, onStateChange } = createObservableState<CatalogState>({
+    isCacheRead: false,
+    catalog: null,
+    indexedCatalog: null,
+    progress: null,
+    failure: null,
+  });
+  const enqueueRefresh = createTaskQueue();
   let current: CachedCatalog | null = null;
   let indexing = new AbortController();
 
@@ -54,7 +60,7 @@ export function createCatalogService({ apiClient, fileStore }: Dependencies): Ca
       ? cached.index
       : await runInTimeSlices(buildCatalogIndex(catalog), { signal });
     if (index === null || signal.aborted) return;
-    updateStatus({ indexedCatalog: { catalog, index } });
+    setState({ indexedCatalog: { catalog, index } });
     // After a failed write, the next launch builds the index again.
     if (!isCached) await cache.writeSearchIndex({ updatedAt, index }).catch(noop);
   }
@@ -62,7 +68,7 @@ export function createCatalogService({ apiClient, fileStore }: Dependencies): Ca
   function publishCatalog(cachedCatalog: CachedCatalog): void {
     current = cachedCatalog;
     const catalog = createCatalog(cachedCatalog.data);
-    updateStatus({ catalog });
+    setState({ catalog });
     indexing.abort();
     indexing = new AbortController();
     void loadSearchIndex(catalog, cachedCatalog.updatedAt, indexing.signal);
@@ -71,11 +77,11 @@ export function createCatalogService({ apiClient, fileStore }: Dependencies): Ca
   const readCache = once(async () => {
     const cachedCatalog = await cache.readCatalog();
     if (cachedCatalog) publishCatalog(cachedCatalog);
-    updateStatus({ isCacheRead: true });
+    setState({ isCacheRead: true });
   });
 
   async function downloadChanges(): Promise<void> {
-    const onProgress = (progress: DownloadProgress): void => updateStatus({ progress });
+    const onProgress = (progress: DownloadProgress): void => setState({ progress });
     const dependencies = { apiClient, pageCache: cache, onProgress };
     const downloaded = await downloadCatalog(dependencies, current).catch(
       async (error: unknown) => {
@@ -92,17 +98,14 @@ export function createCatalogService({ apiClient, fileStore }: Dependencies): Ca
   }
 
   async function refreshCatalog(): Promise<void> {
-    await refreshMutex.acquire();
     try {
-      updateStatus({ failure: null });
+      setState({ failure: null });
       await readCache();
       await downloadChanges();
     } catch (error) {
-      updateStatus({ failure: getApiFailure(error) });
-    } finally {
-      refreshMutex.release();
+      setState({ failure: getApiFailure(error) });
     }
   }
 
-  return { refreshCatalog, onStatusChange: subscribe };
+  return { getState, onStateChange, refreshCatalog: () => enqueueRefresh(refreshCatalog) };
 }

@@ -1,0 +1,64 @@
+import { mapValues, uniq } from 'es-toolkit';
+import { z } from 'zod';
+
+import { idSchema } from './fields';
+import type { Inventory } from './inventory';
+import type { PaintState } from './paintState';
+
+export const paintReferenceEditSchema = z.object({
+  type: z.literal('replacePaintIds'),
+  newIdByOldId: z.record(idSchema, idSchema),
+});
+
+/** The paints of models are left out, because they are always resolved through the catalog. */
+export function getReferencedPaintIds(inventory: Inventory): string[] {
+  return Object.keys(inventory.paintStates).concat(
+    Object.values(inventory.paintIdByBarcode),
+    ...Object.values(inventory.lists).map(list => list.paintIds),
+  );
+}
+
+/** Combines the states of two ids that the catalog merged into one paint. */
+function mergePaintStates(first: PaintState, second: PaintState): PaintState {
+  const ownedState = first.owned ? first : second;
+  return {
+    ...ownedState,
+    toBuy: first.toBuy || second.toBuy,
+    favorite: first.favorite || second.favorite,
+    quantity: first.owned && second.owned ? first.quantity + second.quantity : ownedState.quantity,
+    storageLocation: first.storageLocation ?? second.storageLocation,
+  };
+}
+
+/** Replaces each id that getReferencedPaintIds returns; getNewId returns null to remove one. */
+export function mapPaintIds(
+  inventory: Inventory,
+  getNewId: (paintId: string) => string | null,
+): Inventory {
+  const mapIds = (paintIds: string[]): string[] => uniq(paintIds.flatMap(id => getNewId(id) ?? []));
+  const paintStates: Inventory['paintStates'] = {};
+  for (const [paintId, state] of Object.entries(inventory.paintStates)) {
+    const newId = getNewId(paintId);
+    if (newId === null) continue;
+    const otherState = paintStates[newId];
+    paintStates[newId] = otherState ? mergePaintStates(otherState, state) : state;
+  }
+  const barcodeLinks = Object.entries(inventory.paintIdByBarcode).flatMap(([barcode, paintId]) =>
+    mapIds([paintId]).map(newId => [barcode, newId] as const),
+  );
+  return {
+    ...inventory,
+    paintStates,
+    stashPaintIds: mapIds(inventory.stashPaintIds),
+    toBuyPaintIds: mapIds(inventory.toBuyPaintIds),
+    lists: mapValues(inventory.lists, list => ({ ...list, paintIds: mapIds(list.paintIds) })),
+    paintIdByBarcode: Object.fromEntries(barcodeLinks),
+  };
+}
+
+export function applyPaintReferenceEdit(
+  inventory: Inventory,
+  edit: z.infer<typeof paintReferenceEditSchema>,
+): Inventory {
+  return mapPaintIds(inventory, paintId => edit.newIdByOldId[paintId] ?? paintId);
+}

@@ -1,0 +1,53 @@
+import { delay } from 'es-toolkit';
+
+import { followPaintRenames } from './followPaintRenames';
+import { buildCatalog } from '../../../test/buildCatalog';
+import { buildInventory } from '../../../test/buildInventory';
+import { buildPaint } from '../../../test/buildPaint';
+import { createObservableState } from '../createObservableState';
+
+const RENAMING_CATALOG = buildCatalog(
+  [buildPaint({ id: 'new' })],
+  [{ id: 'old', replacementId: 'new' }],
+);
+
+function startFollowing(ownedPaintId: string, dispatchStatus = 'stored') {
+  const inventory = buildInventory({
+    type: 'setPaintsOwned',
+    paintIds: [ownedPaintId],
+    owned: true,
+  });
+  const catalogService = createObservableState({ catalog: null });
+  const dispatchEdit = jest.fn().mockResolvedValue({ status: dispatchStatus });
+  const inventoryService = { ...createObservableState({ inventory }), dispatchEdit };
+  followPaintRenames(catalogService, inventoryService);
+  return { catalogService, inventoryService, dispatchEdit };
+}
+
+it('replaces a former id when the catalog arrives', () => {
+  const { catalogService, dispatchEdit } = startFollowing('old');
+
+  catalogService.setState({ catalog: RENAMING_CATALOG });
+
+  expect(dispatchEdit).toHaveBeenCalledWith([
+    { type: 'replacePaintIds', newIdByOldId: { old: 'new' } },
+  ]);
+});
+
+it('dispatches nothing when every id is current', () => {
+  const { catalogService, dispatchEdit } = startFollowing('new');
+
+  catalogService.setState({ catalog: RENAMING_CATALOG });
+
+  expect(dispatchEdit).not.toHaveBeenCalled();
+});
+
+it('does not repeat an edit that could not be written', async () => {
+  const { catalogService, inventoryService, dispatchEdit } = startFollowing('old', 'writeFailed');
+  catalogService.setState({ catalog: RENAMING_CATALOG });
+  await delay(0);
+
+  inventoryService.setState({});
+
+  expect(dispatchEdit).toHaveBeenCalledTimes(1);
+});

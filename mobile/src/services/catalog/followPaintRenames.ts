@@ -1,0 +1,33 @@
+import { isEqual } from 'es-toolkit';
+
+import type { CatalogService } from './catalogService';
+import type { Unsubscribe } from '../../adapters/Lifecycle';
+import { getReferencedPaintIds } from '../../domain/inventory/paintReferences';
+import type { InventoryService } from '../inventory/inventoryService';
+
+/** Moves the inventory's references to a paint's new id whenever the catalog has renamed it. */
+export function followPaintRenames(
+  catalogService: Pick<CatalogService, 'getState' | 'onStateChange'>,
+  inventoryService: Pick<InventoryService, 'getState' | 'onStateChange' | 'dispatchEdit'>,
+): Unsubscribe {
+  let lastRenames: Record<string, string> = {};
+
+  function replaceFormerIds(): void {
+    const { catalog } = catalogService.getState();
+    const paintIds = getReferencedPaintIds(inventoryService.getState().inventory);
+    const newIdByOldId = catalog?.findRenames(paintIds) ?? {};
+    // After a failed write the same renames are found again, and retrying at once would loop.
+    if (Object.keys(newIdByOldId).length === 0 || isEqual(newIdByOldId, lastRenames)) return;
+    lastRenames = newIdByOldId;
+    void inventoryService.dispatchEdit([{ type: 'replacePaintIds', newIdByOldId }]).then(result => {
+      if (result.status === 'stored') lastRenames = {};
+    });
+  }
+
+  replaceFormerIds();
+  const subscriptions = [
+    catalogService.onStateChange(replaceFormerIds),
+    inventoryService.onStateChange(replaceFormerIds),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}
