@@ -1,0 +1,64 @@
+import type { PaintMatcher } from './matching/createPaintMatcher';
+import { splitCodeAndName } from './matching/splitCodeAndName';
+import type { PaintEntry } from './parsing/paintEntry';
+import type { Paint } from '../catalog/paint';
+import type { CustomPaint } from '../inventory/customPaint';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
+
+export type CustomPaintFields = Omit<CustomPaint, 'id'>;
+
+export interface PaintImportRow {
+  index: number;
+  entry: PaintEntry;
+  candidates: readonly Paint[];
+  /** If true, the candidates are one paint, or one code of one brand in several binders. */
+  isCertain: boolean;
+  /** What the row becomes when it is kept as a custom paint. */
+  customPaint: CustomPaintFields;
+}
+
+export function namesPaint({ code, name, barcode, paintId }: PaintEntry): boolean {
+  return Boolean(code || name || barcode || paintId);
+}
+
+function describeCustomPaint(entry: PaintEntry, { brands }: PaintMatcher): CustomPaintFields {
+  const { brand, code, hex } = entry;
+  if (brand || code || entry.paintId) {
+    const brandName = entry.paintId ? brand : brand || entry.heading;
+    return { brandName, code: code || null, name: entry.name || code || entry.barcode, hex };
+  }
+  const inline = brands.findInText(entry.name);
+  const text = inline?.remainingText || entry.name || entry.barcode;
+  const split = splitCodeAndName(text).find(candidate => !/[a-z]{3} /.test(candidate.code));
+  const brandName = inline?.brandText ?? entry.heading;
+  return { brandName, code: split?.name ? split.code : null, name: split?.name || text, hex };
+}
+
+/** Runs `task`, reporting `progress` in place of its own progress. */
+function* runAtProgress<Result>(task: SlicedTask<Result>, progress: number): SlicedTask<Result> {
+  for (let step = task.next(); ; step = task.next()) {
+    yield progress;
+    if (step.done) return step.value;
+  }
+}
+
+export function* matchPaintEntries(
+  entries: readonly PaintEntry[],
+  matcher: PaintMatcher,
+): SlicedTask<PaintImportRow[]> {
+  const rows: PaintImportRow[] = [];
+  for (const entry of entries) {
+    const index = rows.length;
+    const { candidates, isCertain } = namesPaint(entry)
+      ? yield* runAtProgress(matcher.matchQuery(entry), index / entries.length)
+      : { candidates: [], isCertain: false };
+    rows.push({
+      index,
+      entry,
+      candidates,
+      isCertain,
+      customPaint: describeCustomPaint(entry, matcher),
+    });
+  }
+  return rows;
+}

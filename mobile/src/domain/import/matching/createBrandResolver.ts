@@ -1,0 +1,104 @@
+import { groupBy, isSubset, memoize, uniq } from 'es-toolkit';
+
+import { splitMatchWords } from './splitMatchWords';
+import type { Catalog } from '../../catalog/catalog';
+import { isTypoOf } from '../../search/typos';
+
+export interface BrandMatch {
+  /** Several when brands share an alias. */
+  brandIds: string[];
+  /** The words that may name a range, such as `model air` in "Vallejo Model Air". */
+  typeWords: string[];
+}
+
+export interface BrandResolver {
+  /** Resolves a brand cell or a heading by name, alias, range name or with one typing error. */
+  resolve(text: string): BrandMatch | null;
+  /** Splits a brand name or alias off free text. */
+  findInText(text: string): { brandText: string; remainingText: string } | null;
+  /** Whether `text` names a brand, optionally with one of its ranges, and nothing else. */
+  isBrand(text: string): boolean;
+}
+
+const MAX_BRAND_WORD_COUNT = 4;
+const MIN_LENGTH_FOR_TYPO = 5;
+
+export function createBrandResolver(catalog: Catalog): BrandResolver {
+  const getWords = memoize(splitMatchWords);
+  const spellings = catalog.brands.flatMap(brand =>
+    [brand.name, ...brand.aliases].map(name => ({ brand, key: getWords(name).join('') })),
+  );
+  const spellingsByKey = new Map(Object.entries(groupBy(spellings, spelling => spelling.key)));
+  const getWordsOfTypes = memoize((brandId: string) =>
+    catalog.getTypesOfBrand(brandId).map(type => getWords(type.name)),
+  );
+
+  /** Returns the first and longest run of tokens that spells a brand. */
+  function findBrandSpan(tokens: string[]): { start: number; end: number; key: string } | null {
+    for (let start = 0; start < tokens.length; start++) {
+      for (let end = Math.min(tokens.length, start + MAX_BRAND_WORD_COUNT); end > start; end--) {
+        const key = tokens.slice(start, end).join('');
+        if (spellingsByKey.has(key)) return { start, end, key };
+      }
+    }
+    return null;
+  }
+
+  function findMisspelledKey(words: string[]): string | undefined {
+    const typedKeys = uniq([words.join(''), words[0] ?? '']).filter(
+      key => key.length >= MIN_LENGTH_FOR_TYPO,
+    );
+    return spellings.find(({ key }) =>
+      typedKeys.some(typedKey => typedKey[0] === key[0] && isTypoOf(typedKey, key)),
+    )?.key;
+  }
+
+  function resolveByName(text: string): BrandMatch | null {
+    const words = getWords(text);
+    const span = findBrandSpan(words);
+    const key = span?.key ?? findMisspelledKey(words) ?? '';
+    const brands = uniq(spellingsByKey.get(key)?.map(spelling => spelling.brand) ?? []);
+    if (brands.length === 0) return null;
+    // An alias such as "Mr Color" can be a range name; the words of the brand's name are not.
+    const spanWords = words.slice(span?.start, span?.end);
+    const isBrandName = brands.some(brand => isSubset(getWords(brand.name), spanWords));
+    return {
+      brandIds: brands.map(brand => brand.id),
+      typeWords: span && isBrandName ? words.toSpliced(span.start, spanWords.length) : words,
+    };
+  }
+
+  function resolveByRange(text: string): BrandMatch | null {
+    const typeWords = getWords(text);
+    if (typeWords.length === 0) return null;
+    const brandIds = catalog.brands
+      .map(brand => brand.id)
+      .filter(brandId => getWordsOfTypes(brandId).some(words => isSubset(words, typeWords)));
+    return brandIds.length === 1 ? { brandIds, typeWords } : null;
+  }
+
+  function findInText(text: string): ReturnType<BrandResolver['findInText']> {
+    const tokens = text.split(' ');
+    const span = findBrandSpan(tokens.map(token => getWords(token).join('')));
+    if (!span) return null;
+    const brandTokens = tokens.splice(span.start, span.end - span.start);
+    return { brandText: brandTokens.join(' '), remainingText: tokens.join(' ') };
+  }
+
+  function isBrand(text: string): boolean {
+    const words = getWords(text).filter(word => word !== 'the');
+    const span = findBrandSpan(words);
+    if (!span) return findMisspelledKey([words.join('')]) !== undefined;
+    const otherWords = words.toSpliced(span.start, span.end - span.start);
+    if (otherWords.some(word => /^\d+$/.test(word))) return false;
+    return (spellingsByKey.get(span.key) ?? []).some(({ brand }) =>
+      getWordsOfTypes(brand.id).some(typeWords => isSubset(typeWords, otherWords)),
+    );
+  }
+
+  return {
+    resolve: memoize((text: string) => resolveByName(text) ?? resolveByRange(text)),
+    findInText,
+    isBrand,
+  };
+}

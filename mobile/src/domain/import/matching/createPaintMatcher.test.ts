@@ -1,0 +1,100 @@
+import { EMPTY_PAINT_QUERY } from './paintQuery';
+import { importMatcher } from '../../../../test/importCatalog';
+import { runToCompletion } from '../../scheduling/runToCompletion';
+
+function matchQuery(query) {
+  const match = runToCompletion(importMatcher.matchQuery({ ...EMPTY_PAINT_QUERY, ...query }));
+  return { isCertain: match.isCertain, ids: match.candidates.map(paint => paint.id) };
+}
+
+describe('a certain match', () => {
+  it.each([
+    ['a code in another spelling', { brand: 'VALLEJO', code: '70950' }, 'v950'],
+    ['a short code', { brand: 'Vallejo', code: '950' }, 'v950'],
+    ['an item number', { brand: 'Tamiya', code: '81527' }, 'x27'],
+    ['a barcode', { barcode: '8429551709507' }, 'v950'],
+    ['a code with a translated name', { brand: 'Gunze', code: 'H 11', name: 'Weiß' }, 'h11'],
+    [
+      'a code without its suffix',
+      { brand: 'Army Painter', code: 'WP3001', name: 'Matt Black' },
+      'fanatic-black',
+    ],
+    [
+      'a code with a prefix',
+      { brand: 'Pro Acryl', code: 'MPA-002', name: 'Coal Black' },
+      'coal-black',
+    ],
+    [
+      'a name and its type',
+      { brand: 'Pro Acryl', name: 'Black', typeText: 'PRIME' },
+      'prime-black',
+    ],
+    [
+      'a name with a SKU of another format',
+      { brand: 'Citadel', code: '21-25', name: 'Abaddon Black' },
+      'abaddon',
+    ],
+    ['a misspelled brand', { brand: 'Valejo', code: '70.950' }, 'v950'],
+    ['a range in place of the brand', { brand: 'FW Inks', code: '011', name: 'White' }, 'fw-white'],
+    ['a range beside the brand', { brand: 'Vallejo Model Air', name: 'White' }, 'v001'],
+    [
+      'a binder in another language',
+      { brand: 'Tamiya', code: 'XF-1', typeText: 'Esmalte' },
+      'xf1-enamel',
+    ],
+    ['a size', { brand: 'Tamiya', code: 'XF-1', typeText: 'Acrylic', volumeMl: 23 }, 'xf1-large'],
+    ['the pot rather than the marker', { brand: 'Tamiya', code: 'X-11' }, 'x11'],
+    ['the pot rather than the airbrush version', { name: 'Citadel Mephiston Red' }, 'mephiston'],
+    ['a type in free text', { name: 'Citadel Air Mephiston Red' }, 'mephiston-air'],
+    ['a binder in free text', { name: 'tamiya xf 1 enamel' }, 'xf1-enamel'],
+    ['a number within a range', { name: 'Mr Color 12' }, 'c12'],
+    ['a code without a brand', { name: 'H12 propeller' }, 'h12'],
+    ['the code of another brand than the heading', { heading: 'Tamiya', name: '70.950' }, 'v950'],
+    ['a name that starts with a brand', { heading: 'Vallejo', name: 'Golden Yellow' }, 'v948'],
+  ])('follows from %s', (_, query, expectedId) => {
+    expect(matchQuery(query)).toEqual({ isCertain: true, ids: [expectedId] });
+  });
+
+  it('lists each binder of a code', () => {
+    expect(matchQuery({ name: 'XF-1' })).toEqual({ isCertain: true, ids: ['xf1', 'xf1-enamel'] });
+  });
+});
+
+describe('a question', () => {
+  it.each([
+    ['a name that two paints have', { brand: 'Vallejo', name: 'Dark Blue Grey' }, ['v867', 'v904']],
+    [
+      'a code and a name of different paints',
+      { brand: 'Vallejo', code: '70.951', name: 'Black' },
+      ['v951', 'v950'],
+    ],
+    [
+      'a known name with an unknown code',
+      { brand: 'Vallejo', code: '70.999', name: 'Black' },
+      ['v950'],
+    ],
+    [
+      'a name outside the stated type',
+      { brand: 'Citadel', name: 'Abaddon Black', typeText: 'Air' },
+      ['abaddon'],
+    ],
+    ['a part of a name', { brand: 'Citadel', name: 'Abaddon' }, ['abaddon']],
+    ['a misspelled name', { brand: 'Citadel', name: 'Abadon Black' }, ['abaddon']],
+    ['a number that two ranges use', { name: 'Gunze 12' }, ['h12', 'c12']],
+    ['a number without a brand', { name: '33' }, ['hu33']],
+    ['a short code after an unknown word', { name: 'Agama N18' }, ['n18']],
+    ['a short code below an unknown heading', { heading: 'Agama', name: 'N18' }, ['n18']],
+  ])('follows from %s', (_, query, expectedIds) => {
+    expect(matchQuery(query)).toEqual({ isCertain: false, ids: expectedIds });
+  });
+});
+
+describe('no match', () => {
+  it.each([
+    ['an unknown brand with a known code', { brand: 'Agama', code: 'N18' }],
+    ['an unknown code', { brand: 'Tamiya', code: 'XF-999' }],
+    ['an exported custom paint', { paintId: 'custom', brand: 'Tamiya', code: 'XF-1' }],
+  ])('follows from %s', (_, query) => {
+    expect(matchQuery(query).ids).toEqual([]);
+  });
+});

@@ -1,0 +1,90 @@
+import { isSubset } from 'es-toolkit';
+
+import type { CodeKeys, PaintKeys, QueryKeys } from './paintKeys';
+
+/** How strongly a query indicates a paint. */
+export const EVIDENCE = {
+  none: 0,
+  /** A part of the name or of the code agrees, which is enough for a question only. */
+  weak: 1,
+  /** The query is a short form of the code, such as 950 for 70.950; the name does not agree. */
+  shortCode: 2,
+  similarCodeAndPartialName: 3,
+  name: 4,
+  similarCodeAndName: 5,
+  /** The name is absent or different, as it is in another language. */
+  code: 6,
+  codeAndName: 7,
+} as const;
+
+export const NAME_AGREEMENT = { none: 0, partial: 1, exceptTypeWords: 2, identical: 3 } as const;
+
+const MIN_SHORT_CODE_DIGIT_COUNT = 3;
+
+function compareWords(words: string[], queryTypeWords: string[], paint: PaintKeys): number {
+  const extraWords = words.filter(word => !paint.nameWords.includes(word));
+  if (extraWords.length > 0 && words.join('') === paint.nameWords.join('')) {
+    return NAME_AGREEMENT.identical;
+  }
+  if (extraWords.length === words.length) return NAME_AGREEMENT.none;
+  const missingWords = paint.nameWords.filter(word => !words.includes(word));
+  if (extraWords.length + missingWords.length === 0) return NAME_AGREEMENT.identical;
+
+  const isQueryCovered = extraWords.every(word => paint.typeWords.includes(word));
+  const isPaintCovered = missingWords.every(word => queryTypeWords.includes(word));
+  if (isQueryCovered && isPaintCovered) return NAME_AGREEMENT.exceptTypeWords;
+  return isQueryCovered || isPaintCovered ? NAME_AGREEMENT.partial : NAME_AGREEMENT.none;
+}
+
+export function getNameAgreement(query: QueryKeys, paint: PaintKeys): number {
+  return query.nameAlternatives.reduce<number>(
+    (agreement, words) => Math.max(agreement, compareWords(words, query.typeWords, paint)),
+    NAME_AGREEMENT.none,
+  );
+}
+
+/** An alias that is only the number of the code, such as 12 for C12, fits H12 just as well. */
+function hasCode(paint: PaintKeys, { key }: CodeKeys): boolean {
+  if (paint.code?.key === key) return true;
+  return paint.aliasKeys.includes(key) && Number(key) !== Number(paint.code?.digits);
+}
+
+/** Whether `code` is `shortCode` with a prefix or a suffix: WP3001P, MPA-006, D160029011. */
+function isShortFormOf(shortCode: CodeKeys, code: CodeKeys): boolean {
+  if (Number(shortCode.digits) === Number(code.digits)) {
+    return code.key.startsWith(shortCode.key) || code.key.endsWith(shortCode.key);
+  }
+  return (
+    shortCode.digits.length >= MIN_SHORT_CODE_DIGIT_COUNT && code.digits.endsWith(shortCode.digits)
+  );
+}
+
+/** A number of one or two digits occurs in many ranges, so it needs the range: "Mr Color 12". */
+function isSpecific(shortCode: CodeKeys, queryTypeWords: string[], paint: PaintKeys): boolean {
+  return (
+    shortCode.digits.length >= MIN_SHORT_CODE_DIGIT_COUNT ||
+    (queryTypeWords.length > 0 && isSubset(paint.typeWords, queryTypeWords))
+  );
+}
+
+export function getEvidence(query: QueryKeys, paint: PaintKeys): number {
+  const nameAgreement = getNameAgreement(query, paint);
+  if (query.code && hasCode(paint, query.code)) {
+    return nameAgreement === NAME_AGREEMENT.none ? EVIDENCE.code : EVIDENCE.codeAndName;
+  }
+  const isSameName = nameAgreement >= NAME_AGREEMENT.exceptTypeWords;
+  const isPartialName = nameAgreement === NAME_AGREEMENT.partial;
+
+  if (query.code && paint.code) {
+    const isShortCode = isShortFormOf(query.code, paint.code);
+    if (isShortCode || isShortFormOf(paint.code, query.code)) {
+      if (isSameName) return EVIDENCE.similarCodeAndName;
+      if (isPartialName) return EVIDENCE.similarCodeAndPartialName;
+      return isShortCode && isSpecific(query.code, query.typeWords, paint)
+        ? EVIDENCE.shortCode
+        : EVIDENCE.weak;
+    }
+  }
+  if (isSameName) return EVIDENCE.name;
+  return isPartialName ? EVIDENCE.weak : EVIDENCE.none;
+}

@@ -1,0 +1,74 @@
+import { getInitialModelAnswers } from './modelReview';
+import { importModels, readSample, readText } from '../../../test/runImport';
+import { getModels } from '../inventory/selectors';
+
+const fileName = 'My-Started.csv';
+const sampleText = readSample(fileName);
+
+describe('a Scalemates kit export', () => {
+  it('gives one model for each box', () => {
+    expect(getModels(importModels(sampleText, { fileName }))).toMatchObject([
+      { kitNumber: '04160', scaleDenominator: 72, purchaseDate: null, price: null },
+      {
+        kitNumber: '04160',
+        scaleDenominator: 72,
+        purchaseDate: '2026-03-01',
+        price: 18.5,
+        currency: 'EUR',
+      },
+      { name: 'Trainer Jet', kitNumber: null, scaleDenominator: null },
+      { name: 'Display Stand', maker: 'Bandai', scaleDenominator: null, purchaseSource: 'gift' },
+    ]);
+  });
+
+  it.each([
+    ['My-Stash.csv', 'planned'],
+    ['My-Wishlist.csv', 'planned'],
+    ['My-Started (1).csv', 'building'],
+    ['My-Completed.csv', 'finished'],
+  ])('named %s gives the status %s', (name, expectedStatus) => {
+    expect(getModels(importModels(sampleText, { fileName: name }))[0].status).toBe(expectedStatus);
+  });
+
+  it('adds nothing when it is imported again', () => {
+    const inventory = importModels(sampleText, { fileName });
+
+    expect(importModels(sampleText, { fileName, inventory })).toEqual(inventory);
+  });
+
+  it('adds a kit that is recorded with another status', () => {
+    const inventory = importModels(sampleText, { fileName });
+
+    expect(
+      getModels(importModels(sampleText, { fileName: 'My-Stash.csv', inventory })),
+    ).toHaveLength(8);
+  });
+});
+
+describe('cells that no field holds', () => {
+  it('go to the notes', () => {
+    const [model] = getModels(importModels('Title,Scale,Shelf\nTrainer Jet,1:Egg,Attic'));
+
+    expect(model.notes).toBe('Scale: 1:Egg\nShelf: Attic');
+  });
+
+  it('include a name over the length limit', () => {
+    const [model] = getModels(importModels(`Title,Scale\n${'a'.repeat(120)},72`));
+
+    expect(model).toMatchObject({ name: 'a'.repeat(100), notes: `Title: ${'a'.repeat(120)}` });
+  });
+});
+
+describe('the date order', () => {
+  it.each([
+    [['01/03/2026', '25/03/2026'], 'dayFirst'],
+    [['01/03/2026', '03/25/2026'], 'monthFirst'],
+    [['01/03/2026', '02/03/2026'], null],
+  ])('of %j is %s', (dates, expectedOrder) => {
+    const { entries } = readText(
+      ['Kit name,Date', ...dates.map(date => `Tiger,${date}`)].join('\n'),
+    );
+
+    expect(getInitialModelAnswers(entries, '').dateOrder).toBe(expectedOrder);
+  });
+});

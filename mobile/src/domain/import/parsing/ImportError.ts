@@ -1,0 +1,24 @@
+export const MAX_IMPORT_MEGABYTES = 10;
+export const MAX_IMPORT_ROW_COUNT = 20_000;
+
+export type ImportErrorReason =
+  'workbook' | 'notUtf8' | 'tooLarge' | 'tooManyRows' | 'empty' | 'unclosedQuote' | 'backupFile';
+
+/** Input that is rejected as a whole. `lineNumber` is 1-based and set for `unclosedQuote`. */
+export class ImportError extends Error {
+  constructor(
+    readonly reason: ImportErrorReason,
+    readonly lineNumber?: number,
+  ) {
+    super(`Import input rejected: reason=${reason}${lineNumber ? `, line=${lineNumber}` : ''}`);
+  }
+}
+
+export function assertByteCount(byteCount: number): void {
+  if (byteCount > MAX_IMPORT_MEGABYTES * 1_000_000) throw new ImportError('tooLarge');
+}
+
+export function assertRowCount(rowCount: number): void {
+  if (rowCount === 0) throw new ImportError('empty');
+  if (rowCount > MAX_IMPORT_ROW_COUNT) throw new ImportError('tooManyRows');
+}

@@ -1,0 +1,59 @@
+import {
+  parseHex,
+  parsePrice,
+  parseQuantity,
+  parseScaleDenominator,
+  parseVolumeMl,
+} from './parseCellValues';
+
+it.each([
+  ['', 1],
+  ['0', 0],
+  ['0,5', 1],
+  ['2 pots', 2],
+  ['２', 2],
+  ['3/4', 1],
+  ['50%', 1],
+])('parseQuantity("%s") is %d', (cell, expectedQuantity) => {
+  expect(parseQuantity(cell)).toBe(expectedQuantity);
+});
+
+it.each([
+  ['17|18 ml', 18],
+  ['10ml', 10],
+  ['2 oz', 59],
+  ['large', null],
+])('parseVolumeMl("%s") is %s', (cell, expectedVolumeMl) => {
+  expect(parseVolumeMl(cell)).toBe(expectedVolumeMl);
+});
+
+it.each([
+  ['#a8b59b', '#A8B59B'],
+  ['168;181;155', '#A8B59B'],
+  [';;', null],
+  ['10;20;300', null],
+])('parseHex("%s") is %s', (cell, expectedHex) => {
+  expect(parseHex(cell)).toBe(expectedHex);
+});
+
+it.each([
+  ['1:72', 72],
+  ['1/35', 35],
+  ['01:48', 48],
+  ['1:1,200', 1200],
+  ['1:Egg', null],
+  ['1:0', null],
+  ['28mm', null],
+])('parseScaleDenominator("%s") is %s', (cell, expectedDenominator) => {
+  expect(parseScaleDenominator(cell)).toBe(expectedDenominator);
+});
+
+it.each([
+  ['EUR 18,50', { amount: 18.5, currency: 'EUR' }],
+  ['1.299,00 €', { amount: 1299, currency: 'EUR' }],
+  ['3,300円', { amount: 3300, currency: 'JPY' }],
+  ['6.5', { amount: 6.5, currency: null }],
+  ['gift', null],
+])('parsePrice("%s") is %j', (cell, expectedPrice) => {
+  expect(parsePrice(cell)).toEqual(expectedPrice);
+});

@@ -1,0 +1,73 @@
+import { serializeHex } from 'culori/fn';
+
+const ML_PER_FLUID_OUNCE = 29.57;
+const MAX_SCALE_DENOMINATOR = 10_000;
+const CURRENCY_BY_SYMBOL: Record<string, string> = {
+  '€': 'EUR',
+  '£': 'GBP',
+  '¥': 'JPY',
+  円: 'JPY',
+  $: 'USD',
+};
+const FALSE_WORDS = /^(|0|-|n|no|nein|non|none|false|falsch|faux|falso|いいえ|なし|無)$/i;
+const GROUPED_NUMBER = /^([1-9]\d{0,2}(?:[.,' ]\d{3})+|\d*)(?:[.,](\d+))?$/;
+
+export interface Price {
+  amount: number;
+  /** ISO 4217 code; null when the cell names no currency. */
+  currency: string | null;
+}
+
+/** Accepts either decimal separator. A separator before exactly three digits groups thousands. */
+export function parseDecimal(cell: string): number | null {
+  const match = GROUPED_NUMBER.exec(cell.normalize('NFKC').trim());
+  if (!match?.[0]) return null;
+  const [, integerPart = '', fractionPart = '0'] = match;
+  return Number(`${integerPart.replace(/\D/g, '')}.${fractionPart}`);
+}
+
+/** Reads `2`, `2x` and `2 pots`. A partly used pot (`0,5`, `1/2`, `50%`) counts as one. */
+export function parseQuantity(cell: string): number {
+  const numberText = /^\D*?(\d+(?:[.,]\d+)?)[^\d%]*$/.exec(cell.normalize('NFKC'))?.[1];
+  return numberText === undefined ? 1 : Math.ceil(Number(numberText.replace(',', '.')));
+}
+
+/** Any mark, such as `x` or `yes`, is true; an empty cell and the words for no are false. */
+export function parseFlag(cell: string): boolean {
+  return !FALSE_WORDS.test(cell);
+}
+
+/** Returns the last volume of a cell such as `17|18 ml`. */
+export function parseVolumeMl(cell: string): number | null {
+  const match = /(\d+(?:[.,]\d+)?) ?(ml|(?:fl\.? ?)?oz|$)/i.exec(cell);
+  if (!match) return null;
+  const [, amountText = '', unit = ''] = match;
+  const amount = Number(amountText.replace(',', '.'));
+  return /oz/i.test(unit) ? Math.round(amount * ML_PER_FLUID_OUNCE) : amount;
+}
+
+/** Reads `#RRGGBB`, `255;255;255` and `rgb(255, 255, 255)`. */
+export function parseHex(cell: string): string | null {
+  if (/^#?[\da-f]{6}$/i.test(cell)) return `#${cell.slice(-6).toUpperCase()}`;
+  const match = /^(?:rgb\()?(\d{1,3})[;, ]+(\d{1,3})[;, ]+(\d{1,3})\)?$/i.exec(cell);
+  if (!match) return null;
+  const [r = 0, g = 0, b = 0] = match.slice(1).map(channel => Number(channel) / 255);
+  return Math.max(r, g, b) > 1 ? null : serializeHex({ mode: 'rgb', r, g, b }).toUpperCase();
+}
+
+/** Reads `1:72`, `1/72` and `72`. */
+export function parseScaleDenominator(cell: string): number | null {
+  const denominator = parseDecimal(cell.normalize('NFKC').replace(/^0?1 ?[:/]/, ''));
+  if (denominator === null || !Number.isInteger(denominator)) return null;
+  return denominator >= 1 && denominator <= MAX_SCALE_DENOMINATOR ? denominator : null;
+}
+
+/** Reads `EUR 18,50`, `$6.00` and `1.299,00 €`. */
+export function parsePrice(cell: string): Price | null {
+  const text = cell.normalize('NFKC').toUpperCase();
+  const amount = parseDecimal(text.replace(/[A-Z]{3}|[€£¥円$]/g, ''));
+  if (amount === null) return null;
+  const currencyCode = /[A-Z]{3}/.exec(text)?.[0];
+  const symbol = /[€£¥円$]/.exec(text)?.[0] ?? '';
+  return { amount, currency: currencyCode ?? CURRENCY_BY_SYMBOL[symbol] ?? null };
+}

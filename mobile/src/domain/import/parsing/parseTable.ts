@@ -1,0 +1,100 @@
+import { countBy, maxBy } from 'es-toolkit';
+import Papa from 'papaparse';
+
+import { countFields, detectKind, findColumns, hasRequiredColumns } from './columns';
+import type { ColumnField, TableLayout } from './columns';
+import { assertRowCount, ImportError } from './ImportError';
+import type { SlicedTask } from '../../scheduling/runInTimeSlices';
+import { unescapeFormula } from '../formulaEscape';
+
+export type Row = readonly string[];
+
+export interface Table {
+  /** Without empty rows. */
+  rows: Row[];
+  /** null when no row is a known header. */
+  layout: TableLayout | null;
+}
+
+const DELIMITERS = ['\t', ';', ',', '|'];
+const SAMPLE_LINE_COUNT = 30;
+const BATCH_ROW_COUNT = 500;
+// fastMode splits all remaining text into lines for each batch.
+const PARSER_OPTIONS = { newline: '\n', skipEmptyLines: 'greedy', fastMode: false } as const;
+const MIN_REGULAR_ROW_SHARE = 0.6;
+
+/** Parses in batches; Papa reports the offset at which each batch ended. */
+function* parseRows(text: string, delimiter: string): SlicedTask<Row[]> {
+  const rows: Row[] = [];
+  for (let offset = 0, isTruncated = true; isTruncated;) {
+    const { data, errors, meta } = Papa.parse<string[]>(text.slice(offset), {
+      ...PARSER_OPTIONS,
+      delimiter,
+      preview: BATCH_ROW_COUNT,
+    });
+    // After a quote error the parser reads the following rows into one cell, which drops them.
+    const quoteError = errors.find(error => error.type === 'Quotes');
+    if (quoteError) {
+      const precedingText = text.slice(0, offset + (quoteError.index ?? 0));
+      throw new ImportError('unclosedQuote', precedingText.split('\n').length);
+    }
+    rows.push(...data);
+    if (rows.length > SAMPLE_LINE_COUNT) assertRowCount(rows.length - SAMPLE_LINE_COUNT);
+    offset += meta.cursor;
+    isTruncated = meta.truncated;
+    yield 0;
+  }
+  return rows;
+}
+
+function findLayout(rows: readonly Row[]): TableLayout | undefined {
+  const layouts = rows
+    .map((row, headerRowIndex) => ({
+      kind: detectKind(row),
+      columns: findColumns(row),
+      headerRowIndex,
+    }))
+    .filter(layout => countFields(layout.columns) >= 2 && hasRequiredColumns(layout));
+  return maxBy(layouts, layout => countFields(layout.columns));
+}
+
+function isTabular(rows: readonly Row[], delimiter: string): boolean {
+  // In typed text a space follows the separator: "XF-1, XF-2" enumerates paints.
+  const isEnumeration = (row: Row): boolean =>
+    /[,;]/.test(delimiter) && row.slice(1).every(cell => cell.startsWith(' '));
+  const tabularRows = rows.filter(row => row.length > 1 && !isEnumeration(row));
+  const regularRowCount = Math.max(0, ...Object.values(countBy(tabularRows, row => row.length)));
+  return regularRowCount >= Math.max(2, rows.length * MIN_REGULAR_ROW_SHARE);
+}
+
+/** Returns null when `text`, whose lines end in LF, is not a table. */
+export function* parseTable(text: string): SlicedTask<Table | null> {
+  // Papa's own delimiter detection fails on title rows, so the delimiter that reveals a header wins.
+  const sampleText = text.trimStart().split('\n', SAMPLE_LINE_COUNT).join('\n');
+  const samples = DELIMITERS.map(delimiter => {
+    const rows = Papa.parse<string[]>(sampleText, { ...PARSER_OPTIONS, delimiter }).data;
+    return { delimiter, rows, layout: findLayout(rows) };
+  });
+  const sample =
+    samples.find(({ layout }) => layout) ??
+    samples.find(({ rows, delimiter }) => isTabular(rows, delimiter));
+  if (!sample) return null;
+
+  const rows = yield* parseRows(text, sample.delimiter);
+  return { rows, layout: sample.layout ?? null };
+}
+
+/** Omits titles, the header and repetitions of the header. */
+export function getDataRows(rows: readonly Row[], { headerRowIndex }: TableLayout): Row[] {
+  const headerRow = rows[headerRowIndex];
+  const dataRows = rows
+    .slice(headerRowIndex + 1)
+    .filter(row => !headerRow?.every((header, columnIndex) => header === row[columnIndex]));
+  assertRowCount(dataRows.length);
+  return dataRows;
+}
+
+export function readCell(row: Row, { columns }: TableLayout, field: ColumnField): string {
+  const columnIndex = columns[field];
+  return columnIndex === undefined ? '' : unescapeFormula(row[columnIndex]?.trim() ?? '');
+}

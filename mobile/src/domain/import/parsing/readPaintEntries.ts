@@ -1,0 +1,50 @@
+import type { ColumnField, TableLayout } from './columns';
+import type { PaintEntry } from './paintEntry';
+import { parseFlag, parseHex, parseQuantity, parseVolumeMl } from './parseCellValues';
+import { getDataRows, readCell } from './parseTable';
+import type { Row } from './parseTable';
+import type { SlicedTask } from '../../scheduling/runInTimeSlices';
+
+function readPaintEntry(row: Row, layout: TableLayout, heading: string): PaintEntry {
+  const readText = (field: ColumnField): string => readCell(row, layout, field);
+  const readValue = <Value>(field: ColumnField, parse: (cell: string) => Value): Value | null =>
+    layout.columns[field] === undefined ? null : parse(readText(field));
+  const brand = readText('brand');
+  const code = readText('code');
+  const name = readText('name');
+
+  return {
+    sourceText: (code || name ? [brand, code, name] : row).filter(Boolean).join(' '),
+    paintId: readText('paintId'),
+    barcode: readText('barcode'),
+    brand,
+    heading,
+    code,
+    name,
+    typeText: `${readText('range')} ${readText('type')}`.trim(),
+    volumeMl: readValue('size', parseVolumeMl),
+    quantity: readValue('quantity', parseQuantity) ?? 1,
+    hex: readValue('hex', parseHex),
+    storageLocation: readText('storageLocation') || null,
+    isLowStock: readValue('isLowStock', parseFlag) ?? false,
+    favorite: readValue('favorite', parseFlag) ?? false,
+    owned: readValue('owned', parseFlag),
+    toBuy: readValue('toBuy', parseFlag),
+  };
+}
+
+export function* readPaintEntries(
+  rows: readonly Row[],
+  layout: TableLayout,
+): SlicedTask<PaintEntry[]> {
+  const entries: PaintEntry[] = [];
+  // Spreadsheets often name a brand only in the first row of its group.
+  let lastBrand = '';
+  for (const row of getDataRows(rows, layout)) {
+    const entry = readPaintEntry(row, layout, lastBrand);
+    lastBrand = entry.brand || lastBrand;
+    entries.push(entry);
+    yield 0;
+  }
+  return entries;
+}

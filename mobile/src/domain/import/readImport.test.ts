@@ -1,0 +1,122 @@
+import { decodeImportFile } from './parsing/decodeImportFile';
+import { getCandidateIds, readSample, readText } from '../../../test/runImport';
+
+describe('the sample files', () => {
+  it.each([
+    ['paintrack.csv', ['x27', 'v863', 'chipping', 'mephiston', '']],
+    ['scalemates-paints.csv', ['v001', 'v001', 'h12']],
+    ['spreadsheet-de.csv', ['r31-enamel', 'r31-aqua', 'xf60', 'h11', '']],
+    [
+      'pasted-list.txt',
+      ['v950', 'v867 or v904', 'xf1 or xf1-enamel', 'xf2 or xf2-enamel', 'x11', 'hu33'],
+    ],
+  ])('matches %s', (fileName, expectedIds) => {
+    expect(getCandidateIds(readSample(fileName))).toEqual(expectedIds);
+  });
+});
+
+describe('a table', () => {
+  it.each([
+    'Manufacturer,Paint No.,Colour',
+    'Marke,Farbnummer,Bezeichnung',
+    'Marque,Référence,Couleur',
+    'Marca,Código,Nombre',
+    'メーカー,品番,色名',
+  ])('has its columns found from the header %s', header => {
+    expect(readText(`${header}\nVallejo,70.950,Black`).rows[0].entry).toMatchObject({
+      brand: 'Vallejo',
+      code: '70.950',
+      name: 'Black',
+    });
+  });
+
+  it('applies a brand to the rows below it that have none', () => {
+    expect(getCandidateIds('Brand,Name\nHumbrol,Unknown\n,Black')).toEqual(['', 'hu33']);
+  });
+
+  it('omits a repeated header', () => {
+    expect(getCandidateIds('Brand,Code\nHumbrol,33\nBrand,Code\nGunze,H12')).toEqual([
+      'hu33',
+      'h12',
+    ]);
+  });
+
+  it('keeps every row across parser batches', () => {
+    const text = `Brand,Code\n${'"Humbrol",33\n\n'.repeat(1234)}`;
+
+    expect(readText(text).rows).toHaveLength(1234);
+  });
+
+  it('gets a suggested layout when it has no header', () => {
+    expect(readText('Black;70.950;Vallejo;2\nFlat black;XF-1;Tamiya;1').suggestedLayout).toEqual({
+      kind: 'paints',
+      columns: { name: 0, code: 1, brand: 2, quantity: 3 },
+      headerRowIndex: -1,
+    });
+  });
+
+  it('has an unknown header suggested as a header', () => {
+    const { suggestedLayout } = readText('Merk;Kleur\nVallejo;Black\nHumbrol;Black');
+
+    expect(suggestedLayout.headerRowIndex).toBe(0);
+  });
+});
+
+describe('a loose list', () => {
+  it.each([
+    ['a title', 'My paints 2026\n70.950', ['v950']],
+    ['numbered lines', '1. 70.950\n2) H12', ['v950', 'h12']],
+    ['a brand label', 'Vallejo: 950, 951', ['v950', 'v951']],
+    ['a brand before the first item', 'Vallejo 950, 951', ['v950', 'v951']],
+    ['a range as heading', 'Vallejo Model Air\nWhite', ['v001']],
+    ['several names a line', 'Citadel\nAbaddon Black, Mephiston Red', ['abaddon', 'mephiston']],
+    [
+      'a comma between code and name',
+      'Vallejo, 70.950, Black\nGunze, H12, Flat Black',
+      ['v950', 'h12'],
+    ],
+    ['share text without a code', 'Citadel Colour – Abaddon Black', ['abaddon']],
+    ['share text with an empty code', 'Citadel Colour –  – Abaddon Black', ['abaddon']],
+  ])('is read with %s', (_, text, expectedIds) => {
+    expect(getCandidateIds(text)).toEqual(expectedIds);
+  });
+
+  it.each(['2x H12', 'H12 x2', 'H12 (2x)'])('has the quantity 2 in "%s"', text => {
+    expect(readText(text).rows[0].entry).toMatchObject({ name: 'H12', quantity: 2 });
+  });
+
+  it('reads x2 after a brand as a code', () => {
+    expect(readText('tamiya x2').rows[0].entry).toMatchObject({ name: 'tamiya x2', quantity: 1 });
+  });
+
+  it('splits an unknown paint into brand, code and name', () => {
+    expect(readText('Garage Inks:\nG-7 Engine Soot').rows[0].customPaint).toEqual({
+      brandName: 'Garage Inks',
+      code: 'G-7',
+      name: 'Engine Soot',
+      hex: null,
+    });
+  });
+});
+
+describe('rejected input', () => {
+  it.each([
+    ['empty', ' \n\n'],
+    ['empty', 'Brand,Code,Name\n'],
+    ['tooManyRows', `Brand,Code\n${'Tamiya,XF-1\n'.repeat(20_001)}`],
+    ['tooManyRows', 'XF-1\n'.repeat(20_001)],
+    ['backupFile', '{"formatVersion":1}'],
+    ['unclosedQuote, line=3', 'Brand,Code\nTamiya,XF-1\nTamiya,"XF-2\nTamiya,XF-3'],
+  ])('has reason=%s', (expectedReason, text) => {
+    expect(() => readText(text)).toThrow(`reason=${expectedReason}`);
+  });
+
+  it.each([
+    ['workbook', 'paints.XLSX', Buffer.from('PK')],
+    ['notUtf8', 'latin1.csv', Buffer.from('Weiß matt', 'latin1')],
+    ['notUtf8', 'utf16.csv', Buffer.from('Black', 'utf16le')],
+    ['tooLarge', 'large.csv', new Uint8Array(10_000_001)],
+  ])('has reason=%s for the file %s', (expectedReason, fileName, bytes) => {
+    expect(() => decodeImportFile(fileName, bytes)).toThrow(`reason=${expectedReason}`);
+  });
+});
