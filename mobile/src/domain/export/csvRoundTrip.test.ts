@@ -1,0 +1,109 @@
+import { omit } from 'es-toolkit';
+import fc from 'fast-check';
+
+import { formatModelsCsv } from './formatModelsCsv';
+import { formatPaintsCsv } from './formatPaintsCsv';
+import { buildInventory, buildModel } from '../../../test/buildInventory';
+import { buildShop } from '../../../test/buildShop';
+import { IMPORT_PAINTS, importCatalog } from '../../../test/importCatalog';
+import { importModels, importPaints } from '../../../test/runImport';
+import { convertCustomPaint } from '../catalog/convertCustomPaint';
+import { MODEL_STATUSES } from '../inventory/model';
+import { getModels } from '../inventory/selectors';
+
+const SEEDED = { seed: 20270108, numRuns: 200 };
+const shop = buildShop();
+
+const textArbitrary = fc
+  .string({ unit: fc.constantFrom(...'=+-@\'",;|\n aZ0ß色'), minLength: 1 })
+  .map(text => text.trim())
+  .filter(Boolean);
+const modelArbitrary = fc
+  .record({
+    name: textArbitrary,
+    maker: fc.option(textArbitrary),
+    kitNumber: fc.option(textArbitrary),
+    scaleDenominator: fc.option(fc.integer({ min: 1, max: 10_000 })),
+    status: fc.constantFrom(...MODEL_STATUSES),
+    shop: fc.constantFrom(null, shop),
+    purchaseSource: fc.option(textArbitrary),
+    purchaseDate: fc.constantFrom(null, '2026-03-01'),
+    price: fc.option(fc.nat(500_000).map(cents => cents / 100)),
+    currency: fc.constantFrom('EUR', 'JPY'),
+    notes: textArbitrary.map(text => ` ${text}\n`),
+  })
+  .map(buildModel);
+const paintIdsArbitrary = fc.subarray([...IMPORT_PAINTS.map(paint => paint.id), 'own'], {
+  minLength: 1,
+});
+const inventoryArbitrary = fc
+  .record({
+    name: textArbitrary,
+    ownedIds: paintIdsArbitrary,
+    toBuyIds: paintIdsArbitrary,
+    favoriteIds: paintIdsArbitrary,
+    changes: fc.record({
+      quantity: fc.integer({ min: 1, max: 999 }),
+      isLowStock: fc.boolean(),
+      storageLocation: fc.option(textArbitrary),
+    }),
+  })
+  .map(({ name, ownedIds, toBuyIds, favoriteIds, changes }) =>
+    buildInventory(
+      {
+        type: 'saveCustomPaints',
+        paints: [{ id: 'own', brandName: '', code: null, name, hex: '#102030' }],
+      },
+      { type: 'setPaintsOwned', paintIds: ownedIds, owned: true },
+      { type: 'updatePaintStock', paintIds: ownedIds, changes },
+      { type: 'setPaintsToBuy', paintIds: toBuyIds, toBuy: true },
+      { type: 'setPaintsFavorite', paintIds: favoriteIds, favorite: true },
+    ),
+  );
+
+function exportPaints(inventory) {
+  const getPaint = id =>
+    importCatalog.getPaint(id) ?? convertCustomPaint(inventory.customPaints[id]);
+  return formatPaintsCsv(inventory, getPaint);
+}
+
+it('writes the state and stock of a paint', () => {
+  const inventory = buildInventory(
+    { type: 'setPaintsOwned', paintIds: ['hu33'], owned: true },
+    {
+      type: 'updatePaintStock',
+      paintIds: ['hu33'],
+      changes: { quantity: 2, storageLocation: 'Rack' },
+    },
+  );
+
+  expect(exportPaints(inventory).split('\r\n')[1].replaceAll('"', '')).toBe(
+    'Humbrol,33,Black,Enamels,10,#1A1A1A,yes,2,no,Rack,no,no,hu33',
+  );
+});
+
+it.each(['=1+1', '+49', '-Tiger', '@home'])('keeps the name %s from being a formula', name => {
+  expect(formatModelsCsv([buildModel({ name })])).toContain(`"'${name}"`);
+});
+
+it('imports exported paints back unchanged', () => {
+  fc.assert(
+    fc.property(inventoryArbitrary, inventory => {
+      const csv = exportPaints(inventory);
+
+      expect(exportPaints(importPaints(csv))).toBe(csv);
+    }),
+    SEEDED,
+  );
+});
+
+it('imports exported models back unchanged', () => {
+  fc.assert(
+    fc.property(fc.array(modelArbitrary, { minLength: 1 }), models => {
+      const importedModels = getModels(importModels(formatModelsCsv(models), { shops: [shop] }));
+
+      expect(importedModels).toMatchObject(models.map(model => omit(model, ['id'])));
+    }),
+    SEEDED,
+  );
+});

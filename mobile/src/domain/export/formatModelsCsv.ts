@@ -1,0 +1,23 @@
+import { formatCsv } from './formatCsv';
+import type { CsvColumns } from './formatCsv';
+import type { Model } from '../inventory/model';
+
+const COLUMNS: CsvColumns<Model> = {
+  Name: model => model.name,
+  Maker: model => model.maker,
+  'Kit number': model => model.kitNumber,
+  // A spreadsheet would convert 1:35 to a time and 1/24 to a date.
+  'Scale (1:n)': model => model.scaleDenominator,
+  Status: model => model.status,
+  // The import reads three decimals as a thousands group.
+  Price: model => model.price?.toFixed(2),
+  Currency: model => model.currency,
+  'Bought on': model => model.purchaseDate,
+  'Bought at': model => model.purchaseSource ?? model.shop?.name,
+  Notes: model => model.notes,
+  'Tinlet shop ID': model => model.shop?.id,
+};
+
+export function formatModelsCsv(models: readonly Model[]): string {
+  return formatCsv(COLUMNS, models);
+}
