@@ -6,11 +6,13 @@ from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddle
 
 from tinlet.api import (
     account,
+    catalog,
     entitlements,
     files,
     health,
     live,
     sessions,
+    shops,
     snapshot_versions,
     snapshots,
 )
@@ -25,6 +27,8 @@ API_ROUTERS = [
     sessions.router,
     account.router,
     entitlements.router,
+    catalog.router,
+    shops.router,
     files.router,
     snapshots.router,
     snapshot_versions.router,

@@ -5,6 +5,7 @@ from typing import Annotated
 import typer
 
 from tinlet.app import create_api
+from tinlet.catalog_import.cli import catalog_cli
 from tinlet.database import create_database_engine, migrate_database
 from tinlet.http_server import run_http_server
 from tinlet.jobs.worker import run_worker
@@ -14,6 +15,7 @@ from tinlet.settings import DatabaseSettings, load_settings
 cli = typer.Typer(help="Tinlet server.", no_args_is_help=True, pretty_exceptions_enable=False)
 database_cli = typer.Typer(help="Manage the database.", no_args_is_help=True)
 cli.add_typer(database_cli, name="db")
+cli.add_typer(catalog_cli, name="catalog")
 
 
 @database_cli.command("migrate")

@@ -1,5 +1,25 @@
 """Importing this package registers every table in Base.metadata."""
 
-from tinlet.models import account, snapshot, stored_file, subscription
+from tinlet.models import (
+    account,
+    catalog,
+    outgoing_mail,
+    rate_limit_event,
+    shop,
+    snapshot,
+    staff_user,
+    stored_file,
+    subscription,
+)
 
-__all__ = ["account", "snapshot", "stored_file", "subscription"]
+__all__ = [
+    "account",
+    "catalog",
+    "outgoing_mail",
+    "rate_limit_event",
+    "shop",
+    "snapshot",
+    "staff_user",
+    "stored_file",
+    "subscription",
+]

@@ -1,0 +1,65 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Path, Query
+from pydantic import AwareDatetime
+
+from tinlet.api.authentication import authenticate_request
+from tinlet.api.dependencies import DatabaseDependency
+from tinlet.schemas.catalog import Attribute, Brand, CatalogId, PaintPage, PaintType, StandardList
+from tinlet.services import catalog, paints
+
+DEFAULT_PAGE_SIZE = 2000
+MAX_PAGE_SIZE = 5000
+
+router = APIRouter(tags=["catalog"], dependencies=[Depends(authenticate_request)])
+
+
+@router.get("/brands")
+def list_brands(database: DatabaseDependency) -> list[Brand]:
+    """Returns all brands, the most popular first."""
+    with database.begin() as session:
+        return catalog.list_brands(session)
+
+
+@router.get("/brands/{id}/types")
+def list_brand_types(
+    database: DatabaseDependency, brand_id: Annotated[CatalogId, Path(alias="id")]
+) -> list[PaintType]:
+    """Returns the types of one brand, its main ranges first."""
+    with database.begin() as session:
+        return catalog.list_types(session, brand_id=brand_id)
+
+
+@router.get("/types")
+def list_types(database: DatabaseDependency) -> list[PaintType]:
+    """Returns the types of all brands, each brand's main ranges first."""
+    with database.begin() as session:
+        return catalog.list_types(session)
+
+
+@router.get("/paints")
+def list_paints(
+    database: DatabaseDependency,
+    type_id: Annotated[CatalogId | None, Query(alias="typeId")] = None,
+    updated_since: Annotated[AwareDatetime | None, Query(alias="updatedSince")] = None,
+    cursor: str | None = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+) -> PaintPage:
+    """Returns one page. A paint that changes during a download appears again on a later page."""
+    with database.begin() as session:
+        return paints.get_paint_page(
+            session, type_id=type_id, updated_since=updated_since, cursor=cursor, limit=limit
+        )
+
+
+@router.get("/standards")
+def list_standards(database: DatabaseDependency) -> StandardList:
+    """Returns the color standards and the notice that must be shown with them."""
+    with database.begin() as session:
+        return catalog.list_standards(session)
+
+
+@router.get("/attributes")
+def list_attributes() -> list[Attribute]:
+    """Returns the labels of every attribute key."""
+    return catalog.list_attributes()

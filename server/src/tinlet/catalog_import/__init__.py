@@ -1,0 +1,1 @@
+"""Converts the pinned catalog source into the rows that the API serves."""

@@ -1,0 +1,62 @@
+"""The prepared catalog. Field names equal the column names in tinlet.models.catalog."""
+
+from dataclasses import dataclass
+
+from tinlet.catalog_vocabulary import AppearanceCategory, Binder, CatalogSection
+
+
+@dataclass(frozen=True, kw_only=True)
+class BrandRow:
+    id: str
+    name: str
+    aliases: list[str]
+    popularity_rank: int
+
+
+@dataclass(frozen=True, kw_only=True)
+class PaintTypeRow:
+    id: str
+    brand_id: str
+    name: str
+    sort_index: int
+
+
+@dataclass(kw_only=True)
+class PaintRow:
+    id: str
+    brand_id: str
+    type_id: str
+    code: str | None
+    name: str
+    hex: str | None
+    lab: list[float] | None
+    standards: list[str]
+    binder: Binder | None
+    attribute_keys: list[str]
+    appearance_category: AppearanceCategory
+    section: CatalogSection
+    volume_ml: int | None
+    is_discontinued: bool
+    replacement_id: str | None
+    code_aliases: list[str]
+    barcodes: list[str]
+    variant_group_id: str
+    sort_index: int = 0
+
+
+@dataclass(frozen=True, kw_only=True)
+class StandardRow:
+    code: str
+    hex: str | None
+
+
+@dataclass(frozen=True, kw_only=True)
+class PreparedCatalog:
+    source_name: str
+    standards_notice: str
+    brands: list[BrandRow]
+    types: list[PaintTypeRow]
+    paints: list[PaintRow]
+    standards: list[StandardRow]
+    current_id_by_former_id: dict[str, str]
+    warnings: list[str]

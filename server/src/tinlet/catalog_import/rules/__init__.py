@@ -1,0 +1,1 @@
+"""Pure rules that repair the source data, most of them tables keyed by brand id."""

@@ -1,0 +1,27 @@
+"""Repairs paint names: letter case, the spelling of standards and pot sizes."""
+
+import re
+
+from tinlet.catalog_import.rules.standards import normalize_standard_spelling
+from tinlet.catalog_import.source import SourcePaint
+
+UPPERCASE_WORD_PATTERNS = [
+    # Standards and paint specifications
+    r"RAL|RLM|FS|BSC?|SCC|AMT|AII|CARC|MERDC|PFI|PRU|DG|PC1[02]|507[ABC]|686A",
+    # Armed forces and campaigns
+    r"NATO|RAF|RAAF|US|USA|USAF|USAAF|USMC|USN|IJA|IJN|IDF|DAK|ADC|APC|OIF|PLA|SS|WWII?",
+    # Soviet color designations
+    r"4BO|3B|6K|6RP|7K|1[89]F|2[1468]M",
+    # Roman numerals
+    r"II|III|IV|VII|VIII",
+]
+UPPERCASE_WORD_PATTERN = re.compile(rf"\b(?:{'|'.join(UPPERCASE_WORD_PATTERNS)})\b", re.IGNORECASE)
+VOLUME_PATTERN = re.compile(r"[ ,–-]*(?:\(\d+ ?ml\)|\b\d+ ?ml\b)", re.IGNORECASE)
+
+
+def repair_name(paint: SourcePaint) -> str:
+    name = normalize_standard_spelling(VOLUME_PATTERN.sub("", paint.name)).strip()
+    # In the name of an art or craft paint, a word such as "Us" is no abbreviation.
+    if paint.made_for is not None:
+        return name
+    return UPPERCASE_WORD_PATTERN.sub(lambda match: match.group().upper(), name)

@@ -1,0 +1,86 @@
+from datetime import datetime
+from typing import Annotated
+
+from pydantic import Field
+
+from tinlet.catalog_vocabulary import AppearanceCategory, Binder, CatalogSection
+from tinlet.schemas.base import Schema
+
+# PostgreSQL rejects a text parameter that contains NUL.
+CatalogId = Annotated[str, Field(pattern=r"^[^\x00]*$")]
+
+
+class Brand(Schema):
+    id: str
+    name: str
+    aliases: list[str]
+    popularity_rank: int = Field(description="0 is the most popular brand.")
+
+
+class PaintType(Schema):
+    id: str
+    brand_id: str
+    name: str
+
+
+class Paint(Schema):
+    id: str
+    brand_id: str
+    type_id: str
+    code: str | None = Field(description="As printed on the pot.")
+    name: dict[str, str] = Field(description="By language code. `en` is always present.")
+    hex: str | None
+    lab: tuple[float, float, float] | None = Field(description="CIELAB, D65 white point.")
+    standards: list[str]
+    binder: Binder | None
+    attribute_keys: list[str]
+    attributes: dict[str, list[str]] = Field(description="The labels of attributeKeys by language.")
+    appearance_category: AppearanceCategory
+    section: CatalogSection
+    volume_ml: int | None
+    is_discontinued: bool
+    replacement_id: str | None
+    variant_group_id: str = Field(description="The id of the default size and release.")
+    code_aliases: list[str]
+    barcodes: list[str]
+    sort_index: int = Field(description="The position in natural code order within the type.")
+
+
+class PaintRemoval(Schema):
+    """A former id. A paint that has no successor is never removed, only marked discontinued."""
+
+    id: str
+    replacement_id: str
+
+
+class PaintPage(Schema):
+    items: list[Paint]
+    removals: list[PaintRemoval] = Field(description="Empty on every page but the last.")
+    next_cursor: str | None
+    total_count: int
+    catalog_updated_at: datetime = Field(
+        description="The last page's value is the updatedSince of the next refresh."
+    )
+
+
+class Standard(Schema):
+    code: str
+    hex: str | None
+
+
+class StandardList(Schema):
+    notice: str
+    items: list[Standard]
+
+
+class AttributeLabels(Schema):
+    en: str
+    de: str
+    fr: str
+    es: str
+    ja: str
+
+
+class Attribute(Schema):
+    key: str
+    labels: AttributeLabels
