@@ -2,13 +2,16 @@ from typing import Annotated
 
 import typer
 
+from tinlet.catalog_import.source_files import load_pinned_manifest
 from tinlet.context import create_context
+from tinlet.database import create_database, create_database_engine
 from tinlet.http_server import run_http_server
 from tinlet.jobs.worker import run_worker
 from tinlet.settings import load_settings
 from tinlet_dev.app import create_dev_integrations, load_local_issuer
 from tinlet_dev.databases import get_database_name
 from tinlet_dev.prepare import prepare_database
+from tinlet_dev.seed_catalog import seed_real_catalog, seed_sample_catalog
 from tinlet_dev.settings import DevSettings
 
 cli = typer.Typer(help="Tinlet development server.", pretty_exceptions_enable=False)
@@ -22,6 +25,16 @@ def prepare_environment(
     """Create, migrate and seed the database at DATABASE_URL."""
     settings = load_settings(DevSettings)
     prepare_database(settings, should_reset=reset)
+    database = create_database(create_database_engine(settings))
+    if sample:
+        seed_sample_catalog(database)
+    else:
+        seed_real_catalog(
+            database,
+            load_pinned_manifest(),
+            source_directory=settings.catalog_source_directory,
+            report_progress=typer.echo,
+        )
 
 
 @cli.command("serve")

@@ -7,6 +7,7 @@ from tinlet.settings import DatabaseUrl, Settings
 
 REPOSITORY_DIRECTORY = Path(__file__).resolve().parents[3]
 CACHE_DIRECTORY = REPOSITORY_DIRECTORY / ".cache"
+DEFAULT_CATALOG_DIRECTORY = REPOSITORY_DIRECTORY.parent / "shared" / "catalog-source"
 
 
 class DevSettings(Settings):
@@ -17,3 +18,6 @@ class DevSettings(Settings):
     database_url: DatabaseUrl = "postgresql:///tinlet"
     secret_key: SecretStr = SecretStr("development-only-secret-key-of-tinlet")
     storage_directory: Path = CACHE_DIRECTORY / "storage"
+    catalog_source_directory: Path | None = (
+        DEFAULT_CATALOG_DIRECTORY if DEFAULT_CATALOG_DIRECTORY.is_dir() else None
+    )

@@ -1,0 +1,55 @@
+"""Loads dev/fixtures/catalog as a catalog source."""
+
+import re
+from typing import Any
+
+import yaml
+
+from tinlet.catalog_import.rules.brands import get_type_id
+from tinlet.catalog_import.rules.codes import get_display_code
+from tinlet.catalog_import.source import CatalogSource, SourceBrand, SourcePaint
+from tinlet_dev.settings import REPOSITORY_DIRECTORY
+
+SAMPLE_DIRECTORY = REPOSITORY_DIRECTORY / "dev" / "fixtures" / "catalog"
+SAMPLE_SOURCE_NAME = "sample"
+
+
+def load_sample_source() -> CatalogSource:
+    index = yaml.safe_load((SAMPLE_DIRECTORY / "index.yaml").read_bytes())
+    return CatalogSource(
+        name=SAMPLE_SOURCE_NAME,
+        brands=[_load_brand(brand_id) for brand_id in index["brand_ids"]],
+        hex_by_standard=index["hex_by_standard"],
+        standards_notice=index["standards_notice"],
+    )
+
+
+def build_sample_id(type_id: str, code_or_name: str) -> str:
+    """Return an id such as `tamiya-acrylics-mini-flat/xf-1`."""
+    slug = "-".join(re.findall(r"\w+", code_or_name.lower()))
+    return f"{type_id}/{slug}"
+
+
+def _load_brand(brand_id: str) -> SourceBrand:
+    brand = yaml.safe_load((SAMPLE_DIRECTORY / "brands" / f"{brand_id}.yaml").read_bytes())
+    paints = [
+        _build_paint(brand_id, paint_range, row)
+        for paint_range in brand["ranges"]
+        for row in paint_range["paints"]
+    ]
+    return SourceBrand.model_validate({"id": brand_id, "name": brand["name"], "paints": paints})
+
+
+def _build_paint(brand_id: str, paint_range: dict[str, Any], row: list[Any]) -> SourcePaint:
+    code, name, hex_color, *optional_fields = row
+    fields = {
+        "id": name,
+        "product_code": code,
+        "name": name,
+        "hex": hex_color,
+        "range_name": paint_range["name"],
+    }
+    paint = SourcePaint.model_validate(paint_range["defaults"] | fields | dict(*optional_fields))
+    type_id = get_type_id(brand_id, paint.range_name)
+    paint_id = build_sample_id(type_id, get_display_code(brand_id, paint) or name)
+    return paint.model_copy(update={"id": paint_id})
