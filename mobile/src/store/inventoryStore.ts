@@ -1,5 +1,7 @@
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { pick } from 'es-toolkit';
+import { useStore, type StoreApi } from 'zustand';
 
+import { createServiceStore } from './createServiceStore';
 import { useAccountStores } from './storeContext';
 import { getPaintState, type PaintState } from '../domain/inventory/paintState';
 import type { InventoryService, InventoryState } from '../services/inventory/inventoryService';
@@ -11,13 +13,7 @@ type InventoryStoreState = InventoryState &
 export type InventoryStore = StoreApi<InventoryStoreState>;
 
 export function createInventoryStore(service: InventoryService): InventoryStore {
-  const store = createStore<InventoryStoreState>(() => ({
-    ...service.getState(),
-    dispatchEdit: service.dispatchEdit,
-    loadInventory: service.loadInventory,
-  }));
-  service.onStateChange(state => store.setState(state));
-  return store;
+  return createServiceStore(service, pick(service, ['dispatchEdit', 'loadInventory']));
 }
 
 export function useInventoryStore<Value>(selector: (state: InventoryStoreState) => Value): Value {

@@ -35,6 +35,11 @@ export const inventoryEditSchema = z.discriminatedUnion('type', [
 /** An edit states a result, never a toggle, because sync applies it to a newer inventory too. */
 export type InventoryEdit = z.infer<typeof inventoryEditSchema>;
 
+/** False for an edit that follows a change in the catalog or the drive; it needs no entitlement. */
+export function isUserEdit({ type }: InventoryEdit): boolean {
+  return type !== 'replacePaintIds' && type !== 'recordDriveChange';
+}
+
 export function applyEdit(inventory: Inventory, edit: InventoryEdit, editedAt: string): Inventory {
   switch (edit.type) {
     case 'setPaintsOwned':
@@ -76,6 +81,7 @@ export function applyEdit(inventory: Inventory, edit: InventoryEdit, editedAt: s
     case 'deleteTodoItem':
       return applyTodoEdit(inventory, edit, editedAt);
     case 'saveAttachments':
+    case 'recordDriveChange':
     case 'removeAttachments':
       return applyAttachmentEdit(inventory, edit, editedAt);
     case 'saveSearch':

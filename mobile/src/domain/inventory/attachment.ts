@@ -30,6 +30,7 @@ export type AttachmentDraft = z.infer<typeof attachmentDraftSchema>;
 export const attachmentEditSchema = z.discriminatedUnion('type', [
   /** Adds each attachment, or replaces the one with the same id. */
   z.object({ type: z.literal('saveAttachments'), attachments: z.array(attachmentDraftSchema) }),
+  attachmentSchema.pick({ drivePath: true, contentHash: true, bytes: true }).extend({ type: z.literal('recordDriveChange'), attachmentId: idSchema }),
   z.object({ type: z.literal('removeAttachments'), attachmentIds: z.array(idSchema) }),
 ]);
 
@@ -56,6 +57,13 @@ export function applyAttachmentEdit(
   switch (edit.type) {
     case 'saveAttachments':
       return saveAttachments(inventory, edit.attachments, editedAt);
+    case 'recordDriveChange': {
+      const { attachmentId, drivePath, contentHash, bytes } = edit;
+      const attachment = inventory.attachments[attachmentId];
+      if (attachment?.drivePath !== drivePath) return inventory;
+      const changedAttachment = { ...attachment, contentHash, bytes };
+      return { ...inventory, attachments: { ...inventory.attachments, [attachmentId]: changedAttachment } };
+    }
     case 'removeAttachments':
       return { ...inventory, attachments: omit(inventory.attachments, edit.attachmentIds) };
   }

@@ -7,7 +7,7 @@ import {
   type InventoryStorage,
 } from './inventoryStorage';
 import type { RecoveryCopies } from './recoveryCopies';
-import type { InventoryEdit } from '../../domain/inventory/applyEdit';
+import { type InventoryEdit, isUserEdit } from '../../domain/inventory/applyEdit';
 import { EMPTY_INVENTORY, type Inventory } from '../../domain/inventory/inventory';
 import { createInverseEdit } from '../../domain/inventory/inverseEdit';
 import {
@@ -102,7 +102,7 @@ export function createInventoryService(dependencies: Dependencies): InventorySer
   }
 
   async function dispatchEdit(edits: readonly InventoryEdit[]): Promise<DispatchResult> {
-    if (!requireEditAccess()) return { status: 'refused' };
+    if (edits.some(isUserEdit) && !requireEditAccess()) return { status: 'refused' };
     if (!isLoaded() && !(await loadInventory())) return { status: 'writeFailed' };
 
     sequence += 1;

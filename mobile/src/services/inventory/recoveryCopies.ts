@@ -1,11 +1,13 @@
-import { orderBy } from 'es-toolkit';
+import dayjs from 'dayjs';
+import { orderBy, partition } from 'es-toolkit';
 
 import type { Adapters } from '../../adapters/Adapters';
 import { type Inventory, inventorySchema } from '../../domain/inventory/inventory';
 import { type ParseResult, parseStoredText } from '../../domain/inventory/storedFormat';
 import { getAccountPath } from '../accountStorage';
+import { createObservableState, type ObservableState } from '../createObservableState';
 
-export type RecoveryReason = 'beforeRestore' | 'serverRollback';
+type RecoveryReason = 'beforeRestore' | 'serverRollback';
 
 export interface RecoveryCopy {
   id: string;
@@ -13,20 +15,31 @@ export interface RecoveryCopy {
   createdAtMs: number;
 }
 
-/** Copies of the inventory, kept on the device when it is about to be replaced. */
-export interface RecoveryCopies {
-  saveCopy(inventory: Inventory, reason: RecoveryReason): Promise<void>;
+export interface RecoveryState {
   /** Newest first. */
-  listCopies(): Promise<RecoveryCopy[]>;
+  recoveryCopies: RecoveryCopy[];
+}
+
+/** Copies of the inventory, kept on the device when it is about to be replaced. */
+export interface RecoveryCopies extends ObservableState<RecoveryState> {
+  loadCopies(): Promise<RecoveryCopy[]>;
+  saveCopy(inventory: Inventory, reason: RecoveryReason): Promise<void>;
   readCopy(copyId: string): Promise<ParseResult<Inventory>>;
   removeCopy(copyId: string): Promise<void>;
 }
 
 const COPY_ID_PATTERN = /^(\d+)_(beforeRestore|serverRollback)_[\w-]+\.json$/;
 
+/** A serverRollback copy can be the only one of its data, so it stays until the user removes it. */
+const BEFORE_RESTORE_RETENTION_DAY_COUNT = 30;
+
 function parseCopyId(id: string): RecoveryCopy[] {
   const match = COPY_ID_PATTERN.exec(id);
   return match ? [{ id, createdAtMs: Number(match[1]), reason: match[2] as RecoveryReason }] : [];
+}
+
+export function isRollbackCopy(copy: RecoveryCopy): boolean {
+  return copy.reason === 'serverRollback';
 }
 
 export function createRecoveryCopies(
@@ -34,19 +47,36 @@ export function createRecoveryCopies(
   accountId: string,
 ): RecoveryCopies {
   const directoryPath = `${getAccountPath(accountId)}/recovery`;
+  const { setState, ...observable } = createObservableState<RecoveryState>({ recoveryCopies: [] });
+
+  function isExpired(copy: RecoveryCopy): boolean {
+    const dayCount = dayjs(device.getTimeMs()).diff(copy.createdAtMs, 'day');
+    return !isRollbackCopy(copy) && dayCount >= BEFORE_RESTORE_RETENTION_DAY_COUNT;
+  }
+
+  async function loadCopies(): Promise<RecoveryCopy[]> {
+    const copies = (await fileStore.listFileNames(directoryPath)).flatMap(parseCopyId);
+    const [expiredCopies, recoveryCopies] = partition(orderBy(copies, ['createdAtMs'], ['desc']), isExpired);
+    for (const copy of expiredCopies) await fileStore.remove(`${directoryPath}/${copy.id}`);
+    setState({ recoveryCopies });
+    return recoveryCopies;
+  }
+
   return {
-    saveCopy(inventory, reason) {
+    ...observable,
+    loadCopies,
+    async saveCopy(inventory, reason) {
       const copyId = `${device.getTimeMs()}_${reason}_${device.createUuid()}.json`;
-      return fileStore.writeText(`${directoryPath}/${copyId}`, JSON.stringify(inventory));
-    },
-    async listCopies() {
-      const copies = (await fileStore.listFileNames(directoryPath)).flatMap(parseCopyId);
-      return orderBy(copies, ['createdAtMs'], ['desc']);
+      await fileStore.writeText(`${directoryPath}/${copyId}`, JSON.stringify(inventory));
+      await loadCopies();
     },
     async readCopy(copyId) {
       const text = await fileStore.readText(`${directoryPath}/${copyId}`);
       return parseStoredText(text ?? '', inventorySchema);
     },
-    removeCopy: copyId => fileStore.remove(`${directoryPath}/${copyId}`),
+    async removeCopy(copyId) {
+      await fileStore.remove(`${directoryPath}/${copyId}`);
+      await loadCopies();
+    },
   };
 }

@@ -1,0 +1,12 @@
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+
+const TASK_NAME = 'tinlet-sync';
+/** The shortest interval that both systems accept. */
+const MINIMUM_INTERVAL_MINUTES = 15;
+
+/** Call it while the entry module loads: the system unregisters a task that is undefined then. */
+export function registerBackgroundTask(runTask: () => Promise<void>): Promise<void> {
+  defineTask(TASK_NAME, () => runTask().then(() => BackgroundTaskResult.Success, () => BackgroundTaskResult.Failed));
+  return registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES });
+}

@@ -1,0 +1,52 @@
+import dayjs from 'dayjs';
+import { mapValues, pickBy } from 'es-toolkit';
+
+import type { Inventory } from './inventory';
+
+type ModelRecords = Pick<Inventory, 'models' | 'diaryEntries' | 'todoItems' | 'attachments'>;
+
+const RETENTION_DAY_COUNT = 30;
+const EXPIRED_DELETION_TIME = new Date(0).toISOString();
+
+function filterRecords<T>(records: Record<string, T>, predicate: (record: T) => boolean): Record<string, T> {
+  return pickBy(records, predicate) as Record<string, T>;
+}
+
+function pickModelRecords(inventory: Inventory, isPicked: (modelId: string) => boolean): ModelRecords {
+  return {
+    models: filterRecords(inventory.models, model => isPicked(model.id)),
+    diaryEntries: filterRecords(inventory.diaryEntries, entry => isPicked(entry.modelId)),
+    todoItems: filterRecords(inventory.todoItems, item => isPicked(item.modelId)),
+    attachments: filterRecords(inventory.attachments, attachment => isPicked(attachment.modelId)),
+  };
+}
+
+/** Drops each model that was deleted more than RETENTION_DAY_COUNT days ago, with its records. */
+export function purgeDeletedModels(inventory: Inventory, nowMs: number): Inventory {
+  const cutoffTime = dayjs(nowMs).subtract(RETENTION_DAY_COUNT, 'day').toISOString();
+  const expiredIds = new Set(
+    Object.values(inventory.models)
+      .filter(({ deletedAt }) => deletedAt !== null && deletedAt < cutoffTime)
+      .map(model => model.id),
+  );
+  if (expiredIds.size === 0) return inventory;
+  return { ...inventory, ...pickModelRecords(inventory, modelId => !expiredIds.has(modelId)) };
+}
+
+/**
+ * Adds back, as deleted, each model of olderInventory that inventory has dropped. A pending edit
+ * that adds content to such a model undeletes it; purgeDeletedModels drops the others again.
+ */
+export function reinsertDroppedModels(inventory: Inventory, olderInventory: Inventory): Inventory {
+  const isDropped = (modelId: string): boolean => !(modelId in inventory.models);
+  if (!Object.keys(olderInventory.models).some(isDropped)) return inventory;
+  const dropped = pickModelRecords(olderInventory, isDropped);
+  const deletedModels = mapValues(dropped.models, model => ({ ...model, deletedAt: EXPIRED_DELETION_TIME }));
+  return {
+    ...inventory,
+    models: { ...inventory.models, ...deletedModels },
+    diaryEntries: { ...dropped.diaryEntries, ...inventory.diaryEntries },
+    todoItems: { ...dropped.todoItems, ...inventory.todoItems },
+    attachments: { ...dropped.attachments, ...inventory.attachments },
+  };
+}

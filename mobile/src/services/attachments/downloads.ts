@@ -1,0 +1,61 @@
+import { Semaphore } from 'es-toolkit';
+
+import type { AttachmentContext } from './attachmentContext';
+import { createUpload, type FileReference, findUpload } from '../../domain/attachments/upload';
+
+/** Resolves with the URI of the device's copy, or with null if no store can supply the file. */
+export type ObtainFile = (file: FileReference) => Promise<string | null>;
+
+const MAX_CONCURRENT_DOWNLOAD_COUNT = 3;
+
+export function createFileDownloader(context: AttachmentContext): ObtainFile {
+  const { adapters, fileApi, localCopies, uploadRecords } = context;
+  const { blobStore, cloudDrive } = adapters;
+  const semaphore = new Semaphore(MAX_CONCURRENT_DOWNLOAD_COUNT);
+  const downloadByHash = new Map<string, Promise<string | null>>();
+
+  async function storeVerifiedCopy(expectedHash: string, temporaryUri: string): Promise<void> {
+    try {
+      const { contentHash } = await blobStore.inspectFile(temporaryUri);
+      if (contentHash !== expectedHash) {
+        throw new Error(`contentHash mismatch: expected ${expectedHash}, received ${contentHash}`);
+      }
+      await localCopies.storeCopy(contentHash, temporaryUri);
+    } finally {
+      await blobStore.discardTemporaryFile(temporaryUri);
+    }
+  }
+
+  /** The record makes this device watch the drive's file for changes. */
+  async function recordCopiedFile(file: FileReference): Promise<void> {
+    await uploadRecords.loadUploads();
+    if (findUpload(uploadRecords.getState().uploads, file)) return;
+    await uploadRecords.saveUpload({ ...createUpload(file), copyState: 'copied', isInDrive: true, isOnServer: true });
+  }
+
+  async function downloadFile(file: FileReference): Promise<string | null> {
+    const storeCopy = (uri: string): Promise<void> => storeVerifiedCopy(file.contentHash, uri);
+    await semaphore.acquire();
+    try {
+      await cloudDrive
+        .download(file.drivePath)
+        .then(storeCopy)
+        .catch(() => fileApi.downloadFile(file.contentHash).then(storeCopy));
+      await recordCopiedFile(file);
+      return await localCopies.findUri(file.contentHash);
+    } catch {
+      return null;
+    } finally {
+      semaphore.release();
+      downloadByHash.delete(file.contentHash);
+    }
+  }
+
+  return async function obtainFile(file) {
+    const localUri = await localCopies.findUri(file.contentHash);
+    if (localUri !== null) return localUri;
+    const download = downloadByHash.get(file.contentHash) ?? downloadFile(file);
+    downloadByHash.set(file.contentHash, download);
+    return download;
+  };
+}

@@ -1,0 +1,79 @@
+import { minBy } from 'es-toolkit';
+
+import type { AttachmentContext } from './attachmentContext';
+import type { ObtainFile } from './downloads';
+import { FIRST_ATTEMPT, getAttachmentUploads, getTimeUntilAttemptMs, recordFailedAttempt, type Upload } from '../../domain/attachments/upload';
+import { SignedOutError } from '../api/apiFailure';
+import { coalesceCalls } from '../createTaskQueue';
+
+/** Copies files to the user's drive and to the server, one at a time. */
+export interface UploadQueue {
+  /** Rejects with SignedOutError after HTTP 401, or if a record cannot be stored. */
+  processDueUploads(): Promise<void>;
+  /** null if no upload is pending. */
+  getTimeUntilNextAttemptMs(): number | null;
+  /** Makes the upload due, with a new series of attempts. */
+  retryUpload(upload: Upload): Promise<void>;
+  discardUpload(upload: Upload): Promise<void>;
+}
+
+export function createUploadQueue(context: AttachmentContext, obtainFile: ObtainFile): UploadQueue {
+  const { adapters, fileApi, inventory, uploadRecords } = context;
+  const { cloudDrive, device } = adapters;
+
+  function getDelayMs(upload: Upload): number {
+    return getTimeUntilAttemptMs(upload, device.getTimeMs());
+  }
+
+  function findNextUpload(): Upload | undefined {
+    const { uploads } = uploadRecords.getState();
+    // Outside attemptUpload, `copying` means that a termination or a storage error interrupted it.
+    const entries = getAttachmentUploads(inventory.getState().inventory, uploads, ['pending', 'copying']);
+    return minBy(entries, entry => getDelayMs(entry.upload))?.upload;
+  }
+
+  async function saveToDrive(upload: Upload, sourceUri: string): Promise<Upload> {
+    if (upload.isInDrive) return upload;
+    try {
+      await cloudDrive.save(upload.drivePath, sourceUri);
+      return { ...upload, isInDrive: true, driveRevision: await cloudDrive.getRevision(upload.drivePath) };
+    } catch {
+      return upload;
+    }
+  }
+
+  /** Tries both stores, so that a full or unreachable one does not prevent the other copy. */
+  async function attemptUpload(queuedUpload: Upload): Promise<Upload> {
+    const sourceUri = await obtainFile(queuedUpload);
+    if (sourceUri === null) return recordFailedAttempt(queuedUpload, 'missingFile', device.getTimeMs());
+
+    const upload = await saveToDrive(queuedUpload, sourceUri);
+    const result = upload.isOnServer ? 'stored' : await fileApi.uploadFile(upload.contentHash, sourceUri);
+    if (result === 'unauthorized') throw new SignedOutError();
+    if (result !== 'stored') return recordFailedAttempt(upload, result, device.getTimeMs());
+
+    const storedUpload = { ...upload, isOnServer: true };
+    if (!upload.isInDrive) return recordFailedAttempt(storedUpload, 'drive', device.getTimeMs());
+    return { ...storedUpload, copyState: 'copied', failure: null };
+  }
+
+  async function processDueUploads(): Promise<void> {
+    await uploadRecords.loadUploads();
+    let upload = findNextUpload();
+    while (upload && getDelayMs(upload) === 0) {
+      await uploadRecords.saveUpload({ ...upload, copyState: 'copying' });
+      await uploadRecords.saveUpload(await attemptUpload(upload));
+      upload = findNextUpload();
+    }
+  }
+
+  return {
+    processDueUploads: coalesceCalls(processDueUploads),
+    getTimeUntilNextAttemptMs() {
+      const upload = findNextUpload();
+      return upload ? getDelayMs(upload) : null;
+    },
+    retryUpload: upload => uploadRecords.saveUpload({ ...upload, ...FIRST_ATTEMPT }),
+    discardUpload: upload => uploadRecords.saveUpload({ ...upload, copyState: 'discarded' }),
+  };
+}

@@ -1,0 +1,21 @@
+import type { SnapshotApi } from './snapshotApi';
+import type { Inventory } from '../../domain/inventory/inventory';
+import { parseSnapshot } from '../../domain/inventory/snapshot';
+import type { ParseResult } from '../../domain/inventory/storedFormat';
+import type { RecoveryCopies } from '../inventory/recoveryCopies';
+
+/** The earlier inventories that a restoreInventory edit can bring back. */
+export interface BackupService extends Omit<RecoveryCopies, 'saveCopy'>, Pick<SnapshotApi, 'listVersions'> {
+  readVersion(versionId: string): Promise<ParseResult<Inventory>>;
+}
+
+export function createBackupService(recoveryCopies: RecoveryCopies, snapshotApi: SnapshotApi): BackupService {
+  return {
+    ...recoveryCopies,
+    listVersions: snapshotApi.listVersions,
+    async readVersion(versionId) {
+      const result = parseSnapshot(await snapshotApi.fetchVersion(versionId));
+      return result.status === 'valid' ? { ...result, value: result.value.inventory } : result;
+    },
+  };
+}
