@@ -61,5 +61,6 @@ export function createFakeAdapters() {
       shareTextFile: jest.fn().mockResolvedValue(undefined),
       shareMessage: jest.fn().mockResolvedValue(undefined),
     },
+    sockets: { openSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })) },
   };
 }

@@ -15,6 +15,7 @@ import type { Links } from './Links';
 import type { PhotoPicker } from './PhotoPicker';
 import type { SecretStore } from './SecretStore';
 import type { Sharing } from './Sharing';
+import type { Sockets } from './Sockets';
 
 /** Everything the app needs from the platform. An entry point supplies it. */
 export interface Adapters {
@@ -35,4 +36,5 @@ export interface Adapters {
   photoPicker: PhotoPicker;
   secretStore: SecretStore;
   sharing: Sharing;
+  sockets: Sockets;
 }

@@ -1,14 +1,26 @@
+import { createEntitlementService, type EntitlementService } from './account/entitlementService';
+import { eraseAccountStorage } from './accountStorage';
+import { createApiClient, type ApiConnection } from './api/apiClient';
+import { createAttachmentService, type AttachmentService } from './attachments/attachmentService';
+import { createFileApi } from './attachments/fileApi';
 import { createInventoryService, type InventoryService } from './inventory/inventoryService';
 import { createRecoveryCopies } from './inventory/recoveryCopies';
+import { createBackupService, type BackupService } from './sync/backupService';
+import { createSnapshotApi } from './sync/snapshotApi';
+import { createSyncService, type SyncService } from './sync/syncService';
 import type { Adapters } from '../adapters/Adapters';
-import { createEntitlementService, type EntitlementService } from './account/entitlementService';
-import { createApiClient, type ApiConnection } from './api/apiClient';
 
 /** The services that hold one account's data. */
 export interface AccountServices {
   accountId: string;
+  attachments: AttachmentService;
+  backups: BackupService;
+  connection: ApiConnection;
   entitlement: EntitlementService;
   inventory: InventoryService;
+  sync: SyncService;
+  /** Removes the account's inventory, queues and files from the device. Sign out first. */
+  eraseLocalData(): Promise<void>;
 }
 
 interface Dependencies {
@@ -29,10 +41,23 @@ export function createAccountServices(dependencies: Dependencies): AccountServic
     recoveryCopies,
     requireEditAccess: entitlement.requireEditAccess,
   });
+  const snapshotApi = createSnapshotApi(apiClient);
+  const fileApi = createFileApi({ apiClient, connection, fileTransfer: adapters.fileTransfer });
 
   return {
     accountId,
+    attachments: createAttachmentService({
+      accountId,
+      adapters,
+      fileApi,
+      inventory,
+      recoveryCopies,
+    }),
+    backups: createBackupService(recoveryCopies, snapshotApi),
+    connection,
     entitlement,
     inventory,
+    sync: createSyncService({ accountId, adapters, inventory, recoveryCopies, snapshotApi }),
+    eraseLocalData: () => eraseAccountStorage(adapters, accountId),
   };
 }

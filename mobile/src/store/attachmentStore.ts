@@ -6,7 +6,13 @@ import { useAccountStores } from './storeContext';
 import type { AttachmentService } from '../services/attachments/attachmentService';
 import type { UploadState } from '../services/attachments/uploadRecords';
 
-const ACTION_NAMES = ['importFile', 'obtainFile', 'retryUpload', 'discardUpload', 'fetchUsage'] as const;
+const ACTION_NAMES = [
+  'importFile',
+  'obtainFile',
+  'retryUpload',
+  'discardUpload',
+  'fetchUsage',
+] as const;
 
 type AttachmentStoreState = UploadState & Pick<AttachmentService, (typeof ACTION_NAMES)[number]>;
 

@@ -1,10 +1,16 @@
+import { createAttachmentStore, type AttachmentStore } from './attachmentStore';
+import { createBackupStore, type BackupStore } from './backupStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createInventoryStore, type InventoryStore } from './inventoryStore';
+import { createSyncStore, type SyncStore } from './syncStore';
 import type { Services } from '../services/createServices';
 
 export interface AccountStores {
   entitlement: EntitlementStore;
   inventory: InventoryStore;
+  sync: SyncStore;
+  backups: BackupStore;
+  attachments: AttachmentStore;
 }
 
 export function createAccountStores(services: Services, accountId: string): AccountStores {
@@ -12,5 +18,8 @@ export function createAccountStores(services: Services, accountId: string): Acco
   return {
     entitlement: createEntitlementStore(accountServices.entitlement),
     inventory: createInventoryStore(accountServices.inventory),
+    sync: createSyncStore(accountServices.sync),
+    backups: createBackupStore(accountServices.backups),
+    attachments: createAttachmentStore(accountServices.attachments),
   };
 }

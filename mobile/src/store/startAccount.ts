@@ -1,12 +1,16 @@
 import type { Stores } from './createStores';
 import type { Unsubscribe } from '../adapters/Lifecycle';
+import { startAutomaticCopying } from '../services/attachments/startAutomaticCopying';
 import { followPaintRenames } from '../services/catalog/followPaintRenames';
 import type { Services } from '../services/createServices';
+import { startLiveUpdates } from '../services/sync/liveUpdates';
+import { startAutomaticSync } from '../services/sync/startAutomaticSync';
 
 /** Loads the account's data and keeps it current until the returned function is called. */
 export function startAccount(services: Services, stores: Stores, accountId: string): Unsubscribe {
   const { lifecycle } = services.adapters;
-  const { entitlement, inventory } = services.getAccountServices(accountId);
+  const { attachments, connection, entitlement, inventory, sync } =
+    services.getAccountServices(accountId);
   // The stores subscribe to the services, so they must exist before anything loads.
   stores.getAccountStores(accountId);
 
@@ -19,6 +23,13 @@ export function startAccount(services: Services, stores: Stores, accountId: stri
     lifecycle.onResume(services.catalog.refreshCatalog),
     lifecycle.onConnectivityChange(isConnected => isConnected && services.catalog.refreshCatalog()),
     lifecycle.onResume(entitlement.refreshEntitlement),
+    startAutomaticSync({ inventory, lifecycle, sync }),
+    startAutomaticCopying({ attachments, inventory, lifecycle, sync }),
+    startLiveUpdates(services.adapters, connection, {
+      catalog: services.catalog.refreshCatalog,
+      entitlement: entitlement.refreshEntitlement,
+      snapshot: sync.syncInventory,
+    }),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

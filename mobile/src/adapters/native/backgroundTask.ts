@@ -7,6 +7,11 @@ const MINIMUM_INTERVAL_MINUTES = 15;
 
 /** Call it while the entry module loads: the system unregisters a task that is undefined then. */
 export function registerBackgroundTask(runTask: () => Promise<void>): Promise<void> {
-  defineTask(TASK_NAME, () => runTask().then(() => BackgroundTaskResult.Success, () => BackgroundTaskResult.Failed));
+  defineTask(TASK_NAME, () =>
+    runTask().then(
+      () => BackgroundTaskResult.Success,
+      () => BackgroundTaskResult.Failed,
+    ),
+  );
   return registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES });
 }

@@ -1,7 +1,24 @@
 import type { AttachmentKind } from '../inventory/attachment';
 
 const PHOTO_EXTENSIONS = ['jpg', 'jpeg', 'png', 'heic', 'heif', 'webp'];
-const MODEL_3D_EXTENSIONS = ['stl', 'obj', '3mf', 'step', 'stp', 'ply', 'glb', 'gltf', 'fbx', 'usdz', 'blend', 'f3d', 'scad', 'gcode', 'ctb', 'lys'];
+const MODEL_3D_EXTENSIONS = [
+  'stl',
+  'obj',
+  '3mf',
+  'step',
+  'stp',
+  'ply',
+  'glb',
+  'gltf',
+  'fbx',
+  'usdz',
+  'blend',
+  'f3d',
+  'scad',
+  'gcode',
+  'ctb',
+  'lys',
+];
 const EXTENSION_PATTERN = /\.([a-z0-9]{1,8})$/i;
 const UNSAFE_CHARACTER_PATTERN = /[\u0000-\u001f"%*/:<>?\\|#]/g;
 
@@ -27,8 +44,12 @@ export function getAttachmentKind(fileName: string): AttachmentKind {
 
 /** Returns a name that is valid on the device and in both drives, and is not hidden. */
 export function sanitizeFileName(fileName: string, suffix = ''): string {
-  const safeName = fileName.replace(EXTENSION_PATTERN, '').replace(UNSAFE_CHARACTER_PATTERN, '_').replace(/^[.\s]+/, '');
-  const baseName = Array.from(safeName).slice(0, MAX_BASE_NAME_LENGTH).join('') || DEFAULT_BASE_NAME;
+  const safeName = fileName
+    .replace(EXTENSION_PATTERN, '')
+    .replace(UNSAFE_CHARACTER_PATTERN, '_')
+    .replace(/^[.\s]+/, '');
+  const baseName =
+    Array.from(safeName).slice(0, MAX_BASE_NAME_LENGTH).join('') || DEFAULT_BASE_NAME;
   const extension = getExtension(fileName);
   return baseName + suffix + (extension && `.${extension}`);
 }

@@ -11,7 +11,10 @@ const trackedFileSchema = z.object({
 });
 export type TrackedFile = z.infer<typeof trackedFileSchema>;
 
-export const trackedFilesSchema = z.object({ formatVersion: z.literal(1), files: z.array(trackedFileSchema) });
+export const trackedFilesSchema = z.object({
+  formatVersion: z.literal(1),
+  files: z.array(trackedFileSchema),
+});
 
 interface TrackingResult {
   files: TrackedFile[];
@@ -28,7 +31,10 @@ export function trackFile({ drivePath, contentHash }: FileReference): TrackedFil
 }
 
 /** An unchanged file keeps its object identity. */
-export function updateTrackedFiles(trackedFiles: TrackedFile[], referencedFiles: FileReference[]): TrackingResult {
+export function updateTrackedFiles(
+  trackedFiles: TrackedFile[],
+  referencedFiles: FileReference[],
+): TrackingResult {
   const referencedKeys = new Set(referencedFiles.map(getFileKey));
   const restoredFiles: FileReference[] = [];
   const knownFiles = uniqBy([...trackedFiles, ...referencedFiles.map(trackFile)], getFileKey);

@@ -41,10 +41,24 @@ export interface AttachmentUpload {
   upload: Upload;
 }
 
-export const FIRST_ATTEMPT = { copyState: 'pending', attempts: 0, nextAttemptAtMs: 0, failure: null } as const;
+export const FIRST_ATTEMPT = {
+  copyState: 'pending',
+  attempts: 0,
+  nextAttemptAtMs: 0,
+  failure: null,
+} as const;
 
 export function createUpload({ drivePath, contentHash }: FileReference): Upload {
-  return { formatVersion: 1, drivePath, contentHash, ...FIRST_ATTEMPT, isOnServer: false, isInDrive: false, driveRevision: null, driveCheckedAtMs: 0 };
+  return {
+    formatVersion: 1,
+    drivePath,
+    contentHash,
+    ...FIRST_ATTEMPT,
+    isOnServer: false,
+    isInDrive: false,
+    driveRevision: null,
+    driveCheckedAtMs: 0,
+  };
 }
 
 function getRetryDelayMs(attemptCount: number): number {
@@ -53,7 +67,8 @@ function getRetryDelayMs(attemptCount: number): number {
 
 export function recordFailedAttempt(upload: Upload, failure: CopyFailure, nowMs: number): Upload {
   const attempts = upload.attempts + 1;
-  const isFinal = attempts >= MAX_ATTEMPT_COUNT || permanentFailureSchema.safeParse(failure).success;
+  const isFinal =
+    attempts >= MAX_ATTEMPT_COUNT || permanentFailureSchema.safeParse(failure).success;
   return {
     ...upload,
     copyState: isFinal ? 'failed' : 'pending',

@@ -30,7 +30,9 @@ export type AttachmentDraft = z.infer<typeof attachmentDraftSchema>;
 export const attachmentEditSchema = z.discriminatedUnion('type', [
   /** Adds each attachment, or replaces the one with the same id. */
   z.object({ type: z.literal('saveAttachments'), attachments: z.array(attachmentDraftSchema) }),
-  attachmentSchema.pick({ drivePath: true, contentHash: true, bytes: true }).extend({ type: z.literal('recordDriveChange'), attachmentId: idSchema }),
+  attachmentSchema
+    .pick({ drivePath: true, contentHash: true, bytes: true })
+    .extend({ type: z.literal('recordDriveChange'), attachmentId: idSchema }),
   z.object({ type: z.literal('removeAttachments'), attachmentIds: z.array(idSchema) }),
 ]);
 
@@ -62,7 +64,10 @@ export function applyAttachmentEdit(
       const attachment = inventory.attachments[attachmentId];
       if (attachment?.drivePath !== drivePath) return inventory;
       const changedAttachment = { ...attachment, contentHash, bytes };
-      return { ...inventory, attachments: { ...inventory.attachments, [attachmentId]: changedAttachment } };
+      return {
+        ...inventory,
+        attachments: { ...inventory.attachments, [attachmentId]: changedAttachment },
+      };
     }
     case 'removeAttachments':
       return { ...inventory, attachments: omit(inventory.attachments, edit.attachmentIds) };

@@ -8,11 +8,17 @@ type ModelRecords = Pick<Inventory, 'models' | 'diaryEntries' | 'todoItems' | 'a
 const RETENTION_DAY_COUNT = 30;
 const EXPIRED_DELETION_TIME = new Date(0).toISOString();
 
-function filterRecords<T>(records: Record<string, T>, predicate: (record: T) => boolean): Record<string, T> {
+function filterRecords<T>(
+  records: Record<string, T>,
+  predicate: (record: T) => boolean,
+): Record<string, T> {
   return pickBy(records, predicate) as Record<string, T>;
 }
 
-function pickModelRecords(inventory: Inventory, isPicked: (modelId: string) => boolean): ModelRecords {
+function pickModelRecords(
+  inventory: Inventory,
+  isPicked: (modelId: string) => boolean,
+): ModelRecords {
   return {
     models: filterRecords(inventory.models, model => isPicked(model.id)),
     diaryEntries: filterRecords(inventory.diaryEntries, entry => isPicked(entry.modelId)),
@@ -41,7 +47,10 @@ export function reinsertDroppedModels(inventory: Inventory, olderInventory: Inve
   const isDropped = (modelId: string): boolean => !(modelId in inventory.models);
   if (!Object.keys(olderInventory.models).some(isDropped)) return inventory;
   const dropped = pickModelRecords(olderInventory, isDropped);
-  const deletedModels = mapValues(dropped.models, model => ({ ...model, deletedAt: EXPIRED_DELETION_TIME }));
+  const deletedModels = mapValues(dropped.models, model => ({
+    ...model,
+    deletedAt: EXPIRED_DELETION_TIME,
+  }));
   return {
     ...inventory,
     models: { ...inventory.models, ...deletedModels },

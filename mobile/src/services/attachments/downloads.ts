@@ -30,7 +30,12 @@ export function createFileDownloader(context: AttachmentContext): ObtainFile {
   async function recordCopiedFile(file: FileReference): Promise<void> {
     await uploadRecords.loadUploads();
     if (findUpload(uploadRecords.getState().uploads, file)) return;
-    await uploadRecords.saveUpload({ ...createUpload(file), copyState: 'copied', isInDrive: true, isOnServer: true });
+    await uploadRecords.saveUpload({
+      ...createUpload(file),
+      copyState: 'copied',
+      isInDrive: true,
+      isOnServer: true,
+    });
   }
 
   async function downloadFile(file: FileReference): Promise<string | null> {

@@ -1,17 +1,26 @@
 import { noop, sortBy } from 'es-toolkit';
 
 import type { AttachmentContext } from './attachmentContext';
-import { type AttachmentUpload, createUpload, getAttachmentUploads, MAX_ATTACHMENT_BYTES } from '../../domain/attachments/upload';
+import {
+  type AttachmentUpload,
+  createUpload,
+  getAttachmentUploads,
+  MAX_ATTACHMENT_BYTES,
+} from '../../domain/attachments/upload';
 
 /** Each check is several Google Drive requests, so one run takes the least recently checked files. */
 const MAX_CHECKED_FILE_COUNT = 25;
 
-async function checkDriveFile(context: AttachmentContext, { attachment, upload }: AttachmentUpload): Promise<void> {
+async function checkDriveFile(
+  context: AttachmentContext,
+  { attachment, upload }: AttachmentUpload,
+): Promise<void> {
   const { adapters, inventory, localCopies, uploadRecords } = context;
   const { blobStore, cloudDrive, device } = adapters;
   const driveRevision = (await cloudDrive.getRevision(upload.drivePath)) ?? upload.driveRevision;
   const check = { driveRevision, driveCheckedAtMs: device.getTimeMs() };
-  if (driveRevision === upload.driveRevision) return uploadRecords.saveUpload({ ...upload, ...check });
+  if (driveRevision === upload.driveRevision)
+    return uploadRecords.saveUpload({ ...upload, ...check });
 
   const temporaryUri = await cloudDrive.download(upload.drivePath);
   const { contentHash, byteCount } = await blobStore.inspectFile(temporaryUri);
@@ -22,9 +31,19 @@ async function checkDriveFile(context: AttachmentContext, { attachment, upload }
 
   await localCopies.storeCopy(contentHash, temporaryUri);
   const { drivePath } = upload;
-  await uploadRecords.saveUpload({ ...createUpload({ drivePath, contentHash }), ...check, isInDrive: true });
+  await uploadRecords.saveUpload({
+    ...createUpload({ drivePath, contentHash }),
+    ...check,
+    isInDrive: true,
+  });
   const { status } = await inventory.dispatchEdit([
-    { type: 'recordDriveChange', attachmentId: attachment.id, drivePath, contentHash, bytes: byteCount },
+    {
+      type: 'recordDriveChange',
+      attachmentId: attachment.id,
+      drivePath,
+      contentHash,
+      bytes: byteCount,
+    },
   ]);
   if (status !== 'stored') await uploadRecords.saveUpload(upload);
 }

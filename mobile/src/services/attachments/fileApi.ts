@@ -37,7 +37,10 @@ const UPLOAD_RESULT_BY_STATUS: Record<number, UploadResult> = {
 
 export function createFileApi({ apiClient, connection, fileTransfer }: Dependencies): FileApi {
   function createRequest(contentHash: string, token: string): TransferRequest {
-    return { url: `${connection.baseUrl}/files/${contentHash}`, headers: createAuthorizationHeaders(token) };
+    return {
+      url: `${connection.baseUrl}/files/${contentHash}`,
+      headers: createAuthorizationHeaders(token),
+    };
   }
 
   return {

@@ -1,6 +1,11 @@
 import type { AttachmentContext } from './attachmentContext';
 import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
-import { type TrackedFile, trackedFilesSchema, trackFile, updateTrackedFiles } from '../../domain/attachments/trackedFiles';
+import {
+  type TrackedFile,
+  trackedFilesSchema,
+  trackFile,
+  updateTrackedFiles,
+} from '../../domain/attachments/trackedFiles';
 import { createUpload, type FileReference, findUpload } from '../../domain/attachments/upload';
 import { parseStoredJson } from '../../domain/parseStoredJson';
 import { getAccountPath } from '../accountStorage';
@@ -16,7 +21,8 @@ export interface FileCleanup {
 }
 
 export function createFileCleanup(context: AttachmentContext): FileCleanup {
-  const { accountId, adapters, fileApi, inventory, localCopies, recoveryCopies, uploadRecords } = context;
+  const { accountId, adapters, fileApi, inventory, localCopies, recoveryCopies, uploadRecords } =
+    context;
   const { cloudDrive, fileStore } = adapters;
   const trackedFilesPath = `${getAccountPath(accountId)}/trackedFiles.json`;
   const enqueueTask = createTaskQueue();
@@ -82,7 +88,8 @@ export function createFileCleanup(context: AttachmentContext): FileCleanup {
   }
 
   return {
-    trackFiles: async () => (await enqueueTask(refreshTrackedFiles)).some(file => file.status === 'unreferenced'),
+    trackFiles: async () =>
+      (await enqueueTask(refreshTrackedFiles)).some(file => file.status === 'unreferenced'),
     removeUnreferencedFiles: () => enqueueTask(removeUnreferencedFiles),
   };
 }

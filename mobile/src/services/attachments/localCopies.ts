@@ -9,10 +9,12 @@ export interface LocalCopies {
 }
 
 export function createLocalCopies(blobStore: BlobStore, accountId: string): LocalCopies {
-  const getPath = (contentHash: string): string => `${getAccountPath(accountId)}/files/${contentHash}`;
+  const getPath = (contentHash: string): string =>
+    `${getAccountPath(accountId)}/files/${contentHash}`;
   return {
     findUri: contentHash => blobStore.findUri(getPath(contentHash)),
-    storeCopy: (contentHash, temporaryUri) => blobStore.storeFile(temporaryUri, getPath(contentHash)),
+    storeCopy: (contentHash, temporaryUri) =>
+      blobStore.storeFile(temporaryUri, getPath(contentHash)),
     removeCopy: contentHash => blobStore.remove(getPath(contentHash)),
   };
 }

@@ -18,7 +18,12 @@ const REFRESH_DEBOUNCE_MS = 300;
 const ERROR_RETRY_DELAY_MS = 60_000;
 
 /** Copies and removes files while the app is open, until the result is called. */
-export function startAutomaticCopying({ attachments, inventory, lifecycle, sync }: Dependencies): Unsubscribe {
+export function startAutomaticCopying({
+  attachments,
+  inventory,
+  lifecycle,
+  sync,
+}: Dependencies): Unsubscribe {
   let uploadTimer: ReturnType<typeof setTimeout> | undefined;
   let status: 'idle' | 'uploading' | 'stopped' = 'idle';
   let lastInventory = inventory.getState().inventory;
@@ -33,7 +38,10 @@ export function startAutomaticCopying({ attachments, inventory, lifecycle, sync 
 
   async function runUploads(): Promise<void> {
     status = 'uploading';
-    const minDelayMs = await attachments.processDueUploads().then(() => 0, () => ERROR_RETRY_DELAY_MS);
+    const minDelayMs = await attachments.processDueUploads().then(
+      () => 0,
+      () => ERROR_RETRY_DELAY_MS,
+    );
     if (status === 'uploading') status = 'idle';
     scheduleUploads(minDelayMs);
   }
@@ -66,7 +74,8 @@ export function startAutomaticCopying({ attachments, inventory, lifecycle, sync 
     }),
     inventory.onStateChange(state => {
       const { attachments: attachmentRecords, models } = state.inventory;
-      const hasChanged = attachmentRecords !== lastInventory.attachments || models !== lastInventory.models;
+      const hasChanged =
+        attachmentRecords !== lastInventory.attachments || models !== lastInventory.models;
       lastInventory = state.inventory;
       if (hasChanged) scheduleRefresh();
     }),

@@ -2,7 +2,13 @@ import { minBy } from 'es-toolkit';
 
 import type { AttachmentContext } from './attachmentContext';
 import type { ObtainFile } from './downloads';
-import { FIRST_ATTEMPT, getAttachmentUploads, getTimeUntilAttemptMs, recordFailedAttempt, type Upload } from '../../domain/attachments/upload';
+import {
+  FIRST_ATTEMPT,
+  getAttachmentUploads,
+  getTimeUntilAttemptMs,
+  recordFailedAttempt,
+  type Upload,
+} from '../../domain/attachments/upload';
 import { SignedOutError } from '../api/apiFailure';
 import { coalesceCalls } from '../createTaskQueue';
 
@@ -28,7 +34,10 @@ export function createUploadQueue(context: AttachmentContext, obtainFile: Obtain
   function findNextUpload(): Upload | undefined {
     const { uploads } = uploadRecords.getState();
     // Outside attemptUpload, `copying` means that a termination or a storage error interrupted it.
-    const entries = getAttachmentUploads(inventory.getState().inventory, uploads, ['pending', 'copying']);
+    const entries = getAttachmentUploads(inventory.getState().inventory, uploads, [
+      'pending',
+      'copying',
+    ]);
     return minBy(entries, entry => getDelayMs(entry.upload))?.upload;
   }
 
@@ -36,7 +45,11 @@ export function createUploadQueue(context: AttachmentContext, obtainFile: Obtain
     if (upload.isInDrive) return upload;
     try {
       await cloudDrive.save(upload.drivePath, sourceUri);
-      return { ...upload, isInDrive: true, driveRevision: await cloudDrive.getRevision(upload.drivePath) };
+      return {
+        ...upload,
+        isInDrive: true,
+        driveRevision: await cloudDrive.getRevision(upload.drivePath),
+      };
     } catch {
       return upload;
     }
@@ -45,10 +58,13 @@ export function createUploadQueue(context: AttachmentContext, obtainFile: Obtain
   /** Tries both stores, so that a full or unreachable one does not prevent the other copy. */
   async function attemptUpload(queuedUpload: Upload): Promise<Upload> {
     const sourceUri = await obtainFile(queuedUpload);
-    if (sourceUri === null) return recordFailedAttempt(queuedUpload, 'missingFile', device.getTimeMs());
+    if (sourceUri === null)
+      return recordFailedAttempt(queuedUpload, 'missingFile', device.getTimeMs());
 
     const upload = await saveToDrive(queuedUpload, sourceUri);
-    const result = upload.isOnServer ? 'stored' : await fileApi.uploadFile(upload.contentHash, sourceUri);
+    const result = upload.isOnServer
+      ? 'stored'
+      : await fileApi.uploadFile(upload.contentHash, sourceUri);
     if (result === 'unauthorized') throw new SignedOutError();
     if (result !== 'stored') return recordFailedAttempt(upload, result, device.getTimeMs());
 

@@ -1,7 +1,11 @@
 import { keyBy, omit } from 'es-toolkit';
 
 import type { KeyValueStore } from '../../adapters/KeyValueStore';
-import { type Upload, type UploadsByDrivePath, uploadSchema } from '../../domain/attachments/upload';
+import {
+  type Upload,
+  type UploadsByDrivePath,
+  uploadSchema,
+} from '../../domain/attachments/upload';
 import { parseStoredJson } from '../../domain/parseStoredJson';
 import { getAccountPath, readEntries } from '../accountStorage';
 import { createObservableState, type ObservableState } from '../createObservableState';
@@ -19,7 +23,10 @@ export interface UploadRecords extends ObservableState<UploadState> {
   removeUpload(drivePath: string): Promise<void>;
 }
 
-export function createUploadRecords(keyValueStore: KeyValueStore, accountId: string): UploadRecords {
+export function createUploadRecords(
+  keyValueStore: KeyValueStore,
+  accountId: string,
+): UploadRecords {
   const uploadsPath = `${getAccountPath(accountId)}/uploads`;
   const { getState, setState, onStateChange } = createObservableState<UploadState>({ uploads: {} });
   const enqueueTask = createTaskQueue();

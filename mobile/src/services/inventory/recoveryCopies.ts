@@ -56,7 +56,10 @@ export function createRecoveryCopies(
 
   async function loadCopies(): Promise<RecoveryCopy[]> {
     const copies = (await fileStore.listFileNames(directoryPath)).flatMap(parseCopyId);
-    const [expiredCopies, recoveryCopies] = partition(orderBy(copies, ['createdAtMs'], ['desc']), isExpired);
+    const [expiredCopies, recoveryCopies] = partition(
+      orderBy(copies, ['createdAtMs'], ['desc']),
+      isExpired,
+    );
     for (const copy of expiredCopies) await fileStore.remove(`${directoryPath}/${copy.id}`);
     setState({ recoveryCopies });
     return recoveryCopies;

@@ -5,11 +5,15 @@ import type { ParseResult } from '../../domain/inventory/storedFormat';
 import type { RecoveryCopies } from '../inventory/recoveryCopies';
 
 /** The earlier inventories that a restoreInventory edit can bring back. */
-export interface BackupService extends Omit<RecoveryCopies, 'saveCopy'>, Pick<SnapshotApi, 'listVersions'> {
+export interface BackupService
+  extends Omit<RecoveryCopies, 'saveCopy'>, Pick<SnapshotApi, 'listVersions'> {
   readVersion(versionId: string): Promise<ParseResult<Inventory>>;
 }
 
-export function createBackupService(recoveryCopies: RecoveryCopies, snapshotApi: SnapshotApi): BackupService {
+export function createBackupService(
+  recoveryCopies: RecoveryCopies,
+  snapshotApi: SnapshotApi,
+): BackupService {
   return {
     ...recoveryCopies,
     listVersions: snapshotApi.listVersions,

@@ -9,8 +9,7 @@ type SnapshotUpload = paths['/snapshot']['put']['requestBody']['content']['appli
 export type SnapshotVersion = components['schemas']['SnapshotVersionSummary'];
 
 type SnapshotResponse =
-  | { status: 'changed'; content: string; etag: string }
-  | { status: 'unchanged' | 'missing' };
+  { status: 'changed'; content: string; etag: string } | { status: 'unchanged' | 'missing' };
 
 export interface SnapshotApi {
   fetchSnapshot(knownEtag: string | null): Promise<SnapshotResponse>;

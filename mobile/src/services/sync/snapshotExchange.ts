@@ -1,11 +1,18 @@
 import { takeWhile, uniq } from 'es-toolkit';
 
 import type { SnapshotApi } from './snapshotApi';
-import type { Device } from '../../adapters/Device';
+import type { Adapters } from '../../adapters/Adapters';
 import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
 import { purgeDeletedModels, reinsertDroppedModels } from '../../domain/inventory/deletedModels';
 import { isRestoreEdit, type QueuedEdit } from '../../domain/inventory/queuedEdit';
-import { appendEdits, EMPTY_SNAPSHOT, includesEdit, includesSnapshot, parseSnapshot, type Snapshot } from '../../domain/inventory/snapshot';
+import {
+  appendEdits,
+  EMPTY_SNAPSHOT,
+  includesEdit,
+  includesSnapshot,
+  parseSnapshot,
+  type Snapshot,
+} from '../../domain/inventory/snapshot';
 import type { FormatProblem } from '../../domain/inventory/storedFormat';
 import type { InventoryService } from '../inventory/inventoryService';
 import type { RecoveryCopies } from '../inventory/recoveryCopies';
@@ -15,7 +22,7 @@ import type { SyncedSnapshot } from '../inventory/snapshotCache';
 type ExchangeResult = 'complete' | 'incomplete' | FormatProblem;
 
 export interface ExchangeDependencies {
-  device: Device;
+  adapters: Pick<Adapters, 'device' | 'keyValueStore'>;
   inventory: InventoryService;
   recoveryCopies: RecoveryCopies;
   snapshotApi: SnapshotApi;
@@ -27,8 +34,10 @@ function takeBatch(pendingEdits: QueuedEdit[]): QueuedEdit[] {
 }
 
 /** Returns a function that fetches the server's snapshot and sends it back with the pending edits. */
-export function createSnapshotExchange(dependencies: ExchangeDependencies): () => Promise<ExchangeResult> {
-  const { device, inventory, recoveryCopies, snapshotApi } = dependencies;
+export function createSnapshotExchange(
+  dependencies: ExchangeDependencies,
+): () => Promise<ExchangeResult> {
+  const { adapters, inventory, recoveryCopies, snapshotApi } = dependencies;
   let lastRecoveredSnapshot: Snapshot | null = null;
 
   function getEditsMissingFrom(snapshot: Snapshot): QueuedEdit[] {
@@ -39,10 +48,16 @@ export function createSnapshotExchange(dependencies: ExchangeDependencies): () =
     const localInventory = inventory.getSyncedSnapshot().snapshot.inventory;
     const baseInventory = reinsertDroppedModels(base.inventory, localInventory);
     const edited = appendEdits({ ...base, inventory: baseInventory }, batch);
-    return { ...edited, inventory: purgeDeletedModels(edited.inventory, device.getTimeMs()) };
+    return {
+      ...edited,
+      inventory: purgeDeletedModels(edited.inventory, adapters.device.getTimeMs()),
+    };
   }
 
-  async function pushEdits(base: SyncedSnapshot, { isServerUnreadable = false } = {}): Promise<ExchangeResult> {
+  async function pushEdits(
+    base: SyncedSnapshot,
+    { isServerUnreadable = false } = {},
+  ): Promise<ExchangeResult> {
     const batch = takeBatch(getEditsMissingFrom(base.snapshot));
     const snapshot = buildNextSnapshot(base.snapshot, batch);
     const snapshotText = JSON.stringify(snapshot);
@@ -60,7 +75,8 @@ export function createSnapshotExchange(dependencies: ExchangeDependencies): () =
 
   async function saveRecoveryCopyAfterRollback(serverSnapshot: Snapshot): Promise<void> {
     const localSnapshot = inventory.getSyncedSnapshot().snapshot;
-    if (includesSnapshot(serverSnapshot, localSnapshot) || localSnapshot === lastRecoveredSnapshot) return;
+    if (includesSnapshot(serverSnapshot, localSnapshot) || localSnapshot === lastRecoveredSnapshot)
+      return;
     await recoveryCopies.saveCopy(inventory.getState().inventory, 'serverRollback');
     lastRecoveredSnapshot = localSnapshot;
   }

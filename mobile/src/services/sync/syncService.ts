@@ -1,8 +1,7 @@
-import { createEmitter, type Subscribe } from '../createEmitter';
 import { HttpStatusCode } from 'axios';
 
+import { createEmitter, type Subscribe } from '../createEmitter';
 import { createSnapshotExchange, type ExchangeDependencies } from './snapshotExchange';
-import type { KeyValueStore } from '../../adapters/KeyValueStore';
 import type { FormatProblem } from '../../domain/inventory/storedFormat';
 import { getAccountPath } from '../accountStorage';
 import { getApiFailure, getResponseStatus } from '../api/apiFailure';
@@ -26,7 +25,6 @@ export interface SyncService extends ObservableState<SyncState> {
 
 interface Dependencies extends ExchangeDependencies {
   accountId: string;
-  keyValueStore: KeyValueStore;
 }
 
 const MAX_EXCHANGE_COUNT = 10;
@@ -37,7 +35,8 @@ function getSyncProblem(error: unknown): SyncProblem {
 }
 
 export function createSyncService(dependencies: Dependencies): SyncService {
-  const { accountId, device, inventory, keyValueStore, recoveryCopies } = dependencies;
+  const { accountId, adapters, inventory, recoveryCopies } = dependencies;
+  const { device, keyValueStore } = adapters;
   const exchangeSnapshot = createSnapshotExchange(dependencies);
   const endEmitter = createEmitter<SyncProblem | null>();
   const lastSyncKey = `${getAccountPath(accountId)}/lastSyncedAtMs`;
