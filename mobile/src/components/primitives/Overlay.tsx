@@ -1,10 +1,11 @@
 import { Portal } from '@gorhom/portal';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useContext, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { type ReactNode, useContext, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { RegisterOverlayContext } from './OverlayProvider';
+import { useBackHandler } from '../../hooks/useBackHandler';
 
 interface OverlayProps {
   label: string | undefined;
@@ -17,18 +18,7 @@ const FADE_DURATION_MS = 120;
 function OverlayLayer({ label, onClose, children }: OverlayProps): ReactNode {
   const registerOverlay = useContext(RegisterOverlayContext);
   useEffect(() => registerOverlay?.(), [registerOverlay]);
-
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackHandler(onClose);
 
   return (
     <Animated.View

@@ -1,6 +1,8 @@
 import { attachments } from './attachments';
 import { backups } from './backups';
 import { common } from './common';
+import { lists } from './lists';
+import { paint } from './paint';
 import { storage } from './storage';
 import { sync } from './sync';
 
@@ -8,6 +10,8 @@ export const en = {
   attachments,
   backups,
   common,
+  lists,
+  paint,
   storage,
   sync,
 };

@@ -1,0 +1,41 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_LIST_NAME_LENGTH } from '../../domain/inventory/colorList';
+import { PromptDialog } from '../primitives';
+
+interface ListNameDialogProps {
+  isVisible: boolean;
+  mode: 'create' | 'rename';
+  initialValue?: string;
+  onSubmit: (name: string) => void;
+  onClose: () => void;
+}
+
+const ICONS = { create: ListPlus, rename: Pencil };
+
+export function ListNameDialog({ mode, ...dialogProps }: ListNameDialogProps): ReactNode {
+  const { t } = useTranslation();
+
+  function validateName(name: string): string | undefined {
+    if (name === '') return t('lists.nameDialog.required');
+    if (name.length > MAX_LIST_NAME_LENGTH) {
+      return t('lists.nameDialog.tooLong', { maxLength: MAX_LIST_NAME_LENGTH });
+    }
+    return undefined;
+  }
+
+  return (
+    <PromptDialog
+      {...dialogProps}
+      icon={ICONS[mode]}
+      title={t(mode === 'create' ? 'lists.newList' : 'lists.renameList')}
+      label={t('lists.nameDialog.label')}
+      placeholder={t('lists.nameDialog.placeholder')}
+      confirmLabel={t(mode === 'create' ? 'lists.nameDialog.create' : 'common.save')}
+      validate={validateName}
+    />
+  );
+}

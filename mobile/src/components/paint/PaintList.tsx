@@ -1,0 +1,109 @@
+import { type ComponentType, type ReactNode, useCallback } from 'react';
+import {
+  FlatList,
+  type FlatListProps,
+  type ListRenderItem,
+  useWindowDimensions,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PaintRow } from './PaintRow';
+import { PaintTile } from './PaintTile';
+import type { SelectablePaintProps } from './usePaintPressHandlers';
+import type { Paint } from '../../domain/catalog/paint';
+import type { PaintSelection } from '../../hooks/usePaintSelection';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { sizes, spacing } from '../../theme/tokens.generated';
+import { Divider, useContentStyle } from '../primitives';
+
+export type PaintLayout = 'list' | 'grid';
+
+interface PaintListProps extends Pick<
+  FlatListProps<Paint>,
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'ListEmptyComponent'
+  | 'refreshControl'
+  | 'onEndReached'
+> {
+  paints: readonly Paint[];
+  layout?: PaintLayout;
+  selection?: Pick<PaintSelection, 'selectedIds' | 'togglePaint'>;
+  /** Replaces PaintRow in the list layout; wrap it in memo. */
+  RowComponent?: ComponentType<SelectablePaintProps>;
+  /** Must keep its identity between renders, or every row renders again. */
+  onPressPaint?: (paint: Paint) => void;
+}
+
+const GRID_GAP = spacing.md;
+const PHONE_COLUMN_COUNT = 4;
+const WIDE_COLUMN_WIDTH = 116;
+
+function getPaintId(paint: Paint): string {
+  return paint.id;
+}
+
+function useGridMetrics(): { columnCount: number; tileWidth: number } {
+  const { width, fontScale } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const contentWidth = width - left - right - 2 * spacing.lg;
+  const defaultColumnCount =
+    width < sizes.wideLayoutWidth ? PHONE_COLUMN_COUNT : contentWidth / WIDE_COLUMN_WIDTH;
+  const columnCount = Math.max(2, Math.round(defaultColumnCount / Math.max(1, fontScale)));
+  return { columnCount, tileWidth: (contentWidth - GRID_GAP * (columnCount - 1)) / columnCount };
+}
+
+/** A virtualized list or grid of paints that fills a screen below its header. */
+export function PaintList({
+  paints,
+  layout = 'list',
+  selection,
+  RowComponent = PaintRow,
+  onPressPaint,
+  ...listProps
+}: PaintListProps): ReactNode {
+  const styles = useStyles();
+  const isGrid = layout === 'grid';
+  const { columnCount, tileWidth } = useGridMetrics();
+  const contentStyle = useContentStyle({ isPadded: false, isWide: isGrid });
+  const { selectedIds, togglePaint } = selection ?? {};
+
+  const renderPaint = useCallback<ListRenderItem<Paint>>(
+    ({ item: paint }) => {
+      const props = {
+        paint,
+        isSelected: selectedIds?.has(paint.id),
+        onToggleSelection: togglePaint,
+        onPress: onPressPaint,
+      };
+      return isGrid ? <PaintTile {...props} width={tileWidth} /> : <RowComponent {...props} />;
+    },
+    [RowComponent, isGrid, onPressPaint, selectedIds, tileWidth, togglePaint],
+  );
+
+  return (
+    <FlatList
+      // FlatList cannot change numColumns without mounting again.
+      key={isGrid ? columnCount : layout}
+      {...listProps}
+      data={paints}
+      keyExtractor={getPaintId}
+      renderItem={renderPaint}
+      numColumns={isGrid ? columnCount : 1}
+      columnWrapperStyle={isGrid ? styles.gridRow : undefined}
+      ItemSeparatorComponent={isGrid ? undefined : Divider}
+      initialNumToRender={isGrid ? 6 : 11}
+      windowSize={7}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      style={[styles.list, paints.length > 0 && styles.filledList]}
+      contentContainerStyle={contentStyle}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  list: { flex: 1 },
+  filledList: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.divider },
+  gridRow: { gap: GRID_GAP, paddingTop: spacing.lg, paddingHorizontal: spacing.lg },
+}));

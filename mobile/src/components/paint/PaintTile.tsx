@@ -1,0 +1,72 @@
+import Check from 'lucide-react-native/icons/check';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Swatch } from './Swatch';
+import { type SelectablePaintProps, usePaintPressHandlers } from './usePaintPressHandlers';
+import { formatPaintTitle, formatShortPaintTitle } from '../../domain/lists/formatPaint';
+import { usePaintState } from '../../store/inventoryStore';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radii } from '../../theme/tokens.generated';
+import { IconTile, SelectionMark, Text, Touchable } from '../primitives';
+
+interface PaintTileProps extends SelectablePaintProps {
+  width: number;
+}
+
+const MARK_SIZE = 24;
+
+/** A paint in a grid or carousel, marked when it is owned or on To-buy. */
+export const PaintTile = memo(function PaintTile(props: PaintTileProps): ReactNode {
+  const { paint, width, isSelected } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { owned, toBuy } = usePaintState(paint.id);
+  const pressHandlers = usePaintPressHandlers(props);
+  const isSelecting = isSelected !== undefined;
+  const label = [formatPaintTitle(paint), owned && t('paint.owned'), toBuy && t('paint.onToBuy')]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <Touchable
+      {...pressHandlers}
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      aria-label={label}
+      style={{ width }}
+    >
+      <Swatch paint={paint} size={width} radius={radii.card} style={styles.swatch} />
+      <View style={styles.marks}>
+        {isSelecting && (
+          <View style={styles.mark}>
+            <SelectionMark isSelected={isSelected} />
+          </View>
+        )}
+        {!isSelecting && toBuy && (
+          <View style={styles.mark}>
+            <IconTile icon={ShoppingCart} tone="accent" size={MARK_SIZE} isRound />
+          </View>
+        )}
+        {!isSelecting && owned && (
+          <View style={styles.mark}>
+            <IconTile icon={Check} tone="primary" size={MARK_SIZE} isRound />
+          </View>
+        )}
+      </View>
+      <Text variant="metadata" weight={600} numberOfLines={1}>
+        {formatShortPaintTitle(paint)}
+      </Text>
+      <Text variant="caption" color="tertiaryText" numberOfLines={1}>
+        {paint.code === null ? paint.brand.name : paint.name}
+      </Text>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  swatch: { marginBottom: 6 },
+  marks: { position: 'absolute', top: spacing.xs, right: spacing.xs, flexDirection: 'row', gap: 2 },
+  mark: { padding: 1, borderRadius: radii.full, backgroundColor: colors.surface },
+}));
