@@ -1,5 +1,6 @@
 import { attachments } from './attachments';
 import { backups } from './backups';
+import { catalog } from './catalog';
 import { common } from './common';
 import { lists } from './lists';
 import { paint } from './paint';
@@ -9,6 +10,7 @@ import { sync } from './sync';
 export const en = {
   attachments,
   backups,
+  catalog,
   common,
   lists,
   paint,

@@ -1,0 +1,176 @@
+import { union, xor } from 'es-toolkit';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PaintPickerRow } from './PaintPickerRow';
+import { SearchIntro } from './SearchIntro';
+import { CATALOG_SOURCE_ID, usePickerSources } from './usePickerSources';
+import type { Paint } from '../../domain/catalog/paint';
+import { useFilteredPaints } from '../../hooks/useFilteredPaints';
+import { usePaints } from '../../hooks/usePaints';
+import { usePaintSearch } from '../../hooks/usePaintSearch';
+import { spacing } from '../../theme/tokens.generated';
+import {
+  Button,
+  ChipRow,
+  ChoiceChips,
+  Divider,
+  EmptyState,
+  ListSheet,
+  SearchBar,
+  SkeletonRows,
+} from '../primitives';
+
+interface PaintPickerProps {
+  title: string;
+  initialQuery?: string;
+  /** Picks the first paint that is pressed, without a confirmation. */
+  isSingle?: boolean;
+  /** Receives at least one paint. onClose is called just before it. */
+  onSelect: (paints: Paint[]) => void;
+  onClose: () => void;
+}
+
+const SNAP_POINTS = ['100%'];
+
+interface PickerSearchBarProps {
+  initialQuery: string;
+  onChange: (query: string) => void;
+}
+
+/** Holds its own text, because props reach a sheet one render late and the cursor would jump. */
+function PickerSearchBar({ initialQuery, onChange }: PickerSearchBarProps): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState(initialQuery);
+  return (
+    <SearchBar
+      placeholder={t('catalog.searchPlaceholder')}
+      value={text}
+      onChangeText={newText => {
+        setText(newText);
+        onChange(newText);
+      }}
+      style={styles.searchBar}
+    />
+  );
+}
+
+function PaintPicker({
+  title,
+  initialQuery = '',
+  isSingle = false,
+  onSelect,
+  onClose,
+}: PaintPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState(initialQuery);
+  const [sourceId, setSourceId] = useState(CATALOG_SOURCE_ID);
+  const [selectedPaints, setSelectedPaints] = useState<Paint[]>([]);
+  const sources = usePickerSources();
+  const source = sources.find(({ value }) => value === sourceId) ?? sources[0];
+  const isCatalogSource = source.value === CATALOG_SOURCE_ID;
+  const listPaints = useFilteredPaints(usePaints(source.paintIds), isCatalogSource ? '' : query);
+  const { result } = usePaintSearch(isCatalogSource ? query : '');
+
+  const confirmPaints = useCallback(
+    (paints: Paint[]) => {
+      onClose();
+      onSelect(paints);
+    },
+    [onClose, onSelect],
+  );
+  const pickPaint = useCallback(
+    (paint: Paint) =>
+      isSingle ? confirmPaints([paint]) : setSelectedPaints(paints => xor(paints, [paint])),
+    [isSingle, confirmPaints],
+  );
+
+  function renderEmptyState(): ReactNode {
+    if (query.trim() === '') {
+      if (isCatalogSource) return <SearchIntro />;
+      return (
+        <EmptyState
+          title={t('catalog.picker.emptySource')}
+          message={t('catalog.picker.emptySourceHint')}
+        />
+      );
+    }
+    if (isCatalogSource && result === null) return <SkeletonRows />;
+    return (
+      <EmptyState title={t('catalog.browser.noMatch')} message={t('catalog.picker.noMatchHint')} />
+    );
+  }
+
+  const header = (
+    <>
+      <PickerSearchBar initialQuery={query} onChange={setQuery} />
+      <ChipRow>
+        <ChoiceChips options={sources} value={source.value} onChange={setSourceId} />
+      </ChipRow>
+      {!isSingle && (
+        <View style={styles.buttons}>
+          {listPaints.length > 0 && (
+            <Button
+              label={t('catalog.browser.selectAll')}
+              variant="secondary"
+              size="medium"
+              flex={1}
+              onPress={() => setSelectedPaints(union(selectedPaints, listPaints))}
+            />
+          )}
+          <Button
+            label={
+              selectedPaints.length === 0
+                ? t('catalog.picker.addNone')
+                : t('catalog.picker.add', { count: selectedPaints.length })
+            }
+            size="medium"
+            flex={1}
+            isDisabled={selectedPaints.length === 0}
+            onPress={() => confirmPaints(selectedPaints)}
+          />
+        </View>
+      )}
+      <Divider />
+    </>
+  );
+
+  return (
+    <ListSheet
+      isVisible
+      title={title}
+      snapPoints={SNAP_POINTS}
+      header={header}
+      data={isCatalogSource ? (result?.paints ?? []) : listPaints}
+      keyExtractor={paint => paint.id}
+      renderItem={({ item }) => (
+        <PaintPickerRow
+          paint={item}
+          isSelected={isSingle ? undefined : selectedPaints.includes(item)}
+          onPress={pickPaint}
+        />
+      )}
+      ListEmptyComponent={<View>{renderEmptyState()}</View>}
+      onClose={onClose}
+    />
+  );
+}
+
+/** Picks paints from a search, the stash or a list. Each opening starts with an empty selection. */
+export function PaintPickerSheet({
+  isVisible,
+  ...pickerProps
+}: PaintPickerProps & { isVisible: boolean }): ReactNode {
+  return isVisible && <PaintPicker {...pickerProps} />;
+}
+
+const styles = StyleSheet.create({
+  searchBar: { marginBottom: spacing.xs },
+  buttons: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+});

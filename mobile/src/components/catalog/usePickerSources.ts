@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { STASH_LIST_ID, TO_BUY_LIST_ID } from '../../domain/inventory/colorList';
+import { getLists } from '../../domain/inventory/selectors';
+import { useInventoryStore } from '../../store/inventoryStore';
+import type { Option } from '../primitives';
+
+interface PickerSource extends Option<string> {
+  paintIds: readonly string[];
+}
+
+export const CATALOG_SOURCE_ID = 'catalog';
+const NO_PAINT_IDS: readonly string[] = [];
+
+/** Returns the catalog, which is searched and so lists no ids, followed by the user's lists. */
+export function usePickerSources(): [PickerSource, ...PickerSource[]] {
+  const { t } = useTranslation();
+  const inventory = useInventoryStore(state => state.inventory);
+  return [
+    { value: CATALOG_SOURCE_ID, label: t('catalog.picker.catalog'), paintIds: NO_PAINT_IDS },
+    { value: STASH_LIST_ID, label: t('catalog.picker.stash'), paintIds: inventory.stashPaintIds },
+    { value: TO_BUY_LIST_ID, label: t('catalog.picker.toBuy'), paintIds: inventory.toBuyPaintIds },
+    ...getLists(inventory).map(({ id, name, paintIds }) => ({ value: id, label: name, paintIds })),
+  ];
+}
