@@ -1,0 +1,17 @@
+import type { ImageProcessor } from '@tinlet/mobile/src/adapters/ImageProcessor';
+
+import { readBlob, readBytes } from './objectUrls';
+
+export const browserImageProcessor: ImageProcessor = {
+  async encodeJpeg(sourceUri, maxEdgePx) {
+    const bitmap = await createImageBitmap(await readBlob(sourceUri));
+    const scale = Math.min(1, maxEdgePx / Math.max(bitmap.width, bitmap.height));
+    const width = Math.round(bitmap.width * scale);
+    const height = Math.round(bitmap.height * scale);
+    const canvas = new OffscreenCanvas(width, height);
+    canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
+    const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 });
+    return { uri: URL.createObjectURL(blob), width, height };
+  },
+  readBytes,
+};

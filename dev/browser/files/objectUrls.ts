@@ -1,0 +1,8 @@
+/** In the preview, the URI of a local file is an object URL. */
+export async function readBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
+export async function readBytes({ uri }: { uri: string }): Promise<Uint8Array<ArrayBuffer>> {
+  return new Uint8Array(await (await fetch(uri)).arrayBuffer());
+}
