@@ -22,7 +22,7 @@ class LocalIssuer:
         self._private_key = private_key
         self._key_set = KeySet([private_key])
 
-    def get_key_set(self, key_id: str | None) -> KeySet:
+    def get_key_set(self, key_id: str) -> KeySet:
         return self._key_set
 
     def build_trusted_issuer(self) -> TrustedIssuer:

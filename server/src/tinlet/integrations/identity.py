@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Protocol
 
+from authlib.oauth2.claims import ClaimsOption
 from authlib.oidc.core import IDToken
 from joserfc import jws, jwt
 from joserfc.errors import JoseError
@@ -18,7 +19,7 @@ CLOCK_SKEW_SECONDS = 60
 
 
 class KeySource(Protocol):
-    def get_key_set(self, key_id: str | None) -> KeySet:
+    def get_key_set(self, key_id: str) -> KeySet:
         """Return the issuer's public keys, which include key_id if the issuer has that key."""
 
 
@@ -42,6 +43,10 @@ class Identity:
     email: str | None
 
 
+class UnverifiedHeader(BaseModel):
+    kid: str
+
+
 class UnverifiedClaims(BaseModel):
     iss: str
 
@@ -50,18 +55,18 @@ def verify_identity_token(token: str, issuers: Sequence[TrustedIssuer]) -> Ident
     """Check the signature, issuer, audience and expiry of token."""
     try:
         unverified_token = jws.extract_compact(token.encode())
+        key_id = UnverifiedHeader.model_validate(unverified_token.headers()).kid
         issuer_name = UnverifiedClaims.model_validate_json(unverified_token.payload).iss
         issuer = find_issuer(issuer_name, issuers)
-        key_set = issuer.key_source.get_key_set(unverified_token.headers().get("kid"))
-        signed_token = jwt.decode(token, key_set, algorithms=ALGORITHMS)
-        claims = IDToken(
-            signed_token.claims, signed_token.header, params={"client_id": issuer.audience}
-        )
+        signed_token = jwt.decode(token, issuer.key_source.get_key_set(key_id), ALGORITHMS)
+        # Authlib's client_id parameter also constrains azp, which Google sets to another client.
+        audience_option = ClaimsOption(essential=True, value=issuer.audience)
+        claims = IDToken(signed_token.claims, signed_token.header, {"aud": audience_option})
         claims.validate(leeway=CLOCK_SKEW_SECONDS)
     except JoseError as error:
         message = f"identity token rejected: {error.error}"
         raise UnauthorizedError("invalid_token", message) from error
-    except ValueError as error:
+    except (TypeError, ValueError) as error:
         raise UnauthorizedError("invalid_token", "identity token is malformed") from error
     return Identity(provider=issuer.provider, subject=claims["sub"], email=claims.get("email"))
 

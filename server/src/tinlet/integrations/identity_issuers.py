@@ -35,7 +35,7 @@ class RemoteKeySource:
         self._last_fetch_time = -math.inf
         self._has_fetch_failed = False
 
-    def get_key_set(self, key_id: str | None) -> KeySet:
+    def get_key_set(self, key_id: str) -> KeySet:
         with self._lock:
             interval = KEY_CACHE_SECONDS if self._has_key(key_id) else MIN_FETCH_INTERVAL_SECONDS
             if self._get_time() - self._last_fetch_time >= interval:
@@ -47,7 +47,7 @@ class RemoteKeySource:
                 )
             return self._key_set
 
-    def _has_key(self, key_id: str | None) -> bool:
+    def _has_key(self, key_id: str) -> bool:
         return any(key.kid == key_id for key in self._key_set.keys)
 
     def _fetch_key_set(self) -> None:

@@ -1,0 +1,174 @@
+from dataclasses import replace
+from datetime import datetime, timedelta
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import select
+
+from tests.accounts import sign_in
+from tests.api_requests import (
+    get_error,
+    get_sorted_statuses,
+    map_concurrently,
+    verify_entitlement,
+)
+from tests.stored_state import set_days_ago
+from tinlet.clock import get_current_time
+from tinlet.integrations.receipts import InvalidReceiptError, Purchase, StoreUnavailableError
+from tinlet.models.account import Account
+from tinlet.models.subscription import Store, Subscription
+from tinlet.services.subscriptions import recheck_subscriptions
+
+
+class FakeStore:
+    """Answers each receipt token with the Purchase or the error in `results`."""
+
+    def __init__(self):
+        self.results = {}
+
+    def verify_receipt(self, receipt_token, *, account_id):
+        result = self.results[receipt_token]
+        if isinstance(result, Exception):
+            raise result
+        return result
+
+
+PURCHASE = Purchase(
+    purchase_id="purchase-1",
+    buyer_account_id=uuid4(),
+    product_id="monthly",
+    is_entitled=True,
+    expires_at=datetime.fromisoformat("2099-01-01T00:00:00Z"),
+)
+
+
+@pytest.fixture
+def store():
+    return FakeStore()
+
+
+@pytest.fixture
+def integrations(integrations, store):
+    return replace(integrations, receipt_verifiers={Store.GOOGLE: store})
+
+
+@pytest.fixture
+def subscriber(client, store, database):
+    """A client whose trial is over and whose subscription is due for a check."""
+    store.results["receipt"] = replace(PURCHASE, buyer_account_id=client.account_id)
+    verify_entitlement(client, "receipt").raise_for_status()
+    set_days_ago(database, Account.trial_ends_at, 100)
+    set_days_ago(database, Subscription.next_check_at, 1)
+    return client
+
+
+def get_status(client):
+    return verify_entitlement(client).json()["status"]
+
+
+def test_trial_expires_at_trial_end(client, database):
+    set_days_ago(database, Account.trial_ends_at, 0)
+
+    assert get_status(client) == "expired"
+
+
+def test_valid_receipt_activates_entitlement(subscriber):
+    entitlement = verify_entitlement(subscriber, "receipt").json()
+
+    assert entitlement["status"] == "active"
+    assert entitlement["productId"] == "monthly"
+    assert entitlement["expiresAt"] == "2099-01-01T00:00:00Z"
+
+
+def test_invalid_receipt_returns_422(client, store):
+    store.results["forged"] = InvalidReceiptError("bad signature")
+
+    assert get_error(verify_entitlement(client, "forged")) == (422, "invalid_receipt")
+
+
+def test_receipt_bought_by_other_account_returns_409(client, other_client, store):
+    store.results["receipt"] = replace(PURCHASE, buyer_account_id=other_client.account_id)
+
+    assert get_error(verify_entitlement(client, "receipt")) == (409, "receipt_in_use")
+
+
+def test_one_of_concurrent_accounts_receives_unowned_purchase(client, other_client, store):
+    store.results["receipt"] = PURCHASE
+
+    responses = map_concurrently(
+        lambda sender: verify_entitlement(sender, "receipt"), [client, other_client]
+    )
+
+    assert get_sorted_statuses(responses) == [200, 409]
+
+
+def test_purchase_passes_to_recreated_account(subscriber, issuer):
+    subscriber.delete("/account")
+    sign_in(subscriber, issuer.issue_token("alice"))
+
+    assert verify_entitlement(subscriber, "receipt").json()["status"] == "active"
+
+
+def test_replacing_purchase_ends_linked_purchase(subscriber, store):
+    store.results["upgrade"] = replace(
+        PURCHASE,
+        purchase_id="purchase-2",
+        product_id="yearly",
+        expires_at=PURCHASE.expires_at - timedelta(days=1),
+        replaced_purchase_id="purchase-1",
+    )
+
+    assert verify_entitlement(subscriber, "upgrade").json()["productId"] == "yearly"
+
+
+def test_receipt_during_store_outage_returns_503(subscriber, store):
+    store.results["receipt"] = StoreUnavailableError("timeout")
+
+    assert get_error(verify_entitlement(subscriber, "receipt")) == (503, "store_unavailable")
+
+
+def test_store_outage_at_renewal_keeps_subscriber_active(subscriber, store, context):
+    store.results["receipt"] = StoreUnavailableError("timeout")
+    set_days_ago(context.database, Subscription.expires_at, 5)
+    start_time = get_current_time()
+
+    recheck_subscriptions(context)
+
+    entitlement = verify_entitlement(subscriber).json()
+    assert entitlement["status"] == "active"
+    assert datetime.fromisoformat(entitlement["expiresAt"]) >= start_time
+
+
+def test_worker_ends_refunded_subscription(subscriber, store, context):
+    store.results["receipt"] = replace(PURCHASE, is_entitled=False)
+
+    recheck_subscriptions(context)
+
+    with context.database.begin() as session:
+        assert session.scalar(select(Subscription.is_entitled)) is False
+
+
+def test_request_checks_due_subscription_without_worker(subscriber, store):
+    store.results["receipt"] = replace(PURCHASE, is_entitled=False)
+
+    assert get_status(subscriber) == "expired"
+
+
+def test_subscription_is_not_checked_before_it_is_due(subscriber, store, database):
+    store.results["receipt"] = replace(PURCHASE, is_entitled=False)
+    set_days_ago(database, Subscription.next_check_at, -1)
+
+    assert get_status(subscriber) == "active"
+
+
+def test_rejected_stored_receipt_keeps_paid_period(subscriber, store):
+    store.results["receipt"] = InvalidReceiptError("unknown token")
+
+    assert get_status(subscriber) == "active"
+
+
+def test_rejected_stored_receipt_expires_after_paid_period(subscriber, store, database):
+    store.results["receipt"] = InvalidReceiptError("unknown token")
+    set_days_ago(database, Subscription.expires_at, 1)
+
+    assert get_status(subscriber) == "expired"

@@ -1,0 +1,74 @@
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import text
+
+from tests.api_requests import put_snapshot, verify_entitlement
+from tinlet.app import create_app
+from tinlet.schemas.changes import Topic
+from tinlet.services.changes import announce_change
+
+
+@pytest.fixture
+def anonymous_websocket(context):
+    """Connects to a second app, which shares only PostgreSQL with the app that is written to."""
+    with TestClient(create_app(context)) as client, client.websocket_connect("/live") as websocket:
+        yield websocket
+
+
+@pytest.fixture
+def websocket(anonymous_websocket, client):
+    anonymous_websocket.send_json({"token": client.token})
+    assert anonymous_websocket.receive_json() == {"topic": "ready"}
+    return anonymous_websocket
+
+
+def announce_catalog_change(database):
+    with database.begin() as session:
+        announce_change(session, Topic.CATALOG)
+
+
+def test_snapshot_change_is_announced_with_etag(websocket, client):
+    etag = put_snapshot(client, "stash").headers["ETag"]
+
+    assert websocket.receive_json() == {"topic": "snapshot", "etag": etag}
+
+
+def test_purchase_is_announced(websocket, client):
+    verify_entitlement(client, "dev:active:monthly")
+
+    assert websocket.receive_json() == {"topic": "entitlement"}
+
+
+def test_change_of_other_account_is_not_announced(websocket, other_client, database):
+    put_snapshot(other_client, "stash")
+    announce_catalog_change(database)
+
+    assert websocket.receive_json() == {"topic": "catalog"}
+
+
+def test_listener_recovers_from_closed_database_connection(websocket, database):
+    with database.begin() as session:
+        session.execute(
+            text(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+                " WHERE datname = current_database() AND query LIKE 'LISTEN %'"
+            )
+        )
+
+    assert websocket.receive_json() == {"topic": "ready"}
+    announce_catalog_change(database)
+    assert websocket.receive_json() == {"topic": "catalog"}
+
+
+@pytest.mark.parametrize("message", ['{"token": "tinlet_unknown"}', "{}", "not JSON"])
+def test_invalid_credentials_close_with_4401(anonymous_websocket, message):
+    anonymous_websocket.send_text(message)
+
+    assert anonymous_websocket.receive()["code"] == 4401
+
+
+def test_silent_client_is_closed_after_timeout(anonymous_client, monkeypatch):
+    monkeypatch.setattr("tinlet.api.live.AUTHENTICATION_TIMEOUT_SECONDS", 0)
+
+    with anonymous_client.websocket_connect("/live") as websocket:
+        assert websocket.receive()["code"] == 1013

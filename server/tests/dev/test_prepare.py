@@ -1,0 +1,33 @@
+import psycopg
+import pytest
+
+from tinlet_dev.prepare import get_advice, prepare_database
+
+DATABASE_URL = "postgresql://tinlet:secret@localhost/tinlet"
+
+
+def test_unreachable_server_exits_with_advice(settings, tmp_path):
+    settings = settings.model_copy(update={"database_url": f"postgresql:///tinlet?host={tmp_path}"})
+
+    with pytest.raises(SystemExit, match=r"^PostgreSQL is unreachable .*: start it"):
+        prepare_database(settings, should_reset=False)
+
+
+@pytest.mark.parametrize(
+    "message",
+    [
+        'FATAL:  password authentication failed for user "tinlet"',
+        'FATAL:  role "tinlet" does not exist',
+        "fe_sendauth: no password supplied",
+    ],
+)
+def test_advice_identifies_refused_login(message):
+    assert "refused the login" in get_advice(psycopg.OperationalError(message), DATABASE_URL)
+
+
+def test_advice_identifies_missing_privilege():
+    assert "CREATEDB" in get_advice(psycopg.errors.InsufficientPrivilege(), DATABASE_URL)
+
+
+def test_advice_hides_password():
+    assert "tinlet:***@localhost" in get_advice(psycopg.OperationalError(), DATABASE_URL)
