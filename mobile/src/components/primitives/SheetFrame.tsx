@@ -21,7 +21,7 @@ interface SheetFrameProps {
   children: ReactNode;
 }
 
-const MAX_SHEET_WIDTH = 600;
+export const MAX_SHEET_WIDTH = 600;
 const ANIMATION_CONFIG = { duration: 250 };
 
 function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactNode {
@@ -41,11 +41,11 @@ function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactN
 }
 
 // The library's background and handle have accessibility labels in English only.
-function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, useStyles().background]} />;
 }
 
-function Handle(): ReactNode {
+export function SheetHandle(): ReactNode {
   return <View style={useStyles().handle} />;
 }
 
@@ -62,8 +62,8 @@ export function SheetFrame({ title, snapPoints, onClose, children }: SheetFrameP
         accessibilityRole={null}
         animationConfigs={ANIMATION_CONFIG}
         backdropComponent={Backdrop}
-        backgroundComponent={Background}
-        handleComponent={Handle}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
         enableBlurKeyboardOnGesture
         enableDynamicSizing={snapPoints === undefined}
         enablePanDownToClose

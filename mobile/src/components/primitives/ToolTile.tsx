@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -14,40 +14,40 @@ interface ToolTileProps {
   onPress: () => void;
 }
 
-const MIN_TILE_WIDTH = 68;
-
 export function ToolTile({ icon, label, isDisabled, onPress }: ToolTileProps): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   return (
-    <Touchable
-      isDisabled={isDisabled}
-      onPress={() => onPress()}
-      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
-    >
+    <Touchable isDisabled={isDisabled} onPress={() => onPress()} style={styles.tile}>
       <View style={styles.circle}>
         <Icon icon={icon} />
       </View>
-      <Text variant="label" color="secondaryText" align="center">
+      <Text variant="label" color="secondaryText">
         {label}
       </Text>
     </Touchable>
   );
 }
 
-/** Spreads ToolTiles evenly, on more lines when the window is narrow or the text is large. */
+/** Spreads ToolTiles across a padded screen, and scrolls when their labels do not fit. */
 export function ToolTileRow({ children }: { children: ReactNode }): ReactNode {
-  return <View style={useStyles().row}>{children}</View>;
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.row}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.md,
-    marginHorizontal: -spacing.sm,
-  },
-  tile: { flexGrow: 1, alignItems: 'center', gap: 6 },
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  row: { flexGrow: 1, justifyContent: 'space-around', paddingHorizontal: spacing.sm },
+  tile: { minWidth: 72, alignItems: 'center', gap: 6, paddingHorizontal: spacing.xs },
   circle: {
     width: 56,
     height: 56,
