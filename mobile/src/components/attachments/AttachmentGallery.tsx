@@ -1,0 +1,127 @@
+import { partition } from 'es-toolkit';
+import Images from 'lucide-react-native/icons/images';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AttachmentMenu } from './AttachmentMenu';
+import { FileRow } from './FileRow';
+import { FileSourceSheet } from './FileSourceSheet';
+import { PermissionDeniedMessage } from './PermissionDeniedMessage';
+import { PhotoGrid } from './PhotoGrid';
+import { type FileSource, useFilePicker } from './useFilePicker';
+import { useOpenAttachment } from './useOpenAttachment';
+import { isPhoto } from '../../domain/attachments/photos';
+import type { AttachmentDraft } from '../../domain/inventory/attachment';
+import { useEntitlementStore } from '../../store/entitlementStore';
+import { useAdapters } from '../../store/storeContext';
+import { spacing } from '../../theme/tokens.generated';
+import { Button, EmptyState, RowGroup } from '../primitives';
+
+interface AttachmentGalleryProps {
+  modelId: string;
+  /** A diary entry takes only photos. */
+  diaryEntryId?: string | null;
+  attachments: readonly AttachmentDraft[];
+  coverId?: string;
+  hasEmptyState?: boolean;
+  onAdd: (attachments: AttachmentDraft[]) => void;
+  /** replacement has the id of the attachment that it replaces. */
+  onReplace: (replacement: AttachmentDraft) => void;
+  onDelete: (attachment: AttachmentDraft) => void;
+  onSetCover?: (photo: AttachmentDraft) => void;
+}
+
+const MAX_PICKED_PHOTO_COUNT = 20;
+
+/** Photo tiles and file rows, with the controls that add, open, replace and delete them. */
+export function AttachmentGallery(props: AttachmentGalleryProps): ReactNode {
+  const { modelId, diaryEntryId = null, attachments, coverId, hasEmptyState = false } = props;
+  const { t } = useTranslation();
+  const { device } = useAdapters();
+  const requireEditAccess = useEntitlementStore(state => state.requireEditAccess);
+  const { isImporting, deniedSource, pickFiles } = useFilePicker();
+  const { openingId, openAttachment } = useOpenAttachment();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'source' | null>(null);
+  const [selected, setSelected] = useState<AttachmentDraft | null>(null);
+  const [photos, files] = partition(attachments, isPhoto);
+  const isPhotoOnly = (selected?.diaryEntryId ?? diaryEntryId) !== null;
+
+  function showMenu(attachment: AttachmentDraft): void {
+    setSelected(attachment);
+    setOpenSheet('menu');
+  }
+
+  function showSources(attachmentToReplace: AttachmentDraft | null): void {
+    if (!requireEditAccess()) return;
+    setSelected(attachmentToReplace);
+    setOpenSheet('source');
+  }
+
+  async function attachFiles(source: FileSource): Promise<void> {
+    const pickedFiles = await pickFiles(source, selected ? 1 : MAX_PICKED_PHOTO_COUNT);
+    if (pickedFiles.length === 0) return;
+    if (selected) props.onReplace({ ...selected, ...pickedFiles[0] });
+    else
+      props.onAdd(
+        pickedFiles.map(file => ({ ...file, id: device.createUuid(), modelId, diaryEntryId })),
+      );
+  }
+
+  const addAction = {
+    label: t(diaryEntryId === null ? 'attachments.add' : 'attachments.addPhoto'),
+    isBusy: isImporting,
+    onPress: () => showSources(null),
+  };
+
+  return (
+    <View style={styles.gallery}>
+      {photos.length > 0 && <PhotoGrid photos={photos} coverId={coverId} onShowMenu={showMenu} />}
+      {files.length > 0 && (
+        <RowGroup>
+          {files.map(file => (
+            <FileRow
+              key={file.id}
+              file={file}
+              isOpening={file.id === openingId}
+              onOpen={openAttachment}
+              onShowMenu={showMenu}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {deniedSource && <PermissionDeniedMessage source={deniedSource} />}
+      {hasEmptyState && attachments.length === 0 ? (
+        <EmptyState
+          icon={Images}
+          title={t('attachments.emptyTitle')}
+          message={t('attachments.emptyMessage')}
+          action={addAction}
+        />
+      ) : (
+        <Button {...addAction} icon={Plus} variant="secondary" size="medium" />
+      )}
+      {selected && (
+        <AttachmentMenu
+          attachment={selected}
+          isVisible={openSheet === 'menu'}
+          onOpen={openAttachment}
+          onSetCover={selected.id === coverId ? undefined : props.onSetCover}
+          onReplace={showSources}
+          onDelete={props.onDelete}
+          onClose={() => setOpenSheet(sheet => (sheet === 'menu' ? null : sheet))}
+        />
+      )}
+      <FileSourceSheet
+        isVisible={openSheet === 'source'}
+        title={selected ? t('attachments.replace') : addAction.label}
+        isPhotoOnly={isPhotoOnly}
+        onChoose={attachFiles}
+        onClose={() => setOpenSheet(null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ gallery: { gap: spacing.md } });

@@ -1,0 +1,38 @@
+import { Image } from 'expo-image';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ImageIcon from 'lucide-react-native/icons/image';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useAttachmentUri } from './useAttachmentUri';
+import type { FileReference } from '../../domain/attachments/upload';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { Icon } from '../primitives';
+
+interface AttachmentImageProps {
+  photo: FileReference;
+  style: StyleProp<ViewStyle>;
+}
+
+/** A photo cropped to fill its frame, with a placeholder until the file is on the device. */
+export function AttachmentImage({ photo, style }: AttachmentImageProps): ReactNode {
+  const styles = useStyles();
+  const { uri, isUnavailable } = useAttachmentUri(photo);
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      <Icon icon={isUnavailable ? CloudOff : ImageIcon} color="neutral" />
+      {uri !== null && (
+        <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceVariant,
+  },
+}));

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { sanitizeFileName } from '../../domain/attachments/fileNames';
+import type { AttachmentDraft } from '../../domain/inventory/attachment';
+import { useAttachmentStore } from '../../store/attachmentStore';
+import { useAdapters } from '../../store/storeContext';
+import { showToast } from '../primitives';
+
+interface AttachmentOpener {
+  /** The id of the attachment that is being downloaded. */
+  openingId: string | null;
+  openAttachment: (attachment: AttachmentDraft) => Promise<void>;
+}
+
+/** Opens an attachment in another app. */
+export function useOpenAttachment(): AttachmentOpener {
+  const { t } = useTranslation();
+  const { blobStore } = useAdapters();
+  const obtainFile = useAttachmentStore(state => state.obtainFile);
+  const [openingId, setOpeningId] = useState<string | null>(null);
+
+  async function openAttachment(attachment: AttachmentDraft): Promise<void> {
+    const { id, contentHash, fileName } = attachment;
+    setOpeningId(id);
+    try {
+      const uri = await obtainFile(attachment).finally(() => setOpeningId(null));
+      if (uri === null) throw new Error(`no store supplied contentHash ${contentHash}`);
+      await blobStore.openInOtherApp(uri, sanitizeFileName(fileName));
+    } catch {
+      showToast(t('attachments.openFailed', { fileName }), { isError: true });
+    }
+  }
+
+  return { openingId, openAttachment };
+}

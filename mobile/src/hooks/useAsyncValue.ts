@@ -1,0 +1,27 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+
+type AsyncState<Value> =
+  { status: 'loading' | 'failed'; value?: undefined } | { status: 'loaded'; value: Value };
+
+/** Runs loadValue on mount, on reload and when its identity changes. */
+export function useAsyncValue<Value>(
+  loadValue: () => Promise<Value>,
+): AsyncState<Value> & { reload: () => void } {
+  const [attemptIndex, setAttemptIndex] = useState(0);
+  const request = useMemo(() => ({ loadValue, attemptIndex }), [loadValue, attemptIndex]);
+  const [result, setResult] = useState<{ request: typeof request; state: AsyncState<Value> }>();
+
+  useEffect(() => {
+    let isCurrent = true;
+    request.loadValue().then(
+      value => isCurrent && setResult({ request, state: { status: 'loaded', value } }),
+      () => isCurrent && setResult({ request, state: { status: 'failed' } }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [request]);
+
+  const reload = useCallback(() => setAttemptIndex(index => index + 1), []);
+  return { ...(result?.request === request ? result.state : { status: 'loading' }), reload };
+}

@@ -1,0 +1,49 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Backup } from './backup';
+import { Button, InlineMessage, showToast, Skeleton, Text } from '../../components/primitives';
+import { BackupContents } from '../../components/sync/BackupContents';
+import type { Inventory } from '../../domain/inventory/inventory';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import { useBackupStore } from '../../store/backupStore';
+import { radii } from '../../theme/tokens.generated';
+
+interface BackupPreviewProps {
+  backup: Backup;
+  onRestored: () => void;
+}
+
+export function BackupPreview({ backup, onRestored }: BackupPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatchEdit = useDispatchEdit();
+  const removeCopy = useBackupStore(state => state.removeCopy);
+  const readBackup = useBackupStore(state => (backup.location === 'device' ? state.readCopy : state.readVersion));
+  const content = useAsyncValue(useCallback(() => readBackup(backup.id), [readBackup, backup.id]));
+  const [isRestoring, setIsRestoring] = useState(false);
+
+  async function restoreBackup(inventory: Inventory): Promise<void> {
+    setIsRestoring(true);
+    const isStored = await dispatchEdit({ type: 'restoreInventory', inventory });
+    setIsRestoring(false);
+    if (!isStored) return;
+    showToast(t('backups.restored'));
+    onRestored();
+    if (backup.kind === 'serverRollback') await removeCopy(backup.id);
+  }
+
+  if (content.status === 'failed') {
+    return <InlineMessage tone="error" message={t('backups.problems.failed')} action={{ label: t('common.retry'), onPress: content.reload }} />;
+  }
+  const result = content.value;
+  if (result === undefined) return <Skeleton height={380} radius={radii.card} />;
+  if (result.status !== 'valid') return <InlineMessage tone="error" message={t(`backups.problems.${result.status}`)} />;
+  return (
+    <>
+      <BackupContents backup={result.value} />
+      <Text variant="metadata" color="secondaryText">{t('backups.restoreExplanation')}</Text>
+      <Button label={t('backups.restore')} isBusy={isRestoring} onPress={() => restoreBackup(result.value)} />
+    </>
+  );
+}

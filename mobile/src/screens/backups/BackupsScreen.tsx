@@ -1,0 +1,65 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type Backup, convertRecoveryCopy, convertSnapshotVersion } from './backup';
+import { BackupPreview } from './BackupPreview';
+import { BackupSection } from './BackupSection';
+import { Button, ConfirmDialog, EmptyState, ErrorState, Header, RowGroup, Screen, ScrollContent, Sheet, SkeletonRows, Text } from '../../components/primitives';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useBackupStore } from '../../store/backupStore';
+
+export function BackupsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const { recoveryCopies, listVersions, removeCopy } = useBackupStore(state => state);
+  const versions = useAsyncValue(listVersions);
+  const [selected, setSelected] = useState<Backup | null>(null);
+  const [isPreviewVisible, setIsPreviewVisible] = useState(false);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  function showPreview(backup: Backup): void {
+    setSelected(backup);
+    setIsPreviewVisible(true);
+  }
+
+  async function deleteCopy(copyId: string): Promise<void> {
+    setIsConfirmingDeletion(false);
+    setIsPreviewVisible(false);
+    await removeCopy(copyId);
+  }
+
+  return (
+    <Screen>
+      <Header title={t('backups.title')} />
+      <ScrollContent>
+        <Text color="secondaryText">{t('backups.introduction')}</Text>
+        <BackupSection title={t('backups.onDevice')} backups={recoveryCopies.map(convertRecoveryCopy)} onSelect={showPreview} />
+        {versions.status === 'loading' && <RowGroup><SkeletonRows rowCount={4} /></RowGroup>}
+        {versions.status === 'failed' && <ErrorState title={t('backups.listFailedTitle')} message={t('backups.checkConnection')} onRetry={versions.reload} />}
+        {versions.status === 'loaded' && <BackupSection title={t('backups.online')} backups={versions.value.map(convertSnapshotVersion)} onSelect={showPreview} />}
+        {versions.value?.length === 0 && recoveryCopies.length === 0 && (
+          <EmptyState icon={CalendarCheck} title={t('backups.emptyTitle')} message={t('backups.emptyMessage')} />
+        )}
+      </ScrollContent>
+      {selected && (
+        <>
+          <Sheet isVisible={isPreviewVisible} title={formatDateTime(selected.savedAt)} onClose={() => setIsPreviewVisible(false)}>
+            <BackupPreview backup={selected} onRestored={() => setIsPreviewVisible(false)} />
+            {selected.location === 'device' && <Button label={t('backups.deleteCopy')} variant="text" size="medium" onPress={() => setIsConfirmingDeletion(true)} />}
+          </Sheet>
+          <ConfirmDialog
+            isVisible={isConfirmingDeletion}
+            isDestructive
+            title={t('backups.deleteCopyTitle')}
+            message={t('backups.deleteCopyMessage')}
+            confirmLabel={t('common.delete')}
+            onConfirm={() => deleteCopy(selected.id)}
+            onClose={() => setIsConfirmingDeletion(false)}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

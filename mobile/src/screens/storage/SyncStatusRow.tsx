@@ -1,0 +1,33 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, IconTile, ListRow } from '../../components/primitives';
+import { SYNC_STATUS_ICONS, useSyncStatus } from '../../components/sync/useSyncStatus';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
+import { useInventoryStore } from '../../store/inventoryStore';
+import { useSyncStore } from '../../store/syncStore';
+
+const STATUS_TONES = { synced: 'success', syncing: 'accent', offline: 'neutral', failed: 'warning' } as const;
+
+export function SyncStatusRow(): ReactNode {
+  const { t } = useTranslation();
+  const formatRelativeTime = useRelativeTime();
+  const status = useSyncStatus();
+  const { isSyncing, lastSyncedAtMs, syncProblem, syncInventory } = useSyncStore(state => state);
+  const unsyncedEditCount = useInventoryStore(state => state.unsyncedEditCount);
+
+  const lines: string[] = [
+    lastSyncedAtMs === null ? t('sync.neverSynced') : t('sync.lastSynced', { time: formatRelativeTime(lastSyncedAtMs) }),
+  ];
+  if (syncProblem !== null && unsyncedEditCount > 0) lines.push(t('sync.unsyncedCount', { count: unsyncedEditCount }));
+
+  return (
+    <ListRow
+      leading={<IconTile icon={SYNC_STATUS_ICONS[status]} tone={STATUS_TONES[status]} size={48} />}
+      label={t(`sync.status.${status}`)}
+      description={lines.join('\n')}
+      trailing={<IconButton icon={RefreshCw} variant="muted" label={t('sync.syncNow')} isDisabled={isSyncing} onPress={syncInventory} />}
+    />
+  );
+}

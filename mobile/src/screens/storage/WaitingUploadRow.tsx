@@ -1,0 +1,43 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AttachmentIcon } from '../../components/attachments/AttachmentIcon';
+import { joinMetadata } from '../../components/paint/PaintRowLayout';
+import { Badge, IconButton, ListRow } from '../../components/primitives';
+import { type AttachmentUpload, getTimeUntilAttemptMs } from '../../domain/attachments/upload';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
+import { useAttachmentStore } from '../../store/attachmentStore';
+import { useInventoryStore } from '../../store/inventoryStore';
+import { useAdapters } from '../../store/storeContext';
+
+export function WaitingUploadRow({ attachment, upload }: AttachmentUpload): ReactNode {
+  const { t } = useTranslation();
+  const { device } = useAdapters();
+  const { formatBytes } = useFormatters();
+  const formatRelativeTime = useRelativeTime();
+  const retryUpload = useAttachmentStore(state => state.retryUpload);
+  const modelName = useInventoryStore(state => state.inventory.models[attachment.modelId]?.name);
+  const { fileName, bytes } = attachment;
+  const leading = <AttachmentIcon attachment={attachment} />;
+
+  if (getTimeUntilAttemptMs(upload, device.getTimeMs()) > 0) {
+    return (
+      <ListRow
+        leading={leading}
+        label={fileName}
+        description={t('storage.nextTry', { time: formatRelativeTime(upload.nextAttemptAtMs) })}
+        trailing={<IconButton icon={RefreshCw} variant="muted" label={t('storage.tryNow', { fileName })} onPress={() => retryUpload(upload)} />}
+      />
+    );
+  }
+  return (
+    <ListRow
+      leading={leading}
+      label={fileName}
+      description={joinMetadata([modelName, formatBytes(bytes)])}
+      trailing={upload.copyState === 'copying' && <Badge label={t('storage.copying')} tone="accent" />}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import { useAdapters } from '../../store/storeContext';
+
+const DRIVE_NAMES = { ios: 'iCloud Drive', android: 'Google Drive' };
+
+export function useDriveName(): string {
+  return DRIVE_NAMES[useAdapters().device.platform];
+}
