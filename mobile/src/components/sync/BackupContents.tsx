@@ -26,7 +26,10 @@ export function BackupContents({ backup }: { backup: Inventory }): ReactNode {
       {ROWS.map(({ name, getItems }) => {
         const backupCount = getItems(backup).length;
         const currentCount = getItems(current).length;
-        const value = backupCount === currentCount ? formatNumber(backupCount) : t('backups.comparedCount', { backupCount, currentCount });
+        const value =
+          backupCount === currentCount
+            ? formatNumber(backupCount)
+            : t('backups.comparedCount', { backupCount, currentCount });
         return <ListRow key={name} label={t(`backups.contents.${name}`)} value={value} />;
       })}
     </RowGroup>

@@ -11,5 +11,12 @@ export function SyncIndicator(): ReactNode {
   const navigation = useAppNavigation();
   const status = useSyncStatus();
   if (status === 'synced') return null;
-  return <IconButton icon={SYNC_STATUS_ICONS[status]} variant="muted" label={t(`sync.status.${status}`)} onPress={() => navigation.navigate('Storage')} />;
+  return (
+    <IconButton
+      icon={SYNC_STATUS_ICONS[status]}
+      variant="muted"
+      label={t(`sync.status.${status}`)}
+      onPress={() => navigation.navigate('Storage')}
+    />
+  );
 }

@@ -10,7 +10,13 @@ import { useInventoryStore } from '../../store/inventoryStore';
 import { useSyncStore } from '../../store/syncStore';
 import { InlineMessage } from '../primitives';
 
-type NoticeKind = 'newerFormat' | 'unreadable' | 'tooLarge' | 'serverRollback' | 'damagedStorage' | 'firstSyncFailed';
+type NoticeKind =
+  | 'newerFormat'
+  | 'unreadable'
+  | 'tooLarge'
+  | 'serverRollback'
+  | 'damagedStorage'
+  | 'firstSyncFailed';
 
 const MAX_SNAPSHOT_BYTES = 20_000_000;
 
@@ -36,7 +42,10 @@ export function SyncNotice(): ReactNode {
   if (kind === null) return null;
 
   const isResolvedByRestore = kind === 'unreadable' || kind === 'serverRollback';
-  const backupsAction = { label: t('sync.openBackups'), onPress: () => navigation.navigate('Backups') };
+  const backupsAction = {
+    label: t('sync.openBackups'),
+    onPress: () => navigation.navigate('Backups'),
+  };
   return (
     <InlineMessage
       tone="warning"

@@ -19,7 +19,9 @@ export function BackupPreview({ backup, onRestored }: BackupPreviewProps): React
   const { t } = useTranslation();
   const dispatchEdit = useDispatchEdit();
   const removeCopy = useBackupStore(state => state.removeCopy);
-  const readBackup = useBackupStore(state => (backup.location === 'device' ? state.readCopy : state.readVersion));
+  const readBackup = useBackupStore(state =>
+    backup.location === 'device' ? state.readCopy : state.readVersion,
+  );
   const content = useAsyncValue(useCallback(() => readBackup(backup.id), [readBackup, backup.id]));
   const [isRestoring, setIsRestoring] = useState(false);
 
@@ -34,16 +36,29 @@ export function BackupPreview({ backup, onRestored }: BackupPreviewProps): React
   }
 
   if (content.status === 'failed') {
-    return <InlineMessage tone="error" message={t('backups.problems.failed')} action={{ label: t('common.retry'), onPress: content.reload }} />;
+    return (
+      <InlineMessage
+        tone="error"
+        message={t('backups.problems.failed')}
+        action={{ label: t('common.retry'), onPress: content.reload }}
+      />
+    );
   }
   const result = content.value;
   if (result === undefined) return <Skeleton height={380} radius={radii.card} />;
-  if (result.status !== 'valid') return <InlineMessage tone="error" message={t(`backups.problems.${result.status}`)} />;
+  if (result.status !== 'valid')
+    return <InlineMessage tone="error" message={t(`backups.problems.${result.status}`)} />;
   return (
     <>
       <BackupContents backup={result.value} />
-      <Text variant="metadata" color="secondaryText">{t('backups.restoreExplanation')}</Text>
-      <Button label={t('backups.restore')} isBusy={isRestoring} onPress={() => restoreBackup(result.value)} />
+      <Text variant="metadata" color="secondaryText">
+        {t('backups.restoreExplanation')}
+      </Text>
+      <Button
+        label={t('backups.restore')}
+        isBusy={isRestoring}
+        onPress={() => restoreBackup(result.value)}
+      />
     </>
   );
 }

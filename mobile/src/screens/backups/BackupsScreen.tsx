@@ -5,7 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { type Backup, convertRecoveryCopy, convertSnapshotVersion } from './backup';
 import { BackupPreview } from './BackupPreview';
 import { BackupSection } from './BackupSection';
-import { Button, ConfirmDialog, EmptyState, ErrorState, Header, RowGroup, Screen, ScrollContent, Sheet, SkeletonRows, Text } from '../../components/primitives';
+import {
+  Button,
+  ConfirmDialog,
+  EmptyState,
+  ErrorState,
+  Header,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  Sheet,
+  SkeletonRows,
+  Text,
+} from '../../components/primitives';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useBackupStore } from '../../store/backupStore';
@@ -35,19 +47,54 @@ export function BackupsScreen(): ReactNode {
       <Header title={t('backups.title')} />
       <ScrollContent>
         <Text color="secondaryText">{t('backups.introduction')}</Text>
-        <BackupSection title={t('backups.onDevice')} backups={recoveryCopies.map(convertRecoveryCopy)} onSelect={showPreview} />
-        {versions.status === 'loading' && <RowGroup><SkeletonRows rowCount={4} /></RowGroup>}
-        {versions.status === 'failed' && <ErrorState title={t('backups.listFailedTitle')} message={t('backups.checkConnection')} onRetry={versions.reload} />}
-        {versions.status === 'loaded' && <BackupSection title={t('backups.online')} backups={versions.value.map(convertSnapshotVersion)} onSelect={showPreview} />}
+        <BackupSection
+          title={t('backups.onDevice')}
+          backups={recoveryCopies.map(convertRecoveryCopy)}
+          onSelect={showPreview}
+        />
+        {versions.status === 'loading' && (
+          <RowGroup>
+            <SkeletonRows rowCount={4} />
+          </RowGroup>
+        )}
+        {versions.status === 'failed' && (
+          <ErrorState
+            title={t('backups.listFailedTitle')}
+            message={t('backups.checkConnection')}
+            onRetry={versions.reload}
+          />
+        )}
+        {versions.status === 'loaded' && (
+          <BackupSection
+            title={t('backups.online')}
+            backups={versions.value.map(convertSnapshotVersion)}
+            onSelect={showPreview}
+          />
+        )}
         {versions.value?.length === 0 && recoveryCopies.length === 0 && (
-          <EmptyState icon={CalendarCheck} title={t('backups.emptyTitle')} message={t('backups.emptyMessage')} />
+          <EmptyState
+            icon={CalendarCheck}
+            title={t('backups.emptyTitle')}
+            message={t('backups.emptyMessage')}
+          />
         )}
       </ScrollContent>
       {selected && (
         <>
-          <Sheet isVisible={isPreviewVisible} title={formatDateTime(selected.savedAt)} onClose={() => setIsPreviewVisible(false)}>
+          <Sheet
+            isVisible={isPreviewVisible}
+            title={formatDateTime(selected.savedAt)}
+            onClose={() => setIsPreviewVisible(false)}
+          >
             <BackupPreview backup={selected} onRestored={() => setIsPreviewVisible(false)} />
-            {selected.location === 'device' && <Button label={t('backups.deleteCopy')} variant="text" size="medium" onPress={() => setIsConfirmingDeletion(true)} />}
+            {selected.location === 'device' && (
+              <Button
+                label={t('backups.deleteCopy')}
+                variant="text"
+                size="medium"
+                onPress={() => setIsConfirmingDeletion(true)}
+              />
+            )}
           </Sheet>
           <ConfirmDialog
             isVisible={isConfirmingDeletion}

@@ -27,14 +27,28 @@ export function FailedUploadRow({ attachment, upload }: AttachmentUpload): React
         descriptionColor="errorText"
       />
       <View style={styles.buttons}>
-        <Button label={t('storage.discard')} variant="secondary" size="medium" flex={1} onPress={() => setIsConfirming(true)} />
-        <Button label={t('common.retry')} size="medium" flex={1} onPress={() => retryUpload(upload)} />
+        <Button
+          label={t('storage.discard')}
+          variant="secondary"
+          size="medium"
+          flex={1}
+          onPress={() => setIsConfirming(true)}
+        />
+        <Button
+          label={t('common.retry')}
+          size="medium"
+          flex={1}
+          onPress={() => retryUpload(upload)}
+        />
       </View>
       <ConfirmDialog
         isVisible={isConfirming}
         icon={CloudOff}
         title={t('storage.discardTitle')}
-        message={t(isInDrive ? 'storage.discardMessage' : 'storage.discardWithoutDriveMessage', { fileName, drive })}
+        message={t(isInDrive ? 'storage.discardMessage' : 'storage.discardWithoutDriveMessage', {
+          fileName,
+          drive,
+        })}
         confirmLabel={t('storage.confirmDiscard')}
         onConfirm={() => discardUpload(upload)}
         onClose={() => setIsConfirming(false)}
@@ -44,5 +58,10 @@ export function FailedUploadRow({ attachment, upload }: AttachmentUpload): React
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  buttons: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
 });

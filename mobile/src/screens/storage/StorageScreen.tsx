@@ -8,7 +8,17 @@ import { SyncStatusRow } from './SyncStatusRow';
 import { UsageCard } from './UsageCard';
 import { useDriveName } from './useDriveName';
 import { WaitingUploadRow } from './WaitingUploadRow';
-import { CardSegment, Header, IconTile, ListRow, RowGroup, Screen, SectionHeader, Text, useContentStyle } from '../../components/primitives';
+import {
+  CardSegment,
+  Header,
+  IconTile,
+  ListRow,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  Text,
+  useContentStyle,
+} from '../../components/primitives';
 import { SyncNotice } from '../../components/sync/SyncNotice';
 import { getAttachmentUploads } from '../../domain/attachments/upload';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
@@ -24,8 +34,18 @@ export function StorageScreen(): ReactNode {
   const inventory = useInventoryStore(state => state.inventory);
   const uploads = useAttachmentStore(state => state.uploads);
   const sections = [
-    { key: 'failed', title: t('storage.failedTitle'), Row: FailedUploadRow, data: getAttachmentUploads(inventory, uploads, ['failed']) },
-    { key: 'waiting', title: t('storage.waitingTitle'), Row: WaitingUploadRow, data: getAttachmentUploads(inventory, uploads, ['copying', 'pending']) },
+    {
+      key: 'failed',
+      title: t('storage.failedTitle'),
+      Row: FailedUploadRow,
+      data: getAttachmentUploads(inventory, uploads, ['failed']),
+    },
+    {
+      key: 'waiting',
+      title: t('storage.waitingTitle'),
+      Row: WaitingUploadRow,
+      data: getAttachmentUploads(inventory, uploads, ['copying', 'pending']),
+    },
   ].filter(section => section.data.length > 0);
 
   return (
@@ -43,12 +63,21 @@ export function StorageScreen(): ReactNode {
             <UsageCard />
             <RowGroup>
               <SyncStatusRow />
-              {sections.length === 0 && <ListRow leading={<IconTile icon={Check} tone="success" size={48} />} label={t('storage.allCopied')} />}
+              {sections.length === 0 && (
+                <ListRow
+                  leading={<IconTile icon={Check} tone="success" size={48} />}
+                  label={t('storage.allCopied')}
+                />
+              )}
             </RowGroup>
           </View>
         }
         renderSectionHeader={({ section }) => (
-          <SectionHeader title={section.title} detail={t('storage.fileCount', { count: section.data.length })} style={styles.sectionHeader} />
+          <SectionHeader
+            title={section.title}
+            detail={t('storage.fileCount', { count: section.data.length })}
+            style={styles.sectionHeader}
+          />
         )}
         renderItem={({ item, index, section }) => (
           <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
@@ -56,7 +85,9 @@ export function StorageScreen(): ReactNode {
           </CardSegment>
         )}
         ListFooterComponent={
-          <Text variant="metadata" color="tertiaryText" style={styles.footer}>{t('storage.footer', { drive })}</Text>
+          <Text variant="metadata" color="tertiaryText" style={styles.footer}>
+            {t('storage.footer', { drive })}
+          </Text>
         }
       />
     </Screen>

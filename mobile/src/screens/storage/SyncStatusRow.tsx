@@ -8,7 +8,12 @@ import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useSyncStore } from '../../store/syncStore';
 
-const STATUS_TONES = { synced: 'success', syncing: 'accent', offline: 'neutral', failed: 'warning' } as const;
+const STATUS_TONES = {
+  synced: 'success',
+  syncing: 'accent',
+  offline: 'neutral',
+  failed: 'warning',
+} as const;
 
 export function SyncStatusRow(): ReactNode {
   const { t } = useTranslation();
@@ -18,16 +23,27 @@ export function SyncStatusRow(): ReactNode {
   const unsyncedEditCount = useInventoryStore(state => state.unsyncedEditCount);
 
   const lines: string[] = [
-    lastSyncedAtMs === null ? t('sync.neverSynced') : t('sync.lastSynced', { time: formatRelativeTime(lastSyncedAtMs) }),
+    lastSyncedAtMs === null
+      ? t('sync.neverSynced')
+      : t('sync.lastSynced', { time: formatRelativeTime(lastSyncedAtMs) }),
   ];
-  if (syncProblem !== null && unsyncedEditCount > 0) lines.push(t('sync.unsyncedCount', { count: unsyncedEditCount }));
+  if (syncProblem !== null && unsyncedEditCount > 0)
+    lines.push(t('sync.unsyncedCount', { count: unsyncedEditCount }));
 
   return (
     <ListRow
       leading={<IconTile icon={SYNC_STATUS_ICONS[status]} tone={STATUS_TONES[status]} size={48} />}
       label={t(`sync.status.${status}`)}
       description={lines.join('\n')}
-      trailing={<IconButton icon={RefreshCw} variant="muted" label={t('sync.syncNow')} isDisabled={isSyncing} onPress={syncInventory} />}
+      trailing={
+        <IconButton
+          icon={RefreshCw}
+          variant="muted"
+          label={t('sync.syncNow')}
+          isDisabled={isSyncing}
+          onPress={syncInventory}
+        />
+      }
     />
   );
 }

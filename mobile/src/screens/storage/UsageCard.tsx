@@ -47,7 +47,9 @@ export function UsageCard(): ReactNode {
       <View style={styles.amount}>
         <Text variant="title">{formatBytes(isOffline ? attachedBytes : usage.usedBytes)}</Text>
         <Text variant="metadata" color="tertiaryText">
-          {isOffline ? t('storage.inUse') : t('storage.ofQuota', { quota: formatBytes(usage.quotaBytes) })}
+          {isOffline
+            ? t('storage.inUse')
+            : t('storage.ofQuota', { quota: formatBytes(usage.quotaBytes) })}
         </Text>
       </View>
       <SegmentedBar label={t('storage.usageLabel')} segments={segments} />
@@ -55,11 +57,17 @@ export function UsageCard(): ReactNode {
         {KINDS.map(({ kind, color }) => (
           <View key={kind} style={styles.legendItem}>
             <View style={[styles.dot, { backgroundColor: colors[color] }]} />
-            <Text variant="metadata" color="tertiaryText">{t(`storage.kinds.${kind}`)}</Text>
+            <Text variant="metadata" color="tertiaryText">
+              {t(`storage.kinds.${kind}`)}
+            </Text>
           </View>
         ))}
       </View>
-      {isOffline && <Text variant="metadata" color="tertiaryText">{t('storage.usageUnavailable')}</Text>}
+      {isOffline && (
+        <Text variant="metadata" color="tertiaryText">
+          {t('storage.usageUnavailable')}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -28,7 +28,14 @@ export function WaitingUploadRow({ attachment, upload }: AttachmentUpload): Reac
         leading={leading}
         label={fileName}
         description={t('storage.nextTry', { time: formatRelativeTime(upload.nextAttemptAtMs) })}
-        trailing={<IconButton icon={RefreshCw} variant="muted" label={t('storage.tryNow', { fileName })} onPress={() => retryUpload(upload)} />}
+        trailing={
+          <IconButton
+            icon={RefreshCw}
+            variant="muted"
+            label={t('storage.tryNow', { fileName })}
+            onPress={() => retryUpload(upload)}
+          />
+        }
       />
     );
   }
@@ -37,7 +44,9 @@ export function WaitingUploadRow({ attachment, upload }: AttachmentUpload): Reac
       leading={leading}
       label={fileName}
       description={joinMetadata([modelName, formatBytes(bytes)])}
-      trailing={upload.copyState === 'copying' && <Badge label={t('storage.copying')} tone="accent" />}
+      trailing={
+        upload.copyState === 'copying' && <Badge label={t('storage.copying')} tone="accent" />
+      }
     />
   );
 }

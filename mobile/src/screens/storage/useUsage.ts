@@ -7,7 +7,9 @@ import { useSyncStore } from '../../store/syncStore';
 /** Fetches the usage again after each upload and sync, and shows the last value meanwhile. */
 export function useUsage(): Usage | 'loading' | 'unavailable' {
   const fetchUsage = useAttachmentStore(state => state.fetchUsage);
-  const storedFileCount = useAttachmentStore(state => Object.values(state.uploads).filter(upload => upload.isOnServer).length);
+  const storedFileCount = useAttachmentStore(
+    state => Object.values(state.uploads).filter(upload => upload.isOnServer).length,
+  );
   const lastSyncedAtMs = useSyncStore(state => state.lastSyncedAtMs);
   const [usage, setUsage] = useState<Usage | 'loading' | 'unavailable'>('loading');
 

@@ -1,6 +1,7 @@
 export const backups = {
   title: 'Backups',
-  introduction: 'Tinlet keeps a backup of your paints, lists, models and notes for each day you changed them, for 30 days.',
+  introduction:
+    'Tinlet keeps a backup of your paints, lists, models and notes for each day you changed them, for 30 days.',
   onDevice: 'On this device',
   online: 'Online',
   kinds: {
@@ -12,9 +13,16 @@ export const backups = {
   emptyMessage: 'The first one appears when you change your collection on another day.',
   listFailedTitle: 'Backups couldn’t be loaded',
   checkConnection: 'Check your connection and try again.',
-  contents: { stash: 'Stash', toBuy: 'To-buy', lists: 'Lists', models: 'Models', files: 'Photos and files' },
+  contents: {
+    stash: 'Stash',
+    toBuy: 'To-buy',
+    lists: 'Lists',
+    models: 'Models',
+    files: 'Photos and files',
+  },
   comparedCount: '{{backupCount, number}} (now {{currentCount, number}})',
-  restoreExplanation: 'Restoring replaces your collection on all your devices. What you have now is saved as a backup first.',
+  restoreExplanation:
+    'Restoring replaces your collection on all your devices. What you have now is saved as a backup first.',
   restore: 'Restore this backup',
   restored: 'Backup restored',
   deleteCopy: 'Delete this copy',

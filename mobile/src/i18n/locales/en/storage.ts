@@ -24,7 +24,9 @@ export const storage = {
   discard: 'Discard',
   confirmDiscard: 'Stop copying',
   discardTitle: 'Stop copying this file?',
-  discardMessage: '{{fileName}} stays with its model and in {{drive}}, but Tinlet won’t keep a second copy.',
-  discardWithoutDriveMessage: '{{fileName}} stays with its model, but it hasn’t reached {{drive}} and won’t be saved there.',
+  discardMessage:
+    '{{fileName}} stays with its model and in {{drive}}, but Tinlet won’t keep a second copy.',
+  discardWithoutDriveMessage:
+    '{{fileName}} stays with its model, but it hasn’t reached {{drive}} and won’t be saved there.',
   footer: 'Your files are in {{drive}}. Tinlet keeps a second copy for safety.',
 };

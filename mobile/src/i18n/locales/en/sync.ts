@@ -16,23 +16,28 @@ export const sync = {
   notices: {
     newerFormat: {
       title: 'Update Tinlet to keep syncing',
-      message: 'Your collection was saved by a newer version. Your changes stay on this device until you update.',
+      message:
+        'Your collection was saved by a newer version. Your changes stay on this device until you update.',
     },
     unreadable: {
       title: 'Your online copy can’t be read',
-      message: 'Nothing was overwritten, and your changes stay on this device. Restore a backup to sync again.',
+      message:
+        'Nothing was overwritten, and your changes stay on this device. Restore a backup to sync again.',
     },
     tooLarge: {
       title: 'Your collection is too large to sync',
-      message: 'The limit is {{maxSize}}, not counting photos and files. Shorten very long notes to sync again.',
+      message:
+        'The limit is {{maxSize}}, not counting photos and files. Shorten very long notes to sync again.',
     },
     serverRollback: {
       title: 'Recent changes may be missing',
-      message: 'Your online copy went back to an earlier state. This device kept what it had, and you can restore that.',
+      message:
+        'Your online copy went back to an earlier state. This device kept what it had, and you can restore that.',
     },
     damagedStorage: {
       title: 'Some data on this device was damaged',
-      message: 'Tinlet set it aside and uses your online copy instead. Check your most recent changes.',
+      message:
+        'Tinlet set it aside and uses your online copy instead. Check your most recent changes.',
     },
     firstSyncFailed: {
       title: 'Your collection hasn’t loaded yet',
