@@ -48,6 +48,8 @@ export type FullScreenParamList = {
   Mix: { target?: MixTarget; modelId?: string };
   PhotoColor: { modelId?: string };
   ModelEditor: { modelId?: string };
+  ModelNotes: { modelId: string };
+  DiaryEntryEditor: { modelId: string; entryId?: string };
   KitInstructions: { modelId: string };
   Import: { destination?: PaintListSource };
   Export: undefined;

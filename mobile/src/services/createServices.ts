@@ -6,6 +6,7 @@ import { createSignInService, type SignInService } from './account/signInService
 import { createApiClient, type ApiConnection } from './api/apiClient';
 import { createCatalogService, type CatalogService } from './catalog/catalogService';
 import { createAccountServices, type AccountServices } from './createAccountServices';
+import { createShopService, type ShopService } from './shops/shopService';
 
 /** The services of the whole device, shared by the screens and the background task. */
 export interface Services {
@@ -15,6 +16,7 @@ export interface Services {
   session: SessionService;
   signIn: SignInService;
   catalog: CatalogService;
+  shops: ShopService;
   /** Returns the same instance for each call with one accountId. */
   getAccountServices(accountId: string): AccountServices;
 }
@@ -43,6 +45,7 @@ export function createServices(adapters: Adapters, serverUrl: string): Services 
     session,
     signIn: createSignInService({ adapters, apiClient, session }),
     catalog: createCatalogService({ apiClient, fileStore: adapters.fileStore }),
+    shops: createShopService({ apiClient, fileStore: adapters.fileStore }),
     getAccountServices: memoize((accountId: string) =>
       createAccountServices({
         accountId,

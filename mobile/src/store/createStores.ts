@@ -2,8 +2,10 @@ import { memoize } from 'es-toolkit';
 
 import { createCatalogStore, type CatalogStore } from './catalogStore';
 import { createAccountStores, type AccountStores } from './createAccountStores';
+import { createModelViewStore, type ModelViewStore } from './modelViewStore';
 import { createPreferencesStore, type PreferencesStore } from './preferencesStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
+import { createShopStore, type ShopStore } from './shopStore';
 import type { Services } from '../services/createServices';
 
 export interface Stores {
@@ -11,6 +13,8 @@ export interface Stores {
   preferences: PreferencesStore;
   session: SessionStore;
   catalog: CatalogStore;
+  shops: ShopStore;
+  modelView: ModelViewStore;
   /** Returns the same instance for each call with one accountId. */
   getAccountStores(accountId: string): AccountStores;
 }
@@ -21,6 +25,8 @@ export function createStores(services: Services): Stores {
     preferences: createPreferencesStore(services.adapters.keyValueStore),
     session: createSessionStore(services),
     catalog: createCatalogStore(services.catalog),
+    shops: createShopStore(services.shops),
+    modelView: createModelViewStore(services.adapters.keyValueStore),
     getAccountStores: memoize((accountId: string) => createAccountStores(services, accountId)),
   };
 }

@@ -11,23 +11,27 @@ export function startAccount(services: Services, stores: Stores, accountId: stri
   const { lifecycle } = services.adapters;
   const { attachments, connection, entitlement, inventory, sync } =
     services.getAccountServices(accountId);
+  const { refreshShops } = stores.shops.getState();
   // The stores subscribe to the services, so they must exist before anything loads.
   stores.getAccountStores(accountId);
 
   void inventory.loadInventory();
   void entitlement.loadEntitlement().finally(entitlement.refreshEntitlement);
   void services.catalog.refreshCatalog();
+  void refreshShops();
 
   const subscriptions = [
     followPaintRenames(services.catalog, inventory),
     lifecycle.onResume(services.catalog.refreshCatalog),
     lifecycle.onConnectivityChange(isConnected => isConnected && services.catalog.refreshCatalog()),
     lifecycle.onResume(entitlement.refreshEntitlement),
+    lifecycle.onResume(refreshShops),
     startAutomaticSync({ inventory, lifecycle, sync }),
     startAutomaticCopying({ attachments, inventory, lifecycle, sync }),
     startLiveUpdates(services.adapters, connection, {
       catalog: services.catalog.refreshCatalog,
       entitlement: entitlement.refreshEntitlement,
+      shops: refreshShops,
       snapshot: sync.syncInventory,
     }),
   ];

@@ -12,6 +12,7 @@ export interface InstructionComponent {
   standard: string | null;
   /** A percentage or a number of parts; null when the line states neither. */
   amount: number | null;
+  isPercentage: boolean;
   /** The text around the codes: color names and usage. */
   textSegments: string[];
 }
@@ -82,11 +83,12 @@ function extractTextSegments(tokens: readonly Token[], codes: Map<Token, PaintCo
 export function parseInstructionComponent(tokens: readonly Token[]): InstructionComponent {
   const codesByToken = selectCodeTokens(tokens);
   const standardText = tokens.find(({ kind }) => kind === 'standard')?.text;
-  const amountText = tokens.find(({ kind }) => kind === 'amount')?.text.match(/\d+/)?.[0];
+  const amountText = tokens.find(({ kind }) => kind === 'amount')?.text;
   return {
     codes: restoreMrColorPrefix(Array.from(codesByToken.values())),
     standard: standardText === undefined ? null : normalizeStandard(standardText),
-    amount: amountText === undefined ? null : Number(amountText),
+    amount: amountText === undefined ? null : Number(/\d+/.exec(amountText)?.[0]),
+    isPercentage: amountText?.endsWith('%') ?? false,
     textSegments: extractTextSegments(tokens, codesByToken),
   };
 }

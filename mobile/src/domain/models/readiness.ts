@@ -51,6 +51,13 @@ export function resolveComponent(
     : { component, status: 'missing', paint, substitute: undefined };
 }
 
+/** The paints other than resolved.paint that the component names. */
+export function getAlternativePaints(resolved: ResolvedComponent, stash: StashIndex): Paint[] {
+  return resolved.component.paintIds
+    .flatMap(paintId => stash.getPaint(paintId) ?? [])
+    .filter(paint => paint.id !== resolved.paint?.id);
+}
+
 export function getReadiness(
   requirements: readonly PaintRequirement[],
   stash: StashIndex,

@@ -1,14 +1,26 @@
 import { differenceBy, isEqual, pickBy, uniqBy } from 'es-toolkit';
 
 import type { InventoryEdit } from '../inventory/applyEdit';
-import { getComponentKey, type PaintRequirement } from '../inventory/paintRequirement';
+import {
+  getComponentKey,
+  type PaintRequirement,
+  type RequirementComponent,
+} from '../inventory/paintRequirement';
 
-function getRecipeKey({ components }: PaintRequirement): string {
+function getRecipeKey(components: readonly RequirementComponent[]): string {
   return components.map(component => `${component.parts} ${getComponentKey(component)}`).join('\n');
 }
 
 function getRecipeAndUsageKey(requirement: PaintRequirement): string {
-  return `${getRecipeKey(requirement)}\n${requirement.usage ?? ''}`;
+  return `${getRecipeKey(requirement.components)}\n${requirement.usage ?? ''}`;
+}
+
+export function includesComponents(
+  requirements: readonly PaintRequirement[],
+  components: readonly RequirementComponent[],
+): boolean {
+  const recipeKey = getRecipeKey(components);
+  return requirements.some(requirement => getRecipeKey(requirement.components) === recipeKey);
 }
 
 /** Appends each addition unless its paints are already listed and it names no new usage. */

@@ -20,6 +20,7 @@ export interface StashIndex {
   getPaint: PaintLookup;
   isOwned(paint: Paint): boolean;
   isOnToBuy(paint: Paint): boolean;
+  countOwnedOfType(paint: Paint): number;
   getOwnedWithStandard(standard: string): Paint[];
   /** An owned paint with standard, or else the most suitable one to buy. */
   selectPaintForStandard(standard: string): Paint | undefined;
@@ -56,6 +57,7 @@ export function createStashIndex(sources: StashSources): StashIndex {
     getPaint,
     isOwned,
     isOnToBuy,
+    countOwnedOfType,
     getOwnedWithStandard: standard => catalog.getPaintsWithStandard(standard).filter(isOwned),
     selectPaintForStandard: memoize(selectPaintForStandard),
     getStandardHex: standard =>

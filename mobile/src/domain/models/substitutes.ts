@@ -1,4 +1,4 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { sortBy, union, uniqBy } from 'es-toolkit';
 
 import type { ResolvedComponent } from './readiness';
 import type { StashIndex } from './stashIndex';
@@ -18,7 +18,7 @@ export interface Substitute {
   isPreviousChoice: boolean;
 }
 
-/** The ids of the substitutes that the user accepted, by component key. */
+/** The ids of the substitutes that the user accepted, by the paint id or standard replaced. */
 export type SubstituteChoices = ReadonlyMap<string, readonly string[]>;
 
 const MAX_NEAREST_COUNT = 8;
@@ -28,8 +28,9 @@ export function collectSubstituteChoices(models: readonly Model[]): SubstituteCh
   for (const { components } of models.flatMap(model => model.requirements)) {
     for (const component of components) {
       if (component.substitutePaintId === null) continue;
-      const key = getComponentKey(component);
-      choices.set(key, [...(choices.get(key) ?? []), component.substitutePaintId]);
+      for (const key of union([getComponentKey(component)], component.paintIds)) {
+        choices.set(key, union(choices.get(key) ?? [], [component.substitutePaintId]));
+      }
     }
   }
   return choices;
@@ -89,4 +90,8 @@ export function findSubstitutes(
     substitute => substitute.sharedStandard === null,
     substitute => substitute.deltaE ?? Infinity,
   ]);
+}
+
+export function hasSubstitute(target: ResolvedComponent, stash: StashIndex): boolean {
+  return target.status === 'missing' && findSubstitutes(target, stash, new Map()).length > 0;
 }

@@ -1,4 +1,4 @@
-import { buildMapsUrl, buildPhoneUrl, formatWebsite } from './shopLinks';
+import { buildMapsUrl, buildPhoneUrl, formatWebsite, isWebUrl } from './shopLinks';
 import { buildShop } from '../../../test/buildShop';
 
 describe('buildMapsUrl', () => {
@@ -27,5 +27,13 @@ describe('buildPhoneUrl', () => {
 describe('formatWebsite', () => {
   it('removes the scheme, www and the trailing slash', () => {
     expect(formatWebsite('https://www.kits.example/shop/')).toBe('kits.example/shop');
+  });
+});
+
+describe('isWebUrl', () => {
+  it('accepts only http and https', () => {
+    expect(['https://kits.example', 'sms:5550100'].filter(isWebUrl)).toEqual([
+      'https://kits.example',
+    ]);
   });
 });

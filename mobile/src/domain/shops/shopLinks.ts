@@ -21,3 +21,8 @@ export function buildPhoneUrl(phone: string): string {
 export function formatWebsite(url: string): string {
   return url.replace(/^https?:\/\/(www\.)?/i, '').replace(/\/$/, '');
 }
+
+/** A model's copy of a shop can come from a backup file, which may hold any URL scheme. */
+export function isWebUrl(url: string): boolean {
+  return /^https?:\/\//i.test(url);
+}

@@ -7,7 +7,7 @@ import { getBackoffDelayMs } from '../../domain/getBackoffDelayMs';
 import { parseStoredJson } from '../../domain/parseStoredJson';
 import type { ApiConnection } from '../api/apiClient';
 
-const TOPICS = ['catalog', 'snapshot', 'entitlement'] as const;
+const TOPICS = ['catalog', 'shops', 'snapshot', 'entitlement'] as const;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 const messageSchema = z.object({ topic: z.enum(['ready', ...TOPICS]) });

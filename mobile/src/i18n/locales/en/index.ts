@@ -2,8 +2,14 @@ import { attachments } from './attachments';
 import { backups } from './backups';
 import { catalog } from './catalog';
 import { common } from './common';
+import { diary } from './diary';
+import { forms } from './forms';
+import { kitInstructions } from './kitInstructions';
 import { lists } from './lists';
+import { models } from './models';
 import { paint } from './paint';
+import { requiredPaints } from './requiredPaints';
+import { shops } from './shops';
 import { storage } from './storage';
 import { sync } from './sync';
 
@@ -12,8 +18,14 @@ export const en = {
   backups,
   catalog,
   common,
+  diary,
+  forms,
+  kitInstructions,
   lists,
+  models,
   paint,
+  requiredPaints,
+  shops,
   storage,
   sync,
 };

@@ -1,0 +1,44 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import type { CalendarProps, DatePicker } from '../DatePicker';
+
+function formatLocalDate(date: Date): string {
+  return dayjs(date).format('YYYY-MM-DD');
+}
+
+function Calendar({
+  date,
+  language,
+  colorScheme,
+  accentColor,
+  onChange,
+}: CalendarProps): ReactNode {
+  return (
+    <DateTimePicker
+      mode="date"
+      display="inline"
+      locale={language}
+      themeVariant={colorScheme}
+      accentColor={accentColor}
+      value={dayjs(date).toDate()}
+      onValueChange={(_, selectedDate) => onChange(formatLocalDate(selectedDate))}
+    />
+  );
+}
+
+function pickDate(initialDate: string): Promise<string | null> {
+  return new Promise(resolve =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: dayjs(initialDate).toDate(),
+      onValueChange: (_, selectedDate) => resolve(formatLocalDate(selectedDate)),
+      onDismiss: () => resolve(null),
+    }),
+  );
+}
+
+export const datePicker: DatePicker =
+  Platform.OS === 'android' ? { kind: 'dialog', pickDate } : { kind: 'inline', Calendar };

@@ -1,0 +1,46 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '../primitives';
+
+interface UnsavedChangesGuardProps {
+  hasChanges: boolean;
+  /** Setting it leaves the screen without the question. */
+  isSaved: boolean;
+  /** Defaults to navigation.goBack. */
+  onLeaveAfterSave?: () => void;
+}
+
+/** Asks before the back button, the back gesture or Android's back key discards a form. */
+export function UnsavedChangesGuard({
+  hasChanges,
+  isSaved,
+  onLeaveAfterSave,
+}: UnsavedChangesGuardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
+
+  // An effect, because usePreventRemove blocks navigation until it has rendered with isSaved.
+  const leaveScreen = useEffectEvent(onLeaveAfterSave ?? navigation.goBack);
+  useEffect(() => {
+    if (isSaved) leaveScreen();
+  }, [isSaved]);
+
+  if (!blockedAction) return null;
+  return (
+    <ConfirmDialog
+      isVisible
+      isDestructive
+      title={t('forms.discardTitle')}
+      message={t('forms.discardMessage')}
+      confirmLabel={t('forms.discard')}
+      cancelLabel={t('forms.keepEditing')}
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { uniq } from 'es-toolkit';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatShortPaintTitle } from '../../domain/lists/formatPaint';
+import { getAlternativePaints, type ResolvedComponent } from '../../domain/models/readiness';
+import type { StashIndex } from '../../domain/models/stashIndex';
+import { hasSubstitute } from '../../domain/models/substitutes';
+import { spacing } from '../../theme/tokens.generated';
+import { joinMetadata, PaintRowLayout } from '../paint/PaintRowLayout';
+import { Swatch } from '../paint/Swatch';
+import { Badge, Icon, ListRow, Text } from '../primitives';
+
+interface StatusBadgeProps {
+  resolved: ResolvedComponent;
+  stash: StashIndex;
+}
+
+interface ComponentRowProps extends StatusBadgeProps {
+  /** The usage, or the component's share of a mix. */
+  detail: string | null;
+  onPress: () => void;
+}
+
+function StatusBadge({ resolved, stash }: StatusBadgeProps): ReactNode {
+  const { t } = useTranslation();
+  const { status, paint, substitute } = resolved;
+  if (substitute) {
+    return (
+      <Badge
+        tone="success"
+        label={t('requiredPaints.using', { paint: formatShortPaintTitle(substitute) })}
+      />
+    );
+  }
+  if (status === 'owned') return <Badge tone="success" label={t('requiredPaints.owned')} />;
+  if (paint && stash.isOnToBuy(paint))
+    return <Badge tone="accent" label={t('requiredPaints.onToBuy')} />;
+  return <Badge tone="warning" label={t('requiredPaints.missing')} />;
+}
+
+export function ComponentRow({ resolved, stash, detail, onPress }: ComponentRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { component, paint } = resolved;
+  const badge = <StatusBadge resolved={resolved} stash={stash} />;
+
+  if (!paint) {
+    return (
+      <ListRow
+        leading={
+          <Swatch paint={{ hex: component.standard && stash.getStandardHex(component.standard) }} />
+        }
+        label={component.standard ?? t('requiredPaints.unknownPaint')}
+        description={detail ?? undefined}
+        trailing={badge}
+        onPress={onPress}
+      />
+    );
+  }
+
+  const alternativeCodes = uniq(
+    getAlternativePaints(resolved, stash).map(formatShortPaintTitle),
+  ).filter(code => code !== paint.code);
+  const metadata = joinMetadata([
+    detail ?? paint.brand.name,
+    component.paintIds.length === 0 &&
+      t('requiredPaints.anyWithStandard', { standard: component.standard }),
+    alternativeCodes.length > 0 &&
+      t('requiredPaints.alternatives', { paints: alternativeCodes.join(', ') }),
+  ]);
+  return (
+    <PaintRowLayout
+      paint={paint}
+      accessory={badge}
+      onPress={onPress}
+      metadata={
+        <>
+          <Text variant="metadata" color="tertiaryText" numberOfLines={2}>
+            {metadata}
+          </Text>
+          {hasSubstitute(resolved, stash) && (
+            <View style={styles.hint}>
+              <Icon icon={ArrowLeftRight} size={13} color="accentText" />
+              <Text variant="label" color="accentText" style={styles.hintText}>
+                {t('requiredPaints.substituteOwned')}
+              </Text>
+            </View>
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  hintText: { flexShrink: 1 },
+});

@@ -1,0 +1,52 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PaintRequirement } from '../../domain/inventory/paintRequirement';
+import { getMissingPaints, getReadiness } from '../../domain/models/readiness';
+import type { StashIndex } from '../../domain/models/stashIndex';
+import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import { InlineMessage } from '../primitives';
+
+interface MissingPaintsBannerProps {
+  requirements: readonly PaintRequirement[];
+  stash: StashIndex;
+}
+
+export function MissingPaintsBanner({ requirements, stash }: MissingPaintsBannerProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatchEdit = useDispatchEdit();
+  const readiness = getReadiness(requirements, stash);
+  const totalCount = readiness.components.length;
+  const missingCount = readiness.missingComponents.length;
+  const counts = { ownedCount: totalCount - missingCount, totalCount };
+  const missingPaints = getMissingPaints(readiness);
+  const paintIds = missingPaints.filter(paint => !stash.isOnToBuy(paint)).map(paint => paint.id);
+  const isRestOnToBuy = paintIds.length === 0 && missingPaints.length === missingCount;
+
+  function addMissingToBuy(): void {
+    void dispatchEdit(
+      { type: 'setPaintsToBuy', paintIds, toBuy: true },
+      { undoMessage: t('requiredPaints.addedToBuy', { count: paintIds.length }) },
+    );
+  }
+
+  if (totalCount === 0) return null;
+  if (missingCount === 0) {
+    return <InlineMessage tone="success" icon={CircleCheck} title={t('requiredPaints.allOwned')} />;
+  }
+  return (
+    <InlineMessage
+      title={t('requiredPaints.missingCount', { count: missingCount })}
+      message={t(
+        isRestOnToBuy ? 'requiredPaints.ownedShareAllListed' : 'requiredPaints.ownedShare',
+        counts,
+      )}
+      action={
+        paintIds.length > 0
+          ? { label: t('requiredPaints.addToBuy'), onPress: addMissingToBuy }
+          : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RequirementRows } from './RequirementRows';
+import { RequirementSheet } from './RequirementSheet';
+import { getComponentKey, type PaintRequirement } from '../../domain/inventory/paintRequirement';
+import { resolveComponent } from '../../domain/models/readiness';
+import { setSubstitute } from '../../domain/models/requirementList';
+import type { StashIndex } from '../../domain/models/stashIndex';
+import { RowGroup } from '../primitives';
+
+export interface RequirementListProps {
+  requirements: readonly PaintRequirement[];
+  stash: StashIndex;
+  /** undoMessage is set for a removal. */
+  onChange: (requirements: PaintRequirement[], undoMessage?: string) => void;
+}
+
+interface Selection {
+  requirementId: string;
+  componentIndex: number;
+}
+
+/** The required paints with their status. A row opens its substitutes and actions. */
+export function RequirementList({
+  requirements,
+  stash,
+  onChange,
+}: RequirementListProps): ReactNode {
+  const { t } = useTranslation();
+  const [selection, setSelection] = useState<Selection | null>(null);
+  const selected = requirements.find(({ id }) => id === selection?.requirementId);
+  const selectedComponent = selection && selected?.components[selection.componentIndex];
+
+  function submitChange(changedRequirements: PaintRequirement[], undoMessage?: string): void {
+    setSelection(null);
+    onChange(changedRequirements, undoMessage);
+  }
+
+  if (requirements.length === 0) return null;
+  return (
+    <>
+      <RowGroup>
+        {requirements.map(requirement => (
+          <RequirementRows
+            key={requirement.id}
+            requirement={requirement}
+            stash={stash}
+            onSelect={componentIndex =>
+              setSelection({ requirementId: requirement.id, componentIndex })
+            }
+          />
+        ))}
+      </RowGroup>
+      {selected && selectedComponent && (
+        <RequirementSheet
+          requirement={selected}
+          resolved={resolveComponent(selectedComponent, stash)}
+          stash={stash}
+          onSubstituteChange={paintId =>
+            submitChange(setSubstitute(requirements, getComponentKey(selectedComponent), paintId))
+          }
+          onUsageChange={usage =>
+            submitChange(
+              requirements.map(other => (other === selected ? { ...other, usage } : other)),
+            )
+          }
+          onRemove={() =>
+            submitChange(
+              requirements.filter(other => other !== selected),
+              t('requiredPaints.removed'),
+            )
+          }
+          onClose={() => setSelection(null)}
+        />
+      )}
+    </>
+  );
+}

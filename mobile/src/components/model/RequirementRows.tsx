@@ -1,0 +1,57 @@
+import Blend from 'lucide-react-native/icons/blend';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ComponentRow } from './ComponentRow';
+import type { PaintRequirement } from '../../domain/inventory/paintRequirement';
+import { resolveComponent } from '../../domain/models/readiness';
+import type { StashIndex } from '../../domain/models/stashIndex';
+import { spacing } from '../../theme/tokens.generated';
+import { joinMetadata } from '../paint/PaintRowLayout';
+import { Icon, Text } from '../primitives';
+
+interface RequirementRowsProps {
+  requirement: PaintRequirement;
+  stash: StashIndex;
+  onSelect: (componentIndex: number) => void;
+}
+
+/** One row for a single paint; a caption and one row for each paint of a mix. */
+export function RequirementRows({ requirement, stash, onSelect }: RequirementRowsProps): ReactNode {
+  const { t } = useTranslation();
+  const { components, usage } = requirement;
+  const isMix = components.length > 1;
+  return (
+    <>
+      {isMix && (
+        <View style={styles.caption}>
+          <Icon icon={Blend} size={16} color="secondaryText" />
+          <Text variant="label" color="secondaryText" style={styles.captionText}>
+            {joinMetadata([t('requiredPaints.mix'), usage])}
+          </Text>
+        </View>
+      )}
+      {components.map((component, index) => (
+        <ComponentRow
+          key={index}
+          resolved={resolveComponent(component, stash)}
+          stash={stash}
+          detail={isMix ? t('requiredPaints.parts', { count: component.parts }) : usage}
+          onPress={() => onSelect(index)}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+  captionText: { flex: 1 },
+});

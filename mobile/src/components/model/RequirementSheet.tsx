@@ -1,0 +1,99 @@
+import Blend from 'lucide-react-native/icons/blend';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SubstituteOptions } from './SubstituteOptions';
+import { MAX_USAGE_LENGTH, type PaintRequirement } from '../../domain/inventory/paintRequirement';
+import { getAlternativePaints, type ResolvedComponent } from '../../domain/models/readiness';
+import type { StashIndex } from '../../domain/models/stashIndex';
+import { useTextValidator } from '../../hooks/useTextValidator';
+import { useAppNavigation } from '../../navigation/routes';
+import { PaintRow } from '../paint/PaintRow';
+import { Divider, ListRow, PromptDialog, Sheet } from '../primitives';
+
+interface RequirementSheetProps {
+  requirement: PaintRequirement;
+  /** The component of requirement that the user tapped. */
+  resolved: ResolvedComponent;
+  stash: StashIndex;
+  onSubstituteChange: (paintId: string | null) => void;
+  onUsageChange: (usage: string | null) => void;
+  onRemove: () => void;
+  onClose: () => void;
+}
+
+export function RequirementSheet({
+  requirement,
+  resolved,
+  stash,
+  onSubstituteChange,
+  onUsageChange,
+  onRemove,
+  onClose,
+}: RequirementSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const validateUsage = useTextValidator({ maxLength: MAX_USAGE_LENGTH, isOptional: true });
+  const [isEditingUsage, setIsEditingUsage] = useState(false);
+  const { paint, status, component } = resolved;
+  const paints = paint ? [paint, ...getAlternativePaints(resolved, stash)] : [];
+  const isMix = requirement.components.length > 1;
+
+  if (isEditingUsage) {
+    return (
+      <PromptDialog
+        isVisible
+        icon={Tag}
+        title={paint?.name ?? t('requiredPaints.usage')}
+        label={t('requiredPaints.usage')}
+        placeholder={t('requiredPaints.usagePlaceholder')}
+        initialValue={requirement.usage ?? ''}
+        confirmLabel={t('common.save')}
+        validate={validateUsage}
+        onSubmit={usage => onUsageChange(usage || null)}
+        onClose={onClose}
+      />
+    );
+  }
+
+  const title = component.paintIds.length === 0 ? component.standard : paint?.name;
+  return (
+    <Sheet
+      isVisible
+      isPadded={false}
+      title={title ?? t('requiredPaints.unknownPaint')}
+      onClose={onClose}
+    >
+      {paints.map(listedPaint => (
+        <PaintRow key={listedPaint.id} paint={listedPaint} />
+      ))}
+      {status !== 'owned' && (
+        <SubstituteOptions resolved={resolved} stash={stash} onChange={onSubstituteChange} />
+      )}
+      <Divider />
+      {status === 'missing' && paint?.hex && (
+        <ListRow
+          icon={Blend}
+          label={t('requiredPaints.mixFromStash')}
+          onPress={() =>
+            navigation.navigate('Mix', { target: { kind: 'paint', paintId: paint.id } })
+          }
+        />
+      )}
+      <ListRow
+        icon={Tag}
+        label={t('requiredPaints.usage')}
+        value={requirement.usage ?? undefined}
+        onPress={() => setIsEditingUsage(true)}
+      />
+      <ListRow
+        isDestructive
+        icon={Trash}
+        label={t(isMix ? 'requiredPaints.removeMix' : 'requiredPaints.remove')}
+        onPress={onRemove}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,97 @@
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ResolvedComponent } from '../../domain/models/readiness';
+import type { StashIndex } from '../../domain/models/stashIndex';
+import {
+  collectSubstituteChoices,
+  findSubstitutes,
+  getTargetHex,
+  type Substitute,
+} from '../../domain/models/substitutes';
+import { useAttributeLabel } from '../../hooks/useAttributeLabel';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useModels } from '../../hooks/useModels';
+import { spacing } from '../../theme/tokens.generated';
+import { joinMetadata, PaintRowLayout } from '../paint/PaintRowLayout';
+import { ComparisonSwatch } from '../paint/Swatch';
+import { Text } from '../primitives';
+
+interface SubstituteOptionsProps {
+  resolved: ResolvedComponent;
+  stash: StashIndex;
+  /** Receives null when the user deselects the accepted substitute. */
+  onChange: (paintId: string | null) => void;
+}
+
+function SubstituteFacts({ substitute }: { substitute: Substitute }): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const getAttributeLabel = useAttributeLabel();
+  const { paint, deltaE, sharedStandard, hasOtherBinder, isPreviousChoice } = substitute;
+  return (
+    <>
+      <Text variant="metadata" color="tertiaryText">
+        {joinMetadata([
+          paint.brand.name,
+          deltaE !== null && `ΔE ${formatNumber(deltaE, 1)}`,
+          sharedStandard &&
+            t('requiredPaints.substitutes.sharedStandard', { standard: sharedStandard }),
+          isPreviousChoice && t('requiredPaints.substitutes.previousChoice'),
+        ])}
+      </Text>
+      {hasOtherBinder && (
+        <Text variant="metadata" color="warningText">
+          {t('requiredPaints.substitutes.otherBinder', {
+            binder: getAttributeLabel(`binder.${paint.binder}`),
+          })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function SubstituteOptions({
+  resolved,
+  stash,
+  onChange,
+}: SubstituteOptionsProps): ReactNode {
+  const { t } = useTranslation();
+  const models = useModels();
+  const choices = useMemo(() => collectSubstituteChoices(models), [models]);
+  const substitutes = findSubstitutes(resolved, stash, choices);
+  const reference = { ...resolved.paint, hex: getTargetHex(resolved, stash) };
+
+  return (
+    <View style={styles.section}>
+      <Text role="heading" variant="bodyStrong" style={styles.text}>
+        {t('requiredPaints.substitutes.title')}
+      </Text>
+      {substitutes.length === 0 && (
+        <Text color="tertiaryText" style={styles.text}>
+          {t('requiredPaints.substitutes.none')}
+        </Text>
+      )}
+      {substitutes.map(substitute => {
+        const { paint } = substitute;
+        const isSelected = paint.variantGroupId === resolved.substitute?.variantGroupId;
+        return (
+          <PaintRowLayout
+            key={paint.id}
+            paint={paint}
+            leading={<ComparisonSwatch reference={reference} paint={paint} />}
+            metadata={<SubstituteFacts substitute={substitute} />}
+            isSelected={isSelected}
+            onPress={() => onChange(isSelected ? null : paint.id)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingVertical: spacing.md },
+  text: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,55 @@
+import { isSubset, takeWhile } from 'es-toolkit';
+
+import type { Paint } from '../catalog/paint';
+import { normalizeText, splitWords } from '../search/normalize';
+
+const FINISH_WORDS = new Set(
+  splitWords('flat matt matte mat gloss semi satin silk silky metallic seidenmatt glänzend'),
+);
+const MODIFIER_WORDS = new Set(splitWords('light medium dark'));
+const COLOR_WORDS = new Set(
+  splitWords('black white gray red green blue yellow brown orange silver gold'),
+);
+
+/** Whether words, which all belong to color names, are a complete name rather than its start. */
+function isCompleteName(words: string[], paintNames: string[][]): boolean {
+  return (
+    words.some(word => COLOR_WORDS.has(word)) ||
+    paintNames.some(name => name.length > 0 && isSubset(words, name))
+  );
+}
+
+/** "Cockpit green walls" becomes "walls"; "cockpit walls" is unchanged. */
+function removeLeadingColorName(segment: string, paintNames: string[][]): string {
+  const isNameWord = (word: string): boolean =>
+    [FINISH_WORDS, MODIFIER_WORDS, COLOR_WORDS].some(words => words.has(word)) ||
+    paintNames.some(name => name.includes(word));
+
+  const terms = segment.split(' ');
+  // A repeated word starts the usage, as in "Cockpit green cockpit walls".
+  const nameTerms = takeWhile(
+    terms.map(normalizeText),
+    (term, index, allTerms) =>
+      allTerms.indexOf(term) === index && splitWords(term).every(isNameWord),
+  );
+  if (!isCompleteName(splitWords(nameTerms.join(' ')), paintNames)) return segment;
+  // Sheets repeat a name in several languages: "Black / Schwarz / Noir".
+  const hasTranslations = terms.slice(0, nameTerms.length).includes('/');
+  return hasTranslations ? '' : terms.slice(nameTerms.length).join(' ');
+}
+
+/** Returns the text segments of an instruction line without the color names of its paints. */
+export function extractUsage(textSegments: readonly string[], paints: readonly Paint[]): string {
+  const paintNames = paints.map(({ name }) =>
+    splitWords(name).filter(word => !FINISH_WORDS.has(word)),
+  );
+  return (
+    textSegments
+      .map(segment => removeLeadingColorName(segment, paintNames))
+      // A finish marks a color name that differs from the catalog's, such as "Anthrazit, matt".
+      .filter(
+        segment => segment !== '' && !splitWords(segment).some(word => FINISH_WORDS.has(word)),
+      )
+      .join(', ')
+  );
+}

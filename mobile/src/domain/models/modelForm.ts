@@ -1,0 +1,91 @@
+import { isEqual, pickBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import { createRequirementEdits } from './requirementList';
+import { parseDecimal, parseScaleDenominator } from '../import/parsing/parseCellValues';
+import type { InventoryEdit } from '../inventory/applyEdit';
+import { MAX_NOTES_LENGTH } from '../inventory/fields';
+import { MAX_MODEL_NAME_LENGTH, type Model, modelSchema } from '../inventory/model';
+
+/** The issue messages of modelFormSchema, which the editor translates. */
+export type ModelFormError =
+  'required' | 'tooLong' | 'notesTooLong' | 'scale' | 'price' | 'currency';
+
+const shortTextSchema = z.string().trim().max(MAX_MODEL_NAME_LENGTH, 'tooLong');
+const optionalTextSchema = shortTextSchema.transform(text => text || null);
+
+/** An empty field yields null; parseText returns null for text that is invalid. */
+function createParsedFieldSchema<Value>(
+  parseText: (text: string) => Value | null,
+  error: ModelFormError,
+): z.ZodType<Value | null, string> {
+  return z
+    .string()
+    .trim()
+    .refine(text => text === '' || parseText(text) !== null, error)
+    .transform(parseText);
+}
+
+function parseCurrencyCode(text: string): string | null {
+  return /^[a-z]{3}$/i.test(text) ? text.toUpperCase() : null;
+}
+
+export const modelFormSchema = z.object({
+  name: shortTextSchema.min(1, 'required'),
+  maker: optionalTextSchema,
+  kitNumber: optionalTextSchema,
+  scaleDenominator: createParsedFieldSchema(parseScaleDenominator, 'scale'),
+  status: modelSchema.shape.status,
+  shop: modelSchema.shape.shop,
+  purchaseSource: optionalTextSchema,
+  purchaseDate: modelSchema.shape.purchaseDate,
+  price: createParsedFieldSchema(parseDecimal, 'price'),
+  currency: createParsedFieldSchema(parseCurrencyCode, 'currency'),
+  notes: z.string().max(MAX_NOTES_LENGTH, 'notesTooLong'),
+  requirements: modelSchema.shape.requirements,
+});
+export type ModelFormInput = z.input<typeof modelFormSchema>;
+export type ModelFormValues = z.output<typeof modelFormSchema>;
+
+/** model is undefined for a new model. */
+export function createModelFormInput(
+  model: Model | undefined,
+  decimalSeparator: string,
+): ModelFormInput {
+  const price = model?.price?.toFixed(2).replace('.00', '').replace('.', decimalSeparator);
+  return {
+    name: model?.name ?? '',
+    maker: model?.maker ?? '',
+    kitNumber: model?.kitNumber ?? '',
+    scaleDenominator: model?.scaleDenominator?.toString() ?? '',
+    status: model?.status ?? 'planned',
+    shop: model?.shop ?? null,
+    purchaseSource: model?.purchaseSource ?? '',
+    purchaseDate: model?.purchaseDate ?? null,
+    price: price ?? '',
+    currency: model?.currency ?? '',
+    notes: model?.notes ?? '',
+    requirements: model?.requirements ?? [],
+  };
+}
+
+/**
+ * model is the record as it was when the editor opened, or undefined for a new model. Only what
+ * the user changed is written, so that a concurrent edit on another device survives.
+ */
+export function createModelEdits(
+  modelId: string,
+  model: Model | undefined,
+  values: ModelFormValues,
+): InventoryEdit[] {
+  if (!model) return [{ type: 'createModels', models: [{ ...values, id: modelId }] }];
+
+  const { notes, requirements, ...fields } = values;
+  const changes = pickBy(fields, (value, key) => !isEqual(value, model[key]));
+  const edits = createRequirementEdits(modelId, model.requirements, requirements);
+  if (Object.keys(changes).length > 0) edits.push({ type: 'updateModel', modelId, changes });
+  if (notes !== model.notes) {
+    edits.push({ type: 'setModelNotes', modelId, notes, previousNotes: model.notes });
+  }
+  return edits;
+}

@@ -1,0 +1,28 @@
+export const diary = {
+  title: 'Build diary',
+  addEntry: 'Add entry',
+  empty: 'Write down what you did at the bench, with photos if you like.',
+  showEarlier: 'Show earlier entries',
+  editEntry: 'Edit entry of {{date}}',
+  editor: {
+    newTitle: 'New diary entry',
+    editTitle: 'Edit diary entry',
+    date: 'Date',
+    text: 'What did you do?',
+    textPlaceholder: 'Closed the fuselage and filled the wing roots',
+    emptyError: 'Write something or add a photo.',
+    delete: 'Delete entry',
+    deleted: 'Diary entry deleted',
+  },
+  todo: {
+    title: 'To-do',
+    progress: '{{doneCount, number}} of {{totalCount, number}} done',
+    add: 'Add a to-do',
+    edit: 'Edit to-do',
+    options: 'Options for {{text}}',
+    placeholder: 'Mask the canopy',
+    required: 'Enter what there is to do.',
+    tooLong: 'Use {{maxLength, number}} characters or fewer.',
+    deleted: 'To-do deleted',
+  },
+};

@@ -1,0 +1,27 @@
+export const kitInstructions = {
+  title: 'Paste paint list',
+  label: 'Paint list',
+  introduction:
+    'Paste or type the paints from the instructions. Tinlet shows what you own, what you can use instead and what to buy.',
+  placeholder:
+    'XF-71 cockpit\nH12 / C33 propeller\nXF-2 50% + XF-19 50% underside\nRLM 02 wheel wells',
+  hint: 'One paint or mix a line. For plain numbers, put the brand on a line above them.',
+  submit: 'Check my stash',
+  errors: {
+    empty: 'Enter at least one paint.',
+    tooLong: 'That’s too long for one kit. Paste up to {{maxLength, number}} characters.',
+  },
+  review: {
+    title: 'Review paints',
+    owned: 'Owned',
+    substitute: 'Substitute owned',
+    toBuy: 'To buy',
+    unmatchedTitle: 'Which paint is this?',
+    unmatchedMessage: 'Lines without a paint are left out.',
+    search: 'Search',
+    searchFor: 'Search for {{text}}',
+    save_one: 'Add {{count, number}} color to the model',
+    save_other: 'Add {{count, number}} colors to the model',
+    saved: 'Paint list added',
+  },
+};

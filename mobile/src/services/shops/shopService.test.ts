@@ -1,0 +1,70 @@
+import axios from 'axios';
+import MockAdapter from 'axios-mock-adapter';
+
+import { createShopService } from './shopService';
+import { buildShop } from '../../../test/buildShop';
+import { createFakeFileStore } from '../../../test/createFakeStorage';
+
+const UPDATED_AT = '2027-01-01T10:00:00Z';
+const FULL_RESPONSE = {
+  items: [buildShop({ id: 'first' }), buildShop({ id: 'second' })],
+  removedIds: [],
+  shopsUpdatedAt: UPDATED_AT,
+};
+
+function setUpService(fileStore = createFakeFileStore()) {
+  const apiClient = axios.create();
+  const api = new MockAdapter(apiClient);
+  const service = createShopService({ fileStore, apiClient });
+  const listener = jest.fn();
+  service.onDirectoryChange(listener);
+  const getShopIds = () => Object.keys(listener.mock.lastCall[0].shopsById);
+  return { api, service, fileStore, getShopIds };
+}
+
+async function setUpServiceWithCache() {
+  const { api, service, fileStore } = setUpService();
+  api.onGet('/shops').reply(200, FULL_RESPONSE);
+  await service.refreshShops();
+  return setUpService(fileStore);
+}
+
+describe('refreshShops', () => {
+  it('sends the cached server timestamp as updatedSince', async () => {
+    const { api, service } = await setUpServiceWithCache();
+    api.onGet('/shops').reply(200, { ...FULL_RESPONSE, items: [] });
+
+    await service.refreshShops();
+
+    expect(api.history.get[0].params).toEqual({ updatedSince: UPDATED_AT });
+  });
+
+  it('applies additions and removals to the cached directory', async () => {
+    const { api, service, getShopIds } = await setUpServiceWithCache();
+    const changes = { items: [buildShop({ id: 'third' })], removedIds: ['first'] };
+    api.onGet('/shops').reply(200, { ...FULL_RESPONSE, ...changes });
+
+    await service.refreshShops();
+
+    expect(getShopIds()).toEqual(['second', 'third']);
+  });
+
+  it('publishes the cached directory when the request fails', async () => {
+    const { api, service, getShopIds } = await setUpServiceWithCache();
+    api.onGet('/shops').networkError();
+
+    await expect(service.refreshShops()).rejects.toThrow('Network Error');
+
+    expect(getShopIds()).toEqual(['first', 'second']);
+  });
+
+  it('downloads the whole directory when the cache is corrupt', async () => {
+    const { api, service, fileStore } = await setUpServiceWithCache();
+    await fileStore.writeText('shops/directory.json', '{"formatVersion":');
+    api.onGet('/shops').reply(200, FULL_RESPONSE);
+
+    await service.refreshShops();
+
+    expect(api.history.get[0].params).toEqual({ updatedSince: undefined });
+  });
+});
