@@ -6,6 +6,10 @@ import { createModelViewStore, type ModelViewStore } from './modelViewStore';
 import { createPreferencesStore, type PreferencesStore } from './preferencesStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
 import { createShopStore, type ShopStore } from './shopStore';
+import {
+  createSimilarityFiltersStore,
+  type SimilarityFiltersStore,
+} from './similarityFiltersStore';
 import type { Services } from '../services/createServices';
 
 export interface Stores {
@@ -13,6 +17,7 @@ export interface Stores {
   preferences: PreferencesStore;
   session: SessionStore;
   catalog: CatalogStore;
+  similarityFilters: SimilarityFiltersStore;
   shops: ShopStore;
   modelView: ModelViewStore;
   /** Returns the same instance for each call with one accountId. */
@@ -27,6 +32,7 @@ export function createStores(services: Services): Stores {
     catalog: createCatalogStore(services.catalog),
     shops: createShopStore(services.shops),
     modelView: createModelViewStore(services.adapters.keyValueStore),
+    similarityFilters: createSimilarityFiltersStore(services.adapters.keyValueStore),
     getAccountStores: memoize((accountId: string) => createAccountStores(services, accountId)),
   };
 }

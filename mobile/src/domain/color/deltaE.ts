@@ -3,6 +3,8 @@ import { differenceCiede2000 } from 'culori/fn';
 import type { Lab } from '../catalog/paint';
 
 export const MAX_CLOSE_DELTA_E = 5;
+/** A smaller difference is the rounding error of stored Lab values. */
+const MIN_DISTINCT_DELTA_E = 0.015;
 
 // The symbols in this file are those of Sharma, Wu and Dalal (2005).
 /** Upper bound of S_L for L* from 0 to 100, so ΔE ≥ |ΔL*| / MAX_LIGHTNESS_WEIGHT. */
@@ -26,6 +28,13 @@ export function getDeltaE(first: Lab, second: Lab): number {
 
 export function isCloseDeltaE(deltaE: number): boolean {
   return deltaE <= MAX_CLOSE_DELTA_E;
+}
+
+/** Rounds to one decimal. Only identical colors give 0, and only close ones give 5 or less. */
+export function roundDeltaE(deltaE: number): number {
+  if (deltaE < MIN_DISTINCT_DELTA_E) return 0;
+  const minValue = isCloseDeltaE(deltaE) ? 0.1 : MAX_CLOSE_DELTA_E + 0.1;
+  return Math.max(minValue, Math.round(deltaE * 10) / 10);
 }
 
 /** Returns a function that is cheaper than getDeltaE(target, lab) and never exceeds it. */

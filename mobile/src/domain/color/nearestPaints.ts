@@ -1,5 +1,6 @@
 import { clamp } from 'es-toolkit';
 
+import { memoizeByReference } from '../memoizeByReference';
 import { type ColoredPaint, hasColor } from './coloredPaint';
 import { createDeltaELowerBound, getDeltaE, MAX_LIGHTNESS_WEIGHT } from './deltaE';
 import { compareTiedPaints, type PaintMatch } from './paintMatch';
@@ -14,23 +15,16 @@ interface NearestPaintOptions {
   preferredCategory?: AppearanceCategory;
 }
 
-/** Bucket i holds the paints whose L* rounds to i. */
-type LightnessIndex = readonly (readonly ColoredPaint[])[];
-
 const MAX_LIGHTNESS = 100;
 
-const indexByPaints = new WeakMap<readonly Paint[], LightnessIndex>();
-
-function getLightnessIndex(paints: readonly Paint[]): LightnessIndex {
-  const cachedIndex = indexByPaints.get(paints);
-  if (cachedIndex) return cachedIndex;
+/** Bucket i holds the paints whose L* rounds to i. */
+const getLightnessIndex = memoizeByReference((paints: readonly Paint[]) => {
   const buckets = Array.from({ length: MAX_LIGHTNESS + 1 }, (): ColoredPaint[] => []);
   for (const paint of paints) {
     if (hasColor(paint)) buckets[Math.round(paint.lab[0])]?.push(paint);
   }
-  indexByPaints.set(paints, buckets);
   return buckets;
-}
+});
 
 /** Inserts match into the sorted matches, which keep the best paint of each variant group. */
 function insertMatch(

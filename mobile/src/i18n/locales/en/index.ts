@@ -1,6 +1,7 @@
 import { attachments } from './attachments';
 import { backups } from './backups';
 import { catalog } from './catalog';
+import { color } from './color';
 import { common } from './common';
 import { diary } from './diary';
 import { forms } from './forms';
@@ -17,6 +18,7 @@ export const en = {
   attachments,
   backups,
   catalog,
+  color,
   common,
   diary,
   forms,

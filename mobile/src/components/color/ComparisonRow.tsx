@@ -1,0 +1,71 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AppearanceCategory, Paint } from '../../domain/catalog/paint';
+import { useAttributeLabel } from '../../hooks/useAttributeLabel';
+import { PaintMetadata } from '../paint/PaintMetadata';
+import { PaintRow } from '../paint/PaintRow';
+import { joinMetadata } from '../paint/PaintRowLayout';
+import { OwnedToggle } from '../paint/PaintToggles';
+import { ComparisonSwatch } from '../paint/Swatch';
+import { Text } from '../primitives';
+import { DeltaEValue } from './DeltaEValue';
+
+interface ComparisonRowProps {
+  /** A Paint, or `{ hex }` for a plain color. */
+  reference: { hex: string | null; appearanceCategory?: AppearanceCategory };
+  paint: Paint;
+  deltaE: number | null;
+  /** A caveat, shown beside the note about a different appearanceCategory. */
+  warning?: string;
+  /** Defaults to the owned toggle. */
+  trailing?: ReactNode;
+  /** Defaults to opening the paint's detail screen. */
+  onPress?: (paint: Paint) => void;
+}
+
+/** A paint beside the color that it is compared with. */
+export const ComparisonRow = memo(function ComparisonRow(props: ComparisonRowProps): ReactNode {
+  const {
+    reference,
+    paint,
+    deltaE,
+    warning,
+    trailing = <OwnedToggle paint={paint} />,
+    onPress,
+  } = props;
+  const { t } = useTranslation();
+  const getAttributeLabel = useAttributeLabel();
+
+  function getCategoryWarning(): string | undefined {
+    const referenceCategory = reference.appearanceCategory ?? 'opaque';
+    if (paint.appearanceCategory === referenceCategory) return undefined;
+    if (paint.appearanceCategory !== 'opaque')
+      return t(`color.category.${paint.appearanceCategory}`);
+    return referenceCategory === 'opaque'
+      ? undefined
+      : t(`color.lacksCategory.${referenceCategory}`);
+  }
+
+  const binderLabel = paint.binder && getAttributeLabel(`binder.${paint.binder}`);
+  const warnings = joinMetadata([getCategoryWarning(), warning]);
+  return (
+    <PaintRow
+      paint={paint}
+      leading={<ComparisonSwatch reference={reference} paint={paint} />}
+      metadata={
+        <>
+          <PaintMetadata paint={paint} text={joinMetadata([paint.brand.name, binderLabel])} />
+          {warnings !== '' && (
+            <Text variant="label" color="warningText">
+              {warnings}
+            </Text>
+          )}
+        </>
+      }
+      accessory={deltaE !== null && <DeltaEValue deltaE={deltaE} />}
+      trailing={trailing}
+      onPress={onPress}
+    />
+  );
+});

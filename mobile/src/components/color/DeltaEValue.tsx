@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { isCloseDeltaE } from '../../domain/color/deltaE';
+import { Text } from '../primitives';
+import { useFormatDeltaE } from './useFormatDeltaE';
+
+export function DeltaEValue({ deltaE }: { deltaE: number }): ReactNode {
+  const { t } = useTranslation();
+  const formatDeltaE = useFormatDeltaE();
+  return (
+    <View>
+      <Text variant="bodyStrong" align="right" isTabular>
+        <Text variant="caption" color="tertiaryText">
+          ΔE{' '}
+        </Text>
+        {formatDeltaE(deltaE)}
+      </Text>
+      {isCloseDeltaE(deltaE) && (
+        <Text variant="caption" weight={500} color="successText" align="right">
+          {t('color.close')}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+import { roundDeltaE } from '../../domain/color/deltaE';
+import { useFormatters } from '../../hooks/useFormatters';
+
+export function useFormatDeltaE(): (deltaE: number) => string {
+  const { formatNumber } = useFormatters();
+  return deltaE => formatNumber(roundDeltaE(deltaE), 1);
+}

@@ -1,0 +1,69 @@
+import type { ColoredPaint } from './coloredPaint';
+import type { Lab } from '../catalog/paint';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** Paints drawn as one dot, at the position of the first. */
+export interface Cluster {
+  position: Point;
+  paints: [ColoredPaint, ...ColoredPaint[]];
+}
+
+export const MAX_CHROMA = 100;
+export const MERGE_DISTANCE_PT = 4;
+/** Exceeds the number of grid cells across the disc at any zoom. */
+const GRID_ROW_STRIDE = 1 << 14;
+const NEIGHBOR_CELL_OFFSETS = [0, -1, 1].flatMap(row =>
+  [0, -1, 1].map(column => row * GRID_ROW_STRIDE + column),
+);
+
+/** Places a color on the unit disc: hue runs counterclockwise from the right, and y points down. */
+export function getMapPosition(lab: Lab): Point {
+  const divisor = Math.max(MAX_CHROMA, Math.hypot(lab[1], lab[2]));
+  return { x: lab[1] / divisor, y: -lab[2] / divisor };
+}
+
+export function getDistance(first: Point, second: Point): number {
+  const deltaX = first.x - second.x;
+  const deltaY = first.y - second.y;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+}
+
+/**
+ * Merges each paint into a dot that is closer than MERGE_DISTANCE_PT, so earlier paints keep their
+ * own position. Merging is not transitive: a chain of neighbors would swallow the whole center.
+ */
+export function clusterPaints(paints: readonly ColoredPaint[], discRadiusPt: number): Cluster[] {
+  const mergeDistance = MERGE_DISTANCE_PT / discRadiusPt;
+  const clusters: Cluster[] = [];
+  const clustersByCell = new Map<number, Cluster[]>();
+
+  function findNeighbor(position: Point, cell: number): Cluster | undefined {
+    for (const offset of NEIGHBOR_CELL_OFFSETS) {
+      const neighbor = clustersByCell
+        .get(cell + offset)
+        ?.find(cluster => getDistance(cluster.position, position) < mergeDistance);
+      if (neighbor) return neighbor;
+    }
+    return undefined;
+  }
+
+  for (const paint of paints) {
+    const position = getMapPosition(paint.lab);
+    const cell =
+      Math.floor(position.y / mergeDistance) * GRID_ROW_STRIDE +
+      Math.floor(position.x / mergeDistance);
+    const neighbor = findNeighbor(position, cell);
+    if (neighbor) {
+      neighbor.paints.push(paint);
+    } else {
+      const cluster: Cluster = { position, paints: [paint] };
+      clusters.push(cluster);
+      clustersByCell.set(cell, [...(clustersByCell.get(cell) ?? []), cluster]);
+    }
+  }
+  return clusters;
+}

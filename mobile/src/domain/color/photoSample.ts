@@ -1,0 +1,42 @@
+import { convertLrgbToRgb, convertRgbToLrgb, serializeHex } from 'culori/fn';
+import { chunk, clamp, meanBy } from 'es-toolkit';
+
+import type { Point } from './colorMap';
+
+export interface ImageSize {
+  width: number;
+  height: number;
+}
+
+export interface PixelRegion extends ImageSize {
+  originX: number;
+  originY: number;
+}
+
+/** The edge of the sampled square, as a fraction of the image's long edge. */
+export const SAMPLE_FRACTION = 0.015;
+
+/** Returns the square around position, whose coordinates run from 0 to 1, moved inside image. */
+export function getSampleRegion({ width, height }: ImageSize, position: Point): PixelRegion {
+  const edge = Math.min(width, height, Math.ceil(Math.max(width, height) * SAMPLE_FRACTION));
+  return {
+    originX: clamp(Math.round(position.x * width - edge / 2), 0, width - edge),
+    originY: clamp(Math.round(position.y * height - edge / 2), 0, height - edge),
+    width: edge,
+    height: edge,
+  };
+}
+
+/** Averages RGBA pixels in linear light, as the eye blends a fine texture. */
+export function averagePixels(rgbaBytes: Uint8Array): string {
+  const pixels = chunk(
+    Array.from(rgbaBytes, byte => byte / 255),
+    4,
+  ).map(([r = 0, g = 0, b = 0]) => convertRgbToLrgb({ r, g, b }));
+  const average = convertLrgbToRgb({
+    r: meanBy(pixels, pixel => pixel.r),
+    g: meanBy(pixels, pixel => pixel.g),
+    b: meanBy(pixels, pixel => pixel.b),
+  });
+  return serializeHex(average).toUpperCase();
+}

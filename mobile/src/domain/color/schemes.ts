@@ -1,0 +1,72 @@
+import { convertLabToHex } from './convertColor';
+import { getDisplayableLab, type Lch, normalizeHue } from './lch';
+import { findNearestPaints } from './nearestPaints';
+import type { PaintMatch } from './paintMatch';
+import type { Lab, Paint } from '../catalog/paint';
+
+export const SCHEME_MODES = [
+  'complementary',
+  'splitComplementary',
+  'analogous',
+  'triadic',
+  'tetradic',
+] as const;
+export type SchemeMode = (typeof SCHEME_MODES)[number];
+type SchemeRole = 'base' | 'secondary' | 'accent' | 'detail' | 'blend';
+
+export interface SchemeColor {
+  role: SchemeRole;
+  hueOffset: number;
+  lab: Lab;
+  hex: string;
+}
+
+export interface MatchedSchemeColor extends SchemeColor {
+  matches: PaintMatch[];
+}
+
+export const SCHEME_MATCH_COUNT = 5;
+
+const ROLES_BY_MODE: Record<SchemeMode, [role: SchemeRole, hueOffset: number][]> = {
+  complementary: [['accent', 180]],
+  splitComplementary: [
+    ['accent', 150],
+    ['detail', -150],
+  ],
+  analogous: [
+    ['secondary', 30],
+    ['blend', -30],
+  ],
+  triadic: [
+    ['secondary', 120],
+    ['accent', -120],
+  ],
+  tetradic: [
+    ['secondary', 90],
+    ['accent', 180],
+    ['detail', 270],
+  ],
+};
+
+function createSchemeColor(base: Lch, role: SchemeRole, hueOffset: number): SchemeColor {
+  const lab = getDisplayableLab({ ...base, hue: normalizeHue(base.hue + hueOffset) });
+  return { role, hueOffset, lab, hex: convertLabToHex(lab) };
+}
+
+/** Returns the base and the other colors of mode, which share its lightness and chroma. */
+export function createScheme(base: Lch, mode: SchemeMode): SchemeColor[] {
+  return [
+    createSchemeColor(base, 'base', 0),
+    ...ROLES_BY_MODE[mode].map(([role, hueOffset]) => createSchemeColor(base, role, hueOffset)),
+  ];
+}
+
+export function matchScheme(
+  scheme: readonly SchemeColor[],
+  stashPaints: readonly Paint[],
+): MatchedSchemeColor[] {
+  return scheme.map(color => ({
+    ...color,
+    matches: findNearestPaints(stashPaints, color.lab, { maxResultCount: SCHEME_MATCH_COUNT }),
+  }));
+}

@@ -1,0 +1,105 @@
+import { uniqBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import type { ColoredPaint } from './coloredPaint';
+import { getDeltaE } from './deltaE';
+import { findNearestPaints } from './nearestPaints';
+import { compareTiedPaints, type PaintMatch } from './paintMatch';
+import type { Catalog } from '../catalog/catalog';
+import type { Paint } from '../catalog/paint';
+
+export const similarityFiltersSchema = z.object({
+  isStashOnly: z.boolean(),
+  isModelPaintsOnly: z.boolean(),
+  isSameCategory: z.boolean(),
+  /** Empty means all brands. */
+  brandIds: z.array(z.string()),
+});
+export type SimilarityFilters = z.infer<typeof similarityFiltersSchema>;
+
+export interface SimilarityScope {
+  catalog: Catalog;
+  /** Includes custom paints. An owned paint represents its variant group. */
+  stashPaints: readonly Paint[];
+  filters: SimilarityFilters;
+}
+
+export interface StandardMatch {
+  paint: Paint;
+  /** null when either paint has no color. */
+  deltaE: number | null;
+}
+
+export const NO_SIMILARITY_FILTERS: SimilarityFilters = {
+  isStashOnly: false,
+  isModelPaintsOnly: false,
+  isSameCategory: false,
+  brandIds: [],
+};
+const MAX_SIMILAR_PAINT_COUNT = 30;
+
+function createPaintFilter(
+  reference: Paint,
+  { stashPaints, filters }: SimilarityScope,
+): (paint: Paint) => boolean {
+  const ownedIds = new Set(stashPaints.map(paint => paint.id));
+  const ownedGroupIds = new Set(stashPaints.map(paint => paint.variantGroupId));
+  const isUnownedAllowed = (paint: Paint): boolean =>
+    !filters.isStashOnly && !ownedGroupIds.has(paint.variantGroupId);
+  return paint =>
+    paint.variantGroupId !== reference.variantGroupId &&
+    (filters.brandIds.length === 0 || filters.brandIds.includes(paint.brand.id)) &&
+    (!filters.isModelPaintsOnly || paint.section === 'model') &&
+    (!filters.isSameCategory || paint.appearanceCategory === reference.appearanceCategory) &&
+    (ownedIds.has(paint.id) || isUnownedAllowed(paint));
+}
+
+export function findSimilarPaints(reference: ColoredPaint, scope: SimilarityScope): PaintMatch[] {
+  const options = {
+    maxResultCount: MAX_SIMILAR_PAINT_COUNT,
+    preferredCategory: reference.appearanceCategory,
+    isIncluded: createPaintFilter(reference, scope),
+  };
+  const catalogPaints = scope.filters.isStashOnly ? [] : scope.catalog.getAllPaints();
+  const candidates = [scope.stashPaints, catalogPaints]
+    .flatMap(paints => findNearestPaints(paints, reference.lab, options))
+    .map(match => match.paint);
+  return findNearestPaints(candidates, reference.lab, options);
+}
+
+/** Returns the other paints that carry standard, nearest to reference first. */
+export function findStandardMatches(
+  reference: Paint,
+  standard: string,
+  scope: SimilarityScope,
+): StandardMatch[] {
+  const matches = scope.catalog
+    .getPaintsWithStandard(standard)
+    .filter(createPaintFilter(reference, scope))
+    .map(paint => ({
+      paint,
+      deltaE: reference.lab && paint.lab && getDeltaE(reference.lab, paint.lab),
+    }))
+    .sort(
+      (first, second) =>
+        (first.deltaE ?? Number.MAX_VALUE) - (second.deltaE ?? Number.MAX_VALUE) ||
+        compareTiedPaints(first.paint, second.paint, reference.appearanceCategory),
+    );
+  return uniqBy(matches, match => match.paint.variantGroupId);
+}
+
+/** Prefers a paint of the same appearanceCategory, since a flat grey cannot replace a metallic. */
+export function findClosestStashPaint(
+  reference: ColoredPaint,
+  stashPaints: readonly Paint[],
+): PaintMatch | undefined {
+  const findClosest = (isIncluded: (paint: Paint) => boolean): PaintMatch | undefined =>
+    findNearestPaints(stashPaints, reference.lab, {
+      maxResultCount: 1,
+      isIncluded: paint => paint.variantGroupId !== reference.variantGroupId && isIncluded(paint),
+    })[0];
+  return (
+    findClosest(paint => paint.appearanceCategory === reference.appearanceCategory) ??
+    findClosest(() => true)
+  );
+}

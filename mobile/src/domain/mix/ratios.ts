@@ -1,0 +1,20 @@
+import { range, sum } from 'es-toolkit';
+
+/** The whole parts of each paint in a mix. */
+export type Ratio = readonly [number, number] | readonly [number, number, number];
+
+const MAX_PAIR_PARTS = 10;
+const MAX_TRIPLE_PARTS = 6;
+const PART_COUNTS = range(1, MAX_PAIR_PARTS);
+
+function isInLowestTerms(ratio: Ratio): boolean {
+  return !range(2, MAX_PAIR_PARTS).some(divisor => ratio.every(parts => parts % divisor === 0));
+}
+
+const ALL_PAIRS = PART_COUNTS.flatMap(first => PART_COUNTS.map(second => [first, second] as const));
+const ALL_TRIPLES = ALL_PAIRS.flatMap(pair => PART_COUNTS.map(third => [...pair, third] as const));
+
+export const RATIOS_BY_PAINT_COUNT: Record<2 | 3, readonly Ratio[]> = {
+  2: ALL_PAIRS.filter(ratio => sum(ratio) <= MAX_PAIR_PARTS && isInLowestTerms(ratio)),
+  3: ALL_TRIPLES.filter(ratio => sum(ratio) <= MAX_TRIPLE_PARTS && isInLowestTerms(ratio)),
+};
