@@ -42,11 +42,11 @@ export function importPaints(
 
 export function importModels(
   text: string,
-  { inventory = EMPTY_INVENTORY, fileName = '', shops = [] } = {},
+  { inventory = EMPTY_INVENTORY, fileName = '', shopsById = {} } = {},
 ) {
   const { entries } = readText(text);
   const answers = getInitialModelAnswers(entries, fileName);
   const outcomes = getModelOutcomes(entries, answers, getModels(inventory));
   const newEntries = entries.filter(entry => outcomes[entry.index] === 'new');
-  return editInventory(inventory, buildModelImportEdit(newEntries, answers, shops, randomUUID));
+  return editInventory(inventory, buildModelImportEdit(newEntries, answers, shopsById, randomUUID));
 }

@@ -100,7 +100,9 @@ it('imports exported paints back unchanged', () => {
 it('imports exported models back unchanged', () => {
   fc.assert(
     fc.property(fc.array(modelArbitrary, { minLength: 1 }), models => {
-      const importedModels = getModels(importModels(formatModelsCsv(models), { shops: [shop] }));
+      const importedModels = getModels(
+        importModels(formatModelsCsv(models), { shopsById: { [shop.id]: shop } }),
+      );
 
       expect(importedModels).toMatchObject(models.map(model => omit(model, ['id'])));
     }),

@@ -73,12 +73,11 @@ export function getModelOutcomes(
 export function buildModelImportEdit(
   newEntries: readonly ModelEntry[],
   { defaultStatus, dateOrder }: ModelAnswers,
-  shops: readonly Shop[],
+  shopsById: Readonly<Record<string, Shop>>,
   createId: () => string,
 ): InventoryEdit {
-  const shopById = new Map(shops.map(shop => [shop.id, shop]));
   const models = newEntries.map(({ fields, shopId, status, purchaseDateByOrder: dates }) => {
-    const shop = shopById.get(shopId ?? '') ?? null;
+    const shop = shopsById[shopId ?? ''] ?? null;
     return {
       ...fields,
       id: createId(),

@@ -48,7 +48,7 @@ describe('a table', () => {
   });
 
   it('gets a suggested layout when it has no header', () => {
-    expect(readText('Black;70.950;Vallejo;2\nFlat black;XF-1;Tamiya;1').suggestedLayout).toEqual({
+    expect(readText('Black;70.950;Vallejo;2\nFlat black;XF-1;Tamiya;1').table.layout).toEqual({
       kind: 'paints',
       columns: { name: 0, code: 1, brand: 2, quantity: 3 },
       headerRowIndex: -1,
@@ -56,9 +56,9 @@ describe('a table', () => {
   });
 
   it('has an unknown header suggested as a header', () => {
-    const { suggestedLayout } = readText('Merk;Kleur\nVallejo;Black\nHumbrol;Black');
+    const { table } = readText('Merk;Kleur\nVallejo;Black\nHumbrol;Black');
 
-    expect(suggestedLayout.headerRowIndex).toBe(0);
+    expect(table.layout.headerRowIndex).toBe(0);
   });
 });
 

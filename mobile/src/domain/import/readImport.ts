@@ -12,44 +12,43 @@ import { readPaintEntries } from './parsing/readPaintEntries';
 import { suggestLayout } from './parsing/suggestLayout';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
-export type ImportContent =
-  { kind: 'paints'; rows: PaintImportRow[] } | { kind: 'models'; entries: ModelEntry[] };
-
-/** A table whose columns the user has to assign before readTable can read it. */
-export interface UnassignedTable {
-  kind: 'unassignedTable';
-  rows: Row[];
-  suggestedLayout: TableLayout;
+export interface ImportTable {
+  rows: readonly Row[];
+  layout: TableLayout;
 }
+
+export type ImportContent =
+  /** table is null for a loose list. */
+  | { kind: 'paints'; rows: PaintImportRow[]; table: ImportTable | null }
+  | { kind: 'models'; entries: ModelEntry[]; table: ImportTable }
+  /** No header was found, so table.layout is a suggestion that the user has to confirm. */
+  | { kind: 'unassignedTable'; table: ImportTable };
 
 const BACKUP_FILE_START = /^\s*\{\s*"formatVersion"/;
 
-export function* readTable(
-  rows: readonly Row[],
-  layout: TableLayout,
-  matcher: PaintMatcher,
-): SlicedTask<ImportContent> {
+export function* readTable(table: ImportTable, matcher: PaintMatcher): SlicedTask<ImportContent> {
+  const { rows, layout } = table;
   if (layout.kind === 'models') {
-    return { kind: 'models', entries: yield* readModelEntries(rows, layout) };
+    return { kind: 'models', entries: yield* readModelEntries(rows, layout), table };
   }
   const entries = yield* readPaintEntries(rows, layout);
-  return { kind: 'paints', rows: yield* matchPaintEntries(entries, matcher) };
+  return { kind: 'paints', rows: yield* matchPaintEntries(entries, matcher), table };
 }
 
 /** Parses and matches a file's text or pasted text. Throws ImportError for unusable input. */
-export function* readImport(
-  rawText: string,
-  matcher: PaintMatcher,
-): SlicedTask<ImportContent | UnassignedTable> {
+export function* readImport(rawText: string, matcher: PaintMatcher): SlicedTask<ImportContent> {
   assertByteCount(rawText.length);
   if (BACKUP_FILE_START.test(rawText)) throw new ImportError('backupFile');
   const text = rawText.replace(/\r\n?/g, '\n');
   const table = yield* parseTable(text);
   if (!table) {
     const entries = yield* parseLooseList(text, matcher.brands);
-    return { kind: 'paints', rows: yield* matchPaintEntries(entries, matcher) };
+    return { kind: 'paints', rows: yield* matchPaintEntries(entries, matcher), table: null };
   }
-  if (table.layout) return yield* readTable(table.rows, table.layout, matcher);
-  const suggestedLayout = suggestLayout(table.rows, matcher.brands.isBrand);
-  return { kind: 'unassignedTable', rows: table.rows, suggestedLayout };
+  const { rows, layout } = table;
+  if (layout) return yield* readTable({ rows, layout }, matcher);
+  return {
+    kind: 'unassignedTable',
+    table: { rows, layout: suggestLayout(rows, matcher.brands.isBrand) },
+  };
 }

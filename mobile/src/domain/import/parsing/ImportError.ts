@@ -1,5 +1,4 @@
-export const MAX_IMPORT_MEGABYTES = 10;
-export const MAX_IMPORT_ROW_COUNT = 20_000;
+export const IMPORT_LIMITS = { maxMegabytes: 10, maxRowCount: 20_000 };
 
 export type ImportErrorReason =
   'workbook' | 'notUtf8' | 'tooLarge' | 'tooManyRows' | 'empty' | 'unclosedQuote' | 'backupFile';
@@ -15,10 +14,10 @@ export class ImportError extends Error {
 }
 
 export function assertByteCount(byteCount: number): void {
-  if (byteCount > MAX_IMPORT_MEGABYTES * 1_000_000) throw new ImportError('tooLarge');
+  if (byteCount > IMPORT_LIMITS.maxMegabytes * 1_000_000) throw new ImportError('tooLarge');
 }
 
 export function assertRowCount(rowCount: number): void {
   if (rowCount === 0) throw new ImportError('empty');
-  if (rowCount > MAX_IMPORT_ROW_COUNT) throw new ImportError('tooManyRows');
+  if (rowCount > IMPORT_LIMITS.maxRowCount) throw new ImportError('tooManyRows');
 }

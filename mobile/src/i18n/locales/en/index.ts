@@ -4,13 +4,17 @@ import { catalog } from './catalog';
 import { color } from './color';
 import { common } from './common';
 import { diary } from './diary';
+import { exporting } from './exporting';
 import { forms } from './forms';
+import { importing } from './importing';
 import { kitInstructions } from './kitInstructions';
 import { lists } from './lists';
 import { models } from './models';
 import { paint } from './paint';
 import { requiredPaints } from './requiredPaints';
+import { scan } from './scan';
 import { shops } from './shops';
+import { stock } from './stock';
 import { storage } from './storage';
 import { sync } from './sync';
 
@@ -21,13 +25,17 @@ export const en = {
   color,
   common,
   diary,
+  exporting,
   forms,
+  importing,
   kitInstructions,
   lists,
   models,
   paint,
   requiredPaints,
+  scan,
   shops,
+  stock,
   storage,
   sync,
 };
