@@ -1,0 +1,26 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LocationForm } from './LocationForm';
+import { StockRows } from './StockRows';
+import type { Paint } from '../../domain/catalog/paint';
+import { usePaintState } from '../../store/inventoryStore';
+import { Section, Sheet } from '../primitives';
+
+/** Renders nothing for a paint that is not owned. */
+export function StockSection({ paint }: { paint: Paint }): ReactNode {
+  const { t } = useTranslation();
+  const { owned } = usePaintState(paint.id);
+  const [isEditingLocation, setIsEditingLocation] = useState(false);
+  const closeSheet = (): void => setIsEditingLocation(false);
+  if (!owned) return null;
+
+  return (
+    <Section title={t('stock.title')}>
+      <StockRows paint={paint} onEditLocation={() => setIsEditingLocation(true)} />
+      <Sheet isVisible={isEditingLocation} title={t('stock.locationQuestion')} onClose={closeSheet}>
+        <LocationForm paintId={paint.id} onSaved={closeSheet} />
+      </Sheet>
+    </Section>
+  );
+}

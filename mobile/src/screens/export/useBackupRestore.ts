@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DocumentPicker } from '../../adapters/DocumentPicker';
+import { showToast } from '../../components/primitives';
+import { inventorySchema, type Inventory } from '../../domain/inventory/inventory';
+import { parseStoredText, type ParseResult } from '../../domain/inventory/storedFormat';
+import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import { useEntitlementStore } from '../../store/entitlementStore';
+import { useAdapters } from '../../store/storeContext';
+
+interface BackupRestore {
+  /** The picked file, until it is restored or dismissed. */
+  backup: ParseResult<Inventory> | null;
+  pickBackup: () => Promise<void>;
+  restoreBackup: (inventory: Inventory) => Promise<void>;
+  dismissBackup: () => void;
+}
+
+/** The server accepts no larger snapshot, so a larger file is not a backup. */
+const MAX_BACKUP_BYTE_COUNT = 20_000_000;
+const UNREADABLE = { status: 'unreadable' } as const;
+
+async function readBackup(picker: DocumentPicker): Promise<ParseResult<Inventory> | null> {
+  const document = await picker.pickDocument();
+  if (!document) return null;
+  if (document.byteCount > MAX_BACKUP_BYTE_COUNT) return UNREADABLE;
+  const text = new TextDecoder('utf-8', { fatal: true }).decode(await picker.readBytes(document));
+  return parseStoredText(text, inventorySchema);
+}
+
+export function useBackupRestore(): BackupRestore {
+  const { t } = useTranslation();
+  const { documentPicker } = useAdapters();
+  const requireEditAccess = useEntitlementStore(state => state.requireEditAccess);
+  const dispatchEdit = useDispatchEdit();
+  const [backup, setBackup] = useState<BackupRestore['backup']>(null);
+
+  async function pickBackup(): Promise<void> {
+    if (requireEditAccess()) setBackup(await readBackup(documentPicker).catch(() => UNREADABLE));
+  }
+
+  async function restoreBackup(inventory: Inventory): Promise<void> {
+    setBackup(null);
+    const isStored = await dispatchEdit({ type: 'restoreInventory', inventory });
+    if (isStored) showToast(t('exporting.restore.done'));
+  }
+
+  return { backup, pickBackup, restoreBackup, dismissBackup: () => setBackup(null) };
+}

@@ -1,0 +1,43 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../../components/primitives';
+import { formatModelsCsv } from '../../domain/export/formatModelsCsv';
+import { formatPaintsCsv, getExportedPaintIds } from '../../domain/export/formatPaintsCsv';
+import { getModels } from '../../domain/inventory/selectors';
+import { useGetPaint } from '../../hooks/usePaints';
+import { useInventoryStore } from '../../store/inventoryStore';
+import { useAdapters } from '../../store/storeContext';
+
+interface ExportFiles {
+  paintCount: number;
+  modelCount: number;
+  sharePaints: () => void;
+  shareModels: () => void;
+  shareBackup: () => void;
+}
+
+const MIME_TYPE_BY_EXTENSION = { csv: 'text/csv', json: 'application/json' } as const;
+
+export function useExportFiles(): ExportFiles {
+  const { t } = useTranslation();
+  const { device, sharing } = useAdapters();
+  const inventory = useInventoryStore(state => state.inventory);
+  const getPaint = useGetPaint();
+  const models = getModels(inventory);
+
+  function shareFile(name: string, extension: 'csv' | 'json', text: string): void {
+    const fileName = `tinlet-${name}-${dayjs(device.getTimeMs()).format('YYYY-MM-DD')}.${extension}`;
+    sharing
+      .shareTextFile({ fileName, mimeType: MIME_TYPE_BY_EXTENSION[extension], text })
+      .catch(() => showToast(t('exporting.shareFailed'), { isError: true }));
+  }
+
+  return {
+    paintCount: getExportedPaintIds(inventory).length,
+    modelCount: models.length,
+    sharePaints: () => shareFile('paints', 'csv', formatPaintsCsv(inventory, getPaint)),
+    shareModels: () => shareFile('models', 'csv', formatModelsCsv(models)),
+    shareBackup: () => shareFile('backup', 'json', JSON.stringify(inventory)),
+  };
+}
