@@ -45,6 +45,21 @@ const MISSING_ON_HERMES = [
   ),
 ].map(restriction => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
+const ITERATOR_HELPER_SYNTAX = {
+  selector:
+    'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+  message: 'Hermes has no iterator helpers; call Array.from first.',
+};
+const RAW_CONTROL_SYNTAX = {
+  selector:
+    'ImportDeclaration[source.value="react-native"][importKind="value"] > ImportSpecifier[importKind="value"][imported.name=/^(Text|TextInput|Pressable|Touchable.+|Button|Switch|ActivityIndicator|RefreshControl)$/]',
+  message: 'Use the themed control from components/primitives.',
+};
+const COLOR_LITERAL_SYNTAX = {
+  selector: 'Literal[value=/^(#[0-9a-f]{3,8}|(rgb|hsl)a?[(].*|white|black)$/i]',
+  message: 'Use a theme color from design-tokens/tokens.json.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/*.generated.ts', '**/.expo', '.cache', 'server', 'test-results']),
   expoConfig,
@@ -96,13 +111,18 @@ module.exports = defineConfig([
         ...MISSING_ON_HERMES,
         { property: 'localeCompare', message: 'Hermes builds a collator for each call.' },
       ],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER_SYNTAX],
+    },
+  },
+  {
+    files: ['mobile/src/{screens,components,navigation}/**'],
+    ignores: ['mobile/src/components/primitives/**', '**/*.test.*'],
+    rules: {
       'no-restricted-syntax': [
         'error',
-        {
-          selector:
-            'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
-          message: 'Hermes has no iterator helpers; call Array.from first.',
-        },
+        ITERATOR_HELPER_SYNTAX,
+        RAW_CONTROL_SYNTAX,
+        COLOR_LITERAL_SYNTAX,
       ],
     },
   },
