@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { CatalogSection } from '../domain/catalog/paint';
+
 export type PaintListSource =
   { kind: 'stash' | 'toBuy' | 'favorites' } | { kind: 'list'; listId: string };
 
@@ -29,10 +31,11 @@ export type TabRootParamList = {
 
 /** Screens that open within the current stack, so the tab bar stays when it is visible. */
 export type BrowseParamList = {
-  Brand: { brandId: string };
+  Brand: { brandId: string; section: CatalogSection };
+  CustomPaints: undefined;
   PaintType: { typeId: string };
   Standard: { standard: string };
-  Search: { isStashFirst: boolean };
+  Search: { isStashFirst: boolean; query?: string };
   PaintList: { source: PaintListSource };
   Model: { modelId: string };
 };

@@ -7,13 +7,32 @@ import type {
   ScreenProps,
   TabRootParamList,
 } from './routes';
+import { BrandScreen } from '../screens/catalog/BrandScreen';
+import { CatalogScreen } from '../screens/catalog/CatalogScreen';
+import { CustomPaintsScreen } from '../screens/catalog/CustomPaintsScreen';
+import { PaintTypeScreen } from '../screens/catalog/PaintTypeScreen';
+import { StandardScreen } from '../screens/catalog/StandardScreen';
+import { CustomPaintEditorScreen } from '../screens/customPaint/CustomPaintEditorScreen';
+import { PaintDetailScreen } from '../screens/paintDetail/PaintDetailScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 
 type ScreenComponents<Names extends keyof AppParamList> = {
   [Name in Names]?: ComponentType<ScreenProps<Name>>;
 };
 
-export const TAB_ROOT_SCREENS: ScreenComponents<keyof TabRootParamList> = {};
+export const TAB_ROOT_SCREENS: ScreenComponents<keyof TabRootParamList> = {
+  Catalog: CatalogScreen,
+};
 
-export const BROWSE_SCREENS: ScreenComponents<keyof BrowseParamList> = {};
+export const BROWSE_SCREENS: ScreenComponents<keyof BrowseParamList> = {
+  Brand: BrandScreen,
+  CustomPaints: CustomPaintsScreen,
+  PaintType: PaintTypeScreen,
+  Search: SearchScreen,
+  Standard: StandardScreen,
+};
 
-export const FULL_SCREENS: ScreenComponents<keyof FullScreenParamList> = {};
+export const FULL_SCREENS: ScreenComponents<keyof FullScreenParamList> = {
+  CustomPaintEditor: CustomPaintEditorScreen,
+  PaintDetail: PaintDetailScreen,
+};

@@ -1,5 +1,6 @@
 import { createAttachmentStore, type AttachmentStore } from './attachmentStore';
 import { createBackupStore, type BackupStore } from './backupStore';
+import { createCatalogViewStore, type CatalogViewStore } from './catalogViewStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createInventoryStore, type InventoryStore } from './inventoryStore';
 import { createSyncStore, type SyncStore } from './syncStore';
@@ -11,6 +12,7 @@ export interface AccountStores {
   sync: SyncStore;
   backups: BackupStore;
   attachments: AttachmentStore;
+  catalogView: CatalogViewStore;
 }
 
 export function createAccountStores(services: Services, accountId: string): AccountStores {
@@ -21,5 +23,6 @@ export function createAccountStores(services: Services, accountId: string): Acco
     sync: createSyncStore(accountServices.sync),
     backups: createBackupStore(accountServices.backups),
     attachments: createAttachmentStore(accountServices.attachments),
+    catalogView: createCatalogViewStore(services.adapters.keyValueStore, accountId),
   };
 }

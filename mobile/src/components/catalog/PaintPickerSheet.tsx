@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PaintPickerRow } from './PaintPickerRow';
 import { SearchIntro } from './SearchIntro';
+import { SheetSearchBar } from './SheetSearchBar';
 import { CATALOG_SOURCE_ID, usePickerSources } from './usePickerSources';
 import type { Paint } from '../../domain/catalog/paint';
 import { useFilteredPaints } from '../../hooks/useFilteredPaints';
@@ -18,7 +19,6 @@ import {
   Divider,
   EmptyState,
   ListSheet,
-  SearchBar,
   SkeletonRows,
 } from '../primitives';
 
@@ -33,28 +33,6 @@ interface PaintPickerProps {
 }
 
 const SNAP_POINTS = ['100%'];
-
-interface PickerSearchBarProps {
-  initialQuery: string;
-  onChange: (query: string) => void;
-}
-
-/** Holds its own text, because props reach a sheet one render late and the cursor would jump. */
-function PickerSearchBar({ initialQuery, onChange }: PickerSearchBarProps): ReactNode {
-  const { t } = useTranslation();
-  const [text, setText] = useState(initialQuery);
-  return (
-    <SearchBar
-      placeholder={t('catalog.searchPlaceholder')}
-      value={text}
-      onChangeText={newText => {
-        setText(newText);
-        onChange(newText);
-      }}
-      style={styles.searchBar}
-    />
-  );
-}
 
 function PaintPicker({
   title,
@@ -104,7 +82,12 @@ function PaintPicker({
 
   const header = (
     <>
-      <PickerSearchBar initialQuery={query} onChange={setQuery} />
+      <SheetSearchBar
+        placeholder={t('catalog.searchPlaceholder')}
+        style={styles.searchBar}
+        initialQuery={query}
+        onChange={setQuery}
+      />
       <ChipRow>
         <ChoiceChips options={sources} value={source.value} onChange={setSourceId} />
       </ChipRow>

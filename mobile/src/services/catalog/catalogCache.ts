@@ -9,13 +9,13 @@ import type { SearchIndex } from '../../domain/search/searchIndex';
 
 export interface CachedCatalog {
   /** The server's catalogUpdatedAt, which the next refresh sends as updatedSince. */
-  updatedAt: string | null;
+  updatedAt: string;
   data: CatalogData;
 }
 
 interface CachedSearchIndex {
   /** The updatedAt of the catalog that was indexed. */
-  updatedAt: string | null;
+  updatedAt: string;
   index: SearchIndex;
 }
 

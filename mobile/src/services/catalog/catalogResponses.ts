@@ -1,29 +1,19 @@
-import type {
-  CatalogMetadata,
-  ColorStandard,
-  PaintRemoval,
-} from '../../domain/catalog/catalogData';
-import type { Brand, PaintType } from '../../domain/catalog/paint';
+import type { CatalogMetadata } from '../../domain/catalog/catalogData';
 import type { PaintRecord } from '../../domain/catalog/paintTable';
+import type { components } from '../api/schema.generated';
 
-type PaintResponse = Omit<PaintRecord, 'name'> & { name: Record<string, string> };
+type Schemas = components['schemas'];
 
-export interface PaintPageResponse {
-  items: PaintResponse[];
-  removals: PaintRemoval[];
-  nextCursor: string | null;
-  totalCount: number;
-  catalogUpdatedAt: string | null;
-}
+export type PaintPageResponse = Schemas['PaintPage'];
 
 export interface MetadataResponses {
-  brands: Brand[];
-  types: PaintType[];
-  standards: { notice: string; items: ColorStandard[] };
-  attributes: { key: string; labels: Record<string, string> }[];
+  brands: Schemas['Brand'][];
+  types: Schemas['PaintType'][];
+  standards: Schemas['StandardList'];
+  attributes: Schemas['Attribute'][];
 }
 
-export function convertPaintResponse(paint: PaintResponse): PaintRecord {
+export function convertPaintResponse(paint: Schemas['Paint']): PaintRecord {
   // A pot carries one name in every country, and the server files it under English.
   return { ...paint, name: paint.name.en ?? '' };
 }

@@ -49,7 +49,7 @@ export function createCatalogService({ apiClient, fileStore }: Dependencies): Ca
 
   async function loadSearchIndex(
     catalog: Catalog,
-    updatedAt: string | null,
+    updatedAt: string,
     signal: AbortSignal,
   ): Promise<void> {
     // Lets the first screen render before the index is parsed.

@@ -1,0 +1,92 @@
+import Check from 'lucide-react-native/icons/check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { InventoryEdit } from '../../domain/inventory/applyEdit';
+import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import type { PaintSelection } from '../../hooks/usePaintSelection';
+import { AddToListSheet } from '../paint/AddToListSheet';
+import { ActionBar, ActionSheet, Button, IconButton, type SheetAction } from '../primitives';
+
+interface BulkActionBarProps {
+  selection: PaintSelection;
+  /** Shown in a menu after "Add to a list". */
+  extraActions?: readonly SheetAction[];
+}
+
+/** Applies one edit, with one Undo, to the selected paints. Renders nothing outside selection mode. */
+export function BulkActionBar({ selection, extraActions = [] }: BulkActionBarProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatchEdit = useDispatchEdit();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'lists' | null>(null);
+  if (selection.selectedIds === null) return null;
+
+  const paintIds = Array.from(selection.selectedIds);
+  const count = paintIds.length;
+  const closeSheet = (): void => setOpenSheet(null);
+  const listAction = {
+    label: t('catalog.detail.addToList'),
+    icon: ListPlus,
+    onPress: () => setOpenSheet('lists'),
+  };
+  const menuAction = {
+    label: t('common.more'),
+    icon: Ellipsis,
+    onPress: () => setOpenSheet('menu'),
+  };
+
+  async function submitEdit(edit: InventoryEdit, undoMessage: string): Promise<void> {
+    if (await dispatchEdit(edit, { undoMessage })) selection.endSelection();
+  }
+
+  return (
+    <>
+      <ActionBar isRow>
+        <IconButton
+          {...(extraActions.length > 0 ? menuAction : listAction)}
+          isDisabled={count === 0}
+        />
+        <Button
+          label={t('catalog.selection.markToBuy')}
+          icon={ShoppingCart}
+          variant="secondary"
+          flex={1}
+          isDisabled={count === 0}
+          onPress={() =>
+            submitEdit(
+              { type: 'setPaintsToBuy', paintIds, toBuy: true },
+              t('catalog.selection.markedToBuy', { count }),
+            )
+          }
+        />
+        <Button
+          label={t('catalog.selection.markOwned')}
+          icon={Check}
+          flex={1}
+          isDisabled={count === 0}
+          onPress={() =>
+            submitEdit(
+              { type: 'setPaintsOwned', paintIds, owned: true },
+              t('catalog.selection.markedOwned', { count }),
+            )
+          }
+        />
+      </ActionBar>
+      <ActionSheet
+        isVisible={openSheet === 'menu'}
+        title={t('common.paintCount', { count })}
+        actions={[listAction, ...extraActions]}
+        onClose={closeSheet}
+      />
+      <AddToListSheet
+        isVisible={openSheet === 'lists'}
+        paintIds={paintIds}
+        onClose={closeSheet}
+        onDone={selection.endSelection}
+      />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PaintBrowser } from './PaintBrowser';
+import { EmptyState, IconButton } from '../../components/primitives';
+import { useOpenCustomPaintEditor } from '../../hooks/useOpenCustomPaintEditor';
+import { useCustomPaints } from '../../hooks/usePaints';
+
+export function CustomPaintsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const paints = useCustomPaints();
+  const openCustomPaintEditor = useOpenCustomPaintEditor();
+  const addAction = { label: t('catalog.search.addCustomPaint'), onPress: openCustomPaintEditor };
+  return (
+    <PaintBrowser
+      title={t('catalog.customPaint.listTitle')}
+      paints={paints}
+      searchPlaceholder={t('catalog.customPaint.searchPlaceholder')}
+      headerAction={<IconButton icon={Plus} {...addAction} />}
+      emptyState={
+        <EmptyState
+          title={t('catalog.customPaint.emptyTitle')}
+          message={t('catalog.customPaint.emptyMessage')}
+          action={addAction}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,141 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import List from 'lucide-react-native/icons/list';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePaintFilterChips } from './usePaintFilterChips';
+import { BulkActionBar } from '../../components/catalog/BulkActionBar';
+import { SelectionHeader } from '../../components/catalog/SelectionHeader';
+import { PaintList } from '../../components/paint/PaintList';
+import {
+  ActionSheet,
+  EmptyState,
+  Header,
+  IconButton,
+  Screen,
+  SearchBar,
+  type SheetAction,
+} from '../../components/primitives';
+import { useFilteredPaints } from '../../hooks/useFilteredPaints';
+import { usePaintSelection } from '../../hooks/usePaintSelection';
+import { useCatalogView } from '../../store/catalogViewStore';
+
+interface PaintBrowserProps extends Pick<
+  ComponentProps<typeof PaintList>,
+  'paints' | 'RowComponent' | 'ListHeaderComponent' | 'ListFooterComponent'
+> {
+  title: string;
+  searchPlaceholder: string;
+  headerAction?: ReactNode;
+  menuActions?: readonly (SheetAction | false)[];
+  /** Shown when paints itself is empty. */
+  emptyState?: ReactElement;
+}
+
+/** A screen of paints with search, filter chips, a list and a grid layout, and bulk actions. */
+export function PaintBrowser({
+  title,
+  searchPlaceholder,
+  headerAction,
+  menuActions = [],
+  emptyState,
+  paints,
+  ...listProps
+}: PaintBrowserProps): ReactNode {
+  const { t } = useTranslation();
+  const selection = usePaintSelection();
+  const [{ layout }, updateView] = useCatalogView();
+  const [query, setQuery] = useState('');
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const { chips, filteredPaints, resetFilter } = usePaintFilterChips(paints);
+  const visiblePaints = useFilteredPaints(filteredPaints, query);
+  const isGrid = layout === 'grid';
+
+  function showAllPaints(): void {
+    setQuery('');
+    resetFilter();
+  }
+
+  const controls = paints.length > 0 && (
+    <>
+      <SearchBar
+        placeholder={searchPlaceholder}
+        value={query}
+        onChangeText={setQuery}
+        trailing={
+          <IconButton
+            icon={isGrid ? List : LayoutGrid}
+            variant="muted"
+            label={t(isGrid ? 'catalog.browser.showList' : 'catalog.browser.showGrid')}
+            onPress={() => updateView({ layout: isGrid ? 'list' : 'grid' })}
+          />
+        }
+      />
+      {chips}
+    </>
+  );
+  const noMatchState = (
+    <EmptyState
+      title={t('catalog.browser.noMatch')}
+      message={t('catalog.browser.noMatchHint')}
+      secondaryAction={{ label: t('catalog.browser.showAll'), onPress: showAllPaints }}
+    />
+  );
+
+  return (
+    <Screen>
+      {selection.selectedIds ? (
+        <SelectionHeader selection={selection} paints={visiblePaints}>
+          {controls}
+        </SelectionHeader>
+      ) : (
+        <Header
+          title={title}
+          actions={
+            <>
+              {headerAction}
+              {paints.length > 0 && (
+                <IconButton
+                  icon={Ellipsis}
+                  label={t('common.more')}
+                  onPress={() => setIsMenuVisible(true)}
+                />
+              )}
+            </>
+          }
+        >
+          {controls}
+        </Header>
+      )}
+      <PaintList
+        {...listProps}
+        paints={visiblePaints}
+        layout={layout}
+        selection={selection}
+        ListEmptyComponent={paints.length > 0 ? noMatchState : emptyState}
+      />
+      <BulkActionBar selection={selection} />
+      <ActionSheet
+        isVisible={isMenuVisible}
+        title={title}
+        actions={[
+          {
+            label: t('catalog.browser.select'),
+            icon: CircleCheck,
+            onPress: () => selection.selectPaints([]),
+          },
+          {
+            label: t('catalog.browser.selectAll'),
+            icon: CheckCheck,
+            onPress: () => selection.selectPaints(visiblePaints.map(paint => paint.id)),
+          },
+          ...menuActions,
+        ]}
+        onClose={() => setIsMenuVisible(false)}
+      />
+    </Screen>
+  );
+}

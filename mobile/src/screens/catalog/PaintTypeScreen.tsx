@@ -1,0 +1,54 @@
+import Radar from 'lucide-react-native/icons/radar';
+import Star from 'lucide-react-native/icons/star';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PaintBrowser } from './PaintBrowser';
+import { NotInCatalog } from '../../components/catalog/NotInCatalog';
+import { IconButton } from '../../components/primitives';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import type { ScreenProps } from '../../navigation/routes';
+import { useInventoryStore } from '../../store/inventoryStore';
+import { useAdapters } from '../../store/storeContext';
+
+export function PaintTypeScreen({ navigation, route }: ScreenProps<'PaintType'>): ReactNode {
+  const { t } = useTranslation();
+  const { typeId } = route.params;
+  const { haptics } = useAdapters();
+  const catalog = useCatalog();
+  const dispatchEdit = useDispatchEdit();
+  const isFavorite = useInventoryStore(state => state.inventory.favoriteTypeIds.includes(typeId));
+  const paints = useMemo(() => catalog.getPaintsOfType(typeId), [catalog, typeId]);
+  const type = catalog.getType(typeId);
+  if (!type) return <NotInCatalog />;
+
+  function toggleFavorite(): void {
+    haptics.playLightImpact();
+    void dispatchEdit({ type: 'setTypeFavorite', typeId, favorite: !isFavorite });
+  }
+
+  return (
+    <PaintBrowser
+      title={type.name}
+      paints={paints}
+      searchPlaceholder={t('catalog.type.searchPlaceholder')}
+      headerAction={
+        <IconButton
+          icon={Star}
+          label={t('catalog.type.favorite')}
+          isChecked={isFavorite}
+          isFilled={isFavorite}
+          onPress={toggleFavorite}
+        />
+      }
+      menuActions={[
+        {
+          label: t('catalog.browser.colorMap'),
+          icon: Radar,
+          onPress: () => navigation.push('ColorMap', { source: { kind: 'type', typeId } }),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { useRefreshCatalog } from './useRefreshCatalog';
+import { PaletteThumbnail } from '../../components/paint/PaletteStrip';
+import { Swatch } from '../../components/paint/Swatch';
+import {
+  CardSegment,
+  EmptyState,
+  ListRow,
+  RefreshControl,
+  Text,
+  useContentStyle,
+} from '../../components/primitives';
+import type { ColorStandard } from '../../domain/catalog/catalogData';
+import { filterStandards } from '../../domain/catalog/filterStandards';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useAppNavigation } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens.generated';
+
+const StandardRow = memo(function StandardRow({ code, hex }: ColorStandard): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const paints = useCatalog().getPaintsWithStandard(code);
+  return (
+    <ListRow
+      label={code}
+      description={t('common.paintCount', { count: paints.length })}
+      leading={hex === null ? <PaletteThumbnail paints={paints} /> : <Swatch paint={{ hex }} />}
+      onPress={() => navigation.navigate('Standard', { standard: code })}
+    />
+  );
+});
+
+export function StandardList({ query }: { query: string }): ReactNode {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const contentStyle = useContentStyle();
+  const refreshCatalog = useRefreshCatalog();
+  const deferredQuery = useDeferredValue(query);
+  const standards = useMemo(
+    () => filterStandards(catalog.standards, deferredQuery),
+    [catalog, deferredQuery],
+  );
+  return (
+    <FlatList
+      data={standards}
+      keyExtractor={standard => standard.code}
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === standards.length - 1}>
+          <StandardRow {...item} />
+        </CardSegment>
+      )}
+      windowSize={7}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentStyle}
+      refreshControl={<RefreshControl onRefresh={refreshCatalog} />}
+      ListHeaderComponent={
+        <Text variant="caption" color="tertiaryText" style={styles.notice}>
+          {catalog.standardsNotice}
+        </Text>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          title={t('catalog.standards.noMatch')}
+          message={t('catalog.standards.noMatchHint')}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
+});

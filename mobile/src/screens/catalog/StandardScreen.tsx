@@ -1,0 +1,54 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { PaintBrowser } from './PaintBrowser';
+import { PaintRowWithType } from '../../components/catalog/PaintRowWithType';
+import { Swatch } from '../../components/paint/Swatch';
+import { EmptyState, Text } from '../../components/primitives';
+import { useCatalog } from '../../hooks/useCatalog';
+import type { ScreenProps } from '../../navigation/routes';
+import { radii, spacing } from '../../theme/tokens.generated';
+
+export function StandardScreen({ navigation, route }: ScreenProps<'Standard'>): ReactNode {
+  const { t } = useTranslation();
+  const { standard } = route.params;
+  const catalog = useCatalog();
+  const paints = useMemo(() => catalog.getPaintsWithStandard(standard), [catalog, standard]);
+  const hex = catalog.standards.find(({ code }) => code === standard)?.hex ?? null;
+  const mixAction = {
+    label: t('catalog.standards.mix'),
+    icon: FlaskConical,
+    onPress: () => navigation.push('Mix', { target: { kind: 'standard', standard } }),
+  };
+  return (
+    <PaintBrowser
+      title={standard}
+      paints={paints}
+      searchPlaceholder={t('catalog.standards.searchPlaceholder')}
+      menuActions={[hex !== null && mixAction]}
+      RowComponent={PaintRowWithType}
+      ListHeaderComponent={
+        hex === null ? null : <Swatch paint={{ hex }} radius={radii.card} style={styles.swatch} />
+      }
+      ListFooterComponent={
+        <Text variant="caption" color="tertiaryText" style={styles.notice}>
+          {catalog.standardsNotice}
+        </Text>
+      }
+      emptyState={
+        <EmptyState
+          title={t('catalog.standards.noPaints')}
+          message={t('catalog.standards.noPaintsHint')}
+          action={hex === null ? undefined : mixAction}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  swatch: { width: 'auto', height: 88, margin: spacing.lg, marginBottom: spacing.sm },
+  notice: { padding: spacing.lg },
+});

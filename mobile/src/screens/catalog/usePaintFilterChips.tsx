@@ -1,0 +1,51 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipRow, ChoiceChips } from '../../components/primitives';
+import type { Paint } from '../../domain/catalog/paint';
+import { useAttributeLabel } from '../../hooks/useAttributeLabel';
+import { useAccountStores } from '../../store/storeContext';
+
+type FilterName = 'all' | 'owned' | 'notOwned' | 'metallic';
+
+interface PaintFilterChips {
+  chips: ReactNode;
+  filteredPaints: readonly Paint[];
+  resetFilter: () => void;
+}
+
+const FILTERS: Record<FilterName, (paint: Paint, isOwned: boolean) => boolean> = {
+  all: () => true,
+  owned: (_, isOwned) => isOwned,
+  notOwned: (_, isOwned) => !isOwned,
+  metallic: paint => paint.appearanceCategory === 'metallic',
+};
+
+export function usePaintFilterChips(paints: readonly Paint[]): PaintFilterChips {
+  const { t } = useTranslation();
+  const getAttributeLabel = useAttributeLabel();
+  const inventoryStore = useAccountStores().inventory;
+  const [filter, setFilter] = useState({ name: 'all' as FilterName, ownedIds: new Set<string>() });
+  const filteredPaints = useMemo(
+    () => paints.filter(paint => FILTERS[filter.name](paint, filter.ownedIds.has(paint.id))),
+    [paints, filter],
+  );
+
+  // The stash is read when a chip is chosen, so that a toggled row does not vanish under the thumb.
+  function chooseFilter(name: FilterName): void {
+    setFilter({ name, ownedIds: new Set(inventoryStore.getState().inventory.stashPaintIds) });
+  }
+
+  const options = [
+    { value: 'all', label: t('catalog.filter.all') },
+    { value: 'owned', label: t('catalog.filter.owned') },
+    { value: 'notOwned', label: t('catalog.filter.notOwned') },
+    { value: 'metallic', label: getAttributeLabel('effect.metallic') },
+  ] as const;
+  const chips = (
+    <ChipRow>
+      <ChoiceChips options={options} value={filter.name} onChange={chooseFilter} />
+    </ChipRow>
+  );
+  return { chips, filteredPaints, resetFilter: () => chooseFilter('all') };
+}

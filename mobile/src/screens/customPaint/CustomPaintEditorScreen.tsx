@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ColorField, DestinationField, TextFields } from './CustomPaintFields';
+import { DeleteCustomPaintRow } from './DeleteCustomPaintRow';
+import { useCustomPaintForm, type CustomPaintValues } from './useCustomPaintForm';
+import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
+import { ActionBar, Button, Card, FormContent, Header, Screen } from '../../components/primitives';
+import type { InventoryEdit } from '../../domain/inventory/applyEdit';
+import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import type { ScreenProps } from '../../navigation/routes';
+import { useInventoryStore } from '../../store/inventoryStore';
+import { useAdapters } from '../../store/storeContext';
+
+function createSaveEdits(
+  id: string,
+  { destination, code, ...fields }: CustomPaintValues,
+): InventoryEdit[] {
+  const edits: InventoryEdit[] = [
+    { type: 'saveCustomPaints', paints: [{ ...fields, id, code: code || null }] },
+  ];
+  if (destination === 'stash') edits.push({ type: 'setPaintsOwned', paintIds: [id], owned: true });
+  if (destination === 'toBuy') edits.push({ type: 'setPaintsToBuy', paintIds: [id], toBuy: true });
+  return edits;
+}
+
+export function CustomPaintEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'CustomPaintEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { device } = useAdapters();
+  const dispatchEdit = useDispatchEdit();
+  const isNew = route.params.paintId === undefined;
+  const [paintId] = useState(() => route.params.paintId ?? device.createUuid());
+  const [isFinished, setIsFinished] = useState(false);
+  const customPaint = useInventoryStore(state => state.inventory.customPaints[paintId]);
+  const { control, formState, handleSubmit } = useCustomPaintForm(
+    customPaint,
+    route.params.query ?? '',
+  );
+
+  async function savePaint(values: CustomPaintValues): Promise<void> {
+    setIsFinished(await dispatchEdit(createSaveEdits(paintId, values)));
+  }
+
+  function leaveEditor(): void {
+    if (isNew) navigation.replace('PaintDetail', { paintId });
+    // A deleted paint's detail screen, which opened this editor, closes with it.
+    else navigation.pop(customPaint ? 1 : 2);
+  }
+
+  return (
+    <Screen>
+      <Header
+        leading="close"
+        title={t(isNew ? 'catalog.customPaint.newTitle' : 'catalog.customPaint.editTitle')}
+      />
+      <FormContent>
+        <Card>
+          <TextFields control={control} />
+          {isNew && <DestinationField control={control} />}
+        </Card>
+        <ColorField control={control} />
+        {!isNew && customPaint && (
+          <DeleteCustomPaintRow customPaint={customPaint} onDeleted={() => setIsFinished(true)} />
+        )}
+      </FormContent>
+      <ActionBar>
+        <Button
+          label={t('common.save')}
+          isBusy={formState.isSubmitting}
+          onPress={handleSubmit(savePaint)}
+        />
+      </ActionBar>
+      <UnsavedChangesGuard
+        hasChanges={formState.isDirty}
+        isSaved={isFinished}
+        onLeaveAfterSave={leaveEditor}
+      />
+    </Screen>
+  );
+}

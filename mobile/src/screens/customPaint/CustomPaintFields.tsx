@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DESTINATIONS, type CustomPaintValues } from './useCustomPaintForm';
+import { ColorPicker } from '../../components/catalog/ColorPicker';
+import {
+  ChipRow,
+  ChoiceChips,
+  FormTextField,
+  RowGroup,
+  SwitchRow,
+  Text,
+} from '../../components/primitives';
+import { colorsByScheme, spacing } from '../../theme/tokens.generated';
+
+interface FieldProps {
+  control: Control<CustomPaintValues>;
+}
+
+const MAX_TEXT_LENGTH = 100;
+const INITIAL_HEX = colorsByScheme.light.illustrationGreen;
+
+export function TextFields({ control }: FieldProps): ReactNode {
+  const { t } = useTranslation();
+  const fieldProps = { control, maxLength: MAX_TEXT_LENGTH, autoCorrect: false };
+  return (
+    <>
+      <FormTextField
+        {...fieldProps}
+        name="brandName"
+        label={t('catalog.customPaint.brand')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        {...fieldProps}
+        name="code"
+        label={t('catalog.customPaint.code')}
+        autoCapitalize="characters"
+      />
+      <FormTextField
+        {...fieldProps}
+        name="name"
+        label={t('catalog.customPaint.name')}
+        autoCapitalize="words"
+      />
+    </>
+  );
+}
+
+export function DestinationField({ control }: FieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'destination' });
+  const options = DESTINATIONS.map(value => ({
+    value,
+    label: t(`catalog.customPaint.destinations.${value}`),
+  }));
+  return (
+    <View>
+      <Text variant="label" color="secondaryText">
+        {t('catalog.customPaint.addTo')}
+      </Text>
+      <ChipRow isWrapping>
+        <ChoiceChips options={options} value={field.value} onChange={field.onChange} />
+      </ChipRow>
+    </View>
+  );
+}
+
+export function ColorField({ control }: FieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'hex' });
+  return (
+    <RowGroup>
+      <SwitchRow
+        label={t('catalog.customPaint.hasColor')}
+        description={t('catalog.customPaint.hasColorHint')}
+        value={field.value !== null}
+        onChange={hasColor => field.onChange(hasColor ? INITIAL_HEX : null)}
+      />
+      {field.value !== null && (
+        <View style={styles.picker}>
+          <ColorPicker initialHex={field.value} onChange={field.onChange} />
+        </View>
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ picker: { padding: spacing.lg } });

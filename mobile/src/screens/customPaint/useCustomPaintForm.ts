@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { draftCustomPaint } from '../../domain/catalog/draftCustomPaint';
+import type { CustomPaint } from '../../domain/inventory/customPaint';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useCustomPaints } from '../../hooks/usePaints';
+
+export const DESTINATIONS = ['stash', 'toBuy', 'none'] as const;
+
+export interface CustomPaintValues {
+  brandName: string;
+  code: string;
+  name: string;
+  hex: string | null;
+  destination: (typeof DESTINATIONS)[number];
+}
+
+/** The form starts from customPaint, or else from the query that found no paint. */
+export function useCustomPaintForm(
+  customPaint: CustomPaint | undefined,
+  query: string,
+): UseFormReturn<CustomPaintValues> {
+  const { t } = useTranslation();
+  const { brands } = useCatalog();
+  const customPaints = useCustomPaints();
+  const [defaultValues] = useState((): CustomPaintValues => {
+    if (customPaint) return { ...customPaint, code: customPaint.code ?? '', destination: 'none' };
+    const brandNames = [...customPaints.map(paint => paint.brand), ...brands].map(
+      brand => brand.name,
+    );
+    return { ...draftCustomPaint(query, brandNames), hex: null, destination: 'stash' };
+  });
+  const schema = z.object({
+    brandName: z.string().trim().min(1, t('catalog.customPaint.brandRequired')),
+    code: z.string().trim(),
+    name: z.string().trim().min(1, t('catalog.customPaint.nameRequired')),
+    hex: z.string().nullable(),
+    destination: z.enum(DESTINATIONS),
+  });
+  return useForm<CustomPaintValues>({ defaultValues, resolver: zodResolver(schema) });
+}

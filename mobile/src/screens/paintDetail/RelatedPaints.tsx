@@ -1,0 +1,77 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PaintRowWithType } from '../../components/catalog/PaintRowWithType';
+import { PaintRow } from '../../components/paint/PaintRow';
+import { joinMetadata } from '../../components/paint/PaintRowLayout';
+import { InlineMessage, RowGroup, Section } from '../../components/primitives';
+import type { Paint } from '../../domain/catalog/paint';
+import { getPaintState } from '../../domain/inventory/paintState';
+import { useCatalog } from '../../hooks/useCatalog';
+import { usePaint } from '../../hooks/usePaints';
+import { useInventoryStore } from '../../store/inventoryStore';
+
+function useOtherVariants(paint: Paint): Paint[] {
+  return useCatalog()
+    .getVariants(paint)
+    .filter(variant => variant.id !== paint.id);
+}
+
+/** Returns a function that names what sets a variant apart from paint. */
+function useDescribeVariant(paint: Paint): (variant: Paint) => string {
+  const { t } = useTranslation();
+  return ({ volumeMl, brand, type }) =>
+    joinMetadata([
+      volumeMl !== null && t('catalog.detail.volume', { volumeMl }),
+      brand.id !== paint.brand.id && brand.name,
+      type?.name,
+    ]);
+}
+
+export function OwnedVariantNotice({ paint }: { paint: Paint }): ReactNode {
+  const { t } = useTranslation();
+  const variants = useOtherVariants(paint);
+  const describeVariant = useDescribeVariant(paint);
+  const ownedVariant = useInventoryStore(({ inventory }) =>
+    variants.find(variant => getPaintState(inventory, variant.id).owned),
+  );
+  if (!ownedVariant) return null;
+  return (
+    <InlineMessage
+      tone="success"
+      icon={Check}
+      title={t('catalog.detail.variantOwned')}
+      message={describeVariant(ownedVariant)}
+    />
+  );
+}
+
+export function VariantSection({ paint }: { paint: Paint }): ReactNode {
+  const { t } = useTranslation();
+  const variants = useOtherVariants(paint);
+  const describeVariant = useDescribeVariant(paint);
+  if (variants.length === 0) return null;
+  return (
+    <Section title={t('catalog.detail.variants')}>
+      <RowGroup>
+        {variants.map(variant => (
+          <PaintRow key={variant.id} paint={variant} metadata={describeVariant(variant)} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function ReplacementSection({ paint }: { paint: Paint }): ReactNode {
+  const { t } = useTranslation();
+  const replacement = usePaint(paint.replacementId);
+  if (!replacement) return null;
+  return (
+    <Section title={t('catalog.detail.replacement')}>
+      <RowGroup>
+        <PaintRowWithType paint={replacement} />
+      </RowGroup>
+    </Section>
+  );
+}
