@@ -14,6 +14,7 @@ export function createFakeBilling(): jest.Mocked<Billing> {
     purchase: jest.fn().mockResolvedValue({ status: 'purchased', receipt: RECEIPT }),
     restore: jest.fn().mockResolvedValue(null),
     currentReceipt: jest.fn().mockResolvedValue(null),
+    onPurchaseUpdate: jest.fn().mockReturnValue(jest.fn()),
     finishPurchases: jest.fn().mockResolvedValue(undefined),
   };
 }

@@ -1,3 +1,5 @@
+import type { Unsubscribe } from './Lifecycle';
+
 export interface Product {
   id: string;
   period: 'month' | 'year';
@@ -25,4 +27,6 @@ export interface Billing {
   currentReceipt(): Promise<Receipt | null>;
   /** Tells the store that the server has accepted the delivered purchases. */
   finishPurchases(): Promise<void>;
+  /** listener runs after a renewal or the approval of a pending purchase. */
+  onPurchaseUpdate(listener: () => void): Unsubscribe;
 }

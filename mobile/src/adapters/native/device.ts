@@ -1,0 +1,22 @@
+import { compact } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+
+import { version } from '../../../package.json';
+import type { Device } from '../Device';
+
+export const nativeDevice: Device = {
+  platform: Platform.OS === 'ios' ? 'ios' : 'android',
+  appVersion: version,
+  getLocale() {
+    const locales = getLocales();
+    return {
+      languageCodes: compact(locales.map(locale => locale.languageCode)),
+      regionCode: locales[0].regionCode,
+      decimalSeparator: locales[0].decimalSeparator ?? '.',
+    };
+  },
+  createUuid: randomUUID,
+  getTimeMs: Date.now,
+};

@@ -1,0 +1,38 @@
+import { GoogleSignin, GoogleSigninButton } from '@react-native-google-signin/google-signin';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { IdentityProvider, SignInButtonProps } from '../IdentityProvider';
+import { GOOGLE_DRIVE_SCOPE } from './googleDrive';
+
+function GoogleSignInButton({ colorScheme, onPress }: SignInButtonProps): ReactNode {
+  return (
+    <GoogleSigninButton
+      size={GoogleSigninButton.Size.Wide}
+      color={colorScheme}
+      style={styles.button}
+      onPress={onPress}
+    />
+  );
+}
+
+/** webClientId becomes the audience of the identity token. */
+export function createGoogleIdentityProvider(webClientId: string | undefined): IdentityProvider {
+  GoogleSignin.configure({ webClientId, scopes: [GOOGLE_DRIVE_SCOPE] });
+  return {
+    SignInButton: GoogleSignInButton,
+    async signIn() {
+      await GoogleSignin.hasPlayServices();
+      const response = await GoogleSignin.signIn();
+      if (response.type !== 'success') return null;
+      const { idToken } = response.data;
+      if (idToken === null) throw new Error(`no idToken returned for webClientId ${webClientId}`);
+      return { identityToken: idToken, authorizationCode: null };
+    },
+    async signOut() {
+      await GoogleSignin.signOut();
+    },
+  };
+}
+
+const styles = StyleSheet.create({ button: { width: '100%', height: 56 } });

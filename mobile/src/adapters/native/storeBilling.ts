@@ -1,0 +1,53 @@
+import { StoreBilling } from '../../../modules/store-billing';
+import type { Billing, Product, Receipt } from '../Billing';
+import type { DevicePlatform } from '../Device';
+
+/** The same identifiers in App Store Connect and the Play Console, in display order. */
+const SUBSCRIPTIONS: Omit<Product, 'displayPrice'>[] = [
+  { id: 'tinlet.yearly', period: 'year' },
+  { id: 'tinlet.monthly', period: 'month' },
+];
+
+const STORES = {
+  ios: { store: 'apple', manageSubscriptionUrl: 'https://apps.apple.com/account/subscriptions' },
+  android: {
+    store: 'google',
+    manageSubscriptionUrl: 'https://play.google.com/store/account/subscriptions',
+  },
+} as const;
+
+export function createStoreBilling(platform: DevicePlatform): Billing {
+  const { store, manageSubscriptionUrl } = STORES[platform];
+
+  async function getCurrentReceipt(): Promise<Receipt | null> {
+    const token = await StoreBilling.getCurrentToken();
+    return token === null ? null : { store, token };
+  }
+
+  return {
+    manageSubscriptionUrl,
+    async getProducts() {
+      const priceById = await StoreBilling.getPrices(SUBSCRIPTIONS.map(({ id }) => id));
+      return SUBSCRIPTIONS.flatMap(subscription => {
+        const displayPrice = priceById[subscription.id];
+        return displayPrice === undefined ? [] : [{ ...subscription, displayPrice }];
+      });
+    },
+    async purchase(productId, accountId) {
+      const status = await StoreBilling.purchase(productId, accountId);
+      if (status !== 'purchased') return { status };
+      const receipt = await getCurrentReceipt();
+      return receipt === null ? { status: 'pending' } : { status, receipt };
+    },
+    async restore() {
+      await StoreBilling.syncPurchases();
+      return getCurrentReceipt();
+    },
+    currentReceipt: getCurrentReceipt,
+    finishPurchases: () => StoreBilling.finishPurchases(),
+    onPurchaseUpdate(listener) {
+      const subscription = StoreBilling.addListener('onPurchaseUpdate', listener);
+      return () => subscription.remove();
+    },
+  };
+}
