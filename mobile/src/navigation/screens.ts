@@ -15,12 +15,17 @@ import { StandardScreen } from '../screens/catalog/StandardScreen';
 import { CustomPaintEditorScreen } from '../screens/customPaint/CustomPaintEditorScreen';
 import { PaintDetailScreen } from '../screens/paintDetail/PaintDetailScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { AccountScreen } from '../screens/settings/AccountScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { PaywallScreen } from '../screens/subscription/PaywallScreen';
 
 type ScreenComponents<Names extends keyof AppParamList> = {
   [Name in Names]?: ComponentType<ScreenProps<Name>>;
 };
 
 export const TAB_ROOT_SCREENS: ScreenComponents<keyof TabRootParamList> = {
+  Settings: SettingsScreen,
   Catalog: CatalogScreen,
 };
 
@@ -33,6 +38,9 @@ export const BROWSE_SCREENS: ScreenComponents<keyof BrowseParamList> = {
 };
 
 export const FULL_SCREENS: ScreenComponents<keyof FullScreenParamList> = {
+  About: AboutScreen,
+  Account: AccountScreen,
+  Paywall: PaywallScreen,
   CustomPaintEditor: CustomPaintEditorScreen,
   PaintDetail: PaintDetailScreen,
 };

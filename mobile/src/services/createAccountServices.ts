@@ -1,4 +1,5 @@
 import { createEntitlementService, type EntitlementService } from './account/entitlementService';
+import { createPurchaseService, type PurchaseService } from './account/purchaseService';
 import { eraseAccountStorage } from './accountStorage';
 import { createApiClient, type ApiConnection } from './api/apiClient';
 import { createAttachmentService, type AttachmentService } from './attachments/attachmentService';
@@ -18,6 +19,7 @@ export interface AccountServices {
   connection: ApiConnection;
   entitlement: EntitlementService;
   inventory: InventoryService;
+  purchase: PurchaseService;
   sync: SyncService;
   /** Removes the account's inventory, queues and files from the device. Sign out first. */
   eraseLocalData(): Promise<void>;
@@ -58,6 +60,7 @@ export function createAccountServices(dependencies: Dependencies): AccountServic
     entitlement,
     inventory,
     sync: createSyncService({ accountId, adapters, inventory, recoveryCopies, snapshotApi }),
+    purchase: createPurchaseService({ accountId, billing: adapters.billing, entitlement }),
     eraseLocalData: () => eraseAccountStorage(adapters, accountId),
   };
 }

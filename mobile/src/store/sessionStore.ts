@@ -18,6 +18,7 @@ interface SessionState {
   loadSession: () => Promise<void>;
   signIn: () => Promise<void>;
   signOut: () => Promise<void>;
+  deleteAccount: () => Promise<void>;
   finishTrialIntro: () => void;
 }
 
@@ -54,6 +55,12 @@ export function createSessionStore(services: Services): SessionStore {
     async signOut() {
       await services.signIn.signOut();
       set({ account: null });
+    },
+    async deleteAccount() {
+      const { account, signOut } = get();
+      if (account === null || !(await services.signIn.deleteAccount(account))) return;
+      await signOut();
+      await services.getAccountServices(account.id).eraseLocalData();
     },
     finishTrialIntro: () => set({ isTrialIntroPending: false }),
   }));

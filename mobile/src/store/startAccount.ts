@@ -8,7 +8,7 @@ import { startAutomaticSync } from '../services/sync/startAutomaticSync';
 
 /** Loads the account's data and keeps it current until the returned function is called. */
 export function startAccount(services: Services, stores: Stores, accountId: string): Unsubscribe {
-  const { lifecycle } = services.adapters;
+  const { billing, lifecycle } = services.adapters;
   const { attachments, connection, entitlement, inventory, sync } =
     services.getAccountServices(accountId);
   const { refreshShops } = stores.shops.getState();
@@ -25,6 +25,8 @@ export function startAccount(services: Services, stores: Stores, accountId: stri
     lifecycle.onResume(services.catalog.refreshCatalog),
     lifecycle.onConnectivityChange(isConnected => isConnected && services.catalog.refreshCatalog()),
     lifecycle.onResume(entitlement.refreshEntitlement),
+    lifecycle.onConnectivityChange(isConnected => isConnected && entitlement.refreshEntitlement()),
+    billing.onPurchaseUpdate(entitlement.refreshEntitlement),
     lifecycle.onResume(refreshShops),
     startAutomaticSync({ inventory, lifecycle, sync }),
     startAutomaticCopying({ attachments, inventory, lifecycle, sync }),

@@ -2,7 +2,11 @@ import { z } from 'zod';
 
 export const sessionSchema = z.object({
   token: z.string(),
-  account: z.object({ id: z.string(), provider: z.string(), email: z.string().nullable() }),
+  account: z.object({
+    id: z.string(),
+    provider: z.enum(['apple', 'google']),
+    email: z.string().nullable(),
+  }),
 });
 
 export type Session = z.infer<typeof sessionSchema>;

@@ -1,12 +1,13 @@
 import { noop } from 'es-toolkit';
 
+import { createEntitlementCache } from './entitlementCache';
 import type { Adapters } from '../../adapters/Adapters';
 import type { Receipt } from '../../adapters/Billing';
 import { getEntitlementStatus, type Entitlement } from '../../domain/account/entitlement';
 import type { ApiClient } from '../api/apiClient';
 import { getApiFailure } from '../api/apiFailure';
+import type { components } from '../api/schema.generated';
 import { createEmitter, type Subscribe } from '../createEmitter';
-import { createEntitlementCache } from './entitlementCache';
 
 export interface EntitlementService {
   /** Publishes the last known entitlement without a request. */
@@ -39,7 +40,10 @@ export function createEntitlementService(dependencies: Dependencies): Entitlemen
   }
 
   async function verifyReceipt(receipt: Receipt | null): Promise<Entitlement> {
-    const { data } = await apiClient.post<Entitlement>('/entitlements/verify', { receipt });
+    const { data } = await apiClient.post<components['schemas']['Entitlement']>(
+      '/entitlements/verify',
+      { receipt },
+    );
     publishEntitlement(data);
     await cache.writeEntitlement(data);
     if (receipt !== null) await adapters.billing.finishPurchases();

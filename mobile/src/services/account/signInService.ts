@@ -3,15 +3,17 @@ import { noop } from 'es-toolkit';
 import { createEntitlementCache } from './entitlementCache';
 import type { SessionService } from './sessionService';
 import type { Adapters } from '../../adapters/Adapters';
-import type { Entitlement } from '../../domain/account/entitlement';
-import type { Account, Session } from '../../domain/account/session';
+import type { Account } from '../../domain/account/session';
 import { createAuthorizationHeaders, type ApiClient } from '../api/apiClient';
+import type { components } from '../api/schema.generated';
 
 export interface SignInService {
   /** Resolves with null when the user cancels the platform's dialog. */
   signIn(): Promise<{ account: Account; isNewAccount: boolean } | null>;
   /** Works offline. The account's data stays on the device. */
   signOut(): Promise<void>;
+  /** Deletes account on the server. Resolves with false when the user cancels Apple's dialog. */
+  deleteAccount(account: Account): Promise<boolean>;
 }
 
 interface Dependencies {
@@ -20,7 +22,7 @@ interface Dependencies {
   session: SessionService;
 }
 
-type CreatedSession = Session & { isNewAccount: boolean; entitlement: Entitlement };
+type CreatedSession = components['schemas']['CreatedSession'];
 
 export function createSignInService({ adapters, apiClient, session }: Dependencies): SignInService {
   const { identityProvider, keyValueStore } = adapters;
@@ -42,6 +44,17 @@ export function createSignInService({ adapters, apiClient, session }: Dependenci
       if (token === undefined) return;
       const headers = createAuthorizationHeaders(token);
       apiClient.delete('/sessions/current', { headers }).catch(noop);
+    },
+    async deleteAccount(account) {
+      const data: components['schemas']['AccountDeletionRequest'] = {};
+      // Apple revokes a sign-in only for an authorization code that is less than 5 minutes old.
+      if (account.provider === 'apple') {
+        const credential = await identityProvider.signIn();
+        if (credential === null) return false;
+        data.authorizationCode = credential.authorizationCode;
+      }
+      await apiClient.delete('/account', { data });
+      return true;
     },
   };
 }

@@ -10,15 +10,23 @@ import { importing } from './importing';
 import { kitInstructions } from './kitInstructions';
 import { lists } from './lists';
 import { models } from './models';
+import { onboarding } from './onboarding';
 import { paint } from './paint';
 import { requiredPaints } from './requiredPaints';
 import { scan } from './scan';
+import { settings } from './settings';
 import { shops } from './shops';
 import { stock } from './stock';
 import { storage } from './storage';
+import { subscription } from './subscription';
 import { sync } from './sync';
+import { tabs } from './tabs';
 
 export const en = {
+  tabs,
+  subscription,
+  settings,
+  onboarding,
   attachments,
   backups,
   catalog,

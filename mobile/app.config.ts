@@ -1,0 +1,71 @@
+import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
+
+import permissionPrompts from './config/permissionPrompts.json';
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.tinlet';
+const ICON_BACKGROUND_COLOR = '#09090B';
+
+/** Android's default of 6 MB is too small for a long offline edit queue. */
+const ASYNC_STORAGE_SIZE_MB = '64';
+
+const config: ExpoConfig = {
+  name: 'Tinlet',
+  slug: 'tinlet',
+  scheme: 'tinlet',
+  version,
+  platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  // Keys outside `ios` would also reach Android and fail its release lint.
+  locales: Object.fromEntries(
+    Object.entries(permissionPrompts).map(([language, ios]) => [language, { ios }]),
+  ),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true, ...permissionPrompts.en },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: ICON_BACKGROUND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    'expo-apple-authentication',
+    'expo-background-task',
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-localization', { supportedLocales: Object.keys(permissionPrompts) }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: ICON_BACKGROUND_COLOR,
+      },
+    ],
+    'react-native-cloud-storage',
+  ],
+};
+
+export default withGradleProperties(config, gradleConfig => {
+  gradleConfig.modResults.push({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: ASYNC_STORAGE_SIZE_MB,
+  });
+  return gradleConfig;
+});

@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { registerBackgroundTask } from './src/adapters/native/backgroundTask';
+import { createNativeAdapters } from './src/adapters/native/createNativeAdapters';
+import { App } from './src/App';
+import { createServices } from './src/services/createServices';
+import { runBackgroundSync } from './src/services/runBackgroundSync';
+
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+if (!serverUrl) throw new Error('EXPO_PUBLIC_SERVER_URL must be set when the app is bundled');
+
+const services = createServices(createNativeAdapters(), serverUrl);
+
+void registerBackgroundTask(() => runBackgroundSync(services));
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,49 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+
+import { OnboardingNavigator } from './OnboardingNavigator';
+import { SignedInNavigator } from './SignedInNavigator';
+import { OverlayProvider } from '../components/primitives';
+import { SessionErrorScreen } from '../screens/onboarding/SessionErrorScreen';
+import { useSessionStore } from '../store/sessionStore';
+import { useTheme } from '../theme/ThemeProvider';
+
+function useNavigationTheme(): Theme {
+  const { colors, colorScheme } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: {
+        background: colors.background,
+        border: colors.divider,
+        card: colors.surface,
+        notification: colors.accent,
+        primary: colors.primary,
+        text: colors.text,
+      },
+    }),
+    [colors, colorScheme],
+  );
+}
+
+function SessionScreens(): ReactNode {
+  const hasLoadFailed = useSessionStore(state => state.loadStatus === 'failed');
+  const isSignedIn = useSessionStore(state => state.account !== null);
+  if (hasLoadFailed) return <SessionErrorScreen />;
+  return isSignedIn ? <SignedInNavigator /> : <OnboardingNavigator />;
+}
+
+export function AppNavigator({ children }: { children: ReactNode }): ReactNode {
+  const theme = useNavigationTheme();
+  const accountId = useSessionStore(state => state.account?.id);
+  // The key unmounts an account's screens and open sheets together with its stores.
+  return (
+    <NavigationContainer key={accountId} theme={theme}>
+      <OverlayProvider>
+        <SessionScreens />
+        {children}
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}

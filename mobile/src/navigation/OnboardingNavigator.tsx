@@ -1,0 +1,22 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import type { OnboardingParamList } from './onboardingRoutes';
+import { SignInScreen } from '../screens/onboarding/SignInScreen';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { useSessionStore } from '../store/sessionStore';
+
+const Stack = createNativeStackNavigator<OnboardingParamList>();
+
+export function OnboardingNavigator(): ReactNode {
+  const hasSessionExpired = useSessionStore(state => state.signInNotice === 'expired');
+  return (
+    <Stack.Navigator
+      initialRouteName={hasSessionExpired ? 'SignIn' : 'Welcome'}
+      screenOptions={{ headerShown: false }}
+    >
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,75 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import House from 'lucide-react-native/icons/house';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plane from 'lucide-react-native/icons/plane';
+import Settings from 'lucide-react-native/icons/settings';
+import SwatchBook from 'lucide-react-native/icons/swatch-book';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, readableWidthStyle, Text, Touchable } from '../components/primitives';
+import { createThemedStyles } from '../theme/createThemedStyles';
+
+export const TABS = [
+  { rootName: 'Home', icon: House },
+  { rootName: 'Catalog', icon: SwatchBook },
+  { rootName: 'Lists', icon: ListChecks },
+  { rootName: 'Models', icon: Plane },
+  { rootName: 'Settings', icon: Settings },
+] as const;
+
+/** Five labels share the width of a phone, so they cannot follow the full text size setting. */
+const MAX_LABEL_SCALE = 1.2;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  function selectTab(tabIndex: number): void {
+    const route = state.routes[tabIndex];
+    if (route === undefined) return;
+    // The stack of an already focused tab answers tabPress by returning to its first screen.
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (tabIndex !== state.index && !event.defaultPrevented) navigation.navigate(route.name);
+  }
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={[readableWidthStyle, styles.tabs]}>
+        {TABS.map(({ rootName, icon }, tabIndex) => {
+          const isSelected = tabIndex === state.index;
+          const color = isSelected ? 'text' : 'tertiaryText';
+          return (
+            <Touchable
+              key={rootName}
+              role="tab"
+              aria-selected={isSelected}
+              style={styles.tab}
+              onPress={() => selectTab(tabIndex)}
+            >
+              <Icon icon={icon} size={23} color={color} />
+              <Text
+                variant="caption"
+                color={color}
+                weight={isSelected ? 600 : 500}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                numberOfLines={1}
+                style={styles.label}
+              >
+                {t(`tabs.${rootName}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  bar: { backgroundColor: colors.surface, borderTopColor: colors.divider, borderTopWidth: 1 },
+  tabs: { flexDirection: 'row' },
+  tab: { flexGrow: 1, minWidth: 56, alignItems: 'center', gap: 3, paddingVertical: spacing.sm },
+  label: { fontSize: 11, lineHeight: 14 },
+}));

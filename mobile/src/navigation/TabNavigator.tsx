@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { pick } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import type { TabParamList } from './routes';
+import { BROWSE_SCREENS, TAB_ROOT_SCREENS } from './screens';
+import { renderScreens, Stack } from './stack';
+import { TabBar, TABS } from './TabBar';
+import { usePaywallTriggers } from '../hooks/usePaywallTriggers';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactNode {
+  usePaywallTriggers();
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+      {TABS.map(({ rootName }) => (
+        <Tab.Screen key={rootName} name={`${rootName}Tab`}>
+          {() => (
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              {renderScreens({ ...pick(TAB_ROOT_SCREENS, [rootName]), ...BROWSE_SCREENS })}
+            </Stack.Navigator>
+          )}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}

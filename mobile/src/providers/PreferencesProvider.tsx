@@ -1,0 +1,43 @@
+import { StatusBar } from 'expo-status-bar';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { selectLanguage } from '../domain/language';
+import { i18n } from '../i18n/i18n';
+import { usePreferencesStore } from '../store/preferencesStore';
+import { useAdapters } from '../store/storeContext';
+import type { ColorScheme } from '../theme/theme';
+import { ThemeProvider } from '../theme/ThemeProvider';
+
+function usePreferredColorScheme(): ColorScheme {
+  const appearance = usePreferencesStore(state => state.appearance);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return appearance === 'system' ? systemScheme : appearance;
+}
+
+function usePreferredLanguage(): void {
+  const { device, lifecycle } = useAdapters();
+  const language = usePreferencesStore(state => state.language);
+
+  useLayoutEffect(() => {
+    function applyLanguage(): void {
+      const languageCodes = language === 'system' ? device.getLocale().languageCodes : [language];
+      const selectedLanguage = selectLanguage(languageCodes);
+      if (selectedLanguage !== i18n.language) void i18n.changeLanguage(selectedLanguage);
+    }
+    applyLanguage();
+    // Android keeps the app running while the system language changes.
+    return lifecycle.onResume(applyLanguage);
+  }, [device, lifecycle, language]);
+}
+
+export function PreferencesProvider({ children }: { children: ReactNode }): ReactNode {
+  const colorScheme = usePreferredColorScheme();
+  usePreferredLanguage();
+  return (
+    <ThemeProvider colorScheme={colorScheme}>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,41 @@
+import { noop } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LegalLinks } from '../../components/account/LegalLinks';
+import { Button, InlineMessage } from '../../components/primitives';
+import { useSessionStore } from '../../store/sessionStore';
+import { useAdapters } from '../../store/storeContext';
+import { useTheme } from '../../theme/ThemeProvider';
+
+const TONE_BY_NOTICE = {
+  cancelled: 'neutral',
+  expired: 'accent',
+  offline: 'warning',
+  failed: 'error',
+} as const;
+
+export function SignInControls(): ReactNode {
+  const { t } = useTranslation();
+  const { colorScheme } = useTheme();
+  const { SignInButton } = useAdapters().identityProvider;
+  const notice = useSessionStore(state => state.signInNotice);
+  const isSigningIn = useSessionStore(state => state.isSigningIn);
+  const signIn = useSessionStore(state => state.signIn);
+  return (
+    <>
+      {notice !== null && (
+        <InlineMessage
+          tone={TONE_BY_NOTICE[notice]}
+          message={t(`onboarding.signIn.notices.${notice}`)}
+        />
+      )}
+      {isSigningIn ? (
+        <Button label={t('onboarding.signIn.busy')} size="large" isBusy onPress={noop} />
+      ) : (
+        <SignInButton colorScheme={colorScheme} onPress={signIn} />
+      )}
+      <LegalLinks />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PaintLidRow } from './PaintLidRow';
+import { StepList } from './StepList';
+import { IntroLayout } from '../../components/account/IntroLayout';
+import { Button } from '../../components/primitives';
+import { useEntitlementSummary } from '../../hooks/useEntitlementSummary';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSessionStore } from '../../store/sessionStore';
+
+export function TrialIntroScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const entitlement = useEntitlementSummary();
+  const finishTrialIntro = useSessionStore(state => state.finishTrialIntro);
+  if (entitlement === null) return null;
+
+  return (
+    <IntroLayout
+      illustration={<PaintLidRow />}
+      title={t('onboarding.trial.title', { dayCount: entitlement.trialDaysLeft })}
+      footer={
+        <Button label={t('onboarding.trial.start')} size="large" onPress={finishTrialIntro} />
+      }
+    >
+      <StepList
+        steps={[
+          { title: t('onboarding.trial.todayTitle'), message: t('onboarding.trial.todayMessage') },
+          { title: formatDate(entitlement.trialEndsAt), message: t('onboarding.trial.endMessage') },
+          { title: t('onboarding.trial.afterTitle'), message: t('onboarding.trial.afterMessage') },
+        ]}
+      />
+    </IntroLayout>
+  );
+}

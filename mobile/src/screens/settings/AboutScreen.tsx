@@ -1,0 +1,85 @@
+import { Image } from 'expo-image';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import appIcon from '../../../assets/icon.png';
+import {
+  Header,
+  Icon,
+  ListRow,
+  Screen,
+  ScrollContent,
+  SettingsGroup,
+  Text,
+} from '../../components/primitives';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useAdapters, useStores } from '../../store/storeContext';
+import { radii, spacing } from '../../theme/tokens.generated';
+
+interface LinkRowProps {
+  label: string;
+  description?: string;
+  url: string;
+}
+
+const DATA_SOURCES = [
+  { repository: 'WarHub/warhub-catalog', descriptionKey: 'settings.about.catalogCredit' },
+  { repository: 'Arcturus5404/miniature-paints', descriptionKey: 'settings.about.baseCredit' },
+] as const;
+
+function LinkRow({ url, ...rowProps }: LinkRowProps): ReactNode {
+  const openUrl = useOpenUrl();
+  const trailing = <Icon icon={ArrowUpRight} size={18} color="tertiaryText" />;
+  return <ListRow {...rowProps} role="link" trailing={trailing} onPress={() => openUrl(url)} />;
+}
+
+export function AboutScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { appVersion } = useAdapters().device;
+  const { serverUrl } = useStores();
+  const { standardsNotice } = useCatalog();
+  return (
+    <Screen>
+      <Header title={t('settings.about.title')} />
+      <ScrollContent>
+        <View style={styles.identity}>
+          <Image source={appIcon} alt={t('common.appName')} style={styles.icon} />
+          <Text variant="headline">{t('common.appName')}</Text>
+          <Text color="tertiaryText">{t('settings.about.version', { version: appVersion })}</Text>
+        </View>
+        <SettingsGroup>
+          <LinkRow label={t('settings.about.website')} url={serverUrl} />
+          <LinkRow label={t('subscription.terms')} url={`${serverUrl}/terms`} />
+          <LinkRow label={t('subscription.privacy')} url={`${serverUrl}/privacy`} />
+        </SettingsGroup>
+        <SettingsGroup
+          title={t('settings.about.creditsTitle')}
+          footer={t('settings.about.creditsFooter')}
+        >
+          {DATA_SOURCES.map(({ repository, descriptionKey }) => (
+            <LinkRow
+              key={repository}
+              label={repository}
+              description={t(descriptionKey)}
+              url={`https://github.com/${repository}`}
+            />
+          ))}
+        </SettingsGroup>
+        <SettingsGroup title={t('settings.about.standardsTitle')}>
+          <Text variant="metadata" color="secondaryText" style={styles.notice}>
+            {standardsNotice}
+          </Text>
+        </SettingsGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.lg },
+  icon: { width: 88, height: 88, marginBottom: spacing.sm, borderRadius: radii.group },
+  notice: { padding: spacing.lg },
+});

@@ -1,0 +1,45 @@
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useTransition, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog, InlineMessage, showToast } from '../../components/primitives';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useSessionStore } from '../../store/sessionStore';
+import { useAdapters } from '../../store/storeContext';
+
+export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { billing } = useAdapters();
+  const openUrl = useOpenUrl();
+  const deleteAccount = useSessionStore(state => state.deleteAccount);
+  const [isDeleting, startDeletion] = useTransition();
+
+  function confirmDeletion(): void {
+    startDeletion(() =>
+      deleteAccount().catch(() => showToast(t('settings.account.deleteFailed'), { isError: true })),
+    );
+  }
+
+  return (
+    <ConfirmDialog
+      isVisible
+      icon={UserRoundX}
+      title={t('settings.account.deleteTitle')}
+      message={t('settings.account.deleteMessage')}
+      confirmLabel={t('common.delete')}
+      isDestructive
+      isBusy={isDeleting}
+      onConfirm={confirmDeletion}
+      onClose={onClose}
+    >
+      <InlineMessage
+        tone="warning"
+        message={t('settings.account.deleteSubscriptionNote')}
+        action={{
+          label: t('settings.subscription.manage'),
+          onPress: () => openUrl(billing.manageSubscriptionUrl),
+        }}
+      />
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,58 @@
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import Cloud from 'lucide-react-native/icons/cloud';
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
+import Download from 'lucide-react-native/icons/download';
+import Info from 'lucide-react-native/icons/info';
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DisplaySettings } from './DisplaySettings';
+import { SubscriptionCard } from './SubscriptionCard';
+import {
+  ListRow,
+  Screen,
+  ScrollContent,
+  SettingsGroup,
+  TabHeader,
+} from '../../components/primitives';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settings'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <TabHeader title={t('settings.title')} />
+      <ScrollContent>
+        <SubscriptionCard />
+        <SettingsGroup title={t('settings.groups.collection')}>
+          <ListRow icon={Cloud} label={t('settings.storage')} onPress={() => navigate('Storage')} />
+          <ListRow
+            icon={DatabaseBackup}
+            label={t('settings.backups')}
+            onPress={() => navigate('Backups')}
+          />
+          <ListRow
+            icon={Download}
+            label={t('settings.import')}
+            onPress={() => navigate('Import', {})}
+          />
+          <ListRow icon={Upload} label={t('settings.export')} onPress={() => navigate('Export')} />
+        </SettingsGroup>
+        <DisplaySettings />
+        <SettingsGroup title={t('settings.groups.general')}>
+          <ListRow
+            icon={CircleUserRound}
+            label={t('settings.account.title')}
+            onPress={() => navigate('Account')}
+          />
+          <ListRow
+            icon={Info}
+            label={t('settings.about.title')}
+            onPress={() => navigate('About')}
+          />
+        </SettingsGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, IconTile, ListRow, SettingsGroup } from '../../components/primitives';
+import { useEntitlementSummary } from '../../hooks/useEntitlementSummary';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAdapters } from '../../store/storeContext';
+
+const TILE_BY_STATUS = {
+  trial: { icon: Hourglass, tone: 'accent' },
+  active: { icon: BadgeCheck, tone: 'success' },
+  expired: { icon: LockKeyhole, tone: 'warning' },
+} as const;
+
+function SubscriptionButton({ isSubscribed }: { isSubscribed: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { billing } = useAdapters();
+  const openUrl = useOpenUrl();
+  return isSubscribed ? (
+    <Button
+      label={t('settings.subscription.manage')}
+      variant="secondary"
+      size="small"
+      onPress={() => openUrl(billing.manageSubscriptionUrl)}
+    />
+  ) : (
+    <Button
+      label={t('settings.subscription.subscribe')}
+      size="small"
+      onPress={() => navigation.navigate('Paywall')}
+    />
+  );
+}
+
+export function SubscriptionCard(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const entitlement = useEntitlementSummary();
+  if (entitlement === null) return null;
+  const { status, trialDaysLeft, expiresAt } = entitlement;
+
+  function getDescription(): string {
+    if (status === 'trial') return t('settings.subscription.daysLeft', { count: trialDaysLeft });
+    if (status === 'expired' || expiresAt === null) return t('settings.subscription.readOnly');
+    return t('settings.subscription.paidUntil', { date: formatDate(expiresAt) });
+  }
+
+  return (
+    <SettingsGroup>
+      <ListRow
+        leading={<IconTile {...TILE_BY_STATUS[status]} isRound />}
+        label={t(`settings.subscription.${status}`)}
+        description={getDescription()}
+        trailing={<SubscriptionButton isSubscribed={status === 'active'} />}
+      />
+    </SettingsGroup>
+  );
+}

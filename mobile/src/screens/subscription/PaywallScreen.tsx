@@ -1,0 +1,56 @@
+import Cloud from 'lucide-react-native/icons/cloud';
+import Plane from 'lucide-react-native/icons/plane';
+import SwatchBook from 'lucide-react-native/icons/swatch-book';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProductOptions } from './ProductOptions';
+import { PurchaseControls } from './PurchaseControls';
+import { BenefitList } from '../../components/account/BenefitList';
+import { IntroLayout } from '../../components/account/IntroLayout';
+import { ProgressBar, showToast, Text } from '../../components/primitives';
+import { TRIAL_LENGTH_DAYS } from '../../domain/account/entitlement';
+import { useEntitlementSummary } from '../../hooks/useEntitlementSummary';
+import type { ScreenProps } from '../../navigation/routes';
+import { usePurchaseStore } from '../../store/purchaseStore';
+
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
+  const { t } = useTranslation();
+  const { status = 'expired', trialDaysLeft = 0 } = useEntitlementSummary() ?? {};
+  const firstProductId = usePurchaseStore(state => state.products?.[0]?.id);
+  const loadProducts = usePurchaseStore(state => state.loadProducts);
+  const [chosenProductId, setChosenProductId] = useState<string>();
+  const productId = chosenProductId ?? firstProductId;
+
+  useEffect(() => void loadProducts(), [loadProducts]);
+
+  useEffect(() => {
+    if (status !== 'active') return;
+    showToast(t('subscription.thanks'));
+    navigation.goBack();
+  }, [navigation, status, t]);
+
+  return (
+    <IntroLayout
+      leading="close"
+      title={t(`subscription.${status}Title`, { count: trialDaysLeft })}
+      footer={<PurchaseControls productId={productId} />}
+    >
+      <ProgressBar
+        label={t('subscription.trialProgress')}
+        fraction={1 - trialDaysLeft / TRIAL_LENGTH_DAYS}
+      />
+      <BenefitList
+        benefits={[
+          { icon: SwatchBook, label: t('subscription.benefits.stash') },
+          { icon: Plane, label: t('subscription.benefits.builds') },
+          { icon: Cloud, label: t('subscription.benefits.copy') },
+        ]}
+      />
+      <ProductOptions selectedId={productId} onSelect={setChosenProductId} />
+      <Text variant="metadata" color="tertiaryText">
+        {t('subscription.readOnlyNote')}
+      </Text>
+    </IntroLayout>
+  );
+}
