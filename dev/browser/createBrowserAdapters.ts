@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { noop } from 'es-toolkit';
+
+import { browserFileAdapters } from './files/browserFileAdapters';
+import { getDevControls } from '../controls/devControlsStore';
+import type { PlatformAdapters } from '../createDevServices';
+import { createBrowserDevice } from './device';
+import { browserFileStore } from './fileStore';
+import { browserLifecycle } from './lifecycle';
+import { browserSharing } from './sharing';
+
+export function createBrowserAdapters(): PlatformAdapters {
+  return {
+    ...browserFileAdapters,
+    device: createBrowserDevice(getDevControls().platform),
+    fileStore: browserFileStore,
+    haptics: { playLightImpact: noop },
+    keyValueStore: AsyncStorage,
+    lifecycle: browserLifecycle,
+    links: {
+      openUrl: async url => void open(url, '_blank', 'noopener'),
+      openAppSettings: async () => alert('A phone opens its Settings app here.'),
+    },
+    secretStore: AsyncStorage,
+    sharing: browserSharing,
+    sockets: { openSocket: url => new WebSocket(url) },
+  };
+}

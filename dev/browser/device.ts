@@ -1,0 +1,19 @@
+import { version } from '@tinlet/mobile/package.json';
+import type { Device, DevicePlatform } from '@tinlet/mobile/src/adapters/Device';
+
+export function createBrowserDevice(platform: DevicePlatform): Device {
+  return {
+    platform,
+    appVersion: version,
+    getLocale() {
+      const locale = new Intl.Locale(new Intl.NumberFormat().resolvedOptions().locale);
+      return {
+        languageCodes: [locale.language],
+        regionCode: locale.region ?? null,
+        decimalSeparator: (0.5).toLocaleString(locale).charAt(1),
+      };
+    },
+    createUuid: () => crypto.randomUUID(),
+    getTimeMs: Date.now,
+  };
+}

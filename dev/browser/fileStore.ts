@@ -1,0 +1,22 @@
+import type { FileStore } from '@tinlet/mobile/src/adapters/FileStore';
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+
+const store = createStore('tinlet-files', 'files');
+
+async function listPaths(directoryPath: string): Promise<string[]> {
+  const paths = await keys<string>(store);
+  return paths.filter(path => path.startsWith(`${directoryPath}/`));
+}
+
+export const browserFileStore: FileStore = {
+  readText: async path => (await get<string>(path, store)) ?? null,
+  writeText: (path, text) => set(path, text, store),
+  remove: path => del(path, store),
+  removeDirectory: async path => delMany(await listPaths(path), store),
+  async listFileNames(directoryPath) {
+    const paths = await listPaths(directoryPath);
+    return paths
+      .map(path => path.slice(directoryPath.length + 1))
+      .filter(fileName => !fileName.includes('/'));
+  },
+};

@@ -1,0 +1,38 @@
+import type { DevicePlatform } from '@tinlet/mobile/src/adapters/Device';
+
+/** The settings of the stand-ins. The dev panel and the end-to-end tests change them. */
+export interface DevControls {
+  apiPort: number;
+  /** Appended to the subject of each test login, so that parallel tests get separate accounts. */
+  accountSuffix: string;
+  isPanelHidden: boolean;
+  /** The platform that the browser preview reports. */
+  platform: DevicePlatform;
+  /** `device` keeps the real region; null reports none. */
+  regionCode: string | null;
+  clockOffsetMs: number;
+  network: 'online' | 'slow' | 'offline';
+  isDriveAvailable: boolean;
+  isMediaAccessDenied: boolean;
+  isUploadBlocked: boolean;
+  purchaseOutcome: 'purchased' | 'pending' | 'refused' | 'unavailable';
+  /** The subscription that the stand-in store holds. */
+  receiptToken: string | null;
+}
+
+export const DEV_CONTROLS_KEY = 'devControls';
+
+export const DEFAULT_DEV_CONTROLS: DevControls = {
+  apiPort: 8000,
+  accountSuffix: '',
+  isPanelHidden: false,
+  platform: 'ios',
+  regionCode: 'device',
+  clockOffsetMs: 0,
+  network: 'online',
+  isDriveAvailable: true,
+  isMediaAccessDenied: false,
+  isUploadBlocked: false,
+  purchaseOutcome: 'purchased',
+  receiptToken: null,
+};

@@ -1,0 +1,52 @@
+import type { Adapters } from '@tinlet/mobile/src/adapters/Adapters';
+import { createServices, type Services } from '@tinlet/mobile/src/services/createServices';
+import { runBackgroundSync } from '@tinlet/mobile/src/services/runBackgroundSync';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { devControlsStore, getDevControls } from './controls/devControlsStore';
+import { createDevIdentityProvider } from './signIn/devIdentityProvider';
+import { devBilling } from './standIns/devBilling';
+import { createDevDevice } from './standIns/devDevice';
+import { createDevFileAdapters } from './standIns/devFileAdapters';
+import { createDevLifecycle } from './standIns/devLifecycle';
+import { installNetworkControl } from './standIns/devNetwork';
+
+/** The adapters that differ between a phone and the browser preview. */
+export type PlatformAdapters = Omit<Adapters, 'billing' | 'cloudDrive' | 'identityProvider'>;
+
+// Native modules throw when a browser evaluates them, so each side is imported on demand.
+async function loadPlatformAdapters(): Promise<PlatformAdapters> {
+  return Platform.OS === 'web'
+    ? (await import('./browser/createBrowserAdapters')).createBrowserAdapters()
+    : (
+        await import('@tinlet/mobile/src/adapters/native/createNativeAdapters')
+      ).createNativeAdapters();
+}
+
+/** The dev API runs on the machine that serves the bundle. */
+function getServerUrl(): string {
+  const metroHost = Platform.OS === 'web' ? location.host : Constants.expoConfig?.hostUri;
+  return `http://${new URL(`http://${metroHost}`).hostname}:${getDevControls().apiPort}`;
+}
+
+export async function createDevServices(): Promise<Services> {
+  await devControlsStore.persist.rehydrate();
+  installNetworkControl();
+  const serverUrl = getServerUrl();
+  const platformAdapters = await loadPlatformAdapters();
+  const adapters: Adapters = {
+    ...platformAdapters,
+    ...createDevFileAdapters(platformAdapters, getDevControls),
+    billing: devBilling,
+    device: createDevDevice(platformAdapters.device),
+    identityProvider: createDevIdentityProvider(serverUrl),
+    lifecycle: createDevLifecycle(platformAdapters.lifecycle),
+  };
+  const services = createServices(adapters, serverUrl);
+  if (Platform.OS !== 'web') {
+    const backgroundTask = await import('@tinlet/mobile/src/adapters/native/backgroundTask');
+    void backgroundTask.registerBackgroundTask(() => runBackgroundSync(services));
+  }
+  return services;
+}

@@ -1,0 +1,23 @@
+import { applyEdits } from '@tinlet/mobile/src/domain/inventory/applyEdit';
+import { EMPTY_SNAPSHOT } from '@tinlet/mobile/src/domain/inventory/snapshot';
+import type { ApiClient } from '@tinlet/mobile/src/services/api/apiClient';
+import { HttpStatusCode } from 'axios';
+
+import { PAINT_EDITS } from './paintEdits';
+
+// The edits name sample paints. The real catalog serves those ids as renames, which the app follows.
+const DEMO_EDITS = [...PAINT_EDITS];
+
+/** Stores the demo collection on the server, unless the account already has a snapshot. */
+export async function seedDemoAccount(apiClient: ApiClient): Promise<void> {
+  const inventory = applyEdits(EMPTY_SNAPSHOT.inventory, DEMO_EDITS, new Date().toISOString());
+  await apiClient.put(
+    '/snapshot',
+    { content: JSON.stringify({ ...EMPTY_SNAPSHOT, inventory }), referencedHashes: [] },
+    {
+      headers: { 'If-None-Match': '*' },
+      validateStatus: status =>
+        status === HttpStatusCode.NoContent || status === HttpStatusCode.PreconditionFailed,
+    },
+  );
+}

@@ -1,0 +1,40 @@
+import type {
+  IdentityProvider,
+  SignInButtonProps,
+} from '@tinlet/mobile/src/adapters/IdentityProvider';
+import { Button } from '@tinlet/mobile/src/components/primitives';
+import { createApiClient } from '@tinlet/mobile/src/services/api/apiClient';
+import { asyncNoop, noop } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import { requestTestLogin } from './accountChoiceStore';
+import { fetchIdentityToken } from './fetchIdentityToken';
+import { getDevControls } from '../controls/devControlsStore';
+import { seedDemoAccount } from '../demo/seedDemoAccount';
+
+function TestSignInButton({ onPress }: SignInButtonProps): ReactNode {
+  return <Button label="Sign in with a test account" size="large" onPress={onPress} />;
+}
+
+export function createDevIdentityProvider(serverUrl: string): IdentityProvider {
+  return {
+    SignInButton: TestSignInButton,
+    async signIn() {
+      const login = await requestTestLogin();
+      if (login === null) return null;
+      const subject = login + getDevControls().accountSuffix;
+      const identityToken = await fetchIdentityToken(serverUrl, subject);
+      if (login === 'demo') {
+        await seedDemoAccount(
+          createApiClient({
+            baseUrl: serverUrl,
+            getToken: () => identityToken,
+            reportUnauthorized: noop,
+          }),
+        );
+      }
+      return { identityToken, authorizationCode: null };
+    },
+    signOut: asyncNoop,
+  };
+}
