@@ -1,0 +1,114 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, type Page } from '@playwright/test';
+
+import { API_PORT, API_URL } from './environment';
+import { DEV_CONTROLS_KEY, type DevControls } from '../../dev/controls/devControls';
+
+type TestLogin = 'fresh' | 'demo';
+
+const LOGIN_LABELS = { fresh: 'Fresh account', demo: 'Demo account' };
+
+/** One device that runs the app. */
+export class TinletApp {
+  private login: TestLogin = 'fresh';
+  private isServerReachable = true;
+
+  constructor(
+    readonly page: Page,
+    private readonly accountSuffix: string,
+  ) {}
+
+  /** Starts the app on a device that holds no data. */
+  async launch(controls: Partial<DevControls> = {}) {
+    const { accountSuffix } = this;
+    const state = { apiPort: API_PORT, accountSuffix, isPanelHidden: true, ...controls };
+    await this.page.addInitScript(
+      ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
+      [DEV_CONTROLS_KEY, JSON.stringify({ state, version: 0 })],
+    );
+    await this.page.routeWebSocket(/\/live$/, socket =>
+      this.isServerReachable ? socket.connectToServer() : socket.close(),
+    );
+    await this.page.goto('/');
+  }
+
+  /** Launches the app, signs in and waits for Home. */
+  async launchSignedIn(login: TestLogin = 'fresh', controls: Partial<DevControls> = {}) {
+    await this.launch(controls);
+    await this.getButton('Get started').click();
+    await this.signIn(login);
+  }
+
+  async chooseLogin(login: TestLogin) {
+    this.login = login;
+    await this.getButton('Sign in with a test account').click();
+    await this.getButton(new RegExp(LOGIN_LABELS[login])).click();
+  }
+
+  /** Continues from the sign-in screen to Home. */
+  async signIn(login: TestLogin) {
+    await this.chooseLogin(login);
+    const trialButton = this.getButton('Start using Tinlet');
+    await expect(trialButton.or(this.getTab('Home'))).toBeVisible({ timeout: 60_000 });
+    if (await trialButton.isVisible()) await trialButton.click();
+    await expect(this.getTab('Home')).toBeVisible({ timeout: 60_000 });
+  }
+
+  async restart() {
+    await this.page.reload();
+  }
+
+  // Screens below the top of a stack stay mounted, so each locator keeps visible matches only.
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true }).filter({ visible: true });
+  }
+
+  getTab(name: string) {
+    return this.page.getByRole('tab', { name, exact: true }).filter({ visible: true });
+  }
+
+  getText(text: string | RegExp) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  getField(label: string | RegExp) {
+    return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
+  }
+
+  async setDevControls(controls: Partial<DevControls>) {
+    await this.page.evaluate(changes => globalThis.setDevControls(changes), controls);
+  }
+
+  async setServerReachable(isReachable: boolean) {
+    this.isServerReachable = isReachable;
+    if (isReachable) await this.page.unroute(`${API_URL}/**`);
+    else await this.page.route(`${API_URL}/**`, route => route.abort('connectionrefused'));
+  }
+
+  /** Changes the entitlement of the signed-in account on the server. */
+  async setEntitlement(data: { status: 'trial' | 'active' | 'expired'; trialDaysLeft?: number }) {
+    const { request } = this.page;
+    const tokenResponse = await request.post(`${API_URL}/dev/identity-tokens`, {
+      data: { subject: this.login + this.accountSuffix },
+    });
+    const { identityToken } = await tokenResponse.json();
+    const headers = { Authorization: `Bearer ${identityToken}` };
+    await request.put(`${API_URL}/dev/entitlement`, { data, headers, failOnStatusCode: true });
+  }
+
+  /** Returns the text that startSharing hands to the share sheet. */
+  async captureSharedText(startSharing: () => Promise<void>) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), startSharing()]);
+    return readFile(await download.path(), 'utf8');
+  }
+
+  /** Writes screenshots/<name>.light.png and screenshots/<name>.dark.png. */
+  async saveScreenshots(name: string) {
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await this.page.emulateMedia({ colorScheme });
+      await this.page.waitForTimeout(300);
+      await this.page.screenshot({ path: `screenshots/${name}.${colorScheme}.png` });
+    }
+  }
+}
