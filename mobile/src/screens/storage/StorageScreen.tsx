@@ -13,6 +13,7 @@ import {
   Header,
   IconTile,
   ListRow,
+  RefreshControl,
   RowGroup,
   Screen,
   SectionHeader,
@@ -21,7 +22,7 @@ import {
 } from '../../components/primitives';
 import { SyncNotice } from '../../components/sync/SyncNotice';
 import { getAttachmentUploads } from '../../domain/attachments/upload';
-import { useSyncRefresh } from '../../hooks/useSyncRefresh';
+import { useSyncStore } from '../../store/syncStore';
 import { useAttachmentStore } from '../../store/attachmentStore';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { spacing } from '../../theme/tokens.generated';
@@ -30,7 +31,7 @@ export function StorageScreen(): ReactNode {
   const { t } = useTranslation();
   const drive = useDriveName();
   const contentStyle = useContentStyle();
-  const refreshProps = useSyncRefresh();
+  const syncInventory = useSyncStore(state => state.syncInventory);
   const inventory = useInventoryStore(state => state.inventory);
   const uploads = useAttachmentStore(state => state.uploads);
   const sections = [
@@ -52,7 +53,7 @@ export function StorageScreen(): ReactNode {
     <Screen>
       <Header title={t('storage.title')} />
       <SectionList
-        {...refreshProps}
+        refreshControl={<RefreshControl onRefresh={syncInventory} />}
         sections={sections}
         keyExtractor={item => item.attachment.id}
         stickySectionHeadersEnabled={false}

@@ -1,0 +1,87 @@
+import { AxiosError } from 'axios';
+
+import { createFakeSyncServer } from '../../../test/createFakeSyncServer';
+import { buildOwnEdit, createTestDevice } from '../../../test/createTestDevice';
+
+const NETWORK_ERROR = new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+
+function createDevices() {
+  const server = createFakeSyncServer();
+  return { server, phone: createTestDevice(server), tablet: createTestDevice(server) };
+}
+
+describe('syncInventory', () => {
+  it('gives a new device the whole inventory', async () => {
+    const { phone, tablet } = createDevices();
+    await phone.dispatchAndSync(buildOwnEdit('red'));
+
+    await tablet.syncInventory();
+
+    expect(tablet.getInventory()).toEqual(phone.getInventory());
+  });
+
+  it('uploads nothing from an empty device', async () => {
+    const { server, phone } = createDevices();
+
+    await phone.syncInventory();
+
+    expect(server.content).toBeNull();
+  });
+
+  it('keeps edits queued while offline', async () => {
+    const { phone } = createDevices();
+    jest.spyOn(phone.snapshotApi, 'fetchSnapshot').mockRejectedValue(NETWORK_ERROR);
+
+    await phone.dispatchAndSync(buildOwnEdit('red'));
+
+    expect(phone.sync.getState().syncProblem).toBe('offline');
+    expect(phone.inventory.getState().unsyncedEditCount).toBe(1);
+  });
+
+  it('starts again when another device writes between GET and PUT', async () => {
+    const { server, phone, tablet } = createDevices();
+    jest.spyOn(phone.snapshotApi, 'putSnapshot').mockImplementationOnce(async (etag, upload) => {
+      await tablet.dispatchAndSync(buildOwnEdit('blue'));
+      return server.snapshotApi.putSnapshot(etag, upload);
+    });
+
+    await phone.dispatchAndSync(buildOwnEdit('red'));
+
+    expect(phone.getInventory().stashPaintIds).toEqual(['blue', 'red']);
+  });
+
+  it('does not apply an edit again after its response was lost', async () => {
+    const { server, phone, tablet } = createDevices();
+    jest.spyOn(phone.snapshotApi, 'putSnapshot').mockImplementationOnce(async (etag, upload) => {
+      await server.snapshotApi.putSnapshot(etag, upload);
+      throw NETWORK_ERROR;
+    });
+    await phone.dispatchAndSync(buildOwnEdit('red'));
+    await tablet.dispatchAndSync({ type: 'setPaintsOwned', paintIds: ['red'], owned: false });
+
+    await phone.syncInventory();
+
+    expect(phone.getInventory().stashPaintIds).toEqual([]);
+  });
+
+  it('keeps an edit queued when a full disk prevents storing the new snapshot', async () => {
+    const { phone } = createDevices();
+    jest.spyOn(phone.adapters.fileStore, 'writeText').mockRejectedValueOnce(new Error('ENOSPC'));
+    await phone.dispatchAndSync(buildOwnEdit('red'));
+
+    const nextLaunch = await phone.relaunchApp();
+
+    expect(nextLaunch.getInventory().stashPaintIds).toEqual(['red']);
+  });
+
+  it("uploads the device's snapshot again when the server has none", async () => {
+    const { server, phone, tablet } = createDevices();
+    await phone.dispatchAndSync(buildOwnEdit('red'));
+    server.content = null;
+
+    await phone.syncInventory();
+    await tablet.syncInventory();
+
+    expect(tablet.getInventory().stashPaintIds).toEqual(['red']);
+  });
+});

@@ -1,0 +1,75 @@
+import { createFakeAdapters } from './createFakeAdapters';
+import { createFakeFileAdapters } from './createFakeFileAdapters';
+import type { FakeSyncServer } from './createFakeSyncServer';
+import type { InventoryEdit } from '../src/domain/inventory/applyEdit';
+import { createAttachmentService } from '../src/services/attachments/attachmentService';
+import { createInventoryService } from '../src/services/inventory/inventoryService';
+import { createRecoveryCopies } from '../src/services/inventory/recoveryCopies';
+import { createSyncService } from '../src/services/sync/syncService';
+
+export type TestDevice = ReturnType<typeof createTestDevice>;
+
+export const CREATE_MODEL: InventoryEdit = { type: 'createModels', models: [{ id: 'spitfire', name: 'Spitfire' }] };
+
+export function buildOwnEdit(...paintIds: string[]): InventoryEdit {
+  return { type: 'setPaintsOwned', paintIds, owned: true };
+}
+
+export function createDeviceAdapters(server: FakeSyncServer) {
+  return { ...createFakeAdapters(), ...createFakeFileAdapters(server.driveFiles) };
+}
+
+function createFakeFileApi(server: FakeSyncServer, { blobStore }: ReturnType<typeof createDeviceAdapters>) {
+  return {
+    async uploadFile(contentHash: string, sourceUri: string) {
+      server.files.set(contentHash, blobStore.files.get(sourceUri));
+      return 'stored';
+    },
+    async downloadFile(contentHash: string) {
+      if (!server.files.has(contentHash) || server.deletedHashes.has(contentHash)) throw new Error('HTTP 404');
+      return blobStore.createTemporaryFile(server.files.get(contentHash));
+    },
+    deleteFile: async (contentHash: string) => void server.deletedHashes.add(contentHash),
+  };
+}
+
+/** One launch of the inventory, sync and attachment services. Nothing runs automatically. */
+export function createTestDevice(
+  server: FakeSyncServer,
+  { adapters = createDeviceAdapters(server), accountId = 'account', hasEditAccess = true } = {},
+) {
+  const snapshotApi = { ...server.snapshotApi };
+  const fileApi = createFakeFileApi(server, adapters);
+  const recoveryCopies = createRecoveryCopies(adapters, accountId);
+  const dependencies = { accountId, adapters, fileApi, recoveryCopies, snapshotApi };
+  const inventory = createInventoryService({ ...dependencies, requireEditAccess: () => hasEditAccess });
+  const sync = createSyncService({ ...dependencies, inventory });
+  const attachments = createAttachmentService({ ...dependencies, inventory });
+
+  return {
+    ...dependencies,
+    attachments,
+    inventory,
+    sync,
+    syncInventory: sync.syncInventory,
+    getInventory: () => inventory.getState().inventory,
+    dispatchEdit: (...edits: InventoryEdit[]) => inventory.dispatchEdit(edits),
+    async dispatchAndSync(...edits: InventoryEdit[]) {
+      await inventory.dispatchEdit(edits);
+      await sync.syncInventory();
+    },
+    /** Imports a file and attaches it to the model of CREATE_MODEL. */
+    async attachFile({ id = 'plan', fileName = 'plan.pdf', content = 'plan content' } = {}) {
+      const { file } = await attachments.importFile({ uri: adapters.blobStore.createTemporaryFile(content), fileName });
+      const attachment = { ...file, id, modelId: 'spitfire', diaryEntryId: null };
+      await inventory.dispatchEdit([CREATE_MODEL, { type: 'saveAttachments', attachments: [attachment] }]);
+      return attachment;
+    },
+    /** Starts the services again on the same storage. */
+    async relaunchApp() {
+      const device = createTestDevice(server, { adapters, accountId });
+      await device.inventory.loadInventory();
+      return device;
+    },
+  };
+}
