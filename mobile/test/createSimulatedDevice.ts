@@ -15,13 +15,21 @@ let uuidCount = 0;
  * One launch whose writes and requests each wait for completeOperation. Abandoning the launch
  * simulates a termination at that point.
  */
-export function createSimulatedDevice(server: FakeSyncServer, disk = { entries: new Map<string, string>(), files: new Map<string, string>() }) {
+export function createSimulatedDevice(
+  server: FakeSyncServer,
+  disk = { entries: new Map<string, string>(), files: new Map<string, string>() },
+) {
   const waitingOperations: ((outcome: Outcome) => void)[] = [];
   let isPaused = true;
 
-  function pauseOperations(functions: Record<string, AsyncFunction>, { canLoseResult = false } = {}) {
+  function pauseOperations(
+    functions: Record<string, AsyncFunction>,
+    { canLoseResult = false } = {},
+  ) {
     return mapValues(functions, operation => async (...parameters: unknown[]) => {
-      const outcome = isPaused ? await new Promise<Outcome>(resolve => waitingOperations.push(resolve)) : 'succeed';
+      const outcome = isPaused
+        ? await new Promise<Outcome>(resolve => waitingOperations.push(resolve))
+        : 'succeed';
       if (outcome === 'succeed') return operation(...parameters);
       if (outcome === 'failAfter' && canLoseResult) await operation(...parameters);
       throw new Error(`simulated outcome ${outcome}`);
@@ -32,7 +40,10 @@ export function createSimulatedDevice(server: FakeSyncServer, disk = { entries: 
   const fileStore = createFakeFileStore(disk.files);
   const adapters = {
     device: { createUuid: () => `uuid-${(uuidCount += 1)}`, getTimeMs: () => Date.UTC(2027, 0, 1) },
-    keyValueStore: { ...keyValueStore, ...pauseOperations(pick(keyValueStore, ['setItem', 'removeItem', 'multiRemove'])) },
+    keyValueStore: {
+      ...keyValueStore,
+      ...pauseOperations(pick(keyValueStore, ['setItem', 'removeItem', 'multiRemove'])),
+    },
     fileStore: { ...fileStore, ...pauseOperations(pick(fileStore, ['writeText', 'remove'])) },
   };
   const snapshotApi = pauseOperations(server.snapshotApi, { canLoseResult: true });

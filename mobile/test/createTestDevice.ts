@@ -9,7 +9,10 @@ import { createSyncService } from '../src/services/sync/syncService';
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
 
-export const CREATE_MODEL: InventoryEdit = { type: 'createModels', models: [{ id: 'spitfire', name: 'Spitfire' }] };
+export const CREATE_MODEL: InventoryEdit = {
+  type: 'createModels',
+  models: [{ id: 'spitfire', name: 'Spitfire' }],
+};
 
 export function buildOwnEdit(...paintIds: string[]): InventoryEdit {
   return { type: 'setPaintsOwned', paintIds, owned: true };
@@ -19,14 +22,18 @@ export function createDeviceAdapters(server: FakeSyncServer) {
   return { ...createFakeAdapters(), ...createFakeFileAdapters(server.driveFiles) };
 }
 
-function createFakeFileApi(server: FakeSyncServer, { blobStore }: ReturnType<typeof createDeviceAdapters>) {
+function createFakeFileApi(
+  server: FakeSyncServer,
+  { blobStore }: ReturnType<typeof createDeviceAdapters>,
+) {
   return {
     async uploadFile(contentHash: string, sourceUri: string) {
       server.files.set(contentHash, blobStore.files.get(sourceUri));
       return 'stored';
     },
     async downloadFile(contentHash: string) {
-      if (!server.files.has(contentHash) || server.deletedHashes.has(contentHash)) throw new Error('HTTP 404');
+      if (!server.files.has(contentHash) || server.deletedHashes.has(contentHash))
+        throw new Error('HTTP 404');
       return blobStore.createTemporaryFile(server.files.get(contentHash));
     },
     deleteFile: async (contentHash: string) => void server.deletedHashes.add(contentHash),
@@ -42,7 +49,10 @@ export function createTestDevice(
   const fileApi = createFakeFileApi(server, adapters);
   const recoveryCopies = createRecoveryCopies(adapters, accountId);
   const dependencies = { accountId, adapters, fileApi, recoveryCopies, snapshotApi };
-  const inventory = createInventoryService({ ...dependencies, requireEditAccess: () => hasEditAccess });
+  const inventory = createInventoryService({
+    ...dependencies,
+    requireEditAccess: () => hasEditAccess,
+  });
   const sync = createSyncService({ ...dependencies, inventory });
   const attachments = createAttachmentService({ ...dependencies, inventory });
 
@@ -60,9 +70,15 @@ export function createTestDevice(
     },
     /** Imports a file and attaches it to the model of CREATE_MODEL. */
     async attachFile({ id = 'plan', fileName = 'plan.pdf', content = 'plan content' } = {}) {
-      const { file } = await attachments.importFile({ uri: adapters.blobStore.createTemporaryFile(content), fileName });
+      const { file } = await attachments.importFile({
+        uri: adapters.blobStore.createTemporaryFile(content),
+        fileName,
+      });
       const attachment = { ...file, id, modelId: 'spitfire', diaryEntryId: null };
-      await inventory.dispatchEdit([CREATE_MODEL, { type: 'saveAttachments', attachments: [attachment] }]);
+      await inventory.dispatchEdit([
+        CREATE_MODEL,
+        { type: 'saveAttachments', attachments: [attachment] },
+      ]);
       return attachment;
     },
     /** Starts the services again on the same storage. */

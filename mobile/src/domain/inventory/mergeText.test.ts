@@ -8,6 +8,7 @@ describe('mergeText', () => {
     ['storedText was cleared', '', 'edited', 'edited'],
     ['editedText was cleared and storedText changed', 'stored', '', 'stored'],
     ['both texts changed', 'stored', 'edited', 'stored\n\n———\n\nedited'],
+    ['an earlier edit was merged', 'stored\n\n———\n\nbase', 'edited', 'stored\n\n———\n\nedited'],
   ])('loses no text when %s', (_, storedText, editedText, expectedText) => {
     expect(mergeText({ storedText, previousText: 'base', editedText })).toBe(expectedText);
   });

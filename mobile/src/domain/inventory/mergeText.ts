@@ -11,5 +11,7 @@ interface TextVersions {
 export function mergeText({ storedText, previousText, editedText }: TextVersions): string {
   if (storedText === previousText || storedText === editedText) return editedText;
   if (editedText === previousText) return storedText;
-  return [storedText, editedText].filter(text => text !== '').join(CONFLICT_SEPARATOR);
+  // Consecutive offline edits replace their own version instead of each appending another.
+  const otherVersions = storedText.split(CONFLICT_SEPARATOR).filter(text => text !== previousText);
+  return [...otherVersions, editedText].filter(text => text !== '').join(CONFLICT_SEPARATOR);
 }

@@ -22,9 +22,9 @@ import {
 } from '../../components/primitives';
 import { SyncNotice } from '../../components/sync/SyncNotice';
 import { getAttachmentUploads } from '../../domain/attachments/upload';
-import { useSyncStore } from '../../store/syncStore';
 import { useAttachmentStore } from '../../store/attachmentStore';
 import { useInventoryStore } from '../../store/inventoryStore';
+import { useSyncStore } from '../../store/syncStore';
 import { spacing } from '../../theme/tokens.generated';
 
 export function StorageScreen(): ReactNode {

@@ -42,7 +42,11 @@ describe('dispatchEdit', () => {
   it('rejects the whole action if one of its edits is invalid', async () => {
     const device = createDevice();
 
-    const { status } = await device.dispatchEdit(buildOwnEdit('red'), { type: 'createList', listId: 'raf', name: 'x'.repeat(61) });
+    const { status } = await device.dispatchEdit(buildOwnEdit('red'), {
+      type: 'createList',
+      listId: 'raf',
+      name: 'x'.repeat(61),
+    });
 
     expect([status, device.getInventory().stashPaintIds]).toEqual(['invalid', []]);
   });
@@ -51,7 +55,10 @@ describe('dispatchEdit', () => {
     const device = createDevice();
     jest.spyOn(device.adapters.keyValueStore, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
 
-    const results = await Promise.all([device.dispatchEdit(buildOwnEdit('red')), device.dispatchEdit(buildOwnEdit('blue'))]);
+    const results = await Promise.all([
+      device.dispatchEdit(buildOwnEdit('red')),
+      device.dispatchEdit(buildOwnEdit('blue')),
+    ]);
 
     expect(results).toMatchObject([{ status: 'writeFailed' }, { status: 'stored' }]);
     expect(device.getInventory().stashPaintIds).toEqual(['blue']);
@@ -60,14 +67,20 @@ describe('dispatchEdit', () => {
   it('does not overwrite a field with undefined', async () => {
     const device = createDevice();
 
-    await device.dispatchEdit(CREATE_MODEL, { type: 'updateModel', modelId: 'spitfire', changes: { name: undefined } });
+    await device.dispatchEdit(CREATE_MODEL, {
+      type: 'updateModel',
+      modelId: 'spitfire',
+      changes: { name: undefined },
+    });
 
     expect(device.getInventory().models.spitfire.name).toBe('Spitfire');
   });
 
   it('persists a bulk edit without a large key-value entry', async () => {
     const device = createDevice();
-    await device.dispatchEdit(buildOwnEdit(...Array.from({ length: 20_000 }, (_, index) => `paint-${index}`)));
+    await device.dispatchEdit(
+      buildOwnEdit(...Array.from({ length: 20_000 }, (_, index) => `paint-${index}`)),
+    );
 
     const nextLaunch = await device.relaunchApp();
 
@@ -91,7 +104,10 @@ describe('loadInventory', () => {
     const device = createDevice();
     jest.spyOn(device.adapters.fileStore, 'readText').mockRejectedValueOnce(new Error('EIO'));
 
-    expect([await device.inventory.loadInventory(), await device.inventory.loadInventory()]).toEqual([false, true]);
+    expect([
+      await device.inventory.loadInventory(),
+      await device.inventory.loadInventory(),
+    ]).toEqual([false, true]);
   });
 
   it("keeps an unreadable snapshot's text while the server's copy replaces it", async () => {
@@ -115,7 +131,10 @@ describe('loadInventory', () => {
 
     const nextLaunch = await device.relaunchApp();
 
-    expect(nextLaunch.inventory.getState()).toMatchObject({ storageProblem: 'unreadable', inventory: { stashPaintIds: ['blue'] } });
+    expect(nextLaunch.inventory.getState()).toMatchObject({
+      storageProblem: 'unreadable',
+      inventory: { stashPaintIds: ['blue'] },
+    });
   });
 
   it('never overwrites a local snapshot that has a newer formatVersion', async () => {
@@ -137,6 +156,8 @@ describe('eraseAccountStorage', () => {
 
     await eraseAccountStorage(adapters, 'account');
 
-    expect([...adapters.keyValueStore.entries.keys(), ...adapters.fileStore.files.keys()]).toEqual(['accounts/account2/edits/0000000001']);
+    expect([...adapters.keyValueStore.entries.keys(), ...adapters.fileStore.files.keys()]).toEqual([
+      'accounts/account2/edits/0000000001',
+    ]);
   });
 });

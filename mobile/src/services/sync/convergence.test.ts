@@ -16,10 +16,18 @@ const SEED = 20270108;
 const MARKED_EDITS: Record<string, (marker: string, inventory: Inventory) => InventoryEdit> = {
   paint: marker => buildOwnEdit(marker),
   listEntry: marker => ({ type: 'addPaintsToList', listId: 'raf', paintIds: [marker] }),
-  todoItem: marker => ({ type: 'addTodoItem', item: { id: marker, modelId: 'spitfire', text: 'Sand' } }),
+  todoItem: marker => ({
+    type: 'addTodoItem',
+    item: { id: marker, modelId: 'spitfire', text: 'Sand' },
+  }),
   notes(marker, { models }) {
     const previousNotes = models.spitfire?.notes ?? '';
-    return { type: 'setModelNotes', modelId: 'spitfire', notes: `${previousNotes} ${marker}`, previousNotes };
+    return {
+      type: 'setModelNotes',
+      modelId: 'spitfire',
+      notes: `${previousNotes} ${marker}`,
+      previousNotes,
+    };
   },
 };
 
@@ -34,7 +42,10 @@ const CONFLICTING_EDITS: InventoryEdit[] = [
 ];
 
 const deviceIndex = fc.nat(2);
-const outcome = fc.oneof({ weight: 6, arbitrary: fc.constant<Outcome>('succeed') }, fc.constantFrom<Outcome>('failBefore', 'failAfter'));
+const outcome = fc.oneof(
+  { weight: 6, arbitrary: fc.constant<Outcome>('succeed') },
+  fc.constantFrom<Outcome>('failBefore', 'failAfter'),
+);
 
 function defineStep(weight: number, type: string, fields = {}) {
   return { weight, arbitrary: fc.record({ type: fc.constant(type), deviceIndex, ...fields }) };
@@ -42,9 +53,15 @@ function defineStep(weight: number, type: string, fields = {}) {
 
 const schedules = fc.array(
   fc.oneof(
-    defineStep(6, 'edit', { kind: fc.constantFrom(...Object.keys(MARKED_EDITS)), conflictingEdit: fc.constantFrom(...CONFLICTING_EDITS) }),
+    defineStep(6, 'edit', {
+      kind: fc.constantFrom(...Object.keys(MARKED_EDITS)),
+      conflictingEdit: fc.constantFrom(...CONFLICTING_EDITS),
+    }),
     defineStep(5, 'startSync'),
-    defineStep(18, 'completeOperations', { outcomes: fc.array(outcome, { minLength: 1, maxLength: 3 }), isNewestFirst: fc.boolean() }),
+    defineStep(18, 'completeOperations', {
+      outcomes: fc.array(outcome, { minLength: 1, maxLength: 3 }),
+      isNewestFirst: fc.boolean(),
+    }),
     defineStep(1, 'terminate'),
     defineStep(1, 'clone', { sourceIndex: deviceIndex }),
     defineStep(1, 'reinstall'),
@@ -53,12 +70,21 @@ const schedules = fc.array(
 );
 
 function getMarkers({ stashPaintIds, lists, todoItems, models }: Inventory): string[] {
-  return [...stashPaintIds, ...lists.raf.paintIds, ...Object.keys(todoItems), ...models.spitfire.notes.split(/\s+/)];
+  return [
+    ...stashPaintIds,
+    ...lists.raf.paintIds,
+    ...Object.keys(todoItems),
+    ...models.spitfire.notes.split(/\s+/),
+  ];
 }
 
 async function runSchedule(steps) {
   const server = createFakeSyncServer();
-  await createTestDevice(server).dispatchAndSync(CREATE_MODEL, { type: 'createList', listId: 'raf', name: 'RAF' });
+  await createTestDevice(server).dispatchAndSync(CREATE_MODEL, {
+    type: 'createList',
+    listId: 'raf',
+    name: 'RAF',
+  });
   const devices = [0, 1, 2].map(() => createSimulatedDevice(server));
   const acceptedMarkers: string[] = [];
 

@@ -6,7 +6,10 @@ import { getModel } from '../../domain/inventory/selectors';
 
 const DAY_MS = 86_400_000;
 const DELETE_MODEL: InventoryEdit = { type: 'deleteModel', modelId: 'spitfire' };
-const RESTORE: InventoryEdit = { type: 'restoreInventory', inventory: buildInventory(buildOwnEdit('ochre')) };
+const RESTORE: InventoryEdit = {
+  type: 'restoreInventory',
+  inventory: buildInventory(buildOwnEdit('ochre')),
+};
 
 function buildNotesEdit(notes: string): InventoryEdit {
   return { type: 'setModelNotes', modelId: 'spitfire', notes, previousNotes: '' };
@@ -35,7 +38,11 @@ describe('a model deleted on another device', () => {
   it.each<InventoryEdit>([
     buildNotesEdit('Wings glued'),
     { type: 'saveAttachments', attachments: [buildAttachment()] },
-    { type: 'saveDiaryEntry', entry: { id: 'entry', modelId: 'spitfire', date: '2027-01-02', text: 'Primed' }, previousText: '' },
+    {
+      type: 'saveDiaryEntry',
+      entry: { id: 'entry', modelId: 'spitfire', date: '2027-01-02', text: 'Primed' },
+      previousText: '',
+    },
   ])('is undeleted by $type', async edit => {
     const { phone, tablet } = await createSyncedDevices();
     await phone.dispatchAndSync(DELETE_MODEL);
@@ -121,7 +128,9 @@ describe('a restore', () => {
 
     await phone.dispatchAndSync(RESTORE);
 
-    expect(server.versions.map(text => JSON.parse(text).inventory.stashPaintIds)).toEqual([['red']]);
+    expect(server.versions.map(text => JSON.parse(text).inventory.stashPaintIds)).toEqual([
+      ['red'],
+    ]);
   });
 
   it('keeps the sequences, so another device does not mistake it for a rollback', async () => {
@@ -146,7 +155,9 @@ describe('a server restored from an older backup', () => {
     await phone.syncInventory();
 
     const [copy] = await phone.recoveryCopies.loadCopies();
-    expect(await phone.recoveryCopies.readCopy(copy.id)).toMatchObject({ value: { stashPaintIds: ['red'] } });
+    expect(await phone.recoveryCopies.readCopy(copy.id)).toMatchObject({
+      value: { stashPaintIds: ['red'] },
+    });
   });
 
   it('does not cause newer files to be removed from the drive', async () => {
@@ -169,16 +180,19 @@ describe('a server snapshot that the app cannot read', () => {
   it.each([
     ['newerFormat', '{"formatVersion":2}'],
     ['unreadable', '{"truncated'],
-  ])('is not overwritten when it is %s, and the edit stays queued', async (expectedProblem, content) => {
-    const { server, phone } = await createSyncedDevices();
-    server.content = content;
+  ])(
+    'is not overwritten when it is %s, and the edit stays queued',
+    async (expectedProblem, content) => {
+      const { server, phone } = await createSyncedDevices();
+      server.content = content;
 
-    await phone.dispatchAndSync(buildOwnEdit('red'));
+      await phone.dispatchAndSync(buildOwnEdit('red'));
 
-    expect(server.content).toBe(content);
-    expect(phone.sync.getState().syncProblem).toBe(expectedProblem);
-    expect(phone.inventory.getState().unsyncedEditCount).toBe(1);
-  });
+      expect(server.content).toBe(content);
+      expect(phone.sync.getState().syncProblem).toBe(expectedProblem);
+      expect(phone.inventory.getState().unsyncedEditCount).toBe(1);
+    },
+  );
 
   it('is kept as a version when the user restores a backup over it', async () => {
     const { server, phone } = await createSyncedDevices();

@@ -1,0 +1,42 @@
+import { createFakeSyncServer } from '../../../test/createFakeSyncServer';
+import { createTestDevice } from '../../../test/createTestDevice';
+
+async function createDeviceWithCopiedFile() {
+  const server = createFakeSyncServer();
+  const device = createTestDevice(server);
+  const file = await device.attachFile();
+  await device.attachments.processDueUploads();
+  return { server, device, file };
+}
+
+describe('checkDriveForChanges', () => {
+  it('copies a file again after it changed in the drive', async () => {
+    const { server, device, file } = await createDeviceWithCopiedFile();
+    server.driveFiles.set(file.drivePath, 'annotated plan');
+
+    await device.attachments.checkDriveForChanges();
+    await device.attachments.processDueUploads();
+
+    expect(server.files.get(device.getInventory().attachments.plan.contentHash)).toBe(
+      'annotated plan',
+    );
+  });
+
+  it('downloads nothing while the revision is unchanged', async () => {
+    const { device } = await createDeviceWithCopiedFile();
+    const download = jest.spyOn(device.adapters.cloudDrive, 'download');
+
+    await device.attachments.checkDriveForChanges();
+
+    expect(download).not.toHaveBeenCalled();
+  });
+
+  it('does not treat an absent drive file as deleted', async () => {
+    const { server, device, file } = await createDeviceWithCopiedFile();
+    server.driveFiles.clear();
+
+    await device.attachments.checkDriveForChanges();
+
+    expect(device.getInventory().attachments.plan).toMatchObject(file);
+  });
+});

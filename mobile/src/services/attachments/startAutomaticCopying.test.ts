@@ -1,0 +1,69 @@
+import { startAutomaticCopying } from './startAutomaticCopying';
+import { createFakeSyncServer } from '../../../test/createFakeSyncServer';
+import { createTestDevice } from '../../../test/createTestDevice';
+import { startAutomaticSync } from '../sync/startAutomaticSync';
+
+const DELETE_MODEL = { type: 'deleteModel', modelId: 'spitfire' } as const;
+
+function startDevice() {
+  const server = createFakeSyncServer();
+  const device = createTestDevice(server);
+  const dependencies = { ...device, lifecycle: device.adapters.lifecycle };
+  startAutomaticSync(dependencies);
+  return { server, device, stopCopying: startAutomaticCopying(dependencies) };
+}
+
+async function startDeviceWithCopiedFile() {
+  const { server, device } = startDevice();
+  await device.attachFile();
+  await jest.advanceTimersByTimeAsync(5000);
+  return { server, device };
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('startAutomaticCopying', () => {
+  it('repeats a failed upload when its delay has elapsed', async () => {
+    const { server, device } = startDevice();
+    jest.spyOn(device.fileApi, 'uploadFile').mockResolvedValueOnce('server');
+    await device.attachFile();
+
+    await jest.advanceTimersByTimeAsync(61_000);
+
+    expect(server.files.size).toBe(1);
+  });
+
+  it('copies nothing after it was stopped', async () => {
+    const { server, device, stopCopying } = startDevice();
+    await device.attachFile();
+
+    stopCopying();
+    await jest.advanceTimersByTimeAsync(61_000);
+
+    expect(server.files.size).toBe(0);
+  });
+
+  it('keeps a deleted file while Undo is offered', async () => {
+    const { server, device } = await startDeviceWithCopiedFile();
+
+    await device.dispatchEdit(DELETE_MODEL);
+    await jest.advanceTimersByTimeAsync(9000);
+
+    expect(server.driveFiles.size).toBe(1);
+  });
+
+  it('removes a file deleted offline only after the connection returns', async () => {
+    const { server, device } = await startDeviceWithCopiedFile();
+    const fetchSnapshot = jest
+      .spyOn(device.snapshotApi, 'fetchSnapshot')
+      .mockRejectedValue(new Error('offline'));
+    await device.dispatchEdit(DELETE_MODEL);
+    await jest.advanceTimersByTimeAsync(120_000);
+    const offlineFileCount = server.driveFiles.size;
+
+    fetchSnapshot.mockRestore();
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect([offlineFileCount, server.driveFiles.size]).toEqual([1, 0]);
+  });
+});
