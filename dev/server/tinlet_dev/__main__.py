@@ -12,6 +12,7 @@ from tinlet_dev.app import create_dev_integrations, load_local_issuer
 from tinlet_dev.databases import get_database_name
 from tinlet_dev.prepare import prepare_database
 from tinlet_dev.seed_catalog import seed_real_catalog, seed_sample_catalog
+from tinlet_dev.seed_shops import seed_shop_directory
 from tinlet_dev.settings import DevSettings
 
 cli = typer.Typer(help="Tinlet development server.", pretty_exceptions_enable=False)
@@ -26,6 +27,7 @@ def prepare_environment(
     settings = load_settings(DevSettings)
     prepare_database(settings, should_reset=reset)
     database = create_database(create_database_engine(settings))
+    seed_shop_directory(database)
     if sample:
         seed_sample_catalog(database)
     else:

@@ -8,6 +8,7 @@ from tinlet.context import Integrations, create_context
 from tinlet.models.subscription import Store
 from tinlet.settings import load_settings
 from tinlet_dev.identity import LocalIssuer, load_or_create_key
+from tinlet_dev.mail import ConsoleMailer
 from tinlet_dev.routes import create_dev_router
 from tinlet_dev.settings import CACHE_DIRECTORY, DevSettings
 from tinlet_dev.stores import FakeReceiptVerifier, LoggingRevoker
@@ -24,6 +25,7 @@ def create_dev_integrations(issuer: LocalIssuer) -> Integrations:
         identity_issuers=[issuer.build_trusted_issuer()],
         receipt_verifiers={store: FakeReceiptVerifier() for store in Store},
         apple_revoker=LoggingRevoker(),
+        mailer=ConsoleMailer(),
     )
 
 

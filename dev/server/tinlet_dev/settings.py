@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from pydantic import SecretStr
+from pydantic import HttpUrl, SecretStr
 from pydantic_settings import SettingsConfigDict
 
 from tinlet.settings import DatabaseUrl, Settings
@@ -18,6 +18,9 @@ class DevSettings(Settings):
     database_url: DatabaseUrl = "postgresql:///tinlet"
     secret_key: SecretStr = SecretStr("development-only-secret-key-of-tinlet")
     storage_directory: Path = CACHE_DIRECTORY / "storage"
+    website_url: HttpUrl = HttpUrl("http://localhost:8000")
+    operator_name: str = "Tinlet"
+    support_email: str = "support@example.com"
     catalog_source_directory: Path | None = (
         DEFAULT_CATALOG_DIRECTORY if DEFAULT_CATALOG_DIRECTORY.is_dir() else None
     )

@@ -4,6 +4,7 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
+from tinlet.admin.app import mount_admin
 from tinlet.api import (
     account,
     catalog,
@@ -21,6 +22,7 @@ from tinlet.api.error_handlers import ERROR_RESPONSES, register_error_handlers
 from tinlet.api.request_log import RequestLogMiddleware
 from tinlet.api.uploads import BINARY_MEDIA_TYPE
 from tinlet.context import AppContext
+from tinlet.website.app import mount_website
 
 API_ROUTERS = [
     health.router,
@@ -57,6 +59,8 @@ def create_api() -> FastAPI:
 def create_app(context: AppContext) -> FastAPI:
     app = create_api()
     app.state.context = context
+    mount_website(app)
+    mount_admin(app, context)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(
         GZipMiddleware,

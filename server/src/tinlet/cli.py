@@ -4,6 +4,7 @@ from typing import Annotated
 
 import typer
 
+from tinlet.admin.cli import shops_cli, staff_cli
 from tinlet.app import create_api
 from tinlet.catalog_import.cli import catalog_cli
 from tinlet.database import create_database_engine, migrate_database
@@ -16,6 +17,8 @@ cli = typer.Typer(help="Tinlet server.", no_args_is_help=True, pretty_exceptions
 database_cli = typer.Typer(help="Manage the database.", no_args_is_help=True)
 cli.add_typer(database_cli, name="db")
 cli.add_typer(catalog_cli, name="catalog")
+cli.add_typer(shops_cli, name="shops")
+cli.add_typer(staff_cli, name="staff")
 
 
 @database_cli.command("migrate")

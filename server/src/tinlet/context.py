@@ -7,6 +7,7 @@ from tinlet.database import Database, create_database, create_database_engine
 from tinlet.integrations.apple_revocation import AuthorizationRevoker
 from tinlet.integrations.file_storage import FileStorage
 from tinlet.integrations.identity import TrustedIssuer
+from tinlet.integrations.mail import Mailer
 from tinlet.integrations.receipts import ReceiptVerifier
 from tinlet.models.subscription import Store
 from tinlet.settings import Settings
@@ -19,6 +20,7 @@ class Integrations:
     identity_issuers: Sequence[TrustedIssuer]
     receipt_verifiers: Mapping[Store, ReceiptVerifier]
     apple_revoker: AuthorizationRevoker
+    mailer: Mailer
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -1,9 +1,18 @@
 """Settings, read from environment variables with the same names in upper case."""
 
 from pathlib import Path
-from typing import Annotated, TypeVar
+from typing import Annotated, Literal, TypeVar
 
-from pydantic import BeforeValidator, Field, FilePath, PositiveInt, SecretStr, ValidationError
+from pydantic import (
+    BeforeValidator,
+    EmailStr,
+    Field,
+    FilePath,
+    HttpUrl,
+    PositiveInt,
+    SecretStr,
+    ValidationError,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MEGABYTE = 1024 * 1024
@@ -32,6 +41,15 @@ class Settings(DatabaseSettings):
     max_file_bytes: PositiveInt = 250 * MEGABYTE
     account_quota_bytes: PositiveInt = 5 * 1024 * MEGABYTE
     max_snapshot_bytes: PositiveInt = 20 * MEGABYTE
+    website_url: HttpUrl
+    operator_name: str
+    support_email: EmailStr
+    app_store_url: HttpUrl | None = None
+    play_store_url: HttpUrl | None = None
+
+    @property
+    def website_origin(self) -> str:
+        return str(self.website_url).removesuffix("/")
 
 
 class ProductionSettings(Settings):
@@ -50,6 +68,11 @@ class ProductionSettings(Settings):
     google_web_client_id: str
     google_package_name: str
     google_service_account_path: FilePath
+    smtp_host: str
+    smtp_port: PositiveInt = 587
+    smtp_encryption: Literal["starttls", "tls"] = "starttls"
+    smtp_username: str
+    smtp_password: SecretStr
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)

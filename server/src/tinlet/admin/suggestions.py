@@ -1,0 +1,73 @@
+from fastapi import Request, Response
+from sqladmin import expose
+from sqlalchemy import Select, select
+
+from tinlet.admin.base_view import StaffView
+from tinlet.admin.transactions import run_in_transaction
+from tinlet.models.shop import ShopSuggestion, SuggestionStatus
+from tinlet.schemas.shop_input import ShopDetails, ShopDraft
+from tinlet.services import shop_suggestions
+from tinlet.services.shops import find_shops_by_name
+from tinlet.website.rendering import render_page
+from tinlet.website.shop_form import ShopForm, prefill_shop_form, read_shop_form
+
+
+class SuggestionView(StaffView, model=ShopSuggestion):
+    list_template = "admin/suggestion_list.html"
+    column_searchable_list = ("name", "address")
+    column_default_sort = ("created_at", True)
+
+    def list_query(self, request: Request) -> Select[ShopSuggestion]:
+        status = request.query_params.get("status", SuggestionStatus.PENDING)
+        return select(ShopSuggestion).where(ShopSuggestion.status == status)
+
+    @expose("/{id:int}")
+    async def show_suggestion(self, request: Request) -> Response:
+        return await _render_review(request, submitted_form=None)
+
+    @expose("/{id:int}/save", methods=["POST"])
+    async def save_suggestion(self, request: Request) -> Response:
+        form = await read_shop_form(request)
+        draft = form.validate_as(ShopDraft)
+        if draft is None:
+            return await _render_review(request, submitted_form=form)
+        await run_in_transaction(
+            request, shop_suggestions.edit_suggestion, request.path_params["id"], draft
+        )
+        return self.redirect_to_list(request, f"{draft.name} is saved for later.")
+
+    @expose("/{id:int}/publish", methods=["POST"])
+    async def publish_suggestion(self, request: Request) -> Response:
+        form = await read_shop_form(request)
+        details = form.validate_as(ShopDetails)
+        if details is None:
+            return await _render_review(request, submitted_form=form)
+        await run_in_transaction(
+            request, shop_suggestions.publish_suggestion, request.path_params["id"], details
+        )
+        return self.redirect_to_list(request, f"{details.name} is published.")
+
+    @expose("/{id:int}/reject", methods=["POST"])
+    async def reject_suggestion(self, request: Request) -> Response:
+        await run_in_transaction(
+            request, shop_suggestions.reject_suggestion, request.path_params["id"]
+        )
+        return self.redirect_to_list(request, "The suggestion is rejected.")
+
+
+async def _render_review(request: Request, *, submitted_form: ShopForm | None) -> Response:
+    suggestion = await run_in_transaction(
+        request, shop_suggestions.get_suggestion, request.path_params["id"]
+    )
+    same_name_shops = await run_in_transaction(
+        request, find_shops_by_name, name=suggestion.name, country=suggestion.country
+    )
+    form = submitted_form or prefill_shop_form(suggestion)
+    return render_page(
+        request,
+        "admin/suggestion_review.html",
+        status_code=form.status_code,
+        suggestion=suggestion,
+        same_name_shops=same_name_shops,
+        form=form,
+    )

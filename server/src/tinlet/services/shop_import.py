@@ -1,0 +1,134 @@
+"""Reads a shop list as a spreadsheet saves it, and publishes its rows."""
+
+import csv
+import io
+import re
+from collections.abc import Iterator
+from itertools import zip_longest
+
+from pydantic import Field, ValidationError, field_validator
+from sqlalchemy.orm import Session
+
+from tinlet.schemas.shop_input import (
+    SHOP_ID_PATTERN,
+    ShopDetails,
+    get_field_messages,
+    remove_blank_values,
+)
+from tinlet.services.shops import find_shops_by_name, publish_shop
+
+DELIMITERS = ",;\t|"
+REQUIRED_COLUMNS = ["name", "country", "address", "lat", "lon"]
+COLUMN_BY_ALIAS = {
+    "website": "websites",
+    "telephone": "phone",
+    "webshop": "has_webshop",
+    "haswebshop": "has_webshop",
+    "latitude": "lat",
+    "longitude": "lon",
+    "lng": "lon",
+}
+
+NumberedRows = Iterator[tuple[int, list[str]]]
+
+
+class ShopImportError(Exception):
+    """The message has one line for each problem."""
+
+
+class ShopRow(ShopDetails):
+    id: str | None = Field(default=None, pattern=SHOP_ID_PATTERN, exclude=True)
+
+    @field_validator("lat", "lon", mode="before")
+    @classmethod
+    def normalize_number(cls, text: str) -> str:
+        # No coordinate reaches 1,000, so a comma can only be a decimal separator.
+        return text.replace(",", ".").replace("\N{MINUS SIGN}", "-")
+
+    @property
+    def identity(self) -> str:
+        return self.id or f"{self.country} {self.name} {self.address}".casefold()
+
+
+def parse_shop_csv(text: str) -> list[ShopRow]:
+    """Return all rows, or raise ShopImportError with the row number and cause of every problem."""
+    columns, rows = _find_header(text)
+    shops: list[ShopRow] = []
+    problems: list[str] = []
+    row_number_by_identity: dict[str, int] = {}
+    for row_number, cells in rows:
+        if not "".join(cells).strip():
+            continue
+        try:
+            shop = _parse_row(columns, cells)
+        except ShopImportError as error:
+            problems += [f"row {row_number}: {problem}" for problem in str(error).splitlines()]
+            continue
+        first_row_number = row_number_by_identity.setdefault(shop.identity, row_number)
+        if first_row_number != row_number:
+            problems.append(f"row {row_number}: duplicate of row {first_row_number}")
+        shops.append(shop)
+    if problems:
+        raise ShopImportError("\n".join(problems))
+    return shops
+
+
+def import_shops(session: Session, rows: list[ShopRow]) -> int:
+    """Publish the rows and return the number of shops that were added or changed."""
+    return sum(
+        publish_shop(session, row, shop_id=row.id or _find_stored_id(session, row)) for row in rows
+    )
+
+
+def _find_stored_id(session: Session, row: ShopRow) -> str | None:
+    shops = find_shops_by_name(session, name=row.name, country=row.country)
+    return next(
+        (shop.id for shop in shops if shop.address.casefold() == row.address.casefold()), None
+    )
+
+
+def _find_header(text: str) -> tuple[list[str], NumberedRows]:
+    """Return the columns and the rows below them. The header identifies the delimiter."""
+    for delimiter in DELIMITERS:
+        reader = csv.reader(io.StringIO(text), delimiter=delimiter, skipinitialspace=True)
+        rows = enumerate(reader, start=1)
+        for row_number, cells in rows:
+            columns = [_normalize_column(cell) for cell in cells]
+            if "name" in columns and "country" in columns:
+                _validate_columns(columns, row_number)
+                return columns, rows
+    raise ShopImportError(f"no header row with the columns {', '.join(REQUIRED_COLUMNS)}")
+
+
+def _normalize_column(header: str) -> str:
+    name = re.sub(r"[\W_]", "", header).lower()
+    return COLUMN_BY_ALIAS.get(name, name)
+
+
+def _validate_columns(columns: list[str], row_number: int) -> None:
+    # Ignoring a misspelled column would clear that field in every updated shop.
+    known_names = ShopRow.model_fields
+    problems = [
+        *(f"missing column {name!r}" for name in REQUIRED_COLUMNS if name not in columns),
+        *(f"repeated column {name!r}" for name in known_names if columns.count(name) > 1),
+        *(f"unknown column {name!r}" for name in columns if name and name not in known_names),
+    ]
+    if problems:
+        raise ShopImportError(
+            f"row {row_number}: {', '.join(problems)}; the columns are {', '.join(known_names)}"
+        )
+
+
+def _parse_row(columns: list[str], cells: list[str]) -> ShopRow:
+    for column, cell in zip_longest(columns, cells, fillvalue=""):
+        if cell.strip() and not column:
+            raise ShopImportError(f"{cell!r} has no column; quote values that hold the delimiter")
+    values = remove_blank_values(dict(zip(columns, cells, strict=False)))
+    try:
+        return ShopRow.model_validate(values)
+    except ValidationError as error:
+        problems = [
+            f"{column} is {values.get(column, '')!r}. {message}"
+            for column, message in get_field_messages(error).items()
+        ]
+        raise ShopImportError("\n".join(problems)) from error
