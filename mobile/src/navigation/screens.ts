@@ -7,6 +7,7 @@ import type {
   ScreenProps,
   TabRootParamList,
 } from './routes';
+import { BackupsScreen } from '../screens/backups/BackupsScreen';
 import { BrandScreen } from '../screens/catalog/BrandScreen';
 import { CatalogScreen } from '../screens/catalog/CatalogScreen';
 import { CustomPaintsScreen } from '../screens/catalog/CustomPaintsScreen';
@@ -18,6 +19,7 @@ import { SearchScreen } from '../screens/search/SearchScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { AccountScreen } from '../screens/settings/AccountScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { StorageScreen } from '../screens/storage/StorageScreen';
 import { PaywallScreen } from '../screens/subscription/PaywallScreen';
 
 type ScreenComponents<Names extends keyof AppParamList> = {
@@ -38,6 +40,8 @@ export const BROWSE_SCREENS: ScreenComponents<keyof BrowseParamList> = {
 };
 
 export const FULL_SCREENS: ScreenComponents<keyof FullScreenParamList> = {
+  Backups: BackupsScreen,
+  Storage: StorageScreen,
   About: AboutScreen,
   Account: AccountScreen,
   Paywall: PaywallScreen,
