@@ -14,6 +14,9 @@ import { CustomPaintsScreen } from '../screens/catalog/CustomPaintsScreen';
 import { PaintTypeScreen } from '../screens/catalog/PaintTypeScreen';
 import { StandardScreen } from '../screens/catalog/StandardScreen';
 import { CustomPaintEditorScreen } from '../screens/customPaint/CustomPaintEditorScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { ListsScreen } from '../screens/lists/ListsScreen';
+import { PaintListScreen } from '../screens/lists/PaintListScreen';
 import { PaintDetailScreen } from '../screens/paintDetail/PaintDetailScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
@@ -28,12 +31,15 @@ type ScreenComponents<Names extends keyof AppParamList> = {
 
 export const TAB_ROOT_SCREENS: ScreenComponents<keyof TabRootParamList> = {
   Settings: SettingsScreen,
+  Home: HomeScreen,
   Catalog: CatalogScreen,
+  Lists: ListsScreen,
 };
 
 export const BROWSE_SCREENS: ScreenComponents<keyof BrowseParamList> = {
   Brand: BrandScreen,
   CustomPaints: CustomPaintsScreen,
+  PaintList: PaintListScreen,
   PaintType: PaintTypeScreen,
   Search: SearchScreen,
   Standard: StandardScreen,

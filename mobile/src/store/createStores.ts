@@ -2,6 +2,7 @@ import { memoize } from 'es-toolkit';
 
 import { createCatalogStore, type CatalogStore } from './catalogStore';
 import { createAccountStores, type AccountStores } from './createAccountStores';
+import { createListViewStore, type ListViewStore } from './listViewStore';
 import { createModelViewStore, type ModelViewStore } from './modelViewStore';
 import { createPreferencesStore, type PreferencesStore } from './preferencesStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
@@ -19,6 +20,7 @@ export interface Stores {
   catalog: CatalogStore;
   similarityFilters: SimilarityFiltersStore;
   shops: ShopStore;
+  listViews: ListViewStore;
   modelView: ModelViewStore;
   /** Returns the same instance for each call with one accountId. */
   getAccountStores(accountId: string): AccountStores;
@@ -31,6 +33,7 @@ export function createStores(services: Services): Stores {
     session: createSessionStore(services),
     catalog: createCatalogStore(services.catalog),
     shops: createShopStore(services.shops),
+    listViews: createListViewStore(services.adapters.keyValueStore),
     modelView: createModelViewStore(services.adapters.keyValueStore),
     similarityFilters: createSimilarityFiltersStore(services.adapters.keyValueStore),
     getAccountStores: memoize((accountId: string) => createAccountStores(services, accountId)),

@@ -37,7 +37,7 @@ interface PaintListProps extends Pick<
 
 const GRID_GAP = spacing.md;
 const PHONE_COLUMN_COUNT = 4;
-const WIDE_COLUMN_WIDTH = 116;
+const WIDE_COLUMN_WIDTH = 98;
 
 function getPaintId(paint: Paint): string {
   return paint.id;
@@ -46,7 +46,7 @@ function getPaintId(paint: Paint): string {
 function useGridMetrics(): { columnCount: number; tileWidth: number } {
   const { width, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
-  const contentWidth = width - left - right - 2 * spacing.lg;
+  const contentWidth = Math.min(width - left - right, sizes.readableWidth) - 2 * spacing.lg;
   const defaultColumnCount =
     width < sizes.wideLayoutWidth ? PHONE_COLUMN_COUNT : contentWidth / WIDE_COLUMN_WIDTH;
   const columnCount = Math.max(2, Math.round(defaultColumnCount / Math.max(1, fontScale)));
@@ -65,7 +65,7 @@ export function PaintList({
   const styles = useStyles();
   const isGrid = layout === 'grid';
   const { columnCount, tileWidth } = useGridMetrics();
-  const contentStyle = useContentStyle({ isPadded: false, isWide: isGrid });
+  const contentStyle = useContentStyle({ isPadded: false });
   const { selectedIds, togglePaint } = selection ?? {};
 
   const renderPaint = useCallback<ListRenderItem<Paint>>(

@@ -1,20 +1,13 @@
 import { range, uniqBy } from 'es-toolkit';
 
-import type { Lab, Paint } from '../catalog/paint';
+import type { Paint } from '../catalog/paint';
 import { hasColor } from '../color/coloredPaint';
+import { getLch } from '../color/lch';
 
 // Bounds the work for a brand or stash of thousands of paints.
 const CANDIDATES_PER_COLOR = 16;
 // Greys have no stable hue, so only this share of the candidates, by chroma, is sampled.
 const CHROMATIC_FRACTION = 0.45;
-
-function getChroma([, a, b]: Lab): number {
-  return Math.hypot(a, b);
-}
-
-function getHue([, a, b]: Lab): number {
-  return (Math.atan2(b, a) + 2 * Math.PI) % (2 * Math.PI);
-}
 
 function sampleEvenly<Item>(items: readonly Item[], maxCount: number): readonly Item[] {
   if (items.length <= maxCount) {
@@ -31,7 +24,7 @@ function sampleEvenly<Item>(items: readonly Item[], maxCount: number): readonly 
  */
 export function samplePalette(paints: readonly Paint[], maxColorCount: number): string[] {
   const candidates = uniqBy(
-    sampleEvenly(paints.filter(hasColor), maxColorCount * CANDIDATES_PER_COLOR),
+    sampleEvenly(paints, maxColorCount * CANDIDATES_PER_COLOR).filter(hasColor),
     paint => paint.hex,
   );
   if (candidates.length <= maxColorCount) {
@@ -42,7 +35,7 @@ export function samplePalette(paints: readonly Paint[], maxColorCount: number): 
     Math.round(candidates.length * CHROMATIC_FRACTION),
   );
   const colors = candidates
-    .map(({ hex, lab }) => ({ hex, chroma: getChroma(lab), hue: getHue(lab) }))
+    .map(({ hex, lab }) => ({ hex, ...getLch(lab) }))
     .sort((first, second) => second.chroma - first.chroma)
     .slice(0, chromaticCount)
     .sort((first, second) => first.hue - second.hue);

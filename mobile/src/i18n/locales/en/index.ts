@@ -6,6 +6,7 @@ import { common } from './common';
 import { diary } from './diary';
 import { exporting } from './exporting';
 import { forms } from './forms';
+import { home } from './home';
 import { importing } from './importing';
 import { kitInstructions } from './kitInstructions';
 import { lists } from './lists';
@@ -23,10 +24,6 @@ import { sync } from './sync';
 import { tabs } from './tabs';
 
 export const en = {
-  tabs,
-  subscription,
-  settings,
-  onboarding,
   attachments,
   backups,
   catalog,
@@ -35,15 +32,20 @@ export const en = {
   diary,
   exporting,
   forms,
+  home,
   importing,
   kitInstructions,
   lists,
   models,
+  onboarding,
   paint,
   requiredPaints,
   scan,
+  settings,
   shops,
   stock,
   storage,
+  subscription,
   sync,
+  tabs,
 };

@@ -1,0 +1,14 @@
+import { formatShareText } from './formatPaint';
+import { buildPaint } from '../../../test/buildPaint';
+
+describe('formatShareText', () => {
+  it('writes brand, code and name on one line for each paint', () => {
+    const paints = [buildPaint(), buildPaint({ code: 'X-7', name: 'Red' })];
+
+    expect(formatShareText(paints)).toBe('Tamiya – XF-1 – Flat black\nTamiya – X-7 – Red');
+  });
+
+  it('omits an absent code', () => {
+    expect(formatShareText([buildPaint({ code: null })])).toBe('Tamiya – Flat black');
+  });
+});

@@ -1,0 +1,64 @@
+import FileInput from 'lucide-react-native/icons/file-input';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import PaintBucket from 'lucide-react-native/icons/paint-bucket';
+import Plane from 'lucide-react-native/icons/plane';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NewListDialog } from '../../components/paint/NewListDialog';
+import { ActionSheet, IconButton, type SheetAction } from '../../components/primitives';
+import { useAppNavigation } from '../../navigation/routes';
+import { useEntitlementStore } from '../../store/entitlementStore';
+
+export function AddMenu(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const requireEditAccess = useEntitlementStore(state => state.requireEditAccess);
+  const [overlay, setOverlay] = useState<'menu' | 'newList' | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
+
+  const actions: SheetAction[] = [
+    {
+      icon: Search,
+      label: t('home.addMenu.searchPaints'),
+      onPress: () => navigate('Search', { isStashFirst: false }),
+    },
+    {
+      icon: ScanBarcode,
+      label: t('home.addMenu.scanPaints'),
+      onPress: () => navigate('Scan', { mode: 'add' }),
+    },
+    {
+      icon: PaintBucket,
+      label: t('home.addMenu.customPaint'),
+      onPress: () => navigate('CustomPaintEditor', {}),
+    },
+    {
+      icon: FileInput,
+      label: t('home.addMenu.importPaints'),
+      onPress: () => navigate('Import', {}),
+    },
+    { icon: ListPlus, label: t('lists.newList'), onPress: () => setOverlay('newList') },
+    { icon: Plane, label: t('home.addMenu.model'), onPress: () => navigate('ModelEditor', {}) },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon={Plus}
+        label={t('home.addMenu.title')}
+        onPress={() => requireEditAccess() && setOverlay('menu')}
+      />
+      <ActionSheet
+        isVisible={overlay === 'menu'}
+        title={t('home.addMenu.title')}
+        actions={actions}
+        onClose={closeOverlay}
+      />
+      <NewListDialog isVisible={overlay === 'newList'} onClose={closeOverlay} />
+    </>
+  );
+}

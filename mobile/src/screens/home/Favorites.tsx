@@ -1,0 +1,105 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { PaintTile } from '../../components/paint/PaintTile';
+import { PaletteThumbnail } from '../../components/paint/PaletteStrip';
+import { IconTile, ListRow, RowGroup, Section } from '../../components/primitives';
+import type { Paint, PaintType } from '../../domain/catalog/paint';
+import { getFavoritePaintIds } from '../../domain/inventory/selectors';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useOwnedCount } from '../../hooks/useOwnedCount';
+import { usePaints } from '../../hooks/usePaints';
+import { useAppNavigation } from '../../navigation/routes';
+import { useInventoryStore } from '../../store/inventoryStore';
+import { spacing } from '../../theme/tokens.generated';
+
+const TILE_WIDTH = 72;
+
+function FavoritePaints({ paints }: { paints: readonly Paint[] }): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const tileWidth = TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  return (
+    <Section
+      title={t('home.favoritePaints')}
+      action={{
+        label: t('common.seeAll'),
+        onPress: () => navigate('PaintList', { source: { kind: 'favorites' } }),
+      }}
+    >
+      <FlatList
+        horizontal
+        data={paints}
+        renderItem={({ item }) => <PaintTile paint={item} width={tileWidth} />}
+        windowSize={5}
+        showsHorizontalScrollIndicator={false}
+        style={styles.carousel}
+        contentContainerStyle={styles.carouselContent}
+      />
+    </Section>
+  );
+}
+
+function FavoriteTypeRow({ type }: { type: PaintType }): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const catalog = useCatalog();
+  const paints = catalog.getPaintsOfType(type.id);
+  const ownedCount = useOwnedCount(paints);
+  return (
+    <ListRow
+      label={type.name}
+      description={t('home.ownedOfType', {
+        brand: catalog.getBrand(type.brandId)?.name,
+        ownedCount,
+        totalCount: paints.length,
+      })}
+      leading={<PaletteThumbnail paints={paints} />}
+      onPress={() => navigate('PaintType', { typeId: type.id })}
+    />
+  );
+}
+
+export function Favorites(): ReactNode {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const paints = usePaints(
+    useInventoryStore(useShallow(state => getFavoritePaintIds(state.inventory))),
+  );
+  const typeIds = useInventoryStore(state => state.inventory.favoriteTypeIds);
+  const types = typeIds.flatMap(typeId => catalog.getType(typeId) ?? []);
+
+  if (paints.length === 0 && types.length === 0) {
+    return (
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={Star} tone="accent" />}
+          label={t('home.noFavorites.title')}
+          description={t('home.noFavorites.message')}
+        />
+      </RowGroup>
+    );
+  }
+  return (
+    <>
+      {paints.length > 0 && <FavoritePaints paints={paints} />}
+      {types.length > 0 && (
+        <Section title={t('home.favoriteTypes')}>
+          <RowGroup>
+            {types.map(type => (
+              <FavoriteTypeRow key={type.id} type={type} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  carousel: { marginHorizontal: -spacing.lg },
+  carouselContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});

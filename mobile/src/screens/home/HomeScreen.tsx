@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AddMenu } from './AddMenu';
+import { Favorites } from './Favorites';
+import { HomeTools } from './HomeTools';
+import { SummaryCard } from './SummaryCard';
+import { ScanButton } from '../../components/catalog/ScanButton';
+import {
+  RefreshControl,
+  Screen,
+  ScrollContent,
+  SearchButton,
+  TabHeader,
+} from '../../components/primitives';
+import { SyncIndicator } from '../../components/sync/SyncIndicator';
+import { SyncNotice } from '../../components/sync/SyncNotice';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSyncStore } from '../../store/syncStore';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
+  const { t } = useTranslation();
+  const syncInventory = useSyncStore(state => state.syncInventory);
+  return (
+    <Screen>
+      <TabHeader
+        title={t('common.appName')}
+        actions={
+          <>
+            <SyncIndicator />
+            <AddMenu />
+          </>
+        }
+      >
+        <SearchButton
+          placeholder={t('home.searchPlaceholder')}
+          onPress={() => navigation.navigate('Search', { isStashFirst: true })}
+          trailing={<ScanButton />}
+        />
+      </TabHeader>
+      <ScrollContent refreshControl={<RefreshControl onRefresh={syncInventory} />}>
+        <SyncNotice />
+        <SummaryCard />
+        <HomeTools />
+        <Favorites />
+      </ScrollContent>
+    </Screen>
+  );
+}

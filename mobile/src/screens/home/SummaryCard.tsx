@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PaletteStrip } from '../../components/paint/PaletteStrip';
+import { StashEmptyState } from '../../components/paint/StashEmptyState';
+import { Card, CountTiles, useIsWideLayout } from '../../components/primitives';
+import { getLists } from '../../domain/inventory/selectors';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useStashPaints } from '../../hooks/usePaints';
+import { useAppNavigation } from '../../navigation/routes';
+import { useInventoryStore } from '../../store/inventoryStore';
+
+const PHONE_COLOR_COUNT = 26;
+const WIDE_COLOR_COUNT = 48;
+
+export function SummaryCard(): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const navigation = useAppNavigation();
+  const maxColorCount = useIsWideLayout() ? WIDE_COLOR_COUNT : PHONE_COLOR_COUNT;
+  const stashPaints = useStashPaints();
+  const toBuyCount = useInventoryStore(state => state.inventory.toBuyPaintIds.length);
+  const listCount = useInventoryStore(state => getLists(state.inventory).length);
+
+  const tiles = [
+    {
+      label: t('lists.stash'),
+      value: formatNumber(stashPaints.length),
+      onPress: () => navigation.navigate('PaintList', { source: { kind: 'stash' } }),
+    },
+    {
+      label: t('lists.toBuy'),
+      value: formatNumber(toBuyCount),
+      onPress: () => navigation.navigate('PaintList', { source: { kind: 'toBuy' } }),
+    },
+    {
+      label: t('lists.title'),
+      value: formatNumber(listCount),
+      onPress: () =>
+        navigation.popTo('Tabs', { screen: 'ListsTab', params: { screen: 'Lists', pop: true } }),
+    },
+  ];
+
+  return (
+    <Card>
+      {stashPaints.length === 0 ? (
+        <StashEmptyState />
+      ) : (
+        <PaletteStrip paints={stashPaints} maxColorCount={maxColorCount} height={56} />
+      )}
+      <CountTiles tiles={tiles} />
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { joinMetadata } from '../../components/paint/PaintRowLayout';
+import { PaletteThumbnail } from '../../components/paint/PaletteStrip';
+import { ListRow } from '../../components/primitives';
+import type { ColorList } from '../../domain/inventory/colorList';
+import { useOwnedCount } from '../../hooks/useOwnedCount';
+import { usePaints } from '../../hooks/usePaints';
+import { useAppNavigation } from '../../navigation/routes';
+
+export function CustomListRow({ list }: { list: ColorList }): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const paints = usePaints(list.paintIds);
+  const ownedCount = useOwnedCount(paints);
+  return (
+    <ListRow
+      label={list.name}
+      description={joinMetadata([
+        t('common.paintCount', { count: paints.length }),
+        paints.length > 0 && t('lists.ownedCount', { ownedCount }),
+      ])}
+      leading={<PaletteThumbnail paints={paints} />}
+      onPress={() => navigate('PaintList', { source: { kind: 'list', listId: list.id } })}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListSummary } from './ListSummary';
+import { PurchaseSuggestions } from './PurchaseSuggestions';
+import { SectionedPaintList } from './SectionedPaintList';
+import { StashRow } from './StashRow';
+import { ToBuyRow } from './ToBuyRow';
+import type { ListFilter } from './useListFilter';
+import { PaintList } from '../../components/paint/PaintList';
+import { EmptyState, RefreshControl } from '../../components/primitives';
+import type { PaintSelection } from '../../hooks/usePaintSelection';
+import type { PaintListSource } from '../../navigation/routes';
+import { useSyncStore } from '../../store/syncStore';
+
+interface ListBodyProps {
+  source: PaintListSource;
+  filter: ListFilter;
+  selection: PaintSelection;
+  onAdd: () => void;
+}
+
+export function ListBody({ source, filter, selection, onAdd }: ListBodyProps): ReactNode {
+  const { t } = useTranslation();
+  const syncInventory = useSyncStore(state => state.syncInventory);
+  const { order, layout, visiblePaints } = filter;
+  const isBrowsing = selection.selectedIds === null && visiblePaints.length > 0;
+
+  function clearFilters(): void {
+    filter.setQuery('');
+    filter.setIsLowStockOnly(false);
+  }
+
+  const listProps = {
+    paints: visiblePaints,
+    selection,
+    refreshControl: <RefreshControl onRefresh={syncInventory} />,
+    ListHeaderComponent:
+      visiblePaints.length > 0 ? (
+        <ListSummary
+          source={source}
+          paintCount={visiblePaints.length}
+          isDisabled={!isBrowsing}
+          onAdd={onAdd}
+        />
+      ) : null,
+    ListEmptyComponent: (
+      <EmptyState
+        icon={SearchX}
+        title={t('lists.empty.search.title')}
+        message={t('lists.empty.search.message')}
+        secondaryAction={{ label: t('lists.empty.search.showAll'), onPress: clearFilters }}
+      />
+    ),
+  };
+
+  if (source.kind === 'toBuy') {
+    return (
+      <SectionedPaintList
+        {...listProps}
+        order={order}
+        RowComponent={ToBuyRow}
+        ListFooterComponent={isBrowsing && filter.query === '' ? <PurchaseSuggestions /> : null}
+      />
+    );
+  }
+  if (order === 'location') {
+    return <SectionedPaintList {...listProps} order={order} RowComponent={StashRow} />;
+  }
+  return (
+    <PaintList
+      {...listProps}
+      layout={layout}
+      RowComponent={source.kind === 'stash' ? StashRow : undefined}
+    />
+  );
+}

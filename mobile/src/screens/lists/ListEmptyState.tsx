@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PurchaseSuggestions } from './PurchaseSuggestions';
+import { StashEmptyState } from '../../components/paint/StashEmptyState';
+import { EmptyState, RefreshControl, ScrollContent } from '../../components/primitives';
+import { type PaintListSource, useAppNavigation } from '../../navigation/routes';
+import { useSyncStore } from '../../store/syncStore';
+
+interface ListEmptyStateProps {
+  source: PaintListSource;
+  onAdd: () => void;
+}
+
+export function ListEmptyState({ source, onAdd }: ListEmptyStateProps): ReactNode {
+  const { t } = useTranslation();
+  const syncInventory = useSyncStore(state => state.syncInventory);
+  const { navigate } = useAppNavigation();
+  const { kind } = source;
+  const importAction = {
+    label: t('lists.importList'),
+    onPress: () => navigate('Import', { destination: source }),
+  };
+  return (
+    <ScrollContent refreshControl={<RefreshControl onRefresh={syncInventory} />}>
+      {kind === 'stash' ? (
+        <StashEmptyState />
+      ) : (
+        <EmptyState
+          title={t(`lists.empty.${kind}.title`)}
+          message={t(`lists.empty.${kind}.message`)}
+          action={{ label: t('lists.addPaints'), onPress: onAdd }}
+          secondaryAction={kind === 'favorites' ? undefined : importAction}
+        />
+      )}
+      {kind === 'toBuy' && <PurchaseSuggestions />}
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,62 @@
+import Droplet from 'lucide-react-native/icons/droplet';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import List from 'lucide-react-native/icons/list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ListFilter } from './useListFilter';
+import { Chip, ChipRow, ChoiceChips, IconButton, SearchBar } from '../../components/primitives';
+import type { PaintListSource } from '../../navigation/routes';
+
+interface ListFilterBarProps {
+  kind: PaintListSource['kind'];
+  filter: ListFilter;
+}
+
+const ORDERS_BY_KIND: Record<PaintListSource['kind'], ListFilter['order'][]> = {
+  stash: ['brand', 'color', 'name', 'location', 'manual'],
+  toBuy: ['brand', 'model', 'manual'],
+  favorites: ['brand', 'color', 'name'],
+  list: ['manual', 'brand', 'color', 'name'],
+};
+
+export function ListFilterBar({ kind, filter }: ListFilterBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { order, layout, isLowStockOnly, updateView } = filter;
+  const isGrid = layout === 'grid';
+  const hasGridLayout = kind !== 'toBuy' && order !== 'location';
+  return (
+    <>
+      <SearchBar
+        placeholder={t('lists.searchPlaceholder')}
+        value={filter.query}
+        onChangeText={filter.setQuery}
+        trailing={
+          hasGridLayout && (
+            <IconButton
+              icon={isGrid ? List : LayoutGrid}
+              variant="muted"
+              label={t(isGrid ? 'lists.showAsList' : 'lists.showAsGrid')}
+              onPress={() => updateView({ layout: isGrid ? 'list' : 'grid' })}
+            />
+          )
+        }
+      />
+      <ChipRow>
+        {isLowStockOnly !== undefined && (
+          <Chip
+            icon={Droplet}
+            label={t('lists.runningLow')}
+            isSelected={isLowStockOnly}
+            onPress={() => filter.setIsLowStockOnly(!isLowStockOnly)}
+          />
+        )}
+        <ChoiceChips
+          options={ORDERS_BY_KIND[kind].map(value => ({ value, label: t(`lists.order.${value}`) }))}
+          value={order}
+          onChange={value => updateView({ order: value })}
+        />
+      </ChipRow>
+    </>
+  );
+}

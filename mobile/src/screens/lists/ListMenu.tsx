@@ -1,0 +1,107 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileInput from 'lucide-react-native/icons/file-input';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ListContents } from './useListContents';
+import { ListNameDialog } from '../../components/paint/ListNameDialog';
+import { ActionSheet, IconButton, type SheetAction } from '../../components/primitives';
+import type { ColorList } from '../../domain/inventory/colorList';
+import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import { useAppNavigation } from '../../navigation/routes';
+import { useEntitlementStore } from '../../store/entitlementStore';
+
+interface ListMenuProps {
+  list: ListContents;
+  onAdd: () => void;
+  onSelect: () => void;
+  onReorder: () => void;
+}
+
+export function ListMenu({ list, onAdd, onSelect, onReorder }: ListMenuProps): ReactNode {
+  const { source, customList, title, paints } = list;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const dispatchEdit = useDispatchEdit();
+  const requireEditAccess = useEntitlementStore(state => state.requireEditAccess);
+  const [overlay, setOverlay] = useState<'menu' | 'rename' | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
+
+  function renameList(listId: string, name: string): void {
+    closeOverlay();
+    void dispatchEdit({ type: 'renameList', listId, name });
+  }
+
+  function deleteList({ id, name }: ColorList): void {
+    navigation.goBack();
+    void dispatchEdit(
+      { type: 'deleteList', listId: id },
+      { undoMessage: t('lists.listDeleted', { list: name }) },
+    );
+  }
+
+  const actions: (SheetAction | false)[] = [
+    { icon: Plus, label: t('lists.addPaints'), onPress: onAdd },
+    source.kind === 'stash' && {
+      icon: ScanBarcode,
+      label: t('lists.scanBarcodes'),
+      onPress: () => navigation.navigate('Scan', { mode: 'add' }),
+    },
+    source.kind !== 'favorites' && {
+      icon: FileInput,
+      label: t('lists.importList'),
+      onPress: () => navigation.navigate('Import', { destination: source }),
+    },
+    paints.length > 0 && {
+      icon: CircleCheck,
+      label: t('lists.selectPaints'),
+      description: t('lists.selectPaintsHint'),
+      onPress: onSelect,
+    },
+    source.kind !== 'favorites' &&
+      paints.length > 1 && {
+        icon: ArrowUpDown,
+        label: t('lists.reorder.title'),
+        onPress: onReorder,
+      },
+    customList !== undefined && {
+      icon: Pencil,
+      label: t('lists.renameList'),
+      onPress: () => requireEditAccess() && setOverlay('rename'),
+    },
+    customList !== undefined && {
+      icon: Trash2,
+      label: t('lists.deleteList'),
+      description: t('lists.deleteListHint'),
+      isDestructive: true,
+      onPress: () => requireEditAccess() && deleteList(customList),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={t('common.more')} onPress={() => setOverlay('menu')} />
+      <ActionSheet
+        isVisible={overlay === 'menu'}
+        title={title}
+        actions={actions}
+        onClose={closeOverlay}
+      />
+      {customList && (
+        <ListNameDialog
+          isVisible={overlay === 'rename'}
+          mode="rename"
+          initialValue={customList.name}
+          onSubmit={name => renameList(customList.id, name)}
+          onClose={closeOverlay}
+        />
+      )}
+    </>
+  );
+}

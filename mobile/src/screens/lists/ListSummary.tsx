@@ -1,0 +1,59 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Radar from 'lucide-react-native/icons/radar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Text } from '../../components/primitives';
+import { type PaintListSource, useAppNavigation } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens.generated';
+
+interface ListSummaryProps {
+  source: PaintListSource;
+  paintCount: number;
+  isDisabled: boolean;
+  onAdd: () => void;
+}
+
+export function ListSummary({
+  source,
+  paintCount,
+  isDisabled,
+  onAdd,
+}: ListSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const buttonProps = { variant: 'text', size: 'small', isDisabled, style: styles.button } as const;
+  return (
+    <View style={styles.row}>
+      <Text variant="metadata" color="tertiaryText" style={styles.count}>
+        {t('common.paintCount', { count: paintCount })}
+      </Text>
+      <Button
+        {...buttonProps}
+        icon={Radar}
+        label={t('lists.colorMap')}
+        onPress={() => navigate('ColorMap', { source })}
+      />
+      <Button
+        {...buttonProps}
+        icon={Plus}
+        label={t('lists.add')}
+        aria-label={t('lists.addPaints')}
+        onPress={onAdd}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  count: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  button: { gap: 6, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,83 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AddPaintsSheet } from './AddPaintsSheet';
+import { ListBody } from './ListBody';
+import { ListEmptyState } from './ListEmptyState';
+import { ListFilterBar } from './ListFilterBar';
+import { ListMenu } from './ListMenu';
+import { ListSelectionBar } from './ListSelectionBar';
+import { ReorderView } from './ReorderView';
+import { ShareButtons } from './ShareButtons';
+import { useListContents } from './useListContents';
+import { useListFilter } from './useListFilter';
+import { SelectionHeader } from '../../components/catalog/SelectionHeader';
+import { EmptyState, Header, Screen } from '../../components/primitives';
+import { usePaintSelection } from '../../hooks/usePaintSelection';
+import type { ScreenProps } from '../../navigation/routes';
+import { useEntitlementStore } from '../../store/entitlementStore';
+
+/** Shows the stash, To-buy, the favorite paints or a custom list. */
+export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode {
+  const { t } = useTranslation();
+  const list = useListContents(route.params.source);
+  const filter = useListFilter(list);
+  const selection = usePaintSelection();
+  const requireEditAccess = useEntitlementStore(state => state.requireEditAccess);
+  const [isAdding, setIsAdding] = useState(false);
+  const [isReordering, setIsReordering] = useState(false);
+  const hasPaints = list.paints.length > 0;
+  const isSelecting = selection.selectedIds !== null;
+  const startAdding = (): void => setIsAdding(requireEditAccess());
+
+  function finishReordering(): void {
+    filter.updateView({ order: 'manual' });
+    setIsReordering(false);
+  }
+
+  if (list.source.kind === 'list' && !list.customList) {
+    return (
+      <Screen>
+        <Header />
+        <EmptyState title={t('lists.empty.deleted.title')} message={t('lists.deleteListHint')} />
+      </Screen>
+    );
+  }
+  if (isReordering) {
+    return <ReorderView list={list} onDone={finishReordering} />;
+  }
+  const filterBar = hasPaints && <ListFilterBar kind={list.source.kind} filter={filter} />;
+  return (
+    <Screen>
+      {isSelecting ? (
+        <SelectionHeader selection={selection} paints={filter.visiblePaints}>
+          {filterBar}
+        </SelectionHeader>
+      ) : (
+        <Header
+          title={list.title}
+          actions={
+            <>
+              {hasPaints && <ShareButtons title={list.title} paints={filter.visiblePaints} />}
+              <ListMenu
+                list={list}
+                onAdd={startAdding}
+                onSelect={() => selection.selectPaints([])}
+                onReorder={() => setIsReordering(requireEditAccess())}
+              />
+            </>
+          }
+        >
+          {filterBar}
+        </Header>
+      )}
+      {hasPaints ? (
+        <ListBody source={list.source} filter={filter} selection={selection} onAdd={startAdding} />
+      ) : (
+        <ListEmptyState source={list.source} onAdd={startAdding} />
+      )}
+      <ListSelectionBar list={list} selection={selection} />
+      <AddPaintsSheet isVisible={isAdding} list={list} onClose={() => setIsAdding(false)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  type ReorderableListReorderEvent,
+  useReorderableDrag,
+} from 'react-native-reorderable-list';
+
+import { PaintRowLayout } from '../../components/paint/PaintRowLayout';
+import { Swatch } from '../../components/paint/Swatch';
+import { Icon, IconButton, Touchable } from '../../components/primitives';
+import type { Paint } from '../../domain/catalog/paint';
+import { formatPaintTitle } from '../../domain/lists/formatPaint';
+import { useAdapters } from '../../store/storeContext';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+
+interface ReorderRowProps {
+  paint: Paint;
+  index: number;
+  isLast: boolean;
+  onMove: (move: ReorderableListReorderEvent) => void;
+}
+
+export const ReorderRow = memo(function ReorderRow({
+  paint,
+  index,
+  isLast,
+  onMove,
+}: ReorderRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { haptics } = useAdapters();
+  const startDrag = useReorderableDrag();
+  const labelValues = { paint: formatPaintTitle(paint) };
+  return (
+    <View style={styles.row}>
+      <PaintRowLayout
+        paint={paint}
+        leading={<Swatch paint={paint} size={40} />}
+        trailing={
+          <>
+            <IconButton
+              icon={ArrowUp}
+              variant="tonal"
+              label={t('lists.reorder.moveUp', labelValues)}
+              isDisabled={index === 0}
+              onPress={() => onMove({ from: index, to: index - 1 })}
+            />
+            <IconButton
+              icon={ArrowDown}
+              variant="tonal"
+              label={t('lists.reorder.moveDown', labelValues)}
+              isDisabled={isLast}
+              onPress={() => onMove({ from: index, to: index + 1 })}
+            />
+            <Touchable
+              aria-label={t('lists.reorder.dragHandle', labelValues)}
+              onPressIn={() => {
+                haptics.playLightImpact();
+                startDrag();
+              }}
+              style={styles.handle}
+            >
+              <Icon icon={GripVertical} color="tertiaryText" />
+            </Touchable>
+          </>
+        }
+      />
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+  row: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.divider },
+  handle: {
+    width: sizes.touchTarget,
+    height: 60,
+    marginRight: -spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

@@ -1,0 +1,32 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PaintMetadata } from '../../components/paint/PaintMetadata';
+import { PaintRow } from '../../components/paint/PaintRow';
+import { joinMetadata } from '../../components/paint/PaintRowLayout';
+import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
+import { usePaintState } from '../../store/inventoryStore';
+
+/** A paint row whose metadata line shows the stock. */
+export const StashRow = memo(function StashRow(props: SelectablePaintProps): ReactNode {
+  const { paint } = props;
+  const { t } = useTranslation();
+  const { quantity, isLowStock, storageLocation } = usePaintState(paint.id);
+  const text = joinMetadata([
+    paint.brand.name,
+    quantity > 1 && t('lists.potCount', { count: quantity }),
+    storageLocation ?? paint.type?.name,
+  ]);
+  return (
+    <PaintRow
+      {...props}
+      metadata={
+        <PaintMetadata
+          paint={paint}
+          text={text}
+          warning={isLowStock ? t('lists.runningLow') : undefined}
+        />
+      }
+    />
+  );
+});

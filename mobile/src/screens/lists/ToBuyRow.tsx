@@ -1,0 +1,65 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { describeModels } from './describeModels';
+import { PaintRow } from '../../components/paint/PaintRow';
+import { joinMetadata } from '../../components/paint/PaintRowLayout';
+import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
+import { SelectionMark, Touchable } from '../../components/primitives';
+import { formatPaintTitle } from '../../domain/lists/formatPaint';
+import { useModelsNeedingPaint } from '../../hooks/useModelsByPaint';
+import { usePaintActions } from '../../hooks/usePaintActions';
+import { usePaintState } from '../../store/inventoryStore';
+import { sizes } from '../../theme/tokens.generated';
+
+interface ToBuyRowProps extends SelectablePaintProps {
+  isGroupedByBrand: boolean;
+}
+
+/** A shopping list row: why the paint is needed, and a checkbox that moves it to the stash. */
+export const ToBuyRow = memo(function ToBuyRow({
+  isGroupedByBrand,
+  ...rowProps
+}: ToBuyRowProps): ReactNode {
+  const { paint } = rowProps;
+  const { t } = useTranslation();
+  const { setOwned } = usePaintActions(paint);
+  const { owned, isLowStock } = usePaintState(paint.id);
+  const models = useModelsNeedingPaint()(paint);
+
+  function getReason(): string | undefined {
+    if (isLowStock) return t('lists.runningLow');
+    if (owned) return t('lists.shopping.alreadyOwned');
+    return undefined;
+  }
+
+  const reasons = joinMetadata([getReason(), describeModels(t, 'forModel', models)]);
+  return (
+    <PaintRow
+      {...rowProps}
+      metadata={joinMetadata([!isGroupedByBrand && paint.brand.name, reasons || paint.type?.name])}
+      trailing={
+        <Touchable
+          role="checkbox"
+          aria-checked={false}
+          aria-label={t('lists.shopping.markBought', { paint: formatPaintTitle(paint) })}
+          onPress={() => setOwned(true)}
+          style={styles.checkbox}
+        >
+          <SelectionMark isSelected={false} />
+        </Touchable>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  checkbox: {
+    width: sizes.touchTarget,
+    height: 56,
+    marginRight: -5,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

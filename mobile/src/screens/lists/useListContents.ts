@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { Paint } from '../../domain/catalog/paint';
+import type { ColorList } from '../../domain/inventory/colorList';
+import type { Inventory } from '../../domain/inventory/inventory';
+import { getFavoritePaintIds } from '../../domain/inventory/selectors';
+import { usePaints } from '../../hooks/usePaints';
+import type { PaintListSource } from '../../navigation/routes';
+import { useInventoryStore } from '../../store/inventoryStore';
+
+export interface ListContents {
+  source: PaintListSource;
+  /** undefined for a built-in list, and for a custom list that was deleted. */
+  customList: ColorList | undefined;
+  title: string;
+  /** paintIds and paints are in the user's order. paints omits the ids that the catalog lacks. */
+  paintIds: readonly string[];
+  paints: readonly Paint[];
+}
+
+function getPaintIds(inventory: Inventory, source: PaintListSource): readonly string[] {
+  switch (source.kind) {
+    case 'stash':
+      return inventory.stashPaintIds;
+    case 'toBuy':
+      return inventory.toBuyPaintIds;
+    case 'favorites':
+      return getFavoritePaintIds(inventory);
+    case 'list':
+      return inventory.lists[source.listId]?.paintIds ?? [];
+  }
+}
+
+export function useListContents(source: PaintListSource): ListContents {
+  const { t } = useTranslation();
+  const customList = useInventoryStore(({ inventory }) =>
+    source.kind === 'list' ? inventory.lists[source.listId] : undefined,
+  );
+  const paintIds = useInventoryStore(useShallow(({ inventory }) => getPaintIds(inventory, source)));
+  const paints = usePaints(paintIds);
+  const title = source.kind === 'list' ? (customList?.name ?? '') : t(`lists.${source.kind}`);
+  return { source, customList, title, paintIds, paints };
+}

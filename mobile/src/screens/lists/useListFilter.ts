@@ -1,0 +1,54 @@
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { ListContents } from './useListContents';
+import { useLowStockPaintIds } from './useLowStockPaintIds';
+import type { Paint } from '../../domain/catalog/paint';
+import { sortPaints } from '../../domain/lists/sortPaints';
+import { useFilteredPaints } from '../../hooks/useFilteredPaints';
+import type { ListView } from '../../store/listViewStore';
+import { useStores } from '../../store/storeContext';
+
+export interface ListFilter extends ListView {
+  query: string;
+  /** undefined when the list has no running-low filter. */
+  isLowStockOnly: boolean | undefined;
+  /** The list's paints after filtering and sorting. */
+  visiblePaints: readonly Paint[];
+  updateView: (changes: Partial<ListView>) => void;
+  setQuery: (query: string) => void;
+  setIsLowStockOnly: (isLowStockOnly: boolean) => void;
+}
+
+function orderPaints(paints: readonly Paint[], order: ListView['order']): readonly Paint[] {
+  if (order === 'manual') return paints;
+  return sortPaints(paints, order === 'model' || order === 'location' ? 'brand' : order);
+}
+
+export function useListFilter({ source: { kind }, paints }: ListContents): ListFilter {
+  const { listViews } = useStores();
+  const view = useStore(listViews, views => views[kind]);
+  const [query, setQuery] = useState('');
+  const [isLowStockRequested, setIsLowStockOnly] = useState(false);
+  const lowStockIds = useLowStockPaintIds();
+  const isLowStockOnly =
+    kind === 'stash' && lowStockIds.length > 0 ? isLowStockRequested : undefined;
+
+  const orderedPaints = useMemo(() => {
+    const idSet = new Set(lowStockIds);
+    return orderPaints(
+      isLowStockOnly ? paints.filter(({ id }) => idSet.has(id)) : paints,
+      view.order,
+    );
+  }, [paints, isLowStockOnly, lowStockIds, view.order]);
+
+  return {
+    ...view,
+    query,
+    isLowStockOnly,
+    visiblePaints: useFilteredPaints(orderedPaints, query),
+    updateView: changes => listViews.setState({ [kind]: { ...view, ...changes } }),
+    setQuery,
+    setIsLowStockOnly,
+  };
+}

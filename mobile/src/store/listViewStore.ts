@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { createPersistedStore, type PersistedStore } from './createPersistedStore';
+import type { KeyValueStore } from '../adapters/KeyValueStore';
+
+const listViewSchema = z.object({
+  order: z.enum(['manual', 'brand', 'name', 'color', 'model', 'location']),
+  layout: z.enum(['list', 'grid']),
+});
+const listViewsSchema = z.record(z.enum(['stash', 'toBuy', 'favorites', 'list']), listViewSchema);
+
+export type ListView = z.infer<typeof listViewSchema>;
+export type ListViewStore = PersistedStore<z.infer<typeof listViewsSchema>>;
+
+/** Remembers the order and layout of each kind of paint list. */
+export function createListViewStore(keyValueStore: KeyValueStore): ListViewStore {
+  return createPersistedStore({
+    keyValueStore,
+    key: 'listViews',
+    schema: listViewsSchema,
+    defaults: {
+      stash: { order: 'brand', layout: 'list' },
+      toBuy: { order: 'brand', layout: 'list' },
+      favorites: { order: 'brand', layout: 'grid' },
+      list: { order: 'manual', layout: 'list' },
+    },
+  });
+}
