@@ -1,0 +1,81 @@
+import { expect, test } from '../support/fixtures';
+
+test('onboarding', async ({ app }) => {
+  await app.launch({ isDriveAvailable: false });
+  await expect(app.getButton('Get started')).toBeVisible();
+  await app.saveScreenshots('onboarding/welcome');
+
+  await app.getButton('Get started').click();
+  await app.getButton('Retry').click();
+  await app.saveScreenshots('onboarding/icloud-off');
+
+  await app.setDevControls({ isDriveAvailable: true, network: 'offline' });
+  await app.saveScreenshots('onboarding/sign-in');
+  await app.chooseLogin('fresh');
+  await app.saveScreenshots('onboarding/sign-in-offline');
+
+  await app.setDevControls({ network: 'online' });
+  await app.chooseLogin('fresh');
+  await expect(app.getButton('Start using Tinlet')).toBeVisible();
+  await app.saveScreenshots('onboarding/trial');
+});
+
+test('Google Drive unavailable', async ({ app }) => {
+  await app.launch({ isDriveAvailable: false, platform: 'android' });
+  await app.getButton('Get started').click();
+  await app.chooseLogin('fresh');
+  await expect(app.getText('Connect Google Drive')).toBeVisible();
+  await app.saveScreenshots('onboarding/google-drive-off');
+});
+
+test('settings', async ({ app }) => {
+  await app.launchSignedIn();
+  await app.getTab('Settings').click();
+  await app.saveScreenshots('settings/main');
+
+  await app.getButton('About').click();
+  await app.saveScreenshots('settings/about');
+  await app.getButton('Back').click();
+
+  await app.getButton('Account').click();
+  await app.saveScreenshots('settings/account');
+  await app.getButton('Sign out').click();
+  await app.saveScreenshots('settings/sign-out');
+  await app.getButton('Cancel').click();
+  await app.getButton('Delete account').click();
+  await app.saveScreenshots('settings/delete-account');
+  await app.getButton('Cancel').click();
+  await app.getButton('Back').click();
+
+  await app.getButton(/^Language/).click();
+  await app.saveScreenshots('settings/language');
+});
+
+test('paywall', async ({ app }) => {
+  await app.launchSignedIn('fresh', { purchaseOutcome: 'unavailable' });
+  await app.setEntitlement({ status: 'trial', trialDaysLeft: 3 });
+  await app.getTab('Settings').click();
+  await app.getButton('Subscribe').click();
+  await app.saveScreenshots('paywall/products-unavailable');
+
+  await app.setDevControls({ purchaseOutcome: 'pending' });
+  await app.getButton('Retry').click();
+  await app.saveScreenshots('paywall/trial');
+  await app.getButton('Restore purchases').click();
+  await app.saveScreenshots('paywall/nothing-to-restore');
+
+  await app.setEntitlement({ status: 'expired' });
+  await app.getButton('Subscribe').click();
+  await expect(app.getText(/waiting for approval/)).toBeVisible();
+  await app.saveScreenshots('paywall/expired-pending');
+
+  await app.setDevControls({ purchaseOutcome: 'refused' });
+  await app.getButton('Subscribe').click();
+  await expect(app.getText(/store couldn’t complete/)).toBeVisible();
+  await app.saveScreenshots('paywall/refused');
+
+  await app.setDevControls({ purchaseOutcome: 'purchased' });
+  await app.getButton('Subscribe').click();
+  await expect(app.getText('Subscribed')).toBeVisible();
+  await app.saveScreenshots('settings/subscribed');
+});
