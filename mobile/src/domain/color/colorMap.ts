@@ -1,10 +1,6 @@
+import { getDistance, type Point } from './point';
 import type { ColoredPaint } from './coloredPaint';
 import type { Lab } from '../catalog/paint';
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 /** Paints drawn as one dot, at the position of the first. */
 export interface Cluster {
@@ -20,16 +16,10 @@ const NEIGHBOR_CELL_OFFSETS = [0, -1, 1].flatMap(row =>
   [0, -1, 1].map(column => row * GRID_ROW_STRIDE + column),
 );
 
-/** Places a color on the unit disc: hue runs counterclockwise from the right, and y points down. */
+/** Places a color on the unit disc: hue runs counterclockwise from the right. */
 export function getMapPosition(lab: Lab): Point {
   const divisor = Math.max(MAX_CHROMA, Math.hypot(lab[1], lab[2]));
   return { x: lab[1] / divisor, y: -lab[2] / divisor };
-}
-
-export function getDistance(first: Point, second: Point): number {
-  const deltaX = first.x - second.x;
-  const deltaY = first.y - second.y;
-  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 /**

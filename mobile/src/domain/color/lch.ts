@@ -8,6 +8,7 @@ import {
 } from 'culori/fn';
 
 import type { Lab } from '../catalog/paint';
+import type { Point } from './point';
 
 /** CIELAB (D65) in polar form; hue is in degrees. */
 export interface Lch {
@@ -35,4 +36,15 @@ export function getDisplayableLab({ lightness, chroma, hue }: Lch): Lab {
   const { l, c, h } = clampChroma({ mode: 'lch65', l: lightness, c: chroma, h: hue }, 'lch65');
   const { a, b } = convertLchToLab({ l, c, h });
   return [l, a, b];
+}
+
+/** Hue runs counterclockwise from the right. */
+export function getHuePoint(hue: number, radius: number): Point {
+  const radians = (hue * Math.PI) / 180;
+  return { x: radius * Math.cos(radians), y: -radius * Math.sin(radians) };
+}
+
+export function getHueAt({ x, y }: Point): number {
+  'worklet';
+  return normalizeHue((Math.atan2(-y, x) * 180) / Math.PI);
 }

@@ -1,51 +1,52 @@
 import { minBy } from 'es-toolkit';
 
-import { type Cluster, getDistance, type Point } from './colorMap';
+import type { Cluster } from './colorMap';
+import { getDistance, type Point } from './point';
 
 /**
  * The visible square of the map. View coordinates run from -1 to 1 across it, so they equal disc
  * coordinates at zoom 1. Functions marked as worklets also run on the UI thread.
  */
 export interface MapViewport {
-  center: Point;
+  centerX: number;
+  centerY: number;
   zoom: number;
 }
 
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 32;
-export const FULL_VIEWPORT: MapViewport = { center: { x: 0, y: 0 }, zoom: MIN_ZOOM };
+export const ZOOM_STEP = 2;
+export const FULL_VIEWPORT: MapViewport = { centerX: 0, centerY: 0, zoom: MIN_ZOOM };
 /** Keeps some surroundings visible when the fitted paints are nearly identical. */
 const MAX_FIT_ZOOM = 8;
 const FIT_FRACTION = 0.8;
 const TAP_RADIUS_PT = 22;
 
 /** Keeps the view inside the bounding square of the disc. */
-function clampViewport({ center, zoom }: MapViewport): MapViewport {
+function clampViewport({ centerX, centerY, zoom }: MapViewport): MapViewport {
   'worklet';
   const maxOffset = 1 - 1 / zoom;
   return {
-    center: {
-      x: Math.min(maxOffset, Math.max(-maxOffset, center.x)),
-      y: Math.min(maxOffset, Math.max(-maxOffset, center.y)),
-    },
+    centerX: Math.min(maxOffset, Math.max(-maxOffset, centerX)),
+ centerY: Math.min(maxOffset, Math.max(-maxOffset, centerY)),
     zoom,
   };
 }
 
-export function convertViewToDisc({ center, zoom }: MapViewport, viewPoint: Point): Point {
+export function convertViewToDisc({ centerX, centerY, zoom }: MapViewport, viewPoint: Point): Point {
   'worklet';
-  return { x: center.x + viewPoint.x / zoom, y: center.y + viewPoint.y / zoom };
+  return { x: centerX + viewPoint.x / zoom, y: centerY + viewPoint.y / zoom };
 }
 
-export function convertDiscToView({ center, zoom }: MapViewport, discPoint: Point): Point {
-  return { x: (discPoint.x - center.x) * zoom, y: (discPoint.y - center.y) * zoom };
+export function convertDiscToView({ centerX, centerY, zoom }: MapViewport, discPoint: Point): Point {
+  return { x: (discPoint.x - centerX) * zoom, y: (discPoint.y - centerY) * zoom };
 }
 
 /** Moves the content by offset, in view coordinates. */
 export function panViewport(viewport: MapViewport, offset: Point): MapViewport {
   'worklet';
   const center = convertViewToDisc(viewport, { x: -offset.x, y: -offset.y });
-  return clampViewport({ center, zoom: viewport.zoom });
+  return clampViewport({ centerX: center.x, centerY: center.y, zoom: viewport.zoom });
 }
 
 /** Multiplies the zoom by factor and keeps the content under focalPoint, in view coordinates. */
@@ -56,7 +57,8 @@ export function zoomViewport(
 ): MapViewport {
   'worklet';
   const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, viewport.zoom * factor));
-  return panViewport({ center: convertViewToDisc(viewport, focalPoint), zoom }, focalPoint);
+  const anchor = convertViewToDisc(viewport, focalPoint);
+  return panViewport({ centerX: anchor.x, centerY: anchor.y, zoom }, focalPoint);
 }
 
 export function fitViewport(positions: readonly Point[]): MapViewport {
@@ -67,7 +69,8 @@ export function fitViewport(positions: readonly Point[]): MapViewport {
   const [top, bottom] = [Math.min(...yValues), Math.max(...yValues)];
   const zoom = (2 * FIT_FRACTION) / Math.max(right - left, bottom - top);
   return clampViewport({
-    center: { x: (left + right) / 2, y: (top + bottom) / 2 },
+    centerX: (left + right) / 2,
+ centerY: (top + bottom) / 2,
     zoom: Math.min(MAX_FIT_ZOOM, Math.max(MIN_ZOOM, zoom)),
   });
 }

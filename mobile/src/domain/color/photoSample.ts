@@ -1,14 +1,9 @@
 import { convertLrgbToRgb, convertRgbToLrgb, serializeHex } from 'culori/fn';
 import { chunk, clamp, meanBy } from 'es-toolkit';
 
-import type { Point } from './colorMap';
+import type { Point, Size } from './point';
 
-export interface ImageSize {
-  width: number;
-  height: number;
-}
-
-export interface PixelRegion extends ImageSize {
+export interface PixelRegion extends Size {
   originX: number;
   originY: number;
 }
@@ -17,7 +12,7 @@ export interface PixelRegion extends ImageSize {
 export const SAMPLE_FRACTION = 0.015;
 
 /** Returns the square around position, whose coordinates run from 0 to 1, moved inside image. */
-export function getSampleRegion({ width, height }: ImageSize, position: Point): PixelRegion {
+export function getSampleRegion({ width, height }: Size, position: Point): PixelRegion {
   const edge = Math.min(width, height, Math.ceil(Math.max(width, height) * SAMPLE_FRACTION));
   return {
     originX: clamp(Math.round(position.x * width - edge / 2), 0, width - edge),

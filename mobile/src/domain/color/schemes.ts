@@ -1,3 +1,5 @@
+import { compact, uniq } from 'es-toolkit';
+
 import { convertLabToHex } from './convertColor';
 import { getDisplayableLab, type Lch, normalizeHue } from './lch';
 import { findNearestPaints } from './nearestPaints';
@@ -26,6 +28,16 @@ export interface MatchedSchemeColor extends SchemeColor {
 }
 
 export const SCHEME_MATCH_COUNT = 5;
+/** Below this chroma, all hues look like the same grey. */
+export const MIN_HUED_CHROMA = 5;
+
+export const SCHEME_TONES = [
+  { name: 'vivid', lightness: 55, chroma: 55 },
+  { name: 'muted', lightness: 52, chroma: 22 },
+  { name: 'light', lightness: 78, chroma: 30 },
+  { name: 'dark', lightness: 32, chroma: 28 },
+] as const;
+export const DEFAULT_SCHEME_BASE: Lch = { ...SCHEME_TONES[0], hue: 260 };
 
 const ROLES_BY_MODE: Record<SchemeMode, [role: SchemeRole, hueOffset: number][]> = {
   complementary: [['accent', 180]],
@@ -69,4 +81,10 @@ export function matchScheme(
     ...color,
     matches: findNearestPaints(stashPaints, color.lab, { maxResultCount: SCHEME_MATCH_COUNT }),
   }));
+}
+
+/** Returns the closest paint of each color; basePaint, when given, stands for the base color. */
+export function getSchemePaintIds(scheme: readonly MatchedSchemeColor[], basePaint?: Paint): string[] {
+  const paints = scheme.map(({ role, matches }) => (role === 'base' && basePaint ? basePaint : matches[0]?.paint));
+  return uniq(compact(paints).map(paint => paint.id));
 }

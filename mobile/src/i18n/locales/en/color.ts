@@ -88,7 +88,7 @@ export const color = {
     },
     tone: 'Tone',
     tones: { vivid: 'Vivid', muted: 'Muted', light: 'Light', dark: 'Dark' },
-    resetToPaint: 'Back to the color of {{paint}}',
+    reset: 'Back to the starting color',
     neutralBase: 'This paint is nearly grey, so its scheme is too. Choose a tone to add color.',
     emptyStash: {
       title: 'No stash paints to match',

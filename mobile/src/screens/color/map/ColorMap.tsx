@@ -1,0 +1,53 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import type { ColoredPaint } from '../../../domain/color/coloredPaint';
+import { clusterPaints } from '../../../domain/color/colorMap';
+import type { Size } from '../../../domain/color/point';
+import { MapCanvas } from './MapCanvas';
+import { MapDots } from './MapDots';
+import { createMapFrame, isInFrame, projectPoint } from './mapFrame';
+import { MapSheet } from './MapSheet';
+import { useMapCamera } from './useMapCamera';
+import type { MapContent } from './useMapContent';
+import { ZoomControls } from './ZoomControls';
+import { findTappedCluster } from '../../../domain/color/mapViewport';
+
+interface ColorMapProps {
+  content: MapContent;
+  availableSize: Size;
+  legend: ReactNode;
+}
+
+export function ColorMap({ content, availableSize, legend }: ColorMapProps): ReactNode {
+  const { paints } = content;
+  const frame = useMemo(() => createMapFrame(availableSize), [availableSize]);
+  const camera = useMapCamera();
+  const { viewport } = camera;
+  const [selectedPaints, setSelectedPaints] = useState<readonly ColoredPaint[]>();
+  const [legendHeight, setLegendHeight] = useState(0);
+
+  const discRadiusPt = frame.radius * viewport.zoom;
+  const clusters = useMemo(() => clusterPaints(paints, discRadiusPt), [paints, discRadiusPt]);
+  const visiblePaints = useMemo(
+    () => clusters.filter(({ position }) => isInFrame(frame, projectPoint(frame, viewport, position))).flatMap(cluster => cluster.paints),
+    [clusters, frame, viewport],
+  );
+
+  return (
+    <>
+      <View>
+        <MapCanvas frame={frame} camera={camera} onTap={point => setSelectedPaints(findTappedCluster(clusters, point, discRadiusPt)?.paints)}>
+          <MapDots frame={frame} viewport={viewport} clusters={clusters} content={content} selectedPaint={selectedPaints?.[0]} />
+        </MapCanvas>
+        <ZoomControls camera={camera} paints={paints} anchorPaint={selectedPaints?.[0] ?? content.focusPaint} />
+      </View>
+      <View onLayout={event => setLegendHeight(event.nativeEvent.layout.height)}>{legend}</View>
+      <MapSheet
+        paints={selectedPaints ?? visiblePaints}
+        collapsedHeight={availableSize.height - frame.height - legendHeight}
+        onClearSelection={selectedPaints && (() => setSelectedPaints(undefined))}
+      />
+    </>
+  );
+}

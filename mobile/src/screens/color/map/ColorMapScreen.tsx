@@ -1,0 +1,42 @@
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState, Header, Screen } from '../../../components/primitives';
+import type { Size } from '../../../domain/color/point';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useBrowseCatalogAction } from '../useBrowseCatalogAction';
+import { ColorMap } from './ColorMap';
+import { MapLegend } from './MapLegend';
+import { useMapContent } from './useMapContent';
+
+export function ColorMapScreen({ route }: ScreenProps<'ColorMap'>): ReactNode {
+  const { t } = useTranslation();
+  const { source } = route.params;
+  // Deferred so that a toggle in the sheet renders before the dots do.
+  const content = useDeferredValue(useMapContent(source));
+  const browseCatalogAction = useBrowseCatalogAction();
+  const [availableSize, setAvailableSize] = useState<Size>();
+  const colorlessCount = content.counts.colorless;
+
+  return (
+    <Screen>
+      <Header title={content.title} isWide />
+      {content.paints.length === 0 ? (
+        <EmptyState
+          title={t('color.map.empty.title')}
+          message={colorlessCount > 0 ? t('color.map.colorless', { count: colorlessCount }) : t('color.map.empty.message')}
+          action={browseCatalogAction}
+        />
+      ) : (
+        <View testID="color-map" style={styles.fill} onLayout={event => setAvailableSize(event.nativeEvent.layout)}>
+          {availableSize && (
+            <ColorMap content={content} availableSize={availableSize} legend={<MapLegend content={content} isStash={source.kind === 'stash'} />} />
+          )}
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,28 @@
+import { memo, type ReactNode, useId } from 'react';
+import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+
+import { convertLabToHex } from '../../../domain/color/convertColor';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { HueRing } from '../HueRing';
+
+/** The disc stays light in the dark theme too, because most model paints are dark. */
+const LIGHTNESS_BY_SCHEME = { light: { rim: 84, center: 98 }, dark: { rim: 66, center: 78 } };
+const RIM_CHROMA = 38;
+
+export const HueDisc = memo(function HueDisc({ radius }: { radius: number }): ReactNode {
+  const gradientId = useId();
+  const lightness = LIGHTNESS_BY_SCHEME[useTheme().colorScheme];
+  const centerHex = convertLabToHex([lightness.center, 0, 0]);
+  return (
+    <Svg width={2 * radius} height={2 * radius} viewBox="-100 -100 200 200">
+      <Defs>
+        <RadialGradient id={gradientId}>
+          <Stop offset={0.03} stopColor={centerHex} />
+          <Stop offset={1} stopColor={centerHex} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <HueRing innerRadius={0} outerRadius={100} lightness={lightness.rim} chroma={RIM_CHROMA} />
+      <Circle r={100} fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+});

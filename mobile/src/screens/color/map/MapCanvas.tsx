@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { convertViewToDisc, FULL_VIEWPORT, MAX_ZOOM, panViewport, ZOOM_STEP, zoomViewport } from '../../../domain/color/mapViewport';
+import type { Point } from '../../../domain/color/point';
+import { HueDisc } from './HueDisc';
+import { convertTouchToView, type MapFrame } from './mapFrame';
+import { animateViewport, type MapCamera } from './useMapCamera';
+
+interface MapCanvasProps {
+  frame: MapFrame;
+  camera: MapCamera;
+  onTap: (discPoint: Point) => void;
+  /** Content drawn for camera.viewport. */
+  children: ReactNode;
+}
+
+const MAX_TAP_MOVEMENT_PT = 12;
+const MAX_DOUBLE_TAP_DELAY_MS = 250;
+
+function createMapGesture(frame: MapFrame, liveViewport: MapCamera['liveViewport'], onTap: MapCanvasProps['onTap']): ComposedGesture {
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    const focalPoint = convertTouchToView(frame, { x: focalX, y: focalY });
+    liveViewport.set(zoomViewport(liveViewport.get(), scaleChange, focalPoint));
+  });
+  const pan = Gesture.Pan()
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      const offset = { x: changeX / frame.radius, y: changeY / frame.radius };
+      liveViewport.set(panViewport(liveViewport.get(), offset));
+    });
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .maxDelay(MAX_DOUBLE_TAP_DELAY_MS)
+    .maxDistance(2 * MAX_TAP_MOVEMENT_PT)
+    .onStart(touch => {
+      const viewport = liveViewport.get();
+      const zoomedViewport = zoomViewport(viewport, ZOOM_STEP, convertTouchToView(frame, touch));
+      animateViewport(liveViewport, viewport.zoom < MAX_ZOOM ? zoomedViewport : FULL_VIEWPORT);
+    });
+  const tap = Gesture.Tap()
+    .maxDistance(MAX_TAP_MOVEMENT_PT)
+    .onStart(touch => {
+      scheduleOnRN(onTap, convertViewToDisc(liveViewport.get(), convertTouchToView(frame, touch)));
+    });
+  // tap does not wait for doubleTap to fail, so a dot opens without delay.
+  return Gesture.Simultaneous(pinch, pan, doubleTap, tap);
+}
+
+/**
+ * The UI thread transforms the layers to the live viewport. The inner layer undoes the viewport that
+ * its children were drawn for, in the same commit as their redraw, so the dots never jump.
+ */
+export function MapCanvas({ frame, camera, onTap, children }: MapCanvasProps): ReactNode {
+  const { t } = useTranslation();
+  const { liveViewport, viewport } = camera;
+  const { radius } = frame;
+
+  const liveStyle = useAnimatedStyle(() => {
+    const { centerX, centerY, zoom } = liveViewport.get();
+    return { transform: [{ scale: zoom }, { translateX: -centerX * radius }, { translateY: -centerY * radius }] };
+  });
+  const inverseTransform = [{ translateX: viewport.centerX * radius }, { translateY: viewport.centerY * radius }, { scale: 1 / viewport.zoom }];
+
+  return (
+    <GestureDetector gesture={createMapGesture(frame, liveViewport, onTap)}>
+      <View accessible role="img" aria-label={t('color.map.description')} style={[styles.canvas, { height: frame.height }]}>
+        <Animated.View style={[styles.layer, liveStyle]}>
+          <HueDisc radius={radius} />
+          <View style={[styles.layer, { transform: inverseTransform }]}>{children}</View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { overflow: 'hidden' },
+  layer: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+});

@@ -1,0 +1,55 @@
+import { memo, type ReactNode } from 'react';
+import { Circle, Text as SvgText } from 'react-native-svg';
+
+import type { ColoredPaint } from '../../../domain/color/coloredPaint';
+import { fontFamilyByWeight } from '../../../theme/fonts';
+import { useTheme } from '../../../theme/ThemeProvider';
+
+interface MapDotProps {
+  x: number;
+  y: number;
+  paint: Pick<ColoredPaint, 'hex' | 'lab'>;
+  paintCount?: number;
+  /** Draws the dark ring of an owned paint. */
+  isMarked?: boolean;
+  /** Draws the paint that the map was opened on. */
+  isFocused?: boolean;
+}
+
+const RADII = { single: 6, merged: 8.5, focused: 12 };
+const COUNT_FONT_SIZE = 9.5;
+/** Black text has more contrast than white above this L*. */
+const MIN_LIGHT_FILL_LIGHTNESS = 50;
+
+export const MapDot = memo(function MapDot(props: MapDotProps): ReactNode {
+  const { x, y, paint, paintCount = 1, isMarked = false, isFocused = false } = props;
+  const { colors } = useTheme();
+  const isMerged = paintCount > 1;
+  const regularRadius = isMerged ? RADII.merged : RADII.single;
+  return (
+    <>
+      {isFocused && <Circle cx={x} cy={y} r={RADII.focused + 3} fill={colors.onMedia} stroke={colors.scrim} />}
+      <Circle
+        testID={isMarked ? 'owned-dot' : 'dot'}
+        cx={x}
+        cy={y}
+        r={isFocused ? RADII.focused : regularRadius}
+        fill={paint.hex}
+        stroke={isMarked ? colors.media : colors.onMedia}
+        strokeWidth={isMarked ? 2 : 1.25}
+      />
+      {isMerged && (
+        <SvgText
+          x={x}
+          y={y + 0.36 * COUNT_FONT_SIZE}
+          textAnchor="middle"
+          fontFamily={fontFamilyByWeight[700]}
+          fontSize={COUNT_FONT_SIZE}
+          fill={paint.lab[0] > MIN_LIGHT_FILL_LIGHTNESS ? colors.media : colors.onMedia}
+        >
+          {paintCount}
+        </SvgText>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,73 @@
+import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { PaintRow } from '../../../components/paint/PaintRow';
+import { Divider, IconButton, SectionHeader, Text, useBottomInset } from '../../../components/primitives';
+import { MAX_SHEET_WIDTH, SheetBackground, SheetHandle } from '../../../components/primitives/SheetFrame';
+import type { ColoredPaint } from '../../../domain/color/coloredPaint';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+
+interface MapSheetProps {
+  paints: readonly ColoredPaint[];
+  collapsedHeight: number;
+  /** Set when paints are those of a tapped dot, not all those in view. */
+  onClearSelection: (() => void) | undefined;
+}
+
+const MIN_COLLAPSED_HEIGHT = 130;
+
+function renderRow({ item }: { item: ColoredPaint }): ReactElement {
+  return <PaintRow paint={item} />;
+}
+
+/** Docked below the map without a backdrop, which would tint the colors. */
+export function MapSheet({ paints, collapsedHeight, onClearSelection }: MapSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const bottomInset = useBottomInset();
+  const snapPoints = useMemo(() => [Math.max(MIN_COLLAPSED_HEIGHT, collapsedHeight), '100%'], [collapsedHeight]);
+  const sortedPaints = useMemo(() => [...paints].sort((first, second) => second.lab[0] - first.lab[0]), [paints]);
+  const titleKey = onClearSelection ? 'color.map.paintsHere' : 'color.map.paintsInView';
+
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
+      animateOnMount={false}
+      enableDynamicSizing={false}
+      snapPoints={snapPoints}
+      backgroundComponent={SheetBackground}
+      backgroundStyle={styles.background}
+      handleComponent={SheetHandle}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+    >
+      <View aria-live="polite" style={styles.header}>
+        <SectionHeader title={t(titleKey, { count: paints.length })} detail={paints.length > 1 ? t('color.map.sortOrder') : undefined} style={styles.title} />
+        {onClearSelection && <IconButton icon={X} variant="tonal" label={t('color.map.clearSelection')} onPress={onClearSelection} />}
+      </View>
+      <BottomSheetFlatList
+        // A new key resets the scroll position for each tapped dot.
+        key={onClearSelection && paints[0]?.id}
+        data={sortedPaints}
+        keyExtractor={(paint: ColoredPaint) => paint.id}
+        renderItem={renderRow}
+        windowSize={3}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={<Text color="tertiaryText" style={styles.emptyText}>{t('color.map.nothingInView')}</Text>}
+        contentContainerStyle={{ paddingBottom: bottomInset }}
+      />
+    </BottomSheet>
+  );
+}
+
+const useStyles = createThemedStyles(({ shadows, sizes, spacing }) => ({
+  background: { boxShadow: shadows.floating },
+  header: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.md },
+  title: { flex: 1, paddingRight: spacing.xs },
+  emptyText: { paddingHorizontal: spacing.lg },
+}));

@@ -1,0 +1,33 @@
+import { convertDiscToView, type MapViewport } from '../../../domain/color/mapViewport';
+import type { Point, Size } from '../../../domain/color/point';
+import { spacing } from '../../../theme/tokens.generated';
+
+/** The map's size on screen, in points. */
+export interface MapFrame extends Size {
+  /** The radius of the disc at zoom 1, which is one unit of view coordinates. */
+  radius: number;
+}
+
+/** Leaves room for the legend and the first rows of the sheet. */
+const MAX_HEIGHT_FRACTION = 0.58;
+
+export function createMapFrame({ width, height: availableHeight }: Size): MapFrame {
+  const height = Math.min(width, availableHeight * MAX_HEIGHT_FRACTION);
+  return { width, height, radius: height / 2 - spacing.lg };
+}
+
+/** Returns the offset of discPoint from the center of frame, in points. */
+export function projectPoint(frame: MapFrame, viewport: MapViewport, discPoint: Point): Point {
+  const { x, y } = convertDiscToView(viewport, discPoint);
+  return { x: x * frame.radius, y: y * frame.radius };
+}
+
+export function isInFrame(frame: MapFrame, offset: Point, margin = 0): boolean {
+  return Math.abs(offset.x) <= frame.width / 2 + margin && Math.abs(offset.y) <= frame.height / 2 + margin;
+}
+
+/** Converts a touch position, measured from the top left corner of frame, to view coordinates. */
+export function convertTouchToView({ width, height, radius }: MapFrame, { x, y }: Point): Point {
+  'worklet';
+  return { x: (x - width / 2) / radius, y: (y - height / 2) / radius };
+}

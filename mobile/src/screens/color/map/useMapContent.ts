@@ -1,0 +1,94 @@
+import { partition, uniq } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Paint } from '../../../domain/catalog/paint';
+import { type ColoredPaint, hasColor } from '../../../domain/color/coloredPaint';
+import { formatPaintTitle } from '../../../domain/lists/formatPaint';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { useModelPaints } from '../../../hooks/useModelPaints';
+import { useModel } from '../../../hooks/useModels';
+import { usePaint, usePaints } from '../../../hooks/usePaints';
+import type { ColorMapSource } from '../../../navigation/routes';
+import { useInventoryStore } from '../../../store/inventoryStore';
+import type { Inventory } from '../../../domain/inventory/inventory';
+import { getFavoritePaintIds } from '../../../domain/inventory/selectors';
+
+export interface MapContent {
+  title: string;
+  /** focusPaint, then the owned paints, then the rest: the first paint of a dot gives its color. */
+  paints: readonly ColoredPaint[];
+  focusPaint: Paint | undefined;
+  /** The paints to mark as owned; empty on the stash, where all are. */
+  markedIds: ReadonlySet<string>;
+  counts: { owned: number; notOwned: number; toBuy: number; colorless: number };
+}
+
+const NO_PAINT_IDS: readonly string[] = [];
+
+function getListedPaintIds(inventory: Inventory, source: ColorMapSource): readonly string[] {
+  switch (source.kind) {
+    case 'stash':
+    case 'paint':
+      return inventory.stashPaintIds;
+    case 'toBuy':
+      return inventory.toBuyPaintIds;
+    case 'favorites':
+      return getFavoritePaintIds(inventory);
+    case 'list':
+      return inventory.lists[source.listId]?.paintIds ?? NO_PAINT_IDS;
+    default:
+      return NO_PAINT_IDS;
+  }
+}
+
+function useSourcePaints(source: ColorMapSource, focusPaint: Paint | undefined): readonly Paint[] {
+  const catalog = useCatalog();
+  const listedPaints = usePaints(useInventoryStore(state => getListedPaintIds(state.inventory, source)));
+  const modelPaints = useModelPaints(source.kind === 'model' ? source.modelId : undefined);
+  return useMemo(() => {
+    if (source.kind === 'type') return catalog.getPaintsOfType(source.typeId);
+    if (source.kind === 'model') return modelPaints;
+    return focusPaint ? uniq([focusPaint, ...listedPaints]) : listedPaints;
+  }, [catalog, focusPaint, listedPaints, modelPaints, source]);
+}
+
+function useSourceName(source: ColorMapSource, focusPaint: Paint | undefined): string | undefined {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const lists = useInventoryStore(state => state.inventory.lists);
+  const model = useModel(source.kind === 'model' ? source.modelId : undefined);
+  switch (source.kind) {
+    case 'list':
+      return lists[source.listId]?.name;
+    case 'type':
+      return catalog.getType(source.typeId)?.name;
+    case 'model':
+      return model?.name;
+    case 'paint':
+      return focusPaint && formatPaintTitle(focusPaint);
+    default:
+      return t(`color.map.sources.${source.kind}`);
+  }
+}
+
+export function useMapContent(source: ColorMapSource): MapContent {
+  const { t } = useTranslation();
+  const focusPaint = usePaint(source.kind === 'paint' ? source.paintId : undefined);
+  const sourcePaints = useSourcePaints(source, focusPaint);
+  const title = useSourceName(source, focusPaint) ?? t('color.map.title');
+  const paintStates = useInventoryStore(state => state.inventory.paintStates);
+
+  return useMemo(() => {
+    const [owned, notOwned] = partition(sourcePaints, paint => Boolean(paintStates[paint.id]?.owned));
+    const paints = uniq([focusPaint ?? [], owned, notOwned].flat()).filter(hasColor);
+    const counts = {
+      owned: owned.length,
+      notOwned: notOwned.length,
+      toBuy: notOwned.filter(paint => paintStates[paint.id]?.toBuy).length,
+      colorless: sourcePaints.length - paints.length,
+    };
+    const markedIds = new Set(source.kind === 'stash' ? [] : owned.map(paint => paint.id));
+    return { title, paints, focusPaint, markedIds, counts };
+  }, [focusPaint, paintStates, source.kind, sourcePaints, title]);
+}

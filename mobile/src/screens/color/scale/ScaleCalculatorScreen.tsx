@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, FormContent, Header, Screen, Tabs, TextField } from '../../../components/primitives';
+import { evaluateScaleInput, type ScaleInput } from '../../../domain/scale/scaleInput';
+import { ThemeProvider } from '../../../theme/ThemeProvider';
+import { ScaleFields } from './ScaleFields';
+import { ScaleResultCard } from './ScaleResultCard';
+import { UnitButton } from './UnitButton';
+
+const SIZE_KINDS = ['real', 'model'] as const;
+const INITIAL_INPUT: ScaleInput = { sizeKind: 'model', sizeText: '', unit: 'mm', sourceText: '35', targetText: '48' };
+const MAX_SIZE_LENGTH = 12;
+
+export function ScaleCalculatorScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [input, setInput] = useState(INITIAL_INPUT);
+  const { isInvalid, result } = evaluateScaleInput(input);
+
+  function updateInput(changes: Partial<ScaleInput>): void {
+    setInput(previousInput => ({ ...previousInput, ...changes }));
+  }
+
+  return (
+    <Screen>
+      <Header title={t('color.scale.title')}>
+        <Tabs
+          options={SIZE_KINDS.map(value => ({ value, label: t(`color.scale.sizeKinds.${value}`) }))}
+          value={input.sizeKind}
+          onChange={sizeKind => updateInput({ sizeKind })}
+        />
+      </Header>
+      <FormContent>
+        <ThemeProvider colorScheme="dark">
+          <ScaleResultCard result={result} />
+        </ThemeProvider>
+        <Card>
+          <TextField
+            isEmphasized
+            label={t('color.scale.size')}
+            inputMode="decimal"
+            maxLength={MAX_SIZE_LENGTH}
+            placeholder="0"
+            value={input.sizeText}
+            error={isInvalid.size ? t('color.scale.invalidSize') : undefined}
+            suffix={<UnitButton unit={input.unit} onChange={unit => updateInput({ unit })} />}
+            onChangeText={sizeText => updateInput({ sizeText })}
+          />
+          <ScaleFields input={input} isInvalid={isInvalid} onChange={updateInput} />
+        </Card>
+      </FormContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipRow, ChoiceChips, IconButton, TextField } from '../../../components/primitives';
+import type { ScaleEvaluation, ScaleInput } from '../../../domain/scale/scaleInput';
+import { spacing } from '../../../theme/tokens.generated';
+
+interface ScaleFieldsProps {
+  input: ScaleInput;
+  isInvalid: ScaleEvaluation['isInvalid'];
+  onChange: (changes: Partial<ScaleInput>) => void;
+}
+
+type ScaleField = 'source' | 'target';
+
+const COMMON_SCALE_OPTIONS = ['12', '16', '24', '32', '35', '48', '72', '144', '350', '700'].map(value => ({ value, label: `1/${value}` }));
+
+/** The chips fill the field that had the focus last. */
+export function ScaleFields({ input, isInvalid, onChange }: ScaleFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const [lastFocusedField, setLastFocusedField] = useState<ScaleField>('target');
+  const hasSource = input.sizeKind === 'model';
+  const chipField = hasSource ? lastFocusedField : 'target';
+
+  function renderField(field: ScaleField): ReactNode {
+    return (
+      <TextField
+        isEmphasized
+        selectTextOnFocus
+        label={t(`color.scale.${field}`)}
+        prefix="1 /"
+        inputMode="numeric"
+        value={input[`${field}Text`]}
+        error={isInvalid[field] ? t('color.scale.invalidScale') : undefined}
+        onFocus={() => setLastFocusedField(field)}
+        onChangeText={text => onChange({ [`${field}Text`]: text })}
+        style={styles.field}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        {hasSource && renderField('source')}
+        {hasSource && (
+          <View style={styles.swap}>
+            <IconButton icon={ArrowLeftRight} variant="tonal" label={t('color.scale.swap')} onPress={() => onChange({ sourceText: input.targetText, targetText: input.sourceText })} />
+          </View>
+        )}
+        {renderField('target')}
+      </View>
+      <ChipRow isWrapping>
+        <ChoiceChips options={COMMON_SCALE_OPTIONS} value={input[`${chipField}Text`]} onChange={text => onChange({ [`${chipField}Text`]: text })} />
+      </ChipRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  field: { flex: 1 },
+  // Centers the button on the fields' boxes, below their labels.
+  swap: { paddingTop: 27 },
+});

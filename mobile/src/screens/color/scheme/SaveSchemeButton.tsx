@@ -1,0 +1,31 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListNameDialog } from '../../../components/paint/ListNameDialog';
+import { IconButton } from '../../../components/primitives';
+import type { SchemeMode } from '../../../domain/color/schemes';
+import { useListEdits } from '../../../hooks/useListEdits';
+
+interface SaveSchemeButtonProps {
+  mode: SchemeMode;
+  paintIds: readonly string[];
+}
+
+export function SaveSchemeButton({ mode, paintIds }: SaveSchemeButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { createList } = useListEdits();
+  const [isNaming, setIsNaming] = useState(false);
+  return (
+    <>
+      <IconButton icon={ListPlus} label={t('color.scheme.saveAsList')} isDisabled={paintIds.length === 0} onPress={() => setIsNaming(true)} />
+      <ListNameDialog
+        isVisible={isNaming}
+        mode="create"
+        initialValue={t('color.scheme.listName', { mode: t(`color.scheme.modes.${mode}`) })}
+        onSubmit={name => void createList(name, paintIds)}
+        onClose={() => setIsNaming(false)}
+      />
+    </>
+  );
+}

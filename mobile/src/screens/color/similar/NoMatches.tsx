@@ -1,0 +1,42 @@
+import { isEqual } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../../components/primitives';
+import type { Paint } from '../../../domain/catalog/paint';
+import { NO_SIMILARITY_FILTERS } from '../../../domain/color/similarPaints';
+import { useSimilarityFilters } from '../../../store/similarityFiltersStore';
+import type { SimilarityTab } from './useMatchSections';
+
+export interface NoMatchesProps {
+  reference: Paint;
+  tab: SimilarityTab;
+  onChangeTab: (tab: SimilarityTab) => void;
+}
+
+/** Says why tab has no rows, and offers what would give some. */
+export function NoMatches({ reference, tab, onChangeTab }: NoMatchesProps): ReactNode {
+  const { t } = useTranslation();
+  const [filters, updateFilters] = useSimilarityFilters();
+  const isSearchable = { standards: reference.standards.length > 0, color: reference.lab !== null };
+
+  if (isSearchable[tab] && !isEqual(filters, NO_SIMILARITY_FILTERS)) {
+    return (
+      <EmptyState
+        title={t('color.similar.filtered.title')}
+        message={t('color.similar.filtered.message')}
+        action={{ label: t('color.similar.clearFilters'), onPress: () => updateFilters(NO_SIMILARITY_FILTERS) }}
+      />
+    );
+  }
+  if (tab === 'color') {
+    const action = { label: t('color.similar.showStandards'), onPress: () => onChangeTab('standards') };
+    return (
+      <EmptyState title={t('color.similar.noColor.title')} message={t('color.similar.noColor.message')} action={isSearchable.standards ? action : undefined} />
+    );
+  }
+  const action = { label: t('color.similar.showClosest'), onPress: () => onChangeTab('color') };
+  return (
+    <EmptyState title={t('color.similar.noStandard.title')} message={t('color.similar.noStandard.message')} action={isSearchable.color ? action : undefined} />
+  );
+}
