@@ -7,6 +7,7 @@ import type { PlatformAdapters } from '../createDevServices';
 import { createBrowserDevice } from './device';
 import { browserFileStore } from './fileStore';
 import { browserLifecycle } from './lifecycle';
+import { browserPixelReader } from './pixelReader';
 import { browserSharing } from './sharing';
 
 export function createBrowserAdapters(): PlatformAdapters {
@@ -21,6 +22,7 @@ export function createBrowserAdapters(): PlatformAdapters {
       openUrl: async url => void open(url, '_blank', 'noopener'),
       openAppSettings: async () => alert('A phone opens its Settings app here.'),
     },
+    pixelReader: browserPixelReader,
     secretStore: AsyncStorage,
     sharing: browserSharing,
     sockets: { openSocket: url => new WebSocket(url) },

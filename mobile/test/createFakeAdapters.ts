@@ -56,6 +56,7 @@ export function createFakeAdapters() {
       openUrl: jest.fn().mockResolvedValue(undefined),
       openAppSettings: jest.fn().mockResolvedValue(undefined),
     },
+    pixelReader: { readPixels: jest.fn() },
     secretStore: createFakeKeyValueStore(),
     sharing: {
       shareTextFile: jest.fn().mockResolvedValue(undefined),

@@ -13,6 +13,7 @@ import type { KeyValueStore } from './KeyValueStore';
 import type { Lifecycle } from './Lifecycle';
 import type { Links } from './Links';
 import type { PhotoPicker } from './PhotoPicker';
+import type { PixelReader } from './PixelReader';
 import type { SecretStore } from './SecretStore';
 import type { Sharing } from './Sharing';
 import type { Sockets } from './Sockets';
@@ -34,6 +35,7 @@ export interface Adapters {
   lifecycle: Lifecycle;
   links: Links;
   photoPicker: PhotoPicker;
+  pixelReader: PixelReader;
   secretStore: SecretStore;
   sharing: Sharing;
   sockets: Sockets;

@@ -13,6 +13,12 @@ import { CatalogScreen } from '../screens/catalog/CatalogScreen';
 import { CustomPaintsScreen } from '../screens/catalog/CustomPaintsScreen';
 import { PaintTypeScreen } from '../screens/catalog/PaintTypeScreen';
 import { StandardScreen } from '../screens/catalog/StandardScreen';
+import { ColorMapScreen } from '../screens/color/map/ColorMapScreen';
+import { MixScreen } from '../screens/color/mix/MixScreen';
+import { PhotoColorScreen } from '../screens/color/photo/PhotoColorScreen';
+import { ScaleCalculatorScreen } from '../screens/color/scale/ScaleCalculatorScreen';
+import { SchemeWheelScreen } from '../screens/color/scheme/SchemeWheelScreen';
+import { SimilarPaintsScreen } from '../screens/color/similar/SimilarPaintsScreen';
 import { CustomPaintEditorScreen } from '../screens/customPaint/CustomPaintEditorScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
@@ -50,6 +56,12 @@ export const FULL_SCREENS: ScreenComponents<keyof FullScreenParamList> = {
   Storage: StorageScreen,
   About: AboutScreen,
   Account: AccountScreen,
+  ColorMap: ColorMapScreen,
+  Mix: MixScreen,
+  PhotoColor: PhotoColorScreen,
+  ScaleCalculator: ScaleCalculatorScreen,
+  SchemeWheel: SchemeWheelScreen,
+  SimilarPaints: SimilarPaintsScreen,
   Paywall: PaywallScreen,
   CustomPaintEditor: CustomPaintEditorScreen,
   PaintDetail: PaintDetailScreen,

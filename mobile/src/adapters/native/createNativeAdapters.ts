@@ -16,6 +16,7 @@ import { createGoogleIdentityProvider } from './googleIdentityProvider';
 import { nativeHaptics } from './haptics';
 import { nativeLifecycle } from './lifecycle';
 import { nativeLinks } from './links';
+import { nativePixelReader } from './pixelReader';
 import { nativeSecretStore } from './secretStore';
 import { nativeSharing } from './sharing';
 import { createStoreBilling } from './storeBilling';
@@ -41,6 +42,7 @@ export function createNativeAdapters(): Adapters {
     lifecycle: nativeLifecycle,
     links: nativeLinks,
     photoPicker: createPhotoPicker(cameraPermission),
+    pixelReader: nativePixelReader,
     secretStore: nativeSecretStore,
     sharing: nativeSharing,
     sockets: { openSocket: url => new WebSocket(url) },

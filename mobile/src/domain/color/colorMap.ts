@@ -1,5 +1,5 @@
-import { getDistance, type Point } from './point';
 import type { ColoredPaint } from './coloredPaint';
+import { getDistance, type Point } from './geometry';
 import type { Lab } from '../catalog/paint';
 
 /** Paints drawn as one dot, at the position of the first. */

@@ -7,8 +7,8 @@ import {
   useMode as registerMode,
 } from 'culori/fn';
 
+import type { Point } from './geometry';
 import type { Lab } from '../catalog/paint';
-import type { Point } from './point';
 
 /** CIELAB (D65) in polar form; hue is in degrees. */
 export interface Lch {

@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 
 import type { Cluster } from './colorMap';
-import { getDistance, type Point } from './point';
+import { getDistance, type Point } from './geometry';
 
 /**
  * The visible square of the map. View coordinates run from -1 to 1 across it, so they equal disc
@@ -28,17 +28,23 @@ function clampViewport({ centerX, centerY, zoom }: MapViewport): MapViewport {
   const maxOffset = 1 - 1 / zoom;
   return {
     centerX: Math.min(maxOffset, Math.max(-maxOffset, centerX)),
- centerY: Math.min(maxOffset, Math.max(-maxOffset, centerY)),
+    centerY: Math.min(maxOffset, Math.max(-maxOffset, centerY)),
     zoom,
   };
 }
 
-export function convertViewToDisc({ centerX, centerY, zoom }: MapViewport, viewPoint: Point): Point {
+export function convertViewToDisc(
+  { centerX, centerY, zoom }: MapViewport,
+  viewPoint: Point,
+): Point {
   'worklet';
   return { x: centerX + viewPoint.x / zoom, y: centerY + viewPoint.y / zoom };
 }
 
-export function convertDiscToView({ centerX, centerY, zoom }: MapViewport, discPoint: Point): Point {
+export function convertDiscToView(
+  { centerX, centerY, zoom }: MapViewport,
+  discPoint: Point,
+): Point {
   return { x: (discPoint.x - centerX) * zoom, y: (discPoint.y - centerY) * zoom };
 }
 
@@ -70,7 +76,7 @@ export function fitViewport(positions: readonly Point[]): MapViewport {
   const zoom = (2 * FIT_FRACTION) / Math.max(right - left, bottom - top);
   return clampViewport({
     centerX: (left + right) / 2,
- centerY: (top + bottom) / 2,
+    centerY: (top + bottom) / 2,
     zoom: Math.min(MAX_FIT_ZOOM, Math.max(MIN_ZOOM, zoom)),
   });
 }

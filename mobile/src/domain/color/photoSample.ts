@@ -1,22 +1,17 @@
 import { convertLrgbToRgb, convertRgbToLrgb, serializeHex } from 'culori/fn';
 import { chunk, clamp, meanBy } from 'es-toolkit';
 
-import type { Point, Size } from './point';
-
-export interface PixelRegion extends Size {
-  originX: number;
-  originY: number;
-}
+import type { Point, Rectangle, Size } from './geometry';
 
 /** The edge of the sampled square, as a fraction of the image's long edge. */
 export const SAMPLE_FRACTION = 0.015;
 
 /** Returns the square around position, whose coordinates run from 0 to 1, moved inside image. */
-export function getSampleRegion({ width, height }: Size, position: Point): PixelRegion {
+export function getSampleRegion({ width, height }: Size, position: Point): Rectangle {
   const edge = Math.min(width, height, Math.ceil(Math.max(width, height) * SAMPLE_FRACTION));
   return {
-    originX: clamp(Math.round(position.x * width - edge / 2), 0, width - edge),
-    originY: clamp(Math.round(position.y * height - edge / 2), 0, height - edge),
+    x: clamp(Math.round(position.x * width - edge / 2), 0, width - edge),
+    y: clamp(Math.round(position.y * height - edge / 2), 0, height - edge),
     width: edge,
     height: edge,
   };

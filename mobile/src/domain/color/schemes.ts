@@ -84,7 +84,12 @@ export function matchScheme(
 }
 
 /** Returns the closest paint of each color; basePaint, when given, stands for the base color. */
-export function getSchemePaintIds(scheme: readonly MatchedSchemeColor[], basePaint?: Paint): string[] {
-  const paints = scheme.map(({ role, matches }) => (role === 'base' && basePaint ? basePaint : matches[0]?.paint));
+export function getSchemePaintIds(
+  scheme: readonly MatchedSchemeColor[],
+  basePaint?: Paint,
+): string[] {
+  const paints = scheme.map(({ role, matches }) =>
+    role === 'base' && basePaint ? basePaint : matches[0]?.paint,
+  );
   return uniq(compact(paints).map(paint => paint.id));
 }

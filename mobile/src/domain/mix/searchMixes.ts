@@ -8,6 +8,7 @@ import { type ColoredPaint, hasColor } from '../color/coloredPaint';
 import { convertLabToHex } from '../color/convertColor';
 import { getDeltaE } from '../color/deltaE';
 import { findNearestPaints } from '../color/nearestPaints';
+import type { PaintMatch } from '../color/paintMatch';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 export interface MixRecipe {
@@ -25,7 +26,7 @@ const NOTICEABLE_DELTA_E = 1;
 const MAX_RECIPE_COUNT = { 2: 3, 3: 2 };
 
 /** A paint of unknown binder is not mixable, since the wrong binder curdles a mix. */
-export function isMixable(paint: Paint): boolean {
+function isMixable(paint: Paint): boolean {
   return hasColor(paint) && paint.appearanceCategory === 'opaque' && paint.binder !== null;
 }
 
@@ -78,4 +79,17 @@ export function* searchMixes(paints: readonly Paint[], target: Lab): SlicedTask<
     [...pairs, ...betterTriples],
     [recipe => recipe.deltaE + recipe.components.length * NOTICEABLE_DELTA_E],
   );
+}
+
+/** Returns the nearest opaque paint, unless recipe is noticeably closer to target. */
+export function findSufficientPaints(
+  paints: readonly Paint[],
+  target: Lab,
+  recipe: MixRecipe,
+): PaintMatch[] {
+  return findNearestPaints(paints, target, {
+    maxResultCount: 1,
+    maxDeltaE: recipe.deltaE + NOTICEABLE_DELTA_E,
+    isIncluded: paint => paint.appearanceCategory === 'opaque',
+  });
 }

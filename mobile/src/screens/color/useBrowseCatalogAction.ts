@@ -6,5 +6,8 @@ import { useAppNavigation } from '../../navigation/routes';
 export function useBrowseCatalogAction(): ButtonAction {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  return { label: t('color.browseCatalog'), onPress: () => navigation.popTo('Tabs', { screen: 'CatalogTab' }) };
+  return {
+    label: t('color.browseCatalog'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'CatalogTab' }),
+  };
 }

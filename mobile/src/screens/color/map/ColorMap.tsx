@@ -1,9 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import type { ColoredPaint } from '../../../domain/color/coloredPaint';
-import { clusterPaints } from '../../../domain/color/colorMap';
-import type { Size } from '../../../domain/color/point';
 import { MapCanvas } from './MapCanvas';
 import { MapDots } from './MapDots';
 import { createMapFrame, isInFrame, projectPoint } from './mapFrame';
@@ -11,6 +8,9 @@ import { MapSheet } from './MapSheet';
 import { useMapCamera } from './useMapCamera';
 import type { MapContent } from './useMapContent';
 import { ZoomControls } from './ZoomControls';
+import type { ColoredPaint } from '../../../domain/color/coloredPaint';
+import { clusterPaints } from '../../../domain/color/colorMap';
+import type { Size } from '../../../domain/color/geometry';
 import { findTappedCluster } from '../../../domain/color/mapViewport';
 
 interface ColorMapProps {
@@ -30,17 +30,36 @@ export function ColorMap({ content, availableSize, legend }: ColorMapProps): Rea
   const discRadiusPt = frame.radius * viewport.zoom;
   const clusters = useMemo(() => clusterPaints(paints, discRadiusPt), [paints, discRadiusPt]);
   const visiblePaints = useMemo(
-    () => clusters.filter(({ position }) => isInFrame(frame, projectPoint(frame, viewport, position))).flatMap(cluster => cluster.paints),
+    () =>
+      clusters
+        .filter(({ position }) => isInFrame(frame, projectPoint(frame, viewport, position)))
+        .flatMap(cluster => cluster.paints),
     [clusters, frame, viewport],
   );
 
   return (
     <>
       <View>
-        <MapCanvas frame={frame} camera={camera} onTap={point => setSelectedPaints(findTappedCluster(clusters, point, discRadiusPt)?.paints)}>
-          <MapDots frame={frame} viewport={viewport} clusters={clusters} content={content} selectedPaint={selectedPaints?.[0]} />
+        <MapCanvas
+          frame={frame}
+          camera={camera}
+          onTap={point =>
+            setSelectedPaints(findTappedCluster(clusters, point, discRadiusPt)?.paints)
+          }
+        >
+          <MapDots
+            frame={frame}
+            viewport={viewport}
+            clusters={clusters}
+            content={content}
+            selectedPaint={selectedPaints?.[0]}
+          />
         </MapCanvas>
-        <ZoomControls camera={camera} paints={paints} anchorPaint={selectedPaints?.[0] ?? content.focusPaint} />
+        <ZoomControls
+          camera={camera}
+          paints={paints}
+          anchorPaint={selectedPaints?.[0] ?? content.focusPaint}
+        />
       </View>
       <View onLayout={event => setLegendHeight(event.nativeEvent.layout.height)}>{legend}</View>
       <MapSheet

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, Header, Screen } from '../../../components/primitives';
-import type { Size } from '../../../domain/color/point';
+import type { Size } from '../../../domain/color/geometry';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useBrowseCatalogAction } from '../useBrowseCatalogAction';
 import { ColorMap } from './ColorMap';
@@ -25,13 +25,25 @@ export function ColorMapScreen({ route }: ScreenProps<'ColorMap'>): ReactNode {
       {content.paints.length === 0 ? (
         <EmptyState
           title={t('color.map.empty.title')}
-          message={colorlessCount > 0 ? t('color.map.colorless', { count: colorlessCount }) : t('color.map.empty.message')}
+          message={
+            colorlessCount > 0
+              ? t('color.map.colorless', { count: colorlessCount })
+              : t('color.map.empty.message')
+          }
           action={browseCatalogAction}
         />
       ) : (
-        <View testID="color-map" style={styles.fill} onLayout={event => setAvailableSize(event.nativeEvent.layout)}>
+        <View
+          testID="color-map"
+          style={styles.fill}
+          onLayout={event => setAvailableSize(event.nativeEvent.layout)}
+        >
           {availableSize && (
-            <ColorMap content={content} availableSize={availableSize} legend={<MapLegend content={content} isStash={source.kind === 'stash'} />} />
+            <ColorMap
+              content={content}
+              availableSize={availableSize}
+              legend={<MapLegend content={content} isStash={source.kind === 'stash'} />}
+            />
           )}
         </View>
       )}

@@ -5,11 +5,18 @@ import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-ges
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { convertViewToDisc, FULL_VIEWPORT, MAX_ZOOM, panViewport, ZOOM_STEP, zoomViewport } from '../../../domain/color/mapViewport';
-import type { Point } from '../../../domain/color/point';
 import { HueDisc } from './HueDisc';
 import { convertTouchToView, type MapFrame } from './mapFrame';
 import { animateViewport, type MapCamera } from './useMapCamera';
+import type { Point } from '../../../domain/color/geometry';
+import {
+  convertViewToDisc,
+  FULL_VIEWPORT,
+  MAX_ZOOM,
+  panViewport,
+  ZOOM_STEP,
+  zoomViewport,
+} from '../../../domain/color/mapViewport';
 
 interface MapCanvasProps {
   frame: MapFrame;
@@ -22,7 +29,11 @@ interface MapCanvasProps {
 const MAX_TAP_MOVEMENT_PT = 12;
 const MAX_DOUBLE_TAP_DELAY_MS = 250;
 
-function createMapGesture(frame: MapFrame, liveViewport: MapCamera['liveViewport'], onTap: MapCanvasProps['onTap']): ComposedGesture {
+function createMapGesture(
+  frame: MapFrame,
+  liveViewport: MapCamera['liveViewport'],
+  onTap: MapCanvasProps['onTap'],
+): ComposedGesture {
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     const focalPoint = convertTouchToView(frame, { x: focalX, y: focalY });
     liveViewport.set(zoomViewport(liveViewport.get(), scaleChange, focalPoint));
@@ -62,13 +73,28 @@ export function MapCanvas({ frame, camera, onTap, children }: MapCanvasProps): R
 
   const liveStyle = useAnimatedStyle(() => {
     const { centerX, centerY, zoom } = liveViewport.get();
-    return { transform: [{ scale: zoom }, { translateX: -centerX * radius }, { translateY: -centerY * radius }] };
+    return {
+      transform: [
+        { scale: zoom },
+        { translateX: -centerX * radius },
+        { translateY: -centerY * radius },
+      ],
+    };
   });
-  const inverseTransform = [{ translateX: viewport.centerX * radius }, { translateY: viewport.centerY * radius }, { scale: 1 / viewport.zoom }];
+  const inverseTransform = [
+    { translateX: viewport.centerX * radius },
+    { translateY: viewport.centerY * radius },
+    { scale: 1 / viewport.zoom },
+  ];
 
   return (
     <GestureDetector gesture={createMapGesture(frame, liveViewport, onTap)}>
-      <View accessible role="img" aria-label={t('color.map.description')} style={[styles.canvas, { height: frame.height }]}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('color.map.description')}
+        style={[styles.canvas, { height: frame.height }]}
+      >
         <Animated.View style={[styles.layer, liveStyle]}>
           <HueDisc radius={radius} />
           <View style={[styles.layer, { transform: inverseTransform }]}>{children}</View>
@@ -80,5 +106,10 @@ export function MapCanvas({ frame, camera, onTap, children }: MapCanvasProps): R
 
 const styles = StyleSheet.create({
   canvas: { overflow: 'hidden' },
-  layer: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  layer: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

@@ -4,31 +4,32 @@ import { Circle, Text as SvgText } from 'react-native-svg';
 import type { ColoredPaint } from '../../../domain/color/coloredPaint';
 import { fontFamilyByWeight } from '../../../theme/fonts';
 import { useTheme } from '../../../theme/ThemeProvider';
+import { getContrastingColorName } from '../contrastingColor';
 
 interface MapDotProps {
   x: number;
   y: number;
-  paint: Pick<ColoredPaint, 'hex' | 'lab'>;
-  paintCount?: number;
+  paint: ColoredPaint;
+  paintCount: number;
   /** Draws the dark ring of an owned paint. */
-  isMarked?: boolean;
+  isMarked: boolean;
   /** Draws the paint that the map was opened on. */
-  isFocused?: boolean;
+  isFocused: boolean;
 }
 
 const RADII = { single: 6, merged: 8.5, focused: 12 };
 const COUNT_FONT_SIZE = 9.5;
-/** Black text has more contrast than white above this L*. */
-const MIN_LIGHT_FILL_LIGHTNESS = 50;
 
 export const MapDot = memo(function MapDot(props: MapDotProps): ReactNode {
-  const { x, y, paint, paintCount = 1, isMarked = false, isFocused = false } = props;
+  const { x, y, paint, paintCount, isMarked, isFocused } = props;
   const { colors } = useTheme();
   const isMerged = paintCount > 1;
   const regularRadius = isMerged ? RADII.merged : RADII.single;
   return (
     <>
-      {isFocused && <Circle cx={x} cy={y} r={RADII.focused + 3} fill={colors.onMedia} stroke={colors.scrim} />}
+      {isFocused && (
+        <Circle cx={x} cy={y} r={RADII.focused + 3} fill={colors.onMedia} stroke={colors.scrim} />
+      )}
       <Circle
         testID={isMarked ? 'owned-dot' : 'dot'}
         cx={x}
@@ -45,7 +46,7 @@ export const MapDot = memo(function MapDot(props: MapDotProps): ReactNode {
           textAnchor="middle"
           fontFamily={fontFamilyByWeight[700]}
           fontSize={COUNT_FONT_SIZE}
-          fill={paint.lab[0] > MIN_LIGHT_FILL_LIGHTNESS ? colors.media : colors.onMedia}
+          fill={colors[getContrastingColorName(paint.lab)]}
         >
           {paintCount}
         </SvgText>

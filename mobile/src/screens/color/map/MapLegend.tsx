@@ -2,21 +2,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import type { MapContent } from './useMapContent';
 import { Badge, Text } from '../../../components/primitives';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import type { MapContent } from './useMapContent';
 
 interface MapLegendProps {
   content: MapContent;
   isStash: boolean;
 }
 
-function LegendItem({ label, dotStyle }: { label: string; dotStyle?: StyleProp<ViewStyle> }): ReactNode {
+function LegendItem({
+  label,
+  dotStyle,
+}: {
+  label: string;
+  dotStyle?: StyleProp<ViewStyle>;
+}): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.item}>
       <View style={[styles.dot, dotStyle]} />
-      <Text variant="metadata" color="secondaryText">{label}</Text>
+      <Text variant="metadata" color="secondaryText">
+        {label}
+      </Text>
     </View>
   );
 }
@@ -28,24 +36,61 @@ export function MapLegend({ content: { counts, focusPaint }, isStash }: MapLegen
     <View style={styles.legend}>
       {!isStash && (
         <View style={styles.items}>
-          {focusPaint?.hex && <LegendItem label={t('color.map.thisPaint')} dotStyle={[styles.focusedDot, { backgroundColor: focusPaint.hex }]} />}
-          <LegendItem label={t('color.map.owned', { total: counts.owned })} dotStyle={styles.ownedDot} />
-          {!focusPaint && <LegendItem label={t('color.map.notOwned', { total: counts.notOwned })} />}
-          <Badge tone={counts.toBuy > 0 ? 'accent' : 'neutral'} label={t('color.map.onToBuy', { total: counts.toBuy })} />
+          {focusPaint?.hex && (
+            <LegendItem
+              label={t('color.map.thisPaint')}
+              dotStyle={[styles.focusedDot, { backgroundColor: focusPaint.hex }]}
+            />
+          )}
+          <LegendItem
+            label={t('color.map.owned', { total: counts.owned })}
+            dotStyle={styles.ownedDot}
+          />
+          {!focusPaint && (
+            <LegendItem label={t('color.map.notOwned', { total: counts.notOwned })} />
+          )}
+          <Badge
+            tone={counts.toBuy > 0 ? 'accent' : 'neutral'}
+            label={t('color.map.onToBuy', { total: counts.toBuy })}
+          />
         </View>
       )}
       {counts.colorless > 0 && (
-        <Text variant="caption" color="tertiaryText" align="center">{t('color.map.colorless', { count: counts.colorless })}</Text>
+        <Text variant="caption" color="tertiaryText" align="center">
+          {t('color.map.colorless', { count: counts.colorless })}
+        </Text>
       )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  legend: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
-  items: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', columnGap: spacing.lg, rowGap: spacing.xs },
+  legend: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  items: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
+  },
   item: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  dot: { width: 14, height: 14, borderRadius: radii.full, borderWidth: 2, borderColor: colors.onMedia, backgroundColor: colors.neutral, outlineWidth: 1, outlineStyle: 'solid', outlineColor: colors.outline },
+  dot: {
+    width: 14,
+    height: 14,
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: colors.onMedia,
+    backgroundColor: colors.neutral,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.outline,
+  },
   ownedDot: { borderColor: colors.media },
   focusedDot: { width: 20, height: 20 },
 }));

@@ -5,8 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { PaintRow } from '../../../components/paint/PaintRow';
-import { Divider, IconButton, SectionHeader, Text, useBottomInset } from '../../../components/primitives';
-import { MAX_SHEET_WIDTH, SheetBackground, SheetHandle } from '../../../components/primitives/SheetFrame';
+import {
+  Divider,
+  IconButton,
+  SectionHeader,
+  Text,
+  useBottomInset,
+} from '../../../components/primitives';
+import {
+  MAX_SHEET_WIDTH,
+  SheetBackground,
+  SheetHandle,
+} from '../../../components/primitives/SheetFrame';
 import type { ColoredPaint } from '../../../domain/color/coloredPaint';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 
@@ -29,8 +39,14 @@ export function MapSheet({ paints, collapsedHeight, onClearSelection }: MapSheet
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const bottomInset = useBottomInset();
-  const snapPoints = useMemo(() => [Math.max(MIN_COLLAPSED_HEIGHT, collapsedHeight), '100%'], [collapsedHeight]);
-  const sortedPaints = useMemo(() => [...paints].sort((first, second) => second.lab[0] - first.lab[0]), [paints]);
+  const snapPoints = useMemo(
+    () => [Math.max(MIN_COLLAPSED_HEIGHT, collapsedHeight), '100%'],
+    [collapsedHeight],
+  );
+  const sortedPaints = useMemo(
+    () => [...paints].sort((first, second) => second.lab[0] - first.lab[0]),
+    [paints],
+  );
   const titleKey = onClearSelection ? 'color.map.paintsHere' : 'color.map.paintsInView';
 
   return (
@@ -47,8 +63,19 @@ export function MapSheet({ paints, collapsedHeight, onClearSelection }: MapSheet
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
     >
       <View aria-live="polite" style={styles.header}>
-        <SectionHeader title={t(titleKey, { count: paints.length })} detail={paints.length > 1 ? t('color.map.sortOrder') : undefined} style={styles.title} />
-        {onClearSelection && <IconButton icon={X} variant="tonal" label={t('color.map.clearSelection')} onPress={onClearSelection} />}
+        <SectionHeader
+          title={t(titleKey, { count: paints.length })}
+          detail={paints.length > 1 ? t('color.map.sortOrder') : undefined}
+          style={styles.title}
+        />
+        {onClearSelection && (
+          <IconButton
+            icon={X}
+            variant="tonal"
+            label={t('color.map.clearSelection')}
+            onPress={onClearSelection}
+          />
+        )}
       </View>
       <BottomSheetFlatList
         // A new key resets the scroll position for each tapped dot.
@@ -58,7 +85,11 @@ export function MapSheet({ paints, collapsedHeight, onClearSelection }: MapSheet
         renderItem={renderRow}
         windowSize={3}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={<Text color="tertiaryText" style={styles.emptyText}>{t('color.map.nothingInView')}</Text>}
+        ListEmptyComponent={
+          <Text color="tertiaryText" style={styles.emptyText}>
+            {t('color.map.nothingInView')}
+          </Text>
+        }
         contentContainerStyle={{ paddingBottom: bottomInset }}
       />
     </BottomSheet>
@@ -67,7 +98,13 @@ export function MapSheet({ paints, collapsedHeight, onClearSelection }: MapSheet
 
 const useStyles = createThemedStyles(({ shadows, sizes, spacing }) => ({
   background: { boxShadow: shadows.floating },
-  header: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.md },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
   title: { flex: 1, paddingRight: spacing.xs },
   emptyText: { paddingHorizontal: spacing.lg },
 }));

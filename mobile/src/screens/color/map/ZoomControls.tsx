@@ -5,14 +5,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { animateViewport, type MapCamera } from './useMapCamera';
 import { IconButton, Text } from '../../../components/primitives';
 import type { Paint } from '../../../domain/catalog/paint';
 import type { ColoredPaint } from '../../../domain/color/coloredPaint';
 import { getMapPosition } from '../../../domain/color/colorMap';
-import { fitViewport, MAX_ZOOM, MIN_ZOOM, ZOOM_STEP, zoomViewport } from '../../../domain/color/mapViewport';
+import {
+  fitViewport,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  ZOOM_STEP,
+  zoomViewport,
+} from '../../../domain/color/mapViewport';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { animateViewport, type MapCamera } from './useMapCamera';
 
 interface ZoomControlsProps {
   camera: MapCamera;
@@ -21,7 +27,11 @@ interface ZoomControlsProps {
   anchorPaint: Paint | undefined;
 }
 
-export function ZoomControls({ camera: { liveViewport, viewport }, paints, anchorPaint }: ZoomControlsProps): ReactNode {
+export function ZoomControls({
+  camera: { liveViewport, viewport },
+  paints,
+  anchorPaint,
+}: ZoomControlsProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const styles = useStyles();
@@ -29,7 +39,10 @@ export function ZoomControls({ camera: { liveViewport, viewport }, paints, ancho
   function zoomBy(factor: number): void {
     const anchor = anchorPaint?.lab && getMapPosition(anchorPaint.lab);
     const center = anchor && { centerX: anchor.x, centerY: anchor.y };
-    animateViewport(liveViewport, zoomViewport({ ...liveViewport.get(), ...center }, factor, { x: 0, y: 0 }));
+    animateViewport(
+      liveViewport,
+      zoomViewport({ ...liveViewport.get(), ...center }, factor, { x: 0, y: 0 }),
+    );
   }
 
   function zoomToFit(): void {
@@ -40,24 +53,48 @@ export function ZoomControls({ camera: { liveViewport, viewport }, paints, ancho
     <>
       {viewport.zoom > MIN_ZOOM && (
         <View style={[styles.pill, styles.zoomLevel]}>
-          <Text variant="badge" isTabular>{t('color.map.zoomLevel', { zoom: formatNumber(viewport.zoom, 1) })}</Text>
+          <Text variant="badge" isTabular>
+            {t('color.map.zoomLevel', { zoom: formatNumber(viewport.zoom, 1) })}
+          </Text>
         </View>
       )}
       <View style={[styles.pill, styles.fitButton]}>
-        <IconButton icon={Scan} variant="surface" label={t('color.map.zoomToFit')} onPress={zoomToFit} />
+        <IconButton
+          icon={Scan}
+          variant="surface"
+          label={t('color.map.zoomToFit')}
+          onPress={zoomToFit}
+        />
       </View>
       <View style={[styles.pill, styles.zoomOutButton]}>
-        <IconButton icon={Minus} variant="surface" label={t('color.map.zoomOut')} isDisabled={viewport.zoom <= MIN_ZOOM} onPress={() => zoomBy(1 / ZOOM_STEP)} />
+        <IconButton
+          icon={Minus}
+          variant="surface"
+          label={t('color.map.zoomOut')}
+          isDisabled={viewport.zoom <= MIN_ZOOM}
+          onPress={() => zoomBy(1 / ZOOM_STEP)}
+        />
       </View>
       <View style={[styles.pill, styles.zoomInButton]}>
-        <IconButton icon={Plus} variant="surface" label={t('color.map.zoomIn')} isDisabled={viewport.zoom >= MAX_ZOOM} onPress={() => zoomBy(ZOOM_STEP)} />
+        <IconButton
+          icon={Plus}
+          variant="surface"
+          label={t('color.map.zoomIn')}
+          isDisabled={viewport.zoom >= MAX_ZOOM}
+          onPress={() => zoomBy(ZOOM_STEP)}
+        />
       </View>
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
-  pill: { position: 'absolute', borderRadius: radii.full, backgroundColor: colors.surface, boxShadow: shadows.floating },
+  pill: {
+    position: 'absolute',
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
   zoomLevel: { top: spacing.md, left: spacing.md, paddingHorizontal: 10, paddingVertical: 6 },
   fitButton: { top: spacing.md, right: spacing.md },
   zoomOutButton: { bottom: spacing.md, left: spacing.md },

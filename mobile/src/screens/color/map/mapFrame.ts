@@ -1,5 +1,5 @@
+import type { Point, Size } from '../../../domain/color/geometry';
 import { convertDiscToView, type MapViewport } from '../../../domain/color/mapViewport';
-import type { Point, Size } from '../../../domain/color/point';
 import { spacing } from '../../../theme/tokens.generated';
 
 /** The map's size on screen, in points. */
@@ -23,7 +23,10 @@ export function projectPoint(frame: MapFrame, viewport: MapViewport, discPoint: 
 }
 
 export function isInFrame(frame: MapFrame, offset: Point, margin = 0): boolean {
-  return Math.abs(offset.x) <= frame.width / 2 + margin && Math.abs(offset.y) <= frame.height / 2 + margin;
+  return (
+    Math.abs(offset.x) <= frame.width / 2 + margin &&
+    Math.abs(offset.y) <= frame.height / 2 + margin
+  );
 }
 
 /** Converts a touch position, measured from the top left corner of frame, to view coordinates. */

@@ -1,6 +1,11 @@
 import { throttle } from 'es-toolkit';
 import { startTransition, useEffect, useMemo, useState } from 'react';
-import { type SharedValue, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+  type SharedValue,
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { FULL_VIEWPORT, type MapViewport } from '../../../domain/color/mapViewport';
@@ -15,7 +20,10 @@ export interface MapCamera {
 const REDRAW_INTERVAL_MS = 50;
 const ANIMATION_CONFIG = { duration: 250 };
 
-export function animateViewport(liveViewport: MapCamera['liveViewport'], target: MapViewport): void {
+export function animateViewport(
+  liveViewport: MapCamera['liveViewport'],
+  target: MapViewport,
+): void {
   'worklet';
   liveViewport.set(withTiming({ ...target }, ANIMATION_CONFIG));
 }
@@ -25,7 +33,11 @@ export function useMapCamera(): MapCamera {
   const liveViewport = useSharedValue({ ...FULL_VIEWPORT });
   const [viewport, setViewport] = useState(FULL_VIEWPORT);
   const requestRedraw = useMemo(
-    () => throttle((nextViewport: MapViewport) => startTransition(() => setViewport(nextViewport)), REDRAW_INTERVAL_MS),
+    () =>
+      throttle(
+        (nextViewport: MapViewport) => startTransition(() => setViewport(nextViewport)),
+        REDRAW_INTERVAL_MS,
+      ),
     [],
   );
 

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Paint } from '../../../domain/catalog/paint';
 import { type ColoredPaint, hasColor } from '../../../domain/color/coloredPaint';
+import type { Inventory } from '../../../domain/inventory/inventory';
+import { getFavoritePaintIds } from '../../../domain/inventory/selectors';
 import { formatPaintTitle } from '../../../domain/lists/formatPaint';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useModelPaints } from '../../../hooks/useModelPaints';
@@ -11,8 +13,6 @@ import { useModel } from '../../../hooks/useModels';
 import { usePaint, usePaints } from '../../../hooks/usePaints';
 import type { ColorMapSource } from '../../../navigation/routes';
 import { useInventoryStore } from '../../../store/inventoryStore';
-import type { Inventory } from '../../../domain/inventory/inventory';
-import { getFavoritePaintIds } from '../../../domain/inventory/selectors';
 
 export interface MapContent {
   title: string;
@@ -44,7 +44,9 @@ function getListedPaintIds(inventory: Inventory, source: ColorMapSource): readon
 
 function useSourcePaints(source: ColorMapSource, focusPaint: Paint | undefined): readonly Paint[] {
   const catalog = useCatalog();
-  const listedPaints = usePaints(useInventoryStore(state => getListedPaintIds(state.inventory, source)));
+  const listedPaints = usePaints(
+    useInventoryStore(state => getListedPaintIds(state.inventory, source)),
+  );
   const modelPaints = useModelPaints(source.kind === 'model' ? source.modelId : undefined);
   return useMemo(() => {
     if (source.kind === 'type') return catalog.getPaintsOfType(source.typeId);
@@ -80,7 +82,9 @@ export function useMapContent(source: ColorMapSource): MapContent {
   const paintStates = useInventoryStore(state => state.inventory.paintStates);
 
   return useMemo(() => {
-    const [owned, notOwned] = partition(sourcePaints, paint => Boolean(paintStates[paint.id]?.owned));
+    const [owned, notOwned] = partition(sourcePaints, paint =>
+      Boolean(paintStates[paint.id]?.owned),
+    );
     const paints = uniq([focusPaint ?? [], owned, notOwned].flat()).filter(hasColor);
     const counts = {
       owned: owned.length,

@@ -1,15 +1,21 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, FormContent, Header, Screen, Tabs, TextField } from '../../../components/primitives';
-import { evaluateScaleInput, type ScaleInput } from '../../../domain/scale/scaleInput';
-import { ThemeProvider } from '../../../theme/ThemeProvider';
 import { ScaleFields } from './ScaleFields';
 import { ScaleResultCard } from './ScaleResultCard';
 import { UnitButton } from './UnitButton';
+import { Card, FormContent, Header, Screen, Tabs, TextField } from '../../../components/primitives';
+import { evaluateScaleInput, type ScaleInput } from '../../../domain/scale/scaleInput';
+import { ThemeProvider } from '../../../theme/ThemeProvider';
 
 const SIZE_KINDS = ['real', 'model'] as const;
-const INITIAL_INPUT: ScaleInput = { sizeKind: 'model', sizeText: '', unit: 'mm', sourceText: '35', targetText: '48' };
+const INITIAL_INPUT: ScaleInput = {
+  sizeKind: 'model',
+  sizeText: '',
+  unit: 'mm',
+  sourceText: '35',
+  targetText: '48',
+};
 const MAX_SIZE_LENGTH = 12;
 
 export function ScaleCalculatorScreen(): ReactNode {

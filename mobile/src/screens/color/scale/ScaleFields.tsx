@@ -15,7 +15,9 @@ interface ScaleFieldsProps {
 
 type ScaleField = 'source' | 'target';
 
-const COMMON_SCALE_OPTIONS = ['12', '16', '24', '32', '35', '48', '72', '144', '350', '700'].map(value => ({ value, label: `1/${value}` }));
+const COMMON_SCALE_OPTIONS = ['12', '16', '24', '32', '35', '48', '72', '144', '350', '700'].map(
+  value => ({ value, label: `1/${value}` }),
+);
 
 /** The chips fill the field that had the focus last. */
 export function ScaleFields({ input, isInvalid, onChange }: ScaleFieldsProps): ReactNode {
@@ -47,13 +49,24 @@ export function ScaleFields({ input, isInvalid, onChange }: ScaleFieldsProps): R
         {hasSource && renderField('source')}
         {hasSource && (
           <View style={styles.swap}>
-            <IconButton icon={ArrowLeftRight} variant="tonal" label={t('color.scale.swap')} onPress={() => onChange({ sourceText: input.targetText, targetText: input.sourceText })} />
+            <IconButton
+              icon={ArrowLeftRight}
+              variant="tonal"
+              label={t('color.scale.swap')}
+              onPress={() =>
+                onChange({ sourceText: input.targetText, targetText: input.sourceText })
+              }
+            />
           </View>
         )}
         {renderField('target')}
       </View>
       <ChipRow isWrapping>
-        <ChoiceChips options={COMMON_SCALE_OPTIONS} value={input[`${chipField}Text`]} onChange={text => onChange({ [`${chipField}Text`]: text })} />
+        <ChoiceChips
+          options={COMMON_SCALE_OPTIONS}
+          value={input[`${chipField}Text`]}
+          onChange={text => onChange({ [`${chipField}Text`]: text })}
+        />
       </ChipRow>
     </>
   );

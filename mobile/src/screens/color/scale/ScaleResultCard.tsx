@@ -33,18 +33,30 @@ export function ScaleResultCard({ result }: { result: ScaleResult | null }): Rea
     <Card style={styles.card}>
       <View accessible aria-live="polite">
         <Text variant="metadata" color="tertiaryText">
-          {result ? t('color.scale.sizeAt', { denominator: result.targetDenominator }) : t('color.scale.convertedSize')}
+          {result
+            ? t('color.scale.sizeAt', { denominator: result.targetDenominator })
+            : t('color.scale.convertedSize')}
         </Text>
-        <Text adjustsFontSizeToFit numberOfLines={1} variant="display" color={size ? 'text' : 'tertiaryText'} style={styles.size}>
+        <Text
+          adjustsFontSizeToFit
+          numberOfLines={1}
+          variant="display"
+          color={size ? 'text' : 'tertiaryText'}
+          style={styles.size}
+        >
           {size ? formatValue(size.value) : NO_VALUE}
           {size && <Text variant="subtitle"> {t(`color.scale.unitSymbols.${size.unit}`)}</Text>}
         </Text>
       </View>
       <SizeBars printPercentage={result?.printPercentage ?? 0} />
       <View accessible style={styles.printRow}>
-        <Text color="secondaryText" style={styles.printLabel}>{t('color.scale.printAt')}</Text>
+        <Text color="secondaryText" style={styles.printLabel}>
+          {t('color.scale.printAt')}
+        </Text>
         <Text variant="section" color="accentText" isTabular>
-          {result ? t('color.scale.percentage', { value: formatValue(result.printPercentage) }) : NO_VALUE}
+          {result
+            ? t('color.scale.percentage', { value: formatValue(result.printPercentage) })
+            : NO_VALUE}
         </Text>
       </View>
     </Card>

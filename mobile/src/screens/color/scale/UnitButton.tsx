@@ -17,8 +17,14 @@ export function UnitButton({ unit, onChange }: UnitButtonProps): ReactNode {
   const [isChoosing, setIsChoosing] = useState(false);
   return (
     <>
-      <Touchable aria-label={t('color.scale.unitButton', { unit: t(`color.scale.unitNames.${unit}`) })} onPress={() => setIsChoosing(true)} style={styles.button}>
-        <Text weight={500} color="secondaryText">{t(`color.scale.unitSymbols.${unit}`)}</Text>
+      <Touchable
+        aria-label={t('color.scale.unitButton', { unit: t(`color.scale.unitNames.${unit}`) })}
+        onPress={() => setIsChoosing(true)}
+        style={styles.button}
+      >
+        <Text weight={500} color="secondaryText">
+          {t(`color.scale.unitSymbols.${unit}`)}
+        </Text>
         <Icon icon={ChevronDown} size={16} color="secondaryText" />
       </Touchable>
       <OptionSheet
@@ -34,5 +40,12 @@ export function UnitButton({ unit, onChange }: UnitButtonProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
+  button: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
 });

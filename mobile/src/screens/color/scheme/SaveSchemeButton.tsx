@@ -18,7 +18,12 @@ export function SaveSchemeButton({ mode, paintIds }: SaveSchemeButtonProps): Rea
   const [isNaming, setIsNaming] = useState(false);
   return (
     <>
-      <IconButton icon={ListPlus} label={t('color.scheme.saveAsList')} isDisabled={paintIds.length === 0} onPress={() => setIsNaming(true)} />
+      <IconButton
+        icon={ListPlus}
+        label={t('color.scheme.saveAsList')}
+        isDisabled={paintIds.length === 0}
+        onPress={() => setIsNaming(true)}
+      />
       <ListNameDialog
         isVisible={isNaming}
         mode="create"

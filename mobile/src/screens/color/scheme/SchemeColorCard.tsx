@@ -25,15 +25,25 @@ function MatchTile({ paint, deltaE }: PaintMatch): ReactNode {
       style={[styles.tile, { width: `${Math.floor(100 / columnCount)}%` }]}
     >
       <Swatch paint={paint} radius={radii.chip} style={styles.swatch} />
-      <Text variant="badge" align="center" numberOfLines={1}>{formatShortPaintTitle(paint)}</Text>
-      <Text variant="caption" align="center" color={isCloseDeltaE(deltaE) ? 'successText' : 'tertiaryText'}>
+      <Text variant="badge" align="center" numberOfLines={1}>
+        {formatShortPaintTitle(paint)}
+      </Text>
+      <Text
+        variant="caption"
+        align="center"
+        color={isCloseDeltaE(deltaE) ? 'successText' : 'tertiaryText'}
+      >
         {t('color.deltaE', { value })}
       </Text>
     </Touchable>
   );
 }
 
-export const SchemeColorCard = memo(function SchemeColorCard({ color }: { color: MatchedSchemeColor }): ReactNode {
+export const SchemeColorCard = memo(function SchemeColorCard({
+  color,
+}: {
+  color: MatchedSchemeColor;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const role = t(`color.scheme.roles.${color.role}.name`);
@@ -42,15 +52,26 @@ export const SchemeColorCard = memo(function SchemeColorCard({ color }: { color:
       <View style={styles.header}>
         <Swatch paint={color} size={36} radius={radii.full} />
         <View style={styles.texts}>
-          <Text role="heading" variant="bodyStrong">{role}</Text>
-          <Text variant="metadata" color="tertiaryText">{t(`color.scheme.roles.${color.role}.purpose`)}</Text>
+          <Text role="heading" variant="bodyStrong">
+            {role}
+          </Text>
+          <Text variant="metadata" color="tertiaryText">
+            {t(`color.scheme.roles.${color.role}.purpose`)}
+          </Text>
         </View>
-        <IconButton icon={Blend} variant="tonal" label={t('color.scheme.mixColor', { role })} onPress={() => navigation.push('Mix', { target: { kind: 'color', hex: color.hex } })} />
+        <IconButton
+          icon={Blend}
+          variant="tonal"
+          label={t('color.scheme.mixColor', { role })}
+          onPress={() => navigation.push('Mix', { target: { kind: 'color', hex: color.hex } })}
+        />
       </View>
       {color.matches.length > 0 && (
         <View style={styles.tiles}>
           {/* Keyed by rank, so that a drag updates the tiles instead of mounting new ones. */}
-          {color.matches.map((match, rank) => <MatchTile key={rank} {...match} />)}
+          {color.matches.map((match, rank) => (
+            <MatchTile key={rank} {...match} />
+          ))}
         </View>
       )}
     </Card>

@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { SchemeWheel } from './SchemeWheel';
 import { Chip, IconButton, OptionSheet } from '../../../components/primitives';
 import { type Lch, normalizeHue } from '../../../domain/color/lch';
 import { SCHEME_TONES, type SchemeColor } from '../../../domain/color/schemes';
-import { SchemeWheel } from './SchemeWheel';
 
 interface SchemeEditorProps {
   scheme: readonly SchemeColor[];
@@ -23,11 +23,19 @@ const HUE_STEP = 15;
 const CORNER_OFFSET = -6;
 
 /** The wheel, with buttons for its tone and hue in the corners. */
-export function SchemeEditor({ scheme, base, initialBase, onChange }: SchemeEditorProps): ReactNode {
+export function SchemeEditor({
+  scheme,
+  base,
+  initialBase,
+  onChange,
+}: SchemeEditorProps): ReactNode {
   const { t } = useTranslation();
   const [isChoosingTone, setIsChoosingTone] = useState(false);
   const liveHue = useSharedValue(base.hue);
-  const handleDrag = useCallback((hue: number) => onChange(previousBase => ({ ...previousBase, hue })), [onChange]);
+  const handleDrag = useCallback(
+    (hue: number) => onChange(previousBase => ({ ...previousBase, hue })),
+    [onChange],
+  );
 
   function setBase(nextBase: Lch): void {
     liveHue.set(nextBase.hue);
@@ -40,26 +48,55 @@ export function SchemeEditor({ scheme, base, initialBase, onChange }: SchemeEdit
 
   return (
     <View style={styles.editor}>
-      <SchemeWheel scheme={scheme} label={t('color.scheme.wheel', { hue: Math.round(base.hue) })} liveHue={liveHue} onDrag={handleDrag} />
+      <SchemeWheel
+        scheme={scheme}
+        label={t('color.scheme.wheel', { hue: Math.round(base.hue) })}
+        liveHue={liveHue}
+        onDrag={handleDrag}
+      />
       {base !== initialBase && (
         <View style={[styles.top, styles.left]}>
-          <IconButton icon={Undo2} variant="tonal" label={t('color.scheme.reset')} onPress={() => setBase(initialBase)} />
+          <IconButton
+            icon={Undo2}
+            variant="tonal"
+            label={t('color.scheme.reset')}
+            onPress={() => setBase(initialBase)}
+          />
         </View>
       )}
       <View style={[styles.top, styles.right]}>
-        <Chip icon={ChevronDown} label={t('color.scheme.tone')} onPress={() => setIsChoosingTone(true)} />
+        <Chip
+          icon={ChevronDown}
+          label={t('color.scheme.tone')}
+          onPress={() => setIsChoosingTone(true)}
+        />
       </View>
       <View style={[styles.bottom, styles.left]}>
-        <IconButton icon={RotateCcw} variant="tonal" label={t('color.scheme.rotateLeft')} onPress={() => rotateHue(HUE_STEP)} />
+        <IconButton
+          icon={RotateCcw}
+          variant="tonal"
+          label={t('color.scheme.rotateLeft')}
+          onPress={() => rotateHue(HUE_STEP)}
+        />
       </View>
       <View style={[styles.bottom, styles.right]}>
-        <IconButton icon={RotateCw} variant="tonal" label={t('color.scheme.rotateRight')} onPress={() => rotateHue(-HUE_STEP)} />
+        <IconButton
+          icon={RotateCw}
+          variant="tonal"
+          label={t('color.scheme.rotateRight')}
+          onPress={() => rotateHue(-HUE_STEP)}
+        />
       </View>
       <OptionSheet
         isVisible={isChoosingTone}
         title={t('color.scheme.tone')}
-        options={SCHEME_TONES.map(value => ({ value, label: t(`color.scheme.tones.${value.name}`) }))}
-        value={SCHEME_TONES.find(tone => tone.lightness === base.lightness && tone.chroma === base.chroma)}
+        options={SCHEME_TONES.map(value => ({
+          value,
+          label: t(`color.scheme.tones.${value.name}`),
+        }))}
+        value={SCHEME_TONES.find(
+          tone => tone.lightness === base.lightness && tone.chroma === base.chroma,
+        )}
         onChange={tone => setBase({ ...tone, hue: base.hue })}
         onClose={() => setIsChoosingTone(false)}
       />

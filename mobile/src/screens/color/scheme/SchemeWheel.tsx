@@ -6,8 +6,8 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import Svg, { Circle, G, Polygon } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Point } from '../../../domain/color/geometry';
 import { getHueAt, getHuePoint, normalizeHue } from '../../../domain/color/lch';
-import type { Point } from '../../../domain/color/point';
 import type { SchemeColor } from '../../../domain/color/schemes';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { HueRing } from '../HueRing';
@@ -39,7 +39,13 @@ function Handles({ scheme }: Pick<SchemeWheelProps, 'scheme'>): ReactNode {
   }));
   return (
     <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
-      <Polygon points={handles.map(({ x, y }) => `${x},${y}`).join(' ')} fill={colors.text} fillOpacity={0.04} stroke={colors.neutral} strokeWidth={0.7} />
+      <Polygon
+        points={handles.map(({ x, y }) => `${x},${y}`).join(' ')}
+        fill={colors.text}
+        fillOpacity={0.04}
+        stroke={colors.neutral}
+        strokeWidth={0.7}
+      />
       {handles.map(({ role, hex, x, y, radius }) => (
         <G key={role}>
           <Circle cx={x} cy={y} r={radius + 2.2} fill={colors.media} fillOpacity={0.12} />
@@ -53,7 +59,9 @@ function Handles({ scheme }: Pick<SchemeWheelProps, 'scheme'>): ReactNode {
 export function SchemeWheel({ scheme, label, liveHue, onDrag }: SchemeWheelProps): ReactNode {
   const size = Math.min(MAX_WHEEL_SIZE, useWindowDimensions().width * WINDOW_WIDTH_FRACTION);
   const radius = size / 2;
-  const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${-liveHue.get()}deg` }] }));
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-liveHue.get()}deg` }],
+  }));
 
   const drag = useMemo(() => {
     function moveBaseTo({ x, y }: Point): void {

@@ -1,10 +1,25 @@
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipRow, ChoiceChips, Header, InlineMessage, Screen, ScrollContent } from '../../../components/primitives';
+import {
+  ChipRow,
+  ChoiceChips,
+  Header,
+  InlineMessage,
+  Screen,
+  ScrollContent,
+} from '../../../components/primitives';
 import { hasColor } from '../../../domain/color/coloredPaint';
 import { getLch, type Lch } from '../../../domain/color/lch';
-import { createScheme, DEFAULT_SCHEME_BASE, getSchemePaintIds, matchScheme, MIN_HUED_CHROMA, SCHEME_MODES, type SchemeMode } from '../../../domain/color/schemes';
+import {
+  createScheme,
+  DEFAULT_SCHEME_BASE,
+  getSchemePaintIds,
+  matchScheme,
+  MIN_HUED_CHROMA,
+  SCHEME_MODES,
+  type SchemeMode,
+} from '../../../domain/color/schemes';
 import { usePaint, useStashPaints } from '../../../hooks/usePaints';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useBrowseCatalogAction } from '../useBrowseCatalogAction';
@@ -24,23 +39,46 @@ export function SchemeWheelScreen({ route }: ScreenProps<'SchemeWheel'>): ReactN
   const scheme = useMemo(() => createScheme(base, mode), [base, mode]);
   // Deferred so that the cards never hold back the wheel during a drag.
   const deferredScheme = useDeferredValue(scheme);
-  const matchedScheme = useMemo(() => matchScheme(deferredScheme, stashPaints), [deferredScheme, stashPaints]);
+  const matchedScheme = useMemo(
+    () => matchScheme(deferredScheme, stashPaints),
+    [deferredScheme, stashPaints],
+  );
   const basePaint = paint?.lab && base === initialBase ? paint : undefined;
 
   return (
     <Screen>
-      <Header title={t('color.scheme.title')} actions={<SaveSchemeButton mode={mode} paintIds={getSchemePaintIds(matchedScheme, basePaint)} />}>
+      <Header
+        title={t('color.scheme.title')}
+        actions={
+          <SaveSchemeButton mode={mode} paintIds={getSchemePaintIds(matchedScheme, basePaint)} />
+        }
+      >
         <ChipRow>
-          <ChoiceChips options={SCHEME_MODES.map(value => ({ value, label: t(`color.scheme.modes.${value}`) }))} value={mode} onChange={setMode} />
+          <ChoiceChips
+            options={SCHEME_MODES.map(value => ({
+              value,
+              label: t(`color.scheme.modes.${value}`),
+            }))}
+            value={mode}
+            onChange={setMode}
+          />
         </ChipRow>
       </Header>
       <ScrollContent>
         <SchemeEditor scheme={scheme} base={base} initialBase={initialBase} onChange={setBase} />
-        {base.chroma < MIN_HUED_CHROMA && <InlineMessage tone="neutral" message={t('color.scheme.neutralBase')} />}
-        {!stashPaints.some(hasColor) && (
-          <InlineMessage title={t('color.scheme.emptyStash.title')} message={t('color.scheme.emptyStash.message')} action={browseCatalogAction} />
+        {base.chroma < MIN_HUED_CHROMA && (
+          <InlineMessage tone="neutral" message={t('color.scheme.neutralBase')} />
         )}
-        {matchedScheme.map(color => <SchemeColorCard key={color.role} color={color} />)}
+        {!stashPaints.some(hasColor) && (
+          <InlineMessage
+            title={t('color.scheme.emptyStash.title')}
+            message={t('color.scheme.emptyStash.message')}
+            action={browseCatalogAction}
+          />
+        )}
+        {matchedScheme.map(color => (
+          <SchemeColorCard key={color.role} color={color} />
+        ))}
       </ScrollContent>
     </Screen>
   );

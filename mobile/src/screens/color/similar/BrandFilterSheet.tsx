@@ -13,12 +13,18 @@ interface BrandFilterSheetProps {
   onClose: () => void;
 }
 
-export function BrandFilterSheet({ brandIds, onChange, onClose }: BrandFilterSheetProps): ReactNode {
+export function BrandFilterSheet({
+  brandIds,
+  onChange,
+  onClose,
+}: BrandFilterSheetProps): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const [query, setQuery] = useState('');
   // The selected brands come first, and no row moves while the sheet is open.
-  const [brands] = useState(() => partition(catalog.brands, brand => brandIds.includes(brand.id)).flat());
+  const [brands] = useState(() =>
+    partition(catalog.brands, brand => brandIds.includes(brand.id)).flat(),
+  );
   const normalizedQuery = normalizeText(query).trim();
   const resetAction = { label: t('color.similar.allBrands'), onPress: () => onChange([]) };
 
@@ -27,11 +33,18 @@ export function BrandFilterSheet({ brandIds, onChange, onClose }: BrandFilterShe
       isVisible
       title={t('color.similar.brands')}
       action={brandIds.length > 0 ? resetAction : undefined}
-      header={<SheetSearchBar placeholder={t('color.similar.searchBrands')} onChangeQuery={setQuery} />}
-      data={brands.filter(brand => [brand.name, ...brand.aliases].some(name => normalizeText(name).includes(normalizedQuery)))}
+      header={<SheetSearchBar placeholder={t('color.similar.searchBrands')} onChange={setQuery} />}
+      data={brands.filter(brand =>
+        [brand.name, ...brand.aliases].some(name => normalizeText(name).includes(normalizedQuery)),
+      )}
       keyExtractor={brand => brand.id}
       renderItem={({ item: brand }) => (
-        <OptionRow role="checkbox" label={brand.name} isSelected={brandIds.includes(brand.id)} onPress={() => onChange(xor(brandIds, [brand.id]))} />
+        <OptionRow
+          role="checkbox"
+          label={brand.name}
+          isSelected={brandIds.includes(brand.id)}
+          onPress={() => onChange(xor(brandIds, [brand.id]))}
+        />
       )}
       ListEmptyComponent={<EmptyState title={t('color.similar.noBrands')} />}
       onClose={onClose}

@@ -2,11 +2,11 @@ import { isEqual } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { SimilarityTab } from './useMatchSections';
 import { EmptyState } from '../../../components/primitives';
 import type { Paint } from '../../../domain/catalog/paint';
 import { NO_SIMILARITY_FILTERS } from '../../../domain/color/similarPaints';
 import { useSimilarityFilters } from '../../../store/similarityFiltersStore';
-import type { SimilarityTab } from './useMatchSections';
 
 export interface NoMatchesProps {
   reference: Paint;
@@ -25,18 +25,32 @@ export function NoMatches({ reference, tab, onChangeTab }: NoMatchesProps): Reac
       <EmptyState
         title={t('color.similar.filtered.title')}
         message={t('color.similar.filtered.message')}
-        action={{ label: t('color.similar.clearFilters'), onPress: () => updateFilters(NO_SIMILARITY_FILTERS) }}
+        action={{
+          label: t('color.similar.clearFilters'),
+          onPress: () => updateFilters(NO_SIMILARITY_FILTERS),
+        }}
       />
     );
   }
   if (tab === 'color') {
-    const action = { label: t('color.similar.showStandards'), onPress: () => onChangeTab('standards') };
+    const action = {
+      label: t('color.similar.showStandards'),
+      onPress: () => onChangeTab('standards'),
+    };
     return (
-      <EmptyState title={t('color.similar.noColor.title')} message={t('color.similar.noColor.message')} action={isSearchable.standards ? action : undefined} />
+      <EmptyState
+        title={t('color.similar.noColor.title')}
+        message={t('color.similar.noColor.message')}
+        action={isSearchable.standards ? action : undefined}
+      />
     );
   }
   const action = { label: t('color.similar.showClosest'), onPress: () => onChangeTab('color') };
   return (
-    <EmptyState title={t('color.similar.noStandard.title')} message={t('color.similar.noStandard.message')} action={isSearchable.color ? action : undefined} />
+    <EmptyState
+      title={t('color.similar.noStandard.title')}
+      message={t('color.similar.noStandard.message')}
+      action={isSearchable.color ? action : undefined}
+    />
   );
 }

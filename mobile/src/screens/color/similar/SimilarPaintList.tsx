@@ -28,7 +28,11 @@ export function SimilarPaintList({ reference, tab, onChangeTab }: NoMatchesProps
       renderItem={({ item }) => <ComparisonRow reference={reference} {...item} />}
       renderSectionHeader={({ section }) =>
         section.key === undefined ? null : (
-          <SectionHeader title={section.key} detail={t('common.paintCount', { count: section.data.length })} style={styles.sectionHeader} />
+          <SectionHeader
+            title={section.key}
+            detail={t('common.paintCount', { count: section.data.length })}
+            style={styles.sectionHeader}
+          />
         )
       }
       stickySectionHeadersEnabled={tab === 'standards'}
@@ -43,6 +47,10 @@ export function SimilarPaintList({ reference, tab, onChangeTab }: NoMatchesProps
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   list: { borderTopWidth: 1, borderColor: colors.divider },
-  sectionHeader: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, backgroundColor: colors.background },
+  sectionHeader: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.background,
+  },
   footer: { gap: spacing.xs, padding: spacing.lg },
 }));

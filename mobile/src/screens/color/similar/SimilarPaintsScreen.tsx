@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SimilarityFilterChips } from './SimilarityFilterChips';
+import { SimilarPaintList } from './SimilarPaintList';
+import type { SimilarityTab } from './useMatchSections';
 import { PaintMetadata } from '../../../components/paint/PaintMetadata';
 import { PaintRowLayout } from '../../../components/paint/PaintRowLayout';
 import { Badge, EmptyState, Header, Screen, Tabs } from '../../../components/primitives';
 import { usePaint } from '../../../hooks/usePaints';
 import type { ScreenProps } from '../../../navigation/routes';
-import { SimilarityFilterChips } from './SimilarityFilterChips';
-import { SimilarPaintList } from './SimilarPaintList';
-import type { SimilarityTab } from './useMatchSections';
 
 const TABS = ['standards', 'color'] as const;
 
@@ -29,8 +29,16 @@ export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): Re
   return (
     <Screen background="surface">
       <Header title={t('color.similar.title')}>
-        <PaintRowLayout paint={paint} metadata={<PaintMetadata paint={paint} />} accessory={firstStandard && <Badge label={firstStandard} />} />
-        <Tabs options={TABS.map(value => ({ value, label: t(`color.similar.${value}Tab`) }))} value={tab} onChange={setTab} />
+        <PaintRowLayout
+          paint={paint}
+          metadata={<PaintMetadata paint={paint} />}
+          accessory={firstStandard && <Badge label={firstStandard} />}
+        />
+        <Tabs
+          options={TABS.map(value => ({ value, label: t(`color.similar.${value}Tab`) }))}
+          value={tab}
+          onChange={setTab}
+        />
         <SimilarityFilterChips />
       </Header>
       <SimilarPaintList key={tab} reference={paint} tab={tab} onChangeTab={setTab} />

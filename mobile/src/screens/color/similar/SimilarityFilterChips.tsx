@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BrandFilterSheet } from './BrandFilterSheet';
 import { Chip, ChipRow } from '../../../components/primitives';
 import { useSimilarityFilters } from '../../../store/similarityFiltersStore';
-import { BrandFilterSheet } from './BrandFilterSheet';
 
 const FILTER_FLAGS = ['isStashOnly', 'isSameCategory', 'isModelPaintsOnly'] as const;
 
@@ -16,17 +16,30 @@ export function SimilarityFilterChips(): ReactNode {
     <>
       <ChipRow>
         {FILTER_FLAGS.map(flag => (
-          <Chip key={flag} label={t(`color.similar.${flag}`)} isSelected={filters[flag]} onPress={() => updateFilters({ [flag]: !filters[flag] })} />
+          <Chip
+            key={flag}
+            label={t(`color.similar.${flag}`)}
+            isSelected={filters[flag]}
+            onPress={() => updateFilters({ [flag]: !filters[flag] })}
+          />
         ))}
         <Chip
           role="button"
-          label={brandCount === 0 ? t('color.similar.brands') : t('color.similar.brandCount', { count: brandCount })}
+          label={
+            brandCount === 0
+              ? t('color.similar.brands')
+              : t('color.similar.brandCount', { count: brandCount })
+          }
           isSelected={brandCount > 0}
           onPress={() => setIsChoosingBrands(true)}
         />
       </ChipRow>
       {isChoosingBrands && (
-        <BrandFilterSheet brandIds={filters.brandIds} onChange={brandIds => updateFilters({ brandIds })} onClose={() => setIsChoosingBrands(false)} />
+        <BrandFilterSheet
+          brandIds={filters.brandIds}
+          onChange={brandIds => updateFilters({ brandIds })}
+          onClose={() => setIsChoosingBrands(false)}
+        />
       )}
     </>
   );

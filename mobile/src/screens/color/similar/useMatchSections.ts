@@ -2,7 +2,11 @@ import { useDeferredValue, useMemo } from 'react';
 
 import type { Paint } from '../../../domain/catalog/paint';
 import { hasColor } from '../../../domain/color/coloredPaint';
-import { findSimilarPaints, findStandardMatches, type StandardMatch } from '../../../domain/color/similarPaints';
+import {
+  findSimilarPaints,
+  findStandardMatches,
+  type StandardMatch,
+} from '../../../domain/color/similarPaints';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useStashPaints } from '../../../hooks/usePaints';
 import { useSimilarityFilters } from '../../../store/similarityFiltersStore';
@@ -26,7 +30,10 @@ export function useMatchSections(reference: Paint, tab: SimilarityTab): MatchSec
     const scope = { catalog, stashPaints, filters };
     const sections: MatchSection[] =
       tab === 'standards'
-        ? reference.standards.map(key => ({ key, data: findStandardMatches(reference, key, scope) }))
+        ? reference.standards.map(key => ({
+            key,
+            data: findStandardMatches(reference, key, scope),
+          }))
         : [{ data: hasColor(reference) ? findSimilarPaints(reference, scope) : [] }];
     return sections.filter(section => section.data.length > 0);
   }, [catalog, filters, reference, stashPaints, tab]);

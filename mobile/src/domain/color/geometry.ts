@@ -9,6 +9,9 @@ export interface Size {
   height: number;
 }
 
+/** x and y locate the top left corner. */
+export type Rectangle = Point & Size;
+
 export function getDistance(first: Point, second: Point): number {
   const deltaX = first.x - second.x;
   const deltaY = first.y - second.y;

@@ -1,0 +1,71 @@
+import Info from 'lucide-react-native/icons/info';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MatchSection } from '../../../components/color/MatchSection';
+import { EmptyState, InlineMessage, Section } from '../../../components/primitives';
+import type { Paint } from '../../../domain/catalog/paint';
+import { convertHexToLab } from '../../../domain/color/convertColor';
+import { findSufficientPaints } from '../../../domain/mix/searchMixes';
+import { useStashPaints } from '../../../hooks/usePaints';
+import { Footnote } from '../Footnote';
+import { useBrowseCatalogAction } from '../useBrowseCatalogAction';
+import { RecipeCard } from './RecipeCard';
+import { RecipeSkeleton } from './RecipeSkeleton';
+import { useMixRecipes } from './useMixRecipes';
+
+interface MixResultsProps {
+  targetHex: string;
+  targetName: string;
+  /** Never an ingredient of its own mix. */
+  targetPaint: Paint | undefined;
+  modelId: string | undefined;
+}
+
+export function MixResults({ targetPaint, ...cardProps }: MixResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const { targetHex } = cardProps;
+  const browseCatalogAction = useBrowseCatalogAction();
+  const stashPaints = useStashPaints();
+  const paints = useMemo(
+    () => stashPaints.filter(paint => paint.variantGroupId !== targetPaint?.variantGroupId),
+    [stashPaints, targetPaint],
+  );
+  const recipes = useMixRecipes(paints, targetHex);
+  if (!recipes) return <RecipeSkeleton />;
+
+  const [bestRecipe, ...otherRecipes] = recipes;
+  if (!bestRecipe) {
+    return (
+      <EmptyState
+        title={t('color.mix.noRecipes.title')}
+        message={t('color.mix.noRecipes.message')}
+        action={browseCatalogAction}
+      />
+    );
+  }
+  return (
+    <>
+      {targetPaint && targetPaint.appearanceCategory !== 'opaque' && (
+        <InlineMessage tone="warning" icon={Info} message={t('color.mix.opaqueOnly')} />
+      )}
+      <MatchSection
+        title={t('color.mix.noMixNeeded')}
+        reference={targetPaint ?? { hex: targetHex }}
+        matches={findSufficientPaints(paints, convertHexToLab(targetHex), bestRecipe)}
+        trailing={null}
+      />
+      <Section title={t('color.mix.bestRecipe')}>
+        <RecipeCard isFeatured recipe={bestRecipe} {...cardProps} />
+        <Footnote>{t('color.mix.estimateNote')}</Footnote>
+      </Section>
+      {otherRecipes.length > 0 && (
+        <Section title={t('color.mix.otherRecipes')}>
+          {otherRecipes.map(recipe => (
+            <RecipeCard key={recipe.key} recipe={recipe} {...cardProps} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MixResults } from './MixResults';
+import { TargetChooser } from './TargetChooser';
+import { useTargetColor } from './useTargetColor';
+import { Swatch } from '../../../components/paint/Swatch';
+import {
+  Button,
+  EmptyState,
+  Header,
+  ListRow,
+  Screen,
+  ScrollContent,
+} from '../../../components/primitives';
+import type { ScreenProps } from '../../../navigation/routes';
+
+export function MixScreen({ route }: ScreenProps<'Mix'>): ReactNode {
+  const { t } = useTranslation();
+  const { modelId } = route.params;
+  const [target, setTarget] = useState(route.params.target);
+  const color = useTargetColor(target);
+
+  if (!color) {
+    return (
+      <Screen>
+        <Header title={t('color.mix.title')} />
+        <TargetChooser modelId={modelId} onChoose={setTarget} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <Header title={t('color.mix.title')}>
+        <ListRow
+          leading={<Swatch paint={color.paint ?? color} />}
+          label={color.name}
+          description={color.description}
+          trailing={
+            <Button
+              variant="secondary"
+              size="small"
+              label={t('color.mix.changeTarget')}
+              onPress={() => setTarget(undefined)}
+            />
+          }
+        />
+      </Header>
+      <ScrollContent>
+        {color.hex === null ? (
+          <EmptyState
+            title={t('color.mix.noColor.title')}
+            message={t('color.mix.noColor.message')}
+          />
+        ) : (
+          <MixResults
+            targetHex={color.hex}
+            targetName={color.name}
+            targetPaint={color.paint}
+            modelId={modelId}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MixPreview } from './MixPreview';
+import { SaveRecipeButton } from './SaveRecipeButton';
+import { DeltaEValue } from '../../../components/color/DeltaEValue';
+import { PaintRow } from '../../../components/paint/PaintRow';
+import { Badge, RowGroup, Text } from '../../../components/primitives';
+import type { MixRecipe } from '../../../domain/mix/searchMixes';
+import { spacing } from '../../../theme/tokens.generated';
+
+interface RecipeCardProps {
+  recipe: MixRecipe;
+  targetHex: string;
+  targetName: string;
+  modelId: string | undefined;
+  isFeatured?: boolean;
+}
+
+export function RecipeCard({
+  recipe,
+  targetHex,
+  targetName,
+  modelId,
+  isFeatured = false,
+}: RecipeCardProps): ReactNode {
+  const { t } = useTranslation();
+  const ratio = recipe.components.map(component => component.parts).join(' : ');
+  return (
+    <RowGroup>
+      <MixPreview
+        targetHex={targetHex}
+        predictedHex={recipe.predictedHex}
+        isFeatured={isFeatured}
+      />
+      <View style={styles.summary}>
+        <Text
+          role="heading"
+          aria-label={t('color.mix.recipeLabel', { ratio })}
+          variant={isFeatured ? 'headline' : 'section'}
+        >
+          {ratio}
+        </Text>
+        <DeltaEValue deltaE={recipe.deltaE} />
+      </View>
+      {recipe.components.map(({ paint, parts }) => (
+        <PaintRow
+          key={paint.id}
+          paint={paint}
+          accessory={<Badge label={t('color.mix.parts', { count: parts })} />}
+          trailing={null}
+        />
+      ))}
+      <View style={styles.footer}>
+        <SaveRecipeButton
+          recipe={recipe}
+          usage={targetName}
+          modelId={modelId}
+          isPrimary={isFeatured}
+        />
+      </View>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+  },
+  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SheetSearchBar } from '../../../components/catalog/SheetSearchBar';
+import { Swatch } from '../../../components/paint/Swatch';
+import { EmptyState, ListRow, ListSheet } from '../../../components/primitives';
+import { normalizeCode } from '../../../domain/search/normalize';
+import { useCatalog } from '../../../hooks/useCatalog';
+
+interface StandardPickerSheetProps {
+  onSelect: (standard: string) => void;
+  onClose: () => void;
+}
+
+export function StandardPickerSheet({ onSelect, onClose }: StandardPickerSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const [normalizedQuery, setNormalizedQuery] = useState('');
+  const [standards] = useState(() =>
+    catalog.standards
+      .filter(({ hex }) => hex !== null)
+      .map(standard => ({ ...standard, searchKey: normalizeCode(standard.code) })),
+  );
+  return (
+    <ListSheet
+      isVisible
+      title={t('color.mix.choose.standardTitle')}
+      header={
+        <SheetSearchBar
+          placeholder={t('color.mix.choose.searchStandards')}
+          onChange={query => setNormalizedQuery(normalizeCode(query))}
+        />
+      }
+      data={standards.filter(({ searchKey }) => searchKey.includes(normalizedQuery))}
+      keyExtractor={standard => standard.code}
+      renderItem={({ item: standard }) => (
+        <ListRow
+          leading={<Swatch paint={standard} size={40} />}
+          label={standard.code}
+          onPress={() => onSelect(standard.code)}
+        />
+      )}
+      ListEmptyComponent={<EmptyState title={t('color.mix.choose.noStandards')} />}
+      onClose={onClose}
+    />
+  );
+}

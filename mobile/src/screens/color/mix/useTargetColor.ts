@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Paint } from '../../../domain/catalog/paint';
+import { formatPaintTitle } from '../../../domain/lists/formatPaint';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { usePaint } from '../../../hooks/usePaints';
+import type { MixTarget } from '../../../navigation/routes';
+
+export interface TargetColor {
+  name: string;
+  description: string;
+  hex: string | null;
+  paint?: Paint;
+}
+
+export function useTargetColor(target: MixTarget | undefined): TargetColor | undefined {
+  const { t } = useTranslation();
+  const { standards } = useCatalog();
+  const paint = usePaint(target?.kind === 'paint' ? target.paintId : undefined);
+
+  if (target?.kind === 'color') {
+    return { name: target.hex, description: t('color.mix.pickedColor'), hex: target.hex };
+  }
+  if (target?.kind === 'standard') {
+    const hex = standards.find(({ code }) => code === target.standard)?.hex ?? null;
+    return { name: target.standard, description: t('color.mix.standardColor'), hex };
+  }
+  return (
+    paint && { name: formatPaintTitle(paint), description: paint.brand.name, hex: paint.hex, paint }
+  );
+}

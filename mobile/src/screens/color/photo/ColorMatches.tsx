@@ -1,0 +1,69 @@
+import { memo, type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MatchSection } from '../../../components/color/MatchSection';
+import { Section } from '../../../components/primitives';
+import { convertHexToLab } from '../../../domain/color/convertColor';
+import { findPaintsForColor } from '../../../domain/color/paintsForColor';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { useStashPaints } from '../../../hooks/usePaints';
+import { useAppNavigation } from '../../../navigation/routes';
+import { Footnote } from '../Footnote';
+import { RecipeCard } from '../mix/RecipeCard';
+import { RecipeSkeleton } from '../mix/RecipeSkeleton';
+import { useMixRecipes } from '../mix/useMixRecipes';
+
+interface ColorMatchesProps {
+  hex: string;
+  modelId: string | undefined;
+}
+
+/** Renders nothing when the stash has no paints to mix. */
+function BestMix({ hex, modelId }: ColorMatchesProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const recipes = useMixRecipes(useStashPaints(), hex);
+  if (!recipes) return <RecipeSkeleton />;
+
+  const openMixes = (): void => navigation.push('Mix', { target: { kind: 'color', hex }, modelId });
+  return (
+    recipes[0] && (
+      <Section
+        title={t('color.mix.bestRecipe')}
+        action={{ label: t('color.photo.moreMixes'), onPress: openMixes }}
+      >
+        <RecipeCard recipe={recipes[0]} targetHex={hex} targetName={hex} modelId={modelId} />
+        <Footnote>{t('color.mix.estimateNote')}</Footnote>
+      </Section>
+    )
+  );
+}
+
+export const ColorMatches = memo(function ColorMatches({
+  hex,
+  modelId,
+}: ColorMatchesProps): ReactNode {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const stashPaints = useStashPaints();
+  const { stashMatches, catalogMatches } = useMemo(
+    () => findPaintsForColor(convertHexToLab(hex), stashPaints, catalog),
+    [catalog, hex, stashPaints],
+  );
+  return (
+    <>
+      <MatchSection
+        title={t('color.closestInStash')}
+        reference={{ hex }}
+        matches={stashMatches}
+        trailing={null}
+      />
+      <MatchSection
+        title={t('color.photo.closestInCatalog')}
+        reference={{ hex }}
+        matches={catalogMatches}
+      />
+      <BestMix hex={hex} modelId={modelId} />
+    </>
+  );
+});

@@ -1,0 +1,53 @@
+import { Mutex } from 'es-toolkit';
+import { useEffect, useState } from 'react';
+
+import type { EncodedImage } from '../../../adapters/ImageProcessor';
+import type { Point } from '../../../domain/color/geometry';
+import { averagePixels, getSampleRegion } from '../../../domain/color/photoSample';
+import { useAdapters } from '../../../store/storeContext';
+
+interface ColorSampler {
+  sampledHex: string | undefined;
+  hasFailed: boolean;
+  /** The coordinates of position run from 0 to 1. */
+  sampleAt: (position: Point) => void;
+}
+
+/** Reads one region at a time, and skips the positions that a drag passes in the meantime. */
+export function useColorSampler(
+  photo: EncodedImage,
+  initialPosition: Point,
+  onSample: (hex: string) => void,
+): ColorSampler {
+  const { pixelReader } = useAdapters();
+  const [readLock] = useState(() => new Mutex());
+  const [position, sampleAt] = useState(initialPosition);
+  const [result, setResult] = useState<Omit<ColorSampler, 'sampleAt'>>({
+    sampledHex: undefined,
+    hasFailed: false,
+  });
+
+  useEffect(() => {
+    let isCurrent = true;
+    async function readColor(): Promise<void> {
+      await readLock.acquire();
+      try {
+        if (!isCurrent) return;
+        const pixels = await pixelReader.readPixels(photo.uri, getSampleRegion(photo, position));
+        const sampledHex = averagePixels(pixels);
+        setResult({ sampledHex, hasFailed: false });
+        onSample(sampledHex);
+      } catch {
+        setResult({ sampledHex: undefined, hasFailed: true });
+      } finally {
+        readLock.release();
+      }
+    }
+    void readColor();
+    return () => {
+      isCurrent = false;
+    };
+  }, [onSample, photo, pixelReader, position, readLock]);
+
+  return { ...result, sampleAt };
+}
