@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { useModels } from './useModels';
 import { useStashIndex } from './useStashIndex';
@@ -8,6 +8,7 @@ const MAX_SUGGESTION_COUNT = 5;
 
 export function usePurchaseSuggestions(): PurchaseSuggestion[] {
   const models = useModels();
-  const stash = useStashIndex();
+  // Deferred, so that checking off a paint renders before every model is evaluated again.
+  const stash = useDeferredValue(useStashIndex());
   return useMemo(() => suggestPurchases(models, stash, MAX_SUGGESTION_COUNT), [models, stash]);
 }

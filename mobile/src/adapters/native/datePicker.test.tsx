@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
 
-import { datePicker } from './datePicker';
+import { nativeDatePicker } from './datePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -11,17 +11,17 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 /** Opens the picker of the platform under test and returns the options that the library received. */
 function openPicker(date) {
-  if (datePicker.kind === 'dialog') {
-    const selectedDate = datePicker.pickDate(date);
+  if (nativeDatePicker.kind === 'dialog') {
+    const selectedDate = nativeDatePicker.pickDate(date);
     return { options: DateTimePickerAndroid.open.mock.lastCall[0], selectedDate };
   }
   const selectedDate = new Promise(resolve =>
-    render(<datePicker.Calendar date={date} onChange={resolve} />),
+    render(<nativeDatePicker.Calendar date={date} onChange={resolve} />),
   );
   return { options: DateTimePicker.mock.lastCall[0], selectedDate };
 }
 
-describe('datePicker', () => {
+describe('nativeDatePicker', () => {
   it('opens at local midnight of the date', () => {
     expect(openPicker('2026-03-01').options.value).toEqual(new Date(2026, 2, 1));
   });

@@ -40,5 +40,5 @@ function pickDate(initialDate: string): Promise<string | null> {
   );
 }
 
-export const datePicker: DatePicker =
+export const nativeDatePicker: DatePicker =
   Platform.OS === 'android' ? { kind: 'dialog', pickDate } : { kind: 'inline', Calendar };

@@ -1,14 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ModelStatus } from '../../domain/inventory/model';
 import { Badge, type Tone } from '../primitives';
-
-interface ModelStatusBadgeProps {
-  status: ModelStatus;
-  icon?: LucideIcon;
-}
 
 const TONE_BY_STATUS: Record<ModelStatus, Tone> = {
   planned: 'neutral',
@@ -17,7 +11,7 @@ const TONE_BY_STATUS: Record<ModelStatus, Tone> = {
   disposed: 'neutral',
 };
 
-export function ModelStatusBadge({ status, icon }: ModelStatusBadgeProps): ReactNode {
+export function ModelStatusBadge({ status }: { status: ModelStatus }): ReactNode {
   const { t } = useTranslation();
-  return <Badge label={t(`models.status.${status}`)} tone={TONE_BY_STATUS[status]} icon={icon} />;
+  return <Badge label={t(`models.status.${status}`)} tone={TONE_BY_STATUS[status]} />;
 }

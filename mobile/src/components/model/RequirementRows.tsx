@@ -1,4 +1,4 @@
-import Blend from 'lucide-react-native/icons/blend';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +26,7 @@ export function RequirementRows({ requirement, stash, onSelect }: RequirementRow
     <>
       {isMix && (
         <View style={styles.caption}>
-          <Icon icon={Blend} size={16} color="secondaryText" />
+          <Icon icon={FlaskConical} size={16} color="secondaryText" />
           <Text variant="label" color="secondaryText" style={styles.captionText}>
             {joinMetadata([t('requiredPaints.mix'), usage])}
           </Text>

@@ -1,4 +1,4 @@
-import Blend from 'lucide-react-native/icons/blend';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
@@ -75,7 +75,7 @@ export function RequirementSheet({
       <Divider />
       {status === 'missing' && paint?.hex && (
         <ListRow
-          icon={Blend}
+          icon={FlaskConical}
           label={t('requiredPaints.mixFromStash')}
           onPress={() =>
             navigation.navigate('Mix', { target: { kind: 'paint', paintId: paint.id } })

@@ -11,9 +11,9 @@ import {
   type Substitute,
 } from '../../domain/models/substitutes';
 import { useAttributeLabel } from '../../hooks/useAttributeLabel';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useModels } from '../../hooks/useModels';
 import { spacing } from '../../theme/tokens.generated';
+import { DeltaEValue } from '../color/DeltaEValue';
 import { joinMetadata, PaintRowLayout } from '../paint/PaintRowLayout';
 import { ComparisonSwatch } from '../paint/Swatch';
 import { Text } from '../primitives';
@@ -27,15 +27,13 @@ interface SubstituteOptionsProps {
 
 function SubstituteFacts({ substitute }: { substitute: Substitute }): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const getAttributeLabel = useAttributeLabel();
-  const { paint, deltaE, sharedStandard, hasOtherBinder, isPreviousChoice } = substitute;
+  const { paint, sharedStandard, hasOtherBinder, isPreviousChoice } = substitute;
   return (
     <>
       <Text variant="metadata" color="tertiaryText">
         {joinMetadata([
           paint.brand.name,
-          deltaE !== null && `ΔE ${formatNumber(deltaE, 1)}`,
           sharedStandard &&
             t('requiredPaints.substitutes.sharedStandard', { standard: sharedStandard }),
           isPreviousChoice && t('requiredPaints.substitutes.previousChoice'),
@@ -74,7 +72,7 @@ export function SubstituteOptions({
         </Text>
       )}
       {substitutes.map(substitute => {
-        const { paint } = substitute;
+        const { paint, deltaE } = substitute;
         const isSelected = paint.variantGroupId === resolved.substitute?.variantGroupId;
         return (
           <PaintRowLayout
@@ -82,6 +80,7 @@ export function SubstituteOptions({
             paint={paint}
             leading={<ComparisonSwatch reference={reference} paint={paint} />}
             metadata={<SubstituteFacts substitute={substitute} />}
+            accessory={deltaE !== null && <DeltaEValue deltaE={deltaE} />}
             isSelected={isSelected}
             onPress={() => onChange(isSelected ? null : paint.id)}
           />

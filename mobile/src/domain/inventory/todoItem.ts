@@ -5,10 +5,12 @@ import type { Inventory } from './inventory';
 import { undeleteModel } from './modelEdits';
 import { omitRecord } from './records';
 
+export const MAX_TODO_LENGTH = 500;
+
 export const todoItemSchema = z.object({
   id: idSchema,
   modelId: idSchema,
-  text: z.string().min(1),
+  text: z.string().min(1).max(MAX_TODO_LENGTH),
   isDone: z.boolean(),
   createdAt: timestampSchema,
 });

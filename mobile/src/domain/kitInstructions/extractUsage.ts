@@ -32,10 +32,13 @@ function removeLeadingColorName(segment: string, paintNames: string[][]): string
     (term, index, allTerms) =>
       allTerms.indexOf(term) === index && splitWords(term).every(isNameWord),
   );
-  if (!isCompleteName(splitWords(nameTerms.join(' ')), paintNames)) return segment;
-  // Sheets repeat a name in several languages: "Black / Schwarz / Noir".
-  const hasTranslations = terms.slice(0, nameTerms.length).includes('/');
-  return hasTranslations ? '' : terms.slice(nameTerms.length).join(' ');
+  const hasName = isCompleteName(splitWords(nameTerms.join(' ')), paintNames);
+  return hasName ? terms.slice(nameTerms.length).join(' ') : segment;
+}
+
+/** Sheets repeat a color name in several languages: "Black / Schwarz / Noir". */
+function isTranslatedName(segment: string, paintNames: string[][]): boolean {
+  return segment.split(' / ').some(text => removeLeadingColorName(text, paintNames) === '');
 }
 
 /** Returns the text segments of an instruction line without the color names of its paints. */
@@ -45,6 +48,7 @@ export function extractUsage(textSegments: readonly string[], paints: readonly P
   );
   return (
     textSegments
+      .filter(segment => !isTranslatedName(segment, paintNames))
       .map(segment => removeLeadingColorName(segment, paintNames))
       // A finish marks a color name that differs from the catalog's, such as "Anthrazit, matt".
       .filter(

@@ -1,48 +1,27 @@
-import { sortBy, uniqBy, upperFirst } from 'es-toolkit';
+import { compact, sortBy, uniq, upperFirst } from 'es-toolkit';
 
 import { extractUsage } from './extractUsage';
+import type { KitReview, PaintQuestion } from './kitReview';
+import { getPaintBrandOfKitMaker, matchComponent } from './matchComponent';
 import type { InstructionComponent } from './parseInstructionComponent';
-import type { InstructionLine } from './parseKitInstructions';
-import type { Paint } from '../catalog/paint';
+import { type InstructionLine, parseKitInstructions } from './parseKitInstructions';
+import type { Brand, Paint } from '../catalog/paint';
 import type { PaintMatcher } from '../import/matching/createPaintMatcher';
 import type { MatchResult } from '../import/matching/decideMatch';
-import {
-  createComponent,
-  MAX_USAGE_LENGTH,
-  type RequirementComponent,
-} from '../inventory/paintRequirement';
+import { createComponent, MAX_USAGE_LENGTH } from '../inventory/paintRequirement';
 import type { StashIndex } from '../models/stashIndex';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
-export interface MatchedComponent {
-  /** Has neither paintIds nor a standard while the user has yet to choose the paint. */
-  component: RequirementComponent;
-  /** The certain matches, or else the paints to choose from. */
-  candidates: Paint[];
-}
-
-export interface MatchedLine {
-  text: string;
-  usage: string | null;
-  components: MatchedComponent[];
-}
-
 interface MatchContext {
+  brands: readonly Brand[];
   matcher: PaintMatcher;
   stash: StashIndex;
   kitMaker: string | null;
+  createUuid: () => string;
 }
 
-/** These makers print another company's paint numbers without naming that company. */
-const PAINT_BRANDS_OF_KIT_MAKERS: [kitMaker: RegExp, paintBrand: string][] = [
-  [/airfix|heller/i, 'Humbrol'],
-  [/hasegawa|trumpeter|hobby ?boss|fujimi|aoshima|fine ?molds|dragon/i, 'Mr Color'],
-];
-const BARE_NUMBER = /^\d+$/;
-
-function getPaintBrand(kitMaker: string): string {
-  return PAINT_BRANDS_OF_KIT_MAKERS.find(([pattern]) => pattern.test(kitMaker))?.[1] ?? kitMaker;
-}
+export const MAX_INSTRUCTIONS_LENGTH = 5000;
+const MAX_SUGGESTION_COUNT = 3;
 
 function getGreatestCommonDivisor(first: number, second: number): number {
   return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
@@ -58,71 +37,58 @@ function convertToParts(components: readonly InstructionComponent[]): number[] {
   return amounts.map(amount => amount / divisor);
 }
 
-function findMatches(
-  { codes, standard, textSegments }: InstructionComponent,
-  lineBrandName: string | null,
-  { matcher, kitMaker }: MatchContext,
-): MatchResult[] {
-  const defaultBrandName = lineBrandName ?? getPaintBrand(kitMaker ?? '');
-  if (codes.length === 0) {
-    return standard
-      ? []
-      : textSegments.slice(0, 1).map(name => matcher.matchText(name, defaultBrandName));
-  }
-  // Beside a code that identifies its brand, a bare number is from an unknown column of a table.
-  const identifyingCodes = codes.filter(
-    ({ brandName, code }) => brandName ?? !BARE_NUMBER.test(code),
-  );
-  return (identifyingCodes.length > 0 ? identifyingCodes : codes).map(({ brandName, code }) => {
-    const match = matcher.matchText(code, brandName ?? defaultBrandName);
-    if (match.isCertain || textSegments.length === 0) return match;
-    const namedMatch = matcher.matchText(
-      `${code} ${textSegments[0]}`,
-      brandName ?? defaultBrandName,
-    );
-    return namedMatch.candidates.length > 0 ? namedMatch : match;
-  });
+/** The first alternative is the one to buy, so the range that the user collects comes first. */
+function getCertainPaints(matches: readonly MatchResult[], stash: StashIndex): Paint[] {
+  const paints = matches.flatMap(match => (match.isCertain ? match.candidates : []));
+  return sortBy(uniq(paints), [paint => -stash.countOwnedOfType(paint)]);
 }
 
-function matchLine(line: InstructionLine, context: MatchContext): MatchedLine {
+function matchLine(line: InstructionLine, context: MatchContext): KitReview {
+  const requirementId = context.createUuid();
+  const defaultBrandName = line.brandName ?? getPaintBrandOfKitMaker(context.kitMaker ?? '');
   const parts = convertToParts(line.components);
-  const components = line.components.map((parsed, index) => {
-    const matches = findMatches(parsed, line.brandName, context);
-    const certainPaints = matches.flatMap(match => (match.isCertain ? match.candidates : []));
-    // The alternative to buy is the one from the range that the user already collects.
-    const paints = sortBy(
-      uniqBy(certainPaints, paint => paint.variantGroupId),
-      [paint => -context.stash.countOwnedOfType(paint)],
-    );
-    return {
-      component: createComponent({
-        paintIds: paints.map(paint => paint.id),
-        standard: parsed.standard,
-        parts: parts[index],
-      }),
-      candidates: paints.length > 0 ? paints : matches.flatMap(match => match.candidates),
-    };
+  const questions: PaintQuestion[] = [];
+  const usages: string[] = [];
+
+  const components = line.components.map((parsed, componentIndex) => {
+    const { codes, standard, textSegments } = parsed;
+    const matches = matchComponent(parsed, defaultBrandName, context.matcher);
+    const paints = getCertainPaints(matches, context.stash);
+    const isNameOnly = codes.length === 0 && standard === null;
+    usages.push(extractUsage(isNameOnly ? textSegments.slice(1) : textSegments, paints));
+
+    const hasKnownStandard = standard !== null && context.stash.selectPaintForStandard(standard);
+    if (paints.length === 0 && !hasKnownStandard) {
+      questions.push({
+        requirementId,
+        componentIndex,
+        lineText: line.text,
+        query: codes[0]?.code ?? standard ?? textSegments[0] ?? '',
+        suggestions: uniq(matches.flatMap(match => match.candidates)).slice(
+          0,
+          MAX_SUGGESTION_COUNT,
+        ),
+      });
+    }
+    const paintIds = paints.map(paint => paint.id);
+    return createComponent({ paintIds, standard, parts: parts[componentIndex] });
   });
 
-  const usage = extractUsage(
-    line.components.flatMap(({ textSegments }) => textSegments),
-    components.flatMap(({ candidates }) => candidates),
-  );
-  return {
-    text: line.text,
-    usage: upperFirst(usage).slice(0, MAX_USAGE_LENGTH) || null,
-    components,
-  };
+  const usage = upperFirst(compact(usages).join(', ')).slice(0, MAX_USAGE_LENGTH) || null;
+  return { requirements: [{ id: requirementId, usage, components }], questions };
 }
 
-export function* matchKitInstructions(
-  lines: readonly InstructionLine[],
-  context: MatchContext,
-): SlicedTask<MatchedLine[]> {
-  const matchedLines: MatchedLine[] = [];
+/** Converts each line of a pasted paint list to a requirement; a doubtful paint is a question. */
+export function* matchKitInstructions(text: string, context: MatchContext): SlicedTask<KitReview> {
+  const brandNames = context.brands.flatMap(brand => [brand.name, ...brand.aliases]);
+  const lines = parseKitInstructions(text, brandNames);
+  const lineReviews: KitReview[] = [];
   for (const line of lines) {
-    matchedLines.push(matchLine(line, context));
-    yield matchedLines.length / lines.length;
+    yield lineReviews.length / lines.length;
+    lineReviews.push(matchLine(line, context));
   }
-  return matchedLines;
+  return {
+    requirements: lineReviews.flatMap(review => review.requirements),
+    questions: lineReviews.flatMap(review => review.questions),
+  };
 }

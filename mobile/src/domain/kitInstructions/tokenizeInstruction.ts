@@ -69,14 +69,24 @@ function buildBrandPattern(brandNames: readonly string[]): string {
     .join('|');
 }
 
+/** In "XF-62 ammo boxes", the brand AMMO is a word of the usage. */
+function demoteBrandInUsage(token: Token, index: number, tokens: Token[]): Token {
+  if (token.kind !== 'brand') return token;
+  const followsCode = tokens
+    .slice(0, index)
+    .some(({ kind }) => ['code', 'number', 'standard'].includes(kind));
+  const nextToken = tokens.slice(index + 1).find(({ kind }) => kind !== 'separator');
+  return followsCode && nextToken?.kind === 'word' ? { ...token, kind: 'word' } : token;
+}
+
 /** The texts of the returned tokens concatenate to the input. */
 export function createInstructionTokenizer(brandNames: readonly string[]): InstructionTokenizer {
   const tokenPatterns = buildTokenPatterns(buildBrandPattern(brandNames));
   const pattern = new RegExp(tokenPatterns.map(([, source]) => `(${source})`).join('|'), 'gi');
 
   return text =>
-    Array.from(text.matchAll(pattern), match => {
+    Array.from(text.matchAll(pattern), (match): Token => {
       const matchedPattern = tokenPatterns.find((_, index) => match[index + 1] !== undefined);
       return { kind: matchedPattern?.[0] ?? 'separator', text: match[0] };
-    });
+    }).map(demoteBrandInUsage);
 }

@@ -1,6 +1,6 @@
 import { mapValues } from 'es-toolkit';
 
-import { getReadiness, isActiveModel } from './readiness';
+import { hasMissingPaint, isActiveModel } from './readiness';
 import type { StashIndex } from './stashIndex';
 import type { Model, ModelStatus } from '../inventory/model';
 import type { SavedSearch } from '../inventory/savedSearch';
@@ -24,23 +24,23 @@ interface ModelSearchContext {
 }
 
 /** Without spaces and punctuation, "bf109" matches "Bf 109" and "f-16" matches "F16". */
-function compactText(text: string | null): string {
-  return text ? splitWords(text).join('') : '';
+function compactText(text: string): string {
+  return splitWords(text).join('');
 }
 
 const getShopText = memoizeByReference((shop: Shop) => compactText(shop.name));
 const getModelText = memoizeByReference((model: Model) => {
   const scale = model.scaleDenominator === null ? null : `1/${model.scaleDenominator}`;
-  return [model.name, model.maker, model.kitNumber, scale, model.purchaseSource]
-    .map(compactText)
-    .join(' ');
+  return compactText(
+    [scale, model.name, model.maker, model.kitNumber, model.purchaseSource].join(' '),
+  );
 });
 
 function isReadyToPaint(model: Model, stash: StashIndex): boolean {
   return (
     isActiveModel(model) &&
     model.requirements.length > 0 &&
-    getReadiness(model.requirements, stash).missingComponents.length === 0
+    !hasMissingPaint(model.requirements, stash)
   );
 }
 
@@ -49,20 +49,21 @@ export function filterModels(
   models: readonly Model[],
   { query, statuses, shopId, isReadyOnly }: ModelFilter,
   { stash, statusLabels, shopsById }: ModelSearchContext,
-): Model[] {
+): readonly Model[] {
   const terms = query.split(/\s+/).map(compactText).filter(Boolean);
   const statusTexts = mapValues(statusLabels, compactText);
 
-  const matchesTerm = (model: Model, term: string): boolean =>
-    getModelText(model).includes(term) ||
-    statusTexts[model.status].includes(term) ||
-    (model.shop !== null && getShopText(shopsById[model.shop.id] ?? model.shop).includes(term));
-
-  return models.filter(
-    model =>
-      (statuses.length === 0 || statuses.includes(model.status)) &&
-      (shopId === null || model.shop?.id === shopId) &&
-      terms.every(term => matchesTerm(model, term)) &&
-      (!isReadyOnly || isReadyToPaint(model, stash)),
-  );
+  let matches = models;
+  if (statuses.length > 0) matches = matches.filter(model => statuses.includes(model.status));
+  if (shopId !== null) matches = matches.filter(model => model.shop?.id === shopId);
+  for (const term of terms) {
+    const matchesStatus = mapValues(statusTexts, statusText => statusText.includes(term));
+    matches = matches.filter(
+      model =>
+        matchesStatus[model.status] ||
+        getModelText(model).includes(term) ||
+        (model.shop !== null && getShopText(shopsById[model.shop.id] ?? model.shop).includes(term)),
+    );
+  }
+  return isReadyOnly ? matches.filter(model => isReadyToPaint(model, stash)) : matches;
 }

@@ -1,8 +1,10 @@
 import { uniq } from 'es-toolkit';
 
+import { lookUpComponents } from './componentPaints';
 import type { PaintLookup } from './stashIndex';
 import type { Paint } from '../catalog/paint';
 import type { Model } from '../inventory/model';
+import { getComponentKey } from '../inventory/paintRequirement';
 
 /** Returns the models that name any variant of paint, accept it as a substitute or by standard. */
 export type ModelsByPaint = (paint: Paint) => Model[];
@@ -11,20 +13,20 @@ export function indexModelsByPaint(models: readonly Model[], getPaint: PaintLook
   // The keys are variant group ids and standards.
   const modelsByKey = new Map<string, Model[]>();
 
-  function addModel(key: string | null | undefined, model: Model): void {
-    if (!key) return;
+  function addModel(key: string, model: Model): void {
     const indexedModels = modelsByKey.get(key);
     if (indexedModels) indexedModels.push(model);
     else modelsByKey.set(key, [model]);
   }
 
   for (const model of models) {
-    for (const { components } of model.requirements) {
-      for (const { paintIds, standard, substitutePaintId } of components) {
-        for (const paintId of paintIds) addModel(getPaint(paintId)?.variantGroupId, model);
-        if (paintIds.length === 0) addModel(standard, model);
-        if (substitutePaintId) addModel(getPaint(substitutePaintId)?.variantGroupId, model);
-      }
+    for (const { component, paints, substitute } of lookUpComponents(
+      model.requirements,
+      getPaint,
+    )) {
+      for (const paint of paints) addModel(paint.variantGroupId, model);
+      if (component.paintIds.length === 0) addModel(getComponentKey(component), model);
+      if (substitute) addModel(substitute.variantGroupId, model);
     }
   }
 

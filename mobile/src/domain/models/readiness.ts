@@ -1,3 +1,6 @@
+import { uniqBy } from 'es-toolkit';
+
+import { type ComponentPaints, lookUpComponent, lookUpComponents } from './componentPaints';
 import type { StashIndex } from './stashIndex';
 import type { Paint } from '../catalog/paint';
 import type { Model } from '../inventory/model';
@@ -27,54 +30,80 @@ export function isActiveModel(model: Model): boolean {
   return model.status === 'planned' || model.status === 'building';
 }
 
-function selectPaint(component: RequirementComponent, stash: StashIndex): Paint | undefined {
-  const { paintIds, standard } = component;
-  if (paintIds.length === 0) {
-    return standard === null ? undefined : stash.selectPaintForStandard(standard);
+function selectPaint({ component, paints }: ComponentPaints, stash: StashIndex): Paint | undefined {
+  if (component.paintIds.length === 0 && component.standard !== null) {
+    return stash.selectPaintForStandard(component.standard);
   }
-  const paints = paintIds.flatMap(paintId => stash.getPaint(paintId) ?? []);
+  if (paints.length === 1) return paints[0];
   return paints.find(stash.isOwned) ?? paints.find(stash.isOnToBuy) ?? paints[0];
+}
+
+function resolveEntry(entry: ComponentPaints, stash: StashIndex): ResolvedComponent {
+  const { component, substitute } = entry;
+  const paint = selectPaint(entry, stash);
+  if (paint && stash.isOwned(paint)) {
+    return { component, status: 'owned', paint, substitute: undefined };
+  }
+  return substitute && stash.isOwned(substitute)
+    ? { component, status: 'substituted', paint, substitute }
+    : { component, status: 'missing', paint, substitute: undefined };
 }
 
 export function resolveComponent(
   component: RequirementComponent,
   stash: StashIndex,
 ): ResolvedComponent {
-  const paint = selectPaint(component, stash);
-  if (paint && stash.isOwned(paint)) {
-    return { component, status: 'owned', paint, substitute: undefined };
-  }
-  const { substitutePaintId } = component;
-  const substitute = substitutePaintId === null ? undefined : stash.getPaint(substitutePaintId);
-  return substitute && stash.isOwned(substitute)
-    ? { component, status: 'substituted', paint, substitute }
-    : { component, status: 'missing', paint, substitute: undefined };
+  return resolveEntry(lookUpComponent(component, stash.getPaint), stash);
 }
 
 /** The paints other than resolved.paint that the component names. */
 export function getAlternativePaints(resolved: ResolvedComponent, stash: StashIndex): Paint[] {
-  return resolved.component.paintIds
-    .flatMap(paintId => stash.getPaint(paintId) ?? [])
-    .filter(paint => paint.id !== resolved.paint?.id);
+  const { paints } = lookUpComponent(resolved.component, stash.getPaint);
+  return paints.filter(paint => paint.id !== resolved.paint?.id);
+}
+
+function getPaintKey({ paint, component }: ResolvedComponent): string {
+  return paint?.variantGroupId ?? getComponentKey(component);
+}
+
+/** A paint is missing as long as one of its uses has no substitute. */
+export function getMissingComponents(
+  requirements: readonly PaintRequirement[],
+  stash: StashIndex,
+): ResolvedComponent[] {
+  const missingComponents: ResolvedComponent[] = [];
+  const missingKeys: string[] = [];
+  for (const entry of lookUpComponents(requirements, stash.getPaint)) {
+    const resolved = resolveEntry(entry, stash);
+    if (resolved.status !== 'missing') continue;
+    const key = getPaintKey(resolved);
+    if (missingKeys.includes(key)) continue;
+    missingKeys.push(key);
+    missingComponents.push(resolved);
+  }
+  return missingComponents;
+}
+
+export function hasMissingPaint(
+  requirements: readonly PaintRequirement[],
+  stash: StashIndex,
+): boolean {
+  return lookUpComponents(requirements, stash.getPaint).some(
+    entry => resolveEntry(entry, stash).status === 'missing',
+  );
 }
 
 export function getReadiness(
   requirements: readonly PaintRequirement[],
   stash: StashIndex,
 ): Readiness {
-  const componentByKey = new Map<string, ResolvedComponent>();
-  for (const requirement of requirements) {
-    for (const component of requirement.components) {
-      const resolved = resolveComponent(component, stash);
-      const key = resolved.paint?.variantGroupId ?? getComponentKey(component);
-      // A paint is missing as long as one of its uses has no substitute.
-      if (resolved.status === 'missing' || !componentByKey.has(key)) {
-        componentByKey.set(key, resolved);
-      }
-    }
-  }
-  const components = Array.from(componentByKey.values());
-  return { components, missingComponents: components.filter(({ status }) => status === 'missing') };
+  const components = lookUpComponents(requirements, stash.getPaint).map(entry =>
+    resolveEntry(entry, stash),
+  );
+  return {
+    components: uniqBy(components, getPaintKey),
+    missingComponents: getMissingComponents(requirements, stash),
+  };
 }
 
 /** The paints that the model will be painted with: an accepted substitute replaces its original. */

@@ -1,4 +1,4 @@
-import { getReadiness, isActiveModel } from './readiness';
+import { getMissingComponents, isActiveModel } from './readiness';
 import type { StashIndex } from './stashIndex';
 import type { Model } from '../inventory/model';
 import { memoizeByReference } from '../memoizeByReference';
@@ -21,7 +21,7 @@ const SORT_KEY_GETTERS: Record<ModelSortOrder, SortKeyGetter> = {
   scale: model => model.scaleDenominator ?? Infinity,
   fewestMissing: (model, stash) =>
     isActiveModel(model) && model.requirements.length > 0
-      ? getReadiness(model.requirements, stash).missingComponents.length
+      ? getMissingComponents(model.requirements, stash).length
       : Infinity,
 };
 

@@ -38,18 +38,18 @@ export function createStashIndex(sources: StashSources): StashIndex {
   const countOwnedOfType = (paint: Paint): number =>
     getOwnedCountByTypeId()[paint.type?.id ?? ''] ?? 0;
 
+  function selectBetterPurchase(first: Paint, second: Paint): Paint {
+    const order =
+      Number(first.isDiscontinued) - Number(second.isDiscontinued) ||
+      countOwnedOfType(second) - countOwnedOfType(first) ||
+      compareTiedPaints(first, second, 'opaque');
+    return order <= 0 ? first : second;
+  }
+
   function selectPaintForStandard(standard: string): Paint | undefined {
     const paints = catalog.getPaintsWithStandard(standard);
-    return (
-      paints.find(isOwned) ??
-      paints.find(isOnToBuy) ??
-      [...paints].sort(
-        (first, second) =>
-          Number(first.isDiscontinued) - Number(second.isDiscontinued) ||
-          countOwnedOfType(second) - countOwnedOfType(first) ||
-          compareTiedPaints(first, second, 'opaque'),
-      )[0]
-    );
+    if (paints.length === 0) return undefined;
+    return paints.find(isOwned) ?? paints.find(isOnToBuy) ?? paints.reduce(selectBetterPurchase);
   }
 
   return {

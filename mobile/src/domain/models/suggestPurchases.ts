@@ -1,4 +1,4 @@
-import { getReadiness, isActiveModel } from './readiness';
+import { getMissingComponents, isActiveModel } from './readiness';
 import type { StashIndex } from './stashIndex';
 import type { Paint } from '../catalog/paint';
 import type { Model } from '../inventory/model';
@@ -22,7 +22,7 @@ export function suggestPurchases(
   const suggestionByGroupId = new Map<string, PurchaseSuggestion>();
 
   for (const model of models.filter(isActiveModel)) {
-    const unlistedComponents = getReadiness(model.requirements, stash).missingComponents.filter(
+    const unlistedComponents = getMissingComponents(model.requirements, stash).filter(
       ({ paint }) => !paint || !stash.isOnToBuy(paint),
     );
     for (const { paint } of unlistedComponents) {

@@ -9,6 +9,7 @@ export const models = {
   },
   list: {
     emptyTitle: 'No models yet',
+    allDisposedTitle: 'No current models',
     emptyMessage: 'Add a kit to plan its paints and keep a build diary.',
     importKits: 'Import kits',
     noMatchTitle: 'No models found',

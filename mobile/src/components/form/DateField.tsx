@@ -1,0 +1,98 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import { type ComponentType, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { CalendarProps } from '../../adapters/DatePicker';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useToday } from '../../hooks/useToday';
+import { useAdapters } from '../../store/storeContext';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Button, SelectField, Sheet } from '../primitives';
+
+interface DateFieldProps {
+  label: string;
+  /** A local date as YYYY-MM-DD. */
+  value: string | null;
+  onChange: (date: string) => void;
+  /** When set, the date is optional. */
+  onClear?: () => void;
+}
+
+interface CalendarFormProps {
+  Calendar: ComponentType<CalendarProps>;
+  initialDate: string;
+  onConfirm: (date: string) => void;
+}
+
+function CalendarForm({ Calendar, initialDate, onConfirm }: CalendarFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, colorScheme } = useTheme();
+  const language = useLanguage();
+  const [date, setDate] = useState(initialDate);
+  return (
+    <>
+      <View style={styles.calendar}>
+        <Calendar
+          date={date}
+          language={language}
+          colorScheme={colorScheme}
+          accentColor={colors.accentText}
+          onChange={setDate}
+        />
+      </View>
+      <Button label={t('common.done')} onPress={() => onConfirm(date)} />
+    </>
+  );
+}
+
+export function DateField({ label, value, onChange, onClear }: DateFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { datePicker } = useAdapters();
+  const today = useToday();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  async function openPicker(): Promise<void> {
+    if (datePicker.kind === 'inline') return setIsSheetVisible(true);
+    const date = await datePicker.pickDate(value ?? today);
+    if (date !== null) onChange(date);
+  }
+
+  function confirmDate(date: string): void {
+    setIsSheetVisible(false);
+    onChange(date);
+  }
+
+  return (
+    <View style={styles.row}>
+      <SelectField
+        label={label}
+        value={value && formatDate(value)}
+        placeholder={t('forms.chooseDate')}
+        icon={CalendarIcon}
+        onPress={openPicker}
+        style={styles.field}
+      />
+      {value !== null && onClear && (
+        <Button label={t('forms.clearDate')} variant="text" onPress={onClear} />
+      )}
+      {datePicker.kind === 'inline' && (
+        <Sheet isVisible={isSheetVisible} title={label} onClose={() => setIsSheetVisible(false)}>
+          <CalendarForm
+            Calendar={datePicker.Calendar}
+            initialDate={value ?? today}
+            onConfirm={confirmDate}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  field: { flex: 1 },
+  calendar: { alignItems: 'center' },
+});

@@ -1,0 +1,57 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { Paint } from '../../domain/catalog/paint';
+import { createComponent, type PaintRequirement } from '../../domain/inventory/paintRequirement';
+import { appendRequirements } from '../../domain/models/requirementList';
+import { useEditGuard } from '../../hooks/useEditGuard';
+import { useAdapters } from '../../store/storeContext';
+import { PaintPickerSheet } from '../catalog/PaintPickerSheet';
+import { Button } from '../primitives';
+
+interface AddPaintsButtonProps {
+  requirements: readonly PaintRequirement[];
+  onChange: (requirements: PaintRequirement[]) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function AddPaintsButton({
+  requirements,
+  onChange,
+  style,
+}: AddPaintsButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { device } = useAdapters();
+  const guardEdit = useEditGuard();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+
+  function addPaints(paints: Paint[]): void {
+    const additions = paints.map(paint => ({
+      id: device.createUuid(),
+      usage: null,
+      components: [createComponent({ paintIds: [paint.id] })],
+    }));
+    onChange(appendRequirements(requirements, additions));
+  }
+
+  return (
+    <>
+      <Button
+        label={t('requiredPaints.add')}
+        icon={Plus}
+        variant="secondary"
+        size="medium"
+        onPress={guardEdit(() => setIsPickerVisible(true))}
+        style={style}
+      />
+      <PaintPickerSheet
+        isVisible={isPickerVisible}
+        title={t('requiredPaints.add')}
+        onSelect={addPaints}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,132 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Store from 'lucide-react-native/icons/store';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { filterShops, groupShopsByCountry, type ShopGroup } from '../../domain/shops/searchShops';
+import { isShopFlagged, type Shop } from '../../domain/shops/shop';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useShopStore } from '../../store/shopStore';
+import { useAdapters, useStores } from '../../store/storeContext';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { SheetSearchBar } from '../catalog/SheetSearchBar';
+import {
+  Badge,
+  EmptyState,
+  ErrorState,
+  ListRow,
+  ListSheet,
+  SkeletonRows,
+  Text,
+} from '../primitives';
+
+interface ShopPickerSheetProps {
+  onSelect: (shop: Shop) => void;
+  onClose: () => void;
+}
+
+const SNAP_POINTS = ['100%'];
+
+function EmptyDirectory(): ReactNode {
+  const { t } = useTranslation();
+  const status = useShopStore(state => state.status);
+  const refreshShops = useShopStore(state => state.refreshShops);
+  if (status === 'loading') return <SkeletonRows />;
+  if (status === 'failed') {
+    return (
+      <ErrorState
+        title={t('shops.picker.failedTitle')}
+        message={t('shops.picker.failedMessage')}
+        onRetry={refreshShops}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={Store}
+      title={t('shops.picker.noMatchTitle')}
+      message={t('shops.picker.noMatchMessage')}
+    />
+  );
+}
+
+export function ShopPickerSheet({ onSelect, onClose }: ShopPickerSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const language = useLanguage();
+  const openUrl = useOpenUrl();
+  const { serverUrl } = useStores();
+  const { regionCode } = useAdapters().device.getLocale();
+  const shopsById = useShopStore(state => state.shopsById);
+  const refreshShops = useShopStore(state => state.refreshShops);
+  const [query, setQuery] = useState('');
+  const groups = groupShopsByCountry(
+    filterShops(Object.values(shopsById), query),
+    language,
+    regionCode,
+  );
+
+  useEffect(() => void refreshShops(), [refreshShops]);
+
+  function renderRow(row: ShopGroup | Shop): ReactElement {
+    if ('shops' in row) {
+      return (
+        <Text role="heading" variant="control" color="secondaryText" style={styles.country}>
+          {row.countryName}
+        </Text>
+      );
+    }
+    return (
+      <ListRow
+        label={row.name}
+        description={row.address}
+        hasChevron={false}
+        trailing={
+          isShopFlagged(row, regionCode) ? (
+            <Badge tone="warning" icon={Flag} label={t('shops.flag')} />
+          ) : (
+            row.hasWebshop && <Badge label={t('shops.webshop')} />
+          )
+        }
+        onPress={() => onSelect(row)}
+      />
+    );
+  }
+
+  return (
+    <ListSheet
+      isVisible
+      title={t('shops.picker.title')}
+      action={{
+        label: t('shops.suggestShop'),
+        onPress: () => openUrl(`${serverUrl}/shops/suggest`),
+      }}
+      snapPoints={SNAP_POINTS}
+      header={
+        <View style={styles.search}>
+          <SheetSearchBar
+            placeholder={t('shops.picker.searchPlaceholder')}
+            initialQuery={query}
+            onChange={setQuery}
+          />
+        </View>
+      }
+      data={groups.flatMap(group => [group, ...group.shops])}
+      keyExtractor={row => ('shops' in row ? row.country : row.id)}
+      renderItem={({ item }) => renderRow(item)}
+      ListEmptyComponent={EmptyDirectory}
+      onClose={onClose}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  search: { paddingBottom: spacing.sm },
+  country: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,65 @@
+import { keyBy } from 'es-toolkit';
+
+import type { Paint } from '../catalog/paint';
+import type { PaintRequirement } from '../inventory/paintRequirement';
+
+/** A component for which the matcher found no certain paint. */
+export interface PaintQuestion {
+  requirementId: string;
+  componentIndex: number;
+  lineText: string;
+  /** The part of lineText that names the paint. */
+  query: string;
+  suggestions: Paint[];
+}
+
+export interface KitReview {
+  /** One for each line, including those that still have a question. */
+  requirements: PaintRequirement[];
+  questions: PaintQuestion[];
+}
+
+function hasQuestion(review: KitReview, requirement: PaintRequirement): boolean {
+  return review.questions.some(question => question.requirementId === requirement.id);
+}
+
+export function getMatchedRequirements(review: KitReview): PaintRequirement[] {
+  return review.requirements.filter(requirement => !hasQuestion(review, requirement));
+}
+
+/** Applies changes to the result of getMatchedRequirements and keeps the order of the lines. */
+export function replaceMatchedRequirements(
+  review: KitReview,
+  matchedRequirements: readonly PaintRequirement[],
+): KitReview {
+  const matchedById = keyBy(matchedRequirements, ({ id }) => id);
+  const requirements = review.requirements.flatMap(requirement =>
+    hasQuestion(review, requirement) ? requirement : (matchedById[requirement.id] ?? []),
+  );
+  return { ...review, requirements };
+}
+
+/** A null paintId removes the question's line. */
+export function answerQuestion(
+  { requirements, questions }: KitReview,
+  question: PaintQuestion,
+  paintId: string | null,
+): KitReview {
+  const { requirementId, componentIndex } = question;
+  if (paintId === null) {
+    return {
+      requirements: requirements.filter(({ id }) => id !== requirementId),
+      questions: questions.filter(other => other.requirementId !== requirementId),
+    };
+  }
+  const setPaint = (requirement: PaintRequirement): PaintRequirement => ({
+    ...requirement,
+    components: requirement.components.map((component, index) =>
+      index === componentIndex ? { ...component, paintIds: [paintId] } : component,
+    ),
+  });
+  return {
+    requirements: requirements.map(other => (other.id === requirementId ? setPaint(other) : other)),
+    questions: questions.filter(other => other !== question),
+  };
+}

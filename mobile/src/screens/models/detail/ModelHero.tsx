@@ -1,0 +1,82 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ModelCover } from '../../../components/attachments/ModelCover';
+import { formatKit } from '../../../components/model/formatKit';
+import { ModelStatusBadge } from '../../../components/model/ModelStatusBadge';
+import { PaletteStrip } from '../../../components/paint/PaletteStrip';
+import { OptionSheet, readableWidthStyle, Text, Touchable } from '../../../components/primitives';
+import { type Model, MODEL_STATUSES } from '../../../domain/inventory/model';
+import { getPaintsInUse, getReadiness } from '../../../domain/models/readiness';
+import type { StashIndex } from '../../../domain/models/stashIndex';
+import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
+import { useEditGuard } from '../../../hooks/useEditGuard';
+import { radii, sizes, spacing } from '../../../theme/tokens.generated';
+
+interface ModelHeroProps {
+  model: Model;
+  stash: StashIndex;
+}
+
+export function ModelHero({ model, stash }: ModelHeroProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatchEdit = useDispatchEdit();
+  const guardEdit = useEditGuard();
+  const [isChoosingStatus, setIsChoosingStatus] = useState(false);
+  const paints = getPaintsInUse(getReadiness(model.requirements, stash));
+  const kitText = formatKit(model);
+
+  return (
+    <View style={[readableWidthStyle, styles.hero]}>
+      <ModelCover
+        model={model}
+        style={styles.photo}
+        fallback={
+          paints.length > 0 && (
+            <PaletteStrip paints={paints} maxColorCount={12} height={120} radius={radii.card} />
+          )
+        }
+      />
+      <View style={styles.titleRow}>
+        <View style={styles.texts}>
+          <Text role="heading" variant="headline">
+            {model.name}
+          </Text>
+          {kitText !== '' && (
+            <Text variant="metadata" color="tertiaryText">
+              {kitText}
+            </Text>
+          )}
+        </View>
+        <Touchable
+          aria-label={t('models.detail.changeStatus', {
+            status: t(`models.status.${model.status}`),
+          })}
+          onPress={guardEdit(() => setIsChoosingStatus(true))}
+          style={styles.status}
+        >
+          <ModelStatusBadge status={model.status} />
+        </Touchable>
+      </View>
+      <OptionSheet
+        isVisible={isChoosingStatus}
+        title={t('models.fields.status')}
+        options={MODEL_STATUSES.map(value => ({ value, label: t(`models.status.${value}`) }))}
+        value={model.status}
+        onChange={status =>
+          dispatchEdit({ type: 'updateModel', modelId: model.id, changes: { status } })
+        }
+        onClose={() => setIsChoosingStatus(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  photo: { aspectRatio: 2, borderRadius: radii.card },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+  status: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

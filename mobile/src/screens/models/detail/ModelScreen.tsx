@@ -1,0 +1,91 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { DetailsTab } from './DetailsTab';
+import { ModelHero } from './ModelHero';
+import { PaintsTab } from './PaintsTab';
+import { ModelFiles } from '../../../components/attachments/ModelFiles';
+import {
+  EmptyState,
+  Header,
+  IconButton,
+  readableWidthStyle,
+  Screen,
+  Tabs,
+  useContentStyle,
+} from '../../../components/primitives';
+import { useEditGuard } from '../../../hooks/useEditGuard';
+import { useModel } from '../../../hooks/useModels';
+import { useStashIndex } from '../../../hooks/useStashIndex';
+import type { ScreenProps } from '../../../navigation/routes';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { DiaryTimeline } from '../diary/DiaryTimeline';
+import { TodoList } from '../diary/TodoList';
+
+const TABS = ['paints', 'diary', 'files', 'details'] as const;
+
+export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactNode {
+  const { modelId } = route.params;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const contentStyle = useContentStyle();
+  const guardEdit = useEditGuard();
+  const model = useModel(modelId);
+  const stash = useStashIndex();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('paints');
+
+  if (!model) {
+    return (
+      <Screen>
+        <Header />
+        <EmptyState
+          title={t('models.detail.notFoundTitle')}
+          message={t('models.detail.notFoundMessage')}
+        />
+      </Screen>
+    );
+  }
+
+  const editModel = guardEdit(() => navigation.navigate('ModelEditor', { modelId }));
+  return (
+    <Screen>
+      <Header
+        actions={
+          <IconButton icon={Pencil} label={t('models.editor.editTitle')} onPress={editModel} />
+        }
+      />
+      <ScrollView stickyHeaderIndices={[1]}>
+        <View style={styles.surface}>
+          <ModelHero model={model} stash={stash} />
+        </View>
+        <View style={styles.surface}>
+          <View style={readableWidthStyle}>
+            <Tabs
+              options={TABS.map(value => ({ value, label: t(`models.detail.tabs.${value}`) }))}
+              value={tab}
+              onChange={setTab}
+            />
+          </View>
+        </View>
+        <View style={[contentStyle, styles.content]}>
+          {tab === 'paints' && <PaintsTab model={model} stash={stash} />}
+          {tab === 'diary' && (
+            <>
+              <TodoList modelId={modelId} />
+              <DiaryTimeline modelId={modelId} />
+            </>
+          )}
+          {tab === 'files' && <ModelFiles modelId={modelId} />}
+          {tab === 'details' && <DetailsTab model={model} />}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  surface: { backgroundColor: colors.surface },
+  content: { gap: spacing.lg },
+}));

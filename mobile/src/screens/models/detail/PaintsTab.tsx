@@ -1,0 +1,108 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Pipette from 'lucide-react-native/icons/pipette';
+import Radar from 'lucide-react-native/icons/radar';
+import Ruler from 'lucide-react-native/icons/ruler';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AddPaintsButton } from '../../../components/model/AddPaintsButton';
+import { MissingPaintsBanner } from '../../../components/model/MissingPaintsBanner';
+import { RequirementList } from '../../../components/model/RequirementList';
+import { Button, Card, EmptyState, ToolTile, ToolTileRow } from '../../../components/primitives';
+import type { Model } from '../../../domain/inventory/model';
+import type { PaintRequirement } from '../../../domain/inventory/paintRequirement';
+import { isActiveModel } from '../../../domain/models/readiness';
+import { createRequirementEdits } from '../../../domain/models/requirementList';
+import type { StashIndex } from '../../../domain/models/stashIndex';
+import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
+import { useEditGuard } from '../../../hooks/useEditGuard';
+import { useAppNavigation } from '../../../navigation/routes';
+import { spacing } from '../../../theme/tokens.generated';
+
+interface PaintsTabProps {
+  model: Model;
+  stash: StashIndex;
+}
+
+function ModelTools({ model }: { model: Model }): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const modelId = model.id;
+  return (
+    <Card>
+      <ToolTileRow>
+        <ToolTile
+          icon={Radar}
+          label={t('models.detail.colorMap')}
+          isDisabled={model.requirements.length === 0}
+          onPress={() => navigate('ColorMap', { source: { kind: 'model', modelId } })}
+        />
+        <ToolTile
+          icon={FlaskConical}
+          label={t('models.detail.mix')}
+          onPress={() => navigate('Mix', { modelId })}
+        />
+        <ToolTile
+          icon={Pipette}
+          label={t('models.detail.photoColor')}
+          onPress={() => navigate('PhotoColor', { modelId })}
+        />
+        <ToolTile
+          icon={Ruler}
+          label={t('models.detail.scaleCalculator')}
+          onPress={() => navigate('ScaleCalculator')}
+        />
+      </ToolTileRow>
+    </Card>
+  );
+}
+
+export function PaintsTab({ model, stash }: PaintsTabProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const dispatchEdit = useDispatchEdit();
+  const guardEdit = useEditGuard();
+  const { id: modelId, requirements } = model;
+
+  function saveRequirements(changedRequirements: PaintRequirement[], undoMessage?: string): void {
+    void dispatchEdit(createRequirementEdits(modelId, requirements, changedRequirements), {
+      undoMessage,
+    });
+  }
+
+  return (
+    <>
+      {requirements.length === 0 && (
+        <EmptyState
+          title={t('requiredPaints.emptyTitle')}
+          message={t('requiredPaints.emptyMessage')}
+        />
+      )}
+      {isActiveModel(model) && <MissingPaintsBanner requirements={requirements} stash={stash} />}
+      <RequirementList requirements={requirements} stash={stash} onChange={saveRequirements} />
+      <View style={styles.buttons}>
+        <AddPaintsButton
+          requirements={requirements}
+          onChange={saveRequirements}
+          style={styles.button}
+        />
+        <Button
+          label={t('kitInstructions.title')}
+          icon={ClipboardPaste}
+          variant="secondary"
+          size="medium"
+          onPress={guardEdit(() => navigation.navigate('KitInstructions', { modelId }))}
+          style={styles.button}
+        />
+      </View>
+      <ModelTools model={model} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, maxWidth: '100%' },
+});

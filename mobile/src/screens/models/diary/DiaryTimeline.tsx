@@ -1,0 +1,120 @@
+import { orderBy } from 'es-toolkit';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DiaryPhotos } from '../../../components/attachments/DiaryPhotos';
+import { Button, Card, IconButton, Section, Text } from '../../../components/primitives';
+import type { DiaryEntry } from '../../../domain/inventory/diaryEntry';
+import { getDiaryEntries } from '../../../domain/inventory/selectors';
+import { useEditGuard } from '../../../hooks/useEditGuard';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useInventoryStore } from '../../../store/inventoryStore';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+
+interface TimelineEntryProps {
+  entry: DiaryEntry;
+  isLast: boolean;
+  onEdit: () => void;
+}
+
+const PAGE_SIZE = 15;
+const DOT_SIZE = 10;
+const LINE_WIDTH = 2;
+
+function TimelineEntry({ entry, isLast, onEdit }: TimelineEntryProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const date = useFormatters().formatDate(entry.date);
+  return (
+    <View>
+      {!isLast && <View style={styles.line} />}
+      <View style={styles.dateRow}>
+        <View style={styles.dot} />
+        <Text variant="control" color="accentText" style={styles.date}>
+          {date}
+        </Text>
+        <IconButton
+          icon={Pencil}
+          variant="muted"
+          label={t('diary.editEntry', { date })}
+          onPress={onEdit}
+        />
+      </View>
+      <View style={styles.body}>
+        {entry.text !== '' && <Text selectable>{entry.text}</Text>}
+        <DiaryPhotos entry={entry} />
+      </View>
+    </View>
+  );
+}
+
+export function DiaryTimeline({ modelId }: { modelId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const guardEdit = useEditGuard();
+  const entries = useInventoryStore(state => getDiaryEntries(state.inventory, modelId));
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const shownEntries = orderBy(entries, ['date', 'createdAt'], ['desc']).slice(0, shownCount);
+  const openEditor = guardEdit((entryId?: string) =>
+    navigation.navigate('DiaryEntryEditor', { modelId, entryId }),
+  );
+
+  return (
+    <Section title={t('diary.title')}>
+      <Card>
+        {entries.length === 0 && <Text color="secondaryText">{t('diary.empty')}</Text>}
+        <Button label={t('diary.addEntry')} icon={Plus} size="medium" onPress={openEditor} />
+        {entries.length > 0 && (
+          <View>
+            {shownEntries.map(entry => (
+              <TimelineEntry
+                key={entry.id}
+                entry={entry}
+                isLast={entry === shownEntries.at(-1)}
+                onEdit={() => openEditor(entry.id)}
+              />
+            ))}
+          </View>
+        )}
+        {entries.length > shownCount && (
+          <Button
+            label={t('diary.showEarlier')}
+            variant="secondary"
+            size="medium"
+            onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+  // From the center of this entry's dot to the center of the next one.
+  line: {
+    position: 'absolute',
+    top: sizes.touchTarget / 2,
+    bottom: -sizes.touchTarget / 2,
+    left: (DOT_SIZE - LINE_WIDTH) / 2,
+    width: LINE_WIDTH,
+    backgroundColor: colors.outline,
+  },
+  dateRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginRight: -spacing.md,
+  },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
+  },
+  date: { flex: 1 },
+  body: { gap: spacing.sm, paddingLeft: DOT_SIZE + spacing.md, paddingBottom: spacing.sm },
+}));

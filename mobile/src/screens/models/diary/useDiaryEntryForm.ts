@@ -1,0 +1,85 @@
+import { isEqual } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createAttachmentEdits } from '../../../domain/attachments/attachmentEdits';
+import type { AttachmentDraft } from '../../../domain/inventory/attachment';
+import { MAX_NOTES_LENGTH } from '../../../domain/inventory/fields';
+import { getAttachments } from '../../../domain/inventory/selectors';
+import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
+import { useInitialInventory } from '../../../hooks/useInitialInventory';
+import { useTextValidator } from '../../../hooks/useTextValidator';
+import { useToday } from '../../../hooks/useToday';
+import { useAdapters } from '../../../store/storeContext';
+
+interface DiaryDraft {
+  id: string;
+  date: string;
+  text: string;
+  photos: readonly AttachmentDraft[];
+}
+
+interface DiaryEntryForm {
+  draft: DiaryDraft;
+  error: string | undefined;
+  hasChanges: boolean;
+  /** True once the entry or its deletion is stored. */
+  isSaved: boolean;
+  updateDraft: (changes: Partial<DiaryDraft>) => void;
+  saveEntry: () => Promise<void>;
+  deleteEntry: () => Promise<void>;
+}
+
+/** entryId is undefined for a new entry. */
+export function useDiaryEntryForm(modelId: string, entryId: string | undefined): DiaryEntryForm {
+  const { t } = useTranslation();
+  const { device } = useAdapters();
+  const dispatchEdit = useDispatchEdit();
+  const validateText = useTextValidator({ maxLength: MAX_NOTES_LENGTH, isOptional: true });
+  const inventory = useInitialInventory();
+  const today = useToday();
+  const [initialDraft] = useState((): DiaryDraft => {
+    const id = entryId ?? device.createUuid();
+    const { date = today, text = '' } = inventory.diaryEntries[id] ?? {};
+    const photos = getAttachments(inventory, modelId).filter(photo => photo.diaryEntryId === id);
+    return { id, date, text, photos };
+  });
+  const [draft, setDraft] = useState(initialDraft);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
+  const text = draft.text.trim();
+  const isEmpty = text === '' && draft.photos.length === 0;
+  const error = isEmpty ? t('diary.editor.emptyError') : validateText(text);
+
+  async function saveEntry(): Promise<void> {
+    setIsSubmitted(true);
+    if (error) return;
+    const entry = { id: draft.id, modelId, date: draft.date, text };
+    const isStored = await dispatchEdit([
+      { type: 'saveDiaryEntry', entry, previousText: initialDraft.text },
+      ...createAttachmentEdits(initialDraft.photos, draft.photos),
+    ]);
+    setIsSaved(isStored);
+  }
+
+  async function deleteEntry(): Promise<void> {
+    const isStored = await dispatchEdit(
+      [
+        { type: 'deleteDiaryEntry', entryId: draft.id },
+        ...createAttachmentEdits(initialDraft.photos, []),
+      ],
+      { undoMessage: t('diary.editor.deleted') },
+    );
+    setIsSaved(isStored);
+  }
+
+  return {
+    draft,
+    error: isSubmitted ? error : undefined,
+    hasChanges: !isEqual(draft, initialDraft),
+    isSaved,
+    updateDraft: changes => setDraft(currentDraft => ({ ...currentDraft, ...changes })),
+    saveEntry,
+    deleteEntry,
+  };
+}

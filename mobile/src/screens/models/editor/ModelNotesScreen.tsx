@@ -1,0 +1,58 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UnsavedChangesGuard } from '../../../components/form/UnsavedChangesGuard';
+import {
+  ActionBar,
+  Button,
+  Card,
+  FormContent,
+  Header,
+  Screen,
+  TextField,
+} from '../../../components/primitives';
+import { MAX_NOTES_LENGTH } from '../../../domain/inventory/fields';
+import { getModel } from '../../../domain/inventory/selectors';
+import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
+import { useInitialInventory } from '../../../hooks/useInitialInventory';
+import { useTextValidator } from '../../../hooks/useTextValidator';
+import type { ScreenProps } from '../../../navigation/routes';
+
+export function ModelNotesScreen({ route }: ScreenProps<'ModelNotes'>): ReactNode {
+  const { modelId } = route.params;
+  const { t } = useTranslation();
+  const dispatchEdit = useDispatchEdit();
+  const validateNotes = useTextValidator({ maxLength: MAX_NOTES_LENGTH, isOptional: true });
+  const model = getModel(useInitialInventory(), modelId);
+  const previousNotes = model?.notes ?? '';
+  const [notes, setNotes] = useState(previousNotes);
+  const [isSaved, setIsSaved] = useState(false);
+  const error = validateNotes(notes);
+
+  async function saveNotes(): Promise<void> {
+    setIsSaved(await dispatchEdit({ type: 'setModelNotes', modelId, notes, previousNotes }));
+  }
+
+  return (
+    <Screen>
+      <Header leading="close" title={model?.name} />
+      <FormContent>
+        <Card>
+          <TextField
+            autoFocus
+            multiline
+            label={t('models.fields.notes')}
+            placeholder={t('models.editor.notesPlaceholder')}
+            value={notes}
+            error={error}
+            onChangeText={setNotes}
+          />
+        </Card>
+      </FormContent>
+      <ActionBar>
+        <Button label={t('common.save')} isDisabled={error !== undefined} onPress={saveNotes} />
+      </ActionBar>
+      <UnsavedChangesGuard hasChanges={notes !== previousNotes} isSaved={isSaved} />
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ModelFormProps } from './ModelTextField';
+import { AddPaintsButton } from '../../../components/model/AddPaintsButton';
+import { MissingPaintsBanner } from '../../../components/model/MissingPaintsBanner';
+import { RequirementList } from '../../../components/model/RequirementList';
+import { Section } from '../../../components/primitives';
+import { useStashIndex } from '../../../hooks/useStashIndex';
+
+export function RequiredPaintsField({ control }: ModelFormProps): ReactNode {
+  const { t } = useTranslation();
+  const stash = useStashIndex();
+  const { value: requirements, onChange } = useController({ control, name: 'requirements' }).field;
+  return (
+    <Section title={t('requiredPaints.title')}>
+      <MissingPaintsBanner requirements={requirements} stash={stash} />
+      <RequirementList requirements={requirements} stash={stash} onChange={onChange} />
+      <AddPaintsButton requirements={requirements} onChange={onChange} />
+    </Section>
+  );
+}

@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionBar,
+  Button,
+  Card,
+  FormContent,
+  Header,
+  Text,
+  TextField,
+} from '../../../components/primitives';
+import type { KitReview } from '../../../domain/kitInstructions/kitReview';
+import {
+  matchKitInstructions,
+  MAX_INSTRUCTIONS_LENGTH,
+} from '../../../domain/kitInstructions/matchKitInstructions';
+import type { StashIndex } from '../../../domain/models/stashIndex';
+import { runInTimeSlices } from '../../../domain/scheduling/runInTimeSlices';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { usePaintMatcher } from '../../../hooks/usePaintMatcher';
+import { useAdapters } from '../../../store/storeContext';
+
+interface InstructionsInputProps {
+  text: string;
+  kitMaker: string | null;
+  stash: StashIndex;
+  onChangeText: (text: string) => void;
+  onMatch: (review: KitReview) => void;
+}
+
+export function InstructionsInput({
+  text,
+  kitMaker,
+  stash,
+  onChangeText,
+  onMatch,
+}: InstructionsInputProps): ReactNode {
+  const { t } = useTranslation();
+  const { createUuid } = useAdapters().device;
+  const { brands } = useCatalog();
+  const matcher = usePaintMatcher();
+  const [isMatching, setIsMatching] = useState(false);
+  const [error, setError] = useState<'empty' | 'tooLong'>();
+
+  async function matchText(): Promise<void> {
+    if (text.length > MAX_INSTRUCTIONS_LENGTH) return setError('tooLong');
+    if (!matcher) return;
+    setIsMatching(true);
+    const review = await runInTimeSlices(
+      matchKitInstructions(text, { brands, matcher, stash, kitMaker, createUuid }),
+    );
+    setIsMatching(false);
+    if (review && review.requirements.length > 0) onMatch(review);
+    else setError('empty');
+  }
+
+  function changeText(changedText: string): void {
+    setError(undefined);
+    onChangeText(changedText);
+  }
+
+  return (
+    <>
+      <Header leading="close" title={t('kitInstructions.title')} />
+      <FormContent>
+        <Text color="secondaryText">{t('kitInstructions.introduction')}</Text>
+        <Card>
+          <TextField
+            multiline
+            autoCapitalize="none"
+            autoCorrect={false}
+            label={t('kitInstructions.label')}
+            placeholder={t('kitInstructions.placeholder')}
+            hint={t('kitInstructions.hint')}
+            value={text}
+            error={
+              error && t(`kitInstructions.errors.${error}`, { maxLength: MAX_INSTRUCTIONS_LENGTH })
+            }
+            onChangeText={changeText}
+          />
+        </Card>
+      </FormContent>
+      <ActionBar>
+        <Button
+          label={t('kitInstructions.submit')}
+          isBusy={isMatching || !matcher}
+          onPress={matchText}
+        />
+      </ActionBar>
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PaintQuestionCard } from './PaintQuestionCard';
+import { RequirementList } from '../../../components/model/RequirementList';
+import {
+  ActionBar,
+  Button,
+  Card,
+  CountTiles,
+  Header,
+  ScrollContent,
+  Section,
+  Text,
+} from '../../../components/primitives';
+import type { PaintRequirement } from '../../../domain/inventory/paintRequirement';
+import {
+  answerQuestion,
+  getMatchedRequirements,
+  type KitReview,
+  replaceMatchedRequirements,
+} from '../../../domain/kitInstructions/kitReview';
+import { getReadiness } from '../../../domain/models/readiness';
+import type { StashIndex } from '../../../domain/models/stashIndex';
+import { hasSubstitute } from '../../../domain/models/substitutes';
+import { useFormatters } from '../../../hooks/useFormatters';
+
+interface InstructionsReviewProps {
+  review: KitReview;
+  stash: StashIndex;
+  onChange: (review: KitReview) => void;
+  onSave: (requirements: PaintRequirement[]) => void;
+  onBack: () => void;
+}
+
+export function InstructionsReview({
+  review,
+  stash,
+  onChange,
+  onSave,
+  onBack,
+}: InstructionsReviewProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const requirements = getMatchedRequirements(review);
+  const { components, missingComponents } = getReadiness(requirements, stash);
+  const ownedCount = components.length - missingComponents.length;
+  const substituteCount = missingComponents.filter(missing => hasSubstitute(missing, stash)).length;
+  const toBuyCount = missingComponents.length - substituteCount;
+
+  return (
+    <>
+      <Header title={t('kitInstructions.review.title')} onBack={onBack} />
+      <ScrollContent>
+        <Card>
+          <CountTiles
+            tiles={[
+              {
+                label: t('kitInstructions.review.owned'),
+                value: formatNumber(ownedCount),
+                color: 'successText',
+              },
+              {
+                label: t('kitInstructions.review.substitute'),
+                value: formatNumber(substituteCount),
+                color: 'accentText',
+              },
+              {
+                label: t('kitInstructions.review.toBuy'),
+                value: formatNumber(toBuyCount),
+                color: 'warningText',
+              },
+            ]}
+          />
+        </Card>
+        {review.questions.length > 0 && (
+          <Section title={t('kitInstructions.review.unmatchedTitle')}>
+            <Text variant="metadata" color="tertiaryText">
+              {t('kitInstructions.review.unmatchedMessage')}
+            </Text>
+            {review.questions.map(question => (
+              <PaintQuestionCard
+                key={`${question.requirementId}/${question.componentIndex}`}
+                question={question}
+                onAnswer={paintId => onChange(answerQuestion(review, question, paintId))}
+              />
+            ))}
+          </Section>
+        )}
+        <RequirementList
+          requirements={requirements}
+          stash={stash}
+          onChange={changedRequirements =>
+            onChange(replaceMatchedRequirements(review, changedRequirements))
+          }
+        />
+      </ScrollContent>
+      <ActionBar>
+        <Button
+          label={t('kitInstructions.review.save', { count: components.length })}
+          isDisabled={requirements.length === 0}
+          onPress={() => onSave(requirements)}
+        />
+      </ActionBar>
+    </>
+  );
+}

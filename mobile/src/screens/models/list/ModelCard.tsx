@@ -1,0 +1,96 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ModelCover } from '../../../components/attachments/ModelCover';
+import { formatKit } from '../../../components/model/formatKit';
+import { ModelStatusBadge } from '../../../components/model/ModelStatusBadge';
+import { PaletteStrip } from '../../../components/paint/PaletteStrip';
+import { Card, ProgressBar, Text } from '../../../components/primitives';
+import type { Model } from '../../../domain/inventory/model';
+import {
+  getPaintsInUse,
+  getReadiness,
+  isActiveModel,
+  type Readiness,
+} from '../../../domain/models/readiness';
+import type { StashIndex } from '../../../domain/models/stashIndex';
+import { useAppNavigation } from '../../../navigation/routes';
+import { radii, spacing } from '../../../theme/tokens.generated';
+
+interface ModelCardProps {
+  model: Model;
+  stash: StashIndex;
+}
+
+function ReadinessBar({ components, missingComponents }: Readiness): ReactNode {
+  const { t } = useTranslation();
+  const missingCount = missingComponents.length;
+  const counts = { ownedCount: components.length - missingCount, totalCount: components.length };
+  return (
+    <View style={styles.row}>
+      <ProgressBar
+        label={t('requiredPaints.ownedShare', counts)}
+        fraction={counts.ownedCount / counts.totalCount}
+        style={styles.fill}
+      />
+      <Text
+        variant="metadata"
+        color={missingCount > 0 ? 'warningText' : 'successText'}
+        style={styles.readinessText}
+      >
+        {missingCount > 0
+          ? t('requiredPaints.missingCount', { count: missingCount })
+          : t('requiredPaints.allOwned')}
+      </Text>
+    </View>
+  );
+}
+
+export const ModelCard = memo(function ModelCard({ model, stash }: ModelCardProps): ReactNode {
+  const navigation = useAppNavigation();
+  const readiness = getReadiness(model.requirements, stash);
+  const paints = getPaintsInUse(readiness);
+  const kitText = formatKit(model);
+  return (
+    <Card onPress={() => navigation.navigate('Model', { modelId: model.id })} style={styles.card}>
+      <ModelCover
+        model={model}
+        style={styles.photo}
+        fallback={
+          paints.length > 0 && (
+            <PaletteStrip paints={paints} maxColorCount={12} height={64} style={styles.palette} />
+          )
+        }
+      />
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <Text variant="button" numberOfLines={2}>
+            {model.name}
+          </Text>
+          {kitText !== '' && (
+            <Text variant="metadata" color="tertiaryText" numberOfLines={2}>
+              {kitText}
+            </Text>
+          )}
+        </View>
+        <ModelStatusBadge status={model.status} />
+      </View>
+      {isActiveModel(model) && readiness.components.length > 0 && <ReadinessBar {...readiness} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: spacing.md },
+  photo: { height: 150, borderRadius: radii.field },
+  palette: { flexGrow: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  fill: { flex: 1 },
+  readinessText: { maxWidth: '70%' },
+});

@@ -1,0 +1,102 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { ModelCard } from './ModelCard';
+import { useModelResults } from './useModelResults';
+import { Button, EmptyState, RefreshControl } from '../../../components/primitives';
+import type { ModelFilter } from '../../../domain/models/modelSearch';
+import { useModels } from '../../../hooks/useModels';
+import { useStashIndex } from '../../../hooks/useStashIndex';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useModelView } from '../../../store/modelViewStore';
+import { useSyncStore } from '../../../store/syncStore';
+import { spacing } from '../../../theme/tokens.generated';
+
+interface EmptyModelListProps {
+  onAddModel: () => void;
+  /** undefined when no filter is set. */
+  onClearFilter: (() => void) | undefined;
+}
+
+interface ModelListProps extends EmptyModelListProps {
+  filter: ModelFilter;
+  columnCount: number;
+}
+
+const CELL_PADDING = spacing.md / 2;
+
+function EmptyModelList({ onAddModel, onClearFilter }: EmptyModelListProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const hasModels = useModels().length > 0;
+  if (hasModels && onClearFilter) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('models.list.noMatchTitle')}
+        message={t('models.list.noMatchMessage')}
+        secondaryAction={{ label: t('models.list.clearFilters'), onPress: onClearFilter }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      title={t(hasModels ? 'models.list.allDisposedTitle' : 'models.list.emptyTitle')}
+      message={t('models.list.emptyMessage')}
+      action={{ label: t('models.add'), onPress: onAddModel }}
+      secondaryAction={{
+        label: t('models.list.importKits'),
+        onPress: () => navigation.navigate('Import', {}),
+      }}
+    />
+  );
+}
+
+export function ModelList({ filter, columnCount, ...emptyListProps }: ModelListProps): ReactNode {
+  const { t } = useTranslation();
+  const stash = useStashIndex();
+  const { models, hiddenCount } = useModelResults(filter, stash);
+  const [, updateView] = useModelView();
+  const syncInventory = useSyncStore(state => state.syncInventory);
+
+  return (
+    <FlatList
+      // FlatList cannot change numColumns without a remount.
+      key={columnCount}
+      numColumns={columnCount}
+      data={models}
+      extraData={stash}
+      renderItem={({ item }) => (
+        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+          <ModelCard model={item} stash={stash} />
+        </View>
+      )}
+      ListEmptyComponent={<EmptyModelList {...emptyListProps} />}
+      ListFooterComponent={
+        hiddenCount > 0 ? (
+          <Button
+            label={t('models.list.showDisposed', { count: hiddenCount })}
+            variant="text"
+            size="small"
+            onPress={() => updateView({ isDisposedShown: true })}
+            style={styles.footer}
+          />
+        ) : null
+      }
+      initialNumToRender={6}
+      windowSize={7}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<RefreshControl onRefresh={syncInventory} />}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: spacing.lg - CELL_PADDING },
+  cell: { padding: CELL_PADDING },
+  footer: { marginTop: spacing.sm },
+});

@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ModelFilterFields } from './ModelFilterFields';
+import { Button, Sheet, TextField } from '../../../components/primitives';
+import { MAX_SEARCH_NAME_LENGTH, type SavedSearch } from '../../../domain/inventory/savedSearch';
+import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
+import { useTextValidator } from '../../../hooks/useTextValidator';
+
+interface SavedSearchFormProps {
+  initialSearch: SavedSearch;
+  onClose: () => void;
+}
+
+function SavedSearchForm({ initialSearch, onClose }: SavedSearchFormProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatchEdit = useDispatchEdit();
+  const validateName = useTextValidator({ maxLength: MAX_SEARCH_NAME_LENGTH });
+  const [search, setSearch] = useState(initialSearch);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const name = search.name.trim();
+  const nameError = validateName(name);
+
+  function updateSearch(changes: Partial<SavedSearch>): void {
+    setSearch({ ...search, ...changes });
+  }
+
+  async function saveSearch(): Promise<void> {
+    setIsSubmitted(true);
+    if (nameError) return;
+    if (await dispatchEdit({ type: 'saveSearch', search: { ...search, name } })) onClose();
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('models.savedSearches.name')}
+        placeholder={t('models.savedSearches.namePlaceholder')}
+        value={search.name}
+        error={isSubmitted ? nameError : undefined}
+        onChangeText={text => updateSearch({ name: text })}
+      />
+      <TextField
+        label={t('models.savedSearches.query')}
+        placeholder={t('models.filter.searchPlaceholder')}
+        autoCapitalize="none"
+        value={search.query}
+        onChangeText={query => updateSearch({ query })}
+      />
+      <ModelFilterFields filter={search} onChange={updateSearch} />
+      <Button label={t('common.save')} onPress={saveSearch} />
+    </>
+  );
+}
+
+/** A search with an empty name is a new one. */
+export function SavedSearchSheet({ initialSearch, onClose }: SavedSearchFormProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatchEdit = useDispatchEdit();
+  const { id, name } = initialSearch;
+  const isNew = name === '';
+
+  function deleteSearch(): void {
+    onClose();
+    void dispatchEdit(
+      { type: 'deleteSavedSearch', searchId: id },
+      { undoMessage: t('models.savedSearches.deleted', { name }) },
+    );
+  }
+
+  return (
+    <Sheet
+      isVisible
+      title={t(isNew ? 'models.savedSearches.create' : 'models.savedSearches.editTitle')}
+      action={isNew ? undefined : { label: t('common.delete'), onPress: deleteSearch }}
+      onClose={onClose}
+    >
+      <SavedSearchForm initialSearch={initialSearch} onClose={onClose} />
+    </Sheet>
+  );
+}

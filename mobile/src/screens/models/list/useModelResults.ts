@@ -1,0 +1,36 @@
+import { useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Model } from '../../../domain/inventory/model';
+import { filterModels, type ModelFilter } from '../../../domain/models/modelSearch';
+import { sortModels } from '../../../domain/models/sortModels';
+import type { StashIndex } from '../../../domain/models/stashIndex';
+import { useModels } from '../../../hooks/useModels';
+import { useModelView } from '../../../store/modelViewStore';
+import { useShopStore } from '../../../store/shopStore';
+
+interface ModelResults {
+  models: Model[];
+  /** The number of matches that the disposed toggle hides. */
+  hiddenCount: number;
+}
+
+export function useModelResults(filter: ModelFilter, stash: StashIndex): ModelResults {
+  const { t } = useTranslation();
+  const allModels = useModels();
+  const shopsById = useShopStore(state => state.shopsById);
+  const [{ sortOrder, isDisposedShown }] = useModelView();
+  const deferredFilter = useDeferredValue(filter);
+  const sortedModels = useMemo(
+    () => sortModels(allModels, sortOrder, stash),
+    [allModels, sortOrder, stash],
+  );
+
+  return useMemo(() => {
+    const statusLabels = t('models.status', { returnObjects: true });
+    const matches = filterModels(sortedModels, deferredFilter, { stash, statusLabels, shopsById });
+    const includesDisposed = isDisposedShown || deferredFilter.statuses.includes('disposed');
+    const models = matches.filter(model => includesDisposed || model.status !== 'disposed');
+    return { models, hiddenCount: matches.length - models.length };
+  }, [t, sortedModels, deferredFilter, stash, shopsById, isDisposedShown]);
+}
