@@ -4,6 +4,7 @@ import { noop } from 'es-toolkit';
 import { browserFileAdapters } from './files/browserFileAdapters';
 import { getDevControls } from '../controls/devControlsStore';
 import type { PlatformAdapters } from '../createDevServices';
+import { browserDatePicker } from './datePicker';
 import { createBrowserDevice } from './device';
 import { browserFileStore } from './fileStore';
 import { browserLifecycle } from './lifecycle';
@@ -13,6 +14,7 @@ import { browserSharing } from './sharing';
 export function createBrowserAdapters(): PlatformAdapters {
   return {
     ...browserFileAdapters,
+    datePicker: browserDatePicker,
     device: createBrowserDevice(getDevControls().platform),
     fileStore: browserFileStore,
     haptics: { playLightImpact: noop },

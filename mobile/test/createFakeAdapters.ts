@@ -46,6 +46,7 @@ export function createFakeAdapters() {
   return {
     ...createFakeFileAdapters(),
     billing: createFakeBilling(),
+    datePicker: { kind: 'dialog', pickDate: jest.fn().mockResolvedValue(null) },
     device: createFakeDevice(),
     fileStore: createFakeFileStore(),
     haptics: { playLightImpact: jest.fn() },

@@ -2,6 +2,7 @@ import type { Billing } from './Billing';
 import type { BlobStore } from './BlobStore';
 import type { CameraPermission } from './CameraPermission';
 import type { CloudDrive } from './CloudDrive';
+import type { DatePicker } from './DatePicker';
 import type { Device } from './Device';
 import type { DocumentPicker } from './DocumentPicker';
 import type { FileStore } from './FileStore';
@@ -24,6 +25,7 @@ export interface Adapters {
   blobStore: BlobStore;
   cameraPermission: CameraPermission;
   cloudDrive: CloudDrive;
+  datePicker: DatePicker;
   device: Device;
   documentPicker: DocumentPicker;
   fileStore: FileStore;

@@ -23,6 +23,12 @@ import { CustomPaintEditorScreen } from '../screens/customPaint/CustomPaintEdito
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { PaintListScreen } from '../screens/lists/PaintListScreen';
+import { ModelScreen } from '../screens/models/detail/ModelScreen';
+import { DiaryEntryEditorScreen } from '../screens/models/diary/DiaryEntryEditorScreen';
+import { ModelEditorScreen } from '../screens/models/editor/ModelEditorScreen';
+import { ModelNotesScreen } from '../screens/models/editor/ModelNotesScreen';
+import { KitInstructionsScreen } from '../screens/models/kitInstructions/KitInstructionsScreen';
+import { ModelsScreen } from '../screens/models/list/ModelsScreen';
 import { PaintDetailScreen } from '../screens/paintDetail/PaintDetailScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
@@ -39,6 +45,7 @@ export const TAB_ROOT_SCREENS: ScreenComponents<keyof TabRootParamList> = {
   Settings: SettingsScreen,
   Home: HomeScreen,
   Catalog: CatalogScreen,
+  Models: ModelsScreen,
   Lists: ListsScreen,
 };
 
@@ -46,6 +53,7 @@ export const BROWSE_SCREENS: ScreenComponents<keyof BrowseParamList> = {
   Brand: BrandScreen,
   CustomPaints: CustomPaintsScreen,
   PaintList: PaintListScreen,
+  Model: ModelScreen,
   PaintType: PaintTypeScreen,
   Search: SearchScreen,
   Standard: StandardScreen,
@@ -64,5 +72,9 @@ export const FULL_SCREENS: ScreenComponents<keyof FullScreenParamList> = {
   SimilarPaints: SimilarPaintsScreen,
   Paywall: PaywallScreen,
   CustomPaintEditor: CustomPaintEditorScreen,
+  DiaryEntryEditor: DiaryEntryEditorScreen,
+  KitInstructions: KitInstructionsScreen,
+  ModelEditor: ModelEditorScreen,
+  ModelNotes: ModelNotesScreen,
   PaintDetail: PaintDetailScreen,
 };

@@ -10,6 +10,7 @@ import { createImageProcessor } from './imageProcessor';
 import { createPhotoPicker } from './photoPicker';
 import type { Adapters } from '../Adapters';
 import { appleIdentityProvider } from './appleIdentityProvider';
+import { nativeDatePicker } from './datePicker';
 import { nativeDevice } from './device';
 import { nativeFileStore } from './fileStore';
 import { createGoogleIdentityProvider } from './googleIdentityProvider';
@@ -29,6 +30,7 @@ export function createNativeAdapters(): Adapters {
     blobStore: createBlobStore(),
     cameraPermission,
     cloudDrive: isIos ? createICloudDrive() : createGoogleDrive(),
+    datePicker: nativeDatePicker,
     device: nativeDevice,
     documentPicker: createDocumentPicker(),
     fileStore: nativeFileStore,
