@@ -4,19 +4,31 @@ import type { Paint } from '../catalog/paint';
 
 export type ScoreByTerm = Map<string, number>;
 
+/** How often each word occurs in the names of all indexed paints. */
+export type Vocabulary = ReadonlyMap<string, number>;
+
 const LETTER_OR_DIGIT_RUN_PATTERN = /\d+|\D+/g;
+const NUMBER_PATTERN = /^\d+$/;
 const LAST_NUMBER_PATTERN = /\d+(?=\D*$)/;
+const STANDARD_OR_NUMBER_PATTERN = /^(?:fs|ral|rlm|bs|ana)?\d*$/;
+const SEARCHABLE_ATTRIBUTE_PATTERN = /^(?:binder|finish)\.(\w+)$/;
+const MIN_COMMON_WORD_COUNT = 50;
+const MIN_TYPE_INITIAL_COUNT = 3;
 
 function addTerm(scoreByTerm: ScoreByTerm, word: string, score: number): void {
   const term = removeLeadingZeros(word);
   if (term !== '' && score > (scoreByTerm.get(term) ?? 0)) scoreByTerm.set(term, score);
 }
 
-/** Adds `rlm2`, `rlm` and `2` for `rlm02`. */
-function addWordAndParts(scoreByTerm: ScoreByTerm, word: string, score: number): void {
-  addTerm(scoreByTerm, word, score);
-  const parts = word.match(LETTER_OR_DIGIT_RUN_PATTERN) ?? [];
-  if (parts.length > 1) parts.forEach(part => addTerm(scoreByTerm, part, MATCH_SCORE.codeNumber));
+function addCode(scoreByTerm: ScoreByTerm, code: string, score: number): void {
+  addTerm(scoreByTerm, normalizeCode(code), score);
+  addTerm(scoreByTerm, LAST_NUMBER_PATTERN.exec(code)?.[0] ?? '', MATCH_SCORE.codeNumber);
+}
+
+function addFragments(scoreByTerm: ScoreByTerm, word: string): void {
+  word
+    .match(LETTER_OR_DIGIT_RUN_PATTERN)
+    ?.forEach(fragment => addTerm(scoreByTerm, fragment, MATCH_SCORE.fragment));
 }
 
 /** Returns `gunmetal` and `metalgray` for `gun metal gray`. */
@@ -24,47 +36,62 @@ function joinAdjacentWords(words: readonly string[]): string[] {
   return words.slice(1).map((word, previousIndex) => words[previousIndex] + word);
 }
 
-/** vocabulary holds the words of all names; it tells which word pairs are also written as one. */
 export function extractPaintTerms(
   paint: Paint,
   nameWords: readonly string[],
-  vocabulary: ReadonlySet<string>,
+  vocabulary: Vocabulary,
 ): ScoreByTerm {
   const scoreByTerm: ScoreByTerm = new Map();
-  nameWords.forEach(word => addWordAndParts(scoreByTerm, word, MATCH_SCORE.nameWord));
-  joinAdjacentWords(nameWords)
-    .filter(compound => vocabulary.has(compound))
-    .forEach(compound => addTerm(scoreByTerm, compound, MATCH_SCORE.nameWord));
-  paint.standards.forEach(standard =>
-    addWordAndParts(scoreByTerm, normalizeCode(standard), MATCH_SCORE.standard),
-  );
-  paint.codeAliases.forEach(alias =>
-    addTerm(scoreByTerm, normalizeCode(alias), MATCH_SCORE.codeAlias),
-  );
-  if (paint.code !== null) {
-    addTerm(scoreByTerm, normalizeCode(paint.code), MATCH_SCORE.code);
-    addTerm(scoreByTerm, LAST_NUMBER_PATTERN.exec(paint.code)?.[0] ?? '', MATCH_SCORE.codeNumber);
+  const compounds = joinAdjacentWords(nameWords).filter(compound => vocabulary.has(compound));
+  for (const word of nameWords.concat(compounds)) {
+    if (!NUMBER_PATTERN.test(word)) addTerm(scoreByTerm, word, MATCH_SCORE.nameWord);
+    addFragments(scoreByTerm, word);
   }
+  for (const standard of paint.standards) {
+    addCode(scoreByTerm, standard, MATCH_SCORE.standard);
+    addFragments(scoreByTerm, normalizeCode(standard));
+  }
+  for (const alias of paint.codeAliases)
+    addTerm(scoreByTerm, normalizeCode(alias), MATCH_SCORE.codeAlias);
+  if (paint.code !== null) addCode(scoreByTerm, paint.code, MATCH_SCORE.code);
   return scoreByTerm;
+}
+
+export function extractAttributeTerms(attributeKeys: readonly string[]): ScoreByTerm {
+  const terms = attributeKeys.flatMap(key =>
+    splitWords(SEARCHABLE_ATTRIBUTE_PATTERN.exec(key)?.[1] ?? ''),
+  );
+  return new Map(terms.map(term => [term, MATCH_SCORE.attribute]));
 }
 
 /** Modellers abbreviate Green Stuff World to GSW, and Vallejo Model Color to VMC. */
-function getInitials(words: readonly string[]): string {
-  return words.length > 1 ? words.map(word => word[0]).join('') : '';
+function getInitials(words: readonly string[], minWordCount: number): string {
+  return words.length >= minWordCount ? words.map(word => word[0]).join('') : '';
 }
 
 /** The terms that paint shares with all other paints of its type. */
-export function extractTypeTerms({ brand, type }: Paint): ScoreByTerm {
+export function extractTypeTerms({ brand, type }: Paint, vocabulary: Vocabulary): ScoreByTerm {
   const scoreByTerm: ScoreByTerm = new Map();
-  function addWords(words: readonly string[], score: number): void {
-    words.concat(joinAdjacentWords(words)).forEach(word => addTerm(scoreByTerm, word, score));
+  const getTerms = (words: string[]): string[] => words.concat(joinAdjacentWords(words));
+  for (const term of [brand.name, ...brand.aliases].map(splitWords).flatMap(getTerms)) {
+    // Someone who types "green" means the color, not Green Stuff World.
+    const isCommonInNames = (vocabulary.get(term) ?? 0) >= MIN_COMMON_WORD_COUNT;
+    addTerm(scoreByTerm, term, isCommonInNames ? MATCH_SCORE.typeWord : MATCH_SCORE.brandWord);
   }
   const brandWords = splitWords(brand.name);
   const typeWords = splitWords(type?.name ?? '');
-  addWords(brandWords, MATCH_SCORE.brandWord);
-  brand.aliases.forEach(alias => addWords(splitWords(alias), MATCH_SCORE.brandWord));
-  addWords(typeWords, MATCH_SCORE.typeWord);
-  addTerm(scoreByTerm, getInitials(brandWords), MATCH_SCORE.typeWord);
-  addTerm(scoreByTerm, getInitials(brandWords.concat(typeWords)), MATCH_SCORE.attribute);
+  getTerms(typeWords).forEach(term => addTerm(scoreByTerm, term, MATCH_SCORE.typeWord));
+  addTerm(scoreByTerm, getInitials(brandWords, 2), MATCH_SCORE.typeWord);
+  addTerm(
+    scoreByTerm,
+    getInitials(brandWords.concat(typeWords), MIN_TYPE_INITIAL_COUNT),
+    MATCH_SCORE.attribute,
+  );
   return scoreByTerm;
+}
+
+/** Counts 2 for `Ocean gray 2 (RAF)` and for `Ocean Grey BS 629`. */
+export function countMainNameWords(name: string): number {
+  return splitWords(name.split('(')[0]!).filter(word => !STANDARD_OR_NUMBER_PATTERN.test(word))
+    .length;
 }

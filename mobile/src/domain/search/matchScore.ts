@@ -6,13 +6,15 @@ export const MATCH_SCORE = {
   /** The start of a code, a standard or a word of the name. */
   prefix: 3,
   typeWord: 4,
-  /** The number of a code, such as 1 in XF-1. */
-  codeNumber: 5,
-  nameWord: 6,
-  brandWord: 7,
-  standard: 8,
-  codeAlias: 9,
-  code: 10,
+  /** A number in the name, or one half of `RLM02`. */
+  fragment: 5,
+  /** The number of a code or a standard, such as 1 in XF-1. */
+  codeNumber: 6,
+  nameWord: 7,
+  brandWord: 8,
+  standard: 9,
+  codeAlias: 10,
+  code: 11,
 } as const;
 
 /** A posting is `(index << SCORE_BIT_COUNT) | score`, where index refers to a paint or a type. */

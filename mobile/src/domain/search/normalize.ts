@@ -17,15 +17,19 @@ const ASCII_BY_LETTER: Record<string, string> = {
   ı: 'i',
 };
 
-export const US_SPELLING_BY_UK_SPELLING: Readonly<Record<string, string>> = {
+export const CANONICAL_SPELLING_BY_VARIANT: Readonly<Record<string, string>> = {
   grey: 'gray',
   colour: 'color',
   armour: 'armor',
   aluminium: 'aluminum',
+  matte: 'matt',
   ochre: 'ocher',
   sulphur: 'sulfur',
 };
-const UK_SPELLING_PATTERN = new RegExp(Object.keys(US_SPELLING_BY_UK_SPELLING).join('|'), 'g');
+const VARIANT_SPELLING_PATTERN = new RegExp(
+  Object.keys(CANONICAL_SPELLING_BY_VARIANT).join('|'),
+  'g',
+);
 
 function foldCharacters(text: string): string {
   const plainText = text.replace(IGNORED_CHARACTER_PATTERN, '');
@@ -38,11 +42,11 @@ function foldCharacters(text: string): string {
     .replace(UNDECOMPOSED_LETTER_PATTERN, letter => ASCII_BY_LETTER[letter] ?? letter);
 }
 
-/** Splits text at punctuation and spaces, ignoring case, accents, width and UK spelling. */
+/** Splits text at punctuation and spaces, ignoring case, accents, width and UK or US spelling. */
 export function splitWords(text: string): string[] {
   const foldedText = foldCharacters(text).replace(
-    UK_SPELLING_PATTERN,
-    spelling => US_SPELLING_BY_UK_SPELLING[spelling] ?? spelling,
+    VARIANT_SPELLING_PATTERN,
+    spelling => CANONICAL_SPELLING_BY_VARIANT[spelling] ?? spelling,
   );
   return foldedText.match(WORD_PATTERN) ?? [];
 }

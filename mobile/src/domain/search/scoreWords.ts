@@ -1,9 +1,12 @@
 import { MATCH_SCORE, SCORE_BIT_COUNT, SCORE_MASK } from './matchScore';
-import { removeLeadingZeros, US_SPELLING_BY_UK_SPELLING } from './normalize';
-import type { WordScores } from './relevance';
+import { removeLeadingZeros, CANONICAL_SPELLING_BY_VARIANT } from './normalize';
 import type { SearchIndex } from './searchIndex';
+import { isKnownPrefix } from './spelling';
 import { findPostingRange } from './termTable';
 import type { TermTable } from './termTable';
+
+/** For each query word, the MATCH_SCORE of every paint. */
+export type WordScores = readonly Uint8Array[];
 
 /** `A.MIG-0618` has the most parts of any common code. */
 const MAX_JOINED_WORD_COUNT = 4;
@@ -57,13 +60,11 @@ function scoreTerms(index: SearchIndex, terms: readonly string[]): Uint8Array {
 /** A half-typed `gre` is on its way to `gray`, and `rlm0` to any term that starts with `rlm`. */
 function expandPartialTerm(term: string): string[] {
   if (TRAILING_ZERO_PATTERN.test(term)) return [term, term.slice(0, -1)];
-  const usSpellings = Object.entries(US_SPELLING_BY_UK_SPELLING)
-    .filter(
-      ([ukSpelling, usSpelling]) => ukSpelling.startsWith(term) && !usSpelling.startsWith(term),
-    )
+  const spellings = Object.entries(CANONICAL_SPELLING_BY_VARIANT)
+    .filter(([variant, spelling]) => variant.startsWith(term) && !spelling.startsWith(term))
     // Without its last letter, the spelling scores as the prefix match that it is.
-    .map(([, usSpelling]) => usSpelling.slice(0, -1));
-  return [term, ...usSpellings];
+    .map(([, spelling]) => spelling.slice(0, -1));
+  return [term, ...spellings];
 }
 
 /** The word itself and the word joined with its neighbors, since a code may be typed with spaces. */
@@ -82,13 +83,20 @@ function getTermsOfWord(words: readonly string[], wordIndex: number): string[] {
   return terms.flatMap(expandPartialTerm);
 }
 
-/** correctionsByWord[i] holds other spellings that count as a match for words[i]. */
+/**
+ * Returns null if some word matches no paint. correctionsByWord[i] holds other spellings that count
+ * as a match for words[i].
+ */
 export function scoreWords(
   index: SearchIndex,
   words: readonly string[],
   correctionsByWord: readonly (readonly string[])[] = [],
-): WordScores {
-  return words.map((_, wordIndex) =>
-    scoreTerms(index, getTermsOfWord(words, wordIndex).concat(correctionsByWord[wordIndex] ?? [])),
+): WordScores | null {
+  const termsByWord = words.map((_, wordIndex) =>
+    getTermsOfWord(words, wordIndex)
+      .filter(term => isKnownPrefix(index, term))
+      .concat(correctionsByWord[wordIndex] ?? []),
   );
+  if (termsByWord.some(terms => terms.length === 0)) return null;
+  return termsByWord.map(terms => scoreTerms(index, terms));
 }

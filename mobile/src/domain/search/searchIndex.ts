@@ -1,8 +1,14 @@
-import { extractPaintTerms, extractTypeTerms } from './extractTerms';
+import { memoizeByReference } from '../memoizeByReference';
+import {
+  countMainNameWords,
+  extractAttributeTerms,
+  extractPaintTerms,
+  extractTypeTerms,
+} from './extractTerms';
 import type { ScoreByTerm } from './extractTerms';
 import { MATCH_SCORE, SCORE_BIT_COUNT } from './matchScore';
 import { splitWords } from './normalize';
-import { getBaseRelevance } from './relevance';
+import { getBaseRelevance } from './rankPaints';
 import { addPosting, buildTermTable } from './termTable';
 import type { PostingsByTerm, TermTable } from './termTable';
 import type { Catalog } from '../catalog/catalog';
@@ -24,7 +30,9 @@ export interface SearchIndex {
 }
 
 const PAINT_COUNT_PER_STEP = 50;
-const SEARCHABLE_ATTRIBUTE_PATTERN = /^(?:binder|finish)\.(\w+)$/;
+
+/** Catalog paints with equal attributes share one attributeKeys array. */
+const getAttributeTerms = memoizeByReference(extractAttributeTerms);
 
 function addPostings(
   postingsByTerm: PostingsByTerm,
@@ -34,13 +42,6 @@ function addPostings(
   scoreByTerm.forEach((score, term) =>
     addPosting(postingsByTerm, term, (index << SCORE_BIT_COUNT) | score),
   );
-}
-
-function extractAttributeTerms(paint: Paint): ScoreByTerm {
-  const terms = paint.attributeKeys.flatMap(
-    key => SEARCHABLE_ATTRIBUTE_PATTERN.exec(key)?.[1] ?? [],
-  );
-  return new Map(terms.map(term => [term, MATCH_SCORE.attribute]));
 }
 
 function* forEachPaint(
@@ -56,11 +57,13 @@ function* forEachPaint(
 
 export function* buildSearchIndex(paints: readonly Paint[]): SlicedTask<SearchIndex> {
   const wordsOfNames: string[][] = [];
-  const vocabulary = new Set<string>();
+  const vocabulary = new Map<string, number>();
+  const nameWordCounts: number[] = [];
   yield* forEachPaint(paints, 0, paint => {
     const words = splitWords(paint.name);
     wordsOfNames.push(words);
-    words.forEach(word => vocabulary.add(word));
+    words.forEach(word => vocabulary.set(word, (vocabulary.get(word) ?? 0) + 1));
+    nameWordCounts.push(countMainNameWords(paint.name));
   });
 
   const paintPostings: PostingsByTerm = new Map();
@@ -70,7 +73,7 @@ export function* buildSearchIndex(paints: readonly Paint[]): SlicedTask<SearchIn
   yield* forEachPaint(paints, 0.2, (paint, paintIndex) => {
     const previousPaint = paints[paintIndex - 1];
     if (paint.brand !== previousPaint?.brand || paint.type !== previousPaint.type) {
-      addPostings(typePostings, extractTypeTerms(paint), typeRunStarts.length);
+      addPostings(typePostings, extractTypeTerms(paint, vocabulary), typeRunStarts.length);
       typeRunStarts.push(paintIndex);
     }
     addPostings(
@@ -78,7 +81,7 @@ export function* buildSearchIndex(paints: readonly Paint[]): SlicedTask<SearchIn
       extractPaintTerms(paint, wordsOfNames[paintIndex]!, vocabulary),
       paintIndex,
     );
-    addPostings(attributePostings, extractAttributeTerms(paint), paintIndex);
+    addPostings(attributePostings, getAttributeTerms(paint.attributeKeys), paintIndex);
   });
 
   return {
@@ -86,7 +89,7 @@ export function* buildSearchIndex(paints: readonly Paint[]): SlicedTask<SearchIn
     attributeTerms: yield* buildTermTable(attributePostings, 1),
     typeTerms: yield* buildTermTable(typePostings, 1),
     typeRunStarts: [...typeRunStarts, paints.length],
-    nameWordCounts: wordsOfNames.map(words => words.length),
+    nameWordCounts,
     baseRelevances: paints.map(getBaseRelevance),
   };
 }

@@ -26,14 +26,19 @@ export interface SearchOptions {
   maxResultCount: number;
   filter?: SearchFilter;
   inventory?: SearchInventory;
+  /** Puts owned paints first among the exact codes, and first among the other matches. */
   isStashFirst?: boolean;
 }
 
 export interface SearchResult {
   /** One paint for each variant group: the owned variant, or else the best match. */
   paints: Paint[];
+  /** How many of the first paints the query identifies by their whole code or barcode. */
+  exactCodeCount: number;
   isCorrected: boolean;
 }
+
+type GetIndexes = (matches: IndexMatches) => readonly number[];
 
 const BARCODE_PATTERN = /^\d{7,13}$/;
 
@@ -72,7 +77,7 @@ export function queryCatalog(
     : [];
   if (barcodeIndexes.length === 0) return queryIndex(index, query, scope);
   const paintIndexes = barcodeIndexes.filter(paintIndex => scope?.includes(paintIndex) ?? true);
-  return { paintIndexes, isCorrected: false };
+  return { paintIndexes, exactCodeCount: paintIndexes.length, isCorrected: false };
 }
 
 /** Searches the catalog and the custom paints by name, code, brand, type, standard or barcode. */
@@ -94,12 +99,12 @@ export function searchPaints(
   function addPaint(paint: Paint): void {
     if (!paintByGroupId.has(paint.variantGroupId)) paintByGroupId.set(paint.variantGroupId, paint);
   }
-  function addMatches(isOwnedRequired: boolean): void {
-    for (const paint of customMatches.paintIndexes.map(index => customPaints[index]!)) {
+  function addMatches(getIndexes: GetIndexes, isOwnedRequired: boolean): void {
+    for (const paint of getIndexes(customMatches).map(index => customPaints[index]!)) {
       const isOwned = ownedPaintIds.has(paint.id);
       if ((isOwned || !isOwnedRequired) && matchesFilter(filter, paint, isOwned)) addPaint(paint);
     }
-    for (const paintIndex of catalogMatches.paintIndexes) {
+    for (const paintIndex of getIndexes(catalogMatches)) {
       if (paintByGroupId.size >= maxResultCount) return;
       const ownedVariant = ownedVariantByIndex.get(paintIndex);
       if (isOwnedRequired && !ownedVariant) continue;
@@ -109,11 +114,17 @@ export function searchPaints(
       }
     }
   }
+  function addTier(getIndexes: GetIndexes): void {
+    if (isStashFirst || filter.ownership === 'owned') addMatches(getIndexes, true);
+    if (filter.ownership !== 'owned') addMatches(getIndexes, false);
+  }
 
-  if (isStashFirst || filter.ownership === 'owned') addMatches(true);
-  if (filter.ownership !== 'owned') addMatches(false);
+  addTier(matches => matches.paintIndexes.slice(0, matches.exactCodeCount));
+  const exactCodeCount = paintByGroupId.size;
+  addTier(matches => matches.paintIndexes);
   return {
     paints: Array.from(paintByGroupId.values()).slice(0, maxResultCount),
+    exactCodeCount,
     isCorrected: catalogMatches.isCorrected || customMatches.isCorrected,
   };
 }

@@ -9,7 +9,6 @@ import { StyleSheet, View } from 'react-native';
 import { PaintRowWithType } from '../../components/catalog/PaintRowWithType';
 import { PaintList } from '../../components/paint/PaintList';
 import { Button, EmptyState, InlineMessage, SkeletonRows, Text } from '../../components/primitives';
-import type { Paint } from '../../domain/catalog/paint';
 import { getPaintState } from '../../domain/inventory/paintState';
 import type { SearchResult } from '../../domain/search/searchPaints';
 import { useOpenCustomPaintEditor } from '../../hooks/useOpenCustomPaintEditor';
@@ -27,8 +26,11 @@ interface SearchResultsProps {
   onResetFilter: (() => void) | undefined;
 }
 
-function StashAnswer({ paints }: { paints: readonly Paint[] }): ReactNode {
+function StashAnswer({ result }: { result: SearchResult }): ReactNode {
   const { t } = useTranslation();
+  // Owning XF-10 is no answer to a search for XF-1.
+  const paints =
+    result.exactCodeCount > 0 ? result.paints.slice(0, result.exactCodeCount) : result.paints;
   const count = useInventoryStore(
     ({ inventory }) => paints.filter(paint => getPaintState(inventory, paint.id).owned).length,
   );
@@ -76,7 +78,7 @@ export function SearchResults({
           style={styles.message}
         />
       )}
-      {isStashFirst && <StashAnswer paints={result.paints} />}
+      {isStashFirst && <StashAnswer result={result} />}
     </>
   );
   const footer = (

@@ -75,7 +75,7 @@ export const catalog = {
     corrected: 'No exact match. Showing similar spellings.',
     inStash_one: 'Yes, {{count, number}} match is in your stash',
     inStash_other: 'Yes, {{count, number}} matches are in your stash',
-    notInStash: 'None of these is in your stash',
+    notInStash: 'No, it is not in your stash',
     noResults: 'No paint found',
     noResultsHint: "Check the spelling. If the catalog doesn't have your paint, add it yourself.",
     noFilteredResultsHint: 'Your filters may be hiding it.',

@@ -1,0 +1,71 @@
+import { MATCH_SCORE } from './matchScore';
+import type { WordScores } from './scoreWords';
+import type { SearchIndex } from './searchIndex';
+import type { Paint } from '../catalog/paint';
+
+export interface RankedPaints {
+  /** Most relevant first; equally relevant paints keep the order of the indexed array. */
+  paintIndexes: readonly number[];
+  /** How many of the first paintIndexes the query identifies by their whole code. */
+  exactCodeCount: number;
+}
+
+/** Each of the first two weights exceeds all that the weights below it can add up to. */
+const EXACT_CODE_WEIGHT = 600;
+const MODEL_PAINT_WEIGHT = 300;
+const CURRENT_PAINT_WEIGHT = 3;
+const WORD_SCORE_WEIGHT = 2;
+const WHOLE_NAME_WEIGHT = 1;
+
+/** The part of a paint's relevance that no query changes. */
+export function getBaseRelevance(paint: Paint): number {
+  return (
+    (paint.section === 'model' ? MODEL_PAINT_WEIGHT : 0) +
+    (paint.isDiscontinued ? 0 : CURRENT_PAINT_WEIGHT)
+  );
+}
+
+/** Returns 0 unless every word matches the paint at paintIndex. */
+function getRelevance(index: SearchIndex, wordScores: WordScores, paintIndex: number): number {
+  let scoreSum = 0;
+  let nameMatchCount = 0;
+  let hasExactCode = false;
+  for (let wordIndex = 0; wordIndex < wordScores.length; wordIndex++) {
+    const score = wordScores[wordIndex]![paintIndex]!;
+    if (score === 0) return 0;
+    scoreSum += score;
+    if (score === MATCH_SCORE.nameWord) nameMatchCount++;
+    else if (score >= MATCH_SCORE.codeAlias) hasExactCode = true;
+  }
+  // Beside words of the name, a number is more likely a part of the name: "ocean gray 2".
+  const isIdentifiedByCode = hasExactCode && nameMatchCount === 0;
+  const isWholeName = nameMatchCount > 0 && nameMatchCount >= index.nameWordCounts[paintIndex]!;
+  return (
+    index.baseRelevances[paintIndex]! +
+    (isIdentifiedByCode ? EXACT_CODE_WEIGHT : 0) +
+    scoreSum * WORD_SCORE_WEIGHT +
+    (isWholeName ? WHOLE_NAME_WEIGHT : 0)
+  );
+}
+
+/** Ranks the paints that match every word, among the paint indexes in scope if given. */
+export function rankPaints(
+  index: SearchIndex,
+  wordScores: WordScores,
+  scope?: readonly number[],
+): RankedPaints {
+  const firstScores = wordScores[0]!;
+  const candidateCount = (scope ?? firstScores).length;
+  // A bucket sort: a comparison sort of the 30,000 matches of one letter would take too long.
+  const indexesByRelevance: number[][] = [];
+  let exactCodeCount = 0;
+  for (let candidate = 0; candidate < candidateCount; candidate++) {
+    const paintIndex = scope ? scope[candidate]! : candidate;
+    if (firstScores[paintIndex] === 0) continue;
+    const relevance = getRelevance(index, wordScores, paintIndex);
+    if (relevance > 0) (indexesByRelevance[relevance] ??= []).push(paintIndex);
+    if (relevance >= EXACT_CODE_WEIGHT) exactCodeCount++;
+  }
+  const buckets = Object.values(indexesByRelevance).reverse();
+  return { paintIndexes: ([] as number[]).concat(...buckets), exactCodeCount };
+}

@@ -1,0 +1,51 @@
+import { range } from 'es-toolkit';
+
+import { removeLeadingZeros } from './normalize';
+import type { SearchIndex } from './searchIndex';
+import { hasTermWithPrefix } from './termTable';
+import { findTypoCorrections } from './typos';
+
+const MIN_CORRECTED_WORD_LENGTH = 3;
+const MIN_SPLIT_PART_LENGTH = 3;
+const LETTERS_THEN_DIGITS_PATTERN = /^(\D{2,})(\d+)$/;
+const FINAL_LETTER_PATTERN = /\D$/;
+
+export function isKnownPrefix(index: SearchIndex, text: string): boolean {
+  return (
+    hasTermWithPrefix(index.paintTerms, text) ||
+    hasTermWithPrefix(index.typeTerms, text) ||
+    hasTermWithPrefix(index.attributeTerms, text)
+  );
+}
+
+function isKnownWord(index: SearchIndex, word: string): boolean {
+  return isKnownPrefix(index, removeLeadingZeros(word));
+}
+
+function splitIntoKnownWords(index: SearchIndex, word: string): string[] | undefined {
+  const positions = range(word.length - MIN_SPLIT_PART_LENGTH, MIN_SPLIT_PART_LENGTH - 1, -1);
+  const splits = positions.map(position => [word.slice(0, position), word.slice(position)]);
+  const lettersAndDigits = LETTERS_THEN_DIGITS_PATTERN.exec(word);
+  if (lettersAndDigits) splits.unshift(lettersAndDigits.slice(1));
+  return splits.find(
+    parts => FINAL_LETTER_PATTERN.test(parts[0]!) && parts.every(part => isKnownWord(index, part)),
+  );
+}
+
+/** Splits words such as `revell31` and `flatblack`. */
+export function insertMissingSpaces(index: SearchIndex, words: readonly string[]): string[] {
+  return words.flatMap(word =>
+    isKnownWord(index, word) ? word : (splitIntoKnownWords(index, word) ?? word),
+  );
+}
+
+/** Corrects the words that the index does not know, or all words if it knows each of them. */
+export function findCorrectionsByWord(index: SearchIndex, words: readonly string[]): string[][] {
+  const unknownWords = words.filter(word => !isKnownWord(index, word));
+  const suspectWords = unknownWords.length > 0 ? unknownWords : words;
+  return words.map(word =>
+    suspectWords.includes(word) && word.length >= MIN_CORRECTED_WORD_LENGTH
+      ? findTypoCorrections(removeLeadingZeros(word), text => isKnownPrefix(index, text))
+      : [],
+  );
+}
