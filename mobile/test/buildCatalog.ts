@@ -5,6 +5,8 @@ import type { Catalog } from '../src/domain/catalog/catalog';
 import { applyCatalogChanges, EMPTY_CATALOG_DATA } from '../src/domain/catalog/catalogData';
 import type { CatalogChanges, CatalogData, PaintRemoval } from '../src/domain/catalog/catalogData';
 import type { Paint } from '../src/domain/catalog/paint';
+import { runToCompletion } from '../src/domain/scheduling/runToCompletion';
+import { buildCatalogIndex } from '../src/domain/search/searchIndex';
 
 const ATTRIBUTE_LABELS = {
   'binder.acrylic': { en: 'Acrylic', de: 'Acryl' },
@@ -50,4 +52,9 @@ export function buildCatalogData(
 
 export function buildCatalog(paints: readonly Paint[], removals: PaintRemoval[] = []): Catalog {
   return createCatalog(buildCatalogData(paints, removals));
+}
+
+export function buildIndexedCatalog(paints: readonly Paint[]) {
+  const catalog = buildCatalog(paints);
+  return { catalog, index: runToCompletion(buildCatalogIndex(catalog)) };
 }

@@ -1,22 +1,25 @@
 import { uniq } from 'es-toolkit';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useCatalog } from './useCatalog';
+import type { Catalog } from '../domain/catalog/catalog';
 import { convertCustomPaint } from '../domain/catalog/convertCustomPaint';
 import type { Paint } from '../domain/catalog/paint';
+import type { Inventory } from '../domain/inventory/inventory';
+import { memoizeByReference } from '../domain/memoizeByReference';
 import { useInventoryStore } from '../store/inventoryStore';
 
-/** Returns a function that looks up a catalog paint or a custom paint. */
+const createPaintGetter = memoizeByReference((catalog: Catalog) =>
+  memoizeByReference((customPaints: Inventory['customPaints']) => (paintId: string) => {
+    const customPaint = customPaints[paintId];
+    return customPaint ? convertCustomPaint(customPaint) : catalog.getPaint(paintId);
+  }),
+);
+
+/** Looks up a catalog or custom paint. All components get one function, so it can key a cache. */
 export function useGetPaint(): (paintId: string) => Paint | undefined {
-  const catalog = useCatalog();
   const customPaints = useInventoryStore(state => state.inventory.customPaints);
-  return useCallback(
-    paintId => {
-      const customPaint = customPaints[paintId];
-      return customPaint ? convertCustomPaint(customPaint) : catalog.getPaint(paintId);
-    },
-    [catalog, customPaints],
-  );
+  return createPaintGetter(useCatalog())(customPaints);
 }
 
 export function usePaint(paintId: string | null | undefined): Paint | undefined {

@@ -7,11 +7,13 @@ const DIGIT_PATTERN = /\d/;
 /** Text from labels and shop listings that no paint is indexed by: "10 ml", "No.", "BS 381C". */
 const FILLER_PATTERN = /\b(?:\d+ ?ml|n[or]|paints?|colors?)\b|(?:\b|(bs))381 ?c\b/g;
 
-/** Keeps `71.001` and `XF-1` in one piece. */
+/** Keeps codes such as `71.001` and initials such as `W&N` in one piece. */
 function splitOutsideCodes(query: string): string[] {
   return query.split(/\s+/).flatMap(chunk => {
     const words = splitWords(chunk);
-    return words.some(word => DIGIT_PATTERN.test(word)) ? words.join('') : words;
+    const joinedWord = words.join('');
+    const isInitials = words.length > 1 && joinedWord.length === words.length;
+    return isInitials || DIGIT_PATTERN.test(joinedWord) ? joinedWord : words;
   });
 }
 

@@ -56,7 +56,7 @@ export function rankPaints(
 ): RankedPaints {
   const firstScores = wordScores[0]!;
   const candidateCount = (scope ?? firstScores).length;
-  // A bucket sort: a comparison sort of the 30,000 matches of one letter would take too long.
+  // A bucket sort: a comparison sort of the 15,000 matches of one letter would take too long.
   const indexesByRelevance: number[][] = [];
   let exactCodeCount = 0;
   for (let candidate = 0; candidate < candidateCount; candidate++) {

@@ -10,6 +10,8 @@ export type WordScores = readonly Uint8Array[];
 
 /** `A.MIG-0618` has the most parts of any common code. */
 const MAX_JOINED_WORD_COUNT = 4;
+/** One letter starts some word of nearly every type. */
+const MIN_TYPE_PREFIX_LENGTH = 2;
 const MIN_ATTRIBUTE_PREFIX_LENGTH = 3;
 const TRAILING_ZERO_PATTERN = /\D0$/;
 
@@ -33,7 +35,8 @@ function fillTypeScores(scores: Uint8Array, index: SearchIndex, terms: readonly 
   const { typeTerms, typeRunStarts } = index;
   for (const term of terms) {
     const { start, wholeEnd, prefixEnd } = findPostingRange(typeTerms, term);
-    for (let offset = start; offset < prefixEnd; offset++) {
+    const end = term.length >= MIN_TYPE_PREFIX_LENGTH ? prefixEnd : wholeEnd;
+    for (let offset = start; offset < end; offset++) {
       const posting = typeTerms.postings[offset]!;
       const runIndex = posting >> SCORE_BIT_COUNT;
       const runStart = typeRunStarts[runIndex]!;

@@ -6,11 +6,12 @@ import {
   extractTypeTerms,
 } from './extractTerms';
 import type { ScoreByTerm } from './extractTerms';
-import { MATCH_SCORE, SCORE_BIT_COUNT } from './matchScore';
+import { SCORE_BIT_COUNT } from './matchScore';
 import { splitWords } from './normalize';
 import { getBaseRelevance } from './rankPaints';
 import { addPosting, buildTermTable } from './termTable';
 import type { PostingsByTerm, TermTable } from './termTable';
+import { buildAllPaints } from '../catalog/buildAllPaints';
 import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
@@ -95,11 +96,5 @@ export function* buildSearchIndex(paints: readonly Paint[]): SlicedTask<SearchIn
 }
 
 export function* buildCatalogIndex(catalog: Catalog): SlicedTask<SearchIndex> {
-  // getAllPaints would build all paints in one long step.
-  const paints: Paint[] = [];
-  for (const type of catalog.types) {
-    paints.push(...catalog.getPaintsOfType(type.id));
-    yield 0;
-  }
-  return yield* buildSearchIndex(paints);
+  return yield* buildSearchIndex(yield* buildAllPaints(catalog));
 }

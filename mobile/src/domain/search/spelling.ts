@@ -23,7 +23,7 @@ function isKnownWord(index: SearchIndex, word: string): boolean {
 }
 
 function splitIntoKnownWords(index: SearchIndex, word: string): string[] | undefined {
-  const positions = range(word.length - MIN_SPLIT_PART_LENGTH, MIN_SPLIT_PART_LENGTH - 1, -1);
+  const positions = range(MIN_SPLIT_PART_LENGTH, word.length - MIN_SPLIT_PART_LENGTH + 1);
   const splits = positions.map(position => [word.slice(0, position), word.slice(position)]);
   const lettersAndDigits = LETTERS_THEN_DIGITS_PATTERN.exec(word);
   if (lettersAndDigits) splits.unshift(lettersAndDigits.slice(1));

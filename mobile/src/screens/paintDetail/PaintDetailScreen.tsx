@@ -11,6 +11,7 @@ import { NotInCatalog } from '../../components/catalog/NotInCatalog';
 import { ClosestInStash } from '../../components/color/ClosestInStash';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
 import { readableWidthStyle, Screen, ScrollContent } from '../../components/primitives';
+import { StockSection } from '../../components/stock/StockSection';
 import { usePaint } from '../../hooks/usePaints';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens.generated';
@@ -30,6 +31,7 @@ export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactN
           <OwnedVariantNotice paint={paint} />
           <PaintTools paint={paint} />
           <ReplacementSection paint={paint} />
+          <StockSection paint={paint} />
           <ClosestInStash paint={paint} />
           <ModelsUsingPaint paint={paint} />
           <VariantSection paint={paint} />

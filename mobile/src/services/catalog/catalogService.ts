@@ -3,6 +3,7 @@ import { delay, noop, once } from 'es-toolkit';
 import { createCatalogCache, type CachedCatalog } from './catalogCache';
 import { downloadCatalog, type DownloadProgress } from './downloadCatalog';
 import type { FileStore } from '../../adapters/FileStore';
+import { buildAllPaints } from '../../domain/catalog/buildAllPaints';
 import { createCatalog, type Catalog } from '../../domain/catalog/catalog';
 import { UnknownPaintTypeError } from '../../domain/catalog/catalogData';
 import { runInTimeSlices } from '../../domain/scheduling/runInTimeSlices';
@@ -63,6 +64,8 @@ export function createCatalogService({ apiClient, fileStore }: Dependencies): Ca
     setState({ indexedCatalog: { catalog, index } });
     // After a failed write, the next launch builds the index again.
     if (!isCached) await cache.writeSearchIndex({ updatedAt, index }).catch(noop);
+    // The first color search would otherwise build all paints within one tap.
+    await runInTimeSlices(buildAllPaints(catalog), { signal });
   }
 
   function publishCatalog(cachedCatalog: CachedCatalog): void {

@@ -1,0 +1,197 @@
+import { EMPTY_SEARCH_FILTER, type SearchFilter } from './searchFilter';
+import { buildSearchInventory, searchPaints } from './searchPaints';
+import { buildIndexedCatalog } from '../../../test/buildCatalog';
+import { buildBrand, buildPaint } from '../../../test/buildPaint';
+import { convertCustomPaint } from '../catalog/convertCustomPaint';
+import type { Paint } from '../catalog/paint';
+
+const RARE_BRAND = buildBrand({ id: 'rare', name: 'Rare', popularityRank: 9 });
+
+function search(
+  paints: Paint[],
+  query: string,
+  {
+    owned = [] as Paint[],
+    custom = [] as Paint[],
+    filter = {} as Partial<SearchFilter>,
+    isStashFirst = false,
+    maxResultCount = 10,
+  } = {},
+) {
+  const indexedCatalog = buildIndexedCatalog(paints);
+  const result = searchPaints(indexedCatalog, query, {
+    maxResultCount,
+    isStashFirst,
+    filter: { ...EMPTY_SEARCH_FILTER, ...filter },
+    inventory: buildSearchInventory(indexedCatalog.catalog, owned, custom),
+  });
+  return { ...result, ids: result.paints.map(paint => paint.id) };
+}
+
+describe('matching', () => {
+  const paints = [
+    buildPaint({ id: 'other', brand: RARE_BRAND, code: 'R9', name: 'Red', attributeKeys: [] }),
+    buildPaint({
+      id: 'match',
+      brand: buildBrand({ id: 'ammo', name: 'AMMO', aliases: ['Mig Jimenez'] }),
+      type: { id: 'ammo/dio', brandId: 'ammo', name: 'Dio Drybrush' },
+      code: 'A.MIG-0618',
+      name: 'Olivgrün Sea Grey',
+      standards: ['RLM 02', 'BS 637'],
+      codeAliases: ['81701'],
+      barcodes: ['0075611115506'],
+    }),
+  ];
+
+  it.each([
+    ['the code as printed', 'A.MIG-0618'],
+    ['the code without punctuation or leading zeros', 'amig618'],
+    ['the code with spaces', 'a mig 0618'],
+    ['a code typed as far as its leading zero', 'a.mig-0'],
+    ['the number of the code', '618'],
+    ['a code alias', '81701'],
+    ['words in another order', 'grey ammo sea'],
+    ['a name without its accent', 'olivgrun'],
+    ['gray for grey', 'sea gray'],
+    ['a half-typed grey', 'sea gre'],
+    ['a brand alias', 'jimenez'],
+    ['the type', 'drybrush'],
+    ['the initials of brand and type', 'add 618'],
+    ['the finish', 'matt'],
+    ['a standard', 'rlm2'],
+    ['a British standard with its number', 'BS381C:637'],
+    ['a barcode', '0 75611 11550 6'],
+    ['a missing space', 'seagrey'],
+    ['a shop listing with a volume', 'AMMO No. 618 Sea Grey 40ml'],
+  ])('finds a paint by %s', (_, query) => {
+    expect(search(paints, query)).toMatchObject({ ids: ['match'], isCorrected: false });
+  });
+
+  it.each([
+    ['a missing letter', 'olvgrun'],
+    ['an extra letter', 'olivgruen'],
+    ['a wrong letter', 'ilivgrun'],
+    ['transposed letters', 'ammo olivgurn'],
+  ])('forgives %s', (_, query) => {
+    expect(search(paints, query)).toMatchObject({ ids: ['match'], isCorrected: true });
+  });
+
+  it.each([
+    ['two typing errors in a word', 'olvgurn'],
+    ['another number', 'amig619'],
+    ['a word that the paint lacks', 'ammo red'],
+    ['punctuation alone', '.-'],
+  ])('finds nothing for %s', (_, query) => {
+    expect(search(paints, query).ids).toEqual([]);
+  });
+
+  it('forgives no typing error while something matches', () => {
+    const similarPaints = [
+      buildPaint({ id: 'rust', name: 'Rust' }),
+      buildPaint({ id: 'dust', name: 'Dust' }),
+    ];
+
+    expect(search(similarPaints, 'rust').ids).toEqual(['rust']);
+  });
+
+  it('finds a name that another brand writes as one word', () => {
+    const metals = [
+      buildPaint({ id: 'joined', name: 'Gunmetal' }),
+      buildPaint({ id: 'spaced', name: 'Gun metal' }),
+    ];
+
+    expect(search(metals, 'gunmetal').ids).toEqual(['joined', 'spaced']);
+  });
+});
+
+describe('ranking', () => {
+  it.each<[string, string, Partial<Paint>, Partial<Paint>]>([
+    [
+      'an exact code before a longer code',
+      'xf1',
+      { code: 'XF-1', section: 'craft' },
+      { code: 'XF-10' },
+    ],
+    ['a model paint before an art paint', 'black', { brand: RARE_BRAND }, { section: 'art' }],
+    ['a popular brand before a rare one', 'black', {}, { brand: RARE_BRAND }],
+    [
+      'a current paint before a discontinued one',
+      'black',
+      { brand: RARE_BRAND },
+      { isDiscontinued: true },
+    ],
+    ['a whole name before a longer name', 'black', { name: 'Black' }, { name: 'Black green' }],
+    ['a whole word before a prefix', 'tan', { name: 'Deck tan' }, { name: 'Tank grey' }],
+  ])('puts %s', (_, query, firstFields, secondFields) => {
+    const paints = [
+      buildPaint({ id: 'second', ...secondFields }),
+      buildPaint({ id: 'first', ...firstFields }),
+    ];
+
+    expect(search(paints, query).ids).toEqual(['first', 'second']);
+  });
+
+  it('returns at most maxResultCount paints', () => {
+    const paints = ['a', 'b', 'c'].map(id => buildPaint({ id }));
+
+    expect(search(paints, 'black', { maxResultCount: 2 }).ids).toEqual(['a', 'b']);
+  });
+});
+
+describe('with an inventory', () => {
+  const smallPot = buildPaint({ id: 'small', codeAliases: ['81701'] });
+  const largePot = buildPaint({ id: 'large', variantGroupId: 'small' });
+  const brown = buildPaint({ id: 'brown', code: 'XF-10', name: 'Flat brown' });
+  const paints = [smallPot, largePot, brown];
+
+  it('shows one row for a variant group', () => {
+    expect(search(paints, 'black').ids).toEqual(['small']);
+  });
+
+  it('shows the owned variant even when the query names another one', () => {
+    expect(search(paints, '81701', { owned: [largePot] }).ids).toEqual(['large']);
+  });
+
+  it('puts the stash first when isStashFirst is set', () => {
+    expect(search(paints, 'flat', { owned: [brown], isStashFirst: true }).ids).toEqual([
+      'brown',
+      'small',
+    ]);
+  });
+
+  it('keeps an exact code before an owned paint with a longer code', () => {
+    expect(search(paints, 'xf-1', { owned: [brown], isStashFirst: true })).toMatchObject({
+      ids: ['small', 'brown'],
+      exactCodeCount: 1,
+    });
+  });
+
+  it('prefers a custom paint to the correction of a typing error', () => {
+    const custom = [
+      convertCustomPaint({ id: 'custom', brandName: 'Crown', code: null, name: 'Gold', hex: null }),
+    ];
+
+    expect(search(paints, 'crown', { custom }).ids).toEqual(['custom']);
+  });
+});
+
+describe('with a filter', () => {
+  const ownedEnamel = buildPaint({ id: 'ownedEnamel', binder: 'enamel' });
+  const oldGloss = buildPaint({
+    id: 'oldGloss',
+    attributeKeys: ['finish.gloss'],
+    isDiscontinued: true,
+  });
+
+  it.each<[Partial<SearchFilter>, string]>([
+    [{ ownership: 'owned' }, 'ownedEnamel'],
+    [{ ownership: 'notOwned' }, 'oldGloss'],
+    [{ binders: ['enamel', 'oil'] }, 'ownedEnamel'],
+    [{ finishKeys: ['finish.gloss'] }, 'oldGloss'],
+    [{ isDiscontinuedHidden: true }, 'ownedEnamel'],
+  ])('applies %j', (filter, expectedId) => {
+    expect(search([ownedEnamel, oldGloss], 'black', { owned: [ownedEnamel], filter }).ids).toEqual([
+      expectedId,
+    ]);
+  });
+});
