@@ -1,0 +1,167 @@
+import type { InventoryEdit } from '@tinlet/mobile/src/domain/inventory/applyEdit';
+import type { NewModel } from '@tinlet/mobile/src/domain/inventory/modelEdits';
+import {
+  createComponent,
+  type PaintRequirement,
+  type RequirementComponent,
+} from '@tinlet/mobile/src/domain/inventory/paintRequirement';
+
+const SPITFIRE_ID = 'demo-spitfire';
+
+function getTamiyaId(code: string): string {
+  return `tamiya-acrylics-mini-${code.startsWith('xf') ? 'flat' : 'gloss'}/${code}`;
+}
+
+function createRequirement(
+  usage: string,
+  ...components: Partial<RequirementComponent>[]
+): PaintRequirement {
+  return { id: usage, usage, components: components.map(createComponent) };
+}
+
+function createTamiyaRequirements(usageByCode: Record<string, string>): PaintRequirement[] {
+  return Object.entries(usageByCode).map(([code, usage]) =>
+    createRequirement(usage, { paintIds: [getTamiyaId(code)] }),
+  );
+}
+
+const MODELS: NewModel[] = [
+  {
+    id: SPITFIRE_ID,
+    name: 'Spitfire Mk.Vb',
+    maker: 'Tamiya',
+    kitNumber: '61033',
+    scaleDenominator: 48,
+    status: 'building',
+    shop: {
+      id: 'sprue-sparrow-hobbies',
+      name: 'Sprue & Sparrow Hobbies',
+      country: 'US',
+      address: '14 Imaginary Avenue, Portland, OR 97205',
+      websites: ['https://sprue-sparrow-hobbies.example'],
+      phone: '+1 503 555 0114',
+      hasWebshop: false,
+      lat: 45.5202,
+      lon: -122.6742,
+    },
+    purchaseDate: '2026-09-12',
+    price: 27.5,
+    currency: 'USD',
+    notes: 'Day fighter scheme, spring 1942. Etched seat belts; drill out the exhaust stacks.',
+    requirements: [
+      ...createTamiyaRequirements({
+        'xf-81': 'Upper camouflage',
+        'xf-82': 'Upper base coat',
+        'xf-83': 'Underside',
+        'xf-21': 'Spinner and band',
+      }),
+      createRequirement('Wheel wells', {
+        paintIds: [getTamiyaId('xf-76')],
+        substitutePaintId: getTamiyaId('xf-14'),
+      }),
+      ...createTamiyaRequirements({
+        'xf-71': 'Cockpit',
+        'xf-3': 'Leading edges',
+        'xf-85': 'Tires',
+      }),
+    ],
+  },
+  {
+    id: 'demo-panther',
+    name: 'Panther Ausf. D',
+    maker: 'Meng',
+    scaleDenominator: 35,
+    requirements: createTamiyaRequirements({
+      'xf-60': 'Base coat',
+      'xf-61': 'Green bands',
+      'xf-64': 'Brown bands',
+      'xf-63': 'Tools',
+      'xf-10': 'Tracks',
+    }),
+  },
+  {
+    id: 'demo-yamato',
+    name: 'Yamato',
+    maker: 'Tamiya',
+    scaleDenominator: 350,
+    requirements: createTamiyaRequirements({
+      'xf-77': 'Superstructure',
+      'xf-9': 'Lower hull',
+      'xf-78': 'Deck',
+      'xf-79': 'Linoleum',
+      'x-12': 'Propellers',
+      'xf-1': 'Funnel cap',
+    }),
+  },
+  {
+    id: 'demo-bf109',
+    name: 'Bf 109 E-4',
+    maker: 'Eduard',
+    scaleDenominator: 48,
+    requirements: [
+      createRequirement('Cockpit', { standard: 'RLM 02' }),
+      createRequirement(
+        'Underside',
+        { paintIds: [getTamiyaId('xf-23')], parts: 3 },
+        { paintIds: [getTamiyaId('xf-2')] },
+      ),
+      createRequirement('Cowling', {
+        paintIds: ['mr-hobby-mr-color/c4', 'mr-hobby-aqueous-hobby-color/h4'],
+      }),
+      createRequirement('Upper camouflage', { standard: 'RLM 71' }),
+    ],
+  },
+  {
+    id: 'demo-lotus',
+    name: 'Lotus Super 7 Series II',
+    maker: 'Tamiya',
+    scaleDenominator: 24,
+    status: 'finished',
+    purchaseSource: 'Birthday present',
+    requirements: createTamiyaRequirements({
+      'x-5': 'Body',
+      'x-8': 'Nose',
+      'x-11': 'Side panels',
+      'x-7': 'Seats',
+    }),
+  },
+  {
+    id: 'demo-phantom',
+    name: 'F-4J Phantom II',
+    maker: 'Hasegawa',
+    scaleDenominator: 72,
+    status: 'disposed',
+  },
+];
+
+const DIARY_TEXT_BY_DATE = {
+  '2026-10-04': 'Washed the sprues and dry-fitted the wings. Hardly any gap.',
+  '2026-10-18': 'Cockpit painted and given a dark wash. The etched belts took the whole evening.',
+  '2026-11-02': 'Closed the fuselage and primed it. One seam behind the canopy needs another pass.',
+};
+const TODO_TEXTS = ['Fill the wing roots', 'Mask the canopy', 'Pre-shade the panel lines'];
+
+export const MODEL_EDITS: InventoryEdit[] = [
+  { type: 'createModels', models: MODELS },
+  ...Object.entries(DIARY_TEXT_BY_DATE).map(([date, text]): InventoryEdit => ({
+    type: 'saveDiaryEntry',
+    entry: { id: `demo-entry-${date}`, modelId: SPITFIRE_ID, date, text },
+    previousText: '',
+  })),
+  ...TODO_TEXTS.map((text, index): InventoryEdit => ({
+    type: 'addTodoItem',
+    item: { id: `demo-todo-${index}`, modelId: SPITFIRE_ID, text },
+  })),
+  { type: 'updateTodoItem', itemId: 'demo-todo-0', changes: { isDone: true } },
+  {
+    type: 'saveSearch',
+    search: {
+      id: 'demo-search',
+      name: 'Unbuilt in 1/48',
+      query: '1/48',
+      statuses: ['planned', 'building'],
+      shopId: null,
+      isReadyOnly: false,
+    },
+  },
+];

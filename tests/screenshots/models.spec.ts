@@ -1,0 +1,111 @@
+import { expect, test } from '../support/fixtures';
+
+const KIT_INSTRUCTIONS = [
+  'XF-71 Cockpit green\tcockpit walls',
+  'A: H12 / C33 flat black - propeller',
+  'XF-2 50% + XF-80 50% underside',
+  'RLM 02 wheel wells',
+  'X-31 exhausts',
+  'Vallejo Dark Blue Grey - seat',
+].join('\n');
+
+test('model list', async ({ app, page }) => {
+  await app.launchSignedIn('demo');
+  await app.getTab('Models').click();
+  await expect(app.getText('Yamato')).toBeVisible();
+  await app.saveScreenshots('models/list');
+
+  await app.getButton('Filter and sort').click();
+  await app.saveScreenshots('models/filter');
+  await app.getButton('Done').click();
+
+  await app.getButton('Saved searches').click();
+  await app.saveScreenshots('models/saved-searches');
+  await app.getButton('Edit Unbuilt in 1/48').click();
+  await app.saveScreenshots('models/saved-search-editor');
+  await app.getButton('Save').click();
+
+  await app.getField('Name, status or shop').fill('phantom');
+  await app.saveScreenshots('models/no-match');
+  await app.getButton('Clear search and filters').click();
+
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await app.saveScreenshots('models/wide');
+});
+
+test('model screen', async ({ app, page }) => {
+  await app.launchSignedIn('demo', { regionCode: 'DE' });
+  await app.getTab('Models').click();
+  await app.getButton(/Spitfire Mk.Vb.*missing/).click();
+  await app.saveScreenshots('model/paints');
+
+  await app.getButton(/^XF-81/).click();
+  await app.saveScreenshots('model/substitutes');
+  await app.getButton('Close').click();
+
+  await app.getButton('Paste paint list').scrollIntoViewIfNeeded();
+  await app.saveScreenshots('model/tools');
+  await app.getButton('Paste paint list').click();
+  await app.saveScreenshots('model/instructions');
+  await app.getField('Paint list').fill(KIT_INSTRUCTIONS);
+  await app.getButton('Check my stash').click();
+  await app.saveScreenshots('model/instructions-question');
+  await page.getByRole('radio', { name: /70.904/ }).click();
+  await app.saveScreenshots('model/instructions-review');
+  await app.getButton(/^Add \d+ paints to the model/).click();
+
+  await app.getTab('Diary').click();
+  await app.getButton(/Edit entry of Oct 4/).scrollIntoViewIfNeeded();
+  await app.saveScreenshots('model/diary');
+  await app.getButton(/Edit entry of Oct 4/).click();
+  await app.saveScreenshots('model/diary-editor');
+  await app.getButton('Close').click();
+
+  await app.getTab('Details').click();
+  await app.getButton('Open in maps').scrollIntoViewIfNeeded();
+  await app.saveScreenshots('model/details');
+  await app.getButton('Delete model').click();
+  await app.saveScreenshots('model/delete');
+  await app.getButton('Cancel').click();
+  await app.getButton('Edit notes').click();
+  await app.saveScreenshots('model/notes');
+  await app.getButton('Close').click();
+
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.getTab('Paints').click();
+  await app.saveScreenshots('model/narrow');
+});
+
+test('model editor', async ({ app }) => {
+  await app.launchSignedIn('fresh', { regionCode: 'DE' });
+  await app.getTab('Models').click();
+  await app.saveScreenshots('models/empty');
+
+  await app.getButton('Add a model').click();
+  await app.getField('Scale').fill('0');
+  await app.getButton('Save').click();
+  await app.saveScreenshots('model-editor/errors');
+
+  await app.getField('Name').fill('Pz.Kpfw. VI Ausf. B Königstiger, Henschel turret with Zimmerit');
+  await app.getField('Kit number').fill('35164');
+  await app.getField('Scale').fill('35');
+  await app.getButton('Shop').click();
+  await app.saveScreenshots('model-editor/shop-picker');
+  await app.getField('Name or country').fill('usa');
+  await app.getButton(/^Sprue & Sparrow/).click();
+  await app.saveScreenshots('model-editor/shop');
+  await app.getField('Notes').scrollIntoViewIfNeeded();
+  await app.saveScreenshots('model-editor/files-and-notes');
+
+  await app.getButton('Close').click();
+  await app.saveScreenshots('model-editor/discard');
+  await app.getButton('Keep editing').click();
+  await app.getButton('Save').click();
+  await expect(app.getText('No paints yet')).toBeVisible();
+  await app.saveScreenshots('model/empty');
+
+  await app.getButton('Back').click();
+  await app.getButton('New model').click();
+  await app.getField('Kit number').fill('35164');
+  await app.saveScreenshots('model-editor/duplicate');
+});
