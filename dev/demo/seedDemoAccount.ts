@@ -3,10 +3,11 @@ import { EMPTY_SNAPSHOT } from '@tinlet/mobile/src/domain/inventory/snapshot';
 import type { ApiClient } from '@tinlet/mobile/src/services/api/apiClient';
 import { HttpStatusCode } from 'axios';
 
+import { MODEL_EDITS } from './modelEdits';
 import { PAINT_EDITS } from './paintEdits';
 
 // The edits name sample paints. The real catalog serves those ids as renames, which the app follows.
-const DEMO_EDITS = [...PAINT_EDITS];
+const DEMO_EDITS = [...PAINT_EDITS, ...MODEL_EDITS];
 
 /** Stores the demo collection on the server, unless the account already has a snapshot. */
 export async function seedDemoAccount(apiClient: ApiClient): Promise<void> {
