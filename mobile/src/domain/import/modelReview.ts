@@ -12,7 +12,7 @@ export interface ModelAnswers {
   defaultStatus: ModelStatus;
   /** null until the file or the user has settled it. */
   dateOrder: DateOrder | null;
-  excludedIndexes: ReadonlySet<number>;
+  excludedIndexes: readonly number[];
 }
 
 export type ModelOutcome = 'new' | 'existing' | 'excluded' | 'noName';
@@ -44,7 +44,7 @@ export function getInitialModelAnswers(
   return {
     defaultStatus: parseModelStatus(fileName) ?? 'planned',
     dateOrder: detectDateOrder(entries),
-    excludedIndexes: new Set(),
+    excludedIndexes: [],
   };
 }
 
@@ -66,7 +66,7 @@ export function getModelOutcomes(
     const remainingCount = remainingCountByKey[key] ?? 0;
     remainingCountByKey[key] = remainingCount - 1;
     if (remainingCount > 0) return 'existing';
-    return answers.excludedIndexes.has(entry.index) ? 'excluded' : 'new';
+    return answers.excludedIndexes.includes(entry.index) ? 'excluded' : 'new';
   });
 }
 

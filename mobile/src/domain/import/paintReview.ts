@@ -16,6 +16,11 @@ export type RowAnswer =
 
 export type RowOutcome = RowAnswer | { status: 'ambiguous' } | { status: 'needsBinder' };
 
+export interface ReviewRow {
+  row: PaintImportRow;
+  outcome: RowOutcome;
+}
+
 export interface PaintAnswers {
   answerByRowIndex: Readonly<Record<number, RowAnswer>>;
   binderByBrandId: Readonly<Record<string, Binder>>;
@@ -74,4 +79,28 @@ export function getBinderQuestions(
     const binders = uniq(candidates.flatMap(paint => paint.binder ?? []));
     return { brand: candidates[0]!.brand, binders, rows: brandRows };
   });
+}
+
+/** A row that raised a question stays under `ambiguous` after it is answered. */
+export function groupReviewRows(
+  rows: readonly PaintImportRow[],
+  destination: ImportDestination,
+  answers: PaintAnswers,
+): Record<RowOutcome['status'], ReviewRow[]> {
+  const brandAnswers = { ...answers, answerByRowIndex: {} };
+  const groups: Record<RowOutcome['status'], ReviewRow[]> = {
+    needsBinder: [],
+    ambiguous: [],
+    custom: [],
+    skipped: [],
+    matched: [],
+  };
+  for (const row of rows) {
+    const outcome = getRowOutcome(row, destination, answers);
+    const isAnsweredQuestion =
+      row.index in answers.answerByRowIndex &&
+      getRowOutcome(row, destination, brandAnswers).status === 'ambiguous';
+    groups[isAnsweredQuestion ? 'ambiguous' : outcome.status].push({ row, outcome });
+  }
+  return groups;
 }

@@ -34,6 +34,14 @@ describe('a table', () => {
     expect(getCandidateIds('Brand,Name\nHumbrol,Unknown\n,Black')).toEqual(['', 'hu33']);
   });
 
+  it('has the zeros restored that a spreadsheet cut from a code', () => {
+    expect(getCandidateIds('Brand,Code\nVallejo,70.95')).toEqual(['v950']);
+  });
+
+  it.each(['Total,,2', '---,---', '```'])('omits the row %s', row => {
+    expect(getCandidateIds(`Brand,Code,Count\nHumbrol,33,2\n${row}`)).toEqual(['hu33']);
+  });
+
   it('omits a repeated header', () => {
     expect(getCandidateIds('Brand,Code\nHumbrol,33\nBrand,Code\nGunze,H12')).toEqual([
       'hu33',
@@ -68,6 +76,8 @@ describe('a loose list', () => {
     ['numbered lines', '1. 70.950\n2) H12', ['v950', 'h12']],
     ['a brand label', 'Vallejo: 950, 951', ['v950', 'v951']],
     ['a brand before the first item', 'Vallejo 950, 951', ['v950', 'v951']],
+    ['codes separated by spaces', 'Gunze H11 H12', ['h11', 'h12']],
+    ['a title word inside a row', 'Zero Paints Rosso Corsa', ['']],
     ['a range as heading', 'Vallejo Model Air\nWhite', ['v001']],
     ['several names a line', 'Citadel\nAbaddon Black, Mephiston Red', ['abaddon', 'mephiston']],
     [

@@ -1,7 +1,7 @@
 import type { PaintMatcher } from './matching/createPaintMatcher';
 import { matchPaintEntries } from './matchPaintEntries';
 import type { PaintImportRow } from './matchPaintEntries';
-import type { TableLayout } from './parsing/columns';
+import { hasRequiredColumns, type TableLayout } from './parsing/columns';
 import { assertByteCount, ImportError } from './parsing/ImportError';
 import { parseLooseList } from './parsing/parseLooseList';
 import { parseTable } from './parsing/parseTable';
@@ -21,7 +21,7 @@ export type ImportContent =
   /** table is null for a loose list. */
   | { kind: 'paints'; rows: PaintImportRow[]; table: ImportTable | null }
   | { kind: 'models'; entries: ModelEntry[]; table: ImportTable }
-  /** No header was found, so table.layout is a suggestion that the user has to confirm. */
+  /** No usable header was found, so table.layout is a suggestion that the user has to confirm. */
   | { kind: 'unassignedTable'; table: ImportTable };
 
 const BACKUP_FILE_START = /^\s*\{\s*"formatVersion"/;
@@ -46,9 +46,9 @@ export function* readImport(rawText: string, matcher: PaintMatcher): SlicedTask<
     return { kind: 'paints', rows: yield* matchPaintEntries(entries, matcher), table: null };
   }
   const { rows, layout } = table;
-  if (layout) return yield* readTable({ rows, layout }, matcher);
+  if (layout && hasRequiredColumns(layout)) return yield* readTable({ rows, layout }, matcher);
   return {
     kind: 'unassignedTable',
-    table: { rows, layout: suggestLayout(rows, matcher.brands.isBrand) },
+    table: { rows, layout: layout ?? suggestLayout(rows, matcher.brands.isBrand) },
   };
 }

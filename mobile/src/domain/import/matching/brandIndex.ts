@@ -14,6 +14,9 @@ export interface BrandIndex {
   /** By each word of the name, and by the name without spaces. */
   byName: PaintsByKey;
   codeFormats: Set<string>;
+  /** The words of each type's name. */
+  wordsOfTypes: string[][];
+  /** The union of wordsOfTypes. */
   typeWords: Set<string>;
 }
 
@@ -31,7 +34,7 @@ function indexPaint(index: BrandIndex, paint: PaintKeys): void {
   }
   paint.aliasKeys.forEach(key => addPaint(index.byCode, key, paint));
   paint.nameWords.forEach(word => addPaint(index.byName, word, paint));
-  if (paint.nameWords.length > 1) addPaint(index.byName, paint.nameWords.join(''), paint);
+  if (paint.nameWords.length > 1) addPaint(index.byName, paint.nameKey, paint);
 }
 
 export function* buildBrandIndex(catalog: Catalog, brandId: string): SlicedTask<BrandIndex> {
@@ -39,10 +42,12 @@ export function* buildBrandIndex(catalog: Catalog, brandId: string): SlicedTask<
     byCode: new Map(),
     byName: new Map(),
     codeFormats: new Set(),
+    wordsOfTypes: [],
     typeWords: new Set(),
   };
   for (const type of catalog.getTypesOfBrand(brandId)) {
     const typeWords = splitMatchWords(type.name);
+    index.wordsOfTypes.push(typeWords);
     typeWords.forEach(word => index.typeWords.add(word));
     const { start, end } = catalog.getIndexRangeOfType(type.id);
     for (let paintIndex = start; paintIndex < end; paintIndex++) {

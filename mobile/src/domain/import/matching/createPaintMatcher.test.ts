@@ -78,6 +78,7 @@ describe('a question', () => {
       { brand: 'Citadel', name: 'Abaddon Black', typeText: 'Air' },
       ['abaddon'],
     ],
+    ['a name in another word order', { brand: 'Citadel', name: 'Red Mephiston' }, ['mephiston']],
     ['a part of a name', { brand: 'Citadel', name: 'Abaddon' }, ['abaddon']],
     ['a misspelled name', { brand: 'Citadel', name: 'Abadon Black' }, ['abaddon']],
     ['a number that two ranges use', { name: 'Gunze 12' }, ['h12', 'c12']],

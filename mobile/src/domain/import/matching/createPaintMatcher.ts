@@ -21,7 +21,8 @@ export interface PaintMatcher {
 }
 
 const BARCODE = /^(\d{8}|\d{12,13})$/;
-const MAX_SUGGESTION_COUNT = 3;
+const STANDARD = /^(RLM|RAL|FS|BS|ANA) ?\d/i;
+const MAX_SUGGESTION_COUNT = 4;
 
 export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher {
   const { catalog } = indexedCatalog;
@@ -42,7 +43,7 @@ export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher
   }
 
   /** The search forgives typing errors, so its results are suggestions only. */
-  function suggestCorrections(text: string): MatchResult {
+  function suggestPaints(text: string): MatchResult {
     const { paints } = searchPaints(indexedCatalog, text, { maxResultCount: MAX_SUGGESTION_COUNT });
     return { ...NO_MATCH, candidates: paints };
   }
@@ -51,17 +52,21 @@ export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher
     const brand = brands.resolve(brandText);
     if (!brand) return NO_MATCH;
     const match = yield* matchInScope(query, brand);
-    return match === NO_MATCH && !query.code
-      ? suggestCorrections(`${brandText} ${query.name}`)
-      : match;
+    return match === NO_MATCH && !query.code ? suggestPaints(`${brandText} ${query.name}`) : match;
+  }
+
+  function* matchWithoutBrand(query: PaintQuery): SlicedTask<MatchResult> {
+    // Many brands sell a paint for one standard.
+    if (!query.code && STANDARD.test(query.name)) return suggestPaints(query.name);
+    const match = yield* matchInScope(query, null);
+    if (query.code || match.evidence > EVIDENCE.weak) return match;
+    const suggestion = suggestPaints(query.name);
+    return suggestion.candidates.length > 0 ? suggestion : match;
   }
 
   /** A heading may not apply to the row, but then only a code overrules it. */
   function* matchBelowHeading(query: PaintQuery): SlicedTask<MatchResult> {
-    if (!brands.resolve(query.heading)) {
-      const match = yield* matchInScope(query, null);
-      return match === NO_MATCH && !query.code ? suggestCorrections(query.name) : match;
-    }
+    if (!brands.resolve(query.heading)) return yield* matchWithoutBrand(query);
     const headingMatch = yield* matchInBrand(query, query.heading);
     if (headingMatch.isCertain || !/\d/.test(query.code || query.name)) return headingMatch;
     const match = yield* matchInScope(query, null);

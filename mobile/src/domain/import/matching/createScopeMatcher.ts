@@ -65,6 +65,8 @@ export function createScopeMatcher(indexedCatalog: IndexedCatalog): ScopeMatcher
 
     let bestMatch = NO_MATCH;
     for (const split of splits) {
+      // The number in a known name, such as "Blue 3", is not a code.
+      if (bestMatch.evidence === EVIDENCE.name && !/^\S*\d/.test(query.name)) break;
       const keys = getQueryKeys(split, typeWords, query.volumeMl);
       const candidates = brand
         ? indexes.flatMap(index => findCandidates(index, keys))

@@ -1,8 +1,8 @@
-import { intersection, uniq, uniqBy } from 'es-toolkit';
+import { maxBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { BrandIndex } from './brandIndex';
 import { EVIDENCE, getEvidence } from './evidence';
-import { getColorKey, narrowCandidates } from './narrowCandidates';
+import { countSharedTypeWords, getColorKey, narrowCandidates } from './narrowCandidates';
 import { getCodeFormat } from './paintKeys';
 import type { PaintKeys, QueryKeys } from './paintKeys';
 import type { Paint } from '../../catalog/paint';
@@ -16,6 +16,11 @@ export interface MatchResult {
   evidence: number;
 }
 
+interface Candidate {
+  paint: PaintKeys;
+  evidence: number;
+}
+
 export const NO_MATCH: MatchResult = { candidates: [], isCertain: false, evidence: EVIDENCE.none };
 
 const MAX_CANDIDATE_COUNT = 6;
@@ -26,15 +31,39 @@ function isOneColor(candidates: PaintKeys[]): boolean {
   return uniqBy(candidates, getColorKey).length === 1 && binders.length === candidates.length;
 }
 
-/** Whether the query names another code or type of the brand than those of `paint`. */
-function contradictsName(query: QueryKeys, paint: PaintKeys, index: BrandIndex): boolean {
-  // A code in a format that the brand does not use is a shop's SKU or a former one.
-  const hasOtherCode =
-    query.code !== null && paint.code !== null && index.codeFormats.has(getCodeFormat(query.code));
-  const hasOtherType =
-    query.typeWords.some(word => index.typeWords.has(word)) &&
-    intersection(query.typeWords, paint.typeWords.concat(paint.nameWords)).length === 0;
-  return hasOtherCode || hasOtherType;
+/** A code in a format that the brand does not use is a shop's SKU, a former SKU or a short form. */
+function namesOtherCode(
+  query: QueryKeys,
+  { paint, evidence }: Candidate,
+  index: BrandIndex,
+): boolean {
+  const format = query.code && getCodeFormat(query.code);
+  if (!format || !index.codeFormats.has(format)) return false;
+  // A prefix denotes another range (S165), whereas a suffix is often omitted (WP3001P).
+  return (
+    evidence === EVIDENCE.name || !(paint.code && getCodeFormat(paint.code).startsWith(format))
+  );
+}
+
+function namesOtherType(query: QueryKeys, paint: PaintKeys, index: BrandIndex): boolean {
+  const sharedWordCount = countSharedTypeWords(query, paint.typeWords.concat(paint.nameWords));
+  return (
+    sharedWordCount < query.typeWords.length &&
+    index.wordsOfTypes.some(words => countSharedTypeWords(query, words) > sharedWordCount)
+  );
+}
+
+/** Whether a part of the query fits `other` better than the candidate with the most evidence. */
+function isConflicting(query: QueryKeys, best: Candidate, other: Candidate): boolean {
+  if (best.evidence === EVIDENCE.codeAndName || other.evidence <= EVIDENCE.weak) return false;
+  const typeDifference =
+    countSharedTypeWords(query, other.paint.typeWords) -
+    countSharedTypeWords(query, best.paint.typeWords);
+  if (best.evidence === EVIDENCE.code)
+    return other.evidence >= EVIDENCE.name && typeDifference >= 0;
+  const hasCloserCode =
+    best.evidence === EVIDENCE.name && other.evidence === EVIDENCE.similarCodeAndPartialName;
+  return hasCloserCode || typeDifference > 0;
 }
 
 /** `indexes` are those of the query's brand, and empty when it names none. */
@@ -43,26 +72,26 @@ export function decideMatch(
   paints: PaintKeys[],
   indexes: BrandIndex[],
 ): MatchResult {
-  const evidences = paints.map(paint => getEvidence(query, paint));
-  const evidence = Math.max(EVIDENCE.none, ...evidences);
+  const ranked = paints.map(paint => ({ paint, evidence: getEvidence(query, paint) }));
+  const evidence = maxBy(ranked, candidate => candidate.evidence)?.evidence ?? EVIDENCE.none;
   if (evidence === EVIDENCE.none) return NO_MATCH;
 
-  const selectCandidates = (level: number): PaintKeys[] =>
+  const selectPaints = (isSelected: (candidate: Candidate) => boolean): PaintKeys[] =>
     narrowCandidates(
-      paints.filter((_, index) => evidences[index] === level),
+      ranked.filter(isSelected).map(({ paint }) => paint),
       query,
     );
-  const best = selectCandidates(evidence);
-  // The code and the name indicate different paints, so one of them is a typing error.
-  const conflicting = evidence === EVIDENCE.code ? selectCandidates(EVIDENCE.name) : [];
-  if (evidence === EVIDENCE.code)
-    conflicting.push(...selectCandidates(EVIDENCE.similarCodeAndName));
-  if (evidence === EVIDENCE.name) {
-    conflicting.push(...selectCandidates(EVIDENCE.similarCodeAndPartialName));
-  }
+  const best = selectPaints(candidate => candidate.evidence === evidence);
+  const first = { paint: best[0]!, evidence };
+  const conflicting = selectPaints(
+    other => other.evidence < evidence && isConflicting(query, first, other),
+  );
+  // Without the exact code, the row may well name a paint that the catalog lacks.
   const isContradicted =
-    evidence === EVIDENCE.name &&
-    best.some(paint => indexes.some(index => contradictsName(query, paint, index)));
+    evidence < EVIDENCE.code &&
+    indexes.some(
+      index => namesOtherCode(query, first, index) || namesOtherType(query, first.paint, index),
+    );
 
   const candidates = uniqBy(best.concat(conflicting), ({ paint }) => paint.variantGroupId);
   return {

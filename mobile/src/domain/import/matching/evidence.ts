@@ -1,4 +1,4 @@
-import { isSubset } from 'es-toolkit';
+import { isSubset, uniq } from 'es-toolkit';
 
 import type { CodeKeys, PaintKeys, QueryKeys } from './paintKeys';
 
@@ -20,19 +20,27 @@ export const EVIDENCE = {
 export const NAME_AGREEMENT = { none: 0, partial: 1, exceptTypeWords: 2, identical: 3 } as const;
 
 const MIN_SHORT_CODE_DIGIT_COUNT = 3;
+const FINISH_WORDS = ['matte', 'satin', 'gloss', 'metallic', 'clear', 'primer'];
+
+/** Blue Grey and Grey Blue are different colors, but a finish can stand on either side. */
+function haveSameOrder(first: string[], second: string[]): boolean {
+  const joinSharedWords = (words: string[], otherWords: string[]): string =>
+    uniq(words.filter(word => otherWords.includes(word) && !FINISH_WORDS.includes(word))).join();
+  return joinSharedWords(first, second) === joinSharedWords(second, first);
+}
 
 function compareWords(words: string[], queryTypeWords: string[], paint: PaintKeys): number {
+  if (words.join('') === paint.nameKey) return NAME_AGREEMENT.identical;
   const extraWords = words.filter(word => !paint.nameWords.includes(word));
-  if (extraWords.length > 0 && words.join('') === paint.nameWords.join('')) {
-    return NAME_AGREEMENT.identical;
-  }
   if (extraWords.length === words.length) return NAME_AGREEMENT.none;
-  const missingWords = paint.nameWords.filter(word => !words.includes(word));
-  if (extraWords.length + missingWords.length === 0) return NAME_AGREEMENT.identical;
 
   const isQueryCovered = extraWords.every(word => paint.typeWords.includes(word));
-  const isPaintCovered = missingWords.every(word => queryTypeWords.includes(word));
-  if (isQueryCovered && isPaintCovered) return NAME_AGREEMENT.exceptTypeWords;
+  const isPaintCovered = paint.nameWords.every(
+    word => words.includes(word) || queryTypeWords.includes(word),
+  );
+  if (isQueryCovered && isPaintCovered && haveSameOrder(words, paint.nameWords)) {
+    return NAME_AGREEMENT.exceptTypeWords;
+  }
   return isQueryCovered || isPaintCovered ? NAME_AGREEMENT.partial : NAME_AGREEMENT.none;
 }
 

@@ -18,8 +18,8 @@ function keepPreferred(candidates: PaintKeys[], preferences: Preference[]): Pain
 }
 
 /** Equal for all binders, applicators and sizes of what a brand sells under one code or name. */
-export function getColorKey({ paint, code, nameWords }: PaintKeys): string {
-  return `${paint.brand.id}/${code?.key ?? nameWords.join('')}`;
+export function getColorKey({ paint, code, nameKey }: PaintKeys): string {
+  return `${paint.brand.id}/${code?.key ?? nameKey}`;
 }
 
 /** Returns one paint for each binder of a code, or for each type of a paint without a code. */
@@ -44,15 +44,20 @@ function selectProducts(sameColor: PaintKeys[], query: QueryKeys): PaintKeys[] {
   );
 }
 
+export function countSharedTypeWords(query: QueryKeys, words: string[]): number {
+  return query.typeWords.filter(word => words.includes(word)).length;
+}
+
 /** Reduces candidates of equal evidence to those that the query cannot tell apart. */
 export function narrowCandidates(candidates: PaintKeys[], query: QueryKeys): PaintKeys[] {
   if (candidates.length < 2) return candidates;
   const preferred = keepPreferred(candidates, [
-    ({ typeWords }) => intersection(query.typeWords, typeWords).length,
+    ({ typeWords }) => countSharedTypeWords(query, typeWords),
     // "Game Color" names that type rather than "Game Color Wash".
     ({ paint, typeWords }) =>
       query.typeWords.length > 0 && isSubset(query.typeWords.concat(paint.binder ?? []), typeWords),
     ({ paint }) => paint.section === 'model',
+    ({ code }) => code !== null && code.key === query.code?.key,
   ]);
   const products = Object.values(groupBy(preferred, getColorKey)).flatMap(sameColor =>
     sortBy(selectProducts(sameColor, query), [({ paint }) => paint.binder]),

@@ -14,6 +14,8 @@ export interface PaintKeys {
   code: CodeKeys | null;
   aliasKeys: string[];
   nameWords: string[];
+  /** nameWords without spaces. */
+  nameKey: string;
   /** The words of the type's name, and the binder. */
   typeWords: string[];
 }
@@ -37,11 +39,13 @@ export function getPaintKeys(
   paint: Paint,
   typeNameWords: string[] = splitMatchWords(paint.type?.name ?? ''),
 ): PaintKeys {
+  const nameWords = splitMatchWords(paint.name);
   return {
     paint,
     code: getCodeKeys(paint.code),
     aliasKeys: paint.codeAliases.map(normalizeCode),
-    nameWords: splitMatchWords(paint.name),
+    nameWords,
+    nameKey: nameWords.join(''),
     typeWords: paint.binder ? typeNameWords.concat(paint.binder) : typeNameWords,
   };
 }

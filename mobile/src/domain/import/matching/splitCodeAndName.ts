@@ -24,9 +24,11 @@ export function splitCodeAndName(text: string): CodeAndName[] {
     leadingText: joinTokens(tokens.slice(0, start)),
   });
 
+  const startsWithCode = /^[a-z]\S*\d/i.test(text);
   const splits = tokens.flatMap((token, index) => {
     const previousToken = tokens[index - 1] ?? '';
     if (!/\d/.test(token) || STANDARD_PREFIX.test(previousToken)) return [];
+    if (startsWithCode && !/[a-z]/i.test(token)) return [];
     const mayHavePrefix = /^\d/.test(token) && CODE_PREFIX.test(previousToken);
     return (mayHavePrefix ? [index - 1, index] : [index]).map(start => splitAt(start, index + 1));
   });

@@ -1,7 +1,14 @@
 export const IMPORT_LIMITS = { maxMegabytes: 10, maxRowCount: 20_000 };
 
 export type ImportErrorReason =
-  'workbook' | 'notUtf8' | 'tooLarge' | 'tooManyRows' | 'empty' | 'unclosedQuote' | 'backupFile';
+  | 'unreadable'
+  | 'workbook'
+  | 'notUtf8'
+  | 'tooLarge'
+  | 'tooManyRows'
+  | 'empty'
+  | 'unclosedQuote'
+  | 'backupFile';
 
 /** Input that is rejected as a whole. `lineNumber` is 1-based and set for `unclosedQuote`. */
 export class ImportError extends Error {

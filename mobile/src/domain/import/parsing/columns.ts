@@ -13,6 +13,40 @@ export interface TableLayout {
   headerRowIndex: number;
 }
 
+/** The id columns occur only in our own export, so the user never assigns them. */
+export type AssignableField = Exclude<ColumnField, 'paintId' | 'shopId'>;
+
+export const ASSIGNABLE_FIELDS: Record<ImportKind, readonly AssignableField[]> = {
+  paints: [
+    'brand',
+    'code',
+    'name',
+    'range',
+    'type',
+    'size',
+    'quantity',
+    'storageLocation',
+    'barcode',
+    'hex',
+    'owned',
+    'toBuy',
+    'favorite',
+    'isLowStock',
+  ],
+  models: [
+    'name',
+    'brand',
+    'code',
+    'scale',
+    'status',
+    'price',
+    'currency',
+    'purchaseDate',
+    'purchaseSource',
+    'notes',
+  ],
+};
+
 /** Ignores a unit or remark in parentheses, as in `Size (ml)`. */
 function normalizeHeader(header: string): string {
   return normalizeCode(header.replace(/\(.*\)/, ''));

@@ -14,6 +14,7 @@ it.each([
   ['２', 2],
   ['3/4', 1],
   ['50%', 1],
+  ['#DIV/0!', 1],
 ])('parseQuantity("%s") is %d', (cell, expectedQuantity) => {
   expect(parseQuantity(cell)).toBe(expectedQuantity);
 });

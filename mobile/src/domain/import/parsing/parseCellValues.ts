@@ -18,6 +18,11 @@ export interface Price {
   currency: string | null;
 }
 
+/** False for text of only white space and ASCII punctuation, such as a rule or a code fence. */
+export function hasContent(text: string): boolean {
+  return /[^\s!-/:-@[-`{-~]/.test(text);
+}
+
 /** Accepts either decimal separator. A separator before exactly three digits groups thousands. */
 export function parseDecimal(cell: string): number | null {
   const match = GROUPED_NUMBER.exec(cell.normalize('NFKC').trim());
@@ -28,7 +33,7 @@ export function parseDecimal(cell: string): number | null {
 
 /** Reads `2`, `2x` and `2 pots`. A partly used pot (`0,5`, `1/2`, `50%`) counts as one. */
 export function parseQuantity(cell: string): number {
-  const numberText = /^\D*?(\d+(?:[.,]\d+)?)[^\d%]*$/.exec(cell.normalize('NFKC'))?.[1];
+  const numberText = /^[^\d#]*(\d+(?:[.,]\d+)?)[^\d%]*$/.exec(cell.normalize('NFKC'))?.[1];
   return numberText === undefined ? 1 : Math.ceil(Number(numberText.replace(',', '.')));
 }
 

@@ -18,6 +18,9 @@ const MONTH_PATTERNS = [
   /\bd[eéi][cz]/,
 ];
 
+/** A spreadsheet without a date format saves the number of days since this date. */
+const SERIAL_DATE_EPOCH = dayjs('1899-12-30');
+
 function formatIsoDate(year: number, month: number, day: number): string | null {
   // The POSIX rule for two-digit years: 69 to 99 are in the 20th century.
   const century = year < 69 ? 2000 : 1900;
@@ -29,6 +32,7 @@ function formatIsoDate(year: number, month: number, day: number): string | null 
 /** Returns YYYY-MM-DD, or null when `cell` is no calendar date. A trailing time is ignored. */
 export function parseDate(cell: string, order: DateOrder): string | null {
   const text = cell.normalize('NFKC').toLowerCase();
+  if (/^\d{5}$/.test(text)) return SERIAL_DATE_EPOCH.add(Number(text), 'day').format('YYYY-MM-DD');
   const [first, second, third] = (text.match(/\d+/g) ?? []).map(Number);
   if (first === undefined || second === undefined) return null;
   const isYearFirst = /^\d{4}/.test(text);

@@ -1,20 +1,23 @@
 import { assertRowCount } from './ImportError';
 import { EMPTY_PAINT_ENTRY } from './paintEntry';
 import type { PaintEntry } from './paintEntry';
-import { parseVolumeMl } from './parseCellValues';
+import { hasContent, parseVolumeMl } from './parseCellValues';
 import type { SlicedTask } from '../../scheduling/runInTimeSlices';
 import type { BrandResolver } from '../matching/createBrandResolver';
 
 const LIST_MARKER = /^(?:[-–—*•·・#>☐☑✓✔]+ ?|\[[ x]?\] ?|\d{1,3}[.)] )+/i;
 const TITLE_WORD =
-  /\b(paints|list|stash|inventory|collection|wishlist|buy|farben|\w*liste|bestand|peintures|pinturas|lista)\b|リスト|一覧/i;
+  'paints|list|stash|inventory|collection|wishlist|shopping|buy|farben|\\w*liste|bestand|' +
+  'peintures|pinturas|lista';
+const TITLE = new RegExp(`^(${TITLE_WORD})\\b|(\\b(${TITLE_WORD})|リスト|一覧):?$`, 'i');
+const YEAR_OR_DATE = /\S*\b20\d\d\b\S*/;
 // "x2" is a quantity, whereas "X2" and "X-2" are Tamiya codes.
 const QUANTITY = /^(\d{1,2}) ?[x×] (?!\d{1,2}\b(?!\.))| \(?(?:[x×] ?(\d)|(\d{1,2}) ?[x×])\)?$/;
 const VOLUME = /\(?\b\d+ ?ml\b\)?/i;
 const ITEM_SEPARATOR = /[;、]|,(?!\d{3}\b)/;
+const CODE_RUN = /^(\D+ )?([a-z]+-?\d+(?: [a-z]+-?\d+)+|[\d.]{2,6}(?: [\d.]{2,6})+)$/i;
 const SHARE_TEXT_LINE = /^(.+?) [–-] (?:([^–]*?\d[^–]*?) )?[–-] (.+)$/;
 const SHARE_TEXT_LINE_WITHOUT_CODE = /^(\D+?) – (.+)$/;
-const PUNCTUATION_ONLY = /^[ -/:-@[-`{-~]*$/;
 
 function cleanLine(line: string): string {
   const text = /[^ -~]/.test(line) ? line.normalize('NFKC') : line;
@@ -30,6 +33,18 @@ function splitItems(line: string): string[] {
   const codeCount = items.filter(item => /\d/.test(item)).length;
   const isEnumeration = codeCount === 0 || codeCount === items.length || codeCount > 2;
   return isEnumeration && !line.includes(' – ') ? items : [line];
+}
+
+/** Splits "Tamiya XF-1 XF-2", in which every word after the brand is a code. */
+function splitCodeRun(item: string): string[] {
+  const [, prefix = '', codes] = CODE_RUN.exec(item) ?? [];
+  const hasOtherNumber = /RLM|RAL|FS/i.test(item) || QUANTITY.test(item);
+  return codes && !hasOtherNumber ? codes.split(' ').map(code => prefix + code) : [item];
+}
+
+function isTitle(line: string): boolean {
+  const text = line.replace(YEAR_OR_DATE, '').trim();
+  return TITLE.test(text) && !/–|\d/.test(text);
 }
 
 function parseItem(item: string, heading: string, brands: BrandResolver): PaintEntry {
@@ -52,16 +67,16 @@ function parseItem(item: string, heading: string, brands: BrandResolver): PaintE
 
 /** Reads typed text: one or more paints a line, below optional headings that name a brand. */
 export function* parseLooseList(text: string, brands: BrandResolver): SlicedTask<PaintEntry[]> {
-  const lines = text.split('\n').filter(line => !PUNCTUATION_ONLY.test(line.trim()));
+  const lines = text.split('\n').filter(hasContent);
   assertRowCount(lines.length);
   const entries: PaintEntry[] = [];
   let heading = '';
 
   for (const rawLine of lines) {
     const line = cleanLine(rawLine);
-    const isTitle = TITLE_WORD.test(line) && !/–|\d/.test(line.replace(/\S*\b20\d\d\b\S*/, ''));
-    if (isTitle || line.endsWith(':') || brands.isBrand(line)) {
-      heading = isTitle && !brands.findInText(line) ? '' : line.replace(/ ?:$/, '');
+    const isBrandHeading = !line.includes(' – ') && brands.isBrand(line);
+    if (line.endsWith(':') || isBrandHeading || (entries.length === 0 && isTitle(line))) {
+      heading = isTitle(line) && !brands.findInText(line) ? '' : line.replace(/ ?:$/, '');
       continue;
     }
     const [, label = '', labelledText = ''] = /^([^:]+): ?(.+)$/.exec(line) ?? [];
@@ -70,7 +85,7 @@ export function* parseLooseList(text: string, brands: BrandResolver): SlicedTask
 
     // In "Tamiya XF-1, XF-2" the brand of one item applies to the following items.
     let itemHeading = heading;
-    const items = splitItems(hasBrandLabel ? labelledText : line);
+    const items = splitItems(hasBrandLabel ? labelledText : line).flatMap(splitCodeRun);
     for (const item of items) {
       entries.push(parseItem(item, itemHeading, brands));
       if (items.length > 1 && /\d/.test(item)) {

@@ -1,9 +1,10 @@
 import { countBy, maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
-import { countFields, detectKind, findColumns, hasRequiredColumns } from './columns';
+import { countFields, detectKind, findColumns } from './columns';
 import type { ColumnField, TableLayout } from './columns';
 import { assertRowCount, ImportError } from './ImportError';
+import { hasContent } from './parseCellValues';
 import type { SlicedTask } from '../../scheduling/runInTimeSlices';
 import { unescapeFormula } from '../formulaEscape';
 
@@ -21,6 +22,7 @@ const SAMPLE_LINE_COUNT = 30;
 const BATCH_ROW_COUNT = 500;
 // fastMode splits all remaining text into lines for each batch.
 const PARSER_OPTIONS = { newline: '\n', skipEmptyLines: 'greedy', fastMode: false } as const;
+const TOTAL_LABEL = /^(total|sum|summe|gesamt|合計):?$/i;
 const MIN_REGULAR_ROW_SHARE = 0.6;
 
 /** Parses in batches; Papa reports the offset at which each batch ended. */
@@ -54,7 +56,7 @@ function findLayout(rows: readonly Row[]): TableLayout | undefined {
       columns: findColumns(row),
       headerRowIndex,
     }))
-    .filter(layout => countFields(layout.columns) >= 2 && hasRequiredColumns(layout));
+    .filter(layout => countFields(layout.columns) >= 2);
   return maxBy(layouts, layout => countFields(layout.columns));
 }
 
@@ -84,11 +86,17 @@ export function* parseTable(text: string): SlicedTask<Table | null> {
   return { rows, layout: sample.layout ?? null };
 }
 
-/** Omits titles, the header and repetitions of the header. */
+function isTotalRow(row: Row): boolean {
+  const cells = row.filter(Boolean);
+  return TOTAL_LABEL.test(cells[0] ?? '') && cells.slice(1).every(cell => !/[a-z]/i.test(cell));
+}
+
+/** Omits titles, totals, the header and repetitions of the header. */
 export function getDataRows(rows: readonly Row[], { headerRowIndex }: TableLayout): Row[] {
   const headerRow = rows[headerRowIndex];
   const dataRows = rows
     .slice(headerRowIndex + 1)
+    .filter(row => row.some(hasContent) && !isTotalRow(row))
     .filter(row => !headerRow?.every((header, columnIndex) => header === row[columnIndex]));
   assertRowCount(dataRows.length);
   return dataRows;

@@ -5,17 +5,23 @@ import { getDataRows, readCell } from './parseTable';
 import type { Row } from './parseTable';
 import type { SlicedTask } from '../../scheduling/runInTimeSlices';
 
+/** A spreadsheet stores the code 70.950 as the number 70.95. */
+function restoreTrailingZeros(code: string): string {
+  return /^\d\d[.,]\d{1,2}$/.test(code) ? code.padEnd(6, '0') : code;
+}
+
 function readPaintEntry(row: Row, layout: TableLayout, heading: string): PaintEntry {
   const readText = (field: ColumnField): string => readCell(row, layout, field);
   const readValue = <Value>(field: ColumnField, parse: (cell: string) => Value): Value | null =>
     layout.columns[field] === undefined ? null : parse(readText(field));
   const brand = readText('brand');
-  const code = readText('code');
+  const paintId = readText('paintId');
+  const code = paintId ? readText('code') : restoreTrailingZeros(readText('code'));
   const name = readText('name');
 
   return {
     sourceText: (code || name ? [brand, code, name] : row).filter(Boolean).join(' '),
-    paintId: readText('paintId'),
+    paintId,
     barcode: readText('barcode'),
     brand,
     heading,
