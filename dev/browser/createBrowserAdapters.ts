@@ -4,6 +4,7 @@ import { noop } from 'es-toolkit';
 import { browserFileAdapters } from './files/browserFileAdapters';
 import { getDevControls } from '../controls/devControlsStore';
 import type { PlatformAdapters } from '../createDevServices';
+import { browserBarcodeScanner } from './barcodeScanner';
 import { browserDatePicker } from './datePicker';
 import { createBrowserDevice } from './device';
 import { browserFileStore } from './fileStore';
@@ -15,6 +16,7 @@ export function createBrowserAdapters(): PlatformAdapters {
   return {
     ...browserFileAdapters,
     datePicker: browserDatePicker,
+    barcodeScanner: browserBarcodeScanner,
     device: createBrowserDevice(getDevControls().platform),
     fileStore: browserFileStore,
     haptics: { playLightImpact: noop },

@@ -45,6 +45,10 @@ function createFakeIdentityProvider() {
 export function createFakeAdapters() {
   return {
     ...createFakeFileAdapters(),
+    // A test scans with fireEvent(screen.getByTestId('scanner'), 'scan', digits).
+    barcodeScanner: {
+      ScannerView: props => createElement('View', { ...props, testID: 'scanner' }),
+    },
     billing: createFakeBilling(),
     datePicker: { kind: 'dialog', pickDate: jest.fn().mockResolvedValue(null) },
     device: createFakeDevice(),

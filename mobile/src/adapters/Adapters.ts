@@ -1,3 +1,4 @@
+import type { BarcodeScanner } from './BarcodeScanner';
 import type { Billing } from './Billing';
 import type { BlobStore } from './BlobStore';
 import type { CameraPermission } from './CameraPermission';
@@ -21,6 +22,7 @@ import type { Sockets } from './Sockets';
 
 /** Everything the app needs from the platform. An entry point supplies it. */
 export interface Adapters {
+  barcodeScanner: BarcodeScanner;
   billing: Billing;
   blobStore: BlobStore;
   cameraPermission: CameraPermission;

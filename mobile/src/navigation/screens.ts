@@ -20,7 +20,9 @@ import { ScaleCalculatorScreen } from '../screens/color/scale/ScaleCalculatorScr
 import { SchemeWheelScreen } from '../screens/color/scheme/SchemeWheelScreen';
 import { SimilarPaintsScreen } from '../screens/color/similar/SimilarPaintsScreen';
 import { CustomPaintEditorScreen } from '../screens/customPaint/CustomPaintEditorScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { PaintListScreen } from '../screens/lists/PaintListScreen';
 import { ModelScreen } from '../screens/models/detail/ModelScreen';
@@ -30,6 +32,7 @@ import { ModelNotesScreen } from '../screens/models/editor/ModelNotesScreen';
 import { KitInstructionsScreen } from '../screens/models/kitInstructions/KitInstructionsScreen';
 import { ModelsScreen } from '../screens/models/list/ModelsScreen';
 import { PaintDetailScreen } from '../screens/paintDetail/PaintDetailScreen';
+import { ScanScreen } from '../screens/scan/ScanScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { AccountScreen } from '../screens/settings/AccountScreen';
@@ -60,6 +63,9 @@ export const BROWSE_SCREENS: ScreenComponents<keyof BrowseParamList> = {
 };
 
 export const FULL_SCREENS: ScreenComponents<keyof FullScreenParamList> = {
+  Import: ImportScreen,
+  Export: ExportScreen,
+  Scan: ScanScreen,
   Backups: BackupsScreen,
   Storage: StorageScreen,
   About: AboutScreen,

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createBarcodeScanner } from './barcodeScanner';
 import { createBlobStore } from './blobStore';
 import { createCameraPermission } from './cameraPermission';
 import { createDocumentPicker } from './documentPicker';
@@ -26,6 +27,7 @@ export function createNativeAdapters(): Adapters {
   const isIos = nativeDevice.platform === 'ios';
   const cameraPermission = createCameraPermission();
   return {
+    barcodeScanner: createBarcodeScanner(),
     billing: createStoreBilling(nativeDevice.platform),
     blobStore: createBlobStore(),
     cameraPermission,

@@ -5,7 +5,7 @@ import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RestoreDialog } from './RestoreDialog';
+import { RestoreSheet } from './RestoreSheet';
 import { useBackupRestore } from './useBackupRestore';
 import { useExportFiles } from './useExportFiles';
 import {
@@ -68,7 +68,7 @@ export function ExportScreen(): ReactNode {
         </SettingsGroup>
       </ScrollContent>
       {backup?.status === 'valid' && (
-        <RestoreDialog
+        <RestoreSheet
           inventory={backup.value}
           onConfirm={() => restoreBackup(backup.value)}
           onClose={dismissBackup}

@@ -21,8 +21,6 @@ export const exporting = {
     title: 'Restore this backup?',
     message:
       'It replaces your paints, lists and models on all your devices. What you have now is kept under Backups.',
-    stashCount: 'In stash',
-    listCount: 'Lists',
     confirm: 'Restore',
     done: 'Backup restored',
     unreadable: 'That isn’t a Tinlet backup file, or it is damaged. Nothing was changed.',

@@ -1,0 +1,58 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { joinMetadata, PaintRowLayout } from '../../components/paint/PaintRowLayout';
+import { Icon, ListRow } from '../../components/primitives';
+import { convertCustomPaint } from '../../domain/catalog/convertCustomPaint';
+import type { ReviewRow } from '../../domain/import/paintReview';
+
+const CHEVRON = <Icon icon={ChevronRight} size={18} color="neutral" />;
+
+export function AnsweredRow({
+  row,
+  outcome,
+  onPress,
+}: ReviewRow & { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { sourceText, quantity } = row.entry;
+  const quantityText = quantity > 1 && t('importing.review.quantity', { quantity });
+
+  switch (outcome.status) {
+    case 'matched':
+      return (
+        <PaintRowLayout
+          paint={outcome.paint}
+          metadata={joinMetadata([
+            quantityText,
+            t('importing.review.sourceText', { text: sourceText }),
+          ])}
+          accessory={CHEVRON}
+          onPress={onPress}
+        />
+      );
+    case 'custom':
+      return (
+        <PaintRowLayout
+          paint={convertCustomPaint({ ...row.customPaint, id: '' })}
+          metadata={joinMetadata([
+            quantityText,
+            row.customPaint.brandName,
+            row.customPaint.hex === null && t('importing.review.addColorLater'),
+          ])}
+          accessory={CHEVRON}
+          onPress={onPress}
+        />
+      );
+    case 'skipped':
+      return (
+        <ListRow
+          label={sourceText}
+          description={t(`importing.review.skipReason.${outcome.reason}`)}
+          onPress={outcome.reason === 'byUser' ? onPress : undefined}
+        />
+      );
+    default:
+      return null;
+  }
+}

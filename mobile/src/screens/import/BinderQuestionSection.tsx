@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OptionRow, RowGroup, Section, Text } from '../../components/primitives';
+import type { Binder } from '../../domain/catalog/paint';
+import type { BinderQuestion } from '../../domain/import/paintReview';
+import { formatShortPaintTitle } from '../../domain/lists/formatPaint';
+import { useAttributeLabel } from '../../hooks/useAttributeLabel';
+
+interface BinderQuestionSectionProps {
+  question: BinderQuestion;
+  answer: Binder | undefined;
+  onAnswer: (binder: Binder) => void;
+}
+
+const MAX_EXAMPLE_COUNT = 5;
+
+export function BinderQuestionSection({
+  question: { brand, binders, rows },
+  answer,
+  onAnswer,
+}: BinderQuestionSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const getAttributeLabel = useAttributeLabel();
+  const codes = rows
+    .slice(0, MAX_EXAMPLE_COUNT)
+    .map(row => formatShortPaintTitle(row.candidates[0]!))
+    .concat(rows.length > MAX_EXAMPLE_COUNT ? '…' : [])
+    .join(', ');
+
+  return (
+    <Section title={t('importing.review.binderQuestion', { brand: brand.name })}>
+      <RowGroup>
+        {binders.map(binder => (
+          <OptionRow
+            key={binder}
+            label={getAttributeLabel(`binder.${binder}`)}
+            isSelected={binder === answer}
+            onPress={() => onAnswer(binder)}
+          />
+        ))}
+      </RowGroup>
+      <Text variant="metadata" color="tertiaryText">
+        {t('importing.review.binderHint', { count: rows.length, codes })}
+      </Text>
+    </Section>
+  );
+}

@@ -1,0 +1,109 @@
+import Columns3 from 'lucide-react-native/icons/columns-3';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ColumnsStep } from './ColumnsStep';
+import { ModelReviewStep } from './ModelReviewStep';
+import { PaintReviewStep } from './PaintReviewStep';
+import { ReadingStep } from './ReadingStep';
+import { SourceStep } from './SourceStep';
+import { useImportFlow } from './useImportFlow';
+import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
+import { Header, IconButton, Screen } from '../../components/primitives';
+import type { ImportDestination } from '../../domain/import/paintReview';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import type { ScreenProps } from '../../navigation/routes';
+
+const TITLE_KEY_BY_STEP = {
+  source: 'importing.title',
+  reading: 'importing.title',
+  unassignedTable: 'importing.columns.title',
+  paints: 'importing.review.title',
+  models: 'importing.review.title',
+} as const;
+
+function getInitialDestination({ params }: ScreenProps<'Import'>['route']): ImportDestination {
+  if (params.destination?.kind === 'list') return params.destination;
+  return { kind: params.destination?.kind === 'toBuy' ? 'toBuy' : 'stash' };
+}
+
+export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): ReactNode {
+  const { t } = useTranslation();
+  const { step, ...flow } = useImportFlow();
+  const [destination, setDestination] = useState(getInitialDestination(route));
+  const [pastedText, setPastedText] = useState('');
+  const [isImported, setIsImported] = useState(false);
+  const reviewedTable = (step.kind === 'paints' || step.kind === 'models') && step.table;
+  useBackHandler(flow.showSource, step.kind !== 'source');
+
+  function showImportedItems(): void {
+    navigation.popTo(
+      'Tabs',
+      step.kind === 'models'
+        ? { screen: 'ModelsTab', params: { screen: 'Models', pop: true } }
+        : {
+            screen: 'ListsTab',
+            params: {
+              screen: 'PaintList',
+              params: { source: destination },
+              initial: false,
+              pop: true,
+            },
+          },
+    );
+  }
+
+  return (
+    <Screen>
+      <Header
+        title={t(TITLE_KEY_BY_STEP[step.kind])}
+        onBack={step.kind === 'source' ? undefined : flow.showSource}
+        actions={
+          reviewedTable && (
+            <IconButton
+              icon={Columns3}
+              label={t('importing.columns.change')}
+              onPress={() => flow.showColumns(reviewedTable)}
+            />
+          )
+        }
+      />
+      {step.kind === 'source' && (
+        <SourceStep
+          error={step.error}
+          destination={destination}
+          text={pastedText}
+          onChangeDestination={setDestination}
+          onChangeText={setPastedText}
+          onChooseFile={flow.readFile}
+          onSubmitText={() => flow.readPastedText(pastedText)}
+        />
+      )}
+      {step.kind === 'reading' && (
+        <ReadingStep progress={flow.progress} onCancel={flow.showSource} />
+      )}
+      {step.kind === 'unassignedTable' && (
+        <ColumnsStep table={step.table} onConfirm={flow.readAssignedTable} />
+      )}
+      {step.kind === 'paints' && (
+        <PaintReviewStep
+          rows={step.rows}
+          destination={destination}
+          onImported={() => setIsImported(true)}
+        />
+      )}
+      {step.kind === 'models' && (
+        <ModelReviewStep
+          entries={step.entries}
+          fileName={flow.fileName}
+          onImported={() => setIsImported(true)}
+        />
+      )}
+      <UnsavedChangesGuard
+        hasChanges={step.kind !== 'source' || pastedText.trim() !== ''}
+        isSaved={isImported}
+        onLeaveAfterSave={showImportedItems}
+      />
+    </Screen>
+  );
+}

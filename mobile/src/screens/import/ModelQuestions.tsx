@@ -1,0 +1,65 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ChipRow,
+  ChoiceChips,
+  OptionRow,
+  RowGroup,
+  Section,
+  Text,
+} from '../../components/primitives';
+import { findAmbiguousDateEntry, type ModelAnswers } from '../../domain/import/modelReview';
+import type { DateOrder } from '../../domain/import/parsing/parseDate';
+import type { ModelEntry } from '../../domain/import/parsing/readModelEntries';
+import { MODEL_STATUSES } from '../../domain/inventory/model';
+import { useFormatters } from '../../hooks/useFormatters';
+
+interface ModelQuestionsProps {
+  entries: readonly ModelEntry[];
+  answers: ModelAnswers;
+  onChange: (answers: ModelAnswers) => void;
+}
+
+const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
+
+export function ModelQuestions({ entries, answers, onChange }: ModelQuestionsProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const dateEntry = useMemo(() => findAmbiguousDateEntry(entries), [entries]);
+  return (
+    <>
+      {entries.some(entry => entry.status === null) && (
+        <Section title={t('importing.models.statusQuestion')}>
+          <ChipRow isWrapping>
+            <ChoiceChips
+              options={MODEL_STATUSES.map(status => ({
+                value: status,
+                label: t(`models.status.${status}`),
+              }))}
+              value={answers.defaultStatus}
+              onChange={defaultStatus => onChange({ ...answers, defaultStatus })}
+            />
+          </ChipRow>
+        </Section>
+      )}
+      {dateEntry && (
+        <Section title={t('importing.models.dateQuestion')} detail={dateEntry.fields.name}>
+          <RowGroup>
+            {DATE_ORDERS.map(dateOrder => (
+              <OptionRow
+                key={dateOrder}
+                label={formatDate(dateEntry.purchaseDateByOrder[dateOrder]!)}
+                isSelected={dateOrder === answers.dateOrder}
+                onPress={() => onChange({ ...answers, dateOrder })}
+              />
+            ))}
+          </RowGroup>
+          <Text variant="metadata" color="tertiaryText">
+            {t('importing.models.dateHint')}
+          </Text>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import { xor } from 'es-toolkit';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { ModelEntryRow } from './ModelEntryRow';
+import { ModelQuestions } from './ModelQuestions';
+import { useCommitImport } from './useCommitImport';
+import {
+  ActionBar,
+  Button,
+  Card,
+  CardSegment,
+  CountTiles,
+  SectionHeader,
+  useContentStyle,
+} from '../../components/primitives';
+import {
+  buildModelImportEdit,
+  getInitialModelAnswers,
+  getModelOutcomes,
+} from '../../domain/import/modelReview';
+import type { ModelEntry } from '../../domain/import/parsing/readModelEntries';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useModels } from '../../hooks/useModels';
+import { useShopStore } from '../../store/shopStore';
+import { useAdapters } from '../../store/storeContext';
+import { spacing } from '../../theme/tokens.generated';
+
+interface ModelReviewStepProps {
+  entries: readonly ModelEntry[];
+  fileName: string;
+  onImported: () => void;
+}
+
+export function ModelReviewStep({
+  entries,
+  fileName,
+  onImported,
+}: ModelReviewStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { device } = useAdapters();
+  const contentStyle = useContentStyle();
+  const models = useModels();
+  const shopsById = useShopStore(state => state.shopsById);
+  const { isCommitting, commitImport } = useCommitImport(onImported);
+  const [answers, setAnswers] = useState(() => getInitialModelAnswers(entries, fileName));
+  const outcomes = useMemo(
+    () => getModelOutcomes(entries, answers, models),
+    [entries, answers, models],
+  );
+  const newEntries = entries.filter(entry => outcomes[entry.index] === 'new');
+  const newCount = newEntries.length;
+  const existingCount = outcomes.filter(outcome => outcome === 'existing').length;
+
+  function addModels(): void {
+    const edit = buildModelImportEdit(newEntries, answers, shopsById, device.createUuid);
+    void commitImport([edit], t('importing.models.imported', { count: newCount }));
+  }
+
+  function getButtonLabel(): string {
+    if (newCount === 0) return t('importing.review.nothingNew');
+    return answers.dateOrder
+      ? t('importing.models.add', { count: newCount })
+      : t('importing.models.answerFirst');
+  }
+
+  return (
+    <>
+      <FlatList
+        data={entries}
+        keyExtractor={entry => String(entry.index)}
+        contentContainerStyle={contentStyle}
+        windowSize={5}
+        ListHeaderComponent={
+          <View style={styles.summary}>
+            <Card>
+              <CountTiles
+                tiles={[
+                  { label: t('importing.models.new'), value: formatNumber(newCount) },
+                  { label: t('importing.models.existing'), value: formatNumber(existingCount) },
+                  {
+                    label: t('importing.review.section.skipped'),
+                    value: formatNumber(entries.length - newCount - existingCount),
+                  },
+                ]}
+              />
+            </Card>
+            <ModelQuestions entries={entries} answers={answers} onChange={setAnswers} />
+            <SectionHeader title={t('importing.models.kits')} />
+          </View>
+        }
+        renderItem={({ item: entry, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
+            <ModelEntryRow
+              entry={entry}
+              outcome={outcomes[index]}
+              onToggle={() =>
+                setAnswers({ ...answers, excludedIndexes: xor(answers.excludedIndexes, [index]) })
+              }
+            />
+          </CardSegment>
+        )}
+      />
+      <ActionBar>
+        <Button
+          label={getButtonLabel()}
+          isDisabled={newCount === 0 || answers.dateOrder === null}
+          isBusy={isCommitting}
+          onPress={addModels}
+        />
+      </ActionBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: spacing.lg, marginBottom: 10 } });

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BinderQuestionSection } from './BinderQuestionSection';
+import type { PaintReview } from './usePaintReview';
+import { Card, CountTiles, InlineMessage } from '../../components/primitives';
+import { useFormatters } from '../../hooks/useFormatters';
+import { spacing } from '../../theme/tokens.generated';
+
+export function PaintReviewSummary({ review }: { review: PaintReview }): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { foundCount, unansweredCount, customCount, plan } = review;
+  return (
+    <View style={styles.summary}>
+      <Card>
+        <CountTiles
+          tiles={[
+            { label: t('importing.review.found'), value: formatNumber(foundCount) },
+            {
+              label: t('importing.review.toChoose'),
+              value: formatNumber(unansweredCount),
+              color: unansweredCount > 0 ? 'warningText' : undefined,
+            },
+            { label: t('importing.review.notInCatalog'), value: formatNumber(customCount) },
+          ]}
+        />
+      </Card>
+      {plan.existingCount > 0 && (
+        <InlineMessage
+          tone="neutral"
+          message={t('importing.review.existing', { count: plan.existingCount })}
+        />
+      )}
+      {review.binderQuestions.map(question => (
+        <BinderQuestionSection
+          key={question.brand.id}
+          question={question}
+          answer={review.answers.binderByBrandId[question.brand.id]}
+          onAnswer={binder => review.answerBinder(question.brand.id, binder)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: spacing.lg } });

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AnsweredRow } from './AnsweredRow';
+import { PaintRowLayout } from '../../components/paint/PaintRowLayout';
+import { ListRow, RowGroup, Section } from '../../components/primitives';
+import type { Paint } from '../../domain/catalog/paint';
+import type { ReviewRow } from '../../domain/import/paintReview';
+import { spacing } from '../../theme/tokens.generated';
+
+interface QuestionSectionProps extends ReviewRow {
+  onChoosePaint: (paint: Paint) => void;
+  onShowOtherAnswers: () => void;
+}
+
+export function QuestionSection({
+  row,
+  outcome,
+  onChoosePaint,
+  onShowOtherAnswers,
+}: QuestionSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const isChosen = (paint: Paint): boolean =>
+    outcome.status === 'matched' && outcome.paint.id === paint.id;
+  const hasOtherAnswer = outcome.status !== 'ambiguous' && !row.candidates.some(isChosen);
+
+  return (
+    <Section
+      title={t(
+        row.candidates.length > 1 ? 'importing.review.question' : 'importing.review.singleQuestion',
+      )}
+      detail={t('importing.review.sourceText', { text: row.entry.sourceText })}
+      style={styles.section}
+    >
+      <RowGroup>
+        {row.candidates.map(paint => (
+          <PaintRowLayout
+            key={paint.id}
+            paint={paint}
+            selectionRole="radio"
+            isSelected={isChosen(paint)}
+            onPress={() => onChoosePaint(paint)}
+          />
+        ))}
+        {hasOtherAnswer ? (
+          <AnsweredRow row={row} outcome={outcome} onPress={onShowOtherAnswers} />
+        ) : (
+          <ListRow label={t('importing.review.otherAnswer')} onPress={onShowOtherAnswers} />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ section: { marginTop: spacing.lg } });

@@ -1,0 +1,99 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DestinationField } from './DestinationField';
+import {
+  ActionBar,
+  Button,
+  Card,
+  FormContent,
+  IconTile,
+  InlineMessage,
+  Text,
+  TextField,
+} from '../../components/primitives';
+import type { ImportDestination } from '../../domain/import/paintReview';
+import { IMPORT_LIMITS, type ImportError } from '../../domain/import/parsing/ImportError';
+import { spacing } from '../../theme/tokens.generated';
+
+interface SourceStepProps {
+  error: ImportError | undefined;
+  destination: ImportDestination;
+  text: string;
+  onChangeDestination: (destination: ImportDestination) => void;
+  onChangeText: (text: string) => void;
+  onChooseFile: () => void;
+  onSubmitText: () => void;
+}
+
+export function SourceStep({
+  error,
+  destination,
+  text,
+  onChangeDestination,
+  onChangeText,
+  onChooseFile,
+  onSubmitText,
+}: SourceStepProps): ReactNode {
+  const { t } = useTranslation();
+  const hasText = text.trim() !== '';
+  return (
+    <>
+      <FormContent>
+        {error && (
+          <InlineMessage
+            tone="error"
+            title={t('importing.error.title')}
+            message={t(`importing.error.${error.reason}`, {
+              ...IMPORT_LIMITS,
+              lineNumber: error.lineNumber,
+            })}
+          />
+        )}
+        <Card>
+          <DestinationField value={destination} onChange={onChangeDestination} />
+        </Card>
+        <Card>
+          <View style={styles.fileDescription}>
+            <IconTile icon={FileSpreadsheet} tone="accent" size={48} />
+            <View style={styles.fileTexts}>
+              <Text variant="bodyStrong">{t('importing.source.fileKinds', IMPORT_LIMITS)}</Text>
+              <Text variant="metadata" color="tertiaryText">
+                {t('importing.source.fileOrigins')}
+              </Text>
+            </View>
+          </View>
+          <Button
+            label={t('importing.source.chooseFile')}
+            variant={hasText ? 'secondary' : 'primary'}
+            onPress={onChooseFile}
+          />
+        </Card>
+        <Card>
+          <TextField
+            multiline
+            autoCapitalize="none"
+            autoCorrect={false}
+            label={t('importing.source.pasteLabel')}
+            placeholder={t('importing.source.pastePlaceholder')}
+            hint={t('importing.source.pasteHint')}
+            value={text}
+            onChangeText={onChangeText}
+          />
+        </Card>
+      </FormContent>
+      {hasText && (
+        <ActionBar>
+          <Button label={t('importing.source.readList')} onPress={onSubmitText} />
+        </ActionBar>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fileDescription: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fileTexts: { flex: 1, gap: 2 },
+});

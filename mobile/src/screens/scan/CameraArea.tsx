@@ -1,0 +1,39 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useCameraAccess } from './useCameraAccess';
+import { Viewfinder } from './Viewfinder';
+import { InlineMessage, readableWidthStyle } from '../../components/primitives';
+import { spacing } from '../../theme/tokens.generated';
+
+export function CameraArea({ onBarcode }: { onBarcode: (barcode: string) => void }): ReactNode {
+  const { t } = useTranslation();
+  const { isGranted, openSettings } = useCameraAccess();
+  const [hasFailed, setHasFailed] = useState(false);
+  if (isGranted === null) return null;
+  if (isGranted && !hasFailed)
+    return <Viewfinder onBarcode={onBarcode} onError={() => setHasFailed(true)} />;
+
+  const problem = hasFailed ? 'failed' : 'denied';
+  return (
+    <View style={styles.message}>
+      <InlineMessage
+        tone="warning"
+        icon={CameraOff}
+        title={t(`scan.${problem}.title`)}
+        message={t(`scan.${problem}.message`)}
+        action={
+          hasFailed
+            ? { label: t('common.retry'), onPress: () => setHasFailed(false) }
+            : { label: t('scan.denied.openSettings'), onPress: openSettings }
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { ...readableWidthStyle, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+});

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScannedPaint } from './useScanSession';
+import { PaintRow } from '../../components/paint/PaintRow';
+import { OwnedToggle } from '../../components/paint/PaintToggles';
+import { Text } from '../../components/primitives';
+import { QuantityStepper } from '../../components/stock/QuantityStepper';
+import { usePaintActions } from '../../hooks/usePaintActions';
+
+const COLOR_BY_OUTCOME = {
+  added: 'successText',
+  restocked: 'successText',
+  alreadyOwned: 'accentText',
+  removed: 'tertiaryText',
+} as const;
+
+export function ScannedPaintRow({ paint, outcome }: ScannedPaint): ReactNode {
+  const { t } = useTranslation();
+  const { owned, setOwned } = usePaintActions(paint);
+  const currentOutcome = owned ? outcome : 'removed';
+  return (
+    <PaintRow
+      paint={paint}
+      metadata={
+        <Text variant="label" color={COLOR_BY_OUTCOME[currentOutcome]} aria-live="polite">
+          {t(`scan.outcome.${currentOutcome}`)}
+        </Text>
+      }
+      trailing={
+        owned ? (
+          <QuantityStepper paint={paint} onRemove={() => setOwned(false)} />
+        ) : (
+          <OwnedToggle paint={paint} />
+        )
+      }
+    />
+  );
+}

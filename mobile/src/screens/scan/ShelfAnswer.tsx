@@ -1,0 +1,69 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ClosestInStash } from '../../components/color/ClosestInStash';
+import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
+import { PaintRow } from '../../components/paint/PaintRow';
+import { joinMetadata } from '../../components/paint/PaintRowLayout';
+import { IconTile, RowGroup, Text } from '../../components/primitives';
+import { findOwnedVariant } from '../../domain/barcode/scanOutcome';
+import type { Paint } from '../../domain/catalog/paint';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useStashIndex } from '../../hooks/useStashIndex';
+import { useInventoryStore, usePaintState } from '../../store/inventoryStore';
+import { spacing } from '../../theme/tokens.generated';
+
+const ICON_TILE_BY_VERDICT = {
+  owned: { icon: Check, tone: 'success' },
+  low: { icon: TriangleAlert, tone: 'warning' },
+  notOwned: { icon: CircleDashed, tone: 'neutral' },
+} as const;
+
+/** Answers whether the user should buy scannedPaint. */
+export function ShelfAnswer({ scannedPaint }: { scannedPaint: Paint }): ReactNode {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const { isOnToBuy } = useStashIndex();
+  const paint = useInventoryStore(
+    state => findOwnedVariant(scannedPaint, catalog, state.inventory) ?? scannedPaint,
+  );
+  const { owned, isLowStock, quantity, storageLocation } = usePaintState(paint.id);
+  const ownedVerdict = isLowStock ? 'low' : 'owned';
+  const verdict = owned ? ownedVerdict : 'notOwned';
+  const details = joinMetadata([
+    owned && t('scan.ownedQuantity', { quantity }),
+    paint !== scannedPaint && t('scan.otherVariant'),
+    owned && storageLocation,
+    isOnToBuy(paint) && t('scan.onToBuy'),
+  ]);
+
+  return (
+    <>
+      <RowGroup>
+        <View role="alert" aria-live="polite" style={styles.verdict}>
+          <IconTile {...ICON_TILE_BY_VERDICT[verdict]} size={48} isRound />
+          <View style={styles.texts}>
+            <Text variant="subtitle">{t(`scan.verdict.${verdict}`)}</Text>
+            {details !== '' && (
+              <Text variant="metadata" color="secondaryText">
+                {details}
+              </Text>
+            )}
+          </View>
+        </View>
+        <PaintRow paint={paint} />
+      </RowGroup>
+      {verdict !== 'owned' && <ClosestInStash paint={paint} />}
+      <ModelsUsingPaint paint={paint} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  verdict: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { useAdapters } from '../../store/storeContext';
+
+interface CameraAccess {
+  /** null while the system prompt is open. */
+  isGranted: boolean | null;
+  openSettings: () => void;
+}
+
+export function useCameraAccess(): CameraAccess {
+  const { cameraPermission, lifecycle, links } = useAdapters();
+  const [isGranted, setIsGranted] = useState<boolean | null>(null);
+  const hasOpenedSettings = useRef(false);
+
+  useEffect(() => {
+    function requestAccess(): void {
+      hasOpenedSettings.current = false;
+      cameraPermission.requestAccess().then(setIsGranted, () => setIsGranted(false));
+    }
+    requestAccess();
+    // On Android a request itself pauses and resumes the app, so requesting on every resume loops.
+    return lifecycle.onResume(() => hasOpenedSettings.current && requestAccess());
+  }, [cameraPermission, lifecycle]);
+
+  function openSettings(): void {
+    hasOpenedSettings.current = true;
+    void links.openAppSettings();
+  }
+
+  return { isGranted, openSettings };
+}

@@ -1,0 +1,74 @@
+import { uniqBy } from 'es-toolkit';
+import { useState } from 'react';
+
+import { findPaintsByBarcode } from '../../domain/barcode/barcode';
+import {
+  findOwnedVariant,
+  getScanOutcome,
+  type ScanOutcome,
+} from '../../domain/barcode/scanOutcome';
+import type { Paint } from '../../domain/catalog/paint';
+import { getPaintState } from '../../domain/inventory/paintState';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import { useGetPaint } from '../../hooks/usePaints';
+import type { AppParamList } from '../../navigation/routes';
+import { useInventoryStore } from '../../store/inventoryStore';
+import { useAdapters } from '../../store/storeContext';
+
+export type ScanMode = AppParamList['Scan']['mode'];
+
+export interface ScannedPaint {
+  paint: Paint;
+  outcome: ScanOutcome;
+}
+
+export interface ScanSession {
+  /** paints is empty for an unknown barcode, and has several elements for a shared one. */
+  lastScan: { barcode: string; paints: Paint[] } | null;
+  /** The paints of the add mode, most recent first. */
+  scannedPaints: ScannedPaint[];
+  lookUpBarcode: (barcode: string) => void;
+  choosePaint: (barcode: string, paint: Paint) => void;
+  linkBarcode: (barcode: string, paint: Paint) => Promise<void>;
+}
+
+export function useScanSession(mode: ScanMode): ScanSession {
+  const { haptics } = useAdapters();
+  const catalog = useCatalog();
+  const getPaint = useGetPaint();
+  const inventory = useInventoryStore(state => state.inventory);
+  const dispatchEdit = useDispatchEdit();
+  const [lastScan, setLastScan] = useState<ScanSession['lastScan']>(null);
+  const [scannedPaints, setScannedPaints] = useState<ScannedPaint[]>([]);
+
+  async function addToStash(scannedPaint: Paint): Promise<void> {
+    const paint = findOwnedVariant(scannedPaint, catalog, inventory) ?? scannedPaint;
+    const outcome = getScanOutcome(getPaintState(inventory, paint.id));
+    const isOwned =
+      outcome === 'alreadyOwned' ||
+      (await dispatchEdit({ type: 'setPaintsOwned', paintIds: [paint.id], owned: true }));
+    if (!isOwned) return;
+    setScannedPaints(previous => uniqBy([{ paint, outcome }, ...previous], item => item.paint.id));
+  }
+
+  function choosePaint(barcode: string, paint: Paint): void {
+    setLastScan({ barcode, paints: [paint] });
+    if (mode === 'add') void addToStash(paint);
+  }
+
+  function lookUpBarcode(barcode: string): void {
+    haptics.playLightImpact();
+    const { paintIdByBarcode } = inventory;
+    const paints = findPaintsByBarcode(barcode, { catalog, paintIdByBarcode, getPaint });
+    if (paints.length === 1) choosePaint(barcode, paints[0]!);
+    else setLastScan({ barcode, paints });
+  }
+
+  async function linkBarcode(barcode: string, paint: Paint): Promise<void> {
+    const isStored = await dispatchEdit({ type: 'linkBarcode', barcode, paintId: paint.id });
+    if (isStored) choosePaint(barcode, paint);
+  }
+
+  return { lastScan, scannedPaints, lookUpBarcode, choosePaint, linkBarcode };
+}
