@@ -1,12 +1,14 @@
 import { createEditQueue } from './editQueue';
 import { createSnapshotCache, type SyncedSnapshot, UNSYNCED_SNAPSHOT } from './snapshotCache';
-import type { Adapters } from '../../adapters/Adapters';
+import type { Device } from '../../adapters/Device';
 import type { QueuedEdit } from '../../domain/inventory/queuedEdit';
 import { includesEdit, type Snapshot } from '../../domain/inventory/snapshot';
 import type { FormatProblem } from '../../domain/inventory/storedFormat';
-import { getAccountPath } from '../accountStorage';
+import { getAccountPath, type StorageAdapters } from '../accountStorage';
 
-export type InventoryAdapters = Pick<Adapters, 'device' | 'fileStore' | 'keyValueStore'>;
+export interface InventoryAdapters extends StorageAdapters {
+  device: Pick<Device, 'createUuid' | 'getTimeMs'>;
+}
 
 export interface AcceptedSnapshot {
   snapshot: Snapshot;

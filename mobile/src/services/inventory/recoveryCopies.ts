@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { orderBy, partition } from 'es-toolkit';
 
-import type { Adapters } from '../../adapters/Adapters';
+import type { InventoryAdapters } from './inventoryStorage';
 import { type Inventory, inventorySchema } from '../../domain/inventory/inventory';
 import { type ParseResult, parseStoredText } from '../../domain/inventory/storedFormat';
 import { getAccountPath } from '../accountStorage';
@@ -43,7 +43,7 @@ export function isRollbackCopy(copy: RecoveryCopy): boolean {
 }
 
 export function createRecoveryCopies(
-  { device, fileStore }: Pick<Adapters, 'device' | 'fileStore'>,
+  { device, fileStore }: InventoryAdapters,
   accountId: string,
 ): RecoveryCopies {
   const directoryPath = `${getAccountPath(accountId)}/recovery`;
