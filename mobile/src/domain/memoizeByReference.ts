@@ -4,7 +4,9 @@ export function memoizeByReference<Input extends object, Output>(
 ): (input: Input) => Output {
   const cache = new WeakMap<Input, Output>();
   return input => {
-    const output = cache.get(input) ?? compute(input);
+    const cachedOutput = cache.get(input);
+    if (cachedOutput !== undefined) return cachedOutput;
+    const output = compute(input);
     cache.set(input, output);
     return output;
   };

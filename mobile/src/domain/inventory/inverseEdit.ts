@@ -1,51 +1,40 @@
-import { isPlainObject, union } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Inventory } from './inventory';
-import { revertValue } from './revertValue';
+import { diffObjects, propertyChangesSchema, revertObject } from './jsonChange';
 
-type JsonObject = Record<string, unknown>;
-
-/** before and after are inventories reduced to the properties that differ between them. */
 export const inverseEditSchema = z.object({
   type: z.literal('revertChanges'),
-  before: z.record(z.string(), z.unknown()),
-  after: z.record(z.string(), z.unknown()),
+  changes: propertyChangesSchema,
 });
 type InverseEdit = z.infer<typeof inverseEditSchema>;
 
-function pickDifferences(source: JsonObject, other: JsonObject): JsonObject {
-  const differences: JsonObject = {};
-  for (const key of Object.keys(source)) {
-    const value = source[key];
-    const otherValue = other[key];
-    if (value === otherValue) continue;
-    differences[key] =
-      isPlainObject(value) && isPlainObject(otherValue)
-        ? pickDifferences(value, otherValue)
-        : value;
-  }
-  return differences;
-}
-
 /** Creates the edit that undoes whichever edits turned before into after. */
 export function createInverseEdit(before: Inventory, after: Inventory): InverseEdit {
-  return {
-    type: 'revertChanges',
-    before: pickDifferences(before, after),
-    after: pickDifferences(after, before),
-  };
+  return { type: 'revertChanges', changes: diffObjects(before, after) };
 }
 
-export function applyInverseEdit(inventory: Inventory, edit: InverseEdit): Inventory {
-  const reverted = revertValue(inventory, edit.before, edit.after) as Inventory;
+/** Makes paintIds contain exactly those of changedIds for which isMember is true. */
+function alignPaintIds(
+  paintIds: string[],
+  changedIds: string[],
+  isMember: (paintId: string) => boolean | undefined,
+): string[] {
+  const absentIds = new Set(changedIds);
+  const keptIds = paintIds.filter(paintId => !absentIds.delete(paintId) || isMember(paintId));
+  return keptIds.concat(Array.from(absentIds).filter(isMember));
+}
+
+export function applyInverseEdit(inventory: Inventory, { changes }: InverseEdit): Inventory {
+  const reverted = revertObject(inventory, changes) as Inventory;
+  if (changes.paintStates?.kind !== 'object') return reverted;
+
   // A paint state that changed again is not reverted, so the id arrays must follow the states.
-  const { paintStates } = reverted;
-  const alignPaintIds = (paintIds: string[], flag: 'owned' | 'toBuy'): string[] =>
-    union(paintIds, Object.keys(paintStates)).filter(paintId => paintStates[paintId]?.[flag]);
+  const changedIds = Object.keys(changes.paintStates.properties);
+  const { paintStates, stashPaintIds, toBuyPaintIds } = reverted;
   return {
     ...reverted,
-    stashPaintIds: alignPaintIds(reverted.stashPaintIds, 'owned'),
-    toBuyPaintIds: alignPaintIds(reverted.toBuyPaintIds, 'toBuy'),
+    stashPaintIds: alignPaintIds(stashPaintIds, changedIds, id => paintStates[id]?.owned),
+    toBuyPaintIds: alignPaintIds(toBuyPaintIds, changedIds, id => paintStates[id]?.toBuy),
   };
 }

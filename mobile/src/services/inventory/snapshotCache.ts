@@ -1,4 +1,8 @@
-import { EMPTY_SNAPSHOT, parseSnapshot, type Snapshot } from '../../domain/inventory/snapshot';
+import {
+  EMPTY_SNAPSHOT,
+  parseCachedSnapshot,
+  type Snapshot,
+} from '../../domain/inventory/snapshot';
 import type { ParseResult } from '../../domain/inventory/storedFormat';
 import type { StorageAdapters } from '../accountStorage';
 
@@ -27,7 +31,7 @@ export function createSnapshotCache(
     async readSnapshot() {
       const text = await fileStore.readText(snapshotPath);
       if (text === null) return { status: 'valid', value: UNSYNCED_SNAPSHOT };
-      const result = parseSnapshot(text);
+      const result = parseCachedSnapshot(text);
       if (result.status === 'unreadable') {
         await quarantineText(text);
         await fileStore.remove(snapshotPath);

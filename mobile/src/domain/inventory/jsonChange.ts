@@ -1,0 +1,119 @@
+import { isEqual, isPlainObject } from 'es-toolkit';
+import { z } from 'zod';
+
+type JsonObject = Record<string, unknown>;
+
+/** The elements from startIndex on, up to the suffix that both arrays share. */
+interface ArrayChange {
+  kind: 'array';
+  startIndex: number;
+  before: unknown[];
+  after: unknown[];
+}
+
+/** The difference between two JSON values. undefined represents an absent property. */
+type JsonChange =
+  | { kind: 'object'; properties: PropertyChanges }
+  | ArrayChange
+  | { kind: 'value'; before?: unknown; after?: unknown };
+
+interface PropertyChanges {
+  [key: string]: JsonChange;
+}
+
+export const propertyChangesSchema: z.ZodType<PropertyChanges> = z.record(
+  z.string(),
+  z.discriminatedUnion('kind', [
+    z.object({ kind: z.literal('object'), properties: z.lazy(() => propertyChangesSchema) }),
+    z.object({
+      kind: z.literal('array'),
+      startIndex: z.int(),
+      before: z.array(z.unknown()),
+      after: z.array(z.unknown()),
+    }),
+    z.object({
+      kind: z.literal('value'),
+      before: z.unknown().optional(),
+      after: z.unknown().optional(),
+    }),
+  ]),
+);
+
+function diffArrays(before: unknown[], after: unknown[]): ArrayChange {
+  const sharedLength = Math.min(before.length, after.length);
+  let startIndex = 0;
+  while (startIndex < sharedLength && before[startIndex] === after[startIndex]) startIndex += 1;
+  let beforeEnd = before.length;
+  let afterEnd = after.length;
+  while (
+    Math.min(beforeEnd, afterEnd) > startIndex &&
+    before[beforeEnd - 1] === after[afterEnd - 1]
+  ) {
+    beforeEnd -= 1;
+    afterEnd -= 1;
+  }
+  return {
+    kind: 'array',
+    startIndex,
+    before: before.slice(startIndex, beforeEnd),
+    after: after.slice(startIndex, afterEnd),
+  };
+}
+
+function diffValues(before: unknown, after: unknown): JsonChange {
+  if (isPlainObject(before) && isPlainObject(after))
+    return { kind: 'object', properties: diffObjects(before, after) };
+  if (Array.isArray(before) && Array.isArray(after)) return diffArrays(before, after);
+  return { kind: 'value', before, after };
+}
+
+/** Compares by reference, so it does not descend into a property that both objects share. */
+export function diffObjects(before: JsonObject, after: JsonObject): PropertyChanges {
+  const changes: PropertyChanges = {};
+  for (const key of Object.keys(before).concat(Object.keys(after))) {
+    if (before[key] !== after[key]) changes[key] ??= diffValues(before[key], after[key]);
+  }
+  return changes;
+}
+
+function getElementKey(element: unknown): unknown {
+  return isPlainObject(element) ? (element.id ?? JSON.stringify(element)) : element;
+}
+
+function revertArray(current: unknown[], { startIndex, before, after }: ArrayChange): unknown[] {
+  const afterByKey = new Map(after.map(element => [getElementKey(element), element]));
+  const restoredKeys = new Set(before.map(getElementKey).filter(key => !afterByKey.has(key)));
+  const keptElements: unknown[] = [];
+  for (const element of current) {
+    const key = getElementKey(element);
+    if (afterByKey.has(key) && isEqual(element, afterByKey.get(key))) {
+      restoredKeys.add(key);
+    } else {
+      restoredKeys.delete(key);
+      keptElements.push(element);
+    }
+  }
+  const restoredElements = before.filter(element => restoredKeys.has(getElementKey(element)));
+  return keptElements.slice(0, startIndex).concat(restoredElements, keptElements.slice(startIndex));
+}
+
+function revertValue(current: unknown, change: JsonChange): unknown {
+  switch (change.kind) {
+    case 'object':
+      return isPlainObject(current) ? revertObject(current, change.properties) : current;
+    case 'array':
+      return Array.isArray(current) ? revertArray(current, change) : current;
+    case 'value':
+      return isEqual(current, change.after) ? change.before : current;
+  }
+}
+
+/** Reverts changes in current, but keeps each value and element that has changed again since. */
+export function revertObject(current: JsonObject, changes: PropertyChanges): JsonObject {
+  const result = { ...current };
+  for (const [key, change] of Object.entries(changes)) {
+    result[key] = revertValue(current[key], change);
+    if (result[key] === undefined) delete result[key];
+  }
+  return result;
+}
