@@ -28,6 +28,8 @@ interface PaintListProps extends Pick<
 > {
   paints: readonly Paint[];
   layout?: PaintLayout;
+  /** false hides the owned mark of grid tiles. */
+  hasOwnedMarks?: boolean;
   selection?: Pick<PaintSelection, 'selectedIds' | 'togglePaint'>;
   /** Replaces PaintRow in the list layout; wrap it in memo. */
   RowComponent?: ComponentType<SelectablePaintProps>;
@@ -57,6 +59,7 @@ function useGridMetrics(): { columnCount: number; tileWidth: number } {
 export function PaintList({
   paints,
   layout = 'list',
+  hasOwnedMarks,
   selection,
   RowComponent = PaintRow,
   onPressPaint,
@@ -76,9 +79,13 @@ export function PaintList({
         onToggleSelection: togglePaint,
         onPress: onPressPaint,
       };
-      return isGrid ? <PaintTile {...props} width={tileWidth} /> : <RowComponent {...props} />;
+      return isGrid ? (
+        <PaintTile {...props} width={tileWidth} hasOwnedMark={hasOwnedMarks} />
+      ) : (
+        <RowComponent {...props} />
+      );
     },
-    [RowComponent, isGrid, onPressPaint, selectedIds, tileWidth, togglePaint],
+    [RowComponent, hasOwnedMarks, isGrid, onPressPaint, selectedIds, tileWidth, togglePaint],
   );
 
   return (

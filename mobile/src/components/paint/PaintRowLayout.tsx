@@ -46,8 +46,8 @@ export function PaintRowLayout({
       {leading}
       <View style={styles.texts}>
         <Text numberOfLines={metadataLineCount + 1}>
-          {paint.code !== null && <Text variant="bodyStrong">{paint.code} </Text>}
-          {paint.name}
+          {paint.code !== null && <Text variant="bodyStrong">{paint.code}</Text>}
+          {paint.code === null ? paint.name : ` ${paint.name}`}
         </Text>
         {typeof metadata === 'string' ? (
           <Text variant="metadata" color="tertiaryText" numberOfLines={metadataLineCount}>
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   mainBeforeControls: { paddingRight: spacing.xs },
   texts: { flex: 1 },

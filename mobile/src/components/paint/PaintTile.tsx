@@ -10,17 +10,17 @@ import { formatPaintTitle, formatShortPaintTitle } from '../../domain/lists/form
 import { usePaintState } from '../../store/inventoryStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/tokens.generated';
-import { IconTile, SelectionMark, Text, Touchable } from '../primitives';
+import { Icon, SelectionMark, Text, Touchable } from '../primitives';
 
 interface PaintTileProps extends SelectablePaintProps {
   width: number;
+  /** false where every paint is owned. */
+  hasOwnedMark?: boolean;
 }
-
-const MARK_SIZE = 24;
 
 /** A paint in a grid or carousel, marked when it is owned or on To-buy. */
 export const PaintTile = memo(function PaintTile(props: PaintTileProps): ReactNode {
-  const { paint, width, isSelected } = props;
+  const { paint, width, isSelected, hasOwnedMark = true } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const { owned, toBuy } = usePaintState(paint.id);
@@ -40,18 +40,18 @@ export const PaintTile = memo(function PaintTile(props: PaintTileProps): ReactNo
       <Swatch paint={paint} size={width} radius={radii.card} style={styles.swatch} />
       <View style={styles.marks}>
         {isSelecting && (
-          <View style={styles.mark}>
+          <View style={styles.selectionMark}>
             <SelectionMark isSelected={isSelected} />
           </View>
         )}
         {!isSelecting && toBuy && (
-          <View style={styles.mark}>
-            <IconTile icon={ShoppingCart} tone="accent" size={MARK_SIZE} isRound />
+          <View style={[styles.stateMark, styles.toBuyMark]}>
+            <Icon icon={ShoppingCart} size={12} color="onAccent" />
           </View>
         )}
-        {!isSelecting && owned && (
-          <View style={styles.mark}>
-            <IconTile icon={Check} tone="primary" size={MARK_SIZE} isRound />
+        {!isSelecting && owned && hasOwnedMark && (
+          <View style={styles.stateMark}>
+            <Icon icon={Check} size={12} color="onPrimary" />
           </View>
         )}
       </View>
@@ -67,6 +67,20 @@ export const PaintTile = memo(function PaintTile(props: PaintTileProps): ReactNo
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   swatch: { marginBottom: 6 },
-  marks: { position: 'absolute', top: spacing.xs, right: spacing.xs, flexDirection: 'row', gap: 2 },
-  mark: { padding: 1, borderRadius: radii.full, backgroundColor: colors.surface },
+  marks: {
+    position: 'absolute',
+    top: -spacing.xs,
+    right: -spacing.xs,
+    flexDirection: 'row',
+    gap: 2,
+  },
+  stateMark: {
+    padding: 3,
+    backgroundColor: colors.primary,
+    borderColor: colors.surface,
+    borderRadius: radii.full,
+    borderWidth: 2,
+  },
+  toBuyMark: { backgroundColor: colors.accent },
+  selectionMark: { padding: 1, borderRadius: radii.full, backgroundColor: colors.surface },
 }));

@@ -70,12 +70,12 @@ export function Header({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useContext(NavigationContext);
-  // The leading slot mirrors actionsWidth to center the title, and shrinks for a long title.
+  // A spacer balances actionsWidth to center the title, and shrinks for a long title.
   const [actionsWidth, setActionsWidth] = useState<number>(sizes.touchTarget);
   return (
     <HeaderFrame isWide={isWide}>
       <View style={styles.bar}>
-        <View style={[styles.leading, { width: actionsWidth }]}>
+        <View style={styles.leading}>
           {leading !== 'none' && (
             <IconButton
               icon={LEADING_ICONS[leading]}
@@ -84,9 +84,16 @@ export function Header({
             />
           )}
         </View>
-        <View style={styles.title}>
+        <View style={styles.titleArea}>
+          <View style={[styles.spacer, { width: Math.max(0, actionsWidth - sizes.touchTarget) }]} />
           {Boolean(title) && (
-            <Text role="heading" variant="header" align="center" numberOfLines={1}>
+            <Text
+              role="heading"
+              variant="header"
+              align="center"
+              numberOfLines={1}
+              style={styles.title}
+            >
               {title}
             </Text>
           )}
@@ -107,7 +114,9 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   frame: { backgroundColor: colors.surface },
   bar: { minHeight: 54, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
   tabTitle: { flex: 1, paddingLeft: 10 },
-  leading: { minWidth: sizes.touchTarget, flexShrink: 1000 },
-  title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  leading: { width: sizes.touchTarget },
+  titleArea: { flex: 1, flexDirection: 'row', marginHorizontal: spacing.xs },
+  spacer: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 0, maxWidth: '100%' },
   actions: { minWidth: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
 }));

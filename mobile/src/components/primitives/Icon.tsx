@@ -12,6 +12,9 @@ interface IconProps {
   fill?: ColorName;
 }
 
+// The stroke scales with the icon, so a small icon needs a wider one to stay legible.
+const MAX_SMALL_SIZE = 14;
+
 /** A decorative icon; the control around it carries the accessibility label. */
 export function Icon({ icon: Glyph, size = 22, color = 'text', fill }: IconProps): ReactNode {
   const { colors } = useTheme();
@@ -21,7 +24,7 @@ export function Icon({ icon: Glyph, size = 22, color = 'text', fill }: IconProps
         size={size}
         color={colors[color]}
         fill={fill ? colors[fill] : 'none'}
-        strokeWidth={1.9}
+        strokeWidth={size <= MAX_SMALL_SIZE ? 2.6 : 1.9}
       />
     </View>
   );

@@ -100,6 +100,7 @@ export function Favorites(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  carousel: { marginHorizontal: -spacing.lg },
-  carouselContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  // The top padding leaves room for the marks that overhang a tile.
+  carousel: { marginHorizontal: -spacing.lg, marginTop: -spacing.xs },
+  carouselContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { StashEmptyState } from '../../components/paint/StashEmptyState';
@@ -19,6 +20,7 @@ export function SummaryCard(): ReactNode {
   const navigation = useAppNavigation();
   const maxColorCount = useIsWideLayout() ? WIDE_COLOR_COUNT : PHONE_COLOR_COUNT;
   const stashPaints = useStashPaints();
+  const isStashEmpty = stashPaints.length === 0;
   const toBuyCount = useInventoryStore(state => state.inventory.toBuyPaintIds.length);
   const listCount = useInventoryStore(state => getLists(state.inventory).length);
 
@@ -42,8 +44,8 @@ export function SummaryCard(): ReactNode {
   ];
 
   return (
-    <Card>
-      {stashPaints.length === 0 ? (
+    <Card style={isStashEmpty && styles.emptyCard}>
+      {isStashEmpty ? (
         <StashEmptyState />
       ) : (
         <PaletteStrip paints={stashPaints} maxColorCount={maxColorCount} height={56} />
@@ -52,3 +54,5 @@ export function SummaryCard(): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ emptyCard: { gap: 0, paddingHorizontal: 0 } });

@@ -72,6 +72,7 @@ export function ListBody({ source, filter, selection, onAdd }: ListBodyProps): R
     <PaintList
       {...listProps}
       layout={layout}
+      hasOwnedMarks={source.kind !== 'stash'}
       RowComponent={source.kind === 'stash' ? StashRow : undefined}
     />
   );

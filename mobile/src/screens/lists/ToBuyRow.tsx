@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { describeModels } from './describeModels';
+import { SwipeToRemove } from './SwipeToRemove';
 import { PaintRow } from '../../components/paint/PaintRow';
 import { joinMetadata } from '../../components/paint/PaintRowLayout';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
@@ -24,33 +25,33 @@ export const ToBuyRow = memo(function ToBuyRow({
 }: ToBuyRowProps): ReactNode {
   const { paint } = rowProps;
   const { t } = useTranslation();
-  const { setOwned } = usePaintActions(paint);
+  const { setOwned, setToBuy } = usePaintActions(paint);
   const { owned, isLowStock } = usePaintState(paint.id);
   const models = useModelsNeedingPaint()(paint);
 
-  function getReason(): string | undefined {
-    if (isLowStock) return t('lists.runningLow');
-    if (owned) return t('lists.shopping.alreadyOwned');
-    return undefined;
-  }
-
-  const reasons = joinMetadata([getReason(), describeModels(t, 'forModel', models)]);
+  const stockNote = owned && t(isLowStock ? 'lists.runningLow' : 'lists.shopping.alreadyOwned');
+  const reasons = joinMetadata([stockNote, describeModels(t, 'forModel', models)]);
   return (
-    <PaintRow
-      {...rowProps}
-      metadata={joinMetadata([!isGroupedByBrand && paint.brand.name, reasons || paint.type?.name])}
-      trailing={
-        <Touchable
-          role="checkbox"
-          aria-checked={false}
-          aria-label={t('lists.shopping.markBought', { paint: formatPaintTitle(paint) })}
-          onPress={() => setOwned(true)}
-          style={styles.checkbox}
-        >
-          <SelectionMark isSelected={false} />
-        </Touchable>
-      }
-    />
+    <SwipeToRemove onRemove={() => setToBuy(false)}>
+      <PaintRow
+        {...rowProps}
+        metadata={joinMetadata([
+          !isGroupedByBrand && paint.brand.name,
+          reasons || paint.type?.name,
+        ])}
+        trailing={
+          <Touchable
+            role="checkbox"
+            aria-checked={false}
+            aria-label={t('lists.shopping.markBought', { paint: formatPaintTitle(paint) })}
+            onPress={() => setOwned(true)}
+            style={styles.checkbox}
+          >
+            <SelectionMark isSelected={false} />
+          </Touchable>
+        }
+      />
+    </SwipeToRemove>
   );
 });
 

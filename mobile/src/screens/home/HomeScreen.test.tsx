@@ -1,0 +1,47 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildPaint } from '../../../test/buildPaint';
+import { renderScreen } from '../../../test/renderApp';
+
+const PAINT = buildPaint();
+const OWNED_EDIT = { type: 'setPaintsOwned', paintIds: [PAINT.id], owned: true };
+
+describe('HomeScreen', () => {
+  it('shows the empty text when no paint is owned', async () => {
+    await renderScreen('Home');
+
+    expect(screen.getByText('Mark paints as owned to build your stash.')).toBeOnTheScreen();
+  });
+
+  it('opens the stash from its count tile', async () => {
+    await renderScreen('Home', { edits: [OWNED_EDIT] });
+
+    await userEvent.press(screen.getByRole('button', { name: 'Stash, 1' }));
+
+    expect(screen.getByRole('checkbox', { name: 'Owned: XF-1 Flat black' })).toBeChecked();
+  });
+
+  it('opens the Lists tab from its count tile', async () => {
+    await renderScreen('Home');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Lists, 0' }));
+
+    expect(screen.getByRole('tab', { name: 'Lists' })).toBeSelected();
+  });
+
+  it('shows a favorite paint', async () => {
+    await renderScreen('Home', {
+      edits: [{ type: 'setPaintsFavorite', paintIds: [PAINT.id], favorite: true }],
+    });
+
+    expect(screen.getByRole('button', { name: 'XF-1 Flat black' })).toBeOnTheScreen();
+  });
+
+  it('counts the owned paints of a favorite type', async () => {
+    await renderScreen('Home', {
+      edits: [OWNED_EDIT, { type: 'setTypeFavorite', typeId: PAINT.type.id, favorite: true }],
+    });
+
+    expect(screen.getByText('Tamiya · 1 of 1 owned')).toBeOnTheScreen();
+  });
+});

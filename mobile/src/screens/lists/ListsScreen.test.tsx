@@ -1,0 +1,30 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { renderScreen } from '../../../test/renderApp';
+
+async function submitListName(name) {
+  await userEvent.press(screen.getByRole('button', { name: 'New list' }));
+  await userEvent.paste(screen.getByLabelText('List name'), name);
+  await userEvent.press(screen.getByRole('button', { name: 'Create' }));
+}
+
+describe('ListsScreen', () => {
+  it('opens a new list', async () => {
+    await renderScreen('Lists');
+
+    await submitListName('RAF');
+
+    expect(await screen.findByRole('heading', { name: 'RAF' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['blank', '   ', 'Give the list a name.'],
+    ['61 characters long', 'a'.repeat(61), 'Use 60 characters or fewer.'],
+  ])('rejects a name that is %s', async (_description, name, expectedError) => {
+    await renderScreen('Lists');
+
+    await submitListName(name);
+
+    expect(screen.getByText(expectedError)).toBeOnTheScreen();
+  });
+});

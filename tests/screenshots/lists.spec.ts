@@ -1,0 +1,82 @@
+import { test } from '../support/fixtures';
+import { chooseListAction, getCheckbox, openList } from '../support/listSteps';
+
+test('empty Home and lists', async ({ app }) => {
+  await app.launchSignedIn();
+  await app.saveScreenshots('home/empty');
+  await app.getTab('Lists').click();
+  await app.saveScreenshots('lists/overview-empty');
+  await openList(app, 'Stash');
+  await app.saveScreenshots('lists/stash-empty');
+  await openList(app, 'To-buy');
+  await app.saveScreenshots('lists/to-buy-empty');
+
+  await app.getButton('Back').click();
+  await app.getButton('New list').click();
+  await app.getButton('Create').click();
+  await app.saveScreenshots('lists/name-error');
+  await app.getField('List name').fill('Luftwaffe late war day fighters, Reich defence bands');
+  await app.getButton('Create').click();
+  await app.saveScreenshots('lists/custom-empty-long-name');
+});
+
+test('Home and lists of the demo account', async ({ app, page }) => {
+  await app.launchSignedIn('demo');
+  await app.getButton('See all').waitFor();
+  await app.saveScreenshots('home/filled');
+  await app.getButton('Add').click();
+  await app.saveScreenshots('home/add-menu');
+  await app.getButton('Close').click();
+  await app.getButton('See all').click();
+  await app.saveScreenshots('lists/favorites');
+  await app.getTab('Lists').click();
+  await app.saveScreenshots('lists/overview');
+
+  await openList(app, 'To-buy');
+  await app.saveScreenshots('lists/to-buy');
+  await page.getByRole('radio', { name: 'By model' }).click();
+  await getCheckbox(app, 'Bought: X-8').click();
+  await app.saveScreenshots('lists/to-buy-by-model');
+
+  await openList(app, 'Stash');
+  await app.saveScreenshots('lists/stash');
+  await page.getByRole('radio', { name: 'By location' }).click();
+  await app.saveScreenshots('lists/stash-by-location');
+  await page.getByRole('radio', { name: 'By color' }).click();
+  await app.getButton('Show as a grid').click();
+  await app.saveScreenshots('lists/stash-grid');
+  await page.getByRole('searchbox').fill('unobtainium');
+  await app.saveScreenshots('lists/stash-no-match');
+
+  await openList(app, 'RAF day fighters');
+  await app.getButton('More options').click();
+  await app.saveScreenshots('lists/custom-menu');
+  await app.getButton('Reorder').click();
+  await app.saveScreenshots('lists/reorder');
+  await app.getButton('Done').click();
+  await chooseListAction(app, 'Select paints');
+  await getCheckbox(app, 'XF-82').click();
+  await app.saveScreenshots('lists/selection');
+  await chooseListAction(app, 'Add to a list');
+  await app.saveScreenshots('lists/add-to-list');
+});
+
+for (const viewport of [
+  { width: 320, height: 640 },
+  { width: 1024, height: 768 },
+]) {
+  test(`Home and lists at ${viewport.width} pt`, async ({ app, page }) => {
+    await page.setViewportSize(viewport);
+    await app.launchSignedIn('demo');
+    await app.getButton('See all').waitFor();
+    await app.saveScreenshots(`home/filled-${viewport.width}`);
+    await app.getTab('Lists').click();
+    await app.saveScreenshots(`lists/overview-${viewport.width}`);
+    await openList(app, 'To-buy');
+    await app.saveScreenshots(`lists/to-buy-${viewport.width}`);
+    await openList(app, 'RAF day fighters');
+    await app.saveScreenshots(`lists/custom-${viewport.width}`);
+    await app.getButton('More options').click();
+    await app.saveScreenshots(`lists/custom-menu-${viewport.width}`);
+  });
+}

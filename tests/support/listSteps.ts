@@ -1,0 +1,26 @@
+import type { TinletApp } from './TinletApp';
+
+export function getCheckbox(app: TinletApp, name: string | RegExp) {
+  return app.page.getByRole('checkbox', { name }).filter({ visible: true });
+}
+
+/** Searches from Home for each Tamiya code and taps the toggle of the first result. */
+export async function togglePaints(app: TinletApp, toggle: 'Owned' | 'To-buy', codes: string[]) {
+  await app.getTab('Home').click();
+  await app.getButton('Do I have…?').click();
+  for (const code of codes) {
+    await app.getField('Do I have…?').fill(`tamiya ${code}`);
+    await getCheckbox(app, `${toggle}: ${code} `).first().click();
+  }
+  await app.getButton('Back').click();
+}
+
+export async function openList(app: TinletApp, name: string) {
+  await app.getTab('Lists').click();
+  await app.getButton(new RegExp(`^${name} `)).click();
+}
+
+export async function chooseListAction(app: TinletApp, label: string) {
+  await app.getButton('More options').click();
+  await app.page.getByRole('dialog').getByRole('button', { name: label }).click();
+}
