@@ -10,9 +10,11 @@ import { createBrowserDevice } from './device';
 import { browserFileStore } from './fileStore';
 import { browserLifecycle } from './lifecycle';
 import { browserPixelReader } from './pixelReader';
+import { polyfillTextInputState } from './polyfillTextInputState';
 import { browserSharing } from './sharing';
 
 export function createBrowserAdapters(): PlatformAdapters {
+  polyfillTextInputState();
   return {
     ...browserFileAdapters,
     datePicker: browserDatePicker,
