@@ -33,6 +33,15 @@ def test_get_snapshot_is_compressed(client):
     assert client.get("/snapshot").headers["Content-Encoding"] == "gzip"
 
 
+def test_get_snapshot_is_uncompressed_for_client_without_gzip(client):
+    put_snapshot(client, "stash")
+
+    response = client.get("/snapshot", headers={"Accept-Encoding": "identity"})
+
+    assert "Content-Encoding" not in response.headers
+    assert response.json() == {"content": "stash"}
+
+
 def test_etag_is_content_hash(client):
     expected_etag = f'"{hash_content(b"stash")}"'
 

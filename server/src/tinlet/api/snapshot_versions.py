@@ -2,15 +2,16 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, Request, Response
 
 from tinlet.api.authentication import CurrentAccount
+from tinlet.api.compressed_response import build_compressed_response
 from tinlet.api.dependencies import DatabaseDependency
 from tinlet.models.snapshot import SnapshotVersionKind
 from tinlet.schemas.snapshots import SnapshotContent, SnapshotVersionSummary
 from tinlet.services.accounts import lock_account
 from tinlet.services.snapshot_versions import get_version, list_versions, save_version
-from tinlet.services.snapshots import decompress_content, get_snapshot
+from tinlet.services.snapshots import get_snapshot
 
 router = APIRouter(prefix="/snapshot/versions", tags=["snapshots"])
 
@@ -37,13 +38,14 @@ def create_snapshot_version(
     return SnapshotVersionSummary.model_validate(version)
 
 
-@router.get("/{versionId}")
+@router.get("/{versionId}", response_model=SnapshotContent)
 def get_snapshot_version(
     database: DatabaseDependency,
     account: CurrentAccount,
     version_id: Annotated[UUID, Path(alias="versionId")],
-) -> SnapshotContent:
+    request: Request,
+) -> Response:
     """Returns the content of a version. Errors: 404 `version_not_found`."""
     with database.begin() as session:
         version = get_version(session, account.id, version_id)
-    return decompress_content(version)
+    return build_compressed_response(request, version.compressed_content)

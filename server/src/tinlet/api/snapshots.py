@@ -8,6 +8,7 @@ from pydantic import ValidationError
 
 from tinlet.api.authentication import CurrentAccount
 from tinlet.api.body_limit import set_body_limit
+from tinlet.api.compressed_response import build_compressed_response
 from tinlet.api.dependencies import ContextDependency, DatabaseDependency
 from tinlet.errors import PreconditionRequiredError
 from tinlet.schemas.snapshots import MAX_REFERENCED_HASH_COUNT, SnapshotContent, SnapshotUpload
@@ -27,7 +28,10 @@ OptionalHeader = Annotated[str | None, Header()]
 
 @router.get("", response_model=SnapshotContent, responses={200: ETAG_RESPONSE, 304: ETAG_RESPONSE})
 def get_snapshot(
-    database: DatabaseDependency, account: CurrentAccount, if_none_match: OptionalHeader = None
+    database: DatabaseDependency,
+    account: CurrentAccount,
+    request: Request,
+    if_none_match: OptionalHeader = None,
 ) -> Response:
     """Returns the current snapshot, or 304 if it is unchanged. Errors: 404 `snapshot_not_found`."""
     with database.begin() as session:
@@ -35,11 +39,9 @@ def get_snapshot(
         if known_etag and known_etag == snapshots.find_etag(session, account.id):
             return Response(status_code=HTTPStatus.NOT_MODIFIED, headers={"ETag": known_etag})
         snapshot = snapshots.get_snapshot(session, account.id)
-    return Response(
-        snapshots.decompress_content(snapshot).model_dump_json(),
-        media_type="application/json",
-        headers={"ETag": snapshots.format_etag(snapshot.content_hash), "Cache-Control": "no-store"},
-    )
+    response = build_compressed_response(request, snapshot.compressed_content)
+    response.headers["ETag"] = snapshots.format_etag(snapshot.content_hash)
+    return response
 
 
 # FastAPI reads a declared body before it authenticates, so the handler reads this one itself.

@@ -20,6 +20,7 @@ class Snapshot(Base):
 
     account_id: Mapped[AccountId] = mapped_column(primary_key=True)
     content_hash: Mapped[str]
+    # The gzip-compressed JSON `{"content": ...}`, which is served without recompression.
     compressed_content: Mapped[bytes] = mapped_column(deferred=True)
     byte_count: Mapped[int]
     # The concatenated SHA-256 digests of the files that the content references.

@@ -1,5 +1,5 @@
+import gzip
 import hashlib
-import zlib
 from uuid import UUID
 
 from sqlalchemy import select
@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session, undefer
 from tinlet.clock import get_current_time
 from tinlet.context import AppContext
 from tinlet.errors import ContentTooLargeError, NotFoundError, PreconditionFailedError
-from tinlet.models.snapshot import Snapshot, SnapshotVersion, SnapshotVersionKind
+from tinlet.models.snapshot import Snapshot, SnapshotVersionKind
 from tinlet.schemas.changes import Topic
 from tinlet.schemas.snapshots import SnapshotContent, SnapshotUpload
 from tinlet.services.accounts import lock_account
@@ -39,10 +39,6 @@ def get_snapshot(session: Session, account_id: UUID) -> Snapshot:
     return snapshot
 
 
-def decompress_content(row: Snapshot | SnapshotVersion) -> SnapshotContent:
-    return SnapshotContent(content=zlib.decompress(row.compressed_content).decode())
-
-
 def replace_snapshot(
     context: AppContext, account_id: UUID, upload: SnapshotUpload, *, expected_etag: str | None
 ) -> str:
@@ -51,7 +47,8 @@ def replace_snapshot(
     if len(content) > context.settings.max_snapshot_bytes:
         raise SnapshotTooLargeError(context.settings.max_snapshot_bytes)
     content_hash = hashlib.sha256(content).hexdigest()
-    compressed_content = zlib.compress(content, zlib.Z_BEST_SPEED)
+    content_json = SnapshotContent(content=upload.content).model_dump_json()
+    compressed_content = gzip.compress(content_json.encode(), compresslevel=1)
 
     with context.database.begin() as session:
         lock_account(session, account_id)
