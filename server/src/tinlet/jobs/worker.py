@@ -22,8 +22,10 @@ WORKER_ARGUMENTS = [
 def create_celery_app(context: AppContext) -> Celery:
     celery_app = Celery("tinlet")
     celery_app.conf.update(
+        beat_scheduler="tinlet.jobs.broker:ReconnectingScheduler",
         broker_connection_max_retries=None,
         task_ignore_result=True,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
         **get_broker_configuration(context.settings),
     )
