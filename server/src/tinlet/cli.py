@@ -4,6 +4,7 @@ from typing import Annotated
 
 import typer
 
+from tinlet.account_cli import account_cli
 from tinlet.admin.cli import shops_cli, staff_cli
 from tinlet.app import create_api
 from tinlet.catalog_import.cli import catalog_cli
@@ -16,6 +17,7 @@ from tinlet.settings import DatabaseSettings, load_settings
 cli = typer.Typer(help="Tinlet server.", no_args_is_help=True, pretty_exceptions_enable=False)
 database_cli = typer.Typer(help="Manage the database.", no_args_is_help=True)
 cli.add_typer(database_cli, name="db")
+cli.add_typer(account_cli, name="account")
 cli.add_typer(catalog_cli, name="catalog")
 cli.add_typer(shops_cli, name="shops")
 cli.add_typer(staff_cli, name="staff")

@@ -7,13 +7,14 @@ from pydantic import (
     BeforeValidator,
     EmailStr,
     Field,
-    FilePath,
     HttpUrl,
     PositiveInt,
     SecretStr,
     ValidationError,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+from tinlet.credential_files import CertificatePath, PrivateKeyPath, ServiceAccountPath
 
 MEGABYTE = 1024 * 1024
 
@@ -60,14 +61,14 @@ class ProductionSettings(Settings):
     apple_app_id: int
     apple_team_id: str
     apple_sign_in_key_id: str
-    apple_sign_in_key_path: FilePath
+    apple_sign_in_key_path: PrivateKeyPath
     apple_store_issuer_id: str
     apple_store_key_id: str
-    apple_store_key_path: FilePath
-    apple_root_certificate_path: FilePath
+    apple_store_key_path: PrivateKeyPath
+    apple_root_certificate_path: CertificatePath
     google_web_client_id: str
     google_package_name: str
-    google_service_account_path: FilePath
+    google_service_account_path: ServiceAccountPath
     smtp_host: str
     smtp_port: PositiveInt = 587
     smtp_encryption: Literal["starttls", "tls"] = "starttls"
