@@ -1,0 +1,44 @@
+import { Hono } from 'hono';
+
+import { buildEntitlement, deleteAccount, getAccount } from './accounts';
+import type { Schemas } from './schemas';
+
+export const accountRoutes = new Hono();
+
+accountRoutes.post('/dev/identity-tokens', async context => {
+  const { subject } = await context.req.json<{ subject: string }>();
+  return context.json({ identityToken: subject });
+});
+
+accountRoutes.put('/dev/entitlement', async context => {
+  const { status } = await context.req.json<Pick<Schemas['Entitlement'], 'status'>>();
+  const account = getAccount(context);
+  account.entitlement = buildEntitlement(status);
+  return context.json(account.entitlement);
+});
+
+accountRoutes.post('/sessions', context => {
+  const account = getAccount(context);
+  const session: Schemas['CreatedSession'] = {
+    token: account.id,
+    account: { id: `fixture-${account.id}`, provider: 'apple', email: `${account.id}@example.com` },
+    isNewAccount: !account.hasSignedIn && account.snapshot === null,
+    entitlement: account.entitlement,
+  };
+  account.hasSignedIn = true;
+  return context.json(session, 201);
+});
+
+accountRoutes.delete('/sessions/current', context => context.body(null, 204));
+
+accountRoutes.delete('/account', context => {
+  deleteAccount(context);
+  return context.body(null, 204);
+});
+
+accountRoutes.post('/entitlements/verify', async context => {
+  const { receipt } = await context.req.json<Schemas['EntitlementRequest']>();
+  const account = getAccount(context);
+  if (receipt) account.entitlement = buildEntitlement('active');
+  return context.json(account.entitlement);
+});
