@@ -1,0 +1,5 @@
+import { checkBundles } from './native/checkBundles';
+import { checkConfig } from './native/checkConfig';
+
+checkConfig();
+checkBundles();
