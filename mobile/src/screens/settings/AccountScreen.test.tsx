@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl } from '../../../test/pressControl';
+import { renderScreen } from '../../../test/renderApp';
+
+const edits = [{ type: 'createList', listId: 'list-1', name: 'Armor' }];
+
+function getAccountKeys(adapters) {
+  return Array.from(adapters.keyValueStore.entries.keys()).filter(key => key.includes('account-1'));
+}
+
+async function confirmDeletion() {
+  await pressControl('Delete account');
+  await pressControl('Delete');
+}
+
+it('warns about unsynced edits before signing out', async () => {
+  await renderScreen('Account', { edits });
+
+  await pressControl('Sign out');
+
+  expect(screen.getByText(/Some changes aren’t backed up yet/)).toBeOnTheScreen();
+});
+
+it("sends Apple's authorization code with the deletion", async () => {
+  const { api } = await renderScreen('Account');
+  api.onDelete('/account').reply(204);
+
+  await confirmDeletion();
+
+  expect(JSON.parse(api.history.delete[0].data)).toEqual({ authorizationCode: 'code' });
+});
+
+it("erases the account's local data after the deletion", async () => {
+  const { adapters, api } = await renderScreen('Account', { edits });
+  api.onDelete('/account').reply(204);
+
+  await confirmDeletion();
+  await screen.findByRole('button', { name: 'Get started' });
+
+  expect(getAccountKeys(adapters)).toEqual([]);
+});
+
+it('keeps the local data when the deletion fails', async () => {
+  const { adapters, api } = await renderScreen('Account', { edits });
+  api.onDelete('/account').networkError();
+
+  await confirmDeletion();
+  await screen.findByText(/Your account wasn’t deleted/);
+
+  expect(getAccountKeys(adapters)).not.toEqual([]);
+});

@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeAdapters } from '../../../test/createFakeAdapters';
+import { pressControl } from '../../../test/pressControl';
+import { renderScreen } from '../../../test/renderApp';
+
+it('purchases the selected product for the signed-in account', async () => {
+  const { adapters } = await renderScreen('Paywall');
+  await pressControl(/Monthly/, 'radio');
+
+  await pressControl('Subscribe');
+
+  expect(adapters.billing.purchase).toHaveBeenCalledWith('tinlet.monthly', 'account-1');
+});
+
+it('says that a purchase is pending', async () => {
+  const { adapters } = await renderScreen('Paywall');
+  adapters.billing.purchase.mockResolvedValue({ status: 'pending' });
+
+  await pressControl('Subscribe');
+
+  expect(await screen.findByText(/waiting for approval/)).toBeOnTheScreen();
+});
+
+it('says that the store refused a purchase', async () => {
+  const { adapters } = await renderScreen('Paywall');
+  adapters.billing.purchase.mockRejectedValue(new Error('payment declined'));
+
+  await pressControl('Subscribe');
+
+  expect(await screen.findByText(/The store couldn’t complete that/)).toBeOnTheScreen();
+});
+
+it.each([
+  [409, /belongs to another Tinlet account/],
+  [503, /Your purchase is safe with the store/],
+])('explains HTTP %d for a receipt', async (status, expectedText) => {
+  const { api } = await renderScreen('Paywall');
+  api.onPost('/entitlements/verify').reply(status);
+
+  await pressControl('Subscribe');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('says that there is nothing to restore', async () => {
+  await renderScreen('Paywall');
+
+  await pressControl('Restore purchases');
+
+  expect(await screen.findByText(/No active subscription was found/)).toBeOnTheScreen();
+});
+
+it('says that the products are unavailable', async () => {
+  const adapters = createFakeAdapters();
+  adapters.billing.getProducts.mockRejectedValue(new Error('store unreachable'));
+
+  await renderScreen('Paywall', { adapters });
+
+  expect(await screen.findByText('Prices couldn’t be loaded')).toBeOnTheScreen();
+});
