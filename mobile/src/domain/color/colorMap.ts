@@ -8,8 +8,8 @@ export interface Cluster {
   paints: [ColoredPaint, ...ColoredPaint[]];
 }
 
-export const MAX_CHROMA = 100;
-export const MERGE_DISTANCE_PT = 4;
+const MAX_CHROMA = 100;
+const MERGE_DISTANCE_PT = 4;
 /** Exceeds the number of grid cells across the disc at any zoom. */
 const GRID_ROW_STRIDE = 1 << 14;
 const NEIGHBOR_CELL_OFFSETS = [0, -1, 1].flatMap(row =>

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { convertHexToLab } from './convertColor';
-import { createDeltaELowerBound, getDeltaE, isCloseDeltaE } from './deltaE';
+import { createDeltaELowerBound, getDeltaE, isCloseDeltaE, roundDeltaE } from './deltaE';
 import { hexArbitrary, PROPERTY_TEST_OPTIONS } from '../../../test/colorArbitraries';
 
 // Pairs 1, 7, 17 and 25 of Sharma, Wu and Dalal (2005).
@@ -30,4 +30,14 @@ it('keeps the lower bound at or below the difference', () => {
     }),
     { ...PROPERTY_TEST_OPTIONS, numRuns: 5000 },
   );
+});
+
+it.each([
+  [0, 0],
+  [0.04, 0.1],
+  [2.14, 2.1],
+  [4.96, 5],
+  [5.04, 5.1],
+])('rounds %d to %d', (deltaE, expectedValue) => {
+  expect(roundDeltaE(deltaE)).toBe(expectedValue);
 });

@@ -20,6 +20,8 @@ export interface MixRecipe {
   deltaE: number;
 }
 
+/** These products cannot be measured out in parts. */
+const UNMEASURABLE_USES = ['use.spray', 'use.marker', 'use.texture'];
 const MAX_INGREDIENT_COUNT = 80;
 /** The smallest difference that is visible side by side. */
 const NOTICEABLE_DELTA_E = 1;
@@ -27,7 +29,12 @@ const MAX_RECIPE_COUNT = { 2: 3, 3: 2 };
 
 /** A paint of unknown binder is not mixable, since the wrong binder curdles a mix. */
 function isMixable(paint: Paint): boolean {
-  return hasColor(paint) && paint.appearanceCategory === 'opaque' && paint.binder !== null;
+  return (
+    hasColor(paint) &&
+    paint.appearanceCategory === 'opaque' &&
+    paint.binder !== null &&
+    !paint.attributeKeys.some(key => UNMEASURABLE_USES.includes(key))
+  );
 }
 
 function createRecipe({ ingredients, ratio }: Candidate, target: Lab): MixRecipe {

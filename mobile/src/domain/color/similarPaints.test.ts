@@ -1,0 +1,110 @@
+import { range } from 'es-toolkit';
+
+import {
+  findClosestStashPaint,
+  findSimilarPaints,
+  findStandardMatches,
+  NO_SIMILARITY_FILTERS,
+} from './similarPaints';
+import { buildCatalog } from '../../../test/buildCatalog';
+import { buildBrand, buildPaint } from '../../../test/buildPaint';
+
+const standards = ['RAL 7028'];
+const reference = buildPaint({
+  id: 'reference',
+  hex: '#808080',
+  standards,
+  appearanceCategory: 'metallic',
+});
+const artGreys = range(40).map(index =>
+  buildPaint({ id: `grey-${index}`, hex: '#818181', section: 'art' }),
+);
+const gold = buildPaint({
+  id: 'gold',
+  hex: '#D4AF37',
+  appearanceCategory: 'metallic',
+  brand: buildBrand({ id: 'vallejo' }),
+});
+
+function buildScope(paints, { stashPaints = [], ...filters } = {}) {
+  return {
+    catalog: buildCatalog([reference, ...paints]),
+    stashPaints,
+    filters: { ...NO_SIMILARITY_FILTERS, ...filters },
+  };
+}
+
+function getIds(matches) {
+  return matches.map(match => match.paint.id);
+}
+
+describe('findSimilarPaints', () => {
+  it('returns 30 paints', () => {
+    expect(findSimilarPaints(reference, buildScope(artGreys))).toHaveLength(30);
+  });
+
+  it.each([
+    { isStashOnly: true },
+    { isModelPaintsOnly: true },
+    { isSameCategory: true },
+    { brandIds: ['vallejo'] },
+  ])('applies %j before the limit', filters => {
+    const scope = buildScope([...artGreys, gold], { ...filters, stashPaints: [gold] });
+
+    expect(getIds(findSimilarPaints(reference, scope))).toEqual(['gold']);
+  });
+
+  it('omits the variants of the reference', () => {
+    const scope = buildScope([{ ...reference, id: 'large-pot' }, gold]);
+
+    expect(getIds(findSimilarPaints(reference, scope))).toEqual(['gold']);
+  });
+
+  it('represents a variant group by its owned paint', () => {
+    const largeGold = { ...gold, id: 'large-gold' };
+    const scope = buildScope([gold, largeGold], { stashPaints: [largeGold] });
+
+    expect(getIds(findSimilarPaints(reference, scope))).toEqual(['large-gold']);
+  });
+
+  it('includes an owned custom paint', () => {
+    const scope = buildScope([], { stashPaints: [buildPaint({ id: 'custom', type: null })] });
+
+    expect(getIds(findSimilarPaints(reference, scope))).toEqual(['custom']);
+  });
+});
+
+describe('findStandardMatches', () => {
+  it('requires the exact standard', () => {
+    const scope = buildScope([
+      buildPaint({ id: 'same', standards }),
+      buildPaint({ id: 'other', standards: ['RAL 7021'] }),
+    ]);
+
+    expect(getIds(findStandardMatches(reference, 'RAL 7028', scope))).toEqual(['same']);
+  });
+
+  it('orders by difference, with unknown colors last', () => {
+    const scope = buildScope([
+      buildPaint({ id: 'colorless', hex: null, standards }),
+      buildPaint({ id: 'far', hex: '#000000', standards }),
+      buildPaint({ id: 'near', hex: '#818181', standards }),
+    ]);
+
+    expect(getIds(findStandardMatches(reference, 'RAL 7028', scope))).toEqual([
+      'near',
+      'far',
+      'colorless',
+    ]);
+  });
+});
+
+describe('findClosestStashPaint', () => {
+  it('prefers the same category to a nearer color', () => {
+    expect(findClosestStashPaint(reference, [reference, artGreys[0], gold]).paint).toBe(gold);
+  });
+
+  it('falls back to another category', () => {
+    expect(findClosestStashPaint(reference, [reference, artGreys[0]]).paint).toBe(artGreys[0]);
+  });
+});

@@ -1,0 +1,87 @@
+import { chooseCamouflagePhoto, openPaint } from '../support/colorTools';
+import { expect, test } from '../support/fixtures';
+
+test('color tools of one paint', async ({ app, page }) => {
+  await app.launchSignedIn('demo');
+  await openPaint(app, 'rc859', /^RC859 /);
+  await app.getButton('Similar').click();
+  await app.saveScreenshots('color/similar-standards');
+  await app.getTab('Closest color').click();
+  await app.saveScreenshots('color/similar-closest');
+  await app.getButton('Brands').click();
+  await page.getByRole('checkbox', { name: 'Tamiya' }).click();
+  await app.saveScreenshots('color/similar-brands');
+  await app.getButton('Close').click();
+  await app.getTab('Same standard').click();
+  await app.saveScreenshots('color/similar-filtered');
+  await app.getButton('Back').click();
+
+  await app.getButton('Color map').click();
+  await app.saveScreenshots('color/map-paint');
+  await app.getButton('Back').click();
+  await app.getButton('Scheme').click();
+  await app.saveScreenshots('color/scheme-paint');
+  await app.getButton('Back').click();
+  await app.getButton('Mix').click();
+  await expect(app.getText('Best mix')).toBeVisible();
+  await app.saveScreenshots('color/mix-recipes');
+});
+
+test('color tools from Home', async ({ app, page }) => {
+  await app.launchSignedIn('demo');
+  await app.getButton('Color map').click();
+  await app.saveScreenshots('color/map-stash');
+  await app.getButton('Zoom in').click();
+  await page.getByRole('img', { name: /^Color map/ }).click();
+  await app.saveScreenshots('color/map-selection');
+  await app.getButton('Back').click();
+
+  await app.getButton('Schemes').click();
+  await page.getByRole('radio', { name: 'Split complementary' }).click();
+  await app.saveScreenshots('color/scheme');
+  await app.getButton('Back').click();
+
+  await app.getButton('Mix').click();
+  await app.saveScreenshots('color/mix-choose');
+  await app.getButton(/^A standard/).click();
+  await app.saveScreenshots('color/mix-choose-standard');
+  await app.getButton('Close').click();
+  await app.getButton(/^Any color/).click();
+  await app.saveScreenshots('color/mix-choose-color');
+  await app.getButton('Close').click();
+  await app.getButton('Back').click();
+
+  await app.getButton('Photo').click();
+  await app.saveScreenshots('color/photo-empty');
+  await chooseCamouflagePhoto(app);
+  await expect(app.getText('Best mix')).toBeVisible();
+  await app.saveScreenshots('color/photo');
+  await app.getButton('Back').click();
+
+  await app.getTab('Lists').click();
+  await app.getButton(/Figure colors/).click();
+  await app.getButton('Color map').click();
+  await app.saveScreenshots('color/map-list');
+});
+
+test('color tools with an empty stash', async ({ app }) => {
+  await app.launchSignedIn('fresh');
+  await app.getButton('Color map').click();
+  await app.saveScreenshots('color/map-empty');
+  await app.getButton('Back').click();
+  await app.getButton('Schemes').click();
+  await app.saveScreenshots('color/scheme-empty');
+  await app.getButton('Back').click();
+  await app.getButton('Mix').click();
+  await app.getButton(/^Any color/).click();
+  await app.getButton('Find mixes').click();
+  await app.saveScreenshots('color/mix-empty');
+  await app.getButton('Back').click();
+
+  await app.getButton('Scale').click();
+  await app.saveScreenshots('color/scale-empty');
+  await app.getField('Size').fill('100');
+  await app.saveScreenshots('color/scale');
+  await app.getField('To scale').fill('0');
+  await app.saveScreenshots('color/scale-invalid');
+});
