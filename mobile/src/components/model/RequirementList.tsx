@@ -9,7 +9,7 @@ import { setSubstitute } from '../../domain/models/requirementList';
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { RowGroup } from '../primitives';
 
-export interface RequirementListProps {
+interface RequirementListProps {
   requirements: readonly PaintRequirement[];
   stash: StashIndex;
   /** undoMessage is set for a removal. */

@@ -8,6 +8,7 @@ import { SubstituteOptions } from './SubstituteOptions';
 import { MAX_USAGE_LENGTH, type PaintRequirement } from '../../domain/inventory/paintRequirement';
 import { getAlternativePaints, type ResolvedComponent } from '../../domain/models/readiness';
 import type { StashIndex } from '../../domain/models/stashIndex';
+import { useEditGuard } from '../../hooks/useEditGuard';
 import { useTextValidator } from '../../hooks/useTextValidator';
 import { useAppNavigation } from '../../navigation/routes';
 import { PaintRow } from '../paint/PaintRow';
@@ -35,6 +36,7 @@ export function RequirementSheet({
 }: RequirementSheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const guardEdit = useEditGuard();
   const validateUsage = useTextValidator({ maxLength: MAX_USAGE_LENGTH, isOptional: true });
   const [isEditingUsage, setIsEditingUsage] = useState(false);
   const { paint, status, component } = resolved;
@@ -86,7 +88,7 @@ export function RequirementSheet({
         icon={Tag}
         label={t('requiredPaints.usage')}
         value={requirement.usage ?? undefined}
-        onPress={() => setIsEditingUsage(true)}
+        onPress={guardEdit(() => setIsEditingUsage(true))}
       />
       <ListRow
         isDestructive

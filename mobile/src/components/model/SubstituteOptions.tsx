@@ -1,15 +1,10 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ResolvedComponent } from '../../domain/models/readiness';
 import type { StashIndex } from '../../domain/models/stashIndex';
-import {
-  collectSubstituteChoices,
-  findSubstitutes,
-  getTargetHex,
-  type Substitute,
-} from '../../domain/models/substitutes';
+import { findSubstitutes, getTargetHex, type Substitute } from '../../domain/models/substitutes';
 import { useAttributeLabel } from '../../hooks/useAttributeLabel';
 import { useModels } from '../../hooks/useModels';
 import { spacing } from '../../theme/tokens.generated';
@@ -57,8 +52,7 @@ export function SubstituteOptions({
 }: SubstituteOptionsProps): ReactNode {
   const { t } = useTranslation();
   const models = useModels();
-  const choices = useMemo(() => collectSubstituteChoices(models), [models]);
-  const substitutes = findSubstitutes(resolved, stash, choices);
+  const substitutes = findSubstitutes(resolved, stash, models);
   const reference = { ...resolved.paint, hex: getTargetHex(resolved, stash) };
 
   return (

@@ -23,6 +23,10 @@ interface ModelSearchContext {
   shopsById: Record<string, Shop>;
 }
 
+export function getSavedFilter({ id, name, ...filter }: SavedSearch): ModelFilter {
+  return filter;
+}
+
 /** Without spaces and punctuation, "bf109" matches "Bf 109" and "f-16" matches "F16". */
 function compactText(text: string): string {
   return splitWords(text).join('');

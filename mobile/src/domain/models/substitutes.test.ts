@@ -1,5 +1,5 @@
 import { resolveComponent } from './readiness';
-import { collectSubstituteChoices, findSubstitutes } from './substitutes';
+import { findSubstitutes } from './substitutes';
 import { buildModel } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
 import { buildRequirement, buildStashIndex } from '../../../test/buildRequirement';
@@ -14,7 +14,7 @@ function findAmong(owned, models = []) {
     owned,
   });
   const resolved = resolveComponent(createComponent({ paintIds: ['target'] }), stash);
-  return findSubstitutes(resolved, stash, collectSubstituteChoices(models));
+  return findSubstitutes(resolved, stash, models);
 }
 
 function getIds(substitutes) {

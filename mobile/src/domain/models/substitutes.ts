@@ -1,5 +1,6 @@
-import { sortBy, union, uniqBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 
+import { type ComponentPaints, lookUpComponent, lookUpComponents } from './componentPaints';
 import type { ResolvedComponent } from './readiness';
 import type { StashIndex } from './stashIndex';
 import type { Lab, Paint } from '../catalog/paint';
@@ -18,22 +19,27 @@ export interface Substitute {
   isPreviousChoice: boolean;
 }
 
-/** The ids of the substitutes that the user accepted, by the paint id or standard replaced. */
-export type SubstituteChoices = ReadonlyMap<string, readonly string[]>;
-
 const MAX_NEAREST_COUNT = 8;
 
-export function collectSubstituteChoices(models: readonly Model[]): SubstituteChoices {
-  const choices = new Map<string, string[]>();
-  for (const { components } of models.flatMap(model => model.requirements)) {
-    for (const component of components) {
-      if (component.substitutePaintId === null) continue;
-      for (const key of union([getComponentKey(component)], component.paintIds)) {
-        choices.set(key, union(choices.get(key) ?? [], [component.substitutePaintId]));
-      }
-    }
-  }
-  return choices;
+function getColorKeys({ component, paints }: ComponentPaints): string[] {
+  return paints.length > 0
+    ? paints.map(paint => paint.variantGroupId)
+    : [getComponentKey(component)];
+}
+
+/** The owned substitutes that the user accepted for the target's color in any of models. */
+function findPreviousChoices(
+  target: ResolvedComponent,
+  stash: StashIndex,
+  models: readonly Model[],
+): Paint[] {
+  const targetKeys = getColorKeys(lookUpComponent(target.component, stash.getPaint));
+  const replacesTarget = (entry: ComponentPaints): boolean =>
+    entry.substitute !== undefined && getColorKeys(entry).some(key => targetKeys.includes(key));
+  return models
+    .flatMap(model => lookUpComponents(model.requirements, stash.getPaint).filter(replacesTarget))
+    .flatMap(({ substitute }) => substitute ?? [])
+    .filter(stash.isOwned);
 }
 
 /** A bare standard has its own reference color; a paint that carries it only approximates that. */
@@ -62,18 +68,18 @@ function findClosePaints(
 export function findSubstitutes(
   target: ResolvedComponent,
   stash: StashIndex,
-  choices: SubstituteChoices,
+  models: readonly Model[],
 ): Substitute[] {
   const targetHex = getTargetHex(target, stash);
   const targetLab = targetHex === null ? null : convertHexToLab(targetHex);
   const targetStandards = [target.component.standard, ...(target.paint?.standards ?? [])];
   const targetBinder = target.component.paintIds.length > 0 ? target.paint?.binder : null;
-  const chosenIds = choices.get(getComponentKey(target.component)) ?? [];
+  const previousChoices = findPreviousChoices(target, stash, models);
 
   const hasTargetAppearance = (paint: Paint): boolean =>
     paint.appearanceCategory === (target.paint?.appearanceCategory ?? 'opaque');
   const candidates = [
-    ...chosenIds.flatMap(paintId => stash.getPaint(paintId) ?? []).filter(stash.isOwned),
+    ...previousChoices,
     ...targetStandards.flatMap(standard => (standard ? stash.getOwnedWithStandard(standard) : [])),
     ...(targetLab ? findClosePaints(stash, targetLab, hasTargetAppearance) : []),
   ].filter(hasTargetAppearance);
@@ -83,7 +89,7 @@ export function findSubstitutes(
     deltaE: targetLab && paint.lab && getDeltaE(targetLab, paint.lab),
     sharedStandard: paint.standards.find(standard => targetStandards.includes(standard)) ?? null,
     hasOtherBinder: Boolean(targetBinder && paint.binder && paint.binder !== targetBinder),
-    isPreviousChoice: chosenIds.includes(paint.id),
+    isPreviousChoice: previousChoices.includes(paint),
   }));
   return sortBy(substitutes, [
     substitute => !substitute.isPreviousChoice,
@@ -93,5 +99,5 @@ export function findSubstitutes(
 }
 
 export function hasSubstitute(target: ResolvedComponent, stash: StashIndex): boolean {
-  return target.status === 'missing' && findSubstitutes(target, stash, new Map()).length > 0;
+  return target.status === 'missing' && findSubstitutes(target, stash, []).length > 0;
 }

@@ -21,8 +21,6 @@ export const diary = {
     edit: 'Edit to-do',
     options: 'Options for {{text}}',
     placeholder: 'Mask the canopy',
-    required: 'Enter what there is to do.',
-    tooLong: 'Use {{maxLength, number}} characters or fewer.',
     deleted: 'To-do deleted',
   },
 };

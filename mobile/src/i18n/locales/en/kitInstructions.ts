@@ -17,7 +17,7 @@ export const kitInstructions = {
     substitute: 'Substitute owned',
     toBuy: 'To buy',
     unmatchedTitle: 'Which paint is this?',
-    unmatchedMessage: 'Lines without a paint are left out.',
+    unmatchedMessage: 'A line is added only once you choose its paint.',
     search: 'Search the catalog',
     skip: 'Skip',
     save_one: 'Add {{count, number}} paint to the model',

@@ -44,7 +44,6 @@ export const models = {
     name: 'Name',
     namePlaceholder: 'Aircraft on the bench',
     query: 'Search for',
-    nameRequired: 'Enter a name.',
     deleted: '{{name}} deleted',
   },
   fields: {
@@ -75,7 +74,6 @@ export const models = {
     sourcePlaceholder: 'A gift, a show, a club sale',
     notesPlaceholder: 'References, aftermarket parts, ideas',
     purchase: 'Where it came from',
-    chooseShop: 'Choose a shop',
     removeShop: 'Remove shop',
     files: 'Photos and files',
     duplicateTitle: 'You already have this kit',
@@ -86,7 +84,6 @@ export const models = {
   detail: {
     tabs: { paints: 'Paints', diary: 'Diary', files: 'Files', details: 'Details' },
     changeStatus: 'Status: {{status}}',
-    kit: 'Kit',
     added: 'Added',
     addNotes: 'Add notes',
     editNotes: 'Edit notes',
@@ -103,7 +100,6 @@ export const models = {
   },
   addToModel: {
     title: 'Add to a model',
-    empty: 'You have no planned or building models yet.',
     alreadyListed: 'Already added',
     create: 'Create',
     added: 'Added to {{name}}',

@@ -1,11 +1,12 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { DetailsTab } from './DetailsTab';
 import { ModelHero } from './ModelHero';
 import { PaintsTab } from './PaintsTab';
+import { useCollapsingHero } from './useCollapsingHero';
 import { ModelFiles } from '../../../components/attachments/ModelFiles';
 import {
   EmptyState,
@@ -25,6 +26,7 @@ import { DiaryTimeline } from '../diary/DiaryTimeline';
 import { TodoList } from '../diary/TodoList';
 
 const TABS = ['paints', 'diary', 'files', 'details'] as const;
+type ModelTab = (typeof TABS)[number];
 
 export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactNode {
   const { modelId } = route.params;
@@ -34,7 +36,14 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
   const guardEdit = useEditGuard();
   const model = useModel(modelId);
   const stash = useStashIndex();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('paints');
+  const [tab, setTab] = useState<ModelTab>('paints');
+  const scrollViewRef = useRef<ScrollView>(null);
+  const hero = useCollapsingHero(scrollViewRef);
+
+  function selectTab(selectedTab: ModelTab): void {
+    setTab(selectedTab);
+    hero.scrollToContentStart();
+  }
 
   if (!model) {
     return (
@@ -52,12 +61,18 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
   return (
     <Screen>
       <Header
+        title={hero.isCollapsed ? model.name : undefined}
         actions={
           <IconButton icon={Pencil} label={t('models.editor.editTitle')} onPress={editModel} />
         }
       />
-      <ScrollView stickyHeaderIndices={[1]}>
-        <View style={styles.surface}>
+      <ScrollView
+        ref={scrollViewRef}
+        stickyHeaderIndices={[1]}
+        scrollEventThrottle={16}
+        onScroll={hero.trackScroll}
+      >
+        <View onLayout={hero.measureHero} style={styles.surface}>
           <ModelHero model={model} stash={stash} />
         </View>
         <View style={styles.surface}>
@@ -65,7 +80,7 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
             <Tabs
               options={TABS.map(value => ({ value, label: t(`models.detail.tabs.${value}`) }))}
               value={tab}
-              onChange={setTab}
+              onChange={selectTab}
             />
           </View>
         </View>

@@ -13,7 +13,6 @@ import { RequirementList } from '../../../components/model/RequirementList';
 import { Button, Card, EmptyState, ToolTile, ToolTileRow } from '../../../components/primitives';
 import type { Model } from '../../../domain/inventory/model';
 import type { PaintRequirement } from '../../../domain/inventory/paintRequirement';
-import { isActiveModel } from '../../../domain/models/readiness';
 import { createRequirementEdits } from '../../../domain/models/requirementList';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
@@ -80,7 +79,7 @@ export function PaintsTab({ model, stash }: PaintsTabProps): ReactNode {
           message={t('requiredPaints.emptyMessage')}
         />
       )}
-      {isActiveModel(model) && <MissingPaintsBanner requirements={requirements} stash={stash} />}
+      <MissingPaintsBanner requirements={requirements} stash={stash} />
       <RequirementList requirements={requirements} stash={stash} onChange={saveRequirements} />
       <View style={styles.buttons}>
         <AddPaintsButton

@@ -23,6 +23,7 @@ import {
 import { getReadiness } from '../../../domain/models/readiness';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { hasSubstitute } from '../../../domain/models/substitutes';
+import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useFormatters } from '../../../hooks/useFormatters';
 
 interface InstructionsReviewProps {
@@ -47,6 +48,8 @@ export function InstructionsReview({
   const ownedCount = components.length - missingComponents.length;
   const substituteCount = missingComponents.filter(missing => hasSubstitute(missing, stash)).length;
   const toBuyCount = missingComponents.length - substituteCount;
+
+  useBackHandler(onBack);
 
   return (
     <>

@@ -49,7 +49,11 @@ export function ModelsScreen({ navigation }: ScreenProps<'Models'>): ReactNode {
         />
       </View>
       {editedSearch && (
-        <SavedSearchSheet initialSearch={editedSearch} onClose={() => setEditedSearch(null)} />
+        <SavedSearchSheet
+          initialSearch={editedSearch}
+          onSaved={setFilter}
+          onClose={() => setEditedSearch(null)}
+        />
       )}
     </Screen>
   );

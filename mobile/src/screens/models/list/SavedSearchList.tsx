@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ModelFilterProps } from './ModelFilterFields';
 import { Button, IconButton, ListRow, Text } from '../../../components/primitives';
 import type { SavedSearch } from '../../../domain/inventory/savedSearch';
+import { getSavedFilter } from '../../../domain/models/modelSearch';
 import { normalizeText } from '../../../domain/search/normalize';
 import { useInventoryStore } from '../../../store/inventoryStore';
 import { useAdapters } from '../../../store/storeContext';
@@ -31,7 +32,8 @@ export function SavedSearchList({
   const searches = sortBy(Object.values(searchesById), [search => normalizeText(search.name)]);
 
   function renderSearch(search: SavedSearch): ReactNode {
-    const { id, name, ...savedFilter } = search;
+    const { id, name } = search;
+    const savedFilter = getSavedFilter(search);
     const isApplied = isEqual(savedFilter, filter);
     return (
       <View key={id} style={styles.row}>

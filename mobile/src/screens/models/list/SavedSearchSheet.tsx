@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { ModelFilterFields } from './ModelFilterFields';
 import { Button, Sheet, TextField } from '../../../components/primitives';
 import { MAX_SEARCH_NAME_LENGTH, type SavedSearch } from '../../../domain/inventory/savedSearch';
+import { getSavedFilter, type ModelFilter } from '../../../domain/models/modelSearch';
 import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
 import { useTextValidator } from '../../../hooks/useTextValidator';
 
 interface SavedSearchFormProps {
   initialSearch: SavedSearch;
+  onSaved: (filter: ModelFilter) => void;
   onClose: () => void;
 }
 
-function SavedSearchForm({ initialSearch, onClose }: SavedSearchFormProps): ReactNode {
+function SavedSearchForm({ initialSearch, onSaved, onClose }: SavedSearchFormProps): ReactNode {
   const { t } = useTranslation();
   const dispatchEdit = useDispatchEdit();
   const validateName = useTextValidator({ maxLength: MAX_SEARCH_NAME_LENGTH });
@@ -28,7 +30,10 @@ function SavedSearchForm({ initialSearch, onClose }: SavedSearchFormProps): Reac
   async function saveSearch(): Promise<void> {
     setIsSubmitted(true);
     if (nameError) return;
-    if (await dispatchEdit({ type: 'saveSearch', search: { ...search, name } })) onClose();
+    if (await dispatchEdit({ type: 'saveSearch', search: { ...search, name } })) {
+      onSaved(getSavedFilter(search));
+      onClose();
+    }
   }
 
   return (
@@ -54,7 +59,11 @@ function SavedSearchForm({ initialSearch, onClose }: SavedSearchFormProps): Reac
 }
 
 /** A search with an empty name is a new one. */
-export function SavedSearchSheet({ initialSearch, onClose }: SavedSearchFormProps): ReactNode {
+export function SavedSearchSheet({
+  initialSearch,
+  onSaved,
+  onClose,
+}: SavedSearchFormProps): ReactNode {
   const { t } = useTranslation();
   const dispatchEdit = useDispatchEdit();
   const { id, name } = initialSearch;
@@ -75,7 +84,7 @@ export function SavedSearchSheet({ initialSearch, onClose }: SavedSearchFormProp
       action={isNew ? undefined : { label: t('common.delete'), onPress: deleteSearch }}
       onClose={onClose}
     >
-      <SavedSearchForm initialSearch={initialSearch} onClose={onClose} />
+      <SavedSearchForm initialSearch={initialSearch} onSaved={onSaved} onClose={onClose} />
     </Sheet>
   );
 }

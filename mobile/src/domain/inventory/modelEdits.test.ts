@@ -1,0 +1,71 @@
+import { getDiaryEntries, getModel, getTodoItems } from './selectors';
+import { buildInventory } from '../../../test/buildInventory';
+
+const modelId = 'spitfire';
+const createModel = { type: 'createModels', models: [{ id: modelId, name: 'Spitfire' }] };
+const deleteModel = { type: 'deleteModel', modelId };
+const addTodo = { type: 'addTodoItem', item: { id: 'mask', modelId, text: 'Mask the canopy' } };
+
+function setNotes(notes, previousNotes = '') {
+  return { type: 'setModelNotes', modelId, notes, previousNotes };
+}
+
+function saveEntry(text, previousText = '') {
+  const entry = { id: 'entry', modelId, date: '2027-01-01', text };
+  return { type: 'saveDiaryEntry', entry, previousText };
+}
+
+describe('models', () => {
+  it('keeps the changes to a model when createModels is applied again', () => {
+    const rename = { type: 'updateModel', modelId, changes: { name: 'Seafire' } };
+
+    const inventory = buildInventory(createModel, rename, createModel);
+
+    expect(getModel(inventory, modelId).name).toBe('Seafire');
+  });
+
+  it('hides a deleted model', () => {
+    expect(getModel(buildInventory(createModel, deleteModel), modelId)).toBeUndefined();
+  });
+
+  it.each([setNotes('Note'), saveEntry('Primed'), addTodo])('undeletes a model on $type', edit => {
+    expect(getModel(buildInventory(createModel, deleteModel, edit), modelId)).toBeDefined();
+  });
+
+  it('keeps both versions of concurrently edited notes', () => {
+    const inventory = buildInventory(createModel, setNotes('Phone'), setNotes('Tablet'));
+
+    expect(getModel(inventory, modelId).notes).toMatch(/Phone[^]*Tablet/);
+  });
+});
+
+describe('diary entries', () => {
+  it('replaces the text that previousText names', () => {
+    const inventory = buildInventory(
+      createModel,
+      saveEntry('Primed'),
+      saveEntry('Sanded', 'Primed'),
+    );
+
+    expect(getDiaryEntries(inventory, modelId)).toMatchObject([{ text: 'Sanded' }]);
+  });
+
+  it('keeps both versions of a concurrently edited text', () => {
+    const inventory = buildInventory(createModel, saveEntry('Phone'), saveEntry('Tablet'));
+
+    expect(getDiaryEntries(inventory, modelId)[0].text).toMatch(/Phone[^]*Tablet/);
+  });
+});
+
+describe('to-do items', () => {
+  it('ignores an update to a deleted item', () => {
+    const inventory = buildInventory(
+      createModel,
+      addTodo,
+      { type: 'deleteTodoItem', itemId: 'mask' },
+      { type: 'updateTodoItem', itemId: 'mask', changes: { isDone: true } },
+    );
+
+    expect(getTodoItems(inventory, modelId)).toEqual([]);
+  });
+});

@@ -1,0 +1,146 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { buildPaint } from '../../../../test/buildPaint';
+import { buildRequirement } from '../../../../test/buildRequirement';
+import { buildShop } from '../../../../test/buildShop';
+import { buildEntitlement, mockApi } from '../../../../test/mockApi';
+import { renderScreen } from '../../../../test/renderApp';
+
+const black = buildPaint({ id: 'black', code: 'XF-1' });
+const enamelBlack = buildPaint({
+  id: 'enamel',
+  code: '33',
+  binder: 'enamel',
+  attributeKeys: ['binder.enamel'],
+});
+const shop = buildShop();
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function renderModelTab(tabName, { shops = [shop] } = {}) {
+  const model = { id: 'spitfire', name: 'Spitfire', shop, requirements: [buildRequirement(black)] };
+  const app = await renderScreen('Model', {
+    params: { modelId: model.id },
+    api: mockApi({ paints: [black, enamelBlack], shops }),
+    edits: [
+      { type: 'createModels', models: [model] },
+      { type: 'setPaintsOwned', paintIds: [enamelBlack.id], owned: true },
+    ],
+  });
+  await userEvent.press(screen.getByRole('tab', { name: tabName }));
+  return app;
+}
+
+describe('Paints tab', () => {
+  it('notes that a substitute has another binder', async () => {
+    await renderModelTab('Paints');
+
+    await pressButton(/XF-1/);
+
+    expect(screen.getByText('Different paint base: Enamel')).toBeOnTheScreen();
+  });
+
+  it('saves the usage of a paint', async () => {
+    const { getInventory } = await renderModelTab('Paints');
+    await pressButton(/XF-1/);
+    await pressButton('Used for');
+    fireEvent.changeText(screen.getByLabelText('Used for'), 'Propeller');
+
+    await pressButton('Save');
+
+    expect(getInventory().models.spitfire.requirements).toMatchObject([{ usage: 'Propeller' }]);
+  });
+});
+
+describe('Diary tab', () => {
+  it('lists a new entry', async () => {
+    await renderModelTab('Diary');
+    await pressButton('Add entry');
+    fireEvent.changeText(screen.getByLabelText('What did you do?'), 'Primed the wings');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Primed the wings')).toBeOnTheScreen();
+  });
+
+  it('refuses an entry without text or photos', async () => {
+    await renderModelTab('Diary');
+    await pressButton('Add entry');
+
+    await pressButton('Save');
+
+    expect(
+      screen.getByRole('alert', { name: 'Write something or add a photo.' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('counts a checked to-do item as done', async () => {
+    await renderModelTab('Diary');
+    await pressButton('Add a to-do');
+    fireEvent.changeText(screen.getByLabelText('To-do'), 'Sand the seam');
+    await pressButton('Save');
+
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'Sand the seam' }));
+
+    expect(screen.getByText('1 of 1 done')).toBeOnTheScreen();
+  });
+});
+
+describe('Details tab', () => {
+  it('keeps showing a shop that left the directory', async () => {
+    await renderModelTab('Details', { shops: [] });
+
+    expect(screen.getByText('12 Example Street, Dayton')).toBeOnTheScreen();
+    expect(screen.getByText(/No longer in the shop directory/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Open in maps', 'https://maps.apple.com/?ll=39.76,-84.19&q=Sprue%20Corner'],
+    ['Suggest a correction', 'https://tinlet.example/shops/sprue-corner/correct'],
+  ])('opens the link of %j', async (buttonName, expectedUrl) => {
+    const { adapters } = await renderModelTab('Details');
+
+    await pressButton(buttonName);
+
+    expect(adapters.links.openUrl).toHaveBeenCalledWith(expectedUrl);
+  });
+
+  it('shows saved notes', async () => {
+    await renderModelTab('Details');
+    await pressButton('Add notes');
+    fireEvent.changeText(screen.getByLabelText('Notes'), 'Etched belts');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Etched belts')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Cancel', null],
+    ['Delete', expect.any(String)],
+  ])('applies the answer %j to the deletion question', async (answer, expectedDeletedAt) => {
+    const { getInventory } = await renderModelTab('Details');
+    await pressButton('Delete model');
+
+    await pressButton(answer);
+
+    expect(getInventory().models.spitfire.deletedAt).toEqual(expectedDeletedAt);
+  });
+});
+
+describe('expired entitlement', () => {
+  it('opens the Paywall instead of the editor', async () => {
+    const { api, accountServices } = await renderModelTab('Paints');
+    api
+      .onPost('/entitlements/verify')
+      .reply(200, buildEntitlement({ status: 'expired', trialEndsAt: '2020-01-01T00:00:00Z' }));
+    await act(accountServices.entitlement.refreshEntitlement);
+    await pressButton('Close');
+
+    await pressButton('Edit model');
+
+    expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,88 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { mockApi } from '../../../../test/mockApi';
+import { renderScreen } from '../../../../test/renderApp';
+
+const CREATE_MODEL = {
+  type: 'createModels',
+  models: [{ id: 'spitfire', name: 'Spitfire', kitNumber: '61033' }],
+};
+
+function renderEditor(params = {}, options = {}) {
+  return renderScreen('ModelEditor', { params, edits: [CREATE_MODEL], ...options });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('ModelEditorScreen', () => {
+  it('shows an error at an empty name', async () => {
+    await renderEditor();
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert', { name: 'Enter a name.' })).toBeOnTheScreen();
+  });
+
+  it('says that a kit number is already recorded', async () => {
+    await renderEditor();
+
+    fireEvent.changeText(screen.getByLabelText('Kit number'), '61033');
+
+    expect(await screen.findByText(/recorded as Spitfire/)).toBeOnTheScreen();
+  });
+
+  it('saves a second model with a recorded kit number', async () => {
+    const { getInventory } = await renderEditor();
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Second Spitfire');
+    fireEvent.changeText(screen.getByLabelText('Kit number'), '61033');
+
+    await pressButton('Save');
+
+    expect(Object.values(getInventory().models)).toMatchObject([
+      { name: 'Spitfire' },
+      { name: 'Second Spitfire', kitNumber: '61033' },
+    ]);
+  });
+
+  it('saves the date from the date picker', async () => {
+    const { adapters, getInventory } = await renderEditor({ modelId: 'spitfire' });
+    adapters.datePicker.pickDate.mockResolvedValue('2026-09-12');
+    await pressButton('Purchase date');
+
+    await pressButton('Save');
+
+    expect(getInventory().models.spitfire.purchaseDate).toBe('2026-09-12');
+  });
+
+  it('keeps the input when the user declines to discard it', async () => {
+    await renderEditor();
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Yamato');
+    await pressButton('Close');
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Yamato');
+  });
+
+  it('closes when the user discards the input', async () => {
+    await renderEditor();
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Yamato');
+    await pressButton('Close');
+
+    await pressButton('Discard');
+
+    expect(screen.queryByLabelText('Name', { includeHiddenElements: true })).not.toBeOnTheScreen();
+  });
+
+  it('offers a retry when the shop directory has never loaded', async () => {
+    const api = mockApi();
+    api.onGet('/shops').timeout();
+    await renderEditor({}, { api });
+
+    await pressButton('Shop');
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+});
