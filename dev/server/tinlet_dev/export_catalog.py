@@ -5,16 +5,15 @@ from typing import Any
 
 import typer
 from pydantic_core import to_jsonable_python
-from sqlalchemy.orm import Session
 
-from tinlet.api.catalog import MAX_PAGE_SIZE
+from tinlet.api.catalog import DEFAULT_PAGE_SIZE
 from tinlet.catalog_import.prepare import prepare_catalog
 from tinlet.catalog_import.source import CatalogSource
 from tinlet.catalog_import.source_files import load_pinned_manifest, read_catalog_source
 from tinlet.catalog_import.store import store_catalog
-from tinlet.database import create_database
+from tinlet.database import Database, create_database
 from tinlet.services import catalog
-from tinlet.services.paints import get_paint_page
+from tinlet.services.paints import PageRequest, get_paint_page_json
 from tinlet.settings import load_settings
 from tinlet_dev.sample_catalog import load_sample_source
 from tinlet_dev.scratch_database import open_scratch_database
@@ -29,23 +28,31 @@ def read_real_source(settings: DevSettings) -> CatalogSource:
     )
 
 
-def collect_responses(session: Session) -> dict[str, Any]:
-    pages = [get_paint_page(session, limit=MAX_PAGE_SIZE)]
-    while pages[-1].next_cursor is not None:
-        pages.append(get_paint_page(session, limit=MAX_PAGE_SIZE, cursor=pages[-1].next_cursor))
-    responses = {
-        "brands": catalog.list_brands(session),
-        "types": catalog.list_types(session),
-        "standards": catalog.list_standards(session),
-        "attributes": catalog.list_attributes(),
-        "paintPages": pages,
-    }
-    return {name: to_jsonable_python(response) for name, response in responses.items()}
+def collect_paint_pages(database: Database) -> list[dict[str, Any]]:
+    pages = []
+    cursor = None
+    while True:
+        request = PageRequest(limit=DEFAULT_PAGE_SIZE, cursor=cursor)
+        pages.append(json.loads(get_paint_page_json(database, request)))
+        cursor = pages[-1]["nextCursor"]
+        if cursor is None:
+            return pages
 
 
-def format_sample_fixture(session: Session) -> str:
+def collect_responses(database: Database) -> dict[str, Any]:
+    with database.begin() as session:
+        return {
+            "brands": to_jsonable_python(catalog.list_brands(session)),
+            "types": to_jsonable_python(catalog.list_types(session)),
+            "standards": to_jsonable_python(catalog.list_standards(session)),
+            "attributes": to_jsonable_python(catalog.list_attributes()),
+            "paintPages": collect_paint_pages(database),
+        }
+
+
+def format_sample_fixture(database: Database) -> str:
     """Return the text of catalog.generated.json: no timestamps, and one list item a line."""
-    responses = collect_responses(session)
+    responses = collect_responses(database)
     responses["paints"] = [paint for page in responses.pop("paintPages") for paint in page["items"]]
     members = [f'"{name}": {_format_response(response)}' for name, response in responses.items()]
     return "{\n" + ",\n".join(members) + "\n}\n"
@@ -60,9 +67,13 @@ def _format_response(response: object) -> str:
 def export_catalog(sample: bool = False) -> None:
     settings = load_settings(DevSettings)
     source = load_sample_source() if sample else read_real_source(settings)
-    with open_scratch_database(settings) as engine, create_database(engine).begin() as session:
-        store_catalog(session, prepare_catalog(source))
-        text = format_sample_fixture(session) if sample else json.dumps(collect_responses(session))
+    with open_scratch_database(settings) as engine:
+        database = create_database(engine)
+        with database.begin() as session:
+            store_catalog(session, prepare_catalog(source))
+        text = (
+            format_sample_fixture(database) if sample else json.dumps(collect_responses(database))
+        )
     typer.echo(text, nl=False)
 
 

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Path, Query
+from fastapi import APIRouter, Depends, Path, Query, Response
 from pydantic import AwareDatetime
 
 from tinlet.api.authentication import authenticate_request
@@ -37,19 +37,19 @@ def list_types(database: DatabaseDependency) -> list[PaintType]:
         return catalog.list_types(session)
 
 
-@router.get("/paints")
+@router.get("/paints", response_model=PaintPage)
 def list_paints(
     database: DatabaseDependency,
     type_id: Annotated[CatalogId | None, Query(alias="typeId")] = None,
     updated_since: Annotated[AwareDatetime | None, Query(alias="updatedSince")] = None,
     cursor: str | None = None,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
-) -> PaintPage:
+) -> Response:
     """Returns one page. A paint that changes during a download appears again on a later page."""
-    with database.begin() as session:
-        return paints.get_paint_page(
-            session, type_id=type_id, updated_since=updated_since, cursor=cursor, limit=limit
-        )
+    request = paints.PageRequest(
+        type_id=type_id, updated_since=updated_since, cursor=cursor, limit=limit
+    )
+    return Response(paints.get_paint_page_json(database, request), media_type="application/json")
 
 
 @router.get("/standards")

@@ -55,13 +55,13 @@ def prepare_paint(brand_id: str, paint: SourcePaint) -> PaintRow:
     code = codes.get_display_code(brand_id, paint)
     binder = binders.get_binder(brand_id, paint)
     hex_color = paint.hex if paint.hex and not paint.is_colorless else None
-    stated_standards = standards.parse_standards(paint.name, finish=paint.finish)
+    stated_standards = standards.parse_standards(paint.name)
     return PaintRow(
         id=paint.id,
         brand_id=brand_id,
         type_id=brands.get_type_id(brand_id, paint.range_name),
         code=code,
-        name=names.repair_name(paint),
+        name=names.repair_name(brand_id, paint),
         hex=hex_color,
         lab=list(colors.convert_hex_to_lab(hex_color)) if hex_color else None,
         standards=sorted({*stated_standards, *references.get_referenced_standards(brand_id, code)}),

@@ -1,8 +1,10 @@
 """Reads the files of the pinned manifest from a directory or over HTTP."""
 
+import gc
 import hashlib
 import itertools
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from typing import TypeVar
 
@@ -45,6 +47,17 @@ def load_pinned_manifest() -> Manifest:
     return Manifest.model_validate_json(MANIFEST_PATH.read_bytes())
 
 
+@contextmanager
+def _pause_garbage_collection() -> Iterator[None]:
+    """Parsing allocates millions of objects without cycles. Scanning them doubles its duration."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
+
+
+@_pause_garbage_collection()
 def read_catalog_source(
     manifest: Manifest, *, source_directory: Path | None, report_progress: Callable[[str], None]
 ) -> CatalogSource:

@@ -5,8 +5,9 @@ each changed paint behind the client's cursor, and the client receives it on a l
 """
 
 import base64
+from dataclasses import dataclass
 from datetime import datetime
-from functools import cache
+from functools import cache, lru_cache
 from typing import Annotated
 
 from pydantic import AwareDatetime, Field, TypeAdapter
@@ -14,10 +15,14 @@ from sqlalchemy import ColumnElement, RowMapping, func, select, tuple_
 from sqlalchemy.orm import Session
 
 from tinlet.catalog_vocabulary import LABELS_BY_ATTRIBUTE_KEY, Labels
+from tinlet.database import Database
 from tinlet.errors import InvalidInputError
 from tinlet.models.catalog import Paint, PaintRemoval
 from tinlet.schemas import catalog as schemas
 from tinlet.services.catalog import get_latest_import
+
+# At the default page size, the full catalog is 28 pages of about 1.3 MB.
+MAX_CACHED_PAGE_COUNT = 40
 
 PAGE_ORDER = (Paint.updated_at, Paint.type_id, Paint.sort_index, Paint.id)
 
@@ -26,34 +31,53 @@ PagePosition = tuple[AwareDatetime, schemas.CatalogId, SortIndex, schemas.Catalo
 POSITION_ADAPTER: TypeAdapter[PagePosition] = TypeAdapter(PagePosition)
 
 
-def get_paint_page(
-    session: Session,
-    *,
-    limit: int,
-    type_id: str | None = None,
-    updated_since: datetime | None = None,
-    cursor: str | None = None,
-) -> schemas.PaintPage:
-    # Read before the paints: if an import commits in between, the next refresh includes it.
-    catalog_updated_at = get_latest_import(session).imported_at
+@dataclass(frozen=True, kw_only=True)
+class PageRequest:
+    limit: int
+    type_id: str | None = None
+    updated_since: datetime | None = None
+    cursor: str | None = None
 
+
+def get_paint_page_json(database: Database, request: PageRequest) -> bytes:
+    """Return a serialized PaintPage."""
+    # Read before the paints: if an import commits in between, the next refresh includes it.
+    with database.begin() as session:
+        catalog_updated_at = get_latest_import(session).imported_at
+    return _serialize_page(database, request, catalog_updated_at)
+
+
+# Every new device requests the same pages. An import changes catalog_updated_at, and thus the key.
+@lru_cache(maxsize=MAX_CACHED_PAGE_COUNT)
+def _serialize_page(
+    database: Database, request: PageRequest, catalog_updated_at: datetime
+) -> bytes:
+    with database.begin() as session:
+        page = _query_page(session, request, catalog_updated_at)
+    return page.model_dump_json().encode()
+
+
+def _query_page(
+    session: Session, request: PageRequest, catalog_updated_at: datetime
+) -> schemas.PaintPage:
     conditions: list[ColumnElement[bool]] = []
-    if type_id is not None:
-        conditions.append(Paint.type_id == type_id)
-    if updated_since is not None:
-        conditions.append(Paint.updated_at > updated_since)
+    if request.type_id is not None:
+        conditions.append(Paint.type_id == request.type_id)
+    if request.updated_since is not None:
+        conditions.append(Paint.updated_at > request.updated_since)
     total_count = session.scalars(select(func.count()).select_from(Paint).where(*conditions)).one()
 
-    if cursor is not None:
-        conditions.append(tuple_(*PAGE_ORDER) > _decode_cursor(cursor))
-    query = select(Paint.__table__).where(*conditions).order_by(*PAGE_ORDER).limit(limit + 1)
-    rows = session.execute(query).mappings().all()
-    is_last_page = len(rows) <= limit
+    if request.cursor is not None:
+        conditions.append(tuple_(*PAGE_ORDER) > _decode_cursor(request.cursor))
+    query = select(Paint.__table__).where(*conditions).order_by(*PAGE_ORDER)
+    rows = session.execute(query.limit(request.limit + 1)).mappings().all()
+    page_rows = rows[: request.limit]
+    is_last_page = len(rows) == len(page_rows)
 
     return schemas.PaintPage(
-        items=[_build_paint(row) for row in rows[:limit]],
-        removals=_list_removals(session, updated_since) if is_last_page else [],
-        next_cursor=None if is_last_page else _encode_cursor(rows[limit - 1]),
+        items=[_build_paint(row) for row in page_rows],
+        removals=_list_removals(session, request.updated_since) if is_last_page else [],
+        next_cursor=None if is_last_page else _encode_cursor(page_rows[-1]),
         total_count=total_count,
         catalog_updated_at=catalog_updated_at,
     )

@@ -60,7 +60,7 @@ KEY_BY_HEX_BASIS: KeyTable = {"estimate": "color.estimated", "standard": "color.
 
 METALLIC_EFFECTS = {"metallic", "chrome", "pearl", "colour-shift"}
 TRANSPARENT_OPACITIES = {"transparent", "semi-transparent"}
-TRANSPARENT_PRODUCT_KINDS = {"Transparent", "Wash", "Shade", "Glaze", "Contrast", "Ink", "Dye"}
+TRANSPARENT_PRODUCT_KINDS = {"Wash", "Shade", "Glaze", "Contrast", "Ink", "Dye"}
 
 
 def get_attribute_keys(paint: SourcePaint, binder: Binder | None) -> list[str]:
@@ -69,7 +69,7 @@ def get_attribute_keys(paint: SourcePaint, binder: Binder | None) -> list[str]:
         f"binder.{binder}" if binder else None,
         KEY_BY_FINISH.get(paint.finish),
         *map(KEY_BY_EFFECT.get, _get_effects(paint)),
-        _get_opacity_key(paint),
+        "opacity.colorless" if paint.is_colorless else KEY_BY_OPACITY.get(_get_opacity(paint)),
         _get_role_key(paint),
         KEY_BY_PRODUCT_KIND.get(paint.product_kind),
         KEY_BY_CONTAINER.get(paint.container),
@@ -82,11 +82,9 @@ def get_attribute_keys(paint: SourcePaint, binder: Binder | None) -> list[str]:
 def get_appearance_category(paint: SourcePaint) -> AppearanceCategory:
     if METALLIC_EFFECTS.intersection(_get_effects(paint)):
         return "metallic"
-    if paint.opacity in TRANSPARENT_OPACITIES:
-        return "transparent"
-    if paint.opacity is None and paint.product_kind in TRANSPARENT_PRODUCT_KINDS:
-        return "transparent"
-    return "opaque"
+    opacity = _get_opacity(paint)
+    is_transparent_kind = opacity is None and paint.product_kind in TRANSPARENT_PRODUCT_KINDS
+    return "transparent" if is_transparent_kind or opacity in TRANSPARENT_OPACITIES else "opaque"
 
 
 def get_section(paint: SourcePaint) -> CatalogSection:
@@ -108,12 +106,9 @@ def _get_effects(paint: SourcePaint) -> tuple[str, ...]:
     return paint.effects
 
 
-def _get_opacity_key(paint: SourcePaint) -> str | None:
-    if paint.is_colorless:
-        return "opacity.colorless"
-    if paint.opacity is None and paint.product_kind == "Transparent":
-        return "opacity.transparent"
-    return KEY_BY_OPACITY.get(paint.opacity)
+def _get_opacity(paint: SourcePaint) -> str | None:
+    is_described_as_transparent = paint.product_kind == "Transparent" or "Translucent" in paint.name
+    return paint.opacity or ("transparent" if is_described_as_transparent else None)
 
 
 def _get_role_key(paint: SourcePaint) -> str | None:

@@ -64,7 +64,7 @@ RULES_BY_BRAND: dict[str, BinderRules] = {
     "testors": [
         (r"Acrylic Enamel|Acryl$", "acrylic"),
         (r"Metalizer", "lacquer"),
-        (r"Boyd", "enamel"),
+        (r"Boyd|Stock Car", "enamel"),
     ],
     "vallejo": [(r"Liquid Gold|Pigment", None), (ANY_RANGE, "acrylic")],
     "xtracolor": [(ANY_RANGE, "enamel")],
@@ -81,9 +81,12 @@ RANGE_NAME_RULES: BinderRules = [
 MODEL_RANGE_NAME_RULES: BinderRules = [(r"Enamel", "enamel")]
 
 ACRYLIC_BRAND_IDS = {
+    "amsterdam",
     "andrea-color",
     "apple-barrel",
+    "atelier",
     "badger",
+    "chromacryl",
     "citadel-colour",
     "coat-darmes",
     "createx",
@@ -91,13 +94,16 @@ ACRYLIC_BRAND_IDS = {
     "darkstar",
     "delta-ceramcoat",
     "foundry",
+    "golden",
     "huge-miniatures",
     "icm",
     "instar",
     "italeri",
+    "jo-sonja",
     "kaleido",
     "kimera-kolors",
     "lifecolor",
+    "liquitex",
     "mission-models",
     "monument-pro-acryl",
     "nocturna-models",

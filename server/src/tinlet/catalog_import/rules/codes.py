@@ -28,6 +28,8 @@ DISPLAY_RULES_BY_BRAND: dict[str, list[tuple[str, str | None]]] = {
 # and the long forms of shops. Every full match applies.
 ALIAS_RULES_BY_BRAND = {
     "ammo-mig": [(r"A\.MIG-(\d+)", r"MIG-\1"), (r"F-(\d+)", r"AMMO.F-\1")],
+    # The pot shows the letter O, which users type as a zero.
+    "decoart": [(r"DAO(\d+)", r"DA0\1"), (r"DA0(\d+)", r"DAO\1")],
     "hataka": [(r"HTK-(.+)", r"\1")],
     "humbrol": [(r"(\d+)", r"HU\1")],
     "italeri": [(r"(\d+)AP", r"\1")],

@@ -2,9 +2,9 @@
 
 import re
 
-# Each pattern captures the number of the color. In FS numbers, * stands for any sheen digit.
+# Each pattern captures the number of the color.
 PATTERN_BY_SYSTEM = {
-    "FS": re.compile(r"\bF\.?S\.?C?[ -]?([123*]\d{4})\b", re.IGNORECASE),
+    "FS": re.compile(r"\bF\.?S\.?C?[ *-]*([123]\d{4})\b", re.IGNORECASE),
     # RAL 840 R is the name of the 1940 register, and the color number follows it.
     "RAL": re.compile(r"\bRAL[ -]?(?:840R - )?(\d{4})(?!\d)", re.IGNORECASE),
     "RLM": re.compile(r"\bRLM[ .-]?(\d{2})(?!\d)", re.IGNORECASE),
@@ -13,8 +13,8 @@ PATTERN_BY_SYSTEM = {
     "ANA": re.compile(r"\bANA[ .-]?(\d{3})\b", re.IGNORECASE),
 }
 
-FS_SHEEN_DIGIT_BY_FINISH: dict[str | None, str] = {"Gloss": "1", "Satin": "2"}
-FS_MATTE_DIGIT = "3"
+# BS 381C renumbered this color, and makers print either number.
+CURRENT_STANDARD_BY_FORMER = {"BS 241": "BS 641"}
 
 
 def normalize_standard_spelling(name: str) -> str:
@@ -23,10 +23,10 @@ def normalize_standard_spelling(name: str) -> str:
     return name
 
 
-def parse_standards(name: str, *, finish: str | None) -> list[str]:
-    sheen_digit = FS_SHEEN_DIGIT_BY_FINISH.get(finish, FS_MATTE_DIGIT)
-    return [
-        f"{system} {number.replace('*', sheen_digit)}"
+def parse_standards(name: str) -> list[str]:
+    standards = [
+        f"{system} {number}"
         for system, pattern in PATTERN_BY_SYSTEM.items()
         for number in pattern.findall(name)
     ]
+    return [CURRENT_STANDARD_BY_FORMER.get(standard, standard) for standard in standards]

@@ -1,0 +1,59 @@
+"""Imports the real source once. Skipped unless CATALOG_SOURCE_DIRECTORY holds it."""
+
+import csv
+
+import pytest
+from sqlalchemy import func, select
+
+from tinlet.catalog_import.rules.references import REFERENCE_TABLE_PATH
+from tinlet.catalog_import.source_files import load_pinned_manifest
+from tinlet.database import create_database
+from tinlet.models.catalog import Brand, Paint, PaintRemoval
+from tinlet_dev.sample_catalog import load_sample_source
+from tinlet_dev.scratch_database import open_scratch_database
+from tinlet_dev.seed_catalog import seed_real_catalog
+from tinlet_dev.settings import DevSettings
+
+
+@pytest.fixture(scope="module")
+def session():
+    settings = DevSettings()
+    if settings.catalog_source_directory is None:
+        pytest.skip("CATALOG_SOURCE_DIRECTORY is not set")
+    with open_scratch_database(settings) as engine:
+        database = create_database(engine)
+        seed_real_catalog(
+            database,
+            load_pinned_manifest(),
+            source_directory=settings.catalog_source_directory,
+            report_progress=print,
+        )
+        with database.begin() as session:
+            yield session
+
+
+def test_all_paints_are_imported(session):
+    assert session.scalar(select(func.count(Paint.id))) == 54_177
+
+
+def test_binder_is_known_for_90_percent_of_popular_model_paints(session):
+    query = (
+        select(func.count(Paint.binder) / func.count(Paint.id))
+        .join(Brand)
+        .where(Brand.popularity_rank < 20, Paint.section == "model")
+    )
+
+    assert session.scalar(query) >= 0.9
+
+
+def test_every_reference_row_names_a_paint(session):
+    rows = csv.DictReader(REFERENCE_TABLE_PATH.read_text().splitlines())
+    referenced_codes = {(row["brand_id"], row["code"]) for row in rows}
+
+    assert referenced_codes - set(session.execute(select(Paint.brand_id, Paint.code))) == set()
+
+
+def test_every_sample_paint_has_a_real_replacement(session):
+    sample_ids = {paint.id for brand in load_sample_source().brands for paint in brand.paints}
+
+    assert sample_ids - set(session.scalars(select(PaintRemoval.id))) == set()

@@ -1,0 +1,64 @@
+from tests.catalog_sources import build_source_paint, prepare_paints
+
+
+def get_group_ids(*paints, brand_id="acme"):
+    return [paint.variant_group_id for paint in prepare_paints(*paints, brand_id=brand_id)]
+
+
+def test_one_code_in_two_pot_sizes_is_grouped_under_the_smaller():
+    large = build_source_paint(
+        "large", product_code="XF-60", range_name="Acrylics Flat", volume_ml=23
+    )
+    small = build_source_paint(
+        "small", product_code="XF-60", range_name="Acrylics Mini Flat", volume_ml=10
+    )
+
+    assert get_group_ids(large, small, brand_id="tamiya") == ["small", "small"]
+
+
+def test_sizes_with_different_codes_are_grouped_by_name_and_color():
+    large = build_source_paint(
+        "large", name="Black 200 ml", product_code="74.602", hex="#060606", volume_ml=200
+    )
+    small = build_source_paint(
+        "small", name="Black", product_code="70.602", hex="#060606", volume_ml=18
+    )
+
+    assert get_group_ids(large, small) == ["small", "small"]
+
+
+def test_releases_of_one_lineage_are_grouped_under_the_current_one():
+    former = build_source_paint("former", lineage="black", status="discontinued", volume_ml=12)
+    present = build_source_paint("present", lineage="black", volume_ml=24)
+
+    assert get_group_ids(former, present) == ["present", "present"]
+
+
+def test_replacement_with_the_same_name_in_the_same_range_is_a_release():
+    former = build_source_paint(
+        "former", name="Red", status="discontinued", superseded_by="present"
+    )
+    present = build_source_paint("present", name="Red")
+
+    assert get_group_ids(former, present) == ["present", "present"]
+
+
+def test_replacement_in_another_product_line_is_a_different_paint():
+    former = build_source_paint("former", name="Red", superseded_by="present")
+    present = build_source_paint("present", name="Red", range_name="New Formula")
+
+    assert get_group_ids(former, present) == ["former", "present"]
+
+
+def test_enamel_and_acrylic_are_never_grouped():
+    enamel = build_source_paint("enamel", lineage="black", range_name="Enamels")
+    acrylic = build_source_paint("acrylic", lineage="black", range_name="Acrylics")
+
+    assert get_group_ids(enamel, acrylic) == ["enamel", "acrylic"]
+
+
+def test_different_colors_with_one_name_are_not_grouped():
+    first = build_source_paint("first", name="Dark Blue Grey", hex="#465560", volume_ml=17)
+    second = build_source_paint("second", name="Dark Blue Grey", hex="#5B6F7B", volume_ml=18)
+
+    assert get_group_ids(first, second) == ["first", "second"]
