@@ -25,7 +25,7 @@ MAX_URL_LENGTH = 300
 MESSAGE_BY_FIELD = {
     "id": "Use up to 64 letters, digits, hyphens and underscores.",
     "name": "Enter the shop’s name, in up to 100 characters.",
-    "country": "Choose a country, such as Germany.",
+    "country": "Choose a country.",
     "address": "Enter the street and town, in up to 300 characters.",
     "websites": "Enter up to 5 web addresses, such as https://example.com.",
     "phone": "Enter a phone number, such as +49 30 1234567.",

@@ -4,11 +4,13 @@ import csv
 import io
 import re
 from collections.abc import Iterator
+from difflib import get_close_matches
 from itertools import zip_longest
 
 from pydantic import Field, ValidationError, field_validator
 from sqlalchemy.orm import Session
 
+from tinlet.models.shop import Shop
 from tinlet.schemas.shop_input import (
     SHOP_ID_PATTERN,
     ShopDetails,
@@ -75,16 +77,24 @@ def parse_shop_csv(text: str) -> list[ShopRow]:
 
 def import_shops(session: Session, rows: list[ShopRow]) -> int:
     """Publish the rows and return the number of shops that were added or changed."""
-    return sum(
-        publish_shop(session, row, shop_id=row.id or _find_stored_id(session, row)) for row in rows
-    )
+    return sum(_publish_row(session, row) for row in rows)
 
 
-def _find_stored_id(session: Session, row: ShopRow) -> str | None:
+def _publish_row(session: Session, row: ShopRow) -> bool:
+    shop = _find_stored_shop(session, row)
+    if shop is None:
+        return publish_shop(session, row, shop_id=row.id)
+    # An empty cell or an absent column must not erase a stored value.
+    absent_fields = ShopDetails.model_fields.keys() - row.model_fields_set
+    details = row.model_copy(update={name: getattr(shop, name) for name in absent_fields})
+    return publish_shop(session, details, shop_id=shop.id)
+
+
+def _find_stored_shop(session: Session, row: ShopRow) -> Shop | None:
+    if row.id is not None:
+        return session.get(Shop, row.id)
     shops = find_shops_by_name(session, name=row.name, country=row.country)
-    return next(
-        (shop.id for shop in shops if shop.address.casefold() == row.address.casefold()), None
-    )
+    return next((shop for shop in shops if shop.address.casefold() == row.address.casefold()), None)
 
 
 def _find_header(text: str) -> tuple[list[str], NumberedRows]:
@@ -106,17 +116,19 @@ def _normalize_column(header: str) -> str:
 
 
 def _validate_columns(columns: list[str], row_number: int) -> None:
-    # Ignoring a misspelled column would clear that field in every updated shop.
-    known_names = ShopRow.model_fields
-    problems = [
-        *(f"missing column {name!r}" for name in REQUIRED_COLUMNS if name not in columns),
-        *(f"repeated column {name!r}" for name in known_names if columns.count(name) > 1),
-        *(f"unknown column {name!r}" for name in columns if name and name not in known_names),
-    ]
-    if problems:
-        raise ShopImportError(
-            f"row {row_number}: {', '.join(problems)}; the columns are {', '.join(known_names)}"
-        )
+    """Other columns are ignored, unless one looks like a misspelling of an absent column."""
+    other_columns = [name for name in columns if name not in ShopRow.model_fields]
+    for name in ShopRow.model_fields:
+        if columns.count(name) > 1:
+            raise ShopImportError(f"row {row_number}: repeated column {name!r}")
+        if name in columns:
+            continue
+        if similar_names := get_close_matches(name, other_columns):
+            raise ShopImportError(
+                f"row {row_number}: rename column {similar_names[0]!r} to {name!r} or remove it"
+            )
+        if name in REQUIRED_COLUMNS:
+            raise ShopImportError(f"row {row_number}: missing column {name!r}")
 
 
 def _parse_row(columns: list[str], cells: list[str]) -> ShopRow:
@@ -127,8 +139,11 @@ def _parse_row(columns: list[str], cells: list[str]) -> ShopRow:
     try:
         return ShopRow.model_validate(values)
     except ValidationError as error:
+        messages = get_field_messages(error)
+        if "country" in messages:
+            messages["country"] = "Enter an ISO code or English name, such as DE or Germany."
         problems = [
             f"{column} is {values.get(column, '')!r}. {message}"
-            for column, message in get_field_messages(error).items()
+            for column, message in messages.items()
         ]
         raise ShopImportError("\n".join(problems)) from error

@@ -68,6 +68,13 @@ tbody tr {
 
 .rows a div {
   flex: 1;
+  min-width: 0;
+}
+
+.rows p.metadata {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .country-tile {

@@ -10,10 +10,8 @@ body {
   min-height: 100dvh;
   background: var(--color-background);
   color: var(--color-text);
-  font:
-    1rem/1.5 Inter,
-    system-ui,
-    sans-serif;
+  font-family: Inter, -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Arial, sans-serif;
+  line-height: 1.5;
   overflow-wrap: anywhere;
 }
 

@@ -1,0 +1,42 @@
+from tests.shop_directory import SHOP_FORM, add_shop, get_shop_names
+
+
+def test_staff_adds_a_shop(staff_browser, client):
+    staff_browser.post("/admin/shop/new", data=SHOP_FORM)
+
+    assert get_shop_names(client) == ["Kit Cave"]
+
+
+def test_staff_edits_a_shop(staff_browser, client, database):
+    add_shop(database)
+
+    staff_browser.post("/admin/shop/kit-cave/edit", data=SHOP_FORM | {"name": "Kit Castle"})
+
+    assert get_shop_names(client) == ["Kit Castle"]
+
+
+def test_staff_removes_a_shop(staff_browser, client, database):
+    add_shop(database)
+
+    staff_browser.post("/admin/shop/kit-cave/remove")
+
+    assert get_shop_names(client) == []
+
+
+def test_publishing_restores_a_removed_shop(staff_browser, client, database):
+    add_shop(database)
+    staff_browser.post("/admin/shop/kit-cave/remove")
+
+    staff_browser.post("/admin/shop/kit-cave/edit", data=SHOP_FORM)
+
+    assert get_shop_names(client) == ["Kit Cave"]
+
+
+def test_list_is_searched_by_name(staff_browser, database):
+    add_shop(database)
+    add_shop(database, "decal-den", name="Decal Den")
+
+    page = staff_browser.get("/admin/shop/list", params={"search": "decal"}).text
+
+    assert "Decal Den" in page
+    assert "Kit Cave" not in page

@@ -1,0 +1,29 @@
+import pytest
+from fastapi.testclient import TestClient
+
+from tinlet.app import create_app
+from tinlet.context import create_context
+
+PUBLIC_PATHS = ["/", "/privacy", "/terms", "/account-deletion", "/shops/suggest"]
+
+
+@pytest.mark.parametrize("path", PUBLIC_PATHS)
+def test_page_is_public_and_sets_no_cookie(anonymous_client, path):
+    response = anonymous_client.get(path)
+
+    assert (response.status_code, dict(response.cookies)) == (200, {})
+
+
+def test_pages_forbid_scripts(anonymous_client):
+    assert "default-src 'none'" in anonymous_client.get("/").headers["Content-Security-Policy"]
+
+
+def test_pages_are_not_part_of_the_api_description(app):
+    assert set(PUBLIC_PATHS).isdisjoint(app.openapi()["paths"])
+
+
+def test_landing_page_links_a_configured_store(settings, integrations):
+    store_settings = settings.model_copy(update={"play_store_url": "https://store.example/tinlet"})
+    client = TestClient(create_app(create_context(store_settings, integrations)))
+
+    assert 'href="https://store.example/tinlet"' in client.get("/").text

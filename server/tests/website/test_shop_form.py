@@ -1,0 +1,58 @@
+import pytest
+
+from tests.shop_directory import SHOP_FORM
+from tinlet.schemas.shop_input import SuggestionInput
+from tinlet.website.shop_form import ShopForm
+
+
+def parse_form(**values):
+    return ShopForm(SHOP_FORM | values).validate_as(SuggestionInput)
+
+
+@pytest.mark.parametrize(
+    "text", ["-33.86, 151.21", "-33.86 151.21", "(-33,86, 151,21)", "33.86° S, 151.21° E"]
+)
+def test_coordinates_are_read_as_maps_apps_copy_them(text):
+    suggestion = parse_form(coordinates=text)
+
+    assert (suggestion.lat, suggestion.lon) == (-33.86, 151.21)
+
+
+def test_website_without_a_scheme_gets_https():
+    suggestion = parse_form(websites="Kitcave.example\r\nhttp://shop.example/kits")
+
+    assert suggestion.websites == ["https://kitcave.example", "http://shop.example/kits"]
+
+
+def test_address_lines_are_joined():
+    assert parse_form(address="Musterweg 1,\r\n\r\nBerlin").address == "Musterweg 1, Berlin"
+
+
+def test_name_cannot_carry_a_line_break_into_a_mail_header():
+    assert parse_form(name="Kit\0Cave\r\nBcc: x").name == "Kit Cave Bcc: x"
+
+
+@pytest.mark.parametrize(
+    ("field_name", "value"),
+    [
+        ("name", " "),
+        ("name", "x" * 101),
+        ("country", "XX"),
+        ("address", ""),
+        ("coordinates", "91.0, 13.4"),
+        ("coordinates", "52,5163"),
+        ("websites", "javascript:alert(1)"),
+        ("websites", "ftp://kitcave.example"),
+        ("websites", "https://kitcave.example@other.example"),
+        ("websites", "no website"),
+        ("websites", "a.example b.example c.example d.example e.example f.example"),
+        ("phone", "call us"),
+        ("sender_email", "name@"),
+    ],
+)
+def test_invalid_value_is_an_error_of_its_field(field_name, value):
+    form = ShopForm(SHOP_FORM | {field_name: value})
+
+    form.validate_as(SuggestionInput)
+
+    assert field_name in form.errors
