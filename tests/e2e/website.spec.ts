@@ -1,0 +1,60 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../support/fixtures';
+import { Website } from '../support/Website';
+
+async function expectNoAccessibilityViolations(page: Page) {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    expect(violations, `${page.url()} in ${colorScheme} mode`).toEqual([]);
+  }
+}
+
+test('a suggested shop reaches the shop picker after staff publish it', async ({ app }) => {
+  const website = new Website(app.page);
+  await website.suggestShop('Die Leimtube');
+
+  await website.signInAsStaff();
+  await website.clickLink('Die Leimtube');
+  await website.fillFields({ Coordinates: '52.5163, 13.3777' });
+  await website.clickButton('Publish');
+
+  await app.launchSignedIn();
+  await app.getTab('Models').click();
+  await app.getButton('New model').first().click();
+  await app.getButton('Shop').click();
+  await app.getField('Name or country').fill('leimtube');
+  await expect(app.getButton(/^Die Leimtube/)).toBeVisible();
+});
+
+test('an invalid field is described by its error and keeps the input', async ({ app }) => {
+  await new Website(app.page).correctShop('modellbau-mustermann', { Phone: 'call us' });
+
+  await expect(app.page.getByLabel('Phone')).toHaveAccessibleDescription(/Enter a phone number/);
+  await expect(app.page.getByLabel('Phone')).toHaveValue('call us');
+});
+
+test('the public pages have no accessibility violations', async ({ app }) => {
+  const website = new Website(app.page);
+  for (const path of ['/', '/privacy', '/terms', '/account-deletion']) {
+    await website.openPage(path);
+    await expectNoAccessibilityViolations(app.page);
+  }
+
+  await website.openPage('/shops/suggest');
+  await website.clickButton('Send suggestion');
+  await expectNoAccessibilityViolations(app.page);
+});
+
+test('the staff view has no accessibility violations', async ({ app }) => {
+  const website = new Website(app.page);
+  await website.correctShop('the-painted-badger', { Phone: '+44 20 7946 0999' });
+
+  await website.signInAsStaff();
+  await expectNoAccessibilityViolations(app.page);
+
+  await website.clickLink('The Painted Badger');
+  await expectNoAccessibilityViolations(app.page);
+});
