@@ -1,0 +1,80 @@
+import { attachFiles, createFirstModel, exhaustUploadAttempts, openStorage, PHOTO_NAME, PHOTO_PATH } from '../support/attachmentSteps';
+import { expect, test } from '../support/fixtures';
+import type { TinletApp } from '../support/TinletApp';
+
+async function openModel(app: TinletApp) {
+  await app.getTab('Models').click();
+  await app.getButton(/^Spitfire/).click();
+}
+
+async function writeNotes(app: TinletApp, notes: string) {
+  await app.getTab('Details').click();
+  await app.getButton('Add notes').click();
+  await app.getField('Notes').fill(notes);
+  await app.getButton('Save').click();
+  await expect(app.getButton('Edit notes')).toBeVisible();
+}
+
+test('acceptance 9: a photo fails after 5 blocked uploads, and Retry copies it', async ({ app }) => {
+  await app.launchSignedIn('fresh', { isUploadBlocked: true });
+  await createFirstModel(app, 'Spitfire');
+  await app.getTab('Files').click();
+  await attachFiles(app, 'Choose from library', PHOTO_PATH);
+  await openStorage(app);
+
+  await exhaustUploadAttempts(app);
+  await expect(app.getText('No connection after 5 tries')).toBeVisible();
+
+  await app.setDevControls({ isUploadBlocked: false });
+  await app.getButton('Retry').click();
+  await expect(app.getText('No files are waiting to be copied')).toBeVisible();
+  await expect(app.getText(/^[1-9]\d+ KB$/)).toBeVisible();
+});
+
+test('a new device restores everything', async ({ app, openDevice }) => {
+  await app.launchSignedIn();
+  await app.getButton(/^Do I have/).click();
+  await app.page.getByRole('searchbox').filter({ visible: true }).fill('70.950');
+  await app.page.getByRole('checkbox', { name: /^Owned: 70.950/ }).click();
+  await app.getTab('Lists').click();
+  await app.getButton('New list').first().click();
+  await app.page.getByRole('dialog').getByRole('textbox').fill('RAF colors');
+  await app.page.keyboard.press('Enter');
+  await createFirstModel(app, 'Spitfire');
+  await writeNotes(app, 'Wings glued');
+  await app.getTab('Files').click();
+  await attachFiles(app, 'Choose from library', PHOTO_PATH);
+  await openStorage(app);
+  await expect(app.getText('Your collection is synced')).toBeVisible();
+  await expect(app.getText('No files are waiting to be copied')).toBeVisible();
+
+  const newDevice = await openDevice();
+  await newDevice.launchSignedIn();
+
+  await newDevice.getTab('Lists').click();
+  await expect(newDevice.getText('RAF colors')).toBeVisible();
+  await newDevice.getButton(/^Stash/).click();
+  await expect(newDevice.getButton(/^70.950/)).toBeVisible();
+  await openModel(newDevice);
+  await newDevice.getTab('Details').click();
+  await expect(newDevice.getText('Wings glued')).toBeVisible();
+  await newDevice.getTab('Files').click();
+  await expect(newDevice.getButton(PHOTO_NAME).locator('img')).toHaveJSProperty('naturalWidth', 1200);
+});
+
+test('two devices edit offline, then converge, with both notes kept', async ({ app: phone, openDevice }) => {
+  await phone.launchSignedIn();
+  await createFirstModel(phone, 'Spitfire');
+  const tablet = await openDevice();
+  await tablet.launchSignedIn();
+  await openModel(tablet);
+
+  for (const device of [phone, tablet]) await device.setDevControls({ network: 'offline' });
+  await writeNotes(phone, 'Wings glued');
+  await writeNotes(tablet, 'Canopy masked');
+  for (const device of [phone, tablet]) await device.setDevControls({ network: 'online' });
+
+  for (const device of [phone, tablet]) {
+    await expect(device.getText(/Wings glued/)).toContainText('Canopy masked');
+  }
+});

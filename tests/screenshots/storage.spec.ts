@@ -1,0 +1,109 @@
+import { attachFiles, exhaustUploadAttempts, openStorage, PHOTO_PATH } from '../support/attachmentSteps';
+import { API_URL } from '../support/environment';
+import { expect, test } from '../support/fixtures';
+import type { TinletApp } from '../support/TinletApp';
+
+async function openFiles(app: TinletApp, modelName: RegExp) {
+  await app.getTab('Models').click();
+  await app.getButton(modelName).click();
+  await app.getTab('Files').click();
+}
+
+/** Replaces the JSON body of the server's responses to GET requests for apiPath. */
+async function replaceResponse(app: TinletApp, apiPath: string, json: unknown) {
+  await app.page.route(API_URL + apiPath, async route =>
+    route.request().method() === 'GET' ? route.fulfill({ response: await route.fetch(), status: 200, json }) : route.continue(),
+  );
+}
+
+test('files', async ({ app }) => {
+  await app.launchSignedIn('demo', { isMediaAccessDenied: true });
+  await openFiles(app, /^Spitfire/);
+  await app.getButton('Add photo or file').scrollIntoViewIfNeeded();
+  await app.saveScreenshots('files/gallery');
+
+  await app.getButton('reference.jpg').click();
+  await app.saveScreenshots('files/viewer');
+  await app.getButton('Next photo').click();
+  await app.getButton('Zoom in').click();
+  await app.getButton('Options for camouflage-pattern.jpg').click();
+  await app.saveScreenshots('files/viewer-menu');
+  await app.getButton('Delete').click();
+  await app.saveScreenshots('files/viewer-deleted');
+  await app.getButton('Close').click();
+
+  await app.getButton('Back').click();
+  await openFiles(app, /^Yamato/);
+  await app.getButton('Add photo or file').click();
+  await app.saveScreenshots('files/sources');
+  await app.getButton('Take a photo').click();
+  await app.saveScreenshots('files/denied');
+});
+
+test('storage', async ({ app, page }) => {
+  await app.launchSignedIn('demo', { isUploadBlocked: true });
+  await replaceResponse(app, '/usage', { usedBytes: 1.2e9, quotaBytes: 5e9, fileCount: 5 });
+  await openStorage(app);
+  await app.saveScreenshots('storage/copied');
+  await app.getButton('Back').click();
+
+  await openFiles(app, /^Spitfire/);
+  await attachFiles(app, 'Choose a document or 3D file', { name: 'exhaust-stacks.stl', mimeType: 'model/stl', buffer: Buffer.alloc(60_000) });
+  await openStorage(app);
+  await exhaustUploadAttempts(app);
+  await app.getButton('Back').click();
+  await app.getTab('Models').click();
+  await attachFiles(app, 'Choose from library', PHOTO_PATH);
+  await openStorage(app);
+  await app.saveScreenshots('storage/queue');
+  await app.getButton('Discard').click();
+  await app.saveScreenshots('storage/discard');
+  await app.getButton('Cancel').click();
+
+  await app.getButton('Back').click();
+  await app.setDevControls({ network: 'offline' });
+  await page.setViewportSize({ width: 320, height: 700 });
+  await openStorage(app);
+  await expect(app.getText('in photos and files')).toBeVisible();
+  await app.saveScreenshots('storage/offline-narrow');
+});
+
+test('backups', async ({ app, page }) => {
+  const snapshotResponse = page.waitForResponse(response => response.url().endsWith('/snapshot') && response.status() === 200, { timeout: 0 });
+  await app.launchSignedIn('demo');
+  await app.getTab('Settings').click();
+  await app.getButton('Backups').click();
+  await expect(app.getText('No backups yet')).toBeVisible();
+  await app.saveScreenshots('backups/empty');
+  await app.getButton('Back').click();
+
+  await app.setDevControls({ network: 'offline' });
+  await app.getButton('Backups').click();
+  await expect(app.getButton('Retry')).toBeVisible();
+  await app.saveScreenshots('backups/offline');
+
+  await replaceResponse(app, '/snapshot/versions', [
+    { id: 'a', kind: 'daily', savedAt: '2027-01-07T21:14:00Z' },
+    { id: 'b', kind: 'beforeRestore', savedAt: '2027-01-05T18:02:00Z' },
+    { id: 'c', kind: 'daily', savedAt: '2027-01-03T11:47:00Z' },
+  ]);
+  await replaceResponse(app, '/snapshot/versions/a', await (await snapshotResponse).json());
+  await app.setDevControls({ network: 'online' });
+  await app.getButton('Retry').click();
+  await app.getButton(/^Jan 7/).click();
+  await app.saveScreenshots('backups/preview');
+  await app.getButton('Restore this backup').click();
+  await app.saveScreenshots('backups/list');
+  await app.getButton('Back').click();
+
+  await openStorage(app);
+  await expect(app.getText('Your collection is synced')).toBeVisible();
+  await replaceResponse(app, '/snapshot', { content: '{"formatVersion":2}' });
+  await app.getButton('Sync now').click();
+  await app.saveScreenshots('storage/newer-format');
+  await replaceResponse(app, '/snapshot', { content: 'damaged' });
+  await app.getButton('Sync now').click();
+  await app.getButton('Back').click();
+  await app.getTab('Home').click();
+  await app.saveScreenshots('backups/unreadable-notice');
+});
