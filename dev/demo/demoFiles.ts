@@ -3,10 +3,10 @@ import type { AttachmentDraft } from '@tinlet/mobile/src/domain/inventory/attach
 import { Asset } from 'expo-asset';
 
 import { SPITFIRE_ID } from './modelEdits';
+import { hashBytes } from '../hashBytes';
 import camouflagePhoto from './photos/camouflage.jpg';
 import decalsPhoto from './photos/decals.jpg';
 import primerPhoto from './photos/primer.jpg';
-import { hashBytes } from '../hashBytes';
 
 interface DemoFile {
   attachment: AttachmentDraft;
@@ -30,7 +30,11 @@ async function loadAsset(assetId: number): Promise<Uint8Array<ArrayBuffer>> {
   return new Uint8Array(await response.arrayBuffer());
 }
 
-async function createDemoFile(fileName: string, content: Uint8Array<ArrayBuffer>, diaryEntryId: string | null = null): Promise<DemoFile> {
+async function createDemoFile(
+  fileName: string,
+  content: Uint8Array<ArrayBuffer>,
+  diaryEntryId: string | null = null,
+): Promise<DemoFile> {
   const attachment = {
     id: `demo-${fileName}`,
     modelId: SPITFIRE_ID,

@@ -6,7 +6,7 @@ import {
   type RequirementComponent,
 } from '@tinlet/mobile/src/domain/inventory/paintRequirement';
 
-const SPITFIRE_ID = 'demo-spitfire';
+export const SPITFIRE_ID = 'demo-spitfire';
 
 function getTamiyaId(code: string): string {
   return `tamiya-acrylics-mini-${code.startsWith('xf') ? 'flat' : 'gloss'}/${code}`;

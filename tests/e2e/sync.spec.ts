@@ -1,4 +1,11 @@
-import { attachFiles, createFirstModel, exhaustUploadAttempts, openStorage, PHOTO_NAME, PHOTO_PATH } from '../support/attachmentSteps';
+import {
+  attachFiles,
+  createFirstModel,
+  exhaustUploadAttempts,
+  openStorage,
+  PHOTO_NAME,
+  PHOTO_PATH,
+} from '../support/attachmentSteps';
 import { expect, test } from '../support/fixtures';
 import type { TinletApp } from '../support/TinletApp';
 
@@ -15,7 +22,9 @@ async function writeNotes(app: TinletApp, notes: string) {
   await expect(app.getButton('Edit notes')).toBeVisible();
 }
 
-test('acceptance 9: a photo fails after 5 blocked uploads, and Retry copies it', async ({ app }) => {
+test('acceptance 9: a photo fails after 5 blocked uploads, and Retry copies it', async ({
+  app,
+}) => {
   await app.launchSignedIn('fresh', { isUploadBlocked: true });
   await createFirstModel(app, 'Spitfire');
   await app.getTab('Files').click();
@@ -59,10 +68,16 @@ test('a new device restores everything', async ({ app, openDevice }) => {
   await newDevice.getTab('Details').click();
   await expect(newDevice.getText('Wings glued')).toBeVisible();
   await newDevice.getTab('Files').click();
-  await expect(newDevice.getButton(PHOTO_NAME).locator('img')).toHaveJSProperty('naturalWidth', 1200);
+  await expect(newDevice.getButton(PHOTO_NAME).locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    1200,
+  );
 });
 
-test('two devices edit offline, then converge, with both notes kept', async ({ app: phone, openDevice }) => {
+test('two devices edit offline, then converge, with both notes kept', async ({
+  app: phone,
+  openDevice,
+}) => {
   await phone.launchSignedIn();
   await createFirstModel(phone, 'Spitfire');
   const tablet = await openDevice();

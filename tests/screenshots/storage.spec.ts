@@ -1,4 +1,9 @@
-import { attachFiles, exhaustUploadAttempts, openStorage, PHOTO_PATH } from '../support/attachmentSteps';
+import {
+  attachFiles,
+  exhaustUploadAttempts,
+  openStorage,
+  PHOTO_PATH,
+} from '../support/attachmentSteps';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import type { TinletApp } from '../support/TinletApp';
@@ -12,7 +17,9 @@ async function openFiles(app: TinletApp, modelName: RegExp) {
 /** Replaces the JSON body of the server's responses to GET requests for apiPath. */
 async function replaceResponse(app: TinletApp, apiPath: string, json: unknown) {
   await app.page.route(API_URL + apiPath, async route =>
-    route.request().method() === 'GET' ? route.fulfill({ response: await route.fetch(), status: 200, json }) : route.continue(),
+    route.request().method() === 'GET'
+      ? route.fulfill({ response: await route.fetch(), status: 200, json })
+      : route.continue(),
   );
 }
 
@@ -48,7 +55,11 @@ test('storage', async ({ app, page }) => {
   await app.getButton('Back').click();
 
   await openFiles(app, /^Spitfire/);
-  await attachFiles(app, 'Choose a document or 3D file', { name: 'exhaust-stacks.stl', mimeType: 'model/stl', buffer: Buffer.alloc(60_000) });
+  await attachFiles(app, 'Choose a document or 3D file', {
+    name: 'exhaust-stacks.stl',
+    mimeType: 'model/stl',
+    buffer: Buffer.alloc(60_000),
+  });
   await openStorage(app);
   await exhaustUploadAttempts(app);
   await app.getButton('Back').click();
@@ -69,7 +80,10 @@ test('storage', async ({ app, page }) => {
 });
 
 test('backups', async ({ app, page }) => {
-  const snapshotResponse = page.waitForResponse(response => response.url().endsWith('/snapshot') && response.status() === 200, { timeout: 0 });
+  const snapshotResponse = page.waitForResponse(
+    response => response.url().endsWith('/snapshot') && response.status() === 200,
+    { timeout: 0 },
+  );
   await app.launchSignedIn('demo');
   await app.getTab('Settings').click();
   await app.getButton('Backups').click();

@@ -24,7 +24,10 @@ export async function attachFiles(
   files: Parameters<FileChooser['setFiles']>[0],
 ) {
   await app.getButton('Add photo or file').click();
-  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.getButton(source).click()]);
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.getButton(source).click(),
+  ]);
   await chooser.setFiles(files);
   await expect(app.getButton('Add photo or file')).toBeEnabled();
 }
