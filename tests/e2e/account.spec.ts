@@ -16,7 +16,9 @@ async function chooseAccountAction(app: TinletApp, label: string, confirmLabel: 
   await app.page.getByRole('dialog').getByRole('button', { name: confirmLabel }).click();
 }
 
-test('acceptance 10: editing a model after the trial opens the Paywall and saves nothing', async ({ app }) => {
+test('acceptance 10: editing a model after the trial opens the Paywall and saves nothing', async ({
+  app,
+}) => {
   await app.launchSignedIn('demo');
   await app.getTab('Models').click();
   await app.getButton(/^Yamato/).click();

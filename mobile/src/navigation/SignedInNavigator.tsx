@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { BROWSE_SCREENS, FULL_SCREENS } from './screens';
 import { renderScreens, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
+import { usePaywallTriggers } from '../hooks/usePaywallTriggers';
 import { CatalogGate } from '../screens/catalog/CatalogGate';
 import { DriveGate } from '../screens/onboarding/DriveGate';
 import { InventoryGate } from '../screens/onboarding/InventoryGate';
@@ -10,19 +11,28 @@ import { TrialIntroScreen } from '../screens/onboarding/TrialIntroScreen';
 import { useSessionStore } from '../store/sessionStore';
 
 function RootStack(): ReactNode {
+  usePaywallTriggers();
   return (
-    <CatalogGate>
-      <InventoryGate>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          {renderScreens({ ...BROWSE_SCREENS, ...FULL_SCREENS })}
-        </Stack.Navigator>
-      </InventoryGate>
-    </CatalogGate>
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {renderScreens({ ...BROWSE_SCREENS, ...FULL_SCREENS })}
+    </Stack.Navigator>
   );
 }
 
 export function SignedInNavigator(): ReactNode {
   const isTrialIntroPending = useSessionStore(state => state.isTrialIntroPending);
-  return <DriveGate>{isTrialIntroPending ? <TrialIntroScreen /> : <RootStack />}</DriveGate>;
+  return (
+    <DriveGate>
+      {isTrialIntroPending ? (
+        <TrialIntroScreen />
+      ) : (
+        <CatalogGate>
+          <InventoryGate>
+            <RootStack />
+          </InventoryGate>
+        </CatalogGate>
+      )}
+    </DriveGate>
+  );
 }

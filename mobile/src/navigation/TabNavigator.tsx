@@ -6,12 +6,10 @@ import type { TabParamList } from './routes';
 import { BROWSE_SCREENS, TAB_ROOT_SCREENS } from './screens';
 import { renderScreens, Stack } from './stack';
 import { TabBar, TABS } from './TabBar';
-import { usePaywallTriggers } from '../hooks/usePaywallTriggers';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
-  usePaywallTriggers();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       {TABS.map(({ rootName }) => (
