@@ -41,46 +41,46 @@ import { StorageScreen } from '../screens/storage/StorageScreen';
 import { PaywallScreen } from '../screens/subscription/PaywallScreen';
 
 type ScreenComponents<Names extends keyof AppParamList> = {
-  [Name in Names]?: ComponentType<ScreenProps<Name>>;
+  [Name in Names]: ComponentType<ScreenProps<Name>>;
 };
 
 export const TAB_ROOT_SCREENS: ScreenComponents<keyof TabRootParamList> = {
-  Settings: SettingsScreen,
-  Home: HomeScreen,
   Catalog: CatalogScreen,
-  Models: ModelsScreen,
+  Home: HomeScreen,
   Lists: ListsScreen,
+  Models: ModelsScreen,
+  Settings: SettingsScreen,
 };
 
 export const BROWSE_SCREENS: ScreenComponents<keyof BrowseParamList> = {
   Brand: BrandScreen,
   CustomPaints: CustomPaintsScreen,
-  PaintList: PaintListScreen,
   Model: ModelScreen,
+  PaintList: PaintListScreen,
   PaintType: PaintTypeScreen,
   Search: SearchScreen,
   Standard: StandardScreen,
 };
 
 export const FULL_SCREENS: ScreenComponents<keyof FullScreenParamList> = {
-  Import: ImportScreen,
-  Export: ExportScreen,
-  Scan: ScanScreen,
-  Backups: BackupsScreen,
-  Storage: StorageScreen,
   About: AboutScreen,
   Account: AccountScreen,
+  Backups: BackupsScreen,
   ColorMap: ColorMapScreen,
-  Mix: MixScreen,
-  PhotoColor: PhotoColorScreen,
-  ScaleCalculator: ScaleCalculatorScreen,
-  SchemeWheel: SchemeWheelScreen,
-  SimilarPaints: SimilarPaintsScreen,
-  Paywall: PaywallScreen,
   CustomPaintEditor: CustomPaintEditorScreen,
   DiaryEntryEditor: DiaryEntryEditorScreen,
+  Export: ExportScreen,
+  Import: ImportScreen,
   KitInstructions: KitInstructionsScreen,
+  Mix: MixScreen,
   ModelEditor: ModelEditorScreen,
   ModelNotes: ModelNotesScreen,
   PaintDetail: PaintDetailScreen,
+  Paywall: PaywallScreen,
+  PhotoColor: PhotoColorScreen,
+  ScaleCalculator: ScaleCalculatorScreen,
+  Scan: ScanScreen,
+  SchemeWheel: SchemeWheelScreen,
+  SimilarPaints: SimilarPaintsScreen,
+  Storage: StorageScreen,
 };
