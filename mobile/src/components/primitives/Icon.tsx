@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '../../theme/theme';
@@ -16,7 +16,12 @@ interface IconProps {
 const MAX_SMALL_SIZE = 14;
 
 /** A decorative icon; the control around it carries the accessibility label. */
-export function Icon({ icon: Glyph, size = 22, color = 'text', fill }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 22,
+  color = 'text',
+  fill,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
@@ -28,4 +33,4 @@ export function Icon({ icon: Glyph, size = 22, color = 'text', fill }: IconProps
       />
     </View>
   );
-}
+});

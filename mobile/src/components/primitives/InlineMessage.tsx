@@ -69,11 +69,10 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 170,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
-  texts: { flex: 1 },
+  texts: { flexShrink: 1 },
   button: { maxWidth: '100%' },
 });

@@ -2,7 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { createContext, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ToastHost } from './Toast';
+import { hideToast, ToastHost } from './Toast';
 
 /** Registers an open overlay and returns the function that unregisters it. */
 export const RegisterOverlayContext = createContext<(() => () => void) | null>(null);
@@ -11,6 +11,8 @@ export const RegisterOverlayContext = createContext<(() => () => void) | null>(n
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const [overlayCount, setOverlayCount] = useState(0);
   const registerOverlay = useCallback(() => {
+    // An earlier toast would cover the rows of a sheet.
+    hideToast();
     setOverlayCount(count => count + 1);
     return () => setOverlayCount(count => count - 1);
   }, []);

@@ -39,6 +39,10 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastPill({ message, onUndo, action, isError = false }: ToastPillProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -55,7 +59,7 @@ function ToastPill({ message, onUndo, action, isError = false }: ToastPillProps)
           variant="text"
           size="small"
           onPress={() => {
-            Toast.hide();
+            hideToast();
             button.onPress();
           }}
           style={styles.button}

@@ -29,19 +29,21 @@ export function ListSummary({
       <Text variant="metadata" color="tertiaryText" style={styles.count}>
         {t('common.paintCount', { count: paintCount })}
       </Text>
-      <Button
-        {...buttonProps}
-        icon={Radar}
-        label={t('lists.colorMap')}
-        onPress={() => navigate('ColorMap', { source })}
-      />
-      <Button
-        {...buttonProps}
-        icon={Plus}
-        label={t('lists.add')}
-        aria-label={t('lists.addPaints')}
-        onPress={onAdd}
-      />
+      <View style={styles.buttons}>
+        <Button
+          {...buttonProps}
+          icon={Radar}
+          label={t('lists.colorMap')}
+          onPress={() => navigate('ColorMap', { source })}
+        />
+        <Button
+          {...buttonProps}
+          icon={Plus}
+          label={t('lists.add')}
+          aria-label={t('lists.addPaints')}
+          onPress={onAdd}
+        />
+      </View>
     </View>
   );
 }
@@ -55,5 +57,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   count: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  buttons: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
   button: { gap: 6, paddingHorizontal: spacing.sm },
 });

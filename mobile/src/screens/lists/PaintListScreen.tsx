@@ -72,7 +72,14 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
         </Header>
       )}
       {hasPaints ? (
-        <ListBody source={list.source} filter={filter} selection={selection} onAdd={startAdding} />
+        <ListBody
+          // A new order starts at the top.
+          key={filter.order}
+          source={list.source}
+          filter={filter}
+          selection={selection}
+          onAdd={startAdding}
+        />
       ) : (
         <ListEmptyState source={list.source} onAdd={startAdding} />
       )}

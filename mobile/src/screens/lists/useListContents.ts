@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useShallow } from 'zustand/react/shallow';
 
 import type { Paint } from '../../domain/catalog/paint';
 import type { ColorList } from '../../domain/inventory/colorList';
@@ -19,6 +18,8 @@ export interface ListContents {
   paints: readonly Paint[];
 }
 
+const NO_PAINT_IDS: readonly string[] = [];
+
 function getPaintIds(inventory: Inventory, source: PaintListSource): readonly string[] {
   switch (source.kind) {
     case 'stash':
@@ -28,7 +29,7 @@ function getPaintIds(inventory: Inventory, source: PaintListSource): readonly st
     case 'favorites':
       return getFavoritePaintIds(inventory);
     case 'list':
-      return inventory.lists[source.listId]?.paintIds ?? [];
+      return inventory.lists[source.listId]?.paintIds ?? NO_PAINT_IDS;
   }
 }
 
@@ -37,7 +38,7 @@ export function useListContents(source: PaintListSource): ListContents {
   const customList = useInventoryStore(({ inventory }) =>
     source.kind === 'list' ? inventory.lists[source.listId] : undefined,
   );
-  const paintIds = useInventoryStore(useShallow(({ inventory }) => getPaintIds(inventory, source)));
+  const paintIds = useInventoryStore(({ inventory }) => getPaintIds(inventory, source));
   const paints = usePaints(paintIds);
   const title = source.kind === 'list' ? (customList?.name ?? '') : t(`lists.${source.kind}`);
   return { source, customList, title, paintIds, paints };
