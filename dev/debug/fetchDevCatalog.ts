@@ -3,25 +3,18 @@ import { createApiClient } from '@tinlet/mobile/src/services/api/apiClient';
 import { downloadCatalog } from '@tinlet/mobile/src/services/catalog/downloadCatalog';
 import { asyncNoop, noop } from 'es-toolkit';
 
+import { fetchIdentityToken } from '../signIn/fetchIdentityToken';
+
 const API_URL = process.env.API_URL ?? 'http://127.0.0.1:8000';
 
-async function fetchIdentityToken(): Promise<string> {
-  const response = await fetch(`${API_URL}/dev/identity-tokens`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ subject: 'debug' }),
-  }).catch(() => null);
-  if (!response?.ok) {
-    console.error(`No development API answers at ${API_URL}. Start npm run dev, or set API_URL.`);
-    process.exit(1);
-  }
-  const { identityToken }: { identityToken: string } = await response.json();
-  return identityToken;
+function exitWithoutApi(): never {
+  console.error(`No development API answers at ${API_URL}. Start npm run dev, or set API_URL.`);
+  process.exit(1);
 }
 
 /** Downloads the catalog of the running development API with the app's own code. */
 export async function fetchDevCatalog(): Promise<Catalog> {
-  const token = await fetchIdentityToken();
+  const token = await fetchIdentityToken(API_URL, 'debug').catch(exitWithoutApi);
   const apiClient = createApiClient({
     baseUrl: API_URL,
     getToken: () => token,

@@ -1,0 +1,52 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+
+import { API_URL } from '../support/environment';
+import { expect, test } from '../support/fixtures';
+
+const SEARCH_LABEL = 'Name, code, brand or standard';
+
+test('finds the catalog and every edit again after a restart without the server', async ({ app }) => {
+  await app.launchSignedIn();
+  await app.getTab('Catalog').click();
+  await app.getButton(/^Tamiya/).click();
+  await app.getButton(/^Acrylics Mini Gloss/).click();
+  await app.getField('Owned: X-1 Black').click();
+  await app.getField('To-buy: X-2 White').click();
+  await app.getButton('More options').click();
+  await app.getButton('Select all').click();
+  await app.getButton('Add to a list').click();
+  await app.getButton('New list').click();
+  await app.page.getByRole('textbox').fill('Gloss colors');
+  await app.getButton('Create').click();
+  await expect(app.getButton('Undo')).toBeVisible();
+
+  await app.setServerReachable(false);
+  await app.restart();
+
+  await app.getTab('Catalog').click();
+  await app.getButton(SEARCH_LABEL).click();
+  await app.getField(SEARCH_LABEL).fill('tamiya mini gloss');
+  await expect(app.getField('Owned: X-1 Black')).toBeChecked();
+  await expect(app.getField('To-buy: X-2 White')).toBeChecked();
+  await app.getTab('Lists').click();
+  await expect(app.getButton(/^Gloss colors/)).toBeVisible();
+});
+
+test('debug:search ranks the expected paint for each search case', () => {
+  const cases = readFileSync(`${__dirname}/searchCases.tsv`, 'utf8').split('\n').slice(1).filter(Boolean).map(line => line.split('\t'));
+
+  const outputLines = execFileSync('npm', ['run', '--silent', 'debug:search'], {
+    input: cases.map(([query]) => query).join('\n'),
+    env: { ...process.env, API_URL },
+    encoding: 'utf8',
+  }).split('\n');
+
+  const failedCases = cases.filter(([, maxRank, brandPattern, resultPattern], index) => {
+    const isExpected = ({ brand, code, name, standards }) =>
+      new RegExp(brandPattern, 'i').test(brand) &&
+      new RegExp(resultPattern, 'i').test([code, name, ...standards].join(' '));
+    return !JSON.parse(outputLines[index]).results.slice(0, Number(maxRank)).some(isExpected);
+  });
+  expect(failedCases).toEqual([]);
+});

@@ -1,0 +1,102 @@
+import { API_URL } from '../support/environment';
+import { expect, test } from '../support/fixtures';
+
+const SEARCH_LABEL = 'Name, code, brand or standard';
+
+test('first download', async ({ app, page }) => {
+  const secondPageRequested = new Promise(resolve =>
+    page.route(`${API_URL}/paints?*`, route => {
+      if (route.request().url().includes('cursor=')) resolve(route);
+      else void route.continue({ url: `${API_URL}/paints?limit=350` });
+    }),
+  );
+  await app.launch();
+  await app.getButton('Get started').click();
+  await app.chooseLogin('fresh');
+  await app.getButton('Start using Tinlet').click();
+  const secondPageRoute = await secondPageRequested;
+  await app.saveScreenshots('catalog/download');
+
+  await app.setServerReachable(false);
+  await secondPageRoute.abort();
+  await expect(app.getButton('Retry')).toBeVisible();
+  await app.saveScreenshots('catalog/download-offline');
+});
+
+test('browsing', async ({ app }) => {
+  await app.launchSignedIn('demo');
+  await app.getTab('Catalog').click();
+  await app.saveScreenshots('catalog/brands');
+  await app.getButton(/^Tamiya/).click();
+  await app.saveScreenshots('catalog/brand');
+  await app.getButton(/^Acrylics Mini Gloss/).click();
+  await app.saveScreenshots('catalog/type-list');
+
+  await app.getButton('More options').click();
+  await app.saveScreenshots('catalog/type-menu');
+  await app.getButton('Select all').click();
+  await app.saveScreenshots('catalog/type-selection');
+  await app.getButton('Close').click();
+  await app.getButton('Show as grid').click();
+  await app.saveScreenshots('catalog/type-grid');
+  await app.getButton('Show as list').click();
+  await app.getField('Search in this type').fill('dunkelgelb');
+  await app.saveScreenshots('catalog/type-no-match');
+
+  await app.getButton('Back').click();
+  await app.getButton('Back').click();
+  await app.getField('Standards').click();
+  await app.saveScreenshots('catalog/standards');
+  await app.getField(/^Find a standard/).fill('7028');
+  await app.getButton(/^RAL 7028/).click();
+  await app.saveScreenshots('catalog/standard');
+});
+
+test('search', async ({ app }) => {
+  await app.launchSignedIn('demo');
+  await app.getButton('Do I have…?').click();
+  await app.saveScreenshots('search/intro');
+  for (const [name, query] of Object.entries({
+    'in-stash': 'dark yellow',
+    'not-in-stash': 'xf-82',
+    corrected: 'dunkelgleb',
+    'no-results': 'akan 73001',
+  })) {
+    await app.getField('Do I have…?').fill(query);
+    await app.saveScreenshots(`search/${name}`);
+    await app.getButton('Clear search').click();
+  }
+  await app.saveScreenshots('search/recent');
+  await app.getButton('Filters').click();
+  await app.getField('Enamel').click();
+  await app.saveScreenshots('search/filters');
+});
+
+test('paint detail and custom paints', async ({ app, page }) => {
+  await app.launchSignedIn('demo');
+  await app.getTab('Catalog').click();
+  await app.getButton(SEARCH_LABEL).click();
+  for (const [name, code] of Object.entries({ standard: 'RC859', metallic: 'X-12', discontinued: 'WP1101', 'no-color': 'ALC-112', owned: 'XF-60' })) {
+    await app.getField(SEARCH_LABEL).fill(code);
+    await app.getButton(new RegExp(`^${code} `)).first().click();
+    await app.saveScreenshots(`paint/${name}`);
+    if (name !== 'owned') await app.getButton('Back').click();
+  }
+  await app.getText('Screen color').scrollIntoViewIfNeeded();
+  await app.saveScreenshots('paint/owned-scrolled');
+  await app.getButton(/^XF-60 .*23 ml/).click();
+  await app.saveScreenshots('paint/variant-owned');
+  await app.getButton('Back').click();
+  await app.getButton('Back').click();
+
+  await app.getField(SEARCH_LABEL).fill('73001 protective green');
+  await app.getButton('Add a custom paint').click();
+  await app.getButton('Save').click();
+  await app.saveScreenshots('paint/custom-invalid');
+  await app.getField('Brand').fill('AKAN');
+  await page.getByRole('switch', { name: 'Give it a color' }).click();
+  await app.getField('Hex value').fill('4B5320');
+  await app.saveScreenshots('paint/custom-color');
+  await app.getButton('Save').click();
+  await app.saveScreenshots('paint/custom');
+});
