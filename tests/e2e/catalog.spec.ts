@@ -6,7 +6,9 @@ import { expect, test } from '../support/fixtures';
 
 const SEARCH_LABEL = 'Name, code, brand or standard';
 
-test('finds the catalog and every edit again after a restart without the server', async ({ app }) => {
+test('finds the catalog and every edit again after a restart without the server', async ({
+  app,
+}) => {
   await app.launchSignedIn();
   await app.getTab('Catalog').click();
   await app.getButton(/^Tamiya/).click();
@@ -34,7 +36,11 @@ test('finds the catalog and every edit again after a restart without the server'
 });
 
 test('debug:search ranks the expected paint for each search case', () => {
-  const cases = readFileSync(`${__dirname}/searchCases.tsv`, 'utf8').split('\n').slice(1).filter(Boolean).map(line => line.split('\t'));
+  const cases = readFileSync(`${__dirname}/searchCases.tsv`, 'utf8')
+    .split('\n')
+    .slice(1)
+    .filter(Boolean)
+    .map(line => line.split('\t'));
 
   const outputLines = execFileSync('npm', ['run', '--silent', 'debug:search'], {
     input: cases.map(([query]) => query).join('\n'),

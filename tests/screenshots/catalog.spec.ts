@@ -76,9 +76,18 @@ test('paint detail and custom paints', async ({ app, page }) => {
   await app.launchSignedIn('demo');
   await app.getTab('Catalog').click();
   await app.getButton(SEARCH_LABEL).click();
-  for (const [name, code] of Object.entries({ standard: 'RC859', metallic: 'X-12', discontinued: 'WP1101', 'no-color': 'ALC-112', owned: 'XF-60' })) {
+  for (const [name, code] of Object.entries({
+    standard: 'RC859',
+    metallic: 'X-12',
+    discontinued: 'WP1101',
+    'no-color': 'ALC-112',
+    owned: 'XF-60',
+  })) {
     await app.getField(SEARCH_LABEL).fill(code);
-    await app.getButton(new RegExp(`^${code} `)).first().click();
+    await app
+      .getButton(new RegExp(`^${code} `))
+      .first()
+      .click();
     await app.saveScreenshots(`paint/${name}`);
     if (name !== 'owned') await app.getButton('Back').click();
   }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useCustomPaints, useStashPaints } from './usePaints';
@@ -10,7 +11,9 @@ import {
 import { useCatalogStore } from '../store/catalogStore';
 
 interface PaintSearch {
-  /** null while the search index loads, and until the result for a first query is rendered. */
+  /** Whether there is a query to show a result for. It lags behind typing, as result does. */
+  isActive: boolean;
+  /** null while the search is not active or the index is loading. */
   result: SearchResult | null;
   loadMore: () => void;
 }
@@ -24,12 +27,25 @@ export function usePaintSearch(
   const indexedCatalog = useCatalogStore(state => state.indexedCatalog);
   const customPaints = useCustomPaints();
   const stashPaints = useStashPaints();
+  const isFocused = useIsFocused();
   const deferredQuery = useDeferredValue(query.trim());
 
-  // The stash is read once for each query, so that marking a result as owned does not move its row.
-  const newRequest = { query: deferredQuery, filter, stashPaints, maxResultCount: PAGE_SIZE };
+  // The stash is read once for each request, so marking a result as owned does not move its row.
+  const newRequest = {
+    query: deferredQuery,
+    filter,
+    isFocused,
+    stashPaints,
+    maxResultCount: PAGE_SIZE,
+  };
   const [request, setRequest] = useState(newRequest);
-  if (request.query !== deferredQuery || request.filter !== filter) setRequest(newRequest);
+  if (
+    request.query !== deferredQuery ||
+    request.filter !== filter ||
+    request.isFocused !== isFocused
+  ) {
+    setRequest(newRequest);
+  }
 
   const inventory = useMemo(
     () =>
@@ -47,5 +63,5 @@ export function usePaintSearch(
     setRequest({ ...request, maxResultCount: request.maxResultCount + PAGE_SIZE });
   }
 
-  return { result, loadMore };
+  return { isActive: request.query !== '', result, loadMore };
 }

@@ -49,7 +49,8 @@ function PaintPicker({
   const source = sources.find(({ value }) => value === sourceId) ?? sources[0];
   const isCatalogSource = source.value === CATALOG_SOURCE_ID;
   const listPaints = useFilteredPaints(usePaints(source.paintIds), isCatalogSource ? '' : query);
-  const { result } = usePaintSearch(isCatalogSource ? query : '');
+  const { isActive, result } = usePaintSearch(isCatalogSource ? query : '');
+  const catalogPaints = isActive ? (result?.paints ?? []) : selectedPaints;
 
   const confirmPaints = useCallback(
     (paints: Paint[]) => {
@@ -65,8 +66,8 @@ function PaintPicker({
   );
 
   function renderEmptyState(): ReactNode {
-    if (query.trim() === '') {
-      if (isCatalogSource) return <SearchIntro />;
+    if (isCatalogSource && !isActive) return <SearchIntro />;
+    if (!isCatalogSource && query.trim() === '') {
       return (
         <EmptyState
           title={t('catalog.picker.emptySource')}
@@ -125,7 +126,7 @@ function PaintPicker({
       title={title}
       snapPoints={SNAP_POINTS}
       header={header}
-      data={isCatalogSource ? (result?.paints ?? []) : listPaints}
+      data={isCatalogSource ? catalogPaints : listPaints}
       keyExtractor={paint => paint.id}
       renderItem={({ item }) => (
         <PaintPickerRow

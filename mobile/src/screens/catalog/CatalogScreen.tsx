@@ -64,7 +64,11 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactNode
         </ChipRow>
       </TabHeader>
       <Divider />
-      {tab === 'standards' ? <StandardList query={standardQuery} /> : <BrandGrid section={tab} />}
+      {tab === 'standards' ? (
+        <StandardList query={standardQuery} onChangeQuery={setStandardQuery} />
+      ) : (
+        <BrandGrid section={tab} />
+      )}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaintBrowser } from './PaintBrowser';
+import { PaintRowWithSize } from './PaintRowWithSize';
 import { NotInCatalog } from '../../components/catalog/NotInCatalog';
 import { IconButton } from '../../components/primitives';
 import { useCatalog } from '../../hooks/useCatalog';
@@ -32,6 +33,7 @@ export function PaintTypeScreen({ navigation, route }: ScreenProps<'PaintType'>)
     <PaintBrowser
       title={type.name}
       paints={paints}
+      RowComponent={PaintRowWithSize}
       searchPlaceholder={t('catalog.type.searchPlaceholder')}
       headerAction={
         <IconButton

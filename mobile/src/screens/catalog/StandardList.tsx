@@ -1,7 +1,8 @@
 import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
+import { StandardsNotice } from './StandardsNotice';
 import { useRefreshCatalog } from './useRefreshCatalog';
 import { PaletteThumbnail } from '../../components/paint/PaletteStrip';
 import { Swatch } from '../../components/paint/Swatch';
@@ -10,7 +11,8 @@ import {
   EmptyState,
   ListRow,
   RefreshControl,
-  Text,
+  ChipRow,
+  ChoiceChips,
   useContentStyle,
 } from '../../components/primitives';
 import type { ColorStandard } from '../../domain/catalog/catalogData';
@@ -18,6 +20,13 @@ import { filterStandards } from '../../domain/catalog/filterStandards';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens.generated';
+
+interface StandardListProps {
+  query: string;
+  onChangeQuery: (query: string) => void;
+}
+
+const SYSTEM_OPTIONS = ['FS', 'RAL', 'RLM', 'BS', 'ANA'].map(value => ({ value, label: value }));
 
 const StandardRow = memo(function StandardRow({ code, hex }: ColorStandard): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +42,7 @@ const StandardRow = memo(function StandardRow({ code, hex }: ColorStandard): Rea
   );
 });
 
-export function StandardList({ query }: { query: string }): ReactNode {
+export function StandardList({ query, onChangeQuery }: StandardListProps): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const contentStyle = useContentStyle();
@@ -58,9 +67,18 @@ export function StandardList({ query }: { query: string }): ReactNode {
       contentContainerStyle={contentStyle}
       refreshControl={<RefreshControl onRefresh={refreshCatalog} />}
       ListHeaderComponent={
-        <Text variant="caption" color="tertiaryText" style={styles.notice}>
-          {catalog.standardsNotice}
-        </Text>
+        <>
+          <StandardsNotice style={styles.spaced} />
+          <View style={styles.spaced}>
+            <ChipRow isWrapping>
+              <ChoiceChips
+                options={[{ value: '', label: t('catalog.filter.all') }, ...SYSTEM_OPTIONS]}
+                value={query}
+                onChange={onChangeQuery}
+              />
+            </ChipRow>
+          </View>
+        </>
       }
       ListEmptyComponent={
         <EmptyState
@@ -72,6 +90,4 @@ export function StandardList({ query }: { query: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
-});
+const styles = StyleSheet.create({ spaced: { marginBottom: spacing.sm } });

@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PaintBrowser } from './PaintBrowser';
+import { StandardsNotice } from './StandardsNotice';
 import { PaintRowWithType } from '../../components/catalog/PaintRowWithType';
 import { Swatch } from '../../components/paint/Swatch';
-import { EmptyState, Text } from '../../components/primitives';
+import { EmptyState } from '../../components/primitives';
+import { collapseVariants } from '../../domain/catalog/collapseVariants';
 import { useCatalog } from '../../hooks/useCatalog';
+import { useStashPaints } from '../../hooks/usePaints';
 import type { ScreenProps } from '../../navigation/routes';
 import { radii, spacing } from '../../theme/tokens.generated';
 
@@ -15,7 +18,11 @@ export function StandardScreen({ navigation, route }: ScreenProps<'Standard'>): 
   const { t } = useTranslation();
   const { standard } = route.params;
   const catalog = useCatalog();
-  const paints = useMemo(() => catalog.getPaintsWithStandard(standard), [catalog, standard]);
+  const stashPaints = useStashPaints();
+  const paints = useMemo(
+    () => collapseVariants(catalog.getPaintsWithStandard(standard), stashPaints),
+    [catalog, standard, stashPaints],
+  );
   const hex = catalog.standards.find(({ code }) => code === standard)?.hex ?? null;
   const mixAction = {
     label: t('catalog.standards.mix'),
@@ -32,11 +39,7 @@ export function StandardScreen({ navigation, route }: ScreenProps<'Standard'>): 
       ListHeaderComponent={
         hex === null ? null : <Swatch paint={{ hex }} radius={radii.card} style={styles.swatch} />
       }
-      ListFooterComponent={
-        <Text variant="caption" color="tertiaryText" style={styles.notice}>
-          {catalog.standardsNotice}
-        </Text>
-      }
+      ListFooterComponent={<StandardsNotice style={styles.notice} />}
       emptyState={
         <EmptyState
           title={t('catalog.standards.noPaints')}
@@ -50,5 +53,5 @@ export function StandardScreen({ navigation, route }: ScreenProps<'Standard'>): 
 
 const styles = StyleSheet.create({
   swatch: { width: 'auto', height: 88, margin: spacing.lg, marginBottom: spacing.sm },
-  notice: { padding: spacing.lg },
+  notice: { margin: spacing.lg },
 });

@@ -1,35 +1,59 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OwnershipBar } from './OwnershipBar';
 import { PaintFacts } from './PaintFacts';
-import { PaintHeaderButtons, PaintHero } from './PaintHero';
+import { PaintHeader } from './PaintHeader';
 import { PaintSummaryCard } from './PaintSummaryCard';
 import { PaintTools } from './PaintTools';
 import { OwnedVariantNotice, ReplacementSection, VariantSection } from './RelatedPaints';
 import { NotInCatalog } from '../../components/catalog/NotInCatalog';
 import { ClosestInStash } from '../../components/color/ClosestInStash';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
-import { readableWidthStyle, Screen, ScrollContent } from '../../components/primitives';
+import { Swatch } from '../../components/paint/Swatch';
+import {
+  InlineMessage,
+  readableWidthStyle,
+  Screen,
+  ScrollContent,
+} from '../../components/primitives';
 import { StockSection } from '../../components/stock/StockSection';
 import { usePaint } from '../../hooks/usePaints';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens.generated';
 
+const HERO_HEIGHT = 224;
 const CARD_OVERLAP = 44;
+/** The scroll offset at which the card reaches the header's buttons. */
+const HEADER_COLLAPSE_OFFSET = 120;
 
 export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const [isOverHero, setIsOverHero] = useState(true);
   const paint = usePaint(route.params.paintId);
   if (!paint) return <NotInCatalog />;
   return (
     <Screen>
-      <PaintHeaderButtons paint={paint} />
-      <ScrollContent isWide isPadded={false}>
-        <PaintHero paint={paint} />
+      <PaintHeader paint={paint} isOverHero={isOverHero} />
+      <ScrollContent
+        isWide
+        isPadded={false}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsOverHero(nativeEvent.contentOffset.y < HEADER_COLLAPSE_OFFSET)
+        }
+      >
+        <Swatch paint={paint} radius={0} style={{ width: '100%', height: HERO_HEIGHT + top }} />
         <View style={styles.sections}>
           <PaintSummaryCard paint={paint} />
           <OwnedVariantNotice paint={paint} />
           <PaintTools paint={paint} />
+          {paint.hex === null && (
+            <InlineMessage tone="neutral" message={t('catalog.detail.noColor')} />
+          )}
           <ReplacementSection paint={paint} />
           <StockSection paint={paint} />
           <ClosestInStash paint={paint} />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,19 +20,22 @@ import { useCatalogView } from '../../store/catalogViewStore';
 export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
   const { t } = useTranslation();
   const { isStashFirst, query: initialQuery = '' } = route.params;
+  const isFocused = useIsFocused();
   const selection = usePaintSelection();
   const [{ recentQueries }, updateView] = useCatalogView();
   const [query, setQuery] = useState(initialQuery);
   const [filter, setFilter] = useState(EMPTY_SEARCH_FILTER);
   const [isFilterVisible, setIsFilterVisible] = useState(false);
-  const { result, loadMore } = usePaintSearch(query, { filter, isStashFirst });
+  const { isActive, result, loadMore } = usePaintSearch(query, { filter, isStashFirst });
   const filterCount = countActiveFilters(filter);
 
   function rememberQuery(): void {
     if (result?.paints.length) updateView({ recentQueries: addRecentQuery(recentQueries, query) });
   }
   const rememberLastQuery = useEffectEvent(rememberQuery);
-  useEffect(() => () => rememberLastQuery(), []);
+  useEffect(() => {
+    if (isFocused) return () => rememberLastQuery();
+  }, [isFocused]);
 
   function changeQuery(newQuery: string): void {
     // Clearing the field ends one search; deleting its last character does not.
@@ -75,7 +79,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
           {searchBar}
         </Header>
       )}
-      {query.trim() === '' ? (
+      {!isActive ? (
         <RecentSearches onSelect={setQuery} />
       ) : (
         <SearchResults

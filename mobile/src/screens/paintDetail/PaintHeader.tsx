@@ -5,42 +5,35 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Swatch } from '../../components/paint/Swatch';
-import { IconButton } from '../../components/primitives';
+import { IconButton, Text } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
+import { formatPaintTitle } from '../../domain/lists/formatPaint';
 import { useDispatchEdit } from '../../hooks/useDispatchEdit';
 import { useOpenCustomPaintEditor } from '../../hooks/useOpenCustomPaintEditor';
 import { useAppNavigation } from '../../navigation/routes';
 import { usePaintState } from '../../store/inventoryStore';
 import { useAdapters } from '../../store/storeContext';
-import { spacing } from '../../theme/tokens.generated';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 
-const HERO_HEIGHT = 224;
+interface PaintHeaderProps {
+  paint: Paint;
+  /** Transparent over the hero; otherwise an opaque bar with the paint's title. */
+  isOverHero: boolean;
+}
+
 /** White text has more contrast than black text below this L*. */
 const MAX_DARK_LIGHTNESS = 50;
 
-export function PaintHero({ paint }: { paint: Paint }): ReactNode {
-  const { top } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
-  return (
-    <>
-      {isFocused && paint.lab && (
-        <StatusBar style={paint.lab[0] < MAX_DARK_LIGHTNESS ? 'light' : 'dark'} />
-      )}
-      <Swatch paint={paint} radius={0} style={{ width: '100%', height: HERO_HEIGHT + top }} />
-    </>
-  );
-}
-
-/** Floats above the scrolling content. */
-export function PaintHeaderButtons({ paint }: { paint: Paint }): ReactNode {
+export function PaintHeader({ paint, isOverHero }: PaintHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const { haptics } = useAdapters();
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const dispatchEdit = useDispatchEdit();
   const openCustomPaintEditor = useOpenCustomPaintEditor();
   const { favorite } = usePaintState(paint.id);
@@ -51,14 +44,28 @@ export function PaintHeaderButtons({ paint }: { paint: Paint }): ReactNode {
   }
 
   return (
-    <View style={[styles.buttons, { top, left, right }]}>
-      <View style={styles.backButton}>
-        <IconButton
-          icon={ArrowLeft}
-          variant="surface"
-          label={t('common.back')}
-          onPress={navigation.goBack}
-        />
+    <View
+      style={[
+        styles.header,
+        isOverHero ? styles.transparent : styles.opaque,
+        { paddingTop: top, left, right },
+      ]}
+    >
+      {isFocused && isOverHero && paint.lab && (
+        <StatusBar style={paint.lab[0] < MAX_DARK_LIGHTNESS ? 'light' : 'dark'} />
+      )}
+      <IconButton
+        icon={ArrowLeft}
+        variant="surface"
+        label={t('common.back')}
+        onPress={navigation.goBack}
+      />
+      <View style={styles.title}>
+        {!isOverHero && (
+          <Text variant="header" align="center" numberOfLines={1}>
+            {formatPaintTitle(paint)}
+          </Text>
+        )}
       </View>
       {paint.type === null && (
         <IconButton
@@ -80,15 +87,17 @@ export function PaintHeaderButtons({ paint }: { paint: Paint }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  buttons: {
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  header: {
     position: 'absolute',
+    top: 0,
     zIndex: 1,
     flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: 14,
-    paddingTop: spacing.sm,
-    pointerEvents: 'box-none',
   },
-  backButton: { marginRight: 'auto' },
-});
+  transparent: { pointerEvents: 'box-none' },
+  opaque: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.divider },
+  title: { flex: 1, minHeight: 60, justifyContent: 'center', pointerEvents: 'none' },
+}));

@@ -1,0 +1,25 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PaintRow } from '../../components/paint/PaintRow';
+import { joinMetadata } from '../../components/paint/PaintRowLayout';
+import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
+import { useCatalog } from '../../hooks/useCatalog';
+
+/** Shows the volume of a paint that its type lists in several sizes. */
+export const PaintRowWithSize = memo(function PaintRowWithSize(
+  props: SelectablePaintProps,
+): ReactNode {
+  const { t } = useTranslation();
+  const { brand, type, volumeMl } = props.paint;
+  const sizeCount = useCatalog()
+    .getVariants(props.paint)
+    .filter(variant => variant.type === type).length;
+  if (volumeMl === null || sizeCount < 2) return <PaintRow {...props} />;
+  return (
+    <PaintRow
+      {...props}
+      metadata={joinMetadata([t('catalog.detail.volume', { volumeMl }), brand.name])}
+    />
+  );
+});

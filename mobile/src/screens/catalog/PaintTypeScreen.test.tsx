@@ -1,0 +1,54 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildPaint } from '../../../test/buildPaint';
+import { mockApi } from '../../../test/mockApi';
+import { renderScreen } from '../../../test/renderApp';
+
+const PAINTS = ['black', 'white', 'red'].map(id => buildPaint({ id, code: null, name: id }));
+
+function renderType() {
+  return renderScreen('PaintType', {
+    params: { typeId: 'tamiya/acrylics' },
+    api: mockApi({ paints: PAINTS }),
+    edits: [{ type: 'setPaintsOwned', paintIds: ['black'], owned: true }],
+  });
+}
+
+async function pressButtons(...names: string[]) {
+  for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+it('marks a whole type as owned', async () => {
+  const { getInventory } = await renderType();
+
+  await pressButtons('More options', 'Select all', 'Owned');
+
+  expect(getInventory().stashPaintIds).toEqual(['black', 'white', 'red']);
+});
+
+it('keeps the paints that were owned before when a bulk action is undone', async () => {
+  const { getInventory } = await renderType();
+  await pressButtons('More options', 'Select all', 'Owned');
+
+  await pressButtons('Undo');
+
+  expect(getInventory().stashPaintIds).toEqual(['black']);
+});
+
+it('adds the paints that were selected by a long press and a press to To-buy', async () => {
+  const { getInventory } = await renderType();
+  await userEvent.longPress(screen.getByRole('button', { name: /^white/ }));
+  await userEvent.press(screen.getByRole('checkbox', { name: /^red/ }));
+
+  await pressButtons('To-buy');
+
+  expect(getInventory().toBuyPaintIds).toEqual(['white', 'red']);
+});
+
+it('hides owned paints under Not owned', async () => {
+  await renderType();
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Not owned' }));
+
+  expect(screen.getAllByRole('checkbox', { name: /^Owned: / })).toHaveLength(2);
+});

@@ -1,0 +1,55 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildPaint } from '../../../test/buildPaint';
+import { mockApi } from '../../../test/mockApi';
+import { renderScreen } from '../../../test/renderApp';
+import type { InventoryEdit } from '../../domain/inventory/applyEdit';
+
+const PAINTS = [
+  buildPaint({ id: 'small' }),
+  buildPaint({ id: 'large', variantGroupId: 'small', volumeMl: 23 }),
+  buildPaint({ id: 'old', code: 'XF-0', isDiscontinued: true, replacementId: 'small' }),
+  buildPaint({ id: 'thinner', hex: null }),
+];
+
+function renderDetail(paintId: string, edits: InventoryEdit[] = []) {
+  return renderScreen('PaintDetail', {
+    params: { paintId },
+    api: mockApi({ paints: PAINTS }),
+    edits,
+  });
+}
+
+it('adds the paint to the stash', async () => {
+  const { getInventory } = await renderDetail('small');
+
+  await userEvent.press(screen.getByRole('checkbox', { name: 'I own this' }));
+
+  expect(getInventory().stashPaintIds).toEqual(['small']);
+});
+
+it('says that another size is owned', async () => {
+  await renderDetail('small', [{ type: 'setPaintsOwned', paintIds: ['large'], owned: true }]);
+
+  expect(screen.getByText('You own this paint in another size or release')).toBeOnTheScreen();
+});
+
+it('opens the replacement of a discontinued paint', async () => {
+  await renderDetail('old');
+
+  await userEvent.press(screen.getByRole('button', { name: /^XF-1 Flat black/ }));
+
+  expect(await screen.findByRole('heading', { name: 'XF-1' })).toBeOnTheScreen();
+});
+
+it('disables the color map for a paint without a color', async () => {
+  await renderDetail('thinner');
+
+  expect(screen.getByRole('button', { name: 'Color map' })).toBeDisabled();
+});
+
+it('offers a search for an unknown paintId', async () => {
+  await renderDetail('unknown');
+
+  expect(screen.getByRole('button', { name: 'Search the catalog' })).toBeOnTheScreen();
+});

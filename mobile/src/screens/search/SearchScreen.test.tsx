@@ -1,0 +1,79 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPaint } from '../../../test/buildPaint';
+import { mockApi } from '../../../test/mockApi';
+import { renderScreen } from '../../../test/renderApp';
+
+const PAINTS = [
+  buildPaint({ id: 'black' }),
+  buildPaint({
+    id: 'brown',
+    code: 'XF-10',
+    name: 'Flat brown',
+    binder: 'enamel',
+    attributeKeys: ['binder.enamel'],
+  }),
+];
+
+async function searchFromHome(query: string, ownedIds: string[] = []) {
+  await renderScreen('Search', {
+    params: { isStashFirst: true },
+    api: mockApi({ paints: PAINTS }),
+    edits: [{ type: 'setPaintsOwned', paintIds: ownedIds, owned: true }],
+  });
+  fireEvent.changeText(screen.getByRole('searchbox'), query);
+  await screen.findByRole('button', { name: 'Add a custom paint' });
+}
+
+function getResultCodes() {
+  return screen
+    .getAllByRole('checkbox', { name: /^Owned: / })
+    .map(toggle => toggle.props.accessibilityLabel.split(' ')[1]);
+}
+
+it('answers yes for a paint in the stash', async () => {
+  await searchFromHome('brown', ['brown']);
+
+  expect(screen.getByText('Yes, 1 match is in your stash')).toBeOnTheScreen();
+});
+
+it('answers no for XF-1 when only XF-10 is owned', async () => {
+  await searchFromHome('xf1', ['brown']);
+
+  expect(screen.getByText('No, it’s not in your stash')).toBeOnTheScreen();
+});
+
+it('keeps a row at its index when it is marked as owned', async () => {
+  await searchFromHome('flat');
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Owned: XF-10 Flat brown' }));
+
+  await screen.findByText('Yes, 1 match is in your stash');
+  expect(getResultCodes()).toEqual(['XF-1', 'XF-10']);
+});
+
+it('narrows the results by binder', async () => {
+  await searchFromHome('flat');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Filters' }));
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Enamel' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+  expect(getResultCodes()).toEqual(['XF-10']);
+});
+
+it('lists a cleared query under the recent searches', async () => {
+  await searchFromHome('flat black');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Clear search' }));
+
+  expect(await screen.findByRole('button', { name: 'flat black' })).toBeOnTheScreen();
+});
+
+it('offers a custom paint that starts from a query without results', async () => {
+  await searchFromHome('rosso corsa');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Add a custom paint' }));
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Rosso Corsa');
+});
