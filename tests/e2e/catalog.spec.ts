@@ -19,7 +19,7 @@ test('finds the catalog and every edit again after a restart without the server'
   await app.getButton('Select all').click();
   await app.getButton('Add to a list').click();
   await app.getButton('New list').click();
-  await app.page.getByRole('textbox').fill('Gloss colors');
+  await app.getField('List name').fill('Gloss colors');
   await app.getButton('Create').click();
   await expect(app.getButton('Undo')).toBeVisible();
 

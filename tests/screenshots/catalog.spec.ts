@@ -63,6 +63,7 @@ test('search', async ({ app }) => {
     'no-results': 'akan 73001',
   })) {
     await app.getField('Do I have…?').fill(query);
+    await expect(app.getButton('Add a custom paint')).toBeVisible();
     await app.saveScreenshots(`search/${name}`);
     await app.getButton('Clear search').click();
   }
@@ -108,4 +109,9 @@ test('paint detail and custom paints', async ({ app, page }) => {
   await app.saveScreenshots('paint/custom-color');
   await app.getButton('Save').click();
   await app.saveScreenshots('paint/custom');
+  await app.getButton('Back').click();
+  await app.getButton('Back').click();
+  await app.saveScreenshots('catalog/brands-with-custom-paints');
+  await app.getButton(/^Custom paints/).click();
+  await app.saveScreenshots('catalog/custom-paints');
 });

@@ -49,10 +49,10 @@ it('saves a typed color', async () => {
   expect(getInventory().customPaints.custom.hex).toBe('#4B5320');
 });
 
-it('returns to the tabs after deleting a paint', async () => {
+it('returns to Home after deleting a paint', async () => {
   await editExistingPaint();
 
   await pressButton('Delete custom paint');
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Tinlet' })).toBeOnTheScreen();
 });
