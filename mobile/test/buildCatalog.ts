@@ -47,7 +47,9 @@ export function buildCatalogData(
   paints: readonly Paint[],
   removals: PaintRemoval[] = [],
 ): CatalogData {
-  return applyCatalogChanges(EMPTY_CATALOG_DATA, buildCatalogChanges(paints, removals));
+  return runToCompletion(
+    applyCatalogChanges(EMPTY_CATALOG_DATA, buildCatalogChanges(paints, removals)),
+  );
 }
 
 export function buildCatalog(paints: readonly Paint[], removals: PaintRemoval[] = []): Catalog {

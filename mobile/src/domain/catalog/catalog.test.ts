@@ -2,6 +2,7 @@ import { createCatalog } from './catalog';
 import { applyCatalogChanges, UnknownPaintTypeError } from './catalogData';
 import { buildCatalog, buildCatalogChanges, buildCatalogData } from '../../../test/buildCatalog';
 import { buildBrand, buildPaint } from '../../../test/buildPaint';
+import { runToCompletion } from '../scheduling/runToCompletion';
 
 const getIds = (items: readonly { id: string }[]) => items.map(item => item.id);
 
@@ -94,7 +95,7 @@ describe('applyCatalogChanges', () => {
   it('inserts a new paint at its sortIndex', () => {
     const changes = buildCatalogChanges([buildPaint({ id: 'middle', sortIndex: 1 })]);
 
-    const catalog = createCatalog(applyCatalogChanges(data, changes));
+    const catalog = createCatalog(runToCompletion(applyCatalogChanges(data, changes)));
 
     expect(getIds(catalog.getAllPaints())).toEqual(['first', 'middle', 'last']);
   });
@@ -102,7 +103,7 @@ describe('applyCatalogChanges', () => {
   it('replaces a changed paint', () => {
     const changes = buildCatalogChanges([buildPaint({ id: 'first', name: 'Renamed' })]);
 
-    const catalog = createCatalog(applyCatalogChanges(data, changes));
+    const catalog = createCatalog(runToCompletion(applyCatalogChanges(data, changes)));
 
     expect(catalog.getAllPaints().map(paint => paint.name)).toEqual(['Renamed', 'Flat black']);
   });
@@ -113,7 +114,7 @@ describe('applyCatalogChanges', () => {
       [{ id: 'first', replacementId: 'new' }],
     );
 
-    const catalog = createCatalog(applyCatalogChanges(data, changes));
+    const catalog = createCatalog(runToCompletion(applyCatalogChanges(data, changes)));
 
     expect(getIds(catalog.getAllPaints())).toEqual(['new', 'last']);
   });
@@ -125,13 +126,17 @@ describe('applyCatalogChanges', () => {
     );
 
     const catalog = createCatalog(
-      applyCatalogChanges(renamedData, buildCatalogChanges([buildPaint({ id: 'old' })])),
+      runToCompletion(
+        applyCatalogChanges(renamedData, buildCatalogChanges([buildPaint({ id: 'old' })])),
+      ),
     );
 
     expect(catalog.getPaint('old')?.id).toBe('old');
   });
 
   it('throws instead of dropping a paint whose type is missing', () => {
-    expect(() => applyCatalogChanges(data, buildCatalogChanges([]))).toThrow(UnknownPaintTypeError);
+    expect(() => runToCompletion(applyCatalogChanges(data, buildCatalogChanges([])))).toThrow(
+      UnknownPaintTypeError,
+    );
   });
 });

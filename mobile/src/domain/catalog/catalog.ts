@@ -1,4 +1,4 @@
-import { groupBy, once, range, uniq } from 'es-toolkit';
+import { compact, groupBy, once, range } from 'es-toolkit';
 
 import type { CatalogData, ColorStandard } from './catalogData';
 import type { Brand, Paint, PaintType } from './paint';
@@ -140,10 +140,10 @@ export function createCatalog(data: CatalogData): Catalog {
   }
 
   function getVariants(paint: Paint): Paint[] {
+    const otherIndexes = getIndexesByGroupId().get(paint.variantGroupId);
+    if (!otherIndexes) return [paint];
     // The default variant, whose id is the variantGroupId, stores no group id in its row.
-    const defaultVariant = getPaint(paint.variantGroupId) ?? paint;
-    const otherVariants = (getIndexesByGroupId().get(paint.variantGroupId) ?? []).map(getPaintAt);
-    return uniq([defaultVariant, ...otherVariants]);
+    return compact([getPaint(paint.variantGroupId), ...otherIndexes.map(getPaintAt)]);
   }
 
   function getAttributeLabel(attributeKey: string, language: string): string {

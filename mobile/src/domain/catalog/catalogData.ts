@@ -1,8 +1,9 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { chunk, difference, groupBy, sortBy } from 'es-toolkit';
 
 import type { Brand, PaintType } from './paint';
-import { decodePaintTable, encodePaintTable } from './paintTable';
+import { createPaintTableEncoder, decodePaintTable } from './paintTable';
 import type { PaintRecord, PaintTable } from './paintTable';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 export interface ColorStandard {
   /** Such as `RAL 7028`. */
@@ -43,10 +44,12 @@ export interface CatalogData {
 }
 
 export class UnknownPaintTypeError extends Error {
-  constructor({ id, typeId }: PaintRecord) {
-    super(`paint ${id} has typeId ${typeId}, which is not in the metadata`);
+  constructor(typeId: string) {
+    super(`a paint has typeId ${typeId}, which is not in the metadata`);
   }
 }
+
+const ROW_COUNT_PER_STEP = 500;
 
 export const EMPTY_CATALOG_DATA: CatalogData = {
   metadata: { brands: [], types: [], standards: [], standardsNotice: '', attributeLabels: {} },
@@ -55,44 +58,49 @@ export const EMPTY_CATALOG_DATA: CatalogData = {
   removals: [],
 };
 
-/** Returns newItems, followed by the oldItems whose id is not among them. */
-function mergeById<Item extends { id: string }>(
-  oldItems: readonly Item[],
-  newItems: readonly Item[],
-): Item[] {
-  const newItemById = new Map(newItems.map(item => [item.id, item]));
-  return Array.from(newItemById.values()).concat(oldItems.filter(({ id }) => !newItemById.has(id)));
-}
-
 function sortMetadata(metadata: CatalogMetadata): CatalogMetadata {
   const brands = sortBy(metadata.brands, ['popularityRank']);
   const typesByBrandId = groupBy(metadata.types, type => type.brandId);
   return { ...metadata, brands, types: brands.flatMap(brand => typesByBrandId[brand.id] ?? []) };
 }
 
+/** Of two items with one id, the later one is kept. */
+function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map(item => [item.id, item]));
+}
+
 /** Applies a download. Throws if it would lose a paint whose type is not in changes.metadata. */
-export function applyCatalogChanges(data: CatalogData, changes: CatalogChanges): CatalogData {
+export function* applyCatalogChanges(
+  data: CatalogData,
+  changes: CatalogChanges,
+): SlicedTask<CatalogData> {
   const metadata = sortMetadata(changes.metadata);
-  const changedIds = new Set(changes.records.map(record => record.id));
-  const removals = mergeById(data.removals, changes.removals).filter(
-    ({ id }) => !changedIds.has(id),
-  );
-  const removedIds = new Set(removals.map(removal => removal.id));
-  const keptRecords = decodePaintTable(data.table).filter(({ id }) => !removedIds.has(id));
-  const records = mergeById(keptRecords, changes.records);
+  const changedRecordById = indexById(changes.records);
+  const removalById = indexById([...data.removals, ...changes.removals]);
+  const removals = Array.from(removalById.values()).filter(({ id }) => !changedRecordById.has(id));
 
-  const typeIds = new Set(metadata.types.map(type => type.id));
-  const orphan = records.find(record => !typeIds.has(record.typeId));
-  if (orphan) throw new UnknownPaintTypeError(orphan);
+  const recordsByTypeId = groupBy(Array.from(changedRecordById.values()), record => record.typeId);
+  for (const rows of chunk(data.table.rows, ROW_COUNT_PER_STEP)) {
+    for (const record of decodePaintTable({ ...data.table, rows })) {
+      const isUnchanged = !changedRecordById.has(record.id) && !removalById.has(record.id);
+      if (isUnchanged) (recordsByTypeId[record.typeId] ??= []).push(record);
+    }
+    yield 0;
+  }
 
-  const recordsByTypeId = groupBy(records, record => record.typeId);
-  const recordGroups = metadata.types.map(type =>
-    (recordsByTypeId[type.id] ?? []).sort((first, second) => first.sortIndex - second.sortIndex),
+  const [unknownTypeId] = difference(
+    Object.keys(recordsByTypeId),
+    metadata.types.map(type => type.id),
   );
-  return {
-    metadata,
-    table: encodePaintTable(recordGroups.flat()),
-    typePaintCounts: recordGroups.map(group => group.length),
-    removals,
-  };
+  if (unknownTypeId !== undefined) throw new UnknownPaintTypeError(unknownTypeId);
+
+  const { table, addRecord } = createPaintTableEncoder();
+  const typePaintCounts: number[] = [];
+  for (const type of metadata.types) {
+    const records = recordsByTypeId[type.id] ?? [];
+    records.sort((first, second) => first.sortIndex - second.sortIndex).forEach(addRecord);
+    typePaintCounts.push(records.length);
+    yield 0.5;
+  }
+  return { metadata, table, typePaintCounts, removals };
 }

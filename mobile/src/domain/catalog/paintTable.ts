@@ -83,25 +83,40 @@ function createValuePool<Value>(): { values: Value[]; addValue: (value: Value) =
   return { values, addValue };
 }
 
-export function encodePaintTable(records: readonly PaintRecord[]): PaintTable {
+interface PaintTableEncoder {
+  /** Grows with each call of addRecord. */
+  table: PaintTable;
+  addRecord: (record: PaintRecord) => void;
+}
+
+export function createPaintTableEncoder(): PaintTableEncoder {
   const typeIdPool = createValuePool<string>();
   const traitsPool = createValuePool<PaintTraits>();
-  const rows = records.map((record): PaintRow => [
-    record.id,
-    typeIdPool.addValue(record.typeId),
-    traitsPool.addValue(pick(record, TRAIT_KEYS)),
-    record.variantGroupId === record.id ? null : record.variantGroupId,
-    record.standards.join(LIST_SEPARATOR),
-    record.barcodes.join(LIST_SEPARATOR),
-    record.codeAliases.join(LIST_SEPARATOR),
-    record.code,
-    record.name,
-    record.replacementId,
-    record.sortIndex,
-    record.hex,
-    ...(record.lab ?? MISSING_LAB),
-  ]);
-  return { typeIds: typeIdPool.values, traits: traitsPool.values, rows };
+  const rows: PaintRow[] = [];
+  function addRecord(record: PaintRecord): void {
+    rows.push([
+      record.id,
+      typeIdPool.addValue(record.typeId),
+      traitsPool.addValue(pick(record, TRAIT_KEYS)),
+      record.variantGroupId === record.id ? null : record.variantGroupId,
+      record.standards.join(LIST_SEPARATOR),
+      record.barcodes.join(LIST_SEPARATOR),
+      record.codeAliases.join(LIST_SEPARATOR),
+      record.code,
+      record.name,
+      record.replacementId,
+      record.sortIndex,
+      record.hex,
+      ...(record.lab ?? MISSING_LAB),
+    ]);
+  }
+  return { table: { typeIds: typeIdPool.values, traits: traitsPool.values, rows }, addRecord };
+}
+
+export function encodePaintTable(records: readonly PaintRecord[]): PaintTable {
+  const { table, addRecord } = createPaintTableEncoder();
+  records.forEach(addRecord);
+  return table;
 }
 
 export function decodePaintRow(table: PaintTable, row: PaintRow): PaintRecord {

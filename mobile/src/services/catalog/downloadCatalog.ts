@@ -3,6 +3,7 @@ import type { CachedCatalog, CachedPage, CatalogCache } from './catalogCache';
 import { convertPaintResponse } from './catalogResponses';
 import { applyCatalogChanges, EMPTY_CATALOG_DATA } from '../../domain/catalog/catalogData';
 import { decodePaintTable, encodePaintTable } from '../../domain/catalog/paintTable';
+import { runInTimeSlices } from '../../domain/scheduling/runInTimeSlices';
 import type { ApiClient } from '../api/apiClient';
 
 export interface DownloadProgress {
@@ -62,10 +63,13 @@ export async function downloadCatalog(
   const { removals, catalogUpdatedAt: updatedAt } = page;
   if (current && updatedAt === current.updatedAt) return current;
   const metadata = await fetchCatalogMetadata(apiClient);
-  const data = applyCatalogChanges(current?.data ?? EMPTY_CATALOG_DATA, {
-    metadata,
-    records,
-    removals,
-  });
-  return { updatedAt, data };
+  const data = await runInTimeSlices(
+    applyCatalogChanges(current?.data ?? EMPTY_CATALOG_DATA, {
+      metadata,
+      records,
+      removals,
+    }),
+  );
+  // runInTimeSlices resolves with null only when a signal aborts it.
+  return { updatedAt, data: data! };
 }
