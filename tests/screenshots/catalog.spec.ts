@@ -41,6 +41,7 @@ test('browsing', async ({ app }) => {
   await app.saveScreenshots('catalog/type-grid');
   await app.getButton('Show as list').click();
   await app.getField('Search in this type').fill('dunkelgelb');
+  await expect(app.getText('No paints match')).toBeVisible();
   await app.saveScreenshots('catalog/type-no-match');
 
   await app.getButton('Back').click();
@@ -56,17 +57,18 @@ test('search', async ({ app }) => {
   await app.launchSignedIn('demo');
   await app.getButton('Do I have…?').click();
   await app.saveScreenshots('search/intro');
-  for (const [name, query] of Object.entries({
-    'in-stash': 'dark yellow',
-    'not-in-stash': 'xf-82',
-    corrected: 'dunkelgleb',
-    'no-results': 'akan 73001',
-  })) {
+  for (const [name, query, expectedText] of [
+    ['in-stash', 'dark yellow', /^Yes/],
+    ['not-in-stash', 'xf-82', /not in your stash/],
+    ['corrected', 'dunkelgleb', /^No exact match/],
+    ['no-results', 'akan 73001', 'No paint found'],
+  ]) {
     await app.getField('Do I have…?').fill(query);
-    await expect(app.getButton('Add a custom paint')).toBeVisible();
+    await expect(app.getText(expectedText)).toBeVisible();
     await app.saveScreenshots(`search/${name}`);
     await app.getButton('Clear search').click();
   }
+  await expect(app.getText('Recent searches')).toBeVisible();
   await app.saveScreenshots('search/recent');
   await app.getButton('Filters').click();
   await app.getField('Enamel').click();
