@@ -1,6 +1,6 @@
 import type { Token } from './tokenizeInstruction';
 
-export interface PaintCode {
+interface PaintCode {
   /** The brand that is printed directly before the code. */
   brandName: string | null;
   code: string;
@@ -18,6 +18,7 @@ export interface InstructionComponent {
 }
 
 const SEGMENT_SEPARATOR = /\t| {2,}| - |[–—|:;=()[\]●■•*]/;
+const FILLER_SEGMENT = /^(and|&|or|oder|ou|n[or])?$/i;
 const AQUEOUS_CODE = /^H\d/;
 
 function normalizeStandard(text: string): string {
@@ -77,7 +78,7 @@ function extractTextSegments(tokens: readonly Token[], codes: Map<Token, PaintCo
     .join('')
     .split(SEGMENT_SEPARATOR)
     .map(segment => segment.replace(/^[\s,./#+-]+|[\s,./#+-]+$/g, ''))
-    .filter(segment => !/^(or|oder|ou|n[or])?$/i.test(segment));
+    .filter(segment => !FILLER_SEGMENT.test(segment));
 }
 
 export function parseInstructionComponent(tokens: readonly Token[]): InstructionComponent {

@@ -28,6 +28,7 @@ describe('codes', () => {
     ['Anthrazit, matt 9', '9'],
     ['No. 30 Matt Dark Green', '30'],
     ['Humbrol – 33 – Black', 'Humbrol 33'],
+    ['Tamiya, XF-1, Flat black', 'Tamiya XF-1'],
     ['70,950 Black', '70.950'],
     ['A.MIG-0046 Matt black', 'A.MIG-0046'],
     ['4768AP Flat black', '4768AP'],
@@ -56,12 +57,14 @@ describe('codes', () => {
     expect(parseCodes(text)).toEqual(['XF-1']);
   });
 
-  it.each(['XF-1, XF-2, X-11', 'XF-1 XF-2 X-11', 'XF-1 tyres; XF-2 bands; X-11 struts'])(
-    'splits the enumeration %j into lines',
-    text => {
-      expect(parseCodes(text)).toEqual(['XF-1', 'XF-2', 'X-11']);
-    },
-  );
+  it.each([
+    'XF-1, XF-2, X-11',
+    'XF-1 XF-2 X-11',
+    'XF-1 black XF-2 white and X-11',
+    'XF-1 tyres; XF-2 bands; X-11 struts',
+  ])('splits the enumeration %j into lines', text => {
+    expect(parseCodes(text)).toEqual(['XF-1', 'XF-2', 'X-11']);
+  });
 });
 
 describe('labels', () => {
@@ -112,6 +115,10 @@ describe('standards', () => {
     ['BS381C:637', 'BS 637'],
   ])('normalizes the standard of %j', (text, expectedStandard) => {
     expect(parseComponents(text)).toMatchObject([{ standard: expectedStandard }]);
+  });
+
+  it.each(['RLM 70/71 upper surfaces', 'RLM 70 and RLM 71'])('reads both standards of %j', text => {
+    expect(parseComponents(text)).toMatchObject([{ standard: 'RLM 70' }, { standard: 'RLM 71' }]);
   });
 });
 

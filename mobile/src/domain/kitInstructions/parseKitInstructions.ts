@@ -49,15 +49,29 @@ function splitTokens(
 
 /** "XF-1, XF-2" and "XF-1 XF-2" list two paints, whereas "H12 C33" lists one in two ranges. */
 function splitEnumeration(tokens: readonly Token[]): Token[][] {
+  if (!hasKind(tokens, 'code', 'number', 'plus', 'ratio')) {
+    return splitTokens(
+      tokens,
+      ({ kind }) => kind === 'standard',
+      group => hasKind(group, 'standard'),
+    );
+  }
   const codeTokens = tokens.filter(({ kind }) => kind === 'code');
   const hasOneRange = new Set(codeTokens.map(({ text }) => text[0]?.toUpperCase())).size === 1;
-  const isSpaceSeparated = hasOneRange && !hasKind(tokens, 'word', 'alternative', 'plus', 'ratio');
+  const isEachCodeOnePaint = hasOneRange && !hasKind(tokens, 'alternative', 'plus', 'ratio');
+  const hasWords = hasKind(tokens, 'word');
   return splitTokens(
     tokens,
-    ({ kind, text }) => text === ',' || text === ';' || (isSpaceSeparated && kind === 'code'),
+    ({ kind, text }) => text === ',' || text === ';' || (isEachCodeOnePaint && kind === 'code'),
     group =>
-      hasKind(group, 'code', 'brand') || (hasKind(group, 'number') && !hasKind(tokens, 'word')),
+      hasKind(group, 'code') ||
+      (hasKind(group, 'number') && (!hasWords || hasKind(group, 'brand'))),
   );
+}
+
+/** "RLM 74/75/76" names three colors. */
+function expandRlmScheme(row: string): string {
+  return row.replace(/RLM ?\d\d(?: ?\/ ?\d\d\b)+/gi, scheme => scheme.replace(/ ?\/ ?/g, ' RLM '));
 }
 
 function parseComponents(tokens: readonly Token[]): InstructionComponent[] {
@@ -107,7 +121,7 @@ export function parseKitInstructions(
   for (const text of rows) {
     const isBareLabel = hasBareLabels && !PUNCTUATED_LABEL.test(text);
     const row = text.replace(isBareLabel ? BARE_LABEL : PUNCTUATED_LABEL, '');
-    const tokens = tokenize(applyColumnBrands(row, columnBrandNames));
+    const tokens = tokenize(applyColumnBrands(expandRlmScheme(row), columnBrandNames));
     const brandCount = tokens.filter(({ kind }) => kind === 'brand').length;
     const hasCode = hasKind(tokens, 'code', 'number', 'standard');
     const isHeading = !hasCode && (!hasKind(tokens, 'word') || text.endsWith(':'));

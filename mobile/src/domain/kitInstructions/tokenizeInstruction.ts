@@ -19,7 +19,7 @@ export interface Token {
   text: string;
 }
 
-export type InstructionTokenizer = (text: string) => Token[];
+type InstructionTokenizer = (text: string) => Token[];
 
 /** Only these prefixes may be followed by a space; "matt 9" is a word and a number. */
 const SPACED_CODE_PREFIXES = 'XF|TS|AS|PS|LP|MC|SM|GX|AK|RC|MIG|MMP|MMM|MRP|[HCNX]';

@@ -5,7 +5,7 @@ import { memoizeByReference } from '../memoizeByReference';
 import { normalizeText } from '../search/normalize';
 
 export const MODEL_SORT_ORDERS = ['updated', 'created', 'name', 'scale', 'fewestMissing'] as const;
-export type ModelSortOrder = (typeof MODEL_SORT_ORDERS)[number];
+type ModelSortOrder = (typeof MODEL_SORT_ORDERS)[number];
 
 type SortKeyGetter = (model: Model, stash: StashIndex) => string | number;
 

@@ -30,6 +30,14 @@ describe('suggestPurchases', () => {
     expect(suggestPaintIds(models)[0]).toBe('green');
   });
 
+  it('keeps the best maxResultCount suggestions', () => {
+    const models = [buildModelNeeding([red, green]), buildModelNeeding([blue])];
+
+    expect(suggestPurchases(models, buildStashIndex(PAINTS), 1)).toMatchObject([
+      { paint: { id: 'blue' } },
+    ]);
+  });
+
   it('treats the paints on To-buy as bought', () => {
     const model = buildModelNeeding([red, green]);
 

@@ -13,6 +13,27 @@ export interface PurchaseSuggestion {
   completionScore: number;
 }
 
+function compareSuggestions(first: PurchaseSuggestion, second: PurchaseSuggestion): number {
+  return (
+    second.completedModels.length - first.completedModels.length ||
+    second.completionScore - first.completionScore
+  );
+}
+
+/** Equal to sorting and slicing, without sorting thousands of suggestions. */
+function selectBest(
+  suggestions: PurchaseSuggestion[],
+  maxResultCount: number,
+): PurchaseSuggestion[] {
+  let best: PurchaseSuggestion[] = [];
+  for (const suggestion of suggestions) {
+    const lastResult = best[maxResultCount - 1];
+    if (lastResult && compareSuggestions(lastResult, suggestion) <= 0) continue;
+    best = [...best, suggestion].sort(compareSuggestions).slice(0, maxResultCount);
+  }
+  return best;
+}
+
 /** Ranks the missing paints that are not on To-buy by the number of models that they complete. */
 export function suggestPurchases(
   models: readonly Model[],
@@ -38,11 +59,5 @@ export function suggestPurchases(
     }
   }
 
-  return Array.from(suggestionByGroupId.values())
-    .sort(
-      (first, second) =>
-        second.completedModels.length - first.completedModels.length ||
-        second.completionScore - first.completionScore,
-    )
-    .slice(0, maxResultCount);
+  return selectBest(Array.from(suggestionByGroupId.values()), maxResultCount);
 }

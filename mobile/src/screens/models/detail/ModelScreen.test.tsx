@@ -4,6 +4,7 @@ import { buildPaint } from '../../../../test/buildPaint';
 import { buildRequirement } from '../../../../test/buildRequirement';
 import { buildShop } from '../../../../test/buildShop';
 import { buildEntitlement, mockApi } from '../../../../test/mockApi';
+import { pressButton } from '../../../../test/pressButton';
 import { renderScreen } from '../../../../test/renderApp';
 
 const black = buildPaint({ id: 'black', code: 'XF-1' });
@@ -14,10 +15,6 @@ const enamelBlack = buildPaint({
   attributeKeys: ['binder.enamel'],
 });
 const shop = buildShop();
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderModelTab(tabName, { shops = [shop] } = {}) {
   const model = { id: 'spitfire', name: 'Spitfire', shop, requirements: [buildRequirement(black)] };

@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { mockApi } from '../../../../test/mockApi';
+import { pressButton } from '../../../../test/pressButton';
 import { renderScreen } from '../../../../test/renderApp';
 
 const CREATE_MODEL = {
@@ -10,10 +11,6 @@ const CREATE_MODEL = {
 
 function renderEditor(params = {}, options = {}) {
   return renderScreen('ModelEditor', { params, edits: [CREATE_MODEL], ...options });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('ModelEditorScreen', () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../test/pressButton';
 import { renderScreen } from '../../../../test/renderApp';
 
 const CREATE_MODELS = {
@@ -17,10 +18,6 @@ const SEARCH = {
   shopId: null,
   isReadyOnly: false,
 };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderWithSavedSearch() {
   const app = await renderScreen('Models', {
