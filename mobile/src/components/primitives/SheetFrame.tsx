@@ -3,13 +3,13 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Overlay } from './Overlay';
-import { IsInSheetContext } from './TextInput';
+import { SheetContext } from './SheetContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens.generated';
 
@@ -40,6 +40,10 @@ function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactN
   );
 }
 
+function InertBackdrop({ style }: BottomSheetBackdropProps): ReactNode {
+  return <View onTouchEnd={Keyboard.dismiss} style={[style, useStyles().backdrop]} />;
+}
+
 // The library's background and handle have accessibility labels in English only.
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, useStyles().background]} />;
@@ -52,6 +56,9 @@ export function SheetHandle(): ReactNode {
 export function SheetFrame({ title, snapPoints, onClose, children }: SheetFrameProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  // Once text is edited, a stray tap or swipe must not discard it; the Close button still does.
+  const [hasEditedText, setHasEditedText] = useState(false);
+  const sheet = useMemo(() => ({ onTextEdit: () => setHasEditedText(true) }), []);
   // A keyboard that the screen left open would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);
   return (
@@ -61,19 +68,19 @@ export function SheetFrame({ title, snapPoints, onClose, children }: SheetFrameP
         accessibilityLabel={null}
         accessibilityRole={null}
         animationConfigs={ANIMATION_CONFIG}
-        backdropComponent={Backdrop}
+        backdropComponent={hasEditedText ? InertBackdrop : Backdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         enableBlurKeyboardOnGesture
         enableDynamicSizing={snapPoints === undefined}
-        enablePanDownToClose
+        enablePanDownToClose={!hasEditedText}
         keyboardBlurBehavior="restore"
         snapPoints={snapPoints}
         topInset={top + spacing.xl}
         onClose={onClose}
         style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
       >
-        <IsInSheetContext value>{children}</IsInSheetContext>
+        <SheetContext value={sheet}>{children}</SheetContext>
       </BottomSheet>
     </Overlay>
   );

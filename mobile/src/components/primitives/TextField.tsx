@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useContext, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { FieldFrame } from './FieldFrame';
+import { SheetContext } from './SheetContext';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -32,6 +33,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
+  const sheet = useContext(SheetContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame label={label} error={error} hint={hint} isFocused={isFocused} style={style}>
@@ -43,6 +45,7 @@ export function TextField({
         )}
         <TextInput
           aria-label={label}
+          onChange={sheet?.onTextEdit}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

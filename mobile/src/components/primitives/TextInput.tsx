@@ -1,11 +1,12 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ComponentType, createContext, type ReactNode, type Ref, useContext } from 'react';
+import { type ComponentType, type ReactNode, type Ref, useContext } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
   StyleSheet,
 } from 'react-native';
 
+import { SheetContext } from './SheetContext';
 import { MAX_FONT_SCALE } from './Text';
 import { fontFamilyByWeight } from '../../theme/fonts';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -14,15 +15,13 @@ export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
 }
 
-export const IsInSheetContext = createContext(false);
-
 // A sheet moves above the keyboard only for its own input component, whose ref type differs.
 const SheetTextInput = BottomSheetTextInput as ComponentType<TextInputProps>;
 
 /** The undecorated input inside TextField and SearchBar. */
 export function TextInput({ style, ...inputProps }: TextInputProps): ReactNode {
   const { colors, colorScheme } = useTheme();
-  const Input = useContext(IsInSheetContext) ? SheetTextInput : NativeTextInput;
+  const Input = useContext(SheetContext) ? SheetTextInput : NativeTextInput;
   return (
     <Input
       cursorColor={colors.text}
