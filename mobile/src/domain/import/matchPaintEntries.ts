@@ -1,6 +1,7 @@
 import type { PaintMatcher } from './matching/createPaintMatcher';
+import { NO_MATCH } from './matching/decideMatch';
 import { splitCodeAndName } from './matching/splitCodeAndName';
-import type { PaintEntry } from './parsing/paintEntry';
+import { PARSING_PROGRESS_SHARE, type PaintEntry } from './parsing/paintEntry';
 import type { Paint } from '../catalog/paint';
 import type { CustomPaint } from '../inventory/customPaint';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
@@ -34,31 +35,16 @@ function describeCustomPaint(entry: PaintEntry, { brands }: PaintMatcher): Custo
   return { brandName, code: split?.name ? split.code : null, name: split?.name || text, hex };
 }
 
-/** Runs `task`, reporting `progress` in place of its own progress. */
-function* runAtProgress<Result>(task: SlicedTask<Result>, progress: number): SlicedTask<Result> {
-  for (let step = task.next(); ; step = task.next()) {
-    yield progress;
-    if (step.done) return step.value;
-  }
-}
-
 export function* matchPaintEntries(
   entries: readonly PaintEntry[],
   matcher: PaintMatcher,
 ): SlicedTask<PaintImportRow[]> {
   const rows: PaintImportRow[] = [];
   for (const entry of entries) {
-    const index = rows.length;
-    const { candidates, isCertain } = namesPaint(entry)
-      ? yield* runAtProgress(matcher.matchQuery(entry), index / entries.length)
-      : { candidates: [], isCertain: false };
-    rows.push({
-      index,
-      entry,
-      candidates,
-      isCertain,
-      customPaint: describeCustomPaint(entry, matcher),
-    });
+    const { candidates, isCertain } = namesPaint(entry) ? matcher.matchQuery(entry) : NO_MATCH;
+    const customPaint = describeCustomPaint(entry, matcher);
+    rows.push({ index: rows.length, entry, candidates, isCertain, customPaint });
+    yield PARSING_PROGRESS_SHARE + ((1 - PARSING_PROGRESS_SHARE) * rows.length) / entries.length;
   }
   return rows;
 }

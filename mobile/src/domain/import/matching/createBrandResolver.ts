@@ -20,8 +20,19 @@ export interface BrandResolver {
   isBrand(text: string): boolean;
 }
 
+/** The tokens from start up to, but not including, end, which join to key. */
+interface BrandSpan {
+  start: number;
+  end: number;
+  key: string;
+}
+
 const MAX_BRAND_WORD_COUNT = 4;
 const MIN_LENGTH_FOR_TYPO = 5;
+
+function removeSpan(tokens: string[], { start, end }: BrandSpan): string[] {
+  return tokens.slice(0, start).concat(tokens.slice(end));
+}
 
 export function createBrandResolver(catalog: Catalog): BrandResolver {
   const getWords = memoize(splitMatchWords);
@@ -34,7 +45,7 @@ export function createBrandResolver(catalog: Catalog): BrandResolver {
   );
 
   /** Returns the first and longest run of tokens that spells a brand. */
-  function findBrandSpan(tokens: string[]): { start: number; end: number; key: string } | null {
+  function findBrandSpan(tokens: string[]): BrandSpan | null {
     for (let start = 0; start < tokens.length; start++) {
       for (let end = Math.min(tokens.length, start + MAX_BRAND_WORD_COUNT); end > start; end--) {
         const key = tokens.slice(start, end).join('');
@@ -64,7 +75,7 @@ export function createBrandResolver(catalog: Catalog): BrandResolver {
     const isBrandName = brands.some(brand => isSubset(getWords(brand.name), spanWords));
     return {
       brandIds: brands.map(brand => brand.id),
-      typeWords: span && isBrandName ? words.toSpliced(span.start, spanWords.length) : words,
+      typeWords: span && isBrandName ? removeSpan(words, span) : words,
     };
   }
 
@@ -81,15 +92,15 @@ export function createBrandResolver(catalog: Catalog): BrandResolver {
     const tokens = text.split(' ');
     const span = findBrandSpan(tokens.map(token => getWords(token).join('')));
     if (!span) return null;
-    const brandTokens = tokens.splice(span.start, span.end - span.start);
-    return { brandText: brandTokens.join(' '), remainingText: tokens.join(' ') };
+    const brandTokens = tokens.slice(span.start, span.end);
+    return { brandText: brandTokens.join(' '), remainingText: removeSpan(tokens, span).join(' ') };
   }
 
   function isBrand(text: string): boolean {
     const words = getWords(text).filter(word => word !== 'the');
     const span = findBrandSpan(words);
-    if (!span) return findMisspelledKey([words.join('')]) !== undefined;
-    const otherWords = words.toSpliced(span.start, span.end - span.start);
+    if (!span) return words.length <= 2 && findMisspelledKey([words.join('')]) !== undefined;
+    const otherWords = removeSpan(words, span);
     if (otherWords.some(word => /^\d+$/.test(word))) return false;
     return (spellingsByKey.get(span.key) ?? []).some(({ brand }) =>
       getWordsOfTypes(brand.id).some(typeWords => isSubset(typeWords, otherWords)),

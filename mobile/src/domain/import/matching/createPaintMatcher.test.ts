@@ -1,9 +1,8 @@
 import { EMPTY_PAINT_QUERY } from './paintQuery';
 import { importMatcher } from '../../../../test/importCatalog';
-import { runToCompletion } from '../../scheduling/runToCompletion';
 
 function matchQuery(query) {
-  const match = runToCompletion(importMatcher.matchQuery({ ...EMPTY_PAINT_QUERY, ...query }));
+  const match = importMatcher.matchQuery({ ...EMPTY_PAINT_QUERY, ...query });
   return { isCertain: match.isCertain, ids: match.candidates.map(paint => paint.id) };
 }
 

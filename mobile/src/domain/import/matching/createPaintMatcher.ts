@@ -8,14 +8,12 @@ import type { MatchResult } from './decideMatch';
 import { EVIDENCE } from './evidence';
 import { CUSTOM_PAINT_MARKER, EMPTY_PAINT_QUERY } from './paintQuery';
 import type { PaintQuery } from './paintQuery';
-import type { SlicedTask } from '../../scheduling/runInTimeSlices';
-import { runToCompletion } from '../../scheduling/runToCompletion';
 import { searchPaints } from '../../search/searchPaints';
 import type { IndexedCatalog } from '../../search/searchPaints';
 
 export interface PaintMatcher {
   brands: BrandResolver;
-  matchQuery(query: PaintQuery): SlicedTask<MatchResult>;
+  matchQuery(query: PaintQuery): MatchResult;
   /** Matches free text such as "Gunze H12" or "XF-71 Cockpit green", trying `brandText` first. */
   matchText(text: string, brandText?: string): MatchResult;
 }
@@ -48,51 +46,52 @@ export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher
     return { ...NO_MATCH, candidates: paints };
   }
 
-  function* matchInBrand(query: PaintQuery, brandText: string): SlicedTask<MatchResult> {
+  function matchInBrand(query: PaintQuery, brandText: string): MatchResult {
     const brand = brands.resolve(brandText);
     if (!brand) return NO_MATCH;
-    const match = yield* matchInScope(query, brand);
+    const match = matchInScope(query, brand);
     return match === NO_MATCH && !query.code ? suggestPaints(`${brandText} ${query.name}`) : match;
   }
 
-  function* matchWithoutBrand(query: PaintQuery): SlicedTask<MatchResult> {
+  function matchWithoutBrand(query: PaintQuery): MatchResult {
     // Many brands sell a paint for one standard.
     if (!query.code && STANDARD.test(query.name)) return suggestPaints(query.name);
-    const match = yield* matchInScope(query, null);
+    const match = matchInScope(query, null);
     if (query.code || match.evidence > EVIDENCE.weak) return match;
     const suggestion = suggestPaints(query.name);
     return suggestion.candidates.length > 0 ? suggestion : match;
   }
 
   /** A heading may not apply to the row, but then only a code overrules it. */
-  function* matchBelowHeading(query: PaintQuery): SlicedTask<MatchResult> {
-    if (!brands.resolve(query.heading)) return yield* matchWithoutBrand(query);
-    const headingMatch = yield* matchInBrand(query, query.heading);
+  function matchBelowHeading(query: PaintQuery): MatchResult {
+    if (!brands.resolve(query.heading)) return matchWithoutBrand(query);
+    const headingMatch = matchInBrand(query, query.heading);
     if (headingMatch.isCertain || !/\d/.test(query.code || query.name)) return headingMatch;
-    const match = yield* matchInScope(query, null);
+    const match = matchInScope(query, null);
     return match.evidence >= EVIDENCE.code
       ? selectStrongerMatch(headingMatch, match)
       : headingMatch;
   }
 
-  function* matchQuery(query: PaintQuery): SlicedTask<MatchResult> {
+  function matchQuery(query: PaintQuery): MatchResult {
     const identifierMatch = matchIdentifier(query);
     if (identifierMatch) return identifierMatch;
-    if (query.brand) return yield* matchInBrand(query, query.brand);
+    if (query.brand) return matchInBrand(query, query.brand);
 
     const inline = brands.findInText(query.name);
-    if (!inline) return yield* matchBelowHeading(query);
-    const match = yield* matchInBrand({ ...query, name: inline.remainingText }, inline.brandText);
-    if (/\d/.test(query.name)) return match;
-    // In "Golden Yellow" the brand Golden can be a word of the name.
-    const nameMatch = yield* matchBelowHeading(query);
+    if (!inline) return matchBelowHeading(query);
+    const match = matchInBrand({ ...query, name: inline.remainingText }, inline.brandText);
+    const isModelPaint =
+      match.evidence >= EVIDENCE.name && match.candidates[0]?.section === 'model';
+    if (isModelPaint || /\d/.test(query.name)) return match;
+    // In "Golden Yellow" the art brand Golden can be a word of the name.
+    const nameMatch = matchInScope(query, brands.resolve(query.heading));
     return nameMatch.evidence >= Math.max(EVIDENCE.name, match.evidence) ? nameMatch : match;
   }
 
   return {
     brands,
     matchQuery,
-    matchText: (name, heading = '') =>
-      runToCompletion(matchQuery({ ...EMPTY_PAINT_QUERY, name, heading })),
+    matchText: (name, heading = '') => matchQuery({ ...EMPTY_PAINT_QUERY, name, heading }),
   };
 }

@@ -1,24 +1,24 @@
 import { memoize, uniq } from 'es-toolkit';
 
-import { buildBrandIndex, findCandidates } from './brandIndex';
-import type { BrandIndex } from './brandIndex';
+import { createBrandScope, findSimilarPaints, findTerm } from './brandScope';
+import type { BrandScope } from './brandScope';
 import type { BrandMatch } from './createBrandResolver';
 import { decideMatch, NO_MATCH } from './decideMatch';
 import type { MatchResult } from './decideMatch';
 import { EVIDENCE } from './evidence';
 import { getPaintKeys, getQueryKeys } from './paintKeys';
-import type { PaintKeys } from './paintKeys';
+import type { QueryKeys } from './paintKeys';
 import type { PaintQuery } from './paintQuery';
 import { splitCodeAndName } from './splitCodeAndName';
 import type { CodeAndName } from './splitCodeAndName';
 import { splitMatchWords } from './splitMatchWords';
-import type { SlicedTask } from '../../scheduling/runInTimeSlices';
+import { MATCH_SCORE } from '../../search/matchScore';
 import { normalizeCode } from '../../search/normalize';
 import { queryCatalog } from '../../search/searchPaints';
 import type { IndexedCatalog } from '../../search/searchPaints';
 
 /** Matches within `brand`, or within the whole catalog when it is null. */
-type ScopeMatcher = (query: PaintQuery, brand: BrandMatch | null) => SlicedTask<MatchResult>;
+type ScopeMatcher = (query: PaintQuery, brand: BrandMatch | null) => MatchResult;
 
 const MAX_SEARCH_RESULT_COUNT = 40;
 /** XF-71 and 70.950 identify their brand; a brand that the catalog lacks may well use N18 or 33. */
@@ -28,57 +28,72 @@ export function selectStrongerMatch(first: MatchResult, second: MatchResult): Ma
   return second.evidence > first.evidence ? second : first;
 }
 
+/** Lists the readings of a query, likeliest first. The number in "Blue 3" need not be a code. */
+function listSplits({ code, name }: PaintQuery): CodeAndName[] {
+  const unsplit = { code, name, leadingText: '' };
+  if (code || !/\d/.test(name)) return [unsplit];
+  const splits = splitCodeAndName(name);
+  return /^\S*\d/.test(name) ? [...splits, unsplit] : [unsplit, ...splits];
+}
+
 /** Whether the text around a code may name a brand other than the one that was searched. */
-function isDoubtfulCode(split: CodeAndName, query: PaintQuery, indexes: BrandIndex[]): boolean {
+function isDoubtfulCode(split: CodeAndName, query: PaintQuery, scopes: BrandScope[]): boolean {
   if (DISTINCTIVE_CODE_KEY.test(normalizeCode(split.code))) return false;
-  if (indexes.length === 0 && (query.heading !== '' || /^\d/.test(split.code))) return true;
+  if (scopes.length === 0 && (query.heading !== '' || /^\d/.test(split.code))) return true;
   return splitMatchWords(split.leadingText).some(
-    word => !indexes.some(index => index.typeWords.has(word)),
+    word => !scopes.some(scope => scope.typeWords.has(word)),
   );
 }
 
 export function createScopeMatcher(indexedCatalog: IndexedCatalog): ScopeMatcher {
   const { catalog } = indexedCatalog;
-  const indexByBrandId = new Map<string, BrandIndex>();
-  const getKeysAt = memoize((paintIndex: number) => getPaintKeys(catalog.getPaintAt(paintIndex)));
-  const searchCandidates = memoize((text: string): PaintKeys[] =>
-    queryCatalog(indexedCatalog, text)
-      .paintIndexes.slice(0, MAX_SEARCH_RESULT_COUNT)
-      .map(getKeysAt),
+  const wholeCatalog = { start: 0, end: catalog.paintCount };
+  const getScope = memoize((brandId: string) => createBrandScope(indexedCatalog, brandId));
+  const getTypeWords = memoize(splitMatchWords);
+  const getKeysAt = memoize((paintIndex: number) => {
+    const paint = catalog.getPaintAt(paintIndex);
+    return getPaintKeys(paint, getTypeWords(paint.type?.name ?? ''));
+  });
+  const searchCatalog = memoize((text: string) =>
+    queryCatalog(indexedCatalog, text).paintIndexes.slice(0, MAX_SEARCH_RESULT_COUNT),
   );
 
-  function* getIndexes(brandIds: string[]): SlicedTask<BrandIndex[]> {
-    const indexes: BrandIndex[] = [];
-    for (const brandId of brandIds) {
-      const index = indexByBrandId.get(brandId) ?? (yield* buildBrandIndex(catalog, brandId));
-      indexByBrandId.set(brandId, index);
-      indexes.push(index);
-    }
-    return indexes;
+  function matchSplit(split: CodeAndName, keys: QueryKeys, scopes: BrandScope[]): MatchResult {
+    const matchAmong = (paintIndexes: number[]): MatchResult =>
+      decideMatch(
+        keys,
+        uniq(paintIndexes)
+          .sort((first, second) => first - second)
+          .map(getKeysAt),
+        scopes,
+      );
+    const hasBrand = scopes.length > 0;
+    const codeIndexes = (hasBrand ? scopes : [wholeCatalog]).flatMap(range =>
+      keys.code ? findTerm(indexedCatalog, keys.code.key, range, MATCH_SCORE.codeAlias) : [],
+    );
+    const codeMatch = matchAmong(codeIndexes);
+    if (codeMatch.evidence === EVIDENCE.codeAndName) return codeMatch;
+
+    const similarIndexes = hasBrand
+      ? scopes.flatMap(scope => findSimilarPaints(scope, keys))
+      : [split.code, split.name].flatMap(text => searchCatalog(text));
+    return matchAmong(codeIndexes.concat(similarIndexes));
   }
 
-  return function* matchInScope(query, brand) {
-    const indexes = yield* getIndexes(brand?.brandIds ?? []);
-    const typeWords = splitMatchWords(query.typeText).concat(brand?.typeWords ?? []);
-    const unsplit = { code: query.code, name: query.name, leadingText: '' };
-    const splits = query.code ? [unsplit] : [unsplit, ...splitCodeAndName(query.name)];
+  return function matchInScope(query, brand) {
+    const scopes = brand?.brandIds.map(getScope) ?? [];
+    const typeWords = getTypeWords(query.typeText).concat(brand?.typeWords ?? []);
 
     let bestMatch = NO_MATCH;
-    for (const split of splits) {
-      // The number in a known name, such as "Blue 3", is not a code.
-      if (bestMatch.evidence === EVIDENCE.name && !/^\S*\d/.test(query.name)) break;
-      const keys = getQueryKeys(split, typeWords, query.volumeMl);
-      const candidates = brand
-        ? indexes.flatMap(index => findCandidates(index, keys))
-        : uniq([split.code, split.name].flatMap(text => searchCandidates(text)));
-      const match = decideMatch(keys, candidates, indexes);
+    for (const split of listSplits(query)) {
+      const match = matchSplit(split, getQueryKeys(split, typeWords, query.volumeMl), scopes);
       const isCodeOnly = match.evidence === EVIDENCE.code || match.evidence === EVIDENCE.shortCode;
-      const isDoubtful = isCodeOnly && isDoubtfulCode(split, query, indexes);
+      const isDoubtful = isCodeOnly && isDoubtfulCode(split, query, scopes);
       bestMatch = selectStrongerMatch(
         bestMatch,
         isDoubtful ? { ...match, isCertain: false, evidence: EVIDENCE.weak } : match,
       );
-      if (!brand) yield 0;
+      if (bestMatch.evidence >= EVIDENCE.name && (bestMatch.isCertain || !split.code)) break;
     }
     return bestMatch;
   };

@@ -1,6 +1,6 @@
 import { maxBy, uniq, uniqBy } from 'es-toolkit';
 
-import type { BrandIndex } from './brandIndex';
+import type { BrandScope } from './brandScope';
 import { EVIDENCE, getEvidence } from './evidence';
 import { countSharedTypeWords, getColorKey, narrowCandidates } from './narrowCandidates';
 import { getCodeFormat } from './paintKeys';
@@ -35,21 +35,21 @@ function isOneColor(candidates: PaintKeys[]): boolean {
 function namesOtherCode(
   query: QueryKeys,
   { paint, evidence }: Candidate,
-  index: BrandIndex,
+  scope: BrandScope,
 ): boolean {
-  const format = query.code && getCodeFormat(query.code);
-  if (!format || !index.codeFormats.has(format)) return false;
+  const format = query.code && getCodeFormat(query.code.key);
+  if (!format || !scope.getCodeFormats().has(format)) return false;
   // A prefix denotes another range (S165), whereas a suffix is often omitted (WP3001P).
   return (
-    evidence === EVIDENCE.name || !(paint.code && getCodeFormat(paint.code).startsWith(format))
+    evidence === EVIDENCE.name || !(paint.code && getCodeFormat(paint.code.key).startsWith(format))
   );
 }
 
-function namesOtherType(query: QueryKeys, paint: PaintKeys, index: BrandIndex): boolean {
+function namesOtherType(query: QueryKeys, paint: PaintKeys, scope: BrandScope): boolean {
   const sharedWordCount = countSharedTypeWords(query, paint.typeWords.concat(paint.nameWords));
   return (
     sharedWordCount < query.typeWords.length &&
-    index.wordsOfTypes.some(words => countSharedTypeWords(query, words) > sharedWordCount)
+    scope.wordsOfTypes.some(words => countSharedTypeWords(query, words) > sharedWordCount)
   );
 }
 
@@ -66,11 +66,11 @@ function isConflicting(query: QueryKeys, best: Candidate, other: Candidate): boo
   return hasCloserCode || typeDifference > 0;
 }
 
-/** `indexes` are those of the query's brand, and empty when it names none. */
+/** `scopes` are those of the query's brand, and empty when it names none. */
 export function decideMatch(
   query: QueryKeys,
   paints: PaintKeys[],
-  indexes: BrandIndex[],
+  scopes: BrandScope[],
 ): MatchResult {
   const ranked = paints.map(paint => ({ paint, evidence: getEvidence(query, paint) }));
   const evidence = maxBy(ranked, candidate => candidate.evidence)?.evidence ?? EVIDENCE.none;
@@ -89,8 +89,8 @@ export function decideMatch(
   // Without the exact code, the row may well name a paint that the catalog lacks.
   const isContradicted =
     evidence < EVIDENCE.code &&
-    indexes.some(
-      index => namesOtherCode(query, first, index) || namesOtherType(query, first.paint, index),
+    scopes.some(
+      scope => namesOtherCode(query, first, scope) || namesOtherType(query, first.paint, scope),
     );
 
   const candidates = uniqBy(best.concat(conflicting), ({ paint }) => paint.variantGroupId);

@@ -1,6 +1,7 @@
 import { isSubset, uniq } from 'es-toolkit';
 
 import type { CodeKeys, PaintKeys, QueryKeys } from './paintKeys';
+import { splitMatchWords } from './splitMatchWords';
 
 /** How strongly a query indicates a paint. */
 export const EVIDENCE = {
@@ -20,7 +21,7 @@ export const EVIDENCE = {
 export const NAME_AGREEMENT = { none: 0, partial: 1, exceptTypeWords: 2, identical: 3 } as const;
 
 const MIN_SHORT_CODE_DIGIT_COUNT = 3;
-const FINISH_WORDS = ['matte', 'satin', 'gloss', 'metallic', 'clear', 'primer'];
+const FINISH_WORDS = splitMatchWords('matte satin gloss metallic clear primer');
 
 /** Blue Grey and Grey Blue are different colors, but a finish can stand on either side. */
 function haveSameOrder(first: string[], second: string[]): boolean {

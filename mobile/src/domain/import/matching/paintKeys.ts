@@ -35,10 +35,7 @@ function getCodeKeys(code: string | null): CodeKeys | null {
   return code && key ? { key, digits: /(\d+)\D*$/.exec(code)?.[1] ?? '' } : null;
 }
 
-export function getPaintKeys(
-  paint: Paint,
-  typeNameWords: string[] = splitMatchWords(paint.type?.name ?? ''),
-): PaintKeys {
+export function getPaintKeys(paint: Paint, typeNameWords: string[]): PaintKeys {
   const nameWords = splitMatchWords(paint.name);
   return {
     paint,
@@ -62,6 +59,6 @@ export function getQueryKeys(
 }
 
 /** `xf60` and `xf1` have the format `xf#`. */
-export function getCodeFormat({ key }: CodeKeys): string {
-  return key.replace(/\d+/g, '#');
+export function getCodeFormat(codeKey: string): string {
+  return codeKey.replace(/\d+/g, '#');
 }

@@ -15,6 +15,9 @@ export interface PaintEntry extends PaintQuery {
   toBuy: boolean | null;
 }
 
+/** The share of an import's progress that reading the entries takes; matching takes the rest. */
+export const PARSING_PROGRESS_SHARE = 0.2;
+
 export const EMPTY_PAINT_ENTRY: PaintEntry = {
   ...EMPTY_PAINT_QUERY,
   sourceText: '',

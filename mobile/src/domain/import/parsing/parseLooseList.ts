@@ -1,5 +1,5 @@
 import { assertRowCount } from './ImportError';
-import { EMPTY_PAINT_ENTRY } from './paintEntry';
+import { EMPTY_PAINT_ENTRY, PARSING_PROGRESS_SHARE } from './paintEntry';
 import type { PaintEntry } from './paintEntry';
 import { hasContent, parseVolumeMl } from './parseCellValues';
 import type { SlicedTask } from '../../scheduling/runInTimeSlices';
@@ -91,7 +91,7 @@ export function* parseLooseList(text: string, brands: BrandResolver): SlicedTask
       if (items.length > 1 && /\d/.test(item)) {
         itemHeading = brands.findInText(item)?.brandText ?? itemHeading;
       }
-      yield 0;
+      yield PARSING_PROGRESS_SHARE * Math.min(1, entries.length / lines.length);
     }
   }
   assertRowCount(entries.length);

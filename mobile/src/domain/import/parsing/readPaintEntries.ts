@@ -1,5 +1,5 @@
 import type { ColumnField, TableLayout } from './columns';
-import type { PaintEntry } from './paintEntry';
+import { PARSING_PROGRESS_SHARE, type PaintEntry } from './paintEntry';
 import { parseFlag, parseHex, parseQuantity, parseVolumeMl } from './parseCellValues';
 import { getDataRows, readCell } from './parseTable';
 import type { Row } from './parseTable';
@@ -43,14 +43,15 @@ export function* readPaintEntries(
   rows: readonly Row[],
   layout: TableLayout,
 ): SlicedTask<PaintEntry[]> {
+  const dataRows = getDataRows(rows, layout);
   const entries: PaintEntry[] = [];
   // Spreadsheets often name a brand only in the first row of its group.
   let lastBrand = '';
-  for (const row of getDataRows(rows, layout)) {
+  for (const row of dataRows) {
     const entry = readPaintEntry(row, layout, lastBrand);
     lastBrand = entry.brand || lastBrand;
     entries.push(entry);
-    yield 0;
+    yield (PARSING_PROGRESS_SHARE * entries.length) / dataRows.length;
   }
   return entries;
 }
