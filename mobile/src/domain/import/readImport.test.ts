@@ -78,6 +78,7 @@ describe('a loose list', () => {
     ['a brand before the first item', 'Vallejo 950, 951', ['v950', 'v951']],
     ['codes separated by spaces', 'Gunze H11 H12', ['h11', 'h12']],
     ['a title word inside a row', 'Zero Paints Rosso Corsa', ['']],
+    ['a standard after the name', '70.950 Black, FS 37038', ['v950']],
     ['a range as heading', 'Vallejo Model Air\nWhite', ['v001']],
     ['several names a line', 'Citadel\nAbaddon Black, Mephiston Red', ['abaddon', 'mephiston']],
     [

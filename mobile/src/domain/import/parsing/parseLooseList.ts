@@ -14,7 +14,8 @@ const YEAR_OR_DATE = /\S*\b20\d\d\b\S*/;
 // "x2" is a quantity, whereas "X2" and "X-2" are Tamiya codes.
 const QUANTITY = /^(\d{1,2}) ?[x×] (?!\d{1,2}\b(?!\.))| \(?(?:[x×] ?(\d)|(\d{1,2}) ?[x×])\)?$/;
 const VOLUME = /\(?\b\d+ ?ml\b\)?/i;
-const ITEM_SEPARATOR = /[;、]|,(?!\d{3}\b)/;
+// The commas in "70,950" and in "White Grey, RAL 9002" separate no items.
+const ITEM_SEPARATOR = /[;、]|,(?!\d{3}\b| ?(?:RAL|FS|BS|ANA) ?\d)/;
 const CODE_RUN = /^(\D+ )?([a-z]+-?\d+(?: [a-z]+-?\d+)+|[\d.]{2,6}(?: [\d.]{2,6})+)$/i;
 const SHARE_TEXT_LINE = /^(.+?) [–-] (?:([^–]*?\d[^–]*?) )?[–-] (.+)$/;
 const SHARE_TEXT_LINE_WITHOUT_CODE = /^(\D+?) – (.+)$/;
