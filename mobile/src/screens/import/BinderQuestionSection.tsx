@@ -35,6 +35,7 @@ export function BinderQuestionSection({
           <OptionRow
             key={binder}
             label={getAttributeLabel(`binder.${binder}`)}
+            description={rows[0]?.candidates.find(paint => paint.binder === binder)?.type?.name}
             isSelected={binder === answer}
             onPress={() => onAnswer(binder)}
           />

@@ -29,6 +29,7 @@ export function PaintReviewStep({
   const { plan, unansweredCount } = review;
 
   function addPaints(): void {
+    if (review.isPlanStale) return;
     setIsConfirming(false);
     void commitImport(plan.edits, t('importing.review.imported', { count: plan.addedCount }));
   }

@@ -1,5 +1,5 @@
 import { countBy } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import type { Binder } from '../../domain/catalog/paint';
 import { getInitialAnswers } from '../../domain/import/existingPaints';
@@ -26,6 +26,8 @@ export interface PaintReview {
   unansweredCount: number;
   customCount: number;
   plan: ImportPlan;
+  /** True until plan includes the latest answer. */
+  isPlanStale: boolean;
   answerRow: (row: PaintImportRow, answer: RowAnswer) => void;
   answerBinder: (brandId: string, binder: Binder) => void;
 }
@@ -54,9 +56,12 @@ export function usePaintReview(
     () => countBy(Object.values(groups).flat(), ({ outcome }) => outcome.status),
     [groups],
   );
+  // Planning thousands of rows takes longer than a frame, so an answer renders first.
+  const plannedAnswers = useDeferredValue(answers);
   const plan = useMemo(
-    () => planPaintImport(rows, answers, { destination, inventory, catalog }, device.createUuid),
-    [rows, answers, destination, inventory, catalog, device],
+    () =>
+      planPaintImport(rows, plannedAnswers, { destination, inventory, catalog }, device.createUuid),
+    [rows, plannedAnswers, destination, inventory, catalog, device],
   );
 
   return {
@@ -67,6 +72,7 @@ export function usePaintReview(
     unansweredCount: ambiguous + needsBinder,
     customCount: custom,
     plan,
+    isPlanStale: plannedAnswers !== answers,
     answerRow: (row, answer) =>
       setAnswers({
         ...answers,

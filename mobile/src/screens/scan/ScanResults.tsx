@@ -17,9 +17,10 @@ interface ScanResultsProps {
   mode: ScanMode;
   session: ScanSession;
   onLink: () => void;
+  onTypeBarcode: () => void;
 }
 
-export function ScanResults({ mode, session, onLink }: ScanResultsProps): ReactNode {
+export function ScanResults({ mode, session, onLink, onTypeBarcode }: ScanResultsProps): ReactNode {
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
   const { lastScan } = session;
@@ -50,6 +51,7 @@ export function ScanResults({ mode, session, onLink }: ScanResultsProps): ReactN
           <EmptyState
             title={t(`scan.empty.${mode}.title`)}
             message={t(`scan.empty.${mode}.message`)}
+            secondaryAction={{ label: t('scan.manual.open'), onPress: onTypeBarcode }}
           />
         )
       }

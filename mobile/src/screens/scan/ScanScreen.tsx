@@ -44,7 +44,12 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>): ReactNod
         />
       </Header>
       <CameraArea onBarcode={barcode => overlay === null && lookUpBarcode(barcode)} />
-      <ScanResults mode={mode} session={session} onLink={() => setOverlay('paintPicker')} />
+      <ScanResults
+        mode={mode}
+        session={session}
+        onTypeBarcode={() => setOverlay('manualEntry')}
+        onLink={() => setOverlay('paintPicker')}
+      />
       <PromptDialog
         isVisible={overlay === 'manualEntry'}
         icon={Keyboard}

@@ -86,7 +86,7 @@ export const importing = {
     singleQuestion: 'Is this yours?',
     otherAnswer: 'Something else',
     binderQuestion: 'Which {{brand}} paints are these?',
-    binderHint_one: '{{codes}} comes in more than one kind.',
+    binderHint_one: 'Paint {{codes}} comes in more than one kind.',
     binderHint_other: 'Your answer applies to all {{count, number}}: {{codes}}',
     chooseOther: 'Search the catalog',
     keepCustom: 'Keep as my own paint',

@@ -15,15 +15,16 @@ export const scan = {
   },
   denied: {
     title: 'Camera access is off',
-    message: 'Allow Tinlet to use the camera in Settings, or type the number under the barcode.',
+    message: 'Allow it in Settings to scan.',
     openSettings: 'Open Settings',
   },
   failed: {
     title: 'The camera didn’t start',
-    message: 'Close other apps that use it and try again, or type the number under the barcode.',
+    message: 'Close other apps that use it.',
   },
   manual: {
     title: 'Type the barcode',
+    open: 'Type the number instead',
     label: 'Number under the bars',
     invalid: 'That isn’t a valid barcode. Check all 8, 12 or 13 digits.',
     confirm: 'Look up',
