@@ -1,0 +1,83 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { IMPORT_PAINTS } from '../../../test/importCatalog';
+import { mockApi } from '../../../test/mockApi';
+import { mockPickedDocument } from '../../../test/mockPickedDocument';
+import { renderScreen } from '../../../test/renderApp';
+import { readSample } from '../../../test/runImport';
+import { EMPTY_INVENTORY } from '../../domain/inventory/inventory';
+import { getModels } from '../../domain/inventory/selectors';
+
+async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+async function chooseFile(fileName, text, params = {}) {
+  const app = await renderScreen('Import', { params, api: mockApi({ paints: IMPORT_PAINTS }) });
+  mockPickedDocument(app.adapters, fileName, text);
+  await pressControl('button', 'Choose a file');
+  return app;
+}
+
+it('changes nothing before the review is confirmed', async () => {
+  const { getInventory } = await chooseFile('paintrack.csv', readSample('paintrack.csv'));
+
+  await screen.findByRole('button', { name: 'Add 5 paints to my stash' });
+
+  expect(getInventory()).toEqual(EMPTY_INVENTORY);
+});
+
+it('imports into the list that it was opened from', async () => {
+  const { getInventory } = await chooseFile('list.txt', 'H12', { destination: { kind: 'toBuy' } });
+
+  await pressControl('button', 'Add 1 paint to To-buy');
+  await screen.findByText('Imported 1 paint');
+
+  expect(getInventory().toBuyPaintIds).toEqual(['h12']);
+});
+
+it('asks before it omits an unanswered row', async () => {
+  await chooseFile('list.txt', 'H12\nVallejo Dark Blue Grey');
+
+  await pressControl('button', 'Add 1 paint to my stash');
+
+  expect(await screen.findByText('1 row still needs an answer')).toBeOnTheScreen();
+});
+
+it('lists an omitted row with its reason', async () => {
+  await chooseFile('paints.csv', 'Code,Count\nH12,0');
+
+  expect(await screen.findByText('Your file says you don’t own it')).toBeOnTheScreen();
+});
+
+it('reads a column as the field that the user assigns', async () => {
+  const { getInventory } = await chooseFile('paints.csv', 'H11;Top drawer\nH12;Desk');
+
+  await pressControl('button', /Column 2/);
+  await pressControl('radio', 'Location');
+  await pressControl('button', 'Continue');
+  await pressControl('button', 'Add 2 paints to my stash');
+  await screen.findByText('Imported 2 paints');
+
+  expect(getInventory().paintStates.h12.storageLocation).toBe('Desk');
+});
+
+it('applies the chosen reading of an ambiguous date', async () => {
+  const { getInventory } = await chooseFile(
+    'kits.csv',
+    'Title,Scale,Date\nTiger I,1:35,01/03/2026',
+  );
+
+  await pressControl('radio', 'Jan 3, 2026');
+  await pressControl('button', 'Add 1 model');
+  await screen.findByText('Imported 1 model');
+
+  expect(getModels(getInventory())[0].purchaseDate).toBe('2026-01-03');
+});
+
+it('explains how to save a workbook', async () => {
+  await chooseFile('paints.xlsx', 'PK');
+
+  expect(await screen.findByText(/This is a workbook.*CSV UTF-8/)).toBeOnTheScreen();
+});

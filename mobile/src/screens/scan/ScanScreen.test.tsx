@@ -1,0 +1,115 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPaint } from '../../../test/buildPaint';
+import { createFakeAdapters } from '../../../test/createFakeAdapters';
+import { mockApi } from '../../../test/mockApi';
+import { renderScreen } from '../../../test/renderApp';
+import { createComponent } from '../../domain/inventory/paintRequirement';
+
+const BLACK_BARCODE = '8429551709507';
+const SHARED_BARCODE = '96385074';
+const UNKNOWN_BARCODE = '4006381333931';
+const paints = [
+  buildPaint({ id: 'black', barcodes: [BLACK_BARCODE] }),
+  buildPaint({ id: 'black-large', variantGroupId: 'black' }),
+  buildPaint({ id: 'nato', code: 'XF-69', name: 'NATO black', barcodes: [SHARED_BARCODE] }),
+  buildPaint({ id: 'white', code: 'XF-2', name: 'Flat white', barcodes: [SHARED_BARCODE] }),
+];
+
+const buildOwnEdit = paintId => ({ type: 'setPaintsOwned', paintIds: [paintId], owned: true });
+const renderScan = (mode, options = {}) =>
+  renderScreen('Scan', { params: { mode }, api: mockApi({ paints }), ...options });
+
+async function scanBarcode(digits) {
+  const scanner = await screen.findByTestId('scanner');
+  await act(async () => fireEvent(scanner, 'scan', digits));
+}
+
+describe('add mode', () => {
+  it('adds a scanned paint to the stash', async () => {
+    const { getInventory } = await renderScan('add');
+
+    await scanBarcode(BLACK_BARCODE);
+
+    expect(getInventory().stashPaintIds).toEqual(['black']);
+  });
+
+  it('adds only the chosen paint of a shared barcode', async () => {
+    const { getInventory } = await renderScan('add');
+
+    await scanBarcode(SHARED_BARCODE);
+    fireEvent.press(screen.getByRole('radio', { name: /Flat white/ }));
+    await screen.findByText('Added');
+
+    expect(getInventory().stashPaintIds).toEqual(['white']);
+  });
+
+  it('stores the paint that an unknown barcode is linked to', async () => {
+    const { getInventory } = await renderScan('add');
+
+    await scanBarcode(UNKNOWN_BARCODE);
+    fireEvent.press(screen.getByRole('button', { name: 'Choose the paint' }));
+    fireEvent.changeText(await screen.findByRole('searchbox'), 'nato');
+    fireEvent.press(await screen.findByRole('button', { name: /NATO black/ }));
+    await screen.findByText('Added');
+
+    expect(getInventory().paintIdByBarcode).toEqual({ [UNKNOWN_BARCODE]: 'nato' });
+  });
+});
+
+describe('check mode', () => {
+  const lowEdit = { type: 'updatePaintStock', paintIds: ['black'], changes: { isLowStock: true } };
+  const requirements = [
+    { id: 'tires', usage: null, components: [createComponent({ paintIds: ['black'] })] },
+  ];
+  const modelEdit = {
+    type: 'createModels',
+    models: [{ id: 'tiger', name: 'Tiger I', requirements }],
+  };
+
+  it.each([
+    ['Not in your stash', []],
+    ['You have this one', [buildOwnEdit('black-large')]],
+    ['You have it, but it’s running low', [buildOwnEdit('black'), lowEdit]],
+    ['XF-69 NATO black', [buildOwnEdit('nato')]],
+    ['Tiger I', [modelEdit]],
+  ])('shows "%s"', async (expectedText, edits) => {
+    await renderScan('check', { edits });
+
+    await scanBarcode(BLACK_BARCODE);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+it('turns the torch on', async () => {
+  await renderScan('check');
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Torch' }));
+
+  expect(screen.getByTestId('scanner')).toHaveProp('isTorchOn', true);
+});
+
+it('starts the camera after access was granted in Settings', async () => {
+  const adapters = createFakeAdapters();
+  adapters.cameraPermission.requestAccess.mockResolvedValueOnce(false);
+  await renderScan('check', { adapters });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+  await act(async () => adapters.lifecycle.emitResume());
+
+  expect(screen.getByTestId('scanner')).toBeOnTheScreen();
+});
+
+it.each([
+  [BLACK_BARCODE, 'Not in your stash'],
+  ['8429551709500', /isn’t a valid barcode/],
+])('answers the typed barcode %s with "%s"', async (digits, expectedText) => {
+  await renderScan('check');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Type the barcode' }));
+  fireEvent.changeText(await screen.findByLabelText('Number under the bars'), digits);
+  fireEvent.press(screen.getByRole('button', { name: 'Look up' }));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

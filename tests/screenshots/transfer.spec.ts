@@ -1,0 +1,111 @@
+import { expect, test } from '../support/fixtures';
+import {
+  buildTextFile,
+  chooseFile,
+  getSamplePath,
+  openSettingsPage,
+  scanBarcode,
+} from '../support/transferSteps';
+
+const PASTED_LIST =
+  'Vallejo Dark Blue Grey\nAgama – N18 – Sand\ntamiya xf 60 acrylic x2\n81527\nH12';
+
+test('paint import', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await openSettingsPage(app, 'Import');
+  await app.saveScreenshots('import/source');
+
+  await chooseFile(app, buildTextFile('paints.xlsx', 'PK'));
+  await app.getField('Or paste a list').fill(PASTED_LIST);
+  await app.saveScreenshots('import/error');
+
+  await app.getButton('Check this list').click();
+  await expect(app.getText('Check your import')).toBeVisible();
+  await app.saveScreenshots('import/review');
+  await app.getButton(/^Add \d paints/).click();
+  await app.saveScreenshots('import/unanswered');
+  await app.getButton('Keep choosing').click();
+  await app.getButton('Something else').click();
+  await app.saveScreenshots('import/row-actions');
+  await app.getButton('Leave out').click();
+
+  await app.getButton('Back').click();
+  await chooseFile(app, getSamplePath('pasted-list.txt'));
+  await page.getByRole('radio', { name: 'Acrylic' }).first().click();
+  await app.saveScreenshots('import/binder');
+});
+
+test('import progress', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await openSettingsPage(app, 'Import');
+  await chooseFile(app, buildTextFile('long.txt', 'XF-1 flat black\n'.repeat(20_000)));
+  await expect(page.getByRole('progressbar', { name: 'Finding your paints' })).toBeVisible();
+  await app.saveScreenshots('import/progress');
+});
+
+test('table import', async ({ app }) => {
+  await app.launchSignedIn();
+  await openSettingsPage(app, 'Import');
+  const rows = ['Merk;Nummertje;Kleur;Lade', 'Tamiya;XF-1;Zwart;Boven', 'Vallejo;70.951;Wit;Onder'];
+  await chooseFile(app, buildTextFile('verf.csv', rows.join('\n')));
+  await expect(app.getButton('Continue')).toBeVisible();
+  await app.saveScreenshots('import/columns');
+
+  await app.getButton('Back').click();
+  await chooseFile(app, getSamplePath('My-Started.csv'));
+  await expect(app.getButton('Add 4 models')).toBeVisible();
+  await app.saveScreenshots('import/models');
+});
+
+test('export', async ({ app }) => {
+  await app.launchSignedIn('demo');
+  await openSettingsPage(app, 'Export');
+  await app.saveScreenshots('export/main');
+
+  const backup = await app.captureSharedText(() => app.getButton(/^Save a backup/).click());
+  await chooseFile(app, buildTextFile('backup.json', backup), /^Restore from/);
+  await expect(app.getButton('Restore')).toBeVisible();
+  await app.saveScreenshots('export/restore');
+});
+
+test('scan', async ({ app, page }) => {
+  await app.launchSignedIn('demo');
+  await app.getButton('Scan a barcode').click();
+  await app.saveScreenshots('scan/empty');
+
+  const barcodeByState = {
+    owned: '2000000000602',
+    low: '8429551709507',
+    'not-owned': '8429551709576',
+    unknown: '4006381333931',
+    shared: '2000000000336',
+  };
+  for (const [state, barcode] of Object.entries(barcodeByState)) {
+    await scanBarcode(app, barcode);
+    await app.saveScreenshots(`scan/${state}`);
+  }
+
+  await app.getTab('Add to stash').click();
+  await page.getByRole('checkbox', { name: 'Torch' }).click();
+  for (const barcode of ['20000011', '200000017231', '8429551709767'])
+    await scanBarcode(app, barcode);
+  await app.saveScreenshots('scan/add');
+
+  await app.getText('XF-1 Flat black').click();
+  await page.getByRole('switch', { name: 'Running low' }).click();
+  await app.getButton(/^Location/).scrollIntoViewIfNeeded();
+  await app.saveScreenshots('stock/section');
+  await app.getButton(/^Location/).click();
+  await app.saveScreenshots('stock/location');
+});
+
+test('scan without camera access', async ({ app }) => {
+  await app.launchSignedIn('fresh', { isMediaAccessDenied: true });
+  await app.getButton('Scan a barcode').click();
+  await app.saveScreenshots('scan/denied');
+
+  await app.getButton('Type the barcode').click();
+  await app.getField('Number under the bars').fill('8429551709500');
+  await app.getButton('Look up').click();
+  await app.saveScreenshots('scan/manual-entry');
+});
