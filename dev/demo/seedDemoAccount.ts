@@ -6,9 +6,10 @@ import { HttpStatusCode } from 'axios';
 import { loadDemoFiles } from './demoFiles';
 import { MODEL_EDITS } from './modelEdits';
 import { PAINT_EDITS } from './paintEdits';
+import { STOCK_EDITS } from './stockEdits';
 
 // The edits name sample paints. The real catalog serves those ids as renames, which the app follows.
-const DEMO_EDITS = [...PAINT_EDITS, ...MODEL_EDITS];
+const DEMO_EDITS = [...PAINT_EDITS, ...STOCK_EDITS, ...MODEL_EDITS];
 
 /** Stores the demo collection on the server, unless the account already has a snapshot. */
 export async function seedDemoAccount(apiClient: ApiClient): Promise<void> {

@@ -1,0 +1,30 @@
+import type { InventoryEdit } from '@tinlet/mobile/src/domain/inventory/applyEdit';
+
+export const STOCK_EDITS: InventoryEdit[] = [
+  {
+    type: 'setPaintStocks',
+    stockByPaintId: {
+      'tamiya-acrylics-mini-flat/xf-1': {
+        quantity: 3,
+        isLowStock: false,
+        storageLocation: 'Desk rack',
+      },
+      'tamiya-acrylics-mini-flat/xf-2': {
+        quantity: 1,
+        isLowStock: true,
+        storageLocation: 'Desk rack',
+      },
+      'tamiya-acrylics-mini-flat/xf-60': {
+        quantity: 2,
+        isLowStock: false,
+        storageLocation: 'Desk rack',
+      },
+      'vallejo-model-color/70-950': {
+        quantity: 1,
+        isLowStock: true,
+        storageLocation: 'Top drawer',
+      },
+      'mr-hobby-mr-color/c8': { quantity: 1, isLowStock: true, storageLocation: 'Spray booth' },
+    },
+  },
+];
