@@ -3,6 +3,9 @@ import uvicorn
 SHUTDOWN_TIMEOUT_SECONDS = 20
 # Longer than the 60 s for which common proxies keep an idle connection.
 KEEP_ALIVE_SECONDS = 75
+# uvicorn kills a child process that is silent for this long. On a busy machine, imports alone
+# exceed its default of 5 s.
+PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 MAX_WEBSOCKET_MESSAGE_BYTES = 16 * 1024
 
 LOG_CONFIGURATION = {
@@ -34,6 +37,7 @@ def run_http_server(app_factory_name: str, *, host: str, port: int, process_coun
         log_config=LOG_CONFIGURATION,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_worker_healthcheck=PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
     )
