@@ -16,7 +16,7 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from tinlet.credential_files import CertificatePath, PrivateKeyPath, ServiceAccountPath
 
-MEGABYTE = 1024 * 1024
+MEGABYTE = 1_000_000
 
 DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
 CommaSeparatedList = Annotated[
@@ -40,7 +40,7 @@ class Settings(DatabaseSettings):
     storage_directory: Path
     celery_broker_url: SecretStr | None = None
     max_file_bytes: PositiveInt = 250 * MEGABYTE
-    account_quota_bytes: PositiveInt = 5 * 1024 * MEGABYTE
+    account_quota_bytes: PositiveInt = 5000 * MEGABYTE
     max_snapshot_bytes: PositiveInt = 20 * MEGABYTE
     website_url: HttpUrl
     operator_name: str

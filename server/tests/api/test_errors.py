@@ -22,7 +22,7 @@ def test_oversized_body_names_limit(client):
     response = client.post("/entitlements/verify", content=bytes(MEGABYTE + 1))
 
     assert response.status_code == 413
-    assert "1048576 bytes" in response.json()["error"]["message"]
+    assert "1000000 bytes" in response.json()["error"]["message"]
 
 
 def test_unexpected_error_hides_its_message(app, client, monkeypatch):

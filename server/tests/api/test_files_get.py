@@ -32,4 +32,4 @@ def test_usage_sums_stored_files(client):
     put_file(client, b"abc")
     put_file(client, b"defg")
 
-    assert client.get("/usage").json() == {"usedBytes": 7, "quotaBytes": 5 * 2**30, "fileCount": 2}
+    assert client.get("/usage").json() == {"usedBytes": 7, "quotaBytes": 5 * 10**9, "fileCount": 2}
