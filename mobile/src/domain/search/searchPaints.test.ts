@@ -71,6 +71,7 @@ describe('matching', () => {
     ['a missing letter', 'olvgrun'],
     ['an extra letter', 'olivgruen'],
     ['a wrong letter', 'ilivgrun'],
+    ['an error in a UK spelling', 'sea gery'],
     ['transposed letters', 'ammo olivgurn'],
   ])('forgives %s', (_, query) => {
     expect(search(paints, query)).toMatchObject({ ids: ['match'], isCorrected: true });

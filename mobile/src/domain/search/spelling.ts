@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 
-import { removeLeadingZeros } from './normalize';
+import { CANONICAL_SPELLING_BY_VARIANT, removeLeadingZeros } from './normalize';
 import type { SearchIndex } from './searchIndex';
 import { hasTermWithPrefix } from './termTable';
-import { findTypoCorrections } from './typos';
+import { findTypoCorrections, isTypoOf } from './typos';
 
 const MIN_CORRECTED_WORD_LENGTH = 3;
 const MIN_SPLIT_PART_LENGTH = 3;
@@ -39,13 +39,21 @@ export function insertMissingSpaces(index: SearchIndex, words: readonly string[]
   );
 }
 
+function findCorrections(index: SearchIndex, word: string): string[] {
+  // `gery` is one error away from `grey`, but the index holds only `gray`.
+  const canonicalSpellings = Object.entries(CANONICAL_SPELLING_BY_VARIANT)
+    .filter(([variant]) => isTypoOf(word, variant))
+    .map(([, spelling]) => spelling);
+  return findTypoCorrections(word, text => isKnownPrefix(index, text)).concat(canonicalSpellings);
+}
+
 /** Corrects the words that the index does not know, or all words if it knows each of them. */
 export function findCorrectionsByWord(index: SearchIndex, words: readonly string[]): string[][] {
   const unknownWords = words.filter(word => !isKnownWord(index, word));
   const suspectWords = unknownWords.length > 0 ? unknownWords : words;
   return words.map(word =>
     suspectWords.includes(word) && word.length >= MIN_CORRECTED_WORD_LENGTH
-      ? findTypoCorrections(removeLeadingZeros(word), text => isKnownPrefix(index, text))
+      ? findCorrections(index, removeLeadingZeros(word))
       : [],
   );
 }
