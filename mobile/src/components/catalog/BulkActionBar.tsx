@@ -4,6 +4,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
 import { useDispatchEdit } from '../../hooks/useDispatchEdit';
@@ -17,15 +18,20 @@ interface BulkActionBarProps {
   extraActions?: readonly SheetAction[];
 }
 
+/** In a narrower window, a button's icon would make its label wrap. */
+const MIN_WIDTH_FOR_ICONS = 360;
+
 /** Applies one edit, with one Undo, to the selected paints. Renders nothing outside selection mode. */
 export function BulkActionBar({ selection, extraActions = [] }: BulkActionBarProps): ReactNode {
   const { t } = useTranslation();
   const dispatchEdit = useDispatchEdit();
+  const { width, fontScale } = useWindowDimensions();
   const [openSheet, setOpenSheet] = useState<'menu' | 'lists' | null>(null);
   if (selection.selectedIds === null) return null;
 
   const paintIds = Array.from(selection.selectedIds);
   const count = paintIds.length;
+  const hasIcons = width >= MIN_WIDTH_FOR_ICONS * fontScale;
   const closeSheet = (): void => setOpenSheet(null);
   const listAction = {
     label: t('catalog.detail.addToList'),
@@ -51,7 +57,7 @@ export function BulkActionBar({ selection, extraActions = [] }: BulkActionBarPro
         />
         <Button
           label={t('catalog.selection.markToBuy')}
-          icon={ShoppingCart}
+          icon={hasIcons ? ShoppingCart : undefined}
           variant="secondary"
           flex={1}
           isDisabled={count === 0}
@@ -64,7 +70,7 @@ export function BulkActionBar({ selection, extraActions = [] }: BulkActionBarPro
         />
         <Button
           label={t('catalog.selection.markOwned')}
-          icon={Check}
+          icon={hasIcons ? Check : undefined}
           flex={1}
           isDisabled={count === 0}
           onPress={() =>

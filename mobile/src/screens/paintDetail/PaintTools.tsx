@@ -41,15 +41,15 @@ export function PaintTools({ paint }: { paint: Paint }): ReactNode {
         onPress={() => navigation.push('SchemeWheel', { paintId })}
       />
       <ToolTile
+        icon={ListPlus}
+        label={t('catalog.detail.addTo')}
+        onPress={() => setOpenSheet('menu')}
+      />
+      <ToolTile
         icon={FlaskConical}
         label={t('catalog.detail.mix')}
         isDisabled={hasNoColor}
         onPress={() => navigation.push('Mix', { target: { kind: 'paint', paintId } })}
-      />
-      <ToolTile
-        icon={ListPlus}
-        label={t('catalog.detail.addTo')}
-        onPress={() => setOpenSheet('menu')}
       />
       <ActionSheet
         isVisible={openSheet === 'menu'}
