@@ -77,7 +77,10 @@ export function AttachmentGallery(props: AttachmentGalleryProps): ReactNode {
 
   return (
     <View style={styles.gallery}>
-      {photos.length > 0 && <PhotoGrid photos={photos} coverId={coverId} onShowMenu={showMenu} />}
+      {/* The key closes the viewer after a denial, because it would cover the message. */}
+      {photos.length > 0 && (
+        <PhotoGrid key={deniedSource} photos={photos} coverId={coverId} onShowMenu={showMenu} />
+      )}
       {files.length > 0 && (
         <RowGroup>
           {files.map(file => (

@@ -2,13 +2,16 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDispatchEdit } from '../../hooks/useDispatchEdit';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { isRollbackCopy } from '../../services/inventory/recoveryCopies';
 import { useBackupStore } from '../../store/backupStore';
 import { useInventoryStore } from '../../store/inventoryStore';
+import { useAccountStores } from '../../store/storeContext';
 import { useSyncStore } from '../../store/syncStore';
 import { InlineMessage } from '../primitives';
+import type { ButtonAction } from '../primitives/Button';
 
 type NoticeKind =
   | 'newerFormat'
@@ -33,26 +36,44 @@ function useNoticeKind(): NoticeKind | null {
   return isTransientProblem && hasNeverSynced ? 'firstSyncFailed' : null;
 }
 
+function useNoticeAction(kind: NoticeKind | null): ButtonAction | undefined {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const dispatchEdit = useDispatchEdit();
+  const stores = useAccountStores();
+  const hasSynced = useSyncStore(state => state.lastSyncedAtMs !== null);
+  const isStorageIntact = useInventoryStore(state => state.storageProblem === null);
+
+  if (kind === 'unreadable' && hasSynced && isStorageIntact) {
+    return {
+      label: t('sync.repair'),
+      onPress: () =>
+        dispatchEdit({
+          type: 'restoreInventory',
+          inventory: stores.inventory.getState().inventory,
+        }),
+    };
+  }
+  if (kind === 'unreadable' || kind === 'serverRollback') {
+    return { label: t('sync.openBackups'), onPress: () => navigation.navigate('Backups') };
+  }
+  return undefined;
+}
+
 /** A banner for a sync problem that the user must know about. Being offline is not one. */
 export function SyncNotice(): ReactNode {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
-  const navigation = useAppNavigation();
   const kind = useNoticeKind();
+  const action = useNoticeAction(kind);
   if (kind === null) return null;
-
-  const isResolvedByRestore = kind === 'unreadable' || kind === 'serverRollback';
-  const backupsAction = {
-    label: t('sync.openBackups'),
-    onPress: () => navigation.navigate('Backups'),
-  };
   return (
     <InlineMessage
       tone="warning"
       icon={TriangleAlert}
       title={t(`sync.notices.${kind}.title`)}
       message={t(`sync.notices.${kind}.message`, { maxSize: formatBytes(MAX_SNAPSHOT_BYTES) })}
-      action={isResolvedByRestore ? backupsAction : undefined}
+      action={action}
     />
   );
 }

@@ -1,4 +1,5 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,12 +12,12 @@ import {
   EmptyState,
   ErrorState,
   Header,
+  InlineMessage,
   RowGroup,
   Screen,
   ScrollContent,
   Sheet,
   SkeletonRows,
-  Text,
 } from '../../components/primitives';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -46,7 +47,12 @@ export function BackupsScreen(): ReactNode {
     <Screen>
       <Header title={t('backups.title')} />
       <ScrollContent>
-        <Text color="secondaryText">{t('backups.introduction')}</Text>
+        <InlineMessage
+          tone="neutral"
+          icon={ShieldCheck}
+          title={t('backups.introductionTitle')}
+          message={t('backups.introduction')}
+        />
         <BackupSection
           title={t('backups.onDevice')}
           backups={recoveryCopies.map(convertRecoveryCopy)}

@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+
 import type { AttachmentContext } from './attachmentContext';
 import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
 import {
@@ -27,6 +29,7 @@ export function createFileCleanup(context: AttachmentContext): FileCleanup {
   const trackedFilesPath = `${getAccountPath(accountId)}/trackedFiles.json`;
   const enqueueTask = createTaskQueue();
   let cachedFiles: TrackedFile[] | null = null;
+  let lastReferencedFiles: FileReference[] | null = null;
 
   function getReferencedFiles(): FileReference[] {
     return getReferencedAttachments(inventory.getState().inventory);
@@ -47,13 +50,17 @@ export function createFileCleanup(context: AttachmentContext): FileCleanup {
   async function refreshTrackedFiles(): Promise<TrackedFile[]> {
     if (!(await inventory.loadInventory())) return [];
     const previousFiles = (cachedFiles ??= await readTrackedFiles());
-    const { files, restoredFiles } = updateTrackedFiles(previousFiles, getReferencedFiles());
+    const referencedFiles = getReferencedFiles();
+    if (isEqual(referencedFiles, lastReferencedFiles)) return previousFiles;
+
+    const { files, restoredFiles } = updateTrackedFiles(previousFiles, referencedFiles);
     for (const file of restoredFiles) {
       // A drive file that still has a record was not removed, and may hold the user's newer content.
       const isInDrive = uploadRecords.getState().uploads[file.drivePath]?.isInDrive ?? false;
       await uploadRecords.saveUpload({ ...createUpload(file), isInDrive });
     }
     if (files.some((file, index) => file !== previousFiles[index])) await writeTrackedFiles(files);
+    lastReferencedFiles = referencedFiles;
     return files;
   }
 

@@ -34,10 +34,15 @@ export function PhotoPager({
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const [chosenIndex, setChosenIndex] = useState(initialIndex);
-  const [isZoomed, setIsZoomed] = useState(false);
+  const [zoomedPhotoId, setZoomedPhotoId] = useState<string>();
   const lastIndex = photos.length - 1;
   const pageIndex = Math.min(chosenIndex, lastIndex);
   const currentPhoto = photos[pageIndex];
+  const isZoomed = currentPhoto?.id === zoomedPhotoId;
+
+  function setIsZoomed(shouldZoom: boolean): void {
+    setZoomedPhotoId(shouldZoom ? currentPhoto?.id : undefined);
+  }
 
   function showPage(index: number): void {
     setIsZoomed(false);

@@ -1,5 +1,6 @@
 export const backups = {
   title: 'Backups',
+  introductionTitle: 'Backed up automatically',
   introduction:
     'Tinlet keeps a backup of your paints, lists, models and notes for each day you changed them, for 30 days.',
   onDevice: 'On this device',

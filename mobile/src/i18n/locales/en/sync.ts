@@ -12,6 +12,7 @@ export const sync = {
   lastSynced: 'Last synced {{time}}',
   neverSynced: 'Not synced on this device yet',
   syncNow: 'Sync now',
+  repair: 'Restore from this device',
   openBackups: 'Open Backups',
   notices: {
     newerFormat: {
@@ -22,7 +23,7 @@ export const sync = {
     unreadable: {
       title: 'Your online copy can’t be read',
       message:
-        'Nothing was overwritten, and your changes stay on this device. Restore a backup to sync again.',
+        'Nothing was overwritten, and your changes stay on this device. Restore it to sync again.',
     },
     tooLarge: {
       title: 'Your collection is too large to sync',

@@ -1,0 +1,97 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildAttachment } from '../../../test/buildInventory';
+import { CREATE_MODEL } from '../../../test/createTestDevice';
+import { renderScreen } from '../../../test/renderApp';
+
+const PHOTOS = [buildAttachment({ id: 'cockpit' }), buildAttachment({ id: 'wing' })];
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function renderFilesTab(attachments = []) {
+  const app = await renderScreen('Model', {
+    params: { modelId: 'spitfire' },
+    edits: [CREATE_MODEL, { type: 'saveAttachments', attachments }],
+  });
+  await userEvent.press(await screen.findByRole('tab', { name: 'Files' }));
+  return app;
+}
+
+async function pickDocument({ blobStore, documentPicker }, fileName: string) {
+  documentPicker.pickDocument.mockResolvedValue({
+    uri: blobStore.createTemporaryFile('content'),
+    fileName,
+  });
+  await pressButton('Add photo or file');
+  await pressButton('Choose a document or 3D file');
+}
+
+describe("a model's files", () => {
+  it('opens an added document in another app under its own name', async () => {
+    const { adapters } = await renderFilesTab();
+    await pickDocument(adapters, 'wheel.stl');
+
+    await pressButton(/^wheel.stl/);
+
+    expect(adapters.blobStore.openInOtherApp).toHaveBeenCalledWith(expect.any(String), 'wheel.stl');
+  });
+
+  it('names the limit for a file that is too large', async () => {
+    const { adapters } = await renderFilesTab();
+    jest
+      .spyOn(adapters.blobStore, 'inspectFile')
+      .mockResolvedValue({ contentHash: 'hash', byteCount: 300e6 });
+
+    await pickDocument(adapters, 'hull.stl');
+
+    expect(
+      await screen.findByText('hull.stl is too large. A file can be up to 250 MB.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers Settings after the camera permission was denied', async () => {
+    const { adapters } = await renderFilesTab();
+    adapters.photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
+    await pressButton('Add photo or file');
+    await pressButton('Take a photo');
+
+    await pressButton('Open Settings');
+
+    expect(adapters.links.openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('opens the viewer on the pressed photo', async () => {
+    await renderFilesTab(PHOTOS);
+
+    await pressButton('wing.jpg');
+
+    expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
+  });
+
+  it('makes a photo the cover', async () => {
+    const { getInventory } = await renderFilesTab(PHOTOS);
+    await userEvent.longPress(screen.getByRole('button', { name: 'wing.jpg' }));
+
+    await pressButton('Use as cover photo');
+
+    expect(getInventory().models.spitfire.coverAttachmentId).toBe('wing');
+  });
+
+  it('saves a file together with a new model', async () => {
+    const { adapters, getInventory } = await renderScreen('ModelEditor', { params: {} });
+    await userEvent.paste(screen.getByLabelText('Name'), 'Yamato');
+    await pickDocument(adapters, 'deck.pdf');
+    await screen.findByText('deck.pdf');
+
+    await pressButton('Save');
+
+    await waitFor(() => {
+      const { attachments, models } = getInventory();
+      expect(Object.values(attachments)).toMatchObject([
+        { fileName: 'deck.pdf', modelId: Object.keys(models)[0] },
+      ]);
+    });
+  });
+});

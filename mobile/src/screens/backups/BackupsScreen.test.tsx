@@ -1,0 +1,59 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildInventory } from '../../../test/buildInventory';
+import { buildOwnEdit } from '../../../test/createTestDevice';
+import { mockApi } from '../../../test/mockApi';
+import { renderScreen } from '../../../test/renderApp';
+import { EMPTY_SNAPSHOT } from '../../domain/inventory/snapshot';
+
+const VERSION_TEXT = JSON.stringify({
+  ...EMPTY_SNAPSHOT,
+  inventory: buildInventory(buildOwnEdit('green', 'blue')),
+});
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openDailyBackup(content = VERSION_TEXT) {
+  const api = mockApi();
+  api
+    .onGet('/snapshot/versions')
+    .reply(200, [{ id: 'monday', kind: 'daily', savedAt: '2027-01-04T20:00:00Z' }]);
+  api.onGet('/snapshot/versions/monday').reply(200, { content });
+  const app = await renderScreen('Backups', { api, edits: [buildOwnEdit('red')] });
+  await pressButton(/Daily backup/);
+  return app;
+}
+
+describe('BackupsScreen', () => {
+  it('compares a backup with the current inventory', async () => {
+    await openDailyBackup();
+
+    expect(await screen.findByText('2 (now 1)')).toBeOnTheScreen();
+  });
+
+  it('replaces the inventory with the restored backup', async () => {
+    const { getInventory } = await openDailyBackup();
+
+    await pressButton('Restore this backup');
+
+    expect(getInventory().stashPaintIds).toEqual(['green', 'blue']);
+  });
+
+  it('offers the inventory from before a restore as a backup', async () => {
+    const { getInventory } = await openDailyBackup();
+    await pressButton('Restore this backup');
+
+    await pressButton(/Saved before a restore/);
+    await pressButton('Restore this backup');
+
+    expect(getInventory().stashPaintIds).toEqual(['red']);
+  });
+
+  it('asks for an update for a backup with a newer formatVersion', async () => {
+    await openDailyBackup('{"formatVersion":2}');
+
+    expect(await screen.findByText(/Update Tinlet to restore it/)).toBeOnTheScreen();
+  });
+});
