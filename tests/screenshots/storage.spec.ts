@@ -23,7 +23,7 @@ async function replaceResponse(app: TinletApp, apiPath: string, json: unknown) {
   );
 }
 
-test('files', async ({ app }) => {
+test('files', async ({ app, page }) => {
   await app.launchSignedIn('demo', { isMediaAccessDenied: true });
   await openFiles(app, /^Spitfire/);
   await app.getButton('Add photo or file').scrollIntoViewIfNeeded();
@@ -31,7 +31,11 @@ test('files', async ({ app }) => {
 
   await app.getButton('reference.jpg').click();
   await app.saveScreenshots('files/viewer');
-  await app.getButton('Next photo').click();
+  await page.mouse.move(350, 400);
+  await page.mouse.down();
+  await page.mouse.move(40, 400, { steps: 10 });
+  await page.mouse.up();
+  await expect(app.getText('2 of 3')).toBeVisible();
   await app.getButton('Zoom in').click();
   await app.getButton('Options for camouflage-pattern.jpg').click();
   await app.saveScreenshots('files/viewer-menu');

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { noop, partition } from 'es-toolkit';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -17,7 +17,7 @@ import type { AttachmentDraft } from '../../domain/inventory/attachment';
 import { useEntitlementStore } from '../../store/entitlementStore';
 import { useAdapters } from '../../store/storeContext';
 import { spacing } from '../../theme/tokens.generated';
-import { Button, EmptyState, RowGroup } from '../primitives';
+import { Button, Dialog, EmptyState, RowGroup, Spinner } from '../primitives';
 
 interface AttachmentGalleryProps {
   modelId: string;
@@ -41,7 +41,7 @@ export function AttachmentGallery(props: AttachmentGalleryProps): ReactNode {
   const { t } = useTranslation();
   const { device } = useAdapters();
   const requireEditAccess = useEntitlementStore(state => state.requireEditAccess);
-  const { isImporting, deniedSource, pickFiles } = useFilePicker();
+  const { phase, deniedSource, pickFiles } = useFilePicker();
   const { openingId, openAttachment } = useOpenAttachment();
   const [openSheet, setOpenSheet] = useState<'menu' | 'source' | null>(null);
   const [selected, setSelected] = useState<AttachmentDraft | null>(null);
@@ -62,16 +62,14 @@ export function AttachmentGallery(props: AttachmentGalleryProps): ReactNode {
   async function attachFiles(source: FileSource): Promise<void> {
     const pickedFiles = await pickFiles(source, selected ? 1 : MAX_PICKED_PHOTO_COUNT);
     if (pickedFiles.length === 0) return;
-    if (selected) props.onReplace({ ...selected, ...pickedFiles[0] });
-    else
-      props.onAdd(
-        pickedFiles.map(file => ({ ...file, id: device.createUuid(), modelId, diaryEntryId })),
-      );
+    if (selected) return props.onReplace({ ...selected, ...pickedFiles[0] });
+    const owner = { modelId, diaryEntryId };
+    props.onAdd(pickedFiles.map(file => ({ ...file, ...owner, id: device.createUuid() })));
   }
 
   const addAction = {
     label: t(diaryEntryId === null ? 'attachments.add' : 'attachments.addPhoto'),
-    isBusy: isImporting,
+    isBusy: phase !== 'idle',
     onPress: () => showSources(null),
   };
 
@@ -123,6 +121,10 @@ export function AttachmentGallery(props: AttachmentGalleryProps): ReactNode {
         onChoose={attachFiles}
         onClose={() => setOpenSheet(null)}
       />
+      {/* The dialog keeps an editor from being saved without the files that are being added. */}
+      <Dialog isVisible={phase === 'importing'} title={t('attachments.importing')} onClose={noop}>
+        <Spinner size="large" />
+      </Dialog>
     </View>
   );
 }

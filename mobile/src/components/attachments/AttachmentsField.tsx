@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 
 import { AttachmentGallery } from './AttachmentGallery';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
@@ -13,21 +13,13 @@ interface AttachmentsFieldProps {
 
 /** The files in an editor. On save, the editor dispatches createAttachmentEdits for value. */
 export function AttachmentsField({ value, onChange, ...owner }: AttachmentsFieldProps): ReactNode {
-  // An import takes seconds, during which the user can delete another attachment.
-  const latestValue = useRef(value);
-  useEffect(() => {
-    latestValue.current = value;
-  }, [value]);
-
   return (
     <AttachmentGallery
       {...owner}
       attachments={value}
-      onAdd={added => onChange([...latestValue.current, ...added])}
+      onAdd={added => onChange([...value, ...added])}
       onReplace={replacement =>
-        onChange(
-          latestValue.current.map(draft => (draft.id === replacement.id ? replacement : draft)),
-        )
+        onChange(value.map(draft => (draft.id === replacement.id ? replacement : draft)))
       }
       onDelete={({ id }) => onChange(value.filter(draft => draft.id !== id))}
     />

@@ -2,20 +2,17 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildAttachment } from '../../../test/buildInventory';
 import { CREATE_MODEL } from '../../../test/createTestDevice';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 
 const PHOTOS = [buildAttachment({ id: 'cockpit' }), buildAttachment({ id: 'wing' })];
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderFilesTab(attachments = []) {
   const app = await renderScreen('Model', {
     params: { modelId: 'spitfire' },
     edits: [CREATE_MODEL, { type: 'saveAttachments', attachments }],
   });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Files' }));
+  await pressControl('Files', 'tab');
   return app;
 }
 
@@ -24,8 +21,8 @@ async function pickDocument({ blobStore, documentPicker }, fileName: string) {
     uri: blobStore.createTemporaryFile('content'),
     fileName,
   });
-  await pressButton('Add photo or file');
-  await pressButton('Choose a document or 3D file');
+  await pressControl('Add photo or file');
+  await pressControl('Choose a document or 3D file');
 }
 
 describe("a model's files", () => {
@@ -33,7 +30,7 @@ describe("a model's files", () => {
     const { adapters } = await renderFilesTab();
     await pickDocument(adapters, 'wheel.stl');
 
-    await pressButton(/^wheel.stl/);
+    await pressControl(/^wheel.stl/);
 
     expect(adapters.blobStore.openInOtherApp).toHaveBeenCalledWith(expect.any(String), 'wheel.stl');
   });
@@ -54,10 +51,10 @@ describe("a model's files", () => {
   it('offers Settings after the camera permission was denied', async () => {
     const { adapters } = await renderFilesTab();
     adapters.photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
-    await pressButton('Add photo or file');
-    await pressButton('Take a photo');
+    await pressControl('Add photo or file');
+    await pressControl('Take a photo');
 
-    await pressButton('Open Settings');
+    await pressControl('Open Settings');
 
     expect(adapters.links.openAppSettings).toHaveBeenCalledTimes(1);
   });
@@ -65,7 +62,7 @@ describe("a model's files", () => {
   it('opens the viewer on the pressed photo', async () => {
     await renderFilesTab(PHOTOS);
 
-    await pressButton('wing.jpg');
+    await pressControl('wing.jpg');
 
     expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
   });
@@ -74,7 +71,7 @@ describe("a model's files", () => {
     const { getInventory } = await renderFilesTab(PHOTOS);
     await userEvent.longPress(screen.getByRole('button', { name: 'wing.jpg' }));
 
-    await pressButton('Use as cover photo');
+    await pressControl('Use as cover photo');
 
     expect(getInventory().models.spitfire.coverAttachmentId).toBe('wing');
   });
@@ -85,7 +82,7 @@ describe("a model's files", () => {
     await pickDocument(adapters, 'deck.pdf');
     await screen.findByText('deck.pdf');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     await waitFor(() => {
       const { attachments, models } = getInventory();

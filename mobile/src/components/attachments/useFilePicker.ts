@@ -13,7 +13,7 @@ import { showToast } from '../primitives';
 export type FileSource = PhotoSource | 'document';
 
 interface FilePicker {
-  isImporting: boolean;
+  phase: 'idle' | 'picking' | 'importing';
   deniedSource: PhotoSource | null;
   /** Resolves with the files that were imported, after reporting the others to the user. */
   pickFiles: (source: FileSource, maxFileCount: number) => Promise<ImportedFile[]>;
@@ -29,7 +29,7 @@ export function useFilePicker(): FilePicker {
   const { formatBytes } = useFormatters();
   const { device, documentPicker, photoPicker } = useAdapters();
   const importFile = useAttachmentStore(state => state.importFile);
-  const [isImporting, setIsImporting] = useState(false);
+  const [phase, setPhase] = useState<FilePicker['phase']>('idle');
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
 
   async function openPicker(source: FileSource, maxFileCount: number): Promise<PickedFile[]> {
@@ -68,16 +68,18 @@ export function useFilePicker(): FilePicker {
 
   async function pickFiles(source: FileSource, maxFileCount: number): Promise<ImportedFile[]> {
     setDeniedSource(null);
-    setIsImporting(true);
+    setPhase('picking');
     try {
-      return await importFiles(await openPicker(source, maxFileCount));
+      const pickedFiles = await openPicker(source, maxFileCount);
+      if (pickedFiles.length > 0) setPhase('importing');
+      return await importFiles(pickedFiles);
     } catch {
       showToast(t('attachments.pickFailed'), { isError: true });
       return [];
     } finally {
-      setIsImporting(false);
+      setPhase('idle');
     }
   }
 
-  return { isImporting, deniedSource, pickFiles };
+  return { phase, deniedSource, pickFiles };
 }

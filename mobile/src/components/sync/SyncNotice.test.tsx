@@ -1,6 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildOwnEdit } from '../../../test/createTestDevice';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 import { EMPTY_SNAPSHOT } from '../../domain/inventory/snapshot';
 
@@ -26,7 +27,7 @@ describe('SyncNotice', () => {
   it('leads to the recovery copy after a server rollback', async () => {
     await renderAfterServerChange(JSON.stringify(EMPTY_SNAPSHOT));
 
-    await userEvent.press(screen.getByRole('button', { name: 'Open Backups' }));
+    await pressControl('Open Backups');
 
     expect(await screen.findByText('Has changes that your online copy lost')).toBeOnTheScreen();
   });
@@ -35,7 +36,7 @@ describe('SyncNotice', () => {
     const { api, syncInventory } = await renderAfterServerChange('damaged');
     api.resetHistory();
 
-    await userEvent.press(screen.getByRole('button', { name: 'Restore from this device' }));
+    await pressControl('Restore from this device');
     await syncInventory();
 
     const { content } = JSON.parse(api.history.put[0].data);

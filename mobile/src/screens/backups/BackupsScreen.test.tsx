@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildInventory } from '../../../test/buildInventory';
 import { buildOwnEdit } from '../../../test/createTestDevice';
 import { mockApi } from '../../../test/mockApi';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 import { EMPTY_SNAPSHOT } from '../../domain/inventory/snapshot';
 
@@ -11,10 +12,6 @@ const VERSION_TEXT = JSON.stringify({
   inventory: buildInventory(buildOwnEdit('green', 'blue')),
 });
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openDailyBackup(content = VERSION_TEXT) {
   const api = mockApi();
   api
@@ -22,7 +19,7 @@ async function openDailyBackup(content = VERSION_TEXT) {
     .reply(200, [{ id: 'monday', kind: 'daily', savedAt: '2027-01-04T20:00:00Z' }]);
   api.onGet('/snapshot/versions/monday').reply(200, { content });
   const app = await renderScreen('Backups', { api, edits: [buildOwnEdit('red')] });
-  await pressButton(/Daily backup/);
+  await pressControl(/Daily backup/);
   return app;
 }
 
@@ -36,17 +33,17 @@ describe('BackupsScreen', () => {
   it('replaces the inventory with the restored backup', async () => {
     const { getInventory } = await openDailyBackup();
 
-    await pressButton('Restore this backup');
+    await pressControl('Restore this backup');
 
     expect(getInventory().stashPaintIds).toEqual(['green', 'blue']);
   });
 
   it('offers the inventory from before a restore as a backup', async () => {
     const { getInventory } = await openDailyBackup();
-    await pressButton('Restore this backup');
+    await pressControl('Restore this backup');
 
-    await pressButton(/Saved before a restore/);
-    await pressButton('Restore this backup');
+    await pressControl(/Saved before a restore/);
+    await pressControl('Restore this backup');
 
     expect(getInventory().stashPaintIds).toEqual(['red']);
   });

@@ -1,7 +1,8 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildAttachment } from '../../../test/buildInventory';
 import { CREATE_MODEL } from '../../../test/createTestDevice';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 
 async function renderAfterUpload(httpStatus: number) {
@@ -36,8 +37,8 @@ describe('StorageScreen', () => {
   it('no longer lists a discarded file', async () => {
     await renderAfterUpload(413);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Discard' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Stop copying' }));
+    await pressControl('Discard');
+    await pressControl('Stop copying');
 
     expect(await screen.findByText('No files are waiting to be copied')).toBeOnTheScreen();
   });

@@ -52,6 +52,18 @@ describe('startAutomaticCopying', () => {
     expect(server.driveFiles.size).toBe(1);
   });
 
+  it('keeps a file that is deleted just before the removal of another is due', async () => {
+    const { server, device } = await startDeviceWithCopiedFile();
+    const { drivePath } = await device.attachFile({ id: 'decals', content: 'decals' });
+    await device.dispatchEdit({ type: 'removeAttachments', attachmentIds: ['plan'] });
+    await jest.advanceTimersByTimeAsync(11_400);
+
+    await device.dispatchEdit({ type: 'removeAttachments', attachmentIds: ['decals'] });
+    await jest.advanceTimersByTimeAsync(9000);
+
+    expect(server.driveFiles.has(drivePath)).toBe(true);
+  });
+
   it('removes a file deleted offline only after the connection returns', async () => {
     const { server, device } = await startDeviceWithCopiedFile();
     const fetchSnapshot = jest

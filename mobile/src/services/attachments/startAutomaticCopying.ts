@@ -48,7 +48,10 @@ export function startAutomaticCopying({
 
   // A removal that fails is repeated at the next resume.
   const scheduleRemoval = debounce(async () => {
-    if (!(await sync.syncInventory())) return;
+    const inventoryBeforeSync = inventory.getState().inventory;
+    const isSynced = await sync.syncInventory();
+    // The next complete sync schedules another run, with a full delay for any newer deletion.
+    if (!isSynced || inventory.getState().inventory !== inventoryBeforeSync) return;
     scheduleRemoval.cancel();
     hasUnreferencedFiles = false;
     await attachments.removeUnreferencedFiles().catch(noop);

@@ -4,6 +4,7 @@ export const attachments = {
   emptyMessage: 'Keep progress photos, instructions, decal sheets and 3D parts with this model.',
   add: 'Add photo or file',
   addPhoto: 'Add photo',
+  importing: 'Adding to your model…',
   sources: {
     camera: 'Take a photo',
     library: 'Choose from library',
