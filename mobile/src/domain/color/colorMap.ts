@@ -11,7 +11,7 @@ export interface Cluster {
 const MAX_CHROMA = 100;
 const MERGE_DISTANCE_PT = 4;
 /** Exceeds the number of grid cells across the disc at any zoom. */
-const GRID_ROW_STRIDE = 1 << 14;
+const GRID_ROW_STRIDE = 10_007;
 const NEIGHBOR_CELL_OFFSETS = [0, -1, 1].flatMap(row =>
   [0, -1, 1].map(column => row * GRID_ROW_STRIDE + column),
 );
@@ -52,7 +52,9 @@ export function clusterPaints(paints: readonly ColoredPaint[], discRadiusPt: num
     } else {
       const cluster: Cluster = { position, paints: [paint] };
       clusters.push(cluster);
-      clustersByCell.set(cell, [...(clustersByCell.get(cell) ?? []), cluster]);
+      const cellClusters = clustersByCell.get(cell);
+      if (cellClusters) cellClusters.push(cluster);
+      else clustersByCell.set(cell, [cluster]);
     }
   }
   return clusters;

@@ -7,8 +7,10 @@ export const MAX_CLOSE_DELTA_E = 5;
 const MIN_DISTINCT_DELTA_E = 0.015;
 
 // The symbols in this file are those of Sharma, Wu and Dalal (2005).
-/** Upper bound of S_L for L* from 0 to 100, so ΔE ≥ |ΔL*| / MAX_LIGHTNESS_WEIGHT. */
-export const MAX_LIGHTNESS_WEIGHT = 1.75;
+/** S_L ≤ 1 + 0.015 × |mean L* - 50|. */
+const LIGHTNESS_WEIGHT_SLOPE = 0.015;
+/** Keeps the bound below ΔE where both are equal apart from rounding. */
+const MIN_LIGHTNESS_WEIGHT = 1.001;
 /** Upper bound of 1 + G, the factor that scales a*. */
 const MAX_A_SCALE = 1.5;
 /** S_C = 1 + 0.045 × mean chroma, and S_H never exceeds S_C. */
@@ -16,6 +18,7 @@ const CHROMA_WEIGHT_SLOPE = 0.045;
 /** Lower bounds of 1 - |R_T| / 2. R_T is negligible unless one color has a negative b*. */
 const MIN_ROTATION_FACTOR = { withBlue: 0.13, withoutBlue: 0.99 };
 
+const { abs, sqrt } = Math;
 const getCiede2000 = differenceCiede2000();
 
 /** Returns the CIEDE2000 color difference. */
@@ -37,13 +40,20 @@ export function roundDeltaE(deltaE: number): number {
   return Math.max(minValue, Math.round(deltaE * 10) / 10);
 }
 
+/** Returns a lower bound of the ΔE between any two colors with these L* values. */
+export function getLightnessDeltaE(first: number, second: number): number {
+  return (
+    abs(first - second) /
+    (MIN_LIGHTNESS_WEIGHT + LIGHTNESS_WEIGHT_SLOPE * abs((first + second) / 2 - 50))
+  );
+}
+
 /** Returns a function that is cheaper than getDeltaE(target, lab) and never exceeds it. */
 export function createDeltaELowerBound(target: Lab): (lab: Lab) => number {
   const [targetLightness, targetA, targetB] = target;
   const maxTargetChroma = Math.hypot(MAX_A_SCALE * targetA, targetB);
-  const { sqrt } = Math;
   return lab => {
-    const lightnessTerm = (lab[0] - targetLightness) / MAX_LIGHTNESS_WEIGHT;
+    const lightnessTerm = getLightnessDeltaE(lab[0], targetLightness);
     const deltaA = lab[1] - targetA;
     const deltaB = lab[2] - targetB;
     const distance = sqrt(deltaA * deltaA + deltaB * deltaB);

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 
 import { memoizeByReference } from '../memoizeByReference';
 import { type ColoredPaint, hasColor } from './coloredPaint';
-import { createDeltaELowerBound, getDeltaE, MAX_LIGHTNESS_WEIGHT } from './deltaE';
+import { createDeltaELowerBound, getDeltaE, getLightnessDeltaE } from './deltaE';
 import { compareTiedPaints, type PaintMatch } from './paintMatch';
 import type { AppearanceCategory, Lab, Paint } from '../catalog/paint';
 
@@ -39,8 +39,9 @@ function insertMatch(
   const variant = matches.find(other => other.paint.variantGroupId === match.paint.variantGroupId);
   if (variant && !isWorseMatch(variant)) return;
   if (variant) matches.splice(matches.indexOf(variant), 1);
-  const index = matches.findIndex(isWorseMatch);
-  matches.splice(index === -1 ? matches.length : index, 0, match);
+  let index = matches.length;
+  while (index > 0 && isWorseMatch(matches[index - 1]!)) index--;
+  matches.splice(index, 0, match);
 }
 
 /**
@@ -59,6 +60,8 @@ export function findNearestPaints(
   let maxDeltaE = options.maxDeltaE ?? Infinity;
 
   function scanBucket(bucketIndex: number): void {
+    const nearestLightness = clamp(targetLab[0], bucketIndex - 0.5, bucketIndex + 0.5);
+    if (getLightnessDeltaE(targetLab[0], nearestLightness) > maxDeltaE) return;
     for (const paint of buckets[bucketIndex] ?? []) {
       if (getLowerBound(paint.lab) > maxDeltaE || (isIncluded && !isIncluded(paint))) continue;
       const deltaE = getDeltaE(targetLab, paint.lab);
@@ -71,9 +74,7 @@ export function findNearestPaints(
 
   const startIndex = clamp(Math.round(targetLab[0]), 0, MAX_LIGHTNESS);
   scanBucket(startIndex);
-  // A paint that is offset buckets away differs from targetLab by at least offset - 1 in L*.
   for (let offset = 1; offset <= MAX_LIGHTNESS; offset++) {
-    if ((offset - 1) / MAX_LIGHTNESS_WEIGHT > maxDeltaE) break;
     scanBucket(startIndex - offset);
     scanBucket(startIndex + offset);
   }

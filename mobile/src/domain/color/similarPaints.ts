@@ -54,14 +54,19 @@ function createPaintFilter(
     (ownedIds.has(paint.id) || isUnownedAllowed(paint));
 }
 
+function getCatalogCandidates({ catalog, filters }: SimilarityScope): readonly Paint[] {
+  if (filters.isStashOnly) return [];
+  if (filters.brandIds.length === 0) return catalog.getAllPaints();
+  return filters.brandIds.flatMap(brandId => catalog.getPaintsOfBrand(brandId));
+}
+
 export function findSimilarPaints(reference: ColoredPaint, scope: SimilarityScope): PaintMatch[] {
   const options = {
     maxResultCount: MAX_SIMILAR_PAINT_COUNT,
     preferredCategory: reference.appearanceCategory,
     isIncluded: createPaintFilter(reference, scope),
   };
-  const catalogPaints = scope.filters.isStashOnly ? [] : scope.catalog.getAllPaints();
-  const candidates = [scope.stashPaints, catalogPaints]
+  const candidates = [scope.stashPaints, getCatalogCandidates(scope)]
     .flatMap(paints => findNearestPaints(paints, reference.lab, options))
     .map(match => match.paint);
   return findNearestPaints(candidates, reference.lab, options);

@@ -10,7 +10,7 @@ export const color = {
     title: 'Similar paints',
     standardsTab: 'Same standard',
     colorTab: 'Closest color',
-    deltaENote: 'The number is the color difference, ΔE 2000. Up to 5 is close.',
+    deltaENote: 'ΔE is the color difference. Up to 5 is close.',
     isStashOnly: 'Only my stash',
     isSameCategory: 'Same finish',
     isModelPaintsOnly: 'Model paints',
@@ -55,7 +55,8 @@ export const color = {
     paintsHere_other: '{{count, number}} paints here',
     paintsInView_one: '{{count, number}} paint in view',
     paintsInView_other: '{{count, number}} paints in view',
-    sortOrder: 'Light to dark',
+    lightestFirst: 'Light to dark',
+    closestFirst: 'Closest first',
     clearSelection: 'Show all paints in view',
     nothingInView: 'Zoom out or move the map to see paints.',
     empty: {
@@ -168,7 +169,7 @@ export const color = {
     camera: 'Take a photo',
     library: 'Choose a photo',
     description: 'Reference photo. Drag the loupe or use the arrow buttons.',
-    hint: 'Drag to an evenly lit spot',
+    hint: 'Drag the loupe',
     move: {
       left: 'Move the loupe left',
       up: 'Move the loupe up',

@@ -64,6 +64,7 @@ export function ColorMap({ content, availableSize, legend }: ColorMapProps): Rea
       <View onLayout={event => setLegendHeight(event.nativeEvent.layout.height)}>{legend}</View>
       <MapSheet
         paints={selectedPaints ?? visiblePaints}
+        reference={selectedPaints ? undefined : content.focusPaint}
         collapsedHeight={availableSize.height - frame.height - legendHeight}
         onClearSelection={selectedPaints && (() => setSelectedPaints(undefined))}
       />

@@ -28,7 +28,14 @@ export const MapDot = memo(function MapDot(props: MapDotProps): ReactNode {
   return (
     <>
       {isFocused && (
-        <Circle cx={x} cy={y} r={RADII.focused + 3} fill={colors.onMedia} stroke={colors.scrim} />
+        <Circle
+          cx={x}
+          cy={y}
+          r={RADII.focused + 4}
+          fill={colors.onMedia}
+          stroke={colors.accent}
+          strokeWidth={3}
+        />
       )}
       <Circle
         testID={isMarked ? 'owned-dot' : 'dot'}

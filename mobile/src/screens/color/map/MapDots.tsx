@@ -87,7 +87,7 @@ export function MapDots({
         <Circle
           cx={selection.x}
           cy={selection.y}
-          r={17}
+          r={16}
           fill="none"
           stroke={colors.accent}
           strokeWidth={3}

@@ -36,7 +36,7 @@ export function MapLegend({ content: { counts, focusPaint }, isStash }: MapLegen
     <View style={styles.legend}>
       {!isStash && (
         <View style={styles.items}>
-          {focusPaint?.hex && (
+          {focusPaint && (
             <LegendItem
               label={t('color.map.thisPaint')}
               dotStyle={[styles.focusedDot, { backgroundColor: focusPaint.hex }]}
@@ -92,5 +92,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     outlineColor: colors.outline,
   },
   ownedDot: { borderColor: colors.media },
-  focusedDot: { width: 20, height: 20 },
+  focusedDot: { width: 16, height: 16, outlineWidth: 2, outlineColor: colors.accent },
 }));

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -18,10 +18,13 @@ import {
   SheetHandle,
 } from '../../../components/primitives/SheetFrame';
 import type { ColoredPaint } from '../../../domain/color/coloredPaint';
+import { getDeltaE } from '../../../domain/color/deltaE';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 
 interface MapSheetProps {
   paints: readonly ColoredPaint[];
+  /** Orders paints by their difference from this paint, instead of by lightness. */
+  reference: ColoredPaint | undefined;
   collapsedHeight: number;
   /** Set when paints are those of a tapped dot, not all those in view. */
   onClearSelection: (() => void) | undefined;
@@ -29,12 +32,23 @@ interface MapSheetProps {
 
 const MIN_COLLAPSED_HEIGHT = 130;
 
-function renderRow({ item }: { item: ColoredPaint }): ReactElement {
-  return <PaintRow paint={item} />;
+function sortPaints(paints: readonly ColoredPaint[], reference?: ColoredPaint): ColoredPaint[] {
+  return paints
+    .map(paint => ({
+      paint,
+      sortKey: reference ? getDeltaE(reference.lab, paint.lab) : -paint.lab[0],
+    }))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ paint }) => paint);
 }
 
 /** Docked below the map without a backdrop, which would tint the colors. */
-export function MapSheet({ paints, collapsedHeight, onClearSelection }: MapSheetProps): ReactNode {
+export function MapSheet({
+  paints,
+  reference,
+  collapsedHeight,
+  onClearSelection,
+}: MapSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width } = useWindowDimensions();
@@ -43,10 +57,8 @@ export function MapSheet({ paints, collapsedHeight, onClearSelection }: MapSheet
     () => [Math.max(MIN_COLLAPSED_HEIGHT, collapsedHeight), '100%'],
     [collapsedHeight],
   );
-  const sortedPaints = useMemo(
-    () => [...paints].sort((first, second) => second.lab[0] - first.lab[0]),
-    [paints],
-  );
+  const sortedPaints = useMemo(() => sortPaints(paints, reference), [paints, reference]);
+  const orderKey = reference ? 'color.map.closestFirst' : 'color.map.lightestFirst';
   const titleKey = onClearSelection ? 'color.map.paintsHere' : 'color.map.paintsInView';
 
   return (
@@ -65,7 +77,7 @@ export function MapSheet({ paints, collapsedHeight, onClearSelection }: MapSheet
       <View aria-live="polite" style={styles.header}>
         <SectionHeader
           title={t(titleKey, { count: paints.length })}
-          detail={paints.length > 1 ? t('color.map.sortOrder') : undefined}
+          detail={paints.length > 1 ? t(orderKey) : undefined}
           style={styles.title}
         />
         {onClearSelection && (
@@ -82,7 +94,7 @@ export function MapSheet({ paints, collapsedHeight, onClearSelection }: MapSheet
         key={onClearSelection && paints[0]?.id}
         data={sortedPaints}
         keyExtractor={(paint: ColoredPaint) => paint.id}
-        renderItem={renderRow}
+        renderItem={({ item }: { item: ColoredPaint }) => <PaintRow paint={item} />}
         windowSize={3}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={

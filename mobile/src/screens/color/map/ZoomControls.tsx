@@ -7,7 +7,6 @@ import { View } from 'react-native';
 
 import { animateViewport, type MapCamera } from './useMapCamera';
 import { IconButton, Text } from '../../../components/primitives';
-import type { Paint } from '../../../domain/catalog/paint';
 import type { ColoredPaint } from '../../../domain/color/coloredPaint';
 import { getMapPosition } from '../../../domain/color/colorMap';
 import {
@@ -24,7 +23,7 @@ interface ZoomControlsProps {
   camera: MapCamera;
   paints: readonly ColoredPaint[];
   /** The buttons center the map on this paint, which makes them the alternative to panning. */
-  anchorPaint: Paint | undefined;
+  anchorPaint: ColoredPaint | undefined;
 }
 
 export function ZoomControls({
@@ -37,7 +36,7 @@ export function ZoomControls({
   const styles = useStyles();
 
   function zoomBy(factor: number): void {
-    const anchor = anchorPaint?.lab && getMapPosition(anchorPaint.lab);
+    const anchor = anchorPaint && getMapPosition(anchorPaint.lab);
     const center = anchor && { centerX: anchor.x, centerY: anchor.y };
     animateViewport(
       liveViewport,

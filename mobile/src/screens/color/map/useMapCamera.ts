@@ -29,8 +29,7 @@ export function animateViewport(
 }
 
 export function useMapCamera(): MapCamera {
-  // A copy, because an animation mutates the value in place.
-  const liveViewport = useSharedValue({ ...FULL_VIEWPORT });
+  const liveViewport = useSharedValue(FULL_VIEWPORT);
   const [viewport, setViewport] = useState(FULL_VIEWPORT);
   const requestRedraw = useMemo(
     () =>
@@ -42,7 +41,7 @@ export function useMapCamera(): MapCamera {
   );
 
   useAnimatedReaction(
-    () => ({ ...liveViewport.get() }),
+    () => liveViewport.get(),
     nextViewport => scheduleOnRN(requestRedraw, nextViewport),
   );
   useEffect(() => requestRedraw.cancel, [requestRedraw]);

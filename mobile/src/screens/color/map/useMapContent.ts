@@ -18,7 +18,8 @@ export interface MapContent {
   title: string;
   /** focusPaint, then the owned paints, then the rest: the first paint of a dot gives its color. */
   paints: readonly ColoredPaint[];
-  focusPaint: Paint | undefined;
+  /** The paint that the map was opened on, if it has a color. */
+  focusPaint: ColoredPaint | undefined;
   /** The paints to mark as owned; empty on the stash, where all are. */
   markedIds: ReadonlySet<string>;
   counts: { owned: number; notOwned: number; toBuy: number; colorless: number };
@@ -93,6 +94,12 @@ export function useMapContent(source: ColorMapSource): MapContent {
       colorless: sourcePaints.length - paints.length,
     };
     const markedIds = new Set(source.kind === 'stash' ? [] : owned.map(paint => paint.id));
-    return { title, paints, focusPaint, markedIds, counts };
+    return {
+      title,
+      paints,
+      focusPaint: paints.find(paint => paint === focusPaint),
+      markedIds,
+      counts,
+    };
   }, [focusPaint, paintStates, source.kind, sourcePaints, title]);
 }

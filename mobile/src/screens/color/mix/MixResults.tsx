@@ -61,8 +61,8 @@ export function MixResults({ targetPaint, ...cardProps }: MixResultsProps): Reac
       </Section>
       {otherRecipes.length > 0 && (
         <Section title={t('color.mix.otherRecipes')}>
-          {otherRecipes.map(recipe => (
-            <RecipeCard key={recipe.key} recipe={recipe} {...cardProps} />
+          {otherRecipes.map((recipe, rank) => (
+            <RecipeCard key={rank} recipe={recipe} {...cardProps} />
           ))}
         </Section>
       )}

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MixPreview } from './MixPreview';
+import { PartDrops } from './PartDrops';
 import { SaveRecipeButton } from './SaveRecipeButton';
 import { DeltaEValue } from '../../../components/color/DeltaEValue';
 import { PaintRow } from '../../../components/paint/PaintRow';
 import { Badge, RowGroup, Text } from '../../../components/primitives';
-import type { MixRecipe } from '../../../domain/mix/searchMixes';
+import type { MixRecipe } from '../../../domain/mix/recipe';
 import { spacing } from '../../../theme/tokens.generated';
 
 interface RecipeCardProps {
@@ -42,6 +43,7 @@ export function RecipeCard({
         >
           {ratio}
         </Text>
+        <PartDrops components={recipe.components} />
         <DeltaEValue deltaE={recipe.deltaE} />
       </View>
       {recipe.components.map(({ paint, parts }) => (
@@ -69,7 +71,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

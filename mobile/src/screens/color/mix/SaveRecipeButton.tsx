@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AddToModelSheet } from '../../../components/model/AddToModelSheet';
 import { Button } from '../../../components/primitives';
 import { createComponent } from '../../../domain/inventory/paintRequirement';
-import type { MixRecipe } from '../../../domain/mix/searchMixes';
+import type { MixRecipe } from '../../../domain/mix/recipe';
 import { includesComponents } from '../../../domain/models/requirementList';
 import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
 import { useModel } from '../../../hooks/useModels';

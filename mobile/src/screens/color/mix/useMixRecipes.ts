@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 
 import type { Paint } from '../../../domain/catalog/paint';
 import { convertHexToLab } from '../../../domain/color/convertColor';
-import { type MixRecipe, searchMixes } from '../../../domain/mix/searchMixes';
+import type { MixRecipe } from '../../../domain/mix/recipe';
+import { searchMixes } from '../../../domain/mix/searchMixes';
 import { runInTimeSlices } from '../../../domain/scheduling/runInTimeSlices';
 
 /** Returns undefined until the first search for targetHex ends. */

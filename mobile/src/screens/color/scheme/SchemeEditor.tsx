@@ -1,4 +1,4 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Contrast from 'lucide-react-native/icons/contrast';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { SchemeWheel } from './SchemeWheel';
-import { Chip, IconButton, OptionSheet } from '../../../components/primitives';
+import { IconButton, OptionSheet } from '../../../components/primitives';
 import { type Lch, normalizeHue } from '../../../domain/color/lch';
 import { SCHEME_TONES, type SchemeColor } from '../../../domain/color/schemes';
 
@@ -65,8 +65,9 @@ export function SchemeEditor({
         </View>
       )}
       <View style={[styles.top, styles.right]}>
-        <Chip
-          icon={ChevronDown}
+        <IconButton
+          icon={Contrast}
+          variant="tonal"
           label={t('color.scheme.tone')}
           onPress={() => setIsChoosingTone(true)}
         />

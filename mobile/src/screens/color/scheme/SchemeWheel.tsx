@@ -28,6 +28,8 @@ const RING = { innerRadius: 67, outerRadius: 95 };
 const HANDLE_ORBIT_RADIUS = (RING.innerRadius + RING.outerRadius) / 2;
 /** A touch between these fractions of the radius turns the wheel; any other scrolls the page. */
 const DRAG_ZONE = { inner: 0.55, outer: 1.05 };
+/** Less than a scroll view's threshold, so the wheel wins a vertical drag. */
+const MIN_DRAG_DISTANCE_PT = 2;
 
 /** Drawn with the base at hue 0; the parent rotates it. */
 function Handles({ scheme }: Pick<SchemeWheelProps, 'scheme'>): ReactNode {
@@ -63,24 +65,31 @@ export function SchemeWheel({ scheme, label, liveHue, onDrag }: SchemeWheelProps
     transform: [{ rotate: `${-liveHue.get()}deg` }],
   }));
 
-  const drag = useMemo(() => {
+  const gesture = useMemo(() => {
     function moveBaseTo({ x, y }: Point): void {
       'worklet';
       liveHue.set(getHueAt({ x: x - radius, y: y - radius }));
       scheduleOnRN(onDrag, liveHue.get());
     }
-    return Gesture.Pan()
-      .manualActivation(true)
-      .onTouchesDown(({ allTouches: [touch] }, gesture) => {
-        const distance = touch ? Math.hypot(touch.x - radius, touch.y - radius) / radius : 0;
-        if (distance < DRAG_ZONE.inner || distance > DRAG_ZONE.outer) gesture.fail();
+    function isOnRing({ x, y }: Point): boolean {
+      'worklet';
+      const distance = Math.hypot(x - radius, y - radius) / radius;
+      return distance >= DRAG_ZONE.inner && distance <= DRAG_ZONE.outer;
+    }
+    const pan = Gesture.Pan()
+      .minDistance(MIN_DRAG_DISTANCE_PT)
+      .onTouchesDown(({ allTouches }, stateManager) => {
+        if (!allTouches.every(isOnRing)) stateManager.fail();
       })
-      .onTouchesMove((_event, gesture) => gesture.activate())
       .onUpdate(moveBaseTo);
+    const tap = Gesture.Tap().onStart(touch => {
+      if (isOnRing(touch)) moveBaseTo(touch);
+    });
+    return Gesture.Race(pan, tap);
   }, [liveHue, onDrag, radius]);
 
   return (
-    <GestureDetector gesture={drag}>
+    <GestureDetector gesture={gesture}>
       <View accessible role="img" aria-label={label} style={{ width: size, height: size }}>
         <Svg width={size} height={size} viewBox={VIEW_BOX}>
           <HueRing {...RING} lightness={68} chroma={50} />

@@ -38,10 +38,10 @@ export function SchemeWheelScreen({ route }: ScreenProps<'SchemeWheel'>): ReactN
 
   const scheme = useMemo(() => createScheme(base, mode), [base, mode]);
   // Deferred so that the cards never hold back the wheel during a drag.
-  const deferredScheme = useDeferredValue(scheme);
+  const deferredBase = useDeferredValue(base);
   const matchedScheme = useMemo(
-    () => matchScheme(deferredScheme, stashPaints),
-    [deferredScheme, stashPaints],
+    () => matchScheme(createScheme(deferredBase, mode), stashPaints),
+    [deferredBase, mode, stashPaints],
   );
   const basePaint = paint?.lab && base === initialBase ? paint : undefined;
 

@@ -1,0 +1,75 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPaint } from '../../../../test/buildPaint';
+import { mockApi } from '../../../../test/mockApi';
+import { renderScreen } from '../../../../test/renderApp';
+import { createComponent } from '../../../domain/inventory/paintRequirement';
+
+const paints = Object.entries({
+  red: '#C62828',
+  blue: '#1E4F9E',
+  yellow: '#F2D21B',
+  clear: null,
+}).map(([id, hex]) => buildPaint({ id, code: null, name: id, hex }));
+const requirements = ['red', 'yellow'].map(id => ({
+  id,
+  usage: null,
+  components: [createComponent({ paintIds: [id] })],
+}));
+const edits = [
+  { type: 'setPaintsOwned', paintIds: ['red'], owned: true },
+  { type: 'setPaintsToBuy', paintIds: ['red', 'blue'], toBuy: true },
+  { type: 'createModels', models: [{ id: 'tiger', name: 'Tiger', requirements }] },
+];
+const typeSource = { kind: 'type', typeId: 'tamiya/acrylics' };
+
+async function renderMap(source) {
+  await renderScreen('ColorMap', { params: { source }, edits, api: mockApi({ paints }) });
+  fireEvent(screen.getByTestId('color-map'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 700 } },
+  });
+}
+
+function getListedNames() {
+  return screen
+    .getAllByRole('checkbox', { name: /^Owned: / })
+    .map(toggle => toggle.props.accessibilityLabel.replace('Owned: ', ''));
+}
+
+it.each([
+  [{ kind: 'stash' }, ['red']],
+  [{ kind: 'toBuy' }, ['red', 'blue']],
+  [{ kind: 'model', modelId: 'tiger' }, ['yellow', 'red']],
+  [typeSource, ['yellow', 'red', 'blue']],
+])('lists the paints of %j from light to dark', async (source, expectedNames) => {
+  await renderMap(source);
+
+  expect(getListedNames()).toEqual(expectedNames);
+});
+
+it('lists one paint before the stash around it', async () => {
+  await renderMap({ kind: 'paint', paintId: 'blue' });
+
+  expect(getListedNames()).toEqual(['blue', 'red']);
+});
+
+it('counts only the paints that are not owned as on To-buy', async () => {
+  await renderMap(typeSource);
+
+  expect(screen.getByText('1 on To-buy')).toBeVisible();
+});
+
+it('says how many paints have no color', async () => {
+  await renderMap(typeSource);
+
+  expect(screen.getByText('1 paint has no known color and isn’t shown')).toBeVisible();
+});
+
+it('marks a dot when its paint is toggled to owned', async () => {
+  await renderMap(typeSource);
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Owned: yellow' }));
+
+  await screen.findByText('Owned 2');
+  expect(screen.getAllByTestId('owned-dot')).toHaveLength(2);
+});

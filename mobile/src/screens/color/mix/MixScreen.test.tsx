@@ -1,0 +1,51 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPaint } from '../../../../test/buildPaint';
+import { mockApi } from '../../../../test/mockApi';
+import { renderScreen } from '../../../../test/renderApp';
+
+// grey is the color that spectral.js predicts for 3 parts white and 1 part black.
+const paints = Object.entries({ white: '#F5F5F5', black: '#1A1A1A', grey: '#C4C4C4' }).map(
+  ([id, hex]) => buildPaint({ id, code: null, name: id, hex }),
+);
+const target = { kind: 'paint', paintId: 'grey' };
+
+function renderMix(params, ownedIds = ['white', 'black']) {
+  const edits = [
+    { type: 'setPaintsOwned', paintIds: ownedIds, owned: true },
+    { type: 'setPaintsToBuy', paintIds: ['grey'], toBuy: true },
+    { type: 'createModels', models: [{ id: 'tiger', name: 'Tiger' }] },
+  ];
+  return renderScreen('Mix', { params, edits, api: mockApi({ paints }) });
+}
+
+it('lets the user choose a target from To-buy', async () => {
+  await renderMix({});
+
+  fireEvent.press(screen.getByRole('button', { name: /grey/ }));
+
+  expect(await screen.findByText('3 : 1')).toBeVisible();
+});
+
+it('saves a recipe to the model as one requirement with parts', async () => {
+  const { getInventory } = await renderMix({ target, modelId: 'tiger' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Save to Tiger' }));
+
+  await screen.findByRole('button', { name: 'Undo' });
+  expect(getInventory().models.tiger.requirements).toMatchObject([
+    {
+      usage: 'grey',
+      components: [
+        { paintIds: ['white'], parts: 3 },
+        { paintIds: ['black'], parts: 1 },
+      ],
+    },
+  ]);
+});
+
+it('does not use the target paint as an ingredient', async () => {
+  await renderMix({ target }, ['white', 'grey']);
+
+  expect(await screen.findByText('Not enough paints to mix')).toBeVisible();
+});

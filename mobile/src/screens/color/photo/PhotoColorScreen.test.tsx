@@ -1,0 +1,62 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderScreen } from '../../../../test/renderApp';
+
+let adapters;
+
+beforeEach(async () => {
+  const edits = [{ type: 'setPaintsOwned', paintIds: ['tamiya/flat-black'], owned: true }];
+  ({ adapters } = await renderScreen('PhotoColor', { params: {}, edits }));
+  adapters.photoPicker.pickPhotos.mockResolvedValue({
+    status: 'picked',
+    uris: ['file:///photo.heic'],
+  });
+  adapters.pixelReader.readPixels.mockResolvedValue(Uint8Array.of(163, 143, 92, 255));
+});
+
+function choosePhoto() {
+  fireEvent.press(screen.getByRole('button', { name: 'Choose a photo' }));
+}
+
+it('matches a typed hex value in the stash and in the catalog', async () => {
+  fireEvent.changeText(screen.getByLabelText('Hex value'), '1a1a1a');
+
+  expect(await screen.findAllByText('ΔE 0.0')).toHaveLength(2);
+});
+
+it('shows an error for text that is no hex value', () => {
+  fireEvent.changeText(screen.getByLabelText('Hex value'), 'olive');
+
+  expect(screen.getByRole('alert')).toBeVisible();
+});
+
+it('shows the sampled color of a chosen photo', async () => {
+  choosePhoto();
+
+  expect(await screen.findByDisplayValue('#A38F5C')).toBeVisible();
+});
+
+it('deletes its copy of the photo on unmount', async () => {
+  choosePhoto();
+  await screen.findByDisplayValue('#A38F5C');
+
+  screen.unmount();
+
+  expect(adapters.blobStore.files.size).toBe(0);
+});
+
+it('offers Settings when camera access is denied', async () => {
+  adapters.photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Take a photo' }));
+
+  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeVisible();
+});
+
+it('says when a photo cannot be decoded', async () => {
+  adapters.imageProcessor.encodeJpeg.mockRejectedValue(new Error('unsupported format'));
+
+  choosePhoto();
+
+  expect(await screen.findByText('That photo couldn’t be read. Try another one.')).toBeVisible();
+});

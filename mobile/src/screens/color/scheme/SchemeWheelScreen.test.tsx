@@ -1,0 +1,52 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPaint } from '../../../../test/buildPaint';
+import { mockApi } from '../../../../test/mockApi';
+import { renderScreen } from '../../../../test/renderApp';
+
+const paints = [
+  buildPaint({ id: 'red', hex: '#FF0000' }),
+  buildPaint({ id: 'teal', hex: '#008CA3' }),
+];
+
+function renderRedScheme(edits = []) {
+  return renderScreen('SchemeWheel', {
+    params: { paintId: 'red' },
+    edits,
+    api: mockApi({ paints }),
+  });
+}
+
+it('starts at the hue of the paint', async () => {
+  await renderRedScheme();
+
+  expect(screen.getByLabelText(/base hue at 40°/)).toBeVisible();
+});
+
+it('rotates the base hue with a button', async () => {
+  await renderRedScheme();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Rotate counterclockwise' }));
+
+  expect(screen.getByLabelText(/base hue at 55°/)).toBeVisible();
+});
+
+it('explains that an empty stash has nothing to match', async () => {
+  await renderRedScheme();
+
+  expect(screen.getByText('No stash paints to match')).toBeVisible();
+});
+
+it('saves the paint and the closest match of the other color as a list', async () => {
+  const { getInventory } = await renderRedScheme([
+    { type: 'setPaintsOwned', paintIds: ['teal'], owned: true },
+  ]);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save as a list' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Create' }));
+
+  await screen.findByText(/2 paints added/);
+  expect(Object.values(getInventory().lists)).toMatchObject([
+    { name: 'Scheme: Complementary', paintIds: ['red', 'teal'] },
+  ]);
+});

@@ -1,0 +1,62 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPaint } from '../../../../test/buildPaint';
+import { mockApi } from '../../../../test/mockApi';
+import { renderScreen } from '../../../../test/renderApp';
+
+const paints = [
+  buildPaint({
+    id: 'metal',
+    code: 'XF-56',
+    name: 'Metallic grey',
+    hex: '#707070',
+    appearanceCategory: 'metallic',
+  }),
+  buildPaint({ id: 'grey', code: 'XF-53', name: 'Neutral grey', hex: '#707070' }),
+  buildPaint({ id: 'clear', code: 'X-22', name: 'Clear', hex: null }),
+];
+
+function renderSimilarPaints(paintId, options = {}) {
+  return renderScreen('SimilarPaints', {
+    params: { paintId },
+    api: mockApi({ paints }),
+    ...options,
+  });
+}
+
+it('shows an identical color as close, with a ΔE of 0', async () => {
+  await renderSimilarPaints('metal');
+
+  expect(screen.getByRole('button', { name: /Neutral grey/ })).toHaveTextContent(/ΔE 0\.0Close/);
+});
+
+it('says that a flat paint is not metallic', async () => {
+  await renderSimilarPaints('metal');
+
+  expect(screen.getByText('Not metallic')).toBeVisible();
+});
+
+it('says why a paint without a color has no matches', async () => {
+  await renderSimilarPaints('clear');
+
+  expect(screen.getByText('No color to compare')).toBeVisible();
+});
+
+it('offers to clear filters that leave no match', async () => {
+  await renderSimilarPaints('metal');
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Only my stash' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Clear filters' }));
+
+  expect(screen.getByText('XF-53 Neutral grey')).toBeVisible();
+});
+
+it('remembers a filter after a restart', async () => {
+  const { adapters } = await renderSimilarPaints('metal');
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Same finish' }));
+  screen.unmount();
+
+  await renderSimilarPaints('grey', { adapters });
+
+  expect(screen.getByRole('checkbox', { name: 'Same finish' })).toBeChecked();
+});

@@ -1,0 +1,35 @@
+import type { Locator } from '@playwright/test';
+
+/** x and y as fractions of the element's size. */
+type RelativePoint = [x: number, y: number];
+
+const STEP_COUNT = 10;
+
+/** Moves one finger along each path at the same time; two paths make a pinch. */
+export async function dragTouches(
+  element: Locator,
+  paths: { from: RelativePoint; to: RelativePoint }[],
+) {
+  // A trial tap waits until the element is stable and uncovered.
+  await element.tap({ trial: true });
+  const box = (await element.boundingBox())!;
+  const session = await element.page().context().newCDPSession(element.page());
+  const getTouchPoints = (progress: number) =>
+    paths.map(({ from, to }, id) => ({
+      id,
+      x: box.x + box.width * (from[0] + (to[0] - from[0]) * progress),
+      y: box.y + box.height * (from[1] + (to[1] - from[1]) * progress),
+    }));
+
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: getTouchPoints(0),
+  });
+  for (let step = 1; step <= STEP_COUNT; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: getTouchPoints(step / STEP_COUNT),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
