@@ -1,0 +1,26 @@
+export const diary = {
+  title: 'Bautagebuch',
+  addEntry: 'Neuer Eintrag',
+  empty: 'Halte fest, was du am Basteltisch gemacht hast, gern mit Fotos.',
+  showEarlier: 'Ältere Einträge anzeigen',
+  editEntry: 'Eintrag vom {{date}} bearbeiten',
+  editor: {
+    newTitle: 'Neuer Eintrag',
+    editTitle: 'Eintrag bearbeiten',
+    date: 'Datum',
+    text: 'Was hast du gemacht?',
+    textPlaceholder: 'Rumpf geschlossen und Flügelwurzeln verspachtelt',
+    emptyError: 'Schreibe etwas oder füge ein Foto hinzu.',
+    delete: 'Eintrag löschen',
+    deleted: 'Eintrag gelöscht',
+  },
+  todo: {
+    title: 'Aufgaben',
+    progress: '{{doneCount, number}} von {{totalCount, number}} erledigt',
+    add: 'Aufgabe hinzufügen',
+    edit: 'Aufgabe bearbeiten',
+    options: 'Optionen für {{text}}',
+    placeholder: 'Kanzel abkleben',
+    deleted: 'Aufgabe gelöscht',
+  },
+};

@@ -1,0 +1,36 @@
+export const storage = {
+  title: 'Speicher',
+  ofQuota: 'von {{quota}} belegt',
+  inUse: 'an Fotos und Dateien',
+  usageLabel: 'Belegter Speicher',
+  usageUnavailable: 'Deinen freien Speicher siehst du, sobald du wieder online bist.',
+  kinds: {
+    photo: 'Fotos',
+    model3d: '3D-Dateien',
+    document: 'Dokumente',
+  },
+  failedTitle: 'Kopieren fehlgeschlagen',
+  waitingTitle: 'Wartet aufs Kopieren',
+  fileCount_one: '{{count, number}} Datei',
+  fileCount_other: '{{count, number}} Dateien',
+  allCopied: 'Keine Dateien warten aufs Kopieren',
+  copying: 'Wird kopiert',
+  nextTry: 'Nächster Versuch {{time}}',
+  tryNow: '{{fileName}} jetzt kopieren',
+  failures: {
+    offline: 'Keine Verbindung nach {{attempts, number}} Versuchen',
+    server: 'Der Tinlet-Speicher hat nach {{attempts, number}} Versuchen nicht geantwortet',
+    drive: 'Ließ sich nicht in {{drive}} speichern. Prüfe, ob dort noch Platz ist.',
+    missingFile: 'Die Datei ist nicht mehr auf diesem Gerät',
+    quotaExceeded: 'Dein Tinlet-Speicher ist voll. Lösche Dateien, die du nicht mehr brauchst.',
+    subscriptionExpired: 'Mit einem Abo werden neue Dateien wieder kopiert',
+  },
+  discard: 'Verwerfen',
+  confirmDiscard: 'Stoppen',
+  discardTitle: 'Diese Datei nicht mehr kopieren?',
+  discardMessage:
+    '{{fileName}} bleibt beim Modell und in {{drive}}, aber Tinlet behält keine zweite Kopie.',
+  discardWithoutDriveMessage:
+    '{{fileName}} bleibt beim Modell, ist aber nicht in {{drive}} angekommen und wird dort nicht gespeichert.',
+  footer: 'Deine Dateien liegen in {{drive}}. Tinlet behält zur Sicherheit eine zweite Kopie.',
+};

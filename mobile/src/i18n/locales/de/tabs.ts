@@ -1,0 +1,7 @@
+export const tabs = {
+  Home: 'Start',
+  Catalog: 'Katalog',
+  Lists: 'Listen',
+  Models: 'Modelle',
+  Settings: 'Einstellungen',
+};

@@ -1,0 +1,26 @@
+export const diary = {
+  title: 'Diario de montaje',
+  addEntry: 'Añadir entrada',
+  empty: 'Anota lo que has hecho en la mesa de trabajo, con fotos si quieres.',
+  showEarlier: 'Ver entradas anteriores',
+  editEntry: 'Editar la entrada del {{date}}',
+  editor: {
+    newTitle: 'Nueva entrada',
+    editTitle: 'Editar entrada',
+    date: 'Fecha',
+    text: '¿Qué has hecho?',
+    textPlaceholder: 'Cerré el fuselaje y enmasillé los encastres',
+    emptyError: 'Escribe algo o añade una foto.',
+    delete: 'Eliminar entrada',
+    deleted: 'Entrada eliminada',
+  },
+  todo: {
+    title: 'Tareas',
+    progress: 'Hechas: {{doneCount, number}} de {{totalCount, number}}',
+    add: 'Añadir una tarea',
+    edit: 'Editar tarea',
+    options: 'Opciones de {{text}}',
+    placeholder: 'Enmascarar la carlinga',
+    deleted: 'Tarea eliminada',
+  },
+};

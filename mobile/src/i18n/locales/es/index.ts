@@ -1,0 +1,51 @@
+import { attachments } from './attachments';
+import { backups } from './backups';
+import { catalog } from './catalog';
+import { color } from './color';
+import { common } from './common';
+import { diary } from './diary';
+import { exporting } from './exporting';
+import { forms } from './forms';
+import { home } from './home';
+import { importing } from './importing';
+import { kitInstructions } from './kitInstructions';
+import { lists } from './lists';
+import { models } from './models';
+import { onboarding } from './onboarding';
+import { paint } from './paint';
+import { requiredPaints } from './requiredPaints';
+import { scan } from './scan';
+import { settings } from './settings';
+import { shops } from './shops';
+import { stock } from './stock';
+import { storage } from './storage';
+import { subscription } from './subscription';
+import { sync } from './sync';
+import { tabs } from './tabs';
+
+export const es = {
+  attachments,
+  backups,
+  catalog,
+  color,
+  common,
+  diary,
+  exporting,
+  forms,
+  home,
+  importing,
+  kitInstructions,
+  lists,
+  models,
+  onboarding,
+  paint,
+  requiredPaints,
+  scan,
+  settings,
+  shops,
+  stock,
+  storage,
+  subscription,
+  sync,
+  tabs,
+};

@@ -1,0 +1,10 @@
+export const paint = {
+  ownedToggle: 'La tengo: {{paint}}',
+  toBuyToggle: 'Por comprar: {{paint}}',
+  owned: 'La tengo',
+  onToBuy: 'Por comprar',
+  discontinued: 'Descatalogada',
+  movedToStash: '{{paint}} pasó a tu inventario',
+  removedFromStash: '{{paint}} se quitó de tu inventario',
+  removedFromToBuy: '{{paint}} se quitó de «Por comprar»',
+};

@@ -1,0 +1,61 @@
+export const settings = {
+  title: 'Ajustes',
+  subscription: {
+    trial: 'Prueba gratis',
+    active: 'Suscripción activa',
+    expired: 'Sin suscripción',
+    daysLeft_one: 'Queda {{count}} día',
+    daysLeft_many: 'Quedan {{count}} de días',
+    daysLeft_other: 'Quedan {{count}} días',
+    paidUntil: 'Pagada hasta el {{date}}',
+    readOnly: 'Tu colección es de solo lectura',
+    subscribe: 'Suscribirse',
+    manage: 'Gestionar',
+  },
+  groups: {
+    collection: 'Tu colección',
+    display: 'Pantalla',
+    general: 'General',
+  },
+  storage: 'Almacenamiento',
+  backups: 'Copias de seguridad',
+  import: 'Importar',
+  export: 'Exportar',
+  language: 'Idioma',
+  appearance: 'Aspecto',
+  system: 'Automático',
+  light: 'Claro',
+  dark: 'Oscuro',
+  account: {
+    title: 'Cuenta',
+    providers: {
+      apple: 'Sesión iniciada con Apple',
+      google: 'Sesión iniciada con Google',
+    },
+    signOut: 'Cerrar sesión',
+    signOutTitle: '¿Cerrar sesión?',
+    signOutMessage: 'Tu colección está guardada y volverá cuando inicies sesión de nuevo.',
+    signOutUnsyncedMessage:
+      'Algunos cambios aún no tienen copia. Se quedan en este dispositivo y se copiarán cuando vuelvas a iniciar sesión aquí.',
+    signOutFailed: 'No se pudo cerrar la sesión. Vuelve a intentarlo.',
+    delete: 'Eliminar cuenta',
+    deleteFooter: 'Exporta antes una copia de seguridad por si vuelves a querer tu colección.',
+    deleteTitle: '¿Eliminar tu cuenta?',
+    deleteMessage:
+      'Tus pinturas, listas, maquetas y nuestras copias de tus archivos se borran para siempre. Los archivos de tu nube se conservan.',
+    deleteSubscriptionNote:
+      'La suscripción no termina con la cuenta. Cancélala en la tienda de apps.',
+    deleteFailed: 'Tu cuenta no se ha eliminado. Comprueba tu conexión y vuelve a intentarlo.',
+  },
+  about: {
+    title: 'Acerca de',
+    version: 'Versión {{version}}',
+    website: 'Sitio web',
+    creditsTitle: 'Datos de pinturas',
+    creditsFooter:
+      'Gran parte procede de las tiendas y cartas de color de los fabricantes. Las marcas pertenecen a sus propietarios. Los colores en pantalla son orientativos.',
+    catalogCredit: 'El catálogo de pinturas, licencia MIT',
+    baseCredit: 'Los datos en que se basa, licencia MIT',
+    standardsTitle: 'Estándares de color',
+  },
+};

@@ -1,0 +1,37 @@
+export const storage = {
+  title: 'Almacenamiento',
+  ofQuota: 'usados de {{quota}}',
+  inUse: 'en fotos y archivos',
+  usageLabel: 'Espacio usado',
+  usageUnavailable: 'Verás el espacio libre cuando vuelvas a tener conexión.',
+  kinds: {
+    photo: 'Fotos',
+    model3d: 'Archivos 3D',
+    document: 'Documentos',
+  },
+  failedTitle: 'No se pudieron copiar',
+  waitingTitle: 'Pendientes de copiar',
+  fileCount_one: '{{count, number}} archivo',
+  fileCount_many: '{{count, number}} de archivos',
+  fileCount_other: '{{count, number}} archivos',
+  allCopied: 'No hay archivos pendientes de copiar',
+  copying: 'Copiando',
+  nextTry: 'Próximo intento {{time}}',
+  tryNow: 'Copiar {{fileName}} ahora',
+  failures: {
+    offline: 'Sin conexión tras {{attempts, number}} intentos',
+    server: 'El almacenamiento de Tinlet no respondió tras {{attempts, number}} intentos',
+    drive: 'No se pudo guardar en {{drive}}. Comprueba que quede espacio.',
+    missingFile: 'El archivo ya no está en este dispositivo',
+    quotaExceeded: 'Tu almacenamiento de Tinlet está lleno. Elimina archivos que ya no necesites.',
+    subscriptionExpired: 'Los archivos nuevos volverán a copiarse cuando te suscribas',
+  },
+  discard: 'Descartar',
+  confirmDiscard: 'Dejar de copiar',
+  discardTitle: '¿Dejar de copiar este archivo?',
+  discardMessage:
+    '{{fileName}} seguirá con su maqueta y en {{drive}}, pero Tinlet no guardará una segunda copia.',
+  discardWithoutDriveMessage:
+    '{{fileName}} seguirá con su maqueta, pero no ha llegado a {{drive}} y no se guardará allí.',
+  footer: 'Tus archivos están en {{drive}}. Tinlet guarda una segunda copia por seguridad.',
+};

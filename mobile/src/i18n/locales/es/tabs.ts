@@ -1,0 +1,7 @@
+export const tabs = {
+  Home: 'Inicio',
+  Catalog: 'Catálogo',
+  Lists: 'Listas',
+  Models: 'Maquetas',
+  Settings: 'Ajustes',
+};

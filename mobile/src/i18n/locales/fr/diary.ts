@@ -1,0 +1,26 @@
+export const diary = {
+  title: 'Journal de montage',
+  addEntry: 'Ajouter',
+  empty: 'Notez ce que vous avez fait à l’atelier, avec des photos si vous voulez.',
+  showEarlier: 'Voir les entrées précédentes',
+  editEntry: 'Modifier l’entrée du {{date}}',
+  editor: {
+    newTitle: 'Nouvelle entrée',
+    editTitle: 'Modifier l’entrée',
+    date: 'Date',
+    text: 'Qu’avez-vous fait ?',
+    textPlaceholder: 'Fuselage fermé, emplantures mastiquées',
+    emptyError: 'Écrivez quelque chose ou ajoutez une photo.',
+    delete: 'Supprimer l’entrée',
+    deleted: 'Entrée supprimée',
+  },
+  todo: {
+    title: 'À faire',
+    progress: 'Fait : {{doneCount, number}} sur {{totalCount, number}}',
+    add: 'Ajouter une tâche',
+    edit: 'Modifier la tâche',
+    options: 'Options pour {{text}}',
+    placeholder: 'Masquer la verrière',
+    deleted: 'Tâche supprimée',
+  },
+};

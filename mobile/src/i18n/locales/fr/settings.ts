@@ -1,0 +1,62 @@
+export const settings = {
+  title: 'Réglages',
+  subscription: {
+    trial: 'Essai gratuit',
+    active: 'Abonnement actif',
+    expired: 'Aucun abonnement',
+    daysLeft_one: '{{count}} jour restant',
+    daysLeft_many: '{{count}} de jours restants',
+    daysLeft_other: '{{count}} jours restants',
+    paidUntil: 'Payé jusqu’au {{date}}',
+    readOnly: 'Votre collection est en lecture seule',
+    subscribe: 'S’abonner',
+    manage: 'Gérer',
+  },
+  groups: {
+    collection: 'Votre collection',
+    display: 'Affichage',
+    general: 'Général',
+  },
+  storage: 'Stockage',
+  backups: 'Sauvegardes',
+  import: 'Importer',
+  export: 'Exporter',
+  language: 'Langue',
+  appearance: 'Apparence',
+  system: 'Automatique',
+  light: 'Clair',
+  dark: 'Sombre',
+  account: {
+    title: 'Compte',
+    providers: {
+      apple: 'Connexion avec Apple',
+      google: 'Connexion avec Google',
+    },
+    signOut: 'Déconnexion',
+    signOutTitle: 'Se déconnecter ?',
+    signOutMessage: 'Votre collection est sauvegardée et reviendra à votre prochaine connexion.',
+    signOutUnsyncedMessage:
+      'Certaines modifications ne sont pas encore sauvegardées. Elles restent sur cet appareil et le seront quand vous vous y reconnecterez.',
+    signOutFailed: 'Déconnexion impossible. Réessayez.',
+    delete: 'Supprimer le compte',
+    deleteFooter:
+      'Exportez d’abord une sauvegarde si vous pensez avoir encore besoin de votre collection.',
+    deleteTitle: 'Supprimer votre compte ?',
+    deleteMessage:
+      'Vos peintures, listes, maquettes et nos copies de vos fichiers seront effacées définitivement. Les fichiers de votre espace cloud sont conservés.',
+    deleteSubscriptionNote:
+      'L’abonnement ne prend pas fin avec le compte. Résiliez-le dans le store.',
+    deleteFailed: 'Votre compte n’a pas été supprimé. Vérifiez votre connexion et réessayez.',
+  },
+  about: {
+    title: 'À propos',
+    version: 'Version {{version}}',
+    website: 'Site web',
+    creditsTitle: 'Données des peintures',
+    creditsFooter:
+      'Elles proviennent en grande partie des boutiques et nuanciers des fabricants. Les marques appartiennent à leurs propriétaires. Les teintes à l’écran sont indicatives.',
+    catalogCredit: 'Le catalogue de peintures, licence MIT',
+    baseCredit: 'Les données d’origine, licence MIT',
+    standardsTitle: 'Normes de couleur',
+  },
+};

@@ -1,0 +1,37 @@
+export const storage = {
+  title: 'Stockage',
+  ofQuota: 'utilisés sur {{quota}}',
+  inUse: 'de photos et fichiers',
+  usageLabel: 'Espace utilisé',
+  usageUnavailable: 'L’espace restant s’affichera au retour de la connexion.',
+  kinds: {
+    photo: 'Photos',
+    model3d: 'Fichiers 3D',
+    document: 'Documents',
+  },
+  failedTitle: 'Copie impossible',
+  waitingTitle: 'En attente de copie',
+  fileCount_one: '{{count, number}} fichier',
+  fileCount_many: '{{count, number}} de fichiers',
+  fileCount_other: '{{count, number}} fichiers',
+  allCopied: 'Aucun fichier en attente de copie',
+  copying: 'Copie en cours',
+  nextTry: 'Prochain essai {{time}}',
+  tryNow: 'Copier {{fileName}} maintenant',
+  failures: {
+    offline: 'Pas de connexion après {{attempts, number}} essais',
+    server: 'Le stockage de Tinlet n’a pas répondu après {{attempts, number}} essais',
+    drive: 'Enregistrement impossible dans {{drive}}. Vérifiez qu’il y reste de la place.',
+    missingFile: 'Le fichier n’est plus sur cet appareil',
+    quotaExceeded: 'Votre stockage Tinlet est plein. Supprimez les fichiers devenus inutiles.',
+    subscriptionExpired: 'La copie des nouveaux fichiers reprendra avec un abonnement',
+  },
+  discard: 'Abandonner',
+  confirmDiscard: 'Arrêter la copie',
+  discardTitle: 'Arrêter de copier ce fichier ?',
+  discardMessage:
+    '{{fileName}} reste avec sa maquette et dans {{drive}}, mais Tinlet n’en gardera pas de seconde copie.',
+  discardWithoutDriveMessage:
+    '{{fileName}} reste avec sa maquette, mais n’est pas arrivé dans {{drive}} et n’y sera pas enregistré.',
+  footer: 'Vos fichiers sont dans {{drive}}. Tinlet en garde une seconde copie par sécurité.',
+};

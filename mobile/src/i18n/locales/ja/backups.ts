@@ -1,0 +1,38 @@
+export const backups = {
+  title: 'バックアップ',
+  introductionTitle: '自動でバックアップ',
+  introduction:
+    '塗料、リスト、模型、メモは、変更があった日ごとにバックアップされ、30日間保存されます。',
+  onDevice: 'この端末',
+  online: 'オンライン',
+  kinds: {
+    daily: '毎日のバックアップ',
+    beforeRestore: '復元前に保存',
+    serverRollback: 'オンラインのコピーから失われた変更を含みます',
+  },
+  emptyTitle: 'バックアップはまだありません',
+  emptyMessage: '別の日にコレクションを変更すると、最初のバックアップが作成されます。',
+  listFailedTitle: 'バックアップを読み込めませんでした',
+  checkConnection: '接続を確認して、もう一度お試しください。',
+  contents: {
+    stash: '手持ち',
+    toBuy: '買い物リスト',
+    lists: 'リスト',
+    models: '模型',
+    files: '写真とファイル',
+  },
+  comparedCount: '{{backupCount, number}}（現在{{currentCount, number}}）',
+  restoreExplanation:
+    '復元すると、すべての端末のコレクションが置き換わります。現在の内容は先にバックアップされます。',
+  restore: 'このバックアップを復元',
+  restored: 'バックアップを復元しました',
+  deleteCopy: 'このコピーを削除',
+  deleteCopyTitle: 'このコピーを削除しますか？',
+  deleteCopyMessage: 'このコピーにしかない変更とファイルは完全に失われます。',
+  problems: {
+    newerFormat:
+      '新しいバージョンで作成されたバックアップです。復元するにはTinletをアップデートしてください。',
+    unreadable: 'このバックアップは破損しているため復元できません。別のものを選んでください。',
+    failed: 'バックアップを読み込めませんでした。接続を確認してください。',
+  },
+};

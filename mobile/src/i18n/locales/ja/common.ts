@@ -1,0 +1,18 @@
+export const common = {
+  appName: 'Tinlet',
+  back: '戻る',
+  cancel: 'キャンセル',
+  clearSearch: '検索をクリア',
+  close: '閉じる',
+  delete: '削除',
+  dismiss: '非表示にする',
+  done: '完了',
+  loading: '読み込み中',
+  more: 'その他のオプション',
+  retry: '再試行',
+  save: '保存',
+  seeAll: 'すべて表示',
+  undo: '元に戻す',
+  paintCount_other: '{{count, number}}色',
+  linkFailed: 'この端末には開けるアプリがありません。',
+};

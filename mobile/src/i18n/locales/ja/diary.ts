@@ -1,0 +1,26 @@
+export const diary = {
+  title: '製作日記',
+  addEntry: '日記を書く',
+  empty: '作業した内容を記録しましょう。写真も添えられます。',
+  showEarlier: '以前の日記を表示',
+  editEntry: '{{date}}の日記を編集',
+  editor: {
+    newTitle: '新しい日記',
+    editTitle: '日記を編集',
+    date: '日付',
+    text: '作業内容',
+    textPlaceholder: '胴体を接着し、主翼の付け根をパテ埋め',
+    emptyError: '文章を入力するか、写真を追加してください。',
+    delete: '日記を削除',
+    deleted: '日記を削除しました',
+  },
+  todo: {
+    title: 'やること',
+    progress: '{{totalCount, number}}件中{{doneCount, number}}件完了',
+    add: 'やることを追加',
+    edit: 'やることを編集',
+    options: '{{text}}のオプション',
+    placeholder: 'キャノピーをマスキング',
+    deleted: 'やることを削除しました',
+  },
+};

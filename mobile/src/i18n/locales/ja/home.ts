@@ -1,0 +1,25 @@
+export const home = {
+  searchPlaceholder: 'この塗料、持ってる？',
+  addMenu: {
+    title: '追加',
+    searchPaints: 'カタログから塗料を追加',
+    scanPaints: 'バーコードで塗料を追加',
+    importPaints: 'リストをインポート',
+    customPaint: 'カスタム塗料',
+    model: '新しい模型',
+  },
+  tools: {
+    colorMap: '色マップ',
+    schemes: '配色',
+    mix: '調色',
+    photoColor: '写真',
+    scale: 'スケール',
+  },
+  favoritePaints: 'お気に入りの塗料',
+  favoriteTypes: 'お気に入りのシリーズ',
+  ownedOfType: '{{brand}} · {{totalCount, number}}色中{{ownedCount, number}}色を所持',
+  noFavorites: {
+    title: 'お気に入りはまだありません',
+    message: '塗料やシリーズの星をタップすると、ここに表示されます。',
+  },
+};

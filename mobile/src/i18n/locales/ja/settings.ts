@@ -1,0 +1,60 @@
+export const settings = {
+  title: '設定',
+  subscription: {
+    trial: '無料体験中',
+    active: '登録中',
+    expired: '未登録',
+    daysLeft_other: '残り{{count}}日',
+    paidUntil: '{{date}}まで有効',
+    readOnly: 'コレクションは閲覧のみ可能です',
+    subscribe: '登録する',
+    manage: '管理',
+  },
+  groups: {
+    collection: 'コレクション',
+    display: '表示',
+    general: '一般',
+  },
+  storage: 'ストレージ',
+  backups: 'バックアップ',
+  import: 'インポート',
+  export: 'エクスポート',
+  language: '言語',
+  appearance: '外観',
+  system: '自動',
+  light: 'ライト',
+  dark: 'ダーク',
+  account: {
+    title: 'アカウント',
+    providers: {
+      apple: 'Appleでサインイン済み',
+      google: 'Googleでサインイン済み',
+    },
+    signOut: 'サインアウト',
+    signOutTitle: 'サインアウトしますか？',
+    signOutMessage: 'コレクションはバックアップ済みです。もう一度サインインすると元に戻ります。',
+    signOutUnsyncedMessage:
+      'まだバックアップされていない変更があります。この端末に残り、次にここでサインインしたときにバックアップされます。',
+    signOutFailed: 'サインアウトできませんでした。もう一度お試しください。',
+    delete: 'アカウントを削除',
+    deleteFooter:
+      'コレクションをまた使う可能性がある場合は、先にバックアップを書き出してください。',
+    deleteTitle: 'アカウントを削除しますか？',
+    deleteMessage:
+      '塗料、リスト、模型、Tinletが保管するファイルのコピーは完全に消去されます。あなたのクラウドドライブのファイルは残ります。',
+    deleteSubscriptionNote:
+      'アカウントを削除してもサブスクリプションは終了しません。ストアで解約してください。',
+    deleteFailed: 'アカウントは削除されていません。接続を確認して、もう一度お試しください。',
+  },
+  about: {
+    title: 'Tinletについて',
+    version: 'バージョン {{version}}',
+    website: 'ウェブサイト',
+    creditsTitle: '塗料データ',
+    creditsFooter:
+      '多くはメーカーのショップやカラーチャートから集められたものです。ブランド名は各権利者に帰属します。画面の色は目安です。',
+    catalogCredit: '塗料カタログ（MITライセンス）',
+    baseCredit: 'その元データ（MITライセンス）',
+    standardsTitle: '色規格',
+  },
+};

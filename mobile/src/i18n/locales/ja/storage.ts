@@ -1,0 +1,35 @@
+export const storage = {
+  title: 'ストレージ',
+  ofQuota: '/ {{quota}} 使用中',
+  inUse: '写真とファイルで使用中',
+  usageLabel: '使用容量',
+  usageUnavailable: '空き容量はオンラインに戻ると表示されます。',
+  kinds: {
+    photo: '写真',
+    model3d: '3Dファイル',
+    document: '書類',
+  },
+  failedTitle: 'コピーできませんでした',
+  waitingTitle: 'コピー待ち',
+  fileCount_other: '{{count, number}}件',
+  allCopied: 'コピー待ちのファイルはありません',
+  copying: 'コピー中',
+  nextTry: '{{time}}に再試行',
+  tryNow: '{{fileName}}を今すぐコピー',
+  failures: {
+    offline: '{{attempts, number}}回試しましたが接続できませんでした',
+    server: '{{attempts, number}}回試しましたがTinletのストレージが応答しませんでした',
+    drive: '{{drive}}に保存できませんでした。空き容量を確認してください。',
+    missingFile: 'ファイルがこの端末にありません',
+    quotaExceeded: 'Tinletのストレージがいっぱいです。不要なファイルを削除してください。',
+    subscriptionExpired: '登録すると、新しいファイルのコピーが再開されます',
+  },
+  discard: '破棄',
+  confirmDiscard: 'コピーを中止',
+  discardTitle: 'このファイルのコピーを中止しますか？',
+  discardMessage:
+    '{{fileName}}は模型と{{drive}}に残りますが、Tinletには予備コピーが保存されません。',
+  discardWithoutDriveMessage:
+    '{{fileName}}は模型に残りますが、{{drive}}には届いておらず、今後も保存されません。',
+  footer: 'ファイルは{{drive}}に保存されています。万一に備えて、Tinletも予備コピーを保管します。',
+};
