@@ -3,7 +3,7 @@ import { sum, uniqBy } from 'es-toolkit';
 import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';
 
-export interface BarcodeSources {
+interface BarcodeSources {
   catalog: Catalog;
   /** The barcodes that the user linked to a paint. */
   paintIdByBarcode: Readonly<Record<string, string>>;

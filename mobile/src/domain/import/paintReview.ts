@@ -7,7 +7,7 @@ import type { Binder, Brand, Paint } from '../catalog/paint';
 
 export type ImportDestination = { kind: 'stash' | 'toBuy' } | { kind: 'list'; listId: string };
 
-export type SkipReason = 'noPaint' | 'notOwned' | 'notToBuy' | 'byUser';
+type SkipReason = 'noPaint' | 'notOwned' | 'notToBuy' | 'byUser';
 
 export type RowAnswer =
   | { status: 'matched'; paint: Paint }

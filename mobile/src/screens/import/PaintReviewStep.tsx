@@ -29,7 +29,6 @@ export function PaintReviewStep({
   const { plan, unansweredCount } = review;
 
   function addPaints(): void {
-    if (review.isPlanStale) return;
     setIsConfirming(false);
     void commitImport(plan.edits, t('importing.review.imported', { count: plan.addedCount }));
   }

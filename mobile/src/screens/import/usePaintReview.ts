@@ -1,5 +1,5 @@
 import { countBy } from 'es-toolkit';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { Binder } from '../../domain/catalog/paint';
 import { getInitialAnswers } from '../../domain/import/existingPaints';
@@ -26,8 +26,6 @@ export interface PaintReview {
   unansweredCount: number;
   customCount: number;
   plan: ImportPlan;
-  /** True until plan includes the latest answer. */
-  isPlanStale: boolean;
   answerRow: (row: PaintImportRow, answer: RowAnswer) => void;
   answerBinder: (brandId: string, binder: Binder) => void;
 }
@@ -56,12 +54,9 @@ export function usePaintReview(
     () => countBy(Object.values(groups).flat(), ({ outcome }) => outcome.status),
     [groups],
   );
-  // Planning thousands of rows takes longer than a frame, so an answer renders first.
-  const plannedAnswers = useDeferredValue(answers);
   const plan = useMemo(
-    () =>
-      planPaintImport(rows, plannedAnswers, { destination, inventory, catalog }, device.createUuid),
-    [rows, plannedAnswers, destination, inventory, catalog, device],
+    () => planPaintImport(rows, answers, { destination, inventory, catalog }, device.createUuid),
+    [rows, answers, destination, inventory, catalog, device],
   );
 
   return {
@@ -72,7 +67,6 @@ export function usePaintReview(
     unansweredCount: ambiguous + needsBinder,
     customCount: custom,
     plan,
-    isPlanStale: plannedAnswers !== answers,
     answerRow: (row, answer) =>
       setAnswers({
         ...answers,

@@ -70,7 +70,7 @@ describe('check mode', () => {
   it.each([
     ['Not in your stash', []],
     ['You have this one', [buildOwnEdit('black-large')]],
-    ['You have it, but it’s running low', [buildOwnEdit('black'), lowEdit]],
+    ['Yours is running low', [buildOwnEdit('black'), lowEdit]],
     ['XF-69 NATO black', [buildOwnEdit('nato')]],
     ['Tiger I', [modelEdit]],
   ])('shows "%s"', async (expectedText, edits) => {

@@ -18,7 +18,7 @@ export const EVIDENCE = {
   codeAndName: 7,
 } as const;
 
-export const NAME_AGREEMENT = { none: 0, partial: 1, exceptTypeWords: 2, identical: 3 } as const;
+const NAME_AGREEMENT = { none: 0, partial: 1, exceptTypeWords: 2, identical: 3 } as const;
 
 const MIN_SHORT_CODE_DIGIT_COUNT = 3;
 const FINISH_WORDS = splitMatchWords('matte satin gloss metallic clear primer');

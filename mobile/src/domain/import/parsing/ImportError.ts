@@ -1,6 +1,6 @@
 export const IMPORT_LIMITS = { maxMegabytes: 10, maxRowCount: 20_000 };
 
-export type ImportErrorReason =
+type ImportErrorReason =
   | 'unreadable'
   | 'workbook'
   | 'notUtf8'

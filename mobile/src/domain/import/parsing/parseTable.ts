@@ -10,7 +10,7 @@ import { unescapeFormula } from '../formulaEscape';
 
 export type Row = readonly string[];
 
-export interface Table {
+interface Table {
   /** Without empty rows. */
   rows: Row[];
   /** null when no row is a known header. */

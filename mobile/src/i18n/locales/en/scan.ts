@@ -46,7 +46,7 @@ export const scan = {
   },
   verdict: {
     owned: 'You have this one',
-    low: 'You have it, but it’s running low',
+    low: 'Yours is running low',
     notOwned: 'Not in your stash',
   },
   ownedQuantity: '{{quantity, number}} in your stash',
