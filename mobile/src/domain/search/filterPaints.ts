@@ -2,7 +2,23 @@ import { splitWords } from './normalize';
 import { queryPaints, removeNeedlessCorrections } from './queryPaints';
 import { queryCatalog } from './searchPaints';
 import type { IndexedCatalog } from './searchPaints';
+import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';
+import { memoizeByReference } from '../memoizeByReference';
+
+/** Splits paints into catalog indexes and the rest, once for all keystrokes of a search. */
+const createPaintSplitter = memoizeByReference((catalog: Catalog) =>
+  memoizeByReference((paints: readonly Paint[]) => {
+    const scope: number[] = [];
+    const otherPaints: Paint[] = [];
+    for (const paint of paints) {
+      const paintIndex = catalog.getPaintIndex(paint.id);
+      if (paintIndex === undefined) otherPaints.push(paint);
+      else scope.push(paintIndex);
+    }
+    return { scope, otherPaints };
+  }),
+);
 
 function findMatchingPaints(
   paints: readonly Paint[],
@@ -12,13 +28,7 @@ function findMatchingPaints(
   if (!indexedCatalog) return queryPaints(paints, query).paintIndexes.map(index => paints[index]!);
 
   const { catalog } = indexedCatalog;
-  const scope: number[] = [];
-  const otherPaints: Paint[] = [];
-  for (const paint of paints) {
-    const paintIndex = catalog.getPaintIndex(paint.id);
-    if (paintIndex === undefined) otherPaints.push(paint);
-    else scope.push(paintIndex);
-  }
+  const { scope, otherPaints } = createPaintSplitter(catalog)(paints);
   const [catalogMatches, otherMatches] = removeNeedlessCorrections(
     queryCatalog(indexedCatalog, query, scope),
     queryPaints(otherPaints, query),
