@@ -47,7 +47,7 @@ export async function renderScreen<Name extends keyof AppParamList>(
       <NavigationHandle ref={navigationRef} />
     </App>,
   );
-  await screen.findByRole('tab', { name: 'Settings', includeHiddenElements: true });
+  await screen.findAllByRole('tab', { includeHiddenElements: true });
   const isTabRoot = ['Home', 'Catalog', 'Lists', 'Models', 'Settings'].includes(name);
   await act(async () => {
     if (isTabRoot) navigationRef.current.navigate('Tabs', { screen: `${name}Tab` }, { pop: true });

@@ -28,8 +28,12 @@ const BYTE_UNIT_FACTOR = 1000;
 dayjs.extend(relativeTime);
 
 /** regionCode selects the regional form of language, such as the day-first dates of en-GB. */
+export function getLocaleTag(language: Language, regionCode: string | null): string {
+  return regionCode === null ? language : `${language}-${regionCode}`;
+}
+
 export function createFormatters(language: Language, regionCode: string | null): Formatters {
-  const locale = regionCode === null ? language : `${language}-${regionCode}`;
+  const locale = getLocaleTag(language, regionCode);
   const dateOptions = { year: 'numeric', month: 'short', day: 'numeric' } as const;
   const timeOptions = { hour: 'numeric', minute: '2-digit' } as const;
   const dateFormat = new Intl.DateTimeFormat(locale, dateOptions);

@@ -1,10 +1,12 @@
 // Hermes has no Intl.PluralRules, and without it i18next applies the English rule to each language.
 import 'intl-pluralrules';
-import { mapValues, memoize } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { getLocaleTag } from './formatters';
 import { translationByLanguage } from './translations';
+import type { Language } from '../domain/language';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -23,9 +25,10 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-// The built-in number format keys its cache on the interpolated values, so it constructs an
-// Intl.NumberFormat for each distinct count, which is slow on Hermes.
-const getNumberFormat = memoize((language?: string) => new Intl.NumberFormat(language));
-i18n.services.formatter?.add('number', (value: number, language) =>
-  getNumberFormat(language).format(value),
-);
+/** Selects the translation of language, and the separators of regionCode for `{{count, number}}`. */
+export function applyLocale(language: Language, regionCode: string | null): void {
+  // The built-in format constructs an Intl.NumberFormat for each value, which is slow on Hermes.
+  const numberFormat = new Intl.NumberFormat(getLocaleTag(language, regionCode));
+  i18n.services.formatter?.add('number', (value: number) => numberFormat.format(value));
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+}

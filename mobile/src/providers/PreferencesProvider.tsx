@@ -3,7 +3,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { selectLanguage } from '../domain/language';
-import { i18n } from '../i18n/i18n';
+import { applyLocale } from '../i18n/i18n';
 import { usePreferencesStore } from '../store/preferencesStore';
 import { useAdapters } from '../store/storeContext';
 import type { ColorScheme } from '../theme/theme';
@@ -21,9 +21,8 @@ function usePreferredLanguage(): void {
 
   useLayoutEffect(() => {
     function applyLanguage(): void {
-      const languageCodes = language === 'system' ? device.getLocale().languageCodes : [language];
-      const selectedLanguage = selectLanguage(languageCodes);
-      if (selectedLanguage !== i18n.language) void i18n.changeLanguage(selectedLanguage);
+      const { languageCodes, regionCode } = device.getLocale();
+      applyLocale(language === 'system' ? selectLanguage(languageCodes) : language, regionCode);
     }
     applyLanguage();
     // Android keeps the app running while the system language changes.
