@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './fields';
 import type { Inventory } from './inventory';
-import { omitRecord } from './records';
 
 export const MAX_LIST_NAME_LENGTH = 60;
 export const STASH_LIST_ID = 'stash';
@@ -17,6 +16,7 @@ export const colorListSchema = z.object({
   name: listNameSchema,
   paintIds: z.array(idSchema),
   createdAt: timestampSchema,
+  deletedAt: timestampSchema.nullable(),
 });
 export type ColorList = z.infer<typeof colorListSchema>;
 
@@ -79,16 +79,23 @@ export function applyListEdit(
   switch (edit.type) {
     case 'createList': {
       if (inventory.lists[listId]) return inventory;
-      const list = { id: listId, name: edit.name, paintIds: [], createdAt: editedAt };
+      const list = {
+        id: listId,
+        name: edit.name,
+        paintIds: [],
+        createdAt: editedAt,
+        deletedAt: null,
+      };
       return { ...inventory, lists: { ...inventory.lists, [listId]: list } };
     }
     case 'renameList':
       return updateList(inventory, listId, () => ({ name: edit.name }));
     case 'deleteList':
-      return { ...inventory, lists: omitRecord(inventory.lists, listId) };
+      return updateList(inventory, listId, () => ({ deletedAt: editedAt }));
     case 'addPaintsToList':
       return updateList(inventory, listId, list => ({
         paintIds: union(list.paintIds, edit.paintIds),
+        deletedAt: null,
       }));
     case 'removePaintsFromList':
       return updateList(inventory, listId, list => ({

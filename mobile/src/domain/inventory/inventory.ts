@@ -20,6 +20,7 @@ export const inventorySchema = z.object({
   /** The paints whose state is toBuy, in the user's order. */
   toBuyPaintIds: z.array(z.string()),
   favoriteTypeIds: z.array(z.string()),
+  /** Includes deleted lists; getLists and getList exclude them. */
   lists: z.record(z.string(), colorListSchema),
   customPaints: z.record(z.string(), customPaintSchema),
   paintIdByBarcode: z.record(z.string(), z.string()),

@@ -32,7 +32,10 @@ const filterModels = memoizeByReference((models: Inventory['models']) =>
   Object.values(models).filter(model => model.deletedAt === null),
 );
 const sortLists = memoizeByReference((lists: Inventory['lists']) =>
-  sortBy(Object.values(lists), ['createdAt']),
+  sortBy(
+    Object.values(lists).filter(list => list.deletedAt === null),
+    ['createdAt'],
+  ),
 );
 const filterFavoriteIds = memoizeByReference((paintStates: Inventory['paintStates']) =>
   Object.keys(paintStates).filter(paintId => paintStates[paintId]?.favorite),
@@ -49,6 +52,11 @@ export function getModel(inventory: Inventory, modelId: string): Model | undefin
 
 export function getLists(inventory: Inventory): readonly ColorList[] {
   return sortLists(inventory.lists);
+}
+
+export function getList(inventory: Inventory, listId: string): ColorList | undefined {
+  const list = inventory.lists[listId];
+  return list?.deletedAt === null ? list : undefined;
 }
 
 export function getFavoritePaintIds(inventory: Inventory): readonly string[] {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Paint } from '../../domain/catalog/paint';
 import type { ColorList } from '../../domain/inventory/colorList';
 import type { Inventory } from '../../domain/inventory/inventory';
-import { getFavoritePaintIds } from '../../domain/inventory/selectors';
+import { getFavoritePaintIds, getList } from '../../domain/inventory/selectors';
 import { usePaints } from '../../hooks/usePaints';
 import type { PaintListSource } from '../../navigation/routes';
 import { useInventoryStore } from '../../store/inventoryStore';
@@ -29,14 +29,14 @@ function getPaintIds(inventory: Inventory, source: PaintListSource): readonly st
     case 'favorites':
       return getFavoritePaintIds(inventory);
     case 'list':
-      return inventory.lists[source.listId]?.paintIds ?? NO_PAINT_IDS;
+      return getList(inventory, source.listId)?.paintIds ?? NO_PAINT_IDS;
   }
 }
 
 export function useListContents(source: PaintListSource): ListContents {
   const { t } = useTranslation();
   const customList = useInventoryStore(({ inventory }) =>
-    source.kind === 'list' ? inventory.lists[source.listId] : undefined,
+    source.kind === 'list' ? getList(inventory, source.listId) : undefined,
   );
   const paintIds = useInventoryStore(({ inventory }) => getPaintIds(inventory, source));
   const paints = usePaints(paintIds);

@@ -2,7 +2,7 @@ import { buildAttachment, buildInventory } from '../../../test/buildInventory';
 import { createFakeSyncServer } from '../../../test/createFakeSyncServer';
 import { buildOwnEdit, CREATE_MODEL, createTestDevice } from '../../../test/createTestDevice';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
-import { getModel } from '../../domain/inventory/selectors';
+import { getList, getModel } from '../../domain/inventory/selectors';
 
 const DAY_MS = 86_400_000;
 const DELETE_MODEL: InventoryEdit = { type: 'deleteModel', modelId: 'spitfire' };
@@ -83,6 +83,19 @@ describe('a model deleted on another device', () => {
     await tablet.dispatchAndSync(buildOwnEdit('blue'));
 
     expect(tablet.getInventory().models).toEqual({});
+  });
+});
+
+describe('a list that is deleted while another device adds to it', () => {
+  it('keeps the added paints when the deletion is undone offline', async () => {
+    const { phone, tablet } = await createSyncedDevices();
+    await phone.dispatchAndSync({ type: 'createList', listId: 'raf', name: 'RAF' });
+    await tablet.dispatchAndSync({ type: 'addPaintsToList', listId: 'raf', paintIds: ['sky'] });
+    const deletion = await phone.dispatchEdit({ type: 'deleteList', listId: 'raf' });
+
+    await phone.dispatchAndSync(deletion.getInverseEdit());
+
+    expect(getList(phone.getInventory(), 'raf').paintIds).toEqual(['sky']);
   });
 });
 

@@ -3,7 +3,7 @@ import { takeWhile, uniq } from 'es-toolkit';
 import type { SnapshotApi } from './snapshotApi';
 import type { Adapters } from '../../adapters/Adapters';
 import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
-import { purgeDeletedModels, reinsertDroppedModels } from '../../domain/inventory/deletedModels';
+import { purgeDeletedRecords, reinsertDroppedModels } from '../../domain/inventory/deletedRecords';
 import { isRestoreEdit, type QueuedEdit } from '../../domain/inventory/queuedEdit';
 import {
   appendEdits,
@@ -50,7 +50,7 @@ export function createSnapshotExchange(
     const edited = appendEdits({ ...base, inventory: baseInventory }, batch);
     return {
       ...edited,
-      inventory: purgeDeletedModels(edited.inventory, adapters.device.getTimeMs()),
+      inventory: purgeDeletedRecords(edited.inventory, adapters.device.getTimeMs()),
     };
   }
 

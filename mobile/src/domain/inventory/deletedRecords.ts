@@ -27,21 +27,23 @@ function pickModelRecords(
   };
 }
 
-/** Drops each model that was deleted more than RETENTION_DAY_COUNT days ago, with its records. */
-export function purgeDeletedModels(inventory: Inventory, nowMs: number): Inventory {
+/** Drops each list and model that was deleted more than RETENTION_DAY_COUNT days ago. */
+export function purgeDeletedRecords(inventory: Inventory, nowMs: number): Inventory {
   const cutoffTime = dayjs(nowMs).subtract(RETENTION_DAY_COUNT, 'day').toISOString();
-  const expiredIds = new Set(
-    Object.values(inventory.models)
-      .filter(({ deletedAt }) => deletedAt !== null && deletedAt < cutoffTime)
-      .map(model => model.id),
-  );
-  if (expiredIds.size === 0) return inventory;
-  return { ...inventory, ...pickModelRecords(inventory, modelId => !expiredIds.has(modelId)) };
+  const isRetained = (record?: { deletedAt: string | null }): boolean =>
+    !record?.deletedAt || record.deletedAt >= cutoffTime;
+  const { lists, models } = inventory;
+  if ([...Object.values(lists), ...Object.values(models)].every(isRetained)) return inventory;
+  return {
+    ...inventory,
+    ...pickModelRecords(inventory, modelId => isRetained(models[modelId])),
+    lists: filterRecords(lists, isRetained),
+  };
 }
 
 /**
  * Adds back, as deleted, each model of olderInventory that inventory has dropped. A pending edit
- * that adds content to such a model undeletes it; purgeDeletedModels drops the others again.
+ * that adds content to such a model undeletes it; purgeDeletedRecords drops the others again.
  */
 export function reinsertDroppedModels(inventory: Inventory, olderInventory: Inventory): Inventory {
   const isDropped = (modelId: string): boolean => !(modelId in inventory.models);
