@@ -8,7 +8,11 @@ from tinlet.settings import DatabaseSettings
 CONNECT_TIMEOUT_SECONDS = 5
 
 Database = sessionmaker[Session]
-"""`with database.begin() as session:` runs one transaction and commits it on success."""
+"""`with database.begin() as session:` runs one transaction and commits it on success.
+
+Building a statement costs about as much CPU time as executing it, so the statements of frequent
+requests are module constants with bind parameters.
+"""
 
 
 def build_driver_url(database_url: str) -> URL:

@@ -1,9 +1,10 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
+from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from tinlet.api.dependencies import ContextDependency
+from tinlet.api.dependencies import get_context
 from tinlet.errors import UnauthorizedError
 from tinlet.models.account import Account
 from tinlet.services.sessions import authenticate_token
@@ -13,9 +14,10 @@ bearer_scheme = HTTPBearer(
 )
 
 
-async def get_bearer_token(
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> str:
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
+
+
+async def get_bearer_token(credentials: Credentials) -> str:
     if credentials is None:
         raise UnauthorizedError("missing_token", "the Authorization header has no Bearer token")
     return credentials.credentials
@@ -24,8 +26,9 @@ async def get_bearer_token(
 BearerToken = Annotated[str, Depends(get_bearer_token)]
 
 
-def authenticate_request(context: ContextDependency, token: BearerToken) -> Account:
-    return authenticate_token(context, token)
+async def authenticate_request(request: Request, credentials: Credentials) -> Account:
+    token = await get_bearer_token(credentials)
+    return await run_in_threadpool(authenticate_token, await get_context(request), token)
 
 
 CurrentAccount = Annotated[Account, Depends(authenticate_request)]

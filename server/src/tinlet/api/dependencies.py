@@ -7,6 +7,7 @@ from tinlet.context import AppContext
 from tinlet.database import Database
 
 
+# FastAPI runs a synchronous dependency in a thread, and resolves a nested one on every request.
 async def get_context(connection: HTTPConnection) -> AppContext:
     context: AppContext = connection.app.state.context
     return context
@@ -15,8 +16,8 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 ContextDependency = Annotated[AppContext, Depends(get_context)]
 
 
-async def get_database(context: ContextDependency) -> Database:
-    return context.database
+async def get_database(connection: HTTPConnection) -> Database:
+    return (await get_context(connection)).database
 
 
 # Handlers open their own transaction. A session held by a dependency would keep its connection

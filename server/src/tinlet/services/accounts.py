@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -13,6 +13,8 @@ from tinlet.integrations.identity import Identity
 from tinlet.models.account import Account, UsedTrial
 
 TRIAL_DURATION = timedelta(days=14)
+
+LOCK_QUERY = select(Account).filter_by(id=bindparam("account_id")).with_for_update(key_share=True)
 
 
 def hash_identity(identity: Identity | Account, secret_key: SecretStr) -> str:
@@ -48,7 +50,7 @@ def find_or_create_account(
 
 def lock_account(session: Session, account_id: UUID) -> Account:
     """Serialize the writes to one account's rows until the transaction ends."""
-    account = session.get(Account, account_id, with_for_update={"key_share": True})
+    account = session.scalar(LOCK_QUERY, {"account_id": account_id})
     if account is None:
         raise UnauthorizedError("invalid_token", f"account {account_id} was deleted")
     return account

@@ -8,7 +8,7 @@ from itertools import chain
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from tinlet.database import CONNECT_TIMEOUT_SECONDS
@@ -21,13 +21,15 @@ RECONNECT_DELAY_SECONDS = 1
 KEEPALIVE_IDLE_SECONDS = 30
 MAX_QUEUED_CHANGE_COUNT = 100
 
+NOTIFY_STATEMENT = select(func.pg_notify(CHANNEL, bindparam("payload")))
+
 
 def announce_change(
     session: Session, topic: Topic, *, account_id: UUID | None = None, etag: str | None = None
 ) -> None:
     """Notify the devices of account_id, or all devices, when the transaction commits."""
     change = Change(topic=topic, account_id=account_id, etag=etag)
-    session.execute(select(func.pg_notify(CHANNEL, change.model_dump_json())))
+    session.execute(NOTIFY_STATEMENT, {"payload": change.model_dump_json()})
 
 
 class ChangeListener:

@@ -1,6 +1,7 @@
+from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from tinlet.clock import get_current_time
@@ -11,16 +12,22 @@ from tinlet.schemas.entitlements import Entitlement, EntitlementStatus
 
 UPLOAD_GRACE_PERIOD = timedelta(days=30)
 
+SUBSCRIPTIONS_QUERY = (
+    select(Subscription)
+    .filter_by(account_id=bindparam("account_id"))
+    .order_by(Subscription.expires_at.desc())
+)
 
-def get_entitlement(session: Session, account: Account) -> Entitlement:
+
+def list_subscriptions(session: Session, account: Account) -> Sequence[Subscription]:
+    """Return the subscriptions of account in descending order of expires_at."""
+    return session.scalars(SUBSCRIPTIONS_QUERY, {"account_id": account.id}).all()
+
+
+def build_entitlement(account: Account, subscriptions: Sequence[Subscription]) -> Entitlement:
     """Only a store's answer ends a subscription, so it stays active through a store outage."""
     now = get_current_time()
-    subscription = session.scalar(
-        select(Subscription)
-        .filter_by(account_id=account.id, is_entitled=True)
-        .order_by(Subscription.expires_at.desc())
-        .limit(1)
-    )
+    subscription = next((item for item in subscriptions if item.is_entitled), None)
     if subscription:
         return Entitlement(
             status=EntitlementStatus.ACTIVE,
@@ -37,12 +44,11 @@ def get_entitlement(session: Session, account: Account) -> Entitlement:
 
 def check_upload_entitlement(session: Session, account: Account) -> None:
     """Accept uploads for UPLOAD_GRACE_PERIOD after expiry, so that queued files still arrive."""
-    if get_entitlement(session, account).status != EntitlementStatus.EXPIRED:
+    subscriptions = list_subscriptions(session, account)
+    if build_entitlement(account, subscriptions).status != EntitlementStatus.EXPIRED:
         return
-    subscription_end = session.scalar(
-        select(func.max(Subscription.expires_at)).where(Subscription.account_id == account.id)
-    )
-    expired_at = max(account.trial_ends_at, subscription_end or account.trial_ends_at)
+    expiry_times = [item.expires_at for item in subscriptions if item.expires_at]
+    expired_at = max([account.trial_ends_at, *expiry_times])
     if get_current_time() > expired_at + UPLOAD_GRACE_PERIOD:
         raise ForbiddenError(
             "entitlement_expired",

@@ -4,7 +4,7 @@ from datetime import timedelta
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import bindparam, delete, func, select, update
 from sqlalchemy.orm import Session
 
 from tinlet.clock import get_current_time
@@ -22,13 +22,16 @@ STAGED_FILE_LIFETIME = timedelta(hours=1)
 # Bounds the disk space that one account can occupy by uploading and deleting repeatedly.
 MAX_DELETED_QUOTA_MULTIPLE = 2
 
+USAGE_QUERY = select(func.coalesce(func.sum(StoredFile.byte_count), 0), func.count()).where(
+    StoredFile.account_id == bindparam("account_id"), StoredFile.deleted_at.is_(None)
+)
+DELETED_FILES_QUERY = select(StoredFile).where(
+    StoredFile.account_id == bindparam("account_id"), StoredFile.deleted_at.is_not(None)
+)
+
 
 def get_usage(session: Session, account_id: UUID, *, quota_bytes: int) -> Usage:
-    used_bytes, file_count = session.execute(
-        select(func.coalesce(func.sum(StoredFile.byte_count), 0), func.count()).where(
-            StoredFile.account_id == account_id, StoredFile.deleted_at.is_(None)
-        )
-    ).one()
+    used_bytes, file_count = session.execute(USAGE_QUERY, {"account_id": account_id}).one()
     return Usage(used_bytes=used_bytes, quota_bytes=quota_bytes, file_count=file_count)
 
 
@@ -99,10 +102,7 @@ def delete_file(session: Session, account_id: UUID, content_hash: str) -> None:
 
 
 def undelete_files(session: Session, account_id: UUID, content_hashes: set[str]) -> None:
-    query = select(StoredFile).where(
-        StoredFile.account_id == account_id, StoredFile.deleted_at.is_not(None)
-    )
-    for row in session.scalars(query):
+    for row in session.scalars(DELETED_FILES_QUERY, {"account_id": account_id}):
         if row.content_hash in content_hashes:
             row.deleted_at = None
 

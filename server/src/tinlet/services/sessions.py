@@ -2,7 +2,7 @@ import hashlib
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from tinlet.clock import get_current_time
 from tinlet.context import AppContext
@@ -11,11 +11,17 @@ from tinlet.integrations.identity import verify_identity_token
 from tinlet.models.account import Account, SessionToken
 from tinlet.schemas.accounts import AccountSummary, CreatedSession
 from tinlet.services.accounts import find_or_create_account
-from tinlet.services.entitlements import get_entitlement
+from tinlet.services.entitlements import build_entitlement, list_subscriptions
 
 SESSION_TOKEN_PREFIX = "tinlet_"
 SESSION_LIFETIME = timedelta(days=180)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
+
+SESSION_QUERY = (
+    select(Account, SessionToken.expires_at)
+    .join(SessionToken)
+    .where(SessionToken.token_hash == bindparam("token_hash"))
+)
 
 
 def hash_token(token: str) -> str:
@@ -37,7 +43,7 @@ def create_session(context: AppContext, identity_token: str) -> CreatedSession:
             token=token,
             account=AccountSummary.model_validate(account),
             is_new_account=is_new_account,
-            entitlement=get_entitlement(session, account),
+            entitlement=build_entitlement(account, list_subscriptions(session, account)),
         )
 
 
@@ -55,18 +61,16 @@ def authenticate_token(context: AppContext, token: str) -> Account:
 
 def authenticate_session_token(context: AppContext, token: str) -> Account:
     now = get_current_time()
-    is_current = (SessionToken.token_hash == hash_token(token)) & (SessionToken.expires_at > now)
-    query = select(Account, SessionToken.expires_at).join(SessionToken).where(is_current)
+    token_hash = hash_token(token)
     with context.database.begin() as session:
-        row = session.execute(query).first()
-        if row is None:
+        row = session.execute(SESSION_QUERY, {"token_hash": token_hash}).first()
+        if row is None or row.expires_at <= now:
             raise UnauthorizedError("invalid_token", "session token is unknown, revoked or expired")
         account, expires_at = row
         new_expires_at = now + SESSION_LIFETIME
         if new_expires_at - expires_at > SESSION_RENEWAL_INTERVAL:
-            session.execute(
-                update(SessionToken).where(is_current).values(expires_at=new_expires_at)
-            )
+            renewal = update(SessionToken).values(expires_at=new_expires_at)
+            session.execute(renewal.filter_by(token_hash=token_hash))
         return account
 
 

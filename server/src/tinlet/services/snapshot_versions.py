@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session, undefer
 
 from tinlet.clock import get_current_time
@@ -13,6 +13,12 @@ from tinlet.models.snapshot import Snapshot, SnapshotVersion, SnapshotVersionKin
 from tinlet.services.files import RETENTION_PERIOD
 
 MAX_VERSION_COUNT_PER_KIND = 50
+
+VERSIONS_QUERY = (
+    select(SnapshotVersion)
+    .filter_by(account_id=bindparam("account_id"))
+    .order_by(SnapshotVersion.saved_at.desc())
+)
 
 
 def save_version(
@@ -40,8 +46,7 @@ def save_version(
 
 
 def list_versions(session: Session, account_id: UUID) -> Sequence[SnapshotVersion]:
-    query = select(SnapshotVersion).filter_by(account_id=account_id)
-    return session.scalars(query.order_by(SnapshotVersion.saved_at.desc())).all()
+    return session.scalars(VERSIONS_QUERY, {"account_id": account_id}).all()
 
 
 def get_version(session: Session, account_id: UUID, version_id: UUID) -> SnapshotVersion:

@@ -2,7 +2,8 @@ import gzip
 import hashlib
 from uuid import UUID
 
-from sqlalchemy import select
+from pydantic_core import to_json
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, undefer
 
 from tinlet.clock import get_current_time
@@ -16,6 +17,10 @@ from tinlet.services.changes import announce_change
 from tinlet.services.files import undelete_files
 from tinlet.services.snapshot_versions import save_version
 
+HASH_QUERY = select(Snapshot.content_hash).filter_by(account_id=bindparam("account_id"))
+METADATA_QUERY = select(Snapshot).filter_by(account_id=bindparam("account_id"))
+CONTENT_QUERY = METADATA_QUERY.options(undefer(Snapshot.compressed_content))
+
 
 class SnapshotTooLargeError(ContentTooLargeError):
     def __init__(self, max_bytes: int) -> None:
@@ -27,13 +32,13 @@ def format_etag(content_hash: str) -> str:
 
 
 def find_etag(session: Session, account_id: UUID) -> str | None:
-    content_hash = session.scalar(select(Snapshot.content_hash).filter_by(account_id=account_id))
+    content_hash = session.scalar(HASH_QUERY, {"account_id": account_id})
     return format_etag(content_hash) if content_hash else None
 
 
 def get_snapshot(session: Session, account_id: UUID) -> Snapshot:
     # One statement reads hash and content, so that they belong to the same write.
-    snapshot = session.get(Snapshot, account_id, options=[undefer(Snapshot.compressed_content)])
+    snapshot = session.scalar(CONTENT_QUERY, {"account_id": account_id})
     if snapshot is None:
         raise NotFoundError("snapshot_not_found", "the account has no snapshot")
     return snapshot
@@ -47,12 +52,12 @@ def replace_snapshot(
     if len(content) > context.settings.max_snapshot_bytes:
         raise SnapshotTooLargeError(context.settings.max_snapshot_bytes)
     content_hash = hashlib.sha256(content).hexdigest()
-    content_json = SnapshotContent(content=upload.content).model_dump_json()
-    compressed_content = gzip.compress(content_json.encode(), compresslevel=1)
+    content_json = to_json(SnapshotContent(content=upload.content))
+    compressed_content = gzip.compress(content_json, compresslevel=1)
 
     with context.database.begin() as session:
         lock_account(session, account_id)
-        snapshot = session.get(Snapshot, account_id)
+        snapshot = session.scalar(METADATA_QUERY, {"account_id": account_id})
         current_etag = format_etag(snapshot.content_hash) if snapshot else None
         if current_etag != expected_etag:
             raise PreconditionFailedError(

@@ -17,7 +17,7 @@ from tinlet.schemas.changes import Topic
 from tinlet.schemas.entitlements import Entitlement, Receipt
 from tinlet.services.accounts import lock_account
 from tinlet.services.changes import announce_change
-from tinlet.services.entitlements import get_entitlement
+from tinlet.services.entitlements import build_entitlement, list_subscriptions
 
 logger = logging.getLogger(__name__)
 
@@ -32,9 +32,19 @@ def verify_entitlement(
 ) -> Entitlement:
     if receipt:
         record_receipt(context, account.id, receipt)
-    recheck_subscriptions(context, account_id=account.id)
     with context.database.begin() as session:
-        return get_entitlement(session, account)
+        subscriptions = list_subscriptions(session, account)
+    if due_subscriptions := list(filter(is_check_due, subscriptions)):
+        for subscription in due_subscriptions:
+            recheck_subscription(context, subscription)
+        with context.database.begin() as session:
+            subscriptions = list_subscriptions(session, account)
+    return build_entitlement(account, subscriptions)
+
+
+def is_check_due(subscription: Subscription) -> bool:
+    next_check_at = subscription.next_check_at
+    return next_check_at is not None and next_check_at <= get_current_time()
 
 
 def record_receipt(context: AppContext, account_id: UUID, receipt: Receipt) -> None:
@@ -58,25 +68,27 @@ def record_receipt(context: AppContext, account_id: UUID, receipt: Receipt) -> N
         session.add(subscription)
 
 
-def recheck_subscriptions(context: AppContext, *, account_id: UUID | None = None) -> None:
-    """Ask the stores about the due subscriptions of account_id, or of all accounts."""
+def recheck_subscriptions(context: AppContext) -> None:
+    """Ask the stores about the due subscriptions of all accounts."""
     query = select(Subscription).where(Subscription.next_check_at <= get_current_time())
-    if account_id:
-        query = query.filter_by(account_id=account_id)
     with context.database.begin() as session:
         due_subscriptions = session.scalars(query).all()
+    for subscription in due_subscriptions:
+        recheck_subscription(context, subscription)
 
-    for due in due_subscriptions:
-        purchase = fetch_purchase(context, due)
-        with context.database.begin() as session:
-            current = session.get(Subscription, (due.store, due.purchase_id), with_for_update=True)
-            # Another process deleted or checked the row during the store request.
-            if current is None or current.next_check_at != due.next_check_at:
-                continue
-            if purchase:
-                apply_purchase(session, current, purchase)
-            else:
-                current.next_check_at = get_current_time() + RETRY_INTERVAL
+
+def recheck_subscription(context: AppContext, subscription: Subscription) -> None:
+    purchase = fetch_purchase(context, subscription)
+    primary_key = (subscription.store, subscription.purchase_id)
+    with context.database.begin() as session:
+        current = session.get(Subscription, primary_key, with_for_update=True)
+        # Another process deleted or checked the row during the store request.
+        if current is None or current.next_check_at != subscription.next_check_at:
+            return
+        if purchase:
+            apply_purchase(session, current, purchase)
+        else:
+            current.next_check_at = get_current_time() + RETRY_INTERVAL
 
 
 def fetch_purchase(context: AppContext, subscription: Subscription) -> Purchase | None:
