@@ -2,6 +2,7 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import text
 
+from tests.accounts import sign_in
 from tests.api_requests import put_snapshot, verify_entitlement
 from tinlet.app import create_app
 from tinlet.schemas.changes import Topic
@@ -65,6 +66,20 @@ def test_invalid_credentials_close_with_4401(anonymous_websocket, message):
     anonymous_websocket.send_text(message)
 
     assert anonymous_websocket.receive()["code"] == 4401
+
+
+@pytest.mark.parametrize("path", ["/sessions/current", "/account"])
+def test_deleting_session_or_account_closes_with_4401(websocket, client, path):
+    client.delete(path)
+
+    assert websocket.receive()["code"] == 4401
+
+
+def test_deleting_other_session_keeps_connection_open(websocket, app, issuer, database):
+    sign_in(TestClient(app), issuer.issue_token("alice")).delete("/sessions/current")
+    announce_catalog_change(database)
+
+    assert websocket.receive_json() == {"topic": "catalog"}
 
 
 def test_silent_client_is_closed_after_timeout(anonymous_client, monkeypatch):

@@ -1,8 +1,8 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter
 
-from tinlet.api.authentication import BearerToken, authenticate_request
+from tinlet.api.authentication import BearerToken, CurrentAccount
 from tinlet.api.dependencies import ContextDependency
 from tinlet.schemas.accounts import CreatedSession
 from tinlet.services import sessions
@@ -16,9 +16,9 @@ def create_session(context: ContextDependency, identity_token: BearerToken) -> C
     return sessions.create_session(context, identity_token)
 
 
-@router.delete(
-    "/current", status_code=HTTPStatus.NO_CONTENT, dependencies=[Depends(authenticate_request)]
-)
-def delete_current_session(context: ContextDependency, token: BearerToken) -> None:
+@router.delete("/current", status_code=HTTPStatus.NO_CONTENT)
+def delete_current_session(
+    context: ContextDependency, account: CurrentAccount, token: BearerToken
+) -> None:
     """Revokes the session token of this request."""
-    sessions.revoke_session(context, token)
+    sessions.revoke_session(context, account, token)

@@ -11,6 +11,8 @@ class Topic(StrEnum):
     SHOPS = "shops"
     SNAPSHOT = "snapshot"
     ENTITLEMENT = "entitlement"
+    # A session of the account was revoked. The server handles this topic and does not forward it.
+    SESSION = "session"
 
 
 class Change(Schema):

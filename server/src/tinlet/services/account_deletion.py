@@ -21,8 +21,7 @@ def delete_account(
         session.delete(lock_account(session, account.id))
         session.merge(UsedTrial(identity_hash=identity_hash, trial_ends_at=account.trial_ends_at))
         session.add(PendingDirectoryRemoval(account_id=account.id))
-        # The account's other devices then make a request, receive HTTP 401 and sign out.
-        announce_change(session, Topic.ENTITLEMENT, account_id=account.id)
+        announce_change(session, Topic.SESSION, account_id=account.id)
     remove_pending_directories(context)
     if authorization_code and account.provider == IdentityProvider.APPLE:
         context.integrations.apple_revoker.revoke_authorization(

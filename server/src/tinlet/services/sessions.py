@@ -10,7 +10,9 @@ from tinlet.errors import UnauthorizedError
 from tinlet.integrations.identity import verify_identity_token
 from tinlet.models.account import Account, SessionToken
 from tinlet.schemas.accounts import AccountSummary, CreatedSession
+from tinlet.schemas.changes import Topic
 from tinlet.services.accounts import find_or_create_account
+from tinlet.services.changes import announce_change
 from tinlet.services.entitlements import build_entitlement, list_subscriptions
 
 SESSION_TOKEN_PREFIX = "tinlet_"
@@ -74,9 +76,10 @@ def authenticate_session_token(context: AppContext, token: str) -> Account:
         return account
 
 
-def revoke_session(context: AppContext, token: str) -> None:
+def revoke_session(context: AppContext, account: Account, token: str) -> None:
     with context.database.begin() as session:
         session.execute(delete(SessionToken).filter_by(token_hash=hash_token(token)))
+        announce_change(session, Topic.SESSION, account_id=account.id)
 
 
 def purge_expired_sessions(context: AppContext) -> None:
