@@ -31,5 +31,8 @@ class FakeReceiptVerifier:
 
 
 class LoggingRevoker:
-    def revoke_authorization(self, *, authorization_code: str, subject: str) -> None:
-        logger.info("revoked the authorization of subject %r", subject)
+    def fetch_refresh_token(self, *, authorization_code: str, subject: str) -> str:
+        return f"dev:{subject}"
+
+    def revoke_token(self, refresh_token: str) -> None:
+        logger.info("revoked refresh token %r", refresh_token)

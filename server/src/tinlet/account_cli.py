@@ -3,7 +3,7 @@ from sqlalchemy import func, select
 
 from tinlet.main import create_production_context
 from tinlet.models.account import Account
-from tinlet.services.account_deletion import delete_account
+from tinlet.services.account_deletion import delete_account, remove_pending_directories
 
 account_cli = typer.Typer(help="Manage the accounts of the app.", no_args_is_help=True)
 
@@ -21,4 +21,5 @@ def delete_accounts(email: str) -> None:
         description = f"{account.provider} account {account.id} of {account.created_at:%Y-%m-%d}"
         if typer.confirm(f"Permanently delete {description}?"):
             delete_account(context, account, authorization_code=None)
+            remove_pending_directories(context)
             typer.echo("Deleted.")

@@ -1,6 +1,7 @@
 from urllib.parse import parse_qsl
 
 import httpx2
+import pytest
 from joserfc import jwt
 from joserfc.jwk import ECKey
 
@@ -10,13 +11,14 @@ from tests.integrations.identity_tokens import (
     build_identity_token,
     build_jwks,
 )
-from tinlet.integrations.apple_revocation import AppleAuthorizationRevoker
+from tinlet.integrations.apple_revocation import AppleAuthorizationRevoker, RevocationError
 from tinlet.integrations.identity_issuers import create_apple_issuer
 
 PRIVATE_KEY = ECKey.generate_key("P-256")
 
 
-def revoke_and_get_forms(*, subject="subject-1", token_status=200):
+def create_revoker(*, token_status=200):
+    """Return a revoker and the dictionary that records its requests."""
     forms_by_path = {}
     tokens = {"id_token": build_identity_token(sub="subject-1"), "refresh_token": "refresh-1"}
     responses_by_path = {
@@ -37,31 +39,45 @@ def revoke_and_get_forms(*, subject="subject-1", token_status=200):
         private_key=PRIVATE_KEY,
         http_client=http_client,
     )
-    revoker.revoke_authorization(authorization_code="code-1", subject=subject)
-    return forms_by_path
+    return revoker, forms_by_path
 
 
-def test_exchanges_code_and_revokes_refresh_token():
-    forms = revoke_and_get_forms()
+def test_exchanges_code_for_refresh_token():
+    revoker, forms = create_revoker()
 
-    assert forms["/auth/token"]["code"] == "code-1"
+    refresh_token = revoker.fetch_refresh_token(authorization_code="code-1", subject="subject-1")
+
+    assert (forms["/auth/token"]["code"], refresh_token) == ("code-1", "refresh-1")
+
+
+def test_revokes_refresh_token():
+    revoker, forms = create_revoker()
+
+    revoker.revoke_token("refresh-1")
+
     assert forms["/auth/revoke"]["token"] == "refresh-1"
 
 
 def test_client_secret_identifies_team_and_app():
-    secret = jwt.decode(revoke_and_get_forms()["/auth/revoke"]["client_secret"], PRIVATE_KEY)
+    revoker, forms = create_revoker()
 
+    revoker.revoke_token("refresh-1")
+
+    secret = jwt.decode(forms["/auth/revoke"]["client_secret"], PRIVATE_KEY)
     assert secret.header["kid"] == "KEY"
     assert secret.claims["iss"] == "TEAM"
     assert secret.claims["sub"] == BUNDLE_ID
     assert secret.claims["aud"] == "https://appleid.apple.com"
 
 
-def test_code_of_other_subject_is_not_revoked():
-    assert "/auth/revoke" not in revoke_and_get_forms(subject="subject-2")
+def test_code_of_other_subject_yields_no_refresh_token():
+    revoker, _ = create_revoker()
+
+    assert revoker.fetch_refresh_token(authorization_code="code-1", subject="subject-2") is None
 
 
-def test_rejected_code_is_logged(caplog):
-    revoke_and_get_forms(token_status=400)
+def test_rejected_code_raises_revocation_error():
+    revoker, _ = create_revoker(token_status=400)
 
-    assert "Apple revocation failed" in caplog.text
+    with pytest.raises(RevocationError, match="/auth/token"):
+        revoker.fetch_refresh_token(authorization_code="code-1", subject="subject-1")

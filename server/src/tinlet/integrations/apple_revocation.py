@@ -1,6 +1,5 @@
 """Revokes the Sign in with Apple authorization of a deleted account."""
 
-import logging
 import time
 from dataclasses import dataclass
 from typing import Protocol
@@ -14,14 +13,20 @@ from tinlet.errors import ApiError
 from tinlet.integrations.identity import TrustedIssuer, verify_identity_token
 from tinlet.integrations.identity_issuers import APPLE_ISSUER_URL
 
-logger = logging.getLogger(__name__)
-
 CLIENT_SECRET_LIFETIME_SECONDS = 300
 
 
+class RevocationError(Exception):
+    """A request to Apple failed. The message holds no token."""
+
+
 class AuthorizationRevoker(Protocol):
-    def revoke_authorization(self, *, authorization_code: str, subject: str) -> None:
-        """Revoke if authorization_code belongs to subject. Failures are logged, not raised."""
+    """Both methods raise RevocationError."""
+
+    def fetch_refresh_token(self, *, authorization_code: str, subject: str) -> str | None:
+        """Redeem the single-use authorization_code. Return None if it has another subject."""
+
+    def revoke_token(self, refresh_token: str) -> None: ...
 
 
 class TokenResponse(BaseModel):
@@ -37,27 +42,27 @@ class AppleAuthorizationRevoker:
     private_key: ECKey
     http_client: httpx2.Client
 
-    def revoke_authorization(self, *, authorization_code: str, subject: str) -> None:
+    def fetch_refresh_token(self, *, authorization_code: str, subject: str) -> str | None:
+        response = self._post_form(
+            "/auth/token", code=authorization_code, grant_type="authorization_code"
+        )
         try:
-            response = self._post_form(
-                "/auth/token", code=authorization_code, grant_type="authorization_code"
-            )
             tokens = TokenResponse.model_validate_json(response.content)
-            if verify_identity_token(tokens.id_token, [self.issuer]).subject != subject:
-                logger.warning("Apple revocation skipped: authorization_code has another subject")
-                return
-            self._post_form(
-                "/auth/revoke", token=tokens.refresh_token, token_type_hint="refresh_token"
-            )
-        except (httpx2.HTTPError, ApiError) as error:
-            logger.warning("Apple revocation failed: %r", error)
-        except ValidationError:
-            logger.warning("Apple revocation failed: the token response is malformed")
+            identity = verify_identity_token(tokens.id_token, [self.issuer])
+        except (ValidationError, ApiError) as error:
+            raise RevocationError(f"token response rejected: {type(error).__name__}") from error
+        return tokens.refresh_token if identity.subject == subject else None
+
+    def revoke_token(self, refresh_token: str) -> None:
+        self._post_form("/auth/revoke", token=refresh_token, token_type_hint="refresh_token")
 
     def _post_form(self, path: str, **fields: str) -> httpx2.Response:
         credentials = {"client_id": self.issuer.audience, "client_secret": self._sign_secret()}
-        response = self.http_client.post(APPLE_ISSUER_URL + path, data=credentials | fields)
-        return response.raise_for_status()
+        try:
+            response = self.http_client.post(APPLE_ISSUER_URL + path, data=credentials | fields)
+            return response.raise_for_status()
+        except httpx2.HTTPError as error:
+            raise RevocationError(f"POST {path} failed: {error!r}") from error
 
     def _sign_secret(self) -> str:
         issued_at = int(time.time())

@@ -44,3 +44,16 @@ class UsedTrial(Base):
 
     identity_hash: Mapped[str] = mapped_column(primary_key=True)
     trial_ends_at: Mapped[datetime]
+
+
+class PendingRevocation(Base):
+    """A deleted account's Sign in with Apple authorization, until Apple has revoked it."""
+
+    __tablename__ = "pending_revocations"
+
+    account_id: Mapped[UUID] = mapped_column(primary_key=True)
+    subject: Mapped[str]
+    authorization_code: Mapped[str]
+    # None until authorization_code is redeemed.
+    refresh_token: Mapped[str | None]
+    expires_at: Mapped[datetime]

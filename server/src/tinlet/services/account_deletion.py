@@ -8,6 +8,7 @@ from tinlet.models.stored_file import PendingDirectoryRemoval
 from tinlet.schemas.changes import Topic
 from tinlet.services.accounts import hash_identity, lock_account
 from tinlet.services.changes import announce_change
+from tinlet.services.revocations import queue_revocation
 
 logger = logging.getLogger(__name__)
 
@@ -15,18 +16,16 @@ logger = logging.getLogger(__name__)
 def delete_account(
     context: AppContext, account: Account, *, authorization_code: str | None
 ) -> None:
+    """Delete the rows of account, and queue the removal of its files and Apple's revocation."""
     identity_hash = hash_identity(account, context.settings.secret_key)
     with context.database.begin() as session:
         # Foreign keys cascade to sessions, subscriptions, file rows and snapshots.
         session.delete(lock_account(session, account.id))
         session.merge(UsedTrial(identity_hash=identity_hash, trial_ends_at=account.trial_ends_at))
         session.add(PendingDirectoryRemoval(account_id=account.id))
+        if authorization_code and account.provider == IdentityProvider.APPLE:
+            queue_revocation(session, account, authorization_code)
         announce_change(session, Topic.SESSION, account_id=account.id)
-    remove_pending_directories(context)
-    if authorization_code and account.provider == IdentityProvider.APPLE:
-        context.integrations.apple_revoker.revoke_authorization(
-            authorization_code=authorization_code, subject=account.subject
-        )
 
 
 def remove_pending_directories(context: AppContext) -> None:
