@@ -5,8 +5,8 @@ def build_bearer_header(token):
     return {"Authorization": f"Bearer {token}"}
 
 
-def post_session(client, identity_token):
-    return client.post("/sessions", headers=build_bearer_header(identity_token))
+def post_session(client, identity_token, **body):
+    return client.post("/sessions", json=body, headers=build_bearer_header(identity_token))
 
 
 def sign_in(client, identity_token):

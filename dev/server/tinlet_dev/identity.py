@@ -33,7 +33,7 @@ class LocalIssuer:
             key_source=self,
         )
 
-    def issue_token(self, subject: str) -> str:
+    def issue_token(self, subject: str, **extra_claims: str) -> str:
         issued_at = int(time.time())
         claims = {
             "iss": ISSUER_NAME,
@@ -42,6 +42,7 @@ class LocalIssuer:
             "email": f"{subject}@example.com",
             "iat": issued_at,
             "exp": issued_at + TOKEN_LIFETIME_SECONDS,
+            **extra_claims,
         }
         return jwt.encode({"alg": "RS256", "kid": self._private_key.kid}, claims, self._private_key)
 

@@ -4,6 +4,8 @@ export interface IdentityCredential {
   identityToken: string;
   /** Apple's single-use code, which the server needs to revoke the sign-in. */
   authorizationCode: string | null;
+  /** The value whose SHA-256 hash is the nonce claim of identityToken, if it has that claim. */
+  nonce?: string;
 }
 
 export interface SignInButtonProps {

@@ -54,6 +54,13 @@ def test_concurrent_first_sessions_create_one_account(anonymous_client, issuer):
     assert [response.json()["isNewAccount"] for response in responses].count(True) == 1
 
 
+@pytest.mark.parametrize(("nonce", "expected_status"), [("n-1", 201), ("n-2", 401), (None, 401)])
+def test_token_with_nonce_claim_needs_its_nonce(anonymous_client, issuer, nonce, expected_status):
+    token = issuer.issue_token("carol", nonce=hash_content(b"n-1"))
+
+    assert post_session(anonymous_client, token, nonce=nonce).status_code == expected_status
+
+
 def test_session_token_cannot_create_another_session(client):
     assert get_error(post_session(client, client.token)) == (401, "invalid_token")
 

@@ -1,4 +1,5 @@
 import * as AppleAuthentication from 'expo-apple-authentication';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -26,12 +27,14 @@ function isCancellation(error: unknown): boolean {
 export const appleIdentityProvider: IdentityProvider = {
   SignInButton: AppleSignInButton,
   async signIn() {
+    const nonce = randomUUID();
     try {
       const { identityToken, authorizationCode } = await AppleAuthentication.signInAsync({
         requestedScopes: [AppleAuthentication.AppleAuthenticationScope.EMAIL],
+        nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce),
       });
       if (identityToken === null) throw new Error('Apple sign-in returned no identityToken');
-      return { identityToken, authorizationCode };
+      return { identityToken, authorizationCode, nonce };
     } catch (error) {
       if (isCancellation(error)) return null;
       throw error;

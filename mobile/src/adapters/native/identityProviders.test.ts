@@ -11,16 +11,30 @@ jest.mock('expo-apple-authentication', () => ({
 jest.mock('@react-native-google-signin/google-signin', () => ({
   GoogleSignin: { configure: jest.fn(), hasPlayServices: jest.fn(), signIn: jest.fn() },
 }));
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digestStringAsync: async (algorithm, text) => `${algorithm} of ${text}`,
+  randomUUID: () => 'nonce-1',
+}));
 jest.mock('./googleDrive', () => ({ GOOGLE_DRIVE_SCOPE: 'drive.file' }));
 
 describe('Apple', () => {
-  it('returns the identity token and the authorization code', async () => {
+  it('returns the identity token, the authorization code and the nonce', async () => {
     signInAsync.mockResolvedValue({ identityToken: 'jwt', authorizationCode: 'code', user: 'u' });
 
     expect(await appleIdentityProvider.signIn()).toEqual({
       identityToken: 'jwt',
       authorizationCode: 'code',
+      nonce: 'nonce-1',
     });
+  });
+
+  it('gives Apple the hash of the nonce', async () => {
+    signInAsync.mockResolvedValue({ identityToken: 'jwt', authorizationCode: 'code' });
+
+    await appleIdentityProvider.signIn();
+
+    expect(signInAsync.mock.lastCall[0].nonce).toBe('SHA-256 of nonce-1');
   });
 
   it('resolves with null on ERR_REQUEST_CANCELED', async () => {

@@ -31,7 +31,8 @@ export function createSignInService({ adapters, apiClient, session }: Dependenci
       const credential = await identityProvider.signIn();
       if (credential === null) return null;
       const headers = createAuthorizationHeaders(credential.identityToken);
-      const { data } = await apiClient.post<CreatedSession>('/sessions', undefined, { headers });
+      const body: components['schemas']['SessionRequest'] = { nonce: credential.nonce };
+      const { data } = await apiClient.post<CreatedSession>('/sessions', body, { headers });
       const { token, account, isNewAccount, entitlement } = data;
       await createEntitlementCache(keyValueStore, account.id).writeEntitlement(entitlement);
       await session.saveSession({ token, account });

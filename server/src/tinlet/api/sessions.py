@@ -4,16 +4,18 @@ from fastapi import APIRouter
 
 from tinlet.api.authentication import BearerToken, CurrentAccount
 from tinlet.api.dependencies import ContextDependency
-from tinlet.schemas.accounts import CreatedSession
+from tinlet.schemas.accounts import CreatedSession, SessionRequest
 from tinlet.services import sessions
 
 router = APIRouter(prefix="/sessions", tags=["sessions"])
 
 
 @router.post("", status_code=HTTPStatus.CREATED)
-def create_session(context: ContextDependency, identity_token: BearerToken) -> CreatedSession:
+def create_session(
+    context: ContextDependency, identity_token: BearerToken, body: SessionRequest | None = None
+) -> CreatedSession:
     """Exchanges an identity token for a session token. A new account starts its trial."""
-    return sessions.create_session(context, identity_token)
+    return sessions.create_session(context, identity_token, nonce=body.nonce if body else None)
 
 
 @router.delete("/current", status_code=HTTPStatus.NO_CONTENT)

@@ -41,6 +41,8 @@ class Identity:
     provider: IdentityProvider
     subject: str
     email: str | None
+    # The app gives Apple the SHA-256 hash of a random nonce. Google's sign-in takes no nonce.
+    nonce_hash: str | None = None
 
 
 class UnverifiedHeader(BaseModel):
@@ -68,7 +70,12 @@ def verify_identity_token(token: str, issuers: Sequence[TrustedIssuer]) -> Ident
         raise UnauthorizedError("invalid_token", message) from error
     except (TypeError, ValueError) as error:
         raise UnauthorizedError("invalid_token", "identity token is malformed") from error
-    return Identity(provider=issuer.provider, subject=claims["sub"], email=claims.get("email"))
+    return Identity(
+        provider=issuer.provider,
+        subject=claims["sub"],
+        email=claims.get("email"),
+        nonce_hash=claims.get("nonce"),
+    )
 
 
 def find_issuer(issuer_name: str, issuers: Sequence[TrustedIssuer]) -> TrustedIssuer:

@@ -13,6 +13,14 @@ class AccountSummary(Schema):
     email: str | None
 
 
+class SessionRequest(Schema):
+    nonce: str | None = Field(
+        default=None,
+        max_length=200,
+        description="Required if the token has a nonce claim, which is this value's SHA-256 hash.",
+    )
+
+
 class CreatedSession(Schema):
     token: str
     account: AccountSummary

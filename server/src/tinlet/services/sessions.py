@@ -30,8 +30,12 @@ def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 
-def create_session(context: AppContext, identity_token: str) -> CreatedSession:
+def create_session(
+    context: AppContext, identity_token: str, *, nonce: str | None
+) -> CreatedSession:
     identity = verify_identity_token(identity_token, context.integrations.identity_issuers)
+    if identity.nonce_hash != (hash_token(nonce) if nonce else None):
+        raise UnauthorizedError("invalid_token", "nonce does not match the identity token")
     token = SESSION_TOKEN_PREFIX + secrets.token_urlsafe(32)
     expires_at = get_current_time() + SESSION_LIFETIME
     with context.database.begin() as session:
