@@ -1,0 +1,127 @@
+import { expect } from '@playwright/test';
+import type { Language } from '@tinlet/mobile/src/domain/language';
+import { i18n } from '@tinlet/mobile/src/i18n/i18n';
+import type { TFunction } from 'i18next';
+
+import type { TinletApp } from './TinletApp';
+
+interface Tour {
+  app: TinletApp;
+  t: TFunction;
+  onScreen: (screenName: string) => Promise<void>;
+}
+
+function goBack({ app, t }: Tour) {
+  return app.getButton(t('common.back')).click();
+}
+
+/** Opens the row whose accessible name is title followed by a count or a description. */
+function openRow({ app }: Tour, title: string) {
+  return app
+    .getButton(new RegExp(`^${title}`))
+    .first()
+    .click();
+}
+
+async function tourSignIn({ app, t, onScreen }: Tour) {
+  await app.launch();
+  await expect(app.getButton(t('onboarding.welcome.start'))).toBeVisible();
+  await onScreen('welcome');
+  await app.getButton(t('onboarding.welcome.start')).click();
+  await app.chooseLogin('demo');
+  await expect(app.getButton(t('common.seeAll'))).toBeVisible({ timeout: 60_000 });
+  await onScreen('home');
+}
+
+async function tourHomeTools(tour: Tour) {
+  const { app, t, onScreen } = tour;
+  for (const [screenName, label] of [
+    ['color-map', t('home.tools.colorMap')],
+    ['scheme', t('home.tools.schemes')],
+    ['scale', t('home.tools.scale')],
+  ]) {
+    await app.getButton(label).click();
+    await onScreen(screenName);
+    await goBack(tour);
+  }
+}
+
+async function tourPaint(tour: Tour) {
+  const { app, t, onScreen } = tour;
+  await app.getButton(t('home.searchPlaceholder')).click();
+  await app.page.getByRole('searchbox').fill('dunkelgelb');
+  await expect(app.getButton(/^RC859 /)).toBeVisible();
+  await onScreen('search');
+  await openRow(tour, 'RC859 ');
+  await onScreen('paint');
+  await app.getButton(t('catalog.detail.similar')).click();
+  await app.getTab(t('color.similar.colorTab')).click();
+  await onScreen('similar');
+  await goBack(tour);
+  await app.getButton(t('catalog.detail.mix')).click();
+  await expect(app.getText(t('color.mix.bestRecipe'))).toBeVisible();
+  await onScreen('mix');
+  await goBack(tour);
+  await goBack(tour);
+  await goBack(tour);
+}
+
+async function tourCatalog(tour: Tour) {
+  const { app, t, onScreen } = tour;
+  await app.getTab(t('tabs.Catalog')).click();
+  await onScreen('catalog');
+  await openRow(tour, 'Tamiya');
+  await openRow(tour, 'Acrylics Mini Gloss');
+  await onScreen('paint-type');
+}
+
+async function tourLists(tour: Tour) {
+  const { app, t, onScreen } = tour;
+  await app.getTab(t('tabs.Lists')).click();
+  await onScreen('lists');
+  await openRow(tour, t('lists.toBuy'));
+  await onScreen('to-buy');
+}
+
+async function tourModels(tour: Tour) {
+  const { app, t, onScreen } = tour;
+  await app.getTab(t('tabs.Models')).click();
+  await onScreen('models');
+  await app.getButton(/Spitfire Mk.Vb/).click();
+  await onScreen('model');
+  await app.getButton(t('models.editor.editTitle')).click();
+  await onScreen('model-editor');
+  await app.getButton(t('common.close')).click();
+  await goBack(tour);
+}
+
+async function tourSettings(tour: Tour) {
+  const { app, t, onScreen } = tour;
+  await app.getTab(t('tabs.Settings')).click();
+  await onScreen('settings');
+  await openRow(tour, t('settings.storage'));
+  await onScreen('storage');
+  await goBack(tour);
+  await openRow(tour, t('settings.import'));
+  await onScreen('import');
+  await goBack(tour);
+  await app.getButton(t('settings.subscription.subscribe')).click();
+  await expect(app.getText(t('subscription.periods.year'))).toBeVisible();
+  await onScreen('paywall');
+}
+
+/** Opens each main screen of the demo account. language must be that of the browser's locale. */
+export async function tourMainScreens(
+  app: TinletApp,
+  language: Language,
+  onScreen: Tour['onScreen'],
+) {
+  const tour = { app, t: i18n.getFixedT(language), onScreen };
+  await tourSignIn(tour);
+  await tourHomeTools(tour);
+  await tourPaint(tour);
+  await tourCatalog(tour);
+  await tourLists(tour);
+  await tourModels(tour);
+  await tourSettings(tour);
+}
