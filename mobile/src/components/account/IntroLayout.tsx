@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens.generated';
-import { Header, Screen, ScrollContent, Text } from '../primitives';
+import { Header, Screen, ScrollContent, Text, useIsNarrowLayout } from '../primitives';
 
 interface IntroLayoutProps {
   leading?: 'back' | 'close' | 'none';
@@ -17,12 +17,13 @@ interface IntroLayoutProps {
 /** A full screen with a large title, for onboarding and the Paywall. */
 export function IntroLayout(props: IntroLayoutProps): ReactNode {
   const { leading = 'none', illustration, title, message, children, footer } = props;
+  const isNarrow = useIsNarrowLayout();
   return (
     <Screen background="surface">
       <Header leading={leading} />
       <ScrollContent contentContainerStyle={styles.content}>
         {illustration}
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
           {title}
         </Text>
         {message !== undefined && (

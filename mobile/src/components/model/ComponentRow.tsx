@@ -11,7 +11,7 @@ import { hasSubstitute } from '../../domain/models/substitutes';
 import { spacing } from '../../theme/tokens.generated';
 import { joinMetadata, PaintRowLayout } from '../paint/PaintRowLayout';
 import { Swatch } from '../paint/Swatch';
-import { Badge, Icon, ListRow, Text } from '../primitives';
+import { Badge, Icon, ListRow, Text, useIsNarrowLayout } from '../primitives';
 
 interface StatusBadgeProps {
   resolved: ResolvedComponent;
@@ -43,6 +43,7 @@ function StatusBadge({ resolved, stash }: StatusBadgeProps): ReactNode {
 
 export function ComponentRow({ resolved, stash, detail, onPress }: ComponentRowProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { component, paint } = resolved;
   const badge = <StatusBadge resolved={resolved} stash={stash} />;
 
@@ -73,7 +74,7 @@ export function ComponentRow({ resolved, stash, detail, onPress }: ComponentRowP
   return (
     <PaintRowLayout
       paint={paint}
-      accessory={badge}
+      accessory={!isNarrow && badge}
       onPress={onPress}
       metadata={
         <>
@@ -88,6 +89,7 @@ export function ComponentRow({ resolved, stash, detail, onPress }: ComponentRowP
               </Text>
             </View>
           )}
+          {isNarrow && <View style={styles.badgeLine}>{badge}</View>}
         </>
       }
     />
@@ -97,4 +99,5 @@ export function ComponentRow({ resolved, stash, detail, onPress }: ComponentRowP
 const styles = StyleSheet.create({
   hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   hintText: { flexShrink: 1 },
+  badgeLine: { flexDirection: 'row', paddingTop: spacing.xs },
 });

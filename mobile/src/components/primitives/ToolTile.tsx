@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Icon } from './Icon';
+import { useIsNarrowLayout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -16,12 +17,13 @@ interface ToolTileProps {
 
 export function ToolTile({ icon, label, isDisabled, onPress }: ToolTileProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable isDisabled={isDisabled} onPress={() => onPress()} style={styles.tile}>
-      <View style={styles.circle}>
+      <View style={[styles.circle, isNarrow && styles.narrowCircle]}>
         <Icon icon={icon} />
       </View>
-      <Text variant="label" color="secondaryText">
+      <Text variant={isNarrow ? 'caption' : 'label'} weight={500} color="secondaryText">
         {label}
       </Text>
     </Touchable>
@@ -47,10 +49,11 @@ export function ToolTileRow({ children }: { children: ReactNode }): ReactNode {
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   row: { flexGrow: 1, justifyContent: 'space-around', paddingHorizontal: spacing.sm },
-  tile: { minWidth: 72, alignItems: 'center', gap: 6, paddingHorizontal: spacing.xs },
+  tile: { alignItems: 'center', gap: 6, paddingHorizontal: 3 },
   circle: {
     width: 56,
     height: 56,
+    marginHorizontal: 3,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.surface,
@@ -58,4 +61,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.full,
     borderWidth: 1,
   },
+  narrowCircle: { width: 48, height: 48, marginHorizontal: 2 },
 }));

@@ -14,7 +14,13 @@ export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { InlineMessage } from './InlineMessage';
-export { readableWidthStyle, useBottomInset, useContentStyle, useIsWideLayout } from './layout';
+export {
+  readableWidthStyle,
+  useBottomInset,
+  useContentStyle,
+  useIsNarrowLayout,
+  useIsWideLayout,
+} from './layout';
 export { ListRow } from './ListRow';
 export type { Option } from './option';
 export { OptionRow } from './OptionRow';

@@ -12,6 +12,8 @@ interface ContentStyleOptions {
   isPadded?: boolean;
 }
 
+const MIN_REGULAR_LAYOUT_WIDTH = 360;
+
 export const readableWidthStyle: ViewStyle = {
   width: '100%',
   maxWidth: sizes.readableWidth,
@@ -20,6 +22,12 @@ export const readableWidthStyle: ViewStyle = {
 
 export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= sizes.wideLayoutWidth;
+}
+
+/** True on a small phone, and on any phone whose text size leaves as few characters on a line. */
+export function useIsNarrowLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_LAYOUT_WIDTH;
 }
 
 /** The bottom safe-area inset, or 0 on a screen whose tab bar already covers it. */

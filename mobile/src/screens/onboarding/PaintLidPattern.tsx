@@ -9,19 +9,20 @@ const LID_SIZE = 72;
 const LID_GAP = 10;
 const LID_PITCH = LID_SIZE + LID_GAP;
 const TILT_DEGREES = 12;
-const HEIGHT_FRACTION = 0.55;
+const MIN_HEIGHT = 2 * LID_PITCH;
+const MAX_HEIGHT_FRACTION = 0.55;
 
 /** A tilted grid of paint tins that runs off the top and both sides of the screen. */
 export function PaintLidPattern(): ReactNode {
   const { width, height } = useWindowDimensions();
-  const patternHeight = height * HEIGHT_FRACTION;
-  const rowCount = Math.ceil(patternHeight / LID_PITCH) + 1;
+  const maxHeight = height * MAX_HEIGHT_FRACTION;
+  const rowCount = Math.ceil(maxHeight / LID_PITCH) + 1;
   const columnCount = Math.ceil(width / LID_PITCH) + 4;
   // The tilt lowers the left end of the last row by this distance.
   const bottom = (width / 2) * Math.tan((TILT_DEGREES * Math.PI) / 180);
 
   return (
-    <View aria-hidden style={[styles.frame, { minHeight: patternHeight }]}>
+    <View aria-hidden style={[styles.frame, { maxHeight }]}>
       <View style={[styles.grid, { bottom }]}>
         {range(rowCount).map(rowIndex => (
           <View key={rowIndex} style={styles.row}>
@@ -41,7 +42,8 @@ export function PaintLidPattern(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', overflow: 'hidden' },
+  // The large flexGrow takes the free height up to maxHeight before a sibling gets any.
+  frame: { flexGrow: 100, minHeight: MIN_HEIGHT, alignItems: 'center', overflow: 'hidden' },
   grid: {
     position: 'absolute',
     flexDirection: 'column-reverse',

@@ -3,19 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PaintLidPattern } from './PaintLidPattern';
-import { Button, Screen, ScrollContent, Text } from '../../components/primitives';
+import {
+  Button,
+  Screen,
+  ScrollContent,
+  Text,
+  useIsNarrowLayout,
+} from '../../components/primitives';
 import { TRIAL_LENGTH_DAYS } from '../../domain/account/entitlement';
 import type { OnboardingScreenProps } from '../../navigation/onboardingRoutes';
 import { spacing } from '../../theme/tokens.generated';
 
 export function WelcomeScreen({ navigation }: OnboardingScreenProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Screen background="surface">
       <ScrollContent isWide isPadded={false} bounces={false}>
         <PaintLidPattern />
         <View style={styles.body}>
-          <Text role="heading" variant="display">
+          <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
             {t('onboarding.welcome.title')}
           </Text>
           <Text variant="bodyLarge" color="secondaryText">

@@ -4,7 +4,13 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconTile, ListRow, SettingsGroup } from '../../components/primitives';
+import {
+  Button,
+  IconTile,
+  ListRow,
+  SettingsGroup,
+  useIsNarrowLayout,
+} from '../../components/primitives';
 import { useEntitlementSummary } from '../../hooks/useEntitlementSummary';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
@@ -41,6 +47,7 @@ function SubscriptionButton({ isSubscribed }: { isSubscribed: boolean }): ReactN
 export function SubscriptionCard(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const isNarrow = useIsNarrowLayout();
   const entitlement = useEntitlementSummary();
   if (entitlement === null) return null;
   const { status, trialDaysLeft, expiresAt } = entitlement;
@@ -54,7 +61,7 @@ export function SubscriptionCard(): ReactNode {
   return (
     <SettingsGroup>
       <ListRow
-        leading={<IconTile {...TILE_BY_STATUS[status]} isRound />}
+        leading={!isNarrow && <IconTile {...TILE_BY_STATUS[status]} isRound />}
         label={t(`settings.subscription.${status}`)}
         description={getDescription()}
         trailing={<SubscriptionButton isSubscribed={status === 'active'} />}

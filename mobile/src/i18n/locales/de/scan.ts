@@ -52,7 +52,7 @@ export const scan = {
   },
   verdict: {
     owned: 'Die hast du schon',
-    low: 'Die hast du, aber sie ist fast leer',
+    low: 'Deine ist fast leer',
     notOwned: 'Nicht in deinem Bestand',
   },
   ownedQuantity: '{{quantity, number}} im Bestand',

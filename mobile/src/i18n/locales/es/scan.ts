@@ -53,7 +53,7 @@ export const scan = {
   },
   verdict: {
     owned: 'Ya tienes esta',
-    low: 'La tienes, pero queda poca',
+    low: 'A la tuya le queda poco',
     notOwned: 'No está en tu inventario',
   },
   ownedQuantity: '{{quantity, number}} en tu inventario',

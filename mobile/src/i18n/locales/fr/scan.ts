@@ -53,7 +53,7 @@ export const scan = {
   },
   verdict: {
     owned: 'Vous l’avez déjà',
-    low: 'Vous l’avez, mais il en reste peu',
+    low: 'La vôtre est presque vide',
     notOwned: 'Pas dans votre stock',
   },
   ownedQuantity: '{{quantity, number}} en stock',

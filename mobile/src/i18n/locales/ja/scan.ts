@@ -51,7 +51,7 @@ export const scan = {
   },
   verdict: {
     owned: '持っています',
-    low: '持っていますが、残りわずかです',
+    low: '手持ちは残りわずかです',
     notOwned: '手持ちにありません',
   },
   ownedQuantity: '手持ちに{{quantity, number}}本',
