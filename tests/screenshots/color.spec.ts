@@ -32,6 +32,7 @@ test('color tools from Home', async ({ app, page }) => {
   await app.getButton('Color map').click();
   await app.saveScreenshots('color/map-stash');
   await app.getButton('Zoom in').click();
+  await expect(app.getText('2.0×')).toBeVisible();
   await page.getByRole('img', { name: /^Color map/ }).click();
   await app.saveScreenshots('color/map-selection');
   await app.getButton('Back').click();

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { hasColor } from './coloredPaint';
-import { clusterPaints, getMapPosition } from './colorMap';
+import { clusterPaints, getMapPosition, stackClusters } from './colorMap';
 import { getDistance } from './geometry';
 import { buildPaint } from '../../../test/buildPaint';
 import { paintsArbitrary, PROPERTY_TEST_OPTIONS } from '../../../test/colorArbitraries';
@@ -69,5 +69,25 @@ describe('clusterPaints', () => {
       }),
       PROPERTY_TEST_OPTIONS,
     );
+  });
+});
+
+describe('stackClusters', () => {
+  it('draws merged dots, then marked dots, then the focused dot above single ones', () => {
+    const [focused, marked, merged, single] = ['focused', 'marked', 'merged', 'single'].map(id =>
+      buildPaint({ id }),
+    );
+    const clusters = [[focused], [marked], [merged, buildPaint()], [single]].map(paints => ({
+      paints,
+    }));
+
+    const stackedClusters = stackClusters(clusters, new Set(['marked']), focused);
+
+    expect(stackedClusters.map(({ paints }) => paints[0].id)).toEqual([
+      'single',
+      'merged',
+      'marked',
+      'focused',
+    ]);
   });
 });

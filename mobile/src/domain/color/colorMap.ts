@@ -8,8 +8,14 @@ export interface Cluster {
   paints: [ColoredPaint, ...ColoredPaint[]];
 }
 
+export interface StackedCluster extends Cluster {
+  isMarked: boolean;
+  isFocused: boolean;
+}
+
 const MAX_CHROMA = 100;
 const MERGE_DISTANCE_PT = 4;
+const DOT_RADII_PT = { single: 6, merged: 8.5 };
 /** Exceeds the number of grid cells across the disc at any zoom. */
 const GRID_ROW_STRIDE = 10_007;
 const NEIGHBOR_CELL_OFFSETS = [0, -1, 1].flatMap(row =>
@@ -58,4 +64,29 @@ export function clusterPaints(paints: readonly ColoredPaint[], discRadiusPt: num
     }
   }
   return clusters;
+}
+
+/** Returns clusters in drawing order: focusPaint on top, then marked dots, then larger ones. */
+export function stackClusters(
+  clusters: readonly Cluster[],
+  markedIds: ReadonlySet<string>,
+  focusPaint?: ColoredPaint,
+): StackedCluster[] {
+  return clusters
+    .map(({ position, paints }) => ({
+      position,
+      paints,
+      isMarked: paints.some(paint => markedIds.has(paint.id)),
+      isFocused: paints[0] === focusPaint,
+    }))
+    .sort(
+      (first, second) =>
+        Number(first.isFocused) - Number(second.isFocused) ||
+        Number(first.isMarked) - Number(second.isMarked) ||
+        first.paints.length - second.paints.length,
+    );
+}
+
+export function getDotRadiusPt(paintCount: number): number {
+  return paintCount > 1 ? DOT_RADII_PT.merged : DOT_RADII_PT.single;
 }

@@ -6,6 +6,7 @@ import {
   panViewport,
   zoomViewport,
 } from './mapViewport';
+import { buildPaint } from '../../../test/buildPaint';
 
 const CENTER = { x: 0, y: 0 };
 
@@ -58,10 +59,17 @@ describe('fitViewport', () => {
 });
 
 describe('findTappedCluster', () => {
-  const clusters = [{ position: CENTER }, { position: { x: 0.1, y: 0 } }];
+  const clusters = [CENTER, { x: 0.1, y: 0 }].map(position => ({
+    position,
+    paints: [buildPaint()],
+  }));
 
-  it('returns the nearest cluster', () => {
-    expect(findTappedCluster(clusters, { x: 0.06, y: 0 }, 100)).toBe(clusters[1]);
+  it('returns the upper dot where two overlap', () => {
+    expect(findTappedCluster(clusters, { x: 0.045, y: 0 }, 100)).toBe(clusters[1]);
+  });
+
+  it('returns the nearest dot for a tap beside them', () => {
+    expect(findTappedCluster(clusters, { x: 0.04, y: 0.1 }, 100)).toBe(clusters[0]);
   });
 
   it('returns undefined beyond 22 pt', () => {

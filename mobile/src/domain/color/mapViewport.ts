@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit';
 
-import type { Cluster } from './colorMap';
+import { type Cluster, getDotRadiusPt } from './colorMap';
 import { getDistance, type Point } from './geometry';
 
 /**
@@ -81,7 +81,7 @@ export function fitViewport(positions: readonly Point[]): MapViewport {
   });
 }
 
-/** Returns the cluster nearest to discPoint, if it is within a fingertip's radius. */
+/** Returns the last drawn dot that covers discPoint, or else the nearest within TAP_RADIUS_PT. */
 export function findTappedCluster(
   clusters: readonly Cluster[],
   discPoint: Point,
@@ -89,8 +89,10 @@ export function findTappedCluster(
 ): Cluster | undefined {
   const getDistancePt = (cluster: Cluster): number =>
     getDistance(cluster.position, discPoint) * discRadiusPt;
-  return minBy(
-    clusters.filter(cluster => getDistancePt(cluster) <= TAP_RADIUS_PT),
-    getDistancePt,
+  const nearbyClusters = clusters.filter(cluster => getDistancePt(cluster) <= TAP_RADIUS_PT);
+  return (
+    nearbyClusters.findLast(
+      cluster => getDistancePt(cluster) <= getDotRadiusPt(cluster.paints.length),
+    ) ?? minBy(nearbyClusters, getDistancePt)
   );
 }

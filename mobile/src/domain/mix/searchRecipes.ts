@@ -24,7 +24,7 @@ const BOUNDARY_RATIOS: Record<2 | 3, readonly Ratio[]> = {
   ],
 };
 /** The ΔE by which an estimate may exceed the exact value without the mix being ruled out. */
-const ESTIMATE_TOLERANCE = 2;
+const ESTIMATE_TOLERANCE = 2.5;
 /** No other recipe can be visibly better than one this close, so the search ends. */
 const SUFFICIENT_DELTA_E = 0.5;
 

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 
 import { MapCanvas } from './MapCanvas';
 import { MapDots } from './MapDots';
-import { createMapFrame, isInFrame, projectPoint } from './mapFrame';
+import { createMapFrame, isInFrame } from './mapFrame';
 import { MapSheet } from './MapSheet';
 import { useMapCamera } from './useMapCamera';
 import type { MapContent } from './useMapContent';
 import { ZoomControls } from './ZoomControls';
 import type { ColoredPaint } from '../../../domain/color/coloredPaint';
-import { clusterPaints } from '../../../domain/color/colorMap';
+import { clusterPaints, stackClusters } from '../../../domain/color/colorMap';
 import type { Size } from '../../../domain/color/geometry';
 import { findTappedCluster } from '../../../domain/color/mapViewport';
 
@@ -20,7 +20,7 @@ interface ColorMapProps {
 }
 
 export function ColorMap({ content, availableSize, legend }: ColorMapProps): ReactNode {
-  const { paints } = content;
+  const { paints, markedIds, focusPaint } = content;
   const frame = useMemo(() => createMapFrame(availableSize), [availableSize]);
   const camera = useMapCamera();
   const { viewport } = camera;
@@ -28,11 +28,14 @@ export function ColorMap({ content, availableSize, legend }: ColorMapProps): Rea
   const [legendHeight, setLegendHeight] = useState(0);
 
   const discRadiusPt = frame.radius * viewport.zoom;
-  const clusters = useMemo(() => clusterPaints(paints, discRadiusPt), [paints, discRadiusPt]);
+  const clusters = useMemo(
+    () => stackClusters(clusterPaints(paints, discRadiusPt), markedIds, focusPaint),
+    [discRadiusPt, focusPaint, markedIds, paints],
+  );
   const visiblePaints = useMemo(
     () =>
       clusters
-        .filter(({ position }) => isInFrame(frame, projectPoint(frame, viewport, position)))
+        .filter(({ position }) => isInFrame(frame, viewport, position))
         .flatMap(cluster => cluster.paints),
     [clusters, frame, viewport],
   );
@@ -51,20 +54,19 @@ export function ColorMap({ content, availableSize, legend }: ColorMapProps): Rea
             frame={frame}
             viewport={viewport}
             clusters={clusters}
-            content={content}
             selectedPaint={selectedPaints?.[0]}
           />
         </MapCanvas>
         <ZoomControls
           camera={camera}
           paints={paints}
-          anchorPaint={selectedPaints?.[0] ?? content.focusPaint}
+          anchorPaint={selectedPaints?.[0] ?? focusPaint}
         />
       </View>
       <View onLayout={event => setLegendHeight(event.nativeEvent.layout.height)}>{legend}</View>
       <MapSheet
         paints={selectedPaints ?? visiblePaints}
-        reference={selectedPaints ? undefined : content.focusPaint}
+        reference={selectedPaints ? undefined : focusPaint}
         collapsedHeight={availableSize.height - frame.height - legendHeight}
         onClearSelection={selectedPaints && (() => setSelectedPaints(undefined))}
       />

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { Circle, Text as SvgText } from 'react-native-svg';
 
 import type { ColoredPaint } from '../../../domain/color/coloredPaint';
+import { getDotRadiusPt } from '../../../domain/color/colorMap';
 import { fontFamilyByWeight } from '../../../theme/fonts';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { getContrastingColorName } from '../contrastingColor';
@@ -17,21 +18,19 @@ interface MapDotProps {
   isFocused: boolean;
 }
 
-const RADII = { single: 6, merged: 8.5, focused: 12 };
+const FOCUSED_RADIUS = 12;
 const COUNT_FONT_SIZE = 9.5;
 
 export const MapDot = memo(function MapDot(props: MapDotProps): ReactNode {
   const { x, y, paint, paintCount, isMarked, isFocused } = props;
   const { colors } = useTheme();
-  const isMerged = paintCount > 1;
-  const regularRadius = isMerged ? RADII.merged : RADII.single;
   return (
     <>
       {isFocused && (
         <Circle
           cx={x}
           cy={y}
-          r={RADII.focused + 4}
+          r={FOCUSED_RADIUS + 4}
           fill={colors.onMedia}
           stroke={colors.accent}
           strokeWidth={3}
@@ -41,12 +40,12 @@ export const MapDot = memo(function MapDot(props: MapDotProps): ReactNode {
         testID={isMarked ? 'owned-dot' : 'dot'}
         cx={x}
         cy={y}
-        r={isFocused ? RADII.focused : regularRadius}
+        r={isFocused ? FOCUSED_RADIUS : getDotRadiusPt(paintCount)}
         fill={paint.hex}
         stroke={isMarked ? colors.media : colors.onMedia}
         strokeWidth={isMarked ? 2 : 1.25}
       />
-      {isMerged && (
+      {paintCount > 1 && (
         <SvgText
           x={x}
           y={y + 0.36 * COUNT_FONT_SIZE}

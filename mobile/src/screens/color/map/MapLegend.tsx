@@ -91,6 +91,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     outlineStyle: 'solid',
     outlineColor: colors.outline,
   },
-  ownedDot: { borderColor: colors.media },
+  ownedDot: { borderColor: colors.media, outlineColor: colors.neutral },
   focusedDot: { width: 16, height: 16, outlineWidth: 2, outlineColor: colors.accent },
 }));

@@ -16,16 +16,15 @@ export function createMapFrame({ width, height: availableHeight }: Size): MapFra
   return { width, height, radius: height / 2 - spacing.lg };
 }
 
-/** Returns the offset of discPoint from the center of frame, in points. */
-export function projectPoint(frame: MapFrame, viewport: MapViewport, discPoint: Point): Point {
+export function isInFrame(
+  { width, height, radius }: MapFrame,
+  viewport: MapViewport,
+  discPoint: Point,
+  marginPt = 0,
+): boolean {
   const { x, y } = convertDiscToView(viewport, discPoint);
-  return { x: x * frame.radius, y: y * frame.radius };
-}
-
-export function isInFrame(frame: MapFrame, offset: Point, margin = 0): boolean {
   return (
-    Math.abs(offset.x) <= frame.width / 2 + margin &&
-    Math.abs(offset.y) <= frame.height / 2 + margin
+    Math.abs(x) * radius <= width / 2 + marginPt && Math.abs(y) * radius <= height / 2 + marginPt
   );
 }
 
