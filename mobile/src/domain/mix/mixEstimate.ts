@@ -3,7 +3,7 @@ import { Color } from 'spectral.js';
 
 import type { Ratio } from './ratios';
 import type { Lab } from '../catalog/paint';
-import { convertHexToLab, convertLabToHex } from '../color/convertColor';
+import { convertHexToLab } from '../color/convertColor';
 
 /** A pigment reduced to the sampled bands. */
 export interface PigmentSample {
@@ -69,13 +69,12 @@ function mixSamples(samples: readonly PigmentSample[], ratio: Ratio, offset: Lab
 }
 
 /**
- * Approximates mixPigments some 40 times faster, with the sampling error at target subtracted.
+ * Approximates mixPigments at a fraction of its cost, most accurately near calibrationHex.
  * An estimate only rules mixes out; it never reaches the user.
  */
-export function createLabEstimator(target: Lab): LabEstimator {
-  const targetHex = convertLabToHex(target);
-  const exact = convertHexToLab(targetHex);
-  const sampled = mixSamples([samplePigment(new Color(targetHex))], [1, 0], [0, 0, 0]);
+export function createLabEstimator(calibrationHex: string): LabEstimator {
+  const exact = convertHexToLab(calibrationHex);
+  const sampled = mixSamples([samplePigment(new Color(calibrationHex))], [1, 0], [0, 0, 0]);
   const offset: Lab = [exact[0] - sampled[0], exact[1] - sampled[1], exact[2] - sampled[2]];
   return (samples, ratio) => mixSamples(samples, ratio, offset);
 }
