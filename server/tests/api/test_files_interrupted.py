@@ -1,5 +1,9 @@
+import asyncio
+import sys
 from contextlib import closing
 from http.client import HTTPConnection
+
+import pytest
 
 from tests.accounts import build_bearer_header
 from tests.api_requests import get_file_url, put_file
@@ -32,3 +36,18 @@ def test_upload_to_killed_server_leaves_no_file_and_can_be_retried(client, setti
 
     assert list_disk_files(settings) == []
     assert put_file(client, CONTENT).status_code == 200
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="requires O_TMPFILE")
+def test_partly_staged_file_has_no_path_that_a_kill_would_leave(context, settings):
+    paths_during_write = []
+
+    async def generate_chunks():
+        yield CONTENT
+        paths_during_write.extend(list_disk_files(settings))
+
+    async def stage_chunks():
+        async with context.file_storage.stage_file(generate_chunks()) as staged_file:
+            return staged_file.byte_count
+
+    assert (asyncio.run(stage_chunks()), paths_during_write) == (len(CONTENT), [])

@@ -3,6 +3,7 @@
 import hashlib
 import os
 import shutil
+import sys
 from collections.abc import AsyncIterable, AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
@@ -13,6 +14,8 @@ from uuid import UUID, uuid4
 import aiofiles
 import aiofiles.os
 from anyio import to_thread
+
+FILE_MODE = 0o644
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -38,12 +41,13 @@ class FileStorage:
         digest = hashlib.sha256()
         byte_count = 0
         try:
-            async with aiofiles.open(path, "xb") as file:
+            async with aiofiles.open(path, "xb", opener=open_unnamed_file) as file:
                 async for chunk in chunks:
                     digest.update(chunk)
                     byte_count += await file.write(chunk)
                 await file.flush()
                 await to_thread.run_sync(os.fsync, file.fileno())
+                await to_thread.run_sync(link_unnamed_file, file.fileno(), path)
             yield StagedFile(path=path, content_hash=digest.hexdigest(), byte_count=byte_count)
         finally:
             with suppress(FileNotFoundError):
@@ -69,6 +73,23 @@ class FileStorage:
             with suppress(FileNotFoundError):
                 if path.stat().st_mtime < modified_before.timestamp():
                     path.unlink()
+
+
+def open_unnamed_file(path: str, flags: int) -> int:
+    """Open a file that the kernel removes if the process is killed before link_unnamed_file.
+
+    macOS and NFS lack O_TMPFILE, so there the file is created at path from the start.
+    """
+    if sys.platform == "linux":
+        with suppress(OSError):
+            return os.open(Path(path).parent, os.O_TMPFILE | os.O_WRONLY, FILE_MODE)
+    return os.open(path, flags, FILE_MODE)
+
+
+def link_unnamed_file(descriptor: int, path: Path) -> None:
+    if not path.exists():
+        # os.link follows a symbolic link only if src_dir_fd is set, to any descriptor.
+        os.link(f"/proc/self/fd/{descriptor}", path, src_dir_fd=descriptor)
 
 
 def flush_directory(directory: Path) -> None:
