@@ -21,6 +21,18 @@ def test_get_file_returns_404_for_unknown_hash(client):
     assert get_error(client.get(get_file_url(PHOTO))) == (404, "file_not_found")
 
 
+def test_head_file_returns_200_without_body_for_stored_file(client):
+    put_file(client, PHOTO)
+
+    response = client.head(get_file_url(PHOTO))
+
+    assert (response.status_code, response.content) == (200, b"")
+
+
+def test_head_file_returns_404_for_unknown_hash(client):
+    assert client.head(get_file_url(PHOTO)).status_code == 404
+
+
 def test_file_stays_readable_long_after_expiry(client, database):
     put_file(client, PHOTO)
     set_days_ago(database, Account.trial_ends_at, 400)

@@ -3,7 +3,7 @@ import logging
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Request
+from fastapi import APIRouter, Path, Request, Response
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 
@@ -67,6 +67,14 @@ def get_file(
         media_type=BINARY_MEDIA_TYPE,
         headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
     )
+
+
+@router.head("/files/{contentHash}", response_class=Response)
+def check_file(
+    context: ContextDependency, account: CurrentAccount, content_hash: ContentHashParameter
+) -> FileResponse:
+    """Answers 200 if the file is stored and not deleted, and otherwise 404."""
+    return get_file(context, account, content_hash)
 
 
 @router.delete("/files/{contentHash}", status_code=HTTPStatus.NO_CONTENT)
