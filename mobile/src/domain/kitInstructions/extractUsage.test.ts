@@ -8,6 +8,7 @@ describe('extractUsage', () => {
     [['cockpit walls'], 'Cockpit green (IJN)', 'cockpit walls'],
     [['Matt Black tyres'], 'Black', 'tyres'],
     [['Gun metal barrels', 'exhausts'], 'Gun metal', 'barrels, exhausts'],
+    [['ホワイト', '白', 'WHITE'], 'White', ''],
     [['DARK SEA GREY'], 'Dark sea gray', ''],
     [['Black / Schwarz / Noir'], 'Black', ''],
     [['Anthrazit, matt', 'Reifen'], 'Anthracite grey', 'Reifen'],

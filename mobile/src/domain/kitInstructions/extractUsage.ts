@@ -1,28 +1,25 @@
 import { isSubset, takeWhile } from 'es-toolkit';
 
+import { isColorWord, isFinishWord } from './colorWords';
 import type { Paint } from '../catalog/paint';
 import { normalizeText, splitWords } from '../search/normalize';
 
-const FINISH_WORDS = new Set(
-  splitWords('flat matt matte mat gloss semi satin silk silky metallic seidenmatt glänzend'),
-);
 const MODIFIER_WORDS = new Set(splitWords('light medium dark'));
-const COLOR_WORDS = new Set(
-  splitWords('black white gray red green blue yellow brown orange silver gold'),
-);
+const JAPANESE_TEXT = /[\u3040-\u9fff]/;
 
 /** Whether words, which all belong to color names, are a complete name rather than its start. */
 function isCompleteName(words: string[], paintNames: string[][]): boolean {
   return (
-    words.some(word => COLOR_WORDS.has(word)) ||
-    paintNames.some(name => name.length > 0 && isSubset(words, name))
+    words.some(isColorWord) || paintNames.some(name => name.length > 0 && isSubset(words, name))
   );
 }
 
 /** "Cockpit green walls" becomes "walls"; "cockpit walls" is unchanged. */
 function removeLeadingColorName(segment: string, paintNames: string[][]): string {
   const isNameWord = (word: string): boolean =>
-    [FINISH_WORDS, MODIFIER_WORDS, COLOR_WORDS].some(words => words.has(word)) ||
+    isFinishWord(word) ||
+    isColorWord(word) ||
+    MODIFIER_WORDS.has(word) ||
     paintNames.some(name => name.includes(word));
 
   const terms = segment.split(' ');
@@ -41,19 +38,28 @@ function isTranslatedName(segment: string, paintNames: string[][]): boolean {
   return segment.split(' / ').some(text => removeLeadingColorName(text, paintNames) === '');
 }
 
+/** "Model Air" in "Vallejo Model Air 71.057" names the paint's range. */
+function isRangeName(segment: string, paints: readonly Paint[]): boolean {
+  const compactSegment = splitWords(segment).join('');
+  return paints.some(({ brand, type }) =>
+    [`${brand.name} ${type?.name}`, type?.name ?? ''].some(
+      name => splitWords(name).join('') === compactSegment,
+    ),
+  );
+}
+
 /** Returns the text segments of an instruction line without the color names of its paints. */
 export function extractUsage(textSegments: readonly string[], paints: readonly Paint[]): string {
-  const paintNames = paints.map(({ name }) =>
-    splitWords(name).filter(word => !FINISH_WORDS.has(word)),
-  );
+  const paintNames = paints.map(({ name }) => splitWords(name).filter(word => !isFinishWord(word)));
+  const nameIndex = textSegments.findIndex(segment => isTranslatedName(segment, paintNames));
   return (
     textSegments
-      .filter(segment => !isTranslatedName(segment, paintNames))
+      // Japanese sheets print the Japanese color name before the English one.
+      .filter((segment, index) => index >= nameIndex || !JAPANESE_TEXT.test(segment))
+      .filter(segment => !isTranslatedName(segment, paintNames) && !isRangeName(segment, paints))
       .map(segment => removeLeadingColorName(segment, paintNames))
       // A finish marks a color name that differs from the catalog's, such as "Anthrazit, matt".
-      .filter(
-        segment => segment !== '' && !splitWords(segment).some(word => FINISH_WORDS.has(word)),
-      )
+      .filter(segment => segment !== '' && !splitWords(segment).some(isFinishWord))
       .join(', ')
   );
 }

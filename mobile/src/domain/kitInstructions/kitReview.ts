@@ -17,6 +17,8 @@ export interface KitReview {
   /** One for each line, including those that still have a question. */
   requirements: PaintRequirement[];
   questions: PaintQuestion[];
+  /** The titles and remarks that name no paint. */
+  skippedTexts: string[];
 }
 
 function hasQuestion(review: KitReview, requirement: PaintRequirement): boolean {
@@ -41,13 +43,15 @@ export function replaceMatchedRequirements(
 
 /** A null paintId removes the question's line. */
 export function answerQuestion(
-  { requirements, questions }: KitReview,
+  review: KitReview,
   question: PaintQuestion,
   paintId: string | null,
 ): KitReview {
+  const { requirements, questions } = review;
   const { requirementId, componentIndex } = question;
   if (paintId === null) {
     return {
+      ...review,
       requirements: requirements.filter(({ id }) => id !== requirementId),
       questions: questions.filter(other => other.requirementId !== requirementId),
     };
@@ -59,6 +63,7 @@ export function answerQuestion(
     ),
   });
   return {
+    ...review,
     requirements: requirements.map(other => (other.id === requirementId ? setPaint(other) : other)),
     questions: questions.filter(other => other !== question),
   };

@@ -1,11 +1,20 @@
-import type { InstructionComponent } from './parseInstructionComponent';
+import { maxBy } from 'es-toolkit';
+
+import { type InstructionComponent, isNameOnly } from './parseInstructionComponent';
 import type { PaintMatcher } from '../import/matching/createPaintMatcher';
 import type { MatchResult } from '../import/matching/decideMatch';
 import { EVIDENCE } from '../import/matching/evidence';
 
+export interface ComponentMatch {
+  /** The code, standard or name that identifies the component. */
+  query: string;
+  /** One for each code, or one for the name. Empty for a bare standard. */
+  results: MatchResult[];
+}
+
 type BrandRules = readonly [pattern: RegExp, brandName: string][];
 
-/** Other brands use these formats too, but an instruction sheet always means these. */
+/** Other brands use these formats too, but an instruction sheet means these. */
 const BRANDS_OF_CODE_FORMATS: BrandRules = [
   [/^(XF?|TS|AS|PS|LP)-?\d/, 'Tamiya'],
   [/^([HCN]|MC|SM|GX)-?\d/, 'Mr Hobby'],
@@ -14,9 +23,10 @@ const BRANDS_OF_CODE_FORMATS: BrandRules = [
 /** These makers print another company's paint numbers without naming that company. */
 const BRANDS_OF_KIT_MAKERS: BrandRules = [
   [/airfix/i, 'Humbrol'],
-  [/hasegawa|trumpeter|hobby ?boss|fujimi|aoshima|fine ?molds|dragon/i, 'Mr Color'],
+  [/hasegawa|trumpeter|hobby ?boss|fujimi|aoshima|fine ?molds|dragon|bandai/i, 'Mr Color'],
 ];
 const BARE_NUMBER = /^\d+$/;
+const H_PREFIX = /^H-?(?=\d)/;
 
 function findBrandName(rules: BrandRules, text: string): string | undefined {
   return rules.find(([pattern]) => pattern.test(text))?.[1];
@@ -29,34 +39,83 @@ export function getPaintBrandOfKitMaker(kitMaker: string): string {
 function matchCode(
   code: string,
   name: string | undefined,
-  brandName: string,
-  matcher: PaintMatcher,
+  matchText: (text: string) => MatchResult,
 ): MatchResult {
-  const codeMatch = matcher.matchText(code, brandName);
+  const codeMatch = matchText(code);
   if (codeMatch.isCertain || name === undefined) return codeMatch;
   // name may be a usage, so it can confirm the code but never overrule it.
-  const match = matcher.matchText(`${code} ${name}`, brandName);
+  const match = matchText(`${code} ${name}`);
   if (match.candidates.length === 0) return codeMatch;
   return { ...match, isCertain: match.isCertain && match.evidence > EVIDENCE.name };
 }
 
-/** Returns one result for each code, or one for the name when there is no code or standard. */
-export function matchComponent(
-  { codes, standard, textSegments: [name] }: InstructionComponent,
+/** In a Humbrol list, H33 is Humbrol 33 or Mr. Hobby H33, and only the name can decide. */
+function matchHumbrolShorthand(code: string, name: string, matcher: PaintMatcher): MatchResult {
+  const results = [`Humbrol ${code.replace(H_PREFIX, '')}`, `Mr Hobby ${code}`].map(text =>
+    matcher.matchText(`${text} ${name}`.trim()),
+  );
+  return (
+    results.find(({ evidence }) => evidence === EVIDENCE.codeAndName) ?? {
+      candidates: results.flatMap(({ candidates }) => candidates.slice(0, 2)),
+      isCertain: false,
+      evidence: EVIDENCE.code,
+    }
+  );
+}
+
+function matchCodes(
+  { codes, textSegments: [name] }: InstructionComponent,
   defaultBrandName: string,
   matcher: PaintMatcher,
 ): MatchResult[] {
-  if (codes.length === 0) {
-    return standard === null && name !== undefined
-      ? [matcher.matchText(name, defaultBrandName)]
-      : [];
-  }
   // Beside a code that identifies its brand, a bare number is from an unknown column of a table.
   const identifyingCodes = codes.filter(
     ({ brandName, code }) => brandName !== null || !BARE_NUMBER.test(code),
   );
   return (identifyingCodes.length > 0 ? identifyingCodes : codes).map(({ brandName, code }) => {
+    if (brandName !== null) {
+      return matchCode(code, name, text => matcher.matchText(`${brandName} ${text}`));
+    }
+    if (codes.length === 1 && H_PREFIX.test(code) && /humbrol/i.test(defaultBrandName)) {
+      return matchHumbrolShorthand(code, name ?? '', matcher);
+    }
     const impliedBrandName = findBrandName(BRANDS_OF_CODE_FORMATS, code) ?? defaultBrandName;
-    return matchCode(code, name, brandName ?? impliedBrandName, matcher);
+    return matchCode(code, name, text => matcher.matchText(text, impliedBrandName));
   });
+}
+
+/** A name that only other brands use is a suggestion, because it may also be a remark. */
+function matchName(name: string, defaultBrandName: string, matcher: PaintMatcher): MatchResult {
+  const brandMatch = matcher.matchText(name, defaultBrandName);
+  if (brandMatch.evidence >= EVIDENCE.name) return brandMatch;
+  const catalogMatch = matcher.matchText(name);
+  if (catalogMatch.evidence < EVIDENCE.name) return brandMatch;
+  const candidates = [...brandMatch.candidates.slice(0, 1), ...catalogMatch.candidates];
+  return { ...catalogMatch, candidates, isCertain: false };
+}
+
+/** The name can precede or follow the usage: "Nuln Oil - recesses", "Armour: Macragge Blue". */
+function matchTextSegments(
+  { textSegments }: InstructionComponent,
+  defaultBrandName: string,
+  matcher: PaintMatcher,
+): ComponentMatch {
+  const matches = textSegments
+    .filter(segment => !/^\d/.test(segment))
+    .slice(0, 2)
+    .map(query => ({ query, result: matchName(query, defaultBrandName, matcher) }));
+  const bestMatch = maxBy(matches, ({ result }) => result.evidence);
+  return { query: bestMatch?.query ?? '', results: bestMatch ? [bestMatch.result] : [] };
+}
+
+export function matchComponent(
+  component: InstructionComponent,
+  defaultBrandName: string,
+  matcher: PaintMatcher,
+): ComponentMatch {
+  if (isNameOnly(component)) return matchTextSegments(component, defaultBrandName, matcher);
+  return {
+    query: component.codes[0]?.code ?? component.standard ?? '',
+    results: matchCodes(component, defaultBrandName, matcher),
+  };
 }

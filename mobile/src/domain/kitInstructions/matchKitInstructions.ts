@@ -1,16 +1,23 @@
-import { compact, sortBy, uniq, upperFirst } from 'es-toolkit';
+import { compact, partition, sortBy, uniq, upperFirst } from 'es-toolkit';
 
+import { isColorWord, isFinishWord } from './colorWords';
 import { extractUsage } from './extractUsage';
 import type { KitReview, PaintQuestion } from './kitReview';
-import { getPaintBrandOfKitMaker, matchComponent } from './matchComponent';
-import type { InstructionComponent } from './parseInstructionComponent';
+import { type ComponentMatch, getPaintBrandOfKitMaker, matchComponent } from './matchComponent';
+import { type InstructionComponent, isNameOnly } from './parseInstructionComponent';
 import { type InstructionLine, parseKitInstructions } from './parseKitInstructions';
 import type { Brand, Paint } from '../catalog/paint';
 import type { PaintMatcher } from '../import/matching/createPaintMatcher';
 import type { MatchResult } from '../import/matching/decideMatch';
-import { createComponent, MAX_USAGE_LENGTH } from '../inventory/paintRequirement';
+import { EVIDENCE } from '../import/matching/evidence';
+import {
+  createComponent,
+  MAX_USAGE_LENGTH,
+  type PaintRequirement,
+} from '../inventory/paintRequirement';
 import type { StashIndex } from '../models/stashIndex';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
+import { splitWords } from '../search/normalize';
 
 interface MatchContext {
   brands: readonly Brand[];
@@ -20,75 +27,100 @@ interface MatchContext {
   createUuid: () => string;
 }
 
+interface MatchedComponent extends InstructionComponent, ComponentMatch {
+  /** The certain matches, in order of preference. */
+  paints: Paint[];
+}
+
+interface MatchedLine {
+  requirementId: string;
+  text: string;
+  components: MatchedComponent[];
+}
+
 export const MAX_INSTRUCTIONS_LENGTH = 5000;
 const MAX_SUGGESTION_COUNT = 3;
 
-function getGreatestCommonDivisor(first: number, second: number): number {
-  return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
-}
-
-/** 75% + 25% becomes 3 + 1. In "XF-2 + 10% XF-19" the paint without an amount is the other 90%. */
-function convertToParts(components: readonly InstructionComponent[]): number[] {
-  const statedTotal = components.reduce((total, { amount }) => total + (amount ?? 0), 0);
-  const hasPercentages = components.some(({ isPercentage }) => isPercentage);
-  const defaultAmount = hasPercentages ? Math.max(100 - statedTotal, 1) : 1;
-  const amounts = components.map(({ amount }) => amount || defaultAmount);
-  const divisor = amounts.reduce(getGreatestCommonDivisor);
-  return amounts.map(amount => amount / divisor);
-}
-
 /** The first alternative is the one to buy, so the range that the user collects comes first. */
-function getCertainPaints(matches: readonly MatchResult[], stash: StashIndex): Paint[] {
-  const paints = matches.flatMap(match => (match.isCertain ? match.candidates : []));
+function getCertainPaints(results: readonly MatchResult[], stash: StashIndex): Paint[] {
+  const paints = results.flatMap(result => (result.isCertain ? result.candidates : []));
   return sortBy(uniq(paints), [paint => -stash.countOwnedOfType(paint)]);
 }
 
-function matchLine(line: InstructionLine, context: MatchContext): KitReview {
-  const requirementId = context.createUuid();
+function matchLine(line: InstructionLine, context: MatchContext): MatchedLine {
   const defaultBrandName = line.brandName ?? getPaintBrandOfKitMaker(context.kitMaker ?? '');
-  const parts = convertToParts(line.components);
-  const questions: PaintQuestion[] = [];
-  const usages: string[] = [];
-
-  const components = line.components.map((parsed, componentIndex) => {
-    const { codes, standard, textSegments } = parsed;
-    const matches = matchComponent(parsed, defaultBrandName, context.matcher);
-    const paints = getCertainPaints(matches, context.stash);
-    const isNameOnly = codes.length === 0 && standard === null;
-    usages.push(extractUsage(isNameOnly ? textSegments.slice(1) : textSegments, paints));
-
-    const hasKnownStandard = standard !== null && context.stash.selectPaintForStandard(standard);
-    if (paints.length === 0 && !hasKnownStandard) {
-      questions.push({
-        requirementId,
-        componentIndex,
-        lineText: line.text,
-        query: codes[0]?.code ?? standard ?? textSegments[0] ?? '',
-        suggestions: uniq(matches.flatMap(match => match.candidates)).slice(
-          0,
-          MAX_SUGGESTION_COUNT,
-        ),
-      });
-    }
-    const paintIds = paints.map(paint => paint.id);
-    return createComponent({ paintIds, standard, parts: parts[componentIndex] });
+  const components = line.components.map(component => {
+    const match = matchComponent(component, defaultBrandName, context.matcher);
+    return { ...component, ...match, paints: getCertainPaints(match.results, context.stash) };
   });
+  return { requirementId: context.createUuid(), text: line.text, components };
+}
 
-  const usage = upperFirst(compact(usages).join(', ')).slice(0, MAX_USAGE_LENGTH) || null;
-  return { requirements: [{ id: requirementId, usage, components }], questions };
+/**
+ * A title or remark, such as "Paints required" or "Cockpit", has no code and is no paint's name.
+ * In a list without codes, text that resembles a paint's name may be a misspelling of it.
+ */
+function isRemark(component: MatchedComponent, listHasCodes: boolean): boolean {
+  const resemblesPaint = ({ evidence, candidates }: MatchResult): boolean =>
+    listHasCodes ? evidence >= EVIDENCE.name : candidates.length > 0;
+  return (
+    isNameOnly(component) &&
+    !component.results.some(resemblesPaint) &&
+    !component.textSegments
+      .flatMap(splitWords)
+      .some(word => isColorWord(word) || isFinishWord(word))
+  );
+}
+
+function createRequirement({ requirementId, components }: MatchedLine): PaintRequirement {
+  const usages = components.map(({ usageSegments, query, paints }) =>
+    extractUsage(
+      usageSegments.filter(segment => segment !== query),
+      paints,
+    ),
+  );
+  return {
+    id: requirementId,
+    usage: upperFirst(compact(usages).join(', ')).slice(0, MAX_USAGE_LENGTH) || null,
+    components: components.map(({ paints, standard, parts }) =>
+      createComponent({ paintIds: paints.map(paint => paint.id), standard, parts }),
+    ),
+  };
+}
+
+function createQuestions(line: MatchedLine, stash: StashIndex): PaintQuestion[] {
+  return line.components.flatMap(({ paints, standard, query, results }, componentIndex) => {
+    const hasKnownStandard = standard !== null && stash.selectPaintForStandard(standard);
+    if (paints.length > 0 || hasKnownStandard) return [];
+    const candidates = uniq(results.flatMap(result => result.candidates));
+    return {
+      requirementId: line.requirementId,
+      componentIndex,
+      lineText: line.text,
+      query,
+      suggestions: candidates.slice(0, MAX_SUGGESTION_COUNT),
+    };
+  });
 }
 
 /** Converts each line of a pasted paint list to a requirement; a doubtful paint is a question. */
 export function* matchKitInstructions(text: string, context: MatchContext): SlicedTask<KitReview> {
   const brandNames = context.brands.flatMap(brand => [brand.name, ...brand.aliases]);
   const lines = parseKitInstructions(text, brandNames);
-  const lineReviews: KitReview[] = [];
+  const matchedLines: MatchedLine[] = [];
   for (const line of lines) {
-    yield lineReviews.length / lines.length;
-    lineReviews.push(matchLine(line, context));
+    yield matchedLines.length / lines.length;
+    matchedLines.push(matchLine(line, context));
   }
+  const listHasCodes = lines.some(line => !line.components.every(isNameOnly));
+  const [remarks, paintLines] = partition(matchedLines, line =>
+    line.components.every(component => isRemark(component, listHasCodes)),
+  );
   return {
-    requirements: lineReviews.flatMap(review => review.requirements),
-    questions: lineReviews.flatMap(review => review.questions),
+    requirements: paintLines.map(createRequirement),
+    questions: paintLines.flatMap(line => createQuestions(line, context.stash)),
+    skippedTexts: uniq(
+      remarks.map(line => line.components.flatMap(({ textSegments }) => textSegments).join(' ')),
+    ),
   };
 }

@@ -1,4 +1,4 @@
-import type { Token } from './tokenizeInstruction';
+import { hasKind, type Token } from './tokenizeInstruction';
 
 interface PaintCode {
   /** The brand that is printed directly before the code. */
@@ -10,16 +10,23 @@ interface PaintCode {
 export interface InstructionComponent {
   codes: PaintCode[];
   standard: string | null;
-  /** A percentage or a number of parts; null when the line states neither. */
-  amount: number | null;
-  isPercentage: boolean;
+  /** The component's share of a mix. */
+  parts: number;
   /** The text around the codes: color names and usage. */
   textSegments: string[];
+  /** Equals textSegments, unless a label copied the component from another line. */
+  usageSegments: string[];
 }
 
-const SEGMENT_SEPARATOR = /\t| {2,}| - |[–—|:;=()[\]●■•*]/;
-const FILLER_SEGMENT = /^(and|&|or|oder|ou|n[or])?$/i;
+const SEGMENT_SEPARATOR = /\t| {2,}| - |[–—|:;=()[\]●■•*→>]/;
+const FILLER_SEGMENT = /^(and|&|with|then|or|oder|ou|n[or]|hu)?$/i;
 const AQUEOUS_CODE = /^H\d/;
+/** No kit part or aircraft type has one of these formats. */
+const UNAMBIGUOUS_CODE = /^(?:(?:XF?|TS|AS|LP)-\d|\d\d\.\d{3})/i;
+
+export function isNameOnly({ codes, standard }: InstructionComponent): boolean {
+  return codes.length === 0 && standard === null;
+}
 
 function normalizeStandard(text: string): string {
   const system = /^[a-z]+/i.exec(text.replaceAll('.', ''))?.[0] ?? '';
@@ -81,15 +88,31 @@ function extractTextSegments(tokens: readonly Token[], codes: Map<Token, PaintCo
     .filter(segment => !FILLER_SEGMENT.test(segment));
 }
 
-export function parseInstructionComponent(tokens: readonly Token[]): InstructionComponent {
+/** In "MG 34 barrel X-10", the number belongs to the usage that precedes the code. */
+function demoteLeadingNumbers(tokens: readonly Token[]): Token[] {
+  const codeIndex = tokens.findIndex(({ text }) => UNAMBIGUOUS_CODE.test(text));
+  const leadingTokens = tokens.slice(0, Math.max(codeIndex, 0));
+  const isLeadingUsage = !hasKind(leadingTokens, 'brand', 'code');
+  return tokens.map((token, index) =>
+    token.kind === 'number' && isLeadingUsage && hasKind(leadingTokens.slice(index), 'word')
+      ? { ...token, kind: 'word' }
+      : token,
+  );
+}
+
+export function parseInstructionComponent(
+  group: readonly Token[],
+  parts = 1,
+): InstructionComponent {
+  const tokens = demoteLeadingNumbers(group);
   const codesByToken = selectCodeTokens(tokens);
   const standardText = tokens.find(({ kind }) => kind === 'standard')?.text;
-  const amountText = tokens.find(({ kind }) => kind === 'amount')?.text;
+  const textSegments = extractTextSegments(tokens, codesByToken);
   return {
     codes: restoreMrColorPrefix(Array.from(codesByToken.values())),
     standard: standardText === undefined ? null : normalizeStandard(standardText),
-    amount: amountText === undefined ? null : Number(/\d+/.exec(amountText)?.[0]),
-    isPercentage: amountText?.endsWith('%') ?? false,
-    textSegments: extractTextSegments(tokens, codesByToken),
+    parts,
+    textSegments,
+    usageSegments: textSegments,
   };
 }

@@ -25,6 +25,8 @@ describe('codes', () => {
     ['xf 2 flat white', 'XF2'],
     ['Cockpit walls: XF-71', 'XF-71'],
     ['Step 3: XF-71', 'XF-71'],
+    ['MG 34 barrel X-10', 'X-10'],
+    ['Seat → AK093', 'AK093'],
     ['Anthrazit, matt 9', '9'],
     ['No. 30 Matt Dark Green', '30'],
     ['Humbrol – 33 – Black', 'Humbrol 33'],
@@ -41,6 +43,8 @@ describe('codes', () => {
     ['H 12 C 33 MMP-047 FLAT BLACK', 'H12 / C33 / MMP-047'],
     ['H[12] [33] FLAT BLACK', 'H12 / C33'],
     ['33 H12 Flat black', 'C33 / H12'],
+    ['XF-1 or XF-85', 'XF-1 / XF-85'],
+    ['MC214 MMM-001 DARK IRON', 'MC214 / MMM-001'],
     ['AS-12(XF-16)', 'AS-12 / XF-16'],
     ['XF-1 Flat black or Humbrol 33', 'XF-1 / Humbrol 33'],
   ])('reads the alternatives of %j', (text, expectedCodes) => {
@@ -51,6 +55,7 @@ describe('codes', () => {
     'XF-1 seat B12',
     'XF-1 parts A12, B3',
     'XF-1 23 ml',
+    'XF-1 x2',
     'XF-1 blades 1 to 4',
     'XF-1 wings + tail',
   ])('reads no second code from the usage of %j', text => {
@@ -60,11 +65,19 @@ describe('codes', () => {
   it.each([
     'XF-1, XF-2, X-11',
     'XF-1 XF-2 X-11',
+    'XF-1 / XF-2 / X-11 camouflage',
     'XF-1 black XF-2 white and X-11',
     'XF-1 tyres; XF-2 bands; X-11 struts',
   ])('splits the enumeration %j into lines', text => {
     expect(parseCodes(text)).toEqual(['XF-1', 'XF-2', 'X-11']);
   });
+
+  it.each(['29 30', '29/30 camouflage', '29 dark earth, 30 dark green'])(
+    'splits the numbers of %j into lines',
+    text => {
+      expect(parseCodes(text)).toEqual(['29', '30']);
+    },
+  );
 });
 
 describe('labels', () => {
@@ -78,27 +91,70 @@ describe('labels', () => {
   it('reads a leading C as a label when other lines have labels', () => {
     expect(parseCodes('B 9 Anthrazit\nC 91 Eisen')).toEqual(['9', '91']);
   });
+
+  it('reads the lines below a label as one paint', () => {
+    expect(parseComponents('A\nFlat black\nF.S. 37038\n4768AP')).toMatchObject([
+      { codes: [{ code: '4768AP' }], standard: 'FS 37038' },
+    ]);
+  });
+
+  it.each(['A 75% + B 25%', 'C 75% A + 25% B', 'C = A + B (3:1)', 'A:3 + B:1'])(
+    'replaces the letters of %j by their paints',
+    text => {
+      expect(parseComponents(`A 9\nB 5\n${text}`).slice(2)).toMatchObject([
+        { codes: [{ code: '9' }], parts: 3 },
+        { codes: [{ code: '5' }], parts: 1 },
+      ]);
+    },
+  );
+
+  it('scales the parts of a mix that another mix refers to', () => {
+    const components = parseComponents('A: 9 + 5\nB: 91\nA + B').slice(3);
+
+    expect(components.map(({ parts }) => parts)).toEqual([1, 1, 2]);
+  });
+
+  it('stops expanding a mix at 8 components', () => {
+    const lines = parseKitInstructions(`A: 9\n${'A: A + A\n'.repeat(40)}`, BRAND_NAMES);
+
+    expect(Math.max(...lines.map(line => line.components.length))).toBe(8);
+  });
 });
 
 describe('mixes', () => {
   it.each([
-    ['XF-2 70% + XF-19 30% underside', [70, 30]],
-    ['70 % XF-2 + 30 % XF-19', [70, 30]],
-    ['XF-2 (70%) + XF-19 (30%)', [70, 30]],
+    ['XF-2 70% + XF-19 30% underside', [7, 3]],
+    ['70 % XF-2 + 30 % XF-19', [7, 3]],
+    ['XF-2 (70%) + XF-19 (30%)', [7, 3]],
     ['XF-2:7+XF-19:3', [7, 3]],
     ['XF-2 + XF-19 (7:3)', [7, 3]],
     ['XF-2 : XF-19 = 7 : 3', [7, 3]],
     ['7 parts XF-2 + 3 parts XF-19', [7, 3]],
-    ['XF-2 + XF-19', [null, null]],
-  ])('reads the components of %j', (text, [firstAmount, secondAmount]) => {
+    ['XF-2 x7 + XF-19 x3', [7, 3]],
+    ['XF-2 + 10% XF-19', [9, 1]],
+    ['XF-2 + XF-19', [1, 1]],
+  ])('reads the components of %j', (text, [firstParts, secondParts]) => {
     expect(parseComponents(text)).toMatchObject([
-      { codes: [{ code: 'XF-2' }], amount: firstAmount },
-      { codes: [{ code: 'XF-19' }], amount: secondAmount },
+      { codes: [{ code: 'XF-2' }], parts: firstParts },
+      { codes: [{ code: 'XF-19' }], parts: secondParts },
     ]);
   });
 
   it('reads a Revell mix whose codes follow the color names', () => {
     expect(parseCodes('B 75% Weiß, matt 5 + 25% Grau, matt 57')).toEqual(['5 + 57']);
+  });
+
+  it.each([
+    'B 75% 5 white\n+ 25% 57 grey',
+    'B 5 white 75% +\n57 grey 25%',
+    'B 75% 5 white\n25% 57 grey',
+    'B\n75%\nWeiß, matt 5\nwhite, matt\n+\n25%\nGrau, matt 57',
+  ])('joins the lines of the mix %j', text => {
+    expect(parseCodes(text)).toEqual(['5 + 57']);
+  });
+
+  it('reads a leading plus on every line as a bullet', () => {
+    expect(parseCodes('+ XF-1\n+ XF-2')).toEqual(['XF-1', 'XF-2']);
   });
 
   it('reads alternatives within a mix', () => {
@@ -148,6 +204,12 @@ describe('text', () => {
     expect(parseComponents('Dark sea grey')).toMatchObject([
       { codes: [], textSegments: ['Dark sea grey'] },
     ]);
+  });
+
+  it('splits a list of names into lines with their own brands', () => {
+    const lines = parseKitInstructions('Tamiya Sky, Revell Anthracite, matt', BRAND_NAMES);
+
+    expect(lines.map(line => line.brandName)).toEqual(['Tamiya', 'Revell']);
   });
 
   it('returns at least one component for each line of arbitrary input', () => {

@@ -1,5 +1,9 @@
+import { parseParts } from './mixParts';
 import { type InstructionComponent, parseInstructionComponent } from './parseInstructionComponent';
-import { createInstructionTokenizer, type Token } from './tokenizeInstruction';
+import { type ComponentsByLabel, resolveLabels } from './resolveLabels';
+import { splitInstructionRows } from './splitInstructionRows';
+import { splitEnumeration, splitTokens } from './splitTokens';
+import { createInstructionTokenizer, hasKind, type Token } from './tokenizeInstruction';
 
 export interface InstructionLine {
   /** The line as the user pasted it. */
@@ -10,82 +14,33 @@ export interface InstructionLine {
   components: InstructionComponent[];
 }
 
-const PUNCTUATED_LABEL =
-  /^(?:[([]?(?:[A-Z]|\d{1,2})[)\]]|[A-Z] ?[:=]|(?:[A-Z]|\d{1,2})\. |[A-Z] [–-] )/;
-const BARE_LABEL = /^[A-Z]\s/;
-/** No paint code has these prefixes, so the sheet uses labels and "C 91" is not Mr. Color C91. */
-const UNAMBIGUOUS_BARE_LABEL = /^[ABD-G]\s/;
 const COLUMN_SEPARATOR = / *[\t|] *| {2,}/;
-
-function hasKind(tokens: readonly Token[], ...kinds: Token['kind'][]): boolean {
-  return tokens.some(token => kinds.includes(token.kind));
-}
-
-function splitTokens(
-  tokens: readonly Token[],
-  isDelimiter: (token: Token) => boolean,
-  isComplete: (group: Token[]) => boolean,
-): Token[][] {
-  const groups: Token[][] = [[]];
-  for (const token of tokens) {
-    if (isDelimiter(token)) {
-      groups.push([]);
-    }
-    groups.at(-1)?.push(token);
-  }
-
-  // A delimiter in usage text, as in "wings + tail", starts no group.
-  const completeGroups: Token[][] = [];
-  for (const group of groups) {
-    const previousGroup = completeGroups.at(-1);
-    if (previousGroup && !(isComplete(previousGroup) && isComplete(group))) {
-      previousGroup.push(...group);
-    } else {
-      completeGroups.push(group);
-    }
-  }
-  return completeGroups;
-}
-
-/** "XF-1, XF-2" and "XF-1 XF-2" list two paints, whereas "H12 C33" lists one in two ranges. */
-function splitEnumeration(tokens: readonly Token[]): Token[][] {
-  if (!hasKind(tokens, 'code', 'number', 'plus', 'ratio')) {
-    return splitTokens(
-      tokens,
-      ({ kind }) => kind === 'standard',
-      group => hasKind(group, 'standard'),
-    );
-  }
-  const codeTokens = tokens.filter(({ kind }) => kind === 'code');
-  const hasOneRange = new Set(codeTokens.map(({ text }) => text[0]?.toUpperCase())).size === 1;
-  const isEachCodeOnePaint = hasOneRange && !hasKind(tokens, 'alternative', 'plus', 'ratio');
-  const hasWords = hasKind(tokens, 'word');
-  return splitTokens(
-    tokens,
-    ({ kind, text }) => text === ',' || text === ';' || (isEachCodeOnePaint && kind === 'code'),
-    group =>
-      hasKind(group, 'code') ||
-      (hasKind(group, 'number') && (!hasWords || hasKind(group, 'brand'))),
-  );
-}
-
 /** "RLM 74/75/76" names three colors. */
-function expandRlmScheme(row: string): string {
-  return row.replace(/RLM ?\d\d(?: ?\/ ?\d\d\b)+/gi, scheme => scheme.replace(/ ?\/ ?/g, ' RLM '));
+const RLM_SCHEME = /RLM ?\d\d(?: ?\/ ?\d\d\b)+/gi;
+/** After an upper-case code, "x2" is a quantity and not Tamiya X-2. */
+const QUANTITY_SUFFIX = /([A-Z]-?\d+\D*) x ?(\d)(?= *(?:\+|$))/g;
+
+function expandShorthand(row: string): string {
+  return row
+    .replace(RLM_SCHEME, scheme => scheme.replace(/ ?\/ ?/g, ' RLM '))
+    .replace(QUANTITY_SUFFIX, '$1 ×$2');
 }
 
-function parseComponents(tokens: readonly Token[]): InstructionComponent[] {
-  const ratio = tokens
-    .find(({ kind }) => kind === 'ratio')
-    ?.text.split(':')
-    .map(Number);
-  return splitTokens(
+function parseComponents(
+  tokens: readonly Token[],
+  componentsByLabel: ComponentsByLabel,
+): InstructionComponent[] {
+  const hasRatio = hasKind(tokens, 'ratio');
+  const groups = splitTokens(
     tokens,
-    ({ kind, text }) => kind === 'plus' || (ratio !== undefined && text === ':'),
-    group => hasKind(group, 'code', 'number', 'standard', 'amount'),
-  )
-    .map(parseInstructionComponent)
-    .map((component, index) => ({ ...component, amount: ratio?.[index] ?? component.amount }));
+    ({ kind, text }) => kind === 'plus' || (hasRatio && text === ':'),
+    group =>
+      hasKind(group, 'code', 'number', 'standard', 'amount') ||
+      group.some(({ text }) => componentsByLabel.has(text)),
+  );
+  const parts = parseParts(groups);
+  const components = groups.map((group, index) => parseInstructionComponent(group, parts[index]));
+  return resolveLabels(components, componentsByLabel);
 }
 
 function findBrandName(tokens: readonly Token[]): string | null {
@@ -109,31 +64,27 @@ export function parseKitInstructions(
   brandNames: readonly string[],
 ): InstructionLine[] {
   const tokenize = createInstructionTokenizer(brandNames);
-  const rows = input
-    .normalize('NFKC')
-    .split(/[\r\n]+/)
-    .map(row => row.trim());
-  const hasBareLabels = rows.some(row => UNAMBIGUOUS_BARE_LABEL.test(row));
   const lines: InstructionLine[] = [];
+  const componentsByLabel: ComponentsByLabel = new Map();
   let headingBrandName: string | null = null;
   let columnBrandNames: (string | null)[] = [];
 
-  for (const text of rows) {
-    const isBareLabel = hasBareLabels && !PUNCTUATED_LABEL.test(text);
-    const row = text.replace(isBareLabel ? BARE_LABEL : PUNCTUATED_LABEL, '');
-    const tokens = tokenize(applyColumnBrands(expandRlmScheme(row), columnBrandNames));
+  for (const { text, label, content } of splitInstructionRows(input, tokenize)) {
+    const tokens = tokenize(applyColumnBrands(expandShorthand(content), columnBrandNames));
     const brandCount = tokens.filter(({ kind }) => kind === 'brand').length;
     const hasCode = hasKind(tokens, 'code', 'number', 'standard');
     const isHeading = !hasCode && (!hasKind(tokens, 'word') || text.endsWith(':'));
 
-    if (!hasCode && brandCount > 1) {
-      columnBrandNames = row.split(COLUMN_SEPARATOR).map(cell => findBrandName(tokenize(cell)));
+    if (!hasCode && brandCount > 1 && COLUMN_SEPARATOR.test(content)) {
+      columnBrandNames = content.split(COLUMN_SEPARATOR).map(cell => findBrandName(tokenize(cell)));
     } else if (isHeading) {
       headingBrandName = findBrandName(tokens) ?? headingBrandName;
     } else {
-      const brandName = (brandCount === 1 ? findBrandName(tokens) : null) ?? headingBrandName;
       for (const group of splitEnumeration(tokens)) {
-        lines.push({ text, brandName, components: parseComponents(group) });
+        const brandName = findBrandName(brandCount === 1 ? tokens : group) ?? headingBrandName;
+        const components = parseComponents(group, componentsByLabel);
+        lines.push({ text, brandName, components });
+        if (label !== null) componentsByLabel.set(label, components);
       }
     }
   }

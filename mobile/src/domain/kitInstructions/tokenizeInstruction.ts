@@ -19,30 +19,35 @@ export interface Token {
   text: string;
 }
 
-type InstructionTokenizer = (text: string) => Token[];
+export type InstructionTokenizer = (text: string) => Token[];
 
 /** Only these prefixes may be followed by a space; "matt 9" is a word and a number. */
-const SPACED_CODE_PREFIXES = 'XF|TS|AS|PS|LP|MC|SM|GX|AK|RC|MIG|MMP|MMM|MRP|[HCNX]';
-const WORD_CHARACTER = String.raw`[^\s+/|,;:=()[\]●■•*–—-]`;
+const SPACED_CODE_PREFIXES = 'XF|TS|AS|PS|LP|MC|SM|GX|AK|RC|MMP|MMM|MRP|[HCNX]';
+const WORD_CHARACTER = String.raw`[^\s+/|,;:=()[\]●■•*→>–—-]`;
 const JAPANESE_CHARACTER = String.raw`[\u3040-\u9fff]`;
 const WORD_END = String.raw`(?![a-z\d])`;
+const NUMBERED_WORDS =
+  'steps?|stages?|parts?|decals?|scheme|option|version|page|schritt|teile?|étape|paso';
 const KIT_PART = String.raw`[a-z]?\d+${WORD_END}`;
+
+export function hasKind(tokens: readonly Token[], ...kinds: TokenKind[]): boolean {
+  return tokens.some(token => kinds.includes(token.kind));
+}
 
 /** The first pattern that matches at an offset wins. No pattern has a capturing group. */
 function buildTokenPatterns(brandPattern: string): [TokenKind, string][] {
   return [
     ['standard', String.raw`(?:RLM|RAL|F\.?S|ANA|BS(?:[ .-]?381C?)?)[ .:/-]{0,2}\d{2,5}\b`],
     ['amount', String.raw`\d{1,3}(?:[.,]\d)? ?%|\d{1,2} ?(?:parts?\b|teile?\b|×|x(?= [a-z]))`],
+    ['word', String.raw`1[/:](?:24|32|35|48|72|144|350|700)\b`],
     ['ratio', String.raw`\d{1,3}(?: ?: ?\d{1,3})+\b`],
-    ['amount', String.raw`(?<=\d):\d{1,2}\b|×\d{1,2}\b|\(\d\)`],
-    [
-      'word',
-      String.raw`(?:steps?|parts?|decals?|schritt|teile?) ${KIT_PART}(?:(?:, ?| and |[-/])${KIT_PART})*`,
-    ],
-    ['word', String.raw`\d{1,4} ?(?:ml|mm)\b|1/(?:24|32|35|48|72|144|350|700)\b`],
+    ['amount', String.raw`(?<=\d|\b[a-z]):\d{1,2}\b|×\d{1,2}\b|\(\d\)`],
+    ['word', String.raw`(?:${NUMBERED_WORDS}) ${KIT_PART}(?:(?:, ?| and |[-/])${KIT_PART})*`],
+    ['word', String.raw`\d{1,4} ?(?:ml|mm|psi|coats?|hours?)\b`],
     ['separator', String.raw`n[or]\.? ?(?=\d)|#`],
+    // Before the brands, because the prefixes AK and MMP are also brand names.
+    ['code', String.raw`(?:${SPACED_CODE_PREFIXES}) ?[-[]? ?\d{1,5}\]?${WORD_END}(?! ?%)`],
     ['brand', `(?:${brandPattern})(?![a-z])`],
-    ['code', String.raw`(?:${SPACED_CODE_PREFIXES}) ?[-[ ] ?\d{1,5}\]?${WORD_END}(?! ?%)`],
     [
       'code',
       String.raw`(?:[a-z]{1,4}[.-]?){1,2}\d{1,5}[a-z]?${WORD_END}|\d\d[.,]\d{3}\b|\d{4}AP\b`,
@@ -72,9 +77,7 @@ function buildBrandPattern(brandNames: readonly string[]): string {
 /** In "XF-62 ammo boxes", the brand AMMO is a word of the usage. */
 function demoteBrandInUsage(token: Token, index: number, tokens: Token[]): Token {
   if (token.kind !== 'brand') return token;
-  const followsCode = tokens
-    .slice(0, index)
-    .some(({ kind }) => ['code', 'number', 'standard'].includes(kind));
+  const followsCode = hasKind(tokens.slice(0, index), 'code', 'number', 'standard');
   const nextToken = tokens.slice(index + 1).find(({ kind }) => kind !== 'separator');
   return followsCode && nextToken?.kind === 'word' ? { ...token, kind: 'word' } : token;
 }

@@ -18,6 +18,7 @@ export const kitInstructions = {
     toBuy: 'Zu kaufen',
     unmatchedTitle: 'Welche Farbe ist das?',
     unmatchedMessage: 'Eine Zeile wird erst übernommen, wenn du ihre Farbe wählst.',
+    skipped: 'Nicht als Farben erkannt: {{texts}}',
     search: 'Im Katalog suchen',
     skip: 'Überspringen',
     save_one: '{{count, number}} Farbe ins Modell übernehmen',

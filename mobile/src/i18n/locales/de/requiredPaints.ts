@@ -1,7 +1,6 @@
 export const requiredPaints = {
   title: 'Benötigte Farben',
   add: 'Farben hinzufügen',
-  pasteList: 'Farbliste einfügen',
   emptyTitle: 'Noch keine Farben',
   emptyMessage:
     'Füge die Farben für diesen Bausatz hinzu, um zu sehen, was du hast und was du kaufen musst.',

@@ -18,6 +18,7 @@ export const kitInstructions = {
     toBuy: 'To buy',
     unmatchedTitle: 'Which paint is this?',
     unmatchedMessage: 'A line is added only once you choose its paint.',
+    skipped: 'Not read as paints: {{texts}}',
     search: 'Search the catalog',
     skip: 'Skip',
     save_one: 'Add {{count, number}} paint to the model',

@@ -1,7 +1,6 @@
 export const requiredPaints = {
   title: 'Required paints',
   add: 'Add paints',
-  pasteList: 'Paste paint list',
   emptyTitle: 'No paints yet',
   emptyMessage: 'Add the paints this kit needs to see what you own and what to buy.',
   missingCount_one: '{{count, number}} paint missing',

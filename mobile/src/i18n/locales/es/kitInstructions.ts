@@ -17,6 +17,7 @@ export const kitInstructions = {
     toBuy: 'Por comprar',
     unmatchedTitle: '¿Qué pintura es?',
     unmatchedMessage: 'Una línea solo se añade cuando eliges su pintura.',
+    skipped: 'No se han leído como pinturas: {{texts}}',
     search: 'Buscar en el catálogo',
     skip: 'Omitir',
     save_one: 'Añadir {{count, number}} pintura a la maqueta',

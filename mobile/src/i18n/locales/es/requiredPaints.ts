@@ -1,7 +1,6 @@
 export const requiredPaints = {
   title: 'Pinturas necesarias',
   add: 'Añadir pinturas',
-  pasteList: 'Pegar lista de pinturas',
   emptyTitle: 'Aún no hay pinturas',
   emptyMessage: 'Añade las pinturas de este kit para ver qué tienes y qué comprar.',
   missingCount_one: 'Falta {{count, number}} pintura',

@@ -19,6 +19,7 @@ export const kitInstructions = {
     toBuy: 'À acheter',
     unmatchedTitle: 'De quelle peinture s’agit-il ?',
     unmatchedMessage: 'Une ligne n’est ajoutée qu’une fois sa peinture choisie.',
+    skipped: 'Non reconnu comme peinture : {{texts}}',
     search: 'Chercher dans le catalogue',
     skip: 'Passer',
     save_one: 'Ajouter {{count, number}} peinture à la maquette',

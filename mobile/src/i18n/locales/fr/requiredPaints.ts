@@ -1,7 +1,6 @@
 export const requiredPaints = {
   title: 'Peintures nécessaires',
   add: 'Ajouter des peintures',
-  pasteList: 'Coller une liste',
   emptyTitle: 'Aucune peinture',
   emptyMessage:
     'Ajoutez les peintures de ce kit pour voir ce que vous avez et ce qu’il faut acheter.',

@@ -18,6 +18,7 @@ export const kitInstructions = {
     toBuy: '要購入',
     unmatchedTitle: 'どの塗料ですか？',
     unmatchedMessage: '塗料を選んだ行だけが追加されます。',
+    skipped: '塗料として読み取らなかった行：{{texts}}',
     search: 'カタログを検索',
     skip: 'スキップ',
     save_other: '{{count, number}}色を模型に追加',

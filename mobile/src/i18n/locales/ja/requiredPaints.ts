@@ -1,7 +1,6 @@
 export const requiredPaints = {
   title: '必要な塗料',
   add: '塗料を追加',
-  pasteList: '塗料リストを貼り付け',
   emptyTitle: '塗料はまだありません',
   emptyMessage: 'キットに必要な塗料を追加すると、持っているものと買うものがわかります。',
   missingCount_other: '{{count, number}}色が不足',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PaintQuestionCard } from './PaintQuestionCard';
 import { RequirementList } from '../../../components/model/RequirementList';
+import { joinMetadata } from '../../../components/paint/PaintRowLayout';
 import {
   ActionBar,
   Button,
@@ -89,6 +90,11 @@ export function InstructionsReview({
               />
             ))}
           </Section>
+        )}
+        {review.skippedTexts.length > 0 && (
+          <Text variant="metadata" color="tertiaryText">
+            {t('kitInstructions.review.skipped', { texts: joinMetadata(review.skippedTexts) })}
+          </Text>
         )}
         <RequirementList
           requirements={requirements}

@@ -1,0 +1,16 @@
+import { splitWords } from '../search/normalize';
+
+const FINISH_WORDS = new Set(
+  splitWords('flat matt matte mat gloss semi satin silk silky metallic seidenmatt glänzend'),
+);
+const COLOR_WORDS = new Set(
+  splitWords('black white gray red green blue yellow brown orange silver gold'),
+);
+
+export function isFinishWord(word: string): boolean {
+  return FINISH_WORDS.has(word);
+}
+
+export function isColorWord(word: string): boolean {
+  return COLOR_WORDS.has(word);
+}
