@@ -18,6 +18,7 @@ const MODELS = [
   buildModel({
     id: 'tiger',
     name: 'Königstiger',
+    scaleDenominator: 35,
     status: 'building',
     shop,
     requirements: [buildRequirement(missingPaint)],
@@ -26,6 +27,7 @@ const MODELS = [
     id: 'yamato',
     name: 'Yamato',
     kitNumber: '78030',
+    scaleDenominator: 350,
     status: 'finished',
     requirements: [buildRequirement(ownedPaint)],
   }),
@@ -50,6 +52,8 @@ describe('filterModels', () => {
   it.each([
     ['bf109', ['bf109']],
     ['eduard 1:48', ['bf109']],
+    ['1/35', ['tiger']],
+    ['tig', ['tiger']],
     ['KONIGS', ['tiger']],
     ['im bau', ['tiger']],
     ['sprue', ['tiger']],

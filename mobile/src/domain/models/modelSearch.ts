@@ -23,6 +23,8 @@ interface ModelSearchContext {
   shopsById: Record<string, Shop>;
 }
 
+const SCALE_TERM = /\b1[/:](\d+)/;
+
 export function getSavedFilter({ id, name, ...filter }: SavedSearch): ModelFilter {
   return filter;
 }
@@ -33,12 +35,10 @@ function compactText(text: string): string {
 }
 
 const getShopText = memoizeByReference((shop: Shop) => compactText(shop.name));
-const getModelText = memoizeByReference((model: Model) => {
-  const scale = model.scaleDenominator === null ? null : `1/${model.scaleDenominator}`;
-  return compactText(
-    [scale, model.name, model.maker, model.kitNumber, model.purchaseSource].join(' '),
-  );
-});
+const getModelText = memoizeByReference(
+  ({ scaleDenominator, name, maker, kitNumber, purchaseSource }: Model) =>
+    compactText([scaleDenominator, name, maker, kitNumber, purchaseSource].join(' ')),
+);
 
 function isReadyToPaint(model: Model, stash: StashIndex): boolean {
   return (
@@ -54,14 +54,18 @@ export function filterModels(
   { query, statuses, shopId, isReadyOnly }: ModelFilter,
   { stash, statusLabels, shopsById }: ModelSearchContext,
 ): readonly Model[] {
-  const terms = query.split(/\s+/).map(compactText).filter(Boolean);
-  const statusTexts = mapValues(statusLabels, compactText);
+  const scaleText = SCALE_TERM.exec(query)?.[1];
+  const terms = query.replace(SCALE_TERM, '').split(/\s+/).map(compactText).filter(Boolean);
+  const wordsByStatus = mapValues(statusLabels, splitWords);
 
   let matches = models;
   if (statuses.length > 0) matches = matches.filter(model => statuses.includes(model.status));
   if (shopId !== null) matches = matches.filter(model => model.shop?.id === shopId);
+  if (scaleText) matches = matches.filter(model => model.scaleDenominator === Number(scaleText));
   for (const term of terms) {
-    const matchesStatus = mapValues(statusTexts, statusText => statusText.includes(term));
+    const matchesStatus = mapValues(wordsByStatus, words =>
+      words.some(word => word.startsWith(term)),
+    );
     matches = matches.filter(
       model =>
         matchesStatus[model.status] ||
