@@ -24,6 +24,7 @@ describe('modelFormSchema', () => {
     [{ price: '1.299,50' }, { price: 1299.5 }],
     [{ price: '24.99' }, { price: 24.99 }],
     [{ currency: 'eur' }, { currency: 'EUR' }],
+    [{ currency: '€' }, { currency: 'EUR' }],
   ])('parses %j', (changes, expectedValues) => {
     expect(parseForm(changes).data).toMatchObject(expectedValues);
   });

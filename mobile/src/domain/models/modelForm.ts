@@ -2,7 +2,7 @@ import { isEqual, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { createRequirementEdits } from './requirementList';
-import { parseDecimal, parseScaleDenominator } from '../import/parsing/parseCellValues';
+import { parseDecimal, parsePrice, parseScaleDenominator } from '../import/parsing/parseCellValues';
 import type { InventoryEdit } from '../inventory/applyEdit';
 import { MAX_NOTES_LENGTH } from '../inventory/fields';
 import { MAX_MODEL_NAME_LENGTH, type Model, modelSchema } from '../inventory/model';
@@ -26,8 +26,9 @@ function createParsedFieldSchema<Value>(
     .transform(parseText);
 }
 
+/** Accepts an ISO 4217 code or a symbol such as €. */
 function parseCurrencyCode(text: string): string | null {
-  return /^[a-z]{3}$/i.test(text) ? text.toUpperCase() : null;
+  return parsePrice(`0 ${text}`)?.currency ?? null;
 }
 
 export const modelFormSchema = z.object({
