@@ -10,6 +10,8 @@ import type { StashIndex } from '../../domain/models/stashIndex';
 import { RowGroup } from '../primitives';
 
 interface RequirementListProps {
+  /** Set when requirements are those of a stored model and not of a form. */
+  modelId?: string;
   requirements: readonly PaintRequirement[];
   stash: StashIndex;
   /** undoMessage is set for a removal. */
@@ -23,6 +25,7 @@ interface Selection {
 
 /** The required paints with their status. A row opens its substitutes and actions. */
 export function RequirementList({
+  modelId,
   requirements,
   stash,
   onChange,
@@ -54,6 +57,7 @@ export function RequirementList({
       </RowGroup>
       {selected && selectedComponent && (
         <RequirementSheet
+          modelId={modelId}
           requirement={selected}
           resolved={resolveComponent(selectedComponent, stash)}
           stash={stash}

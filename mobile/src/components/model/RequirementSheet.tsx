@@ -10,11 +10,13 @@ import { getAlternativePaints, type ResolvedComponent } from '../../domain/model
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { useEditGuard } from '../../hooks/useEditGuard';
 import { useTextValidator } from '../../hooks/useTextValidator';
-import { useAppNavigation } from '../../navigation/routes';
+import { type MixTarget, useAppNavigation } from '../../navigation/routes';
 import { PaintRow } from '../paint/PaintRow';
 import { Divider, ListRow, PromptDialog, Sheet } from '../primitives';
 
 interface RequirementSheetProps {
+  /** The stored model to which a mix is saved; undefined in a form. */
+  modelId: string | undefined;
   requirement: PaintRequirement;
   /** The component of requirement that the user tapped. */
   resolved: ResolvedComponent;
@@ -25,7 +27,20 @@ interface RequirementSheetProps {
   onClose: () => void;
 }
 
+/** undefined when the component's color is unknown. */
+function getMixTarget(
+  { component, paint }: ResolvedComponent,
+  stash: StashIndex,
+): MixTarget | undefined {
+  const { paintIds, standard } = component;
+  if (paintIds.length === 0 && standard !== null && stash.getStandardHex(standard) !== null) {
+    return { kind: 'standard', standard };
+  }
+  return paint?.hex ? { kind: 'paint', paintId: paint.id } : undefined;
+}
+
 export function RequirementSheet({
+  modelId,
   requirement,
   resolved,
   stash,
@@ -42,6 +57,7 @@ export function RequirementSheet({
   const { paint, status, component } = resolved;
   const paints = paint ? [paint, ...getAlternativePaints(resolved, stash)] : [];
   const isMix = requirement.components.length > 1;
+  const mixTarget = getMixTarget(resolved, stash);
 
   if (isEditingUsage) {
     return (
@@ -75,13 +91,11 @@ export function RequirementSheet({
         <SubstituteOptions resolved={resolved} stash={stash} onChange={onSubstituteChange} />
       )}
       <Divider />
-      {status === 'missing' && paint?.hex && (
+      {status === 'missing' && mixTarget && (
         <ListRow
           icon={FlaskConical}
           label={t('requiredPaints.mixFromStash')}
-          onPress={() =>
-            navigation.navigate('Mix', { target: { kind: 'paint', paintId: paint.id } })
-          }
+          onPress={() => navigation.navigate('Mix', { target: mixTarget, modelId })}
         />
       )}
       <ListRow

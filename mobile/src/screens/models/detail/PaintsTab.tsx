@@ -80,7 +80,12 @@ export function PaintsTab({ model, stash }: PaintsTabProps): ReactNode {
         />
       )}
       <MissingPaintsBanner requirements={requirements} stash={stash} />
-      <RequirementList requirements={requirements} stash={stash} onChange={saveRequirements} />
+      <RequirementList
+        modelId={modelId}
+        requirements={requirements}
+        stash={stash}
+        onChange={saveRequirements}
+      />
       <View style={styles.buttons}>
         <AddPaintsButton
           requirements={requirements}
