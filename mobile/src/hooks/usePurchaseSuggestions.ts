@@ -1,6 +1,7 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useCallback } from 'react';
 
 import { useModels } from './useModels';
+import { useSlicedTask } from './useSlicedTask';
 import { useStashIndex } from './useStashIndex';
 import { type PurchaseSuggestion, suggestPurchases } from '../domain/models/suggestPurchases';
 
@@ -8,7 +9,10 @@ const MAX_SUGGESTION_COUNT = 5;
 
 export function usePurchaseSuggestions(): PurchaseSuggestion[] {
   const models = useModels();
-  // Deferred, so that checking off a paint renders before every model is evaluated again.
-  const stash = useDeferredValue(useStashIndex());
-  return useMemo(() => suggestPurchases(models, stash, MAX_SUGGESTION_COUNT), [models, stash]);
+  const stash = useStashIndex();
+  const createTask = useCallback(
+    () => suggestPurchases(models, stash, MAX_SUGGESTION_COUNT),
+    [models, stash],
+  );
+  return useSlicedTask(createTask) ?? [];
 }

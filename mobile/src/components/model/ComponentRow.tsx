@@ -1,11 +1,16 @@
 import { uniq } from 'es-toolkit';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { RequirementComponent } from '../../domain/inventory/paintRequirement';
 import { formatShortPaintTitle } from '../../domain/lists/formatPaint';
-import { getAlternativePaints, type ResolvedComponent } from '../../domain/models/readiness';
+import {
+  getAlternativePaints,
+  resolveComponent,
+  type ResolvedComponent,
+} from '../../domain/models/readiness';
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { hasSubstitute } from '../../domain/models/substitutes';
 import { spacing } from '../../theme/tokens.generated';
@@ -18,7 +23,9 @@ interface StatusBadgeProps {
   stash: StashIndex;
 }
 
-interface ComponentRowProps extends StatusBadgeProps {
+interface ComponentRowProps {
+  component: RequirementComponent;
+  stash: StashIndex;
   /** The usage, or the component's share of a mix. */
   detail: string | null;
   onPress: () => void;
@@ -36,15 +43,18 @@ function StatusBadge({ resolved, stash }: StatusBadgeProps): ReactNode {
     );
   }
   if (status === 'owned') return <Badge tone="success" label={t('requiredPaints.owned')} />;
-  if (paint && stash.isOnToBuy(paint))
+  if (paint && stash.isOnToBuy(paint)) {
     return <Badge tone="accent" label={t('requiredPaints.onToBuy')} />;
+  }
   return <Badge tone="warning" label={t('requiredPaints.missing')} />;
 }
 
-export function ComponentRow({ resolved, stash, detail, onPress }: ComponentRowProps): ReactNode {
+export function ComponentRow({ component, stash, detail, onPress }: ComponentRowProps): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
-  const { component, paint } = resolved;
+  const resolved = useMemo(() => resolveComponent(component, stash), [component, stash]);
+  const isSubstituteOwned = useMemo(() => hasSubstitute(resolved, stash), [resolved, stash]);
+  const { paint } = resolved;
   const badge = <StatusBadge resolved={resolved} stash={stash} />;
 
   if (!paint) {
@@ -81,7 +91,7 @@ export function ComponentRow({ resolved, stash, detail, onPress }: ComponentRowP
           <Text variant="metadata" color="tertiaryText" numberOfLines={2}>
             {metadata}
           </Text>
-          {hasSubstitute(resolved, stash) && (
+          {isSubstituteOwned && (
             <View style={styles.hint}>
               <Icon icon={ArrowLeftRight} size={13} color="accentText" />
               <Text variant="label" color="accentText" style={styles.hintText}>

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ComponentRow } from './ComponentRow';
 import type { PaintRequirement } from '../../domain/inventory/paintRequirement';
-import { resolveComponent } from '../../domain/models/readiness';
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { spacing } from '../../theme/tokens.generated';
 import { joinMetadata } from '../paint/PaintRowLayout';
@@ -35,7 +34,7 @@ export function RequirementRows({ requirement, stash, onSelect }: RequirementRow
       {components.map((component, index) => (
         <ComponentRow
           key={index}
-          resolved={resolveComponent(component, stash)}
+          component={component}
           stash={stash}
           detail={isMix ? t('requiredPaints.parts', { count: component.parts }) : usage}
           onPress={() => onSelect(index)}

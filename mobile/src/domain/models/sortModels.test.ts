@@ -1,17 +1,20 @@
-import { sortModels } from './sortModels';
+import { countMissingPaints, sortModels } from './sortModels';
 import { buildModel } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
 import { buildRequirement, buildStashIndex } from '../../../test/buildRequirement';
+import { runToCompletion } from '../scheduling/runToCompletion';
 
 const red = buildPaint({ id: 'red' });
 const blue = buildPaint({ id: 'blue' });
 const MODELS = [
   buildModel({
+    id: 'F-16',
     name: 'F-16',
     createdAt: '2026-03-01T00:00:00Z',
     updatedAt: '2026-03-01T00:00:00Z',
   }),
   buildModel({
+    id: 'F-4',
     name: 'F-4',
     scaleDenominator: 72,
     createdAt: '2026-02-01T00:00:00Z',
@@ -19,6 +22,7 @@ const MODELS = [
     requirements: [buildRequirement(red)],
   }),
   buildModel({
+    id: 'Étendard',
     name: 'Étendard',
     scaleDenominator: 144,
     createdAt: '2026-01-01T00:00:00Z',
@@ -35,7 +39,9 @@ describe('sortModels', () => {
     ['scale', ['F-4', 'Étendard', 'F-16']],
     ['fewestMissing', ['F-4', 'Étendard', 'F-16']],
   ])('sorts by %s', (sortOrder, expectedNames) => {
-    const sortedModels = sortModels(MODELS, sortOrder, buildStashIndex([red, blue]));
+    const missingCounts = runToCompletion(countMissingPaints(MODELS, buildStashIndex([red, blue])));
+
+    const sortedModels = sortModels(MODELS, sortOrder, missingCounts);
 
     expect(sortedModels.map(model => model.name)).toEqual(expectedNames);
   });

@@ -2,12 +2,15 @@ import { getMissingComponents, isActiveModel } from './readiness';
 import type { StashIndex } from './stashIndex';
 import type { Model } from '../inventory/model';
 import { memoizeByReference } from '../memoizeByReference';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
 import { normalizeText } from '../search/normalize';
 
 export const MODEL_SORT_ORDERS = ['updated', 'created', 'name', 'scale', 'fewestMissing'] as const;
 type ModelSortOrder = (typeof MODEL_SORT_ORDERS)[number];
 
-type SortKeyGetter = (model: Model, stash: StashIndex) => string | number;
+type MissingCountByModelId = Record<string, number>;
+type SortKey = string | number;
+type SortKeyGetter = (model: Model, missingCounts: MissingCountByModelId) => SortKey;
 
 /** Numbers are zero-padded, so that F-4 sorts before F-16. */
 const getNameKey = memoizeByReference((model: Model) =>
@@ -19,20 +22,36 @@ const SORT_KEY_GETTERS: Record<ModelSortOrder, SortKeyGetter> = {
   created: model => -Date.parse(model.createdAt),
   name: getNameKey,
   scale: model => model.scaleDenominator ?? Infinity,
-  fewestMissing: (model, stash) =>
-    isActiveModel(model) && model.requirements.length > 0
-      ? getMissingComponents(model.requirements, stash).length
-      : Infinity,
+  fewestMissing: (model, missingCounts) => missingCounts[model.id] ?? Infinity,
 };
+
+/** Omits the models that need no paint, so that they sort last. */
+export function* countMissingPaints(
+  models: readonly Model[],
+  stash: StashIndex,
+): SlicedTask<MissingCountByModelId> {
+  const missingCounts: MissingCountByModelId = {};
+  for (const [index, model] of models.entries()) {
+    if (!isActiveModel(model) || model.requirements.length === 0) continue;
+    missingCounts[model.id] = getMissingComponents(model.requirements, stash).length;
+    yield index / models.length;
+  }
+  return missingCounts;
+}
+
+function compareKeys(first: SortKey, second: SortKey): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
 
 export function sortModels(
   models: readonly Model[],
   sortOrder: ModelSortOrder,
-  stash: StashIndex,
+  missingCounts: MissingCountByModelId = {},
 ): Model[] {
   const getSortKey = SORT_KEY_GETTERS[sortOrder];
   return models
-    .map(model => ({ model, key: getSortKey(model, stash) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(model => ({ model, key: getSortKey(model, missingCounts) }))
+    .sort((first, second) => compareKeys(first.key, second.key))
     .map(({ model }) => model);
 }

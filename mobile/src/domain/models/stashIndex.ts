@@ -27,14 +27,19 @@ export interface StashIndex {
   getStandardHex(standard: string): string | null;
 }
 
+/** Returns a predicate that is true for each variant of each of paints. */
+function createVariantPredicate(paints: readonly Paint[]): (paint: Paint) => boolean {
+  // Hermes fills an object about three times as fast as a Set.
+  const isListedByGroupId: Record<string, true> = Object.create(null);
+  for (const paint of paints) isListedByGroupId[paint.variantGroupId] = true;
+  return paint => isListedByGroupId[paint.variantGroupId] === true;
+}
+
 export function createStashIndex(sources: StashSources): StashIndex {
   const { catalog, getPaint, stashPaints, toBuyPaints } = sources;
-  const ownedGroupIds = new Set(stashPaints.map(paint => paint.variantGroupId));
-  const toBuyGroupIds = new Set(toBuyPaints.map(paint => paint.variantGroupId));
+  const isOwned = createVariantPredicate(stashPaints);
+  const isOnToBuy = createVariantPredicate(toBuyPaints);
   const getOwnedCountByTypeId = once(() => countBy(stashPaints, paint => paint.type?.id ?? ''));
-
-  const isOwned = (paint: Paint): boolean => ownedGroupIds.has(paint.variantGroupId);
-  const isOnToBuy = (paint: Paint): boolean => toBuyGroupIds.has(paint.variantGroupId);
   const countOwnedOfType = (paint: Paint): number =>
     getOwnedCountByTypeId()[paint.type?.id ?? ''] ?? 0;
 
@@ -48,7 +53,7 @@ export function createStashIndex(sources: StashSources): StashIndex {
 
   function selectPaintForStandard(standard: string): Paint | undefined {
     const paints = catalog.getPaintsWithStandard(standard);
-    if (paints.length === 0) return undefined;
+    if (paints.length <= 1) return paints[0];
     return paints.find(isOwned) ?? paints.find(isOnToBuy) ?? paints.reduce(selectBetterPurchase);
   }
 

@@ -2,6 +2,7 @@ import { suggestPurchases } from './suggestPurchases';
 import { buildModel } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
 import { buildRequirement, buildStashIndex } from '../../../test/buildRequirement';
+import { runToCompletion } from '../scheduling/runToCompletion';
 
 const PAINTS = ['red', 'green', 'blue'].map(id => buildPaint({ id }));
 const [red, green, blue] = PAINTS;
@@ -10,9 +11,14 @@ function buildModelNeeding(paints, overrides = {}) {
   return buildModel({ requirements: paints.map(paint => buildRequirement(paint)), ...overrides });
 }
 
-function suggestPaintIds(models, inventory = {}) {
-  const suggestions = suggestPurchases(models, buildStashIndex(PAINTS, inventory), 10);
-  return suggestions.map(({ paint }) => paint.id);
+function getSuggestions(models, { toBuy = [], maxResultCount = 10 } = {}) {
+  return runToCompletion(
+    suggestPurchases(models, buildStashIndex(PAINTS, { toBuy }), maxResultCount),
+  );
+}
+
+function suggestPaintIds(models) {
+  return getSuggestions(models).map(({ paint }) => paint.id);
 }
 
 describe('suggestPurchases', () => {
@@ -33,7 +39,7 @@ describe('suggestPurchases', () => {
   it('keeps the best maxResultCount suggestions', () => {
     const models = [buildModelNeeding([red, green]), buildModelNeeding([blue])];
 
-    expect(suggestPurchases(models, buildStashIndex(PAINTS), 1)).toMatchObject([
+    expect(getSuggestions(models, { maxResultCount: 1 })).toMatchObject([
       { paint: { id: 'blue' } },
     ]);
   });
@@ -41,7 +47,7 @@ describe('suggestPurchases', () => {
   it('treats the paints on To-buy as bought', () => {
     const model = buildModelNeeding([red, green]);
 
-    expect(suggestPurchases([model], buildStashIndex(PAINTS, { toBuy: [red] }), 10)).toMatchObject([
+    expect(getSuggestions([model], { toBuy: [red] })).toMatchObject([
       { paint: { id: 'green' }, completedModels: [model] },
     ]);
   });

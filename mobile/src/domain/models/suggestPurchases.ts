@@ -2,6 +2,7 @@ import { getMissingComponents, isActiveModel } from './readiness';
 import type { StashIndex } from './stashIndex';
 import type { Paint } from '../catalog/paint';
 import type { Model } from '../inventory/model';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 export interface PurchaseSuggestion {
   paint: Paint;
@@ -35,14 +36,16 @@ function selectBest(
 }
 
 /** Ranks the missing paints that are not on To-buy by the number of models that they complete. */
-export function suggestPurchases(
+export function* suggestPurchases(
   models: readonly Model[],
   stash: StashIndex,
   maxResultCount: number,
-): PurchaseSuggestion[] {
+): SlicedTask<PurchaseSuggestion[]> {
+  const activeModels = models.filter(isActiveModel);
   const suggestionByGroupId = new Map<string, PurchaseSuggestion>();
 
-  for (const model of models.filter(isActiveModel)) {
+  for (const [index, model] of activeModels.entries()) {
+    yield index / activeModels.length;
     const unlistedComponents = getMissingComponents(model.requirements, stash).filter(
       ({ paint }) => !paint || !stash.isOnToBuy(paint),
     );

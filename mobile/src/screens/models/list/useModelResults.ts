@@ -1,11 +1,12 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Model } from '../../../domain/inventory/model';
 import { filterModels, type ModelFilter } from '../../../domain/models/modelSearch';
-import { sortModels } from '../../../domain/models/sortModels';
+import { countMissingPaints, sortModels } from '../../../domain/models/sortModels';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { useModels } from '../../../hooks/useModels';
+import { useSlicedTask } from '../../../hooks/useSlicedTask';
 import { useModelView } from '../../../store/modelViewStore';
 import { useShopStore } from '../../../store/shopStore';
 
@@ -21,9 +22,15 @@ export function useModelResults(filter: ModelFilter, stash: StashIndex): ModelRe
   const shopsById = useShopStore(state => state.shopsById);
   const [{ sortOrder, isDisposedShown }] = useModelView();
   const deferredFilter = useDeferredValue(filter);
+  const missingCounts = useSlicedTask(
+    useCallback(
+      () => countMissingPaints(sortOrder === 'fewestMissing' ? allModels : [], stash),
+      [allModels, sortOrder, stash],
+    ),
+  );
   const sortedModels = useMemo(
-    () => sortModels(allModels, sortOrder, stash),
-    [allModels, sortOrder, stash],
+    () => sortModels(allModels, sortOrder, missingCounts),
+    [allModels, sortOrder, missingCounts],
   );
 
   return useMemo(() => {
