@@ -1,6 +1,9 @@
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { openList } from '../support/listSteps';
 
 const KIT_INSTRUCTIONS = [
+  'PAINTS REQUIRED',
   'XF-71 Cockpit green\tcockpit walls',
   'A: H12 / C33 flat black - propeller',
   'XF-2 50% + XF-80 50% underside',
@@ -59,7 +62,13 @@ test('model screen', async ({ app, page }) => {
   await app.saveScreenshots('model/diary');
   await app.getButton(/Edit entry of 4 Oct/).click();
   await app.saveScreenshots('model/diary-editor');
+  await app.getButton('Date').click();
+  await app.saveScreenshots('model/date');
+  await app.getButton('Done').click();
   await app.getButton('Close').click();
+
+  await app.getTab('Files').click();
+  await app.saveScreenshots('model/files');
 
   await app.getTab('Details').click();
   await app.getButton('Open in maps').scrollIntoViewIfNeeded();
@@ -108,4 +117,28 @@ test('model editor', async ({ app }) => {
   await app.getButton('New model').click();
   await app.getField('Kit number').fill('35164');
   await app.saveScreenshots('model-editor/duplicate');
+});
+
+test('add a paint to a model', async ({ app }) => {
+  await app.launchSignedIn('demo');
+  await openList(app, 'Stash');
+  await app
+    .getButton(/^XF-1 /)
+    .first()
+    .click();
+  await app.getButton('Add to…').click();
+  await app.getButton('Add to a model').click();
+  await app.saveScreenshots('model/add-paint');
+  await app.getButton('New model').click();
+  await app.saveScreenshots('model/add-paint-new-model');
+});
+
+test('shop picker without a directory', async ({ app, page }) => {
+  await page.route(`${API_URL}/shops*`, route => route.abort());
+  await app.launchSignedIn();
+  await app.getTab('Models').click();
+  await app.getButton('Add a model').click();
+  await app.getButton('Shop').click();
+  await expect(app.getButton('Retry')).toBeVisible();
+  await app.saveScreenshots('model-editor/shop-picker-error');
 });
