@@ -35,15 +35,16 @@ async function tourSignIn({ app, t, onScreen }: Tour) {
 
 async function tourHomeTools(tour: Tour) {
   const { app, t, onScreen } = tour;
-  for (const [screenName, label] of [
-    ['color-map', t('home.tools.colorMap')],
-    ['scheme', t('home.tools.schemes')],
-    ['scale', t('home.tools.scale')],
-  ]) {
-    await app.getButton(label).click();
-    await onScreen(screenName);
-    await goBack(tour);
-  }
+  await app.getButton(t('home.tools.colorMap')).click();
+  await onScreen('color-map');
+  await goBack(tour);
+  await app.getButton(t('home.tools.schemes')).click();
+  await onScreen('scheme');
+  await goBack(tour);
+  await app.getButton(t('home.tools.scale')).click();
+  await app.getField(t('color.scale.size')).fill('100');
+  await onScreen('scale');
+  await goBack(tour);
 }
 
 async function tourPaint(tour: Tour) {
