@@ -34,10 +34,9 @@ export function createStoreBilling(platform: DevicePlatform): Billing {
       });
     },
     async purchase(productId, accountId) {
-      const status = await StoreBilling.purchase(productId, accountId);
-      if (status !== 'purchased') return { status };
-      const receipt = await getCurrentReceipt();
-      return receipt === null ? { status: 'pending' } : { status, receipt };
+      const result = await StoreBilling.purchase(productId, accountId);
+      if (result.status !== 'purchased') return result;
+      return { status: 'purchased', receipt: { store, token: result.token } };
     },
     async restore() {
       await StoreBilling.syncPurchases();
