@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { buildAttachment } from '../../../test/buildInventory';
+import { CREATE_MODEL } from '../../../test/createTestDevice';
 import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 
@@ -16,6 +18,28 @@ async function confirmDeletion() {
 
 it('warns about unsynced edits before signing out', async () => {
   await renderScreen('Account', { edits });
+
+  await pressControl('Sign out');
+
+  expect(screen.getByText(/Some changes aren’t backed up yet/)).toBeOnTheScreen();
+});
+
+it('warns about a file that is not copied yet before signing out', async () => {
+  const { accountServices, adapters, api } = await renderScreen('Account', {
+    edits: [CREATE_MODEL],
+  });
+  const { attachments, inventory, sync } = accountServices;
+  api.onPut('/snapshot').reply(204, undefined, { etag: '"1"' });
+  adapters.fileTransfer.uploadFile.mockResolvedValue(503);
+  await act(async () => {
+    const uri = adapters.blobStore.createTemporaryFile('content');
+    const { file } = await attachments.importFile({ uri, fileName: 'plan.pdf' });
+    await inventory.dispatchEdit([
+      { type: 'saveAttachments', attachments: [buildAttachment(file)] },
+    ]);
+    await sync.syncInventory();
+  });
+  expect(inventory.getState().unsyncedEditCount).toBe(0);
 
   await pressControl('Sign out');
 

@@ -4,12 +4,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, showToast } from '../../components/primitives';
+import { getAttachmentUploads } from '../../domain/attachments/upload';
+import { useAttachmentStore } from '../../store/attachmentStore';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useSessionStore } from '../../store/sessionStore';
 
+function useHasUnsyncedData(): boolean {
+  const uploads = useAttachmentStore(state => state.uploads);
+  return useInventoryStore(
+    ({ inventory, unsyncedEditCount }) =>
+      unsyncedEditCount > 0 ||
+      getAttachmentUploads(inventory, uploads, ['pending', 'copying', 'failed']).length > 0,
+  );
+}
+
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const hasUnsyncedEdits = useInventoryStore(state => state.unsyncedEditCount > 0);
+  const hasUnsyncedData = useHasUnsyncedData();
   const signOut = useSessionStore(state => state.signOut);
 
   function confirmSignOut(): void {
@@ -19,13 +30,13 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <ConfirmDialog
       isVisible
-      icon={hasUnsyncedEdits ? CloudAlert : LogOut}
+      icon={hasUnsyncedData ? CloudAlert : LogOut}
       title={t('settings.account.signOutTitle')}
       message={t(
-        `settings.account.${hasUnsyncedEdits ? 'signOutUnsyncedMessage' : 'signOutMessage'}`,
+        `settings.account.${hasUnsyncedData ? 'signOutUnsyncedMessage' : 'signOutMessage'}`,
       )}
       confirmLabel={t('settings.account.signOut')}
-      isDestructive={hasUnsyncedEdits}
+      isDestructive={hasUnsyncedData}
       onConfirm={confirmSignOut}
       onClose={onClose}
     />
