@@ -12,8 +12,9 @@ import { useSessionStore } from '../store/sessionStore';
 
 function RootStack(): ReactNode {
   usePaywallTriggers();
+  // iOS 26 swipes back from anywhere by default, which conflicts with dragging in the color tools.
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {renderScreens({ ...BROWSE_SCREENS, ...FULL_SCREENS })}
     </Stack.Navigator>

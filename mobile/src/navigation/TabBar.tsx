@@ -1,10 +1,13 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plane from 'lucide-react-native/icons/plane';
 import Settings from 'lucide-react-native/icons/settings';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -25,6 +28,7 @@ const MAX_LABEL_SCALE = 1.2;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   function selectTab(tabIndex: number): void {
     const route = state.routes[tabIndex];
@@ -35,7 +39,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+    >
       <View role="tablist" style={[readableWidthStyle, styles.tabs]}>
         {TABS.map(({ rootName, icon }, tabIndex) => {
           const isSelected = tabIndex === state.index;
