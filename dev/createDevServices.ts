@@ -10,6 +10,7 @@ import { devBilling } from './standIns/devBilling';
 import { createDevDevice } from './standIns/devDevice';
 import { createDevFileAdapters } from './standIns/devFileAdapters';
 import { createDevLifecycle } from './standIns/devLifecycle';
+import { createDevLinks } from './standIns/devLinks';
 import { installNetworkControl } from './standIns/devNetwork';
 
 /** The adapters that differ between a phone and the browser preview. */
@@ -42,6 +43,7 @@ export async function createDevServices(): Promise<Services> {
     device: createDevDevice(platformAdapters.device),
     identityProvider: createDevIdentityProvider(serverUrl),
     lifecycle: createDevLifecycle(platformAdapters.lifecycle),
+    links: createDevLinks(platformAdapters.links),
   };
   const services = createServices(adapters, serverUrl);
   if (Platform.OS !== 'web') {
