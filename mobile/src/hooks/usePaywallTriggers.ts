@@ -8,11 +8,15 @@ import { useEntitlementStore } from '../store/entitlementStore';
 export function usePaywallTriggers(): void {
   const navigation = useAppNavigation();
   const isExpired = useEntitlementSummary()?.status === 'expired';
+  // A subscription can have renewed while the app was closed.
+  const isRenewalUnchecked = useEntitlementStore(
+    state => state.entitlement?.status === 'active' && !state.hasRefreshEnded,
+  );
   const onEditRefused = useEntitlementStore(state => state.onEditRefused);
 
   useEffect(() => {
-    if (isExpired) navigation.navigate('Paywall');
-  }, [isExpired, navigation]);
+    if (isExpired && !isRenewalUnchecked) navigation.navigate('Paywall');
+  }, [isExpired, isRenewalUnchecked, navigation]);
 
   useEffect(() => onEditRefused(() => navigation.navigate('Paywall')), [navigation, onEditRefused]);
 }

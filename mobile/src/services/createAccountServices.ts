@@ -1,6 +1,5 @@
 import { createEntitlementService, type EntitlementService } from './account/entitlementService';
 import { createPurchaseService, type PurchaseService } from './account/purchaseService';
-import { eraseAccountStorage } from './accountStorage';
 import { createApiClient, type ApiConnection } from './api/apiClient';
 import { createAttachmentService, type AttachmentService } from './attachments/attachmentService';
 import { createFileApi } from './attachments/fileApi';
@@ -21,8 +20,6 @@ export interface AccountServices {
   inventory: InventoryService;
   purchase: PurchaseService;
   sync: SyncService;
-  /** Removes the account's inventory, queues and files from the device. Sign out first. */
-  eraseLocalData(): Promise<void>;
 }
 
 interface Dependencies {
@@ -61,6 +58,5 @@ export function createAccountServices(dependencies: Dependencies): AccountServic
     inventory,
     sync: createSyncService({ accountId, adapters, inventory, recoveryCopies, snapshotApi }),
     purchase: createPurchaseService({ accountId, billing: adapters.billing, entitlement }),
-    eraseLocalData: () => eraseAccountStorage(adapters, accountId),
   };
 }

@@ -30,7 +30,7 @@ export function createStores(services: Services): Stores {
   return {
     serverUrl: services.serverUrl,
     preferences: createPreferencesStore(services.adapters.keyValueStore),
-    session: createSessionStore(services),
+    session: createSessionStore(services.signIn),
     catalog: createCatalogStore(services.catalog),
     shops: createShopStore(services.shops),
     listViews: createListViewStore(services.adapters.keyValueStore),

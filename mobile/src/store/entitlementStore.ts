@@ -1,29 +1,23 @@
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { pick } from 'es-toolkit';
+import { useStore, type StoreApi } from 'zustand';
 
+import { createServiceStore } from './createServiceStore';
 import { useAccountStores } from './storeContext';
-import type { Entitlement } from '../domain/account/entitlement';
-import type { EntitlementService } from '../services/account/entitlementService';
+import type { EntitlementService, EntitlementState } from '../services/account/entitlementService';
 
-interface EntitlementState {
-  /** null until the cached entitlement has been read. */
-  entitlement: Entitlement | null;
-  /** Call it before opening an editor. It returns false and opens the Paywall when expired. */
-  requireEditAccess: () => boolean;
-  onEditRefused: EntitlementService['onEditRefused'];
-}
+const ACTION_NAMES = ['requireEditAccess', 'onEditRefused'] as const;
 
-export type EntitlementStore = StoreApi<EntitlementState>;
+type EntitlementStoreState = EntitlementState &
+  Pick<EntitlementService, (typeof ACTION_NAMES)[number]>;
+
+export type EntitlementStore = StoreApi<EntitlementStoreState>;
 
 export function createEntitlementStore(service: EntitlementService): EntitlementStore {
-  const store = createStore<EntitlementState>(() => ({
-    entitlement: null,
-    requireEditAccess: service.requireEditAccess,
-    onEditRefused: service.onEditRefused,
-  }));
-  service.onEntitlementChange(entitlement => store.setState({ entitlement }));
-  return store;
+  return createServiceStore(service, pick(service, ACTION_NAMES));
 }
 
-export function useEntitlementStore<Value>(selector: (state: EntitlementState) => Value): Value {
+export function useEntitlementStore<Value>(
+  selector: (state: EntitlementStoreState) => Value,
+): Value {
   return useStore(useAccountStores().entitlement, selector);
 }

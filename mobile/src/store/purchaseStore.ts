@@ -1,54 +1,20 @@
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { pick } from 'es-toolkit';
+import { useStore, type StoreApi } from 'zustand';
 
+import { createServiceStore } from './createServiceStore';
 import { useAccountStores } from './storeContext';
-import type { Product } from '../adapters/Billing';
-import type {
-  PurchaseOutcome,
-  PurchaseProblem,
-  PurchaseService,
-} from '../services/account/purchaseService';
+import type { PurchaseService, PurchaseState } from '../services/account/purchaseService';
 
-type PurchaseAction = 'purchase' | 'restore';
+const ACTION_NAMES = ['loadProducts', 'purchaseProduct', 'restorePurchases'] as const;
 
-interface PurchaseState {
-  /** null while loading; empty when the store is unreachable. */
-  products: Product[] | null;
-  runningAction: PurchaseAction | null;
-  problem: PurchaseProblem | null;
-  loadProducts: () => Promise<void>;
-  purchaseProduct: (productId: string) => Promise<void>;
-  restorePurchases: () => Promise<void>;
-}
+type PurchaseStoreState = PurchaseState & Pick<PurchaseService, (typeof ACTION_NAMES)[number]>;
 
-export type PurchaseStore = StoreApi<PurchaseState>;
+export type PurchaseStore = StoreApi<PurchaseStoreState>;
 
 export function createPurchaseStore(service: PurchaseService): PurchaseStore {
-  return createStore<PurchaseState>((set, get) => {
-    async function runAction(
-      action: PurchaseAction,
-      getOutcome: () => Promise<PurchaseOutcome>,
-    ): Promise<void> {
-      if (get().runningAction !== null) return;
-      set({ runningAction: action, problem: null });
-      const outcome = await getOutcome();
-      const problem = outcome === 'subscribed' || outcome === 'cancelled' ? null : outcome;
-      set({ runningAction: null, problem });
-    }
-
-    return {
-      products: null,
-      runningAction: null,
-      problem: null,
-      async loadProducts() {
-        set({ products: null, problem: null });
-        set({ products: await service.getProducts() });
-      },
-      purchaseProduct: productId => runAction('purchase', () => service.purchaseProduct(productId)),
-      restorePurchases: () => runAction('restore', service.restorePurchases),
-    };
-  });
+  return createServiceStore(service, pick(service, ACTION_NAMES));
 }
 
-export function usePurchaseStore<Value>(selector: (state: PurchaseState) => Value): Value {
+export function usePurchaseStore<Value>(selector: (state: PurchaseStoreState) => Value): Value {
   return useStore(useAccountStores().purchase, selector);
 }

@@ -12,8 +12,6 @@ export function startAccount(services: Services, stores: Stores, accountId: stri
   const { attachments, connection, entitlement, inventory, sync } =
     services.getAccountServices(accountId);
   const { refreshShops } = stores.shops.getState();
-  // The stores subscribe to the services, so they must exist before anything loads.
-  stores.getAccountStores(accountId);
 
   void inventory.loadInventory();
   void entitlement.loadEntitlement().finally(entitlement.refreshEntitlement);

@@ -1,8 +1,24 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../../test/createFakeAdapters';
+import { buildEntitlement, mockApi, SESSION } from '../../../test/mockApi';
 import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
+import { createEntitlementCache } from '../../services/account/entitlementCache';
+
+/** The launch check waits for sendResponse. */
+async function launchAfterCachedExpiry() {
+  const adapters = createFakeAdapters();
+  await createEntitlementCache(adapters.keyValueStore, SESSION.account.id).writeEntitlement(
+    buildEntitlement({ status: 'active', expiresAt: '2020-01-01T00:00:00Z' }),
+  );
+  const api = mockApi();
+  let sendResponse;
+  const response = new Promise(resolve => (sendResponse = resolve));
+  api.onPost('/entitlements/verify').reply(() => response);
+  await renderScreen('Account', { adapters, api });
+  return { adapters, sendResponse };
+}
 
 it('purchases the selected product for the signed-in account', async () => {
   const { adapters } = await renderScreen('Paywall');
@@ -58,4 +74,18 @@ it('says that the products are unavailable', async () => {
   await renderScreen('Paywall', { adapters });
 
   expect(await screen.findByText('Prices couldn’t be loaded')).toBeOnTheScreen();
+});
+
+it('does not open before a possible renewal has been checked', async () => {
+  const { adapters } = await launchAfterCachedExpiry();
+
+  expect(adapters.billing.getProducts).not.toHaveBeenCalled();
+});
+
+it('opens when the launch check finds no renewal', async () => {
+  const { sendResponse } = await launchAfterCachedExpiry();
+
+  await act(async () => sendResponse([200, buildEntitlement({ status: 'expired' })]));
+
+  expect(await screen.findByText(/keep editing/)).toBeOnTheScreen();
 });

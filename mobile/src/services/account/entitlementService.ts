@@ -5,11 +5,20 @@ import type { Adapters } from '../../adapters/Adapters';
 import type { Receipt } from '../../adapters/Billing';
 import { getEntitlementStatus, type Entitlement } from '../../domain/account/entitlement';
 import type { ApiClient } from '../api/apiClient';
-import { getApiFailure } from '../api/apiFailure';
+import { getResponseStatus } from '../api/apiFailure';
 import type { components } from '../api/schema.generated';
 import { createEmitter, type Subscribe } from '../createEmitter';
+import { createObservableState, type ObservableState } from '../createObservableState';
+import { coalesceCalls, createTaskQueue } from '../createTaskQueue';
 
-export interface EntitlementService {
+export interface EntitlementState {
+  /** null until the cached entitlement has been read. */
+  entitlement: Entitlement | null;
+  /** True once the launch check has succeeded or failed. */
+  hasRefreshEnded: boolean;
+}
+
+export interface EntitlementService extends ObservableState<EntitlementState> {
   /** Publishes the last known entitlement without a request. */
   loadEntitlement(): Promise<void>;
   /** Asks the server. When it cannot answer, the last known entitlement stays in force. */
@@ -17,7 +26,6 @@ export interface EntitlementService {
   verifyReceipt(receipt: Receipt): Promise<Entitlement>;
   /** Returns false, and emits onEditRefused, when the entitlement is expired. */
   requireEditAccess(): boolean;
-  onEntitlementChange: Subscribe<Entitlement>;
   onEditRefused: Subscribe<void>;
 }
 
@@ -30,51 +38,55 @@ interface Dependencies {
 export function createEntitlementService(dependencies: Dependencies): EntitlementService {
   const { accountId, adapters, apiClient } = dependencies;
   const cache = createEntitlementCache(adapters.keyValueStore, accountId);
-  const changeEmitter = createEmitter<Entitlement>();
+  const { getState, setState, onStateChange } = createObservableState<EntitlementState>({
+    entitlement: null,
+    hasRefreshEnded: false,
+  });
   const refusalEmitter = createEmitter();
-  let currentEntitlement: Entitlement | null = null;
+  // Closing the store's sheet resumes the app. That refresh must not overwrite the purchase.
+  const enqueueTask = createTaskQueue();
 
-  function publishEntitlement(entitlement: Entitlement): void {
-    currentEntitlement = entitlement;
-    changeEmitter.emit(entitlement);
+  function verifyReceipt(receipt: Receipt | null): Promise<Entitlement> {
+    return enqueueTask(async () => {
+      const { data: entitlement } = await apiClient.post<components['schemas']['Entitlement']>(
+        '/entitlements/verify',
+        { receipt },
+      );
+      setState({ entitlement });
+      await cache.writeEntitlement(entitlement);
+      if (receipt !== null) await adapters.billing.finishPurchases();
+      return entitlement;
+    });
   }
 
-  async function verifyReceipt(receipt: Receipt | null): Promise<Entitlement> {
-    const { data } = await apiClient.post<components['schemas']['Entitlement']>(
-      '/entitlements/verify',
-      { receipt },
-    );
-    publishEntitlement(data);
-    await cache.writeEntitlement(data);
-    if (receipt !== null) await adapters.billing.finishPurchases();
-    return data;
+  async function refreshEntitlement(): Promise<void> {
+    const receipt = await adapters.billing.currentReceipt().catch(() => null);
+    try {
+      await verifyReceipt(receipt);
+    } catch (error) {
+      // The server also knows the status when the store is down or receipt has another owner.
+      if (receipt !== null && getResponseStatus(error) !== undefined) {
+        await verifyReceipt(null).catch(noop);
+      }
+    }
+    setState({ hasRefreshEnded: true });
   }
 
   return {
-    async loadEntitlement() {
-      const entitlement = await cache.readEntitlement();
-      if (entitlement !== null) publishEntitlement(entitlement);
-    },
-    async refreshEntitlement() {
-      const receipt = await adapters.billing.currentReceipt().catch(() => null);
-      try {
-        await verifyReceipt(receipt);
-      } catch (error) {
-        // The phone's store account can hold the subscription of another Tinlet account.
-        if (receipt !== null && getApiFailure(error) === 'refused') {
-          await verifyReceipt(null).catch(noop);
-        }
-      }
-    },
+    getState,
+    onStateChange,
+    loadEntitlement: () =>
+      enqueueTask(async () => setState({ entitlement: await cache.readEntitlement() })),
+    refreshEntitlement: coalesceCalls(refreshEntitlement),
     verifyReceipt,
     requireEditAccess() {
+      const { entitlement } = getState();
       const isExpired =
-        currentEntitlement !== null &&
-        getEntitlementStatus(currentEntitlement, adapters.device.getTimeMs()) === 'expired';
+        entitlement !== null &&
+        getEntitlementStatus(entitlement, adapters.device.getTimeMs()) === 'expired';
       if (isExpired) refusalEmitter.emit();
       return !isExpired;
     },
-    onEntitlementChange: changeEmitter.subscribe,
     onEditRefused: refusalEmitter.subscribe,
   };
 }

@@ -3,17 +3,23 @@ import { HttpStatusCode } from 'axios';
 import type { EntitlementService } from './entitlementService';
 import type { Billing, Product, Receipt } from '../../adapters/Billing';
 import { getApiFailure, getResponseStatus } from '../api/apiFailure';
+import { createObservableState, type ObservableState } from '../createObservableState';
 
-export type PurchaseProblem =
+type PurchaseAction = 'purchase' | 'restore';
+type PurchaseProblem =
   'pending' | 'refused' | 'nothingToRestore' | 'otherAccount' | 'invalid' | 'unconfirmed';
 
-export type PurchaseOutcome = 'subscribed' | 'cancelled' | PurchaseProblem;
+export interface PurchaseState {
+  /** null while loading; empty when the store is unreachable. */
+  products: Product[] | null;
+  runningAction: PurchaseAction | null;
+  problem: PurchaseProblem | null;
+}
 
-export interface PurchaseService {
-  /** Resolves with an empty list when the store is unreachable. */
-  getProducts(): Promise<Product[]>;
-  purchaseProduct(productId: string): Promise<PurchaseOutcome>;
-  restorePurchases(): Promise<PurchaseOutcome>;
+export interface PurchaseService extends ObservableState<PurchaseState> {
+  loadProducts(): Promise<void>;
+  purchaseProduct(productId: string): Promise<void>;
+  restorePurchases(): Promise<void>;
 }
 
 interface Dependencies {
@@ -24,28 +30,49 @@ interface Dependencies {
 
 export function createPurchaseService(dependencies: Dependencies): PurchaseService {
   const { accountId, billing, entitlement } = dependencies;
+  const { getState, setState, onStateChange } = createObservableState<PurchaseState>({
+    products: null,
+    runningAction: null,
+    problem: null,
+  });
 
-  async function submitReceipt(receipt: Receipt): Promise<PurchaseOutcome> {
+  async function submitReceipt(receipt: Receipt): Promise<PurchaseProblem | null> {
     try {
       const { status } = await entitlement.verifyReceipt(receipt);
-      return status === 'active' ? 'subscribed' : 'nothingToRestore';
+      return status === 'active' ? null : 'nothingToRestore';
     } catch (error) {
       if (getResponseStatus(error) === HttpStatusCode.Conflict) return 'otherAccount';
       return getApiFailure(error) === 'refused' ? 'invalid' : 'unconfirmed';
     }
   }
 
+  async function runAction(
+    runningAction: PurchaseAction,
+    performAction: () => Promise<PurchaseProblem | null>,
+  ): Promise<void> {
+    if (getState().runningAction !== null) return;
+    setState({ runningAction, problem: null });
+    const problem = await performAction().catch(() => 'refused' as const);
+    setState({ runningAction: null, problem });
+  }
+
   return {
-    getProducts: () => billing.getProducts().catch(() => []),
+    getState,
+    onStateChange,
+    async loadProducts() {
+      setState({ products: null, problem: null });
+      setState({ products: await billing.getProducts().catch(() => []) });
+    },
     purchaseProduct: productId =>
-      billing.purchase(productId, accountId).then(
-        result => (result.status === 'purchased' ? submitReceipt(result.receipt) : result.status),
-        () => 'refused',
-      ),
+      runAction('purchase', async () => {
+        const result = await billing.purchase(productId, accountId);
+        if (result.status === 'purchased') return submitReceipt(result.receipt);
+        return result.status === 'pending' ? 'pending' : null;
+      }),
     restorePurchases: () =>
-      billing.restore().then(
-        receipt => (receipt === null ? 'nothingToRestore' : submitReceipt(receipt)),
-        () => 'refused',
-      ),
+      runAction('restore', async () => {
+        const receipt = await billing.restore();
+        return receipt === null ? 'nothingToRestore' : submitReceipt(receipt);
+      }),
   };
 }

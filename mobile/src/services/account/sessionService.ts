@@ -23,11 +23,6 @@ export function createSessionService(secretStore: SecretStore): SessionService {
   const expiryEmitter = createEmitter();
   let currentSession: Session | null = null;
 
-  async function clearSession(): Promise<void> {
-    currentSession = null;
-    await secretStore.removeItem(SESSION_KEY);
-  }
-
   return {
     getSession: () => currentSession,
     async loadSession() {
@@ -38,11 +33,15 @@ export function createSessionService(secretStore: SecretStore): SessionService {
       await secretStore.setItem(SESSION_KEY, JSON.stringify(session));
       currentSession = session;
     },
-    clearSession,
+    async clearSession() {
+      await secretStore.removeItem(SESSION_KEY);
+      currentSession = null;
+    },
     expireSession(token) {
       if (token !== currentSession?.token) return;
+      currentSession = null;
       // A token that stays in the secret store is refused again at the next launch.
-      clearSession().catch(noop);
+      secretStore.removeItem(SESSION_KEY).catch(noop);
       expiryEmitter.emit();
     },
     onSessionExpired: expiryEmitter.subscribe,
