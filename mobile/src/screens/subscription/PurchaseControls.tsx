@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LegalLinks } from '../../components/account/LegalLinks';
-import { Button, InlineMessage } from '../../components/primitives';
+import { Button, InlineMessage, Text } from '../../components/primitives';
 import { usePurchaseStore } from '../../store/purchaseStore';
 
 interface PurchaseControlsProps {
@@ -41,6 +41,9 @@ export function PurchaseControls({ productId }: PurchaseControlsProps): ReactNod
         isDisabled={productId === undefined || runningAction === 'restore'}
         onPress={() => productId !== undefined && purchaseProduct(productId)}
       />
+      <Text variant="metadata" color="tertiaryText" align="center">
+        {t('subscription.renewalNote')}
+      </Text>
       <View>
         <Button
           label={t('subscription.restore')}

@@ -17,6 +17,7 @@ export const subscription = {
     year: 'Verlängert sich jährlich',
     month: 'Verlängert sich monatlich',
   },
+  renewalNote: 'Ein Abo verlängert sich automatisch, bis du es im Store kündigst.',
   readOnlyNote: 'Auch ohne Abo kannst du alles Eingetragene ansehen, teilen und exportieren.',
   subscribe: 'Abonnieren',
   restore: 'Käufe wiederherstellen',

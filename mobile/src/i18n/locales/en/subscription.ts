@@ -11,6 +11,7 @@ export const subscription = {
   },
   periods: { year: 'Yearly', month: 'Monthly' },
   renewals: { year: 'Renews every year', month: 'Renews every month' },
+  renewalNote: 'A subscription renews automatically until you cancel it in the store.',
   readOnlyNote:
     'Without a subscription you can still read, share and export everything you entered.',
   subscribe: 'Subscribe',

@@ -18,6 +18,7 @@ export const subscription = {
     year: 'Se renueva cada año',
     month: 'Se renueva cada mes',
   },
+  renewalNote: 'La suscripción se renueva automáticamente hasta que la canceles en la tienda.',
   readOnlyNote:
     'Sin suscripción puedes seguir viendo, compartiendo y exportando todo lo que anotaste.',
   subscribe: 'Suscribirse',

@@ -16,6 +16,7 @@ export const subscription = {
     year: '1年ごとに自動更新',
     month: '1か月ごとに自動更新',
   },
+  renewalNote: 'サブスクリプションは、ストアで解約するまで自動的に更新されます。',
   readOnlyNote: '登録しなくても、入力した内容の閲覧、共有、エクスポートはできます。',
   subscribe: '登録する',
   restore: '購入を復元',
