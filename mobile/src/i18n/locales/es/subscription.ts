@@ -18,7 +18,8 @@ export const subscription = {
     year: 'Se renueva cada año',
     month: 'Se renueva cada mes',
   },
-  renewalNote: 'La suscripción se renueva automáticamente hasta que la canceles en la tienda.',
+  renewalNote:
+    'La suscripción se renueva automáticamente hasta que la canceles en la tienda de apps.',
   readOnlyNote:
     'Sin suscripción puedes seguir viendo, compartiendo y exportando todo lo que anotaste.',
   subscribe: 'Suscribirse',

@@ -18,8 +18,7 @@ export const subscription = {
     year: 'Renouvelé chaque année',
     month: 'Renouvelé chaque mois',
   },
-  renewalNote:
-    'L’abonnement se renouvelle automatiquement jusqu’à sa résiliation dans la boutique.',
+  renewalNote: 'L’abonnement se renouvelle automatiquement jusqu’à sa résiliation dans le store.',
   readOnlyNote:
     'Sans abonnement, vous pouvez toujours consulter, partager et exporter tout ce que vous avez saisi.',
   subscribe: 'S’abonner',
