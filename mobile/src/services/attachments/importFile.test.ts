@@ -14,6 +14,14 @@ describe('importFile', () => {
     );
   });
 
+  it("deletes the picker's copy of a photo", async () => {
+    const device = createTestDevice(createFakeSyncServer());
+
+    await device.attachFile({ fileName: 'cockpit.heic', content: 'original' });
+
+    expect(Array.from(device.adapters.blobStore.files.values())).not.toContain('original');
+  });
+
   it.each([
     [0, 'empty'],
     [250_000_001, 'tooLarge'],
@@ -30,11 +38,12 @@ describe('importFile', () => {
     expect([status, blobStore.files.size]).toEqual([expectedStatus, 0]);
   });
 
-  it('queues nothing when the disk is full', async () => {
+  it('leaves no upload and no file when the disk is full', async () => {
     const device = createTestDevice(createFakeSyncServer());
     jest.spyOn(device.adapters.blobStore, 'storeFile').mockRejectedValue(new Error('ENOSPC'));
 
     await expect(device.attachFile()).rejects.toThrow('ENOSPC');
     expect(device.attachments.getState().uploads).toEqual({});
+    expect(device.adapters.blobStore.files.size).toBe(0);
   });
 });
