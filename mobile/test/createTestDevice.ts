@@ -26,14 +26,17 @@ function createFakeFileApi(
   server: FakeSyncServer,
   { blobStore }: ReturnType<typeof createDeviceAdapters>,
 ) {
+  const hasFile = (contentHash: string) =>
+    server.files.has(contentHash) && !server.deletedHashes.has(contentHash);
   return {
+    hasFile: async (contentHash: string) => hasFile(contentHash),
     async uploadFile(contentHash: string, sourceUri: string) {
       server.files.set(contentHash, blobStore.files.get(sourceUri));
+      server.deletedHashes.delete(contentHash);
       return 'stored';
     },
     async downloadFile(contentHash: string) {
-      if (!server.files.has(contentHash) || server.deletedHashes.has(contentHash))
-        throw new Error('HTTP 404');
+      if (!hasFile(contentHash)) throw new Error('HTTP 404');
       return blobStore.createTemporaryFile(server.files.get(contentHash));
     },
     deleteFile: async (contentHash: string) => void server.deletedHashes.add(contentHash),
@@ -48,7 +51,8 @@ export function createTestDevice(
   const snapshotApi = { ...server.snapshotApi };
   const fileApi = createFakeFileApi(server, adapters);
   const recoveryCopies = createRecoveryCopies(adapters, accountId);
-  const dependencies = { accountId, adapters, fileApi, recoveryCopies, snapshotApi };
+  const connection = { getToken: () => 'token' };
+  const dependencies = { accountId, adapters, connection, fileApi, recoveryCopies, snapshotApi };
   const inventory = createInventoryService({
     ...dependencies,
     requireEditAccess: () => hasEditAccess,

@@ -48,6 +48,7 @@ export function createAccountServices(dependencies: Dependencies): AccountServic
     attachments: createAttachmentService({
       accountId,
       adapters,
+      connection,
       fileApi,
       inventory,
       recoveryCopies,

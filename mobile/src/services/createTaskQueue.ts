@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 
-type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in the order of its calls. */
 export function createTaskQueue(): EnqueueTask {

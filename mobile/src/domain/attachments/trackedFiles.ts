@@ -1,13 +1,16 @@
-import { uniqBy } from 'es-toolkit';
+import dayjs from 'dayjs';
+import { differenceBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { FileReference } from './upload';
+import { RETENTION_DAY_COUNT } from '../inventory/deletedRecords';
 
 const trackedFileSchema = z.object({
   drivePath: z.string(),
   contentHash: z.string(),
-  /** A removed file stays tracked, so that it is copied again if an edit brings it back. */
   status: z.enum(['referenced', 'unreferenced', 'removed']),
+  /** Until then a removed file stays tracked, and is copied again if an edit brings it back. */
+  retainedUntilMs: z.number(),
 });
 export type TrackedFile = z.infer<typeof trackedFileSchema>;
 
@@ -22,27 +25,41 @@ interface TrackingResult {
   restoredFiles: FileReference[];
 }
 
-export function getFileKey({ drivePath, contentHash }: FileReference): string {
+function getFileKey({ drivePath, contentHash }: FileReference): string {
   return contentHash + drivePath;
 }
 
-export function trackFile({ drivePath, contentHash }: FileReference): TrackedFile {
-  return { drivePath, contentHash, status: 'referenced' };
+export function addUntrackedFiles(
+  trackedFiles: TrackedFile[],
+  files: FileReference[],
+  status: TrackedFile['status'],
+): TrackedFile[] {
+  const newFiles = differenceBy(files, trackedFiles, getFileKey).map(
+    ({ drivePath, contentHash }) => ({ drivePath, contentHash, status, retainedUntilMs: 0 }),
+  );
+  return trackedFiles.concat(newFiles);
+}
+
+export function isRemovalDue({ status, retainedUntilMs }: TrackedFile, nowMs: number): boolean {
+  return status === 'unreferenced' || (status === 'removed' && retainedUntilMs <= nowMs);
 }
 
 /** An unchanged file keeps its object identity. */
 export function updateTrackedFiles(
   trackedFiles: TrackedFile[],
   referencedFiles: FileReference[],
+  nowMs: number,
 ): TrackingResult {
+  const retainedUntilMs = dayjs(nowMs).add(RETENTION_DAY_COUNT, 'day').valueOf();
   const referencedKeys = new Set(referencedFiles.map(getFileKey));
+  const knownFiles = addUntrackedFiles(trackedFiles, referencedFiles, 'referenced');
   const restoredFiles: FileReference[] = [];
-  const knownFiles = uniqBy([...trackedFiles, ...referencedFiles.map(trackFile)], getFileKey);
   const files = knownFiles.map((file): TrackedFile => {
     const isReferenced = referencedKeys.has(getFileKey(file));
     if (isReferenced === (file.status === 'referenced')) return file;
-    if (isReferenced) restoredFiles.push(file);
-    return { ...file, status: isReferenced ? 'referenced' : 'unreferenced' };
+    if (!isReferenced) return { ...file, status: 'unreferenced', retainedUntilMs };
+    restoredFiles.push(file);
+    return { ...file, status: 'referenced' };
   });
   return { files, restoredFiles };
 }

@@ -5,7 +5,8 @@ import type { Inventory } from './inventory';
 
 type ModelRecords = Pick<Inventory, 'models' | 'diaryEntries' | 'todoItems' | 'attachments'>;
 
-const RETENTION_DAY_COUNT = 30;
+/** How long deleted or replaced data can be brought back. The server keeps versions as long. */
+export const RETENTION_DAY_COUNT = 30;
 const EXPIRED_DELETION_TIME = new Date(0).toISOString();
 
 function filterRecords<T>(

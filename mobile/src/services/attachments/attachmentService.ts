@@ -7,8 +7,10 @@ import { importFile, type ImportResult, type PickedFile } from './importFile';
 import { createLocalCopies } from './localCopies';
 import { createUploadQueue, type UploadQueue } from './uploadQueue';
 import { createUploadRecords, type UploadState } from './uploadRecords';
+import type { ApiConnection } from '../api/apiClient';
+import { SignedOutError } from '../api/apiFailure';
 import type { ObservableState } from '../createObservableState';
-import { coalesceCalls } from '../createTaskQueue';
+import { coalesceCalls, createTaskQueue, type EnqueueTask } from '../createTaskQueue';
 
 /** The contents of attachments. Their metadata is part of the inventory. */
 export interface AttachmentService
@@ -18,17 +20,32 @@ export interface AttachmentService
   checkDriveForChanges(): Promise<void>;
 }
 
-export function createAttachmentService(
-  dependencies: Omit<AttachmentContext, 'localCopies' | 'uploadRecords'>,
-): AttachmentService {
-  const { accountId, adapters, fileApi } = dependencies;
+interface Dependencies extends Omit<
+  AttachmentContext,
+  'enqueueTransfer' | 'localCopies' | 'uploadRecords'
+> {
+  connection: ApiConnection;
+}
+
+function createTransferQueue(connection: ApiConnection): EnqueueTask {
+  const enqueueTask = createTaskQueue();
+  return task =>
+    enqueueTask(async () => {
+      if (connection.getToken() === null) throw new SignedOutError();
+      return task();
+    });
+}
+
+export function createAttachmentService(dependencies: Dependencies): AttachmentService {
+  const { accountId, adapters, connection, fileApi } = dependencies;
+  const enqueueTransfer = createTransferQueue(connection);
   const uploadRecords = createUploadRecords(adapters.keyValueStore, accountId);
   const localCopies = createLocalCopies(adapters.blobStore, accountId);
-  const context = { ...dependencies, localCopies, uploadRecords };
+  const context = { ...dependencies, enqueueTransfer, localCopies, uploadRecords };
   const obtainFile = createFileDownloader(context);
   return {
     ...createUploadQueue(context, obtainFile),
-    ...createFileCleanup(context),
+    ...createFileCleanup(context, obtainFile),
     getState: uploadRecords.getState,
     onStateChange: uploadRecords.onStateChange,
     fetchUsage: fileApi.fetchUsage,

@@ -6,6 +6,8 @@ async function createFileOnOtherDevice() {
   const [phone, tablet] = [createTestDevice(server), createTestDevice(server)];
   const file = await phone.attachFile();
   await phone.attachments.processDueUploads();
+  await phone.syncInventory();
+  await tablet.syncInventory();
   const readOnTablet = async () =>
     tablet.adapters.blobStore.files.get(await tablet.attachments.obtainFile(file));
   return { server, tablet, file, readOnTablet };
@@ -17,6 +19,16 @@ describe('obtainFile', () => {
     server.files.clear();
 
     expect(await readOnTablet()).toBe('plan content');
+  });
+
+  it('queues the upload of a drive file that the server lacks', async () => {
+    const { server, tablet, file } = await createFileOnOtherDevice();
+    server.files.clear();
+
+    await tablet.attachments.obtainFile(file);
+    await tablet.attachments.processDueUploads();
+
+    expect(server.files.get(file.contentHash)).toBe('plan content');
   });
 
   it('downloads from the server when the drive lacks the file', async () => {

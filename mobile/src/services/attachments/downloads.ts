@@ -26,15 +26,16 @@ export function createFileDownloader(context: AttachmentContext): ObtainFile {
     }
   }
 
-  /** The record makes this device watch the drive's file for changes. */
-  async function recordCopiedFile(file: FileReference): Promise<void> {
+  /** With the record, this device watches the drive's file and uploads it if the server lacks it. */
+  async function recordDownloadedFile(file: FileReference): Promise<void> {
+    const isOnServer = await fileApi.hasFile(file.contentHash).catch(() => true);
     await uploadRecords.loadUploads();
     if (findUpload(uploadRecords.getState().uploads, file)) return;
     await uploadRecords.saveUpload({
       ...createUpload(file),
-      copyState: 'copied',
+      copyState: isOnServer ? 'copied' : 'pending',
       isInDrive: true,
-      isOnServer: true,
+      isOnServer,
     });
   }
 
@@ -46,7 +47,7 @@ export function createFileDownloader(context: AttachmentContext): ObtainFile {
         .download(file.drivePath)
         .then(storeCopy)
         .catch(() => fileApi.downloadFile(file.contentHash).then(storeCopy));
-      await recordCopiedFile(file);
+      await recordDownloadedFile(file);
       return await localCopies.findUri(file.contentHash);
     } catch {
       return null;

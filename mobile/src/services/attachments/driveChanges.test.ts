@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { createFakeSyncServer } from '../../../test/createFakeSyncServer';
 import { createTestDevice } from '../../../test/createTestDevice';
 
@@ -20,6 +22,20 @@ describe('checkDriveForChanges', () => {
     expect(server.files.get(device.getInventory().attachments.plan.contentHash)).toBe(
       'annotated plan',
     );
+  });
+
+  it('copies a change whose first check was terminated before its edit was stored', async () => {
+    const { server, device, file } = await createDeviceWithCopiedFile();
+    server.driveFiles.set(file.drivePath, 'annotated plan');
+    jest.spyOn(device.inventory, 'dispatchEdit').mockReturnValue(new Promise(() => {}));
+    void device.attachments.checkDriveForChanges();
+    await flushPromises();
+
+    const { attachments } = await device.relaunchApp();
+    await attachments.checkDriveForChanges();
+    await attachments.processDueUploads();
+
+    expect(Array.from(server.files.values())).toContain('annotated plan');
   });
 
   it('downloads nothing while the revision is unchanged', async () => {

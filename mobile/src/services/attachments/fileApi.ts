@@ -3,7 +3,7 @@ import { HttpStatusCode } from 'axios';
 import type { FileTransfer, TransferRequest } from '../../adapters/FileTransfer';
 import type { CopyFailure } from '../../domain/attachments/upload';
 import { type ApiClient, type ApiConnection, createAuthorizationHeaders } from '../api/apiClient';
-import { SignedOutError } from '../api/apiFailure';
+import { getResponseStatus, SignedOutError } from '../api/apiFailure';
 import type { components } from '../api/schema.generated';
 
 export type Usage = components['schemas']['Usage'];
@@ -15,6 +15,8 @@ export interface FileApi {
   uploadFile(contentHash: string, sourceUri: string): Promise<UploadResult>;
   /** Resolves with the URI of a temporary file. */
   downloadFile(contentHash: string): Promise<string>;
+  /** False for a file that was never uploaded or is deleted. */
+  hasFile(contentHash: string): Promise<boolean>;
   deleteFile(contentHash: string): Promise<void>;
   fetchUsage(): Promise<Usage>;
 }
@@ -59,6 +61,15 @@ export function createFileApi({ apiClient, connection, fileTransfer }: Dependenc
       const token = connection.getToken();
       if (token === null) throw new SignedOutError();
       return fileTransfer.downloadFile(createRequest(contentHash, token));
+    },
+    async hasFile(contentHash) {
+      try {
+        await apiClient.head(`/files/${contentHash}`);
+        return true;
+      } catch (error) {
+        if (getResponseStatus(error) === HttpStatusCode.NotFound) return false;
+        throw error;
+      }
     },
     async deleteFile(contentHash) {
       await apiClient.delete(`/files/${contentHash}`);

@@ -1,14 +1,17 @@
-import { isEqual } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import type { AttachmentContext } from './attachmentContext';
+import type { ObtainFile } from './downloads';
+import { removeFromDevice, removeFromStores } from './removeFile';
 import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
 import {
+  addUntrackedFiles,
+  isRemovalDue,
   type TrackedFile,
   trackedFilesSchema,
-  trackFile,
   updateTrackedFiles,
 } from '../../domain/attachments/trackedFiles';
-import { createUpload, type FileReference, findUpload } from '../../domain/attachments/upload';
+import { createUpload, type FileReference } from '../../domain/attachments/upload';
 import { parseStoredJson } from '../../domain/parseStoredJson';
 import { getAccountPath } from '../accountStorage';
 import { createTaskQueue } from '../createTaskQueue';
@@ -22,27 +25,28 @@ export interface FileCleanup {
   removeUnreferencedFiles(): Promise<void>;
 }
 
-export function createFileCleanup(context: AttachmentContext): FileCleanup {
-  const { accountId, adapters, fileApi, inventory, localCopies, recoveryCopies, uploadRecords } =
+function hasSameElements<T>(first: T[], second: T[] | null): boolean {
+  return first.length === second?.length && first.every((item, index) => item === second[index]);
+}
+
+export function createFileCleanup(context: AttachmentContext, obtainFile: ObtainFile): FileCleanup {
+  const { accountId, adapters, enqueueTransfer, inventory, recoveryCopies, uploadRecords } =
     context;
-  const { cloudDrive, fileStore } = adapters;
+  const { device, fileStore } = adapters;
   const trackedFilesPath = `${getAccountPath(accountId)}/trackedFiles.json`;
   const enqueueTask = createTaskQueue();
   let cachedFiles: TrackedFile[] | null = null;
   let lastReferencedFiles: FileReference[] | null = null;
 
-  function getReferencedFiles(): FileReference[] {
-    return getReferencedAttachments(inventory.getState().inventory);
-  }
-
   async function readTrackedFiles(): Promise<TrackedFile[]> {
     const stored = parseStoredJson(trackedFilesSchema, await fileStore.readText(trackedFilesPath));
-    // The uploads of earlier launches include files that were picked in an editor and never saved.
+    // An untracked upload of an earlier launch was picked in an editor and never saved.
     const earlierUploads = await uploadRecords.loadUploads();
-    return [...(stored?.files ?? []), ...earlierUploads.map(trackFile)];
+    return addUntrackedFiles(stored?.files ?? [], earlierUploads, 'unreferenced');
   }
 
   async function writeTrackedFiles(files: TrackedFile[]): Promise<void> {
+    if (hasSameElements(files, cachedFiles)) return;
     await fileStore.writeText(trackedFilesPath, JSON.stringify({ formatVersion: 1, files }));
     cachedFiles = files;
   }
@@ -50,53 +54,50 @@ export function createFileCleanup(context: AttachmentContext): FileCleanup {
   async function refreshTrackedFiles(): Promise<TrackedFile[]> {
     if (!(await inventory.loadInventory())) return [];
     const previousFiles = (cachedFiles ??= await readTrackedFiles());
-    const referencedFiles = getReferencedFiles();
-    if (isEqual(referencedFiles, lastReferencedFiles)) return previousFiles;
+    const referencedFiles = getReferencedAttachments(inventory.getState().inventory);
+    if (hasSameElements(referencedFiles, lastReferencedFiles)) return previousFiles;
 
-    const { files, restoredFiles } = updateTrackedFiles(previousFiles, referencedFiles);
+    const { files, restoredFiles } = updateTrackedFiles(
+      previousFiles,
+      referencedFiles,
+      device.getTimeMs(),
+    );
     for (const file of restoredFiles) {
       // A drive file that still has a record was not removed, and may hold the user's newer content.
       const isInDrive = uploadRecords.getState().uploads[file.drivePath]?.isInDrive ?? false;
       await uploadRecords.saveUpload({ ...createUpload(file), isInDrive });
     }
-    if (files.some((file, index) => file !== previousFiles[index])) await writeTrackedFiles(files);
+    await writeTrackedFiles(files);
     lastReferencedFiles = referencedFiles;
     return files;
   }
 
-  /** Another attachment can share drivePath, after a change in the drive, or contentHash. */
-  async function removeFile({ drivePath, contentHash }: FileReference): Promise<void> {
-    if (!getReferencedFiles().some(file => file.drivePath === drivePath)) {
-      await uploadRecords.removeUpload(drivePath);
-      await cloudDrive.remove(drivePath);
-    }
-    const keptFiles = [...getReferencedFiles(), ...Object.values(uploadRecords.getState().uploads)];
-    if (!keptFiles.some(file => file.contentHash === contentHash)) {
-      await fileApi.deleteFile(contentHash);
-      await localCopies.removeCopy(contentHash);
-    }
+  /** Resolves with the file's new record, or with null once nothing is left of it. */
+  async function removeFile(file: TrackedFile): Promise<TrackedFile | null> {
+    if (inventory.getState().unsyncedEditCount > 0) return file;
+    if (file.status === 'unreferenced') await removeFromStores(context, file, obtainFile);
+    const removedFile: TrackedFile = { ...file, status: 'removed' };
+    if (!isRemovalDue(removedFile, device.getTimeMs())) return removedFile;
+    await removeFromDevice(context, file);
+    return null;
   }
 
   async function removeUnreferencedFiles(): Promise<void> {
-    const files = [...(await refreshTrackedFiles())];
-    const copies = await recoveryCopies.loadCopies();
+    const files = await refreshTrackedFiles();
     // After a server rollback, files are unreferenced although the user deleted nothing.
-    if (copies.some(isRollbackCopy)) return;
-    const isNeededByRecoveryCopy = (file: FileReference): boolean =>
-      copies.length > 0 && findUpload(uploadRecords.getState().uploads, file)?.isOnServer === false;
-
-    for (const [index, file] of files.entries()) {
-      if (inventory.getState().unsyncedEditCount > 0) break;
-      if (file.status !== 'unreferenced' || isNeededByRecoveryCopy(file)) continue;
-      await removeFile(file);
-      files[index] = { ...file, status: 'removed' };
-    }
-    await writeTrackedFiles(files);
+    if ((await recoveryCopies.loadCopies()).some(isRollbackCopy)) return;
+    // A removal that fails stays due, and does not prevent the others.
+    const results = files.map(file =>
+      isRemovalDue(file, device.getTimeMs())
+        ? enqueueTransfer(() => removeFile(file)).catch(() => file)
+        : file,
+    );
+    await writeTrackedFiles(compact(await Promise.all(results)));
   }
 
   return {
     trackFiles: async () =>
-      (await enqueueTask(refreshTrackedFiles)).some(file => file.status === 'unreferenced'),
+      (await enqueueTask(refreshTrackedFiles)).some(file => isRemovalDue(file, device.getTimeMs())),
     removeUnreferencedFiles: () => enqueueTask(removeUnreferencedFiles),
   };
 }

@@ -95,16 +95,39 @@ describe('processDueUploads', () => {
     expect(getUpload(device).attempts).toBe(0);
   });
 
-  it('resumes an upload that a termination interrupted', async () => {
+  it('saves nothing to the drive after a sign-out', async () => {
+    const { server, device } = await createDeviceWithFile();
+    device.connection.getToken = () => null;
+
+    await expect(device.attachments.processDueUploads()).rejects.toThrow(SignedOutError);
+    expect(server.driveFiles.size).toBe(0);
+  });
+});
+
+describe('an upload that a termination interrupted', () => {
+  async function relaunchDuringUpload() {
     const { device, uploadFile } = await createDeviceWithFile();
     uploadFile.mockReturnValue(new Promise(() => {}));
     void device.attachments.processDueUploads();
     await jest.advanceTimersByTimeAsync(0);
+    return device.relaunchApp();
+  }
 
-    const nextLaunch = await device.relaunchApp();
+  it('is completed in the next launch', async () => {
+    const nextLaunch = await relaunchDuringUpload();
+
     await nextLaunch.attachments.processDueUploads();
 
     expect(getUpload(nextLaunch).copyState).toBe('copied');
+  });
+
+  it('is not saved to the drive a second time', async () => {
+    const nextLaunch = await relaunchDuringUpload();
+    const save = jest.spyOn(nextLaunch.adapters.cloudDrive, 'save');
+
+    await nextLaunch.attachments.processDueUploads();
+
+    expect(save).not.toHaveBeenCalled();
   });
 });
 

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { attemptAsync, minBy } from 'es-toolkit';
 
 import type { AttachmentContext } from './attachmentContext';
 import type { ObtainFile } from './downloads';
@@ -14,7 +14,7 @@ import { coalesceCalls } from '../createTaskQueue';
 
 /** Copies files to the user's drive and to the server, one at a time. */
 export interface UploadQueue {
-  /** Rejects with SignedOutError after HTTP 401, or if a record cannot be stored. */
+  /** Rejects with SignedOutError after a sign-out or HTTP 401, or if a record cannot be stored. */
   processDueUploads(): Promise<void>;
   /** null if no upload is pending. */
   getTimeUntilNextAttemptMs(): number | null;
@@ -24,7 +24,7 @@ export interface UploadQueue {
 }
 
 export function createUploadQueue(context: AttachmentContext, obtainFile: ObtainFile): UploadQueue {
-  const { adapters, fileApi, inventory, uploadRecords } = context;
+  const { adapters, enqueueTransfer, fileApi, inventory, uploadRecords } = context;
   const { cloudDrive, device } = adapters;
 
   function getDelayMs(upload: Upload): number {
@@ -41,18 +41,22 @@ export function createUploadQueue(context: AttachmentContext, obtainFile: Obtain
     return minBy(entries, entry => getDelayMs(entry.upload))?.upload;
   }
 
+  function getTimeUntilNextAttemptMs(): number | null {
+    const upload = findNextUpload();
+    return upload ? getDelayMs(upload) : null;
+  }
+
+  /** Resolves with upload itself if the drive did not accept the file. */
   async function saveToDrive(upload: Upload, sourceUri: string): Promise<Upload> {
     if (upload.isInDrive) return upload;
-    try {
-      await cloudDrive.save(upload.drivePath, sourceUri);
-      return {
-        ...upload,
-        isInDrive: true,
-        driveRevision: await cloudDrive.getRevision(upload.drivePath),
-      };
-    } catch {
-      return upload;
-    }
+    const [error] = await attemptAsync(() => cloudDrive.save(upload.drivePath, sourceUri));
+    if (error) return upload;
+
+    const driveRevision = await cloudDrive.getRevision(upload.drivePath).catch(() => null);
+    const savedUpload = { ...upload, isInDrive: true, driveRevision };
+    // A termination during the transfer to the server must not repeat this one.
+    await uploadRecords.saveUpload(savedUpload);
+    return savedUpload;
   }
 
   /** Tries both stores, so that a full or unreachable one does not prevent the other copy. */
@@ -73,22 +77,20 @@ export function createUploadQueue(context: AttachmentContext, obtainFile: Obtain
     return { ...storedUpload, copyState: 'copied', failure: null };
   }
 
-  async function processDueUploads(): Promise<void> {
-    await uploadRecords.loadUploads();
-    let upload = findNextUpload();
-    while (upload && getDelayMs(upload) === 0) {
-      await uploadRecords.saveUpload({ ...upload, copyState: 'copying' });
-      await uploadRecords.saveUpload(await attemptUpload(upload));
-      upload = findNextUpload();
-    }
+  async function processNextUpload(): Promise<void> {
+    const nextUpload = findNextUpload();
+    if (!nextUpload || getDelayMs(nextUpload) > 0) return;
+    const upload: Upload = { ...nextUpload, copyState: 'copying' };
+    await uploadRecords.saveUpload(upload);
+    await uploadRecords.saveUpload(await attemptUpload(upload));
   }
 
   return {
-    processDueUploads: coalesceCalls(processDueUploads),
-    getTimeUntilNextAttemptMs() {
-      const upload = findNextUpload();
-      return upload ? getDelayMs(upload) : null;
-    },
+    processDueUploads: coalesceCalls(async () => {
+      await uploadRecords.loadUploads();
+      while (getTimeUntilNextAttemptMs() === 0) await enqueueTransfer(processNextUpload);
+    }),
+    getTimeUntilNextAttemptMs,
     retryUpload: upload => uploadRecords.saveUpload({ ...upload, ...FIRST_ATTEMPT }),
     discardUpload: upload => uploadRecords.saveUpload({ ...upload, copyState: 'discarded' }),
   };

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { orderBy, partition } from 'es-toolkit';
 
 import type { InventoryAdapters } from './inventoryStorage';
+import { RETENTION_DAY_COUNT } from '../../domain/inventory/deletedRecords';
 import { type Inventory, inventorySchema } from '../../domain/inventory/inventory';
 import { type ParseResult, parseStoredText } from '../../domain/inventory/storedFormat';
 import { getAccountPath } from '../accountStorage';
@@ -30,9 +31,6 @@ export interface RecoveryCopies extends ObservableState<RecoveryState> {
 
 const COPY_ID_PATTERN = /^(\d+)_(beforeRestore|serverRollback)_[\w-]+\.json$/;
 
-/** A serverRollback copy can be the only one of its data, so it stays until the user removes it. */
-const BEFORE_RESTORE_RETENTION_DAY_COUNT = 30;
-
 function parseCopyId(id: string): RecoveryCopy[] {
   const match = COPY_ID_PATTERN.exec(id);
   return match ? [{ id, createdAtMs: Number(match[1]), reason: match[2] as RecoveryReason }] : [];
@@ -49,9 +47,10 @@ export function createRecoveryCopies(
   const directoryPath = `${getAccountPath(accountId)}/recovery`;
   const { setState, ...observable } = createObservableState<RecoveryState>({ recoveryCopies: [] });
 
+  /** A serverRollback copy can be the only one of its data, so it stays until the user removes it. */
   function isExpired(copy: RecoveryCopy): boolean {
     const dayCount = dayjs(device.getTimeMs()).diff(copy.createdAtMs, 'day');
-    return !isRollbackCopy(copy) && dayCount >= BEFORE_RESTORE_RETENTION_DAY_COUNT;
+    return !isRollbackCopy(copy) && dayCount >= RETENTION_DAY_COUNT;
   }
 
   async function loadCopies(): Promise<RecoveryCopy[]> {
