@@ -43,7 +43,7 @@ test('Home and lists of the demo account', async ({ app, page }) => {
   await page.getByRole('radio', { name: 'By location' }).click();
   await app.saveScreenshots('lists/stash-by-location');
   await page.getByRole('radio', { name: 'By color' }).click();
-  await app.getButton('Show as a grid').click();
+  await app.getButton('Show as grid').click();
   await app.saveScreenshots('lists/stash-grid');
   await page.getByRole('searchbox').fill('unobtainium');
   await app.saveScreenshots('lists/stash-no-match');

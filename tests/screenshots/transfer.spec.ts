@@ -86,7 +86,7 @@ test('scan', async ({ app, page }) => {
   }
 
   await app.getTab('Add to stash').click();
-  await page.getByRole('checkbox', { name: 'Torch' }).click();
+  await page.getByRole('checkbox', { name: 'Flashlight' }).click();
   for (const barcode of ['20000011', '200000017231', '8429551709767'])
     await scanBarcode(app, barcode);
   await app.saveScreenshots('scan/add');

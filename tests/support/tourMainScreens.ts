@@ -49,7 +49,7 @@ async function tourHomeTools(tour: Tour) {
 
 async function tourPaint(tour: Tour) {
   const { app, t, onScreen } = tour;
-  await app.getButton(t('home.searchPlaceholder')).click();
+  await app.getButton(t('catalog.search.stashPlaceholder')).click();
   await app.page.getByRole('searchbox').fill('dunkelgelb');
   await expect(app.getButton(/^RC859 /)).toBeVisible();
   await onScreen('search');
@@ -59,7 +59,7 @@ async function tourPaint(tour: Tour) {
   await app.getTab(t('color.similar.colorTab')).click();
   await onScreen('similar');
   await goBack(tour);
-  await app.getButton(t('catalog.detail.mix')).click();
+  await app.getButton(t('home.tools.mix')).click();
   await expect(app.getText(t('color.mix.bestRecipe'))).toBeVisible();
   await onScreen('mix');
   await goBack(tour);
@@ -100,13 +100,13 @@ async function tourSettings(tour: Tour) {
   const { app, t, onScreen } = tour;
   await app.getTab(t('tabs.Settings')).click();
   await onScreen('settings');
-  await openRow(tour, t('settings.storage'));
+  await openRow(tour, t('storage.title'));
   await onScreen('storage');
   await goBack(tour);
-  await openRow(tour, t('settings.import'));
+  await openRow(tour, t('importing.title'));
   await onScreen('import');
   await goBack(tour);
-  await app.getButton(t('settings.subscription.subscribe')).click();
+  await app.getButton(t('subscription.subscribe')).click();
   await expect(app.getText(t('subscription.periods.year'))).toBeVisible();
   await onScreen('paywall');
 }

@@ -18,7 +18,7 @@ export function PermissionDeniedMessage({ source }: { source: PhotoSource }): Re
       icon={SOURCE_ICONS[source]}
       title={t(`attachments.denied.${source}.title`)}
       message={t(`attachments.denied.${source}.message`)}
-      action={{ label: t('attachments.openSettings'), onPress: links.openAppSettings }}
+      action={{ label: t('common.openSettings'), onPress: links.openAppSettings }}
     />
   );
 }

@@ -34,7 +34,7 @@ export function BulkActionBar({ selection, extraActions = [] }: BulkActionBarPro
   const hasIcons = width >= MIN_WIDTH_FOR_ICONS * fontScale;
   const closeSheet = (): void => setOpenSheet(null);
   const listAction = {
-    label: t('catalog.detail.addToList'),
+    label: t('lists.addSheet.title'),
     icon: ListPlus,
     onPress: () => setOpenSheet('lists'),
   };

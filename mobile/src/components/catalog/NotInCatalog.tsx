@@ -16,7 +16,7 @@ export function NotInCatalog(): ReactNode {
           title={t('catalog.notFound.title')}
           message={t('catalog.notFound.message')}
           action={{
-            label: t('catalog.notFound.action'),
+            label: t('catalog.searchCatalog'),
             onPress: () => navigation.replace('Search', { isStashFirst: false }),
           }}
         />

@@ -106,7 +106,7 @@ function PaintPicker({
           <Button
             label={
               selectedPaints.length === 0
-                ? t('catalog.picker.addNone')
+                ? t('lists.addPaints')
                 : t('catalog.picker.add', { count: selectedPaints.length })
             }
             size="medium"

@@ -17,9 +17,9 @@ export function usePickerSources(): [PickerSource, ...PickerSource[]] {
   const { t } = useTranslation();
   const inventory = useInventoryStore(state => state.inventory);
   return [
-    { value: CATALOG_SOURCE_ID, label: t('catalog.picker.catalog'), paintIds: NO_PAINT_IDS },
-    { value: STASH_LIST_ID, label: t('catalog.picker.stash'), paintIds: inventory.stashPaintIds },
-    { value: TO_BUY_LIST_ID, label: t('catalog.picker.toBuy'), paintIds: inventory.toBuyPaintIds },
+    { value: CATALOG_SOURCE_ID, label: t('catalog.title'), paintIds: NO_PAINT_IDS },
+    { value: STASH_LIST_ID, label: t('lists.stash'), paintIds: inventory.stashPaintIds },
+    { value: TO_BUY_LIST_ID, label: t('lists.toBuy'), paintIds: inventory.toBuyPaintIds },
     ...getLists(inventory).map(({ id, name, paintIds }) => ({ value: id, label: name, paintIds })),
   ];
 }

@@ -39,7 +39,7 @@ export function AddPaintsButton({
   return (
     <>
       <Button
-        label={t('requiredPaints.add')}
+        label={t('lists.addPaints')}
         icon={Plus}
         variant="secondary"
         size="medium"
@@ -48,7 +48,7 @@ export function AddPaintsButton({
       />
       <PaintPickerSheet
         isVisible={isPickerVisible}
-        title={t('requiredPaints.add')}
+        title={t('lists.addPaints')}
         onSelect={addPaints}
         onClose={() => setIsPickerVisible(false)}
       />

@@ -57,7 +57,7 @@ function ModelChoice({ components, usage, onClose }: ModelChoiceProps): ReactNod
         title={t('models.editor.newTitle')}
         label={t('models.fields.name')}
         placeholder={t('models.editor.namePlaceholder')}
-        confirmLabel={t('models.addToModel.create')}
+        confirmLabel={t('common.create')}
         validate={validateName}
         onSubmit={createModel}
         onClose={onClose}

@@ -42,7 +42,7 @@ function StatusBadge({ resolved, stash }: StatusBadgeProps): ReactNode {
       />
     );
   }
-  if (status === 'owned') return <Badge tone="success" label={t('requiredPaints.owned')} />;
+  if (status === 'owned') return <Badge tone="success" label={t('paint.owned')} />;
   if (paint && stash.isOnToBuy(paint)) {
     return <Badge tone="accent" label={t('requiredPaints.onToBuy')} />;
   }

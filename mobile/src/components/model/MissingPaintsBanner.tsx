@@ -27,7 +27,7 @@ export function MissingPaintsBanner({ requirements, stash }: MissingPaintsBanner
   function addMissingToBuy(): void {
     void dispatchEdit(
       { type: 'setPaintsToBuy', paintIds, toBuy: true },
-      { undoMessage: t('requiredPaints.addedToBuy', { count: paintIds.length }) },
+      { undoMessage: t('catalog.selection.markedToBuy', { count: paintIds.length }) },
     );
   }
 

@@ -36,7 +36,7 @@ export function RequirementRows({ requirement, stash, onSelect }: RequirementRow
           key={index}
           component={component}
           stash={stash}
-          detail={isMix ? t('requiredPaints.parts', { count: component.parts }) : usage}
+          detail={isMix ? t('color.mix.parts', { count: component.parts }) : usage}
           onPress={() => onSelect(index)}
         />
       ))}

@@ -22,7 +22,7 @@ export function ListNameDialog({ mode, ...dialogProps }: ListNameDialogProps): R
   function validateName(name: string): string | undefined {
     if (name === '') return t('lists.nameDialog.required');
     if (name.length > MAX_LIST_NAME_LENGTH) {
-      return t('lists.nameDialog.tooLong', { maxLength: MAX_LIST_NAME_LENGTH });
+      return t('forms.tooLong', { maxLength: MAX_LIST_NAME_LENGTH });
     }
     return undefined;
   }
@@ -34,7 +34,7 @@ export function ListNameDialog({ mode, ...dialogProps }: ListNameDialogProps): R
       title={t(mode === 'create' ? 'lists.newList' : 'lists.renameList')}
       label={t('lists.nameDialog.label')}
       placeholder={t('lists.nameDialog.placeholder')}
-      confirmLabel={t(mode === 'create' ? 'lists.nameDialog.create' : 'common.save')}
+      confirmLabel={t(mode === 'create' ? 'common.create' : 'common.save')}
       validate={validateName}
     />
   );

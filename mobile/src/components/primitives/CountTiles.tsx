@@ -49,13 +49,12 @@ export function CountTiles({ tiles }: { tiles: readonly CountTile[] }): ReactNod
   );
 }
 
-const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, sizes }) => ({
   row: { flexDirection: 'row' },
   tile: {
     flex: 1,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
   },
   divided: { borderLeftWidth: 1, borderColor: colors.divider },
 }));

@@ -38,7 +38,7 @@ function EmptyDirectory(): ReactNode {
     return (
       <ErrorState
         title={t('shops.picker.failedTitle')}
-        message={t('shops.picker.failedMessage')}
+        message={t('common.checkConnection')}
         onRetry={refreshShops}
       />
     );

@@ -66,7 +66,7 @@ export function BackupsScreen(): ReactNode {
         {versions.status === 'failed' && (
           <ErrorState
             title={t('backups.listFailedTitle')}
-            message={t('backups.checkConnection')}
+            message={t('common.checkConnection')}
             onRetry={versions.reload}
           />
         )}

@@ -123,7 +123,7 @@ export function PaintBrowser({
         title={title}
         actions={[
           {
-            label: t('catalog.browser.select'),
+            label: t('lists.selectPaints'),
             icon: CircleCheck,
             onPress: () => selection.selectPaints([]),
           },

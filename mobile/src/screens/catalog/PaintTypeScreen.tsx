@@ -46,7 +46,7 @@ export function PaintTypeScreen({ navigation, route }: ScreenProps<'PaintType'>)
       }
       menuActions={[
         {
-          label: t('catalog.browser.colorMap'),
+          label: t('color.map.title'),
           icon: Radar,
           onPress: () => navigation.push('ColorMap', { source: { kind: 'type', typeId } }),
         },

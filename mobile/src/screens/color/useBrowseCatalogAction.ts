@@ -7,7 +7,7 @@ export function useBrowseCatalogAction(): ButtonAction {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return {
-    label: t('color.browseCatalog'),
+    label: t('lists.browseCatalog'),
     onPress: () => navigation.popTo('Tabs', { screen: 'CatalogTab' }),
   };
 }

@@ -43,7 +43,7 @@ export function useBackupRestore(): BackupRestore {
   async function restoreBackup(inventory: Inventory): Promise<void> {
     setBackup(null);
     const isStored = await dispatchEdit({ type: 'restoreInventory', inventory });
-    if (isStored) showToast(t('exporting.restore.done'));
+    if (isStored) showToast(t('backups.restored'));
   }
 
   return { backup, pickBackup, restoreBackup, dismissBackup: () => setBackup(null) };

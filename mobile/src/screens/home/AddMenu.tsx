@@ -38,23 +38,23 @@ export function AddMenu(): ReactNode {
     },
     {
       icon: FileInput,
-      label: t('home.addMenu.importPaints'),
+      label: t('lists.importList'),
       onPress: () => navigate('Import', {}),
     },
     { icon: ListPlus, label: t('lists.newList'), onPress: () => setOverlay('newList') },
-    { icon: Plane, label: t('home.addMenu.model'), onPress: () => navigate('ModelEditor', {}) },
+    { icon: Plane, label: t('models.editor.newTitle'), onPress: () => navigate('ModelEditor', {}) },
   ];
 
   return (
     <>
       <IconButton
         icon={Plus}
-        label={t('home.addMenu.title')}
+        label={t('common.add')}
         onPress={() => requireEditAccess() && setOverlay('menu')}
       />
       <ActionSheet
         isVisible={overlay === 'menu'}
-        title={t('home.addMenu.title')}
+        title={t('common.add')}
         actions={actions}
         onClose={closeOverlay}
       />

@@ -24,7 +24,7 @@ function FavoritePaints({ paints }: { paints: readonly Paint[] }): ReactNode {
   const tileWidth = TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
   return (
     <Section
-      title={t('home.favoritePaints')}
+      title={t('lists.favorites')}
       action={{
         label: t('common.seeAll'),
         onPress: () => navigate('PaintList', { source: { kind: 'favorites' } }),

@@ -33,7 +33,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         }
       >
         <SearchButton
-          placeholder={t('home.searchPlaceholder')}
+          placeholder={t('catalog.search.stashPlaceholder')}
           onPress={() => navigation.navigate('Search', { isStashFirst: true })}
           trailing={<ScanButton />}
         />

@@ -16,8 +16,8 @@ export function DestinationField({ value, onChange }: DestinationFieldProps): Re
   const lists = useInventoryStore(state => getLists(state.inventory));
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const options = [
-    { value: 'stash', label: t('importing.destination.stash') },
-    { value: 'toBuy', label: t('importing.destination.toBuy') },
+    { value: 'stash', label: t('lists.stash') },
+    { value: 'toBuy', label: t('lists.toBuy') },
     ...lists.map(list => ({ value: list.id, label: list.name })),
   ];
   const selectedId = value.kind === 'list' ? value.listId : value.kind;

@@ -29,7 +29,7 @@ export function RowAnswerSheets({ row, onAnswer, onClose }: RowAnswerSheetsProps
           actions={[
             {
               icon: Search,
-              label: t('importing.review.chooseOther'),
+              label: t('catalog.searchCatalog'),
               onPress: () => setSearchedRow(row),
             },
             {

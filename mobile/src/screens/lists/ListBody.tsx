@@ -50,7 +50,7 @@ export function ListBody({ source, filter, selection, onAdd }: ListBodyProps): R
         icon={SearchX}
         title={t('lists.empty.search.title')}
         message={t('lists.empty.search.message')}
-        secondaryAction={{ label: t('lists.empty.search.showAll'), onPress: clearFilters }}
+        secondaryAction={{ label: t('catalog.browser.showAll'), onPress: clearFilters }}
       />
     ),
   };

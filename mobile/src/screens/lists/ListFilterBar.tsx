@@ -36,7 +36,7 @@ export function ListFilterBar({ kind, filter }: ListFilterBarProps): ReactNode {
             <IconButton
               icon={isGrid ? List : LayoutGrid}
               variant="muted"
-              label={t(isGrid ? 'lists.showAsList' : 'lists.showAsGrid')}
+              label={t(isGrid ? 'catalog.browser.showList' : 'catalog.browser.showGrid')}
               onPress={() => updateView({ layout: isGrid ? 'list' : 'grid' })}
             />
           )
@@ -46,7 +46,7 @@ export function ListFilterBar({ kind, filter }: ListFilterBarProps): ReactNode {
         {isLowStockOnly !== undefined && (
           <Chip
             icon={Droplet}
-            label={t('lists.runningLow')}
+            label={t('stock.runningLow')}
             isSelected={isLowStockOnly}
             onPress={() => filter.setIsLowStockOnly(!isLowStockOnly)}
           />

@@ -33,13 +33,13 @@ export function ListSummary({
         <Button
           {...buttonProps}
           icon={Radar}
-          label={t('lists.colorMap')}
+          label={t('home.tools.colorMap')}
           onPress={() => navigate('ColorMap', { source })}
         />
         <Button
           {...buttonProps}
           icon={Plus}
-          label={t('lists.add')}
+          label={t('common.add')}
           aria-label={t('lists.addPaints')}
           onPress={onAdd}
         />

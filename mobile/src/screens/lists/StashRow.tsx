@@ -24,7 +24,7 @@ export const StashRow = memo(function StashRow(props: SelectablePaintProps): Rea
         <PaintMetadata
           paint={paint}
           text={text}
-          warning={isLowStock ? t('lists.runningLow') : undefined}
+          warning={isLowStock ? t('stock.runningLow') : undefined}
         />
       }
     />

@@ -29,7 +29,7 @@ export const ToBuyRow = memo(function ToBuyRow({
   const { owned, isLowStock } = usePaintState(paint.id);
   const models = useModelsNeedingPaint()(paint);
 
-  const stockNote = owned && t(isLowStock ? 'lists.runningLow' : 'lists.shopping.alreadyOwned');
+  const stockNote = owned && t(isLowStock ? 'stock.runningLow' : 'lists.shopping.alreadyOwned');
   const reasons = joinMetadata([stockNote, describeModels(t, 'forModel', models)]);
   return (
     <SwipeToRemove onRemove={() => setToBuy(false)}>

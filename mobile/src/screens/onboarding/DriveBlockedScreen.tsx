@@ -37,7 +37,7 @@ function DriveActions({ onRetry }: DriveBlockedScreenProps): ReactNode {
       )}
       <Button label={t('common.retry')} size="large" isBusy={isChecking} onPress={retryCheck} />
       <Button
-        label={t('onboarding.drive.openSettings')}
+        label={t('common.openSettings')}
         variant="secondary"
         size="large"
         onPress={links.openAppSettings}

@@ -22,7 +22,7 @@ it('says that sign-in was cancelled', async () => {
 
   await signIn();
 
-  expect(await screen.findByText(/Sign-in was cancelled/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Sign-in was canceled/)).toBeOnTheScreen();
 });
 
 it('says that sign-in needs a connection', async () => {

@@ -30,7 +30,7 @@ export function PaintTools({ paint }: { paint: Paint }): ReactNode {
       />
       <ToolTile
         icon={Radar}
-        label={t('catalog.detail.colorMap')}
+        label={t('home.tools.colorMap')}
         isDisabled={hasNoColor}
         onPress={() => navigation.push('ColorMap', { source: { kind: 'paint', paintId } })}
       />
@@ -47,7 +47,7 @@ export function PaintTools({ paint }: { paint: Paint }): ReactNode {
       />
       <ToolTile
         icon={FlaskConical}
-        label={t('catalog.detail.mix')}
+        label={t('home.tools.mix')}
         isDisabled={hasNoColor}
         onPress={() => navigation.push('Mix', { target: { kind: 'paint', paintId } })}
       />
@@ -56,12 +56,12 @@ export function PaintTools({ paint }: { paint: Paint }): ReactNode {
         title={t('catalog.detail.addTo')}
         actions={[
           {
-            label: t('catalog.detail.addToList'),
+            label: t('lists.addSheet.title'),
             icon: ListPlus,
             onPress: () => setOpenSheet('lists'),
           },
           {
-            label: t('catalog.detail.addToModel'),
+            label: t('models.addToModel.title'),
             icon: Plane,
             onPress: () => setOpenSheet('models'),
           },

@@ -27,7 +27,7 @@ export function CameraArea({ onBarcode }: { onBarcode: (barcode: string) => void
         action={
           hasFailed
             ? { label: t('common.retry'), onPress: () => setHasFailed(false) }
-            : { label: t('scan.denied.openSettings'), onPress: openSettings }
+            : { label: t('common.openSettings'), onPress: openSettings }
         }
       />
     </View>

@@ -85,7 +85,7 @@ describe('check mode', () => {
 it('turns the torch on', async () => {
   await renderScan('check');
 
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Torch' }));
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Flashlight' }));
 
   expect(screen.getByTestId('scanner')).toHaveProp('isTorchOn', true);
 });

@@ -55,10 +55,10 @@ export function SearchFilterSheet({
     <Sheet
       isVisible={isVisible}
       title={t('catalog.filter.title')}
-      action={{ label: t('catalog.filter.reset'), onPress: () => onChange(EMPTY_SEARCH_FILTER) }}
+      action={{ label: t('common.reset'), onPress: () => onChange(EMPTY_SEARCH_FILTER) }}
       onClose={onClose}
     >
-      <ChipGroup title={t('catalog.filter.ownership')}>
+      <ChipGroup title={t('lists.stash')}>
         <ChoiceChips
           options={OWNERSHIP_FILTERS.map(value => ({ value, label: t(`catalog.filter.${value}`) }))}
           value={filter.ownership}

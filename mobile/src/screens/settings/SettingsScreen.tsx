@@ -26,18 +26,18 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
       <ScrollContent>
         <SubscriptionCard />
         <SettingsGroup title={t('settings.groups.collection')}>
-          <ListRow icon={Cloud} label={t('settings.storage')} onPress={() => navigate('Storage')} />
+          <ListRow icon={Cloud} label={t('storage.title')} onPress={() => navigate('Storage')} />
           <ListRow
             icon={DatabaseBackup}
-            label={t('settings.backups')}
+            label={t('backups.title')}
             onPress={() => navigate('Backups')}
           />
           <ListRow
             icon={Download}
-            label={t('settings.import')}
+            label={t('importing.title')}
             onPress={() => navigate('Import', {})}
           />
-          <ListRow icon={Upload} label={t('settings.export')} onPress={() => navigate('Export')} />
+          <ListRow icon={Upload} label={t('exporting.title')} onPress={() => navigate('Export')} />
         </SettingsGroup>
         <DisplaySettings />
         <SettingsGroup title={t('settings.groups.general')}>

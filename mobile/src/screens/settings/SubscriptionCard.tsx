@@ -37,7 +37,7 @@ function SubscriptionButton({ isSubscribed }: { isSubscribed: boolean }): ReactN
     />
   ) : (
     <Button
-      label={t('settings.subscription.subscribe')}
+      label={t('subscription.subscribe')}
       size="small"
       onPress={() => navigation.navigate('Paywall')}
     />

@@ -109,7 +109,7 @@ export function PhotoPager({
         />
         <IconButton
           icon={isZoomed ? ZoomOut : ZoomIn}
-          label={t(isZoomed ? 'attachments.viewer.zoomOut' : 'attachments.viewer.zoomIn')}
+          label={t(isZoomed ? 'common.zoomOut' : 'common.zoomIn')}
           onPress={() => setIsZoomed(!isZoomed)}
         />
         <IconButton

@@ -27,7 +27,6 @@ export const attachments = {
         'Erlaube Tinlet in den Einstellungen den Zugriff auf deine Fotos und versuche es erneut.',
     },
   },
-  openSettings: 'Einstellungen öffnen',
   cameraUnavailable: 'Dieses Gerät hat keine Kamera, die Tinlet nutzen kann.',
   pickFailed: 'Die Datei ließ sich nicht öffnen. Versuche es erneut oder wähle eine andere.',
   importProblems: {
@@ -54,7 +53,5 @@ export const attachments = {
     position: '{{position, number}} von {{total, number}}',
     previous: 'Vorheriges Foto',
     next: 'Nächstes Foto',
-    zoomIn: 'Vergrößern',
-    zoomOut: 'Verkleinern',
   },
 };

@@ -13,7 +13,6 @@ export const backups = {
   emptyTitle: 'Noch keine Backups',
   emptyMessage: 'Das erste erscheint, wenn du deine Sammlung an einem anderen Tag änderst.',
   listFailedTitle: 'Backups ließen sich nicht laden',
-  checkConnection: 'Prüfe deine Verbindung und versuche es erneut.',
   contents: {
     stash: 'Bestand',
     toBuy: 'Einkaufsliste',

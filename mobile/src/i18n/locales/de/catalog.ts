@@ -1,6 +1,7 @@
 export const catalog = {
   title: 'Katalog',
   searchPlaceholder: 'Name, Nr., Marke, Norm',
+  searchCatalog: 'Im Katalog suchen',
   scanBarcode: 'Barcode scannen',
   ownedOfTotal: '{{ownedCount, number}} von {{totalCount, number}} im Bestand',
   refreshFailed:
@@ -18,7 +19,6 @@ export const catalog = {
   notFound: {
     title: 'Nicht in deinem Katalog',
     message: 'Der Eintrag wurde vielleicht umbenannt oder entfernt. Suche nach Name oder Nummer.',
-    action: 'Im Katalog suchen',
   },
   download: {
     title: 'Farbkatalog wird geladen',
@@ -53,9 +53,7 @@ export const catalog = {
   browser: {
     showGrid: 'Als Raster anzeigen',
     showList: 'Als Liste anzeigen',
-    select: 'Farben auswählen',
     selectAll: 'Alle auswählen',
-    colorMap: 'Farbkarte',
     noMatch: 'Keine passenden Farben',
     noMatchHint: 'Versuche eine andere Schreibweise oder einen anderen Filter.',
     showAll: 'Alle Farben anzeigen',
@@ -90,9 +88,7 @@ export const catalog = {
   filter: {
     title: 'Filter',
     titleWithCount: 'Filter ({{filterCount, number}})',
-    reset: 'Zurücksetzen',
     resetAll: 'Filter zurücksetzen',
-    ownership: 'Bestand',
     all: 'Alle',
     owned: 'Im Bestand',
     notOwned: 'Nicht im Bestand',
@@ -101,12 +97,8 @@ export const catalog = {
     hideDiscontinued: 'Eingestellte Farben ausblenden',
   },
   picker: {
-    catalog: 'Katalog',
-    stash: 'Bestand',
-    toBuy: 'Einkaufsliste',
     add_one: '{{count, number}} Farbe hinzufügen',
     add_other: '{{count, number}} Farben hinzufügen',
-    addNone: 'Farben hinzufügen',
     noMatchHint: 'Prüfe die Schreibweise oder gib nur die Nummer ein.',
     emptySource: 'Hier sind noch keine Farben',
     emptySourceHint: 'Suche stattdessen im Katalog.',
@@ -118,12 +110,8 @@ export const catalog = {
     own: 'Habe ich',
     owned: 'Im Bestand',
     similar: 'Ähnliche',
-    colorMap: 'Farbkarte',
     scheme: 'Schema',
-    mix: 'Mischen',
     addTo: 'Zuordnen',
-    addToList: 'Zu einer Liste hinzufügen',
-    addToModel: 'Zu einem Modell hinzufügen',
     volume: '{{volumeMl, number}} ml',
     noColor:
       'Dieses Produkt ist farblos oder sein Farbton ist unbekannt. Die Farbwerkzeuge lassen es daher aus.',

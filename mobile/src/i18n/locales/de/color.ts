@@ -1,7 +1,6 @@
 export const color = {
   close: 'Nah',
   deltaE: 'ΔE {{value}}',
-  browseCatalog: 'Im Katalog stöbern',
   closestInStash: 'Am ähnlichsten im Bestand',
   screenColorNote: 'Bildschirmfarben sind nur ein Anhaltspunkt. Teste erst an einem Restteil.',
   category: {
@@ -46,14 +45,7 @@ export const color = {
   },
   map: {
     title: 'Farbkarte',
-    sources: {
-      stash: 'Bestand',
-      toBuy: 'Einkaufsliste',
-      favorites: 'Favoriten',
-    },
     description: 'Farbkarte: Der Winkel zeigt den Farbton, kräftigere Farben liegen weiter außen',
-    zoomIn: 'Vergrößern',
-    zoomOut: 'Verkleinern',
     zoomToFit: 'Ansicht einpassen',
     zoomLevel: '{{zoom}}×',
     owned: 'Im Bestand {{total, number}}',
@@ -172,7 +164,7 @@ export const color = {
     recipeLabel: 'Mischung {{ratio}}',
     parts_one: '{{count, number}} Teil',
     parts_other: '{{count, number}} Teile',
-    saveToModel: 'Bei einem Modell speichern',
+    saveToModel: 'Im Modell speichern',
     saveToNamedModel: 'Bei {{model}} speichern',
     saved: 'Mischung bei {{model}} gespeichert',
     searching: 'Mischungen aus deinem Bestand werden geprüft',
@@ -214,7 +206,6 @@ export const color = {
     title: 'Farbton aus Foto',
     emptyTitle: 'Farbton aus einer Vorlage übernehmen',
     emptyMessage: 'Ziehe die Lupe über ein Foto, um passende Farben zu finden.',
-    camera: 'Foto aufnehmen',
     library: 'Foto wählen',
     description: 'Vorlagenfoto. Ziehe die Lupe oder nutze die Pfeiltasten.',
     hint: 'Lupe ziehen',
@@ -224,7 +215,6 @@ export const color = {
       down: 'Lupe nach unten bewegen',
       right: 'Lupe nach rechts bewegen',
     },
-    hex: 'Hex-Wert',
     hexPlaceholder: '#RRGGBB',
     closestInCatalog: 'Am ähnlichsten im Katalog',
     moreMixes: 'Mehr Mischungen',

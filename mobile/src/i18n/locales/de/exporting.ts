@@ -24,7 +24,6 @@ export const exporting = {
     message:
       'Es ersetzt deine Farben, Listen und Modelle auf allen deinen Geräten. Der jetzige Stand bleibt unter „Backups“ erhalten.',
     confirm: 'Ersetzen',
-    done: 'Backup wiederhergestellt',
     unreadable:
       'Das ist keine Backup-Datei von Tinlet, oder sie ist beschädigt. Es wurde nichts geändert.',
     newerFormat:

@@ -2,12 +2,10 @@ export const importing = {
   title: 'Import',
   destination: {
     label: 'Farben hinzufügen zu',
-    stash: 'Bestand',
-    toBuy: 'Einkaufsliste',
   },
   source: {
     chooseFile: 'Datei wählen',
-    fileKinds: 'CSV, TSV oder Text, bis {{maxMegabytes}} MB',
+    fileKinds: 'CSV, TSV oder Text, bis {{maxMegabytes}} MB',
     fileOrigins:
       'Farben aus paintRack, Farben und Bausätze aus Scalemates oder deine eigene Tabelle',
     pasteLabel: 'Oder Liste einfügen',
@@ -107,7 +105,6 @@ export const importing = {
     binderQuestion: 'Welche Farben von {{brand}} sind das?',
     binderHint_one: 'Die Farbe {{codes}} gibt es in mehreren Arten.',
     binderHint_other: 'Deine Antwort gilt für alle {{count, number}}: {{codes}}',
-    chooseOther: 'Im Katalog suchen',
     keepCustom: 'Als eigene Farbe übernehmen',
     leaveOut: 'Auslassen',
     existing_one: '{{count, number}} Farbe ist schon vorhanden und bleibt unverändert.',

@@ -14,12 +14,10 @@ export const kitInstructions = {
   review: {
     title: 'Farben prüfen',
     owned: 'Im Bestand',
-    substitute: 'Ersatz vorhanden',
     toBuy: 'Zu kaufen',
     unmatchedTitle: 'Welche Farbe ist das?',
     unmatchedMessage: 'Eine Zeile wird erst übernommen, wenn du ihre Farbe wählst.',
     skipped: 'Nicht als Farben erkannt: {{texts}}',
-    search: 'Im Katalog suchen',
     skip: 'Überspringen',
     save_one: '{{count, number}} Farbe ins Modell übernehmen',
     save_other: '{{count, number}} Farben ins Modell übernehmen',

@@ -26,7 +26,6 @@ export const models = {
     readyToPaint: 'Alle Farben da',
     anyShop: 'Alle Händler',
     showDisposed: 'Abgegebene Modelle anzeigen',
-    reset: 'Zurücksetzen',
     sortBy: 'Sortieren nach',
   },
   sortOrder: {
@@ -94,10 +93,7 @@ export const models = {
     added: 'Hinzugefügt',
     addNotes: 'Notizen hinzufügen',
     editNotes: 'Notizen bearbeiten',
-    colorMap: 'Farbkarte',
-    mix: 'Mischen',
     photoColor: 'Aus Foto',
-    scaleCalculator: 'Maßstab',
     delete: 'Modell löschen',
     deleteTitle: '{{name}} löschen?',
     deleteMessage:
@@ -109,7 +105,6 @@ export const models = {
   addToModel: {
     title: 'Zu einem Modell hinzufügen',
     alreadyListed: 'Schon hinzugefügt',
-    create: 'Anlegen',
     added: 'Zu {{name}} hinzugefügt',
   },
   usingPaint: {

@@ -48,7 +48,6 @@ export const onboarding = {
       stillUnavailable: 'Google Drive ist noch nicht verbunden.',
     },
     dataKept: 'Auf diesem Gerät wurde nichts geändert.',
-    openSettings: 'Einstellungen öffnen',
     signInAgain: 'Erneut anmelden',
   },
   trial: {

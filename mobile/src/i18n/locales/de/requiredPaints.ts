@@ -1,6 +1,5 @@
 export const requiredPaints = {
   title: 'Benötigte Farben',
-  add: 'Farben hinzufügen',
   emptyTitle: 'Noch keine Farben',
   emptyMessage:
     'Füge die Farben für diesen Bausatz hinzu, um zu sehen, was du hast und was du kaufen musst.',
@@ -11,9 +10,6 @@ export const requiredPaints = {
   ownedShareAllListed:
     'Du hast {{ownedCount, number}} von {{totalCount, number}}. Der Rest steht auf der Einkaufsliste.',
   addToBuy: 'Auf die Einkaufsliste',
-  addedToBuy_one: '{{count, number}} Farbe auf die Einkaufsliste gesetzt',
-  addedToBuy_other: '{{count, number}} Farben auf die Einkaufsliste gesetzt',
-  owned: 'Im Bestand',
   missing: 'Fehlt',
   onToBuy: 'Zu kaufen',
   using: 'Ersatz: {{paint}}',
@@ -22,8 +18,6 @@ export const requiredPaints = {
   anyWithStandard: 'Jede Farbe in {{standard}}',
   unknownPaint: 'Unbekannte Farbe',
   mix: 'Mischung',
-  parts_one: '{{count, number}} Teil',
-  parts_other: '{{count, number}} Teile',
   mixFromStash: 'Aus meinem Bestand mischen',
   usage: 'Verwendet für',
   usagePlaceholder: 'Cockpit',

@@ -19,7 +19,6 @@ export const scan = {
   denied: {
     title: 'Kein Zugriff auf die Kamera',
     message: 'Erlaube ihn zum Scannen in den Einstellungen.',
-    openSettings: 'Einstellungen öffnen',
   },
   failed: {
     title: 'Die Kamera ist nicht gestartet',

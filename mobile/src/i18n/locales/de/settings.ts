@@ -8,7 +8,6 @@ export const settings = {
     daysLeft_other: 'Noch {{count}} Tage',
     paidUntil: 'Bezahlt bis {{date}}',
     readOnly: 'Deine Sammlung ist schreibgeschützt',
-    subscribe: 'Abonnieren',
     manage: 'Verwalten',
   },
   groups: {
@@ -16,10 +15,6 @@ export const settings = {
     display: 'Anzeige',
     general: 'Allgemein',
   },
-  storage: 'Speicher',
-  backups: 'Backups',
-  import: 'Import',
-  export: 'Export',
   language: 'Sprache',
   appearance: 'Design',
   system: 'Automatisch',

@@ -12,6 +12,5 @@ export const shops = {
     noMatchTitle: 'Keine Händler gefunden',
     noMatchMessage: 'Kennst du einen, der hier fehlt? Sag es uns, und wir nehmen ihn auf.',
     failedTitle: 'Händler ließen sich nicht laden',
-    failedMessage: 'Prüfe deine Verbindung und versuche es erneut.',
   },
 };

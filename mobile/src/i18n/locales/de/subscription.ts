@@ -1,6 +1,6 @@
 export const subscription = {
-  trialTitle_one: 'Noch {{count}} Tag\nin deiner Testphase',
-  trialTitle_other: 'Noch {{count}} Tage\nin deiner Testphase',
+  trialTitle_one: 'Noch {{count}} Tag\nzum Testen',
+  trialTitle_other: 'Noch {{count}} Tage\nzum Testen',
   expiredTitle: 'Mit Abo weiter\nbearbeiten',
   activeTitle: 'Dein Abo ist aktiv',
   trialProgress: 'Verstrichene Testphase',

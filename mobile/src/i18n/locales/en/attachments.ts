@@ -21,13 +21,13 @@ export const attachments = {
       message: 'Allow Tinlet to use your photos in Settings, then try again.',
     },
   },
-  openSettings: 'Open Settings',
   cameraUnavailable: 'This device has no camera that Tinlet can use.',
   pickFailed: 'That file couldn’t be opened. Try again or choose another one.',
   importProblems: {
     empty: '{{fileName}} is empty, so it wasn’t added.',
     tooLarge: '{{fileName}} is too large. A file can be up to {{maxSize}}.',
-    failed: '{{fileName}} couldn’t be added. It may be damaged, or this phone may be out of space.',
+    failed:
+      '{{fileName}} couldn’t be added. It may be damaged, or this device may be out of space.',
   },
   cover: 'Cover',
   options: 'Options for {{fileName}}',
@@ -47,7 +47,5 @@ export const attachments = {
     position: '{{position, number}} of {{total, number}}',
     previous: 'Previous photo',
     next: 'Next photo',
-    zoomIn: 'Zoom in',
-    zoomOut: 'Zoom out',
   },
 };

@@ -13,7 +13,6 @@ export const backups = {
   emptyTitle: 'No backups yet',
   emptyMessage: 'The first one appears when you change your collection on another day.',
   listFailedTitle: 'Backups couldn’t be loaded',
-  checkConnection: 'Check your connection and try again.',
   contents: {
     stash: 'Stash',
     toBuy: 'To-buy',

@@ -1,9 +1,10 @@
 export const catalog = {
   title: 'Catalog',
   searchPlaceholder: 'Name, code, brand or standard',
+  searchCatalog: 'Search the catalog',
   scanBarcode: 'Scan a barcode',
   ownedOfTotal: '{{ownedCount, number}} of {{totalCount, number}} owned',
-  refreshFailed: 'Couldn’t check for new paints. You’re seeing the catalog saved on this phone.',
+  refreshFailed: 'Couldn’t check for new paints. You’re seeing the catalog saved on this device.',
   sections: {
     model: 'Models & miniatures',
     art: 'Art',
@@ -17,7 +18,6 @@ export const catalog = {
   notFound: {
     title: 'Not in your catalog',
     message: 'It may have been renamed or removed. Search for it by name or code.',
-    action: 'Search the catalog',
   },
   download: {
     title: 'Getting the paint catalog',
@@ -27,7 +27,7 @@ export const catalog = {
     failedTitle: 'Couldn’t get the catalog',
     offline: 'Check your connection and try again. The download continues where it stopped.',
     serverError: 'Tinlet’s server has a problem. Try again in a moment.',
-    notSaved: 'The catalog couldn’t be saved. Free up some space on this phone and try again.',
+    notSaved: 'The catalog couldn’t be saved. Free up some space on this device and try again.',
   },
   brand: {
     searchPlaceholder: 'Search in this brand',
@@ -50,9 +50,7 @@ export const catalog = {
   browser: {
     showGrid: 'Show as grid',
     showList: 'Show as list',
-    select: 'Select paints',
     selectAll: 'Select all',
-    colorMap: 'Color map',
     noMatch: 'No paints match',
     noMatchHint: 'Try another spelling or another filter.',
     showAll: 'Show all paints',
@@ -87,9 +85,7 @@ export const catalog = {
   filter: {
     title: 'Filters',
     titleWithCount: 'Filters ({{filterCount, number}})',
-    reset: 'Reset',
     resetAll: 'Reset filters',
-    ownership: 'Stash',
     all: 'All',
     owned: 'Owned',
     notOwned: 'Not owned',
@@ -98,12 +94,8 @@ export const catalog = {
     hideDiscontinued: 'Hide discontinued paints',
   },
   picker: {
-    catalog: 'Catalog',
-    stash: 'Stash',
-    toBuy: 'To-buy',
     add_one: 'Add {{count, number}} paint',
     add_other: 'Add {{count, number}} paints',
-    addNone: 'Add paints',
     noMatchHint: 'Check the spelling, or try the code alone.',
     emptySource: 'No paints here yet',
     emptySourceHint: 'Search the catalog instead.',
@@ -115,12 +107,8 @@ export const catalog = {
     own: 'I own this',
     owned: 'In your stash',
     similar: 'Similar',
-    colorMap: 'Color map',
     scheme: 'Scheme',
-    mix: 'Mix',
     addTo: 'Add to…',
-    addToList: 'Add to a list',
-    addToModel: 'Add to a model',
     volume: '{{volumeMl, number}} ml',
     noColor: 'This paint is colorless or its color isn’t known, so the color tools leave it out.',
     replacement: 'Replaced by',

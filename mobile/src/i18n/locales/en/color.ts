@@ -1,7 +1,6 @@
 export const color = {
   close: 'Close',
   deltaE: 'ΔE {{value}}',
-  browseCatalog: 'Browse the catalog',
   closestInStash: 'Closest in your stash',
   screenColorNote: 'Screen colors are a guide. Test on a spare part first.',
   category: { metallic: 'Metallic', transparent: 'Transparent' },
@@ -39,10 +38,7 @@ export const color = {
   },
   map: {
     title: 'Color map',
-    sources: { stash: 'Stash', toBuy: 'To-buy', favorites: 'Favorites' },
     description: 'Color map: the angle is the hue, and stronger colors lie further out',
-    zoomIn: 'Zoom in',
-    zoomOut: 'Zoom out',
     zoomToFit: 'Zoom to fit',
     zoomLevel: '{{zoom}}×',
     owned: 'Owned {{total, number}}',
@@ -90,7 +86,7 @@ export const color = {
     tone: 'Tone',
     tones: { vivid: 'Vivid', muted: 'Muted', light: 'Light', dark: 'Dark' },
     reset: 'Back to the starting color',
-    neutralBase: 'This paint is nearly grey, so its scheme is too. Choose a tone to add color.',
+    neutralBase: 'This paint is nearly gray, so its scheme is too. Choose a tone to add color.',
     emptyStash: {
       title: 'No stash paints to match',
       message: 'Mark paints as owned to see the closest ones for each color.',
@@ -166,7 +162,6 @@ export const color = {
     title: 'Color from a photo',
     emptyTitle: 'Pick a color from a reference',
     emptyMessage: 'Drag the loupe over a photo to find the paints that match it.',
-    camera: 'Take a photo',
     library: 'Choose a photo',
     description: 'Reference photo. Drag the loupe or use the arrow buttons.',
     hint: 'Drag the loupe',
@@ -176,7 +171,6 @@ export const color = {
       down: 'Move the loupe down',
       right: 'Move the loupe right',
     },
-    hex: 'Hex value',
     hexPlaceholder: '#RRGGBB',
     closestInCatalog: 'Closest in the catalog',
     moreMixes: 'More mixes',

@@ -22,7 +22,6 @@ export const exporting = {
     message:
       'It replaces your paints, lists and models on all your devices. What you have now is kept under Backups.',
     confirm: 'Restore',
-    done: 'Backup restored',
     unreadable: 'That isn’t a Tinlet backup file, or it is damaged. Nothing was changed.',
     newerFormat: 'That backup is from a newer version of Tinlet. Update the app and try again.',
   },

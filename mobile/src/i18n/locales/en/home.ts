@@ -1,12 +1,8 @@
 export const home = {
-  searchPlaceholder: 'Do I have…?',
   addMenu: {
-    title: 'Add',
     searchPaints: 'Paints from the catalog',
     scanPaints: 'Paints by barcode',
-    importPaints: 'Import a list',
     customPaint: 'A paint of your own',
-    model: 'New model',
   },
   tools: {
     colorMap: 'Color map',
@@ -15,7 +11,6 @@ export const home = {
     photoColor: 'Photo',
     scale: 'Scale',
   },
-  favoritePaints: 'Favorite paints',
   favoriteTypes: 'Favorite paint types',
   ownedOfType: '{{brand}} · {{ownedCount, number}} of {{totalCount, number}} owned',
   noFavorites: {

@@ -1,6 +1,6 @@
 export const importing = {
   title: 'Import',
-  destination: { label: 'Add paints to', stash: 'Stash', toBuy: 'To-buy' },
+  destination: { label: 'Add paints to' },
   source: {
     chooseFile: 'Choose a file',
     fileKinds: 'CSV, TSV or text, up to {{maxMegabytes}} MB',
@@ -23,7 +23,7 @@ export const importing = {
     unclosedQuote:
       'A quotation mark in line {{lineNumber}} isn’t closed properly. Remove it and try again.',
     backupFile: 'This is a Tinlet backup. To restore it, open Export in Settings.',
-    unreadable: 'The file couldn’t be opened. Save it on this phone and choose it again.',
+    unreadable: 'The file couldn’t be opened. Save it on this device and choose it again.',
   },
   progress: {
     title: 'Finding your paints',
@@ -88,7 +88,6 @@ export const importing = {
     binderQuestion: 'Which {{brand}} paints are these?',
     binderHint_one: 'Paint {{codes}} comes in more than one kind.',
     binderHint_other: 'Your answer applies to all {{count, number}}: {{codes}}',
-    chooseOther: 'Search the catalog',
     keepCustom: 'Keep as my own paint',
     leaveOut: 'Leave out',
     existing_one: '{{count, number}} paint is there already and stays as it is.',

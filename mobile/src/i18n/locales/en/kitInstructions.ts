@@ -14,12 +14,10 @@ export const kitInstructions = {
   review: {
     title: 'Review paints',
     owned: 'Owned',
-    substitute: 'Substitute owned',
     toBuy: 'To buy',
     unmatchedTitle: 'Which paint is this?',
     unmatchedMessage: 'A line is added only once you choose its paint.',
     skipped: 'Not read as paints: {{texts}}',
-    search: 'Search the catalog',
     skip: 'Skip',
     save_one: 'Add {{count, number}} paint to the model',
     save_other: 'Add {{count, number}} paints to the model',

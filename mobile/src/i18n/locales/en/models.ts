@@ -25,7 +25,6 @@ export const models = {
     readyToPaint: 'Ready to paint',
     anyShop: 'Any shop',
     showDisposed: 'Show disposed models',
-    reset: 'Reset',
     sortBy: 'Sort by',
   },
   sortOrder: {
@@ -87,10 +86,7 @@ export const models = {
     added: 'Added',
     addNotes: 'Add notes',
     editNotes: 'Edit notes',
-    colorMap: 'Color map',
-    mix: 'Mix',
     photoColor: 'From photo',
-    scaleCalculator: 'Scale',
     delete: 'Delete model',
     deleteTitle: 'Delete {{name}}?',
     deleteMessage: 'Its diary, photos and files are deleted too. Your stash stays as it is.',
@@ -101,7 +97,6 @@ export const models = {
   addToModel: {
     title: 'Add to a model',
     alreadyListed: 'Already added',
-    create: 'Create',
     added: 'Added to {{name}}',
   },
   usingPaint: {

@@ -14,20 +14,20 @@ export const onboarding = {
     passwordBenefit: 'No new password to remember',
     busy: 'Signing in…',
     notices: {
-      cancelled: 'Sign-in was cancelled. Try again whenever you’re ready.',
+      cancelled: 'Sign-in was canceled. Try again whenever you’re ready.',
       offline:
         'No connection. Signing in needs the internet once; after that Tinlet works offline.',
       failed: 'Couldn’t sign you in. Please try again in a moment.',
-      expired: 'Please sign in again. Your collection is still on this phone.',
+      expired: 'Please sign in again. Your collection is still on this device.',
     },
   },
   sessionError: {
     title: 'Couldn’t open your account',
-    message: 'Your phone didn’t let Tinlet read your sign-in. Your collection is untouched.',
+    message: 'Your device didn’t let Tinlet read your sign-in. Your collection is untouched.',
   },
   inventoryError: {
     title: 'Couldn’t open your collection',
-    message: 'The phone’s storage couldn’t be read. Nothing has been changed.',
+    message: 'This device’s storage couldn’t be read. Nothing has been changed.',
   },
   drive: {
     ios: {
@@ -41,13 +41,12 @@ export const onboarding = {
     android: {
       title: 'Connect Google Drive',
       message: 'Tinlet keeps your photos and files in your own Google Drive.',
-      step1: 'Check in Settings that your Google account is on this phone.',
+      step1: 'Check in Settings that your Google account is on this device.',
       step2: 'Tap Sign in again and choose the same account.',
       step3: 'Allow Tinlet to save its files in Google Drive.',
       stillUnavailable: 'Google Drive is still not connected.',
     },
-    dataKept: 'Nothing on this phone has been changed.',
-    openSettings: 'Open Settings',
+    dataKept: 'Nothing on this device has been changed.',
     signInAgain: 'Sign in again',
   },
   trial: {

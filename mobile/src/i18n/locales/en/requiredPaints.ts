@@ -1,6 +1,5 @@
 export const requiredPaints = {
   title: 'Required paints',
-  add: 'Add paints',
   emptyTitle: 'No paints yet',
   emptyMessage: 'Add the paints this kit needs to see what you own and what to buy.',
   missingCount_one: '{{count, number}} paint missing',
@@ -10,9 +9,6 @@ export const requiredPaints = {
   ownedShareAllListed:
     'You own {{ownedCount, number}} of {{totalCount, number}}. The rest is on To-buy.',
   addToBuy: 'Add to To-buy',
-  addedToBuy_one: '{{count, number}} paint added to To-buy',
-  addedToBuy_other: '{{count, number}} paints added to To-buy',
-  owned: 'Owned',
   missing: 'Missing',
   onToBuy: 'On To-buy',
   using: 'Using {{paint}}',
@@ -21,8 +17,6 @@ export const requiredPaints = {
   anyWithStandard: 'Any {{standard}}',
   unknownPaint: 'Unknown paint',
   mix: 'Mix',
-  parts_one: '{{count, number}} part',
-  parts_other: '{{count, number}} parts',
   mixFromStash: 'Mix it from my stash',
   usage: 'Used for',
   usagePlaceholder: 'Cockpit',
@@ -34,6 +28,6 @@ export const requiredPaints = {
     none: 'Nothing in your stash is close to this color.',
     previousChoice: 'You chose this before',
     sharedStandard: 'Also {{standard}}',
-    otherBinder: 'Different paint base: {{binder}}',
+    otherBinder: 'Different binder: {{binder}}',
   },
 };

@@ -2,7 +2,7 @@ export const scan = {
   title: 'Scan',
   mode: { add: 'Add to stash', check: 'Do I have it?' },
   aim: 'Hold the barcode inside the frame',
-  torch: 'Torch',
+  torch: 'Flashlight',
   empty: {
     add: {
       title: 'Scan one pot after another',
@@ -16,7 +16,6 @@ export const scan = {
   denied: {
     title: 'Camera access is off',
     message: 'Allow it in Settings to scan.',
-    openSettings: 'Open Settings',
   },
   failed: {
     title: 'The camera didn’t start',

@@ -12,6 +12,5 @@ export const shops = {
     noMatchTitle: 'No shops found',
     noMatchMessage: 'Know one that belongs here? Tell us and we’ll add it.',
     failedTitle: 'Couldn’t load the shops',
-    failedMessage: 'Check your connection and try again.',
   },
 };

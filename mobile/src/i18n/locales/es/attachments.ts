@@ -26,7 +26,6 @@ export const attachments = {
       message: 'Permite en Ajustes que Tinlet use tus fotos y vuelve a intentarlo.',
     },
   },
-  openSettings: 'Abrir Ajustes',
   cameraUnavailable: 'Este dispositivo no tiene una cámara que Tinlet pueda usar.',
   pickFailed: 'No se pudo abrir el archivo. Vuelve a intentarlo o elige otro.',
   importProblems: {
@@ -53,7 +52,5 @@ export const attachments = {
     position: '{{position, number}} de {{total, number}}',
     previous: 'Foto anterior',
     next: 'Foto siguiente',
-    zoomIn: 'Acercar',
-    zoomOut: 'Alejar',
   },
 };

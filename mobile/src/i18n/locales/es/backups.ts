@@ -13,7 +13,6 @@ export const backups = {
   emptyTitle: 'Aún no hay copias',
   emptyMessage: 'La primera aparecerá cuando cambies tu colección otro día.',
   listFailedTitle: 'No se pudieron cargar las copias',
-  checkConnection: 'Comprueba tu conexión y vuelve a intentarlo.',
   contents: {
     stash: 'Inventario',
     toBuy: 'Por comprar',

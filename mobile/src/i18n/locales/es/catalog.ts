@@ -1,6 +1,7 @@
 export const catalog = {
   title: 'Catálogo',
   searchPlaceholder: 'Nombre, ref., marca, estándar',
+  searchCatalog: 'Buscar en el catálogo',
   scanBarcode: 'Escanear un código de barras',
   ownedOfTotal: 'Tienes {{ownedCount, number}} de {{totalCount, number}}',
   refreshFailed:
@@ -18,7 +19,6 @@ export const catalog = {
   notFound: {
     title: 'No está en tu catálogo',
     message: 'Puede que haya cambiado de nombre o se haya retirado. Busca por nombre o referencia.',
-    action: 'Buscar en el catálogo',
   },
   download: {
     title: 'Descargando el catálogo',
@@ -52,9 +52,7 @@ export const catalog = {
   browser: {
     showGrid: 'Ver como cuadrícula',
     showList: 'Ver como lista',
-    select: 'Seleccionar pinturas',
     selectAll: 'Seleccionar todo',
-    colorMap: 'Mapa de color',
     noMatch: 'Ninguna pintura coincide',
     noMatchHint: 'Prueba a escribirlo de otra forma o cambia el filtro.',
     showAll: 'Ver todas las pinturas',
@@ -93,9 +91,7 @@ export const catalog = {
   filter: {
     title: 'Filtros',
     titleWithCount: 'Filtros ({{filterCount, number}})',
-    reset: 'Restablecer',
     resetAll: 'Restablecer filtros',
-    ownership: 'Inventario',
     all: 'Todas',
     owned: 'Las tengo',
     notOwned: 'No las tengo',
@@ -104,13 +100,9 @@ export const catalog = {
     hideDiscontinued: 'Ocultar descatalogadas',
   },
   picker: {
-    catalog: 'Catálogo',
-    stash: 'Inventario',
-    toBuy: 'Por comprar',
     add_one: 'Añadir {{count, number}} pintura',
     add_many: 'Añadir {{count, number}} de pinturas',
     add_other: 'Añadir {{count, number}} pinturas',
-    addNone: 'Añadir pinturas',
     noMatchHint: 'Revisa cómo está escrito o prueba solo con la referencia.',
     emptySource: 'Aún no hay pinturas aquí',
     emptySourceHint: 'Prueba a buscar en el catálogo.',
@@ -122,12 +114,8 @@ export const catalog = {
     own: 'La tengo',
     owned: 'En tu inventario',
     similar: 'Similares',
-    colorMap: 'Mapa',
     scheme: 'Esquema',
-    mix: 'Mezclar',
-    addTo: 'Añadir a…',
-    addToList: 'Añadir a una lista',
-    addToModel: 'Añadir a una maqueta',
+    addTo: 'Añadir',
     volume: '{{volumeMl, number}} ml',
     noColor:
       'Esta pintura es incolora o no se conoce su color, así que las herramientas de color la omiten.',

@@ -1,7 +1,6 @@
 export const color = {
   close: 'Cercano',
   deltaE: 'ΔE {{value}}',
-  browseCatalog: 'Explorar el catálogo',
   closestInStash: 'Lo más parecido que tienes',
   screenColorNote: 'Los colores en pantalla son orientativos. Prueba antes en una pieza sobrante.',
   category: {
@@ -47,15 +46,8 @@ export const color = {
   },
   map: {
     title: 'Mapa de color',
-    sources: {
-      stash: 'Inventario',
-      toBuy: 'Por comprar',
-      favorites: 'Favoritas',
-    },
     description:
       'Mapa de color: el ángulo es el matiz y los colores más intensos quedan más afuera',
-    zoomIn: 'Acercar',
-    zoomOut: 'Alejar',
     zoomToFit: 'Ajustar a la vista',
     zoomLevel: '{{zoom}}×',
     owned: 'Tengo {{total, number}}',
@@ -166,7 +158,7 @@ export const color = {
     invalidScale: 'Escribe un número entero de 1 a 10 000.',
   },
   mix: {
-    title: 'Mezclar mis pinturas',
+    title: 'Recetas de mezcla',
     changeTarget: 'Cambiar',
     pickedColor: 'Color elegido',
     standardColor: 'Estándar de color',
@@ -219,7 +211,6 @@ export const color = {
     title: 'Color de una foto',
     emptyTitle: 'Toma un color de una referencia',
     emptyMessage: 'Arrastra la lupa sobre una foto para encontrar las pinturas que coinciden.',
-    camera: 'Hacer una foto',
     library: 'Elegir una foto',
     description: 'Foto de referencia. Arrastra la lupa o usa las flechas.',
     hint: 'Arrastra la lupa',
@@ -229,7 +220,6 @@ export const color = {
       down: 'Mover la lupa hacia abajo',
       right: 'Mover la lupa a la derecha',
     },
-    hex: 'Valor hex',
     hexPlaceholder: '#RRGGBB',
     closestInCatalog: 'Lo más parecido del catálogo',
     moreMixes: 'Más mezclas',

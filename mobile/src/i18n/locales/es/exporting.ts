@@ -22,7 +22,6 @@ export const exporting = {
     message:
       'Reemplaza tus pinturas, listas y maquetas en todos tus dispositivos. Lo que tienes ahora se guarda en Copias de seguridad.',
     confirm: 'Restaurar',
-    done: 'Copia restaurada',
     unreadable: 'No es una copia de seguridad de Tinlet o está dañada. No se ha cambiado nada.',
     newerFormat:
       'La copia es de una versión más reciente de Tinlet. Actualiza la app y vuelve a intentarlo.',

@@ -2,12 +2,10 @@ export const importing = {
   title: 'Importar',
   destination: {
     label: 'Añadir las pinturas a',
-    stash: 'Inventario',
-    toBuy: 'Por comprar',
   },
   source: {
     chooseFile: 'Elegir un archivo',
-    fileKinds: 'CSV, TSV o texto, hasta {{maxMegabytes}} MB',
+    fileKinds: 'CSV, TSV o texto, hasta {{maxMegabytes}} MB',
     fileOrigins: 'Pinturas de paintRack, pinturas y kits de Scalemates o tu propia hoja de cálculo',
     pasteLabel: 'O pega una lista',
     pastePlaceholder: 'Tamiya XF-1, XF-2\nVallejo 70.950\nCitadel Abaddon Black',
@@ -103,7 +101,6 @@ export const importing = {
     binderHint_one: 'La pintura {{codes}} existe en varios tipos.',
     binderHint_many: 'Tu respuesta se aplica a las {{count, number}}: {{codes}}',
     binderHint_other: 'Tu respuesta se aplica a las {{count, number}}: {{codes}}',
-    chooseOther: 'Buscar en el catálogo',
     keepCustom: 'Guardar como pintura propia',
     leaveOut: 'Omitir',
     existing_one: '{{count, number}} pintura ya está y se queda igual.',

@@ -13,12 +13,10 @@ export const kitInstructions = {
   review: {
     title: 'Revisar pinturas',
     owned: 'Las tengo',
-    substitute: 'Con equivalente',
     toBuy: 'Por comprar',
     unmatchedTitle: '¿Qué pintura es?',
     unmatchedMessage: 'Una línea solo se añade cuando eliges su pintura.',
     skipped: 'No se han leído como pinturas: {{texts}}',
-    search: 'Buscar en el catálogo',
     skip: 'Omitir',
     save_one: 'Añadir {{count, number}} pintura a la maqueta',
     save_many: 'Añadir {{count, number}} de pinturas a la maqueta',

@@ -26,7 +26,6 @@ export const models = {
     readyToPaint: 'Listas para pintar',
     anyShop: 'Cualquier tienda',
     showDisposed: 'Ver maquetas retiradas',
-    reset: 'Restablecer',
     sortBy: 'Ordenar por',
   },
   sortOrder: {
@@ -95,10 +94,7 @@ export const models = {
     added: 'Añadida',
     addNotes: 'Añadir notas',
     editNotes: 'Editar notas',
-    colorMap: 'Mapa',
-    mix: 'Mezclar',
     photoColor: 'De foto',
-    scaleCalculator: 'Escala',
     delete: 'Eliminar maqueta',
     deleteTitle: '¿Eliminar {{name}}?',
     deleteMessage:
@@ -110,7 +106,6 @@ export const models = {
   addToModel: {
     title: 'Añadir a una maqueta',
     alreadyListed: 'Ya añadida',
-    create: 'Crear',
     added: 'Añadida a {{name}}',
   },
   usingPaint: {

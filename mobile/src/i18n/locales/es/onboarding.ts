@@ -47,7 +47,6 @@ export const onboarding = {
       stillUnavailable: 'Google Drive sigue sin conectarse.',
     },
     dataKept: 'No se ha cambiado nada en este dispositivo.',
-    openSettings: 'Abrir Ajustes',
     signInAgain: 'Volver a iniciar sesión',
   },
   trial: {

@@ -1,6 +1,5 @@
 export const requiredPaints = {
   title: 'Pinturas necesarias',
-  add: 'Añadir pinturas',
   emptyTitle: 'Aún no hay pinturas',
   emptyMessage: 'Añade las pinturas de este kit para ver qué tienes y qué comprar.',
   missingCount_one: 'Falta {{count, number}} pintura',
@@ -11,10 +10,6 @@ export const requiredPaints = {
   ownedShareAllListed:
     'Tienes {{ownedCount, number}} de {{totalCount, number}}. El resto está en «Por comprar».',
   addToBuy: 'Añadir a «Por comprar»',
-  addedToBuy_one: '{{count, number}} pintura añadida a «Por comprar»',
-  addedToBuy_many: '{{count, number}} de pinturas añadidas a «Por comprar»',
-  addedToBuy_other: '{{count, number}} pinturas añadidas a «Por comprar»',
-  owned: 'La tengo',
   missing: 'Falta',
   onToBuy: 'Por comprar',
   using: 'Usas {{paint}}',
@@ -23,9 +18,6 @@ export const requiredPaints = {
   anyWithStandard: 'Cualquier {{standard}}',
   unknownPaint: 'Pintura desconocida',
   mix: 'Mezcla',
-  parts_one: '{{count, number}} parte',
-  parts_many: '{{count, number}} de partes',
-  parts_other: '{{count, number}} partes',
   mixFromStash: 'Mezclar con mis pinturas',
   usage: 'Se usa para',
   usagePlaceholder: 'Cabina',

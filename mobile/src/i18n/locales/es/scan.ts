@@ -19,7 +19,6 @@ export const scan = {
   denied: {
     title: 'Sin acceso a la cámara',
     message: 'Permítelo en Ajustes para escanear.',
-    openSettings: 'Abrir Ajustes',
   },
   failed: {
     title: 'La cámara no se ha iniciado',

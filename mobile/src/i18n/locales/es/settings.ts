@@ -9,7 +9,6 @@ export const settings = {
     daysLeft_other: 'Quedan {{count}} días',
     paidUntil: 'Pagada hasta el {{date}}',
     readOnly: 'Tu colección es de solo lectura',
-    subscribe: 'Suscribirse',
     manage: 'Gestionar',
   },
   groups: {
@@ -17,10 +16,6 @@ export const settings = {
     display: 'Pantalla',
     general: 'General',
   },
-  storage: 'Almacenamiento',
-  backups: 'Copias de seguridad',
-  import: 'Importar',
-  export: 'Exportar',
   language: 'Idioma',
   appearance: 'Aspecto',
   system: 'Automático',

@@ -12,6 +12,5 @@ export const shops = {
     noMatchTitle: 'No se encontraron tiendas',
     noMatchMessage: '¿Conoces una que falte? Dínoslo y la añadiremos.',
     failedTitle: 'No se pudieron cargar las tiendas',
-    failedMessage: 'Comprueba tu conexión y vuelve a intentarlo.',
   },
 };

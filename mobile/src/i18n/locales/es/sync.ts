@@ -14,7 +14,7 @@ export const sync = {
     '{{count, number}} de cambios están guardados en este dispositivo y se sincronizarán más tarde.',
   unsyncedCount_other:
     '{{count, number}} cambios están guardados en este dispositivo y se sincronizarán más tarde.',
-  lastSynced: 'Última sincronización {{time}}',
+  lastSynced: 'Última vez {{time}}',
   neverSynced: 'Aún sin sincronizar en este dispositivo',
   syncNow: 'Sincronizar ahora',
   repair: 'Restaurar desde este dispositivo',

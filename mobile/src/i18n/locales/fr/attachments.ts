@@ -26,7 +26,6 @@ export const attachments = {
       message: 'Autorisez Tinlet à accéder à vos photos dans les réglages, puis réessayez.',
     },
   },
-  openSettings: 'Ouvrir les réglages',
   cameraUnavailable: 'Tinlet ne trouve aucun appareil photo utilisable.',
   pickFailed: 'Impossible d’ouvrir ce fichier. Réessayez ou choisissez-en un autre.',
   importProblems: {
@@ -53,7 +52,5 @@ export const attachments = {
     position: '{{position, number}} sur {{total, number}}',
     previous: 'Photo précédente',
     next: 'Photo suivante',
-    zoomIn: 'Zoom avant',
-    zoomOut: 'Zoom arrière',
   },
 };

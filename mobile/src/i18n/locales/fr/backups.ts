@@ -13,7 +13,6 @@ export const backups = {
   emptyTitle: 'Aucune sauvegarde',
   emptyMessage: 'La première apparaîtra quand vous modifierez votre collection un autre jour.',
   listFailedTitle: 'Impossible de charger les sauvegardes',
-  checkConnection: 'Vérifiez votre connexion et réessayez.',
   contents: {
     stash: 'Stock',
     toBuy: 'À acheter',

@@ -1,6 +1,7 @@
 export const catalog = {
   title: 'Catalogue',
   searchPlaceholder: 'Nom, réf., marque, norme',
+  searchCatalog: 'Chercher dans le catalogue',
   scanBarcode: 'Scanner un code-barres',
   ownedOfTotal: '{{ownedCount, number}} sur {{totalCount, number}} en stock',
   refreshFailed:
@@ -18,7 +19,6 @@ export const catalog = {
   notFound: {
     title: 'Introuvable dans votre catalogue',
     message: 'L’élément a peut-être été renommé ou retiré. Cherchez-le par nom ou par référence.',
-    action: 'Chercher dans le catalogue',
   },
   download: {
     title: 'Téléchargement du catalogue',
@@ -53,9 +53,7 @@ export const catalog = {
   browser: {
     showGrid: 'Afficher en grille',
     showList: 'Afficher en liste',
-    select: 'Sélectionner des peintures',
     selectAll: 'Tout sélectionner',
-    colorMap: 'Carte des teintes',
     noMatch: 'Aucune peinture ne correspond',
     noMatchHint: 'Essayez une autre orthographe ou un autre filtre.',
     showAll: 'Voir toutes les peintures',
@@ -94,9 +92,7 @@ export const catalog = {
   filter: {
     title: 'Filtres',
     titleWithCount: 'Filtres ({{filterCount, number}})',
-    reset: 'Réinitialiser',
     resetAll: 'Réinitialiser les filtres',
-    ownership: 'Stock',
     all: 'Toutes',
     owned: 'En stock',
     notOwned: 'Pas en stock',
@@ -105,13 +101,9 @@ export const catalog = {
     hideDiscontinued: 'Masquer les peintures arrêtées',
   },
   picker: {
-    catalog: 'Catalogue',
-    stash: 'Stock',
-    toBuy: 'À acheter',
     add_one: 'Ajouter {{count, number}} peinture',
     add_many: 'Ajouter {{count, number}} de peintures',
     add_other: 'Ajouter {{count, number}} peintures',
-    addNone: 'Ajouter des peintures',
     noMatchHint: 'Vérifiez l’orthographe ou essayez la référence seule.',
     emptySource: 'Aucune peinture ici',
     emptySourceHint: 'Cherchez plutôt dans le catalogue.',
@@ -122,13 +114,9 @@ export const catalog = {
     onToBuy: 'À acheter',
     own: 'Je l’ai',
     owned: 'En stock',
-    similar: 'Similaires',
-    colorMap: 'Carte',
+    similar: 'Proches',
     scheme: 'Harmonie',
-    mix: 'Mélange',
-    addTo: 'Ajouter à…',
-    addToList: 'Ajouter à une liste',
-    addToModel: 'Ajouter à une maquette',
+    addTo: 'Ajouter',
     volume: '{{volumeMl, number}} ml',
     noColor:
       'Cette peinture est incolore ou sa teinte est inconnue : les outils de couleur l’ignorent.',

@@ -1,7 +1,6 @@
 export const color = {
   close: 'Proche',
   deltaE: 'ΔE {{value}}',
-  browseCatalog: 'Parcourir le catalogue',
   closestInStash: 'Au plus proche dans votre stock',
   screenColorNote: 'Les teintes à l’écran sont indicatives. Testez d’abord sur une chute.',
   category: {
@@ -47,15 +46,8 @@ export const color = {
   },
   map: {
     title: 'Carte des teintes',
-    sources: {
-      stash: 'Stock',
-      toBuy: 'À acheter',
-      favorites: 'Favoris',
-    },
     description:
       'Carte des teintes : l’angle indique la teinte, et les couleurs vives sont vers l’extérieur',
-    zoomIn: 'Zoom avant',
-    zoomOut: 'Zoom arrière',
     zoomToFit: 'Tout afficher',
     zoomLevel: '{{zoom}}×',
     owned: 'En stock {{total, number}}',
@@ -167,7 +159,7 @@ export const color = {
     invalidScale: 'Saisissez un nombre entier de 1 à 10 000.',
   },
   mix: {
-    title: 'Mélanger mon stock',
+    title: 'Recettes de mélange',
     changeTarget: 'Changer',
     pickedColor: 'Teinte choisie',
     standardColor: 'Norme de couleur',
@@ -179,7 +171,7 @@ export const color = {
     parts_one: '{{count, number}} part',
     parts_many: '{{count, number}} de parts',
     parts_other: '{{count, number}} parts',
-    saveToModel: 'Enregistrer dans une maquette',
+    saveToModel: 'Ajouter à une maquette',
     saveToNamedModel: 'Enregistrer dans {{model}}',
     saved: 'Mélange enregistré dans {{model}}',
     searching: 'Essai de mélanges avec votre stock',
@@ -222,7 +214,6 @@ export const color = {
     emptyTitle: 'Prélevez une teinte sur une photo',
     emptyMessage:
       'Faites glisser la loupe sur une photo pour trouver les peintures correspondantes.',
-    camera: 'Prendre une photo',
     library: 'Choisir une photo',
     description: 'Photo de référence. Faites glisser la loupe ou utilisez les flèches.',
     hint: 'Glissez la loupe',
@@ -232,7 +223,6 @@ export const color = {
       down: 'Déplacer la loupe vers le bas',
       right: 'Déplacer la loupe à droite',
     },
-    hex: 'Valeur hexa',
     hexPlaceholder: '#RRVVBB',
     closestInCatalog: 'Au plus proche dans le catalogue',
     moreMixes: 'Plus de mélanges',

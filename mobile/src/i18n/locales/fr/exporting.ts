@@ -24,7 +24,6 @@ export const exporting = {
     message:
       'Elle remplace vos peintures, listes et maquettes sur tous vos appareils. L’état actuel est conservé dans Sauvegardes.',
     confirm: 'Restaurer',
-    done: 'Sauvegarde restaurée',
     unreadable:
       'Ce fichier n’est pas une sauvegarde Tinlet, ou il est endommagé. Rien n’a été modifié.',
     newerFormat:

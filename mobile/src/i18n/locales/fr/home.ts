@@ -1,21 +1,16 @@
 export const home = {
-  searchPlaceholder: 'Est-ce que j’ai… ?',
   addMenu: {
-    title: 'Ajouter',
     searchPaints: 'Peintures du catalogue',
     scanPaints: 'Peintures par code-barres',
-    importPaints: 'Importer une liste',
     customPaint: 'Peinture perso',
-    model: 'Nouvelle maquette',
   },
   tools: {
     colorMap: 'Carte',
-    schemes: 'Harmonies',
+    schemes: 'Harmonie',
     mix: 'Mélange',
     photoColor: 'Photo',
     scale: 'Échelle',
   },
-  favoritePaints: 'Peintures favorites',
   favoriteTypes: 'Gammes favorites',
   ownedOfType: '{{brand}} · {{ownedCount, number}} sur {{totalCount, number}} en stock',
   noFavorites: {

@@ -2,12 +2,10 @@ export const importing = {
   title: 'Importer',
   destination: {
     label: 'Ajouter les peintures à',
-    stash: 'Stock',
-    toBuy: 'À acheter',
   },
   source: {
     chooseFile: 'Choisir un fichier',
-    fileKinds: 'CSV, TSV ou texte, jusqu’à {{maxMegabytes}} Mo',
+    fileKinds: 'CSV, TSV ou texte, jusqu’à {{maxMegabytes}} Mo',
     fileOrigins: 'Peintures de paintRack, peintures et kits de Scalemates, ou votre propre tableur',
     pasteLabel: 'Ou collez une liste',
     pastePlaceholder: 'Tamiya XF-1, XF-2\nVallejo 70.950\nCitadel Abaddon Black',
@@ -104,7 +102,6 @@ export const importing = {
     binderHint_one: 'La peinture {{codes}} existe en plusieurs types.',
     binderHint_many: 'Votre réponse vaut pour les {{count, number}} : {{codes}}',
     binderHint_other: 'Votre réponse vaut pour les {{count, number}} : {{codes}}',
-    chooseOther: 'Chercher dans le catalogue',
     keepCustom: 'Garder comme peinture perso',
     leaveOut: 'Ignorer',
     existing_one: '{{count, number}} peinture y figure déjà et reste inchangée.',

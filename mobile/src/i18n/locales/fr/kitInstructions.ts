@@ -15,12 +15,10 @@ export const kitInstructions = {
   review: {
     title: 'Vérifier les peintures',
     owned: 'En stock',
-    substitute: 'Équivalent en stock',
     toBuy: 'À acheter',
     unmatchedTitle: 'De quelle peinture s’agit-il ?',
     unmatchedMessage: 'Une ligne n’est ajoutée qu’une fois sa peinture choisie.',
     skipped: 'Non reconnu comme peinture : {{texts}}',
-    search: 'Chercher dans le catalogue',
     skip: 'Passer',
     save_one: 'Ajouter {{count, number}} peinture à la maquette',
     save_many: 'Ajouter {{count, number}} de peintures à la maquette',

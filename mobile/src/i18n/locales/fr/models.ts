@@ -26,7 +26,6 @@ export const models = {
     readyToPaint: 'Prêtes à peindre',
     anyShop: 'Toutes les boutiques',
     showDisposed: 'Afficher les maquettes cédées',
-    reset: 'Réinitialiser',
     sortBy: 'Trier par',
   },
   sortOrder: {
@@ -96,10 +95,7 @@ export const models = {
     added: 'Ajoutée le',
     addNotes: 'Ajouter des notes',
     editNotes: 'Modifier les notes',
-    colorMap: 'Carte',
-    mix: 'Mélange',
     photoColor: 'Photo',
-    scaleCalculator: 'Échelle',
     delete: 'Supprimer la maquette',
     deleteTitle: 'Supprimer {{name}} ?',
     deleteMessage:
@@ -111,7 +107,6 @@ export const models = {
   addToModel: {
     title: 'Ajouter à une maquette',
     alreadyListed: 'Déjà ajoutée',
-    create: 'Créer',
     added: 'Ajoutée à {{name}}',
   },
   usingPaint: {

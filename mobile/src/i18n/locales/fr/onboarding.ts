@@ -49,7 +49,6 @@ export const onboarding = {
       stillUnavailable: 'Google Drive n’est toujours pas connecté.',
     },
     dataKept: 'Rien n’a été modifié sur cet appareil.',
-    openSettings: 'Ouvrir les réglages',
     signInAgain: 'Se reconnecter',
   },
   trial: {

@@ -1,6 +1,5 @@
 export const requiredPaints = {
   title: 'Peintures nécessaires',
-  add: 'Ajouter des peintures',
   emptyTitle: 'Aucune peinture',
   emptyMessage:
     'Ajoutez les peintures de ce kit pour voir ce que vous avez et ce qu’il faut acheter.',
@@ -12,10 +11,6 @@ export const requiredPaints = {
   ownedShareAllListed:
     'Vous en avez {{ownedCount, number}} sur {{totalCount, number}}. Le reste est dans « À acheter ».',
   addToBuy: 'Marquer à acheter',
-  addedToBuy_one: '{{count, number}} peinture marquée « À acheter »',
-  addedToBuy_many: '{{count, number}} de peintures marquées « À acheter »',
-  addedToBuy_other: '{{count, number}} peintures marquées « À acheter »',
-  owned: 'En stock',
   missing: 'Manquante',
   onToBuy: 'À acheter',
   using: 'Remplacée par {{paint}}',
@@ -24,9 +19,6 @@ export const requiredPaints = {
   anyWithStandard: 'Toute peinture {{standard}}',
   unknownPaint: 'Peinture inconnue',
   mix: 'Mélange',
-  parts_one: '{{count, number}} part',
-  parts_many: '{{count, number}} de parts',
-  parts_other: '{{count, number}} parts',
   mixFromStash: 'Mélanger à partir de mon stock',
   usage: 'Utilisée pour',
   usagePlaceholder: 'Cockpit',

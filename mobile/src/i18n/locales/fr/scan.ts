@@ -19,7 +19,6 @@ export const scan = {
   denied: {
     title: 'Accès à l’appareil photo désactivé',
     message: 'Autorisez-le dans les réglages pour scanner.',
-    openSettings: 'Ouvrir les réglages',
   },
   failed: {
     title: 'L’appareil photo n’a pas démarré',

@@ -9,7 +9,6 @@ export const settings = {
     daysLeft_other: '{{count}} jours restants',
     paidUntil: 'Payé jusqu’au {{date}}',
     readOnly: 'Votre collection est en lecture seule',
-    subscribe: 'S’abonner',
     manage: 'Gérer',
   },
   groups: {
@@ -17,10 +16,6 @@ export const settings = {
     display: 'Affichage',
     general: 'Général',
   },
-  storage: 'Stockage',
-  backups: 'Sauvegardes',
-  import: 'Importer',
-  export: 'Exporter',
   language: 'Langue',
   appearance: 'Apparence',
   system: 'Automatique',

@@ -12,6 +12,5 @@ export const shops = {
     noMatchTitle: 'Aucune boutique trouvée',
     noMatchMessage: 'Vous en connaissez une qui manque ? Dites-le-nous et nous l’ajouterons.',
     failedTitle: 'Impossible de charger les boutiques',
-    failedMessage: 'Vérifiez votre connexion et réessayez.',
   },
 };

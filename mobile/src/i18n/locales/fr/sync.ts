@@ -14,7 +14,7 @@ export const sync = {
     '{{count, number}} de modifications sont enregistrées sur cet appareil et seront synchronisées plus tard.',
   unsyncedCount_other:
     '{{count, number}} modifications sont enregistrées sur cet appareil et seront synchronisées plus tard.',
-  lastSynced: 'Dernière synchronisation {{time}}',
+  lastSynced: 'Dernière synchro {{time}}',
   neverSynced: 'Pas encore synchronisée sur cet appareil',
   syncNow: 'Synchroniser',
   repair: 'Restaurer depuis cet appareil',

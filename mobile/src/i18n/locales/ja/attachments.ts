@@ -25,7 +25,6 @@ export const attachments = {
       message: '設定でTinletに写真へのアクセスを許可してから、もう一度お試しください。',
     },
   },
-  openSettings: '設定を開く',
   cameraUnavailable: 'この端末にはTinletで使えるカメラがありません。',
   pickFailed: 'ファイルを開けませんでした。もう一度試すか、別のファイルを選んでください。',
   importProblems: {
@@ -52,7 +51,5 @@ export const attachments = {
     position: '{{position, number}} / {{total, number}}',
     previous: '前の写真',
     next: '次の写真',
-    zoomIn: '拡大',
-    zoomOut: '縮小',
   },
 };

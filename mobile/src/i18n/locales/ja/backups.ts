@@ -13,7 +13,6 @@ export const backups = {
   emptyTitle: 'バックアップはまだありません',
   emptyMessage: '別の日にコレクションを変更すると、最初のバックアップが作成されます。',
   listFailedTitle: 'バックアップを読み込めませんでした',
-  checkConnection: '接続を確認して、もう一度お試しください。',
   contents: {
     stash: '手持ち',
     toBuy: '買い物リスト',

@@ -1,6 +1,7 @@
 export const catalog = {
   title: 'カタログ',
   searchPlaceholder: '名前・品番・ブランド・規格',
+  searchCatalog: 'カタログを検索',
   scanBarcode: 'バーコードをスキャン',
   ownedOfTotal: '{{totalCount, number}}色中{{ownedCount, number}}色を所持',
   refreshFailed: '新しい塗料を確認できませんでした。端末に保存されたカタログを表示しています。',
@@ -17,7 +18,6 @@ export const catalog = {
   notFound: {
     title: 'カタログにありません',
     message: '名前が変わったか、削除された可能性があります。名前か品番で検索してください。',
-    action: 'カタログを検索',
   },
   download: {
     title: '塗料カタログを取得中',
@@ -50,9 +50,7 @@ export const catalog = {
   browser: {
     showGrid: 'グリッド表示',
     showList: 'リスト表示',
-    select: '塗料を選択',
     selectAll: 'すべて選択',
-    colorMap: '色マップ',
     noMatch: '一致する塗料がありません',
     noMatchHint: '別の表記や絞り込み条件をお試しください。',
     showAll: 'すべての塗料を表示',
@@ -84,9 +82,7 @@ export const catalog = {
   filter: {
     title: '絞り込み',
     titleWithCount: '絞り込み（{{filterCount, number}}）',
-    reset: 'リセット',
     resetAll: '絞り込みをリセット',
-    ownership: '手持ち',
     all: 'すべて',
     owned: '所持',
     notOwned: '未所持',
@@ -95,11 +91,7 @@ export const catalog = {
     hideDiscontinued: '廃番の塗料を非表示',
   },
   picker: {
-    catalog: 'カタログ',
-    stash: '手持ち',
-    toBuy: '買い物リスト',
     add_other: '{{count, number}}色を追加',
-    addNone: '塗料を追加',
     noMatchHint: '表記を確認するか、品番だけで試してください。',
     emptySource: 'まだ塗料がありません',
     emptySourceHint: 'カタログから検索してください。',
@@ -111,12 +103,8 @@ export const catalog = {
     own: '持っている',
     owned: '手持ちにあり',
     similar: '近似色',
-    colorMap: '色マップ',
     scheme: '配色',
-    mix: '調色',
-    addTo: '追加…',
-    addToList: 'リストに追加',
-    addToModel: '模型に追加',
+    addTo: '追加',
     volume: '{{volumeMl, number}} ml',
     noColor: 'この塗料は無色か色が不明のため、色のツールでは対象外です。',
     replacement: '後継品',

@@ -1,7 +1,6 @@
 export const color = {
   close: '近い',
   deltaE: 'ΔE {{value}}',
-  browseCatalog: 'カタログを見る',
   closestInStash: '手持ちで最も近い色',
   screenColorNote: '画面の色は目安です。まず余りパーツで試し塗りをしてください。',
   category: {
@@ -44,14 +43,7 @@ export const color = {
   },
   map: {
     title: '色マップ',
-    sources: {
-      stash: '手持ち',
-      toBuy: '買い物リスト',
-      favorites: 'お気に入り',
-    },
     description: '色マップ：角度は色相を表し、鮮やかな色ほど外側にあります',
-    zoomIn: '拡大',
-    zoomOut: '縮小',
     zoomToFit: '全体を表示',
     zoomLevel: '{{zoom}}×',
     owned: '所持 {{total, number}}',
@@ -206,7 +198,6 @@ export const color = {
     title: '写真から色を探す',
     emptyTitle: '資料写真から色を取る',
     emptyMessage: '写真の上でルーペを動かすと、その色に合う塗料が見つかります。',
-    camera: '写真を撮る',
     library: '写真を選ぶ',
     description: '資料写真。ルーペをドラッグするか、矢印ボタンを使ってください。',
     hint: 'ルーペをドラッグ',
@@ -216,7 +207,6 @@ export const color = {
       down: 'ルーペを下へ移動',
       right: 'ルーペを右へ移動',
     },
-    hex: 'カラーコード',
     hexPlaceholder: '#RRGGBB',
     closestInCatalog: 'カタログで最も近い色',
     moreMixes: 'ほかのレシピ',

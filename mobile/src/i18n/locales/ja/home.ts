@@ -1,12 +1,8 @@
 export const home = {
-  searchPlaceholder: 'この塗料、持ってる？',
   addMenu: {
-    title: '追加',
     searchPaints: 'カタログから塗料を追加',
     scanPaints: 'バーコードで塗料を追加',
-    importPaints: 'リストをインポート',
     customPaint: 'カスタム塗料',
-    model: '新しい模型',
   },
   tools: {
     colorMap: '色マップ',
@@ -15,7 +11,6 @@ export const home = {
     photoColor: '写真',
     scale: 'スケール',
   },
-  favoritePaints: 'お気に入りの塗料',
   favoriteTypes: 'お気に入りのシリーズ',
   ownedOfType: '{{brand}} · {{totalCount, number}}色中{{ownedCount, number}}色を所持',
   noFavorites: {

@@ -2,12 +2,10 @@ export const importing = {
   title: 'インポート',
   destination: {
     label: '塗料の追加先',
-    stash: '手持ち',
-    toBuy: '買い物リスト',
   },
   source: {
     chooseFile: 'ファイルを選ぶ',
-    fileKinds: 'CSV、TSV、テキスト（{{maxMegabytes}} MBまで）',
+    fileKinds: 'CSV、TSV、テキスト（{{maxMegabytes}}MBまで）',
     fileOrigins: 'paintRackの塗料、Scalematesの塗料とキット、自作の表に対応',
     pasteLabel: 'またはリストを貼り付け',
     pastePlaceholder: 'Tamiya XF-1, XF-2\nVallejo 70.950\nCitadel Abaddon Black',
@@ -101,7 +99,6 @@ export const importing = {
     otherAnswer: 'その他',
     binderQuestion: '{{brand}}のどの種類の塗料ですか？',
     binderHint_other: '回答は次の{{count, number}}色に適用されます：{{codes}}',
-    chooseOther: 'カタログを検索',
     keepCustom: 'カスタム塗料にする',
     leaveOut: '除外する',
     existing_other: '{{count, number}}色は登録済みのため、変更されません。',

@@ -22,8 +22,9 @@ import { storage } from './storage';
 import { subscription } from './subscription';
 import { sync } from './sync';
 import { tabs } from './tabs';
+import type { Translation } from '../../Translation';
 
-export const ja = {
+export const ja: Translation<'other'> = {
   attachments,
   backups,
   catalog,

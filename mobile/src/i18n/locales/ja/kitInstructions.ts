@@ -14,12 +14,10 @@ export const kitInstructions = {
   review: {
     title: '塗料の確認',
     owned: '所持',
-    substitute: '代用色あり',
     toBuy: '要購入',
     unmatchedTitle: 'どの塗料ですか？',
     unmatchedMessage: '塗料を選んだ行だけが追加されます。',
     skipped: '塗料として読み取らなかった行：{{texts}}',
-    search: 'カタログを検索',
     skip: 'スキップ',
     save_other: '{{count, number}}色を模型に追加',
     saved: '塗料リストを追加しました',

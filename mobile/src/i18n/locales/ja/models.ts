@@ -24,7 +24,6 @@ export const models = {
     readyToPaint: '塗装準備OK',
     anyShop: 'すべてのショップ',
     showDisposed: '処分済みの模型を表示',
-    reset: 'リセット',
     sortBy: '並び順',
   },
   sortOrder: {
@@ -90,10 +89,7 @@ export const models = {
     added: '追加日',
     addNotes: 'メモを追加',
     editNotes: 'メモを編集',
-    colorMap: '色マップ',
-    mix: '調色',
     photoColor: '写真から',
-    scaleCalculator: 'スケール',
     delete: '模型を削除',
     deleteTitle: '「{{name}}」を削除しますか？',
     deleteMessage: '日記、写真、ファイルも削除されます。手持ちの塗料は変わりません。',
@@ -104,7 +100,6 @@ export const models = {
   addToModel: {
     title: '模型に追加',
     alreadyListed: '追加済み',
-    create: '作成',
     added: '「{{name}}」に追加しました',
   },
   usingPaint: {

@@ -1,6 +1,6 @@
 export const onboarding = {
   welcome: {
-    title: '同じ塗料を、\nもう二度と買わない。',
+    title: 'ダブり買いは、\nもうしない。',
     message: '手持ちの塗料も、買い物リストも、製作記録も。Tinletなら圏外でもポケットの中に。',
     start: 'はじめる',
     trialLength: '{{dayCount}}日間無料',
@@ -46,7 +46,6 @@ export const onboarding = {
       stillUnavailable: 'Googleドライブにまだ接続されていません。',
     },
     dataKept: 'この端末のデータは変更されていません。',
-    openSettings: '設定を開く',
     signInAgain: 'もう一度サインイン',
   },
   trial: {

@@ -1,6 +1,5 @@
 export const requiredPaints = {
   title: '必要な塗料',
-  add: '塗料を追加',
   emptyTitle: '塗料はまだありません',
   emptyMessage: 'キットに必要な塗料を追加すると、持っているものと買うものがわかります。',
   missingCount_other: '{{count, number}}色が不足',
@@ -9,8 +8,6 @@ export const requiredPaints = {
   ownedShareAllListed:
     '{{totalCount, number}}色中{{ownedCount, number}}色を所持。残りは買い物リストにあります。',
   addToBuy: '買い物リストに追加',
-  addedToBuy_other: '{{count, number}}色を買い物リストに追加しました',
-  owned: '所持',
   missing: '不足',
   onToBuy: '購入予定',
   using: '{{paint}}で代用',
@@ -19,7 +16,6 @@ export const requiredPaints = {
   anyWithStandard: '{{standard}}ならどれでも',
   unknownPaint: '不明な塗料',
   mix: '調色',
-  parts_other: '比率 {{count, number}}',
   mixFromStash: '手持ちで調色する',
   usage: '使用箇所',
   usagePlaceholder: 'コクピット',

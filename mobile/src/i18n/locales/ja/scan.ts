@@ -19,7 +19,6 @@ export const scan = {
   denied: {
     title: 'カメラへのアクセスがオフです',
     message: 'スキャンするには設定で許可してください。',
-    openSettings: '設定を開く',
   },
   failed: {
     title: 'カメラを起動できませんでした',

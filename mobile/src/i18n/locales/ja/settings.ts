@@ -7,7 +7,6 @@ export const settings = {
     daysLeft_other: '残り{{count}}日',
     paidUntil: '{{date}}まで有効',
     readOnly: 'コレクションは閲覧のみ可能です',
-    subscribe: '登録する',
     manage: '管理',
   },
   groups: {
@@ -15,10 +14,6 @@ export const settings = {
     display: '表示',
     general: '一般',
   },
-  storage: 'ストレージ',
-  backups: 'バックアップ',
-  import: 'インポート',
-  export: 'エクスポート',
   language: '言語',
   appearance: '外観',
   system: '自動',

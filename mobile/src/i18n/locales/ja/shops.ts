@@ -12,6 +12,5 @@ export const shops = {
     noMatchTitle: 'ショップが見つかりません',
     noMatchMessage: '掲載してほしいショップがあれば、お知らせください。',
     failedTitle: 'ショップを読み込めませんでした',
-    failedMessage: '接続を確認して、もう一度お試しください。',
   },
 };

@@ -69,7 +69,7 @@ export function ZoomControls({
         <IconButton
           icon={Minus}
           variant="surface"
-          label={t('color.map.zoomOut')}
+          label={t('common.zoomOut')}
           isDisabled={viewport.zoom <= MIN_ZOOM}
           onPress={() => zoomBy(1 / ZOOM_STEP)}
         />
@@ -78,7 +78,7 @@ export function ZoomControls({
         <IconButton
           icon={Plus}
           variant="surface"
-          label={t('color.map.zoomIn')}
+          label={t('common.zoomIn')}
           isDisabled={viewport.zoom >= MAX_ZOOM}
           onPress={() => zoomBy(ZOOM_STEP)}
         />

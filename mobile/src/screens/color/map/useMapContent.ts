@@ -71,7 +71,7 @@ function useSourceName(source: ColorMapSource, focusPaint: Paint | undefined): s
     case 'paint':
       return focusPaint && formatPaintTitle(focusPaint);
     default:
-      return t(`color.map.sources.${source.kind}`);
+      return t(`lists.${source.kind}`);
   }
 }
 

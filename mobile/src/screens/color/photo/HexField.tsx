@@ -24,7 +24,7 @@ export function HexField({ text, onChangeText }: HexFieldProps): ReactNode {
       <Swatch paint={{ hex }} size={74} />
       <TextField
         isEmphasized
-        label={t('color.photo.hex')}
+        label={t('catalog.colorPicker.hex')}
         placeholder={t('color.photo.hexPlaceholder')}
         autoCapitalize="characters"
         autoCorrect={false}

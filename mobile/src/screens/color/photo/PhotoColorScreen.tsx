@@ -34,7 +34,10 @@ export function PhotoColorScreen({ route }: ScreenProps<'PhotoColor'>): ReactNod
   const { photo, lastRequest, pickPhoto } = useReferencePhoto();
   const [hexText, setHexText] = useState('');
   const hex = useDeferredValue(parseHexInput(hexText));
-  const cameraAction = { label: t('color.photo.camera'), onPress: () => pickPhoto('camera') };
+  const cameraAction = {
+    label: t('attachments.sources.camera'),
+    onPress: () => pickPhoto('camera'),
+  };
   const libraryAction = { label: t('color.photo.library'), onPress: () => pickPhoto('library') };
 
   const headerActions = photo && (

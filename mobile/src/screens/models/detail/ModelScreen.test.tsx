@@ -36,7 +36,7 @@ describe('Paints tab', () => {
 
     await pressButton(/XF-1/);
 
-    expect(screen.getByText('Different paint base: Enamel')).toBeOnTheScreen();
+    expect(screen.getByText('Different binder: Enamel')).toBeOnTheScreen();
   });
 
   it('saves the usage of a paint', async () => {

@@ -34,13 +34,13 @@ function ModelTools({ model }: { model: Model }): ReactNode {
       <ToolTileRow>
         <ToolTile
           icon={Radar}
-          label={t('models.detail.colorMap')}
+          label={t('home.tools.colorMap')}
           isDisabled={model.requirements.length === 0}
           onPress={() => navigate('ColorMap', { source: { kind: 'model', modelId } })}
         />
         <ToolTile
           icon={FlaskConical}
-          label={t('models.detail.mix')}
+          label={t('home.tools.mix')}
           onPress={() => navigate('Mix', { modelId })}
         />
         <ToolTile
@@ -50,7 +50,7 @@ function ModelTools({ model }: { model: Model }): ReactNode {
         />
         <ToolTile
           icon={Ruler}
-          label={t('models.detail.scaleCalculator')}
+          label={t('home.tools.scale')}
           onPress={() => navigate('ScaleCalculator')}
         />
       </ToolTileRow>

@@ -65,7 +65,7 @@ export function InstructionsReview({
                 color: 'successText',
               },
               {
-                label: t('kitInstructions.review.substitute'),
+                label: t('requiredPaints.substituteOwned'),
                 value: formatNumber(substituteCount),
                 color: 'accentText',
               },

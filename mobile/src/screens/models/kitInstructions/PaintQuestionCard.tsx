@@ -43,7 +43,7 @@ export function PaintQuestionCard({ question, onAnswer }: PaintQuestionCardProps
         ))}
         <ListRow
           icon={Search}
-          label={t('kitInstructions.review.search')}
+          label={t('catalog.searchCatalog')}
           onPress={() => setIsPickerVisible(true)}
         />
       </RowGroup>

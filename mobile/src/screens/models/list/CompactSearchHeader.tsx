@@ -61,7 +61,7 @@ export function CompactSearchHeader({
       <Sheet
         isVisible={openSheet === 'filter'}
         title={t('models.filter.title')}
-        action={{ label: t('models.filter.reset'), onPress: () => onChange(queryOnlyFilter) }}
+        action={{ label: t('common.reset'), onPress: () => onChange(queryOnlyFilter) }}
         onClose={closeSheet}
       >
         <ModelFilterFields filter={filter} onChange={onChange} />
