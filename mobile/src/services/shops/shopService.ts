@@ -7,13 +7,17 @@ import {
 } from '../../domain/shops/shopDirectory';
 import type { ApiClient } from '../api/apiClient';
 import type { components } from '../api/schema.generated';
-import { createEmitter, type Subscribe } from '../createEmitter';
+import { createObservableState, type ObservableState } from '../createObservableState';
 import { coalesceCalls } from '../createTaskQueue';
 
-export interface ShopService {
-  /** Publishes the cached directory, then the server's changes. Rejects when the request fails. */
+export interface ShopState extends Pick<ShopDirectory, 'shopsById'> {
+  /** A failed refresh keeps a loaded directory, so `failed` means that there is none. */
+  status: 'loading' | 'loaded' | 'failed';
+}
+
+export interface ShopService extends ObservableState<ShopState> {
+  /** Publishes the cached directory, then the server's changes. */
   refreshShops(): Promise<void>;
-  onDirectoryChange: Subscribe<ShopDirectory>;
 }
 
 interface Dependencies {
@@ -25,12 +29,16 @@ interface Dependencies {
 const CACHE_PATH = 'shops/directory.json';
 
 export function createShopService({ fileStore, apiClient }: Dependencies): ShopService {
-  const changeEmitter = createEmitter<ShopDirectory>();
+  const { setState, ...observableState } = createObservableState<ShopState>({
+    shopsById: {},
+    status: 'loading',
+  });
   let directory: ShopDirectory | null = null;
 
   async function loadCache(): Promise<void> {
+    setState({ status: 'loading' });
     directory = parseStoredJson(shopDirectorySchema, await fileStore.readText(CACHE_PATH));
-    if (directory) changeEmitter.emit(directory);
+    if (directory) setState({ shopsById: directory.shopsById, status: 'loaded' });
   }
 
   async function downloadChanges(): Promise<void> {
@@ -39,15 +47,18 @@ export function createShopService({ fileStore, apiClient }: Dependencies): ShopS
     });
     if (directory && data.items.length === 0 && data.removedIds.length === 0) return;
     directory = applyShopChanges(directory, data);
-    changeEmitter.emit(directory);
+    setState({ shopsById: directory.shopsById, status: 'loaded' });
     await fileStore.writeText(CACHE_PATH, JSON.stringify(directory));
   }
 
-  return {
-    refreshShops: coalesceCalls(async () => {
+  async function refreshShops(): Promise<void> {
+    try {
       if (!directory) await loadCache();
       await downloadChanges();
-    }),
-    onDirectoryChange: changeEmitter.subscribe,
-  };
+    } catch {
+      if (!directory) setState({ status: 'failed' });
+    }
+  }
+
+  return { ...observableState, refreshShops: coalesceCalls(refreshShops) };
 }
