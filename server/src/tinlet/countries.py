@@ -20,7 +20,7 @@ CODE_BY_INFORMAL_NAME = {"uk": "GB", "great britain": "GB", "russia": "RU", "tur
 
 def parse_country_code(text: str) -> str:
     """Return the alpha-2 code for a code or an English name, in any letter case."""
-    name = text.strip().lower()
+    name = unicodedata.normalize("NFKC", text).strip().lower()
     try:
         return CODE_BY_INFORMAL_NAME.get(name) or str(pycountry.countries.lookup(name).alpha_2)
     except LookupError as error:

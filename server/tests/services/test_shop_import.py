@@ -21,6 +21,8 @@ def get_problems(text):
         pytest.param(f"Our shops,,,,\n\n{HEADER},,,,\n{ROW}\n", id="title and empty rows"),
         pytest.param(f"Name,COUNTRY, Address,Latitude,Longitude\n{ROW}", id="header spelling"),
         pytest.param(HEADER + ROW.replace("DE", "germany"), id="country name"),
+        pytest.param(HEADER + ROW.replace("DE", "\uff24\uff25"), id="full-width letters"),
+        pytest.param(HEADER + ROW.replace("52", "\uff15\uff12"), id="full-width digits"),
         pytest.param(f"Notes,{HEADER}Friendly,{ROW}", id="other column"),
     ],
 )
@@ -33,6 +35,18 @@ def test_each_problem_names_its_row_and_cause():
         "row 2: country is 'Atlantis'. Enter an ISO code or English name, such as DE or Germany.",
         "row 4: lat is '95'. Enter a latitude from -90 to 90, such as 52.5163.",
     ]
+
+
+def test_empty_required_cell_is_reported():
+    [problem] = get_problems(HEADER + ROW.replace("52.5", ""))
+
+    assert problem.startswith("row 2: lat is empty.")
+
+
+def test_decomposed_accent_is_composed():
+    [row] = parse_shop_csv(HEADER + ROW.replace("Cave", "Cafe\N{COMBINING ACUTE ACCENT}"))
+
+    assert row.name == "Kit Caf\N{LATIN SMALL LETTER E WITH ACUTE}"
 
 
 def test_duplicate_row_is_reported():
@@ -48,6 +62,7 @@ def test_unquoted_delimiter_is_reported():
 @pytest.mark.parametrize(
     ("header", "expected_problem"),
     [
+        ("country,address,lat,lon", "missing column 'name'"),
         ("name,country,address,lat", "missing column 'lon'"),
         ("name,country,address,lat,lon,fone", "rename column 'fone' to 'phone'"),
         ("name,country,address,lat,lon,latitude", "repeated column 'lat'"),

@@ -24,6 +24,17 @@ def test_website_without_a_scheme_gets_https():
     assert suggestion.websites == ["https://kitcave.example", "http://shop.example/kits"]
 
 
+@pytest.mark.parametrize(
+    "text",
+    [
+        pytest.param("\u202a+81 3\u20115550\u202c", id="pasted from contacts"),
+        pytest.param("\uff0b\uff18\uff11 3\uff0d5550", id="full-width"),
+    ],
+)
+def test_phone_is_converted_to_ascii(text):
+    assert parse_form(phone=text).phone == "+81 3-5550"
+
+
 def test_address_lines_are_joined():
     assert parse_form(address="Musterweg 1,\r\n\r\nBerlin").address == "Musterweg 1, Berlin"
 

@@ -4,6 +4,7 @@ Every field is validated from text, as a form or a spreadsheet supplies it.
 """
 
 import re
+import unicodedata
 from typing import Annotated
 
 from pydantic import (
@@ -38,8 +39,14 @@ MESSAGE_BY_FIELD = {
 
 
 def normalize_line(text: str) -> str:
-    """Replace each run of whitespace and control characters by one space."""
-    return re.sub(r"[\s\x00-\x1f\x7f]+", " ", text).strip()
+    """Compose accents, and replace each run of whitespace and control characters by one space."""
+    return re.sub(r"[\s\x00-\x1f\x7f]+", " ", unicodedata.normalize("NFC", text)).strip()
+
+
+def normalize_number(text: str) -> str:
+    """Convert full-width digits and dashes to ASCII, and remove the direction marks of a paste."""
+    unmarked_text = re.sub(r"[\u200e\u202a-\u202e]", "", unicodedata.normalize("NFKC", text))
+    return normalize_line(re.sub(r"[\u2010-\u2015\u2212]", "-", unmarked_text))
 
 
 def split_lines(text: str) -> list[str]:
@@ -77,7 +84,7 @@ def round_coordinate(degrees: float) -> float:
 Latitude = Annotated[float, Field(ge=-90, le=90), AfterValidator(round_coordinate)]
 Longitude = Annotated[float, Field(ge=-180, le=180), AfterValidator(round_coordinate)]
 Phone = Annotated[
-    str, Field(pattern=r"^\(?\+?[0-9][0-9 ()./-]{3,28}[0-9]$"), BeforeValidator(normalize_line)
+    str, Field(pattern=r"^\(?\+?[0-9][0-9 ()./-]{3,28}[0-9]$"), BeforeValidator(normalize_number)
 ]
 Comment = Annotated[str, Field(max_length=2000), BeforeValidator(normalize_comment)]
 

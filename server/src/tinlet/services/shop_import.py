@@ -15,6 +15,7 @@ from tinlet.schemas.shop_input import (
     SHOP_ID_PATTERN,
     ShopDetails,
     get_field_messages,
+    normalize_number,
     remove_blank_values,
 )
 from tinlet.services.shops import find_shops_by_name, publish_shop
@@ -43,9 +44,9 @@ class ShopRow(ShopDetails):
 
     @field_validator("lat", "lon", mode="before")
     @classmethod
-    def normalize_number(cls, text: str) -> str:
+    def normalize_coordinate(cls, text: str) -> str:
         # No coordinate reaches 1,000, so a comma can only be a decimal separator.
-        return text.replace(",", ".").replace("\N{MINUS SIGN}", "-")
+        return normalize_number(text).replace(",", ".")
 
     @property
     def identity(self) -> str:
@@ -104,7 +105,7 @@ def _find_header(text: str) -> tuple[list[str], NumberedRows]:
         rows = enumerate(reader, start=1)
         for row_number, cells in rows:
             columns = [_normalize_column(cell) for cell in cells]
-            if "name" in columns and "country" in columns:
+            if len(set(columns) & set(REQUIRED_COLUMNS)) > 1:
                 _validate_columns(columns, row_number)
                 return columns, rows
     raise ShopImportError(f"no header row with the columns {', '.join(REQUIRED_COLUMNS)}")
@@ -143,7 +144,7 @@ def _parse_row(columns: list[str], cells: list[str]) -> ShopRow:
         if "country" in messages:
             messages["country"] = "Enter an ISO code or English name, such as DE or Germany."
         problems = [
-            f"{column} is {values.get(column, '')!r}. {message}"
+            f"{column} is {repr(values[column]) if column in values else 'empty'}. {message}"
             for column, message in messages.items()
         ]
         raise ShopImportError("\n".join(problems)) from error

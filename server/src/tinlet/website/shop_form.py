@@ -9,7 +9,12 @@ from fastapi import Request
 from pydantic import ValidationError
 
 from tinlet.models.shop import Shop, ShopSuggestion
-from tinlet.schemas.shop_input import ShopContact, get_field_messages, remove_blank_values
+from tinlet.schemas.shop_input import (
+    ShopContact,
+    get_field_messages,
+    normalize_number,
+    remove_blank_values,
+)
 
 # Matches what maps apps copy: "52.5163, 13.3777", "(52,5163, 13,3777)", "33.86° S, 151.21° E".
 DEGREES = r"([+-]?\d+[.,]\d+)°?\s*"
@@ -63,7 +68,7 @@ def prefill_shop_form(shop: Shop | ShopSuggestion) -> ShopForm:
 
 def _split_coordinates(text: str) -> tuple[str, str]:
     """Return two empty strings, which fail validation, if text is no coordinate pair."""
-    match = COORDINATES_PATTERN.fullmatch(" ".join(text.upper().split()))
+    match = COORDINATES_PATTERN.fullmatch(normalize_number(text).upper())
     if match is None:
         return "", ""
     latitude, north_or_south, longitude, east_or_west = match.groups()
