@@ -14,6 +14,10 @@ def test_page_is_public_and_sets_no_cookie(anonymous_client, path):
     assert (response.status_code, dict(response.cookies)) == (200, {})
 
 
+def test_font_is_served_as_truetype(anonymous_client):
+    assert anonymous_client.get("/fonts/inter.ttf").content.startswith(b"\x00\x01\x00\x00")
+
+
 def test_pages_forbid_scripts(anonymous_client):
     assert "default-src 'none'" in anonymous_client.get("/").headers["Content-Security-Policy"]
 

@@ -1,4 +1,7 @@
+from importlib.resources import files
+
 from fastapi import APIRouter, Request, Response
+from fastapi.responses import FileResponse
 
 from tinlet.website.rendering import render_page
 
@@ -23,3 +26,9 @@ def show_terms(request: Request) -> Response:
 @router.get("/account-deletion")
 def show_account_deletion(request: Request) -> Response:
     return render_page(request, "account_deletion.html")
+
+
+@router.get("/fonts/inter.ttf")
+def download_font() -> Response:
+    font_path = files("fontpkg_inter") / "files" / "Inter[opsz,wght].ttf"
+    return FileResponse(str(font_path), headers={"Cache-Control": "public, max-age=2592000"})

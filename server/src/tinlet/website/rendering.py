@@ -13,7 +13,7 @@ TEMPLATE_GLOBALS = {"country_names": NAME_BY_COUNTRY_CODE}
 SECURITY_HEADERS = {
     # The pages run no script.
     "Content-Security-Policy": (
-        "default-src 'none'; style-src 'self'; img-src 'self'; "
+        "default-src 'none'; style-src 'self'; img-src 'self'; font-src 'self'; "
         "form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
     ),
     "Referrer-Policy": "same-origin",

@@ -1,3 +1,10 @@
+@font-face {
+  font-family: Inter;
+  font-weight: 100 900;
+  font-display: swap;
+  src: url('/fonts/inter.ttf');
+}
+
 * {
   box-sizing: border-box;
   margin: 0;
