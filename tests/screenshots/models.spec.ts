@@ -62,7 +62,7 @@ test('model screen', async ({ app, page }) => {
   await app.saveScreenshots('model/diary');
   await app.getButton(/Edit entry of 4 Oct/).click();
   await app.saveScreenshots('model/diary-editor');
-  await app.getButton('Date').click();
+  await app.getButton(/^Date/).click();
   await app.saveScreenshots('model/date');
   await app.getButton('Done').click();
   await app.getButton('Close').click();
