@@ -6,7 +6,7 @@
   <p class="lead">You can delete your Tinlet account in the app, with or without a subscription. It can’t be undone.</p>
   <ol class="card steps">
     <li>Open <b>Settings</b> in Tinlet. To keep a copy of your collection, export it first.</li>
-    <li>Tap <b>Delete account</b>.</li>
+    <li>Tap <b>Account</b>, then <b>Delete account</b>.</li>
     <li>Confirm. If you signed in with Apple, you are asked to sign in once more.</li>
   </ol>
   <p class="notice">Deleting your account doesn’t cancel a subscription. Cancel it in the App Store or Google Play.</p>
