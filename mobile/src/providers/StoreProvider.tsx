@@ -18,8 +18,8 @@ export function StoreProvider({ services, children }: StoreProviderProps): React
   useEffect(() => void stores.session.getState().loadSession(), [stores]);
 
   useEffect(() => {
-    if (accountId !== undefined) return startAccount(services, stores, accountId);
-  }, [services, stores, accountId]);
+    if (accountId !== undefined) return startAccount(services, accountId);
+  }, [services, accountId]);
 
   const accountStores = accountId === undefined ? null : stores.getAccountStores(accountId);
   return (

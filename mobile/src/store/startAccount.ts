@@ -1,4 +1,3 @@
-import type { Stores } from './createStores';
 import type { Unsubscribe } from '../adapters/Lifecycle';
 import { startAutomaticCopying } from '../services/attachments/startAutomaticCopying';
 import { followPaintRenames } from '../services/catalog/followPaintRenames';
@@ -7,11 +6,11 @@ import { startLiveUpdates } from '../services/sync/liveUpdates';
 import { startAutomaticSync } from '../services/sync/startAutomaticSync';
 
 /** Loads the account's data and keeps it current until the returned function is called. */
-export function startAccount(services: Services, stores: Stores, accountId: string): Unsubscribe {
+export function startAccount(services: Services, accountId: string): Unsubscribe {
   const { billing, lifecycle } = services.adapters;
   const { attachments, connection, entitlement, inventory, sync } =
     services.getAccountServices(accountId);
-  const { refreshShops } = stores.shops.getState();
+  const { refreshShops } = services.shops;
 
   void inventory.loadInventory();
   void entitlement.loadEntitlement().finally(entitlement.refreshEntitlement);
