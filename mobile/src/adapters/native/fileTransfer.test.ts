@@ -1,59 +1,133 @@
+import { AppState } from 'react-native';
+
 import { createFileTransfer } from './fileTransfer';
 
 const mockFetch = jest.fn();
-const mockDelete = jest.fn();
+const mockFile = {
+  uri: 'file:///cache/download',
+  exists: true,
+  delete: jest.fn(),
+  upload: jest.fn(),
+};
 jest.mock('react-native-blob-util', () => ({
   config: () => ({ fetch: mockFetch }),
+  fetch: (...parameters) => mockFetch(...parameters),
   wrap: path => `wrapped:${path}`,
 }));
-jest.mock('expo-file-system', () => ({
-  File: jest.fn(() => ({ uri: 'file:///cache/download', exists: true, delete: mockDelete })),
-  Paths: {},
-}));
+jest.mock('expo-file-system', () => ({ File: jest.fn(() => mockFile), Paths: {} }));
 
 const REQUEST = {
   url: 'https://api.example/files/abc',
   headers: { Authorization: 'Bearer token' },
 };
 
-function mockStatus(status: number) {
-  mockFetch.mockResolvedValue({ info: () => ({ status }) });
+/** Mocks a blob-util task that answers with status, or stalls if status is undefined. */
+function mockTask(status?: number) {
+  let cancel;
+  const response = new Promise((resolve, reject) => {
+    cancel = jest.fn(() => reject(new Error('canceled')));
+    if (status) resolve({ info: () => ({ status }) });
+  });
+  const task = Object.assign(response, {
+    cancel,
+    progress: jest.fn().mockReturnThis(),
+    uploadProgress: jest.fn().mockReturnThis(),
+  });
+  mockFetch.mockReturnValue(task);
+  return task;
 }
 
-afterEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  AppState.currentState = 'active';
+});
 
-describe('uploadFile', () => {
-  it('streams the decoded path without the file scheme', async () => {
-    mockStatus(200);
+describe('uploadFile on iOS', () => {
+  const { uploadFile } = createFileTransfer('ios');
 
-    await createFileTransfer().uploadFile(REQUEST, 'file:///Application%20Support/abc');
+  it('sends a PUT request in a background session', async () => {
+    mockFile.upload.mockResolvedValue({ status: 200 });
 
-    expect(mockFetch).toHaveBeenCalledWith(
-      'PUT',
-      REQUEST.url,
-      expect.objectContaining({ Authorization: 'Bearer token', 'Transfer-Encoding': 'chunked' }),
-      'wrapped:/Application Support/abc',
-    );
+    await uploadFile(REQUEST, 'file:///abc');
+
+    expect(mockFile.upload.mock.calls).toMatchObject([
+      [REQUEST.url, { httpMethod: 'PUT', sessionType: 'background', headers: REQUEST.headers }],
+    ]);
   });
 
   it('resolves with a non-2xx status', async () => {
-    mockStatus(503);
+    mockFile.upload.mockResolvedValue({ status: 503 });
 
-    expect(await createFileTransfer().uploadFile(REQUEST, 'file:///abc')).toBe(503);
+    expect(await uploadFile(REQUEST, 'file:///abc')).toBe(503);
+  });
+
+  it.each([
+    ['active', true],
+    ['background', false],
+  ])('after 60 idle seconds in the state %s has aborted: %s', async (appState, isAborted) => {
+    AppState.currentState = appState;
+    mockFile.upload.mockReturnValue(new Promise(() => {}));
+
+    void uploadFile(REQUEST, 'file:///abc');
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(mockFile.upload.mock.calls[0][1].signal.aborted).toBe(isAborted);
+  });
+});
+
+describe('uploadFile on Android', () => {
+  const { uploadFile } = createFileTransfer('android');
+
+  it('streams the decoded path without the file scheme', async () => {
+    void mockTask(200);
+
+    await uploadFile(REQUEST, 'file:///Application%20Support/abc');
+
+    expect(mockFetch.mock.calls).toMatchObject([
+      ['PUT', REQUEST.url, REQUEST.headers, 'wrapped:/Application Support/abc'],
+    ]);
+  });
+
+  it('resolves with a non-2xx status', async () => {
+    void mockTask(503);
+
+    expect(await uploadFile(REQUEST, 'file:///abc')).toBe(503);
+  });
+
+  it('does not cancel a slow upload that reports progress', async () => {
+    const { cancel, uploadProgress } = mockTask();
+    void uploadFile(REQUEST, 'file:///abc');
+
+    setInterval(uploadProgress.mock.calls[0][0], 50_000);
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect(cancel).not.toHaveBeenCalled();
   });
 });
 
 describe('downloadFile', () => {
-  it('resolves with the temporary file', async () => {
-    mockStatus(200);
+  const { downloadFile } = createFileTransfer('android');
 
-    expect(await createFileTransfer().downloadFile(REQUEST)).toBe('file:///cache/download');
+  it('resolves with the temporary file', async () => {
+    void mockTask(200);
+
+    expect(await downloadFile(REQUEST)).toBe('file:///cache/download');
   });
 
   it('deletes the body of a non-2xx response', async () => {
-    mockStatus(404);
+    void mockTask(404);
 
-    await expect(createFileTransfer().downloadFile(REQUEST)).rejects.toThrow('HTTP 404');
-    expect(mockDelete).toHaveBeenCalledTimes(1);
+    await expect(downloadFile(REQUEST)).rejects.toThrow('HTTP 404');
+    expect(mockFile.delete).toHaveBeenCalledTimes(1);
+  });
+
+  it('rejects when the transfer stalls for 60 seconds', async () => {
+    void mockTask();
+
+    const download = downloadFile(REQUEST);
+    jest.advanceTimersByTime(60_000);
+
+    await expect(download).rejects.toThrow('canceled');
   });
 });
