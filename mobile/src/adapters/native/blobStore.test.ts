@@ -1,21 +1,55 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import BlobUtil from 'react-native-blob-util';
 
 import { createBlobStore } from './blobStore';
 
 jest.mock('react-native-blob-util', () => ({ fs: { hash: jest.fn() } }));
-jest.mock('expo-file-system', () => ({
-  File: jest.fn(() => ({ exists: false, size: 84 })),
-  Paths: {},
-}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const blobStore = createBlobStore();
+
+function createTemporaryFile(content: string) {
+  const file = new File(Paths.cache, 'my plan.pdf');
+  file.create({ intermediates: true, overwrite: true });
+  file.write(content);
+  return file.uri;
+}
 
 describe('createBlobStore', () => {
   it('hashes a plain path, because a file URI fails on iOS', async () => {
-    await createBlobStore().inspectFile('file:///cache/my%20plan.pdf');
+    await blobStore.inspectFile(createTemporaryFile('plan'));
 
-    expect(BlobUtil.fs.hash).toHaveBeenCalledWith('/cache/my plan.pdf', 'sha256');
+    expect(BlobUtil.fs.hash).toHaveBeenCalledWith('/mock/cache/my plan.pdf', 'sha256');
   });
 
   it('finds no URI for a missing file, which the uploader would send as an empty body', async () => {
-    expect(await createBlobStore().findUri('files/abc')).toBeNull();
+    expect(await blobStore.findUri('files/missing')).toBeNull();
+  });
+
+  it('replaces the file at a path', async () => {
+    await blobStore.storeFile(createTemporaryFile('first'), 'account/files/abc');
+
+    await blobStore.storeFile(createTemporaryFile('second'), 'account/files/abc');
+
+    expect(await new File(await blobStore.findUri('account/files/abc')).text()).toBe('second');
+  });
+
+  it('keeps the stored file when its temporary URI is discarded', async () => {
+    const temporaryUri = createTemporaryFile('plan');
+    await blobStore.storeFile(temporaryUri, 'files/moved');
+
+    await blobStore.discardTemporaryFile(temporaryUri);
+
+    expect(await new File(await blobStore.findUri('files/moved')).text()).toBe('plan');
+  });
+
+  it('shares the latest content under fileName', async () => {
+    await blobStore.openInOtherApp(createTemporaryFile('first'), 'deck.pdf');
+
+    await blobStore.openInOtherApp(createTemporaryFile('second'), 'deck.pdf');
+
+    const sharedFile = new File(jest.mocked(shareAsync).mock.lastCall[0]);
+    expect([sharedFile.name, await sharedFile.text()]).toEqual(['deck.pdf', 'second']);
   });
 });

@@ -21,6 +21,7 @@ describe('createDrivePath', () => {
   it.each([
     ['Bauplan 1:48.PDF', '/Bauplan 1_48-0a1b2c3d.pdf'],
     ['../../notes', '/_.._notes-0a1b2c3d'],
+    ['Tiger [v2].stl', '/Tiger _v2_-0a1b2c3d.stl'],
     ['.stl', '/file-0a1b2c3d.stl'],
   ])('converts %s to %s', (fileName, expectedPath) => {
     expect(createDrivePath(fileName, UUID)).toBe(expectedPath);

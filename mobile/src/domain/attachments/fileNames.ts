@@ -20,7 +20,8 @@ const MODEL_3D_EXTENSIONS = [
   'lys',
 ];
 const EXTENSION_PATTERN = /\.([a-z0-9]{1,8})$/i;
-const UNSAFE_CHARACTER_PATTERN = /[\u0000-\u001f"%*/:<>?\\|#]/g;
+/** Reserved in a file name, or rejected by Android in the file URI that holds it. */
+const UNSAFE_CHARACTER_PATTERN = /[\u0000-\u001f"%*/:<>?\\|#^[\]]/g;
 
 /** File systems allow 255 bytes in a name, and one character takes up to 4. */
 const MAX_BASE_NAME_LENGTH = 50;
