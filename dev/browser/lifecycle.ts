@@ -11,6 +11,10 @@ export const browserLifecycle: Lifecycle = {
     addWindowListener(['visibilitychange'], () => {
       if (!document.hidden) listener();
     }),
+  onPause: listener =>
+    addWindowListener(['visibilitychange'], () => {
+      if (document.hidden) listener();
+    }),
   onConnectivityChange: listener =>
     addWindowListener(['online', 'offline'], () => listener(navigator.onLine)),
 };

@@ -22,5 +22,9 @@ export function createDevLifecycle(lifecycle: Lifecycle): Lifecycle {
     }
   });
 
-  return { onResume: resumeEmitter.subscribe, onConnectivityChange: connectivityEmitter.subscribe };
+  return {
+    ...lifecycle,
+    onResume: resumeEmitter.subscribe,
+    onConnectivityChange: connectivityEmitter.subscribe,
+  };
 }

@@ -23,11 +23,14 @@ function createFakeDevice(): Device {
 
 function createFakeLifecycle() {
   const resumeEmitter = createEmitter();
+  const pauseEmitter = createEmitter();
   const connectivityEmitter = createEmitter<boolean>();
   return {
     onResume: resumeEmitter.subscribe,
+    onPause: pauseEmitter.subscribe,
     onConnectivityChange: connectivityEmitter.subscribe,
     emitResume: resumeEmitter.emit,
+    emitPause: pauseEmitter.emit,
     emitConnectivityChange: connectivityEmitter.emit,
   };
 }

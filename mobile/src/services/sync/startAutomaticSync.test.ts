@@ -40,6 +40,16 @@ describe('startAutomaticSync', () => {
     },
   );
 
+  it('sends an edit without the debounce delay when the app is paused', async () => {
+    const { device, lifecycle } = await startDevice();
+    await device.dispatchEdit(buildOwnEdit('red'));
+
+    lifecycle.emitPause();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(device.inventory.getState().unsyncedEditCount).toBe(0);
+  });
+
   it('retries after a failure', async () => {
     const { device } = await startDevice();
     jest.spyOn(device.snapshotApi, 'putSnapshot').mockRejectedValueOnce(new Error('HTTP 503'));

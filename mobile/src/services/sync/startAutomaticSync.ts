@@ -12,7 +12,7 @@ interface Dependencies {
 const EDIT_DEBOUNCE_MS = 1500;
 const RETRIED_PROBLEMS: readonly (SyncProblem | null)[] = ['offline', 'failed'];
 
-/** Syncs now, after edits, on resume, on reconnect and after a failure, until the result is called. */
+/** Syncs now, after edits, on lifecycle events and after a failure, until the result is called. */
 export function startAutomaticSync({ inventory, lifecycle, sync }: Dependencies): Unsubscribe {
   let syncTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
@@ -25,6 +25,9 @@ export function startAutomaticSync({ inventory, lifecycle, sync }: Dependencies)
   const stopFunctions = [
     () => clearTimeout(syncTimer),
     lifecycle.onResume(sync.syncInventory),
+    lifecycle.onPause(() => {
+      if (inventory.getState().unsyncedEditCount > 0) void sync.syncInventory();
+    }),
     // A sync attempt after a disconnect also makes the offline state known.
     lifecycle.onConnectivityChange(sync.syncInventory),
     inventory.onStateChange(({ unsyncedEditCount }) => {
