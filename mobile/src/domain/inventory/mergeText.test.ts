@@ -12,4 +12,14 @@ describe('mergeText', () => {
   ])('loses no text when %s', (_, storedText, editedText, expectedText) => {
     expect(mergeText({ storedText, previousText: 'base', editedText })).toBe(expectedText);
   });
+
+  it('does not repeat the unchanged version of an earlier conflict', () => {
+    const mergedText = mergeText({
+      previousText: 'hull\n\n———\n\ndeck',
+      storedText: 'hull\n\n———\n\ndeck glued',
+      editedText: 'hull\n\n———\n\ndeck sanded',
+    });
+
+    expect(mergedText.split('\n\n———\n\n')).toEqual(['deck glued', 'hull', 'deck sanded']);
+  });
 });

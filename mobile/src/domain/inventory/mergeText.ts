@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit';
+
 const CONFLICT_SEPARATOR = '\n\n———\n\n';
 
 interface TextVersions {
@@ -12,6 +14,7 @@ export function mergeText({ storedText, previousText, editedText }: TextVersions
   if (storedText === previousText || storedText === editedText) return editedText;
   if (editedText === previousText) return storedText;
   // Consecutive offline edits replace their own version instead of each appending another.
-  const otherVersions = storedText.split(CONFLICT_SEPARATOR).filter(text => text !== previousText);
+  const ownVersions = [previousText, editedText].flatMap(text => text.split(CONFLICT_SEPARATOR));
+  const otherVersions = difference(storedText.split(CONFLICT_SEPARATOR), ownVersions);
   return [...otherVersions, editedText].filter(text => text !== '').join(CONFLICT_SEPARATOR);
 }
