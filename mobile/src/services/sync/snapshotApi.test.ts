@@ -21,6 +21,13 @@ describe('createSnapshotApi', () => {
     expect(await snapshotApi.fetchSnapshot('"a"')).toEqual({ status: expectedStatus });
   });
 
+  it('rejects a fetched page that has no ETag', async () => {
+    const { server, snapshotApi } = createApi();
+    server.onGet('/snapshot').reply(200, '<html>', {});
+
+    await expect(snapshotApi.fetchSnapshot(null)).rejects.toThrow('no ETag');
+  });
+
   it.each([
     [null, { 'If-None-Match': '*' }],
     ['"a"', { 'If-Match': '"a"' }],
