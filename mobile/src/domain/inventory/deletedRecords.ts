@@ -42,21 +42,23 @@ export function purgeDeletedRecords(inventory: Inventory, nowMs: number): Invent
   };
 }
 
+function markDeleted<T>(records: Record<string, T>): Record<string, T> {
+  return mapValues(records, record => ({ ...record, deletedAt: EXPIRED_DELETION_TIME }));
+}
+
 /**
- * Adds back, as deleted, each model of olderInventory that inventory has dropped. A pending edit
- * that adds content to such a model undeletes it; purgeDeletedRecords drops the others again.
+ * Adds back, as deleted, each list and model of olderInventory that inventory has dropped. A pending
+ * edit that adds content to such a record undeletes it; purgeDeletedRecords drops the others again.
  */
-export function reinsertDroppedModels(inventory: Inventory, olderInventory: Inventory): Inventory {
+export function reinsertDroppedRecords(inventory: Inventory, olderInventory: Inventory): Inventory {
+  const lists = { ...markDeleted(olderInventory.lists), ...inventory.lists };
   const isDropped = (modelId: string): boolean => !(modelId in inventory.models);
-  if (!Object.keys(olderInventory.models).some(isDropped)) return inventory;
+  if (!Object.keys(olderInventory.models).some(isDropped)) return { ...inventory, lists };
   const dropped = pickModelRecords(olderInventory, isDropped);
-  const deletedModels = mapValues(dropped.models, model => ({
-    ...model,
-    deletedAt: EXPIRED_DELETION_TIME,
-  }));
   return {
     ...inventory,
-    models: { ...inventory.models, ...deletedModels },
+    lists,
+    models: { ...inventory.models, ...markDeleted(dropped.models) },
     diaryEntries: { ...dropped.diaryEntries, ...inventory.diaryEntries },
     todoItems: { ...dropped.todoItems, ...inventory.todoItems },
     attachments: { ...dropped.attachments, ...inventory.attachments },

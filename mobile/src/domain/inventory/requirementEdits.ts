@@ -49,5 +49,6 @@ export function applyRequirementEdit(
 ): Inventory {
   return updateModel(inventory, edit.modelId, editedAt, model => ({
     requirements: editRequirements(model.requirements, edit),
+    deletedAt: edit.type === 'addRequirements' ? null : model.deletedAt,
   }));
 }

@@ -11,26 +11,38 @@ function buildSnapshot(attachment = buildAttachment()) {
 }
 
 describe('parseSnapshot', () => {
-  it('returns the snapshot that was serialized', () => {
+  it('returns the snapshot that was serialized', async () => {
     const snapshot = buildSnapshot();
 
-    expect(parseSnapshot(JSON.stringify(snapshot))).toEqual({ status: 'valid', value: snapshot });
+    expect(await parseSnapshot(JSON.stringify(snapshot))).toEqual({
+      status: 'valid',
+      value: snapshot,
+    });
   });
 
-  it('reports a higher formatVersion as newerFormat', () => {
-    expect(parseSnapshot('{"formatVersion":2}')).toEqual({ status: 'newerFormat' });
+  it('reports a higher formatVersion as newerFormat', async () => {
+    expect(await parseSnapshot('{"formatVersion":2}')).toEqual({ status: 'newerFormat' });
   });
 
   it.each(['', '{"formatVersion":1,"inven', '{"formatVersion":1}', 'null'])(
     'reports %j as unreadable',
-    text => {
-      expect(parseSnapshot(text)).toEqual({ status: 'unreadable' });
+    async text => {
+      expect(await parseSnapshot(text)).toEqual({ status: 'unreadable' });
     },
   );
 
-  it('rejects a drivePath outside the app directory', () => {
+  it.each([{ models: [] }, { models: { spitfire: {} } }, { stashPaintIds: [1] }])(
+    'reports an inventory with %j as unreadable',
+    async fields => {
+      const snapshot = { ...EMPTY_SNAPSHOT, inventory: { ...buildInventory(), ...fields } };
+
+      expect(await parseSnapshot(JSON.stringify(snapshot))).toEqual({ status: 'unreadable' });
+    },
+  );
+
+  it('rejects a drivePath outside the app directory', async () => {
     const snapshot = buildSnapshot(buildAttachment({ drivePath: '/../taxes.pdf' }));
 
-    expect(parseSnapshot(JSON.stringify(snapshot))).toEqual({ status: 'unreadable' });
+    expect(await parseSnapshot(JSON.stringify(snapshot))).toEqual({ status: 'unreadable' });
   });
 });

@@ -1,20 +1,21 @@
 import { isPlainObject } from 'es-toolkit';
 import { z } from 'zod';
 
-import {
-  EMPTY_INVENTORY,
-  type Inventory,
-  INVENTORY_FORMAT_VERSION,
-  inventorySchema,
-} from './inventory';
+import { EMPTY_INVENTORY, type Inventory, INVENTORY_FORMAT_VERSION } from './inventory';
 import { applyQueuedEdits, type QueuedEdit } from './queuedEdit';
 import { type ParseResult, parseStoredText } from './storedFormat';
+import { validateInventory } from './validateInventory';
+import { runInTimeSlices } from '../scheduling/runInTimeSlices';
+
+function hasInventoryKeys(value: unknown): boolean {
+  return isPlainObject(value) && Object.keys(EMPTY_INVENTORY).every(key => key in value);
+}
 
 const snapshotSchema = z.object({
   formatVersion: z.literal(INVENTORY_FORMAT_VERSION),
   /** For each streamId, the highest sequence that inventory includes. */
   lastSequenceByStream: z.record(z.string(), z.number()),
-  inventory: inventorySchema,
+  inventory: z.custom<Inventory>(hasInventoryKeys),
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;
 
@@ -24,21 +25,16 @@ export const EMPTY_SNAPSHOT: Snapshot = {
   inventory: EMPTY_INVENTORY,
 };
 
-export function parseSnapshot(text: string): ParseResult<Snapshot> {
+/** For text that this device wrote. Skipping the validation of each record makes it 5 times faster. */
+export function parseCachedSnapshot(text: string): ParseResult<Snapshot> {
   return parseStoredText(text, snapshotSchema);
 }
 
-function hasInventoryKeys(value: unknown): boolean {
-  return isPlainObject(value) && Object.keys(EMPTY_INVENTORY).every(key => key in value);
-}
-
-const cachedSnapshotSchema = snapshotSchema.extend({
-  inventory: z.custom<Inventory>(hasInventoryKeys),
-});
-
-/** For text that this device wrote. Skipping the validation of each record makes it 5 times faster. */
-export function parseCachedSnapshot(text: string): ParseResult<Snapshot> {
-  return parseStoredText(text, cachedSnapshotSchema);
+export async function parseSnapshot(text: string): Promise<ParseResult<Snapshot>> {
+  const result = parseCachedSnapshot(text);
+  if (result.status !== 'valid') return result;
+  const isValid = await runInTimeSlices(validateInventory(result.value.inventory));
+  return isValid ? result : { status: 'unreadable' };
 }
 
 function getLastSequence(snapshot: Snapshot, streamId: string): number {

@@ -18,7 +18,7 @@ export function createBackupService(
     ...recoveryCopies,
     listVersions: snapshotApi.listVersions,
     async readVersion(versionId) {
-      const result = parseSnapshot(await snapshotApi.fetchVersion(versionId));
+      const result = await parseSnapshot(await snapshotApi.fetchVersion(versionId));
       return result.status === 'valid' ? { ...result, value: result.value.inventory } : result;
     },
   };

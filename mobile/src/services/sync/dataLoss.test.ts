@@ -2,6 +2,7 @@ import { buildAttachment, buildInventory } from '../../../test/buildInventory';
 import { createFakeSyncServer } from '../../../test/createFakeSyncServer';
 import { buildOwnEdit, CREATE_MODEL, createTestDevice } from '../../../test/createTestDevice';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
+import { createComponent } from '../../domain/inventory/paintRequirement';
 import { getList, getModel } from '../../domain/inventory/selectors';
 
 const DAY_MS = 86_400_000;
@@ -38,6 +39,13 @@ describe('a model deleted on another device', () => {
   it.each<InventoryEdit>([
     buildNotesEdit('Wings glued'),
     { type: 'saveAttachments', attachments: [buildAttachment()] },
+    {
+      type: 'addRequirements',
+      modelId: 'spitfire',
+      requirements: [
+        { id: 'sky', usage: null, components: [createComponent({ paintIds: ['sky'] })] },
+      ],
+    },
     {
       type: 'saveDiaryEntry',
       entry: { id: 'entry', modelId: 'spitfire', date: '2027-01-02', text: 'Primed' },
@@ -87,6 +95,16 @@ describe('a model deleted on another device', () => {
 });
 
 describe('a list that is deleted while another device adds to it', () => {
+  it('keeps the added paints when its record was dropped', async () => {
+    const { phone, tablet } = await createSyncedDevices();
+    await tablet.dispatchAndSync({ type: 'createList', listId: 'raf', name: 'RAF' });
+    await phone.dispatchAndSync(RESTORE);
+
+    await tablet.dispatchAndSync({ type: 'addPaintsToList', listId: 'raf', paintIds: ['sky'] });
+
+    expect(getList(tablet.getInventory(), 'raf').paintIds).toEqual(['sky']);
+  });
+
   it('keeps the added paints when the deletion is undone offline', async () => {
     const { phone, tablet } = await createSyncedDevices();
     await phone.dispatchAndSync({ type: 'createList', listId: 'raf', name: 'RAF' });

@@ -3,7 +3,7 @@ import { takeWhile, uniq } from 'es-toolkit';
 import type { SnapshotApi } from './snapshotApi';
 import type { Adapters } from '../../adapters/Adapters';
 import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
-import { purgeDeletedRecords, reinsertDroppedModels } from '../../domain/inventory/deletedRecords';
+import { purgeDeletedRecords, reinsertDroppedRecords } from '../../domain/inventory/deletedRecords';
 import { isRestoreEdit, type QueuedEdit } from '../../domain/inventory/queuedEdit';
 import {
   appendEdits,
@@ -46,7 +46,7 @@ export function createSnapshotExchange(
 
   function buildNextSnapshot(base: Snapshot, batch: QueuedEdit[]): Snapshot {
     const localInventory = inventory.getSyncedSnapshot().snapshot.inventory;
-    const baseInventory = reinsertDroppedModels(base.inventory, localInventory);
+    const baseInventory = reinsertDroppedRecords(base.inventory, localInventory);
     const edited = appendEdits({ ...base, inventory: baseInventory }, batch);
     return {
       ...edited,
@@ -82,7 +82,7 @@ export function createSnapshotExchange(
   }
 
   async function mergeServerSnapshot(snapshotText: string, etag: string): Promise<ExchangeResult> {
-    const result = parseSnapshot(snapshotText);
+    const result = await parseSnapshot(snapshotText);
     if (result.status === 'unreadable' && inventory.getPendingEdits().some(isRestoreEdit)) {
       // Only a restore replaces an unreadable snapshot, and the server keeps that as a version.
       return pushEdits({ ...inventory.getSyncedSnapshot(), etag }, { isServerUnreadable: true });
