@@ -10,11 +10,11 @@ import { createBrowserDevice } from './device';
 import { browserFileStore } from './fileStore';
 import { browserLifecycle } from './lifecycle';
 import { browserPixelReader } from './pixelReader';
-import { polyfillTextInputState } from './polyfillTextInputState';
+import { polyfillReactNative } from './polyfillReactNative';
 import { browserSharing } from './sharing';
 
 export function createBrowserAdapters(): PlatformAdapters {
-  polyfillTextInputState();
+  polyfillReactNative();
   return {
     ...browserFileAdapters,
     datePicker: browserDatePicker,

@@ -42,7 +42,5 @@ const styles = StyleSheet.create({
     padding: 0,
     fontFamily: fontFamilyByWeight[400],
     fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });
