@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from './accessibility';
 import { Text } from './Text';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
@@ -24,6 +25,7 @@ export function FieldFrame({
 }: FieldFrameProps): ReactNode {
   const styles = useStyles();
   const hasError = Boolean(error);
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <Text variant="metadata" color="tertiaryText">
@@ -33,7 +35,7 @@ export function FieldFrame({
         {children}
       </View>
       {hasError && (
-        <Text role="alert" aria-live="polite" variant="metadata" color="errorText">
+        <Text role="alert" variant="metadata" color="errorText">
           {error}
         </Text>
       )}

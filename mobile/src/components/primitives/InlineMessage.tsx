@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from './accessibility';
 import { Button, type ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -33,12 +34,9 @@ export function InlineMessage({
     backgroundColor: colors[background],
     borderColor: colors[tone === 'accent' ? 'accentOutline' : background],
   };
+  useAnnouncement(tone === 'error' ? (title ?? message) : undefined);
   return (
-    <View
-      role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
-      style={[styles.banner, toneStyle, style]}
-    >
+    <View role={tone === 'error' ? 'alert' : undefined} style={[styles.banner, toneStyle, style]}>
       <View style={styles.content}>
         {icon && <Icon icon={icon} size={20} color={foreground} />}
         <View style={styles.texts}>

@@ -1,5 +1,5 @@
 import { mapValues } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { fontFamilyByWeight, type FontWeight } from '../../theme/fonts';
@@ -14,6 +14,7 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
   /** Gives all digits one width, for numbers in columns. */
   isTabular?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 export const MAX_FONT_SCALE = 2;
