@@ -1,13 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useInitialFocusRef } from './accessibility';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import type { Tone } from './tones';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { spacing } from '../../theme/tokens.generated';
 
 export interface DialogProps {
   isVisible: boolean;
@@ -19,48 +22,57 @@ export interface DialogProps {
   children: ReactNode;
 }
 
-export function Dialog({
-  isVisible,
+function DialogCard({
   title,
   message,
   icon,
   tone = 'accent',
-  onClose,
   children,
-}: DialogProps): ReactNode {
+}: Omit<DialogProps, 'isVisible' | 'onClose'>): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const titleRef = useInitialFocusRef();
+  // Above a keyboard, a small phone has room for the buttons or for the icon.
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  return (
+    <View style={[styles.card, { marginTop: top + spacing.sm, marginBottom: bottom + spacing.sm }]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.heading}>
+          {icon && !isKeyboardVisible && <IconTile icon={icon} tone={tone} size={54} isRound />}
+          <Text ref={titleRef} role="heading" variant="subtitle" align="center">
+            {title}
+          </Text>
+          {message !== undefined && (
+            <Text color="secondaryText" align="center">
+              {message}
+            </Text>
+          )}
+        </View>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+export function Dialog({ isVisible, onClose, ...cardProps }: DialogProps): ReactNode {
   const styles = useStyles();
   if (!isVisible) {
     return null;
   }
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={cardProps.title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <View style={styles.dialog}>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            <View style={styles.heading}>
-              {icon && <IconTile icon={icon} tone={tone} size={54} isRound />}
-              <Text role="heading" variant="subtitle" align="center">
-                {title}
-              </Text>
-              {message !== undefined && (
-                <Text color="secondaryText" align="center">
-                  {message}
-                </Text>
-              )}
-            </View>
-            {children}
-          </ScrollView>
-        </View>
+        <DialogCard {...cardProps} />
       </KeyboardAvoidingView>
     </Overlay>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
   container: {
     flex: 1,
     alignItems: 'center',
@@ -68,11 +80,10 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     paddingHorizontal: spacing.xl,
     backgroundColor: colors.scrim,
   },
-  dialog: {
+  card: {
     width: '100%',
     maxWidth: 400,
     flexShrink: 1,
-    marginVertical: spacing.xxxl,
     backgroundColor: colors.surface,
     borderRadius: radii.sheet,
     boxShadow: shadows.floating,
