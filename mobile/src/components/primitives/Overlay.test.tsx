@@ -1,8 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
-import { ActionSheet, OverlayProvider, Sheet, showToast, Text } from '.';
+import { ActionSheet, OverlayProvider, Sheet, showToast, Text, TextField } from '.';
 
 jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: key => key }) }));
 
@@ -20,6 +21,23 @@ function TestSheet({ isVisible = true, onClose = jest.fn() }) {
       <Text>Content</Text>
     </Sheet>
   );
+}
+
+function NameField() {
+  const [name, setName] = useState('');
+  return <TextField label="Name" value={name} onChangeText={setName} />;
+}
+
+function FormSheet({ onClose = jest.fn(), hasField = true }) {
+  return (
+    <Sheet isVisible title="Form" onClose={onClose}>
+      {hasField && <NameField />}
+    </Sheet>
+  );
+}
+
+async function pressButton(name) {
+  await userEvent.press(screen.getByRole('button', { name }));
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -46,7 +64,6 @@ describe('Sheet', () => {
   });
 
   it('calls onClose on the Android back action', () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
     const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
     const onClose = jest.fn();
     render(<TestSheet onClose={onClose} />, { wrapper: Providers });
@@ -57,6 +74,39 @@ describe('Sheet', () => {
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
+  it('calls onClose on the VoiceOver escape gesture', () => {
+    const onClose = jest.fn();
+    render(<TestSheet onClose={onClose} />, { wrapper: Providers });
+
+    fireEvent(screen.getByText('Content'), 'accessibilityEscape');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('moves the screen reader focus to its title', async () => {
+    render(<TestSheet />, { wrapper: Providers });
+
+    await waitFor(() => expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalled());
+
+    const [focusedText] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
+    expect(focusedText.props.children).toBe('Title');
+  });
+
+  it('keeps its state when a sheet below it closes', async () => {
+    const buildSheets = isFirstVisible => (
+      <>
+        <TestSheet isVisible={isFirstVisible} />
+        <FormSheet />
+      </>
+    );
+    render(buildSheets(true), { wrapper: Providers });
+    await userEvent.paste(screen.getByLabelText('Name'), 'Drawer');
+
+    screen.rerender(buildSheets(false));
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Drawer');
+  });
+
   it('hides an earlier toast when it opens', () => {
     render(<TestSheet isVisible={false} />, { wrapper: Providers });
     act(() => showToast('Saved'));
@@ -64,6 +114,38 @@ describe('Sheet', () => {
     screen.rerender(<TestSheet />);
 
     expect(screen.queryByText('Saved')).toBeNull();
+  });
+});
+
+describe('Sheet with edited text', () => {
+  let onClose;
+
+  beforeEach(async () => {
+    onClose = jest.fn();
+    render(<FormSheet onClose={onClose} />, { wrapper: Providers });
+    await userEvent.paste(screen.getByLabelText('Name'), 'Drawer');
+  });
+
+  it('keeps the text when the discard dialog is cancelled', async () => {
+    await pressButton('common.close');
+    await pressButton('forms.keepEditing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Drawer');
+  });
+
+  it('calls onClose when the discard dialog is confirmed', async () => {
+    await pressButton('common.close');
+    await pressButton('forms.discard');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes without a dialog after the field unmounts', async () => {
+    screen.rerender(<FormSheet onClose={onClose} hasField={false} />);
+
+    await pressButton('common.close');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
   });
 });
 

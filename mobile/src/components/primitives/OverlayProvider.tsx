@@ -1,29 +1,39 @@
 import { PortalProvider } from '@gorhom/portal';
+import { noop, without } from 'es-toolkit';
 import { createContext, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { hideToast, ToastHost } from './Toast';
 
-/** Registers an open overlay and returns the function that unregisters it. */
-export const RegisterOverlayContext = createContext<(() => () => void) | null>(null);
+interface OverlayStack {
+  /** The open overlays from bottom to top. */
+  overlayIds: readonly string[];
+  /** Returns the function that unregisters overlayId. */
+  registerOverlay: (overlayId: string) => () => void;
+}
+
+export const OverlayStackContext = createContext<OverlayStack>({
+  overlayIds: [],
+  registerOverlay: () => noop,
+});
 
 /** Hosts sheets, dialogs and toasts above its children. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
-  const [overlayCount, setOverlayCount] = useState(0);
-  const registerOverlay = useCallback(() => {
+  const [overlayIds, setOverlayIds] = useState<readonly string[]>([]);
+  const registerOverlay = useCallback((overlayId: string) => {
     // An earlier toast would cover the rows of a sheet.
     hideToast();
-    setOverlayCount(count => count + 1);
-    return () => setOverlayCount(count => count - 1);
+    setOverlayIds(ids => [...ids, overlayId]);
+    return () => setOverlayIds(ids => without(ids, overlayId));
   }, []);
   return (
-    <RegisterOverlayContext value={registerOverlay}>
-      <View style={styles.fill}>
+    <OverlayStackContext value={{ overlayIds, registerOverlay }}>
+      {/* VoiceOver skips the native siblings of a modal view, so the toast must not be one. */}
+      <View collapsable={false} style={styles.fill}>
         <PortalProvider>
-          {/* aria-modal confines only VoiceOver; TalkBack needs the content behind hidden. */}
           <View
             collapsable={false}
-            importantForAccessibility={overlayCount > 0 ? 'no-hide-descendants' : 'auto'}
+            importantForAccessibility={overlayIds.length > 0 ? 'no-hide-descendants' : 'auto'}
             style={styles.fill}
           >
             {children}
@@ -31,7 +41,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
         </PortalProvider>
       </View>
       <ToastHost />
-    </RegisterOverlayContext>
+    </OverlayStackContext>
   );
 }
 

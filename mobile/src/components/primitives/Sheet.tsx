@@ -1,13 +1,15 @@
 import { BottomSheetFlatList, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatListProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useInitialFocusRef } from './accessibility';
 import { Button, type ButtonAction } from './Button';
 import { Divider } from './Card';
 import { IconButton } from './IconButton';
+import { SheetContext } from './SheetContext';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 import { spacing } from '../../theme/tokens.generated';
@@ -41,15 +43,22 @@ interface ListSheetProps<Item>
 
 const LIST_SNAP_POINTS = ['55%', '100%'];
 
-function SheetHeader({ title, action, onClose }: Omit<SheetBaseProps, 'isVisible'>): ReactNode {
+function SheetHeader({ title, action }: Pick<SheetBaseProps, 'title' | 'action'>): ReactNode {
   const { t } = useTranslation();
+  const sheet = useContext(SheetContext);
+  const titleRef = useInitialFocusRef();
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="section" numberOfLines={2} style={styles.title}>
+      <Text ref={titleRef} role="heading" variant="section" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
       {action && <Button {...action} variant="text" size="small" />}
-      <IconButton icon={X} variant="tonal" label={t('common.close')} onPress={onClose} />
+      <IconButton
+        icon={X}
+        variant="tonal"
+        label={t('common.close')}
+        onPress={() => sheet?.requestClose()}
+      />
     </View>
   );
 }
@@ -70,7 +79,7 @@ export function Sheet({
   return (
     <SheetFrame title={title} onClose={onClose}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <SheetHeader title={title} action={action} onClose={onClose} />
+        <SheetHeader title={title} action={action} />
         <View style={[isPadded && styles.padded, { paddingBottom: bottom + spacing.lg }]}>
           {children}
         </View>
@@ -95,7 +104,7 @@ export function ListSheet<Item>({
   }
   return (
     <SheetFrame title={title} snapPoints={snapPoints} onClose={onClose}>
-      <SheetHeader title={title} action={action} onClose={onClose} />
+      <SheetHeader title={title} action={action} />
       {header}
       <BottomSheetFlatList
         {...listProps}

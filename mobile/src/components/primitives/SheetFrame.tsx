@@ -3,11 +3,11 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactNode, useCallback, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DiscardDialog } from './DiscardDialog';
 import { Overlay } from './Overlay';
 import { SheetContext } from './SheetContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -25,13 +25,14 @@ export const MAX_SHEET_WIDTH = 600;
 const ANIMATION_CONFIG = { duration: 250 };
 
 function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <BottomSheetBackdrop
       {...backdropProps}
-      accessibilityLabel={t('common.dismiss')}
-      accessibilityHint={t('common.close')}
+      // TalkBack cannot trigger the backdrop's tap gesture; screen readers use the Close button.
+      accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
@@ -56,33 +57,41 @@ export function SheetHandle(): ReactNode {
 export function SheetFrame({ title, snapPoints, onClose, children }: SheetFrameProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  // Once text is edited, a stray tap or swipe must not discard it; the Close button still does.
-  const [hasEditedText, setHasEditedText] = useState(false);
-  const sheet = useMemo(() => ({ onTextEdit: () => setHasEditedText(true) }), []);
-  // A keyboard that the screen left open would cover the sheet.
-  useEffect(() => Keyboard.dismiss(), []);
+  const [changeCount, setChangeCount] = useState(0);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const hasChanges = changeCount > 0;
+  const requestClose = hasChanges ? () => setIsConfirming(true) : onClose;
+  const registerChange = useCallback(() => {
+    setChangeCount(count => count + 1);
+    return () => setChangeCount(count => count - 1);
+  }, []);
   return (
-    <Overlay label={title} onClose={onClose}>
-      <BottomSheet
-        accessible={false}
-        accessibilityLabel={null}
-        accessibilityRole={null}
-        animationConfigs={ANIMATION_CONFIG}
-        backdropComponent={hasEditedText ? InertBackdrop : Backdrop}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        enableBlurKeyboardOnGesture
-        enableDynamicSizing={snapPoints === undefined}
-        enablePanDownToClose={!hasEditedText}
-        keyboardBlurBehavior="restore"
-        snapPoints={snapPoints}
-        topInset={top + spacing.xl}
-        onClose={onClose}
-        style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
-      >
-        <SheetContext value={sheet}>{children}</SheetContext>
-      </BottomSheet>
-    </Overlay>
+    <>
+      <Overlay label={title} onClose={requestClose}>
+        <BottomSheet
+          accessible={false}
+          accessibilityLabel={null}
+          accessibilityRole={null}
+          animationConfigs={ANIMATION_CONFIG}
+          backdropComponent={hasChanges ? InertBackdrop : Backdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          enableBlurKeyboardOnGesture
+          enableDynamicSizing={snapPoints === undefined}
+          enablePanDownToClose={!hasChanges}
+          keyboardBlurBehavior="restore"
+          snapPoints={snapPoints}
+          topInset={top + spacing.xl}
+          onClose={onClose}
+          style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+        >
+          <SheetContext value={{ registerChange, requestClose }}>{children}</SheetContext>
+        </BottomSheet>
+      </Overlay>
+      {isConfirming && (
+        <DiscardDialog onDiscard={onClose} onKeepEditing={() => setIsConfirming(false)} />
+      )}
+    </>
   );
 }
 

@@ -1,8 +1,8 @@
-import { type ReactNode, useContext, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { FieldFrame } from './FieldFrame';
-import { SheetContext } from './SheetContext';
+import { useSheetCloseGuard } from './SheetContext';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -33,8 +33,9 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
-  const sheet = useContext(SheetContext);
   const [isFocused, setIsFocused] = useState(false);
+  const [initialValue] = useState(inputProps.value);
+  useSheetCloseGuard(inputProps.value !== initialValue);
   return (
     <FieldFrame label={label} error={error} hint={hint} isFocused={isFocused} style={style}>
       <View style={styles.row}>
@@ -45,7 +46,6 @@ export function TextField({
         )}
         <TextInput
           aria-label={label}
-          onChange={sheet?.onTextEdit}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
