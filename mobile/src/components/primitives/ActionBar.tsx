@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
@@ -15,8 +16,9 @@ interface ActionBarProps {
 export function ActionBar({ isRow = false, children }: ActionBarProps): ReactNode {
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   return (
-    <KeyboardStickyView offset={{ opened: bottomInset }}>
+    <KeyboardStickyView offset={{ opened: bottomInset + tabBarHeight }}>
       <View style={[styles.bar, { paddingBottom: bottomInset }]}>
         <View style={[styles.content, isRow && styles.row]}>{children}</View>
       </View>

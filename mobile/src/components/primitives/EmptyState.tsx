@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, type ButtonAction } from './Button';
 import { IconTile } from './IconTile';
@@ -37,8 +38,9 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactNode {
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isKeyboardVisible && styles.aboveKeyboard]}>
       {icon ? <IconTile icon={icon} tone={tone} size={64} isRound /> : <SwatchIllustration />}
       <View style={styles.texts}>
         <Text role="heading" variant="subtitle" weight={600} align="center">
@@ -89,6 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingVertical: spacing.xl,
   },
+  aboveKeyboard: { justifyContent: 'flex-start' },
   texts: { alignSelf: 'stretch', gap: spacing.sm },
   buttons: { width: '100%', maxWidth: 320, gap: 10, marginTop: spacing.md },
 });

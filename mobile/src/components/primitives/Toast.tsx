@@ -1,13 +1,17 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { Button, type ButtonAction } from './Button';
+import { announceText } from './accessibility';
+import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface ToastOptions {
@@ -25,6 +29,7 @@ const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 // Clears both the tab bar and an ActionBar.
 const BOTTOM_OFFSET = 86;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const TOAST_CONFIG: ToastConfig = {
   pill: ({ isVisible, props }) => isVisible && <ToastPill {...props} />,
@@ -36,7 +41,7 @@ export function showToast(message: string, options: ToastOptions = {}): void {
     props: { message, ...options } satisfies ToastPillProps,
     visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceText(message);
 }
 
 export function hideToast(): void {
@@ -54,34 +59,47 @@ function ToastPill({ message, onUndo, action, isError = false }: ToastPillProps)
         {message}
       </Text>
       {button && (
-        <Button
-          label={button.label}
-          variant="text"
-          size="small"
+        <Touchable
+          // The toast's swipe responder would otherwise cancel a press that moves by 2 pt.
+          cancelable={false}
           onPress={() => {
             hideToast();
             button.onPress();
           }}
           style={styles.button}
-        />
+        >
+          <Text variant="control" align="center">
+            {button.label}
+          </Text>
+        </Touchable>
       )}
     </View>
   );
 }
 
 export function ToastHost(): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  // The library's avoidKeyboard works only on iOS.
+  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  const bottom = Math.max(insets.bottom, keyboardHeight);
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="pill"
-      position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET}
-    />
+    <View style={[StyleSheet.absoluteFill, styles.host, { bottom }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        type="pill"
+        position="bottom"
+        bottomOffset={BOTTOM_OFFSET}
+        avoidKeyboard={false}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      />
+    </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+  host: { pointerEvents: 'box-none' },
   pill: {
     width: '92%',
     maxWidth: 480,
@@ -98,5 +116,10 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     boxShadow: shadows.floating,
   },
   message: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.sm },
-  button: { maxWidth: '45%' },
+  button: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '45%',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
 }));
