@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+// On Android, a sheet's pan gesture cancels the scrolling of React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { Icon } from './Icon';
 import type { SingleChoiceProps } from './option';
