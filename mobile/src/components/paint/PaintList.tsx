@@ -14,7 +14,7 @@ import type { Paint } from '../../domain/catalog/paint';
 import type { PaintSelection } from '../../hooks/usePaintSelection';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { sizes, spacing } from '../../theme/tokens.generated';
-import { Divider, useContentStyle } from '../primitives';
+import { Divider, useContentStyle, useTextScale } from '../primitives';
 
 export type PaintLayout = 'list' | 'grid';
 
@@ -46,12 +46,13 @@ function getPaintId(paint: Paint): string {
 }
 
 function useGridMetrics(): { columnCount: number; tileWidth: number } {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const { left, right } = useSafeAreaInsets();
   const contentWidth = Math.min(width - left - right, sizes.readableWidth) - 2 * spacing.lg;
   const defaultColumnCount =
     width < sizes.wideLayoutWidth ? PHONE_COLUMN_COUNT : contentWidth / WIDE_COLUMN_WIDTH;
-  const columnCount = Math.max(2, Math.round(defaultColumnCount / Math.max(1, fontScale)));
+  const columnCount = Math.round(defaultColumnCount / textScale);
   return { columnCount, tileWidth: (contentWidth - GRID_GAP * (columnCount - 1)) / columnCount };
 }
 

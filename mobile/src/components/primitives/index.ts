@@ -20,6 +20,7 @@ export {
   useContentStyle,
   useIsNarrowLayout,
   useIsWideLayout,
+  useTextScale,
 } from './layout';
 export { ListRow } from './ListRow';
 export type { Option } from './option';

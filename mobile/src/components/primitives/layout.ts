@@ -1,8 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { clamp } from 'es-toolkit';
 import { useContext } from 'react';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_FONT_SCALE } from './Text';
 import { sizes, spacing } from '../../theme/tokens.generated';
 
 interface ContentStyleOptions {
@@ -28,6 +30,11 @@ export function useIsWideLayout(): boolean {
 export function useIsNarrowLayout(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_LAYOUT_WIDTH;
+}
+
+/** The factor by which Text is enlarged. The system's fontScale exceeds 3 on iOS. */
+export function useTextScale(): number {
+  return clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
 }
 
 /** The bottom safe-area inset, or 0 on a screen whose tab bar already covers it. */

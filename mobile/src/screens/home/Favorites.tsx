@@ -1,12 +1,12 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { PaintTile } from '../../components/paint/PaintTile';
 import { PaletteThumbnail } from '../../components/paint/PaletteStrip';
-import { IconTile, ListRow, RowGroup, Section } from '../../components/primitives';
+import { IconTile, ListRow, RowGroup, Section, useTextScale } from '../../components/primitives';
 import type { Paint, PaintType } from '../../domain/catalog/paint';
 import { getFavoritePaintIds } from '../../domain/inventory/selectors';
 import { useCatalog } from '../../hooks/useCatalog';
@@ -21,7 +21,7 @@ const TILE_WIDTH = 72;
 function FavoritePaints({ paints }: { paints: readonly Paint[] }): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const tileWidth = TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const tileWidth = TILE_WIDTH * useTextScale();
   return (
     <Section
       title={t('lists.favorites')}
