@@ -64,9 +64,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 1,
   },
+  // With flexShrink as well, Yoga gives a row's only flexible child a basis of 0 and never wraps.
   content: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
