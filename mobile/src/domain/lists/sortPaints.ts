@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit';
+
 import type { Paint } from '../catalog/paint';
 import { getLch } from '../color/lch';
 import { memoizeByReference } from '../memoizeByReference';
@@ -10,7 +12,9 @@ const NUMBER_WIDTH = 8;
 const MAX_GREY_CHROMA = 8;
 const HUE_BAND_DEGREES = 24;
 const GREY_BAND = 100;
-const BAND_KEY_STEP = 1000;
+const MAX_LIGHTNESS = 100;
+// Letters sort after digits.
+const COLORLESS_KEY = 'colorless';
 
 /** Pads numbers, so that string comparison puts XF-2 before XF-10. */
 function padNumbers(text: string): string {
@@ -18,14 +22,15 @@ function padNumbers(text: string): string {
 }
 
 /** Hue bands from light to dark, then greys, then paints without a color. */
-function getColorKey({ lab }: Paint): number {
-  if (lab === null) return Infinity;
+function getColorKey({ lab }: Paint): string {
+  if (lab === null) return COLORLESS_KEY;
   const { lightness, chroma, hue } = getLch(lab);
   const band = chroma <= MAX_GREY_CHROMA ? GREY_BAND : Math.floor(hue / HUE_BAND_DEGREES);
-  return band * BAND_KEY_STEP - lightness;
+  const darkness = Math.max(0, MAX_LIGHTNESS - lightness);
+  return padNumbers(`${band} ${darkness.toFixed(1)}`);
 }
 
-const KEY_GETTERS: Record<PaintSortKey, (paint: Paint) => string | number> = {
+const KEY_GETTERS: Record<PaintSortKey, (paint: Paint) => string> = {
   brand: memoizeByReference(({ brand, code, name }) =>
     padNumbers(`${brand.name}\t${code ?? name}`.toLowerCase()),
   ),
@@ -34,12 +39,9 @@ const KEY_GETTERS: Record<PaintSortKey, (paint: Paint) => string | number> = {
 };
 
 export function sortPaints(paints: readonly Paint[], sortKey: PaintSortKey): Paint[] {
-  const getKey = KEY_GETTERS[sortKey];
-  return paints
-    .map((paint, index) => ({ paint, index, key: getKey(paint) }))
-    .sort((first, second) => {
-      if (first.key === second.key) return first.index - second.index;
-      return first.key < second.key ? -1 : 1;
-    })
-    .map(({ paint }) => paint);
+  const paintsByKey = groupBy(paints, KEY_GETTERS[sortKey]);
+  // Hermes sorts strings faster without a comparator function.
+  return Object.keys(paintsByKey)
+    .sort()
+    .flatMap(key => paintsByKey[key]!);
 }
