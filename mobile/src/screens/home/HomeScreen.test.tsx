@@ -1,6 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 
 import { buildPaint } from '../../../test/buildPaint';
+import { createFakeAdapters } from '../../../test/createFakeAdapters';
 import { renderScreen } from '../../../test/renderApp';
 
 const PAINT = buildPaint();
@@ -11,6 +13,18 @@ describe('HomeScreen', () => {
     await renderScreen('Home');
 
     expect(screen.getByText('Mark paints as owned to build your stash.')).toBeOnTheScreen();
+  });
+
+  it('renders while the search index is still being read', async () => {
+    const adapters = createFakeAdapters();
+    const { readText } = adapters.fileStore;
+    const readIndexText = jest.fn(() => new Promise(noop));
+    adapters.fileStore.readText = path => (/index/i.test(path) ? readIndexText() : readText(path));
+
+    await renderScreen('Home', { adapters, edits: [OWNED_EDIT] });
+    await waitFor(() => expect(readIndexText).toHaveBeenCalled());
+
+    expect(screen.getByRole('button', { name: 'Stash, 1' })).toBeOnTheScreen();
   });
 
   it('opens the stash from its count tile', async () => {
