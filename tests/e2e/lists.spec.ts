@@ -57,7 +57,7 @@ test('dragging a paint reorders a list', async ({ app, page }) => {
   await app.launchSignedIn('demo');
   await openList(app, 'RAF day fighters');
   await chooseListAction(app, 'Reorder');
-  const handles = app.getButton(/^Drag: /);
+  const handles = page.getByTestId('dragHandle');
   const target = await handles.nth(2).boundingBox();
 
   await handles.first().hover();
@@ -65,5 +65,5 @@ test('dragging a paint reorders a list', async ({ app, page }) => {
   await page.mouse.move(target.x, target.y + target.height / 2, { steps: 30 });
   await page.mouse.up();
 
-  await expect(handles.nth(2)).toHaveAccessibleName(/XF-81/);
+  await expect(app.getButton(/^Move up: /).nth(2)).toHaveAccessibleName(/XF-81/);
 });

@@ -57,7 +57,10 @@ export const ReorderRow = memo(function ReorderRow({
               onPress={() => onMove({ from: index, to: index + 1 })}
             />
             <Touchable
-              aria-label={t('lists.reorder.dragHandle', labelValues)}
+              // A screen reader cannot drag; its tap would start a drag that never ends.
+              aria-hidden
+              tabIndex={-1}
+              testID="dragHandle"
               onPressIn={() => {
                 haptics.playLightImpact();
                 startDrag();

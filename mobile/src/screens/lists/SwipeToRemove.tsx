@@ -7,13 +7,14 @@ import { Icon } from '../../components/primitives';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface SwipeToRemoveProps {
+  isEnabled: boolean;
   onRemove: () => void;
   children: ReactNode;
 }
 
 const ACTION_WIDTH = 96;
 
-export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactNode {
+export function SwipeToRemove({ isEnabled, onRemove, children }: SwipeToRemoveProps): ReactNode {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
@@ -26,6 +27,7 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
   return (
     <Swipeable
       ref={swipeableRef}
+      enabled={isEnabled}
       // Leaves swipes to the right to the navigator's back gesture.
       dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
       rightThreshold={ACTION_WIDTH}

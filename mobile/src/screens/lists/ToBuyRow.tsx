@@ -23,7 +23,7 @@ export const ToBuyRow = memo(function ToBuyRow({
   isGroupedByBrand,
   ...rowProps
 }: ToBuyRowProps): ReactNode {
-  const { paint } = rowProps;
+  const { paint, isSelected } = rowProps;
   const { t } = useTranslation();
   const { setOwned, setToBuy } = usePaintActions(paint);
   const { owned, isLowStock } = usePaintState(paint.id);
@@ -32,7 +32,7 @@ export const ToBuyRow = memo(function ToBuyRow({
   const stockNote = owned && t(isLowStock ? 'stock.runningLow' : 'lists.shopping.alreadyOwned');
   const reasons = joinMetadata([stockNote, describeModels(t, 'forModel', models)]);
   return (
-    <SwipeToRemove onRemove={() => setToBuy(false)}>
+    <SwipeToRemove isEnabled={isSelected === undefined} onRemove={() => setToBuy(false)}>
       <PaintRow
         {...rowProps}
         metadata={joinMetadata([
