@@ -45,6 +45,11 @@ test('Home and lists of the demo account', async ({ app, page }) => {
   await page.getByRole('radio', { name: 'By color' }).click();
   await app.getButton('Show as grid').click();
   await app.saveScreenshots('lists/stash-grid');
+  await page.getByRole('searchbox').fill('green');
+  await app.saveScreenshots('lists/stash-search');
+  await app.getButton('Share').click();
+  await app.saveScreenshots('lists/share-scope');
+  await app.getButton('Close').click();
   await page.getByRole('searchbox').fill('unobtainium');
   await app.saveScreenshots('lists/stash-no-match');
 

@@ -106,6 +106,19 @@ describe('To-buy', () => {
     );
   });
 
+  it.each([
+    [/The whole list/, 'Tamiya – X-4 – Blue\nTamiya – X-7 – Red'],
+    [/Only the paints shown/, 'Tamiya – X-4 – Blue'],
+  ])('sends the scope %s of a filtered list', async (scopeName, expectedText) => {
+    const { adapters } = await renderList({ kind: 'toBuy' }, [TO_BUY_EDIT]);
+    await userEvent.paste(screen.getByRole('searchbox'), 'blue');
+
+    await pressControl('button', 'Send as a message');
+    await pressControl('button', scopeName);
+
+    expect(adapters.sharing.shareMessage).toHaveBeenCalledWith(expectedText);
+  });
+
   it('reports a share sheet that fails to open', async () => {
     const { adapters } = await renderList({ kind: 'toBuy' }, [TO_BUY_EDIT]);
     adapters.sharing.shareTextFile.mockRejectedValue(new Error('ENOSPC'));

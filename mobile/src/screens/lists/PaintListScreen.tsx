@@ -30,9 +30,10 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
   const isSelecting = selection.selectedIds !== null;
   const startAdding = (): void => setIsAdding(requireEditAccess());
 
-  function finishReordering(): void {
+  function startReordering(): void {
+    if (!requireEditAccess()) return;
     filter.updateView({ order: 'manual' });
-    setIsReordering(false);
+    setIsReordering(true);
   }
 
   if (list.source.kind === 'list' && !list.customList) {
@@ -44,7 +45,7 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
     );
   }
   if (isReordering) {
-    return <ReorderView list={list} onDone={finishReordering} />;
+    return <ReorderView list={list} onDone={() => setIsReordering(false)} />;
   }
   const filterBar = hasPaints && <ListFilterBar kind={list.source.kind} filter={filter} />;
   return (
@@ -58,12 +59,18 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
           title={list.title}
           actions={
             <>
-              {hasPaints && <ShareButtons title={list.title} paints={filter.visiblePaints} />}
+              {hasPaints && (
+                <ShareButtons
+                  title={list.title}
+                  allPaints={filter.orderedPaints}
+                  visiblePaints={filter.visiblePaints}
+                />
+              )}
               <ListMenu
                 list={list}
                 onAdd={startAdding}
                 onSelect={() => selection.selectPaints([])}
-                onReorder={() => setIsReordering(requireEditAccess())}
+                onReorder={startReordering}
               />
             </>
           }

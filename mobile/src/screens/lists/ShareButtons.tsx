@@ -1,52 +1,72 @@
+import List from 'lucide-react-native/icons/list';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, showToast } from '../../components/primitives';
+import { ActionSheet, IconButton, showToast } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { formatShareText } from '../../domain/lists/formatPaint';
 import { useAdapters } from '../../store/storeContext';
 
 interface ShareButtonsProps {
   title: string;
-  paints: readonly Paint[];
+  allPaints: readonly Paint[];
+  visiblePaints: readonly Paint[];
 }
 
-export function ShareButtons({ title, paints }: ShareButtonsProps): ReactNode {
+interface ShareButtonProps extends ShareButtonsProps {
+  format: 'message' | 'file';
+}
+
+/** Asks which paints to send while a filter shows only a part of the list. */
+function ShareButton({ format, title, allPaints, visiblePaints }: ShareButtonProps): ReactNode {
   const { t } = useTranslation();
   const { sharing } = useAdapters();
-  const isDisabled = paints.length === 0;
+  const [isChoosing, setIsChoosing] = useState(false);
+  const isFile = format === 'file';
+  const isPartlyVisible = visiblePaints.length > 0 && visiblePaints.length < allPaints.length;
+  const label = t(isFile ? 'lists.share' : 'lists.sendAsMessage');
 
-  function reportFailure(): void {
-    showToast(t('lists.shareFailed'), { isError: true });
-  }
-
-  function shareMessage(): void {
-    sharing.shareMessage(formatShareText(paints)).catch(reportFailure);
-  }
-
-  function shareFile(): void {
+  function sharePaints(paints: readonly Paint[]): void {
     const text = formatShareText(paints);
-    sharing
-      .shareTextFile({ fileName: `${title}.txt`, mimeType: 'text/plain', text })
-      .catch(reportFailure);
+    const request = isFile
+      ? sharing.shareTextFile({ fileName: `${title}.txt`, mimeType: 'text/plain', text })
+      : sharing.shareMessage(text);
+    request.catch(() => showToast(t('lists.shareFailed'), { isError: true }));
   }
 
+  const scopes = [
+    { icon: List, label: t('lists.shareAll'), paints: allPaints },
+    { icon: ListFilter, label: t('lists.shareVisible'), paints: visiblePaints },
+  ];
   return (
     <>
       <IconButton
-        icon={MessageCircle}
-        label={t('lists.sendAsMessage')}
-        isDisabled={isDisabled}
-        onPress={shareMessage}
+        icon={isFile ? Share : MessageCircle}
+        label={label}
+        onPress={() => (isPartlyVisible ? setIsChoosing(true) : sharePaints(allPaints))}
       />
-      <IconButton
-        icon={Share}
-        label={t('lists.share')}
-        isDisabled={isDisabled}
-        onPress={shareFile}
+      <ActionSheet
+        isVisible={isChoosing}
+        title={label}
+        actions={scopes.map(({ paints, ...scope }) => ({
+          ...scope,
+          description: t('common.paintCount', { count: paints.length }),
+          onPress: () => sharePaints(paints),
+        }))}
+        onClose={() => setIsChoosing(false)}
       />
+    </>
+  );
+}
+
+export function ShareButtons(props: ShareButtonsProps): ReactNode {
+  return (
+    <>
+      <ShareButton {...props} format="message" />
+      <ShareButton {...props} format="file" />
     </>
   );
 }

@@ -13,7 +13,8 @@ export interface ListFilter extends ListView {
   query: string;
   /** undefined when the list has no running-low filter. */
   isLowStockOnly: boolean | undefined;
-  /** The list's paints after filtering and sorting. */
+  orderedPaints: readonly Paint[];
+  /** The orderedPaints that match query and isLowStockOnly. */
   visiblePaints: readonly Paint[];
   updateView: (changes: Partial<ListView>) => void;
   setQuery: (query: string) => void;
@@ -34,19 +35,18 @@ export function useListFilter({ source: { kind }, paints }: ListContents): ListF
   const isLowStockOnly =
     kind === 'stash' && lowStockIds.length > 0 ? isLowStockRequested : undefined;
 
-  const orderedPaints = useMemo(() => {
+  const orderedPaints = useMemo(() => orderPaints(paints, view.order), [paints, view.order]);
+  const searchedPaints = useMemo(() => {
     const idSet = new Set(lowStockIds);
-    return orderPaints(
-      isLowStockOnly ? paints.filter(({ id }) => idSet.has(id)) : paints,
-      view.order,
-    );
-  }, [paints, isLowStockOnly, lowStockIds, view.order]);
+    return isLowStockOnly ? orderedPaints.filter(({ id }) => idSet.has(id)) : orderedPaints;
+  }, [orderedPaints, isLowStockOnly, lowStockIds]);
 
   return {
     ...view,
     query,
     isLowStockOnly,
-    visiblePaints: useFilteredPaints(orderedPaints, query),
+    orderedPaints,
+    visiblePaints: useFilteredPaints(searchedPaints, query),
     updateView: changes => listViews.setState({ [kind]: { ...view, ...changes } }),
     setQuery,
     setIsLowStockOnly,

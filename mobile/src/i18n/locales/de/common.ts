@@ -7,7 +7,6 @@ export const common = {
   close: 'Schließen',
   create: 'Anlegen',
   delete: 'Löschen',
-  dismiss: 'Ausblenden',
   done: 'Fertig',
   loading: 'Wird geladen',
   more: 'Weitere Optionen',

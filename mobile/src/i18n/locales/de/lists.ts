@@ -19,6 +19,8 @@ export const lists = {
   selectPaintsHint: 'Entferne sie oder füge sie einer anderen Liste hinzu.',
   share: 'Teilen',
   sendAsMessage: 'Als Nachricht senden',
+  shareAll: 'Die ganze Liste',
+  shareVisible: 'Nur die angezeigten Farben',
   shareFailed: 'Die Liste ließ sich nicht teilen. Versuche es erneut.',
   searchPlaceholder: 'In dieser Liste suchen',
   runningLowCount: '{{lowCount, number}} fast leer',
@@ -41,7 +43,6 @@ export const lists = {
     hint: 'Ziehe eine Farbe am Griff oder nutze die Pfeile.',
     moveUp: 'Nach oben: {{paint}}',
     moveDown: 'Nach unten: {{paint}}',
-    dragHandle: 'Ziehen: {{paint}}',
   },
   shopping: {
     markBought: 'Gekauft: {{paint}}',

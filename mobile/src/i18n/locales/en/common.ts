@@ -7,7 +7,6 @@ export const common = {
   close: 'Close',
   create: 'Create',
   delete: 'Delete',
-  dismiss: 'Dismiss',
   done: 'Done',
   loading: 'Loading',
   more: 'More options',

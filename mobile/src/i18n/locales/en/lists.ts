@@ -19,6 +19,8 @@ export const lists = {
   selectPaintsHint: 'Remove them, or add them to another list.',
   share: 'Share',
   sendAsMessage: 'Send as a message',
+  shareAll: 'The whole list',
+  shareVisible: 'Only the paints shown',
   shareFailed: 'Couldn’t share this list. Try again.',
   searchPlaceholder: 'Search in this list',
   runningLowCount: '{{lowCount, number}} running low',
@@ -41,7 +43,6 @@ export const lists = {
     hint: 'Drag a paint by its handle, or use the arrows.',
     moveUp: 'Move up: {{paint}}',
     moveDown: 'Move down: {{paint}}',
-    dragHandle: 'Drag: {{paint}}',
   },
   shopping: {
     markBought: 'Bought: {{paint}}',

@@ -7,7 +7,6 @@ export const common = {
   close: 'Cerrar',
   create: 'Crear',
   delete: 'Eliminar',
-  dismiss: 'Ocultar',
   done: 'Listo',
   loading: 'Cargando',
   more: 'Más opciones',

@@ -19,6 +19,8 @@ export const lists = {
   selectPaintsHint: 'Quítalas o añádelas a otra lista.',
   share: 'Compartir',
   sendAsMessage: 'Enviar como mensaje',
+  shareAll: 'Toda la lista',
+  shareVisible: 'Solo las pinturas mostradas',
   shareFailed: 'No se pudo compartir la lista. Vuelve a intentarlo.',
   searchPlaceholder: 'Buscar en esta lista',
   runningLowCount: '{{lowCount, number}} por agotarse',
@@ -42,7 +44,6 @@ export const lists = {
     hint: 'Arrastra una pintura por su asa o usa las flechas.',
     moveUp: 'Subir: {{paint}}',
     moveDown: 'Bajar: {{paint}}',
-    dragHandle: 'Arrastrar: {{paint}}',
   },
   shopping: {
     markBought: 'Comprada: {{paint}}',

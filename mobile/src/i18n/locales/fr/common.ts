@@ -7,7 +7,6 @@ export const common = {
   close: 'Fermer',
   create: 'Créer',
   delete: 'Supprimer',
-  dismiss: 'Masquer',
   done: 'Terminé',
   loading: 'Chargement',
   more: 'Plus d’options',

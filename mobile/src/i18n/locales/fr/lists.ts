@@ -19,6 +19,8 @@ export const lists = {
   selectPaintsHint: 'Retirez-les ou ajoutez-les à une autre liste.',
   share: 'Partager',
   sendAsMessage: 'Envoyer par message',
+  shareAll: 'Toute la liste',
+  shareVisible: 'Seulement les peintures affichées',
   shareFailed: 'Impossible de partager cette liste. Réessayez.',
   searchPlaceholder: 'Chercher dans la liste',
   runningLowCount: '{{lowCount, number}} à racheter',
@@ -42,7 +44,6 @@ export const lists = {
     hint: 'Faites glisser une peinture par sa poignée ou utilisez les flèches.',
     moveUp: 'Monter : {{paint}}',
     moveDown: 'Descendre : {{paint}}',
-    dragHandle: 'Faire glisser : {{paint}}',
   },
   shopping: {
     markBought: 'Achetée : {{paint}}',

@@ -7,7 +7,6 @@ export const common = {
   close: '閉じる',
   create: '作成',
   delete: '削除',
-  dismiss: '非表示にする',
   done: '完了',
   loading: '読み込み中',
   more: 'その他のオプション',

@@ -19,6 +19,8 @@ export const lists = {
   selectPaintsHint: 'まとめて外したり、別のリストに追加したりできます。',
   share: '共有',
   sendAsMessage: 'メッセージで送る',
+  shareAll: 'リスト全体',
+  shareVisible: '表示中の塗料のみ',
   shareFailed: 'リストを共有できませんでした。もう一度お試しください。',
   searchPlaceholder: 'このリスト内を検索',
   runningLowCount: '残りわずか{{lowCount, number}}色',
@@ -40,7 +42,6 @@ export const lists = {
     hint: 'ハンドルをドラッグするか、矢印を使ってください。',
     moveUp: '上へ移動：{{paint}}',
     moveDown: '下へ移動：{{paint}}',
-    dragHandle: 'ドラッグ：{{paint}}',
   },
   shopping: {
     markBought: '購入済み：{{paint}}',
