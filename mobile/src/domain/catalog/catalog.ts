@@ -1,9 +1,11 @@
-import { compact, groupBy, once, range } from 'es-toolkit';
+import { groupBy, once, range } from 'es-toolkit';
 
 import type { CatalogData, ColorStandard } from './catalogData';
 import type { Brand, Paint, PaintType } from './paint';
-import { COLUMN, decodeList, decodePaintRow } from './paintTable';
-import type { PaintRow, PaintTraits } from './paintTable';
+import { COLUMN, decodePaintRow } from './paintTable';
+import type { PaintTraits } from './paintTable';
+import { createIdLookup, createListLookup } from './rowLookup';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
 import { normalizeCode } from '../search/normalize';
 
 /** Paint indexes from start up to, but not including, end. */
@@ -28,8 +30,8 @@ export interface Catalog {
   getTypesOfBrand(brandId: string): readonly PaintType[];
   /** Follows renames, so the id of the result can differ from paintId. */
   getPaint(paintId: string): Paint | undefined;
-  /** Returns the current id for each of paintIds that is a former id. */
-  findRenames(paintIds: readonly string[]): Record<string, string>;
+  /** Returns the current id for each of ids that is the former id of a paint or a type. */
+  findRenames(ids: readonly string[]): Record<string, string>;
   /** Builds every paint on the first call. */
   getAllPaints(): readonly Paint[];
   getPaintsOfType(typeId: string): readonly Paint[];
@@ -45,26 +47,13 @@ export interface Catalog {
   getTraitsAt(paintIndex: number): PaintTraits;
   getPaintIndex(paintId: string): number | undefined;
   getIndexRangeOfType(typeId: string): IndexRange;
+  /** Empty for a custom paint. */
+  getVariantIndexes(paint: Paint): readonly number[];
+  /** Does the work of the first look-up by id, variant, barcode and standard in short steps. */
+  buildLookups(): SlicedTask<void>;
 }
 
 const EMPTY_RANGE: IndexRange = { start: 0, end: 0 };
-
-function groupRowIndexes(
-  rows: readonly PaintRow[],
-  column: (typeof COLUMN)['standards' | 'barcodes' | 'variantGroupId'],
-): Map<string, number[]> {
-  const indexesByValue = new Map<string, number[]>();
-  rows.forEach((row, rowIndex) => {
-    const text = row[column];
-    if (!text) return;
-    for (const value of decodeList(text)) {
-      const indexes = indexesByValue.get(value);
-      if (indexes) indexes.push(rowIndex);
-      else indexesByValue.set(value, [rowIndex]);
-    }
-  });
-  return indexesByValue;
-}
 
 function computeTypeRanges({ metadata, typePaintCounts }: CatalogData): Map<string, IndexRange> {
   const rangeByTypeId = new Map<string, IndexRange>();
@@ -88,14 +77,19 @@ export function createCatalog(data: CatalogData): Catalog {
   const newIdByOldId = new Map(data.removals.map(({ id, replacementId }) => [id, replacementId]));
   const paintCache = new Array<Paint | undefined>(table.rows.length).fill(undefined);
 
-  const getIndexesByStandard = once(() => groupRowIndexes(table.rows, COLUMN.standards));
-  const getIndexesByBarcode = once(() => groupRowIndexes(table.rows, COLUMN.barcodes));
-  const getIndexesByGroupId = once(() => groupRowIndexes(table.rows, COLUMN.variantGroupId));
-  const getIndexById = once(() => {
-    const indexById = new Map<string, number>();
-    table.rows.forEach((row, rowIndex) => indexById.set(row[COLUMN.id], rowIndex));
-    return indexById;
-  });
+  const idLookup = createIdLookup(table.rows);
+  const groupLookup = createListLookup(table.rows, COLUMN.variantGroupId);
+  const barcodeLookup = createListLookup(table.rows, COLUMN.barcodes);
+  const standardLookup = createListLookup(table.rows, COLUMN.standards);
+
+  function* buildLookups(): SlicedTask<void> {
+    for (const lookup of [idLookup, groupLookup, barcodeLookup, standardLookup]) {
+      for (const { end } of rangeByTypeId.values()) {
+        lookup.indexRows(end);
+        yield 0;
+      }
+    }
+  }
 
   function decodePaint(paintIndex: number): Paint {
     const record = decodePaintRow(table, table.rows[paintIndex]!);
@@ -108,12 +102,12 @@ export function createCatalog(data: CatalogData): Catalog {
   }
 
   function getPaint(paintId: string): Paint | undefined {
-    const paintIndex = getIndexById().get(newIdByOldId.get(paintId) ?? paintId);
+    const paintIndex = idLookup.getValue(newIdByOldId.get(paintId) ?? paintId);
     return paintIndex === undefined ? undefined : getPaintAt(paintIndex);
   }
 
-  function findRenames(paintIds: readonly string[]): Record<string, string> {
-    const oldIds = paintIds.filter(paintId => newIdByOldId.has(paintId));
+  function findRenames(ids: readonly string[]): Record<string, string> {
+    const oldIds = ids.filter(id => newIdByOldId.has(id));
     return Object.fromEntries(oldIds.map(oldId => [oldId, newIdByOldId.get(oldId)!]));
   }
 
@@ -132,18 +126,22 @@ export function createCatalog(data: CatalogData): Catalog {
 
   function getPaintsWithBarcode(barcode: string): Paint[] {
     const digits = normalizeCode(barcode);
-    const indexesByBarcode = getIndexesByBarcode();
     const paintIndexes =
-      indexesByBarcode.get(digits.padStart(13, '0')) ??
-      indexesByBarcode.get(digits.padStart(8, '0'));
+      barcodeLookup.getValue(digits.padStart(13, '0')) ??
+      barcodeLookup.getValue(digits.padStart(8, '0'));
     return (paintIndexes ?? []).map(getPaintAt);
   }
 
-  function getVariants(paint: Paint): Paint[] {
-    const otherIndexes = getIndexesByGroupId().get(paint.variantGroupId);
-    if (!otherIndexes) return [paint];
+  function getVariantIndexes({ variantGroupId }: Paint): number[] {
     // The default variant, whose id is the variantGroupId, stores no group id in its row.
-    return compact([getPaint(paint.variantGroupId), ...otherIndexes.map(getPaintAt)]);
+    const defaultIndex = idLookup.getValue(variantGroupId);
+    const otherIndexes = groupLookup.getValue(variantGroupId) ?? [];
+    return defaultIndex === undefined ? otherIndexes : [defaultIndex, ...otherIndexes];
+  }
+
+  function getVariants(paint: Paint): Paint[] {
+    const variants = getVariantIndexes(paint).map(getPaintAt);
+    return variants.length > 0 ? variants : [paint];
   }
 
   function getAttributeLabel(attributeKey: string, language: string): string {
@@ -165,13 +163,15 @@ export function createCatalog(data: CatalogData): Catalog {
     getAllPaints: once(() => range(paintCount).map(getPaintAt)),
     getPaintsOfType,
     getPaintsOfBrand: brandId => getTypesOfBrand(brandId).flatMap(({ id }) => getPaintsOfType(id)),
-    getPaintsWithStandard: code => (getIndexesByStandard().get(code) ?? []).map(getPaintAt),
+    getPaintsWithStandard: code => (standardLookup.getValue(code) ?? []).map(getPaintAt),
     getPaintsWithBarcode,
     getVariants,
     getAttributeLabel,
     getPaintAt,
     getTraitsAt: paintIndex => table.traits[table.rows[paintIndex]![COLUMN.traitsIndex]]!,
-    getPaintIndex: paintId => getIndexById().get(paintId),
+    getPaintIndex: idLookup.getValue,
     getIndexRangeOfType,
+    getVariantIndexes,
+    buildLookups,
   };
 }

@@ -64,7 +64,8 @@ export function createCatalogService({ apiClient, fileStore }: Dependencies): Ca
     setState({ indexedCatalog: { catalog, index } });
     // After a failed write, the next launch builds the index again.
     if (!isCached) await cache.writeSearchIndex({ updatedAt, index }).catch(noop);
-    // The first color search would otherwise build all paints within one tap.
+    // The first scan or color search would otherwise do this work within one tap.
+    await runInTimeSlices(catalog.buildLookups(), { signal });
     await runInTimeSlices(buildAllPaints(catalog), { signal });
   }
 

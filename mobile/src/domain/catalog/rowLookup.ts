@@ -1,0 +1,49 @@
+import { COLUMN, decodeList, type PaintRow } from './paintTable';
+
+/** A map over rows that is filled on first use, or before that in steps. */
+interface RowLookup<Value> {
+  getValue(key: string): Value | undefined;
+  /** Adds the rows before endIndex that the map does not hold yet. */
+  indexRows(endIndex: number): void;
+}
+
+type ListColumn = (typeof COLUMN)['standards' | 'barcodes' | 'variantGroupId'];
+
+function createRowLookup<Value>(
+  rowCount: number,
+  addRow: (valueByKey: Map<string, Value>, rowIndex: number) => void,
+): RowLookup<Value> {
+  const valueByKey = new Map<string, Value>();
+  let nextRowIndex = 0;
+  function indexRows(endIndex: number): void {
+    for (; nextRowIndex < endIndex; nextRowIndex++) addRow(valueByKey, nextRowIndex);
+  }
+  function getValue(key: string): Value | undefined {
+    indexRows(rowCount);
+    return valueByKey.get(key);
+  }
+  return { getValue, indexRows };
+}
+
+/** Maps a paint id to the index of its row. */
+export function createIdLookup(rows: readonly PaintRow[]): RowLookup<number> {
+  return createRowLookup(rows.length, (indexById, rowIndex) =>
+    indexById.set(rows[rowIndex]![COLUMN.id], rowIndex),
+  );
+}
+
+/** Maps each value in column to the indexes of the rows that list it. */
+export function createListLookup(
+  rows: readonly PaintRow[],
+  column: ListColumn,
+): RowLookup<number[]> {
+  return createRowLookup(rows.length, (indexesByValue, rowIndex) => {
+    const text = rows[rowIndex]![column];
+    if (!text) return;
+    for (const value of decodeList(text)) {
+      const indexes = indexesByValue.get(value);
+      if (indexes) indexes.push(rowIndex);
+      else indexesByValue.set(value, [rowIndex]);
+    }
+  });
+}
