@@ -20,8 +20,8 @@ function addTerm(scoreByTerm: ScoreByTerm, word: string, score: number): void {
   if (term !== '' && score > (scoreByTerm.get(term) ?? 0)) scoreByTerm.set(term, score);
 }
 
-function addCode(scoreByTerm: ScoreByTerm, code: string, score: number): void {
-  addTerm(scoreByTerm, normalizeCode(code), score);
+function addCode(scoreByTerm: ScoreByTerm, code: string): void {
+  addTerm(scoreByTerm, normalizeCode(code), MATCH_SCORE.code);
   addTerm(scoreByTerm, LAST_NUMBER_PATTERN.exec(code)?.[0] ?? '', MATCH_SCORE.codeNumber);
 }
 
@@ -47,13 +47,13 @@ export function extractPaintTerms(
     if (!NUMBER_PATTERN.test(word)) addTerm(scoreByTerm, word, MATCH_SCORE.nameWord);
     addFragments(scoreByTerm, word);
   }
-  for (const standard of paint.standards) {
-    addCode(scoreByTerm, standard, MATCH_SCORE.standard);
-    addFragments(scoreByTerm, normalizeCode(standard));
+  for (const standard of paint.standards.map(normalizeCode)) {
+    addTerm(scoreByTerm, standard, MATCH_SCORE.standard);
+    addFragments(scoreByTerm, standard);
   }
   for (const alias of paint.codeAliases)
     addTerm(scoreByTerm, normalizeCode(alias), MATCH_SCORE.codeAlias);
-  if (paint.code !== null) addCode(scoreByTerm, paint.code, MATCH_SCORE.code);
+  if (paint.code !== null) addCode(scoreByTerm, paint.code);
   return scoreByTerm;
 }
 
@@ -82,11 +82,14 @@ export function extractTypeTerms({ brand, type }: Paint, vocabulary: Vocabulary)
   const typeWords = splitWords(type?.name ?? '');
   getTerms(typeWords).forEach(term => addTerm(scoreByTerm, term, MATCH_SCORE.typeWord));
   addTerm(scoreByTerm, getInitials(brandWords, 2), MATCH_SCORE.typeWord);
-  addTerm(
-    scoreByTerm,
-    getInitials(brandWords.concat(typeWords), MIN_TYPE_INITIAL_COUNT),
-    MATCH_SCORE.attribute,
-  );
+  const typeInitials = getInitials(brandWords.concat(typeWords), MIN_TYPE_INITIAL_COUNT);
+  addTerm(scoreByTerm, typeInitials, MATCH_SCORE.attribute);
+  const isAliasOfType = (alias: string): boolean =>
+    typeWords.length > 1 && (alias === typeInitials || typeWords.join('').startsWith(alias));
+  brand.aliases
+    .map(normalizeCode)
+    .filter(isAliasOfType)
+    .forEach(alias => addTerm(scoreByTerm, alias, MATCH_SCORE.typeAlias));
   return scoreByTerm;
 }
 

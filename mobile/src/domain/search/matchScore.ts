@@ -8,13 +8,15 @@ export const MATCH_SCORE = {
   typeWord: 4,
   /** A number in the name, or one half of `RLM02`. */
   fragment: 5,
-  /** The number of a code or a standard, such as 1 in XF-1. */
+  /** The number of a code, such as 1 in XF-1. */
   codeNumber: 6,
   nameWord: 7,
   brandWord: 8,
-  standard: 9,
-  codeAlias: 10,
-  code: 11,
+  /** A brand alias that names this very type, such as Model Master or VGC. */
+  typeAlias: 9,
+  standard: 10,
+  codeAlias: 11,
+  code: 12,
 } as const;
 
 /** A posting is `(index << SCORE_BIT_COUNT) | score`, where index refers to a paint or a type. */

@@ -25,6 +25,10 @@ export const CANONICAL_SPELLING_BY_VARIANT: Readonly<Record<string, string>> = {
   matte: 'matt',
   ochre: 'ocher',
   sulphur: 'sulfur',
+  tyre: 'tire',
+  levelling: 'leveling',
+  vermillion: 'vermilion',
+  camouflage: 'camo',
 };
 const VARIANT_SPELLING_PATTERN = new RegExp(
   Object.keys(CANONICAL_SPELLING_BY_VARIANT).join('|'),

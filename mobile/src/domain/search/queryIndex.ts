@@ -5,7 +5,7 @@ import type { SearchIndex } from './searchIndex';
 import { findCorrectionsByWord, insertMissingSpaces } from './spelling';
 
 export interface IndexMatches extends RankedPaints {
-  /** Whether the matches needed the correction of a typing error. */
+  /** Whether a word of the query had to be corrected or ignored. */
   isCorrected: boolean;
 }
 

@@ -6,7 +6,7 @@ import type { Paint } from '../catalog/paint';
 export interface RankedPaints {
   /** Most relevant first; equally relevant paints keep the order of the indexed array. */
   paintIndexes: readonly number[];
-  /** How many of the first paintIndexes the query identifies by their whole code. */
+  /** How many of the first paintIndexes the query identifies by a whole code or standard. */
   exactCodeCount: number;
 }
 
@@ -35,7 +35,7 @@ function getRelevance(index: SearchIndex, wordScores: WordScores, paintIndex: nu
     if (score === 0) return 0;
     scoreSum += score;
     if (score === MATCH_SCORE.nameWord) nameMatchCount++;
-    else if (score >= MATCH_SCORE.codeAlias) hasExactCode = true;
+    else if (score >= MATCH_SCORE.standard) hasExactCode = true;
   }
   // Beside words of the name, a number is more likely a part of the name: "ocean gray 2".
   const isIdentifiedByCode = hasExactCode && nameMatchCount === 0;

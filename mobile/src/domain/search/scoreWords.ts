@@ -47,7 +47,7 @@ function fillTypeScores(scores: Uint8Array, index: SearchIndex, terms: readonly 
 }
 
 /** Returns, for each paint, the score of the best match among terms. */
-function scoreTerms(index: SearchIndex, terms: readonly string[]): Uint8Array {
+export function scoreTerms(index: SearchIndex, terms: readonly string[]): Uint8Array {
   const scores = new Uint8Array(index.baseRelevances.length);
   // Types come first, because they overwrite whole runs of paints.
   fillTypeScores(scores, index, terms);
@@ -71,7 +71,7 @@ function expandPartialTerm(term: string): string[] {
 }
 
 /** The word itself and the word joined with its neighbors, since a code may be typed with spaces. */
-function getTermsOfWord(words: readonly string[], wordIndex: number): string[] {
+export function getTermsOfWord(words: readonly string[], wordIndex: number): string[] {
   const terms: string[] = [];
   for (
     let start = Math.max(0, wordIndex + 1 - MAX_JOINED_WORD_COUNT);

@@ -36,8 +36,8 @@ describe('matching', () => {
       brand: buildBrand({ id: 'ammo', name: 'AMMO', aliases: ['Mig Jimenez'] }),
       type: { id: 'ammo/dio', brandId: 'ammo', name: 'Dio Drybrush' },
       code: 'A.MIG-0618',
-      name: 'Olivgrün Sea Grey',
-      standards: ['RLM 02', 'BS 637'],
+      name: 'Olivgrün Dark Sea Grey',
+      standards: ['RLM 02', 'BS 637', 'FS 36270'],
       codeAliases: ['81701'],
       barcodes: ['0075611115506'],
     }),
@@ -60,6 +60,9 @@ describe('matching', () => {
     ['the finish', 'matt'],
     ['a standard', 'rlm2'],
     ['a British standard with its number', 'BS381C:637'],
+    ['a federal standard with its number', 'FS 595B 36270'],
+    ['an abbreviation', 'dk sea grey'],
+    ['a brand with a filler word', 'ammo by mig 618'],
     ['a barcode', '0 75611 11550 6'],
     ['a missing space', 'seagrey'],
     ['a shop listing with a volume', 'AMMO No. 618 Sea Grey 40ml'],
@@ -72,6 +75,7 @@ describe('matching', () => {
     ['an extra letter', 'olivgruen'],
     ['a wrong letter', 'ilivgrun'],
     ['an error in a UK spelling', 'sea gery'],
+    ['the wrong letter doubled', 'amoo sea'],
     ['transposed letters', 'ammo olivgurn'],
   ])('forgives %s', (_, query) => {
     expect(search(paints, query)).toMatchObject({ ids: ['match'], isCorrected: true });
@@ -81,9 +85,27 @@ describe('matching', () => {
     ['two typing errors in a word', 'olvgurn'],
     ['another number', 'amig619'],
     ['a word that the paint lacks', 'ammo red'],
+    ['the code of an unknown brand', 'akan 81701'],
+    ['a name with another number', 'ammo sea grey 619'],
     ['punctuation alone', '.-'],
   ])('finds nothing for %s', (_, query) => {
     expect(search(paints, query).ids).toEqual([]);
+  });
+
+  it.each([
+    ['a translated name beside the code', 'ammo amig618 meer grau'],
+    ['one word of a former name', 'ammo german sea grey'],
+  ])('ignores %s', (_, query) => {
+    expect(search(paints, query)).toMatchObject({ ids: ['match'], isCorrected: true });
+  });
+
+  it('does not match the number of a standard against a code', () => {
+    const luftwaffePaints = [
+      buildPaint({ id: 'grey', code: 'XF-22', standards: ['RLM 02'] }),
+      buildPaint({ id: 'blue', code: 'XF-23', standards: ['RLM 65'] }),
+    ];
+
+    expect(search(luftwaffePaints, 'rlm 02').ids).toEqual(['grey']);
   });
 
   it('forgives no typing error while something matches', () => {
@@ -130,6 +152,15 @@ describe('ranking', () => {
     ];
 
     expect(search(paints, query).ids).toEqual(['first', 'second']);
+  });
+
+  it('puts the type that a brand alias names before the other types', () => {
+    const brand = buildBrand({ id: 'vallejo', name: 'Vallejo', aliases: ['VGC'] });
+    const paints = ['Model Air', 'Game Color'].map(name =>
+      buildPaint({ id: name, brand, type: { id: name, brandId: brand.id, name } }),
+    );
+
+    expect(search(paints, 'vgc black').ids).toEqual(['Game Color', 'Model Air']);
   });
 
   it('returns at most maxResultCount paints', () => {

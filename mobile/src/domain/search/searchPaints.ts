@@ -1,3 +1,4 @@
+import { findPartialMatches } from './findPartialMatches';
 import { normalizeCode } from './normalize';
 import { queryIndex } from './queryIndex';
 import type { IndexMatches } from './queryIndex';
@@ -17,7 +18,7 @@ export interface IndexedCatalog {
 /** The user's paints in the form that a search reads for every match. */
 export interface SearchInventory {
   customPaints: readonly Paint[];
-  ownedPaintIds: ReadonlySet<string>;
+  ownedCustomPaints: ReadonlySet<Paint>;
   /** For the index of each variant of an owned paint, the variant that is owned. */
   ownedVariantByIndex: ReadonlyMap<number, Paint>;
 }
@@ -33,7 +34,7 @@ export interface SearchOptions {
 export interface SearchResult {
   /** One paint for each variant group: the owned variant, or else the best match. */
   paints: Paint[];
-  /** How many of the first paints the query identifies by their whole code or barcode. */
+  /** How many of the first paints the query identifies by a whole code, standard or barcode. */
   exactCodeCount: number;
   isCorrected: boolean;
 }
@@ -44,7 +45,7 @@ const BARCODE_PATTERN = /^\d{7,13}$/;
 
 const EMPTY_SEARCH_INVENTORY: SearchInventory = {
   customPaints: [],
-  ownedPaintIds: new Set(),
+  ownedCustomPaints: new Set(),
   ownedVariantByIndex: new Map(),
 };
 
@@ -54,17 +55,11 @@ export function buildSearchInventory(
   customPaints: readonly Paint[],
 ): SearchInventory {
   const ownedVariantByIndex = new Map<number, Paint>();
-  for (const ownedPaint of ownedPaints) {
-    for (const variant of catalog.getVariants(ownedPaint)) {
-      const paintIndex = catalog.getPaintIndex(variant.id);
-      if (paintIndex !== undefined) ownedVariantByIndex.set(paintIndex, ownedPaint);
-    }
-  }
-  return {
-    customPaints,
-    ownedPaintIds: new Set(ownedPaints.map(({ id }) => id)),
-    ownedVariantByIndex,
-  };
+  ownedPaints.forEach(paint =>
+    catalog.getVariantIndexes(paint).forEach(index => ownedVariantByIndex.set(index, paint)),
+  );
+  const ownedCustomPaints = new Set(ownedPaints.filter(paint => paint.type === null));
+  return { customPaints, ownedCustomPaints, ownedVariantByIndex };
 }
 
 export function queryCatalog(
@@ -86,12 +81,13 @@ export function searchPaints(
   query: string,
   options: SearchOptions,
 ): SearchResult {
-  const { catalog } = indexedCatalog;
+  const { catalog, index } = indexedCatalog;
   const { maxResultCount, filter = EMPTY_SEARCH_FILTER, isStashFirst = false } = options;
-  const { customPaints, ownedPaintIds, ownedVariantByIndex } =
+  const { customPaints, ownedCustomPaints, ownedVariantByIndex } =
     options.inventory ?? EMPTY_SEARCH_INVENTORY;
+  const fullMatches = queryCatalog(indexedCatalog, query);
   const [catalogMatches, customMatches] = removeNeedlessCorrections(
-    queryCatalog(indexedCatalog, query),
+    fullMatches.paintIndexes.length > 0 ? fullMatches : findPartialMatches(index, query),
     queryPaints(customPaints, query),
   );
 
@@ -100,8 +96,8 @@ export function searchPaints(
     if (!paintByGroupId.has(paint.variantGroupId)) paintByGroupId.set(paint.variantGroupId, paint);
   }
   function addMatches(getIndexes: GetIndexes, isOwnedRequired: boolean): void {
-    for (const paint of getIndexes(customMatches).map(index => customPaints[index]!)) {
-      const isOwned = ownedPaintIds.has(paint.id);
+    for (const paint of getIndexes(customMatches).map(paintIndex => customPaints[paintIndex]!)) {
+      const isOwned = ownedCustomPaints.has(paint);
       if ((isOwned || !isOwnedRequired) && matchesFilter(filter, paint, isOwned)) addPaint(paint);
     }
     for (const paintIndex of getIndexes(catalogMatches)) {

@@ -8,6 +8,7 @@ import { findTypoCorrections, isTypoOf } from './typos';
 const MIN_CORRECTED_WORD_LENGTH = 3;
 const MIN_SPLIT_PART_LENGTH = 3;
 const LETTERS_THEN_DIGITS_PATTERN = /^(\D{2,})(\d+)$/;
+const DOUBLED_LETTER_PATTERN = /([a-z])\1/;
 const FINAL_LETTER_PATTERN = /\D$/;
 
 export function isKnownPrefix(index: SearchIndex, text: string): boolean {
@@ -39,12 +40,26 @@ export function insertMissingSpaces(index: SearchIndex, words: readonly string[]
   );
 }
 
+/** `abbadon` for `abaddon` is two edits, but one error: the wrong letter is doubled. */
+function moveDoubledLetter(word: string): string[] {
+  const shortWord = word.replace(DOUBLED_LETTER_PATTERN, '$1');
+  if (shortWord === word) return [];
+  return range(shortWord.length)
+    .map(index => shortWord.slice(0, index + 1) + shortWord.slice(index))
+    .filter(spelling => spelling !== word && DOUBLED_LETTER_PATTERN.test(spelling));
+}
+
 function findCorrections(index: SearchIndex, word: string): string[] {
   // `gery` is one error away from `grey`, but the index holds only `gray`.
   const canonicalSpellings = Object.entries(CANONICAL_SPELLING_BY_VARIANT)
     .filter(([variant]) => isTypoOf(word, variant))
     .map(([, spelling]) => spelling);
-  return findTypoCorrections(word, text => isKnownPrefix(index, text)).concat(canonicalSpellings);
+  const isKnown = (text: string): boolean => isKnownPrefix(index, text);
+  return [
+    ...findTypoCorrections(word, isKnown),
+    ...moveDoubledLetter(word).filter(isKnown),
+    ...canonicalSpellings,
+  ];
 }
 
 /** Corrects the words that the index does not know, or all words if it knows each of them. */

@@ -1,0 +1,40 @@
+import { MATCH_SCORE } from './matchScore';
+import { NO_MATCHES, type IndexMatches } from './queryIndex';
+import { getEssentialWords } from './queryReadings';
+import { rankPaints } from './rankPaints';
+import { getTermsOfWord, scoreTerms } from './scoreWords';
+import type { SearchIndex } from './searchIndex';
+
+const DIGIT_PATTERN = /\d/;
+/** A code alone may belong to a brand that the catalog lacks. */
+const MIN_MATCH_COUNT_WITH_CODE = 2;
+const MIN_MATCH_COUNT_WITHOUT_CODE = 3;
+
+/**
+ * For a query that nothing matches in full, because the pot shows a former or a translated name.
+ * The brand and every number must match. Beside an exact code any other words may differ, as in
+ * `revell 31 feuerrot`, and otherwise one word, as in `vallejo german camo beige`.
+ */
+export function findPartialMatches(index: SearchIndex, query: string): IndexMatches {
+  const words = getEssentialWords(query);
+  const wordScores = words.map((_, wordIndex) =>
+    scoreTerms(index, getTermsOfWord(words, wordIndex)),
+  );
+  const requiredScores = wordScores.filter(
+    (scores, wordIndex) =>
+      DIGIT_PATTERN.test(words[wordIndex]!) ||
+      index.typeRunStarts.some(runStart => scores[runStart] === MATCH_SCORE.brandWord),
+  );
+  if (requiredScores.length === 0) return NO_MATCHES;
+
+  const candidates = rankPaints(index, requiredScores);
+  const countMatches = (paintIndex: number): number =>
+    wordScores.filter(scores => scores[paintIndex] !== 0).length;
+  const minMatchCount = Math.max(MIN_MATCH_COUNT_WITHOUT_CODE, words.length - 1);
+  const paintIndexes = candidates.paintIndexes.filter(
+    (paintIndex, rank) =>
+      countMatches(paintIndex) >=
+      (rank < candidates.exactCodeCount ? MIN_MATCH_COUNT_WITH_CODE : minMatchCount),
+  );
+  return { paintIndexes, exactCodeCount: 0, isCorrected: paintIndexes.length > 0 };
+}
