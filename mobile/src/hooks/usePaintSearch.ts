@@ -11,9 +11,9 @@ import {
 import { useCatalogStore } from '../store/catalogStore';
 
 interface PaintSearch {
-  /** Whether there is a query to show a result for. It lags behind typing, as result does. */
-  isActive: boolean;
-  /** null while the search is not active or the index is loading. */
+  /** The trimmed query that result is for. Both lag behind typing. */
+  resultQuery: string;
+  /** null while resultQuery is empty or the index is loading. */
   result: SearchResult | null;
   loadMore: () => void;
 }
@@ -63,5 +63,5 @@ export function usePaintSearch(
     setRequest({ ...request, maxResultCount: request.maxResultCount + PAGE_SIZE });
   }
 
-  return { isActive: request.query !== '', result, loadMore };
+  return { resultQuery: request.query, result, loadMore };
 }

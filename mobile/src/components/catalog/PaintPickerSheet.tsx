@@ -49,7 +49,8 @@ function PaintPicker({
   const source = sources.find(({ value }) => value === sourceId) ?? sources[0];
   const isCatalogSource = source.value === CATALOG_SOURCE_ID;
   const listPaints = useFilteredPaints(usePaints(source.paintIds), isCatalogSource ? '' : query);
-  const { isActive, result } = usePaintSearch(isCatalogSource ? query : '');
+  const { resultQuery, result } = usePaintSearch(isCatalogSource ? query : '');
+  const isActive = resultQuery !== '';
   const catalogPaints = isActive ? (result?.paints ?? []) : selectedPaints;
 
   const confirmPaints = useCallback(

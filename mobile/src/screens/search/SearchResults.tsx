@@ -78,7 +78,7 @@ export function SearchResults({
           style={styles.message}
         />
       )}
-      {isStashFirst && <StashAnswer result={result} />}
+      {isStashFirst && !result.isCorrected && <StashAnswer result={result} />}
     </>
   );
   const footer = (

@@ -26,7 +26,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
   const [query, setQuery] = useState(initialQuery);
   const [filter, setFilter] = useState(EMPTY_SEARCH_FILTER);
   const [isFilterVisible, setIsFilterVisible] = useState(false);
-  const { isActive, result, loadMore } = usePaintSearch(query, { filter, isStashFirst });
+  const { resultQuery, result, loadMore } = usePaintSearch(query, { filter, isStashFirst });
   const filterCount = countActiveFilters(filter);
 
   function rememberQuery(): void {
@@ -79,11 +79,13 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
           {searchBar}
         </Header>
       )}
-      {!isActive ? (
+      {resultQuery === '' ? (
         <RecentSearches onSelect={setQuery} />
       ) : (
         <SearchResults
-          query={query}
+          // A new list starts at its top, and renders one screen of rows before the rest.
+          key={resultQuery}
+          query={resultQuery}
           result={result}
           selection={selection}
           isStashFirst={isStashFirst}
