@@ -2,10 +2,13 @@ import { uniqBy } from 'es-toolkit';
 
 import type { Paint } from './paint';
 
-/** Returns one paint for each variant group: the owned variant, or else the first in paints. */
+/** Returns one paint for each variant group: the owned variant, or else the default one. */
 export function collapseVariants(paints: readonly Paint[], ownedPaints: readonly Paint[]): Paint[] {
-  const ownedByGroupId = new Map(ownedPaints.map(paint => [paint.variantGroupId, paint]));
+  const defaultVariants = paints.filter(paint => paint.id === paint.variantGroupId);
+  const variantByGroupId = new Map(
+    [...defaultVariants, ...ownedPaints].map(paint => [paint.variantGroupId, paint]),
+  );
   return uniqBy(paints, paint => paint.variantGroupId).map(
-    paint => ownedByGroupId.get(paint.variantGroupId) ?? paint,
+    paint => variantByGroupId.get(paint.variantGroupId) ?? paint,
   );
 }

@@ -19,9 +19,13 @@ import {
   SearchBar,
   type SheetAction,
 } from '../../components/primitives';
+import { collapseVariants } from '../../domain/catalog/collapseVariants';
+import type { Paint } from '../../domain/catalog/paint';
+import { getPaintState } from '../../domain/inventory/paintState';
 import { useFilteredPaints } from '../../hooks/useFilteredPaints';
 import { usePaintSelection } from '../../hooks/usePaintSelection';
 import { useCatalogView } from '../../store/catalogViewStore';
+import { useAccountStores } from '../../store/storeContext';
 
 interface PaintBrowserProps extends Pick<
   ComponentProps<typeof PaintList>,
@@ -47,12 +51,20 @@ export function PaintBrowser({
 }: PaintBrowserProps): ReactNode {
   const { t } = useTranslation();
   const selection = usePaintSelection();
+  const inventoryStore = useAccountStores().inventory;
   const [{ layout }, updateView] = useCatalogView();
   const [query, setQuery] = useState('');
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { chips, filteredPaints, resetFilter } = usePaintFilterChips(paints);
   const visiblePaints = useFilteredPaints(filteredPaints, query);
   const isGrid = layout === 'grid';
+
+  /** "Select all" takes one size of a paint that is listed in several. */
+  function getSelectablePaints(): Paint[] {
+    const { inventory } = inventoryStore.getState();
+    const ownedPaints = visiblePaints.filter(paint => getPaintState(inventory, paint.id).owned);
+    return collapseVariants(visiblePaints, ownedPaints);
+  }
 
   function showAllPaints(): void {
     setQuery('');
@@ -88,7 +100,7 @@ export function PaintBrowser({
   return (
     <Screen>
       {selection.selectedIds ? (
-        <SelectionHeader selection={selection} paints={visiblePaints}>
+        <SelectionHeader selection={selection} paints={getSelectablePaints()}>
           {controls}
         </SelectionHeader>
       ) : (
@@ -130,7 +142,7 @@ export function PaintBrowser({
           {
             label: t('catalog.browser.selectAll'),
             icon: CheckCheck,
-            onPress: () => selection.selectPaints(visiblePaints.map(paint => paint.id)),
+            onPress: () => selection.selectPaints(getSelectablePaints().map(paint => paint.id)),
           },
           ...menuActions,
         ]}

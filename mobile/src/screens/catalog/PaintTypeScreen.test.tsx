@@ -26,6 +26,21 @@ it('marks a whole type as owned', async () => {
   expect(getInventory().stashPaintIds).toEqual(['black', 'white', 'red']);
 });
 
+it('marks only the default size of a paint that the type lists twice', async () => {
+  const paints = [
+    buildPaint({ id: 'large', variantGroupId: 'small' }),
+    buildPaint({ id: 'small' }),
+  ];
+  const { getInventory } = await renderScreen('PaintType', {
+    params: { typeId: 'tamiya/acrylics' },
+    api: mockApi({ paints }),
+  });
+
+  await pressButtons('More options', 'Select all', 'Owned');
+
+  expect(getInventory().stashPaintIds).toEqual(['small']);
+});
+
 it('keeps the paints that were owned before when a bulk action is undone', async () => {
   const { getInventory } = await renderType();
   await pressButtons('More options', 'Select all', 'Owned');
