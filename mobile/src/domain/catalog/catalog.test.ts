@@ -134,6 +134,15 @@ describe('applyCatalogChanges', () => {
     expect(catalog.getPaint('old')?.id).toBe('old');
   });
 
+  it('follows a missing type to the type that holds its paints now', () => {
+    const type = { id: 'new-type', brandId: 'tamiya', name: 'Renamed' };
+    const changes = buildCatalogChanges(['first', 'last'].map(id => buildPaint({ id, type })));
+
+    const catalog = createCatalog(runToCompletion(applyCatalogChanges(data, changes)));
+
+    expect(catalog.findRenames(['tamiya/acrylics'])).toEqual({ 'tamiya/acrylics': 'new-type' });
+  });
+
   it('throws instead of dropping a paint whose type is missing', () => {
     expect(() => runToCompletion(applyCatalogChanges(data, buildCatalogChanges([])))).toThrow(
       UnknownPaintTypeError,

@@ -1,4 +1,4 @@
-import { chunk, difference, groupBy, sortBy } from 'es-toolkit';
+import { chunk, groupBy, sortBy } from 'es-toolkit';
 
 import type { Brand, PaintType } from './paint';
 import { createPaintTableEncoder, decodePaintTable } from './paintTable';
@@ -21,7 +21,7 @@ export interface CatalogMetadata {
   attributeLabels: Readonly<Record<string, Readonly<Record<string, string>>>>;
 }
 
-/** An id that left the catalog, and the id that the same paint has now. */
+/** An id that left the catalog, and the id that the same paint or type has now. */
 export interface PaintRemoval {
   id: string;
   replacementId: string;
@@ -77,21 +77,23 @@ export function* applyCatalogChanges(
   const metadata = sortMetadata(changes.metadata);
   const changedRecordById = indexById(changes.records);
   const removalById = indexById([...data.removals, ...changes.removals]);
-  const removals = Array.from(removalById.values()).filter(({ id }) => !changedRecordById.has(id));
+  const typeById = indexById(metadata.types);
 
   const recordsByTypeId = groupBy(Array.from(changedRecordById.values()), record => record.typeId);
   for (const rows of chunk(data.table.rows, ROW_COUNT_PER_STEP)) {
     for (const record of decodePaintTable({ ...data.table, rows })) {
-      const isUnchanged = !changedRecordById.has(record.id) && !removalById.has(record.id);
-      if (isUnchanged) (recordsByTypeId[record.typeId] ??= []).push(record);
+      const { id, typeId } = record;
+      const newRecord = changedRecordById.get(removalById.get(id)?.replacementId ?? id);
+      if (!newRecord && !removalById.has(id)) (recordsByTypeId[typeId] ??= []).push(record);
+      // The server reports no renames of types, so a missing type follows its paints.
+      if (newRecord && !typeById.has(typeId)) {
+        removalById.set(typeId, { id: typeId, replacementId: newRecord.typeId });
+      }
     }
     yield 0;
   }
 
-  const [unknownTypeId] = difference(
-    Object.keys(recordsByTypeId),
-    metadata.types.map(type => type.id),
-  );
+  const unknownTypeId = Object.keys(recordsByTypeId).find(typeId => !typeById.has(typeId));
   if (unknownTypeId !== undefined) throw new UnknownPaintTypeError(unknownTypeId);
 
   const { table, addRecord } = createPaintTableEncoder();
@@ -102,5 +104,8 @@ export function* applyCatalogChanges(
     typePaintCounts.push(records.length);
     yield 0.5;
   }
+  const removals = Array.from(removalById.values()).filter(
+    ({ id }) => !changedRecordById.has(id) && !typeById.has(id),
+  );
   return { metadata, table, typePaintCounts, removals };
 }

@@ -64,3 +64,12 @@ describe('deleteCustomPaint', () => {
     );
   });
 });
+
+it('replaces the id of a favorite type', () => {
+  const inventory = buildInventory(
+    { type: 'setTypeFavorite', typeId: 'old', favorite: true },
+    { type: 'replacePaintIds', newIdByOldId: { old: 'new' } },
+  );
+
+  expect(inventory.favoriteTypeIds).toEqual(['new']);
+});

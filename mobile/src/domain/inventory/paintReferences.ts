@@ -60,5 +60,9 @@ export function applyPaintReferenceEdit(
   inventory: Inventory,
   edit: z.infer<typeof paintReferenceEditSchema>,
 ): Inventory {
-  return mapPaintIds(inventory, paintId => edit.newIdByOldId[paintId] ?? paintId);
+  const getNewId = (id: string): string => edit.newIdByOldId[id] ?? id;
+  return {
+    ...mapPaintIds(inventory, getNewId),
+    favoriteTypeIds: uniq(inventory.favoriteTypeIds.map(getNewId)),
+  };
 }

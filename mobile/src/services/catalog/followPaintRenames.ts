@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../../adapters/Lifecycle';
 import { getReferencedPaintIds } from '../../domain/inventory/paintReferences';
 import type { InventoryService } from '../inventory/inventoryService';
 
-/** Moves the inventory's references to a paint's new id whenever the catalog has renamed it. */
+/** Moves the inventory's references to the new id whenever the catalog renames a paint or a type. */
 export function followPaintRenames(
   catalogService: Pick<CatalogService, 'getState' | 'onStateChange'>,
   inventoryService: Pick<InventoryService, 'getState' | 'onStateChange' | 'dispatchEdit'>,
@@ -14,8 +14,9 @@ export function followPaintRenames(
 
   function replaceFormerIds(): void {
     const { catalog } = catalogService.getState();
-    const paintIds = getReferencedPaintIds(inventoryService.getState().inventory);
-    const newIdByOldId = catalog?.findRenames(paintIds) ?? {};
+    const { inventory } = inventoryService.getState();
+    const ids = getReferencedPaintIds(inventory).concat(inventory.favoriteTypeIds);
+    const newIdByOldId = catalog?.findRenames(ids) ?? {};
     // After a failed write the same renames are found again, and retrying at once would loop.
     if (Object.keys(newIdByOldId).length === 0 || isEqual(newIdByOldId, lastRenames)) return;
     lastRenames = newIdByOldId;
