@@ -1,5 +1,7 @@
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { pick } from 'es-toolkit';
+import { useStore, type StoreApi } from 'zustand';
 
+import { createServiceStore } from './createServiceStore';
 import { useStores } from './storeContext';
 import type { CatalogService, CatalogState } from '../services/catalog/catalogService';
 
@@ -8,12 +10,7 @@ type CatalogStoreState = CatalogState & Pick<CatalogService, 'refreshCatalog'>;
 export type CatalogStore = StoreApi<CatalogStoreState>;
 
 export function createCatalogStore(service: CatalogService): CatalogStore {
-  const store = createStore<CatalogStoreState>(() => ({
-    ...service.getState(),
-    refreshCatalog: service.refreshCatalog,
-  }));
-  service.onStateChange(state => store.setState(state));
-  return store;
+  return createServiceStore(service, pick(service, ['refreshCatalog']));
 }
 
 export function useCatalogStore<Value>(selector: (state: CatalogStoreState) => Value): Value {
