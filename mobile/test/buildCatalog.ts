@@ -16,7 +16,7 @@ const ATTRIBUTE_LABELS = {
   'finish.matte': { en: 'Matte', de: 'Matt' },
   'finish.satin': { en: 'Satin', de: 'Seidenmatt' },
   'finish.gloss': { en: 'Gloss', de: 'Glänzend' },
-  'finish.metallic': { en: 'Metallic', de: 'Metallic' },
+  'effect.metallic': { en: 'Metallic', de: 'Metallic' },
 };
 
 /** The brands, types and standards are those that paints refer to. */

@@ -1,10 +1,16 @@
-import type { Paint } from './paint';
+import type { AppearanceCategory, Paint } from './paint';
 import { convertHexToLab } from '../color/convertColor';
 import type { CustomPaint } from '../inventory/customPaint';
 import { memoizeByReference } from '../memoizeByReference';
 import { normalizeText } from '../search/normalize';
 
-function buildPaint({ id, brandName, code, name, hex }: CustomPaint): Paint {
+export const ATTRIBUTE_KEY_BY_APPEARANCE: Record<AppearanceCategory, string> = {
+  opaque: 'opacity.opaque',
+  metallic: 'effect.metallic',
+  transparent: 'opacity.transparent',
+};
+
+function buildPaint({ id, brandName, code, name, hex, appearanceCategory }: CustomPaint): Paint {
   return {
     id,
     brand: {
@@ -20,8 +26,8 @@ function buildPaint({ id, brandName, code, name, hex }: CustomPaint): Paint {
     lab: hex === null ? null : convertHexToLab(hex),
     standards: [],
     binder: null,
-    attributeKeys: [],
-    appearanceCategory: 'opaque',
+    attributeKeys: appearanceCategory ? [ATTRIBUTE_KEY_BY_APPEARANCE[appearanceCategory]] : [],
+    appearanceCategory: appearanceCategory ?? 'opaque',
     section: 'model',
     volumeMl: null,
     variantGroupId: id,

@@ -1,8 +1,10 @@
 /** CIELAB coordinates for the D65 white point. */
 export type Lab = readonly [lightness: number, a: number, b: number];
 
+export const APPEARANCE_CATEGORIES = ['opaque', 'metallic', 'transparent'] as const;
+
 export type Binder = 'acrylic' | 'enamel' | 'lacquer' | 'oil';
-export type AppearanceCategory = 'metallic' | 'transparent' | 'opaque';
+export type AppearanceCategory = (typeof APPEARANCE_CATEGORIES)[number];
 export type CatalogSection = 'model' | 'art' | 'craft';
 
 export interface Brand {

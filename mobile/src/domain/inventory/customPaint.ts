@@ -5,6 +5,7 @@ import { idSchema } from './fields';
 import type { Inventory } from './inventory';
 import { mapPaintIds } from './paintReferences';
 import { omitRecord } from './records';
+import { APPEARANCE_CATEGORIES } from '../catalog/paint';
 
 export const customPaintSchema = z.object({
   id: idSchema,
@@ -15,6 +16,8 @@ export const customPaintSchema = z.object({
     .string()
     .regex(/^#[0-9a-f]{6}$/i)
     .nullable(),
+  /** Absent on an imported paint, which counts as opaque. */
+  appearanceCategory: z.enum(APPEARANCE_CATEGORIES).optional(),
 });
 export type CustomPaint = z.infer<typeof customPaintSchema>;
 

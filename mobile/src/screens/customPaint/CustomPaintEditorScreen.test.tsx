@@ -1,6 +1,9 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { buildPaint } from '../../../test/buildPaint';
+import { mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/renderApp';
+import { convertCustomPaint } from '../../domain/catalog/convertCustomPaint';
 
 const PAINT = { id: 'custom', brandName: 'AKAN', code: '73001', name: 'Green', hex: null };
 
@@ -11,6 +14,7 @@ const fillField = (label: string, text: string) =>
 async function editExistingPaint() {
   const app = await renderScreen('PaintDetail', {
     params: { paintId: PAINT.id },
+    api: mockApi({ paints: [buildPaint({ attributeKeys: ['effect.metallic'] })] }),
     edits: [{ type: 'saveCustomPaints', paints: [PAINT] }],
   });
   await pressButton('Edit custom paint');
@@ -47,6 +51,17 @@ it('saves a typed color', async () => {
   await pressButton('Save');
 
   expect(getInventory().customPaints.custom.hex).toBe('#4B5320');
+});
+
+it('saves a paint as metallic', async () => {
+  const { getInventory } = await editExistingPaint();
+  await userEvent.press(screen.getByRole('radio', { name: 'Metallic' }));
+
+  await pressButton('Save');
+
+  expect(convertCustomPaint(getInventory().customPaints.custom).appearanceCategory).toBe(
+    'metallic',
+  );
 });
 
 it('returns to Home after deleting a paint', async () => {

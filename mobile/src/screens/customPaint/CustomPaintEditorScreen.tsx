@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ColorField, DestinationField, TextFields } from './CustomPaintFields';
+import { AppearanceField, ColorField, DestinationField, TextFields } from './CustomPaintFields';
 import { DeleteCustomPaintRow } from './DeleteCustomPaintRow';
 import { useCustomPaintForm, type CustomPaintValues } from './useCustomPaintForm';
 import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
@@ -59,6 +59,7 @@ export function CustomPaintEditorScreen({
       <FormContent>
         <Card>
           <TextFields control={control} />
+          <AppearanceField control={control} />
           {isNew && <DestinationField control={control} />}
         </Card>
         <ColorField control={control} />

@@ -4,15 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DESTINATIONS, type CustomPaintValues } from './useCustomPaintForm';
+import { ChipGroup } from '../../components/catalog/ChipGroup';
 import { ColorPicker } from '../../components/catalog/ColorPicker';
-import {
-  ChipRow,
-  ChoiceChips,
-  FormTextField,
-  RowGroup,
-  SwitchRow,
-  Text,
-} from '../../components/primitives';
+import { ChoiceChips, FormTextField, RowGroup, SwitchRow } from '../../components/primitives';
+import { ATTRIBUTE_KEY_BY_APPEARANCE } from '../../domain/catalog/convertCustomPaint';
+import { APPEARANCE_CATEGORIES } from '../../domain/catalog/paint';
+import { useAttributeLabel } from '../../hooks/useAttributeLabel';
 import { colorsByScheme, spacing } from '../../theme/tokens.generated';
 
 interface FieldProps {
@@ -57,14 +54,24 @@ export function DestinationField({ control }: FieldProps): ReactNode {
     label: t(`catalog.customPaint.destinations.${value}`),
   }));
   return (
-    <View>
-      <Text variant="label" color="secondaryText">
-        {t('catalog.customPaint.addTo')}
-      </Text>
-      <ChipRow isWrapping>
-        <ChoiceChips options={options} value={field.value} onChange={field.onChange} />
-      </ChipRow>
-    </View>
+    <ChipGroup title={t('catalog.customPaint.addTo')}>
+      <ChoiceChips options={options} value={field.value} onChange={field.onChange} />
+    </ChipGroup>
+  );
+}
+
+export function AppearanceField({ control }: FieldProps): ReactNode {
+  const { t } = useTranslation();
+  const getAttributeLabel = useAttributeLabel();
+  const { field } = useController({ control, name: 'appearanceCategory' });
+  const options = APPEARANCE_CATEGORIES.map(value => ({
+    value,
+    label: getAttributeLabel(ATTRIBUTE_KEY_BY_APPEARANCE[value]),
+  }));
+  return (
+    <ChipGroup title={t('catalog.filter.finish')}>
+      <ChoiceChips options={options} value={field.value} onChange={field.onChange} />
+    </ChipGroup>
   );
 }
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { draftCustomPaint } from '../../domain/catalog/draftCustomPaint';
+import { APPEARANCE_CATEGORIES, type AppearanceCategory } from '../../domain/catalog/paint';
 import type { CustomPaint } from '../../domain/inventory/customPaint';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useCustomPaints } from '../../hooks/usePaints';
@@ -16,6 +17,7 @@ export interface CustomPaintValues {
   code: string;
   name: string;
   hex: string | null;
+  appearanceCategory: AppearanceCategory;
   destination: (typeof DESTINATIONS)[number];
 }
 
@@ -28,17 +30,26 @@ export function useCustomPaintForm(
   const { brands } = useCatalog();
   const customPaints = useCustomPaints();
   const [defaultValues] = useState((): CustomPaintValues => {
-    if (customPaint) return { ...customPaint, code: customPaint.code ?? '', destination: 'none' };
+    if (customPaint) {
+      const { code, appearanceCategory = 'opaque' } = customPaint;
+      return { ...customPaint, code: code ?? '', appearanceCategory, destination: 'none' };
+    }
     const brandNames = [...customPaints.map(paint => paint.brand), ...brands].map(
       brand => brand.name,
     );
-    return { ...draftCustomPaint(query, brandNames), hex: null, destination: 'stash' };
+    return {
+      ...draftCustomPaint(query, brandNames),
+      hex: null,
+      appearanceCategory: 'opaque',
+      destination: 'stash',
+    };
   });
   const schema = z.object({
     brandName: z.string().trim().min(1, t('catalog.customPaint.brandRequired')),
     code: z.string().trim(),
     name: z.string().trim().min(1, t('catalog.customPaint.nameRequired')),
     hex: z.string().nullable(),
+    appearanceCategory: z.enum(APPEARANCE_CATEGORIES),
     destination: z.enum(DESTINATIONS),
   });
   return useForm<CustomPaintValues>({ defaultValues, resolver: zodResolver(schema) });

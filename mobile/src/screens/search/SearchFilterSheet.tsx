@@ -1,18 +1,9 @@
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import {
-  Button,
-  Chip,
-  ChipRow,
-  ChoiceChips,
-  RowGroup,
-  Sheet,
-  SwitchRow,
-  Text,
-} from '../../components/primitives';
+import { ChipGroup } from '../../components/catalog/ChipGroup';
+import { Button, Chip, ChoiceChips, RowGroup, Sheet, SwitchRow } from '../../components/primitives';
 import {
   BINDERS,
   EMPTY_SEARCH_FILTER,
@@ -29,17 +20,6 @@ interface SearchFilterSheetProps {
 }
 
 const OWNERSHIP_FILTERS = ['all', 'owned', 'notOwned'] as const;
-
-function ChipGroup({ title, children }: { title: string; children: ReactNode }): ReactNode {
-  return (
-    <View role="group" aria-label={title}>
-      <Text variant="label" color="secondaryText">
-        {title}
-      </Text>
-      <ChipRow isWrapping>{children}</ChipRow>
-    </View>
-  );
-}
 
 export function SearchFilterSheet({
   isVisible,
