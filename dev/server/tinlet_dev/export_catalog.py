@@ -1,5 +1,6 @@
 """Prints a catalog as the API serves it: the real one, or with --sample the sample."""
 
+import gzip
 import json
 from typing import Any
 
@@ -13,7 +14,7 @@ from tinlet.catalog_import.source_files import load_pinned_manifest, read_catalo
 from tinlet.catalog_import.store import store_catalog
 from tinlet.database import Database, create_database
 from tinlet.services import catalog
-from tinlet.services.paints import PageRequest, get_paint_page_json
+from tinlet.services.paints import PageRequest, get_compressed_paint_page
 from tinlet.settings import load_settings
 from tinlet_dev.sample_catalog import load_sample_source
 from tinlet_dev.scratch_database import open_scratch_database
@@ -33,7 +34,7 @@ def collect_paint_pages(database: Database) -> list[dict[str, Any]]:
     cursor = None
     while True:
         request = PageRequest(limit=DEFAULT_PAGE_SIZE, cursor=cursor)
-        pages.append(json.loads(get_paint_page_json(database, request)))
+        pages.append(json.loads(gzip.decompress(get_compressed_paint_page(database, request))))
         cursor = pages[-1]["nextCursor"]
         if cursor is None:
             return pages

@@ -1,9 +1,10 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Path, Query, Response
+from fastapi import APIRouter, Depends, Path, Query, Request, Response
 from pydantic import AwareDatetime
 
 from tinlet.api.authentication import authenticate_request
+from tinlet.api.compressed_response import build_compressed_response
 from tinlet.api.dependencies import DatabaseDependency
 from tinlet.schemas.catalog import Attribute, Brand, CatalogId, PaintPage, PaintType, StandardList
 from tinlet.services import catalog, paints
@@ -39,6 +40,7 @@ def list_types(database: DatabaseDependency) -> list[PaintType]:
 
 @router.get("/paints", response_model=PaintPage)
 def list_paints(
+    request: Request,
     database: DatabaseDependency,
     type_id: Annotated[CatalogId | None, Query(alias="typeId")] = None,
     updated_since: Annotated[AwareDatetime | None, Query(alias="updatedSince")] = None,
@@ -46,10 +48,12 @@ def list_paints(
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
 ) -> Response:
     """Returns one page. A paint that changes during a download appears again on a later page."""
-    request = paints.PageRequest(
+    page_request = paints.PageRequest(
         type_id=type_id, updated_since=updated_since, cursor=cursor, limit=limit
     )
-    return Response(paints.get_paint_page_json(database, request), media_type="application/json")
+    return build_compressed_response(
+        request, paints.get_compressed_paint_page(database, page_request)
+    )
 
 
 @router.get("/standards")

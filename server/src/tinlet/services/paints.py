@@ -5,6 +5,7 @@ each changed paint behind the client's cursor, and the client receives it on a l
 """
 
 import base64
+import gzip
 from dataclasses import dataclass
 from datetime import datetime
 from functools import cache, lru_cache
@@ -21,8 +22,9 @@ from tinlet.models.catalog import Paint, PaintRemoval
 from tinlet.schemas import catalog as schemas
 from tinlet.services.catalog import get_latest_import
 
-# At the default page size, the full catalog is 28 pages of about 1.3 MB.
-MAX_CACHED_PAGE_COUNT = 40
+# At the default page size, the full catalog is 28 pages of about 120 KB compressed.
+MAX_CACHED_PAGE_COUNT = 100
+GZIP_LEVEL = 6
 
 PAGE_ORDER = (Paint.updated_at, Paint.type_id, Paint.sort_index, Paint.id)
 
@@ -39,8 +41,8 @@ class PageRequest:
     cursor: str | None = None
 
 
-def get_paint_page_json(database: Database, request: PageRequest) -> bytes:
-    """Return a serialized PaintPage."""
+def get_compressed_paint_page(database: Database, request: PageRequest) -> bytes:
+    """Return a PaintPage as gzip-compressed JSON."""
     # Read before the paints: if an import commits in between, the next refresh includes it.
     with database.begin() as session:
         catalog_updated_at = get_latest_import(session).imported_at
@@ -54,7 +56,7 @@ def _serialize_page(
 ) -> bytes:
     with database.begin() as session:
         page = _query_page(session, request, catalog_updated_at)
-    return page.model_dump_json().encode()
+    return gzip.compress(page.model_dump_json().encode(), compresslevel=GZIP_LEVEL)
 
 
 def _query_page(
