@@ -62,3 +62,24 @@ def test_different_colors_with_one_name_are_not_grouped():
     second = build_source_paint("second", name="Dark Blue Grey", hex="#5B6F7B", volume_ml=18)
 
     assert get_group_ids(first, second) == ["first", "second"]
+
+
+def test_bulk_pot_with_a_slightly_different_color_is_a_size():
+    bulk = build_source_paint("bulk", name="Sepia Wash", hex="#6B4F35", volume_ml=200)
+    small = build_source_paint("small", name="Sepia Wash", hex="#75593A", volume_ml=18)
+
+    assert get_group_ids(bulk, small) == ["small", "small"]
+
+
+def test_bulk_pot_with_a_distant_color_is_a_different_paint():
+    bulk = build_source_paint("bulk", name="Green", hex="#1E3A24", volume_ml=18)
+    small = build_source_paint("small", name="Green", hex="#6CC04A", volume_ml=8)
+
+    assert get_group_ids(bulk, small) == ["bulk", "small"]
+
+
+def test_one_code_and_name_listed_twice_is_one_paint():
+    first = build_source_paint("first", name="Viking Grey", product_code="72.483")
+    second = build_source_paint("second", name="Viking Grey", product_code="72.483")
+
+    assert get_group_ids(first, second) == ["first", "first"]

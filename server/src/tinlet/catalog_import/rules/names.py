@@ -7,11 +7,11 @@ from tinlet.catalog_import.source import SourcePaint
 
 UPPERCASE_WORD_PATTERNS = [
     # Standards and paint specifications
-    r"RAL|RLM|FS|BSC?|SCC|AMT|AII|CARC|MERDC|PFI|PRU|DG|PC1[02]|507[ABC]|686A|F9",
+    r"RAL|RLM|FS|BSC?|ANA|SCC|AMT|AII|CARC|MERDC|PFI|PRU|DG|PC1[02]|507[ABC]|686A|F9",
     # Armed forces and campaigns
-    r"NATO|RAF|RAAF|US|USA|USAF|USAAF|USMC|USN|IJA|IJN|IDF|DAK|ADC|APC|OIF|PLA|SS|WWII?",
+    r"NATO|RAF|RAAF|US|USA|USAF|USAAF|USMC|USN|IJA|IJN|IDF|DAK|ADC|APC|O[EI]F|PLA|SS|WWII?",
     # Soviet color designations
-    r"4BO|3B|6K|6RP|7K|1[89]F|2[1468]M",
+    r"4B[O0]|553M|3B|6K|6RP|7K|1[89]F|2[1468]M",
     # Roman numerals
     r"II|III|IV|VII|VIII",
 ]

@@ -8,6 +8,7 @@ from collections.abc import Callable, Hashable, Iterable, Iterator
 from functools import cache
 
 from tinlet.catalog_import.rows import PaintRow
+from tinlet.catalog_import.rules.colors import compute_delta_e
 
 # (pattern of a type id, template of its product line). The types of one product line hold the
 # same paints in different packaging. Every other type is a product line of its own.
@@ -20,6 +21,10 @@ PRODUCT_LINE_RULES = [
     (r"(p3)-.+", r"\1"),
     (r"(tamiya-acrylics)-.+", r"\1"),
 ]
+
+# The source has a color for each size, and that of a bulk pot often differs a little.
+MIN_BULK_VOLUME_RATIO = 1.5
+MAX_BULK_DELTA_E = 15
 
 PaintPair = tuple[PaintRow, PaintRow]
 
@@ -81,13 +86,24 @@ def _is_other_release(first: PaintRow, second: PaintRow) -> bool:
     is_replacement = first.replacement_id == second.id or second.replacement_id == first.id
     # A paint that is repackaged for a boxed set has no code there.
     is_repackaged = first.type_id != second.type_id and None in (first.code, second.code)
-    return is_replacement or is_repackaged
+    has_same_code = first.code is not None and first.code == second.code
+    return is_replacement or is_repackaged or has_same_code
 
 
 def _is_other_size(first: PaintRow, second: PaintRow) -> bool:
     # A name alone is ambiguous: Vallejo 70.867 and 70.904 are both Dark Blue Grey.
     has_same_color = first.hex == second.hex or None in (first.hex, second.hex)
-    return first.volume_ml != second.volume_ml and has_same_color
+    return first.volume_ml != second.volume_ml and (has_same_color or _is_bulk_size(first, second))
+
+
+def _is_bulk_size(first: PaintRow, second: PaintRow) -> bool:
+    if not (first.hex and second.hex and first.volume_ml and second.volume_ml):
+        return False
+    smaller_volume_ml, larger_volume_ml = sorted([first.volume_ml, second.volume_ml])
+    return (
+        larger_volume_ml / smaller_volume_ml >= MIN_BULK_VOLUME_RATIO
+        and compute_delta_e(first.hex, second.hex) <= MAX_BULK_DELTA_E
+    )
 
 
 def _get_default_rank(paint: PaintRow) -> tuple[bool, bool, float, str]:
