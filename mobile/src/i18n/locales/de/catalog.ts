@@ -75,7 +75,7 @@ export const catalog = {
     clearRecent: 'Leeren',
     introTitle: '{{paintCount, number}} Farben durchsuchen',
     introMessage: 'Nach Name, Nummer, Marke, Farbnorm oder Barcode, in beliebiger Reihenfolge.',
-    corrected: 'Kein genauer Treffer. Hier sind ähnliche Schreibweisen.',
+    corrected: 'Kein genauer Treffer. Hier sind ähnliche Ergebnisse.',
     inStash_one: 'Ja, {{count, number}} Treffer ist in deinem Bestand',
     inStash_other: 'Ja, {{count, number}} Treffer sind in deinem Bestand',
     notInStash: 'Nein, nicht in deinem Bestand',

@@ -72,7 +72,7 @@ export const catalog = {
     clearRecent: 'Clear',
     introTitle: 'Search {{paintCount, number}} paints',
     introMessage: 'By name, code, brand, color standard or barcode, in any order.',
-    corrected: 'No exact match. Showing similar spellings.',
+    corrected: 'No exact match. Showing the closest ones.',
     inStash_one: 'Yes, {{count, number}} match is in your stash',
     inStash_other: 'Yes, {{count, number}} matches are in your stash',
     notInStash: 'No, it’s not in your stash',

@@ -77,7 +77,7 @@ export const catalog = {
     introTitle: 'Busca entre {{paintCount, number}} pinturas',
     introMessage:
       'Por nombre, referencia, marca, estándar de color o código de barras, en cualquier orden.',
-    corrected: 'Sin coincidencias exactas. Se muestran nombres parecidos.',
+    corrected: 'Sin coincidencias exactas. Se muestran resultados parecidos.',
     inStash_one: 'Sí, tienes {{count, number}} en tu inventario',
     inStash_many: 'Sí, tienes {{count, number}} en tu inventario',
     inStash_other: 'Sí, tienes {{count, number}} en tu inventario',

@@ -77,7 +77,7 @@ export const catalog = {
     clearRecent: 'Effacer',
     introTitle: 'Cherchez parmi {{paintCount, number}} peintures',
     introMessage: 'Par nom, référence, marque, norme ou code-barres, dans n’importe quel ordre.',
-    corrected: 'Aucun résultat exact. Voici des orthographes proches.',
+    corrected: 'Aucun résultat exact. Voici les plus proches.',
     inStash_one: 'Oui, {{count, number}} résultat dans votre stock',
     inStash_many: 'Oui, {{count, number}} de résultats dans votre stock',
     inStash_other: 'Oui, {{count, number}} résultats dans votre stock',

@@ -70,7 +70,7 @@ export const catalog = {
     clearRecent: '消去',
     introTitle: '{{paintCount, number}}色から検索',
     introMessage: '名前、品番、ブランド、色規格、バーコードを順不同で入力できます。',
-    corrected: '完全に一致するものがないため、似た表記を表示しています。',
+    corrected: '完全に一致するものがないため、近い候補を表示しています。',
     inStash_other: 'はい、手持ちに{{count, number}}色あります',
     notInStash: 'いいえ、手持ちにはありません',
     noResults: '塗料が見つかりません',
