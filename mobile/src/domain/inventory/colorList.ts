@@ -1,8 +1,9 @@
-import { difference, union } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './fields';
 import type { Inventory } from './inventory';
+import { appendMissingIds } from './records';
 
 export const MAX_LIST_NAME_LENGTH = 60;
 export const STASH_LIST_ID = 'stash';
@@ -94,7 +95,7 @@ export function applyListEdit(
       return updateList(inventory, listId, () => ({ deletedAt: editedAt }));
     case 'addPaintsToList':
       return updateList(inventory, listId, list => ({
-        paintIds: union(list.paintIds, edit.paintIds),
+        paintIds: appendMissingIds(list.paintIds, edit.paintIds),
         deletedAt: null,
       }));
     case 'removePaintsFromList':

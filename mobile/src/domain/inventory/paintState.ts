@@ -1,8 +1,9 @@
-import { difference, union } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './fields';
 import type { Inventory } from './inventory';
+import { appendMissingIds } from './records';
 
 export const paintStateSchema = z.object({
   owned: z.boolean(),
@@ -46,7 +47,7 @@ export function getPaintState(inventory: Inventory, paintId: string): PaintState
 
 function setMembership(ids: string[], changedIds: readonly string[], isMember?: boolean): string[] {
   if (isMember === undefined) return ids;
-  return isMember ? union(ids, changedIds) : difference(ids, changedIds);
+  return isMember ? appendMissingIds(ids, changedIds) : difference(ids, changedIds);
 }
 
 /** Applies changes to each paint and keeps stashPaintIds and toBuyPaintIds consistent with them. */

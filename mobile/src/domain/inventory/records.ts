@@ -1,3 +1,10 @@
+import { difference, intersection, uniq } from 'es-toolkit';
+
+/** Like union, which is several times slower on Hermes because it builds a Set of all ids. */
+export function appendMissingIds(ids: string[], addedIds: readonly string[]): string[] {
+  return ids.concat(difference(uniq(addedIds), intersection(ids, addedIds)));
+}
+
 export function omitRecord<T>(records: Record<string, T>, id: string): Record<string, T> {
   const remainingRecords = { ...records };
   delete remainingRecords[id];
