@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { EMPTY_INVENTORY, type Inventory, INVENTORY_FORMAT_VERSION } from './inventory';
 import { applyQueuedEdits, type QueuedEdit } from './queuedEdit';
-import { type ParseResult, parseStoredText } from './storedFormat';
+import { type ParseResult, parseVersionedJson } from './storedFormat';
 import { validateInventory } from './validateInventory';
 import { runInTimeSlices } from '../scheduling/runInTimeSlices';
 
@@ -27,7 +27,7 @@ export const EMPTY_SNAPSHOT: Snapshot = {
 
 /** For text that this device wrote. Skipping the validation of each record makes it 5 times faster. */
 export function parseCachedSnapshot(text: string): ParseResult<Snapshot> {
-  return parseStoredText(text, snapshotSchema);
+  return parseVersionedJson(snapshotSchema, text);
 }
 
 export async function parseSnapshot(text: string): Promise<ParseResult<Snapshot>> {

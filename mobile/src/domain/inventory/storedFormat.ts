@@ -9,7 +9,7 @@ export type ParseResult<T> = { status: 'valid'; value: T } | { status: FormatPro
 const newerFormatSchema = z.object({ formatVersion: z.number().gt(INVENTORY_FORMAT_VERSION) });
 
 /** schema must require INVENTORY_FORMAT_VERSION as its formatVersion. */
-export function parseStoredText<T>(text: string, schema: z.ZodType<T>): ParseResult<T> {
+export function parseVersionedJson<T>(schema: z.ZodType<T>, text: string): ParseResult<T> {
   const value = parseStoredJson(schema, text);
   if (value !== null) return { status: 'valid', value };
   return { status: parseStoredJson(newerFormatSchema, text) ? 'newerFormat' : 'unreadable' };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { DocumentPicker } from '../../adapters/DocumentPicker';
 import { showToast } from '../../components/primitives';
 import { inventorySchema, type Inventory } from '../../domain/inventory/inventory';
-import { parseStoredText, type ParseResult } from '../../domain/inventory/storedFormat';
+import { parseVersionedJson, type ParseResult } from '../../domain/inventory/storedFormat';
 import { useDispatchEdit } from '../../hooks/useDispatchEdit';
 import { useEntitlementStore } from '../../store/entitlementStore';
 import { useAdapters } from '../../store/storeContext';
@@ -26,7 +26,7 @@ async function readBackup(picker: DocumentPicker): Promise<ParseResult<Inventory
   if (!document) return null;
   if (document.byteCount > MAX_BACKUP_BYTE_COUNT) return UNREADABLE;
   const text = new TextDecoder('utf-8', { fatal: true }).decode(await picker.readBytes(document));
-  return parseStoredText(text, inventorySchema);
+  return parseVersionedJson(inventorySchema, text);
 }
 
 export function useBackupRestore(): BackupRestore {

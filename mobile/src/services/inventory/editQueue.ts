@@ -1,5 +1,5 @@
 import { type QueuedEdit, queuedEditSchema } from '../../domain/inventory/queuedEdit';
-import { type FormatProblem, parseStoredText } from '../../domain/inventory/storedFormat';
+import { type FormatProblem, parseVersionedJson } from '../../domain/inventory/storedFormat';
 import { readEntries, type StorageAdapters } from '../accountStorage';
 
 /** The edits that are stored on the device until a synced snapshot includes them. */
@@ -39,7 +39,7 @@ export function createEditQueue(
       for (const [key, value] of await readEntries(keyValueStore, queuePath)) {
         lastIndex = Number(key.slice(-INDEX_DIGIT_COUNT));
         const text = (value === FILE_MARKER ? await fileStore.readText(key) : value) ?? '';
-        const result = parseStoredText(text, queuedEditSchema);
+        const result = parseVersionedJson(queuedEditSchema, text);
         if (result.status === 'valid') editByKey.set(key, result.value);
         else problems.push(result.status);
         if (result.status === 'unreadable') {

@@ -4,7 +4,7 @@ import { orderBy, partition } from 'es-toolkit';
 import type { InventoryAdapters } from './inventoryStorage';
 import { RETENTION_DAY_COUNT } from '../../domain/inventory/deletedRecords';
 import { type Inventory, inventorySchema } from '../../domain/inventory/inventory';
-import { type ParseResult, parseStoredText } from '../../domain/inventory/storedFormat';
+import { type ParseResult, parseVersionedJson } from '../../domain/inventory/storedFormat';
 import { getAccountPath } from '../accountStorage';
 import { createObservableState, type ObservableState } from '../createObservableState';
 
@@ -74,7 +74,7 @@ export function createRecoveryCopies(
     },
     async readCopy(copyId) {
       const text = await fileStore.readText(`${directoryPath}/${copyId}`);
-      return parseStoredText(text ?? '', inventorySchema);
+      return parseVersionedJson(inventorySchema, text ?? '');
     },
     async removeCopy(copyId) {
       await fileStore.remove(`${directoryPath}/${copyId}`);
