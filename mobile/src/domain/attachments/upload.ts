@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { getReferencedAttachments } from './referencedAttachments';
 import type { Attachment } from '../inventory/attachment';
 import type { Inventory } from '../inventory/inventory';
+import { memoizeByReference } from '../memoizeByReference';
 
 export const MAX_ATTACHMENT_BYTES = 250_000_000;
 
@@ -99,4 +100,13 @@ export function getAttachmentUploads(
     const upload = findUpload(uploads, attachment);
     return upload && copyStates.includes(upload.copyState) ? { attachment, upload } : [];
   });
+}
+
+const getFailedUploads = memoizeByReference((uploads: UploadsByDrivePath) =>
+  Object.values(uploads).filter(upload => upload.copyState === 'failed'),
+);
+
+export function hasFailedUpload(inventory: Inventory, uploads: UploadsByDrivePath): boolean {
+  if (getFailedUploads(uploads).length === 0) return false;
+  return getAttachmentUploads(inventory, uploads, ['failed']).length > 0;
 }

@@ -5,20 +5,24 @@ import { CREATE_MODEL } from '../../../test/createTestDevice';
 import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 
-async function renderAfterUpload(httpStatus: number) {
-  const { accountServices, adapters } = await renderScreen('Storage', { edits: [CREATE_MODEL] });
+async function renderAfterUpload(
+  httpStatus: number,
+  { ids = ['plan'], routeName = 'Storage' } = {},
+) {
+  const { accountServices, adapters } = await renderScreen(routeName, { edits: [CREATE_MODEL] });
   const { attachments, inventory } = accountServices;
   adapters.fileTransfer.uploadFile.mockResolvedValue(httpStatus);
   await act(async () => {
-    const { file } = await attachments.importFile({
-      uri: adapters.blobStore.createTemporaryFile('content'),
-      fileName: 'plan.pdf',
-    });
-    await inventory.dispatchEdit([
-      { type: 'saveAttachments', attachments: [buildAttachment(file)] },
-    ]);
+    for (const id of ids) {
+      const uri = adapters.blobStore.createTemporaryFile(id);
+      const { file } = await attachments.importFile({ uri, fileName: `${id}.pdf` });
+      await inventory.dispatchEdit([
+        { type: 'saveAttachments', attachments: [buildAttachment({ ...file, id })] },
+      ]);
+    }
     await attachments.processDueUploads();
   });
+  return adapters;
 }
 
 describe('StorageScreen', () => {
@@ -32,6 +36,23 @@ describe('StorageScreen', () => {
     await renderAfterUpload(413);
 
     expect(await screen.findByText(/Your Tinlet storage is full/)).toBeOnTheScreen();
+  });
+
+  it('is reached from Home when a copy has failed', async () => {
+    await renderAfterUpload(413, { routeName: 'Home' });
+
+    await pressControl('Some files couldn’t be copied');
+
+    expect(await screen.findByText('plan.pdf')).toBeOnTheScreen();
+  });
+
+  it('retries all failed files at once', async () => {
+    const { fileTransfer } = await renderAfterUpload(413, { ids: ['plan', 'decals'] });
+    fileTransfer.uploadFile.mockResolvedValue(200);
+
+    await pressControl('Retry all');
+
+    expect(await screen.findByText('No files are waiting to be copied')).toBeOnTheScreen();
   });
 
   it('no longer lists a discarded file', async () => {

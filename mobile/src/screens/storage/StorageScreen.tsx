@@ -34,12 +34,19 @@ export function StorageScreen(): ReactNode {
   const syncInventory = useSyncStore(state => state.syncInventory);
   const inventory = useInventoryStore(state => state.inventory);
   const uploads = useAttachmentStore(state => state.uploads);
+  const retryUpload = useAttachmentStore(state => state.retryUpload);
+  const failedFiles = getAttachmentUploads(inventory, uploads, ['failed']);
+  const retryAllAction = {
+    label: t('storage.retryAll'),
+    onPress: () => Promise.all(failedFiles.map(file => retryUpload(file.upload))),
+  };
   const sections = [
     {
       key: 'failed',
       title: t('storage.failedTitle'),
       Row: FailedUploadRow,
-      data: getAttachmentUploads(inventory, uploads, ['failed']),
+      data: failedFiles,
+      action: failedFiles.length > 1 ? retryAllAction : undefined,
     },
     {
       key: 'waiting',
@@ -76,7 +83,10 @@ export function StorageScreen(): ReactNode {
         renderSectionHeader={({ section }) => (
           <SectionHeader
             title={section.title}
-            detail={t('storage.fileCount', { count: section.data.length })}
+            detail={
+              section.action ? undefined : t('storage.fileCount', { count: section.data.length })
+            }
+            action={section.action}
             style={styles.sectionHeader}
           />
         )}

@@ -9,6 +9,7 @@ export const storage = {
     model3d: '3D-Dateien',
     document: 'Dokumente',
   },
+  failedIndicator: 'Einige Dateien konnten nicht kopiert werden',
   failedTitle: 'Kopieren fehlgeschlagen',
   waitingTitle: 'Wartet aufs Kopieren',
   fileCount_one: '{{count, number}} Datei',
@@ -16,6 +17,7 @@ export const storage = {
   allCopied: 'Keine Dateien warten aufs Kopieren',
   copying: 'Wird kopiert',
   nextTry: 'Nächster Versuch {{time}}',
+  retryAll: 'Alle wiederholen',
   tryNow: '{{fileName}} jetzt kopieren',
   failures: {
     offline: 'Keine Verbindung nach {{attempts, number}} Versuchen',

@@ -5,6 +5,7 @@ export const storage = {
   usageLabel: 'Space in use',
   usageUnavailable: 'The space you have left shows when you’re back online.',
   kinds: { photo: 'Photos', model3d: '3D files', document: 'Documents' },
+  failedIndicator: 'Some files couldn’t be copied',
   failedTitle: 'Couldn’t be copied',
   waitingTitle: 'Waiting to be copied',
   fileCount_one: '{{count, number}} file',
@@ -12,6 +13,7 @@ export const storage = {
   allCopied: 'No files are waiting to be copied',
   copying: 'Copying',
   nextTry: 'Next try {{time}}',
+  retryAll: 'Retry all',
   tryNow: 'Copy {{fileName}} now',
   failures: {
     offline: 'No connection after {{attempts, number}} tries',

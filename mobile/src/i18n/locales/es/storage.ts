@@ -9,6 +9,7 @@ export const storage = {
     model3d: 'Archivos 3D',
     document: 'Documentos',
   },
+  failedIndicator: 'Algunos archivos no se pudieron copiar',
   failedTitle: 'No se pudieron copiar',
   waitingTitle: 'Pendientes de copiar',
   fileCount_one: '{{count, number}} archivo',
@@ -17,6 +18,7 @@ export const storage = {
   allCopied: 'No hay archivos pendientes de copiar',
   copying: 'Copiando',
   nextTry: 'Próximo intento {{time}}',
+  retryAll: 'Reintentar todo',
   tryNow: 'Copiar {{fileName}} ahora',
   failures: {
     offline: 'Sin conexión tras {{attempts, number}} intentos',

@@ -9,6 +9,7 @@ export const storage = {
     model3d: 'Fichiers 3D',
     document: 'Documents',
   },
+  failedIndicator: 'Certains fichiers n’ont pas pu être copiés',
   failedTitle: 'Copie impossible',
   waitingTitle: 'En attente de copie',
   fileCount_one: '{{count, number}} fichier',
@@ -17,6 +18,7 @@ export const storage = {
   allCopied: 'Aucun fichier en attente de copie',
   copying: 'Copie en cours',
   nextTry: 'Prochain essai {{time}}',
+  retryAll: 'Tout réessayer',
   tryNow: 'Copier {{fileName}} maintenant',
   failures: {
     offline: 'Pas de connexion après {{attempts, number}} essais',
