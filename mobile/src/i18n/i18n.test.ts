@@ -1,4 +1,5 @@
 // As on Hermes. The module installs its polyfill on load, so it is loaded after the deletion.
+// eslint-disable-next-line no-restricted-properties -- Node implements it.
 delete Intl.PluralRules;
 const { applyLocale, i18n } = jest.requireActual('./i18n');
 

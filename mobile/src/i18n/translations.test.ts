@@ -8,6 +8,7 @@ const PLACEHOLDER_PATTERN = /\{\{.*?\}\}/g;
 
 /** The English text for each key that language needs, with one key for each plural category. */
 function getSourceTextByKey(language) {
+  // eslint-disable-next-line no-restricted-properties -- Node implements it.
   const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
   const englishTextByKey = flattenObject(translationByLanguage.en);
   const entries = Object.entries(englishTextByKey).flatMap(([key, text]) => {

@@ -1,6 +1,6 @@
 export const catalog = {
   title: 'Catálogo',
-  searchPlaceholder: 'Nombre, ref., marca, estándar',
+  searchPlaceholder: 'Nombre, referencia, marca',
   searchCatalog: 'Buscar en el catálogo',
   scanBarcode: 'Escanear un código de barras',
   ownedOfTotal: 'Tienes {{ownedCount, number}} de {{totalCount, number}}',
