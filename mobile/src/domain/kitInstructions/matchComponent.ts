@@ -104,7 +104,9 @@ function matchTextSegments(
     .filter(segment => !/^\d/.test(segment))
     .slice(0, 2)
     .map(query => ({ query, result: matchName(query, defaultBrandName, matcher) }));
-  const bestMatch = maxBy(matches, ({ result }) => result.evidence);
+  const bestMatch =
+    matches.find(({ result }) => result.isCertain) ??
+    maxBy(matches, ({ result }) => result.evidence);
   return { query: bestMatch?.query ?? '', results: bestMatch ? [bestMatch.result] : [] };
 }
 
