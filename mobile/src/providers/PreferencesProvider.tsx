@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 
 import { selectLanguage } from '../domain/language';
 import { applyLocale } from '../i18n/i18n';
@@ -12,6 +12,12 @@ import { ThemeProvider } from '../theme/ThemeProvider';
 function usePreferredColorScheme(): ColorScheme {
   const appearance = usePreferencesStore(state => state.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  // The keyboard, pickers and share sheet follow the native color scheme.
+  useLayoutEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+
   return appearance === 'system' ? systemScheme : appearance;
 }
 
