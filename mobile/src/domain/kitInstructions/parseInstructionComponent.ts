@@ -1,4 +1,4 @@
-import { hasKind, type Token } from './tokenizeInstruction';
+import { hasKind, type Token, UNAMBIGUOUS_CODE } from './tokenizeInstruction';
 
 interface PaintCode {
   /** The brand that is printed directly before the code. */
@@ -21,8 +21,6 @@ export interface InstructionComponent {
 const SEGMENT_SEPARATOR = /\t| {2,}| - |[–—|:;=()[\]●■•*→>]/;
 const FILLER_SEGMENT = /^(and|&|with|then|or|oder|ou|n[or]|hu)?$/i;
 const AQUEOUS_CODE = /^H\d/;
-/** No kit part or aircraft type has one of these formats. */
-const UNAMBIGUOUS_CODE = /^(?:(?:XF?|TS|AS|LP)-\d|\d\d\.\d{3})/i;
 
 export function isNameOnly({ codes, standard }: InstructionComponent): boolean {
   return codes.length === 0 && standard === null;

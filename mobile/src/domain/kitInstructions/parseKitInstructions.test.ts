@@ -65,6 +65,7 @@ describe('codes', () => {
   it.each([
     'XF-1, XF-2, X-11',
     'XF-1 XF-2 X-11',
+    'XF-1 (tyres) XF-2 (bands) X-11',
     'XF-1 / XF-2 / X-11 camouflage',
     'XF-1 black XF-2 white and X-11',
     'XF-1 tyres; XF-2 bands; X-11 struts',
@@ -72,7 +73,15 @@ describe('codes', () => {
     expect(parseCodes(text)).toEqual(['XF-1', 'XF-2', 'X-11']);
   });
 
-  it.each(['29 30', '29/30 camouflage', '29 dark earth, 30 dark green'])(
+  it.each([
+    ['XF-1 and H12', ['XF-1', 'H12']],
+    ['TS-15 Blue XF-16 Aluminium', ['TS-15', 'XF-16']],
+    ['XF-64 seat with Vallejo 70.950 belts', ['XF-64', 'Vallejo 70.950']],
+  ])('splits the paints of different ranges in %j', (text, expectedCodes) => {
+    expect(parseCodes(text)).toEqual(expectedCodes);
+  });
+
+  it.each(['29 30', '29 and 30', '29/30 camouflage', '29 dark earth, 30 dark green'])(
     'splits the numbers of %j into lines',
     text => {
       expect(parseCodes(text)).toEqual(['29', '30']);
@@ -90,6 +99,10 @@ describe('labels', () => {
 
   it('reads a leading C as a label when other lines have labels', () => {
     expect(parseCodes('B 9 Anthrazit\nC 91 Eisen')).toEqual(['9', '91']);
+  });
+
+  it('reads no label from a sentence that starts with "A"', () => {
+    expect(parseCodes('A coat of primer\nC 33')).toEqual(['', 'C33']);
   });
 
   it('reads the lines below a label as one paint', () => {

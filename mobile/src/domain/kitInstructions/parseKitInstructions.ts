@@ -36,7 +36,7 @@ function parseComponents(
     ({ kind, text }) => kind === 'plus' || (hasRatio && text === ':'),
     group =>
       hasKind(group, 'code', 'number', 'standard', 'amount') ||
-      group.some(({ text }) => componentsByLabel.has(text)),
+      group.some(({ text }) => componentsByLabel.size > 0 && /^[A-Z]$/.test(text)),
   );
   const parts = parseParts(groups);
   const components = groups.map((group, index) => parseInstructionComponent(group, parts[index]));

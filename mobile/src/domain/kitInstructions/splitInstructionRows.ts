@@ -15,7 +15,7 @@ const PUNCTUATED_LABEL =
   /^(?:[([]?(?:[A-Z]|\d{1,2})[)\]]|[A-Z] ?[:=]|(?:[A-Z]|\d{1,2})\. |[A-Z] [–-] )/;
 const BARE_LABEL = /^[A-Z]\s/;
 /** No paint code has these prefixes, so the sheet uses labels and "C 91" is not Mr. Color C91. */
-const UNAMBIGUOUS_BARE_LABEL = /^[ABD-G]\s(?![:=–-])/;
+const UNAMBIGUOUS_BARE_LABEL = /^[ABD-G]\s(?![:=–-]).*\d/;
 /** In "A 50% + B 50%" and "A:2 + B:1", the first letter refers to a label and defines none. */
 const LEADING_REFERENCE = /^[A-Z](?::\d+| ?\(?\d+ ?%\)?)? ?\+/;
 const LABEL_ON_OWN_LINE = /^[A-Z](?:\t|$)/;
@@ -32,7 +32,10 @@ function continuesRow(row: string, line: string, tokenize: InstructionTokenizer)
   // A list can also use "+" as its bullet.
   if (line.startsWith('+')) return /^[^+].*\d/.test(row);
   if (LABELED_LINE.test(line)) return false;
-  if (row.includes('%') && line.includes('%')) return sumPercentages(`${row} ${line}`) <= 100;
+  if (row.includes('%') && line.includes('%')) {
+    const total = sumPercentages(`${row} ${line}`);
+    return total === 100 || (total < 100 && LABELED_LINE.test(row));
+  }
   const hasCode = (text: string): boolean => hasKind(tokenize(text), 'code', 'number');
   const lastComponent = row.slice(row.lastIndexOf('+') + 1);
   return LABEL_ON_OWN_LINE.test(row) && !(hasCode(line) && hasCode(lastComponent));

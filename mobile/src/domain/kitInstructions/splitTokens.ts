@@ -1,9 +1,10 @@
-import { uniq } from 'es-toolkit';
+import { dropWhile, takeWhile, uniq } from 'es-toolkit';
 
 import { isFinishWord } from './colorWords';
-import { hasKind, type Token } from './tokenizeInstruction';
+import { hasKind, type Token, UNAMBIGUOUS_CODE } from './tokenizeInstruction';
 import { normalizeText } from '../search/normalize';
 
+const CONJUNCTION = /^(?:and|&|with|then|und|et)$/i;
 const USAGE_SEPARATOR = /[:\t|=(–—→]| - /;
 
 /** A delimiter starts a group only between two complete groups, so "wings + tail" starts none. */
@@ -42,22 +43,31 @@ function getRangePrefix({ text }: Token): string {
     .replace('XF', 'X');
 }
 
-/** Two codes of one range are different colors, unless "or", "=" or a parenthesis joins them. */
-function findEnumeratedCodes(tokens: readonly Token[]): Token[] {
-  const hasExplicitAlternative = tokens.some(
-    ({ kind, text }) => kind === 'alternative' && text !== '/',
-  );
-  if (hasExplicitAlternative || hasKind(tokens, 'plus', 'ratio')) return [];
+/** Returns the 30 of "29/30" and "29 and 30", but no number of "33 blades 1 2". */
+function findEnumeratedNumbers(terms: readonly Token[]): Token[] {
+  const values = terms.filter(({ text }) => text !== '/' && !CONJUNCTION.test(text));
+  const isNumber = ({ kind }: Token): boolean => kind === 'number';
+  return takeWhile(
+    dropWhile(values, token => !isNumber(token)),
+    isNumber,
+  ).slice(1);
+}
 
-  const codeTokens = tokens.filter(({ kind }) => kind === 'code');
-  if (codeTokens.length > 0) {
-    return uniq(codeTokens.map(getRangePrefix)).length === 1 ? codeTokens : [];
-  }
-  // A number after a word can be part of the usage, as in "33 blades 1 to 4".
-  const terms = tokens.filter(({ kind }) => kind !== 'separator' && kind !== 'alternative');
-  return terms.filter(
-    ({ kind }, index) => kind === 'number' && terms[index - 1]?.kind === 'number',
-  );
+/** Returns the tokens that start another paint, as opposed to an alternative of the same one. */
+function findPaintStarts(tokens: readonly Token[]): Token[] {
+  if (hasKind(tokens, 'plus', 'ratio')) return [];
+  const terms = tokens.filter(({ kind }) => kind !== 'separator');
+  const codeTokens = terms.filter(({ kind }) => kind === 'code');
+  const hasOneRange = uniq(codeTokens.map(getRangePrefix)).length === 1;
+
+  const starts = terms.filter(({ kind, text }, index) => {
+    if (CONJUNCTION.test(text)) return hasKind(terms.slice(index + 1, index + 2), 'code', 'brand');
+    const previous = terms[index - 1];
+    if (kind !== 'code' || !previous) return false;
+    if (previous.kind === 'alternative' && previous.text !== '/') return false;
+    return hasOneRange || (previous.kind === 'word' && UNAMBIGUOUS_CODE.test(text));
+  });
+  return codeTokens.length > 0 ? starts : [...starts, ...findEnumeratedNumbers(terms)];
 }
 
 /** "Leadbelcher, Nuln Oil" lists two paints, whereas "Anthracite, matt" lists one. */
@@ -83,12 +93,12 @@ export function splitEnumeration(tokens: readonly Token[]): Token[][] {
   if (!hasKind(tokens, 'code', 'number', 'plus', 'ratio')) {
     return hasKind(tokens, 'standard') ? splitStandards(tokens) : splitNames(tokens);
   }
-  const enumeratedCodes = new Set(findEnumeratedCodes(tokens));
+  const paintStarts = new Set(findPaintStarts(tokens));
   // Beside a code a number can be a kit part, and in a mix the comma of "Weiß, matt 5" lists nothing.
   const isNumberComplete = !hasKind(tokens, 'word') || !hasKind(tokens, 'code', 'plus');
   return splitTokens(
     tokens,
-    token => isListSeparator(token) || enumeratedCodes.has(token),
+    token => isListSeparator(token) || paintStarts.has(token),
     group =>
       hasKind(group, 'code') ||
       (hasKind(group, 'number') && (isNumberComplete || hasKind(group, 'brand'))),

@@ -21,6 +21,8 @@ export interface Token {
 
 export type InstructionTokenizer = (text: string) => Token[];
 
+/** No kit part or aircraft type has one of these formats. */
+export const UNAMBIGUOUS_CODE = /^(?:(?:XF?|TS|AS|LP)-\d|\d\d\.\d{3})/i;
 /** Only these prefixes may be followed by a space; "matt 9" is a word and a number. */
 const SPACED_CODE_PREFIXES = 'XF|TS|AS|PS|LP|MC|SM|GX|AK|RC|MMP|MMM|MRP|[HCNX]';
 const WORD_CHARACTER = String.raw`[^\s+/|,;:=()[\]●■•*→>–—-]`;
@@ -43,7 +45,7 @@ function buildTokenPatterns(brandPattern: string): [TokenKind, string][] {
     ['ratio', String.raw`\d{1,3}(?: ?: ?\d{1,3})+\b`],
     ['amount', String.raw`(?<=\d|\b[a-z]):\d{1,2}\b|×\d{1,2}\b|\(\d\)`],
     ['word', String.raw`(?:${NUMBERED_WORDS}) ${KIT_PART}(?:(?:, ?| and |[-/])${KIT_PART})*`],
-    ['word', String.raw`\d{1,4} ?(?:ml|mm|psi|coats?|hours?)\b`],
+    ['word', String.raw`\d{1,4} ?(?:ml|mm|psi|pcs|stück|coats?|hours?)\b`],
     ['separator', String.raw`n[or]\.? ?(?=\d)|#`],
     // Before the brands, because the prefixes AK and MMP are also brand names.
     ['code', String.raw`(?:${SPACED_CODE_PREFIXES}) ?[-[]? ?\d{1,5}\]?${WORD_END}(?! ?%)`],
