@@ -10,25 +10,39 @@ interface CustomPaintDraft {
 
 const DIGIT_PATTERN = /\d/;
 
-/** Splits a query that found nothing into a leading brand, the words of a code, and a name. */
+function isCodeWord(word: string): boolean {
+  return DIGIT_PATTERN.test(word);
+}
+
+function countWords(text: string): number {
+  return text.split(' ').length;
+}
+
+function formatTitle(words: readonly string[]): string {
+  return words.map(upperFirst).join(' ');
+}
+
+/**
+ * Splits a query that found nothing into a brand, a code and a name. The brand is a known one at
+ * the start of query, or else the words before the code.
+ */
 export function draftCustomPaint(
   query: string,
   knownBrandNames: readonly string[],
 ): CustomPaintDraft {
   const words = query.split(/\s+/).filter(Boolean);
-  const countWords = (text: string): number => text.split(' ').length;
-  const brandName = knownBrandNames.find(
+  const knownBrandName = knownBrandNames.find(
     name =>
       name !== '' &&
       normalizeText(name) === normalizeText(words.slice(0, countWords(name)).join(' ')),
   );
-  const [codeWords, nameWords] = partition(
-    words.slice(brandName ? countWords(brandName) : 0),
-    word => DIGIT_PATTERN.test(word),
-  );
+  const brandWordCount = knownBrandName
+    ? countWords(knownBrandName)
+    : Math.max(0, words.findIndex(isCodeWord));
+  const [codeWords, nameWords] = partition(words.slice(brandWordCount), isCodeWord);
   return {
-    brandName: brandName ?? '',
+    brandName: knownBrandName ?? formatTitle(words.slice(0, brandWordCount)),
     code: codeWords.join(' ').toUpperCase(),
-    name: nameWords.map(upperFirst).join(' '),
+    name: formatTitle(nameWords),
   };
 }
