@@ -31,7 +31,7 @@ it('reports a failed pull to refresh', async () => {
 
   expect(
     await screen.findByText(
-      'Couldn’t check for new paints. You’re seeing the catalog saved on this phone.',
+      'Couldn’t check for new paints. You’re seeing the catalog saved on this device.',
     ),
   ).toBeOnTheScreen();
 });
