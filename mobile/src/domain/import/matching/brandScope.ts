@@ -1,4 +1,4 @@
-import { intersection, memoize, once, sortBy, uniq } from 'es-toolkit';
+import { intersection, memoize, once, sortBy } from 'es-toolkit';
 
 import { getCodeFormat } from './paintKeys';
 import type { QueryKeys } from './paintKeys';
@@ -9,15 +9,18 @@ import { normalizeCode, removeLeadingZeros } from '../../search/normalize';
 import type { IndexedCatalog } from '../../search/searchPaints';
 import { findPostingRange } from '../../search/termTable';
 
+interface WordScope {
+  /** The words of the names of the scope's types. */
+  typeWords: Set<string>;
+  /** Returns the indexes of the paints that have any spelling of `word`. */
+  findWord: (word: string) => number[];
+}
+
 /** The part of the catalog that belongs to one brand. */
-export interface BrandScope extends IndexRange {
+export interface BrandScope extends IndexRange, WordScope {
   /** The words of each type's name. */
   wordsOfTypes: string[][];
-  /** The union of wordsOfTypes. */
-  typeWords: Set<string>;
   getCodeFormats(): Set<string>;
-  /** Returns the indexes of the paints that have any spelling of `word`. */
-  findWord(word: string): number[];
 }
 
 /** Returns the indexes within `range` of the paints for which the search index holds `term`. */
@@ -40,6 +43,15 @@ export function findTerm(
   return paintIndexes;
 }
 
+export function createWordFinder(
+  indexedCatalog: IndexedCatalog,
+  range: IndexRange,
+): WordScope['findWord'] {
+  return memoize((word: string) =>
+    getWordSpellings(word).flatMap(spelling => findTerm(indexedCatalog, spelling, range)),
+  );
+}
+
 export function createBrandScope(indexedCatalog: IndexedCatalog, brandId: string): BrandScope {
   const { catalog } = indexedCatalog;
   const types = catalog.getTypesOfBrand(brandId);
@@ -48,11 +60,11 @@ export function createBrandScope(indexedCatalog: IndexedCatalog, brandId: string
   const wordsOfTypes = types.map(type => splitMatchWords(type.name));
 
   function getCodeFormats(): Set<string> {
-    // Deduplicating first spares normalizing thousands of codes.
-    const codes = catalog
-      .getPaintsOfBrand(brandId)
-      .map(({ code }) => code?.replace(/\d+/g, '1') ?? '');
-    return new Set(uniq(codes).map(code => getCodeFormat(normalizeCode(code))));
+    // A type is in code order, so three of its paints show its formats without building thousands.
+    const codes = typeRanges
+      .flatMap(({ start, end }) => [start, Math.floor((start + end) / 2), end - 1])
+      .map(paintIndex => catalog.getPaintAt(paintIndex).code ?? '');
+    return new Set(codes.map(code => getCodeFormat(normalizeCode(code))));
   }
 
   return {
@@ -60,14 +72,12 @@ export function createBrandScope(indexedCatalog: IndexedCatalog, brandId: string
     wordsOfTypes,
     typeWords: new Set(wordsOfTypes.flat()),
     getCodeFormats: once(getCodeFormats),
-    findWord: memoize((word: string) =>
-      getWordSpellings(word).flatMap(spelling => findTerm(indexedCatalog, spelling, range)),
-    ),
+    findWord: createWordFinder(indexedCatalog, range),
   };
 }
 
 /** A word that the brand uses in no name, or in a type's name, does not restrict the result. */
-function findName({ findWord, typeWords }: BrandScope, words: string[]): number[] {
+function findName({ findWord, typeWords }: WordScope, words: string[]): number[] {
   const indexLists = words
     .filter(word => !typeWords.has(word))
     .map(word => findWord(word))
@@ -80,7 +90,7 @@ function findName({ findWord, typeWords }: BrandScope, words: string[]): number[
 }
 
 /** Returns the indexes of the paints that share the number of the code, or words of the name. */
-export function findSimilarPaints(scope: BrandScope, query: QueryKeys): number[] {
+export function findSimilarPaints(scope: WordScope, query: QueryKeys): number[] {
   return query.nameAlternatives
     .flatMap(words => findName(scope, words).concat(scope.findWord(words.join(''))))
     .concat(query.code?.digits ? scope.findWord(query.code.digits) : []);

@@ -18,6 +18,8 @@ export interface BrandResolver {
   findInText(text: string): { brandText: string; remainingText: string } | null;
   /** Whether `text` names a brand, optionally with one of its ranges, and nothing else. */
   isBrand(text: string): boolean;
+  /** Whether a range name has all words of `text`. An empty `brandText` stands for any brand. */
+  isRange(text: string, brandText: string): boolean;
 }
 
 /** The tokens from start up to, but not including, end, which join to key. */
@@ -36,13 +38,23 @@ function removeSpan(tokens: string[], { start, end }: BrandSpan): string[] {
 
 export function createBrandResolver(catalog: Catalog): BrandResolver {
   const getWords = memoize(splitMatchWords);
+  const allBrandIds = catalog.brands.map(brand => brand.id);
   const spellings = catalog.brands.flatMap(brand =>
     [brand.name, ...brand.aliases].map(name => ({ brand, key: getWords(name).join('') })),
   );
   const spellingsByKey = new Map(Object.entries(groupBy(spellings, spelling => spelling.key)));
+  const spellingsByInitial = groupBy(spellings, spelling => spelling.key.charAt(0));
   const getWordsOfTypes = memoize((brandId: string) =>
     catalog.getTypesOfBrand(brandId).map(type => getWords(type.name)),
   );
+
+  /** Returns the words of each range name that has all of `words`. */
+  function findRangeNames(words: string[], brandIds: string[] = []): string[][] {
+    if (words.length === 0) return [];
+    return brandIds
+      .flatMap(brandId => getWordsOfTypes(brandId))
+      .filter(typeWords => words.every(word => typeWords.includes(word)));
+  }
 
   /** Returns the first and longest run of tokens that spells a brand. */
   function findBrandSpan(tokens: string[]): BrandSpan | null {
@@ -59,8 +71,8 @@ export function createBrandResolver(catalog: Catalog): BrandResolver {
     const typedKeys = uniq([words.join(''), words[0] ?? '']).filter(
       key => key.length >= MIN_LENGTH_FOR_TYPO,
     );
-    return spellings.find(({ key }) =>
-      typedKeys.some(typedKey => typedKey[0] === key[0] && isTypoOf(typedKey, key)),
+    return spellingsByInitial[typedKeys[0]?.charAt(0) ?? '']?.find(({ key }) =>
+      typedKeys.some(typedKey => isTypoOf(typedKey, key)),
     )?.key;
   }
 
@@ -81,10 +93,7 @@ export function createBrandResolver(catalog: Catalog): BrandResolver {
 
   function resolveByRange(text: string): BrandMatch | null {
     const typeWords = getWords(text);
-    if (typeWords.length === 0) return null;
-    const brandIds = catalog.brands
-      .map(brand => brand.id)
-      .filter(brandId => getWordsOfTypes(brandId).some(words => isSubset(words, typeWords)));
+    const brandIds = allBrandIds.filter(id => findRangeNames(typeWords, [id]).length > 0);
     return brandIds.length === 1 ? { brandIds, typeWords } : null;
   }
 
@@ -102,14 +111,18 @@ export function createBrandResolver(catalog: Catalog): BrandResolver {
     if (!span) return words.length <= 2 && findMisspelledKey([words.join('')]) !== undefined;
     const otherWords = removeSpan(words, span);
     if (otherWords.some(word => /^\d+$/.test(word))) return false;
-    return (spellingsByKey.get(span.key) ?? []).some(({ brand }) =>
-      getWordsOfTypes(brand.id).some(typeWords => isSubset(typeWords, otherWords)),
-    );
+    const brandIds = spellingsByKey.get(span.key)?.map(({ brand }) => brand.id);
+    return otherWords.length === 0 || findRangeNames(otherWords, brandIds).length > 0;
   }
 
+  const resolve = memoize((text: string) => resolveByName(text) ?? resolveByRange(text));
+
   return {
-    resolve: memoize((text: string) => resolveByName(text) ?? resolveByRange(text)),
+    resolve,
     findInText,
     isBrand,
+    isRange: (text, brandText) =>
+      findRangeNames(getWords(text), brandText ? resolve(brandText)?.brandIds : allBrandIds)
+        .length > 0,
   };
 }

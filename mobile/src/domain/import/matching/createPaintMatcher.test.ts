@@ -49,6 +49,11 @@ describe('a certain match', () => {
     ['a number within a range', { name: 'Mr Color 12' }, 'c12'],
     ['a code without a brand', { name: 'H12 propeller' }, 'h12'],
     ['the code of another brand than the heading', { heading: 'Tamiya', name: '70.950' }, 'v950'],
+    [
+      'a code whose name the heading also has',
+      { heading: 'Humbrol', name: '70.950 Black' },
+      'v950',
+    ],
     ['a name that starts with a brand', { heading: 'Vallejo', name: 'Golden Yellow' }, 'v948'],
   ])('follows from %s', (_, query, expectedId) => {
     expect(matchQuery(query)).toEqual({ isCertain: true, ids: [expectedId] });
@@ -81,6 +86,14 @@ describe('a question', () => {
     ['a part of a name', { brand: 'Citadel', name: 'Abaddon' }, ['abaddon']],
     ['a misspelled name', { brand: 'Citadel', name: 'Abadon Black' }, ['abaddon']],
     ['a number that two ranges use', { name: 'Gunze 12' }, ['h12', 'c12']],
+    [
+      'a code with the name of another color',
+      { brand: 'Tamiya', code: 'X-11', name: 'Royal Red' },
+      ['x11'],
+    ],
+    ['a name with a shade number', { brand: 'Citadel', name: 'Abaddon Black 4' }, ['abaddon']],
+    ['a name with a remark', { name: 'Abaddon Black (almost empty)' }, ['abaddon']],
+    ['a name below an unknown heading', { heading: 'Agama', name: 'Olive Drab' }, ['c12']],
     ['a number without a brand', { name: '33' }, ['hu33']],
     ['a short code after an unknown word', { name: 'Agama N18' }, ['n18']],
     ['a short code below an unknown heading', { heading: 'Agama', name: 'N18' }, ['n18']],

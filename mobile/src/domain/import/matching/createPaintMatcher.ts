@@ -3,11 +3,12 @@ import { uniqBy } from 'es-toolkit';
 import { createBrandResolver } from './createBrandResolver';
 import type { BrandResolver } from './createBrandResolver';
 import { createScopeMatcher, selectStrongerMatch } from './createScopeMatcher';
-import { NO_MATCH } from './decideMatch';
+import { MAX_CANDIDATE_COUNT, NO_MATCH } from './decideMatch';
 import type { MatchResult } from './decideMatch';
 import { EVIDENCE } from './evidence';
 import { CUSTOM_PAINT_MARKER, EMPTY_PAINT_QUERY } from './paintQuery';
 import type { PaintQuery } from './paintQuery';
+import { parseBarcode } from '../../barcode/barcode';
 import { searchPaints } from '../../search/searchPaints';
 import type { IndexedCatalog } from '../../search/searchPaints';
 
@@ -18,8 +19,8 @@ export interface PaintMatcher {
   matchText(text: string, brandText?: string): MatchResult;
 }
 
-const BARCODE = /^(\d{8}|\d{12,13})$/;
 const STANDARD = /^(RLM|RAL|FS|BS|ANA) ?\d/i;
+const TRAILING_REMARK = / (\(.*\)|[-–] .*)$/;
 const MAX_SUGGESTION_COUNT = 4;
 
 export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher {
@@ -30,7 +31,7 @@ export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher
   function matchIdentifier({ paintId, barcode, code, name }: PaintQuery): MatchResult | null {
     if (paintId === CUSTOM_PAINT_MARKER) return NO_MATCH;
     const paintWithId = paintId ? catalog.getPaint(paintId) : undefined;
-    const digits = [barcode, code, name].find(text => BARCODE.test(text));
+    const digits = [barcode, code, name].find(text => /^\d{8}/.test(text) && parseBarcode(text));
     const paintsWithBarcode = digits ? catalog.getPaintsWithBarcode(digits) : [];
     const candidates = paintWithId
       ? [paintWithId]
@@ -41,36 +42,39 @@ export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher
   }
 
   /** The search forgives typing errors, so its results are suggestions only. */
-  function suggestPaints(text: string): MatchResult {
-    const { paints } = searchPaints(indexedCatalog, text, { maxResultCount: MAX_SUGGESTION_COUNT });
-    return { ...NO_MATCH, candidates: paints };
+  function addSuggestions(match: MatchResult, query: PaintQuery, brandText: string): MatchResult {
+    if (query.code || match.evidence > EVIDENCE.weak) return match;
+    const text = `${brandText} ${query.name.replace(TRAILING_REMARK, '')}`;
+    const { paints, isCorrected } = searchPaints(indexedCatalog, text, {
+      maxResultCount: MAX_SUGGESTION_COUNT,
+    });
+    if (match.candidates.length > 0 && !isCorrected) return match;
+    const candidates = uniqBy(paints.concat(match.candidates), paint => paint.variantGroupId);
+    return { ...match, candidates: candidates.slice(0, MAX_CANDIDATE_COUNT) };
   }
 
   function matchInBrand(query: PaintQuery, brandText: string): MatchResult {
     const brand = brands.resolve(brandText);
     if (!brand) return NO_MATCH;
     const match = matchInScope(query, brand);
-    return match === NO_MATCH && !query.code ? suggestPaints(`${brandText} ${query.name}`) : match;
+    return addSuggestions(match, query, brandText);
   }
 
   function matchWithoutBrand(query: PaintQuery): MatchResult {
     // Many brands sell a paint for one standard.
-    if (!query.code && STANDARD.test(query.name)) return suggestPaints(query.name);
-    const match = matchInScope(query, null);
-    if (query.code || match.evidence > EVIDENCE.weak) return match;
-    const suggestion = suggestPaints(query.name);
-    return suggestion.candidates.length > 0 ? suggestion : match;
+    const isStandard = !query.code && STANDARD.test(query.name);
+    return addSuggestions(isStandard ? NO_MATCH : matchInScope(query, null), query, '');
   }
 
   /** A heading may not apply to the row, but then only a code overrules it. */
   function matchBelowHeading(query: PaintQuery): MatchResult {
     if (!brands.resolve(query.heading)) return matchWithoutBrand(query);
     const headingMatch = matchInBrand(query, query.heading);
-    if (headingMatch.isCertain || !/\d/.test(query.code || query.name)) return headingMatch;
+    const hasCodeOfHeading = headingMatch.isCertain && headingMatch.evidence !== EVIDENCE.name;
+    if (hasCodeOfHeading || !/\d/.test(query.code || query.name)) return headingMatch;
     const match = matchInScope(query, null);
-    return match.evidence >= EVIDENCE.code
-      ? selectStrongerMatch(headingMatch, match)
-      : headingMatch;
+    if (match.evidence >= EVIDENCE.code) return selectStrongerMatch(headingMatch, match);
+    return headingMatch.candidates.length > 0 ? headingMatch : { ...match, isCertain: false };
   }
 
   function matchQuery(query: PaintQuery): MatchResult {

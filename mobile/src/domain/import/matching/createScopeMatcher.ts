@@ -1,11 +1,11 @@
 import { memoize, uniq } from 'es-toolkit';
 
-import { createBrandScope, findSimilarPaints, findTerm } from './brandScope';
+import { createBrandScope, createWordFinder, findSimilarPaints, findTerm } from './brandScope';
 import type { BrandScope } from './brandScope';
 import type { BrandMatch } from './createBrandResolver';
 import { decideMatch, NO_MATCH } from './decideMatch';
 import type { MatchResult } from './decideMatch';
-import { EVIDENCE } from './evidence';
+import { EVIDENCE, isCodeOnly } from './evidence';
 import { getPaintKeys, getQueryKeys } from './paintKeys';
 import type { QueryKeys } from './paintKeys';
 import type { PaintQuery } from './paintQuery';
@@ -21,8 +21,12 @@ import type { IndexedCatalog } from '../../search/searchPaints';
 type ScopeMatcher = (query: PaintQuery, brand: BrandMatch | null) => MatchResult;
 
 const MAX_SEARCH_RESULT_COUNT = 40;
+const MAX_UNRANKED_PAINT_COUNT = 100;
+
 /** XF-71 and 70.950 identify their brand; a brand that the catalog lacks may well use N18 or 33. */
-const DISTINCTIVE_CODE_KEY = /^[a-z]{2}|\d{5}/;
+function isDistinctiveCode(code: string): boolean {
+  return /^[a-z]{2}|\d{5}/.test(normalizeCode(code));
+}
 
 export function selectStrongerMatch(first: MatchResult, second: MatchResult): MatchResult {
   return second.evidence > first.evidence ? second : first;
@@ -36,12 +40,32 @@ function listSplits({ code, name }: PaintQuery): CodeAndName[] {
   return /^\S*\d/.test(name) ? [...splits, unsplit] : [unsplit, ...splits];
 }
 
-/** Whether the text around a code may name a brand other than the one that was searched. */
-function isDoubtfulCode(split: CodeAndName, query: PaintQuery, scopes: BrandScope[]): boolean {
-  if (DISTINCTIVE_CODE_KEY.test(normalizeCode(split.code))) return false;
-  if (scopes.length === 0 && (query.heading !== '' || /^\d/.test(split.code))) return true;
-  return splitMatchWords(split.leadingText).some(
-    word => !scopes.some(scope => scope.typeWords.has(word)),
+/** Words before the code may name another brand, and the number in "Flesh 1" another shade. */
+function isDoubtfulInBrand(
+  { evidence }: MatchResult,
+  split: CodeAndName,
+  scopes: BrandScope[],
+): boolean {
+  const isShortCodeOnly = isCodeOnly(evidence) && !isDistinctiveCode(split.code);
+  return (
+    (isShortCodeOnly || evidence === EVIDENCE.name) &&
+    splitMatchWords(split.leadingText).some(
+      word => !scopes.some(scope => scope.typeWords.has(word)),
+    )
+  );
+}
+
+/** A heading, or a code that fits no paint, may belong to a brand that the catalog lacks. */
+function isDoubtfulWithoutBrand(
+  { evidence }: MatchResult,
+  split: CodeAndName,
+  heading: string,
+): boolean {
+  if (evidence === EVIDENCE.name) return heading !== '' || split.code !== '';
+  if (isDistinctiveCode(split.code))
+    return heading !== '' && isCodeOnly(evidence) && split.name !== '';
+  return (
+    heading !== '' || (isCodeOnly(evidence) && (/^\d/.test(split.code) || split.leadingText !== ''))
   );
 }
 
@@ -57,6 +81,18 @@ export function createScopeMatcher(indexedCatalog: IndexedCatalog): ScopeMatcher
   const searchCatalog = memoize((text: string) =>
     queryCatalog(indexedCatalog, text).paintIndexes.slice(0, MAX_SEARCH_RESULT_COUNT),
   );
+  const catalogScope = {
+    findWord: createWordFinder(indexedCatalog, wholeCatalog),
+    typeWords: new Set<string>(),
+  };
+
+  /** The search is slower, but it ranks the thousands of paints that share a name such as Black. */
+  function findSimilarInCatalog({ code, name }: CodeAndName, keys: QueryKeys): number[] {
+    const paintIndexes = findSimilarPaints(catalogScope, keys);
+    return paintIndexes.length <= MAX_UNRANKED_PAINT_COUNT
+      ? paintIndexes
+      : [code, name].flatMap(text => searchCatalog(text));
+  }
 
   function matchSplit(split: CodeAndName, keys: QueryKeys, scopes: BrandScope[]): MatchResult {
     const matchAmong = (paintIndexes: number[]): MatchResult =>
@@ -76,7 +112,7 @@ export function createScopeMatcher(indexedCatalog: IndexedCatalog): ScopeMatcher
 
     const similarIndexes = hasBrand
       ? scopes.flatMap(scope => findSimilarPaints(scope, keys))
-      : [split.code, split.name].flatMap(text => searchCatalog(text));
+      : findSimilarInCatalog(split, keys);
     return matchAmong(codeIndexes.concat(similarIndexes));
   }
 
@@ -87,11 +123,14 @@ export function createScopeMatcher(indexedCatalog: IndexedCatalog): ScopeMatcher
     let bestMatch = NO_MATCH;
     for (const split of listSplits(query)) {
       const match = matchSplit(split, getQueryKeys(split, typeWords, query.volumeMl), scopes);
-      const isCodeOnly = match.evidence === EVIDENCE.code || match.evidence === EVIDENCE.shortCode;
-      const isDoubtful = isCodeOnly && isDoubtfulCode(split, query, scopes);
+      const isDoubtful = brand
+        ? isDoubtfulInBrand(match, split, scopes)
+        : isDoubtfulWithoutBrand(match, split, query.heading);
       bestMatch = selectStrongerMatch(
         bestMatch,
-        isDoubtful ? { ...match, isCertain: false, evidence: EVIDENCE.weak } : match,
+        isDoubtful && match !== NO_MATCH
+          ? { ...match, isCertain: false, evidence: EVIDENCE.weak }
+          : match,
       );
       if (bestMatch.evidence >= EVIDENCE.name && (bestMatch.isCertain || !split.code)) break;
     }

@@ -1,7 +1,7 @@
-import { maxBy, uniq, uniqBy } from 'es-toolkit';
+import { difference, maxBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { BrandScope } from './brandScope';
-import { EVIDENCE, getEvidence } from './evidence';
+import { EVIDENCE, FINISH_WORDS, getEvidence, isCodeOnly } from './evidence';
 import { countSharedTypeWords, getColorKey, narrowCandidates } from './narrowCandidates';
 import { getCodeFormat } from './paintKeys';
 import type { PaintKeys, QueryKeys } from './paintKeys';
@@ -23,7 +23,7 @@ interface Candidate {
 
 export const NO_MATCH: MatchResult = { candidates: [], isCertain: false, evidence: EVIDENCE.none };
 
-const MAX_CANDIDATE_COUNT = 6;
+export const MAX_CANDIDATE_COUNT = 6;
 
 function isOneColor(candidates: PaintKeys[]): boolean {
   if (candidates.length === 1) return true;
@@ -38,11 +38,10 @@ function namesOtherCode(
   scope: BrandScope,
 ): boolean {
   const format = query.code && getCodeFormat(query.code.key);
-  if (!format || !scope.getCodeFormats().has(format)) return false;
+  const paintFormat = paint.code && getCodeFormat(paint.code.key);
+  if (!format || (format !== paintFormat && !scope.getCodeFormats().has(format))) return false;
   // A prefix denotes another range (S165), whereas a suffix is often omitted (WP3001P).
-  return (
-    evidence === EVIDENCE.name || !(paint.code && getCodeFormat(paint.code.key).startsWith(format))
-  );
+  return evidence === EVIDENCE.name || !paintFormat?.startsWith(format);
 }
 
 function namesOtherType(query: QueryKeys, paint: PaintKeys, scope: BrandScope): boolean {
@@ -50,6 +49,25 @@ function namesOtherType(query: QueryKeys, paint: PaintKeys, scope: BrandScope): 
   return (
     sharedWordCount < query.typeWords.length &&
     scope.wordsOfTypes.some(words => countSharedTypeWords(query, words) > sharedWordCount)
+  );
+}
+
+/** A translated name shares no word with the paint either, but the brand uses none of its words. */
+function namesOtherColor(query: QueryKeys, paint: PaintKeys, scope: BrandScope): boolean {
+  const words = difference(query.nameWords, paint.typeWords.concat(FINISH_WORDS));
+  return (
+    words.length > 1 &&
+    !words.some(word => paint.nameKey.includes(word)) &&
+    words.some(word => !/\d/.test(word) && scope.findWord(word).length > 0)
+  );
+}
+
+/** Whether the query may well name a paint that the catalog lacks. */
+function namesOtherPaint(query: QueryKeys, best: Candidate, scope: BrandScope): boolean {
+  if (isCodeOnly(best.evidence) && namesOtherColor(query, best.paint, scope)) return true;
+  return (
+    best.evidence < EVIDENCE.code &&
+    (namesOtherCode(query, best, scope) || namesOtherType(query, best.paint, scope))
   );
 }
 
@@ -86,12 +104,7 @@ export function decideMatch(
   const conflicting = selectPaints(
     other => other.evidence < evidence && isConflicting(query, first, other),
   );
-  // Without the exact code, the row may well name a paint that the catalog lacks.
-  const isContradicted =
-    evidence < EVIDENCE.code &&
-    scopes.some(
-      scope => namesOtherCode(query, first, scope) || namesOtherType(query, first.paint, scope),
-    );
+  const isContradicted = scopes.some(scope => namesOtherPaint(query, first, scope));
 
   const candidates = uniqBy(best.concat(conflicting), ({ paint }) => paint.variantGroupId);
   return {

@@ -21,7 +21,11 @@ export const EVIDENCE = {
 const NAME_AGREEMENT = { none: 0, partial: 1, exceptTypeWords: 2, identical: 3 } as const;
 
 const MIN_SHORT_CODE_DIGIT_COUNT = 3;
-const FINISH_WORDS = splitMatchWords('matte satin gloss metallic clear primer');
+export const FINISH_WORDS = splitMatchWords('matte satin gloss metallic clear primer');
+
+export function isCodeOnly(evidence: number): boolean {
+  return evidence === EVIDENCE.code || evidence === EVIDENCE.shortCode;
+}
 
 /** Blue Grey and Grey Blue are different colors, but a finish can stand on either side. */
 function haveSameOrder(first: string[], second: string[]): boolean {
@@ -52,19 +56,27 @@ export function getNameAgreement(query: QueryKeys, paint: PaintKeys): number {
   );
 }
 
-/** An alias that is only the number of the code, such as 12 for C12, fits H12 just as well. */
+/** An alias that is a small number or the code's number, such as 12 for C12, fits H12 as well. */
 function hasCode(paint: PaintKeys, { key }: CodeKeys): boolean {
   if (paint.code?.key === key) return true;
-  return paint.aliasKeys.includes(key) && Number(key) !== Number(paint.code?.digits);
+  return (
+    paint.aliasKeys.includes(key) &&
+    !/^\d{1,2}$/.test(key) &&
+    Number(key) !== Number(paint.code?.digits)
+  );
 }
 
 /** Whether `code` is `shortCode` with a prefix or a suffix: WP3001P, MPA-006, D160029011. */
 function isShortFormOf(shortCode: CodeKeys, code: CodeKeys): boolean {
+  if (shortCode.digits === '') return false;
   if (Number(shortCode.digits) === Number(code.digits)) {
     return code.key.startsWith(shortCode.key) || code.key.endsWith(shortCode.key);
   }
+  // TCP-026 has its own prefix, so it is another paint than TCP-9026.
   return (
-    shortCode.digits.length >= MIN_SHORT_CODE_DIGIT_COUNT && code.digits.endsWith(shortCode.digits)
+    /^\d/.test(shortCode.key) &&
+    shortCode.digits.length >= MIN_SHORT_CODE_DIGIT_COUNT &&
+    code.digits.endsWith(shortCode.digits)
   );
 }
 

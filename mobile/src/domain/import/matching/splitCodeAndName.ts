@@ -8,7 +8,7 @@ export interface CodeAndName {
 const MAX_SPLIT_COUNT = 4;
 const CODE_PREFIX = /^[a-z][a-z.]{0,4}-?$/i;
 const NUMBER_LABEL = /(^| )(n[or]\.? ?|#)(?=\d)/i;
-const STANDARD_PREFIX = /^(RLM|RAL|FS|BS|ANA)$/i;
+const STANDARD_PREFIX = /\b(RLM|RAL|FS|BS|ANA)$/i;
 const OUTER_SEPARATORS = /^[\s,:;–—-]+|[\s,:;–—-]+$/g;
 
 function joinTokens(tokens: string[]): string {
