@@ -42,7 +42,7 @@ export function* readImport(rawText: string, matcher: PaintMatcher): SlicedTask<
   const text = rawText.replace(/\r\n?/g, '\n');
   const table = yield* parseTable(text);
   if (!table) {
-    const entries = yield* parseLooseList(text, matcher.brands);
+    const entries = yield* parseLooseList(text, matcher);
     return { kind: 'paints', rows: yield* matchPaintEntries(entries, matcher), table: null };
   }
   const { rows, layout } = table;
