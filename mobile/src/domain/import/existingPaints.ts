@@ -6,7 +6,7 @@ import type { ImportDestination, PaintAnswers, RowAnswer } from './paintReview';
 import type { Catalog } from '../catalog/catalog';
 import type { Binder, Paint } from '../catalog/paint';
 import type { Inventory } from '../inventory/inventory';
-import { normalizeText } from '../search/normalize';
+import { normalizeCode, normalizeText } from '../search/normalize';
 
 export interface ImportTarget {
   destination: ImportDestination;
@@ -20,8 +20,8 @@ export function getDestinationPaintIds({ destination, inventory }: ImportTarget)
 }
 
 export function getCustomPaintKey({ brandName, code, name }: CustomPaintFields): string {
-  // normalizeText drops the scripts that the search does not support.
-  return `${normalizeText(`${brandName} ${code ?? ''}`)} ${normalizeText(name) || name}`.trim();
+  // normalizeText would merge names in the scripts that the search does not support.
+  return [normalizeText(brandName), normalizeCode(code ?? ''), name.toLowerCase()].join('|');
 }
 
 /**

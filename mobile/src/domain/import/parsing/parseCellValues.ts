@@ -9,7 +9,10 @@ const CURRENCY_BY_SYMBOL: Record<string, string> = {
   円: 'JPY',
   $: 'USD',
 };
-const FALSE_WORDS = /^(|0|-|n|no|nein|non|none|false|falsch|faux|falso|いいえ|なし|無)$/i;
+const FALSE_WORDS =
+  /^(|0([.,]0+)?|[-–—☐✗❌]|n|no|nein|non|none|false|falsch|faux|falso|いいえ|なし|無)$/i;
+const EXPONENT_NUMBER = /^\d([.,]\d+)?e[+-]?\d\d?$/i;
+const QUANTITY = /^[^\d#]*(\d+(?:[.,]\d+)?(?:e[+-]?\d\d?)?)(?:[^\d%]*| ?[x×(].*ml\)?)$/i;
 const GROUPED_NUMBER = /^([1-9]\d{0,2}(?:[.,' ]\d{3})+|\d*)(?:[.,](\d+))?$/;
 
 export interface Price {
@@ -25,21 +28,23 @@ export function hasContent(text: string): boolean {
 
 /** Accepts either decimal separator. A separator before exactly three digits groups thousands. */
 export function parseDecimal(cell: string): number | null {
+  if (EXPONENT_NUMBER.test(cell)) return Number(cell.replace(',', '.'));
   const match = GROUPED_NUMBER.exec(cell.normalize('NFKC').trim());
   if (!match?.[0]) return null;
   const [, integerPart = '', fractionPart = '0'] = match;
   return Number(`${integerPart.replace(/\D/g, '')}.${fractionPart}`);
 }
 
-/** Reads `2`, `2x` and `2 pots`. A partly used pot (`0,5`, `1/2`, `50%`) counts as one. */
-export function parseQuantity(cell: string): number {
-  const numberText = /^[^\d#]*(\d+(?:[.,]\d+)?)[^\d%]*$/.exec(cell.normalize('NFKC'))?.[1];
-  return numberText === undefined ? 1 : Math.ceil(Number(numberText.replace(',', '.')));
-}
-
 /** Any mark, such as `x` or `yes`, is true; an empty cell and the words for no are false. */
 export function parseFlag(cell: string): boolean {
   return !FALSE_WORDS.test(cell);
+}
+
+/** Reads `2`, `2x`, `2 pots` and `none`. A partly used pot (`0,5`, `1/2`, `50%`) counts as one. */
+export function parseQuantity(cell: string): number {
+  if (cell !== '' && !parseFlag(cell)) return 0;
+  const numberText = QUANTITY.exec(cell.normalize('NFKC'))?.[1];
+  return numberText === undefined ? 1 : Math.ceil(Number(numberText.replace(',', '.')));
 }
 
 /** Returns the last volume of a cell such as `17|18 ml`. */
