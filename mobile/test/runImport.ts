@@ -5,12 +5,9 @@ import path from 'node:path';
 import { editInventory } from './buildInventory';
 import { importCatalog, importMatcher } from './importCatalog';
 import { getInitialAnswers } from '../src/domain/import/existingPaints';
-import {
-  buildModelImportEdit,
-  getInitialModelAnswers,
-  getModelOutcomes,
-} from '../src/domain/import/modelReview';
+import { getInitialModelAnswers, getModelOutcomes } from '../src/domain/import/modelReview';
 import { decodeImportFile } from '../src/domain/import/parsing/decodeImportFile';
+import { planModelImport } from '../src/domain/import/planModelImport';
 import { planPaintImport } from '../src/domain/import/planPaintImport';
 import { readImport } from '../src/domain/import/readImport';
 import { EMPTY_INVENTORY } from '../src/domain/inventory/inventory';
@@ -48,5 +45,8 @@ export function importModels(
   const answers = getInitialModelAnswers(entries, fileName);
   const outcomes = getModelOutcomes(entries, answers, getModels(inventory));
   const newEntries = entries.filter(entry => outcomes[entry.index] === 'new');
-  return editInventory(inventory, buildModelImportEdit(newEntries, answers, shopsById, randomUUID));
+  return editInventory(
+    inventory,
+    ...planModelImport(newEntries, answers, { inventory, shopsById }, randomUUID),
+  );
 }

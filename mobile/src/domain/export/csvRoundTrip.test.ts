@@ -9,6 +9,7 @@ import { IMPORT_PAINTS, importCatalog } from '../../../test/importCatalog';
 import { importModels, importPaints } from '../../../test/runImport';
 import { convertCustomPaint } from '../catalog/convertCustomPaint';
 import { MODEL_STATUSES } from '../inventory/model';
+import { createComponent } from '../inventory/paintRequirement';
 import { getModels } from '../inventory/selectors';
 
 const SEEDED = { seed: 20270108, numRuns: 200 };
@@ -18,6 +19,17 @@ const textArbitrary = fc
   .string({ unit: fc.constantFrom(...'=+-@\'",;|\n aZ0ß色'), minLength: 1 })
   .map(text => text.trim())
   .filter(Boolean);
+const requirementArbitrary = fc.record({
+  id: fc.uuid(),
+  usage: fc.option(textArbitrary),
+  components: fc.subarray(
+    [
+      createComponent({ paintIds: ['xf1', 'h12'], parts: 3, substitutePaintId: 'v950' }),
+      createComponent({ standard: 'RLM 02' }),
+    ],
+    { minLength: 1 },
+  ),
+});
 const modelArbitrary = fc
   .record({
     name: textArbitrary,
@@ -31,6 +43,7 @@ const modelArbitrary = fc
     price: fc.option(fc.nat(500_000).map(cents => cents / 100)),
     currency: fc.constantFrom('EUR', 'JPY'),
     notes: textArbitrary.map(text => ` ${text}\n`),
+    requirements: fc.array(requirementArbitrary, { maxLength: 2 }),
   })
   .map(buildModel);
 const paintIdsArbitrary = fc.subarray([...IMPORT_PAINTS.map(paint => paint.id), 'own'], {
@@ -67,6 +80,18 @@ function exportPaints(inventory) {
   return formatPaintsCsv(inventory, getPaint);
 }
 
+function exportModels(models, customPaints = []) {
+  return formatModelsCsv(
+    buildInventory(
+      { type: 'saveCustomPaints', paints: customPaints },
+      {
+        type: 'createModels',
+        models: models.map((model, index) => ({ ...model, id: `m${index}` })),
+      },
+    ),
+  );
+}
+
 it('writes the state and stock of a paint', () => {
   const inventory = buildInventory(
     { type: 'setPaintsOwned', paintIds: ['hu33'], owned: true },
@@ -83,7 +108,7 @@ it('writes the state and stock of a paint', () => {
 });
 
 it.each(['=1+1', '+49', '-Tiger', '@home'])('keeps the name %s from being a formula', name => {
-  expect(formatModelsCsv([buildModel({ name })])).toContain(`"'${name}"`);
+  expect(exportModels([buildModel({ name })])).toContain(`"'${name}"`);
 });
 
 it('imports exported paints back unchanged', () => {
@@ -101,11 +126,34 @@ it('imports exported models back unchanged', () => {
   fc.assert(
     fc.property(fc.array(modelArbitrary, { minLength: 1 }), models => {
       const importedModels = getModels(
-        importModels(formatModelsCsv(models), { shopsById: { [shop.id]: shop } }),
+        importModels(exportModels(models), { shopsById: { [shop.id]: shop } }),
       );
 
       expect(importedModels).toMatchObject(models.map(model => omit(model, ['id'])));
     }),
     SEEDED,
   );
+});
+
+describe('the custom paint of an exported model', () => {
+  const customPaint = { id: 'own', brandName: 'Agama', code: 'N18', name: 'Sand', hex: null };
+  const components = [createComponent({ paintIds: ['own'] })];
+  const csv = exportModels(
+    [buildModel({ requirements: [{ id: 'hull', usage: null, components }] })],
+    [customPaint],
+  );
+  const getRequiredPaintId = inventory =>
+    getModels(inventory)[0].requirements[0].components[0].paintIds[0];
+
+  it('is created by the import', () => {
+    const inventory = importModels(csv);
+
+    expect(inventory.customPaints[getRequiredPaintId(inventory)].name).toBe('Sand');
+  });
+
+  it('is replaced by an equal paint of the inventory', () => {
+    const inventory = importModels(csv, { inventory: importPaints('Agama – N18 – Sand') });
+
+    expect(inventory.stashPaintIds).toEqual([getRequiredPaintId(inventory)]);
+  });
 });

@@ -1,6 +1,9 @@
 import { formatCsv } from './formatCsv';
 import type { CsvColumns } from './formatCsv';
+import { formatRequiredPaints } from '../import/requiredPaintsCell';
+import type { Inventory } from '../inventory/inventory';
 import type { Model } from '../inventory/model';
+import { getModels } from '../inventory/selectors';
 
 const COLUMNS: CsvColumns<Model> = {
   Name: model => model.name,
@@ -18,6 +21,11 @@ const COLUMNS: CsvColumns<Model> = {
   'Tinlet shop ID': model => model.shop?.id,
 };
 
-export function formatModelsCsv(models: readonly Model[]): string {
-  return formatCsv(COLUMNS, models);
+export function formatModelsCsv(inventory: Inventory): string {
+  const columns: CsvColumns<Model> = {
+    ...COLUMNS,
+    'Tinlet required paints': model =>
+      formatRequiredPaints(model.requirements, inventory.customPaints),
+  };
+  return formatCsv(columns, getModels(inventory));
 }

@@ -1,5 +1,6 @@
 import { getInitialModelAnswers } from './modelReview';
 import { importModels, readSample, readText } from '../../../test/runImport';
+import { applyEdits } from '../inventory/applyEdit';
 import { getModels } from '../inventory/selectors';
 
 const fileName = 'My-Started.csv';
@@ -36,7 +37,22 @@ describe('a Scalemates kit export', () => {
     expect(importModels(sampleText, { fileName, inventory })).toEqual(inventory);
   });
 
-  it('adds a kit that is recorded with another status', () => {
+  it('adds nothing when it is imported again after a status has changed', () => {
+    const importedInventory = importModels(sampleText, { fileName });
+    const modelId = getModels(importedInventory)[0].id;
+    const edit = { type: 'updateModel', modelId, changes: { status: 'finished' } };
+    const inventory = applyEdits(importedInventory, [edit], '2027-02-01T10:00:00.000Z');
+
+    expect(importModels(sampleText, { fileName, inventory })).toEqual(inventory);
+  });
+
+  it('adds nothing when it is imported again without a status', () => {
+    const inventory = importModels(sampleText, { fileName });
+
+    expect(importModels(sampleText, { fileName: 'kits.csv', inventory })).toEqual(inventory);
+  });
+
+  it('adds a second box of a kit from the file of another status', () => {
     const inventory = importModels(sampleText, { fileName });
 
     expect(

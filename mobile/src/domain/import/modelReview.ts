@@ -1,18 +1,19 @@
-import { countBy } from 'es-toolkit';
+import { groupBy, pull } from 'es-toolkit';
 
 import type { DateOrder } from './parsing/parseDate';
 import { parseModelStatus } from './parsing/parseModelStatus';
 import type { ModelEntry } from './parsing/readModelEntries';
-import type { InventoryEdit } from '../inventory/applyEdit';
 import type { Model, ModelFields, ModelStatus } from '../inventory/model';
-import type { Shop } from '../shops/shop';
 
 export interface ModelAnswers {
+  /** The status in the file name, which is where a Scalemates export states it. */
+  fileStatus: ModelStatus | null;
   /** The status of the rows that state none. */
   defaultStatus: ModelStatus;
   /** null until the file or the user has settled it. */
   dateOrder: DateOrder | null;
-  excludedIndexes: readonly number[];
+  /** The entries that the user has selected or deselected. */
+  isSelectedByIndex: Readonly<Record<number, boolean>>;
 }
 
 export type ModelOutcome = 'new' | 'existing' | 'excluded' | 'noName';
@@ -36,57 +37,60 @@ function detectDateOrder(entries: readonly ModelEntry[]): DateOrder | null {
   return difference >= 0 ? 'dayFirst' : 'monthFirst';
 }
 
-/** A Scalemates export has the status in its file name only. */
 export function getInitialModelAnswers(
   entries: readonly ModelEntry[],
   fileName: string,
 ): ModelAnswers {
+  const fileStatus = parseModelStatus(fileName);
   return {
-    defaultStatus: parseModelStatus(fileName) ?? 'planned',
+    fileStatus,
+    defaultStatus: fileStatus ?? 'planned',
     dateOrder: detectDateOrder(entries),
-    excludedIndexes: [],
+    isSelectedByIndex: {},
   };
 }
 
-/** Includes the status, because one kit can be in the stash file and in the completed file. */
-function getKitKey(kit: KitFields, status: ModelStatus): string {
-  return [kit.name, kit.maker, kit.kitNumber, kit.scaleDenominator, status].join('|').toLowerCase();
+function getKitKey(kit: KitFields): string {
+  return [kit.name, kit.maker, kit.kitNumber, kit.scaleDenominator].join('|').toLowerCase();
 }
 
-/** Each recorded model accounts for one row, so a second box of a kit is still added. */
+/** Each recorded model accounts for one entry, so a second box of a kit is still added. */
+function findExistingEntries(
+  entries: readonly ModelEntry[],
+  { defaultStatus, fileStatus }: ModelAnswers,
+  models: readonly Model[],
+): Set<ModelEntry> {
+  const remainingModelsByKey = groupBy(models, getKitKey);
+  const existingEntries = new Set<ModelEntry>();
+  function pairEntries(isSameBox: (entry: ModelEntry, model: Model) => boolean): void {
+    for (const entry of entries.filter(candidate => !existingEntries.has(candidate))) {
+      const kitModels = remainingModelsByKey[getKitKey(entry.fields)] ?? [];
+      const model = kitModels.find(candidate => isSameBox(entry, candidate));
+      if (!model) continue;
+      pull(kitModels, [model]);
+      existingEntries.add(entry);
+    }
+  }
+
+  pairEntries((entry, model) => model.status === (entry.status ?? defaultStatus));
+  // One kit can be in the stash file and in the completed file. Another status means a second box
+  // only if the input states it and the model has not been edited since its creation.
+  pairEntries(
+    (entry, model) => !(entry.status ?? fileStatus) || model.updatedAt !== model.createdAt,
+  );
+  return existingEntries;
+}
+
 export function getModelOutcomes(
   entries: readonly ModelEntry[],
   answers: ModelAnswers,
   models: readonly Model[],
 ): ModelOutcome[] {
-  const remainingCountByKey = countBy(models, model => getKitKey(model, model.status));
+  const existingEntries = findExistingEntries(entries, answers, models);
   return entries.map(entry => {
     if (entry.fields.name === '') return 'noName';
-    const key = getKitKey(entry.fields, entry.status ?? answers.defaultStatus);
-    const remainingCount = remainingCountByKey[key] ?? 0;
-    remainingCountByKey[key] = remainingCount - 1;
-    if (remainingCount > 0) return 'existing';
-    return answers.excludedIndexes.includes(entry.index) ? 'excluded' : 'new';
+    const isExisting = existingEntries.has(entry);
+    if (answers.isSelectedByIndex[entry.index] ?? !isExisting) return 'new';
+    return isExisting ? 'existing' : 'excluded';
   });
-}
-
-export function buildModelImportEdit(
-  newEntries: readonly ModelEntry[],
-  { defaultStatus, dateOrder }: ModelAnswers,
-  shopsById: Readonly<Record<string, Shop>>,
-  createId: () => string,
-): InventoryEdit {
-  const models = newEntries.map(({ fields, shopId, status, purchaseDateByOrder: dates }) => {
-    const shop = shopsById[shopId ?? ''] ?? null;
-    return {
-      ...fields,
-      id: createId(),
-      status: status ?? defaultStatus,
-      shop,
-      // The export writes the name of a listed shop into the same column.
-      purchaseSource: fields.purchaseSource === shop?.name ? null : fields.purchaseSource,
-      purchaseDate: (dateOrder && dates[dateOrder]) ?? dates.dayFirst ?? dates.monthFirst,
-    };
-  });
-  return { type: 'createModels', models };
 }

@@ -91,3 +91,7 @@ describe('other destinations', () => {
     ]);
   });
 });
+
+it('keeps custom paints apart whose names differ only in an unsupported script', () => {
+  expect(importPaints('Brand,Name\nAgama,빨강 1\nAgama,파랑 1').stashPaintIds).toHaveLength(2);
+});

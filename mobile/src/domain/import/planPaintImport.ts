@@ -1,13 +1,13 @@
 import { groupBy, mapValues, sumBy } from 'es-toolkit';
 
-import { getCustomPaintKey, getDestinationPaintIds } from './existingPaints';
+import { createCustomPaintResolver, type CustomPaintResolver } from './createCustomPaintResolver';
+import { getDestinationPaintIds } from './existingPaints';
 import type { ImportTarget } from './existingPaints';
 import type { PaintImportRow } from './matchPaintEntries';
 import { getRowOutcome, isOwnedEntry } from './paintReview';
 import type { PaintAnswers } from './paintReview';
 import type { PaintEntry } from './parsing/paintEntry';
 import type { InventoryEdit } from '../inventory/applyEdit';
-import type { CustomPaint } from '../inventory/customPaint';
 import type { Inventory } from '../inventory/inventory';
 import { getPaintState } from '../inventory/paintState';
 import { MAX_QUANTITY } from '../inventory/stock';
@@ -28,40 +28,24 @@ function resolvePaintIds(
   rows: readonly PaintImportRow[],
   answers: PaintAnswers,
   target: ImportTarget,
-  createId: () => string,
-): { entriesByPaintId: EntriesByPaintId; newCustomPaints: CustomPaint[] } {
+  resolver: CustomPaintResolver,
+): EntriesByPaintId {
   const existingIdByGroupId = new Map(
     getDestinationPaintIds(target).map(id => [target.catalog.getPaint(id)?.variantGroupId, id]),
   );
-  const customIdByKey = new Map(
-    Object.values(target.inventory.customPaints).map(paint => [getCustomPaintKey(paint), paint.id]),
-  );
-  const newCustomPaints: CustomPaint[] = [];
-
-  function resolveCustomPaintId({ customPaint }: PaintImportRow): string {
-    const key = getCustomPaintKey(customPaint);
-    const existingId = customIdByKey.get(key);
-    if (existingId) return existingId;
-    const id = createId();
-    customIdByKey.set(key, id);
-    newCustomPaints.push({ ...customPaint, id });
-    return id;
-  }
-
   const resolvedRows = rows.flatMap(row => {
     const { entry } = row;
     const outcome = getRowOutcome(row, target.destination, answers);
-    if (outcome.status === 'custom') return { entry, paintId: resolveCustomPaintId(row) };
+    if (outcome.status === 'custom') return { entry, paintId: resolver.resolveId(row.customPaint) };
     if (outcome.status !== 'matched') return [];
     // A row of our own export names one variant exactly.
     const existingId = entry.paintId ? null : existingIdByGroupId.get(outcome.paint.variantGroupId);
     return { entry, paintId: existingId ?? outcome.paint.id };
   });
-  const entriesByPaintId = mapValues(
+  return mapValues(
     groupBy(resolvedRows, row => row.paintId),
     paintRows => paintRows.map(row => row.entry),
   );
-  return { entriesByPaintId, newCustomPaints };
 }
 
 /** Rows of one paint add up, because Scalemates lists each bottle separately. */
@@ -123,10 +107,14 @@ export function planPaintImport(
   target: ImportTarget,
   createId: () => string,
 ): ImportPlan {
-  const { entriesByPaintId, newCustomPaints } = resolvePaintIds(rows, answers, target, createId);
+  const resolver = createCustomPaintResolver(target.inventory, createId);
+  const entriesByPaintId = resolvePaintIds(rows, answers, target, resolver);
   const plan =
     target.destination.kind === 'stash'
       ? planStashImport(entriesByPaintId, target.inventory)
       : planListImport(Object.keys(entriesByPaintId), target);
-  return { ...plan, edits: [{ type: 'saveCustomPaints', paints: newCustomPaints }, ...plan.edits] };
+  return {
+    ...plan,
+    edits: [{ type: 'saveCustomPaints', paints: resolver.newPaints }, ...plan.edits],
+  };
 }

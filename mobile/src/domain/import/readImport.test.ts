@@ -42,6 +42,14 @@ describe('a table', () => {
     expect(getCandidateIds(`Brand,Code,Count\nHumbrol,33,2\n${row}`)).toEqual(['hu33']);
   });
 
+  it.each([
+    ['Wishlist', { toBuy: true }],
+    ['almost empty', { isLowStock: true }],
+    ['leer', { owned: false }],
+  ])('reads the paint status "%s"', (status, expectedFields) => {
+    expect(readText(`Code,Status\nH12,${status}`).rows[0].entry).toMatchObject(expectedFields);
+  });
+
   it('omits a repeated header', () => {
     expect(getCandidateIds('Brand,Code\nHumbrol,33\nBrand,Code\nGunze,H12')).toEqual([
       'hu33',
@@ -80,6 +88,24 @@ describe('a loose list', () => {
     ['a title word inside a row', 'Zero Paints Rosso Corsa', ['']],
     ['a standard after the name', '70.950 Black, FS 37038', ['v950']],
     ['a range as heading', 'Vallejo Model Air\nWhite', ['v001']],
+    ['a range below a brand', 'Citadel\nAir\nMephiston Red', ['mephiston-air']],
+    [
+      'a range label below a brand',
+      'Vallejo\nModel Air: White\nModel Color: White',
+      ['v001', 'v951'],
+    ],
+    [
+      'a range name that is no heading',
+      'Pro Acryl\nPrimer\nCoal Black',
+      ['prime-black', 'coal-black'],
+    ],
+    ['a column header', 'Name\nAbaddon Black', ['abaddon']],
+    ['a conjunction between codes', 'Gunze H11 and H12', ['h11', 'h12']],
+    ['a slash between codes', 'Gunze H11/H12', ['h11', 'h12']],
+    ['no space after the commas', 'H11,H12\n70.950,70.951', ['h11', 'h12', 'v950', 'v951']],
+    ['a dash between code and name', 'H12 – Flat Black', ['h12']],
+    ['share text of a custom paint', 'Vallejo\nGarage Inks – Black', ['']],
+    ['share text with a range', 'Citadel Colour – Mephiston Red (Air)', ['mephiston-air']],
     ['several names a line', 'Citadel\nAbaddon Black, Mephiston Red', ['abaddon', 'mephiston']],
     [
       'a comma between code and name',

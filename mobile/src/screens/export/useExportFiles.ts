@@ -24,7 +24,6 @@ export function useExportFiles(): ExportFiles {
   const { device, sharing } = useAdapters();
   const inventory = useInventoryStore(state => state.inventory);
   const getPaint = useGetPaint();
-  const models = getModels(inventory);
 
   function shareFile(name: string, extension: 'csv' | 'json', text: string): void {
     const fileName = `tinlet-${name}-${dayjs(device.getTimeMs()).format('YYYY-MM-DD')}.${extension}`;
@@ -35,9 +34,9 @@ export function useExportFiles(): ExportFiles {
 
   return {
     paintCount: getExportedPaintIds(inventory).length,
-    modelCount: models.length,
+    modelCount: getModels(inventory).length,
     sharePaints: () => shareFile('paints', 'csv', formatPaintsCsv(inventory, getPaint)),
-    shareModels: () => shareFile('models', 'csv', formatModelsCsv(models)),
+    shareModels: () => shareFile('models', 'csv', formatModelsCsv(inventory)),
     shareBackup: () => shareFile('backup', 'json', JSON.stringify(inventory)),
   };
 }

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatKit } from '../../components/model/formatKit';
-import { Badge, ListRow, OptionRow } from '../../components/primitives';
+import { joinMetadata } from '../../components/paint/PaintRowLayout';
+import { ListRow, OptionRow } from '../../components/primitives';
 import type { ModelOutcome } from '../../domain/import/modelReview';
 import type { ModelEntry } from '../../domain/import/parsing/readModelEntries';
 
@@ -14,21 +15,25 @@ interface ModelEntryRowProps {
 
 export function ModelEntryRow({ entry, outcome, onToggle }: ModelEntryRowProps): ReactNode {
   const { t } = useTranslation();
-  const texts = { label: entry.fields.name, description: formatKit(entry.fields) };
-  switch (outcome) {
-    case 'noName':
-      return (
-        <ListRow
-          label={entry.sourceText}
-          description={t('importing.models.noName')}
-          descriptionColor="warningText"
-        />
-      );
-    case 'existing':
-      return <ListRow {...texts} trailing={<Badge label={t('importing.models.existing')} />} />;
-    default:
-      return (
-        <OptionRow {...texts} role="checkbox" isSelected={outcome === 'new'} onPress={onToggle} />
-      );
+  if (outcome === 'noName') {
+    return (
+      <ListRow
+        label={entry.sourceText}
+        description={t('importing.models.noName')}
+        descriptionColor="warningText"
+      />
+    );
   }
+  return (
+    <OptionRow
+      role="checkbox"
+      label={entry.fields.name}
+      description={joinMetadata([
+        outcome === 'existing' && t('importing.models.existing'),
+        formatKit(entry.fields),
+      ])}
+      isSelected={outcome === 'new'}
+      onPress={onToggle}
+    />
+  );
 }

@@ -1,4 +1,3 @@
-import { xor } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -15,14 +14,12 @@ import {
   SectionHeader,
   useContentStyle,
 } from '../../components/primitives';
-import {
-  buildModelImportEdit,
-  getInitialModelAnswers,
-  getModelOutcomes,
-} from '../../domain/import/modelReview';
+import { getInitialModelAnswers, getModelOutcomes } from '../../domain/import/modelReview';
 import type { ModelEntry } from '../../domain/import/parsing/readModelEntries';
+import { planModelImport } from '../../domain/import/planModelImport';
+import { getModels } from '../../domain/inventory/selectors';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useModels } from '../../hooks/useModels';
+import { useInventoryStore } from '../../store/inventoryStore';
 import { useShopStore } from '../../store/shopStore';
 import { useAdapters } from '../../store/storeContext';
 import { spacing } from '../../theme/tokens.generated';
@@ -42,21 +39,26 @@ export function ModelReviewStep({
   const { formatNumber } = useFormatters();
   const { device } = useAdapters();
   const contentStyle = useContentStyle();
-  const models = useModels();
+  const inventory = useInventoryStore(state => state.inventory);
   const shopsById = useShopStore(state => state.shopsById);
   const { isCommitting, commitImport } = useCommitImport(onImported);
   const [answers, setAnswers] = useState(() => getInitialModelAnswers(entries, fileName));
   const outcomes = useMemo(
-    () => getModelOutcomes(entries, answers, models),
-    [entries, answers, models],
+    () => getModelOutcomes(entries, answers, getModels(inventory)),
+    [entries, answers, inventory],
   );
   const newEntries = entries.filter(entry => outcomes[entry.index] === 'new');
   const newCount = newEntries.length;
   const existingCount = outcomes.filter(outcome => outcome === 'existing').length;
 
+  function toggleEntry(index: number): void {
+    const isSelectedByIndex = { ...answers.isSelectedByIndex, [index]: outcomes[index] !== 'new' };
+    setAnswers({ ...answers, isSelectedByIndex });
+  }
+
   function addModels(): void {
-    const edit = buildModelImportEdit(newEntries, answers, shopsById, device.createUuid);
-    void commitImport([edit], t('importing.models.imported', { count: newCount }));
+    const edits = planModelImport(newEntries, answers, { inventory, shopsById }, device.createUuid);
+    void commitImport(edits, t('importing.models.imported', { count: newCount }));
   }
 
   function getButtonLabel(): string {
@@ -96,9 +98,7 @@ export function ModelReviewStep({
             <ModelEntryRow
               entry={entry}
               outcome={outcomes[index]}
-              onToggle={() =>
-                setAnswers({ ...answers, excludedIndexes: xor(answers.excludedIndexes, [index]) })
-              }
+              onToggle={() => toggleEntry(index)}
             />
           </CardSegment>
         )}

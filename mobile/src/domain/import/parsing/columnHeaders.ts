@@ -42,6 +42,7 @@ export const HEADERS_BY_FIELD = {
   purchaseSource:
     'bought at|shop|store|source|gekauft bei|händler|magasin|boutique|tienda|購入店|購入先',
   shopId: 'tinlet shop id',
+  requiredPaints: 'tinlet required paints',
   notes: 'notes|note|comments|comment|notizen|bemerkung|remarques|notas|メモ|備考',
 } as const;
 

@@ -13,8 +13,8 @@ export interface TableLayout {
   headerRowIndex: number;
 }
 
-/** The id columns occur only in our own export, so the user never assigns them. */
-export type AssignableField = Exclude<ColumnField, 'paintId' | 'shopId'>;
+/** The excluded columns occur only in our own export, so the user never assigns them. */
+export type AssignableField = Exclude<ColumnField, 'paintId' | 'shopId' | 'requiredPaints'>;
 
 export const ASSIGNABLE_FIELDS: Record<ImportKind, readonly AssignableField[]> = {
   paints: [
@@ -28,6 +28,7 @@ export const ASSIGNABLE_FIELDS: Record<ImportKind, readonly AssignableField[]> =
     'storageLocation',
     'barcode',
     'hex',
+    'status',
     'owned',
     'toBuy',
     'favorite',

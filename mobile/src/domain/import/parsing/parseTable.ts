@@ -19,10 +19,11 @@ interface Table {
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LINE_COUNT = 30;
-const BATCH_ROW_COUNT = 500;
+const BATCH_ROW_COUNT = 200;
 // fastMode splits all remaining text into lines for each batch.
 const PARSER_OPTIONS = { newline: '\n', skipEmptyLines: 'greedy', fastMode: false } as const;
 const TOTAL_LABEL = /^(total|sum|summe|gesamt|合計):?$/i;
+const CODE = /^ ?([a-z]+-?\d+|\d\d\.\d{3}|)$/i;
 const MIN_REGULAR_ROW_SHARE = 0.6;
 
 /** Parses in batches; Papa reports the offset at which each batch ended. */
@@ -61,9 +62,10 @@ function findLayout(rows: readonly Row[]): TableLayout | undefined {
 }
 
 function isTabular(rows: readonly Row[], delimiter: string): boolean {
-  // In typed text a space follows the separator: "XF-1, XF-2" enumerates paints.
+  // A typed enumeration has a space after each separator, or nothing but codes: "XF-1,XF-2".
   const isEnumeration = (row: Row): boolean =>
-    /[,;]/.test(delimiter) && row.slice(1).every(cell => cell.startsWith(' '));
+    /[,;]/.test(delimiter) &&
+    (row.slice(1).every(cell => cell.startsWith(' ')) || row.every(cell => CODE.test(cell)));
   const tabularRows = rows.filter(row => row.length > 1 && !isEnumeration(row));
   const regularRowCount = Math.max(0, ...Object.values(countBy(tabularRows, row => row.length)));
   return regularRowCount >= Math.max(2, rows.length * MIN_REGULAR_ROW_SHARE);
@@ -92,12 +94,17 @@ function isTotalRow(row: Row): boolean {
 }
 
 /** Omits titles, totals, the header and repetitions of the header. */
-export function getDataRows(rows: readonly Row[], { headerRowIndex }: TableLayout): Row[] {
+export function* selectDataRows(
+  rows: readonly Row[],
+  { headerRowIndex }: TableLayout,
+): SlicedTask<Row[]> {
   const headerRow = rows[headerRowIndex];
-  const dataRows = rows
-    .slice(headerRowIndex + 1)
-    .filter(row => row.some(hasContent) && !isTotalRow(row))
-    .filter(row => !headerRow?.every((header, columnIndex) => header === row[columnIndex]));
+  const dataRows: Row[] = [];
+  for (const row of rows.slice(headerRowIndex + 1)) {
+    const isHeader = headerRow?.every((header, columnIndex) => header === row[columnIndex]);
+    if (row.some(hasContent) && !isTotalRow(row) && !isHeader) dataRows.push(row);
+    yield 0;
+  }
   assertRowCount(dataRows.length);
   return dataRows;
 }

@@ -3,13 +3,14 @@ import { parseFlag, parsePrice, parseScaleDenominator } from './parseCellValues'
 import { parseDate } from './parseDate';
 import type { DateOrder } from './parseDate';
 import { parseModelStatus } from './parseModelStatus';
-import { getDataRows, readCell } from './parseTable';
+import { readCell, selectDataRows } from './parseTable';
 import type { Row } from './parseTable';
 import { MAX_NOTES_LENGTH } from '../../inventory/fields';
 import { MAX_MODEL_NAME_LENGTH } from '../../inventory/model';
 import type { ModelFields, ModelStatus } from '../../inventory/model';
 import type { SlicedTask } from '../../scheduling/runInTimeSlices';
 import { unescapeFormula } from '../formulaEscape';
+import { parseRequiredPaints, type RequiredPaints } from '../requiredPaintsCell';
 
 export interface ModelEntry {
   index: number;
@@ -19,6 +20,7 @@ export interface ModelEntry {
     notes: string;
   };
   shopId: string | null;
+  requiredPaints: RequiredPaints | null;
   status: ModelStatus | null;
   /** The two readings differ for a cell such as 01/03/2026. */
   purchaseDateByOrder: Record<DateOrder, string | null>;
@@ -55,6 +57,7 @@ function readModelEntry(row: Row, layout: TableLayout, headerRow: Row): Omit<Mod
     currency: currency ?? price?.currency ?? null,
   };
   const shopId = readText('shopId');
+  const requiredPaints = readValue('requiredPaints', parseRequiredPaints);
   const status = readValue('status', parseModelStatus);
   const purchaseDateByOrder = {
     dayFirst: readValue('purchaseDate', cell => parseDate(cell, 'dayFirst')),
@@ -71,7 +74,14 @@ function readModelEntry(row: Row, layout: TableLayout, headerRow: Row): Omit<Mod
   const ownNotes = unescapeFormula(row[layout.columns.notes ?? -1] ?? '');
   const notes = [ownNotes, ...otherLines].filter(Boolean).join('\n').slice(0, MAX_NOTES_LENGTH);
   const sourceText = row.filter(Boolean).join(' ');
-  return { sourceText, fields: { ...fields, notes }, shopId, status, purchaseDateByOrder };
+  return {
+    sourceText,
+    fields: { ...fields, notes },
+    shopId,
+    requiredPaints,
+    status,
+    purchaseDateByOrder,
+  };
 }
 
 export function* readModelEntries(
@@ -79,7 +89,7 @@ export function* readModelEntries(
   layout: TableLayout,
 ): SlicedTask<ModelEntry[]> {
   const headerRow = rows[layout.headerRowIndex] ?? [];
-  const dataRows = getDataRows(rows, layout);
+  const dataRows = yield* selectDataRows(rows, layout);
   const entries: ModelEntry[] = [];
   for (const row of dataRows) {
     entries.push({ index: entries.length, ...readModelEntry(row, layout, headerRow) });

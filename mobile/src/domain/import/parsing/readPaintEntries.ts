@@ -1,7 +1,8 @@
 import type { ColumnField, TableLayout } from './columns';
 import { PARSING_PROGRESS_SHARE, type PaintEntry } from './paintEntry';
 import { parseFlag, parseHex, parseQuantity, parseVolumeMl } from './parseCellValues';
-import { getDataRows, readCell } from './parseTable';
+import { parsePaintStatus } from './parsePaintStatus';
+import { readCell, selectDataRows } from './parseTable';
 import type { Row } from './parseTable';
 import type { SlicedTask } from '../../scheduling/runInTimeSlices';
 
@@ -36,6 +37,7 @@ function readPaintEntry(row: Row, layout: TableLayout, heading: string): PaintEn
     favorite: readValue('favorite', parseFlag) ?? false,
     owned: readValue('owned', parseFlag),
     toBuy: readValue('toBuy', parseFlag),
+    ...readValue('status', parsePaintStatus),
   };
 }
 
@@ -43,7 +45,7 @@ export function* readPaintEntries(
   rows: readonly Row[],
   layout: TableLayout,
 ): SlicedTask<PaintEntry[]> {
-  const dataRows = getDataRows(rows, layout);
+  const dataRows = yield* selectDataRows(rows, layout);
   const entries: PaintEntry[] = [];
   // Spreadsheets often name a brand only in the first row of its group.
   let lastBrand = '';

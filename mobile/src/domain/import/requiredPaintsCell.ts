@@ -1,0 +1,32 @@
+import { uniq } from 'es-toolkit';
+import { z } from 'zod';
+
+import { customPaintSchema } from '../inventory/customPaint';
+import { INVENTORY_FORMAT_VERSION, type Inventory } from '../inventory/inventory';
+import { paintRequirementSchema, type PaintRequirement } from '../inventory/paintRequirement';
+import { parseStoredText } from '../inventory/storedFormat';
+
+/** A model's required paints as one CSV cell, with the custom paints that they reference. */
+const requiredPaintsSchema = z.object({
+  formatVersion: z.literal(INVENTORY_FORMAT_VERSION),
+  requirements: z.array(paintRequirementSchema),
+  customPaints: z.array(customPaintSchema),
+});
+export type RequiredPaints = z.infer<typeof requiredPaintsSchema>;
+
+export function formatRequiredPaints(
+  requirements: PaintRequirement[],
+  customPaintsById: Inventory['customPaints'],
+): string | null {
+  if (requirements.length === 0) return null;
+  const paintIds = requirements
+    .flatMap(requirement => requirement.components)
+    .flatMap(component => component.paintIds.concat(component.substitutePaintId ?? []));
+  const customPaints = uniq(paintIds).flatMap(paintId => customPaintsById[paintId] ?? []);
+  return JSON.stringify({ formatVersion: INVENTORY_FORMAT_VERSION, requirements, customPaints });
+}
+
+export function parseRequiredPaints(cell: string): RequiredPaints | null {
+  const result = parseStoredText(cell, requiredPaintsSchema);
+  return result.status === 'valid' ? result.value : null;
+}
