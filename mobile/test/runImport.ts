@@ -6,6 +6,7 @@ import { editInventory } from './buildInventory';
 import { importCatalog, importMatcher } from './importCatalog';
 import { getInitialAnswers } from '../src/domain/import/existingPaints';
 import { getInitialModelAnswers, getModelOutcomes } from '../src/domain/import/modelReview';
+import { getReviewRows } from '../src/domain/import/paintReview';
 import { decodeImportFile } from '../src/domain/import/parsing/decodeImportFile';
 import { planModelImport } from '../src/domain/import/planModelImport';
 import { planPaintImport } from '../src/domain/import/planPaintImport';
@@ -34,7 +35,8 @@ export function importPaints(
   const { rows } = readText(text);
   const target = { inventory, destination, catalog: importCatalog };
   const allAnswers = { ...getInitialAnswers(rows, target), ...answers };
-  return editInventory(inventory, ...planPaintImport(rows, allAnswers, target, randomUUID).edits);
+  const reviewRows = getReviewRows(rows, destination, allAnswers);
+  return editInventory(inventory, ...planPaintImport(reviewRows, target, randomUUID));
 }
 
 export function importModels(

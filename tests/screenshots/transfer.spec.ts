@@ -30,6 +30,8 @@ test('paint import', async ({ app, page }) => {
   await app.getButton('Leave out').click();
 
   await app.getButton('Back').click();
+  await app.getButton('Discard').click();
+  await openSettingsPage(app, 'Import');
   await chooseFile(app, getSamplePath('pasted-list.txt'));
   await page.getByRole('radio', { name: 'Acrylic' }).first().click();
   await app.saveScreenshots('import/binder');

@@ -19,6 +19,8 @@ export type RowOutcome = RowAnswer | { status: 'ambiguous' } | { status: 'needsB
 export interface ReviewRow {
   row: PaintImportRow;
   outcome: RowOutcome;
+  /** A row that raised a question stays under `ambiguous` after it is answered. */
+  section: RowOutcome['status'];
 }
 
 export interface PaintAnswers {
@@ -81,26 +83,17 @@ export function getBinderQuestions(
   });
 }
 
-/** A row that raised a question stays under `ambiguous` after it is answered. */
-export function groupReviewRows(
+export function getReviewRows(
   rows: readonly PaintImportRow[],
   destination: ImportDestination,
   answers: PaintAnswers,
-): Record<RowOutcome['status'], ReviewRow[]> {
+): ReviewRow[] {
   const brandAnswers = { ...answers, answerByRowIndex: {} };
-  const groups: Record<RowOutcome['status'], ReviewRow[]> = {
-    needsBinder: [],
-    ambiguous: [],
-    custom: [],
-    skipped: [],
-    matched: [],
-  };
-  for (const row of rows) {
+  return rows.map(row => {
     const outcome = getRowOutcome(row, destination, answers);
     const isAnsweredQuestion =
       row.index in answers.answerByRowIndex &&
       getRowOutcome(row, destination, brandAnswers).status === 'ambiguous';
-    groups[isAnsweredQuestion ? 'ambiguous' : outcome.status].push({ row, outcome });
-  }
-  return groups;
+    return { row, outcome, section: isAnsweredQuestion ? 'ambiguous' : outcome.status };
+  });
 }

@@ -1,56 +1,84 @@
-import { groupBy, mapValues, sumBy } from 'es-toolkit';
+import { groupBy, mapValues, sumBy, uniq } from 'es-toolkit';
 
 import { createCustomPaintResolver, type CustomPaintResolver } from './createCustomPaintResolver';
-import { getDestinationPaintIds } from './existingPaints';
-import type { ImportTarget } from './existingPaints';
-import type { PaintImportRow } from './matchPaintEntries';
-import { getRowOutcome, isOwnedEntry } from './paintReview';
-import type { PaintAnswers } from './paintReview';
+import { getDestinationPaintIds, type ImportTarget } from './existingPaints';
+import { isOwnedEntry, type ReviewRow } from './paintReview';
 import type { PaintEntry } from './parsing/paintEntry';
 import type { InventoryEdit } from '../inventory/applyEdit';
-import type { Inventory } from '../inventory/inventory';
 import { getPaintState } from '../inventory/paintState';
-import { MAX_QUANTITY } from '../inventory/stock';
-import type { Stock } from '../inventory/stock';
+import { MAX_QUANTITY, type Stock } from '../inventory/stock';
 
-export interface ImportPlan {
-  /** To be dispatched together, so that one Undo reverts them. */
-  edits: InventoryEdit[];
+export interface ImportCounts {
   addedCount: number;
-  /** The number of paints or models that the destination holds already. */
+  /** The number of paints that the destination holds already. */
   existingCount: number;
 }
 
-type EntriesByPaintId = Record<string, PaintEntry[]>;
+interface ResolvedRow {
+  paintId: string;
+  entry: PaintEntry;
+}
 
 /** Reuses a custom paint, or a variant in the destination, instead of adding a duplicate. */
-function resolvePaintIds(
-  rows: readonly PaintImportRow[],
-  answers: PaintAnswers,
+function resolveRows(
+  rows: readonly ReviewRow[],
   target: ImportTarget,
   resolver: CustomPaintResolver,
-): EntriesByPaintId {
+): ResolvedRow[] {
   const existingIdByGroupId = new Map(
     getDestinationPaintIds(target).map(id => [target.catalog.getPaint(id)?.variantGroupId, id]),
   );
-  const resolvedRows = rows.flatMap(row => {
+  const resolvedRows: ResolvedRow[] = [];
+  for (const { row, outcome } of rows) {
     const { entry } = row;
-    const outcome = getRowOutcome(row, target.destination, answers);
-    if (outcome.status === 'custom') return { entry, paintId: resolver.resolveId(row.customPaint) };
-    if (outcome.status !== 'matched') return [];
-    // A row of our own export names one variant exactly.
-    const existingId = entry.paintId ? null : existingIdByGroupId.get(outcome.paint.variantGroupId);
-    return { entry, paintId: existingId ?? outcome.paint.id };
-  });
-  return mapValues(
-    groupBy(resolvedRows, row => row.paintId),
-    paintRows => paintRows.map(row => row.entry),
-  );
+    if (outcome.status === 'custom') {
+      resolvedRows.push({ entry, paintId: resolver.resolveId(row.customPaint) });
+    } else if (outcome.status === 'matched') {
+      // A row of our own export names one variant exactly.
+      const existingId = entry.paintId
+        ? null
+        : existingIdByGroupId.get(outcome.paint.variantGroupId);
+      resolvedRows.push({ entry, paintId: existingId ?? outcome.paint.id });
+    }
+  }
+  return resolvedRows;
+}
+
+function getPaintIds(rows: ResolvedRow[]): string[] {
+  return uniq(rows.map(row => row.paintId));
+}
+
+function countPaints(rows: ResolvedRow[]): number {
+  return new Set(rows.map(row => row.paintId)).size;
+}
+
+/** Returns the rows that set each flag. Only an import into the stash follows the flag columns. */
+function selectNewRows(
+  rows: ResolvedRow[],
+  target: ImportTarget,
+): Record<'owned' | 'toBuy' | 'favorite' | 'list', ResolvedRow[]> {
+  const { destination, inventory } = target;
+  if (destination.kind !== 'stash') {
+    const existingIds = new Set(getDestinationPaintIds(target));
+    const newRows = rows.filter(row => !existingIds.has(row.paintId));
+    return { owned: [], toBuy: [], favorite: [], list: [], [destination.kind]: newRows };
+  }
+  return {
+    owned: rows.filter(
+      row => isOwnedEntry(row.entry) && !getPaintState(inventory, row.paintId).owned,
+    ),
+    toBuy: rows.filter(row => row.entry.toBuy && !getPaintState(inventory, row.paintId).toBuy),
+    favorite: rows.filter(
+      row => row.entry.favorite && !getPaintState(inventory, row.paintId).favorite,
+    ),
+    list: [],
+  };
 }
 
 /** Rows of one paint add up, because Scalemates lists each bottle separately. */
-function mergeStock(entries: PaintEntry[]): Stock {
-  const quantity = sumBy(entries.filter(isOwnedEntry), entry => entry.quantity);
+function mergeStock(rows: ResolvedRow[]): Stock {
+  const entries = rows.map(row => row.entry);
+  const quantity = sumBy(entries, entry => entry.quantity);
   return {
     quantity: Math.min(quantity, MAX_QUANTITY),
     isLowStock: entries.some(entry => entry.isLowStock),
@@ -58,63 +86,55 @@ function mergeStock(entries: PaintEntry[]): Stock {
   };
 }
 
-/** Follows the owned, to-buy and favorite columns. An owned paint keeps its stock. */
-function planStashImport(entriesByPaintId: EntriesByPaintId, inventory: Inventory): ImportPlan {
-  const paintIds = Object.keys(entriesByPaintId);
-  const selectNewIds = (
-    flag: 'owned' | 'toBuy' | 'favorite',
-    hasFlag: (entry: PaintEntry) => boolean | null,
-  ): string[] =>
-    paintIds.filter(
-      id => !getPaintState(inventory, id)[flag] && entriesByPaintId[id]!.some(hasFlag),
-    );
-
-  const ownedIds = selectNewIds('owned', isOwnedEntry);
-  const toBuyIds = selectNewIds('toBuy', entry => entry.toBuy);
-  const favoriteIds = selectNewIds('favorite', entry => entry.favorite);
-  const stockByPaintId = Object.fromEntries(
-    ownedIds.map(id => [id, mergeStock(entriesByPaintId[id]!)]),
-  );
-  const addedCount = new Set(ownedIds.concat(toBuyIds, favoriteIds)).size;
-  return {
-    edits: [
-      { type: 'setPaintsOwned', paintIds: ownedIds, owned: true },
-      { type: 'setPaintStocks', stockByPaintId },
-      { type: 'setPaintsToBuy', paintIds: toBuyIds, toBuy: true },
-      { type: 'setPaintsFavorite', paintIds: favoriteIds, favorite: true },
-    ],
-    addedCount,
-    existingCount: paintIds.length - addedCount,
-  };
+/** Much cheaper than planPaintImport, because the review calls it after each answer. */
+export function countImportedPaints(
+  rows: readonly ReviewRow[],
+  target: ImportTarget,
+): ImportCounts {
+  let idCount = 0;
+  const resolver = createCustomPaintResolver(target.inventory, () => String(++idCount));
+  const resolvedRows = resolveRows(rows, target, resolver);
+  const { owned, toBuy, favorite, list } = selectNewRows(resolvedRows, target);
+  const addedCount = countPaints(owned.concat(toBuy, favorite, list));
+  return { addedCount, existingCount: countPaints(resolvedRows) - addedCount };
 }
 
-function planListImport(importedIds: string[], target: ImportTarget): ImportPlan {
-  const { destination } = target;
-  const existingIds = new Set(getDestinationPaintIds(target));
-  const paintIds = importedIds.filter(id => !existingIds.has(id));
-  const edit: InventoryEdit =
-    destination.kind === 'list'
-      ? { type: 'addPaintsToList', listId: destination.listId, paintIds }
-      : { type: 'setPaintsToBuy', paintIds, toBuy: true };
-  const addedCount = paintIds.length;
-  return { edits: [edit], addedCount, existingCount: importedIds.length - addedCount };
-}
-
-/** Skipped rows and rows with an open question are not part of the plan. */
+/**
+ * Returns edits that are to be dispatched together, so that one Undo reverts them. They omit skipped
+ * rows and rows with an open question, and an owned paint keeps its stock.
+ */
 export function planPaintImport(
-  rows: readonly PaintImportRow[],
-  answers: PaintAnswers,
+  rows: readonly ReviewRow[],
   target: ImportTarget,
   createId: () => string,
-): ImportPlan {
-  const resolver = createCustomPaintResolver(target.inventory, createId);
-  const entriesByPaintId = resolvePaintIds(rows, answers, target, resolver);
-  const plan =
-    target.destination.kind === 'stash'
-      ? planStashImport(entriesByPaintId, target.inventory)
-      : planListImport(Object.keys(entriesByPaintId), target);
-  return {
-    ...plan,
-    edits: [{ type: 'saveCustomPaints', paints: resolver.newPaints }, ...plan.edits],
-  };
+): InventoryEdit[] {
+  const { destination, inventory } = target;
+  const resolver = createCustomPaintResolver(inventory, createId);
+  const { owned, toBuy, favorite, list } = selectNewRows(
+    resolveRows(rows, target, resolver),
+    target,
+  );
+  const saveEdit: InventoryEdit = { type: 'saveCustomPaints', paints: resolver.newPaints };
+  if (destination.kind === 'list') {
+    return [
+      saveEdit,
+      { type: 'addPaintsToList', listId: destination.listId, paintIds: getPaintIds(list) },
+    ];
+  }
+  const stockByPaintId = mapValues(
+    groupBy(owned, row => row.paintId),
+    mergeStock,
+  );
+  return [
+    saveEdit,
+    { type: 'setPaintsOwned', paintIds: getPaintIds(owned), owned: true },
+    { type: 'setPaintStocks', stockByPaintId },
+    // setPaintsOwned clears toBuy, also for a paint whose row sets both flags.
+    {
+      type: 'setPaintsToBuy',
+      paintIds: getPaintIds(toBuy.concat(owned.filter(row => row.entry.toBuy))),
+      toBuy: true,
+    },
+    { type: 'setPaintsFavorite', paintIds: getPaintIds(favorite), favorite: true },
+  ];
 }

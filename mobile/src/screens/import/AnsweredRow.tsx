@@ -13,7 +13,7 @@ export function AnsweredRow({
   row,
   outcome,
   onPress,
-}: ReviewRow & { onPress: () => void }): ReactNode {
+}: Pick<ReviewRow, 'row' | 'outcome'> & { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const { sourceText, quantity } = row.entry;
   const quantityText = quantity > 1 && t('importing.review.quantity', { quantity });

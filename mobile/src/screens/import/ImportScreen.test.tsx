@@ -45,6 +45,15 @@ it('asks before it omits an unanswered row', async () => {
   expect(await screen.findByText('1 row still needs an answer')).toBeOnTheScreen();
 });
 
+it('asks before Back discards an answer', async () => {
+  await chooseFile('list.txt', 'Vallejo Dark Blue Grey');
+  await pressControl('radio', /70.904/);
+
+  await pressControl('button', 'Back');
+
+  expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
+
 it('lists an omitted row with its reason', async () => {
   await chooseFile('paints.csv', 'Code,Count\nH12,0');
 

@@ -32,9 +32,12 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
   const { step, ...flow } = useImportFlow();
   const [destination, setDestination] = useState(getInitialDestination(route));
   const [pastedText, setPastedText] = useState('');
+  const [hasAnswers, setHasAnswers] = useState(false);
   const [isImported, setIsImported] = useState(false);
   const reviewedTable = (step.kind === 'paints' || step.kind === 'models') && step.table;
-  useBackHandler(flow.showSource, step.kind !== 'source');
+  // With answers given, Back leaves the screen, so that UnsavedChangesGuard asks first.
+  const canShowSource = step.kind !== 'source' && !hasAnswers;
+  useBackHandler(flow.showSource, canShowSource);
 
   function showImportedItems(): void {
     navigation.popTo(
@@ -57,9 +60,10 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
     <Screen>
       <Header
         title={t(TITLE_KEY_BY_STEP[step.kind])}
-        onBack={step.kind === 'source' ? undefined : flow.showSource}
+        onBack={canShowSource ? flow.showSource : undefined}
         actions={
-          reviewedTable && (
+          reviewedTable &&
+          !hasAnswers && (
             <IconButton
               icon={Columns3}
               label={t('importing.columns.change')}
@@ -89,6 +93,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
         <PaintReviewStep
           rows={step.rows}
           destination={destination}
+          onAnswer={() => setHasAnswers(true)}
           onImported={() => setIsImported(true)}
         />
       )}

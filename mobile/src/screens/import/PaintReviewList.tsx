@@ -27,7 +27,7 @@ export function PaintReviewList({ review, onPressRow }: PaintReviewListProps): R
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
   const [maxMatchCount, setMaxMatchCount] = useState(COLLAPSED_MATCH_COUNT);
-  const { ambiguous, custom, skipped, matched } = review.groups;
+  const { ambiguous = [], custom = [], skipped = [], matched = [] } = review.groups;
   const sections: ReviewSection[] = [
     { key: 'ambiguous', data: ambiguous },
     { key: 'custom', data: custom },

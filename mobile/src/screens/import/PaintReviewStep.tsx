@@ -13,29 +13,30 @@ import type { ImportDestination } from '../../domain/import/paintReview';
 interface PaintReviewStepProps {
   rows: readonly PaintImportRow[];
   destination: ImportDestination;
+  onAnswer: () => void;
   onImported: () => void;
 }
 
 export function PaintReviewStep({
   rows,
   destination,
+  onAnswer,
   onImported,
 }: PaintReviewStepProps): ReactNode {
   const { t } = useTranslation();
-  const review = usePaintReview(rows, destination);
+  const review = usePaintReview(rows, destination, onAnswer);
   const { isCommitting, commitImport } = useCommitImport(onImported);
   const [pressedRow, setPressedRow] = useState<PaintImportRow | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { plan, unansweredCount } = review;
+  const { addedCount, unansweredCount } = review;
 
   function addPaints(): void {
     setIsConfirming(false);
-    void commitImport(plan.edits, t('importing.review.imported', { count: plan.addedCount }));
+    void commitImport(review.planImport(), t('importing.review.imported', { count: addedCount }));
   }
 
   function getButtonLabel(): string {
-    if (plan.addedCount > 0)
-      return t(`importing.review.add.${destination.kind}`, { count: plan.addedCount });
+    if (addedCount > 0) return t(`importing.review.add.${destination.kind}`, { count: addedCount });
     return t(unansweredCount > 0 ? 'importing.review.answerFirst' : 'importing.review.nothingNew');
   }
 
@@ -45,7 +46,7 @@ export function PaintReviewStep({
       <ActionBar>
         <Button
           label={getButtonLabel()}
-          isDisabled={plan.addedCount === 0}
+          isDisabled={addedCount === 0}
           isBusy={isCommitting}
           onPress={unansweredCount > 0 ? () => setIsConfirming(true) : addPaints}
         />

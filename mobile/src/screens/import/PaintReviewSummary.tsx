@@ -11,7 +11,7 @@ import { spacing } from '../../theme/tokens.generated';
 export function PaintReviewSummary({ review }: { review: PaintReview }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { foundCount, unansweredCount, customCount, plan } = review;
+  const { foundCount, unansweredCount, customCount, existingCount } = review;
   return (
     <View style={styles.summary}>
       <Card>
@@ -27,10 +27,10 @@ export function PaintReviewSummary({ review }: { review: PaintReview }): ReactNo
           ]}
         />
       </Card>
-      {plan.existingCount > 0 && (
+      {existingCount > 0 && (
         <InlineMessage
           tone="neutral"
-          message={t('importing.review.existing', { count: plan.existingCount })}
+          message={t('importing.review.existing', { count: existingCount })}
         />
       )}
       {review.binderQuestions.map(question => (

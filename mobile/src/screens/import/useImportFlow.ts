@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
 import type { PaintMatcher } from '../../domain/import/matching/createPaintMatcher';
@@ -49,7 +50,8 @@ export function useImportFlow(): ImportFlow {
     const controller = new AbortController();
     runInTimeSlices(step.createTask(matcher), {
       signal: controller.signal,
-      onProgress: setProgress,
+      // Rounding spares a render after most slices.
+      onProgress: fraction => setProgress(round(fraction, 2)),
     })
       .then(content => content && setStep(content))
       .catch(error => setStep(createErrorStep(error)));

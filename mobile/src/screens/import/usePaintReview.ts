@@ -1,10 +1,10 @@
-import { countBy } from 'es-toolkit';
+import { countBy, groupBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 
 import type { Binder } from '../../domain/catalog/paint';
 import { getInitialAnswers } from '../../domain/import/existingPaints';
 import type { PaintImportRow } from '../../domain/import/matchPaintEntries';
-import { getBinderQuestions, groupReviewRows } from '../../domain/import/paintReview';
+import { getBinderQuestions, getReviewRows } from '../../domain/import/paintReview';
 import type {
   BinderQuestion,
   ImportDestination,
@@ -13,19 +13,24 @@ import type {
   RowAnswer,
   RowOutcome,
 } from '../../domain/import/paintReview';
-import { planPaintImport, type ImportPlan } from '../../domain/import/planPaintImport';
+import {
+  countImportedPaints,
+  planPaintImport,
+  type ImportCounts,
+} from '../../domain/import/planPaintImport';
+import type { InventoryEdit } from '../../domain/inventory/applyEdit';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useAdapters } from '../../store/storeContext';
 
-export interface PaintReview {
+export interface PaintReview extends ImportCounts {
   answers: PaintAnswers;
   binderQuestions: BinderQuestion[];
-  groups: Record<RowOutcome['status'], ReviewRow[]>;
+  groups: Partial<Record<RowOutcome['status'], ReviewRow[]>>;
   foundCount: number;
   unansweredCount: number;
   customCount: number;
-  plan: ImportPlan;
+  planImport: () => InventoryEdit[];
   answerRow: (row: PaintImportRow, answer: RowAnswer) => void;
   answerBinder: (brandId: string, binder: Binder) => void;
 }
@@ -33,31 +38,34 @@ export interface PaintReview {
 export function usePaintReview(
   rows: readonly PaintImportRow[],
   destination: ImportDestination,
+  onAnswer: () => void,
 ): PaintReview {
   const { device } = useAdapters();
   const catalog = useCatalog();
   const inventory = useInventoryStore(state => state.inventory);
-  const [answers, setAnswers] = useState(() =>
-    getInitialAnswers(rows, { destination, inventory, catalog }),
+  const target = useMemo(
+    () => ({ destination, inventory, catalog }),
+    [destination, inventory, catalog],
   );
+  const [answers, setAnswers] = useState(() => getInitialAnswers(rows, target));
   const binderQuestions = useMemo(() => getBinderQuestions(rows, destination), [rows, destination]);
-  const groups = useMemo(
-    () => groupReviewRows(rows, destination, answers),
+  const reviewRows = useMemo(
+    () => getReviewRows(rows, destination, answers),
     [rows, destination, answers],
   );
+  const groups = useMemo(() => groupBy(reviewRows, row => row.section), [reviewRows]);
+  const counts = useMemo(() => countImportedPaints(reviewRows, target), [reviewRows, target]);
   const {
     matched = 0,
     custom = 0,
     ambiguous = 0,
     needsBinder = 0,
-  } = useMemo(
-    () => countBy(Object.values(groups).flat(), ({ outcome }) => outcome.status),
-    [groups],
-  );
-  const plan = useMemo(
-    () => planPaintImport(rows, answers, { destination, inventory, catalog }, device.createUuid),
-    [rows, answers, destination, inventory, catalog, device],
-  );
+  } = useMemo(() => countBy(reviewRows, ({ outcome }) => outcome.status), [reviewRows]);
+
+  function changeAnswers(changes: Partial<PaintAnswers>): void {
+    setAnswers({ ...answers, ...changes });
+    onAnswer();
+  }
 
   return {
     answers,
@@ -66,16 +74,11 @@ export function usePaintReview(
     foundCount: matched,
     unansweredCount: ambiguous + needsBinder,
     customCount: custom,
-    plan,
+    ...counts,
+    planImport: () => planPaintImport(reviewRows, target, device.createUuid),
     answerRow: (row, answer) =>
-      setAnswers({
-        ...answers,
-        answerByRowIndex: { ...answers.answerByRowIndex, [row.index]: answer },
-      }),
+      changeAnswers({ answerByRowIndex: { ...answers.answerByRowIndex, [row.index]: answer } }),
     answerBinder: (brandId, binder) =>
-      setAnswers({
-        ...answers,
-        binderByBrandId: { ...answers.binderByBrandId, [brandId]: binder },
-      }),
+      changeAnswers({ binderByBrandId: { ...answers.binderByBrandId, [brandId]: binder } }),
   };
 }
