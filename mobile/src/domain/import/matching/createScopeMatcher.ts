@@ -5,7 +5,8 @@ import type { BrandScope } from './brandScope';
 import type { BrandMatch } from './createBrandResolver';
 import { decideMatch, NO_MATCH } from './decideMatch';
 import type { MatchResult } from './decideMatch';
-import { EVIDENCE, isCodeOnly } from './evidence';
+import { isDoubtfulInBrand, isDoubtfulWithoutBrand } from './doubtfulMatches';
+import { EVIDENCE } from './evidence';
 import { getPaintKeys, getQueryKeys } from './paintKeys';
 import type { QueryKeys } from './paintKeys';
 import type { PaintQuery } from './paintQuery';
@@ -13,7 +14,6 @@ import { splitCodeAndName } from './splitCodeAndName';
 import type { CodeAndName } from './splitCodeAndName';
 import { splitMatchWords } from './splitMatchWords';
 import { MATCH_SCORE } from '../../search/matchScore';
-import { normalizeCode } from '../../search/normalize';
 import { queryCatalog } from '../../search/searchPaints';
 import type { IndexedCatalog } from '../../search/searchPaints';
 
@@ -22,11 +22,6 @@ type ScopeMatcher = (query: PaintQuery, brand: BrandMatch | null) => MatchResult
 
 const MAX_SEARCH_RESULT_COUNT = 40;
 const MAX_UNRANKED_PAINT_COUNT = 100;
-
-/** XF-71 and 70.950 identify their brand; a brand that the catalog lacks may well use N18 or 33. */
-function isDistinctiveCode(code: string): boolean {
-  return /^[a-z]{2}|\d{5}/.test(normalizeCode(code));
-}
 
 export function selectStrongerMatch(first: MatchResult, second: MatchResult): MatchResult {
   return second.evidence > first.evidence ? second : first;
@@ -38,35 +33,6 @@ function listSplits({ code, name }: PaintQuery): CodeAndName[] {
   if (code || !/\d/.test(name)) return [unsplit];
   const splits = splitCodeAndName(name);
   return /^\S*\d/.test(name) ? [...splits, unsplit] : [unsplit, ...splits];
-}
-
-/** Words before the code may name another brand, and the number in "Flesh 1" another shade. */
-function isDoubtfulInBrand(
-  { evidence }: MatchResult,
-  split: CodeAndName,
-  scopes: BrandScope[],
-): boolean {
-  const isShortCodeOnly = isCodeOnly(evidence) && !isDistinctiveCode(split.code);
-  return (
-    (isShortCodeOnly || evidence === EVIDENCE.name) &&
-    splitMatchWords(split.leadingText).some(
-      word => !scopes.some(scope => scope.typeWords.has(word)),
-    )
-  );
-}
-
-/** A heading, or a code that fits no paint, may belong to a brand that the catalog lacks. */
-function isDoubtfulWithoutBrand(
-  { evidence }: MatchResult,
-  split: CodeAndName,
-  heading: string,
-): boolean {
-  if (evidence === EVIDENCE.name) return heading !== '' || split.code !== '';
-  if (isDistinctiveCode(split.code))
-    return heading !== '' && isCodeOnly(evidence) && split.name !== '';
-  return (
-    heading !== '' || (isCodeOnly(evidence) && (/^\d/.test(split.code) || split.leadingText !== ''))
-  );
 }
 
 export function createScopeMatcher(indexedCatalog: IndexedCatalog): ScopeMatcher {
