@@ -26,6 +26,7 @@ export function AnsweredRow({
           metadata={joinMetadata([
             quantityText,
             t('importing.review.sourceText', { text: sourceText }),
+            outcome.paint.type?.name,
           ])}
           accessory={CHEVRON}
           onPress={onPress}
