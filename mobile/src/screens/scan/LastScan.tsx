@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ShelfAnswer } from './ShelfAnswer';
 import { PaintRowLayout } from '../../components/paint/PaintRowLayout';
-import { Button, Card, IconTile, RowGroup, Section, Text } from '../../components/primitives';
+import {
+  Button,
+  Card,
+  IconTile,
+  RowGroup,
+  Section,
+  Text,
+  useAnnouncement,
+} from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 
 interface LastScanProps {
@@ -17,13 +25,14 @@ interface LastScanProps {
 export function LastScan({ barcode, paints, onChoosePaint, onLink }: LastScanProps): ReactNode {
   const { t } = useTranslation();
   const [firstPaint] = paints;
+  const question = t(firstPaint ? 'scan.shared.title' : 'scan.unknown.title');
+  useAnnouncement(paints.length === 1 ? undefined : question);
+
   if (!firstPaint) {
     return (
       <Card>
         <IconTile icon={ScanBarcode} tone="accent" size={48} isRound />
-        <Text role="alert" variant="subtitle">
-          {t('scan.unknown.title')}
-        </Text>
+        <Text variant="subtitle">{question}</Text>
         <Text color="secondaryText">{t('scan.unknown.message', { barcode })}</Text>
         <Button label={t('scan.unknown.link')} onPress={onLink} />
       </Card>
@@ -31,7 +40,7 @@ export function LastScan({ barcode, paints, onChoosePaint, onLink }: LastScanPro
   }
   if (paints.length > 1) {
     return (
-      <Section title={t('scan.shared.title')} detail={t('scan.shared.detail')}>
+      <Section title={question} detail={t('scan.shared.detail')}>
         <RowGroup>
           {paints.map(paint => (
             <PaintRowLayout

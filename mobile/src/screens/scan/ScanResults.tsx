@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { LastScan } from './LastScan';
 import { ScannedPaintRow } from './ScannedPaintRow';
-import type { ScanMode, ScanSession } from './useScanSession';
+import type { ScanMode, ScannedPaint, ScanSession } from './useScanSession';
 import {
   CardSegment,
   EmptyState,
@@ -27,8 +27,13 @@ export function ScanResults({ mode, session, onLink, onTypeBarcode }: ScanResult
   const scannedPaints = mode === 'add' ? session.scannedPaints : [];
   const isLastScanShown = lastScan !== null && (mode === 'check' || lastScan.paints.length !== 1);
 
+  // The newest result is at the top, where an unknown barcode must not go unnoticed.
+  const listRef = useRef<FlatList<ScannedPaint>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [lastScan]);
+
   return (
     <FlatList
+      ref={listRef}
       data={scannedPaints}
       keyExtractor={({ paint }) => paint.id}
       contentContainerStyle={contentStyle}
@@ -57,7 +62,7 @@ export function ScanResults({ mode, session, onLink, onTypeBarcode }: ScanResult
       }
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === scannedPaints.length - 1}>
-          <ScannedPaintRow {...item} />
+          <ScannedPaintRow {...item} isNewest={index === 0} />
         </CardSegment>
       )}
     />

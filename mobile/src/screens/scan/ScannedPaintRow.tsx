@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScannedPaint } from './useScanSession';
 import { PaintRow } from '../../components/paint/PaintRow';
+import { joinMetadata } from '../../components/paint/PaintRowLayout';
 import { OwnedToggle } from '../../components/paint/PaintToggles';
-import { Text } from '../../components/primitives';
+import { Text, useAnnouncement } from '../../components/primitives';
 import { QuantityStepper } from '../../components/stock/QuantityStepper';
 import { usePaintActions } from '../../hooks/usePaintActions';
 
@@ -15,16 +16,23 @@ const COLOR_BY_OUTCOME = {
   removed: 'tertiaryText',
 } as const;
 
-export function ScannedPaintRow({ paint, outcome }: ScannedPaint): ReactNode {
+export function ScannedPaintRow({
+  paint,
+  outcome,
+  isNewest,
+}: ScannedPaint & { isNewest: boolean }): ReactNode {
   const { t } = useTranslation();
   const { owned, setOwned } = usePaintActions(paint);
   const currentOutcome = owned ? outcome : 'removed';
+  const outcomeText = t(`scan.outcome.${currentOutcome}`);
+  useAnnouncement(isNewest ? joinMetadata([paint.name, outcomeText]) : undefined);
+
   return (
     <PaintRow
       paint={paint}
       metadata={
-        <Text variant="label" color={COLOR_BY_OUTCOME[currentOutcome]} aria-live="polite">
-          {t(`scan.outcome.${currentOutcome}`)}
+        <Text variant="label" color={COLOR_BY_OUTCOME[currentOutcome]}>
+          {outcomeText}
         </Text>
       }
       trailing={

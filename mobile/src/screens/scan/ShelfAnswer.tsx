@@ -9,7 +9,7 @@ import { ClosestInStash } from '../../components/color/ClosestInStash';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
 import { PaintRow } from '../../components/paint/PaintRow';
 import { joinMetadata } from '../../components/paint/PaintRowLayout';
-import { IconTile, RowGroup, Text } from '../../components/primitives';
+import { IconTile, RowGroup, Text, useAnnouncement } from '../../components/primitives';
 import { findOwnedVariant } from '../../domain/barcode/scanOutcome';
 import type { Paint } from '../../domain/catalog/paint';
 import { useCatalog } from '../../hooks/useCatalog';
@@ -40,14 +40,16 @@ export function ShelfAnswer({ scannedPaint }: { scannedPaint: Paint }): ReactNod
     owned && storageLocation,
     isOnToBuy(paint) && t('scan.onToBuy'),
   ]);
+  const verdictText = t(`scan.verdict.${verdict}`);
+  useAnnouncement(joinMetadata([paint.name, verdictText]));
 
   return (
     <>
       <RowGroup>
-        <View role="alert" aria-live="polite" style={styles.verdict}>
+        <View style={styles.verdict}>
           <IconTile {...ICON_TILE_BY_VERDICT[verdict]} size={48} isRound />
           <View style={styles.texts}>
-            <Text variant="subtitle">{t(`scan.verdict.${verdict}`)}</Text>
+            <Text variant="subtitle">{verdictText}</Text>
             {details !== '' && (
               <Text variant="metadata" color="secondaryText">
                 {details}
