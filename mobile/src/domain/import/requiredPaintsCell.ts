@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { customPaintSchema } from '../inventory/customPaint';
 import { INVENTORY_FORMAT_VERSION, type Inventory } from '../inventory/inventory';
 import { paintRequirementSchema, type PaintRequirement } from '../inventory/paintRequirement';
-import { parseStoredText } from '../inventory/storedFormat';
+import { parseStoredJson } from '../parseStoredJson';
 
 /** A model's required paints as one CSV cell, with the custom paints that they reference. */
 const requiredPaintsSchema = z.object({
@@ -27,6 +27,5 @@ export function formatRequiredPaints(
 }
 
 export function parseRequiredPaints(cell: string): RequiredPaints | null {
-  const result = parseStoredText(cell, requiredPaintsSchema);
-  return result.status === 'valid' ? result.value : null;
+  return parseStoredJson(requiredPaintsSchema, cell);
 }

@@ -31,7 +31,7 @@ export function isDoubtfulWithoutBrand(
   { code, name, leadingText }: CodeAndName,
   heading: string,
 ): boolean {
-  if (evidence < EVIDENCE.code) return heading !== '' || code !== '';
+  if (evidence < EVIDENCE.similarCodeAndName) return heading !== '' || code !== '';
   if (isDistinctiveCode(code)) return heading !== '' && evidence === EVIDENCE.code && name !== '';
   if (heading !== '') return true;
   const isNumber = /^\d/.test(code);
