@@ -39,6 +39,8 @@ interface ListSheetProps<Item>
   /** Content between the title and the rows, such as a SearchBar. */
   header?: ReactNode;
   snapPoints?: string[];
+  /** Asks before closing, as for a selection that is not confirmed yet. */
+  hasChanges?: boolean;
 }
 
 const LIST_SNAP_POINTS = ['55%', '100%'];
@@ -96,6 +98,7 @@ export function ListSheet<Item>({
   onClose,
   header,
   snapPoints = LIST_SNAP_POINTS,
+  hasChanges,
   ...listProps
 }: ListSheetProps<Item>): ReactNode {
   const { bottom } = useSafeAreaInsets();
@@ -103,7 +106,7 @@ export function ListSheet<Item>({
     return null;
   }
   return (
-    <SheetFrame title={title} snapPoints={snapPoints} onClose={onClose}>
+    <SheetFrame title={title} snapPoints={snapPoints} hasOwnChanges={hasChanges} onClose={onClose}>
       <SheetHeader title={title} action={action} />
       {header}
       <BottomSheetFlatList

@@ -17,6 +17,8 @@ interface SheetFrameProps {
   title: string;
   /** Fixed heights; without them the sheet is as tall as its content. */
   snapPoints?: string[];
+  /** True for changes held outside children; those inside use useSheetCloseGuard. */
+  hasOwnChanges?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -54,12 +56,18 @@ export function SheetHandle(): ReactNode {
   return <View style={useStyles().handle} />;
 }
 
-export function SheetFrame({ title, snapPoints, onClose, children }: SheetFrameProps): ReactNode {
+export function SheetFrame({
+  title,
+  snapPoints,
+  hasOwnChanges = false,
+  onClose,
+  children,
+}: SheetFrameProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const [changeCount, setChangeCount] = useState(0);
   const [isConfirming, setIsConfirming] = useState(false);
-  const hasChanges = changeCount > 0;
+  const hasChanges = hasOwnChanges || changeCount > 0;
   const requestClose = hasChanges ? () => setIsConfirming(true) : onClose;
   const registerChange = useCallback(() => {
     setChangeCount(count => count + 1);

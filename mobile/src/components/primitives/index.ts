@@ -8,6 +8,7 @@ export { Chip, ChipRow, ChoiceChips } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { CountTiles } from './CountTiles';
 export { Dialog } from './Dialog';
+export { DiscardDialog } from './DiscardDialog';
 export { EmptyState, ErrorState } from './EmptyState';
 export { FormTextField } from './FormTextField';
 export { Header, TabHeader } from './Header';
