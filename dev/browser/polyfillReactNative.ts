@@ -5,6 +5,7 @@ import { AccessibilityInfo, Appearance, BackHandler, TextInput } from 'react-nat
 export function polyfillReactNative(): void {
   Object.assign(AccessibilityInfo, {
     announceForAccessibilityWithOptions: noop,
+    isScreenReaderEnabled: async () => false,
     sendAccessibilityEvent: noop,
   });
   Object.assign(Appearance, { setColorScheme: noop });

@@ -7,7 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { announceText } from './accessibility';
+import { announceText, useIsScreenReaderEnabled } from './accessibility';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -27,6 +27,7 @@ interface ToastPillProps extends ToastOptions {
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
+const SCREEN_READER_DURATION_MS = 20_000;
 // Clears both the tab bar and an ActionBar.
 const BOTTOM_OFFSET = 86;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
@@ -39,7 +40,8 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   const needsAttention = options.onUndo ?? options.action ?? options.isError;
   Toast.show({
     props: { message, ...options } satisfies ToastPillProps,
-    visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    // undefined selects ToastHost's visibilityTime.
+    visibilityTime: needsAttention ? undefined : SHORT_DURATION_MS,
   });
   announceText(message);
 }
@@ -81,6 +83,7 @@ export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   // The library's avoidKeyboard works only on iOS.
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
   const bottom = Math.max(insets.bottom, keyboardHeight);
@@ -91,6 +94,7 @@ export function ToastHost(): ReactNode {
         type="pill"
         position="bottom"
         bottomOffset={BOTTOM_OFFSET}
+        visibilityTime={isScreenReaderEnabled ? SCREEN_READER_DURATION_MS : LONG_DURATION_MS}
         avoidKeyboard={false}
         animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       />

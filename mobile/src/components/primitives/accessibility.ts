@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useRef } from 'react';
+import { type RefObject, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, type Text } from 'react-native';
 
 // A screen reader ignores a view that is still off screen or transparent.
@@ -14,6 +14,16 @@ export function useAnnouncement(text: string | undefined): void {
   useEffect(() => {
     if (text) announceText(text);
   }, [text]);
+}
+
+export function useIsScreenReaderEnabled(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
+    return () => subscription.remove();
+  }, []);
+  return isEnabled;
 }
 
 /** Returns a ref for the Text that gets the screen reader's focus after the caller mounts. */
