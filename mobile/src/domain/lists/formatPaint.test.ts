@@ -8,6 +8,12 @@ describe('formatShareText', () => {
     expect(formatShareText(paints)).toBe('Tamiya – XF-1 – Flat black\nTamiya – X-7 – Red');
   });
 
+  it('marks an airbrush paint that has no code', () => {
+    const type = { id: 'air', brandId: 'tamiya', name: 'Air' };
+
+    expect(formatShareText([buildPaint({ code: null, type })])).toBe('Tamiya – Flat black (Air)');
+  });
+
   it('omits an absent code', () => {
     expect(formatShareText([buildPaint({ code: null })])).toBe('Tamiya – Flat black');
   });
