@@ -17,7 +17,7 @@ interface SectionedPaintListProps extends Pick<
   paints: readonly Paint[];
   order: ListView['order'];
   selection: PaintSelection;
-  RowComponent: ComponentType<SelectablePaintProps & { isGroupedByBrand: boolean }>;
+  RowComponent: ComponentType<SelectablePaintProps & { groupedBy: ListView['order'] }>;
 }
 
 /** A virtualized list with one card for each brand, model or storage location. */
@@ -60,7 +60,7 @@ export function SectionedPaintList({
             <CardSegment isFirst={index === 0} isLast={isLast}>
               <RowComponent
                 paint={paint}
-                isGroupedByBrand={order === 'brand'}
+                groupedBy={order}
                 isSelected={selection.selectedIds?.has(paint.id)}
                 onToggleSelection={selection.togglePaint}
               />

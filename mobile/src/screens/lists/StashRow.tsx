@@ -6,20 +6,28 @@ import { PaintRow } from '../../components/paint/PaintRow';
 import { joinMetadata } from '../../components/paint/PaintRowLayout';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
 import { usePaintState } from '../../store/inventoryStore';
+import type { ListView } from '../../store/listViewStore';
+
+interface StashRowProps extends SelectablePaintProps {
+  groupedBy?: ListView['order'];
+}
 
 /** A paint row whose metadata line shows the stock. */
-export const StashRow = memo(function StashRow(props: SelectablePaintProps): ReactNode {
-  const { paint } = props;
+export const StashRow = memo(function StashRow({
+  groupedBy,
+  ...rowProps
+}: StashRowProps): ReactNode {
+  const { paint } = rowProps;
   const { t } = useTranslation();
   const { quantity, isLowStock, storageLocation } = usePaintState(paint.id);
   const text = joinMetadata([
     paint.brand.name,
     quantity > 1 && t('lists.potCount', { count: quantity }),
-    storageLocation ?? paint.type?.name,
+    storageLocation && groupedBy !== 'location' ? storageLocation : paint.type?.name,
   ]);
   return (
     <PaintRow
-      {...props}
+      {...rowProps}
       metadata={
         <PaintMetadata
           paint={paint}

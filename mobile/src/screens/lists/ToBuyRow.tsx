@@ -12,15 +12,16 @@ import { formatPaintTitle } from '../../domain/lists/formatPaint';
 import { useModelsNeedingPaint } from '../../hooks/useModelsByPaint';
 import { usePaintActions } from '../../hooks/usePaintActions';
 import { usePaintState } from '../../store/inventoryStore';
+import type { ListView } from '../../store/listViewStore';
 import { sizes } from '../../theme/tokens.generated';
 
 interface ToBuyRowProps extends SelectablePaintProps {
-  isGroupedByBrand: boolean;
+  groupedBy: ListView['order'];
 }
 
 /** A shopping list row: why the paint is needed, and a checkbox that moves it to the stash. */
 export const ToBuyRow = memo(function ToBuyRow({
-  isGroupedByBrand,
+  groupedBy,
   ...rowProps
 }: ToBuyRowProps): ReactNode {
   const { paint, isSelected } = rowProps;
@@ -30,14 +31,16 @@ export const ToBuyRow = memo(function ToBuyRow({
   const models = useModelsNeedingPaint()(paint);
 
   const stockNote = owned && t(isLowStock ? 'stock.runningLow' : 'lists.shopping.alreadyOwned');
-  const reasons = joinMetadata([stockNote, describeModels(t, 'forModel', models)]);
+  const modelNote = groupedBy !== 'model' && describeModels(t, 'forModel', models);
+  const reasons = joinMetadata([stockNote, modelNote]);
   return (
     <SwipeToRemove isEnabled={isSelected === undefined} onRemove={() => setToBuy(false)}>
       <PaintRow
         {...rowProps}
         metadata={joinMetadata([
-          !isGroupedByBrand && paint.brand.name,
-          reasons || paint.type?.name,
+          groupedBy !== 'brand' && paint.brand.name,
+          (paint.code === null || reasons === '') && paint.type?.name,
+          reasons,
         ])}
         trailing={
           <Touchable
