@@ -1,6 +1,12 @@
 import { noop } from 'es-toolkit';
 import { AccessibilityInfo, Appearance, BackHandler, TextInput } from 'react-native';
 
+// On a phone, a text input has no focus ring, and a Switch keeps its thumbColor when it is on.
+const PHONE_STYLES = `<style>
+  input, textarea { outline: none }
+  div:has(+ input[role='switch']) { background-color: white !important }
+</style>`;
+
 /** Adds the React Native APIs that the app uses and react-native-web lacks. */
 export function polyfillReactNative(): void {
   Object.assign(AccessibilityInfo, {
@@ -11,6 +17,5 @@ export function polyfillReactNative(): void {
   Object.assign(Appearance, { setColorScheme: noop });
   Object.assign(BackHandler, { addEventListener: () => ({ remove: noop }) });
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
-  // A phone draws no focus ring around a text input.
-  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
+  document.head.insertAdjacentHTML('beforeend', PHONE_STYLES);
 }
