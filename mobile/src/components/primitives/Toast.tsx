@@ -88,7 +88,7 @@ export function ToastHost(): ReactNode {
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
   const bottom = Math.max(insets.bottom, keyboardHeight);
   return (
-    <View style={[StyleSheet.absoluteFill, styles.host, { bottom }]}>
+    <View testID="toast-host" style={[StyleSheet.absoluteFill, styles.host, { bottom }]}>
       <Toast
         config={TOAST_CONFIG}
         type="pill"

@@ -3,7 +3,7 @@ export const importing = {
   destination: { label: 'Add paints to' },
   source: {
     chooseFile: 'Choose a file',
-    fileKinds: 'CSV, TSV or text, up to {{maxMegabytes}} MB',
+    fileKinds: 'CSV, TSV or text, up to {{maxMegabytes}} MB',
     fileOrigins: 'Paints from paintRack, paints and kits from Scalemates, or your own spreadsheet',
     pasteLabel: 'Or paste a list',
     pastePlaceholder: 'Tamiya XF-1, XF-2\nVallejo 70.950\nCitadel Abaddon Black',
