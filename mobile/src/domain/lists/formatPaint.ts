@@ -14,10 +14,9 @@ export function formatShortPaintTitle({ code, name }: Paint): string {
 
 /** Without a code, only the suffix tells an airbrush or spray paint from the pot of that name. */
 function formatProductName({ code, name, type }: Paint): string {
+  if (code !== null) return name;
   const application = type?.name.match(APPLICATION_PATTERN)?.[0];
-  return code === null && application && !name.includes(application)
-    ? `${name} (${application})`
-    : name;
+  return application && !name.includes(application) ? `${name} (${application})` : name;
 }
 
 /** One "brand – code – name" line for each paint, without the parts that are absent. */
