@@ -31,7 +31,7 @@ export function startAccount(services: Services, accountId: string): Unsubscribe
       catalog: services.catalog.refreshCatalog,
       entitlement: entitlement.refreshEntitlement,
       shops: refreshShops,
-      snapshot: sync.syncInventory,
+      snapshot: sync.syncAnnouncedSnapshot,
     }),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());

@@ -10,9 +10,12 @@ import type { ApiConnection } from '../api/apiClient';
 const TOPICS = ['catalog', 'shops', 'snapshot', 'entitlement'] as const;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
-const messageSchema = z.object({ topic: z.enum(['ready', ...TOPICS]) });
+const messageSchema = z.object({
+  topic: z.enum(['ready', ...TOPICS]),
+  etag: z.string().optional(),
+});
 
-export type LiveUpdateHandlers = Record<(typeof TOPICS)[number], () => unknown>;
+export type LiveUpdateHandlers = Record<(typeof TOPICS)[number], (etag?: string) => unknown>;
 
 /** Calls a topic's handler when the server announces a change, until the result is called. */
 export function startLiveUpdates(
@@ -25,14 +28,14 @@ export function startLiveUpdates(
   let failureCount = 0;
 
   function handleMessage(text: string): void {
-    const topic = parseStoredJson(messageSchema, text)?.topic;
+    const { topic, etag } = parseStoredJson(messageSchema, text) ?? {};
     if (topic === 'ready') {
       // Launch and resume refresh everything themselves; an outage in between does not.
       const missedTopics = failureCount > 0 ? TOPICS : (['snapshot'] as const);
       missedTopics.forEach(missedTopic => handlers[missedTopic]());
       failureCount = 0;
     } else if (topic) {
-      handlers[topic]();
+      handlers[topic](etag);
     }
   }
 

@@ -85,3 +85,30 @@ describe('syncInventory', () => {
     expect(tablet.getInventory().stashPaintIds).toEqual(['red']);
   });
 });
+
+describe('syncAnnouncedSnapshot', () => {
+  it("fetches another device's snapshot", async () => {
+    const { phone, tablet } = createDevices();
+    await phone.dispatchAndSync(buildOwnEdit('red'));
+
+    await tablet.sync.syncAnnouncedSnapshot(phone.inventory.getSyncedSnapshot().etag);
+
+    expect(tablet.getInventory().stashPaintIds).toEqual(['red']);
+  });
+
+  it("sends no request for the device's own write", async () => {
+    const { server, phone } = createDevices();
+    const fetchSnapshot = jest.spyOn(phone.snapshotApi, 'fetchSnapshot');
+    let announcedSync;
+    jest.spyOn(phone.snapshotApi, 'putSnapshot').mockImplementation(async (etag, upload) => {
+      const newEtag = await server.snapshotApi.putSnapshot(etag, upload);
+      announcedSync = phone.sync.syncAnnouncedSnapshot(newEtag);
+      return newEtag;
+    });
+
+    await phone.dispatchAndSync(buildOwnEdit('red'));
+    await announcedSync;
+
+    expect(fetchSnapshot).toHaveBeenCalledTimes(1);
+  });
+});

@@ -20,6 +20,8 @@ export interface SyncState {
 export interface SyncService extends ObservableState<SyncState> {
   /** Resolves with true if the device and the server agree afterwards. Never rejects. */
   syncInventory(): Promise<boolean>;
+  /** Syncs unless the device already has the snapshot with etag, as after its own write. */
+  syncAnnouncedSnapshot(etag?: string): Promise<void>;
   onSyncEnd: Subscribe<SyncProblem | null>;
 }
 
@@ -45,6 +47,7 @@ export function createSyncService(dependencies: Dependencies): SyncService {
     syncProblem: null,
     lastSyncedAtMs: null,
   });
+  let latestSync: Promise<SyncProblem | null> = Promise.resolve(null);
 
   async function exchangeUntilComplete(): Promise<SyncProblem | null> {
     if (!(await inventory.loadInventory())) return 'failed';
@@ -70,14 +73,22 @@ export function createSyncService(dependencies: Dependencies): SyncService {
     return syncProblem;
   }
 
+  const syncInventory = coalesceCalls(async () => {
+    latestSync = runSync().catch(getSyncProblem);
+    const syncProblem = await latestSync;
+    setState({ isSyncing: false, syncProblem });
+    endEmitter.emit(syncProblem);
+    return syncProblem === null;
+  });
+
   return {
     ...observable,
     onSyncEnd: endEmitter.subscribe,
-    syncInventory: coalesceCalls(async () => {
-      const syncProblem = await runSync().catch(getSyncProblem);
-      setState({ isSyncing: false, syncProblem });
-      endEmitter.emit(syncProblem);
-      return syncProblem === null;
-    }),
+    syncInventory,
+    async syncAnnouncedSnapshot(etag) {
+      // The announcement of a write can arrive before its response.
+      await latestSync;
+      if (etag !== inventory.getSyncedSnapshot().etag) await syncInventory();
+    },
   };
 }
