@@ -60,6 +60,7 @@ export function useViewerGestures(options: ViewerGestureOptions): ViewerGestures
   }
 
   const pinch = Gesture.Pinch()
+    .withTestId('photoPinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
       const nextScale = clamp(scale.get() * scaleChange, 1, MAX_ZOOM_SCALE);
       const growth = nextScale / scale.get() - 1;
@@ -73,6 +74,7 @@ export function useViewerGestures(options: ViewerGestureOptions): ViewerGestures
     .onEnd(() => scheduleOnRN(onZoomChange, scale.get() > 1));
 
   const pan = Gesture.Pan()
+    .withTestId('photoPan')
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       if (scale.get() > 1) movePhoto(changeX, changeY);
@@ -87,6 +89,7 @@ export function useViewerGestures(options: ViewerGestureOptions): ViewerGestures
     });
 
   const doubleTap = Gesture.Tap()
+    .withTestId('photoDoubleTap')
     .numberOfTaps(2)
     .onStart(() => scheduleOnRN(onZoomChange, !isZoomed));
 
