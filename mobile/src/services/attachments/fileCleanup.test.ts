@@ -83,6 +83,18 @@ describe('removeUnreferencedFiles', () => {
     expect(Array.from(device.adapters.blobStore.files.values())).toEqual(['plan content']);
   });
 
+  it('deletes again, after 30 days, a server copy that was undeleted meanwhile', async () => {
+    const { server, device, file } = await createDeviceWithCopiedFile();
+    await device.dispatchEdit(DELETE_MODEL);
+    await syncAndCleanUp(device);
+    server.deletedHashes.clear();
+    device.adapters.device.getTimeMs = () => Date.now() + 31 * DAY_MS;
+
+    await syncAndCleanUp(device);
+
+    expect(server.deletedHashes).toEqual(new Set([file.contentHash]));
+  });
+
   it('removes the other files when the drive refuses one removal', async () => {
     const { server, device, file } = await createDeviceWithCopiedFile();
     await device.attachFile({ id: 'decals', content: 'decals' });

@@ -75,7 +75,8 @@ export function createFileCleanup(context: AttachmentContext, obtainFile: Obtain
   /** Resolves with the file's new record, or with null once nothing is left of it. */
   async function removeFile(file: TrackedFile): Promise<TrackedFile | null> {
     if (inventory.getState().unsyncedEditCount > 0) return file;
-    if (file.status === 'unreferenced') await removeFromStores(context, file, obtainFile);
+    // Repeated when the retention ends, as a snapshot that no device fetched can undelete the file.
+    await removeFromStores(context, file, obtainFile);
     const removedFile: TrackedFile = { ...file, status: 'removed' };
     if (!isRemovalDue(removedFile, device.getTimeMs())) return removedFile;
     await removeFromDevice(context, file);
