@@ -1,8 +1,8 @@
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
-// The default of 1 s is too short for the first render of the whole app on a busy machine.
-configure({ asyncUtilTimeout: 15_000 });
+// The default of 1 s is too short for the first render, during which Babel compiles modules.
+configure({ asyncUtilTimeout: 60_000 });
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
