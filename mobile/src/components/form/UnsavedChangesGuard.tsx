@@ -1,8 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../primitives';
+import { DiscardDialog } from '../primitives';
 
 interface UnsavedChangesGuardProps {
   hasChanges: boolean;
@@ -18,7 +17,6 @@ export function UnsavedChangesGuard({
   isSaved,
   onLeaveAfterSave,
 }: UnsavedChangesGuardProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -32,15 +30,9 @@ export function UnsavedChangesGuard({
 
   if (!blockedAction) return null;
   return (
-    <ConfirmDialog
-      isVisible
-      isDestructive
-      title={t('forms.discardTitle')}
-      message={t('forms.discardMessage')}
-      confirmLabel={t('forms.discard')}
-      cancelLabel={t('forms.keepEditing')}
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onClose={() => setBlockedAction(null)}
+    <DiscardDialog
+      onDiscard={() => navigation.dispatch(blockedAction)}
+      onKeepEditing={() => setBlockedAction(null)}
     />
   );
 }
