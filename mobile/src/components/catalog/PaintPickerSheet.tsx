@@ -126,6 +126,7 @@ function PaintPicker({
       isVisible
       title={title}
       snapPoints={SNAP_POINTS}
+      hasChanges={selectedPaints.length > 0}
       header={header}
       data={isCatalogSource ? catalogPaints : listPaints}
       keyExtractor={paint => paint.id}
