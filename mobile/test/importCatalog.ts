@@ -71,6 +71,8 @@ export const IMPORT_PAINTS = [
   buildType(revell, 'Aqua Color', 'acrylic', [['r31-aqua', '31', 'Fiery Red']]),
   buildType(revell, 'Email Color', 'enamel', [['r31-enamel', '31', 'Fiery Red']]),
   buildType(humbrol, 'Enamels', 'enamel', [['hu33', '33', 'Black']]),
+  buildType(humbrol, 'Acrylics Metallics', 'acrylic', [['hu55', '55', 'Bronze Metallic']]),
+  buildType(humbrol, 'Enamels Metallics', 'enamel', [['hu55-enamel', '55', 'Bronze']]),
   buildType(ammo, 'Drybrush', 'acrylic', [['chipping', 'A.MIG-0618', 'Chipping']]),
   buildType(armyPainter, 'Warpaints Fanatic', 'acrylic', [
     ['fanatic-black', 'WP3001P', 'Matt Black'],

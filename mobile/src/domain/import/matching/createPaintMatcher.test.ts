@@ -59,6 +59,10 @@ describe('a certain match', () => {
     expect(matchQuery(query)).toEqual({ isCertain: true, ids: [expectedId] });
   });
 
+  it('does not infer the binder from a finish', () => {
+    expect(matchQuery({ name: 'Humbrol 55 Bronze Metallic' }).ids).toEqual(['hu55', 'hu55-enamel']);
+  });
+
   it('lists each binder of a code', () => {
     expect(matchQuery({ name: 'XF-1' })).toEqual({ isCertain: true, ids: ['xf1', 'xf1-enamel'] });
   });

@@ -1,6 +1,6 @@
-import { groupBy, intersection, isSubset, sortBy, uniqBy } from 'es-toolkit';
+import { difference, groupBy, intersection, isSubset, sortBy, uniqBy } from 'es-toolkit';
 
-import { getNameAgreement } from './evidence';
+import { FINISH_WORDS, getNameAgreement } from './evidence';
 import type { PaintKeys, QueryKeys } from './paintKeys';
 
 type Preference = (paint: PaintKeys) => number | boolean;
@@ -25,9 +25,9 @@ export function getColorKey({ paint, code, nameKey }: PaintKeys): string {
 /** Returns one paint for each binder of a code, or for each type of a paint without a code. */
 function selectProducts(sameColor: PaintKeys[], query: QueryKeys): PaintKeys[] {
   const products = keepPreferred(sameColor, [
-    // "XF-1 enamel" names the type within the name.
+    // "XF-1 enamel" names the type within the name, whereas a finish says nothing of the binder.
     ({ typeWords, nameWords }) =>
-      intersection(query.nameWords, typeWords).filter(word => !nameWords.includes(word)).length,
+      difference(intersection(query.nameWords, typeWords), nameWords.concat(FINISH_WORDS)).length,
     // A row means the pot unless it names a spray, marker or airbrush version.
     ({ typeWords }) => intersection(typeWords, APPLICATOR_WORDS).length === 0,
   ]);
