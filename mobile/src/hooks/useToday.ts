@@ -1,8 +1,7 @@
-import dayjs from 'dayjs';
-
+import { formatLocalDate } from '../domain/formatLocalDate';
 import { useAdapters } from '../store/storeContext';
 
 /** The local date as YYYY-MM-DD. */
 export function useToday(): string {
-  return dayjs(useAdapters().device.getTimeMs()).format('YYYY-MM-DD');
+  return formatLocalDate(useAdapters().device.getTimeMs());
 }

@@ -5,9 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { CatalogSection } from '../domain/catalog/paint';
-
-export type PaintListSource =
-  { kind: 'stash' | 'toBuy' | 'favorites' } | { kind: 'list'; listId: string };
+import type { PaintListSource } from '../domain/lists/paintListSource';
 
 export type ColorMapSource =
   | PaintListSource

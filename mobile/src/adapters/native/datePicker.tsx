@@ -3,11 +3,8 @@ import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { formatLocalDate } from '../../domain/formatLocalDate';
 import type { CalendarProps, DatePicker } from '../DatePicker';
-
-function formatLocalDate(date: Date): string {
-  return dayjs(date).format('YYYY-MM-DD');
-}
 
 function Calendar({
   date,

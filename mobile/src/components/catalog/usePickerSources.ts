@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { STASH_LIST_ID, TO_BUY_LIST_ID } from '../../domain/inventory/colorList';
 import { getLists } from '../../domain/inventory/selectors';
+import { NO_PAINT_IDS } from '../../domain/lists/paintListSource';
 import { useInventoryStore } from '../../store/inventoryStore';
 import type { Option } from '../primitives';
 
@@ -10,7 +11,6 @@ interface PickerSource extends Option<string> {
 }
 
 export const CATALOG_SOURCE_ID = 'catalog';
-const NO_PAINT_IDS: readonly string[] = [];
 
 /** Returns the catalog, which is searched and so lists no ids, followed by the user's lists. */
 export function usePickerSources(): [PickerSource, ...PickerSource[]] {

@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_SNAPSHOT_BYTES } from '../../domain/inventory/snapshot';
 import { useDispatchEdit } from '../../hooks/useDispatchEdit';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppNavigation } from '../../navigation/routes';
@@ -20,8 +21,6 @@ type NoticeKind =
   | 'serverRollback'
   | 'damagedStorage'
   | 'firstSyncFailed';
-
-const MAX_SNAPSHOT_BYTES = 20_000_000;
 
 function useNoticeKind(): NoticeKind | null {
   const syncProblem = useSyncStore(state => state.syncProblem);

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
 export const TRIAL_LENGTH_DAYS = 14;
@@ -27,5 +28,5 @@ export function getEntitlementStatus(entitlement: Entitlement, timeMs: number): 
 /** A started day counts as a whole day. */
 export function getTrialDaysLeft(entitlement: Entitlement, timeMs: number): number {
   const dayCount = Math.ceil(dayjs(entitlement.trialEndsAt).diff(timeMs, 'day', true));
-  return Math.min(Math.max(dayCount, 0), TRIAL_LENGTH_DAYS);
+  return clamp(dayCount, 0, TRIAL_LENGTH_DAYS);
 }

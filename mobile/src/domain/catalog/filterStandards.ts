@@ -1,11 +1,11 @@
 import type { ColorStandard } from './catalogData';
-import { splitWords } from '../search/normalize';
+import { compactText } from '../search/normalize';
 
 /** Keeps the standards whose code contains query, ignoring case, spaces and punctuation. */
 export function filterStandards(
   standards: readonly ColorStandard[],
   query: string,
 ): ColorStandard[] {
-  const queryKey = splitWords(query).join('');
-  return standards.filter(({ code }) => splitWords(code).join('').includes(queryKey));
+  const queryKey = compactText(query);
+  return standards.filter(({ code }) => compactText(code).includes(queryKey));
 }

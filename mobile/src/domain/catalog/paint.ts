@@ -2,10 +2,12 @@
 export type Lab = readonly [lightness: number, a: number, b: number];
 
 export const APPEARANCE_CATEGORIES = ['opaque', 'metallic', 'transparent'] as const;
+export const BINDERS = ['acrylic', 'enamel', 'lacquer', 'oil'] as const;
+export const CATALOG_SECTIONS = ['model', 'art', 'craft'] as const;
 
-export type Binder = 'acrylic' | 'enamel' | 'lacquer' | 'oil';
+export type Binder = (typeof BINDERS)[number];
 export type AppearanceCategory = (typeof APPEARANCE_CATEGORIES)[number];
-export type CatalogSection = 'model' | 'art' | 'craft';
+export type CatalogSection = (typeof CATALOG_SECTIONS)[number];
 
 export interface Brand {
   id: string;

@@ -10,8 +10,6 @@ export interface BrandSummary {
   paintCount: number;
 }
 
-export const CATALOG_SECTIONS: readonly CatalogSection[] = ['model', 'art', 'craft'];
-
 export function getTypesInSection(
   catalog: Catalog,
   brandId: string,

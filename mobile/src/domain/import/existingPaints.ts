@@ -6,17 +6,13 @@ import type { ImportDestination, PaintAnswers, RowAnswer } from './paintReview';
 import type { Catalog } from '../catalog/catalog';
 import type { Binder, Paint } from '../catalog/paint';
 import type { Inventory } from '../inventory/inventory';
+import { getListedPaintIds } from '../lists/paintListSource';
 import { normalizeCode, normalizeText } from '../search/normalize';
 
 export interface ImportTarget {
   destination: ImportDestination;
   inventory: Inventory;
   catalog: Catalog;
-}
-
-export function getDestinationPaintIds({ destination, inventory }: ImportTarget): string[] {
-  if (destination.kind === 'list') return inventory.lists[destination.listId]?.paintIds ?? [];
-  return destination.kind === 'stash' ? inventory.stashPaintIds : inventory.toBuyPaintIds;
 }
 
 export function getCustomPaintKey({ brandName, code, name }: CustomPaintFields): string {
@@ -32,7 +28,7 @@ export function getInitialAnswers(
   rows: readonly PaintImportRow[],
   target: ImportTarget,
 ): PaintAnswers {
-  const paintIds = getDestinationPaintIds(target);
+  const paintIds = getListedPaintIds(target.inventory, target.destination);
   const groupIds = new Set(paintIds.map(id => target.catalog.getPaint(id)?.variantGroupId));
   const customKeys = new Set(
     paintIds.flatMap(id => target.inventory.customPaints[id] ?? []).map(getCustomPaintKey),

@@ -1,12 +1,13 @@
 import { groupBy, mapValues, sumBy, uniq } from 'es-toolkit';
 
 import { createCustomPaintResolver, type CustomPaintResolver } from './createCustomPaintResolver';
-import { getDestinationPaintIds, type ImportTarget } from './existingPaints';
+import { type ImportTarget } from './existingPaints';
 import { isOwnedEntry, type ReviewRow } from './paintReview';
 import type { PaintEntry } from './parsing/paintEntry';
 import type { InventoryEdit } from '../inventory/applyEdit';
 import { getPaintState } from '../inventory/paintState';
 import { MAX_QUANTITY, type Stock } from '../inventory/stock';
+import { getListedPaintIds } from '../lists/paintListSource';
 
 export interface ImportCounts {
   addedCount: number;
@@ -26,7 +27,10 @@ function resolveRows(
   resolver: CustomPaintResolver,
 ): ResolvedRow[] {
   const existingIdByGroupId = new Map(
-    getDestinationPaintIds(target).map(id => [target.catalog.getPaint(id)?.variantGroupId, id]),
+    getListedPaintIds(target.inventory, target.destination).map(id => [
+      target.catalog.getPaint(id)?.variantGroupId,
+      id,
+    ]),
   );
   const resolvedRows: ResolvedRow[] = [];
   for (const { row, outcome } of rows) {
@@ -59,7 +63,7 @@ function selectNewRows(
 ): Record<'owned' | 'toBuy' | 'favorite' | 'list', ResolvedRow[]> {
   const { destination, inventory } = target;
   if (destination.kind !== 'stash') {
-    const existingIds = new Set(getDestinationPaintIds(target));
+    const existingIds = new Set(getListedPaintIds(target.inventory, target.destination));
     const newRows = rows.filter(row => !existingIds.has(row.paintId));
     return { owned: [], toBuy: [], favorite: [], list: [], [destination.kind]: newRows };
   }

@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 import { z } from 'zod';
 
-import { idSchema, timestampSchema } from './fields';
+import { idSchema, paintIdsSchema, timestampSchema } from './fields';
 import type { Inventory } from './inventory';
 import { appendMissingIds } from './records';
 
@@ -10,7 +10,6 @@ export const STASH_LIST_ID = 'stash';
 export const TO_BUY_LIST_ID = 'toBuy';
 
 const listNameSchema = z.string().min(1).max(MAX_LIST_NAME_LENGTH);
-const paintIdsSchema = z.array(idSchema).readonly();
 
 export const colorListSchema = z.object({
   id: idSchema,

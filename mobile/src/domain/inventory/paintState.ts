@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 import { z } from 'zod';
 
-import { idSchema, timestampSchema } from './fields';
+import { idSchema, paintIdsSchema, timestampSchema } from './fields';
 import type { Inventory } from './inventory';
 import { appendMissingIds } from './records';
 
@@ -27,8 +27,6 @@ const DEFAULT_PAINT_STATE: PaintState = {
   storageLocation: null,
   updatedAt: new Date(0).toISOString(),
 };
-
-const paintIdsSchema = z.array(idSchema).readonly();
 
 export const paintStateEditSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('setPaintsOwned'), paintIds: paintIdsSchema, owned: z.boolean() }),

@@ -7,6 +7,9 @@ import { type ParseResult, parseVersionedJson } from './storedFormat';
 import { validateInventory } from './validateInventory';
 import { runInTimeSlices } from '../scheduling/runInTimeSlices';
 
+/** The server refuses a larger snapshot. */
+export const MAX_SNAPSHOT_BYTES = 20_000_000;
+
 function hasInventoryKeys(value: unknown): boolean {
   return isPlainObject(value) && Object.keys(EMPTY_INVENTORY).every(key => key in value);
 }

@@ -2,7 +2,7 @@ import { isSubset, takeWhile } from 'es-toolkit';
 
 import { isColorWord, isFinishWord } from './colorWords';
 import type { Paint } from '../catalog/paint';
-import { normalizeText, splitWords } from '../search/normalize';
+import { compactText, normalizeText, splitWords } from '../search/normalize';
 
 const MODIFIER_WORDS = new Set(splitWords('light medium dark'));
 const JAPANESE_TEXT = /[\u3040-\u9fff]/;
@@ -40,10 +40,10 @@ function isTranslatedName(segment: string, paintNames: string[][]): boolean {
 
 /** "Model Air" in "Vallejo Model Air 71.057" names the paint's range. */
 function isRangeName(segment: string, paints: readonly Paint[]): boolean {
-  const compactSegment = splitWords(segment).join('');
+  const compactSegment = compactText(segment);
   return paints.some(({ brand, type }) =>
     [`${brand.name} ${type?.name}`, type?.name ?? ''].some(
-      name => splitWords(name).join('') === compactSegment,
+      name => compactText(name) === compactSegment,
     ),
   );
 }

@@ -1,16 +1,7 @@
 import { sum } from 'es-toolkit';
 
 import type { Token } from './tokenizeInstruction';
-
-function getGreatestCommonDivisor(first: number, second: number): number {
-  return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
-}
-
-/** 75 and 25 become 3 and 1. */
-export function reduceParts(amounts: readonly number[]): number[] {
-  const divisor = amounts.reduce(getGreatestCommonDivisor);
-  return amounts.map(amount => amount / divisor);
-}
+import { reduceParts } from '../mix/reduceParts';
 
 function findText(tokens: readonly Token[], kind: Token['kind']): string {
   return tokens.find(token => token.kind === kind)?.text ?? '';

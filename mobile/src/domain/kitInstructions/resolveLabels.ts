@@ -1,7 +1,7 @@
 import { compact, sumBy } from 'es-toolkit';
 
-import { reduceParts } from './mixParts';
 import { type InstructionComponent, isNameOnly } from './parseInstructionComponent';
+import { reduceParts } from '../mix/reduceParts';
 
 export type ComponentsByLabel = Map<string, InstructionComponent[]>;
 

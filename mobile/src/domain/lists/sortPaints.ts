@@ -3,23 +3,17 @@ import { groupBy } from 'es-toolkit';
 import type { Paint } from '../catalog/paint';
 import { getLch } from '../color/lch';
 import { memoizeByReference } from '../memoizeByReference';
+import { padNumbers } from '../padNumbers';
 import { normalizeText } from '../search/normalize';
 
 type PaintSortKey = 'brand' | 'name' | 'color';
 
-const NUMBER_PATTERN = /\d+/g;
-const NUMBER_WIDTH = 8;
 const MAX_GREY_CHROMA = 8;
 const HUE_BAND_DEGREES = 24;
 const GREY_BAND = 100;
 const MAX_LIGHTNESS = 100;
 // Letters sort after digits.
 const COLORLESS_KEY = 'colorless';
-
-/** Pads numbers, so that string comparison puts XF-2 before XF-10. */
-function padNumbers(text: string): string {
-  return text.replace(NUMBER_PATTERN, digits => digits.padStart(NUMBER_WIDTH, '0'));
-}
 
 /** Hue bands from light to dark, then greys, then paints without a color. */
 function getColorKey({ lab }: Paint): string {

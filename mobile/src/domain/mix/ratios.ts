@@ -1,5 +1,7 @@
 import { range, sum } from 'es-toolkit';
 
+import { getGreatestCommonDivisor } from './reduceParts';
+
 /** The whole parts of each paint in a mix. */
 export type Ratio = readonly [number, number] | readonly [number, number, number];
 
@@ -8,7 +10,7 @@ const MAX_TRIPLE_PARTS = 6;
 const PART_COUNTS = range(1, MAX_PAIR_PARTS);
 
 function isInLowestTerms(ratio: Ratio): boolean {
-  return !range(2, MAX_PAIR_PARTS).some(divisor => ratio.every(parts => parts % divisor === 0));
+  return ratio.reduce(getGreatestCommonDivisor) === 1;
 }
 
 const ALL_PAIRS = PART_COUNTS.flatMap(first => PART_COUNTS.map(second => [first, second] as const));

@@ -5,7 +5,7 @@ import type { StashIndex } from './stashIndex';
 import type { Model, ModelStatus } from '../inventory/model';
 import type { SavedSearch } from '../inventory/savedSearch';
 import { memoizeByReference } from '../memoizeByReference';
-import { splitWords } from '../search/normalize';
+import { compactText, splitWords } from '../search/normalize';
 import type { Shop } from '../shops/shop';
 
 export type ModelFilter = Omit<SavedSearch, 'id' | 'name'>;
@@ -27,11 +27,6 @@ const SCALE_TERM = /\b1[/:](\d+)/;
 
 export function getSavedFilter({ id, name, ...filter }: SavedSearch): ModelFilter {
   return filter;
-}
-
-/** Without spaces and punctuation, "bf109" matches "Bf 109" and "f-16" matches "F16". */
-function compactText(text: string): string {
-  return splitWords(text).join('');
 }
 
 const getShopText = memoizeByReference((shop: Shop) => compactText(shop.name));

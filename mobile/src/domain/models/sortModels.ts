@@ -2,6 +2,7 @@ import { getMissingComponents, isActiveModel } from './readiness';
 import type { StashIndex } from './stashIndex';
 import type { Model } from '../inventory/model';
 import { memoizeByReference } from '../memoizeByReference';
+import { padNumbers } from '../padNumbers';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 import { normalizeText } from '../search/normalize';
 
@@ -12,10 +13,7 @@ type MissingCountByModelId = Record<string, number>;
 type SortKey = string | number;
 type SortKeyGetter = (model: Model, missingCounts: MissingCountByModelId) => SortKey;
 
-/** Numbers are zero-padded, so that F-4 sorts before F-16. */
-const getNameKey = memoizeByReference((model: Model) =>
-  normalizeText(model.name).replace(/\d+/g, digits => digits.padStart(6, '0')),
-);
+const getNameKey = memoizeByReference((model: Model) => padNumbers(normalizeText(model.name)));
 
 const SORT_KEY_GETTERS: Record<ModelSortOrder, SortKeyGetter> = {
   updated: model => -Date.parse(model.updatedAt),

@@ -60,6 +60,11 @@ export function normalizeText(text: string): string {
   return splitWords(text).join(' ');
 }
 
+/** `Bf 109` and `bf-109` become `bf109`. */
+export function compactText(text: string): string {
+  return splitWords(text).join('');
+}
+
 /** `rlm02` becomes `rlm2`; the zeros inside `71001` stay. */
 export function removeLeadingZeros(word: string): string {
   return word.includes('0') ? word.replace(LEADING_ZERO_PATTERN, '$1') : word;
@@ -70,5 +75,5 @@ export function removeLeadingZeros(word: string): string {
  * becomes `70950`, and a UPC-A barcode equals its EAN-13 form.
  */
 export function normalizeCode(code: string): string {
-  return removeLeadingZeros(splitWords(code).join(''));
+  return removeLeadingZeros(compactText(code));
 }

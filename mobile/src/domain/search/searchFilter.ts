@@ -1,7 +1,6 @@
 import type { Binder } from '../catalog/paint';
 import type { PaintTraits } from '../catalog/paintTable';
 
-export const BINDERS: readonly Binder[] = ['acrylic', 'enamel', 'lacquer', 'oil'];
 export const FINISH_KEYS = [
   'finish.matte',
   'finish.satin',

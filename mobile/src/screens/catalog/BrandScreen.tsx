@@ -14,7 +14,8 @@ import {
   SectionHeader,
   useContentStyle,
 } from '../../components/primitives';
-import { CATALOG_SECTIONS, getTypesInSection } from '../../domain/catalog/sections';
+import { CATALOG_SECTIONS } from '../../domain/catalog/paint';
+import { getTypesInSection } from '../../domain/catalog/sections';
 import { useCatalog } from '../../hooks/useCatalog';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens.generated';

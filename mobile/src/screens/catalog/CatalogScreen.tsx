@@ -15,8 +15,7 @@ import {
   SearchButton,
   TabHeader,
 } from '../../components/primitives';
-import type { CatalogSection } from '../../domain/catalog/paint';
-import { CATALOG_SECTIONS } from '../../domain/catalog/sections';
+import { CATALOG_SECTIONS, type CatalogSection } from '../../domain/catalog/paint';
 import { useOpenCustomPaintEditor } from '../../hooks/useOpenCustomPaintEditor';
 import type { ScreenProps } from '../../navigation/routes';
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { DocumentPicker } from '../../adapters/DocumentPicker';
 import { showToast } from '../../components/primitives';
 import { inventorySchema, type Inventory } from '../../domain/inventory/inventory';
+import { MAX_SNAPSHOT_BYTES } from '../../domain/inventory/snapshot';
 import { parseVersionedJson, type ParseResult } from '../../domain/inventory/storedFormat';
 import { useDispatchEdit } from '../../hooks/useDispatchEdit';
 import { useEntitlementStore } from '../../store/entitlementStore';
@@ -17,14 +18,12 @@ interface BackupRestore {
   dismissBackup: () => void;
 }
 
-/** The server accepts no larger snapshot, so a larger file is not a backup. */
-const MAX_BACKUP_BYTE_COUNT = 20_000_000;
 const UNREADABLE = { status: 'unreadable' } as const;
 
 async function readBackup(picker: DocumentPicker): Promise<ParseResult<Inventory> | null> {
   const document = await picker.pickDocument();
   if (!document) return null;
-  if (document.byteCount > MAX_BACKUP_BYTE_COUNT) return UNREADABLE;
+  if (document.byteCount > MAX_SNAPSHOT_BYTES) return UNREADABLE;
   const text = new TextDecoder('utf-8', { fatal: true }).decode(await picker.readBytes(document));
   return parseVersionedJson(inventorySchema, text);
 }

@@ -1,9 +1,9 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/primitives';
 import { formatModelsCsv } from '../../domain/export/formatModelsCsv';
 import { formatPaintsCsv, getExportedPaintIds } from '../../domain/export/formatPaintsCsv';
+import { formatLocalDate } from '../../domain/formatLocalDate';
 import { getModels } from '../../domain/inventory/selectors';
 import { useGetPaint } from '../../hooks/usePaints';
 import { useInventoryStore } from '../../store/inventoryStore';
@@ -26,7 +26,7 @@ export function useExportFiles(): ExportFiles {
   const getPaint = useGetPaint();
 
   function shareFile(name: string, extension: 'csv' | 'json', text: string): void {
-    const fileName = `tinlet-${name}-${dayjs(device.getTimeMs()).format('YYYY-MM-DD')}.${extension}`;
+    const fileName = `tinlet-${name}-${formatLocalDate(device.getTimeMs())}.${extension}`;
     sharing
       .shareTextFile({ fileName, mimeType: MIME_TYPE_BY_EXTENSION[extension], text })
       .catch(() => showToast(t('exporting.shareFailed'), { isError: true }));

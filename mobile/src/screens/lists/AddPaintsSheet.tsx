@@ -2,11 +2,11 @@ import { difference } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createMembershipEdit } from './createMembershipEdit';
 import type { ListContents } from './useListContents';
 import { PaintPickerSheet } from '../../components/catalog/PaintPickerSheet';
 import { showToast } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
+import { createMembershipEdit } from '../../domain/lists/paintListSource';
 import { useDispatchEdit } from '../../hooks/useDispatchEdit';
 
 interface AddPaintsSheetProps {

@@ -10,8 +10,8 @@ import { ToBuyRow } from './ToBuyRow';
 import type { ListFilter } from './useListFilter';
 import { PaintList } from '../../components/paint/PaintList';
 import { EmptyState, RefreshControl } from '../../components/primitives';
+import type { PaintListSource } from '../../domain/lists/paintListSource';
 import type { PaintSelection } from '../../hooks/usePaintSelection';
-import type { PaintListSource } from '../../navigation/routes';
 import { useSyncStore } from '../../store/syncStore';
 
 interface ListBodyProps {

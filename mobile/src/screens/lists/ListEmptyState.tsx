@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PurchaseSuggestions } from './PurchaseSuggestions';
 import { StashEmptyState } from '../../components/paint/StashEmptyState';
 import { EmptyState, RefreshControl, ScrollContent } from '../../components/primitives';
-import { type PaintListSource, useAppNavigation } from '../../navigation/routes';
+import type { PaintListSource } from '../../domain/lists/paintListSource';
+import { useAppNavigation } from '../../navigation/routes';
 import { useSyncStore } from '../../store/syncStore';
 
 interface ListEmptyStateProps {

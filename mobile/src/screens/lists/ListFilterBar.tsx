@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ListFilter } from './useListFilter';
 import { Chip, ChipRow, ChoiceChips, IconButton, SearchBar } from '../../components/primitives';
-import type { PaintListSource } from '../../navigation/routes';
+import type { PaintListSource } from '../../domain/lists/paintListSource';
 
 interface ListFilterBarProps {
   kind: PaintListSource['kind'];

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Text } from '../../components/primitives';
-import { type PaintListSource, useAppNavigation } from '../../navigation/routes';
+import type { PaintListSource } from '../../domain/lists/paintListSource';
+import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens.generated';
 
 interface ListSummaryProps {

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Paint } from '../../domain/catalog/paint';
 import type { ColorList } from '../../domain/inventory/colorList';
-import type { Inventory } from '../../domain/inventory/inventory';
-import { getFavoritePaintIds, getList } from '../../domain/inventory/selectors';
+import { getList } from '../../domain/inventory/selectors';
+import { getListedPaintIds, type PaintListSource } from '../../domain/lists/paintListSource';
 import { usePaints } from '../../hooks/usePaints';
-import type { PaintListSource } from '../../navigation/routes';
 import { useInventoryStore } from '../../store/inventoryStore';
 
 export interface ListContents {
@@ -18,27 +17,12 @@ export interface ListContents {
   paints: readonly Paint[];
 }
 
-const NO_PAINT_IDS: readonly string[] = [];
-
-function getPaintIds(inventory: Inventory, source: PaintListSource): readonly string[] {
-  switch (source.kind) {
-    case 'stash':
-      return inventory.stashPaintIds;
-    case 'toBuy':
-      return inventory.toBuyPaintIds;
-    case 'favorites':
-      return getFavoritePaintIds(inventory);
-    case 'list':
-      return getList(inventory, source.listId)?.paintIds ?? NO_PAINT_IDS;
-  }
-}
-
 export function useListContents(source: PaintListSource): ListContents {
   const { t } = useTranslation();
   const customList = useInventoryStore(({ inventory }) =>
     source.kind === 'list' ? getList(inventory, source.listId) : undefined,
   );
-  const paintIds = useInventoryStore(({ inventory }) => getPaintIds(inventory, source));
+  const paintIds = useInventoryStore(({ inventory }) => getListedPaintIds(inventory, source));
   const paints = usePaints(paintIds);
   const title = source.kind === 'list' ? (customList?.name ?? '') : t(`lists.${source.kind}`);
   return { source, customList, title, paintIds, paints };

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '../../components/catalog/ChipGroup';
 import { Button, Chip, ChoiceChips, RowGroup, Sheet, SwitchRow } from '../../components/primitives';
+import { BINDERS } from '../../domain/catalog/paint';
 import {
-  BINDERS,
   EMPTY_SEARCH_FILTER,
   FINISH_KEYS,
   type SearchFilter,

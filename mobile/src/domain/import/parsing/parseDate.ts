@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
 
+import { formatLocalDate } from '../../formatLocalDate';
+
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
 // English, German, French and Spanish month names, from January.
@@ -26,13 +28,13 @@ function formatIsoDate(year: number, month: number, day: number): string | null 
   const century = year < 69 ? 2000 : 1900;
   const date = dayjs(new Date(year < 100 ? century + year : year, month - 1, day));
   const isCalendarDate = year < 10_000 && date.month() === month - 1 && date.date() === day;
-  return isCalendarDate ? date.format('YYYY-MM-DD') : null;
+  return isCalendarDate ? formatLocalDate(date) : null;
 }
 
 /** Returns YYYY-MM-DD, or null when `cell` is no calendar date. A trailing time is ignored. */
 export function parseDate(cell: string, order: DateOrder): string | null {
   const text = cell.normalize('NFKC').toLowerCase();
-  if (/^\d{5}$/.test(text)) return SERIAL_DATE_EPOCH.add(Number(text), 'day').format('YYYY-MM-DD');
+  if (/^\d{5}$/.test(text)) return formatLocalDate(SERIAL_DATE_EPOCH.add(Number(text), 'day'));
   const [first, second, third] = (text.match(/\d+/g) ?? []).map(Number);
   if (first === undefined || second === undefined) return null;
   const isYearFirst = /^\d{4}/.test(text);

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { Paint } from '../../../domain/catalog/paint';
 import { type ColoredPaint, hasColor } from '../../../domain/color/coloredPaint';
 import type { Inventory } from '../../../domain/inventory/inventory';
-import { getFavoritePaintIds } from '../../../domain/inventory/selectors';
 import { formatPaintTitle } from '../../../domain/lists/formatPaint';
+import { getListedPaintIds, NO_PAINT_IDS } from '../../../domain/lists/paintListSource';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useModelPaints } from '../../../hooks/useModelPaints';
 import { useModel } from '../../../hooks/useModels';
@@ -25,28 +25,15 @@ export interface MapContent {
   counts: { owned: number; notOwned: number; toBuy: number; colorless: number };
 }
 
-const NO_PAINT_IDS: readonly string[] = [];
-
-function getListedPaintIds(inventory: Inventory, source: ColorMapSource): readonly string[] {
-  switch (source.kind) {
-    case 'stash':
-    case 'paint':
-      return inventory.stashPaintIds;
-    case 'toBuy':
-      return inventory.toBuyPaintIds;
-    case 'favorites':
-      return getFavoritePaintIds(inventory);
-    case 'list':
-      return inventory.lists[source.listId]?.paintIds ?? NO_PAINT_IDS;
-    default:
-      return NO_PAINT_IDS;
-  }
+function getInventoryPaintIds(inventory: Inventory, source: ColorMapSource): readonly string[] {
+  if (source.kind === 'type' || source.kind === 'model') return NO_PAINT_IDS;
+  return source.kind === 'paint' ? inventory.stashPaintIds : getListedPaintIds(inventory, source);
 }
 
 function useSourcePaints(source: ColorMapSource, focusPaint: Paint | undefined): readonly Paint[] {
   const catalog = useCatalog();
   const listedPaints = usePaints(
-    useInventoryStore(state => getListedPaintIds(state.inventory, source)),
+    useInventoryStore(state => getInventoryPaintIds(state.inventory, source)),
   );
   const modelPaints = useModelPaints(source.kind === 'model' ? source.modelId : undefined);
   return useMemo(() => {
