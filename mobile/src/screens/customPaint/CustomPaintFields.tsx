@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DESTINATIONS, type CustomPaintValues } from './useCustomPaintForm';
-import { ChipGroup } from '../../components/catalog/ChipGroup';
 import { ColorPicker } from '../../components/catalog/ColorPicker';
+import { ChipField } from '../../components/form/ChipField';
 import { ChoiceChips, FormTextField, RowGroup, SwitchRow } from '../../components/primitives';
 import { ATTRIBUTE_KEY_BY_APPEARANCE } from '../../domain/catalog/convertCustomPaint';
 import { APPEARANCE_CATEGORIES } from '../../domain/catalog/paint';
@@ -54,9 +54,9 @@ export function DestinationField({ control }: FieldProps): ReactNode {
     label: t(`catalog.customPaint.destinations.${value}`),
   }));
   return (
-    <ChipGroup title={t('catalog.customPaint.addTo')}>
+    <ChipField label={t('catalog.customPaint.addTo')}>
       <ChoiceChips options={options} value={field.value} onChange={field.onChange} />
-    </ChipGroup>
+    </ChipField>
   );
 }
 
@@ -69,9 +69,9 @@ export function AppearanceField({ control }: FieldProps): ReactNode {
     label: getAttributeLabel(ATTRIBUTE_KEY_BY_APPEARANCE[value]),
   }));
   return (
-    <ChipGroup title={t('catalog.filter.finish')}>
+    <ChipField label={t('catalog.filter.finish')}>
       <ChoiceChips options={options} value={field.value} onChange={field.onChange} />
-    </ChipGroup>
+    </ChipField>
   );
 }
 

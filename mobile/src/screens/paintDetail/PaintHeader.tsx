@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Text } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
+import { isLightColor } from '../../domain/color/isLightColor';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
 import { useDispatchEdit } from '../../hooks/useDispatchEdit';
 import { useOpenCustomPaintEditor } from '../../hooks/useOpenCustomPaintEditor';
@@ -23,9 +24,6 @@ interface PaintHeaderProps {
   /** Transparent over the hero; otherwise an opaque bar with the paint's title. */
   isOverHero: boolean;
 }
-
-/** White text has more contrast than black text below this L*. */
-const MAX_DARK_LIGHTNESS = 50;
 
 export function PaintHeader({ paint, isOverHero }: PaintHeaderProps): ReactNode {
   const { t } = useTranslation();
@@ -52,7 +50,7 @@ export function PaintHeader({ paint, isOverHero }: PaintHeaderProps): ReactNode 
       ]}
     >
       {isFocused && isOverHero && paint.lab && (
-        <StatusBar style={paint.lab[0] < MAX_DARK_LIGHTNESS ? 'light' : 'dark'} />
+        <StatusBar style={isLightColor(paint.lab) ? 'dark' : 'light'} />
       )}
       <IconButton
         icon={ArrowLeft}

@@ -2,7 +2,7 @@ import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup } from '../../components/catalog/ChipGroup';
+import { ChipField } from '../../components/form/ChipField';
 import { Button, Chip, ChoiceChips, RowGroup, Sheet, SwitchRow } from '../../components/primitives';
 import { BINDERS } from '../../domain/catalog/paint';
 import {
@@ -38,14 +38,14 @@ export function SearchFilterSheet({
       action={{ label: t('common.reset'), onPress: () => onChange(EMPTY_SEARCH_FILTER) }}
       onClose={onClose}
     >
-      <ChipGroup title={t('lists.stash')}>
+      <ChipField label={t('lists.stash')}>
         <ChoiceChips
           options={OWNERSHIP_FILTERS.map(value => ({ value, label: t(`catalog.filter.${value}`) }))}
           value={filter.ownership}
           onChange={ownership => updateFilter({ ownership })}
         />
-      </ChipGroup>
-      <ChipGroup title={t('catalog.filter.binder')}>
+      </ChipField>
+      <ChipField label={t('catalog.filter.binder')}>
         {BINDERS.map(binder => (
           <Chip
             key={binder}
@@ -54,8 +54,8 @@ export function SearchFilterSheet({
             onPress={() => updateFilter({ binders: xor(filter.binders, [binder]) })}
           />
         ))}
-      </ChipGroup>
-      <ChipGroup title={t('catalog.filter.finish')}>
+      </ChipField>
+      <ChipField label={t('catalog.filter.finish')}>
         {FINISH_KEYS.map(key => (
           <Chip
             key={key}
@@ -64,7 +64,7 @@ export function SearchFilterSheet({
             onPress={() => updateFilter({ finishKeys: xor(filter.finishKeys, [key]) })}
           />
         ))}
-      </ChipGroup>
+      </ChipField>
       <RowGroup>
         <SwitchRow
           label={t('catalog.filter.hideDiscontinued')}
