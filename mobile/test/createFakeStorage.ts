@@ -8,7 +8,6 @@ export function createFakeKeyValueStore(entries = new Map<string, string>()) {
     removeItem: async key => void entries.delete(key),
     getAllKeys: async () => [...entries.keys()],
     multiGet: async keys => keys.map(key => [key, entries.get(key) ?? null]),
-    multiSet: async pairs => pairs.forEach(([key, value]) => entries.set(key, value)),
     multiRemove: async keys => keys.forEach(key => entries.delete(key)),
   };
   return { ...store, entries };

@@ -18,7 +18,7 @@ export function buildOwnEdit(...paintIds: string[]): InventoryEdit {
   return { type: 'setPaintsOwned', paintIds, owned: true };
 }
 
-export function createDeviceAdapters(server: FakeSyncServer) {
+function createDeviceAdapters(server: FakeSyncServer) {
   return { ...createFakeAdapters(), ...createFakeFileAdapters(server.driveFiles) };
 }
 

@@ -13,7 +13,7 @@ export interface Receipt {
   token: string;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   { status: 'purchased'; receipt: Receipt } | { status: 'pending' | 'cancelled' };
 
 export interface Billing {

@@ -1,6 +1,6 @@
 export type DevicePlatform = 'ios' | 'android';
 
-export interface DeviceLocale {
+interface DeviceLocale {
   /** ISO 639-1 codes, most preferred first. */
   languageCodes: string[];
   /** ISO 3166-1 alpha-2 code; null when the device reports none. */

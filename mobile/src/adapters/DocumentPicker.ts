@@ -1,4 +1,4 @@
-export interface PickedDocument {
+interface PickedDocument {
   /** A temporary local copy. */
   uri: string;
   fileName: string;

@@ -9,7 +9,7 @@ import { useAccountStores } from '../store/storeContext';
  * Applies the edits at once, as one action. Resolves with false if they were not stored; the user
  * has then seen the Paywall or an error. undoMessage shows a toast with Undo.
  */
-export type DispatchEdit = (
+type DispatchEdit = (
   edits: InventoryEdit | readonly InventoryEdit[],
   options?: { undoMessage?: string },
 ) => Promise<boolean>;

@@ -6,7 +6,7 @@ import {
 import { useEntitlementStore } from '../store/entitlementStore';
 import { useAdapters } from '../store/storeContext';
 
-export interface EntitlementSummary extends Entitlement {
+interface EntitlementSummary extends Entitlement {
   trialDaysLeft: number;
 }
 

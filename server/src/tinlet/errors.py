@@ -13,10 +13,6 @@ class ApiError(Exception):
         self.message = message
 
 
-class BadRequestError(ApiError):
-    status = HTTPStatus.BAD_REQUEST
-
-
 class UnauthorizedError(ApiError):
     status = HTTPStatus.UNAUTHORIZED
 

@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 /** Fractions of the surface's width and height, from its top left corner. */
-export interface SurfacePoint {
+interface SurfacePoint {
   x: number;
   y: number;
 }

@@ -16,7 +16,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { sizes, spacing } from '../../theme/tokens.generated';
 import { Divider, useContentStyle, useTextScale } from '../primitives';
 
-export type PaintLayout = 'list' | 'grid';
+type PaintLayout = 'list' | 'grid';
 
 interface PaintListProps extends Pick<
   FlatListProps<Paint>,
@@ -33,8 +33,6 @@ interface PaintListProps extends Pick<
   selection?: Pick<PaintSelection, 'selectedIds' | 'togglePaint'>;
   /** Replaces PaintRow in the list layout; wrap it in memo. */
   RowComponent?: ComponentType<SelectablePaintProps>;
-  /** Must keep its identity between renders, or every row renders again. */
-  onPressPaint?: (paint: Paint) => void;
 }
 
 const GRID_GAP = spacing.md;
@@ -63,7 +61,6 @@ export function PaintList({
   hasOwnedMarks,
   selection,
   RowComponent = PaintRow,
-  onPressPaint,
   ...listProps
 }: PaintListProps): ReactNode {
   const styles = useStyles();
@@ -78,7 +75,6 @@ export function PaintList({
         paint,
         isSelected: selectedIds?.has(paint.id),
         onToggleSelection: togglePaint,
-        onPress: onPressPaint,
       };
       return isGrid ? (
         <PaintTile {...props} width={tileWidth} hasOwnedMark={hasOwnedMarks} />
@@ -86,7 +82,7 @@ export function PaintList({
         <RowComponent {...props} />
       );
     },
-    [RowComponent, hasOwnedMarks, isGrid, onPressPaint, selectedIds, tileWidth, togglePaint],
+    [RowComponent, hasOwnedMarks, isGrid, selectedIds, tileWidth, togglePaint],
   );
 
   return (

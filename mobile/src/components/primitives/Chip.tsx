@@ -17,7 +17,6 @@ interface ChipProps {
   isSelected?: boolean;
   role?: 'button' | 'checkbox' | 'radio';
   icon?: LucideIcon;
-  'aria-label'?: string;
 }
 
 interface ChipRowProps {
@@ -32,14 +31,13 @@ export function Chip({
   isSelected,
   role = isSelected === undefined ? 'button' : 'checkbox',
   icon,
-  'aria-label': accessibilityLabel = label,
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'secondaryText';
   return (
     <Touchable
       role={role}
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       style={styles.target}

@@ -26,7 +26,6 @@ interface ErrorStateProps extends Pick<
   EmptyStateProps,
   'title' | 'message' | 'icon' | 'secondaryAction'
 > {
-  isRetrying?: boolean;
   onRetry: () => void;
 }
 
@@ -64,7 +63,6 @@ export function EmptyState({
 
 export function ErrorState({
   icon = CircleAlert,
-  isRetrying,
   onRetry,
   ...stateProps
 }: ErrorStateProps): ReactNode {
@@ -74,7 +72,7 @@ export function ErrorState({
       {...stateProps}
       icon={icon}
       tone="error"
-      action={{ label: t('common.retry'), isBusy: isRetrying, onPress: onRetry }}
+      action={{ label: t('common.retry'), onPress: onRetry }}
     />
   );
 }

@@ -14,7 +14,6 @@ interface SelectFieldProps {
   value: string | null | undefined;
   placeholder?: string;
   icon?: LucideIcon;
-  error?: string;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -25,12 +24,11 @@ export function SelectField({
   value,
   placeholder,
   icon = ChevronDown,
-  error,
   onPress,
   style,
 }: SelectFieldProps): ReactNode {
   return (
-    <FieldFrame label={label} error={error} style={style}>
+    <FieldFrame label={label} style={style}>
       <Touchable
         aria-label={value ? `${label}, ${value}` : label}
         onPress={() => onPress()}

@@ -29,7 +29,7 @@ const DEFAULT_BASE_NAME = 'file';
 const UNIQUE_SUFFIX_LENGTH = 8;
 
 /** Returns the lowercase extension without the dot, or an empty string. */
-export function getExtension(fileName: string): string {
+function getExtension(fileName: string): string {
   return EXTENSION_PATTERN.exec(fileName)?.[1]?.toLowerCase() ?? '';
 }
 

@@ -17,7 +17,7 @@ export const similarityFiltersSchema = z.object({
 });
 export type SimilarityFilters = z.infer<typeof similarityFiltersSchema>;
 
-export interface SimilarityScope {
+interface SimilarityScope {
   catalog: Catalog;
   /** Includes custom paints. An owned paint represents its variant group. */
   stashPaints: readonly Paint[];

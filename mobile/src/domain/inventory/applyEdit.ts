@@ -40,7 +40,7 @@ export function isUserEdit({ type }: InventoryEdit): boolean {
   return type !== 'replacePaintIds' && type !== 'recordDriveChange';
 }
 
-export function applyEdit(inventory: Inventory, edit: InventoryEdit, editedAt: string): Inventory {
+function applyEdit(inventory: Inventory, edit: InventoryEdit, editedAt: string): Inventory {
   switch (edit.type) {
     case 'setPaintsOwned':
     case 'setPaintsToBuy':

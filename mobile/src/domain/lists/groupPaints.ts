@@ -3,7 +3,7 @@ import { memoize, sortBy } from 'es-toolkit';
 import type { Paint } from '../catalog/paint';
 import { normalizeText } from '../search/normalize';
 
-export interface PaintGroup {
+interface PaintGroup {
   id: string;
   name: string;
 }

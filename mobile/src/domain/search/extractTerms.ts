@@ -5,7 +5,7 @@ import type { Paint } from '../catalog/paint';
 export type ScoreByTerm = Map<string, number>;
 
 /** How often each word occurs in the names of all indexed paints. */
-export type Vocabulary = ReadonlyMap<string, number>;
+type Vocabulary = ReadonlyMap<string, number>;
 
 const LETTER_OR_DIGIT_RUN_PATTERN = /\d+|\D+/g;
 const NUMBER_PATTERN = /^\d+$/;

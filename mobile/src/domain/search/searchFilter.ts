@@ -8,7 +8,7 @@ export const FINISH_KEYS = [
   'effect.metallic',
 ] as const;
 
-export type OwnershipFilter = 'all' | 'owned' | 'notOwned';
+type OwnershipFilter = 'all' | 'owned' | 'notOwned';
 
 /** An empty list accepts every paint. */
 export interface SearchFilter {

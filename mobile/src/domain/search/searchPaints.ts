@@ -16,7 +16,7 @@ export interface IndexedCatalog {
 }
 
 /** The user's paints in the form that a search reads for every match. */
-export interface SearchInventory {
+interface SearchInventory {
   customPaints: readonly Paint[];
   ownedCustomPaints: ReadonlySet<Paint>;
   /** For the index of each variant of an owned paint, the variant that is owned. */

@@ -13,7 +13,7 @@ export interface TermTable {
 export type PostingsByTerm = Map<string, number[]>;
 
 /** Offsets into postings: start to wholeEnd for the term, and on to prefixEnd for longer terms. */
-export interface PostingRange {
+interface PostingRange {
   start: number;
   wholeEnd: number;
   prefixEnd: number;

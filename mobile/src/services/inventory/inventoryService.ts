@@ -29,7 +29,7 @@ export interface InventoryState {
   storageProblem: FormatProblem | null;
 }
 
-export type DispatchResult =
+type DispatchResult =
   | { status: 'stored'; getInverseEdit: () => InventoryEdit }
   /** `refused` means that the entitlement has expired; `invalid` that the schema rejected an edit. */
   | { status: 'refused' | 'invalid' | 'writeFailed' };

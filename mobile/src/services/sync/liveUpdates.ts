@@ -15,7 +15,7 @@ const messageSchema = z.object({
   etag: z.string().optional(),
 });
 
-export type LiveUpdateHandlers = Record<(typeof TOPICS)[number], (etag?: string) => unknown>;
+type LiveUpdateHandlers = Record<(typeof TOPICS)[number], (etag?: string) => unknown>;
 
 /** Calls a topic's handler when the server announces a change, until the result is called. */
 export function startLiveUpdates(

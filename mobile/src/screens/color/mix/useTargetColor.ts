@@ -6,7 +6,7 @@ import { useCatalog } from '../../../hooks/useCatalog';
 import { usePaint } from '../../../hooks/usePaints';
 import type { MixTarget } from '../../../navigation/routes';
 
-export interface TargetColor {
+interface TargetColor {
   name: string;
   description: string;
   hex: string | null;
