@@ -11,7 +11,7 @@ async function listPaths(directoryPath: string): Promise<string[]> {
 export const browserFileStore: FileStore = {
   readText: async path => (await get<string>(path, store)) ?? null,
   writeText: (path, text) => set(path, text, store),
-  remove: path => del(path, store),
+  removeFile: path => del(path, store),
   removeDirectory: async path => delMany(await listPaths(path), store),
   async listFileNames(directoryPath) {
     const paths = await listPaths(directoryPath);

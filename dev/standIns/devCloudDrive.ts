@@ -25,7 +25,7 @@ export function createDevCloudDrive(blobStore: BlobStore, isAvailable: () => boo
     isAvailable: async () => isAvailable(),
     save: async (drivePath, sourceUri) =>
       blobStore.storeFile(await copyToTemporaryFile(sourceUri), getPath(drivePath)),
-    remove: async drivePath => blobStore.remove(getPath(drivePath)),
+    remove: async drivePath => blobStore.removeFile(getPath(drivePath)),
     async download(drivePath) {
       const uri = await blobStore.findUri(getPath(drivePath));
       if (uri === null) throw new Error(`drivePath ${drivePath} does not exist`);

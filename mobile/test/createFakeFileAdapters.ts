@@ -35,7 +35,7 @@ function createFakeBlobStore(localFiles: LocalFiles) {
     },
     discardTemporaryFile: async uri => void localFiles.delete(uri),
     findUri: async path => (localFiles.has(getUri(path)) ? getUri(path) : null),
-    remove: async path => void localFiles.delete(getUri(path)),
+    removeFile: async path => void localFiles.delete(getUri(path)),
     openInOtherApp: jest.fn().mockResolvedValue(undefined),
   };
   return {

@@ -19,7 +19,7 @@ export function createFakeFileStore(files = new Map<string, string>()) {
   const store: FileStore = {
     readText: async path => files.get(path) ?? null,
     writeText: async (path, text) => void files.set(path, text),
-    remove: async path => void files.delete(path),
+    removeFile: async path => void files.delete(path),
     removeDirectory: async path => listPaths(path).forEach(filePath => files.delete(filePath)),
     listFileNames: async directoryPath =>
       listPaths(directoryPath)

@@ -44,7 +44,7 @@ export function createSimulatedDevice(
       ...keyValueStore,
       ...pauseOperations(pick(keyValueStore, ['setItem', 'removeItem', 'multiRemove'])),
     },
-    fileStore: { ...fileStore, ...pauseOperations(pick(fileStore, ['writeText', 'remove'])) },
+    fileStore: { ...fileStore, ...pauseOperations(pick(fileStore, ['writeText', 'removeFile'])) },
   };
   const snapshotApi = pauseOperations(server.snapshotApi, { canLoseResult: true });
 

@@ -18,7 +18,7 @@ export const browserBlobStore: BlobStore = {
     const blob = await get<Blob>(path, store);
     return blob ? URL.createObjectURL(blob) : null;
   },
-  remove: path => del(path, store),
+  removeFile: path => del(path, store),
   async openInOtherApp(uri, fileName) {
     Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
   },

@@ -13,7 +13,7 @@ export interface BlobStore {
   /** Resolves with null if no file is stored at path. */
   findUri(path: string): Promise<string | null>;
   /** Resolves also if the file does not exist. */
-  remove(path: string): Promise<void>;
+  removeFile(path: string): Promise<void>;
   /** Offers the file to other apps under fileName. */
   openInOtherApp(uri: string, fileName: string): Promise<void>;
 }

@@ -5,7 +5,7 @@ export interface FileStore {
   /** Creates missing directories. After an interruption, path holds the old text or the new. */
   writeText(path: string, text: string): Promise<void>;
   /** Does nothing when there is no file at path. */
-  remove(path: string): Promise<void>;
+  removeFile(path: string): Promise<void>;
   /** Removes the directory with its content, if it exists. */
   removeDirectory(path: string): Promise<void>;
   /** The names of the files directly in the directory; empty when it does not exist. */

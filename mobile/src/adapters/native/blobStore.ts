@@ -21,7 +21,7 @@ export function createBlobStore(): BlobStore {
       const file = new File(Paths.document, path);
       return file.exists ? file.uri : null;
     },
-    remove: async path => deleteFileIfExists(new File(Paths.document, path)),
+    removeFile: async path => deleteFileIfExists(new File(Paths.document, path)),
     async openInOtherApp(uri, fileName) {
       // A stored file is named by its hash, and other apps need the original name and extension.
       const directory = new Directory(Paths.cache, 'opened');

@@ -4,7 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStore } from '../FileStore';
 
 // An overwriting move deletes its destination first, so it is not atomic. A write therefore goes
-// from PARTIAL_SUFFIX to COMPLETE_SUFFIX to its path, and a complete copy stands in for a missing file.
+// from PARTIAL_SUFFIX to COMPLETE_SUFFIX to its path, and reads fall back to the complete copy.
 const PARTIAL_SUFFIX = '.partial';
 const COMPLETE_SUFFIX = '.complete';
 
@@ -32,7 +32,7 @@ export const nativeFileStore: FileStore = {
     file.moveSync(getFile(path + COMPLETE_SUFFIX), { overwrite: true });
     file.moveSync(getFile(path), { overwrite: true });
   },
-  async remove(path) {
+  async removeFile(path) {
     [path + COMPLETE_SUFFIX, path].map(getFile).forEach(deleteIfPresent);
   },
   async removeDirectory(path) {

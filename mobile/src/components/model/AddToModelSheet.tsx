@@ -33,7 +33,7 @@ function ModelChoice({ components, usage, onClose }: ModelChoiceProps): ReactNod
   const dispatchEdit = useDispatchEdit();
   const validateName = useTextValidator({ maxLength: MAX_MODEL_NAME_LENGTH });
   const [isNamingModel, setIsNamingModel] = useState(false);
-  const keptModels = useModels().filter(model => model.status !== 'disposed');
+  const selectableModels = useModels().filter(model => model.status !== 'disposed');
 
   function createRequirements(): PaintRequirement[] {
     return [{ id: device.createUuid(), usage: usage ?? null, components }];
@@ -75,7 +75,7 @@ function ModelChoice({ components, usage, onClose }: ModelChoiceProps): ReactNod
           onPress={() => setIsNamingModel(true)}
         />
       }
-      data={orderBy(keptModels, [isActiveModel, 'updatedAt'], ['desc', 'desc'])}
+      data={orderBy(selectableModels, [isActiveModel, 'updatedAt'], ['desc', 'desc'])}
       keyExtractor={model => model.id}
       renderItem={({ item: model }) => {
         const isListed = includesComponents(model.requirements, components);

@@ -30,18 +30,18 @@ export function draftCustomPaint(
   query: string,
   knownBrandNames: readonly string[],
 ): CustomPaintDraft {
-  const words = query.split(/\s+/).filter(Boolean);
+  const queryWords = query.split(/\s+/).filter(Boolean);
   const knownBrandName = knownBrandNames.find(
     name =>
       name !== '' &&
-      normalizeText(name) === normalizeText(words.slice(0, countWords(name)).join(' ')),
+      normalizeText(name) === normalizeText(queryWords.slice(0, countWords(name)).join(' ')),
   );
   const brandWordCount = knownBrandName
     ? countWords(knownBrandName)
-    : Math.max(0, words.findIndex(isCodeWord));
-  const [codeWords, nameWords] = partition(words.slice(brandWordCount), isCodeWord);
+    : Math.max(0, queryWords.findIndex(isCodeWord));
+  const [codeWords, nameWords] = partition(queryWords.slice(brandWordCount), isCodeWord);
   return {
-    brandName: knownBrandName ?? formatTitle(words.slice(0, brandWordCount)),
+    brandName: knownBrandName ?? formatTitle(queryWords.slice(0, brandWordCount)),
     code: codeWords.join(' ').toUpperCase(),
     name: formatTitle(nameWords),
   };

@@ -30,7 +30,7 @@ export function getMapPosition(lab: Lab): Point {
 
 /**
  * Merges each paint into a dot that is closer than MERGE_DISTANCE_PT, so earlier paints keep their
- * own position. Merging is not transitive: a chain of neighbors would swallow the whole center.
+ * own position. Merging is not transitive: a chain of neighbors would merge the whole center.
  */
 export function clusterPaints(paints: readonly ColoredPaint[], discRadiusPt: number): Cluster[] {
   const mergeDistance = MERGE_DISTANCE_PT / discRadiusPt;

@@ -55,8 +55,8 @@ export function getRowOutcome(
 ): RowOutcome {
   const reason = getSkipReason(row.entry, destination);
   if (reason) return { status: 'skipped', reason };
-  const answer = answers.answerByRowIndex[row.index];
-  if (answer) return answer;
+  const rowAnswer = answers.answerByRowIndex[row.index];
+  if (rowAnswer) return rowAnswer;
 
   const firstPaint = row.candidates[0];
   if (!firstPaint) return { status: 'custom' };

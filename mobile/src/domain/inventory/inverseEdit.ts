@@ -21,8 +21,8 @@ function alignPaintIds(
   isMember: (paintId: string) => boolean | undefined,
 ): string[] {
   const absentIds = new Set(changedIds);
-  const keptIds = paintIds.filter(paintId => !absentIds.delete(paintId) || isMember(paintId));
-  return keptIds.concat(Array.from(absentIds).filter(isMember));
+  const remainingIds = paintIds.filter(paintId => !absentIds.delete(paintId) || isMember(paintId));
+  return remainingIds.concat(Array.from(absentIds).filter(isMember));
 }
 
 export function applyInverseEdit(inventory: Inventory, { changes }: InverseEdit): Inventory {

@@ -83,18 +83,20 @@ function getElementKey(element: unknown): unknown {
 function revertArray(current: unknown[], { startIndex, before, after }: ArrayChange): unknown[] {
   const afterByKey = new Map(after.map(element => [getElementKey(element), element]));
   const restoredKeys = new Set(before.map(getElementKey).filter(key => !afterByKey.has(key)));
-  const keptElements: unknown[] = [];
+  const remainingElements: unknown[] = [];
   for (const element of current) {
     const key = getElementKey(element);
     if (afterByKey.has(key) && isEqual(element, afterByKey.get(key))) {
       restoredKeys.add(key);
     } else {
       restoredKeys.delete(key);
-      keptElements.push(element);
+      remainingElements.push(element);
     }
   }
   const restoredElements = before.filter(element => restoredKeys.has(getElementKey(element)));
-  return keptElements.slice(0, startIndex).concat(restoredElements, keptElements.slice(startIndex));
+  return remainingElements
+    .slice(0, startIndex)
+    .concat(restoredElements, remainingElements.slice(startIndex));
 }
 
 function revertValue(current: unknown, change: JsonChange): unknown {

@@ -1,5 +1,5 @@
 import { splitWords } from './normalize';
-import { queryPaints, removeNeedlessCorrections } from './queryPaints';
+import { queryPaints, removeRedundantCorrections } from './queryPaints';
 import { queryCatalog } from './searchPaints';
 import type { IndexedCatalog } from './searchPaints';
 import type { Catalog } from '../catalog/catalog';
@@ -29,7 +29,7 @@ function findMatchingPaints(
 
   const { catalog } = indexedCatalog;
   const { scope, otherPaints } = createPaintSplitter(catalog)(paints);
-  const [catalogMatches, otherMatches] = removeNeedlessCorrections(
+  const [catalogMatches, otherMatches] = removeRedundantCorrections(
     queryCatalog(indexedCatalog, query, scope),
     queryPaints(otherPaints, query),
   );

@@ -16,13 +16,13 @@ const MIN_MATCH_COUNT_WITHOUT_CODE = 3;
  * `revell 31 feuerrot`, and otherwise one word, as in `vallejo german camo beige`.
  */
 export function findPartialMatches(index: SearchIndex, query: string): IndexMatches {
-  const words = getEssentialWords(query);
-  const wordScores = words.map((_, wordIndex) =>
-    scoreTerms(index, getTermsOfWord(words, wordIndex)),
+  const queryWords = getEssentialWords(query);
+  const wordScores = queryWords.map((_, wordIndex) =>
+    scoreTerms(index, getTermsOfWord(queryWords, wordIndex)),
   );
   const requiredScores = wordScores.filter(
     (scores, wordIndex) =>
-      DIGIT_PATTERN.test(words[wordIndex]!) ||
+      DIGIT_PATTERN.test(queryWords[wordIndex]!) ||
       index.typeRunStarts.some(runStart => scores[runStart] === MATCH_SCORE.brandWord),
   );
   if (requiredScores.length === 0) return NO_MATCHES;
@@ -30,7 +30,7 @@ export function findPartialMatches(index: SearchIndex, query: string): IndexMatc
   const candidates = rankPaints(index, requiredScores);
   const countMatches = (paintIndex: number): number =>
     wordScores.filter(scores => scores[paintIndex] !== 0).length;
-  const minMatchCount = Math.max(MIN_MATCH_COUNT_WITHOUT_CODE, words.length - 1);
+  const minMatchCount = Math.max(MIN_MATCH_COUNT_WITHOUT_CODE, queryWords.length - 1);
   const paintIndexes = candidates.paintIndexes.filter(
     (paintIndex, rank) =>
       countMatches(paintIndex) >=

@@ -26,17 +26,17 @@ export function queryIndex(
   }
 
   const readings = getLiteralReadings(query);
-  for (const words of readings) {
-    const matches = findMatches(words);
+  for (const reading of readings) {
+    const matches = findMatches(reading);
     if (matches) return matches;
   }
 
-  const words = readings.at(-1) ?? [];
-  const spacedWords = insertMissingSpaces(index, words);
-  const spacedMatches = spacedWords.length > words.length ? findMatches(spacedWords) : null;
+  const queryWords = readings.at(-1) ?? [];
+  const spacedWords = insertMissingSpaces(index, queryWords);
+  const spacedMatches = spacedWords.length > queryWords.length ? findMatches(spacedWords) : null;
   if (spacedMatches) return spacedMatches;
 
-  const correctionsByWord = findCorrectionsByWord(index, words);
+  const correctionsByWord = findCorrectionsByWord(index, queryWords);
   const hasCorrection = correctionsByWord.some(corrections => corrections.length > 0);
-  return (hasCorrection ? findMatches(words, correctionsByWord) : null) ?? NO_MATCHES;
+  return (hasCorrection ? findMatches(queryWords, correctionsByWord) : null) ?? NO_MATCHES;
 }

@@ -15,7 +15,7 @@ export function queryPaints(paints: readonly Paint[], query: string): IndexMatch
 }
 
 /** A typing error is forgiven only if neither of two indexes matches the query as it was typed. */
-export function removeNeedlessCorrections(
+export function removeRedundantCorrections(
   first: IndexMatches,
   second: IndexMatches,
 ): [IndexMatches, IndexMatches] {

@@ -23,10 +23,10 @@ const WORD_BY_ABBREVIATION = new Map([
 /** Keeps codes such as `71.001` and initials such as `W&N` in one piece. */
 function joinCodeParts(query: string): string {
   const chunks = query.split(/\s+/).map(chunk => {
-    const words = splitWords(chunk);
-    const joinedWord = words.join('');
-    const isInitials = joinedWord.length === words.length;
-    return isInitials || DIGIT_PATTERN.test(joinedWord) ? joinedWord : words.join(' ');
+    const chunkWords = splitWords(chunk);
+    const joinedWord = chunkWords.join('');
+    const isInitials = joinedWord.length === chunkWords.length;
+    return isInitials || DIGIT_PATTERN.test(joinedWord) ? joinedWord : chunkWords.join(' ');
   });
   return chunks.join(' ');
 }

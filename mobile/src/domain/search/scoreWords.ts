@@ -60,7 +60,7 @@ export function scoreTerms(index: SearchIndex, terms: readonly string[]): Uint8A
   return scores;
 }
 
-/** A half-typed `gre` is on its way to `gray`, and `rlm0` to any term that starts with `rlm`. */
+/** The partial term `gre` expands to `gray`, and `rlm0` to any term that starts with `rlm`. */
 function expandPartialTerm(term: string): string[] {
   if (TRAILING_ZERO_PATTERN.test(term)) return [term, term.slice(0, -1)];
   const spellings = Object.entries(CANONICAL_SPELLING_BY_VARIANT)

@@ -61,9 +61,9 @@ export function* buildSearchIndex(paints: readonly Paint[]): SlicedTask<SearchIn
   const vocabulary = new Map<string, number>();
   const nameWordCounts: number[] = [];
   yield* forEachPaint(paints, 0, paint => {
-    const words = splitWords(paint.name);
-    wordsOfNames.push(words);
-    words.forEach(word => vocabulary.set(word, (vocabulary.get(word) ?? 0) + 1));
+    const nameWords = splitWords(paint.name);
+    wordsOfNames.push(nameWords);
+    nameWords.forEach(word => vocabulary.set(word, (vocabulary.get(word) ?? 0) + 1));
     nameWordCounts.push(countMainNameWords(paint.name));
   });
 

@@ -7,7 +7,7 @@ import type { Paint } from '../catalog/paint';
 
 const RARE_BRAND = buildBrand({ id: 'rare', name: 'Rare', popularityRank: 9 });
 
-function search(
+function runSearch(
   paints: Paint[],
   query: string,
   {
@@ -67,7 +67,7 @@ describe('matching', () => {
     ['a missing space', 'seagrey'],
     ['a shop listing with a volume', 'AMMO No. 618 Sea Grey 40ml'],
   ])('finds a paint by %s', (_, query) => {
-    expect(search(paints, query)).toMatchObject({ ids: ['match'], isCorrected: false });
+    expect(runSearch(paints, query)).toMatchObject({ ids: ['match'], isCorrected: false });
   });
 
   it.each([
@@ -78,7 +78,7 @@ describe('matching', () => {
     ['the wrong letter doubled', 'amoo sea'],
     ['transposed letters', 'ammo olivgurn'],
   ])('forgives %s', (_, query) => {
-    expect(search(paints, query)).toMatchObject({ ids: ['match'], isCorrected: true });
+    expect(runSearch(paints, query)).toMatchObject({ ids: ['match'], isCorrected: true });
   });
 
   it.each([
@@ -89,14 +89,14 @@ describe('matching', () => {
     ['a name with another number', 'ammo sea grey 619'],
     ['punctuation alone', '.-'],
   ])('finds nothing for %s', (_, query) => {
-    expect(search(paints, query).ids).toEqual([]);
+    expect(runSearch(paints, query).ids).toEqual([]);
   });
 
   it.each([
     ['a translated name beside the code', 'ammo amig618 meer grau'],
     ['one word of a former name', 'ammo german sea grey'],
   ])('ignores %s', (_, query) => {
-    expect(search(paints, query)).toMatchObject({ ids: ['match'], isCorrected: true });
+    expect(runSearch(paints, query)).toMatchObject({ ids: ['match'], isCorrected: true });
   });
 
   it('does not match the number of a standard against a code', () => {
@@ -105,7 +105,7 @@ describe('matching', () => {
       buildPaint({ id: 'blue', code: 'XF-23', standards: ['RLM 65'] }),
     ];
 
-    expect(search(luftwaffePaints, 'rlm 02').ids).toEqual(['grey']);
+    expect(runSearch(luftwaffePaints, 'rlm 02').ids).toEqual(['grey']);
   });
 
   it('forgives no typing error while something matches', () => {
@@ -114,7 +114,7 @@ describe('matching', () => {
       buildPaint({ id: 'dust', name: 'Dust' }),
     ];
 
-    expect(search(similarPaints, 'rust').ids).toEqual(['rust']);
+    expect(runSearch(similarPaints, 'rust').ids).toEqual(['rust']);
   });
 
   it('finds a name that another brand writes as one word', () => {
@@ -123,7 +123,7 @@ describe('matching', () => {
       buildPaint({ id: 'spaced', name: 'Gun metal' }),
     ];
 
-    expect(search(metals, 'gunmetal').ids).toEqual(['joined', 'spaced']);
+    expect(runSearch(metals, 'gunmetal').ids).toEqual(['joined', 'spaced']);
   });
 });
 
@@ -151,7 +151,7 @@ describe('ranking', () => {
       buildPaint({ id: 'first', ...firstFields }),
     ];
 
-    expect(search(paints, query).ids).toEqual(['first', 'second']);
+    expect(runSearch(paints, query).ids).toEqual(['first', 'second']);
   });
 
   it('puts the type that a brand alias names before the other types', () => {
@@ -160,13 +160,13 @@ describe('ranking', () => {
       buildPaint({ id: name, brand, type: { id: name, brandId: brand.id, name } }),
     );
 
-    expect(search(paints, 'vgc black').ids).toEqual(['Game Color', 'Model Air']);
+    expect(runSearch(paints, 'vgc black').ids).toEqual(['Game Color', 'Model Air']);
   });
 
   it('returns at most maxResultCount paints', () => {
     const paints = ['a', 'b', 'c'].map(id => buildPaint({ id }));
 
-    expect(search(paints, 'black', { maxResultCount: 2 }).ids).toEqual(['a', 'b']);
+    expect(runSearch(paints, 'black', { maxResultCount: 2 }).ids).toEqual(['a', 'b']);
   });
 });
 
@@ -177,22 +177,22 @@ describe('with an inventory', () => {
   const paints = [smallPot, largePot, brown];
 
   it('shows one row for a variant group', () => {
-    expect(search(paints, 'black').ids).toEqual(['small']);
+    expect(runSearch(paints, 'black').ids).toEqual(['small']);
   });
 
   it('shows the owned variant even when the query names another one', () => {
-    expect(search(paints, '81701', { owned: [largePot] }).ids).toEqual(['large']);
+    expect(runSearch(paints, '81701', { owned: [largePot] }).ids).toEqual(['large']);
   });
 
   it('puts the stash first when isStashFirst is set', () => {
-    expect(search(paints, 'flat', { owned: [brown], isStashFirst: true }).ids).toEqual([
+    expect(runSearch(paints, 'flat', { owned: [brown], isStashFirst: true }).ids).toEqual([
       'brown',
       'small',
     ]);
   });
 
   it('keeps an exact code before an owned paint with a longer code', () => {
-    expect(search(paints, 'xf-1', { owned: [brown], isStashFirst: true })).toMatchObject({
+    expect(runSearch(paints, 'xf-1', { owned: [brown], isStashFirst: true })).toMatchObject({
       ids: ['small', 'brown'],
       exactCodeCount: 1,
     });
@@ -203,7 +203,7 @@ describe('with an inventory', () => {
       convertCustomPaint({ id: 'custom', brandName: 'Crown', code: null, name: 'Gold', hex: null }),
     ];
 
-    expect(search(paints, 'crown', { custom }).ids).toEqual(['custom']);
+    expect(runSearch(paints, 'crown', { custom }).ids).toEqual(['custom']);
   });
 });
 
@@ -222,8 +222,8 @@ describe('with a filter', () => {
     [{ finishKeys: ['finish.gloss'] }, 'oldGloss'],
     [{ isDiscontinuedHidden: true }, 'ownedEnamel'],
   ])('applies %j', (filter, expectedId) => {
-    expect(search([ownedEnamel, oldGloss], 'black', { owned: [ownedEnamel], filter }).ids).toEqual([
-      expectedId,
-    ]);
+    expect(
+      runSearch([ownedEnamel, oldGloss], 'black', { owned: [ownedEnamel], filter }).ids,
+    ).toEqual([expectedId]);
   });
 });

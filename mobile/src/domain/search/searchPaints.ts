@@ -2,7 +2,7 @@ import { findPartialMatches } from './findPartialMatches';
 import { normalizeCode } from './normalize';
 import { queryIndex } from './queryIndex';
 import type { IndexMatches } from './queryIndex';
-import { queryPaints, removeNeedlessCorrections } from './queryPaints';
+import { queryPaints, removeRedundantCorrections } from './queryPaints';
 import { EMPTY_SEARCH_FILTER, matchesFilter } from './searchFilter';
 import type { SearchFilter } from './searchFilter';
 import type { SearchIndex } from './searchIndex';
@@ -86,7 +86,7 @@ export function searchPaints(
   const { customPaints, ownedCustomPaints, ownedVariantByIndex } =
     options.inventory ?? EMPTY_SEARCH_INVENTORY;
   const fullMatches = queryCatalog(indexedCatalog, query);
-  const [catalogMatches, customMatches] = removeNeedlessCorrections(
+  const [catalogMatches, customMatches] = removeRedundantCorrections(
     fullMatches.paintIndexes.length > 0 ? fullMatches : findPartialMatches(index, query),
     queryPaints(customPaints, query),
   );

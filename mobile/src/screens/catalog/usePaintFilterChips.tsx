@@ -31,7 +31,7 @@ export function usePaintFilterChips(paints: readonly Paint[]): PaintFilterChips 
     [paints, filter],
   );
 
-  // The stash is read when a chip is chosen, so that a toggled row does not vanish under the thumb.
+  // The stash is read when a chip is chosen, so that a toggled row stays in the list.
   function chooseFilter(name: FilterName): void {
     setFilter({ name, ownedIds: new Set(inventoryStore.getState().inventory.stashPaintIds) });
   }

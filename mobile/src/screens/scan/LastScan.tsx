@@ -2,7 +2,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ShelfAnswer } from './ShelfAnswer';
+import { OwnershipVerdict } from './OwnershipVerdict';
 import { PaintRowLayout } from '../../components/paint/PaintRowLayout';
 import {
   Button,
@@ -57,7 +57,7 @@ export function LastScan({ barcode, paints, onChoosePaint, onLink }: LastScanPro
   }
   return (
     <>
-      <ShelfAnswer scannedPaint={firstPaint} />
+      <OwnershipVerdict scannedPaint={firstPaint} />
       <Button variant="text" size="medium" label={t('scan.wrongPaint')} onPress={onLink} />
     </>
   );

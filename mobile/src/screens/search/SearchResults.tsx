@@ -26,9 +26,9 @@ interface SearchResultsProps {
   onResetFilter: (() => void) | undefined;
 }
 
-function StashAnswer({ result }: { result: SearchResult }): ReactNode {
+function OwnershipNotice({ result }: { result: SearchResult }): ReactNode {
   const { t } = useTranslation();
-  // Owning XF-10 is no answer to a search for XF-1.
+  // Only exact matches count: XF-10 also matches the query XF-1.
   const paints =
     result.exactCodeCount > 0 ? result.paints.slice(0, result.exactCodeCount) : result.paints;
   const count = useInventoryStore(
@@ -78,7 +78,7 @@ export function SearchResults({
           style={styles.message}
         />
       )}
-      {isStashFirst && !result.isCorrected && <StashAnswer result={result} />}
+      {isStashFirst && !result.isCorrected && <OwnershipNotice result={result} />}
     </>
   );
   const footer = (

@@ -72,7 +72,7 @@ export function createFileCleanup(context: AttachmentContext, obtainFile: Obtain
     return files;
   }
 
-  /** Resolves with the file's new record, or with null once nothing is left of it. */
+  /** Resolves with the file's new record, or with null once every copy is removed. */
   async function removeFile(file: TrackedFile): Promise<TrackedFile | null> {
     if (inventory.getState().unsyncedEditCount > 0) return file;
     // Repeated when the retention ends, as a snapshot that no device fetched can undelete the file.

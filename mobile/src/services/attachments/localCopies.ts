@@ -15,6 +15,6 @@ export function createLocalCopies(blobStore: BlobStore, accountId: string): Loca
     findUri: contentHash => blobStore.findUri(getPath(contentHash)),
     storeCopy: (contentHash, temporaryUri) =>
       blobStore.storeFile(temporaryUri, getPath(contentHash)),
-    removeCopy: contentHash => blobStore.remove(getPath(contentHash)),
+    removeCopy: contentHash => blobStore.removeFile(getPath(contentHash)),
   };
 }

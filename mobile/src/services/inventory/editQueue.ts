@@ -29,7 +29,7 @@ export function createEditQueue(
     await keyValueStore.multiRemove(keys);
     for (const fileName of await fileStore.listFileNames(queuePath)) {
       const path = `${queuePath}/${fileName}`;
-      if (keys.includes(path)) await fileStore.remove(path);
+      if (keys.includes(path)) await fileStore.removeFile(path);
     }
   }
 

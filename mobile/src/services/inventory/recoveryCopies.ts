@@ -59,7 +59,7 @@ export function createRecoveryCopies(
       orderBy(copies, ['createdAtMs'], ['desc']),
       isExpired,
     );
-    for (const copy of expiredCopies) await fileStore.remove(`${directoryPath}/${copy.id}`);
+    for (const copy of expiredCopies) await fileStore.removeFile(`${directoryPath}/${copy.id}`);
     setState({ recoveryCopies });
     return recoveryCopies;
   }
@@ -77,7 +77,7 @@ export function createRecoveryCopies(
       return parseVersionedJson(inventorySchema, text ?? '');
     },
     async removeCopy(copyId) {
-      await fileStore.remove(`${directoryPath}/${copyId}`);
+      await fileStore.removeFile(`${directoryPath}/${copyId}`);
       await loadCopies();
     },
   };

@@ -34,7 +34,7 @@ export function createSnapshotCache(
       const result = parseCachedSnapshot(text);
       if (result.status === 'unreadable') {
         await quarantineText(text);
-        await fileStore.remove(snapshotPath);
+        await fileStore.removeFile(snapshotPath);
       }
       if (result.status !== 'valid') return result;
       const etag = await keyValueStore.getItem(etagKey);

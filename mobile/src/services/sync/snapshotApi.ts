@@ -32,7 +32,7 @@ export function createSnapshotApi(apiClient: ApiClient): SnapshotApi {
           headers: { 'If-None-Match': knownEtag },
           timeout: TRANSFER_TIMEOUT_MS,
         });
-        // A proxy's page must not be taken for an unreadable snapshot.
+        // A proxy's page must not be reported as an unreadable snapshot.
         if (!headers.etag) throw new Error('GET /snapshot returned no ETag');
         return { status: 'changed', content: data.content, etag: headers.etag };
       } catch (error) {

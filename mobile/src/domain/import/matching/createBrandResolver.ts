@@ -13,7 +13,7 @@ export interface BrandMatch {
 
 export interface BrandResolver {
   /** Resolves a brand cell or a heading by name, alias, range name or with one typing error. */
-  resolve(text: string): BrandMatch | null;
+  resolveBrand(text: string): BrandMatch | null;
   /** Splits a brand name or alias off free text. */
   findInText(text: string): { brandText: string; remainingText: string } | null;
   /** Whether `text` names a brand, optionally with one of its ranges, and nothing else. */
@@ -77,17 +77,17 @@ export function createBrandResolver(catalog: Catalog): BrandResolver {
   }
 
   function resolveByName(text: string): BrandMatch | null {
-    const words = getWords(text);
-    const span = findBrandSpan(words);
-    const key = span?.key ?? findMisspelledKey(words) ?? '';
+    const textWords = getWords(text);
+    const span = findBrandSpan(textWords);
+    const key = span?.key ?? findMisspelledKey(textWords) ?? '';
     const brands = uniq(spellingsByKey.get(key)?.map(spelling => spelling.brand) ?? []);
     if (brands.length === 0) return null;
     // An alias such as "Mr Color" can be a range name; the words of the brand's name are not.
-    const spanWords = words.slice(span?.start, span?.end);
+    const spanWords = textWords.slice(span?.start, span?.end);
     const isBrandName = brands.some(brand => isSubset(getWords(brand.name), spanWords));
     return {
       brandIds: brands.map(brand => brand.id),
-      typeWords: span && isBrandName ? removeSpan(words, span) : words,
+      typeWords: span && isBrandName ? removeSpan(textWords, span) : textWords,
     };
   }
 
@@ -106,23 +106,24 @@ export function createBrandResolver(catalog: Catalog): BrandResolver {
   }
 
   function isBrand(text: string): boolean {
-    const words = getWords(text).filter(word => word !== 'the');
-    const span = findBrandSpan(words);
-    if (!span) return words.length <= 2 && findMisspelledKey([words.join('')]) !== undefined;
-    const otherWords = removeSpan(words, span);
+    const textWords = getWords(text).filter(word => word !== 'the');
+    const span = findBrandSpan(textWords);
+    if (!span)
+      return textWords.length <= 2 && findMisspelledKey([textWords.join('')]) !== undefined;
+    const otherWords = removeSpan(textWords, span);
     if (otherWords.some(word => /^\d+$/.test(word))) return false;
     const brandIds = spellingsByKey.get(span.key)?.map(({ brand }) => brand.id);
     return otherWords.length === 0 || findRangeNames(otherWords, brandIds).length > 0;
   }
 
-  const resolve = memoize((text: string) => resolveByName(text) ?? resolveByRange(text));
+  const resolveBrand = memoize((text: string) => resolveByName(text) ?? resolveByRange(text));
 
   return {
-    resolve,
+    resolveBrand,
     findInText,
     isBrand,
     isRange: (text, brandText) =>
-      findRangeNames(getWords(text), brandText ? resolve(brandText)?.brandIds : allBrandIds)
+      findRangeNames(getWords(text), brandText ? resolveBrand(brandText)?.brandIds : allBrandIds)
         .length > 0,
   };
 }

@@ -54,7 +54,7 @@ export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher
   }
 
   function matchInBrand(query: PaintQuery, brandText: string): MatchResult {
-    const brand = brands.resolve(brandText);
+    const brand = brands.resolveBrand(brandText);
     if (!brand) return NO_MATCH;
     const match = matchInScope(query, brand);
     return addSuggestions(match, query, brandText);
@@ -68,7 +68,7 @@ export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher
 
   /** A heading may not apply to the row, but then only a code overrules it. */
   function matchBelowHeading(query: PaintQuery): MatchResult {
-    if (!brands.resolve(query.heading)) return matchWithoutBrand(query);
+    if (!brands.resolveBrand(query.heading)) return matchWithoutBrand(query);
     const headingMatch = matchInBrand(query, query.heading);
     const hasCodeOfHeading = headingMatch.isCertain && headingMatch.evidence !== EVIDENCE.name;
     if (hasCodeOfHeading || !/\d/.test(query.code || query.name)) return headingMatch;
@@ -89,7 +89,7 @@ export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher
       match.evidence >= EVIDENCE.name && match.candidates[0]?.section === 'model';
     if (isModelPaint || /\d/.test(query.name)) return match;
     // In "Golden Yellow" the art brand Golden can be a word of the name.
-    const nameMatch = matchInScope(query, brands.resolve(query.heading));
+    const nameMatch = matchInScope(query, brands.resolveBrand(query.heading));
     return nameMatch.evidence >= Math.max(EVIDENCE.name, match.evidence) ? nameMatch : match;
   }
 

@@ -54,11 +54,11 @@ function namesOtherType(query: QueryKeys, paint: PaintKeys, scope: BrandScope): 
 
 /** A translated name shares no word with the paint either, but the brand uses none of its words. */
 function namesOtherColor(query: QueryKeys, paint: PaintKeys, scope: BrandScope): boolean {
-  const words = difference(query.nameWords, paint.typeWords.concat(FINISH_WORDS));
+  const colorWords = difference(query.nameWords, paint.typeWords.concat(FINISH_WORDS));
   return (
-    words.length > 1 &&
-    !words.some(word => paint.nameKey.includes(word)) &&
-    words.some(word => !/\d/.test(word) && scope.findWord(word).length > 0)
+    colorWords.length > 1 &&
+    !colorWords.some(word => paint.nameKey.includes(word)) &&
+    colorWords.some(word => !/\d/.test(word) && scope.findWord(word).length > 0)
   );
 }
 

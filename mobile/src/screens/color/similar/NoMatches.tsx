@@ -14,7 +14,7 @@ export interface NoMatchesProps {
   onChangeTab: (tab: SimilarityTab) => void;
 }
 
-/** Says why tab has no rows, and offers what would give some. */
+/** The empty state of tab, with its cause and an action that resolves it. */
 export function NoMatches({ reference, tab, onChangeTab }: NoMatchesProps): ReactNode {
   const { t } = useTranslation();
   const [filters, updateFilters] = useSimilarityFilters();

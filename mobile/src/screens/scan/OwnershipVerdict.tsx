@@ -24,7 +24,7 @@ const ICON_TILE_BY_VERDICT = {
 } as const;
 
 /** Answers whether the user should buy scannedPaint. */
-export function ShelfAnswer({ scannedPaint }: { scannedPaint: Paint }): ReactNode {
+export function OwnershipVerdict({ scannedPaint }: { scannedPaint: Paint }): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const { isOnToBuy } = useStashIndex();
