@@ -15,7 +15,8 @@ export interface StackedCluster extends Cluster {
 
 const MAX_CHROMA = 100;
 const MERGE_DISTANCE_PT = 4;
-const DOT_RADII_PT = { single: 6, merged: 8.5 };
+const SINGLE_DOT_RADIUS_PT = 7;
+const RADIUS_PER_DIGIT_PT = 2;
 /** Exceeds the number of grid cells across the disc at any zoom. */
 const GRID_ROW_STRIDE = 10_007;
 const NEIGHBOR_CELL_OFFSETS = [0, -1, 1].flatMap(row =>
@@ -39,10 +40,11 @@ export function clusterPaints(paints: readonly ColoredPaint[], discRadiusPt: num
 
   function findNeighbor(position: Point, cell: number): Cluster | undefined {
     for (const offset of NEIGHBOR_CELL_OFFSETS) {
-      const neighbor = clustersByCell
-        .get(cell + offset)
-        ?.find(cluster => getDistance(cluster.position, position) < mergeDistance);
-      if (neighbor) return neighbor;
+      const cellClusters = clustersByCell.get(cell + offset);
+      if (!cellClusters) continue;
+      for (const cluster of cellClusters) {
+        if (getDistance(cluster.position, position) < mergeDistance) return cluster;
+      }
     }
     return undefined;
   }
@@ -87,6 +89,8 @@ export function stackClusters(
     );
 }
 
+/** A merged dot grows to fit the digits of paintCount. */
 export function getDotRadiusPt(paintCount: number): number {
-  return paintCount > 1 ? DOT_RADII_PT.merged : DOT_RADII_PT.single;
+  const digitCount = paintCount > 1 ? String(paintCount).length : 0;
+  return SINGLE_DOT_RADIUS_PT + digitCount * RADIUS_PER_DIGIT_PT;
 }

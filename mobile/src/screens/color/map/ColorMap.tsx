@@ -2,14 +2,14 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { MapCanvas } from './MapCanvas';
+import { HighlightRing } from './MapDot';
 import { MapDots } from './MapDots';
 import { createMapFrame, isInFrame } from './mapFrame';
 import { MapSheet } from './MapSheet';
 import { useMapCamera } from './useMapCamera';
 import type { MapContent } from './useMapContent';
 import { ZoomControls } from './ZoomControls';
-import type { ColoredPaint } from '../../../domain/color/coloredPaint';
-import { clusterPaints, stackClusters } from '../../../domain/color/colorMap';
+import { type Cluster, clusterPaints, stackClusters } from '../../../domain/color/colorMap';
 import type { Size } from '../../../domain/color/geometry';
 import { findTappedCluster } from '../../../domain/color/mapViewport';
 
@@ -24,7 +24,7 @@ export function ColorMap({ content, availableSize, legend }: ColorMapProps): Rea
   const frame = useMemo(() => createMapFrame(availableSize), [availableSize]);
   const camera = useMapCamera();
   const { viewport } = camera;
-  const [selectedPaints, setSelectedPaints] = useState<readonly ColoredPaint[]>();
+  const [selectedPaints, setSelectedPaints] = useState<Cluster['paints']>();
   const [legendHeight, setLegendHeight] = useState(0);
 
   const discRadiusPt = frame.radius * viewport.zoom;
@@ -50,14 +50,11 @@ export function ColorMap({ content, availableSize, legend }: ColorMapProps): Rea
             setSelectedPaints(findTappedCluster(clusters, point, discRadiusPt)?.paints)
           }
         >
-          <MapDots
-            frame={frame}
-            viewport={viewport}
-            clusters={clusters}
-            selectedPaint={selectedPaints?.[0]}
-          />
+          <MapDots frame={frame} viewport={viewport} clusters={clusters} />
+          {selectedPaints && <HighlightRing paint={selectedPaints[0]} />}
         </MapCanvas>
         <ZoomControls
+          frame={frame}
           camera={camera}
           paints={paints}
           anchorPaint={selectedPaints?.[0] ?? focusPaint}

@@ -5,7 +5,7 @@ import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-ges
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { HueDisc } from './HueDisc';
+import { ChromaRings, HueDisc } from './HueDisc';
 import { convertTouchToView, type MapFrame } from './mapFrame';
 import { animateViewport, type MapCamera } from './useMapCamera';
 import type { Point } from '../../../domain/color/geometry';
@@ -22,7 +22,7 @@ interface MapCanvasProps {
   frame: MapFrame;
   camera: MapCamera;
   onTap: (discPoint: Point) => void;
-  /** Content drawn for camera.viewport. */
+  /** Laid out in the bounding square of the zoomed disc. */
   children: ReactNode;
 }
 
@@ -59,19 +59,18 @@ function createMapGesture(
       scheduleOnRN(onTap, convertViewToDisc(liveViewport.get(), convertTouchToView(frame, touch)));
     });
   // tap does not wait for doubleTap to fail, so a dot opens without delay.
-  return Gesture.Simultaneous(pinch, pan, doubleTap, tap);
+  const taps = Gesture.Simultaneous(doubleTap, tap);
+  // A tap tracks the midpoint of all fingers, so without the race a quick pinch also counts as one.
+  return Gesture.Race(Gesture.Simultaneous(pinch, pan), taps);
 }
 
-/**
- * The UI thread transforms the layers to the live viewport. The inner layer undoes the viewport that
- * its children were drawn for, in the same commit as their redraw, so the dots never jump.
- */
+/** The UI thread scales the disc but resizes the layer of children, so they keep their own size. */
 export function MapCanvas({ frame, camera, onTap, children }: MapCanvasProps): ReactNode {
   const { t } = useTranslation();
-  const { liveViewport, viewport } = camera;
+  const { liveViewport } = camera;
   const { radius } = frame;
 
-  const liveStyle = useAnimatedStyle(() => {
+  const discStyle = useAnimatedStyle(() => {
     const { centerX, centerY, zoom } = liveViewport.get();
     return {
       transform: [
@@ -81,11 +80,20 @@ export function MapCanvas({ frame, camera, onTap, children }: MapCanvasProps): R
       ],
     };
   });
-  const inverseTransform = [
-    { translateX: viewport.centerX * radius },
-    { translateY: viewport.centerY * radius },
-    { scale: 1 / viewport.zoom },
-  ];
+  // The rings fade as the scale widens their lines.
+  const ringsStyle = useAnimatedStyle(() => ({ opacity: 1 / liveViewport.get().zoom }));
+  const dotLayerStyle = useAnimatedStyle(() => {
+    const { centerX, centerY, zoom } = liveViewport.get();
+    const discRadiusPt = radius * zoom;
+    return {
+      width: 2 * discRadiusPt,
+      height: 2 * discRadiusPt,
+      transform: [
+        { translateX: -(1 + centerX) * discRadiusPt },
+        { translateY: -(1 + centerY) * discRadiusPt },
+      ],
+    };
+  });
 
   return (
     <GestureDetector gesture={createMapGesture(frame, liveViewport, onTap)}>
@@ -95,10 +103,13 @@ export function MapCanvas({ frame, camera, onTap, children }: MapCanvasProps): R
         aria-label={t('color.map.description')}
         style={[styles.canvas, { height: frame.height }]}
       >
-        <Animated.View style={[styles.layer, liveStyle]}>
+        <Animated.View style={[styles.layer, discStyle]}>
           <HueDisc radius={radius} />
-          <View style={[styles.layer, { transform: inverseTransform }]}>{children}</View>
+          <Animated.View style={[styles.layer, ringsStyle]}>
+            <ChromaRings radius={radius} />
+          </Animated.View>
         </Animated.View>
+        <Animated.View style={[styles.dotLayer, dotLayerStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
@@ -112,4 +123,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  dotLayer: { position: 'absolute', top: '50%', left: '50%', pointerEvents: 'none' },
 });

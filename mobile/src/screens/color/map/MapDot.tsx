@@ -1,15 +1,13 @@
 import { memo, type ReactNode } from 'react';
-import { Circle, Text as SvgText } from 'react-native-svg';
+import { View, type ViewStyle } from 'react-native';
 
+import { Text } from '../../../components/primitives';
 import type { ColoredPaint } from '../../../domain/color/coloredPaint';
-import { getDotRadiusPt } from '../../../domain/color/colorMap';
-import { fontFamilyByWeight } from '../../../theme/fonts';
-import { useTheme } from '../../../theme/ThemeProvider';
+import { getDotRadiusPt, getMapPosition } from '../../../domain/color/colorMap';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { getContrastingColorName } from '../contrastingColor';
 
 interface MapDotProps {
-  x: number;
-  y: number;
   paint: ColoredPaint;
   paintCount: number;
   /** Draws the dark ring of an owned paint. */
@@ -18,45 +16,64 @@ interface MapDotProps {
   isFocused: boolean;
 }
 
-const FOCUSED_RADIUS = 12;
-const COUNT_FONT_SIZE = 9.5;
+const FOCUSED_RADIUS_PT = 13;
+const RING_RADIUS_PT = 18;
+
+/** The position is a percentage of the disc's bounding square, so it holds at any zoom. */
+function getCircleLayout(paint: ColoredPaint, radiusPt: number): ViewStyle {
+  const { x, y } = getMapPosition(paint.lab);
+  return {
+    position: 'absolute',
+    left: `${50 * (1 + x)}%`,
+    top: `${50 * (1 + y)}%`,
+    width: 2 * radiusPt,
+    height: 2 * radiusPt,
+    margin: -radiusPt,
+    borderRadius: radiusPt,
+  };
+}
+
+export function HighlightRing({ paint }: Pick<MapDotProps, 'paint'>): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.ring, getCircleLayout(paint, RING_RADIUS_PT)]} />;
+}
 
 export const MapDot = memo(function MapDot(props: MapDotProps): ReactNode {
-  const { x, y, paint, paintCount, isMarked, isFocused } = props;
-  const { colors } = useTheme();
+  const { paint, paintCount, isMarked, isFocused } = props;
+  const styles = useStyles();
+  const layout = getCircleLayout(paint, isFocused ? FOCUSED_RADIUS_PT : getDotRadiusPt(paintCount));
   return (
     <>
-      {isFocused && (
-        <Circle
-          cx={x}
-          cy={y}
-          r={FOCUSED_RADIUS + 4}
-          fill={colors.onMedia}
-          stroke={colors.accent}
-          strokeWidth={3}
-        />
-      )}
-      <Circle
+      {isFocused && <HighlightRing paint={paint} />}
+      <View
         testID={isMarked ? 'owned-dot' : 'dot'}
-        cx={x}
-        cy={y}
-        r={isFocused ? FOCUSED_RADIUS : getDotRadiusPt(paintCount)}
-        fill={paint.hex}
-        stroke={isMarked ? colors.media : colors.onMedia}
-        strokeWidth={isMarked ? 2 : 1.25}
-      />
-      {paintCount > 1 && (
-        <SvgText
-          x={x}
-          y={y + 0.36 * COUNT_FONT_SIZE}
-          textAnchor="middle"
-          fontFamily={fontFamilyByWeight[700]}
-          fontSize={COUNT_FONT_SIZE}
-          fill={colors[getContrastingColorName(paint.lab)]}
-        >
-          {paintCount}
-        </SvgText>
-      )}
+        style={[styles.dot, isMarked && styles.markedDot, layout, { backgroundColor: paint.hex }]}
+      >
+        {paintCount > 1 && (
+          <Text
+            allowFontScaling={false}
+            weight={700}
+            color={getContrastingColorName(paint.lab)}
+            style={styles.count}
+          >
+            {paintCount}
+          </Text>
+        )}
+      </View>
     </>
   );
 });
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  dot: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.25,
+    borderColor: colors.onMedia,
+    // Without clipping, iOS renders the border to a new image after each layout.
+    overflow: 'hidden',
+  },
+  markedDot: { borderWidth: 2, borderColor: colors.media },
+  count: { fontSize: 9.5, lineHeight: 12 },
+  ring: { borderWidth: 3, borderColor: colors.accent, overflow: 'hidden' },
+}));

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { MapFrame } from './mapFrame';
 import { animateViewport, type MapCamera } from './useMapCamera';
 import { IconButton, Text } from '../../../components/primitives';
 import type { ColoredPaint } from '../../../domain/color/coloredPaint';
@@ -20,13 +21,18 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 
 interface ZoomControlsProps {
+  frame: MapFrame;
   camera: MapCamera;
   paints: readonly ColoredPaint[];
   /** The buttons center the map on this paint, which makes them the alternative to panning. */
   anchorPaint: ColoredPaint | undefined;
 }
 
+/** Keeps the buttons beside the disc on a wide screen. */
+const MAX_ASPECT_RATIO = 1.2;
+
 export function ZoomControls({
+  frame,
   camera: { liveViewport, viewport },
   paints,
   anchorPaint,
@@ -49,7 +55,7 @@ export function ZoomControls({
   }
 
   return (
-    <>
+    <View style={[styles.overlay, { maxWidth: frame.height * MAX_ASPECT_RATIO }]}>
       {viewport.zoom > MIN_ZOOM && (
         <View style={[styles.pill, styles.zoomLevel]}>
           <Text variant="badge" isTabular>
@@ -83,11 +89,19 @@ export function ZoomControls({
           onPress={() => zoomBy(ZOOM_STEP)}
         />
       </View>
-    </>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+  overlay: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: '100%',
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
   pill: {
     position: 'absolute',
     borderRadius: radii.full,

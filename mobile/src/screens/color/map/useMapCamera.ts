@@ -13,11 +13,11 @@ import { FULL_VIEWPORT, type MapViewport } from '../../../domain/color/mapViewpo
 export interface MapCamera {
   /** Changes on the UI thread with every frame of a gesture or an animation. */
   liveViewport: SharedValue<MapViewport>;
-  /** Follows liveViewport at most every REDRAW_INTERVAL_MS; the dots are drawn for it. */
+  /** Follows liveViewport at most every REDRAW_INTERVAL_MS; the dots are merged for it. */
   viewport: MapViewport;
 }
 
-const REDRAW_INTERVAL_MS = 50;
+const REDRAW_INTERVAL_MS = 100;
 const ANIMATION_CONFIG = { duration: 250 };
 
 export function animateViewport(
