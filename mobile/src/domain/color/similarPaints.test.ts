@@ -67,6 +67,23 @@ describe('findSimilarPaints', () => {
     expect(getIds(findSimilarPaints(reference, scope))).toEqual(['large-gold']);
   });
 
+  it('keeps a paint whose owned variant is of an excluded brand', () => {
+    const rebrandedGold = { ...gold, id: 'rebranded-gold', brand: buildBrand({ id: 'other' }) };
+    const scope = buildScope([gold, rebrandedGold], {
+      stashPaints: [rebrandedGold],
+      brandIds: ['vallejo'],
+    });
+
+    expect(getIds(findSimilarPaints(reference, scope))).toEqual(['gold']);
+  });
+
+  it('keeps a paint whose owned variant has no color', () => {
+    const colorlessGold = { ...gold, id: 'colorless-gold', hex: null, lab: null };
+    const scope = buildScope([gold, colorlessGold], { stashPaints: [colorlessGold] });
+
+    expect(getIds(findSimilarPaints(reference, scope))).toEqual(['gold']);
+  });
+
   it('includes an owned custom paint', () => {
     const scope = buildScope([], { stashPaints: [buildPaint({ id: 'custom', type: null })] });
 
@@ -82,6 +99,14 @@ describe('findStandardMatches', () => {
     ]);
 
     expect(getIds(findStandardMatches(reference, 'RAL 7028', scope))).toEqual(['same']);
+  });
+
+  it('keeps a paint whose owned variant lacks the standard', () => {
+    const scope = buildScope([gold, { ...gold, id: 'standard-gold', standards }], {
+      stashPaints: [gold],
+    });
+
+    expect(getIds(findStandardMatches(reference, 'RAL 7028', scope))).toEqual(['standard-gold']);
   });
 
   it('orders by difference, with unknown colors last', () => {

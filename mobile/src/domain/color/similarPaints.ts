@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { ColoredPaint } from './coloredPaint';
+import { type ColoredPaint, hasColor } from './coloredPaint';
 import { getDeltaE } from './deltaE';
 import { findNearestPaints } from './nearestPaints';
 import { compareTiedPaints, type PaintMatch } from './paintMatch';
@@ -38,20 +38,28 @@ export const NO_SIMILARITY_FILTERS: SimilarityFilters = {
 };
 const MAX_SIMILAR_PAINT_COUNT = 30;
 
-function createPaintFilter(
-  reference: Paint,
-  { stashPaints, filters }: SimilarityScope,
-): (paint: Paint) => boolean {
-  const ownedIds = new Set(stashPaints.map(paint => paint.id));
-  const ownedGroupIds = new Set(stashPaints.map(paint => paint.variantGroupId));
-  const isUnownedAllowed = (paint: Paint): boolean =>
-    !filters.isStashOnly && !ownedGroupIds.has(paint.variantGroupId);
-  return paint =>
+function passesFilters(paint: Paint, reference: Paint, filters: SimilarityFilters): boolean {
+  return (
     paint.variantGroupId !== reference.variantGroupId &&
     (filters.brandIds.length === 0 || filters.brandIds.includes(paint.brand.id)) &&
     (!filters.isModelPaintsOnly || paint.section === 'model') &&
-    (!filters.isSameCategory || paint.appearanceCategory === reference.appearanceCategory) &&
-    (ownedIds.has(paint.id) || isUnownedAllowed(paint));
+    (!filters.isSameCategory || paint.appearanceCategory === reference.appearanceCategory)
+  );
+}
+
+/** An owned paint hides its variants only if it has a row itself; a group can span brands. */
+function createPaintFilter(
+  reference: Paint,
+  ownedCandidates: readonly Paint[],
+  filters: SimilarityFilters,
+): (paint: Paint) => boolean {
+  const ownedPaints = ownedCandidates.filter(paint => passesFilters(paint, reference, filters));
+  const ownedIds = new Set(ownedPaints.map(paint => paint.id));
+  const ownedGroupIds = new Set(ownedPaints.map(paint => paint.variantGroupId));
+  return paint =>
+    filters.isStashOnly || ownedGroupIds.has(paint.variantGroupId)
+      ? ownedIds.has(paint.id)
+      : passesFilters(paint, reference, filters);
 }
 
 function getCatalogCandidates({ catalog, filters }: SimilarityScope): readonly Paint[] {
@@ -64,7 +72,7 @@ export function findSimilarPaints(reference: ColoredPaint, scope: SimilarityScop
   const options = {
     maxResultCount: MAX_SIMILAR_PAINT_COUNT,
     preferredCategory: reference.appearanceCategory,
-    isIncluded: createPaintFilter(reference, scope),
+    isIncluded: createPaintFilter(reference, scope.stashPaints.filter(hasColor), scope.filters),
   };
   const candidates = [scope.stashPaints, getCatalogCandidates(scope)]
     .flatMap(paints => findNearestPaints(paints, reference.lab, options))
@@ -76,11 +84,12 @@ export function findSimilarPaints(reference: ColoredPaint, scope: SimilarityScop
 export function findStandardMatches(
   reference: Paint,
   standard: string,
-  scope: SimilarityScope,
+  { catalog, stashPaints, filters }: SimilarityScope,
 ): StandardMatch[] {
-  const matches = scope.catalog
+  const ownedCandidates = stashPaints.filter(paint => paint.standards.includes(standard));
+  const matches = catalog
     .getPaintsWithStandard(standard)
-    .filter(createPaintFilter(reference, scope))
+    .filter(createPaintFilter(reference, ownedCandidates, filters))
     .map(paint => ({
       paint,
       deltaE: reference.lab && paint.lab && getDeltaE(reference.lab, paint.lab),
