@@ -1,6 +1,6 @@
 import type { Rectangle } from '../domain/color/geometry';
 
 export interface PixelReader {
-  /** Resolves with four bytes (RGBA) for each pixel of region, which must lie inside the image. */
+  /** Resolves with the RGBA bytes, in sRGB, of region, which must lie inside the image. */
   readPixels(imageUri: string, region: Rectangle): Promise<Uint8Array>;
 }

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { decode } from 'jpeg-js';
 
+import { decodeJpeg } from './decodeJpeg';
 import type { PixelReader } from '../PixelReader';
 
 /** Crops natively, so JavaScript decodes only the few pixels of the region. */
@@ -14,8 +14,7 @@ export const nativePixelReader: PixelReader = {
       const file = new File(uri);
       const jpegBytes = await file.bytes();
       file.delete();
-      // Without useTArray, jpeg-js needs Node's Buffer.
-      return decode(jpegBytes, { useTArray: true }).data;
+      return decodeJpeg(jpegBytes);
     } finally {
       image.release();
       context.release();
