@@ -79,7 +79,7 @@ test('acceptance 8: 100 mm at 1/35 is 72.9 mm and 72.9% at 1/48', async ({ app }
 test('a pinch zooms the map and the dots keep their size', async ({ app, page }) => {
   await app.launchSignedIn('demo');
   await app.getButton('Color map').click();
-  const getDotWidth = async () => (await page.getByTestId('dot').last().boundingBox())!.width;
+  const getDotWidth = async () => (await page.getByTestId('dot').first().boundingBox())!.width;
   const initialDotWidth = await getDotWidth();
 
   await dragTouches(page.getByRole('img', { name: MAP_NAME }), [
@@ -88,7 +88,7 @@ test('a pinch zooms the map and the dots keep their size', async ({ app, page })
   ]);
 
   await expect(app.getText(/^[2-9]\.\d×$/)).toBeVisible();
-  await expect.poll(getDotWidth).toBeCloseTo(initialDotWidth, 1);
+  expect(await getDotWidth()).toBeCloseTo(initialDotWidth, 1);
 });
 
 test('a tap on a dot lists its paints', async ({ app, page }) => {
@@ -109,6 +109,17 @@ test('a drag on the wheel sets the base hue', async ({ app, page }) => {
   await dragTouches(wheel, [{ from: [0.9, 0.5], to: [0.5, 0.1] }]);
 
   await expect(wheel).toHaveAccessibleName(/ 90°$/);
+});
+
+test('a drag on the accent handle turns the scheme with it', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await app.getButton('Schemes').click();
+  const wheel = page.getByRole('img', { name: /^Color wheel/ });
+
+  // The accent starts at 80° and ends at 0°.
+  await dragTouches(wheel, [{ from: [0.57, 0.1], to: [0.9, 0.5] }]);
+
+  await expect(wheel).toHaveAccessibleName(/ 180°$/);
 });
 
 test('dragging the loupe samples the color under it', async ({ app, page }) => {

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { convertHexToLab } from './convertColor';
 import { getLch } from './lch';
-import { createScheme, getSchemePaintIds, matchScheme } from './schemes';
+import { createScheme, findTouchedHueOffset, getSchemePaintIds, matchScheme } from './schemes';
 import { buildPaint } from '../../../test/buildPaint';
 
 const red = buildPaint({ id: 'red', hex: '#B03030' });
@@ -67,5 +67,15 @@ describe('getSchemePaintIds', () => {
 
   it('uses basePaint for the base color', () => {
     expect(getSchemePaintIds(matchScheme(redScheme, [teal]), red)).toEqual(['red', 'teal']);
+  });
+});
+
+describe('findTouchedHueOffset', () => {
+  it.each([
+    [140, 150],
+    [215, -150],
+    [90, 0],
+  ])('maps a touch %i° from the base to the offset %i', (touchOffset, expectedOffset) => {
+    expect(findTouchedHueOffset([0, 150, -150], touchOffset)).toBe(expectedOffset);
   });
 });

@@ -31,6 +31,9 @@ export const SCHEME_MATCH_COUNT = 5;
 /** Below this chroma, all hues look like the same grey. */
 export const MIN_HUED_CHROMA = 5;
 
+/** Half the angle between the closest scheme colors, which are the analogous ones. */
+const MAX_TOUCH_ANGLE = 15;
+
 export const SCHEME_TONES = [
   { name: 'vivid', lightness: 55, chroma: 55 },
   { name: 'muted', lightness: 52, chroma: 22 },
@@ -71,6 +74,14 @@ export function createScheme(base: Lch, mode: SchemeMode): SchemeColor[] {
     createSchemeColor(base, 'base', 0),
     ...ROLES_BY_MODE[mode].map(([role, hueOffset]) => createSchemeColor(base, role, hueOffset)),
   ];
+}
+
+/** Returns the offset of the scheme color near touchOffset, or that of the base when none is. */
+export function findTouchedHueOffset(hueOffsets: readonly number[], touchOffset: number): number {
+  'worklet';
+  const isNearTouch = (offset: number): boolean =>
+    Math.abs(normalizeHue(touchOffset - offset + 180) - 180) <= MAX_TOUCH_ANGLE;
+  return hueOffsets.find(isNearTouch) ?? 0;
 }
 
 export function matchScheme(

@@ -2,13 +2,18 @@ import { sortBy } from 'es-toolkit';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+} from 'react-native-reanimated';
 import Svg, { Circle, G, Polygon } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Point } from '../../../domain/color/geometry';
 import { getHueAt, getHuePoint, normalizeHue } from '../../../domain/color/lch';
-import type { SchemeColor } from '../../../domain/color/schemes';
+import { findTouchedHueOffset, type SchemeColor } from '../../../domain/color/schemes';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { HueRing } from '../HueRing';
 
@@ -65,10 +70,23 @@ export function SchemeWheel({ scheme, label, liveHue, onDrag }: SchemeWheelProps
     transform: [{ rotate: `${-liveHue.get()}deg` }],
   }));
 
+  const hueOffsets = useDerivedValue(() => scheme.map(color => color.hueOffset));
+  const draggedHueOffset = useSharedValue(0);
+
   const gesture = useMemo(() => {
-    function moveBaseTo({ x, y }: Point): void {
+    function getTouchHue({ x, y }: Point): number {
       'worklet';
-      liveHue.set(getHueAt({ x: x - radius, y: y - radius }));
+      return getHueAt({ x: x - radius, y: y - radius });
+    }
+    function selectHandle(touch: Point): void {
+      'worklet';
+      draggedHueOffset.set(
+        findTouchedHueOffset(hueOffsets.get(), getTouchHue(touch) - liveHue.get()),
+      );
+    }
+    function moveHandleTo(touch: Point): void {
+      'worklet';
+      liveHue.set(normalizeHue(getTouchHue(touch) - draggedHueOffset.get()));
       scheduleOnRN(onDrag, liveHue.get());
     }
     function isOnRing({ x, y }: Point): boolean {
@@ -81,12 +99,13 @@ export function SchemeWheel({ scheme, label, liveHue, onDrag }: SchemeWheelProps
       .onTouchesDown(({ allTouches }, stateManager) => {
         if (!allTouches.every(isOnRing)) stateManager.fail();
       })
-      .onUpdate(moveBaseTo);
+      .onBegin(selectHandle)
+      .onUpdate(moveHandleTo);
     const tap = Gesture.Tap().onStart(touch => {
-      if (isOnRing(touch)) moveBaseTo(touch);
+      if (isOnRing(touch)) moveHandleTo(touch);
     });
     return Gesture.Race(pan, tap);
-  }, [liveHue, onDrag, radius]);
+  }, [draggedHueOffset, hueOffsets, liveHue, onDrag, radius]);
 
   return (
     <GestureDetector gesture={gesture}>

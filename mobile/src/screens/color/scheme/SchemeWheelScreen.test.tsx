@@ -31,6 +31,14 @@ it('rotates the base hue with a button', async () => {
   expect(screen.getByLabelText(/base hue at 55°/)).toBeVisible();
 });
 
+it('matches the stash to each color of the chosen mode', async () => {
+  await renderRedScheme([{ type: 'setPaintsOwned', paintIds: ['teal'], owned: true }]);
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Split complementary' }));
+
+  expect(screen.getAllByText(/^ΔE /)).toHaveLength(3);
+});
+
 it('explains that an empty stash has nothing to match', async () => {
   await renderRedScheme();
 
