@@ -15,7 +15,7 @@ const BOUNDARY_RATIOS = {
 const TOLERANCE_PER_SPREAD = 0.035;
 const MAX_TOLERANCE = 2.5;
 
-const { min, max } = Math;
+const { min, max, sqrt } = Math;
 
 /** Returns the point nearest to target in the bounding box of three colors, and the box's size. */
 function measureBoundingBox(
@@ -35,6 +35,24 @@ function measureBoundingBox(
   return { nearestLab, spread };
 }
 
+/**
+ * Estimates the lowest ΔE from target to the triangle of three colors. In a Euclidean space, the
+ * squared distance is at least that of the nearest corner, less a third of the squared longest side.
+ */
+function estimateMinDeltaE(target: Lab, first: Lab, second: Lab, third: Lab): number {
+  const nearestCorner = min(
+    getDeltaE(target, first),
+    getDeltaE(target, second),
+    getDeltaE(target, third),
+  );
+  const longestSide = max(
+    getDeltaE(first, second),
+    getDeltaE(second, third),
+    getDeltaE(third, first),
+  );
+  return sqrt(max(0, nearestCorner ** 2 - longestSide ** 2 / 3));
+}
+
 /** Pass the color of the best mix so far as calibrationHex. */
 export function createRatioFilter(
   target: Lab,
@@ -43,17 +61,17 @@ export function createRatioFilter(
 ): RatioFilter {
   const estimateLab = createLabEstimator(calibrationHex);
   const getLowerBound = createDeltaELowerBound(target);
-  const { first, second, third } = BOUNDARY_RATIOS[paintCount];
+  const boundaryRatios = BOUNDARY_RATIOS[paintCount];
 
   return (pigments, maxDeltaE) => {
-    const { nearestLab, spread } = measureBoundingBox(
-      target,
-      estimateLab(pigments, first),
-      estimateLab(pigments, second),
-      estimateLab(pigments, third),
-    );
+    const first = estimateLab(pigments, boundaryRatios.first);
+    const second = estimateLab(pigments, boundaryRatios.second);
+    const third = estimateLab(pigments, boundaryRatios.third);
+    const { nearestLab, spread } = measureBoundingBox(target, first, second, third);
     const maxEstimate = maxDeltaE + min(MAX_TOLERANCE, spread * TOLERANCE_PER_SPREAD);
     if (getLowerBound(nearestLab) >= maxEstimate) return [];
+    // The bounding box rules out little for a blue or a saturated target.
+    if (estimateMinDeltaE(target, first, second, third) >= maxEstimate) return [];
     return RATIOS_BY_PAINT_COUNT[paintCount].filter(ratio => {
       const lab = estimateLab(pigments, ratio);
       return getLowerBound(lab) < maxEstimate && getDeltaE(target, lab) < maxEstimate;

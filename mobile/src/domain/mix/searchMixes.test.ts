@@ -11,7 +11,7 @@ const HEX_BY_ID = {
   yellow: '#F2D21B',
   blue: '#1E4F9E',
   red: '#C62828',
-  cream: '#F5F2EC',
+  cream: '#F5F0E4',
 };
 const { white, black, yellow, blue, red, cream } = Object.fromEntries(
   Object.entries(HEX_BY_ID).map(([id, hex]) => [id, buildPaint({ id, hex })]),
@@ -66,6 +66,12 @@ describe('searchMixes', () => {
     );
 
     expect(recipes.map(recipe => Object.keys(recipe).length)).toEqual([2, 2, 3, 2]);
+  });
+
+  it('offers no triple when a pair already matches', () => {
+    const recipes = findRecipes(paints, mixPaints([yellow, 3], [blue, 1]));
+
+    expect(recipes.map(recipe => Object.keys(recipe).length)).toEqual([2, 2, 2]);
   });
 
   it.each([

@@ -37,10 +37,9 @@ export function* searchMixes(paints: readonly Paint[], target: Lab): SlicedTask<
     ingredients.push(createIngredient(paint));
   }
   const pairs = yield* searchRecipes(ingredients, 2, target);
-  const triples = yield* searchRecipes(ingredients, 3, target);
-  const betterTriples = triples.filter(triple => pairs.every(pair => triple.deltaE < pair.deltaE));
+  const triples = yield* searchRecipes(ingredients, 3, target, pairs[0]);
   return sortBy(
-    [...pairs, ...betterTriples],
+    [...pairs, ...triples],
     [recipe => recipe.deltaE + recipe.components.length * NOTICEABLE_DELTA_E],
   );
 }

@@ -11,6 +11,8 @@ const MAX_RECIPE_COUNT = { 2: 3, 3: 2 };
 const MAX_COMBINATION_COUNT = { 2: 1770, 3: 9880 };
 /** No other recipe can be visibly better than one this close, so the search ends. */
 const SUFFICIENT_DELTA_E = 0.5;
+/** A smaller gain is not worth an exact mix. Many near-identical blacks would each need one. */
+const MIN_DELTA_E_GAIN = 0.1;
 
 /** Yields the combinations of one binder, all those of earlier ingredients before any later one. */
 function* combineIngredients(
@@ -28,14 +30,21 @@ function* combineIngredients(
   }
 }
 
-/** Returns the best recipes of paintCount paints, one for each set of paints, in ascending ΔE. */
+/**
+ * Returns the best recipes of paintCount paints that are closer than baseline, one for each set
+ * of paints, in ascending ΔE.
+ */
 export function* searchRecipes(
   nearestIngredients: readonly Ingredient[],
   paintCount: 2 | 3,
   target: Lab,
+  baseline?: MixRecipe,
 ): SlicedTask<MixRecipe[]> {
+  const deltaELimit = baseline?.deltaE ?? Infinity;
+  if (deltaELimit < SUFFICIENT_DELTA_E) return [];
   const maxRecipeCount = MAX_RECIPE_COUNT[paintCount];
-  let filterRatios = createRatioFilter(target, paintCount, convertLabToHex(target));
+  const calibrationHex = baseline?.predictedHex ?? convertLabToHex(target);
+  let filterRatios = createRatioFilter(target, paintCount, calibrationHex);
   let recipes: MixRecipe[] = [];
   let combinationCount = 0;
 
@@ -44,8 +53,8 @@ export function* searchRecipes(
     if (progress >= 1) break;
     yield progress;
 
-    const maxDeltaE = recipes[maxRecipeCount - 1]?.deltaE ?? Infinity;
-    const ratios = filterRatios(ingredients, maxDeltaE);
+    const maxDeltaE = recipes[maxRecipeCount - 1]?.deltaE ?? deltaELimit;
+    const ratios = filterRatios(ingredients, maxDeltaE - MIN_DELTA_E_GAIN);
     const recipe = minBy(
       ratios.map(ratio => createRecipe(ingredients, ratio, target)),
       ({ deltaE }) => deltaE,
