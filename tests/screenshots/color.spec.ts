@@ -63,6 +63,9 @@ test('color tools from Home', async ({ app, page }) => {
   await app.getButton(/Figure colors/).click();
   await app.getButton('Color map').click();
   await app.saveScreenshots('color/map-list');
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await app.getButton('Zoom to fit').click();
+  await app.saveScreenshots('color/map-tablet');
 });
 
 test('color tools with an empty stash', async ({ app }) => {

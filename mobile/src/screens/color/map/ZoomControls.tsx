@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { MapFrame } from './mapFrame';
 import { animateViewport, type MapCamera } from './useMapCamera';
@@ -40,6 +40,7 @@ export function ZoomControls({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const styles = useStyles();
+  const marginHorizontal = Math.max(0, (frame.width - frame.height * MAX_ASPECT_RATIO) / 2);
 
   function zoomBy(factor: number): void {
     const anchor = anchorPaint && getMapPosition(anchorPaint.lab);
@@ -55,7 +56,7 @@ export function ZoomControls({
   }
 
   return (
-    <View style={[styles.overlay, { maxWidth: frame.height * MAX_ASPECT_RATIO }]}>
+    <View style={[styles.overlay, { marginHorizontal }]}>
       {viewport.zoom > MIN_ZOOM && (
         <View style={[styles.pill, styles.zoomLevel]}>
           <Text variant="badge" isTabular>
@@ -94,14 +95,7 @@ export function ZoomControls({
 }
 
 const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
-  overlay: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: '100%',
-    alignSelf: 'center',
-    pointerEvents: 'box-none',
-  },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   pill: {
     position: 'absolute',
     borderRadius: radii.full,
