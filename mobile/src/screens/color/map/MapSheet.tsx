@@ -10,6 +10,7 @@ import {
   IconButton,
   SectionHeader,
   Text,
+  useAnnouncement,
   useBottomInset,
 } from '../../../components/primitives';
 import {
@@ -60,6 +61,8 @@ export function MapSheet({
   const sortedPaints = useMemo(() => sortPaints(paints, reference), [paints, reference]);
   const orderKey = reference ? 'color.map.closestFirst' : 'color.map.lightestFirst';
   const titleKey = onClearSelection ? 'color.map.paintsHere' : 'color.map.paintsInView';
+  const title = t(titleKey, { count: paints.length });
+  useAnnouncement(onClearSelection && title);
 
   return (
     <BottomSheet
@@ -74,9 +77,9 @@ export function MapSheet({
       handleComponent={SheetHandle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
     >
-      <View aria-live="polite" style={styles.header}>
+      <View style={styles.header}>
         <SectionHeader
-          title={t(titleKey, { count: paints.length })}
+          title={title}
           detail={paints.length > 1 ? t(orderKey) : undefined}
           style={styles.title}
         />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Text } from '../../../components/primitives';
+import { Card, Text, useAnnouncement } from '../../../components/primitives';
 import { getFractionDigitCount } from '../../../domain/scale/scaleConversion';
 import type { ScaleResult } from '../../../domain/scale/scaleInput';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -28,10 +28,12 @@ export function ScaleResultCard({ result }: { result: ScaleResult | null }): Rea
   const styles = useStyles();
   const formatValue = (value: number): string => formatNumber(value, getFractionDigitCount(value));
   const size = result?.size;
+  const unitSymbol = size && t(`color.scale.unitSymbols.${size.unit}`);
+  useAnnouncement(size ? `${formatValue(size.value)} ${unitSymbol}` : undefined);
 
   return (
     <Card style={styles.card}>
-      <View accessible aria-live="polite">
+      <View accessible>
         <Text variant="metadata" color="tertiaryText">
           {result
             ? t('color.scale.sizeAt', { denominator: result.targetDenominator })
@@ -45,7 +47,7 @@ export function ScaleResultCard({ result }: { result: ScaleResult | null }): Rea
           style={styles.size}
         >
           {size ? formatValue(size.value) : NO_VALUE}
-          {size && <Text variant="subtitle"> {t(`color.scale.unitSymbols.${size.unit}`)}</Text>}
+          {size && <Text variant="subtitle"> {unitSymbol}</Text>}
         </Text>
       </View>
       <SizeBars printPercentage={result?.printPercentage ?? 0} />
