@@ -8,7 +8,7 @@ import { useStoppedUpload } from './useStoppedUpload';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme/tokens.generated';
-import { joinMetadata } from '../paint/PaintRowLayout';
+import { joinMetadata } from '../joinMetadata';
 import { IconButton, ListRow, Spinner } from '../primitives';
 
 interface FileRowProps {

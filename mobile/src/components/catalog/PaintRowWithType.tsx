@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinMetadata } from '../joinMetadata';
 import { PaintRow } from '../paint/PaintRow';
-import { joinMetadata } from '../paint/PaintRowLayout';
 import type { SelectablePaintProps } from '../paint/usePaintPressHandlers';
 
 /** A row for lists that mix types, where only the type tells two paints of one name apart. */

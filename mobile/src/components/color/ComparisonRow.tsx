@@ -5,11 +5,11 @@ import type { AppearanceCategory, Paint } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/useAttributeLabel';
 import { PaintMetadata } from '../paint/PaintMetadata';
 import { PaintRow } from '../paint/PaintRow';
-import { joinMetadata } from '../paint/PaintRowLayout';
 import { OwnedToggle } from '../paint/PaintToggles';
 import { ComparisonSwatch } from '../paint/Swatch';
 import { Text } from '../primitives';
 import { DeltaEValue } from './DeltaEValue';
+import { joinMetadata } from '../joinMetadata';
 
 interface ComparisonRowProps {
   /** A Paint, or `{ hex }` for a plain color. */

@@ -14,7 +14,8 @@ import {
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { hasSubstitute } from '../../domain/models/substitutes';
 import { spacing } from '../../theme/tokens.generated';
-import { joinMetadata, PaintRowLayout } from '../paint/PaintRowLayout';
+import { joinMetadata } from '../joinMetadata';
+import { PaintRowLayout } from '../paint/PaintRowLayout';
 import { Swatch } from '../paint/Swatch';
 import { Badge, Icon, ListRow, Text, useIsNarrowLayout } from '../primitives';
 

@@ -7,7 +7,7 @@ import { ComponentRow } from './ComponentRow';
 import type { PaintRequirement } from '../../domain/inventory/paintRequirement';
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { spacing } from '../../theme/tokens.generated';
-import { joinMetadata } from '../paint/PaintRowLayout';
+import { joinMetadata } from '../joinMetadata';
 import { Icon, Text } from '../primitives';
 
 interface RequirementRowsProps {

@@ -9,7 +9,8 @@ import { useAttributeLabel } from '../../hooks/useAttributeLabel';
 import { useModels } from '../../hooks/useModels';
 import { spacing } from '../../theme/tokens.generated';
 import { DeltaEValue } from '../color/DeltaEValue';
-import { joinMetadata, PaintRowLayout } from '../paint/PaintRowLayout';
+import { joinMetadata } from '../joinMetadata';
+import { PaintRowLayout } from '../paint/PaintRowLayout';
 import { ComparisonSwatch } from '../paint/Swatch';
 import { Text } from '../primitives';
 

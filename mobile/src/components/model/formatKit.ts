@@ -1,5 +1,5 @@
 import type { Model } from '../../domain/inventory/model';
-import { joinMetadata } from '../paint/PaintRowLayout';
+import { joinMetadata } from '../joinMetadata';
 
 /** For example "Tamiya 61033 · 1/48"; empty when the model has none of these fields. */
 export function formatKit({

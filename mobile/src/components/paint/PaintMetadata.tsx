@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { joinMetadata } from './PaintRowLayout';
 import type { Paint } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/useAttributeLabel';
+import { joinMetadata } from '../joinMetadata';
 import { Text } from '../primitives';
 
 interface PaintMetadataProps {

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Swatch } from './Swatch';
 import type { Paint } from '../../domain/catalog/paint';
 import { spacing } from '../../theme/tokens.generated';
+import { joinMetadata } from '../joinMetadata';
 import { SelectionMark, Text, Touchable } from '../primitives';
 
 export interface PaintRowLayoutProps {
@@ -21,10 +22,6 @@ export interface PaintRowLayoutProps {
   selectionRole?: 'checkbox' | 'radio';
   onPress?: () => void;
   onLongPress?: () => void;
-}
-
-export function joinMetadata(parts: readonly (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 export function PaintRowLayout({

@@ -17,7 +17,7 @@ import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useShopStore } from '../../store/shopStore';
 import { useAdapters, useStores } from '../../store/storeContext';
 import { sizes, spacing } from '../../theme/tokens.generated';
-import { joinMetadata } from '../paint/PaintRowLayout';
+import { joinMetadata } from '../joinMetadata';
 import { Button, Card, Icon, IconTile, InlineMessage, Text, Touchable } from '../primitives';
 
 interface ContactLineProps {

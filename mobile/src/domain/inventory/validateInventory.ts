@@ -11,13 +11,13 @@ export function* validateInventory(inventory: Record<string, unknown>): SlicedTa
   const fields = Object.entries(inventorySchema.shape);
   for (const [fieldIndex, [key, schema]] of fields.entries()) {
     const value = inventory[key];
-    if (schema instanceof z.ZodRecord && isPlainObject(value)) {
-      for (const [index, record] of Object.values(value).entries()) {
-        if (!schema.valueType.safeParse(record).success) return false;
-        if ((index + 1) % RECORD_COUNT_PER_STEP === 0) yield fieldIndex / fields.length;
-      }
-    } else if (!schema.safeParse(value).success) {
-      return false;
+    if (!(schema instanceof z.ZodRecord) || !isPlainObject(value)) {
+      if (!schema.safeParse(value).success) return false;
+      continue;
+    }
+    for (const [index, record] of Object.values(value).entries()) {
+      if (!schema.valueType.safeParse(record).success) return false;
+      if ((index + 1) % RECORD_COUNT_PER_STEP === 0) yield fieldIndex / fields.length;
     }
   }
   return true;

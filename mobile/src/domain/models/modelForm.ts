@@ -2,10 +2,10 @@ import { isEqual, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { createRequirementEdits } from './requirementList';
-import { parseDecimal, parsePrice, parseScaleDenominator } from '../import/parsing/parseCellValues';
 import type { InventoryEdit } from '../inventory/applyEdit';
 import { MAX_NOTES_LENGTH } from '../inventory/fields';
 import { MAX_MODEL_NAME_LENGTH, type Model, modelSchema } from '../inventory/model';
+import { parseDecimal, parsePrice, parseScaleDenominator } from '../parseNumbers';
 
 /** The issue messages of modelFormSchema, which the editor translates. */
 export type ModelFormError =

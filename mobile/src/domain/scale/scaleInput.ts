@@ -5,7 +5,7 @@ import {
   type LengthUnit,
   REAL_SIZE_DENOMINATOR,
 } from './scaleConversion';
-import { parseScaleDenominator } from '../import/parsing/parseCellValues';
+import { parseScaleDenominator } from '../parseNumbers';
 
 export interface ScaleInput {
   sizeKind: 'real' | 'model';

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
-import { joinMetadata } from '../../components/paint/PaintRowLayout';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
 import { useCatalog } from '../../hooks/useCatalog';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DESTINATIONS, type CustomPaintValues } from './useCustomPaintForm';
-import { ColorPicker } from '../../components/catalog/ColorPicker';
+import { ColorPicker } from '../../components/color/ColorPicker';
 import { ChipField } from '../../components/form/ChipField';
 import { ChoiceChips, FormTextField, RowGroup, SwitchRow } from '../../components/primitives';
 import { ATTRIBUTE_KEY_BY_APPEARANCE } from '../../domain/catalog/convertCustomPaint';

@@ -2,7 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinMetadata, PaintRowLayout } from '../../components/paint/PaintRowLayout';
+import { joinMetadata } from '../../components/joinMetadata';
+import { PaintRowLayout } from '../../components/paint/PaintRowLayout';
 import { Icon, ListRow } from '../../components/primitives';
 import { convertCustomPaint } from '../../domain/catalog/convertCustomPaint';
 import type { ReviewRow } from '../../domain/import/paintReview';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinMetadata } from '../../components/paint/PaintRowLayout';
+import { joinMetadata } from '../../components/joinMetadata';
 import { Badge, ListRow, OptionSheet } from '../../components/primitives';
 import { ASSIGNABLE_FIELDS, type AssignableField } from '../../domain/import/parsing/columns';
 import type { ImportTable } from '../../domain/import/readImport';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinMetadata } from '../../components/joinMetadata';
 import { formatKit } from '../../components/model/formatKit';
-import { joinMetadata } from '../../components/paint/PaintRowLayout';
 import { ListRow, OptionRow } from '../../components/primitives';
 import type { ModelOutcome } from '../../domain/import/modelReview';
 import type { ModelEntry } from '../../domain/import/parsing/readModelEntries';

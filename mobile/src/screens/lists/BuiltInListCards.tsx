@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useListContents } from './useListContents';
 import { useLowStockPaintIds } from './useLowStockPaintIds';
-import { joinMetadata } from '../../components/paint/PaintRowLayout';
+import { joinMetadata } from '../../components/joinMetadata';
 import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { Card, Icon, IconTile, Text, useIsWideLayout } from '../../components/primitives';
 import { useAppNavigation } from '../../navigation/routes';

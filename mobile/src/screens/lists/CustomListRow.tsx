@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinMetadata } from '../../components/paint/PaintRowLayout';
+import { joinMetadata } from '../../components/joinMetadata';
 import { PaletteThumbnail } from '../../components/paint/PaletteStrip';
 import { ListRow } from '../../components/primitives';
 import type { ColorList } from '../../domain/inventory/colorList';

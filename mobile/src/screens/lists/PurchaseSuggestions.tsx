@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeModels } from './describeModels';
+import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
-import { joinMetadata } from '../../components/paint/PaintRowLayout';
 import { ToBuyToggle } from '../../components/paint/PaintToggles';
 import { RowGroup, Section } from '../../components/primitives';
 import { usePurchaseSuggestions } from '../../hooks/usePurchaseSuggestions';

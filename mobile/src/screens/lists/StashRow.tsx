@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinMetadata } from '../../components/joinMetadata';
 import { PaintMetadata } from '../../components/paint/PaintMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
-import { joinMetadata } from '../../components/paint/PaintRowLayout';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
 import { usePaintState } from '../../store/inventoryStore';
 import type { ListView } from '../../store/listViewStore';

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { describeModels } from './describeModels';
 import { SwipeToRemove } from './SwipeToRemove';
+import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
-import { joinMetadata } from '../../components/paint/PaintRowLayout';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
 import { SelectionMark, Touchable } from '../../components/primitives';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { joinMetadata } from '../../components/paint/PaintRowLayout';
+import { joinMetadata } from '../../components/joinMetadata';
 import { Badge, Card, Text, Touchable } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/useAttributeLabel';

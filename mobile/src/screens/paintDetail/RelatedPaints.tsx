@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaintRowWithType } from '../../components/catalog/PaintRowWithType';
+import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
-import { joinMetadata } from '../../components/paint/PaintRowLayout';
 import { InlineMessage, RowGroup, Section } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { getPaintState } from '../../domain/inventory/paintState';

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ClosestInStash } from '../../components/color/ClosestInStash';
+import { joinMetadata } from '../../components/joinMetadata';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
 import { PaintRow } from '../../components/paint/PaintRow';
-import { joinMetadata } from '../../components/paint/PaintRowLayout';
 import { IconTile, RowGroup, Text, useAnnouncement } from '../../components/primitives';
 import { findOwnedVariant } from '../../domain/barcode/scanOutcome';
 import type { Paint } from '../../domain/catalog/paint';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentIcon } from '../../components/attachments/AttachmentIcon';
-import { joinMetadata } from '../../components/paint/PaintRowLayout';
+import { joinMetadata } from '../../components/joinMetadata';
 import { Badge, IconButton, ListRow } from '../../components/primitives';
 import { type AttachmentUpload, getTimeUntilAttemptMs } from '../../domain/attachments/upload';
 import { useFormatters } from '../../hooks/useFormatters';

@@ -1,38 +1,13 @@
 import { serializeHex } from 'culori/fn';
 
 const ML_PER_FLUID_OUNCE = 29.57;
-const MAX_SCALE_DENOMINATOR = 10_000;
-const CURRENCY_BY_SYMBOL: Record<string, string> = {
-  '€': 'EUR',
-  '£': 'GBP',
-  '¥': 'JPY',
-  円: 'JPY',
-  $: 'USD',
-};
 const FALSE_WORDS =
   /^(|0([.,]0+)?|[-–—☐✗❌]|n|no|nein|non|none|false|falsch|faux|falso|いいえ|なし|無)$/i;
-const EXPONENT_NUMBER = /^\d([.,]\d+)?e[+-]?\d\d?$/i;
 const QUANTITY = /^[^\d#]*(\d+(?:[.,]\d+)?(?:e[+-]?\d\d?)?)(?:[^\d%]*| ?[x×(].*ml\)?)$/i;
-const GROUPED_NUMBER = /^([1-9]\d{0,2}(?:[.,' ]\d{3})+|\d*)(?:[.,](\d+))?$/;
-
-export interface Price {
-  amount: number;
-  /** ISO 4217 code; null when the cell names no currency. */
-  currency: string | null;
-}
 
 /** False for text of only white space and ASCII punctuation, such as a rule or a code fence. */
 export function hasContent(text: string): boolean {
   return /[^\s!-/:-@[-`{-~]/.test(text);
-}
-
-/** Accepts either decimal separator. A separator before exactly three digits groups thousands. */
-export function parseDecimal(cell: string): number | null {
-  if (EXPONENT_NUMBER.test(cell)) return Number(cell.replace(',', '.'));
-  const match = GROUPED_NUMBER.exec(cell.normalize('NFKC').trim());
-  if (!match?.[0]) return null;
-  const [, integerPart = '', fractionPart = '0'] = match;
-  return Number(`${integerPart.replace(/\D/g, '')}.${fractionPart}`);
 }
 
 /** Any mark, such as `x` or `yes`, is true; an empty cell and the words for no are false. */
@@ -63,21 +38,4 @@ export function parseHex(cell: string): string | null {
   if (!match) return null;
   const [r = 0, g = 0, b = 0] = match.slice(1).map(channel => Number(channel) / 255);
   return Math.max(r, g, b) > 1 ? null : serializeHex({ mode: 'rgb', r, g, b }).toUpperCase();
-}
-
-/** Reads `1:72`, `1/72` and `72`. */
-export function parseScaleDenominator(cell: string): number | null {
-  const denominator = parseDecimal(cell.normalize('NFKC').replace(/^0?1 ?[:/]/, ''));
-  if (denominator === null || !Number.isInteger(denominator)) return null;
-  return denominator >= 1 && denominator <= MAX_SCALE_DENOMINATOR ? denominator : null;
-}
-
-/** Reads `EUR 18,50`, `$6.00` and `1.299,00 €`. */
-export function parsePrice(cell: string): Price | null {
-  const text = cell.normalize('NFKC').toUpperCase();
-  const amount = parseDecimal(text.replace(/[A-Z]{3}|[€£¥円$]/g, ''));
-  if (amount === null) return null;
-  const currencyCode = /[A-Z]{3}/.exec(text)?.[0];
-  const symbol = /[€£¥円$]/.exec(text)?.[0] ?? '';
-  return { amount, currency: currencyCode ?? CURRENCY_BY_SYMBOL[symbol] ?? null };
 }

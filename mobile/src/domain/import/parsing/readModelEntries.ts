@@ -1,5 +1,5 @@
 import type { ColumnField, TableLayout } from './columns';
-import { parseFlag, parsePrice, parseScaleDenominator } from './parseCellValues';
+import { parseFlag } from './parseCellValues';
 import { parseDate } from './parseDate';
 import type { DateOrder } from './parseDate';
 import { parseModelStatus } from './parseModelStatus';
@@ -8,6 +8,7 @@ import type { Row } from './parseTable';
 import { MAX_NOTES_LENGTH } from '../../inventory/fields';
 import { MAX_MODEL_NAME_LENGTH } from '../../inventory/model';
 import type { ModelFields, ModelStatus } from '../../inventory/model';
+import { parsePrice, parseScaleDenominator } from '../../parseNumbers';
 import type { SlicedTask } from '../../scheduling/runInTimeSlices';
 import { unescapeFormula } from '../formulaEscape';
 import { parseRequiredPaints, type RequiredPaints } from '../requiredPaintsCell';

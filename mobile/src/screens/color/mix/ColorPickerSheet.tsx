@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ColorPicker } from '../../../components/catalog/ColorPicker';
+import { ColorPicker } from '../../../components/color/ColorPicker';
 import { Button, Sheet } from '../../../components/primitives';
 import { useTheme } from '../../../theme/ThemeProvider';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaintQuestionCard } from './PaintQuestionCard';
+import { joinMetadata } from '../../../components/joinMetadata';
 import { RequirementList } from '../../../components/model/RequirementList';
-import { joinMetadata } from '../../../components/paint/PaintRowLayout';
 import {
   ActionBar,
   Button,

@@ -1,0 +1,3 @@
+export function joinMetadata(parts: readonly (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
