@@ -1,4 +1,4 @@
-import Blend from 'lucide-react-native/icons/blend';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -60,7 +60,7 @@ export const SchemeColorCard = memo(function SchemeColorCard({
           </Text>
         </View>
         <IconButton
-          icon={Blend}
+          icon={FlaskConical}
           variant="tonal"
           label={t('color.scheme.mixColor', { role })}
           onPress={() => navigation.push('Mix', { target: { kind: 'color', hex: color.hex } })}
