@@ -16,6 +16,12 @@ export function SaveSchemeButton({ mode, paintIds }: SaveSchemeButtonProps): Rea
   const { t } = useTranslation();
   const { createList } = useListEdits();
   const [isNaming, setIsNaming] = useState(false);
+
+  function saveScheme(name: string): void {
+    setIsNaming(false);
+    void createList(name, paintIds);
+  }
+
   return (
     <>
       <IconButton
@@ -28,7 +34,7 @@ export function SaveSchemeButton({ mode, paintIds }: SaveSchemeButtonProps): Rea
         isVisible={isNaming}
         mode="create"
         initialValue={t('color.scheme.listName', { mode: t(`color.scheme.modes.${mode}`) })}
-        onSubmit={name => void createList(name, paintIds)}
+        onSubmit={saveScheme}
         onClose={() => setIsNaming(false)}
       />
     </>

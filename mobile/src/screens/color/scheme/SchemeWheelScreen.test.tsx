@@ -58,3 +58,13 @@ it('saves the paint and the closest match of the other color as a list', async (
     { name: 'Scheme: Complementary', paintIds: ['red', 'teal'] },
   ]);
 });
+
+it('closes the name dialog after saving', async () => {
+  await renderRedScheme();
+  fireEvent.press(screen.getByRole('button', { name: 'Save as a list' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Create' }));
+
+  await screen.findByText(/added/i);
+  expect(screen.queryByRole('button', { name: 'Create' })).toBeNull();
+});
