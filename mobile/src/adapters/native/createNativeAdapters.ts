@@ -36,7 +36,7 @@ export function createNativeAdapters(): Adapters {
     device: nativeDevice,
     documentPicker: createDocumentPicker(),
     fileStore: nativeFileStore,
-    fileTransfer: createFileTransfer(nativeDevice.platform),
+    fileTransfer: createFileTransfer(),
     haptics: nativeHaptics,
     identityProvider: isIos
       ? appleIdentityProvider

@@ -1,12 +1,17 @@
 import { File } from 'expo-file-system';
 import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util';
 
-import type { Device } from '../Device';
 import type { FileTransfer, TransferRequest } from '../FileTransfer';
 import { convertUriToPath, createTemporaryUri, deleteFileIfExists } from './localFiles';
 import { runWithIdleTimeout } from './runWithIdleTimeout';
 
-const BINARY_HEADERS = { 'Content-Type': 'application/octet-stream' };
+const UPLOAD_HEADERS = {
+  'Content-Type': 'application/octet-stream',
+  // Without chunked encoding, iOS reads the whole file into memory.
+  'Transfer-Encoding': 'chunked',
+  // For a text response Android sends the status in an event, which can follow the result.
+  'RNFB-Response': 'base64',
+};
 
 function waitForStatus(task: StatefulPromise<FetchBlobResponse>): Promise<number> {
   return runWithIdleTimeout(async ({ signal, onProgress }) => {
@@ -16,24 +21,9 @@ function waitForStatus(task: StatefulPromise<FetchBlobResponse>): Promise<number
   });
 }
 
-/** A background session continues while the app is suspended; blob-util has none for uploads. */
-async function uploadOnIos({ url, headers }: TransferRequest, sourceUri: string): Promise<number> {
-  const { status } = await runWithIdleTimeout(monitor =>
-    new File(sourceUri).upload(url, {
-      ...monitor,
-      httpMethod: 'PUT',
-      headers: { ...headers, ...BINARY_HEADERS },
-      sessionType: 'background',
-    }),
-  );
-  return status;
-}
-
-function uploadOnAndroid({ url, headers }: TransferRequest, sourceUri: string): Promise<number> {
-  // For a text response the status arrives in an event, which can follow the result.
-  const uploadHeaders = { ...headers, ...BINARY_HEADERS, 'RNFB-Response': 'base64' };
+function uploadFile({ url, headers }: TransferRequest, sourceUri: string): Promise<number> {
   const body = BlobUtil.wrap(convertUriToPath(sourceUri));
-  return waitForStatus(BlobUtil.fetch('PUT', url, uploadHeaders, body));
+  return waitForStatus(BlobUtil.fetch('PUT', url, { ...headers, ...UPLOAD_HEADERS }, body));
 }
 
 async function downloadFile({ url, headers }: TransferRequest): Promise<string> {
@@ -49,6 +39,6 @@ async function downloadFile({ url, headers }: TransferRequest): Promise<string> 
   }
 }
 
-export function createFileTransfer(platform: Device['platform']): FileTransfer {
-  return { uploadFile: platform === 'ios' ? uploadOnIos : uploadOnAndroid, downloadFile };
+export function createFileTransfer(): FileTransfer {
+  return { uploadFile, downloadFile };
 }

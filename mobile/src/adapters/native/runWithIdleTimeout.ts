@@ -10,8 +10,8 @@ const IDLE_TIMEOUT_MS = 60_000;
 const CHECK_INTERVAL_MS = 1000;
 
 /**
- * Neither an iOS background session nor blob-util on Android ends a stalled transfer. Only time in
- * the foreground counts, because a suspended app receives no progress.
+ * blob-util on Android does not end a stalled transfer. Only time in the foreground counts,
+ * because a suspended app receives no progress.
  */
 export async function runWithIdleTimeout<Result>(
   runTransfer: (monitor: IdleMonitor) => Promise<Result>,
