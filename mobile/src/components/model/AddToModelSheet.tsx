@@ -6,47 +6,42 @@ import { useTranslation } from 'react-i18next';
 
 import { formatKit } from './formatKit';
 import { ModelStatusBadge } from './ModelStatusBadge';
-import type { InventoryEdit } from '../../domain/inventory/applyEdit';
-import { MAX_MODEL_NAME_LENGTH } from '../../domain/inventory/model';
-import type {
-  PaintRequirement,
-  RequirementComponent,
-} from '../../domain/inventory/paintRequirement';
+import { MAX_MODEL_NAME_LENGTH, type Model } from '../../domain/inventory/model';
 import { isActiveModel } from '../../domain/models/readiness';
 import { includesComponents } from '../../domain/models/requirementList';
+import { type RequirementDraft, useAddRequirement } from '../../hooks/useAddRequirement';
 import { useDispatchEdit } from '../../hooks/useDispatchEdit';
 import { useModels } from '../../hooks/useModels';
 import { useTextValidator } from '../../hooks/useTextValidator';
 import { useAdapters } from '../../store/storeContext';
 import { ListRow, ListSheet, PromptDialog } from '../primitives';
 
-interface ModelChoiceProps {
-  /** One component for a paint, several for a mix. */
-  components: RequirementComponent[];
-  usage?: string;
+interface ModelChoiceProps extends RequirementDraft {
   onClose: () => void;
 }
 
-function ModelChoice({ components, usage, onClose }: ModelChoiceProps): ReactNode {
+function ModelChoice({ onClose, ...draft }: ModelChoiceProps): ReactNode {
+  const { components, usage = null } = draft;
   const { t } = useTranslation();
   const { device } = useAdapters();
   const dispatchEdit = useDispatchEdit();
+  const addRequirement = useAddRequirement(draft);
   const validateName = useTextValidator({ maxLength: MAX_MODEL_NAME_LENGTH });
   const [isNamingModel, setIsNamingModel] = useState(false);
   const selectableModels = useModels().filter(model => model.status !== 'disposed');
 
-  function createRequirements(): PaintRequirement[] {
-    return [{ id: device.createUuid(), usage: usage ?? null, components }];
-  }
-
-  function submitEdit(edit: InventoryEdit, name: string): void {
+  function addToModel(model: Model): void {
     onClose();
-    void dispatchEdit(edit, { undoMessage: t('models.addToModel.added', { name }) });
+    void addRequirement(model, t('models.addToModel.added', { name: model.name }));
   }
 
   function createModel(name: string): void {
-    const model = { id: device.createUuid(), name, requirements: createRequirements() };
-    submitEdit({ type: 'createModels', models: [model] }, name);
+    onClose();
+    const requirements = [{ id: device.createUuid(), usage, components }];
+    void dispatchEdit(
+      { type: 'createModels', models: [{ id: device.createUuid(), name, requirements }] },
+      { undoMessage: t('models.addToModel.added', { name }) },
+    );
   }
 
   if (isNamingModel) {
@@ -85,12 +80,7 @@ function ModelChoice({ components, usage, onClose }: ModelChoiceProps): ReactNod
             description={isListed ? t('models.addToModel.alreadyListed') : formatKit(model)}
             trailing={<ModelStatusBadge status={model.status} />}
             isDisabled={isListed}
-            onPress={() =>
-              submitEdit(
-                { type: 'addRequirements', modelId: model.id, requirements: createRequirements() },
-                model.name,
-              )
-            }
+            onPress={() => addToModel(model)}
           />
         );
       }}

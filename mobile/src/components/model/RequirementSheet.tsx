@@ -95,7 +95,10 @@ export function RequirementSheet({
         <ListRow
           icon={FlaskConical}
           label={t('requiredPaints.mixFromStash')}
-          onPress={() => navigation.navigate('Mix', { target: mixTarget, modelId })}
+          onPress={() => {
+            onClose();
+            navigation.navigate('Mix', { target: mixTarget, modelId });
+          }}
         />
       )}
       <ListRow

@@ -1,8 +1,9 @@
-import { differenceBy, isEqual, pickBy, uniqBy } from 'es-toolkit';
+import { compact, differenceBy, isEqual, pickBy, uniqBy } from 'es-toolkit';
 
 import type { InventoryEdit } from '../inventory/applyEdit';
 import {
   getComponentKey,
+  MAX_USAGE_LENGTH,
   type PaintRequirement,
   type RequirementComponent,
 } from '../inventory/paintRequirement';
@@ -38,6 +39,32 @@ export function appendRequirements(
     addition => !listedKeys.has(getRecipeAndUsageKey(addition)),
   );
   return [...requirements, ...newRequirements];
+}
+
+function requiresOnly({ components }: PaintRequirement, componentKey: string): boolean {
+  return components.every(
+    ({ paintIds, standard }) => paintIds.includes(componentKey) || standard === componentKey,
+  );
+}
+
+/**
+ * Gives the components of addition to each requirement for replacedKey, a paint id or a standard.
+ * Appends addition if there is no such requirement.
+ */
+export function replaceOrAppendRequirement(
+  requirements: readonly PaintRequirement[],
+  addition: PaintRequirement,
+  replacedKey: string | undefined,
+): PaintRequirement[] {
+  const isReplaced = (requirement: PaintRequirement): boolean =>
+    replacedKey !== undefined && requiresOnly(requirement, replacedKey);
+  if (!requirements.some(isReplaced)) return [...requirements, addition];
+
+  return requirements.map(requirement => {
+    if (!isReplaced(requirement)) return requirement;
+    const usage = compact([requirement.usage, addition.usage]).join(' · ');
+    return { ...addition, id: requirement.id, usage: usage.slice(0, MAX_USAGE_LENGTH) || null };
+  });
 }
 
 /** Sets the substitute in every requirement that uses the color, including mixes. */

@@ -12,11 +12,13 @@ import { AddToListSheet } from '../../components/paint/AddToListSheet';
 import { ActionSheet, ToolTile, ToolTileRow } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { createComponent } from '../../domain/inventory/paintRequirement';
+import { useEditGuard } from '../../hooks/useEditGuard';
 import { useAppNavigation } from '../../navigation/routes';
 
 export function PaintTools({ paint }: { paint: Paint }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const guardEdit = useEditGuard();
   const [openSheet, setOpenSheet] = useState<'menu' | 'lists' | 'models' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const paintId = paint.id;
@@ -41,15 +43,15 @@ export function PaintTools({ paint }: { paint: Paint }): ReactNode {
         onPress={() => navigation.push('SchemeWheel', { paintId })}
       />
       <ToolTile
-        icon={ListPlus}
-        label={t('catalog.detail.addTo')}
-        onPress={() => setOpenSheet('menu')}
-      />
-      <ToolTile
         icon={FlaskConical}
         label={t('home.tools.mix')}
         isDisabled={hasNoColor}
         onPress={() => navigation.push('Mix', { target: { kind: 'paint', paintId } })}
+      />
+      <ToolTile
+        icon={ListPlus}
+        label={t('catalog.detail.addTo')}
+        onPress={guardEdit(() => setOpenSheet('menu'))}
       />
       <ActionSheet
         isVisible={openSheet === 'menu'}

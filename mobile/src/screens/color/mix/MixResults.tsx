@@ -17,6 +17,7 @@ import { useMixRecipes } from './useMixRecipes';
 interface MixResultsProps {
   targetHex: string;
   targetName: string;
+  targetKey: string | undefined;
   /** Never an ingredient of its own mix. */
   targetPaint: Paint | undefined;
   modelId: string | undefined;

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPaint } from '../../../../test/buildPaint';
+import { buildRequirement } from '../../../../test/buildRequirement';
 import { mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderApp';
 
@@ -14,7 +15,13 @@ function renderMix(params, ownedIds = ['white', 'black']) {
   const edits = [
     { type: 'setPaintsOwned', paintIds: ownedIds, owned: true },
     { type: 'setPaintsToBuy', paintIds: ['grey'], toBuy: true },
-    { type: 'createModels', models: [{ id: 'tiger', name: 'Tiger' }] },
+    {
+      type: 'createModels',
+      models: [
+        { id: 'tiger', name: 'Tiger' },
+        { id: 'yamato', name: 'Yamato', requirements: [buildRequirement({ paintIds: ['grey'] })] },
+      ],
+    },
   ];
   return renderScreen('Mix', { params, edits, api: mockApi({ paints }) });
 }
@@ -41,6 +48,17 @@ it('saves a recipe to the model as one requirement with parts', async () => {
         { paintIds: ['black'], parts: 1 },
       ],
     },
+  ]);
+});
+
+it('replaces the target paint in a model that requires it', async () => {
+  const { getInventory } = await renderMix({ target, modelId: 'yamato' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Save to Yamato' }));
+
+  await screen.findByRole('button', { name: 'Undo' });
+  expect(getInventory().models.yamato.requirements).toMatchObject([
+    { components: [{ paintIds: ['white'] }, { paintIds: ['black'] }] },
   ]);
 });
 

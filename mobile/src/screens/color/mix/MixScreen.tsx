@@ -56,6 +56,7 @@ export function MixScreen({ route }: ScreenProps<'Mix'>): ReactNode {
           <MixResults
             targetHex={color.hex}
             targetName={color.name}
+            targetKey={target?.kind === 'standard' ? target.standard : color.paint?.id}
             targetPaint={color.paint}
             modelId={modelId}
           />

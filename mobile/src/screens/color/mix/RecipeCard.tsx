@@ -15,6 +15,8 @@ interface RecipeCardProps {
   recipe: MixRecipe;
   targetHex: string;
   targetName: string;
+  /** The paint id or standard of the target, if it has one. */
+  targetKey?: string;
   modelId: string | undefined;
   isFeatured?: boolean;
 }
@@ -23,6 +25,7 @@ export function RecipeCard({
   recipe,
   targetHex,
   targetName,
+  targetKey,
   modelId,
   isFeatured = false,
 }: RecipeCardProps): ReactNode {
@@ -58,6 +61,7 @@ export function RecipeCard({
         <SaveRecipeButton
           recipe={recipe}
           usage={targetName}
+          replacedKey={targetKey}
           modelId={modelId}
           isPrimary={isFeatured}
         />

@@ -7,13 +7,14 @@ import { Button } from '../../../components/primitives';
 import { createComponent } from '../../../domain/inventory/paintRequirement';
 import type { MixRecipe } from '../../../domain/mix/recipe';
 import { includesComponents } from '../../../domain/models/requirementList';
-import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
+import { useAddRequirement } from '../../../hooks/useAddRequirement';
+import { useEditGuard } from '../../../hooks/useEditGuard';
 import { useModel } from '../../../hooks/useModels';
-import { useAdapters } from '../../../store/storeContext';
 
 interface SaveRecipeButtonProps {
   recipe: MixRecipe;
   usage: string;
+  replacedKey: string | undefined;
   /** Without it, the user chooses the model. */
   modelId: string | undefined;
   isPrimary: boolean;
@@ -22,17 +23,19 @@ interface SaveRecipeButtonProps {
 export function SaveRecipeButton({
   recipe,
   usage,
+  replacedKey,
   modelId,
   isPrimary,
 }: SaveRecipeButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { device } = useAdapters();
-  const dispatchEdit = useDispatchEdit();
+  const guardEdit = useEditGuard();
   const model = useModel(modelId);
   const [isChoosingModel, setIsChoosingModel] = useState(false);
   const components = recipe.components.map(({ paint, parts }) =>
     createComponent({ paintIds: [paint.id], parts }),
   );
+  const draft = { components, usage, replacedKey };
+  const addRequirement = useAddRequirement(draft);
   const buttonProps = { size: 'medium', variant: isPrimary ? 'primary' : 'secondary' } as const;
 
   if (!model) {
@@ -41,12 +44,11 @@ export function SaveRecipeButton({
         <Button
           {...buttonProps}
           label={t('color.mix.saveToModel')}
-          onPress={() => setIsChoosingModel(true)}
+          onPress={guardEdit(() => setIsChoosingModel(true))}
         />
         <AddToModelSheet
+          {...draft}
           isVisible={isChoosingModel}
-          components={components}
-          usage={usage}
           onClose={() => setIsChoosingModel(false)}
         />
       </>
@@ -55,22 +57,13 @@ export function SaveRecipeButton({
 
   const isSaved = includesComponents(model.requirements, components);
   const savedLabel = t('color.mix.saved', { model: model.name });
-  const saveRecipe = (): Promise<boolean> =>
-    dispatchEdit(
-      {
-        type: 'addRequirements',
-        modelId: model.id,
-        requirements: [{ id: device.createUuid(), usage, components }],
-      },
-      { undoMessage: savedLabel },
-    );
   return (
     <Button
       {...buttonProps}
       label={isSaved ? savedLabel : t('color.mix.saveToNamedModel', { model: model.name })}
       icon={isSaved ? Check : undefined}
       isDisabled={isSaved}
-      onPress={saveRecipe}
+      onPress={() => addRequirement(model, savedLabel)}
     />
   );
 }
