@@ -13,6 +13,10 @@ export function buildInventory(...edits: InventoryEdit[]): Inventory {
   return editInventory(EMPTY_INVENTORY, ...edits);
 }
 
+export function buildOwnEdit(...paintIds: string[]): InventoryEdit {
+  return { type: 'setPaintsOwned', paintIds, owned: true };
+}
+
 export function buildModel(overrides: Partial<Model> = {}): Model {
   return {
     ...DEFAULT_MODEL_FIELDS,

@@ -2,8 +2,6 @@ import fc from 'fast-check';
 
 import { buildBrand, buildPaint } from './buildPaint';
 
-export const PROPERTY_TEST_OPTIONS = { seed: 2000, numRuns: 200 };
-
 /** Repeats a few colors so that equal ΔE values and identical map positions occur. */
 export const hexArbitrary = fc.oneof(
   { weight: 1, arbitrary: fc.constantFrom('#FFFFFF', '#000000', '#808080', '#0000FF') },

@@ -14,10 +14,6 @@ export const CREATE_MODEL: InventoryEdit = {
   models: [{ id: 'spitfire', name: 'Spitfire' }],
 };
 
-export function buildOwnEdit(...paintIds: string[]): InventoryEdit {
-  return { type: 'setPaintsOwned', paintIds, owned: true };
-}
-
 function createDeviceAdapters(server: FakeSyncServer) {
   return { ...createFakeAdapters(), ...createFakeFileAdapters(server.driveFiles) };
 }

@@ -3,6 +3,7 @@ import { uniq } from 'es-toolkit';
 
 import { buildPaint } from '../../../test/buildPaint';
 import { mockApi } from '../../../test/mockApi';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 import * as paintActionsModule from '../../hooks/usePaintActions';
 
@@ -27,7 +28,7 @@ describe('PaintList', () => {
     await renderPaintList();
     const hookSpy = jest.spyOn(paintActionsModule, 'usePaintActions');
 
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Owned: X-7 Red' }));
+    await pressControl('Owned: X-7 Red', 'checkbox');
 
     expect(uniq(hookSpy.mock.calls.map(([paint]) => paint.id))).toEqual(['red']);
   });
@@ -35,7 +36,7 @@ describe('PaintList', () => {
   it('plays a haptic impact on a toggle', async () => {
     const { adapters } = await renderPaintList();
 
-    await userEvent.press(screen.getByRole('checkbox', { name: 'To-buy: X-7 Red' }));
+    await pressControl('To-buy: X-7 Red', 'checkbox');
 
     expect(adapters.haptics.playLightImpact).toHaveBeenCalledTimes(1);
   });
@@ -49,12 +50,12 @@ describe('PaintList', () => {
   it('creates a list from the selected paints', async () => {
     const { getInventory } = await renderPaintList();
     await userEvent.longPress(screen.getByRole('button', { name: /X-7 Red/ }));
-    await userEvent.press(screen.getByRole('button', { name: 'More options' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Add to a list' }));
+    await pressControl('More options');
+    await pressControl('Add to a list');
 
-    await userEvent.press(screen.getByRole('button', { name: 'New list' }));
+    await pressControl('New list');
     await userEvent.paste(screen.getByLabelText('List name'), 'Reds');
-    await userEvent.press(screen.getByRole('button', { name: 'Create' }));
+    await pressControl('Create');
 
     expect(Object.values(getInventory().lists)).toContainEqual(
       expect.objectContaining({ name: 'Reds', paintIds: ['red'] }),

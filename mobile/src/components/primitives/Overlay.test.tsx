@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { ActionSheet, OverlayProvider, Sheet, showToast, Text, TextField } from '.';
+import { pressControl } from '../../../test/pressControl';
 
 jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: key => key }) }));
 
@@ -34,10 +35,6 @@ function FormSheet({ onClose = jest.fn(), hasField = true }) {
       {hasField && <NameField />}
     </Sheet>
   );
-}
-
-async function pressButton(name) {
-  await userEvent.press(screen.getByRole('button', { name }));
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -127,15 +124,15 @@ describe('Sheet with edited text', () => {
   });
 
   it('keeps the text when the discard dialog is cancelled', async () => {
-    await pressButton('common.close');
-    await pressButton('forms.keepEditing');
+    await pressControl('common.close');
+    await pressControl('forms.keepEditing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Drawer');
   });
 
   it('calls onClose when the discard dialog is confirmed', async () => {
-    await pressButton('common.close');
-    await pressButton('forms.discard');
+    await pressControl('common.close');
+    await pressControl('forms.discard');
 
     expect(onClose).toHaveBeenCalledTimes(1);
   });
@@ -143,7 +140,7 @@ describe('Sheet with edited text', () => {
   it('closes without a dialog after the field unmounts', async () => {
     screen.rerender(<FormSheet onClose={onClose} hasField={false} />);
 
-    await pressButton('common.close');
+    await pressControl('common.close');
 
     expect(onClose).toHaveBeenCalledTimes(1);
   });
@@ -163,7 +160,7 @@ describe('ActionSheet', () => {
       { wrapper: Providers },
     );
 
-    await userEvent.press(screen.getByRole('button', { name: 'Rename' }));
+    await pressControl('Rename');
 
     expect(calls).toEqual(['onClose', 'onPress']);
   });

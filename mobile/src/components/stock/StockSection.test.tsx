@@ -1,9 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildOwnEdit } from '../../../test/buildInventory';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 
 const paintId = 'tamiya/flat-black';
-const ownEdit = { type: 'setPaintsOwned', paintIds: [paintId], owned: true };
+const ownEdit = buildOwnEdit(paintId);
 
 function renderOwnedPaint(...edits) {
   return renderScreen('PaintDetail', { params: { paintId }, edits: [ownEdit, ...edits] });
@@ -12,7 +14,7 @@ function renderOwnedPaint(...edits) {
 it('increases the quantity', async () => {
   const { getInventory } = await renderOwnedPaint();
 
-  fireEvent.press(screen.getByRole('button', { name: 'One more Flat black' }));
+  await pressControl('One more Flat black');
 
   await waitFor(() => expect(getInventory().paintStates[paintId].quantity).toBe(2));
 });
@@ -24,7 +26,7 @@ it('offers To-buy for a paint that is running low', async () => {
     changes: { isLowStock: true },
   });
 
-  fireEvent.press(screen.getByRole('button', { name: /remember a fresh one/ }));
+  await pressControl(/remember a fresh one/);
   await screen.findByText('A fresh one is on To-buy');
 
   expect(getInventory().paintStates[paintId]).toMatchObject({ owned: true, toBuy: true });
@@ -33,9 +35,9 @@ it('offers To-buy for a paint that is running low', async () => {
 it('saves a trimmed storage location', async () => {
   const { getInventory } = await renderOwnedPaint();
 
-  fireEvent.press(screen.getByRole('button', { name: /Location/ }));
+  await pressControl(/Location/);
   fireEvent.changeText(await screen.findByPlaceholderText('Top drawer'), ' Rack 2 ');
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressControl('Save');
 
   await waitFor(() => expect(getInventory().paintStates[paintId].storageLocation).toBe('Rack 2'));
 });

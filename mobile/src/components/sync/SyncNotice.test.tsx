@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildOwnEdit } from '../../../test/createTestDevice';
+import { buildOwnEdit } from '../../../test/buildInventory';
 import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 import { EMPTY_SNAPSHOT } from '../../domain/inventory/snapshot';

@@ -4,7 +4,8 @@ import { hasColor } from './coloredPaint';
 import { clusterPaints, getMapPosition, stackClusters } from './colorMap';
 import { getDistance } from './geometry';
 import { buildPaint } from '../../../test/buildPaint';
-import { paintsArbitrary, PROPERTY_TEST_OPTIONS } from '../../../test/colorArbitraries';
+import { paintsArbitrary } from '../../../test/colorArbitraries';
+import { PROPERTY_TEST_OPTIONS } from '../../../test/propertyTestOptions';
 
 const mapArbitrary = fc.record({
   paints: paintsArbitrary.map(paints => paints.filter(hasColor)),

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { convertHexToLab } from './convertColor';
 import { createDeltaELowerBound, getDeltaE, isCloseDeltaE, roundDeltaE } from './deltaE';
-import { hexArbitrary, PROPERTY_TEST_OPTIONS } from '../../../test/colorArbitraries';
+import { hexArbitrary } from '../../../test/colorArbitraries';
+import { PROPERTY_TEST_OPTIONS } from '../../../test/propertyTestOptions';
 
 // Pairs 1, 7, 17 and 25 of Sharma, Wu and Dalal (2005).
 it.each([

@@ -7,11 +7,8 @@ import { getDeltaE } from './deltaE';
 import { findNearestPaints } from './nearestPaints';
 import { compareTiedPaints } from './paintMatch';
 import { buildBrand, buildPaint } from '../../../test/buildPaint';
-import {
-  hexArbitrary,
-  paintsArbitrary,
-  PROPERTY_TEST_OPTIONS,
-} from '../../../test/colorArbitraries';
+import { hexArbitrary, paintsArbitrary } from '../../../test/colorArbitraries';
+import { PROPERTY_TEST_OPTIONS } from '../../../test/propertyTestOptions';
 
 const white = buildPaint({ id: 'white', hex: '#FFFFFF' });
 const ivory = buildPaint({ id: 'ivory', hex: '#FAFAF5' });

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildInventory } from '../../../test/buildInventory';
-import { buildOwnEdit } from '../../../test/createTestDevice';
+import { buildInventory, buildOwnEdit } from '../../../test/buildInventory';
 import { mockApi } from '../../../test/mockApi';
 import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';

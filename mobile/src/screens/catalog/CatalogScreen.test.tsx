@@ -1,7 +1,8 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { buildPaint } from '../../../test/buildPaint';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 
 function pullToRefresh() {
@@ -38,9 +39,9 @@ it('reports a failed pull to refresh', async () => {
 
 it('shows the notice of the standards', async () => {
   await renderScreen('Catalog');
-  await userEvent.press(screen.getByRole('radio', { name: 'Standards' }));
+  await pressControl('Standards', 'radio');
 
-  await userEvent.press(screen.getByRole('button', { name: /^Sources and copyright notice/ }));
+  await pressControl(/^Sources and copyright notice/);
 
   expect(await screen.findByText('Standards notice')).toBeOnTheScreen();
 });

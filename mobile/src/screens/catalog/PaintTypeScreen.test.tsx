@@ -1,7 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { buildOwnEdit } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
 import { mockApi } from '../../../test/mockApi';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 
 const PAINTS = ['black', 'white', 'red'].map(id => buildPaint({ id, code: null, name: id }));
@@ -10,18 +12,16 @@ function renderType() {
   return renderScreen('PaintType', {
     params: { typeId: 'tamiya/acrylics' },
     api: mockApi({ paints: PAINTS }),
-    edits: [{ type: 'setPaintsOwned', paintIds: ['black'], owned: true }],
+    edits: [buildOwnEdit('black')],
   });
-}
-
-async function pressButtons(...names: string[]) {
-  for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('marks a whole type as owned', async () => {
   const { getInventory } = await renderType();
 
-  await pressButtons('More options', 'Select all', 'Owned');
+  await pressControl('More options');
+  await pressControl('Select all');
+  await pressControl('Owned');
 
   expect(getInventory().stashPaintIds).toEqual(['black', 'white', 'red']);
 });
@@ -36,16 +36,20 @@ it('marks only the default size of a paint that the type lists twice', async () 
     api: mockApi({ paints }),
   });
 
-  await pressButtons('More options', 'Select all', 'Owned');
+  await pressControl('More options');
+  await pressControl('Select all');
+  await pressControl('Owned');
 
   expect(getInventory().stashPaintIds).toEqual(['small']);
 });
 
 it('keeps the paints that were owned before when a bulk action is undone', async () => {
   const { getInventory } = await renderType();
-  await pressButtons('More options', 'Select all', 'Owned');
+  await pressControl('More options');
+  await pressControl('Select all');
+  await pressControl('Owned');
 
-  await pressButtons('Undo');
+  await pressControl('Undo');
 
   expect(getInventory().stashPaintIds).toEqual(['black']);
 });
@@ -53,9 +57,9 @@ it('keeps the paints that were owned before when a bulk action is undone', async
 it('adds the paints that were selected by a long press and a press to To-buy', async () => {
   const { getInventory } = await renderType();
   await userEvent.longPress(screen.getByRole('button', { name: /^white/ }));
-  await userEvent.press(screen.getByRole('checkbox', { name: /^red/ }));
+  await pressControl(/^red/, 'checkbox');
 
-  await pressButtons('To-buy');
+  await pressControl('To-buy');
 
   expect(getInventory().toBuyPaintIds).toEqual(['white', 'red']);
 });
@@ -63,7 +67,7 @@ it('adds the paints that were selected by a long press and a press to To-buy', a
 it('hides owned paints under Not owned', async () => {
   await renderType();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Not owned' }));
+  await pressControl('Not owned', 'radio');
 
   expect(screen.getAllByRole('checkbox', { name: /^Owned: / })).toHaveLength(2);
 });

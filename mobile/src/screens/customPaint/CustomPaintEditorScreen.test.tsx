@@ -1,13 +1,13 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPaint } from '../../../test/buildPaint';
 import { mockApi } from '../../../test/mockApi';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 import { convertCustomPaint } from '../../domain/catalog/convertCustomPaint';
 
 const PAINT = { id: 'custom', brandName: 'AKAN', code: '73001', name: 'Green', hex: null };
 
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 const fillField = (label: string, text: string) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
 
@@ -17,7 +17,7 @@ async function editExistingPaint() {
     api: mockApi({ paints: [buildPaint({ attributeKeys: ['effect.metallic'] })] }),
     edits: [{ type: 'saveCustomPaints', paints: [PAINT] }],
   });
-  await pressButton('Edit custom paint');
+  await pressControl('Edit custom paint');
   return app;
 }
 
@@ -25,7 +25,7 @@ it('puts a new paint into the stash', async () => {
   const { getInventory } = await renderScreen('CustomPaintEditor', { params: { query: 'green' } });
   fillField('Brand', ' AKAN ');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   const { customPaints, stashPaintIds } = getInventory();
   expect(customPaints[stashPaintIds[0]]).toMatchObject({
@@ -38,7 +38,7 @@ it('puts a new paint into the stash', async () => {
 it('asks for a missing name at the field', async () => {
   await renderScreen('CustomPaintEditor', { params: {} });
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
 });
@@ -48,16 +48,16 @@ it('saves a typed color', async () => {
   fireEvent(screen.getByLabelText('Give it a color'), 'valueChange', true);
   fillField('Hex value', '4b5320');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(getInventory().customPaints.custom.hex).toBe('#4B5320');
 });
 
 it('saves a paint as metallic', async () => {
   const { getInventory } = await editExistingPaint();
-  await userEvent.press(screen.getByRole('radio', { name: 'Metallic' }));
+  await pressControl('Metallic', 'radio');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(convertCustomPaint(getInventory().customPaints.custom).appearanceCategory).toBe(
     'metallic',
@@ -67,7 +67,7 @@ it('saves a paint as metallic', async () => {
 it('returns to Home after deleting a paint', async () => {
   await editExistingPaint();
 
-  await pressButton('Delete custom paint');
+  await pressControl('Delete custom paint');
 
   expect(await screen.findByRole('heading', { name: 'Tinlet' })).toBeOnTheScreen();
 });

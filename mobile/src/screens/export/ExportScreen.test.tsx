@@ -1,16 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { buildInventory } from '../../../test/buildInventory';
+import { buildInventory, buildOwnEdit } from '../../../test/buildInventory';
 import { buildEntitlement, mockApi } from '../../../test/mockApi';
 import { mockPickedDocument } from '../../../test/mockPickedDocument';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 
-const ownEdit = { type: 'setPaintsOwned', paintIds: ['tamiya/flat-black'], owned: true };
+const ownEdit = buildOwnEdit('tamiya/flat-black');
 
 async function chooseBackup(text) {
   const app = await renderScreen('Export');
   mockPickedDocument(app.adapters, 'backup.json', text);
-  fireEvent.press(screen.getByRole('button', { name: /Restore from a backup file/ }));
+  await pressControl(/Restore from a backup file/);
   return app;
 }
 
@@ -18,7 +19,7 @@ it('shares the paints after the subscription has expired', async () => {
   const api = mockApi({ entitlement: buildEntitlement({ status: 'expired' }) });
   const { adapters } = await renderScreen('Export', { api, edits: [ownEdit] });
 
-  fireEvent.press(await screen.findByRole('button', { name: /Stash, To-buy and favorites/ }));
+  await pressControl(/Stash, To-buy and favorites/);
 
   expect(adapters.sharing.shareTextFile.mock.lastCall[0].text).toContain('"Tamiya","XF-1"');
 });
@@ -26,7 +27,7 @@ it('shares the paints after the subscription has expired', async () => {
 it('shares the whole inventory as the backup', async () => {
   const { adapters, getInventory } = await renderScreen('Export', { edits: [ownEdit] });
 
-  fireEvent.press(screen.getByRole('button', { name: /Save a backup file/ }));
+  await pressControl(/Save a backup file/);
 
   expect(JSON.parse(adapters.sharing.shareTextFile.mock.lastCall[0].text)).toEqual(getInventory());
 });
@@ -34,7 +35,7 @@ it('shares the whole inventory as the backup', async () => {
 it('restores a backup file after confirmation', async () => {
   const { getInventory } = await chooseBackup(JSON.stringify(buildInventory(ownEdit)));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Restore' }));
+  await pressControl('Restore');
   await screen.findByText('Backup restored');
 
   expect(getInventory().stashPaintIds).toEqual(['tamiya/flat-black']);

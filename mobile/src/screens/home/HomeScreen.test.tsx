@@ -1,12 +1,14 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 
+import { buildOwnEdit } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
 import { createFakeAdapters } from '../../../test/createFakeAdapters';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 
 const PAINT = buildPaint();
-const OWNED_EDIT = { type: 'setPaintsOwned', paintIds: [PAINT.id], owned: true };
+const OWNED_EDIT = buildOwnEdit(PAINT.id);
 
 describe('HomeScreen', () => {
   it('shows the empty text when no paint is owned', async () => {
@@ -30,7 +32,7 @@ describe('HomeScreen', () => {
   it('opens the stash from its count tile', async () => {
     await renderScreen('Home', { edits: [OWNED_EDIT] });
 
-    await userEvent.press(screen.getByRole('button', { name: 'Stash, 1' }));
+    await pressControl('Stash, 1');
 
     expect(screen.getByRole('checkbox', { name: 'Owned: XF-1 Flat black' })).toBeChecked();
   });
@@ -38,7 +40,7 @@ describe('HomeScreen', () => {
   it('opens the Lists tab from its count tile', async () => {
     await renderScreen('Home');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Lists, 0' }));
+    await pressControl('Lists, 0');
 
     expect(screen.getByRole('tab', { name: 'Lists' })).toBeSelected();
   });

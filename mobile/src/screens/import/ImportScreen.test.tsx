@@ -1,22 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { IMPORT_PAINTS } from '../../../test/importCatalog';
 import { mockApi } from '../../../test/mockApi';
 import { mockPickedDocument } from '../../../test/mockPickedDocument';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 import { readSample } from '../../../test/runImport';
 import { EMPTY_INVENTORY } from '../../domain/inventory/inventory';
 import { getModels } from '../../domain/inventory/selectors';
 
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 async function chooseFile(fileName, text, params = {}) {
   const app = await renderScreen('Import', { params, api: mockApi({ paints: IMPORT_PAINTS }) });
   mockPickedDocument(app.adapters, fileName, text);
-  await pressControl('button', 'Choose a file');
+  await pressControl('Choose a file');
   return app;
 }
 
@@ -31,7 +27,7 @@ it('changes nothing before the review is confirmed', async () => {
 it('imports into the list that it was opened from', async () => {
   const { getInventory } = await chooseFile('list.txt', 'H12', { destination: { kind: 'toBuy' } });
 
-  await pressControl('button', 'Add 1 paint to To-buy');
+  await pressControl('Add 1 paint to To-buy');
   await screen.findByText('Imported 1 paint');
 
   expect(getInventory().toBuyPaintIds).toEqual(['h12']);
@@ -40,16 +36,16 @@ it('imports into the list that it was opened from', async () => {
 it('asks before it omits an unanswered row', async () => {
   await chooseFile('list.txt', 'H12\nVallejo Dark Blue Grey');
 
-  await pressControl('button', 'Add 1 paint to my stash');
+  await pressControl('Add 1 paint to my stash');
 
   expect(await screen.findByText('1 row still needs an answer')).toBeOnTheScreen();
 });
 
 it('asks before Back discards an answer', async () => {
   await chooseFile('list.txt', 'Vallejo Dark Blue Grey');
-  await pressControl('radio', /70.904/);
+  await pressControl(/70.904/, 'radio');
 
-  await pressControl('button', 'Back');
+  await pressControl('Back');
 
   expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
 });
@@ -63,10 +59,10 @@ it('lists an omitted row with its reason', async () => {
 it('reads a column as the field that the user assigns', async () => {
   const { getInventory } = await chooseFile('paints.csv', 'H11;Top drawer\nH12;Desk');
 
-  await pressControl('button', /Column 2/);
-  await pressControl('radio', 'Location');
-  await pressControl('button', 'Continue');
-  await pressControl('button', 'Add 2 paints to my stash');
+  await pressControl(/Column 2/);
+  await pressControl('Location', 'radio');
+  await pressControl('Continue');
+  await pressControl('Add 2 paints to my stash');
   await screen.findByText('Imported 2 paints');
 
   expect(getInventory().paintStates.h12.storageLocation).toBe('Desk');
@@ -78,8 +74,8 @@ it('applies the chosen reading of an ambiguous date', async () => {
     'Title,Scale,Date\nTiger I,1:35,01/03/2026',
   );
 
-  await pressControl('radio', 'Jan 3, 2026');
-  await pressControl('button', 'Add 1 model');
+  await pressControl('Jan 3, 2026', 'radio');
+  await pressControl('Add 1 model');
   await screen.findByText('Imported 1 model');
 
   expect(getModels(getInventory())[0].purchaseDate).toBe('2026-01-03');

@@ -1,11 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 
 async function submitListName(name) {
-  await userEvent.press(screen.getByRole('button', { name: 'New list' }));
+  await pressControl('New list');
   await userEvent.paste(screen.getByLabelText('List name'), name);
-  await userEvent.press(screen.getByRole('button', { name: 'Create' }));
+  await pressControl('Create');
 }
 
 describe('ListsScreen', () => {

@@ -1,7 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { buildOwnEdit } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
 import { mockApi } from '../../../test/mockApi';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 
 const PAINTS = [
@@ -13,15 +15,11 @@ const LIST_EDITS = [
   { type: 'createList', listId: 'raf', name: 'RAF' },
   { type: 'addPaintsToList', listId: 'raf', paintIds: ['red', 'blue'] },
 ];
-const OWNED_EDIT = { type: 'setPaintsOwned', paintIds: ['red', 'blue'], owned: true };
+const OWNED_EDIT = buildOwnEdit('red', 'blue');
 const TO_BUY_EDIT = { type: 'setPaintsToBuy', paintIds: ['red', 'blue'], toBuy: true };
 
 function renderList(source, edits) {
   return renderScreen('PaintList', { params: { source }, edits, api: mockApi({ paints: PAINTS }) });
-}
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 function getVisibleCodes() {
@@ -40,7 +38,7 @@ describe('a custom list', () => {
   it('sorts by the chosen order', async () => {
     await renderList(CUSTOM_LIST, LIST_EDITS);
 
-    await pressControl('radio', 'By name');
+    await pressControl('By name', 'radio');
 
     expect(getVisibleCodes()).toEqual(['X-4', 'X-7']);
   });
@@ -48,9 +46,9 @@ describe('a custom list', () => {
   it('moves a paint with the arrow buttons', async () => {
     const { getInventory } = await renderList(CUSTOM_LIST, LIST_EDITS);
 
-    await pressControl('button', 'More options');
-    await pressControl('button', 'Reorder');
-    await pressControl('button', 'Move down: X-7 Red');
+    await pressControl('More options');
+    await pressControl('Reorder');
+    await pressControl('Move down: X-7 Red');
 
     expect(getInventory().lists.raf.paintIds).toEqual(['blue', 'red']);
   });
@@ -58,10 +56,10 @@ describe('a custom list', () => {
   it('stores the trimmed name on rename', async () => {
     const { getInventory } = await renderList(CUSTOM_LIST, LIST_EDITS);
 
-    await pressControl('button', 'More options');
-    await pressControl('button', 'Rename list');
+    await pressControl('More options');
+    await pressControl('Rename list');
     await userEvent.paste(screen.getByLabelText('List name'), ' Navy ');
-    await pressControl('button', 'Save');
+    await pressControl('Save');
 
     expect(getInventory().lists.raf.name).toBe('Navy');
   });
@@ -70,8 +68,8 @@ describe('a custom list', () => {
     const { getInventory } = await renderList(CUSTOM_LIST, LIST_EDITS);
 
     await userEvent.longPress(screen.getByRole('button', { name: /X-7 Red/ }));
-    await pressControl('button', 'More options');
-    await pressControl('button', 'Remove from this list');
+    await pressControl('More options');
+    await pressControl('Remove from this list');
 
     expect(getInventory().lists.raf.paintIds).toEqual(['blue']);
   });
@@ -79,9 +77,9 @@ describe('a custom list', () => {
   it('is restored with its paints by Undo after deletion', async () => {
     const { getInventory } = await renderList(CUSTOM_LIST, LIST_EDITS);
 
-    await pressControl('button', 'More options');
-    await pressControl('button', /Delete list/);
-    await pressControl('button', 'Undo');
+    await pressControl('More options');
+    await pressControl(/Delete list/);
+    await pressControl('Undo');
 
     expect(getInventory().lists.raf.paintIds).toEqual(['red', 'blue']);
   });
@@ -91,7 +89,7 @@ describe('To-buy', () => {
   it('moves a bought paint to the stash', async () => {
     const { getInventory } = await renderList({ kind: 'toBuy' }, [TO_BUY_EDIT]);
 
-    await pressControl('checkbox', 'Bought: X-7 Red');
+    await pressControl('Bought: X-7 Red', 'checkbox');
 
     expect(getInventory()).toMatchObject({ stashPaintIds: ['red'], toBuyPaintIds: ['blue'] });
   });
@@ -99,7 +97,7 @@ describe('To-buy', () => {
   it('sends its paints as a message', async () => {
     const { adapters } = await renderList({ kind: 'toBuy' }, [TO_BUY_EDIT]);
 
-    await pressControl('button', 'Send as a message');
+    await pressControl('Send as a message');
 
     expect(adapters.sharing.shareMessage).toHaveBeenCalledWith(
       'Tamiya – X-4 – Blue\nTamiya – X-7 – Red',
@@ -113,8 +111,8 @@ describe('To-buy', () => {
     const { adapters } = await renderList({ kind: 'toBuy' }, [TO_BUY_EDIT]);
     await userEvent.paste(screen.getByRole('searchbox'), 'blue');
 
-    await pressControl('button', 'Send as a message');
-    await pressControl('button', scopeName);
+    await pressControl('Send as a message');
+    await pressControl(scopeName);
 
     expect(adapters.sharing.shareMessage).toHaveBeenCalledWith(expectedText);
   });
@@ -123,7 +121,7 @@ describe('To-buy', () => {
     const { adapters } = await renderList({ kind: 'toBuy' }, [TO_BUY_EDIT]);
     adapters.sharing.shareTextFile.mockRejectedValue(new Error('ENOSPC'));
 
-    await pressControl('button', 'Share');
+    await pressControl('Share');
 
     expect(await screen.findByText('Couldn’t share this list. Try again.')).toBeOnTheScreen();
   });
@@ -138,7 +136,7 @@ describe('Stash', () => {
     };
     await renderList({ kind: 'stash' }, [OWNED_EDIT, stockEdit]);
 
-    await pressControl('checkbox', 'Running low');
+    await pressControl('Running low', 'checkbox');
 
     expect(getVisibleCodes()).toEqual(['X-7']);
   });
@@ -156,8 +154,8 @@ describe('Stash', () => {
   it('restores a removed paint at its index on Undo', async () => {
     const { getInventory } = await renderList({ kind: 'stash' }, [OWNED_EDIT]);
 
-    await pressControl('checkbox', 'Owned: X-7 Red');
-    await pressControl('button', 'Undo');
+    await pressControl('Owned: X-7 Red', 'checkbox');
+    await pressControl('Undo');
 
     expect(getInventory().stashPaintIds).toEqual(['red', 'blue']);
   });

@@ -1,7 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { buildOwnEdit } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
 import { mockApi } from '../../../test/mockApi';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
 
@@ -23,13 +25,13 @@ function renderDetail(paintId: string, edits: InventoryEdit[] = []) {
 it('adds the paint to the stash', async () => {
   const { getInventory } = await renderDetail('small');
 
-  await userEvent.press(screen.getByRole('checkbox', { name: 'I own this' }));
+  await pressControl('I own this', 'checkbox');
 
   expect(getInventory().stashPaintIds).toEqual(['small']);
 });
 
 it('says that another size is owned', async () => {
-  await renderDetail('small', [{ type: 'setPaintsOwned', paintIds: ['large'], owned: true }]);
+  await renderDetail('small', [buildOwnEdit('large')]);
 
   expect(screen.getByText('You own this paint in another size or release')).toBeOnTheScreen();
 });
@@ -37,7 +39,7 @@ it('says that another size is owned', async () => {
 it('opens the replacement of a discontinued paint', async () => {
   await renderDetail('old');
 
-  await userEvent.press(screen.getByRole('button', { name: /^XF-1 Flat black/ }));
+  await pressControl(/^XF-1 Flat black/);
 
   expect(await screen.findByRole('heading', { name: 'XF-1' })).toBeOnTheScreen();
 });

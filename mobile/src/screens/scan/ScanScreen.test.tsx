@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildOwnEdit } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
 import { createFakeAdapters } from '../../../test/createFakeAdapters';
 import { mockApi } from '../../../test/mockApi';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 import { createComponent } from '../../domain/inventory/paintRequirement';
 
@@ -16,7 +18,6 @@ const paints = [
   buildPaint({ id: 'white', code: 'XF-2', name: 'Flat white', barcodes: [SHARED_BARCODE] }),
 ];
 
-const buildOwnEdit = paintId => ({ type: 'setPaintsOwned', paintIds: [paintId], owned: true });
 const renderScan = (mode, options = {}) =>
   renderScreen('Scan', { params: { mode }, api: mockApi({ paints }), ...options });
 
@@ -38,7 +39,7 @@ describe('add mode', () => {
     const { getInventory } = await renderScan('add');
 
     await scanBarcode(SHARED_BARCODE);
-    fireEvent.press(screen.getByRole('radio', { name: /Flat white/ }));
+    await pressControl(/Flat white/, 'radio');
     await screen.findByText('Added');
 
     expect(getInventory().stashPaintIds).toEqual(['white']);
@@ -48,9 +49,9 @@ describe('add mode', () => {
     const { getInventory } = await renderScan('add');
 
     await scanBarcode(UNKNOWN_BARCODE);
-    fireEvent.press(screen.getByRole('button', { name: 'Choose the paint' }));
+    await pressControl('Choose the paint');
     fireEvent.changeText(await screen.findByRole('searchbox'), 'nato');
-    fireEvent.press(await screen.findByRole('button', { name: /NATO black/ }));
+    await pressControl(/NATO black/);
     await screen.findByText('Added');
 
     expect(getInventory().paintIdByBarcode).toEqual({ [UNKNOWN_BARCODE]: 'nato' });
@@ -85,7 +86,7 @@ describe('check mode', () => {
 it('turns the torch on', async () => {
   await renderScan('check');
 
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Flashlight' }));
+  await pressControl('Flashlight', 'checkbox');
 
   expect(screen.getByTestId('scanner')).toHaveProp('isTorchOn', true);
 });
@@ -95,7 +96,7 @@ it('starts the camera after access was granted in Settings', async () => {
   adapters.cameraPermission.requestAccess.mockResolvedValueOnce(false);
   await renderScan('check', { adapters });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+  await pressControl('Open Settings');
   await act(async () => adapters.lifecycle.emitResume());
 
   expect(screen.getByTestId('scanner')).toBeOnTheScreen();
@@ -107,9 +108,9 @@ it.each([
 ])('answers the typed barcode %s with "%s"', async (digits, expectedText) => {
   await renderScan('check');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Type the barcode' }));
+  await pressControl('Type the barcode');
   fireEvent.changeText(await screen.findByLabelText('Number under the bars'), digits);
-  fireEvent.press(screen.getByRole('button', { name: 'Look up' }));
+  await pressControl('Look up');
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildOwnEdit } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
 import { mockApi } from '../../../test/mockApi';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 
 const PAINTS = [
@@ -19,7 +21,7 @@ async function searchFromHome(query: string, ownedIds: string[] = []) {
   await renderScreen('Search', {
     params: { isStashFirst: true },
     api: mockApi({ paints: PAINTS }),
-    edits: [{ type: 'setPaintsOwned', paintIds: ownedIds, owned: true }],
+    edits: [buildOwnEdit(...ownedIds)],
   });
   fireEvent.changeText(screen.getByRole('searchbox'), query);
   await screen.findByRole('button', { name: 'Add a custom paint' });
@@ -46,7 +48,7 @@ it('answers no for XF-1 when only XF-10 is owned', async () => {
 it('keeps a row at its index when it is marked as owned', async () => {
   await searchFromHome('flat');
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Owned: XF-10 Flat brown' }));
+  await pressControl('Owned: XF-10 Flat brown', 'checkbox');
 
   await screen.findByText('Yes, 1 match is in your stash');
   expect(getResultCodes()).toEqual(['XF-1', 'XF-10']);
@@ -55,9 +57,9 @@ it('keeps a row at its index when it is marked as owned', async () => {
 it('narrows the results by binder', async () => {
   await searchFromHome('flat');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Filters' }));
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Enamel' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  await pressControl('Filters');
+  await pressControl('Enamel', 'checkbox');
+  await pressControl('Done');
 
   expect(getResultCodes()).toEqual(['XF-10']);
 });
@@ -65,7 +67,7 @@ it('narrows the results by binder', async () => {
 it('lists a cleared query under the recent searches', async () => {
   await searchFromHome('flat black');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Clear search' }));
+  await pressControl('Clear search');
 
   expect(await screen.findByRole('button', { name: 'flat black' })).toBeOnTheScreen();
 });
@@ -73,7 +75,7 @@ it('lists a cleared query under the recent searches', async () => {
 it('offers a custom paint that starts from a query without results', async () => {
   await searchFromHome('rosso corsa');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Add a custom paint' }));
+  await pressControl('Add a custom paint');
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Rosso Corsa');
 });

@@ -3,12 +3,12 @@ import fc from 'fast-check';
 
 import { createFakeSyncServer } from '../../../test/createFakeSyncServer';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
+import { PROPERTY_TEST_OPTIONS } from '../../../test/propertyTestOptions';
 import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
 import { getAttachmentUploads } from '../../domain/attachments/upload';
 
 const SCHEDULE_COUNT = 200;
 const TIMEOUT_PER_SCHEDULE_MS = 300;
-const SEED = 20270108;
 const DAY_MS = 86_400_000;
 
 /** operand selects among a few attachment ids, contents and earlier inventories. */
@@ -86,7 +86,7 @@ describe('two devices that attach, delete and restore files in a random order', 
         );
       });
 
-      await fc.assert(property, { numRuns: SCHEDULE_COUNT, seed: SEED });
+      await fc.assert(property, { ...PROPERTY_TEST_OPTIONS, numRuns: SCHEDULE_COUNT });
     },
     SCHEDULE_COUNT * TIMEOUT_PER_SCHEDULE_MS,
   );

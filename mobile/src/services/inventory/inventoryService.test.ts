@@ -1,5 +1,6 @@
+import { buildOwnEdit } from '../../../test/buildInventory';
 import { createFakeSyncServer } from '../../../test/createFakeSyncServer';
-import { buildOwnEdit, CREATE_MODEL, createTestDevice } from '../../../test/createTestDevice';
+import { CREATE_MODEL, createTestDevice } from '../../../test/createTestDevice';
 import { eraseAccountStorage } from '../accountStorage';
 
 const SNAPSHOT_PATH = 'accounts/account/snapshot.json';

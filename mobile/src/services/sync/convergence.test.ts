@@ -2,15 +2,16 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import fc from 'fast-check';
 
+import { buildOwnEdit } from '../../../test/buildInventory';
 import { createFakeSyncServer } from '../../../test/createFakeSyncServer';
 import { createSimulatedDevice, type Outcome } from '../../../test/createSimulatedDevice';
-import { buildOwnEdit, CREATE_MODEL, createTestDevice } from '../../../test/createTestDevice';
+import { CREATE_MODEL, createTestDevice } from '../../../test/createTestDevice';
+import { PROPERTY_TEST_OPTIONS } from '../../../test/propertyTestOptions';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
 import type { Inventory } from '../../domain/inventory/inventory';
 
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 200);
 const TIMEOUT_PER_SCHEDULE_MS = 300;
-const SEED = 20270108;
 
 /** Each edit adds a unique marker, which must occur in the final inventory. */
 const MARKED_EDITS: Record<string, (marker: string, inventory: Inventory) => InventoryEdit> = {
@@ -137,7 +138,7 @@ describe('three devices under a random schedule of edits and faults', () => {
         }
       });
 
-      await fc.assert(property, { numRuns: SCHEDULE_COUNT, seed: SEED });
+      await fc.assert(property, { ...PROPERTY_TEST_OPTIONS, numRuns: SCHEDULE_COUNT });
     },
     SCHEDULE_COUNT * TIMEOUT_PER_SCHEDULE_MS,
   );

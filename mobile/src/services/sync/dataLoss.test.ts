@@ -1,6 +1,6 @@
-import { buildAttachment, buildInventory } from '../../../test/buildInventory';
+import { buildAttachment, buildInventory, buildOwnEdit } from '../../../test/buildInventory';
 import { createFakeSyncServer } from '../../../test/createFakeSyncServer';
-import { buildOwnEdit, CREATE_MODEL, createTestDevice } from '../../../test/createTestDevice';
+import { CREATE_MODEL, createTestDevice } from '../../../test/createTestDevice';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
 import { createComponent } from '../../domain/inventory/paintRequirement';
 import { getList, getModel } from '../../domain/inventory/selectors';

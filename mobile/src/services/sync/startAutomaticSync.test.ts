@@ -1,6 +1,7 @@
 import { startAutomaticSync } from './startAutomaticSync';
+import { buildOwnEdit } from '../../../test/buildInventory';
 import { createFakeSyncServer } from '../../../test/createFakeSyncServer';
-import { buildOwnEdit, createTestDevice } from '../../../test/createTestDevice';
+import { createTestDevice } from '../../../test/createTestDevice';
 
 async function startDevice() {
   const server = createFakeSyncServer();

@@ -1,7 +1,8 @@
 import { AxiosError } from 'axios';
 
+import { buildOwnEdit } from '../../../test/buildInventory';
 import { createFakeSyncServer } from '../../../test/createFakeSyncServer';
-import { buildOwnEdit, createTestDevice } from '../../../test/createTestDevice';
+import { createTestDevice } from '../../../test/createTestDevice';
 
 const NETWORK_ERROR = new AxiosError('Network Error', AxiosError.ERR_NETWORK);
 

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildOwnEdit } from '../../../../test/buildInventory';
 import { buildPaint } from '../../../../test/buildPaint';
 import { mockApi } from '../../../../test/mockApi';
+import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderApp';
 import { createComponent } from '../../../domain/inventory/paintRequirement';
 
@@ -17,7 +19,7 @@ const requirements = ['red', 'yellow'].map(id => ({
   components: [createComponent({ paintIds: [id] })],
 }));
 const edits = [
-  { type: 'setPaintsOwned', paintIds: ['red'], owned: true },
+  buildOwnEdit('red'),
   { type: 'setPaintsToBuy', paintIds: ['red', 'blue'], toBuy: true },
   { type: 'createModels', models: [{ id: 'tiger', name: 'Tiger', requirements }] },
 ];
@@ -68,7 +70,7 @@ it('says how many paints have no color', async () => {
 it('marks a dot when its paint is toggled to owned', async () => {
   await renderMap(typeSource);
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Owned: yellow' }));
+  await pressControl('Owned: yellow', 'checkbox');
 
   await screen.findByText('Owned 2');
   expect(screen.getAllByTestId('owned-dot')).toHaveLength(2);

@@ -1,8 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { buildOwnEdit } from '../../../../test/buildInventory';
 import { buildPaint } from '../../../../test/buildPaint';
 import { buildRequirement } from '../../../../test/buildRequirement';
 import { mockApi } from '../../../../test/mockApi';
+import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderApp';
 
 // grey is the color that spectral.js predicts for 3 parts white and 1 part black.
@@ -13,7 +15,7 @@ const target = { kind: 'paint', paintId: 'grey' };
 
 function renderMix(params, ownedIds = ['white', 'black']) {
   const edits = [
-    { type: 'setPaintsOwned', paintIds: ownedIds, owned: true },
+    buildOwnEdit(...ownedIds),
     { type: 'setPaintsToBuy', paintIds: ['grey'], toBuy: true },
     {
       type: 'createModels',
@@ -29,7 +31,7 @@ function renderMix(params, ownedIds = ['white', 'black']) {
 it('lets the user choose a target from To-buy', async () => {
   await renderMix({});
 
-  fireEvent.press(screen.getByRole('button', { name: /grey/ }));
+  await pressControl(/grey/);
 
   expect(await screen.findByText('3 : 1')).toBeVisible();
 });
@@ -37,7 +39,7 @@ it('lets the user choose a target from To-buy', async () => {
 it('saves a recipe to the model as one requirement with parts', async () => {
   const { getInventory } = await renderMix({ target, modelId: 'tiger' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Save to Tiger' }));
+  await pressControl('Save to Tiger');
 
   await screen.findByRole('button', { name: 'Undo' });
   expect(getInventory().models.tiger.requirements).toMatchObject([

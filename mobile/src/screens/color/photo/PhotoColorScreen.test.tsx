@@ -1,11 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildOwnEdit } from '../../../../test/buildInventory';
+import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderApp';
 
 let adapters;
 
 beforeEach(async () => {
-  const edits = [{ type: 'setPaintsOwned', paintIds: ['tamiya/flat-black'], owned: true }];
+  const edits = [buildOwnEdit('tamiya/flat-black')];
   ({ adapters } = await renderScreen('PhotoColor', { params: {}, edits }));
   adapters.photoPicker.pickPhotos.mockResolvedValue({
     status: 'picked',
@@ -14,8 +16,8 @@ beforeEach(async () => {
   adapters.pixelReader.readPixels.mockResolvedValue(Uint8Array.of(163, 143, 92, 255));
 });
 
-function choosePhoto() {
-  fireEvent.press(screen.getByRole('button', { name: 'Choose a photo' }));
+async function choosePhoto() {
+  await pressControl('Choose a photo');
 }
 
 it('matches a typed hex value in the stash and in the catalog', async () => {
@@ -31,13 +33,13 @@ it('shows an error for text that is no hex value', () => {
 });
 
 it('shows the sampled color of a chosen photo', async () => {
-  choosePhoto();
+  await choosePhoto();
 
   expect(await screen.findByDisplayValue('#A38F5C')).toBeVisible();
 });
 
 it('deletes its copy of the photo on unmount', async () => {
-  choosePhoto();
+  await choosePhoto();
   await screen.findByDisplayValue('#A38F5C');
 
   screen.unmount();
@@ -48,7 +50,7 @@ it('deletes its copy of the photo on unmount', async () => {
 it('offers Settings when camera access is denied', async () => {
   adapters.photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Take a photo' }));
+  await pressControl('Take a photo');
 
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeVisible();
 });
@@ -56,7 +58,7 @@ it('offers Settings when camera access is denied', async () => {
 it('says when a photo cannot be decoded', async () => {
   adapters.imageProcessor.encodeJpeg.mockRejectedValue(new Error('unsupported format'));
 
-  choosePhoto();
+  await choosePhoto();
 
   expect(await screen.findByText('That photo couldn’t be read. Try another one.')).toBeVisible();
 });

@@ -1,29 +1,30 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderApp';
 
 beforeEach(() => renderScreen('ScaleCalculator'));
 
-it('swaps the scales', () => {
-  fireEvent.press(screen.getByRole('button', { name: 'Swap scales' }));
+it('swaps the scales', async () => {
+  await pressControl('Swap scales');
 
   expect(screen.getByText('137.1%')).toBeVisible();
 });
 
 it('converts a real size in meters, typed with a decimal comma', async () => {
-  fireEvent.press(screen.getByRole('tab', { name: 'Real size' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Unit: Millimeters' }));
-  fireEvent.press(await screen.findByRole('radio', { name: 'Meters' }));
+  await pressControl('Real size', 'tab');
+  await pressControl('Unit: Millimeters');
+  await pressControl('Meters', 'radio');
 
   fireEvent.changeText(screen.getByLabelText('Size'), '9,12');
 
   expect(screen.getByText('190.0 mm')).toBeVisible();
 });
 
-it('fills the last focused field from a chip', () => {
+it('fills the last focused field from a chip', async () => {
   fireEvent(screen.getByLabelText('From scale'), 'focus');
 
-  fireEvent.press(screen.getByRole('radio', { name: '1/72' }));
+  await pressControl('1/72', 'radio');
 
   expect(screen.getByLabelText('From scale')).toHaveDisplayValue('72');
 });

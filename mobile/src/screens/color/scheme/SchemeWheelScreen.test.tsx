@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { buildOwnEdit } from '../../../../test/buildInventory';
 import { buildPaint } from '../../../../test/buildPaint';
 import { mockApi } from '../../../../test/mockApi';
+import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderApp';
 
 const paints = [
@@ -26,15 +28,15 @@ it('starts at the hue of the paint', async () => {
 it('rotates the base hue with a button', async () => {
   await renderRedScheme();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Rotate counterclockwise' }));
+  await pressControl('Rotate counterclockwise');
 
   expect(screen.getByLabelText(/base hue at 55°/)).toBeVisible();
 });
 
 it('matches the stash to each color of the chosen mode', async () => {
-  await renderRedScheme([{ type: 'setPaintsOwned', paintIds: ['teal'], owned: true }]);
+  await renderRedScheme([buildOwnEdit('teal')]);
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Split complementary' }));
+  await pressControl('Split complementary', 'radio');
 
   expect(screen.getAllByText(/^ΔE /)).toHaveLength(3);
 });
@@ -46,12 +48,10 @@ it('explains that an empty stash has nothing to match', async () => {
 });
 
 it('saves the paint and the closest match of the other color as a list', async () => {
-  const { getInventory } = await renderRedScheme([
-    { type: 'setPaintsOwned', paintIds: ['teal'], owned: true },
-  ]);
+  const { getInventory } = await renderRedScheme([buildOwnEdit('teal')]);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Save as a list' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Create' }));
+  await pressControl('Save as a list');
+  await pressControl('Create');
 
   await screen.findByText(/2 paints added/);
   expect(Object.values(getInventory().lists)).toMatchObject([
@@ -61,9 +61,9 @@ it('saves the paint and the closest match of the other color as a list', async (
 
 it('closes the name dialog after saving', async () => {
   await renderRedScheme();
-  fireEvent.press(screen.getByRole('button', { name: 'Save as a list' }));
+  await pressControl('Save as a list');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Create' }));
+  await pressControl('Create');
 
   await screen.findByText(/added/i);
   expect(screen.queryByRole('button', { name: 'Create' })).toBeNull();

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildPaint } from '../../../../test/buildPaint';
 import { mockApi } from '../../../../test/mockApi';
+import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderApp';
 
 const paints = [
@@ -44,16 +45,16 @@ it('says why a paint without a color has no matches', async () => {
 
 it('offers to clear filters that leave no match', async () => {
   await renderSimilarPaints('metal');
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Only my stash' }));
+  await pressControl('Only my stash', 'checkbox');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Clear filters' }));
+  await pressControl('Clear filters');
 
   expect(screen.getByText('XF-53 Neutral grey')).toBeVisible();
 });
 
 it('remembers a filter after a restart', async () => {
   const { adapters } = await renderSimilarPaints('metal');
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Same finish' }));
+  await pressControl('Same finish', 'checkbox');
   screen.unmount();
 
   await renderSimilarPaints('grey', { adapters });

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { buildOwnEdit } from '../../../../test/buildInventory';
 import { buildPaint } from '../../../../test/buildPaint';
 import { buildRequirement } from '../../../../test/buildRequirement';
 import { buildShop } from '../../../../test/buildShop';
 import { buildEntitlement, mockApi } from '../../../../test/mockApi';
-import { pressButton } from '../../../../test/pressButton';
+import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderApp';
 
 const black = buildPaint({ id: 'black', code: 'XF-1' });
@@ -21,10 +22,7 @@ async function renderModelTab(tabName, { shops = [shop] } = {}) {
   const app = await renderScreen('Model', {
     params: { modelId: model.id },
     api: mockApi({ paints: [black, enamelBlack], shops }),
-    edits: [
-      { type: 'createModels', models: [model] },
-      { type: 'setPaintsOwned', paintIds: [enamelBlack.id], owned: true },
-    ],
+    edits: [{ type: 'createModels', models: [model] }, buildOwnEdit(enamelBlack.id)],
   });
   await userEvent.press(screen.getByRole('tab', { name: tabName }));
   return app;
@@ -34,18 +32,18 @@ describe('Paints tab', () => {
   it('notes that a substitute has another binder', async () => {
     await renderModelTab('Paints');
 
-    await pressButton(/XF-1/);
+    await pressControl(/XF-1/);
 
     expect(screen.getByText('Different binder: Enamel')).toBeOnTheScreen();
   });
 
   it('saves the usage of a paint', async () => {
     const { getInventory } = await renderModelTab('Paints');
-    await pressButton(/XF-1/);
-    await pressButton('Used for');
+    await pressControl(/XF-1/);
+    await pressControl('Used for');
     fireEvent.changeText(screen.getByLabelText('Used for'), 'Propeller');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(getInventory().models.spitfire.requirements).toMatchObject([{ usage: 'Propeller' }]);
   });
@@ -54,19 +52,19 @@ describe('Paints tab', () => {
 describe('Diary tab', () => {
   it('lists a new entry', async () => {
     await renderModelTab('Diary');
-    await pressButton('Add entry');
+    await pressControl('Add entry');
     fireEvent.changeText(screen.getByLabelText('What did you do?'), 'Primed the wings');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('Primed the wings')).toBeOnTheScreen();
   });
 
   it('refuses an entry without text or photos', async () => {
     await renderModelTab('Diary');
-    await pressButton('Add entry');
+    await pressControl('Add entry');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(
       screen.getByRole('alert', { name: 'Write something or add a photo.' }),
@@ -75,11 +73,11 @@ describe('Diary tab', () => {
 
   it('counts a checked to-do item as done', async () => {
     await renderModelTab('Diary');
-    await pressButton('Add a to-do');
+    await pressControl('Add a to-do');
     fireEvent.changeText(screen.getByLabelText('To-do'), 'Sand the seam');
-    await pressButton('Save');
+    await pressControl('Save');
 
-    await userEvent.press(await screen.findByRole('checkbox', { name: 'Sand the seam' }));
+    await pressControl('Sand the seam', 'checkbox');
 
     expect(screen.getByText('1 of 1 done')).toBeOnTheScreen();
   });
@@ -99,17 +97,17 @@ describe('Details tab', () => {
   ])('opens the link of %j', async (buttonName, expectedUrl) => {
     const { adapters } = await renderModelTab('Details');
 
-    await pressButton(buttonName);
+    await pressControl(buttonName);
 
     expect(adapters.links.openUrl).toHaveBeenCalledWith(expectedUrl);
   });
 
   it('shows saved notes', async () => {
     await renderModelTab('Details');
-    await pressButton('Add notes');
+    await pressControl('Add notes');
     fireEvent.changeText(screen.getByLabelText('Notes'), 'Etched belts');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('Etched belts')).toBeOnTheScreen();
   });
@@ -119,9 +117,9 @@ describe('Details tab', () => {
     ['Delete', expect.any(String)],
   ])('applies the answer %j to the deletion question', async (answer, expectedDeletedAt) => {
     const { getInventory } = await renderModelTab('Details');
-    await pressButton('Delete model');
+    await pressControl('Delete model');
 
-    await pressButton(answer);
+    await pressControl(answer);
 
     expect(getInventory().models.spitfire.deletedAt).toEqual(expectedDeletedAt);
   });
@@ -134,9 +132,9 @@ describe('expired entitlement', () => {
       .onPost('/entitlements/verify')
       .reply(200, buildEntitlement({ status: 'expired', trialEndsAt: '2020-01-01T00:00:00Z' }));
     await act(accountServices.entitlement.refreshEntitlement);
-    await pressButton('Close');
+    await pressControl('Close');
 
-    await pressButton('Edit model');
+    await pressControl('Edit model');
 
     expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
   });

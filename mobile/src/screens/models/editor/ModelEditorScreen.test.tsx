@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { mockApi } from '../../../../test/mockApi';
-import { pressButton } from '../../../../test/pressButton';
+import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderApp';
 
 const CREATE_MODEL = {
@@ -17,7 +17,7 @@ describe('ModelEditorScreen', () => {
   it('shows an error at an empty name', async () => {
     await renderEditor();
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(await screen.findByRole('alert', { name: 'Enter a name.' })).toBeOnTheScreen();
   });
@@ -35,7 +35,7 @@ describe('ModelEditorScreen', () => {
     fireEvent.changeText(screen.getByLabelText('Name'), 'Second Spitfire');
     fireEvent.changeText(screen.getByLabelText('Kit number'), '61033');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(Object.values(getInventory().models)).toMatchObject([
       { name: 'Spitfire' },
@@ -46,9 +46,9 @@ describe('ModelEditorScreen', () => {
   it('saves the date from the date picker', async () => {
     const { adapters, getInventory } = await renderEditor({ modelId: 'spitfire' });
     adapters.datePicker.pickDate.mockResolvedValue('2026-09-12');
-    await pressButton('Purchase date');
+    await pressControl('Purchase date');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(getInventory().models.spitfire.purchaseDate).toBe('2026-09-12');
   });
@@ -56,9 +56,9 @@ describe('ModelEditorScreen', () => {
   it('keeps the input when the user declines to discard it', async () => {
     await renderEditor();
     fireEvent.changeText(screen.getByLabelText('Name'), 'Yamato');
-    await pressButton('Close');
+    await pressControl('Close');
 
-    await pressButton('Keep editing');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Yamato');
   });
@@ -66,9 +66,9 @@ describe('ModelEditorScreen', () => {
   it('closes when the user discards the input', async () => {
     await renderEditor();
     fireEvent.changeText(screen.getByLabelText('Name'), 'Yamato');
-    await pressButton('Close');
+    await pressControl('Close');
 
-    await pressButton('Discard');
+    await pressControl('Discard');
 
     expect(screen.queryByLabelText('Name', { includeHiddenElements: true })).not.toBeOnTheScreen();
   });
@@ -78,7 +78,7 @@ describe('ModelEditorScreen', () => {
     api.onGet('/shops').timeout();
     await renderEditor({}, { api });
 
-    await pressButton('Shop');
+    await pressControl('Shop');
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });

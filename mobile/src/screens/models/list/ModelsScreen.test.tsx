@@ -1,6 +1,6 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../../test/pressButton';
+import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderApp';
 
 const CREATE_MODELS = {
@@ -23,7 +23,7 @@ async function renderWithSavedSearch() {
   const app = await renderScreen('Models', {
     edits: [CREATE_MODELS, { type: 'saveSearch', search: SEARCH }],
   });
-  await pressButton('Saved searches');
+  await pressControl('Saved searches');
   return app;
 }
 
@@ -31,12 +31,12 @@ describe('saved searches', () => {
   it('saves the current query and status under a name', async () => {
     const { getInventory } = await renderScreen('Models', { edits: [CREATE_MODELS] });
     fireEvent.changeText(screen.getByLabelText('Name, status or shop'), 'spit');
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Building' }));
-    await pressButton('Saved searches');
-    await pressButton('Save this search');
+    await pressControl('Building', 'checkbox');
+    await pressControl('Saved searches');
+    await pressControl('Save this search');
     fireEvent.changeText(screen.getByLabelText('Name'), 'On the bench');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(Object.values(getInventory().savedSearches)).toMatchObject([
       { name: 'On the bench', query: 'spit', statuses: ['building'] },
@@ -46,7 +46,7 @@ describe('saved searches', () => {
   it('filters the list by the chosen search', async () => {
     await renderWithSavedSearch();
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Ships' }));
+    await pressControl('Ships', 'radio');
 
     expect(screen.getByText('Yamato')).toBeOnTheScreen();
     expect(screen.queryByText('Spitfire')).not.toBeOnTheScreen();
@@ -54,19 +54,19 @@ describe('saved searches', () => {
 
   it('edits a search', async () => {
     const { getInventory } = await renderWithSavedSearch();
-    await pressButton('Edit Ships');
+    await pressControl('Edit Ships');
     fireEvent.changeText(screen.getByLabelText('Search for'), '1/350');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(getInventory().savedSearches).toEqual({ ships: { ...SEARCH, query: '1/350' } });
   });
 
   it('deletes a search', async () => {
     const { getInventory } = await renderWithSavedSearch();
-    await pressButton('Edit Ships');
+    await pressControl('Edit Ships');
 
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     expect(getInventory().savedSearches).toEqual({});
   });
