@@ -37,6 +37,10 @@ export function useStashPaints(): readonly Paint[] {
   return usePaints(useInventoryStore(state => state.inventory.stashPaintIds));
 }
 
+export function useToBuyPaints(): readonly Paint[] {
+  return usePaints(useInventoryStore(state => state.inventory.toBuyPaintIds));
+}
+
 export function useCustomPaints(): readonly Paint[] {
   const customPaints = useInventoryStore(state => state.inventory.customPaints);
   return useMemo(() => Object.values(customPaints).map(convertCustomPaint), [customPaints]);

@@ -16,7 +16,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { sizes, spacing } from '../../theme/tokens.generated';
 import { Divider, useContentStyle, useTextScale } from '../primitives';
 
-type PaintLayout = 'list' | 'grid';
+export type PaintLayout = 'list' | 'grid';
 
 interface PaintListProps extends Pick<
   FlatListProps<Paint>,

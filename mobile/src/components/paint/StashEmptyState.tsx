@@ -2,19 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../navigation/routes';
+import { useBrowseCatalogAction } from '../catalog/useBrowseCatalogAction';
 import { EmptyState } from '../primitives';
 
 export function StashEmptyState(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const browseCatalogAction = useBrowseCatalogAction();
   return (
     <EmptyState
       title={t('lists.empty.stash.title')}
       message={t('lists.empty.stash.message')}
-      action={{
-        label: t('lists.browseCatalog'),
-        onPress: () => navigation.popTo('Tabs', { screen: 'CatalogTab' }),
-      }}
+      action={browseCatalogAction}
       secondaryAction={{
         label: t('lists.importList'),
         onPress: () => navigation.navigate('Import', { destination: { kind: 'stash' } }),

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { QuantityStepper } from './QuantityStepper';
 import type { Paint } from '../../domain/catalog/paint';
 import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import { useEditGuard } from '../../hooks/useEditGuard';
 import { useUpdateStock } from '../../hooks/useUpdateStock';
-import { useEntitlementStore } from '../../store/entitlementStore';
 import { usePaintState } from '../../store/inventoryStore';
 import { IconTile, ListRow, RowGroup, SwitchRow } from '../primitives';
 
@@ -18,7 +18,7 @@ interface StockRowsProps {
 export function StockRows({ paint, onEditLocation }: StockRowsProps): ReactNode {
   const { t } = useTranslation();
   const { toBuy, isLowStock, storageLocation } = usePaintState(paint.id);
-  const requireEditAccess = useEntitlementStore(state => state.requireEditAccess);
+  const guardEdit = useEditGuard();
   const dispatchEdit = useDispatchEdit();
   const updateStock = useUpdateStock(paint.id);
 
@@ -45,7 +45,7 @@ export function StockRows({ paint, onEditLocation }: StockRowsProps): ReactNode 
       <ListRow
         label={t('stock.location')}
         value={storageLocation ?? t('stock.noLocation')}
-        onPress={() => requireEditAccess() && onEditLocation()}
+        onPress={guardEdit(onEditLocation)}
       />
     </RowGroup>
   );

@@ -36,6 +36,8 @@ export interface Catalog {
   getAllPaints(): readonly Paint[];
   getPaintsOfType(typeId: string): readonly Paint[];
   getPaintsOfBrand(brandId: string): readonly Paint[];
+  /** null when the standard or its color is unknown. */
+  getStandardHex(standardCode: string): string | null;
   getPaintsWithStandard(standardCode: string): readonly Paint[];
   /** Accepts EAN-13, EAN-8 and UPC-A. */
   getPaintsWithBarcode(barcode: string): readonly Paint[];
@@ -73,6 +75,7 @@ export function createCatalog(data: CatalogData): Catalog {
   const types = metadata.types.filter(type => rangeByTypeId.has(type.id));
   const typesByBrandId = groupBy(types, type => type.brandId);
   const brandById = new Map(metadata.brands.map(brand => [brand.id, brand]));
+  const standardByCode = new Map(metadata.standards.map(standard => [standard.code, standard]));
   const typeById = new Map(metadata.types.map(type => [type.id, type]));
   const newIdByOldId = new Map(data.removals.map(({ id, replacementId }) => [id, replacementId]));
   const paintCache = new Array<Paint | undefined>(table.rows.length).fill(undefined);
@@ -163,6 +166,7 @@ export function createCatalog(data: CatalogData): Catalog {
     getAllPaints: once(() => range(paintCount).map(getPaintAt)),
     getPaintsOfType,
     getPaintsOfBrand: brandId => getTypesOfBrand(brandId).flatMap(({ id }) => getPaintsOfType(id)),
+    getStandardHex: code => standardByCode.get(code)?.hex ?? null,
     getPaintsWithStandard: code => (standardLookup.getValue(code) ?? []).map(getPaintAt),
     getPaintsWithBarcode,
     getVariants,

@@ -65,7 +65,6 @@ export function createStashIndex(sources: StashSources): StashIndex {
     countOwnedOfType,
     getOwnedWithStandard: standard => catalog.getPaintsWithStandard(standard).filter(isOwned),
     selectPaintForStandard: memoize(selectPaintForStandard),
-    getStandardHex: standard =>
-      catalog.standards.find(({ code }) => code === standard)?.hex ?? null,
+    getStandardHex: catalog.getStandardHex,
   };
 }

@@ -1,14 +1,13 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import List from 'lucide-react-native/icons/list';
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePaintFilterChips } from './usePaintFilterChips';
 import { BulkActionBar } from '../../components/catalog/BulkActionBar';
 import { SelectionHeader } from '../../components/catalog/SelectionHeader';
+import { LayoutButton } from '../../components/paint/LayoutButton';
 import { PaintList } from '../../components/paint/PaintList';
 import {
   ActionSheet,
@@ -57,7 +56,6 @@ export function PaintBrowser({
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { chips, filteredPaints, resetFilter } = usePaintFilterChips(paints);
   const visiblePaints = useFilteredPaints(filteredPaints, query);
-  const isGrid = layout === 'grid';
 
   /** "Select all" takes one size of a paint that is listed in several. */
   function getSelectablePaints(): Paint[] {
@@ -78,12 +76,7 @@ export function PaintBrowser({
         value={query}
         onChangeText={setQuery}
         trailing={
-          <IconButton
-            icon={isGrid ? List : LayoutGrid}
-            variant="muted"
-            label={t(isGrid ? 'catalog.browser.showList' : 'catalog.browser.showGrid')}
-            onPress={() => updateView({ layout: isGrid ? 'list' : 'grid' })}
-          />
+          <LayoutButton layout={layout} onChange={value => updateView({ layout: value })} />
         }
       />
       {chips}

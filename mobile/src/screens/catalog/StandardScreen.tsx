@@ -23,7 +23,7 @@ export function StandardScreen({ navigation, route }: ScreenProps<'Standard'>): 
     () => collapseVariants(catalog.getPaintsWithStandard(standard), stashPaints),
     [catalog, standard, stashPaints],
   );
-  const hex = catalog.standards.find(({ code }) => code === standard)?.hex ?? null;
+  const hex = catalog.getStandardHex(standard);
   const mixAction = {
     label: t('catalog.standards.mix'),
     icon: FlaskConical,

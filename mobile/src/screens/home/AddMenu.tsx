@@ -10,13 +10,13 @@ import { useTranslation } from 'react-i18next';
 
 import { NewListDialog } from '../../components/paint/NewListDialog';
 import { ActionSheet, IconButton, type SheetAction } from '../../components/primitives';
+import { useEditGuard } from '../../hooks/useEditGuard';
 import { useAppNavigation } from '../../navigation/routes';
-import { useEntitlementStore } from '../../store/entitlementStore';
 
 export function AddMenu(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const requireEditAccess = useEntitlementStore(state => state.requireEditAccess);
+  const guardEdit = useEditGuard();
   const [overlay, setOverlay] = useState<'menu' | 'newList' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
 
@@ -50,7 +50,7 @@ export function AddMenu(): ReactNode {
       <IconButton
         icon={Plus}
         label={t('common.add')}
-        onPress={() => requireEditAccess() && setOverlay('menu')}
+        onPress={guardEdit(() => setOverlay('menu'))}
       />
       <ActionSheet
         isVisible={overlay === 'menu'}

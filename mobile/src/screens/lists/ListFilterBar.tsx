@@ -1,11 +1,10 @@
 import Droplet from 'lucide-react-native/icons/droplet';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ListFilter } from './useListFilter';
-import { Chip, ChipRow, ChoiceChips, IconButton, SearchBar } from '../../components/primitives';
+import { LayoutButton } from '../../components/paint/LayoutButton';
+import { Chip, ChipRow, ChoiceChips, SearchBar } from '../../components/primitives';
 import type { PaintListSource } from '../../domain/lists/paintListSource';
 
 interface ListFilterBarProps {
@@ -23,7 +22,6 @@ const ORDERS_BY_KIND: Record<PaintListSource['kind'], ListFilter['order'][]> = {
 export function ListFilterBar({ kind, filter }: ListFilterBarProps): ReactNode {
   const { t } = useTranslation();
   const { order, layout, isLowStockOnly, updateView } = filter;
-  const isGrid = layout === 'grid';
   const hasGridLayout = kind !== 'toBuy' && order !== 'location';
   return (
     <>
@@ -33,12 +31,7 @@ export function ListFilterBar({ kind, filter }: ListFilterBarProps): ReactNode {
         onChangeText={filter.setQuery}
         trailing={
           hasGridLayout && (
-            <IconButton
-              icon={isGrid ? List : LayoutGrid}
-              variant="muted"
-              label={t(isGrid ? 'catalog.browser.showList' : 'catalog.browser.showGrid')}
-              onPress={() => updateView({ layout: isGrid ? 'list' : 'grid' })}
-            />
+            <LayoutButton layout={layout} onChange={value => updateView({ layout: value })} />
           )
         }
       />

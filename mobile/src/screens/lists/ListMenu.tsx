@@ -14,8 +14,8 @@ import { ListNameDialog } from '../../components/paint/ListNameDialog';
 import { ActionSheet, IconButton, type SheetAction } from '../../components/primitives';
 import type { ColorList } from '../../domain/inventory/colorList';
 import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import { useEditGuard } from '../../hooks/useEditGuard';
 import { useAppNavigation } from '../../navigation/routes';
-import { useEntitlementStore } from '../../store/entitlementStore';
 
 interface ListMenuProps {
   list: ListContents;
@@ -29,7 +29,7 @@ export function ListMenu({ list, onAdd, onSelect, onReorder }: ListMenuProps): R
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dispatchEdit = useDispatchEdit();
-  const requireEditAccess = useEntitlementStore(state => state.requireEditAccess);
+  const guardEdit = useEditGuard();
   const [overlay, setOverlay] = useState<'menu' | 'rename' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
 
@@ -73,14 +73,14 @@ export function ListMenu({ list, onAdd, onSelect, onReorder }: ListMenuProps): R
     customList !== undefined && {
       icon: Pencil,
       label: t('lists.renameList'),
-      onPress: () => requireEditAccess() && setOverlay('rename'),
+      onPress: guardEdit(() => setOverlay('rename')),
     },
     customList !== undefined && {
       icon: Trash2,
       label: t('lists.deleteList'),
       description: t('lists.deleteListHint'),
       isDestructive: true,
-      onPress: () => requireEditAccess() && deleteList(customList),
+      onPress: guardEdit(() => deleteList(customList)),
     },
   ];
 

@@ -19,7 +19,7 @@ import {
 } from '../../components/primitives';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { getLists } from '../../domain/inventory/selectors';
-import { useEntitlementStore } from '../../store/entitlementStore';
+import { useEditGuard } from '../../hooks/useEditGuard';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useSyncStore } from '../../store/syncStore';
 import { spacing } from '../../theme/tokens.generated';
@@ -29,9 +29,9 @@ export function ListsScreen(): ReactNode {
   const syncInventory = useSyncStore(state => state.syncInventory);
   const contentStyle = useContentStyle();
   const lists = useInventoryStore(state => getLists(state.inventory));
-  const requireEditAccess = useEntitlementStore(state => state.requireEditAccess);
+  const guardEdit = useEditGuard();
   const [isNaming, setIsNaming] = useState(false);
-  const startNewList = (): void => setIsNaming(requireEditAccess());
+  const startNewList = guardEdit(() => setIsNaming(true));
 
   return (
     <Screen>

@@ -9,11 +9,10 @@ import { StyleSheet, View } from 'react-native';
 import { PaintRowWithType } from '../../components/catalog/PaintRowWithType';
 import { PaintList } from '../../components/paint/PaintList';
 import { Button, EmptyState, InlineMessage, SkeletonRows, Text } from '../../components/primitives';
-import { getPaintState } from '../../domain/inventory/paintState';
 import type { SearchResult } from '../../domain/search/searchPaints';
 import { useOpenCustomPaintEditor } from '../../hooks/useOpenCustomPaintEditor';
+import { useOwnedCount } from '../../hooks/useOwnedCount';
 import type { PaintSelection } from '../../hooks/usePaintSelection';
-import { useInventoryStore } from '../../store/inventoryStore';
 import { spacing } from '../../theme/tokens.generated';
 
 interface SearchResultsProps {
@@ -31,9 +30,7 @@ function OwnershipNotice({ result }: { result: SearchResult }): ReactNode {
   // Only exact matches count: XF-10 also matches the query XF-1.
   const paints =
     result.exactCodeCount > 0 ? result.paints.slice(0, result.exactCodeCount) : result.paints;
-  const count = useInventoryStore(
-    ({ inventory }) => paints.filter(paint => getPaintState(inventory, paint.id).owned).length,
-  );
+  const count = useOwnedCount(paints);
   return count > 0 ? (
     <InlineMessage
       tone="success"

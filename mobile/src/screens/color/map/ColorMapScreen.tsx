@@ -2,13 +2,13 @@ import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, Header, Screen } from '../../../components/primitives';
-import type { Size } from '../../../domain/color/geometry';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useBrowseCatalogAction } from '../useBrowseCatalogAction';
 import { ColorMap } from './ColorMap';
 import { MapLegend } from './MapLegend';
 import { useMapContent } from './useMapContent';
+import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCatalogAction';
+import { EmptyState, Header, Screen } from '../../../components/primitives';
+import type { Size } from '../../../domain/color/geometry';
+import type { ScreenProps } from '../../../navigation/routes';
 
 export function ColorMapScreen({ route }: ScreenProps<'ColorMap'>): ReactNode {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCatalogAction';
 import { MatchSection } from '../../../components/color/MatchSection';
 import { EmptyState, InlineMessage, Section } from '../../../components/primitives';
 import type { Paint } from '../../../domain/catalog/paint';
@@ -9,7 +10,6 @@ import { convertHexToLab } from '../../../domain/color/convertColor';
 import { findSufficientPaints } from '../../../domain/mix/searchMixes';
 import { useStashPaints } from '../../../hooks/usePaints';
 import { Footnote } from '../Footnote';
-import { useBrowseCatalogAction } from '../useBrowseCatalogAction';
 import { RecipeCard } from './RecipeCard';
 import { RecipeSkeleton } from './RecipeSkeleton';
 import { useMixRecipes } from './useMixRecipes';

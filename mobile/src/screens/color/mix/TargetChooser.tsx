@@ -19,9 +19,8 @@ import {
   Section,
 } from '../../../components/primitives';
 import type { Paint } from '../../../domain/catalog/paint';
-import { usePaints } from '../../../hooks/usePaints';
+import { useToBuyPaints } from '../../../hooks/usePaints';
 import { type MixTarget, useAppNavigation } from '../../../navigation/routes';
-import { useInventoryStore } from '../../../store/inventoryStore';
 
 interface TargetChooserProps {
   modelId: string | undefined;
@@ -40,7 +39,7 @@ export function TargetChooser({ modelId, onChoose }: TargetChooserProps): ReactN
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [openSheet, setOpenSheet] = useState<MixTarget['kind']>();
-  const suggestedPaints = usePaints(useInventoryStore(state => state.inventory.toBuyPaintIds))
+  const suggestedPaints = useToBuyPaints()
     .filter(paint => paint.hex !== null && paint.appearanceCategory === 'opaque')
     .slice(0, MAX_SUGGESTION_COUNT);
   const closeSheet = (): void => setOpenSheet(undefined);

@@ -15,14 +15,14 @@ interface TargetColor {
 
 export function useTargetColor(target: MixTarget | undefined): TargetColor | undefined {
   const { t } = useTranslation();
-  const { standards } = useCatalog();
+  const catalog = useCatalog();
   const paint = usePaint(target?.kind === 'paint' ? target.paintId : undefined);
 
   if (target?.kind === 'color') {
     return { name: target.hex, description: t('color.mix.pickedColor'), hex: target.hex };
   }
   if (target?.kind === 'standard') {
-    const hex = standards.find(({ code }) => code === target.standard)?.hex ?? null;
+    const hex = catalog.getStandardHex(target.standard);
     return { name: target.standard, description: t('color.mix.standardColor'), hex };
   }
   return (

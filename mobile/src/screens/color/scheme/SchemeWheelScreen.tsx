@@ -1,6 +1,10 @@
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SaveSchemeButton } from './SaveSchemeButton';
+import { SchemeColorCard } from './SchemeColorCard';
+import { SchemeEditor } from './SchemeEditor';
+import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCatalogAction';
 import {
   ChipRow,
   ChoiceChips,
@@ -22,10 +26,6 @@ import {
 } from '../../../domain/color/schemes';
 import { usePaint, useStashPaints } from '../../../hooks/usePaints';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useBrowseCatalogAction } from '../useBrowseCatalogAction';
-import { SaveSchemeButton } from './SaveSchemeButton';
-import { SchemeColorCard } from './SchemeColorCard';
-import { SchemeEditor } from './SchemeEditor';
 
 export function SchemeWheelScreen({ route }: ScreenProps<'SchemeWheel'>): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ButtonAction } from '../../components/primitives/Button';
 import { useAppNavigation } from '../../navigation/routes';
+import type { ButtonAction } from '../primitives/Button';
 
 export function useBrowseCatalogAction(): ButtonAction {
   const { t } = useTranslation();
