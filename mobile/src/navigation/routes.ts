@@ -52,7 +52,7 @@ export type FullScreenParamList = {
   ModelNotes: { modelId: string };
   DiaryEntryEditor: { modelId: string; entryId?: string };
   KitInstructions: { modelId: string };
-  Import: { destination?: PaintListSource };
+  Import: { destination?: PaintListSource; isForModels?: boolean };
   Export: undefined;
   Scan: { mode: 'add' | 'check' };
   Storage: undefined;

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useEditGuard } from '../../hooks/useEditGuard';
 import { useAppNavigation } from '../../navigation/routes';
 import { useBrowseCatalogAction } from '../catalog/useBrowseCatalogAction';
 import { EmptyState } from '../primitives';
 
 export function StashEmptyState(): ReactNode {
   const { t } = useTranslation();
+  const guardEdit = useEditGuard();
   const navigation = useAppNavigation();
   const browseCatalogAction = useBrowseCatalogAction();
   return (
@@ -16,7 +18,7 @@ export function StashEmptyState(): ReactNode {
       action={browseCatalogAction}
       secondaryAction={{
         label: t('lists.importList'),
-        onPress: () => navigation.navigate('Import', { destination: { kind: 'stash' } }),
+        onPress: guardEdit(() => navigation.navigate('Import', { destination: { kind: 'stash' } })),
       }}
     />
   );

@@ -1,4 +1,4 @@
-export { useAnnouncement } from './accessibility';
+export { announceText, useAnnouncement } from './accessibility';
 export { ActionBar } from './ActionBar';
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { Badge } from './Badge';

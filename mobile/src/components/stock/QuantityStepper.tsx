@@ -8,7 +8,7 @@ import type { Paint } from '../../domain/catalog/paint';
 import { MAX_QUANTITY } from '../../domain/inventory/stock';
 import { useUpdateStock } from '../../hooks/useUpdateStock';
 import { usePaintState } from '../../store/inventoryStore';
-import { IconButton, Text } from '../primitives';
+import { announceText, IconButton, Text } from '../primitives';
 
 interface QuantityStepperProps {
   paint: Paint;
@@ -20,6 +20,11 @@ export function QuantityStepper({ paint, onRemove }: QuantityStepperProps): Reac
   const { t } = useTranslation();
   const { quantity } = usePaintState(paint.id);
   const updateStock = useUpdateStock(paint.id);
+
+  async function changeQuantity(newQuantity: number): Promise<void> {
+    if (await updateStock({ quantity: newQuantity })) announceText(String(newQuantity));
+  }
+
   return (
     <View style={styles.row}>
       <IconButton
@@ -27,9 +32,9 @@ export function QuantityStepper({ paint, onRemove }: QuantityStepperProps): Reac
         variant="tonal"
         label={t('stock.decrease', { name: paint.name })}
         isDisabled={quantity <= 1 && !onRemove}
-        onPress={() => (quantity > 1 ? updateStock({ quantity: quantity - 1 }) : onRemove?.())}
+        onPress={() => (quantity > 1 ? changeQuantity(quantity - 1) : onRemove?.())}
       />
-      <Text variant="header" align="center" isTabular aria-live="polite" style={styles.quantity}>
+      <Text variant="header" align="center" isTabular style={styles.quantity}>
         {quantity}
       </Text>
       <IconButton
@@ -37,7 +42,7 @@ export function QuantityStepper({ paint, onRemove }: QuantityStepperProps): Reac
         variant="tonal"
         label={t('stock.increase', { name: paint.name })}
         isDisabled={quantity >= MAX_QUANTITY}
-        onPress={() => updateStock({ quantity: quantity + 1 })}
+        onPress={() => changeQuantity(quantity + 1)}
       />
     </View>
   );

@@ -24,6 +24,14 @@ it('changes nothing before the review is confirmed', async () => {
   expect(getInventory()).toEqual(EMPTY_INVENTORY);
 });
 
+it('asks for no paint destination when opened for models', async () => {
+  await renderScreen('Import', { params: { isForModels: true } });
+
+  await screen.findByRole('button', { name: 'Choose a file' });
+
+  expect(screen.queryByText('Add paints to')).toBeNull();
+});
+
 it('imports into the list that it was opened from', async () => {
   const { getInventory } = await chooseFile('list.txt', 'H12', { destination: { kind: 'toBuy' } });
 

@@ -74,6 +74,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
       />
       {step.kind === 'source' && (
         <SourceStep
+          isForModels={route.params.isForModels ?? false}
           error={step.error}
           destination={destination}
           text={pastedText}

@@ -19,6 +19,8 @@ import { IMPORT_LIMITS, type ImportError } from '../../domain/import/parsing/Imp
 import { spacing } from '../../theme/tokens.generated';
 
 interface SourceStepProps {
+  /** Hides the fields that apply to paints only. */
+  isForModels: boolean;
   error: ImportError | undefined;
   destination: ImportDestination;
   text: string;
@@ -29,6 +31,7 @@ interface SourceStepProps {
 }
 
 export function SourceStep({
+  isForModels,
   error,
   destination,
   text,
@@ -52,16 +55,18 @@ export function SourceStep({
             })}
           />
         )}
-        <Card>
-          <DestinationField value={destination} onChange={onChangeDestination} />
-        </Card>
+        {!isForModels && (
+          <Card>
+            <DestinationField value={destination} onChange={onChangeDestination} />
+          </Card>
+        )}
         <Card>
           <View style={styles.fileDescription}>
             <IconTile icon={FileSpreadsheet} tone="accent" size={48} />
             <View style={styles.fileTexts}>
               <Text variant="bodyStrong">{t('importing.source.fileKinds', IMPORT_LIMITS)}</Text>
               <Text variant="metadata" color="tertiaryText">
-                {t('importing.source.fileOrigins')}
+                {t(isForModels ? 'importing.source.kitOrigins' : 'importing.source.fileOrigins')}
               </Text>
             </View>
           </View>
@@ -71,18 +76,20 @@ export function SourceStep({
             onPress={onChooseFile}
           />
         </Card>
-        <Card>
-          <TextField
-            multiline
-            autoCapitalize="none"
-            autoCorrect={false}
-            label={t('importing.source.pasteLabel')}
-            placeholder={t('importing.source.pastePlaceholder')}
-            hint={t('importing.source.pasteHint')}
-            value={text}
-            onChangeText={onChangeText}
-          />
-        </Card>
+        {!isForModels && (
+          <Card>
+            <TextField
+              multiline
+              autoCapitalize="none"
+              autoCorrect={false}
+              label={t('importing.source.pasteLabel')}
+              placeholder={t('importing.source.pastePlaceholder')}
+              hint={t('importing.source.pasteHint')}
+              value={text}
+              onChangeText={onChangeText}
+            />
+          </Card>
+        )}
       </FormContent>
       {hasText && (
         <ActionBar>

@@ -5,6 +5,7 @@ import { PurchaseSuggestions } from './PurchaseSuggestions';
 import { StashEmptyState } from '../../components/paint/StashEmptyState';
 import { EmptyState, RefreshControl, ScrollContent } from '../../components/primitives';
 import type { PaintListSource } from '../../domain/lists/paintListSource';
+import { useEditGuard } from '../../hooks/useEditGuard';
 import { useAppNavigation } from '../../navigation/routes';
 import { useSyncStore } from '../../store/syncStore';
 
@@ -15,12 +16,13 @@ interface ListEmptyStateProps {
 
 export function ListEmptyState({ source, onAdd }: ListEmptyStateProps): ReactNode {
   const { t } = useTranslation();
+  const guardEdit = useEditGuard();
   const syncInventory = useSyncStore(state => state.syncInventory);
   const { navigate } = useAppNavigation();
   const { kind } = source;
   const importAction = {
     label: t('lists.importList'),
-    onPress: () => navigate('Import', { destination: source }),
+    onPress: guardEdit(() => navigate('Import', { destination: source })),
   };
   return (
     <ScrollContent refreshControl={<RefreshControl onRefresh={syncInventory} />}>

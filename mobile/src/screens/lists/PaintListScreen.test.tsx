@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildOwnEdit } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
+import { buildRequirement } from '../../../test/buildRequirement';
 import { mockApi } from '../../../test/mockApi';
 import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
@@ -159,4 +160,12 @@ describe('Stash', () => {
 
     expect(getInventory().stashPaintIds).toEqual(['red', 'blue']);
   });
+});
+
+it('names the binder of a To-buy paint beside the model that needs it', async () => {
+  const models = [{ id: 'zero', name: 'Zero', requirements: [buildRequirement(PAINTS[0])] }];
+
+  await renderList({ kind: 'toBuy' }, [TO_BUY_EDIT, { type: 'createModels', models }]);
+
+  expect(await screen.findByText(/acrylic · For Zero/i)).toBeVisible();
 });

@@ -9,6 +9,7 @@ import { PaintRow } from '../../components/paint/PaintRow';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
 import { SelectionMark, Touchable } from '../../components/primitives';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
+import { useAttributeLabel } from '../../hooks/useAttributeLabel';
 import { useModelsNeedingPaint } from '../../hooks/useModelsByPaint';
 import { usePaintActions } from '../../hooks/usePaintActions';
 import { usePaintState } from '../../store/inventoryStore';
@@ -26,6 +27,7 @@ export const ToBuyRow = memo(function ToBuyRow({
 }: ToBuyRowProps): ReactNode {
   const { paint, isSelected } = rowProps;
   const { t } = useTranslation();
+  const getAttributeLabel = useAttributeLabel();
   const { setOwned, setToBuy } = usePaintActions(paint);
   const { owned, isLowStock } = usePaintState(paint.id);
   const models = useModelsNeedingPaint()(paint);
@@ -33,13 +35,15 @@ export const ToBuyRow = memo(function ToBuyRow({
   const stockNote = owned && t(isLowStock ? 'stock.runningLow' : 'lists.shopping.alreadyOwned');
   const modelNote = groupedBy !== 'model' && describeModels(t, 'forModel', models);
   const reasons = joinMetadata([stockNote, modelNote]);
+  // One code can exist as acrylic and as enamel, and the type's name is too long beside reasons.
+  const binderLabel = paint.binder && getAttributeLabel(`binder.${paint.binder}`);
   return (
     <SwipeToRemove isEnabled={isSelected === undefined} onRemove={() => setToBuy(false)}>
       <PaintRow
         {...rowProps}
         metadata={joinMetadata([
           groupedBy !== 'brand' && paint.brand.name,
-          (paint.code === null || reasons === '') && paint.type?.name,
+          paint.code === null || reasons === '' ? paint.type?.name : binderLabel,
           reasons,
         ])}
         trailing={

@@ -16,10 +16,12 @@ import {
   SettingsGroup,
   TabHeader,
 } from '../../components/primitives';
+import { useEditGuard } from '../../hooks/useEditGuard';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
+  const guardEdit = useEditGuard();
   return (
     <Screen>
       <TabHeader title={t('settings.title')} />
@@ -35,7 +37,7 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
           <ListRow
             icon={Download}
             label={t('importing.title')}
-            onPress={() => navigate('Import', {})}
+            onPress={guardEdit(() => navigate('Import', {}))}
           />
           <ListRow icon={Upload} label={t('exporting.title')} onPress={() => navigate('Export')} />
         </SettingsGroup>

@@ -15,7 +15,7 @@ import { PhotoPage } from './PhotoPage';
 import { useViewerGestures } from './useViewerGestures';
 import type { AttachmentDraft } from '../../../domain/inventory/attachment';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { IconButton, Text } from '../../primitives';
+import { IconButton, Text, useAnnouncement } from '../../primitives';
 
 export interface PhotoPagerProps {
   photos: readonly AttachmentDraft[];
@@ -39,6 +39,11 @@ export function PhotoPager({
   const pageIndex = Math.min(chosenIndex, lastIndex);
   const currentPhoto = photos[pageIndex];
   const isZoomed = currentPhoto?.id === zoomedPhotoId;
+  const positionText = t('attachments.viewer.position', {
+    position: pageIndex + 1,
+    total: photos.length,
+  });
+  useAnnouncement(positionText);
 
   function setIsZoomed(shouldZoom: boolean): void {
     setZoomedPhotoId(shouldZoom ? currentPhoto?.id : undefined);
@@ -87,10 +92,9 @@ export function PhotoPager({
           variant="header"
           align="center"
           isTabular
-          aria-live="polite"
           style={[styles.fill, !onShowMenu && styles.titleWithoutMenu]}
         >
-          {t('attachments.viewer.position', { position: pageIndex + 1, total: photos.length })}
+          {positionText}
         </Text>
         {onShowMenu && currentPhoto && (
           <IconButton

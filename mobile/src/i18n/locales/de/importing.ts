@@ -8,6 +8,7 @@ export const importing = {
     fileKinds: 'CSV, TSV oder Text, bis {{maxMegabytes}} MB',
     fileOrigins:
       'Farben aus paintRack, Farben und Bausätze aus Scalemates oder deine eigene Tabelle',
+    kitOrigins: 'Bausätze aus Scalemates oder deine eigene Tabelle mit einem Bausatz pro Zeile',
     pasteLabel: 'Oder Liste einfügen',
     pastePlaceholder: 'Tamiya XF-1, XF-2\nVallejo 70.950\nCitadel Abaddon Black',
     pasteHint:

@@ -7,6 +7,7 @@ export const importing = {
     chooseFile: 'Choisir un fichier',
     fileKinds: 'CSV, TSV ou texte, jusqu’à {{maxMegabytes}} Mo',
     fileOrigins: 'Peintures de paintRack, peintures et kits de Scalemates, ou votre propre tableur',
+    kitOrigins: 'Kits de Scalemates, ou votre propre tableur avec un kit par ligne',
     pasteLabel: 'Ou collez une liste',
     pastePlaceholder: 'Tamiya XF-1, XF-2\nVallejo 70.950\nCitadel Abaddon Black',
     pasteHint: 'Références ou noms, dans n’importe quel ordre. Vous vérifiez tout avant l’ajout.',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListNameDialog } from '../../../components/paint/ListNameDialog';
 import { IconButton } from '../../../components/primitives';
 import type { SchemeMode } from '../../../domain/color/schemes';
+import { useEditGuard } from '../../../hooks/useEditGuard';
 import { useListEdits } from '../../../hooks/useListEdits';
 
 interface SaveSchemeButtonProps {
@@ -14,6 +15,7 @@ interface SaveSchemeButtonProps {
 
 export function SaveSchemeButton({ mode, paintIds }: SaveSchemeButtonProps): ReactNode {
   const { t } = useTranslation();
+  const guardEdit = useEditGuard();
   const { createList } = useListEdits();
   const [isNaming, setIsNaming] = useState(false);
 
@@ -28,7 +30,7 @@ export function SaveSchemeButton({ mode, paintIds }: SaveSchemeButtonProps): Rea
         icon={ListPlus}
         label={t('color.scheme.saveAsList')}
         isDisabled={paintIds.length === 0}
-        onPress={() => setIsNaming(true)}
+        onPress={guardEdit(() => setIsNaming(true))}
       />
       <ListNameDialog
         isVisible={isNaming}

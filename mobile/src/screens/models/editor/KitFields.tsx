@@ -1,12 +1,11 @@
 import Copy from 'lucide-react-native/icons/copy';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type ModelFormProps, ModelTextField } from './ModelTextField';
-import { ChipField } from '../../../components/form/ChipField';
 import { FieldRow } from '../../../components/form/FieldRow';
-import { Card, ChoiceChips, InlineMessage } from '../../../components/primitives';
+import { Card, InlineMessage, OptionSheet, SelectField } from '../../../components/primitives';
 import { MODEL_STATUSES } from '../../../domain/inventory/model';
 import { findDuplicateKits } from '../../../domain/models/findDuplicateKits';
 import { useModels } from '../../../hooks/useModels';
@@ -32,9 +31,31 @@ function DuplicateKitNotice({ control, modelId }: KitFieldsProps): ReactNode {
   );
 }
 
-export function KitFields({ control, modelId }: KitFieldsProps): ReactNode {
+function StatusField({ control }: ModelFormProps): ReactNode {
   const { t } = useTranslation();
   const { value: status, onChange: setStatus } = useController({ control, name: 'status' }).field;
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  return (
+    <>
+      <SelectField
+        label={t('models.fields.status')}
+        value={t(`models.status.${status}`)}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <OptionSheet
+        isVisible={isSheetVisible}
+        title={t('models.fields.status')}
+        options={MODEL_STATUSES.map(value => ({ value, label: t(`models.status.${value}`) }))}
+        value={status}
+        onChange={setStatus}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+export function KitFields({ control, modelId }: KitFieldsProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <Card>
       <ModelTextField
@@ -60,13 +81,7 @@ export function KitFields({ control, modelId }: KitFieldsProps): ReactNode {
         />
       </FieldRow>
       <DuplicateKitNotice control={control} modelId={modelId} />
-      <ChipField label={t('models.fields.status')}>
-        <ChoiceChips
-          options={MODEL_STATUSES.map(value => ({ value, label: t(`models.status.${value}`) }))}
-          value={status}
-          onChange={setStatus}
-        />
-      </ChipField>
+      <StatusField control={control} />
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { ModelCard } from './ModelCard';
 import { useModelResults } from './useModelResults';
 import { Button, EmptyState, RefreshControl } from '../../../components/primitives';
 import type { ModelFilter } from '../../../domain/models/modelSearch';
+import { useEditGuard } from '../../../hooks/useEditGuard';
 import { useModels } from '../../../hooks/useModels';
 import { useStashIndex } from '../../../hooks/useStashIndex';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -29,6 +30,7 @@ const CELL_PADDING = spacing.md / 2;
 
 function EmptyModelList({ onAddModel, onClearFilter }: EmptyModelListProps): ReactNode {
   const { t } = useTranslation();
+  const guardEdit = useEditGuard();
   const navigation = useAppNavigation();
   const hasModels = useModels().length > 0;
   if (hasModels && onClearFilter) {
@@ -48,7 +50,7 @@ function EmptyModelList({ onAddModel, onClearFilter }: EmptyModelListProps): Rea
       action={{ label: t('models.add'), onPress: onAddModel }}
       secondaryAction={{
         label: t('models.list.importKits'),
-        onPress: () => navigation.navigate('Import', {}),
+        onPress: guardEdit(() => navigation.navigate('Import', { isForModels: true })),
       }}
     />
   );
