@@ -56,7 +56,7 @@ export function ListMenu({ list, onAdd, onSelect, onReorder }: ListMenuProps): R
     source.kind !== 'favorites' && {
       icon: FileInput,
       label: t('lists.importList'),
-      onPress: () => requireEditAccess() && navigation.navigate('Import', { destination: source }),
+      onPress: guardEdit(() => navigation.navigate('Import', { destination: source })),
     },
     paints.length > 0 && {
       icon: CircleCheck,
