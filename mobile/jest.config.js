@@ -21,6 +21,7 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 180_000,
   projects: [
     {

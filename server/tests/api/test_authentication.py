@@ -16,6 +16,12 @@ PROTECTED_OPERATIONS = [
 def test_operation_rejects_unknown_token(anonymous_client, method, path):
     response = anonymous_client.request(method, path, headers=build_bearer_header("tinlet_unknown"))
 
+    assert response.status_code == 401
+
+
+def test_unknown_token_is_reported_as_invalid(anonymous_client):
+    response = anonymous_client.get("/usage", headers=build_bearer_header("tinlet_unknown"))
+
     assert get_error(response) == (401, "invalid_token")
 
 
