@@ -10,8 +10,7 @@ async function expireTrial(app: TinletApp) {
 }
 
 async function chooseAccountAction(app: TinletApp, label: string, confirmLabel: string) {
-  await app.getTab('Settings').click();
-  await app.getButton('Account').click();
+  await app.openSettingsPage('Account');
   await app.getButton(label).click();
   await app.page.getByRole('dialog').getByRole('button', { name: confirmLabel }).click();
 }

@@ -2,7 +2,6 @@ import {
   attachFiles,
   createFirstModel,
   exhaustUploadAttempts,
-  openStorage,
   PHOTO_NAME,
   PHOTO_PATH,
 } from '../support/attachmentSteps';
@@ -29,7 +28,7 @@ test('acceptance 9: a photo fails after 5 blocked uploads, and Retry copies it',
   await createFirstModel(app, 'Spitfire');
   await app.getTab('Files').click();
   await attachFiles(app, 'Choose from library', PHOTO_PATH);
-  await openStorage(app);
+  await app.openSettingsPage('Storage');
 
   await exhaustUploadAttempts(app);
   await expect(app.getText('No connection after 5 tries')).toBeVisible();
@@ -53,7 +52,7 @@ test('a new device restores everything', async ({ app, openDevice }) => {
   await writeNotes(app, 'Wings glued');
   await app.getTab('Files').click();
   await attachFiles(app, 'Choose from library', PHOTO_PATH);
-  await openStorage(app);
+  await app.openSettingsPage('Storage');
   await expect(app.getText('Your collection is synced')).toBeVisible();
   await expect(app.getText('No files are waiting to be copied')).toBeVisible();
 

@@ -1,17 +1,17 @@
 import { expect, test } from '../support/fixtures';
-import { chooseFile, getSamplePath, openSettingsPage, scanBarcode } from '../support/transferSteps';
+import { getSamplePath, scanBarcode } from '../support/transferSteps';
 
 test('a loose list is imported with its questions answered', async ({ app, page }) => {
   await app.launchSignedIn();
-  await openSettingsPage(app, 'Import');
+  await app.openSettingsPage('Import');
 
-  await chooseFile(app, getSamplePath('pasted-list.txt'));
+  await app.chooseFiles('Choose a file', getSamplePath('pasted-list.txt'));
   await page.getByRole('radio', { name: 'Acrylic' }).first().click();
   await page.getByRole('radio', { name: 'Enamel' }).last().click();
   await page.getByRole('radio', { name: '70.904' }).click();
   await app.getButton('Add 6 paints to my stash').click();
 
-  await openSettingsPage(app, 'Export');
+  await app.openSettingsPage('Export');
   const csv = await app.captureSharedText(() => app.getButton(/^Paints/).click());
   const codes = csv.split('\n').map(line => line.split('","')[1]);
   expect(codes).toEqual(['Code', '70.950', '70.904', 'XF-1', 'XF-2', 'X-11', '33']);
@@ -19,8 +19,8 @@ test('a loose list is imported with its questions answered', async ({ app, page 
 
 test('one Undo reverts an import', async ({ app }) => {
   await app.launchSignedIn();
-  await openSettingsPage(app, 'Import');
-  await chooseFile(app, getSamplePath('paintrack.csv'));
+  await app.openSettingsPage('Import');
+  await app.chooseFiles('Choose a file', getSamplePath('paintrack.csv'));
   await app.getButton('Add 5 paints to my stash').click();
   await expect(app.getText('G-7 Engine Soot')).toBeVisible();
 

@@ -1,9 +1,4 @@
-import {
-  attachFiles,
-  exhaustUploadAttempts,
-  openStorage,
-  PHOTO_PATH,
-} from '../support/attachmentSteps';
+import { attachFiles, exhaustUploadAttempts, PHOTO_PATH } from '../support/attachmentSteps';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import type { TinletApp } from '../support/TinletApp';
@@ -54,7 +49,7 @@ test('files', async ({ app, page }) => {
 test('storage', async ({ app, page }) => {
   await app.launchSignedIn('demo', { isUploadBlocked: true });
   await replaceResponse(app, '/usage', { usedBytes: 1.2e9, quotaBytes: 5e9, fileCount: 5 });
-  await openStorage(app);
+  await app.openSettingsPage('Storage');
   await app.saveScreenshots('storage/copied');
   await app.getButton('Back').click();
 
@@ -64,12 +59,12 @@ test('storage', async ({ app, page }) => {
     mimeType: 'model/stl',
     buffer: Buffer.alloc(60_000),
   });
-  await openStorage(app);
+  await app.openSettingsPage('Storage');
   await exhaustUploadAttempts(app);
   await app.getButton('Back').click();
   await app.getTab('Models').click();
   await attachFiles(app, 'Choose from library', PHOTO_PATH);
-  await openStorage(app);
+  await app.openSettingsPage('Storage');
   await app.saveScreenshots('storage/queue');
   await app.getButton('Discard').click();
   await app.saveScreenshots('storage/discard');
@@ -78,7 +73,7 @@ test('storage', async ({ app, page }) => {
   await app.getButton('Back').click();
   await app.setDevControls({ network: 'offline' });
   await page.setViewportSize({ width: 320, height: 700 });
-  await openStorage(app);
+  await app.openSettingsPage('Storage');
   await expect(app.getText('in photos and files')).toBeVisible();
   await app.saveScreenshots('storage/offline-narrow');
 });
@@ -89,8 +84,7 @@ test('backups', async ({ app, page }) => {
     { timeout: 0 },
   );
   await app.launchSignedIn('demo');
-  await app.getTab('Settings').click();
-  await app.getButton('Backups').click();
+  await app.openSettingsPage('Backups');
   await expect(app.getText('No backups yet')).toBeVisible();
   await app.saveScreenshots('backups/empty');
   await app.getButton('Back').click();
@@ -114,7 +108,7 @@ test('backups', async ({ app, page }) => {
   await app.saveScreenshots('backups/list');
   await app.getButton('Back').click();
 
-  await openStorage(app);
+  await app.openSettingsPage('Storage');
   await expect(app.getText('Your collection is synced')).toBeVisible();
   await replaceResponse(app, '/snapshot', { content: '{"formatVersion":2}' });
   await app.getButton('Sync now').click();

@@ -1,21 +1,15 @@
 import { expect, test } from '../support/fixtures';
-import {
-  buildTextFile,
-  chooseFile,
-  getSamplePath,
-  openSettingsPage,
-  scanBarcode,
-} from '../support/transferSteps';
+import { buildTextFile, getSamplePath, scanBarcode } from '../support/transferSteps';
 
 const PASTED_LIST =
   'Vallejo Dark Blue Grey\nAgama – N18 – Sand\ntamiya xf 60 acrylic x2\n81527\nH12';
 
 test('paint import', async ({ app, page }) => {
   await app.launchSignedIn();
-  await openSettingsPage(app, 'Import');
+  await app.openSettingsPage('Import');
   await app.saveScreenshots('import/source');
 
-  await chooseFile(app, buildTextFile('paints.xlsx', 'PK'));
+  await app.chooseFiles('Choose a file', buildTextFile('paints.xlsx', 'PK'));
   await app.getField('Or paste a list').fill(PASTED_LIST);
   await app.saveScreenshots('import/error');
 
@@ -31,41 +25,44 @@ test('paint import', async ({ app, page }) => {
 
   await app.getButton('Back').click();
   await app.getButton('Discard').click();
-  await openSettingsPage(app, 'Import');
-  await chooseFile(app, getSamplePath('pasted-list.txt'));
+  await app.openSettingsPage('Import');
+  await app.chooseFiles('Choose a file', getSamplePath('pasted-list.txt'));
   await page.getByRole('radio', { name: 'Acrylic' }).first().click();
   await app.saveScreenshots('import/binder');
 });
 
 test('import progress', async ({ app, page }) => {
   await app.launchSignedIn();
-  await openSettingsPage(app, 'Import');
-  await chooseFile(app, buildTextFile('long.txt', 'XF-1 flat black\n'.repeat(20_000)));
+  await app.openSettingsPage('Import');
+  await app.chooseFiles(
+    'Choose a file',
+    buildTextFile('long.txt', 'XF-1 flat black\n'.repeat(20_000)),
+  );
   await expect(page.getByRole('progressbar', { name: 'Finding your paints' })).toBeVisible();
   await app.saveScreenshots('import/progress');
 });
 
 test('table import', async ({ app }) => {
   await app.launchSignedIn();
-  await openSettingsPage(app, 'Import');
+  await app.openSettingsPage('Import');
   const rows = ['Merk;Nummertje;Kleur;Lade', 'Tamiya;XF-1;Zwart;Boven', 'Vallejo;70.951;Wit;Onder'];
-  await chooseFile(app, buildTextFile('verf.csv', rows.join('\n')));
+  await app.chooseFiles('Choose a file', buildTextFile('verf.csv', rows.join('\n')));
   await expect(app.getButton('Continue')).toBeVisible();
   await app.saveScreenshots('import/columns');
 
   await app.getButton('Back').click();
-  await chooseFile(app, getSamplePath('My-Started.csv'));
+  await app.chooseFiles('Choose a file', getSamplePath('My-Started.csv'));
   await expect(app.getButton('Add 4 models')).toBeVisible();
   await app.saveScreenshots('import/models');
 });
 
 test('export', async ({ app }) => {
   await app.launchSignedIn('demo');
-  await openSettingsPage(app, 'Export');
+  await app.openSettingsPage('Export');
   await app.saveScreenshots('export/main');
 
   const backup = await app.captureSharedText(() => app.getButton(/^Save a backup/).click());
-  await chooseFile(app, buildTextFile('backup.json', backup), /^Restore from/);
+  await app.chooseFiles(/^Restore from/, buildTextFile('backup.json', backup));
   await expect(app.getButton('Restore')).toBeVisible();
   await app.saveScreenshots('export/restore');
 });

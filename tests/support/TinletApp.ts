@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Page } from '@playwright/test';
 
 import { API_PORT, API_URL } from './environment';
 import { DEV_CONTROLS_KEY, type DevControls } from '../../dev/controls/devControls';
+import { fetchIdentityToken } from '../../dev/signIn/fetchIdentityToken';
 
 type TestLogin = 'fresh' | 'demo';
 
@@ -76,6 +77,20 @@ export class TinletApp {
     return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
   }
 
+  async openSettingsPage(name: string) {
+    await this.getTab('Settings').click();
+    await this.getButton(name).click();
+  }
+
+  /** Presses the button that opens a file picker, and selects files in it. */
+  async chooseFiles(buttonName: string | RegExp, files: Parameters<FileChooser['setFiles']>[0]) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.getButton(buttonName).click(),
+    ]);
+    await chooser.setFiles(files);
+  }
+
   async setDevControls(controls: Partial<DevControls>) {
     await this.page.evaluate(changes => globalThis.setDevControls(changes), controls);
   }
@@ -89,10 +104,7 @@ export class TinletApp {
   /** Changes the entitlement of the signed-in account on the server. */
   async setEntitlement(data: { status: 'trial' | 'active' | 'expired'; trialDaysLeft?: number }) {
     const { request } = this.page;
-    const tokenResponse = await request.post(`${API_URL}/dev/identity-tokens`, {
-      data: { subject: this.login + this.accountSuffix },
-    });
-    const { identityToken } = await tokenResponse.json();
+    const identityToken = await fetchIdentityToken(API_URL, this.login + this.accountSuffix);
     const headers = { Authorization: `Bearer ${identityToken}` };
     await request.put(`${API_URL}/dev/entitlement`, { data, headers, failOnStatusCode: true });
   }

@@ -24,17 +24,8 @@ export async function attachFiles(
   files: Parameters<FileChooser['setFiles']>[0],
 ) {
   await app.getButton('Add photo or file').click();
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.getButton(source).click(),
-  ]);
-  await chooser.setFiles(files);
+  await app.chooseFiles(source, files);
   await expect(app.getButton('Add photo or file')).toBeEnabled();
-}
-
-export async function openStorage(app: TinletApp) {
-  await app.getTab('Settings').click();
-  await app.getButton('Storage').click();
 }
 
 /** On the Storage screen, moves the clock past each retry delay of a blocked upload. */

@@ -24,10 +24,10 @@ export async function chooseCamouflagePhoto(app: TinletApp) {
     }
     return canvas.toDataURL();
   });
-  const [fileChooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.getButton('Choose a photo').click(),
-  ]);
   const buffer = Buffer.from(dataUrl.split(',')[1], 'base64');
-  await fileChooser.setFiles({ name: 'camouflage.png', mimeType: 'image/png', buffer });
+  await app.chooseFiles('Choose a photo', {
+    name: 'camouflage.png',
+    mimeType: 'image/png',
+    buffer,
+  });
 }
