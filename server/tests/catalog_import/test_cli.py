@@ -20,7 +20,7 @@ def test_import_makes_the_paints_available(run_import, client):
 
 
 def test_import_reports_progress(run_import):
-    assert f"[1/1] Reading {TAMIYA_FILE}" in run_import().output
+    assert "Reading the catalog: brand 1 of 1" in run_import().output
 
 
 def test_second_import_changes_no_row(run_import):

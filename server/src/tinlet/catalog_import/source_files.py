@@ -12,6 +12,7 @@ import httpx2
 import yaml
 from pydantic import TypeAdapter, ValidationError
 
+from tinlet.catalog_import.rules.ordering import sort_brand_ids
 from tinlet.catalog_import.source import (
     CatalogSource,
     CatalogSourceError,
@@ -24,6 +25,7 @@ MANIFEST_PATH = Path(__file__).with_name("manifest.json")
 BRAND_ORDER_FILE = "data/paints/brand-order.yaml"
 STANDARDS_FILE = "data/paints/standards.yaml"
 DOWNLOAD_TIMEOUT = httpx2.Timeout(30, connect=5)
+BRANDS_PER_PROGRESS_REPORT = 30
 
 Document = TypeVar("Document")
 
@@ -76,9 +78,10 @@ def read_catalog_source(
     systems = _parse_file(STANDARDS_FILE, standards_content, dict[str, StandardSystem])
 
     brands = []
-    for brand_number, brand_id in enumerate(brand_ids, start=1):
+    for brand_index, brand_id in enumerate(sort_brand_ids(brand_ids)):
+        if brand_index % BRANDS_PER_PROGRESS_REPORT == 0:
+            report_progress(f"Reading the catalog: brand {brand_index + 1} of {len(brand_ids)}")
         path = f"data/paints/brands/{brand_id}.yaml"
-        report_progress(f"[{brand_number}/{len(brand_ids)}] Reading {path}")
         brands.append(_parse_file(path, read_verified_file(path), SourceBrand))
 
     return CatalogSource(

@@ -1,4 +1,4 @@
-"""The display order of a brand's ranges and of a range's paints."""
+"""The display order of brands, of a brand's ranges and of a range's paints."""
 
 import re
 from collections import defaultdict
@@ -7,6 +7,18 @@ from tinlet.catalog_import.rows import PaintRow
 from tinlet.catalog_import.source import SourceBrand
 
 TEXT_AND_NUMBER_PATTERN = re.compile(r"(\D*)(\d*)")
+
+# The source ranks brands for miniature painters. These brands of scale modellers precede its order.
+LEADING_BRAND_IDS = [
+    "tamiya",
+    "vallejo",
+    "mr-hobby",
+    "ak-interactive",
+    "revell",
+    "humbrol",
+    "ammo-mig",
+    "ak-real-color",
+]
 
 # Patterns matched at the start of a range name, most used range first. The app also breaks ties
 # in search by this order, so that XF-1 finds Tamiya's acrylic before its enamel.
@@ -42,6 +54,11 @@ MAIN_RANGE_PATTERNS_BY_BRAND = {
 }
 
 NaturalSortKey = list[tuple[str, int]]
+
+
+def sort_brand_ids(brand_ids: list[str]) -> list[str]:
+    leading_ids = [brand_id for brand_id in LEADING_BRAND_IDS if brand_id in brand_ids]
+    return leading_ids + [brand_id for brand_id in brand_ids if brand_id not in leading_ids]
 
 
 def get_natural_sort_key(text: str) -> NaturalSortKey:
