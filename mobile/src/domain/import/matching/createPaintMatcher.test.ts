@@ -98,6 +98,11 @@ describe('a question', () => {
     ['a name with a shade number', { brand: 'Citadel', name: 'Abaddon Black 4' }, ['abaddon']],
     ['a name with a remark', { name: 'Abaddon Black (almost empty)' }, ['abaddon']],
     ['a name below an unknown heading', { heading: 'Agama', name: 'Olive Drab' }, ['c12']],
+    [
+      'a name that only another brand than the heading has',
+      { heading: 'Humbrol', name: 'Olive Drab' },
+      ['c12'],
+    ],
     ['a part of a code without a brand', { name: 'WP3001' }, ['fanatic-black']],
     ['a number without a brand', { name: '33' }, ['hu33']],
     ['a short code after an unknown word', { name: 'Agama N18' }, ['n18']],

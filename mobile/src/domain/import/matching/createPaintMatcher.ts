@@ -66,15 +66,20 @@ export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher
     return addSuggestions(isStandard ? NO_MATCH : matchInScope(query, null), query, '');
   }
 
-  /** A heading may not apply to the row, but then only a code overrules it. */
+  /** A heading may not apply to the row. A code overrules it; a name only leads to a question. */
   function matchBelowHeading(query: PaintQuery): MatchResult {
     if (!brands.resolveBrand(query.heading)) return matchWithoutBrand(query);
     const headingMatch = matchInBrand(query, query.heading);
+    if (headingMatch.candidates.length === 0) {
+      const match = matchInScope(query, null);
+      return { ...match, isCertain: match.isCertain && match.evidence >= EVIDENCE.code };
+    }
     const hasCodeOfHeading = headingMatch.isCertain && headingMatch.evidence !== EVIDENCE.name;
     if (hasCodeOfHeading || !/\d/.test(query.code || query.name)) return headingMatch;
     const match = matchInScope(query, null);
-    if (match.evidence >= EVIDENCE.code) return selectStrongerMatch(headingMatch, match);
-    return headingMatch.candidates.length > 0 ? headingMatch : { ...match, isCertain: false };
+    return match.evidence >= EVIDENCE.code
+      ? selectStrongerMatch(headingMatch, match)
+      : headingMatch;
   }
 
   function matchQuery(query: PaintQuery): MatchResult {
