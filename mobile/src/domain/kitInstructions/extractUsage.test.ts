@@ -6,6 +6,7 @@ describe('extractUsage', () => {
     [['Cockpit green', 'cockpit walls'], 'Cockpit green (IJN)', 'cockpit walls'],
     [['Cockpit green cockpit walls'], 'Cockpit green (IJN)', 'cockpit walls'],
     [['cockpit walls'], 'Cockpit green (IJN)', 'cockpit walls'],
+    [['Dark green 2', 'RAF', 'wings'], 'Dark green 2 (RAF)', 'wings'],
     [['Matt Black tyres'], 'Black', 'tyres'],
     [['Gun metal barrels', 'exhausts'], 'Gun metal', 'barrels, exhausts'],
     [['ホワイト', '白', 'WHITE'], 'White', ''],

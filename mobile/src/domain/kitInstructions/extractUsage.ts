@@ -48,6 +48,11 @@ function isRangeName(segment: string, paints: readonly Paint[]): boolean {
   );
 }
 
+/** "RAF" in "Dark green 2 (RAF)" belongs to the paint's name. */
+function isNameSuffix(segment: string, paints: readonly Paint[]): boolean {
+  return paints.some(({ name }) => name.toLowerCase().includes(`(${segment.toLowerCase()})`));
+}
+
 /** Returns the text segments of an instruction line without the color names of its paints. */
 export function extractUsage(textSegments: readonly string[], paints: readonly Paint[]): string {
   const paintNames = paints.map(({ name }) => splitWords(name).filter(word => !isFinishWord(word)));
@@ -57,6 +62,7 @@ export function extractUsage(textSegments: readonly string[], paints: readonly P
       // Japanese sheets print the Japanese color name before the English one.
       .filter((segment, index) => index >= nameIndex || !JAPANESE_TEXT.test(segment))
       .filter(segment => !isTranslatedName(segment, paintNames) && !isRangeName(segment, paints))
+      .filter(segment => !isNameSuffix(segment, paints))
       .map(segment => removeLeadingColorName(segment, paintNames))
       // A finish marks a color name that differs from the catalog's, such as "Anthrazit, matt".
       .filter(segment => segment !== '' && !splitWords(segment).some(isFinishWord))
