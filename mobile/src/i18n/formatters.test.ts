@@ -9,6 +9,8 @@ it('orders a date as the region does', () => {
 });
 
 it.each([
+  [0, '0 KB'],
+  [18, '1 KB'],
   [640_000, '640 KB'],
   [999_900, '1 MB'],
   [1_200_000_000, '1.2 GB'],

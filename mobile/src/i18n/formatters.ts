@@ -52,7 +52,8 @@ export function createFormatters(language: Language, regionCode: string | null):
 
   function formatBytes(byteCount: number): string {
     const units = language === 'fr' ? FRENCH_BYTE_UNITS : BYTE_UNITS;
-    let value = byteCount / BYTE_UNIT_FACTOR;
+    // Rounding up keeps a small file from showing as 0 KB.
+    let value = Math.ceil(byteCount / BYTE_UNIT_FACTOR);
     let unitIndex = 0;
     while (Math.round(value) >= BYTE_UNIT_FACTOR && unitIndex < units.length - 1) {
       value /= BYTE_UNIT_FACTOR;
