@@ -65,7 +65,16 @@ const inventoryArbitrary = fc
     buildInventory(
       {
         type: 'saveCustomPaints',
-        paints: [{ id: 'own', brandName: '', code: null, name, hex: '#102030' }],
+        paints: [
+          {
+            id: 'own',
+            brandName: '',
+            code: null,
+            name,
+            hex: '#102030',
+            appearanceCategory: 'metallic',
+          },
+        ],
       },
       { type: 'setPaintsOwned', paintIds: ownedIds, owned: true },
       { type: 'updatePaintStock', paintIds: ownedIds, changes },
@@ -103,7 +112,7 @@ it('writes the state and stock of a paint', () => {
   );
 
   expect(exportPaints(inventory).split('\r\n')[1].replaceAll('"', '')).toBe(
-    'Humbrol,33,Black,Enamels,10,#1A1A1A,yes,2,no,Rack,no,no,hu33',
+    'Humbrol,33,Black,Enamels,10,#1A1A1A,yes,2,no,Rack,no,no,opaque,hu33',
   );
 });
 

@@ -26,6 +26,7 @@ const COLUMNS: CsvColumns<{ paint: Paint; state: PaintState }> = {
   Location: ({ state }) => (state.owned ? state.storageLocation : null),
   'To buy': ({ state }) => formatFlag(state.toBuy),
   Favorite: ({ state }) => formatFlag(state.favorite),
+  'Tinlet appearance': ({ paint }) => paint.appearanceCategory,
   'Tinlet ID': ({ paint }) => (paint.type ? paint.id : CUSTOM_PAINT_MARKER),
 };
 

@@ -23,10 +23,11 @@ export function namesPaint({ code, name, barcode, paintId }: PaintEntry): boolea
 }
 
 function describeCustomPaint(entry: PaintEntry, { brands }: PaintMatcher): CustomPaintFields {
-  const { brand, code, hex } = entry;
+  const { brand, code, hex, appearanceCategory } = entry;
   if (brand || code || entry.paintId) {
     const brandName = entry.paintId ? brand : brand || entry.heading;
-    return { brandName, code: code || null, name: entry.name || code || entry.barcode, hex };
+    const name = entry.name || code || entry.barcode;
+    return { brandName, code: code || null, name, hex, appearanceCategory };
   }
   const inline = brands.findInText(entry.name);
   const text = inline?.remainingText || entry.name || entry.barcode;

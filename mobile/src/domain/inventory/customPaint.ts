@@ -16,7 +16,7 @@ export const customPaintSchema = z.object({
     .string()
     .regex(/^#[0-9a-f]{6}$/i)
     .nullable(),
-  /** Absent on an imported paint, which counts as opaque. */
+  /** Absent on a paint imported from another app, which counts as opaque. */
   appearanceCategory: z.enum(APPEARANCE_CATEGORIES).optional(),
 });
 export type CustomPaint = z.infer<typeof customPaintSchema>;

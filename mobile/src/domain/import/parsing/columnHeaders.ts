@@ -4,6 +4,7 @@
  */
 export const HEADERS_BY_FIELD = {
   paintId: 'tinlet id',
+  appearanceCategory: 'tinlet appearance',
   brand:
     'brand|brand name|manufacturer|maker|kit maker|company|make|mfr|mfg|producer|hersteller|marke|' +
     'firma|marque|fabricant|marca|fabricante|メーカー|メーカー名|ブランド',

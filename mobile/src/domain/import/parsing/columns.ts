@@ -14,7 +14,10 @@ export interface TableLayout {
 }
 
 /** The excluded columns occur only in our own export, so the user never assigns them. */
-export type AssignableField = Exclude<ColumnField, 'paintId' | 'shopId' | 'requiredPaints'>;
+export type AssignableField = Exclude<
+  ColumnField,
+  'paintId' | 'appearanceCategory' | 'shopId' | 'requiredPaints'
+>;
 
 export const ASSIGNABLE_FIELDS: Record<ImportKind, readonly AssignableField[]> = {
   paints: [

@@ -1,3 +1,4 @@
+import type { AppearanceCategory } from '../../catalog/paint';
 import { EMPTY_PAINT_QUERY } from '../matching/paintQuery';
 import type { PaintQuery } from '../matching/paintQuery';
 
@@ -7,6 +8,8 @@ export interface PaintEntry extends PaintQuery {
   sourceText: string;
   quantity: number;
   hex: string | null;
+  /** Only our own export has this column. */
+  appearanceCategory?: AppearanceCategory;
   storageLocation: string | null;
   isLowStock: boolean;
   favorite: boolean;

@@ -4,6 +4,7 @@ import { parseFlag, parseHex, parseQuantity, parseVolumeMl } from './parseCellVa
 import { parsePaintStatus } from './parsePaintStatus';
 import { readCell, selectDataRows } from './parseTable';
 import type { Row } from './parseTable';
+import { APPEARANCE_CATEGORIES } from '../../catalog/paint';
 import type { SlicedTask } from '../../scheduling/runInTimeSlices';
 
 /** A spreadsheet stores the code 70.950 as the number 70.95. */
@@ -19,6 +20,7 @@ function readPaintEntry(row: Row, layout: TableLayout, heading: string): PaintEn
   const paintId = readText('paintId');
   const code = paintId ? readText('code') : restoreTrailingZeros(readText('code'));
   const name = readText('name');
+  const appearanceText = readText('appearanceCategory');
 
   return {
     sourceText: (code || name ? [brand, code, name] : row).filter(Boolean).join(' '),
@@ -32,6 +34,7 @@ function readPaintEntry(row: Row, layout: TableLayout, heading: string): PaintEn
     volumeMl: readValue('size', parseVolumeMl),
     quantity: readValue('quantity', parseQuantity) ?? 1,
     hex: readValue('hex', parseHex),
+    appearanceCategory: APPEARANCE_CATEGORIES.find(category => category === appearanceText),
     storageLocation: readText('storageLocation') || null,
     isLowStock: readValue('isLowStock', parseFlag) ?? false,
     favorite: readValue('favorite', parseFlag) ?? false,
