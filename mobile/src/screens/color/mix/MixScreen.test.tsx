@@ -56,7 +56,7 @@ it('saves a recipe to the model as one requirement with parts', async () => {
 it('replaces the target paint in a model that requires it', async () => {
   const { getInventory } = await renderMix({ target, modelId: 'yamato' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Save to Yamato' }));
+  await pressControl('Save to Yamato');
 
   await screen.findByRole('button', { name: 'Undo' });
   expect(getInventory().models.yamato.requirements).toMatchObject([
