@@ -22,19 +22,27 @@ def send_half_of_upload(api, token):
     return connection
 
 
-def test_truncated_upload_leaves_no_file_and_can_be_retried(client, settings):
+def truncate_upload(settings, token):
     with run_api_process(settings) as api:
-        send_half_of_upload(api, client.token).close()
-
-    assert list_disk_files(settings) == []
-    assert put_file(client, CONTENT).status_code == 200
+        send_half_of_upload(api, token).close()
 
 
-def test_upload_to_killed_server_leaves_no_file_and_can_be_retried(client, settings):
-    with run_api_process(settings) as api, closing(send_half_of_upload(api, client.token)):
+def kill_server_during_upload(settings, token):
+    with run_api_process(settings) as api, closing(send_half_of_upload(api, token)):
         api.process.kill()
 
+
+@pytest.mark.parametrize("interrupt_upload", [truncate_upload, kill_server_during_upload])
+def test_interrupted_upload_leaves_no_file(client, settings, interrupt_upload):
+    interrupt_upload(settings, client.token)
+
     assert list_disk_files(settings) == []
+
+
+@pytest.mark.parametrize("interrupt_upload", [truncate_upload, kill_server_during_upload])
+def test_interrupted_upload_can_be_retried(client, settings, interrupt_upload):
+    interrupt_upload(settings, client.token)
+
     assert put_file(client, CONTENT).status_code == 200
 
 

@@ -125,10 +125,15 @@ def put_file_on_full_disk(client, monkeypatch):
         return put_file(client, PHOTO)
 
 
-def test_full_disk_returns_507_and_leaves_no_file(client, settings, monkeypatch):
+def test_full_disk_returns_507(client, monkeypatch):
     response = put_file_on_full_disk(client, monkeypatch)
 
     assert get_error(response) == (507, "storage_full")
+
+
+def test_full_disk_leaves_no_file(client, settings, monkeypatch):
+    put_file_on_full_disk(client, monkeypatch)
+
     assert list_disk_files(settings) == []
 
 

@@ -43,16 +43,16 @@ def test_reference_table_is_keyed_by_display_code():
     assert prepare_one_paint("revell", product_code="36131").standards == ["RAL 3000"]
 
 
-def test_each_reference_has_a_source_and_the_common_spelling():
+def test_each_reference_has_a_source():
     rows = csv.DictReader(REFERENCE_TABLE_PATH.read_text().splitlines())
 
-    invalid_rows = [
-        row
-        for row in rows
-        if not row["source"] or parse_standards(row["standard"]) != [row["standard"]]
-    ]
+    assert [row for row in rows if not row["source"]] == []
 
-    assert invalid_rows == []
+
+def test_each_reference_has_the_common_spelling():
+    rows = csv.DictReader(REFERENCE_TABLE_PATH.read_text().splitlines())
+
+    assert [row for row in rows if parse_standards(row["standard"]) != [row["standard"]]] == []
 
 
 def get_dark_yellow_warnings(hex_color):

@@ -8,10 +8,13 @@ PUBLIC_PATHS = ["/", "/privacy", "/terms", "/account-deletion", "/shops/suggest"
 
 
 @pytest.mark.parametrize("path", PUBLIC_PATHS)
-def test_page_is_public_and_sets_no_cookie(anonymous_client, path):
-    response = anonymous_client.get(path)
+def test_page_is_public(anonymous_client, path):
+    assert anonymous_client.get(path).status_code == 200
 
-    assert (response.status_code, dict(response.cookies)) == (200, {})
+
+@pytest.mark.parametrize("path", PUBLIC_PATHS)
+def test_page_sets_no_cookie(anonymous_client, path):
+    assert dict(anonymous_client.get(path).cookies) == {}
 
 
 def test_font_is_served_as_truetype(anonymous_client):
