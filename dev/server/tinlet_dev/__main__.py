@@ -4,7 +4,7 @@ import typer
 
 from tinlet.catalog_import.source_files import load_pinned_manifest
 from tinlet.context import create_context
-from tinlet.database import create_database, create_database_engine
+from tinlet.database import open_database
 from tinlet.http_server import run_http_server
 from tinlet.jobs.worker import run_worker
 from tinlet.settings import load_settings
@@ -26,7 +26,7 @@ def prepare_environment(
     """Create, migrate and seed the database at DATABASE_URL."""
     settings = load_settings(DevSettings)
     prepare_database(settings, should_reset=reset)
-    database = create_database(create_database_engine(settings))
+    database = open_database(settings)
     seed_shop_directory(database)
     if sample:
         seed_sample_catalog(database)

@@ -36,6 +36,10 @@ def create_database(engine: Engine) -> Database:
     return sessionmaker(engine, expire_on_commit=False)
 
 
+def open_database(settings: DatabaseSettings) -> Database:
+    return create_database(create_database_engine(settings))
+
+
 def migrate_database(engine: Engine) -> None:
     """Apply all pending Alembic revisions in one transaction."""
     config = Config()

@@ -5,7 +5,7 @@ from typing import Annotated
 import typer
 from pydantic import validate_email
 
-from tinlet.database import Database, create_database, create_database_engine
+from tinlet.database import open_database
 from tinlet.errors import ApiError
 from tinlet.services import staff
 from tinlet.services.shop_import import ShopImportError, import_shops, parse_shop_csv
@@ -13,10 +13,6 @@ from tinlet.settings import DatabaseSettings, load_settings
 
 staff_cli = typer.Typer(help="Manage the accounts of the staff view.", no_args_is_help=True)
 shops_cli = typer.Typer(help="Manage the shop directory.", no_args_is_help=True)
-
-
-def open_database() -> Database:
-    return create_database(create_database_engine(load_settings(DatabaseSettings)))
 
 
 @staff_cli.command("create")
@@ -27,7 +23,7 @@ def create_staff_user(
     """Create a staff account, or replace the password of an existing one."""
     try:
         _, address = validate_email(email)
-        with open_database().begin() as session:
+        with open_database(load_settings(DatabaseSettings)).begin() as session:
             staff.save_staff_user(session, email=address, password=password)
     except (ValueError, ApiError) as error:
         raise SystemExit(f"{email}: {error}") from error
@@ -38,7 +34,7 @@ def create_staff_user(
 def delete_staff_user(email: str) -> None:
     """Delete a staff account and end its sessions."""
     try:
-        with open_database().begin() as session:
+        with open_database(load_settings(DatabaseSettings)).begin() as session:
             staff.delete_staff_user(session, email=email)
     except ApiError as error:
         raise SystemExit(error.message) from error
@@ -54,6 +50,6 @@ def import_shop_file(file: Annotated[Path, typer.Argument(exists=True, dir_okay=
         raise SystemExit(f"{file} is not UTF-8 text. Save it as CSV UTF-8.") from error
     except (ShopImportError, csv.Error) as error:
         raise SystemExit(f"{error}\nNothing was imported from {file}.") from error
-    with open_database().begin() as session:
+    with open_database(load_settings(DatabaseSettings)).begin() as session:
         changed_count = import_shops(session, rows)
     typer.echo(f"Read {len(rows)} shops: {changed_count} added or changed.")

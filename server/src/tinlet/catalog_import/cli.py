@@ -6,7 +6,7 @@ from tinlet.catalog_import.prepare import prepare_catalog
 from tinlet.catalog_import.source import CatalogSourceError
 from tinlet.catalog_import.source_files import load_pinned_manifest, read_catalog_source
 from tinlet.catalog_import.store import store_catalog
-from tinlet.database import create_database, create_database_engine
+from tinlet.database import open_database
 from tinlet.settings import DatabaseSettings, load_settings
 
 catalog_cli = typer.Typer(help="Manage the paint catalog.", no_args_is_help=True)
@@ -34,6 +34,6 @@ def import_catalog() -> None:
     for warning in catalog.warnings:
         typer.echo(f"Warning: {warning}", err=True)
     typer.echo(f"Storing {len(catalog.paints):,} paints")
-    with create_database(create_database_engine(settings)).begin() as session:
+    with open_database(settings).begin() as session:
         changed_row_count = store_catalog(session, catalog)
     typer.echo(f"Imported {source.name}: {changed_row_count:,} rows changed.")
