@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
-import { delay } from 'es-toolkit';
 import { createRef, useImperativeHandle } from 'react';
 
 import { createFakeAdapters } from './createFakeAdapters';
@@ -14,9 +13,6 @@ interface AppOptions {
   adapters?: ReturnType<typeof createFakeAdapters>;
   api?: ReturnType<typeof mockApi>;
 }
-
-/** The tab navigator and a virtualized list set state from timers up to this long after mounting. */
-const MOUNT_TIMER_DELAY_MS = 50;
 
 function NavigationHandle({ ref }) {
   const navigation = useNavigation();
@@ -57,7 +53,6 @@ export async function renderScreen<Name extends keyof AppParamList>(
     if (isTabRoot) navigationRef.current.navigate('Tabs', { screen: `${name}Tab` }, { pop: true });
     else navigationRef.current.navigate(name, params);
   });
-  await act(() => delay(MOUNT_TIMER_DELAY_MS));
 
   const getInventory = () => accountServices.inventory.getState().inventory;
   return { adapters, api, accountServices, getInventory };
