@@ -101,6 +101,7 @@ describe('a loose list', () => {
     ],
     ['a column header', 'Name\nAbaddon Black', ['abaddon']],
     ['a conjunction between codes', 'Gunze H11 and H12', ['h11', 'h12']],
+    ['a mix with percentages', 'Gunze H11 75% + H12 25%', ['h11', 'h12']],
     ['a slash between codes', 'Gunze H11/H12', ['h11', 'h12']],
     ['no space after the commas', 'H11,H12\n70.950,70.951', ['h11', 'h12', 'v950', 'v951']],
     ['a dash between code and name', 'H12 – Flat Black', ['h12']],

@@ -1,7 +1,7 @@
 // The commas in "70,950" and in "White Grey, RAL 9002" separate no items.
 const ITEM_SEPARATOR = /[;、]|,(?!\d{3}\b| ?(?:RAL|FS|BS|ANA) ?\d)/;
 const CONJUNCTION_BETWEEN_CODES =
-  /(\d)(?: (?:and|und|et|y|&|\+) | ?[/+] ?(?=[a-z]|\d\d\.\d{3}))(?!RLM|RAL|FS|BS|ANA)(?=[a-z.-]*\d)/gi;
+  /(\d%?)(?: (?:and|und|et|y|&|\+) | ?[/+] ?(?=[a-z]|\d\d\.\d{3}))(?!RLM|RAL|FS|BS|ANA)(?=[a-z.-]*\d)/gi;
 const CODE_RUN = /^(\D+ )?([a-z]+-?\d+(?: [a-z]+-?\d+)+|[\d.]{2,6}(?: [\d.]{2,6})+)$/i;
 const CODE_AND_QUANTITY = /^(?!x\d)\S+ x\d$/;
 
