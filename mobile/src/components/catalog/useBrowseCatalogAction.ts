@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../../navigation/routes';
-import type { ButtonAction } from '../primitives/Button';
+import type { ButtonAction } from '../primitives';
 
 export function useBrowseCatalogAction(): ButtonAction {
   const { t } = useTranslation();

@@ -11,8 +11,7 @@ import { useBackupStore } from '../../store/backupStore';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useAccountStores } from '../../store/storeContext';
 import { useSyncStore } from '../../store/syncStore';
-import { InlineMessage } from '../primitives';
-import type { ButtonAction } from '../primitives/Button';
+import { type ButtonAction, InlineMessage } from '../primitives';
 
 type NoticeKind =
   | 'newerFormat'

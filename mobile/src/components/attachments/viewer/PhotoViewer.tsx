@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PhotoPager, type PhotoPagerProps } from './PhotoPager';
 import { ThemeProvider } from '../../../theme/ThemeProvider';
-import { Overlay } from '../../primitives/Overlay';
+import { Overlay } from '../../primitives';
 
 /** Shows photos over the whole screen, in the dark theme. */
 export function PhotoViewer(props: PhotoPagerProps): ReactNode {

@@ -8,16 +8,14 @@ import { PaintRow } from '../../../components/paint/PaintRow';
 import {
   Divider,
   IconButton,
+  MAX_SHEET_WIDTH,
   SectionHeader,
+  SheetBackground,
+  SheetHandle,
   Text,
   useAnnouncement,
   useBottomInset,
 } from '../../../components/primitives';
-import {
-  MAX_SHEET_WIDTH,
-  SheetBackground,
-  SheetHandle,
-} from '../../../components/primitives/SheetFrame';
 import type { ColoredPaint } from '../../../domain/color/coloredPaint';
 import { getDeltaE } from '../../../domain/color/deltaE';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
