@@ -1,11 +1,11 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 // The default of 1 s is too short for the first render, during which Babel compiles modules.
 configure({ asyncUtilTimeout: 60_000 });
 // The automatic cleanup first yields to the event loop, where a timer would set state outside act.
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
