@@ -5,8 +5,8 @@ import {
   API_URL,
   APP_PORT,
   APP_URL,
+  deriveDatabaseUrl,
   findChromiumPath,
-  getTestDatabaseUrl,
 } from './tests/support/environment';
 
 const DEV_SERVER_COMMAND = 'npm run --silent dev:server --';
@@ -37,7 +37,7 @@ export default defineConfig({
     {
       command: `${DEV_SERVER_COMMAND} prepare --sample --reset && ${DEV_SERVER_COMMAND} serve --port ${API_PORT}`,
       url: `${API_URL}/health`,
-      env: { DATABASE_URL: getTestDatabaseUrl() },
+      env: { DATABASE_URL: deriveDatabaseUrl('e2e') },
       stderr: 'ignore',
       timeout: 180_000,
     },

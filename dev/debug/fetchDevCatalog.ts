@@ -5,18 +5,18 @@ import { asyncNoop, noop } from 'es-toolkit';
 
 import { fetchIdentityToken } from '../signIn/fetchIdentityToken';
 
-const API_URL = process.env.API_URL ?? 'http://127.0.0.1:8000';
+const DEFAULT_API_URL = process.env.API_URL ?? 'http://127.0.0.1:8000';
 
-function exitWithoutApi(): never {
-  console.error(`No development API answers at ${API_URL}. Start npm run dev, or set API_URL.`);
+function exitWithoutApi(apiUrl: string): never {
+  console.error(`No development API answers at ${apiUrl}. Start npm run dev, or set API_URL.`);
   process.exit(1);
 }
 
 /** Downloads the catalog of the running development API with the app's own code. */
-export async function fetchDevCatalog(): Promise<Catalog> {
-  const token = await fetchIdentityToken(API_URL, 'debug').catch(exitWithoutApi);
+export async function fetchDevCatalog(apiUrl = DEFAULT_API_URL): Promise<Catalog> {
+  const token = await fetchIdentityToken(apiUrl, 'debug').catch(() => exitWithoutApi(apiUrl));
   const apiClient = createApiClient({
-    baseUrl: API_URL,
+    baseUrl: apiUrl,
     getToken: () => token,
     reportUnauthorized: noop,
   });

@@ -26,7 +26,7 @@ export class TinletApp {
     const state = { apiPort: API_PORT, accountSuffix, isPanelHidden: true, ...controls };
     await this.page.addInitScript(
       ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
-      [DEV_CONTROLS_KEY, JSON.stringify({ state, version: 0 })],
+      [DEV_CONTROLS_KEY, JSON.stringify({ state, version: 0 })] as const,
     );
     await this.page.routeWebSocket(/\/live$/, socket =>
       this.isServerReachable ? socket.connectToServer() : socket.close(),

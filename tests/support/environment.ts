@@ -11,9 +11,9 @@ export const APP_PORT = PORT_BASE + 1;
 export const API_URL = `http://localhost:${API_PORT}`;
 export const APP_URL = `http://localhost:${APP_PORT}`;
 
-export function getTestDatabaseUrl() {
+export function deriveDatabaseUrl(suffix: string) {
   const url = new URL(process.env.DATABASE_URL || 'postgresql:///tinlet');
-  url.pathname += '_e2e';
+  url.pathname += `_${suffix}`;
   return url.href;
 }
 
