@@ -1,3 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('@tinlet/mobile/config/createMetroConfig');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = createMetroConfig(__dirname);

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../components/primitives';
 import type { InventoryEdit } from '../domain/inventory/applyEdit';
+import { useSharedTranslation } from '../i18n/TranslationProvider';
 import { useAccountStores } from '../store/storeContext';
 
 /**
@@ -15,7 +15,7 @@ type DispatchEdit = (
 ) => Promise<boolean>;
 
 export function useDispatchEdit(): DispatchEdit {
-  const { t } = useTranslation();
+  const { t } = useSharedTranslation();
   const { inventory } = useAccountStores();
 
   return useCallback<DispatchEdit>(

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { selectLanguage, type Language } from '../domain/language';
+import { useSharedTranslation } from '../i18n/TranslationProvider';
 
 export function useLanguage(): Language {
-  return selectLanguage([useTranslation().i18n.language]);
+  return selectLanguage([useSharedTranslation().language]);
 }

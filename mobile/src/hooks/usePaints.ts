@@ -27,10 +27,16 @@ export function usePaint(paintId: string | null | undefined): Paint | undefined 
   return paintId ? getPaint(paintId) : undefined;
 }
 
+/** Cached outside the hook, so that all screens share one array for the stash. */
+const resolvePaints = memoizeByReference((getPaint: ReturnType<typeof useGetPaint>) =>
+  memoizeByReference((paintIds: readonly string[]) =>
+    uniq(paintIds.flatMap(id => getPaint(id) ?? [])),
+  ),
+);
+
 /** Leaves out an id that this device's catalog does not have yet. */
 export function usePaints(paintIds: readonly string[]): readonly Paint[] {
-  const getPaint = useGetPaint();
-  return useMemo(() => uniq(paintIds.flatMap(id => getPaint(id) ?? [])), [paintIds, getPaint]);
+  return resolvePaints(useGetPaint())(paintIds);
 }
 
 export function useStashPaints(): readonly Paint[] {

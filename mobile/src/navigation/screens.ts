@@ -40,47 +40,48 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StorageScreen } from '../screens/storage/StorageScreen';
 import { PaywallScreen } from '../screens/subscription/PaywallScreen';
 
-type ScreenComponents<Names extends keyof AppParamList> = {
-  [Name in Names]: ComponentType<ScreenProps<Name>>;
+/** With inlineRequires, a screen's modules are evaluated on the first call of its getter. */
+type ScreenGetters<Names extends keyof AppParamList> = {
+  [Name in Names]: () => ComponentType<ScreenProps<Name>>;
 };
 
-export const TAB_ROOT_SCREENS: ScreenComponents<keyof TabRootParamList> = {
-  Catalog: CatalogScreen,
-  Home: HomeScreen,
-  Lists: ListsScreen,
-  Models: ModelsScreen,
-  Settings: SettingsScreen,
+export const TAB_ROOT_SCREENS: ScreenGetters<keyof TabRootParamList> = {
+  Catalog: () => CatalogScreen,
+  Home: () => HomeScreen,
+  Lists: () => ListsScreen,
+  Models: () => ModelsScreen,
+  Settings: () => SettingsScreen,
 };
 
-export const BROWSE_SCREENS: ScreenComponents<keyof BrowseParamList> = {
-  Brand: BrandScreen,
-  CustomPaints: CustomPaintsScreen,
-  Model: ModelScreen,
-  PaintList: PaintListScreen,
-  PaintType: PaintTypeScreen,
-  Search: SearchScreen,
-  Standard: StandardScreen,
+export const BROWSE_SCREENS: ScreenGetters<keyof BrowseParamList> = {
+  Brand: () => BrandScreen,
+  CustomPaints: () => CustomPaintsScreen,
+  Model: () => ModelScreen,
+  PaintList: () => PaintListScreen,
+  PaintType: () => PaintTypeScreen,
+  Search: () => SearchScreen,
+  Standard: () => StandardScreen,
 };
 
-export const FULL_SCREENS: ScreenComponents<keyof FullScreenParamList> = {
-  About: AboutScreen,
-  Account: AccountScreen,
-  Backups: BackupsScreen,
-  ColorMap: ColorMapScreen,
-  CustomPaintEditor: CustomPaintEditorScreen,
-  DiaryEntryEditor: DiaryEntryEditorScreen,
-  Export: ExportScreen,
-  Import: ImportScreen,
-  KitInstructions: KitInstructionsScreen,
-  Mix: MixScreen,
-  ModelEditor: ModelEditorScreen,
-  ModelNotes: ModelNotesScreen,
-  PaintDetail: PaintDetailScreen,
-  Paywall: PaywallScreen,
-  PhotoColor: PhotoColorScreen,
-  ScaleCalculator: ScaleCalculatorScreen,
-  Scan: ScanScreen,
-  SchemeWheel: SchemeWheelScreen,
-  SimilarPaints: SimilarPaintsScreen,
-  Storage: StorageScreen,
+export const FULL_SCREENS: ScreenGetters<keyof FullScreenParamList> = {
+  About: () => AboutScreen,
+  Account: () => AccountScreen,
+  Backups: () => BackupsScreen,
+  ColorMap: () => ColorMapScreen,
+  CustomPaintEditor: () => CustomPaintEditorScreen,
+  DiaryEntryEditor: () => DiaryEntryEditorScreen,
+  Export: () => ExportScreen,
+  Import: () => ImportScreen,
+  KitInstructions: () => KitInstructionsScreen,
+  Mix: () => MixScreen,
+  ModelEditor: () => ModelEditorScreen,
+  ModelNotes: () => ModelNotesScreen,
+  PaintDetail: () => PaintDetailScreen,
+  Paywall: () => PaywallScreen,
+  PhotoColor: () => PhotoColorScreen,
+  ScaleCalculator: () => ScaleCalculatorScreen,
+  Scan: () => ScanScreen,
+  SchemeWheel: () => SchemeWheelScreen,
+  SimilarPaints: () => SimilarPaintsScreen,
+  Storage: () => StorageScreen,
 };

@@ -4,6 +4,7 @@ import { Appearance, useColorScheme } from 'react-native';
 
 import { selectLanguage } from '../domain/language';
 import { applyLocale } from '../i18n/i18n';
+import { TranslationProvider } from '../i18n/TranslationProvider';
 import { usePreferencesStore } from '../store/preferencesStore';
 import { useAdapters } from '../store/storeContext';
 import type { ColorScheme } from '../theme/theme';
@@ -42,7 +43,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
   return (
     <ThemeProvider colorScheme={colorScheme}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      {children}
+      <TranslationProvider>{children}</TranslationProvider>
     </ThemeProvider>
   );
 }

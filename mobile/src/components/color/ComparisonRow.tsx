@@ -1,15 +1,15 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { DeltaEValue } from './DeltaEValue';
 import type { AppearanceCategory, Paint } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/useAttributeLabel';
+import { useSharedTranslation } from '../../i18n/TranslationProvider';
+import { joinMetadata } from '../joinMetadata';
 import { PaintMetadata } from '../paint/PaintMetadata';
 import { PaintRow } from '../paint/PaintRow';
 import { OwnedToggle } from '../paint/PaintToggles';
 import { ComparisonSwatch } from '../paint/Swatch';
 import { Text } from '../primitives';
-import { DeltaEValue } from './DeltaEValue';
-import { joinMetadata } from '../joinMetadata';
 
 interface ComparisonRowProps {
   /** A Paint, or `{ hex }` for a plain color. */
@@ -34,7 +34,7 @@ export const ComparisonRow = memo(function ComparisonRow(props: ComparisonRowPro
     trailing = <OwnedToggle paint={paint} />,
     onPress,
   } = props;
-  const { t } = useTranslation();
+  const { t } = useSharedTranslation();
   const getAttributeLabel = useAttributeLabel();
 
   function getCategoryWarning(): string | undefined {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isCloseDeltaE } from '../../domain/color/deltaE';
+import { useSharedTranslation } from '../../i18n/TranslationProvider';
 import { Text } from '../primitives';
 import { useFormatDeltaE } from './useFormatDeltaE';
 
 export function DeltaEValue({ deltaE }: { deltaE: number }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useSharedTranslation();
   const formatDeltaE = useFormatDeltaE();
   return (
     <View>

@@ -97,7 +97,8 @@ export function PaintList({
       columnWrapperStyle={isGrid ? styles.gridRow : undefined}
       ItemSeparatorComponent={isGrid ? undefined : Divider}
       initialNumToRender={isGrid ? 6 : 11}
-      windowSize={7}
+      maxToRenderPerBatch={5}
+      windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={[styles.list, paints.length > 0 && styles.filledList]}

@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Swatch } from './Swatch';
 import { type SelectablePaintProps, usePaintPressHandlers } from './usePaintPressHandlers';
 import { formatPaintTitle, formatShortPaintTitle } from '../../domain/lists/formatPaint';
+import { useSharedTranslation } from '../../i18n/TranslationProvider';
 import { usePaintState } from '../../store/inventoryStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/tokens.generated';
@@ -21,7 +21,7 @@ interface PaintTileProps extends SelectablePaintProps {
 /** A paint in a grid or carousel, marked when it is owned or on To-buy. */
 export const PaintTile = memo(function PaintTile(props: PaintTileProps): ReactNode {
   const { paint, width, isSelected, hasOwnedMark = true } = props;
-  const { t } = useTranslation();
+  const { t } = useSharedTranslation();
   const styles = useStyles();
   const { owned, toBuy } = usePaintState(paint.id);
   const pressHandlers = usePaintPressHandlers(props);

@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Paint } from '../../domain/catalog/paint';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
 import { usePaintActions } from '../../hooks/usePaintActions';
+import { useSharedTranslation } from '../../i18n/TranslationProvider';
 import { IconButton } from '../primitives';
 
 interface ToggleProps {
@@ -13,7 +13,7 @@ interface ToggleProps {
 }
 
 export function OwnedToggle({ paint }: ToggleProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useSharedTranslation();
   const { owned, setOwned } = usePaintActions(paint);
   return (
     <IconButton
@@ -27,7 +27,7 @@ export function OwnedToggle({ paint }: ToggleProps): ReactNode {
 }
 
 export function ToBuyToggle({ paint }: ToggleProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useSharedTranslation();
   const { toBuy, setToBuy } = usePaintActions(paint);
   return (
     <IconButton

@@ -9,8 +9,10 @@ interface RowLookup<Value> {
 
 type ListColumn = (typeof COLUMN)['standards' | 'barcodes' | 'variantGroupId'];
 
+const INDEX_STEP_ROW_COUNT = 1000;
+
 function createRowLookup<Value>(
-  rowCount: number,
+  { rowCount, hasUniqueKeys }: { rowCount: number; hasUniqueKeys: boolean },
   addRow: (valueByKey: Map<string, Value>, rowIndex: number) => void,
 ): RowLookup<Value> {
   const valueByKey = new Map<string, Value>();
@@ -19,7 +21,10 @@ function createRowLookup<Value>(
     for (; nextRowIndex < endIndex; nextRowIndex++) addRow(valueByKey, nextRowIndex);
   }
   function getValue(key: string): Value | undefined {
-    indexRows(rowCount);
+    // Popular brands come first, so a unique key is usually found long before the last row.
+    while (nextRowIndex < rowCount && !(hasUniqueKeys && valueByKey.has(key))) {
+      indexRows(Math.min(rowCount, nextRowIndex + INDEX_STEP_ROW_COUNT));
+    }
     return valueByKey.get(key);
   }
   return { getValue, indexRows };
@@ -27,7 +32,7 @@ function createRowLookup<Value>(
 
 /** Maps a paint id to the index of its row. */
 export function createIdLookup(rows: readonly PaintRow[]): RowLookup<number> {
-  return createRowLookup(rows.length, (indexById, rowIndex) =>
+  return createRowLookup({ rowCount: rows.length, hasUniqueKeys: true }, (indexById, rowIndex) =>
     indexById.set(rows[rowIndex]![COLUMN.id], rowIndex),
   );
 }
@@ -37,13 +42,16 @@ export function createListLookup(
   rows: readonly PaintRow[],
   column: ListColumn,
 ): RowLookup<number[]> {
-  return createRowLookup(rows.length, (indexesByValue, rowIndex) => {
-    const text = rows[rowIndex]![column];
-    if (!text) return;
-    for (const value of decodeList(text)) {
-      const indexes = indexesByValue.get(value);
-      if (indexes) indexes.push(rowIndex);
-      else indexesByValue.set(value, [rowIndex]);
-    }
-  });
+  return createRowLookup(
+    { rowCount: rows.length, hasUniqueKeys: false },
+    (indexesByValue, rowIndex) => {
+      const text = rows[rowIndex]![column];
+      if (!text) return;
+      for (const value of decodeList(text)) {
+        const indexes = indexesByValue.get(value);
+        if (indexes) indexes.push(rowIndex);
+        else indexesByValue.set(value, [rowIndex]);
+      }
+    },
+  );
 }

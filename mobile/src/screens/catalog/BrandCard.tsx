@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -17,7 +17,11 @@ interface BrandCardProps {
 
 const PALETTE_SAMPLE_COUNT = 100;
 
-export function BrandCard({ summary, section, style }: BrandCardProps): ReactNode {
+export const BrandCard = memo(function BrandCard({
+  summary,
+  section,
+  style,
+}: BrandCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const catalog = useCatalog();
@@ -41,7 +45,7 @@ export function BrandCard({ summary, section, style }: BrandCardProps): ReactNod
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 10, gap: 8 },

@@ -51,17 +51,17 @@ export function BrandGrid({ section }: { section: CatalogSection }): ReactNode {
   const contentWidth = width - left - right - 2 * spacing.lg;
   const columnCount = Math.max(1, Math.round(contentWidth / (PREFERRED_CARD_WIDTH * fontScale)));
   const cardWidth = (contentWidth - CARD_GAP * (columnCount - 1)) / columnCount;
+  const cardStyle = useMemo(() => [styles.card, { width: cardWidth }], [cardWidth]);
   return (
     <FlatList
       // FlatList cannot change numColumns without mounting again, and a section starts at its top.
       key={`${section}/${columnCount}`}
       data={summaries}
       keyExtractor={summary => summary.brand.id}
-      renderItem={({ item }) => (
-        <BrandCard summary={item} section={section} style={[styles.card, { width: cardWidth }]} />
-      )}
+      renderItem={({ item }) => <BrandCard summary={item} section={section} style={cardStyle} />}
       numColumns={columnCount}
       initialNumToRender={5}
+      maxToRenderPerBatch={3}
       windowSize={5}
       columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
       contentContainerStyle={contentStyle}

@@ -7,6 +7,7 @@ import { PaintTypeRow } from './PaintTypeRow';
 import { NotInCatalog } from '../../components/catalog/NotInCatalog';
 import {
   CardSegment,
+  DeferredContent,
   Divider,
   Header,
   Screen,
@@ -47,26 +48,29 @@ export function BrandScreen({ navigation, route }: ScreenProps<'Brand'>): ReactN
         />
       </Header>
       <Divider />
-      <SectionList
-        sections={sections}
-        keyExtractor={type => type.id}
-        renderSectionHeader={({ section }) =>
-          sections.length > 1 ? (
-            <SectionHeader
-              title={t(`catalog.sections.${section.name}`)}
-              style={[styles.sectionHeader, section !== sections[0] && styles.laterSectionHeader]}
-            />
-          ) : null
-        }
-        renderItem={({ item, index, section }) => (
-          <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
-            <PaintTypeRow type={item} />
-          </CardSegment>
-        )}
-        stickySectionHeadersEnabled={false}
-        windowSize={5}
-        contentContainerStyle={contentStyle}
-      />
+      <DeferredContent>
+        <SectionList
+          sections={sections}
+          keyExtractor={type => type.id}
+          renderSectionHeader={({ section }) =>
+            sections.length > 1 ? (
+              <SectionHeader
+                title={t(`catalog.sections.${section.name}`)}
+                style={[styles.sectionHeader, section !== sections[0] && styles.laterSectionHeader]}
+              />
+            ) : null
+          }
+          renderItem={({ item, index, section }) => (
+            <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
+              <PaintTypeRow type={item} />
+            </CardSegment>
+          )}
+          stickySectionHeadersEnabled={false}
+          maxToRenderPerBatch={5}
+          windowSize={5}
+          contentContainerStyle={contentStyle}
+        />
+      </DeferredContent>
     </Screen>
   );
 }

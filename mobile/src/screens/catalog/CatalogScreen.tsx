@@ -8,6 +8,7 @@ import { ScanButton } from '../../components/catalog/ScanButton';
 import {
   ChipRow,
   ChoiceChips,
+  DeferredContent,
   Divider,
   IconButton,
   Screen,
@@ -66,7 +67,9 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactNode
       {tab === 'standards' ? (
         <StandardList query={standardQuery} onChangeQuery={setStandardQuery} />
       ) : (
-        <BrandGrid section={tab} />
+        <DeferredContent>
+          <BrandGrid section={tab} />
+        </DeferredContent>
       )}
     </Screen>
   );

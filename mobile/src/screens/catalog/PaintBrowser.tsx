@@ -11,6 +11,7 @@ import { LayoutButton } from '../../components/paint/LayoutButton';
 import { PaintList } from '../../components/paint/PaintList';
 import {
   ActionSheet,
+  DeferredContent,
   EmptyState,
   Header,
   IconButton,
@@ -115,13 +116,15 @@ export function PaintBrowser({
           {controls}
         </Header>
       )}
-      <PaintList
-        {...listProps}
-        paints={visiblePaints}
-        layout={layout}
-        selection={selection}
-        ListEmptyComponent={paints.length > 0 ? noMatchState : emptyState}
-      />
+      <DeferredContent>
+        <PaintList
+          {...listProps}
+          paints={visiblePaints}
+          layout={layout}
+          selection={selection}
+          ListEmptyComponent={paints.length > 0 ? noMatchState : emptyState}
+        />
+      </DeferredContent>
       <BulkActionBar selection={selection} />
       <ActionSheet
         isVisible={isMenuVisible}

@@ -1,16 +1,16 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
 import { useCatalog } from '../../hooks/useCatalog';
+import { useSharedTranslation } from '../../i18n/TranslationProvider';
 
 /** Shows the volume of a paint that its type lists in several sizes. */
 export const PaintRowWithSize = memo(function PaintRowWithSize(
   props: SelectablePaintProps,
 ): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useSharedTranslation();
   const { brand, type, volumeMl } = props.paint;
   const sizeCount = useCatalog()
     .getVariants(props.paint)

@@ -34,6 +34,7 @@ function FavoritePaints({ paints }: { paints: readonly Paint[] }): ReactNode {
         horizontal
         data={paints}
         renderItem={({ item }) => <PaintTile paint={item} width={tileWidth} />}
+        initialNumToRender={5}
         windowSize={5}
         showsHorizontalScrollIndicator={false}
         style={styles.carousel}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinMetadata } from '../../components/joinMetadata';
@@ -9,7 +9,7 @@ import { useOwnedCount } from '../../hooks/useOwnedCount';
 import { usePaints } from '../../hooks/usePaints';
 import { useAppNavigation } from '../../navigation/routes';
 
-export function CustomListRow({ list }: { list: ColorList }): ReactNode {
+export const CustomListRow = memo(function CustomListRow({ list }: { list: ColorList }): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const paints = usePaints(list.paintIds);
@@ -25,4 +25,4 @@ export function CustomListRow({ list }: { list: ColorList }): ReactNode {
       onPress={() => navigate('PaintList', { source: { kind: 'list', listId: list.id } })}
     />
   );
-}
+});

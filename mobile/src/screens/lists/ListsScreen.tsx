@@ -9,6 +9,7 @@ import { NewListDialog } from '../../components/paint/NewListDialog';
 import {
   Card,
   CardSegment,
+  DeferredContent,
   EmptyState,
   IconButton,
   RefreshControl,
@@ -44,31 +45,35 @@ export function ListsScreen(): ReactNode {
           </>
         }
       />
-      <FlatList
-        data={lists}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === lists.length - 1}>
-            <CustomListRow list={item} />
-          </CardSegment>
-        )}
-        ListHeaderComponent={
-          <>
-            <BuiltInListCards />
-            <SectionHeader title={t('lists.yourLists')} style={styles.sectionHeader} />
-          </>
-        }
-        ListEmptyComponent={
-          <Card>
-            <EmptyState
-              title={t('lists.empty.lists.title')}
-              message={t('lists.empty.lists.message')}
-              action={{ label: t('lists.empty.lists.create'), onPress: startNewList }}
-            />
-          </Card>
-        }
-        refreshControl={<RefreshControl onRefresh={syncInventory} />}
-        contentContainerStyle={contentStyle}
-      />
+      <DeferredContent>
+        <FlatList
+          data={lists}
+          renderItem={({ item, index }) => (
+            <CardSegment isFirst={index === 0} isLast={index === lists.length - 1}>
+              <CustomListRow list={item} />
+            </CardSegment>
+          )}
+          ListHeaderComponent={
+            <>
+              <BuiltInListCards />
+              <SectionHeader title={t('lists.yourLists')} style={styles.sectionHeader} />
+            </>
+          }
+          ListEmptyComponent={
+            <Card>
+              <EmptyState
+                title={t('lists.empty.lists.title')}
+                message={t('lists.empty.lists.message')}
+                action={{ label: t('lists.empty.lists.create'), onPress: startNewList }}
+              />
+            </Card>
+          }
+          maxToRenderPerBatch={5}
+          windowSize={5}
+          refreshControl={<RefreshControl onRefresh={syncInventory} />}
+          contentContainerStyle={contentStyle}
+        />
+      </DeferredContent>
       <NewListDialog isVisible={isNaming} onClose={() => setIsNaming(false)} />
     </Screen>
   );

@@ -12,7 +12,7 @@ import { ShareButtons } from './ShareButtons';
 import { useListContents } from './useListContents';
 import { useListFilter } from './useListFilter';
 import { SelectionHeader } from '../../components/catalog/SelectionHeader';
-import { EmptyState, Header, Screen } from '../../components/primitives';
+import { DeferredContent, EmptyState, Header, Screen } from '../../components/primitives';
 import { usePaintSelection } from '../../hooks/usePaintSelection';
 import type { ScreenProps } from '../../navigation/routes';
 import { useEntitlementStore } from '../../store/entitlementStore';
@@ -79,14 +79,16 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
         </Header>
       )}
       {hasPaints ? (
-        <ListBody
-          // A new order starts at the top.
-          key={filter.order}
-          source={list.source}
-          filter={filter}
-          selection={selection}
-          onAdd={startAdding}
-        />
+        <DeferredContent>
+          <ListBody
+            // A new order starts at the top.
+            key={filter.order}
+            source={list.source}
+            filter={filter}
+            selection={selection}
+            onAdd={startAdding}
+          />
+        </DeferredContent>
       ) : (
         <ListEmptyState source={list.source} onAdd={startAdding} />
       )}

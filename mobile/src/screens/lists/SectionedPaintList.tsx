@@ -69,7 +69,8 @@ export function SectionedPaintList({
         );
       }}
       initialNumToRender={14}
-      windowSize={7}
+      maxToRenderPerBatch={5}
+      windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       stickySectionHeadersEnabled={false}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { ListContents } from './useListContents';
@@ -10,6 +10,8 @@ import type { ListView } from '../../store/listViewStore';
 import { useStores } from '../../store/storeContext';
 
 export interface ListFilter extends ListView {
+  /** order follows it in a deferred render, so a chip responds before the paints are sorted. */
+  selectedOrder: ListView['order'];
   query: string;
   /** undefined when the list has no running-low filter. */
   isLowStockOnly: boolean | undefined;
@@ -35,14 +37,17 @@ export function useListFilter({ source: { kind }, paints }: ListContents): ListF
   const isLowStockOnly =
     kind === 'stash' && lowStockIds.length > 0 ? isLowStockRequested : undefined;
 
-  const orderedPaints = useMemo(() => orderPaints(paints, view.order), [paints, view.order]);
+  const order = useDeferredValue(view.order);
+  const orderedPaints = useMemo(() => orderPaints(paints, order), [paints, order]);
   const searchedPaints = useMemo(() => {
     const idSet = new Set(lowStockIds);
     return isLowStockOnly ? orderedPaints.filter(({ id }) => idSet.has(id)) : orderedPaints;
   }, [orderedPaints, isLowStockOnly, lowStockIds]);
 
   return {
-    ...view,
+    layout: view.layout,
+    order,
+    selectedOrder: view.order,
     query,
     isLowStockOnly,
     orderedPaints,

@@ -14,6 +14,7 @@ import { ClosestInStash } from '../../components/color/ClosestInStash';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
 import { Swatch } from '../../components/paint/Swatch';
 import {
+  DeferredContent,
   InlineMessage,
   readableWidthStyle,
   Screen,
@@ -54,12 +55,14 @@ export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactN
           {paint.hex === null && (
             <InlineMessage tone="neutral" message={t('catalog.detail.noColor')} />
           )}
-          <ReplacementSection paint={paint} />
-          <StockSection paint={paint} />
-          <ClosestInStash paint={paint} />
-          <ModelsUsingPaint paint={paint} />
-          <VariantSection paint={paint} />
-          <PaintFacts paint={paint} />
+          <DeferredContent>
+            <ReplacementSection paint={paint} />
+            <StockSection paint={paint} />
+            <ClosestInStash paint={paint} />
+            <ModelsUsingPaint paint={paint} />
+            <VariantSection paint={paint} />
+            <PaintFacts paint={paint} />
+          </DeferredContent>
         </View>
       </ScrollContent>
       <OwnershipBar paint={paint} />

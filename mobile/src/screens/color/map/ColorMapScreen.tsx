@@ -6,7 +6,7 @@ import { ColorMap } from './ColorMap';
 import { MapLegend } from './MapLegend';
 import { useMapContent } from './useMapContent';
 import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCatalogAction';
-import { EmptyState, Header, Screen } from '../../../components/primitives';
+import { DeferredContent, EmptyState, Header, Screen } from '../../../components/primitives';
 import type { Size } from '../../../domain/color/geometry';
 import type { ScreenProps } from '../../../navigation/routes';
 
@@ -39,11 +39,13 @@ export function ColorMapScreen({ route }: ScreenProps<'ColorMap'>): ReactNode {
           onLayout={event => setAvailableSize(event.nativeEvent.layout)}
         >
           {availableSize && (
-            <ColorMap
-              content={content}
-              availableSize={availableSize}
-              legend={<MapLegend content={content} isStash={source.kind === 'stash'} />}
-            />
+            <DeferredContent>
+              <ColorMap
+                content={content}
+                availableSize={availableSize}
+                legend={<MapLegend content={content} isStash={source.kind === 'stash'} />}
+              />
+            </DeferredContent>
           )}
         </View>
       )}

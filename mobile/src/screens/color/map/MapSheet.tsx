@@ -96,6 +96,7 @@ export function MapSheet({
         data={sortedPaints}
         keyExtractor={(paint: ColoredPaint) => paint.id}
         renderItem={({ item }: { item: ColoredPaint }) => <PaintRow paint={item} />}
+        initialNumToRender={5}
         windowSize={3}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={

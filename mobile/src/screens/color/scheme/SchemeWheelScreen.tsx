@@ -8,6 +8,7 @@ import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCat
 import {
   ChipRow,
   ChoiceChips,
+  DeferredContent,
   Header,
   InlineMessage,
   Screen,
@@ -38,10 +39,10 @@ export function SchemeWheelScreen({ route }: ScreenProps<'SchemeWheel'>): ReactN
 
   const scheme = useMemo(() => createScheme(base, mode), [base, mode]);
   // Deferred so that the cards never hold back the wheel during a drag.
-  const deferredBase = useDeferredValue(base);
+  const deferredScheme = useDeferredValue(scheme);
   const matchedScheme = useMemo(
-    () => matchScheme(createScheme(deferredBase, mode), stashPaints),
-    [deferredBase, mode, stashPaints],
+    () => matchScheme(deferredScheme, stashPaints),
+    [deferredScheme, stashPaints],
   );
   const basePaint = paint?.lab && base === initialBase ? paint : undefined;
 
@@ -64,22 +65,24 @@ export function SchemeWheelScreen({ route }: ScreenProps<'SchemeWheel'>): ReactN
           />
         </ChipRow>
       </Header>
-      <ScrollContent>
-        <SchemeEditor scheme={scheme} base={base} initialBase={initialBase} onChange={setBase} />
-        {base.chroma < MIN_HUED_CHROMA && (
-          <InlineMessage tone="neutral" message={t('color.scheme.neutralBase')} />
-        )}
-        {!stashPaints.some(hasColor) && (
-          <InlineMessage
-            title={t('color.scheme.emptyStash.title')}
-            message={t('color.scheme.emptyStash.message')}
-            action={browseCatalogAction}
-          />
-        )}
-        {matchedScheme.map(color => (
-          <SchemeColorCard key={color.role} color={color} />
-        ))}
-      </ScrollContent>
+      <DeferredContent>
+        <ScrollContent>
+          <SchemeEditor scheme={scheme} base={base} initialBase={initialBase} onChange={setBase} />
+          {base.chroma < MIN_HUED_CHROMA && (
+            <InlineMessage tone="neutral" message={t('color.scheme.neutralBase')} />
+          )}
+          {!stashPaints.some(hasColor) && (
+            <InlineMessage
+              title={t('color.scheme.emptyStash.title')}
+              message={t('color.scheme.emptyStash.message')}
+              action={browseCatalogAction}
+            />
+          )}
+          {matchedScheme.map(color => (
+            <SchemeColorCard key={color.role} color={color} />
+          ))}
+        </ScrollContent>
+      </DeferredContent>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SimilarityFilterChips } from './SimilarityFilterChips';
@@ -6,7 +6,14 @@ import { SimilarPaintList } from './SimilarPaintList';
 import type { SimilarityTab } from './useMatchSections';
 import { PaintMetadata } from '../../../components/paint/PaintMetadata';
 import { PaintRowLayout } from '../../../components/paint/PaintRowLayout';
-import { Badge, EmptyState, Header, Screen, Tabs } from '../../../components/primitives';
+import {
+  Badge,
+  DeferredContent,
+  EmptyState,
+  Header,
+  Screen,
+  Tabs,
+} from '../../../components/primitives';
 import { usePaint } from '../../../hooks/usePaints';
 import type { ScreenProps } from '../../../navigation/routes';
 
@@ -17,6 +24,7 @@ export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): Re
   const paint = usePaint(route.params.paintId);
   const firstStandard = paint?.standards[0];
   const [tab, setTab] = useState<SimilarityTab>(firstStandard ? 'standards' : 'color');
+  const listedTab = useDeferredValue(tab);
 
   if (!paint) {
     return (
@@ -41,7 +49,9 @@ export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): Re
         />
         <SimilarityFilterChips />
       </Header>
-      <SimilarPaintList key={tab} reference={paint} tab={tab} onChangeTab={setTab} />
+      <DeferredContent>
+        <SimilarPaintList key={listedTab} reference={paint} tab={listedTab} onChangeTab={setTab} />
+      </DeferredContent>
     </Screen>
   );
 }

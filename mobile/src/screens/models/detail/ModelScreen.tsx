@@ -9,6 +9,7 @@ import { PaintsTab } from './PaintsTab';
 import { useCollapsingHero } from './useCollapsingHero';
 import { ModelFiles } from '../../../components/attachments/ModelFiles';
 import {
+  DeferredContent,
   EmptyState,
   Header,
   IconButton,
@@ -85,15 +86,17 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
           </View>
         </View>
         <View style={[contentStyle, styles.content]}>
-          {tab === 'paints' && <PaintsTab model={model} stash={stash} />}
-          {tab === 'diary' && (
-            <>
-              <TodoList modelId={modelId} />
-              <DiaryTimeline modelId={modelId} />
-            </>
-          )}
-          {tab === 'files' && <ModelFiles modelId={modelId} />}
-          {tab === 'details' && <DetailsTab model={model} />}
+          <DeferredContent>
+            {tab === 'paints' && <PaintsTab model={model} stash={stash} />}
+            {tab === 'diary' && (
+              <>
+                <TodoList modelId={modelId} />
+                <DiaryTimeline modelId={modelId} />
+              </>
+            )}
+            {tab === 'files' && <ModelFiles modelId={modelId} />}
+            {tab === 'details' && <DetailsTab model={model} />}
+          </DeferredContent>
         </View>
       </ScrollView>
     </Screen>

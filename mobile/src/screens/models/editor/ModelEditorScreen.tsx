@@ -13,6 +13,7 @@ import {
   ActionBar,
   Button,
   Card,
+  DeferredContent,
   FormContent,
   Header,
   Screen,
@@ -65,19 +66,21 @@ export function ModelEditorScreen({ route }: ScreenProps<'ModelEditor'>): ReactN
       />
       <FormContent>
         <KitFields control={control} modelId={modelId} />
-        <RequiredPaintsField control={control} />
-        <PurchaseFields control={control} />
-        <Section title={t('models.editor.files')}>
-          <AttachmentsField modelId={modelId} value={attachments} onChange={setAttachments} />
-        </Section>
-        <Card>
-          <ModelTextField
-            control={control}
-            name="notes"
-            placeholder={t('models.editor.notesPlaceholder')}
-            multiline
-          />
-        </Card>
+        <DeferredContent>
+          <RequiredPaintsField control={control} />
+          <PurchaseFields control={control} />
+          <Section title={t('models.editor.files')}>
+            <AttachmentsField modelId={modelId} value={attachments} onChange={setAttachments} />
+          </Section>
+          <Card>
+            <ModelTextField
+              control={control}
+              name="notes"
+              placeholder={t('models.editor.notesPlaceholder')}
+              multiline
+            />
+          </Card>
+        </DeferredContent>
       </FormContent>
       <ActionBar>
         <Button

@@ -89,7 +89,8 @@ export function ModelList({ filter, columnCount, ...emptyListProps }: ModelListP
         ) : null
       }
       initialNumToRender={6}
-      windowSize={7}
+      maxToRenderPerBatch={5}
+      windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={<RefreshControl onRefresh={syncInventory} />}

@@ -8,7 +8,13 @@ import { CompactSearchHeader } from './CompactSearchHeader';
 import { ModelList } from './ModelList';
 import { SavedSearchSheet } from './SavedSearchSheet';
 import { SearchSidePanel, SIDE_PANEL_WIDTH } from './SearchSidePanel';
-import { IconButton, Screen, TabHeader, useIsWideLayout } from '../../../components/primitives';
+import {
+  DeferredContent,
+  IconButton,
+  Screen,
+  TabHeader,
+  useIsWideLayout,
+} from '../../../components/primitives';
 import type { SavedSearch } from '../../../domain/inventory/savedSearch';
 import { EMPTY_MODEL_FILTER } from '../../../domain/models/modelSearch';
 import { useEditGuard } from '../../../hooks/useEditGuard';
@@ -39,14 +45,16 @@ export function ModelsScreen({ navigation }: ScreenProps<'Models'>): ReactNode {
       )}
       <View style={styles.columns}>
         {isWide && <SearchSidePanel {...searchProps} />}
-        <ModelList
-          filter={filter}
-          columnCount={Math.max(1, Math.floor((width - SIDE_PANEL_WIDTH) / MIN_CARD_WIDTH))}
-          onAddModel={addModel}
-          onClearFilter={
-            isEqual(filter, EMPTY_MODEL_FILTER) ? undefined : () => setFilter(EMPTY_MODEL_FILTER)
-          }
-        />
+        <DeferredContent>
+          <ModelList
+            filter={filter}
+            columnCount={Math.max(1, Math.floor((width - SIDE_PANEL_WIDTH) / MIN_CARD_WIDTH))}
+            onAddModel={addModel}
+            onClearFilter={
+              isEqual(filter, EMPTY_MODEL_FILTER) ? undefined : () => setFilter(EMPTY_MODEL_FILTER)
+            }
+          />
+        </DeferredContent>
       </View>
       {editedSearch && (
         <SavedSearchSheet

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('./config/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
