@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { AttachmentGallery } from './AttachmentGallery';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
@@ -12,7 +12,11 @@ interface AttachmentsFieldProps {
 }
 
 /** The files in an editor. On save, the editor dispatches createAttachmentEdits for value. */
-export function AttachmentsField({ value, onChange, ...owner }: AttachmentsFieldProps): ReactNode {
+export const AttachmentsField = memo(function AttachmentsField({
+  value,
+  onChange,
+  ...owner
+}: AttachmentsFieldProps): ReactNode {
   return (
     <AttachmentGallery
       {...owner}
@@ -24,4 +28,4 @@ export function AttachmentsField({ value, onChange, ...owner }: AttachmentsField
       onDelete={({ id }) => onChange(value.filter(draft => draft.id !== id))}
     />
   );
-}
+});

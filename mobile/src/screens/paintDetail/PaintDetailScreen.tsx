@@ -50,12 +50,12 @@ export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactN
         <Swatch paint={paint} radius={0} style={{ width: '100%', height: HERO_HEIGHT + top }} />
         <View style={styles.sections}>
           <PaintSummaryCard paint={paint} />
-          <OwnedVariantNotice paint={paint} />
-          <PaintTools paint={paint} />
-          {paint.hex === null && (
-            <InlineMessage tone="neutral" message={t('catalog.detail.noColor')} />
-          )}
           <DeferredContent>
+            <OwnedVariantNotice paint={paint} />
+            <PaintTools paint={paint} />
+            {paint.hex === null && (
+              <InlineMessage tone="neutral" message={t('catalog.detail.noColor')} />
+            )}
             <ReplacementSection paint={paint} />
             <StockSection paint={paint} />
             <ClosestInStash paint={paint} />

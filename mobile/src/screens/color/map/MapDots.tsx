@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { MapDot } from './MapDot';
 import { isInFrame, type MapFrame } from './mapFrame';
@@ -14,7 +14,11 @@ interface MapDotsProps {
 /** Dots this far outside the frame are drawn too, so a pan reveals them before the next redraw. */
 const OVERSCAN_PT = 80;
 
-export function MapDots({ frame, viewport, clusters }: MapDotsProps): ReactNode {
+export const MapDots = memo(function MapDots({
+  frame,
+  viewport,
+  clusters,
+}: MapDotsProps): ReactNode {
   return clusters
     .filter(({ position }) => isInFrame(frame, viewport, position, OVERSCAN_PT))
     .map(({ paints, isFocused, isMarked }) => (
@@ -26,4 +30,4 @@ export function MapDots({ frame, viewport, clusters }: MapDotsProps): ReactNode 
         isMarked={isMarked}
       />
     ));
-}
+});

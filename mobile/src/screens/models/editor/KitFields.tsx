@@ -1,5 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -54,7 +54,7 @@ function StatusField({ control }: ModelFormProps): ReactNode {
   );
 }
 
-export function KitFields({ control, modelId }: KitFieldsProps): ReactNode {
+export const KitFields = memo(function KitFields({ control, modelId }: KitFieldsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Card>
@@ -84,4 +84,4 @@ export function KitFields({ control, modelId }: KitFieldsProps): ReactNode {
       <StatusField control={control} />
     </Card>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,7 @@ import { ShopCard } from '../../../components/shop/ShopCard';
 import { ShopPickerSheet } from '../../../components/shop/ShopPickerSheet';
 import type { Shop } from '../../../domain/shops/shop';
 
-export function PurchaseFields({ control }: ModelFormProps): ReactNode {
+export const PurchaseFields = memo(function PurchaseFields({ control }: ModelFormProps): ReactNode {
   const { t } = useTranslation();
   const { value: shop, onChange: setShop } = useController({ control, name: 'shop' }).field;
   const { value: date, onChange: setDate } = useController({ control, name: 'purchaseDate' }).field;
@@ -62,4 +62,4 @@ export function PurchaseFields({ control }: ModelFormProps): ReactNode {
       )}
     </Section>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,9 @@ import { RequirementList } from '../../../components/model/RequirementList';
 import { Section } from '../../../components/primitives';
 import { useStashIndex } from '../../../hooks/useStashIndex';
 
-export function RequiredPaintsField({ control }: ModelFormProps): ReactNode {
+export const RequiredPaintsField = memo(function RequiredPaintsField({
+  control,
+}: ModelFormProps): ReactNode {
   const { t } = useTranslation();
   const stash = useStashIndex();
   const { value: requirements, onChange } = useController({ control, name: 'requirements' }).field;
@@ -20,4 +22,4 @@ export function RequiredPaintsField({ control }: ModelFormProps): ReactNode {
       <AddPaintsButton requirements={requirements} onChange={onChange} />
     </Section>
   );
-}
+});
