@@ -7,6 +7,7 @@ import yaml
 
 from tinlet.catalog_import.rules.brands import get_type_id
 from tinlet.catalog_import.rules.codes import get_display_code
+from tinlet.catalog_import.rules.ordering import sort_brand_ids
 from tinlet.catalog_import.source import CatalogSource, SourceBrand, SourcePaint
 from tinlet_dev.settings import REPOSITORY_DIRECTORY
 
@@ -18,7 +19,7 @@ def load_sample_source() -> CatalogSource:
     index = yaml.safe_load((SAMPLE_DIRECTORY / "index.yaml").read_bytes())
     return CatalogSource(
         name=SAMPLE_SOURCE_NAME,
-        brands=[_load_brand(brand_id) for brand_id in index["brand_ids"]],
+        brands=[_load_brand(brand_id) for brand_id in sort_brand_ids(index["brand_ids"])],
         hex_by_standard=index["hex_by_standard"],
         standards_notice=index["standards_notice"],
     )
