@@ -79,7 +79,13 @@ test('acceptance 8: 100 mm at 1/35 is 72.9 mm and 72.9% at 1/48', async ({ app }
 test('a pinch zooms the map and the dots keep their size', async ({ app, page }) => {
   await app.launchSignedIn('demo');
   await app.getButton('Color map').click();
-  const getDotWidth = async () => (await page.getByTestId('dot').first().boundingBox())!.width;
+  const dots = page.getByTestId('dot');
+  // A zoom removes and splits dots, so the narrowest one stands for the dot of a single paint.
+  const getDotWidth = () =>
+    dots.evaluateAll(elements =>
+      Math.min(...elements.map(dot => dot.getBoundingClientRect().width)),
+    );
+  await dots.first().waitFor();
   const initialDotWidth = await getDotWidth();
 
   await dragTouches(page.getByRole('img', { name: MAP_NAME }), [
@@ -88,12 +94,13 @@ test('a pinch zooms the map and the dots keep their size', async ({ app, page })
   ]);
 
   await expect(app.getText(/^[2-9]\.\d×$/)).toBeVisible();
-  expect(await getDotWidth()).toBeCloseTo(initialDotWidth, 1);
+  await expect.poll(getDotWidth).toBeCloseTo(initialDotWidth, 1);
 });
 
 test('a tap on a dot lists its paints', async ({ app, page }) => {
   await app.launchSignedIn('demo');
   await app.getButton('Color map').click();
+  await page.getByTestId('dot').first().waitFor();
 
   await page.getByRole('img', { name: MAP_NAME }).tap();
 
