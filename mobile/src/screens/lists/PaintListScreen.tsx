@@ -13,9 +13,9 @@ import { useListContents } from './useListContents';
 import { useListFilter } from './useListFilter';
 import { SelectionHeader } from '../../components/catalog/SelectionHeader';
 import { DeferredContent, EmptyState, Header, Screen } from '../../components/primitives';
+import { useEditGuard } from '../../hooks/useEditGuard';
 import { usePaintSelection } from '../../hooks/usePaintSelection';
 import type { ScreenProps } from '../../navigation/routes';
-import { useEntitlementStore } from '../../store/entitlementStore';
 
 /** Shows the stash, To-buy, the favorite paints or a custom list. */
 export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode {
@@ -23,18 +23,16 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
   const list = useListContents(route.params.source);
   const filter = useListFilter(list);
   const selection = usePaintSelection();
-  const requireEditAccess = useEntitlementStore(state => state.requireEditAccess);
+  const guardEdit = useEditGuard();
   const [isAdding, setIsAdding] = useState(false);
   const [isReordering, setIsReordering] = useState(false);
   const hasPaints = list.paints.length > 0;
   const isSelecting = selection.selectedIds !== null;
-  const startAdding = (): void => setIsAdding(requireEditAccess());
-
-  function startReordering(): void {
-    if (!requireEditAccess()) return;
+  const startAdding = guardEdit(() => setIsAdding(true));
+  const startReordering = guardEdit(() => {
     filter.updateView({ order: 'manual' });
     setIsReordering(true);
-  }
+  });
 
   if (list.source.kind === 'list' && !list.customList) {
     return (
