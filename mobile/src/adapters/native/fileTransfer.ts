@@ -1,9 +1,9 @@
 import { File } from 'expo-file-system';
+import { AppState } from 'react-native';
 import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util';
 
 import type { FileTransfer, TransferRequest } from '../FileTransfer';
 import { convertUriToPath, createTemporaryUri, deleteFileIfExists } from './localFiles';
-import { runWithIdleTimeout } from './runWithIdleTimeout';
 
 const UPLOAD_HEADERS = {
   'Content-Type': 'application/octet-stream',
@@ -13,12 +13,32 @@ const UPLOAD_HEADERS = {
   'RNFB-Response': 'base64',
 };
 
-function waitForStatus(task: StatefulPromise<FetchBlobResponse>): Promise<number> {
-  return runWithIdleTimeout(async ({ signal, onProgress }) => {
-    signal.addEventListener('abort', () => task.cancel());
-    const response = await task.progress(onProgress).uploadProgress(onProgress);
+const IDLE_TIMEOUT_MS = 60_000;
+const IDLE_CHECK_INTERVAL_MS = 1000;
+
+/**
+ * Cancels task when it stalls, which blob-util on Android does not. Only time in the foreground
+ * counts, because a suspended app receives no progress.
+ */
+async function waitForStatus(task: StatefulPromise<FetchBlobResponse>): Promise<number> {
+  let idleMs = 0;
+  const timer = setInterval(() => {
+    if (AppState.currentState === 'active') idleMs += IDLE_CHECK_INTERVAL_MS;
+    if (idleMs < IDLE_TIMEOUT_MS) return;
+    clearInterval(timer);
+    task.cancel();
+  }, IDLE_CHECK_INTERVAL_MS);
+
+  function resetIdleTime(): void {
+    idleMs = 0;
+  }
+
+  try {
+    const response = await task.progress(resetIdleTime).uploadProgress(resetIdleTime);
     return response.info().status;
-  });
+  } finally {
+    clearInterval(timer);
+  }
 }
 
 function uploadFile({ url, headers }: TransferRequest, sourceUri: string): Promise<number> {
