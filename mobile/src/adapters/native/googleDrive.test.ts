@@ -8,6 +8,7 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
     getCurrentUser: jest.fn(),
     getTokens: jest.fn(),
     clearCachedAccessToken: jest.fn(),
+    signOut: jest.fn(),
   },
 }));
 jest.mock('react-native-cloud-storage', () => ({
@@ -32,7 +33,23 @@ function createDrive({ scopes = [GOOGLE_DRIVE_SCOPE] } = {}) {
     jest.mocked(GoogleSignin.getTokens).mockResolvedValue({ accessToken: 'renewed' });
     return null;
   });
+  jest.mocked(GoogleSignin.signOut).mockImplementation(async () => {
+    jest.mocked(GoogleSignin.getCurrentUser).mockReturnValue(null);
+    return null;
+  });
   return { drive: createGoogleDrive(), storage };
+}
+
+/** As in the Android module, a new request rejects the one that is in progress. */
+function mockExclusiveTokenRequests() {
+  let rejectPreviousRequest;
+  jest.mocked(GoogleSignin.getTokens).mockImplementation(() => {
+    rejectPreviousRequest?.(new Error('ASYNC_OP_IN_PROGRESS'));
+    return new Promise((resolve, reject) => {
+      rejectPreviousRequest = reject;
+      setImmediate(resolve, { accessToken: 'cached' });
+    });
+  });
 }
 
 describe('createGoogleDrive', () => {
@@ -45,6 +62,26 @@ describe('createGoogleDrive', () => {
     storage.exists.mockRejectedValue(AUTHENTICATION_ERROR);
 
     expect(await drive.isAvailable()).toBe(false);
+  });
+
+  it('is unavailable after the user declines to renew a revoked grant', async () => {
+    const { drive } = createDrive();
+    jest
+      .mocked(GoogleSignin.getTokens)
+      .mockRejectedValue(
+        new Error('Failed authentication recovery attempt, probably user-rejected.'),
+      );
+
+    expect(await drive.isAvailable()).toBe(false);
+  });
+
+  it('completes operations that request a token at the same time', async () => {
+    const { drive } = createDrive();
+    mockExclusiveTokenRequests();
+
+    const revisions = await Promise.all(['/cockpit.jpg', '/wing.jpg'].map(drive.getRevision));
+
+    expect(revisions).toEqual([null, null]);
   });
 
   it('stays available while offline', async () => {

@@ -10,12 +10,17 @@ import {
 
 import type { CloudDrive } from '../CloudDrive';
 import { createCloudStorageFiles } from './cloudStorageFiles';
+import { getGoogleAccessToken } from './googleAccessToken';
 
 /** Grants access only to files that this app created. Sign-in must request it. */
 export const GOOGLE_DRIVE_SCOPE = 'https://www.googleapis.com/auth/drive.file';
 
 const APP_DIRECTORY = '/Tinlet';
 const METADATA_TIMEOUT_MS = 10_000;
+
+function hasDriveScope(): boolean {
+  return GoogleSignin.getCurrentUser()?.scopes.includes(GOOGLE_DRIVE_SCOPE) ?? false;
+}
 
 function isAuthenticationError(error: unknown): boolean {
   return (
@@ -34,27 +39,26 @@ export function createGoogleDrive(): CloudDrive {
 
   /** The library never refreshes its access token, so an expired one is replaced here, once. */
   async function runAuthorized<T>(operation: () => Promise<T>): Promise<T> {
-    const { accessToken } = await GoogleSignin.getTokens();
+    const accessToken = await getGoogleAccessToken();
     storage.setProviderOptions({ accessToken });
     try {
       return await operation();
     } catch (error) {
       if (!isAuthenticationError(error)) throw error;
-      await GoogleSignin.clearCachedAccessToken(accessToken);
-      storage.setProviderOptions({ accessToken: (await GoogleSignin.getTokens()).accessToken });
+      storage.setProviderOptions({ accessToken: await getGoogleAccessToken(accessToken) });
       return operation();
     }
   }
 
   return {
     async isAvailable() {
-      if (!GoogleSignin.getCurrentUser()?.scopes.includes(GOOGLE_DRIVE_SCOPE)) return false;
+      if (!hasDriveScope()) return false;
       try {
         // isCloudAvailable is true for any token, so only a real request detects a revoked grant.
         await runAuthorized(() => storage.exists(APP_DIRECTORY));
         return true;
       } catch (error) {
-        return !isAuthenticationError(error);
+        return hasDriveScope() && !isAuthenticationError(error);
       }
     },
     async save(drivePath, sourceUri) {
