@@ -1,4 +1,5 @@
-import { addNetworkStateListener } from 'expo-network';
+import { isEqual } from 'es-toolkit';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import type { Lifecycle, Unsubscribe } from '../Lifecycle';
@@ -14,7 +15,12 @@ export const nativeLifecycle: Lifecycle = {
   onResume: listener => addAppStateListener('active', listener),
   onPause: listener => addAppStateListener('background', listener),
   onConnectivityChange(listener) {
-    const subscription = addNetworkStateListener(state => listener(state.isConnected === true));
+    let previousState: NetworkState | undefined;
+    // Android repeats the state for each change of signal strength or estimated bandwidth.
+    const subscription = addNetworkStateListener(state => {
+      if (!isEqual(state, previousState)) listener(state.isConnected === true);
+      previousState = state;
+    });
     return () => subscription.remove();
   },
 };
