@@ -7,30 +7,32 @@ import { startAutomaticSync } from '../services/sync/startAutomaticSync';
 
 /** Loads the account's data and keeps it current until the returned function is called. */
 export function startAccount(services: Services, accountId: string): Unsubscribe {
-  const { billing, lifecycle } = services.adapters;
+  const { adapters, catalog, shops } = services;
+  const { billing, lifecycle } = adapters;
   const { attachments, connection, entitlement, inventory, sync } =
     services.getAccountServices(accountId);
-  const { refreshShops } = services.shops;
+
+  function refreshServerData(): void {
+    void entitlement.refreshEntitlement();
+    void catalog.refreshCatalog();
+    void shops.refreshShops();
+  }
 
   void inventory.loadInventory();
-  void entitlement.loadEntitlement().finally(entitlement.refreshEntitlement);
-  void services.catalog.refreshCatalog();
-  void refreshShops();
+  void entitlement.loadEntitlement();
+  refreshServerData();
 
   const subscriptions = [
-    followPaintRenames(services.catalog, inventory),
-    lifecycle.onResume(services.catalog.refreshCatalog),
-    lifecycle.onConnectivityChange(isConnected => isConnected && services.catalog.refreshCatalog()),
-    lifecycle.onResume(entitlement.refreshEntitlement),
-    lifecycle.onConnectivityChange(isConnected => isConnected && entitlement.refreshEntitlement()),
+    lifecycle.onResume(refreshServerData),
+    lifecycle.onConnectivityChange(isConnected => isConnected && refreshServerData()),
     billing.onPurchaseUpdate(entitlement.refreshEntitlement),
-    lifecycle.onResume(refreshShops),
+    followPaintRenames(catalog, inventory),
     startAutomaticSync({ inventory, lifecycle, sync }),
     startAutomaticCopying({ attachments, inventory, lifecycle, sync }),
-    startLiveUpdates(services.adapters, connection, {
-      catalog: services.catalog.refreshCatalog,
+    startLiveUpdates(adapters, connection, {
+      catalog: catalog.refreshCatalog,
       entitlement: entitlement.refreshEntitlement,
-      shops: refreshShops,
+      shops: shops.refreshShops,
       snapshot: sync.syncAnnouncedSnapshot,
     }),
   ];
