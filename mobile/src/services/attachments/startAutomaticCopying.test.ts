@@ -33,6 +33,30 @@ describe('startAutomaticCopying', () => {
     expect(server.files.size).toBe(1);
   });
 
+  it('copies a file that was added offline as soon as the connection returns', async () => {
+    const { server, device } = startDevice();
+    jest.spyOn(device.fileApi, 'uploadFile').mockResolvedValueOnce('offline');
+    await device.attachFile();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    device.adapters.lifecycle.emitConnectivityChange(true);
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(server.files.size).toBe(1);
+  });
+
+  it('keeps the delay after a server error when the connection changes', async () => {
+    const { server, device } = startDevice();
+    jest.spyOn(device.fileApi, 'uploadFile').mockResolvedValueOnce('server');
+    await device.attachFile();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    device.adapters.lifecycle.emitConnectivityChange(true);
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(server.files.size).toBe(0);
+  });
+
   it('copies nothing after it was stopped', async () => {
     const { server, device, stopCopying } = startDevice();
     await device.attachFile();

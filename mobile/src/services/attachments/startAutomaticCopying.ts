@@ -71,6 +71,9 @@ export function startAutomaticCopying({
 
   const subscriptions = [
     lifecycle.onResume(handleResume),
+    lifecycle.onConnectivityChange(isConnected => {
+      if (isConnected) attachments.retryOfflineUploads().catch(noop);
+    }),
     attachments.onStateChange(() => scheduleUploads()),
     sync.onSyncEnd(syncProblem => {
       if (syncProblem === null && hasUnreferencedFiles) scheduleRemoval();

@@ -20,6 +20,8 @@ export interface UploadQueue {
   getTimeUntilNextAttemptMs(): number | null;
   /** Makes the upload due, with a new series of attempts. */
   retryUpload(upload: Upload): Promise<void>;
+  /** Retries each pending upload whose last attempt found no connection. */
+  retryOfflineUploads(): Promise<void>;
   discardUpload(upload: Upload): Promise<void>;
 }
 
@@ -85,13 +87,25 @@ export function createUploadQueue(context: AttachmentContext, obtainFile: Obtain
     await uploadRecords.saveUpload(await attemptUpload(upload));
   }
 
+  function retryUpload(upload: Upload): Promise<void> {
+    return uploadRecords.saveUpload({ ...upload, ...FIRST_ATTEMPT });
+  }
+
+  async function retryOfflineUploads(): Promise<void> {
+    const offlineUploads = Object.values(uploadRecords.getState().uploads).filter(
+      ({ copyState, failure }) => copyState === 'pending' && failure === 'offline',
+    );
+    await Promise.all(offlineUploads.map(retryUpload));
+  }
+
   return {
     processDueUploads: coalesceCalls(async () => {
       await uploadRecords.loadUploads();
       while (getTimeUntilNextAttemptMs() === 0) await enqueueTransfer(processNextUpload);
     }),
     getTimeUntilNextAttemptMs,
-    retryUpload: upload => uploadRecords.saveUpload({ ...upload, ...FIRST_ATTEMPT }),
+    retryUpload,
+    retryOfflineUploads: () => enqueueTransfer(retryOfflineUploads),
     discardUpload: upload => uploadRecords.saveUpload({ ...upload, copyState: 'discarded' }),
   };
 }
