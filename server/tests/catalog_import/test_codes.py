@@ -48,6 +48,12 @@ def test_sku_is_an_alias():
     assert paint.code_aliases == ["81701"]
 
 
+def test_games_workshop_short_code_is_an_alias():
+    paint = prepare_one_paint("citadel-colour", product_code="99189950210", lineage="gw:21-03")
+
+    assert paint.code_aliases == ["99189950210", "21-03"]
+
+
 def test_barcodes_are_collected_from_all_fields_without_duplicates():
     paint = prepare_one_paint(
         ean="20000011",

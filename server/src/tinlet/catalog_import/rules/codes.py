@@ -41,6 +41,9 @@ ALIAS_RULES_BY_BRAND = {
     "vallejo": [(r"70\.(\d{3})", r"\1")],
 }
 
+# Games Workshop's short code, such as 21-03, which shops list. The source has it only in lineage.
+SHORT_CODE_LINEAGE_PATTERN = re.compile(r"^gw:(\d+-\d+)$")
+
 
 def get_display_code(brand_id: str, paint: SourcePaint) -> str | None:
     if not paint.product_code:
@@ -58,7 +61,8 @@ def get_code_aliases(brand_id: str, paint: SourcePaint) -> list[str]:
         for pattern, template in ALIAS_RULES_BY_BRAND.get(brand_id, [])
         if (match := re.fullmatch(pattern, display_code or ""))
     ]
-    codes = [paint.product_code, *(sku.code for sku in paint.skus), *derived_codes]
+    short_codes = SHORT_CODE_LINEAGE_PATTERN.findall(paint.lineage or "")
+    codes = [paint.product_code, *(sku.code for sku in paint.skus), *derived_codes, *short_codes]
     return _list_unique_values(code for code in codes if code != display_code)
 
 
