@@ -61,6 +61,7 @@ export function extractAttributeTerms(attributeKeys: readonly string[]): ScoreBy
   const terms = attributeKeys.flatMap(key =>
     splitWords(SEARCHABLE_ATTRIBUTE_PATTERN.exec(key)?.[1] ?? ''),
   );
+  if (attributeKeys.includes('finish.matte')) terms.push('flat');
   return new Map(terms.map(term => [term, MATCH_SCORE.attribute]));
 }
 

@@ -1,8 +1,10 @@
+import { isEqual, uniqWith } from 'es-toolkit';
+
 import { getLiteralReadings } from './queryReadings';
 import { rankPaints, type RankedPaints } from './rankPaints';
 import { scoreWords } from './scoreWords';
 import type { SearchIndex } from './searchIndex';
-import { findCorrectionsByWord, insertMissingSpaces } from './spelling';
+import { correctTransposedCodes, findCorrectionsByWord, insertMissingSpaces } from './spelling';
 
 export interface IndexMatches extends RankedPaints {
   /** Whether a word of the query had to be corrected or ignored. */
@@ -17,26 +19,26 @@ export function queryIndex(
   query: string,
   scope?: readonly number[],
 ): IndexMatches {
-  function findMatches(words: string[], correctionsByWord?: string[][]): IndexMatches | null {
+  function findMatches(words: string[], correctionsByWord?: string[][]): RankedPaints | null {
     const wordScores = scoreWords(index, words, correctionsByWord);
     const ranked = wordScores && rankPaints(index, wordScores, scope);
-    return ranked?.paintIndexes.length
-      ? { ...ranked, isCorrected: correctionsByWord !== undefined }
-      : null;
+    return ranked?.paintIndexes.length ? ranked : null;
   }
 
   const readings = getLiteralReadings(query);
-  for (const reading of readings) {
+  const queryWords = readings.at(-1);
+  if (!queryWords) return NO_MATCHES;
+  for (const reading of uniqWith([...readings, insertMissingSpaces(index, queryWords)], isEqual)) {
     const matches = findMatches(reading);
-    if (matches) return matches;
+    if (matches) return { ...matches, isCorrected: false };
   }
 
-  const queryWords = readings.at(-1) ?? [];
-  const spacedWords = insertMissingSpaces(index, queryWords);
-  const spacedMatches = spacedWords.length > queryWords.length ? findMatches(spacedWords) : null;
-  if (spacedMatches) return spacedMatches;
+  const transposedWords = correctTransposedCodes(index, queryWords);
+  const codeMatches = isEqual(transposedWords, queryWords) ? null : findMatches(transposedWords);
+  if (codeMatches) return { ...codeMatches, isCorrected: true };
 
   const correctionsByWord = findCorrectionsByWord(index, queryWords);
   const hasCorrection = correctionsByWord.some(corrections => corrections.length > 0);
-  return (hasCorrection ? findMatches(queryWords, correctionsByWord) : null) ?? NO_MATCHES;
+  const matches = hasCorrection ? findMatches(queryWords, correctionsByWord) : null;
+  return matches ? { ...matches, isCorrected: true } : NO_MATCHES;
 }

@@ -1,24 +1,15 @@
 import { uniqBy } from 'es-toolkit';
 
 import { normalizeText, splitWords } from './normalize';
+import { getCatalogWord } from './synonyms';
 
 const MAX_WORD_COUNT = 10;
 const DIGIT_PATTERN = /\d/;
 /** Text from labels and shop listings that no paint is indexed by: "10 ml", "No.", AV in AV70950. */
 const FILLER_PATTERN = /\b(?:\d+ ?ml|n[or]|and|by|the|paints?|colors?)\b|\b(?:av|vj) ?(?=\d)/g;
 /** FS 595 and BS 381C name the documents that define the colors. */
-const STANDARD_DOCUMENT_PATTERN = /\b(?:(fs) ?595 ?[abc]?|(bs) ?381 ?c?) ?(?=\d)/g;
+const STANDARD_DOCUMENT_PATTERN = /\b(?:(fs) ?595 ?[abc]?|(bs)(?: ?381 ?c?|c)) ?(?=\d)/g;
 const SPACED_STANDARD_PATTERN = /\b(fs|ral|rlm|bs|ana) (?=\d)/g;
-
-const WORD_BY_ABBREVIATION = new Map([
-  ['blk', 'black'],
-  ['brn', 'brown'],
-  ['dk', 'dark'],
-  ['drk', 'dark'],
-  ['grn', 'green'],
-  ['lt', 'light'],
-  ['wht', 'white'],
-]);
 
 /** Keeps codes such as `71.001` and initials such as `W&N` in one piece. */
 function joinCodeParts(query: string): string {
@@ -36,11 +27,11 @@ function joinStandardParts(text: string): string {
   return text.replace(STANDARD_DOCUMENT_PATTERN, '$1$2').replace(SPACED_STANDARD_PATTERN, '$1');
 }
 
-/** The words of query without filler, and with abbreviations written out. */
+/** The words of query without filler, and with synonyms replaced. */
 export function getEssentialWords(query: string): string[] {
   return splitWords(joinStandardParts(normalizeText(query)).replace(FILLER_PATTERN, ' '))
     .slice(0, MAX_WORD_COUNT)
-    .map(word => WORD_BY_ABBREVIATION.get(word) ?? word);
+    .map(getCatalogWord);
 }
 
 /** Returns the distinct ways to split query into words, the strictest first. */

@@ -58,6 +58,8 @@ describe('matching', () => {
     ['the type', 'drybrush'],
     ['the initials of brand and type', 'add 618'],
     ['the finish', 'matt'],
+    ['flat for a matt finish', 'flat sea grey'],
+    ['a color in another language', 'ammo grau'],
     ['a standard', 'rlm2'],
     ['a British standard with its number', 'BS381C:637'],
     ['a federal standard with its number', 'FS 595B 36270'],
@@ -77,6 +79,7 @@ describe('matching', () => {
     ['an error in a UK spelling', 'sea gery'],
     ['the wrong letter doubled', 'amoo sea'],
     ['transposed letters', 'ammo olivgurn'],
+    ['transposed letters of a standard', 'sf 36270'],
   ])('forgives %s', (_, query) => {
     expect(runSearch(paints, query)).toMatchObject({ ids: ['match'], isCorrected: true });
   });
@@ -99,13 +102,13 @@ describe('matching', () => {
     expect(runSearch(paints, query)).toMatchObject({ ids: ['match'], isCorrected: true });
   });
 
-  it('does not match the number of a standard against a code', () => {
+  it.each(['rlm 02', 'rml 02'])('does not match the number in %j against a code', query => {
     const luftwaffePaints = [
       buildPaint({ id: 'grey', code: 'XF-22', standards: ['RLM 02'] }),
       buildPaint({ id: 'blue', code: 'XF-23', standards: ['RLM 65'] }),
     ];
 
-    expect(runSearch(luftwaffePaints, 'rlm 02').ids).toEqual(['grey']);
+    expect(runSearch(luftwaffePaints, query).ids).toEqual(['grey']);
   });
 
   it('forgives no typing error while something matches', () => {

@@ -3,11 +3,12 @@ import { range } from 'es-toolkit';
 import { CANONICAL_SPELLING_BY_VARIANT, removeLeadingZeros } from './normalize';
 import type { SearchIndex } from './searchIndex';
 import { hasTermWithPrefix } from './termTable';
-import { findTypoCorrections, isTypoOf } from './typos';
+import { findTypoCorrections, isTypoOf, transposeLetters } from './typos';
 
 const MIN_CORRECTED_WORD_LENGTH = 3;
 const MIN_SPLIT_PART_LENGTH = 3;
 const LETTERS_THEN_DIGITS_PATTERN = /^(\D{2,})(\d+)$/;
+const SPACED_CODE_PATTERN = /\b([a-z]{2,4}) ?(\d+)\b/g;
 const DOUBLED_LETTER_PATTERN = /([a-z])\1/;
 const FINAL_LETTER_PATTERN = /\D$/;
 
@@ -38,6 +39,19 @@ export function insertMissingSpaces(index: SearchIndex, words: readonly string[]
   return words.flatMap(word =>
     isKnownWord(index, word) ? word : (splitIntoKnownWords(index, word) ?? word),
   );
+}
+
+/** `rml 02` becomes `rlm02`. On its own, so short a word has too many corrections. */
+export function correctTransposedCodes(index: SearchIndex, words: readonly string[]): string[] {
+  function correctCode(code: string, letters: string, digits: string): string {
+    if (isKnownWord(index, letters + digits)) return code;
+    return (
+      range(letters.length - 1)
+        .map(letterIndex => transposeLetters(letters, letterIndex) + digits)
+        .find(correction => isKnownWord(index, correction)) ?? code
+    );
+  }
+  return words.join(' ').replace(SPACED_CODE_PATTERN, correctCode).split(' ');
 }
 
 /** `abbadon` for `abaddon` is two edits, but one error: the wrong letter is doubled. */

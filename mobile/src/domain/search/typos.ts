@@ -1,6 +1,11 @@
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz'.split('');
 const DIGIT_PATTERN = /\d/;
 
+/** Swaps the characters of word at index and index + 1. */
+export function transposeLetters(word: string, index: number): string {
+  return word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2);
+}
+
 /**
  * Returns the strings that differ from word by one missing, extra, wrong or transposed letter and
  * that isKnownPrefix accepts. Digits are never changed, because another number is another paint.
@@ -17,7 +22,7 @@ export function findTypoCorrections(
     if (DIGIT_PATTERN.test(character)) continue;
     const tail = word.slice(position + 1);
     candidates.add(head + tail);
-    candidates.add(head + tail.charAt(0) + character + tail.slice(1));
+    candidates.add(transposeLetters(word, position));
     for (const letter of LETTERS) {
       candidates.add(head + letter + tail);
       candidates.add(head + letter + character + tail);
