@@ -21,6 +21,7 @@ const monument = buildBrand({
   aliases: ['Pro Acryl'],
 });
 const dalerRowney = buildBrand({ id: 'daler-rowney', name: 'Daler-Rowney' });
+const hobbyMio = buildBrand({ id: 'hobby-mio', name: 'Hobby Mio' });
 const golden = buildBrand({ id: 'golden', name: 'Golden' });
 
 function buildType(brand: Brand, typeName: string, binder: Binder, rows: PaintRow[]): Paint[] {
@@ -81,6 +82,7 @@ export const IMPORT_PAINTS = [
   buildType(monument, 'Paints', 'acrylic', [['coal-black', '002', 'Coal Black']]),
   buildType(monument, 'Primer', 'acrylic', [['prime-black', '002P', 'PRIME Black']]),
   buildType(dalerRowney, 'FW Acrylic Ink', 'acrylic', [['fw-white', 'D160029011', 'White']]),
+  buildType(hobbyMio, 'Basic', 'lacquer', [['mio-h901', 'H901', 'Lemon']]),
   buildType(golden, 'Fluid', 'acrylic', [['hansa', '2190', 'Hansa Yellow']]),
 ].flat();
 

@@ -123,6 +123,17 @@ describe('a loose list', () => {
     expect(readText(text).rows[0].entry).toMatchObject({ name: 'H12', quantity: 2 });
   });
 
+  it('does not read a brand that ends in digits as a code', () => {
+    expect(readText('Scale75 SC-01 SC-02').rows.map(row => row.entry.name)).toEqual([
+      'Scale75 SC-01',
+      'Scale75 SC-02',
+    ]);
+  });
+
+  it('asks about an unknown code before a dash and a known name', () => {
+    expect(readText('Tamiya X-999 – Chrome silver').rows).toMatchObject([{ isCertain: false }]);
+  });
+
   it('reads x2 after a brand as a code', () => {
     expect(readText('tamiya x2').rows[0].entry).toMatchObject({ name: 'tamiya x2', quantity: 1 });
   });

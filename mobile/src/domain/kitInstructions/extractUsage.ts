@@ -1,7 +1,7 @@
 import { isSubset, takeWhile } from 'es-toolkit';
 
-import { isColorWord, isFinishWord } from './colorWords';
 import type { Paint } from '../catalog/paint';
+import { isColorWord, isFinishWord } from '../import/matching/colorWords';
 import { compactText, normalizeText, splitWords } from '../search/normalize';
 
 const MODIFIER_WORDS = new Set(splitWords('light medium dark'));

@@ -1,9 +1,11 @@
 import { maxBy } from 'es-toolkit';
 
 import { type InstructionComponent, isNameOnly } from './parseInstructionComponent';
+import { hasOtherColorWord } from '../import/matching/colorWords';
 import type { PaintMatcher } from '../import/matching/createPaintMatcher';
 import type { MatchResult } from '../import/matching/decideMatch';
 import { EVIDENCE } from '../import/matching/evidence';
+import { splitWords } from '../search/normalize';
 
 export interface ComponentMatch {
   /** The code, standard or name that identifies the component. */
@@ -16,7 +18,7 @@ type BrandRules = readonly [pattern: RegExp, brandName: string][];
 
 /** Other brands use these formats too, but an instruction sheet means these. */
 const BRANDS_OF_CODE_FORMATS: BrandRules = [
-  [/^(XF?|TS|AS|PS|LP)-?\d/, 'Tamiya'],
+  [/^(X-?\d\d?$|(XF|TS|AS|PS|LP)-?\d)/, 'Tamiya'],
   [/^([HCN]|MC|SM|GX)-?\d/, 'Mr Hobby'],
   [/\dAP$/, 'Italeri'],
 ];
@@ -25,7 +27,7 @@ const BRANDS_OF_KIT_MAKERS: BrandRules = [
   [/airfix/i, 'Humbrol'],
   [/hasegawa|trumpeter|hobby ?boss|fujimi|aoshima|fine ?molds|dragon|bandai/i, 'Mr Color'],
 ];
-const BARE_NUMBER = /^\d+$/;
+const BARE_NUMBER = /^[\d-]+$/;
 const H_PREFIX = /^H-?(?=\d)/;
 
 function findBrandName(rules: BrandRules, text: string): string | undefined {
@@ -42,8 +44,12 @@ function matchCode(
   matchText: (text: string) => MatchResult,
 ): MatchResult {
   const codeMatch = matchText(code);
-  if (codeMatch.isCertain || name === undefined) return codeMatch;
-  // name may be a usage, so it can confirm the code but never overrule it.
+  if (name === undefined) return codeMatch;
+  // name may be a usage, so only a color in it can contradict the code.
+  const isContradicted = codeMatch.candidates.every(paint =>
+    hasOtherColorWord(splitWords(name), splitWords(paint.name)),
+  );
+  if (codeMatch.isCertain && !isContradicted) return codeMatch;
   const match = matchText(`${code} ${name}`);
   if (match.candidates.length === 0) return codeMatch;
   return { ...match, isCertain: match.isCertain && match.evidence > EVIDENCE.name };

@@ -122,7 +122,7 @@ describe('matchKitInstructions', () => {
     expect(getPaintIds(requirements)).toEqual(['XF-1/enamel', 'XF-1/acrylic']);
   });
 
-  it.each(['9', 'XF-999 hull red', 'FS 99999', 'Tamiya 8', 'Dark sea grey'])(
+  it.each(['9', 'XF-999 hull red', 'FS 99999', 'Tamiya 8', 'Dark sea grey', 'XF-2 Sea blue'])(
     'asks a question for %j',
     text => {
       expect(matchText(text).questions).toMatchObject([{ lineText: text }]);

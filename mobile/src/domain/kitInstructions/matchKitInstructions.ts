@@ -1,12 +1,12 @@
-import { compact, partition, sortBy, uniq, upperFirst } from 'es-toolkit';
+import { compact, partition, uniq, upperFirst } from 'es-toolkit';
 
-import { isColorWord, isFinishWord } from './colorWords';
 import { extractUsage } from './extractUsage';
 import type { KitReview, PaintQuestion } from './kitReview';
 import { type ComponentMatch, getPaintBrandOfKitMaker, matchComponent } from './matchComponent';
 import { type InstructionComponent, isNameOnly } from './parseInstructionComponent';
 import { type InstructionLine, parseKitInstructions } from './parseKitInstructions';
 import type { Brand, Paint } from '../catalog/paint';
+import { isColorWord, isFinishWord } from '../import/matching/colorWords';
 import type { PaintMatcher } from '../import/matching/createPaintMatcher';
 import type { MatchResult } from '../import/matching/decideMatch';
 import { EVIDENCE } from '../import/matching/evidence';
@@ -41,10 +41,10 @@ interface MatchedLine {
 export const MAX_INSTRUCTIONS_LENGTH = 5000;
 const MAX_SUGGESTION_COUNT = 3;
 
-/** The first alternative is the one to buy, so the range that the user collects comes first. */
+/** The first alternative is the one to buy. */
 function getCertainPaints(results: readonly MatchResult[], stash: StashIndex): Paint[] {
   const paints = results.flatMap(result => (result.isCertain ? result.candidates : []));
-  return sortBy(uniq(paints), [paint => -stash.countOwnedOfType(paint)]);
+  return uniq(paints).sort(stash.comparePurchases);
 }
 
 function matchLine(line: InstructionLine, context: MatchContext): MatchedLine {

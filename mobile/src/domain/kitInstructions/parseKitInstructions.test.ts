@@ -34,6 +34,7 @@ describe('codes', () => {
     ['70,950 Black', '70.950'],
     ['A.MIG-0046 Matt black', 'A.MIG-0046'],
     ['4768AP Flat black', '4768AP'],
+    ['21-03 Mephiston Red', '21-03'],
   ])('reads the code of %j', (text, expectedCodes) => {
     expect(parseCodes(text)).toEqual([expectedCodes]);
   });

@@ -1,7 +1,7 @@
 import { dropWhile, takeWhile, uniq } from 'es-toolkit';
 
-import { isFinishWord } from './colorWords';
 import { hasKind, type Token, UNAMBIGUOUS_CODE } from './tokenizeInstruction';
+import { isFinishWord } from '../import/matching/colorWords';
 import { normalizeText } from '../search/normalize';
 
 const CONJUNCTION = /^(?:and|&|with|then|und|et)$/i;

@@ -7,7 +7,7 @@ type TokenKind =
   | 'brand'
   /** A code that identifies its range without a brand, such as XF-1 or 70.950. */
   | 'code'
-  /** A code that needs a brand, such as 33. */
+  /** A code that needs a brand, such as 33 or Citadel's 21-03. */
   | 'number'
   | 'plus'
   | 'alternative'
@@ -54,7 +54,7 @@ function buildTokenPatterns(brandPattern: string): [TokenKind, string][] {
       'code',
       String.raw`(?:[a-z]{1,4}[.-]?){1,2}\d{1,5}[a-z]?${WORD_END}|\d\d[.,]\d{3}\b|\d{4}AP\b`,
     ],
-    ['number', String.raw`\d{1,5}${WORD_END}`],
+    ['number', String.raw`(?:\d\d-\d{2,3}|\d{1,5})${WORD_END}`],
     ['plus', String.raw`\+`],
     ['alternative', String.raw`[/(=]|(?:or|oder|ou)(?= )`],
     ['word', `${JAPANESE_CHARACTER}+|${WORD_CHARACTER}+`],

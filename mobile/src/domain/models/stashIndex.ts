@@ -20,7 +20,8 @@ export interface StashIndex {
   getPaint: PaintLookup;
   isOwned(paint: Paint): boolean;
   isOnToBuy(paint: Paint): boolean;
-  countOwnedOfType(paint: Paint): number;
+  /** Orders by suitability: paints on sale, then the brand, binder and type that are owned most. */
+  comparePurchases(first: Paint, second: Paint): number;
   getOwnedWithStandard(standard: string): Paint[];
   /** An owned paint with standard, or else the most suitable one to buy. */
   selectPaintForStandard(standard: string): Paint | undefined;
@@ -35,19 +36,35 @@ function createVariantPredicate(paints: readonly Paint[]): (paint: Paint) => boo
   return paint => isListedByGroupId[paint.variantGroupId] === true;
 }
 
+/** Returns a function that counts the entries of paints that have the key of its argument. */
+function createCounter(
+  paints: readonly Paint[],
+  getKey: (paint: Paint) => string,
+): (paint: Paint) => number {
+  const getCountByKey = once(() => countBy(paints, getKey));
+  return paint => getCountByKey()[getKey(paint)] ?? 0;
+}
+
 export function createStashIndex(sources: StashSources): StashIndex {
   const { catalog, getPaint, stashPaints, toBuyPaints } = sources;
   const isOwned = createVariantPredicate(stashPaints);
   const isOnToBuy = createVariantPredicate(toBuyPaints);
-  const getOwnedCountByTypeId = once(() => countBy(stashPaints, paint => paint.type?.id ?? ''));
-  const countOwnedOfType = (paint: Paint): number =>
-    getOwnedCountByTypeId()[paint.type?.id ?? ''] ?? 0;
+  const countOwnedOfBinder = createCounter(
+    stashPaints,
+    paint => `${paint.brand.id}/${paint.binder}`,
+  );
+  const countOwnedOfType = createCounter(stashPaints, paint => paint.type?.id ?? '');
+
+  function comparePurchases(first: Paint, second: Paint): number {
+    return (
+      Number(first.isDiscontinued) - Number(second.isDiscontinued) ||
+      countOwnedOfBinder(second) - countOwnedOfBinder(first) ||
+      countOwnedOfType(second) - countOwnedOfType(first)
+    );
+  }
 
   function selectBetterPurchase(first: Paint, second: Paint): Paint {
-    const order =
-      Number(first.isDiscontinued) - Number(second.isDiscontinued) ||
-      countOwnedOfType(second) - countOwnedOfType(first) ||
-      compareTiedPaints(first, second, 'opaque');
+    const order = comparePurchases(first, second) || compareTiedPaints(first, second, 'opaque');
     return order <= 0 ? first : second;
   }
 
@@ -62,7 +79,7 @@ export function createStashIndex(sources: StashSources): StashIndex {
     getPaint,
     isOwned,
     isOnToBuy,
-    countOwnedOfType,
+    comparePurchases,
     getOwnedWithStandard: standard => catalog.getPaintsWithStandard(standard).filter(isOwned),
     selectPaintForStandard: memoize(selectPaintForStandard),
     getStandardHex: catalog.getStandardHex,

@@ -55,6 +55,14 @@ describe('findSubstitutes', () => {
     expect(findAmong([{ ...close, binder: 'enamel' }])).toMatchObject([{ hasOtherBinder: true }]);
   });
 
+  it('accepts the binder of any alternative', () => {
+    const enamel = buildPaint({ id: 'enamel', hex: '#708F5C', binder: 'enamel' });
+    const stash = buildStashIndex([enamel, target, close], { owned: [close] });
+    const resolved = resolveComponent(createComponent({ paintIds: ['enamel', 'target'] }), stash);
+
+    expect(findSubstitutes(resolved, stash, [])).toMatchObject([{ hasOtherBinder: false }]);
+  });
+
   it('returns the substitute that another model uses first', () => {
     expect(getIds(findAmong([closest, close], [buildModelUsing('close')]))).toEqual([
       'close',

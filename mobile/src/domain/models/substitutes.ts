@@ -73,7 +73,8 @@ export function findSubstitutes(
   const targetHex = getTargetHex(target, stash);
   const targetLab = targetHex === null ? null : convertHexToLab(targetHex);
   const targetStandards = [target.component.standard, ...(target.paint?.standards ?? [])];
-  const targetBinder = target.component.paintIds.length > 0 ? target.paint?.binder : null;
+  const { paints: alternatives } = lookUpComponent(target.component, stash.getPaint);
+  const targetBinders = alternatives.flatMap(paint => paint.binder ?? []);
   const previousChoices = findPreviousChoices(target, stash, models);
 
   const hasTargetAppearance = (paint: Paint): boolean =>
@@ -88,7 +89,8 @@ export function findSubstitutes(
     paint,
     deltaE: targetLab && paint.lab && getDeltaE(targetLab, paint.lab),
     sharedStandard: paint.standards.find(standard => targetStandards.includes(standard)) ?? null,
-    hasOtherBinder: Boolean(targetBinder && paint.binder && paint.binder !== targetBinder),
+    hasOtherBinder:
+      targetBinders.length > 0 && paint.binder !== null && !targetBinders.includes(paint.binder),
     isPreviousChoice: previousChoices.includes(paint),
   }));
   return sortBy(substitutes, [

@@ -20,7 +20,7 @@ interface WordScope {
 export interface BrandScope extends IndexRange, WordScope {
   /** The words of each type's name. */
   wordsOfTypes: string[][];
-  getCodeFormats(): Set<string>;
+  usesCodeFormat(codeKey: string): boolean;
 }
 
 /** Returns the indexes within `range` of the paints for which the search index holds `term`. */
@@ -59,19 +59,19 @@ export function createBrandScope(indexedCatalog: IndexedCatalog, brandId: string
   const range = { start: typeRanges[0]!.start, end: typeRanges[typeRanges.length - 1]!.end };
   const wordsOfTypes = types.map(type => splitMatchWords(type.name));
 
-  function getCodeFormats(): Set<string> {
+  const getCodeFormats = once((): Set<string> => {
     // A type is in code order, so three of its paints show its formats without building thousands.
     const codes = typeRanges
       .flatMap(({ start, end }) => [start, Math.floor((start + end) / 2), end - 1])
       .map(paintIndex => catalog.getPaintAt(paintIndex).code ?? '');
     return new Set(codes.map(code => getCodeFormat(normalizeCode(code))));
-  }
+  });
 
   return {
     ...range,
     wordsOfTypes,
     typeWords: new Set(wordsOfTypes.flat()),
-    getCodeFormats: once(getCodeFormats),
+    usesCodeFormat: codeKey => getCodeFormats().has(getCodeFormat(codeKey)),
     findWord: createWordFinder(indexedCatalog, range),
   };
 }

@@ -54,6 +54,8 @@ describe('a certain match', () => {
       { heading: 'Humbrol', name: '70.950 Black' },
       'v950',
     ],
+    ["a code with a shop's prefix and no brand", { name: 'AV70950 Black' }, 'v950'],
+    ['a number and a name with a finish', { name: '33 Matt Black' }, 'hu33'],
     ['a name that starts with a brand', { heading: 'Vallejo', name: 'Golden Yellow' }, 'v948'],
   ])('follows from %s', (_, query, expectedId) => {
     expect(matchQuery(query)).toEqual({ isCertain: true, ids: [expectedId] });
@@ -105,6 +107,35 @@ describe('a question', () => {
     ],
     ['a part of a code without a brand', { name: 'WP3001' }, ['fanatic-black']],
     ['a number without a brand', { name: '33' }, ['hu33']],
+    [
+      'a known name with a code of an unknown format',
+      { brand: 'Tamiya', code: 'J-20', name: 'Chrome silver' },
+      ['x11'],
+    ],
+    [
+      'a code with a suffix and a longer name',
+      { name: 'Tamiya X-11a Chrome silver bright' },
+      ['x11'],
+    ],
+    [
+      'a code with another color word',
+      { brand: 'Vallejo', code: '70.950', name: 'Pink' },
+      ['v950'],
+    ],
+    ['a code with another name and no brand', { name: 'N18 Light Olive' }, ['n18']],
+    [
+      'a code that ends in the number of another brand',
+      { name: '71.002 Coal Black' },
+      ['coal-black'],
+    ],
+    ['a code with another range letter and no brand', { name: 'SH11 Flat White' }, ['h11']],
+    ['a number and a part of a name without a brand', { name: '2190 Yellow' }, ['hansa']],
+    ['a dotted code that equals an item number', { name: '81.527' }, ['x27']],
+    [
+      "a code of another brand with the heading's prefix",
+      { heading: 'Hobby Mio', name: 'H12' },
+      ['h12'],
+    ],
     ['a short code after an unknown word', { name: 'Agama N18' }, ['n18']],
     ['a short code below an unknown heading', { heading: 'Agama', name: 'N18' }, ['n18']],
   ])('follows from %s', (_, query, expectedIds) => {

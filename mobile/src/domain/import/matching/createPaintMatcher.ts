@@ -1,14 +1,16 @@
-import { uniqBy } from 'es-toolkit';
+import { memoize, uniqBy } from 'es-toolkit';
 
+import { createBrandScope } from './brandScope';
 import { createBrandResolver } from './createBrandResolver';
-import type { BrandResolver } from './createBrandResolver';
-import { createScopeMatcher, selectStrongerMatch } from './createScopeMatcher';
+import type { BrandMatch, BrandResolver } from './createBrandResolver';
+import { createScopeMatcher, listSplits, selectStrongerMatch } from './createScopeMatcher';
 import { MAX_CANDIDATE_COUNT, NO_MATCH } from './decideMatch';
 import type { MatchResult } from './decideMatch';
 import { EVIDENCE } from './evidence';
 import { CUSTOM_PAINT_MARKER, EMPTY_PAINT_QUERY } from './paintQuery';
 import type { PaintQuery } from './paintQuery';
 import { parseBarcode } from '../../barcode/barcode';
+import { normalizeCode } from '../../search/normalize';
 import { searchPaints } from '../../search/searchPaints';
 import type { IndexedCatalog } from '../../search/searchPaints';
 
@@ -26,7 +28,8 @@ const MAX_SUGGESTION_COUNT = 4;
 export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher {
   const { catalog } = indexedCatalog;
   const brands = createBrandResolver(catalog);
-  const matchInScope = createScopeMatcher(indexedCatalog);
+  const getScope = memoize((brandId: string) => createBrandScope(indexedCatalog, brandId));
+  const matchInScope = createScopeMatcher(indexedCatalog, getScope);
 
   function matchIdentifier({ paintId, barcode, code, name }: PaintQuery): MatchResult | null {
     if (paintId === CUSTOM_PAINT_MARKER) return NO_MATCH;
@@ -66,20 +69,32 @@ export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher
     return addSuggestions(isStandard ? NO_MATCH : matchInScope(query, null), query, '');
   }
 
-  /** A heading may not apply to the row. A code overrules it; a name only leads to a question. */
+  /** Whether the query has a code such as SM04, whose letters brand uses too. */
+  function hasCodePrefixOf({ brandIds }: BrandMatch, query: PaintQuery): boolean {
+    return listSplits(query).some(
+      ({ code }) =>
+        /^[a-z]/i.test(code) &&
+        brandIds.some(brandId => getScope(brandId).usesCodeFormat(normalizeCode(code))),
+    );
+  }
+
+  /** A heading may not apply to the row. Another brand's code overrules it; a name does not. */
   function matchBelowHeading(query: PaintQuery): MatchResult {
-    if (!brands.resolveBrand(query.heading)) return matchWithoutBrand(query);
+    const brand = brands.resolveBrand(query.heading);
+    if (!brand) return matchWithoutBrand(query);
     const headingMatch = matchInBrand(query, query.heading);
-    if (headingMatch.candidates.length === 0) {
-      const match = matchInScope(query, null);
-      return { ...match, isCertain: match.isCertain && match.evidence >= EVIDENCE.code };
-    }
+    const hasCandidate = headingMatch.candidates.length > 0;
     const hasCodeOfHeading = headingMatch.isCertain && headingMatch.evidence !== EVIDENCE.name;
-    if (hasCodeOfHeading || !/\d/.test(query.code || query.name)) return headingMatch;
+    if (hasCodeOfHeading || (hasCandidate && !/\d/.test(query.code || query.name))) {
+      return headingMatch;
+    }
     const match = matchInScope(query, null);
-    return match.evidence >= EVIDENCE.code
-      ? selectStrongerMatch(headingMatch, match)
-      : headingMatch;
+    if (match.evidence >= EVIDENCE.code && !hasCodePrefixOf(brand, query)) {
+      return selectStrongerMatch(headingMatch, match);
+    }
+    return hasCandidate && match.evidence < EVIDENCE.codeAndName
+      ? headingMatch
+      : { ...match, isCertain: false };
   }
 
   function matchQuery(query: PaintQuery): MatchResult {

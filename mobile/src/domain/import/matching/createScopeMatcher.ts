@@ -1,6 +1,6 @@
 import { memoize, uniq } from 'es-toolkit';
 
-import { createBrandScope, createWordFinder, findSimilarPaints, findTerm } from './brandScope';
+import { createWordFinder, findSimilarPaints, findTerm } from './brandScope';
 import type { BrandScope } from './brandScope';
 import type { BrandMatch } from './createBrandResolver';
 import { decideMatch, NO_MATCH } from './decideMatch';
@@ -28,17 +28,19 @@ export function selectStrongerMatch(first: MatchResult, second: MatchResult): Ma
 }
 
 /** Lists the readings of a query, likeliest first. The number in "Blue 3" need not be a code. */
-function listSplits({ code, name }: PaintQuery): CodeAndName[] {
+export function listSplits({ code, name }: PaintQuery): CodeAndName[] {
   const unsplit = { code, name, leadingText: '' };
   if (code || !/\d/.test(name)) return [unsplit];
   const splits = splitCodeAndName(name);
   return /^\S*\d/.test(name) ? [...splits, unsplit] : [unsplit, ...splits];
 }
 
-export function createScopeMatcher(indexedCatalog: IndexedCatalog): ScopeMatcher {
+export function createScopeMatcher(
+  indexedCatalog: IndexedCatalog,
+  getScope: (brandId: string) => BrandScope,
+): ScopeMatcher {
   const { catalog } = indexedCatalog;
   const wholeCatalog = { start: 0, end: catalog.paintCount };
-  const getScope = memoize((brandId: string) => createBrandScope(indexedCatalog, brandId));
   const getTypeWords = memoize(splitMatchWords);
   const getKeysAt = memoize((paintIndex: number) => {
     const paint = catalog.getPaintAt(paintIndex);
@@ -61,15 +63,15 @@ export function createScopeMatcher(indexedCatalog: IndexedCatalog): ScopeMatcher
   }
 
   function matchSplit(split: CodeAndName, keys: QueryKeys, scopes: BrandScope[]): MatchResult {
+    const hasBrand = scopes.length > 0;
     const matchAmong = (paintIndexes: number[]): MatchResult =>
       decideMatch(
         keys,
         uniq(paintIndexes)
           .sort((first, second) => first - second)
           .map(getKeysAt),
-        scopes,
+        paint => (hasBrand ? scopes : [getScope(paint.brand.id)]),
       );
-    const hasBrand = scopes.length > 0;
     const codeIndexes = (hasBrand ? scopes : [wholeCatalog]).flatMap(range =>
       keys.code ? findTerm(indexedCatalog, keys.code.key, range, MATCH_SCORE.codeAlias) : [],
     );

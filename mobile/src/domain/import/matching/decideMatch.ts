@@ -1,9 +1,9 @@
-import { difference, maxBy, uniq, uniqBy } from 'es-toolkit';
+import { maxBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { BrandScope } from './brandScope';
-import { EVIDENCE, FINISH_WORDS, getEvidence, isCodeOnly } from './evidence';
+import { type Candidate, EVIDENCE, getEvidence } from './evidence';
+import { namesOtherPaint } from './namesOtherPaint';
 import { countSharedTypeWords, getColorKey, narrowCandidates } from './narrowCandidates';
-import { getCodeFormat } from './paintKeys';
 import type { PaintKeys, QueryKeys } from './paintKeys';
 import type { Paint } from '../../catalog/paint';
 
@@ -16,11 +16,6 @@ export interface MatchResult {
   evidence: number;
 }
 
-interface Candidate {
-  paint: PaintKeys;
-  evidence: number;
-}
-
 export const NO_MATCH: MatchResult = { candidates: [], isCertain: false, evidence: EVIDENCE.none };
 
 export const MAX_CANDIDATE_COUNT = 6;
@@ -29,46 +24,6 @@ function isOneColor(candidates: PaintKeys[]): boolean {
   if (candidates.length === 1) return true;
   const binders = uniq(candidates.flatMap(({ paint }) => paint.binder ?? []));
   return uniqBy(candidates, getColorKey).length === 1 && binders.length === candidates.length;
-}
-
-/** A code in a format that the brand does not use is a shop's SKU, a former SKU or a short form. */
-function namesOtherCode(
-  query: QueryKeys,
-  { paint, evidence }: Candidate,
-  scope: BrandScope,
-): boolean {
-  const format = query.code && getCodeFormat(query.code.key);
-  const paintFormat = paint.code && getCodeFormat(paint.code.key);
-  if (!format || (format !== paintFormat && !scope.getCodeFormats().has(format))) return false;
-  // A prefix denotes another range (S165), whereas a suffix is often omitted (WP3001P).
-  return evidence === EVIDENCE.name || !paintFormat?.startsWith(format);
-}
-
-function namesOtherType(query: QueryKeys, paint: PaintKeys, scope: BrandScope): boolean {
-  const sharedWordCount = countSharedTypeWords(query, paint.typeWords.concat(paint.nameWords));
-  return (
-    sharedWordCount < query.typeWords.length &&
-    scope.wordsOfTypes.some(words => countSharedTypeWords(query, words) > sharedWordCount)
-  );
-}
-
-/** A translated name shares no word with the paint either, but the brand uses none of its words. */
-function namesOtherColor(query: QueryKeys, paint: PaintKeys, scope: BrandScope): boolean {
-  const colorWords = difference(query.nameWords, paint.typeWords.concat(FINISH_WORDS));
-  return (
-    colorWords.length > 1 &&
-    !colorWords.some(word => paint.nameKey.includes(word)) &&
-    colorWords.some(word => !/\d/.test(word) && scope.findWord(word).length > 0)
-  );
-}
-
-/** Whether the query may well name a paint that the catalog lacks. */
-function namesOtherPaint(query: QueryKeys, best: Candidate, scope: BrandScope): boolean {
-  if (isCodeOnly(best.evidence) && namesOtherColor(query, best.paint, scope)) return true;
-  return (
-    best.evidence < EVIDENCE.code &&
-    (namesOtherCode(query, best, scope) || namesOtherType(query, best.paint, scope))
-  );
 }
 
 /** Whether a part of the query fits `other` better than the candidate with the most evidence. */
@@ -84,11 +39,11 @@ function isConflicting(query: QueryKeys, best: Candidate, other: Candidate): boo
   return hasCloserCode || typeDifference > 0;
 }
 
-/** `scopes` are those of the query's brand, and empty when it names none. */
+/** getScopes returns the brands in which the query could mean another paint than paint. */
 export function decideMatch(
   query: QueryKeys,
   paints: PaintKeys[],
-  scopes: BrandScope[],
+  getScopes: (paint: Paint) => BrandScope[],
 ): MatchResult {
   const ranked = paints.map(paint => ({ paint, evidence: getEvidence(query, paint) }));
   const evidence = maxBy(ranked, candidate => candidate.evidence)?.evidence ?? EVIDENCE.none;
@@ -104,7 +59,9 @@ export function decideMatch(
   const conflicting = selectPaints(
     other => other.evidence < evidence && isConflicting(query, first, other),
   );
-  const isContradicted = scopes.some(scope => namesOtherPaint(query, first, scope));
+  const isContradicted = getScopes(first.paint.paint).some(scope =>
+    namesOtherPaint(query, first, scope),
+  );
 
   const candidates = uniqBy(best.concat(conflicting), ({ paint }) => paint.variantGroupId);
   return {

@@ -18,6 +18,12 @@ export const EVIDENCE = {
   codeAndName: 7,
 } as const;
 
+export interface Candidate {
+  paint: PaintKeys;
+  /** A value of EVIDENCE. */
+  evidence: number;
+}
+
 const NAME_AGREEMENT = { none: 0, partial: 1, exceptTypeWords: 2, identical: 3 } as const;
 
 const MIN_SHORT_CODE_DIGIT_COUNT = 3;
@@ -72,11 +78,12 @@ function isShortFormOf(shortCode: CodeKeys, code: CodeKeys): boolean {
   if (Number(shortCode.digits) === Number(code.digits)) {
     return code.key.startsWith(shortCode.key) || code.key.endsWith(shortCode.key);
   }
-  // TCP-026 has its own prefix, so it is another paint than TCP-9026.
+  // TCP-026 and 62.026 have their own prefix, so they are other paints than TCP-9026.
   return (
-    /^\d/.test(shortCode.key) &&
     shortCode.digits.length >= MIN_SHORT_CODE_DIGIT_COUNT &&
-    code.digits.endsWith(shortCode.digits)
+    code.digits.endsWith(shortCode.digits) &&
+    code.key.includes(shortCode.key) &&
+    /^\d/.test(shortCode.key)
   );
 }
 

@@ -16,7 +16,8 @@ function parseShareText(item: string, matcher: PaintMatcher): ItemFields | null 
   // A word processor also puts this dash into "XF-1 – Flat Black", which starts with no brand.
   if (!matcher.brands.isBrand(brand)) {
     const isCatalogPaint = [item, brand].some(text => matcher.matchText(text).isCertain);
-    return isCatalogPaint || matcher.brands.isBrand(name)
+    const startsWithBrandAndCode = /\d/.test(matcher.brands.findInText(brand)?.remainingText ?? '');
+    return isCatalogPaint || startsWithBrandAndCode || matcher.brands.isBrand(name)
       ? null
       : { brand, code: codeOrRange, name };
   }

@@ -2,7 +2,9 @@
 const ITEM_SEPARATOR = /[;、]|,(?!\d{3}\b| ?(?:RAL|FS|BS|ANA) ?\d)/;
 const CONJUNCTION_BETWEEN_CODES =
   /(\d%?)(?: (?:and|und|et|y|&|\+) | ?[/+] ?(?=[a-z]|\d\d\.\d{3}))(?!RLM|RAL|FS|BS|ANA)(?=[a-z.-]*\d)/gi;
-const CODE_RUN = /^(\D+ )?([a-z]+-?\d+(?: [a-z]+-?\d+)+|[\d.]{2,6}(?: [\d.]{2,6})+)$/i;
+// A brand can end in digits too (Scale75), but no code has five letters.
+const CODE_RUN =
+  /^(\D+ |[a-z]{5,}\d+ )?([a-z]+-?\d+(?: [a-z]+-?\d+)+|[\d.]{2,6}(?: [\d.]{2,6})+)$/i;
 const CODE_AND_QUANTITY = /^(?!x\d)\S+ x\d$/;
 
 /** Splits "XF-1, XF-2" and "Black, White", but not "XF-1, Flat Black". */
