@@ -54,6 +54,21 @@ export function ScrollContent({
   );
 }
 
+/** A screen without a header that centers one message, and scrolls it when the text is large. */
+export function MessageScreen({ children }: { children: ReactNode }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Screen>
+      <ScrollContent
+        style={[styles.fill, { marginTop: top }]}
+        contentContainerStyle={styles.centered}
+      >
+        {children}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
 /** Scrolling content that keeps the focused field above the keyboard and the ActionBar. */
 export function FormContent({ children }: { children: ReactNode }): ReactNode {
   const contentStyle = useContentStyle();
@@ -70,4 +85,4 @@ export function FormContent({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, content: { gap: spacing.lg } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, content: { gap: spacing.lg }, centered: { justifyContent: 'center' } });

@@ -34,7 +34,7 @@ export { OverlayProvider } from './OverlayProvider';
 export { ProgressBar, SegmentedBar } from './ProgressBar';
 export { PromptDialog } from './PromptDialog';
 export { RefreshControl } from './RefreshControl';
-export { FormContent, Screen, ScrollContent } from './Screen';
+export { FormContent, MessageScreen, Screen, ScrollContent } from './Screen';
 export { SearchBar, SearchButton } from './SearchBar';
 export { Section, SectionHeader } from './Section';
 export { SelectField } from './SelectField';

@@ -3,14 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  EmptyState,
-  ErrorState,
-  ProgressBar,
-  Screen,
-  ScrollContent,
-  Text,
-} from '../../components/primitives';
+import { EmptyState, ErrorState, MessageScreen, ProgressBar, Text } from '../../components/primitives';
 import type { ApiFailure } from '../../services/api/apiFailure';
 import { useCatalogStore } from '../../store/catalogStore';
 import { spacing } from '../../theme/tokens.generated';
@@ -47,8 +40,7 @@ export function CatalogDownloadScreen(): ReactNode {
   const failure = useCatalogStore(state => state.failure);
   const refreshCatalog = useCatalogStore(state => state.refreshCatalog);
   return (
-    <Screen>
-      <ScrollContent contentContainerStyle={styles.content}>
+    <MessageScreen>
         {failure === null ? (
           <DownloadProgress />
         ) : (
@@ -59,12 +51,10 @@ export function CatalogDownloadScreen(): ReactNode {
             onRetry={refreshCatalog}
           />
         )}
-      </ScrollContent>
-    </Screen>
+      </MessageScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center' },
   progress: { width: '100%', maxWidth: 280, alignSelf: 'center', gap: spacing.md },
 });

@@ -12,7 +12,8 @@ import { ShareButtons } from './ShareButtons';
 import { useListContents } from './useListContents';
 import { useListFilter } from './useListFilter';
 import { SelectionHeader } from '../../components/catalog/SelectionHeader';
-import { DeferredContent, EmptyState, Header, Screen } from '../../components/primitives';
+import { DeferredContent, Header, Screen } from '../../components/primitives';
+import { DeletedItem } from '../../components/sync/DeletedItem';
 import { useEditGuard } from '../../hooks/useEditGuard';
 import { usePaintSelection } from '../../hooks/usePaintSelection';
 import type { ScreenProps } from '../../navigation/routes';
@@ -36,10 +37,7 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
 
   if (list.source.kind === 'list' && !list.customList) {
     return (
-      <Screen>
-        <Header />
-        <EmptyState title={t('lists.empty.deleted.title')} message={t('lists.deleteListHint')} />
-      </Screen>
+      <DeletedItem title={t('lists.empty.deleted.title')} message={t('lists.deleteListHint')} />
     );
   }
   if (isReordering) {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, Screen } from '../../components/primitives';
+import { ErrorState, MessageScreen } from '../../components/primitives';
 import { useInventoryStore } from '../../store/inventoryStore';
 
 /** Renders children once the account's stored inventory has been read. */
@@ -11,7 +11,7 @@ export function InventoryGate({ children }: { children: ReactNode }): ReactNode 
   const loadInventory = useInventoryStore(state => state.loadInventory);
   if (loadStatus === 'loaded') return children;
   return (
-    <Screen>
+    <MessageScreen>
       {loadStatus === 'failed' && (
         <ErrorState
           title={t('onboarding.inventoryError.title')}
@@ -19,6 +19,6 @@ export function InventoryGate({ children }: { children: ReactNode }): ReactNode 
           onRetry={loadInventory}
         />
       )}
-    </Screen>
+    </MessageScreen>
   );
 }

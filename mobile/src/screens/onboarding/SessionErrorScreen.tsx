@@ -2,20 +2,20 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, Screen } from '../../components/primitives';
+import { ErrorState, MessageScreen } from '../../components/primitives';
 import { useSessionStore } from '../../store/sessionStore';
 
 export function SessionErrorScreen(): ReactNode {
   const { t } = useTranslation();
   const loadSession = useSessionStore(state => state.loadSession);
   return (
-    <Screen>
+    <MessageScreen>
       <ErrorState
         icon={LockKeyhole}
         title={t('onboarding.sessionError.title')}
         message={t('onboarding.sessionError.message')}
         onRetry={loadSession}
       />
-    </Screen>
+    </MessageScreen>
   );
 }

@@ -28,7 +28,6 @@ export const color = {
     clearFilters: 'Filter zurücksetzen',
     showClosest: 'Nächste Farbtöne anzeigen',
     showStandards: 'Gleiche Norm anzeigen',
-    notFound: 'Diese Farbe gibt es nicht mehr',
     filtered: {
       title: 'Keine Farbe passt zu deinen Filtern',
       message: 'Setze sie zurück, um im ganzen Katalog zu suchen.',

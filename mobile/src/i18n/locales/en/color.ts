@@ -22,7 +22,6 @@ export const color = {
     clearFilters: 'Clear filters',
     showClosest: 'Show closest colors',
     showStandards: 'Show same standard',
-    notFound: 'This paint no longer exists',
     filtered: {
       title: 'No paint passes your filters',
       message: 'Clear them to search the whole catalog.',

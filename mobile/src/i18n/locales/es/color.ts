@@ -29,7 +29,6 @@ export const color = {
     clearFilters: 'Quitar filtros',
     showClosest: 'Ver colores cercanos',
     showStandards: 'Ver mismo estándar',
-    notFound: 'Esta pintura ya no existe',
     filtered: {
       title: 'Ninguna pintura cumple tus filtros',
       message: 'Quítalos para buscar en todo el catálogo.',

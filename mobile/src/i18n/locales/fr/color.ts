@@ -29,7 +29,6 @@ export const color = {
     clearFilters: 'Effacer les filtres',
     showClosest: 'Voir les teintes proches',
     showStandards: 'Voir la même norme',
-    notFound: 'Cette peinture n’existe plus',
     filtered: {
       title: 'Aucune peinture avec ces filtres',
       message: 'Effacez-les pour chercher dans tout le catalogue.',

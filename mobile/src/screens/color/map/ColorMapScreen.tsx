@@ -6,7 +6,7 @@ import { ColorMap } from './ColorMap';
 import { MapLegend } from './MapLegend';
 import { useMapContent } from './useMapContent';
 import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCatalogAction';
-import { DeferredContent, EmptyState, Header, Screen } from '../../../components/primitives';
+import { DeferredContent, EmptyState, Header, Screen, ScrollContent } from '../../../components/primitives';
 import type { Size } from '../../../domain/color/geometry';
 import type { ScreenProps } from '../../../navigation/routes';
 
@@ -23,7 +23,7 @@ export function ColorMapScreen({ route }: ScreenProps<'ColorMap'>): ReactNode {
     <Screen>
       <Header title={content.title} isWide />
       {content.paints.length === 0 ? (
-        <EmptyState
+        <ScrollContent><EmptyState
           title={t('color.map.empty.title')}
           message={
             colorlessCount > 0
@@ -31,7 +31,7 @@ export function ColorMapScreen({ route }: ScreenProps<'ColorMap'>): ReactNode {
               : t('color.map.empty.message')
           }
           action={browseCatalogAction}
-        />
+        /></ScrollContent>
       ) : (
         <View
           testID="color-map"

@@ -4,16 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { SimilarityFilterChips } from './SimilarityFilterChips';
 import { SimilarPaintList } from './SimilarPaintList';
 import type { SimilarityTab } from './useMatchSections';
+import { NotInCatalog } from '../../../components/catalog/NotInCatalog';
 import { PaintMetadata } from '../../../components/paint/PaintMetadata';
 import { PaintRowLayout } from '../../../components/paint/PaintRowLayout';
-import {
-  Badge,
-  DeferredContent,
-  EmptyState,
-  Header,
-  Screen,
-  Tabs,
-} from '../../../components/primitives';
+import { Badge, DeferredContent, Header, Screen, Tabs } from '../../../components/primitives';
 import { usePaint } from '../../../hooks/usePaints';
 import type { ScreenProps } from '../../../navigation/routes';
 
@@ -26,14 +20,7 @@ export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): Re
   const [tab, setTab] = useState<SimilarityTab>(firstStandard ? 'standards' : 'color');
   const listedTab = useDeferredValue(tab);
 
-  if (!paint) {
-    return (
-      <Screen>
-        <Header title={t('color.similar.title')} />
-        <EmptyState title={t('color.similar.notFound')} />
-      </Screen>
-    );
-  }
+  if (!paint) return <NotInCatalog />;
   return (
     <Screen background="surface">
       <Header title={t('color.similar.title')}>

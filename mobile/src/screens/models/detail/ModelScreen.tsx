@@ -8,16 +8,8 @@ import { ModelHero } from './ModelHero';
 import { PaintsTab } from './PaintsTab';
 import { useCollapsingHero } from './useCollapsingHero';
 import { ModelFiles } from '../../../components/attachments/ModelFiles';
-import {
-  DeferredContent,
-  EmptyState,
-  Header,
-  IconButton,
-  readableWidthStyle,
-  Screen,
-  Tabs,
-  useContentStyle,
-} from '../../../components/primitives';
+import { DeferredContent, Header, IconButton, readableWidthStyle, Screen, Tabs, useContentStyle } from '../../../components/primitives';
+import { DeletedItem } from '../../../components/sync/DeletedItem';
 import { useEditGuard } from '../../../hooks/useEditGuard';
 import { useModel } from '../../../hooks/useModels';
 import { useStashIndex } from '../../../hooks/useStashIndex';
@@ -48,13 +40,10 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
 
   if (!model) {
     return (
-      <Screen>
-        <Header />
-        <EmptyState
+      <DeletedItem
           title={t('models.detail.notFoundTitle')}
           message={t('models.detail.notFoundMessage')}
         />
-      </Screen>
     );
   }
 
