@@ -5,6 +5,7 @@ import { AddMenu } from './AddMenu';
 import { Favorites } from './Favorites';
 import { HomeTools } from './HomeTools';
 import { SummaryCard } from './SummaryCard';
+import { ReadOnlyNotice } from '../../components/account/ReadOnlyNotice';
 import { ScanButton } from '../../components/catalog/ScanButton';
 import {
   RefreshControl,
@@ -40,6 +41,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
       </TabHeader>
       <ScrollContent refreshControl={<RefreshControl onRefresh={syncInventory} />}>
         <SyncNotice />
+<ReadOnlyNotice />
         <SummaryCard />
         <HomeTools />
         <Favorites />

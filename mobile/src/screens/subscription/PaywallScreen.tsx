@@ -34,12 +34,15 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
     <IntroLayout
       leading="close"
       title={t(`subscription.${status}Title`, { count: trialDaysLeft })}
+      message={status === 'expired' ? t('subscription.expiredMessage') : undefined}
       footer={<PurchaseControls productId={productId} />}
     >
-      <ProgressBar
-        label={t('subscription.trialProgress')}
-        fraction={1 - trialDaysLeft / TRIAL_LENGTH_DAYS}
-      />
+      {status === 'trial' && (
+        <ProgressBar
+          label={t('subscription.trialProgress')}
+          fraction={1 - trialDaysLeft / TRIAL_LENGTH_DAYS}
+        />
+      )}
       <BenefitList
         benefits={[
           { icon: SwatchBook, label: t('subscription.benefits.stash') },

@@ -2,6 +2,7 @@ export const subscription = {
   trialTitle_one: 'Noch {{count}} Tag\nzum Testen',
   trialTitle_other: 'Noch {{count}} Tage\nzum Testen',
   expiredTitle: 'Mit Abo weiter\nbearbeiten',
+  expiredMessage: 'Deine Testphase oder dein Abo ist abgelaufen.',
   activeTitle: 'Dein Abo ist aktiv',
   trialProgress: 'Verstrichene Testphase',
   benefits: {

@@ -7,7 +7,7 @@ export const settings = {
     daysLeft_one: '{{count}} day left',
     daysLeft_other: '{{count}} days left',
     paidUntil: 'Paid until {{date}}',
-    readOnly: 'Your collection is read-only',
+    readOnly: 'Your collection is view only',
     manage: 'Manage',
   },
   groups: { collection: 'Your collection', display: 'Display', general: 'General' },

@@ -2,6 +2,7 @@ export const subscription = {
   trialTitle_one: '{{count}} day left\nin your trial',
   trialTitle_other: '{{count}} days left\nin your trial',
   expiredTitle: 'Subscribe to\nkeep editing',
+  expiredMessage: 'Your trial or subscription has ended.',
   activeTitle: 'You’re subscribed',
   trialProgress: 'Trial used',
   benefits: {

@@ -3,6 +3,7 @@ export const subscription = {
   trialTitle_many: 'Te quedan {{count}} de días\nde prueba',
   trialTitle_other: 'Te quedan {{count}} días\nde prueba',
   expiredTitle: 'Suscríbete para\nseguir editando',
+  expiredMessage: 'Tu prueba o tu suscripción ha terminado.',
   activeTitle: 'Tu suscripción está activa',
   trialProgress: 'Prueba consumida',
   benefits: {

@@ -3,6 +3,7 @@ export const subscription = {
   trialTitle_many: 'Encore {{count}} de jours\nd’essai',
   trialTitle_other: 'Encore {{count}} jours\nd’essai',
   expiredTitle: 'Abonnez-vous\npour continuer',
+  expiredMessage: 'Votre essai ou votre abonnement a pris fin.',
   activeTitle: 'Votre abonnement est actif',
   trialProgress: 'Essai écoulé',
   benefits: {

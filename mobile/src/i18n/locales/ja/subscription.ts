@@ -1,6 +1,7 @@
 export const subscription = {
   trialTitle_other: '無料体験は\n残り{{count}}日です',
   expiredTitle: '編集を続けるには\n登録が必要です',
+  expiredMessage: '無料体験または登録期間が終了しました。',
   activeTitle: '登録済みです',
   trialProgress: '無料体験の経過',
   benefits: {

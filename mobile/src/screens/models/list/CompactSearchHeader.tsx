@@ -9,6 +9,7 @@ import { ModelViewFields } from './ModelViewFields';
 import { QuickFilters } from './QuickFilters';
 import { SavedSearchList, type SavedSearchListProps } from './SavedSearchList';
 import { Button, IconButton, SearchBar, Sheet, TabHeader } from '../../../components/primitives';
+import { SyncIndicator } from '../../../components/sync/SyncIndicator';
 import { EMPTY_MODEL_FILTER } from '../../../domain/models/modelSearch';
 
 interface CompactSearchHeaderProps extends SavedSearchListProps {
@@ -33,7 +34,8 @@ export function CompactSearchHeader({
         title={t('models.title')}
         actions={
           <>
-            <IconButton
+            <SyncIndicator />
+<IconButton
               icon={Bookmark}
               label={t('models.savedSearches.title')}
               onPress={() => setOpenSheet('savedSearches')}

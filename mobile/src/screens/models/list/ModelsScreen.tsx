@@ -15,6 +15,7 @@ import {
   TabHeader,
   useIsWideLayout,
 } from '../../../components/primitives';
+import { SyncIndicator } from '../../../components/sync/SyncIndicator';
 import type { SavedSearch } from '../../../domain/inventory/savedSearch';
 import { EMPTY_MODEL_FILTER } from '../../../domain/models/modelSearch';
 import { useEditGuard } from '../../../hooks/useEditGuard';
@@ -39,7 +40,7 @@ export function ModelsScreen({ navigation }: ScreenProps<'Models'>): ReactNode {
   return (
     <Screen>
       {isWide ? (
-        <TabHeader isWide title={t('models.title')} actions={addButton} />
+        <TabHeader isWide title={t('models.title')} actions={<><SyncIndicator />{addButton}</>} />
       ) : (
         <CompactSearchHeader {...searchProps} addButton={addButton} />
       )}
