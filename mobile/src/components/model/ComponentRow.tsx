@@ -76,7 +76,8 @@ export function ComponentRow({ component, stash, detail, onPress }: ComponentRow
     getAlternativePaints(resolved, stash).map(formatShortPaintTitle),
   ).filter(code => code !== paint.code);
   const metadata = joinMetadata([
-    detail ?? paint.brand.name,
+    paint.brand.name,
+    detail,
     component.paintIds.length === 0 &&
       t('requiredPaints.anyWithStandard', { standard: component.standard }),
     alternativeCodes.length > 0 &&

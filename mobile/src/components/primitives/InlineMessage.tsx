@@ -1,4 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -19,12 +21,14 @@ interface InlineMessageProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const DEFAULT_ICONS: Partial<Record<Tone, LucideIcon>> = { warning: TriangleAlert, error: CircleAlert };
+
 /** A banner within a screen. Its button moves below the text when both do not fit on one line. */
 export function InlineMessage({
   title,
   message,
   tone = 'accent',
-  icon,
+  icon = DEFAULT_ICONS[tone],
   action,
   style,
 }: InlineMessageProps): ReactNode {

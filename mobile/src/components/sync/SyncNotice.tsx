@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -68,7 +67,6 @@ export function SyncNotice(): ReactNode {
   return (
     <InlineMessage
       tone="warning"
-      icon={TriangleAlert}
       title={t(`sync.notices.${kind}.title`)}
       message={t(`sync.notices.${kind}.message`, { maxSize: formatBytes(MAX_SNAPSHOT_BYTES) })}
       action={action}

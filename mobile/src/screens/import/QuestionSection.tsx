@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AnsweredRow } from './AnsweredRow';
 import { PaintRowLayout } from '../../components/paint/PaintRowLayout';
-import { ListRow, RowGroup, Section } from '../../components/primitives';
+import { ListRow, RowGroup, Section, Text } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import type { ReviewRow } from '../../domain/import/paintReview';
 import { spacing } from '../../theme/tokens.generated';
@@ -30,9 +30,11 @@ export function QuestionSection({
       title={t(
         row.candidates.length > 1 ? 'importing.review.question' : 'importing.review.singleQuestion',
       )}
-      detail={t('importing.review.sourceText', { text: row.entry.sourceText })}
       style={styles.section}
     >
+      <Text color="secondaryText" numberOfLines={4} style={styles.sourceText}>
+        {t('importing.review.sourceText', { text: row.entry.sourceText })}
+      </Text>
       <RowGroup>
         {row.candidates.map(paint => (
           <PaintRowLayout
@@ -53,4 +55,4 @@ export function QuestionSection({
   );
 }
 
-const styles = StyleSheet.create({ section: { marginTop: spacing.lg } });
+const styles = StyleSheet.create({ section: { marginTop: spacing.lg }, sourceText: { marginTop: -spacing.sm } });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useUsage } from './useUsage';
 import { Card, SegmentedBar, Skeleton, Text } from '../../components/primitives';
 import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
+import type { Attachment } from '../../domain/inventory/attachment';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -17,41 +18,22 @@ const KINDS = [
   { kind: 'document', color: 'neutral' },
 ] as const;
 
-export function UsageCard(): ReactNode {
+interface UsageBarProps {
+  attachments: readonly Attachment[];
+  usedFraction: number;
+}
+
+/** The server counts bytes but does not know kinds, so attachments supply their proportions. */
+function UsageBar({ attachments, usedFraction }: UsageBarProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatBytes } = useFormatters();
-  const usage = useUsage();
-  const attachments = useInventoryStore(state => getReferencedAttachments(state.inventory));
-  if (usage === 'loading') {
-    return (
-      <Card style={styles.card}>
-        <Skeleton width="55%" height={34} />
-        <Skeleton height={8} />
-        <Skeleton width="75%" height={18} />
-      </Card>
-    );
-  }
-
-  // The server counts bytes but does not know kinds, so the inventory supplies their proportions.
   const attachedBytes = sumBy(attachments, file => file.bytes);
-  const isOffline = usage === 'unavailable';
-  const usedFraction = isOffline ? 1 : usage.usedBytes / usage.quotaBytes;
   const segments = KINDS.map(({ kind, color }) => {
     const kindBytes = sumBy(attachments, file => (file.kind === kind ? file.bytes : 0));
     return { color, fraction: kindBytes && (usedFraction * kindBytes) / attachedBytes };
   });
-
   return (
-    <Card style={styles.card}>
-      <View style={styles.amount}>
-        <Text variant="title">{formatBytes(isOffline ? attachedBytes : usage.usedBytes)}</Text>
-        <Text variant="metadata" color="tertiaryText">
-          {isOffline
-            ? t('storage.inUse')
-            : t('storage.ofQuota', { quota: formatBytes(usage.quotaBytes) })}
-        </Text>
-      </View>
+    <>
       <SegmentedBar label={t('storage.usageLabel')} segments={segments} />
       <View style={styles.legend}>
         {KINDS.map(({ kind, color }) => (
@@ -63,10 +45,43 @@ export function UsageCard(): ReactNode {
           </View>
         ))}
       </View>
-      {isOffline && (
+    </>
+  );
+}
+
+export function UsageCard(): ReactNode {
+  const { t } = useTranslation();
+  const { formatBytes } = useFormatters();
+  const usage = useUsage();
+  const attachments = useInventoryStore(state => getReferencedAttachments(state.inventory));
+  if (usage === 'loading') {
+    return (
+      <Card aria-label={t('common.loading')} style={styles.card}>
+        <Skeleton width="55%" height={34} />
+        <Skeleton height={8} />
+        <Skeleton width="75%" height={18} />
+      </Card>
+    );
+  }
+
+  const isOffline = usage === 'unavailable';
+  const usedBytes = isOffline ? sumBy(attachments, file => file.bytes) : usage.usedBytes;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.amount}>
+        <Text variant="title">{formatBytes(usedBytes)}</Text>
+        <Text variant="metadata" color="tertiaryText">
+          {isOffline
+            ? t('storage.inUse')
+            : t('storage.ofQuota', { quota: formatBytes(usage.quotaBytes) })}
+        </Text>
+      </View>
+      {isOffline ? (
         <Text variant="metadata" color="tertiaryText">
           {t('storage.usageUnavailable')}
         </Text>
+      ) : (
+        <UsageBar attachments={attachments} usedFraction={usedBytes / usage.quotaBytes} />
       )}
     </Card>
   );
