@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 import { AccessibilityInfo, Appearance, BackHandler, TextInput } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 // On a phone, a text input has no focus ring, and a Switch keeps its thumbColor when it is on.
 const PHONE_STYLES = `<style>
@@ -17,5 +18,7 @@ export function polyfillReactNative(): void {
   Object.assign(Appearance, { setColorScheme: noop });
   Object.assign(BackHandler, { addEventListener: () => ({ remove: noop }) });
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  // A phone detaches unfocused tabs; by default a browser keeps drawing them below the focused one.
+  enableScreens();
   document.head.insertAdjacentHTML('beforeend', PHONE_STYLES);
 }
