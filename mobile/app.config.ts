@@ -18,6 +18,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
   // Keys outside `ios` would also reach Android and fail its release lint.
   locales: Object.fromEntries(
     Object.entries(permissionPrompts).map(([language, ios]) => [language, { ios }]),

@@ -9,13 +9,18 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+const BABEL_CONFIG_PATH = require.resolve('./babel.config.js');
+
 function createPlatformProject(platform) {
+  // jest-expo's caller, plus React Compiler, so that the tests run the code that ships.
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  const transformer = ['babel-jest', { configFile: BABEL_CONFIG_PATH, caller }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.ts'],
-    transform: { '\\.mjs$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }] },
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   };
 }
@@ -29,7 +34,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/src/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/adapters/'],
-      transform: { '\\.ts$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }] },
+      transform: { '\\.ts$': ['babel-jest', { configFile: BABEL_CONFIG_PATH }] },
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

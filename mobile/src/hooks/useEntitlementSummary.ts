@@ -1,10 +1,10 @@
+import { useCurrentTimeMs } from './useCurrentTimeMs';
 import {
   getEntitlementStatus,
   getTrialDaysLeft,
   type Entitlement,
 } from '../domain/account/entitlement';
 import { useEntitlementStore } from '../store/entitlementStore';
-import { useAdapters } from '../store/storeContext';
 
 interface EntitlementSummary extends Entitlement {
   trialDaysLeft: number;
@@ -13,7 +13,7 @@ interface EntitlementSummary extends Entitlement {
 /** The entitlement with its status as of now; null until it has been loaded. */
 export function useEntitlementSummary(): EntitlementSummary | null {
   const entitlement = useEntitlementStore(state => state.entitlement);
-  const timeMs = useAdapters().device.getTimeMs();
+  const timeMs = useCurrentTimeMs();
   if (entitlement === null) return null;
   return {
     ...entitlement,

@@ -1,7 +1,7 @@
+import { useCurrentTimeMs } from './useCurrentTimeMs';
 import { formatLocalDate } from '../domain/formatLocalDate';
-import { useAdapters } from '../store/storeContext';
 
 /** The local date as YYYY-MM-DD. */
 export function useToday(): string {
-  return formatLocalDate(useAdapters().device.getTimeMs());
+  return formatLocalDate(useCurrentTimeMs());
 }

@@ -21,7 +21,7 @@ export function ClosestInStash({ paint }: { paint: Paint }): ReactNode {
       title={t('color.closestInStash')}
       reference={paint}
       matches={[match]}
-      trailing={null}
+      trailing={false}
     />
   );
 }

@@ -18,7 +18,7 @@ interface ComparisonRowProps {
   deltaE: number | null;
   /** A caveat, shown beside the note about a different appearanceCategory. */
   warning?: string;
-  /** Defaults to the owned toggle. */
+  /** Defaults to the owned toggle; false leaves it out. */
   trailing?: ReactNode;
   /** Defaults to opening the paint's detail screen. */
   onPress?: (paint: Paint) => void;
@@ -26,14 +26,7 @@ interface ComparisonRowProps {
 
 /** A paint beside the color that it is compared with. */
 export const ComparisonRow = memo(function ComparisonRow(props: ComparisonRowProps): ReactNode {
-  const {
-    reference,
-    paint,
-    deltaE,
-    warning,
-    trailing = <OwnedToggle paint={paint} />,
-    onPress,
-  } = props;
+  const { reference, paint, deltaE, warning, trailing, onPress } = props;
   const { t } = useSharedTranslation();
   const getAttributeLabel = useAttributeLabel();
 
@@ -64,7 +57,7 @@ export const ComparisonRow = memo(function ComparisonRow(props: ComparisonRowPro
         </>
       }
       accessory={deltaE !== null && <DeltaEValue deltaE={deltaE} />}
-      trailing={trailing}
+      trailing={trailing ?? <OwnedToggle paint={paint} />}
       onPress={onPress}
     />
   );

@@ -10,14 +10,7 @@ type PaintRowProps = SelectablePaintProps &
 
 /** The paint row with its toggles. Only the toggles subscribe to the paint's state. */
 export const PaintRow = memo(function PaintRow(props: PaintRowProps): ReactNode {
-  const {
-    paint,
-    isSelected,
-    leading,
-    metadata,
-    accessory,
-    trailing = <PaintToggles paint={paint} />,
-  } = props;
+  const { paint, isSelected, leading, metadata, accessory, trailing } = props;
   const pressHandlers = usePaintPressHandlers(props);
   const isTextMetadata = metadata === undefined || typeof metadata === 'string';
   return (
@@ -28,7 +21,7 @@ export const PaintRow = memo(function PaintRow(props: PaintRowProps): ReactNode 
       leading={leading}
       metadata={isTextMetadata ? <PaintMetadata paint={paint} text={metadata} /> : metadata}
       accessory={accessory}
-      trailing={isSelected === undefined && trailing}
+      trailing={isSelected === undefined && (trailing ?? <PaintToggles paint={paint} />)}
     />
   );
 });

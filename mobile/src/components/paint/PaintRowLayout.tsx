@@ -26,8 +26,8 @@ export interface PaintRowLayoutProps {
 
 export function PaintRowLayout({
   paint,
-  leading = <Swatch paint={paint} />,
-  metadata = joinMetadata([paint.brand.name, paint.type?.name]),
+  leading,
+  metadata,
   accessory,
   trailing,
   isSelected,
@@ -40,15 +40,15 @@ export function PaintRowLayout({
   const mainStyle = [styles.main, Boolean(trailing) && styles.mainBeforeControls];
   const content = (
     <>
-      {leading}
+      {leading ?? <Swatch paint={paint} />}
       <View style={styles.texts}>
         <Text numberOfLines={metadataLineCount + 1}>
           {paint.code !== null && <Text variant="bodyStrong">{paint.code}</Text>}
           {paint.code === null ? paint.name : ` ${paint.name}`}
         </Text>
-        {typeof metadata === 'string' ? (
+        {metadata === undefined || typeof metadata === 'string' ? (
           <Text variant="metadata" color="tertiaryText" numberOfLines={metadataLineCount}>
-            {metadata}
+            {metadata ?? joinMetadata([paint.brand.name, paint.type?.name])}
           </Text>
         ) : (
           metadata

@@ -25,18 +25,12 @@ interface ChipRowProps {
   children: ReactNode;
 }
 
-export function Chip({
-  label,
-  onPress,
-  isSelected,
-  role = isSelected === undefined ? 'button' : 'checkbox',
-  icon,
-}: ChipProps): ReactNode {
+export function Chip({ label, onPress, isSelected, role, icon }: ChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'secondaryText';
   return (
     <Touchable
-      role={role}
+      role={role ?? (isSelected === undefined ? 'button' : 'checkbox')}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}

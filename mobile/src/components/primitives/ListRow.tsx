@@ -39,9 +39,10 @@ export function ListRow({
   trailing,
   onPress,
   isDestructive = false,
-  hasChevron = onPress !== undefined && !trailing && !isDestructive,
+  hasChevron,
   ...touchableProps
 }: ListRowProps): ReactNode {
+  const isChevronVisible = hasChevron ?? (onPress !== undefined && !trailing && !isDestructive);
   const content = (
     <>
       {icon && <Icon icon={icon} size={21} color={isDestructive ? 'errorText' : 'secondaryText'} />}
@@ -62,7 +63,7 @@ export function ListRow({
         </Text>
       )}
       {trailing}
-      {hasChevron && <Icon icon={ChevronRight} size={18} color="neutral" />}
+      {isChevronVisible && <Icon icon={ChevronRight} size={18} color="neutral" />}
     </>
   );
   if (!onPress) {

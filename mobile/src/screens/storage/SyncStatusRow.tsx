@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, IconTile, ListRow } from '../../components/primitives';
 import { SYNC_STATUS_ICONS, useSyncStatus } from '../../components/sync/useSyncStatus';
-import { useRelativeTime } from '../../hooks/useRelativeTime';
+import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useSyncStore } from '../../store/syncStore';
 
@@ -17,7 +18,8 @@ const STATUS_TONES = {
 
 export function SyncStatusRow(): ReactNode {
   const { t } = useTranslation();
-  const formatRelativeTime = useRelativeTime();
+  const { formatRelativeTime } = useFormatters();
+  const nowMs = useCurrentTimeMs();
   const status = useSyncStatus();
   const { isSyncing, lastSyncedAtMs, syncProblem, syncInventory } = useSyncStore(state => state);
   const unsyncedEditCount = useInventoryStore(state => state.unsyncedEditCount);
@@ -25,7 +27,7 @@ export function SyncStatusRow(): ReactNode {
   const lines: string[] = [
     lastSyncedAtMs === null
       ? t('sync.neverSynced')
-      : t('sync.lastSynced', { time: formatRelativeTime(lastSyncedAtMs) }),
+      : t('sync.lastSynced', { time: formatRelativeTime(lastSyncedAtMs, nowMs) }),
   ];
   if (syncProblem !== null && unsyncedEditCount > 0)
     lines.push(t('sync.unsyncedCount', { count: unsyncedEditCount }));

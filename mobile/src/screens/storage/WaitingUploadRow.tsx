@@ -6,28 +6,28 @@ import { AttachmentIcon } from '../../components/attachments/AttachmentIcon';
 import { joinMetadata } from '../../components/joinMetadata';
 import { Badge, IconButton, ListRow } from '../../components/primitives';
 import { type AttachmentUpload, getTimeUntilAttemptMs } from '../../domain/attachments/upload';
+import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { useAttachmentStore } from '../../store/attachmentStore';
 import { useInventoryStore } from '../../store/inventoryStore';
-import { useAdapters } from '../../store/storeContext';
 
 export function WaitingUploadRow({ attachment, upload }: AttachmentUpload): ReactNode {
   const { t } = useTranslation();
-  const { device } = useAdapters();
-  const { formatBytes } = useFormatters();
-  const formatRelativeTime = useRelativeTime();
+  const { formatBytes, formatRelativeTime } = useFormatters();
+  const nowMs = useCurrentTimeMs();
   const retryUpload = useAttachmentStore(state => state.retryUpload);
   const modelName = useInventoryStore(state => state.inventory.models[attachment.modelId]?.name);
   const { fileName, bytes } = attachment;
   const leading = <AttachmentIcon attachment={attachment} />;
 
-  if (getTimeUntilAttemptMs(upload, device.getTimeMs()) > 0) {
+  if (getTimeUntilAttemptMs(upload, nowMs) > 0) {
     return (
       <ListRow
         leading={leading}
         label={fileName}
-        description={t('storage.nextTry', { time: formatRelativeTime(upload.nextAttemptAtMs) })}
+        description={t('storage.nextTry', {
+          time: formatRelativeTime(upload.nextAttemptAtMs, nowMs),
+        })}
         trailing={
           <IconButton
             icon={RefreshCw}

@@ -54,7 +54,7 @@ export function MixResults({ targetPaint, ...cardProps }: MixResultsProps): Reac
         title={t('color.mix.noMixNeeded')}
         reference={targetPaint ?? { hex: targetHex }}
         matches={findSufficientPaints(paints, convertHexToLab(targetHex), bestRecipe)}
-        trailing={null}
+        trailing={false}
       />
       <Section title={t('color.mix.bestRecipe')}>
         <RecipeCard isFeatured recipe={bestRecipe} {...cardProps} />

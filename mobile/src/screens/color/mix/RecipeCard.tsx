@@ -54,7 +54,7 @@ export function RecipeCard({
           key={paint.id}
           paint={paint}
           accessory={<Badge label={t('color.mix.parts', { count: parts })} />}
-          trailing={null}
+          trailing={false}
         />
       ))}
       <View style={styles.footer}>

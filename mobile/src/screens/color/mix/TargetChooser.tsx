@@ -67,7 +67,7 @@ export function TargetChooser({ modelId, onChoose }: TargetChooserProps): ReactN
         <Section title={t('color.mix.choose.toBuyTitle')}>
           <RowGroup>
             {suggestedPaints.map(paint => (
-              <PaintRow key={paint.id} paint={paint} trailing={null} onPress={choosePaint} />
+              <PaintRow key={paint.id} paint={paint} trailing={false} onPress={choosePaint} />
             ))}
           </RowGroup>
         </Section>

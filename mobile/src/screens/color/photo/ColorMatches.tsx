@@ -56,7 +56,7 @@ export const ColorMatches = memo(function ColorMatches({
         title={t('color.closestInStash')}
         reference={{ hex }}
         matches={stashMatches}
-        trailing={null}
+        trailing={false}
       />
       <MatchSection
         title={t('color.photo.closestInCatalog')}

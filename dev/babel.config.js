@@ -1,0 +1,1 @@
+module.exports = require('@tinlet/mobile/babel.config');
