@@ -1,10 +1,11 @@
-import { groupBy, mapValues, sumBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import { createCustomPaintResolver, type CustomPaintResolver } from './createCustomPaintResolver';
 import { type ImportTarget } from './existingPaints';
 import { isOwnedEntry, type ReviewRow } from './paintReview';
 import type { PaintEntry } from './parsing/paintEntry';
 import type { InventoryEdit } from '../inventory/applyEdit';
+import type { Inventory } from '../inventory/inventory';
 import { getPaintState } from '../inventory/paintState';
 import { MAX_QUANTITY, type Stock } from '../inventory/stock';
 import { getListedPaintIds } from '../lists/paintListSource';
@@ -19,6 +20,8 @@ interface ResolvedRow {
   paintId: string;
   entry: PaintEntry;
 }
+
+const EMPTY_STOCK: Stock = { quantity: 0, isLowStock: false, storageLocation: null };
 
 /** Reuses a custom paint, or a variant in the destination, instead of adding a duplicate. */
 function resolveRows(
@@ -80,14 +83,32 @@ function selectNewRows(
 }
 
 /** Rows of one paint add up, because Scalemates lists each bottle separately. */
-function mergeStock(rows: ResolvedRow[]): Stock {
-  const entries = rows.map(row => row.entry);
-  const quantity = sumBy(entries, entry => entry.quantity);
+function addToStock(stock: Stock, entry: PaintEntry): Stock {
   return {
-    quantity: Math.min(quantity, MAX_QUANTITY),
-    isLowStock: entries.some(entry => entry.isLowStock),
-    storageLocation: entries.find(entry => entry.storageLocation)?.storageLocation ?? null,
+    quantity: Math.min(stock.quantity + entry.quantity, MAX_QUANTITY),
+    isLowStock: stock.isLowStock || entry.isLowStock,
+    storageLocation: stock.storageLocation ?? entry.storageLocation,
   };
+}
+
+/** Omits the usual stock of one full pot, which setPaintsOwned implies. */
+function getChangedStocks(rows: ResolvedRow[], inventory: Inventory): Record<string, Stock> {
+  const stockByPaintId = new Map<string, Stock>();
+  for (const { paintId, entry } of rows) {
+    stockByPaintId.set(paintId, addToStock(stockByPaintId.get(paintId) ?? EMPTY_STOCK, entry));
+  }
+  const changedStocks: Record<string, Stock> = {};
+  stockByPaintId.forEach((stock, paintId) => {
+    const { quantity, storageLocation } = getPaintState(inventory, paintId);
+    if (
+      stock.isLowStock ||
+      stock.quantity !== quantity ||
+      stock.storageLocation !== storageLocation
+    ) {
+      changedStocks[paintId] = stock;
+    }
+  });
+  return changedStocks;
 }
 
 /** Much cheaper than planPaintImport, because the review calls it after each answer. */
@@ -125,14 +146,10 @@ export function planPaintImport(
       { type: 'addPaintsToList', listId: destination.listId, paintIds: getPaintIds(list) },
     ];
   }
-  const stockByPaintId = mapValues(
-    groupBy(owned, row => row.paintId),
-    mergeStock,
-  );
   return [
     saveEdit,
     { type: 'setPaintsOwned', paintIds: getPaintIds(owned), owned: true },
-    { type: 'setPaintStocks', stockByPaintId },
+    { type: 'setPaintStocks', stockByPaintId: getChangedStocks(owned, inventory) },
     // setPaintsOwned clears toBuy, also for a paint whose row sets both flags.
     {
       type: 'setPaintsToBuy',

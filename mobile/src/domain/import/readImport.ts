@@ -39,7 +39,7 @@ export function* readTable(table: ImportTable, matcher: PaintMatcher): SlicedTas
 export function* readImport(rawText: string, matcher: PaintMatcher): SlicedTask<ImportContent> {
   assertByteCount(rawText.length);
   if (BACKUP_FILE_START.test(rawText)) throw new ImportError('backupFile');
-  const text = rawText.replace(/\r\n?/g, '\n');
+  const text = rawText.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
   const table = yield* parseTable(text);
   if (!table) {
     const entries = yield* parseLooseList(text, matcher);

@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { difference, memoize } from 'es-toolkit';
 import { z } from 'zod';
 
 import { idSchema, paintIdsSchema, timestampSchema } from './fields';
@@ -55,13 +55,15 @@ export function updatePaintStates(
   changes: PaintStateChanges,
   editedAt: string,
 ): Inventory {
+  // The thousands of paints of an import all start from DEFAULT_PAINT_STATE and share one result.
+  const applyChanges = memoize((state: PaintState) => ({
+    ...state,
+    ...changes,
+    updatedAt: editedAt,
+  }));
   const paintStates = { ...inventory.paintStates };
   for (const paintId of paintIds) {
-    paintStates[paintId] = {
-      ...getPaintState(inventory, paintId),
-      ...changes,
-      updatedAt: editedAt,
-    };
+    paintStates[paintId] = applyChanges(getPaintState(inventory, paintId));
   }
   return {
     ...inventory,

@@ -1,6 +1,7 @@
 import { maxBy } from 'es-toolkit';
 
 import { type InstructionComponent, isNameOnly } from './parseInstructionComponent';
+import { KIT_REFERENCE } from './tokenizeInstruction';
 import { hasOtherColorWord } from '../import/matching/colorWords';
 import type { PaintMatcher } from '../import/matching/createPaintMatcher';
 import type { MatchResult } from '../import/matching/decideMatch';
@@ -107,7 +108,7 @@ function matchTextSegments(
   matcher: PaintMatcher,
 ): ComponentMatch {
   const matches = textSegments
-    .filter(segment => !/^\d/.test(segment))
+    .filter(segment => !/^\d/.test(segment) && !KIT_REFERENCE.test(segment))
     .slice(0, 2)
     .map(query => ({ query, result: matchName(query, defaultBrandName, matcher) }));
   const bestMatch =

@@ -31,6 +31,8 @@ const WORD_END = String.raw`(?![a-z\d])`;
 const NUMBERED_WORDS =
   'steps?|stages?|parts?|decals?|scheme|option|version|page|schritt|teile?|étape|paso';
 const KIT_PART = String.raw`[a-z]?\d+${WORD_END}`;
+/** Such as "Step 3" and "parts A12, B3". */
+export const KIT_REFERENCE = new RegExp(`^(?:${NUMBERED_WORDS}) ${KIT_PART}`, 'i');
 
 export function hasKind(tokens: readonly Token[], ...kinds: TokenKind[]): boolean {
   return tokens.some(token => kinds.includes(token.kind));

@@ -13,6 +13,8 @@ const MAX_COMBINATION_COUNT = { 2: 1770, 3: 9880 };
 const SUFFICIENT_DELTA_E = 0.5;
 /** A smaller gain is not worth an exact mix. Many near-identical blacks would each need one. */
 const MIN_DELTA_E_GAIN = 0.1;
+/** Far from the target, thousands of mixes are about equally distant. */
+const MIN_RELATIVE_GAIN = 0.05;
 
 /** Yields the combinations of one binder, all those of earlier ingredients before any later one. */
 function* combineIngredients(
@@ -54,7 +56,10 @@ export function* searchRecipes(
     yield progress;
 
     const maxDeltaE = recipes[maxRecipeCount - 1]?.deltaE ?? deltaELimit;
-    const ratios = filterRatios(ingredients, maxDeltaE - MIN_DELTA_E_GAIN);
+    const ratios = filterRatios(
+      ingredients,
+      Math.min(maxDeltaE - MIN_DELTA_E_GAIN, maxDeltaE * (1 - MIN_RELATIVE_GAIN)),
+    );
     const recipe = minBy(
       ratios.map(ratio => createRecipe(ingredients, ratio, target)),
       ({ deltaE }) => deltaE,

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 
 import { hasMissingPaint, isActiveModel } from './readiness';
 import type { StashIndex } from './stashIndex';
@@ -29,6 +29,7 @@ export function getSavedFilter({ id, name, ...filter }: SavedSearch): ModelFilte
   return filter;
 }
 
+const getLabelWords = memoize(splitWords);
 const getShopText = memoizeByReference((shop: Shop) => compactText(shop.name));
 const getModelText = memoizeByReference(
   ({ scaleDenominator, name, maker, kitNumber, purchaseSource }: Model) =>
@@ -51,15 +52,14 @@ export function filterModels(
 ): readonly Model[] {
   const scaleText = SCALE_TERM.exec(query)?.[1];
   const terms = query.replace(SCALE_TERM, '').split(/\s+/).map(compactText).filter(Boolean);
-  const wordsByStatus = mapValues(statusLabels, splitWords);
 
   let matches = models;
   if (statuses.length > 0) matches = matches.filter(model => statuses.includes(model.status));
   if (shopId !== null) matches = matches.filter(model => model.shop?.id === shopId);
   if (scaleText) matches = matches.filter(model => model.scaleDenominator === Number(scaleText));
   for (const term of terms) {
-    const matchesStatus = mapValues(wordsByStatus, words =>
-      words.some(word => word.startsWith(term)),
+    const matchesStatus = mapValues(statusLabels, label =>
+      getLabelWords(label).some(word => word.startsWith(term)),
     );
     matches = matches.filter(
       model =>

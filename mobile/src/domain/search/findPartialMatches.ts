@@ -2,13 +2,21 @@ import { MATCH_SCORE } from './matchScore';
 import { NO_MATCHES, type IndexMatches } from './queryIndex';
 import { getEssentialWords } from './queryReadings';
 import { rankPaints } from './rankPaints';
-import { getTermsOfWord, scoreTerms } from './scoreWords';
+import { getTermsOfWord, scoreTerms, type WordScores } from './scoreWords';
 import type { SearchIndex } from './searchIndex';
 
 const DIGIT_PATTERN = /\d/;
 /** A code alone may belong to a brand that the catalog lacks. */
 const MIN_MATCH_COUNT_WITH_CODE = 2;
 const MIN_MATCH_COUNT_WITHOUT_CODE = 3;
+
+function countMatchingWords(wordScores: WordScores, paintIndex: number): number {
+  let matchCount = 0;
+  for (let wordIndex = 0; wordIndex < wordScores.length; wordIndex++) {
+    if (wordScores[wordIndex]![paintIndex] !== 0) matchCount++;
+  }
+  return matchCount;
+}
 
 /**
  * For a query that nothing matches in full, because the pot shows a former or a translated name.
@@ -28,12 +36,10 @@ export function findPartialMatches(index: SearchIndex, query: string): IndexMatc
   if (requiredScores.length === 0) return NO_MATCHES;
 
   const candidates = rankPaints(index, requiredScores);
-  const countMatches = (paintIndex: number): number =>
-    wordScores.filter(scores => scores[paintIndex] !== 0).length;
   const minMatchCount = Math.max(MIN_MATCH_COUNT_WITHOUT_CODE, queryWords.length - 1);
   const paintIndexes = candidates.paintIndexes.filter(
     (paintIndex, rank) =>
-      countMatches(paintIndex) >=
+      countMatchingWords(wordScores, paintIndex) >=
       (rank < candidates.exactCodeCount ? MIN_MATCH_COUNT_WITH_CODE : minMatchCount),
   );
   return { paintIndexes, exactCodeCount: 0, isCorrected: paintIndexes.length > 0 };

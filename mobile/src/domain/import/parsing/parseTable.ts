@@ -75,17 +75,15 @@ function isTabular(rows: readonly Row[], delimiter: string): boolean {
 export function* parseTable(text: string): SlicedTask<Table | null> {
   // Papa's own delimiter detection fails on title rows, so the delimiter that reveals a header wins.
   const sampleText = text.trimStart().split('\n', SAMPLE_LINE_COUNT).join('\n');
-  const samples = DELIMITERS.map(delimiter => {
-    const rows = Papa.parse<string[]>(sampleText, { ...PARSER_OPTIONS, delimiter }).data;
-    return { delimiter, rows, layout: findLayout(rows) };
-  });
-  const sample =
-    samples.find(({ layout }) => layout) ??
-    samples.find(({ rows, delimiter }) => isTabular(rows, delimiter));
-  if (!sample) return null;
-
-  const rows = yield* parseRows(text, sample.delimiter);
-  return { rows, layout: sample.layout ?? null };
+  const parseSample = (delimiter: string): Row[] =>
+    Papa.parse<string[]>(sampleText, { ...PARSER_OPTIONS, delimiter }).data;
+  for (const delimiter of DELIMITERS) {
+    yield 0;
+    const layout = findLayout(parseSample(delimiter));
+    if (layout) return { rows: yield* parseRows(text, delimiter), layout };
+  }
+  const delimiter = DELIMITERS.find(candidate => isTabular(parseSample(candidate), candidate));
+  return delimiter ? { rows: yield* parseRows(text, delimiter), layout: null } : null;
 }
 
 function isTotalRow(row: Row): boolean {
