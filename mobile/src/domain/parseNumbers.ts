@@ -40,3 +40,8 @@ export function parsePrice(cell: string): Price | null {
   const symbol = /[€£¥円$]/.exec(text)?.[0] ?? '';
   return { amount, currency: currencyCode ?? CURRENCY_BY_SYMBOL[symbol] ?? null };
 }
+
+/** Accepts an ISO 4217 code or a symbol such as €. */
+export function parseCurrencyCode(text: string): string | null {
+  return parsePrice(`0 ${text}`)?.currency ?? null;
+}

@@ -1,4 +1,4 @@
-import { convertLab65ToRgb, convertRgbToLab65, parseHex, serializeHex } from 'culori/fn';
+import { convertLab65ToRgb, convertRgbToLab65, parseHex, type Rgb, serializeHex } from 'culori/fn';
 
 import type { Lab } from '../catalog/paint';
 
@@ -13,13 +13,17 @@ export function convertHexToLab(hex: string): Lab {
 }
 
 /** Returns `#RRGGBB`. Channels outside the sRGB gamut are clipped. */
+export function formatHex(rgb: Rgb): string {
+  return serializeHex(rgb).toUpperCase();
+}
+
 export function convertLabToHex([l, a, b]: Lab): string {
-  return serializeHex(convertLab65ToRgb({ l, a, b })).toUpperCase();
+  return formatHex(convertLab65ToRgb({ l, a, b }));
 }
 
 /** Normalizes typed text such as ` a1b` or `#aa11bb` to `#RRGGBB`; returns null for other text. */
 export function parseHexInput(text: string): string | null {
   const trimmedText = text.trim();
   const rgb = HEX_INPUT_PATTERN.test(trimmedText) ? parseHex(trimmedText) : undefined;
-  return rgb ? serializeHex(rgb).toUpperCase() : null;
+  return rgb ? formatHex(rgb) : null;
 }

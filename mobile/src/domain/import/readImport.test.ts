@@ -38,6 +38,12 @@ describe('a table', () => {
     expect(getCandidateIds('Brand,Code\nVallejo,70.95')).toEqual(['v950']);
   });
 
+  it('does not have its row numbers read as codes', () => {
+    const { rows } = readText('No,Brand,Name\n1,Revell,Feuerrot\n2,Gunze,Steel\n3,Humbrol,Black');
+
+    expect(rows.map(row => row.entry.code)).toEqual(['', '', '']);
+  });
+
   it.each(['Total,,2', '---,---', '```'])('omits the row %s', row => {
     expect(getCandidateIds(`Brand,Code,Count\nHumbrol,33,2\n${row}`)).toEqual(['hu33']);
   });
@@ -119,7 +125,7 @@ describe('a loose list', () => {
     expect(getCandidateIds(text)).toEqual(expectedIds);
   });
 
-  it.each(['2x H12', 'H12 x2', 'H12 (2x)'])('has the quantity 2 in "%s"', text => {
+  it.each(['2x H12', 'H12 x2', 'H12 (2x)', 'H12 2 pots'])('has the quantity 2 in "%s"', text => {
     expect(readText(text).rows[0].entry).toMatchObject({ name: 'H12', quantity: 2 });
   });
 

@@ -5,7 +5,7 @@ import { createRequirementEdits } from './requirementList';
 import type { InventoryEdit } from '../inventory/applyEdit';
 import { MAX_NOTES_LENGTH } from '../inventory/fields';
 import { MAX_MODEL_NAME_LENGTH, type Model, modelSchema } from '../inventory/model';
-import { parseDecimal, parsePrice, parseScaleDenominator } from '../parseNumbers';
+import { parseCurrencyCode, parseDecimal, parseScaleDenominator } from '../parseNumbers';
 
 /** The issue messages of modelFormSchema, which the editor translates. */
 export type ModelFormError =
@@ -24,11 +24,6 @@ function createParsedFieldSchema<Value>(
     .trim()
     .refine(text => text === '' || parseText(text) !== null, error)
     .transform(parseText);
-}
-
-/** Accepts an ISO 4217 code or a symbol such as €. */
-function parseCurrencyCode(text: string): string | null {
-  return parsePrice(`0 ${text}`)?.currency ?? null;
 }
 
 export const modelFormSchema = z.object({

@@ -90,7 +90,7 @@ function findName({ findWord, typeWords }: WordScope, words: string[]): number[]
 }
 
 /** Returns the indexes of the paints that share the number of the code, or words of the name. */
-export function findSimilarPaints(scope: WordScope, query: QueryKeys): number[] {
+export function findCandidateIndexes(scope: WordScope, query: QueryKeys): number[] {
   return query.nameAlternatives
     .flatMap(words => findName(scope, words).concat(scope.findWord(words.join(''))))
     .concat(query.code?.digits ? scope.findWord(query.code.digits) : []);

@@ -33,6 +33,7 @@ describe('a certain match', () => {
       { brand: 'Citadel', code: '21-25', name: 'Abaddon Black' },
       'abaddon',
     ],
+    ['a name with a row id', { brand: 'Gunze', code: '4711', name: 'Steel' }, 'n18'],
     ['a misspelled brand', { brand: 'Valejo', code: '70.950' }, 'v950'],
     ['a range in place of the brand', { brand: 'FW Inks', code: '011', name: 'White' }, 'fw-white'],
     ['a range beside the brand', { brand: 'Vallejo Model Air', name: 'White' }, 'v001'],

@@ -1,6 +1,6 @@
 import { memoize, uniq } from 'es-toolkit';
 
-import { createWordFinder, findSimilarPaints, findTerm } from './brandScope';
+import { createWordFinder, findCandidateIndexes, findTerm } from './brandScope';
 import type { BrandScope } from './brandScope';
 import type { BrandMatch } from './createBrandResolver';
 import { decideMatch, NO_MATCH } from './decideMatch';
@@ -56,7 +56,7 @@ export function createScopeMatcher(
 
   /** The search is slower, but it ranks the thousands of paints that share a name such as Black. */
   function findSimilarInCatalog({ code, name }: CodeAndName, keys: QueryKeys): number[] {
-    const paintIndexes = findSimilarPaints(catalogScope, keys);
+    const paintIndexes = findCandidateIndexes(catalogScope, keys);
     return paintIndexes.length <= MAX_UNRANKED_PAINT_COUNT
       ? paintIndexes
       : [code, name].flatMap(text => searchCatalog(text));
@@ -79,7 +79,7 @@ export function createScopeMatcher(
     if (codeMatch.evidence === EVIDENCE.codeAndName) return codeMatch;
 
     const similarIndexes = hasBrand
-      ? scopes.flatMap(scope => findSimilarPaints(scope, keys))
+      ? scopes.flatMap(scope => findCandidateIndexes(scope, keys))
       : findSimilarInCatalog(split, keys);
     return matchAmong(codeIndexes.concat(similarIndexes));
   }

@@ -2,7 +2,7 @@ import { isSubset, xor } from 'es-toolkit';
 
 import type { BrandScope } from './brandScope';
 import type { MatchResult } from './decideMatch';
-import { EVIDENCE, FINISH_WORDS, isCodeOnly } from './evidence';
+import { EVIDENCE, QUALIFIER_WORDS, isCodeOnly } from './evidence';
 import type { CodeAndName } from './splitCodeAndName';
 import { splitMatchWords } from './splitMatchWords';
 import type { Paint } from '../../catalog/paint';
@@ -51,7 +51,9 @@ function isCodeCollision(code: string, paint: Paint): boolean {
 }
 
 function hasSameName(name: string, paint: Paint): boolean {
-  const optionalWords = splitMatchWords(`${paint.type?.name} ${paint.binder}`).concat(FINISH_WORDS);
+  const optionalWords = splitMatchWords(`${paint.type?.name} ${paint.binder}`).concat(
+    QUALIFIER_WORDS,
+  );
   return isSubset(optionalWords, xor(splitMatchWords(name), splitMatchWords(paint.name)));
 }
 

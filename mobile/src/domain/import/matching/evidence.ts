@@ -27,7 +27,8 @@ export interface Candidate {
 const NAME_AGREEMENT = { none: 0, partial: 1, exceptTypeWords: 2, identical: 3 } as const;
 
 const MIN_SHORT_CODE_DIGIT_COUNT = 3;
-export const FINISH_WORDS = splitMatchWords('matte satin gloss metallic clear primer');
+/** These words qualify a color without naming another one. */
+export const QUALIFIER_WORDS = splitMatchWords('matte satin gloss metallic clear primer');
 
 export function isCodeOnly(evidence: number): boolean {
   return evidence === EVIDENCE.code || evidence === EVIDENCE.shortCode;
@@ -36,7 +37,7 @@ export function isCodeOnly(evidence: number): boolean {
 /** Blue Grey and Grey Blue are different colors, but a finish can stand on either side. */
 function haveSameOrder(first: string[], second: string[]): boolean {
   const joinSharedWords = (words: string[], otherWords: string[]): string =>
-    uniq(words.filter(word => otherWords.includes(word) && !FINISH_WORDS.includes(word))).join();
+    uniq(words.filter(word => otherWords.includes(word) && !QUALIFIER_WORDS.includes(word))).join();
   return joinSharedWords(first, second) === joinSharedWords(second, first);
 }
 

@@ -2,26 +2,29 @@ import { difference } from 'es-toolkit';
 
 import type { BrandScope } from './brandScope';
 import { hasOtherColorWord } from './colorWords';
-import { type Candidate, EVIDENCE, FINISH_WORDS, isCodeOnly } from './evidence';
+import { type Candidate, EVIDENCE, QUALIFIER_WORDS, isCodeOnly } from './evidence';
 import { countSharedTypeWords } from './narrowCandidates';
 import { getCodeFormat } from './paintKeys';
 import type { PaintKeys, QueryKeys } from './paintKeys';
 
-/** A code in a format that the brand does not use is a shop's SKU or a short form. */
+const PREFIXED_CODE = /^[a-z]{1,4}\d+$/;
+
+/** A code in a format that the brand does not use can be a row id, a shop's SKU or a short form. */
 function namesOtherCode(
   query: QueryKeys,
   { paint, evidence }: Candidate,
   scope: BrandScope,
 ): boolean {
   if (!query.code) return false;
-  if (!paint.code) return scope.usesCodeFormat(query.code.key);
-  if (evidence === EVIDENCE.name) return true;
+  const isBrandFormat = scope.usesCodeFormat(query.code.key);
+  if (!paint.code) return isBrandFormat;
+  if (evidence === EVIDENCE.name) return isBrandFormat || PREFIXED_CODE.test(query.code.key);
   const format = getCodeFormat(query.code.key);
   const paintFormat = getCodeFormat(paint.code.key);
   // A suffix is often omitted (WP3001P), whereas an added one denotes another paint (P-01a).
   if (paintFormat.startsWith(format)) return false;
   const hasAddedSuffix = format.startsWith(paintFormat) && evidence < EVIDENCE.name;
-  return hasAddedSuffix || scope.usesCodeFormat(query.code.key);
+  return hasAddedSuffix || isBrandFormat;
 }
 
 function namesOtherType(query: QueryKeys, paint: PaintKeys, scope: BrandScope): boolean {
@@ -34,7 +37,7 @@ function namesOtherType(query: QueryKeys, paint: PaintKeys, scope: BrandScope): 
 
 /** A translated name shares no word with the paint either, but the brand uses none of its words. */
 function namesOtherColor(query: QueryKeys, paint: PaintKeys, scope: BrandScope): boolean {
-  const words = difference(query.nameWords, paint.typeWords.concat(FINISH_WORDS));
+  const words = difference(query.nameWords, paint.typeWords.concat(QUALIFIER_WORDS));
   if (hasOtherColorWord(words, paint.nameWords)) return true;
   return (
     words.length > 1 &&
@@ -43,7 +46,7 @@ function namesOtherColor(query: QueryKeys, paint: PaintKeys, scope: BrandScope):
   );
 }
 
-/** Whether the query may well name a paint that the catalog lacks. scope is the brand of best. */
+/** Whether the query may well name a paint that the catalog lacks. */
 export function namesOtherPaint(query: QueryKeys, best: Candidate, scope: BrandScope): boolean {
   if (isCodeOnly(best.evidence) && namesOtherColor(query, best.paint, scope)) return true;
   return (

@@ -1,6 +1,6 @@
 import { difference, groupBy, intersection, isSubset, sortBy, uniqBy } from 'es-toolkit';
 
-import { FINISH_WORDS, getNameAgreement } from './evidence';
+import { QUALIFIER_WORDS, getNameAgreement } from './evidence';
 import type { PaintKeys, QueryKeys } from './paintKeys';
 
 type Preference = (paint: PaintKeys) => number | boolean;
@@ -27,7 +27,8 @@ function selectProducts(sameColor: PaintKeys[], query: QueryKeys): PaintKeys[] {
   const products = keepPreferred(sameColor, [
     // "XF-1 enamel" names the type within the name, whereas a finish says nothing of the binder.
     ({ typeWords, nameWords }) =>
-      difference(intersection(query.nameWords, typeWords), nameWords.concat(FINISH_WORDS)).length,
+      difference(intersection(query.nameWords, typeWords), nameWords.concat(QUALIFIER_WORDS))
+        .length,
     // A row means the pot unless it names a spray, marker or airbrush version.
     ({ typeWords }) => intersection(typeWords, APPLICATOR_WORDS).length === 0,
   ]);

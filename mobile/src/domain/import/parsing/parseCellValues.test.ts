@@ -1,4 +1,10 @@
-import { parseHex, parseQuantity, parseVolumeMl } from './parseCellValues';
+import {
+  parseCode,
+  parseHex,
+  parseQuantity,
+  parseScaleCell,
+  parseVolumeMl,
+} from './parseCellValues';
 
 it.each([
   ['', 1],
@@ -8,12 +14,31 @@ it.each([
   ['２', 2],
   ['2.00E+00', 2],
   ['2 x 17 ml', 2],
+  ['17ml', 1],
+  ['3 bottles 17 ml', 3],
+  ['2 (1 open)', 2],
   ['none', 0],
   ['3/4', 1],
   ['50%', 1],
   ['#DIV/0!', 1],
 ])('parseQuantity("%s") is %d', (cell, expectedQuantity) => {
   expect(parseQuantity(cell)).toBe(expectedQuantity);
+});
+
+it.each([
+  ['70.95', '70.950'],
+  ['9.0', '9'],
+  ['XF-1', 'XF-1'],
+])('parseCode("%s") is %s', (cell, expectedCode) => {
+  expect(parseCode(cell)).toBe(expectedCode);
+});
+
+it.each([
+  ['1:35:00', 35],
+  ['Jan-48', 48],
+  ['1/350th', 350],
+])('parseScaleCell("%s") is %d', (cell, expectedDenominator) => {
+  expect(parseScaleCell(cell)).toBe(expectedDenominator);
 });
 
 it.each([

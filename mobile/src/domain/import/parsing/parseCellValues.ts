@@ -1,9 +1,11 @@
-import { serializeHex } from 'culori/fn';
+import { formatHex } from '../../color/convertColor';
+import { parseScaleDenominator } from '../../parseNumbers';
 
 const ML_PER_FLUID_OUNCE = 29.57;
 const FALSE_WORDS =
   /^(|0([.,]0+)?|[-–—☐✗❌]|n|no|nein|non|none|false|falsch|faux|falso|いいえ|なし|無)$/i;
-const QUANTITY = /^[^\d#]*(\d+(?:[.,]\d+)?(?:e[+-]?\d\d?)?)(?:[^\d%]*| ?[x×(].*ml\)?)$/i;
+const QUANTITY = /^[^\d#]*(\d+(?:[.,]\d+)?(?:e[+-]?\d\d?)?)[^\d%]*$/i;
+const VOLUME_OR_REMARK = /[\d.,]+ ?ml|\b ?\(.*/gi;
 
 /** False for text of only white space and ASCII punctuation, such as a rule or a code fence. */
 export function hasContent(text: string): boolean {
@@ -18,8 +20,19 @@ export function parseFlag(cell: string): boolean {
 /** Reads `2`, `2x`, `2 pots` and `none`. A partly used pot (`0,5`, `1/2`, `50%`) counts as one. */
 export function parseQuantity(cell: string): number {
   if (cell !== '' && !parseFlag(cell)) return 0;
-  const numberText = QUANTITY.exec(cell.normalize('NFKC'))?.[1];
+  const numberText = QUANTITY.exec(cell.normalize('NFKC').replace(VOLUME_OR_REMARK, ''))?.[1];
   return numberText === undefined ? 1 : Math.ceil(Number(numberText.replace(',', '.')));
+}
+
+/** A spreadsheet stores a code as a number: 70.950 becomes 70.95, and 33 can become 33.0. */
+export function parseCode(cell: string): string {
+  const code = cell.replace(/^(\d+)[.,]00?$/, '$1');
+  return /^\d\d[.,]\d{1,2}$/.test(code) ? code.padEnd(6, '0') : code;
+}
+
+/** Also reads `1/350th`, and the time `1:35:00` and date `Jan-48` that a spreadsheet makes of a scale. */
+export function parseScaleCell(cell: string): number | null {
+  return parseScaleDenominator(cell.replace(/^jan[-. ]+|(:00|st|nd|rd|th)$/gi, ''));
 }
 
 /** Returns the last volume of a cell such as `17|18 ml`. */
@@ -37,5 +50,5 @@ export function parseHex(cell: string): string | null {
   const match = /^(?:rgb\()?(\d{1,3})[;, ]+(\d{1,3})[;, ]+(\d{1,3})\)?$/i.exec(cell);
   if (!match) return null;
   const [r = 0, g = 0, b = 0] = match.slice(1).map(channel => Number(channel) / 255);
-  return Math.max(r, g, b) > 1 ? null : serializeHex({ mode: 'rgb', r, g, b }).toUpperCase();
+  return Math.max(r, g, b) > 1 ? null : formatHex({ mode: 'rgb', r, g, b });
 }

@@ -5,7 +5,8 @@ import type { PaintMatcher } from '../matching/createPaintMatcher';
 type ItemFields = Partial<PaintEntry>;
 
 // "x2" is a quantity, whereas "X2" and "X-2" are Tamiya codes.
-const QUANTITY = /^(\d{1,2}) ?[x×] (?!\d{1,2}\b(?!\.))| \(?(?:[x×] ?(\d)|(\d{1,2}) ?[x×])\)?$/;
+const QUANTITY =
+  /^(\d{1,2}) ?[x×] (?!\d{1,2}\b(?!\.))| \(?(?:[x×] ?(\d)|(\d{1,2}) ?(?:[x×]|(?:tin|pot|jar|bottle)s))\)?$/;
 const VOLUME = /\(?\b\d+ ?ml\b\)?/i;
 /** "brand – code or range – name", whose middle part can be empty or absent. */
 const SHARE_TEXT_LINE = /^([^–]+) – (?:([^–]*?) ?– )?(.+)$/;

@@ -1,5 +1,5 @@
 import type { ColumnField, TableLayout } from './columns';
-import { parseFlag } from './parseCellValues';
+import { parseFlag, parseScaleCell } from './parseCellValues';
 import { parseDate } from './parseDate';
 import type { DateOrder } from './parseDate';
 import { parseModelStatus } from './parseModelStatus';
@@ -8,7 +8,7 @@ import type { Row } from './parseTable';
 import { MAX_NOTES_LENGTH } from '../../inventory/fields';
 import { MAX_MODEL_NAME_LENGTH } from '../../inventory/model';
 import type { ModelFields, ModelStatus } from '../../inventory/model';
-import { parsePrice, parseScaleDenominator } from '../../parseNumbers';
+import { parseCurrencyCode, parsePrice } from '../../parseNumbers';
 import type { SlicedTask } from '../../scheduling/runInTimeSlices';
 import { unescapeFormula } from '../formulaEscape';
 import { parseRequiredPaints, type RequiredPaints } from '../requiredPaintsCell';
@@ -44,7 +44,7 @@ function readModelEntry(row: Row, layout: TableLayout, headerRow: Row): Omit<Mod
   const readText = (field: ColumnField): string | null => readValue(field, cell => cell);
 
   const price = readValue('price', parsePrice);
-  const currency = readValue('currency', cell => parsePrice(`0 ${cell}`)?.currency ?? null);
+  const currency = readValue('currency', parseCurrencyCode);
   const hasPrice = price !== null && (price.amount > 0 || (currency ?? price.currency) !== null);
   const fields = {
     name:
@@ -52,7 +52,7 @@ function readModelEntry(row: Row, layout: TableLayout, headerRow: Row): Omit<Mod
       readCell(row, layout, 'name').slice(0, MAX_MODEL_NAME_LENGTH),
     maker: readText('brand'),
     kitNumber: readText('code'),
-    scaleDenominator: readValue('scale', parseScaleDenominator),
+    scaleDenominator: readValue('scale', parseScaleCell),
     purchaseSource: readText('purchaseSource'),
     price: hasPrice ? price.amount : null,
     currency: currency ?? price?.currency ?? null,

@@ -1,15 +1,23 @@
+import { omit } from 'es-toolkit';
+
 import type { ColumnField, TableLayout } from './columns';
 import { PARSING_PROGRESS_SHARE, type PaintEntry } from './paintEntry';
-import { parseFlag, parseHex, parseQuantity, parseVolumeMl } from './parseCellValues';
+import { parseCode, parseFlag, parseHex, parseQuantity, parseVolumeMl } from './parseCellValues';
 import { parsePaintStatus } from './parsePaintStatus';
 import { readCell, selectDataRows } from './parseTable';
 import type { Row } from './parseTable';
 import { APPEARANCE_CATEGORIES } from '../../catalog/paint';
 import type { SlicedTask } from '../../scheduling/runInTimeSlices';
 
-/** A spreadsheet stores the code 70.950 as the number 70.95. */
-function restoreTrailingZeros(code: string): string {
-  return /^\d\d[.,]\d{1,2}$/.test(code) ? code.padEnd(6, '0') : code;
+const MIN_NUMBERED_ROW_COUNT = 3;
+
+/** A column such as "No" that counts 1, 2, 3 beside the names holds no codes. */
+function omitRowNumberColumn(rows: readonly Row[], layout: TableLayout): TableLayout {
+  const hasRowNumbers =
+    layout.columns.name !== undefined &&
+    rows.length >= MIN_NUMBERED_ROW_COUNT &&
+    rows.every((row, rowIndex) => readCell(row, layout, 'code') === String(rowIndex + 1));
+  return hasRowNumbers ? { ...layout, columns: omit(layout.columns, ['code']) } : layout;
 }
 
 function readPaintEntry(row: Row, layout: TableLayout, heading: string): PaintEntry {
@@ -18,7 +26,7 @@ function readPaintEntry(row: Row, layout: TableLayout, heading: string): PaintEn
     layout.columns[field] === undefined ? null : parse(readText(field));
   const brand = readText('brand');
   const paintId = readText('paintId');
-  const code = paintId ? readText('code') : restoreTrailingZeros(readText('code'));
+  const code = paintId ? readText('code') : parseCode(readText('code'));
   const name = readText('name');
   const appearanceText = readText('appearanceCategory');
 
@@ -49,11 +57,12 @@ export function* readPaintEntries(
   layout: TableLayout,
 ): SlicedTask<PaintEntry[]> {
   const dataRows = yield* selectDataRows(rows, layout);
+  const entryLayout = omitRowNumberColumn(dataRows, layout);
   const entries: PaintEntry[] = [];
   // Spreadsheets often name a brand only in the first row of its group.
   let lastBrand = '';
   for (const row of dataRows) {
-    const entry = readPaintEntry(row, layout, lastBrand);
+    const entry = readPaintEntry(row, entryLayout, lastBrand);
     lastBrand = entry.brand || lastBrand;
     entries.push(entry);
     yield (PARSING_PROGRESS_SHARE * entries.length) / dataRows.length;
