@@ -1,4 +1,6 @@
-import { convertHsvToRgb, convertRgbToHsv, parseHex, serializeHex } from 'culori/fn';
+import { convertHsvToRgb, convertRgbToHsv, parseHex } from 'culori/fn';
+
+import { formatHex } from './convertColor';
 
 /** hue is in degrees; saturation and value are from 0 to 1. */
 export interface Hsv {
@@ -13,5 +15,5 @@ export function convertHexToHsv(hex: string): Hsv {
 }
 
 export function convertHsvToHex({ hue, saturation, value }: Hsv): string {
-  return serializeHex(convertHsvToRgb({ h: hue, s: saturation, v: value })).toUpperCase();
+  return formatHex(convertHsvToRgb({ h: hue, s: saturation, v: value }));
 }

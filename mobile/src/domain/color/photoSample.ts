@@ -1,6 +1,7 @@
-import { convertLrgbToRgb, convertRgbToLrgb, serializeHex } from 'culori/fn';
+import { convertLrgbToRgb, convertRgbToLrgb } from 'culori/fn';
 import { chunk, clamp, meanBy } from 'es-toolkit';
 
+import { formatHex } from './convertColor';
 import type { Point, Rectangle, Size } from './geometry';
 
 /** The edge of the sampled square, as a fraction of the image's long edge. */
@@ -28,5 +29,5 @@ export function averagePixels(rgbaBytes: Uint8Array): string {
     g: meanBy(pixels, pixel => pixel.g),
     b: meanBy(pixels, pixel => pixel.b),
   });
-  return serializeHex(average).toUpperCase();
+  return formatHex(average);
 }

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './fields';
@@ -45,7 +45,8 @@ function saveAttachments(
   for (const draft of drafts) {
     attachments[draft.id] = { ...draft, createdAt: attachments[draft.id]?.createdAt ?? editedAt };
   }
-  return drafts.reduce((result, draft) => undeleteModel(result, draft.modelId, editedAt), {
+  const modelIds = uniq(drafts.map(draft => draft.modelId));
+  return modelIds.reduce((result, modelId) => undeleteModel(result, modelId, editedAt), {
     ...inventory,
     attachments,
   });

@@ -26,13 +26,13 @@ export function isNameOnly({ codes, standard }: InstructionComponent): boolean {
   return codes.length === 0 && standard === null;
 }
 
-function normalizeStandard(text: string): string {
+function formatStandard(text: string): string {
   const system = /^[a-z]+/i.exec(text.replaceAll('.', ''))?.[0] ?? '';
   const number = /\d+$/.exec(text)?.[0] ?? '';
   return `${system.toUpperCase()} ${number}`;
 }
 
-function normalizeCode(text: string): string {
+function formatCode(text: string): string {
   return text
     .replace(/[ [\]]/g, '')
     .replace(',', '.')
@@ -53,7 +53,7 @@ function selectCodeTokens(tokens: readonly Token[]): Map<Token, PaintCode> {
     const isAlternative = token.kind === 'code' && previousToken?.kind === 'alternative';
     const isCodeLike = token.kind === 'code' || token.kind === 'number';
     if (isCodeLike && (!isInTrailingText || brandName !== null || isAlternative)) {
-      codesByToken.set(token, { brandName, code: normalizeCode(token.text) });
+      codesByToken.set(token, { brandName, code: formatCode(token.text) });
       isInTrailingText = false;
     } else if (token.kind === 'word' && codesByToken.size > 0) {
       isInTrailingText = true;
@@ -108,7 +108,7 @@ export function parseInstructionComponent(
   const textSegments = extractTextSegments(tokens, codesByToken);
   return {
     codes: restoreMrColorPrefix(Array.from(codesByToken.values())),
-    standard: standardText === undefined ? null : normalizeStandard(standardText),
+    standard: standardText === undefined ? null : formatStandard(standardText),
     parts,
     textSegments,
     usageSegments: textSegments,
