@@ -1,11 +1,12 @@
 import { maxBy } from 'es-toolkit';
 
+import { matchCodes } from './matchCodes';
 import { type InstructionComponent, isNameOnly } from './parseInstructionComponent';
 import { KIT_REFERENCE } from './tokenizeInstruction';
-import { hasOtherColorWord } from '../import/matching/colorWords';
 import type { PaintMatcher } from '../import/matching/createPaintMatcher';
 import type { MatchResult } from '../import/matching/decideMatch';
 import { EVIDENCE } from '../import/matching/evidence';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
 import { splitWords } from '../search/normalize';
 
 export interface ComponentMatch {
@@ -13,82 +14,6 @@ export interface ComponentMatch {
   query: string;
   /** One for each code, or one for the name. Empty for a bare standard. */
   results: MatchResult[];
-}
-
-type BrandRules = readonly [pattern: RegExp, brandName: string][];
-
-/** Other brands use these formats too, but an instruction sheet means these. */
-const BRANDS_OF_CODE_FORMATS: BrandRules = [
-  [/^(X-?\d\d?$|(XF|TS|AS|PS|LP)-?\d)/, 'Tamiya'],
-  [/^([HCN]|MC|SM|GX)-?\d/, 'Mr Hobby'],
-  [/\dAP$/, 'Italeri'],
-];
-/** These makers print another company's paint numbers without naming that company. */
-const BRANDS_OF_KIT_MAKERS: BrandRules = [
-  [/airfix/i, 'Humbrol'],
-  [/hasegawa|trumpeter|hobby ?boss|fujimi|aoshima|fine ?molds|dragon|bandai/i, 'Mr Color'],
-];
-const BARE_NUMBER = /^[\d-]+$/;
-const H_PREFIX = /^H-?(?=\d)/;
-
-function findBrandName(rules: BrandRules, text: string): string | undefined {
-  return rules.find(([pattern]) => pattern.test(text))?.[1];
-}
-
-export function getPaintBrandOfKitMaker(kitMaker: string): string {
-  return findBrandName(BRANDS_OF_KIT_MAKERS, kitMaker) ?? kitMaker;
-}
-
-function matchCode(
-  code: string,
-  name: string | undefined,
-  matchText: (text: string) => MatchResult,
-): MatchResult {
-  const codeMatch = matchText(code);
-  if (name === undefined) return codeMatch;
-  // name may be a usage, so only a color in it can contradict the code.
-  const isContradicted = codeMatch.candidates.every(paint =>
-    hasOtherColorWord(splitWords(name), splitWords(paint.name)),
-  );
-  if (codeMatch.isCertain && !isContradicted) return codeMatch;
-  const match = matchText(`${code} ${name}`);
-  if (match.candidates.length === 0) return codeMatch;
-  return { ...match, isCertain: match.isCertain && match.evidence > EVIDENCE.name };
-}
-
-/** In a Humbrol list, H33 is Humbrol 33 or Mr. Hobby H33, and only the name can decide. */
-function matchHumbrolShorthand(code: string, name: string, matcher: PaintMatcher): MatchResult {
-  const results = [`Humbrol ${code.replace(H_PREFIX, '')}`, `Mr Hobby ${code}`].map(text =>
-    matcher.matchText(`${text} ${name}`.trim()),
-  );
-  return (
-    results.find(({ evidence }) => evidence === EVIDENCE.codeAndName) ?? {
-      candidates: results.flatMap(({ candidates }) => candidates.slice(0, 2)),
-      isCertain: false,
-      evidence: EVIDENCE.code,
-    }
-  );
-}
-
-function matchCodes(
-  { codes, textSegments: [name] }: InstructionComponent,
-  defaultBrandName: string,
-  matcher: PaintMatcher,
-): MatchResult[] {
-  // Beside a code that identifies its brand, a bare number is from an unknown column of a table.
-  const identifyingCodes = codes.filter(
-    ({ brandName, code }) => brandName !== null || !BARE_NUMBER.test(code),
-  );
-  return (identifyingCodes.length > 0 ? identifyingCodes : codes).map(({ brandName, code }) => {
-    if (brandName !== null) {
-      return matchCode(code, name, text => matcher.matchText(`${brandName} ${text}`));
-    }
-    if (codes.length === 1 && H_PREFIX.test(code) && /humbrol/i.test(defaultBrandName)) {
-      return matchHumbrolShorthand(code, name ?? '', matcher);
-    }
-    const impliedBrandName = findBrandName(BRANDS_OF_CODE_FORMATS, code) ?? defaultBrandName;
-    return matchCode(code, name, text => matcher.matchText(text, impliedBrandName));
-  });
 }
 
 /** A name that only other brands use is a suggestion, because it may also be a remark. */
@@ -101,28 +26,41 @@ function matchName(name: string, defaultBrandName: string, matcher: PaintMatcher
   return { ...catalogMatch, candidates, isCertain: false };
 }
 
-/** The name can precede or follow the usage: "Nuln Oil - recesses", "Armour: Macragge Blue". */
-function matchTextSegments(
-  { textSegments }: InstructionComponent,
+/** The name can precede or follow the usage, and a usage such as "Leather" is also a paint's name. */
+function* matchTextSegments(
+  { textSegments, isUsageFirst }: InstructionComponent,
   defaultBrandName: string,
   matcher: PaintMatcher,
-): ComponentMatch {
-  const matches = textSegments
-    .filter(segment => !/^\d/.test(segment) && !KIT_REFERENCE.test(segment))
-    .slice(0, 2)
-    .map(query => ({ query, result: matchName(query, defaultBrandName, matcher) }));
-  const bestMatch =
-    matches.find(({ result }) => result.isCertain) ??
-    maxBy(matches, ({ result }) => result.evidence);
+): SlicedTask<ComponentMatch> {
+  const queries = textSegments.filter(text => !/^\d/.test(text) && !KIT_REFERENCE.test(text));
+  const matches: { query: string; result: MatchResult }[] = [];
+  for (const query of queries.slice(0, 2)) {
+    yield 0;
+    matches.push({ query, result: matchName(query, defaultBrandName, matcher) });
+  }
+  if (isUsageFirst) matches.reverse();
+  const wholeNames = matches.filter(({ result }) => result.evidence >= EVIDENCE.name);
+  const longestName = maxBy(wholeNames, ({ query }) => splitWords(query).length);
+  if (longestName && longestName !== wholeNames[0]) {
+    // The punctuation indicates one paint and the length of the name another.
+    const results = wholeNames.map(({ result }) => ({
+      ...result,
+      candidates: result.candidates.slice(0, 1),
+      isCertain: false,
+    }));
+    return { query: longestName.query, results };
+  }
+  const bestMatch = longestName ?? maxBy(matches, ({ result }) => result.evidence);
   return { query: bestMatch?.query ?? '', results: bestMatch ? [bestMatch.result] : [] };
 }
 
-export function matchComponent(
+export function* matchComponent(
   component: InstructionComponent,
   defaultBrandName: string,
   matcher: PaintMatcher,
-): ComponentMatch {
-  if (isNameOnly(component)) return matchTextSegments(component, defaultBrandName, matcher);
+): SlicedTask<ComponentMatch> {
+  if (isNameOnly(component)) return yield* matchTextSegments(component, defaultBrandName, matcher);
+  yield 0;
   return {
     query: component.codes[0]?.code ?? component.standard ?? '',
     results: matchCodes(component, defaultBrandName, matcher),

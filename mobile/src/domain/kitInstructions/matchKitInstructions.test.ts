@@ -72,6 +72,7 @@ describe('matchKitInstructions', () => {
     ['RLM 02 wheel wells', 'Wheel wells', [{ paintIds: [], standard: 'RLM 02' }]],
     ['Tamiya Sky grey - spinner', 'Spinner', [{ paintIds: ['XF-19/acrylic'] }]],
     ['Spinner: Sky grey', 'Spinner', [{ paintIds: ['XF-19/acrylic'] }]],
+    ['Tan: Sky grey', 'Tan', [{ paintIds: ['XF-19/acrylic'] }]],
     ['Spinner -> XF-19', 'Spinner', [{ paintIds: ['XF-19/acrylic'] }]],
     ['XF-2 Revell logo', 'Revell logo', [{ paintIds: ['XF-2/acrylic'] }]],
   ])('converts %j to a requirement', (text, usage, components) => {
@@ -122,12 +123,17 @@ describe('matchKitInstructions', () => {
     expect(getPaintIds(requirements)).toEqual(['XF-1/enamel', 'XF-1/acrylic']);
   });
 
-  it.each(['9', 'XF-999 hull red', 'FS 99999', 'Tamiya 8', 'Dark sea grey', 'XF-2 Sea blue'])(
-    'asks a question for %j',
-    text => {
-      expect(matchText(text).questions).toMatchObject([{ lineText: text }]);
-    },
-  );
+  it.each([
+    '9',
+    'XF-999 hull red',
+    'FS 99999',
+    'Tamiya 8',
+    'Dark sea grey',
+    'XF-2 Sea blue',
+    'Tan - Sky grey',
+  ])('asks a question for %j', text => {
+    expect(matchText(text).questions).toMatchObject([{ lineText: text }]);
+  });
 });
 
 describe('review', () => {

@@ -2,7 +2,8 @@ import { compact, partition, uniq, upperFirst } from 'es-toolkit';
 
 import { extractUsage } from './extractUsage';
 import type { KitReview, PaintQuestion } from './kitReview';
-import { type ComponentMatch, getPaintBrandOfKitMaker, matchComponent } from './matchComponent';
+import { getPaintBrandOfKitMaker } from './matchCodes';
+import { type ComponentMatch, matchComponent } from './matchComponent';
 import { type InstructionComponent, isNameOnly } from './parseInstructionComponent';
 import { type InstructionLine, parseKitInstructions } from './parseKitInstructions';
 import type { Brand, Paint } from '../catalog/paint';
@@ -47,12 +48,17 @@ function getCertainPaints(results: readonly MatchResult[], stash: StashIndex): P
   return uniq(paints).sort(stash.comparePurchases);
 }
 
-function matchLine(line: InstructionLine, context: MatchContext): MatchedLine {
+function* matchLine(line: InstructionLine, context: MatchContext): SlicedTask<MatchedLine> {
   const defaultBrandName = line.brandName ?? getPaintBrandOfKitMaker(context.kitMaker ?? '');
-  const components = line.components.map(component => {
-    const match = matchComponent(component, defaultBrandName, context.matcher);
-    return { ...component, ...match, paints: getCertainPaints(match.results, context.stash) };
-  });
+  const components: MatchedComponent[] = [];
+  for (const component of line.components) {
+    const match = yield* matchComponent(component, defaultBrandName, context.matcher);
+    components.push({
+      ...component,
+      ...match,
+      paints: getCertainPaints(match.results, context.stash),
+    });
+  }
   return { requirementId: context.createUuid(), text: line.text, components };
 }
 
@@ -108,10 +114,7 @@ export function* matchKitInstructions(text: string, context: MatchContext): Slic
   const brandNames = context.brands.flatMap(brand => [brand.name, ...brand.aliases]);
   const lines = parseKitInstructions(text, brandNames);
   const matchedLines: MatchedLine[] = [];
-  for (const line of lines) {
-    yield matchedLines.length / lines.length;
-    matchedLines.push(matchLine(line, context));
-  }
+  for (const line of lines) matchedLines.push(yield* matchLine(line, context));
   const listHasCodes = lines.some(line => !line.components.every(isNameOnly));
   const [remarks, paintLines] = partition(matchedLines, line =>
     line.components.every(component => isRemark(component, listHasCodes)),

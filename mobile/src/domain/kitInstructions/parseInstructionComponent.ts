@@ -16,9 +16,12 @@ export interface InstructionComponent {
   textSegments: string[];
   /** Equals textSegments, unless a label copied the component from another line. */
   usageSegments: string[];
+  /** True for "Armour: Macragge Blue", and false for "Nuln Oil - recesses". */
+  isUsageFirst: boolean;
 }
 
 const SEGMENT_SEPARATOR = /\t| {2,}| - |[–—|:;=()[\]●■•*→>]/;
+const USAGE_TERMINATOR = /^[:=→>]$/;
 const FILLER_SEGMENT = /^(and|&|with|then|or|oder|ou|n[or]|hu)?$/i;
 const AQUEOUS_CODE = /^H\d/;
 
@@ -112,5 +115,6 @@ export function parseInstructionComponent(
     parts,
     textSegments,
     usageSegments: textSegments,
+    isUsageFirst: tokens.some(({ text }) => USAGE_TERMINATOR.test(text)),
   };
 }

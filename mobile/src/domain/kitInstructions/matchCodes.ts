@@ -1,0 +1,83 @@
+import type { InstructionComponent } from './parseInstructionComponent';
+import { hasOtherColorWord } from '../import/matching/colorWords';
+import type { PaintMatcher } from '../import/matching/createPaintMatcher';
+import type { MatchResult } from '../import/matching/decideMatch';
+import { EVIDENCE } from '../import/matching/evidence';
+import { splitWords } from '../search/normalize';
+
+type BrandRules = readonly [pattern: RegExp, brandName: string][];
+
+/** Other brands use these formats too, but an instruction sheet means these. */
+const BRANDS_OF_CODE_FORMATS: BrandRules = [
+  [/^(X-?\d\d?$|(XF|TS|AS|PS|LP)-?\d)/, 'Tamiya'],
+  [/^([HCN]|MC|SM|GX)-?\d/, 'Mr Hobby'],
+  [/\dAP$/, 'Italeri'],
+];
+/** These makers print another company's paint numbers without naming that company. */
+const BRANDS_OF_KIT_MAKERS: BrandRules = [
+  [/airfix/i, 'Humbrol'],
+  [/hasegawa|trumpeter|hobby ?boss|fujimi|aoshima|fine ?molds|dragon|bandai/i, 'Mr Color'],
+];
+const BARE_NUMBER = /^[\d-]+$/;
+const H_PREFIX = /^H-?(?=\d)/;
+
+function findBrandName(rules: BrandRules, text: string): string | undefined {
+  return rules.find(([pattern]) => pattern.test(text))?.[1];
+}
+
+export function getPaintBrandOfKitMaker(kitMaker: string): string {
+  return findBrandName(BRANDS_OF_KIT_MAKERS, kitMaker) ?? kitMaker;
+}
+
+function matchCode(
+  code: string,
+  name: string | undefined,
+  matchText: (text: string) => MatchResult,
+): MatchResult {
+  const codeMatch = matchText(code);
+  if (name === undefined) return codeMatch;
+  // name may be a usage, so only a color in it can contradict the code.
+  const isContradicted = codeMatch.candidates.every(paint =>
+    hasOtherColorWord(splitWords(name), splitWords(paint.name)),
+  );
+  if (codeMatch.isCertain && !isContradicted) return codeMatch;
+  const match = matchText(`${code} ${name}`);
+  if (match.candidates.length === 0) return codeMatch;
+  return { ...match, isCertain: match.isCertain && match.evidence > EVIDENCE.name };
+}
+
+/** In a Humbrol list, H33 is Humbrol 33 or Mr. Hobby H33, and only the name can decide. */
+function matchHumbrolShorthand(code: string, name: string, matcher: PaintMatcher): MatchResult {
+  const results = [`Humbrol ${code.replace(H_PREFIX, '')}`, `Mr Hobby ${code}`].map(text =>
+    matcher.matchText(`${text} ${name}`.trim()),
+  );
+  return (
+    results.find(({ evidence }) => evidence === EVIDENCE.codeAndName) ?? {
+      candidates: results.flatMap(({ candidates }) => candidates.slice(0, 2)),
+      isCertain: false,
+      evidence: EVIDENCE.code,
+    }
+  );
+}
+
+/** Returns one result for each alternative code of the component. */
+export function matchCodes(
+  { codes, textSegments: [name] }: InstructionComponent,
+  defaultBrandName: string,
+  matcher: PaintMatcher,
+): MatchResult[] {
+  // Beside a code that identifies its brand, a bare number is from an unknown column of a table.
+  const identifyingCodes = codes.filter(
+    ({ brandName, code }) => brandName !== null || !BARE_NUMBER.test(code),
+  );
+  return (identifyingCodes.length > 0 ? identifyingCodes : codes).map(({ brandName, code }) => {
+    if (brandName !== null) {
+      return matchCode(code, name, text => matcher.matchText(`${brandName} ${text}`));
+    }
+    if (codes.length === 1 && H_PREFIX.test(code) && /humbrol/i.test(defaultBrandName)) {
+      return matchHumbrolShorthand(code, name ?? '', matcher);
+    }
+    const impliedBrandName = findBrandName(BRANDS_OF_CODE_FORMATS, code) ?? defaultBrandName;
+    return matchCode(code, name, text => matcher.matchText(text, impliedBrandName));
+  });
+}
