@@ -1,10 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { createBarcodeScanner } from './barcodeScanner';
+import { nativeBarcodeScanner } from './barcodeScanner';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView' }));
 
-const { ScannerView } = createBarcodeScanner();
+const { ScannerView } = nativeBarcodeScanner;
 
 it('reports the data of a BarcodeScanningResult', () => {
   const onScan = jest.fn();

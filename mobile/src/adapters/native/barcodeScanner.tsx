@@ -18,6 +18,4 @@ function ScannerView({ isTorchOn, onScan, onError }: ScannerViewProps): ReactNod
   );
 }
 
-export function createBarcodeScanner(): BarcodeScanner {
-  return { ScannerView };
-}
+export const nativeBarcodeScanner: BarcodeScanner = { ScannerView };

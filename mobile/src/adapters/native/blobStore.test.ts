@@ -2,12 +2,10 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import BlobUtil from 'react-native-blob-util';
 
-import { createBlobStore } from './blobStore';
+import { nativeBlobStore } from './blobStore';
 
 jest.mock('react-native-blob-util', () => ({ fs: { hash: jest.fn() } }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
-const blobStore = createBlobStore();
 
 function createTemporaryFile(content: string) {
   const file = new File(Paths.cache, 'my plan.pdf');
@@ -16,38 +14,40 @@ function createTemporaryFile(content: string) {
   return file.uri;
 }
 
-describe('createBlobStore', () => {
+describe('nativeBlobStore', () => {
   it('hashes a plain path, because a file URI fails on iOS', async () => {
-    await blobStore.inspectFile(createTemporaryFile('plan'));
+    await nativeBlobStore.inspectFile(createTemporaryFile('plan'));
 
     expect(BlobUtil.fs.hash).toHaveBeenCalledWith('/mock/cache/my plan.pdf', 'sha256');
   });
 
   it('finds no URI for a missing file, which the uploader would send as an empty body', async () => {
-    expect(await blobStore.findUri('files/missing')).toBeNull();
+    expect(await nativeBlobStore.findUri('files/missing')).toBeNull();
   });
 
   it('replaces the file at a path', async () => {
-    await blobStore.storeFile(createTemporaryFile('first'), 'account/files/abc');
+    await nativeBlobStore.storeFile(createTemporaryFile('first'), 'account/files/abc');
 
-    await blobStore.storeFile(createTemporaryFile('second'), 'account/files/abc');
+    await nativeBlobStore.storeFile(createTemporaryFile('second'), 'account/files/abc');
 
-    expect(await new File(await blobStore.findUri('account/files/abc')).text()).toBe('second');
+    expect(await new File(await nativeBlobStore.findUri('account/files/abc')).text()).toBe(
+      'second',
+    );
   });
 
   it('keeps the stored file when its temporary URI is discarded', async () => {
     const temporaryUri = createTemporaryFile('plan');
-    await blobStore.storeFile(temporaryUri, 'files/moved');
+    await nativeBlobStore.storeFile(temporaryUri, 'files/moved');
 
-    await blobStore.discardTemporaryFile(temporaryUri);
+    await nativeBlobStore.discardTemporaryFile(temporaryUri);
 
-    expect(await new File(await blobStore.findUri('files/moved')).text()).toBe('plan');
+    expect(await new File(await nativeBlobStore.findUri('files/moved')).text()).toBe('plan');
   });
 
   it('shares the latest content under fileName', async () => {
-    await blobStore.openInOtherApp(createTemporaryFile('first'), 'deck.pdf');
+    await nativeBlobStore.openInOtherApp(createTemporaryFile('first'), 'deck.pdf');
 
-    await blobStore.openInOtherApp(createTemporaryFile('second'), 'deck.pdf');
+    await nativeBlobStore.openInOtherApp(createTemporaryFile('second'), 'deck.pdf');
 
     const sharedFile = new File(jest.mocked(shareAsync).mock.lastCall[0]);
     expect([sharedFile.name, await sharedFile.text()]).toEqual(['deck.pdf', 'second']);

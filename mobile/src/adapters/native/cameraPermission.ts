@@ -2,8 +2,6 @@ import { Camera } from 'expo-camera';
 
 import type { CameraPermission } from '../CameraPermission';
 
-export function createCameraPermission(): CameraPermission {
-  return {
-    requestAccess: async () => (await Camera.requestCameraPermissionsAsync()).granted,
-  };
-}
+export const nativeCameraPermission: CameraPermission = {
+  requestAccess: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+};

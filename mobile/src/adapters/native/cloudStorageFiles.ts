@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import type { CloudStorage } from 'react-native-cloud-storage';
 
 import type { CloudDrive } from '../CloudDrive';
-import { convertUriToPath, createTemporaryUri, deleteFileIfExists } from './localFiles';
+import { convertUriToPath, createTemporaryUri, deleteIfExists } from './localFiles';
 
 function getMimeType(path: string): string {
   return path.endsWith('.jpg') ? 'image/jpeg' : 'application/octet-stream';
@@ -22,7 +22,7 @@ export function createCloudStorageFiles(storage: CloudStorage): Omit<CloudDrive,
         await storage.downloadFile(path, convertUriToPath(targetUri));
         return targetUri;
       } catch (error) {
-        deleteFileIfExists(new File(targetUri));
+        deleteIfExists(new File(targetUri));
         throw error;
       }
     },

@@ -1,51 +1,50 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createBarcodeScanner } from './barcodeScanner';
-import { createBlobStore } from './blobStore';
-import { createCameraPermission } from './cameraPermission';
-import { createDocumentPicker } from './documentPicker';
-import { createFileTransfer } from './fileTransfer';
-import { createGoogleDrive } from './googleDrive';
-import { createICloudDrive } from './iCloudDrive';
-import { createImageProcessor } from './imageProcessor';
-import { createPhotoPicker } from './photoPicker';
-import type { Adapters } from '../Adapters';
 import { appleIdentityProvider } from './appleIdentityProvider';
+import { nativeBarcodeScanner } from './barcodeScanner';
+import { nativeBlobStore } from './blobStore';
+import { nativeCameraPermission } from './cameraPermission';
 import { nativeDatePicker } from './datePicker';
 import { nativeDevice } from './device';
+import { nativeDocumentPicker } from './documentPicker';
 import { nativeFileStore } from './fileStore';
+import { nativeFileTransfer } from './fileTransfer';
+import { createGoogleDrive } from './googleDrive';
 import { createGoogleIdentityProvider } from './googleIdentityProvider';
 import { nativeHaptics } from './haptics';
+import { createICloudDrive } from './iCloudDrive';
+import { nativeImageProcessor } from './imageProcessor';
 import { nativeLifecycle } from './lifecycle';
 import { nativeLinks } from './links';
+import { createPhotoPicker } from './photoPicker';
 import { nativePixelReader } from './pixelReader';
 import { nativeSecretStore } from './secretStore';
 import { nativeSharing } from './sharing';
 import { createStoreBilling } from './storeBilling';
+import type { Adapters } from '../Adapters';
 
 export function createNativeAdapters(): Adapters {
   const isIos = nativeDevice.platform === 'ios';
-  const cameraPermission = createCameraPermission();
   return {
-    barcodeScanner: createBarcodeScanner(),
+    barcodeScanner: nativeBarcodeScanner,
     billing: createStoreBilling(nativeDevice.platform),
-    blobStore: createBlobStore(),
-    cameraPermission,
+    blobStore: nativeBlobStore,
+    cameraPermission: nativeCameraPermission,
     cloudDrive: isIos ? createICloudDrive() : createGoogleDrive(),
     datePicker: nativeDatePicker,
     device: nativeDevice,
-    documentPicker: createDocumentPicker(),
+    documentPicker: nativeDocumentPicker,
     fileStore: nativeFileStore,
-    fileTransfer: createFileTransfer(),
+    fileTransfer: nativeFileTransfer,
     haptics: nativeHaptics,
     identityProvider: isIos
       ? appleIdentityProvider
       : createGoogleIdentityProvider(process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID),
-    imageProcessor: createImageProcessor(),
+    imageProcessor: nativeImageProcessor,
     keyValueStore: AsyncStorage,
     lifecycle: nativeLifecycle,
     links: nativeLinks,
-    photoPicker: createPhotoPicker(cameraPermission),
+    photoPicker: createPhotoPicker(nativeCameraPermission),
     pixelReader: nativePixelReader,
     secretStore: nativeSecretStore,
     sharing: nativeSharing,

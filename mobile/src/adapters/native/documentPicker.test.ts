@@ -1,6 +1,6 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 
-import { createDocumentPicker } from './documentPicker';
+import { nativeDocumentPicker } from './documentPicker';
 
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
@@ -23,7 +23,7 @@ describe('pickDocument', () => {
       .mocked(keepLocalCopy)
       .mockResolvedValue([{ status: 'success', localUri: 'file:///cache/document' }]);
 
-    expect(await createDocumentPicker().pickDocument()).toEqual({
+    expect(await nativeDocumentPicker.pickDocument()).toEqual({
       uri: 'file:///cache/document',
       fileName: 'wheel.stl',
       byteCount: 84,
@@ -33,12 +33,12 @@ describe('pickDocument', () => {
   it('returns null when pick rejects with OPERATION_CANCELED', async () => {
     jest.mocked(pick).mockRejectedValue({ code: 'OPERATION_CANCELED' });
 
-    expect(await createDocumentPicker().pickDocument()).toBeNull();
+    expect(await nativeDocumentPicker.pickDocument()).toBeNull();
   });
 
   it('rejects when keepLocalCopy resolves with an error status', async () => {
     jest.mocked(keepLocalCopy).mockResolvedValue([{ status: 'error', copyError: 'ENOSPC' }]);
 
-    await expect(createDocumentPicker().pickDocument()).rejects.toThrow('ENOSPC');
+    await expect(nativeDocumentPicker.pickDocument()).rejects.toThrow('ENOSPC');
   });
 });

@@ -23,22 +23,20 @@ async function openPicker(): Promise<DocumentPickerResponse | null> {
   }
 }
 
-export function createDocumentPicker(): DocumentPicker {
-  return {
-    async pickDocument() {
-      const response = await openPicker();
-      if (!response) return null;
-      const [copy] = await keepLocalCopy({
-        files: [{ uri: response.uri, fileName: DEFAULT_FILE_NAME }],
-        destination: 'cachesDirectory',
-      });
-      if (copy.status === 'error') throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
-      return {
-        uri: copy.localUri,
-        fileName: response.name ?? DEFAULT_FILE_NAME,
-        byteCount: new File(copy.localUri).size,
-      };
-    },
-    readBytes: document => new File(document.uri).bytes(),
-  };
-}
+export const nativeDocumentPicker: DocumentPicker = {
+  async pickDocument() {
+    const response = await openPicker();
+    if (!response) return null;
+    const [copy] = await keepLocalCopy({
+      files: [{ uri: response.uri, fileName: DEFAULT_FILE_NAME }],
+      destination: 'cachesDirectory',
+    });
+    if (copy.status === 'error') throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+    return {
+      uri: copy.localUri,
+      fileName: response.name ?? DEFAULT_FILE_NAME,
+      byteCount: new File(copy.localUri).size,
+    };
+  },
+  readBytes: document => new File(document.uri).bytes(),
+};

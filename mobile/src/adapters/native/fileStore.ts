@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from '../FileStore';
+import { deleteIfExists } from './localFiles';
 
 // An overwriting move deletes its destination first, so it is not atomic. A write therefore goes
 // from PARTIAL_SUFFIX to COMPLETE_SUFFIX to its path, and reads fall back to the complete copy.
@@ -14,10 +15,6 @@ function getFile(path: string): File {
 
 function getDirectory(path: string): Directory {
   return new Directory(Paths.document, path);
-}
-
-function deleteIfPresent(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
 }
 
 export const nativeFileStore: FileStore = {
@@ -33,10 +30,10 @@ export const nativeFileStore: FileStore = {
     file.moveSync(getFile(path), { overwrite: true });
   },
   async removeFile(path) {
-    [path + COMPLETE_SUFFIX, path].map(getFile).forEach(deleteIfPresent);
+    [path + COMPLETE_SUFFIX, path].map(getFile).forEach(deleteIfExists);
   },
   async removeDirectory(path) {
-    deleteIfPresent(getDirectory(path));
+    deleteIfExists(getDirectory(path));
   },
   async listFileNames(directoryPath) {
     const directory = getDirectory(directoryPath);

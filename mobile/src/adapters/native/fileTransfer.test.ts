@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { createFileTransfer } from './fileTransfer';
+import { nativeFileTransfer } from './fileTransfer';
 
 const mockFetch = jest.fn();
 const mockFile = {
@@ -43,7 +43,7 @@ beforeEach(() => {
 });
 
 describe('uploadFile', () => {
-  const { uploadFile } = createFileTransfer();
+  const { uploadFile } = nativeFileTransfer;
 
   it('streams the decoded path without the file scheme', async () => {
     void mockTask(200);
@@ -83,7 +83,7 @@ describe('uploadFile', () => {
 });
 
 describe('downloadFile', () => {
-  const { downloadFile } = createFileTransfer();
+  const { downloadFile } = nativeFileTransfer;
 
   it('resolves with the temporary file', async () => {
     void mockTask(200);

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util';
 
 import type { FileTransfer, TransferRequest } from '../FileTransfer';
-import { convertUriToPath, createTemporaryUri, deleteFileIfExists } from './localFiles';
+import { convertUriToPath, createTemporaryUri, deleteIfExists } from './localFiles';
 
 const UPLOAD_HEADERS = {
   'Content-Type': 'application/octet-stream',
@@ -54,11 +54,9 @@ async function downloadFile({ url, headers }: TransferRequest): Promise<string> 
     if (status !== 200) throw new Error(`GET ${url} returned HTTP ${status}`);
     return targetUri;
   } catch (error) {
-    deleteFileIfExists(new File(targetUri));
+    deleteIfExists(new File(targetUri));
     throw error;
   }
 }
 
-export function createFileTransfer(): FileTransfer {
-  return { uploadFile, downloadFile };
-}
+export const nativeFileTransfer: FileTransfer = { uploadFile, downloadFile };

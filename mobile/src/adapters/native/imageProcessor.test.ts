@@ -1,6 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 
-import { createImageProcessor } from './imageProcessor';
+import { nativeImageProcessor } from './imageProcessor';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -16,7 +16,7 @@ async function encodeImage(width: number, height: number) {
   };
   const context = { resize: jest.fn(), release: jest.fn(), renderAsync: async () => image };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
-  await createImageProcessor().encodeJpeg('file:///in.heic', 2048);
+  await nativeImageProcessor.encodeJpeg('file:///in.heic', 2048);
   return { context, image };
 }
 

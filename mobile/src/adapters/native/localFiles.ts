@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { type Directory, File, Paths } from 'expo-file-system';
 
 /** react-native-blob-util and react-native-cloud-storage fail on a `file://` URI. */
 export function convertUriToPath(uri: string): string {
@@ -11,6 +11,6 @@ export function createTemporaryUri(): string {
   return new File(Paths.cache, randomUUID()).uri;
 }
 
-export function deleteFileIfExists(file: File): void {
-  if (file.exists) file.delete();
+export function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
 }

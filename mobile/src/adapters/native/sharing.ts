@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { sanitizeFileName } from '../../domain/attachments/fileNames';
 import type { SharedTextFile, Sharing } from '../Sharing';
 
 const UTI_BY_MIME_TYPE: Record<SharedTextFile['mimeType'], string> = {
@@ -10,12 +11,9 @@ const UTI_BY_MIME_TYPE: Record<SharedTextFile['mimeType'], string> = {
   'application/json': 'public.json',
 };
 
-/** Reserved in a file name or in the file URI that holds it. */
-const RESERVED_CHARACTERS = /[/\\:*?"<>|#%^[\]]/g;
-
 export const nativeSharing: Sharing = {
   async shareTextFile({ fileName, mimeType, text }) {
-    const file = new File(Paths.cache, 'shared', fileName.replace(RESERVED_CHARACTERS, '-'));
+    const file = new File(Paths.cache, 'shared', sanitizeFileName(fileName));
     file.create({ intermediates: true, overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType, UTI: UTI_BY_MIME_TYPE[mimeType] });
