@@ -7,9 +7,10 @@ import { getEntitlementStatus, type Entitlement } from '../../domain/account/ent
 import type { ApiClient } from '../api/apiClient';
 import { getResponseStatus } from '../api/apiFailure';
 import type { components } from '../api/schema.generated';
+import { coalesceCalls } from '../coalesceCalls';
 import { createEmitter, type Subscribe } from '../createEmitter';
 import { createObservableState, type ObservableState } from '../createObservableState';
-import { coalesceCalls, createTaskQueue } from '../createTaskQueue';
+import { createTaskQueue } from '../createTaskQueue';
 
 export interface EntitlementState {
   /** null until the cached entitlement has been read. */

@@ -9,8 +9,9 @@ import { createUploadQueue, type UploadQueue } from './uploadQueue';
 import { createUploadRecords, type UploadState } from './uploadRecords';
 import type { ApiConnection } from '../api/apiClient';
 import { SignedOutError } from '../api/apiFailure';
+import { coalesceCalls } from '../coalesceCalls';
 import type { ObservableState } from '../createObservableState';
-import { coalesceCalls, createTaskQueue, type EnqueueTask } from '../createTaskQueue';
+import { createTaskQueue, type EnqueueTask } from '../createTaskQueue';
 
 /** The contents of attachments. Their metadata is part of the inventory. */
 export interface AttachmentService

@@ -10,7 +10,7 @@ import {
   type Upload,
 } from '../../domain/attachments/upload';
 import { SignedOutError } from '../api/apiFailure';
-import { coalesceCalls } from '../createTaskQueue';
+import { coalesceCalls } from '../coalesceCalls';
 
 /** Copies files to the user's drive and to the server, one at a time. */
 export interface UploadQueue {

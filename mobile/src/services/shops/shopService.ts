@@ -7,8 +7,8 @@ import {
 } from '../../domain/shops/shopDirectory';
 import type { ApiClient } from '../api/apiClient';
 import type { components } from '../api/schema.generated';
+import { coalesceCalls } from '../coalesceCalls';
 import { createObservableState, type ObservableState } from '../createObservableState';
-import { coalesceCalls } from '../createTaskQueue';
 
 export interface ShopState extends Pick<ShopDirectory, 'shopsById'> {
   /** A failed refresh keeps a loaded directory, so `failed` means that there is none. */

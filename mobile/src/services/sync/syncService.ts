@@ -1,12 +1,12 @@
 import { HttpStatusCode } from 'axios';
 
+import { coalesceCalls } from '../coalesceCalls';
 import { createEmitter, type Subscribe } from '../createEmitter';
 import { createSnapshotExchange, type ExchangeDependencies } from './snapshotExchange';
 import type { FormatProblem } from '../../domain/inventory/storedFormat';
 import { getAccountPath } from '../accountStorage';
 import { getApiFailure, getResponseStatus } from '../api/apiFailure';
 import { createObservableState, type ObservableState } from '../createObservableState';
-import { coalesceCalls } from '../createTaskQueue';
 
 export type SyncProblem = FormatProblem | 'offline' | 'tooLarge' | 'failed';
 
