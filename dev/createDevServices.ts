@@ -38,7 +38,7 @@ export async function createDevServices(): Promise<Services> {
   const platformAdapters = await loadPlatformAdapters();
   const adapters: Adapters = {
     ...platformAdapters,
-    ...createDevFileAdapters(platformAdapters, getDevControls),
+    ...createDevFileAdapters(platformAdapters),
     billing: devBilling,
     device: createDevDevice(platformAdapters.device),
     identityProvider: createDevIdentityProvider(serverUrl),

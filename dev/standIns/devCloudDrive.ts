@@ -2,6 +2,8 @@ import type { BlobStore } from '@tinlet/mobile/src/adapters/BlobStore';
 import type { CloudDrive } from '@tinlet/mobile/src/adapters/CloudDrive';
 import { Platform } from 'react-native';
 
+import { getDevControls } from '../controls/devControlsStore';
+
 const DRIVE_DIRECTORY = 'devDrive';
 
 /** BlobStore.storeFile moves its source on a phone, whereas a drive only reads it. */
@@ -15,14 +17,14 @@ async function copyToTemporaryFile(uri: string): Promise<string> {
 }
 
 /** A drive that is a directory on the device. */
-export function createDevCloudDrive(blobStore: BlobStore, isAvailable: () => boolean): CloudDrive {
+export function createDevCloudDrive(blobStore: BlobStore): CloudDrive {
   function getPath(drivePath: string): string {
-    if (!isAvailable()) throw new Error('isDriveAvailable is false');
+    if (!getDevControls().isDriveAvailable) throw new Error('isDriveAvailable is false');
     return DRIVE_DIRECTORY + drivePath;
   }
 
   return {
-    isAvailable: async () => isAvailable(),
+    isAvailable: async () => getDevControls().isDriveAvailable,
     save: async (drivePath, sourceUri) =>
       blobStore.storeFile(await copyToTemporaryFile(sourceUri), getPath(drivePath)),
     remove: async drivePath => blobStore.removeFile(getPath(drivePath)),
