@@ -6,13 +6,12 @@ from joserfc.jwk import ECKey
 from typer.testing import CliRunner
 
 from tests.accounts import post_session
-from tests.api_requests import (
-    get_error,
-)
+from tests.api_requests import get_error
 from tests.integrations.app_store_signer import AppStoreSigner
 from tests.integrations.identity_tokens import SIGNING_KEY
-from tinlet.cli import cli
+from tinlet.cli import cli, run_cli
 from tinlet.main import create_production_app
+from tinlet_dev.databases import derive_database_url
 
 
 @pytest.fixture(autouse=True)
@@ -98,3 +97,11 @@ def test_account_delete_command_requires_confirmation(client, answer, expected_s
     CliRunner().invoke(cli, ["account", "delete", "Alice@example.com"], input=f"{answer}\n")
 
     assert client.get("/usage").status_code == expected_status
+
+
+def test_command_reports_missing_database_without_traceback(monkeypatch, database_url):
+    monkeypatch.setenv("DATABASE_URL", derive_database_url(database_url, "missing"))
+    monkeypatch.setattr("sys.argv", ["tinlet", "db", "migrate"])
+
+    with pytest.raises(SystemExit, match="database at DATABASE_URL is unavailable"):
+        run_cli()

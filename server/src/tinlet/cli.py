@@ -3,6 +3,7 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
+from sqlalchemy.exc import OperationalError
 
 from tinlet.account_cli import account_cli
 from tinlet.admin.cli import shops_cli, staff_cli
@@ -61,3 +62,10 @@ def write_openapi(
         output_path.write_text(text)
     elif output_path.read_text() != text:
         raise SystemExit(f"{output_path} is stale. Run `npm run generate:api`.")
+
+
+def run_cli() -> None:
+    try:
+        cli()
+    except OperationalError as error:
+        raise SystemExit(f"The database at DATABASE_URL is unavailable: {error.orig}") from None
