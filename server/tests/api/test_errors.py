@@ -6,6 +6,10 @@ from tests.api_requests import get_error
 from tinlet.settings import MEGABYTE
 
 
+def test_unknown_path_has_error_shape(client):
+    assert get_error(client.get("/unknown")) == (404, "not_found")
+
+
 def test_unknown_method_has_error_shape(client):
     assert get_error(client.patch("/usage")) == (405, "method_not_allowed")
 

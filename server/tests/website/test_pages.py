@@ -17,6 +17,13 @@ def test_page_sets_no_cookie(anonymous_client, path):
     assert dict(anonymous_client.get(path).cookies) == {}
 
 
+def test_unknown_path_shows_a_page_to_a_browser(anonymous_client):
+    response = anonymous_client.get("/unknown", headers={"Accept": "text/html"})
+
+    assert response.status_code == 404
+    assert "This page doesn’t exist" in response.text
+
+
 def test_font_is_served_as_truetype(anonymous_client):
     assert anonymous_client.get("/fonts/inter.ttf").content.startswith(b"\x00\x01\x00\x00")
 

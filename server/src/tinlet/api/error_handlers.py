@@ -31,16 +31,18 @@ def build_error_response(
     return JSONResponse(body.model_dump(), status_code=status, headers=headers)
 
 
+async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+    code = HTTPStatus(error.status_code).name.lower()
+    return build_error_response(error.status_code, code, error.detail, error.headers)
+
+
 def register_error_handlers(app: FastAPI) -> None:
+    app.exception_handlers[HTTPException] = handle_http_error
+
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
         headers = {"WWW-Authenticate": "Bearer"} if isinstance(error, UnauthorizedError) else None
         return build_error_response(error.status, error.code, error.message, headers)
-
-    @app.exception_handler(HTTPException)
-    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
-        code = HTTPStatus(error.status_code).name.lower()
-        return build_error_response(error.status_code, code, error.detail, error.headers)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
