@@ -1,6 +1,8 @@
+import warnings
 from typing import Annotated
 
 import typer
+from celery.exceptions import SecurityWarning
 
 from tinlet.catalog_import.source_files import load_pinned_manifest
 from tinlet.context import create_context
@@ -48,6 +50,8 @@ def serve_api(port: int = 8000, host: str = "127.0.0.1") -> None:
 @cli.command("worker")
 def start_worker() -> None:
     """Run the Celery worker and its scheduler."""
+    # Celery warns about running as root, which is the usual user of a development container.
+    warnings.simplefilter("ignore", SecurityWarning)
     settings = load_settings(DevSettings)
     context = create_context(settings, create_dev_integrations(load_local_issuer()))
     schedule_name = f"schedule-{get_database_name(settings.database_url)}"
