@@ -12,7 +12,8 @@ const ASYNC_STORAGE_SIZE_MB = '64';
 
 const config: ExpoConfig = {
   name: 'Tinlet',
-  slug: 'tinlet',
+  // Also the name of the app's directory in iCloud Drive.
+  slug: 'Tinlet',
   scheme: 'tinlet',
   version,
   platforms: ['ios', 'android'],
