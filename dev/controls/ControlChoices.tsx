@@ -68,6 +68,11 @@ export function ControlChoices(): ReactNode {
         }}
       />
       <ControlChoice
+        title="Restore purchases"
+        name="hasRestorablePurchase"
+        valueByLabel={{ 'Finds nothing': false, 'Finds a subscription': true }}
+      />
+      <ControlChoice
         title="Region"
         name="regionCode"
         valueByLabel={{ Device: 'device', DE: 'DE', US: 'US', JP: 'JP', None: null }}

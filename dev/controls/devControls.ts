@@ -16,6 +16,8 @@ export interface DevControls {
   isMediaAccessDenied: boolean;
   isUploadBlocked: boolean;
   purchaseOutcome: 'purchased' | 'pending' | 'refused' | 'unavailable';
+  /** An earlier purchase, which the device learns of only through Restore purchases. */
+  hasRestorablePurchase: boolean;
   /** The subscription that the stand-in store holds. */
   receiptToken: string | null;
 }
@@ -34,5 +36,6 @@ export const DEFAULT_DEV_CONTROLS: DevControls = {
   isMediaAccessDenied: false,
   isUploadBlocked: false,
   purchaseOutcome: 'purchased',
+  hasRestorablePurchase: false,
   receiptToken: null,
 };

@@ -15,6 +15,12 @@ async function getCurrentReceipt(): Promise<Receipt | null> {
   return token === null ? null : { store: 'apple', token };
 }
 
+function issueReceipt(productId: string): Receipt {
+  const token = `dev:active:${productId}`;
+  devControlsStore.setState({ receiptToken: token });
+  return { store: 'apple', token };
+}
+
 export const devBilling: Billing = {
   manageSubscriptionUrl: 'https://apps.apple.com/account/subscriptions',
   async getProducts() {
@@ -25,11 +31,10 @@ export const devBilling: Billing = {
     const { purchaseOutcome } = getDevControls();
     if (purchaseOutcome === 'pending') return { status: 'pending' };
     if (purchaseOutcome !== 'purchased') throw new Error(`purchaseOutcome is ${purchaseOutcome}`);
-    const token = `dev:active:${productId}`;
-    devControlsStore.setState({ receiptToken: token });
-    return { status: 'purchased', receipt: { store: 'apple', token } };
+    return { status: 'purchased', receipt: issueReceipt(productId) };
   },
-  restore: getCurrentReceipt,
+  restore: async () =>
+    getDevControls().hasRestorablePurchase ? issueReceipt('tinlet.yearly') : getCurrentReceipt(),
   currentReceipt: getCurrentReceipt,
   finishPurchases: () => Promise.resolve(),
   onPurchaseUpdate: listener =>

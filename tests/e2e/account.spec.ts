@@ -46,6 +46,16 @@ test('subscribing after the trial allows edits again', async ({ app }) => {
   await expect(getCheckbox(app, 'Owned: XF-3 ')).toBeChecked();
 });
 
+test('restoring an earlier purchase after the trial reactivates the account', async ({ app }) => {
+  await app.launchSignedIn('fresh', { hasRestorablePurchase: true });
+  await expireTrial(app);
+
+  await app.getButton('Restore purchases').click();
+
+  await app.getTab('Settings').click();
+  await expect(app.getText('Subscribed')).toBeVisible();
+});
+
 test('another account on the same device sees none of the collection', async ({ app }) => {
   await app.launchSignedIn('demo');
   await expect(app.getText('Favorite paints')).toBeVisible();
