@@ -18,10 +18,9 @@ test('acceptance 4: each paint on the Standards tab carries RAL 7028', async ({ 
   await app.getButton('Similar').click();
 
   await expect(page.getByRole('heading', { name: 'RAL 7028', exact: true })).toBeVisible();
-  const labels = await getCheckbox(app, /^Owned: /).evaluateAll(toggles =>
-    toggles.map(toggle => toggle.ariaLabel),
-  );
-  expect(labels.length).toBeGreaterThan(5);
+  const toggles = getCheckbox(app, /^Owned: /);
+  await expect.poll(() => toggles.count()).toBeGreaterThan(5);
+  const labels = await toggles.evaluateAll(elements => elements.map(toggle => toggle.ariaLabel));
   expect(allowedLabels).toEqual(expect.arrayContaining(labels));
 });
 

@@ -58,9 +58,9 @@ test('dragging a paint reorders a list', async ({ app, page }) => {
   await openList(app, 'RAF day fighters');
   await chooseListAction(app, 'Reorder');
   const handles = page.getByTestId('dragHandle');
+  await handles.first().hover();
   const target = await handles.nth(2).boundingBox();
 
-  await handles.first().hover();
   await page.mouse.down();
   await page.mouse.move(target.x, target.y + target.height / 2, { steps: 30 });
   await page.mouse.up();

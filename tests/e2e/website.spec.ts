@@ -1,8 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
 import { Website } from '../support/Website';
+
+/** All tests share one shop directory. */
+function createUniqueShopName() {
+  return `Leimtube ${randomUUID().slice(0, 8)}`;
+}
 
 async function expectNoAccessibilityViolations(page: Page) {
   for (const colorScheme of ['light', 'dark'] as const) {
@@ -14,10 +21,11 @@ async function expectNoAccessibilityViolations(page: Page) {
 
 test('a suggested shop reaches the shop picker after staff publish it', async ({ app }) => {
   const website = new Website(app.page);
-  await website.suggestShop('Die Leimtube');
+  const shopName = createUniqueShopName();
+  await website.suggestShop(shopName);
 
   await website.signInAsStaff();
-  await website.clickLink('Die Leimtube');
+  await website.clickLink(shopName);
   await website.fillFields({ Coordinates: '52.5163, 13.3777' });
   await website.clickButton('Publish');
 
@@ -25,8 +33,8 @@ test('a suggested shop reaches the shop picker after staff publish it', async ({
   await app.getTab('Models').click();
   await app.getButton('New model').first().click();
   await app.getButton('Shop').click();
-  await app.getField('Name or country').fill('leimtube');
-  await expect(app.getButton(/^Die Leimtube/)).toBeVisible();
+  await app.getField('Name or country').fill(shopName);
+  await expect(app.getButton(new RegExp(`^${shopName}`))).toBeVisible();
 });
 
 test('an invalid field is described by its error and keeps the input', async ({ app }) => {
@@ -50,11 +58,12 @@ test('the public pages have no accessibility violations', async ({ app }) => {
 
 test('the staff view has no accessibility violations', async ({ app }) => {
   const website = new Website(app.page);
-  await website.correctShop('the-painted-badger', { Phone: '+44 20 7946 0999' });
+  const shopName = createUniqueShopName();
+  await website.correctShop('the-painted-badger', { 'Shop name': shopName });
 
   await website.signInAsStaff();
   await expectNoAccessibilityViolations(app.page);
 
-  await website.clickLink('The Painted Badger');
+  await website.clickLink(shopName);
   await expectNoAccessibilityViolations(app.page);
 });

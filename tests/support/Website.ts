@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import { API_URL } from './environment';
@@ -26,15 +28,24 @@ export class Website {
     await this.page.waitForLoadState();
   }
 
+  /** Each form is sent from its own IPv6 prefix, so that tests do not share a rate limit. */
+  private async openShopForm(path: string) {
+    const clientAddress = `2001:db8:${randomInt(10_000)}:${randomInt(10_000)}::1`;
+    await this.page.route(API_URL + path, (route, request) =>
+      route.continue({ headers: { ...request.headers(), 'X-Forwarded-For': clientAddress } }),
+    );
+    await this.openPage(path);
+  }
+
   async suggestShop(name: string) {
-    await this.openPage('/shops/suggest');
+    await this.openShopForm('/shops/suggest');
     await this.fillFields({ 'Shop name': name, 'Street and town': 'Musterweg 1, Berlin' });
     await this.page.getByLabel('Country').selectOption('Germany');
     await this.clickButton('Send suggestion');
   }
 
   async correctShop(shopId: string, valueByLabel: Record<string, string>) {
-    await this.openPage(`/shops/${shopId}/correct`);
+    await this.openShopForm(`/shops/${shopId}/correct`);
     await this.fillFields(valueByLabel);
     await this.clickButton('Send correction');
   }
