@@ -1,8 +1,9 @@
-import { groupBy, once, range } from 'es-toolkit';
+import { groupBy, once, range, sum } from 'es-toolkit';
 
 import type { CatalogData, ColorStandard } from './catalogData';
 import type { Brand, Paint, PaintType } from './paint';
-import { COLUMN, decodePaintRow } from './paintTable';
+import { createPaintBlockReader } from './paintBlocks';
+import { COLUMN } from './paintTable';
 import type { PaintTraits } from './paintTable';
 import { createIdLookup, createListLookup } from './rowLookup';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
@@ -69,8 +70,9 @@ function computeTypeRanges({ metadata, typePaintCounts }: CatalogData): Map<stri
 }
 
 export function createCatalog(data: CatalogData): Catalog {
-  const { metadata, table } = data;
-  const paintCount = table.rows.length;
+  const { metadata } = data;
+  const reader = createPaintBlockReader(data.blocks);
+  const paintCount = sum(data.typePaintCounts);
   const rangeByTypeId = computeTypeRanges(data);
   const types = metadata.types.filter(type => rangeByTypeId.has(type.id));
   const typesByBrandId = groupBy(types, type => type.brandId);
@@ -78,12 +80,12 @@ export function createCatalog(data: CatalogData): Catalog {
   const standardByCode = new Map(metadata.standards.map(standard => [standard.code, standard]));
   const typeById = new Map(metadata.types.map(type => [type.id, type]));
   const newIdByOldId = new Map(data.removals.map(({ id, replacementId }) => [id, replacementId]));
-  const paintCache = new Array<Paint | undefined>(table.rows.length).fill(undefined);
+  const paintCache = new Array<Paint | undefined>(paintCount).fill(undefined);
 
-  const idLookup = createIdLookup(table.rows);
-  const groupLookup = createListLookup(table.rows, COLUMN.variantGroupId);
-  const barcodeLookup = createListLookup(table.rows, COLUMN.barcodes);
-  const standardLookup = createListLookup(table.rows, COLUMN.standards);
+  const idLookup = createIdLookup(reader, paintCount);
+  const groupLookup = createListLookup(reader, paintCount, COLUMN.variantGroupId);
+  const barcodeLookup = createListLookup(reader, paintCount, COLUMN.barcodes);
+  const standardLookup = createListLookup(reader, paintCount, COLUMN.standards);
 
   function* buildLookups(): SlicedTask<void> {
     for (const lookup of [idLookup, groupLookup, barcodeLookup, standardLookup]) {
@@ -95,7 +97,7 @@ export function createCatalog(data: CatalogData): Catalog {
   }
 
   function decodePaint(paintIndex: number): Paint {
-    const record = decodePaintRow(table, table.rows[paintIndex]!);
+    const record = reader.decodeRecord(paintIndex);
     const type = typeById.get(record.typeId)!;
     return Object.assign(record, { type, brand: brandById.get(type.brandId)! });
   }
@@ -172,7 +174,7 @@ export function createCatalog(data: CatalogData): Catalog {
     getVariants,
     getAttributeLabel,
     getPaintAt,
-    getTraitsAt: paintIndex => table.traits[table.rows[paintIndex]![COLUMN.traitsIndex]]!,
+    getTraitsAt: reader.getTraits,
     getPaintIndex: idLookup.getValue,
     getIndexRangeOfType,
     getVariantIndexes,

@@ -1,8 +1,9 @@
-import { chunk, groupBy, sortBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 
 import type { Brand, PaintType } from './paint';
-import { createPaintTableEncoder, decodePaintTable } from './paintTable';
-import type { PaintRecord, PaintTable } from './paintTable';
+import { encodePaintBlocks, type PaintBlock, parsePaintBlock } from './paintBlocks';
+import { decodePaintTable } from './paintTable';
+import type { PaintRecord } from './paintTable';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 export interface ColorStandard {
@@ -37,7 +38,7 @@ export interface CatalogChanges {
 export interface CatalogData {
   metadata: CatalogMetadata;
   /** Ordered by brand popularity, then type, then code. */
-  table: PaintTable;
+  blocks: readonly PaintBlock[];
   /** The number of paints for each element of metadata.types. */
   typePaintCounts: readonly number[];
   removals: readonly PaintRemoval[];
@@ -49,11 +50,9 @@ export class UnknownPaintTypeError extends Error {
   }
 }
 
-const ROW_COUNT_PER_STEP = 500;
-
 export const EMPTY_CATALOG_DATA: CatalogData = {
   metadata: { brands: [], types: [], standards: [], standardsNotice: '', attributeLabels: {} },
-  table: { typeIds: [], traits: [], rows: [] },
+  blocks: [],
   typePaintCounts: [],
   removals: [],
 };
@@ -80,8 +79,8 @@ export function* applyCatalogChanges(
   const typeById = indexById(metadata.types);
 
   const recordsByTypeId = groupBy(Array.from(changedRecordById.values()), record => record.typeId);
-  for (const rows of chunk(data.table.rows, ROW_COUNT_PER_STEP)) {
-    for (const record of decodePaintTable({ ...data.table, rows })) {
+  for (const block of data.blocks) {
+    for (const record of decodePaintTable(parsePaintBlock(block))) {
       const { id, typeId } = record;
       const newRecord = changedRecordById.get(removalById.get(id)?.replacementId ?? id);
       if (!newRecord && !removalById.has(id)) (recordsByTypeId[typeId] ??= []).push(record);
@@ -96,16 +95,16 @@ export function* applyCatalogChanges(
   const unknownTypeId = Object.keys(recordsByTypeId).find(typeId => !typeById.has(typeId));
   if (unknownTypeId !== undefined) throw new UnknownPaintTypeError(unknownTypeId);
 
-  const { table, addRecord } = createPaintTableEncoder();
+  const sortedRecords: PaintRecord[] = [];
   const typePaintCounts: number[] = [];
   for (const type of metadata.types) {
     const records = recordsByTypeId[type.id] ?? [];
-    records.sort((first, second) => first.sortIndex - second.sortIndex).forEach(addRecord);
+    sortedRecords.push(...records.sort((first, second) => first.sortIndex - second.sortIndex));
     typePaintCounts.push(records.length);
-    yield 0.5;
+    yield 0;
   }
   const removals = Array.from(removalById.values()).filter(
     ({ id }) => !changedRecordById.has(id) && !typeById.has(id),
   );
-  return { metadata, table, typePaintCounts, removals };
+  return { metadata, blocks: yield* encodePaintBlocks(sortedRecords), typePaintCounts, removals };
 }

@@ -19,10 +19,9 @@ export type PaintTraits = Pick<Paint, (typeof TRAIT_KEYS)[number]>;
 
 /** Lists are joined strings, because nested arrays double the parse time and the heap size. */
 export type PaintRow = readonly [
-  id: string,
   typeIndex: number,
   traitsIndex: number,
-  /** null when it equals id. */
+  /** null when it equals the paint's id. */
   variantGroupId: string | null,
   standards: string,
   barcodes: string,
@@ -42,25 +41,26 @@ export interface PaintTable {
   typeIds: readonly string[];
   traits: readonly PaintTraits[];
   rows: readonly PaintRow[];
+  /** The paint id of each row. */
+  ids: readonly string[];
 }
 
 /** Indexes into PaintRow. Array destructuring is several times slower on Hermes. */
 export const COLUMN = {
-  id: 0,
-  typeIndex: 1,
-  traitsIndex: 2,
-  variantGroupId: 3,
-  standards: 4,
-  barcodes: 5,
-  codeAliases: 6,
-  code: 7,
-  name: 8,
-  replacementId: 9,
-  sortIndex: 10,
-  hex: 11,
-  lightness: 12,
-  a: 13,
-  b: 14,
+  typeIndex: 0,
+  traitsIndex: 1,
+  variantGroupId: 2,
+  standards: 3,
+  barcodes: 4,
+  codeAliases: 5,
+  code: 6,
+  name: 7,
+  replacementId: 8,
+  sortIndex: 9,
+  hex: 10,
+  lightness: 11,
+  a: 12,
+  b: 13,
 } as const;
 
 const LIST_SEPARATOR = '\t';
@@ -83,47 +83,34 @@ function createValuePool<Value>(): { values: Value[]; addValue: (value: Value) =
   return { values, addValue };
 }
 
-interface PaintTableEncoder {
-  /** Grows with each call of addRecord. */
-  table: PaintTable;
-  addRecord: (record: PaintRecord) => void;
-}
-
-export function createPaintTableEncoder(): PaintTableEncoder {
+export function encodePaintTable(records: readonly PaintRecord[]): PaintTable {
   const typeIdPool = createValuePool<string>();
   const traitsPool = createValuePool<PaintTraits>();
-  const rows: PaintRow[] = [];
-  function addRecord(record: PaintRecord): void {
-    rows.push([
-      record.id,
-      typeIdPool.addValue(record.typeId),
-      traitsPool.addValue(pick(record, TRAIT_KEYS)),
-      record.variantGroupId === record.id ? null : record.variantGroupId,
-      record.standards.join(LIST_SEPARATOR),
-      record.barcodes.join(LIST_SEPARATOR),
-      record.codeAliases.join(LIST_SEPARATOR),
-      record.code,
-      record.name,
-      record.replacementId,
-      record.sortIndex,
-      record.hex,
-      ...(record.lab ?? MISSING_LAB),
-    ]);
-  }
-  return { table: { typeIds: typeIdPool.values, traits: traitsPool.values, rows }, addRecord };
+  const rows = records.map((record): PaintRow => [
+    typeIdPool.addValue(record.typeId),
+    traitsPool.addValue(pick(record, TRAIT_KEYS)),
+    record.variantGroupId === record.id ? null : record.variantGroupId,
+    record.standards.join(LIST_SEPARATOR),
+    record.barcodes.join(LIST_SEPARATOR),
+    record.codeAliases.join(LIST_SEPARATOR),
+    record.code,
+    record.name,
+    record.replacementId,
+    record.sortIndex,
+    record.hex,
+    ...(record.lab ?? MISSING_LAB),
+  ]);
+  const ids = records.map(record => record.id);
+  return { typeIds: typeIdPool.values, traits: traitsPool.values, rows, ids };
 }
 
-export function encodePaintTable(records: readonly PaintRecord[]): PaintTable {
-  const { table, addRecord } = createPaintTableEncoder();
-  records.forEach(addRecord);
-  return table;
-}
-
-export function decodePaintRow(table: PaintTable, row: PaintRow): PaintRecord {
+export function decodePaintRow(table: PaintTable, rowIndex: number): PaintRecord {
+  const id = table.ids[rowIndex]!;
+  const row = table.rows[rowIndex]!;
   const traits = table.traits[row[COLUMN.traitsIndex]]!;
   const hex = row[COLUMN.hex];
   return {
-    id: row[COLUMN.id],
+    id,
     typeId: table.typeIds[row[COLUMN.typeIndex]]!,
     code: row[COLUMN.code],
     name: row[COLUMN.name],
@@ -136,7 +123,7 @@ export function decodePaintRow(table: PaintTable, row: PaintRow): PaintRecord {
     section: traits.section,
     volumeMl: traits.volumeMl,
     isDiscontinued: traits.isDiscontinued,
-    variantGroupId: row[COLUMN.variantGroupId] ?? row[COLUMN.id],
+    variantGroupId: row[COLUMN.variantGroupId] ?? id,
     replacementId: row[COLUMN.replacementId],
     codeAliases: decodeList(row[COLUMN.codeAliases]),
     barcodes: decodeList(row[COLUMN.barcodes]),
@@ -145,5 +132,5 @@ export function decodePaintRow(table: PaintTable, row: PaintRow): PaintRecord {
 }
 
 export function decodePaintTable(table: PaintTable): PaintRecord[] {
-  return table.rows.map(row => decodePaintRow(table, row));
+  return table.rows.map((_row, rowIndex) => decodePaintRow(table, rowIndex));
 }

@@ -1,4 +1,5 @@
-import { COLUMN, decodeList, type PaintRow } from './paintTable';
+import type { PaintBlockReader } from './paintBlocks';
+import { type COLUMN, decodeList } from './paintTable';
 
 /** A map over rows that is filled on first use, or before that in steps. */
 interface RowLookup<Value> {
@@ -31,27 +32,25 @@ function createRowLookup<Value>(
 }
 
 /** Maps a paint id to the index of its row. */
-export function createIdLookup(rows: readonly PaintRow[]): RowLookup<number> {
-  return createRowLookup({ rowCount: rows.length, hasUniqueKeys: true }, (indexById, rowIndex) =>
-    indexById.set(rows[rowIndex]![COLUMN.id], rowIndex),
+export function createIdLookup(reader: PaintBlockReader, rowCount: number): RowLookup<number> {
+  return createRowLookup({ rowCount, hasUniqueKeys: true }, (indexById, rowIndex) =>
+    indexById.set(reader.getId(rowIndex), rowIndex),
   );
 }
 
 /** Maps each value in column to the indexes of the rows that list it. */
 export function createListLookup(
-  rows: readonly PaintRow[],
+  reader: PaintBlockReader,
+  rowCount: number,
   column: ListColumn,
 ): RowLookup<number[]> {
-  return createRowLookup(
-    { rowCount: rows.length, hasUniqueKeys: false },
-    (indexesByValue, rowIndex) => {
-      const text = rows[rowIndex]![column];
-      if (!text) return;
-      for (const value of decodeList(text)) {
-        const indexes = indexesByValue.get(value);
-        if (indexes) indexes.push(rowIndex);
-        else indexesByValue.set(value, [rowIndex]);
-      }
-    },
-  );
+  return createRowLookup({ rowCount, hasUniqueKeys: false }, (indexesByValue, rowIndex) => {
+    const text = reader.getRow(rowIndex)[column];
+    if (!text) return;
+    for (const value of decodeList(text)) {
+      const indexes = indexesByValue.get(value);
+      if (indexes) indexes.push(rowIndex);
+      else indexesByValue.set(value, [rowIndex]);
+    }
+  });
 }

@@ -1,6 +1,7 @@
 import { delay, noop, once } from 'es-toolkit';
 
-import { createCatalogCache, type CachedCatalog } from './catalogCache';
+import { createCatalogCache } from './catalogCache';
+import type { CachedCatalog } from './catalogFiles';
 import { downloadCatalog, type DownloadProgress } from './downloadCatalog';
 import type { FileStore } from '../../adapters/FileStore';
 import { buildAllPaints } from '../../domain/catalog/buildAllPaints';

@@ -1,5 +1,6 @@
 import { fetchCatalogMetadata, fetchPaintPage } from './catalogApi';
-import type { CachedCatalog, CachedPage, CatalogCache } from './catalogCache';
+import type { CachedPage, CatalogCache } from './catalogCache';
+import type { CachedCatalog } from './catalogFiles';
 import { convertPaintResponse } from './catalogResponses';
 import { applyCatalogChanges, EMPTY_CATALOG_DATA } from '../../domain/catalog/catalogData';
 import { decodePaintTable, encodePaintTable } from '../../domain/catalog/paintTable';
