@@ -82,7 +82,7 @@ export const IMPORT_PAINTS = [
   buildType(monument, 'Paints', 'acrylic', [['coal-black', '002', 'Coal Black']]),
   buildType(monument, 'Primer', 'acrylic', [['prime-black', '002P', 'PRIME Black']]),
   buildType(dalerRowney, 'FW Acrylic Ink', 'acrylic', [['fw-white', 'D160029011', 'White']]),
-  buildType(hobbyMio, 'Basic', 'lacquer', [['mio-h901', 'H901', 'Lemon']]),
+  buildType(hobbyMio, 'Basic', 'lacquer', [['mio-h902', 'H902', 'X-11']]),
   buildType(golden, 'Fluid', 'acrylic', [['hansa', '2190', 'Hansa Yellow']]),
 ].flat();
 

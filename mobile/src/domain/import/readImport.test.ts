@@ -91,6 +91,7 @@ describe('a loose list', () => {
     ['a brand label', 'Vallejo: 950, 951', ['v950', 'v951']],
     ['a brand before the first item', 'Vallejo 950, 951', ['v950', 'v951']],
     ['codes separated by spaces', 'Gunze H11 H12', ['h11', 'h12']],
+    ['a name that looks like a code', 'H902 X-11', ['mio-h902']],
     ['a title word inside a row', 'Zero Paints Rosso Corsa', ['']],
     ['a standard after the name', '70.950 Black, FS 37038', ['v950']],
     ['a range as heading', 'Vallejo Model Air\nWhite', ['v001']],

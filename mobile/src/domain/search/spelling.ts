@@ -44,7 +44,6 @@ export function insertMissingSpaces(index: SearchIndex, words: readonly string[]
 /** `rml 02` becomes `rlm02`. On its own, so short a word has too many corrections. */
 export function correctTransposedCodes(index: SearchIndex, words: readonly string[]): string[] {
   function correctCode(code: string, letters: string, digits: string): string {
-    if (isKnownWord(index, letters + digits)) return code;
     return (
       range(letters.length - 1)
         .map(letterIndex => transposeLetters(letters, letterIndex) + digits)

@@ -137,6 +137,7 @@ describe('a question', () => {
       { heading: 'Hobby Mio', name: 'H12' },
       ['h12'],
     ],
+    ['a short code after an unknown code', { name: 'RN99 N18 Steel' }, ['n18']],
     ['a short code after an unknown word', { name: 'Agama N18' }, ['n18']],
     ['a short code below an unknown heading', { heading: 'Agama', name: 'N18' }, ['n18']],
   ])('follows from %s', (_, query, expectedIds) => {

@@ -71,7 +71,8 @@ export function isDoubtfulWithoutBrand(
     if (mayNameOtherBrand || isCodeCollision(code, paint)) return true;
   }
   if (isDistinctiveCode(code)) return false;
-  if (heading !== '') return true;
+  // In "RN11 B6 Medium Blue", B6 is a part of the name.
+  if (heading !== '' || /\d/.test(leadingText)) return true;
   const isNumber = /^\d/.test(code);
   const followsText = leadingText !== '';
   if (evidence === EVIDENCE.code) return isNumber || followsText;

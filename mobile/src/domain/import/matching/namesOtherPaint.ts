@@ -21,10 +21,12 @@ function namesOtherCode(
   if (evidence === EVIDENCE.name) return isBrandFormat || PREFIXED_CODE.test(query.code.key);
   const format = getCodeFormat(query.code.key);
   const paintFormat = getCodeFormat(paint.code.key);
-  // A suffix is often omitted (WP3001P), whereas an added one denotes another paint (P-01a).
-  if (paintFormat.startsWith(format)) return false;
-  const hasAddedSuffix = format.startsWith(paintFormat) && evidence < EVIDENCE.name;
-  return hasAddedSuffix || isBrandFormat;
+  if (format === paintFormat) return false;
+  // A suffix is often omitted (WP3001P), but with another name it denotes another paint (P-01a).
+  const differsBySuffix = paintFormat.startsWith(format) || format.startsWith(paintFormat);
+  if (differsBySuffix && evidence === EVIDENCE.similarCodeAndPartialName) return true;
+  // A prefix denotes another range (S165).
+  return isBrandFormat && !paintFormat.startsWith(format);
 }
 
 function namesOtherType(query: QueryKeys, paint: PaintKeys, scope: BrandScope): boolean {

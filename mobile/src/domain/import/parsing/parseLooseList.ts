@@ -5,7 +5,9 @@ import { hasContent } from './parseCellValues';
 import { isTitle, NO_HEADINGS, parseListHeading } from './parseListHeading';
 import { parseListItem } from './parseListItem';
 import { splitListItems } from './splitListItems';
+import { formatPaintTitle } from '../../lists/formatPaint';
 import type { SlicedTask } from '../../scheduling/runInTimeSlices';
+import { compactText } from '../../search/normalize';
 import type { PaintMatcher } from '../matching/createPaintMatcher';
 
 const LIST_MARKER = /^(?:[-–—*•·・#>☐☑✓✔]+ ?|\[[ x]?\] ?|\d{1,3}[.)] )+/i;
@@ -13,6 +15,15 @@ const LIST_MARKER = /^(?:[-–—*•·・#>☐☑✓✔]+ ?|\[[ x]?\] ?|\d{1,3}
 function cleanLine(line: string): string {
   const text = /[^ -~]/.test(line) ? line.normalize('NFKC') : line;
   return text.replace(/\s+/g, ' ').trim().replace(LIST_MARKER, '');
+}
+
+/** "MRP-254 PC-12" looks like two codes, but is the code and the name of one paint. */
+function listItems(text: string, heading: string, matcher: PaintMatcher): string[] {
+  const items = splitListItems(text);
+  if (items.length !== 2) return items;
+  const title = compactText(matcher.brands.findInText(text)?.remainingText ?? text);
+  const { candidates } = matcher.matchText(text, heading);
+  return candidates.some(paint => compactText(formatPaintTitle(paint)) === title) ? [text] : items;
 }
 
 /** Reads typed text: one or more paints a line, below optional brand and range headings. */
@@ -32,7 +43,7 @@ export function* parseLooseList(text: string, matcher: PaintMatcher): SlicedTask
 
     // In "Tamiya XF-1, XF-2" the brand of one item applies to the following items.
     let { heading } = headings;
-    const items = splitListItems(itemsText);
+    const items = listItems(itemsText, heading, matcher);
     for (const item of items) {
       const fields = parseListItem(item, matcher);
       entries.push({ ...EMPTY_PAINT_ENTRY, ...headings, heading, sourceText: item, ...fields });
