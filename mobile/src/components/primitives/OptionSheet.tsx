@@ -13,9 +13,9 @@ export function OptionSheet<Value>({
 }: SheetBaseProps & SingleChoiceProps<Value>): ReactNode {
   return (
     <Sheet {...sheetProps} isPadded={false}>
-      {options.map(({ value: optionValue, ...rowProps }) => (
+      {options.map(({ value: optionValue, ...rowProps }, index) => (
         <OptionRow
-          key={String(optionValue)}
+          key={index}
           {...rowProps}
           isSelected={optionValue === value}
           onPress={() => {
