@@ -12,17 +12,20 @@ import { Icon } from '../primitives';
 interface AttachmentImageProps {
   photo: FileReference;
   style: StyleProp<ViewStyle>;
+  /** Replaces the placeholder when the file cannot be downloaded. */
+  fallback?: ReactNode;
 }
 
 /** A photo cropped to fill its frame, with a placeholder until the file is on the device. */
-export function AttachmentImage({ photo, style }: AttachmentImageProps): ReactNode {
+export function AttachmentImage({ photo, style, fallback }: AttachmentImageProps): ReactNode {
   const styles = useStyles();
   const { uri, isUnavailable } = useAttachmentUri(photo);
+  if (isUnavailable && fallback) return fallback;
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <Icon icon={isUnavailable ? CloudOff : ImageIcon} color="neutral" />
       {uri !== null && (
-        <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        <Image source={{ uri }} cachePolicy="memory" style={StyleSheet.absoluteFill} />
       )}
     </View>
   );

@@ -16,5 +16,5 @@ interface ModelCoverProps {
 
 export function ModelCover({ model, style, fallback }: ModelCoverProps): ReactNode {
   const photo = useInventoryStore(state => getCoverPhoto(state.inventory, model.id));
-  return photo ? <AttachmentImage photo={photo} style={style} /> : fallback;
+  return photo ? <AttachmentImage photo={photo} style={style} fallback={fallback} /> : fallback;
 }

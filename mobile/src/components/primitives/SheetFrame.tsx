@@ -89,7 +89,7 @@ export function SheetFrame({
           enablePanDownToClose={!hasChanges}
           keyboardBlurBehavior="restore"
           snapPoints={snapPoints}
-          topInset={top + spacing.xl}
+          topInset={top + spacing.sm}
           onClose={onClose}
           style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
         >

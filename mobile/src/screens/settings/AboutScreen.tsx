@@ -46,7 +46,7 @@ export function AboutScreen(): ReactNode {
       <Header title={t('settings.about.title')} />
       <ScrollContent>
         <View style={styles.identity}>
-          <Image source={appIcon} alt={t('common.appName')} style={styles.icon} />
+          <Image source={appIcon} accessibilityLabel={t('common.appName')} style={styles.icon} />
           <Text variant="headline">{t('common.appName')}</Text>
           <Text color="tertiaryText">{t('settings.about.version', { version: appVersion })}</Text>
         </View>

@@ -25,7 +25,8 @@ export function PhotoPage({ photo }: { photo: AttachmentDraft }): ReactNode {
   return (
     <Image
       source={{ uri }}
-      alt={photo.fileName}
+      accessible
+      accessibilityLabel={photo.fileName}
       contentFit="contain"
       cachePolicy="none"
       allowDownscaling={false}

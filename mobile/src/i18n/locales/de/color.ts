@@ -28,6 +28,7 @@ export const color = {
     clearFilters: 'Filter zurücksetzen',
     showClosest: 'Nächste Farbtöne anzeigen',
     showStandards: 'Gleiche Norm anzeigen',
+    searchByName: 'Nach dem Namen suchen',
     filtered: {
       title: 'Keine Farbe passt zu deinen Filtern',
       message: 'Setze sie zurück, um im ganzen Katalog zu suchen.',

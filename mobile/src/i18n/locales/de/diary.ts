@@ -1,7 +1,8 @@
 export const diary = {
   title: 'Bautagebuch',
   addEntry: 'Neuer Eintrag',
-  empty: 'Halte fest, was du am Basteltisch gemacht hast, gern mit Fotos.',
+  emptyTitle: 'Noch keine Einträge',
+  emptyMessage: 'Halte fest, was du am Basteltisch gemacht hast, gern mit Fotos.',
   showEarlier: 'Ältere Einträge anzeigen',
   editEntry: 'Eintrag vom {{date}} bearbeiten',
   editor: {

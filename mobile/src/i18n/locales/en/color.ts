@@ -22,6 +22,7 @@ export const color = {
     clearFilters: 'Clear filters',
     showClosest: 'Show closest colors',
     showStandards: 'Show same standard',
+    searchByName: 'Search by its name',
     filtered: {
       title: 'No paint passes your filters',
       message: 'Clear them to search the whole catalog.',

@@ -1,7 +1,8 @@
 export const diary = {
   title: 'Build diary',
   addEntry: 'Add entry',
-  empty: 'Write down what you did at the bench, with photos if you like.',
+  emptyTitle: 'No entries yet',
+  emptyMessage: 'Write down what you did at the bench, with photos if you like.',
   showEarlier: 'Show earlier entries',
   editEntry: 'Edit entry of {{date}}',
   editor: {

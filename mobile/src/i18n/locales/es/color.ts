@@ -29,6 +29,7 @@ export const color = {
     clearFilters: 'Quitar filtros',
     showClosest: 'Ver colores cercanos',
     showStandards: 'Ver mismo estándar',
+    searchByName: 'Buscar por su nombre',
     filtered: {
       title: 'Ninguna pintura cumple tus filtros',
       message: 'Quítalos para buscar en todo el catálogo.',

@@ -1,7 +1,8 @@
 export const diary = {
   title: 'Diario de montaje',
   addEntry: 'Añadir entrada',
-  empty: 'Anota lo que has hecho en la mesa de trabajo, con fotos si quieres.',
+  emptyTitle: 'Aún no hay entradas',
+  emptyMessage: 'Anota lo que has hecho en la mesa de trabajo, con fotos si quieres.',
   showEarlier: 'Ver entradas anteriores',
   editEntry: 'Editar la entrada del {{date}}',
   editor: {

@@ -29,6 +29,7 @@ export const color = {
     clearFilters: 'Effacer les filtres',
     showClosest: 'Voir les teintes proches',
     showStandards: 'Voir la même norme',
+    searchByName: 'Chercher par son nom',
     filtered: {
       title: 'Aucune peinture avec ces filtres',
       message: 'Effacez-les pour chercher dans tout le catalogue.',

@@ -1,7 +1,8 @@
 export const diary = {
   title: 'Journal de montage',
   addEntry: 'Ajouter',
-  empty: 'Notez ce que vous avez fait à l’atelier, avec des photos si vous voulez.',
+  emptyTitle: 'Aucune entrée',
+  emptyMessage: 'Notez ce que vous avez fait à l’atelier, avec des photos si vous voulez.',
   showEarlier: 'Voir les entrées précédentes',
   editEntry: 'Modifier l’entrée du {{date}}',
   editor: {

@@ -27,6 +27,7 @@ export const color = {
     clearFilters: '絞り込みを解除',
     showClosest: '近い色を表示',
     showStandards: '同じ規格を表示',
+    searchByName: '名前で検索',
     filtered: {
       title: '条件に合う塗料がありません',
       message: '絞り込みを解除すると、カタログ全体から探せます。',

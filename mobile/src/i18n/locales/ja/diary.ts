@@ -1,7 +1,8 @@
 export const diary = {
   title: '製作日記',
   addEntry: '日記を書く',
-  empty: '作業した内容を記録しましょう。写真も添えられます。',
+  emptyTitle: '日記はまだありません',
+  emptyMessage: '作業した内容を記録しましょう。写真も添えられます。',
   showEarlier: '以前の日記を表示',
   editEntry: '{{date}}の日記を編集',
   editor: {

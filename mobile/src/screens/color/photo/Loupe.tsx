@@ -62,7 +62,7 @@ export function Loupe({
         <Animated.View style={magnifiedStyle}>
           <Image
             source={photoUri}
-            alt=""
+            accessibilityLabel=""
             style={{ width: width * MAGNIFICATION, height: height * MAGNIFICATION }}
           />
         </Animated.View>

@@ -68,7 +68,7 @@ export function PhotoSampler({ photo, onSample }: PhotoSamplerProps): ReactNode 
       <View style={styles.backdrop} onLayout={event => setMaxWidth(event.nativeEvent.layout.width)}>
         <GestureDetector gesture={drag}>
           <View accessible role="img" aria-label={t('color.photo.description')} style={size}>
-            <Image source={photo.uri} alt="" draggable={false} style={size} />
+            <Image source={photo.uri} accessibilityLabel="" draggable={false} style={size} />
             <Loupe
               photoUri={photo.uri}
               photoSize={size}

@@ -6,6 +6,7 @@ import type { SimilarityTab } from './useMatchSections';
 import { EmptyState } from '../../../components/primitives';
 import type { Paint } from '../../../domain/catalog/paint';
 import { NO_SIMILARITY_FILTERS } from '../../../domain/color/similarPaints';
+import { useAppNavigation } from '../../../navigation/routes';
 import { useSimilarityFilters } from '../../../store/similarityFiltersStore';
 
 export interface NoMatchesProps {
@@ -17,8 +18,13 @@ export interface NoMatchesProps {
 /** The empty state of tab, with its cause and an action that resolves it. */
 export function NoMatches({ reference, tab, onChangeTab }: NoMatchesProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const [filters, updateFilters] = useSimilarityFilters();
   const isSearchable = { standards: reference.standards.length > 0, color: reference.lab !== null };
+  const searchAction = {
+    label: t('color.similar.searchByName'),
+    onPress: () => navigation.push('Search', { isStashFirst: false, query: reference.name }),
+  };
 
   if (isSearchable[tab] && !isEqual(filters, NO_SIMILARITY_FILTERS)) {
     return (
@@ -41,7 +47,7 @@ export function NoMatches({ reference, tab, onChangeTab }: NoMatchesProps): Reac
       <EmptyState
         title={t('color.similar.noColor.title')}
         message={t('color.similar.noColor.message')}
-        action={isSearchable.standards ? action : undefined}
+        action={isSearchable.standards ? action : searchAction}
       />
     );
   }
@@ -50,7 +56,7 @@ export function NoMatches({ reference, tab, onChangeTab }: NoMatchesProps): Reac
     <EmptyState
       title={t('color.similar.noStandard.title')}
       message={t('color.similar.noStandard.message')}
-      action={isSearchable.color ? action : undefined}
+      action={isSearchable.color ? action : searchAction}
     />
   );
 }

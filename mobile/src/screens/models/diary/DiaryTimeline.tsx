@@ -1,4 +1,5 @@
 import { orderBy } from 'es-toolkit';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -6,7 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DiaryPhotos } from '../../../components/attachments/DiaryPhotos';
-import { Button, Card, IconButton, Section, Text } from '../../../components/primitives';
+import {
+  Button,
+  Card,
+  EmptyState,
+  IconButton,
+  RowGroup,
+  Section,
+  Text,
+} from '../../../components/primitives';
 import type { DiaryEntry } from '../../../domain/inventory/diaryEntry';
 import { getDiaryEntries } from '../../../domain/inventory/selectors';
 import { useEditGuard } from '../../../hooks/useEditGuard';
@@ -63,23 +72,35 @@ export function DiaryTimeline({ modelId }: { modelId: string }): ReactNode {
     navigation.navigate('DiaryEntryEditor', { modelId, entryId }),
   );
 
+  if (entries.length === 0) {
+    return (
+      <Section title={t('diary.title')}>
+        <RowGroup>
+          <EmptyState
+            icon={NotebookPen}
+            tone="accent"
+            title={t('diary.emptyTitle')}
+            message={t('diary.emptyMessage')}
+            action={{ label: t('diary.addEntry'), onPress: openEditor }}
+          />
+        </RowGroup>
+      </Section>
+    );
+  }
   return (
     <Section title={t('diary.title')}>
       <Card>
-        {entries.length === 0 && <Text color="secondaryText">{t('diary.empty')}</Text>}
         <Button label={t('diary.addEntry')} icon={Plus} size="medium" onPress={openEditor} />
-        {entries.length > 0 && (
-          <View>
-            {shownEntries.map(entry => (
-              <TimelineEntry
-                key={entry.id}
-                entry={entry}
-                isLast={entry === shownEntries.at(-1)}
-                onEdit={() => openEditor(entry.id)}
-              />
-            ))}
-          </View>
-        )}
+        <View>
+          {shownEntries.map(entry => (
+            <TimelineEntry
+              key={entry.id}
+              entry={entry}
+              isLast={entry === shownEntries.at(-1)}
+              onEdit={() => openEditor(entry.id)}
+            />
+          ))}
+        </View>
         {entries.length > shownCount && (
           <Button
             label={t('diary.showEarlier')}
