@@ -78,7 +78,8 @@ function ModelChoice({ onClose, ...draft }: ModelChoiceProps): ReactNode {
           <ListRow
             label={model.name}
             description={isListed ? t('models.addToModel.alreadyListed') : formatKit(model)}
-            trailing={<ModelStatusBadge status={model.status} />}
+            accessory={<ModelStatusBadge status={model.status} />}
+            hasChevron={false}
             isDisabled={isListed}
             onPress={() => addToModel(model)}
           />

@@ -39,8 +39,7 @@ export function ModelsUsingPaint({ paint }: { paint: Paint }): ReactNode {
             key={model.id}
             label={model.name}
             description={formatKit(model)}
-            trailing={<ModelStatusBadge status={model.status} />}
-            hasChevron
+            accessory={<ModelStatusBadge status={model.status} />}
             onPress={() => openModel(model.id)}
           />
         ))}

@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -5,7 +6,7 @@ import { Swatch } from './Swatch';
 import type { Paint } from '../../domain/catalog/paint';
 import { spacing } from '../../theme/tokens.generated';
 import { joinMetadata } from '../joinMetadata';
-import { SelectionMark, Text, Touchable } from '../primitives';
+import { AccessoryLayout, Icon, SelectionMark, Text, Touchable } from '../primitives';
 
 export interface PaintRowLayoutProps {
   paint: Paint;
@@ -13,8 +14,9 @@ export interface PaintRowLayoutProps {
   leading?: ReactNode;
   /** A string is shown as one muted line. Defaults to the brand and type. */
   metadata?: ReactNode;
-  /** Static content inside the pressable area, such as a badge, a value or a chevron. */
+  /** Static content inside the pressable area, such as a badge or a value. */
   accessory?: ReactNode;
+  hasChevron?: boolean;
   /** Controls after the pressable area, such as toggles. */
   trailing?: ReactNode;
   /** When set, the row has selectionRole and shows a selection mark. */
@@ -29,6 +31,7 @@ export function PaintRowLayout({
   leading,
   metadata,
   accessory,
+  hasChevron = false,
   trailing,
   isSelected,
   selectionRole = 'checkbox',
@@ -41,7 +44,7 @@ export function PaintRowLayout({
   const content = (
     <>
       {leading ?? <Swatch paint={paint} />}
-      <View style={styles.texts}>
+      <AccessoryLayout accessory={accessory}>
         <Text numberOfLines={metadataLineCount + 1}>
           {paint.code !== null && <Text variant="bodyStrong">{paint.code}</Text>}
           {paint.code === null ? paint.name : ` ${paint.name}`}
@@ -53,8 +56,8 @@ export function PaintRowLayout({
         ) : (
           metadata
         )}
-      </View>
-      {Boolean(accessory) && <View style={styles.accessory}>{accessory}</View>}
+      </AccessoryLayout>
+      {hasChevron && <Icon icon={ChevronRight} size={18} color="neutral" />}
       {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
     </>
   );
@@ -90,7 +93,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   mainBeforeControls: { paddingRight: spacing.xs },
-  texts: { flex: 1 },
-  accessory: { maxWidth: '40%', alignItems: 'flex-end' },
   controls: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
 });

@@ -10,7 +10,7 @@ import type { ColorName } from '../../theme/theme';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens.generated';
 
-type ButtonVariant = 'primary' | 'secondary' | 'accent' | 'text' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'accent' | 'success' | 'text' | 'danger';
 
 export interface ButtonAction {
   label: string;
@@ -35,6 +35,7 @@ const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; foreground
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'secondary', foreground: 'text' },
   accent: { background: 'accent', foreground: 'onAccent' },
+  success: { background: 'successContainer', foreground: 'successText' },
   text: { foreground: 'text' },
   danger: { background: 'errorContainer', foreground: 'errorText' },
 };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -16,12 +17,15 @@ interface CountTile {
 
 export function CountTiles({ tiles }: { tiles: readonly CountTile[] }): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsLargeText();
+  const tileStyle = isStacked ? styles.stackedTile : styles.tile;
+  const dividerStyle = isStacked ? styles.topDivider : styles.leftDivider;
   return (
-    <View style={styles.row}>
+    <View style={!isStacked && styles.row}>
       {tiles.map(({ label, value, color, onPress }, index) => {
         const tileProps = {
           'aria-label': `${label}, ${value}`,
-          style: [styles.tile, index > 0 && styles.divided],
+          style: [tileStyle, index > 0 && dividerStyle],
           children: (
             <>
               <Text
@@ -49,12 +53,22 @@ export function CountTiles({ tiles }: { tiles: readonly CountTile[] }): ReactNod
   );
 }
 
-const useStyles = createThemedStyles(({ colors, sizes }) => ({
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   row: { flexDirection: 'row' },
   tile: {
     flex: 1,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
+    paddingHorizontal: 2,
   },
-  divided: { borderLeftWidth: 1, borderColor: colors.divider },
+  stackedTile: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  topDivider: { borderTopWidth: 1, borderColor: colors.divider },
+  leftDivider: { borderLeftWidth: 1, borderColor: colors.divider },
 }));

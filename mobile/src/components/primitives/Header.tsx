@@ -31,6 +31,8 @@ interface HeaderProps extends Partial<TabHeaderProps> {
 }
 
 const LEADING_ICONS = { back: ArrowLeft, close: X };
+/** The title has one line between the buttons, so it cannot follow the full text size setting. */
+const MAX_TITLE_SCALE = 1.4;
 
 function HeaderFrame({ isWide = false, children }: HeaderFrameProps): ReactNode {
   const styles = useStyles();
@@ -92,6 +94,7 @@ export function Header({
               variant="header"
               align="center"
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
               style={styles.title}
             >
               {title}

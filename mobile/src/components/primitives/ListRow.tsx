@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AccessoryLayout } from './AccessoryLayout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,12 +14,14 @@ export interface ListRowProps {
   label: string;
   description?: string;
   descriptionColor?: ColorName;
-  /** Trailing text, such as the current value of a setting. */
+  /** Text beside the label, or below it when both do not fit on one line. */
   value?: string;
   icon?: LucideIcon;
   /** An IconTile, swatch or thumbnail. */
   leading?: ReactNode;
-  /** Must not be a control when onPress is set. */
+  /** A badge or a small button, which grows with the text. */
+  accessory?: ReactNode;
+  /** Content of a fixed size. Like accessory, it must not be a control when onPress is set. */
   trailing?: ReactNode;
   onPress?: () => void;
   /** Defaults to true for a pressable row without trailing content. */
@@ -36,32 +39,42 @@ export function ListRow({
   value,
   icon,
   leading,
+  accessory,
   trailing,
   onPress,
   isDestructive = false,
+  isDisabled = false,
   hasChevron,
   ...touchableProps
 }: ListRowProps): ReactNode {
-  const isChevronVisible = hasChevron ?? (onPress !== undefined && !trailing && !isDestructive);
+  const isPressable = onPress !== undefined && !isDisabled;
+  const isChevronVisible = hasChevron ?? (isPressable && !trailing && !isDestructive);
+  const enabledColor = isDestructive ? 'errorText' : undefined;
+  const color = isDisabled ? 'tertiaryText' : enabledColor;
+  const labelText = (
+    <Text weight={leading ? 600 : 500} color={color}>
+      {label}
+    </Text>
+  );
   const content = (
     <>
-      {icon && <Icon icon={icon} size={21} color={isDestructive ? 'errorText' : 'secondaryText'} />}
+      {icon && <Icon icon={icon} size={21} color={color ?? 'secondaryText'} />}
       {leading}
-      <View style={styles.texts}>
-        <Text weight={leading ? 600 : 500} color={isDestructive ? 'errorText' : 'text'}>
-          {label}
-        </Text>
+      <AccessoryLayout accessory={accessory}>
+        {value === undefined ? (
+          labelText
+        ) : (
+          <View style={styles.labelWithValue}>
+            {labelText}
+            <Text color="tertiaryText">{value}</Text>
+          </View>
+        )}
         {Boolean(description) && (
           <Text variant="metadata" color={descriptionColor}>
             {description}
           </Text>
         )}
-      </View>
-      {value !== undefined && (
-        <Text color="tertiaryText" align="right" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      </AccessoryLayout>
       {trailing}
       {isChevronVisible && <Icon icon={ChevronRight} size={18} color="neutral" />}
     </>
@@ -70,7 +83,12 @@ export function ListRow({
     return <View style={styles.row}>{content}</View>;
   }
   return (
-    <Touchable {...touchableProps} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      {...touchableProps}
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   );
@@ -84,7 +102,13 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
+    // A disabled row does not fade, because its description gives the reason.
+    opacity: 1,
   },
-  texts: { flex: 1, gap: 1 },
-  value: { maxWidth: '45%' },
+  labelWithValue: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

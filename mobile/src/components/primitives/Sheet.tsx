@@ -54,7 +54,7 @@ function SheetHeader({ title, action }: Pick<SheetBaseProps, 'title' | 'action'>
       <Text ref={titleRef} role="heading" variant="section" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
-      {action && <Button {...action} variant="text" size="small" />}
+      {action && <Button {...action} variant="text" size="small" style={styles.action} />}
       <IconButton
         icon={X}
         variant="tonal"
@@ -128,5 +128,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   title: { flex: 1 },
+  action: { maxWidth: '45%' },
   padded: { gap: spacing.lg, paddingHorizontal: spacing.lg },
 });

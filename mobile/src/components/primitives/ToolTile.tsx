@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { useIsNarrowLayout } from './layout';
+import { useIsLargeText, useIsNarrowLayout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -33,13 +33,14 @@ export function ToolTile({ icon, label, isDisabled, onPress }: ToolTileProps): R
 /** Spreads ToolTiles across a padded screen, and scrolls when their labels do not fit. */
 export function ToolTileRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <ScrollView
       horizontal
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
-      contentContainerStyle={styles.row}
+      contentContainerStyle={[styles.row, isLargeText && styles.spacedRow]}
     >
       {children}
     </ScrollView>
@@ -49,6 +50,7 @@ export function ToolTileRow({ children }: { children: ReactNode }): ReactNode {
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   row: { flexGrow: 1, justifyContent: 'space-around', paddingHorizontal: spacing.sm },
+  spacedRow: { gap: spacing.lg },
   tile: { alignItems: 'center', gap: 6, paddingHorizontal: 3 },
   circle: {
     width: 56,

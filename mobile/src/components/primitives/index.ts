@@ -1,4 +1,5 @@
 export { announceText, useAnnouncement } from './accessibility';
+export { AccessoryLayout } from './AccessoryLayout';
 export { ActionBar } from './ActionBar';
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { Badge } from './Badge';
@@ -21,6 +22,7 @@ export {
   readableWidthStyle,
   useBottomInset,
   useContentStyle,
+  useIsLargeText,
   useIsNarrowLayout,
   useIsWideLayout,
   useTextScale,

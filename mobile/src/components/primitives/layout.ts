@@ -15,6 +15,7 @@ interface ContentStyleOptions {
 }
 
 const MIN_REGULAR_LAYOUT_WIDTH = 360;
+const MIN_TWO_COLUMN_WIDTH = 280;
 
 export const readableWidthStyle: ViewStyle = {
   width: '100%',
@@ -30,6 +31,12 @@ export function useIsWideLayout(): boolean {
 export function useIsNarrowLayout(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_LAYOUT_WIDTH;
+}
+
+/** True when the text is too large for a row to hold two columns of it. */
+export function useIsLargeText(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_TWO_COLUMN_WIDTH;
 }
 
 /** The factor by which Text is enlarged. The system's fontScale exceeds 3 on iOS. */

@@ -14,6 +14,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SheetSearchBar } from '../catalog/SheetSearchBar';
 import {
   Badge,
+  type ButtonAction,
   EmptyState,
   ErrorState,
   ListRow,
@@ -29,7 +30,7 @@ interface ShopPickerSheetProps {
 
 const SNAP_POINTS = ['100%'];
 
-function EmptyDirectory(): ReactNode {
+function EmptyDirectory({ suggestAction }: { suggestAction: ButtonAction }): ReactNode {
   const { t } = useTranslation();
   const status = useShopStore(state => state.status);
   const refreshShops = useShopStore(state => state.refreshShops);
@@ -48,6 +49,7 @@ function EmptyDirectory(): ReactNode {
       icon={Store}
       title={t('shops.picker.noMatchTitle')}
       message={t('shops.picker.noMatchMessage')}
+      secondaryAction={suggestAction}
     />
   );
 }
@@ -67,6 +69,10 @@ export function ShopPickerSheet({ onSelect, onClose }: ShopPickerSheetProps): Re
     language,
     regionCode,
   );
+  const suggestAction = {
+    label: t('shops.suggestShop'),
+    onPress: () => openUrl(`${serverUrl}/shops/suggest`),
+  };
 
   useEffect(() => void refreshShops(), [refreshShops]);
 
@@ -83,7 +89,7 @@ export function ShopPickerSheet({ onSelect, onClose }: ShopPickerSheetProps): Re
         label={row.name}
         description={row.address}
         hasChevron={false}
-        trailing={
+        accessory={
           isShopFlagged(row, regionCode) ? (
             <Badge tone="warning" icon={Flag} label={t('shops.flag')} />
           ) : (
@@ -99,10 +105,7 @@ export function ShopPickerSheet({ onSelect, onClose }: ShopPickerSheetProps): Re
     <ListSheet
       isVisible
       title={t('shops.picker.title')}
-      action={{
-        label: t('shops.suggestShop'),
-        onPress: () => openUrl(`${serverUrl}/shops/suggest`),
-      }}
+      action={suggestAction}
       snapPoints={SNAP_POINTS}
       header={
         <View style={styles.search}>
@@ -116,7 +119,7 @@ export function ShopPickerSheet({ onSelect, onClose }: ShopPickerSheetProps): Re
       data={groups.flatMap(group => [group, ...group.shops])}
       keyExtractor={row => ('shops' in row ? row.country : row.id)}
       renderItem={({ item }) => renderRow(item)}
-      ListEmptyComponent={EmptyDirectory}
+      ListEmptyComponent={<EmptyDirectory suggestAction={suggestAction} />}
       onClose={onClose}
     />
   );

@@ -9,6 +9,7 @@ import { RestoreSheet } from './RestoreSheet';
 import { useBackupRestore } from './useBackupRestore';
 import { useExportFiles } from './useExportFiles';
 import {
+  Badge,
   Header,
   IconTile,
   InlineMessage,
@@ -36,7 +37,7 @@ export function ExportScreen(): ReactNode {
             leading={<IconTile icon={SwatchBook} />}
             label={t('exporting.paints')}
             description={t(paintCount > 0 ? 'exporting.paintsDescription' : 'exporting.noPaints')}
-            value={formatNumber(paintCount)}
+            accessory={paintCount > 0 && <Badge label={formatNumber(paintCount)} />}
             isDisabled={paintCount === 0}
             onPress={sharePaints}
           />
@@ -44,7 +45,7 @@ export function ExportScreen(): ReactNode {
             leading={<IconTile icon={Plane} />}
             label={t('exporting.models')}
             description={t(modelCount > 0 ? 'exporting.modelsDescription' : 'exporting.noModels')}
-            value={formatNumber(modelCount)}
+            accessory={modelCount > 0 && <Badge label={formatNumber(modelCount)} />}
             isDisabled={modelCount === 0}
             onPress={shareModels}
           />

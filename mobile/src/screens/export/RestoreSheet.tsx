@@ -16,7 +16,9 @@ export function RestoreSheet({ inventory, onConfirm, onClose }: RestoreSheetProp
   return (
     <Sheet isVisible title={t('exporting.restore.title')} onClose={onClose}>
       <BackupContents backup={inventory} />
-      <Text color="secondaryText">{t('exporting.restore.message')}</Text>
+      <Text variant="metadata" color="secondaryText">
+        {t('exporting.restore.message')}
+      </Text>
       <Button label={t('exporting.restore.confirm')} onPress={onConfirm} />
     </Sheet>
   );

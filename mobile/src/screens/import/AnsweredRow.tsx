@@ -1,14 +1,11 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRowLayout } from '../../components/paint/PaintRowLayout';
-import { Icon, ListRow } from '../../components/primitives';
+import { ListRow } from '../../components/primitives';
 import { convertCustomPaint } from '../../domain/catalog/convertCustomPaint';
 import type { ReviewRow } from '../../domain/import/paintReview';
-
-const CHEVRON = <Icon icon={ChevronRight} size={18} color="neutral" />;
 
 export function AnsweredRow({
   row,
@@ -29,7 +26,7 @@ export function AnsweredRow({
             t('importing.review.sourceText', { text: sourceText }),
             outcome.paint.type?.name,
           ])}
-          accessory={CHEVRON}
+          hasChevron
           onPress={onPress}
         />
       );
@@ -42,7 +39,7 @@ export function AnsweredRow({
             row.customPaint.brandName,
             row.customPaint.hex === null && t('importing.review.addColorLater'),
           ])}
-          accessory={CHEVRON}
+          hasChevron
           onPress={onPress}
         />
       );

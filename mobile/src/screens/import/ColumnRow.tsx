@@ -39,8 +39,7 @@ export function ColumnRow({
       <ListRow
         label={title}
         description={joinMetadata(previewCells)}
-        trailing={<Badge label={getFieldLabel(field)} tone={field ? 'primary' : 'neutral'} />}
-        hasChevron
+        accessory={<Badge label={getFieldLabel(field)} tone={field ? 'primary' : 'neutral'} />}
         onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet

@@ -4,18 +4,20 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button } from '../../components/primitives';
+import { ActionBar, Button, useIsLargeText } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { usePaintActions } from '../../hooks/usePaintActions';
 
 export function OwnershipBar({ paint }: { paint: Paint }): ReactNode {
   const { t } = useTranslation();
   const { owned, toBuy, setOwned, setToBuy } = usePaintActions(paint);
+  const hasIcons = !useIsLargeText();
+  const ownedIcon = owned ? CircleCheck : Check;
   return (
     <ActionBar isRow>
       <Button
         label={t(toBuy ? 'catalog.detail.onToBuy' : 'catalog.detail.toBuy')}
-        icon={ShoppingCart}
+        icon={hasIcons ? ShoppingCart : undefined}
         variant={toBuy ? 'accent' : 'secondary'}
         flex={3}
         isChecked={toBuy}
@@ -23,8 +25,8 @@ export function OwnershipBar({ paint }: { paint: Paint }): ReactNode {
       />
       <Button
         label={t(owned ? 'catalog.detail.owned' : 'catalog.detail.own')}
-        icon={owned ? CircleCheck : Check}
-        variant={owned ? 'secondary' : 'primary'}
+        icon={hasIcons ? ownedIcon : undefined}
+        variant={owned ? 'success' : 'primary'}
         flex={4}
         isChecked={owned}
         onPress={() => setOwned(!owned)}

@@ -64,7 +64,7 @@ export function SubscriptionCard(): ReactNode {
         leading={!isNarrow && <IconTile {...TILE_BY_STATUS[status]} isRound />}
         label={t(`settings.subscription.${status}`)}
         description={getDescription()}
-        trailing={<SubscriptionButton isSubscribed={status === 'active'} />}
+        accessory={<SubscriptionButton isSubscribed={status === 'active'} />}
       />
     </SettingsGroup>
   );

@@ -44,7 +44,7 @@ export function WaitingUploadRow({ attachment, upload }: AttachmentUpload): Reac
       leading={leading}
       label={fileName}
       description={joinMetadata([modelName, formatBytes(bytes)])}
-      trailing={
+      accessory={
         upload.copyState === 'copying' && <Badge label={t('storage.copying')} tone="accent" />
       }
     />

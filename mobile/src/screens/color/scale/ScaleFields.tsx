@@ -3,9 +3,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipRow, ChoiceChips, IconButton, TextField } from '../../../components/primitives';
+import {
+  ChipRow,
+  ChoiceChips,
+  IconButton,
+  TextField,
+  useTextScale,
+} from '../../../components/primitives';
 import type { ScaleEvaluation, ScaleInput } from '../../../domain/scale/scaleInput';
-import { spacing } from '../../../theme/tokens.generated';
+import { spacing, typography } from '../../../theme/tokens.generated';
 
 interface ScaleFieldsProps {
   input: ScaleInput;
@@ -23,6 +29,7 @@ const COMMON_SCALE_OPTIONS = ['12', '16', '24', '32', '35', '48', '72', '144', '
 export function ScaleFields({ input, isInvalid, onChange }: ScaleFieldsProps): ReactNode {
   const { t } = useTranslation();
   const [lastFocusedField, setLastFocusedField] = useState<ScaleField>('target');
+  const labelHeight = typography.metadata.lineHeight * useTextScale();
   const hasSource = input.sizeKind === 'model';
   const chipField = hasSource ? lastFocusedField : 'target';
 
@@ -48,7 +55,7 @@ export function ScaleFields({ input, isInvalid, onChange }: ScaleFieldsProps): R
       <View style={styles.row}>
         {hasSource && renderField('source')}
         {hasSource && (
-          <View style={styles.swap}>
+          <View style={[styles.swap, { marginTop: labelHeight }]}>
             <IconButton
               icon={ArrowLeftRight}
               variant="tonal"
@@ -76,5 +83,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
   field: { flex: 1 },
   // Centers the button on the fields' boxes, below their labels.
-  swap: { paddingTop: 27 },
+  swap: { paddingTop: 9 },
 });

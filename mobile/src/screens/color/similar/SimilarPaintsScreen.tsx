@@ -7,7 +7,14 @@ import type { SimilarityTab } from './useMatchSections';
 import { NotInCatalog } from '../../../components/catalog/NotInCatalog';
 import { PaintMetadata } from '../../../components/paint/PaintMetadata';
 import { PaintRowLayout } from '../../../components/paint/PaintRowLayout';
-import { Badge, DeferredContent, Header, Screen, Tabs } from '../../../components/primitives';
+import {
+  Badge,
+  DeferredContent,
+  Header,
+  Screen,
+  Tabs,
+  useIsNarrowLayout,
+} from '../../../components/primitives';
 import { usePaint } from '../../../hooks/usePaints';
 import type { ScreenProps } from '../../../navigation/routes';
 
@@ -16,6 +23,7 @@ const TABS = ['standards', 'color'] as const;
 export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): ReactNode {
   const { t } = useTranslation();
   const paint = usePaint(route.params.paintId);
+  const isNarrow = useIsNarrowLayout();
   const firstStandard = paint?.standards[0];
   const [tab, setTab] = useState<SimilarityTab>(firstStandard ? 'standards' : 'color');
   const listedTab = useDeferredValue(tab);
@@ -27,7 +35,7 @@ export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): Re
         <PaintRowLayout
           paint={paint}
           metadata={<PaintMetadata paint={paint} />}
-          accessory={firstStandard && <Badge label={firstStandard} />}
+          accessory={!isNarrow && firstStandard && <Badge label={firstStandard} />}
         />
         <Tabs
           options={TABS.map(value => ({ value, label: t(`color.similar.${value}Tab`) }))}

@@ -6,7 +6,13 @@ import { ModelCover } from '../../../components/attachments/ModelCover';
 import { formatKit } from '../../../components/model/formatKit';
 import { ModelStatusBadge } from '../../../components/model/ModelStatusBadge';
 import { PaletteStrip } from '../../../components/paint/PaletteStrip';
-import { OptionSheet, readableWidthStyle, Text, Touchable } from '../../../components/primitives';
+import {
+  AccessoryLayout,
+  OptionSheet,
+  readableWidthStyle,
+  Text,
+  Touchable,
+} from '../../../components/primitives';
 import { type Model, MODEL_STATUSES } from '../../../domain/inventory/model';
 import { getPaintsInUse, getReadiness } from '../../../domain/models/readiness';
 import type { StashIndex } from '../../../domain/models/stashIndex';
@@ -26,6 +32,17 @@ export function ModelHero({ model, stash }: ModelHeroProps): ReactNode {
   const [isChoosingStatus, setIsChoosingStatus] = useState(false);
   const paints = getPaintsInUse(getReadiness(model.requirements, stash));
   const kitText = formatKit(model);
+  const statusButton = (
+    <Touchable
+      aria-label={t('models.detail.changeStatus', {
+        status: t(`models.status.${model.status}`),
+      })}
+      onPress={guardEdit(() => setIsChoosingStatus(true))}
+      style={styles.status}
+    >
+      <ModelStatusBadge status={model.status} />
+    </Touchable>
+  );
 
   return (
     <View style={[readableWidthStyle, styles.hero]}>
@@ -39,7 +56,7 @@ export function ModelHero({ model, stash }: ModelHeroProps): ReactNode {
         }
       />
       <View style={styles.titleRow}>
-        <View style={styles.texts}>
+        <AccessoryLayout accessory={statusButton}>
           <Text role="heading" variant="headline">
             {model.name}
           </Text>
@@ -48,16 +65,7 @@ export function ModelHero({ model, stash }: ModelHeroProps): ReactNode {
               {kitText}
             </Text>
           )}
-        </View>
-        <Touchable
-          aria-label={t('models.detail.changeStatus', {
-            status: t(`models.status.${model.status}`),
-          })}
-          onPress={guardEdit(() => setIsChoosingStatus(true))}
-          style={styles.status}
-        >
-          <ModelStatusBadge status={model.status} />
-        </Touchable>
+        </AccessoryLayout>
       </View>
       <OptionSheet
         isVisible={isChoosingStatus}
@@ -77,6 +85,5 @@ const styles = StyleSheet.create({
   hero: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   photo: { aspectRatio: 2, borderRadius: radii.card },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
   status: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -23,7 +23,7 @@ export function PaintQuestionCard({ question, onAnswer }: PaintQuestionCardProps
         <ListRow
           label={query || lineText}
           description={query === lineText ? undefined : lineText}
-          trailing={
+          accessory={
             <Button
               label={t('kitInstructions.review.skip')}
               variant="secondary"

@@ -6,7 +6,7 @@ import { ModelCover } from '../../../components/attachments/ModelCover';
 import { formatKit } from '../../../components/model/formatKit';
 import { ModelStatusBadge } from '../../../components/model/ModelStatusBadge';
 import { PaletteStrip } from '../../../components/paint/PaletteStrip';
-import { Card, ProgressBar, Text } from '../../../components/primitives';
+import { AccessoryLayout, Card, ProgressBar, Text } from '../../../components/primitives';
 import type { Model } from '../../../domain/inventory/model';
 import {
   getPaintsInUse,
@@ -64,7 +64,7 @@ export const ModelCard = memo(function ModelCard({ model, stash }: ModelCardProp
         }
       />
       <View style={styles.row}>
-        <View style={styles.fill}>
+        <AccessoryLayout accessory={<ModelStatusBadge status={model.status} />}>
           <Text variant="button" numberOfLines={2}>
             {model.name}
           </Text>
@@ -73,8 +73,7 @@ export const ModelCard = memo(function ModelCard({ model, stash }: ModelCardProp
               {kitText}
             </Text>
           )}
-        </View>
-        <ModelStatusBadge status={model.status} />
+        </AccessoryLayout>
       </View>
       {isActiveModel(model) && readiness.components.length > 0 && <ReadinessBar {...readiness} />}
     </Card>
