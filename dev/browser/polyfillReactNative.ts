@@ -2,10 +2,12 @@ import { noop } from 'es-toolkit';
 import { AccessibilityInfo, Appearance, BackHandler, TextInput } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
-// On a phone, a text input has no focus ring, and a Switch keeps its thumbColor when it is on.
+// On a phone, a text input has no focus ring, a Switch keeps its thumbColor when it is on, and an
+// Svg has the layout defaults of a View.
 const PHONE_STYLES = `<style>
   input, textarea { outline: none }
   div:has(+ input[role='switch']) { background-color: white !important }
+  svg { flex-shrink: 0; position: relative }
 </style>`;
 
 /** Adds the React Native APIs that the app uses and react-native-web lacks. */

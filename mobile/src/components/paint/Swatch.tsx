@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { HatchEffect, MetallicEffect, TransparentEffect } from './SwatchEffects';
 import { SwatchFrame } from './SwatchFrame';
@@ -47,8 +47,15 @@ function SwatchFill({ paint, flex }: { paint: SwatchColor; flex: number }): Reac
 }
 
 export function Swatch({ paint, size = 48, radius = radii.field, style }: SwatchProps): ReactNode {
+  const styles = useStyles();
+  const { hex, appearanceCategory = 'opaque' } = paint;
+  const layout = [{ width: size, height: size }, style];
+  // A flat color needs one view instead of three, and a list mounts dozens at once.
+  if (hex !== null && appearanceCategory === 'opaque') {
+    return <View style={[styles.flat, { backgroundColor: hex, borderRadius: radius }, layout]} />;
+  }
   return (
-    <SwatchFrame radius={radius} style={[{ width: size, height: size }, style]}>
+    <SwatchFrame radius={radius} style={layout}>
       <SwatchFill paint={paint} flex={1} />
     </SwatchFrame>
   );
@@ -73,5 +80,10 @@ export function ComparisonSwatch({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  flat: {
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.swatchBorder,
+    overflow: 'hidden',
+  },
   colorless: { backgroundColor: colors.surfaceVariant },
 }));

@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-// On Android, a sheet's pan gesture cancels the scrolling of React Native's own ScrollView.
-import { ScrollView } from 'react-native-gesture-handler';
+import { type ReactNode, use } from 'react';
+import { ScrollView, View } from 'react-native';
+import { ScrollView as GestureScrollView } from 'react-native-gesture-handler';
 
 import { Icon } from './Icon';
 import type { SingleChoiceProps } from './option';
+import { SheetContext } from './SheetContext';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -66,11 +66,13 @@ export function ChoiceChips<Value>({
 
 export function ChipRow({ isWrapping = false, children }: ChipRowProps): ReactNode {
   const styles = useStyles();
+  // On Android, a sheet's pan gesture cancels the scrolling of React Native's own ScrollView.
+  const RowScrollView = use(SheetContext) ? GestureScrollView : ScrollView;
   if (isWrapping) {
     return <View style={styles.wrappingRow}>{children}</View>;
   }
   return (
-    <ScrollView
+    <RowScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
@@ -78,7 +80,7 @@ export function ChipRow({ isWrapping = false, children }: ChipRowProps): ReactNo
       contentContainerStyle={styles.scrollingRow}
     >
       {children}
-    </ScrollView>
+    </RowScrollView>
   );
 }
 

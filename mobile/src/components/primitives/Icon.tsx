@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { ColorName } from '../../theme/theme';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -24,13 +23,11 @@ export const Icon = memo(function Icon({
 }: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
-      <Glyph
-        size={size}
-        color={colors[color]}
-        fill={fill ? colors[fill] : 'none'}
-        strokeWidth={size <= MAX_SMALL_SIZE ? 2.6 : 1.9}
-      />
-    </View>
+    <Glyph
+      size={size}
+      color={colors[color]}
+      fill={fill ? colors[fill] : 'none'}
+      strokeWidth={size <= MAX_SMALL_SIZE ? 2.6 : 1.9}
+    />
   );
 });
