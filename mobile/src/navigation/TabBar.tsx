@@ -8,10 +8,10 @@ import Plane from 'lucide-react-native/icons/plane';
 import Settings from 'lucide-react-native/icons/settings';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { use, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, readableWidthStyle, Text, Touchable } from '../components/primitives';
+import { useSharedTranslation } from '../i18n/TranslationProvider';
 import { createThemedStyles } from '../theme/createThemedStyles';
 
 export const TABS = [
@@ -22,53 +22,61 @@ export const TABS = [
   { rootName: 'Settings', icon: Settings },
 ] as const;
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  routeKey: string | undefined;
+  isSelected: boolean;
+}
+
 /** Five labels share the width of a phone, so they cannot follow the full text size setting. */
 const MAX_LABEL_SCALE = 1.2;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
+function TabButton({ tab, routeKey, isSelected, navigation }: TabButtonProps): ReactNode {
+  const { t } = useSharedTranslation();
   const styles = useStyles();
-  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const color = isSelected ? 'text' : 'tertiaryText';
 
-  function selectTab(tabIndex: number): void {
-    const route = state.routes[tabIndex];
-    if (route === undefined) return;
+  function selectTab(): void {
     // The stack of an already focused tab answers tabPress by returning to its first screen.
-    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (tabIndex !== state.index && !event.defaultPrevented) navigation.navigate(route.name);
+    const event = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isSelected && !event.defaultPrevented) navigation.navigate(`${tab.rootName}Tab`);
   }
 
+  return (
+    <Touchable role="tab" aria-selected={isSelected} style={styles.tab} onPress={selectTab}>
+      <Icon icon={tab.icon} size={23} color={color} />
+      <Text
+        variant="caption"
+        color={color}
+        weight={isSelected ? 600 : 500}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {t(`tabs.${tab.rootName}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
     <View
       style={[styles.bar, { paddingBottom: insets.bottom }]}
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
     >
       <View role="tablist" style={[readableWidthStyle, styles.tabs]}>
-        {TABS.map(({ rootName, icon }, tabIndex) => {
-          const isSelected = tabIndex === state.index;
-          const color = isSelected ? 'text' : 'tertiaryText';
-          return (
-            <Touchable
-              key={rootName}
-              role="tab"
-              aria-selected={isSelected}
-              style={styles.tab}
-              onPress={() => selectTab(tabIndex)}
-            >
-              <Icon icon={icon} size={23} color={color} />
-              <Text
-                variant="caption"
-                color={color}
-                weight={isSelected ? 600 : 500}
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
-                numberOfLines={1}
-                style={styles.label}
-              >
-                {t(`tabs.${rootName}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab, tabIndex) => (
+          <TabButton
+            key={tab.rootName}
+            tab={tab}
+            routeKey={state.routes[tabIndex]?.key}
+            isSelected={tabIndex === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );
