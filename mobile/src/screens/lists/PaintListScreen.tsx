@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddPaintsSheet } from './AddPaintsSheet';
@@ -21,7 +21,9 @@ import type { ScreenProps } from '../../navigation/routes';
 /** Shows the stash, To-buy, the favorite paints or a custom list. */
 export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode {
   const { t } = useTranslation();
-  const list = useListContents(route.params.source);
+  const currentList = useListContents(route.params.source);
+  // Deferred so that a row shows its new state before the list closes the gap.
+  const list = useDeferredValue(currentList);
   const filter = useListFilter(list);
   const selection = usePaintSelection();
   const guardEdit = useEditGuard();
@@ -41,7 +43,7 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
     );
   }
   if (isReordering) {
-    return <ReorderView list={list} onDone={() => setIsReordering(false)} />;
+    return <ReorderView list={currentList} onDone={() => setIsReordering(false)} />;
   }
   const filterBar = hasPaints && <ListFilterBar kind={list.source.kind} filter={filter} />;
   return (

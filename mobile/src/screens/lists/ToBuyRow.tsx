@@ -29,10 +29,12 @@ export const ToBuyRow = memo(function ToBuyRow({
   const { t } = useSharedTranslation();
   const getAttributeLabel = useAttributeLabel();
   const { setOwned, setToBuy } = usePaintActions(paint);
-  const { owned, isLowStock } = usePaintState(paint.id);
+  const { owned, toBuy, isLowStock } = usePaintState(paint.id);
+  const isBought = owned && !toBuy;
   const models = useModelsNeedingPaint()(paint);
 
-  const stockNote = owned && t(isLowStock ? 'stock.runningLow' : 'lists.shopping.alreadyOwned');
+  const stockNote =
+    owned && toBuy && t(isLowStock ? 'stock.runningLow' : 'lists.shopping.alreadyOwned');
   const modelNote = groupedBy !== 'model' && describeModels(t, 'forModel', models);
   const reasons = joinMetadata([stockNote, modelNote]);
   // One code can exist as acrylic and as enamel, and the type's name is too long beside reasons.
@@ -49,12 +51,12 @@ export const ToBuyRow = memo(function ToBuyRow({
         trailing={
           <Touchable
             role="checkbox"
-            aria-checked={false}
+            aria-checked={isBought}
             aria-label={t('lists.shopping.markBought', { paint: formatPaintTitle(paint) })}
             onPress={() => setOwned(true)}
             style={styles.checkbox}
           >
-            <SelectionMark isSelected={false} />
+            <SelectionMark isSelected={isBought} />
           </Touchable>
         }
       />

@@ -37,7 +37,7 @@ export function useListFilter({ source: { kind }, paints }: ListContents): ListF
   const isLowStockOnly =
     kind === 'stash' && lowStockIds.length > 0 ? isLowStockRequested : undefined;
 
-  const order = useDeferredValue(view.order);
+  const order = useDeferredValue(view.order, 'manual');
   const orderedPaints = useMemo(() => orderPaints(paints, order), [paints, order]);
   const searchedPaints = useMemo(() => {
     const idSet = new Set(lowStockIds);

@@ -11,7 +11,9 @@ export function usePaintSections(
   order: ListView['order'],
 ): PaintSection[] {
   const getModelsNeedingPaint = useModelsNeedingPaint();
-  const paintStates = useInventoryStore(state => state.inventory.paintStates);
+  const paintStates = useInventoryStore(state =>
+    order === 'location' ? state.inventory.paintStates : undefined,
+  );
   return useMemo(() => {
     switch (order) {
       case 'brand':
@@ -21,7 +23,7 @@ export function usePaintSections(
         return groupPaints(paints, getModelsNeedingPaint);
       case 'location':
         return groupPaints(paints, paint => {
-          const name = paintStates[paint.id]?.storageLocation;
+          const name = paintStates?.[paint.id]?.storageLocation;
           return name ? [{ id: name, name }] : [];
         });
       default:
