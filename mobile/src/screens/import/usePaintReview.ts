@@ -20,8 +20,8 @@ import {
 } from '../../domain/import/planPaintImport';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
 import { useCatalog } from '../../hooks/useCatalog';
-import { useInventoryStore } from '../../store/inventoryStore';
-import { useAdapters } from '../../store/storeContext';
+import { useInitialInventory } from '../../hooks/useInitialInventory';
+import { useAccountStores, useAdapters } from '../../store/storeContext';
 
 export interface PaintReview extends ImportCounts {
   answers: PaintAnswers;
@@ -42,7 +42,9 @@ export function usePaintReview(
 ): PaintReview {
   const { device } = useAdapters();
   const catalog = useCatalog();
-  const inventory = useInventoryStore(state => state.inventory);
+  const inventoryStore = useAccountStores().inventory;
+  // The review stays on screen after its commit, and must not then count its own paints as owned.
+  const inventory = useInitialInventory();
   const target = useMemo(
     () => ({ destination, inventory, catalog }),
     [destination, inventory, catalog],
@@ -62,6 +64,11 @@ export function usePaintReview(
     needsBinder = 0,
   } = useMemo(() => countBy(reviewRows, ({ outcome }) => outcome.status), [reviewRows]);
 
+  function planImport(): InventoryEdit[] {
+    const currentTarget = { ...target, inventory: inventoryStore.getState().inventory };
+    return planPaintImport(reviewRows, currentTarget, device.createUuid);
+  }
+
   function changeAnswers(changes: Partial<PaintAnswers>): void {
     setAnswers({ ...answers, ...changes });
     onAnswer();
@@ -75,7 +82,7 @@ export function usePaintReview(
     unansweredCount: ambiguous + needsBinder,
     customCount: custom,
     ...counts,
-    planImport: () => planPaintImport(reviewRows, target, device.createUuid),
+    planImport,
     answerRow: (row, answer) =>
       changeAnswers({ answerByRowIndex: { ...answers.answerByRowIndex, [row.index]: answer } }),
     answerBinder: (brandId, binder) =>
