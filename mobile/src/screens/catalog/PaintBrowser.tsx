@@ -21,11 +21,10 @@ import {
 } from '../../components/primitives';
 import { collapseVariants } from '../../domain/catalog/collapseVariants';
 import type { Paint } from '../../domain/catalog/paint';
-import { getPaintState } from '../../domain/inventory/paintState';
 import { useFilteredPaints } from '../../hooks/useFilteredPaints';
 import { usePaintSelection } from '../../hooks/usePaintSelection';
 import { useCatalogView } from '../../store/catalogViewStore';
-import { useAccountStores } from '../../store/storeContext';
+import { useInventoryStore } from '../../store/inventoryStore';
 
 interface PaintBrowserProps extends Pick<
   ComponentProps<typeof PaintList>,
@@ -51,7 +50,7 @@ export function PaintBrowser({
 }: PaintBrowserProps): ReactNode {
   const { t } = useTranslation();
   const selection = usePaintSelection();
-  const inventoryStore = useAccountStores().inventory;
+  const paintStates = useInventoryStore(state => state.inventory.paintStates);
   const [{ layout }, updateView] = useCatalogView();
   const [query, setQuery] = useState('');
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -60,8 +59,7 @@ export function PaintBrowser({
 
   /** "Select all" takes one size of a paint that is listed in several. */
   function getSelectablePaints(): Paint[] {
-    const { inventory } = inventoryStore.getState();
-    const ownedPaints = visiblePaints.filter(paint => getPaintState(inventory, paint.id).owned);
+    const ownedPaints = visiblePaints.filter(paint => paintStates[paint.id]?.owned);
     return collapseVariants(visiblePaints, ownedPaints);
   }
 

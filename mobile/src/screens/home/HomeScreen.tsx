@@ -8,6 +8,7 @@ import { SummaryCard } from './SummaryCard';
 import { ReadOnlyNotice } from '../../components/account/ReadOnlyNotice';
 import { ScanButton } from '../../components/catalog/ScanButton';
 import {
+  DeferredContent,
   RefreshControl,
   Screen,
   ScrollContent,
@@ -41,10 +42,12 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
       </TabHeader>
       <ScrollContent refreshControl={<RefreshControl onRefresh={syncInventory} />}>
         <SyncNotice />
-<ReadOnlyNotice />
+        <ReadOnlyNotice />
         <SummaryCard />
         <HomeTools />
-        <Favorites />
+        <DeferredContent>
+          <Favorites />
+        </DeferredContent>
       </ScrollContent>
     </Screen>
   );

@@ -8,6 +8,7 @@ import {
   ActionBar,
   Button,
   Card,
+  DeferredContent,
   FormContent,
   IconTile,
   InlineMessage,
@@ -44,53 +45,55 @@ export function SourceStep({
   const hasText = text.trim() !== '';
   return (
     <>
-      <FormContent>
-        {error && (
-          <InlineMessage
-            tone="error"
-            title={t('importing.error.title')}
-            message={t(`importing.error.${error.reason}`, {
-              ...IMPORT_LIMITS,
-              lineNumber: error.lineNumber,
-            })}
-          />
-        )}
-        {!isForModels && (
+      <DeferredContent>
+        <FormContent>
+          {error && (
+            <InlineMessage
+              tone="error"
+              title={t('importing.error.title')}
+              message={t(`importing.error.${error.reason}`, {
+                ...IMPORT_LIMITS,
+                lineNumber: error.lineNumber,
+              })}
+            />
+          )}
+          {!isForModels && (
+            <Card>
+              <DestinationField value={destination} onChange={onChangeDestination} />
+            </Card>
+          )}
           <Card>
-            <DestinationField value={destination} onChange={onChangeDestination} />
-          </Card>
-        )}
-        <Card>
-          <View style={styles.fileDescription}>
-            <IconTile icon={FileSpreadsheet} tone="accent" size={48} />
-            <View style={styles.fileTexts}>
-              <Text variant="bodyStrong">{t('importing.source.fileKinds', IMPORT_LIMITS)}</Text>
-              <Text variant="metadata" color="tertiaryText">
-                {t(isForModels ? 'importing.source.kitOrigins' : 'importing.source.fileOrigins')}
-              </Text>
+            <View style={styles.fileDescription}>
+              <IconTile icon={FileSpreadsheet} tone="accent" size={48} />
+              <View style={styles.fileTexts}>
+                <Text variant="bodyStrong">{t('importing.source.fileKinds', IMPORT_LIMITS)}</Text>
+                <Text variant="metadata" color="tertiaryText">
+                  {t(isForModels ? 'importing.source.kitOrigins' : 'importing.source.fileOrigins')}
+                </Text>
+              </View>
             </View>
-          </View>
-          <Button
-            label={t('importing.source.chooseFile')}
-            variant={hasText ? 'secondary' : 'primary'}
-            onPress={onChooseFile}
-          />
-        </Card>
-        {!isForModels && (
-          <Card>
-            <TextField
-              multiline
-              autoCapitalize="none"
-              autoCorrect={false}
-              label={t('importing.source.pasteLabel')}
-              placeholder={t('importing.source.pastePlaceholder')}
-              hint={t('importing.source.pasteHint')}
-              value={text}
-              onChangeText={onChangeText}
+            <Button
+              label={t('importing.source.chooseFile')}
+              variant={hasText ? 'secondary' : 'primary'}
+              onPress={onChooseFile}
             />
           </Card>
-        )}
-      </FormContent>
+          {!isForModels && (
+            <Card>
+              <TextField
+                multiline
+                autoCapitalize="none"
+                autoCorrect={false}
+                label={t('importing.source.pasteLabel')}
+                placeholder={t('importing.source.pastePlaceholder')}
+                hint={t('importing.source.pasteHint')}
+                value={text}
+                onChangeText={onChangeText}
+              />
+            </Card>
+          )}
+        </FormContent>
+      </DeferredContent>
       {hasText && (
         <ActionBar>
           <Button label={t('importing.source.readList')} onPress={onSubmitText} />

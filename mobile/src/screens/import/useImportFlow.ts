@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { delay, round } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
 import type { PaintMatcher } from '../../domain/import/matching/createPaintMatcher';
@@ -48,11 +48,13 @@ export function useImportFlow(): ImportFlow {
   useEffect(() => {
     if (step.kind !== 'reading' || !matcher) return;
     const controller = new AbortController();
-    runInTimeSlices(step.createTask(matcher), {
-      signal: controller.signal,
-      // Rounding spares a render after most slices.
-      onProgress: fraction => setProgress(round(fraction, 2)),
-    })
+    // Rounding spares a render after most slices.
+    const onProgress = (fraction: number): void => setProgress(round(fraction, 2));
+    // The delay lets the reading step render before the first slice runs.
+    delay(0)
+      .then(() =>
+        runInTimeSlices(step.createTask(matcher), { signal: controller.signal, onProgress }),
+      )
       .then(content => content && setStep(content))
       .catch(error => setStep(createErrorStep(error)));
     return () => controller.abort();

@@ -65,7 +65,9 @@ export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactN
           </DeferredContent>
         </View>
       </ScrollContent>
-      <OwnershipBar paint={paint} />
+      <DeferredContent>
+        <OwnershipBar paint={paint} />
+      </DeferredContent>
     </Screen>
   );
 }

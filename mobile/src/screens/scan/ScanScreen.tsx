@@ -6,7 +6,14 @@ import { CameraArea } from './CameraArea';
 import { ScanResults } from './ScanResults';
 import { useScanSession, type ScanMode } from './useScanSession';
 import { PaintPickerSheet } from '../../components/catalog/PaintPickerSheet';
-import { Header, IconButton, PromptDialog, Screen, Tabs } from '../../components/primitives';
+import {
+  DeferredContent,
+  Header,
+  IconButton,
+  PromptDialog,
+  Screen,
+  Tabs,
+} from '../../components/primitives';
 import { parseBarcode } from '../../domain/barcode/barcode';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -43,13 +50,15 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>): ReactNod
           onChange={value => navigation.setParams({ mode: value })}
         />
       </Header>
-      <CameraArea onBarcode={barcode => overlay === null && lookUpBarcode(barcode)} />
-      <ScanResults
-        mode={mode}
-        session={session}
-        onTypeBarcode={() => setOverlay('manualEntry')}
-        onLink={() => setOverlay('paintPicker')}
-      />
+      <DeferredContent>
+        <CameraArea onBarcode={barcode => overlay === null && lookUpBarcode(barcode)} />
+        <ScanResults
+          mode={mode}
+          session={session}
+          onTypeBarcode={() => setOverlay('manualEntry')}
+          onLink={() => setOverlay('paintPicker')}
+        />
+      </DeferredContent>
       <PromptDialog
         isVisible={overlay === 'manualEntry'}
         icon={Keyboard}

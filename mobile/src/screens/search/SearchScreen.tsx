@@ -9,7 +9,13 @@ import { SearchResults } from './SearchResults';
 import { BulkActionBar } from '../../components/catalog/BulkActionBar';
 import { ScanButton } from '../../components/catalog/ScanButton';
 import { SelectionHeader } from '../../components/catalog/SelectionHeader';
-import { Header, IconButton, Screen, SearchBar } from '../../components/primitives';
+import {
+  DeferredContent,
+  Header,
+  IconButton,
+  Screen,
+  SearchBar,
+} from '../../components/primitives';
 import { addRecentQuery } from '../../domain/search/recentQueries';
 import { countActiveFilters, EMPTY_SEARCH_FILTER } from '../../domain/search/searchFilter';
 import { usePaintSearch } from '../../hooks/usePaintSearch';
@@ -79,27 +85,29 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
           {searchBar}
         </Header>
       )}
-      {resultQuery === '' ? (
-        <RecentSearches onSelect={setQuery} />
-      ) : (
-        <SearchResults
-          // A new list starts at its top, and renders one screen of rows before the rest.
-          key={resultQuery}
-          query={resultQuery}
-          result={result}
-          selection={selection}
-          isStashFirst={isStashFirst}
-          onLoadMore={loadMore}
-          onResetFilter={filterCount > 0 ? () => setFilter(EMPTY_SEARCH_FILTER) : undefined}
+      <DeferredContent>
+        {resultQuery === '' ? (
+          <RecentSearches onSelect={setQuery} />
+        ) : (
+          <SearchResults
+            // A new list starts at its top, and renders one screen of rows before the rest.
+            key={resultQuery}
+            query={resultQuery}
+            result={result}
+            selection={selection}
+            isStashFirst={isStashFirst}
+            onLoadMore={loadMore}
+            onResetFilter={filterCount > 0 ? () => setFilter(EMPTY_SEARCH_FILTER) : undefined}
+          />
+        )}
+        <BulkActionBar selection={selection} />
+        <SearchFilterSheet
+          isVisible={isFilterVisible}
+          filter={filter}
+          onChange={setFilter}
+          onClose={() => setIsFilterVisible(false)}
         />
-      )}
-      <BulkActionBar selection={selection} />
-      <SearchFilterSheet
-        isVisible={isFilterVisible}
-        filter={filter}
-        onChange={setFilter}
-        onClose={() => setIsFilterVisible(false)}
-      />
+      </DeferredContent>
     </Screen>
   );
 }

@@ -1,112 +1,17 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
 
-import { FailedUploadRow } from './FailedUploadRow';
-import { SyncStatusRow } from './SyncStatusRow';
-import { UsageCard } from './UsageCard';
-import { useDriveName } from './useDriveName';
-import { WaitingUploadRow } from './WaitingUploadRow';
-import {
-  CardSegment,
-  Header,
-  IconTile,
-  ListRow,
-  RefreshControl,
-  RowGroup,
-  Screen,
-  SectionHeader,
-  Text,
-  useContentStyle,
-} from '../../components/primitives';
-import { SyncNotice } from '../../components/sync/SyncNotice';
-import { getAttachmentUploads } from '../../domain/attachments/upload';
-import { useAttachmentStore } from '../../store/attachmentStore';
-import { useInventoryStore } from '../../store/inventoryStore';
-import { useSyncStore } from '../../store/syncStore';
-import { spacing } from '../../theme/tokens.generated';
+import { StorageList } from './StorageList';
+import { DeferredContent, Header, Screen } from '../../components/primitives';
 
 export function StorageScreen(): ReactNode {
   const { t } = useTranslation();
-  const drive = useDriveName();
-  const contentStyle = useContentStyle();
-  const syncInventory = useSyncStore(state => state.syncInventory);
-  const inventory = useInventoryStore(state => state.inventory);
-  const uploads = useAttachmentStore(state => state.uploads);
-  const retryUpload = useAttachmentStore(state => state.retryUpload);
-  const failedFiles = getAttachmentUploads(inventory, uploads, ['failed']);
-  const retryAllAction = {
-    label: t('storage.retryAll'),
-    onPress: () => Promise.all(failedFiles.map(file => retryUpload(file.upload))),
-  };
-  const sections = [
-    {
-      key: 'failed',
-      title: t('storage.failedTitle'),
-      Row: FailedUploadRow,
-      data: failedFiles,
-      action: failedFiles.length > 1 ? retryAllAction : undefined,
-    },
-    {
-      key: 'waiting',
-      title: t('storage.waitingTitle'),
-      Row: WaitingUploadRow,
-      data: getAttachmentUploads(inventory, uploads, ['copying', 'pending']),
-    },
-  ].filter(section => section.data.length > 0);
-
   return (
     <Screen>
       <Header title={t('storage.title')} />
-      <SectionList
-        refreshControl={<RefreshControl onRefresh={syncInventory} />}
-        sections={sections}
-        keyExtractor={item => item.attachment.id}
-        stickySectionHeadersEnabled={false}
-        contentContainerStyle={contentStyle}
-        ListHeaderComponent={
-          <View style={styles.summary}>
-            <SyncNotice />
-            <UsageCard />
-            <RowGroup>
-              <SyncStatusRow />
-              {sections.length === 0 && (
-                <ListRow
-                  leading={<IconTile icon={Check} tone="success" size={48} />}
-                  label={t('storage.allCopied')}
-                />
-              )}
-            </RowGroup>
-          </View>
-        }
-        renderSectionHeader={({ section }) => (
-          <SectionHeader
-            title={section.title}
-            detail={
-              section.action ? undefined : t('storage.fileCount', { count: section.data.length })
-            }
-            action={section.action}
-            style={styles.sectionHeader}
-          />
-        )}
-        renderItem={({ item, index, section }) => (
-          <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
-            <section.Row {...item} />
-          </CardSegment>
-        )}
-        ListFooterComponent={
-          <Text variant="metadata" color="tertiaryText" style={styles.footer}>
-            {t('storage.footer', { drive })}
-          </Text>
-        }
-      />
+      <DeferredContent>
+        <StorageList />
+      </DeferredContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { gap: spacing.md },
-  sectionHeader: { marginTop: 20, marginBottom: 10 },
-  footer: { marginTop: spacing.lg, marginHorizontal: spacing.xs },
-});

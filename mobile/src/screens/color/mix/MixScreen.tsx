@@ -7,6 +7,7 @@ import { useTargetColor } from './useTargetColor';
 import { Swatch } from '../../../components/paint/Swatch';
 import {
   Button,
+  DeferredContent,
   EmptyState,
   Header,
   ListRow,
@@ -46,22 +47,24 @@ export function MixScreen({ route }: ScreenProps<'Mix'>): ReactNode {
           }
         />
       </Header>
-      <ScrollContent>
-        {color.hex === null ? (
-          <EmptyState
-            title={t('color.mix.noColor.title')}
-            message={t('color.mix.noColor.message')}
-          />
-        ) : (
-          <MixResults
-            targetHex={color.hex}
-            targetName={color.name}
-            targetKey={target?.kind === 'standard' ? target.standard : color.paint?.id}
-            targetPaint={color.paint}
-            modelId={modelId}
-          />
-        )}
-      </ScrollContent>
+      <DeferredContent>
+        <ScrollContent>
+          {color.hex === null ? (
+            <EmptyState
+              title={t('color.mix.noColor.title')}
+              message={t('color.mix.noColor.message')}
+            />
+          ) : (
+            <MixResults
+              targetHex={color.hex}
+              targetName={color.name}
+              targetKey={target?.kind === 'standard' ? target.standard : color.paint?.id}
+              targetPaint={color.paint}
+              modelId={modelId}
+            />
+          )}
+        </ScrollContent>
+      </DeferredContent>
     </Screen>
   );
 }

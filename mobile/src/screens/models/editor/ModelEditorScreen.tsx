@@ -1,99 +1,24 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { KitFields } from './KitFields';
-import { ModelTextField } from './ModelTextField';
-import { PurchaseFields } from './PurchaseFields';
-import { RequiredPaintsField } from './RequiredPaintsField';
-import { AttachmentsField } from '../../../components/attachments/AttachmentsField';
-import { UnsavedChangesGuard } from '../../../components/form/UnsavedChangesGuard';
-import {
-  ActionBar,
-  Button,
-  Card,
-  DeferredContent,
-  FormContent,
-  Header,
-  Screen,
-  Section,
-} from '../../../components/primitives';
-import { createAttachmentEdits } from '../../../domain/attachments/attachmentEdits';
-import type { AttachmentDraft } from '../../../domain/inventory/attachment';
-import { getAttachments, getModel } from '../../../domain/inventory/selectors';
-import {
-  createModelEdits,
-  createModelFormInput,
-  modelFormSchema,
-  type ModelFormValues,
-} from '../../../domain/models/modelForm';
-import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
-import { useInitialInventory } from '../../../hooks/useInitialInventory';
-import { useOpenModelInTab } from '../../../hooks/useOpenModelInTab';
+import { ModelForm } from './ModelForm';
+import { DeferredContent, Header, Screen } from '../../../components/primitives';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAdapters } from '../../../store/storeContext';
 
 export function ModelEditorScreen({ route }: ScreenProps<'ModelEditor'>): ReactNode {
   const { t } = useTranslation();
-  const { device } = useAdapters();
-  const dispatchEdit = useDispatchEdit();
-  const openModel = useOpenModelInTab();
-  const initialInventory = useInitialInventory();
-  const [modelId] = useState(() => route.params.modelId ?? device.createUuid());
-  const model = getModel(initialInventory, modelId);
-  const initialAttachments = getAttachments(initialInventory, modelId);
-  const [attachments, setAttachments] = useState<readonly AttachmentDraft[]>(initialAttachments);
-  const [isSaved, setIsSaved] = useState(false);
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(modelFormSchema),
-    defaultValues: createModelFormInput(model, device.getLocale().decimalSeparator),
-  });
-
-  async function saveModel(values: ModelFormValues): Promise<void> {
-    const edits = [
-      ...createModelEdits(modelId, model, values),
-      ...createAttachmentEdits(initialAttachments, attachments),
-    ];
-    setIsSaved(await dispatchEdit(edits));
-  }
-
+  const { modelId } = route.params;
+  const [newModelId] = useState(useAdapters().device.createUuid);
   return (
     <Screen>
       <Header
         leading="close"
-        title={t(model ? 'models.editor.editTitle' : 'models.editor.newTitle')}
+        title={t(modelId ? 'models.editor.editTitle' : 'models.editor.newTitle')}
       />
-      <FormContent>
-        <KitFields control={control} modelId={modelId} />
-        <DeferredContent>
-          <RequiredPaintsField control={control} />
-          <PurchaseFields control={control} />
-          <Section title={t('models.editor.files')}>
-            <AttachmentsField modelId={modelId} value={attachments} onChange={setAttachments} />
-          </Section>
-          <Card>
-            <ModelTextField
-              control={control}
-              name="notes"
-              placeholder={t('models.editor.notesPlaceholder')}
-              multiline
-            />
-          </Card>
-        </DeferredContent>
-      </FormContent>
-      <ActionBar>
-        <Button
-          label={t('common.save')}
-          isBusy={formState.isSubmitting}
-          onPress={handleSubmit(saveModel)}
-        />
-      </ActionBar>
-      <UnsavedChangesGuard
-        hasChanges={formState.isDirty || attachments !== initialAttachments}
-        isSaved={isSaved}
-        onLeaveAfterSave={model ? undefined : () => openModel(modelId)}
-      />
+      <DeferredContent>
+        <ModelForm modelId={modelId ?? newModelId} />
+      </DeferredContent>
     </Screen>
   );
 }

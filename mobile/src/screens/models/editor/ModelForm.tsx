@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { KitFields } from './KitFields';
+import { ModelTextField } from './ModelTextField';
+import { PurchaseFields } from './PurchaseFields';
+import { RequiredPaintsField } from './RequiredPaintsField';
+import { AttachmentsField } from '../../../components/attachments/AttachmentsField';
+import { UnsavedChangesGuard } from '../../../components/form/UnsavedChangesGuard';
+import { ActionBar, Button, Card, FormContent, Section } from '../../../components/primitives';
+import { createAttachmentEdits } from '../../../domain/attachments/attachmentEdits';
+import type { AttachmentDraft } from '../../../domain/inventory/attachment';
+import { getAttachments, getModel } from '../../../domain/inventory/selectors';
+import {
+  createModelEdits,
+  createModelFormInput,
+  modelFormSchema,
+  type ModelFormValues,
+} from '../../../domain/models/modelForm';
+import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
+import { useInitialInventory } from '../../../hooks/useInitialInventory';
+import { useOpenModelInTab } from '../../../hooks/useOpenModelInTab';
+import { useAdapters } from '../../../store/storeContext';
+
+/** Edits the model with modelId, or creates it if the inventory has none. */
+export function ModelForm({ modelId }: { modelId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { device } = useAdapters();
+  const dispatchEdit = useDispatchEdit();
+  const openModel = useOpenModelInTab();
+  const initialInventory = useInitialInventory();
+  const model = getModel(initialInventory, modelId);
+  const initialAttachments = getAttachments(initialInventory, modelId);
+  const [attachments, setAttachments] = useState<readonly AttachmentDraft[]>(initialAttachments);
+  const [isSaved, setIsSaved] = useState(false);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(modelFormSchema),
+    defaultValues: createModelFormInput(model, device.getLocale().decimalSeparator),
+  });
+
+  async function saveModel(values: ModelFormValues): Promise<void> {
+    const edits = [
+      ...createModelEdits(modelId, model, values),
+      ...createAttachmentEdits(initialAttachments, attachments),
+    ];
+    setIsSaved(await dispatchEdit(edits));
+  }
+
+  return (
+    <>
+      <FormContent>
+        <KitFields control={control} modelId={modelId} />
+
+        <RequiredPaintsField control={control} />
+        <PurchaseFields control={control} />
+        <Section title={t('models.editor.files')}>
+          <AttachmentsField modelId={modelId} value={attachments} onChange={setAttachments} />
+        </Section>
+        <Card>
+          <ModelTextField
+            control={control}
+            name="notes"
+            placeholder={t('models.editor.notesPlaceholder')}
+            multiline
+          />
+        </Card>
+      </FormContent>
+      <ActionBar>
+        <Button
+          label={t('common.save')}
+          isBusy={formState.isSubmitting || isSaved}
+          onPress={handleSubmit(saveModel)}
+        />
+      </ActionBar>
+      <UnsavedChangesGuard
+        hasChanges={formState.isDirty || attachments !== initialAttachments}
+        isSaved={isSaved}
+        onLeaveAfterSave={model ? undefined : () => openModel(modelId)}
+      />
+    </>
+  );
+}
