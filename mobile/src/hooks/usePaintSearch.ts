@@ -47,14 +47,13 @@ export function usePaintSearch(
     setRequest(newRequest);
   }
 
-  const inventory = useMemo(
-    () =>
-      indexedCatalog &&
-      buildSearchInventory(indexedCatalog.catalog, request.stashPaints, customPaints),
-    [indexedCatalog, request.stashPaints, customPaints],
-  );
+  const hasQuery = request.query !== '';
+  const inventory = useMemo(() => {
+    if (!indexedCatalog || !hasQuery) return null;
+    return buildSearchInventory(indexedCatalog.catalog, request.stashPaints, customPaints);
+  }, [indexedCatalog, hasQuery, request.stashPaints, customPaints]);
   const result = useMemo(() => {
-    if (!indexedCatalog || !inventory || request.query === '') return null;
+    if (!indexedCatalog || !inventory) return null;
     return searchPaints(indexedCatalog, request.query, { ...request, inventory, isStashFirst });
   }, [indexedCatalog, inventory, request, isStashFirst]);
 

@@ -1,15 +1,19 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { useCatalog } from './useCatalog';
-import { useGetPaint, useStashPaints, useToBuyPaints } from './usePaints';
+import { useGetPaint, usePaints } from './usePaints';
 import { createStashIndex, type StashIndex } from '../domain/models/stashIndex';
+import { useInventoryStore } from '../store/inventoryStore';
 
 /** Each call indexes the whole stash, so call it once in a screen and pass the result to its rows. */
 export function useStashIndex(): StashIndex {
   const catalog = useCatalog();
   const getPaint = useGetPaint();
-  const stashPaints = useStashPaints();
-  const toBuyPaints = useToBuyPaints();
+  const stashPaintIds = useInventoryStore(state => state.inventory.stashPaintIds);
+  const toBuyPaintIds = useInventoryStore(state => state.inventory.toBuyPaintIds);
+  // Deferred so that a toggle renders before the index is rebuilt.
+  const stashPaints = usePaints(useDeferredValue(stashPaintIds));
+  const toBuyPaints = usePaints(useDeferredValue(toBuyPaintIds));
   return useMemo(
     () => createStashIndex({ catalog, getPaint, stashPaints, toBuyPaints }),
     [catalog, getPaint, stashPaints, toBuyPaints],

@@ -40,6 +40,9 @@ const sortLists = memoizeByReference((lists: Inventory['lists']) =>
 const filterFavoriteIds = memoizeByReference((paintStates: Inventory['paintStates']) =>
   Object.keys(paintStates).filter(paintId => paintStates[paintId]?.favorite),
 );
+const filterLowStockIds = memoizeByReference((paintStates: Inventory['paintStates']) =>
+  Object.keys(paintStates).filter(id => paintStates[id]?.isLowStock && paintStates[id].owned),
+);
 
 export function getModels(inventory: Inventory): readonly Model[] {
   return filterModels(inventory.models);
@@ -61,6 +64,10 @@ export function getList(inventory: Inventory, listId: string): ColorList | undef
 
 export function getFavoritePaintIds(inventory: Inventory): readonly string[] {
   return filterFavoriteIds(inventory.paintStates);
+}
+
+export function getLowStockPaintIds(inventory: Inventory): readonly string[] {
+  return filterLowStockIds(inventory.paintStates);
 }
 
 export const getDiaryEntries = createModelRecordSelector<DiaryEntry>(

@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useListContents } from './useListContents';
-import { useLowStockPaintIds } from './useLowStockPaintIds';
 import { joinMetadata } from '../../components/joinMetadata';
 import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { Card, Icon, IconTile, Text, useIsWideLayout } from '../../components/primitives';
+import { getLowStockPaintIds } from '../../domain/inventory/selectors';
 import { useAppNavigation } from '../../navigation/routes';
+import { useInventoryStore } from '../../store/inventoryStore';
 import { spacing } from '../../theme/tokens.generated';
 
 interface BuiltInListCardProps {
@@ -51,7 +52,7 @@ function BuiltInListCard({ kind, detail }: BuiltInListCardProps): ReactNode {
 export function BuiltInListCards(): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
-  const lowCount = useLowStockPaintIds().length;
+  const lowCount = useInventoryStore(state => getLowStockPaintIds(state.inventory).length);
   return (
     <View style={[styles.cards, isWide && styles.wideCards]}>
       <BuiltInListCard

@@ -2,10 +2,12 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { ListContents } from './useListContents';
-import { useLowStockPaintIds } from './useLowStockPaintIds';
 import type { Paint } from '../../domain/catalog/paint';
+import { getLowStockPaintIds } from '../../domain/inventory/selectors';
+import { NO_PAINT_IDS } from '../../domain/lists/paintListSource';
 import { sortPaints } from '../../domain/lists/sortPaints';
 import { useFilteredPaints } from '../../hooks/useFilteredPaints';
+import { useInventoryStore } from '../../store/inventoryStore';
 import type { ListView } from '../../store/listViewStore';
 import { useStores } from '../../store/storeContext';
 
@@ -33,9 +35,10 @@ export function useListFilter({ source: { kind }, paints }: ListContents): ListF
   const view = useStore(listViews, views => views[kind]);
   const [query, setQuery] = useState('');
   const [isLowStockRequested, setIsLowStockOnly] = useState(false);
-  const lowStockIds = useLowStockPaintIds();
-  const isLowStockOnly =
-    kind === 'stash' && lowStockIds.length > 0 ? isLowStockRequested : undefined;
+  const lowStockIds = useInventoryStore(state =>
+    kind === 'stash' ? getLowStockPaintIds(state.inventory) : NO_PAINT_IDS,
+  );
+  const isLowStockOnly = lowStockIds.length > 0 ? isLowStockRequested : undefined;
 
   const order = useDeferredValue(view.order, 'manual');
   const orderedPaints = useMemo(() => orderPaints(paints, order), [paints, order]);

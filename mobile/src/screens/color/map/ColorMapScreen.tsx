@@ -1,56 +1,45 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { ColorMap } from './ColorMap';
-import { MapLegend } from './MapLegend';
-import { useMapContent } from './useMapContent';
-import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCatalogAction';
-import { DeferredContent, EmptyState, Header, Screen, ScrollContent } from '../../../components/primitives';
-import type { Size } from '../../../domain/color/geometry';
-import type { ScreenProps } from '../../../navigation/routes';
+import { MapArea } from './MapArea';
+import { DeferredContent, Header, Screen } from '../../../components/primitives';
+import { formatPaintTitle } from '../../../domain/lists/formatPaint';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { useModel } from '../../../hooks/useModels';
+import { usePaint } from '../../../hooks/usePaints';
+import type { ColorMapSource, ScreenProps } from '../../../navigation/routes';
+import { useInventoryStore } from '../../../store/inventoryStore';
+
+function useSourceName(source: ColorMapSource): string | undefined {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const lists = useInventoryStore(state => state.inventory.lists);
+  const model = useModel(source.kind === 'model' ? source.modelId : undefined);
+  const paint = usePaint(source.kind === 'paint' ? source.paintId : undefined);
+  switch (source.kind) {
+    case 'list':
+      return lists[source.listId]?.name;
+    case 'type':
+      return catalog.getType(source.typeId)?.name;
+    case 'model':
+      return model?.name;
+    case 'paint':
+      return paint && formatPaintTitle(paint);
+    default:
+      return t(`lists.${source.kind}`);
+  }
+}
 
 export function ColorMapScreen({ route }: ScreenProps<'ColorMap'>): ReactNode {
   const { t } = useTranslation();
   const { source } = route.params;
-  // Deferred so that a toggle in the sheet renders before the dots do.
-  const content = useDeferredValue(useMapContent(source));
-  const browseCatalogAction = useBrowseCatalogAction();
-  const [availableSize, setAvailableSize] = useState<Size>();
-  const colorlessCount = content.counts.colorless;
-
+  const sourceName = useSourceName(source);
   return (
     <Screen>
-      <Header title={content.title} isWide />
-      {content.paints.length === 0 ? (
-        <ScrollContent><EmptyState
-          title={t('color.map.empty.title')}
-          message={
-            colorlessCount > 0
-              ? t('color.map.colorless', { count: colorlessCount })
-              : t('color.map.empty.message')
-          }
-          action={browseCatalogAction}
-        /></ScrollContent>
-      ) : (
-        <View
-          testID="color-map"
-          style={styles.fill}
-          onLayout={event => setAvailableSize(event.nativeEvent.layout)}
-        >
-          {availableSize && (
-            <DeferredContent>
-              <ColorMap
-                content={content}
-                availableSize={availableSize}
-                legend={<MapLegend content={content} isStash={source.kind === 'stash'} />}
-              />
-            </DeferredContent>
-          )}
-        </View>
-      )}
+      <Header title={sourceName ?? t('color.map.title')} isWide />
+      <DeferredContent>
+        <MapArea source={source} />
+      </DeferredContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });

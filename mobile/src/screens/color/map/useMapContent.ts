@@ -1,21 +1,17 @@
 import { partition, uniq } from 'es-toolkit';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Paint } from '../../../domain/catalog/paint';
 import { type ColoredPaint, hasColor } from '../../../domain/color/coloredPaint';
 import type { Inventory } from '../../../domain/inventory/inventory';
-import { formatPaintTitle } from '../../../domain/lists/formatPaint';
 import { getListedPaintIds, NO_PAINT_IDS } from '../../../domain/lists/paintListSource';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useModelPaints } from '../../../hooks/useModelPaints';
-import { useModel } from '../../../hooks/useModels';
 import { usePaint, usePaints } from '../../../hooks/usePaints';
 import type { ColorMapSource } from '../../../navigation/routes';
 import { useInventoryStore } from '../../../store/inventoryStore';
 
 export interface MapContent {
-  title: string;
   /** focusPaint, then the owned paints, then the rest: the first paint of a dot gives its color. */
   paints: readonly ColoredPaint[];
   /** The paint that the map was opened on, if it has a color. */
@@ -43,30 +39,9 @@ function useSourcePaints(source: ColorMapSource, focusPaint: Paint | undefined):
   }, [catalog, focusPaint, listedPaints, modelPaints, source]);
 }
 
-function useSourceName(source: ColorMapSource, focusPaint: Paint | undefined): string | undefined {
-  const { t } = useTranslation();
-  const catalog = useCatalog();
-  const lists = useInventoryStore(state => state.inventory.lists);
-  const model = useModel(source.kind === 'model' ? source.modelId : undefined);
-  switch (source.kind) {
-    case 'list':
-      return lists[source.listId]?.name;
-    case 'type':
-      return catalog.getType(source.typeId)?.name;
-    case 'model':
-      return model?.name;
-    case 'paint':
-      return focusPaint && formatPaintTitle(focusPaint);
-    default:
-      return t(`lists.${source.kind}`);
-  }
-}
-
 export function useMapContent(source: ColorMapSource): MapContent {
-  const { t } = useTranslation();
   const focusPaint = usePaint(source.kind === 'paint' ? source.paintId : undefined);
   const sourcePaints = useSourcePaints(source, focusPaint);
-  const title = useSourceName(source, focusPaint) ?? t('color.map.title');
   const paintStates = useInventoryStore(state => state.inventory.paintStates);
 
   return useMemo(() => {
@@ -81,12 +56,6 @@ export function useMapContent(source: ColorMapSource): MapContent {
       colorless: sourcePaints.length - paints.length,
     };
     const markedIds = new Set(source.kind === 'stash' ? [] : owned.map(paint => paint.id));
-    return {
-      title,
-      paints,
-      focusPaint: paints.find(paint => paint === focusPaint),
-      markedIds,
-      counts,
-    };
-  }, [focusPaint, paintStates, source.kind, sourcePaints, title]);
+    return { paints, focusPaint: paints.find(paint => paint === focusPaint), markedIds, counts };
+  }, [focusPaint, paintStates, source.kind, sourcePaints]);
 }

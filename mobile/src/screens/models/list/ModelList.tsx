@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -58,8 +58,7 @@ function EmptyModelList({ onAddModel, onClearFilter }: EmptyModelListProps): Rea
 
 export function ModelList({ filter, columnCount, ...emptyListProps }: ModelListProps): ReactNode {
   const { t } = useTranslation();
-  // The stash changes on other screens, whose own update must not wait for these cards.
-  const stash = useDeferredValue(useStashIndex());
+  const stash = useStashIndex();
   const { models, hiddenCount } = useModelResults(filter, stash);
   const [, updateView] = useModelView();
   const syncInventory = useSyncStore(state => state.syncInventory);

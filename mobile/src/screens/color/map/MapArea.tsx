@@ -1,0 +1,55 @@
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ColorMap } from './ColorMap';
+import { MapLegend } from './MapLegend';
+import { useMapContent } from './useMapContent';
+import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCatalogAction';
+import { DeferredContent, EmptyState, ScrollContent } from '../../../components/primitives';
+import type { Size } from '../../../domain/color/geometry';
+import type { ColorMapSource } from '../../../navigation/routes';
+
+export function MapArea({ source }: { source: ColorMapSource }): ReactNode {
+  const { t } = useTranslation();
+  // Deferred so that a toggle in the sheet renders before the dots do.
+  const content = useDeferredValue(useMapContent(source));
+  const browseCatalogAction = useBrowseCatalogAction();
+  const [availableSize, setAvailableSize] = useState<Size>();
+  const colorlessCount = content.counts.colorless;
+
+  if (content.paints.length === 0) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          title={t('color.map.empty.title')}
+          message={
+            colorlessCount > 0
+              ? t('color.map.colorless', { count: colorlessCount })
+              : t('color.map.empty.message')
+          }
+          action={browseCatalogAction}
+        />
+      </ScrollContent>
+    );
+  }
+  return (
+    <View
+      testID="color-map"
+      style={styles.fill}
+      onLayout={event => setAvailableSize(event.nativeEvent.layout)}
+    >
+      {availableSize && (
+        <DeferredContent>
+          <ColorMap
+            content={content}
+            availableSize={availableSize}
+            legend={<MapLegend content={content} isStash={source.kind === 'stash'} />}
+          />
+        </DeferredContent>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });
