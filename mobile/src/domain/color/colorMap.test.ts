@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { hasColor } from './coloredPaint';
-import { clusterPaints, getMapPosition, stackClusters } from './colorMap';
+import { clusterPaints, findLabelledClusters, getMapPosition, stackClusters } from './colorMap';
 import { getDistance } from './geometry';
 import { buildPaint } from '../../../test/buildPaint';
 import { paintsArbitrary } from '../../../test/colorArbitraries';
@@ -90,5 +90,20 @@ describe('stackClusters', () => {
       'marked',
       'focused',
     ]);
+  });
+});
+
+describe('findLabelledClusters', () => {
+  const [lower, upper] = [0, 0.08].map(x => ({
+    position: { x, y: 0 },
+    paints: [buildPaint(), buildPaint()],
+  }));
+
+  it('labels only the upper of two overlapping dots', () => {
+    expect(findLabelledClusters([lower, upper], 100)).toEqual(new Set([upper]));
+  });
+
+  it('labels both dots once the zoom separates them', () => {
+    expect(findLabelledClusters([lower, upper], 200)).toEqual(new Set([lower, upper]));
   });
 });

@@ -1,5 +1,6 @@
 import type { ColoredPaint } from './coloredPaint';
-import { getDistance, type Point } from './geometry';
+import type { Point } from './geometry';
+import { createPointGrid } from './pointGrid';
 import type { Lab } from '../catalog/paint';
 
 /** Paints drawn as one dot, at the position of the first. */
@@ -17,11 +18,8 @@ const MAX_CHROMA = 100;
 const MERGE_DISTANCE_PT = 4;
 const SINGLE_DOT_RADIUS_PT = 7;
 const RADIUS_PER_DIGIT_PT = 2;
-/** Exceeds the number of grid cells across the disc at any zoom. */
-const GRID_ROW_STRIDE = 10_007;
-const NEIGHBOR_CELL_OFFSETS = [0, -1, 1].flatMap(row =>
-  [0, -1, 1].map(column => row * GRID_ROW_STRIDE + column),
-);
+/** The radius of a merged dot plus half the height of a digit. */
+const LABEL_CLEARANCE_PT = 13;
 
 /** Places a color on the unit disc: hue runs counterclockwise from the right. */
 export function getMapPosition(lab: Lab): Point {
@@ -36,35 +34,18 @@ export function getMapPosition(lab: Lab): Point {
 export function clusterPaints(paints: readonly ColoredPaint[], discRadiusPt: number): Cluster[] {
   const mergeDistance = MERGE_DISTANCE_PT / discRadiusPt;
   const clusters: Cluster[] = [];
-  const clustersByCell = new Map<number, Cluster[]>();
-
-  function findNeighbor(position: Point, cell: number): Cluster | undefined {
-    for (const offset of NEIGHBOR_CELL_OFFSETS) {
-      const cellClusters = clustersByCell.get(cell + offset);
-      if (!cellClusters) continue;
-      for (const cluster of cellClusters) {
-        if (getDistance(cluster.position, position) < mergeDistance) return cluster;
-      }
-    }
-    return undefined;
-  }
-
-  for (const paint of paints) {
+  const grid = createPointGrid<Cluster>(mergeDistance);
+  paints.forEach(paint => {
     const position = getMapPosition(paint.lab);
-    const cell =
-      Math.floor(position.y / mergeDistance) * GRID_ROW_STRIDE +
-      Math.floor(position.x / mergeDistance);
-    const neighbor = findNeighbor(position, cell);
+    const neighbor = grid.findNeighbor(position);
     if (neighbor) {
       neighbor.paints.push(paint);
     } else {
       const cluster: Cluster = { position, paints: [paint] };
       clusters.push(cluster);
-      const cellClusters = clustersByCell.get(cell);
-      if (cellClusters) cellClusters.push(cluster);
-      else clustersByCell.set(cell, [cluster]);
+      grid.addItem(cluster);
     }
-  }
+  });
   return clusters;
 }
 
@@ -87,6 +68,22 @@ export function stackClusters(
         Number(first.isMarked) - Number(second.isMarked) ||
         first.paints.length - second.paints.length,
     );
+}
+
+/** Returns the merged dots whose count is not overlapped by a dot later in stackedClusters. */
+export function findLabelledClusters(
+  stackedClusters: readonly Cluster[],
+  discRadiusPt: number,
+): ReadonlySet<Cluster> {
+  const labelledClusters = new Set<Cluster>();
+  const upperClusters = createPointGrid<Cluster>(LABEL_CLEARANCE_PT / discRadiusPt);
+  for (const cluster of [...stackedClusters].reverse()) {
+    if (cluster.paints.length > 1 && !upperClusters.findNeighbor(cluster.position)) {
+      labelledClusters.add(cluster);
+    }
+    upperClusters.addItem(cluster);
+  }
+  return labelledClusters;
 }
 
 /** A merged dot grows to fit the digits of paintCount. */

@@ -10,6 +10,8 @@ import { getContrastingColorName } from '../contrastingColor';
 interface MapDotProps {
   paint: ColoredPaint;
   paintCount: number;
+  /** Draws paintCount on the dot. */
+  hasLabel: boolean;
   /** Draws the dark ring of an owned paint. */
   isMarked: boolean;
   /** Draws the paint that the map was opened on. */
@@ -39,7 +41,7 @@ export function HighlightRing({ paint }: Pick<MapDotProps, 'paint'>): ReactNode 
 }
 
 export const MapDot = memo(function MapDot(props: MapDotProps): ReactNode {
-  const { paint, paintCount, isMarked, isFocused } = props;
+  const { paint, paintCount, hasLabel, isMarked, isFocused } = props;
   const styles = useStyles();
   const layout = getCircleLayout(paint, isFocused ? FOCUSED_RADIUS_PT : getDotRadiusPt(paintCount));
   return (
@@ -49,7 +51,7 @@ export const MapDot = memo(function MapDot(props: MapDotProps): ReactNode {
         testID={isMarked ? 'owned-dot' : 'dot'}
         style={[styles.dot, isMarked && styles.markedDot, layout, { backgroundColor: paint.hex }]}
       >
-        {paintCount > 1 && (
+        {hasLabel && (
           <Text
             allowFontScaling={false}
             weight={700}

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import { MapDot } from './MapDot';
 import { isInFrame, type MapFrame } from './mapFrame';
-import type { StackedCluster } from '../../../domain/color/colorMap';
+import { findLabelledClusters, type StackedCluster } from '../../../domain/color/colorMap';
 import type { MapViewport } from '../../../domain/color/mapViewport';
 
 interface MapDotsProps {
@@ -19,15 +19,17 @@ export const MapDots = memo(function MapDots({
   viewport,
   clusters,
 }: MapDotsProps): ReactNode {
+  const labelledClusters = findLabelledClusters(clusters, frame.radius * viewport.zoom);
   return clusters
     .filter(({ position }) => isInFrame(frame, viewport, position, OVERSCAN_PT))
-    .map(({ paints, isFocused, isMarked }) => (
+    .map(cluster => (
       <MapDot
-        key={paints[0].id}
-        paint={paints[0]}
-        paintCount={paints.length}
-        isFocused={isFocused}
-        isMarked={isMarked}
+        key={cluster.paints[0].id}
+        paint={cluster.paints[0]}
+        paintCount={cluster.paints.length}
+        hasLabel={labelledClusters.has(cluster)}
+        isFocused={cluster.isFocused}
+        isMarked={cluster.isMarked}
       />
     ));
 });
