@@ -20,12 +20,12 @@ describe('parseCatalogFile', () => {
     expect(catalog.getPaint('paint-1100').name).toBe('Paint 1100');
   });
 
-  it('restores a name that contains a line break', () => {
-    const text = formatPaints([buildPaint({ id: 'paint', name: 'Olive\nDrab' })]);
+  it.each(['Olive\nDrab', 'Olivgrün', '濃緑色'])('restores the name %j', name => {
+    const text = formatPaints([buildPaint({ id: 'paint', name })]);
 
     const catalog = createCatalog(parseCatalogFile(text).data);
 
-    expect(catalog.getPaint('paint').name).toBe('Olive\nDrab');
+    expect(catalog.getPaint('paint').name).toBe(name);
   });
 
   it('returns null for a file that is truncated at the end of a block', () => {

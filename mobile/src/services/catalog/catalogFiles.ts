@@ -21,8 +21,16 @@ const cacheFileSchema = z.object({
   content: z.custom(isPlainObject),
 });
 
+/** One character outside ASCII would double the size of the whole string in memory. */
+function escapeNonAscii(json: string): string {
+  return json.replace(
+    /[\u0080-\uffff]/g,
+    text => `\\u${text.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 export function formatCacheFile(content: object): string {
-  return JSON.stringify({ formatVersion: FORMAT_VERSION, content });
+  return escapeNonAscii(JSON.stringify({ formatVersion: FORMAT_VERSION, content }));
 }
 
 /** Returns null for text that is corrupt or of another formatVersion. */
@@ -34,7 +42,7 @@ export function parseCacheFile<Content>(text: string): Content | null {
 export function formatCatalogFile({ updatedAt, data: { blocks, ...rest } }: CachedCatalog): string {
   const summary: CatalogSummary = { updatedAt, ...rest };
   const blockLines = blocks.flatMap(({ idsJson, tableJson }) => [idsJson, tableJson]);
-  return [...blockLines, formatCacheFile(summary)].join('\n');
+  return [...blockLines.map(escapeNonAscii), formatCacheFile(summary)].join('\n');
 }
 
 /** Parses only the summary, so that a launch does not wait for the paints that it does not show. */

@@ -36,6 +36,9 @@ interface Dependencies {
   fileStore: FileStore;
 }
 
+/** Lets Home render before the index is parsed, and ends before anyone can type a query. */
+const LAUNCH_INDEX_DELAY_MS = 600;
+
 export function createCatalogService({ apiClient, fileStore }: Dependencies): CatalogService {
   const cache = createCatalogCache(fileStore);
   const { getState, setState, onStateChange } = createObservableState<CatalogState>({
@@ -54,8 +57,6 @@ export function createCatalogService({ apiClient, fileStore }: Dependencies): Ca
     updatedAt: string,
     signal: AbortSignal,
   ): Promise<void> {
-    // Lets the first screen render before the index is parsed.
-    await delay(0);
     const cached = await cache.readSearchIndex();
     const isCached = cached?.updatedAt === updatedAt;
     const index = isCached
@@ -70,18 +71,19 @@ export function createCatalogService({ apiClient, fileStore }: Dependencies): Ca
     await runInTimeSlices(buildAllPaints(catalog), { signal });
   }
 
-  function publishCatalog(cachedCatalog: CachedCatalog): void {
+  function publishCatalog(cachedCatalog: CachedCatalog, indexDelayMs = 0): void {
     current = cachedCatalog;
     const catalog = createCatalog(cachedCatalog.data);
     setState({ catalog });
     indexing.abort();
     indexing = new AbortController();
-    void loadSearchIndex(catalog, cachedCatalog.updatedAt, indexing.signal);
+    const { signal } = indexing;
+    void delay(indexDelayMs).then(() => loadSearchIndex(catalog, cachedCatalog.updatedAt, signal));
   }
 
   const readCache = once(async () => {
     const cachedCatalog = await cache.readCatalog();
-    if (cachedCatalog) publishCatalog(cachedCatalog);
+    if (cachedCatalog) publishCatalog(cachedCatalog, LAUNCH_INDEX_DELAY_MS);
     setState({ isCacheRead: true });
   });
 
