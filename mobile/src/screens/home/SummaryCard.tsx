@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { StashEmptyState } from '../../components/paint/StashEmptyState';
-import { Card, CountTiles, useIsWideLayout } from '../../components/primitives';
+import { Card, CountTiles, DeferredContent, useIsWideLayout } from '../../components/primitives';
 import { getLists } from '../../domain/inventory/selectors';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStashPaints } from '../../hooks/usePaints';
@@ -13,21 +13,27 @@ import { useInventoryStore } from '../../store/inventoryStore';
 
 const PHONE_COLOR_COUNT = 26;
 const WIDE_COLOR_COUNT = 48;
+const PALETTE_HEIGHT = 56;
+
+function StashPalette(): ReactNode {
+  const maxColorCount = useIsWideLayout() ? WIDE_COLOR_COUNT : PHONE_COLOR_COUNT;
+  const paints = useStashPaints();
+  return <PaletteStrip paints={paints} maxColorCount={maxColorCount} height={PALETTE_HEIGHT} />;
+}
 
 export function SummaryCard(): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const navigation = useAppNavigation();
-  const maxColorCount = useIsWideLayout() ? WIDE_COLOR_COUNT : PHONE_COLOR_COUNT;
-  const stashPaints = useStashPaints();
-  const isStashEmpty = stashPaints.length === 0;
+  const stashCount = useInventoryStore(state => state.inventory.stashPaintIds.length);
+  const isStashEmpty = stashCount === 0;
   const toBuyCount = useInventoryStore(state => state.inventory.toBuyPaintIds.length);
   const listCount = useInventoryStore(state => getLists(state.inventory).length);
 
   const tiles = [
     {
       label: t('lists.stash'),
-      value: formatNumber(stashPaints.length),
+      value: formatNumber(stashCount),
       onPress: () => navigation.navigate('PaintList', { source: { kind: 'stash' } }),
     },
     {
@@ -48,11 +54,18 @@ export function SummaryCard(): ReactNode {
       {isStashEmpty ? (
         <StashEmptyState />
       ) : (
-        <PaletteStrip paints={stashPaints} maxColorCount={maxColorCount} height={56} />
+        <View style={styles.palette}>
+          <DeferredContent>
+            <StashPalette />
+          </DeferredContent>
+        </View>
       )}
       <CountTiles tiles={tiles} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ emptyCard: { gap: 0, paddingHorizontal: 0 } });
+const styles = StyleSheet.create({
+  palette: { height: PALETTE_HEIGHT },
+  emptyCard: { gap: 0, paddingHorizontal: 0 },
+});
