@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { isCloseDeltaE } from '../../domain/color/deltaE';
 import { useSharedTranslation } from '../../i18n/TranslationProvider';
-import { Text } from '../primitives';
+import { Text, useIsLargeText } from '../primitives';
 import { useFormatDeltaE } from './useFormatDeltaE';
+import { spacing } from '../../theme/tokens.generated';
 
 export function DeltaEValue({ deltaE }: { deltaE: number }): ReactNode {
   const { t } = useSharedTranslation();
   const formatDeltaE = useFormatDeltaE();
+  const isLargeText = useIsLargeText();
   return (
-    <View>
+    <View style={isLargeText && styles.line}>
       <Text variant="bodyStrong" align="right" isTabular>
         <Text variant="caption" color="tertiaryText">
           ΔE{' '}
@@ -25,3 +27,13 @@ export function DeltaEValue({ deltaE }: { deltaE: number }): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+});

@@ -38,7 +38,7 @@ export function Chip({ label, onPress, isSelected, role, icon }: ChipProps): Rea
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={15} color={color} />}
-        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <Text variant="label" color={color} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
       </View>

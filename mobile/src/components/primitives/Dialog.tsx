@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,11 +32,15 @@ function DialogCard({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const titleRef = useInitialFocusRef();
+  const scrollViewRef = useRef<ScrollView>(null);
   // Above a keyboard, a small phone has room for the buttons or for the icon.
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return (
     <View style={[styles.card, { marginTop: top + spacing.sm, marginBottom: bottom + spacing.sm }]}>
       <ScrollView
+        ref={scrollViewRef}
+        // Large text can push the buttons out of view, and only the indicator shows that.
+        onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -3,7 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
@@ -60,6 +60,19 @@ export function TabHeader({ title, actions, isWide, children }: TabHeaderProps):
   );
 }
 
+export function HeaderTitle(props: Pick<TextProps, 'children' | 'style'>): ReactNode {
+  return (
+    <Text
+      {...props}
+      role="heading"
+      variant="header"
+      align="center"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_TITLE_SCALE}
+    />
+  );
+}
+
 /** The header of a pushed screen. */
 export function Header({
   title,
@@ -88,18 +101,7 @@ export function Header({
         </View>
         <View style={styles.titleArea}>
           <View style={[styles.spacer, { width: Math.max(0, actionsWidth - sizes.touchTarget) }]} />
-          {Boolean(title) && (
-            <Text
-              role="heading"
-              variant="header"
-              align="center"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_TITLE_SCALE}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-          )}
+          {Boolean(title) && <HeaderTitle style={styles.title}>{title}</HeaderTitle>}
         </View>
         <View
           onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}

@@ -30,17 +30,18 @@ export function ToolTile({ icon, label, isDisabled, onPress }: ToolTileProps): R
   );
 }
 
-/** Spreads ToolTiles across a padded screen, and scrolls when their labels do not fit. */
+/** Spreads ToolTiles across a padded screen. They scroll on overflow, and wrap with large text. */
 export function ToolTileRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  if (isLargeText) return <View style={styles.wrappingRow}>{children}</View>;
   return (
     <ScrollView
       horizontal
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
-      contentContainerStyle={[styles.row, isLargeText && styles.spacedRow]}
+      contentContainerStyle={styles.row}
     >
       {children}
     </ScrollView>
@@ -50,7 +51,12 @@ export function ToolTileRow({ children }: { children: ReactNode }): ReactNode {
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   row: { flexGrow: 1, justifyContent: 'space-around', paddingHorizontal: spacing.sm },
-  spacedRow: { gap: spacing.lg },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    gap: spacing.lg,
+  },
   tile: { alignItems: 'center', gap: 6, paddingHorizontal: 3 },
   circle: {
     width: 56,

@@ -13,7 +13,7 @@ export { Dialog } from './Dialog';
 export { DiscardDialog } from './DiscardDialog';
 export { EmptyState, ErrorState } from './EmptyState';
 export { FormTextField } from './FormTextField';
-export { Header, TabHeader } from './Header';
+export { Header, HeaderTitle, TabHeader } from './Header';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';

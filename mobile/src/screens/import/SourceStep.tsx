@@ -9,6 +9,7 @@ import {
   Button,
   Card,
   DeferredContent,
+  EmptyState,
   FormContent,
   IconTile,
   InlineMessage,
@@ -57,40 +58,51 @@ export function SourceStep({
               })}
             />
           )}
-          {!isForModels && (
-            <Card>
-              <DestinationField value={destination} onChange={onChangeDestination} />
-            </Card>
-          )}
-          <Card>
-            <View style={styles.fileDescription}>
-              <IconTile icon={FileSpreadsheet} tone="accent" size={48} />
-              <View style={styles.fileTexts}>
-                <Text variant="bodyStrong">{t('importing.source.fileKinds', IMPORT_LIMITS)}</Text>
-                <Text variant="metadata" color="tertiaryText">
-                  {t(isForModels ? 'importing.source.kitOrigins' : 'importing.source.fileOrigins')}
-                </Text>
-              </View>
-            </View>
-            <Button
-              label={t('importing.source.chooseFile')}
-              variant={hasText ? 'secondary' : 'primary'}
-              onPress={onChooseFile}
+          {isForModels ? (
+            <EmptyState
+              icon={FileSpreadsheet}
+              tone="accent"
+              title={t('models.list.importKits')}
+              message={t('importing.source.kitOrigins', IMPORT_LIMITS)}
+              action={{ label: t('importing.source.chooseFile'), onPress: onChooseFile }}
             />
-          </Card>
-          {!isForModels && (
-            <Card>
-              <TextField
-                multiline
-                autoCapitalize="none"
-                autoCorrect={false}
-                label={t('importing.source.pasteLabel')}
-                placeholder={t('importing.source.pastePlaceholder')}
-                hint={t('importing.source.pasteHint')}
-                value={text}
-                onChangeText={onChangeText}
-              />
-            </Card>
+          ) : (
+            <>
+              <Card>
+                <DestinationField value={destination} onChange={onChangeDestination} />
+              </Card>
+              <Card>
+                <View style={styles.fileDescription}>
+                  <IconTile icon={FileSpreadsheet} tone="accent" size={48} />
+                  <View style={styles.fileTexts}>
+                    <Text variant="bodyStrong">
+                      {t('importing.source.fileKinds', IMPORT_LIMITS)}
+                    </Text>
+                    <Text variant="metadata" color="tertiaryText">
+                      {t('importing.source.fileOrigins')}
+                    </Text>
+                  </View>
+                </View>
+                <Button
+                  label={t('importing.source.chooseFile')}
+                  variant={hasText ? 'secondary' : 'primary'}
+                  onPress={onChooseFile}
+                />
+              </Card>
+
+              <Card>
+                <TextField
+                  multiline
+                  autoCapitalize="none"
+                  autoCorrect={false}
+                  label={t('importing.source.pasteLabel')}
+                  placeholder={t('importing.source.pastePlaceholder')}
+                  hint={t('importing.source.pasteHint')}
+                  value={text}
+                  onChangeText={onChangeText}
+                />
+              </Card>
+            </>
           )}
         </FormContent>
       </DeferredContent>

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, Text } from '../../components/primitives';
+import { HeaderTitle, IconButton } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { isLightColor } from '../../domain/color/isLightColor';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
@@ -59,11 +59,7 @@ export function PaintHeader({ paint, isOverHero }: PaintHeaderProps): ReactNode 
         onPress={navigation.goBack}
       />
       <View style={styles.title}>
-        {!isOverHero && (
-          <Text variant="header" align="center" numberOfLines={1}>
-            {formatPaintTitle(paint)}
-          </Text>
-        )}
+        {!isOverHero && <HeaderTitle>{formatPaintTitle(paint)}</HeaderTitle>}
       </View>
       {paint.type === null && (
         <IconButton

@@ -84,6 +84,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderColor: colors.accent,
   },
   hint: {
+    marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.full,

@@ -8,7 +8,8 @@ export const importing = {
     fileKinds: 'CSV, TSV oder Text, bis {{maxMegabytes}} MB',
     fileOrigins:
       'Farben aus paintRack, Farben und Bausätze aus Scalemates oder deine eigene Tabelle',
-    kitOrigins: 'Bausätze aus Scalemates oder deine eigene Tabelle mit einem Bausatz pro Zeile',
+    kitOrigins:
+      'Wähle einen Export aus Scalemates oder deine eigene Tabelle mit einem Bausatz pro Zeile, als CSV oder TSV bis {{maxMegabytes}} MB.',
     pasteLabel: 'Oder Liste einfügen',
     pastePlaceholder: 'Tamiya XF-1, XF-2\nVallejo 70.950\nCitadel Abaddon Black',
     pasteHint:

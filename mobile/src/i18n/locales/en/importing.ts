@@ -5,7 +5,8 @@ export const importing = {
     chooseFile: 'Choose a file',
     fileKinds: 'CSV, TSV or text, up to {{maxMegabytes}} MB',
     fileOrigins: 'Paints from paintRack, paints and kits from Scalemates, or your own spreadsheet',
-    kitOrigins: 'Kits from Scalemates, or your own spreadsheet with one kit a row',
+    kitOrigins:
+      'Choose a Scalemates export, or your own spreadsheet with one kit a row, as CSV or TSV of up to {{maxMegabytes}} MB.',
     pasteLabel: 'Or paste a list',
     pastePlaceholder: 'Tamiya XF-1, XF-2\nVallejo 70.950\nCitadel Abaddon Black',
     pasteHint: 'Codes or names, in any order. You check everything before it is added.',

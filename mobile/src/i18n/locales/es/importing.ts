@@ -7,7 +7,8 @@ export const importing = {
     chooseFile: 'Elegir un archivo',
     fileKinds: 'CSV, TSV o texto, hasta {{maxMegabytes}} MB',
     fileOrigins: 'Pinturas de paintRack, pinturas y kits de Scalemates o tu propia hoja de cálculo',
-    kitOrigins: 'Kits de Scalemates o tu propia hoja de cálculo con un kit por fila',
+    kitOrigins:
+      'Elige una exportación de Scalemates o tu propia hoja de cálculo con un kit por fila, en CSV o TSV de hasta {{maxMegabytes}} MB.',
     pasteLabel: 'O pega una lista',
     pastePlaceholder: 'Tamiya XF-1, XF-2\nVallejo 70.950\nCitadel Abaddon Black',
     pasteHint: 'Referencias o nombres, en cualquier orden. Lo revisas todo antes de añadirlo.',

@@ -7,7 +7,8 @@ export const importing = {
     chooseFile: 'Choisir un fichier',
     fileKinds: 'CSV, TSV ou texte, jusqu’à {{maxMegabytes}} Mo',
     fileOrigins: 'Peintures de paintRack, peintures et kits de Scalemates, ou votre propre tableur',
-    kitOrigins: 'Kits de Scalemates, ou votre propre tableur avec un kit par ligne',
+    kitOrigins:
+      'Choisissez un export de Scalemates ou votre propre tableur avec un kit par ligne, en CSV ou TSV de {{maxMegabytes}} Mo au plus.',
     pasteLabel: 'Ou collez une liste',
     pastePlaceholder: 'Tamiya XF-1, XF-2\nVallejo 70.950\nCitadel Abaddon Black',
     pasteHint: 'Références ou noms, dans n’importe quel ordre. Vous vérifiez tout avant l’ajout.',

@@ -7,7 +7,8 @@ export const importing = {
     chooseFile: 'ファイルを選ぶ',
     fileKinds: 'CSV、TSV、テキスト（{{maxMegabytes}}MBまで）',
     fileOrigins: 'paintRackの塗料、Scalematesの塗料とキット、自作の表に対応',
-    kitOrigins: 'Scalematesのキット、または1行に1キットを記入した自作の表に対応',
+    kitOrigins:
+      'Scalematesのエクスポート、または1行に1キットの表を選んでください。CSVかTSVで{{maxMegabytes}}MBまでです。',
     pasteLabel: 'またはリストを貼り付け',
     pastePlaceholder: 'Tamiya XF-1, XF-2\nVallejo 70.950\nCitadel Abaddon Black',
     pasteHint: '品番や名前を順不同で入力できます。追加する前にすべて確認できます。',

@@ -11,6 +11,7 @@ import {
   EmptyState,
   Header,
   ListRow,
+  RowGroup,
   Screen,
   ScrollContent,
 } from '../../../components/primitives';
@@ -32,23 +33,24 @@ export function MixScreen({ route }: ScreenProps<'Mix'>): ReactNode {
   }
   return (
     <Screen>
-      <Header title={t('color.mix.title')}>
-        <ListRow
-          leading={<Swatch paint={color.paint ?? color} />}
-          label={color.name}
-          description={color.description}
-          trailing={
-            <Button
-              variant="secondary"
-              size="small"
-              label={t('color.mix.changeTarget')}
-              onPress={() => setTarget(undefined)}
-            />
-          }
-        />
-      </Header>
+      <Header title={t('color.mix.title')} />
       <DeferredContent>
         <ScrollContent>
+          <RowGroup>
+            <ListRow
+              leading={<Swatch paint={color.paint ?? color} />}
+              label={color.name}
+              description={color.description}
+              accessory={
+                <Button
+                  variant="secondary"
+                  size="small"
+                  label={t('color.mix.changeTarget')}
+                  onPress={() => setTarget(undefined)}
+                />
+              }
+            />
+          </RowGroup>
           {color.hex === null ? (
             <EmptyState
               title={t('color.mix.noColor.title')}

@@ -22,6 +22,6 @@ export function PartDrops({ components }: Pick<MixRecipe, 'components'>): ReactN
 }
 
 const styles = StyleSheet.create({
-  drops: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  drops: { flexDirection: 'row', flexWrap: 'wrap' },
   drop: { marginRight: -7 },
 });

@@ -7,7 +7,7 @@ import { PartDrops } from './PartDrops';
 import { SaveRecipeButton } from './SaveRecipeButton';
 import { DeltaEValue } from '../../../components/color/DeltaEValue';
 import { PaintRow } from '../../../components/paint/PaintRow';
-import { Badge, RowGroup, Text } from '../../../components/primitives';
+import { AccessoryLayout, Badge, RowGroup, Text } from '../../../components/primitives';
 import type { MixRecipe } from '../../../domain/mix/recipe';
 import { spacing } from '../../../theme/tokens.generated';
 
@@ -46,8 +46,9 @@ export function RecipeCard({
         >
           {ratio}
         </Text>
-        <PartDrops components={recipe.components} />
-        <DeltaEValue deltaE={recipe.deltaE} />
+        <AccessoryLayout accessory={<DeltaEValue deltaE={recipe.deltaE} />}>
+          <PartDrops components={recipe.components} />
+        </AccessoryLayout>
       </View>
       {recipe.components.map(({ paint, parts }) => (
         <PaintRow
@@ -77,6 +78,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
