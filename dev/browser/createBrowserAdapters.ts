@@ -8,6 +8,7 @@ import { browserBarcodeScanner } from './barcodeScanner';
 import { browserDatePicker } from './datePicker';
 import { createBrowserDevice } from './device';
 import { browserFileStore } from './fileStore';
+import { applyBrowserFontScale } from './fontScale';
 import { browserLifecycle } from './lifecycle';
 import { browserPixelReader } from './pixelReader';
 import { polyfillReactNative } from './polyfillReactNative';
@@ -15,6 +16,7 @@ import { browserSharing } from './sharing';
 
 export function createBrowserAdapters(): PlatformAdapters {
   polyfillReactNative();
+  applyBrowserFontScale();
   return {
     ...browserFileAdapters,
     datePicker: browserDatePicker,

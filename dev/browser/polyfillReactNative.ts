@@ -2,10 +2,11 @@ import { noop } from 'es-toolkit';
 import { AccessibilityInfo, Appearance, BackHandler, TextInput } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
-// On a phone, a text input has no focus ring, a Switch keeps its thumbColor when it is on, and an
-// Svg has the layout defaults of a View.
+// On a phone, a text input has no focus ring and grows with its lines, a Switch keeps its
+// thumbColor when it is on, and an Svg has the layout defaults of a View.
 const PHONE_STYLES = `<style>
   input, textarea { outline: none }
+  textarea { field-sizing: content }
   div:has(+ input[role='switch']) { background-color: white !important }
   svg { flex-shrink: 0; position: relative }
 </style>`;
