@@ -1,4 +1,5 @@
-import { expect, test } from '../support/fixtures';
+import { stallRequests } from './apiRoutes';
+import { expect, test } from './fixtures';
 
 test('onboarding', async ({ app }) => {
   await app.launch({ isDriveAvailable: false });
@@ -28,6 +29,42 @@ test('Google Drive unavailable', async ({ app }) => {
   await app.saveScreenshots('onboarding/google-drive-off');
 });
 
+test('unreadable device storage and an expired session', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await page.route('**/entitlements/verify', route => route.fulfill({ status: 401 }), { times: 1 });
+  await app.restart();
+  await expect(app.getText(/^Please sign in again/)).toBeVisible();
+  await app.saveScreenshots('onboarding/session-expired');
+  await app.signIn('fresh');
+
+  await page.addInitScript(() => {
+    Storage.prototype.key = () => {
+      throw new Error('Storage is unreadable');
+    };
+  });
+  await app.restart();
+  await expect(app.getText('Couldn’t open your collection')).toBeVisible();
+  await app.saveScreenshots('onboarding/inventory-error');
+
+  await page.addInitScript(() => {
+    Storage.prototype.getItem = key => {
+      if (key === 'session') throw new Error('Storage is unreadable');
+      return localStorage[key] ?? null;
+    };
+  });
+  await app.restart();
+  await expect(app.getText('Couldn’t open your account')).toBeVisible();
+  await app.saveScreenshots('onboarding/session-error');
+});
+
+test('sign-in in progress', async ({ app }) => {
+  await stallRequests(app, '/dev/identity-tokens');
+  await app.launch();
+  await app.getButton('Get started').click();
+  await app.chooseLogin('fresh');
+  await app.saveScreenshots('onboarding/signing-in');
+});
+
 test('settings', async ({ app }) => {
   await app.launchSignedIn();
   await app.getTab('Settings').click();
@@ -49,6 +86,9 @@ test('settings', async ({ app }) => {
 
   await app.getButton(/^Language/).click();
   await app.saveScreenshots('settings/language');
+  await app.getButton('Close').click();
+  await app.getButton(/^Appearance/).click();
+  await app.saveScreenshots('settings/appearance');
 });
 
 test('paywall', async ({ app }) => {
@@ -78,4 +118,15 @@ test('paywall', async ({ app }) => {
   await app.getButton('Subscribe').click();
   await expect(app.getText('Subscribed')).toBeVisible();
   await app.saveScreenshots('settings/subscribed');
+});
+
+test('read-only after the trial', async ({ app }) => {
+  await app.launchSignedIn('demo');
+  await app.setEntitlement({ status: 'expired' });
+  await expect(app.getText('Yearly')).toBeVisible();
+  await app.saveScreenshots('read-only/paywall');
+  await app.getButton('Close').click();
+  await app.saveScreenshots('read-only/home');
+  await app.getTab('Settings').click();
+  await app.saveScreenshots('read-only/settings');
 });

@@ -1,5 +1,5 @@
+import { expect, test } from './fixtures';
 import { API_URL } from '../support/environment';
-import { expect, test } from '../support/fixtures';
 
 const SEARCH_LABEL = 'Name, code, brand or standard';
 
@@ -48,6 +48,11 @@ test('browsing', async ({ app }) => {
   await app.getButton('Back').click();
   await app.getField('Standards').click();
   await app.saveScreenshots('catalog/standards');
+  await app.getButton(/^Sources and copyright/).click();
+  await app.saveScreenshots('catalog/standards-notice');
+  await app.getButton('Close').click();
+  await app.getField(/^Find a standard/).fill('pantone');
+  await app.saveScreenshots('catalog/standards-no-match');
   await app.getField(/^Find a standard/).fill('7028');
   await app.getButton(/^RAL 7028/).click();
   await app.saveScreenshots('catalog/standard');
@@ -111,6 +116,10 @@ test('paint detail and custom paints', async ({ app, page }) => {
   await app.saveScreenshots('paint/custom-color');
   await app.getButton('Save').click();
   await app.saveScreenshots('paint/custom');
+  await app.getButton('Edit custom paint').click();
+  await app.getButton('Delete custom paint').scrollIntoViewIfNeeded();
+  await app.saveScreenshots('paint/custom-editor');
+  await app.getButton('Close').click();
   await app.getButton('Back').click();
   await app.getButton('Back').click();
   await app.saveScreenshots('catalog/brands-with-custom-paints');

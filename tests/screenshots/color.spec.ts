@@ -1,5 +1,5 @@
+import { expect, test } from './fixtures';
 import { chooseCamouflagePhoto, openPaint } from '../support/colorTools';
-import { expect, test } from '../support/fixtures';
 
 test('color tools of one paint', async ({ app, page }) => {
   await app.launchSignedIn('demo');
@@ -40,6 +40,12 @@ test('color tools from Home', async ({ app, page }) => {
   await app.getButton('Schemes').click();
   await page.getByRole('radio', { name: 'Split complementary' }).click();
   await app.saveScreenshots('color/scheme');
+  await app.getButton('Tone').click();
+  await app.saveScreenshots('color/scheme-tone');
+  await app.getButton('Close').click();
+  await app.getButton('Save as a list').click();
+  await app.saveScreenshots('color/scheme-save');
+  await app.getButton('Cancel').click();
   await app.getButton('Back').click();
 
   await app.getButton('Mix').click();
@@ -69,7 +75,11 @@ test('color tools from Home', async ({ app, page }) => {
 });
 
 test('color tools with an empty stash', async ({ app }) => {
-  await app.launchSignedIn('fresh');
+  await app.launchSignedIn('fresh', { isMediaAccessDenied: true });
+  await app.getButton('Photo').click();
+  await app.getButton('Take a photo').click();
+  await app.saveScreenshots('color/photo-denied');
+  await app.getButton('Back').click();
   await app.getButton('Color map').click();
   await app.saveScreenshots('color/map-empty');
   await app.getButton('Back').click();
@@ -88,4 +98,14 @@ test('color tools with an empty stash', async ({ app }) => {
   await app.saveScreenshots('color/scale');
   await app.getField('To scale').fill('0');
   await app.saveScreenshots('color/scale-invalid');
+  await app.getButton(/^Unit/).click();
+  await app.saveScreenshots('color/scale-unit');
+  await app.getButton('Close').click();
+  await app.getButton('Back').click();
+
+  await openPaint(app, 'ALC-112', /^ALC-112 /);
+  await app.getButton('Similar').click();
+  await app.saveScreenshots('color/similar-no-color');
+  await app.getTab('Same standard').click();
+  await app.saveScreenshots('color/similar-no-standard');
 });

@@ -1,7 +1,7 @@
-import { test } from '../support/fixtures';
+import { test } from './fixtures';
 import { tourMainScreens } from '../support/tourMainScreens';
 
-const SMALL_PHONE = { width: 320, height: 640 };
+const SMALL_PHONE = { width: 320, height: 693 };
 const TABLET = { width: 1024, height: 768 };
 
 const LAYOUTS = [
@@ -24,3 +24,13 @@ for (const { language, locale, viewport } of LAYOUTS) {
     });
   });
 }
+
+test.describe('text size of 200%', () => {
+  test.use({ textScale: 2 });
+
+  test('main screens', async ({ app }) => {
+    await tourMainScreens(app, 'en', screenName =>
+      app.saveScreenshots(`layouts/large-text/${screenName}`),
+    );
+  });
+});

@@ -1,21 +1,12 @@
+import { replaceResponse, stallRequests } from './apiRoutes';
+import { expect, test } from './fixtures';
 import { attachFiles, exhaustUploadAttempts, PHOTO_PATH } from '../support/attachmentSteps';
-import { API_URL } from '../support/environment';
-import { expect, test } from '../support/fixtures';
 import type { TinletApp } from '../support/TinletApp';
 
 async function openFiles(app: TinletApp, modelName: RegExp) {
   await app.getTab('Models').click();
   await app.getButton(modelName).click();
   await app.getTab('Files').click();
-}
-
-/** Replaces the JSON body of the server's responses to GET requests for apiPath. */
-async function replaceResponse(app: TinletApp, apiPath: string, json: unknown) {
-  await app.page.route(API_URL + apiPath, async route =>
-    route.request().method() === 'GET'
-      ? route.fulfill({ response: await route.fetch(), status: 200, json })
-      : route.continue(),
-  );
 }
 
 test('files', async ({ app, page }) => {
@@ -72,10 +63,27 @@ test('storage', async ({ app, page }) => {
 
   await app.getButton('Back').click();
   await app.setDevControls({ network: 'offline' });
-  await page.setViewportSize({ width: 320, height: 700 });
+  await page.setViewportSize({ width: 320, height: 693 });
   await app.openSettingsPage('Storage');
   await expect(app.getText('in photos and files')).toBeVisible();
   await app.saveScreenshots('storage/offline-narrow');
+});
+
+test('storage and backups of an empty account', async ({ app }) => {
+  await app.launchSignedIn();
+  await app.openSettingsPage('Storage');
+  await expect(app.getText(/ used$/)).toBeVisible();
+  await app.saveScreenshots('storage/empty');
+  await app.getButton('Back').click();
+
+  await stallRequests(app, '/usage');
+  await app.getButton('Storage').click();
+  await app.saveScreenshots('storage/loading');
+  await app.getButton('Back').click();
+
+  await stallRequests(app, '/snapshot/versions');
+  await app.getButton('Backups').click();
+  await app.saveScreenshots('backups/loading');
 });
 
 test('backups', async ({ app, page }) => {
@@ -102,6 +110,10 @@ test('backups', async ({ app, page }) => {
   await replaceResponse(app, '/snapshot/versions/a', await (await snapshotResponse).json());
   await app.setDevControls({ network: 'online' });
   await app.getButton('Retry').click();
+  await app.getButton(/^Jan 3/).click();
+  await expect(app.getButton('Retry')).toBeVisible();
+  await app.saveScreenshots('backups/preview-error');
+  await app.getButton('Close').click();
   await app.getButton(/^Jan 7/).click();
   await app.saveScreenshots('backups/preview');
   await app.getButton('Restore this backup').click();

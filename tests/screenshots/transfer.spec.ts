@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures';
+import { expect, test } from './fixtures';
 import { buildTextFile, getSamplePath, scanBarcode } from '../support/transferSteps';
 
 const PASTED_LIST =
@@ -8,6 +8,9 @@ test('paint import', async ({ app, page }) => {
   await app.launchSignedIn();
   await app.openSettingsPage('Import');
   await app.saveScreenshots('import/source');
+  await app.getButton(/^Add paints to/).click();
+  await app.saveScreenshots('import/destination');
+  await app.getButton('Close').click();
 
   await app.chooseFiles('Choose a file', buildTextFile('paints.xlsx', 'PK'));
   await app.getField('Or paste a list').fill(PASTED_LIST);
@@ -39,7 +42,7 @@ test('import progress', async ({ app, page }) => {
     buildTextFile('long.txt', 'XF-1 flat black\n'.repeat(20_000)),
   );
   await expect(page.getByRole('progressbar', { name: 'Finding your paints' })).toBeVisible();
-  await app.saveScreenshots('import/progress');
+  await app.saveScreenshots('import/progress', { isBusy: true });
 });
 
 test('table import', async ({ app }) => {
@@ -49,6 +52,9 @@ test('table import', async ({ app }) => {
   await app.chooseFiles('Choose a file', buildTextFile('verf.csv', rows.join('\n')));
   await expect(app.getButton('Continue')).toBeVisible();
   await app.saveScreenshots('import/columns');
+  await app.getButton(/Zwart/).click();
+  await app.saveScreenshots('import/column-field');
+  await app.getButton('Close').click();
 
   await app.getButton('Back').click();
   await app.chooseFiles('Choose a file', getSamplePath('My-Started.csv'));
@@ -67,10 +73,21 @@ test('export', async ({ app }) => {
   await app.saveScreenshots('export/restore');
 });
 
+test('export of an empty account', async ({ app }) => {
+  await app.launchSignedIn();
+  await app.openSettingsPage('Export');
+  await app.saveScreenshots('export/empty');
+  await app.chooseFiles(/^Restore from/, buildTextFile('backup.json', 'damaged'));
+  await app.saveScreenshots('export/restore-error');
+});
+
 test('scan', async ({ app, page }) => {
   await app.launchSignedIn('demo');
   await app.getButton('Scan a barcode').click();
   await app.saveScreenshots('scan/empty');
+  await app.getTab('Add to stash').click();
+  await app.saveScreenshots('scan/add-empty');
+  await app.getTab('Do I have it?').click();
 
   const barcodeByState = {
     owned: '2000000000602',

@@ -1,4 +1,4 @@
-import { test } from '../support/fixtures';
+import { test } from './fixtures';
 import type { TinletApp } from '../support/TinletApp';
 import { Website } from '../support/Website';
 
@@ -10,6 +10,7 @@ const PATH_BY_PAGE_NAME = {
   'account-deletion': '/account-deletion',
   correction: '/shops/the-painted-badger/correct',
   'unknown-shop': '/shops/unknown/correct',
+  'not-found': '/unknown',
   'staff-login': '/admin',
 };
 

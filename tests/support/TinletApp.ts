@@ -2,7 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type FileChooser, type Page } from '@playwright/test';
 
+import { findSeriousViolations } from './accessibility';
 import { API_PORT, API_URL } from './environment';
+import { waitUntilRendered } from './rendering';
 import { DEV_CONTROLS_KEY, type DevControls } from '../../dev/controls/devControls';
 import { fetchIdentityToken } from '../../dev/signIn/fetchIdentityToken';
 
@@ -115,12 +117,16 @@ export class TinletApp {
     return readFile(await download.path(), 'utf8');
   }
 
-  /** Writes screenshots/<name>.light.png and screenshots/<name>.dark.png. */
-  async saveScreenshots(name: string) {
+  /**
+   * Writes screenshots/<name>.dark.png and screenshots/<name>.light.png, and checks both states
+   * with axe. isBusy captures a screen without waiting for its computation to end.
+   */
+  async saveScreenshots(name: string, { isBusy = false } = {}) {
     for (const colorScheme of ['dark', 'light'] as const) {
       await this.page.emulateMedia({ colorScheme });
-      await this.page.waitForTimeout(300);
+      if (!isBusy) await waitUntilRendered(this.page);
       await this.page.screenshot({ path: `screenshots/${name}.${colorScheme}.png` });
+      expect.soft(await findSeriousViolations(this.page), `${name}, ${colorScheme}`).toEqual([]);
     }
   }
 }
