@@ -31,9 +31,13 @@ export function getSavedFilter({ id, name, ...filter }: SavedSearch): ModelFilte
 
 const getLabelWords = memoize(splitWords);
 const getShopText = memoizeByReference((shop: Shop) => compactText(shop.name));
-const getModelText = memoizeByReference(
-  ({ scaleDenominator, name, maker, kitNumber, purchaseSource }: Model) =>
-    compactText([scaleDenominator, name, maker, kitNumber, purchaseSource].join(' ')),
+const getSearchEntry = memoizeByReference((model: Model) => {
+  const { scaleDenominator, name, maker, kitNumber, purchaseSource } = model;
+  const text = compactText([scaleDenominator, name, maker, kitNumber, purchaseSource].join(' '));
+  return { model, text };
+});
+const getSearchEntries = memoizeByReference((models: readonly Model[]) =>
+  models.map(getSearchEntry),
 );
 
 function isReadyToPaint(model: Model, stash: StashIndex): boolean {
@@ -44,29 +48,39 @@ function isReadyToPaint(model: Model, stash: StashIndex): boolean {
   );
 }
 
-/** Each term of the query must match the name, maker, kit number, scale, status or shop. */
-export function filterModels(
+function findModelsWithTerms(
   models: readonly Model[],
-  { query, statuses, shopId, isReadyOnly }: ModelFilter,
-  { stash, statusLabels, shopsById }: ModelSearchContext,
+  terms: readonly string[],
+  { statusLabels, shopsById }: ModelSearchContext,
 ): readonly Model[] {
-  const scaleText = SCALE_TERM.exec(query)?.[1];
-  const terms = query.replace(SCALE_TERM, '').split(/\s+/).map(compactText).filter(Boolean);
-
-  let matches = models;
-  if (statuses.length > 0) matches = matches.filter(model => statuses.includes(model.status));
-  if (shopId !== null) matches = matches.filter(model => model.shop?.id === shopId);
-  if (scaleText) matches = matches.filter(model => model.scaleDenominator === Number(scaleText));
+  if (terms.length === 0) return models;
+  let entries = getSearchEntries(models);
   for (const term of terms) {
     const matchesStatus = mapValues(statusLabels, label =>
       getLabelWords(label).some(word => word.startsWith(term)),
     );
-    matches = matches.filter(
-      model =>
+    entries = entries.filter(
+      ({ model, text }) =>
         matchesStatus[model.status] ||
-        getModelText(model).includes(term) ||
+        text.includes(term) ||
         (model.shop !== null && getShopText(shopsById[model.shop.id] ?? model.shop).includes(term)),
     );
   }
-  return isReadyOnly ? matches.filter(model => isReadyToPaint(model, stash)) : matches;
+  return entries.map(entry => entry.model);
+}
+
+/** Each term of the query must match the name, maker, kit number, scale, status or shop. */
+export function filterModels(
+  models: readonly Model[],
+  { query, statuses, shopId, isReadyOnly }: ModelFilter,
+  context: ModelSearchContext,
+): readonly Model[] {
+  const scaleText = SCALE_TERM.exec(query)?.[1];
+  const terms = query.replace(SCALE_TERM, '').split(/\s+/).map(compactText).filter(Boolean);
+
+  let matches = findModelsWithTerms(models, terms, context);
+  if (statuses.length > 0) matches = matches.filter(model => statuses.includes(model.status));
+  if (shopId !== null) matches = matches.filter(model => model.shop?.id === shopId);
+  if (scaleText) matches = matches.filter(model => model.scaleDenominator === Number(scaleText));
+  return isReadyOnly ? matches.filter(model => isReadyToPaint(model, context.stash)) : matches;
 }
