@@ -3,7 +3,7 @@ import { type Ratio, RATIOS_BY_PAINT_COUNT } from './ratios';
 import type { Lab } from '../catalog/paint';
 import { createDeltaELowerBound, getDeltaE } from '../color/deltaE';
 
-/** Returns the best ratios at which pigments could come within maxDeltaE of the target. */
+/** Returns the ratios at which pigments could come within maxDeltaE of the target. */
 type RatioFilter = (pigments: readonly PigmentSample[], maxDeltaE: number) => Ratio[];
 
 /** The colors at these ratios span those at all other ratios. */
@@ -14,8 +14,6 @@ const BOUNDARY_RATIOS = {
 /** The error of an estimate, in ΔE, grows with the spread of the colors that are mixed. */
 const TOLERANCE_PER_SPREAD = 0.035;
 const MAX_TOLERANCE = 2.5;
-/** The estimates of one set of pigments err alike, so their order is nearly that of exact mixes. */
-const MAX_RATIO_COUNT = 3;
 
 const { min, max, sqrt } = Math;
 
@@ -74,11 +72,9 @@ export function createRatioFilter(
     if (getLowerBound(nearestLab) >= maxEstimate) return [];
     // The bounding box rules out little for a blue or a saturated target.
     if (estimateMinDeltaE(target, first, second, third) >= maxEstimate) return [];
-    return RATIOS_BY_PAINT_COUNT[paintCount]
-      .map(ratio => ({ ratio, deltaE: getDeltaE(target, estimateLab(pigments, ratio)) }))
-      .filter(({ deltaE }) => deltaE < maxEstimate)
-      .sort((firstEstimate, secondEstimate) => firstEstimate.deltaE - secondEstimate.deltaE)
-      .slice(0, MAX_RATIO_COUNT)
-      .map(({ ratio }) => ratio);
+    return RATIOS_BY_PAINT_COUNT[paintCount].filter(ratio => {
+      const lab = estimateLab(pigments, ratio);
+      return getLowerBound(lab) < maxEstimate && getDeltaE(target, lab) < maxEstimate;
+    });
   };
 }
