@@ -27,6 +27,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   maxWorkers: '100%',
+  // Each test file grows a worker's heap, and Jest kills a worker that takes 500 ms to free it.
+  workerIdleMemoryLimit: '600MB',
   testTimeout: 180_000,
   projects: [
     {
