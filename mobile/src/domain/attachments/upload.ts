@@ -90,23 +90,24 @@ export function findUpload(uploads: UploadsByDrivePath, file: FileReference): Up
   return upload?.contentHash === file.contentHash ? upload : undefined;
 }
 
+const getCopyStates = memoizeByReference(
+  (uploads: UploadsByDrivePath) => new Set(Object.values(uploads).map(upload => upload.copyState)),
+);
+
 /** Excludes the upload of a file that is not saved to a model yet, or was deleted or replaced. */
 export function getAttachmentUploads(
   inventory: Inventory,
   uploads: UploadsByDrivePath,
   copyStates: readonly Upload['copyState'][],
 ): AttachmentUpload[] {
+  // Usually every file is copied, and the attachments then need no scan.
+  if (!copyStates.some(copyState => getCopyStates(uploads).has(copyState))) return [];
   return getReferencedAttachments(inventory).flatMap(attachment => {
     const upload = findUpload(uploads, attachment);
     return upload && copyStates.includes(upload.copyState) ? { attachment, upload } : [];
   });
 }
 
-const getFailedUploads = memoizeByReference((uploads: UploadsByDrivePath) =>
-  Object.values(uploads).filter(upload => upload.copyState === 'failed'),
-);
-
 export function hasFailedUpload(inventory: Inventory, uploads: UploadsByDrivePath): boolean {
-  if (getFailedUploads(uploads).length === 0) return false;
   return getAttachmentUploads(inventory, uploads, ['failed']).length > 0;
 }
