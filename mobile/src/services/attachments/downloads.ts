@@ -6,6 +6,8 @@ import { createUpload, type FileReference, findUpload } from '../../domain/attac
 /** Resolves with the URI of the device's copy, or with null if no store can supply the file. */
 export type ObtainFile = (file: FileReference) => Promise<string | null>;
 
+type FileSource = 'drive' | 'server';
+
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 3;
 
 export function createFileDownloader(context: AttachmentContext): ObtainFile {
@@ -26,9 +28,20 @@ export function createFileDownloader(context: AttachmentContext): ObtainFile {
     }
   }
 
+  async function downloadCopy({ drivePath, contentHash }: FileReference): Promise<FileSource> {
+    try {
+      await storeVerifiedCopy(contentHash, await cloudDrive.download(drivePath));
+      return 'drive';
+    } catch {
+      await storeVerifiedCopy(contentHash, await fileApi.downloadFile(contentHash));
+      return 'server';
+    }
+  }
+
   /** With the record, this device watches the drive's file and uploads it if the server lacks it. */
-  async function recordDownloadedFile(file: FileReference): Promise<void> {
-    const isOnServer = await fileApi.hasFile(file.contentHash).catch(() => true);
+  async function recordDownloadedFile(file: FileReference, source: FileSource): Promise<void> {
+    const isOnServer =
+      source === 'server' || (await fileApi.hasFile(file.contentHash).catch(() => true));
     await uploadRecords.loadUploads();
     if (findUpload(uploadRecords.getState().uploads, file)) return;
     await uploadRecords.saveUpload({
@@ -40,14 +53,9 @@ export function createFileDownloader(context: AttachmentContext): ObtainFile {
   }
 
   async function downloadFile(file: FileReference): Promise<string | null> {
-    const storeCopy = (uri: string): Promise<void> => storeVerifiedCopy(file.contentHash, uri);
     await semaphore.acquire();
     try {
-      await cloudDrive
-        .download(file.drivePath)
-        .then(storeCopy)
-        .catch(() => fileApi.downloadFile(file.contentHash).then(storeCopy));
-      await recordDownloadedFile(file);
+      await recordDownloadedFile(file, await downloadCopy(file));
       return await localCopies.findUri(file.contentHash);
     } catch {
       return null;
