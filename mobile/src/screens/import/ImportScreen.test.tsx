@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { blockEditWrites } from '../../../test/blockEditWrites';
 import { IMPORT_PAINTS } from '../../../test/importCatalog';
 import { mockApi } from '../../../test/mockApi';
 import { mockPickedDocument } from '../../../test/mockPickedDocument';
@@ -87,6 +88,15 @@ it('applies the chosen reading of an ambiguous date', async () => {
   await screen.findByText('Imported 1 model');
 
   expect(getModels(getInventory())[0].purchaseDate).toBe('2026-01-03');
+});
+
+it('does not count its own models as recorded while it stores them', async () => {
+  const { adapters } = await chooseFile('kits.csv', 'Title,Scale\nTiger I,1:35');
+  blockEditWrites(adapters);
+
+  await pressControl('Add 1 model');
+
+  expect(screen.getByLabelText('Already recorded, 0')).toBeOnTheScreen();
 });
 
 it('explains how to save a workbook', async () => {

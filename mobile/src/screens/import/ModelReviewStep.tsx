@@ -4,7 +4,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ModelEntryRow } from './ModelEntryRow';
 import { ModelQuestions } from './ModelQuestions';
-import { useCommitImport } from './useCommitImport';
 import {
   ActionBar,
   Button,
@@ -18,7 +17,9 @@ import { getInitialModelAnswers, getModelOutcomes } from '../../domain/import/mo
 import type { ModelEntry } from '../../domain/import/parsing/readModelEntries';
 import { planModelImport } from '../../domain/import/planModelImport';
 import { getModels } from '../../domain/inventory/selectors';
+import { useCommitEdit } from '../../hooks/useCommitEdit';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useInitialInventory } from '../../hooks/useInitialInventory';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useShopStore } from '../../store/shopStore';
 import { useAdapters } from '../../store/storeContext';
@@ -41,11 +42,13 @@ export function ModelReviewStep({
   const contentStyle = useContentStyle();
   const inventory = useInventoryStore(state => state.inventory);
   const shopsById = useShopStore(state => state.shopsById);
-  const { isCommitting, commitImport } = useCommitImport(onImported);
+  const { isCommitting, commitEdit } = useCommitEdit(onImported);
   const [answers, setAnswers] = useState(() => getInitialModelAnswers(entries, fileName));
+  // The review stays on screen after its commit, and must not then count its own models.
+  const existingModels = getModels(useInitialInventory());
   const outcomes = useMemo(
-    () => getModelOutcomes(entries, answers, getModels(inventory)),
-    [entries, answers, inventory],
+    () => getModelOutcomes(entries, answers, existingModels),
+    [entries, answers, existingModels],
   );
   const newEntries = entries.filter(entry => outcomes[entry.index] === 'new');
   const newCount = newEntries.length;
@@ -58,7 +61,7 @@ export function ModelReviewStep({
 
   function addModels(): void {
     const edits = planModelImport(newEntries, answers, { inventory, shopsById }, device.createUuid);
-    void commitImport(edits, t('importing.models.imported', { count: newCount }));
+    void commitEdit(edits, t('importing.models.imported', { count: newCount }));
   }
 
   function getButtonLabel(): string {

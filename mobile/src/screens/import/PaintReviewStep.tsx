@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { PaintReviewList } from './PaintReviewList';
 import { RowAnswerSheets } from './RowAnswerSheets';
-import { useCommitImport } from './useCommitImport';
 import { usePaintReview } from './usePaintReview';
 import { ActionBar, Button, ConfirmDialog } from '../../components/primitives';
 import type { PaintImportRow } from '../../domain/import/matchPaintEntries';
 import type { ImportDestination } from '../../domain/import/paintReview';
+import { useCommitEdit } from '../../hooks/useCommitEdit';
 
 interface PaintReviewStepProps {
   rows: readonly PaintImportRow[];
@@ -25,14 +25,14 @@ export function PaintReviewStep({
 }: PaintReviewStepProps): ReactNode {
   const { t } = useTranslation();
   const review = usePaintReview(rows, destination, onAnswer);
-  const { isCommitting, commitImport } = useCommitImport(onImported);
+  const { isCommitting, commitEdit } = useCommitEdit(onImported);
   const [pressedRow, setPressedRow] = useState<PaintImportRow | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
   const { addedCount, unansweredCount } = review;
 
   function addPaints(): void {
     setIsConfirming(false);
-    void commitImport(review.planImport(), t('importing.review.imported', { count: addedCount }));
+    void commitEdit(review.planImport(), t('importing.review.imported', { count: addedCount }));
   }
 
   function getButtonLabel(): string {

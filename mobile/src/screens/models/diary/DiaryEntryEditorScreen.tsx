@@ -21,7 +21,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 export function DiaryEntryEditorScreen({ route }: ScreenProps<'DiaryEntryEditor'>): ReactNode {
   const { modelId, entryId } = route.params;
   const { t } = useTranslation();
-  const { draft, error, hasChanges, isSaved, updateDraft, saveEntry, deleteEntry } =
+  const { draft, error, hasChanges, isCommitting, isSaved, updateDraft, saveEntry, deleteEntry } =
     useDiaryEntryForm(modelId, entryId);
   const isNew = entryId === undefined;
 
@@ -32,7 +32,12 @@ export function DiaryEntryEditorScreen({ route }: ScreenProps<'DiaryEntryEditor'
         title={t(isNew ? 'diary.editor.newTitle' : 'diary.editor.editTitle')}
         actions={
           !isNew && (
-            <IconButton icon={Trash} label={t('diary.editor.delete')} onPress={deleteEntry} />
+            <IconButton
+              icon={Trash}
+              label={t('diary.editor.delete')}
+              isDisabled={isCommitting}
+              onPress={deleteEntry}
+            />
           )
         }
       />
@@ -60,7 +65,7 @@ export function DiaryEntryEditorScreen({ route }: ScreenProps<'DiaryEntryEditor'
         </Card>
       </FormContent>
       <ActionBar>
-        <Button label={t('common.save')} onPress={saveEntry} />
+        <Button label={t('common.save')} isDisabled={isCommitting} onPress={saveEntry} />
       </ActionBar>
       <UnsavedChangesGuard hasChanges={hasChanges} isSaved={isSaved} />
     </Screen>

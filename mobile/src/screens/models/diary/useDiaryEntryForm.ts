@@ -6,7 +6,7 @@ import { createAttachmentEdits } from '../../../domain/attachments/attachmentEdi
 import type { AttachmentDraft } from '../../../domain/inventory/attachment';
 import { MAX_NOTES_LENGTH } from '../../../domain/inventory/fields';
 import { getAttachments } from '../../../domain/inventory/selectors';
-import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
+import { useCommitEdit } from '../../../hooks/useCommitEdit';
 import { useInitialInventory } from '../../../hooks/useInitialInventory';
 import { useTextValidator } from '../../../hooks/useTextValidator';
 import { useToday } from '../../../hooks/useToday';
@@ -23,6 +23,7 @@ interface DiaryEntryForm {
   draft: DiaryDraft;
   error: string | undefined;
   hasChanges: boolean;
+  isCommitting: boolean;
   /** True once the entry or its deletion is stored. */
   isSaved: boolean;
   updateDraft: (changes: Partial<DiaryDraft>) => void;
@@ -34,7 +35,6 @@ interface DiaryEntryForm {
 export function useDiaryEntryForm(modelId: string, entryId: string | undefined): DiaryEntryForm {
   const { t } = useTranslation();
   const { device } = useAdapters();
-  const dispatchEdit = useDispatchEdit();
   const validateText = useTextValidator({ maxLength: MAX_NOTES_LENGTH, isOptional: true });
   const inventory = useInitialInventory();
   const today = useToday();
@@ -47,6 +47,7 @@ export function useDiaryEntryForm(modelId: string, entryId: string | undefined):
   const [draft, setDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
+  const { isCommitting, commitEdit } = useCommitEdit(() => setIsSaved(true));
   const text = draft.text.trim();
   const isEmpty = text === '' && draft.photos.length === 0;
   const error = isEmpty ? t('diary.editor.emptyError') : validateText(text);
@@ -55,28 +56,27 @@ export function useDiaryEntryForm(modelId: string, entryId: string | undefined):
     setIsSubmitted(true);
     if (error) return;
     const entry = { id: draft.id, modelId, date: draft.date, text };
-    const isStored = await dispatchEdit([
+    await commitEdit([
       { type: 'saveDiaryEntry', entry, previousText: initialDraft.text },
       ...createAttachmentEdits(initialDraft.photos, draft.photos),
     ]);
-    setIsSaved(isStored);
   }
 
   async function deleteEntry(): Promise<void> {
-    const isStored = await dispatchEdit(
+    await commitEdit(
       [
         { type: 'deleteDiaryEntry', entryId: draft.id },
         ...createAttachmentEdits(initialDraft.photos, []),
       ],
-      { undoMessage: t('diary.editor.deleted') },
+      t('diary.editor.deleted'),
     );
-    setIsSaved(isStored);
   }
 
   return {
     draft,
     error: isSubmitted ? error : undefined,
     hasChanges: !isEqual(draft, initialDraft),
+    isCommitting,
     isSaved,
     updateDraft: changes => setDraft(currentDraft => ({ ...currentDraft, ...changes })),
     saveEntry,

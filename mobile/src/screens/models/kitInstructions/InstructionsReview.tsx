@@ -30,6 +30,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 interface InstructionsReviewProps {
   review: KitReview;
   stash: StashIndex;
+  isSaving: boolean;
   onChange: (review: KitReview) => void;
   onSave: (requirements: PaintRequirement[]) => void;
   onBack: () => void;
@@ -38,6 +39,7 @@ interface InstructionsReviewProps {
 export function InstructionsReview({
   review,
   stash,
+  isSaving,
   onChange,
   onSave,
   onBack,
@@ -108,6 +110,7 @@ export function InstructionsReview({
         <Button
           label={t('kitInstructions.review.save', { count: components.length })}
           isDisabled={requirements.length === 0}
+          isBusy={isSaving}
           onPress={() => onSave(requirements)}
         />
       </ActionBar>

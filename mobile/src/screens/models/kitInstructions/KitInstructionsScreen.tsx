@@ -8,7 +8,7 @@ import { Screen } from '../../../components/primitives';
 import type { PaintRequirement } from '../../../domain/inventory/paintRequirement';
 import type { KitReview } from '../../../domain/kitInstructions/kitReview';
 import { appendRequirements, createRequirementEdits } from '../../../domain/models/requirementList';
-import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
+import { useCommitEdit } from '../../../hooks/useCommitEdit';
 import { useModel } from '../../../hooks/useModels';
 import { useStashIndex } from '../../../hooks/useStashIndex';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -16,12 +16,12 @@ import type { ScreenProps } from '../../../navigation/routes';
 export function KitInstructionsScreen({ route }: ScreenProps<'KitInstructions'>): ReactNode {
   const { modelId } = route.params;
   const { t } = useTranslation();
-  const dispatchEdit = useDispatchEdit();
   const stash = useStashIndex();
   const { maker = null, requirements = [] } = useModel(modelId) ?? {};
   const [text, setText] = useState('');
   const [review, setReview] = useState<KitReview | null>(null);
   const [isSaved, setIsSaved] = useState(false);
+  const { isCommitting, commitEdit } = useCommitEdit(() => setIsSaved(true));
 
   async function addRequirements(additions: PaintRequirement[]): Promise<void> {
     const edits = createRequirementEdits(
@@ -29,7 +29,7 @@ export function KitInstructionsScreen({ route }: ScreenProps<'KitInstructions'>)
       requirements,
       appendRequirements(requirements, additions),
     );
-    setIsSaved(await dispatchEdit(edits, { undoMessage: t('kitInstructions.review.saved') }));
+    await commitEdit(edits, t('kitInstructions.review.saved'));
   }
 
   return (
@@ -38,6 +38,7 @@ export function KitInstructionsScreen({ route }: ScreenProps<'KitInstructions'>)
         <InstructionsReview
           review={review}
           stash={stash}
+          isSaving={isCommitting}
           onChange={setReview}
           onSave={addRequirements}
           onBack={() => setReview(null)}
