@@ -39,12 +39,10 @@ export function usePaintSearch(
     maxResultCount: PAGE_SIZE,
   };
   const [request, setRequest] = useState(newRequest);
-  if (
-    request.query !== deferredQuery ||
-    request.filter !== filter ||
-    request.isFocused !== isFocused
-  ) {
+  if (request.query !== deferredQuery || request.filter !== filter) {
     setRequest(newRequest);
+  } else if (request.isFocused !== isFocused) {
+    setRequest({ ...newRequest, maxResultCount: request.maxResultCount });
   }
 
   const hasQuery = request.query !== '';

@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+import { FlatList } from 'react-native';
 
 import { buildOwnEdit } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
@@ -52,6 +54,20 @@ it('keeps a row at its index when it is marked as owned', async () => {
 
   await screen.findByText('Yes, 1 match is in your stash');
   expect(getResultCodes()).toEqual(['XF-1', 'XF-10']);
+});
+
+it('keeps the loaded pages after a result was opened', async () => {
+  const paints = range(150).map(index => buildPaint({ id: `flat-${index}`, code: `XF-${index}` }));
+  await renderScreen('Search', {
+    params: { isStashFirst: false, query: 'flat' },
+    api: mockApi({ paints }),
+  });
+  fireEvent(await screen.findByText('XF-1'), 'endReached');
+
+  await pressControl(/^XF-1 /);
+  await pressControl('Back');
+
+  expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(150);
 });
 
 it('narrows the results by binder', async () => {
