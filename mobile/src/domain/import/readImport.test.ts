@@ -44,6 +44,12 @@ describe('a table', () => {
     expect(rows.map(row => row.entry.code)).toEqual(['', '', '']);
   });
 
+  it('keeps the codes 1, 2, 3 below a header that names codes', () => {
+    const { rows } = readText('Brand,Code,Name\nOwn mix,1,Mud\nOwn mix,2,Dust\nOwn mix,3,Soot');
+
+    expect(rows.map(row => row.entry.code)).toEqual(['1', '2', '3']);
+  });
+
   it.each(['Total,,2', '---,---', '```'])('omits the row %s', row => {
     expect(getCandidateIds(`Brand,Code,Count\nHumbrol,33,2\n${row}`)).toEqual(['hu33']);
   });

@@ -1,3 +1,6 @@
+/** Headers of a column that holds either codes or row numbers. */
+export const NUMBER_HEADERS = 'number|nummer|numéro|番号|no|nr|n°|num|id';
+
 /**
  * Header spellings in English, German, French, Spanish and Japanese (model-labelled), separated by
  * "|". When several columns fit one field, the earlier spelling wins.
@@ -12,7 +15,7 @@ export const HEADERS_BY_FIELD = {
     'code|paint code|color code|sku|kit number|kit no|paint number|paint no|color number|color no|' +
     'product code|item number|item no|item code|part number|part no|catalog number|cat no|ref|' +
     'reference|farbnummer|farbnr|farbcode|artikelnummer|artikelnr|art nr|referencia|código|品番|' +
-    '色番号|型番|コード|カラー番号|number|nummer|numéro|番号|no|nr|n°|num|id',
+    `色番号|型番|コード|カラー番号|${NUMBER_HEADERS}`,
   name:
     'paint name|color name|kit name|model name|name|title|farbname|bezeichnung|titel|nom|titre|' +
     'nombre|título|色名|名前|名称|商品名|品名|塗料名|キット名|kit|model|bausatz|modell|maquette|' +

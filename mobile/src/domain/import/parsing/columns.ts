@@ -1,4 +1,4 @@
-import { HEADERS_BY_FIELD, KIT_HEADERS } from './columnHeaders';
+import { HEADERS_BY_FIELD, KIT_HEADERS, NUMBER_HEADERS } from './columnHeaders';
 import { normalizeCode } from '../../search/normalize';
 
 export type ColumnField = keyof typeof HEADERS_BY_FIELD;
@@ -61,6 +61,7 @@ const FIELD_HEADER_KEYS = Object.entries(HEADERS_BY_FIELD).map(([field, headers]
   headerKeys: headers.split('|').map(normalizeHeader),
 }));
 const KIT_HEADER_KEYS = new Set(KIT_HEADERS.split('|').map(normalizeHeader));
+const NUMBER_HEADER_KEYS = new Set(NUMBER_HEADERS.split('|').map(normalizeHeader));
 
 /** Assigns each column to at most one field. */
 export function findColumns(headerRow: readonly string[]): Columns {
@@ -80,6 +81,10 @@ export function detectKind(headerRow: readonly string[]): ImportKind {
   return headerRow.some(header => KIT_HEADER_KEYS.has(normalizeHeader(header)))
     ? 'models'
     : 'paints';
+}
+
+export function isNumberHeader(header: string): boolean {
+  return NUMBER_HEADER_KEYS.has(normalizeHeader(header));
 }
 
 export function countFields(columns: Columns): number {

@@ -1,6 +1,6 @@
 import { omit } from 'es-toolkit';
 
-import type { ColumnField, TableLayout } from './columns';
+import { type ColumnField, isNumberHeader, type TableLayout } from './columns';
 import { PARSING_PROGRESS_SHARE, type PaintEntry } from './paintEntry';
 import { parseCode, parseFlag, parseHex, parseQuantity, parseVolumeMl } from './parseCellValues';
 import { parsePaintStatus } from './parsePaintStatus';
@@ -12,9 +12,14 @@ import type { SlicedTask } from '../../scheduling/runInTimeSlices';
 const MIN_NUMBERED_ROW_COUNT = 3;
 
 /** A column such as "No" that counts 1, 2, 3 beside the names holds no codes. */
-function omitRowNumberColumn(rows: readonly Row[], layout: TableLayout): TableLayout {
+function omitRowNumberColumn(
+  headerRow: Row,
+  rows: readonly Row[],
+  layout: TableLayout,
+): TableLayout {
   const hasRowNumbers =
     layout.columns.name !== undefined &&
+    isNumberHeader(readCell(headerRow, layout, 'code')) &&
     rows.length >= MIN_NUMBERED_ROW_COUNT &&
     rows.every((row, rowIndex) => readCell(row, layout, 'code') === String(rowIndex + 1));
   return hasRowNumbers ? { ...layout, columns: omit(layout.columns, ['code']) } : layout;
@@ -57,7 +62,7 @@ export function* readPaintEntries(
   layout: TableLayout,
 ): SlicedTask<PaintEntry[]> {
   const dataRows = yield* selectDataRows(rows, layout);
-  const entryLayout = omitRowNumberColumn(dataRows, layout);
+  const entryLayout = omitRowNumberColumn(rows[layout.headerRowIndex] ?? [], dataRows, layout);
   const entries: PaintEntry[] = [];
   // Spreadsheets often name a brand only in the first row of its group.
   let lastBrand = '';
