@@ -161,6 +161,18 @@ describe('with a cache', () => {
     expect((await launchService()).paintIds).toEqual(['black', 'white', 'red']);
   });
 
+  it('downloads everything again when one block of the cache is corrupt', async () => {
+    const text = fileStore.files.get('catalog/catalog.json');
+    fileStore.files.set('catalog/catalog.json', text.replace('"rows"', '\0'));
+    const service = createCatalogService({ apiClient, fileStore });
+
+    await service.refreshCatalog();
+    const corruptCatalog = service.getState().catalog;
+    while (service.getState().catalog === corruptCatalog) await new Promise(service.onStateChange);
+
+    expect(service.getState().catalog.getPaint('white').name).toBe('white');
+  });
+
   it('downloads everything again when the server has an unrelated catalog', async () => {
     serveCatalog({
       paints: [buildPaint({ id: 'other', brand: buildBrand({ id: 'revell' }) })],

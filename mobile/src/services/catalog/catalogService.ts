@@ -71,19 +71,31 @@ export function createCatalogService({ apiClient, fileStore }: Dependencies): Ca
     await runInTimeSlices(buildAllPaints(catalog), { signal });
   }
 
-  function publishCatalog(cachedCatalog: CachedCatalog, indexDelayMs = 0): void {
+  /** Publishes at once. The result rejects if a block of cachedCatalog cannot be parsed. */
+  function publishCatalog(cachedCatalog: CachedCatalog, indexDelayMs = 0): Promise<void> {
     current = cachedCatalog;
     const catalog = createCatalog(cachedCatalog.data);
     setState({ catalog });
     indexing.abort();
     indexing = new AbortController();
     const { signal } = indexing;
-    void delay(indexDelayMs).then(() => loadSearchIndex(catalog, cachedCatalog.updatedAt, signal));
+    return delay(indexDelayMs).then(() =>
+      loadSearchIndex(catalog, cachedCatalog.updatedAt, signal),
+    );
+  }
+
+  function replaceCorruptCatalog(): Promise<void> {
+    return enqueueRefresh(() => {
+      current = null;
+      return refreshCatalog();
+    });
   }
 
   const readCache = once(async () => {
     const cachedCatalog = await cache.readCatalog();
-    if (cachedCatalog) publishCatalog(cachedCatalog, LAUNCH_INDEX_DELAY_MS);
+    if (cachedCatalog) {
+      publishCatalog(cachedCatalog, LAUNCH_INDEX_DELAY_MS).catch(replaceCorruptCatalog);
+    }
     setState({ isCacheRead: true });
   });
 
@@ -100,7 +112,7 @@ export function createCatalogService({ apiClient, fileStore }: Dependencies): Ca
     );
     if (downloaded === current) return;
     await cache.writeCatalog(downloaded);
-    publishCatalog(downloaded);
+    void publishCatalog(downloaded);
     await cache.removePages();
   }
 
