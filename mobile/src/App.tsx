@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppNavigator } from './navigation/AppNavigator';
+import { ErrorBoundary } from './providers/ErrorBoundary';
 import { PreferencesProvider } from './providers/PreferencesProvider';
 import { SplashGate } from './providers/SplashGate';
 import { StoreProvider } from './providers/StoreProvider';
@@ -23,7 +24,9 @@ export function App({ services, children }: AppProps): ReactNode {
           <StoreProvider services={services}>
             <PreferencesProvider>
               <SplashGate>
-                <AppNavigator>{children}</AppNavigator>
+                <ErrorBoundary>
+                  <AppNavigator>{children}</AppNavigator>
+                </ErrorBoundary>
               </SplashGate>
             </PreferencesProvider>
           </StoreProvider>

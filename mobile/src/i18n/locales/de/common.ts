@@ -22,4 +22,8 @@ export const common = {
   paintCount_other: '{{count, number}} Farben',
   checkConnection: 'Prüfe deine Verbindung und versuche es erneut.',
   linkFailed: 'Keine App auf diesem Gerät kann das öffnen.',
+  renderError: {
+    title: 'Etwas ist schiefgelaufen',
+    message: 'Diese Ansicht ließ sich nicht anzeigen. Alles, was du gespeichert hast, ist noch da.',
+  },
 };

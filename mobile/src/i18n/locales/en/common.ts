@@ -22,4 +22,8 @@ export const common = {
   paintCount_other: '{{count, number}} paints',
   checkConnection: 'Check your connection and try again.',
   linkFailed: 'No app on this device can open that.',
+  renderError: {
+    title: 'Something went wrong',
+    message: 'This screen couldn’t be shown. Everything you saved is still there.',
+  },
 };

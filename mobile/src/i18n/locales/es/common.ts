@@ -23,4 +23,8 @@ export const common = {
   paintCount_other: '{{count, number}} pinturas',
   checkConnection: 'Comprueba tu conexión y vuelve a intentarlo.',
   linkFailed: 'Ninguna app de este dispositivo puede abrirlo.',
+  renderError: {
+    title: 'Algo salió mal',
+    message: 'No se pudo mostrar esta pantalla. Todo lo que guardaste sigue ahí.',
+  },
 };

@@ -23,4 +23,8 @@ export const common = {
   paintCount_other: '{{count, number}} peintures',
   checkConnection: 'Vérifiez votre connexion et réessayez.',
   linkFailed: 'Aucune app de cet appareil ne peut l’ouvrir.',
+  renderError: {
+    title: 'Un problème est survenu',
+    message: 'Impossible d’afficher cet écran. Tout ce que vous avez enregistré est conservé.',
+  },
 };

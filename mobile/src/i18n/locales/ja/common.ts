@@ -21,4 +21,8 @@ export const common = {
   paintCount_other: '{{count, number}}色',
   checkConnection: '接続を確認して、もう一度お試しください。',
   linkFailed: 'この端末には開けるアプリがありません。',
+  renderError: {
+    title: '問題が発生しました',
+    message: 'この画面を表示できませんでした。保存した内容はすべて残っています。',
+  },
 };
