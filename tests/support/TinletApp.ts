@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type FileChooser, type Page } from '@playwright/test';
 
-import { findSeriousViolations } from './accessibility';
+import { runAxe } from './accessibility';
 import { API_PORT, API_URL } from './environment';
 import { waitUntilRendered } from './rendering';
 import { DEV_CONTROLS_KEY, type DevControls } from '../../dev/controls/devControls';
@@ -126,7 +126,8 @@ export class TinletApp {
       await this.page.emulateMedia({ colorScheme });
       if (!isBusy) await waitUntilRendered(this.page);
       await this.page.screenshot({ path: `screenshots/${name}.${colorScheme}.png` });
-      expect.soft(await findSeriousViolations(this.page), `${name}, ${colorScheme}`).toEqual([]);
+      const { seriousViolations } = await runAxe(this.page);
+      expect.soft(seriousViolations, `${name}, ${colorScheme}`).toEqual([]);
     }
   }
 }

@@ -1,11 +1,11 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 // axe cannot measure the contrast of text under another element, even a transparent one.
 const COLLAPSED_TOAST_HOST_CSS = '[data-testid="toast-host"] { top: auto !important }';
 
-/** Returns one line for each element in which axe finds a serious or critical violation. */
-export async function findSeriousViolations(page: Page) {
+/** seriousViolations has one line for each element with a serious or critical violation. */
+export async function runAxe(page: Page) {
   await page.evaluate(css => {
     const styleSheet = new CSSStyleSheet();
     styleSheet.replaceSync(css);
@@ -16,8 +16,8 @@ export async function findSeriousViolations(page: Page) {
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
-  expect.soft(passes.map(rule => rule.id)).toContain('color-contrast');
-  return violations
+  const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`));
+  return { seriousViolations, passedRuleIds: passes.map(rule => rule.id) };
 }
