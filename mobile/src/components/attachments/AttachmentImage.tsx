@@ -12,7 +12,7 @@ import { Icon } from '../primitives';
 interface AttachmentImageProps {
   photo: FileReference;
   style: StyleProp<ViewStyle>;
-  /** Replaces the placeholder when the file cannot be downloaded. */
+  /** Shown in the frame when the file cannot be downloaded. */
   fallback?: ReactNode;
 }
 
@@ -20,7 +20,7 @@ interface AttachmentImageProps {
 export function AttachmentImage({ photo, style, fallback }: AttachmentImageProps): ReactNode {
   const styles = useStyles();
   const { uri, isUnavailable } = useAttachmentUri(photo);
-  if (isUnavailable && fallback) return fallback;
+  if (isUnavailable && fallback) return <View style={style}>{fallback}</View>;
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <Icon icon={isUnavailable ? CloudOff : ImageIcon} color="neutral" />

@@ -88,7 +88,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   target: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: 280,
+    maxWidth: '100%',
     justifyContent: 'center',
   },
   chip: {

@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,10 +7,10 @@ import { TargetChooser } from './TargetChooser';
 import { useTargetColor } from './useTargetColor';
 import { Swatch } from '../../../components/paint/Swatch';
 import {
-  Button,
   DeferredContent,
   EmptyState,
   Header,
+  IconButton,
   ListRow,
   RowGroup,
   Screen,
@@ -41,10 +42,10 @@ export function MixScreen({ route }: ScreenProps<'Mix'>): ReactNode {
               leading={<Swatch paint={color.paint ?? color} />}
               label={color.name}
               description={color.description}
-              accessory={
-                <Button
-                  variant="secondary"
-                  size="small"
+              trailing={
+                <IconButton
+                  icon={Pencil}
+                  variant="tonal"
                   label={t('color.mix.changeTarget')}
                   onPress={() => setTarget(undefined)}
                 />

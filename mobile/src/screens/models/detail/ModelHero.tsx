@@ -51,7 +51,13 @@ export function ModelHero({ model, stash }: ModelHeroProps): ReactNode {
         style={styles.photo}
         fallback={
           paints.length > 0 && (
-            <PaletteStrip paints={paints} maxColorCount={12} height={120} radius={radii.card} />
+            <PaletteStrip
+              paints={paints}
+              maxColorCount={12}
+              height={120}
+              radius={radii.card}
+              style={styles.palette}
+            />
           )
         }
       />
@@ -84,6 +90,7 @@ export function ModelHero({ model, stash }: ModelHeroProps): ReactNode {
 const styles = StyleSheet.create({
   hero: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   photo: { aspectRatio: 2, borderRadius: radii.card },
+  palette: { flexGrow: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   status: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });
