@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 
 import { buildOwnEdit } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
 import { createFakeAdapters } from '../../../test/createFakeAdapters';
+import { buildEntitlement } from '../../../test/mockApi';
 import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
 
@@ -27,6 +28,18 @@ describe('HomeScreen', () => {
     await waitFor(() => expect(readIndexText).toHaveBeenCalled());
 
     expect(screen.getByRole('button', { name: 'Stash, 1' })).toBeOnTheScreen();
+  });
+
+  it('says that the collection is read-only when the entitlement is expired', async () => {
+    const { api, accountServices } = await renderScreen('Home');
+    api
+      .onPost('/entitlements/verify')
+      .reply(200, buildEntitlement({ status: 'expired', trialEndsAt: '2020-01-01T00:00:00Z' }));
+    await act(accountServices.entitlement.refreshEntitlement);
+
+    await pressControl('Close');
+
+    expect(screen.getByText('Your collection is view only')).toBeOnTheScreen();
   });
 
   it('opens the stash from its count tile', async () => {

@@ -43,6 +43,14 @@ it('says why a paint without a color has no matches', async () => {
   expect(screen.getByText('No color to compare')).toBeVisible();
 });
 
+it('offers a search by name for a paint without a color or a standard', async () => {
+  await renderSimilarPaints('clear');
+
+  await pressControl('Search by its name');
+
+  expect(await screen.findByDisplayValue('Clear')).toBeVisible();
+});
+
 it('offers to clear filters that leave no match', async () => {
   await renderSimilarPaints('metal');
   await pressControl('Only my stash', 'checkbox');

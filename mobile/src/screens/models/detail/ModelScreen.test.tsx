@@ -28,6 +28,14 @@ async function renderModelTab(tabName, { shops = [shop] } = {}) {
   return app;
 }
 
+it('leads from a deleted model to Backups', async () => {
+  await renderScreen('Model', { params: { modelId: 'deleted' } });
+
+  await pressControl('Open Backups');
+
+  expect(await screen.findByText('Backed up automatically')).toBeOnTheScreen();
+});
+
 describe('Paints tab', () => {
   it('notes that a substitute has another binder', async () => {
     await renderModelTab('Paints');
