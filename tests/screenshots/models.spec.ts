@@ -74,6 +74,7 @@ test('model screen', async ({ app, page }) => {
   await app.getButton(/^Date/).click();
   await app.saveScreenshots('model/date');
   await app.getButton('Done').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await app.getButton('Close').click();
 
   await app.getTab('Files').click();

@@ -6,6 +6,7 @@ import { Header, Screen, ScrollContent, Text, useIsNarrowLayout } from '../primi
 
 interface IntroLayoutProps {
   leading?: 'back' | 'close' | 'none';
+  /** Omitted in a narrow layout, where it would push the footer out of view. */
   illustration?: ReactNode;
   title: string;
   message?: string;
@@ -22,7 +23,7 @@ export function IntroLayout(props: IntroLayoutProps): ReactNode {
     <Screen background="surface">
       <Header leading={leading} />
       <ScrollContent contentContainerStyle={styles.content}>
-        {illustration}
+        {!isNarrow && illustration}
         <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
           {title}
         </Text>

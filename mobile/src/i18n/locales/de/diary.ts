@@ -17,6 +17,7 @@ export const diary = {
   },
   todo: {
     title: 'Aufgaben',
+    label: 'Aufgabe',
     progress: '{{doneCount, number}} von {{totalCount, number}} erledigt',
     add: 'Aufgabe hinzufügen',
     edit: 'Aufgabe bearbeiten',

@@ -59,7 +59,7 @@ export const importing = {
     confirm: 'Weiter',
     field: {
       brand: 'Marke',
-      code: 'Code oder Nummer',
+      code: 'Nummer',
       name: 'Name',
       range: 'Farbserie',
       type: 'Farbart',

@@ -87,7 +87,7 @@ export const lists = {
   },
   nameDialog: {
     label: 'Name der Liste',
-    placeholder: 'Tarnschema RAF-Tagjäger',
+    placeholder: 'RAF-Tagjäger',
     required: 'Gib der Liste einen Namen.',
   },
   addSheet: {

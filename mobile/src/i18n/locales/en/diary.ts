@@ -17,6 +17,7 @@ export const diary = {
   },
   todo: {
     title: 'To-do',
+    label: 'To-do',
     progress: '{{doneCount, number}} of {{totalCount, number}} done',
     add: 'Add a to-do',
     edit: 'Edit to-do',

@@ -17,6 +17,7 @@ export const diary = {
   },
   todo: {
     title: 'Tareas',
+    label: 'Tarea',
     progress: 'Hechas: {{doneCount, number}} de {{totalCount, number}}',
     add: 'Añadir una tarea',
     edit: 'Editar tarea',

@@ -54,7 +54,7 @@ export const importing = {
     confirm: 'Continuar',
     field: {
       brand: 'Marca',
-      code: 'Referencia o número',
+      code: 'Referencia',
       name: 'Nombre',
       range: 'Gama',
       type: 'Tipo de pintura',

@@ -17,6 +17,7 @@ export const diary = {
   },
   todo: {
     title: 'À faire',
+    label: 'Tâche',
     progress: 'Fait : {{doneCount, number}} sur {{totalCount, number}}',
     add: 'Ajouter une tâche',
     edit: 'Modifier la tâche',

@@ -55,7 +55,7 @@ export const importing = {
     confirm: 'Continuer',
     field: {
       brand: 'Marque',
-      code: 'Référence ou numéro',
+      code: 'Référence',
       name: 'Nom',
       range: 'Gamme',
       type: 'Type de peinture',

@@ -17,6 +17,7 @@ export const diary = {
   },
   todo: {
     title: 'やること',
+    label: 'やること',
     progress: '{{totalCount, number}}件中{{doneCount, number}}件完了',
     add: 'やることを追加',
     edit: 'やることを編集',

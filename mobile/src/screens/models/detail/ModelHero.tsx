@@ -12,6 +12,7 @@ import {
   readableWidthStyle,
   Text,
   Touchable,
+  useIsWideLayout,
 } from '../../../components/primitives';
 import { type Model, MODEL_STATUSES } from '../../../domain/inventory/model';
 import { getPaintsInUse, getReadiness } from '../../../domain/models/readiness';
@@ -28,6 +29,7 @@ interface ModelHeroProps {
 export function ModelHero({ model, stash }: ModelHeroProps): ReactNode {
   const { t } = useTranslation();
   const dispatchEdit = useDispatchEdit();
+  const isWide = useIsWideLayout();
   const guardEdit = useEditGuard();
   const [isChoosingStatus, setIsChoosingStatus] = useState(false);
   const paints = getPaintsInUse(getReadiness(model.requirements, stash));
@@ -48,7 +50,7 @@ export function ModelHero({ model, stash }: ModelHeroProps): ReactNode {
     <View style={[readableWidthStyle, styles.hero]}>
       <ModelCover
         model={model}
-        style={styles.photo}
+        style={[styles.photo, isWide && styles.widePhoto]}
         fallback={
           paints.length > 0 && (
             <PaletteStrip
@@ -90,6 +92,7 @@ export function ModelHero({ model, stash }: ModelHeroProps): ReactNode {
 const styles = StyleSheet.create({
   hero: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   photo: { aspectRatio: 2, borderRadius: radii.card },
+  widePhoto: { aspectRatio: 3 },
   palette: { flexGrow: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   status: { minHeight: sizes.touchTarget, justifyContent: 'center' },

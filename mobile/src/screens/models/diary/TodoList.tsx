@@ -41,7 +41,7 @@ function TodoDialog({ modelId, item, onClose }: TodoDialogProps): ReactNode {
       isVisible
       icon={ListChecks}
       title={t(item ? 'diary.todo.edit' : 'diary.todo.add')}
-      label={t('diary.todo.title')}
+      label={t('diary.todo.label')}
       placeholder={t('diary.todo.placeholder')}
       initialValue={item?.text}
       confirmLabel={t('common.save')}
