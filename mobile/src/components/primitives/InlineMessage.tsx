@@ -21,7 +21,10 @@ interface InlineMessageProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const DEFAULT_ICONS: Partial<Record<Tone, LucideIcon>> = { warning: TriangleAlert, error: CircleAlert };
+const DEFAULT_ICONS: Partial<Record<Tone, LucideIcon>> = {
+  warning: TriangleAlert,
+  error: CircleAlert,
+};
 
 /** A banner within a screen. Its button moves below the text when both do not fit on one line. */
 export function InlineMessage({

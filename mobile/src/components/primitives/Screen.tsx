@@ -85,4 +85,8 @@ export function FormContent({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, content: { gap: spacing.lg }, centered: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { gap: spacing.lg },
+  centered: { justifyContent: 'center' },
+});

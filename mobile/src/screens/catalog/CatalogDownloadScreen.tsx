@@ -3,7 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, ErrorState, MessageScreen, ProgressBar, Text } from '../../components/primitives';
+import {
+  EmptyState,
+  ErrorState,
+  MessageScreen,
+  ProgressBar,
+  Text,
+} from '../../components/primitives';
 import type { ApiFailure } from '../../services/api/apiFailure';
 import { useCatalogStore } from '../../store/catalogStore';
 import { spacing } from '../../theme/tokens.generated';
@@ -41,17 +47,17 @@ export function CatalogDownloadScreen(): ReactNode {
   const refreshCatalog = useCatalogStore(state => state.refreshCatalog);
   return (
     <MessageScreen>
-        {failure === null ? (
-          <DownloadProgress />
-        ) : (
-          <ErrorState
-            title={t('catalog.download.failedTitle')}
-            message={t(MESSAGE_KEY_BY_FAILURE[failure])}
-            icon={failure === 'offline' ? WifiOff : undefined}
-            onRetry={refreshCatalog}
-          />
-        )}
-      </MessageScreen>
+      {failure === null ? (
+        <DownloadProgress />
+      ) : (
+        <ErrorState
+          title={t('catalog.download.failedTitle')}
+          message={t(MESSAGE_KEY_BY_FAILURE[failure])}
+          icon={failure === 'offline' ? WifiOff : undefined}
+          onRetry={refreshCatalog}
+        />
+      )}
+    </MessageScreen>
   );
 }
 

@@ -55,4 +55,7 @@ export function QuestionSection({
   );
 }
 
-const styles = StyleSheet.create({ section: { marginTop: spacing.lg }, sourceText: { marginTop: -spacing.sm } });
+const styles = StyleSheet.create({
+  section: { marginTop: spacing.lg },
+  sourceText: { marginTop: -spacing.sm },
+});

@@ -15,7 +15,11 @@ export function DriveGate({ children }: { children: ReactNode }): ReactNode {
     <>
       {children}
       {!isAvailable && (
-        <Modal aria-label={t(`onboarding.drive.${platform}.title`)} statusBarTranslucent navigationBarTranslucent>
+        <Modal
+          aria-label={t(`onboarding.drive.${platform}.title`)}
+          statusBarTranslucent
+          navigationBarTranslucent
+        >
           <DriveBlockedScreen onRetry={checkAvailability} />
         </Modal>
       )}

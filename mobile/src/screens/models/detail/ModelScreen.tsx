@@ -8,7 +8,15 @@ import { ModelHero } from './ModelHero';
 import { PaintsTab } from './PaintsTab';
 import { useCollapsingHero } from './useCollapsingHero';
 import { ModelFiles } from '../../../components/attachments/ModelFiles';
-import { DeferredContent, Header, IconButton, readableWidthStyle, Screen, Tabs, useContentStyle } from '../../../components/primitives';
+import {
+  DeferredContent,
+  Header,
+  IconButton,
+  readableWidthStyle,
+  Screen,
+  Tabs,
+  useContentStyle,
+} from '../../../components/primitives';
 import { DeletedItem } from '../../../components/sync/DeletedItem';
 import { useEditGuard } from '../../../hooks/useEditGuard';
 import { useModel } from '../../../hooks/useModels';
@@ -41,9 +49,9 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
   if (!model) {
     return (
       <DeletedItem
-          title={t('models.detail.notFoundTitle')}
-          message={t('models.detail.notFoundMessage')}
-        />
+        title={t('models.detail.notFoundTitle')}
+        message={t('models.detail.notFoundMessage')}
+      />
     );
   }
 

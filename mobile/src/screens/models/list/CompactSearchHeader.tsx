@@ -35,7 +35,7 @@ export function CompactSearchHeader({
         actions={
           <>
             <SyncIndicator />
-<IconButton
+            <IconButton
               icon={Bookmark}
               label={t('models.savedSearches.title')}
               onPress={() => setOpenSheet('savedSearches')}

@@ -40,7 +40,16 @@ export function ModelsScreen({ navigation }: ScreenProps<'Models'>): ReactNode {
   return (
     <Screen>
       {isWide ? (
-        <TabHeader isWide title={t('models.title')} actions={<><SyncIndicator />{addButton}</>} />
+        <TabHeader
+          isWide
+          title={t('models.title')}
+          actions={
+            <>
+              <SyncIndicator />
+              {addButton}
+            </>
+          }
+        />
       ) : (
         <CompactSearchHeader {...searchProps} addButton={addButton} />
       )}
