@@ -1,7 +1,11 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** Mounts children in an interruptible render after the first, so the rest of a screen shows sooner. */
+/** false in a screen's first render, and true from the interruptible render that follows it. */
+export function useIsContentReady(): boolean {
+  return useDeferredValue(true, false);
+}
+
+/** Mounts children after the first frame, so the rest of a screen shows sooner. */
 export function DeferredContent({ children }: { children: ReactNode }): ReactNode {
-  const isReady = useDeferredValue(true, false);
-  return isReady ? children : null;
+  return useIsContentReady() ? children : null;
 }

@@ -8,7 +8,7 @@ export { Card, CardSegment, Divider, RowGroup } from './Card';
 export { Chip, ChipRow, ChoiceChips } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { CountTiles } from './CountTiles';
-export { DeferredContent } from './DeferredContent';
+export { DeferredContent, useIsContentReady } from './DeferredContent';
 export { Dialog } from './Dialog';
 export { DiscardDialog } from './DiscardDialog';
 export { EmptyState, ErrorState } from './EmptyState';

@@ -55,13 +55,15 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactNode
             onPress={() => navigation.navigate('Search', { isStashFirst: false })}
           />
         )}
-        <ChipRow>
-          <ChoiceChips
-            options={TABS.map(value => ({ value, label: t(`catalog.sections.${value}`) }))}
-            value={tab}
-            onChange={setTab}
-          />
-        </ChipRow>
+        <DeferredContent>
+          <ChipRow>
+            <ChoiceChips
+              options={TABS.map(value => ({ value, label: t(`catalog.sections.${value}`) }))}
+              value={tab}
+              onChange={setTab}
+            />
+          </ChipRow>
+        </DeferredContent>
       </TabHeader>
       <Divider />
       {tab === 'standards' ? (

@@ -11,13 +11,13 @@ import { LayoutButton } from '../../components/paint/LayoutButton';
 import { PaintList } from '../../components/paint/PaintList';
 import {
   ActionSheet,
-  DeferredContent,
   EmptyState,
   Header,
   IconButton,
   Screen,
   SearchBar,
   type SheetAction,
+  useIsContentReady,
 } from '../../components/primitives';
 import { collapseVariants } from '../../domain/catalog/collapseVariants';
 import type { Paint } from '../../domain/catalog/paint';
@@ -54,6 +54,7 @@ export function PaintBrowser({
   const [{ layout }, updateView] = useCatalogView();
   const [query, setQuery] = useState('');
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const isContentReady = useIsContentReady();
   const { chips, filteredPaints, resetFilter } = usePaintFilterChips(paints);
   const visiblePaints = useFilteredPaints(filteredPaints, query);
 
@@ -68,6 +69,13 @@ export function PaintBrowser({
     resetFilter();
   }
 
+  if (!isContentReady) {
+    return (
+      <Screen>
+        <Header title={title} />
+      </Screen>
+    );
+  }
   const controls = paints.length > 0 && (
     <>
       <SearchBar
@@ -114,15 +122,15 @@ export function PaintBrowser({
           {controls}
         </Header>
       )}
-      <DeferredContent>
-        <PaintList
-          {...listProps}
-          paints={visiblePaints}
-          layout={layout}
-          selection={selection}
-          ListEmptyComponent={paints.length > 0 ? noMatchState : emptyState}
-        />
-      </DeferredContent>
+
+      <PaintList
+        {...listProps}
+        paints={visiblePaints}
+        layout={layout}
+        selection={selection}
+        ListEmptyComponent={paints.length > 0 ? noMatchState : emptyState}
+      />
+
       <BulkActionBar selection={selection} />
       <ActionSheet
         isVisible={isMenuVisible}

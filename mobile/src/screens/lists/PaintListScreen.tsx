@@ -12,7 +12,7 @@ import { ShareButtons } from './ShareButtons';
 import { useListContents } from './useListContents';
 import { useListFilter } from './useListFilter';
 import { SelectionHeader } from '../../components/catalog/SelectionHeader';
-import { DeferredContent, Header, Screen } from '../../components/primitives';
+import { Header, Screen, useIsContentReady } from '../../components/primitives';
 import { DeletedItem } from '../../components/sync/DeletedItem';
 import { useEditGuard } from '../../hooks/useEditGuard';
 import { usePaintSelection } from '../../hooks/usePaintSelection';
@@ -29,6 +29,7 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
   const guardEdit = useEditGuard();
   const [isAdding, setIsAdding] = useState(false);
   const [isReordering, setIsReordering] = useState(false);
+  const isContentReady = useIsContentReady();
   const hasPaints = list.paints.length > 0;
   const isSelecting = selection.selectedIds !== null;
   const startAdding = guardEdit(() => setIsAdding(true));
@@ -40,6 +41,13 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
   if (list.source.kind === 'list' && !list.customList) {
     return (
       <DeletedItem title={t('lists.empty.deleted.title')} message={t('lists.deleteListHint')} />
+    );
+  }
+  if (!isContentReady) {
+    return (
+      <Screen>
+        <Header title={list.title} />
+      </Screen>
     );
   }
   if (isReordering) {
@@ -77,16 +85,14 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
         </Header>
       )}
       {hasPaints ? (
-        <DeferredContent>
-          <ListBody
-            // A new order starts at the top.
-            key={filter.order}
-            source={list.source}
-            filter={filter}
-            selection={selection}
-            onAdd={startAdding}
-          />
-        </DeferredContent>
+        <ListBody
+          // A new order starts at the top.
+          key={filter.order}
+          source={list.source}
+          filter={filter}
+          selection={selection}
+          onAdd={startAdding}
+        />
       ) : (
         <ListEmptyState source={list.source} onAdd={startAdding} />
       )}

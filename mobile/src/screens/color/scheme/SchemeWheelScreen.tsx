@@ -54,16 +54,18 @@ export function SchemeWheelScreen({ route }: ScreenProps<'SchemeWheel'>): ReactN
           <SaveSchemeButton mode={mode} paintIds={getSchemePaintIds(matchedScheme, basePaint)} />
         }
       >
-        <ChipRow>
-          <ChoiceChips
-            options={SCHEME_MODES.map(value => ({
-              value,
-              label: t(`color.scheme.modes.${value}`),
-            }))}
-            value={mode}
-            onChange={setMode}
-          />
-        </ChipRow>
+        <DeferredContent>
+          <ChipRow>
+            <ChoiceChips
+              options={SCHEME_MODES.map(value => ({
+                value,
+                label: t(`color.scheme.modes.${value}`),
+              }))}
+              value={mode}
+              onChange={setMode}
+            />
+          </ChipRow>
+        </DeferredContent>
       </Header>
       <DeferredContent>
         <ScrollContent>

@@ -37,12 +37,14 @@ export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): Re
           metadata={<PaintMetadata paint={paint} />}
           accessory={!isNarrow && firstStandard && <Badge label={firstStandard} />}
         />
-        <Tabs
-          options={TABS.map(value => ({ value, label: t(`color.similar.${value}Tab`) }))}
-          value={tab}
-          onChange={setTab}
-        />
-        <SimilarityFilterChips />
+        <DeferredContent>
+          <Tabs
+            options={TABS.map(value => ({ value, label: t(`color.similar.${value}Tab`) }))}
+            value={tab}
+            onChange={setTab}
+          />
+          <SimilarityFilterChips />
+        </DeferredContent>
       </Header>
       <DeferredContent>
         <SimilarPaintList key={listedTab} reference={paint} tab={listedTab} onChangeTab={setTab} />

@@ -75,11 +75,13 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
         </View>
         <View style={styles.surface}>
           <View style={readableWidthStyle}>
-            <Tabs
-              options={TABS.map(value => ({ value, label: t(`models.detail.tabs.${value}`) }))}
-              value={tab}
-              onChange={selectTab}
-            />
+            <DeferredContent>
+              <Tabs
+                options={TABS.map(value => ({ value, label: t(`models.detail.tabs.${value}`) }))}
+                value={tab}
+                onChange={selectTab}
+              />
+            </DeferredContent>
           </View>
         </View>
         <View style={[contentStyle, styles.content]}>
