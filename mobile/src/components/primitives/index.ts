@@ -50,6 +50,7 @@ export { SwitchRow } from './SwitchRow';
 export { Tabs } from './Tabs';
 export { Text } from './Text';
 export { TextField } from './TextField';
+export { TitleOnlyScreen } from './TitleOnlyScreen';
 export { showToast } from './Toast';
 export type { Tone } from './tones';
 export { ToolTile, ToolTileRow } from './ToolTile';

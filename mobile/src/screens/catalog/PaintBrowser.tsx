@@ -17,6 +17,7 @@ import {
   Screen,
   SearchBar,
   type SheetAction,
+  TitleOnlyScreen,
   useIsContentReady,
 } from '../../components/primitives';
 import { collapseVariants } from '../../domain/catalog/collapseVariants';
@@ -69,13 +70,7 @@ export function PaintBrowser({
     resetFilter();
   }
 
-  if (!isContentReady) {
-    return (
-      <Screen>
-        <Header title={title} />
-      </Screen>
-    );
-  }
+  if (!isContentReady) return <TitleOnlyScreen title={title} />;
   const controls = paints.length > 0 && (
     <>
       <SearchBar

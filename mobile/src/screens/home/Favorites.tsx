@@ -35,7 +35,7 @@ function FavoritePaints({ paints }: { paints: readonly Paint[] }): ReactNode {
         data={paints}
         renderItem={({ item }) => <PaintTile paint={item} width={tileWidth} />}
         initialNumToRender={5}
-        windowSize={5}
+        windowSize={3}
         showsHorizontalScrollIndicator={false}
         style={styles.carousel}
         contentContainerStyle={styles.carouselContent}

@@ -12,7 +12,7 @@ import { ShareButtons } from './ShareButtons';
 import { useListContents } from './useListContents';
 import { useListFilter } from './useListFilter';
 import { SelectionHeader } from '../../components/catalog/SelectionHeader';
-import { Header, Screen, useIsContentReady } from '../../components/primitives';
+import { Header, Screen, TitleOnlyScreen, useIsContentReady } from '../../components/primitives';
 import { DeletedItem } from '../../components/sync/DeletedItem';
 import { useEditGuard } from '../../hooks/useEditGuard';
 import { usePaintSelection } from '../../hooks/usePaintSelection';
@@ -43,13 +43,7 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
       <DeletedItem title={t('lists.empty.deleted.title')} message={t('lists.deleteListHint')} />
     );
   }
-  if (!isContentReady) {
-    return (
-      <Screen>
-        <Header title={list.title} />
-      </Screen>
-    );
-  }
+  if (!isContentReady) return <TitleOnlyScreen title={list.title} />;
   if (isReordering) {
     return <ReorderView list={currentList} onDone={() => setIsReordering(false)} />;
   }

@@ -49,8 +49,8 @@ export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactN
       >
         <Swatch paint={paint} radius={0} style={{ width: '100%', height: HERO_HEIGHT + top }} />
         <View style={styles.sections}>
-          <PaintSummaryCard paint={paint} />
           <DeferredContent>
+            <PaintSummaryCard paint={paint} />
             <OwnedVariantNotice paint={paint} />
             <PaintTools paint={paint} />
             {paint.hex === null && (

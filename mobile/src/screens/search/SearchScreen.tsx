@@ -10,11 +10,12 @@ import { BulkActionBar } from '../../components/catalog/BulkActionBar';
 import { ScanButton } from '../../components/catalog/ScanButton';
 import { SelectionHeader } from '../../components/catalog/SelectionHeader';
 import {
-  DeferredContent,
   Header,
   IconButton,
   Screen,
   SearchBar,
+  TitleOnlyScreen,
+  useIsContentReady,
 } from '../../components/primitives';
 import { addRecentQuery } from '../../domain/search/recentQueries';
 import { countActiveFilters, EMPTY_SEARCH_FILTER } from '../../domain/search/searchFilter';
@@ -33,6 +34,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
   const [filter, setFilter] = useState(EMPTY_SEARCH_FILTER);
   const [isFilterVisible, setIsFilterVisible] = useState(false);
   const { resultQuery, result, loadMore } = usePaintSearch(query, { filter, isStashFirst });
+  const isContentReady = useIsContentReady();
   const filterCount = countActiveFilters(filter);
 
   function rememberQuery(): void {
@@ -48,6 +50,8 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
     if (newQuery === '' && query.length > 1) rememberQuery();
     setQuery(newQuery);
   }
+
+  if (!isContentReady) return <TitleOnlyScreen title={t('catalog.search.title')} />;
 
   const searchBar = (
     <SearchBar
@@ -85,29 +89,28 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
           {searchBar}
         </Header>
       )}
-      <DeferredContent>
-        {resultQuery === '' ? (
-          <RecentSearches onSelect={setQuery} />
-        ) : (
-          <SearchResults
-            // A new list starts at its top, and renders one screen of rows before the rest.
-            key={resultQuery}
-            query={resultQuery}
-            result={result}
-            selection={selection}
-            isStashFirst={isStashFirst}
-            onLoadMore={loadMore}
-            onResetFilter={filterCount > 0 ? () => setFilter(EMPTY_SEARCH_FILTER) : undefined}
-          />
-        )}
-        <BulkActionBar selection={selection} />
-        <SearchFilterSheet
-          isVisible={isFilterVisible}
-          filter={filter}
-          onChange={setFilter}
-          onClose={() => setIsFilterVisible(false)}
+
+      {resultQuery === '' ? (
+        <RecentSearches onSelect={setQuery} />
+      ) : (
+        <SearchResults
+          // A new list starts at its top, and renders one screen of rows before the rest.
+          key={resultQuery}
+          query={resultQuery}
+          result={result}
+          selection={selection}
+          isStashFirst={isStashFirst}
+          onLoadMore={loadMore}
+          onResetFilter={filterCount > 0 ? () => setFilter(EMPTY_SEARCH_FILTER) : undefined}
         />
-      </DeferredContent>
+      )}
+      <BulkActionBar selection={selection} />
+      <SearchFilterSheet
+        isVisible={isFilterVisible}
+        filter={filter}
+        onChange={setFilter}
+        onClose={() => setIsFilterVisible(false)}
+      />
     </Screen>
   );
 }

@@ -64,28 +64,26 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
           <IconButton icon={Pencil} label={t('models.editor.editTitle')} onPress={editModel} />
         }
       />
-      <ScrollView
-        ref={scrollViewRef}
-        stickyHeaderIndices={[1]}
-        scrollEventThrottle={16}
-        onScroll={hero.trackScroll}
-      >
-        <View onLayout={hero.measureHero} style={styles.surface}>
-          <ModelHero model={model} stash={stash} />
-        </View>
-        <View style={styles.surface}>
-          <View style={readableWidthStyle}>
-            <DeferredContent>
+      <DeferredContent>
+        <ScrollView
+          ref={scrollViewRef}
+          stickyHeaderIndices={[1]}
+          scrollEventThrottle={16}
+          onScroll={hero.trackScroll}
+        >
+          <View onLayout={hero.measureHero} style={styles.surface}>
+            <ModelHero model={model} stash={stash} />
+          </View>
+          <View style={styles.surface}>
+            <View style={readableWidthStyle}>
               <Tabs
                 options={TABS.map(value => ({ value, label: t(`models.detail.tabs.${value}`) }))}
                 value={tab}
                 onChange={selectTab}
               />
-            </DeferredContent>
+            </View>
           </View>
-        </View>
-        <View style={[contentStyle, styles.content]}>
-          <DeferredContent>
+          <View style={[contentStyle, styles.content]}>
             {tab === 'paints' && <PaintsTab model={model} stash={stash} />}
             {tab === 'diary' && (
               <>
@@ -95,9 +93,9 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
             )}
             {tab === 'files' && <ModelFiles modelId={modelId} />}
             {tab === 'details' && <DetailsTab model={model} />}
-          </DeferredContent>
-        </View>
-      </ScrollView>
+          </View>
+        </ScrollView>
+      </DeferredContent>
     </Screen>
   );
 }
