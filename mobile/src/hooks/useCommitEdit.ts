@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { useState } from 'react';
 
 import { useDispatchEdit } from './useDispatchEdit';
@@ -16,6 +17,8 @@ export function useCommitEdit(onStored: () => void): EditCommit {
 
   async function commitEdit(edits: InventoryEdit[], undoMessage?: string): Promise<void> {
     setIsCommitting(true);
+    // Lets the busy state render before a large edit is applied.
+    await delay(0);
     if (await dispatchEdit(edits, { undoMessage })) onStored();
     else setIsCommitting(false);
   }

@@ -1,5 +1,5 @@
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MapCanvas } from './MapCanvas';
 import { HighlightRing } from './MapDot';
@@ -52,7 +52,10 @@ export function ColorMap({ content, availableSize, legend }: ColorMapProps): Rea
             setSelectedPaints(findTappedCluster(clusters, point, discRadiusPt)?.paints)
           }
         >
-          <MapDots frame={frame} viewport={viewport} clusters={clusters} />
+          {/* In a view of their own, the dots need no new layout when the ring moves. */}
+          <View collapsable={false} style={StyleSheet.absoluteFill}>
+            <MapDots frame={frame} viewport={viewport} clusters={clusters} />
+          </View>
           {selectedPaints && <HighlightRing paint={selectedPaints[0]} />}
         </MapCanvas>
         <ZoomControls

@@ -19,7 +19,7 @@ import {
   modelFormSchema,
   type ModelFormValues,
 } from '../../../domain/models/modelForm';
-import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
+import { useCommitEdit } from '../../../hooks/useCommitEdit';
 import { useInitialInventory } from '../../../hooks/useInitialInventory';
 import { useOpenModelInTab } from '../../../hooks/useOpenModelInTab';
 import { useAdapters } from '../../../store/storeContext';
@@ -28,24 +28,23 @@ import { useAdapters } from '../../../store/storeContext';
 export function ModelForm({ modelId }: { modelId: string }): ReactNode {
   const { t } = useTranslation();
   const { device } = useAdapters();
-  const dispatchEdit = useDispatchEdit();
   const openModel = useOpenModelInTab();
   const initialInventory = useInitialInventory();
   const model = getModel(initialInventory, modelId);
   const initialAttachments = getAttachments(initialInventory, modelId);
   const [attachments, setAttachments] = useState<readonly AttachmentDraft[]>(initialAttachments);
   const [isSaved, setIsSaved] = useState(false);
+  const { isCommitting, commitEdit } = useCommitEdit(() => setIsSaved(true));
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(modelFormSchema),
     defaultValues: createModelFormInput(model, device.getLocale().decimalSeparator),
   });
 
   async function saveModel(values: ModelFormValues): Promise<void> {
-    const edits = [
+    await commitEdit([
       ...createModelEdits(modelId, model, values),
       ...createAttachmentEdits(initialAttachments, attachments),
-    ];
-    setIsSaved(await dispatchEdit(edits));
+    ]);
   }
 
   return (
@@ -68,11 +67,7 @@ export function ModelForm({ modelId }: { modelId: string }): ReactNode {
         </Card>
       </FormContent>
       <ActionBar>
-        <Button
-          label={t('common.save')}
-          isBusy={formState.isSubmitting || isSaved}
-          onPress={handleSubmit(saveModel)}
-        />
+        <Button label={t('common.save')} isBusy={isCommitting} onPress={handleSubmit(saveModel)} />
       </ActionBar>
       <UnsavedChangesGuard
         hasChanges={formState.isDirty || attachments !== initialAttachments}
