@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 
 import { MapDot } from './MapDot';
 import { isInFrame, type MapFrame } from './mapFrame';
@@ -19,7 +19,12 @@ export const MapDots = memo(function MapDots({
   viewport,
   clusters,
 }: MapDotsProps): ReactNode {
-  const labelledClusters = findLabelledClusters(clusters, frame.radius * viewport.zoom);
+  const discRadiusPt = frame.radius * viewport.zoom;
+  // A pan changes viewport but not the labels.
+  const labelledClusters = useMemo(
+    () => findLabelledClusters(clusters, discRadiusPt),
+    [clusters, discRadiusPt],
+  );
   return clusters
     .filter(({ position }) => isInFrame(frame, viewport, position, OVERSCAN_PT))
     .map(cluster => (
