@@ -9,8 +9,8 @@ async function listPaths(directoryPath: string): Promise<string[]> {
 }
 
 export const browserFileStore: FileStore = {
-  readText: async path => (await get<string>(path, store)) ?? null,
-  writeText: (path, text) => set(path, text, store),
+  readText: async path => (await get<Blob>(path, store))?.text() ?? null,
+  writeText: (path, text) => set(path, new Blob([text]), store),
   removeFile: path => del(path, store),
   removeDirectory: async path => delMany(await listPaths(path), store),
   async listFileNames(directoryPath) {
