@@ -30,9 +30,6 @@ export class TinletApp {
       ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
       [DEV_CONTROLS_KEY, JSON.stringify({ state, version: 0 })] as const,
     );
-    await this.page.routeWebSocket(/\/live$/, socket =>
-      this.isServerReachable ? socket.connectToServer() : socket.close(),
-    );
     await this.page.goto('/');
   }
 
@@ -95,6 +92,13 @@ export class TinletApp {
 
   async setDevControls(controls: Partial<DevControls>) {
     await this.page.evaluate(changes => globalThis.setDevControls(changes), controls);
+  }
+
+  /** Extends setServerReachable to the WebSocket. It must be called before launch. */
+  async routeLiveUpdates() {
+    await this.page.routeWebSocket(/\/live$/, socket =>
+      this.isServerReachable ? socket.connectToServer() : socket.close(),
+    );
   }
 
   async setServerReachable(isReachable: boolean) {

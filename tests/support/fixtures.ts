@@ -17,7 +17,7 @@ function collectConsoleErrors(page: Page, errors: string[]) {
 }
 
 interface Fixtures {
-  createApp: (page: Page) => TinletApp;
+  createApp: (page: Page) => Promise<TinletApp>;
   app: TinletApp;
   /** Another device, whose test logins reach the same accounts as those of app. */
   openDevice: () => Promise<TinletApp>;
@@ -28,13 +28,15 @@ export const test = base.extend<Fixtures>({
   createApp: async ({}, provide) => {
     const accountSuffix = `-${randomUUID().slice(0, 8)}`;
     const consoleErrors: string[] = [];
-    await provide(page => {
+    await provide(async page => {
       collectConsoleErrors(page, consoleErrors);
-      return new TinletApp(page, accountSuffix);
+      const app = new TinletApp(page, accountSuffix);
+      await app.routeLiveUpdates();
+      return app;
     });
     expect(consoleErrors).toEqual([]);
   },
-  app: ({ page, createApp }, provide) => provide(createApp(page)),
+  app: async ({ page, createApp }, provide) => provide(await createApp(page)),
   openDevice: async ({ browser, createApp }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async () => {

@@ -1,19 +1,35 @@
 import type { Locator } from '@playwright/test';
+import { delay } from 'es-toolkit';
 
 /** x and y as fractions of the element's size. */
 type RelativePoint = [x: number, y: number];
 
 const STEP_COUNT = 10;
+const TAP_DURATION_MS = 80;
+
+async function prepareTouch(element: Locator) {
+  // A trial tap waits until the element is stable and uncovered.
+  await element.tap({ trial: true });
+  const box = (await element.boundingBox())!;
+  const session = await element.page().context().newCDPSession(element.page());
+  return { box, session };
+}
+
+/** Unlike Locator.tap, holds the touch as long as a finger does and runs no script during it. */
+export async function tapElement(element: Locator) {
+  const { box, session } = await prepareTouch(element);
+  const touchPoints = [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }];
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  await delay(TAP_DURATION_MS);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
 
 /** Moves one finger along each path at the same time; two paths make a pinch. */
 export async function dragTouches(
   element: Locator,
   paths: { from: RelativePoint; to: RelativePoint }[],
 ) {
-  // A trial tap waits until the element is stable and uncovered.
-  await element.tap({ trial: true });
-  const box = (await element.boundingBox())!;
-  const session = await element.page().context().newCDPSession(element.page());
+  const { box, session } = await prepareTouch(element);
   const getTouchPoints = (progress: number) =>
     paths.map(({ from, to }, id) => ({
       id,
