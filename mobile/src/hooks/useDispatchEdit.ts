@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { showToast } from '../components/primitives';
 import type { InventoryEdit } from '../domain/inventory/applyEdit';
-import { useSharedTranslation } from '../i18n/TranslationProvider';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { useAccountStores } from '../store/storeContext';
 
 /**
@@ -15,7 +15,7 @@ type DispatchEdit = (
 ) => Promise<boolean>;
 
 export function useDispatchEdit(): DispatchEdit {
-  const { t } = useSharedTranslation();
+  const { t } = useTranslation();
   const { inventory } = useAccountStores();
 
   return useCallback<DispatchEdit>(

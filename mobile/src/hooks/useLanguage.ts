@@ -1,6 +1,6 @@
 import { selectLanguage, type Language } from '../domain/language';
-import { useSharedTranslation } from '../i18n/TranslationProvider';
+import { useTranslation } from '../i18n/TranslationProvider';
 
 export function useLanguage(): Language {
-  return selectLanguage([useSharedTranslation().language]);
+  return selectLanguage([useTranslation().language]);
 }

@@ -1,7 +1,7 @@
 import { useDispatchEdit } from './useDispatchEdit';
 import type { Paint } from '../domain/catalog/paint';
 import { formatShortPaintTitle } from '../domain/lists/formatPaint';
-import { useSharedTranslation } from '../i18n/TranslationProvider';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { usePaintState } from '../store/inventoryStore';
 import { useAdapters } from '../store/storeContext';
 
@@ -14,7 +14,7 @@ interface PaintActions {
 
 /** The owned and toBuy flags of paint, with setters that give haptic feedback and offer Undo. */
 export function usePaintActions(paint: Paint): PaintActions {
-  const { t } = useSharedTranslation();
+  const { t } = useTranslation();
   const { haptics } = useAdapters();
   const dispatchEdit = useDispatchEdit();
   const state = usePaintState(paint.id);

@@ -1,5 +1,6 @@
 import { createContext, use, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+// eslint-disable-next-line no-restricted-imports -- The one call, which all components share.
+import { useTranslation as useI18next } from 'react-i18next';
 
 import { i18n } from './i18n';
 
@@ -11,13 +12,13 @@ interface SharedTranslation {
 const TranslationContext = createContext<SharedTranslation>(i18n);
 
 export function TranslationProvider({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useI18next();
   const { language } = i18n;
   const translation = useMemo(() => ({ t, language }), [t, language]);
   return <TranslationContext value={translation}>{children}</TranslationContext>;
 }
 
-/** For list rows and their hooks: useTranslation copies the i18next instance on each mount. */
-export function useSharedTranslation(): SharedTranslation {
+/** Replaces the hook of react-i18next, which copies the i18next instance on each mount. */
+export function useTranslation(): SharedTranslation {
   return use(TranslationContext);
 }

@@ -11,7 +11,7 @@ import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, readableWidthStyle, Text, Touchable } from '../components/primitives';
-import { useSharedTranslation } from '../i18n/TranslationProvider';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { createThemedStyles } from '../theme/createThemedStyles';
 
 export const TABS = [
@@ -32,7 +32,7 @@ interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
 const MAX_LABEL_SCALE = 1.2;
 
 function TabButton({ tab, routeKey, isSelected, navigation }: TabButtonProps): ReactNode {
-  const { t } = useSharedTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
   const color = isSelected ? 'text' : 'tertiaryText';
 

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 
 import type { Paint } from '../../domain/catalog/paint';
-import { useSharedTranslation } from '../../i18n/TranslationProvider';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePaintState } from '../../store/inventoryStore';
 import { PaintRowLayout } from '../paint/PaintRowLayout';
 import { Badge } from '../primitives';
@@ -18,7 +18,7 @@ export const PaintPickerRow = memo(function PaintPickerRow({
   isSelected,
   onPress,
 }: PaintPickerRowProps): ReactNode {
-  const { t } = useSharedTranslation();
+  const { t } = useTranslation();
   const { owned } = usePaintState(paint.id);
   return (
     <PaintRowLayout

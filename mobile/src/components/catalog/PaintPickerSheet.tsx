@@ -1,6 +1,5 @@
 import { union, xor } from 'es-toolkit';
 import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PaintPickerRow } from './PaintPickerRow';
@@ -11,6 +10,7 @@ import type { Paint } from '../../domain/catalog/paint';
 import { useFilteredPaints } from '../../hooks/useFilteredPaints';
 import { usePaints } from '../../hooks/usePaints';
 import { usePaintSearch } from '../../hooks/usePaintSearch';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 import {
   Button,

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 
-import { useSharedTranslation } from '../../i18n/TranslationProvider';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { joinMetadata } from '../joinMetadata';
 import { PaintRow } from '../paint/PaintRow';
 import type { SelectablePaintProps } from '../paint/usePaintPressHandlers';
@@ -9,7 +9,7 @@ import type { SelectablePaintProps } from '../paint/usePaintPressHandlers';
 export const PaintRowWithType = memo(function PaintRowWithType(
   props: SelectablePaintProps,
 ): ReactNode {
-  const { t } = useSharedTranslation();
+  const { t } = useTranslation();
   const { brand, type } = props.paint;
   return (
     <PaintRow

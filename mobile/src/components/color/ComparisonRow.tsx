@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { DeltaEValue } from './DeltaEValue';
 import type { AppearanceCategory, Paint } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/useAttributeLabel';
-import { useSharedTranslation } from '../../i18n/TranslationProvider';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { joinMetadata } from '../joinMetadata';
 import { PaintMetadata } from '../paint/PaintMetadata';
 import { PaintRow } from '../paint/PaintRow';
@@ -27,7 +27,7 @@ interface ComparisonRowProps {
 /** A paint beside the color that it is compared with. */
 export const ComparisonRow = memo(function ComparisonRow(props: ComparisonRowProps): ReactNode {
   const { reference, paint, deltaE, warning, trailing, onPress } = props;
-  const { t } = useSharedTranslation();
+  const { t } = useTranslation();
   const getAttributeLabel = useAttributeLabel();
 
   function getCategoryWarning(): string | undefined {

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isCloseDeltaE } from '../../domain/color/deltaE';
-import { useSharedTranslation } from '../../i18n/TranslationProvider';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { Text, useIsLargeText } from '../primitives';
 import { useFormatDeltaE } from './useFormatDeltaE';
 import { spacing } from '../../theme/tokens.generated';
 
 export function DeltaEValue({ deltaE }: { deltaE: number }): ReactNode {
-  const { t } = useSharedTranslation();
+  const { t } = useTranslation();
   const formatDeltaE = useFormatDeltaE();
   const isLargeText = useIsLargeText();
   return (

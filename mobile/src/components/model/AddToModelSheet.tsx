@@ -2,7 +2,6 @@ import { orderBy } from 'es-toolkit';
 import Plane from 'lucide-react-native/icons/plane';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatKit } from './formatKit';
 import { ModelStatusBadge } from './ModelStatusBadge';
@@ -13,6 +12,7 @@ import { type RequirementDraft, useAddRequirement } from '../../hooks/useAddRequ
 import { useDispatchEdit } from '../../hooks/useDispatchEdit';
 import { useModels } from '../../hooks/useModels';
 import { useTextValidator } from '../../hooks/useTextValidator';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAdapters } from '../../store/storeContext';
 import { ListRow, ListSheet, PromptDialog } from '../primitives';
 

@@ -2,7 +2,6 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SubstituteOptions } from './SubstituteOptions';
 import { MAX_USAGE_LENGTH, type PaintRequirement } from '../../domain/inventory/paintRequirement';
@@ -10,6 +9,7 @@ import { getAlternativePaints, type ResolvedComponent } from '../../domain/model
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { useEditGuard } from '../../hooks/useEditGuard';
 import { useTextValidator } from '../../hooks/useTextValidator';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { type MixTarget, useAppNavigation } from '../../navigation/routes';
 import { PaintRow } from '../paint/PaintRow';
 import { Divider, ListRow, PromptDialog, Sheet } from '../primitives';

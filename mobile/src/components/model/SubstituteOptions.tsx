@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ResolvedComponent } from '../../domain/models/readiness';
@@ -7,6 +6,7 @@ import type { StashIndex } from '../../domain/models/stashIndex';
 import { findSubstitutes, getTargetHex, type Substitute } from '../../domain/models/substitutes';
 import { useAttributeLabel } from '../../hooks/useAttributeLabel';
 import { useModels } from '../../hooks/useModels';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 import { DeltaEValue } from '../color/DeltaEValue';
 import { joinMetadata } from '../joinMetadata';

@@ -1,7 +1,6 @@
 import { difference } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListNameDialog } from './ListNameDialog';
 import { PaletteThumbnail } from './PaletteStrip';
@@ -9,6 +8,7 @@ import type { ColorList } from '../../domain/inventory/colorList';
 import { getLists } from '../../domain/inventory/selectors';
 import { useListEdits } from '../../hooks/useListEdits';
 import { usePaints } from '../../hooks/usePaints';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { IconTile, ListRow, OptionRow, Sheet } from '../primitives';
 

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import type { Paint } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/useAttributeLabel';
-import { useSharedTranslation } from '../../i18n/TranslationProvider';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { joinMetadata } from '../joinMetadata';
 import { Text } from '../primitives';
 
@@ -34,7 +34,7 @@ function describePaint(paint: Paint, getAttributeLabel: (key: string) => string)
 
 /** The metadata line of a paint row. */
 export function PaintMetadata({ paint, text, warning }: PaintMetadataProps): ReactNode {
-  const { t } = useSharedTranslation();
+  const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const getAttributeLabel = useAttributeLabel();
   const warnings = joinMetadata([warning, paint.isDiscontinued && t('paint.discontinued')]);

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Swatch } from './Swatch';
 import { type SelectablePaintProps, usePaintPressHandlers } from './usePaintPressHandlers';
 import { formatPaintTitle, formatShortPaintTitle } from '../../domain/lists/formatPaint';
-import { useSharedTranslation } from '../../i18n/TranslationProvider';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePaintState } from '../../store/inventoryStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/tokens.generated';
@@ -21,7 +21,7 @@ interface PaintTileProps extends SelectablePaintProps {
 /** A paint in a grid or carousel, marked when it is owned or on To-buy. */
 export const PaintTile = memo(function PaintTile(props: PaintTileProps): ReactNode {
   const { paint, width, isSelected, hasOwnedMark = true } = props;
-  const { t } = useSharedTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
   const { owned, toBuy } = usePaintState(paint.id);
   const pressHandlers = usePaintPressHandlers(props);

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import type { Paint } from '../../domain/catalog/paint';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
 import { usePaintActions } from '../../hooks/usePaintActions';
-import { useSharedTranslation } from '../../i18n/TranslationProvider';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { IconButton } from '../primitives';
 
 interface ToggleProps {
@@ -13,7 +13,7 @@ interface ToggleProps {
 }
 
 export function OwnedToggle({ paint }: ToggleProps): ReactNode {
-  const { t } = useSharedTranslation();
+  const { t } = useTranslation();
   const { owned, setOwned } = usePaintActions(paint);
   return (
     <IconButton
@@ -27,7 +27,7 @@ export function OwnedToggle({ paint }: ToggleProps): ReactNode {
 }
 
 export function ToBuyToggle({ paint }: ToggleProps): ReactNode {
-  const { t } = useSharedTranslation();
+  const { t } = useTranslation();
   const { toBuy, setToBuy } = usePaintActions(paint);
   return (
     <IconButton

@@ -6,8 +6,6 @@ import { AccessibilityInfo, BackHandler } from 'react-native';
 import { ActionSheet, OverlayProvider, Sheet, showToast, Text, TextField } from '.';
 import { pressControl } from '../../../test/pressControl';
 
-jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: key => key }) }));
-
 function Providers({ children }) {
   return (
     <NavigationContainer>
@@ -124,14 +122,14 @@ describe('Sheet with edited text', () => {
   });
 
   it('keeps the text when the discard dialog is cancelled', async () => {
-    await pressControl('common.close');
+    await pressControl('Close');
     await pressControl('forms.keepEditing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Drawer');
   });
 
   it('calls onClose when the discard dialog is confirmed', async () => {
-    await pressControl('common.close');
+    await pressControl('Close');
     await pressControl('forms.discard');
 
     expect(onClose).toHaveBeenCalledTimes(1);
@@ -140,7 +138,7 @@ describe('Sheet with edited text', () => {
   it('closes without a dialog after the field unmounts', async () => {
     screen.rerender(<FormSheet onClose={onClose} hasField={false} />);
 
-    await pressControl('common.close');
+    await pressControl('Close');
 
     expect(onClose).toHaveBeenCalledTimes(1);
   });

@@ -6,7 +6,6 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getCountryName } from '../../domain/shops/countryNames';
@@ -14,6 +13,7 @@ import { isShopFlagged, type Shop } from '../../domain/shops/shop';
 import { buildMapsUrl, buildPhoneUrl, formatWebsite, isWebUrl } from '../../domain/shops/shopLinks';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useShopStore } from '../../store/shopStore';
 import { useAdapters, useStores } from '../../store/storeContext';
 import { sizes, spacing } from '../../theme/tokens.generated';

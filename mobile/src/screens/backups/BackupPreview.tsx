@@ -1,5 +1,4 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Backup } from './backup';
 import { Button, InlineMessage, showToast, Skeleton, Text } from '../../components/primitives';
@@ -7,6 +6,7 @@ import { BackupContents } from '../../components/sync/BackupContents';
 import type { Inventory } from '../../domain/inventory/inventory';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useBackupStore } from '../../store/backupStore';
 import { radii } from '../../theme/tokens.generated';
 

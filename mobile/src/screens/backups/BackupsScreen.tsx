@@ -1,7 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type Backup, convertRecoveryCopy, convertSnapshotVersion } from './backup';
 import { BackupPreview } from './BackupPreview';
@@ -21,6 +20,7 @@ import {
 } from '../../components/primitives';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useBackupStore } from '../../store/backupStore';
 
 export function BackupsScreen(): ReactNode {

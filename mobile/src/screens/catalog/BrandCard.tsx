@@ -1,5 +1,4 @@
 import { memo, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PaletteStrip } from '../../components/paint/PaletteStrip';
@@ -7,6 +6,7 @@ import { Card, Text } from '../../components/primitives';
 import type { CatalogSection } from '../../domain/catalog/paint';
 import { sampleBrandPaints, type BrandSummary } from '../../domain/catalog/sections';
 import { useCatalog } from '../../hooks/useCatalog';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 
 interface BrandCardProps {

@@ -2,7 +2,6 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePaintFilterChips } from './usePaintFilterChips';
 import { BulkActionBar } from '../../components/catalog/BulkActionBar';
@@ -24,6 +23,7 @@ import { collapseVariants } from '../../domain/catalog/collapseVariants';
 import type { Paint } from '../../domain/catalog/paint';
 import { useFilteredPaints } from '../../hooks/useFilteredPaints';
 import { usePaintSelection } from '../../hooks/usePaintSelection';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useCatalogView } from '../../store/catalogViewStore';
 import { useInventoryStore } from '../../store/inventoryStore';
 

@@ -4,13 +4,13 @@ import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
 import { useCatalog } from '../../hooks/useCatalog';
-import { useSharedTranslation } from '../../i18n/TranslationProvider';
+import { useTranslation } from '../../i18n/TranslationProvider';
 
 /** Shows the volume of a paint that its type lists in several sizes. */
 export const PaintRowWithSize = memo(function PaintRowWithSize(
   props: SelectablePaintProps,
 ): ReactNode {
-  const { t } = useSharedTranslation();
+  const { t } = useTranslation();
   const { brand, type, volumeMl } = props.paint;
   const sizeCount = useCatalog()
     .getVariants(props.paint)

@@ -1,7 +1,6 @@
 import Radar from 'lucide-react-native/icons/radar';
 import Star from 'lucide-react-native/icons/star';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PaintBrowser } from './PaintBrowser';
 import { PaintRowWithSize } from './PaintRowWithSize';
@@ -9,6 +8,7 @@ import { NotInCatalog } from '../../components/catalog/NotInCatalog';
 import { IconButton } from '../../components/primitives';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useAdapters } from '../../store/storeContext';

@@ -1,5 +1,4 @@
 import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { StandardsNotice } from './StandardsNotice';
@@ -18,6 +17,7 @@ import {
 import type { ColorStandard } from '../../domain/catalog/catalogData';
 import { filterStandards } from '../../domain/catalog/filterStandards';
 import { useCatalog } from '../../hooks/useCatalog';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens.generated';
 

@@ -1,6 +1,5 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PaintBrowser } from './PaintBrowser';
@@ -11,6 +10,7 @@ import { EmptyState } from '../../components/primitives';
 import { collapseVariants } from '../../domain/catalog/collapseVariants';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useStashPaints } from '../../hooks/usePaints';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { radii, spacing } from '../../theme/tokens.generated';
 

@@ -1,6 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -12,6 +11,7 @@ import { getFavoritePaintIds } from '../../domain/inventory/selectors';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useOwnedCount } from '../../hooks/useOwnedCount';
 import { usePaints } from '../../hooks/usePaints';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { spacing } from '../../theme/tokens.generated';

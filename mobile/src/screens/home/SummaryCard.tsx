@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PaletteStrip } from '../../components/paint/PaletteStrip';
@@ -8,6 +7,7 @@ import { Card, CountTiles, DeferredContent, useIsWideLayout } from '../../compon
 import { getLists } from '../../domain/inventory/selectors';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStashPaints } from '../../hooks/usePaints';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { useInventoryStore } from '../../store/inventoryStore';
 

@@ -1,6 +1,5 @@
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ColumnsStep } from './ColumnsStep';
 import { ModelReviewStep } from './ModelReviewStep';
@@ -12,6 +11,7 @@ import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
 import { Header, IconButton, Screen } from '../../components/primitives';
 import type { ImportDestination } from '../../domain/import/paintReview';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 
 const TITLE_KEY_BY_STEP = {

@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   ChipRow,
@@ -14,6 +13,7 @@ import type { DateOrder } from '../../domain/import/parsing/parseDate';
 import type { ModelEntry } from '../../domain/import/parsing/readModelEntries';
 import { MODEL_STATUSES } from '../../domain/inventory/model';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface ModelQuestionsProps {
   entries: readonly ModelEntry[];

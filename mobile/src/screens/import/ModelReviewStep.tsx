@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ModelEntryRow } from './ModelEntryRow';
@@ -20,6 +19,7 @@ import { getModels } from '../../domain/inventory/selectors';
 import { useCommitEdit } from '../../hooks/useCommitEdit';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useInitialInventory } from '../../hooks/useInitialInventory';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useShopStore } from '../../store/shopStore';
 import { useAdapters } from '../../store/storeContext';

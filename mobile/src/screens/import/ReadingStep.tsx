@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   ActionBar,
@@ -11,6 +10,7 @@ import {
   SkeletonRows,
   Text,
 } from '../../components/primitives';
+import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface ReadingStepProps {
   progress: number;

@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { joinMetadata } from '../../components/joinMetadata';
 import { PaletteThumbnail } from '../../components/paint/PaletteStrip';
@@ -7,6 +6,7 @@ import { ListRow } from '../../components/primitives';
 import type { ColorList } from '../../domain/inventory/colorList';
 import { useOwnedCount } from '../../hooks/useOwnedCount';
 import { usePaints } from '../../hooks/usePaints';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 
 export const CustomListRow = memo(function CustomListRow({ list }: { list: ColorList }): ReactNode {

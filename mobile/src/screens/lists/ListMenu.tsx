@@ -7,7 +7,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ListContents } from './useListContents';
 import { ListNameDialog } from '../../components/paint/ListNameDialog';
@@ -15,6 +14,7 @@ import { ActionSheet, IconButton, type SheetAction } from '../../components/prim
 import type { ColorList } from '../../domain/inventory/colorList';
 import { useDispatchEdit } from '../../hooks/useDispatchEdit';
 import { useEditGuard } from '../../hooks/useEditGuard';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 
 interface ListMenuProps {

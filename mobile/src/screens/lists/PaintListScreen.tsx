@@ -1,5 +1,4 @@
 import { type ReactNode, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AddPaintsSheet } from './AddPaintsSheet';
 import { ListBody } from './ListBody';
@@ -16,6 +15,7 @@ import { Header, Screen, TitleOnlyScreen, useIsContentReady } from '../../compon
 import { DeletedItem } from '../../components/sync/DeletedItem';
 import { useEditGuard } from '../../hooks/useEditGuard';
 import { usePaintSelection } from '../../hooks/usePaintSelection';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 
 /** Shows the stash, To-buy, the favorite paints or a custom list. */

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { describeModels } from './describeModels';
 import { joinMetadata } from '../../components/joinMetadata';
@@ -7,6 +6,7 @@ import { PaintRow } from '../../components/paint/PaintRow';
 import { ToBuyToggle } from '../../components/paint/PaintToggles';
 import { RowGroup, Section } from '../../components/primitives';
 import { usePurchaseSuggestions } from '../../hooks/usePurchaseSuggestions';
+import { useTranslation } from '../../i18n/TranslationProvider';
 
 export function PurchaseSuggestions(): ReactNode {
   const { t } = useTranslation();

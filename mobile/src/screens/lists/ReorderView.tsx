@@ -1,5 +1,4 @@
 import { type ReactNode, useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 
 import { ReorderRow } from './ReorderRow';
@@ -8,6 +7,7 @@ import { Button, Header, Screen, Text, useContentStyle } from '../../components/
 import { STASH_LIST_ID, TO_BUY_LIST_ID } from '../../domain/inventory/colorList';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface ReorderViewProps {

@@ -1,5 +1,4 @@
 import type { ComponentType, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionList, type SectionListProps, StyleSheet, View } from 'react-native';
 
 import { usePaintSections } from './usePaintSections';
@@ -7,6 +6,7 @@ import type { SelectablePaintProps } from '../../components/paint/usePaintPressH
 import { CardSegment, SectionHeader, useContentStyle } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import type { PaintSelection } from '../../hooks/usePaintSelection';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ListView } from '../../store/listViewStore';
 import { spacing } from '../../theme/tokens.generated';
 

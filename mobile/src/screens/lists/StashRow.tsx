@@ -4,7 +4,7 @@ import { joinMetadata } from '../../components/joinMetadata';
 import { PaintMetadata } from '../../components/paint/PaintMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
-import { useSharedTranslation } from '../../i18n/TranslationProvider';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePaintState } from '../../store/inventoryStore';
 import type { ListView } from '../../store/listViewStore';
 
@@ -18,7 +18,7 @@ export const StashRow = memo(function StashRow({
   ...rowProps
 }: StashRowProps): ReactNode {
   const { paint } = rowProps;
-  const { t } = useSharedTranslation();
+  const { t } = useTranslation();
   const { quantity, isLowStock, storageLocation } = usePaintState(paint.id);
   const text = joinMetadata([
     paint.brand.name,

@@ -11,7 +11,7 @@ import { formatPaintTitle } from '../../domain/lists/formatPaint';
 import { useAttributeLabel } from '../../hooks/useAttributeLabel';
 import { useModelsNeedingPaint } from '../../hooks/useModelsByPaint';
 import { usePaintActions } from '../../hooks/usePaintActions';
-import { useSharedTranslation } from '../../i18n/TranslationProvider';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePaintState } from '../../store/inventoryStore';
 import type { ListView } from '../../store/listViewStore';
 import { sizes } from '../../theme/tokens.generated';
@@ -26,7 +26,7 @@ export const ToBuyRow = memo(function ToBuyRow({
   ...rowProps
 }: ToBuyRowProps): ReactNode {
   const { paint, isSelected } = rowProps;
-  const { t } = useSharedTranslation();
+  const { t } = useTranslation();
   const getAttributeLabel = useAttributeLabel();
   const { setOwned, setToBuy } = usePaintActions(paint);
   const { owned, toBuy, isLowStock } = usePaintState(paint.id);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PaintLidRow } from './PaintLidRow';
 import { StepList } from './StepList';
@@ -7,6 +6,7 @@ import { IntroLayout } from '../../components/account/IntroLayout';
 import { Button } from '../../components/primitives';
 import { useEntitlementSummary } from '../../hooks/useEntitlementSummary';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useSessionStore } from '../../store/sessionStore';
 
 export function TrialIntroScreen(): ReactNode {

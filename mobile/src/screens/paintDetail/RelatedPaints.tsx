@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PaintRowWithType } from '../../components/catalog/PaintRowWithType';
 import { joinMetadata } from '../../components/joinMetadata';
@@ -10,6 +9,7 @@ import type { Paint } from '../../domain/catalog/paint';
 import { getPaintState } from '../../domain/inventory/paintState';
 import { useCatalog } from '../../hooks/useCatalog';
 import { usePaint } from '../../hooks/usePaints';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 
 function useOtherVariants(paint: Paint): Paint[] {

@@ -1,5 +1,4 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { LastScan } from './LastScan';
@@ -11,6 +10,7 @@ import {
   SectionHeader,
   useContentStyle,
 } from '../../components/primitives';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 
 interface ScanResultsProps {

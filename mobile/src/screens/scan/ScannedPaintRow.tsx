@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ScannedPaint } from './useScanSession';
 import { joinMetadata } from '../../components/joinMetadata';
@@ -8,6 +7,7 @@ import { OwnedToggle } from '../../components/paint/PaintToggles';
 import { Text, useAnnouncement } from '../../components/primitives';
 import { QuantityStepper } from '../../components/stock/QuantityStepper';
 import { usePaintActions } from '../../hooks/usePaintActions';
+import { useTranslation } from '../../i18n/TranslationProvider';
 
 const COLOR_BY_OUTCOME = {
   added: 'successText',

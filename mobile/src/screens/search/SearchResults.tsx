@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SpellCheck from 'lucide-react-native/icons/spell-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PaintRowWithType } from '../../components/catalog/PaintRowWithType';
@@ -13,6 +12,7 @@ import type { SearchResult } from '../../domain/search/searchPaints';
 import { useOpenCustomPaintEditor } from '../../hooks/useOpenCustomPaintEditor';
 import { useOwnedCount } from '../../hooks/useOwnedCount';
 import type { PaintSelection } from '../../hooks/usePaintSelection';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 
 interface SearchResultsProps {

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RecentSearches } from './RecentSearches';
 import { SearchFilterSheet } from './SearchFilterSheet';
@@ -21,6 +20,7 @@ import { addRecentQuery } from '../../domain/search/recentQueries';
 import { countActiveFilters, EMPTY_SEARCH_FILTER } from '../../domain/search/searchFilter';
 import { usePaintSearch } from '../../hooks/usePaintSearch';
 import { usePaintSelection } from '../../hooks/usePaintSelection';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCatalogView } from '../../store/catalogViewStore';
 

@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import appIcon from '../../../assets/icon.png';
@@ -16,6 +15,7 @@ import {
 } from '../../components/primitives';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAdapters, useStores } from '../../store/storeContext';
 import { radii, spacing } from '../../theme/tokens.generated';
 

@@ -2,7 +2,6 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -14,6 +13,7 @@ import {
 import { useEntitlementSummary } from '../../hooks/useEntitlementSummary';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAdapters } from '../../store/storeContext';
 

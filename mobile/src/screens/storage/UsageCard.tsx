@@ -1,6 +1,5 @@
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useUsage } from './useUsage';
@@ -8,6 +7,7 @@ import { Card, SegmentedBar, Skeleton, Text } from '../../components/primitives'
 import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
 import type { Attachment } from '../../domain/inventory/attachment';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens.generated';

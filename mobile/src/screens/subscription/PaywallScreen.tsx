@@ -2,7 +2,6 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import Plane from 'lucide-react-native/icons/plane';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ProductOptions } from './ProductOptions';
 import { PurchaseControls } from './PurchaseControls';
@@ -11,6 +10,7 @@ import { IntroLayout } from '../../components/account/IntroLayout';
 import { ProgressBar, showToast, Text } from '../../components/primitives';
 import { TRIAL_LENGTH_DAYS } from '../../domain/account/entitlement';
 import { useEntitlementSummary } from '../../hooks/useEntitlementSummary';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePurchaseStore } from '../../store/purchaseStore';
 

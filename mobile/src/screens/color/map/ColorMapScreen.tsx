@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MapArea } from './MapArea';
 import { DeferredContent, Header, Screen } from '../../../components/primitives';
@@ -7,6 +6,7 @@ import { formatPaintTitle } from '../../../domain/lists/formatPaint';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useModel } from '../../../hooks/useModels';
 import { usePaint } from '../../../hooks/usePaints';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ColorMapSource, ScreenProps } from '../../../navigation/routes';
 import { useInventoryStore } from '../../../store/inventoryStore';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -17,6 +16,7 @@ import {
   ZOOM_STEP,
   zoomViewport,
 } from '../../../domain/color/mapViewport';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface MapCanvasProps {
   frame: MapFrame;

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AddToModelSheet } from '../../../components/model/AddToModelSheet';
 import { Button } from '../../../components/primitives';
@@ -10,6 +9,7 @@ import { includesComponents } from '../../../domain/models/requirementList';
 import { useAddRequirement } from '../../../hooks/useAddRequirement';
 import { useEditGuard } from '../../../hooks/useEditGuard';
 import { useModel } from '../../../hooks/useModels';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface SaveRecipeButtonProps {
   recipe: MixRecipe;

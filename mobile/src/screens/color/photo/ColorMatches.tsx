@@ -1,5 +1,4 @@
 import { memo, type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MatchSection } from '../../../components/color/MatchSection';
 import { Section } from '../../../components/primitives';
@@ -7,6 +6,7 @@ import { convertHexToLab } from '../../../domain/color/convertColor';
 import { findPaintsForColor } from '../../../domain/color/paintsForColor';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useStashPaints } from '../../../hooks/usePaints';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../../navigation/routes';
 import { Footnote } from '../Footnote';
 import { RecipeCard } from '../mix/RecipeCard';

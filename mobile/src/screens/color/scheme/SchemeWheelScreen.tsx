@@ -1,5 +1,4 @@
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SaveSchemeButton } from './SaveSchemeButton';
 import { SchemeColorCard } from './SchemeColorCard';
@@ -26,6 +25,7 @@ import {
   type SchemeMode,
 } from '../../../domain/color/schemes';
 import { usePaint, useStashPaints } from '../../../hooks/usePaints';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 
 export function SchemeWheelScreen({ route }: ScreenProps<'SchemeWheel'>): ReactNode {

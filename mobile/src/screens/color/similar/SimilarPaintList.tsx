@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 
-import { ComparisonRow } from '../../../components/color/ComparisonRow';
-import { Divider, SectionHeader, useContentStyle } from '../../../components/primitives';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { Footnote } from '../Footnote';
 import { NoMatches, type NoMatchesProps } from './NoMatches';
 import { useMatchSections } from './useMatchSections';
+import { ComparisonRow } from '../../../components/color/ComparisonRow';
+import { Divider, SectionHeader, useContentStyle } from '../../../components/primitives';
+import { useTranslation } from '../../../i18n/TranslationProvider';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { Footnote } from '../Footnote';
 
 export function SimilarPaintList({ reference, tab, onChangeTab }: NoMatchesProps): ReactNode {
   const { t } = useTranslation();

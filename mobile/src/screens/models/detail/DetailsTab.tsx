@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -16,6 +15,7 @@ import type { Model } from '../../../domain/inventory/model';
 import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
 import { useEditGuard } from '../../../hooks/useEditGuard';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../../navigation/routes';
 
 interface DetailsProps {

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ModelCover } from '../../../components/attachments/ModelCover';
@@ -19,6 +18,7 @@ import { getPaintsInUse, getReadiness } from '../../../domain/models/readiness';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
 import { useEditGuard } from '../../../hooks/useEditGuard';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import { radii, sizes, spacing } from '../../../theme/tokens.generated';
 
 interface ModelHeroProps {

@@ -1,6 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { DetailsTab } from './DetailsTab';
@@ -21,6 +20,7 @@ import { DeletedItem } from '../../../components/sync/DeletedItem';
 import { useEditGuard } from '../../../hooks/useEditGuard';
 import { useModel } from '../../../hooks/useModels';
 import { useStashIndex } from '../../../hooks/useStashIndex';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { DiaryTimeline } from '../diary/DiaryTimeline';

@@ -4,7 +4,6 @@ import Pipette from 'lucide-react-native/icons/pipette';
 import Radar from 'lucide-react-native/icons/radar';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AddPaintsButton } from '../../../components/model/AddPaintsButton';
@@ -17,6 +16,7 @@ import { createRequirementEdits } from '../../../domain/models/requirementList';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
 import { useEditGuard } from '../../../hooks/useEditGuard';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../../navigation/routes';
 import { spacing } from '../../../theme/tokens.generated';
 

@@ -1,7 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TodoRow } from './TodoRow';
 import { ListRow, PromptDialog, RowGroup, Section } from '../../../components/primitives';
@@ -10,6 +9,7 @@ import { MAX_TODO_LENGTH, type TodoItem } from '../../../domain/inventory/todoIt
 import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
 import { useEditGuard } from '../../../hooks/useEditGuard';
 import { useTextValidator } from '../../../hooks/useTextValidator';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../../store/inventoryStore';
 import { useAdapters } from '../../../store/storeContext';
 

@@ -1,6 +1,5 @@
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createAttachmentEdits } from '../../../domain/attachments/attachmentEdits';
 import type { AttachmentDraft } from '../../../domain/inventory/attachment';
@@ -10,6 +9,7 @@ import { useCommitEdit } from '../../../hooks/useCommitEdit';
 import { useInitialInventory } from '../../../hooks/useInitialInventory';
 import { useTextValidator } from '../../../hooks/useTextValidator';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAdapters } from '../../../store/storeContext';
 
 interface DiaryDraft {

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { KitFields } from './KitFields';
 import { ModelTextField } from './ModelTextField';
@@ -22,6 +21,7 @@ import {
 import { useCommitEdit } from '../../../hooks/useCommitEdit';
 import { useInitialInventory } from '../../../hooks/useInitialInventory';
 import { useOpenModelInTab } from '../../../hooks/useOpenModelInTab';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAdapters } from '../../../store/storeContext';
 
 /** Edits the model with modelId, or creates it if the inventory has none. */

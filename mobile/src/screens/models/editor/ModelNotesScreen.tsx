@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { UnsavedChangesGuard } from '../../../components/form/UnsavedChangesGuard';
 import {
@@ -16,6 +15,7 @@ import { getModel } from '../../../domain/inventory/selectors';
 import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
 import { useInitialInventory } from '../../../hooks/useInitialInventory';
 import { useTextValidator } from '../../../hooks/useTextValidator';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 
 export function ModelNotesScreen({ route }: ScreenProps<'ModelNotes'>): ReactNode {

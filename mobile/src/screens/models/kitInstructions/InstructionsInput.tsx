@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   ActionBar,
@@ -19,6 +18,7 @@ import type { StashIndex } from '../../../domain/models/stashIndex';
 import { runInTimeSlices } from '../../../domain/scheduling/runInTimeSlices';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { usePaintMatcher } from '../../../hooks/usePaintMatcher';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAdapters } from '../../../store/storeContext';
 
 interface InstructionsInputProps {

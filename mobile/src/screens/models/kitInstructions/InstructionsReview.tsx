@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PaintQuestionCard } from './PaintQuestionCard';
 import { joinMetadata } from '../../../components/joinMetadata';
@@ -26,6 +25,7 @@ import type { StashIndex } from '../../../domain/models/stashIndex';
 import { hasSubstitute } from '../../../domain/models/substitutes';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface InstructionsReviewProps {
   review: KitReview;

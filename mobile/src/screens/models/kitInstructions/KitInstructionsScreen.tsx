@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { InstructionsInput } from './InstructionsInput';
 import { InstructionsReview } from './InstructionsReview';
@@ -11,6 +10,7 @@ import { appendRequirements, createRequirementEdits } from '../../../domain/mode
 import { useCommitEdit } from '../../../hooks/useCommitEdit';
 import { useModel } from '../../../hooks/useModels';
 import { useStashIndex } from '../../../hooks/useStashIndex';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 
 export function KitInstructionsScreen({ route }: ScreenProps<'KitInstructions'>): ReactNode {

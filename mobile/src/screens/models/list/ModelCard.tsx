@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ModelCover } from '../../../components/attachments/ModelCover';
@@ -15,6 +14,7 @@ import {
   type Readiness,
 } from '../../../domain/models/readiness';
 import type { StashIndex } from '../../../domain/models/stashIndex';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../../navigation/routes';
 import { radii, spacing } from '../../../theme/tokens.generated';
 

@@ -1,6 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ModelCard } from './ModelCard';
@@ -10,6 +9,7 @@ import type { ModelFilter } from '../../../domain/models/modelSearch';
 import { useEditGuard } from '../../../hooks/useEditGuard';
 import { useModels } from '../../../hooks/useModels';
 import { useStashIndex } from '../../../hooks/useStashIndex';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useModelView } from '../../../store/modelViewStore';
 import { useSyncStore } from '../../../store/syncStore';

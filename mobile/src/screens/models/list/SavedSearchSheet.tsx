@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ModelFilterFields } from './ModelFilterFields';
 import { Button, Sheet, TextField } from '../../../components/primitives';
@@ -7,6 +6,7 @@ import { MAX_SEARCH_NAME_LENGTH, type SavedSearch } from '../../../domain/invent
 import { getSavedFilter, type ModelFilter } from '../../../domain/models/modelSearch';
 import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
 import { useTextValidator } from '../../../hooks/useTextValidator';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface SavedSearchFormProps {
   initialSearch: SavedSearch;
