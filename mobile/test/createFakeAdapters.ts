@@ -29,6 +29,7 @@ function createFakeLifecycle() {
     onResume: resumeEmitter.subscribe,
     onPause: pauseEmitter.subscribe,
     onConnectivityChange: connectivityEmitter.subscribe,
+    waitUntilIdle: jest.fn().mockResolvedValue(undefined),
     emitResume: resumeEmitter.emit,
     emitPause: pauseEmitter.emit,
     emitConnectivityChange: connectivityEmitter.emit,

@@ -3,6 +3,6 @@ import { useCatalogStore } from '../store/catalogStore';
 
 export function useCatalog(): Catalog {
   const catalog = useCatalogStore(state => state.catalog);
-  if (catalog === null) throw new Error('useCatalog has no CatalogGate above this component');
+  if (catalog === null) throw new Error('useCatalog has no CatalogContent above this component');
   return catalog;
 }

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 
 import { ScreenStoreProvider } from './ScreenStoreProvider';
+import { CatalogContent } from '../components/catalog/CatalogContent';
 
 export const Stack = createNativeStackNavigator();
 
@@ -12,7 +13,11 @@ export function renderScreens(getterByName: Record<string, unknown>): ReactNode 
       key={name}
       name={name}
       getComponent={getComponent as () => ComponentType}
-      layout={({ children }) => <ScreenStoreProvider>{children}</ScreenStoreProvider>}
+      layout={({ children }) => (
+        <ScreenStoreProvider>
+          {name === 'Home' ? children : <CatalogContent>{children}</CatalogContent>}
+        </ScreenStoreProvider>
+      )}
     />
   ));
 }

@@ -22,7 +22,8 @@ export interface Services {
 }
 
 export function createServices(adapters: Adapters, serverUrl: string): Services {
-  const session = createSessionService(adapters.secretStore);
+  const { fileStore, lifecycle, secretStore } = adapters;
+  const session = createSessionService(secretStore);
   const connection: ApiConnection = {
     baseUrl: serverUrl,
     getToken: () => session.getSession()?.token ?? null,
@@ -44,8 +45,8 @@ export function createServices(adapters: Adapters, serverUrl: string): Services 
     serverUrl,
     session,
     signIn: createSignInService({ adapters, apiClient, session }),
-    catalog: createCatalogService({ apiClient, fileStore: adapters.fileStore }),
-    shops: createShopService({ apiClient, fileStore: adapters.fileStore }),
+    catalog: createCatalogService({ apiClient, fileStore, lifecycle }),
+    shops: createShopService({ apiClient, fileStore }),
     getAccountServices: memoize((accountId: string) =>
       createAccountServices({
         accountId,

@@ -1,14 +1,9 @@
-import { delay } from 'es-toolkit';
-
 import type { Unsubscribe } from '../adapters/Lifecycle';
 import { startAutomaticCopying } from '../services/attachments/startAutomaticCopying';
 import { followPaintRenames } from '../services/catalog/followPaintRenames';
 import type { Services } from '../services/createServices';
 import { startLiveUpdates } from '../services/sync/liveUpdates';
 import { startAutomaticSync } from '../services/sync/startAutomaticSync';
-
-/** A sync and a file check each walk the whole inventory, which would hold up Home. */
-const LAUNCH_SYNC_DELAY_MS = 1000;
 
 /** Loads the account's data and keeps it current until the returned function is called. */
 export function startAccount(services: Services, accountId: string): Unsubscribe {
@@ -31,11 +26,17 @@ export function startAccount(services: Services, accountId: string): Unsubscribe
     followPaintRenames(catalog, inventory),
   ];
 
-  async function loadAndSyncInventory(): Promise<void> {
-    await inventory.loadInventory();
-    const hasSyncedBefore = inventory.getSyncedSnapshot().etag !== null;
-    if (hasSyncedBefore) await delay(LAUNCH_SYNC_DELAY_MS);
+  /** Home renders from the inventory alone, and its palette and favorites from the catalog. */
+  async function loadStoredData(): Promise<void> {
+    await Promise.all([inventory.loadInventory(), catalog.checkCache()]);
+    await lifecycle.waitUntilIdle();
+    await catalog.readCache();
+    await lifecycle.waitUntilIdle();
+  }
+
+  function connectToServer(): void {
     if (isStopped) return;
+    refreshServerData();
     subscriptions.push(
       startAutomaticSync({ inventory, lifecycle, sync }),
       startAutomaticCopying({ attachments, inventory, lifecycle, sync }),
@@ -48,9 +49,8 @@ export function startAccount(services: Services, accountId: string): Unsubscribe
     );
   }
 
-  void loadAndSyncInventory();
   void entitlement.loadEntitlement();
-  refreshServerData();
+  void loadStoredData().then(connectToServer);
 
   return () => {
     isStopped = true;

@@ -4,10 +4,9 @@ import { CatalogDownloadScreen } from './CatalogDownloadScreen';
 import { Screen } from '../../components/primitives';
 import { useCatalogStore } from '../../store/catalogStore';
 
-/** Renders children once a catalog exists. With a cache, that waits for no request and no index. */
+/** Renders children once the device has a catalog, even if its cache is not read yet. */
 export function CatalogGate({ children }: { children: ReactNode }): ReactNode {
-  const hasCatalog = useCatalogStore(state => state.catalog !== null);
-  const isCacheRead = useCatalogStore(state => state.isCacheRead);
-  if (hasCatalog) return children;
-  return isCacheRead ? <CatalogDownloadScreen /> : <Screen>{null}</Screen>;
+  const hasCatalog = useCatalogStore(state => state.catalog !== null || state.hasCache);
+  if (hasCatalog === null) return <Screen>{null}</Screen>;
+  return hasCatalog ? children : <CatalogDownloadScreen />;
 }

@@ -5,9 +5,9 @@ import { Favorites } from './Favorites';
 import { HomeTools } from './HomeTools';
 import { SummaryCard } from './SummaryCard';
 import { ReadOnlyNotice } from '../../components/account/ReadOnlyNotice';
+import { CatalogContent } from '../../components/catalog/CatalogContent';
 import { ScanButton } from '../../components/catalog/ScanButton';
 import {
-  DeferredContent,
   RefreshControl,
   Screen,
   ScrollContent,
@@ -45,9 +45,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <ReadOnlyNotice />
         <SummaryCard />
         <HomeTools />
-        <DeferredContent>
+        <CatalogContent>
           <Favorites />
-        </DeferredContent>
+        </CatalogContent>
       </ScrollContent>
     </Screen>
   );

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { CatalogContent } from '../../components/catalog/CatalogContent';
 import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { StashEmptyState } from '../../components/paint/StashEmptyState';
-import { Card, CountTiles, DeferredContent, useIsWideLayout } from '../../components/primitives';
+import { Card, CountTiles, useIsWideLayout } from '../../components/primitives';
 import { getLists } from '../../domain/inventory/selectors';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStashPaints } from '../../hooks/usePaints';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { useInventoryStore } from '../../store/inventoryStore';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 
 const PHONE_COLOR_COUNT = 26;
 const WIDE_COLOR_COUNT = 48;
@@ -23,6 +25,7 @@ function StashPalette(): ReactNode {
 
 export function SummaryCard(): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatNumber } = useFormatters();
   const navigation = useAppNavigation();
   const stashCount = useInventoryStore(state => state.inventory.stashPaintIds.length);
@@ -55,9 +58,9 @@ export function SummaryCard(): ReactNode {
         <StashEmptyState />
       ) : (
         <View style={styles.palette}>
-          <DeferredContent>
+          <CatalogContent>
             <StashPalette />
-          </DeferredContent>
+          </CatalogContent>
         </View>
       )}
       <CountTiles tiles={tiles} />
@@ -65,7 +68,11 @@ export function SummaryCard(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  palette: { height: PALETTE_HEIGHT },
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  palette: {
+    height: PALETTE_HEIGHT,
+    borderRadius: radii.field,
+    backgroundColor: colors.surfaceVariant,
+  },
   emptyCard: { gap: 0, paddingHorizontal: 0 },
-});
+}));

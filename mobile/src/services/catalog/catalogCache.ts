@@ -5,15 +5,14 @@ import {
   parseCacheFile,
   parseCatalogFile,
 } from './catalogFiles';
+import {
+  type CachedSearchIndex,
+  formatSearchIndexFile,
+  parseSearchIndexFile,
+} from './searchIndexFile';
 import type { FileStore } from '../../adapters/FileStore';
 import type { PaintTable } from '../../domain/catalog/paintTable';
-import type { SearchIndex } from '../../domain/search/searchIndex';
-
-interface CachedSearchIndex {
-  /** The updatedAt of the catalog that was indexed. */
-  updatedAt: string;
-  index: SearchIndex;
-}
+import { runInTimeSlices } from '../../domain/scheduling/runInTimeSlices';
 
 /** A page of an unfinished download. */
 export interface CachedPage {
@@ -24,6 +23,7 @@ export interface CachedPage {
 
 /** Each read resolves with null for a file that is missing, corrupt or of another formatVersion. */
 export interface CatalogCache {
+  hasCatalog(): Promise<boolean>;
   readCatalog(): Promise<CachedCatalog | null>;
   writeCatalog(catalog: CachedCatalog): Promise<void>;
   readSearchIndex(): Promise<CachedSearchIndex | null>;
@@ -33,9 +33,11 @@ export interface CatalogCache {
   removePages(): Promise<void>;
 }
 
-const CATALOG_PATH = 'catalog/catalog.json';
-const SEARCH_INDEX_PATH = 'catalog/search-index.json';
-const PAGE_DIRECTORY = 'catalog/download';
+const CACHE_DIRECTORY = 'catalog';
+const CATALOG_FILE_NAME = 'catalog.json';
+const CATALOG_PATH = `${CACHE_DIRECTORY}/${CATALOG_FILE_NAME}`;
+const SEARCH_INDEX_PATH = `${CACHE_DIRECTORY}/search-index.json`;
+const PAGE_DIRECTORY = `${CACHE_DIRECTORY}/download`;
 
 function getPagePath(pageIndex: number): string {
   return `${PAGE_DIRECTORY}/${pageIndex}.json`;
@@ -47,10 +49,15 @@ export function createCatalogCache(fileStore: FileStore): CatalogCache {
   }
 
   return {
+    async hasCatalog() {
+      const fileNames = await fileStore.listFileNames(CACHE_DIRECTORY).catch((): string[] => []);
+      return fileNames.includes(CATALOG_FILE_NAME);
+    },
     readCatalog: async () => parseCatalogFile(await readText(CATALOG_PATH)),
     writeCatalog: catalog => fileStore.writeText(CATALOG_PATH, formatCatalogFile(catalog)),
-    readSearchIndex: async () => parseCacheFile(await readText(SEARCH_INDEX_PATH)),
-    writeSearchIndex: index => fileStore.writeText(SEARCH_INDEX_PATH, formatCacheFile(index)),
+    readSearchIndex: async () =>
+      runInTimeSlices(parseSearchIndexFile(await readText(SEARCH_INDEX_PATH))),
+    writeSearchIndex: index => fileStore.writeText(SEARCH_INDEX_PATH, formatSearchIndexFile(index)),
     readPage: async pageIndex => parseCacheFile(await readText(getPagePath(pageIndex))),
     writePage: (pageIndex, page) =>
       fileStore.writeText(getPagePath(pageIndex), formatCacheFile(page)),

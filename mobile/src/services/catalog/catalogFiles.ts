@@ -22,7 +22,7 @@ const cacheFileSchema = z.object({
 });
 
 /** One character outside ASCII would double the size of the whole string in memory. */
-function escapeNonAscii(json: string): string {
+export function escapeNonAscii(json: string): string {
   return json.replace(
     /[\u0080-\uffff]/g,
     text => `\\u${text.charCodeAt(0).toString(16).padStart(4, '0')}`,

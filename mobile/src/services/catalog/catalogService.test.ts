@@ -47,9 +47,17 @@ function serveCatalog({
   });
 }
 
+function createService() {
+  return createCatalogService({
+    apiClient,
+    fileStore,
+    lifecycle: { waitUntilIdle: async () => {} },
+  });
+}
+
 /** Launches the service on the shared fileStore and waits for its first refresh and its index. */
 async function launchService() {
-  const service = createCatalogService({ apiClient, fileStore });
+  const service = createService();
   const { getState, onStateChange } = service;
   const reportedPaintCounts = new Set<number>();
   onStateChange(({ progress }) => progress && reportedPaintCounts.add(progress.paintCount));
@@ -77,6 +85,14 @@ beforeEach(() => {
 });
 
 describe('without a cache', () => {
+  it('finds no cache', async () => {
+    const service = createService();
+
+    await service.checkCache();
+
+    expect(service.getState().hasCache).toBe(false);
+  });
+
   it('downloads every page', async () => {
     expect((await launchService()).paintIds).toEqual(['black', 'white', 'red']);
   });
@@ -113,6 +129,24 @@ describe('without a cache', () => {
 
 describe('with a cache', () => {
   beforeEach(launchService);
+
+  it('finds the cache without reading it', async () => {
+    const service = createService();
+
+    await service.checkCache();
+
+    expect(service.getState()).toMatchObject({ hasCache: true, catalog: null });
+  });
+
+  it('clears hasCache when the cache that it found is corrupt', async () => {
+    await fileStore.writeText('catalog/catalog.json', '{');
+    const service = createService();
+    await service.checkCache();
+
+    await service.readCache();
+
+    expect(service.getState().hasCache).toBe(false);
+  });
 
   it('searches the cached catalog while the server is unreachable', async () => {
     api.reset();
@@ -164,7 +198,7 @@ describe('with a cache', () => {
   it('downloads everything again when one block of the cache is corrupt', async () => {
     const text = fileStore.files.get('catalog/catalog.json');
     fileStore.files.set('catalog/catalog.json', text.replace('"rows"', '\0'));
-    const service = createCatalogService({ apiClient, fileStore });
+    const service = createService();
 
     await service.refreshCatalog();
     const corruptCatalog = service.getState().catalog;

@@ -1,9 +1,10 @@
-import { delay, noop, once } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 
 import { createCatalogCache } from './catalogCache';
 import type { CachedCatalog } from './catalogFiles';
 import { downloadCatalog, type DownloadProgress } from './downloadCatalog';
 import type { FileStore } from '../../adapters/FileStore';
+import type { Lifecycle } from '../../adapters/Lifecycle';
 import { buildAllPaints } from '../../domain/catalog/buildAllPaints';
 import { createCatalog, type Catalog } from '../../domain/catalog/catalog';
 import { UnknownPaintTypeError } from '../../domain/catalog/catalogData';
@@ -16,7 +17,8 @@ import { createObservableState, type ObservableState } from '../createObservable
 import { createTaskQueue } from '../createTaskQueue';
 
 export interface CatalogState {
-  isCacheRead: boolean;
+  /** null until the cache is checked. It changes to false when the cache cannot be read. */
+  hasCache: boolean | null;
   /** null until the cache is read or the first download is complete. */
   catalog: Catalog | null;
   /** Lags behind catalog while its index is read or built. */
@@ -26,23 +28,30 @@ export interface CatalogState {
   failure: ApiFailure | null;
 }
 
+/** No method rejects. */
 export interface CatalogService extends ObservableState<CatalogState> {
-  /** Reads the cache on the first call, then downloads the changes. Never rejects. */
+  /** Sets hasCache without reading the catalog. */
+  checkCache(): Promise<void>;
+  /** Publishes the cached catalog on the first call. */
+  readCache(): Promise<void>;
+  /** Calls readCache, then downloads the changes. */
   refreshCatalog(): Promise<void>;
 }
 
 interface Dependencies {
   apiClient: ApiClient;
   fileStore: FileStore;
+  lifecycle: Pick<Lifecycle, 'waitUntilIdle'>;
 }
 
-/** Lets Home render before the index is parsed, and ends before anyone can type a query. */
-const LAUNCH_INDEX_DELAY_MS = 600;
-
-export function createCatalogService({ apiClient, fileStore }: Dependencies): CatalogService {
+export function createCatalogService({
+  apiClient,
+  fileStore,
+  lifecycle,
+}: Dependencies): CatalogService {
   const cache = createCatalogCache(fileStore);
   const { getState, setState, onStateChange } = createObservableState<CatalogState>({
-    isCacheRead: false,
+    hasCache: null,
     catalog: null,
     indexedCatalog: null,
     progress: null,
@@ -72,16 +81,15 @@ export function createCatalogService({ apiClient, fileStore }: Dependencies): Ca
   }
 
   /** Publishes at once. The result rejects if a block of cachedCatalog cannot be parsed. */
-  function publishCatalog(cachedCatalog: CachedCatalog, indexDelayMs = 0): Promise<void> {
+  async function publishCatalog(cachedCatalog: CachedCatalog): Promise<void> {
     current = cachedCatalog;
     const catalog = createCatalog(cachedCatalog.data);
     setState({ catalog });
     indexing.abort();
     indexing = new AbortController();
     const { signal } = indexing;
-    return delay(indexDelayMs).then(() =>
-      loadSearchIndex(catalog, cachedCatalog.updatedAt, signal),
-    );
+    await lifecycle.waitUntilIdle();
+    await loadSearchIndex(catalog, cachedCatalog.updatedAt, signal);
   }
 
   function replaceCorruptCatalog(): Promise<void> {
@@ -91,12 +99,15 @@ export function createCatalogService({ apiClient, fileStore }: Dependencies): Ca
     });
   }
 
+  async function checkCache(): Promise<void> {
+    const hasFile = await cache.hasCatalog();
+    setState({ hasCache: getState().hasCache ?? hasFile });
+  }
+
   const readCache = once(async () => {
     const cachedCatalog = await cache.readCatalog();
-    if (cachedCatalog) {
-      publishCatalog(cachedCatalog, LAUNCH_INDEX_DELAY_MS).catch(replaceCorruptCatalog);
-    }
-    setState({ isCacheRead: true });
+    if (cachedCatalog) publishCatalog(cachedCatalog).catch(replaceCorruptCatalog);
+    setState({ hasCache: getState().catalog !== null });
   });
 
   async function downloadChanges(): Promise<void> {
@@ -126,5 +137,11 @@ export function createCatalogService({ apiClient, fileStore }: Dependencies): Ca
     }
   }
 
-  return { getState, onStateChange, refreshCatalog: () => enqueueRefresh(refreshCatalog) };
+  return {
+    getState,
+    onStateChange,
+    checkCache,
+    readCache,
+    refreshCatalog: () => enqueueRefresh(refreshCatalog),
+  };
 }
