@@ -6,7 +6,7 @@ import { useCustomPaintForm, type CustomPaintValues } from './useCustomPaintForm
 import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
 import { ActionBar, Button, Card, FormContent, Header, Screen } from '../../components/primitives';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
-import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import { useCommitEdit } from '../../hooks/useCommitEdit';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useInventoryStore } from '../../store/inventoryStore';
@@ -30,10 +30,10 @@ export function CustomPaintEditorScreen({
 }: ScreenProps<'CustomPaintEditor'>): ReactNode {
   const { t } = useTranslation();
   const { device } = useAdapters();
-  const dispatchEdit = useDispatchEdit();
   const isNew = route.params.paintId === undefined;
   const [paintId] = useState(() => route.params.paintId ?? device.createUuid());
   const [isFinished, setIsFinished] = useState(false);
+  const { isCommitting, commitEdit } = useCommitEdit(() => setIsFinished(true));
   const customPaint = useInventoryStore(state => state.inventory.customPaints[paintId]);
   const { control, formState, handleSubmit } = useCustomPaintForm(
     customPaint,
@@ -41,7 +41,7 @@ export function CustomPaintEditorScreen({
   );
 
   async function savePaint(values: CustomPaintValues): Promise<void> {
-    setIsFinished(await dispatchEdit(createSaveEdits(paintId, values)));
+    await commitEdit(() => createSaveEdits(paintId, values));
   }
 
   function leaveEditor(): void {
@@ -68,11 +68,7 @@ export function CustomPaintEditorScreen({
         )}
       </FormContent>
       <ActionBar>
-        <Button
-          label={t('common.save')}
-          isBusy={formState.isSubmitting}
-          onPress={handleSubmit(savePaint)}
-        />
+        <Button label={t('common.save')} isBusy={isCommitting} onPress={handleSubmit(savePaint)} />
       </ActionBar>
       <UnsavedChangesGuard
         hasChanges={formState.isDirty}

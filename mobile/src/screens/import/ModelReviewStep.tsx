@@ -60,8 +60,10 @@ export function ModelReviewStep({
   }
 
   function addModels(): void {
-    const edits = planModelImport(newEntries, answers, { inventory, shopsById }, device.createUuid);
-    void commitEdit(edits, t('importing.models.imported', { count: newCount }));
+    void commitEdit(
+      () => planModelImport(newEntries, answers, { inventory, shopsById }, device.createUuid),
+      t('importing.models.imported', { count: newCount }),
+    );
   }
 
   function getButtonLabel(): string {

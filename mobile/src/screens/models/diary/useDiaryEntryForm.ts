@@ -56,7 +56,7 @@ export function useDiaryEntryForm(modelId: string, entryId: string | undefined):
     setIsSubmitted(true);
     if (error) return;
     const entry = { id: draft.id, modelId, date: draft.date, text };
-    await commitEdit([
+    await commitEdit(() => [
       { type: 'saveDiaryEntry', entry, previousText: initialDraft.text },
       ...createAttachmentEdits(initialDraft.photos, draft.photos),
     ]);
@@ -64,7 +64,7 @@ export function useDiaryEntryForm(modelId: string, entryId: string | undefined):
 
   async function deleteEntry(): Promise<void> {
     await commitEdit(
-      [
+      () => [
         { type: 'deleteDiaryEntry', entryId: draft.id },
         ...createAttachmentEdits(initialDraft.photos, []),
       ],

@@ -12,7 +12,7 @@ import {
 } from '../../../components/primitives';
 import { MAX_NOTES_LENGTH } from '../../../domain/inventory/fields';
 import { getModel } from '../../../domain/inventory/selectors';
-import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
+import { useCommitEdit } from '../../../hooks/useCommitEdit';
 import { useInitialInventory } from '../../../hooks/useInitialInventory';
 import { useTextValidator } from '../../../hooks/useTextValidator';
 import { useTranslation } from '../../../i18n/TranslationProvider';
@@ -21,16 +21,16 @@ import type { ScreenProps } from '../../../navigation/routes';
 export function ModelNotesScreen({ route }: ScreenProps<'ModelNotes'>): ReactNode {
   const { modelId } = route.params;
   const { t } = useTranslation();
-  const dispatchEdit = useDispatchEdit();
   const validateNotes = useTextValidator({ maxLength: MAX_NOTES_LENGTH, isOptional: true });
   const model = getModel(useInitialInventory(), modelId);
   const previousNotes = model?.notes ?? '';
   const [notes, setNotes] = useState(previousNotes);
   const [isSaved, setIsSaved] = useState(false);
+  const { isCommitting, commitEdit } = useCommitEdit(() => setIsSaved(true));
   const error = validateNotes(notes);
 
   async function saveNotes(): Promise<void> {
-    setIsSaved(await dispatchEdit({ type: 'setModelNotes', modelId, notes, previousNotes }));
+    await commitEdit(() => [{ type: 'setModelNotes', modelId, notes, previousNotes }]);
   }
 
   return (
@@ -50,7 +50,12 @@ export function ModelNotesScreen({ route }: ScreenProps<'ModelNotes'>): ReactNod
         </Card>
       </FormContent>
       <ActionBar>
-        <Button label={t('common.save')} isDisabled={error !== undefined} onPress={saveNotes} />
+        <Button
+          label={t('common.save')}
+          isDisabled={error !== undefined}
+          isBusy={isCommitting}
+          onPress={saveNotes}
+        />
       </ActionBar>
       <UnsavedChangesGuard hasChanges={notes !== previousNotes} isSaved={isSaved} />
     </Screen>

@@ -24,12 +24,11 @@ export function KitInstructionsScreen({ route }: ScreenProps<'KitInstructions'>)
   const { isCommitting, commitEdit } = useCommitEdit(() => setIsSaved(true));
 
   async function addRequirements(additions: PaintRequirement[]): Promise<void> {
-    const edits = createRequirementEdits(
-      modelId,
-      requirements,
-      appendRequirements(requirements, additions),
+    await commitEdit(
+      () =>
+        createRequirementEdits(modelId, requirements, appendRequirements(requirements, additions)),
+      t('kitInstructions.review.saved'),
     );
-    await commitEdit(edits, t('kitInstructions.review.saved'));
   }
 
   return (
