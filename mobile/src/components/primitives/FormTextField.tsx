@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type Control, Controller, type FieldPath, type FieldValues } from 'react-hook-form';
+import { type Control, useController, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -14,20 +14,18 @@ export function FormTextField<Values extends FieldValues, Output>({
   name,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>): ReactNode {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
   return (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field, fieldState }) => (
-        <TextField
-          ref={field.ref}
-          value={field.value}
-          error={fieldState.error?.message}
-          onChangeText={field.onChange}
-          onBlur={field.onBlur}
-          {...fieldProps}
-        />
-      )}
+    <TextField
+      ref={ref}
+      value={value}
+      error={error?.message}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      {...fieldProps}
     />
   );
 }

@@ -1,7 +1,13 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import { usePaintFilterChips } from './usePaintFilterChips';
 import { BulkActionBar } from '../../components/catalog/BulkActionBar';
@@ -51,7 +57,7 @@ export function PaintBrowser({
 }: PaintBrowserProps): ReactNode {
   const { t } = useTranslation();
   const selection = usePaintSelection();
-  const paintStates = useInventoryStore(state => state.inventory.paintStates);
+  const paintStates = useDeferredValue(useInventoryStore(state => state.inventory.paintStates));
   const [{ layout }, updateView] = useCatalogView();
   const [query, setQuery] = useState('');
   const [isMenuVisible, setIsMenuVisible] = useState(false);

@@ -14,23 +14,27 @@ import type { PaintSelection } from '../../hooks/usePaintSelection';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useSyncStore } from '../../store/syncStore';
 
-interface ListBodyProps {
+interface ListBodyProps extends Pick<ListFilter, 'order' | 'layout' | 'visiblePaints'> {
   source: PaintListSource;
-  filter: ListFilter;
+  hasQuery: boolean;
   selection: PaintSelection;
   onAdd: () => void;
+  onClearFilters: () => void;
 }
 
-export function ListBody({ source, filter, selection, onAdd }: ListBodyProps): ReactNode {
+export function ListBody({
+  source,
+  order,
+  layout,
+  visiblePaints,
+  hasQuery,
+  selection,
+  onAdd,
+  onClearFilters,
+}: ListBodyProps): ReactNode {
   const { t } = useTranslation();
   const syncInventory = useSyncStore(state => state.syncInventory);
-  const { order, layout, visiblePaints } = filter;
   const isBrowsing = selection.selectedIds === null && visiblePaints.length > 0;
-
-  function clearFilters(): void {
-    filter.setQuery('');
-    filter.setIsLowStockOnly(false);
-  }
 
   const listProps = {
     paints: visiblePaints,
@@ -50,7 +54,7 @@ export function ListBody({ source, filter, selection, onAdd }: ListBodyProps): R
         icon={SearchX}
         title={t('lists.empty.search.title')}
         message={t('lists.empty.search.message')}
-        secondaryAction={{ label: t('catalog.browser.showAll'), onPress: clearFilters }}
+        secondaryAction={{ label: t('catalog.browser.showAll'), onPress: onClearFilters }}
       />
     ),
   };
@@ -61,7 +65,7 @@ export function ListBody({ source, filter, selection, onAdd }: ListBodyProps): R
         {...listProps}
         order={order}
         RowComponent={ToBuyRow}
-        ListFooterComponent={isBrowsing && filter.query === '' ? <PurchaseSuggestions /> : null}
+        ListFooterComponent={isBrowsing && !hasQuery ? <PurchaseSuggestions /> : null}
       />
     );
   }

@@ -83,9 +83,13 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
           // A new order starts at the top.
           key={filter.order}
           source={list.source}
-          filter={filter}
+          order={filter.order}
+          layout={filter.layout}
+          visiblePaints={filter.visiblePaints}
+          hasQuery={filter.query !== ''}
           selection={selection}
           onAdd={startAdding}
+          onClearFilters={filter.clearFilters}
         />
       ) : (
         <ListEmptyState source={list.source} onAdd={startAdding} />

@@ -20,6 +20,23 @@ interface ToBuyRowProps extends SelectablePaintProps {
   groupedBy: ListView['order'];
 }
 
+function BoughtCheckbox({ paint }: Pick<SelectablePaintProps, 'paint'>): ReactNode {
+  const { t } = useTranslation();
+  const { owned, toBuy, setOwned } = usePaintActions(paint);
+  const isBought = owned && !toBuy;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isBought}
+      aria-label={t('lists.shopping.markBought', { paint: formatPaintTitle(paint) })}
+      onPress={() => setOwned(true)}
+      style={styles.checkbox}
+    >
+      <SelectionMark isSelected={isBought} />
+    </Touchable>
+  );
+}
+
 /** A shopping list row: why the paint is needed, and a checkbox that moves it to the stash. */
 export const ToBuyRow = memo(function ToBuyRow({
   groupedBy,
@@ -28,9 +45,8 @@ export const ToBuyRow = memo(function ToBuyRow({
   const { paint, isSelected } = rowProps;
   const { t } = useTranslation();
   const getAttributeLabel = useAttributeLabel();
-  const { setOwned, setToBuy } = usePaintActions(paint);
+  const { setToBuy } = usePaintActions(paint);
   const { owned, toBuy, isLowStock } = usePaintState(paint.id);
-  const isBought = owned && !toBuy;
   const models = useModelsNeedingPaint()(paint);
 
   const stockNote =
@@ -48,17 +64,7 @@ export const ToBuyRow = memo(function ToBuyRow({
           paint.code === null || reasons === '' ? paint.type?.name : binderLabel,
           reasons,
         ])}
-        trailing={
-          <Touchable
-            role="checkbox"
-            aria-checked={isBought}
-            aria-label={t('lists.shopping.markBought', { paint: formatPaintTitle(paint) })}
-            onPress={() => setOwned(true)}
-            style={styles.checkbox}
-          >
-            <SelectionMark isSelected={isBought} />
-          </Touchable>
-        }
+        trailing={<BoughtCheckbox paint={paint} />}
       />
     </SwipeToRemove>
   );

@@ -23,6 +23,7 @@ export interface ListFilter extends ListView {
   updateView: (changes: Partial<ListView>) => void;
   setQuery: (query: string) => void;
   setIsLowStockOnly: (isLowStockOnly: boolean) => void;
+  clearFilters: () => void;
 }
 
 function orderPaints(paints: readonly Paint[], order: ListView['order']): readonly Paint[] {
@@ -47,6 +48,11 @@ export function useListFilter({ source: { kind }, paints }: ListContents): ListF
     return isLowStockOnly ? orderedPaints.filter(({ id }) => idSet.has(id)) : orderedPaints;
   }, [orderedPaints, isLowStockOnly, lowStockIds]);
 
+  function clearFilters(): void {
+    setQuery('');
+    setIsLowStockOnly(false);
+  }
+
   return {
     layout: view.layout,
     order,
@@ -58,5 +64,6 @@ export function useListFilter({ source: { kind }, paints }: ListContents): ListF
     updateView: changes => listViews.setState({ [kind]: { ...view, ...changes } }),
     setQuery,
     setIsLowStockOnly,
+    clearFilters,
   };
 }
