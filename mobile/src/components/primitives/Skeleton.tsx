@@ -21,26 +21,30 @@ interface SkeletonProps {
 
 const PULSE_DURATION_MS = 800;
 
-/** A pulsing block in the shape of loading content. Reanimated stops it under Reduce Motion. */
-export function Skeleton({
-  width = '100%',
-  height,
-  radius = radii.chip,
-}: SkeletonProps): ReactNode {
-  const { colors } = useTheme();
+/** Reanimated stops the animation under Reduce Motion. */
+function Pulse({ children }: { children: ReactNode }): ReactNode {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
     return () => cancelAnimation(opacity);
   }, [opacity]);
+  return <Animated.View style={pulseStyle}>{children}</Animated.View>;
+}
+
+function SkeletonBlock({ width = '100%', height, radius = radii.chip }: SkeletonProps): ReactNode {
+  const { colors } = useTheme();
   return (
-    <Animated.View
-      style={[
-        { width, height, borderRadius: radius, backgroundColor: colors.secondary },
-        pulseStyle,
-      ]}
-    />
+    <View style={{ width, height, borderRadius: radius, backgroundColor: colors.secondary }} />
+  );
+}
+
+/** A pulsing block in the shape of loading content. */
+export function Skeleton(props: SkeletonProps): ReactNode {
+  return (
+    <Pulse>
+      <SkeletonBlock {...props} />
+    </Pulse>
   );
 }
 
@@ -49,15 +53,17 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactNode
   const { t } = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')}>
-      {range(rowCount).map(index => (
-        <View key={index} style={styles.row}>
-          <Skeleton width={48} height={48} radius={radii.field} />
-          <View style={styles.lines}>
-            <Skeleton width="65%" height={14} />
-            <Skeleton width="40%" height={12} />
+      <Pulse>
+        {range(rowCount).map(index => (
+          <View key={index} style={styles.row}>
+            <SkeletonBlock width={48} height={48} radius={radii.field} />
+            <View style={styles.lines}>
+              <SkeletonBlock width="65%" height={14} />
+              <SkeletonBlock width="40%" height={12} />
+            </View>
           </View>
-        </View>
-      ))}
+        ))}
+      </Pulse>
     </View>
   );
 }

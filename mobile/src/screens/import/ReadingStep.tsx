@@ -4,6 +4,7 @@ import {
   ActionBar,
   Button,
   Card,
+  DeferredContent,
   ProgressBar,
   RowGroup,
   ScrollContent,
@@ -29,9 +30,11 @@ export function ReadingStep({ progress, onCancel }: ReadingStepProps): ReactNode
             {t('importing.progress.message')}
           </Text>
         </Card>
-        <RowGroup>
-          <SkeletonRows />
-        </RowGroup>
+        <DeferredContent>
+          <RowGroup>
+            <SkeletonRows />
+          </RowGroup>
+        </DeferredContent>
       </ScrollContent>
       <ActionBar>
         <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
