@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import type { FileReference } from './upload';
 import { RETENTION_DAY_COUNT } from '../inventory/deletedRecords';
+import { memoizeByReference } from '../memoizeByReference';
 
 const trackedFileSchema = z.object({
   drivePath: z.string(),
@@ -25,9 +26,9 @@ interface TrackingResult {
   restoredFiles: FileReference[];
 }
 
-function getFileKey({ drivePath, contentHash }: FileReference): string {
-  return contentHash + drivePath;
-}
+const getFileKey = memoizeByReference(
+  ({ drivePath, contentHash }: FileReference) => contentHash + drivePath,
+);
 
 export function addUntrackedFiles(
   trackedFiles: TrackedFile[],
