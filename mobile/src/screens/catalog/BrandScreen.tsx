@@ -40,12 +40,14 @@ export function BrandScreen({ navigation, route }: ScreenProps<'Brand'>): ReactN
   return (
     <Screen>
       <Header title={brand.name}>
-        <SearchButton
-          placeholder={t('catalog.brand.searchPlaceholder')}
-          onPress={() =>
-            navigation.push('Search', { isStashFirst: false, query: `${brand.name} ` })
-          }
-        />
+        <DeferredContent>
+          <SearchButton
+            placeholder={t('catalog.brand.searchPlaceholder')}
+            onPress={() =>
+              navigation.push('Search', { isStashFirst: false, query: `${brand.name} ` })
+            }
+          />
+        </DeferredContent>
       </Header>
       <Divider />
       <DeferredContent>

@@ -42,20 +42,20 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactNode
           />
         }
       >
-        {tab === 'standards' ? (
-          <SearchBar
-            placeholder={t('catalog.standards.findPlaceholder')}
-            value={standardQuery}
-            onChangeText={setStandardQuery}
-          />
-        ) : (
-          <SearchButton
-            placeholder={t('catalog.searchPlaceholder')}
-            trailing={<ScanButton />}
-            onPress={() => navigation.navigate('Search', { isStashFirst: false })}
-          />
-        )}
         <DeferredContent>
+          {tab === 'standards' ? (
+            <SearchBar
+              placeholder={t('catalog.standards.findPlaceholder')}
+              value={standardQuery}
+              onChangeText={setStandardQuery}
+            />
+          ) : (
+            <SearchButton
+              placeholder={t('catalog.searchPlaceholder')}
+              trailing={<ScanButton />}
+              onPress={() => navigation.navigate('Search', { isStashFirst: false })}
+            />
+          )}
           <ChipRow>
             <ChoiceChips
               options={TABS.map(value => ({ value, label: t(`catalog.sections.${value}`) }))}

@@ -8,7 +8,13 @@ import { ClosestInStash } from '../../components/color/ClosestInStash';
 import { joinMetadata } from '../../components/joinMetadata';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
 import { PaintRow } from '../../components/paint/PaintRow';
-import { IconTile, RowGroup, Text, useAnnouncement } from '../../components/primitives';
+import {
+  DeferredContent,
+  IconTile,
+  RowGroup,
+  Text,
+  useAnnouncement,
+} from '../../components/primitives';
 import { findOwnedVariant } from '../../domain/barcode/scanOutcome';
 import type { Paint } from '../../domain/catalog/paint';
 import { useCatalog } from '../../hooks/useCatalog';
@@ -59,8 +65,10 @@ export function OwnershipVerdict({ scannedPaint }: { scannedPaint: Paint }): Rea
         </View>
         <PaintRow paint={paint} />
       </RowGroup>
-      {verdict !== 'owned' && <ClosestInStash paint={paint} />}
-      <ModelsUsingPaint paint={paint} />
+      <DeferredContent>
+        {verdict !== 'owned' && <ClosestInStash paint={paint} />}
+        <ModelsUsingPaint paint={paint} />
+      </DeferredContent>
     </>
   );
 }

@@ -44,11 +44,13 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>): ReactNod
           />
         }
       >
-        <Tabs
-          options={MODES.map(value => ({ value, label: t(`scan.mode.${value}`) }))}
-          value={mode}
-          onChange={value => navigation.setParams({ mode: value })}
-        />
+        <DeferredContent>
+          <Tabs
+            options={MODES.map(value => ({ value, label: t(`scan.mode.${value}`) }))}
+            value={mode}
+            onChange={value => navigation.setParams({ mode: value })}
+          />
+        </DeferredContent>
       </Header>
       <DeferredContent>
         <CameraArea onBarcode={barcode => overlay === null && lookUpBarcode(barcode)} />
