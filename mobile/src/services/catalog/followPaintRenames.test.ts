@@ -1,8 +1,6 @@
-import { delay } from 'es-toolkit';
-
 import { followPaintRenames } from './followPaintRenames';
 import { buildCatalog } from '../../../test/buildCatalog';
-import { buildInventory } from '../../../test/buildInventory';
+import { buildInventory, buildOwnEdit } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
 import { createObservableState } from '../createObservableState';
 
@@ -24,10 +22,24 @@ function startFollowing(ownedPaintId: string, dispatchStatus = 'stored') {
   return { catalogService, inventoryService, dispatchEdit };
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 it('replaces a former id when the catalog arrives', () => {
   const { catalogService, dispatchEdit } = startFollowing('old');
 
   catalogService.setState({ catalog: RENAMING_CATALOG });
+
+  expect(dispatchEdit).toHaveBeenCalledWith([
+    { type: 'replacePaintIds', newIdByOldId: { old: 'new' } },
+  ]);
+});
+
+it('replaces a former id that a sync brings', async () => {
+  const { catalogService, inventoryService, dispatchEdit } = startFollowing('new');
+  catalogService.setState({ catalog: RENAMING_CATALOG });
+
+  inventoryService.setState({ inventory: buildInventory(buildOwnEdit('old')) });
+  await jest.runAllTimersAsync();
 
   expect(dispatchEdit).toHaveBeenCalledWith([
     { type: 'replacePaintIds', newIdByOldId: { old: 'new' } },
@@ -45,9 +57,10 @@ it('dispatches nothing when every id is current', () => {
 it('does not repeat an edit that could not be written', async () => {
   const { catalogService, inventoryService, dispatchEdit } = startFollowing('old', 'writeFailed');
   catalogService.setState({ catalog: RENAMING_CATALOG });
-  await delay(0);
+  await jest.runAllTimersAsync();
 
   inventoryService.setState({});
+  await jest.runAllTimersAsync();
 
   expect(dispatchEdit).toHaveBeenCalledTimes(1);
 });

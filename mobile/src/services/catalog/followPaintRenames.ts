@@ -1,9 +1,12 @@
-import { isEqual } from 'es-toolkit';
+import { debounce, isEqual } from 'es-toolkit';
 
 import type { CatalogService } from './catalogService';
 import type { Unsubscribe } from '../../adapters/Lifecycle';
 import { getReferencedPaintIds } from '../../domain/inventory/paintReferences';
 import type { InventoryService } from '../inventory/inventoryService';
+
+/** Keeps the walk over all paint ids out of the tap that made an edit. */
+const EDIT_DEBOUNCE_MS = 100;
 
 /** Moves the inventory's references to the new id whenever the catalog renames a paint or a type. */
 export function followPaintRenames(
@@ -14,9 +17,10 @@ export function followPaintRenames(
 
   function replaceFormerIds(): void {
     const { catalog } = catalogService.getState();
+    if (catalog === null) return;
     const { inventory } = inventoryService.getState();
     const ids = getReferencedPaintIds(inventory).concat(inventory.favoriteTypeIds);
-    const newIdByOldId = catalog?.findRenames(ids) ?? {};
+    const newIdByOldId = catalog.findRenames(ids);
     // After a failed write the same renames are found again, and retrying at once would loop.
     if (Object.keys(newIdByOldId).length === 0 || isEqual(newIdByOldId, lastRenames)) return;
     lastRenames = newIdByOldId;
@@ -26,9 +30,11 @@ export function followPaintRenames(
   }
 
   replaceFormerIds();
+  const scheduleReplacement = debounce(replaceFormerIds, EDIT_DEBOUNCE_MS);
   const subscriptions = [
+    scheduleReplacement.cancel,
     catalogService.onStateChange(replaceFormerIds),
-    inventoryService.onStateChange(replaceFormerIds),
+    inventoryService.onStateChange(scheduleReplacement),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }
