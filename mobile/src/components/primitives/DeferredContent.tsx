@@ -1,11 +1,12 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** false in a screen's first render, and true from the interruptible render that follows it. */
-export function useIsContentReady(): boolean {
-  return useDeferredValue(true, false);
+interface DeferredContentProps {
+  /** Shown in the first frame. */
+  fallback?: ReactNode;
+  children: ReactNode;
 }
 
-/** Mounts children after the first frame, so the rest of a screen shows sooner. */
-export function DeferredContent({ children }: { children: ReactNode }): ReactNode {
-  return useIsContentReady() ? children : null;
+/** Mounts children in an interruptible render after the first frame, so a tap is answered sooner. */
+export function DeferredContent({ fallback, children }: DeferredContentProps): ReactNode {
+  return useDeferredValue(true, false) ? children : fallback;
 }

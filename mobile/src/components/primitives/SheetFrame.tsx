@@ -4,9 +4,11 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useCallback, useState } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DeferredContent } from './DeferredContent';
 import { DiscardDialog } from './DiscardDialog';
 import { Overlay } from './Overlay';
 import { SheetContext } from './SheetContext';
@@ -26,6 +28,7 @@ interface SheetFrameProps {
 export const MAX_SHEET_WIDTH = 600;
 const ANIMATION_CONFIG = { duration: 250 };
 
+/** Closes the sheet on a tap. It is transparent, because the scrim is drawn before it mounts. */
 function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactNode {
   const styles = useStyles();
   return (
@@ -44,7 +47,7 @@ function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactN
 }
 
 function InertBackdrop({ style }: BottomSheetBackdropProps): ReactNode {
-  return <View onTouchEnd={Keyboard.dismiss} style={[style, useStyles().backdrop]} />;
+  return <View onTouchEnd={Keyboard.dismiss} style={style} />;
 }
 
 // The library's background and handle have accessibility labels in English only.
@@ -63,6 +66,7 @@ export function SheetFrame({
   onClose,
   children,
 }: SheetFrameProps): ReactNode {
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const [changeCount, setChangeCount] = useState(0);
@@ -73,28 +77,39 @@ export function SheetFrame({
     setChangeCount(count => count + 1);
     return () => setChangeCount(count => count - 1);
   }, []);
+  const sheetIndex = useSharedValue(-1);
+  const hasOpened = useSharedValue(false);
+  // Once the sheet is open, the scrim fades as sheetIndex moves from 0 to -1.
+  const scrimStyle = useAnimatedStyle(() => ({
+    opacity: hasOpened.get() ? Math.min(1, sheetIndex.get() + 1) : 1,
+  }));
   return (
     <>
       <Overlay label={title} onClose={requestClose}>
-        <BottomSheet
-          accessible={false}
-          accessibilityLabel={null}
-          accessibilityRole={null}
-          animationConfigs={ANIMATION_CONFIG}
-          backdropComponent={hasChanges ? InertBackdrop : Backdrop}
-          backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
-          enableBlurKeyboardOnGesture
-          enableDynamicSizing={snapPoints === undefined}
-          enablePanDownToClose={!hasChanges}
-          keyboardBlurBehavior="restore"
-          snapPoints={snapPoints}
-          topInset={top + spacing.sm}
-          onClose={onClose}
-          style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
-        >
-          <SheetContext value={{ registerChange, requestClose }}>{children}</SheetContext>
-        </BottomSheet>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
+        <DeferredContent>
+          <BottomSheet
+            accessible={false}
+            accessibilityLabel={null}
+            accessibilityRole={null}
+            animatedIndex={sheetIndex}
+            animationConfigs={ANIMATION_CONFIG}
+            backdropComponent={hasChanges ? InertBackdrop : Backdrop}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            enableBlurKeyboardOnGesture
+            enableDynamicSizing={snapPoints === undefined}
+            enablePanDownToClose={!hasChanges}
+            keyboardBlurBehavior="restore"
+            snapPoints={snapPoints}
+            topInset={top + spacing.sm}
+            onChange={() => hasOpened.set(true)}
+            onClose={onClose}
+            style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+          >
+            <SheetContext value={{ registerChange, requestClose }}>{children}</SheetContext>
+          </BottomSheet>
+        </DeferredContent>
       </Overlay>
       {isConfirming && (
         <DiscardDialog onDiscard={onClose} onKeepEditing={() => setIsConfirming(false)} />
@@ -104,7 +119,8 @@ export function SheetFrame({
 }
 
 const useStyles = createThemedStyles(({ colors, radii }) => ({
-  backdrop: { backgroundColor: colors.scrim },
+  scrim: { backgroundColor: colors.scrim },
+  backdrop: { backgroundColor: 'transparent' },
   background: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: radii.sheet,

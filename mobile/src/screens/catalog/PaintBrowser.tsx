@@ -16,14 +16,13 @@ import { LayoutButton } from '../../components/paint/LayoutButton';
 import { PaintList } from '../../components/paint/PaintList';
 import {
   ActionSheet,
+  DeferredScreen,
   EmptyState,
   Header,
   IconButton,
   Screen,
   SearchBar,
   type SheetAction,
-  TitleOnlyScreen,
-  useIsContentReady,
 } from '../../components/primitives';
 import { collapseVariants } from '../../domain/catalog/collapseVariants';
 import type { Paint } from '../../domain/catalog/paint';
@@ -45,8 +44,7 @@ interface PaintBrowserProps extends Pick<
   emptyState?: ReactElement;
 }
 
-/** A screen of paints with search, filter chips, a list and a grid layout, and bulk actions. */
-export function PaintBrowser({
+function BrowserContent({
   title,
   searchPlaceholder,
   headerAction,
@@ -61,7 +59,6 @@ export function PaintBrowser({
   const [{ layout }, updateView] = useCatalogView();
   const [query, setQuery] = useState('');
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const isContentReady = useIsContentReady();
   const { chips, filteredPaints, resetFilter } = usePaintFilterChips(paints);
   const visiblePaints = useFilteredPaints(filteredPaints, query);
 
@@ -76,7 +73,6 @@ export function PaintBrowser({
     resetFilter();
   }
 
-  if (!isContentReady) return <TitleOnlyScreen title={title} />;
   const controls = paints.length > 0 && (
     <>
       <SearchBar
@@ -152,5 +148,14 @@ export function PaintBrowser({
         onClose={() => setIsMenuVisible(false)}
       />
     </Screen>
+  );
+}
+
+/** A screen of paints with search, filter chips, a list and a grid layout, and bulk actions. */
+export function PaintBrowser(props: PaintBrowserProps): ReactNode {
+  return (
+    <DeferredScreen title={props.title}>
+      <BrowserContent {...props} />
+    </DeferredScreen>
   );
 }

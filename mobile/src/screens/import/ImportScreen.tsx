@@ -8,7 +8,7 @@ import { ReadingStep } from './ReadingStep';
 import { SourceStep } from './SourceStep';
 import { useImportFlow } from './useImportFlow';
 import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
-import { Header, IconButton, Screen } from '../../components/primitives';
+import { DeferredScreen, Header, IconButton, Screen } from '../../components/primitives';
 import type { ImportDestination } from '../../domain/import/paintReview';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useTranslation } from '../../i18n/TranslationProvider';
@@ -27,7 +27,7 @@ function getInitialDestination({ params }: ScreenProps<'Import'>['route']): Impo
   return { kind: params.destination?.kind === 'toBuy' ? 'toBuy' : 'stash' };
 }
 
-export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): ReactNode {
+function ImportSteps({ navigation, route }: ScreenProps<'Import'>): ReactNode {
   const { t } = useTranslation();
   const { step, ...flow } = useImportFlow();
   const [destination, setDestination] = useState(getInitialDestination(route));
@@ -111,5 +111,14 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
         onLeaveAfterSave={showImportedItems}
       />
     </Screen>
+  );
+}
+
+export function ImportScreen(props: ScreenProps<'Import'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <DeferredScreen title={t('importing.title')}>
+      <ImportSteps {...props} />
+    </DeferredScreen>
   );
 }

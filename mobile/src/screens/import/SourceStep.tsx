@@ -7,7 +7,6 @@ import {
   ActionBar,
   Button,
   Card,
-  DeferredContent,
   EmptyState,
   FormContent,
   IconTile,
@@ -46,66 +45,63 @@ export function SourceStep({
   const hasText = text.trim() !== '';
   return (
     <>
-      <DeferredContent>
-        <FormContent>
-          {error && (
-            <InlineMessage
-              tone="error"
-              title={t('importing.error.title')}
-              message={t(`importing.error.${error.reason}`, {
-                ...IMPORT_LIMITS,
-                lineNumber: error.lineNumber,
-              })}
-            />
-          )}
-          {isForModels ? (
-            <EmptyState
-              icon={FileSpreadsheet}
-              tone="accent"
-              title={t('models.list.importKits')}
-              message={t('importing.source.kitOrigins', IMPORT_LIMITS)}
-              action={{ label: t('importing.source.chooseFile'), onPress: onChooseFile }}
-            />
-          ) : (
-            <>
-              <Card>
-                <DestinationField value={destination} onChange={onChangeDestination} />
-              </Card>
-              <Card>
-                <View style={styles.fileDescription}>
-                  <IconTile icon={FileSpreadsheet} tone="accent" size={48} />
-                  <View style={styles.fileTexts}>
-                    <Text variant="bodyStrong">
-                      {t('importing.source.fileKinds', IMPORT_LIMITS)}
-                    </Text>
-                    <Text variant="metadata" color="tertiaryText">
-                      {t('importing.source.fileOrigins')}
-                    </Text>
-                  </View>
+      <FormContent>
+        {error && (
+          <InlineMessage
+            tone="error"
+            title={t('importing.error.title')}
+            message={t(`importing.error.${error.reason}`, {
+              ...IMPORT_LIMITS,
+              lineNumber: error.lineNumber,
+            })}
+          />
+        )}
+        {isForModels ? (
+          <EmptyState
+            icon={FileSpreadsheet}
+            tone="accent"
+            title={t('models.list.importKits')}
+            message={t('importing.source.kitOrigins', IMPORT_LIMITS)}
+            action={{ label: t('importing.source.chooseFile'), onPress: onChooseFile }}
+          />
+        ) : (
+          <>
+            <Card>
+              <DestinationField value={destination} onChange={onChangeDestination} />
+            </Card>
+            <Card>
+              <View style={styles.fileDescription}>
+                <IconTile icon={FileSpreadsheet} tone="accent" size={48} />
+                <View style={styles.fileTexts}>
+                  <Text variant="bodyStrong">{t('importing.source.fileKinds', IMPORT_LIMITS)}</Text>
+                  <Text variant="metadata" color="tertiaryText">
+                    {t('importing.source.fileOrigins')}
+                  </Text>
                 </View>
-                <Button
-                  label={t('importing.source.chooseFile')}
-                  variant={hasText ? 'secondary' : 'primary'}
-                  onPress={onChooseFile}
-                />
-              </Card>
+              </View>
+              <Button
+                label={t('importing.source.chooseFile')}
+                variant={hasText ? 'secondary' : 'primary'}
+                onPress={onChooseFile}
+              />
+            </Card>
 
-              <Card>
-                <TextField
-                  multiline
-                  autoCapitalize="none"
-                  autoCorrect={false}
-                  label={t('importing.source.pasteLabel')}
-                  placeholder={t('importing.source.pastePlaceholder')}
-                  hint={t('importing.source.pasteHint')}
-                  value={text}
-                  onChangeText={onChangeText}
-                />
-              </Card>
-            </>
-          )}
-        </FormContent>
-      </DeferredContent>
+            <Card>
+              <TextField
+                multiline
+                autoCapitalize="none"
+                autoCorrect={false}
+                label={t('importing.source.pasteLabel')}
+                placeholder={t('importing.source.pastePlaceholder')}
+                hint={t('importing.source.pasteHint')}
+                value={text}
+                onChangeText={onChangeText}
+              />
+            </Card>
+          </>
+        )}
+      </FormContent>
+
       {hasText && (
         <ActionBar>
           <Button label={t('importing.source.readList')} onPress={onSubmitText} />

@@ -8,20 +8,17 @@ import { ListMenu } from './ListMenu';
 import { ListSelectionBar } from './ListSelectionBar';
 import { ReorderView } from './ReorderView';
 import { ShareButtons } from './ShareButtons';
-import { useListContents } from './useListContents';
+import { type ListContents, useListContents } from './useListContents';
 import { useListFilter } from './useListFilter';
 import { SelectionHeader } from '../../components/catalog/SelectionHeader';
-import { Header, Screen, TitleOnlyScreen, useIsContentReady } from '../../components/primitives';
+import { DeferredScreen, Header, Screen } from '../../components/primitives';
 import { DeletedItem } from '../../components/sync/DeletedItem';
 import { useEditGuard } from '../../hooks/useEditGuard';
 import { usePaintSelection } from '../../hooks/usePaintSelection';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 
-/** Shows the stash, To-buy, the favorite paints or a custom list. */
-export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode {
-  const { t } = useTranslation();
-  const currentList = useListContents(route.params.source);
+function PaintListView({ list: currentList }: { list: ListContents }): ReactNode {
   // Deferred so that a row shows its new state before the list closes the gap.
   const list = useDeferredValue(currentList);
   const filter = useListFilter(list);
@@ -29,7 +26,6 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
   const guardEdit = useEditGuard();
   const [isAdding, setIsAdding] = useState(false);
   const [isReordering, setIsReordering] = useState(false);
-  const isContentReady = useIsContentReady();
   const hasPaints = list.paints.length > 0;
   const isSelecting = selection.selectedIds !== null;
   const startAdding = guardEdit(() => setIsAdding(true));
@@ -38,12 +34,6 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
     setIsReordering(true);
   });
 
-  if (list.source.kind === 'list' && !list.customList) {
-    return (
-      <DeletedItem title={t('lists.empty.deleted.title')} message={t('lists.deleteListHint')} />
-    );
-  }
-  if (!isContentReady) return <TitleOnlyScreen title={list.title} />;
   if (isReordering) {
     return <ReorderView list={currentList} onDone={() => setIsReordering(false)} />;
   }
@@ -97,5 +87,21 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
       <ListSelectionBar list={list} selection={selection} />
       <AddPaintsSheet isVisible={isAdding} list={list} onClose={() => setIsAdding(false)} />
     </Screen>
+  );
+}
+
+/** Shows the stash, To-buy, the favorite paints or a custom list. */
+export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode {
+  const { t } = useTranslation();
+  const list = useListContents(route.params.source);
+  if (list.source.kind === 'list' && !list.customList) {
+    return (
+      <DeletedItem title={t('lists.empty.deleted.title')} message={t('lists.deleteListHint')} />
+    );
+  }
+  return (
+    <DeferredScreen title={list.title}>
+      <PaintListView list={list} />
+    </DeferredScreen>
   );
 }

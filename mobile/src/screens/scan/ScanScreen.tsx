@@ -6,7 +6,7 @@ import { ScanResults } from './ScanResults';
 import { useScanSession, type ScanMode } from './useScanSession';
 import { PaintPickerSheet } from '../../components/catalog/PaintPickerSheet';
 import {
-  DeferredContent,
+  DeferredScreen,
   Header,
   IconButton,
   PromptDialog,
@@ -19,7 +19,7 @@ import type { ScreenProps } from '../../navigation/routes';
 
 const MODES: ScanMode[] = ['check', 'add'];
 
-export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>): ReactNode {
+function Scanner({ navigation, route }: ScreenProps<'Scan'>): ReactNode {
   const { t } = useTranslation();
   const { mode } = route.params;
   const session = useScanSession(mode);
@@ -44,23 +44,21 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>): ReactNod
           />
         }
       >
-        <DeferredContent>
-          <Tabs
-            options={MODES.map(value => ({ value, label: t(`scan.mode.${value}`) }))}
-            value={mode}
-            onChange={value => navigation.setParams({ mode: value })}
-          />
-        </DeferredContent>
-      </Header>
-      <DeferredContent>
-        <CameraArea onBarcode={barcode => overlay === null && lookUpBarcode(barcode)} />
-        <ScanResults
-          mode={mode}
-          session={session}
-          onTypeBarcode={() => setOverlay('manualEntry')}
-          onLink={() => setOverlay('paintPicker')}
+        <Tabs
+          options={MODES.map(value => ({ value, label: t(`scan.mode.${value}`) }))}
+          value={mode}
+          onChange={value => navigation.setParams({ mode: value })}
         />
-      </DeferredContent>
+      </Header>
+
+      <CameraArea onBarcode={barcode => overlay === null && lookUpBarcode(barcode)} />
+      <ScanResults
+        mode={mode}
+        session={session}
+        onTypeBarcode={() => setOverlay('manualEntry')}
+        onLink={() => setOverlay('paintPicker')}
+      />
+
       <PromptDialog
         isVisible={overlay === 'manualEntry'}
         icon={Keyboard}
@@ -80,5 +78,14 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>): ReactNod
         onClose={closeOverlay}
       />
     </Screen>
+  );
+}
+
+export function ScanScreen(props: ScreenProps<'Scan'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <DeferredScreen title={t('scan.title')}>
+      <Scanner {...props} />
+    </DeferredScreen>
   );
 }

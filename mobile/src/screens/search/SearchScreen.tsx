@@ -8,14 +8,7 @@ import { SearchResults } from './SearchResults';
 import { BulkActionBar } from '../../components/catalog/BulkActionBar';
 import { ScanButton } from '../../components/catalog/ScanButton';
 import { SelectionHeader } from '../../components/catalog/SelectionHeader';
-import {
-  Header,
-  IconButton,
-  Screen,
-  SearchBar,
-  TitleOnlyScreen,
-  useIsContentReady,
-} from '../../components/primitives';
+import { DeferredScreen, Header, IconButton, Screen, SearchBar } from '../../components/primitives';
 import { addRecentQuery } from '../../domain/search/recentQueries';
 import { countActiveFilters, EMPTY_SEARCH_FILTER } from '../../domain/search/searchFilter';
 import { usePaintSearch } from '../../hooks/usePaintSearch';
@@ -24,7 +17,7 @@ import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCatalogView } from '../../store/catalogViewStore';
 
-export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
+function PaintSearch({ route }: ScreenProps<'Search'>): ReactNode {
   const { t } = useTranslation();
   const { isStashFirst, query: initialQuery = '' } = route.params;
   const isFocused = useIsFocused();
@@ -34,7 +27,6 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
   const [filter, setFilter] = useState(EMPTY_SEARCH_FILTER);
   const [isFilterVisible, setIsFilterVisible] = useState(false);
   const { resultQuery, result, loadMore } = usePaintSearch(query, { filter, isStashFirst });
-  const isContentReady = useIsContentReady();
   const filterCount = countActiveFilters(filter);
 
   function rememberQuery(): void {
@@ -50,8 +42,6 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
     if (newQuery === '' && query.length > 1) rememberQuery();
     setQuery(newQuery);
   }
-
-  if (!isContentReady) return <TitleOnlyScreen title={t('catalog.search.title')} />;
 
   const searchBar = (
     <SearchBar
@@ -112,5 +102,14 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
         onClose={() => setIsFilterVisible(false)}
       />
     </Screen>
+  );
+}
+
+export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <DeferredScreen title={t('catalog.search.title')}>
+      <PaintSearch {...props} />
+    </DeferredScreen>
   );
 }

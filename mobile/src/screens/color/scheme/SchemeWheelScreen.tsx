@@ -7,7 +7,7 @@ import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCat
 import {
   ChipRow,
   ChoiceChips,
-  DeferredContent,
+  DeferredScreen,
   Header,
   InlineMessage,
   Screen,
@@ -28,7 +28,7 @@ import { usePaint, useStashPaints } from '../../../hooks/usePaints';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 
-export function SchemeWheelScreen({ route }: ScreenProps<'SchemeWheel'>): ReactNode {
+function SchemeTool({ route }: ScreenProps<'SchemeWheel'>): ReactNode {
   const { t } = useTranslation();
   const paint = usePaint(route.params.paintId);
   const stashPaints = useStashPaints();
@@ -54,37 +54,43 @@ export function SchemeWheelScreen({ route }: ScreenProps<'SchemeWheel'>): ReactN
           <SaveSchemeButton mode={mode} paintIds={getSchemePaintIds(matchedScheme, basePaint)} />
         }
       >
-        <DeferredContent>
-          <ChipRow>
-            <ChoiceChips
-              options={SCHEME_MODES.map(value => ({
-                value,
-                label: t(`color.scheme.modes.${value}`),
-              }))}
-              value={mode}
-              onChange={setMode}
-            />
-          </ChipRow>
-        </DeferredContent>
+        <ChipRow>
+          <ChoiceChips
+            options={SCHEME_MODES.map(value => ({
+              value,
+              label: t(`color.scheme.modes.${value}`),
+            }))}
+            value={mode}
+            onChange={setMode}
+          />
+        </ChipRow>
       </Header>
-      <DeferredContent>
-        <ScrollContent>
-          <SchemeEditor scheme={scheme} base={base} initialBase={initialBase} onChange={setBase} />
-          {base.chroma < MIN_HUED_CHROMA && (
-            <InlineMessage tone="neutral" message={t('color.scheme.neutralBase')} />
-          )}
-          {!stashPaints.some(hasColor) && (
-            <InlineMessage
-              title={t('color.scheme.emptyStash.title')}
-              message={t('color.scheme.emptyStash.message')}
-              action={browseCatalogAction}
-            />
-          )}
-          {matchedScheme.map(color => (
-            <SchemeColorCard key={color.role} color={color} />
-          ))}
-        </ScrollContent>
-      </DeferredContent>
+
+      <ScrollContent>
+        <SchemeEditor scheme={scheme} base={base} initialBase={initialBase} onChange={setBase} />
+        {base.chroma < MIN_HUED_CHROMA && (
+          <InlineMessage tone="neutral" message={t('color.scheme.neutralBase')} />
+        )}
+        {!stashPaints.some(hasColor) && (
+          <InlineMessage
+            title={t('color.scheme.emptyStash.title')}
+            message={t('color.scheme.emptyStash.message')}
+            action={browseCatalogAction}
+          />
+        )}
+        {matchedScheme.map(color => (
+          <SchemeColorCard key={color.role} color={color} />
+        ))}
+      </ScrollContent>
     </Screen>
+  );
+}
+
+export function SchemeWheelScreen(props: ScreenProps<'SchemeWheel'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <DeferredScreen title={t('color.scheme.title')}>
+      <SchemeTool {...props} />
+    </DeferredScreen>
   );
 }

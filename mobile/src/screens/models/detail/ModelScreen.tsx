@@ -8,7 +8,7 @@ import { PaintsTab } from './PaintsTab';
 import { useCollapsingHero } from './useCollapsingHero';
 import { ModelFiles } from '../../../components/attachments/ModelFiles';
 import {
-  DeferredContent,
+  DeferredScreen,
   Header,
   IconButton,
   readableWidthStyle,
@@ -29,7 +29,7 @@ import { TodoList } from '../diary/TodoList';
 const TABS = ['paints', 'diary', 'files', 'details'] as const;
 type ModelTab = (typeof TABS)[number];
 
-export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactNode {
+function ModelDetail({ navigation, route }: ScreenProps<'Model'>): ReactNode {
   const { modelId } = route.params;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -64,39 +64,46 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
           <IconButton icon={Pencil} label={t('models.editor.editTitle')} onPress={editModel} />
         }
       />
-      <DeferredContent>
-        <ScrollView
-          ref={scrollViewRef}
-          stickyHeaderIndices={[1]}
-          scrollEventThrottle={16}
-          onScroll={hero.trackScroll}
-        >
-          <View onLayout={hero.measureHero} style={styles.surface}>
-            <ModelHero model={model} stash={stash} />
+
+      <ScrollView
+        ref={scrollViewRef}
+        stickyHeaderIndices={[1]}
+        scrollEventThrottle={16}
+        onScroll={hero.trackScroll}
+      >
+        <View onLayout={hero.measureHero} style={styles.surface}>
+          <ModelHero model={model} stash={stash} />
+        </View>
+        <View style={styles.surface}>
+          <View style={readableWidthStyle}>
+            <Tabs
+              options={TABS.map(value => ({ value, label: t(`models.detail.tabs.${value}`) }))}
+              value={tab}
+              onChange={selectTab}
+            />
           </View>
-          <View style={styles.surface}>
-            <View style={readableWidthStyle}>
-              <Tabs
-                options={TABS.map(value => ({ value, label: t(`models.detail.tabs.${value}`) }))}
-                value={tab}
-                onChange={selectTab}
-              />
-            </View>
-          </View>
-          <View style={[contentStyle, styles.content]}>
-            {tab === 'paints' && <PaintsTab model={model} stash={stash} />}
-            {tab === 'diary' && (
-              <>
-                <TodoList modelId={modelId} />
-                <DiaryTimeline modelId={modelId} />
-              </>
-            )}
-            {tab === 'files' && <ModelFiles modelId={modelId} />}
-            {tab === 'details' && <DetailsTab model={model} />}
-          </View>
-        </ScrollView>
-      </DeferredContent>
+        </View>
+        <View style={[contentStyle, styles.content]}>
+          {tab === 'paints' && <PaintsTab model={model} stash={stash} />}
+          {tab === 'diary' && (
+            <>
+              <TodoList modelId={modelId} />
+              <DiaryTimeline modelId={modelId} />
+            </>
+          )}
+          {tab === 'files' && <ModelFiles modelId={modelId} />}
+          {tab === 'details' && <DetailsTab model={model} />}
+        </View>
+      </ScrollView>
     </Screen>
+  );
+}
+
+export function ModelScreen(props: ScreenProps<'Model'>): ReactNode {
+  return (
+    <DeferredScreen>
+      <ModelDetail {...props} />
+    </DeferredScreen>
   );
 }
 
