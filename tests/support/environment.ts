@@ -8,6 +8,7 @@ const PORT_BASE = Number(process.env.TEST_PORT_BASE || 18000);
 
 export const API_PORT = PORT_BASE;
 export const APP_PORT = PORT_BASE + 1;
+export const EMPTY_APP_PORT = PORT_BASE + 2;
 export const API_URL = `http://localhost:${API_PORT}`;
 export const APP_URL = `http://localhost:${APP_PORT}`;
 

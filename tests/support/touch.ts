@@ -7,17 +7,11 @@ type RelativePoint = [x: number, y: number];
 const STEP_COUNT = 10;
 const TAP_DURATION_MS = 80;
 
-async function prepareTouch(element: Locator) {
-  // A trial tap waits until the element is stable and uncovered.
-  await element.tap({ trial: true });
-  const box = (await element.boundingBox())!;
-  const session = await element.page().context().newCDPSession(element.page());
-  return { box, session };
-}
-
 /** Unlike Locator.tap, holds the touch as long as a finger does and runs no script during it. */
 export async function tapElement(element: Locator) {
-  const { box, session } = await prepareTouch(element);
+  await element.scrollIntoViewIfNeeded();
+  const box = (await element.boundingBox())!;
+  const session = await element.page().context().newCDPSession(element.page());
   const touchPoints = [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }];
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
   await delay(TAP_DURATION_MS);
@@ -29,7 +23,10 @@ export async function dragTouches(
   element: Locator,
   paths: { from: RelativePoint; to: RelativePoint }[],
 ) {
-  const { box, session } = await prepareTouch(element);
+  // A trial tap waits until the element is stable and uncovered.
+  await element.tap({ trial: true });
+  const box = (await element.boundingBox())!;
+  const session = await element.page().context().newCDPSession(element.page());
   const getTouchPoints = (progress: number) =>
     paths.map(({ from, to }, id) => ({
       id,
