@@ -17,8 +17,6 @@ export async function runInTimeSlices<Result>(
   task: SlicedTask<Result>,
   { signal, onProgress }: TimeSliceOptions = {},
 ): Promise<Result | null> {
-  // The caller's own render, such as a progress bar, precedes the first slice.
-  await delay(0);
   while (!signal?.aborted) {
     const deadlineMs = performance.now() + SLICE_DURATION_MS;
     let step = task.next();

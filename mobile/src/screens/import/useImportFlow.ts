@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { delay, round } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
 import type { PaintMatcher } from '../../domain/import/matching/createPaintMatcher';
@@ -50,7 +50,11 @@ export function useImportFlow(): ImportFlow {
     const controller = new AbortController();
     // Rounding spares a render after most slices.
     const onProgress = (fraction: number): void => setProgress(round(fraction, 2));
-    runInTimeSlices(step.createTask(matcher), { signal: controller.signal, onProgress })
+    // The delay lets the reading step render before the first slice runs.
+    delay(0)
+      .then(() =>
+        runInTimeSlices(step.createTask(matcher), { signal: controller.signal, onProgress }),
+      )
       .then(content => content && setStep(content))
       .catch(error => setStep(createErrorStep(error)));
     return () => controller.abort();
