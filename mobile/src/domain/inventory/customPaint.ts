@@ -36,6 +36,7 @@ export function applyCustomPaintEdit(
       customPaints: omitRecord(inventory.customPaints, edit.paintId),
     };
   }
+  if (edit.paints.length === 0) return inventory;
   const savedPaints = keyBy(edit.paints, paint => paint.id);
   return { ...inventory, customPaints: { ...inventory.customPaints, ...savedPaints } };
 }

@@ -55,6 +55,7 @@ export function updatePaintStates(
   changes: PaintStateChanges,
   editedAt: string,
 ): Inventory {
+  if (paintIds.length === 0) return inventory;
   // The thousands of paints of an import all start from DEFAULT_PAINT_STATE and share one result.
   const applyChanges = memoize((state: PaintState) => ({
     ...state,

@@ -31,6 +31,7 @@ export function applyStockEdit(
   if (edit.type === 'updatePaintStock') {
     return updatePaintStates(inventory, edit.paintIds, edit.changes, editedAt);
   }
+  if (Object.keys(edit.stockByPaintId).length === 0) return inventory;
   const changedStates = mapValues(edit.stockByPaintId, (stock, paintId) => ({
     ...getPaintState(inventory, paintId),
     ...stock,
