@@ -1,5 +1,6 @@
 import type { Lifecycle, Unsubscribe } from '@tinlet/mobile/src/adapters/Lifecycle';
 
+// Chromium can withhold an idle period for many seconds.
 const IDLE_OPTIONS = { timeout: 1000 };
 
 function addWindowListener(eventNames: string[], listener: () => void): Unsubscribe {

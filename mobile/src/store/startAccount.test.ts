@@ -66,7 +66,7 @@ describe('while the launch keeps the JavaScript thread busy', () => {
       await jest.runAllTimersAsync();
     }
     const { inventory } = services.getAccountServices(SESSION.account.id);
-    return { api, inventory, stopAccount, becomeIdle };
+    return { api, inventory, lifecycle: adapters.lifecycle, stopAccount, becomeIdle };
   }
 
   it('loads the inventory', async () => {
@@ -75,8 +75,11 @@ describe('while the launch keeps the JavaScript thread busy', () => {
     expect(inventory.getState().loadStatus).toBe('loaded');
   });
 
-  it('sends no request', async () => {
-    const { api } = await launchBusyDevice();
+  it('sends no request when the phone first reports its connection', async () => {
+    const { api, lifecycle } = await launchBusyDevice();
+
+    lifecycle.emitConnectivityChange(true);
+    await jest.runAllTimersAsync();
 
     expect(api.history).toHaveLength(0);
   });

@@ -20,8 +20,6 @@ export function startAccount(services: Services, accountId: string): Unsubscribe
 
   let isStopped = false;
   const subscriptions = [
-    lifecycle.onResume(refreshServerData),
-    lifecycle.onConnectivityChange(isConnected => isConnected && refreshServerData()),
     billing.onPurchaseUpdate(entitlement.refreshEntitlement),
     followPaintRenames(catalog, inventory),
   ];
@@ -38,6 +36,8 @@ export function startAccount(services: Services, accountId: string): Unsubscribe
     if (isStopped) return;
     refreshServerData();
     subscriptions.push(
+      lifecycle.onResume(refreshServerData),
+      lifecycle.onConnectivityChange(isConnected => isConnected && refreshServerData()),
       startAutomaticSync({ inventory, lifecycle, sync }),
       startAutomaticCopying({ attachments, inventory, lifecycle, sync }),
       startLiveUpdates(adapters, connection, {

@@ -4,8 +4,6 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import type { Lifecycle, Unsubscribe } from '../Lifecycle';
 
-const IDLE_OPTIONS = { timeout: 1000 };
-
 function addAppStateListener(expectedState: AppStateStatus, listener: () => void): Unsubscribe {
   const subscription = AppState.addEventListener('change', state => {
     if (state === expectedState) listener();
@@ -25,5 +23,5 @@ export const nativeLifecycle: Lifecycle = {
     });
     return () => subscription.remove();
   },
-  waitUntilIdle: () => new Promise(resolve => requestIdleCallback(() => resolve(), IDLE_OPTIONS)),
+  waitUntilIdle: () => new Promise(resolve => requestIdleCallback(() => resolve())),
 };
