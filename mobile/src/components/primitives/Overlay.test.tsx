@@ -123,14 +123,14 @@ describe('Sheet with edited text', () => {
 
   it('keeps the text when the discard dialog is cancelled', async () => {
     await pressControl('Close');
-    await pressControl('forms.keepEditing');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Drawer');
   });
 
   it('calls onClose when the discard dialog is confirmed', async () => {
     await pressControl('Close');
-    await pressControl('forms.discard');
+    await pressControl('Discard');
 
     expect(onClose).toHaveBeenCalledTimes(1);
   });

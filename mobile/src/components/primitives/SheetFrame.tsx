@@ -1,17 +1,16 @@
-import BottomSheet, {
+import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useCallback, useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DeferredContent } from './DeferredContent';
 import { DiscardDialog } from './DiscardDialog';
 import { Overlay } from './Overlay';
 import { SheetContext } from './SheetContext';
+import { SheetWithScrim } from './SheetWithScrim';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens.generated';
 
@@ -28,7 +27,7 @@ interface SheetFrameProps {
 export const MAX_SHEET_WIDTH = 600;
 const ANIMATION_CONFIG = { duration: 250 };
 
-/** Closes the sheet on a tap. It is transparent, because the scrim is drawn before it mounts. */
+/** Closes the sheet on a tap. It is transparent, because SheetWithScrim draws the scrim. */
 function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactNode {
   const styles = useStyles();
   return (
@@ -66,7 +65,6 @@ export function SheetFrame({
   onClose,
   children,
 }: SheetFrameProps): ReactNode {
-  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const [changeCount, setChangeCount] = useState(0);
@@ -77,39 +75,28 @@ export function SheetFrame({
     setChangeCount(count => count + 1);
     return () => setChangeCount(count => count - 1);
   }, []);
-  const sheetIndex = useSharedValue(-1);
-  const hasOpened = useSharedValue(false);
-  // Once the sheet is open, the scrim fades as sheetIndex moves from 0 to -1.
-  const scrimStyle = useAnimatedStyle(() => ({
-    opacity: hasOpened.get() ? Math.min(1, sheetIndex.get() + 1) : 1,
-  }));
   return (
     <>
       <Overlay label={title} onClose={requestClose}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
-        <DeferredContent>
-          <BottomSheet
-            accessible={false}
-            accessibilityLabel={null}
-            accessibilityRole={null}
-            animatedIndex={sheetIndex}
-            animationConfigs={ANIMATION_CONFIG}
-            backdropComponent={hasChanges ? InertBackdrop : Backdrop}
-            backgroundComponent={SheetBackground}
-            handleComponent={SheetHandle}
-            enableBlurKeyboardOnGesture
-            enableDynamicSizing={snapPoints === undefined}
-            enablePanDownToClose={!hasChanges}
-            keyboardBlurBehavior="restore"
-            snapPoints={snapPoints}
-            topInset={top + spacing.sm}
-            onChange={() => hasOpened.set(true)}
-            onClose={onClose}
-            style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
-          >
-            <SheetContext value={{ registerChange, requestClose }}>{children}</SheetContext>
-          </BottomSheet>
-        </DeferredContent>
+        <SheetWithScrim
+          accessible={false}
+          accessibilityLabel={null}
+          accessibilityRole={null}
+          animationConfigs={ANIMATION_CONFIG}
+          backdropComponent={hasChanges ? InertBackdrop : Backdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          enableBlurKeyboardOnGesture
+          enableDynamicSizing={snapPoints === undefined}
+          enablePanDownToClose={!hasChanges}
+          keyboardBlurBehavior="restore"
+          snapPoints={snapPoints}
+          topInset={top + spacing.sm}
+          onClose={onClose}
+          style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+        >
+          <SheetContext value={{ registerChange, requestClose }}>{children}</SheetContext>
+        </SheetWithScrim>
       </Overlay>
       {isConfirming && (
         <DiscardDialog onDiscard={onClose} onKeepEditing={() => setIsConfirming(false)} />
@@ -119,7 +106,6 @@ export function SheetFrame({
 }
 
 const useStyles = createThemedStyles(({ colors, radii }) => ({
-  scrim: { backgroundColor: colors.scrim },
   backdrop: { backgroundColor: 'transparent' },
   background: {
     backgroundColor: colors.surface,
