@@ -9,7 +9,11 @@ async function listPaths(directoryPath: string): Promise<string[]> {
 }
 
 export const browserFileStore: FileStore = {
-  readText: async path => (await get<Blob>(path, store))?.text() ?? null,
+  async readText(path) {
+    const content = await get<BlobPart>(path, store);
+    return content === undefined ? null : new Blob([content]).text();
+  },
+  // IndexedDB takes three times as long to return the catalog as a string.
   writeText: (path, text) => set(path, new Blob([text]), store),
   removeFile: path => del(path, store),
   removeDirectory: async path => delMany(await listPaths(path), store),
