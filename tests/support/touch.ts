@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import { delay } from 'es-toolkit';
 
 /** x and y as fractions of the element's size. */
@@ -12,8 +12,11 @@ export async function tapElement(element: Locator) {
   await element.scrollIntoViewIfNeeded();
   const box = (await element.boundingBox())!;
   const session = await element.page().context().newCDPSession(element.page());
-  const touchPoints = [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }];
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const isUncovered = () =>
+    element.evaluate((node, { x, y }) => node.contains(document.elementFromPoint(x, y)), center);
+  await expect.poll(isUncovered).toBe(true);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [center] });
   await delay(TAP_DURATION_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
