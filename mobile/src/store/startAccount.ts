@@ -50,6 +50,7 @@ export function startAccount(services: Services, accountId: string): Unsubscribe
   }
 
   void entitlement.loadEntitlement();
+  void sync.loadLastSyncTime();
   void loadStoredData().then(connectToServer);
 
   return () => {

@@ -16,14 +16,16 @@ async function createUsedDevice() {
   const services = createServices(adapters, SERVER_URL);
   await services.session.saveSession(SESSION);
   await services.catalog.refreshCatalog();
-  const { inventory } = services.getAccountServices(SESSION.account.id);
+  const { inventory, sync } = services.getAccountServices(SESSION.account.id);
   await inventory.dispatchEdit([buildOwnEdit(buildPaint().id)]);
+  await sync.syncInventory();
   return adapters;
 }
 
 /** Launches the app offline. The read of the cached catalog ends when finishRead is called. */
 async function launchWithPendingRead() {
   const api = mockApi();
+  api.onPut('/snapshot').reply(204, '', { etag: '"synced"' });
   const adapters = await createUsedDevice();
   api.reset();
   api.onAny().networkError();
@@ -43,6 +45,12 @@ describe('while the cached catalog is being read', () => {
     await launchWithPendingRead();
 
     expect(screen.getByRole('button', { name: 'Stash, 1' })).toBeOnTheScreen();
+  });
+
+  it('shows no sync indicator for a collection that is synced', async () => {
+    await launchWithPendingRead();
+
+    expect(screen.queryByRole('button', { name: /sync/i })).not.toBeOnTheScreen();
   });
 
   it('opens a screen, which shows its paints after the read', async () => {

@@ -18,6 +18,8 @@ export interface SyncState {
 }
 
 export interface SyncService extends ObservableState<SyncState> {
+  /** Publishes the stored lastSyncedAtMs without a request. Never rejects. */
+  loadLastSyncTime(): Promise<void>;
   /** Resolves with true if the device and the server agree afterwards. Never rejects. */
   syncInventory(): Promise<boolean>;
   /** Syncs unless the device already has the snapshot with etag, as after its own write. */
@@ -60,9 +62,14 @@ export function createSyncService(dependencies: Dependencies): SyncService {
     return 'failed';
   }
 
+  async function loadLastSyncTime(): Promise<void> {
+    const storedTime = await keyValueStore.getItem(lastSyncKey).catch(() => null);
+    setState({ lastSyncedAtMs: storedTime === null ? null : Number(storedTime) });
+  }
+
   async function runSync(): Promise<SyncProblem | null> {
-    const storedTime = await keyValueStore.getItem(lastSyncKey);
-    setState({ isSyncing: true, lastSyncedAtMs: storedTime === null ? null : Number(storedTime) });
+    await loadLastSyncTime();
+    setState({ isSyncing: true });
     await recoveryCopies.loadCopies();
     const syncProblem = await exchangeUntilComplete();
     if (syncProblem === null) {
@@ -84,6 +91,7 @@ export function createSyncService(dependencies: Dependencies): SyncService {
   return {
     ...observable,
     onSyncEnd: endEmitter.subscribe,
+    loadLastSyncTime,
     syncInventory,
     async syncAnnouncedSnapshot(etag) {
       // The announcement of a write can arrive before its response.
