@@ -68,7 +68,6 @@ export function createSyncService(dependencies: Dependencies): SyncService {
   }
 
   async function runSync(): Promise<SyncProblem | null> {
-    await loadLastSyncTime();
     setState({ isSyncing: true });
     await recoveryCopies.loadCopies();
     const syncProblem = await exchangeUntilComplete();
