@@ -41,7 +41,7 @@ export function useListFilter({ source: { kind }, paints }: ListContents): ListF
   );
   const isLowStockOnly = lowStockIds.length > 0 ? isLowStockRequested : undefined;
 
-  const order = useDeferredValue(view.order, 'manual');
+  const order = useDeferredValue(view.order);
   const orderedPaints = useMemo(() => orderPaints(paints, order), [paints, order]);
   const searchedPaints = useMemo(() => {
     const idSet = new Set(lowStockIds);

@@ -38,8 +38,8 @@ function SchemeTool({ route }: ScreenProps<'SchemeWheel'>): ReactNode {
   const [base, setBase] = useState(initialBase);
 
   const scheme = useMemo(() => createScheme(base, mode), [base, mode]);
-  // Deferred so that the cards never hold back the header, or the wheel during a drag.
-  const deferredScheme = useDeferredValue(scheme, []);
+  // Deferred so that the cards never hold back the wheel during a drag.
+  const deferredScheme = useDeferredValue(scheme);
   const matchedScheme = useMemo(
     () => matchScheme(deferredScheme, stashPaints),
     [deferredScheme, stashPaints],
