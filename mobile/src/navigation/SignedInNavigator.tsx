@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { BROWSE_SCREENS, FULL_SCREENS } from './screens';
 import { renderScreens, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
-import { usePaywallTriggers } from '../hooks/usePaywallTriggers';
+import { usePaywallTriggers } from '../hooks/account/usePaywallTriggers';
 import { CatalogGate } from '../screens/catalog/CatalogGate';
 import { DriveGate } from '../screens/onboarding/DriveGate';
 import { InventoryGate } from '../screens/onboarding/InventoryGate';

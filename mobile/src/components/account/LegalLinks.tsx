@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useOpenUrl } from '../../hooks/device/useOpenUrl';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useStores } from '../../store/storeContext';
 import { sizes, spacing } from '../../theme/tokens.generated';

@@ -1,7 +1,7 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 
-import { useEntitlementSummary } from '../../hooks/useEntitlementSummary';
+import { useEntitlementSummary } from '../../hooks/account/useEntitlementSummary';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { InlineMessage } from '../primitives';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AttachmentIcon } from './AttachmentIcon';
 import { useStoppedUpload } from './useStoppedUpload';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 import { joinMetadata } from '../joinMetadata';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AttachmentGallery } from './AttachmentGallery';
 import { getCoverPhoto } from '../../domain/attachments/photos';
 import { getAttachments } from '../../domain/inventory/selectors';
-import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 

@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
 
 import type { FileReference } from '../../domain/attachments/upload';
-import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useAsyncValue } from '../../hooks/tasks/useAsyncValue';
 import { useAttachmentStore } from '../../store/attachmentStore';
 import { useAdapters } from '../../store/storeContext';
 

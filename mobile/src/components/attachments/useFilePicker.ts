@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { PhotoSource } from '../../adapters/PhotoPicker';
 import { MAX_ATTACHMENT_BYTES } from '../../domain/attachments/upload';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ImportedFile, PickedFile } from '../../services/attachments/importFile';
 import { useAttachmentStore } from '../../store/attachmentStore';

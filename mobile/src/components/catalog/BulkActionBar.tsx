@@ -6,8 +6,8 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
-import { useDispatchEdit } from '../../hooks/useDispatchEdit';
-import type { PaintSelection } from '../../hooks/usePaintSelection';
+import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { AddToListSheet } from '../paint/AddToListSheet';
 import { ActionBar, ActionSheet, Button, IconButton, type SheetAction } from '../primitives';

@@ -7,9 +7,9 @@ import { SearchIntro } from './SearchIntro';
 import { SheetSearchBar } from './SheetSearchBar';
 import { CATALOG_SOURCE_ID, usePickerSources } from './usePickerSources';
 import type { Paint } from '../../domain/catalog/paint';
-import { useFilteredPaints } from '../../hooks/useFilteredPaints';
-import { usePaints } from '../../hooks/usePaints';
-import { usePaintSearch } from '../../hooks/usePaintSearch';
+import { useFilteredPaints } from '../../hooks/catalog/useFilteredPaints';
+import { usePaints } from '../../hooks/catalog/usePaints';
+import { usePaintSearch } from '../../hooks/catalog/usePaintSearch';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 import {

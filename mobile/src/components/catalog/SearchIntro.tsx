@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useCatalog } from '../../hooks/useCatalog';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { EmptyState } from '../primitives';
 

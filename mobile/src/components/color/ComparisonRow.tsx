@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import { DeltaEValue } from './DeltaEValue';
 import type { AppearanceCategory, Paint } from '../../domain/catalog/paint';
-import { useAttributeLabel } from '../../hooks/useAttributeLabel';
+import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { joinMetadata } from '../joinMetadata';
 import { PaintMetadata } from '../paint/PaintMetadata';

@@ -1,5 +1,5 @@
 import { roundDeltaE } from '../../domain/color/deltaE';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/localization/useFormatters';
 
 export function useFormatDeltaE(): (deltaE: number) => string {
   const { formatNumber } = useFormatters();

@@ -3,9 +3,9 @@ import { type ComponentType, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CalendarProps } from '../../adapters/DatePicker';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/device/useToday';
+import { useFormatters } from '../../hooks/localization/useFormatters';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAdapters } from '../../store/storeContext';
 import { useTheme } from '../../theme/ThemeProvider';

@@ -5,7 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { Paint } from '../../domain/catalog/paint';
 import { createComponent, type PaintRequirement } from '../../domain/inventory/paintRequirement';
 import { appendRequirements } from '../../domain/models/requirementList';
-import { useEditGuard } from '../../hooks/useEditGuard';
+import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAdapters } from '../../store/storeContext';
 import { PaintPickerSheet } from '../catalog/PaintPickerSheet';

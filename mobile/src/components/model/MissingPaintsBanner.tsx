@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { PaintRequirement } from '../../domain/inventory/paintRequirement';
 import { getMissingPaints, getReadiness } from '../../domain/models/readiness';
 import type { StashIndex } from '../../domain/models/stashIndex';
-import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { InlineMessage } from '../primitives';
 

@@ -5,8 +5,8 @@ import { formatKit } from './formatKit';
 import { ModelStatusBadge } from './ModelStatusBadge';
 import type { Paint } from '../../domain/catalog/paint';
 import { isActiveModel } from '../../domain/models/readiness';
-import { useModelsUsingPaint } from '../../hooks/useModelsByPaint';
-import { useOpenModelInTab } from '../../hooks/useOpenModelInTab';
+import { useModelsUsingPaint } from '../../hooks/models/useModelsByPaint';
+import { useOpenModelInTab } from '../../hooks/models/useOpenModelInTab';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { ListRow, RowGroup, Section } from '../primitives';
 

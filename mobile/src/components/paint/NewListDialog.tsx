@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ListNameDialog } from './ListNameDialog';
-import { useListEdits } from '../../hooks/useListEdits';
+import { useListEdits } from '../../hooks/inventory/useListEdits';
 import { useAppNavigation } from '../../navigation/routes';
 
 interface NewListDialogProps {

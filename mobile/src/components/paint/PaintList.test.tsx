@@ -5,7 +5,7 @@ import { buildPaint } from '../../../test/buildPaint';
 import { mockApi } from '../../../test/mockApi';
 import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
-import * as paintActionsModule from '../../hooks/usePaintActions';
+import * as paintActionsModule from '../../hooks/inventory/usePaintActions';
 
 const PAINTS = [
   buildPaint({ id: 'red', code: 'X-7', name: 'Red' }),

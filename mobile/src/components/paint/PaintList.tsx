@@ -11,7 +11,7 @@ import { PaintRow } from './PaintRow';
 import { PaintTile } from './PaintTile';
 import type { SelectablePaintProps } from './usePaintPressHandlers';
 import type { Paint } from '../../domain/catalog/paint';
-import type { PaintSelection } from '../../hooks/usePaintSelection';
+import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { sizes, spacing } from '../../theme/tokens.generated';
 import { Divider, useContentStyle, useTextScale } from '../primitives';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { Paint } from '../../domain/catalog/paint';
-import { useAttributeLabel } from '../../hooks/useAttributeLabel';
+import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { joinMetadata } from '../joinMetadata';
 import { Text } from '../primitives';

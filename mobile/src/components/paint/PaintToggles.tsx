@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import type { Paint } from '../../domain/catalog/paint';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
-import { usePaintActions } from '../../hooks/usePaintActions';
+import { usePaintActions } from '../../hooks/inventory/usePaintActions';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { IconButton } from '../primitives';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useEditGuard } from '../../hooks/useEditGuard';
+import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { useBrowseCatalogAction } from '../catalog/useBrowseCatalogAction';

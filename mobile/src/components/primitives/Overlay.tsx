@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { OverlayStackContext } from './OverlayProvider';
-import { useBackHandler } from '../../hooks/useBackHandler';
+import { useBackHandler } from '../../hooks/device/useBackHandler';
 
 interface OverlayProps {
   label: string | undefined;

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { filterShops, groupShopsByCountry, type ShopGroup } from '../../domain/shops/searchShops';
 import { isShopFlagged, type Shop } from '../../domain/shops/shop';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useOpenUrl } from '../../hooks/device/useOpenUrl';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useShopStore } from '../../store/shopStore';
 import { useAdapters, useStores } from '../../store/storeContext';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Paint } from '../../domain/catalog/paint';
 import { MAX_QUANTITY } from '../../domain/inventory/stock';
-import { useUpdateStock } from '../../hooks/useUpdateStock';
+import { useUpdateStock } from '../../hooks/inventory/useUpdateStock';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePaintState } from '../../store/inventoryStore';
 import { announceText, IconButton, Text } from '../primitives';

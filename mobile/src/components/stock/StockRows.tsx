@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { QuantityStepper } from './QuantityStepper';
 import type { Paint } from '../../domain/catalog/paint';
-import { useDispatchEdit } from '../../hooks/useDispatchEdit';
-import { useEditGuard } from '../../hooks/useEditGuard';
-import { useUpdateStock } from '../../hooks/useUpdateStock';
+import { useEditGuard } from '../../hooks/account/useEditGuard';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
+import { useUpdateStock } from '../../hooks/inventory/useUpdateStock';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePaintState } from '../../store/inventoryStore';
 import { IconTile, ListRow, RowGroup, SwitchRow } from '../primitives';

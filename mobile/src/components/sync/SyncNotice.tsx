@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { MAX_SNAPSHOT_BYTES } from '../../domain/inventory/snapshot';
-import { useDispatchEdit } from '../../hooks/useDispatchEdit';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
+import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { isRollbackCopy } from '../../services/inventory/recoveryCopies';

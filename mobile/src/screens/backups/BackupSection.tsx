@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import type { Backup } from './backup';
 import { IconTile, ListRow, RowGroup, Section } from '../../components/primitives';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface BackupSectionProps {

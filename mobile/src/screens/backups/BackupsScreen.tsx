@@ -18,8 +18,8 @@ import {
   Sheet,
   SkeletonRows,
 } from '../../components/primitives';
-import { useAsyncValue } from '../../hooks/useAsyncValue';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/localization/useFormatters';
+import { useAsyncValue } from '../../hooks/tasks/useAsyncValue';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useBackupStore } from '../../store/backupStore';
 

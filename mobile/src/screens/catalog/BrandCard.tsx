@@ -5,7 +5,7 @@ import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { Card, Text } from '../../components/primitives';
 import type { CatalogSection } from '../../domain/catalog/paint';
 import { sampleBrandPaints, type BrandSummary } from '../../domain/catalog/sections';
-import { useCatalog } from '../../hooks/useCatalog';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 

@@ -14,8 +14,8 @@ import {
 } from '../../components/primitives';
 import type { CatalogSection } from '../../domain/catalog/paint';
 import { summarizeBrands } from '../../domain/catalog/sections';
-import { useCatalog } from '../../hooks/useCatalog';
-import { useCustomPaints } from '../../hooks/usePaints';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
+import { useCustomPaints } from '../../hooks/catalog/usePaints';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens.generated';

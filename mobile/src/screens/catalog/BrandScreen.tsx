@@ -16,7 +16,7 @@ import {
 } from '../../components/primitives';
 import { CATALOG_SECTIONS } from '../../domain/catalog/paint';
 import { getTypesInSection } from '../../domain/catalog/sections';
-import { useCatalog } from '../../hooks/useCatalog';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens.generated';

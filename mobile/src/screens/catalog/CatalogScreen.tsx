@@ -16,7 +16,7 @@ import {
   TabHeader,
 } from '../../components/primitives';
 import { CATALOG_SECTIONS, type CatalogSection } from '../../domain/catalog/paint';
-import { useOpenCustomPaintEditor } from '../../hooks/useOpenCustomPaintEditor';
+import { useOpenCustomPaintEditor } from '../../hooks/catalog/useOpenCustomPaintEditor';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 

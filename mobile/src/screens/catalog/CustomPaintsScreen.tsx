@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { PaintBrowser } from './PaintBrowser';
 import { EmptyState, IconButton } from '../../components/primitives';
-import { useOpenCustomPaintEditor } from '../../hooks/useOpenCustomPaintEditor';
-import { useCustomPaints } from '../../hooks/usePaints';
+import { useOpenCustomPaintEditor } from '../../hooks/catalog/useOpenCustomPaintEditor';
+import { useCustomPaints } from '../../hooks/catalog/usePaints';
 import { useTranslation } from '../../i18n/TranslationProvider';
 
 export function CustomPaintsScreen(): ReactNode {

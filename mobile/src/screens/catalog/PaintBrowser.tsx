@@ -26,8 +26,8 @@ import {
 } from '../../components/primitives';
 import { collapseVariants } from '../../domain/catalog/collapseVariants';
 import type { Paint } from '../../domain/catalog/paint';
-import { useFilteredPaints } from '../../hooks/useFilteredPaints';
-import { usePaintSelection } from '../../hooks/usePaintSelection';
+import { useFilteredPaints } from '../../hooks/catalog/useFilteredPaints';
+import { usePaintSelection } from '../../hooks/catalog/usePaintSelection';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useCatalogView } from '../../store/catalogViewStore';
 import { useInventoryStore } from '../../store/inventoryStore';

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
-import { useCatalog } from '../../hooks/useCatalog';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useTranslation } from '../../i18n/TranslationProvider';
 
 /** Shows the volume of a paint that its type lists in several sizes. */

@@ -3,8 +3,8 @@ import { memo, useMemo, type ReactNode } from 'react';
 import { PaletteThumbnail } from '../../components/paint/PaletteStrip';
 import { ListRow } from '../../components/primitives';
 import type { PaintType } from '../../domain/catalog/paint';
-import { useCatalog } from '../../hooks/useCatalog';
-import { useOwnedCount } from '../../hooks/useOwnedCount';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
+import { useOwnedCount } from '../../hooks/inventory/useOwnedCount';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 

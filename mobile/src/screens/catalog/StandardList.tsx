@@ -16,7 +16,7 @@ import {
 } from '../../components/primitives';
 import type { ColorStandard } from '../../domain/catalog/catalogData';
 import { filterStandards } from '../../domain/catalog/filterStandards';
-import { useCatalog } from '../../hooks/useCatalog';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens.generated';

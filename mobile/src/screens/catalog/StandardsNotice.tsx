@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { ListRow, RowGroup, Sheet, Text } from '../../components/primitives';
-import { useCatalog } from '../../hooks/useCatalog';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useTranslation } from '../../i18n/TranslationProvider';
 
 /** Opens the sources and the copyright notice of the standards' colors. */

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { ChipRow, ChoiceChips } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
-import { useAttributeLabel } from '../../hooks/useAttributeLabel';
+import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAccountStores } from '../../store/storeContext';
 

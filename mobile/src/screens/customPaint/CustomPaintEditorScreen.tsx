@@ -6,7 +6,7 @@ import { useCustomPaintForm, type CustomPaintValues } from './useCustomPaintForm
 import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
 import { ActionBar, Button, Card, FormContent, Header, Screen } from '../../components/primitives';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
-import { useCommitEdit } from '../../hooks/useCommitEdit';
+import { useCommitEdit } from '../../hooks/inventory/useCommitEdit';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useInventoryStore } from '../../store/inventoryStore';

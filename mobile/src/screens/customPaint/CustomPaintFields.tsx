@@ -8,7 +8,7 @@ import { ChipField } from '../../components/form/ChipField';
 import { ChoiceChips, FormTextField, RowGroup, SwitchRow } from '../../components/primitives';
 import { ATTRIBUTE_KEY_BY_APPEARANCE } from '../../domain/catalog/convertCustomPaint';
 import { APPEARANCE_CATEGORIES } from '../../domain/catalog/paint';
-import { useAttributeLabel } from '../../hooks/useAttributeLabel';
+import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { colorsByScheme, spacing } from '../../theme/tokens.generated';
 

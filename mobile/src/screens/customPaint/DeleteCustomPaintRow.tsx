@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { ListRow, RowGroup } from '../../components/primitives';
 import { convertCustomPaint } from '../../domain/catalog/convertCustomPaint';
 import type { CustomPaint } from '../../domain/inventory/customPaint';
-import { useDispatchEdit } from '../../hooks/useDispatchEdit';
-import { useModelsUsingPaint } from '../../hooks/useModelsByPaint';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
+import { useModelsUsingPaint } from '../../hooks/models/useModelsByPaint';
 import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface DeleteCustomPaintRowProps {

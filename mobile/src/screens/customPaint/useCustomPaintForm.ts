@@ -6,8 +6,8 @@ import { z } from 'zod';
 import { draftCustomPaint } from '../../domain/catalog/draftCustomPaint';
 import { APPEARANCE_CATEGORIES, type AppearanceCategory } from '../../domain/catalog/paint';
 import type { CustomPaint } from '../../domain/inventory/customPaint';
-import { useCatalog } from '../../hooks/useCatalog';
-import { useCustomPaints } from '../../hooks/usePaints';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
+import { useCustomPaints } from '../../hooks/catalog/usePaints';
 import { useTranslation } from '../../i18n/TranslationProvider';
 
 export const DESTINATIONS = ['stash', 'toBuy', 'none'] as const;

@@ -18,7 +18,7 @@ import {
   SettingsGroup,
   Text,
 } from '../../components/primitives';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useTranslation } from '../../i18n/TranslationProvider';
 
 export function ExportScreen(): ReactNode {

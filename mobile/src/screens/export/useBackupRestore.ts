@@ -5,7 +5,7 @@ import { showToast } from '../../components/primitives';
 import { inventorySchema, type Inventory } from '../../domain/inventory/inventory';
 import { MAX_SNAPSHOT_BYTES } from '../../domain/inventory/snapshot';
 import { parseVersionedJson, type ParseResult } from '../../domain/inventory/storedFormat';
-import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useEntitlementStore } from '../../store/entitlementStore';
 import { useAdapters } from '../../store/storeContext';

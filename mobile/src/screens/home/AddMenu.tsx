@@ -9,7 +9,7 @@ import { type ReactNode, useState } from 'react';
 
 import { NewListDialog } from '../../components/paint/NewListDialog';
 import { ActionSheet, IconButton, type SheetAction } from '../../components/primitives';
-import { useEditGuard } from '../../hooks/useEditGuard';
+import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 

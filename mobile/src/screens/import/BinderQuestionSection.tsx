@@ -4,7 +4,7 @@ import { OptionRow, RowGroup, Section, Text } from '../../components/primitives'
 import type { Binder } from '../../domain/catalog/paint';
 import type { BinderQuestion } from '../../domain/import/paintReview';
 import { formatShortPaintTitle } from '../../domain/lists/formatPaint';
-import { useAttributeLabel } from '../../hooks/useAttributeLabel';
+import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface BinderQuestionSectionProps {

@@ -10,7 +10,7 @@ import { useImportFlow } from './useImportFlow';
 import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
 import { DeferredScreen, Header, IconButton, Screen } from '../../components/primitives';
 import type { ImportDestination } from '../../domain/import/paintReview';
-import { useBackHandler } from '../../hooks/useBackHandler';
+import { useBackHandler } from '../../hooks/device/useBackHandler';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 

@@ -12,7 +12,7 @@ import { findAmbiguousDateEntry, type ModelAnswers } from '../../domain/import/m
 import type { DateOrder } from '../../domain/import/parsing/parseDate';
 import type { ModelEntry } from '../../domain/import/parsing/readModelEntries';
 import { MODEL_STATUSES } from '../../domain/inventory/model';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface ModelQuestionsProps {

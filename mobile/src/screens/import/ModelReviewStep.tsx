@@ -16,9 +16,9 @@ import { getInitialModelAnswers, getModelOutcomes } from '../../domain/import/mo
 import type { ModelEntry } from '../../domain/import/parsing/readModelEntries';
 import { planModelImport } from '../../domain/import/planModelImport';
 import { getModels } from '../../domain/inventory/selectors';
-import { useCommitEdit } from '../../hooks/useCommitEdit';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useInitialInventory } from '../../hooks/useInitialInventory';
+import { useCommitEdit } from '../../hooks/inventory/useCommitEdit';
+import { useInitialInventory } from '../../hooks/inventory/useInitialInventory';
+import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useShopStore } from '../../store/shopStore';

@@ -7,7 +7,7 @@ import { usePaintReview } from './usePaintReview';
 import { ActionBar, Button, ConfirmDialog } from '../../components/primitives';
 import type { PaintImportRow } from '../../domain/import/matchPaintEntries';
 import type { ImportDestination } from '../../domain/import/paintReview';
-import { useCommitEdit } from '../../hooks/useCommitEdit';
+import { useCommitEdit } from '../../hooks/inventory/useCommitEdit';
 import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface PaintReviewStepProps {

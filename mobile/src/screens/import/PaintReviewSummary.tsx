@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BinderQuestionSection } from './BinderQuestionSection';
 import type { PaintReview } from './usePaintReview';
 import { Card, CountTiles, InlineMessage } from '../../components/primitives';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 

@@ -7,7 +7,7 @@ import { assertByteCount, ImportError } from '../../domain/import/parsing/Import
 import { readImport, readTable } from '../../domain/import/readImport';
 import type { ImportContent, ImportTable } from '../../domain/import/readImport';
 import { runInTimeSlices, type SlicedTask } from '../../domain/scheduling/runInTimeSlices';
-import { usePaintMatcher } from '../../hooks/usePaintMatcher';
+import { usePaintMatcher } from '../../hooks/catalog/usePaintMatcher';
 import { useEntitlementStore } from '../../store/entitlementStore';
 import { useAdapters } from '../../store/storeContext';
 

@@ -19,8 +19,8 @@ import {
   type ImportCounts,
 } from '../../domain/import/planPaintImport';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
-import { useCatalog } from '../../hooks/useCatalog';
-import { useInitialInventory } from '../../hooks/useInitialInventory';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
+import { useInitialInventory } from '../../hooks/inventory/useInitialInventory';
 import { useAccountStores, useAdapters } from '../../store/storeContext';
 
 export interface PaintReview extends ImportCounts {

@@ -6,7 +6,7 @@ import { PaintPickerSheet } from '../../components/catalog/PaintPickerSheet';
 import { showToast } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { createMembershipEdit } from '../../domain/lists/paintListSource';
-import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface AddPaintsSheetProps {

@@ -4,8 +4,8 @@ import { joinMetadata } from '../../components/joinMetadata';
 import { PaletteThumbnail } from '../../components/paint/PaletteStrip';
 import { ListRow } from '../../components/primitives';
 import type { ColorList } from '../../domain/inventory/colorList';
-import { useOwnedCount } from '../../hooks/useOwnedCount';
-import { usePaints } from '../../hooks/usePaints';
+import { usePaints } from '../../hooks/catalog/usePaints';
+import { useOwnedCount } from '../../hooks/inventory/useOwnedCount';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 

@@ -10,7 +10,7 @@ import type { ListFilter } from './useListFilter';
 import { PaintList } from '../../components/paint/PaintList';
 import { EmptyState, RefreshControl } from '../../components/primitives';
 import type { PaintListSource } from '../../domain/lists/paintListSource';
-import type { PaintSelection } from '../../hooks/usePaintSelection';
+import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useSyncStore } from '../../store/syncStore';
 

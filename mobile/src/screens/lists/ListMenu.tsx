@@ -12,8 +12,8 @@ import type { ListContents } from './useListContents';
 import { ListNameDialog } from '../../components/paint/ListNameDialog';
 import { ActionSheet, IconButton, type SheetAction } from '../../components/primitives';
 import type { ColorList } from '../../domain/inventory/colorList';
-import { useDispatchEdit } from '../../hooks/useDispatchEdit';
-import { useEditGuard } from '../../hooks/useEditGuard';
+import { useEditGuard } from '../../hooks/account/useEditGuard';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 

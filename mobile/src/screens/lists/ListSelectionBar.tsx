@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import type { ListContents } from './useListContents';
 import { BulkActionBar } from '../../components/catalog/BulkActionBar';
 import { createMembershipEdit } from '../../domain/lists/paintListSource';
-import { useDispatchEdit } from '../../hooks/useDispatchEdit';
-import type { PaintSelection } from '../../hooks/usePaintSelection';
+import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface ListSelectionBarProps {

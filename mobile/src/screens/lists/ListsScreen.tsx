@@ -19,7 +19,7 @@ import {
 } from '../../components/primitives';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { getLists } from '../../domain/inventory/selectors';
-import { useEditGuard } from '../../hooks/useEditGuard';
+import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useSyncStore } from '../../store/syncStore';

@@ -13,8 +13,8 @@ import { useListFilter } from './useListFilter';
 import { SelectionHeader } from '../../components/catalog/SelectionHeader';
 import { DeferredScreen, Header, Screen } from '../../components/primitives';
 import { DeletedItem } from '../../components/sync/DeletedItem';
-import { useEditGuard } from '../../hooks/useEditGuard';
-import { usePaintSelection } from '../../hooks/usePaintSelection';
+import { useEditGuard } from '../../hooks/account/useEditGuard';
+import { usePaintSelection } from '../../hooks/catalog/usePaintSelection';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 

@@ -5,7 +5,7 @@ import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
 import { ToBuyToggle } from '../../components/paint/PaintToggles';
 import { RowGroup, Section } from '../../components/primitives';
-import { usePurchaseSuggestions } from '../../hooks/usePurchaseSuggestions';
+import { usePurchaseSuggestions } from '../../hooks/models/usePurchaseSuggestions';
 import { useTranslation } from '../../i18n/TranslationProvider';
 
 export function PurchaseSuggestions(): ReactNode {

@@ -5,8 +5,8 @@ import { ReorderRow } from './ReorderRow';
 import type { ListContents } from './useListContents';
 import { Button, Header, Screen, Text, useContentStyle } from '../../components/primitives';
 import { STASH_LIST_ID, TO_BUY_LIST_ID } from '../../domain/inventory/colorList';
-import { useBackHandler } from '../../hooks/useBackHandler';
-import { useDispatchEdit } from '../../hooks/useDispatchEdit';
+import { useBackHandler } from '../../hooks/device/useBackHandler';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 

@@ -5,7 +5,7 @@ import { usePaintSections } from './usePaintSections';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
 import { CardSegment, SectionHeader, useContentStyle } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
-import type { PaintSelection } from '../../hooks/usePaintSelection';
+import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ListView } from '../../store/listViewStore';
 import { spacing } from '../../theme/tokens.generated';

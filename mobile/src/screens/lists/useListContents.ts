@@ -2,7 +2,7 @@ import type { Paint } from '../../domain/catalog/paint';
 import type { ColorList } from '../../domain/inventory/colorList';
 import { getList } from '../../domain/inventory/selectors';
 import { getListedPaintIds, type PaintListSource } from '../../domain/lists/paintListSource';
-import { usePaints } from '../../hooks/usePaints';
+import { usePaints } from '../../hooks/catalog/usePaints';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 

@@ -6,7 +6,7 @@ import type { Paint } from '../../domain/catalog/paint';
 import { getLowStockPaintIds } from '../../domain/inventory/selectors';
 import { NO_PAINT_IDS } from '../../domain/lists/paintListSource';
 import { sortPaints } from '../../domain/lists/sortPaints';
-import { useFilteredPaints } from '../../hooks/useFilteredPaints';
+import { useFilteredPaints } from '../../hooks/catalog/useFilteredPaints';
 import { useInventoryStore } from '../../store/inventoryStore';
 import type { ListView } from '../../store/listViewStore';
 import { useStores } from '../../store/storeContext';

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import type { Paint } from '../../domain/catalog/paint';
 import { groupPaints, type PaintSection } from '../../domain/lists/groupPaints';
-import { useModelsNeedingPaint } from '../../hooks/useModelsByPaint';
+import { useModelsNeedingPaint } from '../../hooks/models/useModelsByPaint';
 import { useInventoryStore } from '../../store/inventoryStore';
 import type { ListView } from '../../store/listViewStore';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 
 import { DriveBlockedScreen } from './DriveBlockedScreen';
-import { useDriveAvailability } from '../../hooks/useDriveAvailability';
+import { useDriveAvailability } from '../../hooks/account/useDriveAvailability';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAdapters } from '../../store/storeContext';
 

@@ -4,8 +4,8 @@ import { PaintLidRow } from './PaintLidRow';
 import { StepList } from './StepList';
 import { IntroLayout } from '../../components/account/IntroLayout';
 import { Button } from '../../components/primitives';
-import { useEntitlementSummary } from '../../hooks/useEntitlementSummary';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useEntitlementSummary } from '../../hooks/account/useEntitlementSummary';
+import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useSessionStore } from '../../store/sessionStore';
 

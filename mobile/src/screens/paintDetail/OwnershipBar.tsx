@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { ActionBar, Button, useIsLargeText } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
-import { usePaintActions } from '../../hooks/usePaintActions';
+import { usePaintActions } from '../../hooks/inventory/usePaintActions';
 import { useTranslation } from '../../i18n/TranslationProvider';
 
 export function OwnershipBar({ paint }: { paint: Paint }): ReactNode {

@@ -20,7 +20,7 @@ import {
   ScrollContent,
 } from '../../components/primitives';
 import { StockSection } from '../../components/stock/StockSection';
-import { usePaint } from '../../hooks/usePaints';
+import { usePaint } from '../../hooks/catalog/usePaints';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens.generated';

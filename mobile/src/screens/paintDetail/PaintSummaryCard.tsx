@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { joinMetadata } from '../../components/joinMetadata';
 import { Badge, Card, Text, Touchable } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
-import { useAttributeLabel } from '../../hooks/useAttributeLabel';
+import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 

@@ -11,7 +11,7 @@ import { AddToListSheet } from '../../components/paint/AddToListSheet';
 import { ActionSheet, ToolTile, ToolTileRow } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { createComponent } from '../../domain/inventory/paintRequirement';
-import { useEditGuard } from '../../hooks/useEditGuard';
+import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 

@@ -7,8 +7,8 @@ import { PaintRow } from '../../components/paint/PaintRow';
 import { InlineMessage, RowGroup, Section } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { getPaintState } from '../../domain/inventory/paintState';
-import { useCatalog } from '../../hooks/useCatalog';
-import { usePaint } from '../../hooks/usePaints';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
+import { usePaint } from '../../hooks/catalog/usePaints';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 

@@ -17,8 +17,8 @@ import {
 } from '../../components/primitives';
 import { findOwnedVariant } from '../../domain/barcode/scanOutcome';
 import type { Paint } from '../../domain/catalog/paint';
-import { useCatalog } from '../../hooks/useCatalog';
-import { useStashIndex } from '../../hooks/useStashIndex';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
+import { useStashIndex } from '../../hooks/inventory/useStashIndex';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore, usePaintState } from '../../store/inventoryStore';
 import { spacing } from '../../theme/tokens.generated';

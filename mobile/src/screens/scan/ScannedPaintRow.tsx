@@ -6,7 +6,7 @@ import { PaintRow } from '../../components/paint/PaintRow';
 import { OwnedToggle } from '../../components/paint/PaintToggles';
 import { Text, useAnnouncement } from '../../components/primitives';
 import { QuantityStepper } from '../../components/stock/QuantityStepper';
-import { usePaintActions } from '../../hooks/usePaintActions';
+import { usePaintActions } from '../../hooks/inventory/usePaintActions';
 import { useTranslation } from '../../i18n/TranslationProvider';
 
 const COLOR_BY_OUTCOME = {

@@ -9,9 +9,9 @@ import {
 } from '../../domain/barcode/scanOutcome';
 import type { Paint } from '../../domain/catalog/paint';
 import { getPaintState } from '../../domain/inventory/paintState';
-import { useCatalog } from '../../hooks/useCatalog';
-import { useDispatchEdit } from '../../hooks/useDispatchEdit';
-import { useGetPaint } from '../../hooks/usePaints';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
+import { useGetPaint } from '../../hooks/catalog/usePaints';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import type { AppParamList } from '../../navigation/routes';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useAdapters } from '../../store/storeContext';

@@ -9,7 +9,7 @@ import {
   FINISH_KEYS,
   type SearchFilter,
 } from '../../domain/search/searchFilter';
-import { useAttributeLabel } from '../../hooks/useAttributeLabel';
+import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface SearchFilterSheetProps {

@@ -9,9 +9,9 @@ import { PaintRowWithType } from '../../components/catalog/PaintRowWithType';
 import { PaintList } from '../../components/paint/PaintList';
 import { Button, EmptyState, InlineMessage, SkeletonRows, Text } from '../../components/primitives';
 import type { SearchResult } from '../../domain/search/searchPaints';
-import { useOpenCustomPaintEditor } from '../../hooks/useOpenCustomPaintEditor';
-import { useOwnedCount } from '../../hooks/useOwnedCount';
-import type { PaintSelection } from '../../hooks/usePaintSelection';
+import { useOpenCustomPaintEditor } from '../../hooks/catalog/useOpenCustomPaintEditor';
+import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
+import { useOwnedCount } from '../../hooks/inventory/useOwnedCount';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 

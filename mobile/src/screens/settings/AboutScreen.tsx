@@ -13,8 +13,8 @@ import {
   SettingsGroup,
   Text,
 } from '../../components/primitives';
-import { useCatalog } from '../../hooks/useCatalog';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
+import { useOpenUrl } from '../../hooks/device/useOpenUrl';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAdapters, useStores } from '../../store/storeContext';
 import { radii, spacing } from '../../theme/tokens.generated';

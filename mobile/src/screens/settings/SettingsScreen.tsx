@@ -16,7 +16,7 @@ import {
   SettingsGroup,
   TabHeader,
 } from '../../components/primitives';
-import { useEditGuard } from '../../hooks/useEditGuard';
+import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 

@@ -10,9 +10,9 @@ import {
   SettingsGroup,
   useIsNarrowLayout,
 } from '../../components/primitives';
-import { useEntitlementSummary } from '../../hooks/useEntitlementSummary';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useEntitlementSummary } from '../../hooks/account/useEntitlementSummary';
+import { useOpenUrl } from '../../hooks/device/useOpenUrl';
+import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAdapters } from '../../store/storeContext';

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { IconButton, IconTile, ListRow } from '../../components/primitives';
 import { SYNC_STATUS_ICONS, useSyncStatus } from '../../components/sync/useSyncStatus';
-import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useCurrentTimeMs } from '../../hooks/device/useCurrentTimeMs';
+import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useSyncStore } from '../../store/syncStore';

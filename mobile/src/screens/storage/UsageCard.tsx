@@ -6,7 +6,7 @@ import { useUsage } from './useUsage';
 import { Card, SegmentedBar, Skeleton, Text } from '../../components/primitives';
 import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
 import type { Attachment } from '../../domain/inventory/attachment';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useTheme } from '../../theme/ThemeProvider';

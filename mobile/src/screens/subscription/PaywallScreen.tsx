@@ -9,7 +9,7 @@ import { BenefitList } from '../../components/account/BenefitList';
 import { IntroLayout } from '../../components/account/IntroLayout';
 import { ProgressBar, showToast, Text } from '../../components/primitives';
 import { TRIAL_LENGTH_DAYS } from '../../domain/account/entitlement';
-import { useEntitlementSummary } from '../../hooks/useEntitlementSummary';
+import { useEntitlementSummary } from '../../hooks/account/useEntitlementSummary';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePurchaseStore } from '../../store/purchaseStore';

@@ -16,7 +16,7 @@ import {
   ZOOM_STEP,
   zoomViewport,
 } from '../../../domain/color/mapViewport';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { useFormatters } from '../../../hooks/localization/useFormatters';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 

@@ -5,9 +5,9 @@ import type { Paint } from '../../../domain/catalog/paint';
 import { type ColoredPaint, hasColor } from '../../../domain/color/coloredPaint';
 import type { Inventory } from '../../../domain/inventory/inventory';
 import { getListedPaintIds, NO_PAINT_IDS } from '../../../domain/lists/paintListSource';
-import { useCatalog } from '../../../hooks/useCatalog';
-import { useModelPaints } from '../../../hooks/useModelPaints';
-import { usePaint, usePaints } from '../../../hooks/usePaints';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
+import { usePaint, usePaints } from '../../../hooks/catalog/usePaints';
+import { useModelPaints } from '../../../hooks/models/useModelPaints';
 import type { ColorMapSource } from '../../../navigation/routes';
 import { useInventoryStore } from '../../../store/inventoryStore';
 

@@ -7,7 +7,7 @@ import { EmptyState, InlineMessage, Section } from '../../../components/primitiv
 import type { Paint } from '../../../domain/catalog/paint';
 import { convertHexToLab } from '../../../domain/color/convertColor';
 import { findSufficientPaints } from '../../../domain/mix/searchMixes';
-import { useStashPaints } from '../../../hooks/usePaints';
+import { useStashPaints } from '../../../hooks/catalog/usePaints';
 import { Footnote } from '../Footnote';
 import { RecipeCard } from './RecipeCard';
 import { RecipeSkeleton } from './RecipeSkeleton';

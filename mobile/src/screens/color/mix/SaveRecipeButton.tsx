@@ -6,9 +6,9 @@ import { Button } from '../../../components/primitives';
 import { createComponent } from '../../../domain/inventory/paintRequirement';
 import type { MixRecipe } from '../../../domain/mix/recipe';
 import { includesComponents } from '../../../domain/models/requirementList';
-import { useAddRequirement } from '../../../hooks/useAddRequirement';
-import { useEditGuard } from '../../../hooks/useEditGuard';
-import { useModel } from '../../../hooks/useModels';
+import { useEditGuard } from '../../../hooks/account/useEditGuard';
+import { useAddRequirement } from '../../../hooks/models/useAddRequirement';
+import { useModel } from '../../../hooks/models/useModels';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface SaveRecipeButtonProps {

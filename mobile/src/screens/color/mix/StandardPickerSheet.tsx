@@ -4,7 +4,7 @@ import { SheetSearchBar } from '../../../components/catalog/SheetSearchBar';
 import { Swatch } from '../../../components/paint/Swatch';
 import { EmptyState, ListRow, ListSheet } from '../../../components/primitives';
 import { normalizeCode } from '../../../domain/search/normalize';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface StandardPickerSheetProps {

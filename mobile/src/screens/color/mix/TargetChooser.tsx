@@ -18,7 +18,7 @@ import {
   Section,
 } from '../../../components/primitives';
 import type { Paint } from '../../../domain/catalog/paint';
-import { useToBuyPaints } from '../../../hooks/usePaints';
+import { useToBuyPaints } from '../../../hooks/catalog/usePaints';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import { type MixTarget, useAppNavigation } from '../../../navigation/routes';
 

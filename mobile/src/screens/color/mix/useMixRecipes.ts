@@ -5,7 +5,7 @@ import { convertHexToLab } from '../../../domain/color/convertColor';
 import type { MixRecipe } from '../../../domain/mix/recipe';
 import { searchMixes } from '../../../domain/mix/searchMixes';
 import type { SlicedTask } from '../../../domain/scheduling/runInTimeSlices';
-import { useSlicedTask } from '../../../hooks/useSlicedTask';
+import { useSlicedTask } from '../../../hooks/tasks/useSlicedTask';
 
 function* searchTargetRecipes(
   paints: readonly Paint[],

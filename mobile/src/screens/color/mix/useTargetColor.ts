@@ -1,7 +1,7 @@
 import type { Paint } from '../../../domain/catalog/paint';
 import { formatPaintTitle } from '../../../domain/lists/formatPaint';
-import { useCatalog } from '../../../hooks/useCatalog';
-import { usePaint } from '../../../hooks/usePaints';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
+import { usePaint } from '../../../hooks/catalog/usePaints';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { MixTarget } from '../../../navigation/routes';
 

@@ -4,8 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { ListNameDialog } from '../../../components/paint/ListNameDialog';
 import { IconButton } from '../../../components/primitives';
 import type { SchemeMode } from '../../../domain/color/schemes';
-import { useEditGuard } from '../../../hooks/useEditGuard';
-import { useListEdits } from '../../../hooks/useListEdits';
+import { useEditGuard } from '../../../hooks/account/useEditGuard';
+import { useListEdits } from '../../../hooks/inventory/useListEdits';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface SaveSchemeButtonProps {

@@ -24,7 +24,7 @@ import {
   SCHEME_MODES,
   type SchemeMode,
 } from '../../../domain/color/schemes';
-import { usePaint, useStashPaints } from '../../../hooks/usePaints';
+import { usePaint, useStashPaints } from '../../../hooks/catalog/usePaints';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { SheetSearchBar } from '../../../components/catalog/SheetSearchBar';
 import { EmptyState, ListSheet, OptionRow } from '../../../components/primitives';
 import { normalizeText } from '../../../domain/search/normalize';
-import { useCatalog } from '../../../hooks/useCatalog';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface BrandFilterSheetProps {

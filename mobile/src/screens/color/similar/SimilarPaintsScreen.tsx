@@ -14,7 +14,7 @@ import {
   Tabs,
   useIsNarrowLayout,
 } from '../../../components/primitives';
-import { usePaint } from '../../../hooks/usePaints';
+import { usePaint } from '../../../hooks/catalog/usePaints';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 

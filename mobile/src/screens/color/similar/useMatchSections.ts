@@ -7,8 +7,8 @@ import {
   findStandardMatches,
   type StandardMatch,
 } from '../../../domain/color/similarPaints';
-import { useCatalog } from '../../../hooks/useCatalog';
-import { useStashPaints } from '../../../hooks/usePaints';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
+import { useStashPaints } from '../../../hooks/catalog/usePaints';
 import { useSimilarityFilters } from '../../../store/similarityFiltersStore';
 
 export type SimilarityTab = 'standards' | 'color';

@@ -12,9 +12,9 @@ import {
 } from '../../../components/primitives';
 import { ShopCard } from '../../../components/shop/ShopCard';
 import type { Model } from '../../../domain/inventory/model';
-import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
-import { useEditGuard } from '../../../hooks/useEditGuard';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { useEditGuard } from '../../../hooks/account/useEditGuard';
+import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
+import { useFormatters } from '../../../hooks/localization/useFormatters';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../../navigation/routes';
 

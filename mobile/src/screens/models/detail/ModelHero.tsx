@@ -16,8 +16,8 @@ import {
 import { type Model, MODEL_STATUSES } from '../../../domain/inventory/model';
 import { getPaintsInUse, getReadiness } from '../../../domain/models/readiness';
 import type { StashIndex } from '../../../domain/models/stashIndex';
-import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
-import { useEditGuard } from '../../../hooks/useEditGuard';
+import { useEditGuard } from '../../../hooks/account/useEditGuard';
+import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import { radii, sizes, spacing } from '../../../theme/tokens.generated';
 

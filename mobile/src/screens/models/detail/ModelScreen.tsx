@@ -17,9 +17,9 @@ import {
   useContentStyle,
 } from '../../../components/primitives';
 import { DeletedItem } from '../../../components/sync/DeletedItem';
-import { useEditGuard } from '../../../hooks/useEditGuard';
-import { useModel } from '../../../hooks/useModels';
-import { useStashIndex } from '../../../hooks/useStashIndex';
+import { useEditGuard } from '../../../hooks/account/useEditGuard';
+import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
+import { useModel } from '../../../hooks/models/useModels';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 import { createThemedStyles } from '../../../theme/createThemedStyles';

@@ -17,8 +17,8 @@ import {
 } from '../../../components/primitives';
 import type { DiaryEntry } from '../../../domain/inventory/diaryEntry';
 import { getDiaryEntries } from '../../../domain/inventory/selectors';
-import { useEditGuard } from '../../../hooks/useEditGuard';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { useEditGuard } from '../../../hooks/account/useEditGuard';
+import { useFormatters } from '../../../hooks/localization/useFormatters';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useInventoryStore } from '../../../store/inventoryStore';

@@ -12,7 +12,7 @@ import {
   Touchable,
 } from '../../../components/primitives';
 import type { TodoItem } from '../../../domain/inventory/todoItem';
-import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
+import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAdapters } from '../../../store/storeContext';
 import { spacing } from '../../../theme/tokens.generated';

@@ -5,10 +5,10 @@ import { createAttachmentEdits } from '../../../domain/attachments/attachmentEdi
 import type { AttachmentDraft } from '../../../domain/inventory/attachment';
 import { MAX_NOTES_LENGTH } from '../../../domain/inventory/fields';
 import { getAttachments } from '../../../domain/inventory/selectors';
-import { useCommitEdit } from '../../../hooks/useCommitEdit';
-import { useInitialInventory } from '../../../hooks/useInitialInventory';
-import { useTextValidator } from '../../../hooks/useTextValidator';
-import { useToday } from '../../../hooks/useToday';
+import { useToday } from '../../../hooks/device/useToday';
+import { useCommitEdit } from '../../../hooks/inventory/useCommitEdit';
+import { useInitialInventory } from '../../../hooks/inventory/useInitialInventory';
+import { useTextValidator } from '../../../hooks/localization/useTextValidator';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAdapters } from '../../../store/storeContext';
 

@@ -7,7 +7,7 @@ import { FieldRow } from '../../../components/form/FieldRow';
 import { Card, InlineMessage, OptionSheet, SelectField } from '../../../components/primitives';
 import { MODEL_STATUSES } from '../../../domain/inventory/model';
 import { findDuplicateKits } from '../../../domain/models/findDuplicateKits';
-import { useModels } from '../../../hooks/useModels';
+import { useModels } from '../../../hooks/models/useModels';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface KitFieldsProps extends ModelFormProps {

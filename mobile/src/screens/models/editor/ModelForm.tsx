@@ -18,9 +18,9 @@ import {
   modelFormSchema,
   type ModelFormValues,
 } from '../../../domain/models/modelForm';
-import { useCommitEdit } from '../../../hooks/useCommitEdit';
-import { useInitialInventory } from '../../../hooks/useInitialInventory';
-import { useOpenModelInTab } from '../../../hooks/useOpenModelInTab';
+import { useCommitEdit } from '../../../hooks/inventory/useCommitEdit';
+import { useInitialInventory } from '../../../hooks/inventory/useInitialInventory';
+import { useOpenModelInTab } from '../../../hooks/models/useOpenModelInTab';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAdapters } from '../../../store/storeContext';
 

@@ -12,9 +12,9 @@ import {
 } from '../../../components/primitives';
 import { MAX_NOTES_LENGTH } from '../../../domain/inventory/fields';
 import { getModel } from '../../../domain/inventory/selectors';
-import { useCommitEdit } from '../../../hooks/useCommitEdit';
-import { useInitialInventory } from '../../../hooks/useInitialInventory';
-import { useTextValidator } from '../../../hooks/useTextValidator';
+import { useCommitEdit } from '../../../hooks/inventory/useCommitEdit';
+import { useInitialInventory } from '../../../hooks/inventory/useInitialInventory';
+import { useTextValidator } from '../../../hooks/localization/useTextValidator';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 

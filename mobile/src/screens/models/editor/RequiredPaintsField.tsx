@@ -6,7 +6,7 @@ import { AddPaintsButton } from '../../../components/model/AddPaintsButton';
 import { MissingPaintsBanner } from '../../../components/model/MissingPaintsBanner';
 import { RequirementList } from '../../../components/model/RequirementList';
 import { Section } from '../../../components/primitives';
-import { useStashIndex } from '../../../hooks/useStashIndex';
+import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 
 export const RequiredPaintsField = memo(function RequiredPaintsField({

@@ -16,8 +16,8 @@ import {
 } from '../../../domain/kitInstructions/matchKitInstructions';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { runInTimeSlices } from '../../../domain/scheduling/runInTimeSlices';
-import { useCatalog } from '../../../hooks/useCatalog';
-import { usePaintMatcher } from '../../../hooks/usePaintMatcher';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
+import { usePaintMatcher } from '../../../hooks/catalog/usePaintMatcher';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAdapters } from '../../../store/storeContext';
 

@@ -23,8 +23,8 @@ import {
 import { getReadiness } from '../../../domain/models/readiness';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { hasSubstitute } from '../../../domain/models/substitutes';
-import { useBackHandler } from '../../../hooks/useBackHandler';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { useBackHandler } from '../../../hooks/device/useBackHandler';
+import { useFormatters } from '../../../hooks/localization/useFormatters';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface InstructionsReviewProps {

@@ -7,9 +7,9 @@ import { Screen } from '../../../components/primitives';
 import type { PaintRequirement } from '../../../domain/inventory/paintRequirement';
 import type { KitReview } from '../../../domain/kitInstructions/kitReview';
 import { appendRequirements, createRequirementEdits } from '../../../domain/models/requirementList';
-import { useCommitEdit } from '../../../hooks/useCommitEdit';
-import { useModel } from '../../../hooks/useModels';
-import { useStashIndex } from '../../../hooks/useStashIndex';
+import { useCommitEdit } from '../../../hooks/inventory/useCommitEdit';
+import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
+import { useModel } from '../../../hooks/models/useModels';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 

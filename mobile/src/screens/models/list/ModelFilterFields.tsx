@@ -5,7 +5,7 @@ import { ChipField } from '../../../components/form/ChipField';
 import { Chip, ChoiceChips } from '../../../components/primitives';
 import { MODEL_STATUSES } from '../../../domain/inventory/model';
 import type { ModelFilter } from '../../../domain/models/modelSearch';
-import { useModels } from '../../../hooks/useModels';
+import { useModels } from '../../../hooks/models/useModels';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useShopStore } from '../../../store/shopStore';
 

@@ -17,7 +17,7 @@ import {
 import { SyncIndicator } from '../../../components/sync/SyncIndicator';
 import type { SavedSearch } from '../../../domain/inventory/savedSearch';
 import { EMPTY_MODEL_FILTER } from '../../../domain/models/modelSearch';
-import { useEditGuard } from '../../../hooks/useEditGuard';
+import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 

@@ -4,8 +4,8 @@ import { ModelFilterFields } from './ModelFilterFields';
 import { Button, Sheet, TextField } from '../../../components/primitives';
 import { MAX_SEARCH_NAME_LENGTH, type SavedSearch } from '../../../domain/inventory/savedSearch';
 import { getSavedFilter, type ModelFilter } from '../../../domain/models/modelSearch';
-import { useDispatchEdit } from '../../../hooks/useDispatchEdit';
-import { useTextValidator } from '../../../hooks/useTextValidator';
+import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
+import { useTextValidator } from '../../../hooks/localization/useTextValidator';
 import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface SavedSearchFormProps {

@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+
+import { useEntitlementSummary } from './useEntitlementSummary';
+import { useAppNavigation } from '../../navigation/routes';
+import { useEntitlementStore } from '../../store/entitlementStore';
+
+/** Opens the Paywall when the entitlement is found expired, and after each refused edit. */
+export function usePaywallTriggers(): void {
+  const navigation = useAppNavigation();
+  const isExpired = useEntitlementSummary()?.status === 'expired';
+  // A subscription can have renewed while the app was closed.
+  const isRenewalUnchecked = useEntitlementStore(
+    state => state.entitlement?.status === 'active' && !state.hasRefreshEnded,
+  );
+  const onEditRefused = useEntitlementStore(state => state.onEditRefused);
+
+  useEffect(() => {
+    if (isExpired && !isRenewalUnchecked) navigation.navigate('Paywall');
+  }, [isExpired, isRenewalUnchecked, navigation]);
+
+  useEffect(() => onEditRefused(() => navigation.navigate('Paywall')), [navigation, onEditRefused]);
+}

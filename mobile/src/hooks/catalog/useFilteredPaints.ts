@@ -1,0 +1,15 @@
+import { useDeferredValue, useMemo } from 'react';
+
+import type { Paint } from '../../domain/catalog/paint';
+import { filterPaints } from '../../domain/search/filterPaints';
+import { useCatalogStore } from '../../store/catalogStore';
+
+/** Keeps the paints that match query, in their order. A blank query keeps all of them. */
+export function useFilteredPaints(paints: readonly Paint[], query: string): readonly Paint[] {
+  const indexedCatalog = useCatalogStore(state => state.indexedCatalog);
+  const deferredQuery = useDeferredValue(query);
+  return useMemo(
+    () => filterPaints(paints, deferredQuery, indexedCatalog),
+    [paints, deferredQuery, indexedCatalog],
+  );
+}

@@ -1,0 +1,9 @@
+import { useAppNavigation, type AppParamList } from '../../navigation/routes';
+import { useEditGuard } from '../account/useEditGuard';
+
+/** The returned function opens the Paywall instead when the entitlement has expired. */
+export function useOpenCustomPaintEditor(): (params?: AppParamList['CustomPaintEditor']) => void {
+  const navigation = useAppNavigation();
+  const guardEdit = useEditGuard();
+  return guardEdit((params = {}) => navigation.navigate('CustomPaintEditor', params));
+}

@@ -1,0 +1,53 @@
+import { uniq } from 'es-toolkit';
+import { useMemo } from 'react';
+
+import { useCatalog } from './useCatalog';
+import type { Catalog } from '../../domain/catalog/catalog';
+import { convertCustomPaint } from '../../domain/catalog/convertCustomPaint';
+import type { Paint } from '../../domain/catalog/paint';
+import type { Inventory } from '../../domain/inventory/inventory';
+import { memoizeByReference } from '../../domain/memoizeByReference';
+import { useInventoryStore } from '../../store/inventoryStore';
+
+const createPaintGetter = memoizeByReference((catalog: Catalog) =>
+  memoizeByReference((customPaints: Inventory['customPaints']) => (paintId: string) => {
+    const customPaint = customPaints[paintId];
+    return customPaint ? convertCustomPaint(customPaint) : catalog.getPaint(paintId);
+  }),
+);
+
+/** Looks up a catalog or custom paint. All components get one function, so it can key a cache. */
+export function useGetPaint(): (paintId: string) => Paint | undefined {
+  const customPaints = useInventoryStore(state => state.inventory.customPaints);
+  return createPaintGetter(useCatalog())(customPaints);
+}
+
+export function usePaint(paintId: string | null | undefined): Paint | undefined {
+  const getPaint = useGetPaint();
+  return paintId ? getPaint(paintId) : undefined;
+}
+
+/** Cached outside the hook, so that all screens share one array for the stash. */
+const resolvePaints = memoizeByReference((getPaint: ReturnType<typeof useGetPaint>) =>
+  memoizeByReference((paintIds: readonly string[]) =>
+    uniq(paintIds.flatMap(id => getPaint(id) ?? [])),
+  ),
+);
+
+/** Leaves out an id that this device's catalog does not have yet. */
+export function usePaints(paintIds: readonly string[]): readonly Paint[] {
+  return resolvePaints(useGetPaint())(paintIds);
+}
+
+export function useStashPaints(): readonly Paint[] {
+  return usePaints(useInventoryStore(state => state.inventory.stashPaintIds));
+}
+
+export function useToBuyPaints(): readonly Paint[] {
+  return usePaints(useInventoryStore(state => state.inventory.toBuyPaintIds));
+}
+
+export function useCustomPaints(): readonly Paint[] {
+  const customPaints = useInventoryStore(state => state.inventory.customPaints);
+  return useMemo(() => Object.values(customPaints).map(convertCustomPaint), [customPaints]);
+}

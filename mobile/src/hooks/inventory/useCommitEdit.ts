@@ -1,0 +1,30 @@
+import { delay } from 'es-toolkit';
+import { useState } from 'react';
+
+import { useDispatchEdit } from './useDispatchEdit';
+import type { InventoryEdit } from '../../domain/inventory/applyEdit';
+
+interface EditCommit {
+  /** Disable the controls while true: a repeated edit would replace Undo with an empty one. */
+  isCommitting: boolean;
+  commitEdit: (createEdits: () => InventoryEdit[], undoMessage?: string) => Promise<void>;
+}
+
+/** For the edit that closes a screen. isCommitting stays true once the edit is stored. */
+export function useCommitEdit(onStored: () => void): EditCommit {
+  const dispatchEdit = useDispatchEdit();
+  const [isCommitting, setIsCommitting] = useState(false);
+
+  async function commitEdit(
+    createEdits: () => InventoryEdit[],
+    undoMessage?: string,
+  ): Promise<void> {
+    setIsCommitting(true);
+    // Lets the busy state render before a large edit is created and applied.
+    await delay(0);
+    if (await dispatchEdit(createEdits(), { undoMessage })) onStored();
+    else setIsCommitting(false);
+  }
+
+  return { isCommitting, commitEdit };
+}

@@ -1,0 +1,33 @@
+import { useCallback } from 'react';
+
+import { showToast } from '../../components/primitives';
+import type { InventoryEdit } from '../../domain/inventory/applyEdit';
+import { useTranslation } from '../../i18n/TranslationProvider';
+import { useAccountStores } from '../../store/storeContext';
+
+/**
+ * Applies the edits at once, as one action. Resolves with false if they were not stored; the user
+ * has then seen the Paywall or an error. undoMessage shows a toast with Undo.
+ */
+type DispatchEdit = (
+  edits: InventoryEdit | readonly InventoryEdit[],
+  options?: { undoMessage?: string },
+) => Promise<boolean>;
+
+export function useDispatchEdit(): DispatchEdit {
+  const { t } = useTranslation();
+  const { inventory } = useAccountStores();
+
+  return useCallback<DispatchEdit>(
+    async function dispatchEdit(edits, { undoMessage } = {}) {
+      const result = await inventory.getState().dispatchEdit([edits].flat());
+      if (result.status === 'invalid') showToast(t('sync.editInvalid'), { isError: true });
+      if (result.status === 'writeFailed') showToast(t('sync.editNotStored'), { isError: true });
+      if (result.status === 'stored' && undoMessage !== undefined) {
+        showToast(undoMessage, { onUndo: () => dispatchEdit(result.getInverseEdit()) });
+      }
+      return result.status === 'stored';
+    },
+    [inventory, t],
+  );
+}

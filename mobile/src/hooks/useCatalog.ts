@@ -1,8 +1,0 @@
-import type { Catalog } from '../domain/catalog/catalog';
-import { useCatalogStore } from '../store/catalogStore';
-
-export function useCatalog(): Catalog {
-  const catalog = useCatalogStore(state => state.catalog);
-  if (catalog === null) throw new Error('useCatalog has no CatalogContent above this component');
-  return catalog;
-}

@@ -1,9 +1,0 @@
-import { useEditGuard } from './useEditGuard';
-import { useAppNavigation, type AppParamList } from '../navigation/routes';
-
-/** The returned function opens the Paywall instead when the entitlement has expired. */
-export function useOpenCustomPaintEditor(): (params?: AppParamList['CustomPaintEditor']) => void {
-  const navigation = useAppNavigation();
-  const guardEdit = useEditGuard();
-  return guardEdit((params = {}) => navigation.navigate('CustomPaintEditor', params));
-}
