@@ -9,11 +9,6 @@ const APP_IMPORT_PATHS = [
     message: 'Import lucide-react-native/icons/<name>; the barrel adds 1.9 MB to the bundle.',
   },
   { name: 'react-native', importNames: ['Alert'], message: 'Use the Dialog primitive.' },
-  {
-    name: 'react-i18next',
-    importNames: ['useTranslation'],
-    message: 'Import it from i18n/TranslationProvider.',
-  },
 ];
 const DEV_IMPORT_PATTERN = { regex: '(^|/)dev/', message: 'mobile/ must not import dev/.' };
 const NATIVE_ADAPTER_PATTERN = {

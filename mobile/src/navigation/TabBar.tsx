@@ -8,10 +8,10 @@ import Plane from 'lucide-react-native/icons/plane';
 import Settings from 'lucide-react-native/icons/settings';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, readableWidthStyle, Text, Touchable } from '../components/primitives';
-import { useTranslation } from '../i18n/TranslationProvider';
 import { createThemedStyles } from '../theme/createThemedStyles';
 
 export const TABS = [

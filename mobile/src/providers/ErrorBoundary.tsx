@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ErrorState, MessageScreen } from '../components/primitives';
-import { useTranslation } from '../i18n/TranslationProvider';
 
 interface ErrorBoundaryState {
   hasError: boolean;

@@ -1,10 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { Appearance, useColorScheme } from 'react-native';
 
 import { selectLanguage } from '../domain/language';
-import { applyLocale } from '../i18n/i18n';
-import { TranslationProvider } from '../i18n/TranslationProvider';
+import { applyLocale, i18n } from '../i18n/i18n';
 import { usePreferencesStore } from '../store/preferencesStore';
 import { useAdapters } from '../store/storeContext';
 import type { ColorScheme } from '../theme/theme';
@@ -43,7 +43,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
   return (
     <ThemeProvider colorScheme={colorScheme}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      <TranslationProvider>{children}</TranslationProvider>
+      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
     </ThemeProvider>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useOpenUrl } from '../../hooks/device/useOpenUrl';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useStores } from '../../store/storeContext';
 import { sizes, spacing } from '../../theme/tokens.generated';
 import { Text, Touchable } from '../primitives';

@@ -1,8 +1,8 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useEntitlementSummary } from '../../hooks/account/useEntitlementSummary';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { InlineMessage } from '../primitives';
 

@@ -2,6 +2,7 @@ import { noop, partition } from 'es-toolkit';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AttachmentMenu } from './AttachmentMenu';
@@ -13,7 +14,6 @@ import { type FileSource, useFilePicker } from './useFilePicker';
 import { useOpenAttachment } from './useOpenAttachment';
 import { isPhoto } from '../../domain/attachments/photos';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useEntitlementStore } from '../../store/entitlementStore';
 import { useAdapters } from '../../store/storeContext';
 import { spacing } from '../../theme/tokens.generated';

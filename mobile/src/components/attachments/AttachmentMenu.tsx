@@ -4,11 +4,11 @@ import Share from 'lucide-react-native/icons/share';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useStoppedUpload } from './useStoppedUpload';
 import { isPhoto } from '../../domain/attachments/photos';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAttachmentStore } from '../../store/attachmentStore';
 import { ActionSheet } from '../primitives';
 

@@ -1,12 +1,12 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AttachmentIcon } from './AttachmentIcon';
 import { useStoppedUpload } from './useStoppedUpload';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 import { joinMetadata } from '../joinMetadata';
 import { IconButton, ListRow, Spinner } from '../primitives';

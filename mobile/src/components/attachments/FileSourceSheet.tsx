@@ -2,9 +2,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { FileSource } from './useFilePicker';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { ActionSheet } from '../primitives';
 
 interface FileSourceSheetProps {

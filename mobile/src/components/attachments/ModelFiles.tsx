@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { AttachmentGallery } from './AttachmentGallery';
 import { getCoverPhoto } from '../../domain/attachments/photos';
 import { getAttachments } from '../../domain/inventory/selectors';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 
 /** The files of a saved model. Each change is stored at once. */

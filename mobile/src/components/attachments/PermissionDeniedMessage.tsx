@@ -1,9 +1,9 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { PhotoSource } from '../../adapters/PhotoPicker';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAdapters } from '../../store/storeContext';
 import { InlineMessage } from '../primitives';
 

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AttachmentImage } from './AttachmentImage';
 import { PhotoViewer } from './viewer/PhotoViewer';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { radii, spacing } from '../../theme/tokens.generated';
 import { Badge, Touchable, useIsWideLayout } from '../primitives';
 

@@ -1,10 +1,10 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { PhotoSource } from '../../adapters/PhotoPicker';
 import { MAX_ATTACHMENT_BYTES } from '../../domain/attachments/upload';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ImportedFile, PickedFile } from '../../services/attachments/importFile';
 import { useAttachmentStore } from '../../store/attachmentStore';
 import { useAdapters } from '../../store/storeContext';

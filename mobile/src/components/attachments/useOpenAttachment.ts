@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { sanitizeFileName } from '../../domain/attachments/fileNames';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAttachmentStore } from '../../store/attachmentStore';
 import { useAdapters } from '../../store/storeContext';
 import { showToast } from '../primitives';

@@ -3,12 +3,12 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
 import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { AddToListSheet } from '../paint/AddToListSheet';
 import { ActionBar, ActionSheet, Button, IconButton, type SheetAction } from '../primitives';
 

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Paint } from '../../domain/catalog/paint';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePaintState } from '../../store/inventoryStore';
 import { PaintRowLayout } from '../paint/PaintRowLayout';
 import { Badge } from '../primitives';

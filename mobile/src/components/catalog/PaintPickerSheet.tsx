@@ -1,5 +1,6 @@
 import { union, xor } from 'es-toolkit';
 import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PaintPickerRow } from './PaintPickerRow';
@@ -10,7 +11,6 @@ import type { Paint } from '../../domain/catalog/paint';
 import { useFilteredPaints } from '../../hooks/catalog/useFilteredPaints';
 import { usePaints } from '../../hooks/catalog/usePaints';
 import { usePaintSearch } from '../../hooks/catalog/usePaintSearch';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 import {
   Button,

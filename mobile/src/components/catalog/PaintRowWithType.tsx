@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { joinMetadata } from '../joinMetadata';
 import { PaintRow } from '../paint/PaintRow';
 import type { SelectablePaintProps } from '../paint/usePaintPressHandlers';

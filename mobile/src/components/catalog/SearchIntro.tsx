@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useCatalog } from '../../hooks/catalog/useCatalog';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { EmptyState } from '../primitives';
 
 export function SearchIntro(): ReactNode {

@@ -1,9 +1,9 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Paint } from '../../domain/catalog/paint';
 import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { Button, Header, IconButton, useIsNarrowLayout } from '../primitives';
 
 interface SelectionHeaderProps {

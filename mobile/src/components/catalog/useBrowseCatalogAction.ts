@@ -1,4 +1,5 @@
-import { useTranslation } from '../../i18n/TranslationProvider';
+import { useTranslation } from 'react-i18next';
+
 import { useAppNavigation } from '../../navigation/routes';
 import type { ButtonAction } from '../primitives';
 

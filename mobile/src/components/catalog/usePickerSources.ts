@@ -1,7 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
 import { STASH_LIST_ID, TO_BUY_LIST_ID } from '../../domain/inventory/colorList';
 import { getLists } from '../../domain/inventory/selectors';
 import { NO_PAINT_IDS } from '../../domain/lists/paintListSource';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 import type { Option } from '../primitives';
 

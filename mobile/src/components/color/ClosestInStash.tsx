@@ -1,11 +1,11 @@
 import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { MatchSection } from './MatchSection';
 import type { Paint } from '../../domain/catalog/paint';
 import { hasColor } from '../../domain/color/coloredPaint';
 import { findClosestStashPaint } from '../../domain/color/similarPaints';
 import { useStashPaints } from '../../hooks/catalog/usePaints';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 /** Renders nothing when paint has no color or the stash has no other colored paint. */
 export function ClosestInStash({ paint }: { paint: Paint }): ReactNode {

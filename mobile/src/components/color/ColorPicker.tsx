@@ -1,12 +1,12 @@
 import { range } from 'es-toolkit';
 import { useId, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { ColorPickerSurface } from './ColorPickerSurface';
 import { parseHexInput } from '../../domain/color/convertColor';
 import { convertHexToHsv, convertHsvToHex, type Hsv } from '../../domain/color/hsv';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { radii, sizes, spacing } from '../../theme/tokens.generated';
 import { Swatch } from '../paint/Swatch';
 import { SwatchFrame } from '../paint/SwatchFrame';

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { DeltaEValue } from './DeltaEValue';
 import type { AppearanceCategory, Paint } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { joinMetadata } from '../joinMetadata';
 import { PaintMetadata } from '../paint/PaintMetadata';
 import { PaintRow } from '../paint/PaintRow';

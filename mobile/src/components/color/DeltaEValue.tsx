@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isCloseDeltaE } from '../../domain/color/deltaE';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { Text, useIsLargeText } from '../primitives';
 import { useFormatDeltaE } from './useFormatDeltaE';
 import { spacing } from '../../theme/tokens.generated';

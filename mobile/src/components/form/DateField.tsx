@@ -1,12 +1,12 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { type ComponentType, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CalendarProps } from '../../adapters/DatePicker';
 import { useToday } from '../../hooks/device/useToday';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useLanguage } from '../../hooks/localization/useLanguage';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAdapters } from '../../store/storeContext';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Button, SelectField, Sheet } from '../primitives';

@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Paint } from '../../domain/catalog/paint';
 import { createComponent, type PaintRequirement } from '../../domain/inventory/paintRequirement';
 import { appendRequirements } from '../../domain/models/requirementList';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAdapters } from '../../store/storeContext';
 import { PaintPickerSheet } from '../catalog/PaintPickerSheet';
 import { Button } from '../primitives';

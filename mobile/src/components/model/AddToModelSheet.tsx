@@ -2,6 +2,7 @@ import { orderBy } from 'es-toolkit';
 import Plane from 'lucide-react-native/icons/plane';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { formatKit } from './formatKit';
 import { ModelStatusBadge } from './ModelStatusBadge';
@@ -12,7 +13,6 @@ import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useTextValidator } from '../../hooks/localization/useTextValidator';
 import { type RequirementDraft, useAddRequirement } from '../../hooks/models/useAddRequirement';
 import { useModels } from '../../hooks/models/useModels';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAdapters } from '../../store/storeContext';
 import { ListRow, ListSheet, PromptDialog } from '../primitives';
 

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RequirementComponent } from '../../domain/inventory/paintRequirement';
@@ -12,7 +13,6 @@ import {
 } from '../../domain/models/readiness';
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { hasSubstitute } from '../../domain/models/substitutes';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 import { joinMetadata } from '../joinMetadata';
 import { PaintRowLayout } from '../paint/PaintRowLayout';

@@ -1,11 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { PaintRequirement } from '../../domain/inventory/paintRequirement';
 import { getMissingPaints, getReadiness } from '../../domain/models/readiness';
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { InlineMessage } from '../primitives';
 
 interface MissingPaintsBannerProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ModelStatus } from '../../domain/inventory/model';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { Badge, type Tone } from '../primitives';
 
 const TONE_BY_STATUS: Record<ModelStatus, Tone> = {

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { formatKit } from './formatKit';
 import { ModelStatusBadge } from './ModelStatusBadge';
@@ -7,7 +8,6 @@ import type { Paint } from '../../domain/catalog/paint';
 import { isActiveModel } from '../../domain/models/readiness';
 import { useModelsUsingPaint } from '../../hooks/models/useModelsByPaint';
 import { useOpenModelInTab } from '../../hooks/models/useOpenModelInTab';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { ListRow, RowGroup, Section } from '../primitives';
 
 const COLLAPSED_MODEL_COUNT = 4;

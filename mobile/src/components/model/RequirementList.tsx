@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { RequirementRows } from './RequirementRows';
 import { RequirementSheet } from './RequirementSheet';
@@ -6,7 +7,6 @@ import { getComponentKey, type PaintRequirement } from '../../domain/inventory/p
 import { resolveComponent } from '../../domain/models/readiness';
 import { setSubstitute } from '../../domain/models/requirementList';
 import type { StashIndex } from '../../domain/models/stashIndex';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { RowGroup } from '../primitives';
 
 interface RequirementListProps {

@@ -1,11 +1,11 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ComponentRow } from './ComponentRow';
 import type { PaintRequirement } from '../../domain/inventory/paintRequirement';
 import type { StashIndex } from '../../domain/models/stashIndex';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 import { joinMetadata } from '../joinMetadata';
 import { Icon, Text } from '../primitives';

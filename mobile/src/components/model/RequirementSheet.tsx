@@ -2,6 +2,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { SubstituteOptions } from './SubstituteOptions';
 import { MAX_USAGE_LENGTH, type PaintRequirement } from '../../domain/inventory/paintRequirement';
@@ -9,7 +10,6 @@ import { getAlternativePaints, type ResolvedComponent } from '../../domain/model
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useTextValidator } from '../../hooks/localization/useTextValidator';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { type MixTarget, useAppNavigation } from '../../navigation/routes';
 import { PaintRow } from '../paint/PaintRow';
 import { Divider, ListRow, PromptDialog, Sheet } from '../primitives';

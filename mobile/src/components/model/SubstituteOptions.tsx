@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ResolvedComponent } from '../../domain/models/readiness';
@@ -6,7 +7,6 @@ import type { StashIndex } from '../../domain/models/stashIndex';
 import { findSubstitutes, getTargetHex, type Substitute } from '../../domain/models/substitutes';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { useModels } from '../../hooks/models/useModels';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 import { DeltaEValue } from '../color/DeltaEValue';
 import { joinMetadata } from '../joinMetadata';

@@ -1,6 +1,7 @@
 import { difference } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ListNameDialog } from './ListNameDialog';
 import { PaletteThumbnail } from './PaletteStrip';
@@ -8,7 +9,6 @@ import type { ColorList } from '../../domain/inventory/colorList';
 import { getLists } from '../../domain/inventory/selectors';
 import { usePaints } from '../../hooks/catalog/usePaints';
 import { useListEdits } from '../../hooks/inventory/useListEdits';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { IconTile, ListRow, OptionRow, Sheet } from '../primitives';
 

@@ -1,9 +1,9 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { PaintLayout } from './PaintList';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { IconButton } from '../primitives';
 
 interface LayoutButtonProps {

@@ -1,9 +1,9 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { MAX_LIST_NAME_LENGTH } from '../../domain/inventory/colorList';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { PromptDialog } from '../primitives';
 
 interface ListNameDialogProps {

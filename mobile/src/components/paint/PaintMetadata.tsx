@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { Paint } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { joinMetadata } from '../joinMetadata';
 import { Text } from '../primitives';
 

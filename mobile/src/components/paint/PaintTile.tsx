@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Swatch } from './Swatch';
 import { type SelectablePaintProps, usePaintPressHandlers } from './usePaintPressHandlers';
 import { formatPaintTitle, formatShortPaintTitle } from '../../domain/lists/formatPaint';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePaintState } from '../../store/inventoryStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/tokens.generated';

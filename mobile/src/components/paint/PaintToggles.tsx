@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Paint } from '../../domain/catalog/paint';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
 import { usePaintActions } from '../../hooks/inventory/usePaintActions';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { IconButton } from '../primitives';
 
 interface ToggleProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useEditGuard } from '../../hooks/account/useEditGuard';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { useBrowseCatalogAction } from '../catalog/useBrowseCatalogAction';
 import { EmptyState } from '../primitives';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 
 export interface DialogButtonsProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from './ConfirmDialog';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface DiscardDialogProps {
   onDiscard: () => void;

@@ -2,13 +2,13 @@ import { NavigationContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { type TextProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { readableWidthStyle } from './layout';
 import { Text } from './Text';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { sizes } from '../../theme/tokens.generated';
 

@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Icon } from './Icon';
@@ -8,7 +9,6 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 import { Touchable } from './Touchable';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface SearchFrameProps {

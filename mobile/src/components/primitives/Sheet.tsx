@@ -1,6 +1,7 @@
 import { BottomSheetFlatList, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
 import { type FlatListProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,7 +12,6 @@ import { IconButton } from './IconButton';
 import { SheetContext } from './SheetContext';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 
 export interface SheetBaseProps {

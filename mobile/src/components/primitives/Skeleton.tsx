@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -9,7 +10,6 @@ import Animated, {
   cancelAnimation,
 } from 'react-native-reanimated';
 
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens.generated';
 

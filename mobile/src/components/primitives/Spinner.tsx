@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ColorName } from '../../theme/theme';
 import { useTheme } from '../../theme/ThemeProvider';
 

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, startTransition } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -11,7 +12,6 @@ import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface ToastOptions {

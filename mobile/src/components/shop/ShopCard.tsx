@@ -6,6 +6,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getCountryName } from '../../domain/shops/countryNames';
@@ -13,7 +14,6 @@ import { isShopFlagged, type Shop } from '../../domain/shops/shop';
 import { buildMapsUrl, buildPhoneUrl, formatWebsite, isWebUrl } from '../../domain/shops/shopLinks';
 import { useOpenUrl } from '../../hooks/device/useOpenUrl';
 import { useLanguage } from '../../hooks/localization/useLanguage';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useShopStore } from '../../store/shopStore';
 import { useAdapters, useStores } from '../../store/storeContext';
 import { sizes, spacing } from '../../theme/tokens.generated';

@@ -1,13 +1,13 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Store from 'lucide-react-native/icons/store';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { filterShops, groupShopsByCountry, type ShopGroup } from '../../domain/shops/searchShops';
 import { isShopFlagged, type Shop } from '../../domain/shops/shop';
 import { useOpenUrl } from '../../hooks/device/useOpenUrl';
 import { useLanguage } from '../../hooks/localization/useLanguage';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useShopStore } from '../../store/shopStore';
 import { useAdapters, useStores } from '../../store/storeContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';

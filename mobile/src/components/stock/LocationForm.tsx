@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { getStorageLocations } from '../../domain/inventory/stock';
 import { useUpdateStock } from '../../hooks/inventory/useUpdateStock';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore, usePaintState } from '../../store/inventoryStore';
 import { Button, Chip, ChipRow, TextField } from '../primitives';
 

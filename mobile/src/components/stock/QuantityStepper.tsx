@@ -1,12 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Paint } from '../../domain/catalog/paint';
 import { MAX_QUANTITY } from '../../domain/inventory/stock';
 import { useUpdateStock } from '../../hooks/inventory/useUpdateStock';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePaintState } from '../../store/inventoryStore';
 import { announceText, IconButton, Text } from '../primitives';
 

@@ -1,12 +1,12 @@
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { QuantityStepper } from './QuantityStepper';
 import type { Paint } from '../../domain/catalog/paint';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useUpdateStock } from '../../hooks/inventory/useUpdateStock';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePaintState } from '../../store/inventoryStore';
 import { IconTile, ListRow, RowGroup, SwitchRow } from '../primitives';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { LocationForm } from './LocationForm';
 import { StockRows } from './StockRows';
 import type { Paint } from '../../domain/catalog/paint';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePaintState } from '../../store/inventoryStore';
 import { Section, Sheet } from '../primitives';
 

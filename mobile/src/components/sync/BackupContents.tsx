@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
 import type { Inventory } from '../../domain/inventory/inventory';
 import { getLists, getModels } from '../../domain/inventory/selectors';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { ListRow, RowGroup } from '../primitives';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { SYNC_STATUS_ICONS, useSyncStatus } from './useSyncStatus';
 import { hasFailedUpload } from '../../domain/attachments/upload';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAttachmentStore } from '../../store/attachmentStore';
 import { useInventoryStore } from '../../store/inventoryStore';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { MAX_SNAPSHOT_BYTES } from '../../domain/inventory/snapshot';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { isRollbackCopy } from '../../services/inventory/recoveryCopies';
 import { useBackupStore } from '../../store/backupStore';

@@ -1,5 +1,6 @@
+import { useTranslation } from 'react-i18next';
+
 import { showToast } from '../../components/primitives';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAdapters } from '../../store/storeContext';
 
 export function useOpenUrl(): (url: string) => void {

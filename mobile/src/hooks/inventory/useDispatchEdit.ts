@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/primitives';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAccountStores } from '../../store/storeContext';
 
 /**

@@ -1,8 +1,8 @@
 import { difference } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
 
 import { useDispatchEdit } from './useDispatchEdit';
 import type { ColorList } from '../../domain/inventory/colorList';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAdapters } from '../../store/storeContext';
 
 interface ListEdits {

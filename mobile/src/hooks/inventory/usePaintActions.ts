@@ -1,7 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
 import { useDispatchEdit } from './useDispatchEdit';
 import type { Paint } from '../../domain/catalog/paint';
 import { formatShortPaintTitle } from '../../domain/lists/formatPaint';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePaintState } from '../../store/inventoryStore';
 import { useAdapters } from '../../store/storeContext';
 

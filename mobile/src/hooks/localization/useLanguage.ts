@@ -1,6 +1,7 @@
+import { useTranslation } from 'react-i18next';
+
 import { selectLanguage, type Language } from '../../domain/language';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 export function useLanguage(): Language {
-  return selectLanguage([useTranslation().language]);
+  return selectLanguage([useTranslation().i18n.language]);
 }

@@ -1,4 +1,4 @@
-import { useTranslation } from '../../i18n/TranslationProvider';
+import { useTranslation } from 'react-i18next';
 
 interface TextRules {
   maxLength: number;

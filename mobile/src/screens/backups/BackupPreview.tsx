@@ -1,4 +1,5 @@
 import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Backup } from './backup';
 import { Button, InlineMessage, showToast, Skeleton, Text } from '../../components/primitives';
@@ -6,7 +7,6 @@ import { BackupContents } from '../../components/sync/BackupContents';
 import type { Inventory } from '../../domain/inventory/inventory';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useAsyncValue } from '../../hooks/tasks/useAsyncValue';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useBackupStore } from '../../store/backupStore';
 import { radii } from '../../theme/tokens.generated';
 

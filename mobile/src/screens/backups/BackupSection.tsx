@@ -2,11 +2,11 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Backup } from './backup';
 import { IconTile, ListRow, RowGroup, Section } from '../../components/primitives';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface BackupSectionProps {
   title: string;

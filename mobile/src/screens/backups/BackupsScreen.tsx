@@ -1,6 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { type Backup, convertRecoveryCopy, convertSnapshotVersion } from './backup';
 import { BackupPreview } from './BackupPreview';
@@ -20,7 +21,6 @@ import {
 } from '../../components/primitives';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useAsyncValue } from '../../hooks/tasks/useAsyncValue';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useBackupStore } from '../../store/backupStore';
 
 export function BackupsScreen(): ReactNode {

@@ -1,4 +1,5 @@
 import { memo, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PaletteStrip } from '../../components/paint/PaletteStrip';
@@ -6,7 +7,6 @@ import { Card, Text } from '../../components/primitives';
 import type { CatalogSection } from '../../domain/catalog/paint';
 import { sampleBrandPaints, type BrandSummary } from '../../domain/catalog/sections';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 
 interface BrandCardProps {

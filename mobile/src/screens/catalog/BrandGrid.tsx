@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,7 +17,6 @@ import type { CatalogSection } from '../../domain/catalog/paint';
 import { summarizeBrands } from '../../domain/catalog/sections';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useCustomPaints } from '../../hooks/catalog/usePaints';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens.generated';
 

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 
 import { PaintTypeRow } from './PaintTypeRow';
@@ -17,7 +18,6 @@ import {
 import { CATALOG_SECTIONS } from '../../domain/catalog/paint';
 import { getTypesInSection } from '../../domain/catalog/sections';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens.generated';
 

@@ -1,5 +1,6 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -9,7 +10,6 @@ import {
   ProgressBar,
   Text,
 } from '../../components/primitives';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ApiFailure } from '../../services/api/apiFailure';
 import { useCatalogStore } from '../../store/catalogStore';
 import { spacing } from '../../theme/tokens.generated';

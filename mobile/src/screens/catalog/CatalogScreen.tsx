@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { BrandGrid } from './BrandGrid';
 import { StandardList } from './StandardList';
@@ -17,7 +18,6 @@ import {
 } from '../../components/primitives';
 import { CATALOG_SECTIONS, type CatalogSection } from '../../domain/catalog/paint';
 import { useOpenCustomPaintEditor } from '../../hooks/catalog/useOpenCustomPaintEditor';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 
 type CatalogTab = CatalogSection | 'standards';

@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { PaintBrowser } from './PaintBrowser';
 import { EmptyState, IconButton } from '../../components/primitives';
 import { useOpenCustomPaintEditor } from '../../hooks/catalog/useOpenCustomPaintEditor';
 import { useCustomPaints } from '../../hooks/catalog/usePaints';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 export function CustomPaintsScreen(): ReactNode {
   const { t } = useTranslation();

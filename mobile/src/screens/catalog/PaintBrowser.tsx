@@ -8,6 +8,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { usePaintFilterChips } from './usePaintFilterChips';
 import { BulkActionBar } from '../../components/catalog/BulkActionBar';
@@ -28,7 +29,6 @@ import { collapseVariants } from '../../domain/catalog/collapseVariants';
 import type { Paint } from '../../domain/catalog/paint';
 import { useFilteredPaints } from '../../hooks/catalog/useFilteredPaints';
 import { usePaintSelection } from '../../hooks/catalog/usePaintSelection';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useCatalogView } from '../../store/catalogViewStore';
 import { useInventoryStore } from '../../store/inventoryStore';
 

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 /** Shows the volume of a paint that its type lists in several sizes. */
 export const PaintRowWithSize = memo(function PaintRowWithSize(

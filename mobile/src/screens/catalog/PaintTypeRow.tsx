@@ -1,11 +1,11 @@
 import { memo, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { PaletteThumbnail } from '../../components/paint/PaletteStrip';
 import { ListRow } from '../../components/primitives';
 import type { PaintType } from '../../domain/catalog/paint';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useOwnedCount } from '../../hooks/inventory/useOwnedCount';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 
 export const PaintTypeRow = memo(function PaintTypeRow({ type }: { type: PaintType }): ReactNode {

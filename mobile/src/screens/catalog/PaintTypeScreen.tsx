@@ -1,6 +1,7 @@
 import Radar from 'lucide-react-native/icons/radar';
 import Star from 'lucide-react-native/icons/star';
 import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { PaintBrowser } from './PaintBrowser';
 import { PaintRowWithSize } from './PaintRowWithSize';
@@ -8,7 +9,6 @@ import { NotInCatalog } from '../../components/catalog/NotInCatalog';
 import { IconButton } from '../../components/primitives';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useAdapters } from '../../store/storeContext';

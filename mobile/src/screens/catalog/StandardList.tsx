@@ -1,4 +1,5 @@
 import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { StandardsNotice } from './StandardsNotice';
@@ -17,7 +18,6 @@ import {
 import type { ColorStandard } from '../../domain/catalog/catalogData';
 import { filterStandards } from '../../domain/catalog/filterStandards';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens.generated';
 

@@ -1,5 +1,6 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PaintBrowser } from './PaintBrowser';
@@ -10,7 +11,6 @@ import { EmptyState } from '../../components/primitives';
 import { collapseVariants } from '../../domain/catalog/collapseVariants';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useStashPaints } from '../../hooks/catalog/usePaints';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { radii, spacing } from '../../theme/tokens.generated';
 

@@ -1,10 +1,10 @@
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { ListRow, RowGroup, Sheet, Text } from '../../components/primitives';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 /** Opens the sources and the copyright notice of the standards' colors. */
 export function StandardsNotice({ style }: { style: StyleProp<ViewStyle> }): ReactNode {

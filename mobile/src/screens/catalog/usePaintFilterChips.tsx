@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ChipRow, ChoiceChips } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAccountStores } from '../../store/storeContext';
 
 type FilterName = 'all' | 'owned' | 'notOwned' | 'metallic';

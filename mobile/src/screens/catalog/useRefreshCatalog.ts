@@ -1,5 +1,6 @@
+import { useTranslation } from 'react-i18next';
+
 import { showToast } from '../../components/primitives';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useStores } from '../../store/storeContext';
 
 /** The refresh that a user asks for, which reports its failure, unlike an automatic one. */

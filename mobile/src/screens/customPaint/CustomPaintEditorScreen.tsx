@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { AppearanceField, ColorField, DestinationField, TextFields } from './CustomPaintFields';
 import { DeleteCustomPaintRow } from './DeleteCustomPaintRow';
@@ -7,7 +8,6 @@ import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
 import { ActionBar, Button, Card, FormContent, Header, Screen } from '../../components/primitives';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
 import { useCommitEdit } from '../../hooks/inventory/useCommitEdit';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useAdapters } from '../../store/storeContext';

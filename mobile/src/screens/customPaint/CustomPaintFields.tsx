@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DESTINATIONS, type CustomPaintValues } from './useCustomPaintForm';
@@ -9,7 +10,6 @@ import { ChoiceChips, FormTextField, RowGroup, SwitchRow } from '../../component
 import { ATTRIBUTE_KEY_BY_APPEARANCE } from '../../domain/catalog/convertCustomPaint';
 import { APPEARANCE_CATEGORIES } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { colorsByScheme, spacing } from '../../theme/tokens.generated';
 
 interface FieldProps {

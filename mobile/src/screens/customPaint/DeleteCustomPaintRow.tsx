@@ -1,12 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup } from '../../components/primitives';
 import { convertCustomPaint } from '../../domain/catalog/convertCustomPaint';
 import type { CustomPaint } from '../../domain/inventory/customPaint';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useModelsUsingPaint } from '../../hooks/models/useModelsByPaint';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface DeleteCustomPaintRowProps {
   customPaint: CustomPaint;

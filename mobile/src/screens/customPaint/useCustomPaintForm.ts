@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { draftCustomPaint } from '../../domain/catalog/draftCustomPaint';
@@ -8,7 +9,6 @@ import { APPEARANCE_CATEGORIES, type AppearanceCategory } from '../../domain/cat
 import type { CustomPaint } from '../../domain/inventory/customPaint';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useCustomPaints } from '../../hooks/catalog/usePaints';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 export const DESTINATIONS = ['stash', 'toBuy', 'none'] as const;
 

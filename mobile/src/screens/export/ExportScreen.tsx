@@ -3,6 +3,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Plane from 'lucide-react-native/icons/plane';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { RestoreSheet } from './RestoreSheet';
 import { useBackupRestore } from './useBackupRestore';
@@ -19,7 +20,6 @@ import {
   Text,
 } from '../../components/primitives';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet, Text } from '../../components/primitives';
 import { BackupContents } from '../../components/sync/BackupContents';
 import type { Inventory } from '../../domain/inventory/inventory';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface RestoreSheetProps {
   inventory: Inventory;

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { DocumentPicker } from '../../adapters/DocumentPicker';
 import { showToast } from '../../components/primitives';
@@ -6,7 +7,6 @@ import { inventorySchema, type Inventory } from '../../domain/inventory/inventor
 import { MAX_SNAPSHOT_BYTES } from '../../domain/inventory/snapshot';
 import { parseVersionedJson, type ParseResult } from '../../domain/inventory/storedFormat';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useEntitlementStore } from '../../store/entitlementStore';
 import { useAdapters } from '../../store/storeContext';
 

@@ -1,10 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
 import { showToast } from '../../components/primitives';
 import { formatModelsCsv } from '../../domain/export/formatModelsCsv';
 import { formatPaintsCsv, getExportedPaintIds } from '../../domain/export/formatPaintsCsv';
 import { formatLocalDate } from '../../domain/formatLocalDate';
 import { getModels } from '../../domain/inventory/selectors';
 import { useGetPaint } from '../../hooks/catalog/usePaints';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useAdapters } from '../../store/storeContext';
 

@@ -1,5 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -11,7 +12,6 @@ import { getFavoritePaintIds } from '../../domain/inventory/selectors';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { usePaints } from '../../hooks/catalog/usePaints';
 import { useOwnedCount } from '../../hooks/inventory/useOwnedCount';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { spacing } from '../../theme/tokens.generated';

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { AddMenu } from './AddMenu';
 import { Favorites } from './Favorites';
@@ -16,7 +17,6 @@ import {
 } from '../../components/primitives';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { SyncNotice } from '../../components/sync/SyncNotice';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSyncStore } from '../../store/syncStore';
 

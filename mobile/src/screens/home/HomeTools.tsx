@@ -4,9 +4,9 @@ import Pipette from 'lucide-react-native/icons/pipette';
 import Radar from 'lucide-react-native/icons/radar';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ToolTile, ToolTileRow } from '../../components/primitives';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 
 export function HomeTools(): ReactNode {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CatalogContent } from '../../components/catalog/CatalogContent';
@@ -8,7 +9,6 @@ import { Card, CountTiles, useIsWideLayout } from '../../components/primitives';
 import { getLists } from '../../domain/inventory/selectors';
 import { useStashPaints } from '../../hooks/catalog/usePaints';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';

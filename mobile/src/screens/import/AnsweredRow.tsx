@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRowLayout } from '../../components/paint/PaintRowLayout';
 import { ListRow } from '../../components/primitives';
 import { convertCustomPaint } from '../../domain/catalog/convertCustomPaint';
 import type { ReviewRow } from '../../domain/import/paintReview';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 export function AnsweredRow({
   row,

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { OptionRow, RowGroup, Section, Text } from '../../components/primitives';
 import type { Binder } from '../../domain/catalog/paint';
 import type { BinderQuestion } from '../../domain/import/paintReview';
 import { formatShortPaintTitle } from '../../domain/lists/formatPaint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface BinderQuestionSectionProps {
   question: BinderQuestion;

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { joinMetadata } from '../../components/joinMetadata';
 import { Badge, ListRow, OptionSheet } from '../../components/primitives';
 import { ASSIGNABLE_FIELDS, type AssignableField } from '../../domain/import/parsing/columns';
 import type { ImportTable } from '../../domain/import/readImport';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface ColumnRowProps {
   table: ImportTable;

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ColumnRow } from './ColumnRow';
 import {
@@ -20,7 +21,6 @@ import {
 } from '../../domain/import/parsing/columns';
 import { countColumns } from '../../domain/import/parsing/suggestLayout';
 import type { ImportTable } from '../../domain/import/readImport';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface ColumnsStepProps {
   table: ImportTable;

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { OptionSheet, SelectField } from '../../components/primitives';
 import type { ImportDestination } from '../../domain/import/paintReview';
 import { getLists } from '../../domain/inventory/selectors';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 
 interface DestinationFieldProps {

@@ -1,5 +1,6 @@
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ColumnsStep } from './ColumnsStep';
 import { ModelReviewStep } from './ModelReviewStep';
@@ -11,7 +12,6 @@ import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
 import { DeferredScreen, Header, IconButton, Screen } from '../../components/primitives';
 import type { ImportDestination } from '../../domain/import/paintReview';
 import { useBackHandler } from '../../hooks/device/useBackHandler';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 
 const TITLE_KEY_BY_STEP = {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { joinMetadata } from '../../components/joinMetadata';
 import { formatKit } from '../../components/model/formatKit';
 import { ListRow, OptionRow } from '../../components/primitives';
 import type { ModelOutcome } from '../../domain/import/modelReview';
 import type { ModelEntry } from '../../domain/import/parsing/readModelEntries';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface ModelEntryRowProps {
   entry: ModelEntry;

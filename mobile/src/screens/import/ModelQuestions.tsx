@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import {
   ChipRow,
@@ -13,7 +14,6 @@ import type { DateOrder } from '../../domain/import/parsing/parseDate';
 import type { ModelEntry } from '../../domain/import/parsing/readModelEntries';
 import { MODEL_STATUSES } from '../../domain/inventory/model';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface ModelQuestionsProps {
   entries: readonly ModelEntry[];

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ModelEntryRow } from './ModelEntryRow';
@@ -19,7 +20,6 @@ import { getModels } from '../../domain/inventory/selectors';
 import { useCommitEdit } from '../../hooks/inventory/useCommitEdit';
 import { useInitialInventory } from '../../hooks/inventory/useInitialInventory';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useShopStore } from '../../store/shopStore';
 import { useAdapters } from '../../store/storeContext';

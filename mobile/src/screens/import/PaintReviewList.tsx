@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, type SectionListRenderItemInfo } from 'react-native';
 
 import { AnsweredRow } from './AnsweredRow';
@@ -8,7 +9,6 @@ import type { PaintReview } from './usePaintReview';
 import { CardSegment, SectionHeader, useContentStyle } from '../../components/primitives';
 import type { PaintImportRow } from '../../domain/import/matchPaintEntries';
 import type { ReviewRow } from '../../domain/import/paintReview';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 
 interface PaintReviewListProps {

@@ -1,5 +1,6 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { PaintReviewList } from './PaintReviewList';
 import { RowAnswerSheets } from './RowAnswerSheets';
@@ -8,7 +9,6 @@ import { ActionBar, Button, ConfirmDialog } from '../../components/primitives';
 import type { PaintImportRow } from '../../domain/import/matchPaintEntries';
 import type { ImportDestination } from '../../domain/import/paintReview';
 import { useCommitEdit } from '../../hooks/inventory/useCommitEdit';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface PaintReviewStepProps {
   rows: readonly PaintImportRow[];

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BinderQuestionSection } from './BinderQuestionSection';
 import type { PaintReview } from './usePaintReview';
 import { Card, CountTiles, InlineMessage } from '../../components/primitives';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 
 export function PaintReviewSummary({ review }: { review: PaintReview }): ReactNode {

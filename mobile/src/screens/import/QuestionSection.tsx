@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AnsweredRow } from './AnsweredRow';
@@ -6,7 +7,6 @@ import { PaintRowLayout } from '../../components/paint/PaintRowLayout';
 import { ListRow, RowGroup, Section, Text } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import type { ReviewRow } from '../../domain/import/paintReview';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 
 interface QuestionSectionProps extends ReviewRow {

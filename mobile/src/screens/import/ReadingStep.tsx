@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import {
   ActionBar,
@@ -11,7 +12,6 @@ import {
   SkeletonRows,
   Text,
 } from '../../components/primitives';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface ReadingStepProps {
   progress: number;

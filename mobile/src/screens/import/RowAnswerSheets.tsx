@@ -2,12 +2,12 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import PaintBucket from 'lucide-react-native/icons/paint-bucket';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { PaintPickerSheet } from '../../components/catalog/PaintPickerSheet';
 import { ActionSheet } from '../../components/primitives';
 import type { PaintImportRow } from '../../domain/import/matchPaintEntries';
 import type { RowAnswer } from '../../domain/import/paintReview';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface RowAnswerSheetsProps {
   /** The row whose actions are shown; null hides them. */

@@ -1,5 +1,6 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DestinationField } from './DestinationField';
@@ -16,7 +17,6 @@ import {
 } from '../../components/primitives';
 import type { ImportDestination } from '../../domain/import/paintReview';
 import { IMPORT_LIMITS, type ImportError } from '../../domain/import/parsing/ImportError';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 
 interface SourceStepProps {

@@ -1,5 +1,6 @@
 import { difference } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ListContents } from './useListContents';
 import { PaintPickerSheet } from '../../components/catalog/PaintPickerSheet';
@@ -7,7 +8,6 @@ import { showToast } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { createMembershipEdit } from '../../domain/lists/paintListSource';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface AddPaintsSheetProps {
   isVisible: boolean;

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useListContents } from './useListContents';
@@ -9,7 +10,6 @@ import { joinMetadata } from '../../components/joinMetadata';
 import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { Card, Icon, IconTile, Text, useIsWideLayout } from '../../components/primitives';
 import { getLowStockPaintIds } from '../../domain/inventory/selectors';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { spacing } from '../../theme/tokens.generated';

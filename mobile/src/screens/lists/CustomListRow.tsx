@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { joinMetadata } from '../../components/joinMetadata';
 import { PaletteThumbnail } from '../../components/paint/PaletteStrip';
@@ -6,7 +7,6 @@ import { ListRow } from '../../components/primitives';
 import type { ColorList } from '../../domain/inventory/colorList';
 import { usePaints } from '../../hooks/catalog/usePaints';
 import { useOwnedCount } from '../../hooks/inventory/useOwnedCount';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 
 export const CustomListRow = memo(function CustomListRow({ list }: { list: ColorList }): ReactNode {

@@ -1,5 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ListSummary } from './ListSummary';
 import { PurchaseSuggestions } from './PurchaseSuggestions';
@@ -11,7 +12,6 @@ import { PaintList } from '../../components/paint/PaintList';
 import { EmptyState, RefreshControl } from '../../components/primitives';
 import type { PaintListSource } from '../../domain/lists/paintListSource';
 import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useSyncStore } from '../../store/syncStore';
 
 interface ListBodyProps extends Pick<ListFilter, 'order' | 'layout' | 'visiblePaints'> {

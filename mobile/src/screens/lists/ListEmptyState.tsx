@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { PurchaseSuggestions } from './PurchaseSuggestions';
 import { StashEmptyState } from '../../components/paint/StashEmptyState';
 import { EmptyState, RefreshControl, ScrollContent } from '../../components/primitives';
 import type { PaintListSource } from '../../domain/lists/paintListSource';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { useSyncStore } from '../../store/syncStore';
 

@@ -1,11 +1,11 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ListFilter } from './useListFilter';
 import { LayoutButton } from '../../components/paint/LayoutButton';
 import { Chip, ChipRow, ChoiceChips, SearchBar } from '../../components/primitives';
 import type { PaintListSource } from '../../domain/lists/paintListSource';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface ListFilterBarProps {
   kind: PaintListSource['kind'];

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ListContents } from './useListContents';
 import { ListNameDialog } from '../../components/paint/ListNameDialog';
@@ -14,7 +15,6 @@ import { ActionSheet, IconButton, type SheetAction } from '../../components/prim
 import type { ColorList } from '../../domain/inventory/colorList';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 
 interface ListMenuProps {

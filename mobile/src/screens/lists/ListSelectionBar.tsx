@@ -1,12 +1,12 @@
 import ListMinus from 'lucide-react-native/icons/list-minus';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ListContents } from './useListContents';
 import { BulkActionBar } from '../../components/catalog/BulkActionBar';
 import { createMembershipEdit } from '../../domain/lists/paintListSource';
 import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface ListSelectionBarProps {
   list: ListContents;

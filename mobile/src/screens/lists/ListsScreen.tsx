@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { BuiltInListCards } from './BuiltInListCards';
@@ -20,7 +21,6 @@ import {
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { getLists } from '../../domain/inventory/selectors';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useSyncStore } from '../../store/syncStore';
 import { spacing } from '../../theme/tokens.generated';

@@ -1,4 +1,5 @@
 import { type ReactNode, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { AddPaintsSheet } from './AddPaintsSheet';
 import { ListBody } from './ListBody';
@@ -15,7 +16,6 @@ import { DeferredScreen, Header, Screen } from '../../components/primitives';
 import { DeletedItem } from '../../components/sync/DeletedItem';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { usePaintSelection } from '../../hooks/catalog/usePaintSelection';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 
 function PaintListView({ list: currentList }: { list: ListContents }): ReactNode {

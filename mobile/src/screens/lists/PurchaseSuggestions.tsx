@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { describeModels } from './describeModels';
 import { joinMetadata } from '../../components/joinMetadata';
@@ -6,7 +7,6 @@ import { PaintRow } from '../../components/paint/PaintRow';
 import { ToBuyToggle } from '../../components/paint/PaintToggles';
 import { RowGroup, Section } from '../../components/primitives';
 import { usePurchaseSuggestions } from '../../hooks/models/usePurchaseSuggestions';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 export function PurchaseSuggestions(): ReactNode {
   const { t } = useTranslation();

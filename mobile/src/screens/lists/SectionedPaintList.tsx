@@ -1,4 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SectionList, type SectionListProps, StyleSheet, View } from 'react-native';
 
 import { usePaintSections } from './usePaintSections';
@@ -6,7 +7,6 @@ import type { SelectablePaintProps } from '../../components/paint/usePaintPressH
 import { CardSegment, SectionHeader, useContentStyle } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ListView } from '../../store/listViewStore';
 import { spacing } from '../../theme/tokens.generated';
 

@@ -3,11 +3,11 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, IconButton, showToast } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { formatShareText } from '../../domain/lists/formatPaint';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAdapters } from '../../store/storeContext';
 
 interface ShareButtonsProps {

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { joinMetadata } from '../../components/joinMetadata';
 import { PaintMetadata } from '../../components/paint/PaintMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePaintState } from '../../store/inventoryStore';
 import type { ListView } from '../../store/listViewStore';
 

@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { describeModels } from './describeModels';
@@ -11,7 +12,6 @@ import { formatPaintTitle } from '../../domain/lists/formatPaint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { usePaintActions } from '../../hooks/inventory/usePaintActions';
 import { useModelsNeedingPaint } from '../../hooks/models/useModelsByPaint';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePaintState } from '../../store/inventoryStore';
 import type { ListView } from '../../store/listViewStore';
 import { sizes } from '../../theme/tokens.generated';

@@ -1,9 +1,10 @@
+import { useTranslation } from 'react-i18next';
+
 import type { Paint } from '../../domain/catalog/paint';
 import type { ColorList } from '../../domain/inventory/colorList';
 import { getList } from '../../domain/inventory/selectors';
 import { getListedPaintIds, type PaintListSource } from '../../domain/lists/paintListSource';
 import { usePaints } from '../../hooks/catalog/usePaints';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 
 export interface ListContents {

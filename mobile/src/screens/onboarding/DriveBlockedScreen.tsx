@@ -1,10 +1,10 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, useTransition, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { StepList } from './StepList';
 import { IntroLayout } from '../../components/account/IntroLayout';
 import { Button, IconTile, InlineMessage } from '../../components/primitives';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useSessionStore } from '../../store/sessionStore';
 import { useAdapters } from '../../store/storeContext';
 

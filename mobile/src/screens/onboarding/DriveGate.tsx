@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 
 import { DriveBlockedScreen } from './DriveBlockedScreen';
 import { useDriveAvailability } from '../../hooks/account/useDriveAvailability';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAdapters } from '../../store/storeContext';
 
 /** Covers children while the cloud drive is unavailable. They stay mounted, so no draft is lost. */

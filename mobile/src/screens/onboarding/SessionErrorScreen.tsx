@@ -1,8 +1,8 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ErrorState, MessageScreen } from '../../components/primitives';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useSessionStore } from '../../store/sessionStore';
 
 export function SessionErrorScreen(): ReactNode {

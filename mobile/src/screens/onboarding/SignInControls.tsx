@@ -1,9 +1,9 @@
 import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { Button, InlineMessage } from '../../components/primitives';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useSessionStore } from '../../store/sessionStore';
 import { useAdapters } from '../../store/storeContext';
 import { useTheme } from '../../theme/ThemeProvider';

@@ -2,13 +2,13 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { DriveGate } from './DriveGate';
 import { PaintLidRow } from './PaintLidRow';
 import { SignInControls } from './SignInControls';
 import { BenefitList } from '../../components/account/BenefitList';
 import { IntroLayout } from '../../components/account/IntroLayout';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { OnboardingScreenProps } from '../../navigation/onboardingRoutes';
 import { useAdapters } from '../../store/storeContext';
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { PaintLidRow } from './PaintLidRow';
 import { StepList } from './StepList';
@@ -6,7 +7,6 @@ import { IntroLayout } from '../../components/account/IntroLayout';
 import { Button } from '../../components/primitives';
 import { useEntitlementSummary } from '../../hooks/account/useEntitlementSummary';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useSessionStore } from '../../store/sessionStore';
 
 export function TrialIntroScreen(): ReactNode {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PaintLidPattern } from './PaintLidPattern';
@@ -10,7 +11,6 @@ import {
   useIsNarrowLayout,
 } from '../../components/primitives';
 import { TRIAL_LENGTH_DAYS } from '../../domain/account/entitlement';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { OnboardingScreenProps } from '../../navigation/onboardingRoutes';
 import { spacing } from '../../theme/tokens.generated';
 

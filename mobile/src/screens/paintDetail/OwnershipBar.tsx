@@ -2,11 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button, useIsLargeText } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { usePaintActions } from '../../hooks/inventory/usePaintActions';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 export function OwnershipBar({ paint }: { paint: Paint }): ReactNode {
   const { t } = useTranslation();

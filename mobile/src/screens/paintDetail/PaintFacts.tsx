@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, Section } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 
 export function PaintFacts({ paint }: { paint: Paint }): ReactNode {

@@ -4,6 +4,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,7 +14,6 @@ import { isLightColor } from '../../domain/color/isLightColor';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
 import { useOpenCustomPaintEditor } from '../../hooks/catalog/useOpenCustomPaintEditor';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { usePaintState } from '../../store/inventoryStore';
 import { useAdapters } from '../../store/storeContext';

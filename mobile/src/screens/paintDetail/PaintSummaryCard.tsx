@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { joinMetadata } from '../../components/joinMetadata';
 import { Badge, Card, Text, Touchable } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 
 /** Extends a badge of 24 pt to a touch target of 44 pt. */

@@ -5,6 +5,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plane from 'lucide-react-native/icons/plane';
 import Radar from 'lucide-react-native/icons/radar';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { AddToModelSheet } from '../../components/model/AddToModelSheet';
 import { AddToListSheet } from '../../components/paint/AddToListSheet';
@@ -12,7 +13,6 @@ import { ActionSheet, ToolTile, ToolTileRow } from '../../components/primitives'
 import type { Paint } from '../../domain/catalog/paint';
 import { createComponent } from '../../domain/inventory/paintRequirement';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 
 export function PaintTools({ paint }: { paint: Paint }): ReactNode {

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { PaintRowWithType } from '../../components/catalog/PaintRowWithType';
 import { joinMetadata } from '../../components/joinMetadata';
@@ -9,7 +10,6 @@ import type { Paint } from '../../domain/catalog/paint';
 import { getPaintState } from '../../domain/inventory/paintState';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { usePaint } from '../../hooks/catalog/usePaints';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 
 function useOtherVariants(paint: Paint): Paint[] {

@@ -1,11 +1,11 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useCameraAccess } from './useCameraAccess';
 import { Viewfinder } from './Viewfinder';
 import { InlineMessage, readableWidthStyle } from '../../components/primitives';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 
 export function CameraArea({ onBarcode }: { onBarcode: (barcode: string) => void }): ReactNode {

@@ -1,5 +1,6 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { OwnershipVerdict } from './OwnershipVerdict';
 import { PaintRowLayout } from '../../components/paint/PaintRowLayout';
@@ -13,7 +14,6 @@ import {
   useAnnouncement,
 } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface LastScanProps {
   barcode: string;

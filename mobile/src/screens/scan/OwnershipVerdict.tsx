@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ClosestInStash } from '../../components/color/ClosestInStash';
@@ -19,7 +20,6 @@ import { findOwnedVariant } from '../../domain/barcode/scanOutcome';
 import type { Paint } from '../../domain/catalog/paint';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useStashIndex } from '../../hooks/inventory/useStashIndex';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore, usePaintState } from '../../store/inventoryStore';
 import { spacing } from '../../theme/tokens.generated';
 

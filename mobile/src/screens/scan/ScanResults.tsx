@@ -1,4 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { LastScan } from './LastScan';
@@ -10,7 +11,6 @@ import {
   SectionHeader,
   useContentStyle,
 } from '../../components/primitives';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 
 interface ScanResultsProps {

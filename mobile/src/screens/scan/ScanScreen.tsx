@@ -1,5 +1,6 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { CameraArea } from './CameraArea';
 import { ScanResults } from './ScanResults';
@@ -14,7 +15,6 @@ import {
   Tabs,
 } from '../../components/primitives';
 import { parseBarcode } from '../../domain/barcode/barcode';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 
 const MODES: ScanMode[] = ['check', 'add'];

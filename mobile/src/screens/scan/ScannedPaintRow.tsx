@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ScannedPaint } from './useScanSession';
 import { joinMetadata } from '../../components/joinMetadata';
@@ -7,7 +8,6 @@ import { OwnedToggle } from '../../components/paint/PaintToggles';
 import { Text, useAnnouncement } from '../../components/primitives';
 import { QuantityStepper } from '../../components/stock/QuantityStepper';
 import { usePaintActions } from '../../hooks/inventory/usePaintActions';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 const COLOR_BY_OUTCOME = {
   added: 'successText',

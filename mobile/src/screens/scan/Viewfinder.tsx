@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, Text } from '../../components/primitives';
 import { parseBarcode } from '../../domain/barcode/barcode';
 import { createScanDebouncer } from '../../domain/barcode/createScanDebouncer';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAdapters } from '../../store/storeContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 

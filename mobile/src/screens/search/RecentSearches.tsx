@@ -1,10 +1,10 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SearchIntro } from '../../components/catalog/SearchIntro';
 import { ListRow, RowGroup, ScrollContent, Section } from '../../components/primitives';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useCatalogView } from '../../store/catalogViewStore';
 
 export function RecentSearches({ onSelect }: { onSelect: (query: string) => void }): ReactNode {

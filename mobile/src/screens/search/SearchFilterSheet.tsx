@@ -1,5 +1,6 @@
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ChipField } from '../../components/form/ChipField';
 import { Button, Chip, ChoiceChips, RowGroup, Sheet, SwitchRow } from '../../components/primitives';
@@ -10,7 +11,6 @@ import {
   type SearchFilter,
 } from '../../domain/search/searchFilter';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 interface SearchFilterSheetProps {
   isVisible: boolean;

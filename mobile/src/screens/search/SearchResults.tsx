@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SpellCheck from 'lucide-react-native/icons/spell-check';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PaintRowWithType } from '../../components/catalog/PaintRowWithType';
@@ -12,7 +13,6 @@ import type { SearchResult } from '../../domain/search/searchPaints';
 import { useOpenCustomPaintEditor } from '../../hooks/catalog/useOpenCustomPaintEditor';
 import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
 import { useOwnedCount } from '../../hooks/inventory/useOwnedCount';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { spacing } from '../../theme/tokens.generated';
 
 interface SearchResultsProps {

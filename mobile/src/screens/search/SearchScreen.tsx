@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { RecentSearches } from './RecentSearches';
 import { SearchFilterSheet } from './SearchFilterSheet';
@@ -13,7 +14,6 @@ import { addRecentQuery } from '../../domain/search/recentQueries';
 import { countActiveFilters, EMPTY_SEARCH_FILTER } from '../../domain/search/searchFilter';
 import { usePaintSearch } from '../../hooks/catalog/usePaintSearch';
 import { usePaintSelection } from '../../hooks/catalog/usePaintSelection';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCatalogView } from '../../store/catalogViewStore';
 

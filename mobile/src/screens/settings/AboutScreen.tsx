@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import appIcon from '../../../assets/icon.png';
@@ -15,7 +16,6 @@ import {
 } from '../../components/primitives';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useOpenUrl } from '../../hooks/device/useOpenUrl';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAdapters, useStores } from '../../store/storeContext';
 import { radii, spacing } from '../../theme/tokens.generated';
 

@@ -2,6 +2,7 @@ import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { SignOutDialog } from './SignOutDialog';
@@ -13,7 +14,6 @@ import {
   ScrollContent,
   SettingsGroup,
 } from '../../components/primitives';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useSessionStore } from '../../store/sessionStore';
 
 export function AccountScreen(): ReactNode {

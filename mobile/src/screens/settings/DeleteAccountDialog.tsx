@@ -1,9 +1,9 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTransition, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, InlineMessage, showToast } from '../../components/primitives';
 import { useOpenUrl } from '../../hooks/device/useOpenUrl';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useSessionStore } from '../../store/sessionStore';
 import { useAdapters } from '../../store/storeContext';
 

@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import Languages from 'lucide-react-native/icons/languages';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ListRow, OptionSheet, SettingsGroup, type Option } from '../../components/primitives';
 import type { Language } from '../../domain/language';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePreferencesStore, type Preferences } from '../../store/preferencesStore';
 import { useStores } from '../../store/storeContext';
 

@@ -5,6 +5,7 @@ import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { DisplaySettings } from './DisplaySettings';
 import { SubscriptionCard } from './SubscriptionCard';
@@ -17,7 +18,6 @@ import {
   TabHeader,
 } from '../../components/primitives';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settings'>): ReactNode {

@@ -1,10 +1,10 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, showToast } from '../../components/primitives';
 import { getAttachmentUploads } from '../../domain/attachments/upload';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAttachmentStore } from '../../store/attachmentStore';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useSessionStore } from '../../store/sessionStore';

@@ -2,6 +2,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -13,7 +14,6 @@ import {
 import { useEntitlementSummary } from '../../hooks/account/useEntitlementSummary';
 import { useOpenUrl } from '../../hooks/device/useOpenUrl';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAdapters } from '../../store/storeContext';
 

@@ -1,12 +1,12 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDriveName } from './useDriveName';
 import { AttachmentIcon } from '../../components/attachments/AttachmentIcon';
 import { Button, ConfirmDialog, ListRow } from '../../components/primitives';
 import type { AttachmentUpload } from '../../domain/attachments/upload';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAttachmentStore } from '../../store/attachmentStore';
 import { spacing } from '../../theme/tokens.generated';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { StorageList } from './StorageList';
 import { DeferredContent, Header, Screen } from '../../components/primitives';
-import { useTranslation } from '../../i18n/TranslationProvider';
 
 export function StorageScreen(): ReactNode {
   const { t } = useTranslation();

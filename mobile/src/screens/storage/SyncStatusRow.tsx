@@ -1,11 +1,11 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { IconButton, IconTile, ListRow } from '../../components/primitives';
 import { SYNC_STATUS_ICONS, useSyncStatus } from '../../components/sync/useSyncStatus';
 import { useCurrentTimeMs } from '../../hooks/device/useCurrentTimeMs';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useSyncStore } from '../../store/syncStore';
 

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useUsage } from './useUsage';
@@ -7,7 +8,6 @@ import { Card, SegmentedBar, Skeleton, Text } from '../../components/primitives'
 import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
 import type { Attachment } from '../../domain/inventory/attachment';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens.generated';

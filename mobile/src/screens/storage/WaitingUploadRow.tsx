@@ -1,5 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { AttachmentIcon } from '../../components/attachments/AttachmentIcon';
 import { joinMetadata } from '../../components/joinMetadata';
@@ -7,7 +8,6 @@ import { Badge, IconButton, ListRow } from '../../components/primitives';
 import { type AttachmentUpload, getTimeUntilAttemptMs } from '../../domain/attachments/upload';
 import { useCurrentTimeMs } from '../../hooks/device/useCurrentTimeMs';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAttachmentStore } from '../../store/attachmentStore';
 import { useInventoryStore } from '../../store/inventoryStore';
 

@@ -2,6 +2,7 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import Plane from 'lucide-react-native/icons/plane';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ProductOptions } from './ProductOptions';
 import { PurchaseControls } from './PurchaseControls';
@@ -10,7 +11,6 @@ import { IntroLayout } from '../../components/account/IntroLayout';
 import { ProgressBar, showToast, Text } from '../../components/primitives';
 import { TRIAL_LENGTH_DAYS } from '../../domain/account/entitlement';
 import { useEntitlementSummary } from '../../hooks/account/useEntitlementSummary';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePurchaseStore } from '../../store/purchaseStore';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InlineMessage, Skeleton, Text, Touchable } from '../../components/primitives';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePurchaseStore } from '../../store/purchaseStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 

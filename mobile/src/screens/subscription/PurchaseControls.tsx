@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { Button, InlineMessage, Text } from '../../components/primitives';
-import { useTranslation } from '../../i18n/TranslationProvider';
 import { usePurchaseStore } from '../../store/purchaseStore';
 
 interface PurchaseControlsProps {

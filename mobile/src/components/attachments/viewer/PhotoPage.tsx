@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { AttachmentDraft } from '../../../domain/inventory/attachment';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { ErrorState, Spinner } from '../../primitives';
 import { useAttachmentUri } from '../useAttachmentUri';
 

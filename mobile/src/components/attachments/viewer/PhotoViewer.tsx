@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { PhotoPager, type PhotoPagerProps } from './PhotoPager';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { ThemeProvider } from '../../../theme/ThemeProvider';
 import { Overlay } from '../../primitives';
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { MapArea } from './MapArea';
 import { DeferredContent, Header, Screen } from '../../../components/primitives';
@@ -6,7 +7,6 @@ import { formatPaintTitle } from '../../../domain/lists/formatPaint';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { usePaint } from '../../../hooks/catalog/usePaints';
 import { useModel } from '../../../hooks/models/useModels';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ColorMapSource, ScreenProps } from '../../../navigation/routes';
 import { useInventoryStore } from '../../../store/inventoryStore';
 

@@ -1,4 +1,5 @@
 import { type ReactNode, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ColorMap } from './ColorMap';
@@ -7,7 +8,6 @@ import { useMapContent } from './useMapContent';
 import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCatalogAction';
 import { DeferredContent, EmptyState, ScrollContent } from '../../../components/primitives';
 import type { Size } from '../../../domain/color/geometry';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ColorMapSource } from '../../../navigation/routes';
 
 export function MapArea({ source }: { source: ColorMapSource }): ReactNode {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -16,7 +17,6 @@ import {
   ZOOM_STEP,
   zoomViewport,
 } from '../../../domain/color/mapViewport';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface MapCanvasProps {
   frame: MapFrame;

@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { PaintRow } from '../../../components/paint/PaintRow';
@@ -17,7 +18,6 @@ import {
 } from '../../../components/primitives';
 import type { ColoredPaint } from '../../../domain/color/coloredPaint';
 import { getDeltaE } from '../../../domain/color/deltaE';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 
 interface MapSheetProps {

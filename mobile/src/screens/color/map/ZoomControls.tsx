@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { MapFrame } from './mapFrame';
@@ -17,7 +18,6 @@ import {
   zoomViewport,
 } from '../../../domain/color/mapViewport';
 import { useFormatters } from '../../../hooks/localization/useFormatters';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 
 interface ZoomControlsProps {

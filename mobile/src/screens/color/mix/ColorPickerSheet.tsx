@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ColorPicker } from '../../../components/color/ColorPicker';
 import { Button, Sheet } from '../../../components/primitives';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useTheme } from '../../../theme/ThemeProvider';
 
 interface ColorPickerSheetProps {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components/primitives';
 import { convertHexToLab } from '../../../domain/color/convertColor';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { spacing } from '../../../theme/tokens.generated';
 import { getContrastingColorName } from '../contrastingColor';
 

@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCatalogAction';
 import { MatchSection } from '../../../components/color/MatchSection';
@@ -12,7 +13,6 @@ import { Footnote } from '../Footnote';
 import { RecipeCard } from './RecipeCard';
 import { RecipeSkeleton } from './RecipeSkeleton';
 import { useMixRecipes } from './useMixRecipes';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface MixResultsProps {
   targetHex: string;

@@ -1,5 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { MixResults } from './MixResults';
 import { TargetChooser } from './TargetChooser';
@@ -15,7 +16,6 @@ import {
   Screen,
   ScrollContent,
 } from '../../../components/primitives';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 
 export function MixScreen({ route }: ScreenProps<'Mix'>): ReactNode {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MixPreview } from './MixPreview';
@@ -8,7 +9,6 @@ import { DeltaEValue } from '../../../components/color/DeltaEValue';
 import { PaintRow } from '../../../components/paint/PaintRow';
 import { AccessoryLayout, Badge, RowGroup, Text } from '../../../components/primitives';
 import type { MixRecipe } from '../../../domain/mix/recipe';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { spacing } from '../../../theme/tokens.generated';
 
 interface RecipeCardProps {

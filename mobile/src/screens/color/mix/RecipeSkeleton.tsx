@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { PREVIEW_HEIGHTS } from './MixPreview';
 import { RowGroup, Section, Skeleton, SkeletonRows } from '../../../components/primitives';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 export function RecipeSkeleton(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { AddToModelSheet } from '../../../components/model/AddToModelSheet';
 import { Button } from '../../../components/primitives';
@@ -9,7 +10,6 @@ import { includesComponents } from '../../../domain/models/requirementList';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useAddRequirement } from '../../../hooks/models/useAddRequirement';
 import { useModel } from '../../../hooks/models/useModels';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface SaveRecipeButtonProps {
   recipe: MixRecipe;

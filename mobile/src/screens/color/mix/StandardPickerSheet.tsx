@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { SheetSearchBar } from '../../../components/catalog/SheetSearchBar';
 import { Swatch } from '../../../components/paint/Swatch';
 import { EmptyState, ListRow, ListSheet } from '../../../components/primitives';
 import { normalizeCode } from '../../../domain/search/normalize';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface StandardPickerSheetProps {
   onSelect: (standard: string) => void;

@@ -3,6 +3,7 @@ import PaintBucket from 'lucide-react-native/icons/paint-bucket';
 import Pipette from 'lucide-react-native/icons/pipette';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ColorPickerSheet } from './ColorPickerSheet';
@@ -19,7 +20,6 @@ import {
 } from '../../../components/primitives';
 import type { Paint } from '../../../domain/catalog/paint';
 import { useToBuyPaints } from '../../../hooks/catalog/usePaints';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { type MixTarget, useAppNavigation } from '../../../navigation/routes';
 
 interface TargetChooserProps {

@@ -1,8 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
 import type { Paint } from '../../../domain/catalog/paint';
 import { formatPaintTitle } from '../../../domain/lists/formatPaint';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { usePaint } from '../../../hooks/catalog/usePaints';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { MixTarget } from '../../../navigation/routes';
 
 interface TargetColor {

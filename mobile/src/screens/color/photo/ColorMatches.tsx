@@ -1,4 +1,5 @@
 import { memo, type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { MatchSection } from '../../../components/color/MatchSection';
 import { Section } from '../../../components/primitives';
@@ -6,7 +7,6 @@ import { convertHexToLab } from '../../../domain/color/convertColor';
 import { findPaintsForColor } from '../../../domain/color/paintsForColor';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useStashPaints } from '../../../hooks/catalog/usePaints';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../../navigation/routes';
 import { Footnote } from '../Footnote';
 import { RecipeCard } from '../mix/RecipeCard';

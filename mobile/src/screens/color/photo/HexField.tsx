@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Swatch } from '../../../components/paint/Swatch';
 import { TextField } from '../../../components/primitives';
 import { parseHexInput } from '../../../domain/color/convertColor';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { spacing } from '../../../theme/tokens.generated';
 
 interface HexFieldProps {

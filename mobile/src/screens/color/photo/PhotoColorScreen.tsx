@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Image from 'lucide-react-native/icons/image';
 import Pipette from 'lucide-react-native/icons/pipette';
 import { type ReactNode, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ColorMatches } from './ColorMatches';
 import { HexField } from './HexField';
@@ -19,7 +20,6 @@ import {
   Screen,
 } from '../../../components/primitives';
 import { parseHexInput } from '../../../domain/color/convertColor';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 
 function RequestFailure({ source, status }: PhotoRequest): ReactNode {

@@ -4,6 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp, useSharedValue } from 'react-native-reanimated';
@@ -14,7 +15,6 @@ import { useColorSampler } from './useColorSampler';
 import type { EncodedImage } from '../../../adapters/ImageProcessor';
 import { IconButton, RowGroup, Text } from '../../../components/primitives';
 import type { Point } from '../../../domain/color/geometry';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 
 interface PhotoSamplerProps {

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ScaleFields } from './ScaleFields';
 import { ScaleResultCard } from './ScaleResultCard';
 import { UnitButton } from './UnitButton';
 import { Card, FormContent, Header, Screen, Tabs, TextField } from '../../../components/primitives';
 import { evaluateScaleInput, type ScaleInput } from '../../../domain/scale/scaleInput';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { ThemeProvider } from '../../../theme/ThemeProvider';
 
 const SIZE_KINDS = ['real', 'model'] as const;

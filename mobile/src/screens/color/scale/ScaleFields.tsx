@@ -1,5 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -10,7 +11,6 @@ import {
   useTextScale,
 } from '../../../components/primitives';
 import type { ScaleEvaluation, ScaleInput } from '../../../domain/scale/scaleInput';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { spacing, typography } from '../../../theme/tokens.generated';
 
 interface ScaleFieldsProps {

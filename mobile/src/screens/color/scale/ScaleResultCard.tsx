@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Text, useAnnouncement } from '../../../components/primitives';
 import { getFractionDigitCount } from '../../../domain/scale/scaleConversion';
 import type { ScaleResult } from '../../../domain/scale/scaleInput';
 import { useFormatters } from '../../../hooks/localization/useFormatters';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 
 const NO_VALUE = '–';

@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, OptionSheet, Text, Touchable } from '../../../components/primitives';
 import { LENGTH_UNITS, type LengthUnit } from '../../../domain/scale/scaleConversion';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { sizes, spacing } from '../../../theme/tokens.generated';
 
 interface UnitButtonProps {

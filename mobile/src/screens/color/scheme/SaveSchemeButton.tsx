@@ -1,12 +1,12 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ListNameDialog } from '../../../components/paint/ListNameDialog';
 import { IconButton } from '../../../components/primitives';
 import type { SchemeMode } from '../../../domain/color/schemes';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useListEdits } from '../../../hooks/inventory/useListEdits';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface SaveSchemeButtonProps {
   mode: SchemeMode;

@@ -1,5 +1,6 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatDeltaE } from '../../../components/color/useFormatDeltaE';
@@ -9,7 +10,6 @@ import { isCloseDeltaE } from '../../../domain/color/deltaE';
 import type { PaintMatch } from '../../../domain/color/paintMatch';
 import { type MatchedSchemeColor, SCHEME_MATCH_COUNT } from '../../../domain/color/schemes';
 import { formatPaintTitle, formatShortPaintTitle } from '../../../domain/lists/formatPaint';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../../navigation/routes';
 import { radii, spacing } from '../../../theme/tokens.generated';
 

@@ -3,6 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type Dispatch, type ReactNode, type SetStateAction, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -10,7 +11,6 @@ import { SchemeWheel } from './SchemeWheel';
 import { IconButton, OptionSheet } from '../../../components/primitives';
 import { type Lch, normalizeHue } from '../../../domain/color/lch';
 import { SCHEME_TONES, type SchemeColor } from '../../../domain/color/schemes';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface SchemeEditorProps {
   scheme: readonly SchemeColor[];

@@ -1,4 +1,5 @@
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { SaveSchemeButton } from './SaveSchemeButton';
 import { SchemeColorCard } from './SchemeColorCard';
@@ -25,7 +26,6 @@ import {
   type SchemeMode,
 } from '../../../domain/color/schemes';
 import { usePaint, useStashPaints } from '../../../hooks/catalog/usePaints';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 
 function SchemeTool({ route }: ScreenProps<'SchemeWheel'>): ReactNode {

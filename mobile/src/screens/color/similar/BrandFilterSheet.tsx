@@ -1,11 +1,11 @@
 import { partition, xor } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { SheetSearchBar } from '../../../components/catalog/SheetSearchBar';
 import { EmptyState, ListSheet, OptionRow } from '../../../components/primitives';
 import { normalizeText } from '../../../domain/search/normalize';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface BrandFilterSheetProps {
   brandIds: string[];

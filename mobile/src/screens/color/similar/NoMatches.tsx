@@ -1,11 +1,11 @@
 import { isEqual } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { SimilarityTab } from './useMatchSections';
 import { EmptyState } from '../../../components/primitives';
 import type { Paint } from '../../../domain/catalog/paint';
 import { NO_SIMILARITY_FILTERS } from '../../../domain/color/similarPaints';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useSimilarityFilters } from '../../../store/similarityFiltersStore';
 

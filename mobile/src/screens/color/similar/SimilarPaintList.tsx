@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 
 import { NoMatches, type NoMatchesProps } from './NoMatches';
 import { useMatchSections } from './useMatchSections';
 import { ComparisonRow } from '../../../components/color/ComparisonRow';
 import { Divider, SectionHeader, useContentStyle } from '../../../components/primitives';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { Footnote } from '../Footnote';
 

@@ -1,4 +1,5 @@
 import { type ReactNode, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { SimilarityFilterChips } from './SimilarityFilterChips';
 import { SimilarPaintList } from './SimilarPaintList';
@@ -15,7 +16,6 @@ import {
   useIsNarrowLayout,
 } from '../../../components/primitives';
 import { usePaint } from '../../../hooks/catalog/usePaints';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 
 const TABS = ['standards', 'color'] as const;

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { BrandFilterSheet } from './BrandFilterSheet';
 import { Chip, ChipRow } from '../../../components/primitives';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useSimilarityFilters } from '../../../store/similarityFiltersStore';
 
 const FILTER_FLAGS = ['isStashOnly', 'isSameCategory', 'isModelPaintsOnly'] as const;

@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -15,7 +16,6 @@ import type { Model } from '../../../domain/inventory/model';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
 import { useFormatters } from '../../../hooks/localization/useFormatters';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../../navigation/routes';
 
 interface DetailsProps {

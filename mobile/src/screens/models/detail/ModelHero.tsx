@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ModelCover } from '../../../components/attachments/ModelCover';
@@ -18,7 +19,6 @@ import { getPaintsInUse, getReadiness } from '../../../domain/models/readiness';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { radii, sizes, spacing } from '../../../theme/tokens.generated';
 
 interface ModelHeroProps {

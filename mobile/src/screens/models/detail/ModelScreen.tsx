@@ -1,5 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { DetailsTab } from './DetailsTab';
@@ -20,7 +21,6 @@ import { DeletedItem } from '../../../components/sync/DeletedItem';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
 import { useModel } from '../../../hooks/models/useModels';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { DiaryTimeline } from '../diary/DiaryTimeline';

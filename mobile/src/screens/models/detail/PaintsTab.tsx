@@ -4,6 +4,7 @@ import Pipette from 'lucide-react-native/icons/pipette';
 import Radar from 'lucide-react-native/icons/radar';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AddPaintsButton } from '../../../components/model/AddPaintsButton';
@@ -16,7 +17,6 @@ import { createRequirementEdits } from '../../../domain/models/requirementList';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../../navigation/routes';
 import { spacing } from '../../../theme/tokens.generated';
 

@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useDiaryEntryForm } from './useDiaryEntryForm';
 import { AttachmentsField } from '../../../components/attachments/AttachmentsField';
@@ -15,7 +16,6 @@ import {
   Screen,
   TextField,
 } from '../../../components/primitives';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 
 export function DiaryEntryEditorScreen({ route }: ScreenProps<'DiaryEntryEditor'>): ReactNode {

@@ -3,6 +3,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DiaryPhotos } from '../../../components/attachments/DiaryPhotos';
@@ -19,7 +20,6 @@ import type { DiaryEntry } from '../../../domain/inventory/diaryEntry';
 import { getDiaryEntries } from '../../../domain/inventory/selectors';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useFormatters } from '../../../hooks/localization/useFormatters';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useInventoryStore } from '../../../store/inventoryStore';
 import { createThemedStyles } from '../../../theme/createThemedStyles';

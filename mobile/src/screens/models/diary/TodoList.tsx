@@ -1,6 +1,7 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { TodoRow } from './TodoRow';
 import { ListRow, PromptDialog, RowGroup, Section } from '../../../components/primitives';
@@ -9,7 +10,6 @@ import { MAX_TODO_LENGTH, type TodoItem } from '../../../domain/inventory/todoIt
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
 import { useTextValidator } from '../../../hooks/localization/useTextValidator';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../../store/inventoryStore';
 import { useAdapters } from '../../../store/storeContext';
 

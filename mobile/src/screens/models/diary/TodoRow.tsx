@@ -2,6 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -13,7 +14,6 @@ import {
 } from '../../../components/primitives';
 import type { TodoItem } from '../../../domain/inventory/todoItem';
 import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAdapters } from '../../../store/storeContext';
 import { spacing } from '../../../theme/tokens.generated';
 

@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { createAttachmentEdits } from '../../../domain/attachments/attachmentEdits';
 import type { AttachmentDraft } from '../../../domain/inventory/attachment';
@@ -9,7 +10,6 @@ import { useToday } from '../../../hooks/device/useToday';
 import { useCommitEdit } from '../../../hooks/inventory/useCommitEdit';
 import { useInitialInventory } from '../../../hooks/inventory/useInitialInventory';
 import { useTextValidator } from '../../../hooks/localization/useTextValidator';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAdapters } from '../../../store/storeContext';
 
 interface DiaryDraft {

@@ -1,6 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { memo, type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { type ModelFormProps, ModelTextField } from './ModelTextField';
 import { FieldRow } from '../../../components/form/FieldRow';
@@ -8,7 +9,6 @@ import { Card, InlineMessage, OptionSheet, SelectField } from '../../../componen
 import { MODEL_STATUSES } from '../../../domain/inventory/model';
 import { findDuplicateKits } from '../../../domain/models/findDuplicateKits';
 import { useModels } from '../../../hooks/models/useModels';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface KitFieldsProps extends ModelFormProps {
   modelId: string;

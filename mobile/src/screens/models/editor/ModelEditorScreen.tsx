@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ModelForm } from './ModelForm';
 import { DeferredContent, Header, Screen } from '../../../components/primitives';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAdapters } from '../../../store/storeContext';
 

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { KitFields } from './KitFields';
 import { ModelTextField } from './ModelTextField';
@@ -21,7 +22,6 @@ import {
 import { useCommitEdit } from '../../../hooks/inventory/useCommitEdit';
 import { useInitialInventory } from '../../../hooks/inventory/useInitialInventory';
 import { useOpenModelInTab } from '../../../hooks/models/useOpenModelInTab';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAdapters } from '../../../store/storeContext';
 
 /** Edits the model with modelId, or creates it if the inventory has none. */

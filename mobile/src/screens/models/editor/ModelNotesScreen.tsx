@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { UnsavedChangesGuard } from '../../../components/form/UnsavedChangesGuard';
 import {
@@ -15,7 +16,6 @@ import { getModel } from '../../../domain/inventory/selectors';
 import { useCommitEdit } from '../../../hooks/inventory/useCommitEdit';
 import { useInitialInventory } from '../../../hooks/inventory/useInitialInventory';
 import { useTextValidator } from '../../../hooks/localization/useTextValidator';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 
 export function ModelNotesScreen({ route }: ScreenProps<'ModelNotes'>): ReactNode {

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { type Control, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { FormTextField, type TextField } from '../../../components/primitives';
 import type {
@@ -7,7 +8,6 @@ import type {
   ModelFormInput,
   ModelFormValues,
 } from '../../../domain/models/modelForm';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 export interface ModelFormProps {
   control: Control<ModelFormInput, unknown, ModelFormValues>;

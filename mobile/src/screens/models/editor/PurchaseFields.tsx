@@ -1,5 +1,6 @@
 import { memo, type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { type ModelFormProps, ModelTextField } from './ModelTextField';
 import { DateField } from '../../../components/form/DateField';
@@ -8,7 +9,6 @@ import { Card, Section, SelectField } from '../../../components/primitives';
 import { ShopCard } from '../../../components/shop/ShopCard';
 import { ShopPickerSheet } from '../../../components/shop/ShopPickerSheet';
 import type { Shop } from '../../../domain/shops/shop';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 export const PurchaseFields = memo(function PurchaseFields({ control }: ModelFormProps): ReactNode {
   const { t } = useTranslation();

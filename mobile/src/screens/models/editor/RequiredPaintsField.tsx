@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import type { ModelFormProps } from './ModelTextField';
 import { AddPaintsButton } from '../../../components/model/AddPaintsButton';
@@ -7,7 +8,6 @@ import { MissingPaintsBanner } from '../../../components/model/MissingPaintsBann
 import { RequirementList } from '../../../components/model/RequirementList';
 import { Section } from '../../../components/primitives';
 import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 export const RequiredPaintsField = memo(function RequiredPaintsField({
   control,

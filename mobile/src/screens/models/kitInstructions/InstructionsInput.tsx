@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import {
   ActionBar,
@@ -18,7 +19,6 @@ import type { StashIndex } from '../../../domain/models/stashIndex';
 import { runInTimeSlices } from '../../../domain/scheduling/runInTimeSlices';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { usePaintMatcher } from '../../../hooks/catalog/usePaintMatcher';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAdapters } from '../../../store/storeContext';
 
 interface InstructionsInputProps {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { PaintQuestionCard } from './PaintQuestionCard';
 import { joinMetadata } from '../../../components/joinMetadata';
@@ -25,7 +26,6 @@ import type { StashIndex } from '../../../domain/models/stashIndex';
 import { hasSubstitute } from '../../../domain/models/substitutes';
 import { useBackHandler } from '../../../hooks/device/useBackHandler';
 import { useFormatters } from '../../../hooks/localization/useFormatters';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface InstructionsReviewProps {
   review: KitReview;

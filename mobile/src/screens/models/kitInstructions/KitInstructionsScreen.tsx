@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { InstructionsInput } from './InstructionsInput';
 import { InstructionsReview } from './InstructionsReview';
@@ -10,7 +11,6 @@ import { appendRequirements, createRequirementEdits } from '../../../domain/mode
 import { useCommitEdit } from '../../../hooks/inventory/useCommitEdit';
 import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
 import { useModel } from '../../../hooks/models/useModels';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 
 export function KitInstructionsScreen({ route }: ScreenProps<'KitInstructions'>): ReactNode {

@@ -1,11 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { PaintPickerSheet } from '../../../components/catalog/PaintPickerSheet';
 import { PaintRowLayout } from '../../../components/paint/PaintRowLayout';
 import { Button, ListRow, RowGroup } from '../../../components/primitives';
 import type { PaintQuestion } from '../../../domain/kitInstructions/kitReview';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface PaintQuestionCardProps {
   question: PaintQuestion;

@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ModelFilterFields } from './ModelFilterFields';
 import { ModelViewFields } from './ModelViewFields';
@@ -17,7 +18,6 @@ import {
 } from '../../../components/primitives';
 import { SyncIndicator } from '../../../components/sync/SyncIndicator';
 import { EMPTY_MODEL_FILTER } from '../../../domain/models/modelSearch';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface CompactSearchHeaderProps extends SavedSearchListProps {
   addButton: ReactNode;

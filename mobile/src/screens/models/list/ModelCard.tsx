@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ModelCover } from '../../../components/attachments/ModelCover';
@@ -14,7 +15,6 @@ import {
   type Readiness,
 } from '../../../domain/models/readiness';
 import type { StashIndex } from '../../../domain/models/stashIndex';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useAppNavigation } from '../../../navigation/routes';
 import { radii, spacing } from '../../../theme/tokens.generated';
 

@@ -1,12 +1,12 @@
 import { sortBy, uniqBy, xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ChipField } from '../../../components/form/ChipField';
 import { Chip, ChoiceChips } from '../../../components/primitives';
 import { MODEL_STATUSES } from '../../../domain/inventory/model';
 import type { ModelFilter } from '../../../domain/models/modelSearch';
 import { useModels } from '../../../hooks/models/useModels';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useShopStore } from '../../../store/shopStore';
 
 export interface ModelFilterProps {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipField } from '../../../components/form/ChipField';
 import { ChoiceChips, SwitchRow } from '../../../components/primitives';
 import { MODEL_SORT_ORDERS } from '../../../domain/models/sortModels';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useModelView } from '../../../store/modelViewStore';
 import { spacing } from '../../../theme/tokens.generated';
 

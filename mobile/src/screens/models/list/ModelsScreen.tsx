@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CompactSearchHeader } from './CompactSearchHeader';
@@ -18,7 +19,6 @@ import { SyncIndicator } from '../../../components/sync/SyncIndicator';
 import type { SavedSearch } from '../../../domain/inventory/savedSearch';
 import { EMPTY_MODEL_FILTER } from '../../../domain/models/modelSearch';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../../navigation/routes';
 
 const MIN_CARD_WIDTH = 320;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ModelFilterProps } from './ModelFilterFields';
 import { Chip, ChipRow } from '../../../components/primitives';
 import { MODEL_STATUSES, type ModelStatus } from '../../../domain/inventory/model';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 /** Each chip replaces the status criteria; the filter sheet combines them. */
 export function QuickFilters({ filter, onChange }: ModelFilterProps): ReactNode {

@@ -4,6 +4,7 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ModelFilterProps } from './ModelFilterFields';
@@ -11,7 +12,6 @@ import { Button, IconButton, ListRow, Text } from '../../../components/primitive
 import type { SavedSearch } from '../../../domain/inventory/savedSearch';
 import { getSavedFilter } from '../../../domain/models/modelSearch';
 import { normalizeText } from '../../../domain/search/normalize';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useInventoryStore } from '../../../store/inventoryStore';
 import { useAdapters } from '../../../store/storeContext';
 import { spacing } from '../../../theme/tokens.generated';

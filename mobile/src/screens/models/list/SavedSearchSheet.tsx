@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ModelFilterFields } from './ModelFilterFields';
 import { Button, Sheet, TextField } from '../../../components/primitives';
@@ -6,7 +7,6 @@ import { MAX_SEARCH_NAME_LENGTH, type SavedSearch } from '../../../domain/invent
 import { getSavedFilter, type ModelFilter } from '../../../domain/models/modelSearch';
 import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
 import { useTextValidator } from '../../../hooks/localization/useTextValidator';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 
 interface SavedSearchFormProps {
   initialSearch: SavedSearch;

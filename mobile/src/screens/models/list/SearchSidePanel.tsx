@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ModelFilterFields } from './ModelFilterFields';
 import { ModelViewFields } from './ModelViewFields';
 import { SavedSearchList, type SavedSearchListProps } from './SavedSearchList';
 import { Divider, ScrollContent, SearchBar, Section } from '../../../components/primitives';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 
 export const SIDE_PANEL_WIDTH = 320;

@@ -1,4 +1,5 @@
 import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Model } from '../../../domain/inventory/model';
 import { filterModels, type ModelFilter } from '../../../domain/models/modelSearch';
@@ -6,7 +7,6 @@ import { countMissingPaints, sortModels } from '../../../domain/models/sortModel
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { useModels } from '../../../hooks/models/useModels';
 import { useSlicedTask } from '../../../hooks/tasks/useSlicedTask';
-import { useTranslation } from '../../../i18n/TranslationProvider';
 import { useModelView } from '../../../store/modelViewStore';
 import { useShopStore } from '../../../store/shopStore';
 
