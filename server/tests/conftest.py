@@ -10,15 +10,15 @@ from tinlet.context import AppContext
 from tinlet.database import create_database, create_database_engine, migrate_database
 from tinlet.models.base import Base
 from tinlet.settings import DatabaseSettings
-from tinlet_dev.app import create_dev_integrations
-from tinlet_dev.databases import create_database_if_missing, derive_database_url, drop_database
-from tinlet_dev.identity import LocalIssuer
-from tinlet_dev.settings import DevSettings
+from tinlet_testing.databases import create_database_if_missing, derive_database_url, drop_database
+from tinlet_testing.identity import LocalIssuer
+from tinlet_testing.integrations import create_fake_integrations
+from tinlet_testing.settings import LocalSettings
 
 
 @pytest.fixture(scope="session")
 def database_url():
-    url = derive_database_url(DevSettings().database_url, f"test_{os.getpid()}")
+    url = derive_database_url(LocalSettings().database_url, f"test_{os.getpid()}")
     create_database_if_missing(url)
     yield url
     drop_database(url)
@@ -43,7 +43,7 @@ def database(engine):
 
 @pytest.fixture
 def settings(database_url, tmp_path):
-    return DevSettings(
+    return LocalSettings(
         _env_file=None, database_url=database_url, storage_directory=tmp_path / "storage"
     )
 
@@ -55,7 +55,7 @@ def issuer():
 
 @pytest.fixture
 def integrations(issuer):
-    return create_dev_integrations(issuer)
+    return create_fake_integrations(issuer)
 
 
 @pytest.fixture

@@ -16,7 +16,7 @@ from schemathesis.specs.openapi.checks import (
 
 from tests.accounts import build_bearer_header
 from tests.api_requests import put_snapshot
-from tinlet_dev.seed_catalog import seed_sample_catalog
+from tests.small_catalog import import_small_catalog
 
 CHECKS = [
     not_a_server_error,
@@ -31,7 +31,7 @@ schema = schemathesis.openapi.from_path(Path(__file__).parents[1] / "openapi.jso
 
 @pytest.fixture(autouse=True)
 def seed_database(client, database):
-    seed_sample_catalog(database)
+    import_small_catalog(database)
     put_snapshot(client, "stash")
     client.post("/snapshot/versions")
 

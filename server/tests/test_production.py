@@ -11,7 +11,7 @@ from tests.integrations.app_store_signer import AppStoreSigner
 from tests.integrations.identity_tokens import SIGNING_KEY
 from tinlet.cli import cli, run_cli
 from tinlet.main import create_production_app
-from tinlet_dev.databases import derive_database_url
+from tinlet_testing.databases import derive_database_url
 
 
 @pytest.fixture(autouse=True)

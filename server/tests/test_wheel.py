@@ -7,7 +7,7 @@ from hatchling.builders.wheel import WheelBuilder
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 DEV_PATTERN = re.compile(
-    rb"tinlet_dev|/dev/identity-tokens|tinlet\.test|dev:active|development-only"
+    rb"tinlet_dev|tinlet_testing|/dev/identity-tokens|tinlet\.test|dev:active|development-only"
 )
 
 
@@ -20,7 +20,7 @@ def wheel(tmp_path_factory):
         yield wheel
 
 
-def test_wheel_holds_no_test_login(wheel):
+def test_wheel_holds_no_test_login_or_fake(wheel):
     matching_names = [
         name for name in wheel.namelist() if DEV_PATTERN.search(name.encode() + wheel.read(name))
     ]
@@ -32,7 +32,7 @@ def test_wheel_holds_every_source_file(wheel):
     source_directory = SERVER_DIRECTORY / "src"
     expected_names = {
         path.relative_to(source_directory).as_posix()
-        for path in source_directory.rglob("[!.]*")
+        for path in (source_directory / "tinlet").rglob("[!.]*")
         if path.is_file() and path.suffix != ".pyc"
     }
 

@@ -10,12 +10,13 @@ from tinlet.database import open_database
 from tinlet.http_server import run_http_server
 from tinlet.jobs.worker import run_worker
 from tinlet.settings import load_settings
-from tinlet_dev.app import create_dev_integrations, load_local_issuer
-from tinlet_dev.databases import get_database_name
+from tinlet_dev.app import load_local_issuer
 from tinlet_dev.prepare import prepare_database
 from tinlet_dev.seed_catalog import seed_real_catalog, seed_sample_catalog
 from tinlet_dev.seed_shops import seed_shop_directory
 from tinlet_dev.settings import DevSettings
+from tinlet_testing.databases import get_database_name
+from tinlet_testing.integrations import create_fake_integrations
 
 cli = typer.Typer(help="Tinlet development server.", pretty_exceptions_enable=False)
 
@@ -53,7 +54,7 @@ def start_worker() -> None:
     # Celery warns about running as root, which is the usual user of a development container.
     warnings.simplefilter("ignore", SecurityWarning)
     settings = load_settings(DevSettings)
-    context = create_context(settings, create_dev_integrations(load_local_issuer()))
+    context = create_context(settings, create_fake_integrations(load_local_issuer()))
     schedule_name = f"schedule-{get_database_name(settings.database_url)}"
     run_worker(
         context, schedule_path=settings.storage_directory / schedule_name, log_level="WARNING"

@@ -2,8 +2,8 @@ import psycopg
 from sqlalchemy import make_url
 
 from tinlet.database import create_database_engine, migrate_database
-from tinlet_dev.databases import create_database_if_missing, drop_database
 from tinlet_dev.settings import DevSettings
+from tinlet_testing.databases import create_database_if_missing, drop_database
 
 # libpq reports no SQLSTATE for a failed connection, so only its message identifies the cause.
 LOGIN_ERROR_FRAGMENTS = [

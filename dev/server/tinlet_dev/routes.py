@@ -16,7 +16,7 @@ from tinlet.schemas.entitlements import Entitlement, EntitlementStatus, Receipt
 from tinlet.services.accounts import TRIAL_DURATION, lock_account
 from tinlet.services.changes import announce_change
 from tinlet.services.subscriptions import verify_entitlement
-from tinlet_dev.identity import LocalIssuer
+from tinlet_testing.identity import LocalIssuer
 
 ACTIVE_RECEIPT = Receipt(store=Store.APPLE, token="dev:active:tinlet.yearly")
 

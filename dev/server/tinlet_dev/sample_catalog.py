@@ -9,7 +9,7 @@ from tinlet.catalog_import.rules.brands import get_type_id
 from tinlet.catalog_import.rules.codes import get_display_code
 from tinlet.catalog_import.rules.ordering import sort_brand_ids
 from tinlet.catalog_import.source import CatalogSource, SourceBrand, SourcePaint
-from tinlet_dev.settings import REPOSITORY_DIRECTORY
+from tinlet_testing.settings import REPOSITORY_DIRECTORY
 
 SAMPLE_DIRECTORY = REPOSITORY_DIRECTORY / "dev" / "fixtures" / "catalog"
 SAMPLE_SOURCE_NAME = "sample"

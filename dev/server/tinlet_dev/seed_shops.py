@@ -5,7 +5,7 @@ from tinlet.models.shop import Shop
 from tinlet.models.staff_user import StaffUser
 from tinlet.services.shop_import import import_shops, parse_shop_csv
 from tinlet.services.staff import save_staff_user
-from tinlet_dev.settings import REPOSITORY_DIRECTORY
+from tinlet_testing.settings import REPOSITORY_DIRECTORY
 
 SHOPS_PATH = REPOSITORY_DIRECTORY / "dev" / "fixtures" / "shops.csv"
 STAFF_EMAIL = "staff@example.com"

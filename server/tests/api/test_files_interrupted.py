@@ -9,8 +9,9 @@ from tests.accounts import build_bearer_header
 from tests.api_requests import get_file_url, put_file
 from tests.stored_state import list_disk_files
 from tinlet.settings import MEGABYTE
-from tinlet_dev.processes import HOST, run_api_process
+from tinlet_testing.processes import HOST, run_api_process
 
+SERVER_MODULE = "tinlet_testing.api_server"
 # Half of it exceeds the socket buffers, so sending returns only after the server starts reading.
 CONTENT = bytes(40 * MEGABYTE)
 
@@ -23,12 +24,12 @@ def send_half_of_upload(api, token):
 
 
 def truncate_upload(settings, token):
-    with run_api_process(settings) as api:
+    with run_api_process(settings, SERVER_MODULE) as api:
         send_half_of_upload(api, token).close()
 
 
 def kill_server_during_upload(settings, token):
-    with run_api_process(settings) as api, closing(send_half_of_upload(api, token)):
+    with run_api_process(settings, SERVER_MODULE) as api, closing(send_half_of_upload(api, token)):
         api.process.kill()
 
 

@@ -2,7 +2,7 @@ from fastapi.testclient import TestClient
 
 from tinlet.app import create_app
 from tinlet.context import create_context
-from tinlet_dev.databases import derive_database_url
+from tinlet_testing.databases import derive_database_url
 
 
 def test_health_returns_ok_without_authentication(anonymous_client):

@@ -6,7 +6,7 @@ from sqlalchemy.exc import OperationalError
 
 from tests.stored_state import count_rows
 from tinlet.jobs.broker import ReconnectingScheduler, purge_consumed_messages
-from tinlet_dev.databases import connect_to_maintenance_database, get_database_name
+from tinlet_testing.databases import connect_to_maintenance_database, get_database_name
 
 MESSAGE_TABLE = table("kombu_message")
 

@@ -4,7 +4,7 @@ from celery.contrib.testing.worker import start_worker
 from tests.stored_state import count_rows, set_days_ago
 from tinlet.jobs.schedule import SCHEDULE
 from tinlet.models.account import SessionToken
-from tinlet_dev.processes import wait_until
+from tinlet_testing.processes import wait_until
 
 
 def test_every_job_is_scheduled(celery_app):

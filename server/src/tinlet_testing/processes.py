@@ -1,4 +1,4 @@
-"""Runs the development server as a child process, for tests and benchmarks."""
+"""Runs a server as a child process, for tests and benchmarks."""
 
 import os
 import socket
@@ -8,7 +8,6 @@ import time
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
-from pathlib import Path
 
 from tinlet.settings import Settings
 
@@ -45,13 +44,14 @@ def is_port_open(port: int) -> bool:
 
 
 @contextmanager
-def run_dev_command(settings: Settings, *arguments: str) -> Iterator[subprocess.Popen[bytes]]:
+def run_module(
+    settings: Settings, module_name: str, *arguments: str
+) -> Iterator[subprocess.Popen[bytes]]:
     environment = os.environ | {
-        "PYTHONPATH": str(Path(__file__).parents[1]),
         "DATABASE_URL": settings.database_url,
         "STORAGE_DIRECTORY": str(settings.storage_directory),
     }
-    command = [sys.executable, "-m", "tinlet_dev", *arguments]
+    command = [sys.executable, "-m", module_name, *arguments]
     with subprocess.Popen(command, env=environment, stdout=subprocess.DEVNULL) as process:
         try:
             yield process
@@ -60,8 +60,9 @@ def run_dev_command(settings: Settings, *arguments: str) -> Iterator[subprocess.
 
 
 @contextmanager
-def run_api_process(settings: Settings) -> Iterator[ApiProcess]:
+def run_api_process(settings: Settings, module_name: str, *arguments: str) -> Iterator[ApiProcess]:
+    """Run module_name with a free port as its --port option, and wait until it listens."""
     port = find_free_port()
-    with run_dev_command(settings, "serve", f"--port={port}") as process:
+    with run_module(settings, module_name, *arguments, f"--port={port}") as process:
         wait_until(lambda: is_port_open(port))
         yield ApiProcess(process=process, port=port)

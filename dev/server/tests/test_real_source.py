@@ -10,9 +10,9 @@ from tinlet.catalog_import.source_files import load_pinned_manifest
 from tinlet.database import create_database
 from tinlet.models.catalog import Brand, Paint, PaintRemoval
 from tinlet_dev.sample_catalog import load_sample_source
-from tinlet_dev.scratch_database import open_scratch_database
 from tinlet_dev.seed_catalog import seed_real_catalog
 from tinlet_dev.settings import DevSettings
+from tinlet_testing.scratch_database import open_scratch_database
 
 
 @pytest.fixture(scope="module")

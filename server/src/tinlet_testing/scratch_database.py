@@ -6,7 +6,7 @@ from sqlalchemy import Engine
 
 from tinlet.database import create_database_engine, migrate_database
 from tinlet.settings import DatabaseSettings
-from tinlet_dev.databases import create_database_if_missing, derive_database_url, drop_database
+from tinlet_testing.databases import create_database_if_missing, derive_database_url, drop_database
 
 
 @contextmanager

@@ -2,8 +2,8 @@ import pytest
 
 from tests.accounts import post_session
 from tests.api_requests import verify_entitlement
-from tinlet_dev.identity import load_or_create_key
 from tinlet_dev.routes import create_dev_router
+from tinlet_dev.signing_key import load_or_create_key
 
 
 @pytest.fixture

@@ -3,7 +3,7 @@ import pytest
 from tests.catalog_sources import write_source_files
 from tinlet_dev.export_catalog import format_sample_fixture
 from tinlet_dev.seed_catalog import seed_real_catalog, seed_sample_catalog
-from tinlet_dev.settings import REPOSITORY_DIRECTORY
+from tinlet_testing.settings import REPOSITORY_DIRECTORY
 
 SAMPLE_BLACK_ID = "tamiya-acrylics-mini-flat/xf-1"
 

@@ -1,0 +1,1 @@
+"""Fakes of the external services and other test support. The wheel excludes this package."""
