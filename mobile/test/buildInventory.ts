@@ -26,6 +26,7 @@ export function buildModel(overrides: Partial<Model> = {}): Model {
     requirements: [],
     createdAt: EDITED_AT,
     updatedAt: EDITED_AT,
+    revision: 0,
     deletedAt: null,
     ...overrides,
   };
@@ -43,6 +44,8 @@ export function buildAttachment(overrides: Partial<Attachment> = {}): Attachment
     drivePath: `/${id}.jpg`,
     contentHash: 'a'.repeat(64),
     createdAt: EDITED_AT,
+    revision: 0,
+    deletedAt: null,
     ...overrides,
   };
 }

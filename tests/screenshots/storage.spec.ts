@@ -122,7 +122,7 @@ test('backups', async ({ app, page }) => {
 
   await app.openSettingsPage('Storage');
   await expect(app.getText('Your collection is synced')).toBeVisible();
-  await replaceResponse(app, '/snapshot', { content: '{"formatVersion":2}' });
+  await replaceResponse(app, '/snapshot', { content: '{"formatVersion":99}' });
   await app.getButton('Sync now').click();
   await app.saveScreenshots('storage/newer-format');
   await replaceResponse(app, '/snapshot', { content: 'damaged' });

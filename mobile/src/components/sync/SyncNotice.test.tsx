@@ -19,7 +19,7 @@ async function renderAfterServerChange(content: string) {
 
 describe('SyncNotice', () => {
   it('asks for an update when the snapshot has a newer formatVersion', async () => {
-    await renderAfterServerChange('{"formatVersion":2}');
+    await renderAfterServerChange('{"formatVersion":99}');
 
     expect(screen.getByText('Update Tinlet to keep syncing')).toBeOnTheScreen();
   });

@@ -2,13 +2,16 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { customPaintSchema } from '../inventory/customPaint';
-import { INVENTORY_FORMAT_VERSION, type Inventory } from '../inventory/inventory';
+import type { Inventory } from '../inventory/inventory';
 import { paintRequirementSchema, type PaintRequirement } from '../inventory/paintRequirement';
 import { parseStoredJson } from '../parseStoredJson';
 
+/** Independent of the inventory's format, so that a file exported by any release can be imported. */
+const CELL_FORMAT_VERSION = 1;
+
 /** A model's required paints as one CSV cell, with the custom paints that they reference. */
 const requiredPaintsSchema = z.object({
-  formatVersion: z.literal(INVENTORY_FORMAT_VERSION),
+  formatVersion: z.literal(CELL_FORMAT_VERSION),
   requirements: z.array(paintRequirementSchema),
   customPaints: z.array(customPaintSchema),
 });
@@ -23,7 +26,7 @@ export function formatRequiredPaints(
     .flatMap(requirement => requirement.components)
     .flatMap(component => component.paintIds.concat(component.substitutePaintId ?? []));
   const customPaints = uniq(paintIds).flatMap(paintId => customPaintsById[paintId] ?? []);
-  return JSON.stringify({ formatVersion: INVENTORY_FORMAT_VERSION, requirements, customPaints });
+  return JSON.stringify({ formatVersion: CELL_FORMAT_VERSION, requirements, customPaints });
 }
 
 export function parseRequiredPaints(cell: string): RequiredPaints | null {

@@ -1,7 +1,7 @@
-import { omit, uniq } from 'es-toolkit';
+import { omit, union, uniq, without } from 'es-toolkit';
 import { z } from 'zod';
 
-import { idSchema, timestampSchema } from './fields';
+import { deletableRecordSchema, idSchema, NEW_RECORD_FIELDS, timestampSchema } from './fields';
 import type { Inventory } from './inventory';
 import { undeleteModel } from './modelEdits';
 
@@ -9,7 +9,7 @@ import { undeleteModel } from './modelEdits';
 const CONTENT_HASH_PATTERN = /^[0-9a-f]{64}$/;
 const DRIVE_PATH_PATTERN = /^\/[^/.][^/]*$/;
 
-export const attachmentSchema = z.object({
+const attachmentDraftSchema = z.object({
   id: idSchema,
   modelId: idSchema,
   diaryEntryId: idSchema.nullable(),
@@ -19,13 +19,17 @@ export const attachmentSchema = z.object({
   drivePath: z.string().regex(DRIVE_PATH_PATTERN),
   /** SHA-256 of the content, in lowercase hexadecimal. */
   contentHash: z.string().regex(CONTENT_HASH_PATTERN),
+});
+export type AttachmentDraft = z.infer<typeof attachmentDraftSchema>;
+
+export const attachmentSchema = attachmentDraftSchema.extend({
+  ...deletableRecordSchema.shape,
   createdAt: timestampSchema,
+  /** Earlier values of contentHash at drivePath. A drive file with one of them is stale. */
+  previousHashes: z.array(z.string()).optional(),
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
 export type AttachmentKind = Attachment['kind'];
-
-const attachmentDraftSchema = attachmentSchema.omit({ createdAt: true });
-export type AttachmentDraft = z.infer<typeof attachmentDraftSchema>;
 
 export const attachmentEditSchema = z.discriminatedUnion('type', [
   /** Adds each attachment, or replaces the one with the same id. */
@@ -43,7 +47,11 @@ function saveAttachments(
 ): Inventory {
   const attachments = { ...inventory.attachments };
   for (const draft of drafts) {
-    attachments[draft.id] = { ...draft, createdAt: attachments[draft.id]?.createdAt ?? editedAt };
+    attachments[draft.id] = {
+      ...draft,
+      ...NEW_RECORD_FIELDS,
+      createdAt: attachments[draft.id]?.createdAt ?? editedAt,
+    };
   }
   const modelIds = uniq(drafts.map(draft => draft.modelId));
   return modelIds.reduce((result, modelId) => undeleteModel(result, modelId, editedAt), {
@@ -64,7 +72,13 @@ export function applyAttachmentEdit(
       const { attachmentId, drivePath, contentHash, bytes } = edit;
       const attachment = inventory.attachments[attachmentId];
       if (attachment?.drivePath !== drivePath) return inventory;
-      const changedAttachment = { ...attachment, contentHash, bytes };
+      const previousHashes = union(attachment.previousHashes ?? [], [attachment.contentHash]);
+      const changedAttachment = {
+        ...attachment,
+        contentHash,
+        bytes,
+        previousHashes: without(previousHashes, contentHash),
+      };
       return {
         ...inventory,
         attachments: { ...inventory.attachments, [attachmentId]: changedAttachment },

@@ -1,7 +1,13 @@
 import { difference } from 'es-toolkit';
 import { z } from 'zod';
 
-import { idSchema, paintIdsSchema, timestampSchema } from './fields';
+import {
+  deletableRecordSchema,
+  idSchema,
+  NEW_RECORD_FIELDS,
+  paintIdsSchema,
+  timestampSchema,
+} from './fields';
 import type { Inventory } from './inventory';
 import { appendMissingIds } from './records';
 
@@ -11,12 +17,10 @@ export const TO_BUY_LIST_ID = 'toBuy';
 
 const listNameSchema = z.string().min(1).max(MAX_LIST_NAME_LENGTH);
 
-export const colorListSchema = z.object({
-  id: idSchema,
+export const colorListSchema = deletableRecordSchema.extend({
   name: listNameSchema,
   paintIds: z.array(idSchema),
   createdAt: timestampSchema,
-  deletedAt: timestampSchema.nullable(),
 });
 export type ColorList = z.infer<typeof colorListSchema>;
 
@@ -84,7 +88,7 @@ export function applyListEdit(
         name: edit.name,
         paintIds: [],
         createdAt: editedAt,
-        deletedAt: null,
+        ...NEW_RECORD_FIELDS,
       };
       return { ...inventory, lists: { ...inventory.lists, [listId]: list } };
     }

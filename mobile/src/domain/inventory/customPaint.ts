@@ -1,7 +1,7 @@
 import { keyBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { idSchema } from './fields';
+import { deletableRecordSchema, idSchema, NEW_RECORD_FIELDS } from './fields';
 import type { Inventory } from './inventory';
 import { mapPaintIds } from './paintReferences';
 import { omitRecord } from './records';
@@ -21,6 +21,8 @@ export const customPaintSchema = z.object({
 });
 export type CustomPaint = z.infer<typeof customPaintSchema>;
 
+export const customPaintRecordSchema = customPaintSchema.extend(deletableRecordSchema.shape);
+
 export const customPaintEditSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('saveCustomPaints'), paints: z.array(customPaintSchema) }),
   z.object({ type: z.literal('deleteCustomPaint'), paintId: idSchema }),
@@ -37,6 +39,9 @@ export function applyCustomPaintEdit(
     };
   }
   if (edit.paints.length === 0) return inventory;
-  const savedPaints = keyBy(edit.paints, paint => paint.id);
+  const savedPaints = keyBy(
+    edit.paints.map(paint => ({ ...paint, ...NEW_RECORD_FIELDS })),
+    paint => paint.id,
+  );
   return { ...inventory, customPaints: { ...inventory.customPaints, ...savedPaints } };
 }

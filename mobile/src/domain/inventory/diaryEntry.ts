@@ -1,13 +1,18 @@
 import { z } from 'zod';
 
-import { idSchema, MAX_NOTES_LENGTH, timestampSchema } from './fields';
+import {
+  deletableRecordSchema,
+  idSchema,
+  MAX_NOTES_LENGTH,
+  NEW_RECORD_FIELDS,
+  timestampSchema,
+} from './fields';
 import type { Inventory } from './inventory';
 import { mergeText } from './mergeText';
 import { undeleteModel } from './modelEdits';
 import { omitRecord } from './records';
 
-export const diaryEntrySchema = z.object({
-  id: idSchema,
+export const diaryEntrySchema = deletableRecordSchema.extend({
   modelId: idSchema,
   date: z.iso.date(),
   text: z.string(),
@@ -19,7 +24,7 @@ export const diaryEditSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('saveDiaryEntry'),
     entry: diaryEntrySchema
-      .omit({ createdAt: true })
+      .pick({ id: true, modelId: true, date: true })
       .extend({ text: z.string().max(MAX_NOTES_LENGTH) }),
     /** Empty for a new entry. */
     previousText: z.string(),
@@ -39,6 +44,7 @@ export function applyDiaryEdit(
       const storedText = storedEntry?.text ?? previousText;
       const savedEntry = {
         ...entry,
+        ...NEW_RECORD_FIELDS,
         text: mergeText({ storedText, previousText, editedText: entry.text }),
         createdAt: storedEntry?.createdAt ?? editedAt,
       };

@@ -2,15 +2,18 @@ import { z } from 'zod';
 
 import { attachmentSchema } from './attachment';
 import { colorListSchema } from './colorList';
-import { customPaintSchema } from './customPaint';
+import { customPaintRecordSchema } from './customPaint';
 import { diaryEntrySchema } from './diaryEntry';
 import { modelSchema } from './model';
 import { paintStateSchema } from './paintState';
-import { savedSearchSchema } from './savedSearch';
+import { savedSearchRecordSchema } from './savedSearch';
 import { todoItemSchema } from './todoItem';
 
-/** Increment for any change to a record or an edit: an older release would strip a new field. */
-export const INVENTORY_FORMAT_VERSION = 1;
+/**
+ * Increment, and add a migration, for the first change to a record or an edit after a release: that
+ * release would strip a new field.
+ */
+export const INVENTORY_FORMAT_VERSION = 2;
 
 export const inventorySchema = z.object({
   formatVersion: z.literal(INVENTORY_FORMAT_VERSION),
@@ -22,14 +25,14 @@ export const inventorySchema = z.object({
   favoriteTypeIds: z.array(z.string()),
   /** Includes deleted lists; getLists and getList exclude them. */
   lists: z.record(z.string(), colorListSchema),
-  customPaints: z.record(z.string(), customPaintSchema),
+  customPaints: z.record(z.string(), customPaintRecordSchema),
   paintIdByBarcode: z.record(z.string(), z.string()),
   /** Includes deleted models; getModels and getModel exclude them. */
   models: z.record(z.string(), modelSchema),
   diaryEntries: z.record(z.string(), diaryEntrySchema),
   todoItems: z.record(z.string(), todoItemSchema),
   attachments: z.record(z.string(), attachmentSchema),
-  savedSearches: z.record(z.string(), savedSearchSchema),
+  savedSearches: z.record(z.string(), savedSearchRecordSchema),
 });
 
 /** All data of one account. An edit copies what it changes and shares every other reference. */

@@ -1,7 +1,7 @@
 import { isEqual, isPlainObject } from 'es-toolkit';
 import { z } from 'zod';
 
-type JsonObject = Record<string, unknown>;
+export type JsonObject = Record<string, unknown>;
 
 /** The elements from startIndex on, up to the suffix that both arrays share. */
 interface ArrayChange {

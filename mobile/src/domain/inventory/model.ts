@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, timestampSchema } from './fields';
+import { deletableRecordSchema, idSchema, timestampSchema } from './fields';
 import { paintRequirementSchema } from './paintRequirement';
 import { shopSchema } from '../shops/shop';
 
@@ -28,13 +28,12 @@ export const modelFieldsSchema = z.object({
 export type ModelFields = z.infer<typeof modelFieldsSchema>;
 
 export const modelSchema = modelFieldsSchema.extend({
-  id: idSchema,
+  ...deletableRecordSchema.shape,
   /** Can exceed MAX_NOTES_LENGTH after mergeText kept two versions. */
   notes: z.string(),
   requirements: z.array(paintRequirementSchema),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
-  deletedAt: timestampSchema.nullable(),
 });
 export type Model = z.infer<typeof modelSchema>;
 

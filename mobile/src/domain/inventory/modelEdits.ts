@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, MAX_NOTES_LENGTH } from './fields';
+import { idSchema, MAX_NOTES_LENGTH, NEW_RECORD_FIELDS } from './fields';
 import type { Inventory } from './inventory';
 import { mergeText } from './mergeText';
 import { DEFAULT_MODEL_FIELDS, type Model, modelFieldsSchema } from './model';
@@ -59,7 +59,7 @@ function createModels(inventory: Inventory, newModels: NewModel[], editedAt: str
       ...newModel,
       createdAt: editedAt,
       updatedAt: editedAt,
-      deletedAt: null,
+      ...NEW_RECORD_FIELDS,
     };
   }
   return { ...inventory, models };

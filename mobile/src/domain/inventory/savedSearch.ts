@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { idSchema } from './fields';
+import { deletableRecordSchema, idSchema, NEW_RECORD_FIELDS } from './fields';
 import type { Inventory } from './inventory';
 import { MODEL_STATUSES } from './model';
 import { omitRecord } from './records';
 
 export const MAX_SEARCH_NAME_LENGTH = 60;
 
-export const savedSearchSchema = z.object({
+const savedSearchSchema = z.object({
   id: idSchema,
   name: z.string().min(1).max(MAX_SEARCH_NAME_LENGTH),
   query: z.string(),
@@ -16,6 +16,8 @@ export const savedSearchSchema = z.object({
   isReadyOnly: z.boolean(),
 });
 export type SavedSearch = z.infer<typeof savedSearchSchema>;
+
+export const savedSearchRecordSchema = savedSearchSchema.extend(deletableRecordSchema.shape);
 
 export const savedSearchEditSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('saveSearch'), search: savedSearchSchema }),
@@ -30,7 +32,10 @@ export function applySavedSearchEdit(
     case 'saveSearch':
       return {
         ...inventory,
-        savedSearches: { ...inventory.savedSearches, [edit.search.id]: edit.search },
+        savedSearches: {
+          ...inventory.savedSearches,
+          [edit.search.id]: { ...edit.search, ...NEW_RECORD_FIELDS },
+        },
       };
     case 'deleteSavedSearch':
       return { ...inventory, savedSearches: omitRecord(inventory.savedSearches, edit.searchId) };

@@ -21,7 +21,7 @@ describe('parseSnapshot', () => {
   });
 
   it('reports a higher formatVersion as newerFormat', async () => {
-    expect(await parseSnapshot('{"formatVersion":2}')).toEqual({ status: 'newerFormat' });
+    expect(await parseSnapshot('{"formatVersion":99}')).toEqual({ status: 'newerFormat' });
   });
 
   it.each(['', '{"formatVersion":1,"inven', '{"formatVersion":1}', 'null'])(

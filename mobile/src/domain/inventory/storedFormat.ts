@@ -1,16 +1,20 @@
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
 import { INVENTORY_FORMAT_VERSION } from './inventory';
 import { parseStoredJson } from '../parseStoredJson';
+import { migrateStoredJson } from './migrations/migrateStoredJson';
 
 export type FormatProblem = 'newerFormat' | 'unreadable';
 export type ParseResult<T> = { status: 'valid'; value: T } | { status: FormatProblem };
 
-const newerFormatSchema = z.object({ formatVersion: z.number().gt(INVENTORY_FORMAT_VERSION) });
+const versionedJsonSchema = z.looseObject({ formatVersion: z.int().positive() });
 
-/** schema must require INVENTORY_FORMAT_VERSION as its formatVersion. */
+/** Migrates text of an older format, then checks it against schema, which has the current one. */
 export function parseVersionedJson<T>(schema: z.ZodType<T>, text: string): ParseResult<T> {
-  const value = parseStoredJson(schema, text);
-  if (value !== null) return { status: 'valid', value };
-  return { status: parseStoredJson(newerFormatSchema, text) ? 'newerFormat' : 'unreadable' };
+  const json = parseStoredJson(versionedJsonSchema, text);
+  if (json === null) return { status: 'unreadable' };
+  if (json.formatVersion > INVENTORY_FORMAT_VERSION) return { status: 'newerFormat' };
+  const [, value] = attempt(() => schema.parse(migrateStoredJson(json)));
+  return value === null ? { status: 'unreadable' } : { status: 'valid', value };
 }

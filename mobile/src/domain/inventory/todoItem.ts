@@ -1,14 +1,13 @@
 import { z } from 'zod';
 
-import { idSchema, timestampSchema } from './fields';
+import { deletableRecordSchema, idSchema, NEW_RECORD_FIELDS, timestampSchema } from './fields';
 import type { Inventory } from './inventory';
 import { undeleteModel } from './modelEdits';
 import { omitRecord } from './records';
 
 export const MAX_TODO_LENGTH = 500;
 
-export const todoItemSchema = z.object({
-  id: idSchema,
+export const todoItemSchema = deletableRecordSchema.extend({
   modelId: idSchema,
   text: z.string().min(1).max(MAX_TODO_LENGTH),
   isDone: z.boolean(),
@@ -40,7 +39,7 @@ export function applyTodoEdit(
 ): Inventory {
   switch (edit.type) {
     case 'addTodoItem': {
-      const item = { ...edit.item, isDone: false, createdAt: editedAt };
+      const item = { ...edit.item, ...NEW_RECORD_FIELDS, isDone: false, createdAt: editedAt };
       return saveTodoItem(undeleteModel(inventory, item.modelId, editedAt), item);
     }
     case 'updateTodoItem': {

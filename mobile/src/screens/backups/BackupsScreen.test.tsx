@@ -48,7 +48,7 @@ describe('BackupsScreen', () => {
   });
 
   it('asks for an update for a backup with a newer formatVersion', async () => {
-    await openDailyBackup('{"formatVersion":2}');
+    await openDailyBackup('{"formatVersion":99}');
 
     expect(await screen.findByText(/Update Tinlet to restore it/)).toBeOnTheScreen();
   });

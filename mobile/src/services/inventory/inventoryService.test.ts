@@ -140,11 +140,11 @@ describe('loadInventory', () => {
 
   it('never overwrites a local snapshot that has a newer formatVersion', async () => {
     const device = createDevice();
-    device.adapters.fileStore.files.set(SNAPSHOT_PATH, '{"formatVersion":2}');
+    device.adapters.fileStore.files.set(SNAPSHOT_PATH, '{"formatVersion":99}');
 
     await device.dispatchAndSync(buildOwnEdit('red'));
 
-    expect(device.adapters.fileStore.files.get(SNAPSHOT_PATH)).toBe('{"formatVersion":2}');
+    expect(device.adapters.fileStore.files.get(SNAPSHOT_PATH)).toBe('{"formatVersion":99}');
   });
 });
 

@@ -209,7 +209,7 @@ describe('a server restored from an older backup', () => {
 
 describe('a server snapshot that the app cannot read', () => {
   it.each([
-    ['newerFormat', '{"formatVersion":2}'],
+    ['newerFormat', '{"formatVersion":99}'],
     ['unreadable', '{"truncated'],
   ])(
     'is not overwritten when it is %s, and the edit stays queued',
