@@ -1,10 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
 import permissionPrompts from './config/permissionPrompts.json';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.tinlet';
+/** Both stores refuse an upload whose build number is not higher than the previous one. */
+const BUILD_NUMBER = 2;
 const ICON_BACKGROUND_COLOR = '#09090B';
 
 /** Android's default of 6 MB is too small for a long offline edit queue. */
@@ -26,6 +28,7 @@ const config: ExpoConfig = {
   ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
@@ -37,6 +40,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: ICON_BACKGROUND_COLOR,
@@ -52,6 +56,9 @@ const config: ExpoConfig = {
   plugins: [
     'expo-apple-authentication',
     'expo-background-task',
+    // An app built with the iOS 27 SDK asserts at launch unless it uses scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './config/withBackgroundLaunch',
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-localization', { supportedLocales: Object.keys(permissionPrompts) }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -68,10 +75,10 @@ const config: ExpoConfig = {
 };
 
 export default withGradleProperties(config, gradleConfig => {
-  gradleConfig.modResults.push({
-    type: 'property',
-    key: 'AsyncStorage_db_size_in_MB',
-    value: ASYNC_STORAGE_SIZE_MB,
-  });
+  AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+    gradleConfig.modResults,
+    'AsyncStorage_db_size_in_MB',
+    ASYNC_STORAGE_SIZE_MB,
+  );
   return gradleConfig;
 });
