@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { nativeFileTransfer } from './fileTransfer';
 
@@ -7,6 +7,7 @@ const mockFile = {
   uri: 'file:///cache/download',
   exists: true,
   delete: jest.fn(),
+  upload: jest.fn(),
 };
 jest.mock('react-native-blob-util', () => ({
   config: () => ({ fetch: mockFetch }),
@@ -42,8 +43,45 @@ beforeEach(() => {
   AppState.currentState = 'active';
 });
 
-describe('uploadFile', () => {
+describe('uploadFile on iOS', () => {
   const { uploadFile } = nativeFileTransfer;
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+  });
+
+  it('sends a PUT request in a background session', async () => {
+    mockFile.upload.mockResolvedValue({ status: 200 });
+
+    await uploadFile(REQUEST, 'file:///abc');
+
+    expect(mockFile.upload.mock.calls).toMatchObject([
+      [REQUEST.url, { httpMethod: 'PUT', sessionType: 'background', headers: REQUEST.headers }],
+    ]);
+  });
+
+  it('resolves with a non-2xx status', async () => {
+    mockFile.upload.mockResolvedValue({ status: 503 });
+
+    expect(await uploadFile(REQUEST, 'file:///abc')).toBe(503);
+  });
+
+  it('aborts an upload that waits for connectivity for 60 seconds', async () => {
+    mockFile.upload.mockReturnValue(new Promise(() => {}));
+    void uploadFile(REQUEST, 'file:///abc');
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(mockFile.upload.mock.lastCall[1].signal.aborted).toBe(true);
+  });
+});
+
+describe('uploadFile on Android', () => {
+  const { uploadFile } = nativeFileTransfer;
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
 
   it('streams the decoded path without the file scheme', async () => {
     void mockTask(200);

@@ -1,49 +1,55 @@
 import { File } from 'expo-file-system';
-import { AppState } from 'react-native';
+import { Platform } from 'react-native';
 import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util';
 
 import type { FileTransfer, TransferRequest } from '../FileTransfer';
 import { convertUriToPath, createTemporaryUri, deleteIfExists } from './localFiles';
+import { runWithIdleTimeout } from './runWithIdleTimeout';
 
-const UPLOAD_HEADERS = {
-  'Content-Type': 'application/octet-stream',
-  // Without chunked encoding, iOS reads the whole file into memory.
+const CONTENT_TYPE_HEADER = { 'Content-Type': 'application/octet-stream' };
+const BLOB_UTIL_UPLOAD_HEADERS = {
+  ...CONTENT_TYPE_HEADER,
   'Transfer-Encoding': 'chunked',
   // For a text response Android sends the status in an event, which can follow the result.
   'RNFB-Response': 'base64',
 };
 
-const IDLE_TIMEOUT_MS = 60_000;
-const IDLE_CHECK_INTERVAL_MS = 1000;
-
-/**
- * Cancels task when it stalls, which blob-util on Android does not. Only time in the foreground
- * counts, because a suspended app receives no progress.
- */
-async function waitForStatus(task: StatefulPromise<FetchBlobResponse>): Promise<number> {
-  let idleMs = 0;
-  const timer = setInterval(() => {
-    if (AppState.currentState === 'active') idleMs += IDLE_CHECK_INTERVAL_MS;
-    if (idleMs < IDLE_TIMEOUT_MS) return;
-    clearInterval(timer);
-    task.cancel();
-  }, IDLE_CHECK_INTERVAL_MS);
-
-  function resetIdleTime(): void {
-    idleMs = 0;
-  }
-
-  try {
-    const response = await task.progress(resetIdleTime).uploadProgress(resetIdleTime);
+function waitForStatus(task: StatefulPromise<FetchBlobResponse>): Promise<number> {
+  return runWithIdleTimeout(async ({ signal, onProgress }) => {
+    signal.addEventListener('abort', () => task.cancel());
+    const response = await task.progress(onProgress).uploadProgress(onProgress);
     return response.info().status;
-  } finally {
-    clearInterval(timer);
-  }
+  });
 }
 
-function uploadFile({ url, headers }: TransferRequest, sourceUri: string): Promise<number> {
+function uploadWithBlobUtil({ url, headers }: TransferRequest, sourceUri: string): Promise<number> {
   const body = BlobUtil.wrap(convertUriToPath(sourceUri));
-  return waitForStatus(BlobUtil.fetch('PUT', url, { ...headers, ...UPLOAD_HEADERS }, body));
+  return waitForStatus(BlobUtil.fetch('PUT', url, { ...headers, ...BLOB_UTIL_UPLOAD_HEADERS }, body));
+}
+
+/**
+ * iOS continues a transfer for a suspended app only as an upload task that reads a file. In a
+ * background session blob-util creates only download tasks.
+ */
+async function uploadInBackgroundSession(
+  { url, headers }: TransferRequest,
+  sourceUri: string,
+): Promise<number> {
+  const { status } = await runWithIdleTimeout(({ signal, onProgress }) =>
+    new File(sourceUri).upload(url, {
+      httpMethod: 'PUT',
+      headers: { ...headers, ...CONTENT_TYPE_HEADER },
+      sessionType: 'background',
+      signal,
+      onProgress,
+    }),
+  );
+  return status;
+}
+
+function uploadFile(request: TransferRequest, sourceUri: string): Promise<number> {
+  const upload = Platform.OS === 'ios' ? uploadInBackgroundSession : uploadWithBlobUtil;
+  return upload(request, sourceUri);
 }
 
 async function downloadFile({ url, headers }: TransferRequest): Promise<string> {
