@@ -9,7 +9,11 @@ export const browserImageProcessor: ImageProcessor = {
     const width = Math.round(bitmap.width * scale);
     const height = Math.round(bitmap.height * scale);
     const canvas = new OffscreenCanvas(width, height);
-    canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
+    const context = canvas.getContext('2d');
+    if (!context) throw new Error(`no 2d context for a ${width}x${height} canvas`);
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, width, height);
+    context.drawImage(bitmap, 0, 0, width, height);
     const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 });
     return { uri: URL.createObjectURL(blob), width, height };
   },

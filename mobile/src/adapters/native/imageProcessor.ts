@@ -1,7 +1,9 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator } from 'expo-image-manipulator';
 
+import { OpaqueJpeg } from '../../../modules/opaque-jpeg';
 import type { ImageProcessor } from '../ImageProcessor';
+import { convertUriToPath, createTemporaryUri } from './localFiles';
 
 const JPEG_QUALITY = 0.85;
 
@@ -17,11 +19,9 @@ export const nativeImageProcessor: ImageProcessor = {
         image = await context.renderAsync();
       }
       // Encoding from pixels drops EXIF data, including the location.
-      const { uri, width, height } = await image.saveAsync({
-        format: SaveFormat.JPEG,
-        compress: JPEG_QUALITY,
-      });
-      return { uri, width, height };
+      const uri = `${createTemporaryUri()}.jpg`;
+      await OpaqueJpeg.writeImage(image, convertUriToPath(uri), JPEG_QUALITY);
+      return { uri, width: image.width, height: image.height };
     } finally {
       image.release();
       context.release();
