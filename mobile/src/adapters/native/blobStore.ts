@@ -1,9 +1,9 @@
-import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { File, Paths } from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
 
 import type { BlobStore } from '../BlobStore';
 import { convertUriToPath, deleteIfExists } from './localFiles';
+import { openInOtherApp } from './openInOtherApp';
 
 export const nativeBlobStore: BlobStore = {
   async inspectFile(uri) {
@@ -21,12 +21,5 @@ export const nativeBlobStore: BlobStore = {
     return file.exists ? file.uri : null;
   },
   removeFile: async path => deleteIfExists(new File(Paths.document, path)),
-  async openInOtherApp(uri, fileName) {
-    // A stored file is named by its hash, and other apps need the original name and extension.
-    const directory = new Directory(Paths.cache, 'opened');
-    directory.create({ idempotent: true });
-    const namedCopy = new File(directory, fileName);
-    await new File(uri).copy(namedCopy, { overwrite: true });
-    await shareAsync(namedCopy.uri);
-  },
+  openInOtherApp,
 };
