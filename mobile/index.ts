@@ -3,6 +3,8 @@ import { createElement } from 'react';
 
 import { registerBackgroundTask } from './src/adapters/native/backgroundTask';
 import { createNativeAdapters } from './src/adapters/native/createNativeAdapters';
+import { excludeDirectoryFromBackup } from './src/adapters/native/deviceBackup';
+import { CACHE_DIRECTORIES } from './src/services/cacheDirectories';
 import { App } from './src/App';
 import { createServices } from './src/services/createServices';
 import { runBackgroundSync } from './src/services/runBackgroundSync';
@@ -12,5 +14,6 @@ if (!serverUrl) throw new Error('EXPO_PUBLIC_SERVER_URL must be set when the app
 
 const services = createServices(createNativeAdapters(), serverUrl);
 
+void Promise.all(CACHE_DIRECTORIES.map(excludeDirectoryFromBackup));
 void registerBackgroundTask(() => runBackgroundSync(services));
 registerRootComponent(() => createElement(App, { services }));

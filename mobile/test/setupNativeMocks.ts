@@ -23,3 +23,10 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+// jest-expo's mock of this entry point does not write to its in-memory file system.
+jest.mock('expo-file-system/legacy', () => ({
+  async writeAsStringAsync(uri: string, text: string) {
+    const { File } = jest.requireActual('expo-file-system');
+    new File(uri).write(text);
+  },
+}));

@@ -17,6 +17,22 @@ it('reads the text of the latest write', async () => {
   expect(await nativeFileStore.readText('data/snapshot.json')).toBe('second');
 });
 
+it('keeps the later of two overlapping writes', async () => {
+  await Promise.all(
+    ['first', 'second'].map(text => nativeFileStore.writeText('data/snapshot.json', text)),
+  );
+
+  expect(await nativeFileStore.readText('data/snapshot.json')).toBe('second');
+});
+
+it('removes a file whose write is still in progress', async () => {
+  const write = nativeFileStore.writeText('data/snapshot.json', 'text');
+
+  await Promise.all([write, nativeFileStore.removeFile('data/snapshot.json')]);
+
+  expect(await nativeFileStore.readText('data/snapshot.json')).toBeNull();
+});
+
 it('reads the complete copy after an interruption of the final move', async () => {
   createFile('data/snapshot.json.complete', 'text');
 

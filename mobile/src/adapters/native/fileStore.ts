@@ -1,5 +1,6 @@
-import { uniq } from 'es-toolkit';
+import { Mutex, uniq } from 'es-toolkit';
 import { Directory, File, Paths } from 'expo-file-system';
+import { writeAsStringAsync } from 'expo-file-system/legacy';
 
 import type { FileStore } from '../FileStore';
 import { deleteIfExists } from './localFiles';
@@ -9,6 +10,18 @@ import { deleteIfExists } from './localFiles';
 const PARTIAL_SUFFIX = '.partial';
 const COMPLETE_SUFFIX = '.complete';
 
+const changeMutex = new Mutex();
+
+/** Keeps changes in the order of their calls, so a slow write cannot undo a later change. */
+async function runInOrder(change: () => void | Promise<void>): Promise<void> {
+  await changeMutex.acquire();
+  try {
+    await change();
+  } finally {
+    changeMutex.release();
+  }
+}
+
 function getFile(path: string): File {
   return new File(Paths.document, path);
 }
@@ -17,24 +30,24 @@ function getDirectory(path: string): Directory {
   return new Directory(Paths.document, path);
 }
 
+async function replaceFile(path: string, text: string): Promise<void> {
+  const file = getFile(path + PARTIAL_SUFFIX);
+  file.create({ intermediates: true, overwrite: true });
+  // File.write blocks the JavaScript thread until Expo SDK 58.
+  await writeAsStringAsync(file.uri, text);
+  file.moveSync(getFile(path + COMPLETE_SUFFIX), { overwrite: true });
+  file.moveSync(getFile(path), { overwrite: true });
+}
+
 export const nativeFileStore: FileStore = {
   async readText(path) {
     const file = [path, path + COMPLETE_SUFFIX].map(getFile).find(({ exists }) => exists);
     return file?.text() ?? null;
   },
-  async writeText(path, text) {
-    const file = getFile(path + PARTIAL_SUFFIX);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(text);
-    file.moveSync(getFile(path + COMPLETE_SUFFIX), { overwrite: true });
-    file.moveSync(getFile(path), { overwrite: true });
-  },
-  async removeFile(path) {
-    [path + COMPLETE_SUFFIX, path].map(getFile).forEach(deleteIfExists);
-  },
-  async removeDirectory(path) {
-    deleteIfExists(getDirectory(path));
-  },
+  writeText: (path, text) => runInOrder(() => replaceFile(path, text)),
+  removeFile: path =>
+    runInOrder(() => [path + COMPLETE_SUFFIX, path].map(getFile).forEach(deleteIfExists)),
+  removeDirectory: path => runInOrder(() => deleteIfExists(getDirectory(path))),
   async listFileNames(directoryPath) {
     const directory = getDirectory(directoryPath);
     if (!directory.exists) return [];

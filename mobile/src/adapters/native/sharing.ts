@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { writeAsStringAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
@@ -15,7 +16,7 @@ export const nativeSharing: Sharing = {
   async shareTextFile({ fileName, mimeType, text }) {
     const file = new File(Paths.cache, 'shared', sanitizeFileName(fileName));
     file.create({ intermediates: true, overwrite: true });
-    file.write(text);
+    await writeAsStringAsync(file.uri, text);
     await shareAsync(file.uri, { mimeType, UTI: UTI_BY_MIME_TYPE[mimeType] });
   },
   async shareMessage(message) {

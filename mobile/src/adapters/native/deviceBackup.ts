@@ -1,0 +1,17 @@
+import { Directory, type File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+
+import { convertUriToPath } from './localFiles';
+
+/** Android needs no call, because the backup rules of expo-secure-store include no files. */
+export async function excludeFromBackup(entry: File | Directory): Promise<void> {
+  if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(convertUriToPath(entry.uri));
+}
+
+/** Also covers the files that the FileStore writes under directoryPath later. */
+export async function excludeDirectoryFromBackup(directoryPath: string): Promise<void> {
+  const directory = new Directory(Paths.document, directoryPath);
+  directory.create({ intermediates: true, idempotent: true });
+  await excludeFromBackup(directory);
+}
