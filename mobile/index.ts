@@ -4,8 +4,8 @@ import { createElement } from 'react';
 import { registerBackgroundTask } from './src/adapters/native/backgroundTask';
 import { createNativeAdapters } from './src/adapters/native/createNativeAdapters';
 import { excludeDirectoryFromBackup } from './src/adapters/native/deviceBackup';
-import { CACHE_DIRECTORIES } from './src/services/cacheDirectories';
 import { App } from './src/App';
+import { CACHE_DIRECTORIES } from './src/services/cacheDirectories';
 import { createServices } from './src/services/createServices';
 import { runBackgroundSync } from './src/services/runBackgroundSync';
 

@@ -17,13 +17,19 @@ interface IntrospectedConfig {
       ios: { infoPlist: Record<string, unknown>; entitlements: Record<string, unknown> };
       android: {
         gradleProperties: { key?: string; value?: string }[];
-        manifest: { manifest: { application: ManifestElement[]; 'uses-permission': ManifestElement[] } };
+        manifest: {
+          manifest: { application: ManifestElement[]; 'uses-permission': ManifestElement[] };
+        };
       };
     };
   };
 }
 
-const EXPECTED_PROMPTS = ['NSCameraUsageDescription', 'NSPhotoLibraryAddUsageDescription', 'NSPhotoLibraryUsageDescription'];
+const EXPECTED_PROMPTS = [
+  'NSCameraUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
 /** expo-dev-client adds this prompt and removes it from release builds. */
 const DEBUG_PROMPT = 'NSLocalNetworkUsageDescription';
 const EXPECTED_ENTITLEMENTS = [
@@ -69,7 +75,9 @@ function checkPermissions(config: IntrospectedConfig): void {
 
 function checkLaunch({ plugins, _internal }: IntrospectedConfig): void {
   const { UIApplicationSceneManifest = {}, UIBackgroundModes } = _internal.modResults.ios.infoPlist;
-  const hasSceneDelegate = JSON.stringify(UIApplicationSceneManifest).includes('EXExpoAppSceneDelegate');
+  const hasSceneDelegate = JSON.stringify(UIApplicationSceneManifest).includes(
+    'EXExpoAppSceneDelegate',
+  );
 
   checkValue('iOS scene delegate', hasSceneDelegate, true);
   checkValue('iOS launch without a scene', plugins.includes('./config/withBackgroundLaunch'), true);

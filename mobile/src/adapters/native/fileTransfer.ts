@@ -24,7 +24,9 @@ function waitForStatus(task: StatefulPromise<FetchBlobResponse>): Promise<number
 
 function uploadWithBlobUtil({ url, headers }: TransferRequest, sourceUri: string): Promise<number> {
   const body = BlobUtil.wrap(convertUriToPath(sourceUri));
-  return waitForStatus(BlobUtil.fetch('PUT', url, { ...headers, ...BLOB_UTIL_UPLOAD_HEADERS }, body));
+  return waitForStatus(
+    BlobUtil.fetch('PUT', url, { ...headers, ...BLOB_UTIL_UPLOAD_HEADERS }, body),
+  );
 }
 
 /**

@@ -4,9 +4,15 @@ import { Mutex } from 'es-toolkit';
 // A second call of getTokens or clearCachedAccessToken rejects the one that is in progress.
 const tokenMutex = new Mutex();
 
-/** The library gives this rejection the same code as a network error. */
-function isConsentDeclined(error: unknown): boolean {
-  return error instanceof Error && error.message.startsWith('Failed authentication recovery');
+// The library gives these rejections the same code as a network error.
+const CONSENT_DECLINED_PATTERN = /^Failed authentication recovery/;
+const ACCOUNT_REMOVED_PATTERN = /Account(NotPresent|Deleted|Disabled)/;
+
+function isAccessLost(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  return (
+    CONSENT_DECLINED_PATTERN.test(error.message) || ACCOUNT_REMOVED_PATTERN.test(error.message)
+  );
 }
 
 /** Resolves with the cached access token, or with a new one if that is expiredToken. */
@@ -16,8 +22,9 @@ export async function getGoogleAccessToken(expiredToken?: string): Promise<strin
     if (expiredToken) await GoogleSignin.clearCachedAccessToken(expiredToken);
     return (await GoogleSignin.getTokens()).accessToken;
   } catch (error) {
-    // Closing the consent screen resumes the app, and the drive check would open it again.
-    if (isConsentDeclined(error)) await GoogleSignin.signOut();
+    // Until signOut, getCurrentUser still returns the account, so the drive would count as
+    // available and each check would open the consent screen again.
+    if (isAccessLost(error)) await GoogleSignin.signOut();
     throw error;
   } finally {
     tokenMutex.release();

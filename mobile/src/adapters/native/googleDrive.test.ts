@@ -75,6 +75,20 @@ describe('createGoogleDrive', () => {
     expect(await drive.isAvailable()).toBe(false);
   });
 
+  it('is unavailable after the Google account was removed from the device', async () => {
+    const { drive } = createDrive();
+    jest.mocked(GoogleSignin.getTokens).mockRejectedValue(new Error('AccountNotPresent'));
+
+    expect(await drive.isAvailable()).toBe(false);
+  });
+
+  it('stays available when a token cannot be fetched offline', async () => {
+    const { drive } = createDrive();
+    jest.mocked(GoogleSignin.getTokens).mockRejectedValue(new Error('NetworkError'));
+
+    expect(await drive.isAvailable()).toBe(true);
+  });
+
   it('completes operations that request a token at the same time', async () => {
     const { drive } = createDrive();
     mockExclusiveTokenRequests();

@@ -1,25 +1,41 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
 import { nativeLifecycle } from './lifecycle';
 
-jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(),
+}));
 
+const OFFLINE = { type: 'NONE', isConnected: false, isInternetReachable: false };
 const WIFI = { type: 'WIFI', isConnected: true, isInternetReachable: true };
 
-function getReportedChanges(states: object[]) {
-  const changes: boolean[] = [];
+async function getReportedChanges(queriedState, emittedStates) {
+  const changes = [];
+  jest.mocked(getNetworkStateAsync).mockReturnValue(Promise.resolve(queriedState));
   nativeLifecycle.onConnectivityChange(isConnected => changes.push(isConnected));
+  await new Promise(setImmediate);
   const [emitState] = jest.mocked(addNetworkStateListener).mock.lastCall;
-  states.forEach(state => emitState(state));
+  emittedStates.forEach(state => emitState(state));
   return changes;
 }
 
 describe('onConnectivityChange', () => {
-  it('reports a repeated state once', () => {
-    expect(getReportedChanges([WIFI, { ...WIFI }])).toEqual([true]);
+  it('does not report an event that repeats the initial state', async () => {
+    expect(await getReportedChanges(WIFI, [{ ...WIFI }])).toEqual([]);
   });
 
-  it('reports a change of network, which ends the open connections', () => {
-    expect(getReportedChanges([WIFI, { ...WIFI, type: 'CELLULAR' }])).toEqual([true, true]);
+  it('takes an event that precedes the queried state as the initial state', async () => {
+    const pendingQuery = new Promise(() => {});
+
+    expect(await getReportedChanges(pendingQuery, [WIFI])).toEqual([]);
+  });
+
+  it('reports the first connection after an offline launch once', async () => {
+    expect(await getReportedChanges(OFFLINE, [WIFI, { ...WIFI }])).toEqual([true]);
+  });
+
+  it('reports a change of network, which ends the open connections', async () => {
+    expect(await getReportedChanges(WIFI, [{ ...WIFI, type: 'CELLULAR' }])).toEqual([true]);
   });
 });

@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { addNetworkStateListener, type NetworkState } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import type { Lifecycle, Unsubscribe } from '../Lifecycle';
@@ -16,9 +16,14 @@ export const nativeLifecycle: Lifecycle = {
   onPause: listener => addAppStateListener('background', listener),
   onConnectivityChange(listener) {
     let previousState: NetworkState | undefined;
+    // iOS sends the initial state as an event, but only to the first listener. Android sends none
+    // while offline, so without this query the first real change would be taken for it.
+    void getNetworkStateAsync().then(state => {
+      previousState ??= state;
+    });
     // Android repeats the state for each change of signal strength or estimated bandwidth.
     const subscription = addNetworkStateListener(state => {
-      if (!isEqual(state, previousState)) listener(state.isConnected === true);
+      if (previousState && !isEqual(state, previousState)) listener(state.isConnected === true);
       previousState = state;
     });
     return () => subscription.remove();
