@@ -6,8 +6,8 @@ import { createPaintBlockReader } from './paintBlocks';
 import { COLUMN } from './paintTable';
 import type { PaintTraits } from './paintTable';
 import { createIdLookup, createListLookup } from './rowLookup';
+import { normalizeCode } from '../paintText/normalize';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
-import { normalizeCode } from '../search/normalize';
 
 /** Paint indexes from start up to, but not including, end. */
 export interface IndexRange {

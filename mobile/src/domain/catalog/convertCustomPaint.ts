@@ -2,7 +2,7 @@ import type { AppearanceCategory, Paint } from './paint';
 import { convertHexToLab } from '../color/convertColor';
 import type { CustomPaint } from '../inventory/customPaint';
 import { memoizeByReference } from '../memoizeByReference';
-import { normalizeText } from '../search/normalize';
+import { normalizeText } from '../paintText/normalize';
 
 export const ATTRIBUTE_KEY_BY_APPEARANCE: Record<AppearanceCategory, string> = {
   opaque: 'opacity.opaque',

@@ -1,6 +1,6 @@
 import { partition, upperFirst } from 'es-toolkit';
 
-import { normalizeText } from '../search/normalize';
+import { normalizeText } from '../paintText/normalize';
 
 interface CustomPaintDraft {
   brandName: string;

@@ -1,5 +1,5 @@
 import type { ColorStandard } from './catalogData';
-import { compactText } from '../search/normalize';
+import { compactText } from '../paintText/normalize';
 
 /** Keeps the standards whose code contains query, ignoring case, spaces and punctuation. */
 export function filterStandards(

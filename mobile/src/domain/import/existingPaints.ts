@@ -7,7 +7,7 @@ import type { Catalog } from '../catalog/catalog';
 import type { Binder, Paint } from '../catalog/paint';
 import type { Inventory } from '../inventory/inventory';
 import { getListedPaintIds } from '../lists/paintListSource';
-import { normalizeCode, normalizeText } from '../search/normalize';
+import { normalizeCode, normalizeText } from '../paintText/normalize';
 
 export interface ImportTarget {
   destination: ImportDestination;

@@ -2,7 +2,7 @@ import { isSubset, takeWhile } from 'es-toolkit';
 
 import type { Paint } from '../catalog/paint';
 import { isColorWord, isFinishWord } from '../import/matching/colorWords';
-import { compactText, normalizeText, splitWords } from '../search/normalize';
+import { compactText, normalizeText, splitWords } from '../paintText/normalize';
 
 const MODIFIER_WORDS = new Set(splitWords('light medium dark'));
 const JAPANESE_TEXT = /[\u3040-\u9fff]/;

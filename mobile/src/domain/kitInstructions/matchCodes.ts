@@ -3,7 +3,7 @@ import { hasOtherColorWord } from '../import/matching/colorWords';
 import type { PaintMatcher } from '../import/matching/createPaintMatcher';
 import type { MatchResult } from '../import/matching/decideMatch';
 import { EVIDENCE } from '../import/matching/evidence';
-import { splitWords } from '../search/normalize';
+import { splitWords } from '../paintText/normalize';
 
 type BrandRules = readonly [pattern: RegExp, brandName: string][];
 

@@ -6,8 +6,8 @@ import { KIT_REFERENCE } from './tokenizeInstruction';
 import type { PaintMatcher } from '../import/matching/createPaintMatcher';
 import type { MatchResult } from '../import/matching/decideMatch';
 import { EVIDENCE } from '../import/matching/evidence';
+import { splitWords } from '../paintText/normalize';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
-import { splitWords } from '../search/normalize';
 
 export interface ComponentMatch {
   /** The code, standard or name that identifies the component. */

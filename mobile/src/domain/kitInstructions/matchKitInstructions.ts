@@ -17,8 +17,8 @@ import {
   type PaintRequirement,
 } from '../inventory/paintRequirement';
 import type { StashIndex } from '../models/stashIndex';
+import { splitWords } from '../paintText/normalize';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
-import { splitWords } from '../search/normalize';
 
 interface MatchContext {
   brands: readonly Brand[];

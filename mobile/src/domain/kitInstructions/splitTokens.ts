@@ -2,7 +2,7 @@ import { dropWhile, takeWhile, uniq } from 'es-toolkit';
 
 import { hasKind, type Token, UNAMBIGUOUS_CODE } from './tokenizeInstruction';
 import { isFinishWord } from '../import/matching/colorWords';
-import { normalizeText } from '../search/normalize';
+import { normalizeText } from '../paintText/normalize';
 
 const CONJUNCTION = /^(?:and|&|with|then|und|et)$/i;
 const USAGE_SEPARATOR = /[:\t|=(–—→]| - /;

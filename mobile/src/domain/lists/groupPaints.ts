@@ -1,7 +1,7 @@
 import { memoize, sortBy } from 'es-toolkit';
 
 import type { Paint } from '../catalog/paint';
-import { normalizeText } from '../search/normalize';
+import { normalizeText } from '../paintText/normalize';
 
 interface PaintGroup {
   id: string;

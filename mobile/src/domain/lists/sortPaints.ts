@@ -4,7 +4,7 @@ import type { Paint } from '../catalog/paint';
 import { getLch } from '../color/lch';
 import { memoizeByReference } from '../memoizeByReference';
 import { padNumbers } from '../padNumbers';
-import { normalizeText } from '../search/normalize';
+import { normalizeText } from '../paintText/normalize';
 
 type PaintSortKey = 'brand' | 'name' | 'color';
 

@@ -1,6 +1,6 @@
 import type { Model } from '../inventory/model';
 import { memoizeByReference } from '../memoizeByReference';
-import { normalizeCode } from '../search/normalize';
+import { normalizeCode } from '../paintText/normalize';
 
 type Kit = Pick<Model, 'id' | 'maker' | 'kitNumber'>;
 

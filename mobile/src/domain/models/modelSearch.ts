@@ -5,7 +5,7 @@ import type { StashIndex } from './stashIndex';
 import type { Model, ModelStatus } from '../inventory/model';
 import type { SavedSearch } from '../inventory/savedSearch';
 import { memoizeByReference } from '../memoizeByReference';
-import { compactText, splitWords } from '../search/normalize';
+import { compactText, splitWords } from '../paintText/normalize';
 import type { Shop } from '../shops/shop';
 
 export type ModelFilter = Omit<SavedSearch, 'id' | 'name'>;

@@ -3,8 +3,8 @@ import type { StashIndex } from './stashIndex';
 import type { Model } from '../inventory/model';
 import { memoizeByReference } from '../memoizeByReference';
 import { padNumbers } from '../padNumbers';
+import { normalizeText } from '../paintText/normalize';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
-import { normalizeText } from '../search/normalize';
 
 export const MODEL_SORT_ORDERS = ['updated', 'created', 'name', 'scale', 'fewestMissing'] as const;
 type ModelSortOrder = (typeof MODEL_SORT_ORDERS)[number];

@@ -1,6 +1,6 @@
 import { MATCH_SCORE } from './matchScore';
-import { normalizeCode, removeLeadingZeros, splitWords } from './normalize';
 import type { Paint } from '../catalog/paint';
+import { normalizeCode, removeLeadingZeros, splitWords } from '../paintText/normalize';
 
 export type ScoreByTerm = Map<string, number>;
 

@@ -1,10 +1,10 @@
-import { splitWords } from './normalize';
 import { queryPaints, removeRedundantCorrections } from './queryPaints';
 import { queryCatalog } from './searchPaints';
 import type { IndexedCatalog } from './searchPaints';
 import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';
 import { memoizeByReference } from '../memoizeByReference';
+import { splitWords } from '../paintText/normalize';
 
 /** Splits paints into catalog indexes and the rest, once for all keystrokes of a search. */
 const createPaintSplitter = memoizeByReference((catalog: Catalog) =>

@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 
-import { normalizeText, splitWords } from './normalize';
 import { getCatalogWord } from './synonyms';
+import { normalizeText, splitWords } from '../paintText/normalize';
 
 const MAX_WORD_COUNT = 10;
 const DIGIT_PATTERN = /\d/;

@@ -1,4 +1,4 @@
-import { normalizeText } from './normalize';
+import { normalizeText } from '../paintText/normalize';
 
 const MAX_RECENT_QUERY_COUNT = 8;
 

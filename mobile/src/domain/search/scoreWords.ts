@@ -1,9 +1,9 @@
 import { MATCH_SCORE, SCORE_BIT_COUNT, SCORE_MASK } from './matchScore';
-import { removeLeadingZeros, CANONICAL_SPELLING_BY_VARIANT } from './normalize';
 import type { SearchIndex } from './searchIndex';
 import { isKnownPrefix } from './spelling';
 import { findPostingRange } from './termTable';
 import type { TermTable } from './termTable';
+import { removeLeadingZeros, CANONICAL_SPELLING_BY_VARIANT } from '../paintText/normalize';
 
 /** For each query word, the MATCH_SCORE of every paint. */
 export type WordScores = readonly Uint8Array[];

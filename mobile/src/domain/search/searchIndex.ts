@@ -7,13 +7,13 @@ import {
 } from './extractTerms';
 import type { ScoreByTerm } from './extractTerms';
 import { SCORE_BIT_COUNT } from './matchScore';
-import { splitWords } from './normalize';
 import { getBaseRelevance } from './rankPaints';
 import { addPosting, buildTermTable } from './termTable';
 import type { PostingsByTerm, TermTable } from './termTable';
 import { buildAllPaints } from '../catalog/buildAllPaints';
 import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';
+import { splitWords } from '../paintText/normalize';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 /** A JSON value that indexes an array of paints. */

@@ -1,5 +1,4 @@
 import { findPartialMatches } from './findPartialMatches';
-import { normalizeCode } from './normalize';
 import { queryIndex } from './queryIndex';
 import type { IndexMatches } from './queryIndex';
 import { queryPaints, removeRedundantCorrections } from './queryPaints';
@@ -8,6 +7,7 @@ import type { SearchFilter } from './searchFilter';
 import type { SearchIndex } from './searchIndex';
 import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';
+import { normalizeCode } from '../paintText/normalize';
 
 export interface IndexedCatalog {
   catalog: Catalog;

@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 
-import { CANONICAL_SPELLING_BY_VARIANT, removeLeadingZeros } from './normalize';
 import type { SearchIndex } from './searchIndex';
 import { hasTermWithPrefix } from './termTable';
-import { findTypoCorrections, isTypoOf, transposeLetters } from './typos';
+import { CANONICAL_SPELLING_BY_VARIANT, removeLeadingZeros } from '../paintText/normalize';
+import { findTypoCorrections, isTypoOf, transposeLetters } from '../paintText/typos';
 
 const MIN_CORRECTED_WORD_LENGTH = 3;
 const MIN_SPLIT_PART_LENGTH = 3;

@@ -1,4 +1,4 @@
-import { splitWords } from './normalize';
+import { splitWords } from '../paintText/normalize';
 
 /** Abbreviations, and basic colors in German, French, Spanish and Japanese (model-labelled). */
 const SYNONYMS_BY_CATALOG_WORD = {

@@ -4,7 +4,7 @@ import { getAllCountryNames, getCountryName } from './countryNames';
 import type { Shop } from './shop';
 import type { Language } from '../language';
 import { memoizeByReference } from '../memoizeByReference';
-import { normalizeText, splitWords } from '../search/normalize';
+import { normalizeText, splitWords } from '../paintText/normalize';
 
 export interface ShopGroup {
   country: string;

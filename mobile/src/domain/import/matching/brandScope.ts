@@ -4,8 +4,8 @@ import { getCodeFormat } from './paintKeys';
 import type { QueryKeys } from './paintKeys';
 import { getWordSpellings, splitMatchWords } from './splitMatchWords';
 import type { IndexRange } from '../../catalog/catalog';
+import { normalizeCode, removeLeadingZeros } from '../../paintText/normalize';
 import { SCORE_BIT_COUNT, SCORE_MASK } from '../../search/matchScore';
-import { normalizeCode, removeLeadingZeros } from '../../search/normalize';
 import type { IndexedCatalog } from '../../search/searchPaints';
 import { findPostingRange } from '../../search/termTable';
 

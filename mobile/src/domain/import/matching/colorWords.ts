@@ -1,4 +1,4 @@
-import { splitWords } from '../../search/normalize';
+import { splitWords } from '../../paintText/normalize';
 
 const FINISH_WORDS = new Set(
   splitWords('flat matt matte mat gloss semi satin silk silky metallic seidenmatt glänzend'),

@@ -2,7 +2,7 @@ import { groupBy, isSubset, memoize, uniq } from 'es-toolkit';
 
 import { splitMatchWords } from './splitMatchWords';
 import type { Catalog } from '../../catalog/catalog';
-import { isTypoOf } from '../../search/typos';
+import { isTypoOf } from '../../paintText/typos';
 
 export interface BrandMatch {
   /** Several when brands share an alias. */

@@ -10,7 +10,7 @@ import { EVIDENCE } from './evidence';
 import { CUSTOM_PAINT_MARKER, EMPTY_PAINT_QUERY } from './paintQuery';
 import type { PaintQuery } from './paintQuery';
 import { parseBarcode } from '../../barcode/barcode';
-import { normalizeCode } from '../../search/normalize';
+import { normalizeCode } from '../../paintText/normalize';
 import { searchPaints } from '../../search/searchPaints';
 import type { IndexedCatalog } from '../../search/searchPaints';
 

@@ -6,7 +6,7 @@ import { EVIDENCE, QUALIFIER_WORDS, isCodeOnly } from './evidence';
 import type { CodeAndName } from './splitCodeAndName';
 import { splitMatchWords } from './splitMatchWords';
 import type { Paint } from '../../catalog/paint';
-import { normalizeCode } from '../../search/normalize';
+import { normalizeCode } from '../../paintText/normalize';
 
 const NUMBER = /^\d+$/;
 const DOTTED_NUMBER = /^\d+[.,]\d/;

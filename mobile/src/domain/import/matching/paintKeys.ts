@@ -1,6 +1,6 @@
 import { splitMatchWords } from './splitMatchWords';
 import type { Paint } from '../../catalog/paint';
-import { normalizeCode } from '../../search/normalize';
+import { normalizeCode } from '../../paintText/normalize';
 
 export interface CodeKeys {
   key: string;

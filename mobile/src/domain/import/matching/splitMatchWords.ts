@@ -1,4 +1,4 @@
-import { splitWords } from '../../search/normalize';
+import { splitWords } from '../../paintText/normalize';
 
 const SYNONYMS = [
   'acrylic acryl acrylique acrílico acrílica アクリル 水性',

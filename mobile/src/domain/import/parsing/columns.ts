@@ -1,5 +1,5 @@
 import { HEADERS_BY_FIELD, KIT_HEADERS, NUMBER_HEADERS } from './columnHeaders';
-import { normalizeCode } from '../../search/normalize';
+import { normalizeCode } from '../../paintText/normalize';
 
 export type ColumnField = keyof typeof HEADERS_BY_FIELD;
 export type ImportKind = 'paints' | 'models';

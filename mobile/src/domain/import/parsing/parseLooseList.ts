@@ -6,8 +6,8 @@ import { isTitle, NO_HEADINGS, parseListHeading } from './parseListHeading';
 import { parseListItem } from './parseListItem';
 import { splitListItems } from './splitListItems';
 import { formatPaintTitle } from '../../lists/formatPaint';
+import { compactText } from '../../paintText/normalize';
 import type { SlicedTask } from '../../scheduling/runInTimeSlices';
-import { compactText } from '../../search/normalize';
 import type { PaintMatcher } from '../matching/createPaintMatcher';
 
 const LIST_MARKER = /^(?:[-–—*•·・#>☐☑✓✔]+ ?|\[[ x]?\] ?|\d{1,3}[.)] )+/i;

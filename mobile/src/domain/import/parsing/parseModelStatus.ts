@@ -1,7 +1,7 @@
 import { findKey } from 'es-toolkit';
 
 import type { ModelStatus } from '../../inventory/model';
-import { normalizeText } from '../../search/normalize';
+import { normalizeText } from '../../paintText/normalize';
 
 // planned is first because "not started" and "unbuilt" contain words of the other statuses.
 const PATTERN_BY_STATUS: Record<ModelStatus, RegExp> = {

@@ -1,5 +1,5 @@
 import type { PaintEntry } from './paintEntry';
-import { normalizeText } from '../../search/normalize';
+import { normalizeText } from '../../paintText/normalize';
 
 type StatusFields = Partial<Pick<PaintEntry, 'owned' | 'toBuy' | 'isLowStock'>>;
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SheetSearchBar } from '../../../components/catalog/SheetSearchBar';
 import { Swatch } from '../../../components/paint/Swatch';
 import { EmptyState, ListRow, ListSheet } from '../../../components/primitives';
-import { normalizeCode } from '../../../domain/search/normalize';
+import { normalizeCode } from '../../../domain/paintText/normalize';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 
 interface StandardPickerSheetProps {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SheetSearchBar } from '../../../components/catalog/SheetSearchBar';
 import { EmptyState, ListSheet, OptionRow } from '../../../components/primitives';
-import { normalizeText } from '../../../domain/search/normalize';
+import { normalizeText } from '../../../domain/paintText/normalize';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 
 interface BrandFilterSheetProps {

@@ -11,7 +11,7 @@ import type { ModelFilterProps } from './ModelFilterFields';
 import { Button, IconButton, ListRow, Text } from '../../../components/primitives';
 import type { SavedSearch } from '../../../domain/inventory/savedSearch';
 import { getSavedFilter } from '../../../domain/models/modelSearch';
-import { normalizeText } from '../../../domain/search/normalize';
+import { normalizeText } from '../../../domain/paintText/normalize';
 import { useInventoryStore } from '../../../store/inventoryStore';
 import { useAdapters } from '../../../store/storeContext';
 import { spacing } from '../../../theme/tokens.generated';
