@@ -1,5 +1,8 @@
 """Factories and queries that the shop, website and staff tests share."""
 
+from unittest.mock import patch
+
+from argon2 import PasswordHasher, profiles
 from sqlalchemy import select
 
 from tinlet.schemas.shop_input import ShopDetails, SuggestionInput
@@ -10,6 +13,8 @@ from tinlet.services.staff import save_staff_user
 SHOP_FIELDS = {"name": "Kit Cave", "country": "DE", "address": "Musterweg 1, Berlin"}
 SHOP_FORM = {**SHOP_FIELDS, "coordinates": "52.5, 13.4"}
 STAFF_LOGIN = {"email": "staff@example.com", "password": "correct horse battery"}
+# A hash stores its cost parameters, so verifying it is fast as well.
+FAST_PASSWORD_HASHER = PasswordHasher.from_parameters(profiles.CHEAPEST)
 
 
 def add_shop(database, shop_id="kit-cave", **fields):
@@ -31,7 +36,10 @@ def add_suggestion(database, corrected_shop_id=None, **fields):
 
 
 def add_staff_user(database, **fields):
-    with database.begin() as session:
+    with (
+        patch("tinlet.services.staff.password_hasher", FAST_PASSWORD_HASHER),
+        database.begin() as session,
+    ):
         save_staff_user(session, **STAFF_LOGIN | fields)
 
 
