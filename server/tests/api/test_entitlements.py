@@ -172,3 +172,11 @@ def test_rejected_stored_receipt_expires_after_paid_period(subscriber, store, da
     set_days_ago(database, Subscription.expires_at, 1)
 
     assert get_status(subscriber) == "expired"
+
+
+def test_store_failure_during_verification_is_logged(client, store, caplog):
+    store.results["receipt"] = StoreUnavailableError("Google Play returned HTTP 403")
+
+    verify_entitlement(client, "receipt")
+
+    assert "store_unavailable: Google Play returned HTTP 403" in caplog.text

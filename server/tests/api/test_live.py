@@ -1,12 +1,12 @@
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import text
+from sqlalchemy import func, select, text
 
 from tests.accounts import sign_in
 from tests.api_requests import put_snapshot, verify_entitlement
 from tinlet.app import create_app
 from tinlet.schemas.changes import Topic
-from tinlet.services.changes import announce_change
+from tinlet.services.changes import CHANNEL, announce_change
 
 
 @pytest.fixture
@@ -26,6 +26,11 @@ def websocket(anonymous_websocket, client):
 def announce_catalog_change(database):
     with database.begin() as session:
         announce_change(session, Topic.CATALOG)
+
+
+def send_malformed_notification(database):
+    with database.begin() as session:
+        session.execute(select(func.pg_notify(CHANNEL, "not JSON")))
 
 
 def test_snapshot_change_is_announced_with_etag(websocket, client):
@@ -59,6 +64,19 @@ def test_listener_recovers_from_closed_database_connection(websocket, database):
     assert websocket.receive_json() == {"topic": "ready"}
     announce_catalog_change(database)
     assert websocket.receive_json() == {"topic": "catalog"}
+
+
+def test_listener_recovers_from_malformed_notification(websocket, database):
+    send_malformed_notification(database)
+
+    assert websocket.receive_json() == {"topic": "ready"}
+
+
+def test_listener_logs_malformed_notification(websocket, database, caplog):
+    send_malformed_notification(database)
+    websocket.receive_json()
+
+    assert "change listener failed" in caplog.messages
 
 
 @pytest.mark.parametrize("message", ['{"token": "tinlet_unknown"}', "{}", "not JSON"])

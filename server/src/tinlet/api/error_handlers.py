@@ -41,6 +41,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+        if error.status >= HTTPStatus.INTERNAL_SERVER_ERROR:
+            logger.warning("request failed with %s: %s", error.code, error.message)
         headers = {"WWW-Authenticate": "Bearer"} if isinstance(error, UnauthorizedError) else None
         return build_error_response(error.status, error.code, error.message, headers)
 
@@ -65,6 +67,7 @@ def register_error_handlers(app: FastAPI) -> None:
             HTTPStatus.SERVICE_UNAVAILABLE, "database_unavailable", "the database is unavailable"
         )
 
+    # Starlette raises the error again after this handler, and uvicorn logs its traceback.
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
         return build_error_response(

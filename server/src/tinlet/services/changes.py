@@ -60,6 +60,9 @@ class ChangeListener:
                 await self._listen_until_disconnected()
             except psycopg.Error as error:
                 logger.warning("change listener disconnected: %s", error)
+            except Exception:
+                # No caller awaits this task, so an uncaught error would end it without a log entry.
+                logger.exception("change listener failed")
             self._is_listening = False
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
