@@ -44,7 +44,7 @@ def prepare_environment(
 
 @cli.command("serve")
 def serve_api(port: int = 8000, host: str = "127.0.0.1") -> None:
-    """Serve the API with test logins and stand-ins for the external services."""
+    """Serve the API with test logins and fakes of the external services."""
     run_http_server("tinlet_dev.app:create_dev_app", host=host, port=port)
 
 

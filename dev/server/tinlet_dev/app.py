@@ -1,4 +1,4 @@
-"""The development entry point: hands stand-ins to the production app."""
+"""The development entry point: passes fake integrations to the production app."""
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware

@@ -21,13 +21,13 @@ def prepare_database(settings: DevSettings, *, should_reset: bool) -> None:
             drop_database(settings.database_url)
         create_database_if_missing(settings.database_url)
     except (psycopg.OperationalError, psycopg.errors.InsufficientPrivilege) as error:
-        raise SystemExit(get_advice(error, settings.database_url)) from None
+        raise SystemExit(format_connection_error(error, settings.database_url)) from None
     engine = create_database_engine(settings)
     migrate_database(engine)
     engine.dispose()
 
 
-def get_advice(error: psycopg.Error, database_url: str) -> str:
+def format_connection_error(error: psycopg.Error, database_url: str) -> str:
     address = make_url(database_url).render_as_string(hide_password=True)
     if isinstance(error, psycopg.errors.InsufficientPrivilege):
         return (

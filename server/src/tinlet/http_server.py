@@ -3,8 +3,8 @@ import uvicorn
 SHUTDOWN_TIMEOUT_SECONDS = 20
 # Longer than the 60 s for which common proxies keep an idle connection.
 KEEP_ALIVE_SECONDS = 75
-# uvicorn kills a child process that is silent for this long. On a busy machine, imports alone
-# exceed its default of 5 s.
+# uvicorn kills a child process that fails its health check for this long. Under high load,
+# imports alone exceed its default of 5 s.
 PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 MAX_WEBSOCKET_MESSAGE_BYTES = 16 * 1024
 

@@ -1,4 +1,4 @@
-"""Stand-ins for the app stores and for Apple's revocation endpoint."""
+"""Fakes of the app stores and of Apple's revocation endpoint."""
 
 import logging
 from datetime import timedelta

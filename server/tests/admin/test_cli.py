@@ -12,7 +12,7 @@ SHOP_CSV = "name,country,address,lat,lon\nGießast,DE,Weg 1,52.5,13.4\n"
 @pytest.fixture
 def run_command(database, database_url):
     runner = CliRunner(env={"DATABASE_URL": database_url})
-    return lambda *arguments, typed_text=None: runner.invoke(cli, arguments, input=typed_text)
+    return lambda *arguments, stdin_text=None: runner.invoke(cli, arguments, input=stdin_text)
 
 
 @pytest.fixture
@@ -26,20 +26,20 @@ def import_file(run_command, tmp_path):
 
 
 def test_staff_create_stores_an_argon2_hash(run_command, database):
-    run_command("staff", "create", "new@example.com", typed_text="a long password\n" * 2)
+    run_command("staff", "create", "new@example.com", stdin_text="a long password\n" * 2)
 
     [user] = list_rows(database, StaffUser)
     assert user.password_hash.startswith("$argon2id$")
 
 
 def test_staff_create_refuses_a_short_password(run_command):
-    result = run_command("staff", "create", "new@example.com", typed_text="short\n" * 2)
+    result = run_command("staff", "create", "new@example.com", stdin_text="short\n" * 2)
 
     assert "at least 12 characters" in result.output
 
 
 def test_staff_create_refuses_an_invalid_email(run_command):
-    result = run_command("staff", "create", "nobody", typed_text="a long password\n" * 2)
+    result = run_command("staff", "create", "nobody", stdin_text="a long password\n" * 2)
 
     assert "not a valid email address" in result.output
 

@@ -6,19 +6,19 @@ from tests.small_catalog import import_small_catalog
 
 
 @pytest.fixture
-def sample_client(client, database):
+def catalog_client(client, database):
     import_small_catalog(database)
     return client
 
 
-def test_brands_are_ordered_by_popularity(sample_client):
-    brands = sample_client.get("/brands").json()
+def test_brands_are_ordered_by_popularity(catalog_client):
+    brands = catalog_client.get("/brands").json()
 
     assert [brand["name"] for brand in brands[:3]] == ["Tamiya", "Vallejo", "Mr Hobby"]
 
 
-def test_brand_types_are_limited_to_the_brand(sample_client):
-    assert sample_client.get("/brands/alclad-ii/types").json() == [
+def test_brand_types_are_limited_to_the_brand(catalog_client):
+    assert catalog_client.get("/brands/alclad-ii/types").json() == [
         {"id": "alclad-ii-regular", "brandId": "alclad-ii", "name": "Regular"}
     ]
 
@@ -27,8 +27,8 @@ def test_brand_types_returns_404_for_unknown_brand(client):
     assert get_error(client.get("/brands/unknown/types")) == (404, "brand_not_found")
 
 
-def test_paints_are_filtered_by_type_in_natural_order(sample_client):
-    page = sample_client.get("/paints", params={"typeId": "tamiya-aircraft-spray"}).json()
+def test_paints_are_filtered_by_type_in_natural_order(catalog_client):
+    page = catalog_client.get("/paints", params={"typeId": "tamiya-aircraft-spray"}).json()
 
     assert [paint["code"] for paint in page["items"]] == [
         "AS-5",
@@ -39,11 +39,11 @@ def test_paints_are_filtered_by_type_in_natural_order(sample_client):
     ]
 
 
-def test_pages_together_hold_every_paint_once(sample_client):
-    first_page = sample_client.get("/paints", params={"limit": 5}).json()
-    last_page = sample_client.get("/paints", params={"cursor": first_page["nextCursor"]}).json()
+def test_pages_together_hold_every_paint_once(catalog_client):
+    first_page = catalog_client.get("/paints", params={"limit": 5}).json()
+    last_page = catalog_client.get("/paints", params={"cursor": first_page["nextCursor"]}).json()
 
-    assert first_page["items"] + last_page["items"] == sample_client.get("/paints").json()["items"]
+    assert first_page["items"] + last_page["items"] == catalog_client.get("/paints").json()["items"]
 
 
 def test_full_last_page_has_no_cursor(client, database):
@@ -58,8 +58,8 @@ def test_total_count_covers_all_pages(client, database):
     assert client.get("/paints", params={"limit": 1}).json()["totalCount"] == 2
 
 
-def test_paints_are_compressed(sample_client):
-    assert sample_client.get("/paints").headers["Content-Encoding"] == "gzip"
+def test_paints_are_compressed(catalog_client):
+    assert catalog_client.get("/paints").headers["Content-Encoding"] == "gzip"
 
 
 def test_paint_has_its_attributes_in_five_languages(client, database):

@@ -21,7 +21,7 @@ from tinlet.services.subscriptions import recheck_subscriptions
 
 
 class FakeStore:
-    """Answers each receipt token with the Purchase or the error in `results`."""
+    """Returns the Purchase, or raises the error, that `results` holds for a receipt token."""
 
     def __init__(self):
         self.results = {}
@@ -54,7 +54,7 @@ def integrations(integrations, store):
 
 @pytest.fixture
 def subscriber(client, store, database):
-    """A client whose trial is over and whose subscription is due for a check."""
+    """A client whose trial has expired and whose subscription is due for a check."""
     store.results["receipt"] = replace(PURCHASE, buyer_account_id=client.account_id)
     verify_entitlement(client, "receipt").raise_for_status()
     set_days_ago(database, Account.trial_ends_at, 100)

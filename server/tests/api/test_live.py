@@ -100,7 +100,7 @@ def test_deleting_other_session_keeps_connection_open(websocket, app, issuer, da
     assert websocket.receive_json() == {"topic": "catalog"}
 
 
-def test_silent_client_is_closed_after_timeout(anonymous_client, monkeypatch):
+def test_unauthenticated_client_is_closed_after_timeout(anonymous_client, monkeypatch):
     monkeypatch.setattr("tinlet.api.live.AUTHENTICATION_TIMEOUT_SECONDS", 0)
 
     with anonymous_client.websocket_connect("/live") as websocket:

@@ -1,4 +1,4 @@
-"""SQLAdmin has no CSRF protection, so every write must name this website as its Origin."""
+"""SQLAdmin has no CSRF protection, so every write needs a same-origin Origin header."""
 
 from http import HTTPStatus
 

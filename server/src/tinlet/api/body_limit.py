@@ -1,4 +1,4 @@
-"""Limits request bodies. Starlette's own middleware does not answer in the API's error shape."""
+"""Limits request bodies. Starlette's own middleware does not return an ErrorResponse."""
 
 from http import HTTPStatus
 

@@ -52,7 +52,7 @@ async def read_chunks(upload: UploadFile) -> AsyncIterator[bytes]:
 
 @asynccontextmanager
 async def spool_upload(request: Request) -> AsyncIterator[UploadFile]:
-    """Receive into an unnamed temporary file, which leaves nothing if the process is killed."""
+    """Receive into an unnamed temporary file, which the kernel removes if the process is killed."""
     if request.headers.get("Content-Type", "").startswith(MULTIPART_MEDIA_TYPE):
         async with request.form(max_files=1, max_fields=10) as form:
             part = form.get("file")

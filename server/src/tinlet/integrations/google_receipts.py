@@ -75,9 +75,9 @@ class GoogleReceiptVerifier:
         subscription = self._fetch_subscription(receipt_token)
         item = self._find_line_item(subscription)
         state = subscription.subscription_state
-        is_paid_up = item.expiry_time is not None and item.expiry_time > get_current_time()
+        is_unexpired = item.expiry_time is not None and item.expiry_time > get_current_time()
         is_entitled = state in ENTITLED_STATES or (
-            state == "SUBSCRIPTION_STATE_CANCELED" and is_paid_up
+            state == "SUBSCRIPTION_STATE_CANCELED" and is_unexpired
         )
         is_incomplete = state == "SUBSCRIPTION_STATE_PENDING"
         if is_entitled and subscription.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_PENDING":
@@ -109,7 +109,7 @@ class GoogleReceiptVerifier:
         raise InvalidReceiptError("purchase has no known productId")
 
     def _acknowledge_purchase(self, product_id: str, purchase_token: str) -> bool:
-        """Return whether it succeeded. Google refunds a purchase after 3 days without it."""
+        """Return True on success. Google refunds an unacknowledged purchase after 3 days."""
         path = f"/subscriptions/{product_id}/tokens/{purchase_token}:acknowledge"
         try:
             self._send_request("POST", path)

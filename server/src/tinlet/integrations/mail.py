@@ -12,7 +12,7 @@ class MailDeliveryError(Exception):
 
 
 class RecipientRefusedError(MailDeliveryError):
-    """The mail server answered, and refused the recipient."""
+    """The SMTP server rejected the recipient address."""
 
 
 class Mailer(Protocol):

@@ -34,7 +34,7 @@ class Purchase:
 
 class ReceiptVerifier(Protocol):
     def verify_receipt(self, receipt_token: str, *, account_id: UUID) -> Purchase:
-        """Ask the store about a receipt. account_id is the buyer if the store names none.
+        """Verify receipt_token with the store. account_id is the default buyer_account_id.
 
         Raises InvalidReceiptError or StoreUnavailableError.
         """

@@ -1,4 +1,4 @@
-"""Periodic jobs. Each is idempotent and finds its work in our tables, so a lost message is safe."""
+"""Periodic jobs. Each is idempotent and queries its pending rows, so a lost message is safe."""
 
 from collections.abc import Callable
 from datetime import timedelta

@@ -23,7 +23,7 @@ class Shop(ShopColumns, Base):
     id: Mapped[str] = mapped_column(primary_key=True)
     lat: Mapped[float] = mapped_column(Double)
     lon: Mapped[float] = mapped_column(Double)
-    # A removed shop keeps its row, so that devices learn of the removal by updatedSince.
+    # A removed shop keeps its row, so that an updatedSince query returns the removal.
     is_removed: Mapped[bool]
     updated_at: Mapped[datetime] = mapped_column(index=True)
 

@@ -26,5 +26,5 @@ class Subscription(Base):
     is_entitled: Mapped[bool]
     # None until the first payment completes.
     expires_at: Mapped[datetime | None]
-    # None once the store has nothing more to report.
+    # None once the state of the subscription is final.
     next_check_at: Mapped[datetime | None] = mapped_column(index=True)

@@ -44,9 +44,9 @@ def normalize_line(text: str) -> str:
 
 
 def normalize_number(text: str) -> str:
-    """Convert full-width digits and dashes to ASCII, and remove the direction marks of a paste."""
-    unmarked_text = re.sub(r"[\u200e\u202a-\u202e]", "", unicodedata.normalize("NFKC", text))
-    return normalize_line(re.sub(r"[\u2010-\u2015\u2212]", "-", unmarked_text))
+    """Convert full-width digits and dashes to ASCII, and remove bidirectional control marks."""
+    stripped_text = re.sub(r"[\u200e\u202a-\u202e]", "", unicodedata.normalize("NFKC", text))
+    return normalize_line(re.sub(r"[\u2010-\u2015\u2212]", "-", stripped_text))
 
 
 def split_lines(text: str) -> list[str]:

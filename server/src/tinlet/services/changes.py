@@ -1,4 +1,4 @@
-"""Carries change announcements between processes with PostgreSQL LISTEN/NOTIFY."""
+"""Sends change notifications between processes with PostgreSQL LISTEN/NOTIFY."""
 
 import asyncio
 import logging
@@ -33,7 +33,7 @@ def announce_change(
 
 
 class ChangeListener:
-    """Distributes announcements to the WebSocket connections of this process."""
+    """Distributes notifications to the WebSocket connections of this process."""
 
     def __init__(self, database_url: str) -> None:
         self._database_url = database_url

@@ -25,7 +25,7 @@ def list_subscriptions(session: Session, account: Account) -> Sequence[Subscript
 
 
 def build_entitlement(account: Account, subscriptions: Sequence[Subscription]) -> Entitlement:
-    """Only a store's answer ends a subscription, so it stays active through a store outage."""
+    """Only a store response ends a subscription, so it stays active during a store outage."""
     now = get_current_time()
     subscription = next((item for item in subscriptions if item.is_entitled), None)
     if subscription:

@@ -19,7 +19,7 @@ class RateLimit:
     window: timedelta
 
     def is_reached(self, session: Session, subject: str) -> bool:
-        """Also locks subject until the transaction ends, so concurrent requests cannot overrun."""
+        """Also locks subject until the transaction ends, which serializes its requests."""
         key = self._build_key(subject)
         session.execute(select(func.pg_advisory_xact_lock(func.hashtext(key))))
         query = select(func.count()).where(

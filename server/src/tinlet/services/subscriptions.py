@@ -56,7 +56,7 @@ def record_receipt(context: AppContext, account_id: UUID, receipt: Receipt) -> N
         session.execute(select(func.pg_advisory_xact_lock(func.hashtext(purchase.purchase_id))))
         subscription = session.get(Subscription, (receipt.store, purchase.purchase_id))
         owner_id = subscription.account_id if subscription else purchase.buyer_account_id
-        # The purchase of a deleted account passes to the next account that sends it.
+        # The purchase of a deleted account is transferred to the next account that sends it.
         if owner_id != account_id and session.get(Account, owner_id) is not None:
             raise ConflictError("receipt_in_use", "the purchase belongs to another account")
         if subscription is None:
@@ -69,7 +69,7 @@ def record_receipt(context: AppContext, account_id: UUID, receipt: Receipt) -> N
 
 
 def recheck_subscriptions(context: AppContext) -> None:
-    """Ask the stores about the due subscriptions of all accounts."""
+    """Query the stores for the due subscriptions of all accounts."""
     query = select(Subscription).where(Subscription.next_check_at <= get_current_time())
     with context.database.begin() as session:
         due_subscriptions = session.scalars(query).all()
