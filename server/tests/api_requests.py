@@ -26,8 +26,23 @@ def put_snapshot(client, content, *, etag=None, referenced_files=()):
     return client.put("/snapshot", json=body, headers=headers)
 
 
+def post_patch(client, content, *, etag, added_files=(), removed_files=(), **fields):
+    body = {
+        "content": content,
+        "addedHashes": list(map(hash_content, added_files)),
+        "removedHashes": list(map(hash_content, removed_files)),
+    }
+    return client.post("/snapshot/patches", json=body | fields, headers={"If-Match": etag})
+
+
+def append_patch(client, content, **fields):
+    """Append a patch to the current state and return the new ETag."""
+    etag = client.get("/snapshot/patches").headers["ETag"]
+    return post_patch(client, content, etag=etag, **fields).raise_for_status().headers["ETag"]
+
+
 def overwrite_snapshot(client, content, *, referenced_files=()):
-    etag = client.get("/snapshot").headers.get("ETag")
+    etag = client.get("/snapshot/patches").headers.get("ETag")
     put_snapshot(client, content, etag=etag, referenced_files=referenced_files).raise_for_status()
 
 

@@ -29,6 +29,13 @@ class ConflictError(ApiError):
     status = HTTPStatus.CONFLICT
 
 
+class AccountDeletedError(ApiError):
+    status = HTTPStatus.GONE
+
+    def __init__(self) -> None:
+        super().__init__("account_deleted", "the account of this token was deleted")
+
+
 class PreconditionFailedError(ApiError):
     status = HTTPStatus.PRECONDITION_FAILED
 

@@ -1,24 +1,30 @@
 from unittest.mock import Mock
+from uuid import uuid4
 
 import pytest
 
-from tests.accounts import sign_in
-from tests.api_requests import put_file, put_snapshot, verify_entitlement
+from tests.accounts import post_session, sign_in
+from tests.api_requests import append_patch, get_error, put_file, put_snapshot, verify_entitlement
 from tests.stored_state import count_rows, list_disk_files
 from tinlet.models.base import Base
 from tinlet.services.account_deletion import remove_pending_directories
 
 
-def test_deletion_leaves_only_used_trial_row(client, database):
+def test_deletion_leaves_only_identifiers_and_used_trial(client, database):
     put_file(client, b"photo")
     put_snapshot(client, "stash")
+    append_patch(client, "toggle")
     client.post("/snapshot/versions")
     verify_entitlement(client, "dev:active:monthly")
 
     client.delete("/account")
 
     tables = Base.metadata.sorted_tables
-    assert [table.name for table in tables if count_rows(database, table)] == ["used_trials"]
+    assert [table.name for table in tables if count_rows(database, table)] == [
+        "deleted_account_tokens",
+        "deleted_accounts",
+        "used_trials",
+    ]
 
 
 def test_deletion_removes_files_from_disk(client, settings):
@@ -49,3 +55,28 @@ def test_recreated_account_keeps_first_trial_end(client, issuer, deletion_count)
         sign_in(client, issuer.issue_token("alice"))
 
     assert verify_entitlement(client).json()["trialEndsAt"] == expected_trial_end
+
+
+def test_token_of_deleted_account_gets_410(client):
+    client.delete("/account")
+
+    assert get_error(client.get("/usage")) == (410, "account_deleted")
+
+
+def get_previous_account_status(client, issuer, account_id):
+    response = post_session(client, issuer.issue_token("alice"), previousAccountId=str(account_id))
+    return response.json()["previousAccountStatus"]
+
+
+def test_sign_in_reports_existing_previous_account(client, issuer):
+    assert get_previous_account_status(client, issuer, client.account_id) == "existing"
+
+
+def test_sign_in_reports_deleted_previous_account(client, issuer):
+    client.delete("/account")
+
+    assert get_previous_account_status(client, issuer, client.account_id) == "deleted"
+
+
+def test_sign_in_reports_unknown_previous_account(client, issuer):
+    assert get_previous_account_status(client, issuer, uuid4()) == "unknown"

@@ -1,6 +1,13 @@
 import pytest
 
-from tests.api_requests import get_error, get_file_url, put_file, put_snapshot, verify_entitlement
+from tests.api_requests import (
+    get_error,
+    get_file_url,
+    post_patch,
+    put_file,
+    put_snapshot,
+    verify_entitlement,
+)
 from tests.stored_state import set_days_ago
 from tinlet.models.stored_file import StoredFile
 from tinlet.services.files import purge_deleted_files
@@ -81,6 +88,21 @@ def test_snapshot_of_other_account_cannot_be_saved_as_version(client, other_clie
     assert other_client.post("/snapshot/versions").status_code == 404
 
 
+def test_patches_of_other_account_are_not_found(client, other_client):
+    etag = put_snapshot(client, "stash").headers["ETag"]
+    post_patch(client, "toggle", etag=etag)
+
+    response = other_client.get("/snapshot/patches", headers={"If-None-Match": etag})
+
+    assert get_error(response) == (404, "snapshot_not_found")
+
+
+def test_snapshot_of_other_account_cannot_be_patched(client, other_client):
+    etag = put_snapshot(client, "stash").headers["ETag"]
+
+    assert post_patch(other_client, "toggle", etag=etag).status_code == 412
+
+
 def test_version_list_excludes_other_account(client, other_client):
     put_snapshot(client, "stash")
     client.post("/snapshot/versions")
@@ -88,11 +110,12 @@ def test_version_list_excludes_other_account(client, other_client):
     assert other_client.get("/snapshot/versions").json() == []
 
 
-def test_version_of_other_account_returns_404(client, other_client):
+@pytest.mark.parametrize("suffix", ["", "/patches"])
+def test_version_of_other_account_returns_404(client, other_client, suffix):
     put_snapshot(client, "stash")
     version_id = client.post("/snapshot/versions").json()["id"]
 
-    response = other_client.get(f"/snapshot/versions/{version_id}")
+    response = other_client.get(f"/snapshot/versions/{version_id}{suffix}")
 
     assert get_error(response) == (404, "version_not_found")
 

@@ -1,25 +1,94 @@
+from datetime import UTC, datetime
+
 import pytest
 
-from tests.api_requests import get_error, overwrite_snapshot
-from tests.stored_state import set_days_ago
-from tinlet.models.snapshot import Snapshot, SnapshotVersion
+from tests.api_requests import append_patch, get_error, overwrite_snapshot
+from tests.stored_state import count_rows, set_days_ago
+from tinlet.models.snapshot import FullSnapshot, Snapshot, SnapshotVersion
 from tinlet.services.snapshot_versions import purge_expired_versions
 
 VERSIONS_URL = "/snapshot/versions"
 
 
+def read_version(client, version_id):
+    content = client.get(f"{VERSIONS_URL}/{version_id}").json()["content"]
+    patches = client.get(f"{VERSIONS_URL}/{version_id}/patches").json()["patches"]
+    return " + ".join([content, *patches])
+
+
 def list_versions(client):
-    return [
-        (version["kind"], client.get(f"{VERSIONS_URL}/{version['id']}").json()["content"])
-        for version in client.get(VERSIONS_URL).json()
-    ]
+    versions = client.get(VERSIONS_URL).json()
+    return [(version["kind"], read_version(client, version["id"])) for version in versions]
 
 
-def test_writes_on_one_day_create_no_version(client):
-    overwrite_snapshot(client, "morning")
-    overwrite_snapshot(client, "evening")
+def set_time_of_day(monkeypatch, hour, minute):
+    time = datetime(2027, 1, 4, hour, minute, tzinfo=UTC)
+    for module_name in ["snapshots", "snapshot_versions"]:
+        monkeypatch.setattr(f"tinlet.services.{module_name}.get_current_time", lambda: time)
+
+
+def test_last_state_of_each_hour_is_kept(client, monkeypatch):
+    set_time_of_day(monkeypatch, 9, 0)
+    overwrite_snapshot(client, "9:00")
+    set_time_of_day(monkeypatch, 9, 59)
+    append_patch(client, "9:59")
+    set_time_of_day(monkeypatch, 10, 0)
+
+    append_patch(client, "10:00")
+
+    assert list_versions(client) == [("hourly", "9:00 + 9:59")]
+
+
+@pytest.mark.parametrize("kind", ["beforeImport", "beforeRemoval", "beforeRestore"])
+def test_write_keeps_replaced_state_once_as_requested_kind(client, database, kind):
+    overwrite_snapshot(client, "yesterday")
+    set_days_ago(database, Snapshot.saved_at, 1)
+
+    append_patch(client, "today", versionKind=kind)
+
+    assert list_versions(client) == [(kind, "yesterday")]
+
+
+def test_version_has_edit_id_of_write(client):
+    overwrite_snapshot(client, "stash")
+
+    append_patch(client, "import", versionKind="beforeImport", editId="stream-1")
+
+    assert client.get(VERSIONS_URL).json()[0]["editId"] == "stream-1"
+
+
+def test_version_keeps_its_patches_after_full_upload(client):
+    overwrite_snapshot(client, "stash")
+    append_patch(client, "toggle")
+    append_patch(client, "import", versionKind="beforeImport")
+
+    overwrite_snapshot(client, "compacted")
+
+    assert ("beforeImport", "stash + toggle") in list_versions(client)
+
+
+def test_purge_removes_hourly_version_after_one_day(client, context, monkeypatch):
+    with monkeypatch.context() as clock_patch:
+        set_time_of_day(clock_patch, 9, 0)
+        overwrite_snapshot(client, "9:00")
+        set_time_of_day(clock_patch, 10, 0)
+        append_patch(client, "10:00")
+    set_days_ago(context.database, SnapshotVersion.created_at, 1.1)
+
+    purge_expired_versions(context)
 
     assert list_versions(client) == []
+
+
+def test_purge_removes_full_snapshot_of_expired_version(client, context):
+    overwrite_snapshot(client, "old")
+    client.post(VERSIONS_URL)
+    overwrite_snapshot(client, "current")
+    set_days_ago(context.database, SnapshotVersion.created_at, 31)
+
+    purge_expired_versions(context)
+
+    assert count_rows(context.database, FullSnapshot) == 1
 
 
 def test_last_snapshot_of_each_day_is_listed_newest_first(client, database):

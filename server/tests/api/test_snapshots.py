@@ -1,3 +1,7 @@
+import gzip
+import json
+from random import Random
+
 import pytest
 
 from tests.api_requests import (
@@ -10,10 +14,19 @@ from tests.api_requests import (
 from tests.stored_state import set_days_ago
 from tinlet.models.account import Account
 
+GZIP_BODY = gzip.compress(json.dumps({"content": "stash", "referencedHashes": []}).encode())
+
 
 @pytest.fixture
 def settings(settings):
-    return settings.model_copy(update={"max_snapshot_bytes": 1000})
+    return settings.model_copy(
+        update={"max_snapshot_bytes": 200, "max_expanded_snapshot_bytes": 1000}
+    )
+
+
+def put_gzip_body(client, body):
+    headers = {"If-None-Match": "*", "Content-Type": "application/gzip"}
+    return client.put("/snapshot", content=body, headers=headers)
 
 
 def test_get_snapshot_returns_404_before_first_put(client):
@@ -125,3 +138,26 @@ def test_put_snapshot_is_accepted_long_after_expiry(client, database):
     set_days_ago(database, Account.trial_ends_at, 400)
 
     assert put_snapshot(client, "queued edits").status_code == 204
+
+
+def test_put_snapshot_accepts_gzip_body(client):
+    put_gzip_body(client, GZIP_BODY)
+
+    assert client.get("/snapshot").json() == {"content": "stash"}
+
+
+@pytest.mark.parametrize("body", [b"not gzip", GZIP_BODY[:-4]], ids=["invalid", "truncated"])
+def test_put_snapshot_rejects_damaged_gzip_body(client, body):
+    assert get_error(put_gzip_body(client, body)) == (422, "invalid_request")
+
+
+def test_decompression_stops_at_size_limit(client):
+    body = gzip.compress(b" " * 8_000_000)
+
+    assert get_error(put_gzip_body(client, body)) == (413, "snapshot_too_large")
+
+
+def test_compressed_size_is_limited(client):
+    content = Random(0).randbytes(400).hex()
+
+    assert get_error(put_snapshot(client, content)) == (413, "snapshot_too_large")

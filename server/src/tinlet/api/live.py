@@ -13,7 +13,7 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from tinlet.api.dependencies import ContextDependency
 from tinlet.context import AppContext
-from tinlet.errors import ServiceUnavailableError, UnauthorizedError
+from tinlet.errors import AccountDeletedError, ServiceUnavailableError, UnauthorizedError
 from tinlet.schemas.changes import LiveCredentials, Topic
 from tinlet.services.changes import ChangeListener
 from tinlet.services.sessions import authenticate_token
@@ -54,7 +54,7 @@ async def serve_connection(websocket: WebSocket, context: AppContext) -> int | N
             tasks.start_soon(send_changes, websocket, context, token)
             await wait_for_disconnect(websocket)
             tasks.cancel_scope.cancel()
-    except* (UnauthorizedError, ValidationError):
+    except* (AccountDeletedError, UnauthorizedError, ValidationError):
         close_code = UNAUTHORIZED_CLOSE_CODE
     except* (TimeoutError, ServiceUnavailableError, SQLAlchemyError):
         close_code = status.WS_1013_TRY_AGAIN_LATER
@@ -71,7 +71,7 @@ async def receive_token(websocket: WebSocket) -> str:
 
 
 async def send_changes(websocket: WebSocket, context: AppContext, token: str) -> None:
-    """Forward the account's changes. Raises UnauthorizedError as soon as token is revoked."""
+    """Forward the account's changes. Raises an ApiError as soon as token is revoked."""
     account = await run_in_threadpool(authenticate_token, context, token)
     listener: ChangeListener = websocket.state.change_listener
     with listener.subscribe_account(account.id) as queue:

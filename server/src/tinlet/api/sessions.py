@@ -15,7 +15,7 @@ def create_session(
     context: ContextDependency, identity_token: BearerToken, body: SessionRequest | None = None
 ) -> CreatedSession:
     """Exchanges an identity token for a session token. A new account starts its trial."""
-    return sessions.create_session(context, identity_token, nonce=body.nonce if body else None)
+    return sessions.create_session(context, identity_token, body or SessionRequest())
 
 
 @router.delete("/current", status_code=HTTPStatus.NO_CONTENT)

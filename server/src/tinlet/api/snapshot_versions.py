@@ -8,12 +8,19 @@ from tinlet.api.authentication import CurrentAccount
 from tinlet.api.compressed_response import build_compressed_response
 from tinlet.api.dependencies import DatabaseDependency
 from tinlet.models.snapshot import SnapshotVersionKind
-from tinlet.schemas.snapshots import SnapshotContent, SnapshotVersionSummary
+from tinlet.schemas.snapshots import PatchList, SnapshotContent, SnapshotVersionSummary
 from tinlet.services.accounts import lock_account
-from tinlet.services.snapshot_versions import get_version, list_versions, save_version
+from tinlet.services.snapshot_versions import (
+    get_version_snapshot,
+    list_version_patches,
+    list_versions,
+    save_version,
+)
 from tinlet.services.snapshots import get_snapshot
 
 router = APIRouter(prefix="/snapshot/versions", tags=["snapshots"])
+
+VersionId = Annotated[UUID, Path(alias="versionId")]
 
 
 @router.get("")
@@ -40,12 +47,19 @@ def create_snapshot_version(
 
 @router.get("/{versionId}", response_model=SnapshotContent)
 def get_snapshot_version(
-    database: DatabaseDependency,
-    account: CurrentAccount,
-    version_id: Annotated[UUID, Path(alias="versionId")],
-    request: Request,
+    database: DatabaseDependency, account: CurrentAccount, version_id: VersionId, request: Request
 ) -> Response:
-    """Returns the content of a version. Errors: 404 `version_not_found`."""
+    """Returns the full snapshot of a version. Errors: 404 `version_not_found`."""
     with database.begin() as session:
-        version = get_version(session, account.id, version_id)
-    return build_compressed_response(request, version.compressed_content)
+        full_snapshot = get_version_snapshot(session, account.id, version_id)
+    return build_compressed_response(request, full_snapshot.compressed_content)
+
+
+@router.get("/{versionId}/patches")
+def list_snapshot_version_patches(
+    database: DatabaseDependency, account: CurrentAccount, version_id: VersionId, response: Response
+) -> PatchList:
+    """Returns the patches to a version's full snapshot. Errors: 404 `version_not_found`."""
+    response.headers["Cache-Control"] = "no-store"
+    with database.begin() as session:
+        return PatchList(patches=list_version_patches(session, account.id, version_id))

@@ -1,50 +1,52 @@
 from http import HTTPStatus
-from typing import Annotated
+from typing import Annotated, Any
 
 from fastapi import APIRouter, Header, Request, Response
 from fastapi.concurrency import run_in_threadpool
-from fastapi.exceptions import RequestValidationError
-from pydantic import ValidationError
 
 from tinlet.api.authentication import CurrentAccount
-from tinlet.api.body_limit import set_body_limit
 from tinlet.api.compressed_response import build_compressed_response
 from tinlet.api.dependencies import ContextDependency, DatabaseDependency
+from tinlet.api.snapshot_uploads import (
+    PATCH_REQUEST_BODY,
+    SNAPSHOT_REQUEST_BODY,
+    read_patch_upload,
+    read_snapshot_upload,
+)
 from tinlet.errors import PreconditionRequiredError
-from tinlet.schemas.snapshots import MAX_REFERENCED_HASH_COUNT, SnapshotContent, SnapshotUpload
-from tinlet.services import snapshots
+from tinlet.schemas.snapshots import SnapshotChanges, SnapshotContent
+from tinlet.services import snapshot_patches, snapshots
 
 router = APIRouter(prefix="/snapshot", tags=["snapshots"])
 
-MAX_JSON_BYTES_PER_HASH = 70
 ETAG_RESPONSE = {"headers": {"ETag": {"required": True, "schema": {"type": "string"}}}}
-SNAPSHOT_REQUEST_BODY = {
-    "required": True,
-    "content": {"application/json": {"schema": SnapshotUpload.model_json_schema()}},
-}
+READ_RESPONSES: dict[int | str, dict[str, Any]] = {200: ETAG_RESPONSE, 304: ETAG_RESPONSE}
 
 OptionalHeader = Annotated[str | None, Header()]
 
 
-@router.get("", response_model=SnapshotContent, responses={200: ETAG_RESPONSE, 304: ETAG_RESPONSE})
+@router.get("", response_model=SnapshotContent, responses=READ_RESPONSES)
 def get_snapshot(
     database: DatabaseDependency,
     account: CurrentAccount,
     request: Request,
     if_none_match: OptionalHeader = None,
 ) -> Response:
-    """Returns the current snapshot, or 304 if it is unchanged. Errors: 404 `snapshot_not_found`."""
+    """Returns the last full snapshot, or 304 if `If-None-Match` is the current state.
+
+    The ETag is that of the full snapshot, so it cannot overwrite later patches.
+    Errors: 404 `snapshot_not_found`.
+    """
     with database.begin() as session:
-        known_etag = parse_etag(if_none_match)
-        if known_etag and known_etag == snapshots.find_etag(session, account.id):
-            return Response(status_code=HTTPStatus.NOT_MODIFIED, headers={"ETag": known_etag})
-        snapshot = snapshots.get_snapshot(session, account.id)
-    response = build_compressed_response(request, snapshot.compressed_content)
-    response.headers["ETag"] = snapshots.format_etag(snapshot.content_hash)
+        state_hash = snapshots.get_snapshot(session, account.id).state_hash
+        if if_none_match and parse_etag(if_none_match) == state_hash:
+            return build_unchanged_response(state_hash)
+        full_snapshot = snapshots.get_full_snapshot(session, account.id)
+    response = build_compressed_response(request, full_snapshot.compressed_content)
+    response.headers["ETag"] = snapshots.format_etag(full_snapshot.content_hash)
     return response
 
 
-# FastAPI reads a declared body before it authenticates, so the handler reads this one itself.
 @router.put(
     "",
     status_code=HTTPStatus.NO_CONTENT,
@@ -59,7 +61,7 @@ async def put_snapshot(
     if_match: OptionalHeader = None,
     if_none_match: OptionalHeader = None,
 ) -> None:
-    """Replaces the snapshot that `If-Match` names, or creates the first with `If-None-Match: *`.
+    """Replaces the state that `If-Match` names, or creates the first with `If-None-Match: *`.
 
     Errors: 412 `precondition_failed`, 413 `snapshot_too_large`, 428 `precondition_required`.
     """
@@ -67,23 +69,67 @@ async def put_snapshot(
         raise PreconditionRequiredError(
             "precondition_required", "send If-Match, or If-None-Match: * for the first snapshot"
         )
-    upload = await read_snapshot_upload(request, context.settings.max_snapshot_bytes)
+    upload = await read_snapshot_upload(request, context.settings)
+    expected_hash = parse_etag(if_match) if if_match else None
     response.headers["ETag"] = await run_in_threadpool(
-        snapshots.replace_snapshot, context, account.id, upload, expected_etag=parse_etag(if_match)
+        snapshots.replace_snapshot, context, account.id, upload, expected_hash=expected_hash
     )
 
 
-def parse_etag(header_value: str | None) -> str | None:
-    """Drop the weak prefix, which a compressing proxy adds."""
-    return header_value.removeprefix("W/") if header_value else None
+@router.get("/patches", response_model=SnapshotChanges, responses=READ_RESPONSES)
+def list_snapshot_patches(
+    database: DatabaseDependency,
+    account: CurrentAccount,
+    response: Response,
+    if_none_match: OptionalHeader = None,
+) -> SnapshotChanges | Response:
+    """Returns the patches after `If-None-Match`, all if it is unknown, or 304 if it is current.
+
+    Errors: 404 `snapshot_not_found`.
+    """
+    known_hash = parse_etag(if_none_match) if if_none_match else None
+    with database.begin() as session:
+        state_hash, changes = snapshot_patches.get_changes(
+            session, account.id, known_hash=known_hash
+        )
+    if known_hash == state_hash:
+        return build_unchanged_response(state_hash)
+    response.headers["ETag"] = snapshots.format_etag(state_hash)
+    response.headers["Cache-Control"] = "no-store"
+    return changes
 
 
-async def read_snapshot_upload(request: Request, max_content_bytes: int) -> SnapshotUpload:
-    # Escaping JSON text as a JSON string at most doubles its size.
-    max_body_bytes = 2 * max_content_bytes + MAX_REFERENCED_HASH_COUNT * MAX_JSON_BYTES_PER_HASH
-    size_error = snapshots.SnapshotTooLargeError(max_content_bytes)
-    set_body_limit(request, max_bytes=max_body_bytes, error=size_error)
-    try:
-        return SnapshotUpload.model_validate_json(await request.body())
-    except ValidationError as error:
-        raise RequestValidationError(error.errors(include_input=False)) from error
+@router.post(
+    "/patches",
+    status_code=HTTPStatus.NO_CONTENT,
+    responses={204: ETAG_RESPONSE},
+    openapi_extra={"requestBody": PATCH_REQUEST_BODY},
+)
+async def create_snapshot_patch(
+    context: ContextDependency,
+    account: CurrentAccount,
+    request: Request,
+    response: Response,
+    if_match: OptionalHeader = None,
+) -> None:
+    """Appends a patch to the state that `If-Match` names.
+
+    Errors: 409 `too_many_patches`, 412 `precondition_failed`, 428 `precondition_required`.
+    """
+    if not if_match:
+        raise PreconditionRequiredError("precondition_required", "send If-Match")
+    upload = await read_patch_upload(request)
+    expected_hash = parse_etag(if_match)
+    response.headers["ETag"] = await run_in_threadpool(
+        snapshot_patches.append_patch, context, account.id, upload, expected_hash=expected_hash
+    )
+
+
+def parse_etag(header_value: str) -> str:
+    """Drop the quotes, and the weak prefix that a compressing proxy adds."""
+    return header_value.removeprefix("W/").strip('"')
+
+
+def build_unchanged_response(state_hash: str) -> Response:
+    headers = {"ETag": snapshots.format_etag(state_hash)}
+    return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)

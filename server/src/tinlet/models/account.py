@@ -37,8 +37,25 @@ class SessionToken(Base):
     expires_at: Mapped[datetime]
 
 
+class DeletedAccount(Base):
+    """Distinguishes a deleted account from one that was lost when the database was restored."""
+
+    __tablename__ = "deleted_accounts"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
+class DeletedAccountToken(Base):
+    """A session token of a deleted account. Its device is told to erase its copy of the data."""
+
+    __tablename__ = "deleted_account_tokens"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]
+
+
 class UsedTrial(Base):
-    """All that remains of a deleted account. It prevents a second trial for the same identity."""
+    """Prevents a second trial for the identity of a deleted account."""
 
     __tablename__ = "used_trials"
 

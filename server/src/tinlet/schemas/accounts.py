@@ -1,3 +1,4 @@
+from enum import StrEnum
 from uuid import UUID
 
 from pydantic import Field
@@ -5,6 +6,13 @@ from pydantic import Field
 from tinlet.models.account import IdentityProvider
 from tinlet.schemas.base import Schema
 from tinlet.schemas.entitlements import Entitlement
+
+
+class AccountStatus(StrEnum):
+    EXISTING = "existing"
+    DELETED = "deleted"
+    # The database was restored from a backup that is older than the account.
+    UNKNOWN = "unknown"
 
 
 class AccountSummary(Schema):
@@ -19,12 +27,18 @@ class SessionRequest(Schema):
         max_length=200,
         description="Required if the token has a nonce claim, which is this value's SHA-256 hash.",
     )
+    previous_account_id: UUID | None = Field(
+        default=None, description="The account that this identity last had on the device."
+    )
 
 
 class CreatedSession(Schema):
     token: str
     account: AccountSummary
     is_new_account: bool
+    previous_account_status: AccountStatus | None = Field(
+        description="The status of previousAccountId, or null if none was sent."
+    )
     entitlement: Entitlement
 
 

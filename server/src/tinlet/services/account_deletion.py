@@ -1,9 +1,16 @@
 import logging
 
-from sqlalchemy import select
+from sqlalchemy import insert, select
 
 from tinlet.context import AppContext
-from tinlet.models.account import Account, IdentityProvider, UsedTrial
+from tinlet.models.account import (
+    Account,
+    DeletedAccount,
+    DeletedAccountToken,
+    IdentityProvider,
+    SessionToken,
+    UsedTrial,
+)
 from tinlet.models.stored_file import PendingDirectoryRemoval
 from tinlet.schemas.changes import Topic
 from tinlet.services.accounts import hash_identity, lock_account
@@ -18,9 +25,17 @@ def delete_account(
 ) -> None:
     """Delete the rows of account, and queue the removal of its files and Apple's revocation."""
     identity_hash = hash_identity(account, context.settings.secret_key)
+    tokens_query = select(SessionToken.token_hash, SessionToken.expires_at).filter_by(
+        account_id=account.id
+    )
     with context.database.begin() as session:
+        locked_account = lock_account(session, account.id)
+        session.execute(
+            insert(DeletedAccountToken).from_select(["token_hash", "expires_at"], tokens_query)
+        )
         # Foreign keys cascade to sessions, subscriptions, file rows and snapshots.
-        session.delete(lock_account(session, account.id))
+        session.delete(locked_account)
+        session.add(DeletedAccount(id=account.id))
         session.merge(UsedTrial(identity_hash=identity_hash, trial_ends_at=account.trial_ends_at))
         session.add(PendingDirectoryRemoval(account_id=account.id))
         if authorization_code and account.provider == IdentityProvider.APPLE:

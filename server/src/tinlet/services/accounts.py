@@ -8,9 +8,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from tinlet.clock import get_current_time
-from tinlet.errors import UnauthorizedError
+from tinlet.errors import AccountDeletedError
 from tinlet.integrations.identity import Identity
-from tinlet.models.account import Account, UsedTrial
+from tinlet.models.account import Account, DeletedAccount, UsedTrial
+from tinlet.schemas.accounts import AccountStatus
 
 TRIAL_DURATION = timedelta(days=14)
 
@@ -48,9 +49,17 @@ def find_or_create_account(
     return session.scalars(query).one(), inserted_id is not None
 
 
+def get_account_status(session: Session, account_id: UUID) -> AccountStatus:
+    # In this order, a concurrent deletion cannot be mistaken for an unknown account.
+    if session.get(Account, account_id):
+        return AccountStatus.EXISTING
+    is_deleted = session.get(DeletedAccount, account_id) is not None
+    return AccountStatus.DELETED if is_deleted else AccountStatus.UNKNOWN
+
+
 def lock_account(session: Session, account_id: UUID) -> Account:
     """Serialize the writes to one account's rows until the transaction ends."""
     account = session.scalar(LOCK_QUERY, {"account_id": account_id})
     if account is None:
-        raise UnauthorizedError("invalid_token", f"account {account_id} was deleted")
+        raise AccountDeletedError
     return account

@@ -6,12 +6,12 @@ from sqlalchemy import bindparam, delete, select, update
 
 from tinlet.clock import get_current_time
 from tinlet.context import AppContext
-from tinlet.errors import UnauthorizedError
+from tinlet.errors import AccountDeletedError, UnauthorizedError
 from tinlet.integrations.identity import verify_identity_token
-from tinlet.models.account import Account, SessionToken
-from tinlet.schemas.accounts import AccountSummary, CreatedSession
+from tinlet.models.account import Account, DeletedAccountToken, SessionToken
+from tinlet.schemas.accounts import AccountSummary, CreatedSession, SessionRequest
 from tinlet.schemas.changes import Topic
-from tinlet.services.accounts import find_or_create_account
+from tinlet.services.accounts import find_or_create_account, get_account_status
 from tinlet.services.changes import announce_change
 from tinlet.services.entitlements import build_entitlement, list_subscriptions
 
@@ -31,10 +31,10 @@ def hash_token(token: str) -> str:
 
 
 def create_session(
-    context: AppContext, identity_token: str, *, nonce: str | None
+    context: AppContext, identity_token: str, request: SessionRequest
 ) -> CreatedSession:
     identity = verify_identity_token(identity_token, context.integrations.identity_issuers)
-    if identity.nonce_hash != (hash_token(nonce) if nonce else None):
+    if identity.nonce_hash != (hash_token(request.nonce) if request.nonce else None):
         raise UnauthorizedError("invalid_token", "nonce does not match the identity token")
     token = SESSION_TOKEN_PREFIX + secrets.token_urlsafe(32)
     expires_at = get_current_time() + SESSION_LIFETIME
@@ -45,10 +45,13 @@ def create_session(
         session.add(
             SessionToken(token_hash=hash_token(token), account_id=account.id, expires_at=expires_at)
         )
+        previous_id = request.previous_account_id
+        previous_status = get_account_status(session, previous_id) if previous_id else None
         return CreatedSession(
             token=token,
             account=AccountSummary.model_validate(account),
             is_new_account=is_new_account,
+            previous_account_status=previous_status,
             entitlement=build_entitlement(account, list_subscriptions(session, account)),
         )
 
@@ -70,6 +73,8 @@ def authenticate_session_token(context: AppContext, token: str) -> Account:
     token_hash = hash_token(token)
     with context.database.begin() as session:
         row = session.execute(SESSION_QUERY, {"token_hash": token_hash}).first()
+        if row is None and session.get(DeletedAccountToken, token_hash):
+            raise AccountDeletedError
         if row is None or row.expires_at <= now:
             raise UnauthorizedError("invalid_token", "session token is unknown, revoked or expired")
         account, expires_at = row
@@ -88,4 +93,5 @@ def revoke_session(context: AppContext, account: Account, token: str) -> None:
 
 def purge_expired_sessions(context: AppContext) -> None:
     with context.database.begin() as session:
-        session.execute(delete(SessionToken).where(SessionToken.expires_at <= get_current_time()))
+        for model in (SessionToken, DeletedAccountToken):
+            session.execute(delete(model).where(model.expires_at <= get_current_time()))

@@ -1,41 +1,61 @@
-"""Earlier snapshots: the last one of each UTC day, and the one before each restore."""
+"""Earlier states: the last one of each hour and UTC day, and those that a device asks to keep."""
 
 from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
-from sqlalchemy.orm import Session, undefer
+from sqlalchemy import and_, bindparam, delete, exists, or_, select
+from sqlalchemy.orm import Session
 
 from tinlet.clock import get_current_time
 from tinlet.context import AppContext
 from tinlet.errors import NotFoundError
-from tinlet.models.snapshot import Snapshot, SnapshotVersion, SnapshotVersionKind
+from tinlet.models.snapshot import (
+    FullSnapshot,
+    Snapshot,
+    SnapshotPatch,
+    SnapshotVersion,
+    SnapshotVersionKind,
+)
+from tinlet.schemas.snapshots import SnapshotWrite
 from tinlet.services.files import RETENTION_PERIOD
 
 MAX_VERSION_COUNT_PER_KIND = 50
+HOURLY_RETENTION_PERIOD = timedelta(days=1)
 
 VERSIONS_QUERY = (
     select(SnapshotVersion)
     .filter_by(account_id=bindparam("account_id"))
     .order_by(SnapshotVersion.saved_at.desc())
 )
+DELETE_UNUSED_STATEMENT = delete(FullSnapshot).where(
+    ~exists().where(Snapshot.full_snapshot_id == FullSnapshot.id),
+    ~exists().where(SnapshotVersion.full_snapshot_id == FullSnapshot.id),
+)
+
+
+class VersionNotFoundError(NotFoundError):
+    def __init__(self, version_id: UUID) -> None:
+        super().__init__("version_not_found", f"version {version_id} does not exist")
 
 
 def save_version(
-    session: Session, snapshot: Snapshot, kind: SnapshotVersionKind
+    session: Session, snapshot: Snapshot, kind: SnapshotVersionKind, *, edit_id: str | None = None
 ) -> SnapshotVersion:
-    """Copy snapshot to a version, once for each kind. The caller holds the account lock."""
-    query = select(SnapshotVersion).filter_by(account_id=snapshot.account_id, kind=kind)
-    versions = session.scalars(query.order_by(SnapshotVersion.saved_at.desc())).all()
+    """Keep the state of snapshot as a version, once. The caller holds the account lock."""
+    versions = list_versions(session, snapshot.account_id)
     if versions and versions[0].saved_at == snapshot.saved_at:
         versions[0].created_at = get_current_time()
         return versions[0]
-    for excess_version in versions[MAX_VERSION_COUNT_PER_KIND - 1 :]:
+    versions_of_kind = [version for version in versions if version.kind == kind]
+    for excess_version in versions_of_kind[MAX_VERSION_COUNT_PER_KIND - 1 :]:
         session.delete(excess_version)
     version = SnapshotVersion(
         account_id=snapshot.account_id,
         kind=kind,
-        compressed_content=snapshot.compressed_content,
+        edit_id=edit_id,
+        full_snapshot_id=snapshot.full_snapshot_id,
+        patch_count=snapshot.patch_count,
         byte_count=snapshot.byte_count,
         saved_at=snapshot.saved_at,
         created_at=get_current_time(),
@@ -45,20 +65,60 @@ def save_version(
     return version
 
 
+def save_replaced_state(session: Session, snapshot: Snapshot, write: SnapshotWrite) -> None:
+    """Keep snapshot as a version if write asks for one, or is the first of its day or hour."""
+    now = get_current_time()
+    if write.version_kind:
+        kind = SnapshotVersionKind(write.version_kind)
+        save_version(session, snapshot, kind, edit_id=write.edit_id)
+    elif snapshot.saved_at.date() < now.date():
+        save_version(session, snapshot, SnapshotVersionKind.DAILY)
+    elif snapshot.saved_at.hour < now.hour:
+        save_version(session, snapshot, SnapshotVersionKind.HOURLY)
+
+
 def list_versions(session: Session, account_id: UUID) -> Sequence[SnapshotVersion]:
     return session.scalars(VERSIONS_QUERY, {"account_id": account_id}).all()
 
 
-def get_version(session: Session, account_id: UUID, version_id: UUID) -> SnapshotVersion:
+def get_version_snapshot(session: Session, account_id: UUID, version_id: UUID) -> FullSnapshot:
+    full_snapshot = session.scalar(
+        select(FullSnapshot).join(SnapshotVersion).filter_by(account_id=account_id, id=version_id)
+    )
+    if full_snapshot is None:
+        raise VersionNotFoundError(version_id)
+    return full_snapshot
+
+
+def list_version_patches(session: Session, account_id: UUID, version_id: UUID) -> list[str]:
     query = select(SnapshotVersion).filter_by(account_id=account_id, id=version_id)
-    version = session.scalar(query.options(undefer(SnapshotVersion.compressed_content)))
+    # The lock keeps a concurrent purge from deleting the patches before they are read.
+    version = session.scalar(query.with_for_update(read=True))
     if version is None:
-        raise NotFoundError("version_not_found", f"version {version_id} does not exist")
-    return version
+        raise VersionNotFoundError(version_id)
+    contents = session.scalars(
+        select(SnapshotPatch.content)
+        .filter_by(full_snapshot_id=version.full_snapshot_id)
+        .where(SnapshotPatch.sequence <= version.patch_count)
+        .order_by(SnapshotPatch.sequence)
+    )
+    return [content.decode() for content in contents]
+
+
+def delete_unused_full_snapshots(session: Session, account_id: UUID) -> None:
+    session.execute(DELETE_UNUSED_STATEMENT.where(FullSnapshot.account_id == account_id))
 
 
 def purge_expired_versions(context: AppContext) -> None:
     """Versions share RETENTION_PERIOD with deleted files, so no version outlives its files."""
-    is_expired = SnapshotVersion.created_at < get_current_time() - RETENTION_PERIOD
+    now = get_current_time()
+    is_expired = or_(
+        SnapshotVersion.created_at < now - RETENTION_PERIOD,
+        and_(
+            SnapshotVersion.kind == SnapshotVersionKind.HOURLY,
+            SnapshotVersion.created_at < now - HOURLY_RETENTION_PERIOD,
+        ),
+    )
     with context.database.begin() as session:
         session.execute(delete(SnapshotVersion).where(is_expired))
+        session.execute(DELETE_UNUSED_STATEMENT)

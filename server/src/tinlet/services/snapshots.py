@@ -1,83 +1,121 @@
+"""The current snapshot, and the steps that a full upload and a patch share."""
+
 import gzip
 import hashlib
 from uuid import UUID
 
 from pydantic_core import to_json
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import Session, undefer
+from sqlalchemy.orm import Session
 
 from tinlet.clock import get_current_time
 from tinlet.context import AppContext
 from tinlet.errors import ContentTooLargeError, NotFoundError, PreconditionFailedError
-from tinlet.models.snapshot import Snapshot, SnapshotVersionKind
+from tinlet.models.snapshot import FullSnapshot, Snapshot
 from tinlet.schemas.changes import Topic
 from tinlet.schemas.snapshots import SnapshotContent, SnapshotUpload
 from tinlet.services.accounts import lock_account
 from tinlet.services.changes import announce_change
 from tinlet.services.files import undelete_files
-from tinlet.services.snapshot_versions import save_version
+from tinlet.services.snapshot_versions import delete_unused_full_snapshots, save_replaced_state
+from tinlet.settings import Settings
 
-HASH_QUERY = select(Snapshot.content_hash).filter_by(account_id=bindparam("account_id"))
-METADATA_QUERY = select(Snapshot).filter_by(account_id=bindparam("account_id"))
-CONTENT_QUERY = METADATA_QUERY.options(undefer(Snapshot.compressed_content))
+SNAPSHOT_QUERY = select(Snapshot).filter_by(account_id=bindparam("account_id"))
+FULL_SNAPSHOT_QUERY = (
+    select(FullSnapshot).join(Snapshot).where(Snapshot.account_id == bindparam("account_id"))
+)
+
+
+class SnapshotNotFoundError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("snapshot_not_found", "the account has no snapshot")
 
 
 class SnapshotTooLargeError(ContentTooLargeError):
-    def __init__(self, max_bytes: int) -> None:
-        super().__init__("snapshot_too_large", f"content exceeds the limit of {max_bytes} bytes")
+    def __init__(self, settings: Settings) -> None:
+        super().__init__(
+            "snapshot_too_large",
+            f"the snapshot exceeds the limit of {settings.max_snapshot_bytes} bytes compressed"
+            f" or {settings.max_expanded_snapshot_bytes} bytes expanded",
+        )
 
 
-def format_etag(content_hash: str) -> str:
-    return f'"{content_hash}"'
+def format_etag(state_hash: str) -> str:
+    return f'"{state_hash}"'
 
 
-def find_etag(session: Session, account_id: UUID) -> str | None:
-    content_hash = session.scalar(HASH_QUERY, {"account_id": account_id})
-    return format_etag(content_hash) if content_hash else None
+def find_snapshot(session: Session, account_id: UUID) -> Snapshot | None:
+    return session.scalar(SNAPSHOT_QUERY, {"account_id": account_id})
 
 
 def get_snapshot(session: Session, account_id: UUID) -> Snapshot:
-    # One statement reads hash and content, so that they belong to the same write.
-    snapshot = session.scalar(CONTENT_QUERY, {"account_id": account_id})
+    snapshot = find_snapshot(session, account_id)
     if snapshot is None:
-        raise NotFoundError("snapshot_not_found", "the account has no snapshot")
+        raise SnapshotNotFoundError
     return snapshot
 
 
+def get_full_snapshot(session: Session, account_id: UUID) -> FullSnapshot:
+    full_snapshot = session.scalar(FULL_SNAPSHOT_QUERY, {"account_id": account_id})
+    if full_snapshot is None:
+        raise SnapshotNotFoundError
+    return full_snapshot
+
+
+def lock_snapshot(session: Session, account_id: UUID, *, expected_hash: str | None) -> Snapshot:
+    """Return the snapshot if its state_hash is expected_hash, or a new one if both are absent."""
+    lock_account(session, account_id)
+    snapshot = find_snapshot(session, account_id)
+    current_hash = snapshot.state_hash if snapshot else None
+    if current_hash != expected_hash:
+        raise PreconditionFailedError(
+            "precondition_failed",
+            f"ETag mismatch: expected {expected_hash}, current {current_hash}",
+        )
+    return snapshot or Snapshot(account_id=account_id)
+
+
+def publish_snapshot(session: Session, snapshot: Snapshot) -> str:
+    """Save the changed snapshot, announce it to the account's devices and return its ETag."""
+    snapshot.saved_at = get_current_time()
+    session.add(snapshot)
+    etag = format_etag(snapshot.state_hash)
+    announce_change(session, Topic.SNAPSHOT, account_id=snapshot.account_id, etag=etag)
+    return etag
+
+
+def set_referenced_files(session: Session, snapshot: Snapshot, content_hashes: set[str]) -> None:
+    undelete_files(session, snapshot.account_id, content_hashes)
+    snapshot.referenced_digests = bytes.fromhex("".join(content_hashes))
+
+
 def replace_snapshot(
-    context: AppContext, account_id: UUID, upload: SnapshotUpload, *, expected_etag: str | None
+    context: AppContext, account_id: UUID, upload: SnapshotUpload, *, expected_hash: str | None
 ) -> str:
-    """Store upload if the current ETag is expected_etag (None: no snapshot); return the new one."""
+    """Store upload as the full snapshot, without patches, and return the new ETag."""
     content = upload.content.encode()
-    if len(content) > context.settings.max_snapshot_bytes:
-        raise SnapshotTooLargeError(context.settings.max_snapshot_bytes)
-    content_hash = hashlib.sha256(content).hexdigest()
+    if len(content) > context.settings.max_expanded_snapshot_bytes:
+        raise SnapshotTooLargeError(context.settings)
     content_json = to_json(SnapshotContent(content=upload.content))
-    compressed_content = gzip.compress(content_json, compresslevel=1)
+    full_snapshot = FullSnapshot(
+        account_id=account_id,
+        content_hash=hashlib.sha256(content).hexdigest(),
+        compressed_content=gzip.compress(content_json, compresslevel=1),
+    )
+    if len(full_snapshot.compressed_content) > context.settings.max_snapshot_bytes:
+        raise SnapshotTooLargeError(context.settings)
 
     with context.database.begin() as session:
-        lock_account(session, account_id)
-        snapshot = session.scalar(METADATA_QUERY, {"account_id": account_id})
-        current_etag = format_etag(snapshot.content_hash) if snapshot else None
-        if current_etag != expected_etag:
-            raise PreconditionFailedError(
-                "precondition_failed",
-                f"ETag mismatch: expected {expected_etag}, current {current_etag}",
-            )
-
-        now = get_current_time()
-        if snapshot is None:
-            snapshot = Snapshot(account_id=account_id)
-        elif snapshot.saved_at.date() < now.date():
-            save_version(session, snapshot, SnapshotVersionKind.DAILY)
-        snapshot.content_hash = content_hash
-        snapshot.compressed_content = compressed_content
+        snapshot = lock_snapshot(session, account_id, expected_hash=expected_hash)
+        if expected_hash is not None:
+            save_replaced_state(session, snapshot, upload)
+        session.add(full_snapshot)
+        session.flush()
+        set_referenced_files(session, snapshot, set(upload.referenced_hashes))
+        snapshot.full_snapshot_id = full_snapshot.id
+        snapshot.patch_count = 0
+        snapshot.state_hash = full_snapshot.content_hash
         snapshot.byte_count = len(content)
-        snapshot.referenced_digests = bytes.fromhex("".join(upload.referenced_hashes))
-        snapshot.saved_at = now
-        session.add(snapshot)
-
-        undelete_files(session, account_id, set(upload.referenced_hashes))
-        etag = format_etag(content_hash)
-        announce_change(session, Topic.SNAPSHOT, account_id=account_id, etag=etag)
+        etag = publish_snapshot(session, snapshot)
+        delete_unused_full_snapshots(session, account_id)
     return etag

@@ -22,7 +22,7 @@
   <p>Apple or Google, to confirm your sign-in and subscription, and the providers that host our servers and deliver our mail.</p>
 
   <h2>How long we keep it</h2>
-  <p>A file you delete is erased from our servers after 30 days. <a href="/account-deletion">Deleting your account</a> erases your data at once. We keep only a one-way code derived from your sign-in and the date your trial ended, so that the trial can be used once.</p>
+  <p>A file you delete is erased from our servers after 30 days. <a href="/account-deletion">Deleting your account</a> erases your data at once. We keep a one-way code derived from your sign-in and the date your trial ended, so that the trial can be used once. We also keep the account’s random identifier and, for up to 180 days, one-way codes of its sessions, so that your other devices learn of the deletion and erase their copies.</p>
 
   <h2>Your rights</h2>
   <p>You can export your collection in the app’s Settings at any time, also without a subscription. You can ask us to show, correct or erase your data, object to its use, and complain to your data protection authority.</p>

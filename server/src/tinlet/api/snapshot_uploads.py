@@ -1,0 +1,84 @@
+"""Reads the bodies of snapshot writes. FastAPI would read a declared body before authentication."""
+
+import zlib
+from typing import TypeVar
+
+from fastapi import Request
+from fastapi.concurrency import run_in_threadpool
+from fastapi.exceptions import RequestValidationError
+from pydantic import ValidationError
+
+from tinlet.api.body_limit import set_body_limit
+from tinlet.api.uploads import BINARY_SCHEMA
+from tinlet.errors import ContentTooLargeError, InvalidInputError
+from tinlet.schemas.snapshots import (
+    MAX_PATCH_LENGTH,
+    MAX_REFERENCED_HASH_COUNT,
+    PatchUpload,
+    SnapshotUpload,
+    SnapshotWrite,
+)
+from tinlet.services.snapshots import SnapshotTooLargeError
+from tinlet.settings import Settings
+
+# A media type, because React Native on Android removes Content-Encoding from a binary request.
+GZIP_MEDIA_TYPE = "application/gzip"
+GZIP_WINDOW_BITS = 16 + zlib.MAX_WBITS
+MAX_JSON_BYTES_PER_CHARACTER = 12
+MAX_JSON_BYTES_PER_HASH = 70
+MAX_HASH_LIST_BYTES = MAX_REFERENCED_HASH_COUNT * MAX_JSON_BYTES_PER_HASH
+MAX_PATCH_BODY_BYTES = MAX_PATCH_LENGTH * MAX_JSON_BYTES_PER_CHARACTER + MAX_HASH_LIST_BYTES
+
+SNAPSHOT_REQUEST_BODY = {
+    "required": True,
+    "description": f"The JSON, or the gzip-compressed JSON as `{GZIP_MEDIA_TYPE}`.",
+    "content": {
+        "application/json": {"schema": SnapshotUpload.model_json_schema()},
+        GZIP_MEDIA_TYPE: {"schema": BINARY_SCHEMA},
+    },
+}
+PATCH_REQUEST_BODY = {
+    "required": True,
+    "content": {"application/json": {"schema": PatchUpload.model_json_schema()}},
+}
+
+UploadT = TypeVar("UploadT", bound=SnapshotWrite)
+
+
+async def read_snapshot_upload(request: Request, settings: Settings) -> SnapshotUpload:
+    # Escaping JSON text as a JSON string at most doubles its size.
+    max_body_bytes = 2 * settings.max_snapshot_bytes + MAX_HASH_LIST_BYTES
+    set_body_limit(request, max_bytes=max_body_bytes, error=SnapshotTooLargeError(settings))
+    body = await request.body()
+    if request.headers.get("Content-Type") == GZIP_MEDIA_TYPE:
+        body = await run_in_threadpool(decompress_body, body, settings)
+    return parse_upload(SnapshotUpload, body)
+
+
+async def read_patch_upload(request: Request) -> PatchUpload:
+    error = ContentTooLargeError(
+        "patch_too_large", f"the body exceeds the limit of {MAX_PATCH_BODY_BYTES} bytes"
+    )
+    set_body_limit(request, max_bytes=MAX_PATCH_BODY_BYTES, error=error)
+    return parse_upload(PatchUpload, await request.body())
+
+
+def decompress_body(body: bytes, settings: Settings) -> bytes:
+    max_bytes = 2 * settings.max_expanded_snapshot_bytes + MAX_HASH_LIST_BYTES
+    decompressor = zlib.decompressobj(GZIP_WINDOW_BITS)
+    try:
+        expanded_body = decompressor.decompress(body, max_bytes + 1)
+    except zlib.error as error:
+        raise InvalidInputError("invalid_request", f"the body is not gzip data: {error}") from error
+    if len(expanded_body) > max_bytes:
+        raise SnapshotTooLargeError(settings)
+    if not decompressor.eof:
+        raise InvalidInputError("invalid_request", "the gzip data of the body is truncated")
+    return expanded_body
+
+
+def parse_upload(schema: type[UploadT], body: bytes) -> UploadT:
+    try:
+        return schema.model_validate_json(body)
+    except ValidationError as error:
+        raise RequestValidationError(error.errors(include_input=False)) from error
