@@ -42,6 +42,7 @@ class Settings(DatabaseSettings):
     max_file_bytes: PositiveInt = 250 * MEGABYTE
     account_quota_bytes: PositiveInt = 5000 * MEGABYTE
     max_snapshot_bytes: PositiveInt = 20 * MEGABYTE
+    max_expanded_snapshot_bytes: PositiveInt = 100 * MEGABYTE
     website_url: HttpUrl
     operator_name: str
     support_email: EmailStr

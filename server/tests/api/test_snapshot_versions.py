@@ -8,6 +8,7 @@ from tinlet.models.snapshot import FullSnapshot, Snapshot, SnapshotVersion
 from tinlet.services.snapshot_versions import purge_expired_versions
 
 VERSIONS_URL = "/snapshot/versions"
+ALL_VERSIONS_URL = f"{VERSIONS_URL}?allKinds=true"
 
 
 def read_version(client, version_id):
@@ -17,7 +18,7 @@ def read_version(client, version_id):
 
 
 def list_versions(client):
-    versions = client.get(VERSIONS_URL).json()
+    versions = client.get(ALL_VERSIONS_URL).json()
     return [(version["kind"], read_version(client, version["id"])) for version in versions]
 
 
@@ -54,7 +55,15 @@ def test_version_has_edit_id_of_write(client):
 
     append_patch(client, "import", versionKind="beforeImport", editId="stream-1")
 
-    assert client.get(VERSIONS_URL).json()[0]["editId"] == "stream-1"
+    assert client.get(ALL_VERSIONS_URL).json()[0]["editId"] == "stream-1"
+
+
+def test_default_list_omits_kinds_that_release_1_cannot_render(client):
+    overwrite_snapshot(client, "stash")
+
+    append_patch(client, "import", versionKind="beforeImport")
+
+    assert client.get(VERSIONS_URL).json() == []
 
 
 def test_version_keeps_its_patches_after_full_upload(client):

@@ -2,7 +2,7 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Request, Response
+from fastapi import APIRouter, Path, Query, Request, Response
 
 from tinlet.api.authentication import CurrentAccount
 from tinlet.api.compressed_response import build_compressed_response
@@ -20,17 +20,26 @@ from tinlet.services.snapshots import get_snapshot
 
 router = APIRouter(prefix="/snapshot/versions", tags=["snapshots"])
 
+# Release 1.0.0 of the app cannot render other kinds.
+DEFAULT_KINDS = {SnapshotVersionKind.DAILY, SnapshotVersionKind.BEFORE_RESTORE}
+
 VersionId = Annotated[UUID, Path(alias="versionId")]
 
 
 @router.get("")
 def list_snapshot_versions(
-    database: DatabaseDependency, account: CurrentAccount
+    database: DatabaseDependency,
+    account: CurrentAccount,
+    all_kinds: Annotated[bool, Query(alias="allKinds")] = False,
 ) -> list[SnapshotVersionSummary]:
-    """Lists the versions of the last 30 days, newest first."""
+    """Lists the `daily` and `beforeRestore` versions, or those of all kinds, newest first."""
     with database.begin() as session:
         versions = list_versions(session, account.id)
-    return [SnapshotVersionSummary.model_validate(version) for version in versions]
+    return [
+        SnapshotVersionSummary.model_validate(version)
+        for version in versions
+        if all_kinds or version.kind in DEFAULT_KINDS
+    ]
 
 
 @router.post("", status_code=HTTPStatus.CREATED)

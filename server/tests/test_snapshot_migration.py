@@ -1,0 +1,75 @@
+"""A database of release 1.0.0 serves its snapshots and versions after the upgrade."""
+
+import gzip
+import json
+import os
+from uuid import uuid4
+
+import pytest
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import text
+
+from tests.api_requests import get_file_url, hash_content, post_patch, put_file
+from tinlet.database import create_database_engine, migrate_database
+from tinlet.settings import DatabaseSettings
+from tinlet_testing.databases import create_database_if_missing, derive_database_url, drop_database
+from tinlet_testing.settings import LocalSettings
+
+RELEASED_REVISION = "c41d7be09a63"
+PHOTO = b"photo"
+RELEASED_ETAG = f'"{hash_content(b"current")}"'
+ROW_VALUES = {
+    "account_id": uuid4(),
+    "version_id": uuid4(),
+    "content_hash": hash_content(b"current"),
+    "content": gzip.compress(json.dumps({"content": "current"}).encode()),
+    "version_content": gzip.compress(json.dumps({"content": "monday"}).encode()),
+    "digests": bytes.fromhex(hash_content(PHOTO)),
+}
+INSERT_STATEMENTS = [
+    "INSERT INTO accounts (id, provider, subject, trial_ends_at, created_at)"
+    " VALUES (:account_id, 'apple', 'alice', now(), now())",
+    "INSERT INTO snapshots VALUES (:account_id, :content_hash, :content, 7, :digests, now())",
+    "INSERT INTO snapshot_versions"
+    " VALUES (:version_id, :account_id, 'daily', :version_content, 6, now(), now())",
+]
+
+
+@pytest.fixture
+def engine():
+    url = derive_database_url(LocalSettings().database_url, f"released_snapshots_{os.getpid()}")
+    create_database_if_missing(url)
+    engine = create_database_engine(DatabaseSettings(database_url=url))
+    with engine.begin() as connection:
+        config = Config(attributes={"connection": connection})
+        config.set_main_option("script_location", "tinlet:migrations")
+        command.upgrade(config, RELEASED_REVISION)
+        for statement in INSERT_STATEMENTS:
+            connection.execute(text(statement), ROW_VALUES)
+    migrate_database(engine)
+    yield engine
+    engine.dispose()
+    drop_database(url)
+
+
+def test_snapshot_keeps_content(client):
+    assert client.get("/snapshot").json() == {"content": "current"}
+
+
+def test_released_etag_accepts_patch(client):
+    assert post_patch(client, "toggle", etag=RELEASED_ETAG).status_code == 204
+
+
+def test_version_keeps_content(client):
+    response = client.get(f"/snapshot/versions/{ROW_VALUES['version_id']}")
+
+    assert response.json() == {"content": "monday"}
+
+
+def test_file_stays_referenced(client):
+    put_file(client, PHOTO)
+
+    client.delete(get_file_url(PHOTO))
+
+    assert client.get(get_file_url(PHOTO)).content == PHOTO
