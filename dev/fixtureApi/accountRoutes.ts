@@ -1,13 +1,13 @@
 import { Hono } from 'hono';
 
-import { buildEntitlement, deleteAccount, getAccount } from './accounts';
+import { buildEntitlement, createToken, deleteAccount, getAccount } from './accounts';
 import type { Schemas } from './schemas';
 
 export const accountRoutes = new Hono();
 
 accountRoutes.post('/dev/identity-tokens', async context => {
   const { subject } = await context.req.json<{ subject: string }>();
-  return context.json({ identityToken: subject });
+  return context.json({ identityToken: await createToken(subject) });
 });
 
 accountRoutes.put('/dev/entitlement', async context => {
@@ -17,12 +17,13 @@ accountRoutes.put('/dev/entitlement', async context => {
   return context.json(account.entitlement);
 });
 
-accountRoutes.post('/sessions', context => {
+accountRoutes.post('/sessions', async context => {
   const account = getAccount(context);
   const session: Schemas['CreatedSession'] = {
-    token: account.id,
+    token: await createToken(account.id),
     account: { id: `fixture-${account.id}`, provider: 'apple', email: `${account.id}@example.com` },
     isNewAccount: !account.hasSignedIn && account.snapshot === null,
+    previousAccountStatus: null,
     entitlement: account.entitlement,
   };
   account.hasSignedIn = true;

@@ -2,16 +2,28 @@ import { TRIAL_LENGTH_DAYS } from '@tinlet/mobile/src/domain/account/entitlement
 import dayjs from 'dayjs';
 import { memoize } from 'es-toolkit';
 import type { Context } from 'hono';
+import { decode, sign } from 'hono/jwt';
 
 import type { Schemas } from './schemas';
 
+export interface FixtureSnapshot {
+  content: string;
+  etag: string;
+  patches: { content: string; etag: string }[];
+}
+
+export interface FixtureVersion {
+  summary: Schemas['SnapshotVersionSummary'];
+  snapshot: FixtureSnapshot;
+}
+
 interface FixtureAccount {
-  /** Also the account's identity token and session token. */
+  /** The subject of the account's token. */
   id: string;
   hasSignedIn: boolean;
   entitlement: Schemas['Entitlement'];
-  snapshot: { content: string; etag: string } | null;
-  versions: (Schemas['SnapshotVersionSummary'] & Schemas['SnapshotContent'])[];
+  snapshot: FixtureSnapshot | null;
+  versions: FixtureVersion[];
   fileByHash: Map<string, Blob>;
 }
 
@@ -36,8 +48,14 @@ const getAccountById = memoize((id: string): FixtureAccount => ({
   fileByHash: new Map(),
 }));
 
+/** One token serves as identity token and session token. Its signature is never verified. */
+export function createToken(subject: string): Promise<string> {
+  return sign({ sub: subject }, 'fixture');
+}
+
 export function getAccount(context: Context): FixtureAccount {
-  return getAccountById((context.req.header('Authorization') ?? '').replace('Bearer ', ''));
+  const token = (context.req.header('Authorization') ?? '').replace('Bearer ', '');
+  return getAccountById(String(decode(token).payload.sub));
 }
 
 export function deleteAccount(context: Context): void {
