@@ -1,6 +1,8 @@
 import { version } from '@tinlet/mobile/package.json';
 import type { Device, DevicePlatform } from '@tinlet/mobile/src/adapters/Device';
 
+import { hashBytes } from '../hashBytes';
+
 export function createBrowserDevice(platform: DevicePlatform): Device {
   return {
     platform,
@@ -14,6 +16,7 @@ export function createBrowserDevice(platform: DevicePlatform): Device {
       };
     },
     createUuid: () => crypto.randomUUID(),
+    hashText: text => hashBytes(new TextEncoder().encode(text)),
     getTimeMs: Date.now,
   };
 }

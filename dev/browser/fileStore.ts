@@ -1,5 +1,6 @@
 import type { FileStore } from '@tinlet/mobile/src/adapters/FileStore';
-import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+import { zip } from 'es-toolkit';
+import { createStore, del, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
 
 const store = createStore('tinlet-files', 'files');
 
@@ -17,6 +18,12 @@ export const browserFileStore: FileStore = {
   writeText: (path, text) => set(path, new Blob([text]), store),
   removeFile: path => del(path, store),
   removeDirectory: async path => delMany(await listPaths(path), store),
+  async renameDirectory(path, newPath) {
+    const filePaths = await listPaths(path);
+    const newFilePaths = filePaths.map(filePath => filePath.replace(path, newPath));
+    await setMany(zip(newFilePaths, await getMany(filePaths, store)), store);
+    await delMany(filePaths, store);
+  },
   async listFileNames(directoryPath) {
     const paths = await listPaths(directoryPath);
     return paths

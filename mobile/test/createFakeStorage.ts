@@ -21,6 +21,12 @@ export function createFakeFileStore(files = new Map<string, string>()) {
     writeText: async (path, text) => void files.set(path, text),
     removeFile: async path => void files.delete(path),
     removeDirectory: async path => listPaths(path).forEach(filePath => files.delete(filePath)),
+    async renameDirectory(path, newPath) {
+      for (const filePath of listPaths(path)) {
+        files.set(filePath.replace(path, newPath), files.get(filePath)!);
+        files.delete(filePath);
+      }
+    },
     listFileNames: async directoryPath =>
       listPaths(directoryPath)
         .map(path => path.slice(directoryPath.length + 1))

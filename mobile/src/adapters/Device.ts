@@ -13,6 +13,8 @@ export interface Device {
   appVersion: string;
   getLocale(): DeviceLocale;
   createUuid(): string;
+  /** The SHA-256 hash of the UTF-8 text in lowercase hexadecimal, computed natively. */
+  hashText(text: string): Promise<string>;
   /** Milliseconds since the Unix epoch. */
   getTimeMs(): number;
 }

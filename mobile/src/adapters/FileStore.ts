@@ -8,6 +8,8 @@ export interface FileStore {
   removeFile(path: string): Promise<void>;
   /** Removes the directory with its content, if it exists. */
   removeDirectory(path: string): Promise<void>;
+  /** Renames the directory, if it exists, within its parent. No directory may be at newPath. */
+  renameDirectory(path: string, newPath: string): Promise<void>;
   /** The names of the files directly in the directory; empty when it does not exist. */
   listFileNames(directoryPath: string): Promise<string[]>;
 }

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
@@ -18,5 +18,6 @@ export const nativeDevice: Device = {
     };
   },
   createUuid: randomUUID,
+  hashText: text => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
   getTimeMs: Date.now,
 };

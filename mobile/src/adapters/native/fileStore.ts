@@ -48,6 +48,11 @@ export const nativeFileStore: FileStore = {
   removeFile: path =>
     runInOrder(() => [path + COMPLETE_SUFFIX, path].map(getFile).forEach(deleteIfExists)),
   removeDirectory: path => runInOrder(() => deleteIfExists(getDirectory(path))),
+  renameDirectory: (path, newPath) =>
+    runInOrder(() => {
+      const directory = getDirectory(path);
+      if (directory.exists) directory.rename(getDirectory(newPath).name);
+    }),
   async listFileNames(directoryPath) {
     const directory = getDirectory(directoryPath);
     if (!directory.exists) return [];

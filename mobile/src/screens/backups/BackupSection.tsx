@@ -1,6 +1,9 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Clock from 'lucide-react-native/icons/clock';
+import FileInput from 'lucide-react-native/icons/file-input';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +18,10 @@ interface BackupSectionProps {
 }
 
 const KIND_TILES = {
+  hourly: { icon: Clock, tone: 'neutral' },
   daily: { icon: CalendarCheck, tone: 'neutral' },
+  beforeImport: { icon: FileInput, tone: 'accent' },
+  beforeRemoval: { icon: Trash, tone: 'accent' },
   beforeRestore: { icon: RotateCcw, tone: 'accent' },
   serverRollback: { icon: LifeBuoy, tone: 'warning' },
 } as const;

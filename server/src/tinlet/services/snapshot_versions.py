@@ -83,7 +83,9 @@ def list_versions(session: Session, account_id: UUID) -> Sequence[SnapshotVersio
 
 def get_version_snapshot(session: Session, account_id: UUID, version_id: UUID) -> FullSnapshot:
     full_snapshot = session.scalar(
-        select(FullSnapshot).join(SnapshotVersion).where(SnapshotVersion.account_id == account_id, SnapshotVersion.id == version_id)
+        select(FullSnapshot)
+        .join(SnapshotVersion)
+        .where(SnapshotVersion.account_id == account_id, SnapshotVersion.id == version_id)
     )
     if full_snapshot is None:
         raise VersionNotFoundError(version_id)

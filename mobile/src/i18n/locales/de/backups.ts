@@ -6,7 +6,10 @@ export const backups = {
   onDevice: 'Auf diesem Gerät',
   online: 'Online',
   kinds: {
+    hourly: 'Stündliches Backup',
     daily: 'Tägliches Backup',
+    beforeImport: 'Vor einem Import gesichert',
+    beforeRemoval: 'Vor dem Löschen gesichert',
     beforeRestore: 'Vor einer Wiederherstellung gesichert',
     serverRollback: 'Enthält Änderungen, die deiner Online-Kopie fehlen',
   },

@@ -6,7 +6,10 @@ export const backups = {
   onDevice: 'On this device',
   online: 'Online',
   kinds: {
+    hourly: 'Hourly backup',
     daily: 'Daily backup',
+    beforeImport: 'Saved before an import',
+    beforeRemoval: 'Saved before a deletion',
     beforeRestore: 'Saved before a restore',
     serverRollback: 'Has changes that your online copy lost',
   },

@@ -6,7 +6,10 @@ export const backups = {
   onDevice: 'En este dispositivo',
   online: 'En línea',
   kinds: {
+    hourly: 'Copia de cada hora',
     daily: 'Copia diaria',
+    beforeImport: 'Guardada antes de importar',
+    beforeRemoval: 'Guardada antes de eliminar',
     beforeRestore: 'Guardada antes de restaurar',
     serverRollback: 'Tiene cambios que perdió tu copia en línea',
   },

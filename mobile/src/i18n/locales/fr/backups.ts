@@ -6,7 +6,10 @@ export const backups = {
   onDevice: 'Sur cet appareil',
   online: 'En ligne',
   kinds: {
+    hourly: 'Sauvegarde horaire',
     daily: 'Sauvegarde quotidienne',
+    beforeImport: 'Enregistrée avant un import',
+    beforeRemoval: 'Enregistrée avant une suppression',
     beforeRestore: 'Enregistrée avant une restauration',
     serverRollback: 'Contient des modifications absentes de votre copie en ligne',
   },

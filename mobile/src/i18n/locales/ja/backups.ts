@@ -6,7 +6,10 @@ export const backups = {
   onDevice: 'この端末',
   online: 'オンライン',
   kinds: {
+    hourly: '1時間ごとのバックアップ',
     daily: '毎日のバックアップ',
+    beforeImport: 'インポート前に保存',
+    beforeRemoval: '削除前に保存',
     beforeRestore: '復元前に保存',
     serverRollback: 'オンラインのコピーから失われた変更を含みます',
   },
