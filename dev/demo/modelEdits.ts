@@ -152,7 +152,12 @@ export const MODEL_EDITS: InventoryEdit[] = [
     type: 'addTodoItem',
     item: { id: `demo-todo-${index}`, modelId: SPITFIRE_ID, text },
   })),
-  { type: 'updateTodoItem', itemId: 'demo-todo-0', changes: { isDone: true } },
+  {
+    type: 'updateTodoItem',
+    itemId: 'demo-todo-0',
+    changes: { isDone: true },
+    previous: { isDone: false },
+  },
   {
     type: 'saveSearch',
     search: {

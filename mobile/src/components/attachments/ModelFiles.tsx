@@ -13,6 +13,8 @@ export function ModelFiles({ modelId }: { modelId: string }): ReactNode {
   const dispatchEdit = useDispatchEdit();
   const attachments = useInventoryStore(state => getAttachments(state.inventory, modelId));
   const coverId = useInventoryStore(state => getCoverPhoto(state.inventory, modelId)?.id);
+  const getRevision = (attachmentId: string): number =>
+    attachments.find(({ id }) => id === attachmentId)?.revision ?? 0;
   return (
     <AttachmentGallery
       modelId={modelId}
@@ -22,19 +24,28 @@ export function ModelFiles({ modelId }: { modelId: string }): ReactNode {
       onAdd={added => dispatchEdit({ type: 'saveAttachments', attachments: added })}
       onReplace={replacement =>
         dispatchEdit(
-          { type: 'saveAttachments', attachments: [replacement] },
+          {
+            type: 'replaceAttachment',
+            attachment: replacement,
+            expectedRevision: getRevision(replacement.id),
+          },
           { undoMessage: t('attachments.replaced') },
         )
       }
       onDelete={({ id, fileName }) =>
         dispatchEdit(
-          { type: 'removeAttachments', attachmentIds: [id] },
+          { type: 'removeAttachments', attachmentIds: [id], expectedRevision: getRevision(id) },
           { undoMessage: t('attachments.deleted', { fileName }) },
         )
       }
       onSetCover={({ id }) =>
         dispatchEdit(
-          { type: 'updateModel', modelId, changes: { coverAttachmentId: id } },
+          {
+            type: 'updateModel',
+            modelId,
+            changes: { coverAttachmentId: id },
+            previous: { coverAttachmentId: coverId },
+          },
           { undoMessage: t('attachments.coverChanged') },
         )
       }

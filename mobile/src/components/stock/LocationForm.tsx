@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
+import { findFieldChanges } from '../../domain/inventory/fieldChanges';
 import { getStorageLocations } from '../../domain/inventory/stock';
 import { useUpdateStock } from '../../hooks/inventory/useUpdateStock';
 import { useInventoryStore, usePaintState } from '../../store/inventoryStore';
@@ -17,15 +18,16 @@ const MAX_SUGGESTION_COUNT = 8;
 
 export function LocationForm({ paintId, onSaved }: LocationFormProps): ReactNode {
   const { t } = useTranslation();
-  const { storageLocation } = usePaintState(paintId);
-  const [text, setText] = useState(storageLocation ?? '');
+  const [initialState] = useState(usePaintState(paintId));
+  const [text, setText] = useState(initialState.storageLocation ?? '');
   const usedLocations = useInventoryStore(
     useShallow(state => getStorageLocations(state.inventory)),
   );
   const updateStock = useUpdateStock(paintId);
 
   async function saveLocation(location: string): Promise<void> {
-    if (await updateStock({ storageLocation: location.trim() || null })) onSaved();
+    const edited = findFieldChanges(initialState, { storageLocation: location.trim() || null });
+    if (!edited || (await updateStock(edited.changes, edited.previous))) onSaved();
   }
 
   return (

@@ -9,17 +9,17 @@ describe('createAttachmentEdits', () => {
     expect(createAttachmentEdits([COCKPIT], [{ ...COCKPIT }])).toEqual([]);
   });
 
-  it('saves a replaced attachment without removing its id', () => {
-    const replacement = { ...COCKPIT, contentHash: 'b'.repeat(64) };
+  it('replaces an attachment whose draft has another file', () => {
+    const replacement = { ...COCKPIT, drivePath: '/new.jpg', contentHash: 'b'.repeat(64) };
 
     expect(createAttachmentEdits([COCKPIT], [replacement])).toEqual([
-      { type: 'saveAttachments', attachments: [replacement] },
+      { type: 'replaceAttachment', attachment: replacement, expectedRevision: 0 },
     ]);
   });
 
   it('removes an attachment that the editor no longer holds', () => {
     expect(createAttachmentEdits([COCKPIT, WING], [WING])).toEqual([
-      { type: 'removeAttachments', attachmentIds: ['cockpit'] },
+      { type: 'removeAttachments', attachmentIds: ['cockpit'], expectedRevision: 0 },
     ]);
   });
 });

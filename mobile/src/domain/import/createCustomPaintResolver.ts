@@ -2,6 +2,7 @@ import { getCustomPaintKey } from './existingPaints';
 import type { CustomPaintFields } from './matchPaintEntries';
 import type { CustomPaint } from '../inventory/customPaint';
 import type { Inventory } from '../inventory/inventory';
+import { getCustomPaints } from '../inventory/selectors';
 
 export interface CustomPaintResolver {
   /** Returns the id of an equal custom paint, or else of a new one. */
@@ -15,7 +16,7 @@ export function createCustomPaintResolver(
   createId: () => string,
 ): CustomPaintResolver {
   const idByKey = new Map(
-    Object.values(inventory.customPaints).map(paint => [getCustomPaintKey(paint), paint.id]),
+    getCustomPaints(inventory).map(paint => [getCustomPaintKey(paint), paint.id]),
   );
   const newPaints: CustomPaint[] = [];
 

@@ -3,7 +3,11 @@ import { z } from 'zod';
 
 import { customPaintSchema } from '../inventory/customPaint';
 import type { Inventory } from '../inventory/inventory';
-import { paintRequirementSchema, type PaintRequirement } from '../inventory/paintRequirement';
+import {
+  getRequiredPaintIds,
+  paintRequirementSchema,
+  type PaintRequirement,
+} from '../inventory/paintRequirement';
 import { parseStoredJson } from '../parseStoredJson';
 
 /** Independent of the inventory's format, so that a file exported by any release can be imported. */
@@ -22,9 +26,7 @@ export function formatRequiredPaints(
   customPaintsById: Inventory['customPaints'],
 ): string | null {
   if (requirements.length === 0) return null;
-  const paintIds = requirements
-    .flatMap(requirement => requirement.components)
-    .flatMap(component => component.paintIds.concat(component.substitutePaintId ?? []));
+  const paintIds = getRequiredPaintIds(requirements);
   const customPaints = uniq(paintIds).flatMap(paintId => customPaintsById[paintId] ?? []);
   return JSON.stringify({ formatVersion: CELL_FORMAT_VERSION, requirements, customPaints });
 }

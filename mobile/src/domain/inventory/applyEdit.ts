@@ -3,16 +3,25 @@ import { z } from 'zod';
 import { applyAttachmentEdit, attachmentEditSchema } from './attachment';
 import { applyBarcodeLinkEdit, barcodeLinkEditSchema } from './barcodeLink';
 import { applyListEdit, listEditSchema } from './colorList';
-import { applyCustomPaintEdit, customPaintEditSchema } from './customPaint';
+import { applyCustomPaintEdit, customPaintEditSchema, markUsedCustomPaints } from './customPaint';
+import { applyDeleteEdit, deleteEditSchema, restoreRecordEditSchema } from './deleteEdits';
 import { applyDiaryEdit, diaryEditSchema } from './diaryEntry';
 import { type Inventory, inventorySchema } from './inventory';
 import { applyInverseEdit, inverseEditSchema } from './inverseEdit';
 import { applyModelEdit, modelEditSchema } from './modelEdits';
 import { applyPaintReferenceEdit, paintReferenceEditSchema } from './paintReferences';
-import { applyPaintStateEdit, paintStateEditSchema } from './paintState';
+import {
+  applyStateChangeEdits,
+  isStateChangeEdit,
+  paintStateEditSchema,
+  setTypeFavorite,
+  type StateChangeEdit,
+} from './paintState';
+import { markChanged } from './recordChanges';
 import { applyRequirementEdit, requirementEditSchema } from './requirementEdits';
+import { restoreInventory } from './restoreInventory';
 import { applySavedSearchEdit, savedSearchEditSchema } from './savedSearch';
-import { applyStockEdit, stockEditSchema } from './stock';
+import { setPaintStocks, stockEditSchema } from './stock';
 import { applyTodoEdit, todoEditSchema } from './todoItem';
 
 export const inventoryEditSchema = z.discriminatedUnion('type', [
@@ -28,6 +37,8 @@ export const inventoryEditSchema = z.discriminatedUnion('type', [
   todoEditSchema,
   attachmentEditSchema,
   savedSearchEditSchema,
+  deleteEditSchema,
+  restoreRecordEditSchema,
   inverseEditSchema,
   z.object({ type: z.literal('restoreInventory'), inventory: inventorySchema }),
 ]);
@@ -35,31 +46,35 @@ export const inventoryEditSchema = z.discriminatedUnion('type', [
 /** An edit states a result, never a toggle, because sync applies it to a newer inventory too. */
 export type InventoryEdit = z.infer<typeof inventoryEditSchema>;
 
+export interface TimedEdit<Edit = InventoryEdit> {
+  edit: Edit;
+  editedAt: string;
+}
+
 /** False for an edit that follows a change in the catalog or the drive; it needs no entitlement. */
 export function isUserEdit({ type }: InventoryEdit): boolean {
   return type !== 'replacePaintIds' && type !== 'recordDriveChange';
 }
 
-function applyEdit(inventory: Inventory, edit: InventoryEdit, editedAt: string): Inventory {
+function applyEdit(
+  inventory: Inventory,
+  edit: Exclude<InventoryEdit, StateChangeEdit>,
+  editedAt: string,
+): Inventory {
   switch (edit.type) {
-    case 'setPaintsOwned':
-    case 'setPaintsToBuy':
-    case 'setPaintsFavorite':
     case 'setTypeFavorite':
-      return applyPaintStateEdit(inventory, edit, editedAt);
-    case 'updatePaintStock':
+      return setTypeFavorite(inventory, edit.typeId, edit.favorite);
     case 'setPaintStocks':
-      return applyStockEdit(inventory, edit, editedAt);
+      return setPaintStocks(inventory, edit.stockByPaintId, editedAt);
     case 'createList':
     case 'renameList':
-    case 'deleteList':
     case 'addPaintsToList':
     case 'removePaintsFromList':
     case 'movePaintInList':
       return applyListEdit(inventory, edit, editedAt);
     case 'saveCustomPaints':
-    case 'deleteCustomPaint':
-      return applyCustomPaintEdit(inventory, edit);
+    case 'updateCustomPaint':
+      return applyCustomPaintEdit(inventory, edit, editedAt);
     case 'replacePaintIds':
       return applyPaintReferenceEdit(inventory, edit);
     case 'linkBarcode':
@@ -67,31 +82,55 @@ function applyEdit(inventory: Inventory, edit: InventoryEdit, editedAt: string):
     case 'createModels':
     case 'updateModel':
     case 'setModelNotes':
-    case 'deleteModel':
       return applyModelEdit(inventory, edit, editedAt);
     case 'addRequirements':
     case 'updateRequirement':
     case 'removeRequirements':
       return applyRequirementEdit(inventory, edit, editedAt);
     case 'saveDiaryEntry':
-    case 'deleteDiaryEntry':
+    case 'updateDiaryEntry':
       return applyDiaryEdit(inventory, edit, editedAt);
     case 'addTodoItem':
     case 'updateTodoItem':
-    case 'deleteTodoItem':
       return applyTodoEdit(inventory, edit, editedAt);
     case 'saveAttachments':
     case 'recordDriveChange':
-    case 'removeAttachments':
+    case 'replaceAttachment':
       return applyAttachmentEdit(inventory, edit, editedAt);
     case 'saveSearch':
+    case 'updateSavedSearch':
+      return applySavedSearchEdit(inventory, edit, editedAt);
+    case 'deleteModel':
+    case 'deleteList':
+    case 'deleteCustomPaint':
+    case 'deleteDiaryEntry':
+    case 'deleteTodoItem':
     case 'deleteSavedSearch':
-      return applySavedSearchEdit(inventory, edit);
+    case 'removeAttachments':
+      return applyDeleteEdit(inventory, edit, editedAt);
+    case 'restoreRecord':
+      return markChanged(inventory, [edit], editedAt);
     case 'revertChanges':
-      return applyInverseEdit(inventory, edit);
+      return applyInverseEdit(inventory, edit, editedAt);
     case 'restoreInventory':
-      return edit.inventory;
+      return restoreInventory(inventory, edit.inventory);
   }
+}
+
+/** Consecutive state changes are applied together, so that a long queue of toggles loads quickly. */
+export function applyTimedEdits(inventory: Inventory, timedEdits: readonly TimedEdit[]): Inventory {
+  let result = inventory;
+  let stateEdits: TimedEdit<StateChangeEdit>[] = [];
+  for (const { edit, editedAt } of timedEdits) {
+    result = markUsedCustomPaints(result, edit, editedAt);
+    if (isStateChangeEdit(edit)) {
+      stateEdits.push({ edit, editedAt });
+    } else {
+      result = applyEdit(applyStateChangeEdits(result, stateEdits), edit, editedAt);
+      stateEdits = [];
+    }
+  }
+  return applyStateChangeEdits(result, stateEdits);
 }
 
 export function applyEdits(
@@ -99,5 +138,8 @@ export function applyEdits(
   edits: readonly InventoryEdit[],
   editedAt: string,
 ): Inventory {
-  return edits.reduce((result, edit) => applyEdit(result, edit, editedAt), inventory);
+  return applyTimedEdits(
+    inventory,
+    edits.map(edit => ({ edit, editedAt })),
+  );
 }

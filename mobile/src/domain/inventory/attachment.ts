@@ -1,9 +1,17 @@
-import { omit, union, uniq, without } from 'es-toolkit';
+import { union, without } from 'es-toolkit';
 import { z } from 'zod';
 
-import { deletableRecordSchema, idSchema, NEW_RECORD_FIELDS, timestampSchema } from './fields';
+import { setRecords } from './deletableRecord';
+import { applyDeleteEdit } from './deleteEdits';
+import {
+  deletableRecordSchema,
+  expectedRevisionSchema,
+  idSchema,
+  NEW_RECORD_FIELDS,
+  timestampSchema,
+} from './fields';
 import type { Inventory } from './inventory';
-import { undeleteModel } from './modelEdits';
+import { saveRecords, updateRecord } from './recordChanges';
 
 // contentHash and drivePath become file paths, and a backup file can supply any value for them.
 const CONTENT_HASH_PATTERN = /^[0-9a-f]{64}$/;
@@ -32,59 +40,65 @@ export type Attachment = z.infer<typeof attachmentSchema>;
 export type AttachmentKind = Attachment['kind'];
 
 export const attachmentEditSchema = z.discriminatedUnion('type', [
-  /** Adds each attachment, or replaces the one with the same id. */
   z.object({ type: z.literal('saveAttachments'), attachments: z.array(attachmentDraftSchema) }),
   attachmentSchema
     .pick({ drivePath: true, contentHash: true, bytes: true })
     .extend({ type: z.literal('recordDriveChange'), attachmentId: idSchema }),
-  z.object({ type: z.literal('removeAttachments'), attachmentIds: z.array(idSchema) }),
+  z.object({
+    type: z.literal('replaceAttachment'),
+    /** The new file, with the id of the attachment that it replaces. */
+    attachment: attachmentDraftSchema,
+    expectedRevision: expectedRevisionSchema,
+  }),
 ]);
+type AttachmentEdit = z.infer<typeof attachmentEditSchema>;
 
-function saveAttachments(
+/**
+ * Deletes the old file, so that it can be restored, and adds the new one at its position. If two
+ * devices replace one file, both new files stay.
+ */
+function replaceAttachment(
   inventory: Inventory,
-  drafts: AttachmentDraft[],
+  edit: Extract<AttachmentEdit, { type: 'replaceAttachment' }>,
   editedAt: string,
 ): Inventory {
-  const attachments = { ...inventory.attachments };
-  for (const draft of drafts) {
-    attachments[draft.id] = {
-      ...draft,
-      ...NEW_RECORD_FIELDS,
-      createdAt: attachments[draft.id]?.createdAt ?? editedAt,
-    };
-  }
-  const modelIds = uniq(drafts.map(draft => draft.modelId));
-  return modelIds.reduce((result, modelId) => undeleteModel(result, modelId, editedAt), {
-    ...inventory,
-    attachments,
-  });
+  const { id: oldId, modelId, drivePath } = edit.attachment;
+  // Every imported file has its own drivePath.
+  const id = drivePath;
+  const createdAt = inventory.attachments[oldId]?.createdAt ?? editedAt;
+  const record = { ...edit.attachment, ...NEW_RECORD_FIELDS, id, createdAt };
+  const added = saveRecords(inventory, 'attachments', [record], editedAt);
+  const result = applyDeleteEdit(added, edit, editedAt);
+  const model = result.models[modelId];
+  if (model?.coverAttachmentId !== oldId) return result;
+  return setRecords(result, 'models', [{ ...model, coverAttachmentId: id }]);
 }
 
 export function applyAttachmentEdit(
   inventory: Inventory,
-  edit: z.infer<typeof attachmentEditSchema>,
+  edit: AttachmentEdit,
   editedAt: string,
 ): Inventory {
   switch (edit.type) {
-    case 'saveAttachments':
-      return saveAttachments(inventory, edit.attachments, editedAt);
+    case 'saveAttachments': {
+      const records = edit.attachments.map(draft => ({
+        ...NEW_RECORD_FIELDS,
+        createdAt: editedAt,
+        ...inventory.attachments[draft.id],
+        ...draft,
+      }));
+      return saveRecords(inventory, 'attachments', records, editedAt);
+    }
+    case 'replaceAttachment':
+      return replaceAttachment(inventory, edit, editedAt);
     case 'recordDriveChange': {
       const { attachmentId, drivePath, contentHash, bytes } = edit;
-      const attachment = inventory.attachments[attachmentId];
-      if (attachment?.drivePath !== drivePath) return inventory;
-      const previousHashes = union(attachment.previousHashes ?? [], [attachment.contentHash]);
-      const changedAttachment = {
-        ...attachment,
-        contentHash,
-        bytes,
-        previousHashes: without(previousHashes, contentHash),
-      };
-      return {
-        ...inventory,
-        attachments: { ...inventory.attachments, [attachmentId]: changedAttachment },
-      };
+      if (inventory.attachments[attachmentId]?.drivePath !== drivePath) return inventory;
+      const key = { collectionName: 'attachments', recordId: attachmentId } as const;
+      return updateRecord(inventory, key, editedAt, attachment => {
+        const knownHashes = union(attachment.previousHashes ?? [], [attachment.contentHash]);
+        return { contentHash, bytes, previousHashes: without(knownHashes, contentHash) };
+      });
     }
-    case 'removeAttachments':
-      return { ...inventory, attachments: omit(inventory.attachments, edit.attachmentIds) };
   }
 }

@@ -1,6 +1,8 @@
 import { difference } from 'es-toolkit';
 import { z } from 'zod';
 
+import { appendMissingIds } from './appendMissingIds';
+import { setRecords } from './deletableRecord';
 import {
   deletableRecordSchema,
   idSchema,
@@ -9,7 +11,7 @@ import {
   timestampSchema,
 } from './fields';
 import type { Inventory } from './inventory';
-import { appendMissingIds } from './records';
+import { updateRecord } from './recordChanges';
 
 export const MAX_LIST_NAME_LENGTH = 60;
 export const STASH_LIST_ID = 'stash';
@@ -26,8 +28,12 @@ export type ColorList = z.infer<typeof colorListSchema>;
 
 export const listEditSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('createList'), listId: idSchema, name: listNameSchema }),
-  z.object({ type: z.literal('renameList'), listId: idSchema, name: listNameSchema }),
-  z.object({ type: z.literal('deleteList'), listId: idSchema }),
+  z.object({
+    type: z.literal('renameList'),
+    listId: idSchema,
+    name: listNameSchema,
+    previous: z.object({ name: listNameSchema.optional() }).default({}),
+  }),
   z.object({ type: z.literal('addPaintsToList'), listId: idSchema, paintIds: paintIdsSchema }),
   z.object({ type: z.literal('removePaintsFromList'), listId: idSchema, paintIds: paintIdsSchema }),
   z.object({
@@ -39,39 +45,11 @@ export const listEditSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
-function updateList(
-  inventory: Inventory,
-  listId: string,
-  getChanges: (list: ColorList) => Partial<ColorList>,
-): Inventory {
-  const list = inventory.lists[listId];
-  if (!list) return inventory;
-  return {
-    ...inventory,
-    lists: { ...inventory.lists, [listId]: { ...list, ...getChanges(list) } },
-  };
-}
-
-function movePaint(
-  inventory: Inventory,
-  listId: string,
-  paintId: string,
-  toIndex: number,
-): Inventory {
-  const reorderIds = (paintIds: string[]): string[] => {
-    if (!paintIds.includes(paintId)) return paintIds;
-    const reorderedIds = paintIds.filter(id => id !== paintId);
-    reorderedIds.splice(toIndex, 0, paintId);
-    return reorderedIds;
-  };
-  switch (listId) {
-    case STASH_LIST_ID:
-      return { ...inventory, stashPaintIds: reorderIds(inventory.stashPaintIds) };
-    case TO_BUY_LIST_ID:
-      return { ...inventory, toBuyPaintIds: reorderIds(inventory.toBuyPaintIds) };
-    default:
-      return updateList(inventory, listId, list => ({ paintIds: reorderIds(list.paintIds) }));
-  }
+function movePaint(paintIds: string[], paintId: string, toIndex: number): string[] {
+  if (!paintIds.includes(paintId)) return paintIds;
+  const reorderedIds = paintIds.filter(id => id !== paintId);
+  reorderedIds.splice(toIndex, 0, paintId);
+  return reorderedIds;
 }
 
 export function applyListEdit(
@@ -80,32 +58,28 @@ export function applyListEdit(
   editedAt: string,
 ): Inventory {
   const { listId } = edit;
+  const updateList = (getChanges: (list: ColorList) => Partial<ColorList>): Inventory =>
+    updateRecord(inventory, { collectionName: 'lists', recordId: listId }, editedAt, getChanges);
+
   switch (edit.type) {
     case 'createList': {
       if (inventory.lists[listId]) return inventory;
-      const list = {
-        id: listId,
-        name: edit.name,
-        paintIds: [],
-        createdAt: editedAt,
-        ...NEW_RECORD_FIELDS,
-      };
-      return { ...inventory, lists: { ...inventory.lists, [listId]: list } };
+      const list = { id: listId, name: edit.name, paintIds: [], createdAt: editedAt };
+      return setRecords(inventory, 'lists', [{ ...list, ...NEW_RECORD_FIELDS }]);
     }
     case 'renameList':
-      return updateList(inventory, listId, () => ({ name: edit.name }));
-    case 'deleteList':
-      return updateList(inventory, listId, () => ({ deletedAt: editedAt }));
+      return updateList(() => ({ name: edit.name }));
     case 'addPaintsToList':
-      return updateList(inventory, listId, list => ({
-        paintIds: appendMissingIds(list.paintIds, edit.paintIds),
-        deletedAt: null,
-      }));
+      return updateList(list => ({ paintIds: appendMissingIds(list.paintIds, edit.paintIds) }));
     case 'removePaintsFromList':
-      return updateList(inventory, listId, list => ({
-        paintIds: difference(list.paintIds, edit.paintIds),
-      }));
-    case 'movePaintInList':
-      return movePaint(inventory, listId, edit.paintId, edit.toIndex);
+      return updateList(list => ({ paintIds: difference(list.paintIds, edit.paintIds) }));
+    case 'movePaintInList': {
+      const reorderIds = (ids: string[]): string[] => movePaint(ids, edit.paintId, edit.toIndex);
+      if (listId === STASH_LIST_ID)
+        return { ...inventory, stashPaintIds: reorderIds(inventory.stashPaintIds) };
+      if (listId === TO_BUY_LIST_ID)
+        return { ...inventory, toBuyPaintIds: reorderIds(inventory.toBuyPaintIds) };
+      return updateList(list => ({ paintIds: reorderIds(list.paintIds) }));
+    }
   }
 }

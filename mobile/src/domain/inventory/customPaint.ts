@@ -1,10 +1,12 @@
-import { keyBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import type { InventoryEdit } from './applyEdit';
+import { createFieldChangesShape } from './fieldChanges';
 import { deletableRecordSchema, idSchema, NEW_RECORD_FIELDS } from './fields';
 import type { Inventory } from './inventory';
-import { mapPaintIds } from './paintReferences';
-import { omitRecord } from './records';
+import { getRequiredPaintIds } from './paintRequirement';
+import { paintStateSchema } from './paintState';
+import { markChanged, saveRecords, updateRecord } from './recordChanges';
 import { APPEARANCE_CATEGORIES } from '../catalog/paint';
 
 export const customPaintSchema = z.object({
@@ -21,27 +23,70 @@ export const customPaintSchema = z.object({
 });
 export type CustomPaint = z.infer<typeof customPaintSchema>;
 
-export const customPaintRecordSchema = customPaintSchema.extend(deletableRecordSchema.shape);
+export const customPaintRecordSchema = customPaintSchema.extend({
+  ...deletableRecordSchema.shape,
+  /** What the paint's deletion removed from the inventory. It returns with the paint. */
+  removedReferences: z
+    .object({
+      state: paintStateSchema.nullable(),
+      listIds: z.array(idSchema),
+      barcodes: z.array(z.string()),
+    })
+    .optional(),
+});
+export type CustomPaintRecord = z.infer<typeof customPaintRecordSchema>;
 
 export const customPaintEditSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('saveCustomPaints'), paints: z.array(customPaintSchema) }),
-  z.object({ type: z.literal('deleteCustomPaint'), paintId: idSchema }),
+  z.object({
+    type: z.literal('updateCustomPaint'),
+    paintId: idSchema,
+    ...createFieldChangesShape(customPaintSchema.omit({ id: true }).partial()),
+  }),
 ]);
 
 export function applyCustomPaintEdit(
   inventory: Inventory,
   edit: z.infer<typeof customPaintEditSchema>,
+  editedAt: string,
 ): Inventory {
-  if (edit.type === 'deleteCustomPaint') {
-    return {
-      ...mapPaintIds(inventory, paintId => (paintId === edit.paintId ? null : paintId)),
-      customPaints: omitRecord(inventory.customPaints, edit.paintId),
-    };
+  if (edit.type === 'updateCustomPaint') {
+    const key = { collectionName: 'customPaints', recordId: edit.paintId } as const;
+    return updateRecord(inventory, key, editedAt, () => edit.changes);
   }
-  if (edit.paints.length === 0) return inventory;
-  const savedPaints = keyBy(
-    edit.paints.map(paint => ({ ...paint, ...NEW_RECORD_FIELDS })),
-    paint => paint.id,
-  );
-  return { ...inventory, customPaints: { ...inventory.customPaints, ...savedPaints } };
+  const records = edit.paints.map(paint => ({
+    ...NEW_RECORD_FIELDS,
+    ...inventory.customPaints[paint.id],
+    ...paint,
+  }));
+  return saveRecords(inventory, 'customPaints', records, editedAt);
+}
+
+function getUsedPaintIds(edit: InventoryEdit): readonly string[] {
+  switch (edit.type) {
+    case 'setPaintStocks':
+      return Object.keys(edit.stockByPaintId);
+    case 'linkBarcode':
+      return [edit.paintId];
+    case 'createModels':
+      return getRequiredPaintIds(edit.models.flatMap(model => model.requirements ?? []));
+    case 'addRequirements':
+      return getRequiredPaintIds(edit.requirements);
+    case 'updateRequirement':
+      return getRequiredPaintIds([{ components: [], ...edit.previous, ...edit.changes }]);
+    default:
+      return 'paintIds' in edit ? edit.paintIds : [];
+  }
+}
+
+/** Stocking, listing or requiring a custom paint is a change to it, which outranks a deletion. */
+export function markUsedCustomPaints(
+  inventory: Inventory,
+  edit: InventoryEdit,
+  editedAt: string,
+): Inventory {
+  const keys = getUsedPaintIds(edit)
+    .filter(paintId => paintId in inventory.customPaints)
+    .map(recordId => ({ collectionName: 'customPaints', recordId }) as const);
+  return markChanged(inventory, keys, editedAt);
 }

@@ -1,66 +1,83 @@
 import dayjs from 'dayjs';
-import { mapValues, pickBy } from 'es-toolkit';
+import { omit, once } from 'es-toolkit';
 
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type DeletableRecord,
+  getParentKeys,
+  getRecord,
+  getRecords,
+  setRecords,
+} from './deletableRecord';
 import type { Inventory } from './inventory';
+import { getRequiredPaintIds } from './paintRequirement';
 
-type ModelRecords = Pick<Inventory, 'models' | 'diaryEntries' | 'todoItems' | 'attachments'>;
+type RecordPredicate = (record: DeletableRecord, collectionName: CollectionName) => boolean;
 
 /** How long deleted or replaced data can be brought back. The server keeps versions as long. */
 export const RETENTION_DAY_COUNT = 30;
 const EXPIRED_DELETION_TIME = new Date(0).toISOString();
 
-function filterRecords<T>(
-  records: Record<string, T>,
-  predicate: (record: T) => boolean,
-): Record<string, T> {
-  return pickBy(records, predicate) as Record<string, T>;
+/** A record whose deletedAt is earlier than the result can no longer be restored. */
+export function getRetentionStartTime(nowMs: number): string {
+  return dayjs(nowMs).subtract(RETENTION_DAY_COUNT, 'day').toISOString();
 }
 
-function pickModelRecords(
-  inventory: Inventory,
-  isPicked: (modelId: string) => boolean,
-): ModelRecords {
-  return {
-    models: filterRecords(inventory.models, model => isPicked(model.id)),
-    diaryEntries: filterRecords(inventory.diaryEntries, entry => isPicked(entry.modelId)),
-    todoItems: filterRecords(inventory.todoItems, item => isPicked(item.modelId)),
-    attachments: filterRecords(inventory.attachments, attachment => isPicked(attachment.modelId)),
-  };
-}
+/** Removes the matching records and their children. An unaffected collection keeps its reference. */
+export function dropRecords(inventory: Inventory, isDropped: RecordPredicate): Inventory {
+  const hasDroppedParent = (record: DeletableRecord): boolean =>
+    getParentKeys(record).some(key => {
+      const parent = getRecord(inventory, key);
+      return parent !== undefined && isDropped(parent, key.collectionName);
+    });
+  const hasMatch = COLLECTION_NAMES.some(name =>
+    getRecords(inventory, name).some(record => isDropped(record, name)),
+  );
+  if (!hasMatch) return inventory;
 
-/** Drops each list and model that was deleted more than RETENTION_DAY_COUNT days ago. */
-export function purgeDeletedRecords(inventory: Inventory, nowMs: number): Inventory {
-  const cutoffTime = dayjs(nowMs).subtract(RETENTION_DAY_COUNT, 'day').toISOString();
-  const isRetained = (record?: { deletedAt: string | null }): boolean =>
-    !record?.deletedAt || record.deletedAt >= cutoffTime;
-  const { lists, models } = inventory;
-  if ([...Object.values(lists), ...Object.values(models)].every(isRetained)) return inventory;
-  return {
-    ...inventory,
-    ...pickModelRecords(inventory, modelId => isRetained(models[modelId])),
-    lists: filterRecords(lists, isRetained),
-  };
-}
-
-function markDeleted<T>(records: Record<string, T>): Record<string, T> {
-  return mapValues(records, record => ({ ...record, deletedAt: EXPIRED_DELETION_TIME }));
+  let result = inventory;
+  for (const name of COLLECTION_NAMES) {
+    const droppedIds = getRecords(inventory, name)
+      .filter(record => isDropped(record, name) || hasDroppedParent(record))
+      .map(record => record.id);
+    if (droppedIds.length > 0) result = { ...result, [name]: omit(inventory[name], droppedIds) };
+  }
+  return result;
 }
 
 /**
- * Adds back, as deleted, each list and model of olderInventory that inventory has dropped. A pending
- * edit that adds content to such a record undeletes it; purgeDeletedRecords drops the others again.
+ * Drops each record that was deleted more than RETENTION_DAY_COUNT days ago. A custom paint stays
+ * while a model requires it, since the requirement would lose its name.
+ */
+export function purgeDeletedRecords(inventory: Inventory, nowMs: number): Inventory {
+  const startTime = getRetentionStartTime(nowMs);
+  const getRequiredIds = once(() => {
+    const requirements = Object.values(inventory.models).flatMap(model => model.requirements);
+    return new Set(getRequiredPaintIds(requirements));
+  });
+  return dropRecords(
+    inventory,
+    ({ id, deletedAt }) => deletedAt !== null && deletedAt < startTime && !getRequiredIds().has(id),
+  );
+}
+
+/**
+ * Adds back, as deleted, each record of olderInventory that inventory has dropped. A pending edit
+ * that changes such a record undeletes it; purgeDeletedRecords drops the others again.
  */
 export function reinsertDroppedRecords(inventory: Inventory, olderInventory: Inventory): Inventory {
-  const lists = { ...markDeleted(olderInventory.lists), ...inventory.lists };
-  const isDropped = (modelId: string): boolean => !(modelId in inventory.models);
-  if (!Object.keys(olderInventory.models).some(isDropped)) return { ...inventory, lists };
-  const dropped = pickModelRecords(olderInventory, isDropped);
-  return {
-    ...inventory,
-    lists,
-    models: { ...inventory.models, ...markDeleted(dropped.models) },
-    diaryEntries: { ...dropped.diaryEntries, ...inventory.diaryEntries },
-    todoItems: { ...dropped.todoItems, ...inventory.todoItems },
-    attachments: { ...dropped.attachments, ...inventory.attachments },
-  };
+  // The records of a dropped model stay as they were, so that they return with it.
+  const markExpired = (record: DeletableRecord): DeletableRecord =>
+    'modelId' in record && !(record.modelId in inventory.models)
+      ? record
+      : { ...record, deletedAt: EXPIRED_DELETION_TIME };
+
+  let result = inventory;
+  for (const name of COLLECTION_NAMES) {
+    if (inventory[name] === olderInventory[name]) continue;
+    const dropped = getRecords(olderInventory, name).filter(({ id }) => !(id in inventory[name]));
+    result = setRecords(result, name, dropped.map(markExpired));
+  }
+  return result;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createFieldChangesShape } from './fieldChanges';
 import {
   deletableRecordSchema,
   idSchema,
@@ -8,9 +9,8 @@ import {
   timestampSchema,
 } from './fields';
 import type { Inventory } from './inventory';
-import { mergeText } from './mergeText';
-import { undeleteModel } from './modelEdits';
-import { omitRecord } from './records';
+import { mergeText, mergeTextField } from './mergeText';
+import { saveRecords, updateRecord } from './recordChanges';
 
 export const diaryEntrySchema = deletableRecordSchema.extend({
   modelId: idSchema,
@@ -20,16 +20,24 @@ export const diaryEntrySchema = deletableRecordSchema.extend({
 });
 export type DiaryEntry = z.infer<typeof diaryEntrySchema>;
 
+const diaryFieldsSchema = diaryEntrySchema.pick({ date: true, text: true });
+
 export const diaryEditSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('saveDiaryEntry'),
-    entry: diaryEntrySchema
-      .pick({ id: true, modelId: true, date: true })
-      .extend({ text: z.string().max(MAX_NOTES_LENGTH) }),
-    /** Empty for a new entry. */
+    entry: diaryFieldsSchema.extend({
+      id: idSchema,
+      modelId: idSchema,
+      text: z.string().max(MAX_NOTES_LENGTH),
+    }),
+    /** Empty, except in a format 1 edit of an existing entry. */
     previousText: z.string(),
   }),
-  z.object({ type: z.literal('deleteDiaryEntry'), entryId: idSchema }),
+  z.object({
+    type: z.literal('updateDiaryEntry'),
+    entryId: idSchema,
+    ...createFieldChangesShape(diaryFieldsSchema.partial()),
+  }),
 ]);
 
 export function applyDiaryEdit(
@@ -37,24 +45,20 @@ export function applyDiaryEdit(
   edit: z.infer<typeof diaryEditSchema>,
   editedAt: string,
 ): Inventory {
-  switch (edit.type) {
-    case 'saveDiaryEntry': {
-      const { entry, previousText } = edit;
-      const storedEntry = inventory.diaryEntries[entry.id];
-      const storedText = storedEntry?.text ?? previousText;
-      const savedEntry = {
-        ...entry,
-        ...NEW_RECORD_FIELDS,
-        text: mergeText({ storedText, previousText, editedText: entry.text }),
-        createdAt: storedEntry?.createdAt ?? editedAt,
-      };
-      return {
-        ...undeleteModel(inventory, entry.modelId, editedAt),
-        diaryEntries: { ...inventory.diaryEntries, [entry.id]: savedEntry },
-      };
-    }
-    // The entry's photos stay among the model's files unless a removeAttachments edit names them.
-    case 'deleteDiaryEntry':
-      return { ...inventory, diaryEntries: omitRecord(inventory.diaryEntries, edit.entryId) };
+  if (edit.type === 'updateDiaryEntry') {
+    const key = { collectionName: 'diaryEntries', recordId: edit.entryId } as const;
+    return updateRecord(inventory, key, editedAt, entry => ({
+      ...edit.changes,
+      text: mergeTextField(entry.text, edit),
+    }));
   }
+  const { entry, previousText } = edit;
+  const stored = inventory.diaryEntries[entry.id];
+  const text = mergeText({
+    storedText: stored?.text ?? previousText,
+    previousText,
+    editedText: entry.text,
+  });
+  const record = { ...NEW_RECORD_FIELDS, createdAt: editedAt, ...stored, ...entry, text };
+  return saveRecords(inventory, 'diaryEntries', [record], editedAt);
 }

@@ -9,10 +9,15 @@ export const timestampSchema = z.string();
 /** The fields of every record that the user can delete. */
 export const deletableRecordSchema = z.object({
   id: idSchema,
-  /** The number of changes that users made to the record and to the records that belong to it. */
+  /** Incremented by each change to the record, or to a record that belongs to it. */
   revision: z.int().nonnegative(),
   deletedAt: timestampSchema.nullable(),
+  /** Set if an Undo of its creation deleted the record. Recently deleted does not list it. */
+  isUndone: z.literal(true).optional(),
 });
 export const NEW_RECORD_FIELDS = { revision: 0, deletedAt: null } as const;
+
+/** The revision that the deleting user saw. null, as in a format 1 edit, matches any revision. */
+export const expectedRevisionSchema = z.int().nullable().default(null);
 
 export const MAX_NOTES_LENGTH = 100_000;

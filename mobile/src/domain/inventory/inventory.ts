@@ -23,11 +23,9 @@ export const inventorySchema = z.object({
   /** The paints whose state is toBuy, in the user's order. */
   toBuyPaintIds: z.array(z.string()),
   favoriteTypeIds: z.array(z.string()),
-  /** Includes deleted lists; getLists and getList exclude them. */
   lists: z.record(z.string(), colorListSchema),
   customPaints: z.record(z.string(), customPaintRecordSchema),
   paintIdByBarcode: z.record(z.string(), z.string()),
-  /** Includes deleted models; getModels and getModel exclude them. */
   models: z.record(z.string(), modelSchema),
   diaryEntries: z.record(z.string(), diaryEntrySchema),
   todoItems: z.record(z.string(), todoItemSchema),
@@ -35,7 +33,10 @@ export const inventorySchema = z.object({
   savedSearches: z.record(z.string(), savedSearchRecordSchema),
 });
 
-/** All data of one account. An edit copies what it changes and shares every other reference. */
+/**
+ * All data of one account. An edit copies what it changes and shares every other reference. The
+ * collections of records include deleted ones; the functions of selectors.ts exclude them.
+ */
 export type Inventory = z.infer<typeof inventorySchema>;
 
 export const EMPTY_INVENTORY: Inventory = {

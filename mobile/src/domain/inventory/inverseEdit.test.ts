@@ -1,8 +1,13 @@
 import type { InventoryEdit } from './applyEdit';
 import { createInverseEdit } from './inverseEdit';
+import { getAttachments, getModels } from './selectors';
 import { buildAttachment, buildInventory, editInventory } from '../../../test/buildInventory';
 
 const BEFORE = buildInventory(
+  {
+    type: 'saveCustomPaints',
+    paints: [{ id: 'green', brandName: 'AKAN', code: null, name: 'Green', hex: null }],
+  },
   { type: 'setPaintsOwned', paintIds: ['red', 'green', 'blue'], owned: true },
   { type: 'setPaintsToBuy', paintIds: ['sky'], toBuy: true },
   { type: 'createList', listId: 'raf', name: 'RAF' },
@@ -18,6 +23,12 @@ function undoEdit(edit: InventoryEdit, ...laterEdits: InventoryEdit[]) {
   return editInventory(after, ...laterEdits, inverseEdit);
 }
 
+function omitRevisions(inventory) {
+  return JSON.parse(
+    JSON.stringify(inventory, (key, value) => (key === 'revision' ? undefined : value)),
+  );
+}
+
 describe('createInverseEdit', () => {
   it.each<InventoryEdit>([
     { type: 'setPaintsOwned', paintIds: ['green'], owned: false },
@@ -26,11 +37,34 @@ describe('createInverseEdit', () => {
     { type: 'removePaintsFromList', listId: 'raf', paintIds: ['red'] },
     { type: 'movePaintInList', listId: 'raf', paintId: 'red', toIndex: 1 },
     { type: 'deleteList', listId: 'raf' },
-    { type: 'createModels', models: [{ id: 'yamato', name: 'Yamato' }] },
+    { type: 'deleteCustomPaint', paintId: 'green' },
     { type: 'deleteModel', modelId: 'spitfire' },
     { type: 'removeAttachments', attachmentIds: ['cockpit'] },
   ])('restores the previous inventory after $type', edit => {
-    expect(undoEdit(edit)).toEqual(BEFORE);
+    expect(omitRevisions(undoEdit(edit))).toEqual(omitRevisions(BEFORE));
+  });
+
+  it('removes a created model', () => {
+    const inventory = undoEdit({
+      type: 'createModels',
+      models: [{ id: 'yamato', name: 'Yamato' }],
+    });
+
+    expect(getModels(inventory).map(model => model.id)).toEqual(['spitfire']);
+  });
+
+  it('brings back a replaced file', () => {
+    const attachment = buildAttachment({ drivePath: '/new.jpg' });
+
+    const inventory = undoEdit({ type: 'replaceAttachment', attachment });
+
+    expect(getAttachments(inventory, 'spitfire')).toMatchObject([{ drivePath: '/cockpit.jpg' }]);
+  });
+
+  it('increments the revision instead of reverting it', () => {
+    const { lists } = undoEdit({ type: 'renameList', listId: 'raf', name: 'FAA' });
+
+    expect(lists.raf.revision).toBe(3);
   });
 
   it('keeps a paint that was added to the list after the undone removal', () => {
@@ -51,13 +85,17 @@ describe('createInverseEdit', () => {
     expect(models.yamato.notes).toBe('Hull done');
   });
 
-  it('keeps stashPaintIds consistent with a paint state that changed again', () => {
-    const { paintStates, stashPaintIds } = undoEdit(
-      { type: 'setPaintsOwned', paintIds: ['ochre'], owned: true },
-      { type: 'setPaintsFavorite', paintIds: ['ochre'], favorite: true },
+  it('reverts a bulk edit whole after one of its paints was put on To-buy', () => {
+    const inventory = undoEdit(
+      { type: 'setPaintsOwned', paintIds: ['ochre', 'umber'], owned: true },
+      { type: 'setPaintsToBuy', paintIds: ['ochre'], toBuy: true },
     );
 
-    expect([paintStates.ochre.owned, stashPaintIds.includes('ochre')]).toEqual([true, true]);
+    expect(inventory).toMatchObject({
+      paintStates: { ochre: { owned: false, toBuy: true } },
+      stashPaintIds: ['red', 'green', 'blue'],
+      toBuyPaintIds: ['sky', 'ochre'],
+    });
   });
 
   it('does not duplicate a paint that was added to the list again', () => {

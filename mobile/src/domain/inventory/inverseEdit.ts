@@ -1,40 +1,119 @@
+import { difference, isEqual, omit, partition, pick } from 'es-toolkit';
 import { z } from 'zod';
 
+import { appendMissingIds } from './appendMissingIds';
+import {
+  COLLECTION_NAMES,
+  type DeletableRecord,
+  getRecord,
+  type RecordKey,
+  setRecords,
+} from './deletableRecord';
 import type { Inventory } from './inventory';
-import { diffObjects, propertyChangesSchema, revertObject } from './jsonChange';
+import {
+  diffObjects,
+  type JsonChange,
+  type JsonObject,
+  propertyChangesSchema,
+  revertObject,
+} from './jsonChange';
+import { DEFAULT_PAINT_STATE } from './paintState';
+import { markChanged } from './recordChanges';
 
 export const inverseEditSchema = z.object({
   type: z.literal('revertChanges'),
   changes: propertyChangesSchema,
 });
 type InverseEdit = z.infer<typeof inverseEditSchema>;
+type ChangeEntry = [id: string, change: JsonChange];
 
 /** Creates the edit that undoes whichever edits turned before into after. */
 export function createInverseEdit(before: Inventory, after: Inventory): InverseEdit {
   return { type: 'revertChanges', changes: diffObjects(before, after) };
 }
 
+function getChangeEntries(collectionChange: JsonChange | undefined): ChangeEntry[] {
+  return collectionChange?.kind === 'object' ? Object.entries(collectionChange.properties) : [];
+}
+
+/** Returns the object that change added, or undefined if it changed or removed one. */
+function getCreatedObject(change: JsonChange): JsonObject | undefined {
+  return change.kind === 'value' ? (change.after as JsonObject | undefined) : undefined;
+}
+
 /** Makes paintIds contain exactly those of changedIds for which isMember is true. */
 function alignPaintIds(
   paintIds: string[],
   changedIds: string[],
-  isMember: (paintId: string) => boolean | undefined,
+  isMember: (paintId: string) => boolean,
 ): string[] {
-  const absentIds = new Set(changedIds);
-  const remainingIds = paintIds.filter(paintId => !absentIds.delete(paintId) || isMember(paintId));
-  return remainingIds.concat(Array.from(absentIds).filter(isMember));
+  const [memberIds, otherIds] = partition(changedIds, isMember);
+  return appendMissingIds(difference(paintIds, otherIds), memberIds);
 }
 
-export function applyInverseEdit(inventory: Inventory, { changes }: InverseEdit): Inventory {
-  const reverted = revertObject(inventory, changes) as Inventory;
-  if (changes.paintStates?.kind !== 'object') return reverted;
-
-  // A paint state that changed again is not reverted, so the id arrays must follow the states.
-  const changedIds = Object.keys(changes.paintStates.properties);
-  const { paintStates, stashPaintIds, toBuyPaintIds } = reverted;
+/**
+ * revertObject keeps a created state whole if any of its fields changed again. This reverts its other
+ * fields, and makes the id arrays follow the states.
+ */
+function revertRemainingStates(inventory: Inventory, stateChanges: ChangeEntry[]): Inventory {
+  if (stateChanges.length === 0) return inventory;
+  const fieldChanges: Record<string, JsonChange> = {};
+  for (const [paintId, change] of stateChanges) {
+    const createdState = getCreatedObject(change);
+    if (!createdState || !(paintId in inventory.paintStates)) continue;
+    const properties = diffObjects(DEFAULT_PAINT_STATE, createdState);
+    fieldChanges[paintId] = { kind: 'object', properties };
+  }
+  const states = revertObject(inventory.paintStates, fieldChanges);
+  const changedIds = stateChanges.map(([paintId]) => paintId);
+  const { stashPaintIds, toBuyPaintIds } = inventory;
   return {
-    ...reverted,
-    stashPaintIds: alignPaintIds(stashPaintIds, changedIds, id => paintStates[id]?.owned),
-    toBuyPaintIds: alignPaintIds(toBuyPaintIds, changedIds, id => paintStates[id]?.toBuy),
+    ...inventory,
+    paintStates: states,
+    stashPaintIds: alignPaintIds(stashPaintIds, changedIds, id => states[id]?.owned === true),
+    toBuyPaintIds: alignPaintIds(toBuyPaintIds, changedIds, id => states[id]?.toBuy === true),
   };
+}
+
+function revertRecord(
+  record: DeletableRecord | undefined,
+  change: JsonChange,
+  editedAt: string,
+): DeletableRecord | undefined {
+  if (!record)
+    return change.kind === 'value' ? (change.before as DeletableRecord | undefined) : undefined;
+  if (change.kind === 'object') return revertObject(record, omit(change.properties, ['revision']));
+  // A created record is kept as deleted, so that a pending change on another device brings it back.
+  const created = getCreatedObject(change);
+  const isUnchanged =
+    created && isEqual(pick<JsonObject, string>(record, Object.keys(created)), created);
+  return isUnchanged ? { ...record, deletedAt: editedAt, isUndone: true } : record;
+}
+
+/** False for a creation, and for a side effect such as a list losing a deleted custom paint. */
+function isChangeOrDeletion(change: JsonChange): boolean {
+  if (change.kind !== 'object') return change.before !== undefined;
+  return 'revision' in change.properties || 'deletedAt' in change.properties;
+}
+
+/** Reverts field by field, and keeps each field that has changed again. An Undo is itself a change. */
+export function applyInverseEdit(
+  inventory: Inventory,
+  { changes }: InverseEdit,
+  editedAt: string,
+): Inventory {
+  let result = revertObject(inventory, omit(changes, COLLECTION_NAMES));
+  result = revertRemainingStates(result, getChangeEntries(changes.paintStates));
+  const changedKeys: RecordKey[] = [];
+  for (const collectionName of COLLECTION_NAMES) {
+    const records: DeletableRecord[] = [];
+    for (const [recordId, change] of getChangeEntries(changes[collectionName])) {
+      const key = { collectionName, recordId };
+      const record = revertRecord(getRecord(inventory, key), change, editedAt);
+      if (record) records.push(record);
+      if (isChangeOrDeletion(change)) changedKeys.push(key);
+    }
+    result = setRecords(result, collectionName, records);
+  }
+  return markChanged(result, changedKeys, editedAt);
 }

@@ -12,7 +12,7 @@ interface ArrayChange {
 }
 
 /** The difference between two JSON values. undefined represents an absent property. */
-type JsonChange =
+export type JsonChange =
   | { kind: 'object'; properties: PropertyChanges }
   | ArrayChange
   | { kind: 'value'; before?: unknown; after?: unknown };
@@ -111,11 +111,14 @@ function revertValue(current: unknown, change: JsonChange): unknown {
 }
 
 /** Reverts changes in current, but keeps each value and element that has changed again since. */
-export function revertObject(current: JsonObject, changes: PropertyChanges): JsonObject {
-  const result = { ...current };
+export function revertObject<Value extends JsonObject>(
+  current: Value,
+  changes: PropertyChanges,
+): Value {
+  const result: JsonObject = { ...current };
   for (const [key, change] of Object.entries(changes)) {
     result[key] = revertValue(current[key], change);
     if (result[key] === undefined) delete result[key];
   }
-  return result;
+  return result as Value;
 }

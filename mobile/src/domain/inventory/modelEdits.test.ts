@@ -1,4 +1,4 @@
-import { getDiaryEntries, getModel, getTodoItems } from './selectors';
+import { getDiaryEntries, getModel } from './selectors';
 import { buildInventory } from '../../../test/buildInventory';
 
 const modelId = 'spitfire';
@@ -54,18 +54,5 @@ describe('diary entries', () => {
     const inventory = buildInventory(createModel, saveEntry('Phone'), saveEntry('Tablet'));
 
     expect(getDiaryEntries(inventory, modelId)[0].text).toMatch(/Phone[^]*Tablet/);
-  });
-});
-
-describe('to-do items', () => {
-  it('ignores an update to a deleted item', () => {
-    const inventory = buildInventory(
-      createModel,
-      addTodo,
-      { type: 'deleteTodoItem', itemId: 'mask' },
-      { type: 'updateTodoItem', itemId: 'mask', changes: { isDone: true } },
-    );
-
-    expect(getTodoItems(inventory, modelId)).toEqual([]);
   });
 });

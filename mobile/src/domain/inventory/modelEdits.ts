@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
+import { createFieldChangesShape } from './fieldChanges';
 import { idSchema, MAX_NOTES_LENGTH, NEW_RECORD_FIELDS } from './fields';
 import type { Inventory } from './inventory';
 import { mergeText } from './mergeText';
 import { DEFAULT_MODEL_FIELDS, type Model, modelFieldsSchema } from './model';
 import { paintRequirementSchema } from './paintRequirement';
+import { updateRecord } from './recordChanges';
 
 const notesSchema = z.string().max(MAX_NOTES_LENGTH);
 
@@ -21,7 +23,7 @@ export const modelEditSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('updateModel'),
     modelId: idSchema,
-    changes: modelFieldsSchema.partial(),
+    ...createFieldChangesShape(modelFieldsSchema.partial()),
   }),
   z.object({
     type: z.literal('setModelNotes'),
@@ -29,7 +31,6 @@ export const modelEditSchema = z.discriminatedUnion('type', [
     notes: notesSchema,
     previousNotes: z.string(),
   }),
-  z.object({ type: z.literal('deleteModel'), modelId: idSchema }),
 ]);
 
 export function updateModel(
@@ -38,15 +39,12 @@ export function updateModel(
   editedAt: string,
   getChanges: (model: Model) => Partial<Model>,
 ): Inventory {
-  const model = inventory.models[modelId];
-  if (!model) return inventory;
-  const updatedModel = { ...model, ...getChanges(model), updatedAt: editedAt };
-  return { ...inventory, models: { ...inventory.models, [modelId]: updatedModel } };
-}
-
-/** Clears deletedAt, so that content added to a model deleted on another device stays reachable. */
-export function undeleteModel(inventory: Inventory, modelId: string, editedAt: string): Inventory {
-  return updateModel(inventory, modelId, editedAt, () => ({ deletedAt: null }));
+  return updateRecord(
+    inventory,
+    { collectionName: 'models', recordId: modelId },
+    editedAt,
+    getChanges,
+  );
 }
 
 function createModels(inventory: Inventory, newModels: NewModel[], editedAt: string): Inventory {
@@ -82,9 +80,6 @@ export function applyModelEdit(
           previousText: edit.previousNotes,
           editedText: edit.notes,
         }),
-        deletedAt: null,
       }));
-    case 'deleteModel':
-      return updateModel(inventory, edit.modelId, editedAt, () => ({ deletedAt: editedAt }));
   }
 }

@@ -51,20 +51,6 @@ describe('replacePaintIds', () => {
   });
 });
 
-describe('deleteCustomPaint', () => {
-  it('removes the paint and its ownership', () => {
-    const paint = { id: 'custom', brandName: 'AKAN', code: null, name: 'Green', hex: null };
-    const inventory = buildInventory(
-      { type: 'saveCustomPaints', paints: [paint] },
-      { type: 'setPaintsOwned', paintIds: ['custom'], owned: true },
-    );
-
-    expect(editInventory(inventory, { type: 'deleteCustomPaint', paintId: 'custom' })).toEqual(
-      buildInventory(),
-    );
-  });
-});
-
 it('replaces the id of a favorite type', () => {
   const inventory = buildInventory(
     { type: 'setTypeFavorite', typeId: 'old', favorite: true },

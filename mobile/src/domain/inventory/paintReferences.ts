@@ -1,4 +1,4 @@
-import { mapValues, uniq } from 'es-toolkit';
+import { compact, mapValues, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { idSchema } from './fields';
@@ -21,12 +21,13 @@ export function getReferencedPaintIds(inventory: Inventory): string[] {
 /** Combines the states of two ids that the catalog merged into one paint. */
 function mergePaintStates(first: PaintState, second: PaintState): PaintState {
   const ownedState = first.owned ? first : second;
+  const locations = uniq(compact([first.storageLocation, second.storageLocation]));
   return {
     ...ownedState,
     toBuy: first.toBuy || second.toBuy,
     favorite: first.favorite || second.favorite,
     quantity: first.owned && second.owned ? first.quantity + second.quantity : ownedState.quantity,
-    storageLocation: first.storageLocation ?? second.storageLocation,
+    storageLocation: locations.join(', ') || null,
   };
 }
 

@@ -1,9 +1,10 @@
-import { difference, memoize } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import { z } from 'zod';
 
+import { appendMissingIds } from './appendMissingIds';
+import type { InventoryEdit, TimedEdit } from './applyEdit';
 import { idSchema, paintIdsSchema, timestampSchema } from './fields';
 import type { Inventory } from './inventory';
-import { appendMissingIds } from './records';
 
 export const paintStateSchema = z.object({
   owned: z.boolean(),
@@ -18,7 +19,7 @@ export const paintStateSchema = z.object({
 export type PaintState = z.infer<typeof paintStateSchema>;
 type PaintStateChanges = Partial<Omit<PaintState, 'updatedAt'>>;
 
-const DEFAULT_PAINT_STATE: PaintState = {
+export const DEFAULT_PAINT_STATE: PaintState = {
   owned: false,
   toBuy: false,
   favorite: false,
@@ -43,57 +44,88 @@ export function getPaintState(inventory: Inventory, paintId: string): PaintState
   return inventory.paintStates[paintId] ?? DEFAULT_PAINT_STATE;
 }
 
-function setMembership(ids: string[], changedIds: readonly string[], isMember?: boolean): string[] {
-  if (isMember === undefined) return ids;
-  return isMember ? appendMissingIds(ids, changedIds) : difference(ids, changedIds);
+const STATE_CHANGE_TYPES = [
+  'setPaintsOwned',
+  'setPaintsToBuy',
+  'setPaintsFavorite',
+  'updatePaintStock',
+] as const;
+
+/** An edit that gives the same changes to the state of each of its paints. */
+export type StateChangeEdit = Extract<InventoryEdit, { type: (typeof STATE_CHANGE_TYPES)[number] }>;
+
+export function isStateChangeEdit(edit: InventoryEdit): edit is StateChangeEdit {
+  return STATE_CHANGE_TYPES.some(type => type === edit.type);
 }
 
-/** Applies changes to each paint and keeps stashPaintIds and toBuyPaintIds consistent with them. */
-export function updatePaintStates(
+function getStateChanges(edit: StateChangeEdit): PaintStateChanges {
+  switch (edit.type) {
+    case 'setPaintsOwned':
+      return edit.owned
+        ? { owned: true, toBuy: false, isLowStock: false }
+        : { owned: false, quantity: 1, isLowStock: false };
+    case 'setPaintsToBuy':
+      return { toBuy: edit.toBuy };
+    case 'setPaintsFavorite':
+      return { favorite: edit.favorite };
+    case 'updatePaintStock':
+      return edit.changes;
+  }
+}
+
+/** Appends each paint whose flag the edits set, and removes each one whose flag they clear. */
+function updatePaintIds(
+  paintIds: string[],
+  edits: readonly TimedEdit<StateChangeEdit>[],
+  flagName: 'owned' | 'toBuy',
+): string[] {
+  const addedIds = new Set<string>();
+  const removedIds: string[] = [];
+  for (const { edit } of edits) {
+    const isMember = getStateChanges(edit)[flagName];
+    if (isMember === undefined) continue;
+    for (const paintId of edit.paintIds) {
+      if (isMember) {
+        addedIds.add(paintId);
+      } else {
+        addedIds.delete(paintId);
+        removedIds.push(paintId);
+      }
+    }
+  }
+  const remainingIds = removedIds.length > 0 ? difference(paintIds, removedIds) : paintIds;
+  return addedIds.size > 0 ? appendMissingIds(remainingIds, Array.from(addedIds)) : remainingIds;
+}
+
+/** Applies edits in order, with one copy of paintStates, stashPaintIds and toBuyPaintIds for all. */
+export function applyStateChangeEdits(
   inventory: Inventory,
-  paintIds: readonly string[],
-  changes: PaintStateChanges,
-  editedAt: string,
+  edits: readonly TimedEdit<StateChangeEdit>[],
 ): Inventory {
-  if (paintIds.length === 0) return inventory;
-  // The thousands of paints of an import all start from DEFAULT_PAINT_STATE and share one result.
-  const applyChanges = memoize((state: PaintState) => ({
-    ...state,
-    ...changes,
-    updatedAt: editedAt,
-  }));
+  if (edits.every(({ edit }) => edit.paintIds.length === 0)) return inventory;
   const paintStates = { ...inventory.paintStates };
-  for (const paintId of paintIds) {
-    paintStates[paintId] = applyChanges(getPaintState(inventory, paintId));
+  for (const { edit, editedAt } of edits) {
+    const changes = { ...getStateChanges(edit), updatedAt: editedAt };
+    // The thousands of new paints of an import share one state.
+    const newState = { ...DEFAULT_PAINT_STATE, ...changes };
+    for (const paintId of edit.paintIds) {
+      const state = paintStates[paintId];
+      paintStates[paintId] = state ? { ...state, ...changes } : newState;
+    }
   }
   return {
     ...inventory,
     paintStates,
-    stashPaintIds: setMembership(inventory.stashPaintIds, paintIds, changes.owned),
-    toBuyPaintIds: setMembership(inventory.toBuyPaintIds, paintIds, changes.toBuy),
+    stashPaintIds: updatePaintIds(inventory.stashPaintIds, edits, 'owned'),
+    toBuyPaintIds: updatePaintIds(inventory.toBuyPaintIds, edits, 'toBuy'),
   };
 }
 
-export function applyPaintStateEdit(
+export function setTypeFavorite(
   inventory: Inventory,
-  edit: z.infer<typeof paintStateEditSchema>,
-  editedAt: string,
+  typeId: string,
+  favorite: boolean,
 ): Inventory {
-  switch (edit.type) {
-    case 'setPaintsOwned': {
-      const changes = edit.owned
-        ? { owned: true, toBuy: false, isLowStock: false }
-        : { owned: false, quantity: 1, isLowStock: false };
-      return updatePaintStates(inventory, edit.paintIds, changes, editedAt);
-    }
-    case 'setPaintsToBuy':
-      return updatePaintStates(inventory, edit.paintIds, { toBuy: edit.toBuy }, editedAt);
-    case 'setPaintsFavorite':
-      return updatePaintStates(inventory, edit.paintIds, { favorite: edit.favorite }, editedAt);
-    case 'setTypeFavorite':
-      return {
-        ...inventory,
-        favoriteTypeIds: setMembership(inventory.favoriteTypeIds, [edit.typeId], edit.favorite),
-      };
-  }
+  const updateIds = favorite ? appendMissingIds : difference;
+  return { ...inventory, favoriteTypeIds: updateIds(inventory.favoriteTypeIds, [typeId]) };
 }

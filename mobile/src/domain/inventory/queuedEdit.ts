@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { applyEdits, type InventoryEdit, inventoryEditSchema } from './applyEdit';
+import { applyTimedEdits, type InventoryEdit, inventoryEditSchema } from './applyEdit';
 import { idSchema, timestampSchema } from './fields';
 import { type Inventory, INVENTORY_FORMAT_VERSION } from './inventory';
 import { parseStoredJson } from '../parseStoredJson';
@@ -20,10 +20,10 @@ export function applyQueuedEdits(
   inventory: Inventory,
   queuedEdits: readonly QueuedEdit[],
 ): Inventory {
-  return queuedEdits.reduce(
-    (result, { edits, editedAt }) => applyEdits(result, edits, editedAt),
-    inventory,
+  const timedEdits = queuedEdits.flatMap(({ edits, editedAt }) =>
+    edits.map(edit => ({ edit, editedAt })),
   );
+  return applyTimedEdits(inventory, timedEdits);
 }
 
 export function isRestoreEdit(queuedEdit: QueuedEdit): boolean {

@@ -1,4 +1,4 @@
-import { unionBy } from 'es-toolkit';
+import { isEqual, unionBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { idSchema } from './fields';
@@ -17,14 +17,25 @@ export const requirementEditSchema = z.discriminatedUnion('type', [
     modelId: idSchema,
     requirementId: idSchema,
     changes: paintRequirementSchema.omit({ id: true }).partial(),
+    /** The requirement as the user saw it. It is added again if another device removed it. */
+    previous: paintRequirementSchema.nullable().default(null),
   }),
   z.object({
     type: z.literal('removeRequirements'),
     modelId: idSchema,
     requirementIds: z.array(idSchema),
+    /** The requirements as the user saw them. One that another device has changed stays. */
+    previous: z.array(paintRequirementSchema).default([]),
   }),
 ]);
 type RequirementEdit = z.infer<typeof requirementEditSchema>;
+
+export function isRemovalSkipped(
+  requirement: PaintRequirement,
+  { previous }: Extract<RequirementEdit, { type: 'removeRequirements' }>,
+): boolean {
+  return previous.some(seen => seen.id === requirement.id && !isEqual(seen, requirement));
+}
 
 function editRequirements(
   requirements: PaintRequirement[],
@@ -34,11 +45,15 @@ function editRequirements(
     case 'addRequirements':
       return unionBy(requirements, edit.requirements, requirement => requirement.id);
     case 'updateRequirement':
-      return requirements.map(requirement =>
-        requirement.id === edit.requirementId ? { ...requirement, ...edit.changes } : requirement,
+      return unionBy(requirements, edit.previous ? [edit.previous] : [], ({ id }) => id).map(
+        requirement =>
+          requirement.id === edit.requirementId ? { ...requirement, ...edit.changes } : requirement,
       );
     case 'removeRequirements':
-      return requirements.filter(requirement => !edit.requirementIds.includes(requirement.id));
+      return requirements.filter(
+        requirement =>
+          !edit.requirementIds.includes(requirement.id) || isRemovalSkipped(requirement, edit),
+      );
   }
 }
 
@@ -49,6 +64,5 @@ export function applyRequirementEdit(
 ): Inventory {
   return updateModel(inventory, edit.modelId, editedAt, model => ({
     requirements: editRequirements(model.requirements, edit),
-    deletedAt: edit.type === 'addRequirements' ? null : model.deletedAt,
   }));
 }

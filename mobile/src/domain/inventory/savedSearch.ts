@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
+import { createFieldChangesShape } from './fieldChanges';
 import { deletableRecordSchema, idSchema, NEW_RECORD_FIELDS } from './fields';
 import type { Inventory } from './inventory';
 import { MODEL_STATUSES } from './model';
-import { omitRecord } from './records';
+import { saveRecords, updateRecord } from './recordChanges';
 
 export const MAX_SEARCH_NAME_LENGTH = 60;
 
@@ -18,26 +19,27 @@ const savedSearchSchema = z.object({
 export type SavedSearch = z.infer<typeof savedSearchSchema>;
 
 export const savedSearchRecordSchema = savedSearchSchema.extend(deletableRecordSchema.shape);
+export type SavedSearchRecord = z.infer<typeof savedSearchRecordSchema>;
 
 export const savedSearchEditSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('saveSearch'), search: savedSearchSchema }),
-  z.object({ type: z.literal('deleteSavedSearch'), searchId: idSchema }),
+  z.object({
+    type: z.literal('updateSavedSearch'),
+    searchId: idSchema,
+    ...createFieldChangesShape(savedSearchSchema.omit({ id: true }).partial()),
+  }),
 ]);
 
 export function applySavedSearchEdit(
   inventory: Inventory,
   edit: z.infer<typeof savedSearchEditSchema>,
+  editedAt: string,
 ): Inventory {
-  switch (edit.type) {
-    case 'saveSearch':
-      return {
-        ...inventory,
-        savedSearches: {
-          ...inventory.savedSearches,
-          [edit.search.id]: { ...edit.search, ...NEW_RECORD_FIELDS },
-        },
-      };
-    case 'deleteSavedSearch':
-      return { ...inventory, savedSearches: omitRecord(inventory.savedSearches, edit.searchId) };
+  if (edit.type === 'updateSavedSearch') {
+    const key = { collectionName: 'savedSearches', recordId: edit.searchId } as const;
+    return updateRecord(inventory, key, editedAt, () => edit.changes);
   }
+  const { search } = edit;
+  const record = { ...NEW_RECORD_FIELDS, ...inventory.savedSearches[search.id], ...search };
+  return saveRecords(inventory, 'savedSearches', [record], editedAt);
 }

@@ -1,5 +1,8 @@
 import { groupBy, sortBy } from 'es-toolkit';
 
+import type { CustomPaintRecord } from './customPaint';
+import type { DeletableRecord } from './deletableRecord';
+import type { SavedSearchRecord } from './savedSearch';
 import { memoizeByReference } from '../memoizeByReference';
 import type { Attachment } from './attachment';
 import type { ColorList } from './colorList';
@@ -10,14 +13,18 @@ import type { TodoItem } from './todoItem';
 
 const NO_RECORDS: readonly never[] = [];
 
-function groupByModel<T extends { modelId: string; createdAt: string }>(
-  records: Record<string, T>,
-): Record<string, T[]> {
-  return groupBy(Object.values(records), record => record.modelId);
+type ModelRecord = DiaryEntry | TodoItem | Attachment;
+
+function filterLiveRecords<T extends DeletableRecord>(records: Record<string, T>): T[] {
+  return Object.values(records).filter(record => record.deletedAt === null);
+}
+
+function groupByModel<T extends ModelRecord>(records: Record<string, T>): Record<string, T[]> {
+  return groupBy(filterLiveRecords(records), record => record.modelId);
 }
 
 /** Returns a function that selects the records of one model, oldest first. */
-function createModelRecordSelector<T extends { modelId: string; createdAt: string }>(
+function createModelRecordSelector<T extends ModelRecord>(
   getRecords: (inventory: Inventory) => Record<string, T>,
 ): (inventory: Inventory, modelId: string) => readonly T[] {
   const groupRecords = memoizeByReference(groupByModel<T>);
@@ -28,14 +35,11 @@ function createModelRecordSelector<T extends { modelId: string; createdAt: strin
   };
 }
 
-const filterModels = memoizeByReference((models: Inventory['models']) =>
-  Object.values(models).filter(model => model.deletedAt === null),
-);
+const filterModels = memoizeByReference(filterLiveRecords<Model>);
+const filterCustomPaints = memoizeByReference(filterLiveRecords<CustomPaintRecord>);
+const filterSavedSearches = memoizeByReference(filterLiveRecords<SavedSearchRecord>);
 const sortLists = memoizeByReference((lists: Inventory['lists']) =>
-  sortBy(
-    Object.values(lists).filter(list => list.deletedAt === null),
-    ['createdAt'],
-  ),
+  sortBy(filterLiveRecords(lists), ['createdAt']),
 );
 const filterFavoriteIds = memoizeByReference((paintStates: Inventory['paintStates']) =>
   Object.keys(paintStates).filter(paintId => paintStates[paintId]?.favorite),
@@ -60,6 +64,14 @@ export function getLists(inventory: Inventory): readonly ColorList[] {
 export function getList(inventory: Inventory, listId: string): ColorList | undefined {
   const list = inventory.lists[listId];
   return list?.deletedAt === null ? list : undefined;
+}
+
+export function getCustomPaints(inventory: Inventory): readonly CustomPaintRecord[] {
+  return filterCustomPaints(inventory.customPaints);
+}
+
+export function getSavedSearches(inventory: Inventory): readonly SavedSearchRecord[] {
+  return filterSavedSearches(inventory.savedSearches);
 }
 
 export function getFavoritePaintIds(inventory: Inventory): readonly string[] {

@@ -1,9 +1,10 @@
 import { countBy, mapValues, orderBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { createFieldChangesShape } from './fieldChanges';
 import { idSchema } from './fields';
 import type { Inventory } from './inventory';
-import { getPaintState, updatePaintStates } from './paintState';
+import { getPaintState } from './paintState';
 
 export const MAX_QUANTITY = 999;
 
@@ -18,21 +19,18 @@ export const stockEditSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('updatePaintStock'),
     paintIds: z.array(idSchema).readonly(),
-    changes: stockSchema.partial(),
+    ...createFieldChangesShape(stockSchema.partial()),
   }),
   z.object({ type: z.literal('setPaintStocks'), stockByPaintId: z.record(idSchema, stockSchema) }),
 ]);
 
-export function applyStockEdit(
+export function setPaintStocks(
   inventory: Inventory,
-  edit: z.infer<typeof stockEditSchema>,
+  stockByPaintId: Record<string, Stock>,
   editedAt: string,
 ): Inventory {
-  if (edit.type === 'updatePaintStock') {
-    return updatePaintStates(inventory, edit.paintIds, edit.changes, editedAt);
-  }
-  if (Object.keys(edit.stockByPaintId).length === 0) return inventory;
-  const changedStates = mapValues(edit.stockByPaintId, (stock, paintId) => ({
+  if (Object.keys(stockByPaintId).length === 0) return inventory;
+  const changedStates = mapValues(stockByPaintId, (stock, paintId) => ({
     ...getPaintState(inventory, paintId),
     ...stock,
     updatedAt: editedAt,

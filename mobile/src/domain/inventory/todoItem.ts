@@ -1,52 +1,50 @@
 import { z } from 'zod';
 
+import { createFieldChangesShape } from './fieldChanges';
 import { deletableRecordSchema, idSchema, NEW_RECORD_FIELDS, timestampSchema } from './fields';
 import type { Inventory } from './inventory';
-import { undeleteModel } from './modelEdits';
-import { omitRecord } from './records';
+import { mergeTextField } from './mergeText';
+import { saveRecords, updateRecord } from './recordChanges';
 
 export const MAX_TODO_LENGTH = 500;
+const VERSION_SEPARATOR = ' ——— ';
 
 export const todoItemSchema = deletableRecordSchema.extend({
   modelId: idSchema,
-  text: z.string().min(1).max(MAX_TODO_LENGTH),
+  /** Can exceed MAX_TODO_LENGTH after mergeText kept two versions. */
+  text: z.string().min(1),
   isDone: z.boolean(),
   createdAt: timestampSchema,
 });
 export type TodoItem = z.infer<typeof todoItemSchema>;
 
+const textSchema = z.string().min(1).max(MAX_TODO_LENGTH);
+const todoFieldsSchema = todoItemSchema.pick({ text: true, isDone: true });
+
 export const todoEditSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('addTodoItem'),
-    item: todoItemSchema.pick({ id: true, modelId: true, text: true }),
+    item: z.object({ id: idSchema, modelId: idSchema, text: textSchema }),
   }),
   z.object({
     type: z.literal('updateTodoItem'),
     itemId: idSchema,
-    changes: todoItemSchema.pick({ text: true, isDone: true }).partial(),
+    ...createFieldChangesShape(todoFieldsSchema.partial()),
   }),
-  z.object({ type: z.literal('deleteTodoItem'), itemId: idSchema }),
 ]);
-
-function saveTodoItem(inventory: Inventory, item: TodoItem): Inventory {
-  return { ...inventory, todoItems: { ...inventory.todoItems, [item.id]: item } };
-}
 
 export function applyTodoEdit(
   inventory: Inventory,
   edit: z.infer<typeof todoEditSchema>,
   editedAt: string,
 ): Inventory {
-  switch (edit.type) {
-    case 'addTodoItem': {
-      const item = { ...edit.item, ...NEW_RECORD_FIELDS, isDone: false, createdAt: editedAt };
-      return saveTodoItem(undeleteModel(inventory, item.modelId, editedAt), item);
-    }
-    case 'updateTodoItem': {
-      const item = inventory.todoItems[edit.itemId];
-      return item ? saveTodoItem(inventory, { ...item, ...edit.changes }) : inventory;
-    }
-    case 'deleteTodoItem':
-      return { ...inventory, todoItems: omitRecord(inventory.todoItems, edit.itemId) };
+  if (edit.type === 'addTodoItem') {
+    const item = { ...edit.item, ...NEW_RECORD_FIELDS, isDone: false, createdAt: editedAt };
+    return saveRecords(inventory, 'todoItems', [item], editedAt);
   }
+  const key = { collectionName: 'todoItems', recordId: edit.itemId } as const;
+  return updateRecord(inventory, key, editedAt, item => ({
+    ...edit.changes,
+    text: mergeTextField(item.text, edit, VERSION_SEPARATOR),
+  }));
 }

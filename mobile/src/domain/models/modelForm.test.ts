@@ -48,7 +48,12 @@ describe('createModelEdits', () => {
 
   it('writes only the changed fields', () => {
     expect(createModelEdits(model.id, model, parseForm({ maker: '' }).data)).toEqual([
-      { type: 'updateModel', modelId: model.id, changes: { maker: null } },
+      {
+        type: 'updateModel',
+        modelId: model.id,
+        changes: { maker: null },
+        previous: { maker: 'Tamiya' },
+      },
     ]);
   });
 

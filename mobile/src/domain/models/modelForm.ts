@@ -1,8 +1,8 @@
-import { isEqual, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { createRequirementEdits } from './requirementList';
 import type { InventoryEdit } from '../inventory/applyEdit';
+import { findFieldChanges } from '../inventory/fieldChanges';
 import { MAX_NOTES_LENGTH } from '../inventory/fields';
 import { MAX_MODEL_NAME_LENGTH, type Model, modelSchema } from '../inventory/model';
 import { parseCurrencyCode, parseDecimal, parseScaleDenominator } from '../parseNumbers';
@@ -77,9 +77,9 @@ export function createModelEdits(
   if (!model) return [{ type: 'createModels', models: [{ ...values, id: modelId }] }];
 
   const { notes, requirements, ...fields } = values;
-  const changes = pickBy(fields, (value, key) => !isEqual(value, model[key]));
+  const fieldChanges = findFieldChanges(model, fields);
   const edits = createRequirementEdits(modelId, model.requirements, requirements);
-  if (Object.keys(changes).length > 0) edits.push({ type: 'updateModel', modelId, changes });
+  if (fieldChanges) edits.push({ type: 'updateModel', modelId, ...fieldChanges });
   if (notes !== model.notes) {
     edits.push({ type: 'setModelNotes', modelId, notes, previousNotes: model.notes });
   }

@@ -1,6 +1,7 @@
-import { compact, differenceBy, isEqual, pickBy, uniqBy } from 'es-toolkit';
+import { compact, differenceBy, uniqBy } from 'es-toolkit';
 
 import type { InventoryEdit } from '../inventory/applyEdit';
+import { findFieldChanges } from '../inventory/fieldChanges';
 import {
   getComponentKey,
   MAX_USAGE_LENGTH,
@@ -88,23 +89,22 @@ export function createRequirementEdits(
   requirements: readonly PaintRequirement[],
 ): InventoryEdit[] {
   const previousById = new Map(previousRequirements.map(previous => [previous.id, previous]));
-  const removedIds = differenceBy(previousRequirements, requirements, ({ id }) => id).map(
-    ({ id }) => id,
-  );
+  const removed = differenceBy(previousRequirements, requirements, ({ id }) => id);
   const addedRequirements = requirements.filter(({ id }) => !previousById.has(id));
   const edits: InventoryEdit[] = [];
 
-  if (removedIds.length > 0) {
-    edits.push({ type: 'removeRequirements', modelId, requirementIds: removedIds });
+  if (removed.length > 0) {
+    const requirementIds = removed.map(({ id }) => id);
+    edits.push({ type: 'removeRequirements', modelId, requirementIds, previous: removed });
   }
   if (addedRequirements.length > 0) {
     edits.push({ type: 'addRequirements', modelId, requirements: addedRequirements });
   }
   for (const { id, ...fields } of requirements) {
     const previous = previousById.get(id);
-    if (!previous || isEqual(previous, { id, ...fields })) continue;
-    const changes = pickBy(fields, (value, key) => !isEqual(value, previous[key]));
-    edits.push({ type: 'updateRequirement', modelId, requirementId: id, changes });
+    const changes = previous && findFieldChanges(previous, fields)?.changes;
+    if (!changes) continue;
+    edits.push({ type: 'updateRequirement', modelId, requirementId: id, changes, previous });
   }
   return edits;
 }

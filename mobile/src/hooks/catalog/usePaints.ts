@@ -6,6 +6,7 @@ import type { Catalog } from '../../domain/catalog/catalog';
 import { convertCustomPaint } from '../../domain/catalog/convertCustomPaint';
 import type { Paint } from '../../domain/catalog/paint';
 import type { Inventory } from '../../domain/inventory/inventory';
+import { getCustomPaints } from '../../domain/inventory/selectors';
 import { memoizeByReference } from '../../domain/memoizeByReference';
 import { useInventoryStore } from '../../store/inventoryStore';
 
@@ -48,6 +49,6 @@ export function useToBuyPaints(): readonly Paint[] {
 }
 
 export function useCustomPaints(): readonly Paint[] {
-  const customPaints = useInventoryStore(state => state.inventory.customPaints);
-  return useMemo(() => Object.values(customPaints).map(convertCustomPaint), [customPaints]);
+  const customPaints = useInventoryStore(state => getCustomPaints(state.inventory));
+  return useMemo(() => customPaints.map(convertCustomPaint), [customPaints]);
 }

@@ -7,18 +7,27 @@ import { useCustomPaintForm, type CustomPaintValues } from './useCustomPaintForm
 import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
 import { ActionBar, Button, Card, FormContent, Header, Screen } from '../../components/primitives';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
+import type { CustomPaint } from '../../domain/inventory/customPaint';
+import { findFieldChanges } from '../../domain/inventory/fieldChanges';
 import { useCommitEdit } from '../../hooks/inventory/useCommitEdit';
+import { useInitialInventory } from '../../hooks/inventory/useInitialInventory';
 import type { ScreenProps } from '../../navigation/routes';
 import { useInventoryStore } from '../../store/inventoryStore';
 import { useAdapters } from '../../store/storeContext';
 
+/** initialPaint is the record as it was when the editor opened, or undefined for a new paint. */
 function createSaveEdits(
   id: string,
-  { destination, code, ...fields }: CustomPaintValues,
+  initialPaint: CustomPaint | undefined,
+  { destination, ...values }: CustomPaintValues,
 ): InventoryEdit[] {
-  const edits: InventoryEdit[] = [
-    { type: 'saveCustomPaints', paints: [{ ...fields, id, code: code || null }] },
-  ];
+  const fields = { ...values, code: values.code || null };
+  if (initialPaint) {
+    const { appearanceCategory = 'opaque' } = initialPaint;
+    const fieldChanges = findFieldChanges({ ...initialPaint, appearanceCategory }, fields);
+    return fieldChanges ? [{ type: 'updateCustomPaint', paintId: id, ...fieldChanges }] : [];
+  }
+  const edits: InventoryEdit[] = [{ type: 'saveCustomPaints', paints: [{ ...fields, id }] }];
   if (destination === 'stash') edits.push({ type: 'setPaintsOwned', paintIds: [id], owned: true });
   if (destination === 'toBuy') edits.push({ type: 'setPaintsToBuy', paintIds: [id], toBuy: true });
   return edits;
@@ -34,20 +43,23 @@ export function CustomPaintEditorScreen({
   const [paintId] = useState(() => route.params.paintId ?? device.createUuid());
   const [isFinished, setIsFinished] = useState(false);
   const { isCommitting, commitEdit } = useCommitEdit(() => setIsFinished(true));
-  const customPaint = useInventoryStore(state => state.inventory.customPaints[paintId]);
+  const customPaint = useInitialInventory().customPaints[paintId];
+  const isDeleted = useInventoryStore(state =>
+    Boolean(state.inventory.customPaints[paintId]?.deletedAt),
+  );
   const { control, formState, handleSubmit } = useCustomPaintForm(
     customPaint,
     route.params.query ?? '',
   );
 
   async function savePaint(values: CustomPaintValues): Promise<void> {
-    await commitEdit(() => createSaveEdits(paintId, values));
+    await commitEdit(() => createSaveEdits(paintId, customPaint, values));
   }
 
   function leaveEditor(): void {
     if (isNew) navigation.replace('PaintDetail', { paintId });
     // A deleted paint's detail screen, which opened this editor, closes with it.
-    else navigation.pop(customPaint ? 1 : 2);
+    else navigation.pop(isDeleted ? 2 : 1);
   }
 
   return (

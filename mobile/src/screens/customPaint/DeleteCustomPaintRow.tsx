@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup } from '../../components/primitives';
 import { convertCustomPaint } from '../../domain/catalog/convertCustomPaint';
-import type { CustomPaint } from '../../domain/inventory/customPaint';
+import type { CustomPaintRecord } from '../../domain/inventory/customPaint';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useModelsUsingPaint } from '../../hooks/models/useModelsByPaint';
 
 interface DeleteCustomPaintRowProps {
-  customPaint: CustomPaint;
+  customPaint: CustomPaintRecord;
   onDeleted: () => void;
 }
 
@@ -25,8 +25,9 @@ export function DeleteCustomPaintRow({
 
   async function deletePaint(): Promise<void> {
     const undoMessage = t('catalog.customPaint.deleted');
-    if (await dispatchEdit({ type: 'deleteCustomPaint', paintId: customPaint.id }, { undoMessage }))
-      onDeleted();
+    const { id: paintId, revision: expectedRevision } = customPaint;
+    const edit = { type: 'deleteCustomPaint', paintId, expectedRevision } as const;
+    if (await dispatchEdit(edit, { undoMessage })) onDeleted();
   }
 
   return (

@@ -30,18 +30,20 @@ export function ListMenu({ list, onAdd, onSelect, onReorder }: ListMenuProps): R
   const navigation = useAppNavigation();
   const dispatchEdit = useDispatchEdit();
   const guardEdit = useEditGuard();
-  const [overlay, setOverlay] = useState<'menu' | 'rename' | null>(null);
-  const closeOverlay = (): void => setOverlay(null);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  /** The list as it was when the rename dialog opened. */
+  const [listToRename, setListToRename] = useState<ColorList | null>(null);
 
-  function renameList(listId: string, name: string): void {
-    closeOverlay();
-    void dispatchEdit({ type: 'renameList', listId, name });
+  function renameList({ id: listId, name: previousName }: ColorList, name: string): void {
+    setListToRename(null);
+    if (name === previousName) return;
+    void dispatchEdit({ type: 'renameList', listId, name, previous: { name: previousName } });
   }
 
-  function deleteList({ id, name }: ColorList): void {
+  function deleteList({ id, name, revision }: ColorList): void {
     navigation.goBack();
     void dispatchEdit(
-      { type: 'deleteList', listId: id },
+      { type: 'deleteList', listId: id, expectedRevision: revision },
       { undoMessage: t('lists.listDeleted', { list: name }) },
     );
   }
@@ -73,7 +75,7 @@ export function ListMenu({ list, onAdd, onSelect, onReorder }: ListMenuProps): R
     customList !== undefined && {
       icon: Pencil,
       label: t('lists.renameList'),
-      onPress: guardEdit(() => setOverlay('rename')),
+      onPress: guardEdit(() => setListToRename(customList)),
     },
     customList !== undefined && {
       icon: Trash2,
@@ -86,20 +88,20 @@ export function ListMenu({ list, onAdd, onSelect, onReorder }: ListMenuProps): R
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={t('common.more')} onPress={() => setOverlay('menu')} />
+      <IconButton icon={Ellipsis} label={t('common.more')} onPress={() => setIsMenuVisible(true)} />
       <ActionSheet
-        isVisible={overlay === 'menu'}
+        isVisible={isMenuVisible}
         title={title}
         actions={actions}
-        onClose={closeOverlay}
+        onClose={() => setIsMenuVisible(false)}
       />
-      {customList && (
+      {listToRename && (
         <ListNameDialog
-          isVisible={overlay === 'rename'}
+          isVisible
           mode="rename"
-          initialValue={customList.name}
-          onSubmit={name => renameList(customList.id, name)}
-          onClose={closeOverlay}
+          initialValue={listToRename.name}
+          onSubmit={name => renameList(listToRename, name)}
+          onClose={() => setListToRename(null)}
         />
       )}
     </>

@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit';
+
 import { createFormat1Device } from '../../../../test/createFormat1Device';
 import backup from '../../../../test/formatFixtures/format1/backup.json';
 import queuedRestore from '../../../../test/formatFixtures/format1/queuedRestore.json';
@@ -15,7 +17,9 @@ describe('a format 1 device', () => {
   it('shows the same inventory after the upgrade', async () => {
     const device = await createFormat1Device();
 
-    expect(device.getInventory()).toMatchObject(EXPECTED_INVENTORY);
+    // A deletion no longer changes updatedAt.
+    const models = { ...backup.models, tiger: omit(backup.models.tiger, ['updatedAt']) };
+    expect(device.getInventory()).toMatchObject({ ...EXPECTED_INVENTORY, models });
   });
 
   it('has a valid format 2 inventory after its queued edits', async () => {

@@ -19,10 +19,13 @@ function migrateRecord(record: JsonObject): JsonObject {
   return { ...record, revision: 0, deletedAt: record.deletedAt ?? null };
 }
 
-/** The Undo of a format 1 creation or deletion contains the whole record. */
+/**
+ * The Undo of a deletion has the whole record as `before`. The `after` of a creation gets no revision,
+ * so that it matches the record whatever revision the queued edits give it.
+ */
 function migrateRecordChange(change: JsonObject): JsonObject {
-  if (change.kind !== 'value') return change;
-  return { ...change, ...mapValues(pick(change, ['before', 'after']) as Records, migrateRecord) };
+  if (change.kind !== 'value' || change.before === undefined) return change;
+  return { ...change, before: migrateRecord(change.before as JsonObject) };
 }
 
 /** Adds revision and deletedAt to every record that can be deleted. */

@@ -59,7 +59,7 @@ function DeleteModelButton({ model }: DetailsProps): ReactNode {
   function deleteModel(): void {
     navigation.goBack();
     void dispatchEdit(
-      { type: 'deleteModel', modelId },
+      { type: 'deleteModel', modelId, expectedRevision: model.revision },
       { undoMessage: t('models.detail.deleted', { name }) },
     );
   }

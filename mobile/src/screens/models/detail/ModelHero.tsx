@@ -81,7 +81,12 @@ export function ModelHero({ model, stash }: ModelHeroProps): ReactNode {
         options={MODEL_STATUSES.map(value => ({ value, label: t(`models.status.${value}`) }))}
         value={model.status}
         onChange={status =>
-          dispatchEdit({ type: 'updateModel', modelId: model.id, changes: { status } })
+          dispatchEdit({
+            type: 'updateModel',
+            modelId: model.id,
+            changes: { status },
+            previous: { status: model.status },
+          })
         }
         onClose={() => setIsChoosingStatus(false)}
       />

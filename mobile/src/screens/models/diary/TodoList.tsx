@@ -30,7 +30,12 @@ function TodoDialog({ modelId, item, onClose }: TodoDialogProps): ReactNode {
   async function saveText(text: string): Promise<void> {
     const isStored = await dispatchEdit(
       item
-        ? { type: 'updateTodoItem', itemId: item.id, changes: { text } }
+        ? {
+            type: 'updateTodoItem',
+            itemId: item.id,
+            changes: { text },
+            previous: { text: item.text },
+          }
         : { type: 'addTodoItem', item: { id: newItemId, modelId, text } },
     );
     if (isStored) onClose();

@@ -31,11 +31,19 @@ export function TodoRow({ item, onEdit }: TodoRowProps): ReactNode {
 
   function toggleDone(): void {
     haptics.playLightImpact();
-    void dispatchEdit({ type: 'updateTodoItem', itemId, changes: { isDone: !isDone } });
+    void dispatchEdit({
+      type: 'updateTodoItem',
+      itemId,
+      changes: { isDone: !isDone },
+      previous: { isDone },
+    });
   }
 
   function deleteItem(): void {
-    void dispatchEdit({ type: 'deleteTodoItem', itemId }, { undoMessage: t('diary.todo.deleted') });
+    void dispatchEdit(
+      { type: 'deleteTodoItem', itemId, expectedRevision: item.revision },
+      { undoMessage: t('diary.todo.deleted') },
+    );
   }
 
   return (

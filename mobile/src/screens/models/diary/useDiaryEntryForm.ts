@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createAttachmentEdits } from '../../../domain/attachments/attachmentEdits';
+import type { InventoryEdit } from '../../../domain/inventory/applyEdit';
 import type { AttachmentDraft } from '../../../domain/inventory/attachment';
+import { findFieldChanges } from '../../../domain/inventory/fieldChanges';
 import { MAX_NOTES_LENGTH } from '../../../domain/inventory/fields';
 import { getAttachments } from '../../../domain/inventory/selectors';
 import { useToday } from '../../../hooks/device/useToday';
@@ -38,13 +40,14 @@ export function useDiaryEntryForm(modelId: string, entryId: string | undefined):
   const validateText = useTextValidator({ maxLength: MAX_NOTES_LENGTH, isOptional: true });
   const inventory = useInitialInventory();
   const today = useToday();
-  const [initialDraft] = useState((): DiaryDraft => {
+  const initialEntry = entryId === undefined ? undefined : inventory.diaryEntries[entryId];
+  const [initialDraft] = useState(() => {
     const id = entryId ?? device.createUuid();
-    const { date = today, text = '' } = inventory.diaryEntries[id] ?? {};
+    const { date = today, text = '' } = initialEntry ?? {};
     const photos = getAttachments(inventory, modelId).filter(photo => photo.diaryEntryId === id);
     return { id, date, text, photos };
   });
-  const [draft, setDraft] = useState(initialDraft);
+  const [draft, setDraft] = useState<DiaryDraft>(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
   const { isCommitting, commitEdit } = useCommitEdit(() => setIsSaved(true));
@@ -52,22 +55,28 @@ export function useDiaryEntryForm(modelId: string, entryId: string | undefined):
   const isEmpty = text === '' && draft.photos.length === 0;
   const error = isEmpty ? t('diary.editor.emptyError') : validateText(text);
 
+  function createEntryEdits(): InventoryEdit[] {
+    const { id, date } = draft;
+    if (!initialEntry) {
+      return [{ type: 'saveDiaryEntry', entry: { id, modelId, date, text }, previousText: '' }];
+    }
+    const fieldChanges = findFieldChanges(initialEntry, { date, text });
+    return fieldChanges ? [{ type: 'updateDiaryEntry', entryId: id, ...fieldChanges }] : [];
+  }
+
   async function saveEntry(): Promise<void> {
     setIsSubmitted(true);
     if (error) return;
-    const entry = { id: draft.id, modelId, date: draft.date, text };
     await commitEdit(() => [
-      { type: 'saveDiaryEntry', entry, previousText: initialDraft.text },
+      ...createEntryEdits(),
       ...createAttachmentEdits(initialDraft.photos, draft.photos),
     ]);
   }
 
   async function deleteEntry(): Promise<void> {
+    const expectedRevision = initialEntry?.revision ?? null;
     await commitEdit(
-      () => [
-        { type: 'deleteDiaryEntry', entryId: draft.id },
-        ...createAttachmentEdits(initialDraft.photos, []),
-      ],
+      () => [{ type: 'deleteDiaryEntry', entryId: draft.id, expectedRevision }],
       t('diary.editor.deleted'),
     );
   }

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ModelFilterProps } from './ModelFilterFields';
 import { Button, IconButton, ListRow, Text } from '../../../components/primitives';
 import type { SavedSearch } from '../../../domain/inventory/savedSearch';
+import { getSavedSearches } from '../../../domain/inventory/selectors';
 import { getSavedFilter } from '../../../domain/models/modelSearch';
 import { normalizeText } from '../../../domain/paintText/normalize';
 import { useInventoryStore } from '../../../store/inventoryStore';
@@ -28,8 +29,8 @@ export function SavedSearchList({
 }: SavedSearchListProps): ReactNode {
   const { t } = useTranslation();
   const { device } = useAdapters();
-  const searchesById = useInventoryStore(state => state.inventory.savedSearches);
-  const searches = sortBy(Object.values(searchesById), [search => normalizeText(search.name)]);
+  const savedSearches = useInventoryStore(state => getSavedSearches(state.inventory));
+  const searches = sortBy(savedSearches, [search => normalizeText(search.name)]);
 
   function renderSearch(search: SavedSearch): ReactNode {
     const { id, name } = search;

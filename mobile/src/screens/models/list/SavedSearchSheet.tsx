@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ModelFilterFields } from './ModelFilterFields';
 import { Button, Sheet, TextField } from '../../../components/primitives';
+import type { InventoryEdit } from '../../../domain/inventory/applyEdit';
+import { findFieldChanges } from '../../../domain/inventory/fieldChanges';
 import { MAX_SEARCH_NAME_LENGTH, type SavedSearch } from '../../../domain/inventory/savedSearch';
 import { getSavedFilter, type ModelFilter } from '../../../domain/models/modelSearch';
 import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
+import { useInitialInventory } from '../../../hooks/inventory/useInitialInventory';
 import { useTextValidator } from '../../../hooks/localization/useTextValidator';
 
 interface SavedSearchFormProps {
@@ -14,10 +17,21 @@ interface SavedSearchFormProps {
   onClose: () => void;
 }
 
+/** initialRecord is the search as it was when the sheet opened, or undefined for a new one. */
+function createSaveEdits(
+  initialRecord: SavedSearch | undefined,
+  search: SavedSearch,
+): InventoryEdit[] {
+  if (!initialRecord) return [{ type: 'saveSearch', search }];
+  const fieldChanges = findFieldChanges(initialRecord, search);
+  return fieldChanges ? [{ type: 'updateSavedSearch', searchId: search.id, ...fieldChanges }] : [];
+}
+
 function SavedSearchForm({ initialSearch, onSaved, onClose }: SavedSearchFormProps): ReactNode {
   const { t } = useTranslation();
   const dispatchEdit = useDispatchEdit();
   const validateName = useTextValidator({ maxLength: MAX_SEARCH_NAME_LENGTH });
+  const initialRecord = useInitialInventory().savedSearches[initialSearch.id];
   const [search, setSearch] = useState(initialSearch);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const name = search.name.trim();
@@ -30,7 +44,7 @@ function SavedSearchForm({ initialSearch, onSaved, onClose }: SavedSearchFormPro
   async function saveSearch(): Promise<void> {
     setIsSubmitted(true);
     if (nameError) return;
-    if (await dispatchEdit({ type: 'saveSearch', search: { ...search, name } })) {
+    if (await dispatchEdit(createSaveEdits(initialRecord, { ...search, name }))) {
       onSaved(getSavedFilter(search));
       onClose();
     }
@@ -58,7 +72,6 @@ function SavedSearchForm({ initialSearch, onSaved, onClose }: SavedSearchFormPro
   );
 }
 
-/** A search with an empty name is a new one. */
 export function SavedSearchSheet({
   initialSearch,
   onSaved,
@@ -67,12 +80,17 @@ export function SavedSearchSheet({
   const { t } = useTranslation();
   const dispatchEdit = useDispatchEdit();
   const { id, name } = initialSearch;
-  const isNew = name === '';
+  const initialRecord = useInitialInventory().savedSearches[id];
+  const isNew = initialRecord === undefined;
 
   function deleteSearch(): void {
     onClose();
     void dispatchEdit(
-      { type: 'deleteSavedSearch', searchId: id },
+      {
+        type: 'deleteSavedSearch',
+        searchId: id,
+        expectedRevision: initialRecord?.revision ?? null,
+      },
       { undoMessage: t('models.savedSearches.deleted', { name }) },
     );
   }

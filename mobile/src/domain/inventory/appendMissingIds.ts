@@ -4,9 +4,3 @@ import { difference, intersection, uniq } from 'es-toolkit';
 export function appendMissingIds(ids: string[], addedIds: readonly string[]): string[] {
   return ids.concat(difference(uniq(addedIds), intersection(ids, addedIds)));
 }
-
-export function omitRecord<T>(records: Record<string, T>, id: string): Record<string, T> {
-  const remainingRecords = { ...records };
-  delete remainingRecords[id];
-  return remainingRecords;
-}
