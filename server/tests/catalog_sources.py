@@ -2,9 +2,9 @@
 
 import hashlib
 
+from tinlet.catalog_import.manifest import Manifest
 from tinlet.catalog_import.prepare import prepare_catalog
 from tinlet.catalog_import.source import CatalogSource, SourceBrand, SourcePaint
-from tinlet.catalog_import.source_files import Manifest
 from tinlet.catalog_import.store import store_catalog
 
 TAMIYA_FILE = "data/paints/brands/tamiya.yaml"
@@ -18,10 +18,8 @@ paints:
     details: {set: Acrylics Mini Flat, hex: '#101010', volumeMl: 10}
 """
 STANDARDS_YAML = """\
-# First line
-# of the notice.
-#
-# Second paragraph.
+# Names such as "RLM02 Grau" state a standard. The dictionary asks for this notice: "Copyright
+# 2010 The Author." Measured 2026-12-28.
 RLM:
   colours:
     '02': '#7F816B'
@@ -48,6 +46,11 @@ def prepare_paints(*paints, brand_id="acme"):
 def prepare_one_paint(brand_id="acme", **fields):
     [paint] = prepare_paints(build_source_paint(**fields), brand_id=brand_id)
     return paint
+
+
+def prepare_types(*range_names, brand_id):
+    paints = [build_source_paint(name, range_name=name) for name in range_names]
+    return prepare_catalog(build_source(*paints, brand_id=brand_id)).types
 
 
 def import_paints(database, *paints, **source_options):

@@ -12,7 +12,7 @@ test('finds the catalog and every edit again after a restart without the server'
   await app.launchSignedIn();
   await app.getTab('Catalog').click();
   await app.getButton(/^Tamiya/).click();
-  await app.getButton(/^Acrylics Mini Gloss/).click();
+  await app.getButton(/^Acrylics/).click();
   await app.getField('Owned: X-1 Black').click();
   await app.getField('To-buy: X-2 White').click();
   await app.getButton('More options').click();

@@ -29,7 +29,7 @@ test('browsing', async ({ app }) => {
   await app.saveScreenshots('catalog/brands');
   await app.getButton(/^Tamiya/).click();
   await app.saveScreenshots('catalog/brand');
-  await app.getButton(/^Acrylics Mini Gloss/).click();
+  await app.getButton(/^Acrylics/).click();
   await app.saveScreenshots('catalog/type-list');
 
   await app.getButton('More options').click();

@@ -72,7 +72,7 @@ async function tourCatalog(tour: Tour) {
   await app.getTab(t('tabs.Catalog')).click();
   await onScreen('catalog');
   await openRow(tour, 'Tamiya');
-  await openRow(tour, 'Acrylics Mini Gloss');
+  await openRow(tour, 'Acrylics');
   await onScreen('paint-type');
 }
 

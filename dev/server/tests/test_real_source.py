@@ -5,8 +5,9 @@ import csv
 import pytest
 from sqlalchemy import func, select
 
+from tinlet.catalog_import.manifest import load_pinned_manifest
+from tinlet.catalog_import.rules.names import LOCALIZED_NAME_TABLE_PATH
 from tinlet.catalog_import.rules.references import REFERENCE_TABLE_PATH
-from tinlet.catalog_import.source_files import load_pinned_manifest
 from tinlet.database import create_database
 from tinlet.models.catalog import Brand, Paint, PaintRemoval
 from tinlet_dev.sample_catalog import load_sample_source
@@ -46,11 +47,23 @@ def test_binder_is_known_for_90_percent_of_popular_model_paints(session):
     assert session.scalar(query) >= 0.9
 
 
-def test_every_reference_row_names_a_paint(session):
-    rows = csv.DictReader(REFERENCE_TABLE_PATH.read_text().splitlines())
+@pytest.mark.parametrize("table_path", [REFERENCE_TABLE_PATH, LOCALIZED_NAME_TABLE_PATH])
+def test_every_table_row_names_a_paint(session, table_path):
+    rows = csv.DictReader(table_path.read_text().splitlines())
     referenced_codes = {(row["brand_id"], row["code"]) for row in rows}
 
     assert referenced_codes - set(session.execute(select(Paint.brand_id, Paint.code))) == set()
+
+
+@pytest.mark.parametrize(
+    "codes", [["21", "33", "85", "201"], ["22", "34", "130"], ["18", "46"], ["56", "27001"]]
+)
+def test_humbrol_enamels_with_one_name_are_separate_paints(session, codes):
+    query = select(func.count(Paint.variant_group_id.distinct())).where(
+        Paint.type_id == "humbrol-enamels", Paint.code.in_(codes)
+    )
+
+    assert session.scalar(query) == len(codes)
 
 
 def test_every_sample_paint_has_a_real_replacement(session):

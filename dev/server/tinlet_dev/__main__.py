@@ -4,7 +4,7 @@ from typing import Annotated
 import typer
 from celery.exceptions import SecurityWarning
 
-from tinlet.catalog_import.source_files import load_pinned_manifest
+from tinlet.catalog_import.manifest import load_pinned_manifest
 from tinlet.context import create_context
 from tinlet.database import open_database
 from tinlet.http_server import run_http_server

@@ -8,9 +8,10 @@ import typer
 from pydantic_core import to_jsonable_python
 
 from tinlet.api.catalog import DEFAULT_PAGE_SIZE
+from tinlet.catalog_import.manifest import load_pinned_manifest
 from tinlet.catalog_import.prepare import prepare_catalog
 from tinlet.catalog_import.source import CatalogSource
-from tinlet.catalog_import.source_files import load_pinned_manifest, read_catalog_source
+from tinlet.catalog_import.source_files import read_catalog_source
 from tinlet.catalog_import.store import store_catalog
 from tinlet.database import Database, create_database
 from tinlet.services import catalog
@@ -25,6 +26,7 @@ def read_real_source(settings: DevSettings) -> CatalogSource:
     return read_catalog_source(
         load_pinned_manifest(),
         source_directory=settings.catalog_source_directory,
+        stored_supplements={},
         report_progress=lambda _message: None,
     )
 

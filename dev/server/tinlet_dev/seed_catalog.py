@@ -1,14 +1,15 @@
+import hashlib
 from collections.abc import Callable
 from dataclasses import replace
 from pathlib import Path
 
+from tinlet.catalog_import.manifest import MANIFEST_PATH, Manifest
 from tinlet.catalog_import.prepare import prepare_catalog
-from tinlet.catalog_import.rows import PreparedCatalog
-from tinlet.catalog_import.source import CatalogSourceError
-from tinlet.catalog_import.source_files import Manifest, read_catalog_source
-from tinlet.catalog_import.store import store_catalog
+from tinlet.catalog_import.source import CatalogSource, CatalogSourceError
+from tinlet.catalog_import.source_files import read_catalog_source
+from tinlet.catalog_import.store import load_stored_supplements, store_catalog
 from tinlet.database import Database
-from tinlet.services.catalog import find_latest_import
+from tinlet.services.catalog import find_latest_import, get_latest_import
 from tinlet_dev.sample_catalog import SAMPLE_SOURCE_NAME, build_sample_id, load_sample_source
 
 
@@ -26,12 +27,18 @@ def seed_real_catalog(
     source_directory: Path | None,
     report_progress: Callable[[str], None],
 ) -> None:
-    """Import the source of manifest once. While it is unavailable, load the sample instead."""
-    if _get_stored_source_name(database) == manifest.source_name:
+    """Import when the source or the rules changed. While unavailable, load the sample instead."""
+    source_name = f"{manifest.source_name}+{_hash_importer_files()}"
+    if _get_stored_source_name(database) == source_name:
         return
+    with database.begin() as session:
+        stored_supplements = load_stored_supplements(session)
     try:
         source = read_catalog_source(
-            manifest, source_directory=source_directory, report_progress=report_progress
+            manifest,
+            source_directory=source_directory,
+            stored_supplements=stored_supplements,
+            report_progress=report_progress,
         )
     except CatalogSourceError as error:
         report_progress(f"The real catalog is unavailable ({error}).")
@@ -39,9 +46,21 @@ def seed_real_catalog(
         seed_sample_catalog(database)
         return
 
+    for warning in source.supplements.warnings:
+        report_progress(f"Warning: {warning}")
     report_progress("Preparing and storing the catalog")
+    catalog = prepare_catalog(replace(source, name=source_name))
+    catalog.current_id_by_former_id.update(_map_sample_ids(source))
     with database.begin() as session:
-        store_catalog(session, _add_sample_ids_as_former_ids(prepare_catalog(source)))
+        store_catalog(session, catalog)
+        # An import that changes no row is not recorded, and would be repeated at every start.
+        get_latest_import(session).source_name = source_name
+
+
+def _hash_importer_files() -> str:
+    paths = sorted(MANIFEST_PATH.parent.rglob("*"))
+    contents = (path.read_bytes() for path in paths if path.suffix in {".py", ".csv", ".json"})
+    return hashlib.sha256(b"".join(contents)).hexdigest()
 
 
 def _get_stored_source_name(database: Database) -> str | None:
@@ -50,12 +69,12 @@ def _get_stored_source_name(database: Database) -> str | None:
     return latest_import.source_name if latest_import else None
 
 
-def _add_sample_ids_as_former_ids(catalog: PreparedCatalog) -> PreparedCatalog:
+def _map_sample_ids(source: CatalogSource) -> dict[str, str]:
     """Keep the demo account, and any inventory built on the sample, valid in the real catalog."""
     sample_ids = {paint.id for brand in load_sample_source().brands for paint in brand.paints}
-    current_id_by_former_id = dict(catalog.current_id_by_former_id)
-    for paint in catalog.paints:
-        sample_id = build_sample_id(paint.type_id, paint.code or paint.name)
-        if sample_id in sample_ids:
-            current_id_by_former_id[sample_id] = paint.id
-    return replace(catalog, current_id_by_former_id=current_id_by_former_id)
+    return {
+        sample_id: paint.id
+        for brand in source.brands
+        for paint in brand.paints
+        if (sample_id := build_sample_id(brand.id, paint)) in sample_ids
+    }

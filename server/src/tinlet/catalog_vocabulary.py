@@ -5,6 +5,7 @@ from typing import Literal, NamedTuple
 Binder = Literal["acrylic", "enamel", "lacquer", "oil"]
 AppearanceCategory = Literal["metallic", "transparent", "opaque"]
 CatalogSection = Literal["model", "art", "craft"]
+Qualifier = Literal["use", "binder", "finish", "type"]
 
 
 class Labels(NamedTuple):
@@ -63,9 +64,17 @@ LABELS_BY_ATTRIBUTE_KEY = {
     "use.drybrush": Labels(
         "Drybrush", "Trockenbürsten", "Brossage à sec", "Pincel seco", "ドライブラシ用"
     ),
+    "use.effect": Labels("Effect", "Effektfarbe", "Effet", "Efecto", "エフェクト"),
     "use.dye": Labels("Dye", "Färbemittel", "Teinture", "Tinte", "染料"),
     "use.wax": Labels("Wax", "Wachs", "Cire", "Cera", "ワックス"),
     "use.ceramic": Labels("Ceramic glaze", "Keramikglasur", "Glaçure", "Vidriado cerámico", "釉薬"),
+    "use.polycarbonate": Labels(
+        "For polycarbonate",
+        "Für Polycarbonat",
+        "Pour polycarbonate",
+        "Para policarbonato",
+        "ポリカーボネート用",
+    ),
     "use.fabric": Labels("For fabric", "Für Textilien", "Pour tissu", "Para tela", "布用"),
     "use.leather": Labels("For leather", "Für Leder", "Pour cuir", "Para cuero", "革用"),
     "use.print": Labels(

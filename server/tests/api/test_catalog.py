@@ -18,9 +18,9 @@ def test_brands_are_ordered_by_popularity(catalog_client):
 
 
 def test_brand_types_are_limited_to_the_brand(catalog_client):
-    assert catalog_client.get("/brands/alclad-ii/types").json() == [
-        {"id": "alclad-ii-regular", "brandId": "alclad-ii", "name": "Regular"}
-    ]
+    types = catalog_client.get("/brands/alclad-ii/types").json()
+
+    assert [paint_type["id"] for paint_type in types] == ["alclad-ii-regular"]
 
 
 def test_brand_types_returns_404_for_unknown_brand(client):

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.catalog_sources import build_source_paint, prepare_one_paint, prepare_paints
-from tinlet.catalog_import.rules import attributes
+from tinlet.catalog_import.rules import attributes, uses
 from tinlet.catalog_vocabulary import LABELS_BY_ATTRIBUTE_KEY
 
 
@@ -31,7 +31,8 @@ def test_estimated_color_is_marked():
 
 
 def test_every_mapped_key_has_labels():
-    tables = [table for name, table in vars(attributes).items() if name.startswith("KEY_BY_")]
+    members = vars(attributes) | vars(uses)
+    tables = [table for name, table in members.items() if name.startswith("KEY_BY_")]
     mapped_keys = {key for table in tables for key in table.values()}
 
     assert mapped_keys - LABELS_BY_ATTRIBUTE_KEY.keys() == set()

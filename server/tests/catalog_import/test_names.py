@@ -29,3 +29,9 @@ def test_volume_is_removed_from_the_name(name):
 
 def test_standard_in_the_name_gets_the_common_spelling():
     assert prepare_one_paint(name="Dark Green BS381C/641").name == "Dark Green BS 641"
+
+
+def test_revell_paint_has_its_german_name():
+    paint = prepare_one_paint("revell", product_code="32184")
+
+    assert paint.localized_names == {"de": "Lederbraun"}

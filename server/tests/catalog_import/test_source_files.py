@@ -10,7 +10,9 @@ from tinlet.catalog_import.source_files import read_catalog_source
 
 
 def read_source(manifest, source_directory):
-    return read_catalog_source(manifest, source_directory=source_directory, report_progress=print)
+    return read_catalog_source(
+        manifest, source_directory=source_directory, stored_supplements={}, report_progress=print
+    )
 
 
 @pytest.fixture
@@ -41,10 +43,10 @@ def test_standard_colors_are_read(tmp_path):
     assert source.hex_by_standard == {"RLM 02": "#7F816B"}
 
 
-def test_notice_is_the_leading_comment_of_the_standards_file(tmp_path):
+def test_notice_omits_the_research_notes_of_the_standards_file(tmp_path):
     source = read_source(write_source_files(tmp_path), tmp_path)
 
-    assert source.standards_notice == "First line of the notice.\n\nSecond paragraph."
+    assert source.standards_notice == "Copyright 2010 The Author."
 
 
 def test_missing_file_is_named(tmp_path):

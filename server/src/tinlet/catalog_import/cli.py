@@ -2,10 +2,11 @@ from pathlib import Path
 
 import typer
 
+from tinlet.catalog_import.manifest import load_pinned_manifest
 from tinlet.catalog_import.prepare import prepare_catalog
 from tinlet.catalog_import.source import CatalogSourceError
-from tinlet.catalog_import.source_files import load_pinned_manifest, read_catalog_source
-from tinlet.catalog_import.store import store_catalog
+from tinlet.catalog_import.source_files import read_catalog_source
+from tinlet.catalog_import.store import load_stored_supplements, store_catalog
 from tinlet.database import open_database
 from tinlet.settings import DatabaseSettings, load_settings
 
@@ -20,10 +21,14 @@ class CatalogImportSettings(DatabaseSettings):
 def import_catalog() -> None:
     """Import the pinned source from CATALOG_SOURCE_DIRECTORY, or download it."""
     settings = load_settings(CatalogImportSettings)
+    database = open_database(settings)
+    with database.begin() as session:
+        stored_supplements = load_stored_supplements(session)
     try:
         source = read_catalog_source(
             load_pinned_manifest(),
             source_directory=settings.catalog_source_directory,
+            stored_supplements=stored_supplements,
             report_progress=typer.echo,
         )
         typer.echo("Applying the import rules")
@@ -34,6 +39,6 @@ def import_catalog() -> None:
     for warning in catalog.warnings:
         typer.echo(f"Warning: {warning}", err=True)
     typer.echo(f"Storing {len(catalog.paints):,} paints")
-    with open_database(settings).begin() as session:
+    with database.begin() as session:
         changed_row_count = store_catalog(session, catalog)
     typer.echo(f"Imported {source.name}: {changed_row_count:,} rows changed.")

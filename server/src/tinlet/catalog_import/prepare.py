@@ -2,13 +2,8 @@
 
 from collections import Counter
 
-from tinlet.catalog_import.rows import (
-    BrandRow,
-    PaintRow,
-    PaintTypeRow,
-    PreparedCatalog,
-    StandardRow,
-)
+from tinlet.catalog_import.prepare_types import prepare_types
+from tinlet.catalog_import.rows import BrandRow, PaintRow, PreparedCatalog, StandardRow
 from tinlet.catalog_import.rules import (
     attributes,
     binders,
@@ -17,28 +12,39 @@ from tinlet.catalog_import.rules import (
     colors,
     names,
     ordering,
+    qualifiers,
+    ranges,
     references,
     standards,
+    uses,
     variants,
 )
 from tinlet.catalog_import.source import CatalogSource, CatalogSourceError, SourceBrand, SourcePaint
+from tinlet.catalog_import.supplements import colorack
 
 
 def prepare_catalog(source: CatalogSource) -> PreparedCatalog:
     source_paints = [paint for brand in source.brands for paint in brand.paints]
     _validate_paint_ids(source_paints)
 
-    paints = [prepare_paint(brand.id, paint) for brand in source.brands for paint in brand.paints]
-    lineage_by_id = {paint.id: paint.lineage for paint in source_paints if paint.lineage}
-    variants.assign_variant_groups(paints, lineage_by_id)
+    paints = [
+        prepare_paint(brands.get_brand_id(brand), paint)
+        for brand in source.brands
+        for paint in brand.paints
+    ]
+    colorack.add_names_and_colors(paints, source.supplements)
+    variants.assign_variant_groups(paints, {paint.id: paint for paint in source_paints})
+    variants.reconcile_variants(paints)
     ordering.assign_sort_indexes(paints)
+    types = prepare_types(source.brands, paints)
+    qualifiers.assign_qualifiers(paints, types)
 
     standard_codes = set(source.hex_by_standard).union(*(paint.standards for paint in paints))
     return PreparedCatalog(
         source_name=source.name,
         standards_notice=source.standards_notice,
-        brands=[_prepare_brand(brand, rank) for rank, brand in enumerate(source.brands)],
-        types=[paint_type for brand in source.brands for paint_type in _prepare_types(brand)],
+        brands=_prepare_brands(source.brands),
+        types=types,
         paints=paints,
         standards=[
             StandardRow(code=code, hex=source.hex_by_standard.get(code))
@@ -47,27 +53,35 @@ def prepare_catalog(source: CatalogSource) -> PreparedCatalog:
         current_id_by_former_id={
             former_id: paint.id for paint in source_paints for former_id in paint.former_ids
         },
-        warnings=references.describe_distant_references(paints, source.hex_by_standard),
+        supplement_content_by_name=source.supplements.content_by_name,
+        warnings=[
+            *source.supplements.warnings,
+            *references.describe_distant_references(paints, source.hex_by_standard),
+        ],
     )
 
 
 def prepare_paint(brand_id: str, paint: SourcePaint) -> PaintRow:
     code = codes.get_display_code(brand_id, paint)
     binder = binders.get_binder(brand_id, paint)
+    use_keys = uses.get_use_keys(brand_id, paint)
+    range_name = ranges.get_merged_range_name(brand_id, paint.range_name)
     hex_color = paint.hex if paint.hex and not paint.is_colorless else None
     stated_standards = standards.parse_standards(paint.name)
     return PaintRow(
         id=paint.id,
         brand_id=brand_id,
-        type_id=brands.get_type_id(brand_id, paint.range_name),
+        type_id=ranges.get_type_id(brand_id, range_name),
         code=code,
         name=names.repair_name(brand_id, paint),
+        localized_names=names.get_localized_names(brand_id, code),
+        name_aliases=[],
         hex=hex_color,
         lab=list(colors.convert_hex_to_lab(hex_color)) if hex_color else None,
         standards=sorted({*stated_standards, *references.get_referenced_standards(brand_id, code)}),
         binder=binder,
-        attribute_keys=attributes.get_attribute_keys(paint, binder),
-        appearance_category=attributes.get_appearance_category(paint),
+        attribute_keys=attributes.get_attribute_keys(paint, binder, use_keys),
+        appearance_category=attributes.get_appearance_category(paint, use_keys),
         section=attributes.get_section(paint),
         volume_ml=paint.volume_ml,
         is_discontinued=attributes.is_discontinued(paint),
@@ -78,24 +92,17 @@ def prepare_paint(brand_id: str, paint: SourcePaint) -> PaintRow:
     )
 
 
-def _prepare_brand(brand: SourceBrand, popularity_rank: int) -> BrandRow:
-    return BrandRow(
-        id=brand.id,
-        name=brands.get_brand_name(brand),
-        aliases=brands.get_brand_aliases(brand),
-        popularity_rank=popularity_rank,
-    )
-
-
-def _prepare_types(brand: SourceBrand) -> list[PaintTypeRow]:
+def _prepare_brands(source_brands: list[SourceBrand]) -> list[BrandRow]:
+    """Return one row for each merged brand, at the rank of its most popular source brand."""
+    brand_by_id = {brands.get_brand_id(brand): brand for brand in source_brands}
     return [
-        PaintTypeRow(
-            id=brands.get_type_id(brand.id, range_name),
-            brand_id=brand.id,
-            name=brands.get_type_name(brand.id, range_name),
-            sort_index=sort_index,
+        BrandRow(
+            id=brand_id,
+            name=brands.get_brand_name(brand),
+            aliases=brands.get_brand_aliases(brand),
+            popularity_rank=popularity_rank,
         )
-        for sort_index, range_name in enumerate(ordering.list_range_names(brand))
+        for popularity_rank, (brand_id, brand) in enumerate(brand_by_id.items())
     ]
 
 

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from tinlet.catalog_vocabulary import AppearanceCategory, Binder, CatalogSection
+from tinlet.catalog_vocabulary import AppearanceCategory, Binder, CatalogSection, Qualifier
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -13,12 +13,16 @@ class BrandRow:
     popularity_rank: int
 
 
-@dataclass(frozen=True, kw_only=True)
+@dataclass(kw_only=True)
 class PaintTypeRow:
     id: str
     brand_id: str
     name: str
-    sort_index: int
+    aliases: list[str]
+    former_ids: list[str]
+    code_prefixes: list[str]
+    is_main: bool = False
+    sort_index: int = 0
 
 
 @dataclass(kw_only=True)
@@ -28,6 +32,8 @@ class PaintRow:
     type_id: str
     code: str | None
     name: str
+    localized_names: dict[str, str]
+    name_aliases: list[str]
     hex: str | None
     lab: list[float] | None
     standards: list[str]
@@ -41,7 +47,12 @@ class PaintRow:
     code_aliases: list[str]
     barcodes: list[str]
     variant_group_id: str
+    qualifier: Qualifier | None = None
     sort_index: int = 0
+
+    def get_attribute_keys(self, group: str) -> tuple[str, ...]:
+        """Return the keys of one group, such as "use" for use.primer and use.spray."""
+        return tuple(key for key in self.attribute_keys if key.startswith(f"{group}."))
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -59,4 +70,5 @@ class PreparedCatalog:
     paints: list[PaintRow]
     standards: list[StandardRow]
     current_id_by_former_id: dict[str, str]
+    supplement_content_by_name: dict[str, bytes]
     warnings: list[str]

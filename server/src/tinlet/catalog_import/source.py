@@ -1,6 +1,6 @@
 """The parts of the WarHub catalog format that the importer reads."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Annotated
 
 from pydantic import AliasPath, BaseModel, ConfigDict, Field, StringConstraints
@@ -55,9 +55,17 @@ class SourceBrand(SourceModel):
 
 
 @dataclass(frozen=True)
+class SupplementFiles:
+    content_by_name: dict[str, bytes] = field(default_factory=dict)
+    """Keyed by "<owner>/<repository>/<path>". A file that was never obtained is absent."""
+    warnings: list[str] = field(default_factory=list)
+
+
+@dataclass(frozen=True)
 class CatalogSource:
     name: str
     brands: list[SourceBrand]
     """Ordered by descending popularity."""
     hex_by_standard: dict[str, str]
     standards_notice: str
+    supplements: SupplementFiles = field(default_factory=SupplementFiles)

@@ -10,10 +10,22 @@ from sqlalchemy.orm import Session
 from tinlet.catalog_import.rows import PreparedCatalog
 from tinlet.clock import get_current_time
 from tinlet.models.base import Base
-from tinlet.models.catalog import Brand, CatalogImport, Paint, PaintRemoval, PaintType, Standard
+from tinlet.models.catalog import (
+    Brand,
+    CatalogImport,
+    CatalogSupplement,
+    Paint,
+    PaintRemoval,
+    PaintType,
+    Standard,
+)
 from tinlet.schemas.changes import Topic
 from tinlet.services.catalog import find_latest_import
 from tinlet.services.changes import announce_change
+
+
+def load_stored_supplements(session: Session) -> dict[str, bytes]:
+    return {row.name: row.content for row in session.scalars(select(CatalogSupplement))}
 
 
 def store_catalog(session: Session, catalog: PreparedCatalog) -> int:
@@ -21,6 +33,7 @@ def store_catalog(session: Session, catalog: PreparedCatalog) -> int:
     # Serializes imports, so that their timestamps increase in commit order. Reads continue.
     session.execute(text("LOCK TABLE catalog_imports IN EXCLUSIVE MODE"))
     imported_at = _get_import_time(session)
+    _store_supplements(session, catalog.supplement_content_by_name)
 
     changed_row_count = sum(
         [
@@ -76,6 +89,12 @@ def _upsert_changed_rows(
         )
         session.execute(upsert, changed_rows)
     return len(changed_rows)
+
+
+def _store_supplements(session: Session, content_by_name: Mapping[str, bytes]) -> None:
+    session.execute(delete(CatalogSupplement).where(CatalogSupplement.name.not_in(content_by_name)))
+    rows = [{"name": name, "content": content} for name, content in content_by_name.items()]
+    _upsert_changed_rows(session, CatalogSupplement, rows)
 
 
 def _store_removals(session: Session, catalog: PreparedCatalog, imported_at: datetime) -> int:

@@ -2,9 +2,10 @@ from datetime import datetime
 from typing import Annotated
 
 from sqlalchemy import ARRAY, Double, ForeignKey, Index, Text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tinlet.catalog_vocabulary import AppearanceCategory, Binder, CatalogSection
+from tinlet.catalog_vocabulary import AppearanceCategory, Binder, CatalogSection, Qualifier
 from tinlet.models.base import Base
 
 TextArray = Annotated[list[str], mapped_column(ARRAY(Text))]
@@ -18,6 +19,15 @@ class CatalogImport(Base):
     imported_at: Mapped[datetime] = mapped_column(primary_key=True)
     source_name: Mapped[str]
     standards_notice: Mapped[str]
+
+
+class CatalogSupplement(Base):
+    """The latest verified copy of a supplement, for an import that cannot obtain the file."""
+
+    __tablename__ = "catalog_supplements"
+
+    name: Mapped[str] = mapped_column(primary_key=True)
+    content: Mapped[bytes]
 
 
 class Brand(Base):
@@ -35,6 +45,10 @@ class PaintType(Base):
     id: Mapped[str] = mapped_column(primary_key=True)
     brand_id: Mapped[str] = mapped_column(ForeignKey("brands.id"))
     name: Mapped[str]
+    aliases: Mapped[TextArray]
+    former_ids: Mapped[TextArray]
+    code_prefixes: Mapped[TextArray]
+    is_main: Mapped[bool]
     sort_index: Mapped[int]
 
 
@@ -48,6 +62,8 @@ class Paint(Base):
     type_id: Mapped[str] = mapped_column(ForeignKey("paint_types.id"), index=True)
     code: Mapped[str | None]
     name: Mapped[str]
+    localized_names: Mapped[dict[str, str]] = mapped_column(JSONB)
+    name_aliases: Mapped[TextArray]
     hex: Mapped[str | None]
     lab: Mapped[list[float] | None] = mapped_column(ARRAY(Double))
     standards: Mapped[TextArray]
@@ -57,6 +73,7 @@ class Paint(Base):
     section: Mapped[CatalogSection] = mapped_column(Text)
     volume_ml: Mapped[int | None]
     variant_group_id: Mapped[str]
+    qualifier: Mapped[Qualifier | None] = mapped_column(Text)
     is_discontinued: Mapped[bool]
     replacement_id: Mapped[str | None]
     code_aliases: Mapped[TextArray]

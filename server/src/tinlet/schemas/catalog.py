@@ -3,7 +3,7 @@ from typing import Annotated
 
 from pydantic import Field
 
-from tinlet.catalog_vocabulary import AppearanceCategory, Binder, CatalogSection
+from tinlet.catalog_vocabulary import AppearanceCategory, Binder, CatalogSection, Qualifier
 from tinlet.schemas.base import Schema
 
 # PostgreSQL rejects a text parameter that contains NUL.
@@ -21,6 +21,10 @@ class PaintType(Schema):
     id: str
     brand_id: str
     name: str
+    aliases: list[str] = Field(description="Japanese names, and the names of merged ranges.")
+    former_ids: list[str] = Field(description="The ids of the types merged into this one.")
+    code_prefixes: list[str] = Field(description="For example `X` and `XF`.")
+    is_main: bool = Field(description="Whether this is one of the brand's most used ranges.")
 
 
 class Paint(Schema):
@@ -29,6 +33,7 @@ class Paint(Schema):
     type_id: str
     code: str | None = Field(description="As printed on the pot.")
     name: dict[str, str] = Field(description="By language code. `en` is always present.")
+    name_aliases: list[str] = Field(description="Other English names.")
     hex: str | None
     lab: tuple[float, float, float] | None = Field(description="CIELAB, D65 white point.")
     standards: list[str]
@@ -41,6 +46,10 @@ class Paint(Schema):
     is_discontinued: bool
     replacement_id: str | None
     variant_group_id: str = Field(description="The id of the default size and release.")
+    qualifier: Qualifier | None = Field(
+        description="The attribute group, or the type, that distinguishes this paint from a more "
+        "usual one of its brand with the same code, or with the same name and no code."
+    )
     code_aliases: list[str]
     barcodes: list[str]
     sort_index: int = Field(description="The position in natural code order within the type.")

@@ -94,9 +94,8 @@ def _list_removals(session: Session, updated_since: datetime | None) -> list[sch
 
 def _build_paint(row: RowMapping) -> schemas.Paint:
     attributes = _translate_attributes(tuple(row["attribute_keys"]))
-    return schemas.Paint.model_validate(
-        {**row, "name": {"en": row["name"]}, "attributes": attributes}
-    )
+    name = {"en": row["name"], **row["localized_names"]}
+    return schemas.Paint.model_validate({**row, "name": name, "attributes": attributes})
 
 
 @cache

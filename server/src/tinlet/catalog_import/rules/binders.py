@@ -114,7 +114,6 @@ ACRYLIC_BRAND_IDS = {
     "turbo-dork",
     "two-thin-coats",
     "warcolours",
-    "warhammer-colour",
     "xtracrylix",
 }
 

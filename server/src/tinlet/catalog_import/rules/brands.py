@@ -1,11 +1,13 @@
-"""Display names of brands and ranges, and the other names that modellers use for a brand."""
-
-import re
+"""Display names of brands, and the other names that modellers use for a brand."""
 
 from tinlet.catalog_import.source import SourceBrand
 
+# Games Workshop relabelled Citadel Colour as Warhammer Colour, and modellers kept the first name.
+MERGED_ID_BY_SOURCE_ID = {"warhammer-colour": "citadel-colour"}
+
 DISPLAY_NAME_BY_BRAND = {
     "ammo-mig": "AMMO",
+    "citadel-colour": "Citadel",
     "colour-forge": "Colour Forge",
     "monument-pro-acryl": "Monument Pro Acryl",
     "p3": "Formula P3",
@@ -19,7 +21,14 @@ ALIASES_BY_BRAND = {
     "ammo-mig": ["Mig", "AMMO Mig", "AMMO by Mig", "Mig Jimenez"],
     "andrea-color": ["Andrea", "Andrea Miniatures"],
     "army-painter": ["The Army Painter", "TAP"],
-    "citadel-colour": ["Citadel", "Warhammer", "Warhammer Colour", "Games Workshop", "GW"],
+    "citadel-colour": [
+        "Citadel Colour",
+        "Warhammer",
+        "Warhammer Colour",
+        "Games Workshop",
+        "GW",
+        "シタデル",
+    ],
     "colourcoats": ["Sovereign Hobbies", "White Ensign"],
     "createx": ["Createx"],
     "decoart": ["Americana"],
@@ -47,44 +56,17 @@ ALIASES_BY_BRAND = {
     "tru-color": ["Tru-Color"],
     "two-thin-coats": ["Duncan Rhodes", "TTC"],
     "vallejo": ["Acrylicos Vallejo", "VMC", "VMA", "VGC", "ファレホ"],
-    "warhammer-colour": [
-        "Warhammer",
-        "Citadel",
-        "Citadel Colour",
-        "Games Workshop",
-        "GW",
-        "シタデル",
-    ],
 }
 
-# The app shows a range after its brand, so these prefixes would repeat the brand name.
-RANGE_PREFIX_PATTERN_BY_BRAND = {
-    "ak-real-color": r"Real Colors - ",
-    "humbrol": r"Humbrol ",
-    "kimera-kolors": r"Kimera Kolors ",
-    "mission-models": r"Mission Models ",
-    "monument-pro-acryl": r"(Monument )?Pro (Acryl )?",
-    "p3": r"Privateer Press ",
-    "tamiya": r"Tamiya ",
-    "villainy-ink": r"Villainy Ink ",
-}
+
+def get_brand_id(brand: SourceBrand) -> str:
+    return MERGED_ID_BY_SOURCE_ID.get(brand.id, brand.id)
 
 
 def get_brand_name(brand: SourceBrand) -> str:
-    return DISPLAY_NAME_BY_BRAND.get(brand.id, brand.name)
+    return DISPLAY_NAME_BY_BRAND.get(get_brand_id(brand), brand.name)
 
 
 def get_brand_aliases(brand: SourceBrand) -> list[str]:
-    names = [brand.name, *ALIASES_BY_BRAND.get(brand.id, [])]
+    names = dict.fromkeys([brand.name, *ALIASES_BY_BRAND.get(get_brand_id(brand), [])])
     return [name for name in names if name != get_brand_name(brand)]
-
-
-def get_type_name(brand_id: str, range_name: str) -> str:
-    prefix_pattern = RANGE_PREFIX_PATTERN_BY_BRAND.get(brand_id, "")
-    return re.sub(f"^{prefix_pattern}", "", range_name).replace(" - ", " ")
-
-
-def get_type_id(brand_id: str, range_name: str) -> str:
-    """Derive the id from the source name, so that a new display name keeps favorite types."""
-    range_slug = "-".join(re.findall(r"\w+", range_name.lower())).removeprefix(f"{brand_id}-")
-    return f"{brand_id}-{range_slug}"

@@ -21,7 +21,6 @@ DISPLAY_RULES_BY_BRAND: dict[str, list[tuple[str, str | None]]] = {
     "revell": [(r"3[246]1(\d\d)", r"\1"), (r"3[246](\d{3})", r"\1")],
     "turbo-dork": [(r".+", None)],
     "warcolours": [(r".+", None)],
-    "warhammer-colour": [(r".+", None)],
 }
 
 # (pattern of the display code, template of an alias), for the short forms of kit instructions

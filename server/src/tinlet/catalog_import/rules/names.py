@@ -1,9 +1,16 @@
-"""Repairs paint names: letter case, the spelling of standards and pot sizes."""
+"""Repairs the letter case, standards and pot sizes in paint names, and adds localized names."""
 
+import csv
 import re
+from collections import defaultdict
+from functools import cache
+from pathlib import Path
 
 from tinlet.catalog_import.rules.standards import normalize_standard_spelling
 from tinlet.catalog_import.source import SourcePaint
+
+# Model-labelled.
+LOCALIZED_NAME_TABLE_PATH = Path(__file__).with_name("localized_names.csv")
 
 UPPERCASE_WORD_PATTERNS = [
     # Standards and paint specifications
@@ -22,6 +29,7 @@ VOLUME_PATTERN = re.compile(r"[ ,–-]*(?:\(\d+ ?ml\)|\b\d+ ?ml\b)", re.IGNORECA
 BRANDS_WITH_DAMAGED_CASE = {"ak-interactive", "ak-real-color", "ammo-mig"}
 WORD_START_PATTERN = re.compile(r"(?<=[(/-])[a-z]")
 MIG_AIRCRAFT_PATTERN = re.compile(r"\bMig(?=-\d)", re.IGNORECASE)
+PUNCTUATION_PATTERN = re.compile(r"[^\w+]")
 
 
 def repair_name(brand_id: str, paint: SourcePaint) -> str:
@@ -32,6 +40,24 @@ def repair_name(brand_id: str, paint: SourcePaint) -> str:
     if paint.made_for is None:
         name = _convert_matches_to_uppercase(UPPERCASE_WORD_PATTERN, name)
     return MIG_AIRCRAFT_PATTERN.sub("MiG", name)
+
+
+def get_name_key(name: str) -> str:
+    """Return one value for all spellings of name: any case and punctuation, gray or grey."""
+    return PUNCTUATION_PATTERN.sub("", name.casefold()).replace("gray", "grey")
+
+
+def get_localized_names(brand_id: str, code: str | None) -> dict[str, str]:
+    return dict(_load_localized_name_table().get((brand_id, code), {}))
+
+
+@cache
+def _load_localized_name_table() -> dict[tuple[str, str | None], dict[str, str]]:
+    names_by_paint: dict[tuple[str, str | None], dict[str, str]] = defaultdict(dict)
+    with LOCALIZED_NAME_TABLE_PATH.open(encoding="utf-8", newline="") as file:
+        for row in csv.DictReader(file):
+            names_by_paint[row["brand_id"], row["code"]][row["language"]] = row["name"]
+    return names_by_paint
 
 
 def _convert_matches_to_uppercase(pattern: re.Pattern[str], text: str) -> str:

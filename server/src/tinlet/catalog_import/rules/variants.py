@@ -3,75 +3,69 @@
 import itertools
 import math
 import re
-from collections import defaultdict
-from collections.abc import Callable, Hashable, Iterable, Iterator
+from collections.abc import Callable, Hashable, Iterable, Iterator, Mapping
 from functools import cache
 
 from tinlet.catalog_import.rows import PaintRow
 from tinlet.catalog_import.rules.colors import compute_delta_e
+from tinlet.catalog_import.rules.grouping import group_paints
+from tinlet.catalog_import.rules.names import get_name_key
+from tinlet.catalog_import.source import SourcePaint
 
 # (pattern of a type id, template of its product line). The types of one product line hold the
 # same paints in different packaging. Every other type is a product line of its own.
 PRODUCT_LINE_RULES = [
-    (r"(ak-real-color)-.+", r"\1"),
-    (r"(army-painter-speedpaint)-set.*", r"\1"),
-    (r"(army-painter)-(warpaints-tone|warpaints-wash|quickshade-washes-set)", r"\1-warpaints"),
-    (r"(dirty-down-effects-liquids)-250-ml", r"\1"),
-    (r"(humbrol-acrylics|humbrol-enamels)-.+", r"\1"),
-    (r"(p3)-.+", r"\1"),
-    (r"(tamiya-acrylics)-.+", r"\1"),
+    (r"(ak-real-color|p3)-.+", r"\1"),
+    (r"(mr-hobby-mr-color)-modulation-set", r"\1"),
+    (r"tamiya-decoration-color", "tamiya-acrylics"),
 ]
 
-# The source has a color for each size, and that of a bulk pot often differs a little.
-MIN_BULK_VOLUME_RATIO = 1.5
-MAX_BULK_DELTA_E = 15
+# The source has a swatch for each size and release, and those of one paint differ up to this
+# CIEDE2000 distance.
+MAX_VARIANT_DELTA_E = 15
+# Bottles of 17 ml and 18 ml are one size.
+MIN_SIZE_RATIO = 1.1
 
 PaintPair = tuple[PaintRow, PaintRow]
 
 
-def assign_variant_groups(paints: list[PaintRow], lineage_by_id: dict[str, str]) -> None:
+def assign_variant_groups(paints: list[PaintRow], source_by_id: Mapping[str, SourcePaint]) -> None:
     """Set variant_group_id to the id of the default variant: the smallest pot still on sale."""
     group_by_id = {paint.id: {paint.id: paint} for paint in paints}
-    for first, second in _find_variant_pairs(paints, lineage_by_id):
+    pairs = list(_pair_by_key(paints, lambda paint: source_by_id[paint.id].lineage))
+    for line_paints in group_paints(paints, _get_line_key).values():
+        pairs += _pair_within_line(line_paints, source_by_id)
+    for first, second in pairs:
         merged_group = group_by_id[first.id] | group_by_id[second.id]
-        group_by_id.update(dict.fromkeys(merged_group, merged_group))
+        finishes = {source_by_id[paint_id].finish for paint_id in merged_group} - {None}
+        if len(finishes) <= 1 and first.binder == second.binder:
+            group_by_id.update(dict.fromkeys(merged_group, merged_group))
     for paint in paints:
         paint.variant_group_id = min(group_by_id[paint.id].values(), key=_get_default_rank).id
 
 
-def _find_variant_pairs(
-    paints: list[PaintRow], lineage_by_id: dict[str, str]
-) -> Iterator[PaintPair]:
-    paints_with_lineage = (paint for paint in paints if paint.id in lineage_by_id)
-    yield from _pair_by_key(paints_with_lineage, lambda paint: lineage_by_id[paint.id])
-
-    paints_with_code = (paint for paint in paints if paint.code)
-    for first, second in _pair_by_key(paints_with_code, _get_code_key):
-        if first.type_id != second.type_id:
-            yield first, second
-
-    for first, second in _pair_by_key(paints, _get_name_key):
-        if _is_other_release(first, second) or _is_other_size(first, second):
-            yield first, second
+def reconcile_variants(paints: list[PaintRow]) -> None:
+    for variants in group_paints(paints, lambda paint: paint.variant_group_id).values():
+        for paint in variants:
+            _clear_relabelled_status(paint, variants)
+            _fill_missing_color(paint, variants)
 
 
-def _pair_by_key(
-    paints: Iterable[PaintRow], get_key: Callable[[PaintRow], Hashable]
-) -> Iterator[PaintPair]:
-    """Yield every pair of paints that have the same key and the same binder."""
-    paints_by_key = defaultdict(list)
-    for paint in paints:
-        paints_by_key[get_key(paint), paint.binder].append(paint)
-    for matching_paints in paints_by_key.values():
-        yield from itertools.combinations(matching_paints, 2)
+def _clear_relabelled_status(paint: PaintRow, variants: list[PaintRow]) -> None:
+    """A new label or pot size neither discontinues nor replaces a paint. A new code does."""
+    releases = [variant for variant in variants if paint.code in (None, variant.code)]
+    paint.is_discontinued = all(release.is_discontinued for release in releases)
+    if any(release.id == paint.replacement_id for release in releases):
+        paint.replacement_id = None
 
 
-def _get_code_key(paint: PaintRow) -> Hashable:
-    return _get_product_line(paint.type_id), paint.code
+def _fill_missing_color(paint: PaintRow, variants: list[PaintRow]) -> None:
+    color_source = next((variant for variant in [paint, *variants] if variant.hex), paint)
+    paint.hex, paint.lab = color_source.hex, color_source.lab
 
 
-def _get_name_key(paint: PaintRow) -> Hashable:
-    return _get_product_line(paint.type_id), paint.name.casefold()
+def _get_line_key(paint: PaintRow) -> Hashable:
+    return _get_product_line(paint.type_id), paint.binder, paint.get_attribute_keys("use")
 
 
 @cache
@@ -82,28 +76,54 @@ def _get_product_line(type_id: str) -> str:
     return type_id
 
 
-def _is_other_release(first: PaintRow, second: PaintRow) -> bool:
-    is_replacement = first.replacement_id == second.id or second.replacement_id == first.id
-    # A paint that is repackaged for a boxed set has no code there.
-    is_repackaged = first.type_id != second.type_id and None in (first.code, second.code)
-    has_same_code = first.code is not None and first.code == second.code
-    return is_replacement or is_repackaged or has_same_code
+def _pair_within_line(
+    line_paints: list[PaintRow], source_by_id: Mapping[str, SourcePaint]
+) -> Iterator[PaintPair]:
+    code_pairs = list(_pair_by_key(line_paints, lambda paint: paint.code))
+    for first, second in code_pairs:
+        # Within one source range, a maker can reuse a code for another color.
+        is_repackaged = source_by_id[first.id].range_name != source_by_id[second.id].range_name
+        if is_repackaged or _is_replacement(first, second):
+            yield first, second
+
+    # Humbrol 56 is sold in two sizes, so 27001, also named Aluminium, is not a size of it.
+    has_code_for_each_size = all(
+        first.volume_ml == second.volume_ml for first, second in code_pairs
+    )
+    for first, second in _pair_by_key(line_paints, lambda paint: get_name_key(paint.name)):
+        # A paint that is repackaged for a boxed set has no code there.
+        if first.code == second.code or None in (first.code, second.code):
+            yield first, second
+            continue
+        is_other_size = has_code_for_each_size and _have_different_sizes(first, second)
+        if (is_other_size or _is_replacement(first, second)) and _have_close_colors(first, second):
+            yield first, second
 
 
-def _is_other_size(first: PaintRow, second: PaintRow) -> bool:
-    # A name alone is ambiguous: Vallejo 70.867 and 70.904 are both Dark Blue Grey.
-    has_same_color = first.hex == second.hex or None in (first.hex, second.hex)
-    return first.volume_ml != second.volume_ml and (has_same_color or _is_bulk_size(first, second))
+def _pair_by_key(
+    paints: Iterable[PaintRow], get_key: Callable[[PaintRow], str | None]
+) -> Iterator[PaintPair]:
+    """Yield every pair of paints that have the same key, other than None."""
+    for key, matching_paints in group_paints(paints, get_key).items():
+        if key is not None:
+            yield from itertools.combinations(matching_paints, 2)
 
 
-def _is_bulk_size(first: PaintRow, second: PaintRow) -> bool:
-    if not (first.hex and second.hex and first.volume_ml and second.volume_ml):
+def _is_replacement(first: PaintRow, second: PaintRow) -> bool:
+    return first.replacement_id == second.id or second.replacement_id == first.id
+
+
+def _have_different_sizes(first: PaintRow, second: PaintRow) -> bool:
+    if not (first.volume_ml and second.volume_ml):
         return False
     smaller_volume_ml, larger_volume_ml = sorted([first.volume_ml, second.volume_ml])
-    return (
-        larger_volume_ml / smaller_volume_ml >= MIN_BULK_VOLUME_RATIO
-        and compute_delta_e(first.hex, second.hex) <= MAX_BULK_DELTA_E
-    )
+    return larger_volume_ml / smaller_volume_ml >= MIN_SIZE_RATIO
+
+
+def _have_close_colors(first: PaintRow, second: PaintRow) -> bool:
+    if first.hex is None or second.hex is None:
+        return True
+    return compute_delta_e(first.hex, second.hex) <= MAX_VARIANT_DELTA_E
 
 
 def _get_default_rank(paint: PaintRow) -> tuple[bool, bool, float, str]:
