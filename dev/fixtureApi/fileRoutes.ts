@@ -8,6 +8,8 @@ const QUOTA_BYTES = 5e9;
 
 export const fileRoutes = new Hono();
 
+fileRoutes.get('/files', context => context.json([...getAccount(context).fileByHash.keys()]));
+
 fileRoutes.put('/files/:contentHash', async context => {
   const contentHash = context.req.param('contentHash');
   const { file } = await context.req.parseBody();

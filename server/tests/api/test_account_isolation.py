@@ -22,6 +22,12 @@ def test_head_does_not_detect_file_of_other_account(client, other_client):
     assert other_client.head(PHOTO_URL).status_code == 404
 
 
+def test_list_excludes_file_of_other_account(client, other_client):
+    put_file(client, PHOTO)
+
+    assert other_client.get("/files").json() == []
+
+
 def test_file_of_other_account_is_indistinguishable_from_missing_file(client, other_client):
     expected_body = other_client.get(PHOTO_URL).json()
 

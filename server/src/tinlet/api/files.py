@@ -1,11 +1,12 @@
 import errno
+import hashlib
 import logging
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Request, Response
+from fastapi import APIRouter, Header, Path, Request, Response
 from fastapi.concurrency import run_in_threadpool
-from fastapi.responses import FileResponse
+from fastapi.responses import FileResponse, JSONResponse
 
 from tinlet.api.authentication import CurrentAccount
 from tinlet.api.dependencies import ContextDependency, DatabaseDependency
@@ -18,6 +19,22 @@ logger = logging.getLogger(__name__)
 router = APIRouter(tags=["files"])
 
 ContentHashParameter = Annotated[ContentHash, Path(alias="contentHash")]
+
+
+@router.get("/files", response_model=list[ContentHash])
+def list_files(
+    context: ContextDependency,
+    account: CurrentAccount,
+    if_none_match: Annotated[str | None, Header()] = None,
+) -> Response:
+    """Returns the hashes of the files that are stored and not deleted, or 304 if unchanged."""
+    content_hashes = files.list_content_hashes(context, account.id)
+    digest = hashlib.sha256("".join(content_hashes).encode()).hexdigest()
+    headers = {"ETag": f'"{digest}"', "Cache-Control": "no-store"}
+    # A compressing proxy can add a prefix or a suffix to the ETag.
+    if if_none_match and digest in if_none_match:
+        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
+    return JSONResponse(content_hashes, headers=headers)
 
 
 # FastAPI reads a declared body before it authenticates, so the handler reads this one itself.

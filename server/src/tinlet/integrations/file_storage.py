@@ -33,6 +33,9 @@ class FileStorage:
     def get_file_path(self, account_id: UUID, content_hash: str) -> Path:
         return self._files_directory / str(account_id) / content_hash
 
+    def list_content_hashes(self, account_id: UUID) -> set[str]:
+        return {path.name for path in (self._files_directory / str(account_id)).glob("*")}
+
     @asynccontextmanager
     async def stage_file(self, chunks: AsyncIterable[bytes]) -> AsyncIterator[StagedFile]:
         """Write and flush chunks to a temporary file, which is removed unless it is published."""

@@ -86,6 +86,14 @@ def get_file_path(context: AppContext, account_id: UUID, content_hash: str) -> P
     return path
 
 
+def list_content_hashes(context: AppContext, account_id: UUID) -> list[str]:
+    """Return, in ascending order, each content_hash for which get_file_path succeeds."""
+    query = select(StoredFile.content_hash).filter_by(account_id=account_id, deleted_at=None)
+    with context.database.begin() as session:
+        content_hashes = set(session.scalars(query))
+    return sorted(content_hashes & context.file_storage.list_content_hashes(account_id))
+
+
 def delete_file(session: Session, account_id: UUID, content_hash: str) -> None:
     """Mark the file as deleted, unless the current snapshot references it."""
     lock_account(session, account_id)
