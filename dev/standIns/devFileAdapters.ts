@@ -1,4 +1,5 @@
 import type { Adapters } from '@tinlet/mobile/src/adapters/Adapters';
+import { ConnectionError } from '@tinlet/mobile/src/adapters/FileTransfer';
 
 import { createDevCloudDrive } from './devCloudDrive';
 import { getDevControls } from '../controls/devControlsStore';
@@ -25,11 +26,12 @@ export function createDevFileAdapters(
     fileTransfer: {
       async uploadFile(request, sourceUri) {
         const { isUploadBlocked, network } = getDevControls();
-        if (isUploadBlocked || network === 'offline') throw new Error('Network Error');
+        if (isUploadBlocked || network === 'offline')
+          throw new ConnectionError('upload blocked by a dev control');
         return fileTransfer.uploadFile(request, sourceUri);
       },
       async downloadFile(request) {
-        if (getDevControls().network === 'offline') throw new Error('Network Error');
+        if (getDevControls().network === 'offline') throw new ConnectionError('network is offline');
         return fileTransfer.downloadFile(request);
       },
     },

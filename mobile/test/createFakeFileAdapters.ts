@@ -35,6 +35,17 @@ function createFakeBlobStore(localFiles: LocalFiles) {
     },
     discardTemporaryFile: async uri => void localFiles.delete(uri),
     findUri: async path => (localFiles.has(getUri(path)) ? getUri(path) : null),
+    async listFiles(directoryPath) {
+      const prefix = getUri(`${directoryPath}/`);
+      return Array.from(localFiles)
+        .filter(([uri]) => uri.startsWith(prefix))
+        .map(([uri, content], index) => ({
+          fileName: uri.slice(prefix.length),
+          byteCount: content.length,
+          modifiedAtMs: index,
+        }));
+    },
+    excludeFromBackup: jest.fn().mockResolvedValue(undefined),
     removeFile: async path => void localFiles.delete(getUri(path)),
     openInOtherApp: jest.fn().mockResolvedValue(undefined),
   };

@@ -1,10 +1,16 @@
-import type { FileTransfer } from '@tinlet/mobile/src/adapters/FileTransfer';
+import { ConnectionError, type FileTransfer } from '@tinlet/mobile/src/adapters/FileTransfer';
 
 import { readBlob } from './objectUrls';
 
+function sendRequest(url: string, options: RequestInit): Promise<Response> {
+  return fetch(url, options).catch((cause: unknown) => {
+    throw new ConnectionError('fetch received no response', { cause });
+  });
+}
+
 export const browserFileTransfer: FileTransfer = {
   async uploadFile({ url, headers }, sourceUri) {
-    const response = await fetch(url, {
+    const response = await sendRequest(url, {
       method: 'PUT',
       headers: { ...headers, 'Content-Type': 'application/octet-stream' },
       body: await readBlob(sourceUri),
@@ -12,7 +18,7 @@ export const browserFileTransfer: FileTransfer = {
     return response.status;
   },
   async downloadFile({ url, headers }) {
-    const response = await fetch(url, { headers });
+    const response = await sendRequest(url, { headers });
     if (!response.ok) throw new Error(`GET ${url} returned HTTP ${response.status}`);
     return URL.createObjectURL(await response.blob());
   },

@@ -4,6 +4,12 @@ export interface BlobInfo {
   byteCount: number;
 }
 
+export interface StoredBlob {
+  fileName: string;
+  byteCount: number;
+  modifiedAtMs: number;
+}
+
 /** Binary files on the device. Contents never pass through JavaScript memory. */
 export interface BlobStore {
   inspectFile(uri: string): Promise<BlobInfo>;
@@ -12,6 +18,10 @@ export interface BlobStore {
   discardTemporaryFile(temporaryUri: string): Promise<void>;
   /** Resolves with null if no file is stored at path. */
   findUri(path: string): Promise<string | null>;
+  /** The files directly in the directory; empty when it does not exist. */
+  listFiles(directoryPath: string): Promise<StoredBlob[]>;
+  /** Keeps the file out of the device backup until it is replaced. */
+  excludeFromBackup(path: string): Promise<void>;
   /** Resolves also if the file does not exist. */
   removeFile(path: string): Promise<void>;
   /** Offers the file to other apps under fileName. */

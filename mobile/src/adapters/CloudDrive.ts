@@ -1,3 +1,6 @@
+/** The revision of a file that exists in the drive, but whose content is not on this device. */
+export const PLACEHOLDER_REVISION = 'placeholder';
+
 /** The user's iCloud Drive or Google Drive. A drivePath is a slash followed by a file name. */
 export interface CloudDrive {
   /** False if the drive is disabled or signed out. Being offline does not make it unavailable. */

@@ -3,7 +3,10 @@ export interface TransferRequest {
   headers: Record<string, string>;
 }
 
-/** Streams files over HTTP. Both methods reject on a network error or timeout. */
+/** The transfer timed out, or the device has no connection. */
+export class ConnectionError extends Error {}
+
+/** Streams files over HTTP. Only a ConnectionError means that the device is offline. */
 export interface FileTransfer {
   /** Sends the file as the body of a PUT request; resolves with the HTTP status. */
   uploadFile(request: TransferRequest, sourceUri: string): Promise<number>;

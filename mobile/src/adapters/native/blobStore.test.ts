@@ -3,7 +3,7 @@ import BlobUtil from 'react-native-blob-util';
 
 import { nativeBlobStore } from './blobStore';
 
-jest.mock('react-native-blob-util', () => ({ fs: { hash: jest.fn() } }));
+jest.mock('react-native-blob-util', () => ({ fs: { hash: jest.fn(), lstat: jest.fn() } }));
 
 function createTemporaryFile(content: string) {
   const file = new File(Paths.cache, 'my plan.pdf');
@@ -21,6 +21,15 @@ describe('nativeBlobStore', () => {
 
   it('finds no URI for a missing file, which the uploader would send as an empty body', async () => {
     expect(await nativeBlobStore.findUri('files/missing')).toBeNull();
+  });
+
+  it('lists sizes and times as numbers', async () => {
+    await nativeBlobStore.storeFile(createTemporaryFile('plan'), 'listed/abc');
+    BlobUtil.fs.lstat.mockResolvedValue([{ filename: 'abc', size: '4', lastModified: '1000' }]);
+
+    expect(await nativeBlobStore.listFiles('listed')).toEqual([
+      { fileName: 'abc', byteCount: 4, modifiedAtMs: 1000 },
+    ]);
   });
 
   it('replaces the file at a path', async () => {

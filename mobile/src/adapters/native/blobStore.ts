@@ -1,7 +1,8 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
 
 import type { BlobStore } from '../BlobStore';
+import { excludeFromBackup } from './deviceBackup';
 import { convertUriToPath, deleteIfExists } from './localFiles';
 import { openInOtherApp } from './openInOtherApp';
 
@@ -20,6 +21,18 @@ export const nativeBlobStore: BlobStore = {
     const file = new File(Paths.document, path);
     return file.exists ? file.uri : null;
   },
+  async listFiles(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    if (!directory.exists) return [];
+    const entries = await BlobUtil.fs.lstat(convertUriToPath(directory.uri));
+    // Despite their types, size and lastModified can be strings.
+    return entries.map(({ filename, size, lastModified }) => ({
+      fileName: filename,
+      byteCount: Number(size),
+      modifiedAtMs: Number(lastModified),
+    }));
+  },
+  excludeFromBackup: path => excludeFromBackup(new File(Paths.document, path)),
   removeFile: async path => deleteIfExists(new File(Paths.document, path)),
   openInOtherApp,
 };

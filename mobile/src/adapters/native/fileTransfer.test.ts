@@ -1,5 +1,7 @@
+import { getNetworkStateAsync } from 'expo-network';
 import { AppState, Platform } from 'react-native';
 
+import { ConnectionError } from '../FileTransfer';
 import { nativeFileTransfer } from './fileTransfer';
 
 const mockFetch = jest.fn();
@@ -14,6 +16,7 @@ jest.mock('react-native-blob-util', () => ({
   fetch: (...parameters) => mockFetch(...parameters),
   wrap: path => `wrapped:${path}`,
 }));
+jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => mockFile), Paths: {} }));
 
 const REQUEST = {
@@ -64,6 +67,16 @@ describe('uploadFile on iOS', () => {
     mockFile.upload.mockResolvedValue({ status: 503 });
 
     expect(await uploadFile(REQUEST, 'file:///abc')).toBe(503);
+  });
+
+  it.each([
+    [false, ConnectionError],
+    [true, 'file is unreadable'],
+  ])('with isInternetReachable %s, rejects with %p', async (isInternetReachable, expectedError) => {
+    getNetworkStateAsync.mockResolvedValue({ isInternetReachable });
+    mockFile.upload.mockRejectedValue(new Error('file is unreadable'));
+
+    await expect(uploadFile(REQUEST, 'file:///abc')).rejects.toThrow(expectedError);
   });
 
   it('aborts an upload that waits for connectivity for 60 seconds', async () => {
@@ -142,6 +155,6 @@ describe('downloadFile', () => {
     const download = downloadFile(REQUEST);
     jest.advanceTimersByTime(60_000);
 
-    await expect(download).rejects.toThrow('canceled');
+    await expect(download).rejects.toThrow(ConnectionError);
   });
 });

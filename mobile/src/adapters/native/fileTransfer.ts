@@ -4,7 +4,7 @@ import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-na
 
 import type { FileTransfer, TransferRequest } from '../FileTransfer';
 import { convertUriToPath, createTemporaryUri, deleteIfExists } from './localFiles';
-import { runWithIdleTimeout } from './runWithIdleTimeout';
+import { runTransfer } from './runTransfer';
 
 const CONTENT_TYPE_HEADER = { 'Content-Type': 'application/octet-stream' };
 const BLOB_UTIL_UPLOAD_HEADERS = {
@@ -15,7 +15,7 @@ const BLOB_UTIL_UPLOAD_HEADERS = {
 };
 
 function waitForStatus(task: StatefulPromise<FetchBlobResponse>): Promise<number> {
-  return runWithIdleTimeout(async ({ signal, onProgress }) => {
+  return runTransfer(async ({ signal, onProgress }) => {
     signal.addEventListener('abort', () => task.cancel());
     const response = await task.progress(onProgress).uploadProgress(onProgress);
     return response.info().status;
@@ -37,7 +37,7 @@ async function uploadInBackgroundSession(
   { url, headers }: TransferRequest,
   sourceUri: string,
 ): Promise<number> {
-  const { status } = await runWithIdleTimeout(({ signal, onProgress }) =>
+  const { status } = await runTransfer(({ signal, onProgress }) =>
     new File(sourceUri).upload(url, {
       httpMethod: 'PUT',
       headers: { ...headers, ...CONTENT_TYPE_HEADER },

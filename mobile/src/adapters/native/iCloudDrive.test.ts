@@ -1,5 +1,6 @@
 import { CloudStorage } from 'react-native-cloud-storage';
 
+import { PLACEHOLDER_REVISION } from '../CloudDrive';
 import { createICloudDrive } from './iCloudDrive';
 
 jest.mock('react-native-cloud-storage', () => ({
@@ -49,6 +50,12 @@ describe('createICloudDrive', () => {
     await drive.remove('/cockpit.jpg');
 
     expect(storage.unlink.mock.calls).toEqual([['/.cockpit.jpg.icloud']]);
+  });
+
+  it('does not report a file that is not downloaded as missing', async () => {
+    const { drive } = createDrive(['/.cockpit.jpg.icloud']);
+
+    expect(await drive.getRevision('/cockpit.jpg')).toBe(PLACEHOLDER_REVISION);
   });
 
   it('requests a file that is not downloaded from iCloud', async () => {

@@ -1,7 +1,7 @@
 import { delay } from 'es-toolkit';
 import { CloudStorage, CloudStorageProvider, CloudStorageScope } from 'react-native-cloud-storage';
 
-import type { CloudDrive } from '../CloudDrive';
+import { type CloudDrive, PLACEHOLDER_REVISION } from '../CloudDrive';
 import { createCloudStorageFiles } from './cloudStorageFiles';
 
 const POLL_INTERVAL_MS = 500;
@@ -33,6 +33,10 @@ export function createICloudDrive(): CloudDrive {
     async remove(drivePath) {
       await files.remove(drivePath);
       await files.remove(getPlaceholderPath(drivePath));
+    },
+    async getRevision(drivePath) {
+      const hasPlaceholder = await storage.exists(getPlaceholderPath(drivePath));
+      return hasPlaceholder ? PLACEHOLDER_REVISION : files.getRevision(drivePath);
     },
     async download(drivePath) {
       if (!(await storage.exists(drivePath))) {

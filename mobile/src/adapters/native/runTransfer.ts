@@ -1,4 +1,7 @@
+import { getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
+
+import { ConnectionError } from '../FileTransfer';
 
 const IDLE_TIMEOUT_MS = 60_000;
 const IDLE_CHECK_INTERVAL_MS = 1000;
@@ -12,7 +15,7 @@ interface TransferControl {
  * Aborts transfer when it stalls, which neither blob-util on Android nor an iOS background session
  * does. Only time in the foreground counts, because a suspended app receives no progress.
  */
-export async function runWithIdleTimeout<T>(
+export async function runTransfer<T>(
   transfer: (control: TransferControl) => Promise<T>,
 ): Promise<T> {
   const controller = new AbortController();
@@ -28,6 +31,11 @@ export async function runWithIdleTimeout<T>(
 
   try {
     return await transfer({ signal: controller.signal, onProgress: resetIdleTime });
+  } catch (error) {
+    // Neither library has an error code for a lost connection.
+    const isOffline =
+      controller.signal.aborted || !(await getNetworkStateAsync()).isInternetReachable;
+    throw isOffline ? new ConnectionError('transfer interrupted', { cause: error }) : error;
   } finally {
     clearInterval(timer);
   }
