@@ -56,6 +56,12 @@ def test_citadel_and_warhammer_are_one_brand():
     assert [(brand.id, brand.name) for brand in catalog.brands] == [("citadel-colour", "Citadel")]
 
 
+def test_merged_brand_lists_its_former_id():
+    [brand] = prepare_catalog(build_source(build_source_paint(), brand_id="citadel-colour")).brands
+
+    assert brand.former_ids == ["warhammer-colour"]
+
+
 def test_duplicate_id_is_rejected():
     with pytest.raises(CatalogSourceError, match="red: the id occurs 2 times"):
         prepare_paints(build_source_paint("red"), build_source_paint("red"))

@@ -164,3 +164,14 @@ def test_release_without_a_color_takes_that_of_its_group():
     )
 
     assert present.hex == "#29A236"
+
+
+def test_paint_that_moved_to_another_range_is_listed_there_only():
+    former, _ = prepare_paints(
+        build_source_paint(
+            "former", lineage="flame", range_name="Technical", status="discontinued"
+        ),
+        build_source_paint("present", lineage="flame", range_name="Contrast"),
+    )
+
+    assert former.type_id == "acme-contrast"

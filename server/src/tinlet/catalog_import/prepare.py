@@ -65,13 +65,12 @@ def prepare_paint(brand_id: str, paint: SourcePaint) -> PaintRow:
     code = codes.get_display_code(brand_id, paint)
     binder = binders.get_binder(brand_id, paint)
     use_keys = uses.get_use_keys(brand_id, paint)
-    range_name = ranges.get_merged_range_name(brand_id, paint.range_name)
     hex_color = paint.hex if paint.hex and not paint.is_colorless else None
     stated_standards = standards.parse_standards(paint.name)
     return PaintRow(
         id=paint.id,
         brand_id=brand_id,
-        type_id=ranges.get_type_id(brand_id, range_name),
+        type_id=ranges.get_merged_type_id(brand_id, paint.range_name),
         code=code,
         name=names.repair_name(brand_id, paint),
         localized_names=names.get_localized_names(brand_id, code),
@@ -100,6 +99,7 @@ def _prepare_brands(source_brands: list[SourceBrand]) -> list[BrandRow]:
             id=brand_id,
             name=brands.get_brand_name(brand),
             aliases=brands.get_brand_aliases(brand),
+            former_ids=brands.list_former_ids(brand_id),
             popularity_rank=popularity_rank,
         )
         for popularity_rank, (brand_id, brand) in enumerate(brand_by_id.items())

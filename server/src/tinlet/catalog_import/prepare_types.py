@@ -3,7 +3,7 @@
 from collections import defaultdict
 
 from tinlet.catalog_import.rows import PaintRow, PaintTypeRow
-from tinlet.catalog_import.rules import ordering, ranges
+from tinlet.catalog_import.rules import brands, ordering, ranges
 from tinlet.catalog_import.rules.grouping import group_paints
 from tinlet.catalog_import.source import SourceBrand
 
@@ -12,11 +12,11 @@ SourceRange = tuple[str, str]
 
 
 def prepare_types(source_brands: list[SourceBrand], paints: list[PaintRow]) -> list[PaintTypeRow]:
-    type_id_by_paint_id = {paint.id: paint.type_id for paint in paints}
     source_ranges_by_type: dict[str, set[SourceRange]] = defaultdict(set)
     for brand in source_brands:
         for paint in brand.paints:
-            source_ranges_by_type[type_id_by_paint_id[paint.id]].add((brand.id, paint.range_name))
+            type_id = ranges.get_merged_type_id(brands.get_brand_id(brand), paint.range_name)
+            source_ranges_by_type[type_id].add((brand.id, paint.range_name))
 
     types = []
     for brand_paints in group_paints(paints, lambda paint: paint.brand_id).values():

@@ -10,6 +10,7 @@ class BrandRow:
     id: str
     name: str
     aliases: list[str]
+    former_ids: list[str]
     popularity_rank: int
 
 

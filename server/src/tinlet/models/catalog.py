@@ -36,6 +36,7 @@ class Brand(Base):
     id: Mapped[str] = mapped_column(primary_key=True)
     name: Mapped[str]
     aliases: Mapped[TextArray]
+    former_ids: Mapped[TextArray]
     popularity_rank: Mapped[int]
 
 

@@ -14,6 +14,7 @@ class Brand(Schema):
     id: str
     name: str
     aliases: list[str]
+    former_ids: list[str] = Field(description="The ids of the brands merged into this one.")
     popularity_rank: int = Field(description="0 is the most popular brand.")
 
 

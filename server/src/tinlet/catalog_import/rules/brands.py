@@ -63,6 +63,14 @@ def get_brand_id(brand: SourceBrand) -> str:
     return MERGED_ID_BY_SOURCE_ID.get(brand.id, brand.id)
 
 
+def list_former_ids(brand_id: str) -> list[str]:
+    return [
+        source_id
+        for source_id, merged_id in MERGED_ID_BY_SOURCE_ID.items()
+        if merged_id == brand_id
+    ]
+
+
 def get_brand_name(brand: SourceBrand) -> str:
     return DISPLAY_NAME_BY_BRAND.get(get_brand_id(brand), brand.name)
 

@@ -80,6 +80,10 @@ def get_type_id(brand_id: str, range_name: str) -> str:
     return f"{brand_id}-{range_slug}"
 
 
+def get_merged_type_id(brand_id: str, source_range_name: str) -> str:
+    return get_type_id(brand_id, get_merged_range_name(brand_id, source_range_name))
+
+
 def get_type_name(brand_id: str, range_name: str) -> str:
     prefix_pattern = BRAND_PREFIX_PATTERN_BY_BRAND.get(brand_id, "")
     return re.sub(f"^{prefix_pattern}", "", range_name).replace(" - ", " ")

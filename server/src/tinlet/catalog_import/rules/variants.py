@@ -45,10 +45,20 @@ def assign_variant_groups(paints: list[PaintRow], source_by_id: Mapping[str, Sou
 
 
 def reconcile_variants(paints: list[PaintRow]) -> None:
-    for variants in group_paints(paints, lambda paint: paint.variant_group_id).values():
+    for group_id, variants in group_paints(paints, lambda paint: paint.variant_group_id).items():
+        [default_variant] = [variant for variant in variants if variant.id == group_id]
         for paint in variants:
+            _follow_range_change(paint, default_variant)
             _clear_relabelled_status(paint, variants)
             _fill_missing_color(paint, variants)
+
+
+def _follow_range_change(paint: PaintRow, default_variant: PaintRow) -> None:
+    """List a paint once: Hexwraith Flame moved from Citadel's Technical range to Contrast."""
+    if paint.code is None and paint.type_id != default_variant.type_id:
+        paint.type_id = default_variant.type_id
+        paint.attribute_keys = default_variant.attribute_keys
+        paint.appearance_category = default_variant.appearance_category
 
 
 def _clear_relabelled_status(paint: PaintRow, variants: list[PaintRow]) -> None:
