@@ -1,6 +1,9 @@
+from unittest.mock import Mock
+
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import func, select, text
+from sqlalchemy.exc import SQLAlchemyError
 
 from tests.accounts import sign_in
 from tests.api_requests import put_snapshot, verify_entitlement
@@ -105,3 +108,23 @@ def test_unauthenticated_client_is_closed_after_timeout(anonymous_client, monkey
 
     with anonymous_client.websocket_connect("/live") as websocket:
         assert websocket.receive()["code"] == 1013
+
+
+@pytest.fixture
+def failing_websocket(anonymous_websocket, monkeypatch):
+    error = SQLAlchemyError("connection pool exhausted")
+    monkeypatch.setattr("tinlet.api.live.authenticate_token", Mock(side_effect=error))
+    return anonymous_websocket
+
+
+def test_database_error_closes_with_1013(failing_websocket):
+    failing_websocket.send_json({"token": "tinlet_token"})
+
+    assert failing_websocket.receive()["code"] == 1013
+
+
+def test_database_error_is_logged(failing_websocket, caplog):
+    failing_websocket.send_json({"token": "tinlet_token"})
+    failing_websocket.receive()
+
+    assert "connection pool exhausted" in caplog.text

@@ -1,6 +1,7 @@
 """The WebSocket that announces changes. Its messages carry no user data."""
 
 import asyncio
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
@@ -17,6 +18,8 @@ from tinlet.errors import AccountDeletedError, ServiceUnavailableError, Unauthor
 from tinlet.schemas.changes import LiveCredentials, Topic
 from tinlet.services.changes import ChangeListener
 from tinlet.services.sessions import authenticate_token
+
+logger = logging.getLogger(__name__)
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 UNAUTHORIZED_CLOSE_CODE = 4401
@@ -56,7 +59,10 @@ async def serve_connection(websocket: WebSocket, context: AppContext) -> int | N
             tasks.cancel_scope.cancel()
     except* (AccountDeletedError, UnauthorizedError, ValidationError):
         close_code = UNAUTHORIZED_CLOSE_CODE
-    except* (TimeoutError, ServiceUnavailableError, SQLAlchemyError):
+    except* (ServiceUnavailableError, SQLAlchemyError):
+        logger.exception("live connection failed")
+        close_code = status.WS_1013_TRY_AGAIN_LATER
+    except* TimeoutError:
         close_code = status.WS_1013_TRY_AGAIN_LATER
     except* WebSocketDisconnect:
         pass
