@@ -107,11 +107,14 @@ export class TinletApp {
     else await this.page.route(`${API_URL}/**`, route => route.abort('connectionrefused'));
   }
 
+  fetchIdentityToken() {
+    return fetchIdentityToken(API_URL, this.login + this.accountSuffix);
+  }
+
   /** Changes the entitlement of the signed-in account on the server. */
   async setEntitlement(data: { status: 'trial' | 'active' | 'expired'; trialDaysLeft?: number }) {
     const { request } = this.page;
-    const identityToken = await fetchIdentityToken(API_URL, this.login + this.accountSuffix);
-    const headers = { Authorization: `Bearer ${identityToken}` };
+    const headers = { Authorization: `Bearer ${await this.fetchIdentityToken()}` };
     await request.put(`${API_URL}/dev/entitlement`, { data, headers, failOnStatusCode: true });
   }
 

@@ -24,3 +24,11 @@ export async function chooseListAction(app: TinletApp, label: string) {
   await app.getButton('More options').click();
   await app.page.getByRole('dialog').getByRole('button', { name: label }).click();
 }
+
+/** Creates a list and leaves its screen open. */
+export async function createList(app: TinletApp, name: string) {
+  await app.getTab('Lists').click();
+  await app.getButton('New list').first().click();
+  await app.page.getByRole('dialog').getByRole('textbox').fill(name);
+  await app.page.keyboard.press('Enter');
+}

@@ -1,4 +1,3 @@
-import { union, without } from 'es-toolkit';
 import { z } from 'zod';
 
 import { setRecords } from './deletableRecord';
@@ -11,7 +10,7 @@ import {
   timestampSchema,
 } from './fields';
 import type { Inventory } from './inventory';
-import { saveRecords, updateRecord } from './recordChanges';
+import { saveRecords } from './recordChanges';
 
 // contentHash and drivePath become file paths, and a backup file can supply any value for them.
 const CONTENT_HASH_PATTERN = /^[0-9a-f]{64}$/;
@@ -93,12 +92,13 @@ export function applyAttachmentEdit(
       return replaceAttachment(inventory, edit, editedAt);
     case 'recordDriveChange': {
       const { attachmentId, drivePath, contentHash, bytes } = edit;
-      if (inventory.attachments[attachmentId]?.drivePath !== drivePath) return inventory;
-      const key = { collectionName: 'attachments', recordId: attachmentId } as const;
-      return updateRecord(inventory, key, editedAt, attachment => {
-        const knownHashes = union(attachment.previousHashes ?? [], [attachment.contentHash]);
-        return { contentHash, bytes, previousHashes: without(knownHashes, contentHash) };
-      });
+      const attachment = inventory.attachments[attachmentId];
+      if (attachment?.drivePath !== drivePath) return inventory;
+      const previousHashes = [...(attachment.previousHashes ?? []), attachment.contentHash];
+      // A device with an older inventory can take a stale drive file for a change.
+      if (previousHashes.includes(contentHash)) return inventory;
+      const record = { ...attachment, contentHash, bytes, previousHashes };
+      return saveRecords(inventory, 'attachments', [record], editedAt);
     }
   }
 }

@@ -11,8 +11,6 @@ import { getPaintState } from './paintState';
 import type { QueuedEdit } from './queuedEdit';
 import { isRemovalSkipped } from './requirementEdits';
 
-const MAX_RECORD_NAME_LENGTH = 100;
-
 /** The fields that the user types or picks as one line. Flags and paint choices get no notice. */
 const ONE_LINE_FIELD_NAMES = [
   'name',
@@ -67,9 +65,7 @@ function findReplacedValues(
 }
 
 function describeRecord(record: DeletableRecord): Conflict {
-  const name = getRecordName(record);
-  const isLong = name.length > MAX_RECORD_NAME_LENGTH;
-  return { recordName: isLong ? `${name.slice(0, MAX_RECORD_NAME_LENGTH)}…` : name };
+  return { recordName: getRecordName(record) };
 }
 
 function findRecordConflicts(

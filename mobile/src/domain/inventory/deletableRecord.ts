@@ -13,6 +13,9 @@ export const COLLECTION_NAMES = [
 ] as const;
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
 
+/** The first line, up to 80 code points. */
+const EXCERPT_PATTERN = /^.{0,80}/u;
+
 /** A deleted record stays in its collection, with deletedAt set, until it is purged. */
 export type DeletableRecord<Name extends CollectionName = CollectionName> = Inventory[Name][string];
 
@@ -68,5 +71,7 @@ export function isRecordDeleted(
 /** The text by which the user knows record. It is empty for a diary entry that has only photos. */
 export function getRecordName(record: DeletableRecord): string {
   if ('name' in record) return record.name;
-  return 'fileName' in record ? record.fileName : record.text;
+  if ('fileName' in record) return record.fileName;
+  const excerpt = EXCERPT_PATTERN.exec(record.text)?.[0] ?? '';
+  return excerpt === record.text ? excerpt : `${excerpt.trimEnd()}…`;
 }

@@ -1,14 +1,17 @@
-import { attempt } from 'es-toolkit';
+import { attempt, isPlainObject } from 'es-toolkit';
 import { z } from 'zod';
 
 import { INVENTORY_FORMAT_VERSION } from './inventory';
 import { parseStoredJson } from '../parseStoredJson';
-import { migrateStoredJson } from './migrations/migrateStoredJson';
+import { migrateStoredJson, type VersionedJson } from './migrations/migrateStoredJson';
 
 export type FormatProblem = 'newerFormat' | 'unreadable';
 export type ParseResult<T> = { status: 'valid'; value: T } | { status: FormatProblem };
 
-const versionedJsonSchema = z.looseObject({ formatVersion: z.int().positive() });
+// An object schema would copy the value, which makes a long edit queue load almost twice as slowly.
+const versionedJsonSchema = z.custom<VersionedJson>(
+  json => isPlainObject(json) && Number.isInteger(json.formatVersion) && json.formatVersion > 0,
+);
 
 /** Migrates text of an older format, then checks it against schema, which has the current one. */
 export function parseVersionedJson<T>(schema: z.ZodType<T>, text: string): ParseResult<T> {

@@ -2,6 +2,8 @@ import type { Migration } from './migration';
 import { TO_FORMAT_2 } from './toFormat2';
 import type { JsonObject } from '../jsonChange';
 
+export type VersionedJson = JsonObject & { formatVersion: number };
+
 /** The element at index n converts format n + 1 to format n + 2. */
 const MIGRATIONS: readonly Migration[] = [TO_FORMAT_2];
 
@@ -26,6 +28,6 @@ function applyMigration(json: JsonObject, migration: Migration): JsonObject {
  * Converts a queued edit, a snapshot or an inventory (a recovery copy or a backup file) to the
  * current format. The result is not validated.
  */
-export function migrateStoredJson(json: JsonObject & { formatVersion: number }): JsonObject {
+export function migrateStoredJson(json: VersionedJson): JsonObject {
   return MIGRATIONS.slice(json.formatVersion - 1).reduce(applyMigration, json);
 }
