@@ -16,7 +16,7 @@ const NATIVE_ADAPTER_PATTERN = {
   message: 'Only entry points import native adapters.',
 };
 const REACT_PATTERN = {
-  regex: '^(react|expo|zustand|@react|@expo)',
+  regex: '^(react|expo|zustand(?!/vanilla)|@react|@expo)',
   message: 'domain/ and services/ import neither React nor native modules.',
 };
 

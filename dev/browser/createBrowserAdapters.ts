@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createFileLogger } from '@tinlet/mobile/src/adapters/logging/createFileLogger';
 import { noop } from 'es-toolkit';
 
 import { browserFileAdapters } from './files/browserFileAdapters';
@@ -30,6 +31,7 @@ export function createBrowserAdapters(): PlatformAdapters {
       openUrl: async url => void open(url, '_blank', 'noopener'),
       openAppSettings: async () => alert('A phone opens its Settings app here.'),
     },
+    logger: createFileLogger(browserFileStore),
     pixelReader: browserPixelReader,
     secretStore: AsyncStorage,
     sharing: browserSharing,

@@ -3,8 +3,9 @@ import {
   entitlementSchema,
   type EntitlementStatus,
 } from '@tinlet/mobile/src/domain/account/entitlement';
-import { createApiClient } from '@tinlet/mobile/src/services/api/apiClient';
+import { createAuthorizationHeaders } from '@tinlet/mobile/src/services/api/apiClient';
 import type { Services } from '@tinlet/mobile/src/services/createServices';
+import axios from 'axios';
 import { capitalize } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
@@ -18,11 +19,12 @@ interface EntitlementControlProps {
 export function EntitlementControl({ services, onChange }: EntitlementControlProps): ReactNode {
   const session = services.session.getSession();
   if (session === null) return null;
-  const { connection, entitlement } = services.getAccountServices(session.account.id);
+  const { entitlement } = services.getAccountServices(session.account.id);
+  const headers = createAuthorizationHeaders(session.token);
 
   async function setStatus(status: EntitlementStatus): Promise<void> {
     devControlsStore.setState({ receiptToken: null });
-    await createApiClient(connection).put('/dev/entitlement', { status });
+    await axios.put(`${services.serverUrl}/dev/entitlement`, { status }, { headers });
     await entitlement.refreshEntitlement();
     onChange();
   }

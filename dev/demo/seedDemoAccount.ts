@@ -20,21 +20,20 @@ export async function seedDemoAccount(apiClient: ApiClient): Promise<void> {
     [...DEMO_EDITS, { type: 'saveAttachments', attachments }],
     new Date().toISOString(),
   );
-  const { status } = await apiClient.put(
-    '/snapshot',
-    {
+  const { status } = await apiClient.put('/snapshot', {
+    body: {
       content: JSON.stringify({ ...EMPTY_SNAPSHOT, inventory }),
       referencedHashes: attachments.map(attachment => attachment.contentHash),
     },
-    {
-      headers: { 'If-None-Match': '*' },
-      validateStatus: status =>
-        status === HttpStatusCode.NoContent || status === HttpStatusCode.PreconditionFailed,
-    },
-  );
+    headers: { 'If-None-Match': '*' },
+    validateStatus: status =>
+      status === HttpStatusCode.NoContent || status === HttpStatusCode.PreconditionFailed,
+  });
   if (status !== HttpStatusCode.NoContent) return;
   for (const { attachment, content } of files) {
-    await apiClient.put(`/files/${attachment.contentHash}`, content, {
+    await apiClient.put('/files/{contentHash}', {
+      pathParameters: { contentHash: attachment.contentHash },
+      body: content,
       headers: { 'Content-Type': 'application/octet-stream' },
     });
   }

@@ -29,7 +29,6 @@ function createFakeLifecycle() {
     onResume: resumeEmitter.subscribe,
     onPause: pauseEmitter.subscribe,
     onConnectivityChange: connectivityEmitter.subscribe,
-    waitUntilIdle: jest.fn().mockResolvedValue(undefined),
     emitResume: resumeEmitter.emit,
     emitPause: pauseEmitter.emit,
     emitConnectivityChange: connectivityEmitter.emit,
@@ -65,6 +64,7 @@ export function createFakeAdapters() {
       openUrl: jest.fn().mockResolvedValue(undefined),
       openAppSettings: jest.fn().mockResolvedValue(undefined),
     },
+    logger: { logError: jest.fn(), readLog: jest.fn().mockResolvedValue('') },
     pixelReader: { readPixels: jest.fn() },
     secretStore: createFakeKeyValueStore(),
     sharing: {

@@ -40,6 +40,7 @@ export function createSimulatedDevice(
   const fileStore = createFakeFileStore(disk.files);
   const adapters = {
     device: { createUuid: () => `uuid-${(uuidCount += 1)}`, getTimeMs: () => Date.UTC(2027, 0, 1) },
+    logger: { logError: () => {} },
     keyValueStore: {
       ...keyValueStore,
       ...pauseOperations(pick(keyValueStore, ['setItem', 'removeItem', 'multiRemove'])),

@@ -62,7 +62,7 @@ export function createTestDevice(
     inventory,
     sync,
     syncInventory: sync.syncInventory,
-    getInventory: () => inventory.getState().inventory,
+    getInventory: () => inventory.store.getState().inventory,
     dispatchEdit: (...edits: InventoryEdit[]) => inventory.dispatchEdit(edits),
     async dispatchAndSync(...edits: InventoryEdit[]) {
       await inventory.dispatchEdit(edits);

@@ -54,6 +54,6 @@ export async function renderScreen<Name extends keyof AppParamList>(
     else navigationRef.current.navigate(name, params);
   });
 
-  const getInventory = () => accountServices.inventory.getState().inventory;
+  const getInventory = () => accountServices.inventory.store.getState().inventory;
   return { adapters, api, accountServices, getInventory };
 }

@@ -14,6 +14,7 @@ import type { ImageProcessor } from './ImageProcessor';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Lifecycle } from './Lifecycle';
 import type { Links } from './Links';
+import type { Logger } from './Logger';
 import type { PhotoPicker } from './PhotoPicker';
 import type { PixelReader } from './PixelReader';
 import type { SecretStore } from './SecretStore';
@@ -38,6 +39,7 @@ export interface Adapters {
   keyValueStore: KeyValueStore;
   lifecycle: Lifecycle;
   links: Links;
+  logger: Logger;
   photoPicker: PhotoPicker;
   pixelReader: PixelReader;
   secretStore: SecretStore;

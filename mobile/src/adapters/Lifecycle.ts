@@ -6,6 +6,4 @@ export interface Lifecycle {
   /** listener runs each time the app moves to the background, where timers stop. */
   onPause(listener: () => void): Unsubscribe;
   onConnectivityChange(listener: (isConnected: boolean) => void): Unsubscribe;
-  /** Resolves when no input and no render is waiting for the JavaScript thread. */
-  waitUntilIdle(): Promise<void>;
 }

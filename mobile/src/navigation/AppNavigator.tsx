@@ -5,7 +5,7 @@ import { OnboardingNavigator } from './OnboardingNavigator';
 import { SignedInNavigator } from './SignedInNavigator';
 import { OverlayProvider } from '../components/primitives';
 import { SessionErrorScreen } from '../screens/onboarding/SessionErrorScreen';
-import { useSessionStore } from '../store/sessionStore';
+import { useSessionStore } from '../store/services';
 import { useTheme } from '../theme/ThemeProvider';
 
 function useNavigationTheme(): Theme {

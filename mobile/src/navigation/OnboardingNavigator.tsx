@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { OnboardingParamList } from './onboardingRoutes';
 import { SignInScreen } from '../screens/onboarding/SignInScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
-import { useSessionStore } from '../store/sessionStore';
+import { useSessionStore } from '../store/services';
 
 const Stack = createNativeStackNavigator<OnboardingParamList>();
 

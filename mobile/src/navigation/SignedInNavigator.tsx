@@ -4,11 +4,10 @@ import { BROWSE_SCREENS, FULL_SCREENS } from './screens';
 import { renderScreens, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { usePaywallTriggers } from '../hooks/account/usePaywallTriggers';
-import { CatalogGate } from '../screens/catalog/CatalogGate';
+import { AccountDataGate } from '../screens/onboarding/AccountDataGate';
 import { DriveGate } from '../screens/onboarding/DriveGate';
-import { InventoryGate } from '../screens/onboarding/InventoryGate';
 import { TrialIntroScreen } from '../screens/onboarding/TrialIntroScreen';
-import { useSessionStore } from '../store/sessionStore';
+import { useSessionStore } from '../store/services';
 
 function RootStack(): ReactNode {
   usePaywallTriggers();
@@ -28,11 +27,9 @@ export function SignedInNavigator(): ReactNode {
       {isTrialIntroPending ? (
         <TrialIntroScreen />
       ) : (
-        <CatalogGate>
-          <InventoryGate>
-            <RootStack />
-          </InventoryGate>
-        </CatalogGate>
+        <AccountDataGate>
+          <RootStack />
+        </AccountDataGate>
       )}
     </DriveGate>
   );

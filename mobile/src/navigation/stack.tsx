@@ -1,23 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 
-import { ScreenStoreProvider } from './ScreenStoreProvider';
-import { CatalogContent } from '../components/catalog/CatalogContent';
-
 export const Stack = createNativeStackNavigator();
 
 /** screens.ts checks each component against its route; Object.entries cannot keep that pairing. */
 export function renderScreens(getterByName: Record<string, unknown>): ReactNode {
   return Object.entries(getterByName).map(([name, getComponent]) => (
-    <Stack.Screen
-      key={name}
-      name={name}
-      getComponent={getComponent as () => ComponentType}
-      layout={({ children }) => (
-        <ScreenStoreProvider>
-          {name === 'Home' ? children : <CatalogContent>{children}</CatalogContent>}
-        </ScreenStoreProvider>
-      )}
-    />
+    <Stack.Screen key={name} name={name} getComponent={getComponent as () => ComponentType} />
   ));
 }

@@ -5,8 +5,8 @@ import { Appearance, useColorScheme } from 'react-native';
 
 import { selectLanguage } from '../domain/language';
 import { applyLocale, i18n } from '../i18n/i18n';
-import { usePreferencesStore } from '../store/preferencesStore';
-import { useAdapters } from '../store/storeContext';
+import { useAdapters } from '../store/services';
+import { usePreferencesStore } from '../store/viewStores';
 import type { ColorScheme } from '../theme/theme';
 import { ThemeProvider } from '../theme/ThemeProvider';
 

@@ -2,9 +2,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { Services } from '../services/createServices';
-import { createStores } from '../store/createStores';
-import { startAccount } from '../store/startAccount';
-import { AccountStoresContext, AdaptersContext, StoresContext } from '../store/storeContext';
+import { startAccount } from '../services/startAccount';
+import { AccountServicesContext, ServicesContext } from '../store/services';
+import { createViewStores, ViewStoresContext } from '../store/viewStores';
 
 interface StoreProviderProps {
   services: Services;
@@ -12,21 +12,19 @@ interface StoreProviderProps {
 }
 
 export function StoreProvider({ services, children }: StoreProviderProps): ReactNode {
-  const [stores] = useState(() => createStores(services));
-  const accountId = useStore(stores.session, state => state.account?.id);
-
-  useEffect(() => void stores.session.getState().loadSession(), [stores]);
+  const [viewStores] = useState(() => createViewStores(services.adapters.keyValueStore));
+  const accountId = useStore(services.signIn.store, state => state.account?.id);
 
   useEffect(() => {
     if (accountId !== undefined) return startAccount(services, accountId);
   }, [services, accountId]);
 
-  const accountStores = accountId === undefined ? null : stores.getAccountStores(accountId);
+  const accountServices = accountId === undefined ? null : services.getAccountServices(accountId);
   return (
-    <AdaptersContext value={services.adapters}>
-      <StoresContext value={stores}>
-        <AccountStoresContext value={accountStores}>{children}</AccountStoresContext>
-      </StoresContext>
-    </AdaptersContext>
+    <ServicesContext value={services}>
+      <AccountServicesContext value={accountServices}>
+        <ViewStoresContext value={viewStores}>{children}</ViewStoresContext>
+      </AccountServicesContext>
+    </ServicesContext>
   );
 }

@@ -1,11 +1,13 @@
-import { createTaskQueue } from './createTaskQueue';
+import { Mutex } from 'es-toolkit';
+
+import { runExclusive } from './runExclusive';
 
 /** Runs task one call at a time. The calls that arrive during a run share one following run. */
 export function coalesceCalls<Result>(task: () => Promise<Result>): () => Promise<Result> {
-  const enqueueTask = createTaskQueue();
+  const mutex = new Mutex();
   let nextRun: Promise<Result> | null = null;
   return () => {
-    nextRun ??= enqueueTask(() => {
+    nextRun ??= runExclusive(mutex, () => {
       nextRun = null;
       return task();
     });

@@ -58,6 +58,11 @@ export function createAccountServices(dependencies: Dependencies): AccountServic
     entitlement,
     inventory,
     sync: createSyncService({ accountId, adapters, inventory, recoveryCopies, snapshotApi }),
-    purchase: createPurchaseService({ accountId, billing: adapters.billing, entitlement }),
+    purchase: createPurchaseService({
+      accountId,
+      billing: adapters.billing,
+      entitlement,
+      logger: adapters.logger,
+    }),
   };
 }

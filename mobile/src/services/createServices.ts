@@ -22,8 +22,8 @@ export interface Services {
 }
 
 export function createServices(adapters: Adapters, serverUrl: string): Services {
-  const { fileStore, lifecycle, secretStore } = adapters;
-  const session = createSessionService(secretStore);
+  const { fileStore, logger } = adapters;
+  const session = createSessionService(adapters);
   const connection: ApiConnection = {
     baseUrl: serverUrl,
     getToken: () => session.getSession()?.token ?? null,
@@ -45,8 +45,8 @@ export function createServices(adapters: Adapters, serverUrl: string): Services 
     serverUrl,
     session,
     signIn: createSignInService({ adapters, apiClient, session }),
-    catalog: createCatalogService({ apiClient, fileStore, lifecycle }),
-    shops: createShopService({ apiClient, fileStore }),
+    catalog: createCatalogService({ apiClient, fileStore, logger }),
+    shops: createShopService({ apiClient, fileStore, logger }),
     getAccountServices: memoize((accountId: string) =>
       createAccountServices({
         accountId,

@@ -10,10 +10,10 @@ const listViewSchema = z.object({
 const listViewsSchema = z.record(z.enum(['stash', 'toBuy', 'favorites', 'list']), listViewSchema);
 
 export type ListView = z.infer<typeof listViewSchema>;
-export type ListViewStore = PersistedStore<z.infer<typeof listViewsSchema>>;
+export type ListViews = z.infer<typeof listViewsSchema>;
 
-/** Remembers the order and layout of each kind of paint list. */
-export function createListViewStore(keyValueStore: KeyValueStore): ListViewStore {
+/** Stores the order and layout of each kind of paint list. */
+export function createListViewStore(keyValueStore: KeyValueStore): PersistedStore<ListViews> {
   return createPersistedStore({
     keyValueStore,
     key: 'listViews',

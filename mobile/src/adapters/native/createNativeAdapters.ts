@@ -22,6 +22,7 @@ import { nativeSecretStore } from './secretStore';
 import { nativeSharing } from './sharing';
 import { createStoreBilling } from './storeBilling';
 import type { Adapters } from '../Adapters';
+import { createFileLogger } from '../logging/createFileLogger';
 
 export function createNativeAdapters(): Adapters {
   const isIos = nativeDevice.platform === 'ios';
@@ -44,6 +45,7 @@ export function createNativeAdapters(): Adapters {
     keyValueStore: AsyncStorage,
     lifecycle: nativeLifecycle,
     links: nativeLinks,
+    logger: createFileLogger(nativeFileStore),
     photoPicker: createPhotoPicker(nativeCameraPermission),
     pixelReader: nativePixelReader,
     secretStore: nativeSecretStore,

@@ -28,5 +28,4 @@ export const nativeLifecycle: Lifecycle = {
     });
     return () => subscription.remove();
   },
-  waitUntilIdle: () => new Promise(resolve => requestIdleCallback(() => resolve())),
 };

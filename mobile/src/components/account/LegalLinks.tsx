@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useOpenUrl } from '../../hooks/device/useOpenUrl';
-import { useStores } from '../../store/storeContext';
+import { useServices } from '../../store/services';
 import { sizes, spacing } from '../../theme/tokens.generated';
 import { Text, Touchable } from '../primitives';
 
 function LegalLink({ page }: { page: 'terms' | 'privacy' }): ReactNode {
   const { t } = useTranslation();
-  const { serverUrl } = useStores();
+  const { serverUrl } = useServices();
   const openUrl = useOpenUrl();
   return (
     <Touchable role="link" style={styles.link} onPress={() => openUrl(`${serverUrl}/${page}`)}>

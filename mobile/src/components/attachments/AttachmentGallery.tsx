@@ -14,8 +14,7 @@ import { type FileSource, useFilePicker } from './useFilePicker';
 import { useOpenAttachment } from './useOpenAttachment';
 import { isPhoto } from '../../domain/attachments/photos';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
-import { useEntitlementStore } from '../../store/entitlementStore';
-import { useAdapters } from '../../store/storeContext';
+import { useAccountServices, useAdapters } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 import { Button, Dialog, EmptyState, RowGroup, Spinner } from '../primitives';
 
@@ -40,7 +39,7 @@ export function AttachmentGallery(props: AttachmentGalleryProps): ReactNode {
   const { modelId, diaryEntryId = null, attachments, coverId, hasEmptyState = false } = props;
   const { t } = useTranslation();
   const { device } = useAdapters();
-  const requireEditAccess = useEntitlementStore(state => state.requireEditAccess);
+  const { requireEditAccess } = useAccountServices().entitlement;
   const { phase, deniedSource, pickFiles } = useFilePicker();
   const { openingId, openAttachment } = useOpenAttachment();
   const [openSheet, setOpenSheet] = useState<'menu' | 'source' | null>(null);

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useStoppedUpload } from './useStoppedUpload';
 import { isPhoto } from '../../domain/attachments/photos';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
-import { useAttachmentStore } from '../../store/attachmentStore';
+import { useAccountServices } from '../../store/services';
 import { ActionSheet } from '../primitives';
 
 type AttachmentAction = (attachment: AttachmentDraft) => void;
@@ -34,7 +34,7 @@ export function AttachmentMenu({
 }: AttachmentMenuProps): ReactNode {
   const { t } = useTranslation();
   const stoppedUpload = useStoppedUpload(attachment);
-  const retryUpload = useAttachmentStore(state => state.retryUpload);
+  const { retryUpload } = useAccountServices().attachments;
   return (
     <ActionSheet
       {...sheetProps}

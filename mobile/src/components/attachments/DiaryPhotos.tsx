@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { PhotoGrid } from './PhotoGrid';
 import type { DiaryEntry } from '../../domain/inventory/diaryEntry';
 import { getAttachments } from '../../domain/inventory/selectors';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 
 export function DiaryPhotos({ entry }: { entry: DiaryEntry }): ReactNode {
   const attachments = useInventoryStore(state => getAttachments(state.inventory, entry.modelId));

@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { AttachmentImage } from './AttachmentImage';
 import { getCoverPhoto } from '../../domain/attachments/photos';
 import type { Model } from '../../domain/inventory/model';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 
 interface ModelCoverProps {
   model: Model;

@@ -5,7 +5,7 @@ import { AttachmentGallery } from './AttachmentGallery';
 import { getCoverPhoto } from '../../domain/attachments/photos';
 import { getAttachments } from '../../domain/inventory/selectors';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 
 /** The files of a saved model. Each change is stored at once. */
 export function ModelFiles({ modelId }: { modelId: string }): ReactNode {

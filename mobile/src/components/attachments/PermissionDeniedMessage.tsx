@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PhotoSource } from '../../adapters/PhotoPicker';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters } from '../../store/services';
 import { InlineMessage } from '../primitives';
 
 const SOURCE_ICONS = { camera: CameraOff, library: ImageOff };

@@ -2,8 +2,7 @@ import { useCallback, useEffect } from 'react';
 
 import type { FileReference } from '../../domain/attachments/upload';
 import { useAsyncValue } from '../../hooks/tasks/useAsyncValue';
-import { useAttachmentStore } from '../../store/attachmentStore';
-import { useAdapters } from '../../store/storeContext';
+import { useAccountServices, useAdapters } from '../../store/services';
 
 interface AttachmentUri {
   uri: string | null;
@@ -18,7 +17,7 @@ const RETRY_DELAY_MS = 15_000;
 /** Downloads the file if this device has no copy. */
 export function useAttachmentUri({ drivePath, contentHash }: FileReference): AttachmentUri {
   const { lifecycle } = useAdapters();
-  const obtainFile = useAttachmentStore(state => state.obtainFile);
+  const { obtainFile } = useAccountServices().attachments;
   const loadUri = useCallback(
     () => obtainFile({ drivePath, contentHash }),
     [obtainFile, drivePath, contentHash],

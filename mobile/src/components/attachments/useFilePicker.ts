@@ -6,8 +6,7 @@ import type { PhotoSource } from '../../adapters/PhotoPicker';
 import { MAX_ATTACHMENT_BYTES } from '../../domain/attachments/upload';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import type { ImportedFile, PickedFile } from '../../services/attachments/importFile';
-import { useAttachmentStore } from '../../store/attachmentStore';
-import { useAdapters } from '../../store/storeContext';
+import { useAccountServices, useAdapters } from '../../store/services';
 import { showToast } from '../primitives';
 
 export type FileSource = PhotoSource | 'document';
@@ -28,7 +27,7 @@ export function useFilePicker(): FilePicker {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
   const { device, documentPicker, photoPicker } = useAdapters();
-  const importFile = useAttachmentStore(state => state.importFile);
+  const { importFile } = useAccountServices().attachments;
   const [phase, setPhase] = useState<FilePicker['phase']>('idle');
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
 

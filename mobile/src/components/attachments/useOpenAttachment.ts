@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { sanitizeFileName } from '../../domain/attachments/fileNames';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
-import { useAttachmentStore } from '../../store/attachmentStore';
-import { useAdapters } from '../../store/storeContext';
+import { useAccountServices, useAdapters } from '../../store/services';
 import { showToast } from '../primitives';
 
 interface AttachmentOpener {
@@ -17,7 +16,7 @@ interface AttachmentOpener {
 export function useOpenAttachment(): AttachmentOpener {
   const { t } = useTranslation();
   const { blobStore } = useAdapters();
-  const obtainFile = useAttachmentStore(state => state.obtainFile);
+  const { obtainFile } = useAccountServices().attachments;
   const [openingId, setOpeningId] = useState<string | null>(null);
 
   async function openAttachment(attachment: AttachmentDraft): Promise<void> {

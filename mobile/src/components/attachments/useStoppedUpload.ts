@@ -1,5 +1,5 @@
 import { type FileReference, findUpload, type Upload } from '../../domain/attachments/upload';
-import { useAttachmentStore } from '../../store/attachmentStore';
+import { useAttachmentStore } from '../../store/services';
 
 /** Returns the file's upload if it has failed or was discarded. */
 export function useStoppedUpload(file: FileReference): Upload | undefined {

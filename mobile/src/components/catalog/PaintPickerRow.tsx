@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Paint } from '../../domain/catalog/paint';
-import { usePaintState } from '../../store/inventoryStore';
+import { usePaintState } from '../../store/services';
 import { PaintRowLayout } from '../paint/PaintRowLayout';
 import { Badge } from '../primitives';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { STASH_LIST_ID, TO_BUY_LIST_ID } from '../../domain/inventory/colorList';
 import { getLists } from '../../domain/inventory/selectors';
 import { NO_PAINT_IDS } from '../../domain/lists/paintListSource';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 import type { Option } from '../primitives';
 
 interface PickerSource extends Option<string> {

@@ -7,7 +7,7 @@ import type { CalendarProps } from '../../adapters/DatePicker';
 import { useToday } from '../../hooks/device/useToday';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useLanguage } from '../../hooks/localization/useLanguage';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters } from '../../store/services';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Button, SelectField, Sheet } from '../primitives';
 

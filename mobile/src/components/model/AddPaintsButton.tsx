@@ -7,7 +7,7 @@ import type { Paint } from '../../domain/catalog/paint';
 import { createComponent, type PaintRequirement } from '../../domain/inventory/paintRequirement';
 import { appendRequirements } from '../../domain/models/requirementList';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters } from '../../store/services';
 import { PaintPickerSheet } from '../catalog/PaintPickerSheet';
 import { Button } from '../primitives';
 

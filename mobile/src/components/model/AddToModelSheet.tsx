@@ -13,7 +13,7 @@ import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useTextValidator } from '../../hooks/localization/useTextValidator';
 import { type RequirementDraft, useAddRequirement } from '../../hooks/models/useAddRequirement';
 import { useModels } from '../../hooks/models/useModels';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters } from '../../store/services';
 import { ListRow, ListSheet, PromptDialog } from '../primitives';
 
 interface ModelChoiceProps extends RequirementDraft {

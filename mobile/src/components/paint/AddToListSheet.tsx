@@ -9,7 +9,7 @@ import type { ColorList } from '../../domain/inventory/colorList';
 import { getLists } from '../../domain/inventory/selectors';
 import { usePaints } from '../../hooks/catalog/usePaints';
 import { useListEdits } from '../../hooks/inventory/useListEdits';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 import { IconTile, ListRow, OptionRow, Sheet } from '../primitives';
 
 interface AddToListSheetProps {

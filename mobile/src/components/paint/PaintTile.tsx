@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Swatch } from './Swatch';
 import { type SelectablePaintProps, usePaintPressHandlers } from './usePaintPressHandlers';
 import { formatPaintTitle, formatShortPaintTitle } from '../../domain/lists/formatPaint';
-import { usePaintState } from '../../store/inventoryStore';
+import { usePaintState } from '../../store/services';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/tokens.generated';
 import { Icon, SelectionMark, Text, Touchable } from '../primitives';

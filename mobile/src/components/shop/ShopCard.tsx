@@ -14,8 +14,7 @@ import { isShopFlagged, type Shop } from '../../domain/shops/shop';
 import { buildMapsUrl, buildPhoneUrl, formatWebsite, isWebUrl } from '../../domain/shops/shopLinks';
 import { useOpenUrl } from '../../hooks/device/useOpenUrl';
 import { useLanguage } from '../../hooks/localization/useLanguage';
-import { useShopStore } from '../../store/shopStore';
-import { useAdapters, useStores } from '../../store/storeContext';
+import { useAdapters, useServices, useShopStore } from '../../store/services';
 import { sizes, spacing } from '../../theme/tokens.generated';
 import { joinMetadata } from '../joinMetadata';
 import { Button, Card, Icon, IconTile, InlineMessage, Text, Touchable } from '../primitives';
@@ -48,7 +47,7 @@ function ContactLine({ icon, text, url }: ContactLineProps): ReactNode {
 export function ShopCard({ shop: storedShop }: { shop: Shop }): ReactNode {
   const { t } = useTranslation();
   const { device } = useAdapters();
-  const { serverUrl } = useStores();
+  const { serverUrl } = useServices();
   const language = useLanguage();
   const openUrl = useOpenUrl();
   const listedShop = useShopStore(state => state.shopsById[storedShop.id]);

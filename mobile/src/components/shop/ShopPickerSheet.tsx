@@ -8,8 +8,7 @@ import { filterShops, groupShopsByCountry, type ShopGroup } from '../../domain/s
 import { isShopFlagged, type Shop } from '../../domain/shops/shop';
 import { useOpenUrl } from '../../hooks/device/useOpenUrl';
 import { useLanguage } from '../../hooks/localization/useLanguage';
-import { useShopStore } from '../../store/shopStore';
-import { useAdapters, useStores } from '../../store/storeContext';
+import { useAdapters, useServices, useShopStore } from '../../store/services';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SheetSearchBar } from '../catalog/SheetSearchBar';
 import {
@@ -33,7 +32,7 @@ const SNAP_POINTS = ['100%'];
 function EmptyDirectory({ suggestAction }: { suggestAction: ButtonAction }): ReactNode {
   const { t } = useTranslation();
   const status = useShopStore(state => state.status);
-  const refreshShops = useShopStore(state => state.refreshShops);
+  const { refreshShops } = useServices().shops;
   if (status === 'loading') return <SkeletonRows />;
   if (status === 'failed') {
     return (
@@ -59,10 +58,10 @@ export function ShopPickerSheet({ onSelect, onClose }: ShopPickerSheetProps): Re
   const styles = useStyles();
   const language = useLanguage();
   const openUrl = useOpenUrl();
-  const { serverUrl } = useStores();
+  const { serverUrl } = useServices();
   const { regionCode } = useAdapters().device.getLocale();
   const shopsById = useShopStore(state => state.shopsById);
-  const refreshShops = useShopStore(state => state.refreshShops);
+  const { refreshShops } = useServices().shops;
   const [query, setQuery] = useState('');
   const groups = groupShopsByCountry(
     filterShops(Object.values(shopsById), query),

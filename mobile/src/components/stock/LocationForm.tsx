@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { findFieldChanges } from '../../domain/inventory/fieldChanges';
 import { getStorageLocations } from '../../domain/inventory/stock';
 import { useUpdateStock } from '../../hooks/inventory/useUpdateStock';
-import { useInventoryStore, usePaintState } from '../../store/inventoryStore';
+import { useInventoryStore, usePaintState } from '../../store/services';
 import { Button, Chip, ChipRow, TextField } from '../primitives';
 
 interface LocationFormProps {

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Paint } from '../../domain/catalog/paint';
 import { MAX_QUANTITY } from '../../domain/inventory/stock';
 import { useUpdateStock } from '../../hooks/inventory/useUpdateStock';
-import { usePaintState } from '../../store/inventoryStore';
+import { usePaintState } from '../../store/services';
 import { announceText, IconButton, Text } from '../primitives';
 
 interface QuantityStepperProps {

@@ -7,7 +7,7 @@ import type { Paint } from '../../domain/catalog/paint';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useUpdateStock } from '../../hooks/inventory/useUpdateStock';
-import { usePaintState } from '../../store/inventoryStore';
+import { usePaintState } from '../../store/services';
 import { IconTile, ListRow, RowGroup, SwitchRow } from '../primitives';
 
 interface StockRowsProps {

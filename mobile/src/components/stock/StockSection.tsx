@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LocationForm } from './LocationForm';
 import { StockRows } from './StockRows';
 import type { Paint } from '../../domain/catalog/paint';
-import { usePaintState } from '../../store/inventoryStore';
+import { usePaintState } from '../../store/services';
 import { Section, Sheet } from '../primitives';
 
 /** Renders nothing for a paint that is not owned. */

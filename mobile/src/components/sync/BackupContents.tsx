@@ -5,7 +5,7 @@ import { getReferencedAttachments } from '../../domain/attachments/referencedAtt
 import type { Inventory } from '../../domain/inventory/inventory';
 import { getLists, getModels } from '../../domain/inventory/selectors';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 import { ListRow, RowGroup } from '../primitives';
 
 const ROWS = [

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SYNC_STATUS_ICONS, useSyncStatus } from './useSyncStatus';
 import { hasFailedUpload } from '../../domain/attachments/upload';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAttachmentStore } from '../../store/attachmentStore';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useAttachmentStore, useInventoryStore } from '../../store/services';
 import { IconButton } from '../primitives';
 
 /** A header action that is visible only while the inventory is not synced or a copy has failed. */

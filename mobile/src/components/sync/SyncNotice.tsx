@@ -6,10 +6,12 @@ import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useAppNavigation } from '../../navigation/routes';
 import { isRollbackCopy } from '../../services/inventory/recoveryCopies';
-import { useBackupStore } from '../../store/backupStore';
-import { useInventoryStore } from '../../store/inventoryStore';
-import { useAccountStores } from '../../store/storeContext';
-import { useSyncStore } from '../../store/syncStore';
+import {
+  useAccountServices,
+  useBackupStore,
+  useInventoryStore,
+  useSyncStore,
+} from '../../store/services';
 import { type ButtonAction, InlineMessage } from '../primitives';
 
 type NoticeKind =
@@ -37,7 +39,7 @@ function useNoticeAction(kind: NoticeKind | null): ButtonAction | undefined {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dispatchEdit = useDispatchEdit();
-  const stores = useAccountStores();
+  const inventoryStore = useAccountServices().inventory.store;
   const hasSynced = useSyncStore(state => state.lastSyncedAtMs !== null);
   const isStorageIntact = useInventoryStore(state => state.storageProblem === null);
 
@@ -47,7 +49,7 @@ function useNoticeAction(kind: NoticeKind | null): ButtonAction | undefined {
       onPress: () =>
         dispatchEdit({
           type: 'restoreInventory',
-          inventory: stores.inventory.getState().inventory,
+          inventory: inventoryStore.getState().inventory,
         }),
     };
   }

@@ -4,8 +4,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 
-import { useInventoryStore } from '../../store/inventoryStore';
-import { useSyncStore } from '../../store/syncStore';
+import { useInventoryStore, useSyncStore } from '../../store/services';
 
 type SyncStatus = 'synced' | 'syncing' | 'offline' | 'failed';
 

@@ -1,7 +1,6 @@
-import { noop } from 'es-toolkit';
 import { useCallback, useEffect, useState } from 'react';
 
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters } from '../../store/services';
 
 interface DriveAvailability {
   isAvailable: boolean;
@@ -10,11 +9,14 @@ interface DriveAvailability {
 
 /** Checks on mount and on resume. Only a completed check can report the drive as unavailable. */
 export function useDriveAvailability(): DriveAvailability {
-  const { cloudDrive, lifecycle } = useAdapters();
+  const { cloudDrive, lifecycle, logger } = useAdapters();
   const [isAvailable, setIsAvailable] = useState(true);
   const checkAvailability = useCallback(
-    () => cloudDrive.isAvailable().then(setIsAvailable, noop),
-    [cloudDrive],
+    () =>
+      cloudDrive
+        .isAvailable()
+        .then(setIsAvailable, error => logger.logError('checkDriveAvailability', error)),
+    [cloudDrive, logger],
   );
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { useEntitlementStore } from '../../store/entitlementStore';
+import { useAccountServices } from '../../store/services';
 
 type EditGuard = <Args extends unknown[]>(
   openEditor: (...args: Args) => void,
@@ -6,7 +6,7 @@ type EditGuard = <Args extends unknown[]>(
 
 /** Returns a wrapper that opens the Paywall instead of an editor when the entitlement is expired. */
 export function useEditGuard(): EditGuard {
-  const requireEditAccess = useEntitlementStore(state => state.requireEditAccess);
+  const { requireEditAccess } = useAccountServices().entitlement;
   return openEditor =>
     (...args) => {
       if (requireEditAccess()) openEditor(...args);

@@ -3,7 +3,7 @@ import {
   getTrialDaysLeft,
   type Entitlement,
 } from '../../domain/account/entitlement';
-import { useEntitlementStore } from '../../store/entitlementStore';
+import { useEntitlementStore } from '../../store/services';
 import { useCurrentTimeMs } from '../device/useCurrentTimeMs';
 
 interface EntitlementSummary extends Entitlement {

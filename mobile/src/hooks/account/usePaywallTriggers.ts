@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useEntitlementSummary } from './useEntitlementSummary';
 import { useAppNavigation } from '../../navigation/routes';
-import { useEntitlementStore } from '../../store/entitlementStore';
+import { useAccountServices, useEntitlementStore } from '../../store/services';
 
 /** Opens the Paywall when the entitlement is found expired, and after each refused edit. */
 export function usePaywallTriggers(): void {
@@ -12,7 +12,7 @@ export function usePaywallTriggers(): void {
   const isRenewalUnchecked = useEntitlementStore(
     state => state.entitlement?.status === 'active' && !state.hasRefreshEnded,
   );
-  const onEditRefused = useEntitlementStore(state => state.onEditRefused);
+  const { onEditRefused } = useAccountServices().entitlement;
 
   useEffect(() => {
     if (isExpired && !isRenewalUnchecked) navigation.navigate('Paywall');

@@ -8,7 +8,7 @@ import {
   type SearchOptions,
   type SearchResult,
 } from '../../domain/search/searchPaints';
-import { useCatalogStore } from '../../store/catalogStore';
+import { useCatalogStore } from '../../store/services';
 
 interface PaintSearch {
   /** The trimmed query that result is for. Both lag behind typing. */

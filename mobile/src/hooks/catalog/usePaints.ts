@@ -8,7 +8,7 @@ import type { Paint } from '../../domain/catalog/paint';
 import type { Inventory } from '../../domain/inventory/inventory';
 import { getCustomPaints } from '../../domain/inventory/selectors';
 import { memoizeByReference } from '../../domain/memoizeByReference';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 
 const createPaintGetter = memoizeByReference((catalog: Catalog) =>
   memoizeByReference((customPaints: Inventory['customPaints']) => (paintId: string) => {

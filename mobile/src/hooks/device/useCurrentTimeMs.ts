@@ -1,6 +1,6 @@
 import { useEffect, useReducer } from 'react';
 
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters } from '../../store/services';
 
 const REFRESH_INTERVAL_MS = 20_000;
 

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/primitives';
-import { useAdapters } from '../../store/storeContext';
+import { useReportError } from './useReportError';
+import { useAdapters } from '../../store/services';
 
 export function useOpenUrl(): (url: string) => void {
   const { t } = useTranslation();
+  const reportError = useReportError();
   const { links } = useAdapters();
   return url => {
-    links.openUrl(url).catch(() => showToast(t('common.linkFailed'), { isError: true }));
+    links.openUrl(url).catch(error => reportError('openUrl', error, t('common.linkFailed')));
   };
 }

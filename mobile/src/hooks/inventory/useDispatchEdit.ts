@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/primitives';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
-import { useAccountStores } from '../../store/storeContext';
+import { useAccountServices } from '../../store/services';
 
 /**
  * Applies the edits at once, as one action. Resolves with false if they were not stored; the user
@@ -16,11 +16,11 @@ type DispatchEdit = (
 
 export function useDispatchEdit(): DispatchEdit {
   const { t } = useTranslation();
-  const { inventory } = useAccountStores();
+  const { inventory } = useAccountServices();
 
   return useCallback<DispatchEdit>(
     async function dispatchEdit(edits, { undoMessage } = {}) {
-      const result = await inventory.getState().dispatchEdit([edits].flat());
+      const result = await inventory.dispatchEdit([edits].flat());
       if (result.status === 'invalid') showToast(t('sync.editInvalid'), { isError: true });
       if (result.status === 'writeFailed') showToast(t('sync.editNotStored'), { isError: true });
       if (result.status === 'stored' && undoMessage !== undefined) {

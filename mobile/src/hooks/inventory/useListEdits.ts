@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDispatchEdit } from './useDispatchEdit';
 import type { ColorList } from '../../domain/inventory/colorList';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters } from '../../store/services';
 
 interface ListEdits {
   /** Resolves with the id of the new list, or null if it was not stored. */

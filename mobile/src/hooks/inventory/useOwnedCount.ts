@@ -1,6 +1,6 @@
 import type { Paint } from '../../domain/catalog/paint';
 import { getPaintState } from '../../domain/inventory/paintState';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 
 export function useOwnedCount(paints: readonly Paint[]): number {
   return useInventoryStore(

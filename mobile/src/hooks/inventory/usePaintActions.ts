@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatchEdit } from './useDispatchEdit';
 import type { Paint } from '../../domain/catalog/paint';
 import { formatShortPaintTitle } from '../../domain/lists/formatPaint';
-import { usePaintState } from '../../store/inventoryStore';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters, usePaintState } from '../../store/services';
 
 interface PaintActions {
   owned: boolean;

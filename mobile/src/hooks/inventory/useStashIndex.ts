@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo } from 'react';
 
 import { createStashIndex, type StashIndex } from '../../domain/models/stashIndex';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 import { useCatalog } from '../catalog/useCatalog';
 import { useGetPaint, usePaints } from '../catalog/usePaints';
 

@@ -4,7 +4,7 @@ import { useLanguage } from './useLanguage';
 import type { Device } from '../../adapters/Device';
 import type { Language } from '../../domain/language';
 import { createFormatters, type Formatters } from '../../i18n/formatters';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters } from '../../store/services';
 
 // Intl constructors are slow on Hermes, so all components share one set for each language.
 const getFormatters = memoize(

@@ -4,7 +4,7 @@ import {
   createRequirementEdits,
   replaceOrAppendRequirement,
 } from '../../domain/models/requirementList';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters } from '../../store/services';
 import { useDispatchEdit } from '../inventory/useDispatchEdit';
 
 export interface RequirementDraft {

@@ -1,6 +1,6 @@
 import type { Model } from '../../domain/inventory/model';
 import { getModel, getModels } from '../../domain/inventory/selectors';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 
 export function useModels(): readonly Model[] {
   return useInventoryStore(state => getModels(state.inventory));

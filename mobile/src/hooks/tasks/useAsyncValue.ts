@@ -1,5 +1,8 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
+import { logRequestError } from '../../services/api/apiFailure';
+import { useAdapters } from '../../store/services';
+
 type AsyncState<Value> =
   { status: 'loading' | 'failed'; value?: undefined } | { status: 'loaded'; value: Value };
 
@@ -7,6 +10,7 @@ type AsyncState<Value> =
 export function useAsyncValue<Value>(
   loadValue: () => Promise<Value>,
 ): AsyncState<Value> & { reload: () => void } {
+  const { logger } = useAdapters();
   const [attemptIndex, setAttemptIndex] = useState(0);
   const request = useMemo(() => ({ loadValue, attemptIndex }), [loadValue, attemptIndex]);
   const [result, setResult] = useState<{ request: typeof request; state: AsyncState<Value> }>();
@@ -15,12 +19,15 @@ export function useAsyncValue<Value>(
     let isCurrent = true;
     request.loadValue().then(
       value => isCurrent && setResult({ request, state: { status: 'loaded', value } }),
-      () => isCurrent && setResult({ request, state: { status: 'failed' } }),
+      error => {
+        logRequestError(logger, 'loadAsyncValue', error);
+        if (isCurrent) setResult({ request, state: { status: 'failed' } });
+      },
     );
     return () => {
       isCurrent = false;
     };
-  }, [request]);
+  }, [logger, request]);
 
   const reload = useCallback(() => setAttemptIndex(index => index + 1), []);
   return { ...(result?.request === request ? result.state : { status: 'loading' }), reload };

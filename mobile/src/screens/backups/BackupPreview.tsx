@@ -7,7 +7,7 @@ import { BackupContents } from '../../components/sync/BackupContents';
 import type { Inventory } from '../../domain/inventory/inventory';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useAsyncValue } from '../../hooks/tasks/useAsyncValue';
-import { useBackupStore } from '../../store/backupStore';
+import { useAccountServices } from '../../store/services';
 import { radii } from '../../theme/tokens.generated';
 
 interface BackupPreviewProps {
@@ -18,10 +18,8 @@ interface BackupPreviewProps {
 export function BackupPreview({ backup, onRestored }: BackupPreviewProps): ReactNode {
   const { t } = useTranslation();
   const dispatchEdit = useDispatchEdit();
-  const removeCopy = useBackupStore(state => state.removeCopy);
-  const readBackup = useBackupStore(state =>
-    backup.location === 'device' ? state.readCopy : state.readVersion,
-  );
+  const { readCopy, readVersion, removeCopy } = useAccountServices().backups;
+  const readBackup = backup.location === 'device' ? readCopy : readVersion;
   const content = useAsyncValue(useCallback(() => readBackup(backup.id), [readBackup, backup.id]));
   const [isRestoring, setIsRestoring] = useState(false);
 

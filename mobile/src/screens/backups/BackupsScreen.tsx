@@ -21,12 +21,13 @@ import {
 } from '../../components/primitives';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useAsyncValue } from '../../hooks/tasks/useAsyncValue';
-import { useBackupStore } from '../../store/backupStore';
+import { useAccountServices, useBackupStore } from '../../store/services';
 
 export function BackupsScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const { recoveryCopies, listVersions, removeCopy } = useBackupStore(state => state);
+  const { listVersions, removeCopy } = useAccountServices().backups;
+  const recoveryCopies = useBackupStore(state => state.recoveryCopies);
   const versions = useAsyncValue(listVersions);
   const [selected, setSelected] = useState<Backup | null>(null);
   const [isPreviewVisible, setIsPreviewVisible] = useState(false);

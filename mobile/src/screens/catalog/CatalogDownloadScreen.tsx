@@ -11,7 +11,7 @@ import {
   Text,
 } from '../../components/primitives';
 import type { ApiFailure } from '../../services/api/apiFailure';
-import { useCatalogStore } from '../../store/catalogStore';
+import { useCatalogStore, useServices } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 
 const MESSAGE_KEY_BY_FAILURE = {
@@ -44,7 +44,7 @@ function DownloadProgress(): ReactNode {
 export function CatalogDownloadScreen(): ReactNode {
   const { t } = useTranslation();
   const failure = useCatalogStore(state => state.failure);
-  const refreshCatalog = useCatalogStore(state => state.refreshCatalog);
+  const { refreshCatalog } = useServices().catalog;
   return (
     <MessageScreen>
       {failure === null ? (

@@ -29,8 +29,8 @@ import { collapseVariants } from '../../domain/catalog/collapseVariants';
 import type { Paint } from '../../domain/catalog/paint';
 import { useFilteredPaints } from '../../hooks/catalog/useFilteredPaints';
 import { usePaintSelection } from '../../hooks/catalog/usePaintSelection';
-import { useCatalogView } from '../../store/catalogViewStore';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
+import { useCatalogView } from '../../store/viewStores';
 
 interface PaintBrowserProps extends Pick<
   ComponentProps<typeof PaintList>,

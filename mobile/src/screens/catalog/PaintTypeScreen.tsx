@@ -10,8 +10,7 @@ import { IconButton } from '../../components/primitives';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import type { ScreenProps } from '../../navigation/routes';
-import { useInventoryStore } from '../../store/inventoryStore';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters, useInventoryStore } from '../../store/services';
 
 export function PaintTypeScreen({ navigation, route }: ScreenProps<'PaintType'>): ReactNode {
   const { t } = useTranslation();

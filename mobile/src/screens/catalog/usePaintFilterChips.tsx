@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow, ChoiceChips } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
-import { useAccountStores } from '../../store/storeContext';
+import { useAccountServices } from '../../store/services';
 
 type FilterName = 'all' | 'owned' | 'notOwned' | 'metallic';
 
@@ -24,7 +24,7 @@ const FILTERS: Record<FilterName, (paint: Paint, isOwned: boolean) => boolean> =
 export function usePaintFilterChips(paints: readonly Paint[]): PaintFilterChips {
   const { t } = useTranslation();
   const getAttributeLabel = useAttributeLabel();
-  const inventoryStore = useAccountStores().inventory;
+  const inventoryStore = useAccountServices().inventory.store;
   const [filter, setFilter] = useState({ name: 'all' as FilterName, ownedIds: new Set<string>() });
   const filteredPaints = useMemo(
     () => paints.filter(paint => FILTERS[filter.name](paint, filter.ownedIds.has(paint.id))),

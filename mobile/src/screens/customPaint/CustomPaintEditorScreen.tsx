@@ -12,8 +12,7 @@ import { findFieldChanges } from '../../domain/inventory/fieldChanges';
 import { useCommitEdit } from '../../hooks/inventory/useCommitEdit';
 import { useInitialInventory } from '../../hooks/inventory/useInitialInventory';
 import type { ScreenProps } from '../../navigation/routes';
-import { useInventoryStore } from '../../store/inventoryStore';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters, useInventoryStore } from '../../store/services';
 
 /** initialPaint is the record as it was when the editor opened, or undefined for a new paint. */
 function createSaveEdits(

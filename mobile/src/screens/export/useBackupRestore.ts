@@ -7,8 +7,7 @@ import { inventorySchema, type Inventory } from '../../domain/inventory/inventor
 import { MAX_SNAPSHOT_BYTES } from '../../domain/inventory/snapshot';
 import { parseVersionedJson, type ParseResult } from '../../domain/inventory/storedFormat';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import { useEntitlementStore } from '../../store/entitlementStore';
-import { useAdapters } from '../../store/storeContext';
+import { useAccountServices, useAdapters } from '../../store/services';
 
 interface BackupRestore {
   /** The picked file, until it is restored or dismissed. */
@@ -30,13 +29,19 @@ async function readBackup(picker: DocumentPicker): Promise<ParseResult<Inventory
 
 export function useBackupRestore(): BackupRestore {
   const { t } = useTranslation();
-  const { documentPicker } = useAdapters();
-  const requireEditAccess = useEntitlementStore(state => state.requireEditAccess);
+  const { documentPicker, logger } = useAdapters();
+  const { requireEditAccess } = useAccountServices().entitlement;
   const dispatchEdit = useDispatchEdit();
   const [backup, setBackup] = useState<BackupRestore['backup']>(null);
 
   async function pickBackup(): Promise<void> {
-    if (requireEditAccess()) setBackup(await readBackup(documentPicker).catch(() => UNREADABLE));
+    if (!requireEditAccess()) return;
+    try {
+      setBackup(await readBackup(documentPicker));
+    } catch (error) {
+      logger.logError('readBackupFile', error);
+      setBackup(UNREADABLE);
+    }
   }
 
   async function restoreBackup(inventory: Inventory): Promise<void> {

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/primitives';
 import { formatModelsCsv } from '../../domain/export/formatModelsCsv';
 import { formatPaintsCsv, getExportedPaintIds } from '../../domain/export/formatPaintsCsv';
 import { formatLocalDate } from '../../domain/formatLocalDate';
 import { getModels } from '../../domain/inventory/selectors';
 import { useGetPaint } from '../../hooks/catalog/usePaints';
-import { useInventoryStore } from '../../store/inventoryStore';
-import { useAdapters } from '../../store/storeContext';
+import { useReportError } from '../../hooks/device/useReportError';
+import { useAdapters, useInventoryStore } from '../../store/services';
 
 interface ExportFiles {
   paintCount: number;
@@ -21,6 +20,7 @@ const MIME_TYPE_BY_EXTENSION = { csv: 'text/csv', json: 'application/json' } as 
 
 export function useExportFiles(): ExportFiles {
   const { t } = useTranslation();
+  const reportError = useReportError();
   const { device, sharing } = useAdapters();
   const inventory = useInventoryStore(state => state.inventory);
   const getPaint = useGetPaint();
@@ -29,7 +29,7 @@ export function useExportFiles(): ExportFiles {
     const fileName = `tinlet-${name}-${formatLocalDate(device.getTimeMs())}.${extension}`;
     sharing
       .shareTextFile({ fileName, mimeType: MIME_TYPE_BY_EXTENSION[extension], text })
-      .catch(() => showToast(t('exporting.shareFailed'), { isError: true }));
+      .catch(error => reportError('shareExport', error, t('exporting.shareFailed')));
   }
 
   return {

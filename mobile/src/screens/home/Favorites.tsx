@@ -13,7 +13,7 @@ import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { usePaints } from '../../hooks/catalog/usePaints';
 import { useOwnedCount } from '../../hooks/inventory/useOwnedCount';
 import { useAppNavigation } from '../../navigation/routes';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 
 const TILE_WIDTH = 72;

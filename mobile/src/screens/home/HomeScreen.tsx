@@ -6,7 +6,6 @@ import { Favorites } from './Favorites';
 import { HomeTools } from './HomeTools';
 import { SummaryCard } from './SummaryCard';
 import { ReadOnlyNotice } from '../../components/account/ReadOnlyNotice';
-import { CatalogContent } from '../../components/catalog/CatalogContent';
 import { ScanButton } from '../../components/catalog/ScanButton';
 import {
   RefreshControl,
@@ -18,11 +17,11 @@ import {
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { SyncNotice } from '../../components/sync/SyncNotice';
 import type { ScreenProps } from '../../navigation/routes';
-import { useSyncStore } from '../../store/syncStore';
+import { useAccountServices } from '../../store/services';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation();
-  const syncInventory = useSyncStore(state => state.syncInventory);
+  const { syncInventory } = useAccountServices().sync;
   return (
     <Screen>
       <TabHeader
@@ -45,9 +44,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <ReadOnlyNotice />
         <SummaryCard />
         <HomeTools />
-        <CatalogContent>
-          <Favorites />
-        </CatalogContent>
+        <Favorites />
       </ScrollContent>
     </Screen>
   );

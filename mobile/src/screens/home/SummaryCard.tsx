@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CatalogContent } from '../../components/catalog/CatalogContent';
 import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { StashEmptyState } from '../../components/paint/StashEmptyState';
 import { Card, CountTiles, useIsWideLayout } from '../../components/primitives';
@@ -10,7 +9,7 @@ import { getLists } from '../../domain/inventory/selectors';
 import { useStashPaints } from '../../hooks/catalog/usePaints';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useAppNavigation } from '../../navigation/routes';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 const PHONE_COLOR_COUNT = 26;
@@ -58,9 +57,7 @@ export function SummaryCard(): ReactNode {
         <StashEmptyState />
       ) : (
         <View style={styles.palette}>
-          <CatalogContent>
-            <StashPalette />
-          </CatalogContent>
+          <StashPalette />
         </View>
       )}
       <CountTiles tiles={tiles} />

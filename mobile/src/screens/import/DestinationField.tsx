@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionSheet, SelectField } from '../../components/primitives';
 import type { ImportDestination } from '../../domain/import/paintReview';
 import { getLists } from '../../domain/inventory/selectors';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 
 interface DestinationFieldProps {
   value: ImportDestination;

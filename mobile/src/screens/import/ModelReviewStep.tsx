@@ -20,9 +20,7 @@ import { getModels } from '../../domain/inventory/selectors';
 import { useCommitEdit } from '../../hooks/inventory/useCommitEdit';
 import { useInitialInventory } from '../../hooks/inventory/useInitialInventory';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useInventoryStore } from '../../store/inventoryStore';
-import { useShopStore } from '../../store/shopStore';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters, useInventoryStore, useShopStore } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 
 interface ModelReviewStepProps {

@@ -1,6 +1,7 @@
 import { delay, round } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
+import type { Logger } from '../../adapters/Logger';
 import type { PaintMatcher } from '../../domain/import/matching/createPaintMatcher';
 import { decodeImportFile } from '../../domain/import/parsing/decodeImportFile';
 import { assertByteCount, ImportError } from '../../domain/import/parsing/ImportError';
@@ -8,8 +9,7 @@ import { readImport, readTable } from '../../domain/import/readImport';
 import type { ImportContent, ImportTable } from '../../domain/import/readImport';
 import { runInTimeSlices, type SlicedTask } from '../../domain/scheduling/runInTimeSlices';
 import { usePaintMatcher } from '../../hooks/catalog/usePaintMatcher';
-import { useEntitlementStore } from '../../store/entitlementStore';
-import { useAdapters } from '../../store/storeContext';
+import { useAccountServices, useAdapters } from '../../store/services';
 
 type ImportStep =
   | { kind: 'source'; error?: ImportError }
@@ -29,17 +29,16 @@ interface ImportFlow {
   showSource: () => void;
 }
 
-function createErrorStep(error: unknown): ImportStep {
-  return {
-    kind: 'source',
-    error: error instanceof ImportError ? error : new ImportError('unreadable'),
-  };
+function createErrorStep(error: unknown, logger: Logger): ImportStep {
+  if (error instanceof ImportError) return { kind: 'source', error };
+  logger.logError('readImport', error);
+  return { kind: 'source', error: new ImportError('unreadable') };
 }
 
 /** The steps from the source to the review. None of them changes the inventory. */
 export function useImportFlow(): ImportFlow {
-  const { documentPicker } = useAdapters();
-  const requireEditAccess = useEntitlementStore(state => state.requireEditAccess);
+  const { documentPicker, logger } = useAdapters();
+  const { requireEditAccess } = useAccountServices().entitlement;
   const matcher = usePaintMatcher();
   const [step, setStep] = useState<ImportStep>({ kind: 'source' });
   const [progress, setProgress] = useState(0);
@@ -56,9 +55,9 @@ export function useImportFlow(): ImportFlow {
         runInTimeSlices(step.createTask(matcher), { signal: controller.signal, onProgress }),
       )
       .then(content => content && setStep(content))
-      .catch(error => setStep(createErrorStep(error)));
+      .catch(error => setStep(createErrorStep(error, logger)));
     return () => controller.abort();
-  }, [step, matcher]);
+  }, [step, matcher, logger]);
 
   function readText(text: string, sourceFileName: string): void {
     setFileName(sourceFileName);
@@ -75,7 +74,7 @@ export function useImportFlow(): ImportFlow {
       const bytes = await documentPicker.readBytes(document);
       readText(decodeImportFile(document.fileName, bytes), document.fileName);
     } catch (error) {
-      setStep(createErrorStep(error));
+      setStep(createErrorStep(error, logger));
     }
   }
 

@@ -21,7 +21,7 @@ import {
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useInitialInventory } from '../../hooks/inventory/useInitialInventory';
-import { useAccountStores, useAdapters } from '../../store/storeContext';
+import { useAccountServices, useAdapters } from '../../store/services';
 
 export interface PaintReview extends ImportCounts {
   answers: PaintAnswers;
@@ -42,7 +42,7 @@ export function usePaintReview(
 ): PaintReview {
   const { device } = useAdapters();
   const catalog = useCatalog();
-  const inventoryStore = useAccountStores().inventory;
+  const inventoryStore = useAccountServices().inventory.store;
   // The review stays on screen after its commit, and must not then count its own paints as owned.
   const inventory = useInitialInventory();
   const target = useMemo(

@@ -11,7 +11,7 @@ import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { Card, Icon, IconTile, Text, useIsWideLayout } from '../../components/primitives';
 import { getLowStockPaintIds } from '../../domain/inventory/selectors';
 import { useAppNavigation } from '../../navigation/routes';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 
 interface BuiltInListCardProps {

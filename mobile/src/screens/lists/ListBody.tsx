@@ -12,7 +12,7 @@ import { PaintList } from '../../components/paint/PaintList';
 import { EmptyState, RefreshControl } from '../../components/primitives';
 import type { PaintListSource } from '../../domain/lists/paintListSource';
 import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
-import { useSyncStore } from '../../store/syncStore';
+import { useAccountServices } from '../../store/services';
 
 interface ListBodyProps extends Pick<ListFilter, 'order' | 'layout' | 'visiblePaints'> {
   source: PaintListSource;
@@ -33,7 +33,7 @@ export function ListBody({
   onClearFilters,
 }: ListBodyProps): ReactNode {
   const { t } = useTranslation();
-  const syncInventory = useSyncStore(state => state.syncInventory);
+  const { syncInventory } = useAccountServices().sync;
   const isBrowsing = selection.selectedIds === null && visiblePaints.length > 0;
 
   const listProps = {

@@ -7,7 +7,7 @@ import { EmptyState, RefreshControl, ScrollContent } from '../../components/prim
 import type { PaintListSource } from '../../domain/lists/paintListSource';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useAppNavigation } from '../../navigation/routes';
-import { useSyncStore } from '../../store/syncStore';
+import { useAccountServices } from '../../store/services';
 
 interface ListEmptyStateProps {
   source: PaintListSource;
@@ -17,7 +17,7 @@ interface ListEmptyStateProps {
 export function ListEmptyState({ source, onAdd }: ListEmptyStateProps): ReactNode {
   const { t } = useTranslation();
   const guardEdit = useEditGuard();
-  const syncInventory = useSyncStore(state => state.syncInventory);
+  const { syncInventory } = useAccountServices().sync;
   const { navigate } = useAppNavigation();
   const { kind } = source;
   const importAction = {

@@ -21,13 +21,12 @@ import {
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { getLists } from '../../domain/inventory/selectors';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
-import { useInventoryStore } from '../../store/inventoryStore';
-import { useSyncStore } from '../../store/syncStore';
+import { useAccountServices, useInventoryStore } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 
 export function ListsScreen(): ReactNode {
   const { t } = useTranslation();
-  const syncInventory = useSyncStore(state => state.syncInventory);
+  const { syncInventory } = useAccountServices().sync;
   const contentStyle = useContentStyle();
   const lists = useInventoryStore(state => getLists(state.inventory));
   const guardEdit = useEditGuard();

@@ -14,7 +14,7 @@ import { Swatch } from '../../components/paint/Swatch';
 import { Icon, IconButton, Touchable } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters } from '../../store/services';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface ReorderRowProps {

@@ -5,10 +5,11 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, IconButton, showToast } from '../../components/primitives';
+import { ActionSheet, IconButton } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { formatShareText } from '../../domain/lists/formatPaint';
-import { useAdapters } from '../../store/storeContext';
+import { useReportError } from '../../hooks/device/useReportError';
+import { useAdapters } from '../../store/services';
 
 interface ShareButtonsProps {
   title: string;
@@ -23,6 +24,7 @@ interface ShareButtonProps extends ShareButtonsProps {
 /** Asks which paints to send while a filter shows only a part of the list. */
 function ShareButton({ format, title, allPaints, visiblePaints }: ShareButtonProps): ReactNode {
   const { t } = useTranslation();
+  const reportError = useReportError();
   const { sharing } = useAdapters();
   const [isChoosing, setIsChoosing] = useState(false);
   const isFile = format === 'file';
@@ -34,7 +36,7 @@ function ShareButton({ format, title, allPaints, visiblePaints }: ShareButtonPro
     const request = isFile
       ? sharing.shareTextFile({ fileName: `${title}.txt`, mimeType: 'text/plain', text })
       : sharing.shareMessage(text);
-    request.catch(() => showToast(t('lists.shareFailed'), { isError: true }));
+    request.catch(error => reportError('shareList', error, t('lists.shareFailed')));
   }
 
   const scopes = [

@@ -5,8 +5,8 @@ import { joinMetadata } from '../../components/joinMetadata';
 import { PaintMetadata } from '../../components/paint/PaintMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
-import { usePaintState } from '../../store/inventoryStore';
 import type { ListView } from '../../store/listViewStore';
+import { usePaintState } from '../../store/services';
 
 interface StashRowProps extends SelectablePaintProps {
   groupedBy?: ListView['order'];

@@ -12,8 +12,8 @@ import { formatPaintTitle } from '../../domain/lists/formatPaint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { usePaintActions } from '../../hooks/inventory/usePaintActions';
 import { useModelsNeedingPaint } from '../../hooks/models/useModelsByPaint';
-import { usePaintState } from '../../store/inventoryStore';
 import type { ListView } from '../../store/listViewStore';
+import { usePaintState } from '../../store/services';
 import { sizes } from '../../theme/tokens.generated';
 
 interface ToBuyRowProps extends SelectablePaintProps {

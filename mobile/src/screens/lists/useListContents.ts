@@ -5,7 +5,7 @@ import type { ColorList } from '../../domain/inventory/colorList';
 import { getList } from '../../domain/inventory/selectors';
 import { getListedPaintIds, type PaintListSource } from '../../domain/lists/paintListSource';
 import { usePaints } from '../../hooks/catalog/usePaints';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 
 export interface ListContents {
   source: PaintListSource;

@@ -7,9 +7,9 @@ import { getLowStockPaintIds } from '../../domain/inventory/selectors';
 import { NO_PAINT_IDS } from '../../domain/lists/paintListSource';
 import { sortPaints } from '../../domain/lists/sortPaints';
 import { useFilteredPaints } from '../../hooks/catalog/useFilteredPaints';
-import { useInventoryStore } from '../../store/inventoryStore';
 import type { ListView } from '../../store/listViewStore';
-import { useStores } from '../../store/storeContext';
+import { useInventoryStore } from '../../store/services';
+import { useViewStores } from '../../store/viewStores';
 
 export interface ListFilter extends ListView {
   /** order follows it in a deferred render, so a chip responds before the paints are sorted. */
@@ -32,7 +32,7 @@ function orderPaints(paints: readonly Paint[], order: ListView['order']): readon
 }
 
 export function useListFilter({ source: { kind }, paints }: ListContents): ListFilter {
-  const { listViews } = useStores();
+  const { listViews } = useViewStores();
   const view = useStore(listViews, views => views[kind]);
   const [query, setQuery] = useState('');
   const [isLowStockRequested, setIsLowStockOnly] = useState(false);

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import type { Paint } from '../../domain/catalog/paint';
 import { groupPaints, type PaintSection } from '../../domain/lists/groupPaints';
 import { useModelsNeedingPaint } from '../../hooks/models/useModelsByPaint';
-import { useInventoryStore } from '../../store/inventoryStore';
 import type { ListView } from '../../store/listViewStore';
+import { useInventoryStore } from '../../store/services';
 
 export function usePaintSections(
   paints: readonly Paint[],

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StepList } from './StepList';
 import { IntroLayout } from '../../components/account/IntroLayout';
 import { Button, IconTile, InlineMessage } from '../../components/primitives';
-import { useSessionStore } from '../../store/sessionStore';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters, useServices } from '../../store/services';
 
 interface DriveBlockedScreenProps {
   onRetry: () => Promise<void>;
@@ -17,7 +16,7 @@ const STEP_KEYS = ['step1', 'step2', 'step3'] as const;
 function DriveActions({ onRetry }: DriveBlockedScreenProps): ReactNode {
   const { t } = useTranslation();
   const { device, links } = useAdapters();
-  const signOut = useSessionStore(state => state.signOut);
+  const { signOut } = useServices().signIn;
   const [isChecking, startCheck] = useTransition();
   const [hasRetried, setHasRetried] = useState(false);
 

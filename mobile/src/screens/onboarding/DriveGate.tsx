@@ -4,7 +4,7 @@ import { Modal } from 'react-native';
 
 import { DriveBlockedScreen } from './DriveBlockedScreen';
 import { useDriveAvailability } from '../../hooks/account/useDriveAvailability';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters } from '../../store/services';
 
 /** Covers children while the cloud drive is unavailable. They stay mounted, so no draft is lost. */
 export function DriveGate({ children }: { children: ReactNode }): ReactNode {

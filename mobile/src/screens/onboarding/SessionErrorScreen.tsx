@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState, MessageScreen } from '../../components/primitives';
-import { useSessionStore } from '../../store/sessionStore';
+import { useServices } from '../../store/services';
 
 export function SessionErrorScreen(): ReactNode {
   const { t } = useTranslation();
-  const loadSession = useSessionStore(state => state.loadSession);
+  const { loadSession } = useServices().signIn;
   return (
     <MessageScreen>
       <ErrorState

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { Button, InlineMessage } from '../../components/primitives';
-import { useSessionStore } from '../../store/sessionStore';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters, useServices, useSessionStore } from '../../store/services';
 import { useTheme } from '../../theme/ThemeProvider';
 
 const TONE_BY_NOTICE = {
@@ -21,7 +20,7 @@ export function SignInControls(): ReactNode {
   const { SignInButton } = useAdapters().identityProvider;
   const notice = useSessionStore(state => state.signInNotice);
   const isSigningIn = useSessionStore(state => state.isSigningIn);
-  const signIn = useSessionStore(state => state.signIn);
+  const { signIn } = useServices().signIn;
   return (
     <>
       {notice !== null && (

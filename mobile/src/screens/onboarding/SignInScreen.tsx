@@ -10,7 +10,7 @@ import { SignInControls } from './SignInControls';
 import { BenefitList } from '../../components/account/BenefitList';
 import { IntroLayout } from '../../components/account/IntroLayout';
 import type { OnboardingScreenProps } from '../../navigation/onboardingRoutes';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters } from '../../store/services';
 
 export function SignInScreen({ navigation }: OnboardingScreenProps): ReactNode {
   const { t } = useTranslation();

@@ -7,13 +7,13 @@ import { IntroLayout } from '../../components/account/IntroLayout';
 import { Button } from '../../components/primitives';
 import { useEntitlementSummary } from '../../hooks/account/useEntitlementSummary';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useSessionStore } from '../../store/sessionStore';
+import { useServices } from '../../store/services';
 
 export function TrialIntroScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const entitlement = useEntitlementSummary();
-  const finishTrialIntro = useSessionStore(state => state.finishTrialIntro);
+  const { finishTrialIntro } = useServices().signIn;
   if (entitlement === null) return null;
 
   return (

@@ -15,8 +15,7 @@ import { formatPaintTitle } from '../../domain/lists/formatPaint';
 import { useOpenCustomPaintEditor } from '../../hooks/catalog/useOpenCustomPaintEditor';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useAppNavigation } from '../../navigation/routes';
-import { usePaintState } from '../../store/inventoryStore';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters, usePaintState } from '../../store/services';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface PaintHeaderProps {

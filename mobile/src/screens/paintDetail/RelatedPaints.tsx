@@ -10,7 +10,7 @@ import type { Paint } from '../../domain/catalog/paint';
 import { getPaintState } from '../../domain/inventory/paintState';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { usePaint } from '../../hooks/catalog/usePaints';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 
 function useOtherVariants(paint: Paint): Paint[] {
   return useCatalog()

@@ -20,7 +20,7 @@ import { findOwnedVariant } from '../../domain/barcode/scanOutcome';
 import type { Paint } from '../../domain/catalog/paint';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useStashIndex } from '../../hooks/inventory/useStashIndex';
-import { useInventoryStore, usePaintState } from '../../store/inventoryStore';
+import { useInventoryStore, usePaintState } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 
 const ICON_TILE_BY_VERDICT = {

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { IconButton, Text } from '../../components/primitives';
 import { parseBarcode } from '../../domain/barcode/barcode';
 import { createScanDebouncer } from '../../domain/barcode/createScanDebouncer';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters } from '../../store/services';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface ViewfinderProps {

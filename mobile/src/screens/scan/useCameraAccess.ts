@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters } from '../../store/services';
 
 interface CameraAccess {
   /** null while the system prompt is open. */

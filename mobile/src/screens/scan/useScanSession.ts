@@ -13,8 +13,7 @@ import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useGetPaint } from '../../hooks/catalog/usePaints';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import type { AppParamList } from '../../navigation/routes';
-import { useInventoryStore } from '../../store/inventoryStore';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters, useInventoryStore } from '../../store/services';
 
 export type ScanMode = AppParamList['Scan']['mode'];
 

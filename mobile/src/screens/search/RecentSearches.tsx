@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { SearchIntro } from '../../components/catalog/SearchIntro';
 import { ListRow, RowGroup, ScrollContent, Section } from '../../components/primitives';
-import { useCatalogView } from '../../store/catalogViewStore';
+import { useCatalogView } from '../../store/viewStores';
 
 export function RecentSearches({ onSelect }: { onSelect: (query: string) => void }): ReactNode {
   const { t } = useTranslation();

@@ -15,7 +15,7 @@ import { countActiveFilters, EMPTY_SEARCH_FILTER } from '../../domain/search/sea
 import { usePaintSearch } from '../../hooks/catalog/usePaintSearch';
 import { usePaintSelection } from '../../hooks/catalog/usePaintSelection';
 import type { ScreenProps } from '../../navigation/routes';
-import { useCatalogView } from '../../store/catalogViewStore';
+import { useCatalogView } from '../../store/viewStores';
 
 function PaintSearch({ route }: ScreenProps<'Search'>): ReactNode {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DiagnosticsGroup } from './DiagnosticsGroup';
 import appIcon from '../../../assets/icon.png';
 import {
   Header,
@@ -16,7 +17,7 @@ import {
 } from '../../components/primitives';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useOpenUrl } from '../../hooks/device/useOpenUrl';
-import { useAdapters, useStores } from '../../store/storeContext';
+import { useAdapters, useServices } from '../../store/services';
 import { radii, spacing } from '../../theme/tokens.generated';
 
 interface LinkRowProps {
@@ -39,7 +40,7 @@ function LinkRow({ url, ...rowProps }: LinkRowProps): ReactNode {
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
   const { appVersion } = useAdapters().device;
-  const { serverUrl } = useStores();
+  const { serverUrl } = useServices();
   const { standardsNotice } = useCatalog();
   return (
     <Screen>
@@ -55,6 +56,7 @@ export function AboutScreen(): ReactNode {
           <LinkRow label={t('subscription.terms')} url={`${serverUrl}/terms`} />
           <LinkRow label={t('subscription.privacy')} url={`${serverUrl}/privacy`} />
         </SettingsGroup>
+        <DiagnosticsGroup />
         <SettingsGroup
           title={t('settings.about.creditsTitle')}
           footer={t('settings.about.creditsFooter')}

@@ -40,7 +40,7 @@ it('warns about a file that is not copied yet before signing out', async () => {
     await attachments.processDueUploads();
     await sync.syncInventory();
   });
-  expect(inventory.getState().unsyncedEditCount).toBe(0);
+  expect(inventory.store.getState().unsyncedEditCount).toBe(0);
 
   await pressControl('Sign out');
 

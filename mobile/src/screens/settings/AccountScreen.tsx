@@ -14,7 +14,7 @@ import {
   ScrollContent,
   SettingsGroup,
 } from '../../components/primitives';
-import { useSessionStore } from '../../store/sessionStore';
+import { useSessionStore } from '../../store/services';
 
 export function AccountScreen(): ReactNode {
   const { t } = useTranslation();

@@ -2,21 +2,24 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTransition, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, InlineMessage, showToast } from '../../components/primitives';
+import { ConfirmDialog, InlineMessage } from '../../components/primitives';
 import { useOpenUrl } from '../../hooks/device/useOpenUrl';
-import { useSessionStore } from '../../store/sessionStore';
-import { useAdapters } from '../../store/storeContext';
+import { useReportError } from '../../hooks/device/useReportError';
+import { useAdapters, useServices } from '../../store/services';
 
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
+  const reportError = useReportError();
   const { billing } = useAdapters();
   const openUrl = useOpenUrl();
-  const deleteAccount = useSessionStore(state => state.deleteAccount);
+  const { deleteAccount } = useServices().signIn;
   const [isDeleting, startDeletion] = useTransition();
 
   function confirmDeletion(): void {
     startDeletion(() =>
-      deleteAccount().catch(() => showToast(t('settings.account.deleteFailed'), { isError: true })),
+      deleteAccount().catch(error =>
+        reportError('deleteAccount', error, t('settings.account.deleteFailed')),
+      ),
     );
   }
 

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, OptionSheet, SettingsGroup, type Option } from '../../components/primitives';
 import type { Language } from '../../domain/language';
-import { usePreferencesStore, type Preferences } from '../../store/preferencesStore';
-import { useStores } from '../../store/storeContext';
+import type { Preferences } from '../../store/preferencesStore';
+import { usePreferencesStore, useViewStores } from '../../store/viewStores';
 
 interface PreferenceRowProps<Name extends keyof Preferences> {
   name: Name;
@@ -27,7 +27,7 @@ const LANGUAGE_OPTIONS: Option<Language>[] = [
 
 function PreferenceRow<Name extends keyof Preferences>(props: PreferenceRowProps<Name>): ReactNode {
   const { name, icon, label, options } = props;
-  const { preferences } = useStores();
+  const { preferences } = useViewStores();
   const value = usePreferencesStore(state => state[name]);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (

@@ -3,11 +3,10 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, showToast } from '../../components/primitives';
+import { ConfirmDialog } from '../../components/primitives';
 import { getAttachmentUploads } from '../../domain/attachments/upload';
-import { useAttachmentStore } from '../../store/attachmentStore';
-import { useInventoryStore } from '../../store/inventoryStore';
-import { useSessionStore } from '../../store/sessionStore';
+import { useReportError } from '../../hooks/device/useReportError';
+import { useAttachmentStore, useInventoryStore, useServices } from '../../store/services';
 
 function useHasUnsyncedData(): boolean {
   const uploads = useAttachmentStore(state => state.uploads);
@@ -20,11 +19,12 @@ function useHasUnsyncedData(): boolean {
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
+  const reportError = useReportError();
   const hasUnsyncedData = useHasUnsyncedData();
-  const signOut = useSessionStore(state => state.signOut);
+  const { signOut } = useServices().signIn;
 
   function confirmSignOut(): void {
-    signOut().catch(() => showToast(t('settings.account.signOutFailed'), { isError: true }));
+    signOut().catch(error => reportError('signOut', error, t('settings.account.signOutFailed')));
   }
 
   return (

@@ -15,7 +15,7 @@ import { useEntitlementSummary } from '../../hooks/account/useEntitlementSummary
 import { useOpenUrl } from '../../hooks/device/useOpenUrl';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useAppNavigation } from '../../navigation/routes';
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters } from '../../store/services';
 
 const TILE_BY_STATUS = {
   trial: { icon: Hourglass, tone: 'accent' },

@@ -7,14 +7,13 @@ import { useDriveName } from './useDriveName';
 import { AttachmentIcon } from '../../components/attachments/AttachmentIcon';
 import { Button, ConfirmDialog, ListRow } from '../../components/primitives';
 import type { AttachmentUpload } from '../../domain/attachments/upload';
-import { useAttachmentStore } from '../../store/attachmentStore';
+import { useAccountServices } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 
 export function FailedUploadRow({ attachment, upload }: AttachmentUpload): ReactNode {
   const { t } = useTranslation();
   const drive = useDriveName();
-  const retryUpload = useAttachmentStore(state => state.retryUpload);
-  const discardUpload = useAttachmentStore(state => state.discardUpload);
+  const { retryUpload, discardUpload } = useAccountServices().attachments;
   const [isConfirming, setIsConfirming] = useState(false);
   const { fileName } = attachment;
   const { attempts, failure, isInDrive } = upload;

@@ -20,9 +20,7 @@ import {
 } from '../../components/primitives';
 import { SyncNotice } from '../../components/sync/SyncNotice';
 import { getAttachmentUploads } from '../../domain/attachments/upload';
-import { useAttachmentStore } from '../../store/attachmentStore';
-import { useInventoryStore } from '../../store/inventoryStore';
-import { useSyncStore } from '../../store/syncStore';
+import { useAccountServices, useAttachmentStore, useInventoryStore } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 
 /** The usage and sync status, then the files that are not copied yet. */
@@ -30,10 +28,10 @@ export function StorageList(): ReactNode {
   const { t } = useTranslation();
   const drive = useDriveName();
   const contentStyle = useContentStyle();
-  const syncInventory = useSyncStore(state => state.syncInventory);
+  const { syncInventory } = useAccountServices().sync;
   const inventory = useInventoryStore(state => state.inventory);
   const uploads = useAttachmentStore(state => state.uploads);
-  const retryUpload = useAttachmentStore(state => state.retryUpload);
+  const { retryUpload } = useAccountServices().attachments;
   const failedFiles = getAttachmentUploads(inventory, uploads, ['failed']);
   const retryAllAction = {
     label: t('storage.retryAll'),

@@ -6,8 +6,7 @@ import { IconButton, IconTile, ListRow } from '../../components/primitives';
 import { SYNC_STATUS_ICONS, useSyncStatus } from '../../components/sync/useSyncStatus';
 import { useCurrentTimeMs } from '../../hooks/device/useCurrentTimeMs';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useInventoryStore } from '../../store/inventoryStore';
-import { useSyncStore } from '../../store/syncStore';
+import { useAccountServices, useInventoryStore, useSyncStore } from '../../store/services';
 
 const STATUS_TONES = {
   synced: 'success',
@@ -21,7 +20,8 @@ export function SyncStatusRow(): ReactNode {
   const { formatRelativeTime } = useFormatters();
   const nowMs = useCurrentTimeMs();
   const status = useSyncStatus();
-  const { isSyncing, lastSyncedAtMs, syncProblem, syncInventory } = useSyncStore(state => state);
+  const { syncInventory } = useAccountServices().sync;
+  const { isSyncing, lastSyncedAtMs, syncProblem } = useSyncStore(state => state);
   const unsyncedEditCount = useInventoryStore(state => state.unsyncedEditCount);
 
   const lines: string[] = [

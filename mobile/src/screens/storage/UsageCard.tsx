@@ -8,7 +8,7 @@ import { Card, SegmentedBar, Skeleton, Text } from '../../components/primitives'
 import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
 import type { Attachment } from '../../domain/inventory/attachment';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useInventoryStore } from '../../store/services';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens.generated';
 

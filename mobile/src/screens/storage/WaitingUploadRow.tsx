@@ -8,14 +8,13 @@ import { Badge, IconButton, ListRow } from '../../components/primitives';
 import { type AttachmentUpload, getTimeUntilAttemptMs } from '../../domain/attachments/upload';
 import { useCurrentTimeMs } from '../../hooks/device/useCurrentTimeMs';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useAttachmentStore } from '../../store/attachmentStore';
-import { useInventoryStore } from '../../store/inventoryStore';
+import { useAccountServices, useInventoryStore } from '../../store/services';
 
 export function WaitingUploadRow({ attachment, upload }: AttachmentUpload): ReactNode {
   const { t } = useTranslation();
   const { formatBytes, formatRelativeTime } = useFormatters();
   const nowMs = useCurrentTimeMs();
-  const retryUpload = useAttachmentStore(state => state.retryUpload);
+  const { retryUpload } = useAccountServices().attachments;
   const modelName = useInventoryStore(state => state.inventory.models[attachment.modelId]?.name);
   const { fileName, bytes } = attachment;
   const leading = <AttachmentIcon attachment={attachment} />;

@@ -1,4 +1,4 @@
-import { useAdapters } from '../../store/storeContext';
+import { useAdapters } from '../../store/services';
 
 const DRIVE_NAMES = { ios: 'iCloud Drive', android: 'Google Drive' };
 

@@ -1,12 +1,11 @@
 import { useEffect, useState } from 'react';
 
 import type { Usage } from '../../services/attachments/fileApi';
-import { useAttachmentStore } from '../../store/attachmentStore';
-import { useSyncStore } from '../../store/syncStore';
+import { useAccountServices, useAttachmentStore, useSyncStore } from '../../store/services';
 
 /** Fetches the usage again after each upload and sync, and shows the last value meanwhile. */
 export function useUsage(): Usage | 'loading' | 'unavailable' {
-  const fetchUsage = useAttachmentStore(state => state.fetchUsage);
+  const { fetchUsage } = useAccountServices().attachments;
   const storedFileCount = useAttachmentStore(
     state => Object.values(state.uploads).filter(upload => upload.isOnServer).length,
   );

@@ -12,13 +12,13 @@ import { ProgressBar, showToast, Text } from '../../components/primitives';
 import { TRIAL_LENGTH_DAYS } from '../../domain/account/entitlement';
 import { useEntitlementSummary } from '../../hooks/account/useEntitlementSummary';
 import type { ScreenProps } from '../../navigation/routes';
-import { usePurchaseStore } from '../../store/purchaseStore';
+import { useAccountServices, usePurchaseStore } from '../../store/services';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
   const { status = 'expired', trialDaysLeft = 0 } = useEntitlementSummary() ?? {};
   const firstProductId = usePurchaseStore(state => state.products?.[0]?.id);
-  const loadProducts = usePurchaseStore(state => state.loadProducts);
+  const { loadProducts } = useAccountServices().purchase;
   const [chosenProductId, setChosenProductId] = useState<string>();
   const productId = chosenProductId ?? firstProductId;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InlineMessage, Skeleton, Text, Touchable } from '../../components/primitives';
-import { usePurchaseStore } from '../../store/purchaseStore';
+import { useAccountServices, usePurchaseStore } from '../../store/services';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface ProductOptionsProps {
@@ -17,7 +17,7 @@ export function ProductOptions({ selectedId, onSelect }: ProductOptionsProps): R
   const { t } = useTranslation();
   const styles = useStyles();
   const products = usePurchaseStore(state => state.products);
-  const loadProducts = usePurchaseStore(state => state.loadProducts);
+  const { loadProducts } = useAccountServices().purchase;
 
   if (products === null) {
     return (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { Button, InlineMessage, Text } from '../../components/primitives';
-import { usePurchaseStore } from '../../store/purchaseStore';
+import { useAccountServices, usePurchaseStore } from '../../store/services';
 
 interface PurchaseControlsProps {
   /** undefined while the store has delivered no product. */
@@ -24,8 +24,7 @@ export function PurchaseControls({ productId }: PurchaseControlsProps): ReactNod
   const { t } = useTranslation();
   const problem = usePurchaseStore(state => state.problem);
   const runningAction = usePurchaseStore(state => state.runningAction);
-  const purchaseProduct = usePurchaseStore(state => state.purchaseProduct);
-  const restorePurchases = usePurchaseStore(state => state.restorePurchases);
+  const { purchaseProduct, restorePurchases } = useAccountServices().purchase;
   return (
     <>
       {problem !== null && (

@@ -1,9 +1,10 @@
 import { HttpStatusCode } from 'axios';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { EntitlementService } from './entitlementService';
 import type { Billing, Product, Receipt } from '../../adapters/Billing';
-import { getApiFailure, getResponseStatus } from '../api/apiFailure';
-import { createObservableState, type ObservableState } from '../createObservableState';
+import type { Logger } from '../../adapters/Logger';
+import { getApiFailure, getResponseStatus, logRequestError } from '../api/apiFailure';
 
 type PurchaseAction = 'purchase' | 'restore';
 type PurchaseProblem =
@@ -16,7 +17,8 @@ export interface PurchaseState {
   problem: PurchaseProblem | null;
 }
 
-export interface PurchaseService extends ObservableState<PurchaseState> {
+export interface PurchaseService {
+  store: StoreApi<PurchaseState>;
   loadProducts(): Promise<void>;
   purchaseProduct(productId: string): Promise<void>;
   restorePurchases(): Promise<void>;
@@ -26,21 +28,23 @@ interface Dependencies {
   accountId: string;
   billing: Billing;
   entitlement: EntitlementService;
+  logger: Logger;
 }
 
 export function createPurchaseService(dependencies: Dependencies): PurchaseService {
-  const { accountId, billing, entitlement } = dependencies;
-  const { getState, setState, onStateChange } = createObservableState<PurchaseState>({
+  const { accountId, billing, entitlement, logger } = dependencies;
+  const store = createStore<PurchaseState>(() => ({
     products: null,
     runningAction: null,
     problem: null,
-  });
+  }));
 
   async function submitReceipt(receipt: Receipt): Promise<PurchaseProblem | null> {
     try {
       const { status } = await entitlement.verifyReceipt(receipt);
       return status === 'active' ? null : 'nothingToRestore';
     } catch (error) {
+      logRequestError(logger, 'submitReceipt', error);
       if (getResponseStatus(error) === HttpStatusCode.Conflict) return 'otherAccount';
       return getApiFailure(error) === 'refused' ? 'invalid' : 'unconfirmed';
     }
@@ -50,18 +54,25 @@ export function createPurchaseService(dependencies: Dependencies): PurchaseServi
     runningAction: PurchaseAction,
     performAction: () => Promise<PurchaseProblem | null>,
   ): Promise<void> {
-    if (getState().runningAction !== null) return;
-    setState({ runningAction, problem: null });
-    const problem = await performAction().catch(() => 'refused' as const);
-    setState({ runningAction: null, problem });
+    if (store.getState().runningAction !== null) return;
+    store.setState({ runningAction, problem: null });
+    const problem = await performAction().catch(error => {
+      logger.logError(runningAction, error);
+      return 'refused' as const;
+    });
+    store.setState({ runningAction: null, problem });
   }
 
   return {
-    getState,
-    onStateChange,
+    store,
     async loadProducts() {
-      setState({ products: null, problem: null });
-      setState({ products: await billing.getProducts().catch(() => []) });
+      store.setState({ products: null, problem: null });
+      try {
+        store.setState({ products: await billing.getProducts() });
+      } catch (error) {
+        logger.logError('getProducts', error);
+        store.setState({ products: [] });
+      }
     },
     purchaseProduct: productId =>
       runAction('purchase', async () => {

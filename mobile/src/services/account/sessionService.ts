@@ -1,6 +1,4 @@
-import { noop } from 'es-toolkit';
-
-import type { SecretStore } from '../../adapters/SecretStore';
+import type { Adapters } from '../../adapters/Adapters';
 import { sessionSchema, type Session } from '../../domain/account/session';
 import { parseStoredJson } from '../../domain/parseStoredJson';
 import { createEmitter, type Subscribe } from '../createEmitter';
@@ -19,7 +17,10 @@ export interface SessionService {
 
 const SESSION_KEY = 'session';
 
-export function createSessionService(secretStore: SecretStore): SessionService {
+export function createSessionService({
+  logger,
+  secretStore,
+}: Pick<Adapters, 'logger' | 'secretStore'>): SessionService {
   const expiryEmitter = createEmitter();
   let currentSession: Session | null = null;
 
@@ -41,7 +42,7 @@ export function createSessionService(secretStore: SecretStore): SessionService {
       if (token !== currentSession?.token) return;
       currentSession = null;
       // A token that stays in the secret store is refused again at the next launch.
-      secretStore.removeItem(SESSION_KEY).catch(noop);
+      secretStore.removeItem(SESSION_KEY).catch(error => logger.logError('expireSession', error));
       expiryEmitter.emit();
     },
     onSessionExpired: expiryEmitter.subscribe,

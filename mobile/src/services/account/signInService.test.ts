@@ -22,7 +22,7 @@ it('skips the trial screen for a recreated account whose trial has ended', async
 
   const { services } = await signIn({ api: mockApi({ entitlement }) });
 
-  expect(services.signIn.getState().isTrialIntroPending).toBe(false);
+  expect(services.signIn.store.getState().isTrialIntroPending).toBe(false);
 });
 
 it('shows no notice when a deletion ends the session before its response arrives', async () => {
@@ -34,7 +34,7 @@ it('shows no notice when a deletion ends the session before its response arrives
 
   await services.signIn.deleteAccount();
 
-  expect(services.signIn.getState()).toMatchObject({ account: null, signInNotice: null });
+  expect(services.signIn.store.getState()).toMatchObject({ account: null, signInNotice: null });
 });
 
 it('keeps the session when the secret store cannot remove it', async () => {

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createEntitlementCache } from './entitlementCache';
 import type { SessionService } from './sessionService';
@@ -8,9 +8,7 @@ import { getTrialDaysLeft, TRIAL_LENGTH_DAYS } from '../../domain/account/entitl
 import type { Account } from '../../domain/account/session';
 import { eraseAccountStorage } from '../accountStorage';
 import { createAuthorizationHeaders, type ApiClient } from '../api/apiClient';
-import { getApiFailure } from '../api/apiFailure';
-import type { components } from '../api/schema.generated';
-import { createObservableState, type ObservableState } from '../createObservableState';
+import { getApiFailure, logRequestError } from '../api/apiFailure';
 
 export interface SignInState {
   loadStatus: 'loading' | 'loaded' | 'failed';
@@ -22,7 +20,8 @@ export interface SignInState {
   isTrialIntroPending: boolean;
 }
 
-export interface SignInService extends ObservableState<SignInState> {
+export interface SignInService {
+  store: StoreApi<SignInState>;
   loadSession(): Promise<void>;
   signIn(): Promise<void>;
   finishTrialIntro(): void;
@@ -38,27 +37,25 @@ interface Dependencies {
   session: SessionService;
 }
 
-type Schemas = components['schemas'];
-
 export function createSignInService({ adapters, apiClient, session }: Dependencies): SignInService {
-  const { device, identityProvider, keyValueStore } = adapters;
-  const { getState, setState, onStateChange } = createObservableState<SignInState>({
+  const { device, identityProvider, keyValueStore, logger } = adapters;
+  const store = createStore<SignInState>(() => ({
     loadStatus: 'loading',
     account: null,
     isSigningIn: false,
     signInNotice: null,
     isTrialIntroPending: false,
-  });
+  }));
   let isDeletingAccount = false;
 
   // A deletion ends the session on the WebSocket, possibly before its own response arrives.
   session.onSessionExpired(() =>
-    setState({ account: null, signInNotice: isDeletingAccount ? null : 'expired' }),
+    store.setState({ account: null, signInNotice: isDeletingAccount ? null : 'expired' }),
   );
 
   async function createSession({ identityToken, nonce }: IdentityCredential): Promise<void> {
-    const body: Schemas['SessionRequest'] = { nonce };
-    const { data } = await apiClient.post<Schemas['CreatedSession']>('/sessions', body, {
+    const { data } = await apiClient.post('/sessions', {
+      body: { nonce },
       headers: createAuthorizationHeaders(identityToken),
     });
     const { token, account, isNewAccount, entitlement } = data;
@@ -66,58 +63,61 @@ export function createSignInService({ adapters, apiClient, session }: Dependenci
     await session.saveSession({ token, account });
     // A recreated account inherits the end of its earlier trial.
     const hasFullTrial = getTrialDaysLeft(entitlement, device.getTimeMs()) === TRIAL_LENGTH_DAYS;
-    setState({ account, isTrialIntroPending: isNewAccount && hasFullTrial });
+    store.setState({ account, isTrialIntroPending: isNewAccount && hasFullTrial });
   }
 
   async function signOut(): Promise<void> {
     const token = session.getSession()?.token;
     await session.clearSession();
-    setState({ account: null });
-    identityProvider.signOut().catch(noop);
+    store.setState({ account: null });
+    identityProvider.signOut().catch(error => logger.logError('signOutOfProvider', error));
     if (token === undefined) return;
     const headers = createAuthorizationHeaders(token);
-    apiClient.delete('/sessions/current', { headers }).catch(noop);
+    apiClient
+      .delete('/sessions/current', { headers })
+      .catch(error => logRequestError(logger, 'revokeSession', error));
   }
 
   return {
-    getState,
-    onStateChange,
+    store,
     async loadSession() {
       try {
         const storedSession = await session.loadSession();
-        setState({ loadStatus: 'loaded', account: storedSession?.account ?? null });
-      } catch {
-        setState({ loadStatus: 'failed' });
+        store.setState({ loadStatus: 'loaded', account: storedSession?.account ?? null });
+      } catch (error) {
+        logger.logError('loadSession', error);
+        store.setState({ loadStatus: 'failed' });
       }
     },
     async signIn() {
-      if (getState().isSigningIn) return;
-      setState({ isSigningIn: true, signInNotice: null });
+      if (store.getState().isSigningIn) return;
+      store.setState({ isSigningIn: true, signInNotice: null });
       try {
         const credential = await identityProvider.signIn();
-        if (credential === null) setState({ signInNotice: 'cancelled' });
+        if (credential === null) store.setState({ signInNotice: 'cancelled' });
         else await createSession(credential);
       } catch (error) {
-        setState({ signInNotice: getApiFailure(error) === 'offline' ? 'offline' : 'failed' });
+        logRequestError(logger, 'signIn', error);
+        store.setState({ signInNotice: getApiFailure(error) === 'offline' ? 'offline' : 'failed' });
       } finally {
-        setState({ isSigningIn: false });
+        store.setState({ isSigningIn: false });
       }
     },
-    finishTrialIntro: () => setState({ isTrialIntroPending: false }),
+    finishTrialIntro: () => store.setState({ isTrialIntroPending: false }),
     signOut,
     async deleteAccount() {
-      const { account } = getState();
+      const { account } = store.getState();
       if (account === null) return;
-      const data: Schemas['AccountDeletionRequest'] = {};
+      let authorizationCode: string | null = null;
       // Apple revokes a sign-in only for an authorization code that is less than 5 minutes old.
       if (account.provider === 'apple') {
         const credential = await identityProvider.signIn();
         if (credential === null) return;
-        data.authorizationCode = credential.authorizationCode;
+        authorizationCode = credential.authorizationCode;
       }
       isDeletingAccount = true;
       try {
-        await apiClient.delete('/account', { data });
+        await apiClient.delete('/account', { body: { authorizationCode } });
         await signOut();
       } finally {
         isDeletingAccount = false;

@@ -2,8 +2,16 @@ import axios, { HttpStatusCode, type AxiosInstance } from 'axios';
 import axiosRetry, { exponentialDelay, isSafeRequestError } from 'axios-retry';
 
 import { getResponseStatus, SignedOutError } from './apiFailure';
+import type { HttpMethod, SendRequest, TransportOptions } from './apiTypes';
 
-export type ApiClient = AxiosInstance;
+/** Accepts only the paths, parameters and bodies of the server's OpenAPI file. */
+export type ApiClient = { [Method in HttpMethod]: SendRequest<Method> };
+
+interface UntypedOptions extends TransportOptions {
+  pathParameters?: Record<string, string | number>;
+  query?: unknown;
+  body?: unknown;
+}
 
 /** The address and credential of the API, for each transport that reaches it. */
 export interface ApiConnection {
@@ -22,7 +30,7 @@ export function createAuthorizationHeaders(token: string): { Authorization: stri
   return { Authorization: BEARER_PREFIX + token };
 }
 
-export function createApiClient(connection: ApiConnection): ApiClient {
+function createAxiosInstance(connection: ApiConnection): AxiosInstance {
   const client = axios.create({ baseURL: connection.baseUrl, timeout: TIMEOUT_MS });
 
   client.interceptors.request.use(config => {
@@ -49,4 +57,26 @@ export function createApiClient(connection: ApiConnection): ApiClient {
     retryDelay: exponentialDelay,
   });
   return client;
+}
+
+export function createApiClient(connection: ApiConnection): ApiClient {
+  const axiosInstance = createAxiosInstance(connection);
+
+  function bindMethod<Method extends HttpMethod>(method: Method): SendRequest<Method> {
+    return (path: string, options: object = {}) => {
+      const { pathParameters = {}, query, body, ...transportOptions }: UntypedOptions = options;
+      const url = path.replace(/\{(\w+)\}/g, (_, name) =>
+        encodeURIComponent(pathParameters[name]!),
+      );
+      return axiosInstance.request({ ...transportOptions, method, url, params: query, data: body });
+    };
+  }
+
+  return {
+    get: bindMethod('get'),
+    head: bindMethod('head'),
+    post: bindMethod('post'),
+    put: bindMethod('put'),
+    delete: bindMethod('delete'),
+  };
 }

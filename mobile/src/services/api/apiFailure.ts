@@ -1,5 +1,7 @@
 import { HttpStatusCode, isAxiosError } from 'axios';
 
+import type { Logger } from '../../adapters/Logger';
+
 /** `offline` includes a timeout; `refused` is any other 4xx; `unexpected` is not an HTTP error. */
 export type ApiFailure = 'offline' | 'unauthorized' | 'server' | 'refused' | 'unexpected';
 
@@ -20,4 +22,10 @@ export function getApiFailure(error: unknown): ApiFailure {
   if (status === undefined) return 'offline';
   if (status === HttpStatusCode.Unauthorized) return 'unauthorized';
   return status >= HttpStatusCode.InternalServerError ? 'server' : 'refused';
+}
+
+/** Logs error unless it is a missing connection or an ended session, which are ordinary states. */
+export function logRequestError(logger: Logger, operationName: string, error: unknown): void {
+  const failure = getApiFailure(error);
+  if (failure !== 'offline' && failure !== 'unauthorized') logger.logError(operationName, error);
 }

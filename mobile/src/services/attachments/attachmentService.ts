@@ -1,3 +1,6 @@
+import { Mutex } from 'es-toolkit';
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { AttachmentContext } from './attachmentContext';
 import { createFileDownloader, type ObtainFile } from './downloads';
 import { checkDriveForChanges } from './driveChanges';
@@ -10,12 +13,11 @@ import { createUploadRecords, type UploadState } from './uploadRecords';
 import type { ApiConnection } from '../api/apiClient';
 import { SignedOutError } from '../api/apiFailure';
 import { coalesceCalls } from '../coalesceCalls';
-import type { ObservableState } from '../createObservableState';
-import { createTaskQueue, type EnqueueTask } from '../createTaskQueue';
+import { runExclusive } from '../runExclusive';
 
 /** The contents of attachments. Their metadata is part of the inventory. */
-export interface AttachmentService
-  extends ObservableState<UploadState>, UploadQueue, FileCleanup, Pick<FileApi, 'fetchUsage'> {
+export interface AttachmentService extends UploadQueue, FileCleanup, Pick<FileApi, 'fetchUsage'> {
+  store: StoreApi<UploadState>;
   importFile(pickedFile: PickedFile): Promise<ImportResult>;
   obtainFile: ObtainFile;
   checkDriveForChanges(): Promise<void>;
@@ -28,10 +30,10 @@ interface Dependencies extends Omit<
   connection: ApiConnection;
 }
 
-function createTransferQueue(connection: ApiConnection): EnqueueTask {
-  const enqueueTask = createTaskQueue();
+function createTransferQueue(connection: ApiConnection): AttachmentContext['enqueueTransfer'] {
+  const mutex = new Mutex();
   return task =>
-    enqueueTask(async () => {
+    runExclusive(mutex, async () => {
       if (connection.getToken() === null) throw new SignedOutError();
       return task();
     });
@@ -47,8 +49,7 @@ export function createAttachmentService(dependencies: Dependencies): AttachmentS
   return {
     ...createUploadQueue(context, obtainFile),
     ...createFileCleanup(context, obtainFile),
-    getState: uploadRecords.getState,
-    onStateChange: uploadRecords.onStateChange,
+    store: uploadRecords.store,
     fetchUsage: fileApi.fetchUsage,
     importFile: pickedFile => importFile(context, pickedFile),
     obtainFile,

@@ -26,7 +26,7 @@ const ACTIONS = {
 };
 
 async function uploadFiles({ attachments, getInventory }: TestDevice) {
-  const { uploads } = attachments.getState();
+  const { uploads } = attachments.store.getState();
   for (const { upload } of getAttachmentUploads(getInventory(), uploads, ['pending', 'failed'])) {
     await attachments.retryUpload(upload);
   }

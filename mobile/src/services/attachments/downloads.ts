@@ -43,7 +43,7 @@ export function createFileDownloader(context: AttachmentContext): ObtainFile {
     const isOnServer =
       source === 'server' || (await fileApi.hasFile(file.contentHash).catch(() => true));
     await uploadRecords.loadUploads();
-    if (findUpload(uploadRecords.getState().uploads, file)) return;
+    if (findUpload(uploadRecords.store.getState().uploads, file)) return;
     await uploadRecords.saveUpload({
       ...createUpload(file),
       copyState: isOnServer ? 'copied' : 'pending',

@@ -13,7 +13,7 @@ async function recordDriveChange(
   drivePath: string,
   { contentHash, byteCount: bytes }: BlobInfo,
 ): Promise<void> {
-  const attachments = Object.values(inventory.getState().inventory.attachments);
+  const attachments = Object.values(inventory.store.getState().inventory.attachments);
   const attachment = attachments.find(candidate => candidate.drivePath === drivePath);
   if (!attachment || attachment.contentHash === contentHash) return;
   const { status } = await inventory.dispatchEdit([
@@ -42,7 +42,7 @@ async function importDriveContent(context: AttachmentContext, upload: Upload): P
 /** The record is written last, so a check that fails or is terminated is repeated in the next run. */
 async function checkDriveFile(context: AttachmentContext, drivePath: string): Promise<void> {
   const { adapters, uploadRecords } = context;
-  const upload = uploadRecords.getState().uploads[drivePath];
+  const upload = uploadRecords.store.getState().uploads[drivePath];
   if (upload?.copyState !== 'copied') return;
   const driveRevision = (await adapters.cloudDrive.getRevision(drivePath)) ?? upload.driveRevision;
   await uploadRecords.saveUpload({
@@ -58,8 +58,8 @@ async function checkDriveFile(context: AttachmentContext, drivePath: string): Pr
 export async function checkDriveForChanges(context: AttachmentContext): Promise<void> {
   const { enqueueTransfer, inventory, uploadRecords } = context;
   await uploadRecords.loadUploads();
-  const { uploads } = uploadRecords.getState();
-  const copiedUploads = getReferencedAttachments(inventory.getState().inventory)
+  const { uploads } = uploadRecords.store.getState();
+  const copiedUploads = getReferencedAttachments(inventory.store.getState().inventory)
     .flatMap(({ drivePath }) => uploads[drivePath] ?? [])
     .filter(upload => upload.copyState === 'copied');
   const dueUploads = sortBy(copiedUploads, ['driveCheckedAtMs']).slice(0, MAX_CHECKED_FILE_COUNT);

@@ -64,7 +64,7 @@ export function createFileApi({ apiClient, connection, fileTransfer }: Dependenc
     },
     async hasFile(contentHash) {
       try {
-        await apiClient.head(`/files/${contentHash}`);
+        await apiClient.head('/files/{contentHash}', { pathParameters: { contentHash } });
         return true;
       } catch (error) {
         if (getResponseStatus(error) === HttpStatusCode.NotFound) return false;
@@ -72,8 +72,8 @@ export function createFileApi({ apiClient, connection, fileTransfer }: Dependenc
       }
     },
     async deleteFile(contentHash) {
-      await apiClient.delete(`/files/${contentHash}`);
+      await apiClient.delete('/files/{contentHash}', { pathParameters: { contentHash } });
     },
-    fetchUsage: async () => (await apiClient.get<Usage>('/usage')).data,
+    fetchUsage: async () => (await apiClient.get('/usage')).data,
   };
 }

@@ -70,7 +70,7 @@ describe('removeUnreferencedFiles', () => {
     await removal;
 
     expect(await device.fileApi.hasFile(file.contentHash)).toBe(false);
-    expect(device.attachments.getState().uploads).toEqual({});
+    expect(device.attachments.store.getState().uploads).toEqual({});
   });
 
   it('keeps the local copy of content that is attached again during its removal', async () => {

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { Mutex, compact } from 'es-toolkit';
 
 import type { AttachmentContext } from './attachmentContext';
 import type { ObtainFile } from './downloads';
@@ -14,8 +14,8 @@ import {
 import { createUpload, type FileReference } from '../../domain/attachments/upload';
 import { parseStoredJson } from '../../domain/parseStoredJson';
 import { getAccountPath } from '../accountStorage';
-import { createTaskQueue } from '../createTaskQueue';
 import { isRollbackCopy } from '../inventory/recoveryCopies';
+import { runExclusive } from '../runExclusive';
 
 /** Removes deleted files. It persists which files it has seen, so an offline deletion counts too. */
 export interface FileCleanup {
@@ -34,7 +34,7 @@ export function createFileCleanup(context: AttachmentContext, obtainFile: Obtain
     context;
   const { device, fileStore } = adapters;
   const trackedFilesPath = `${getAccountPath(accountId)}/trackedFiles.json`;
-  const enqueueTask = createTaskQueue();
+  const mutex = new Mutex();
   let cachedFiles: TrackedFile[] | null = null;
   let lastReferencedFiles: FileReference[] | null = null;
 
@@ -54,7 +54,7 @@ export function createFileCleanup(context: AttachmentContext, obtainFile: Obtain
   async function refreshTrackedFiles(): Promise<TrackedFile[]> {
     if (!(await inventory.loadInventory())) return [];
     const previousFiles = (cachedFiles ??= await readTrackedFiles());
-    const referencedFiles = getReferencedAttachments(inventory.getState().inventory);
+    const referencedFiles = getReferencedAttachments(inventory.store.getState().inventory);
     if (hasSameElements(referencedFiles, lastReferencedFiles)) return previousFiles;
 
     const { files, restoredFiles } = updateTrackedFiles(
@@ -64,7 +64,7 @@ export function createFileCleanup(context: AttachmentContext, obtainFile: Obtain
     );
     for (const file of restoredFiles) {
       // A drive file that still has a record was not removed, and may hold the user's newer content.
-      const isInDrive = uploadRecords.getState().uploads[file.drivePath]?.isInDrive ?? false;
+      const isInDrive = uploadRecords.store.getState().uploads[file.drivePath]?.isInDrive ?? false;
       await uploadRecords.saveUpload({ ...createUpload(file), isInDrive });
     }
     await writeTrackedFiles(files);
@@ -74,7 +74,7 @@ export function createFileCleanup(context: AttachmentContext, obtainFile: Obtain
 
   /** Resolves with the file's new record, or with null once every copy is removed. */
   async function removeFile(file: TrackedFile): Promise<TrackedFile | null> {
-    if (inventory.getState().unsyncedEditCount > 0) return file;
+    if (inventory.store.getState().unsyncedEditCount > 0) return file;
     // Repeated when the retention ends, as a snapshot that no device fetched can undelete the file.
     await removeFromStores(context, file, obtainFile);
     const removedFile: TrackedFile = { ...file, status: 'removed' };
@@ -98,7 +98,9 @@ export function createFileCleanup(context: AttachmentContext, obtainFile: Obtain
 
   return {
     trackFiles: async () =>
-      (await enqueueTask(refreshTrackedFiles)).some(file => isRemovalDue(file, device.getTimeMs())),
-    removeUnreferencedFiles: () => enqueueTask(removeUnreferencedFiles),
+      (await runExclusive(mutex, refreshTrackedFiles)).some(file =>
+        isRemovalDue(file, device.getTimeMs()),
+      ),
+    removeUnreferencedFiles: () => runExclusive(mutex, removeUnreferencedFiles),
   };
 }

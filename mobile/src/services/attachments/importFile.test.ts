@@ -43,7 +43,7 @@ describe('importFile', () => {
     jest.spyOn(device.adapters.blobStore, 'storeFile').mockRejectedValue(new Error('ENOSPC'));
 
     await expect(device.attachFile()).rejects.toThrow('ENOSPC');
-    expect(device.attachments.getState().uploads).toEqual({});
+    expect(device.attachments.store.getState().uploads).toEqual({});
     expect(device.adapters.blobStore.files.size).toBe(0);
   });
 });

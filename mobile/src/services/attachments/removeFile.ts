@@ -4,12 +4,12 @@ import { getReferencedAttachments } from '../../domain/attachments/referencedAtt
 import type { FileReference } from '../../domain/attachments/upload';
 
 function getReferencedFiles({ inventory }: AttachmentContext): FileReference[] {
-  return getReferencedAttachments(inventory.getState().inventory);
+  return getReferencedAttachments(inventory.store.getState().inventory);
 }
 
 /** True if another attachment, or a file in an open editor, has the same content. */
 function isContentInUse(context: AttachmentContext, file: FileReference): boolean {
-  const uploads = Object.values(context.uploadRecords.getState().uploads);
+  const uploads = Object.values(context.uploadRecords.store.getState().uploads);
   return getReferencedFiles(context)
     .concat(uploads.filter(upload => upload.drivePath !== file.drivePath))
     .some(otherFile => otherFile.contentHash === file.contentHash);

@@ -26,7 +26,7 @@ export function startAutomaticCopying({
 }: Dependencies): Unsubscribe {
   let uploadTimer: ReturnType<typeof setTimeout> | undefined;
   let status: 'idle' | 'uploading' | 'stopped' = 'idle';
-  let lastInventory = inventory.getState().inventory;
+  let lastInventory = inventory.store.getState().inventory;
   let hasUnreferencedFiles = false;
 
   function scheduleUploads(minDelayMs = 0): void {
@@ -48,10 +48,10 @@ export function startAutomaticCopying({
 
   // A removal that fails is repeated at the next resume.
   const scheduleRemoval = debounce(async () => {
-    const inventoryBeforeSync = inventory.getState().inventory;
+    const inventoryBeforeSync = inventory.store.getState().inventory;
     const isSynced = await sync.syncInventory();
     // The next complete sync schedules another run, with a full delay for any newer deletion.
-    if (!isSynced || inventory.getState().inventory !== inventoryBeforeSync) return;
+    if (!isSynced || inventory.store.getState().inventory !== inventoryBeforeSync) return;
     scheduleRemoval.cancel();
     hasUnreferencedFiles = false;
     await attachments.removeUnreferencedFiles().catch(noop);
@@ -74,11 +74,11 @@ export function startAutomaticCopying({
     lifecycle.onConnectivityChange(isConnected => {
       if (isConnected) attachments.retryOfflineUploads().catch(noop);
     }),
-    attachments.onStateChange(() => scheduleUploads()),
+    attachments.store.subscribe(() => scheduleUploads()),
     sync.onSyncEnd(syncProblem => {
       if (syncProblem === null && hasUnreferencedFiles) scheduleRemoval();
     }),
-    inventory.onStateChange(state => {
+    inventory.store.subscribe(state => {
       const { attachments: attachmentRecords, models } = state.inventory;
       const hasChanged =
         attachmentRecords !== lastInventory.attachments || models !== lastInventory.models;

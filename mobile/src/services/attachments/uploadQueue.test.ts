@@ -12,7 +12,7 @@ async function createDeviceWithFile() {
 }
 
 function getUpload(device: TestDevice) {
-  return Object.values(device.attachments.getState().uploads)[0];
+  return Object.values(device.attachments.store.getState().uploads)[0];
 }
 
 /** Runs attempts until none is pending, and returns the delay before each. */

@@ -34,9 +34,9 @@ export function createUploadQueue(context: AttachmentContext, obtainFile: Obtain
   }
 
   function findNextUpload(): Upload | undefined {
-    const { uploads } = uploadRecords.getState();
+    const { uploads } = uploadRecords.store.getState();
     // Outside attemptUpload, `copying` means that a termination or a storage error interrupted it.
-    const entries = getAttachmentUploads(inventory.getState().inventory, uploads, [
+    const entries = getAttachmentUploads(inventory.store.getState().inventory, uploads, [
       'pending',
       'copying',
     ]);
@@ -92,7 +92,7 @@ export function createUploadQueue(context: AttachmentContext, obtainFile: Obtain
   }
 
   async function retryOfflineUploads(): Promise<void> {
-    const offlineUploads = Object.values(uploadRecords.getState().uploads).filter(
+    const offlineUploads = Object.values(uploadRecords.store.getState().uploads).filter(
       ({ copyState, failure }) => copyState === 'pending' && failure === 'offline',
     );
     await Promise.all(offlineUploads.map(retryUpload));

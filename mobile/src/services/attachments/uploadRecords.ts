@@ -1,4 +1,5 @@
-import { keyBy, omit } from 'es-toolkit';
+import { Mutex, keyBy, omit } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStore } from '../../adapters/KeyValueStore';
 import {
@@ -8,15 +9,15 @@ import {
 } from '../../domain/attachments/upload';
 import { parseStoredJson } from '../../domain/parseStoredJson';
 import { getAccountPath, readEntries } from '../accountStorage';
-import { createObservableState, type ObservableState } from '../createObservableState';
-import { createTaskQueue } from '../createTaskQueue';
+import { runExclusive } from '../runExclusive';
 
 export interface UploadState {
   uploads: UploadsByDrivePath;
 }
 
 /** Persists one Upload for each file on this device. */
-export interface UploadRecords extends ObservableState<UploadState> {
+export interface UploadRecords {
+  store: StoreApi<UploadState>;
   /** Resolves with the uploads that earlier launches stored. */
   loadUploads(): Promise<Upload[]>;
   saveUpload(upload: Upload): Promise<void>;
@@ -28,33 +29,32 @@ export function createUploadRecords(
   accountId: string,
 ): UploadRecords {
   const uploadsPath = `${getAccountPath(accountId)}/uploads`;
-  const { getState, setState, onStateChange } = createObservableState<UploadState>({ uploads: {} });
-  const enqueueTask = createTaskQueue();
+  const store = createStore<UploadState>(() => ({ uploads: {} }));
+  const mutex = new Mutex();
   let earlierUploads: Upload[] | null = null;
 
   async function loadUploads(): Promise<Upload[]> {
     if (earlierUploads === null) {
       const entries = await readEntries(keyValueStore, uploadsPath);
       earlierUploads = entries.flatMap(([, text]) => parseStoredJson(uploadSchema, text) ?? []);
-      setState({ uploads: keyBy(earlierUploads, upload => upload.drivePath) });
+      store.setState({ uploads: keyBy(earlierUploads, upload => upload.drivePath) });
     }
     return earlierUploads;
   }
 
   return {
-    getState,
-    onStateChange,
-    loadUploads: () => enqueueTask(loadUploads),
+    store,
+    loadUploads: () => runExclusive(mutex, loadUploads),
     saveUpload: upload =>
-      enqueueTask(async () => {
+      runExclusive(mutex, async () => {
         await loadUploads();
         await keyValueStore.setItem(uploadsPath + upload.drivePath, JSON.stringify(upload));
-        setState({ uploads: { ...getState().uploads, [upload.drivePath]: upload } });
+        store.setState({ uploads: { ...store.getState().uploads, [upload.drivePath]: upload } });
       }),
     removeUpload: drivePath =>
-      enqueueTask(async () => {
+      runExclusive(mutex, async () => {
         await keyValueStore.removeItem(uploadsPath + drivePath);
-        setState({ uploads: omit(getState().uploads, [drivePath]) });
+        store.setState({ uploads: omit(store.getState().uploads, [drivePath]) });
       }),
   };
 }

@@ -1,5 +1,5 @@
 import { convertMetadataResponses } from './catalogResponses';
-import type { MetadataResponses, PaintPageResponse } from './catalogResponses';
+import type { PaintPageResponse } from './catalogResponses';
 import type { CatalogMetadata } from '../../domain/catalog/catalogData';
 import type { ApiClient } from '../api/apiClient';
 
@@ -11,21 +11,21 @@ export async function fetchPaintPage(
   updatedSince: string | null,
   cursor: string | null,
 ): Promise<PaintPageResponse> {
-  const params = { updatedSince, cursor, limit: PAGE_SIZE };
-  return (await apiClient.get<PaintPageResponse>('/paints', { params })).data;
+  const query = { updatedSince, cursor, limit: PAGE_SIZE };
+  return (await apiClient.get('/paints', { query })).data;
 }
 
 export async function fetchCatalogMetadata(apiClient: ApiClient): Promise<CatalogMetadata> {
-  async function fetchResource<Name extends keyof MetadataResponses>(
-    name: Name,
-  ): Promise<MetadataResponses[Name]> {
-    return (await apiClient.get<MetadataResponses[Name]>(`/${name}`)).data;
-  }
   const [brands, types, standards, attributes] = await Promise.all([
-    fetchResource('brands'),
-    fetchResource('types'),
-    fetchResource('standards'),
-    fetchResource('attributes'),
+    apiClient.get('/brands'),
+    apiClient.get('/types'),
+    apiClient.get('/standards'),
+    apiClient.get('/attributes'),
   ]);
-  return convertMetadataResponses({ brands, types, standards, attributes });
+  return convertMetadataResponses({
+    brands: brands.data,
+    types: types.data,
+    standards: standards.data,
+    attributes: attributes.data,
+  });
 }

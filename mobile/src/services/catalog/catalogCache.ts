@@ -11,6 +11,7 @@ import {
   parseSearchIndexFile,
 } from './searchIndexFile';
 import type { FileStore } from '../../adapters/FileStore';
+import type { Logger } from '../../adapters/Logger';
 import type { PaintTable } from '../../domain/catalog/paintTable';
 import { runInTimeSlices } from '../../domain/scheduling/runInTimeSlices';
 
@@ -23,7 +24,6 @@ export interface CachedPage {
 
 /** Each read resolves with null for a file that is missing, corrupt or of another formatVersion. */
 export interface CatalogCache {
-  hasCatalog(): Promise<boolean>;
   readCatalog(): Promise<CachedCatalog | null>;
   writeCatalog(catalog: CachedCatalog): Promise<void>;
   readSearchIndex(): Promise<CachedSearchIndex | null>;
@@ -34,8 +34,7 @@ export interface CatalogCache {
 }
 
 const CACHE_DIRECTORY = 'catalog';
-const CATALOG_FILE_NAME = 'catalog.json';
-const CATALOG_PATH = `${CACHE_DIRECTORY}/${CATALOG_FILE_NAME}`;
+const CATALOG_PATH = `${CACHE_DIRECTORY}/catalog.json`;
 const SEARCH_INDEX_PATH = `${CACHE_DIRECTORY}/search-index.json`;
 const PAGE_DIRECTORY = `${CACHE_DIRECTORY}/download`;
 
@@ -43,16 +42,17 @@ function getPagePath(pageIndex: number): string {
   return `${PAGE_DIRECTORY}/${pageIndex}.json`;
 }
 
-export function createCatalogCache(fileStore: FileStore): CatalogCache {
+export function createCatalogCache(fileStore: FileStore, logger: Logger): CatalogCache {
   async function readText(path: string): Promise<string> {
-    return (await fileStore.readText(path).catch(() => null)) ?? '';
+    try {
+      return (await fileStore.readText(path)) ?? '';
+    } catch (error) {
+      logger.logError('readCatalogCache', error);
+      return '';
+    }
   }
 
   return {
-    async hasCatalog() {
-      const fileNames = await fileStore.listFileNames(CACHE_DIRECTORY).catch((): string[] => []);
-      return fileNames.includes(CATALOG_FILE_NAME);
-    },
     readCatalog: async () => parseCatalogFile(await readText(CATALOG_PATH)),
     writeCatalog: catalog => fileStore.writeText(CATALOG_PATH, formatCatalogFile(catalog)),
     readSearchIndex: async () =>

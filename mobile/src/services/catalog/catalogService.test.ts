@@ -1,10 +1,8 @@
-import axios from 'axios';
-import MockAdapter from 'axios-mock-adapter';
-
 import { createCatalogService } from './catalogService';
 import { buildCatalogChanges } from '../../../test/buildCatalog';
 import { buildBrand, buildPaint } from '../../../test/buildPaint';
 import { createFakeFileStore } from '../../../test/createFakeStorage';
+import { createMockedApiClient } from '../../../test/createMockedApiClient';
 import { searchPaints, type IndexedCatalog } from '../../domain/search/searchPaints';
 
 const PAINTS = ['black', 'white', 'red'].map((id, sortIndex) =>
@@ -12,8 +10,7 @@ const PAINTS = ['black', 'white', 'red'].map((id, sortIndex) =>
 );
 
 let fileStore: ReturnType<typeof createFakeFileStore>;
-const apiClient = axios.create();
-const api = new MockAdapter(apiClient);
+const { apiClient, api } = createMockedApiClient();
 
 /** Serves one paint a page; the page at failingCursor fails with a network error. */
 function serveCatalog({
@@ -51,19 +48,19 @@ function createService() {
   return createCatalogService({
     apiClient,
     fileStore,
-    lifecycle: { waitUntilIdle: async () => {} },
+    logger: { logError: jest.fn() },
   });
 }
 
 /** Launches the service on the shared fileStore and waits for its first refresh and its index. */
 async function launchService() {
   const service = createService();
-  const { getState, onStateChange } = service;
+  const { getState, subscribe } = service.store;
   const reportedPaintCounts = new Set<number>();
-  onStateChange(({ progress }) => progress && reportedPaintCounts.add(progress.paintCount));
+  subscribe(({ progress }) => progress && reportedPaintCounts.add(progress.paintCount));
   await service.refreshCatalog();
   while (getState().catalog !== (getState().indexedCatalog?.catalog ?? null)) {
-    await new Promise(onStateChange);
+    await new Promise(subscribe);
   }
   const paintIds = getState()
     .catalog?.getAllPaints()
@@ -88,9 +85,9 @@ describe('without a cache', () => {
   it('finds no cache', async () => {
     const service = createService();
 
-    await service.checkCache();
+    await service.readCache();
 
-    expect(service.getState().hasCache).toBe(false);
+    expect(service.store.getState()).toMatchObject({ isCacheRead: true, catalog: null });
   });
 
   it('downloads every page', async () => {
@@ -130,22 +127,13 @@ describe('without a cache', () => {
 describe('with a cache', () => {
   beforeEach(launchService);
 
-  it('finds the cache without reading it', async () => {
-    const service = createService();
-
-    await service.checkCache();
-
-    expect(service.getState()).toMatchObject({ hasCache: true, catalog: null });
-  });
-
-  it('clears hasCache when the cache that it found is corrupt', async () => {
+  it('publishes no catalog from a corrupt cache', async () => {
     await fileStore.writeText('catalog/catalog.json', '{');
     const service = createService();
-    await service.checkCache();
 
     await service.readCache();
 
-    expect(service.getState().hasCache).toBe(false);
+    expect(service.store.getState()).toMatchObject({ isCacheRead: true, catalog: null });
   });
 
   it('searches the cached catalog while the server is unreachable', async () => {
@@ -201,10 +189,11 @@ describe('with a cache', () => {
     const service = createService();
 
     await service.refreshCatalog();
-    const corruptCatalog = service.getState().catalog;
-    while (service.getState().catalog === corruptCatalog) await new Promise(service.onStateChange);
+    const corruptCatalog = service.store.getState().catalog;
+    while (service.store.getState().catalog === corruptCatalog)
+      await new Promise(service.store.subscribe);
 
-    expect(service.getState().catalog.getPaint('white').name).toBe('white');
+    expect(service.store.getState().catalog.getPaint('white').name).toBe('white');
   });
 
   it('downloads everything again when the server has an unrelated catalog', async () => {

@@ -1,10 +1,11 @@
-import { noop, once } from 'es-toolkit';
+import { Mutex, once } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createCatalogCache } from './catalogCache';
 import type { CachedCatalog } from './catalogFiles';
 import { downloadCatalog, type DownloadProgress } from './downloadCatalog';
 import type { FileStore } from '../../adapters/FileStore';
-import type { Lifecycle } from '../../adapters/Lifecycle';
+import type { Logger } from '../../adapters/Logger';
 import { buildAllPaints } from '../../domain/catalog/buildAllPaints';
 import { createCatalog, type Catalog } from '../../domain/catalog/catalog';
 import { UnknownPaintTypeError } from '../../domain/catalog/catalogData';
@@ -12,13 +13,11 @@ import { runInTimeSlices } from '../../domain/scheduling/runInTimeSlices';
 import { buildCatalogIndex } from '../../domain/search/searchIndex';
 import type { IndexedCatalog } from '../../domain/search/searchPaints';
 import type { ApiClient } from '../api/apiClient';
-import { getApiFailure, type ApiFailure } from '../api/apiFailure';
-import { createObservableState, type ObservableState } from '../createObservableState';
-import { createTaskQueue } from '../createTaskQueue';
+import { getApiFailure, logRequestError, type ApiFailure } from '../api/apiFailure';
+import { runExclusive } from '../runExclusive';
 
 export interface CatalogState {
-  /** null until the cache is checked. It changes to false when the cache cannot be read. */
-  hasCache: boolean | null;
+  isCacheRead: boolean;
   /** null until the cache is read or the first download is complete. */
   catalog: Catalog | null;
   /** Lags behind catalog while its index is read or built. */
@@ -29,9 +28,8 @@ export interface CatalogState {
 }
 
 /** No method rejects. */
-export interface CatalogService extends ObservableState<CatalogState> {
-  /** Sets hasCache without reading the catalog. */
-  checkCache(): Promise<void>;
+export interface CatalogService {
+  store: StoreApi<CatalogState>;
   /** Publishes the cached catalog on the first call. */
   readCache(): Promise<void>;
   /** Calls readCache, then downloads the changes. */
@@ -41,23 +39,23 @@ export interface CatalogService extends ObservableState<CatalogState> {
 interface Dependencies {
   apiClient: ApiClient;
   fileStore: FileStore;
-  lifecycle: Pick<Lifecycle, 'waitUntilIdle'>;
+  logger: Logger;
 }
 
 export function createCatalogService({
   apiClient,
   fileStore,
-  lifecycle,
+  logger,
 }: Dependencies): CatalogService {
-  const cache = createCatalogCache(fileStore);
-  const { getState, setState, onStateChange } = createObservableState<CatalogState>({
-    hasCache: null,
+  const cache = createCatalogCache(fileStore, logger);
+  const store = createStore<CatalogState>(() => ({
+    isCacheRead: false,
     catalog: null,
     indexedCatalog: null,
     progress: null,
     failure: null,
-  });
-  const enqueueRefresh = createTaskQueue();
+  }));
+  const refreshMutex = new Mutex();
   let current: CachedCatalog | null = null;
   let indexing = new AbortController();
 
@@ -72,9 +70,13 @@ export function createCatalogService({
       ? cached.index
       : await runInTimeSlices(buildCatalogIndex(catalog), { signal });
     if (index === null || signal.aborted) return;
-    setState({ indexedCatalog: { catalog, index } });
+    store.setState({ indexedCatalog: { catalog, index } });
     // After a failed write, the next launch builds the index again.
-    if (!isCached) await cache.writeSearchIndex({ updatedAt, index }).catch(noop);
+    if (!isCached) {
+      await cache
+        .writeSearchIndex({ updatedAt, index })
+        .catch(error => logger.logError('writeSearchIndex', error));
+    }
     // The first scan or color search would otherwise do this work within one tap.
     await runInTimeSlices(catalog.buildLookups(), { signal });
     await runInTimeSlices(buildAllPaints(catalog), { signal });
@@ -84,34 +86,28 @@ export function createCatalogService({
   async function publishCatalog(cachedCatalog: CachedCatalog): Promise<void> {
     current = cachedCatalog;
     const catalog = createCatalog(cachedCatalog.data);
-    setState({ catalog });
+    store.setState({ catalog });
     indexing.abort();
     indexing = new AbortController();
-    const { signal } = indexing;
-    await lifecycle.waitUntilIdle();
-    await loadSearchIndex(catalog, cachedCatalog.updatedAt, signal);
+    await loadSearchIndex(catalog, cachedCatalog.updatedAt, indexing.signal);
   }
 
-  function replaceCorruptCatalog(): Promise<void> {
-    return enqueueRefresh(() => {
+  function replaceCorruptCatalog(error: unknown): Promise<void> {
+    logger.logError('parseCatalogCache', error);
+    return runExclusive(refreshMutex, () => {
       current = null;
       return refreshCatalog();
     });
   }
 
-  async function checkCache(): Promise<void> {
-    const hasFile = await cache.hasCatalog();
-    setState({ hasCache: getState().hasCache ?? hasFile });
-  }
-
   const readCache = once(async () => {
     const cachedCatalog = await cache.readCatalog();
     if (cachedCatalog) publishCatalog(cachedCatalog).catch(replaceCorruptCatalog);
-    setState({ hasCache: getState().catalog !== null });
+    store.setState({ isCacheRead: true });
   });
 
   async function downloadChanges(): Promise<void> {
-    const onProgress = (progress: DownloadProgress): void => setState({ progress });
+    const onProgress = (progress: DownloadProgress): void => store.setState({ progress });
     const dependencies = { apiClient, pageCache: cache, onProgress };
     const downloaded = await downloadCatalog(dependencies, current).catch(
       async (error: unknown) => {
@@ -129,19 +125,18 @@ export function createCatalogService({
 
   async function refreshCatalog(): Promise<void> {
     try {
-      setState({ failure: null });
+      store.setState({ failure: null });
       await readCache();
       await downloadChanges();
     } catch (error) {
-      setState({ failure: getApiFailure(error) });
+      logRequestError(logger, 'refreshCatalog', error);
+      store.setState({ failure: getApiFailure(error) });
     }
   }
 
   return {
-    getState,
-    onStateChange,
-    checkCache,
+    store,
     readCache,
-    refreshCatalog: () => enqueueRefresh(refreshCatalog),
+    refreshCatalog: () => runExclusive(refreshMutex, refreshCatalog),
   };
 }

@@ -1,8 +1,9 @@
+import { createStore } from 'zustand/vanilla';
+
 import { followPaintRenames } from './followPaintRenames';
 import { buildCatalog } from '../../../test/buildCatalog';
 import { buildInventory, buildOwnEdit } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
-import { createObservableState } from '../createObservableState';
 
 const RENAMING_CATALOG = buildCatalog(
   [buildPaint({ id: 'new' })],
@@ -15,9 +16,9 @@ function startFollowing(ownedPaintId: string, dispatchStatus = 'stored') {
     paintIds: [ownedPaintId],
     owned: true,
   });
-  const catalogService = createObservableState({ catalog: null });
+  const catalogService = { store: createStore(() => ({ catalog: null })) };
   const dispatchEdit = jest.fn().mockResolvedValue({ status: dispatchStatus });
-  const inventoryService = { ...createObservableState({ inventory }), dispatchEdit };
+  const inventoryService = { store: createStore(() => ({ inventory })), dispatchEdit };
   followPaintRenames(catalogService, inventoryService);
   return { catalogService, inventoryService, dispatchEdit };
 }
@@ -27,7 +28,7 @@ beforeEach(() => jest.useFakeTimers());
 it('replaces a former id when the catalog arrives', () => {
   const { catalogService, dispatchEdit } = startFollowing('old');
 
-  catalogService.setState({ catalog: RENAMING_CATALOG });
+  catalogService.store.setState({ catalog: RENAMING_CATALOG });
 
   expect(dispatchEdit).toHaveBeenCalledWith([
     { type: 'replacePaintIds', newIdByOldId: { old: 'new' } },
@@ -36,9 +37,9 @@ it('replaces a former id when the catalog arrives', () => {
 
 it('replaces a former id that a sync brings', async () => {
   const { catalogService, inventoryService, dispatchEdit } = startFollowing('new');
-  catalogService.setState({ catalog: RENAMING_CATALOG });
+  catalogService.store.setState({ catalog: RENAMING_CATALOG });
 
-  inventoryService.setState({ inventory: buildInventory(buildOwnEdit('old')) });
+  inventoryService.store.setState({ inventory: buildInventory(buildOwnEdit('old')) });
   await jest.runAllTimersAsync();
 
   expect(dispatchEdit).toHaveBeenCalledWith([
@@ -49,17 +50,17 @@ it('replaces a former id that a sync brings', async () => {
 it('dispatches nothing when every id is current', () => {
   const { catalogService, dispatchEdit } = startFollowing('new');
 
-  catalogService.setState({ catalog: RENAMING_CATALOG });
+  catalogService.store.setState({ catalog: RENAMING_CATALOG });
 
   expect(dispatchEdit).not.toHaveBeenCalled();
 });
 
 it('does not repeat an edit that could not be written', async () => {
   const { catalogService, inventoryService, dispatchEdit } = startFollowing('old', 'writeFailed');
-  catalogService.setState({ catalog: RENAMING_CATALOG });
+  catalogService.store.setState({ catalog: RENAMING_CATALOG });
   await jest.runAllTimersAsync();
 
-  inventoryService.setState({});
+  inventoryService.store.setState({});
   await jest.runAllTimersAsync();
 
   expect(dispatchEdit).toHaveBeenCalledTimes(1);

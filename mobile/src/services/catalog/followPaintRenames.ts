@@ -10,15 +10,15 @@ const EDIT_DEBOUNCE_MS = 100;
 
 /** Moves the inventory's references to the new id whenever the catalog renames a paint or a type. */
 export function followPaintRenames(
-  catalogService: Pick<CatalogService, 'getState' | 'onStateChange'>,
-  inventoryService: Pick<InventoryService, 'getState' | 'onStateChange' | 'dispatchEdit'>,
+  catalogService: Pick<CatalogService, 'store'>,
+  inventoryService: Pick<InventoryService, 'store' | 'dispatchEdit'>,
 ): Unsubscribe {
   let lastRenames: Record<string, string> = {};
 
   function replaceFormerIds(): void {
-    const { catalog } = catalogService.getState();
+    const { catalog } = catalogService.store.getState();
     if (catalog === null) return;
-    const { inventory } = inventoryService.getState();
+    const { inventory } = inventoryService.store.getState();
     const ids = getReferencedPaintIds(inventory).concat(inventory.favoriteTypeIds);
     const newIdByOldId = catalog.findRenames(ids);
     // After a failed write the same renames are found again, and retrying at once would loop.
@@ -33,8 +33,8 @@ export function followPaintRenames(
   const scheduleReplacement = debounce(replaceFormerIds, EDIT_DEBOUNCE_MS);
   const subscriptions = [
     scheduleReplacement.cancel,
-    catalogService.onStateChange(replaceFormerIds),
-    inventoryService.onStateChange(scheduleReplacement),
+    catalogService.store.subscribe(replaceFormerIds),
+    inventoryService.store.subscribe(scheduleReplacement),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

@@ -132,7 +132,7 @@ describe('loadInventory', () => {
 
     const nextLaunch = await device.relaunchApp();
 
-    expect(nextLaunch.inventory.getState()).toMatchObject({
+    expect(nextLaunch.inventory.store.getState()).toMatchObject({
       storageProblem: 'unreadable',
       inventory: { stashPaintIds: ['blue'] },
     });

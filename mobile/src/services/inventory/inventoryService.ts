@@ -1,4 +1,5 @@
-import { union } from 'es-toolkit';
+import { Mutex, union } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
   type AcceptedSnapshot,
@@ -17,8 +18,7 @@ import {
   type QueuedEdit,
 } from '../../domain/inventory/queuedEdit';
 import type { FormatProblem } from '../../domain/inventory/storedFormat';
-import { createObservableState, type ObservableState } from '../createObservableState';
-import { createTaskQueue } from '../createTaskQueue';
+import { runExclusive } from '../runExclusive';
 
 export interface InventoryState {
   loadStatus: 'loading' | 'loaded' | 'failed';
@@ -34,10 +34,11 @@ type DispatchResult =
   /** `refused` means that the entitlement has expired; `invalid` that the schema rejected an edit. */
   | { status: 'refused' | 'invalid' | 'writeFailed' };
 
-export interface InventoryService
-  extends
-    ObservableState<InventoryState>,
-    Pick<InventoryStorage, 'getSyncedSnapshot' | 'getPendingEdits'> {
+export interface InventoryService extends Pick<
+  InventoryStorage,
+  'getSyncedSnapshot' | 'getPendingEdits'
+> {
+  store: StoreApi<InventoryState>;
   /** Reads storage once, or again after a failure; resolves with true on success. */
   loadInventory(): Promise<boolean>;
   /** The only write path. The state changes synchronously and reverts if the write fails. */
@@ -55,13 +56,13 @@ interface Dependencies {
 export function createInventoryService(dependencies: Dependencies): InventoryService {
   const { accountId, adapters, recoveryCopies, requireEditAccess } = dependencies;
   const storage = createInventoryStorage(adapters, accountId);
-  const enqueueWrite = createTaskQueue();
-  const { getState, setState, onStateChange } = createObservableState<InventoryState>({
+  const storageMutex = new Mutex();
+  const store = createStore<InventoryState>(() => ({
     loadStatus: 'loading',
     inventory: EMPTY_INVENTORY,
     unsyncedEditCount: 0,
     storageProblem: null,
-  });
+  }));
   const streamId = adapters.device.createUuid();
   const unwrittenEdits = new Set<QueuedEdit>();
   let sequence = 0;
@@ -75,17 +76,18 @@ export function createInventoryService(dependencies: Dependencies): InventorySer
   }
 
   function isLoaded(): boolean {
-    return getState().loadStatus === 'loaded';
+    return store.getState().loadStatus === 'loaded';
   }
 
   function loadInventory(): Promise<boolean> {
-    return enqueueWrite(async () => {
+    return runExclusive(storageMutex, async () => {
       if (isLoaded()) return true;
       try {
         const storageProblem = await storage.loadStoredData();
-        setState({ ...computeState(), loadStatus: 'loaded', storageProblem });
-      } catch {
-        setState({ loadStatus: 'failed' });
+        store.setState({ ...computeState(), loadStatus: 'loaded', storageProblem });
+      } catch (error) {
+        adapters.logger.logError('loadInventory', error);
+        store.setState({ loadStatus: 'failed' });
       }
       return isLoaded();
     });
@@ -110,28 +112,30 @@ export function createInventoryService(dependencies: Dependencies): InventorySer
     const queuedEdit = createQueuedEdit({ streamId, sequence, editedAt }, edits);
     if (queuedEdit === null) return { status: 'invalid' };
 
-    const { inventory: before, unsyncedEditCount } = getState();
+    const { inventory: before, unsyncedEditCount } = store.getState();
     const after = applyQueuedEdits(before, [queuedEdit]);
     unwrittenEdits.add(queuedEdit);
-    const write = enqueueWrite(() => writeEdit(queuedEdit, before));
-    setState({ inventory: after, unsyncedEditCount: unsyncedEditCount + 1 });
+    const write = runExclusive(storageMutex, () => writeEdit(queuedEdit, before));
+    store.setState({ inventory: after, unsyncedEditCount: unsyncedEditCount + 1 });
     try {
       await write;
       return { status: 'stored', getInverseEdit: () => createInverseEdit(before, after) };
-    } catch {
-      setState(computeState());
+    } catch (error) {
+      adapters.logger.logError('writeEdit', error);
+      store.setState(computeState());
       return { status: 'writeFailed' };
     }
   }
 
   return {
-    getState,
-    onStateChange,
+    store,
     getSyncedSnapshot: storage.getSyncedSnapshot,
     getPendingEdits: storage.getPendingEdits,
     loadInventory,
     dispatchEdit,
     acceptSnapshot: accepted =>
-      enqueueWrite(() => storage.storeSnapshot(accepted).finally(() => setState(computeState()))),
+      runExclusive(storageMutex, () =>
+        storage.storeSnapshot(accepted).finally(() => store.setState(computeState())),
+      ),
   };
 }

@@ -1,6 +1,7 @@
 import { createEditQueue } from './editQueue';
 import { createSnapshotCache, type SyncedSnapshot, UNSYNCED_SNAPSHOT } from './snapshotCache';
 import type { Device } from '../../adapters/Device';
+import type { Logger } from '../../adapters/Logger';
 import type { QueuedEdit } from '../../domain/inventory/queuedEdit';
 import { includesEdit, type Snapshot } from '../../domain/inventory/snapshot';
 import type { FormatProblem } from '../../domain/inventory/storedFormat';
@@ -8,6 +9,7 @@ import { getAccountPath, type StorageAdapters } from '../accountStorage';
 
 export interface InventoryAdapters extends StorageAdapters {
   device: Pick<Device, 'createUuid' | 'getTimeMs'>;
+  logger: Pick<Logger, 'logError'>;
 }
 
 export interface AcceptedSnapshot {

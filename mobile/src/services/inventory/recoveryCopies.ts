@@ -1,12 +1,12 @@
 import dayjs from 'dayjs';
 import { orderBy, partition } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { InventoryAdapters } from './inventoryStorage';
 import { RETENTION_DAY_COUNT } from '../../domain/inventory/deletedRecords';
 import { type Inventory, inventorySchema } from '../../domain/inventory/inventory';
 import { type ParseResult, parseVersionedJson } from '../../domain/inventory/storedFormat';
 import { getAccountPath } from '../accountStorage';
-import { createObservableState, type ObservableState } from '../createObservableState';
 
 type RecoveryReason = 'beforeRestore' | 'serverRollback';
 
@@ -22,7 +22,8 @@ export interface RecoveryState {
 }
 
 /** Copies of the inventory, kept on the device when it is about to be replaced. */
-export interface RecoveryCopies extends ObservableState<RecoveryState> {
+export interface RecoveryCopies {
+  store: StoreApi<RecoveryState>;
   loadCopies(): Promise<RecoveryCopy[]>;
   saveCopy(inventory: Inventory, reason: RecoveryReason): Promise<void>;
   readCopy(copyId: string): Promise<ParseResult<Inventory>>;
@@ -45,7 +46,7 @@ export function createRecoveryCopies(
   accountId: string,
 ): RecoveryCopies {
   const directoryPath = `${getAccountPath(accountId)}/recovery`;
-  const { setState, ...observable } = createObservableState<RecoveryState>({ recoveryCopies: [] });
+  const store = createStore<RecoveryState>(() => ({ recoveryCopies: [] }));
 
   /** A serverRollback copy can be the only one of its data, so it stays until the user removes it. */
   function isExpired(copy: RecoveryCopy): boolean {
@@ -60,12 +61,12 @@ export function createRecoveryCopies(
       isExpired,
     );
     for (const copy of expiredCopies) await fileStore.removeFile(`${directoryPath}/${copy.id}`);
-    setState({ recoveryCopies });
+    store.setState({ recoveryCopies });
     return recoveryCopies;
   }
 
   return {
-    ...observable,
+    store,
     loadCopies,
     async saveCopy(inventory, reason) {
       const copyId = `${device.getTimeMs()}_${reason}_${device.createUuid()}.json`;

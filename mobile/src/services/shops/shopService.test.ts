@@ -1,9 +1,7 @@
-import axios from 'axios';
-import MockAdapter from 'axios-mock-adapter';
-
 import { createShopService } from './shopService';
 import { buildShop } from '../../../test/buildShop';
 import { createFakeFileStore } from '../../../test/createFakeStorage';
+import { createMockedApiClient } from '../../../test/createMockedApiClient';
 
 const UPDATED_AT = '2027-01-01T10:00:00Z';
 const FULL_RESPONSE = {
@@ -13,10 +11,9 @@ const FULL_RESPONSE = {
 };
 
 function setUpService(fileStore = createFakeFileStore()) {
-  const apiClient = axios.create();
-  const api = new MockAdapter(apiClient);
-  const service = createShopService({ fileStore, apiClient });
-  const getShopIds = () => Object.keys(service.getState().shopsById);
+  const { apiClient, api } = createMockedApiClient();
+  const service = createShopService({ fileStore, apiClient, logger: { logError: jest.fn() } });
+  const getShopIds = () => Object.keys(service.store.getState().shopsById);
   return { api, service, fileStore, getShopIds };
 }
 
@@ -62,7 +59,7 @@ describe('refreshShops', () => {
 
     await service.refreshShops();
 
-    expect(service.getState().status).toBe('failed');
+    expect(service.store.getState().status).toBe('failed');
   });
 
   it('downloads the whole directory when the cache is corrupt', async () => {

@@ -1,4 +1,7 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import type { FileStore } from '../../adapters/FileStore';
+import type { Logger } from '../../adapters/Logger';
 import { parseStoredJson } from '../../domain/parseStoredJson';
 import {
   applyShopChanges,
@@ -6,16 +9,16 @@ import {
   shopDirectorySchema,
 } from '../../domain/shops/shopDirectory';
 import type { ApiClient } from '../api/apiClient';
-import type { components } from '../api/schema.generated';
+import { logRequestError } from '../api/apiFailure';
 import { coalesceCalls } from '../coalesceCalls';
-import { createObservableState, type ObservableState } from '../createObservableState';
 
 export interface ShopState extends Pick<ShopDirectory, 'shopsById'> {
   /** A failed refresh keeps a loaded directory, so `failed` means that there is none. */
   status: 'loading' | 'loaded' | 'failed';
 }
 
-export interface ShopService extends ObservableState<ShopState> {
+export interface ShopService {
+  store: StoreApi<ShopState>;
   /** Publishes the cached directory, then the server's changes. */
   refreshShops(): Promise<void>;
 }
@@ -23,31 +26,32 @@ export interface ShopService extends ObservableState<ShopState> {
 interface Dependencies {
   fileStore: FileStore;
   apiClient: ApiClient;
+  logger: Logger;
 }
 
 /** A file, because the directory can outgrow one AsyncStorage entry on Android. */
 const CACHE_PATH = 'shops/directory.json';
 
-export function createShopService({ fileStore, apiClient }: Dependencies): ShopService {
-  const { setState, ...observableState } = createObservableState<ShopState>({
+export function createShopService({ fileStore, apiClient, logger }: Dependencies): ShopService {
+  const store = createStore<ShopState>(() => ({
     shopsById: {},
     status: 'loading',
-  });
+  }));
   let directory: ShopDirectory | null = null;
 
   async function loadCache(): Promise<void> {
-    setState({ status: 'loading' });
+    store.setState({ status: 'loading' });
     directory = parseStoredJson(shopDirectorySchema, await fileStore.readText(CACHE_PATH));
-    if (directory) setState({ shopsById: directory.shopsById, status: 'loaded' });
+    if (directory) store.setState({ shopsById: directory.shopsById, status: 'loaded' });
   }
 
   async function downloadChanges(): Promise<void> {
-    const { data } = await apiClient.get<components['schemas']['ShopChanges']>('/shops', {
-      params: { updatedSince: directory?.updatedAt },
+    const { data } = await apiClient.get('/shops', {
+      query: { updatedSince: directory?.updatedAt },
     });
     if (directory && data.items.length === 0 && data.removedIds.length === 0) return;
     directory = applyShopChanges(directory, data);
-    setState({ shopsById: directory.shopsById, status: 'loaded' });
+    store.setState({ shopsById: directory.shopsById, status: 'loaded' });
     await fileStore.writeText(CACHE_PATH, JSON.stringify(directory));
   }
 
@@ -55,10 +59,11 @@ export function createShopService({ fileStore, apiClient }: Dependencies): ShopS
     try {
       if (!directory) await loadCache();
       await downloadChanges();
-    } catch {
-      if (!directory) setState({ status: 'failed' });
+    } catch (error) {
+      logRequestError(logger, 'refreshShops', error);
+      if (!directory) store.setState({ status: 'failed' });
     }
   }
 
-  return { ...observableState, refreshShops: coalesceCalls(refreshShops) };
+  return { store, refreshShops: coalesceCalls(refreshShops) };
 }

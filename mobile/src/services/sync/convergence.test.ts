@@ -92,7 +92,7 @@ async function runSchedule(steps) {
   for (const [stepIndex, step] of Array.from(steps.entries())) {
     const device = devices[step.deviceIndex];
     // Erasing a device destroys its unsynced edits, so only a device that reports none is erased.
-    const { loadStatus, unsyncedEditCount } = device.inventory.getState();
+    const { loadStatus, unsyncedEditCount } = device.inventory.store.getState();
     const isErasable = loadStatus === 'loaded' && unsyncedEditCount === 0;
 
     if (step.type === 'edit') {
@@ -133,7 +133,7 @@ describe('three devices under a random schedule of edits and faults', () => {
         expect(getMarkers(serverInventory)).toEqual(expect.arrayContaining(acceptedMarkers));
         for (const device of devices) {
           expect(device.getInventory()).toEqual(serverInventory);
-          expect(device.inventory.getState().unsyncedEditCount).toBe(0);
+          expect(device.inventory.store.getState().unsyncedEditCount).toBe(0);
           expect(await device.recoveryCopies.loadCopies()).toEqual([]);
         }
       });

@@ -220,8 +220,8 @@ describe('a server snapshot that the app cannot read', () => {
       await phone.dispatchAndSync(buildOwnEdit('red'));
 
       expect(server.content).toBe(content);
-      expect(phone.sync.getState().syncProblem).toBe(expectedProblem);
-      expect(phone.inventory.getState().unsyncedEditCount).toBe(1);
+      expect(phone.sync.store.getState().syncProblem).toBe(expectedProblem);
+      expect(phone.inventory.store.getState().unsyncedEditCount).toBe(1);
     },
   );
 
@@ -231,6 +231,9 @@ describe('a server snapshot that the app cannot read', () => {
 
     await phone.dispatchAndSync(RESTORE);
 
-    expect([server.versions, phone.sync.getState().syncProblem]).toEqual([['{"truncated'], null]);
+    expect([server.versions, phone.sync.store.getState().syncProblem]).toEqual([
+      ['{"truncated'],
+      null,
+    ]);
   });
 });

@@ -1,13 +1,11 @@
-import axios from 'axios';
-import AxiosMockAdapter from 'axios-mock-adapter';
-
 import { createSnapshotApi } from './snapshotApi';
+import { createMockedApiClient } from '../../../test/createMockedApiClient';
 
 const UPLOAD = { content: '{}', referencedHashes: [] };
 
 function createApi() {
-  const apiClient = axios.create();
-  return { server: new AxiosMockAdapter(apiClient), snapshotApi: createSnapshotApi(apiClient) };
+  const { apiClient, api } = createMockedApiClient();
+  return { server: api, snapshotApi: createSnapshotApi(apiClient) };
 }
 
 describe('createSnapshotApi', () => {

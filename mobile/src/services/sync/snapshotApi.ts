@@ -4,7 +4,6 @@ import type { ApiClient } from '../api/apiClient';
 import { getResponseStatus } from '../api/apiFailure';
 import type { components, paths } from '../api/schema.generated';
 
-type SnapshotContent = components['schemas']['SnapshotContent'];
 type SnapshotUpload = paths['/snapshot']['put']['requestBody']['content']['application/json'];
 export type SnapshotVersion = components['schemas']['SnapshotVersionSummary'];
 
@@ -28,7 +27,7 @@ export function createSnapshotApi(apiClient: ApiClient): SnapshotApi {
   return {
     async fetchSnapshot(knownEtag) {
       try {
-        const { data, headers } = await apiClient.get<SnapshotContent>('/snapshot', {
+        const { data, headers } = await apiClient.get('/snapshot', {
           headers: { 'If-None-Match': knownEtag },
           timeout: TRANSFER_TIMEOUT_MS,
         });
@@ -44,7 +43,8 @@ export function createSnapshotApi(apiClient: ApiClient): SnapshotApi {
     },
     async putSnapshot(expectedEtag, upload) {
       try {
-        const { headers } = await apiClient.put('/snapshot', upload, {
+        const { headers } = await apiClient.put('/snapshot', {
+          body: upload,
           headers: expectedEtag === null ? { 'If-None-Match': '*' } : { 'If-Match': expectedEtag },
           timeout: TRANSFER_TIMEOUT_MS,
         });
@@ -58,8 +58,9 @@ export function createSnapshotApi(apiClient: ApiClient): SnapshotApi {
     async saveCurrentVersion() {
       await apiClient.post('/snapshot/versions');
     },
-    listVersions: async () => (await apiClient.get<SnapshotVersion[]>('/snapshot/versions')).data,
+    listVersions: async () => (await apiClient.get('/snapshot/versions')).data,
     fetchVersion: async versionId =>
-      (await apiClient.get<SnapshotContent>(`/snapshot/versions/${versionId}`)).data.content,
+      (await apiClient.get('/snapshot/versions/{versionId}', { pathParameters: { versionId } }))
+        .data.content,
   };
 }

@@ -22,7 +22,7 @@ import type { SyncedSnapshot } from '../inventory/snapshotCache';
 type ExchangeResult = 'complete' | 'incomplete' | FormatProblem;
 
 export interface ExchangeDependencies {
-  adapters: Pick<Adapters, 'device' | 'keyValueStore'>;
+  adapters: Pick<Adapters, 'device' | 'keyValueStore' | 'logger'>;
   inventory: InventoryService;
   recoveryCopies: RecoveryCopies;
   snapshotApi: SnapshotApi;
@@ -77,7 +77,7 @@ export function createSnapshotExchange(
     const localSnapshot = inventory.getSyncedSnapshot().snapshot;
     if (includesSnapshot(serverSnapshot, localSnapshot) || localSnapshot === lastRecoveredSnapshot)
       return;
-    await recoveryCopies.saveCopy(inventory.getState().inventory, 'serverRollback');
+    await recoveryCopies.saveCopy(inventory.store.getState().inventory, 'serverRollback');
     lastRecoveredSnapshot = localSnapshot;
   }
 

@@ -48,7 +48,7 @@ describe('startAutomaticSync', () => {
     lifecycle.emitPause();
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(device.inventory.getState().unsyncedEditCount).toBe(0);
+    expect(device.inventory.store.getState().unsyncedEditCount).toBe(0);
   });
 
   it('retries after a failure', async () => {
@@ -58,6 +58,6 @@ describe('startAutomaticSync', () => {
     await device.dispatchEdit(buildOwnEdit('red'));
     await jest.advanceTimersByTimeAsync(5000);
 
-    expect(device.inventory.getState().unsyncedEditCount).toBe(0);
+    expect(device.inventory.store.getState().unsyncedEditCount).toBe(0);
   });
 });

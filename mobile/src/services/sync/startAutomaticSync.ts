@@ -26,11 +26,11 @@ export function startAutomaticSync({ inventory, lifecycle, sync }: Dependencies)
     () => clearTimeout(syncTimer),
     lifecycle.onResume(sync.syncInventory),
     lifecycle.onPause(() => {
-      if (inventory.getState().unsyncedEditCount > 0) void sync.syncInventory();
+      if (inventory.store.getState().unsyncedEditCount > 0) void sync.syncInventory();
     }),
     // A sync attempt after a disconnect also makes the offline state known.
     lifecycle.onConnectivityChange(sync.syncInventory),
-    inventory.onStateChange(({ unsyncedEditCount }) => {
+    inventory.store.subscribe(({ unsyncedEditCount }) => {
       if (unsyncedEditCount > 0) scheduleSync(EDIT_DEBOUNCE_MS);
     }),
     sync.onSyncEnd(syncProblem => {

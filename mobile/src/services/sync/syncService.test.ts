@@ -35,8 +35,8 @@ describe('syncInventory', () => {
 
     await phone.dispatchAndSync(buildOwnEdit('red'));
 
-    expect(phone.sync.getState().syncProblem).toBe('offline');
-    expect(phone.inventory.getState().unsyncedEditCount).toBe(1);
+    expect(phone.sync.store.getState().syncProblem).toBe('offline');
+    expect(phone.inventory.store.getState().unsyncedEditCount).toBe(1);
   });
 
   it('starts again when another device writes between GET and PUT', async () => {

@@ -1,12 +1,12 @@
 import { HttpStatusCode } from 'axios';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { coalesceCalls } from '../coalesceCalls';
 import { createEmitter, type Subscribe } from '../createEmitter';
 import { createSnapshotExchange, type ExchangeDependencies } from './snapshotExchange';
 import type { FormatProblem } from '../../domain/inventory/storedFormat';
 import { getAccountPath } from '../accountStorage';
-import { getApiFailure, getResponseStatus } from '../api/apiFailure';
-import { createObservableState, type ObservableState } from '../createObservableState';
+import { getApiFailure, getResponseStatus, logRequestError } from '../api/apiFailure';
 
 export type SyncProblem = FormatProblem | 'offline' | 'tooLarge' | 'failed';
 
@@ -17,7 +17,8 @@ export interface SyncState {
   lastSyncedAtMs: number | null;
 }
 
-export interface SyncService extends ObservableState<SyncState> {
+export interface SyncService {
+  store: StoreApi<SyncState>;
   /** Publishes the stored lastSyncedAtMs without a request. Never rejects. */
   loadLastSyncTime(): Promise<void>;
   /** Resolves with true if the device and the server agree afterwards. Never rejects. */
@@ -40,20 +41,20 @@ function getSyncProblem(error: unknown): SyncProblem {
 
 export function createSyncService(dependencies: Dependencies): SyncService {
   const { accountId, adapters, inventory, recoveryCopies } = dependencies;
-  const { device, keyValueStore } = adapters;
+  const { device, keyValueStore, logger } = adapters;
   const exchangeSnapshot = createSnapshotExchange(dependencies);
   const endEmitter = createEmitter<SyncProblem | null>();
   const lastSyncKey = `${getAccountPath(accountId)}/lastSyncedAtMs`;
-  const { setState, ...observable } = createObservableState<SyncState>({
+  const store = createStore<SyncState>(() => ({
     isSyncing: false,
     syncProblem: null,
     lastSyncedAtMs: null,
-  });
+  }));
   let latestSync: Promise<SyncProblem | null> = Promise.resolve(null);
 
   async function exchangeUntilComplete(): Promise<SyncProblem | null> {
     if (!(await inventory.loadInventory())) return 'failed';
-    if (inventory.getState().storageProblem === 'newerFormat') return 'newerFormat';
+    if (inventory.store.getState().storageProblem === 'newerFormat') return 'newerFormat';
     for (let exchangeCount = 0; exchangeCount < MAX_EXCHANGE_COUNT; exchangeCount += 1) {
       const result = await exchangeSnapshot();
       if (result === 'complete') return null;
@@ -63,32 +64,39 @@ export function createSyncService(dependencies: Dependencies): SyncService {
   }
 
   async function loadLastSyncTime(): Promise<void> {
-    const storedTime = await keyValueStore.getItem(lastSyncKey).catch(() => null);
-    setState({ lastSyncedAtMs: storedTime === null ? null : Number(storedTime) });
+    try {
+      const storedTime = await keyValueStore.getItem(lastSyncKey);
+      store.setState({ lastSyncedAtMs: storedTime === null ? null : Number(storedTime) });
+    } catch (error) {
+      logger.logError('loadLastSyncTime', error);
+    }
   }
 
   async function runSync(): Promise<SyncProblem | null> {
-    setState({ isSyncing: true });
+    store.setState({ isSyncing: true });
     await recoveryCopies.loadCopies();
     const syncProblem = await exchangeUntilComplete();
     if (syncProblem === null) {
       const lastSyncedAtMs = device.getTimeMs();
       await keyValueStore.setItem(lastSyncKey, String(lastSyncedAtMs));
-      setState({ lastSyncedAtMs });
+      store.setState({ lastSyncedAtMs });
     }
     return syncProblem;
   }
 
   const syncInventory = coalesceCalls(async () => {
-    latestSync = runSync().catch(getSyncProblem);
+    latestSync = runSync().catch(error => {
+      logRequestError(logger, 'syncInventory', error);
+      return getSyncProblem(error);
+    });
     const syncProblem = await latestSync;
-    setState({ isSyncing: false, syncProblem });
+    store.setState({ isSyncing: false, syncProblem });
     endEmitter.emit(syncProblem);
     return syncProblem === null;
   });
 
   return {
-    ...observable,
+    store,
     onSyncEnd: endEmitter.subscribe,
     loadLastSyncTime,
     syncInventory,

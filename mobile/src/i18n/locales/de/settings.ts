@@ -44,6 +44,9 @@ export const settings = {
     title: 'Über Tinlet',
     version: 'Version {{version}}',
     website: 'Website',
+    shareDiagnostics: 'Diagnosedaten teilen',
+    diagnosticsFooter:
+      'Ein Protokoll der Fehler auf diesem Gerät für unseren Support. Es enthält nichts, was du eingegeben hast.',
     creditsTitle: 'Farbdaten',
     creditsFooter:
       'Vieles davon stammt aus Shops und Farbtafeln der Hersteller. Markennamen gehören ihren Inhabern. Bildschirmfarben sind nur ein Anhaltspunkt.',

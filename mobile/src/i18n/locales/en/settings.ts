@@ -37,6 +37,9 @@ export const settings = {
     title: 'About',
     version: 'Version {{version}}',
     website: 'Website',
+    shareDiagnostics: 'Share diagnostics',
+    diagnosticsFooter:
+      'A log of the errors on this device, for our support. It holds nothing that you typed.',
     creditsTitle: 'Paint data',
     creditsFooter:
       'Much of it was collected from makers’ shops and charts. Brand names belong to their owners. Screen colors are only a guide.',

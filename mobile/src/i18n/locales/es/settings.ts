@@ -46,6 +46,9 @@ export const settings = {
     title: 'Acerca de',
     version: 'Versión {{version}}',
     website: 'Sitio web',
+    shareDiagnostics: 'Compartir diagnóstico',
+    diagnosticsFooter:
+      'Un registro de los errores de este dispositivo, para nuestro soporte. No contiene nada de lo que has escrito.',
     creditsTitle: 'Datos de pinturas',
     creditsFooter:
       'Gran parte procede de las tiendas y cartas de color de los fabricantes. Las marcas pertenecen a sus propietarios. Los colores en pantalla son orientativos.',

@@ -47,6 +47,9 @@ export const settings = {
     title: 'À propos',
     version: 'Version {{version}}',
     website: 'Site web',
+    shareDiagnostics: 'Partager le diagnostic',
+    diagnosticsFooter:
+      'Un journal des erreurs de cet appareil, pour notre assistance. Il ne contient rien de ce que vous avez saisi.',
     creditsTitle: 'Données des peintures',
     creditsFooter:
       'Elles proviennent en grande partie des boutiques et nuanciers des fabricants. Les marques appartiennent à leurs propriétaires. Les teintes à l’écran sont indicatives.',

@@ -45,6 +45,9 @@ export const settings = {
     title: 'Tinletについて',
     version: 'バージョン {{version}}',
     website: 'ウェブサイト',
+    shareDiagnostics: '診断情報を共有',
+    diagnosticsFooter:
+      'この端末で発生したエラーの記録です。サポートへの連絡に使えます。入力した内容は含まれません。',
     creditsTitle: '塗料データ',
     creditsFooter:
       '多くはメーカーのショップやカラーチャートから集められたものです。ブランド名は各権利者に帰属します。画面の色は目安です。',

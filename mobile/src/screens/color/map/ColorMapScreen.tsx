@@ -8,7 +8,7 @@ import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { usePaint } from '../../../hooks/catalog/usePaints';
 import { useModel } from '../../../hooks/models/useModels';
 import type { ColorMapSource, ScreenProps } from '../../../navigation/routes';
-import { useInventoryStore } from '../../../store/inventoryStore';
+import { useInventoryStore } from '../../../store/services';
 
 function useSourceName(source: ColorMapSource): string | undefined {
   const { t } = useTranslation();

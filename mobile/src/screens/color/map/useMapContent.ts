@@ -9,7 +9,7 @@ import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { usePaint, usePaints } from '../../../hooks/catalog/usePaints';
 import { useModelPaints } from '../../../hooks/models/useModelPaints';
 import type { ColorMapSource } from '../../../navigation/routes';
-import { useInventoryStore } from '../../../store/inventoryStore';
+import { useInventoryStore } from '../../../store/services';
 
 export interface MapContent {
   /** focusPaint, then the owned paints, then the rest: the first paint of a dot gives its color. */

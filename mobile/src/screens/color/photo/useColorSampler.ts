@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import type { EncodedImage } from '../../../adapters/ImageProcessor';
 import type { Point } from '../../../domain/color/geometry';
 import { averagePixels, getSampleRegion } from '../../../domain/color/photoSample';
-import { useAdapters } from '../../../store/storeContext';
+import { useAdapters } from '../../../store/services';
 
 interface ColorSampler {
   sampledHex: string | undefined;
@@ -19,7 +19,7 @@ export function useColorSampler(
   initialPosition: Point,
   onSample: (hex: string) => void,
 ): ColorSampler {
-  const { pixelReader } = useAdapters();
+  const { logger, pixelReader } = useAdapters();
   const [readLock] = useState(() => new Mutex());
   const [position, sampleAt] = useState(initialPosition);
   const [result, setResult] = useState<Omit<ColorSampler, 'sampleAt'>>({
@@ -37,7 +37,8 @@ export function useColorSampler(
         const sampledHex = averagePixels(pixels);
         setResult({ sampledHex, hasFailed: false });
         onSample(sampledHex);
-      } catch {
+      } catch (error) {
+        logger.logError('readPixels', error);
         setResult({ sampledHex: undefined, hasFailed: true });
       } finally {
         readLock.release();
@@ -47,7 +48,7 @@ export function useColorSampler(
     return () => {
       isCurrent = false;
     };
-  }, [onSample, photo, pixelReader, position, readLock]);
+  }, [logger, onSample, photo, pixelReader, position, readLock]);
 
   return { ...result, sampleAt };
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { EncodedImage } from '../../../adapters/ImageProcessor';
 import type { PhotoSource } from '../../../adapters/PhotoPicker';
-import { useAdapters } from '../../../store/storeContext';
+import { useAdapters } from '../../../store/services';
 
 export interface PhotoRequest {
   source: PhotoSource;
@@ -18,7 +18,7 @@ interface ReferencePhoto {
 const MAX_EDGE_PX = 1600;
 
 export function useReferencePhoto(): ReferencePhoto {
-  const { blobStore, imageProcessor, photoPicker } = useAdapters();
+  const { blobStore, imageProcessor, logger, photoPicker } = useAdapters();
   const [photo, setPhoto] = useState<EncodedImage>();
   const [lastRequest, setLastRequest] = useState<PhotoRequest>();
 
@@ -36,7 +36,8 @@ export function useReferencePhoto(): ReferencePhoto {
         await blobStore.discardTemporaryFile(pickedUri);
       }
       setLastRequest({ source, status: result.status });
-    } catch {
+    } catch (error) {
+      logger.logError('pickReferencePhoto', error);
       setLastRequest({ source, status: 'unreadable' });
     }
   }

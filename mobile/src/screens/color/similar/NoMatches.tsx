@@ -7,7 +7,7 @@ import { EmptyState } from '../../../components/primitives';
 import type { Paint } from '../../../domain/catalog/paint';
 import { NO_SIMILARITY_FILTERS } from '../../../domain/color/similarPaints';
 import { useAppNavigation } from '../../../navigation/routes';
-import { useSimilarityFilters } from '../../../store/similarityFiltersStore';
+import { useSimilarityFilters } from '../../../store/viewStores';
 
 export interface NoMatchesProps {
   reference: Paint;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BrandFilterSheet } from './BrandFilterSheet';
 import { Chip, ChipRow } from '../../../components/primitives';
-import { useSimilarityFilters } from '../../../store/similarityFiltersStore';
+import { useSimilarityFilters } from '../../../store/viewStores';
 
 const FILTER_FLAGS = ['isStashOnly', 'isSameCategory', 'isModelPaintsOnly'] as const;
 

@@ -9,7 +9,7 @@ import {
 } from '../../../domain/color/similarPaints';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useStashPaints } from '../../../hooks/catalog/usePaints';
-import { useSimilarityFilters } from '../../../store/similarityFiltersStore';
+import { useSimilarityFilters } from '../../../store/viewStores';
 
 export type SimilarityTab = 'standards' | 'color';
 

@@ -21,7 +21,7 @@ import { getDiaryEntries } from '../../../domain/inventory/selectors';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useFormatters } from '../../../hooks/localization/useFormatters';
 import { useAppNavigation } from '../../../navigation/routes';
-import { useInventoryStore } from '../../../store/inventoryStore';
+import { useInventoryStore } from '../../../store/services';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 
 interface TimelineEntryProps {

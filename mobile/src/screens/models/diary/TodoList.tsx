@@ -10,8 +10,7 @@ import { MAX_TODO_LENGTH, type TodoItem } from '../../../domain/inventory/todoIt
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
 import { useTextValidator } from '../../../hooks/localization/useTextValidator';
-import { useInventoryStore } from '../../../store/inventoryStore';
-import { useAdapters } from '../../../store/storeContext';
+import { useAdapters, useInventoryStore } from '../../../store/services';
 
 interface TodoDialogProps {
   modelId: string;

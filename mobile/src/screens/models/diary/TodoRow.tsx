@@ -14,7 +14,7 @@ import {
 } from '../../../components/primitives';
 import type { TodoItem } from '../../../domain/inventory/todoItem';
 import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
-import { useAdapters } from '../../../store/storeContext';
+import { useAdapters } from '../../../store/services';
 import { spacing } from '../../../theme/tokens.generated';
 
 interface TodoRowProps {

@@ -12,7 +12,7 @@ import { useToday } from '../../../hooks/device/useToday';
 import { useCommitEdit } from '../../../hooks/inventory/useCommitEdit';
 import { useInitialInventory } from '../../../hooks/inventory/useInitialInventory';
 import { useTextValidator } from '../../../hooks/localization/useTextValidator';
-import { useAdapters } from '../../../store/storeContext';
+import { useAdapters } from '../../../store/services';
 
 interface DiaryDraft {
   id: string;

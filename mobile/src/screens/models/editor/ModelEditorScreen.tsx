@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ModelForm } from './ModelForm';
 import { DeferredContent, Header, Screen } from '../../../components/primitives';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useAdapters } from '../../../store/storeContext';
+import { useAdapters } from '../../../store/services';
 
 export function ModelEditorScreen({ route }: ScreenProps<'ModelEditor'>): ReactNode {
   const { t } = useTranslation();

@@ -22,7 +22,7 @@ import {
 import { useCommitEdit } from '../../../hooks/inventory/useCommitEdit';
 import { useInitialInventory } from '../../../hooks/inventory/useInitialInventory';
 import { useOpenModelInTab } from '../../../hooks/models/useOpenModelInTab';
-import { useAdapters } from '../../../store/storeContext';
+import { useAdapters } from '../../../store/services';
 
 /** Edits the model with modelId, or creates it if the inventory has none. */
 export function ModelForm({ modelId }: { modelId: string }): ReactNode {

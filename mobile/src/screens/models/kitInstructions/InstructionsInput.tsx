@@ -19,7 +19,7 @@ import type { StashIndex } from '../../../domain/models/stashIndex';
 import { runInTimeSlices } from '../../../domain/scheduling/runInTimeSlices';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { usePaintMatcher } from '../../../hooks/catalog/usePaintMatcher';
-import { useAdapters } from '../../../store/storeContext';
+import { useAdapters } from '../../../store/services';
 
 interface InstructionsInputProps {
   text: string;

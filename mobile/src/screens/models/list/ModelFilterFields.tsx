@@ -7,7 +7,7 @@ import { Chip, ChoiceChips } from '../../../components/primitives';
 import { MODEL_STATUSES } from '../../../domain/inventory/model';
 import type { ModelFilter } from '../../../domain/models/modelSearch';
 import { useModels } from '../../../hooks/models/useModels';
-import { useShopStore } from '../../../store/shopStore';
+import { useShopStore } from '../../../store/services';
 
 export interface ModelFilterProps {
   filter: ModelFilter;

@@ -11,8 +11,8 @@ import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
 import { useModels } from '../../../hooks/models/useModels';
 import { useAppNavigation } from '../../../navigation/routes';
-import { useModelView } from '../../../store/modelViewStore';
-import { useSyncStore } from '../../../store/syncStore';
+import { useAccountServices } from '../../../store/services';
+import { useModelView } from '../../../store/viewStores';
 import { spacing } from '../../../theme/tokens.generated';
 
 interface EmptyModelListProps {
@@ -61,7 +61,7 @@ export function ModelList({ filter, columnCount, ...emptyListProps }: ModelListP
   const stash = useStashIndex();
   const { models, hiddenCount } = useModelResults(filter, stash);
   const [, updateView] = useModelView();
-  const syncInventory = useSyncStore(state => state.syncInventory);
+  const { syncInventory } = useAccountServices().sync;
 
   return (
     <FlatList

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChipField } from '../../../components/form/ChipField';
 import { ChoiceChips, SwitchRow } from '../../../components/primitives';
 import { MODEL_SORT_ORDERS } from '../../../domain/models/sortModels';
-import { useModelView } from '../../../store/modelViewStore';
+import { useModelView } from '../../../store/viewStores';
 import { spacing } from '../../../theme/tokens.generated';
 
 /** The sort order and the disposed toggle, which apply to every search. */

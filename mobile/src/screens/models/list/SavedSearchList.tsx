@@ -13,8 +13,7 @@ import type { SavedSearch } from '../../../domain/inventory/savedSearch';
 import { getSavedSearches } from '../../../domain/inventory/selectors';
 import { getSavedFilter } from '../../../domain/models/modelSearch';
 import { normalizeText } from '../../../domain/paintText/normalize';
-import { useInventoryStore } from '../../../store/inventoryStore';
-import { useAdapters } from '../../../store/storeContext';
+import { useAdapters, useInventoryStore } from '../../../store/services';
 import { spacing } from '../../../theme/tokens.generated';
 
 export interface SavedSearchListProps extends ModelFilterProps {

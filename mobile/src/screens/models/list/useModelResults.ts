@@ -7,8 +7,8 @@ import { countMissingPaints, sortModels } from '../../../domain/models/sortModel
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { useModels } from '../../../hooks/models/useModels';
 import { useSlicedTask } from '../../../hooks/tasks/useSlicedTask';
-import { useModelView } from '../../../store/modelViewStore';
-import { useShopStore } from '../../../store/shopStore';
+import { useShopStore } from '../../../store/services';
+import { useModelView } from '../../../store/viewStores';
 
 interface ModelResults {
   models: Model[];

@@ -1,9 +1,10 @@
 import type { Unsubscribe } from '../adapters/Lifecycle';
-import { startAutomaticCopying } from '../services/attachments/startAutomaticCopying';
-import { followPaintRenames } from '../services/catalog/followPaintRenames';
-import type { Services } from '../services/createServices';
-import { startLiveUpdates } from '../services/sync/liveUpdates';
-import { startAutomaticSync } from '../services/sync/startAutomaticSync';
+import { startAutomaticCopying } from './attachments/startAutomaticCopying';
+import { followPaintRenames } from './catalog/followPaintRenames';
+import type { Services } from './createServices';
+import { loadAccountData } from './loadStoredData';
+import { startLiveUpdates } from './sync/liveUpdates';
+import { startAutomaticSync } from './sync/startAutomaticSync';
 
 /** Loads the account's data and keeps it current until the returned function is called. */
 export function startAccount(services: Services, accountId: string): Unsubscribe {
@@ -24,14 +25,6 @@ export function startAccount(services: Services, accountId: string): Unsubscribe
     followPaintRenames(catalog, inventory),
   ];
 
-  /** Home renders from the inventory alone, and its palette and favorites from the catalog. */
-  async function loadStoredData(): Promise<void> {
-    await Promise.all([inventory.loadInventory(), catalog.checkCache()]);
-    await lifecycle.waitUntilIdle();
-    await catalog.readCache();
-    await lifecycle.waitUntilIdle();
-  }
-
   function connectToServer(): void {
     if (isStopped) return;
     refreshServerData();
@@ -49,9 +42,8 @@ export function startAccount(services: Services, accountId: string): Unsubscribe
     );
   }
 
-  void entitlement.loadEntitlement();
   void sync.loadLastSyncTime();
-  void loadStoredData().then(connectToServer);
+  void loadAccountData(services, accountId).then(connectToServer);
 
   return () => {
     isStopped = true;

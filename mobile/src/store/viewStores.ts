@@ -1,0 +1,65 @@
+import { memoize } from 'es-toolkit';
+import { createContext } from 'react';
+import { useStore } from 'zustand';
+
+import { createCatalogViewStore, type CatalogView } from './catalogViewStore';
+import type { PersistedStore } from './createPersistedStore';
+import { createListViewStore, type ListViews } from './listViewStore';
+import { createModelViewStore, type ModelView } from './modelViewStore';
+import { createPreferencesStore, type Preferences } from './preferencesStore';
+import { useAccountServices } from './services';
+import { createSimilarityFiltersStore } from './similarityFiltersStore';
+import { useRequiredContext } from './useRequiredContext';
+import type { KeyValueStore } from '../adapters/KeyValueStore';
+import type { SimilarityFilters } from '../domain/color/similarPaints';
+
+/** The view preferences of this device, which are not synced. */
+interface ViewStores {
+  preferences: PersistedStore<Preferences>;
+  similarityFilters: PersistedStore<SimilarityFilters>;
+  listViews: PersistedStore<ListViews>;
+  modelView: PersistedStore<ModelView>;
+  /** One store for each accountId, because it holds the account's recent queries. */
+  getCatalogViewStore(accountId: string): PersistedStore<CatalogView>;
+}
+
+type ViewState<View> = [view: View, updateView: (changes: Partial<View>) => void];
+
+export const ViewStoresContext = createContext<ViewStores | null>(null);
+
+export function createViewStores(keyValueStore: KeyValueStore): ViewStores {
+  return {
+    preferences: createPreferencesStore(keyValueStore),
+    similarityFilters: createSimilarityFiltersStore(keyValueStore),
+    listViews: createListViewStore(keyValueStore),
+    modelView: createModelViewStore(keyValueStore),
+    getCatalogViewStore: memoize((accountId: string) =>
+      createCatalogViewStore(keyValueStore, accountId),
+    ),
+  };
+}
+
+export function useViewStores(): ViewStores {
+  return useRequiredContext(ViewStoresContext, 'ViewStoresContext');
+}
+
+function useViewState<View>(store: PersistedStore<View>): ViewState<View> {
+  return [useStore(store), store.setState];
+}
+
+export function usePreferencesStore<Value>(selector: (state: Preferences) => Value): Value {
+  return useStore(useViewStores().preferences, selector);
+}
+
+export function useCatalogView(): ViewState<CatalogView> {
+  const { accountId } = useAccountServices();
+  return useViewState(useViewStores().getCatalogViewStore(accountId));
+}
+
+export function useModelView(): ViewState<ModelView> {
+  return useViewState(useViewStores().modelView);
+}
+
+export function useSimilarityFilters(): ViewState<SimilarityFilters> {
+  return useViewState(useViewStores().similarityFilters);
+}
