@@ -21,6 +21,6 @@ export async function fetchDevCatalog(apiUrl = DEFAULT_API_URL): Promise<Catalog
     reportUnauthorized: noop,
   });
   const pageCache = { readPage: async () => null, writePage: asyncNoop };
-  const { data } = await downloadCatalog({ apiClient, pageCache, onProgress: noop }, null);
-  return createCatalog(data);
+  const download = await downloadCatalog({ apiClient, pageCache, onProgress: noop }, null);
+  return createCatalog(download!.data);
 }

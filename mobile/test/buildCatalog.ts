@@ -1,9 +1,13 @@
 import { uniq, uniqBy } from 'es-toolkit';
 
+import {
+  applyCatalogChanges,
+  type CatalogChanges,
+} from '../src/domain/catalog/applyCatalogChanges';
 import { createCatalog } from '../src/domain/catalog/catalog';
 import type { Catalog } from '../src/domain/catalog/catalog';
-import { applyCatalogChanges, EMPTY_CATALOG_DATA } from '../src/domain/catalog/catalogData';
-import type { CatalogChanges, CatalogData, PaintRemoval } from '../src/domain/catalog/catalogData';
+import { EMPTY_METADATA } from '../src/domain/catalog/catalogData';
+import type { CatalogData, PaintRemoval } from '../src/domain/catalog/catalogData';
 import type { Paint } from '../src/domain/catalog/paint';
 import { runToCompletion } from '../src/domain/scheduling/runToCompletion';
 import { buildCatalogIndex } from '../src/domain/search/searchIndex';
@@ -26,6 +30,7 @@ export function buildCatalogChanges(
 ): CatalogChanges {
   return {
     metadata: {
+      ...EMPTY_METADATA,
       brands: uniqBy(
         paints.map(paint => paint.brand),
         brand => brand.id,
@@ -40,6 +45,7 @@ export function buildCatalogChanges(
     },
     records: paints.map(({ brand, type, ...fields }) => ({ ...fields, typeId: type!.id })),
     removals,
+    isComplete: false,
   };
 }
 
@@ -47,9 +53,7 @@ export function buildCatalogData(
   paints: readonly Paint[],
   removals: PaintRemoval[] = [],
 ): CatalogData {
-  return runToCompletion(
-    applyCatalogChanges(EMPTY_CATALOG_DATA, buildCatalogChanges(paints, removals)),
-  );
+  return runToCompletion(applyCatalogChanges(null, buildCatalogChanges(paints, removals)));
 }
 
 export function buildCatalog(paints: readonly Paint[], removals: PaintRemoval[] = []): Catalog {

@@ -1,4 +1,4 @@
-import type { Brand, Paint } from '../src/domain/catalog/paint';
+import { type Brand, DEFAULT_PAINT_FIELDS, type Paint } from '../src/domain/catalog/paint';
 import { convertHexToLab } from '../src/domain/color/convertColor';
 
 export function buildBrand(overrides: Partial<Brand> = {}): Brand {
@@ -9,6 +9,7 @@ export function buildBrand(overrides: Partial<Brand> = {}): Brand {
 export function buildPaint(overrides: Partial<Paint> = {}): Paint {
   const { id = 'tamiya/flat-black', hex = '#1A1A1A', brand = buildBrand() } = overrides;
   return {
+    ...DEFAULT_PAINT_FIELDS,
     id,
     brand,
     type: { id: `${brand.id}/acrylics`, brandId: brand.id, name: 'Acrylics' },
@@ -16,7 +17,6 @@ export function buildPaint(overrides: Partial<Paint> = {}): Paint {
     name: 'Flat black',
     hex,
     lab: hex === null ? null : convertHexToLab(hex),
-    standards: [],
     binder: 'acrylic',
     attributeKeys: ['binder.acrylic', 'finish.matte'],
     appearanceCategory: 'opaque',
@@ -24,9 +24,6 @@ export function buildPaint(overrides: Partial<Paint> = {}): Paint {
     volumeMl: 10,
     variantGroupId: id,
     isDiscontinued: false,
-    replacementId: null,
-    codeAliases: [],
-    barcodes: [],
     sortIndex: 0,
     ...overrides,
   };

@@ -1,5 +1,5 @@
+import { applyCatalogChanges, UnknownPaintTypeError } from './applyCatalogChanges';
 import { createCatalog } from './catalog';
-import { applyCatalogChanges, UnknownPaintTypeError } from './catalogData';
 import { buildCatalog, buildCatalogChanges, buildCatalogData } from '../../../test/buildCatalog';
 import { buildBrand, buildPaint } from '../../../test/buildPaint';
 import { runToCompletion } from '../scheduling/runToCompletion';
@@ -19,6 +19,20 @@ describe('createCatalog', () => {
     const catalog = createCatalog(JSON.parse(JSON.stringify(buildCatalogData([paint]))));
 
     expect(catalog.getPaint(paint.id)).toMatchObject({ ...paint });
+  });
+
+  it('restores a field that only one paint of a type has', () => {
+    const catalog = buildCatalog([buildPaint({ id: 'a', extra: 1 }), buildPaint({ id: 'b' })]);
+
+    expect(catalog.getAllPaints().map(paint => paint.extra)).toEqual([1, undefined]);
+  });
+
+  it('restores the differing traits of the paints of one type', () => {
+    const paints = [10, 23, 10].map((volumeMl, index) => buildPaint({ id: `${index}`, volumeMl }));
+
+    const catalog = buildCatalog(paints);
+
+    expect(catalog.getAllPaints().map(paint => paint.volumeMl)).toEqual([10, 23, 10]);
   });
 
   it('restores a paint that has no color', () => {
@@ -81,13 +95,19 @@ describe('createCatalog', () => {
     expect(getIds(catalog.getPaintsWithBarcode(scannedBarcode))).toEqual(['match']);
   });
 
+  it('ignores a barcode that only ends in the same digits', () => {
+    const catalog = buildCatalog([buildPaint({ barcodes: ['8429551709507'] })]);
+
+    expect(catalog.getPaintsWithBarcode('4950344069507')).toEqual([]);
+  });
+
   it('falls back to the English label of an attribute', () => {
     expect(buildCatalog([]).getAttributeLabel('finish.matte', 'ja')).toBe('Matte');
   });
 });
 
 describe('applyCatalogChanges', () => {
-  const data = buildCatalogData([
+  const currentCatalog = buildCatalog([
     buildPaint({ id: 'first', sortIndex: 0 }),
     buildPaint({ id: 'last', sortIndex: 2 }),
   ]);
@@ -95,7 +115,7 @@ describe('applyCatalogChanges', () => {
   it('inserts a new paint at its sortIndex', () => {
     const changes = buildCatalogChanges([buildPaint({ id: 'middle', sortIndex: 1 })]);
 
-    const catalog = createCatalog(runToCompletion(applyCatalogChanges(data, changes)));
+    const catalog = createCatalog(runToCompletion(applyCatalogChanges(currentCatalog, changes)));
 
     expect(getIds(catalog.getAllPaints())).toEqual(['first', 'middle', 'last']);
   });
@@ -103,9 +123,17 @@ describe('applyCatalogChanges', () => {
   it('replaces a changed paint', () => {
     const changes = buildCatalogChanges([buildPaint({ id: 'first', name: 'Renamed' })]);
 
-    const catalog = createCatalog(runToCompletion(applyCatalogChanges(data, changes)));
+    const catalog = createCatalog(runToCompletion(applyCatalogChanges(currentCatalog, changes)));
 
     expect(catalog.getAllPaints().map(paint => paint.name)).toEqual(['Renamed', 'Flat black']);
+  });
+
+  it('drops a paint that a complete download lacks', () => {
+    const changes = { ...buildCatalogChanges([buildPaint({ id: 'last' })]), isComplete: true };
+
+    const catalog = createCatalog(runToCompletion(applyCatalogChanges(currentCatalog, changes)));
+
+    expect(getIds(catalog.getAllPaints())).toEqual(['last']);
   });
 
   it('stops listing a removed id', () => {
@@ -114,20 +142,20 @@ describe('applyCatalogChanges', () => {
       [{ id: 'first', replacementId: 'new' }],
     );
 
-    const catalog = createCatalog(runToCompletion(applyCatalogChanges(data, changes)));
+    const catalog = createCatalog(runToCompletion(applyCatalogChanges(currentCatalog, changes)));
 
     expect(getIds(catalog.getAllPaints())).toEqual(['new', 'last']);
   });
 
   it('prefers a paint to an earlier removal of its id', () => {
-    const renamedData = buildCatalogData(
+    const renamedCatalog = buildCatalog(
       [buildPaint({ id: 'new' })],
       [{ id: 'old', replacementId: 'new' }],
     );
 
     const catalog = createCatalog(
       runToCompletion(
-        applyCatalogChanges(renamedData, buildCatalogChanges([buildPaint({ id: 'old' })])),
+        applyCatalogChanges(renamedCatalog, buildCatalogChanges([buildPaint({ id: 'old' })])),
       ),
     );
 
@@ -138,14 +166,14 @@ describe('applyCatalogChanges', () => {
     const type = { id: 'new-type', brandId: 'tamiya', name: 'Renamed' };
     const changes = buildCatalogChanges(['first', 'last'].map(id => buildPaint({ id, type })));
 
-    const catalog = createCatalog(runToCompletion(applyCatalogChanges(data, changes)));
+    const catalog = createCatalog(runToCompletion(applyCatalogChanges(currentCatalog, changes)));
 
     expect(catalog.findRenames(['tamiya/acrylics'])).toEqual({ 'tamiya/acrylics': 'new-type' });
   });
 
   it('throws instead of dropping a paint whose type is missing', () => {
-    expect(() => runToCompletion(applyCatalogChanges(data, buildCatalogChanges([])))).toThrow(
-      UnknownPaintTypeError,
-    );
+    expect(() =>
+      runToCompletion(applyCatalogChanges(currentCatalog, buildCatalogChanges([]))),
+    ).toThrow(UnknownPaintTypeError);
   });
 });

@@ -1,10 +1,4 @@
-import { groupBy, sortBy } from 'es-toolkit';
-
-import type { Brand, PaintType } from './paint';
-import { encodePaintBlocks, type PaintBlock, parsePaintBlock } from './paintBlocks';
-import { decodePaintTable } from './paintTable';
-import type { PaintRecord } from './paintTable';
-import type { SlicedTask } from '../scheduling/runInTimeSlices';
+import type { Brand, CatalogSection, PaintType } from './paint';
 
 export interface ColorStandard {
   /** Such as `RAL 7028`. */
@@ -12,8 +6,9 @@ export interface ColorStandard {
   hex: string | null;
 }
 
-/** Everything in the catalog except the paints. */
+/** Everything in the catalog except the paints. Each field is also a field of Catalog. */
 export interface CatalogMetadata {
+  /** Most popular first. */
   brands: readonly Brand[];
   types: readonly PaintType[];
   standards: readonly ColorStandard[];
@@ -22,89 +17,55 @@ export interface CatalogMetadata {
   attributeLabels: Readonly<Record<string, Readonly<Record<string, string>>>>;
 }
 
+/** Supplies the fields that a catalog of an older format lacks. */
+export const EMPTY_METADATA: CatalogMetadata = {
+  brands: [],
+  types: [],
+  standards: [],
+  standardsNotice: '',
+  attributeLabels: {},
+};
+
 /** An id that left the catalog, and the id that the same paint or type has now. */
 export interface PaintRemoval {
   id: string;
   replacementId: string;
 }
 
-export interface CatalogChanges {
-  metadata: CatalogMetadata;
-  records: readonly PaintRecord[];
-  removals: readonly PaintRemoval[];
+/** What is known of a type's paints before they are parsed. */
+export interface TypeSummary {
+  section: CatalogSection;
+  paintCount: number;
 }
 
-/** The catalog as one JSON value. */
+/** The entries of a Map from a key to the indexes of the paints that have it. */
+export type PaintLookup = readonly (readonly [key: string, paintIndexes: readonly number[]])[];
+
+/** The stored form of the catalog. Paints are ordered by brand popularity, then type, then code. */
 export interface CatalogData {
   metadata: CatalogMetadata;
-  /** Ordered by brand popularity, then type, then code. */
-  blocks: readonly PaintBlock[];
-  /** The number of paints for each element of metadata.types. */
-  typePaintCounts: readonly number[];
   removals: readonly PaintRemoval[];
+  /** One for each element of metadata.types. */
+  typeSummaries: readonly TypeSummary[];
+  /** The result of formatPaintsJson for each element of metadata.types. */
+  paintsJsons: readonly string[];
+  /** By paintIndex. */
+  paintIds: readonly string[];
+  /** By getIdPrefix. */
+  idLookup: PaintLookup;
+  standardLookup: PaintLookup;
+  /** By variantGroupId, without the default variant, whose id is the key. */
+  variantLookup: PaintLookup;
+  /** By getBarcodeSuffix. */
+  barcodeLookup: PaintLookup;
 }
 
-export class UnknownPaintTypeError extends Error {
-  constructor(typeId: string) {
-    super(`a paint has typeId ${typeId}, which is not in the metadata`);
-  }
+/** `tamiya/` for `tamiya/flat-black`. A key for each whole id would double the time to load. */
+export function getIdPrefix(paintId: string): string {
+  return paintId.slice(0, paintId.indexOf('/') + 1);
 }
 
-export const EMPTY_CATALOG_DATA: CatalogData = {
-  metadata: { brands: [], types: [], standards: [], standardsNotice: '', attributeLabels: {} },
-  blocks: [],
-  typePaintCounts: [],
-  removals: [],
-};
-
-function sortMetadata(metadata: CatalogMetadata): CatalogMetadata {
-  const brands = sortBy(metadata.brands, ['popularityRank']);
-  const typesByBrandId = groupBy(metadata.types, type => type.brandId);
-  return { ...metadata, brands, types: brands.flatMap(brand => typesByBrandId[brand.id] ?? []) };
-}
-
-/** Of two items with one id, the later one is kept. */
-function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
-  return new Map(items.map(item => [item.id, item]));
-}
-
-/** Applies a download. Throws if it would lose a paint whose type is not in changes.metadata. */
-export function* applyCatalogChanges(
-  data: CatalogData,
-  changes: CatalogChanges,
-): SlicedTask<CatalogData> {
-  const metadata = sortMetadata(changes.metadata);
-  const changedRecordById = indexById(changes.records);
-  const removalById = indexById([...data.removals, ...changes.removals]);
-  const typeById = indexById(metadata.types);
-
-  const recordsByTypeId = groupBy(Array.from(changedRecordById.values()), record => record.typeId);
-  for (const block of data.blocks) {
-    for (const record of decodePaintTable(parsePaintBlock(block))) {
-      const { id, typeId } = record;
-      const newRecord = changedRecordById.get(removalById.get(id)?.replacementId ?? id);
-      if (!newRecord && !removalById.has(id)) (recordsByTypeId[typeId] ??= []).push(record);
-      // The server reports no renames of types, so a missing type follows its paints.
-      if (newRecord && !typeById.has(typeId)) {
-        removalById.set(typeId, { id: typeId, replacementId: newRecord.typeId });
-      }
-    }
-    yield 0;
-  }
-
-  const unknownTypeId = Object.keys(recordsByTypeId).find(typeId => !typeById.has(typeId));
-  if (unknownTypeId !== undefined) throw new UnknownPaintTypeError(unknownTypeId);
-
-  const sortedRecords: PaintRecord[] = [];
-  const typePaintCounts: number[] = [];
-  for (const type of metadata.types) {
-    const records = recordsByTypeId[type.id] ?? [];
-    sortedRecords.push(...records.sort((first, second) => first.sortIndex - second.sortIndex));
-    typePaintCounts.push(records.length);
-    yield 0;
-  }
-  const removals = Array.from(removalById.values()).filter(
-    ({ id }) => !changedRecordById.has(id) && !typeById.has(id),
-  );
-  return { metadata, blocks: yield* encodePaintBlocks(sortedRecords), typePaintCounts, removals };
+/** A key for each whole barcode would cost 3.5 MB of heap. About 35 paints share one suffix. */
+export function getBarcodeSuffix(barcode: string): string {
+  return barcode.slice(-3);
 }

@@ -1,4 +1,4 @@
-import type { AppearanceCategory, Paint } from './paint';
+import { type AppearanceCategory, DEFAULT_PAINT_FIELDS, type Paint } from './paint';
 import { convertHexToLab } from '../color/convertColor';
 import type { CustomPaint } from '../inventory/customPaint';
 import { memoizeByReference } from '../memoizeByReference';
@@ -12,6 +12,7 @@ export const ATTRIBUTE_KEY_BY_APPEARANCE: Record<AppearanceCategory, string> = {
 
 function buildPaint({ id, brandName, code, name, hex, appearanceCategory }: CustomPaint): Paint {
   return {
+    ...DEFAULT_PAINT_FIELDS,
     id,
     brand: {
       id: `custom/${normalizeText(brandName)}`,
@@ -24,7 +25,6 @@ function buildPaint({ id, brandName, code, name, hex, appearanceCategory }: Cust
     name,
     hex,
     lab: hex === null ? null : convertHexToLab(hex),
-    standards: [],
     binder: null,
     attributeKeys: appearanceCategory ? [ATTRIBUTE_KEY_BY_APPEARANCE[appearanceCategory]] : [],
     appearanceCategory: appearanceCategory ?? 'opaque',
@@ -32,9 +32,6 @@ function buildPaint({ id, brandName, code, name, hex, appearanceCategory }: Cust
     volumeMl: null,
     variantGroupId: id,
     isDiscontinued: false,
-    replacementId: null,
-    codeAliases: [],
-    barcodes: [],
     sortIndex: 0,
   };
 }

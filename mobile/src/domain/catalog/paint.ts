@@ -52,3 +52,14 @@ export interface Paint {
   /** Orders the paints of one type by code: XF-2 before XF-10. */
   sortIndex: number;
 }
+
+/** The cache omits these values, and all paints that have one share it in memory. */
+export const DEFAULT_PAINT_FIELDS = {
+  code: null,
+  hex: null,
+  lab: null,
+  standards: [],
+  replacementId: null,
+  codeAliases: [],
+  barcodes: [],
+} satisfies Partial<Paint>;

@@ -17,9 +17,7 @@ export function getTypesInSection(
 ): PaintType[] {
   return catalog
     .getTypesOfBrand(brandId)
-    .filter(
-      ({ id }) => catalog.getTraitsAt(catalog.getIndexRangeOfType(id).start).section === section,
-    );
+    .filter(({ id }) => catalog.getSectionOfType(id) === section);
 }
 
 /** Returns the brands that have paints in section, most popular first. */
@@ -33,7 +31,7 @@ export function summarizeBrands(catalog: Catalog, section: CatalogSection): Bran
   });
 }
 
-/** Returns about sampleCount evenly spaced paints of a brand without building the others. */
+/** Returns about sampleCount evenly spaced paints of a brand. */
 export function sampleBrandPaints(
   catalog: Catalog,
   summary: BrandSummary,

@@ -18,7 +18,7 @@ interface NearestPaintOptions {
 const MAX_LIGHTNESS = 100;
 
 /** Bucket i holds the paints whose L* rounds to i. */
-const getLightnessIndex = memoizeByReference((paints: readonly Paint[]) => {
+export const getLightnessIndex = memoizeByReference((paints: readonly Paint[]) => {
   const buckets = Array.from({ length: MAX_LIGHTNESS + 1 }, (): ColoredPaint[] => []);
   for (const paint of paints) {
     if (hasColor(paint)) buckets[Math.round(paint.lab[0])]?.push(paint);

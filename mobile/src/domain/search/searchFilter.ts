@@ -1,5 +1,4 @@
-import type { Binder } from '../catalog/paint';
-import type { PaintTraits } from '../catalog/paintTable';
+import type { Binder, Paint } from '../catalog/paint';
 
 export const FINISH_KEYS = [
   'finish.matte',
@@ -32,14 +31,10 @@ export function countActiveFilters(filter: SearchFilter): number {
   return flagCount + filter.binders.length + filter.finishKeys.length;
 }
 
-export function matchesFilter(
-  filter: SearchFilter,
-  traits: PaintTraits,
-  isOwned: boolean,
-): boolean {
+export function matchesFilter(filter: SearchFilter, paint: Paint, isOwned: boolean): boolean {
   const { ownership, binders, finishKeys } = filter;
   if (ownership === (isOwned ? 'notOwned' : 'owned')) return false;
-  if (filter.isDiscontinuedHidden && traits.isDiscontinued) return false;
-  if (binders.length > 0 && !(traits.binder && binders.includes(traits.binder))) return false;
-  return finishKeys.length === 0 || finishKeys.some(key => traits.attributeKeys.includes(key));
+  if (filter.isDiscontinuedHidden && paint.isDiscontinued) return false;
+  if (binders.length > 0 && !(paint.binder && binders.includes(paint.binder))) return false;
+  return finishKeys.length === 0 || finishKeys.some(key => paint.attributeKeys.includes(key));
 }

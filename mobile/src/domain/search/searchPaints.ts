@@ -104,10 +104,8 @@ export function searchPaints(
       if (paintByGroupId.size >= maxResultCount) return;
       const ownedVariant = ownedVariantByIndex.get(paintIndex);
       if (isOwnedRequired && !ownedVariant) continue;
-      // Reading the traits avoids building the many paints that the filter rejects.
-      if (matchesFilter(filter, catalog.getTraitsAt(paintIndex), ownedVariant !== undefined)) {
-        addPaint(ownedVariant ?? catalog.getPaintAt(paintIndex));
-      }
+      const paint = catalog.getPaintAt(paintIndex);
+      if (matchesFilter(filter, paint, ownedVariant !== undefined)) addPaint(ownedVariant ?? paint);
     }
   }
   function addTier(getIndexes: GetIndexes): void {

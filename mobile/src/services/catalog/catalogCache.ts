@@ -1,28 +1,34 @@
 import {
   type CachedCatalog,
+  CATALOG_FORMAT_VERSION,
   formatCacheFile,
   formatCatalogFile,
   parseCacheFile,
   parseCatalogFile,
+  SEARCH_INDEX_FORMAT_VERSION,
 } from './catalogFiles';
-import {
-  type CachedSearchIndex,
-  formatSearchIndexFile,
-  parseSearchIndexFile,
-} from './searchIndexFile';
+import { migrateCatalogFile } from './migrateCatalogFile';
 import type { FileStore } from '../../adapters/FileStore';
 import type { Logger } from '../../adapters/Logger';
-import type { PaintTable } from '../../domain/catalog/paintTable';
+import type { PaintRecord } from '../../domain/catalog/applyCatalogChanges';
 import { runInTimeSlices } from '../../domain/scheduling/runInTimeSlices';
+import type { SearchIndex } from '../../domain/search/searchIndex';
+import { CATALOG_DIRECTORY } from '../cacheDirectories';
+
+interface CachedSearchIndex {
+  /** The updatedAt of the catalog that was indexed. */
+  updatedAt: string | null;
+  index: SearchIndex;
+}
 
 /** A page of an unfinished download. */
 export interface CachedPage {
   updatedSince: string | null;
-  table: PaintTable;
+  records: PaintRecord[];
   nextCursor: string;
 }
 
-/** Each read resolves with null for a file that is missing, corrupt or of another formatVersion. */
+/** Each read resolves with null for a file that is missing, corrupt or of an unknown format. */
 export interface CatalogCache {
   readCatalog(): Promise<CachedCatalog | null>;
   writeCatalog(catalog: CachedCatalog): Promise<void>;
@@ -33,10 +39,9 @@ export interface CatalogCache {
   removePages(): Promise<void>;
 }
 
-const CACHE_DIRECTORY = 'catalog';
-const CATALOG_PATH = `${CACHE_DIRECTORY}/catalog.json`;
-const SEARCH_INDEX_PATH = `${CACHE_DIRECTORY}/search-index.json`;
-const PAGE_DIRECTORY = `${CACHE_DIRECTORY}/download`;
+const CATALOG_PATH = `${CATALOG_DIRECTORY}/catalog.json`;
+const SEARCH_INDEX_PATH = `${CATALOG_DIRECTORY}/search-index.json`;
+const PAGE_DIRECTORY = `${CATALOG_DIRECTORY}/download`;
 
 function getPagePath(pageIndex: number): string {
   return `${PAGE_DIRECTORY}/${pageIndex}.json`;
@@ -52,15 +57,37 @@ export function createCatalogCache(fileStore: FileStore, logger: Logger): Catalo
     }
   }
 
+  function writeCatalog(catalog: CachedCatalog): Promise<void> {
+    return fileStore.writeText(CATALOG_PATH, formatCatalogFile(catalog));
+  }
+
+  async function migrateCatalog(text: string): Promise<CachedCatalog | null> {
+    try {
+      const catalog = await runInTimeSlices(migrateCatalogFile(text));
+      if (catalog === null) return null;
+      // After a failed write, the next launch migrates the file again.
+      await writeCatalog(catalog).catch(error => logger.logError('writeMigratedCatalog', error));
+      return catalog;
+    } catch (error) {
+      logger.logError('migrateCatalogFile', error);
+      return null;
+    }
+  }
+
   return {
-    readCatalog: async () => parseCatalogFile(await readText(CATALOG_PATH)),
-    writeCatalog: catalog => fileStore.writeText(CATALOG_PATH, formatCatalogFile(catalog)),
+    async readCatalog() {
+      const text = await readText(CATALOG_PATH);
+      return parseCatalogFile(text) ?? migrateCatalog(text);
+    },
+    writeCatalog,
     readSearchIndex: async () =>
-      runInTimeSlices(parseSearchIndexFile(await readText(SEARCH_INDEX_PATH))),
-    writeSearchIndex: index => fileStore.writeText(SEARCH_INDEX_PATH, formatSearchIndexFile(index)),
-    readPage: async pageIndex => parseCacheFile(await readText(getPagePath(pageIndex))),
+      parseCacheFile(SEARCH_INDEX_FORMAT_VERSION, await readText(SEARCH_INDEX_PATH)),
+    writeSearchIndex: index =>
+      fileStore.writeText(SEARCH_INDEX_PATH, formatCacheFile(SEARCH_INDEX_FORMAT_VERSION, index)),
+    readPage: async pageIndex =>
+      parseCacheFile(CATALOG_FORMAT_VERSION, await readText(getPagePath(pageIndex))),
     writePage: (pageIndex, page) =>
-      fileStore.writeText(getPagePath(pageIndex), formatCacheFile(page)),
+      fileStore.writeText(getPagePath(pageIndex), formatCacheFile(CATALOG_FORMAT_VERSION, page)),
     removePages: () => fileStore.removeDirectory(PAGE_DIRECTORY),
   };
 }

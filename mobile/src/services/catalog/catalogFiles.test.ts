@@ -1,8 +1,6 @@
-import { range } from 'es-toolkit';
-
 import { formatCatalogFile, parseCatalogFile } from './catalogFiles';
 import { buildCatalogData } from '../../../test/buildCatalog';
-import { buildPaint } from '../../../test/buildPaint';
+import { buildBrand, buildPaint } from '../../../test/buildPaint';
 import { createCatalog } from '../../domain/catalog/catalog';
 
 function formatPaints(paints) {
@@ -10,14 +8,16 @@ function formatPaints(paints) {
 }
 
 describe('parseCatalogFile', () => {
-  it('finds a paint in a later block', () => {
-    const paints = range(1200).map(index =>
-      buildPaint({ id: `paint-${index}`, name: `Paint ${index}`, sortIndex: index }),
-    );
+  it('finds a paint of a later type', () => {
+    const brand = buildBrand({ id: 'revell', popularityRank: 2 });
+    const text = formatPaints([
+      buildPaint(),
+      buildPaint({ id: 'revell/rust', name: 'Rust', brand }),
+    ]);
 
-    const catalog = createCatalog(parseCatalogFile(formatPaints(paints)).data);
+    const catalog = createCatalog(parseCatalogFile(text).data);
 
-    expect(catalog.getPaint('paint-1100').name).toBe('Paint 1100');
+    expect(catalog.getPaint('revell/rust').name).toBe('Rust');
   });
 
   it.each(['Olive\nDrab', 'Olivgrün', '濃緑色'])('restores the name %j', name => {
@@ -28,7 +28,7 @@ describe('parseCatalogFile', () => {
     expect(catalog.getPaint('paint').name).toBe(name);
   });
 
-  it('returns null for a file that is truncated at the end of a block', () => {
+  it('returns null for a file that is truncated at the end of a line', () => {
     const text = formatPaints([buildPaint()]);
 
     expect(parseCatalogFile(text.slice(0, text.lastIndexOf('\n')))).toBeNull();

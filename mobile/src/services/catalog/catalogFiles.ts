@@ -1,56 +1,52 @@
-import { chunk, isPlainObject } from 'es-toolkit';
+import { isPlainObject } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { CatalogData } from '../../domain/catalog/catalogData';
+import { escapeNonAscii } from '../../domain/escapeNonAscii';
 import { parseStoredJson } from '../../domain/parseStoredJson';
 
 export interface CachedCatalog {
-  /** The server's catalogUpdatedAt, which the next refresh sends as updatedSince. */
-  updatedAt: string;
+  /**
+   * The server's catalogUpdatedAt, which the next refresh sends as updatedSince. null for a catalog
+   * that was migrated from an older format, so that the next refresh downloads every paint.
+   */
+  updatedAt: string | null;
   data: CatalogData;
 }
 
-type CatalogSummary = Omit<CatalogData, 'blocks'> & Pick<CachedCatalog, 'updatedAt'>;
+type CatalogSummary = Omit<CatalogData, 'paintsJsons'> & Pick<CachedCatalog, 'updatedAt'>;
 
-/** Increment for any change to CatalogData, to SearchIndex or to the terms that are indexed. */
-const FORMAT_VERSION = 2;
+/** Increment in a release that changes CatalogData or Paint, and extend migrateCatalogFile. */
+export const CATALOG_FORMAT_VERSION = 3;
+/** Increment in a release that changes SearchIndex or its terms. The app then builds a new index. */
+export const SEARCH_INDEX_FORMAT_VERSION = 3;
 
-// Validating each of the 54,000 rows would take several times as long as parsing them.
-const cacheFileSchema = z.object({
-  formatVersion: z.literal(FORMAT_VERSION),
-  content: z.custom(isPlainObject),
-});
-
-/** One character outside ASCII would double the size of the whole string in memory. */
-export function escapeNonAscii(json: string): string {
-  return json.replace(
-    /[\u0080-\uffff]/g,
-    text => `\\u${text.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
-}
-
-export function formatCacheFile(content: object): string {
-  return escapeNonAscii(JSON.stringify({ formatVersion: FORMAT_VERSION, content }));
+export function formatCacheFile(formatVersion: number, content: object): string {
+  return JSON.stringify({ formatVersion, content });
 }
 
 /** Returns null for text that is corrupt or of another formatVersion. */
-export function parseCacheFile<Content>(text: string): Content | null {
-  return (parseStoredJson(cacheFileSchema, text)?.content as Content | undefined) ?? null;
+export function parseCacheFile<Content>(formatVersion: number, text: string): Content | null {
+  // Validating the content would take several times as long as parsing it.
+  const schema = z.object({
+    formatVersion: z.literal(formatVersion),
+    content: z.custom<Content>(isPlainObject),
+  });
+  return parseStoredJson(schema, text)?.content ?? null;
 }
 
-/** Two lines for each block, then the summary. A truncated file therefore has no valid summary. */
-export function formatCatalogFile({ updatedAt, data: { blocks, ...rest } }: CachedCatalog): string {
-  const summary: CatalogSummary = { updatedAt, ...rest };
-  const blockLines = blocks.flatMap(({ idsJson, tableJson }) => [idsJson, tableJson]);
-  return [...blockLines.map(escapeNonAscii), formatCacheFile(summary)].join('\n');
+/** One line for each type, then the summary. A truncated file therefore has no valid summary. */
+export function formatCatalogFile({ updatedAt, data }: CachedCatalog): string {
+  const { paintsJsons, ...otherData } = data;
+  const summary: CatalogSummary = { updatedAt, ...otherData };
+  const summaryLine = escapeNonAscii(formatCacheFile(CATALOG_FORMAT_VERSION, summary));
+  return [...paintsJsons, summaryLine].join('\n');
 }
 
-/** Parses only the summary, so that a launch does not wait for the paints that it does not show. */
 export function parseCatalogFile(text: string): CachedCatalog | null {
   const lines = text.split('\n');
-  const summary = parseCacheFile<CatalogSummary>(lines.pop()!);
+  const summary = parseCacheFile<CatalogSummary>(CATALOG_FORMAT_VERSION, lines.at(-1)!);
   if (summary === null) return null;
-  const { updatedAt, ...rest } = summary;
-  const blocks = chunk(lines, 2).map(pair => ({ idsJson: pair[0]!, tableJson: pair[1]! }));
-  return { updatedAt, data: { ...rest, blocks } };
+  const { updatedAt, ...otherData } = summary;
+  return { updatedAt, data: { ...otherData, paintsJsons: lines.slice(0, -1) } };
 }

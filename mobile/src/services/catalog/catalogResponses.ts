@@ -1,5 +1,5 @@
+import type { PaintRecord } from '../../domain/catalog/applyCatalogChanges';
 import type { CatalogMetadata } from '../../domain/catalog/catalogData';
-import type { PaintRecord } from '../../domain/catalog/paintTable';
 import type { components } from '../api/schema.generated';
 
 type Schemas = components['schemas'];
@@ -14,8 +14,10 @@ export interface MetadataResponses {
 }
 
 export function convertPaintResponse(paint: Schemas['Paint']): PaintRecord {
+  // The cache stores every field of the result. The metadata supplies the brand and the labels.
+  const { brandId, attributes, name, ...fields } = paint;
   // A pot carries one name in every country, and the server files it under English.
-  return { ...paint, name: paint.name.en ?? '' };
+  return { ...fields, name: name.en ?? '' };
 }
 
 export function convertMetadataResponses(responses: MetadataResponses): CatalogMetadata {

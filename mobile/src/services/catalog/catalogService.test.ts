@@ -3,6 +3,7 @@ import { buildCatalogChanges } from '../../../test/buildCatalog';
 import { buildBrand, buildPaint } from '../../../test/buildPaint';
 import { createFakeFileStore } from '../../../test/createFakeStorage';
 import { createMockedApiClient } from '../../../test/createMockedApiClient';
+import FORMAT_2_FILES from '../../../test/formatFixtures/catalogFormat2.json';
 import { searchPaints, type IndexedCatalog } from '../../domain/search/searchPaints';
 
 const PAINTS = ['black', 'white', 'red'].map((id, sortIndex) =>
@@ -42,6 +43,11 @@ function serveCatalog({
     };
     return [200, page];
   });
+}
+
+function failAllRequests() {
+  api.reset();
+  api.onAny().networkError();
 }
 
 function createService() {
@@ -137,8 +143,17 @@ describe('with a cache', () => {
   });
 
   it('searches the cached catalog while the server is unreachable', async () => {
-    api.reset();
-    api.onAny().networkError();
+    failAllRequests();
+
+    const { indexedCatalog } = await launchService();
+
+    expect(findPaintIds(indexedCatalog, 'white')).toEqual(['white']);
+  });
+
+  it('builds the search index again when only its formatVersion is unknown', async () => {
+    const content = { updatedAt: 'v1', index: {} };
+    fileStore.files.set('catalog/search-index.json', JSON.stringify({ formatVersion: 0, content }));
+    failAllRequests();
 
     const { indexedCatalog } = await launchService();
 
@@ -183,9 +198,9 @@ describe('with a cache', () => {
     expect((await launchService()).paintIds).toEqual(['black', 'white', 'red']);
   });
 
-  it('downloads everything again when one block of the cache is corrupt', async () => {
+  it('downloads everything again when one line of the cache is corrupt', async () => {
     const text = fileStore.files.get('catalog/catalog.json');
-    fileStore.files.set('catalog/catalog.json', text.replace('"rows"', '\0'));
+    fileStore.files.set('catalog/catalog.json', text.replace('"traits"', '\0'));
     const service = createService();
 
     await service.refreshCatalog();
@@ -203,5 +218,55 @@ describe('with a cache', () => {
     });
 
     expect((await launchService()).paintIds).toEqual(['other']);
+  });
+});
+
+describe('with a cache of format 2', () => {
+  beforeEach(() => {
+    Object.entries(FORMAT_2_FILES).forEach(([path, text]) => fileStore.files.set(path, text));
+    failAllRequests();
+  });
+
+  it('searches it while the server is unreachable', async () => {
+    const { indexedCatalog } = await launchService();
+
+    expect(findPaintIds(indexedCatalog, 'XF-1')).toEqual(['tamiya/flat-black']);
+  });
+
+  it('migrates it only on the first launch', async () => {
+    await launchService();
+    jest.spyOn(fileStore, 'writeText');
+
+    await launchService();
+
+    expect(fileStore.writeText).not.toHaveBeenCalled();
+  });
+
+  it('opens it when the migrated file cannot be written', async () => {
+    fileStore.writeText = jest.fn().mockRejectedValue(new Error('ENOSPC'));
+
+    expect((await launchService()).catalog.paintCount).toBe(3);
+  });
+
+  it('requests every paint once the server is reachable', async () => {
+    await launchService();
+    serveCatalog();
+
+    await launchService();
+
+    expect(getPaintRequestParams()[0].updatedSince).toBeNull();
+  });
+
+  it('replaces it although the timestamp of the server is unchanged', async () => {
+    serveCatalog({ updatedAt: '2027-01-01T00:00:00Z' });
+
+    expect((await launchService()).paintIds).toEqual(['black', 'white', 'red']);
+  });
+
+  it('downloads everything when one of its lines is corrupt', async () => {
+    fileStore.files.set('catalog/catalog.json', FORMAT_2_FILES['catalog/catalog.json'].slice(1));
+    serveCatalog();
+
+    expect((await launchService()).paintIds).toEqual(['black', 'white', 'red']);
   });
 });

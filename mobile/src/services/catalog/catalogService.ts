@@ -3,12 +3,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createCatalogCache } from './catalogCache';
 import type { CachedCatalog } from './catalogFiles';
-import { downloadCatalog, type DownloadProgress } from './downloadCatalog';
+import { type CurrentCatalog, downloadCatalog, type DownloadProgress } from './downloadCatalog';
 import type { FileStore } from '../../adapters/FileStore';
 import type { Logger } from '../../adapters/Logger';
+import { UnknownPaintTypeError } from '../../domain/catalog/applyCatalogChanges';
 import { buildAllPaints } from '../../domain/catalog/buildAllPaints';
 import { createCatalog, type Catalog } from '../../domain/catalog/catalog';
-import { UnknownPaintTypeError } from '../../domain/catalog/catalogData';
+import { getLightnessIndex } from '../../domain/color/nearestPaints';
 import { runInTimeSlices } from '../../domain/scheduling/runInTimeSlices';
 import { buildCatalogIndex } from '../../domain/search/searchIndex';
 import type { IndexedCatalog } from '../../domain/search/searchPaints';
@@ -56,12 +57,11 @@ export function createCatalogService({
     failure: null,
   }));
   const refreshMutex = new Mutex();
-  let current: CachedCatalog | null = null;
+  let current: CurrentCatalog | null = null;
   let indexing = new AbortController();
 
   async function loadSearchIndex(
-    catalog: Catalog,
-    updatedAt: string,
+    { catalog, updatedAt }: CurrentCatalog,
     signal: AbortSignal,
   ): Promise<void> {
     const cached = await cache.readSearchIndex();
@@ -77,19 +77,20 @@ export function createCatalogService({
         .writeSearchIndex({ updatedAt, index })
         .catch(error => logger.logError('writeSearchIndex', error));
     }
-    // The first scan or color search would otherwise do this work within one tap.
-    await runInTimeSlices(catalog.buildLookups(), { signal });
-    await runInTimeSlices(buildAllPaints(catalog), { signal });
   }
 
-  /** Publishes at once. The result rejects if a block of cachedCatalog cannot be parsed. */
-  async function publishCatalog(cachedCatalog: CachedCatalog): Promise<void> {
-    current = cachedCatalog;
-    const catalog = createCatalog(cachedCatalog.data);
+  /** Publishes at once. The result rejects if the paints of a type cannot be parsed. */
+  async function publishCatalog({ updatedAt, data }: CachedCatalog): Promise<void> {
+    const catalog = createCatalog(data);
+    current = { catalog, updatedAt };
     store.setState({ catalog });
     indexing.abort();
     indexing = new AbortController();
-    await loadSearchIndex(catalog, cachedCatalog.updatedAt, indexing.signal);
+    const { signal } = indexing;
+    await loadSearchIndex(current, signal);
+    // The first color search would otherwise do this work within one tap.
+    const paints = await runInTimeSlices(buildAllPaints(catalog), { signal });
+    if (paints) getLightnessIndex(paints);
   }
 
   function replaceCorruptCatalog(error: unknown): Promise<void> {
@@ -117,9 +118,9 @@ export function createCatalogService({
         return downloadCatalog(dependencies, null);
       },
     );
-    if (downloaded === current) return;
+    if (downloaded === null) return;
     await cache.writeCatalog(downloaded);
-    void publishCatalog(downloaded);
+    publishCatalog(downloaded).catch(error => logger.logError('publishCatalog', error));
     await cache.removePages();
   }
 

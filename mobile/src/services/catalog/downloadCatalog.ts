@@ -2,14 +2,18 @@ import { fetchCatalogMetadata, fetchPaintPage } from './catalogApi';
 import type { CachedPage, CatalogCache } from './catalogCache';
 import type { CachedCatalog } from './catalogFiles';
 import { convertPaintResponse } from './catalogResponses';
-import { applyCatalogChanges, EMPTY_CATALOG_DATA } from '../../domain/catalog/catalogData';
-import { decodePaintTable, encodePaintTable } from '../../domain/catalog/paintTable';
+import { applyCatalogChanges } from '../../domain/catalog/applyCatalogChanges';
+import type { Catalog } from '../../domain/catalog/catalog';
 import { runInTimeSlices } from '../../domain/scheduling/runInTimeSlices';
 import type { ApiClient } from '../api/apiClient';
 
 export interface DownloadProgress {
   paintCount: number;
   totalCount: number;
+}
+
+export interface CurrentCatalog extends Pick<CachedCatalog, 'updatedAt'> {
+  catalog: Catalog;
 }
 
 type PageCache = Pick<CatalogCache, 'readPage' | 'writePage'>;
@@ -31,16 +35,16 @@ async function readPages(pageCache: PageCache, updatedSince: string | null): Pro
 }
 
 /**
- * Downloads what changed since current, or everything if it is null, and continues after the pages
- * that an interrupted call left in pageCache. Resolves with current itself if nothing changed.
+ * Downloads what changed since current.updatedAt, or everything without one, and continues after
+ * the pages that an interrupted call left in pageCache. Resolves with null if nothing changed.
  */
 export async function downloadCatalog(
   { apiClient, pageCache, onProgress }: Dependencies,
-  current: CachedCatalog | null,
-): Promise<CachedCatalog> {
+  current: CurrentCatalog | null,
+): Promise<CachedCatalog | null> {
   const updatedSince = current?.updatedAt ?? null;
   const cachedPages = await readPages(pageCache, updatedSince);
-  const records = cachedPages.flatMap(({ table }) => decodePaintTable(table));
+  const records = cachedPages.flatMap(cachedPage => cachedPage.records);
 
   let page = await fetchPaintPage(apiClient, updatedSince, cachedPages.at(-1)?.nextCursor ?? null);
   for (let pageIndex = cachedPages.length; page.nextCursor !== null; pageIndex++) {
@@ -50,11 +54,7 @@ export async function downloadCatalog(
     onProgress({ paintCount: records.length, totalCount });
     [page] = await Promise.all([
       fetchPaintPage(apiClient, updatedSince, nextCursor),
-      pageCache.writePage(pageIndex, {
-        updatedSince,
-        table: encodePaintTable(pageRecords),
-        nextCursor,
-      }),
+      pageCache.writePage(pageIndex, { updatedSince, records: pageRecords, nextCursor }),
     ]);
   }
   records.push(...page.items.map(convertPaintResponse));
@@ -62,15 +62,10 @@ export async function downloadCatalog(
 
   // Only the last page carries the removals, and the metadata must be at least as new as that page.
   const { removals, catalogUpdatedAt: updatedAt } = page;
-  if (current && updatedAt === current.updatedAt) return current;
+  if (updatedAt === updatedSince) return null;
   const metadata = await fetchCatalogMetadata(apiClient);
-  const data = await runInTimeSlices(
-    applyCatalogChanges(current?.data ?? EMPTY_CATALOG_DATA, {
-      metadata,
-      records,
-      removals,
-    }),
-  );
+  const changes = { metadata, records, removals, isComplete: updatedSince === null };
+  const data = await runInTimeSlices(applyCatalogChanges(current?.catalog ?? null, changes));
   // runInTimeSlices resolves with null only when a signal aborts it.
   return { updatedAt, data: data! };
 }

@@ -47,6 +47,21 @@ it('replaces a former id that a sync brings', async () => {
   ]);
 });
 
+it.each([
+  ['catalogService', { progress: { paintCount: 1, totalCount: 2 } }],
+  ['inventoryService', { unsyncedEditCount: 0 }],
+])('searches no renames when %s only sets %j', async (serviceName, state) => {
+  const services = startFollowing('new');
+  const findRenames = jest.fn(() => ({}));
+  services.catalogService.store.setState({ catalog: { findRenames } });
+  findRenames.mockClear();
+
+  services[serviceName].store.setState(state);
+  await jest.runAllTimersAsync();
+
+  expect(findRenames).not.toHaveBeenCalled();
+});
+
 it('dispatches nothing when every id is current', () => {
   const { catalogService, dispatchEdit } = startFollowing('new');
 
@@ -60,7 +75,7 @@ it('does not repeat an edit that could not be written', async () => {
   catalogService.store.setState({ catalog: RENAMING_CATALOG });
   await jest.runAllTimersAsync();
 
-  inventoryService.store.setState({});
+  inventoryService.store.setState({ inventory: buildInventory(buildOwnEdit('old')) });
   await jest.runAllTimersAsync();
 
   expect(dispatchEdit).toHaveBeenCalledTimes(1);

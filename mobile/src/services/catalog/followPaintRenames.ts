@@ -33,8 +33,12 @@ export function followPaintRenames(
   const scheduleReplacement = debounce(replaceFormerIds, EDIT_DEBOUNCE_MS);
   const subscriptions = [
     scheduleReplacement.cancel,
-    catalogService.store.subscribe(replaceFormerIds),
-    inventoryService.store.subscribe(scheduleReplacement),
+    catalogService.store.subscribe((state, previousState) => {
+      if (state.catalog !== previousState.catalog) replaceFormerIds();
+    }),
+    inventoryService.store.subscribe((state, previousState) => {
+      if (state.inventory !== previousState.inventory) scheduleReplacement();
+    }),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

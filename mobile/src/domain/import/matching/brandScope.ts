@@ -3,7 +3,7 @@ import { intersection, memoize, once, sortBy } from 'es-toolkit';
 import { getCodeFormat } from './paintKeys';
 import type { QueryKeys } from './paintKeys';
 import { getWordSpellings, splitMatchWords } from './splitMatchWords';
-import type { IndexRange } from '../../catalog/catalog';
+import type { IndexRange } from '../../catalog/paintReader';
 import { normalizeCode, removeLeadingZeros } from '../../paintText/normalize';
 import { SCORE_BIT_COUNT, SCORE_MASK } from '../../search/matchScore';
 import type { IndexedCatalog } from '../../search/searchPaints';
