@@ -1,8 +1,10 @@
 import { takeWhile, uniq } from 'es-toolkit';
 
+import type { ConflictNoticeService } from './conflictNoticeService';
 import type { SnapshotApi } from './snapshotApi';
 import type { Adapters } from '../../adapters/Adapters';
 import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
+import { findConflictNotices } from '../../domain/inventory/conflictNotices';
 import { purgeDeletedRecords, reinsertDroppedRecords } from '../../domain/inventory/deletedRecords';
 import { isRestoreEdit, type QueuedEdit } from '../../domain/inventory/queuedEdit';
 import {
@@ -22,7 +24,8 @@ import type { SyncedSnapshot } from '../inventory/snapshotCache';
 type ExchangeResult = 'complete' | 'incomplete' | FormatProblem;
 
 export interface ExchangeDependencies {
-  adapters: Pick<Adapters, 'device' | 'keyValueStore' | 'logger'>;
+  adapters: Pick<Adapters, 'device' | 'fileStore' | 'keyValueStore' | 'logger'>;
+  conflictNotices: ConflictNoticeService;
   inventory: InventoryService;
   recoveryCopies: RecoveryCopies;
   snapshotApi: SnapshotApi;
@@ -37,7 +40,7 @@ function takeBatch(pendingEdits: QueuedEdit[]): QueuedEdit[] {
 export function createSnapshotExchange(
   dependencies: ExchangeDependencies,
 ): () => Promise<ExchangeResult> {
-  const { adapters, inventory, recoveryCopies, snapshotApi } = dependencies;
+  const { adapters, conflictNotices, inventory, recoveryCopies, snapshotApi } = dependencies;
   let lastRecoveredSnapshot: Snapshot | null = null;
 
   function getEditsMissingFrom(snapshot: Snapshot): QueuedEdit[] {
@@ -59,6 +62,7 @@ export function createSnapshotExchange(
     { isServerUnreadable = false } = {},
   ): Promise<ExchangeResult> {
     const batch = takeBatch(getEditsMissingFrom(base.snapshot));
+    await conflictNotices.addNotices(findConflictNotices(base.snapshot.inventory, batch));
     const snapshot = buildNextSnapshot(base.snapshot, batch);
     const snapshotText = JSON.stringify(snapshot);
     const attachments = getReferencedAttachments(snapshot.inventory);

@@ -1,6 +1,7 @@
 import { HttpStatusCode } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { type ConflictNoticeService, createConflictNoticeService } from './conflictNoticeService';
 import { coalesceCalls } from '../coalesceCalls';
 import { createEmitter, type Subscribe } from '../createEmitter';
 import { createSnapshotExchange, type ExchangeDependencies } from './snapshotExchange';
@@ -19,6 +20,7 @@ export interface SyncState {
 
 export interface SyncService {
   store: StoreApi<SyncState>;
+  conflictNotices: ConflictNoticeService;
   /** Publishes the stored lastSyncedAtMs without a request. Never rejects. */
   loadLastSyncTime(): Promise<void>;
   /** Resolves with true if the device and the server agree afterwards. Never rejects. */
@@ -28,7 +30,7 @@ export interface SyncService {
   onSyncEnd: Subscribe<SyncProblem | null>;
 }
 
-interface Dependencies extends ExchangeDependencies {
+interface Dependencies extends Omit<ExchangeDependencies, 'conflictNotices'> {
   accountId: string;
 }
 
@@ -42,7 +44,8 @@ function getSyncProblem(error: unknown): SyncProblem {
 export function createSyncService(dependencies: Dependencies): SyncService {
   const { accountId, adapters, inventory, recoveryCopies } = dependencies;
   const { device, keyValueStore, logger } = adapters;
-  const exchangeSnapshot = createSnapshotExchange(dependencies);
+  const conflictNotices = createConflictNoticeService(adapters, accountId);
+  const exchangeSnapshot = createSnapshotExchange({ ...dependencies, conflictNotices });
   const endEmitter = createEmitter<SyncProblem | null>();
   const lastSyncKey = `${getAccountPath(accountId)}/lastSyncedAtMs`;
   const store = createStore<SyncState>(() => ({
@@ -97,6 +100,7 @@ export function createSyncService(dependencies: Dependencies): SyncService {
 
   return {
     store,
+    conflictNotices,
     onSyncEnd: endEmitter.subscribe,
     loadLastSyncTime,
     syncInventory,

@@ -1,0 +1,157 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
+import fc from 'fast-check';
+
+import { buildOwnEdit } from './buildInventory';
+import { createFakeSyncServer } from './createFakeSyncServer';
+import { createMarkerLedger, findMarkers, setRestoreId } from './createMarkerLedger';
+import { createSimulatedDevice, type Outcome } from './createSimulatedDevice';
+import { EDIT_GENERATORS, generateEdit } from './editGenerators';
+
+const DEVICE_INDEXES = [0, 1, 2];
+
+/** One record of each kind, so that the devices' edits meet. */
+const INITIAL_EDIT_TYPES = [
+  'createModels',
+  'createList',
+  'saveCustomPaints',
+  'setPaintsOwned',
+  'addPaintsToList',
+  'addRequirements',
+  'saveDiaryEntry',
+  'addTodoItem',
+  'saveAttachments',
+  'saveSearch',
+];
+
+const deviceIndex = fc.constantFrom(...DEVICE_INDEXES);
+const outcome = fc.oneof(
+  { weight: 12, arbitrary: fc.constant<Outcome>('succeed') },
+  fc.constantFrom<Outcome>('failBefore', 'failAfter'),
+);
+const editType = fc.oneof(
+  { weight: 8, arbitrary: fc.noBias(fc.constantFrom(...Object.keys(EDIT_GENERATORS))) },
+  fc.constant('revertChanges'),
+);
+
+function defineStep(weight: number, type: string, fields = {}) {
+  return { weight, arbitrary: fc.record({ type: fc.constant(type), deviceIndex, ...fields }) };
+}
+
+export const schedules = fc.array(
+  fc.oneof(
+    defineStep(16, 'edit', { editType, choice: fc.nat(999), isWrittenAtOnce: fc.boolean() }),
+    defineStep(2, 'openEditor'),
+    defineStep(5, 'startSync'),
+    defineStep(14, 'completeOperations', {
+      outcomes: fc.array(outcome, { minLength: 1, maxLength: 8 }),
+      isNewestFirst: fc.boolean(),
+    }),
+    defineStep(1, 'terminate'),
+    defineStep(1, 'clone', { sourceIndex: deviceIndex }),
+    defineStep(1, 'reinstall'),
+  ),
+  { maxLength: 150, size: 'max' },
+);
+
+/** Derives each of a generator's decisions from one number, which fast-check can shrink. */
+function createItemChooser(choice: number) {
+  let remainder = choice;
+  return <Item>(items: readonly Item[]) => {
+    const item = items[remainder % items.length];
+    remainder = Math.floor(remainder / Math.max(items.length, 1));
+    return item;
+  };
+}
+
+/** Runs steps on three devices of one account, then lets them sync without faults. */
+export async function runSchedule(steps) {
+  const server = createFakeSyncServer();
+  const ledger = createMarkerLedger();
+  const noticedMarkers = new Set<string>();
+  let editCount = 0;
+
+  async function launchDevice(disk?) {
+    const device = createSimulatedDevice(server, disk);
+    device.sync.conflictNotices.store.subscribe(({ notices }) =>
+      findMarkers(notices.map(notice => notice.replaced)).forEach(marker =>
+        noticedMarkers.add(marker),
+      ),
+    );
+    await device.inventory.loadInventory();
+    return { ...device, editorInventory: null, getInverseEdit: null, unwrittenEditCount: 0 };
+  }
+
+  async function makeEdit(device, { editType: type, choice = 0 }) {
+    editCount += 1;
+    const [id, marker] = [`id-${editCount}`, `marker-${editCount}`];
+    const isEditorOpen = device.editorInventory !== null && type !== 'revertChanges';
+    const inventory = isEditorOpen ? device.editorInventory : device.getInventory();
+    const context = {
+      id,
+      marker,
+      inventory: type === 'restoreInventory' ? setRestoreId(inventory, id) : inventory,
+      chooseItem: createItemChooser(choice),
+      inverseEdit: device.getInverseEdit?.(),
+    };
+    // A write takes milliseconds, so the user's next edit never builds on one that can still fail.
+    const edit =
+      (device.unwrittenEditCount === 0 && generateEdit(type, context)) || buildOwnEdit(marker);
+    const confirmEdit = ledger.recordEdit(inventory, edit);
+    device.editorInventory = null;
+    device.unwrittenEditCount += 1;
+    const result = await device.dispatchEdit(edit);
+    device.unwrittenEditCount -= 1;
+    if (result.status === 'invalid') throw new Error(`invalid edit ${JSON.stringify(edit)}`);
+    if (result.status === 'stored') confirmEdit();
+    const canUndo = edit.type !== 'restoreInventory' && edit.type !== 'revertChanges';
+    device.getInverseEdit = canUndo ? result.getInverseEdit : null;
+  }
+
+  const firstDevice = await launchDevice();
+  firstDevice.completeAllOperations();
+  for (const type of INITIAL_EDIT_TYPES) await makeEdit(firstDevice, { editType: type });
+  await firstDevice.syncInventory();
+  const devices = await Promise.all(DEVICE_INDEXES.map(() => launchDevice(firstDevice.copyDisk())));
+  const editPromises: Promise<void>[] = [];
+
+  for (const step of steps) {
+    const device = devices[step.deviceIndex];
+    if (step.type === 'edit') {
+      editPromises.push(makeEdit(device, step));
+      await flushPromises();
+      if (step.isWrittenAtOnce) device.completeOperation('succeed', { isNewestFirst: true });
+    } else if (step.type === 'openEditor') {
+      if (device.unwrittenEditCount === 0) device.editorInventory = device.getInventory();
+    } else if (step.type === 'startSync') {
+      void device.syncInventory();
+    } else if (step.type === 'completeOperations') {
+      for (const stepOutcome of step.outcomes) {
+        device.completeOperation(stepOutcome, step);
+        await flushPromises();
+      }
+    } else if (step.type === 'terminate') {
+      devices[step.deviceIndex] = await launchDevice(device.copyDisk());
+    } else if (device.inventory.store.getState().unsyncedEditCount === 0) {
+      // Erasing a device destroys its unsynced edits, so only a device that reports none is erased.
+      const disk = step.type === 'clone' ? devices[step.sourceIndex].copyDisk() : undefined;
+      devices[step.deviceIndex] = await launchDevice(disk);
+    }
+    await flushPromises();
+  }
+
+  devices.forEach(device => device.completeAllOperations());
+  // An edit of a terminated launch never settles, but an invalid one rejects at once.
+  await Promise.race([Promise.all(editPromises), flushPromises()]);
+  // The first round sends each device's edits, and the second distributes them.
+  for (const device of [...devices, ...devices]) await device.syncInventory();
+
+  const newDevice = await launchDevice();
+  newDevice.completeAllOperations();
+  await newDevice.syncInventory();
+  const serverInventory = newDevice.getInventory();
+  const lostMarkers = ledger
+    .findLostMarkers(serverInventory)
+    .filter(marker => !noticedMarkers.has(marker));
+  return { devices, serverInventory, lostMarkers };
+}
