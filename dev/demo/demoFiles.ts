@@ -1,4 +1,4 @@
-import { getAttachmentKind } from '@tinlet/mobile/src/domain/attachments/fileNames';
+import { getDocumentKind } from '@tinlet/mobile/src/domain/attachments/fileNames';
 import type { AttachmentDraft } from '@tinlet/mobile/src/domain/inventory/attachment';
 import { Asset } from 'expo-asset';
 
@@ -39,7 +39,7 @@ async function createDemoFile(
     id: `demo-${fileName}`,
     modelId: SPITFIRE_ID,
     diaryEntryId,
-    kind: getAttachmentKind(fileName),
+    kind: fileName.endsWith('.jpg') ? 'photo' : getDocumentKind(fileName),
     fileName,
     bytes: content.length,
     drivePath: `/${fileName}`,

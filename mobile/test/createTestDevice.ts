@@ -1,6 +1,8 @@
 import { createFakeAdapters } from './createFakeAdapters';
 import { createFakeFileAdapters } from './createFakeFileAdapters';
+import { createFakeFileApi } from './createFakeFileApi';
 import type { FakeSyncServer } from './createFakeSyncServer';
+import type { FileReference } from '../src/domain/attachments/fileRecord';
 import type { InventoryEdit } from '../src/domain/inventory/applyEdit';
 import { createAttachmentService } from '../src/services/attachments/attachmentService';
 import { createInventoryService } from '../src/services/inventory/inventoryService';
@@ -16,27 +18,6 @@ export const CREATE_MODEL: InventoryEdit = {
 
 function createDeviceAdapters(server: FakeSyncServer) {
   return { ...createFakeAdapters(), ...createFakeFileAdapters(server.driveFiles) };
-}
-
-function createFakeFileApi(
-  server: FakeSyncServer,
-  { blobStore }: ReturnType<typeof createDeviceAdapters>,
-) {
-  const hasFile = (contentHash: string) =>
-    server.files.has(contentHash) && !server.deletedHashes.has(contentHash);
-  return {
-    hasFile: async (contentHash: string) => hasFile(contentHash),
-    async uploadFile(contentHash: string, sourceUri: string) {
-      server.files.set(contentHash, blobStore.files.get(sourceUri));
-      server.deletedHashes.delete(contentHash);
-      return 'stored';
-    },
-    async downloadFile(contentHash: string) {
-      if (!hasFile(contentHash)) throw new Error('HTTP 404');
-      return blobStore.createTemporaryFile(server.files.get(contentHash));
-    },
-    deleteFile: async (contentHash: string) => void server.deletedHashes.add(contentHash),
-  };
 }
 
 /** One launch of the inventory, sync and attachment services. Nothing runs automatically. */
@@ -81,6 +62,9 @@ export function createTestDevice(
       ]);
       return attachment;
     },
+    /** The content that a screen would display; undefined if no store supplies it. */
+    readFile: async (file: FileReference) =>
+      adapters.blobStore.files.get(await attachments.obtainFile(file)),
     /** Starts the services again on the same storage. */
     async relaunchApp() {
       const device = createTestDevice(server, { adapters, accountId });

@@ -66,6 +66,7 @@ export function mockApi({
   api.onGet('/shops').reply(200, { items: shops, removedIds: [], shopsUpdatedAt: UPDATED_AT });
   api.onPost('/sessions').reply(201, { ...SESSION, isNewAccount: true, entitlement });
   api.onPost('/entitlements/verify').reply(200, entitlement);
+  api.onGet('/files').reply(200, []);
   api.onGet('/usage').reply(200, { usedBytes: 0, quotaBytes: 5e9, fileCount: 0 });
   return api;
 }

@@ -41,7 +41,7 @@ export function createAccountServices(dependencies: Dependencies): AccountServic
     requireEditAccess: entitlement.requireEditAccess,
   });
   const snapshotApi = createSnapshotApi(apiClient);
-  const fileApi = createFileApi({ apiClient, connection, fileTransfer: adapters.fileTransfer });
+  const fileApi = createFileApi({ adapters, apiClient, connection });
 
   return {
     accountId,

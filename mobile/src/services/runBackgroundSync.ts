@@ -1,4 +1,3 @@
-import { logRequestError } from './api/apiFailure';
 import type { Services } from './createServices';
 
 /** The background task's work. It needs no mounted component. */
@@ -8,12 +7,9 @@ export async function runBackgroundSync(services: Services): Promise<void> {
   const { attachments, sync } = services.getAccountServices(session.account.id);
 
   // The system can end the task at any time, so the most valuable and smallest transfer is first.
-  if (await sync.syncInventory()) {
-    await attachments
-      .removeUnreferencedFiles()
-      .catch(error => logRequestError(services.adapters.logger, 'removeUnreferencedFiles', error));
-  }
-  await attachments.checkDriveForChanges();
-  await attachments.processDueUploads();
+  await sync.syncInventory();
+  await attachments.checkServerCopies();
+  await attachments.checkDriveFiles();
+  await attachments.processFiles();
   await sync.syncInventory();
 }

@@ -32,7 +32,7 @@ export function startAccount(services: Services, accountId: string): Unsubscribe
       lifecycle.onResume(refreshServerData),
       lifecycle.onConnectivityChange(isConnected => isConnected && refreshServerData()),
       startAutomaticSync({ inventory, lifecycle, sync }),
-      startAutomaticCopying({ attachments, inventory, lifecycle, sync }),
+      startAutomaticCopying({ adapters, attachments, entitlement, inventory }),
       startLiveUpdates(adapters, connection, {
         catalog: catalog.refreshCatalog,
         entitlement: entitlement.refreshEntitlement,

@@ -3,11 +3,11 @@ import { useStore } from 'zustand';
 
 import { useRequiredContext } from './useRequiredContext';
 import type { Adapters } from '../adapters/Adapters';
+import type { FileState } from '../domain/attachments/fileRecord';
 import { getPaintState, type PaintState } from '../domain/inventory/paintState';
 import type { EntitlementState } from '../services/account/entitlementService';
 import type { PurchaseState } from '../services/account/purchaseService';
 import type { SignInState } from '../services/account/signInService';
-import type { UploadState } from '../services/attachments/uploadRecords';
 import type { CatalogState } from '../services/catalog/catalogService';
 import type { AccountServices } from '../services/createAccountServices';
 import type { Services } from '../services/createServices';
@@ -59,7 +59,7 @@ export function useBackupStore<Value>(selector: (state: RecoveryState) => Value)
   return useStore(useAccountServices().backups.store, selector);
 }
 
-export function useAttachmentStore<Value>(selector: (state: UploadState) => Value): Value {
+export function useAttachmentStore<Value>(selector: (state: FileState) => Value): Value {
   return useStore(useAccountServices().attachments.store, selector);
 }
 

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useAttachmentUri } from './useAttachmentUri';
-import type { FileReference } from '../../domain/attachments/upload';
+import type { FileReference } from '../../domain/attachments/fileRecord';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { Icon } from '../primitives';
 

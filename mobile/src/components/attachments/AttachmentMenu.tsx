@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStoppedUpload } from './useStoppedUpload';
+import { useIsCopyStopped } from './useIsCopyStopped';
 import { isPhoto } from '../../domain/attachments/photos';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
 import { useAccountServices } from '../../store/services';
@@ -33,8 +33,8 @@ export function AttachmentMenu({
   ...sheetProps
 }: AttachmentMenuProps): ReactNode {
   const { t } = useTranslation();
-  const stoppedUpload = useStoppedUpload(attachment);
-  const { retryUpload } = useAccountServices().attachments;
+  const isCopyStopped = useIsCopyStopped(attachment);
+  const { retryCopy } = useAccountServices().attachments;
   return (
     <ActionSheet
       {...sheetProps}
@@ -47,10 +47,10 @@ export function AttachmentMenu({
             icon: Star,
             onPress: () => onSetCover(attachment),
           },
-        stoppedUpload !== undefined && {
+        isCopyStopped && {
           label: t('attachments.copyAgain'),
           icon: CloudUpload,
-          onPress: () => retryUpload(stoppedUpload),
+          onPress: () => retryCopy(attachment),
         },
         { label: t('attachments.replace'), icon: RefreshCw, onPress: () => onReplace(attachment) },
         {

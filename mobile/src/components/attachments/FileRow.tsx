@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AttachmentIcon } from './AttachmentIcon';
-import { useStoppedUpload } from './useStoppedUpload';
+import { useIsCopyStopped } from './useIsCopyStopped';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import { spacing } from '../../theme/tokens.generated';
@@ -21,7 +21,7 @@ interface FileRowProps {
 export function FileRow({ file, isOpening, onOpen, onShowMenu }: FileRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
-  const isCopyStopped = useStoppedUpload(file) !== undefined;
+  const isCopyStopped = useIsCopyStopped(file);
   const summary = isCopyStopped ? t('attachments.notCopied') : t(`attachments.kinds.${file.kind}`);
   return (
     <View style={styles.row}>

@@ -1,6 +1,6 @@
 import { useCallback, useEffect } from 'react';
 
-import type { FileReference } from '../../domain/attachments/upload';
+import type { FileReference } from '../../domain/attachments/fileRecord';
 import { useAsyncValue } from '../../hooks/tasks/useAsyncValue';
 import { useAccountServices, useAdapters } from '../../store/services';
 

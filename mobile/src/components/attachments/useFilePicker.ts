@@ -1,9 +1,11 @@
 import dayjs from 'dayjs';
+import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PhotoSource } from '../../adapters/PhotoPicker';
-import { MAX_ATTACHMENT_BYTES } from '../../domain/attachments/upload';
+import { MAX_ATTACHMENT_BYTES } from '../../domain/attachments/fileRecord';
+import { useReportError } from '../../hooks/device/useReportError';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import type { ImportedFile, PickedFile } from '../../services/attachments/importFile';
 import { useAccountServices, useAdapters } from '../../store/services';
@@ -27,7 +29,8 @@ export function useFilePicker(): FilePicker {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
   const { device, documentPicker, photoPicker } = useAdapters();
-  const { importFile } = useAccountServices().attachments;
+  const reportError = useReportError();
+  const { importFile, importPhoto } = useAccountServices().attachments;
   const [phase, setPhase] = useState<FilePicker['phase']>('idle');
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
 
@@ -47,22 +50,31 @@ export function useFilePicker(): FilePicker {
     }));
   }
 
-  async function importFiles(pickedFiles: PickedFile[]): Promise<ImportedFile[]> {
-    const importedFiles: ImportedFile[] = [];
-    // One at a time, because a decoded photo takes about 50 MB.
-    for (const pickedFile of pickedFiles) {
-      const result = await importFile(pickedFile).catch(() => ({ status: 'failed' as const }));
-      if (result.status === 'imported') {
-        importedFiles.push(result.file);
-      } else {
-        const values = {
-          fileName: pickedFile.fileName,
-          maxSize: formatBytes(MAX_ATTACHMENT_BYTES),
-        };
-        showToast(t(`attachments.importProblems.${result.status}`, values), { isError: true });
-      }
+  /** Resolves with null after telling the user why pickedFile was not imported. */
+  async function importPickedFile(
+    source: FileSource,
+    pickedFile: PickedFile,
+  ): Promise<ImportedFile | null> {
+    const importContent = source === 'document' ? importFile : importPhoto;
+    const values = { fileName: pickedFile.fileName, maxSize: formatBytes(MAX_ATTACHMENT_BYTES) };
+    try {
+      const result = await importContent(pickedFile);
+      if (result.status === 'imported') return result.file;
+      showToast(t(`attachments.importProblems.${result.status}`, values), { isError: true });
+    } catch (error) {
+      reportError('importFile', error, t('attachments.importProblems.failed', values));
     }
-    return importedFiles;
+    return null;
+  }
+
+  async function importFiles(
+    source: FileSource,
+    pickedFiles: PickedFile[],
+  ): Promise<ImportedFile[]> {
+    const results: (ImportedFile | null)[] = [];
+    // One at a time, because a decoded photo takes about 50 MB.
+    for (const pickedFile of pickedFiles) results.push(await importPickedFile(source, pickedFile));
+    return compact(results);
   }
 
   async function pickFiles(source: FileSource, maxFileCount: number): Promise<ImportedFile[]> {
@@ -71,9 +83,9 @@ export function useFilePicker(): FilePicker {
     try {
       const pickedFiles = await openPicker(source, maxFileCount);
       if (pickedFiles.length > 0) setPhase('importing');
-      return await importFiles(pickedFiles);
-    } catch {
-      showToast(t('attachments.pickFailed'), { isError: true });
+      return await importFiles(source, pickedFiles);
+    } catch (error) {
+      reportError('pickFiles', error, t('attachments.pickFailed'));
       return [];
     } finally {
       setPhase('idle');

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { sanitizeFileName } from '../../domain/attachments/fileNames';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
+import { useReportError } from '../../hooks/device/useReportError';
 import { useAccountServices, useAdapters } from '../../store/services';
-import { showToast } from '../primitives';
 
 interface AttachmentOpener {
   /** The id of the attachment that is being downloaded. */
@@ -16,6 +16,7 @@ interface AttachmentOpener {
 export function useOpenAttachment(): AttachmentOpener {
   const { t } = useTranslation();
   const { blobStore } = useAdapters();
+  const reportError = useReportError();
   const { obtainFile } = useAccountServices().attachments;
   const [openingId, setOpeningId] = useState<string | null>(null);
 
@@ -26,8 +27,8 @@ export function useOpenAttachment(): AttachmentOpener {
       const uri = await obtainFile(attachment).finally(() => setOpeningId(null));
       if (uri === null) throw new Error(`no store supplied contentHash ${contentHash}`);
       await blobStore.openInOtherApp(uri, sanitizeFileName(fileName));
-    } catch {
-      showToast(t('attachments.openFailed', { fileName }), { isError: true });
+    } catch (error) {
+      reportError('openAttachment', error, t('attachments.openFailed', { fileName }));
     }
   }
 

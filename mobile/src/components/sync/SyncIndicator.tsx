@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SYNC_STATUS_ICONS, useSyncStatus } from './useSyncStatus';
-import { hasFailedUpload } from '../../domain/attachments/upload';
+import { hasFailedCopy } from '../../domain/attachments/copyState';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAttachmentStore, useInventoryStore } from '../../store/services';
 import { IconButton } from '../primitives';
@@ -12,8 +12,8 @@ export function SyncIndicator(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const status = useSyncStatus();
-  const uploads = useAttachmentStore(state => state.uploads);
-  const isCopyFailed = useInventoryStore(state => hasFailedUpload(state.inventory, uploads));
+  const fileState = useAttachmentStore(state => state);
+  const isCopyFailed = useInventoryStore(state => hasFailedCopy(state.inventory, fileState));
   if (status === 'synced' && !isCopyFailed) return null;
   return (
     <IconButton

@@ -1,19 +1,19 @@
 import fc from 'fast-check';
 
-import { createDrivePath, getAttachmentKind } from './fileNames';
+import { createDrivePath, getDocumentKind } from './fileNames';
 import { attachmentSchema } from '../inventory/attachment';
 
 const UUID = '0a1b2c3d-0000-4000-8000-000000000000';
 
-describe('getAttachmentKind', () => {
+describe('getDocumentKind', () => {
   it.each([
     ['Wheel.STL', 'model3d'],
     ['turret.v2.3mf', 'model3d'],
-    ['IMG_0001.HEIC', 'photo'],
+    ['decals.png', 'document'],
     ['instructions.pdf', 'document'],
     ['stl', 'document'],
   ])('classifies %s as %s', (fileName, expectedKind) => {
-    expect(getAttachmentKind(fileName)).toBe(expectedKind);
+    expect(getDocumentKind(fileName)).toBe(expectedKind);
   });
 });
 

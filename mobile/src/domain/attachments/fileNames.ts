@@ -1,6 +1,5 @@
 import type { AttachmentKind } from '../inventory/attachment';
 
-const PHOTO_EXTENSIONS = ['jpg', 'jpeg', 'png', 'heic', 'heif', 'webp'];
 const MODEL_3D_EXTENSIONS = [
   'stl',
   'obj',
@@ -37,10 +36,9 @@ export function replaceExtension(fileName: string, extension: string): string {
   return `${fileName.replace(EXTENSION_PATTERN, '')}.${extension}`;
 }
 
-export function getAttachmentKind(fileName: string): AttachmentKind {
-  const extension = getExtension(fileName);
-  if (PHOTO_EXTENSIONS.includes(extension)) return 'photo';
-  return MODEL_3D_EXTENSIONS.includes(extension) ? 'model3d' : 'document';
+/** An image that was picked as a file is a document, because it keeps its bytes. */
+export function getDocumentKind(fileName: string): AttachmentKind {
+  return MODEL_3D_EXTENSIONS.includes(getExtension(fileName)) ? 'model3d' : 'document';
 }
 
 /** Returns a name that is valid on the device and in both drives, and is not hidden. */

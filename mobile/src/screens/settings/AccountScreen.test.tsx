@@ -37,7 +37,7 @@ it('warns about a file that is not copied yet before signing out', async () => {
     await inventory.dispatchEdit([
       { type: 'saveAttachments', attachments: [buildAttachment(file)] },
     ]);
-    await attachments.processDueUploads();
+    await attachments.processFiles();
     await sync.syncInventory();
   });
   expect(inventory.store.getState().unsyncedEditCount).toBe(0);

@@ -4,23 +4,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../components/primitives';
-import { getAttachmentUploads } from '../../domain/attachments/upload';
+import { type CopyState, getAttachmentCopies } from '../../domain/attachments/copyState';
+import type { FileState } from '../../domain/attachments/fileRecord';
 import { useReportError } from '../../hooks/device/useReportError';
+import type { InventoryState } from '../../services/inventory/inventoryService';
 import { useAttachmentStore, useInventoryStore, useServices } from '../../store/services';
 
-function useHasUnsyncedData(): boolean {
-  const uploads = useAttachmentStore(state => state.uploads);
-  return useInventoryStore(
-    ({ inventory, unsyncedEditCount }) =>
-      unsyncedEditCount > 0 ||
-      getAttachmentUploads(inventory, uploads, ['pending', 'copying', 'failed']).length > 0,
-  );
+function getMessageName(
+  { inventory, unsyncedEditCount }: InventoryState,
+  fileState: FileState,
+): 'signOutUnsyncedMessage' | 'signOutDiscardedMessage' | 'signOutMessage' {
+  const hasFiles = (copyState: CopyState): boolean =>
+    getAttachmentCopies(inventory, fileState, copyState).length > 0;
+  if (unsyncedEditCount > 0 || hasFiles('pending') || hasFiles('failed'))
+    return 'signOutUnsyncedMessage';
+  return hasFiles('discarded') ? 'signOutDiscardedMessage' : 'signOutMessage';
 }
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const reportError = useReportError();
-  const hasUnsyncedData = useHasUnsyncedData();
+  const fileState = useAttachmentStore(state => state);
+  const messageName = useInventoryStore(state => getMessageName(state, fileState));
+  const isBackedUp = messageName === 'signOutMessage';
   const { signOut } = useServices().signIn;
 
   function confirmSignOut(): void {
@@ -30,13 +36,11 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <ConfirmDialog
       isVisible
-      icon={hasUnsyncedData ? CloudAlert : LogOut}
+      icon={isBackedUp ? LogOut : CloudAlert}
       title={t('settings.account.signOutTitle')}
-      message={t(
-        `settings.account.${hasUnsyncedData ? 'signOutUnsyncedMessage' : 'signOutMessage'}`,
-      )}
+      message={t(`settings.account.${messageName}`)}
       confirmLabel={t('settings.account.signOut')}
-      isDestructive={hasUnsyncedData}
+      isDestructive={!isBackedUp}
       onConfirm={confirmSignOut}
       onClose={onClose}
     />

@@ -4,27 +4,34 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDriveName } from './useDriveName';
+import { useFileSummary } from './useFileSummary';
 import { AttachmentIcon } from '../../components/attachments/AttachmentIcon';
-import { Button, ConfirmDialog, ListRow } from '../../components/primitives';
-import type { AttachmentUpload } from '../../domain/attachments/upload';
+import { Button, ConfirmDialog, ListRow, Text } from '../../components/primitives';
+import type { AttachmentCopy } from '../../domain/attachments/copyState';
+import { isInDrive } from '../../domain/attachments/fileRecord';
 import { useAccountServices } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 
-export function FailedUploadRow({ attachment, upload }: AttachmentUpload): ReactNode {
+export function FailedUploadRow({ attachment, record }: AttachmentCopy): ReactNode {
   const { t } = useTranslation();
   const drive = useDriveName();
-  const { retryUpload, discardUpload } = useAccountServices().attachments;
+  const summary = useFileSummary(attachment);
+  const { retryCopy, discardCopy } = useAccountServices().attachments;
   const [isConfirming, setIsConfirming] = useState(false);
   const { fileName } = attachment;
-  const { attempts, failure, isInDrive } = upload;
   return (
     <View role="group" aria-label={fileName}>
       <ListRow
         leading={<AttachmentIcon attachment={attachment} />}
         label={fileName}
-        description={failure ? t(`storage.failures.${failure}`, { attempts, drive }) : undefined}
-        descriptionColor="errorText"
+        description={summary}
       />
+      <Text variant="metadata" color="errorText" style={styles.reason}>
+        {t(`storage.failures.${record.failure ?? 'unexpected'}`, {
+          attempts: record.attemptCount,
+          drive,
+        })}
+      </Text>
       <View style={styles.buttons}>
         <Button
           label={t('storage.discard')}
@@ -37,19 +44,22 @@ export function FailedUploadRow({ attachment, upload }: AttachmentUpload): React
           label={t('common.retry')}
           size="medium"
           flex={1}
-          onPress={() => retryUpload(upload)}
+          onPress={() => retryCopy(attachment)}
         />
       </View>
       <ConfirmDialog
         isVisible={isConfirming}
         icon={CloudOff}
         title={t('storage.discardTitle')}
-        message={t(isInDrive ? 'storage.discardMessage' : 'storage.discardWithoutDriveMessage', {
-          fileName,
-          drive,
-        })}
+        message={t(
+          isInDrive(record) ? 'storage.discardMessage' : 'storage.discardWithoutDriveMessage',
+          {
+            fileName,
+            drive,
+          },
+        )}
         confirmLabel={t('storage.confirmDiscard')}
-        onConfirm={() => discardUpload(upload)}
+        onConfirm={() => discardCopy(attachment)}
         onClose={() => setIsConfirming(false)}
       />
     </View>
@@ -57,6 +67,7 @@ export function FailedUploadRow({ attachment, upload }: AttachmentUpload): React
 }
 
 const styles = StyleSheet.create({
+  reason: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   buttons: {
     flexDirection: 'row',
     gap: spacing.md,

@@ -19,7 +19,7 @@ import {
   useContentStyle,
 } from '../../components/primitives';
 import { SyncNotice } from '../../components/sync/SyncNotice';
-import { getAttachmentUploads } from '../../domain/attachments/upload';
+import { getAttachmentCopies } from '../../domain/attachments/copyState';
 import { useAccountServices, useAttachmentStore, useInventoryStore } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 
@@ -30,12 +30,12 @@ export function StorageList(): ReactNode {
   const contentStyle = useContentStyle();
   const { syncInventory } = useAccountServices().sync;
   const inventory = useInventoryStore(state => state.inventory);
-  const uploads = useAttachmentStore(state => state.uploads);
-  const { retryUpload } = useAccountServices().attachments;
-  const failedFiles = getAttachmentUploads(inventory, uploads, ['failed']);
+  const fileState = useAttachmentStore(state => state);
+  const { retryCopy } = useAccountServices().attachments;
+  const failedFiles = getAttachmentCopies(inventory, fileState, 'failed');
   const retryAllAction = {
     label: t('storage.retryAll'),
-    onPress: () => Promise.all(failedFiles.map(file => retryUpload(file.upload))),
+    onPress: () => Promise.all(failedFiles.map(file => retryCopy(file.attachment))),
   };
   const sections = [
     {
@@ -49,7 +49,7 @@ export function StorageList(): ReactNode {
       key: 'waiting',
       title: t('storage.waitingTitle'),
       Row: WaitingUploadRow,
-      data: getAttachmentUploads(inventory, uploads, ['copying', 'pending']),
+      data: getAttachmentCopies(inventory, fileState, 'pending'),
     },
   ].filter(section => section.data.length > 0);
 

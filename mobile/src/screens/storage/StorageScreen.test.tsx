@@ -20,22 +20,30 @@ async function renderAfterUpload(
         { type: 'saveAttachments', attachments: [buildAttachment({ ...file, id })] },
       ]);
     }
-    await attachments.processDueUploads();
+    await attachments.processFiles();
   });
   return adapters;
 }
 
 describe('StorageScreen', () => {
-  it('shows the next try of a waiting file', async () => {
+  it('shows the model, the reason and the next try of a waiting file', async () => {
     await renderAfterUpload(503);
 
-    expect(await screen.findByText('Next try in a minute')).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/Spitfire.*Server problem.*Next try in a minute/s),
+    ).toBeOnTheScreen();
   });
 
   it('shows the cause of a failed file', async () => {
     await renderAfterUpload(413);
 
     expect(await screen.findByText(/Your Tinlet storage is full/)).toBeOnTheScreen();
+  });
+
+  it('shows the model of a failed file', async () => {
+    await renderAfterUpload(413);
+
+    expect(await screen.findByText(/^Spitfire/)).toBeOnTheScreen();
   });
 
   it('is reached from Home when a copy has failed', async () => {

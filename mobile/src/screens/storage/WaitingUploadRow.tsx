@@ -2,49 +2,55 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDriveName } from './useDriveName';
+import { useFileSummary } from './useFileSummary';
 import { AttachmentIcon } from '../../components/attachments/AttachmentIcon';
 import { joinMetadata } from '../../components/joinMetadata';
 import { Badge, IconButton, ListRow } from '../../components/primitives';
-import { type AttachmentUpload, getTimeUntilAttemptMs } from '../../domain/attachments/upload';
+import { type AttachmentCopy, getTimeUntilAttemptMs } from '../../domain/attachments/copyState';
+import { getFileKey } from '../../domain/attachments/fileRecord';
 import { useCurrentTimeMs } from '../../hooks/device/useCurrentTimeMs';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useAccountServices, useInventoryStore } from '../../store/services';
+import { useAccountServices, useAttachmentStore } from '../../store/services';
 
-export function WaitingUploadRow({ attachment, upload }: AttachmentUpload): ReactNode {
+export function WaitingUploadRow({ attachment, record }: AttachmentCopy): ReactNode {
   const { t } = useTranslation();
-  const { formatBytes, formatRelativeTime } = useFormatters();
+  const { formatRelativeTime } = useFormatters();
+  const drive = useDriveName();
   const nowMs = useCurrentTimeMs();
-  const { retryUpload } = useAccountServices().attachments;
-  const modelName = useInventoryStore(state => state.inventory.models[attachment.modelId]?.name);
-  const { fileName, bytes } = attachment;
+  const summary = useFileSummary(attachment);
+  const { retryCopy } = useAccountServices().attachments;
+  const isCopying = useAttachmentStore(state => state.copyingKey === getFileKey(attachment));
+  const { fileName } = attachment;
   const leading = <AttachmentIcon attachment={attachment} />;
 
-  if (getTimeUntilAttemptMs(upload, nowMs) > 0) {
+  if (record.failure === null || getTimeUntilAttemptMs(record, nowMs) === 0) {
     return (
       <ListRow
         leading={leading}
         label={fileName}
-        description={t('storage.nextTry', {
-          time: formatRelativeTime(upload.nextAttemptAtMs, nowMs),
-        })}
-        trailing={
-          <IconButton
-            icon={RefreshCw}
-            variant="muted"
-            label={t('storage.tryNow', { fileName })}
-            onPress={() => retryUpload(upload)}
-          />
-        }
+        description={summary}
+        accessory={isCopying && <Badge label={t('storage.copying')} tone="accent" />}
       />
     );
   }
+
+  const retryStatus = joinMetadata([
+    t(`storage.retryReasons.${record.failure}`, { drive }),
+    t('storage.nextTry', { time: formatRelativeTime(record.nextAttemptAtMs, nowMs) }),
+  ]);
   return (
     <ListRow
       leading={leading}
       label={fileName}
-      description={joinMetadata([modelName, formatBytes(bytes)])}
-      accessory={
-        upload.copyState === 'copying' && <Badge label={t('storage.copying')} tone="accent" />
+      description={`${summary}\n${retryStatus}`}
+      trailing={
+        <IconButton
+          icon={RefreshCw}
+          variant="muted"
+          label={t('storage.tryNow', { fileName })}
+          onPress={() => retryCopy(attachment)}
+        />
       }
     />
   );

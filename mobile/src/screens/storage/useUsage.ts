@@ -1,13 +1,20 @@
 import { useEffect, useState } from 'react';
 
+import { logRequestError } from '../../services/api/apiFailure';
 import type { Usage } from '../../services/attachments/fileApi';
-import { useAccountServices, useAttachmentStore, useSyncStore } from '../../store/services';
+import {
+  useAccountServices,
+  useAdapters,
+  useAttachmentStore,
+  useSyncStore,
+} from '../../store/services';
 
 /** Fetches the usage again after each upload and sync, and shows the last value meanwhile. */
 export function useUsage(): Usage | 'loading' | 'unavailable' {
+  const { logger } = useAdapters();
   const { fetchUsage } = useAccountServices().attachments;
   const storedFileCount = useAttachmentStore(
-    state => Object.values(state.uploads).filter(upload => upload.isOnServer).length,
+    state => Object.values(state.records).filter(record => record.isOnServer).length,
   );
   const lastSyncedAtMs = useSyncStore(state => state.lastSyncedAtMs);
   const [usage, setUsage] = useState<Usage | 'loading' | 'unavailable'>('loading');
@@ -15,12 +22,15 @@ export function useUsage(): Usage | 'loading' | 'unavailable' {
   useEffect(() => {
     let isCurrent = true;
     void fetchUsage()
-      .catch(() => 'unavailable' as const)
+      .catch(error => {
+        logRequestError(logger, 'fetchUsage', error);
+        return 'unavailable' as const;
+      })
       .then(result => isCurrent && setUsage(result));
     return () => {
       isCurrent = false;
     };
-  }, [fetchUsage, storedFileCount, lastSyncedAtMs]);
+  }, [fetchUsage, logger, storedFileCount, lastSyncedAtMs]);
 
   return usage;
 }

@@ -1,5 +1,6 @@
 import { HttpStatusCode, isAxiosError } from 'axios';
 
+import { ConnectionError } from '../../adapters/FileTransfer';
 import type { Logger } from '../../adapters/Logger';
 
 /** `offline` includes a timeout; `refused` is any other 4xx; `unexpected` is not an HTTP error. */
@@ -17,6 +18,7 @@ export function getResponseStatus(error: unknown): number | undefined {
 
 export function getApiFailure(error: unknown): ApiFailure {
   if (error instanceof SignedOutError) return 'unauthorized';
+  if (error instanceof ConnectionError) return 'offline';
   if (!isAxiosError(error)) return 'unexpected';
   const status = getResponseStatus(error);
   if (status === undefined) return 'offline';

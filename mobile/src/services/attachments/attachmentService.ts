@@ -1,58 +1,65 @@
-import { Mutex } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AttachmentContext } from './attachmentContext';
+import { checkServerCopies } from './checkServerCopies';
+import { createDeviceFiles } from './deviceFiles';
 import { createFileDownloader, type ObtainFile } from './downloads';
-import { checkDriveForChanges } from './driveChanges';
 import type { FileApi } from './fileApi';
-import { createFileCleanup, type FileCleanup } from './fileCleanup';
-import { importFile, type ImportResult, type PickedFile } from './importFile';
-import { createLocalCopies } from './localCopies';
-import { createUploadQueue, type UploadQueue } from './uploadQueue';
-import { createUploadRecords, type UploadState } from './uploadRecords';
-import type { ApiConnection } from '../api/apiClient';
-import { SignedOutError } from '../api/apiFailure';
-import { coalesceCalls } from '../coalesceCalls';
-import { runExclusive } from '../runExclusive';
+import { createFileExecutor, type FileExecutor } from './fileExecutor';
+import { importFile, importPhoto, type ImportResult, type PickedFile } from './importFile';
+import { FIRST_ATTEMPT, getCopyState, LAST_ATTEMPT } from '../../domain/attachments/copyState';
+import type { FileRecord, FileReference, FileState } from '../../domain/attachments/fileRecord';
 
 /** The contents of attachments. Their metadata is part of the inventory. */
-export interface AttachmentService extends UploadQueue, FileCleanup, Pick<FileApi, 'fetchUsage'> {
-  store: StoreApi<UploadState>;
+export interface AttachmentService extends FileExecutor, Pick<FileApi, 'fetchUsage'> {
+  store: StoreApi<FileState>;
   importFile(pickedFile: PickedFile): Promise<ImportResult>;
+  importPhoto(pickedFile: PickedFile): Promise<ImportResult>;
   obtainFile: ObtainFile;
-  checkDriveForChanges(): Promise<void>;
+  checkServerCopies(): Promise<boolean>;
+  /** Starts a new series of attempts. */
+  retryCopy(file: FileReference): Promise<void>;
+  discardCopy(file: FileReference): Promise<void>;
+  /** Gives each failed copy one more attempt. */
+  retryFailedCopies(): Promise<void>;
+  /** Starts a new series for each pending copy whose last attempt found no connection. */
+  retryOfflineCopies(): Promise<void>;
 }
 
-interface Dependencies extends Omit<
-  AttachmentContext,
-  'enqueueTransfer' | 'localCopies' | 'uploadRecords'
-> {
-  connection: ApiConnection;
-}
-
-function createTransferQueue(connection: ApiConnection): AttachmentContext['enqueueTransfer'] {
-  const mutex = new Mutex();
-  return task =>
-    runExclusive(mutex, async () => {
-      if (connection.getToken() === null) throw new SignedOutError();
-      return task();
-    });
+interface Dependencies extends Omit<AttachmentContext, 'deviceFiles'> {
+  accountId: string;
 }
 
 export function createAttachmentService(dependencies: Dependencies): AttachmentService {
-  const { accountId, adapters, connection, fileApi } = dependencies;
-  const enqueueTransfer = createTransferQueue(connection);
-  const uploadRecords = createUploadRecords(adapters.keyValueStore, accountId);
-  const localCopies = createLocalCopies(adapters.blobStore, accountId);
-  const context = { ...dependencies, enqueueTransfer, localCopies, uploadRecords };
+  const deviceFiles = createDeviceFiles(dependencies.adapters, dependencies.accountId);
+  const context = { ...dependencies, deviceFiles };
   const obtainFile = createFileDownloader(context);
+
+  async function updateRecords(
+    predicate: (record: FileRecord) => boolean,
+    changes: Partial<FileRecord>,
+  ): Promise<void> {
+    await deviceFiles.loadFiles();
+    const records = Object.values(deviceFiles.store.getState().records).filter(predicate);
+    await Promise.all(records.map(record => deviceFiles.updateRecord(record, changes)));
+  }
+
   return {
-    ...createUploadQueue(context, obtainFile),
-    ...createFileCleanup(context, obtainFile),
-    store: uploadRecords.store,
-    fetchUsage: fileApi.fetchUsage,
+    ...createFileExecutor({ ...context, obtainFile }),
+    store: deviceFiles.store,
+    fetchUsage: dependencies.fileApi.fetchUsage,
     importFile: pickedFile => importFile(context, pickedFile),
+    importPhoto: pickedFile => importPhoto(context, pickedFile),
     obtainFile,
-    checkDriveForChanges: coalesceCalls(() => checkDriveForChanges(context)),
+    checkServerCopies: () => checkServerCopies(context),
+    retryCopy: file => deviceFiles.updateRecord(file, { ...FIRST_ATTEMPT, isDiscarded: false }),
+    discardCopy: file => deviceFiles.updateRecord(file, { isDiscarded: true }),
+    retryFailedCopies: () =>
+      updateRecords(record => getCopyState(record) === 'failed', LAST_ATTEMPT),
+    retryOfflineCopies: () =>
+      updateRecords(
+        record => getCopyState(record) === 'pending' && record.failure === 'offline',
+        FIRST_ATTEMPT,
+      ),
   };
 }

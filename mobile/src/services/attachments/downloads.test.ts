@@ -1,46 +1,50 @@
-import { createFakeSyncServer } from '../../../test/createFakeSyncServer';
-import { createTestDevice } from '../../../test/createTestDevice';
+import {
+  createDeviceWithCopiedFile,
+  createSyncedDevice,
+  settleFiles,
+} from '../../../test/fileScenarios';
 
 async function createFileOnOtherDevice() {
-  const server = createFakeSyncServer();
-  const [phone, tablet] = [createTestDevice(server), createTestDevice(server)];
-  const file = await phone.attachFile();
-  await phone.attachments.processDueUploads();
-  await phone.syncInventory();
-  await tablet.syncInventory();
-  const readOnTablet = async () =>
-    tablet.adapters.blobStore.files.get(await tablet.attachments.obtainFile(file));
-  return { server, tablet, file, readOnTablet };
+  const { server, file } = await createDeviceWithCopiedFile();
+  const tablet = await createSyncedDevice(server);
+  return { server, tablet, file, download: jest.spyOn(tablet.adapters.cloudDrive, 'download') };
 }
 
-describe('obtainFile', () => {
+describe('obtainFile on a new device', () => {
   it('downloads from the drive', async () => {
-    const { server, readOnTablet } = await createFileOnOtherDevice();
-    server.files.clear();
-
-    expect(await readOnTablet()).toBe('plan content');
-  });
-
-  it('queues the upload of a drive file that the server lacks', async () => {
     const { server, tablet, file } = await createFileOnOtherDevice();
     server.files.clear();
 
-    await tablet.attachments.obtainFile(file);
-    await tablet.attachments.processDueUploads();
-
-    expect(server.files.get(file.contentHash)).toBe('plan content');
+    expect(await tablet.readFile(file)).toBe('plan content');
   });
 
   it('downloads from the server when the drive lacks the file', async () => {
-    const { server, readOnTablet } = await createFileOnOtherDevice();
+    const { server, tablet, file } = await createFileOnOtherDevice();
     server.driveFiles.clear();
 
-    expect(await readOnTablet()).toBe('plan content');
+    expect(await tablet.readFile(file)).toBe('plan content');
+  });
+
+  it('downloads from the server when the drive fails', async () => {
+    const { tablet, file, download } = await createFileOnOtherDevice();
+    download.mockRejectedValue(new Error('HTTP 500'));
+
+    expect(await tablet.readFile(file)).toBe('plan content');
+  });
+
+  it('saves a file that only the server had to the drive', async () => {
+    const { server, tablet, file } = await createFileOnOtherDevice();
+    server.driveFiles.clear();
+
+    await tablet.readFile(file);
+    await tablet.attachments.processFiles();
+
+    expect(server.driveFiles.get(file.drivePath)).toBe('plan content');
   });
 
   it('leaves no file on the device when both downloads are truncated', async () => {
     const { server, tablet, file } = await createFileOnOtherDevice();
-    server.driveFiles.set(file.drivePath, 'plan c');
+    server.driveFiles.set(file.drivePath, '');
     server.files.set(file.contentHash, 'plan c');
 
     expect(await tablet.attachments.obtainFile(file)).toBeNull();
@@ -48,11 +52,27 @@ describe('obtainFile', () => {
   });
 
   it('shares one download between concurrent calls', async () => {
-    const { tablet, readOnTablet } = await createFileOnOtherDevice();
-    const download = jest.spyOn(tablet.adapters.cloudDrive, 'download');
+    const { tablet, file, download } = await createFileOnOtherDevice();
 
-    await Promise.all([readOnTablet(), readOnTablet()]);
+    await Promise.all([tablet.readFile(file), tablet.readFile(file)]);
 
     expect(download).toHaveBeenCalledTimes(1);
+  });
+
+  it('is not followed by a second download in the check of the drive', async () => {
+    const { tablet, file, download } = await createFileOnOtherDevice();
+
+    await tablet.readFile(file);
+    await settleFiles(tablet);
+
+    expect(download).toHaveBeenCalledTimes(1);
+  });
+
+  it('is the only cause of a download while both stores have the file', async () => {
+    const { tablet } = await createFileOnOtherDevice();
+
+    await settleFiles(tablet);
+
+    expect(tablet.adapters.blobStore.files.size).toBe(0);
   });
 });

@@ -1,64 +1,59 @@
-import { Semaphore } from 'es-toolkit';
+import { attemptAsync, Semaphore } from 'es-toolkit';
 
 import type { AttachmentContext } from './attachmentContext';
-import { createUpload, type FileReference, findUpload } from '../../domain/attachments/upload';
+import { inspectDriveFile } from './inspectDriveFile';
+import { withTemporaryFile } from './withTemporaryFile';
+import type { FileReference } from '../../domain/attachments/fileRecord';
+import { logRequestError } from '../api/apiFailure';
 
 /** Resolves with the URI of the device's copy, or with null if no store can supply the file. */
 export type ObtainFile = (file: FileReference) => Promise<string | null>;
 
-type FileSource = 'drive' | 'server';
-
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 3;
 
-export function createFileDownloader(context: AttachmentContext): ObtainFile {
-  const { adapters, fileApi, localCopies, uploadRecords } = context;
-  const { blobStore, cloudDrive } = adapters;
-  const semaphore = new Semaphore(MAX_CONCURRENT_DOWNLOAD_COUNT);
-  const downloadByHash = new Map<string, Promise<string | null>>();
+/** Stores a verified copy from the drive, or else from the server, if either has the file. */
+async function downloadCopy(context: AttachmentContext, file: FileReference): Promise<void> {
+  const { adapters, deviceFiles, fileApi } = context;
+  const { drivePath, contentHash } = file;
+  const [driveError] = await attemptAsync(() =>
+    inspectDriveFile(context, file, {
+      isDownloadForced: deviceFiles.getRecord(file).driveState === 'matching',
+    }),
+  );
+  if (deviceFiles.hasCopy(contentHash)) return;
 
-  async function storeVerifiedCopy(expectedHash: string, temporaryUri: string): Promise<void> {
-    try {
-      const { contentHash } = await blobStore.inspectFile(temporaryUri);
-      if (contentHash !== expectedHash) {
-        throw new Error(`contentHash mismatch: expected ${expectedHash}, received ${contentHash}`);
+  const isOnServer = await fileApi.hasFile(contentHash);
+  // The server has answered, so driveError is not caused by a missing connection.
+  if (driveError) adapters.logger.logError('downloadFromDrive', driveError);
+  await deviceFiles.updateRecord(file, { isOnServer });
+  if (!isOnServer) return;
+
+  await withTemporaryFile(
+    adapters.blobStore,
+    await fileApi.downloadFile(contentHash),
+    async download => {
+      if (download.contentHash !== contentHash) {
+        throw new Error(
+          `contentHash mismatch: expected ${contentHash}, received ${download.contentHash}`,
+        );
       }
-      await localCopies.storeCopy(contentHash, temporaryUri);
-    } finally {
-      await blobStore.discardTemporaryFile(temporaryUri);
-    }
-  }
+      await deviceFiles.storeCopy(drivePath, download);
+    },
+  );
+}
 
-  async function downloadCopy({ drivePath, contentHash }: FileReference): Promise<FileSource> {
-    try {
-      await storeVerifiedCopy(contentHash, await cloudDrive.download(drivePath));
-      return 'drive';
-    } catch {
-      await storeVerifiedCopy(contentHash, await fileApi.downloadFile(contentHash));
-      return 'server';
-    }
-  }
+/** Downloads run beside the executor, because a screen is waiting for them. */
+export function createFileDownloader(context: AttachmentContext): ObtainFile {
+  const { adapters, deviceFiles } = context;
+  const semaphore = new Semaphore(MAX_CONCURRENT_DOWNLOAD_COUNT);
+  const downloadByHash = new Map<string, Promise<void>>();
 
-  /** With the record, this device watches the drive's file and uploads it if the server lacks it. */
-  async function recordDownloadedFile(file: FileReference, source: FileSource): Promise<void> {
-    const isOnServer =
-      source === 'server' || (await fileApi.hasFile(file.contentHash).catch(() => true));
-    await uploadRecords.loadUploads();
-    if (findUpload(uploadRecords.store.getState().uploads, file)) return;
-    await uploadRecords.saveUpload({
-      ...createUpload(file),
-      copyState: isOnServer ? 'copied' : 'pending',
-      isInDrive: true,
-      isOnServer,
-    });
-  }
-
-  async function downloadFile(file: FileReference): Promise<string | null> {
+  async function runDownload(file: FileReference): Promise<void> {
     await semaphore.acquire();
     try {
-      await recordDownloadedFile(file, await downloadCopy(file));
-      return await localCopies.findUri(file.contentHash);
-    } catch {
-      return null;
+      await downloadCopy(context, file);
+    } catch (error) {
+      logRequestError(adapters.logger, 'downloadFile', error);
     } finally {
       semaphore.release();
       downloadByHash.delete(file.contentHash);
@@ -66,10 +61,14 @@ export function createFileDownloader(context: AttachmentContext): ObtainFile {
   }
 
   return async function obtainFile(file) {
-    const localUri = await localCopies.findUri(file.contentHash);
-    if (localUri !== null) return localUri;
-    const download = downloadByHash.get(file.contentHash) ?? downloadFile(file);
-    downloadByHash.set(file.contentHash, download);
-    return download;
+    const { contentHash } = file;
+    await deviceFiles.loadFiles();
+    if (!deviceFiles.hasCopy(contentHash)) {
+      const download = downloadByHash.get(contentHash) ?? runDownload(file);
+      downloadByHash.set(contentHash, download);
+      await download;
+    }
+    deviceFiles.markCopyInUse(contentHash);
+    return deviceFiles.findCopyUri(contentHash);
   };
 }

@@ -1,43 +1,53 @@
 import { HttpStatusCode } from 'axios';
 
-import type { FileTransfer, TransferRequest } from '../../adapters/FileTransfer';
-import type { CopyFailure } from '../../domain/attachments/upload';
+import type { Adapters } from '../../adapters/Adapters';
+import type { TransferRequest } from '../../adapters/FileTransfer';
+import type { CopyFailure } from '../../domain/attachments/fileRecord';
 import { type ApiClient, type ApiConnection, createAuthorizationHeaders } from '../api/apiClient';
 import { getResponseStatus, SignedOutError } from '../api/apiFailure';
 import type { components } from '../api/schema.generated';
 
 export type Usage = components['schemas']['Usage'];
-type UploadResult = 'stored' | 'unauthorized' | CopyFailure;
+type UploadResult = 'stored' | CopyFailure;
 
 /** The server's copies of the account's files. */
 export interface FileApi {
-  /** Never rejects. */
+  /** Rejects without a response, and with SignedOutError after HTTP 401. */
   uploadFile(contentHash: string, sourceUri: string): Promise<UploadResult>;
   /** Resolves with the URI of a temporary file. */
   downloadFile(contentHash: string): Promise<string>;
   /** False for a file that was never uploaded or is deleted. */
   hasFile(contentHash: string): Promise<boolean>;
+  listStoredHashes(): Promise<ReadonlySet<string>>;
   deleteFile(contentHash: string): Promise<void>;
   fetchUsage(): Promise<Usage>;
 }
 
 interface Dependencies {
+  adapters: Pick<Adapters, 'fileTransfer' | 'logger'>;
   apiClient: ApiClient;
   connection: ApiConnection;
-  fileTransfer: FileTransfer;
 }
 
 const UPLOAD_RESULT_BY_STATUS: Record<number, UploadResult> = {
   [HttpStatusCode.Ok]: 'stored',
   // HTTP 409 means that contentHash is already stored, so the upload counts as copied.
   [HttpStatusCode.Conflict]: 'stored',
-  [HttpStatusCode.Unauthorized]: 'unauthorized',
   [HttpStatusCode.Forbidden]: 'subscriptionExpired',
   // A file over the size limit is refused before it is queued, which leaves the account's quota.
   [HttpStatusCode.PayloadTooLarge]: 'quotaExceeded',
 };
 
-export function createFileApi({ apiClient, connection, fileTransfer }: Dependencies): FileApi {
+export function createFileApi({ adapters, apiClient, connection }: Dependencies): FileApi {
+  const { fileTransfer, logger } = adapters;
+  let lastListing: { etag?: string; hashes: ReadonlySet<string> } | null = null;
+
+  function requireToken(): string {
+    const token = connection.getToken();
+    if (token === null) throw new SignedOutError();
+    return token;
+  }
+
   function createRequest(contentHash: string, token: string): TransferRequest {
     return {
       url: `${connection.baseUrl}/files/${contentHash}`,
@@ -47,21 +57,18 @@ export function createFileApi({ apiClient, connection, fileTransfer }: Dependenc
 
   return {
     async uploadFile(contentHash, sourceUri) {
-      const token = connection.getToken();
-      if (token === null) return 'unauthorized';
-      try {
-        const status = await fileTransfer.uploadFile(createRequest(contentHash, token), sourceUri);
-        if (status === HttpStatusCode.Unauthorized) connection.reportUnauthorized(token);
-        return UPLOAD_RESULT_BY_STATUS[status] ?? 'server';
-      } catch {
-        return 'offline';
+      const token = requireToken();
+      const status = await fileTransfer.uploadFile(createRequest(contentHash, token), sourceUri);
+      if (status === HttpStatusCode.Unauthorized) {
+        connection.reportUnauthorized(token);
+        throw new SignedOutError();
       }
+      const result = UPLOAD_RESULT_BY_STATUS[status];
+      if (!result) logger.logError('uploadFile', new Error(`unexpected HTTP status ${status}`));
+      return result ?? 'server';
     },
-    async downloadFile(contentHash) {
-      const token = connection.getToken();
-      if (token === null) throw new SignedOutError();
-      return fileTransfer.downloadFile(createRequest(contentHash, token));
-    },
+    downloadFile: async contentHash =>
+      fileTransfer.downloadFile(createRequest(contentHash, requireToken())),
     async hasFile(contentHash) {
       try {
         await apiClient.head('/files/{contentHash}', { pathParameters: { contentHash } });
@@ -70,6 +77,17 @@ export function createFileApi({ apiClient, connection, fileTransfer }: Dependenc
         if (getResponseStatus(error) === HttpStatusCode.NotFound) return false;
         throw error;
       }
+    },
+    async listStoredHashes() {
+      try {
+        const { data, headers } = await apiClient.get('/files', {
+          headers: { 'If-None-Match': lastListing?.etag },
+        });
+        lastListing = { etag: headers.etag, hashes: new Set(data) };
+      } catch (error) {
+        if (!lastListing || getResponseStatus(error) !== HttpStatusCode.NotModified) throw error;
+      }
+      return lastListing.hashes;
     },
     async deleteFile(contentHash) {
       await apiClient.delete('/files/{contentHash}', { pathParameters: { contentHash } });

@@ -1,25 +1,36 @@
 import { createFakeSyncServer } from '../../../test/createFakeSyncServer';
 import { createTestDevice } from '../../../test/createTestDevice';
 
-describe('importFile', () => {
-  it('re-encodes a photo as a JPEG of at most 2048 px', async () => {
-    const device = createTestDevice(createFakeSyncServer());
+async function importContent(methodName, fileName) {
+  const device = createTestDevice(createFakeSyncServer());
+  const uri = device.adapters.blobStore.createTemporaryFile('original');
+  const { file } = await device.attachments[methodName]({ uri, fileName });
+  return { device, file };
+}
 
-    const { fileName } = await device.attachFile({ fileName: 'cockpit.heic' });
+describe('importPhoto', () => {
+  it('re-encodes as a JPEG of at most 2048 px', async () => {
+    const { device, file } = await importContent('importPhoto', 'cockpit.heic');
 
-    expect(fileName).toBe('cockpit.jpg');
+    expect(file).toMatchObject({ fileName: 'cockpit.jpg', kind: 'photo' });
     expect(device.adapters.imageProcessor.encodeJpeg).toHaveBeenCalledWith(
       expect.any(String),
       2048,
     );
   });
 
-  it("deletes the picker's copy of a photo", async () => {
-    const device = createTestDevice(createFakeSyncServer());
-
-    await device.attachFile({ fileName: 'cockpit.heic', content: 'original' });
+  it("deletes the picker's copy", async () => {
+    const { device } = await importContent('importPhoto', 'cockpit.heic');
 
     expect(Array.from(device.adapters.blobStore.files.values())).not.toContain('original');
+  });
+});
+
+describe('importFile', () => {
+  it('keeps the name and the bytes of an image', async () => {
+    const { device, file } = await importContent('importFile', 'decals.png');
+
+    expect([file.fileName, await device.readFile(file)]).toEqual(['decals.png', 'original']);
   });
 
   it.each([
@@ -38,12 +49,11 @@ describe('importFile', () => {
     expect([status, blobStore.files.size]).toEqual([expectedStatus, 0]);
   });
 
-  it('leaves no upload and no file when the disk is full', async () => {
+  it('leaves no file when the disk is full', async () => {
     const device = createTestDevice(createFakeSyncServer());
     jest.spyOn(device.adapters.blobStore, 'storeFile').mockRejectedValue(new Error('ENOSPC'));
 
     await expect(device.attachFile()).rejects.toThrow('ENOSPC');
-    expect(device.attachments.store.getState().uploads).toEqual({});
     expect(device.adapters.blobStore.files.size).toBe(0);
   });
 });

@@ -1,46 +1,44 @@
 import type { AttachmentContext } from './attachmentContext';
-import type { ObtainFile } from './downloads';
-import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
-import type { FileReference } from '../../domain/attachments/upload';
-
-function getReferencedFiles({ inventory }: AttachmentContext): FileReference[] {
-  return getReferencedAttachments(inventory.store.getState().inventory);
-}
-
-/** True if another attachment, or a file in an open editor, has the same content. */
-function isContentInUse(context: AttachmentContext, file: FileReference): boolean {
-  const uploads = Object.values(context.uploadRecords.store.getState().uploads);
-  return getReferencedFiles(context)
-    .concat(uploads.filter(upload => upload.drivePath !== file.drivePath))
-    .some(otherFile => otherFile.contentHash === file.contentHash);
-}
-
-export async function removeFromDevice(
-  context: AttachmentContext,
-  file: FileReference,
-): Promise<void> {
-  if (!isContentInUse(context, file)) await context.localCopies.removeCopy(file.contentHash);
-}
+import { inspectDriveFile } from './inspectDriveFile';
+import type { FileReference } from '../../domain/attachments/fileRecord';
 
 /**
- * The server retains a deleted file so that a backup can bring it back. If the server does not have
- * the file, the device retains it instead.
+ * Removes a file that the user deleted from both stores. Recently deleted can bring it back: the
+ * server retains it, and so does the device. The server keeps content that is still referenced.
  */
-export async function removeFromStores(
-  context: AttachmentContext,
-  file: FileReference,
-  obtainFile: ObtainFile,
-): Promise<void> {
-  const { adapters, fileApi, uploadRecords } = context;
+export async function removeFile(context: AttachmentContext, file: FileReference): Promise<void> {
+  const { adapters, deviceFiles, fileApi } = context;
   const isOnServer = await fileApi.hasFile(file.contentHash);
-  if (isOnServer && !isContentInUse(context, file)) {
-    await fileApi.deleteFile(file.contentHash);
-    await removeFromDevice(context, file);
-  }
+  if (isOnServer) await fileApi.deleteFile(file.contentHash);
 
-  // After a change in the drive, the attachment has the same drivePath and another contentHash.
-  if (getReferencedFiles(context).some(({ drivePath }) => drivePath === file.drivePath)) return;
-  if (!isOnServer) await obtainFile(file);
-  await uploadRecords.removeUpload(file.drivePath);
-  await adapters.cloudDrive.remove(file.drivePath);
+  const isOnlyInDrive = !isOnServer && !deviceFiles.hasCopy(file.contentHash);
+  // Content that the user has changed in the drive has no other copy, so it stays.
+  if ((await inspectDriveFile(context, file, { isDownloadForced: isOnlyInDrive })) === 'matching') {
+    await deviceFiles.updateRecord(file, { driveState: 'unknown', driveRevision: null });
+    await adapters.cloudDrive.remove(file.drivePath);
+  }
+  await deviceFiles.updateRecord(file, { isOnServer: null, isRemoved: true });
+}
+
+/** Forgets a file that nothing has referenced for the retention period. The drive is left as it is. */
+export async function expireFile(context: AttachmentContext, file: FileReference): Promise<void> {
+  const { deviceFiles, fileApi } = context;
+  const { drivePath, contentHash } = file;
+  await fileApi.deleteFile(contentHash);
+  const isCopyShared = Object.values(deviceFiles.store.getState().records).some(
+    record => record.contentHash === contentHash && record.drivePath !== drivePath,
+  );
+  if (!isCopyShared) await deviceFiles.removeCopy(contentHash);
+  await deviceFiles.removeRecord(file);
+}
+
+/** Removes the local copy if the server confirms now that it has the file. */
+export async function evictCopy(context: AttachmentContext, file: FileReference): Promise<void> {
+  const { deviceFiles, fileApi } = context;
+  const { contentHash } = file;
+  if (!(await fileApi.hasFile(contentHash))) {
+    await deviceFiles.updateRecord(file, { isOnServer: false });
+  } else if (!deviceFiles.store.getState().localCopies[contentHash]?.isInUse) {
+    await deviceFiles.removeCopy(contentHash);
+  }
 }

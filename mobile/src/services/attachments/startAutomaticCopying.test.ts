@@ -1,16 +1,18 @@
+import { createStore } from 'zustand/vanilla';
+
 import { startAutomaticCopying } from './startAutomaticCopying';
 import { createFakeSyncServer } from '../../../test/createFakeSyncServer';
 import { createTestDevice } from '../../../test/createTestDevice';
+import { createDeviceWithFile } from '../../../test/fileScenarios';
 import { startAutomaticSync } from '../sync/startAutomaticSync';
 
 const DELETE_MODEL = { type: 'deleteModel', modelId: 'spitfire' } as const;
 
-function startDevice() {
-  const server = createFakeSyncServer();
-  const device = createTestDevice(server);
-  const dependencies = { ...device, lifecycle: device.adapters.lifecycle };
+function startDevice(server = createFakeSyncServer(), device = createTestDevice(server)) {
+  const entitlement = { store: createStore(() => ({ entitlement: { status: 'expired' } })) };
+  const dependencies = { ...device, entitlement, lifecycle: device.adapters.lifecycle };
   startAutomaticSync(dependencies);
-  return { server, device, stopCopying: startAutomaticCopying(dependencies) };
+  return { server, device, entitlement, stopCopying: startAutomaticCopying(dependencies) };
 }
 
 async function startDeviceWithCopiedFile() {
@@ -55,6 +57,39 @@ describe('startAutomaticCopying', () => {
     await jest.advanceTimersByTimeAsync(5000);
 
     expect(server.files.size).toBe(0);
+  });
+
+  it('attempts a failed copy again at launch', async () => {
+    const { server, device } = await createDeviceWithFile();
+    jest.spyOn(device.fileApi, 'uploadFile').mockResolvedValueOnce('quotaExceeded');
+    await device.attachments.processFiles();
+
+    startDevice(server, await device.relaunchApp());
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(server.files.size).toBe(1);
+  });
+
+  it('attempts a failed copy again when a subscription starts', async () => {
+    const { server, device, entitlement } = startDevice();
+    jest.spyOn(device.fileApi, 'uploadFile').mockResolvedValueOnce('subscriptionExpired');
+    await device.attachFile();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    entitlement.store.setState({ entitlement: { status: 'active' } });
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(server.files.size).toBe(1);
+  });
+
+  it('uploads a file that the server lost when the app resumes', async () => {
+    const { server, device } = await startDeviceWithCopiedFile();
+    server.files.clear();
+
+    device.adapters.lifecycle.emitResume();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(server.files.size).toBe(1);
   });
 
   it('copies nothing after it was stopped', async () => {

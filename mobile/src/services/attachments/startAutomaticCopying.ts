@@ -1,98 +1,90 @@
-import { debounce, noop } from 'es-toolkit';
+import { debounce } from 'es-toolkit';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { AttachmentService } from './attachmentService';
-import type { Lifecycle, Unsubscribe } from '../../adapters/Lifecycle';
+import type { Adapters } from '../../adapters/Adapters';
+import type { Unsubscribe } from '../../adapters/Lifecycle';
+import type { EntitlementService } from '../account/entitlementService';
+import { logRequestError } from '../api/apiFailure';
 import type { InventoryService } from '../inventory/inventoryService';
-import type { SyncService } from '../sync/syncService';
 
 interface Dependencies {
+  adapters: Pick<Adapters, 'lifecycle' | 'logger'>;
   attachments: AttachmentService;
+  entitlement: Pick<EntitlementService, 'store'>;
   inventory: InventoryService;
-  lifecycle: Lifecycle;
-  sync: SyncService;
 }
 
-/** Longer than the Undo toast, so that Undo finds a deleted file still in every store. */
-const REMOVAL_DELAY_MS = 10_000;
-const REFRESH_DEBOUNCE_MS = 300;
+const RUN_DEBOUNCE_MS = 300;
 const ERROR_RETRY_DELAY_MS = 60_000;
+/** setTimeout overflows above this value, which is shorter than the retention period. */
+const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
+
+/** The collections that decide whether a file is referenced or deleted. */
+function getFileOwners(inventory: InventoryService): object[] {
+  const current = inventory.store.getState().inventory;
+  const synced = inventory.getSyncedSnapshot().snapshot.inventory;
+  return [current.attachments, current.models, synced.attachments, synced.models];
+}
 
 /** Copies and removes files while the app is open, until the result is called. */
-export function startAutomaticCopying({
-  attachments,
-  inventory,
-  lifecycle,
-  sync,
-}: Dependencies): Unsubscribe {
-  let uploadTimer: ReturnType<typeof setTimeout> | undefined;
-  let status: 'idle' | 'uploading' | 'stopped' = 'idle';
-  let lastInventory = inventory.store.getState().inventory;
-  let hasUnreferencedFiles = false;
+export function startAutomaticCopying(dependencies: Dependencies): Unsubscribe {
+  const { adapters, attachments, entitlement, inventory } = dependencies;
+  const { lifecycle, logger } = adapters;
+  const scheduleRun = debounce(runExecutor, RUN_DEBOUNCE_MS);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let fileOwners = getFileOwners(inventory);
+  let isStopped = false;
 
-  function scheduleUploads(minDelayMs = 0): void {
-    if (status !== 'idle') return;
-    clearTimeout(uploadTimer);
-    const delayMs = attachments.getTimeUntilNextAttemptMs();
-    if (delayMs !== null) uploadTimer = setTimeout(runUploads, Math.max(delayMs, minDelayMs));
+  function logError(error: unknown): void {
+    logRequestError(logger, 'copyFiles', error);
   }
 
-  async function runUploads(): Promise<void> {
-    status = 'uploading';
-    const minDelayMs = await attachments.processDueUploads().then(
-      () => 0,
-      () => ERROR_RETRY_DELAY_MS,
-    );
-    if (status === 'uploading') status = 'idle';
-    scheduleUploads(minDelayMs);
+  async function runExecutor(): Promise<void> {
+    const delayMs = await attachments.processFiles().catch(error => {
+      logError(error);
+      return ERROR_RETRY_DELAY_MS;
+    });
+    clearTimeout(timer);
+    if (isStopped || delayMs === null) return;
+    timer = setTimeout(runExecutor, Math.min(delayMs, MAX_TIMER_DELAY_MS));
   }
 
-  // A removal that fails is repeated at the next resume.
-  const scheduleRemoval = debounce(async () => {
-    const inventoryBeforeSync = inventory.store.getState().inventory;
-    const isSynced = await sync.syncInventory();
-    // The next complete sync schedules another run, with a full delay for any newer deletion.
-    if (!isSynced || inventory.store.getState().inventory !== inventoryBeforeSync) return;
-    scheduleRemoval.cancel();
-    hasUnreferencedFiles = false;
-    await attachments.removeUnreferencedFiles().catch(noop);
-  }, REMOVAL_DELAY_MS);
-
-  async function refreshFiles(): Promise<void> {
-    hasUnreferencedFiles = await attachments.trackFiles().catch(() => false);
-    if (hasUnreferencedFiles && status !== 'stopped') scheduleRemoval();
-    scheduleUploads();
+  async function checkStores(): Promise<void> {
+    scheduleRun();
+    const isOnline = await attachments.checkServerCopies();
+    if (isOnline) await attachments.checkDriveFiles().catch(logError);
   }
 
-  const scheduleRefresh = debounce(refreshFiles, REFRESH_DEBOUNCE_MS);
-
-  function handleResume(): void {
-    refreshFiles().then(attachments.checkDriveForChanges).catch(noop);
+  function handleInventoryChange(): void {
+    const previousOwners = fileOwners;
+    fileOwners = getFileOwners(inventory);
+    if (!shallow(fileOwners, previousOwners)) scheduleRun();
   }
 
   const subscriptions = [
-    lifecycle.onResume(handleResume),
+    lifecycle.onResume(checkStores),
     lifecycle.onConnectivityChange(isConnected => {
-      if (isConnected) attachments.retryOfflineUploads().catch(noop);
+      if (isConnected)
+        attachments.retryOfflineCopies().then(attachments.checkServerCopies, logError);
     }),
-    attachments.store.subscribe(() => scheduleUploads()),
-    sync.onSyncEnd(syncProblem => {
-      if (syncProblem === null && hasUnreferencedFiles) scheduleRemoval();
+    attachments.store.subscribe((state, previous) => {
+      if (state.records !== previous.records) scheduleRun();
     }),
-    inventory.store.subscribe(state => {
-      const { attachments: attachmentRecords, models } = state.inventory;
-      const hasChanged =
-        attachmentRecords !== lastInventory.attachments || models !== lastInventory.models;
-      lastInventory = state.inventory;
-      if (hasChanged) scheduleRefresh();
+    inventory.store.subscribe(handleInventoryChange),
+    entitlement.store.subscribe((state, previous) => {
+      if (state.entitlement?.status === 'active' && previous.entitlement?.status !== 'active') {
+        attachments.retryFailedCopies().catch(logError);
+      }
     }),
   ];
-  handleResume();
+  attachments.retryFailedCopies().catch(logError);
+  void checkStores();
 
   return () => {
-    status = 'stopped';
-    clearTimeout(uploadTimer);
-    scheduleRefresh.cancel();
-    scheduleRemoval.cancel();
+    isStopped = true;
+    clearTimeout(timer);
+    scheduleRun.cancel();
     subscriptions.forEach(unsubscribe => unsubscribe());
   };
 }

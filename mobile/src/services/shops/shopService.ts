@@ -10,6 +10,7 @@ import {
 } from '../../domain/shops/shopDirectory';
 import type { ApiClient } from '../api/apiClient';
 import { logRequestError } from '../api/apiFailure';
+import { SHOP_DIRECTORY } from '../cacheDirectories';
 import { coalesceCalls } from '../coalesceCalls';
 
 export interface ShopState extends Pick<ShopDirectory, 'shopsById'> {
@@ -30,7 +31,7 @@ interface Dependencies {
 }
 
 /** A file, because the directory can outgrow one AsyncStorage entry on Android. */
-const CACHE_PATH = 'shops/directory.json';
+const CACHE_PATH = `${SHOP_DIRECTORY}/directory.json`;
 
 export function createShopService({ fileStore, apiClient, logger }: Dependencies): ShopService {
   const store = createStore<ShopState>(() => ({

@@ -31,6 +31,8 @@ export const settings = {
     signOutMessage: 'Deine Sammlung ist gesichert und wieder da, sobald du dich erneut anmeldest.',
     signOutUnsyncedMessage:
       'Einige Änderungen sind noch nicht gesichert. Sie bleiben auf diesem Gerät und werden gesichert, wenn du dich hier erneut anmeldest.',
+    signOutDiscardedMessage:
+      'Einige Dateien haben keine Sicherheitskopie, weil du das Kopieren gestoppt hast. Sie bleiben auf diesem Gerät. Der Rest deiner Sammlung ist gesichert.',
     signOutFailed: 'Das Abmelden ist fehlgeschlagen. Versuche es erneut.',
     delete: 'Konto löschen',
     deleteFooter: 'Exportiere vorher ein Backup, falls du deine Sammlung noch einmal brauchst.',

@@ -24,6 +24,8 @@ export const settings = {
     signOutMessage: 'Your collection is backed up and comes back when you sign in again.',
     signOutUnsyncedMessage:
       'Some changes aren’t backed up yet. They stay on this device and are backed up when you sign in here again.',
+    signOutDiscardedMessage:
+      'Some files have no safety copy, because you stopped copying them. They stay on this device. The rest of your collection is backed up.',
     signOutFailed: 'Couldn’t sign out. Please try again.',
     delete: 'Delete account',
     deleteFooter: 'Export a backup first if you might want your collection again.',

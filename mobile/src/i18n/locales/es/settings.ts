@@ -32,6 +32,8 @@ export const settings = {
     signOutMessage: 'Tu colección está guardada y volverá cuando inicies sesión de nuevo.',
     signOutUnsyncedMessage:
       'Algunos cambios aún no tienen copia. Se quedan en este dispositivo y se copiarán cuando vuelvas a iniciar sesión aquí.',
+    signOutDiscardedMessage:
+      'Algunos archivos no tienen copia de respaldo porque dejaste de copiarlos. Se quedan en este dispositivo. El resto de tu colección está guardado.',
     signOutFailed: 'No se pudo cerrar la sesión. Vuelve a intentarlo.',
     delete: 'Eliminar cuenta',
     deleteFooter: 'Exporta antes una copia de seguridad por si vuelves a querer tu colección.',

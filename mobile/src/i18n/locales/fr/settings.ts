@@ -32,6 +32,8 @@ export const settings = {
     signOutMessage: 'Votre collection est sauvegardée et reviendra à votre prochaine connexion.',
     signOutUnsyncedMessage:
       'Certaines modifications ne sont pas encore sauvegardées. Elles restent sur cet appareil et le seront quand vous vous y reconnecterez.',
+    signOutDiscardedMessage:
+      'Certains fichiers n’ont pas de copie de secours, car vous avez arrêté leur copie. Ils restent sur cet appareil. Le reste de votre collection est sauvegardé.',
     signOutFailed: 'Déconnexion impossible. Réessayez.',
     delete: 'Supprimer le compte',
     deleteFooter:

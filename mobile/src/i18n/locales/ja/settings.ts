@@ -30,6 +30,8 @@ export const settings = {
     signOutMessage: 'コレクションはバックアップ済みです。もう一度サインインすると元に戻ります。',
     signOutUnsyncedMessage:
       'まだバックアップされていない変更があります。この端末に残り、次にここでサインインしたときにバックアップされます。',
+    signOutDiscardedMessage:
+      'コピーを中止したため、予備コピーのないファイルがあります。これらはこの端末に残ります。それ以外のコレクションはバックアップ済みです。',
     signOutFailed: 'サインアウトできませんでした。もう一度お試しください。',
     delete: 'アカウントを削除',
     deleteFooter:

@@ -1,0 +1,140 @@
+import dayjs from 'dayjs';
+import { differenceBy, sortBy, sumBy } from 'es-toolkit';
+
+import { getCopyState, getTimeUntilAttemptMs } from './copyState';
+import {
+  type FileRecord,
+  type FileReference,
+  type FileState,
+  type FileStatus,
+  getFileKey,
+} from './fileRecord';
+import { getReferencedAttachments } from './referencedAttachments';
+import { isRecordDeleted } from '../inventory/deletableRecord';
+import { RETENTION_DAY_COUNT } from '../inventory/deletedRecords';
+import type { Inventory } from '../inventory/inventory';
+
+const MAX_EVICTABLE_BYTES = 1_000_000_000;
+
+export interface Inventories {
+  /** The synced inventory with the pending edits applied. */
+  current: Inventory;
+  synced: Inventory;
+  /** False while a recovery copy or unreadable data may reference further files. */
+  isComplete: boolean;
+}
+
+interface StatusUpdate {
+  file: FileReference;
+  status: FileStatus;
+}
+
+export type FileAction = { file: FileReference; delayMs: number } & (
+  | { type: 'updateStatus'; status: FileStatus }
+  | { type: 'copy' | 'remove' | 'expire' | 'excludeFromBackup' | 'evict' }
+);
+
+function findStatusUpdates({ current, synced }: Inventories, state: FileState): StatusUpdate[] {
+  const records = Object.values(state.records);
+  const updateByKey = new Map<string, StatusUpdate>();
+  function assignStatus(files: FileReference[], status: FileStatus): void {
+    for (const file of files) updateByKey.set(getFileKey(file), { file, status });
+  }
+
+  // A later assignment wins, so a deletion and its Undo count only once they are synced.
+  assignStatus(records, 'unreferenced');
+  assignStatus(getReferencedAttachments(current), 'referenced');
+  assignStatus(
+    Object.values(synced.attachments).filter(file => isRecordDeleted(synced, file)),
+    'deleted',
+  );
+  assignStatus(getReferencedAttachments(synced), 'referenced');
+
+  return Array.from(updateByKey.values()).filter(({ file, status }) => {
+    const record = state.records[getFileKey(file)];
+    if (record) return record.status !== status;
+    return status === 'deleted' || file.contentHash in state.localCopies;
+  });
+}
+
+/** A copy that has lost both its record and its attachment gets a record, so that it expires. */
+function findOrphanedCopies({ records, localCopies }: FileState): StatusUpdate[] {
+  return differenceBy(
+    Object.values(localCopies),
+    Object.values(records),
+    file => file.contentHash,
+  ).map(({ contentHash }) => ({ file: { contentHash, drivePath: '' }, status: 'unreferenced' }));
+}
+
+/** The oldest copies beyond MAX_EVICTABLE_BYTES, among those that both stores hold. */
+function findEvictedHashes({ records, localCopies }: FileState): Set<string> {
+  const unconfirmedRecords = Object.values(records).filter(
+    record => !record.isOnServer || record.driveState !== 'matching',
+  );
+  const copies = differenceBy(
+    Object.values(localCopies),
+    unconfirmedRecords,
+    file => file.contentHash,
+  );
+  const evictedHashes = new Set<string>();
+  let excessBytes = sumBy(copies, copy => copy.byteCount) - MAX_EVICTABLE_BYTES;
+  for (const copy of sortBy(copies, ['storedAtMs'])) {
+    if (excessBytes <= 0) break;
+    if (copy.isInUse) continue;
+    evictedHashes.add(copy.contentHash);
+    excessBytes -= copy.byteCount;
+  }
+  return evictedHashes;
+}
+
+function canBeDownloaded({ isOnServer, driveState }: FileRecord): boolean {
+  return isOnServer !== false || driveState === 'matching' || driveState === 'unknown';
+}
+
+function getTimeUntilExpiryMs(record: FileRecord, nowMs: number): number {
+  return dayjs(record.statusChangedAtMs).add(RETENTION_DAY_COUNT, 'day').diff(nowMs);
+}
+
+/** Returns at most one action for each file. An action is due when its delayMs is 0. */
+export function planFileActions(
+  inventories: Inventories,
+  state: FileState,
+  nowMs: number,
+): FileAction[] {
+  const statusUpdates = findStatusUpdates(inventories, state);
+  const updates = statusUpdates.length > 0 ? statusUpdates : findOrphanedCopies(state);
+  // The other actions depend on the statuses, so they wait for the next plan.
+  if (updates.length > 0)
+    return updates.map(update => ({ ...update, type: 'updateStatus', delayMs: 0 }));
+
+  const attachedPaths = new Set(
+    getReferencedAttachments(inventories.current).map(file => file.drivePath),
+  );
+  const evictedHashes = findEvictedHashes(state);
+
+  function chooseActionType(
+    record: FileRecord,
+  ): Exclude<FileAction['type'], 'updateStatus'> | null {
+    const isAttached = attachedPaths.has(record.drivePath);
+    const isOnDevice = record.contentHash in state.localCopies;
+    if (record.status === 'unreferenced') return inventories.isComplete ? 'expire' : null;
+    if (record.status === 'deleted') return isAttached || record.isRemoved ? null : 'remove';
+    if (getCopyState(record) === 'pending') {
+      return isAttached && (isOnDevice || canBeDownloaded(record)) ? 'copy' : null;
+    }
+    if (!isOnDevice || !record.isOnServer) return null;
+    if (evictedHashes.has(record.contentHash)) return 'evict';
+    return record.isExcludedFromBackup ? null : 'excludeFromBackup';
+  }
+
+  return Object.values(state.records).flatMap(record => {
+    const type = chooseActionType(record);
+    if (type === null) return [];
+    const minDelayMs = type === 'expire' ? getTimeUntilExpiryMs(record, nowMs) : 0;
+    return {
+      type,
+      file: record,
+      delayMs: Math.max(minDelayMs, getTimeUntilAttemptMs(record, nowMs)),
+    };
+  });
+}
