@@ -1,8 +1,34 @@
-import { type Brand, DEFAULT_PAINT_FIELDS, type Paint } from '../src/domain/catalog/paint';
+import {
+  type Brand,
+  DEFAULT_PAINT_FIELDS,
+  type Paint,
+  type PaintType,
+} from '../src/domain/catalog/paint';
 import { convertHexToLab } from '../src/domain/color/convertColor';
 
 export function buildBrand(overrides: Partial<Brand> = {}): Brand {
-  return { id: 'tamiya', name: 'Tamiya', aliases: [], popularityRank: 1, ...overrides };
+  return {
+    id: 'tamiya',
+    name: 'Tamiya',
+    aliases: [],
+    formerIds: [],
+    popularityRank: 1,
+    ...overrides,
+  };
+}
+
+export function buildType(overrides: Partial<PaintType> = {}): PaintType {
+  const { brandId = 'tamiya' } = overrides;
+  return {
+    id: `${brandId}/acrylics`,
+    brandId,
+    name: 'Acrylics',
+    aliases: [],
+    formerIds: [],
+    codePrefixes: [],
+    isMain: true,
+    ...overrides,
+  };
 }
 
 /** lab follows hex and variantGroupId follows id unless overrides sets them. */
@@ -12,7 +38,7 @@ export function buildPaint(overrides: Partial<Paint> = {}): Paint {
     ...DEFAULT_PAINT_FIELDS,
     id,
     brand,
-    type: { id: `${brand.id}/acrylics`, brandId: brand.id, name: 'Acrylics' },
+    type: buildType({ brandId: brand.id }),
     code: 'XF-1',
     name: 'Flat black',
     hex,

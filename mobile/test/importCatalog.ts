@@ -1,5 +1,5 @@
 import { buildCatalog } from './buildCatalog';
-import { buildBrand, buildPaint } from './buildPaint';
+import { buildBrand, buildPaint, buildType } from './buildPaint';
 import type { Binder, Brand, Paint } from '../src/domain/catalog/paint';
 import { createPaintMatcher } from '../src/domain/import/matching/createPaintMatcher';
 import { runToCompletion } from '../src/domain/scheduling/runToCompletion';
@@ -25,7 +25,7 @@ const hobbyMio = buildBrand({ id: 'hobby-mio', name: 'Hobby Mio' });
 const golden = buildBrand({ id: 'golden', name: 'Golden' });
 
 function buildType(brand: Brand, typeName: string, binder: Binder, rows: PaintRow[]): Paint[] {
-  const type = { id: `${brand.id}/${typeName}`, brandId: brand.id, name: typeName };
+  const type = buildType({ id: `${brand.id}/${typeName}`, brandId: brand.id, name: typeName });
   return rows.map(([id, code, name, overrides]) =>
     buildPaint({ id, brand, type, binder, code, name, ...overrides }),
   );

@@ -44,7 +44,7 @@ function* mergePaints(
       const removal = removalById.get(paint.id);
       const record = recordById.get(removal?.replacementId ?? paint.id);
       if (!record && !removal && !changes.isComplete) (paintsByTypeId[typeId] ??= []).push(paint);
-      // The server reports no renames of types, so a missing type follows its paints.
+      // The server reports merged types but not renamed ones, so a missing type follows its paints.
       if (record && !typeById.has(typeId)) {
         removalById.set(typeId, { id: typeId, replacementId: record.typeId });
       }
@@ -112,6 +112,7 @@ export function* applyCatalogChanges(
     typeSummaries: paintsOfTypes.map(paints => ({
       section: paints[0]!.section,
       paintCount: paints.length,
+      groupCount: new Set(paints.map(paint => paint.variantGroupId)).size,
     })),
     paintIds: paintsOfTypes.flat().map(paint => paint.id),
     idLookup: yield* buildLookup(paintsOfTypes, paint => [getIdPrefix(paint.id)]),

@@ -1,7 +1,7 @@
 import { applyCatalogChanges, UnknownPaintTypeError } from './applyCatalogChanges';
 import { createCatalog } from './catalog';
 import { buildCatalog, buildCatalogChanges, buildCatalogData } from '../../../test/buildCatalog';
-import { buildBrand, buildPaint } from '../../../test/buildPaint';
+import { buildBrand, buildPaint, buildType } from '../../../test/buildPaint';
 import { runToCompletion } from '../scheduling/runToCompletion';
 
 const getIds = (items: readonly { id: string }[]) => items.map(item => item.id);
@@ -163,12 +163,20 @@ describe('applyCatalogChanges', () => {
   });
 
   it('follows a missing type to the type that holds its paints now', () => {
-    const type = { id: 'new-type', brandId: 'tamiya', name: 'Renamed' };
+    const type = buildType({ id: 'new-type', brandId: 'tamiya', name: 'Renamed' });
     const changes = buildCatalogChanges(['first', 'last'].map(id => buildPaint({ id, type })));
 
     const catalog = createCatalog(runToCompletion(applyCatalogChanges(currentCatalog, changes)));
 
     expect(catalog.findRenames(['tamiya/acrylics'])).toEqual({ 'tamiya/acrylics': 'new-type' });
+  });
+
+  it('follows the former id of a merged type on a device that never had that type', () => {
+    const type = buildType({ id: 'acrylics', formerIds: ['acrylics-flat'] });
+
+    const catalog = buildCatalog([buildPaint({ type })]);
+
+    expect(catalog.findRenames(['acrylics-flat'])).toEqual({ 'acrylics-flat': 'acrylics' });
   });
 
   it('throws instead of dropping a paint whose type is missing', () => {

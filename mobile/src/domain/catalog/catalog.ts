@@ -10,11 +10,12 @@ import { normalizeCode } from '../paintText/normalize';
 export interface Catalog extends CatalogMetadata, PaintReader {
   removals: readonly PaintRemoval[];
   getBrand(brandId: string): Brand | undefined;
+  /** Follows renames, like getPaint. */
   getType(typeId: string): PaintType | undefined;
   getTypesOfBrand(brandId: string): readonly PaintType[];
   /** Follows renames, so the id of the result can differ from paintId. */
   getPaint(paintId: string): Paint | undefined;
-  /** Returns the current id for each of ids that is the former id of a paint or a type. */
+  /** Returns the current id for each of ids that is the former id of a paint, type or brand. */
   findRenames(ids: readonly string[]): Record<string, string>;
   /** Ordered by paintIndex. Slow until buildAllPaints has run. */
   getAllPaints(): readonly Paint[];
@@ -40,6 +41,9 @@ export function createCatalog(data: CatalogData): Catalog {
   const typesByBrandId = groupBy(metadata.types, type => type.brandId);
   const standardByCode = new Map(metadata.standards.map(standard => [standard.code, standard]));
   const newIdByOldId = new Map(removals.map(({ id, replacementId }) => [id, replacementId]));
+  for (const { id, formerIds } of [...metadata.brands, ...metadata.types]) {
+    for (const formerId of formerIds) newIdByOldId.set(formerId, id);
+  }
   const indexesByStandard = new Map(data.standardLookup);
   const indexesByVariantGroupId = new Map(data.variantLookup);
   const indexesByBarcodeSuffix = new Map(data.barcodeLookup);
@@ -92,7 +96,7 @@ export function createCatalog(data: CatalogData): Catalog {
     ...reader,
     removals,
     getBrand: brandId => brandById.get(brandId),
-    getType: typeId => typeById.get(typeId),
+    getType: typeId => typeById.get(newIdByOldId.get(typeId) ?? typeId),
     getTypesOfBrand,
     getPaint,
     findRenames,

@@ -36,6 +36,8 @@ export interface PaintRemoval {
 export interface TypeSummary {
   section: CatalogSection;
   paintCount: number;
+  /** Counts the sizes and releases of one paint once. */
+  groupCount: number;
 }
 
 /** The entries of a Map from a key to the indexes of the paints that have it. */

@@ -18,6 +18,7 @@ function buildPaint({ id, brandName, code, name, hex, appearanceCategory }: Cust
       id: `custom/${normalizeText(brandName)}`,
       name: brandName,
       aliases: [],
+      formerIds: [],
       popularityRank: Number.MAX_SAFE_INTEGER,
     },
     type: null,

@@ -1,3 +1,5 @@
+import type { Language } from '../language';
+
 /** CIELAB coordinates for the D65 white point. */
 export type Lab = readonly [lightness: number, a: number, b: number];
 
@@ -13,6 +15,8 @@ export interface Brand {
   id: string;
   name: string;
   aliases: readonly string[];
+  /** The ids of the brands merged into this one. */
+  formerIds: readonly string[];
   /** 0 is the most popular brand. */
   popularityRank: number;
 }
@@ -21,6 +25,14 @@ export interface PaintType {
   id: string;
   brandId: string;
   name: string;
+  /** Japanese names, and the names of the ranges merged into this one. */
+  aliases: readonly string[];
+  /** The ids of the types merged into this one. */
+  formerIds: readonly string[];
+  /** Such as X and XF. */
+  codePrefixes: readonly string[];
+  /** Whether this is one of the brand's most used ranges. */
+  isMain: boolean;
 }
 
 /** A catalog paint or a custom paint. */
@@ -31,7 +43,11 @@ export interface Paint {
   type: PaintType | null;
   /** The code as printed on the pot; null when the pot has none. */
   code: string | null;
+  /** In English. Screens show the result of getPaintName. */
   name: string;
+  localizedNames: Readonly<Partial<Record<Language, string>>>;
+  /** Other English names. */
+  nameAliases: readonly string[];
   /** hex and lab are both null when the color is unknown or the paint is colorless. */
   hex: string | null;
   lab: Lab | null;
@@ -44,6 +60,11 @@ export interface Paint {
   volumeMl: number | null;
   /** Shared by all sizes and releases of one paint; equals id when there is no other variant. */
   variantGroupId: string;
+  /**
+   * The attribute group, or the type, that distinguishes this paint from a more usual one of its
+   * brand with the same code, or with the same name and no code.
+   */
+  qualifier: 'use' | 'binder' | 'finish' | 'type' | null;
   isDiscontinued: boolean;
   replacementId: string | null;
   /** Other codes and SKUs that identify this paint. */
@@ -56,9 +77,12 @@ export interface Paint {
 /** The cache omits these values, and all paints that have one share it in memory. */
 export const DEFAULT_PAINT_FIELDS = {
   code: null,
+  localizedNames: {},
+  nameAliases: [],
   hex: null,
   lab: null,
   standards: [],
+  qualifier: null,
   replacementId: null,
   codeAliases: [],
   barcodes: [],

@@ -18,11 +18,13 @@ export interface PaintReader {
   getPaintsOfType(typeId: string): readonly Paint[];
   getIndexRangeOfType(typeId: string): IndexRange;
   getSectionOfType(typeId: string): CatalogSection | undefined;
+  getGroupCountOfType(typeId: string): number;
 }
 
 interface TypeEntry extends IndexRange {
   type: PaintType;
   section: CatalogSection;
+  groupCount: number;
   /** The parsed paints replace their JSON text, so that memory never holds both. */
   content: string | readonly Paint[];
 }
@@ -32,10 +34,10 @@ const EMPTY_RANGE: IndexRange = { start: 0, end: 0 };
 function createTypeEntries({ metadata, typeSummaries, paintsJsons }: CatalogData): TypeEntry[] {
   const entries: TypeEntry[] = [];
   metadata.types.forEach((type, typeIndex) => {
-    const { section, paintCount } = typeSummaries[typeIndex]!;
+    const { section, paintCount, groupCount } = typeSummaries[typeIndex]!;
     const start = entries.at(-1)?.end ?? 0;
     const content = paintsJsons[typeIndex]!;
-    entries.push({ type, section, start, end: start + paintCount, content });
+    entries.push({ type, section, groupCount, start, end: start + paintCount, content });
   });
   return entries;
 }
@@ -86,5 +88,6 @@ export function createPaintReader(data: CatalogData): PaintReader {
       return { start, end };
     },
     getSectionOfType: typeId => entryByTypeId.get(typeId)?.section,
+    getGroupCountOfType: typeId => entryByTypeId.get(typeId)?.groupCount ?? 0,
   };
 }

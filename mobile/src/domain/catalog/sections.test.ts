@@ -1,6 +1,6 @@
 import { summarizeBrands } from './sections';
 import { buildCatalog } from '../../../test/buildCatalog';
-import { buildPaint } from '../../../test/buildPaint';
+import { buildPaint, buildType } from '../../../test/buildPaint';
 
 const catalog = buildCatalog([
   buildPaint({ id: 'black' }),
@@ -8,7 +8,7 @@ const catalog = buildCatalog([
   buildPaint({
     id: 'umber',
     section: 'art',
-    type: { id: 'studio', brandId: 'tamiya', name: 'Studio' },
+    type: buildType({ id: 'studio', brandId: 'tamiya', name: 'Studio' }),
   }),
 ]);
 

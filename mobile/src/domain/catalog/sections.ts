@@ -7,6 +7,7 @@ import type { Brand, CatalogSection, Paint, PaintType } from './paint';
 export interface BrandSummary {
   brand: Brand;
   types: readonly PaintType[];
+  /** Counts the sizes and releases of one paint once. */
   paintCount: number;
 }
 
@@ -24,10 +25,8 @@ export function getTypesInSection(
 export function summarizeBrands(catalog: Catalog, section: CatalogSection): BrandSummary[] {
   return catalog.brands.flatMap(brand => {
     const types = getTypesInSection(catalog, brand.id, section);
-    const ranges = types.map(type => catalog.getIndexRangeOfType(type.id));
-    return types.length === 0
-      ? []
-      : { brand, types, paintCount: sumBy(ranges, ({ start, end }) => end - start) };
+    const paintCount = sumBy(types, type => catalog.getGroupCountOfType(type.id));
+    return types.length === 0 ? [] : { brand, types, paintCount };
   });
 }
 

@@ -1,7 +1,7 @@
 import { answerQuestion, getMatchedRequirements, replaceMatchedRequirements } from './kitReview';
 import { matchKitInstructions } from './matchKitInstructions';
 import { buildCatalog } from '../../../test/buildCatalog';
-import { buildBrand, buildPaint } from '../../../test/buildPaint';
+import { buildBrand, buildPaint, buildType } from '../../../test/buildPaint';
 import { buildStashIndex } from '../../../test/buildRequirement';
 import { createPaintMatcher } from '../import/matching/createPaintMatcher';
 import { runToCompletion } from '../scheduling/runToCompletion';
@@ -9,7 +9,7 @@ import { buildSearchIndex } from '../search/searchIndex';
 
 function buildRange(brandName, binder, namesByCode) {
   const brand = buildBrand({ id: brandName, name: brandName });
-  const type = { id: `${brandName}/${binder}`, brandId: brand.id, name: binder };
+  const type = buildType({ id: `${brandName}/${binder}`, brandId: brand.id, name: binder });
   return Object.entries(namesByCode).map(([code, name]) =>
     buildPaint({
       id: `${code}/${binder}`,

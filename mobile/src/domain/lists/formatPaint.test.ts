@@ -1,5 +1,5 @@
 import { formatShareText } from './formatPaint';
-import { buildPaint } from '../../../test/buildPaint';
+import { buildPaint, buildType } from '../../../test/buildPaint';
 
 describe('formatShareText', () => {
   it('writes brand, code and name on one line for each paint', () => {
@@ -9,7 +9,7 @@ describe('formatShareText', () => {
   });
 
   it('marks an airbrush paint that has no code', () => {
-    const type = { id: 'air', brandId: 'tamiya', name: 'Air' };
+    const type = buildType({ id: 'air', brandId: 'tamiya', name: 'Air' });
 
     expect(formatShareText([buildPaint({ code: null, type })])).toBe('Tamiya – Flat black (Air)');
   });

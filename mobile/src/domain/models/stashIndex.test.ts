@@ -1,8 +1,8 @@
-import { buildPaint } from '../../../test/buildPaint';
+import { buildPaint, buildType } from '../../../test/buildPaint';
 import { buildStashIndex } from '../../../test/buildRequirement';
 
 function buildEnamel(id, typeName, overrides = {}) {
-  const type = { id: typeName, brandId: buildPaint().brand.id, name: typeName };
+  const type = buildType({ id: typeName, brandId: buildPaint().brand.id, name: typeName });
   return buildPaint({ id, type, binder: 'enamel', ...overrides });
 }
 

@@ -1,7 +1,7 @@
 import { EMPTY_SEARCH_FILTER, type SearchFilter } from './searchFilter';
 import { buildSearchInventory, searchPaints } from './searchPaints';
 import { buildIndexedCatalog } from '../../../test/buildCatalog';
-import { buildBrand, buildPaint } from '../../../test/buildPaint';
+import { buildBrand, buildPaint, buildType } from '../../../test/buildPaint';
 import { convertCustomPaint } from '../catalog/convertCustomPaint';
 import type { Paint } from '../catalog/paint';
 
@@ -34,7 +34,7 @@ describe('matching', () => {
     buildPaint({
       id: 'match',
       brand: buildBrand({ id: 'ammo', name: 'AMMO', aliases: ['Mig Jimenez'] }),
-      type: { id: 'ammo/dio', brandId: 'ammo', name: 'Dio Drybrush' },
+      type: buildType({ id: 'ammo/dio', brandId: 'ammo', name: 'Dio Drybrush' }),
       code: 'A.MIG-0618',
       name: 'Olivgrün Dark Sea Grey',
       standards: ['RLM 02', 'BS 637', 'FS 36270'],
@@ -160,7 +160,7 @@ describe('ranking', () => {
   it('puts the type that a brand alias names before the other types', () => {
     const brand = buildBrand({ id: 'vallejo', name: 'Vallejo', aliases: ['VGC'] });
     const paints = ['Model Air', 'Game Color'].map(name =>
-      buildPaint({ id: name, brand, type: { id: name, brandId: brand.id, name } }),
+      buildPaint({ id: name, brand, type: buildType({ id: name, brandId: brand.id, name }) }),
     );
 
     expect(runSearch(paints, 'vgc black').ids).toEqual(['Game Color', 'Model Air']);

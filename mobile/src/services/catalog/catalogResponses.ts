@@ -16,8 +16,8 @@ export interface MetadataResponses {
 export function convertPaintResponse(paint: Schemas['Paint']): PaintRecord {
   // The cache stores every field of the result. The metadata supplies the brand and the labels.
   const { brandId, attributes, name, ...fields } = paint;
-  // A pot carries one name in every country, and the server files it under English.
-  return { ...fields, name: name.en ?? '' };
+  const { en = '', ...localizedNames } = name;
+  return { ...fields, name: en, localizedNames };
 }
 
 export function convertMetadataResponses(responses: MetadataResponses): CatalogMetadata {

@@ -2,7 +2,11 @@ import { chunk } from 'es-toolkit';
 
 import { type CachedCatalog, parseCacheFile } from './catalogFiles';
 import { applyCatalogChanges, type PaintRecord } from '../../domain/catalog/applyCatalogChanges';
-import { EMPTY_METADATA, type PaintRemoval } from '../../domain/catalog/catalogData';
+import {
+  type CatalogMetadata,
+  EMPTY_METADATA,
+  type PaintRemoval,
+} from '../../domain/catalog/catalogData';
 import { DEFAULT_PAINT_FIELDS, type Paint } from '../../domain/catalog/paint';
 import type { SlicedTask } from '../../domain/scheduling/runInTimeSlices';
 
@@ -71,6 +75,16 @@ function parseBlock(idsJson: string, tableJson: string): PaintRecord[] {
   }));
 }
 
+function migrateMetadata(metadata: Format2Summary['metadata']): CatalogMetadata {
+  const newTypeFields = { aliases: [], formerIds: [], codePrefixes: [], isMain: true };
+  return {
+    ...EMPTY_METADATA,
+    ...metadata,
+    brands: metadata.brands.map(brand => ({ ...brand, formerIds: [] })),
+    types: metadata.types.map(type => ({ ...type, ...newTypeFields })),
+  };
+}
+
 /** Converts the catalog file of an earlier release. Returns null if text is no such file. */
 export function* migrateCatalogFile(text: string): SlicedTask<CachedCatalog | null> {
   const lines = text.split('\n');
@@ -83,7 +97,7 @@ export function* migrateCatalogFile(text: string): SlicedTask<CachedCatalog | nu
     yield 0;
   }
   const data = yield* applyCatalogChanges(null, {
-    metadata: { ...EMPTY_METADATA, ...summary.metadata },
+    metadata: migrateMetadata(summary.metadata),
     records,
     removals: summary.removals,
     isComplete: true,

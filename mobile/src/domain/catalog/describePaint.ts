@@ -1,0 +1,34 @@
+import type { Paint } from './paint';
+
+export type GetAttributeLabel = (attributeKey: string) => string;
+
+/** Returns the keys of one group, such as `use` for `use.primer` and `use.spray`. */
+export function getAttributeKeys({ attributeKeys }: Paint, group: string): string[] {
+  return attributeKeys.filter(key => key.startsWith(`${group}.`));
+}
+
+/** True for a name such as "Enamels" or "Paint Markers", which the attributes state as well. */
+function isTypeNameRedundant(typeName: string, attributeKeys: readonly string[]): boolean {
+  const terms = ['paint', ...attributeKeys.map(key => key.slice(key.indexOf('.') + 1))];
+  const words = typeName.toLowerCase().split(' ');
+  return words.every(word => terms.some(term => word.startsWith(term)));
+}
+
+/**
+ * Returns what distinguishes a product, after its code and name: the brand, any special uses, the
+ * range or else the binder, and the finish of an ordinary color.
+ */
+export function describePaint(paint: Paint, getLabel: GetAttributeLabel): string[] {
+  const { brand, type, qualifier } = paint;
+  const useKeys = getAttributeKeys(paint, 'use');
+  const binderKeys = getAttributeKeys(paint, 'binder');
+  const finishKeys = [...getAttributeKeys(paint, 'effect'), ...getAttributeKeys(paint, 'finish')];
+  const hasTypeName = type !== null && !isTypeNameRedundant(type.name, [...useKeys, ...binderKeys]);
+  const hasFinish = useKeys.length === 0 || qualifier === 'finish';
+  return [
+    brand.name,
+    ...useKeys.map(getLabel),
+    ...(hasTypeName ? [type.name] : binderKeys.map(getLabel)),
+    ...(hasFinish ? finishKeys.slice(0, 1).map(getLabel) : []),
+  ];
+}
