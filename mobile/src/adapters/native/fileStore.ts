@@ -51,7 +51,7 @@ export const nativeFileStore: FileStore = {
   renameDirectory: (path, newPath) =>
     runInOrder(() => {
       const directory = getDirectory(path);
-      if (directory.exists) directory.rename(getDirectory(newPath).name);
+      if (directory.exists) directory.moveSync(getDirectory(newPath));
     }),
   async listFileNames(directoryPath) {
     const directory = getDirectory(directoryPath);
