@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createElement } from 'react';
 
 import { createFakeBilling } from './createFakeBilling';
-import { createFakeFileAdapters } from './createFakeFileAdapters';
+import { createFakeFileAdapters, hashContent } from './createFakeFileAdapters';
 import { createFakeFileStore, createFakeKeyValueStore } from './createFakeStorage';
 import type { Device } from '../src/adapters/Device';
 import type { SignInButtonProps } from '../src/adapters/IdentityProvider';
@@ -17,6 +17,7 @@ function createFakeDevice(): Device {
     appVersion: '1.0.0',
     getLocale: () => ({ languageCodes: ['en'], regionCode: 'US', decimalSeparator: '.' }),
     createUuid: randomUUID,
+    hashText: async text => hashContent(text),
     getTimeMs: () => Date.now(),
   };
 }

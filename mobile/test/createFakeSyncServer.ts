@@ -1,33 +1,102 @@
-import { hashContent } from './createFakeFileAdapters';
-import type { SnapshotApi } from '../src/services/sync/snapshotApi';
+import { difference, union } from 'es-toolkit';
 
-export type FakeSyncServer = ReturnType<typeof createFakeSyncServer>;
+import { applyJsonPatches } from '../src/domain/inventory/jsonPatch';
+import type {
+  SnapshotApi,
+  SnapshotUpload,
+  SnapshotVersion,
+} from '../src/services/sync/snapshotApi';
 
 /** One account's snapshot and files on the server, and the user's drive. */
-export function createFakeSyncServer() {
-  const state = {
-    content: null as string | null,
-    referencedHashes: [] as string[],
-    versions: [] as string[],
-    files: new Map<string, string>(),
-    deletedHashes: new Set<string>(),
-    driveFiles: new Map<string, string>(),
-  };
-  const getEtag = () => (state.content === null ? null : hashContent(state.content));
+export interface FakeSyncServer {
+  /** The snapshot with all patches applied. Setting it stores a full snapshot with a new ETag. */
+  content: string | null;
+  patches: string[];
+  referencedHashes: string[];
+  /** Newest first. */
+  versions: (SnapshotVersion & { content: string })[];
+  files: Map<string, string>;
+  deletedHashes: Set<string>;
+  driveFiles: Map<string, string>;
+  snapshotApi: SnapshotApi;
+}
 
-  const snapshotApi: Pick<SnapshotApi, 'fetchSnapshot' | 'putSnapshot' | 'saveCurrentVersion'> = {
+export function createFakeSyncServer(): FakeSyncServer {
+  let fullContent: string | null = null;
+  let fullSnapshotCount = 0;
+
+  function getEtag(patchCount = server.patches.length): string {
+    return `${fullSnapshotCount}.${patchCount}`;
+  }
+
+  function isCurrentEtag(etag: string | null): boolean {
+    return etag === (fullContent === null ? null : getEtag());
+  }
+
+  function prepareWrite({ referencedHashes, versionKind, editId = null }: SnapshotUpload): void {
+    server.referencedHashes = referencedHashes;
+    for (const hash of server.deletedHashes) {
+      if (referencedHashes.includes(hash)) server.deletedHashes.delete(hash);
+    }
+    const content = versionKind && server.content;
+    if (!content) return;
+    server.versions.unshift({
+      id: getEtag(),
+      kind: versionKind,
+      editId,
+      savedAt: new Date().toISOString(),
+      byteCount: content.length,
+      content,
+    });
+  }
+
+  const snapshotApi: SnapshotApi = {
     async fetchSnapshot(knownEtag) {
-      if (state.content === null) return { status: 'missing' };
-      if (knownEtag === getEtag()) return { status: 'unchanged' };
-      return { status: 'changed', content: state.content, etag: getEtag() };
+      if (fullContent === null) return { status: 'missing' };
+      if (isCurrentEtag(knownEtag)) return { status: 'unchanged' };
+      const { patches } = server;
+      const knownPatchCount = patches.findIndex((_, index) => getEtag(index) === knownEtag);
+      return knownPatchCount === -1
+        ? { status: 'changed', content: fullContent, patches, etag: getEtag() }
+        : { status: 'changed', patches: patches.slice(knownPatchCount), etag: getEtag() };
     },
     async putSnapshot(expectedEtag, upload) {
-      if (expectedEtag !== getEtag()) return null;
-      Object.assign(state, upload);
-      upload.referencedHashes.forEach(hash => state.deletedHashes.delete(hash));
+      if (!isCurrentEtag(expectedEtag)) return null;
+      prepareWrite(upload);
+      server.content = upload.content;
       return getEtag();
     },
-    saveCurrentVersion: async () => void state.versions.push(state.content),
+    async postPatch(expectedEtag, { addedHashes, removedHashes, ...upload }) {
+      if (!isCurrentEtag(expectedEtag)) return null;
+      const keptHashes = difference(server.referencedHashes, removedHashes);
+      prepareWrite({ ...upload, referencedHashes: union(keptHashes, addedHashes) });
+      server.patches = [...server.patches, upload.content];
+      return getEtag();
+    },
+    listVersions: async () => server.versions,
+    async fetchVersion(versionId) {
+      return { content: server.versions.find(({ id }) => id === versionId)!.content, patches: [] };
+    },
   };
-  return Object.assign(state, { snapshotApi });
+
+  const server: FakeSyncServer = {
+    get content() {
+      if (fullContent === null || server.patches.length === 0) return fullContent;
+      const patches = server.patches.map(patch => JSON.parse(patch));
+      return JSON.stringify(applyJsonPatches(JSON.parse(fullContent), patches));
+    },
+    set content(content) {
+      fullContent = content;
+      fullSnapshotCount += 1;
+      server.patches = [];
+    },
+    patches: [],
+    referencedHashes: [],
+    versions: [],
+    files: new Map(),
+    deletedHashes: new Set(),
+    driveFiles: new Map(),
+    snapshotApi,
+  };
+  return server;
 }

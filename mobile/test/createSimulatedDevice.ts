@@ -1,5 +1,6 @@
 import { mapValues, pick } from 'es-toolkit';
 
+import { hashContent } from './createFakeFileAdapters';
 import { createFakeFileStore, createFakeKeyValueStore } from './createFakeStorage';
 import type { FakeSyncServer } from './createFakeSyncServer';
 import { createTestDevice } from './createTestDevice';
@@ -39,7 +40,11 @@ export function createSimulatedDevice(
   const keyValueStore = createFakeKeyValueStore(disk.entries);
   const fileStore = createFakeFileStore(disk.files);
   const adapters = {
-    device: { createUuid: () => `uuid-${(uuidCount += 1)}`, getTimeMs: () => Date.UTC(2027, 0, 1) },
+    device: {
+      createUuid: () => `uuid-${(uuidCount += 1)}`,
+      getTimeMs: () => Date.UTC(2027, 0, 1),
+      hashText: async (text: string) => hashContent(text),
+    },
     logger: { logError: () => {} },
     keyValueStore: {
       ...keyValueStore,

@@ -34,8 +34,9 @@ export function createTestDevice(
     ...dependencies,
     requireEditAccess: () => hasEditAccess,
   });
-  const sync = createSyncService({ ...dependencies, inventory });
   const attachments = createAttachmentService({ ...dependencies, inventory });
+  const onServerRollback = jest.fn();
+  const sync = createSyncService({ ...dependencies, inventory, onServerRollback });
 
   return {
     ...dependencies,

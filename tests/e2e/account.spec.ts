@@ -72,7 +72,7 @@ test('an unsynced edit survives a 401 and the next sign-in', async ({ app, page 
   await app.setDevControls({ network: 'offline' });
   await togglePaints(app, 'Owned', ['XF-3']);
   await page.route('**/entitlements/verify', route => route.fulfill({ status: 401 }), { times: 1 });
-  await page.route('**/snapshot', route => route.abort());
+  await page.route('**/snapshot/patches', route => route.abort());
 
   await app.setDevControls({ network: 'online' });
   await app.signIn('fresh');

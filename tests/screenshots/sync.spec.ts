@@ -29,7 +29,7 @@ test('offline with an unsynced edit', async ({ app }) => {
 });
 
 test('offline before the first sync', async ({ app, page }) => {
-  await page.route(`${API_URL}/snapshot`, route => route.abort());
+  await page.route(`${API_URL}/snapshot/patches`, route => route.abort());
   await app.launchSignedIn();
   await expect(app.getText('Your collection hasn’t loaded yet')).toBeVisible();
   await app.saveScreenshots('offline/first-sync');

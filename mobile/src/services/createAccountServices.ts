@@ -42,22 +42,30 @@ export function createAccountServices(dependencies: Dependencies): AccountServic
   });
   const snapshotApi = createSnapshotApi(apiClient);
   const fileApi = createFileApi({ adapters, apiClient, connection });
+  const attachments = createAttachmentService({
+    accountId,
+    adapters,
+    connection,
+    fileApi,
+    inventory,
+    recoveryCopies,
+  });
 
   return {
     accountId,
-    attachments: createAttachmentService({
-      accountId,
-      adapters,
-      connection,
-      fileApi,
-      inventory,
-      recoveryCopies,
-    }),
+    attachments,
     backups: createBackupService(recoveryCopies, snapshotApi),
     connection,
     entitlement,
     inventory,
-    sync: createSyncService({ accountId, adapters, inventory, recoveryCopies, snapshotApi }),
+    sync: createSyncService({
+      accountId,
+      adapters,
+      inventory,
+      recoveryCopies,
+      snapshotApi,
+      onServerRollback: attachments.checkServerCopies,
+    }),
     purchase: createPurchaseService({
       accountId,
       billing: adapters.billing,

@@ -1,3 +1,5 @@
+import { gunzipSync } from 'node:zlib';
+
 import { act, screen } from '@testing-library/react-native';
 
 import { buildOwnEdit } from '../../../test/buildInventory';
@@ -10,8 +12,9 @@ async function renderAfterServerChange(content: string) {
   const { accountServices, api } = await renderScreen('Storage', { edits: [buildOwnEdit('red')] });
   const syncInventory = () => act(accountServices.sync.syncInventory);
   api.onPut('/snapshot').reply(204, '', { etag: '"accepted"' });
-  api.onPost('/snapshot/versions').reply(201);
   await syncInventory();
+  const changes = { fullSnapshotEtag: '"changed"', patches: [] };
+  api.onGet('/snapshot/patches').reply(200, changes, { etag: '"changed"' });
   api.onGet('/snapshot').reply(200, { content }, { etag: '"changed"' });
   await syncInventory();
   return { api, syncInventory };
@@ -39,7 +42,7 @@ describe('SyncNotice', () => {
     await pressControl('Restore from this device');
     await syncInventory();
 
-    const { content } = JSON.parse(api.history.put[0].data);
+    const { content } = JSON.parse(gunzipSync(api.history.put[0].data));
     expect(JSON.parse(content).inventory.stashPaintIds).toEqual(['red']);
   });
 });

@@ -12,6 +12,7 @@ export const queuedEditSchema = z.object({
   streamId: idSchema,
   sequence: z.int().positive(),
   editedAt: timestampSchema,
+  isImport: z.boolean().optional(),
   edits: z.array(inventoryEditSchema),
 });
 export type QueuedEdit = z.infer<typeof queuedEditSchema>;
@@ -26,13 +27,17 @@ export function applyQueuedEdits(
   return applyTimedEdits(inventory, timedEdits);
 }
 
+export function getEditId({ streamId, sequence }: QueuedEdit): string {
+  return `${streamId}-${sequence}`;
+}
+
 export function isRestoreEdit(queuedEdit: QueuedEdit): boolean {
   return queuedEdit.edits.some(edit => edit.type === 'restoreInventory');
 }
 
 /** Returns null if an edit violates its schema. */
 export function createQueuedEdit(
-  stamp: Pick<QueuedEdit, 'streamId' | 'sequence' | 'editedAt'>,
+  stamp: Pick<QueuedEdit, 'streamId' | 'sequence' | 'editedAt' | 'isImport'>,
   edits: readonly InventoryEdit[],
 ): QueuedEdit | null {
   // The JSON round trip drops undefined properties, so the edit behaves as it will after a restart.

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useDispatchEdit } from './useDispatchEdit';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
+import type { DispatchOptions } from '../../services/inventory/inventoryService';
 
 interface EditCommit {
   /** Disable the controls while true: a repeated edit would replace Undo with an empty one. */
@@ -11,7 +12,7 @@ interface EditCommit {
 }
 
 /** For the edit that closes a screen. isCommitting stays true once the edit is stored. */
-export function useCommitEdit(onStored: () => void): EditCommit {
+export function useCommitEdit(onStored: () => void, options?: DispatchOptions): EditCommit {
   const dispatchEdit = useDispatchEdit();
   const [isCommitting, setIsCommitting] = useState(false);
 
@@ -22,7 +23,7 @@ export function useCommitEdit(onStored: () => void): EditCommit {
     setIsCommitting(true);
     // Lets the busy state render before a large edit is created and applied.
     await delay(0);
-    if (await dispatchEdit(createEdits(), { undoMessage })) onStored();
+    if (await dispatchEdit(createEdits(), { ...options, undoMessage })) onStored();
     else setIsCommitting(false);
   }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/primitives';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
+import type { DispatchOptions } from '../../services/inventory/inventoryService';
 import { useAccountServices } from '../../store/services';
 
 /**
@@ -11,7 +12,7 @@ import { useAccountServices } from '../../store/services';
  */
 type DispatchEdit = (
   edits: InventoryEdit | readonly InventoryEdit[],
-  options?: { undoMessage?: string },
+  options?: DispatchOptions & { undoMessage?: string },
 ) => Promise<boolean>;
 
 export function useDispatchEdit(): DispatchEdit {
@@ -19,8 +20,8 @@ export function useDispatchEdit(): DispatchEdit {
   const { inventory } = useAccountServices();
 
   return useCallback<DispatchEdit>(
-    async function dispatchEdit(edits, { undoMessage } = {}) {
-      const result = await inventory.dispatchEdit([edits].flat());
+    async function dispatchEdit(edits, { undoMessage, ...options } = {}) {
+      const result = await inventory.dispatchEdit([edits].flat(), options);
       if (result.status === 'invalid') showToast(t('sync.editInvalid'), { isError: true });
       if (result.status === 'writeFailed') showToast(t('sync.editNotStored'), { isError: true });
       if (result.status === 'stored' && undoMessage !== undefined) {

@@ -17,6 +17,7 @@ async function openDailyBackup(content = VERSION_TEXT) {
     .onGet('/snapshot/versions')
     .reply(200, [{ id: 'monday', kind: 'daily', savedAt: '2027-01-04T20:00:00Z' }]);
   api.onGet('/snapshot/versions/monday').reply(200, { content });
+  api.onGet('/snapshot/versions/monday/patches').reply(200, { patches: [] });
   const app = await renderScreen('Backups', { api, edits: [buildOwnEdit('red')] });
   await pressControl(/Daily backup/);
   return app;

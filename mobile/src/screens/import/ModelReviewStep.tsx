@@ -40,7 +40,7 @@ export function ModelReviewStep({
   const contentStyle = useContentStyle();
   const inventory = useInventoryStore(state => state.inventory);
   const shopsById = useShopStore(state => state.shopsById);
-  const { isCommitting, commitEdit } = useCommitEdit(onImported);
+  const { isCommitting, commitEdit } = useCommitEdit(onImported, { isImport: true });
   const [answers, setAnswers] = useState(() => getInitialModelAnswers(entries, fileName));
   // The review stays on screen after its commit, and must not then count its own models.
   const existingModels = getModels(useInitialInventory());

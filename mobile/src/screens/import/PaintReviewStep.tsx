@@ -25,7 +25,7 @@ export function PaintReviewStep({
 }: PaintReviewStepProps): ReactNode {
   const { t } = useTranslation();
   const review = usePaintReview(rows, destination, onAnswer);
-  const { isCommitting, commitEdit } = useCommitEdit(onImported);
+  const { isCommitting, commitEdit } = useCommitEdit(onImported, { isImport: true });
   const [pressedRow, setPressedRow] = useState<PaintImportRow | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
   const { addedCount, unansweredCount } = review;

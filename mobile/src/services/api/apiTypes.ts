@@ -17,11 +17,17 @@ type QueryOption<Operation> = Operation extends { parameters: { query?: infer Va
   ? { query?: Values }
   : never;
 
+type GzipBody<Operation> = Operation extends {
+  requestBody: { content: { 'application/gzip': string } };
+}
+  ? ArrayBuffer
+  : never;
+
 /** A body that is not JSON is sent as bytes. */
 type BodyOption<Operation> = Operation extends { requestBody?: never }
   ? { body?: never }
   : Operation extends { requestBody?: { content: { 'application/json': infer Body } } }
-    ? { body: Body }
+    ? { body: Body | GzipBody<Operation> }
     : { body: ArrayBuffer | Uint8Array };
 
 export type TransportOptions = Omit<AxiosRequestConfig, 'method' | 'url' | 'params' | 'data'>;

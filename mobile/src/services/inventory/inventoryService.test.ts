@@ -115,7 +115,8 @@ describe('loadInventory', () => {
     const device = createDevice();
     await device.dispatchAndSync(buildOwnEdit('red'));
     const { files } = device.adapters.fileStore;
-    files.set(SNAPSHOT_PATH, '{"truncated');
+    const contentPath = [...files.keys()].find(path => path.includes('/snapshot-'));
+    files.set(contentPath, '{"truncated');
 
     const nextLaunch = await device.relaunchApp();
     await nextLaunch.syncInventory();

@@ -2,18 +2,19 @@ import { Mutex, union } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
-  type AcceptedSnapshot,
   createInventoryStorage,
   type InventoryAdapters,
   type InventoryStorage,
 } from './inventoryStorage';
 import type { RecoveryCopies } from './recoveryCopies';
+import type { SnapshotUpdate } from './snapshotCache';
 import { type InventoryEdit, isUserEdit } from '../../domain/inventory/applyEdit';
 import { EMPTY_INVENTORY, type Inventory } from '../../domain/inventory/inventory';
 import { createInverseEdit } from '../../domain/inventory/inverseEdit';
 import {
   applyQueuedEdits,
   createQueuedEdit,
+  getEditId,
   isRestoreEdit,
   type QueuedEdit,
 } from '../../domain/inventory/queuedEdit';
@@ -29,6 +30,11 @@ export interface InventoryState {
   storageProblem: FormatProblem | null;
 }
 
+export interface DispatchOptions {
+  /** Makes the server keep the state before the edits as a version. */
+  isImport?: boolean;
+}
+
 type DispatchResult =
   | { status: 'stored'; getInverseEdit: () => InventoryEdit }
   /** `refused` means that the entitlement has expired; `invalid` that the schema rejected an edit. */
@@ -42,8 +48,8 @@ export interface InventoryService extends Pick<
   /** Reads storage once, or again after a failure; resolves with true on success. */
   loadInventory(): Promise<boolean>;
   /** The only write path. The state changes synchronously and reverts if the write fails. */
-  dispatchEdit(edits: readonly InventoryEdit[]): Promise<DispatchResult>;
-  acceptSnapshot(accepted: AcceptedSnapshot): Promise<void>;
+  dispatchEdit(edits: readonly InventoryEdit[], options?: DispatchOptions): Promise<DispatchResult>;
+  acceptSnapshot(update: SnapshotUpdate): Promise<void>;
 }
 
 interface Dependencies {
@@ -96,20 +102,23 @@ export function createInventoryService(dependencies: Dependencies): InventorySer
   async function writeEdit(queuedEdit: QueuedEdit, previousInventory: Inventory): Promise<void> {
     try {
       if (isRestoreEdit(queuedEdit))
-        await recoveryCopies.saveCopy(previousInventory, 'beforeRestore');
+        await recoveryCopies.saveCopy(previousInventory, 'beforeRestore', getEditId(queuedEdit));
       await storage.storeEdit(queuedEdit);
     } finally {
       unwrittenEdits.delete(queuedEdit);
     }
   }
 
-  async function dispatchEdit(edits: readonly InventoryEdit[]): Promise<DispatchResult> {
+  async function dispatchEdit(
+    edits: readonly InventoryEdit[],
+    { isImport }: DispatchOptions = {},
+  ): Promise<DispatchResult> {
     if (edits.some(isUserEdit) && !requireEditAccess()) return { status: 'refused' };
     if (!isLoaded() && !(await loadInventory())) return { status: 'writeFailed' };
 
     sequence += 1;
     const editedAt = new Date(adapters.device.getTimeMs()).toISOString();
-    const queuedEdit = createQueuedEdit({ streamId, sequence, editedAt }, edits);
+    const queuedEdit = createQueuedEdit({ streamId, sequence, editedAt, isImport }, edits);
     if (queuedEdit === null) return { status: 'invalid' };
 
     const { inventory: before, unsyncedEditCount } = store.getState();
@@ -133,9 +142,9 @@ export function createInventoryService(dependencies: Dependencies): InventorySer
     getPendingEdits: storage.getPendingEdits,
     loadInventory,
     dispatchEdit,
-    acceptSnapshot: accepted =>
+    acceptSnapshot: update =>
       runExclusive(storageMutex, () =>
-        storage.storeSnapshot(accepted).finally(() => store.setState(computeState())),
+        storage.storeSnapshot(update).finally(() => store.setState(computeState())),
       ),
   };
 }

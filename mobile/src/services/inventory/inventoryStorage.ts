@@ -1,5 +1,12 @@
+import { omit } from 'es-toolkit';
+
 import { createEditQueue } from './editQueue';
-import { createSnapshotCache, type SyncedSnapshot, UNSYNCED_SNAPSHOT } from './snapshotCache';
+import {
+  createSnapshotCache,
+  type SnapshotUpdate,
+  type SyncedSnapshot,
+  UNSYNCED_SNAPSHOT,
+} from './snapshotCache';
 import type { Device } from '../../adapters/Device';
 import type { Logger } from '../../adapters/Logger';
 import type { QueuedEdit } from '../../domain/inventory/queuedEdit';
@@ -8,14 +15,8 @@ import type { FormatProblem } from '../../domain/inventory/storedFormat';
 import { getAccountPath, type StorageAdapters } from '../accountStorage';
 
 export interface InventoryAdapters extends StorageAdapters {
-  device: Pick<Device, 'createUuid' | 'getTimeMs'>;
+  device: Pick<Device, 'createUuid' | 'getTimeMs' | 'hashText'>;
   logger: Pick<Logger, 'logError'>;
-}
-
-export interface AcceptedSnapshot {
-  snapshot: Snapshot;
-  snapshotText: string;
-  etag: string;
 }
 
 /** What the device has persisted: the last synced snapshot and the edits that it lacks. */
@@ -23,9 +24,10 @@ export interface InventoryStorage {
   /** Resolves with the most severe problem of the stored data; rejects on an I/O error. */
   loadStoredData(): Promise<FormatProblem | null>;
   getSyncedSnapshot(): SyncedSnapshot;
-  getPendingEdits(): QueuedEdit[];
+  /** The queued edits that snapshot lacks, which is by default the synced one. */
+  getPendingEdits(snapshot?: Snapshot): QueuedEdit[];
   storeEdit(queuedEdit: QueuedEdit): Promise<void>;
-  storeSnapshot(accepted: AcceptedSnapshot): Promise<void>;
+  storeSnapshot(update: SnapshotUpdate): Promise<void>;
 }
 
 export function createInventoryStorage(
@@ -46,26 +48,23 @@ export function createInventoryStorage(
   const editQueue = createEditQueue(adapters, `${accountPath}/edits`, quarantineText);
   let synced = UNSYNCED_SNAPSHOT;
 
-  function isSynced(queuedEdit: QueuedEdit): boolean {
-    return includesEdit(synced.snapshot, queuedEdit);
-  }
-
   return {
     async loadStoredData() {
-      const result = await snapshotCache.readSnapshot();
+      const cached = await snapshotCache.readSnapshot();
       const problems = await editQueue.loadEdits();
-      if (result.status === 'valid') synced = result.value;
-      else problems.push(result.status);
+      synced = cached.synced;
+      if (cached.problem !== null) problems.push(cached.problem);
       return problems.includes('newerFormat') ? 'newerFormat' : (problems[0] ?? null);
     },
     getSyncedSnapshot: () => synced,
-    getPendingEdits: () => editQueue.getEdits().filter(queuedEdit => !isSynced(queuedEdit)),
+    getPendingEdits: (snapshot = synced.snapshot) =>
+      editQueue.getEdits().filter(queuedEdit => !includesEdit(snapshot, queuedEdit)),
     storeEdit: editQueue.appendEdit,
-    async storeSnapshot({ snapshot, snapshotText, etag }) {
+    async storeSnapshot(update) {
       // An edit leaves the queue only after a snapshot that includes it is persisted.
-      await snapshotCache.writeSnapshot(snapshotText, etag);
-      synced = { snapshot, etag };
-      await editQueue.removeEdits(isSynced);
+      await snapshotCache.writeSnapshot(update);
+      synced = omit(update, ['content']);
+      await editQueue.removeEdits(queuedEdit => includesEdit(synced.snapshot, queuedEdit));
     },
   };
 }

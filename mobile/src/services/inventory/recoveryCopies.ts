@@ -14,6 +14,8 @@ export interface RecoveryCopy {
   id: string;
   reason: RecoveryReason;
   createdAtMs: number;
+  /** For a beforeRestore copy, the editId of the restore. Otherwise random. */
+  editId: string;
 }
 
 export interface RecoveryState {
@@ -25,16 +27,18 @@ export interface RecoveryState {
 export interface RecoveryCopies {
   store: StoreApi<RecoveryState>;
   loadCopies(): Promise<RecoveryCopy[]>;
-  saveCopy(inventory: Inventory, reason: RecoveryReason): Promise<void>;
+  saveCopy(inventory: Inventory, reason: RecoveryReason, editId?: string): Promise<void>;
   readCopy(copyId: string): Promise<ParseResult<Inventory>>;
   removeCopy(copyId: string): Promise<void>;
 }
 
-const COPY_ID_PATTERN = /^(\d+)_(beforeRestore|serverRollback)_[\w-]+\.json$/;
+const COPY_ID_PATTERN = /^(\d+)_(beforeRestore|serverRollback)_([\w-]+)\.json$/;
 
 function parseCopyId(id: string): RecoveryCopy[] {
   const match = COPY_ID_PATTERN.exec(id);
-  return match ? [{ id, createdAtMs: Number(match[1]), reason: match[2] as RecoveryReason }] : [];
+  return match
+    ? [{ id, createdAtMs: Number(match[1]), reason: match[2] as RecoveryReason, editId: match[3]! }]
+    : [];
 }
 
 export function isRollbackCopy(copy: RecoveryCopy): boolean {
@@ -68,8 +72,8 @@ export function createRecoveryCopies(
   return {
     store,
     loadCopies,
-    async saveCopy(inventory, reason) {
-      const copyId = `${device.getTimeMs()}_${reason}_${device.createUuid()}.json`;
+    async saveCopy(inventory, reason, editId = device.createUuid()) {
+      const copyId = `${device.getTimeMs()}_${reason}_${editId}.json`;
       await fileStore.writeText(`${directoryPath}/${copyId}`, JSON.stringify(inventory));
       await loadCopies();
     },

@@ -1,50 +1,149 @@
+import { z } from 'zod';
+
+import type { InventoryAdapters } from './inventoryStorage';
+import { EMPTY_SNAPSHOT } from '../../domain/inventory/snapshot';
 import {
-  EMPTY_SNAPSHOT,
-  parseCachedSnapshot,
-  type Snapshot,
-} from '../../domain/inventory/snapshot';
-import type { ParseResult } from '../../domain/inventory/storedFormat';
-import type { StorageAdapters } from '../accountStorage';
+  type ParsedSnapshot,
+  parseSnapshot,
+  parseVerifiedSnapshot,
+} from '../../domain/inventory/snapshotText';
+import type { FormatProblem } from '../../domain/inventory/storedFormat';
+import { parseStoredJson } from '../../domain/parseStoredJson';
 
-export interface SyncedSnapshot {
-  snapshot: Snapshot;
-  /** null if the server's ETag for snapshot is not known. */
+export interface SyncedSnapshot extends ParsedSnapshot {
+  /** null if snapshot is not known to equal a state of the server. */
   etag: string | null;
+  /** The patches since the last full snapshot. */
+  patches: string[];
 }
 
-/** The device's copy of the last snapshot that the server accepted or sent. */
+export interface SnapshotUpdate extends SyncedSnapshot {
+  /** The text of the full snapshot, unless the cache already has it. */
+  content?: string;
+}
+
+interface CachedSnapshot {
+  synced: SyncedSnapshot;
+  problem: FormatProblem | null;
+}
+
+/** The device's copy of the last state that the server accepted or sent. */
 interface SnapshotCache {
-  readSnapshot(): Promise<ParseResult<SyncedSnapshot>>;
-  writeSnapshot(snapshotText: string, etag: string): Promise<void>;
+  readSnapshot(): Promise<CachedSnapshot>;
+  writeSnapshot(update: SnapshotUpdate): Promise<void>;
 }
 
-export const UNSYNCED_SNAPSHOT: SyncedSnapshot = { snapshot: EMPTY_SNAPSHOT, etag: null };
+/** Writing the manifest commits a change, so a patch does not rewrite the full snapshot. */
+const manifestSchema = z.object({
+  /** null for a file of release 1.0.0 whose ETag was not stored. */
+  contentHash: z.string().nullable(),
+  contentFileName: z.string(),
+  etag: z.string().nullable(),
+  patches: z.array(z.string()),
+  patchesHash: z.string(),
+});
+type Manifest = z.infer<typeof manifestSchema>;
+
+export const UNSYNCED_SNAPSHOT: SyncedSnapshot = {
+  snapshot: EMPTY_SNAPSHOT,
+  isMigrated: false,
+  etag: null,
+  patches: [],
+};
+
+const CONTENT_FILE_PATTERN = /^snapshot(-.+)?\.json$/;
 
 export function createSnapshotCache(
-  { fileStore, keyValueStore }: StorageAdapters,
+  { device, fileStore, keyValueStore, logger }: InventoryAdapters,
   accountPath: string,
   quarantineText: (text: string) => Promise<void>,
 ): SnapshotCache {
-  const snapshotPath = `${accountPath}/snapshot.json`;
-  const etagKey = `${accountPath}/snapshotEtag`;
-  return {
-    async readSnapshot() {
-      const text = await fileStore.readText(snapshotPath);
-      if (text === null) return { status: 'valid', value: UNSYNCED_SNAPSHOT };
-      const result = parseCachedSnapshot(text);
-      if (result.status === 'unreadable') {
-        await quarantineText(text);
-        await fileStore.removeFile(snapshotPath);
+  const manifestPath = `${accountPath}/snapshotManifest.json`;
+  let contentFile: Pick<Manifest, 'contentFileName' | 'contentHash'> | null = null;
+
+  function hashPatches(patches: string[]): Promise<string> {
+    return device.hashText(patches.join('\n'));
+  }
+
+  /** Release 1.0.0 stored no manifest. Its ETag contains the hash of the snapshot. */
+  async function buildInitialManifest(): Promise<Manifest> {
+    const etag = await keyValueStore.getItem(`${accountPath}/snapshotEtag`);
+    return {
+      contentFileName: 'snapshot.json',
+      contentHash: etag?.match(/[\da-f]{64}/)?.[0] ?? null,
+      etag,
+      patches: [],
+      patchesHash: await hashPatches([]),
+    };
+  }
+
+  async function removeContentFilesExcept(keptFileName?: string): Promise<void> {
+    for (const fileName of await fileStore.listFileNames(accountPath)) {
+      if (CONTENT_FILE_PATTERN.test(fileName) && fileName !== keptFileName) {
+        await fileStore.removeFile(`${accountPath}/${fileName}`);
       }
-      if (result.status !== 'valid') return result;
-      const etag = await keyValueStore.getItem(etagKey);
-      return { status: 'valid', value: { snapshot: result.value, etag } };
-    },
-    async writeSnapshot(snapshotText, etag) {
-      // A termination between these writes must not pair an ETag with another snapshot.
-      await keyValueStore.removeItem(etagKey);
-      await fileStore.writeText(snapshotPath, snapshotText);
-      await keyValueStore.setItem(etagKey, etag);
-    },
-  };
+    }
+  }
+
+  async function discardCache(...texts: (string | null)[]): Promise<CachedSnapshot> {
+    for (const text of texts) if (text !== null) await quarantineText(text);
+    await removeContentFilesExcept();
+    await fileStore.removeFile(manifestPath);
+    return { synced: UNSYNCED_SNAPSHOT, problem: 'unreadable' };
+  }
+
+  async function readSnapshot(): Promise<CachedSnapshot> {
+    const manifestText = await fileStore.readText(manifestPath);
+    const manifest =
+      manifestText === null
+        ? await buildInitialManifest()
+        : parseStoredJson(manifestSchema, manifestText);
+    if (manifest === null) return discardCache(manifestText);
+    const { contentFileName, contentHash, etag, patches, patchesHash } = manifest;
+    const content = await fileStore.readText(`${accountPath}/${contentFileName}`);
+    if (content === null && manifestText !== null) return discardCache(manifestText);
+    if (content === null) return { synced: UNSYNCED_SNAPSHOT, problem: null };
+
+    // The hashes are computed off the JavaScript thread while the text is parsed.
+    const [actualContentHash, actualPatchesHash, result] = await Promise.all([
+      device.hashText(content),
+      hashPatches(patches),
+      parseVerifiedSnapshot({ content, patches }),
+    ]);
+    const isVerified = actualContentHash === contentHash && actualPatchesHash === patchesHash;
+    const isDamaged = !isVerified && contentHash !== null;
+    if (result.status === 'newerFormat' && !isDamaged) {
+      return { synced: UNSYNCED_SNAPSHOT, problem: 'newerFormat' };
+    }
+    const validResult = isVerified ? result : await parseSnapshot({ content, patches });
+    if (validResult.status !== 'valid') return discardCache(manifestText, content);
+
+    contentFile = { contentFileName, contentHash };
+    // An unverified snapshot is shown while offline. Without an ETag, the next sync replaces it.
+    return {
+      synced: { ...validResult.value, etag: isVerified ? etag : null, patches },
+      problem: isDamaged ? 'unreadable' : null,
+    };
+  }
+
+  async function writeContentFile(content: string): Promise<typeof contentFile> {
+    const contentFileName = `snapshot-${device.createUuid()}.json`;
+    await fileStore.writeText(`${accountPath}/${contentFileName}`, content);
+    return { contentFileName, contentHash: await device.hashText(content) };
+  }
+
+  async function writeSnapshot({ content, etag, patches }: SnapshotUpdate): Promise<void> {
+    const file = content === undefined ? contentFile : await writeContentFile(content);
+    if (file === null) throw new Error('cannot cache patches without a full snapshot');
+    const manifest: Manifest = { ...file, etag, patches, patchesHash: await hashPatches(patches) };
+    await fileStore.writeText(manifestPath, JSON.stringify(manifest));
+    contentFile = file;
+    if (content === undefined) return;
+    // The write is committed, so a failed cleanup must not report it as failed.
+    await removeContentFilesExcept(file.contentFileName).catch(error =>
+      logger.logError('removeOldSnapshots', error),
+    );
+  }
+
+  return { readSnapshot, writeSnapshot };
 }

@@ -1,6 +1,6 @@
 import type { SnapshotApi } from './snapshotApi';
 import type { Inventory } from '../../domain/inventory/inventory';
-import { parseSnapshot } from '../../domain/inventory/snapshot';
+import { parseSnapshot } from '../../domain/inventory/snapshotText';
 import type { ParseResult } from '../../domain/inventory/storedFormat';
 import type { RecoveryCopies } from '../inventory/recoveryCopies';
 
@@ -19,7 +19,9 @@ export function createBackupService(
     listVersions: snapshotApi.listVersions,
     async readVersion(versionId) {
       const result = await parseSnapshot(await snapshotApi.fetchVersion(versionId));
-      return result.status === 'valid' ? { ...result, value: result.value.inventory } : result;
+      return result.status === 'valid'
+        ? { ...result, value: result.value.snapshot.inventory }
+        : result;
     },
   };
 }

@@ -150,9 +150,9 @@ describe('a restore', () => {
 
     await phone.dispatchAndSync(RESTORE);
 
-    expect(server.versions.map(text => JSON.parse(text).inventory.stashPaintIds)).toEqual([
-      ['red'],
-    ]);
+    expect(
+      server.versions.map(({ content }) => JSON.parse(content).inventory.stashPaintIds),
+    ).toEqual([['red']]);
   });
 
   it('keeps the sequences, so another device does not mistake it for a rollback', async () => {
@@ -221,9 +221,9 @@ describe('a server snapshot that the app cannot read', () => {
 
     await phone.dispatchAndSync(RESTORE);
 
-    expect([server.versions, phone.sync.store.getState().syncProblem]).toEqual([
-      ['{"truncated'],
-      null,
-    ]);
+    expect([
+      server.versions.map(({ content }) => content),
+      phone.sync.store.getState().syncProblem,
+    ]).toEqual([['{"truncated'], null]);
   });
 });

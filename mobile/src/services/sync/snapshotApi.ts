@@ -1,39 +1,80 @@
-import { HttpStatusCode } from 'axios';
+import { type AxiosResponse, HttpStatusCode } from 'axios';
+import { strToU8 } from 'fflate';
 
+import { compressBytes } from './compressBytes';
+import type { SnapshotText } from '../../domain/inventory/snapshotText';
+import { runInTimeSlices } from '../../domain/scheduling/runInTimeSlices';
 import type { ApiClient } from '../api/apiClient';
 import { getResponseStatus } from '../api/apiFailure';
-import type { components, paths } from '../api/schema.generated';
+import type { components, operations } from '../api/schema.generated';
 
-type SnapshotUpload = paths['/snapshot']['put']['requestBody']['content']['application/json'];
+type Upload<Name extends 'putSnapshot' | 'createSnapshotPatch'> =
+  operations[Name]['requestBody']['content']['application/json'];
+export type SnapshotUpload = Upload<'putSnapshot'>;
+export type PatchUpload = Upload<'createSnapshotPatch'>;
 export type SnapshotVersion = components['schemas']['SnapshotVersionSummary'];
 
-type SnapshotResponse =
-  { status: 'changed'; content: string; etag: string } | { status: 'unchanged' | 'missing' };
+export interface SnapshotChanges {
+  status: 'changed';
+  /** The full snapshot that patches apply to. Absent if they apply to the known state. */
+  content?: string;
+  patches: string[];
+  etag: string;
+}
+
+/** `conflict` means that another device replaced the full snapshot during the download. */
+type SnapshotResponse = SnapshotChanges | { status: 'unchanged' | 'missing' | 'conflict' };
 
 export interface SnapshotApi {
   fetchSnapshot(knownEtag: string | null): Promise<SnapshotResponse>;
   /** Resolves with the new ETag, or with null if the server's ETag is no longer expectedEtag. */
   putSnapshot(expectedEtag: string | null, upload: SnapshotUpload): Promise<string | null>;
-  saveCurrentVersion(): Promise<void>;
+  /** Resolves as putSnapshot does. */
+  postPatch(expectedEtag: string, upload: PatchUpload): Promise<string | null>;
   /** Newest first. */
   listVersions(): Promise<SnapshotVersion[]>;
-  fetchVersion(versionId: string): Promise<string>;
+  fetchVersion(versionId: string): Promise<SnapshotText>;
 }
 
-/** A snapshot of several megabytes exceeds the default timeout on a slow connection. */
-const TRANSFER_TIMEOUT_MS = 60_000;
+const PATCH_TIMEOUT_MS = 60_000;
+/** The largest snapshot, 20 MB compressed, takes 400 seconds at 400 kbit/s. */
+const FULL_SNAPSHOT_TIMEOUT_MS = 480_000;
+
+function getEtag({ config, headers }: AxiosResponse): string {
+  // A proxy's page must not be reported as an unreadable snapshot.
+  if (!headers.etag) throw new Error(`${config.url} returned no ETag`);
+  // A compressing proxy adds the weak prefix.
+  return headers.etag.replace(/^W\//, '');
+}
+
+async function getWrittenEtag(request: Promise<AxiosResponse>): Promise<string | null> {
+  try {
+    return getEtag(await request);
+  } catch (error) {
+    if (getResponseStatus(error) === HttpStatusCode.PreconditionFailed) return null;
+    throw error;
+  }
+}
 
 export function createSnapshotApi(apiClient: ApiClient): SnapshotApi {
+  async function fetchChanges(knownEtag: string | null): Promise<SnapshotResponse> {
+    const response = await apiClient.get('/snapshot/patches', {
+      headers: { 'If-None-Match': knownEtag },
+      timeout: PATCH_TIMEOUT_MS,
+    });
+    const etag = getEtag(response);
+    const { fullSnapshotEtag, patches } = response.data;
+    if (fullSnapshotEtag === null) return { status: 'changed', patches, etag };
+
+    const fullResponse = await apiClient.get('/snapshot', { timeout: FULL_SNAPSHOT_TIMEOUT_MS });
+    if (getEtag(fullResponse) !== fullSnapshotEtag) return { status: 'conflict' };
+    return { status: 'changed', content: fullResponse.data.content, patches, etag };
+  }
+
   return {
     async fetchSnapshot(knownEtag) {
       try {
-        const { data, headers } = await apiClient.get('/snapshot', {
-          headers: { 'If-None-Match': knownEtag },
-          timeout: TRANSFER_TIMEOUT_MS,
-        });
-        // A proxy's page must not be reported as an unreadable snapshot.
-        if (!headers.etag) throw new Error('GET /snapshot returned no ETag');
-        return { status: 'changed', content: data.content, etag: headers.etag };
+        return await fetchChanges(knownEtag);
       } catch (error) {
         const status = getResponseStatus(error);
         if (status === HttpStatusCode.NotModified) return { status: 'unchanged' };
@@ -42,25 +83,32 @@ export function createSnapshotApi(apiClient: ApiClient): SnapshotApi {
       }
     },
     async putSnapshot(expectedEtag, upload) {
-      try {
-        const { headers } = await apiClient.put('/snapshot', {
+      const precondition =
+        expectedEtag === null ? { 'If-None-Match': '*' } : { 'If-Match': expectedEtag };
+      const request = apiClient.put('/snapshot', {
+        body: (await runInTimeSlices(compressBytes(strToU8(JSON.stringify(upload)))))!,
+        headers: { ...precondition, 'Content-Type': 'application/gzip' },
+        timeout: FULL_SNAPSHOT_TIMEOUT_MS,
+      });
+      return getWrittenEtag(request);
+    },
+    postPatch: (expectedEtag, upload) =>
+      getWrittenEtag(
+        apiClient.post('/snapshot/patches', {
           body: upload,
-          headers: expectedEtag === null ? { 'If-None-Match': '*' } : { 'If-Match': expectedEtag },
-          timeout: TRANSFER_TIMEOUT_MS,
-        });
-        // A captive portal answers 200 without an ETag, and the edits must then stay queued.
-        return headers.etag ?? null;
-      } catch (error) {
-        if (getResponseStatus(error) === HttpStatusCode.PreconditionFailed) return null;
-        throw error;
-      }
+          headers: { 'If-Match': expectedEtag },
+          timeout: PATCH_TIMEOUT_MS,
+        }),
+      ),
+    listVersions: async () =>
+      (await apiClient.get('/snapshot/versions', { query: { allKinds: true } })).data,
+    async fetchVersion(versionId) {
+      const options = { pathParameters: { versionId }, timeout: FULL_SNAPSHOT_TIMEOUT_MS };
+      const [fullResponse, patchResponse] = await Promise.all([
+        apiClient.get('/snapshot/versions/{versionId}', options),
+        apiClient.get('/snapshot/versions/{versionId}/patches', options),
+      ]);
+      return { content: fullResponse.data.content, patches: patchResponse.data.patches };
     },
-    async saveCurrentVersion() {
-      await apiClient.post('/snapshot/versions');
-    },
-    listVersions: async () => (await apiClient.get('/snapshot/versions')).data,
-    fetchVersion: async versionId =>
-      (await apiClient.get('/snapshot/versions/{versionId}', { pathParameters: { versionId } }))
-        .data.content,
   };
 }

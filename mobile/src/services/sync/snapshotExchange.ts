@@ -1,51 +1,55 @@
-import { takeWhile, uniq } from 'es-toolkit';
+import { takeWhile } from 'es-toolkit';
 
 import type { ConflictNoticeService } from './conflictNoticeService';
+import { fetchServerState } from './fetchServerState';
 import type { SnapshotApi } from './snapshotApi';
-import type { Adapters } from '../../adapters/Adapters';
-import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
+import { type SnapshotWrite, uploadSnapshot } from './uploadSnapshot';
 import { findConflictNotices } from '../../domain/inventory/conflictNotices';
 import { purgeDeletedRecords, reinsertDroppedRecords } from '../../domain/inventory/deletedRecords';
-import { isRestoreEdit, type QueuedEdit } from '../../domain/inventory/queuedEdit';
+import { getEditId, isRestoreEdit, type QueuedEdit } from '../../domain/inventory/queuedEdit';
 import {
   appendEdits,
   EMPTY_SNAPSHOT,
-  includesEdit,
   includesSnapshot,
-  parseSnapshot,
   type Snapshot,
 } from '../../domain/inventory/snapshot';
 import type { FormatProblem } from '../../domain/inventory/storedFormat';
+import { getVersionKind } from '../../domain/inventory/versionKind';
 import type { InventoryService } from '../inventory/inventoryService';
+import type { InventoryAdapters } from '../inventory/inventoryStorage';
 import type { RecoveryCopies } from '../inventory/recoveryCopies';
-import type { SyncedSnapshot } from '../inventory/snapshotCache';
+import type { SnapshotUpdate } from '../inventory/snapshotCache';
 
-/** `incomplete` means that another device wrote first, or that edits remain to be sent. */
-type ExchangeResult = 'complete' | 'incomplete' | FormatProblem;
+/** `partial` means that edits remain to be sent, and `conflict` that another device wrote first. */
+type ExchangeResult = 'complete' | 'partial' | 'conflict' | FormatProblem;
 
 export interface ExchangeDependencies {
-  adapters: Pick<Adapters, 'device' | 'fileStore' | 'keyValueStore' | 'logger'>;
-  conflictNotices: ConflictNoticeService;
+  adapters: InventoryAdapters;
+  conflictNotices: Pick<ConflictNoticeService, 'addNotices'>;
   inventory: InventoryService;
   recoveryCopies: RecoveryCopies;
   snapshotApi: SnapshotApi;
+  /** Called when the server lacks edits that it once accepted, so it may also lack files. */
+  onServerRollback: () => void;
 }
 
-/** A restore starts its own batch, so that the version saved before it has all earlier edits. */
+/** An edit that needs a version starts its own batch, so that the version has all earlier edits. */
 function takeBatch(pendingEdits: QueuedEdit[]): QueuedEdit[] {
-  return takeWhile(pendingEdits, (queuedEdit, index) => index === 0 || !isRestoreEdit(queuedEdit));
+  return takeWhile(pendingEdits, (edit, index) => index === 0 || getVersionKind(edit) === null);
 }
 
-/** Returns a function that fetches the server's snapshot and sends it back with the pending edits. */
+function getVersionRequest([firstEdit]: QueuedEdit[]): SnapshotWrite['version'] {
+  const versionKind = firstEdit && getVersionKind(firstEdit);
+  return versionKind ? { versionKind, editId: getEditId(firstEdit) } : {};
+}
+
+/** Returns a function that fetches the server's changes and sends one batch of pending edits. */
 export function createSnapshotExchange(
   dependencies: ExchangeDependencies,
 ): () => Promise<ExchangeResult> {
-  const { adapters, conflictNotices, inventory, recoveryCopies, snapshotApi } = dependencies;
+  const { adapters, conflictNotices, inventory, recoveryCopies, snapshotApi, onServerRollback } =
+    dependencies;
   let lastRecoveredSnapshot: Snapshot | null = null;
-
-  function getEditsMissingFrom(snapshot: Snapshot): QueuedEdit[] {
-    return inventory.getPendingEdits().filter(queuedEdit => !includesEdit(snapshot, queuedEdit));
-  }
 
   function buildNextSnapshot(base: Snapshot, batch: QueuedEdit[]): Snapshot {
     const localInventory = inventory.getSyncedSnapshot().snapshot.inventory;
@@ -58,61 +62,59 @@ export function createSnapshotExchange(
   }
 
   async function pushEdits(
-    base: SyncedSnapshot,
-    { isServerUnreadable = false } = {},
+    base: SnapshotUpdate,
+    version?: SnapshotWrite['version'],
   ): Promise<ExchangeResult> {
-    const batch = takeBatch(getEditsMissingFrom(base.snapshot));
+    const batch = takeBatch(inventory.getPendingEdits(base.snapshot));
     await conflictNotices.addNotices(findConflictNotices(base.snapshot.inventory, batch));
-    const snapshot = buildNextSnapshot(base.snapshot, batch);
-    const snapshotText = JSON.stringify(snapshot);
-    const attachments = getReferencedAttachments(snapshot.inventory);
-    const isReplacing = base.etag !== null && (isServerUnreadable || batch.some(isRestoreEdit));
-    if (isReplacing) await snapshotApi.saveCurrentVersion();
-    const etag = await snapshotApi.putSnapshot(base.etag, {
-      content: snapshotText,
-      referencedHashes: uniq(attachments.map(attachment => attachment.contentHash)),
+    const update = await uploadSnapshot(snapshotApi, {
+      base,
+      snapshot: buildNextSnapshot(base.snapshot, batch),
+      version: version ?? getVersionRequest(batch),
     });
-    if (etag === null) return 'incomplete';
-    await inventory.acceptSnapshot({ snapshot, snapshotText, etag });
-    return inventory.getPendingEdits().length === 0 ? 'complete' : 'incomplete';
+    if (update === null) return 'conflict';
+    await inventory.acceptSnapshot(update);
+    return inventory.getPendingEdits().length === 0 ? 'complete' : 'partial';
   }
 
-  async function saveRecoveryCopyAfterRollback(serverSnapshot: Snapshot): Promise<void> {
+  async function recoverFromRollback(serverSnapshot: Snapshot): Promise<void> {
     const localSnapshot = inventory.getSyncedSnapshot().snapshot;
     if (includesSnapshot(serverSnapshot, localSnapshot) || localSnapshot === lastRecoveredSnapshot)
       return;
     await recoveryCopies.saveCopy(inventory.store.getState().inventory, 'serverRollback');
     lastRecoveredSnapshot = localSnapshot;
+    onServerRollback();
   }
 
-  async function mergeServerSnapshot(snapshotText: string, etag: string): Promise<ExchangeResult> {
-    const result = await parseSnapshot(snapshotText);
-    if (result.status === 'unreadable' && inventory.getPendingEdits().some(isRestoreEdit)) {
-      // Only a restore replaces an unreadable snapshot, and the server keeps that as a version.
-      return pushEdits({ ...inventory.getSyncedSnapshot(), etag }, { isServerUnreadable: true });
-    }
-    if (result.status !== 'valid') return result.status;
-
-    const snapshot = result.value;
-    await saveRecoveryCopyAfterRollback(snapshot);
-    if (getEditsMissingFrom(snapshot).length > 0) return pushEdits({ snapshot, etag });
-    await inventory.acceptSnapshot({ snapshot, snapshotText, etag });
+  async function mergeServerState(update: SnapshotUpdate): Promise<ExchangeResult> {
+    await recoverFromRollback(update.snapshot);
+    if (inventory.getPendingEdits(update.snapshot).length > 0) return pushEdits(update);
+    await inventory.acceptSnapshot(update);
     return 'complete';
   }
 
   return async function exchangeSnapshot() {
     const local = inventory.getSyncedSnapshot();
-    const response = await snapshotApi.fetchSnapshot(local.etag);
-    const hasPendingEdits = inventory.getPendingEdits().length > 0;
-    switch (response.status) {
+    const serverState = await fetchServerState(snapshotApi, local);
+    const pendingEdits = inventory.getPendingEdits();
+    switch (serverState.status) {
       case 'changed':
-        return mergeServerSnapshot(response.content, response.etag);
+        return mergeServerState(serverState.update);
       case 'unchanged':
-        return hasPendingEdits ? pushEdits(local) : 'complete';
+        return pendingEdits.length > 0 ? pushEdits(local) : 'complete';
       case 'missing': {
-        const hasData = hasPendingEdits || local.snapshot !== EMPTY_SNAPSHOT;
-        return hasData ? pushEdits({ ...local, etag: null }) : 'complete';
+        const isLost = local.snapshot !== EMPTY_SNAPSHOT;
+        if (isLost) onServerRollback();
+        return isLost || pendingEdits.length > 0 ? pushEdits({ ...local, etag: null }) : 'complete';
       }
+      case 'unreadable':
+        // Only a restore replaces an unreadable snapshot. Its version gets no editId, because it
+        // must not stand in for the device's recovery copy.
+        return pendingEdits.some(isRestoreEdit)
+          ? pushEdits({ ...local, etag: serverState.etag }, { versionKind: 'beforeRestore' })
+          : 'unreadable';
+      default:
+        return serverState.status;
     }
   };
 }

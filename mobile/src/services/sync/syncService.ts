@@ -5,6 +5,7 @@ import { type ConflictNoticeService, createConflictNoticeService } from './confl
 import { coalesceCalls } from '../coalesceCalls';
 import { createEmitter, type Subscribe } from '../createEmitter';
 import { createSnapshotExchange, type ExchangeDependencies } from './snapshotExchange';
+import type { Adapters } from '../../adapters/Adapters';
 import type { FormatProblem } from '../../domain/inventory/storedFormat';
 import { getAccountPath } from '../accountStorage';
 import { getApiFailure, getResponseStatus, logRequestError } from '../api/apiFailure';
@@ -32,9 +33,10 @@ export interface SyncService {
 
 interface Dependencies extends Omit<ExchangeDependencies, 'conflictNotices'> {
   accountId: string;
+  adapters: Pick<Adapters, 'device' | 'fileStore' | 'keyValueStore' | 'logger'>;
 }
 
-const MAX_EXCHANGE_COUNT = 10;
+const MAX_CONFLICT_COUNT = 10;
 
 function getSyncProblem(error: unknown): SyncProblem {
   if (getResponseStatus(error) === HttpStatusCode.PayloadTooLarge) return 'tooLarge';
@@ -58,10 +60,12 @@ export function createSyncService(dependencies: Dependencies): SyncService {
   async function exchangeUntilComplete(): Promise<SyncProblem | null> {
     if (!(await inventory.loadInventory())) return 'failed';
     if (inventory.store.getState().storageProblem === 'newerFormat') return 'newerFormat';
-    for (let exchangeCount = 0; exchangeCount < MAX_EXCHANGE_COUNT; exchangeCount += 1) {
+    let conflictCount = 0;
+    while (conflictCount < MAX_CONFLICT_COUNT) {
       const result = await exchangeSnapshot();
       if (result === 'complete') return null;
-      if (result !== 'incomplete') return result;
+      if (result === 'conflict') conflictCount += 1;
+      else if (result !== 'partial') return result;
     }
     return 'failed';
   }

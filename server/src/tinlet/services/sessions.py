@@ -73,7 +73,7 @@ def authenticate_session_token(context: AppContext, token: str) -> Account:
     token_hash = hash_token(token)
     with context.database.begin() as session:
         row = session.execute(SESSION_QUERY, {"token_hash": token_hash}).first()
-        if row is None and session.get(DeletedAccountToken, token_hash):
+        if row is None and session.get(DeletedAccountToken, token_hash) is not None:
             raise AccountDeletedError
         if row is None or row.expires_at <= now:
             raise UnauthorizedError("invalid_token", "session token is unknown, revoked or expired")

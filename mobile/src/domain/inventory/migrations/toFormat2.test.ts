@@ -7,7 +7,7 @@ import server from '../../../../test/formatFixtures/format1/server.json';
 import { inventorySchema } from '../inventory';
 import { queuedEditSchema } from '../queuedEdit';
 import { getLists } from '../selectors';
-import { parseSnapshot } from '../snapshot';
+import { parseSnapshot } from '../snapshotText';
 import { parseVersionedJson } from '../storedFormat';
 
 // The backup file is what the format 1 device showed, with its unsynced edits applied.
@@ -64,9 +64,9 @@ describe('format 1 text', () => {
   });
 
   it('is read as a server snapshot whose deleted model stays deleted', async () => {
-    const { value } = await parseSnapshot(server.snapshot);
+    const { value } = await parseSnapshot({ content: server.snapshot, patches: [] });
 
-    expect(value.inventory.models.bismarck.deletedAt).toMatch(/^2027-01-08/);
+    expect(value.snapshot.inventory.models.bismarck.deletedAt).toMatch(/^2027-01-08/);
   });
 
   it('is unreadable if a collection is malformed', () => {

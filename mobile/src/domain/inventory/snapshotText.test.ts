@@ -1,4 +1,5 @@
-import { EMPTY_SNAPSHOT, parseSnapshot } from './snapshot';
+import { EMPTY_SNAPSHOT } from './snapshot';
+import { parseSnapshot } from './snapshotText';
 import { buildAttachment, buildInventory } from '../../../test/buildInventory';
 
 function buildSnapshot(attachment = buildAttachment()) {
@@ -10,24 +11,28 @@ function buildSnapshot(attachment = buildAttachment()) {
   return { ...EMPTY_SNAPSHOT, inventory };
 }
 
+function parseContent(content: string) {
+  return parseSnapshot({ content, patches: [] });
+}
+
 describe('parseSnapshot', () => {
   it('returns the snapshot that was serialized', async () => {
     const snapshot = buildSnapshot();
 
-    expect(await parseSnapshot(JSON.stringify(snapshot))).toEqual({
+    expect(await parseContent(JSON.stringify(snapshot))).toEqual({
       status: 'valid',
-      value: snapshot,
+      value: { snapshot, isMigrated: false },
     });
   });
 
   it('reports a higher formatVersion as newerFormat', async () => {
-    expect(await parseSnapshot('{"formatVersion":99}')).toEqual({ status: 'newerFormat' });
+    expect(await parseContent('{"formatVersion":99}')).toEqual({ status: 'newerFormat' });
   });
 
   it.each(['', '{"formatVersion":1,"inven', '{"formatVersion":1}', 'null'])(
     'reports %j as unreadable',
     async text => {
-      expect(await parseSnapshot(text)).toEqual({ status: 'unreadable' });
+      expect(await parseContent(text)).toEqual({ status: 'unreadable' });
     },
   );
 
@@ -36,13 +41,13 @@ describe('parseSnapshot', () => {
     async fields => {
       const snapshot = { ...EMPTY_SNAPSHOT, inventory: { ...buildInventory(), ...fields } };
 
-      expect(await parseSnapshot(JSON.stringify(snapshot))).toEqual({ status: 'unreadable' });
+      expect(await parseContent(JSON.stringify(snapshot))).toEqual({ status: 'unreadable' });
     },
   );
 
   it('rejects a drivePath outside the app directory', async () => {
     const snapshot = buildSnapshot(buildAttachment({ drivePath: '/../taxes.pdf' }));
 
-    expect(await parseSnapshot(JSON.stringify(snapshot))).toEqual({ status: 'unreadable' });
+    expect(await parseContent(JSON.stringify(snapshot))).toEqual({ status: 'unreadable' });
   });
 });

@@ -1,0 +1,94 @@
+import { attempt, isPlainObject, mapValues, pick } from 'es-toolkit';
+import { z } from 'zod';
+
+import { EMPTY_INVENTORY, type Inventory, INVENTORY_FORMAT_VERSION } from './inventory';
+import type { JsonObject } from './jsonChange';
+import { applyJsonPatches, createJsonPatch, type JsonPatch, jsonPatchSchema } from './jsonPatch';
+import type { Snapshot } from './snapshot';
+import { type ParseResult, parseVersionedJson } from './storedFormat';
+import { validateInventory } from './validateInventory';
+import { runInTimeSlices } from '../scheduling/runInTimeSlices';
+
+/** A snapshot as the server and the device store it. */
+export interface SnapshotText {
+  /** The last full snapshot. */
+  content: string;
+  /** The changes since, oldest first. They have the format of content. */
+  patches: string[];
+}
+
+export interface ParsedSnapshot {
+  snapshot: Snapshot;
+  /** True if the text has an older format, so that no patch of the current format fits it. */
+  isMigrated: boolean;
+}
+
+const UNREADABLE = { status: 'unreadable' } as const;
+
+function hasInventoryKeys(value: unknown): boolean {
+  return isPlainObject(value) && Object.keys(EMPTY_INVENTORY).every(key => key in value);
+}
+
+const snapshotSchema: z.ZodType<Snapshot> = z.object({
+  formatVersion: z.literal(INVENTORY_FORMAT_VERSION),
+  lastSequenceByStream: z.record(z.string(), z.number()),
+  inventory: z.custom<Inventory>(hasInventoryKeys),
+});
+
+function parsePatch(text: string): JsonPatch {
+  return jsonPatchSchema.parse(JSON.parse(text));
+}
+
+export async function isInventoryValid(inventory: JsonObject): Promise<boolean> {
+  return (await runInTimeSlices(validateInventory(inventory))) === true;
+}
+
+/** For text whose hash was verified. Skipping the validation of each record is 5 times faster. */
+export function parseVerifiedSnapshot(text: SnapshotText): ParseResult<ParsedSnapshot> {
+  let isMigrated = false;
+  const result = parseVersionedJson(snapshotSchema, text.content, json => {
+    isMigrated = json.formatVersion < INVENTORY_FORMAT_VERSION;
+    return applyJsonPatches(json, text.patches.map(parsePatch));
+  });
+  return result.status === 'valid'
+    ? { status: 'valid', value: { snapshot: result.value, isMigrated } }
+    : result;
+}
+
+export async function parseSnapshot(text: SnapshotText): Promise<ParseResult<ParsedSnapshot>> {
+  const result = parseVerifiedSnapshot(text);
+  if (result.status !== 'valid') return result;
+  return (await isInventoryValid(result.value.snapshot.inventory)) ? result : UNREADABLE;
+}
+
+export function createSnapshotPatch(before: Snapshot, after: Snapshot): string {
+  return JSON.stringify(createJsonPatch(before, after));
+}
+
+function getPropertyPatches(patches: JsonPatch[], key: string): JsonPatch[] {
+  return patches.flatMap(patch => ('properties' in patch ? (patch.properties[key] ?? []) : patch));
+}
+
+/** Returns inventory without the records and arrays that no patch changes. */
+function pickPatchedValues(inventory: JsonObject, snapshotPatches: JsonPatch[]): JsonObject {
+  const inventoryPatches = getPropertyPatches(snapshotPatches, 'inventory');
+  return mapValues(inventory, (value, key) => {
+    const patches = getPropertyPatches(inventoryPatches, key);
+    if (Array.isArray(value) && patches.length === 0) return [];
+    if (!isPlainObject(value) || !patches.every(patch => 'properties' in patch)) return value;
+    const patchedKeys = patches.flatMap(patch => Object.keys(patch.properties));
+    return pick(value, patchedKeys);
+  });
+}
+
+/** Validates only what changed. Resolves with null if a patch does not fit or a result is invalid. */
+export async function applySnapshotPatches(
+  snapshot: Snapshot,
+  patchTexts: string[],
+): Promise<Snapshot | null> {
+  const [, patches] = attempt(() => patchTexts.map(parsePatch));
+  if (patches === null) return null;
+  const [, result] = attempt(() => snapshotSchema.parse(applyJsonPatches(snapshot, patches)));
+  if (result === null) return null;
+  return (await isInventoryValid(pickPatchedValues(result.inventory, patches))) ? result : null;
+}
