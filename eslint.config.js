@@ -20,11 +20,14 @@ const REACT_PATTERN = {
   message: 'domain/ and services/ import neither React nor native modules.',
 };
 
+const ROOT_LAYERS = ['navigation', 'providers'];
+const VIEW_LAYERS = [...ROOT_LAYERS, 'screens', 'components', 'hooks'];
+
 /** Forbids imports from higherLayers, and from extraPatterns, in the given source directories. */
 function restrictLayer(directories, higherLayers, extraPatterns = []) {
   const layerPattern = {
     regex: `^(\\.\\./)+(${higherLayers.join('|')})(/|$)`,
-    message: 'Imports go screens → components and hooks → store → services → adapters and domain.',
+    message: 'Imports go navigation → screens → components and hooks → store → services → adapters and domain.',
   };
   const patterns = [DEV_IMPORT_PATTERN, NATIVE_ADAPTER_PATTERN, layerPattern, ...extraPatterns];
   return {
@@ -126,12 +129,13 @@ module.exports = defineConfig([
       ],
     },
   },
-  restrictLayer(['components', 'hooks'], ['screens']),
-  restrictLayer(['store'], ['screens', 'components', 'hooks']),
-  restrictLayer(['services'], ['screens', 'components', 'hooks', 'store'], [REACT_PATTERN]),
+  restrictLayer(['screens'], ROOT_LAYERS),
+  restrictLayer(['components', 'hooks'], [...ROOT_LAYERS, 'screens']),
+  restrictLayer(['routes', 'store', 'theme', 'i18n'], VIEW_LAYERS),
+  restrictLayer(['services'], [...VIEW_LAYERS, 'routes', 'store'], [REACT_PATTERN]),
   restrictLayer(
     ['domain'],
-    ['screens', 'components', 'hooks', 'store', 'services', 'adapters'],
+    [...VIEW_LAYERS, 'routes', 'store', 'services', 'adapters'],
     [REACT_PATTERN],
   ),
 ]);

@@ -6,7 +6,7 @@ import { createFakeAdapters } from './createFakeAdapters';
 import { mockApi, SESSION } from './mockApi';
 import { App } from '../src/App';
 import type { InventoryEdit } from '../src/domain/inventory/applyEdit';
-import type { AppParamList } from '../src/navigation/routes';
+import type { AppParamList } from '../src/routes/appRoutes';
 import { createServices } from '../src/services/createServices';
 
 interface AppOptions {

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import type { OnboardingParamList } from './onboardingRoutes';
+import type { OnboardingParamList } from '../routes/onboardingRoutes';
 import { SignInScreen } from '../screens/onboarding/SignInScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { useSessionStore } from '../store/services';

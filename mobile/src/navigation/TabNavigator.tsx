@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { pick } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import type { TabParamList } from './routes';
+import type { TabParamList } from '../routes/appRoutes';
 import { BROWSE_SCREENS, TAB_ROOT_SCREENS } from './screens';
 import { renderScreens, Stack } from './stack';
 import { TabBar, TABS } from './TabBar';

@@ -6,7 +6,7 @@ import type {
   FullScreenParamList,
   ScreenProps,
   TabRootParamList,
-} from './routes';
+} from '../routes/appRoutes';
 import { BackupsScreen } from '../screens/backups/BackupsScreen';
 import { BrandScreen } from '../screens/catalog/BrandScreen';
 import { CatalogScreen } from '../screens/catalog/CatalogScreen';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEntitlementSummary } from '../../hooks/account/useEntitlementSummary';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import { InlineMessage } from '../primitives';
 
 /** Renders nothing unless the entitlement is expired. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import { EmptyState, Header, Screen, ScrollContent } from '../primitives';
 
 /** Replaces a screen whose brand, type or paint a catalog refresh has removed. */

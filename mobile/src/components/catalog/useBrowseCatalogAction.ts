@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import type { ButtonAction } from '../primitives';
 
 export function useBrowseCatalogAction(): ButtonAction {

@@ -10,7 +10,7 @@ import { getAlternativePaints, type ResolvedComponent } from '../../domain/model
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useTextValidator } from '../../hooks/localization/useTextValidator';
-import { type MixTarget, useAppNavigation } from '../../navigation/routes';
+import { type MixTarget, useAppNavigation } from '../../routes/appRoutes';
 import { PaintRow } from '../paint/PaintRow';
 import { Divider, ListRow, PromptDialog, Sheet } from '../primitives';
 

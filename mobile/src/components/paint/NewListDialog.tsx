@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ListNameDialog } from './ListNameDialog';
 import { useListEdits } from '../../hooks/inventory/useListEdits';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 
 interface NewListDialogProps {
   isVisible: boolean;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEditGuard } from '../../hooks/account/useEditGuard';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import { useBrowseCatalogAction } from '../catalog/useBrowseCatalogAction';
 import { EmptyState } from '../primitives';
 

@@ -1,5 +1,5 @@
 import type { Paint } from '../../domain/catalog/paint';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 
 export interface SelectablePaintProps {
   paint: Paint;

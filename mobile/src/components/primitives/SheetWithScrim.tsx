@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { DeferredContent } from './DeferredContent';
 import { useTheme } from '../../theme/ThemeProvider';
 
 type SheetWithScrimProps = Omit<BottomSheetProps, 'animatedIndex' | 'onChange'>;
@@ -22,9 +21,7 @@ export function SheetWithScrim(props: SheetWithScrimProps): ReactNode {
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fadeStyle]}
       />
-      <DeferredContent>
         <BottomSheet {...props} animatedIndex={sheetIndex} onChange={() => hasOpened.set(true)} />
-      </DeferredContent>
     </>
   );
 }

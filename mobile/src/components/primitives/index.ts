@@ -8,8 +8,6 @@ export { Card, CardSegment, Divider, RowGroup } from './Card';
 export { Chip, ChipRow, ChoiceChips } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { CountTiles } from './CountTiles';
-export { DeferredContent } from './DeferredContent';
-export { DeferredScreen } from './DeferredScreen';
 export { Dialog } from './Dialog';
 export { DiscardDialog } from './DiscardDialog';
 export { EmptyState, ErrorState } from './EmptyState';

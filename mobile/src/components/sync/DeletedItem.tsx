@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import { EmptyState, Header, Screen, ScrollContent } from '../primitives';
 
 interface DeletedItemProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SYNC_STATUS_ICONS, useSyncStatus } from './useSyncStatus';
 import { hasFailedCopy } from '../../domain/attachments/copyState';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import { useAttachmentStore, useInventoryStore } from '../../store/services';
 import { IconButton } from '../primitives';
 

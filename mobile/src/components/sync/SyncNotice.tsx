@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_SNAPSHOT_BYTES } from '../../domain/inventory/snapshot';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import { isRollbackCopy } from '../../services/inventory/recoveryCopies';
 import {
   useAccountServices,

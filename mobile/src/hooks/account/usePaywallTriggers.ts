@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useEntitlementSummary } from './useEntitlementSummary';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import { useAccountServices, useEntitlementStore } from '../../store/services';
 
 /** Opens the Paywall when the entitlement is found expired, and after each refused edit. */

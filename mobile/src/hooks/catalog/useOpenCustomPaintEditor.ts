@@ -1,4 +1,4 @@
-import { useAppNavigation, type AppParamList } from '../../navigation/routes';
+import { useAppNavigation, type AppParamList } from '../../routes/appRoutes';
 import { useEditGuard } from '../account/useEditGuard';
 
 /** The returned function opens the Paywall instead when the entitlement has expired. */

@@ -1,4 +1,4 @@
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 
 /** Returns a function that closes the screens above the tabs and opens a model in the Models tab. */
 export function useOpenModelInTab(): (modelId: string) => void {

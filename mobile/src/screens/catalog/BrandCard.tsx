@@ -7,7 +7,7 @@ import { Card, Text } from '../../components/primitives';
 import type { CatalogSection } from '../../domain/catalog/paint';
 import { sampleBrandPaints, type BrandSummary } from '../../domain/catalog/sections';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 
 interface BrandCardProps {
   summary: BrandSummary;

@@ -17,7 +17,7 @@ import type { CatalogSection } from '../../domain/catalog/paint';
 import { summarizeBrands } from '../../domain/catalog/sections';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useCustomPaints } from '../../hooks/catalog/usePaints';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import { spacing } from '../../theme/tokens.generated';
 
 const CARD_GAP = spacing.md;

@@ -7,7 +7,6 @@ import { PaintTypeRow } from './PaintTypeRow';
 import { NotInCatalog } from '../../components/catalog/NotInCatalog';
 import {
   CardSegment,
-  DeferredContent,
   Divider,
   Header,
   Screen,
@@ -18,7 +17,7 @@ import {
 import { CATALOG_SECTIONS } from '../../domain/catalog/paint';
 import { getTypesInSection } from '../../domain/catalog/sections';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/appRoutes';
 import { spacing } from '../../theme/tokens.generated';
 
 export function BrandScreen({ navigation, route }: ScreenProps<'Brand'>): ReactNode {
@@ -40,17 +39,14 @@ export function BrandScreen({ navigation, route }: ScreenProps<'Brand'>): ReactN
   return (
     <Screen>
       <Header title={brand.name}>
-        <DeferredContent>
           <SearchButton
             placeholder={t('catalog.brand.searchPlaceholder')}
             onPress={() =>
               navigation.push('Search', { isStashFirst: false, query: `${brand.name} ` })
             }
           />
-        </DeferredContent>
       </Header>
       <Divider />
-      <DeferredContent>
         <SectionList
           sections={sections}
           keyExtractor={type => type.id}
@@ -72,7 +68,6 @@ export function BrandScreen({ navigation, route }: ScreenProps<'Brand'>): ReactN
           windowSize={5}
           contentContainerStyle={contentStyle}
         />
-      </DeferredContent>
     </Screen>
   );
 }

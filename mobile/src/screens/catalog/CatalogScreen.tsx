@@ -8,7 +8,6 @@ import { ScanButton } from '../../components/catalog/ScanButton';
 import {
   ChipRow,
   ChoiceChips,
-  DeferredContent,
   Divider,
   IconButton,
   Screen,
@@ -18,7 +17,7 @@ import {
 } from '../../components/primitives';
 import { CATALOG_SECTIONS, type CatalogSection } from '../../domain/catalog/paint';
 import { useOpenCustomPaintEditor } from '../../hooks/catalog/useOpenCustomPaintEditor';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/appRoutes';
 
 type CatalogTab = CatalogSection | 'standards';
 
@@ -42,7 +41,6 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactNode
           />
         }
       >
-        <DeferredContent>
           {tab === 'standards' ? (
             <SearchBar
               placeholder={t('catalog.standards.findPlaceholder')}
@@ -63,15 +61,12 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactNode
               onChange={setTab}
             />
           </ChipRow>
-        </DeferredContent>
       </TabHeader>
       <Divider />
       {tab === 'standards' ? (
         <StandardList query={standardQuery} onChangeQuery={setStandardQuery} />
       ) : (
-        <DeferredContent>
           <BrandGrid section={tab} />
-        </DeferredContent>
       )}
     </Screen>
   );

@@ -17,7 +17,6 @@ import { LayoutButton } from '../../components/paint/LayoutButton';
 import { PaintList } from '../../components/paint/PaintList';
 import {
   ActionSheet,
-  DeferredScreen,
   EmptyState,
   Header,
   IconButton,
@@ -44,7 +43,8 @@ interface PaintBrowserProps extends Pick<
   emptyState?: ReactElement;
 }
 
-function BrowserContent({
+/** A screen of paints with search, filter chips, a list and a grid layout, and bulk actions. */
+export function PaintBrowser({
   title,
   searchPlaceholder,
   headerAction,
@@ -148,14 +148,5 @@ function BrowserContent({
         onClose={() => setIsMenuVisible(false)}
       />
     </Screen>
-  );
-}
-
-/** A screen of paints with search, filter chips, a list and a grid layout, and bulk actions. */
-export function PaintBrowser(props: PaintBrowserProps): ReactNode {
-  return (
-    <DeferredScreen title={props.title}>
-      <BrowserContent {...props} />
-    </DeferredScreen>
   );
 }

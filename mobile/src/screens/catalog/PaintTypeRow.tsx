@@ -6,7 +6,7 @@ import { ListRow } from '../../components/primitives';
 import type { PaintType } from '../../domain/catalog/paint';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useOwnedCount } from '../../hooks/inventory/useOwnedCount';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 
 export const PaintTypeRow = memo(function PaintTypeRow({ type }: { type: PaintType }): ReactNode {
   const { t } = useTranslation();

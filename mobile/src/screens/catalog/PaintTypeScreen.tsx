@@ -9,7 +9,7 @@ import { NotInCatalog } from '../../components/catalog/NotInCatalog';
 import { IconButton } from '../../components/primitives';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/appRoutes';
 import { useAdapters, useInventoryStore } from '../../store/services';
 
 export function PaintTypeScreen({ navigation, route }: ScreenProps<'PaintType'>): ReactNode {

@@ -18,7 +18,7 @@ import {
 import type { ColorStandard } from '../../domain/catalog/catalogData';
 import { filterStandards } from '../../domain/catalog/filterStandards';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import { spacing } from '../../theme/tokens.generated';
 
 interface StandardListProps {

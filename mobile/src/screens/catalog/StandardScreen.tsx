@@ -11,7 +11,7 @@ import { EmptyState } from '../../components/primitives';
 import { collapseVariants } from '../../domain/catalog/collapseVariants';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useStashPaints } from '../../hooks/catalog/usePaints';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/appRoutes';
 import { radii, spacing } from '../../theme/tokens.generated';
 
 export function StandardScreen({ navigation, route }: ScreenProps<'Standard'>): ReactNode {

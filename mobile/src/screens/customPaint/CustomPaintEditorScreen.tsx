@@ -11,7 +11,7 @@ import type { CustomPaint } from '../../domain/inventory/customPaint';
 import { findFieldChanges } from '../../domain/inventory/fieldChanges';
 import { useCommitEdit } from '../../hooks/inventory/useCommitEdit';
 import { useInitialInventory } from '../../hooks/inventory/useInitialInventory';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/appRoutes';
 import { useAdapters, useInventoryStore } from '../../store/services';
 
 /** initialPaint is the record as it was when the editor opened, or undefined for a new paint. */

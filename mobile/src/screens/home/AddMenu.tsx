@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { NewListDialog } from '../../components/paint/NewListDialog';
 import { ActionSheet, IconButton, type SheetAction } from '../../components/primitives';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 
 export function AddMenu(): ReactNode {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { getFavoritePaintIds } from '../../domain/inventory/selectors';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { usePaints } from '../../hooks/catalog/usePaints';
 import { useOwnedCount } from '../../hooks/inventory/useOwnedCount';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import { useInventoryStore } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 

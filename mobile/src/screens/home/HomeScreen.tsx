@@ -16,7 +16,7 @@ import {
 } from '../../components/primitives';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { SyncNotice } from '../../components/sync/SyncNotice';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/appRoutes';
 import { useAccountServices } from '../../store/services';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {

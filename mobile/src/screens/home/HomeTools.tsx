@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ToolTile, ToolTileRow } from '../../components/primitives';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 
 export function HomeTools(): ReactNode {
   const { t } = useTranslation();

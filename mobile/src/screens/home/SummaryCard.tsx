@@ -8,7 +8,7 @@ import { Card, CountTiles, useIsWideLayout } from '../../components/primitives';
 import { getLists } from '../../domain/inventory/selectors';
 import { useStashPaints } from '../../hooks/catalog/usePaints';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import { useInventoryStore } from '../../store/services';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 

@@ -9,10 +9,10 @@ import { ReadingStep } from './ReadingStep';
 import { SourceStep } from './SourceStep';
 import { useImportFlow } from './useImportFlow';
 import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
-import { DeferredScreen, Header, IconButton, Screen } from '../../components/primitives';
+import { Header, IconButton, Screen } from '../../components/primitives';
 import type { ImportDestination } from '../../domain/import/paintReview';
 import { useBackHandler } from '../../hooks/device/useBackHandler';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/appRoutes';
 
 const TITLE_KEY_BY_STEP = {
   source: 'importing.title',
@@ -27,7 +27,7 @@ function getInitialDestination({ params }: ScreenProps<'Import'>['route']): Impo
   return { kind: params.destination?.kind === 'toBuy' ? 'toBuy' : 'stash' };
 }
 
-function ImportSteps({ navigation, route }: ScreenProps<'Import'>): ReactNode {
+export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): ReactNode {
   const { t } = useTranslation();
   const { step, ...flow } = useImportFlow();
   const [destination, setDestination] = useState(getInitialDestination(route));
@@ -111,14 +111,5 @@ function ImportSteps({ navigation, route }: ScreenProps<'Import'>): ReactNode {
         onLeaveAfterSave={showImportedItems}
       />
     </Screen>
-  );
-}
-
-export function ImportScreen(props: ScreenProps<'Import'>): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <DeferredScreen title={t('importing.title')}>
-      <ImportSteps {...props} />
-    </DeferredScreen>
   );
 }

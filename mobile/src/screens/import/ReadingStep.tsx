@@ -5,7 +5,6 @@ import {
   ActionBar,
   Button,
   Card,
-  DeferredContent,
   ProgressBar,
   RowGroup,
   ScrollContent,
@@ -30,11 +29,9 @@ export function ReadingStep({ progress, onCancel }: ReadingStepProps): ReactNode
             {t('importing.progress.message')}
           </Text>
         </Card>
-        <DeferredContent>
           <RowGroup>
             <SkeletonRows />
           </RowGroup>
-        </DeferredContent>
       </ScrollContent>
       <ActionBar>
         <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />

@@ -10,7 +10,7 @@ import { joinMetadata } from '../../components/joinMetadata';
 import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { Card, Icon, IconTile, Text, useIsWideLayout } from '../../components/primitives';
 import { getLowStockPaintIds } from '../../domain/inventory/selectors';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import { useInventoryStore } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 

@@ -7,7 +7,7 @@ import { ListRow } from '../../components/primitives';
 import type { ColorList } from '../../domain/inventory/colorList';
 import { usePaints } from '../../hooks/catalog/usePaints';
 import { useOwnedCount } from '../../hooks/inventory/useOwnedCount';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 
 export const CustomListRow = memo(function CustomListRow({ list }: { list: ColorList }): ReactNode {
   const { t } = useTranslation();

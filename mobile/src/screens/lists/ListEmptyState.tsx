@@ -6,7 +6,7 @@ import { StashEmptyState } from '../../components/paint/StashEmptyState';
 import { EmptyState, RefreshControl, ScrollContent } from '../../components/primitives';
 import type { PaintListSource } from '../../domain/lists/paintListSource';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import { useAccountServices } from '../../store/services';
 
 interface ListEmptyStateProps {

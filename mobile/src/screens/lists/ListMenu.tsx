@@ -15,7 +15,7 @@ import { ActionSheet, IconButton, type SheetAction } from '../../components/prim
 import type { ColorList } from '../../domain/inventory/colorList';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 
 interface ListMenuProps {
   list: ListContents;

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Text } from '../../components/primitives';
 import type { PaintListSource } from '../../domain/lists/paintListSource';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import { spacing } from '../../theme/tokens.generated';
 
 interface ListSummaryProps {

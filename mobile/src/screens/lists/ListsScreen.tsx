@@ -9,7 +9,6 @@ import { NewListDialog } from '../../components/paint/NewListDialog';
 import {
   Card,
   CardSegment,
-  DeferredContent,
   EmptyState,
   IconButton,
   RefreshControl,
@@ -44,7 +43,6 @@ export function ListsScreen(): ReactNode {
           </>
         }
       />
-      <DeferredContent>
         <FlatList
           data={lists}
           renderItem={({ item, index }) => (
@@ -72,7 +70,6 @@ export function ListsScreen(): ReactNode {
           refreshControl={<RefreshControl onRefresh={syncInventory} />}
           contentContainerStyle={contentStyle}
         />
-      </DeferredContent>
       <NewListDialog isVisible={isNaming} onClose={() => setIsNaming(false)} />
     </Screen>
   );

@@ -12,11 +12,11 @@ import { ShareButtons } from './ShareButtons';
 import { type ListContents, useListContents } from './useListContents';
 import { useListFilter } from './useListFilter';
 import { SelectionHeader } from '../../components/catalog/SelectionHeader';
-import { DeferredScreen, Header, Screen } from '../../components/primitives';
+import { Header, Screen } from '../../components/primitives';
 import { DeletedItem } from '../../components/sync/DeletedItem';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { usePaintSelection } from '../../hooks/catalog/usePaintSelection';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/appRoutes';
 
 function PaintListView({ list: currentList }: { list: ListContents }): ReactNode {
   // Deferred so that a row shows its new state before the list closes the gap.
@@ -100,8 +100,6 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
     );
   }
   return (
-    <DeferredScreen title={list.title}>
       <PaintListView list={list} />
-    </DeferredScreen>
   );
 }

@@ -9,7 +9,7 @@ import { PaintLidRow } from './PaintLidRow';
 import { SignInControls } from './SignInControls';
 import { BenefitList } from '../../components/account/BenefitList';
 import { IntroLayout } from '../../components/account/IntroLayout';
-import type { OnboardingScreenProps } from '../../navigation/onboardingRoutes';
+import type { OnboardingScreenProps } from '../../routes/onboardingRoutes';
 import { useAdapters } from '../../store/services';
 
 export function SignInScreen({ navigation }: OnboardingScreenProps): ReactNode {

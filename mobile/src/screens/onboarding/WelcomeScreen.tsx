@@ -11,7 +11,7 @@ import {
   useIsNarrowLayout,
 } from '../../components/primitives';
 import { TRIAL_LENGTH_DAYS } from '../../domain/account/entitlement';
-import type { OnboardingScreenProps } from '../../navigation/onboardingRoutes';
+import type { OnboardingScreenProps } from '../../routes/onboardingRoutes';
 import { spacing } from '../../theme/tokens.generated';
 
 export function WelcomeScreen({ navigation }: OnboardingScreenProps): ReactNode {

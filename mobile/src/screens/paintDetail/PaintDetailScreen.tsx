@@ -14,7 +14,6 @@ import { ClosestInStash } from '../../components/color/ClosestInStash';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
 import { Swatch } from '../../components/paint/Swatch';
 import {
-  DeferredContent,
   InlineMessage,
   readableWidthStyle,
   Screen,
@@ -22,7 +21,7 @@ import {
 } from '../../components/primitives';
 import { StockSection } from '../../components/stock/StockSection';
 import { usePaint } from '../../hooks/catalog/usePaints';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/appRoutes';
 import { spacing } from '../../theme/tokens.generated';
 
 const HERO_HEIGHT = 224;
@@ -49,7 +48,6 @@ export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactN
       >
         <Swatch paint={paint} radius={0} style={{ width: '100%', height: HERO_HEIGHT + top }} />
         <View style={styles.sections}>
-          <DeferredContent>
             <PaintSummaryCard paint={paint} />
             <OwnedVariantNotice paint={paint} />
             <PaintTools paint={paint} />
@@ -62,12 +60,9 @@ export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactN
             <ModelsUsingPaint paint={paint} />
             <VariantSection paint={paint} />
             <PaintFacts paint={paint} />
-          </DeferredContent>
         </View>
       </ScrollContent>
-      <DeferredContent>
         <OwnershipBar paint={paint} />
-      </DeferredContent>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, Section } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 
 export function PaintFacts({ paint }: { paint: Paint }): ReactNode {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { isLightColor } from '../../domain/color/isLightColor';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
 import { useOpenCustomPaintEditor } from '../../hooks/catalog/useOpenCustomPaintEditor';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import { useAdapters, usePaintState } from '../../store/services';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 

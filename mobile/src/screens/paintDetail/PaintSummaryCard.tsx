@@ -6,7 +6,7 @@ import { joinMetadata } from '../../components/joinMetadata';
 import { Badge, Card, Text, Touchable } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 
 /** Extends a badge of 24 pt to a touch target of 44 pt. */
 const BADGE_HIT_SLOP = { top: 10, bottom: 10 };

@@ -13,7 +13,7 @@ import { ActionSheet, ToolTile, ToolTileRow } from '../../components/primitives'
 import type { Paint } from '../../domain/catalog/paint';
 import { createComponent } from '../../domain/inventory/paintRequirement';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 
 export function PaintTools({ paint }: { paint: Paint }): ReactNode {
   const { t } = useTranslation();

@@ -10,7 +10,6 @@ import { joinMetadata } from '../../components/joinMetadata';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
 import { PaintRow } from '../../components/paint/PaintRow';
 import {
-  DeferredContent,
   IconTile,
   RowGroup,
   Text,
@@ -65,10 +64,8 @@ export function OwnershipVerdict({ scannedPaint }: { scannedPaint: Paint }): Rea
         </View>
         <PaintRow paint={paint} />
       </RowGroup>
-      <DeferredContent>
         {verdict !== 'owned' && <ClosestInStash paint={paint} />}
         <ModelsUsingPaint paint={paint} />
-      </DeferredContent>
     </>
   );
 }

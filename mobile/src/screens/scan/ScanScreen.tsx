@@ -7,7 +7,6 @@ import { ScanResults } from './ScanResults';
 import { useScanSession, type ScanMode } from './useScanSession';
 import { PaintPickerSheet } from '../../components/catalog/PaintPickerSheet';
 import {
-  DeferredScreen,
   Header,
   IconButton,
   PromptDialog,
@@ -15,11 +14,11 @@ import {
   Tabs,
 } from '../../components/primitives';
 import { parseBarcode } from '../../domain/barcode/barcode';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/appRoutes';
 
 const MODES: ScanMode[] = ['check', 'add'];
 
-function Scanner({ navigation, route }: ScreenProps<'Scan'>): ReactNode {
+export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>): ReactNode {
   const { t } = useTranslation();
   const { mode } = route.params;
   const session = useScanSession(mode);
@@ -78,14 +77,5 @@ function Scanner({ navigation, route }: ScreenProps<'Scan'>): ReactNode {
         onClose={closeOverlay}
       />
     </Screen>
-  );
-}
-
-export function ScanScreen(props: ScreenProps<'Scan'>): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <DeferredScreen title={t('scan.title')}>
-      <Scanner {...props} />
-    </DeferredScreen>
   );
 }

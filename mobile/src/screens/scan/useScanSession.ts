@@ -12,7 +12,7 @@ import { getPaintState } from '../../domain/inventory/paintState';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useGetPaint } from '../../hooks/catalog/usePaints';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import type { AppParamList } from '../../navigation/routes';
+import type { AppParamList } from '../../routes/appRoutes';
 import { useAdapters, useInventoryStore } from '../../store/services';
 
 export type ScanMode = AppParamList['Scan']['mode'];

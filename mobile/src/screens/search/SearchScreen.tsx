@@ -9,15 +9,15 @@ import { SearchResults } from './SearchResults';
 import { BulkActionBar } from '../../components/catalog/BulkActionBar';
 import { ScanButton } from '../../components/catalog/ScanButton';
 import { SelectionHeader } from '../../components/catalog/SelectionHeader';
-import { DeferredScreen, Header, IconButton, Screen, SearchBar } from '../../components/primitives';
+import { Header, IconButton, Screen, SearchBar } from '../../components/primitives';
 import { addRecentQuery } from '../../domain/search/recentQueries';
 import { countActiveFilters, EMPTY_SEARCH_FILTER } from '../../domain/search/searchFilter';
 import { usePaintSearch } from '../../hooks/catalog/usePaintSearch';
 import { usePaintSelection } from '../../hooks/catalog/usePaintSelection';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/appRoutes';
 import { useCatalogView } from '../../store/viewStores';
 
-function PaintSearch({ route }: ScreenProps<'Search'>): ReactNode {
+export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
   const { t } = useTranslation();
   const { isStashFirst, query: initialQuery = '' } = route.params;
   const isFocused = useIsFocused();
@@ -102,14 +102,5 @@ function PaintSearch({ route }: ScreenProps<'Search'>): ReactNode {
         onClose={() => setIsFilterVisible(false)}
       />
     </Screen>
-  );
-}
-
-export function SearchScreen(props: ScreenProps<'Search'>): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <DeferredScreen title={t('catalog.search.title')}>
-      <PaintSearch {...props} />
-    </DeferredScreen>
   );
 }

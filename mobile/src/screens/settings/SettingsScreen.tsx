@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { DisplaySettings } from './DisplaySettings';
 import { SubscriptionCard } from './SubscriptionCard';
 import {
-  DeferredContent,
   ListRow,
   Screen,
   ScrollContent,
@@ -18,7 +17,7 @@ import {
   TabHeader,
 } from '../../components/primitives';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/appRoutes';
 
 export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +25,6 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
   return (
     <Screen>
       <TabHeader title={t('settings.title')} />
-      <DeferredContent>
         <ScrollContent>
           <SubscriptionCard />
           <SettingsGroup title={t('settings.groups.collection')}>
@@ -61,7 +59,6 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
             />
           </SettingsGroup>
         </ScrollContent>
-      </DeferredContent>
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import {
 import { useEntitlementSummary } from '../../hooks/account/useEntitlementSummary';
 import { useOpenUrl } from '../../hooks/device/useOpenUrl';
 import { useFormatters } from '../../hooks/localization/useFormatters';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../routes/appRoutes';
 import { useAdapters } from '../../store/services';
 
 const TILE_BY_STATUS = {

@@ -11,7 +11,7 @@ import { IntroLayout } from '../../components/account/IntroLayout';
 import { ProgressBar, showToast, Text } from '../../components/primitives';
 import { TRIAL_LENGTH_DAYS } from '../../domain/account/entitlement';
 import { useEntitlementSummary } from '../../hooks/account/useEntitlementSummary';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/appRoutes';
 import { useAccountServices, usePurchaseStore } from '../../store/services';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {

@@ -1,13 +1,13 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MapArea } from './MapArea';
-import { DeferredContent, Header, Screen } from '../../../components/primitives';
+import { Header, Screen } from '../../../components/primitives';
 import { formatPaintTitle } from '../../../domain/lists/formatPaint';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { usePaint } from '../../../hooks/catalog/usePaints';
 import { useModel } from '../../../hooks/models/useModels';
-import type { ColorMapSource, ScreenProps } from '../../../navigation/routes';
+import type { ColorMapSource, ScreenProps } from '../../../routes/appRoutes';
 import { useInventoryStore } from '../../../store/services';
 
 function useSourceName(source: ColorMapSource): string | undefined {
@@ -34,12 +34,12 @@ export function ColorMapScreen({ route }: ScreenProps<'ColorMap'>): ReactNode {
   const { t } = useTranslation();
   const { source } = route.params;
   const sourceName = useSourceName(source);
+  // The map positions thousands of dots, so it mounts after the screen has started to slide in.
+  const isMapMounted = useDeferredValue(true, false);
   return (
     <Screen>
       <Header title={sourceName ?? t('color.map.title')} isWide />
-      <DeferredContent>
-        <MapArea source={source} />
-      </DeferredContent>
+      {isMapMounted && <MapArea source={source} />}
     </Screen>
   );
 }

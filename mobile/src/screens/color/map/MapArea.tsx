@@ -6,9 +6,9 @@ import { ColorMap } from './ColorMap';
 import { MapLegend } from './MapLegend';
 import { useMapContent } from './useMapContent';
 import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCatalogAction';
-import { DeferredContent, EmptyState, ScrollContent } from '../../../components/primitives';
+import { EmptyState, ScrollContent } from '../../../components/primitives';
 import type { Size } from '../../../domain/color/geometry';
-import type { ColorMapSource } from '../../../navigation/routes';
+import type { ColorMapSource } from '../../../routes/appRoutes';
 
 export function MapArea({ source }: { source: ColorMapSource }): ReactNode {
   const { t } = useTranslation();
@@ -40,13 +40,11 @@ export function MapArea({ source }: { source: ColorMapSource }): ReactNode {
       onLayout={event => setAvailableSize(event.nativeEvent.layout)}
     >
       {availableSize && (
-        <DeferredContent>
           <ColorMap
             content={content}
             availableSize={availableSize}
             legend={<MapLegend content={content} isStash={source.kind === 'stash'} />}
           />
-        </DeferredContent>
       )}
     </View>
   );

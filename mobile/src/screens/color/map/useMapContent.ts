@@ -8,7 +8,7 @@ import { getListedPaintIds, NO_PAINT_IDS } from '../../../domain/lists/paintList
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { usePaint, usePaints } from '../../../hooks/catalog/usePaints';
 import { useModelPaints } from '../../../hooks/models/useModelPaints';
-import type { ColorMapSource } from '../../../navigation/routes';
+import type { ColorMapSource } from '../../../routes/appRoutes';
 import { useInventoryStore } from '../../../store/services';
 
 export interface MapContent {

@@ -7,7 +7,6 @@ import { TargetChooser } from './TargetChooser';
 import { useTargetColor } from './useTargetColor';
 import { Swatch } from '../../../components/paint/Swatch';
 import {
-  DeferredContent,
   EmptyState,
   Header,
   IconButton,
@@ -16,7 +15,7 @@ import {
   Screen,
   ScrollContent,
 } from '../../../components/primitives';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../routes/appRoutes';
 
 export function MixScreen({ route }: ScreenProps<'Mix'>): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +34,6 @@ export function MixScreen({ route }: ScreenProps<'Mix'>): ReactNode {
   return (
     <Screen>
       <Header title={t('color.mix.title')} />
-      <DeferredContent>
         <ScrollContent>
           <RowGroup>
             <ListRow
@@ -67,7 +65,6 @@ export function MixScreen({ route }: ScreenProps<'Mix'>): ReactNode {
             />
           )}
         </ScrollContent>
-      </DeferredContent>
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ import {
 } from '../../../components/primitives';
 import type { Paint } from '../../../domain/catalog/paint';
 import { useToBuyPaints } from '../../../hooks/catalog/usePaints';
-import { type MixTarget, useAppNavigation } from '../../../navigation/routes';
+import { type MixTarget, useAppNavigation } from '../../../routes/appRoutes';
 
 interface TargetChooserProps {
   modelId: string | undefined;

@@ -4,7 +4,7 @@ import type { Paint } from '../../../domain/catalog/paint';
 import { formatPaintTitle } from '../../../domain/lists/formatPaint';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { usePaint } from '../../../hooks/catalog/usePaints';
-import type { MixTarget } from '../../../navigation/routes';
+import type { MixTarget } from '../../../routes/appRoutes';
 
 interface TargetColor {
   name: string;

@@ -7,7 +7,7 @@ import { convertHexToLab } from '../../../domain/color/convertColor';
 import { findPaintsForColor } from '../../../domain/color/paintsForColor';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useStashPaints } from '../../../hooks/catalog/usePaints';
-import { useAppNavigation } from '../../../navigation/routes';
+import { useAppNavigation } from '../../../routes/appRoutes';
 import { Footnote } from '../Footnote';
 import { RecipeCard } from '../mix/RecipeCard';
 import { RecipeSkeleton } from '../mix/RecipeSkeleton';

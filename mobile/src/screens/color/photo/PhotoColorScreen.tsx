@@ -20,7 +20,7 @@ import {
   Screen,
 } from '../../../components/primitives';
 import { parseHexInput } from '../../../domain/color/convertColor';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../routes/appRoutes';
 
 function RequestFailure({ source, status }: PhotoRequest): ReactNode {
   const { t } = useTranslation();

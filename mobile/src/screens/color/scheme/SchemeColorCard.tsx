@@ -10,7 +10,7 @@ import { isCloseDeltaE } from '../../../domain/color/deltaE';
 import type { PaintMatch } from '../../../domain/color/paintMatch';
 import { type MatchedSchemeColor, SCHEME_MATCH_COUNT } from '../../../domain/color/schemes';
 import { formatPaintTitle, formatShortPaintTitle } from '../../../domain/lists/formatPaint';
-import { useAppNavigation } from '../../../navigation/routes';
+import { useAppNavigation } from '../../../routes/appRoutes';
 import { radii, spacing } from '../../../theme/tokens.generated';
 
 function MatchTile({ paint, deltaE }: PaintMatch): ReactNode {

@@ -8,7 +8,6 @@ import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCat
 import {
   ChipRow,
   ChoiceChips,
-  DeferredScreen,
   Header,
   InlineMessage,
   Screen,
@@ -26,9 +25,9 @@ import {
   type SchemeMode,
 } from '../../../domain/color/schemes';
 import { usePaint, useStashPaints } from '../../../hooks/catalog/usePaints';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../routes/appRoutes';
 
-function SchemeTool({ route }: ScreenProps<'SchemeWheel'>): ReactNode {
+export function SchemeWheelScreen({ route }: ScreenProps<'SchemeWheel'>): ReactNode {
   const { t } = useTranslation();
   const paint = usePaint(route.params.paintId);
   const stashPaints = useStashPaints();
@@ -83,14 +82,5 @@ function SchemeTool({ route }: ScreenProps<'SchemeWheel'>): ReactNode {
         ))}
       </ScrollContent>
     </Screen>
-  );
-}
-
-export function SchemeWheelScreen(props: ScreenProps<'SchemeWheel'>): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <DeferredScreen title={t('color.scheme.title')}>
-      <SchemeTool {...props} />
-    </DeferredScreen>
   );
 }

@@ -6,7 +6,7 @@ import type { SimilarityTab } from './useMatchSections';
 import { EmptyState } from '../../../components/primitives';
 import type { Paint } from '../../../domain/catalog/paint';
 import { NO_SIMILARITY_FILTERS } from '../../../domain/color/similarPaints';
-import { useAppNavigation } from '../../../navigation/routes';
+import { useAppNavigation } from '../../../routes/appRoutes';
 import { useSimilarityFilters } from '../../../store/viewStores';
 
 export interface NoMatchesProps {

@@ -9,14 +9,13 @@ import { PaintMetadata } from '../../../components/paint/PaintMetadata';
 import { PaintRowLayout } from '../../../components/paint/PaintRowLayout';
 import {
   Badge,
-  DeferredContent,
   Header,
   Screen,
   Tabs,
   useIsNarrowLayout,
 } from '../../../components/primitives';
 import { usePaint } from '../../../hooks/catalog/usePaints';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../routes/appRoutes';
 
 const TABS = ['standards', 'color'] as const;
 
@@ -37,18 +36,14 @@ export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): Re
           metadata={<PaintMetadata paint={paint} />}
           accessory={!isNarrow && firstStandard && <Badge label={firstStandard} />}
         />
-        <DeferredContent>
           <Tabs
             options={TABS.map(value => ({ value, label: t(`color.similar.${value}Tab`) }))}
             value={tab}
             onChange={setTab}
           />
           <SimilarityFilterChips />
-        </DeferredContent>
       </Header>
-      <DeferredContent>
         <SimilarPaintList key={listedTab} reference={paint} tab={listedTab} onChangeTab={setTab} />
-      </DeferredContent>
     </Screen>
   );
 }

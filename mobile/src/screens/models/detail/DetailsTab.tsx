@@ -16,7 +16,7 @@ import type { Model } from '../../../domain/inventory/model';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
 import { useFormatters } from '../../../hooks/localization/useFormatters';
-import { useAppNavigation } from '../../../navigation/routes';
+import { useAppNavigation } from '../../../routes/appRoutes';
 
 interface DetailsProps {
   model: Model;

@@ -9,7 +9,6 @@ import { PaintsTab } from './PaintsTab';
 import { useCollapsingHero } from './useCollapsingHero';
 import { ModelFiles } from '../../../components/attachments/ModelFiles';
 import {
-  DeferredScreen,
   Header,
   IconButton,
   readableWidthStyle,
@@ -21,7 +20,7 @@ import { DeletedItem } from '../../../components/sync/DeletedItem';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
 import { useModel } from '../../../hooks/models/useModels';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../routes/appRoutes';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { DiaryTimeline } from '../diary/DiaryTimeline';
 import { TodoList } from '../diary/TodoList';
@@ -29,7 +28,7 @@ import { TodoList } from '../diary/TodoList';
 const TABS = ['paints', 'diary', 'files', 'details'] as const;
 type ModelTab = (typeof TABS)[number];
 
-function ModelDetail({ navigation, route }: ScreenProps<'Model'>): ReactNode {
+export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactNode {
   const { modelId } = route.params;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -96,14 +95,6 @@ function ModelDetail({ navigation, route }: ScreenProps<'Model'>): ReactNode {
         </View>
       </ScrollView>
     </Screen>
-  );
-}
-
-export function ModelScreen(props: ScreenProps<'Model'>): ReactNode {
-  return (
-    <DeferredScreen>
-      <ModelDetail {...props} />
-    </DeferredScreen>
   );
 }
 

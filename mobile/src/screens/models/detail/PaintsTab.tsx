@@ -17,7 +17,7 @@ import { createRequirementEdits } from '../../../domain/models/requirementList';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
-import { useAppNavigation } from '../../../navigation/routes';
+import { useAppNavigation } from '../../../routes/appRoutes';
 import { spacing } from '../../../theme/tokens.generated';
 
 interface PaintsTabProps {

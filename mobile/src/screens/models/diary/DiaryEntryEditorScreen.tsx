@@ -16,7 +16,7 @@ import {
   Screen,
   TextField,
 } from '../../../components/primitives';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../routes/appRoutes';
 
 export function DiaryEntryEditorScreen({ route }: ScreenProps<'DiaryEntryEditor'>): ReactNode {
   const { modelId, entryId } = route.params;

@@ -20,7 +20,7 @@ import type { DiaryEntry } from '../../../domain/inventory/diaryEntry';
 import { getDiaryEntries } from '../../../domain/inventory/selectors';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useFormatters } from '../../../hooks/localization/useFormatters';
-import { useAppNavigation } from '../../../navigation/routes';
+import { useAppNavigation } from '../../../routes/appRoutes';
 import { useInventoryStore } from '../../../store/services';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ModelForm } from './ModelForm';
-import { DeferredContent, Header, Screen } from '../../../components/primitives';
-import type { ScreenProps } from '../../../navigation/routes';
+import { Header, Screen } from '../../../components/primitives';
+import type { ScreenProps } from '../../../routes/appRoutes';
 import { useAdapters } from '../../../store/services';
 
 export function ModelEditorScreen({ route }: ScreenProps<'ModelEditor'>): ReactNode {
@@ -16,9 +16,7 @@ export function ModelEditorScreen({ route }: ScreenProps<'ModelEditor'>): ReactN
         leading="close"
         title={t(modelId ? 'models.editor.editTitle' : 'models.editor.newTitle')}
       />
-      <DeferredContent>
         <ModelForm modelId={modelId ?? newModelId} />
-      </DeferredContent>
     </Screen>
   );
 }

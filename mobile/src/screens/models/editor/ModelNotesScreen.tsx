@@ -16,7 +16,7 @@ import { getModel } from '../../../domain/inventory/selectors';
 import { useCommitEdit } from '../../../hooks/inventory/useCommitEdit';
 import { useInitialInventory } from '../../../hooks/inventory/useInitialInventory';
 import { useTextValidator } from '../../../hooks/localization/useTextValidator';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../routes/appRoutes';
 
 export function ModelNotesScreen({ route }: ScreenProps<'ModelNotes'>): ReactNode {
   const { modelId } = route.params;

@@ -11,7 +11,7 @@ import { appendRequirements, createRequirementEdits } from '../../../domain/mode
 import { useCommitEdit } from '../../../hooks/inventory/useCommitEdit';
 import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
 import { useModel } from '../../../hooks/models/useModels';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../routes/appRoutes';
 
 export function KitInstructionsScreen({ route }: ScreenProps<'KitInstructions'>): ReactNode {
   const { modelId } = route.params;

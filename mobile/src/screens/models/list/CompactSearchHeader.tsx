@@ -10,7 +10,6 @@ import { QuickFilters } from './QuickFilters';
 import { SavedSearchList, type SavedSearchListProps } from './SavedSearchList';
 import {
   Button,
-  DeferredContent,
   IconButton,
   SearchBar,
   Sheet,
@@ -51,7 +50,6 @@ export function CompactSearchHeader({
           </>
         }
       >
-        <DeferredContent>
           <SearchBar
             placeholder={t('models.filter.searchPlaceholder')}
             value={filter.query}
@@ -67,7 +65,6 @@ export function CompactSearchHeader({
             }
           />
           <QuickFilters filter={filter} onChange={onChange} />
-        </DeferredContent>
       </TabHeader>
       <Sheet
         isVisible={openSheet === 'filter'}

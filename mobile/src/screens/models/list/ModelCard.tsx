@@ -15,7 +15,7 @@ import {
   type Readiness,
 } from '../../../domain/models/readiness';
 import type { StashIndex } from '../../../domain/models/stashIndex';
-import { useAppNavigation } from '../../../navigation/routes';
+import { useAppNavigation } from '../../../routes/appRoutes';
 import { radii, spacing } from '../../../theme/tokens.generated';
 
 interface ModelCardProps {

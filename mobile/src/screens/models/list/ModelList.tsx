@@ -10,7 +10,7 @@ import type { ModelFilter } from '../../../domain/models/modelSearch';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
 import { useModels } from '../../../hooks/models/useModels';
-import { useAppNavigation } from '../../../navigation/routes';
+import { useAppNavigation } from '../../../routes/appRoutes';
 import { useAccountServices } from '../../../store/services';
 import { useModelView } from '../../../store/viewStores';
 import { spacing } from '../../../theme/tokens.generated';

@@ -9,7 +9,6 @@ import { ModelList } from './ModelList';
 import { SavedSearchSheet } from './SavedSearchSheet';
 import { SearchSidePanel, SIDE_PANEL_WIDTH } from './SearchSidePanel';
 import {
-  DeferredContent,
   IconButton,
   Screen,
   TabHeader,
@@ -19,7 +18,7 @@ import { SyncIndicator } from '../../../components/sync/SyncIndicator';
 import type { SavedSearch } from '../../../domain/inventory/savedSearch';
 import { EMPTY_MODEL_FILTER } from '../../../domain/models/modelSearch';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../routes/appRoutes';
 
 const MIN_CARD_WIDTH = 320;
 
@@ -55,7 +54,6 @@ export function ModelsScreen({ navigation }: ScreenProps<'Models'>): ReactNode {
       )}
       <View style={styles.columns}>
         {isWide && <SearchSidePanel {...searchProps} />}
-        <DeferredContent>
           <ModelList
             filter={filter}
             columnCount={Math.max(1, Math.floor((width - SIDE_PANEL_WIDTH) / MIN_CARD_WIDTH))}
@@ -64,7 +62,6 @@ export function ModelsScreen({ navigation }: ScreenProps<'Models'>): ReactNode {
               isEqual(filter, EMPTY_MODEL_FILTER) ? undefined : () => setFilter(EMPTY_MODEL_FILTER)
             }
           />
-        </DeferredContent>
       </View>
       {editedSearch && (
         <SavedSearchSheet
