@@ -96,9 +96,6 @@ export function PaintList({
       numColumns={isGrid ? columnCount : 1}
       columnWrapperStyle={isGrid ? styles.gridRow : undefined}
       ItemSeparatorComponent={isGrid ? undefined : Divider}
-      initialNumToRender={isGrid ? 6 : 11}
-      maxToRenderPerBatch={5}
-      windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={[styles.list, paints.length > 0 && styles.filledList]}

@@ -60,9 +60,6 @@ export function BrandGrid({ section }: { section: CatalogSection }): ReactNode {
       keyExtractor={summary => summary.brand.id}
       renderItem={({ item }) => <BrandCard summary={item} section={section} style={cardStyle} />}
       numColumns={columnCount}
-      initialNumToRender={5}
-      maxToRenderPerBatch={3}
-      windowSize={5}
       columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
       contentContainerStyle={contentStyle}
       refreshControl={<RefreshControl onRefresh={refreshCatalog} />}

@@ -64,8 +64,6 @@ export function BrandScreen({ navigation, route }: ScreenProps<'Brand'>): ReactN
             </CardSegment>
           )}
           stickySectionHeadersEnabled={false}
-          maxToRenderPerBatch={5}
-          windowSize={5}
           contentContainerStyle={contentStyle}
         />
     </Screen>

@@ -61,7 +61,6 @@ export function StandardList({ query, onChangeQuery }: StandardListProps): React
           <StandardRow {...item} />
         </CardSegment>
       )}
-      windowSize={7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}

@@ -34,8 +34,6 @@ function FavoritePaints({ paints }: { paints: readonly Paint[] }): ReactNode {
         horizontal
         data={paints}
         renderItem={({ item }) => <PaintTile paint={item} width={tileWidth} />}
-        initialNumToRender={5}
-        windowSize={3}
         showsHorizontalScrollIndicator={false}
         style={styles.carousel}
         contentContainerStyle={styles.carouselContent}

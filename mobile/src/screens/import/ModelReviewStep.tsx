@@ -77,7 +77,6 @@ export function ModelReviewStep({
         data={entries}
         keyExtractor={entry => String(entry.index)}
         contentContainerStyle={contentStyle}
-        windowSize={5}
         ListHeaderComponent={
           <View style={styles.summary}>
             <Card>

@@ -82,7 +82,6 @@ export function PaintReviewList({ review, onPressRow }: PaintReviewListProps): R
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={<PaintReviewSummary review={review} />}
       contentContainerStyle={contentStyle}
-      windowSize={5}
     />
   );
 }

@@ -65,8 +65,6 @@ export function ListsScreen(): ReactNode {
               />
             </Card>
           }
-          maxToRenderPerBatch={5}
-          windowSize={5}
           refreshControl={<RefreshControl onRefresh={syncInventory} />}
           contentContainerStyle={contentStyle}
         />

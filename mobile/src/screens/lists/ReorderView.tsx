@@ -56,7 +56,6 @@ export function ReorderView({ list, onDone }: ReorderViewProps): ReactNode {
           />
         )}
         onReorder={movePaint}
-        windowSize={7}
         contentContainerStyle={contentStyle}
       />
     </Screen>

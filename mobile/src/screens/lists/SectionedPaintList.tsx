@@ -68,9 +68,6 @@ export function SectionedPaintList({
           </View>
         );
       }}
-      initialNumToRender={14}
-      maxToRenderPerBatch={5}
-      windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       stickySectionHeadersEnabled={false}

@@ -96,8 +96,6 @@ export function MapSheet({
         data={sortedPaints}
         keyExtractor={(paint: ColoredPaint) => paint.id}
         renderItem={({ item }: { item: ColoredPaint }) => <PaintRow paint={item} />}
-        initialNumToRender={5}
-        windowSize={3}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <Text color="tertiaryText" style={styles.emptyText}>

@@ -35,7 +35,6 @@ export function SimilarPaintList({ reference, tab, onChangeTab }: NoMatchesProps
           />
         )
       }
-      maxToRenderPerBatch={5}
       stickySectionHeadersEnabled={tab === 'standards'}
       ItemSeparatorComponent={Divider}
       ListEmptyComponent={<NoMatches reference={reference} tab={tab} onChangeTab={onChangeTab} />}

@@ -87,9 +87,6 @@ export function ModelList({ filter, columnCount, ...emptyListProps }: ModelListP
           />
         ) : null
       }
-      initialNumToRender={6}
-      maxToRenderPerBatch={5}
-      windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={<RefreshControl onRefresh={syncInventory} />}
