@@ -15,10 +15,16 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
+  // The library's mock never calls onClose.
+  class BottomSheet extends libraryMock.default {
+    forceClose() {
+      this.props.onClose();
+    }
+  }
+  return { __esModule: true, ...libraryMock, default: BottomSheet };
+});
 // Metro bundles this source file; the worklets plugin misses the gestures in the CommonJS build.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),

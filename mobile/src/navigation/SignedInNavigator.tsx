@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { BROWSE_SCREENS, FULL_SCREENS } from './screens';
-import { renderScreens, Stack } from './stack';
+import { renderScreens, SCREEN_OPTIONS, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { usePaywallTriggers } from '../hooks/account/usePaywallTriggers';
 import { AccountDataGate } from '../screens/onboarding/AccountDataGate';
@@ -13,7 +13,7 @@ function RootStack(): ReactNode {
   usePaywallTriggers();
   // iOS 26 swipes back from anywhere by default, which conflicts with dragging in the color tools.
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+    <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {renderScreens({ ...BROWSE_SCREENS, ...FULL_SCREENS })}
     </Stack.Navigator>

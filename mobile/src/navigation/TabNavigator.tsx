@@ -4,18 +4,18 @@ import type { ReactNode } from 'react';
 
 import type { TabParamList } from '../routes/appRoutes';
 import { BROWSE_SCREENS, TAB_ROOT_SCREENS } from './screens';
-import { renderScreens, Stack } from './stack';
+import { renderScreens, SCREEN_OPTIONS, Stack } from './stack';
 import { TabBar, TABS } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={props => <TabBar {...props} />}>
       {TABS.map(({ rootName }) => (
         <Tab.Screen key={rootName} name={`${rootName}Tab`}>
           {() => (
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
               {renderScreens({ ...pick(TAB_ROOT_SCREENS, [rootName]), ...BROWSE_SCREENS })}
             </Stack.Navigator>
           )}

@@ -9,12 +9,14 @@ function renderFailingApp() {
   const Child = jest.fn(() => {
     throw new Error('render failed');
   });
+  const adapters = createFakeAdapters();
+  const logError = jest.spyOn(adapters.logger, 'logError');
   render(
-    <App services={createServices(createFakeAdapters(), 'https://tinlet.example')}>
+    <App services={createServices(adapters, 'https://tinlet.example')}>
       <Child />
     </App>,
   );
-  return { Child };
+  return { Child, logError };
 }
 
 describe('ErrorBoundary', () => {
@@ -25,6 +27,14 @@ describe('ErrorBoundary', () => {
     renderFailingApp();
 
     expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  });
+
+  it('logs the error of a render', async () => {
+    const { logError } = renderFailingApp();
+
+    await screen.findByText('Something went wrong');
+
+    expect(logError).toHaveBeenCalledWith('renderScreen', new Error('render failed'));
   });
 
   it('shows the first screen again after Retry', async () => {

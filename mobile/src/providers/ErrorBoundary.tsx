@@ -1,35 +1,32 @@
-import { Component, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { ErrorBoundary as ReactErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState, MessageScreen } from '../components/primitives';
+import { useAdapters } from '../store/services';
 
-interface ErrorBoundaryState {
-  hasError: boolean;
-}
-
-function RenderErrorScreen({ onRetry }: { onRetry: () => void }): ReactNode {
+function RenderErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();
   return (
     <MessageScreen>
       <ErrorState
         title={t('common.renderError.title')}
         message={t('common.renderError.message')}
-        onRetry={onRetry}
+        onRetry={resetErrorBoundary}
       />
     </MessageScreen>
   );
 }
 
 /** Offers to mount children again after an error in their render, which would close the app. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
-  override state: ErrorBoundaryState = { hasError: false };
-
-  static getDerivedStateFromError(): ErrorBoundaryState {
-    return { hasError: true };
-  }
-
-  override render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
-    return <RenderErrorScreen onRetry={() => this.setState({ hasError: false })} />;
-  }
+export function ErrorBoundary({ children }: { children: ReactNode }): ReactNode {
+  const { logger } = useAdapters();
+  return (
+    <ReactErrorBoundary
+      FallbackComponent={RenderErrorScreen}
+      onError={error => logger.logError('renderScreen', error)}
+    >
+      {children}
+    </ReactErrorBoundary>
+  );
 }

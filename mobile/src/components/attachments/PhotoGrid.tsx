@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AttachmentImage } from './AttachmentImage';
 import { PhotoViewer } from './viewer/PhotoViewer';
@@ -14,20 +14,26 @@ interface PhotoGridProps {
   onShowMenu?: (photo: AttachmentDraft) => void;
 }
 
-/** Square tiles that open the full-screen viewer. */
+/** Square tiles that open the full-screen viewer. An enclosing list virtualizes their rows. */
 export function PhotoGrid({ photos, coverId, onShowMenu }: PhotoGridProps): ReactNode {
   const { t } = useTranslation();
-  const cellWidth = useIsWideLayout() ? '20%' : '33.33%';
+  const columnCount = useIsWideLayout() ? 5 : 3;
   const [openedIndex, setOpenedIndex] = useState<number | null>(null);
   return (
-    <View style={styles.grid}>
-      {photos.map((photo, index) => (
+    <>
+      <FlatList
+        // FlatList cannot change numColumns without mounting again.
+        key={columnCount}
+        data={photos}
+        numColumns={columnCount}
+        scrollEnabled={false}
+        style={styles.grid}
+        renderItem={({ item: photo, index }) => (
         <Touchable
-          key={photo.id}
           aria-label={photo.fileName}
           onPress={() => setOpenedIndex(index)}
           onLongPress={onShowMenu && (() => onShowMenu(photo))}
-          style={[styles.cell, { width: cellWidth }]}
+          style={[styles.cell, { width: `${100 / columnCount}%` }]}
         >
           <AttachmentImage photo={photo} style={styles.image} />
           {photo.id === coverId && (
@@ -36,7 +42,7 @@ export function PhotoGrid({ photos, coverId, onShowMenu }: PhotoGridProps): Reac
             </View>
           )}
         </Touchable>
-      ))}
+      )} />
       {openedIndex !== null && (
         <PhotoViewer
           photos={photos}
@@ -45,12 +51,12 @@ export function PhotoGrid({ photos, coverId, onShowMenu }: PhotoGridProps): Reac
           onClose={() => setOpenedIndex(null)}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  grid: { flexGrow: 0, margin: -spacing.xs },
   cell: { padding: spacing.xs },
   image: { aspectRatio: 1, borderRadius: radii.field },
   badge: { position: 'absolute', left: 10, bottom: 10 },

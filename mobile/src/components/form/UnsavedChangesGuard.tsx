@@ -1,5 +1,5 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { DiscardDialog } from '../primitives';
 
@@ -22,13 +22,11 @@ export function UnsavedChangesGuard({
 
   usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
 
-  // Deferred so that the busy button renders before the next screen does.
-  const isLeaving = useDeferredValue(isSaved);
   // An effect, because usePreventRemove blocks navigation until it has rendered with isSaved.
   const leaveScreen = useEffectEvent(onLeaveAfterSave ?? navigation.goBack);
   useEffect(() => {
-    if (isLeaving) leaveScreen();
-  }, [isLeaving]);
+    if (isSaved) leaveScreen();
+  }, [isSaved]);
 
   if (!blockedAction) return null;
   return (

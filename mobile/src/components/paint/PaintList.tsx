@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactNode, useCallback } from 'react';
+import { type ComponentType, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -31,6 +31,8 @@ interface PaintListProps extends Pick<
   /** false hides the owned mark of grid tiles. */
   hasOwnedMarks?: boolean;
   selection?: Pick<PaintSelection, 'selectedIds' | 'togglePaint'>;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
   /** Replaces PaintRow in the list layout; wrap it in memo. */
   RowComponent?: ComponentType<SelectablePaintProps>;
 }
@@ -60,6 +62,7 @@ export function PaintList({
   layout = 'list',
   hasOwnedMarks,
   selection,
+  scrollResetKey,
   RowComponent = PaintRow,
   ...listProps
 }: PaintListProps): ReactNode {
@@ -68,6 +71,11 @@ export function PaintList({
   const { columnCount, tileWidth } = useGridMetrics();
   const contentStyle = useContentStyle({ isPadded: false });
   const { selectedIds, togglePaint } = selection ?? {};
+  const listRef = useRef<FlatList<Paint>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   const renderPaint = useCallback<ListRenderItem<Paint>>(
     ({ item: paint }) => {
@@ -90,6 +98,7 @@ export function PaintList({
       // FlatList cannot change numColumns without mounting again.
       key={isGrid ? columnCount : layout}
       {...listProps}
+      ref={listRef}
       data={paints}
       keyExtractor={getPaintId}
       renderItem={renderPaint}

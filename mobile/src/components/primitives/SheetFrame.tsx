@@ -1,16 +1,15 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DiscardDialog } from './DiscardDialog';
 import { Overlay } from './Overlay';
 import { SheetContext } from './SheetContext';
-import { SheetWithScrim } from './SheetWithScrim';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens.generated';
 
@@ -27,7 +26,6 @@ interface SheetFrameProps {
 export const MAX_SHEET_WIDTH = 600;
 const ANIMATION_CONFIG = { duration: 250 };
 
-/** Closes the sheet on a tap. It is transparent, because SheetWithScrim draws the scrim. */
 function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactNode {
   const styles = useStyles();
   return (
@@ -46,7 +44,7 @@ function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactN
 }
 
 function InertBackdrop({ style }: BottomSheetBackdropProps): ReactNode {
-  return <View onTouchEnd={Keyboard.dismiss} style={style} />;
+  return <View onTouchEnd={Keyboard.dismiss} style={[style, useStyles().backdrop]} />;
 }
 
 // The library's background and handle have accessibility labels in English only.
@@ -67,18 +65,33 @@ export function SheetFrame({
 }: SheetFrameProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
   const [changeCount, setChangeCount] = useState(0);
   const [isConfirming, setIsConfirming] = useState(false);
   const hasChanges = hasOwnChanges || changeCount > 0;
-  const requestClose = hasChanges ? () => setIsConfirming(true) : onClose;
   const registerChange = useCallback(() => {
     setChangeCount(count => count + 1);
     return () => setChangeCount(count => count - 1);
   }, []);
+
+  /** BottomSheet calls onClose once it has slid out. */
+  function closeSheet(): void {
+    setIsConfirming(false);
+    Keyboard.dismiss();
+    // Unlike close, forceClose is not interrupted when the keyboard hides.
+    sheetRef.current?.forceClose();
+  }
+
+  function requestClose(): void {
+    if (hasChanges) setIsConfirming(true);
+    else closeSheet();
+  }
+
   return (
     <>
       <Overlay label={title} onClose={requestClose}>
-        <SheetWithScrim
+        <BottomSheet
+          ref={sheetRef}
           accessible={false}
           accessibilityLabel={null}
           accessibilityRole={null}
@@ -96,17 +109,17 @@ export function SheetFrame({
           style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
         >
           <SheetContext value={{ registerChange, requestClose }}>{children}</SheetContext>
-        </SheetWithScrim>
+        </BottomSheet>
       </Overlay>
       {isConfirming && (
-        <DiscardDialog onDiscard={onClose} onKeepEditing={() => setIsConfirming(false)} />
+        <DiscardDialog onDiscard={closeSheet} onKeepEditing={() => setIsConfirming(false)} />
       )}
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii }) => ({
-  backdrop: { backgroundColor: 'transparent' },
+  backdrop: { backgroundColor: colors.scrim },
   background: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: radii.sheet,

@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactNode, startTransition } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -38,14 +38,11 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function showToast(message: string, options: ToastOptions = {}): void {
   const needsAttention = options.onUndo ?? options.action ?? options.isError;
-  // A transition, so that the change which the toast reports renders first.
-  startTransition(() =>
     Toast.show({
       props: { message, ...options } satisfies ToastPillProps,
       // undefined selects ToastHost's visibilityTime.
       visibilityTime: needsAttention ? undefined : SHORT_DURATION_MS,
-    }),
-  );
+    });
   announceText(message);
 }
 

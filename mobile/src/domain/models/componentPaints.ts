@@ -1,7 +1,7 @@
 import type { PaintLookup } from './stashIndex';
 import type { Paint } from '../catalog/paint';
 import type { PaintRequirement, RequirementComponent } from '../inventory/paintRequirement';
-import { memoizeByReference } from '../memoizeByReference';
+import { memoizeByReferencePair } from '../memoizeByReference';
 
 /** A component with the paints that its ids name. Ids that the catalog lacks are left out. */
 export interface ComponentPaints {
@@ -22,18 +22,10 @@ export function lookUpComponent(
   };
 }
 
-const getCachedLookup = memoizeByReference((getPaint: PaintLookup) =>
-  memoizeByReference((requirements: readonly PaintRequirement[]) =>
+/** Cached, because each change to the stash evaluates the requirements of every model again. */
+export const lookUpComponents = memoizeByReferencePair(
+  (requirements: readonly PaintRequirement[], getPaint: PaintLookup): ComponentPaints[] =>
     requirements
       .flatMap(requirement => requirement.components)
       .map(component => lookUpComponent(component, getPaint)),
-  ),
 );
-
-/** Cached, because each change to the stash evaluates the requirements of every model again. */
-export function lookUpComponents(
-  requirements: readonly PaintRequirement[],
-  getPaint: PaintLookup,
-): ComponentPaints[] {
-  return getCachedLookup(getPaint)(requirements);
-}

@@ -27,7 +27,7 @@ export function usePaintSearch(
   const indexedCatalog = useCatalogStore(state => state.indexedCatalog);
   const customPaints = useCustomPaints();
   const stashPaints = useStashPaints();
-  const isFocused = useDeferredValue(useIsFocused());
+  const isFocused = useIsFocused();
   const deferredQuery = useDeferredValue(query.trim());
 
   // The stash is read once for each request, so marking a result as owned does not move its row.

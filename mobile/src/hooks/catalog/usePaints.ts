@@ -7,20 +7,23 @@ import { convertCustomPaint } from '../../domain/catalog/convertCustomPaint';
 import type { Paint } from '../../domain/catalog/paint';
 import type { Inventory } from '../../domain/inventory/inventory';
 import { getCustomPaints } from '../../domain/inventory/selectors';
-import { memoizeByReference } from '../../domain/memoizeByReference';
+import { memoizeByReferencePair } from '../../domain/memoizeByReference';
+import type { PaintLookup } from '../../domain/models/stashIndex';
 import { useInventoryStore } from '../../store/services';
 
-const createPaintGetter = memoizeByReference((catalog: Catalog) =>
-  memoizeByReference((customPaints: Inventory['customPaints']) => (paintId: string) => {
-    const customPaint = customPaints[paintId];
-    return customPaint ? convertCustomPaint(customPaint) : catalog.getPaint(paintId);
-  }),
+const createPaintGetter = memoizeByReferencePair(
+  (catalog: Catalog, customPaints: Inventory['customPaints']) => {
+    return function getPaint(paintId: string) {
+      const customPaint = customPaints[paintId];
+      return customPaint ? convertCustomPaint(customPaint) : catalog.getPaint(paintId);
+    };
+  },
 );
 
 /** Looks up a catalog or custom paint. All components get one function, so it can key a cache. */
-export function useGetPaint(): (paintId: string) => Paint | undefined {
+export function useGetPaint(): PaintLookup {
   const customPaints = useInventoryStore(state => state.inventory.customPaints);
-  return createPaintGetter(useCatalog())(customPaints);
+  return createPaintGetter(useCatalog(), customPaints);
 }
 
 export function usePaint(paintId: string | null | undefined): Paint | undefined {
@@ -29,15 +32,13 @@ export function usePaint(paintId: string | null | undefined): Paint | undefined 
 }
 
 /** Cached outside the hook, so that all screens share one array for the stash. */
-const resolvePaints = memoizeByReference((getPaint: ReturnType<typeof useGetPaint>) =>
-  memoizeByReference((paintIds: readonly string[]) =>
-    uniq(paintIds.flatMap(id => getPaint(id) ?? [])),
-  ),
+const resolvePaints = memoizeByReferencePair((getPaint: PaintLookup, paintIds: readonly string[]) =>
+  uniq(paintIds.flatMap(id => getPaint(id) ?? [])),
 );
 
 /** Leaves out an id that this device's catalog does not have yet. */
 export function usePaints(paintIds: readonly string[]): readonly Paint[] {
-  return resolvePaints(useGetPaint())(paintIds);
+  return resolvePaints(useGetPaint(), paintIds);
 }
 
 export function useStashPaints(): readonly Paint[] {

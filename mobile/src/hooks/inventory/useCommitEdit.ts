@@ -1,4 +1,3 @@
-import { delay } from 'es-toolkit';
 import { useState } from 'react';
 
 import { useDispatchEdit } from './useDispatchEdit';
@@ -8,7 +7,7 @@ import type { DispatchOptions } from '../../services/inventory/inventoryService'
 interface EditCommit {
   /** Disable the controls while true: a repeated edit would replace Undo with an empty one. */
   isCommitting: boolean;
-  commitEdit: (createEdits: () => InventoryEdit[], undoMessage?: string) => Promise<void>;
+  commitEdit: (edits: InventoryEdit[], undoMessage?: string) => Promise<void>;
 }
 
 /** For the edit that closes a screen. isCommitting stays true once the edit is stored. */
@@ -17,13 +16,11 @@ export function useCommitEdit(onStored: () => void, options?: DispatchOptions): 
   const [isCommitting, setIsCommitting] = useState(false);
 
   async function commitEdit(
-    createEdits: () => InventoryEdit[],
+    edits: InventoryEdit[],
     undoMessage?: string,
   ): Promise<void> {
     setIsCommitting(true);
-    // Lets the busy state render before a large edit is created and applied.
-    await delay(0);
-    if (await dispatchEdit(createEdits(), { ...options, undoMessage })) onStored();
+    if (await dispatchEdit(edits, { ...options, undoMessage })) onStored();
     else setIsCommitting(false);
   }
 

@@ -2,7 +2,6 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {
-  useDeferredValue,
   useState,
   type ComponentProps,
   type ReactElement,
@@ -55,16 +54,20 @@ export function PaintBrowser({
 }: PaintBrowserProps): ReactNode {
   const { t } = useTranslation();
   const selection = usePaintSelection();
-  const paintStates = useDeferredValue(useInventoryStore(state => state.inventory.paintStates));
   const [{ layout }, updateView] = useCatalogView();
   const [query, setQuery] = useState('');
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const isSelectAllVisible = isMenuVisible || selection.selectedIds !== null;
+  // Only "Select all" reads paintStates, so a toggle does not render the whole screen.
+  const paintStates = useInventoryStore(state =>
+    isSelectAllVisible ? state.inventory.paintStates : null,
+  );
   const { chips, filteredPaints, resetFilter } = usePaintFilterChips(paints);
   const visiblePaints = useFilteredPaints(filteredPaints, query);
 
   /** "Select all" takes one size of a paint that is listed in several. */
   function getSelectablePaints(): Paint[] {
-    const ownedPaints = visiblePaints.filter(paint => paintStates[paint.id]?.owned);
+    const ownedPaints = visiblePaints.filter(paint => paintStates?.[paint.id]?.owned);
     return collapseVariants(visiblePaints, ownedPaints);
   }
 

@@ -52,7 +52,7 @@ export function CustomPaintEditorScreen({
   );
 
   async function savePaint(values: CustomPaintValues): Promise<void> {
-    await commitEdit(() => createSaveEdits(paintId, customPaint, values));
+    await commitEdit(createSaveEdits(paintId, customPaint, values));
   }
 
   function leaveEditor(): void {

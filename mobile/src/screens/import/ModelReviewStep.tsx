@@ -58,8 +58,7 @@ export function ModelReviewStep({
   }
 
   function addModels(): void {
-    void commitEdit(
-      () => planModelImport(newEntries, answers, { inventory, shopsById }, device.createUuid),
+    void commitEdit(planModelImport(newEntries, answers, { inventory, shopsById }, device.createUuid),
       t('importing.models.imported', { count: newCount }),
     );
   }

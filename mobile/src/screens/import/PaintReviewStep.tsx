@@ -32,7 +32,7 @@ export function PaintReviewStep({
 
   function addPaints(): void {
     setIsConfirming(false);
-    void commitEdit(review.planImport, t('importing.review.imported', { count: addedCount }));
+    void commitEdit(review.planImport(), t('importing.review.imported', { count: addedCount }));
   }
 
   function getButtonLabel(): string {

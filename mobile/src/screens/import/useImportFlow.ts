@@ -1,4 +1,4 @@
-import { delay, round } from 'es-toolkit';
+import { round } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
 import type { Logger } from '../../adapters/Logger';
@@ -49,11 +49,7 @@ export function useImportFlow(): ImportFlow {
     const controller = new AbortController();
     // Rounding spares a render after most slices.
     const onProgress = (fraction: number): void => setProgress(round(fraction, 2));
-    // The delay lets the reading step render before the first slice runs.
-    delay(0)
-      .then(() =>
-        runInTimeSlices(step.createTask(matcher), { signal: controller.signal, onProgress }),
-      )
+    runInTimeSlices(step.createTask(matcher), { signal: controller.signal, onProgress })
       .then(content => content && setStep(content))
       .catch(error => setStep(createErrorStep(error, logger)));
     return () => controller.abort();

@@ -46,7 +46,7 @@ export function ListFilterBar({ kind, filter }: ListFilterBarProps): ReactNode {
         )}
         <ChoiceChips
           options={ORDERS_BY_KIND[kind].map(value => ({ value, label: t(`lists.order.${value}`) }))}
-          value={filter.selectedOrder}
+          value={filter.order}
           onChange={value => updateView({ order: value })}
         />
       </ChipRow>

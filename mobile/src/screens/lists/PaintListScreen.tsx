@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddPaintsSheet } from './AddPaintsSheet';
@@ -18,9 +18,7 @@ import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { usePaintSelection } from '../../hooks/catalog/usePaintSelection';
 import type { ScreenProps } from '../../routes/appRoutes';
 
-function PaintListView({ list: currentList }: { list: ListContents }): ReactNode {
-  // Deferred so that a row shows its new state before the list closes the gap.
-  const list = useDeferredValue(currentList);
+function PaintListView({ list }: { list: ListContents }): ReactNode {
   const filter = useListFilter(list);
   const selection = usePaintSelection();
   const guardEdit = useEditGuard();
@@ -35,7 +33,7 @@ function PaintListView({ list: currentList }: { list: ListContents }): ReactNode
   });
 
   if (isReordering) {
-    return <ReorderView list={currentList} onDone={() => setIsReordering(false)} />;
+    return <ReorderView list={list} onDone={() => setIsReordering(false)} />;
   }
   const filterBar = hasPaints && <ListFilterBar kind={list.source.kind} filter={filter} />;
   return (

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { ListContents } from './useListContents';
@@ -12,8 +12,6 @@ import { useInventoryStore } from '../../store/services';
 import { useViewStores } from '../../store/viewStores';
 
 export interface ListFilter extends ListView {
-  /** order follows it in a deferred render, so a chip responds before the paints are sorted. */
-  selectedOrder: ListView['order'];
   query: string;
   /** undefined when the list has no running-low filter. */
   isLowStockOnly: boolean | undefined;
@@ -41,7 +39,7 @@ export function useListFilter({ source: { kind }, paints }: ListContents): ListF
   );
   const isLowStockOnly = lowStockIds.length > 0 ? isLowStockRequested : undefined;
 
-  const order = useDeferredValue(view.order);
+  const { layout, order } = view;
   const orderedPaints = useMemo(() => orderPaints(paints, order), [paints, order]);
   const searchedPaints = useMemo(() => {
     const idSet = new Set(lowStockIds);
@@ -54,9 +52,8 @@ export function useListFilter({ source: { kind }, paints }: ListContents): ListF
   }
 
   return {
-    layout: view.layout,
+    layout,
     order,
-    selectedOrder: view.order,
     query,
     isLowStockOnly,
     orderedPaints,

@@ -106,6 +106,7 @@ export function SearchResults({
   return (
     <PaintList
       paints={result.paints}
+      scrollResetKey={query}
       selection={selection}
       RowComponent={PaintRowWithType}
       ListHeaderComponent={hasResults ? header : null}

@@ -29,17 +29,17 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
   const { resultQuery, result, loadMore } = usePaintSearch(query, { filter, isStashFirst });
   const filterCount = countActiveFilters(filter);
 
-  function rememberQuery(): void {
+  function saveRecentQuery(): void {
     if (result?.paints.length) updateView({ recentQueries: addRecentQuery(recentQueries, query) });
   }
-  const rememberLastQuery = useEffectEvent(rememberQuery);
+  const saveQueryOnBlur = useEffectEvent(saveRecentQuery);
   useEffect(() => {
-    if (isFocused) return () => rememberLastQuery();
+    if (isFocused) return () => saveQueryOnBlur();
   }, [isFocused]);
 
   function changeQuery(newQuery: string): void {
     // Clearing the field ends one search; deleting its last character does not.
-    if (newQuery === '' && query.length > 1) rememberQuery();
+    if (newQuery === '' && query.length > 1) saveRecentQuery();
     setQuery(newQuery);
   }
 
@@ -52,7 +52,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
       value={query}
       trailing={<ScanButton />}
       onChangeText={changeQuery}
-      onSubmitEditing={rememberQuery}
+      onSubmitEditing={saveRecentQuery}
     />
   );
   const filterButton = (
@@ -84,8 +84,6 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
         <RecentSearches onSelect={setQuery} />
       ) : (
         <SearchResults
-          // A new list starts at its top, and renders one screen of rows before the rest.
-          key={resultQuery}
           query={resultQuery}
           result={result}
           selection={selection}

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MapCanvas } from './MapCanvas';
@@ -25,8 +25,6 @@ export function ColorMap({ content, availableSize, legend }: ColorMapProps): Rea
   const camera = useMapCamera();
   const { viewport } = camera;
   const [selectedPaints, setSelectedPaints] = useState<Cluster['paints']>();
-  // Deferred so that the ring appears before the rows of the sheet render.
-  const listedPaints = useDeferredValue(selectedPaints);
   const [legendHeight, setLegendHeight] = useState(0);
 
   const discRadiusPt = frame.radius * viewport.zoom;
@@ -67,10 +65,10 @@ export function ColorMap({ content, availableSize, legend }: ColorMapProps): Rea
       </View>
       <View onLayout={event => setLegendHeight(event.nativeEvent.layout.height)}>{legend}</View>
       <MapSheet
-        paints={listedPaints ?? visiblePaints}
-        reference={listedPaints ? undefined : focusPaint}
+        paints={selectedPaints ?? visiblePaints}
+        reference={selectedPaints ? undefined : focusPaint}
         collapsedHeight={availableSize.height - frame.height - legendHeight}
-        onClearSelection={listedPaints && (() => setSelectedPaints(undefined))}
+        onClearSelection={selectedPaints && (() => setSelectedPaints(undefined))}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,8 +12,7 @@ import type { ColorMapSource } from '../../../routes/appRoutes';
 
 export function MapArea({ source }: { source: ColorMapSource }): ReactNode {
   const { t } = useTranslation();
-  // Deferred so that a toggle in the sheet renders before the dots do.
-  const content = useDeferredValue(useMapContent(source));
+  const content = useMapContent(source);
   const browseCatalogAction = useBrowseCatalogAction();
   const [availableSize, setAvailableSize] = useState<Size>();
   const colorlessCount = content.counts.colorless;

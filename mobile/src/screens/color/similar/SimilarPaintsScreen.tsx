@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SimilarityFilterChips } from './SimilarityFilterChips';
@@ -25,7 +25,6 @@ export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): Re
   const isNarrow = useIsNarrowLayout();
   const firstStandard = paint?.standards[0];
   const [tab, setTab] = useState<SimilarityTab>(firstStandard ? 'standards' : 'color');
-  const listedTab = useDeferredValue(tab);
 
   if (!paint) return <NotInCatalog />;
   return (
@@ -43,7 +42,7 @@ export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): Re
           />
           <SimilarityFilterChips />
       </Header>
-        <SimilarPaintList key={listedTab} reference={paint} tab={listedTab} onChangeTab={setTab} />
+        <SimilarPaintList key={tab} reference={paint} tab={tab} onChangeTab={setTab} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import type { Paint } from '../../../domain/catalog/paint';
 import { hasColor } from '../../../domain/color/coloredPaint';
@@ -22,8 +22,7 @@ interface MatchSection {
 /** Returns the sections of tab that have at least one match. */
 export function useMatchSections(reference: Paint, tab: SimilarityTab): MatchSection[] {
   const catalog = useCatalog();
-  // Deferred so that an owned toggle renders before the search runs again.
-  const stashPaints = useDeferredValue(useStashPaints());
+  const stashPaints = useStashPaints();
   const [filters] = useSimilarityFilters();
 
   return useMemo(() => {

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { SectionList, View } from 'react-native';
 
 import { DetailsTab } from './DetailsTab';
 import { ModelHero } from './ModelHero';
@@ -37,8 +37,8 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
   const model = useModel(modelId);
   const stash = useStashIndex();
   const [tab, setTab] = useState<ModelTab>('paints');
-  const scrollViewRef = useRef<ScrollView>(null);
-  const hero = useCollapsingHero(scrollViewRef);
+  const listRef = useRef<SectionList<ModelTab>>(null);
+  const hero = useCollapsingHero(listRef);
 
   function selectTab(selectedTab: ModelTab): void {
     setTab(selectedTab);
@@ -64,16 +64,17 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
         }
       />
 
-      <ScrollView
-        ref={scrollViewRef}
-        stickyHeaderIndices={[1]}
+      {/* A list, because a ScrollView would not virtualize the photo grids inside it. */}
+      <SectionList
+        ref={listRef}
+        sections={[{ data: [tab] }]}
+        stickySectionHeadersEnabled
         scrollEventThrottle={16}
         onScroll={hero.trackScroll}
-      >
-        <View onLayout={hero.measureHero} style={styles.surface}>
+        ListHeaderComponent={<View onLayout={hero.measureHero} style={styles.surface}>
           <ModelHero model={model} stash={stash} />
-        </View>
-        <View style={styles.surface}>
+        </View>}
+        renderSectionHeader={() => (<View style={styles.surface}>
           <View style={readableWidthStyle}>
             <Tabs
               options={TABS.map(value => ({ value, label: t(`models.detail.tabs.${value}`) }))}
@@ -81,8 +82,8 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
               onChange={selectTab}
             />
           </View>
-        </View>
-        <View style={[contentStyle, styles.content]}>
+        </View>)}
+        renderItem={() => (<View style={[contentStyle, styles.content]}>
           {tab === 'paints' && <PaintsTab model={model} stash={stash} />}
           {tab === 'diary' && (
             <>
@@ -92,8 +93,8 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
           )}
           {tab === 'files' && <ModelFiles modelId={modelId} />}
           {tab === 'details' && <DetailsTab model={model} />}
-        </View>
-      </ScrollView>
+        </View>)}
+      />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type {
   LayoutChangeEvent,
   NativeScrollEvent,
   NativeSyntheticEvent,
-  ScrollView,
+  SectionList,
 } from 'react-native';
 
 interface CollapsingHero {
@@ -14,8 +14,8 @@ interface CollapsingHero {
   scrollToContentStart: () => void;
 }
 
-/** Tracks whether the hero at the top of a scroll view has scrolled out of view. */
-export function useCollapsingHero(scrollViewRef: RefObject<ScrollView | null>): CollapsingHero {
+/** Tracks whether the hero at the top of a list has scrolled out of view. */
+export function useCollapsingHero<Item>(listRef: RefObject<SectionList<Item> | null>): CollapsingHero {
   const [heroHeight, setHeroHeight] = useState(Infinity);
   const [isCollapsed, setIsCollapsed] = useState(false);
   return {
@@ -24,7 +24,8 @@ export function useCollapsingHero(scrollViewRef: RefObject<ScrollView | null>): 
     trackScroll: event =>
       setIsCollapsed(Math.ceil(event.nativeEvent.contentOffset.y) >= heroHeight),
     scrollToContentStart: () => {
-      if (isCollapsed) scrollViewRef.current?.scrollTo({ y: heroHeight, animated: false });
+      if (!isCollapsed) return;
+      listRef.current?.getScrollResponder()?.scrollTo({ y: heroHeight, animated: false });
     },
   };
 }

@@ -67,7 +67,7 @@ export function useDiaryEntryForm(modelId: string, entryId: string | undefined):
   async function saveEntry(): Promise<void> {
     setIsSubmitted(true);
     if (error) return;
-    await commitEdit(() => [
+    await commitEdit([
       ...createEntryEdits(),
       ...createAttachmentEdits(initialDraft.photos, draft.photos),
     ]);
@@ -75,8 +75,7 @@ export function useDiaryEntryForm(modelId: string, entryId: string | undefined):
 
   async function deleteEntry(): Promise<void> {
     const expectedRevision = initialEntry?.revision ?? null;
-    await commitEdit(
-      () => [{ type: 'deleteDiaryEntry', entryId: draft.id, expectedRevision }],
+    await commitEdit([{ type: 'deleteDiaryEntry', entryId: draft.id, expectedRevision }],
       t('diary.editor.deleted'),
     );
   }

@@ -41,7 +41,7 @@ export function ModelForm({ modelId }: { modelId: string }): ReactNode {
   });
 
   async function saveModel(values: ModelFormValues): Promise<void> {
-    await commitEdit(() => [
+    await commitEdit([
       ...createModelEdits(modelId, model, values),
       ...createAttachmentEdits(initialAttachments, attachments),
     ]);

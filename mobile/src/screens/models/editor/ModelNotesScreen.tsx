@@ -30,7 +30,7 @@ export function ModelNotesScreen({ route }: ScreenProps<'ModelNotes'>): ReactNod
   const error = validateNotes(notes);
 
   async function saveNotes(): Promise<void> {
-    await commitEdit(() => [{ type: 'setModelNotes', modelId, notes, previousNotes }]);
+    await commitEdit([{ type: 'setModelNotes', modelId, notes, previousNotes }]);
   }
 
   return (
