@@ -11,7 +11,7 @@ interface IntroLayoutProps {
   title: string;
   message?: string;
   children: ReactNode;
-  /** Sits at the bottom, and scrolls with the content when the screen is too short. */
+  /** Aligned to the bottom, and scrolls with the content when the screen is too short. */
   footer: ReactNode;
 }
 

@@ -5,7 +5,7 @@ import { joinMetadata } from '../joinMetadata';
 import { PaintRow } from '../paint/PaintRow';
 import type { SelectablePaintProps } from '../paint/usePaintPressHandlers';
 
-/** A row for lists that mix types, where only the type tells two paints of one name apart. */
+/** A row for lists that mix types, where only the type distinguishes two paints of one name. */
 export const PaintRowWithType = memo(function PaintRowWithType(
   props: SelectablePaintProps,
 ): ReactNode {

@@ -37,11 +37,11 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function showToast(message: string, options: ToastOptions = {}): void {
-  const needsAttention = options.onUndo ?? options.action ?? options.isError;
+  const hasLongDuration = options.onUndo ?? options.action ?? options.isError;
     Toast.show({
       props: { message, ...options } satisfies ToastPillProps,
       // undefined selects ToastHost's visibilityTime.
-      visibilityTime: needsAttention ? undefined : SHORT_DURATION_MS,
+      visibilityTime: hasLongDuration ? undefined : SHORT_DURATION_MS,
     });
   announceText(message);
 }

@@ -41,9 +41,9 @@ function useNoticeAction(kind: NoticeKind | null): ButtonAction | undefined {
   const dispatchEdit = useDispatchEdit();
   const inventoryStore = useAccountServices().inventory.store;
   const hasSynced = useSyncStore(state => state.lastSyncedAtMs !== null);
-  const isStorageIntact = useInventoryStore(state => state.storageProblem === null);
+  const isStorageReadable = useInventoryStore(state => state.storageProblem === null);
 
-  if (kind === 'unreadable' && hasSynced && isStorageIntact) {
+  if (kind === 'unreadable' && hasSynced && isStorageReadable) {
     return {
       label: t('sync.repair'),
       onPress: () =>

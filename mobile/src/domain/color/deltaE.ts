@@ -48,7 +48,7 @@ export function getLightnessDeltaE(first: number, second: number): number {
   );
 }
 
-/** Returns a function that is cheaper than getDeltaE(target, lab) and never exceeds it. */
+/** Returns a function that computes a lower bound of getDeltaE(target, lab) in less time. */
 export function createDeltaELowerBound(target: Lab): (lab: Lab) => number {
   const [targetLightness, targetA, targetB] = target;
   const maxTargetChroma = Math.hypot(MAX_A_SCALE * targetA, targetB);

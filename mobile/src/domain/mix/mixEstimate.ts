@@ -70,7 +70,7 @@ function mixSamples(samples: readonly PigmentSample[], ratio: Ratio, offset: Lab
 
 /**
  * Approximates mixPigments at a fraction of its cost, most accurately near calibrationHex.
- * An estimate only rules mixes out; it never reaches the user.
+ * An estimate only prunes the search; it is never displayed.
  */
 export function createLabEstimator(calibrationHex: string): LabEstimator {
   const exact = convertHexToLab(calibrationHex);

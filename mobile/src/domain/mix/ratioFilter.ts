@@ -70,7 +70,7 @@ export function createRatioFilter(
     const { nearestLab, spread } = measureBoundingBox(target, first, second, third);
     const maxEstimate = maxDeltaE + min(MAX_TOLERANCE, spread * TOLERANCE_PER_SPREAD);
     if (getLowerBound(nearestLab) >= maxEstimate) return [];
-    // The bounding box rules out little for a blue or a saturated target.
+    // The bounding box prunes few ratios for a blue or a saturated target.
     if (estimateMinDeltaE(target, first, second, third) >= maxEstimate) return [];
     return RATIOS_BY_PAINT_COUNT[paintCount].filter(ratio => {
       const lab = estimateLab(pigments, ratio);

@@ -26,8 +26,8 @@ export function isMixable(paint: Paint): boolean {
 
 /**
  * Finds the best recipes of two or three opaque paints of one binder. A triple is offered only if
- * it beats every pair, and precedes a pair only if it does so noticeably. The yielded progress runs
- * once for pairs and once for triples.
+ * its ΔE is below that of every pair, and precedes a pair only if it is noticeably lower. The
+ * yielded progress runs once for pairs and once for triples.
  */
 export function* searchMixes(paints: readonly Paint[], target: Lab): SlicedTask<MixRecipe[]> {
   const ingredients: Ingredient[] = [];

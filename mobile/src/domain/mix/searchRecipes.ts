@@ -11,7 +11,7 @@ const MAX_RECIPE_COUNT = { 2: 3, 3: 2 };
 const MAX_COMBINATION_COUNT = { 2: 1770, 3: 9880 };
 /** No other recipe can be visibly better than one this close, so the search ends. */
 const SUFFICIENT_DELTA_E = 0.5;
-/** A smaller gain is not worth an exact mix. Many near-identical blacks would each need one. */
+/** Below this ΔE gain no exact mix is computed; many near-identical blacks would each need one. */
 const MIN_DELTA_E_GAIN = 0.1;
 /** Far from the target, thousands of mixes are about equally distant. */
 const MIN_RELATIVE_GAIN = 0.05;
@@ -22,12 +22,12 @@ function* combineIngredients(
   paintCount: number,
 ): Generator<Ingredient[]> {
   for (const [index, last] of ingredients.entries()) {
-    const partners = ingredients
+    const earlierIngredients = ingredients
       .slice(0, index)
       .filter(({ paint }) => paint.binder === last.paint.binder);
-    for (const [secondIndex, second] of partners.entries()) {
+    for (const [secondIndex, second] of earlierIngredients.entries()) {
       if (paintCount === 2) yield [second, last];
-      else for (const first of partners.slice(0, secondIndex)) yield [first, second, last];
+      else for (const first of earlierIngredients.slice(0, secondIndex)) yield [first, second, last];
     }
   }
 }

@@ -47,7 +47,7 @@ export function useImportFlow(): ImportFlow {
   useEffect(() => {
     if (step.kind !== 'reading' || !matcher) return;
     const controller = new AbortController();
-    // Rounding spares a render after most slices.
+    // Rounding avoids a render after most slices.
     const onProgress = (fraction: number): void => setProgress(round(fraction, 2));
     runInTimeSlices(step.createTask(matcher), { signal: controller.signal, onProgress })
       .then(content => content && setStep(content))

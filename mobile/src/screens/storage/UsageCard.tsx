@@ -23,7 +23,7 @@ interface UsageBarProps {
   usedFraction: number;
 }
 
-/** The server counts bytes but does not know kinds, so attachments supply their proportions. */
+/** The server reports bytes without file kinds, so attachments supply their proportions. */
 function UsageBar({ attachments, usedFraction }: UsageBarProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -63,12 +63,12 @@ export function useViewerGestures(options: ViewerGestureOptions): ViewerGestures
     .withTestId('photoPinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
       const nextScale = clamp(scale.get() * scaleChange, 1, MAX_ZOOM_SCALE);
-      const growth = nextScale / scale.get() - 1;
+      const scaleDelta = nextScale / scale.get() - 1;
       scale.set(nextScale);
-      // Keeps the point between the fingers stationary.
+      // Keeps the focal point stationary.
       movePhoto(
-        (offsetX.get() + width / 2 - focalX) * growth,
-        (offsetY.get() + height / 2 - focalY) * growth,
+        (offsetX.get() + width / 2 - focalX) * scaleDelta,
+        (offsetY.get() + height / 2 - focalY) * scaleDelta,
       );
     })
     .onEnd(() => scheduleOnRN(onZoomChange, scale.get() > 1));

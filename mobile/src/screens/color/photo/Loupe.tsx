@@ -24,8 +24,8 @@ interface LoupeProps {
 
 const RADIUS = 48;
 const MAGNIFICATION = 3;
-/** During a drag the loupe moves this far out from under the finger. */
-const FINGER_CLEARANCE = 76;
+/** The distance between the loupe and the touch point during a drag. */
+const DRAG_OFFSET_PT = 76;
 const ANIMATION_CONFIG = { duration: 120 };
 
 export function Loupe({
@@ -38,13 +38,13 @@ export function Loupe({
   const styles = useStyles();
   const sampleEdge = Math.max(width, height) * SAMPLE_FRACTION * MAGNIFICATION;
   const clearance = useDerivedValue(() =>
-    withTiming(isDragging.get() ? FINGER_CLEARANCE : 0, ANIMATION_CONFIG),
+    withTiming(isDragging.get() ? DRAG_OFFSET_PT : 0, ANIMATION_CONFIG),
   );
 
   const loupeStyle = useAnimatedStyle(() => {
     const x = position.get().x * width;
     const y = position.get().y * height;
-    // Near the top edge there is no room above the finger, so the loupe swings to the inner side.
+    // Near the top edge the offset rotates toward the center, to keep the loupe in bounds.
     const offsetY = Math.min(clearance.get(), Math.max(0, y - RADIUS));
     const offsetX = Math.sqrt(clearance.get() ** 2 - offsetY ** 2) * (x < width / 2 ? 1 : -1);
     return { transform: [{ translateX: x + offsetX }, { translateY: y - offsetY }] };

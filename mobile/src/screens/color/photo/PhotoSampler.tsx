@@ -25,12 +25,12 @@ interface PhotoSamplerProps {
 
 const MAX_WINDOW_HEIGHT_FRACTION = 0.42;
 const CENTER: Point = { x: 0.5, y: 0.5 };
-const NUDGE_PT = 8;
-const NUDGES = [
-  { direction: 'left', icon: ChevronLeft, x: -NUDGE_PT, y: 0 },
-  { direction: 'up', icon: ChevronUp, x: 0, y: -NUDGE_PT },
-  { direction: 'down', icon: ChevronDown, x: 0, y: NUDGE_PT },
-  { direction: 'right', icon: ChevronRight, x: NUDGE_PT, y: 0 },
+const MOVE_STEP_PT = 8;
+const MOVE_BUTTONS = [
+  { direction: 'left', icon: ChevronLeft, x: -MOVE_STEP_PT, y: 0 },
+  { direction: 'up', icon: ChevronUp, x: 0, y: -MOVE_STEP_PT },
+  { direction: 'down', icon: ChevronDown, x: 0, y: MOVE_STEP_PT },
+  { direction: 'right', icon: ChevronRight, x: MOVE_STEP_PT, y: 0 },
 ] as const;
 
 export function PhotoSampler({ photo, onSample }: PhotoSamplerProps): ReactNode {
@@ -51,7 +51,7 @@ export function PhotoSampler({ photo, onSample }: PhotoSamplerProps): ReactNode 
     scheduleOnRN(sampleAt, nextPosition);
   };
 
-  function nudgeLoupe(offset: Point): void {
+  function moveLoupeBy(offset: Point): void {
     const { x, y } = position.get();
     moveLoupeTo({ x: x * size.width + offset.x, y: y * size.height + offset.y });
   }
@@ -87,13 +87,13 @@ export function PhotoSampler({ photo, onSample }: PhotoSamplerProps): ReactNode 
         >
           {t(hasFailed ? 'color.photo.unreadable' : 'color.photo.hint')}
         </Text>
-        {NUDGES.map(({ direction, icon, ...offset }) => (
+        {MOVE_BUTTONS.map(({ direction, icon, ...offset }) => (
           <IconButton
             key={direction}
             icon={icon}
             variant="tonal"
             label={t(`color.photo.move.${direction}`)}
-            onPress={() => nudgeLoupe(offset)}
+            onPress={() => moveLoupeBy(offset)}
           />
         ))}
       </View>

@@ -33,7 +33,7 @@ const RING = { innerRadius: 67, outerRadius: 95 };
 const HANDLE_ORBIT_RADIUS = (RING.innerRadius + RING.outerRadius) / 2;
 /** A touch between these fractions of the radius turns the wheel; any other scrolls the page. */
 const DRAG_ZONE = { inner: 0.55, outer: 1.05 };
-/** Less than a scroll view's threshold, so the wheel wins a vertical drag. */
+/** Less than a scroll view's threshold, so the wheel's gesture activates first. */
 const MIN_DRAG_DISTANCE_PT = 2;
 
 /** Drawn with the base at hue 0; the parent rotates it. */

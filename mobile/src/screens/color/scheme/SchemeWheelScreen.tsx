@@ -37,7 +37,7 @@ export function SchemeWheelScreen({ route }: ScreenProps<'SchemeWheel'>): ReactN
   const [base, setBase] = useState(initialBase);
 
   const scheme = useMemo(() => createScheme(base, mode), [base, mode]);
-  // Deferred so that the cards never hold back the wheel during a drag.
+  // Deferred so that rendering the cards does not block the wheel during a drag.
   const deferredScheme = useDeferredValue(scheme);
   const matchedScheme = useMemo(
     () => matchScheme(deferredScheme, stashPaints),
