@@ -27,7 +27,8 @@ const VIEW_LAYERS = [...ROOT_LAYERS, 'screens', 'components', 'hooks'];
 function restrictLayer(directories, higherLayers, extraPatterns = []) {
   const layerPattern = {
     regex: `^(\\.\\./)+(${higherLayers.join('|')})(/|$)`,
-    message: 'Imports go navigation → screens → components and hooks → store → services → adapters and domain.',
+    message:
+      'Imports go navigation → screens → components and hooks → store → services → adapters and domain.',
   };
   const patterns = [DEV_IMPORT_PATTERN, NATIVE_ADAPTER_PATTERN, layerPattern, ...extraPatterns];
   return {

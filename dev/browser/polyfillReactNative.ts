@@ -3,21 +3,14 @@ import { AccessibilityInfo, Appearance, BackHandler, TextInput } from 'react-nat
 import { enableScreens } from 'react-native-screens';
 
 // On a phone, a text input has no focus ring and grows with its lines, a Switch keeps its
-// thumbColor when it is on, an Svg has the layout defaults of a View, Text is not selectable,
-// and a hidden screen keeps its layout.
+// thumbColor when it is on, an Svg has the layout defaults of a View, and Text is not selectable.
 const PHONE_STYLES = `<style>
   input, textarea { outline: none }
   textarea { field-sizing: content }
   div:has(+ input[role='switch']) { background-color: white !important }
   svg { flex-shrink: 0; position: relative }
   body { user-select: none }
-  [style*='display: none'] { display: flex !important; content-visibility: hidden }
 </style>`;
-
-/** Chromium searches the whole document at each layout for a caret that is left in hidden text. */
-function removeUnusedCaret(): void {
-  if (!document.activeElement?.matches('input, textarea')) getSelection()?.empty();
-}
 
 /** Adds the React Native APIs that the app uses and react-native-web lacks. */
 export function polyfillReactNative(): void {
@@ -32,5 +25,4 @@ export function polyfillReactNative(): void {
   // A phone detaches unfocused tabs; by default a browser keeps drawing them below the focused one.
   enableScreens();
   document.head.insertAdjacentHTML('beforeend', PHONE_STYLES);
-  addEventListener('focusin', removeUnusedCaret);
 }

@@ -8,7 +8,7 @@ async function getScriptDurationMs(session: CDPSession) {
   return metrics.find(({ name }) => name === 'ScriptDuration')!.value * 1000;
 }
 
-/** Waits until scripts stop running. A deferred render shows no other sign until it commits. */
+/** Waits until scripts stop running. A list renders its rows in several batches. */
 export async function waitUntilRendered(page: Page) {
   const session = await page.context().newCDPSession(page);
   await session.send('Performance.enable');

@@ -2,10 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { pick } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import type { TabParamList } from '../routes/appRoutes';
 import { BROWSE_SCREENS, TAB_ROOT_SCREENS } from './screens';
 import { renderScreens, SCREEN_OPTIONS, Stack } from './stack';
 import { TabBar, TABS } from './TabBar';
+import type { TabParamList } from '../routes/appRoutes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

@@ -29,20 +29,21 @@ export function PhotoGrid({ photos, coverId, onShowMenu }: PhotoGridProps): Reac
         scrollEnabled={false}
         style={styles.grid}
         renderItem={({ item: photo, index }) => (
-        <Touchable
-          aria-label={photo.fileName}
-          onPress={() => setOpenedIndex(index)}
-          onLongPress={onShowMenu && (() => onShowMenu(photo))}
-          style={[styles.cell, { width: `${100 / columnCount}%` }]}
-        >
-          <AttachmentImage photo={photo} style={styles.image} />
-          {photo.id === coverId && (
-            <View style={styles.badge}>
-              <Badge label={t('attachments.cover')} tone="primary" />
-            </View>
-          )}
-        </Touchable>
-      )} />
+          <Touchable
+            aria-label={photo.fileName}
+            onPress={() => setOpenedIndex(index)}
+            onLongPress={onShowMenu && (() => onShowMenu(photo))}
+            style={[styles.cell, { width: `${100 / columnCount}%` }]}
+          >
+            <AttachmentImage photo={photo} style={styles.image} />
+            {photo.id === coverId && (
+              <View style={styles.badge}>
+                <Badge label={t('attachments.cover')} tone="primary" />
+              </View>
+            )}
+          </Touchable>
+        )}
+      />
       {openedIndex !== null && (
         <PhotoViewer
           photos={photos}

@@ -38,11 +38,11 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function showToast(message: string, options: ToastOptions = {}): void {
   const hasLongDuration = options.onUndo ?? options.action ?? options.isError;
-    Toast.show({
-      props: { message, ...options } satisfies ToastPillProps,
-      // undefined selects ToastHost's visibilityTime.
-      visibilityTime: hasLongDuration ? undefined : SHORT_DURATION_MS,
-    });
+  Toast.show({
+    props: { message, ...options } satisfies ToastPillProps,
+    // undefined selects ToastHost's visibilityTime.
+    visibilityTime: hasLongDuration ? undefined : SHORT_DURATION_MS,
+  });
   announceText(message);
 }
 

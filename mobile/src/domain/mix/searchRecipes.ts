@@ -27,7 +27,8 @@ function* combineIngredients(
       .filter(({ paint }) => paint.binder === last.paint.binder);
     for (const [secondIndex, second] of earlierIngredients.entries()) {
       if (paintCount === 2) yield [second, last];
-      else for (const first of earlierIngredients.slice(0, secondIndex)) yield [first, second, last];
+      else
+        for (const first of earlierIngredients.slice(0, secondIndex)) yield [first, second, last];
     }
   }
 }

@@ -15,10 +15,7 @@ export function useCommitEdit(onStored: () => void, options?: DispatchOptions): 
   const dispatchEdit = useDispatchEdit();
   const [isCommitting, setIsCommitting] = useState(false);
 
-  async function commitEdit(
-    edits: InventoryEdit[],
-    undoMessage?: string,
-  ): Promise<void> {
+  async function commitEdit(edits: InventoryEdit[], undoMessage?: string): Promise<void> {
     setIsCommitting(true);
     if (await dispatchEdit(edits, { ...options, undoMessage })) onStored();
     else setIsCommitting(false);

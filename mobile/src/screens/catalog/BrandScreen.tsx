@@ -39,33 +39,33 @@ export function BrandScreen({ navigation, route }: ScreenProps<'Brand'>): ReactN
   return (
     <Screen>
       <Header title={brand.name}>
-          <SearchButton
-            placeholder={t('catalog.brand.searchPlaceholder')}
-            onPress={() =>
-              navigation.push('Search', { isStashFirst: false, query: `${brand.name} ` })
-            }
-          />
+        <SearchButton
+          placeholder={t('catalog.brand.searchPlaceholder')}
+          onPress={() =>
+            navigation.push('Search', { isStashFirst: false, query: `${brand.name} ` })
+          }
+        />
       </Header>
       <Divider />
-        <SectionList
-          sections={sections}
-          keyExtractor={type => type.id}
-          renderSectionHeader={({ section }) =>
-            sections.length > 1 ? (
-              <SectionHeader
-                title={t(`catalog.sections.${section.name}`)}
-                style={[styles.sectionHeader, section !== sections[0] && styles.laterSectionHeader]}
-              />
-            ) : null
-          }
-          renderItem={({ item, index, section }) => (
-            <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
-              <PaintTypeRow type={item} />
-            </CardSegment>
-          )}
-          stickySectionHeadersEnabled={false}
-          contentContainerStyle={contentStyle}
-        />
+      <SectionList
+        sections={sections}
+        keyExtractor={type => type.id}
+        renderSectionHeader={({ section }) =>
+          sections.length > 1 ? (
+            <SectionHeader
+              title={t(`catalog.sections.${section.name}`)}
+              style={[styles.sectionHeader, section !== sections[0] && styles.laterSectionHeader]}
+            />
+          ) : null
+        }
+        renderItem={({ item, index, section }) => (
+          <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
+            <PaintTypeRow type={item} />
+          </CardSegment>
+        )}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={contentStyle}
+      />
     </Screen>
   );
 }

@@ -41,32 +41,32 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactNode
           />
         }
       >
-          {tab === 'standards' ? (
-            <SearchBar
-              placeholder={t('catalog.standards.findPlaceholder')}
-              value={standardQuery}
-              onChangeText={setStandardQuery}
-            />
-          ) : (
-            <SearchButton
-              placeholder={t('catalog.searchPlaceholder')}
-              trailing={<ScanButton />}
-              onPress={() => navigation.navigate('Search', { isStashFirst: false })}
-            />
-          )}
-          <ChipRow>
-            <ChoiceChips
-              options={TABS.map(value => ({ value, label: t(`catalog.sections.${value}`) }))}
-              value={tab}
-              onChange={setTab}
-            />
-          </ChipRow>
+        {tab === 'standards' ? (
+          <SearchBar
+            placeholder={t('catalog.standards.findPlaceholder')}
+            value={standardQuery}
+            onChangeText={setStandardQuery}
+          />
+        ) : (
+          <SearchButton
+            placeholder={t('catalog.searchPlaceholder')}
+            trailing={<ScanButton />}
+            onPress={() => navigation.navigate('Search', { isStashFirst: false })}
+          />
+        )}
+        <ChipRow>
+          <ChoiceChips
+            options={TABS.map(value => ({ value, label: t(`catalog.sections.${value}`) }))}
+            value={tab}
+            onChange={setTab}
+          />
+        </ChipRow>
       </TabHeader>
       <Divider />
       {tab === 'standards' ? (
         <StandardList query={standardQuery} onChangeQuery={setStandardQuery} />
       ) : (
-          <BrandGrid section={tab} />
+        <BrandGrid section={tab} />
       )}
     </Screen>
   );

@@ -58,7 +58,8 @@ export function ModelReviewStep({
   }
 
   function addModels(): void {
-    void commitEdit(planModelImport(newEntries, answers, { inventory, shopsById }, device.createUuid),
+    void commitEdit(
+      planModelImport(newEntries, answers, { inventory, shopsById }, device.createUuid),
       t('importing.models.imported', { count: newCount }),
     );
   }

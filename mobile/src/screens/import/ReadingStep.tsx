@@ -29,9 +29,9 @@ export function ReadingStep({ progress, onCancel }: ReadingStepProps): ReactNode
             {t('importing.progress.message')}
           </Text>
         </Card>
-          <RowGroup>
-            <SkeletonRows />
-          </RowGroup>
+        <RowGroup>
+          <SkeletonRows />
+        </RowGroup>
       </ScrollContent>
       <ActionBar>
         <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />

@@ -43,31 +43,31 @@ export function ListsScreen(): ReactNode {
           </>
         }
       />
-        <FlatList
-          data={lists}
-          renderItem={({ item, index }) => (
-            <CardSegment isFirst={index === 0} isLast={index === lists.length - 1}>
-              <CustomListRow list={item} />
-            </CardSegment>
-          )}
-          ListHeaderComponent={
-            <>
-              <BuiltInListCards />
-              <SectionHeader title={t('lists.yourLists')} style={styles.sectionHeader} />
-            </>
-          }
-          ListEmptyComponent={
-            <Card>
-              <EmptyState
-                title={t('lists.empty.lists.title')}
-                message={t('lists.empty.lists.message')}
-                action={{ label: t('lists.empty.lists.create'), onPress: startNewList }}
-              />
-            </Card>
-          }
-          refreshControl={<RefreshControl onRefresh={syncInventory} />}
-          contentContainerStyle={contentStyle}
-        />
+      <FlatList
+        data={lists}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === lists.length - 1}>
+            <CustomListRow list={item} />
+          </CardSegment>
+        )}
+        ListHeaderComponent={
+          <>
+            <BuiltInListCards />
+            <SectionHeader title={t('lists.yourLists')} style={styles.sectionHeader} />
+          </>
+        }
+        ListEmptyComponent={
+          <Card>
+            <EmptyState
+              title={t('lists.empty.lists.title')}
+              message={t('lists.empty.lists.message')}
+              action={{ label: t('lists.empty.lists.create'), onPress: startNewList }}
+            />
+          </Card>
+        }
+        refreshControl={<RefreshControl onRefresh={syncInventory} />}
+        contentContainerStyle={contentStyle}
+      />
       <NewListDialog isVisible={isNaming} onClose={() => setIsNaming(false)} />
     </Screen>
   );

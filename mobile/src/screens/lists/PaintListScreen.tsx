@@ -97,7 +97,5 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
       <DeletedItem title={t('lists.empty.deleted.title')} message={t('lists.deleteListHint')} />
     );
   }
-  return (
-      <PaintListView list={list} />
-  );
+  return <PaintListView list={list} />;
 }

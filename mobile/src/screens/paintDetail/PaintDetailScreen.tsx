@@ -48,21 +48,21 @@ export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactN
       >
         <Swatch paint={paint} radius={0} style={{ width: '100%', height: HERO_HEIGHT + top }} />
         <View style={styles.sections}>
-            <PaintSummaryCard paint={paint} />
-            <OwnedVariantNotice paint={paint} />
-            <PaintTools paint={paint} />
-            {paint.hex === null && (
-              <InlineMessage tone="neutral" message={t('catalog.detail.noColor')} />
-            )}
-            <ReplacementSection paint={paint} />
-            <StockSection paint={paint} />
-            <ClosestInStash paint={paint} />
-            <ModelsUsingPaint paint={paint} />
-            <VariantSection paint={paint} />
-            <PaintFacts paint={paint} />
+          <PaintSummaryCard paint={paint} />
+          <OwnedVariantNotice paint={paint} />
+          <PaintTools paint={paint} />
+          {paint.hex === null && (
+            <InlineMessage tone="neutral" message={t('catalog.detail.noColor')} />
+          )}
+          <ReplacementSection paint={paint} />
+          <StockSection paint={paint} />
+          <ClosestInStash paint={paint} />
+          <ModelsUsingPaint paint={paint} />
+          <VariantSection paint={paint} />
+          <PaintFacts paint={paint} />
         </View>
       </ScrollContent>
-        <OwnershipBar paint={paint} />
+      <OwnershipBar paint={paint} />
     </Screen>
   );
 }

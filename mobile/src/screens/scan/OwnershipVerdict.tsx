@@ -9,12 +9,7 @@ import { ClosestInStash } from '../../components/color/ClosestInStash';
 import { joinMetadata } from '../../components/joinMetadata';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
 import { PaintRow } from '../../components/paint/PaintRow';
-import {
-  IconTile,
-  RowGroup,
-  Text,
-  useAnnouncement,
-} from '../../components/primitives';
+import { IconTile, RowGroup, Text, useAnnouncement } from '../../components/primitives';
 import { findOwnedVariant } from '../../domain/barcode/scanOutcome';
 import type { Paint } from '../../domain/catalog/paint';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
@@ -64,8 +59,8 @@ export function OwnershipVerdict({ scannedPaint }: { scannedPaint: Paint }): Rea
         </View>
         <PaintRow paint={paint} />
       </RowGroup>
-        {verdict !== 'owned' && <ClosestInStash paint={paint} />}
-        <ModelsUsingPaint paint={paint} />
+      {verdict !== 'owned' && <ClosestInStash paint={paint} />}
+      <ModelsUsingPaint paint={paint} />
     </>
   );
 }

@@ -6,13 +6,7 @@ import { CameraArea } from './CameraArea';
 import { ScanResults } from './ScanResults';
 import { useScanSession, type ScanMode } from './useScanSession';
 import { PaintPickerSheet } from '../../components/catalog/PaintPickerSheet';
-import {
-  Header,
-  IconButton,
-  PromptDialog,
-  Screen,
-  Tabs,
-} from '../../components/primitives';
+import { Header, IconButton, PromptDialog, Screen, Tabs } from '../../components/primitives';
 import { parseBarcode } from '../../domain/barcode/barcode';
 import type { ScreenProps } from '../../routes/appRoutes';
 

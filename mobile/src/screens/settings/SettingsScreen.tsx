@@ -25,40 +25,36 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
   return (
     <Screen>
       <TabHeader title={t('settings.title')} />
-        <ScrollContent>
-          <SubscriptionCard />
-          <SettingsGroup title={t('settings.groups.collection')}>
-            <ListRow icon={Cloud} label={t('storage.title')} onPress={() => navigate('Storage')} />
-            <ListRow
-              icon={DatabaseBackup}
-              label={t('backups.title')}
-              onPress={() => navigate('Backups')}
-            />
-            <ListRow
-              icon={Download}
-              label={t('importing.title')}
-              onPress={guardEdit(() => navigate('Import', {}))}
-            />
-            <ListRow
-              icon={Upload}
-              label={t('exporting.title')}
-              onPress={() => navigate('Export')}
-            />
-          </SettingsGroup>
-          <DisplaySettings />
-          <SettingsGroup title={t('settings.groups.general')}>
-            <ListRow
-              icon={CircleUserRound}
-              label={t('settings.account.title')}
-              onPress={() => navigate('Account')}
-            />
-            <ListRow
-              icon={Info}
-              label={t('settings.about.title')}
-              onPress={() => navigate('About')}
-            />
-          </SettingsGroup>
-        </ScrollContent>
+      <ScrollContent>
+        <SubscriptionCard />
+        <SettingsGroup title={t('settings.groups.collection')}>
+          <ListRow icon={Cloud} label={t('storage.title')} onPress={() => navigate('Storage')} />
+          <ListRow
+            icon={DatabaseBackup}
+            label={t('backups.title')}
+            onPress={() => navigate('Backups')}
+          />
+          <ListRow
+            icon={Download}
+            label={t('importing.title')}
+            onPress={guardEdit(() => navigate('Import', {}))}
+          />
+          <ListRow icon={Upload} label={t('exporting.title')} onPress={() => navigate('Export')} />
+        </SettingsGroup>
+        <DisplaySettings />
+        <SettingsGroup title={t('settings.groups.general')}>
+          <ListRow
+            icon={CircleUserRound}
+            label={t('settings.account.title')}
+            onPress={() => navigate('Account')}
+          />
+          <ListRow
+            icon={Info}
+            label={t('settings.about.title')}
+            onPress={() => navigate('About')}
+          />
+        </SettingsGroup>
+      </ScrollContent>
     </Screen>
   );
 }

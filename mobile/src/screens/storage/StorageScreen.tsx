@@ -9,7 +9,7 @@ export function StorageScreen(): ReactNode {
   return (
     <Screen>
       <Header title={t('storage.title')} />
-        <StorageList />
+      <StorageList />
     </Screen>
   );
 }

@@ -39,11 +39,11 @@ export function MapArea({ source }: { source: ColorMapSource }): ReactNode {
       onLayout={event => setAvailableSize(event.nativeEvent.layout)}
     >
       {availableSize && (
-          <ColorMap
-            content={content}
-            availableSize={availableSize}
-            legend={<MapLegend content={content} isStash={source.kind === 'stash'} />}
-          />
+        <ColorMap
+          content={content}
+          availableSize={availableSize}
+          legend={<MapLegend content={content} isStash={source.kind === 'stash'} />}
+        />
       )}
     </View>
   );

@@ -34,37 +34,37 @@ export function MixScreen({ route }: ScreenProps<'Mix'>): ReactNode {
   return (
     <Screen>
       <Header title={t('color.mix.title')} />
-        <ScrollContent>
-          <RowGroup>
-            <ListRow
-              leading={<Swatch paint={color.paint ?? color} />}
-              label={color.name}
-              description={color.description}
-              trailing={
-                <IconButton
-                  icon={Pencil}
-                  variant="tonal"
-                  label={t('color.mix.changeTarget')}
-                  onPress={() => setTarget(undefined)}
-                />
-              }
-            />
-          </RowGroup>
-          {color.hex === null ? (
-            <EmptyState
-              title={t('color.mix.noColor.title')}
-              message={t('color.mix.noColor.message')}
-            />
-          ) : (
-            <MixResults
-              targetHex={color.hex}
-              targetName={color.name}
-              targetKey={target?.kind === 'standard' ? target.standard : color.paint?.id}
-              targetPaint={color.paint}
-              modelId={modelId}
-            />
-          )}
-        </ScrollContent>
+      <ScrollContent>
+        <RowGroup>
+          <ListRow
+            leading={<Swatch paint={color.paint ?? color} />}
+            label={color.name}
+            description={color.description}
+            trailing={
+              <IconButton
+                icon={Pencil}
+                variant="tonal"
+                label={t('color.mix.changeTarget')}
+                onPress={() => setTarget(undefined)}
+              />
+            }
+          />
+        </RowGroup>
+        {color.hex === null ? (
+          <EmptyState
+            title={t('color.mix.noColor.title')}
+            message={t('color.mix.noColor.message')}
+          />
+        ) : (
+          <MixResults
+            targetHex={color.hex}
+            targetName={color.name}
+            targetKey={target?.kind === 'standard' ? target.standard : color.paint?.id}
+            targetPaint={color.paint}
+            modelId={modelId}
+          />
+        )}
+      </ScrollContent>
     </Screen>
   );
 }

@@ -7,13 +7,7 @@ import type { SimilarityTab } from './useMatchSections';
 import { NotInCatalog } from '../../../components/catalog/NotInCatalog';
 import { PaintMetadata } from '../../../components/paint/PaintMetadata';
 import { PaintRowLayout } from '../../../components/paint/PaintRowLayout';
-import {
-  Badge,
-  Header,
-  Screen,
-  Tabs,
-  useIsNarrowLayout,
-} from '../../../components/primitives';
+import { Badge, Header, Screen, Tabs, useIsNarrowLayout } from '../../../components/primitives';
 import { usePaint } from '../../../hooks/catalog/usePaints';
 import type { ScreenProps } from '../../../routes/appRoutes';
 
@@ -35,14 +29,14 @@ export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): Re
           metadata={<PaintMetadata paint={paint} />}
           accessory={!isNarrow && firstStandard && <Badge label={firstStandard} />}
         />
-          <Tabs
-            options={TABS.map(value => ({ value, label: t(`color.similar.${value}Tab`) }))}
-            value={tab}
-            onChange={setTab}
-          />
-          <SimilarityFilterChips />
+        <Tabs
+          options={TABS.map(value => ({ value, label: t(`color.similar.${value}Tab`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+        <SimilarityFilterChips />
       </Header>
-        <SimilarPaintList key={tab} reference={paint} tab={tab} onChangeTab={setTab} />
+      <SimilarPaintList key={tab} reference={paint} tab={tab} onChangeTab={setTab} />
     </Screen>
   );
 }

@@ -71,29 +71,35 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
         stickySectionHeadersEnabled
         scrollEventThrottle={16}
         onScroll={hero.trackScroll}
-        ListHeaderComponent={<View onLayout={hero.measureHero} style={styles.surface}>
-          <ModelHero model={model} stash={stash} />
-        </View>}
-        renderSectionHeader={() => (<View style={styles.surface}>
-          <View style={readableWidthStyle}>
-            <Tabs
-              options={TABS.map(value => ({ value, label: t(`models.detail.tabs.${value}`) }))}
-              value={tab}
-              onChange={selectTab}
-            />
+        ListHeaderComponent={
+          <View onLayout={hero.measureHero} style={styles.surface}>
+            <ModelHero model={model} stash={stash} />
           </View>
-        </View>)}
-        renderItem={() => (<View style={[contentStyle, styles.content]}>
-          {tab === 'paints' && <PaintsTab model={model} stash={stash} />}
-          {tab === 'diary' && (
-            <>
-              <TodoList modelId={modelId} />
-              <DiaryTimeline modelId={modelId} />
-            </>
-          )}
-          {tab === 'files' && <ModelFiles modelId={modelId} />}
-          {tab === 'details' && <DetailsTab model={model} />}
-        </View>)}
+        }
+        renderSectionHeader={() => (
+          <View style={styles.surface}>
+            <View style={readableWidthStyle}>
+              <Tabs
+                options={TABS.map(value => ({ value, label: t(`models.detail.tabs.${value}`) }))}
+                value={tab}
+                onChange={selectTab}
+              />
+            </View>
+          </View>
+        )}
+        renderItem={() => (
+          <View style={[contentStyle, styles.content]}>
+            {tab === 'paints' && <PaintsTab model={model} stash={stash} />}
+            {tab === 'diary' && (
+              <>
+                <TodoList modelId={modelId} />
+                <DiaryTimeline modelId={modelId} />
+              </>
+            )}
+            {tab === 'files' && <ModelFiles modelId={modelId} />}
+            {tab === 'details' && <DetailsTab model={model} />}
+          </View>
+        )}
       />
     </Screen>
   );

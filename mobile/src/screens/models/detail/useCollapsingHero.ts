@@ -15,7 +15,9 @@ interface CollapsingHero {
 }
 
 /** Tracks whether the hero at the top of a list has scrolled out of view. */
-export function useCollapsingHero<Item>(listRef: RefObject<SectionList<Item> | null>): CollapsingHero {
+export function useCollapsingHero<Item>(
+  listRef: RefObject<SectionList<Item> | null>,
+): CollapsingHero {
   const [heroHeight, setHeroHeight] = useState(Infinity);
   const [isCollapsed, setIsCollapsed] = useState(false);
   return {

@@ -75,7 +75,8 @@ export function useDiaryEntryForm(modelId: string, entryId: string | undefined):
 
   async function deleteEntry(): Promise<void> {
     const expectedRevision = initialEntry?.revision ?? null;
-    await commitEdit([{ type: 'deleteDiaryEntry', entryId: draft.id, expectedRevision }],
+    await commitEdit(
+      [{ type: 'deleteDiaryEntry', entryId: draft.id, expectedRevision }],
       t('diary.editor.deleted'),
     );
   }

@@ -16,7 +16,7 @@ export function ModelEditorScreen({ route }: ScreenProps<'ModelEditor'>): ReactN
         leading="close"
         title={t(modelId ? 'models.editor.editTitle' : 'models.editor.newTitle')}
       />
-        <ModelForm modelId={modelId ?? newModelId} />
+      <ModelForm modelId={modelId ?? newModelId} />
     </Screen>
   );
 }

@@ -24,7 +24,8 @@ export function KitInstructionsScreen({ route }: ScreenProps<'KitInstructions'>)
   const { isCommitting, commitEdit } = useCommitEdit(() => setIsSaved(true));
 
   async function addRequirements(additions: PaintRequirement[]): Promise<void> {
-    await commitEdit(createRequirementEdits(modelId, requirements, appendRequirements(requirements, additions)),
+    await commitEdit(
+      createRequirementEdits(modelId, requirements, appendRequirements(requirements, additions)),
       t('kitInstructions.review.saved'),
     );
   }

@@ -8,13 +8,7 @@ import { ModelFilterFields } from './ModelFilterFields';
 import { ModelViewFields } from './ModelViewFields';
 import { QuickFilters } from './QuickFilters';
 import { SavedSearchList, type SavedSearchListProps } from './SavedSearchList';
-import {
-  Button,
-  IconButton,
-  SearchBar,
-  Sheet,
-  TabHeader,
-} from '../../../components/primitives';
+import { Button, IconButton, SearchBar, Sheet, TabHeader } from '../../../components/primitives';
 import { SyncIndicator } from '../../../components/sync/SyncIndicator';
 import { EMPTY_MODEL_FILTER } from '../../../domain/models/modelSearch';
 
@@ -50,21 +44,21 @@ export function CompactSearchHeader({
           </>
         }
       >
-          <SearchBar
-            placeholder={t('models.filter.searchPlaceholder')}
-            value={filter.query}
-            onChangeText={query => onChange({ ...filter, query })}
-            trailing={
-              <IconButton
-                icon={SlidersHorizontal}
-                variant="muted"
-                label={t('models.filter.title')}
-                hasIndicator={!isEqual(filter, queryOnlyFilter)}
-                onPress={() => setOpenSheet('filter')}
-              />
-            }
-          />
-          <QuickFilters filter={filter} onChange={onChange} />
+        <SearchBar
+          placeholder={t('models.filter.searchPlaceholder')}
+          value={filter.query}
+          onChangeText={query => onChange({ ...filter, query })}
+          trailing={
+            <IconButton
+              icon={SlidersHorizontal}
+              variant="muted"
+              label={t('models.filter.title')}
+              hasIndicator={!isEqual(filter, queryOnlyFilter)}
+              onPress={() => setOpenSheet('filter')}
+            />
+          }
+        />
+        <QuickFilters filter={filter} onChange={onChange} />
       </TabHeader>
       <Sheet
         isVisible={openSheet === 'filter'}

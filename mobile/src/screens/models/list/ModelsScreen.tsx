@@ -8,12 +8,7 @@ import { CompactSearchHeader } from './CompactSearchHeader';
 import { ModelList } from './ModelList';
 import { SavedSearchSheet } from './SavedSearchSheet';
 import { SearchSidePanel, SIDE_PANEL_WIDTH } from './SearchSidePanel';
-import {
-  IconButton,
-  Screen,
-  TabHeader,
-  useIsWideLayout,
-} from '../../../components/primitives';
+import { IconButton, Screen, TabHeader, useIsWideLayout } from '../../../components/primitives';
 import { SyncIndicator } from '../../../components/sync/SyncIndicator';
 import type { SavedSearch } from '../../../domain/inventory/savedSearch';
 import { EMPTY_MODEL_FILTER } from '../../../domain/models/modelSearch';
@@ -54,14 +49,14 @@ export function ModelsScreen({ navigation }: ScreenProps<'Models'>): ReactNode {
       )}
       <View style={styles.columns}>
         {isWide && <SearchSidePanel {...searchProps} />}
-          <ModelList
-            filter={filter}
-            columnCount={Math.max(1, Math.floor((width - SIDE_PANEL_WIDTH) / MIN_CARD_WIDTH))}
-            onAddModel={addModel}
-            onClearFilter={
-              isEqual(filter, EMPTY_MODEL_FILTER) ? undefined : () => setFilter(EMPTY_MODEL_FILTER)
-            }
-          />
+        <ModelList
+          filter={filter}
+          columnCount={Math.max(1, Math.floor((width - SIDE_PANEL_WIDTH) / MIN_CARD_WIDTH))}
+          onAddModel={addModel}
+          onClearFilter={
+            isEqual(filter, EMPTY_MODEL_FILTER) ? undefined : () => setFilter(EMPTY_MODEL_FILTER)
+          }
+        />
       </View>
       {editedSearch && (
         <SavedSearchSheet
