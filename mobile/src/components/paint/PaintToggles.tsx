@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Paint } from '../../domain/catalog/paint';
@@ -12,39 +12,45 @@ interface ToggleProps {
   paint: Paint;
 }
 
-export function OwnedToggle({ paint }: ToggleProps): ReactNode {
+type ToggleButtons = Record<'owned' | 'toBuy', ComponentProps<typeof IconButton>>;
+
+/** One hook for both buttons, so that a row subscribes to the inventory once. */
+function useToggleButtons(paint: Paint): ToggleButtons {
   const { t } = useTranslation();
-  const { owned, setOwned } = usePaintActions(paint);
-  return (
-    <IconButton
-      icon={Check}
-      label={t('paint.ownedToggle', { paint: formatPaintTitle(paint) })}
-      variant={owned ? 'primary' : 'tonal'}
-      isChecked={owned}
-      onPress={() => setOwned(!owned)}
-    />
-  );
+  const { owned, toBuy, setOwned, setToBuy } = usePaintActions(paint);
+  const values = { paint: formatPaintTitle(paint) };
+  return {
+    owned: {
+      icon: Check,
+      label: t('paint.ownedToggle', values),
+      variant: owned ? 'primary' : 'tonal',
+      isChecked: owned,
+      onPress: () => setOwned(!owned),
+    },
+    toBuy: {
+      icon: ShoppingCart,
+      label: t('paint.toBuyToggle', values),
+      variant: toBuy ? 'accent' : 'tonal',
+      isChecked: toBuy,
+      onPress: () => setToBuy(!toBuy),
+    },
+  };
+}
+
+export function OwnedToggle({ paint }: ToggleProps): ReactNode {
+  return <IconButton {...useToggleButtons(paint).owned} />;
 }
 
 export function ToBuyToggle({ paint }: ToggleProps): ReactNode {
-  const { t } = useTranslation();
-  const { toBuy, setToBuy } = usePaintActions(paint);
-  return (
-    <IconButton
-      icon={ShoppingCart}
-      label={t('paint.toBuyToggle', { paint: formatPaintTitle(paint) })}
-      variant={toBuy ? 'accent' : 'tonal'}
-      isChecked={toBuy}
-      onPress={() => setToBuy(!toBuy)}
-    />
-  );
+  return <IconButton {...useToggleButtons(paint).toBuy} />;
 }
 
 export function PaintToggles({ paint }: ToggleProps): ReactNode {
+  const buttons = useToggleButtons(paint);
   return (
     <>
-      <ToBuyToggle paint={paint} />
-      <OwnedToggle paint={paint} />
+      <IconButton {...buttons.toBuy} />
+      <IconButton {...buttons.owned} />
     </>
   );
 }
