@@ -13,6 +13,7 @@
     <li><b>Your subscription.</b> The store’s receipt and the end of your trial. We never see your payment details.</li>
   </ul>
   <p>Searching, color matching and barcode scanning happen on your phone. The app uses your camera and photos only when you ask it to.</p>
+  <p>The app keeps a short log of its errors on your phone, without sign-in details or text that you typed. We receive it only if you send it to us with “Share diagnostics”.</p>
 
   <h2>On this website</h2>
   <p>The public pages set no cookies. When you suggest or correct a shop, our staff reads what you send, and the shop’s details may be published. Your note and email address never are. We erase your address once we have decided and, if the shop is published, told you.</p>
