@@ -1,6 +1,8 @@
 import { expect, test } from './fixtures';
 import { API_URL } from '../support/environment';
-import { chooseListAction, getCheckbox, openList } from '../support/listSteps';
+import { chooseListAction, getCheckbox, openList, renameList } from '../support/listSteps';
+import { deleteModel, openModel, renameModel } from '../support/modelSteps';
+import { disconnectDevices, syncInOrder } from '../support/syncSteps';
 
 test('offline with an unsynced edit', async ({ app }) => {
   await app.launchSignedIn('demo');
@@ -45,14 +47,32 @@ test('a model and a list that another device deletes', async ({ app, openDevice 
   await otherApp.launchSignedIn('demo');
   await openList(otherApp, 'Weathering');
   await chooseListAction(otherApp, 'Delete list');
-  await otherApp.getTab('Models').click();
-  await otherApp.getButton(/^Yamato/).click();
-  await otherApp.getTab('Details').click();
-  await otherApp.getButton('Delete model').click();
-  await otherApp.getButton('Delete').click();
+  await openModel(otherApp, 'Yamato');
+  await deleteModel(otherApp);
 
   await expect(app.getText('This model was deleted')).toBeVisible();
   await app.saveScreenshots('model/deleted');
   await app.getTab('Lists').click();
   await app.saveScreenshots('lists/deleted');
+});
+
+test('conflict notices', async ({ app, openDevice }) => {
+  await app.launchSignedIn('demo');
+  await openList(app, 'Weathering');
+  await openModel(app, 'Yamato');
+  const otherApp = await openDevice();
+  await otherApp.launchSignedIn('demo');
+  await openList(otherApp, 'Weathering');
+  await disconnectDevices(app);
+  await renameList(otherApp, 'Weathering washes');
+  await openModel(otherApp, 'Yamato');
+  await renameModel(otherApp, 'Yamato 1945');
+  await renameModel(app, 'IJN Yamato');
+  await app.getTab('Lists').click();
+  await chooseListAction(app, 'Delete list');
+
+  await syncInOrder(otherApp, app);
+
+  await app.getTab('Home').click();
+  await app.saveScreenshots('home/conflicts');
 });

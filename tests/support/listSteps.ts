@@ -32,3 +32,9 @@ export async function createList(app: TinletApp, name: string) {
   await app.page.getByRole('dialog').getByRole('textbox').fill(name);
   await app.page.keyboard.press('Enter');
 }
+
+export async function renameList(app: TinletApp, name: string) {
+  await chooseListAction(app, 'Rename list');
+  await app.page.getByRole('dialog').getByRole('textbox').fill(name);
+  await app.getButton('Save').click();
+}

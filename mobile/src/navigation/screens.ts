@@ -32,6 +32,7 @@ import { ModelNotesScreen } from '../screens/models/editor/ModelNotesScreen';
 import { KitInstructionsScreen } from '../screens/models/kitInstructions/KitInstructionsScreen';
 import { ModelsScreen } from '../screens/models/list/ModelsScreen';
 import { PaintDetailScreen } from '../screens/paintDetail/PaintDetailScreen';
+import { RecentlyDeletedScreen } from '../screens/recentlyDeleted/RecentlyDeletedScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
@@ -67,6 +68,7 @@ export const FULL_SCREENS: ScreenGetters<keyof FullScreenParamList> = {
   About: () => AboutScreen,
   Account: () => AccountScreen,
   Backups: () => BackupsScreen,
+  RecentlyDeleted: () => RecentlyDeletedScreen,
   ColorMap: () => ColorMapScreen,
   CustomPaintEditor: () => CustomPaintEditorScreen,
   DiaryEntryEditor: () => DiaryEntryEditorScreen,

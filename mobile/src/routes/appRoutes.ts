@@ -57,6 +57,7 @@ export type FullScreenParamList = {
   Scan: { mode: 'add' | 'check' };
   Storage: undefined;
   Backups: undefined;
+  RecentlyDeleted: undefined;
   Paywall: undefined;
   Account: undefined;
   About: undefined;

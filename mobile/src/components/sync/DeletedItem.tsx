@@ -5,13 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../routes/appRoutes';
 import { EmptyState, Header, Screen, ScrollContent } from '../primitives';
 
-interface DeletedItemProps {
-  title: string;
-  message: string;
-}
-
-/** Replaces a screen whose model or list another device has deleted. */
-export function DeletedItem(props: DeletedItemProps): ReactNode {
+/** Replaces a screen whose model or list is not even in Recently deleted, as after a restore. */
+export function DeletedItem({ title }: { title: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -19,7 +14,8 @@ export function DeletedItem(props: DeletedItemProps): ReactNode {
       <Header />
       <ScrollContent>
         <EmptyState
-          {...props}
+          title={title}
+          message={t('recentlyDeleted.gone')}
           icon={Trash}
           secondaryAction={{
             label: t('sync.openBackups'),

@@ -1,4 +1,4 @@
-import { getDiaryEntries, getModel } from './selectors';
+import { getDiaryEntries, getModels } from './selectors';
 import { buildInventory } from '../../../test/buildInventory';
 
 const modelId = 'spitfire';
@@ -21,21 +21,21 @@ describe('models', () => {
 
     const inventory = buildInventory(createModel, rename, createModel);
 
-    expect(getModel(inventory, modelId).name).toBe('Seafire');
+    expect(getModels(inventory)[0].name).toBe('Seafire');
   });
 
   it('hides a deleted model', () => {
-    expect(getModel(buildInventory(createModel, deleteModel), modelId)).toBeUndefined();
+    expect(getModels(buildInventory(createModel, deleteModel))).toEqual([]);
   });
 
   it.each([setNotes('Note'), saveEntry('Primed'), addTodo])('undeletes a model on $type', edit => {
-    expect(getModel(buildInventory(createModel, deleteModel, edit), modelId)).toBeDefined();
+    expect(getModels(buildInventory(createModel, deleteModel, edit))).toHaveLength(1);
   });
 
   it('keeps both versions of concurrently edited notes', () => {
     const inventory = buildInventory(createModel, setNotes('Phone'), setNotes('Tablet'));
 
-    expect(getModel(inventory, modelId).notes).toMatch(/Phone[^]*Tablet/);
+    expect(getModels(inventory)[0].notes).toMatch(/Phone[^]*Tablet/);
   });
 });
 

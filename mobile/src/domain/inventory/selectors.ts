@@ -52,18 +52,8 @@ export function getModels(inventory: Inventory): readonly Model[] {
   return filterModels(inventory.models);
 }
 
-export function getModel(inventory: Inventory, modelId: string): Model | undefined {
-  const model = inventory.models[modelId];
-  return model?.deletedAt === null ? model : undefined;
-}
-
 export function getLists(inventory: Inventory): readonly ColorList[] {
   return sortLists(inventory.lists);
-}
-
-export function getList(inventory: Inventory, listId: string): ColorList | undefined {
-  const list = inventory.lists[listId];
-  return list?.deletedAt === null ? list : undefined;
 }
 
 export function getCustomPaints(inventory: Inventory): readonly CustomPaintRecord[] {

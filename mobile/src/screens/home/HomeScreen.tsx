@@ -14,6 +14,7 @@ import {
   SearchButton,
   TabHeader,
 } from '../../components/primitives';
+import { ConflictNotices } from '../../components/sync/ConflictNotices';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { SyncNotice } from '../../components/sync/SyncNotice';
 import type { ScreenProps } from '../../routes/appRoutes';
@@ -41,6 +42,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
       </TabHeader>
       <ScrollContent refreshControl={<RefreshControl onRefresh={syncInventory} />}>
         <SyncNotice />
+        <ConflictNotices />
         <ReadOnlyNotice />
         <SummaryCard />
         <HomeTools />

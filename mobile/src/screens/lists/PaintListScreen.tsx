@@ -14,11 +14,13 @@ import { useListFilter } from './useListFilter';
 import { SelectionHeader } from '../../components/catalog/SelectionHeader';
 import { Header, Screen } from '../../components/primitives';
 import { DeletedItem } from '../../components/sync/DeletedItem';
+import { DeletedNotice } from '../../components/sync/DeletedNotice';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { usePaintSelection } from '../../hooks/catalog/usePaintSelection';
 import type { ScreenProps } from '../../routes/appRoutes';
 
 function PaintListView({ list }: { list: ListContents }): ReactNode {
+  const { t } = useTranslation();
   const filter = useListFilter(list);
   const selection = usePaintSelection();
   const guardEdit = useEditGuard();
@@ -66,6 +68,13 @@ function PaintListView({ list }: { list: ListContents }): ReactNode {
           {filterBar}
         </Header>
       )}
+      {list.customList && (
+        <DeletedNotice
+          collectionName="lists"
+          recordId={list.customList.id}
+          title={t('lists.empty.deleted.title')}
+        />
+      )}
       {hasPaints ? (
         <ListBody
           // A new order starts at the top.
@@ -93,9 +102,7 @@ export function PaintListScreen({ route }: ScreenProps<'PaintList'>): ReactNode 
   const { t } = useTranslation();
   const list = useListContents(route.params.source);
   if (list.source.kind === 'list' && !list.customList) {
-    return (
-      <DeletedItem title={t('lists.empty.deleted.title')} message={t('lists.deleteListHint')} />
-    );
+    return <DeletedItem title={t('lists.empty.deleted.title')} />;
   }
   return <PaintListView list={list} />;
 }

@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Paint } from '../../domain/catalog/paint';
 import type { ColorList } from '../../domain/inventory/colorList';
-import { getList } from '../../domain/inventory/selectors';
 import { getListedPaintIds, type PaintListSource } from '../../domain/lists/paintListSource';
 import { usePaints } from '../../hooks/catalog/usePaints';
 import { useInventoryStore } from '../../store/services';
 
 export interface ListContents {
   source: PaintListSource;
-  /** undefined for a built-in list, and for a custom list that was deleted. */
+  /** undefined for a built-in list, and for a custom list that the inventory has dropped. */
   customList: ColorList | undefined;
   title: string;
   /** paintIds and paints are in the user's order. paints omits the ids that the catalog lacks. */
@@ -20,7 +19,7 @@ export interface ListContents {
 export function useListContents(source: PaintListSource): ListContents {
   const { t } = useTranslation();
   const customList = useInventoryStore(({ inventory }) =>
-    source.kind === 'list' ? getList(inventory, source.listId) : undefined,
+    source.kind === 'list' ? inventory.lists[source.listId] : undefined,
   );
   const paintIds = useInventoryStore(({ inventory }) => getListedPaintIds(inventory, source));
   const paints = usePaints(paintIds);

@@ -20,6 +20,7 @@ import {
   ScrollContent,
 } from '../../components/primitives';
 import { StockSection } from '../../components/stock/StockSection';
+import { DeletedNotice } from '../../components/sync/DeletedNotice';
 import { usePaint } from '../../hooks/catalog/usePaints';
 import type { ScreenProps } from '../../routes/appRoutes';
 import { spacing } from '../../theme/tokens.generated';
@@ -49,6 +50,12 @@ export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactN
         <Swatch paint={paint} radius={0} style={{ width: '100%', height: HERO_HEIGHT + top }} />
         <View style={styles.sections}>
           <PaintSummaryCard paint={paint} />
+          <DeletedNotice
+            collectionName="customPaints"
+            recordId={paint.id}
+            title={t('catalog.customPaint.deleted')}
+            hasMargin={false}
+          />
           <OwnedVariantNotice paint={paint} />
           <PaintTools paint={paint} />
           {paint.hex === null && (

@@ -3,6 +3,7 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
+import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,6 +34,11 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
             icon={DatabaseBackup}
             label={t('backups.title')}
             onPress={() => navigate('Backups')}
+          />
+          <ListRow
+            icon={Trash}
+            label={t('recentlyDeleted.title')}
+            onPress={() => navigate('RecentlyDeleted')}
           />
           <ListRow
             icon={Download}

@@ -4,7 +4,7 @@ import { CREATE_MODEL, createTestDevice } from '../../../test/createTestDevice';
 import { settleFiles } from '../../../test/fileScenarios';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
 import { createComponent } from '../../domain/inventory/paintRequirement';
-import { getList, getModel } from '../../domain/inventory/selectors';
+import { getLists, getModels } from '../../domain/inventory/selectors';
 
 const DAY_MS = 86_400_000;
 const DELETE_MODEL: InventoryEdit = { type: 'deleteModel', modelId: 'spitfire' };
@@ -83,7 +83,7 @@ describe('a model deleted on another device', () => {
 
     await tablet.dispatchAndSync(buildNotesEdit('Wings glued'));
 
-    expect(getModel(tablet.getInventory(), 'spitfire').notes).toBe('Wings glued');
+    expect(getModels(tablet.getInventory())[0].notes).toBe('Wings glued');
   });
 
   it('stays dropped after an unrelated edit from a device that still has it', async () => {
@@ -103,7 +103,7 @@ describe('a list that is deleted while another device adds to it', () => {
 
     await tablet.dispatchAndSync({ type: 'addPaintsToList', listId: 'raf', paintIds: ['sky'] });
 
-    expect(getList(tablet.getInventory(), 'raf').paintIds).toEqual(['sky']);
+    expect(getLists(tablet.getInventory())[0].paintIds).toEqual(['sky']);
   });
 
   it('keeps the added paints when the deletion is undone offline', async () => {
@@ -114,7 +114,7 @@ describe('a list that is deleted while another device adds to it', () => {
 
     await phone.dispatchAndSync(deletion.getInverseEdit());
 
-    expect(getList(phone.getInventory(), 'raf').paintIds).toEqual(['sky']);
+    expect(getLists(phone.getInventory())[0].paintIds).toEqual(['sky']);
   });
 });
 

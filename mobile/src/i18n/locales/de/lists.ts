@@ -7,7 +7,7 @@ export const lists = {
   newList: 'Neue Liste',
   renameList: 'Liste umbenennen',
   deleteList: 'Liste löschen',
-  deleteListHint: 'Die Farben bleiben im Bestand und auf der Einkaufsliste.',
+  deleteListHint: 'Die Farben behältst du. Die Liste bleibt 30 Tage unter „Zuletzt gelöscht“.',
   listDeleted: '„{{list}}“ gelöscht',
   addPaints: 'Farben hinzufügen',
   alreadyInList: 'Schon in „{{list}}“',

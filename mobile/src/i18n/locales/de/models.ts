@@ -97,10 +97,9 @@ export const models = {
     delete: 'Modell löschen',
     deleteTitle: '{{name}} löschen?',
     deleteMessage:
-      'Tagebuch, Fotos und Dateien werden mit gelöscht. Dein Bestand bleibt unverändert.',
+      'Es bleibt samt Tagebuch, Fotos und Dateien 30 Tage in den Einstellungen unter „Zuletzt gelöscht“. Dein Bestand bleibt unverändert.',
     deleted: '{{name}} gelöscht',
     notFoundTitle: 'Dieses Modell wurde gelöscht',
-    notFoundMessage: 'Du kannst es in den Einstellungen unter „Backups“ zurückholen.',
   },
   addToModel: {
     title: 'Zu einem Modell hinzufügen',

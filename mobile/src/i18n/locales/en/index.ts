@@ -3,6 +3,7 @@ import { backups } from './backups';
 import { catalog } from './catalog';
 import { color } from './color';
 import { common } from './common';
+import { conflicts } from './conflicts';
 import { diary } from './diary';
 import { exporting } from './exporting';
 import { forms } from './forms';
@@ -13,6 +14,7 @@ import { lists } from './lists';
 import { models } from './models';
 import { onboarding } from './onboarding';
 import { paint } from './paint';
+import { recentlyDeleted } from './recentlyDeleted';
 import { requiredPaints } from './requiredPaints';
 import { scan } from './scan';
 import { settings } from './settings';
@@ -29,6 +31,7 @@ export const en = {
   catalog,
   color,
   common,
+  conflicts,
   diary,
   exporting,
   forms,
@@ -39,6 +42,7 @@ export const en = {
   models,
   onboarding,
   paint,
+  recentlyDeleted,
   requiredPaints,
   scan,
   settings,

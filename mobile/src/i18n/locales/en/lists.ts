@@ -7,7 +7,7 @@ export const lists = {
   newList: 'New list',
   renameList: 'Rename list',
   deleteList: 'Delete list',
-  deleteListHint: 'The paints stay in your stash and on To-buy.',
+  deleteListHint: 'You keep the paints. The list stays in Recently deleted for 30 days.',
   listDeleted: '“{{list}}” deleted',
   addPaints: 'Add paints',
   alreadyInList: 'Already in “{{list}}”',

@@ -89,10 +89,10 @@ export const models = {
     photoColor: 'From photo',
     delete: 'Delete model',
     deleteTitle: 'Delete {{name}}?',
-    deleteMessage: 'Its diary, photos and files are deleted too. Your stash stays as it is.',
+    deleteMessage:
+      'It moves to Recently deleted in Settings for 30 days, with its diary, photos and files. Your stash stays as it is.',
     deleted: '{{name}} deleted',
     notFoundTitle: 'This model was deleted',
-    notFoundMessage: 'You can bring it back from Backups in Settings.',
   },
   addToModel: {
     title: 'Add to a model',

@@ -3,6 +3,7 @@ import { backups } from './backups';
 import { catalog } from './catalog';
 import { color } from './color';
 import { common } from './common';
+import { conflicts } from './conflicts';
 import { diary } from './diary';
 import { exporting } from './exporting';
 import { forms } from './forms';
@@ -13,6 +14,7 @@ import { lists } from './lists';
 import { models } from './models';
 import { onboarding } from './onboarding';
 import { paint } from './paint';
+import { recentlyDeleted } from './recentlyDeleted';
 import { requiredPaints } from './requiredPaints';
 import { scan } from './scan';
 import { settings } from './settings';
@@ -30,6 +32,7 @@ export const es: Translation<'one' | 'many' | 'other'> = {
   catalog,
   color,
   common,
+  conflicts,
   diary,
   exporting,
   forms,
@@ -40,6 +43,7 @@ export const es: Translation<'one' | 'many' | 'other'> = {
   models,
   onboarding,
   paint,
+  recentlyDeleted,
   requiredPaints,
   scan,
   settings,

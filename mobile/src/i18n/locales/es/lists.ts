@@ -7,7 +7,7 @@ export const lists = {
   newList: 'Nueva lista',
   renameList: 'Renombrar lista',
   deleteList: 'Eliminar lista',
-  deleteListHint: 'Las pinturas siguen en tu inventario y en «Por comprar».',
+  deleteListHint: 'Conservas las pinturas. La lista se queda 30 días en Eliminado recientemente.',
   listDeleted: 'Lista «{{list}}» eliminada',
   addPaints: 'Añadir pinturas',
   alreadyInList: 'Ya está en «{{list}}»',

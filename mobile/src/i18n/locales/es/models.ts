@@ -98,10 +98,9 @@ export const models = {
     delete: 'Eliminar maqueta',
     deleteTitle: '¿Eliminar {{name}}?',
     deleteMessage:
-      'También se eliminan su diario, sus fotos y sus archivos. Tu inventario no cambia.',
+      'Se queda 30 días en Ajustes › Eliminado recientemente, con su diario, sus fotos y sus archivos. Tu inventario no cambia.',
     deleted: 'Se eliminó {{name}}',
     notFoundTitle: 'Esta maqueta se ha eliminado',
-    notFoundMessage: 'Puedes recuperarla desde Copias de seguridad, en Ajustes.',
   },
   addToModel: {
     title: 'Añadir a una maqueta',

@@ -7,7 +7,7 @@ export const lists = {
   newList: 'Nouvelle liste',
   renameList: 'Renommer la liste',
   deleteList: 'Supprimer la liste',
-  deleteListHint: 'Les peintures restent dans votre stock et dans « À acheter ».',
+  deleteListHint: 'Vous gardez les peintures. La liste reste 30 jours dans Supprimés récemment.',
   listDeleted: 'Liste « {{list}} » supprimée',
   addPaints: 'Ajouter des peintures',
   alreadyInList: 'Déjà dans « {{list}} »',

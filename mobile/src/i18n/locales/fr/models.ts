@@ -99,10 +99,9 @@ export const models = {
     delete: 'Supprimer la maquette',
     deleteTitle: 'Supprimer {{name}} ?',
     deleteMessage:
-      'Son journal, ses photos et ses fichiers seront aussi supprimés. Votre stock ne change pas.',
+      'Elle reste 30 jours dans Réglages › Supprimés récemment, avec son journal, ses photos et ses fichiers. Votre stock ne change pas.',
     deleted: '« {{name}} » supprimée',
     notFoundTitle: 'Cette maquette a été supprimée',
-    notFoundMessage: 'Vous pouvez la récupérer depuis Sauvegardes, dans Réglages.',
   },
   addToModel: {
     title: 'Ajouter à une maquette',

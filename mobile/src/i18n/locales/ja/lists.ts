@@ -7,7 +7,7 @@ export const lists = {
   newList: '新しいリスト',
   renameList: 'リスト名を変更',
   deleteList: 'リストを削除',
-  deleteListHint: '塗料は手持ちと買い物リストに残ります。',
+  deleteListHint: '塗料はそのままです。リストは「最近削除した項目」に30日間残ります。',
   listDeleted: '「{{list}}」を削除しました',
   addPaints: '塗料を追加',
   alreadyInList: '「{{list}}」に追加済みです',

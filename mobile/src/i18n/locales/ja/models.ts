@@ -92,10 +92,10 @@ export const models = {
     photoColor: '写真から',
     delete: '模型を削除',
     deleteTitle: '「{{name}}」を削除しますか？',
-    deleteMessage: '日記、写真、ファイルも削除されます。手持ちの塗料は変わりません。',
+    deleteMessage:
+      '日記、写真、ファイルと一緒に、設定の「最近削除した項目」に30日間残ります。手持ちの塗料は変わりません。',
     deleted: '「{{name}}」を削除しました',
     notFoundTitle: 'この模型は削除されました',
-    notFoundMessage: '設定の「バックアップ」から復元できます。',
   },
   addToModel: {
     title: '模型に追加',

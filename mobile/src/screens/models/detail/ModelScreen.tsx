@@ -17,6 +17,7 @@ import {
   useContentStyle,
 } from '../../../components/primitives';
 import { DeletedItem } from '../../../components/sync/DeletedItem';
+import { DeletedNotice } from '../../../components/sync/DeletedNotice';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
 import { useModel } from '../../../hooks/models/useModels';
@@ -46,12 +47,7 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
   }
 
   if (!model) {
-    return (
-      <DeletedItem
-        title={t('models.detail.notFoundTitle')}
-        message={t('models.detail.notFoundMessage')}
-      />
-    );
+    return <DeletedItem title={t('models.detail.notFoundTitle')} />;
   }
 
   const editModel = guardEdit(() => navigation.navigate('ModelEditor', { modelId }));
@@ -62,6 +58,11 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
         actions={
           <IconButton icon={Pencil} label={t('models.editor.editTitle')} onPress={editModel} />
         }
+      />
+      <DeletedNotice
+        collectionName="models"
+        recordId={modelId}
+        title={t('models.detail.notFoundTitle')}
       />
 
       {/* A list, because a ScrollView would not virtualize the photo grids inside it. */}

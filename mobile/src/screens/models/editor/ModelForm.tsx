@@ -12,7 +12,7 @@ import { UnsavedChangesGuard } from '../../../components/form/UnsavedChangesGuar
 import { ActionBar, Button, Card, FormContent, Section } from '../../../components/primitives';
 import { createAttachmentEdits } from '../../../domain/attachments/attachmentEdits';
 import type { AttachmentDraft } from '../../../domain/inventory/attachment';
-import { getAttachments, getModel } from '../../../domain/inventory/selectors';
+import { getAttachments } from '../../../domain/inventory/selectors';
 import {
   createModelEdits,
   createModelFormInput,
@@ -30,7 +30,7 @@ export function ModelForm({ modelId }: { modelId: string }): ReactNode {
   const { device } = useAdapters();
   const openModel = useOpenModelInTab();
   const initialInventory = useInitialInventory();
-  const model = getModel(initialInventory, modelId);
+  const model = initialInventory.models[modelId];
   const initialAttachments = getAttachments(initialInventory, modelId);
   const [attachments, setAttachments] = useState<readonly AttachmentDraft[]>(initialAttachments);
   const [isSaved, setIsSaved] = useState(false);

@@ -12,7 +12,6 @@ import {
   TextField,
 } from '../../../components/primitives';
 import { MAX_NOTES_LENGTH } from '../../../domain/inventory/fields';
-import { getModel } from '../../../domain/inventory/selectors';
 import { useCommitEdit } from '../../../hooks/inventory/useCommitEdit';
 import { useInitialInventory } from '../../../hooks/inventory/useInitialInventory';
 import { useTextValidator } from '../../../hooks/localization/useTextValidator';
@@ -22,7 +21,7 @@ export function ModelNotesScreen({ route }: ScreenProps<'ModelNotes'>): ReactNod
   const { modelId } = route.params;
   const { t } = useTranslation();
   const validateNotes = useTextValidator({ maxLength: MAX_NOTES_LENGTH, isOptional: true });
-  const model = getModel(useInitialInventory(), modelId);
+  const model = useInitialInventory().models[modelId];
   const previousNotes = model?.notes ?? '';
   const [notes, setNotes] = useState(previousNotes);
   const [isSaved, setIsSaved] = useState(false);

@@ -1,0 +1,23 @@
+export const recentlyDeleted = {
+  title: '最近削除した項目',
+  introduction: '削除した項目は、すべての端末で30日間ここに残ります。その後は完全に消去されます。',
+  emptyTitle: '削除した項目はありません',
+  emptyMessage: '削除した模型、リスト、日記、カスタム塗料、ファイルは30日間ここに残ります。',
+  sections: {
+    models: '模型',
+    lists: 'リスト',
+    customPaints: 'カスタム塗料',
+    diaryEntries: '日記',
+    todoItems: 'やること',
+    attachments: '写真とファイル',
+    savedSearches: '保存した検索',
+  },
+  untitled: '本文のない日記',
+  remainingDays_other: '残り{{count, number}}日',
+  restore: '復元',
+  restoreNamed: '{{name}}を復元',
+  restored: '「{{name}}」を復元しました',
+  restoredWithModel: '{{modelName}}と一緒に復元しました',
+  deletedElsewhere: '変更を加えた場合も元に戻ります。',
+  gone: 'コレクションにはもうありません。バックアップに残っている可能性があります。',
+};
