@@ -27,6 +27,11 @@ test('browsing', async ({ app }) => {
   await app.launchSignedIn('demo');
   await app.getTab('Catalog').click();
   await app.saveScreenshots('catalog/brands');
+  await app.getField('Sort A to Z').click();
+  await app.saveScreenshots('catalog/brands-by-name');
+  await app.getField('Filter brands').fill('akan');
+  await app.saveScreenshots('catalog/brands-no-match');
+  await app.getField('Filter brands').fill('tam');
   await app.getButton(/^Tamiya/).click();
   await app.saveScreenshots('catalog/brand');
   await app.getButton(/^Acrylics/).click();

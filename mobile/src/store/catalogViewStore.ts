@@ -6,6 +6,7 @@ import { getAccountPath } from '../services/accountStorage';
 
 const catalogViewSchema = z.object({
   layout: z.enum(['list', 'grid']),
+  brandOrder: z.enum(['popularity', 'name']),
   recentQueries: z.array(z.string()),
 });
 export type CatalogView = z.infer<typeof catalogViewSchema>;
@@ -18,6 +19,6 @@ export function createCatalogViewStore(
     keyValueStore,
     key: `${getAccountPath(accountId)}/catalogView`,
     schema: catalogViewSchema,
-    defaults: { layout: 'list', recentQueries: [] },
+    defaults: { layout: 'list', brandOrder: 'popularity', recentQueries: [] },
   });
 }

@@ -1,5 +1,5 @@
-import { memoize } from 'es-toolkit';
-import { createContext } from 'react';
+import { memoize, uniq } from 'es-toolkit';
+import { createContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { createCatalogViewStore, type CatalogView } from './catalogViewStore';
@@ -7,7 +7,7 @@ import type { PersistedStore } from './createPersistedStore';
 import { createListViewStore, type ListViews } from './listViewStore';
 import { createModelViewStore, type ModelView } from './modelViewStore';
 import { createPreferencesStore, type Preferences } from './preferencesStore';
-import { useAccountServices } from './services';
+import { useAccountServices, useCatalogStore } from './services';
 import { createSimilarityFiltersStore } from './similarityFiltersStore';
 import { useRequiredContext } from './useRequiredContext';
 import type { KeyValueStore } from '../adapters/KeyValueStore';
@@ -60,6 +60,14 @@ export function useModelView(): ViewState<ModelView> {
   return useViewState(useViewStores().modelView);
 }
 
+/** A stored brand id follows the brand into which it was merged. */
 export function useSimilarityFilters(): ViewState<SimilarityFilters> {
-  return useViewState(useViewStores().similarityFilters);
+  const [storedFilters, updateFilters] = useViewState(useViewStores().similarityFilters);
+  const catalog = useCatalogStore(state => state.catalog);
+  const filters = useMemo(() => {
+    const newIdByOldId = catalog?.findRenames(storedFilters.brandIds) ?? {};
+    const brandIds = uniq(storedFilters.brandIds.map(id => newIdByOldId[id] ?? id));
+    return { ...storedFilters, brandIds };
+  }, [catalog, storedFilters]);
+  return [filters, updateFilters];
 }

@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { DeltaEValue } from './DeltaEValue';
 import type { AppearanceCategory, Paint } from '../../domain/catalog/paint';
-import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { joinMetadata } from '../joinMetadata';
-import { PaintMetadata } from '../paint/PaintMetadata';
 import { PaintRow } from '../paint/PaintRow';
 import { OwnedToggle } from '../paint/PaintToggles';
 import { ComparisonSwatch } from '../paint/Swatch';
-import { Text } from '../primitives';
 
 interface ComparisonRowProps {
   /** A Paint, or `{ hex }` for a plain color. */
@@ -28,7 +25,6 @@ interface ComparisonRowProps {
 export const ComparisonRow = memo(function ComparisonRow(props: ComparisonRowProps): ReactNode {
   const { reference, paint, deltaE, warning, trailing, onPress } = props;
   const { t } = useTranslation();
-  const getAttributeLabel = useAttributeLabel();
 
   function getCategoryWarning(): string | undefined {
     const referenceCategory = reference.appearanceCategory ?? 'opaque';
@@ -40,22 +36,11 @@ export const ComparisonRow = memo(function ComparisonRow(props: ComparisonRowPro
       : t(`color.lacksCategory.${referenceCategory}`);
   }
 
-  const binderLabel = paint.binder && getAttributeLabel(`binder.${paint.binder}`);
-  const warnings = joinMetadata([getCategoryWarning(), warning]);
   return (
     <PaintRow
       paint={paint}
       leading={<ComparisonSwatch reference={reference} paint={paint} />}
-      metadata={
-        <>
-          <PaintMetadata paint={paint} text={joinMetadata([paint.brand.name, binderLabel])} />
-          {warnings !== '' && (
-            <Text variant="label" color="warningText">
-              {warnings}
-            </Text>
-          )}
-        </>
-      }
+      warning={joinMetadata([getCategoryWarning(), warning])}
       accessory={deltaE !== null && <DeltaEValue deltaE={deltaE} />}
       trailing={trailing ?? <OwnedToggle paint={paint} />}
       onPress={onPress}

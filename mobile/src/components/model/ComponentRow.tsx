@@ -13,6 +13,7 @@ import {
 } from '../../domain/models/readiness';
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { hasSubstitute } from '../../domain/models/substitutes';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 import { spacing } from '../../theme/tokens.generated';
 import { joinMetadata } from '../joinMetadata';
 import { PaintRowLayout } from '../paint/PaintRowLayout';
@@ -34,12 +35,13 @@ interface ComponentRowProps {
 
 function StatusBadge({ resolved, stash }: StatusBadgeProps): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const { status, paint, substitute } = resolved;
   if (substitute) {
     return (
       <Badge
         tone="success"
-        label={t('requiredPaints.using', { paint: formatShortPaintTitle(substitute) })}
+        label={t('requiredPaints.using', { paint: formatShortPaintTitle(substitute, language) })}
       />
     );
   }
@@ -52,6 +54,7 @@ function StatusBadge({ resolved, stash }: StatusBadgeProps): ReactNode {
 
 export function ComponentRow({ component, stash, detail, onPress }: ComponentRowProps): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const isNarrow = useIsNarrowLayout();
   const resolved = useMemo(() => resolveComponent(component, stash), [component, stash]);
   const isSubstituteOwned = useMemo(() => hasSubstitute(resolved, stash), [resolved, stash]);
@@ -73,10 +76,11 @@ export function ComponentRow({ component, stash, detail, onPress }: ComponentRow
   }
 
   const alternativeCodes = uniq(
-    getAlternativePaints(resolved, stash).map(formatShortPaintTitle),
+    getAlternativePaints(resolved, stash).map(alternative =>
+      formatShortPaintTitle(alternative, language),
+    ),
   ).filter(code => code !== paint.code);
-  const metadata = joinMetadata([
-    paint.brand.name,
+  const note = joinMetadata([
     detail,
     component.paintIds.length === 0 &&
       t('requiredPaints.anyWithStandard', { standard: component.standard }),
@@ -88,11 +92,9 @@ export function ComponentRow({ component, stash, detail, onPress }: ComponentRow
       paint={paint}
       accessory={!isNarrow && badge}
       onPress={onPress}
-      metadata={
+      note={note}
+      footer={
         <>
-          <Text variant="metadata" color="tertiaryText" numberOfLines={2}>
-            {metadata}
-          </Text>
           {isSubstituteOwned && (
             <View style={styles.hint}>
               <Icon icon={ArrowLeftRight} size={13} color="accentText" />

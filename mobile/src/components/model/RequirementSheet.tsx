@@ -5,10 +5,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubstituteOptions } from './SubstituteOptions';
+import { getPaintName } from '../../domain/catalog/paintNames';
 import { MAX_USAGE_LENGTH, type PaintRequirement } from '../../domain/inventory/paintRequirement';
 import { getAlternativePaints, type ResolvedComponent } from '../../domain/models/readiness';
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 import { useTextValidator } from '../../hooks/localization/useTextValidator';
 import { type MixTarget, useAppNavigation } from '../../routes/appRoutes';
 import { PaintRow } from '../paint/PaintRow';
@@ -50,12 +52,14 @@ export function RequirementSheet({
   onClose,
 }: RequirementSheetProps): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const navigation = useAppNavigation();
   const guardEdit = useEditGuard();
   const validateUsage = useTextValidator({ maxLength: MAX_USAGE_LENGTH, isOptional: true });
   const [isEditingUsage, setIsEditingUsage] = useState(false);
   const { paint, status, component } = resolved;
   const paints = paint ? [paint, ...getAlternativePaints(resolved, stash)] : [];
+  const paintName = paint && getPaintName(paint, language);
   const isMix = requirement.components.length > 1;
   const mixTarget = getMixTarget(resolved, stash);
 
@@ -64,7 +68,7 @@ export function RequirementSheet({
       <PromptDialog
         isVisible
         icon={Tag}
-        title={paint?.name ?? t('requiredPaints.usage')}
+        title={paintName ?? t('requiredPaints.usage')}
         label={t('requiredPaints.usage')}
         placeholder={t('requiredPaints.usagePlaceholder')}
         initialValue={requirement.usage ?? ''}
@@ -76,7 +80,7 @@ export function RequirementSheet({
     );
   }
 
-  const title = component.paintIds.length === 0 ? component.standard : paint?.name;
+  const title = component.paintIds.length === 0 ? component.standard : paintName;
   return (
     <Sheet
       isVisible

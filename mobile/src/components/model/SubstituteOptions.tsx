@@ -21,40 +21,30 @@ interface SubstituteOptionsProps {
   onChange: (paintId: string | null) => void;
 }
 
-function SubstituteFacts({ substitute }: { substitute: Substitute }): ReactNode {
-  const { t } = useTranslation();
-  const getAttributeLabel = useAttributeLabel();
-  const { paint, sharedStandard, hasOtherBinder, isPreviousChoice } = substitute;
-  return (
-    <>
-      <Text variant="metadata" color="tertiaryText">
-        {joinMetadata([
-          paint.brand.name,
-          sharedStandard &&
-            t('requiredPaints.substitutes.sharedStandard', { standard: sharedStandard }),
-          isPreviousChoice && t('requiredPaints.substitutes.previousChoice'),
-        ])}
-      </Text>
-      {hasOtherBinder && (
-        <Text variant="metadata" color="warningText">
-          {t('requiredPaints.substitutes.otherBinder', {
-            binder: getAttributeLabel(`binder.${paint.binder}`),
-          })}
-        </Text>
-      )}
-    </>
-  );
-}
-
 export function SubstituteOptions({
   resolved,
   stash,
   onChange,
 }: SubstituteOptionsProps): ReactNode {
   const { t } = useTranslation();
+  const getAttributeLabel = useAttributeLabel();
   const models = useModels();
   const substitutes = findSubstitutes(resolved, stash, models);
   const reference = { ...resolved.paint, hex: getTargetHex(resolved, stash) };
+
+  function describeReasons({ sharedStandard, isPreviousChoice }: Substitute): string {
+    return joinMetadata([
+      sharedStandard &&
+        t('requiredPaints.substitutes.sharedStandard', { standard: sharedStandard }),
+      isPreviousChoice && t('requiredPaints.substitutes.previousChoice'),
+    ]);
+  }
+
+  function getBinderWarning({ paint, hasOtherBinder }: Substitute): string | undefined {
+    if (!hasOtherBinder) return undefined;
+    const binder = getAttributeLabel(`binder.${paint.binder}`);
+    return t('requiredPaints.substitutes.otherBinder', { binder });
+  }
 
   return (
     <View style={styles.section}>
@@ -74,7 +64,8 @@ export function SubstituteOptions({
             key={paint.id}
             paint={paint}
             leading={<ComparisonSwatch reference={reference} paint={paint} />}
-            metadata={<SubstituteFacts substitute={substitute} />}
+            note={describeReasons(substitute)}
+            warning={getBinderWarning(substitute)}
             accessory={deltaE !== null && <DeltaEValue deltaE={deltaE} />}
             isSelected={isSelected}
             onPress={() => onChange(isSelected ? null : paint.id)}

@@ -1,53 +1,52 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
+import { describePaint } from '../../domain/catalog/describePaint';
 import type { Paint } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { joinMetadata } from '../joinMetadata';
 import { Text } from '../primitives';
 
-interface PaintMetadataProps {
+export interface PaintMetadataProps {
   paint: Paint;
-  /** Defaults to the brand, binder and finish. */
-  text?: string;
-  /** Highlighted before text. A discontinued paint always has a warning. */
+  /** What the screen adds below the product's description, such as the stock. */
+  note?: string;
+  /** Highlighted before note. */
   warning?: string;
 }
 
-function findAttributeKey({ attributeKeys }: Paint, group: string): string | undefined {
-  return attributeKeys.find(key => key.startsWith(`${group}.`));
+interface MetadataLineProps {
+  warning?: string;
+  text?: string;
+  numberOfLines?: number;
 }
 
-function describePaint(paint: Paint, getAttributeLabel: (key: string) => string): string {
-  const binderKey = findAttributeKey(paint, 'binder');
-  const finishKey = findAttributeKey(paint, 'effect') ?? findAttributeKey(paint, 'finish');
-  if (binderKey && finishKey) {
-    return joinMetadata([
-      paint.brand.name,
-      getAttributeLabel(binderKey),
-      getAttributeLabel(finishKey),
-    ]);
-  }
-  return joinMetadata([paint.brand.name, paint.type?.name]);
-}
-
-/** The metadata line of a paint row. */
-export function PaintMetadata({ paint, text, warning }: PaintMetadataProps): ReactNode {
-  const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const getAttributeLabel = useAttributeLabel();
-  const warnings = joinMetadata([warning, paint.isDiscontinued && t('paint.discontinued')]);
-  const details = text ?? describePaint(paint, getAttributeLabel);
+function MetadataLine({ warning = '', text = '', numberOfLines }: MetadataLineProps): ReactNode {
+  if (warning === '' && text === '') return null;
   return (
-    <Text variant="metadata" color="tertiaryText" numberOfLines={Math.ceil(fontScale)}>
-      {warnings !== '' && (
+    <Text variant="metadata" color="tertiaryText" numberOfLines={numberOfLines}>
+      {warning !== '' && (
         <Text variant="label" color="warningText">
-          {warnings}
+          {warning}
         </Text>
       )}
-      {warnings !== '' && details !== '' && ' · '}
-      {details}
+      {warning !== '' && text !== '' && ' · '}
+      {text}
     </Text>
+  );
+}
+
+/** The lines below a paint's name. The description is never cut, since it identifies the product. */
+export function PaintMetadata({ paint, note, warning }: PaintMetadataProps): ReactNode {
+  const { t } = useTranslation();
+  const description = describePaint(paint, useAttributeLabel());
+  return (
+    <>
+      <MetadataLine
+        warning={paint.isDiscontinued ? t('paint.discontinued') : undefined}
+        text={joinMetadata([...description, paint.type === null && t('catalog.customPaint.badge')])}
+      />
+      <MetadataLine warning={warning} text={note} numberOfLines={2} />
+    </>
   );
 }

@@ -2,18 +2,18 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { PaintMetadata, type PaintMetadataProps } from './PaintMetadata';
 import { Swatch } from './Swatch';
-import type { Paint } from '../../domain/catalog/paint';
+import { getPaintName } from '../../domain/catalog/paintNames';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 import { spacing } from '../../theme/tokens.generated';
-import { joinMetadata } from '../joinMetadata';
 import { AccessoryLayout, Icon, SelectionMark, Text, Touchable } from '../primitives';
 
-export interface PaintRowLayoutProps {
-  paint: Paint;
+export interface PaintRowLayoutProps extends PaintMetadataProps {
   /** Defaults to the paint's swatch. */
   leading?: ReactNode;
-  /** A string is shown as one muted line. Defaults to the brand and type. */
-  metadata?: ReactNode;
+  /** Content below the metadata. */
+  footer?: ReactNode;
   /** Static content inside the pressable area, such as a badge or a value. */
   accessory?: ReactNode;
   hasChevron?: boolean;
@@ -29,7 +29,9 @@ export interface PaintRowLayoutProps {
 export function PaintRowLayout({
   paint,
   leading,
-  metadata,
+  note,
+  warning,
+  footer,
   accessory,
   hasChevron = false,
   trailing,
@@ -39,23 +41,18 @@ export function PaintRowLayout({
   onLongPress,
 }: PaintRowLayoutProps): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const metadataLineCount = Math.ceil(fontScale);
+  const name = getPaintName(paint, useLanguage());
   const mainStyle = [styles.main, Boolean(trailing) && styles.mainBeforeControls];
   const content = (
     <>
       {leading ?? <Swatch paint={paint} />}
       <AccessoryLayout accessory={accessory}>
-        <Text numberOfLines={metadataLineCount + 1}>
+        <Text numberOfLines={Math.ceil(fontScale) + 1}>
           {paint.code !== null && <Text variant="bodyStrong">{paint.code}</Text>}
-          {paint.code === null ? paint.name : ` ${paint.name}`}
+          {paint.code === null ? name : ` ${name}`}
         </Text>
-        {metadata === undefined || typeof metadata === 'string' ? (
-          <Text variant="metadata" color="tertiaryText" numberOfLines={metadataLineCount}>
-            {metadata ?? joinMetadata([paint.brand.name, paint.type?.name])}
-          </Text>
-        ) : (
-          metadata
-        )}
+        <PaintMetadata paint={paint} note={note} warning={warning} />
+        {footer}
       </AccessoryLayout>
       {hasChevron && <Icon icon={ChevronRight} size={18} color="neutral" />}
       {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}

@@ -6,10 +6,15 @@ import { View } from 'react-native';
 
 import { Swatch } from './Swatch';
 import { type SelectablePaintProps, usePaintPressHandlers } from './usePaintPressHandlers';
+import { describePaintBriefly } from '../../domain/catalog/describePaint';
+import { getPaintName } from '../../domain/catalog/paintNames';
 import { formatPaintTitle, formatShortPaintTitle } from '../../domain/lists/formatPaint';
+import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 import { usePaintState } from '../../store/services';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/tokens.generated';
+import { joinMetadata } from '../joinMetadata';
 import { Icon, SelectionMark, Text, Touchable } from '../primitives';
 
 interface PaintTileProps extends SelectablePaintProps {
@@ -22,11 +27,18 @@ interface PaintTileProps extends SelectablePaintProps {
 export const PaintTile = memo(function PaintTile(props: PaintTileProps): ReactNode {
   const { paint, width, isSelected, hasOwnedMark = true } = props;
   const { t } = useTranslation();
+  const language = useLanguage();
   const styles = useStyles();
   const { owned, toBuy } = usePaintState(paint.id);
   const pressHandlers = usePaintPressHandlers(props);
   const isSelecting = isSelected !== undefined;
-  const label = [formatPaintTitle(paint), owned && t('paint.owned'), toBuy && t('paint.onToBuy')]
+  const description = joinMetadata(describePaintBriefly(paint, useAttributeLabel()));
+  const label = [
+    formatPaintTitle(paint, language),
+    description,
+    owned && t('paint.owned'),
+    toBuy && t('paint.onToBuy'),
+  ]
     .filter(Boolean)
     .join(', ');
   return (
@@ -56,11 +68,16 @@ export const PaintTile = memo(function PaintTile(props: PaintTileProps): ReactNo
         )}
       </View>
       <Text variant="metadata" weight={600} numberOfLines={1}>
-        {formatShortPaintTitle(paint)}
+        {formatShortPaintTitle(paint, language)}
       </Text>
       <Text variant="caption" color="tertiaryText" numberOfLines={1}>
-        {paint.code === null ? paint.brand.name : paint.name}
+        {paint.code === null ? paint.brand.name : getPaintName(paint, language)}
       </Text>
+      {description !== '' && (
+        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          {description}
+        </Text>
+      )}
     </Touchable>
   );
 });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Paint } from '../../domain/catalog/paint';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
 import { usePaintActions } from '../../hooks/inventory/usePaintActions';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 import { IconButton } from '../primitives';
 
 interface ToggleProps {
@@ -17,8 +18,9 @@ type ToggleButtons = Record<'owned' | 'toBuy', ComponentProps<typeof IconButton>
 /** One hook for both buttons, so that a row subscribes to the inventory once. */
 function useToggleButtons(paint: Paint): ToggleButtons {
   const { t } = useTranslation();
+  const language = useLanguage();
   const { owned, toBuy, setOwned, setToBuy } = usePaintActions(paint);
-  const values = { paint: formatPaintTitle(paint) };
+  const values = { paint: formatPaintTitle(paint, language) };
   return {
     owned: {
       icon: Check,

@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Paint } from '../../domain/catalog/paint';
+import { getPaintName } from '../../domain/catalog/paintNames';
 import { MAX_QUANTITY } from '../../domain/inventory/stock';
 import { useUpdateStock } from '../../hooks/inventory/useUpdateStock';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 import { usePaintState } from '../../store/services';
 import { announceText, IconButton, Text } from '../primitives';
 
@@ -18,6 +20,7 @@ interface QuantityStepperProps {
 
 export function QuantityStepper({ paint, onRemove }: QuantityStepperProps): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const { quantity } = usePaintState(paint.id);
   const updateStock = useUpdateStock(paint.id);
 
@@ -30,7 +33,7 @@ export function QuantityStepper({ paint, onRemove }: QuantityStepperProps): Reac
       <IconButton
         icon={Minus}
         variant="tonal"
-        label={t('stock.decrease', { name: paint.name })}
+        label={t('stock.decrease', { name: getPaintName(paint, language) })}
         isDisabled={quantity <= 1 && !onRemove}
         onPress={() => (quantity > 1 ? changeQuantity(quantity - 1) : onRemove?.())}
       />
@@ -40,7 +43,7 @@ export function QuantityStepper({ paint, onRemove }: QuantityStepperProps): Reac
       <IconButton
         icon={Plus}
         variant="tonal"
-        label={t('stock.increase', { name: paint.name })}
+        label={t('stock.increase', { name: getPaintName(paint, language) })}
         isDisabled={quantity >= MAX_QUANTITY}
         onPress={() => changeQuantity(quantity + 1)}
       />

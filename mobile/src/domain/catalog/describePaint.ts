@@ -3,7 +3,7 @@ import type { Paint } from './paint';
 export type GetAttributeLabel = (attributeKey: string) => string;
 
 /** Returns the keys of one group, such as `use` for `use.primer` and `use.spray`. */
-export function getAttributeKeys({ attributeKeys }: Paint, group: string): string[] {
+function getAttributeKeys({ attributeKeys }: Paint, group: string): string[] {
   return attributeKeys.filter(key => key.startsWith(`${group}.`));
 }
 
@@ -31,4 +31,17 @@ export function describePaint(paint: Paint, getLabel: GetAttributeLabel): string
     ...(hasTypeName ? [type.name] : binderKeys.map(getLabel)),
     ...(hasFinish ? finishKeys.slice(0, 1).map(getLabel) : []),
   ];
+}
+
+/** Returns what distinguishes paint from a more usual one of the same code or name, if any. */
+export function describeQualifier(paint: Paint, getLabel: GetAttributeLabel): string[] {
+  const { qualifier, type } = paint;
+  if (qualifier === null || type === null) return [];
+  return qualifier === 'type' ? [type.name] : getAttributeKeys(paint, qualifier).map(getLabel);
+}
+
+/** The short form of describePaint for a tile. Empty for an ordinary color in a pot. */
+export function describePaintBriefly(paint: Paint, getLabel: GetAttributeLabel): string[] {
+  if (paint.qualifier !== null) return describeQualifier(paint, getLabel);
+  return getAttributeKeys(paint, 'use').map(getLabel);
 }

@@ -1,29 +1,37 @@
+import { describeQualifier, type GetAttributeLabel } from '../catalog/describePaint';
 import type { Paint } from '../catalog/paint';
-
-const APPLICATION_PATTERN = /\b(Air|Spray)\b/;
+import { getPaintName } from '../catalog/paintNames';
+import type { Language } from '../language';
 
 /** For example "XF-1 Flat black". */
-export function formatPaintTitle({ code, name }: Paint): string {
-  return code === null ? name : `${code} ${name}`;
+export function formatPaintTitle(paint: Paint, language: Language): string {
+  const name = getPaintName(paint, language);
+  return paint.code === null ? name : `${paint.code} ${name}`;
 }
 
 /** The code, or the name of a paint that has none. */
-export function formatShortPaintTitle({ code, name }: Paint): string {
-  return code ?? name;
+export function formatShortPaintTitle(paint: Paint, language: Language): string {
+  return paint.code ?? getPaintName(paint, language);
 }
 
-/** Without a code, only the suffix tells an airbrush or spray paint from the pot of that name. */
-function formatProductName({ code, name, type }: Paint): string {
-  if (code !== null) return name;
-  const application = type?.name.match(APPLICATION_PATTERN)?.[0];
-  return application && !name.includes(application) ? `${name} (${application})` : name;
-}
+/** One line for each paint, such as "Tamiya – XF-63 – German grey (enamel)". */
+export function formatShareText(
+  paints: readonly Paint[],
+  language: Language,
+  getAttributeLabel: GetAttributeLabel,
+): string {
+  function getInlineLabel(attributeKey: string): string {
+    const label = getAttributeLabel(attributeKey);
+    // German capitalizes nouns.
+    return language === 'de' ? label : label.toLowerCase();
+  }
 
-/** One "brand – code – name" line for each paint, without the parts that are absent. */
-export function formatShareText(paints: readonly Paint[]): string {
-  return paints
-    .map(paint =>
-      [paint.brand.name, paint.code, formatProductName(paint)].filter(Boolean).join(' – '),
-    )
-    .join('\n');
+  function formatLine(paint: Paint): string {
+    const parts = [paint.brand.name, paint.code, getPaintName(paint, language)];
+    const line = parts.filter(Boolean).join(' – ');
+    const qualifiers = describeQualifier(paint, getInlineLabel);
+    return qualifiers.length === 0 ? line : `${line} (${qualifiers.join(' ')})`;
+  }
+
+  return paints.map(formatLine).join('\n');
 }

@@ -1,7 +1,9 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, memoize } from 'es-toolkit';
 
 import type { Paint } from '../catalog/paint';
+import { getPaintName } from '../catalog/paintNames';
 import { getLch } from '../color/lch';
+import type { Language } from '../language';
 import { memoizeByReference } from '../memoizeByReference';
 import { padNumbers } from '../padNumbers';
 import { normalizeText } from '../paintText/normalize';
@@ -24,16 +26,22 @@ function getColorKey({ lab }: Paint): string {
   return padNumbers(`${band} ${darkness.toFixed(1)}`);
 }
 
-const KEY_GETTERS: Record<PaintSortKey, (paint: Paint) => string> = {
+const getNameKey = memoize((name: string) => padNumbers(normalizeText(name)));
+
+const KEY_GETTERS: Record<PaintSortKey, (paint: Paint, language: Language) => string> = {
   brand: memoizeByReference(({ brand, code, name }) =>
     padNumbers(`${brand.name}\t${code ?? name}`.toLowerCase()),
   ),
-  name: memoizeByReference(({ name }) => padNumbers(normalizeText(name))),
+  name: (paint, language) => getNameKey(getPaintName(paint, language)),
   color: memoizeByReference(getColorKey),
 };
 
-export function sortPaints(paints: readonly Paint[], sortKey: PaintSortKey): Paint[] {
-  const paintsByKey = groupBy(paints, KEY_GETTERS[sortKey]);
+export function sortPaints(
+  paints: readonly Paint[],
+  sortKey: PaintSortKey,
+  language: Language,
+): Paint[] {
+  const paintsByKey = groupBy(paints, paint => KEY_GETTERS[sortKey](paint, language));
   // Hermes sorts strings faster without a comparator function.
   return Object.keys(paintsByKey)
     .sort()

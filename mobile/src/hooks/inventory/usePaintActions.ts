@@ -4,6 +4,7 @@ import { useDispatchEdit } from './useDispatchEdit';
 import type { Paint } from '../../domain/catalog/paint';
 import { formatShortPaintTitle } from '../../domain/lists/formatPaint';
 import { useAdapters, usePaintState } from '../../store/services';
+import { useLanguage } from '../localization/useLanguage';
 
 interface PaintActions {
   owned: boolean;
@@ -15,11 +16,12 @@ interface PaintActions {
 /** The owned and toBuy flags of paint, with setters that give haptic feedback and offer Undo. */
 export function usePaintActions(paint: Paint): PaintActions {
   const { t } = useTranslation();
+  const language = useLanguage();
   const { haptics } = useAdapters();
   const dispatchEdit = useDispatchEdit();
   const state = usePaintState(paint.id);
   const paintIds = [paint.id];
-  const values = { paint: formatShortPaintTitle(paint) };
+  const values = { paint: formatShortPaintTitle(paint, language) };
 
   function getOwnedUndoMessage(owned: boolean): string | undefined {
     if (!owned) return t('paint.removedFromStash', values);

@@ -4,24 +4,18 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { Card, Text } from '../../components/primitives';
-import type { CatalogSection } from '../../domain/catalog/paint';
 import { sampleBrandPaints, type BrandSummary } from '../../domain/catalog/sections';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useAppNavigation } from '../../routes/appRoutes';
 
 interface BrandCardProps {
   summary: BrandSummary;
-  section: CatalogSection;
   style: StyleProp<ViewStyle>;
 }
 
 const PALETTE_SAMPLE_COUNT = 100;
 
-export const BrandCard = memo(function BrandCard({
-  summary,
-  section,
-  style,
-}: BrandCardProps): ReactNode {
+export const BrandCard = memo(function BrandCard({ summary, style }: BrandCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const catalog = useCatalog();
@@ -32,7 +26,9 @@ export const BrandCard = memo(function BrandCard({
   return (
     <Card
       style={[styles.card, style]}
-      onPress={() => navigation.navigate('Brand', { brandId: summary.brand.id, section })}
+      onPress={() =>
+        navigation.navigate('Brand', { brandId: summary.brand.id, section: summary.section })
+      }
     >
       <PaletteStrip paints={paints} />
       <View style={styles.texts}>

@@ -1,9 +1,11 @@
-import { useMemo, type ReactNode } from 'react';
+import { sortBy } from 'es-toolkit';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BrandCard } from './BrandCard';
+import { BrandControls } from './BrandControls';
 import { useRefreshCatalog } from './useRefreshCatalog';
 import { PaletteThumbnail } from '../../components/paint/PaletteStrip';
 import {
@@ -14,10 +16,12 @@ import {
   useContentStyle,
 } from '../../components/primitives';
 import type { CatalogSection } from '../../domain/catalog/paint';
-import { summarizeBrands } from '../../domain/catalog/sections';
+import { type BrandSummary, findBrands, summarizeBrands } from '../../domain/catalog/sections';
+import { normalizeText } from '../../domain/paintText/normalize';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useCustomPaints } from '../../hooks/catalog/usePaints';
 import { useAppNavigation } from '../../routes/appRoutes';
+import { useCatalogView } from '../../store/viewStores';
 import { spacing } from '../../theme/tokens.generated';
 
 const CARD_GAP = spacing.md;
@@ -40,10 +44,22 @@ function CustomPaintsLink(): ReactNode {
   );
 }
 
+function useBrandSummaries(section: CatalogSection, query: string): BrandSummary[] {
+  const catalog = useCatalog();
+  const [{ brandOrder }] = useCatalogView();
+  return useMemo(() => {
+    const summaries =
+      query === '' ? summarizeBrands(catalog, section) : findBrands(catalog, section, query);
+    return brandOrder === 'name'
+      ? sortBy(summaries, [({ brand }) => normalizeText(brand.name)])
+      : summaries;
+  }, [catalog, section, query, brandOrder]);
+}
+
 export function BrandGrid({ section }: { section: CatalogSection }): ReactNode {
   const { t } = useTranslation();
-  const catalog = useCatalog();
-  const summaries = useMemo(() => summarizeBrands(catalog, section), [catalog, section]);
+  const [query, setQuery] = useState('');
+  const summaries = useBrandSummaries(section, query.trim());
   const contentStyle = useContentStyle({ isWide: true });
   const refreshCatalog = useRefreshCatalog();
   const { width, fontScale } = useWindowDimensions();
@@ -54,21 +70,36 @@ export function BrandGrid({ section }: { section: CatalogSection }): ReactNode {
   const cardStyle = useMemo(() => [styles.card, { width: cardWidth }], [cardWidth]);
   return (
     <FlatList
-      // FlatList cannot change numColumns without mounting again, and a section starts at its top.
-      key={`${section}/${columnCount}`}
+      // FlatList cannot change numColumns without mounting again.
+      key={columnCount}
       data={summaries}
       keyExtractor={summary => summary.brand.id}
-      renderItem={({ item }) => <BrandCard summary={item} section={section} style={cardStyle} />}
+      renderItem={({ item }) => <BrandCard summary={item} style={cardStyle} />}
       numColumns={columnCount}
       columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
       contentContainerStyle={contentStyle}
       refreshControl={<RefreshControl onRefresh={refreshCatalog} />}
-      ListHeaderComponent={section === 'model' ? <CustomPaintsLink /> : null}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <>
+          <BrandControls query={query} onChangeQuery={setQuery} />
+          {section === 'model' && query === '' && <CustomPaintsLink />}
+        </>
+      }
       ListEmptyComponent={
-        <EmptyState
-          title={t('catalog.emptySection.title')}
-          message={t('catalog.emptySection.message')}
-        />
+        query === '' ? (
+          <EmptyState
+            title={t('catalog.emptySection.title')}
+            message={t('catalog.emptySection.message')}
+          />
+        ) : (
+          <EmptyState
+            title={t('catalog.brand.noMatch')}
+            message={t('catalog.brand.noMatchHint')}
+            secondaryAction={{ label: t('catalog.brand.showAll'), onPress: () => setQuery('') }}
+          />
+        )
       }
     />
   );

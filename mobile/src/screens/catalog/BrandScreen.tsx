@@ -1,11 +1,13 @@
-import { sortBy } from 'es-toolkit';
-import { useMemo, type ReactNode } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 
 import { PaintTypeRow } from './PaintTypeRow';
+import { useTypeSections } from './useTypeSections';
 import { NotInCatalog } from '../../components/catalog/NotInCatalog';
 import {
+  Button,
   CardSegment,
   Divider,
   Header,
@@ -14,8 +16,6 @@ import {
   SectionHeader,
   useContentStyle,
 } from '../../components/primitives';
-import { CATALOG_SECTIONS } from '../../domain/catalog/paint';
-import { getTypesInSection } from '../../domain/catalog/sections';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import type { ScreenProps } from '../../routes/appRoutes';
 import { spacing } from '../../theme/tokens.generated';
@@ -26,14 +26,7 @@ export function BrandScreen({ navigation, route }: ScreenProps<'Brand'>): ReactN
   const catalog = useCatalog();
   const contentStyle = useContentStyle();
   const brand = catalog.getBrand(brandId);
-  const sections = useMemo(
-    () =>
-      sortBy(
-        CATALOG_SECTIONS.map(name => ({ name, data: getTypesInSection(catalog, brandId, name) })),
-        [({ name }) => name !== firstSection],
-      ).filter(({ data }) => data.length > 0),
-    [catalog, brandId, firstSection],
-  );
+  const { sections, expandSection } = useTypeSections(brandId, firstSection);
   if (!brand) return <NotInCatalog />;
 
   return (
@@ -63,6 +56,18 @@ export function BrandScreen({ navigation, route }: ScreenProps<'Brand'>): ReactN
             <PaintTypeRow type={item} />
           </CardSegment>
         )}
+        renderSectionFooter={({ section: { name, data, typeCount } }) =>
+          data.length < typeCount ? (
+            <Button
+              variant="secondary"
+              size="medium"
+              icon={ChevronDown}
+              label={t('catalog.brand.showAllTypes', { typeCount })}
+              onPress={() => expandSection(name)}
+              style={styles.expandButton}
+            />
+          ) : null
+        }
         stickySectionHeadersEnabled={false}
         contentContainerStyle={contentStyle}
       />
@@ -72,5 +77,6 @@ export function BrandScreen({ navigation, route }: ScreenProps<'Brand'>): ReactN
 
 const styles = StyleSheet.create({
   sectionHeader: { paddingBottom: 10 },
+  expandButton: { marginTop: spacing.md },
   laterSectionHeader: { paddingTop: spacing.xl },
 });

@@ -66,7 +66,7 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactNode
       {tab === 'standards' ? (
         <StandardList query={standardQuery} onChangeQuery={setStandardQuery} />
       ) : (
-        <BrandGrid section={tab} />
+        <BrandGrid key={tab} section={tab} />
       )}
     </Screen>
   );

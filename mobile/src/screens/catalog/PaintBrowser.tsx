@@ -18,16 +18,13 @@ import {
   SearchBar,
   type SheetAction,
 } from '../../components/primitives';
-import { collapseVariants } from '../../domain/catalog/collapseVariants';
-import type { Paint } from '../../domain/catalog/paint';
 import { useFilteredPaints } from '../../hooks/catalog/useFilteredPaints';
 import { usePaintSelection } from '../../hooks/catalog/usePaintSelection';
-import { useInventoryStore } from '../../store/services';
 import { useCatalogView } from '../../store/viewStores';
 
 interface PaintBrowserProps extends Pick<
   ComponentProps<typeof PaintList>,
-  'paints' | 'RowComponent' | 'ListHeaderComponent' | 'ListFooterComponent'
+  'paints' | 'ListHeaderComponent' | 'ListFooterComponent'
 > {
   title: string;
   searchPlaceholder: string;
@@ -52,19 +49,8 @@ export function PaintBrowser({
   const [{ layout }, updateView] = useCatalogView();
   const [query, setQuery] = useState('');
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const isSelectAllVisible = isMenuVisible || selection.selectedIds !== null;
-  // Only "Select all" reads paintStates, so a toggle does not render the whole screen.
-  const paintStates = useInventoryStore(state =>
-    isSelectAllVisible ? state.inventory.paintStates : null,
-  );
   const { chips, filteredPaints, resetFilter } = usePaintFilterChips(paints);
   const visiblePaints = useFilteredPaints(filteredPaints, query);
-
-  /** "Select all" takes one size of a paint that is listed in several. */
-  function getSelectablePaints(): Paint[] {
-    const ownedPaints = visiblePaints.filter(paint => paintStates?.[paint.id]?.owned);
-    return collapseVariants(visiblePaints, ownedPaints);
-  }
 
   function showAllPaints(): void {
     setQuery('');
@@ -95,7 +81,7 @@ export function PaintBrowser({
   return (
     <Screen>
       {selection.selectedIds ? (
-        <SelectionHeader selection={selection} paints={getSelectablePaints()}>
+        <SelectionHeader selection={selection} paints={visiblePaints}>
           {controls}
         </SelectionHeader>
       ) : (
@@ -139,7 +125,7 @@ export function PaintBrowser({
           {
             label: t('catalog.browser.selectAll'),
             icon: CheckCheck,
-            onPress: () => selection.selectPaints(getSelectablePaints().map(paint => paint.id)),
+            onPress: () => selection.selectPaints(visiblePaints.map(paint => paint.id)),
           },
           ...menuActions,
         ]}

@@ -1,19 +1,25 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinMetadata } from '../../components/joinMetadata';
 import { PaletteThumbnail } from '../../components/paint/PaletteStrip';
-import { ListRow } from '../../components/primitives';
+import { Badge, ListRow } from '../../components/primitives';
 import type { PaintType } from '../../domain/catalog/paint';
-import { useCatalog } from '../../hooks/catalog/useCatalog';
+import { usePaintsOfType } from '../../hooks/catalog/usePaintsOfType';
 import { useOwnedCount } from '../../hooks/inventory/useOwnedCount';
 import { useAppNavigation } from '../../routes/appRoutes';
+
+/** Vallejo's prefix `70.` is written 70.xxx. */
+function formatCodePrefix(prefix: string): string {
+  return prefix.endsWith('.') ? `${prefix}xxx` : prefix;
+}
 
 export const PaintTypeRow = memo(function PaintTypeRow({ type }: { type: PaintType }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const catalog = useCatalog();
-  const paints = useMemo(() => catalog.getPaintsOfType(type.id), [catalog, type]);
+  const paints = usePaintsOfType(type.id);
   const ownedCount = useOwnedCount(paints);
+  const codePrefixes = joinMetadata(type.codePrefixes.map(formatCodePrefix));
   return (
     <ListRow
       label={type.name}
@@ -23,6 +29,7 @@ export const PaintTypeRow = memo(function PaintTypeRow({ type }: { type: PaintTy
           : t('common.paintCount', { count: paints.length })
       }
       leading={<PaletteThumbnail paints={paints} />}
+      accessory={codePrefixes !== '' && <Badge label={codePrefixes} />}
       onPress={() => navigation.navigate('PaintType', { typeId: type.id })}
     />
   );

@@ -43,6 +43,21 @@ it('marks only the default size of a paint that the type lists twice', async () 
   expect(getInventory().stashPaintIds).toEqual(['small']);
 });
 
+it('lists a paint once, in the size that is owned', async () => {
+  const paints = [
+    buildPaint({ id: 'small' }),
+    buildPaint({ id: 'large', variantGroupId: 'small' }),
+  ];
+
+  await renderScreen('PaintType', {
+    params: { typeId: 'tamiya/acrylics' },
+    api: mockApi({ paints }),
+    edits: [buildOwnEdit('large')],
+  });
+
+  expect(screen.getByRole('checkbox', { name: 'Owned: XF-1 Flat black' })).toBeChecked();
+});
+
 it('keeps the paints that were owned before when a bulk action is undone', async () => {
   const { getInventory } = await renderType();
   await pressControl('More options');

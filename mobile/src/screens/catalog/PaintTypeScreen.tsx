@@ -1,13 +1,13 @@
 import Radar from 'lucide-react-native/icons/radar';
 import Star from 'lucide-react-native/icons/star';
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaintBrowser } from './PaintBrowser';
-import { PaintRowWithSize } from './PaintRowWithSize';
 import { NotInCatalog } from '../../components/catalog/NotInCatalog';
 import { IconButton } from '../../components/primitives';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
+import { usePaintsOfType } from '../../hooks/catalog/usePaintsOfType';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import type { ScreenProps } from '../../routes/appRoutes';
 import { useAdapters, useInventoryStore } from '../../store/services';
@@ -19,7 +19,7 @@ export function PaintTypeScreen({ navigation, route }: ScreenProps<'PaintType'>)
   const catalog = useCatalog();
   const dispatchEdit = useDispatchEdit();
   const isFavorite = useInventoryStore(state => state.inventory.favoriteTypeIds.includes(typeId));
-  const paints = useMemo(() => catalog.getPaintsOfType(typeId), [catalog, typeId]);
+  const paints = usePaintsOfType(typeId);
   const type = catalog.getType(typeId);
   if (!type) return <NotInCatalog />;
 
@@ -32,7 +32,6 @@ export function PaintTypeScreen({ navigation, route }: ScreenProps<'PaintType'>)
     <PaintBrowser
       title={type.name}
       paints={paints}
-      RowComponent={PaintRowWithSize}
       searchPlaceholder={t('catalog.type.searchPlaceholder')}
       headerAction={
         <IconButton

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 
 import { PaintBrowser } from './PaintBrowser';
 import { StandardsNotice } from './StandardsNotice';
-import { PaintRowWithType } from '../../components/catalog/PaintRowWithType';
 import { Swatch } from '../../components/paint/Swatch';
 import { EmptyState } from '../../components/primitives';
 import { collapseVariants } from '../../domain/catalog/collapseVariants';
@@ -35,7 +34,6 @@ export function StandardScreen({ navigation, route }: ScreenProps<'Standard'>): 
       paints={paints}
       searchPlaceholder={t('catalog.standards.searchPlaceholder')}
       menuActions={[hex !== null && mixAction]}
-      RowComponent={PaintRowWithType}
       ListHeaderComponent={
         hex === null ? null : <Swatch paint={{ hex }} radius={radii.card} style={styles.swatch} />
       }

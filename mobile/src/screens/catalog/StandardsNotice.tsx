@@ -29,6 +29,9 @@ export function StandardsNotice({ style }: { style: StyleProp<ViewStyle> }): Rea
         <Text variant="metadata" color="secondaryText">
           {standardsNotice}
         </Text>
+        <Text variant="metadata" color="tertiaryText">
+          {t('settings.about.standardsFooter')}
+        </Text>
       </Sheet>
     </>
   );

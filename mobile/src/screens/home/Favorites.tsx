@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import type { Paint, PaintType } from '../../domain/catalog/paint';
 import { getFavoritePaintIds } from '../../domain/inventory/selectors';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { usePaints } from '../../hooks/catalog/usePaints';
+import { usePaintsOfType } from '../../hooks/catalog/usePaintsOfType';
 import { useOwnedCount } from '../../hooks/inventory/useOwnedCount';
 import { useAppNavigation } from '../../routes/appRoutes';
 import { useInventoryStore } from '../../store/services';
@@ -46,7 +48,7 @@ function FavoriteTypeRow({ type }: { type: PaintType }): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const catalog = useCatalog();
-  const paints = catalog.getPaintsOfType(type.id);
+  const paints = usePaintsOfType(type.id);
   const ownedCount = useOwnedCount(paints);
   return (
     <ListRow
@@ -69,7 +71,7 @@ export function Favorites(): ReactNode {
     useInventoryStore(useShallow(state => getFavoritePaintIds(state.inventory))),
   );
   const typeIds = useInventoryStore(state => state.inventory.favoriteTypeIds);
-  const types = typeIds.flatMap(typeId => catalog.getType(typeId) ?? []);
+  const types = uniq(typeIds.flatMap(typeId => catalog.getType(typeId) ?? []));
 
   if (paints.length === 0 && types.length === 0) {
     return (

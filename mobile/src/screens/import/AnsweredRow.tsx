@@ -21,10 +21,9 @@ export function AnsweredRow({
       return (
         <PaintRowLayout
           paint={outcome.paint}
-          metadata={joinMetadata([
+          note={joinMetadata([
             quantityText,
             t('importing.review.sourceText', { text: sourceText }),
-            outcome.paint.type?.name,
           ])}
           hasChevron
           onPress={onPress}
@@ -34,9 +33,8 @@ export function AnsweredRow({
       return (
         <PaintRowLayout
           paint={convertCustomPaint({ ...row.customPaint, id: '' })}
-          metadata={joinMetadata([
+          note={joinMetadata([
             quantityText,
-            row.customPaint.brandName,
             row.customPaint.hex === null && t('importing.review.addColorLater'),
           ])}
           hasChevron

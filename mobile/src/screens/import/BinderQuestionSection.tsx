@@ -6,6 +6,7 @@ import type { Binder } from '../../domain/catalog/paint';
 import type { BinderQuestion } from '../../domain/import/paintReview';
 import { formatShortPaintTitle } from '../../domain/lists/formatPaint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 
 interface BinderQuestionSectionProps {
   question: BinderQuestion;
@@ -21,10 +22,11 @@ export function BinderQuestionSection({
   onAnswer,
 }: BinderQuestionSectionProps): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const getAttributeLabel = useAttributeLabel();
   const codes = rows
     .slice(0, MAX_EXAMPLE_COUNT)
-    .map(row => formatShortPaintTitle(row.candidates[0]!))
+    .map(row => formatShortPaintTitle(row.candidates[0]!, language))
     .concat(rows.length > MAX_EXAMPLE_COUNT ? '…' : [])
     .join(', ');
 

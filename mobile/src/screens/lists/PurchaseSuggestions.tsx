@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeModels } from './describeModels';
-import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
 import { ToBuyToggle } from '../../components/paint/PaintToggles';
 import { RowGroup, Section } from '../../components/primitives';
@@ -19,11 +18,10 @@ export function PurchaseSuggestions(): ReactNode {
           <PaintRow
             key={paint.id}
             paint={paint}
-            metadata={joinMetadata([
-              paint.brand.name,
+            note={
               describeModels(t, 'completesModel', completedModels) ??
-                describeModels(t, 'forModel', models),
-            ])}
+              describeModels(t, 'forModel', models)
+            }
             trailing={<ToBuyToggle paint={paint} />}
           />
         ))}

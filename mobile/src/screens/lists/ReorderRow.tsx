@@ -14,6 +14,7 @@ import { Swatch } from '../../components/paint/Swatch';
 import { Icon, IconButton, Touchable } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 import { useAdapters } from '../../store/services';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
@@ -31,10 +32,11 @@ export const ReorderRow = memo(function ReorderRow({
   onMove,
 }: ReorderRowProps): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const styles = useStyles();
   const { haptics } = useAdapters();
   const startDrag = useReorderableDrag();
-  const labelValues = { paint: formatPaintTitle(paint) };
+  const labelValues = { paint: formatPaintTitle(paint, language) };
   return (
     <View style={styles.row}>
       <PaintRowLayout

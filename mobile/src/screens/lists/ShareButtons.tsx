@@ -8,7 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, IconButton } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { formatShareText } from '../../domain/lists/formatPaint';
+import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { useReportError } from '../../hooks/device/useReportError';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 import { useAdapters } from '../../store/services';
 
 interface ShareButtonsProps {
@@ -24,15 +26,17 @@ interface ShareButtonProps extends ShareButtonsProps {
 /** Asks which paints to send while a filter shows only a part of the list. */
 function ShareButton({ format, title, allPaints, visiblePaints }: ShareButtonProps): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const reportError = useReportError();
   const { sharing } = useAdapters();
+  const getAttributeLabel = useAttributeLabel();
   const [isChoosing, setIsChoosing] = useState(false);
   const isFile = format === 'file';
   const isPartlyVisible = visiblePaints.length > 0 && visiblePaints.length < allPaints.length;
   const label = t(isFile ? 'lists.share' : 'lists.sendAsMessage');
 
   function sharePaints(paints: readonly Paint[]): void {
-    const text = formatShareText(paints);
+    const text = formatShareText(paints, language, getAttributeLabel);
     const request = isFile
       ? sharing.shareTextFile({ fileName: `${title}.txt`, mimeType: 'text/plain', text })
       : sharing.shareMessage(text);

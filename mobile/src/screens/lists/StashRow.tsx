@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinMetadata } from '../../components/joinMetadata';
-import { PaintMetadata } from '../../components/paint/PaintMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
 import type { ListView } from '../../store/listViewStore';
@@ -12,7 +11,7 @@ interface StashRowProps extends SelectablePaintProps {
   groupedBy?: ListView['order'];
 }
 
-/** A paint row whose metadata line shows the stock. */
+/** A paint row that shows the stock. */
 export const StashRow = memo(function StashRow({
   groupedBy,
   ...rowProps
@@ -20,21 +19,11 @@ export const StashRow = memo(function StashRow({
   const { paint } = rowProps;
   const { t } = useTranslation();
   const { quantity, isLowStock, storageLocation } = usePaintState(paint.id);
-  const text = joinMetadata([
-    paint.brand.name,
+  const note = joinMetadata([
     quantity > 1 && t('lists.potCount', { count: quantity }),
-    storageLocation && groupedBy !== 'location' ? storageLocation : paint.type?.name,
+    groupedBy !== 'location' && storageLocation,
   ]);
   return (
-    <PaintRow
-      {...rowProps}
-      metadata={
-        <PaintMetadata
-          paint={paint}
-          text={text}
-          warning={isLowStock ? t('stock.runningLow') : undefined}
-        />
-      }
-    />
+    <PaintRow {...rowProps} note={note} warning={isLowStock ? t('stock.runningLow') : undefined} />
   );
 });

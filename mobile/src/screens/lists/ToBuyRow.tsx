@@ -9,8 +9,8 @@ import { PaintRow } from '../../components/paint/PaintRow';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
 import { SelectionMark, Touchable } from '../../components/primitives';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
-import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { usePaintActions } from '../../hooks/inventory/usePaintActions';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 import { useModelsNeedingPaint } from '../../hooks/models/useModelsByPaint';
 import type { ListView } from '../../store/listViewStore';
 import { usePaintState } from '../../store/services';
@@ -22,13 +22,14 @@ interface ToBuyRowProps extends SelectablePaintProps {
 
 function BoughtCheckbox({ paint }: Pick<SelectablePaintProps, 'paint'>): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const { owned, toBuy, setOwned } = usePaintActions(paint);
   const isBought = owned && !toBuy;
   return (
     <Touchable
       role="checkbox"
       aria-checked={isBought}
-      aria-label={t('lists.shopping.markBought', { paint: formatPaintTitle(paint) })}
+      aria-label={t('lists.shopping.markBought', { paint: formatPaintTitle(paint, language) })}
       onPress={() => setOwned(true)}
       style={styles.checkbox}
     >
@@ -44,7 +45,6 @@ export const ToBuyRow = memo(function ToBuyRow({
 }: ToBuyRowProps): ReactNode {
   const { paint, isSelected } = rowProps;
   const { t } = useTranslation();
-  const getAttributeLabel = useAttributeLabel();
   const { setToBuy } = usePaintActions(paint);
   const { owned, toBuy, isLowStock } = usePaintState(paint.id);
   const models = useModelsNeedingPaint()(paint);
@@ -52,18 +52,11 @@ export const ToBuyRow = memo(function ToBuyRow({
   const stockNote =
     owned && toBuy && t(isLowStock ? 'stock.runningLow' : 'lists.shopping.alreadyOwned');
   const modelNote = groupedBy !== 'model' && describeModels(t, 'forModel', models);
-  const reasons = joinMetadata([stockNote, modelNote]);
-  // One code can exist as acrylic and as enamel, and the type's name is too long beside reasons.
-  const binderLabel = paint.binder && getAttributeLabel(`binder.${paint.binder}`);
   return (
     <SwipeToRemove isEnabled={isSelected === undefined} onRemove={() => setToBuy(false)}>
       <PaintRow
         {...rowProps}
-        metadata={joinMetadata([
-          groupedBy !== 'brand' && paint.brand.name,
-          paint.code === null || reasons === '' ? paint.type?.name : binderLabel,
-          reasons,
-        ])}
+        note={joinMetadata([stockNote, modelNote])}
         trailing={<BoughtCheckbox paint={paint} />}
       />
     </SwipeToRemove>

@@ -4,9 +4,11 @@ import { useStore } from 'zustand';
 import type { ListContents } from './useListContents';
 import type { Paint } from '../../domain/catalog/paint';
 import { getLowStockPaintIds } from '../../domain/inventory/selectors';
+import type { Language } from '../../domain/language';
 import { NO_PAINT_IDS } from '../../domain/lists/paintListSource';
 import { sortPaints } from '../../domain/lists/sortPaints';
 import { useFilteredPaints } from '../../hooks/catalog/useFilteredPaints';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 import type { ListView } from '../../store/listViewStore';
 import { useInventoryStore } from '../../store/services';
 import { useViewStores } from '../../store/viewStores';
@@ -24,12 +26,17 @@ export interface ListFilter extends ListView {
   clearFilters: () => void;
 }
 
-function orderPaints(paints: readonly Paint[], order: ListView['order']): readonly Paint[] {
+function orderPaints(
+  paints: readonly Paint[],
+  order: ListView['order'],
+  language: Language,
+): readonly Paint[] {
   if (order === 'manual') return paints;
-  return sortPaints(paints, order === 'model' || order === 'location' ? 'brand' : order);
+  return sortPaints(paints, order === 'model' || order === 'location' ? 'brand' : order, language);
 }
 
 export function useListFilter({ source: { kind }, paints }: ListContents): ListFilter {
+  const language = useLanguage();
   const { listViews } = useViewStores();
   const view = useStore(listViews, views => views[kind]);
   const [query, setQuery] = useState('');
@@ -40,7 +47,10 @@ export function useListFilter({ source: { kind }, paints }: ListContents): ListF
   const isLowStockOnly = lowStockIds.length > 0 ? isLowStockRequested : undefined;
 
   const { layout, order } = view;
-  const orderedPaints = useMemo(() => orderPaints(paints, order), [paints, order]);
+  const orderedPaints = useMemo(
+    () => orderPaints(paints, order, language),
+    [paints, order, language],
+  );
   const searchedPaints = useMemo(() => {
     const idSet = new Set(lowStockIds);
     return isLowStockOnly ? orderedPaints.filter(({ id }) => idSet.has(id)) : orderedPaints;

@@ -14,6 +14,7 @@ import { isLightColor } from '../../domain/color/isLightColor';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
 import { useOpenCustomPaintEditor } from '../../hooks/catalog/useOpenCustomPaintEditor';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 import { useAppNavigation } from '../../routes/appRoutes';
 import { useAdapters, usePaintState } from '../../store/services';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -26,6 +27,7 @@ interface PaintHeaderProps {
 
 export function PaintHeader({ paint, isOverHero }: PaintHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const { haptics } = useAdapters();
@@ -58,7 +60,7 @@ export function PaintHeader({ paint, isOverHero }: PaintHeaderProps): ReactNode 
         onPress={navigation.goBack}
       />
       <View style={styles.title}>
-        {!isOverHero && <HeaderTitle>{formatPaintTitle(paint)}</HeaderTitle>}
+        {!isOverHero && <HeaderTitle>{formatPaintTitle(paint, language)}</HeaderTitle>}
       </View>
       {paint.type === null && (
         <IconButton

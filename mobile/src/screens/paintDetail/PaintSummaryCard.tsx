@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { joinMetadata } from '../../components/joinMetadata';
 import { Badge, Card, Text, Touchable } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
+import { getPaintName } from '../../domain/catalog/paintNames';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 import { useAppNavigation } from '../../routes/appRoutes';
 
 /** Extends a badge of 24 pt to a touch target of 44 pt. */
@@ -13,9 +15,11 @@ const BADGE_HIT_SLOP = { top: 10, bottom: 10 };
 
 export function PaintSummaryCard({ paint }: { paint: Paint }): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const navigation = useAppNavigation();
   const getAttributeLabel = useAttributeLabel();
-  const { brand, type, code, name, volumeMl } = paint;
+  const { brand, type, code, volumeMl } = paint;
+  const name = getPaintName(paint, language);
   return (
     <Card style={styles.card}>
       <View style={styles.titles}>

@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PaintRowWithType } from '../../components/catalog/PaintRowWithType';
 import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
 import { InlineMessage, RowGroup, Section } from '../../components/primitives';
@@ -21,11 +20,10 @@ function useOtherVariants(paint: Paint): Paint[] {
 /** Returns a function that names what sets a variant apart from paint. */
 function useDescribeVariant(paint: Paint): (variant: Paint) => string {
   const { t } = useTranslation();
-  return ({ volumeMl, brand, type }) =>
+  return ({ volumeMl, code }) =>
     joinMetadata([
       volumeMl !== null && t('catalog.detail.volume', { volumeMl }),
-      brand.id !== paint.brand.id && brand.name,
-      type?.name,
+      code !== paint.code && code,
     ]);
 }
 
@@ -56,7 +54,7 @@ export function VariantSection({ paint }: { paint: Paint }): ReactNode {
     <Section title={t('catalog.detail.variants')}>
       <RowGroup>
         {variants.map(variant => (
-          <PaintRow key={variant.id} paint={variant} metadata={describeVariant(variant)} />
+          <PaintRow key={variant.id} paint={variant} note={describeVariant(variant)} />
         ))}
       </RowGroup>
     </Section>
@@ -70,7 +68,7 @@ export function ReplacementSection({ paint }: { paint: Paint }): ReactNode {
   return (
     <Section title={t('catalog.detail.replacement')}>
       <RowGroup>
-        <PaintRowWithType paint={replacement} />
+        <PaintRow paint={replacement} />
       </RowGroup>
     </Section>
   );

@@ -12,8 +12,10 @@ import { PaintRow } from '../../components/paint/PaintRow';
 import { IconTile, RowGroup, Text, useAnnouncement } from '../../components/primitives';
 import { findOwnedVariant } from '../../domain/barcode/scanOutcome';
 import type { Paint } from '../../domain/catalog/paint';
+import { getPaintName } from '../../domain/catalog/paintNames';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useStashIndex } from '../../hooks/inventory/useStashIndex';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 import { useInventoryStore, usePaintState } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 
@@ -26,6 +28,7 @@ const ICON_TILE_BY_VERDICT = {
 /** Answers whether the user should buy scannedPaint. */
 export function OwnershipVerdict({ scannedPaint }: { scannedPaint: Paint }): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const catalog = useCatalog();
   const { isOnToBuy } = useStashIndex();
   const paint = useInventoryStore(
@@ -41,7 +44,7 @@ export function OwnershipVerdict({ scannedPaint }: { scannedPaint: Paint }): Rea
     isOnToBuy(paint) && t('scan.onToBuy'),
   ]);
   const verdictText = t(`scan.verdict.${verdict}`);
-  useAnnouncement(joinMetadata([paint.name, verdictText]));
+  useAnnouncement(joinMetadata([getPaintName(paint, language), verdictText]));
 
   return (
     <>

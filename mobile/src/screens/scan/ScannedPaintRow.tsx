@@ -7,7 +7,9 @@ import { PaintRow } from '../../components/paint/PaintRow';
 import { OwnedToggle } from '../../components/paint/PaintToggles';
 import { Text, useAnnouncement } from '../../components/primitives';
 import { QuantityStepper } from '../../components/stock/QuantityStepper';
+import { getPaintName } from '../../domain/catalog/paintNames';
 import { usePaintActions } from '../../hooks/inventory/usePaintActions';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 
 const COLOR_BY_OUTCOME = {
   added: 'successText',
@@ -22,15 +24,18 @@ export function ScannedPaintRow({
   isNewest,
 }: ScannedPaint & { isNewest: boolean }): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const { owned, setOwned } = usePaintActions(paint);
   const currentOutcome = owned ? outcome : 'removed';
   const outcomeText = t(`scan.outcome.${currentOutcome}`);
-  useAnnouncement(isNewest ? joinMetadata([paint.name, outcomeText]) : undefined);
+  useAnnouncement(
+    isNewest ? joinMetadata([getPaintName(paint, language), outcomeText]) : undefined,
+  );
 
   return (
     <PaintRow
       paint={paint}
-      metadata={
+      footer={
         <Text variant="label" color={COLOR_BY_OUTCOME[currentOutcome]}>
           {outcomeText}
         </Text>

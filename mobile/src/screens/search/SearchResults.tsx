@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PaintRowWithType } from '../../components/catalog/PaintRowWithType';
 import { PaintList } from '../../components/paint/PaintList';
 import { Button, EmptyState, InlineMessage, SkeletonRows, Text } from '../../components/primitives';
 import type { SearchResult } from '../../domain/search/searchPaints';
@@ -108,7 +107,6 @@ export function SearchResults({
       paints={result.paints}
       scrollResetKey={query}
       selection={selection}
-      RowComponent={PaintRowWithType}
       ListHeaderComponent={hasResults ? header : null}
       ListFooterComponent={hasResults ? footer : null}
       ListEmptyComponent={emptyState}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DiagnosticsGroup } from './DiagnosticsGroup';
 import appIcon from '../../../assets/icon.png';
+import { joinMetadata } from '../../components/joinMetadata';
 import {
   Header,
   Icon,
@@ -27,8 +28,17 @@ interface LinkRowProps {
 }
 
 const DATA_SOURCES = [
-  { repository: 'WarHub/warhub-catalog', descriptionKey: 'settings.about.catalogCredit' },
-  { repository: 'Arcturus5404/miniature-paints', descriptionKey: 'settings.about.baseCredit' },
+  {
+    repository: 'WarHub/warhub-catalog',
+    descriptionKey: 'settings.about.catalogCredit',
+    copyright: '© 2026 WarHub',
+  },
+  {
+    repository: 'Arcturus5404/miniature-paints',
+    descriptionKey: 'settings.about.baseCredit',
+    copyright: '© 2022 Rick Fleuren',
+  },
+  { repository: 'sgwkzy/colorack', descriptionKey: 'settings.about.namesCredit', copyright: null },
 ] as const;
 
 function LinkRow({ url, ...rowProps }: LinkRowProps): ReactNode {
@@ -61,16 +71,19 @@ export function AboutScreen(): ReactNode {
           title={t('settings.about.creditsTitle')}
           footer={t('settings.about.creditsFooter')}
         >
-          {DATA_SOURCES.map(({ repository, descriptionKey }) => (
+          {DATA_SOURCES.map(({ repository, descriptionKey, copyright }) => (
             <LinkRow
               key={repository}
               label={repository}
-              description={t(descriptionKey)}
+              description={joinMetadata([t(descriptionKey), copyright])}
               url={`https://github.com/${repository}`}
             />
           ))}
         </SettingsGroup>
-        <SettingsGroup title={t('settings.about.standardsTitle')}>
+        <SettingsGroup
+          title={t('settings.about.standardsTitle')}
+          footer={t('settings.about.standardsFooter')}
+        >
           <Text variant="metadata" color="secondaryText" style={styles.notice}>
             {standardsNotice}
           </Text>

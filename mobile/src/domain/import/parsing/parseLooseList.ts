@@ -23,7 +23,9 @@ function listItems(text: string, heading: string, matcher: PaintMatcher): string
   if (items.length !== 2) return items;
   const title = compactText(matcher.brands.findInText(text)?.remainingText ?? text);
   const { candidates } = matcher.matchText(text, heading);
-  return candidates.some(paint => compactText(formatPaintTitle(paint)) === title) ? [text] : items;
+  return candidates.some(paint => compactText(formatPaintTitle(paint, 'en')) === title)
+    ? [text]
+    : items;
 }
 
 /** Reads typed text: one or more paints a line, below optional brand and range headings. */

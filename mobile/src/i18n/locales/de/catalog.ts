@@ -33,6 +33,13 @@ export const catalog = {
       'Der Katalog ließ sich nicht speichern. Gib Speicherplatz frei und versuche es erneut.',
   },
   brand: {
+    filterPlaceholder: 'Marken filtern',
+    sortByName: 'Von A bis Z sortieren',
+    noMatch: 'Keine passende Marke',
+    noMatchHint:
+      'Versuche eine andere Schreibweise. Farben anderer Marken lassen sich mit + hinzufügen.',
+    showAll: 'Alle Marken anzeigen',
+    showAllTypes: 'Alle {{typeCount, number}} Serien anzeigen',
     searchPlaceholder: 'In dieser Marke suchen',
   },
   type: {

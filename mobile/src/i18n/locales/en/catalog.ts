@@ -30,6 +30,12 @@ export const catalog = {
     notSaved: 'The catalog couldn’t be saved. Free up some space on this device and try again.',
   },
   brand: {
+    filterPlaceholder: 'Filter brands',
+    sortByName: 'Sort A to Z',
+    noMatch: 'No brand matches',
+    noMatchHint: 'Try another spelling. Paints of any other brand can be added with +.',
+    showAll: 'Show all brands',
+    showAllTypes: 'Show all {{typeCount, number}} types',
     searchPlaceholder: 'Search in this brand',
   },
   type: {

@@ -32,6 +32,12 @@ export const catalog = {
       'No se pudo guardar el catálogo. Libera espacio en el dispositivo y vuelve a intentarlo.',
   },
   brand: {
+    filterPlaceholder: 'Filtrar marcas',
+    sortByName: 'Ordenar de la A a la Z',
+    noMatch: 'Ninguna marca coincide',
+    noMatchHint: 'Prueba a escribirla de otra forma. Puedes añadir pinturas de otras marcas con +.',
+    showAll: 'Mostrar todas las marcas',
+    showAllTypes: 'Mostrar las {{typeCount, number}} gamas',
     searchPlaceholder: 'Buscar en esta marca',
   },
   type: {

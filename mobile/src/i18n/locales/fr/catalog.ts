@@ -33,6 +33,12 @@ export const catalog = {
       'Impossible d’enregistrer le catalogue. Libérez de l’espace sur cet appareil et réessayez.',
   },
   brand: {
+    filterPlaceholder: 'Filtrer les marques',
+    sortByName: 'Trier de A à Z',
+    noMatch: 'Aucune marque ne correspond',
+    noMatchHint: 'Essayez une autre orthographe. Les peintures d’autres marques s’ajoutent avec +.',
+    showAll: 'Afficher toutes les marques',
+    showAllTypes: 'Afficher les {{typeCount, number}} gammes',
     searchPlaceholder: 'Chercher dans la marque',
   },
   type: {

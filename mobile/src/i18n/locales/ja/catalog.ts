@@ -30,6 +30,12 @@ export const catalog = {
     notSaved: 'カタログを保存できませんでした。端末の空き容量を増やして、もう一度お試しください。',
   },
   brand: {
+    filterPlaceholder: 'ブランドを絞り込む',
+    sortByName: '名前順に並べる',
+    noMatch: '一致するブランドがありません',
+    noMatchHint: '別の表記をお試しください。ほかのブランドの塗料は＋で追加できます。',
+    showAll: 'すべてのブランドを表示',
+    showAllTypes: '全{{typeCount, number}}シリーズを表示',
     searchPlaceholder: 'このブランド内を検索',
   },
   type: {

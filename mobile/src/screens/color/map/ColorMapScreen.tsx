@@ -6,12 +6,14 @@ import { Header, Screen } from '../../../components/primitives';
 import { formatPaintTitle } from '../../../domain/lists/formatPaint';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { usePaint } from '../../../hooks/catalog/usePaints';
+import { useLanguage } from '../../../hooks/localization/useLanguage';
 import { useModel } from '../../../hooks/models/useModels';
 import type { ColorMapSource, ScreenProps } from '../../../routes/appRoutes';
 import { useInventoryStore } from '../../../store/services';
 
 function useSourceName(source: ColorMapSource): string | undefined {
   const { t } = useTranslation();
+  const language = useLanguage();
   const catalog = useCatalog();
   const lists = useInventoryStore(state => state.inventory.lists);
   const model = useModel(source.kind === 'model' ? source.modelId : undefined);
@@ -24,7 +26,7 @@ function useSourceName(source: ColorMapSource): string | undefined {
     case 'model':
       return model?.name;
     case 'paint':
-      return paint && formatPaintTitle(paint);
+      return paint && formatPaintTitle(paint, language);
     default:
       return t(`lists.${source.kind}`);
   }

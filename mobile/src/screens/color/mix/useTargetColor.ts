@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { joinMetadata } from '../../../components/joinMetadata';
+import { describePaint } from '../../../domain/catalog/describePaint';
 import type { Paint } from '../../../domain/catalog/paint';
 import { formatPaintTitle } from '../../../domain/lists/formatPaint';
+import { useAttributeLabel } from '../../../hooks/catalog/useAttributeLabel';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { usePaint } from '../../../hooks/catalog/usePaints';
+import { useLanguage } from '../../../hooks/localization/useLanguage';
 import type { MixTarget } from '../../../routes/appRoutes';
 
 interface TargetColor {
@@ -15,6 +19,8 @@ interface TargetColor {
 
 export function useTargetColor(target: MixTarget | undefined): TargetColor | undefined {
   const { t } = useTranslation();
+  const language = useLanguage();
+  const getAttributeLabel = useAttributeLabel();
   const catalog = useCatalog();
   const paint = usePaint(target?.kind === 'paint' ? target.paintId : undefined);
 
@@ -25,7 +31,7 @@ export function useTargetColor(target: MixTarget | undefined): TargetColor | und
     const hex = catalog.getStandardHex(target.standard);
     return { name: target.standard, description: t('color.mix.standardColor'), hex };
   }
-  return (
-    paint && { name: formatPaintTitle(paint), description: paint.brand.name, hex: paint.hex, paint }
-  );
+  if (!paint) return undefined;
+  const description = joinMetadata(describePaint(paint, getAttributeLabel));
+  return { name: formatPaintTitle(paint, language), description, hex: paint.hex, paint };
 }

@@ -10,23 +10,25 @@ import { isCloseDeltaE } from '../../../domain/color/deltaE';
 import type { PaintMatch } from '../../../domain/color/paintMatch';
 import { type MatchedSchemeColor, SCHEME_MATCH_COUNT } from '../../../domain/color/schemes';
 import { formatPaintTitle, formatShortPaintTitle } from '../../../domain/lists/formatPaint';
+import { useLanguage } from '../../../hooks/localization/useLanguage';
 import { useAppNavigation } from '../../../routes/appRoutes';
 import { radii, spacing } from '../../../theme/tokens.generated';
 
 function MatchTile({ paint, deltaE }: PaintMatch): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const navigation = useAppNavigation();
   const value = useFormatDeltaE()(deltaE);
   const columnCount = Math.round(SCHEME_MATCH_COUNT / Math.max(1, useWindowDimensions().fontScale));
   return (
     <Touchable
-      aria-label={t('color.scheme.matchLabel', { paint: formatPaintTitle(paint), value })}
+      aria-label={t('color.scheme.matchLabel', { paint: formatPaintTitle(paint, language), value })}
       onPress={() => navigation.push('PaintDetail', { paintId: paint.id })}
       style={[styles.tile, { width: `${Math.floor(100 / columnCount)}%` }]}
     >
       <Swatch paint={paint} radius={radii.chip} style={styles.swatch} />
       <Text variant="badge" align="center" numberOfLines={1}>
-        {formatShortPaintTitle(paint)}
+        {formatShortPaintTitle(paint, language)}
       </Text>
       <Text
         variant="caption"

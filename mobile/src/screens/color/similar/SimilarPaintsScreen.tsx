@@ -5,7 +5,6 @@ import { SimilarityFilterChips } from './SimilarityFilterChips';
 import { SimilarPaintList } from './SimilarPaintList';
 import type { SimilarityTab } from './useMatchSections';
 import { NotInCatalog } from '../../../components/catalog/NotInCatalog';
-import { PaintMetadata } from '../../../components/paint/PaintMetadata';
 import { PaintRowLayout } from '../../../components/paint/PaintRowLayout';
 import { Badge, Header, Screen, Tabs, useIsNarrowLayout } from '../../../components/primitives';
 import { usePaint } from '../../../hooks/catalog/usePaints';
@@ -26,7 +25,6 @@ export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): Re
       <Header title={t('color.similar.title')}>
         <PaintRowLayout
           paint={paint}
-          metadata={<PaintMetadata paint={paint} />}
           accessory={!isNarrow && firstStandard && <Badge label={firstStandard} />}
         />
         <Tabs
