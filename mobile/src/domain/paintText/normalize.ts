@@ -1,6 +1,8 @@
 const NON_ASCII_PATTERN = /[^ -~]/;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 const IGNORED_CHARACTER_PATTERN = /['`´‘’™®©]/g;
+const TRADEMARK_SIGN_PATTERN = /[™®©]/g;
+const APOSTROPHE_PATTERN = /[´‘’]/g;
 const UNDECOMPOSED_LETTER_PATTERN = /[ßæœøłđı]/g;
 /** Latin, Greek and Cyrillic letters, digits, kana without the middle dot, and ideographs. */
 const WORD_PATTERN = /[a-z0-9\u0370-\u04ff\u3041-\u30fa\u30fc\u4e00-\u9fff]+/g;
@@ -34,6 +36,13 @@ const VARIANT_SPELLING_PATTERN = new RegExp(
   Object.keys(CANONICAL_SPELLING_BY_VARIANT).join('|'),
   'g',
 );
+const UNNORMALIZED_WORD_PATTERN = new RegExp(`[^a-z]|${VARIANT_SPELLING_PATTERN.source}`);
+
+/** Converts full-width and half-width characters, and keeps case, accents and punctuation. */
+export function normalizeWidth(text: string): string {
+  if (!NON_ASCII_PATTERN.test(text)) return text;
+  return text.replace(TRADEMARK_SIGN_PATTERN, '').replace(APOSTROPHE_PATTERN, "'").normalize('NFKC');
+}
 
 function foldCharacters(text: string): string {
   const plainText = text.replace(IGNORED_CHARACTER_PATTERN, '');
@@ -63,6 +72,12 @@ export function normalizeText(text: string): string {
 /** `Bf 109` and `bf-109` become `bf109`. */
 export function compactText(text: string): string {
   return splitWords(text).join('');
+}
+
+/** Equals compactText(word), with one pattern test instead of four for most words. */
+export function normalizeWord(word: string): string {
+  const lowercaseWord = word.toLowerCase();
+  return UNNORMALIZED_WORD_PATTERN.test(lowercaseWord) ? compactText(word) : lowercaseWord;
 }
 
 /** `rlm02` becomes `rlm2`; the zeros inside `71001` stay. */

@@ -1,19 +1,29 @@
+import { takeWhile } from 'es-toolkit';
+
 import { MATCH_SCORE } from './matchScore';
+import { joinCodeTokens } from './queryWords';
+import { getNamePhraseTerms, getTypePhraseTerms } from '../paintText/phraseTerms';
+import { FINISH_WORDS, getCanonicalWord } from '../paintText/vocabulary';
+import { tokenize } from '../paintText/tokenize';
+import type { Token } from '../paintText/tokenize';
 import type { Paint } from '../catalog/paint';
-import { normalizeCode, removeLeadingZeros, splitWords } from '../paintText/normalize';
+import { normalizeCode, removeLeadingZeros } from '../paintText/normalize';
 
 export type ScoreByTerm = Map<string, number>;
 
 /** How often each word occurs in the names of all indexed paints. */
-type Vocabulary = ReadonlyMap<string, number>;
+type WordCounts = ReadonlyMap<string, number>;
 
 const LETTER_OR_DIGIT_RUN_PATTERN = /\d+|\D+/g;
 const NUMBER_PATTERN = /^\d+$/;
 const LAST_NUMBER_PATTERN = /\d+(?=\D*$)/;
-const STANDARD_OR_NUMBER_PATTERN = /^(?:fs|ral|rlm|bs|ana)?\d*$/;
 const SEARCHABLE_ATTRIBUTE_PATTERN = /^(?:binder|finish)\.(\w+)$/;
 const MIN_COMMON_WORD_COUNT = 50;
 const MIN_TYPE_INITIAL_COUNT = 3;
+
+function getWords(text: string): string[] {
+  return tokenize(text).map(token => token.key);
+}
 
 function addTerm(scoreByTerm: ScoreByTerm, word: string, score: number): void {
   const term = removeLeadingZeros(word);
@@ -36,17 +46,24 @@ function joinAdjacentWords(words: readonly string[]): string[] {
   return words.slice(1).map((word, previousIndex) => words[previousIndex] + word);
 }
 
+function addName(scoreByTerm: ScoreByTerm, tokens: readonly Token[], wordCounts: WordCounts): void {
+  const words = tokens.map(token => token.key);
+  const compounds = joinAdjacentWords(words).filter(compound => wordCounts.has(compound));
+  const hasCode = tokens.some((token, index) => index > 0 && (token.separator !== ' ' || token.kind === 'number'));
+  for (const word of words.concat(compounds, hasCode ? joinCodeTokens(tokens) : [])) {
+    addTerm(scoreByTerm, word, NUMBER_PATTERN.test(word) ? MATCH_SCORE.fragment : MATCH_SCORE.nameWord);
+  }
+}
+
+/** tokensOfNames holds the tokens of each of the paint's names. */
 export function extractPaintTerms(
   paint: Paint,
-  nameWords: readonly string[],
-  vocabulary: Vocabulary,
+  tokensOfNames: readonly (readonly Token[])[],
+  wordCounts: WordCounts,
 ): ScoreByTerm {
   const scoreByTerm: ScoreByTerm = new Map();
-  const compounds = joinAdjacentWords(nameWords).filter(compound => vocabulary.has(compound));
-  for (const word of nameWords.concat(compounds)) {
-    if (!NUMBER_PATTERN.test(word)) addTerm(scoreByTerm, word, MATCH_SCORE.nameWord);
-    addFragments(scoreByTerm, word);
-  }
+  tokensOfNames.forEach(tokens => addName(scoreByTerm, tokens, wordCounts));
+  getNamePhraseTerms(paint).forEach(term => scoreByTerm.set(term, MATCH_SCORE.nameWord));
   for (const standard of paint.standards.map(normalizeCode)) {
     addTerm(scoreByTerm, standard, MATCH_SCORE.standard);
     addFragments(scoreByTerm, standard);
@@ -59,7 +76,7 @@ export function extractPaintTerms(
 
 export function extractAttributeTerms(attributeKeys: readonly string[]): ScoreByTerm {
   const terms = attributeKeys.flatMap(key =>
-    splitWords(SEARCHABLE_ATTRIBUTE_PATTERN.exec(key)?.[1] ?? ''),
+    getWords(SEARCHABLE_ATTRIBUTE_PATTERN.exec(key)?.[1] ?? ''),
   );
   if (attributeKeys.includes('finish.matte')) terms.push('flat');
   return new Map(terms.map(term => [term, MATCH_SCORE.attribute]));
@@ -70,18 +87,24 @@ function getInitials(words: readonly string[], minWordCount: number): string {
   return words.length >= minWordCount ? words.map(word => word[0]).join('') : '';
 }
 
+/** An alias can be a former range such as Enamels Gloss, whose finish not every paint has. */
+function getAliasWords(alias: string): string[] {
+  return getWords(alias).filter(word => !FINISH_WORDS.has(getCanonicalWord(word)));
+}
+
 /** The terms that paint shares with all other paints of its type. */
-export function extractTypeTerms({ brand, type }: Paint, vocabulary: Vocabulary): ScoreByTerm {
-  const scoreByTerm: ScoreByTerm = new Map();
+export function extractTypeTerms(paint: Paint, wordCounts: WordCounts): ScoreByTerm {
+  const { brand, type } = paint;
+  const scoreByTerm: ScoreByTerm = new Map(getTypePhraseTerms(paint).map(term => [term, MATCH_SCORE.typeWord]));
   const getTerms = (words: string[]): string[] => words.concat(joinAdjacentWords(words));
-  for (const term of [brand.name, ...brand.aliases].map(splitWords).flatMap(getTerms)) {
+  for (const term of [brand.name, ...brand.aliases].map(getWords).flatMap(getTerms)) {
     // Someone who types "green" means the color, not Green Stuff World.
-    const isCommonInNames = (vocabulary.get(term) ?? 0) >= MIN_COMMON_WORD_COUNT;
+    const isCommonInNames = (wordCounts.get(term) ?? 0) >= MIN_COMMON_WORD_COUNT;
     addTerm(scoreByTerm, term, isCommonInNames ? MATCH_SCORE.typeWord : MATCH_SCORE.brandWord);
   }
-  const brandWords = splitWords(brand.name);
-  const typeWords = splitWords(type?.name ?? '');
-  getTerms(typeWords).forEach(term => addTerm(scoreByTerm, term, MATCH_SCORE.typeWord));
+  const brandWords = getWords(brand.name);
+  const typeWords = getWords(type?.name ?? '');
+  [typeWords, ...(type?.aliases ?? []).map(getAliasWords)].flatMap(getTerms).forEach(term => addTerm(scoreByTerm, term, MATCH_SCORE.typeWord));
   addTerm(scoreByTerm, getInitials(brandWords, 2), MATCH_SCORE.typeWord);
   const typeInitials = getInitials(brandWords.concat(typeWords), MIN_TYPE_INITIAL_COUNT);
   addTerm(scoreByTerm, typeInitials, MATCH_SCORE.attribute);
@@ -95,7 +118,6 @@ export function extractTypeTerms({ brand, type }: Paint, vocabulary: Vocabulary)
 }
 
 /** Counts 2 for `Ocean gray 2 (RAF)` and for `Ocean Grey BS 629`. */
-export function countMainNameWords(name: string): number {
-  return splitWords(name.split('(')[0]!).filter(word => !STANDARD_OR_NUMBER_PATTERN.test(word))
-    .length;
+export function countMainNameWords(tokens: readonly Token[]): number {
+  return takeWhile(tokens, ({ separator }) => !separator.includes('(')).filter(({ kind }) => kind === 'word').length;
 }

@@ -1,6 +1,7 @@
 import { queryPaints, removeRedundantCorrections } from './queryPaints';
-import { queryCatalog } from './searchPaints';
-import type { IndexedCatalog } from './searchPaints';
+import { identifyPaints } from './identifyPaints';
+import { queryIndex } from './queryIndex';
+import type { IndexedCatalog } from './searchIndex';
 import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';
 import { memoizeByReference } from '../memoizeByReference';
@@ -27,13 +28,16 @@ function findMatchingPaints(
 ): Paint[] {
   if (!indexedCatalog) return queryPaints(paints, query).paintIndexes.map(index => paints[index]!);
 
-  const { catalog } = indexedCatalog;
+  const { catalog, index } = indexedCatalog;
   const { scope, otherPaints } = createPaintSplitter(catalog)(paints);
+  const exactPaints = identifyPaints(indexedCatalog, query, otherPaints).paints;
+  const corrections = exactPaints.length > 0 ? 'none' : 'words';
   const [catalogMatches, otherMatches] = removeRedundantCorrections(
-    queryCatalog(indexedCatalog, query, scope),
-    queryPaints(otherPaints, query),
+    queryIndex(index, query, { scope, corrections }),
+    queryPaints(otherPaints, query, { corrections }),
   );
   return [
+    ...exactPaints.flatMap(catalog.getVariants),
     ...catalogMatches.paintIndexes.map(catalog.getPaintAt),
     ...otherMatches.paintIndexes.map(index => otherPaints[index]!),
   ];

@@ -1,6 +1,6 @@
 import { MATCH_SCORE } from './matchScore';
 import { NO_MATCHES, type IndexMatches } from './queryIndex';
-import { getEssentialWords } from './queryReadings';
+import { getEssentialWords } from './queryWords';
 import { rankPaints } from './rankPaints';
 import { getTermsOfWord, scoreTerms, type WordScores } from './scoreWords';
 import type { SearchIndex } from './searchIndex';

@@ -1,6 +1,6 @@
 import { isEqual, uniqWith } from 'es-toolkit';
 
-import { getLiteralReadings } from './queryReadings';
+import { getWordSequences } from './queryWords';
 import { rankPaints, type RankedPaints } from './rankPaints';
 import { scoreWords } from './scoreWords';
 import type { SearchIndex } from './searchIndex';
@@ -13,11 +13,18 @@ export interface IndexMatches extends RankedPaints {
 
 export const NO_MATCHES: IndexMatches = { paintIndexes: [], exactCodeCount: 0, isCorrected: false };
 
-/** Finds the paints that match every word of query, among the paint indexes in scope if given. */
+export interface QueryOptions {
+  /** Restricts the search to these paint indexes. */
+  scope?: readonly number[];
+  /** wordsAndCodes also finds XF-1 for FX-1, so use it only where a correction is announced. */
+  corrections?: 'none' | 'words' | 'wordsAndCodes';
+}
+
+/** Finds the paints that match every word of query. */
 export function queryIndex(
   index: SearchIndex,
   query: string,
-  scope?: readonly number[],
+  { scope, corrections = 'words' }: QueryOptions = {},
 ): IndexMatches {
   function findMatches(words: string[], correctionsByWord?: string[][]): RankedPaints | null {
     const wordScores = scoreWords(index, words, correctionsByWord);
@@ -25,20 +32,22 @@ export function queryIndex(
     return ranked?.paintIndexes.length ? ranked : null;
   }
 
-  const readings = getLiteralReadings(query);
-  const queryWords = readings.at(-1);
+  const wordSequences = getWordSequences(query);
+  const queryWords = wordSequences.at(-1);
   if (!queryWords) return NO_MATCHES;
-  for (const reading of uniqWith([...readings, insertMissingSpaces(index, queryWords)], isEqual)) {
-    const matches = findMatches(reading);
+  for (const words of uniqWith([...wordSequences, insertMissingSpaces(index, queryWords)], isEqual)) {
+    const matches = findMatches(words);
     if (matches) return { ...matches, isCorrected: false };
   }
 
-  const transposedWords = correctTransposedCodes(index, queryWords);
+  if (corrections === 'none') return NO_MATCHES;
+
+  const transposedWords = corrections === 'wordsAndCodes' ? correctTransposedCodes(index, queryWords) : queryWords;
   const codeMatches = isEqual(transposedWords, queryWords) ? null : findMatches(transposedWords);
   if (codeMatches) return { ...codeMatches, isCorrected: true };
 
   const correctionsByWord = findCorrectionsByWord(index, queryWords);
-  const hasCorrection = correctionsByWord.some(corrections => corrections.length > 0);
+  const hasCorrection = correctionsByWord.some(spellings => spellings.length > 0);
   const matches = hasCorrection ? findMatches(queryWords, correctionsByWord) : null;
   return matches ? { ...matches, isCorrected: true } : NO_MATCHES;
 }

@@ -1,5 +1,5 @@
 import { NO_MATCHES, queryIndex } from './queryIndex';
-import type { IndexMatches } from './queryIndex';
+import type { IndexMatches, QueryOptions } from './queryIndex';
 import { buildSearchIndex } from './searchIndex';
 import type { Paint } from '../catalog/paint';
 import { memoizeByReference } from '../memoizeByReference';
@@ -10,18 +10,18 @@ const getIndex = memoizeByReference((paints: readonly Paint[]) =>
 );
 
 /** Searches a short array, such as the custom paints, which is indexed on its first query. */
-export function queryPaints(paints: readonly Paint[], query: string): IndexMatches {
-  return paints.length === 0 ? NO_MATCHES : queryIndex(getIndex(paints), query);
+export function queryPaints(paints: readonly Paint[], query: string, options?: QueryOptions): IndexMatches {
+  return paints.length === 0 ? NO_MATCHES : queryIndex(getIndex(paints), query, options);
 }
 
-/** A typing error is forgiven only if neither of two indexes matches the query as it was typed. */
+/** Drops corrected matches if first or second matches the query without a correction. */
 export function removeRedundantCorrections(
   first: IndexMatches,
   second: IndexMatches,
 ): [IndexMatches, IndexMatches] {
-  const hasLiteralMatch = [first, second].some(
+  const hasUncorrectedMatch = [first, second].some(
     matches => matches.paintIndexes.length > 0 && !matches.isCorrected,
   );
-  if (!hasLiteralMatch) return [first, second];
+  if (!hasUncorrectedMatch) return [first, second];
   return [first.isCorrected ? NO_MATCHES : first, second.isCorrected ? NO_MATCHES : second];
 }

@@ -1,12 +1,13 @@
 import { MATCH_SCORE } from './matchScore';
 import type { WordScores } from './scoreWords';
 import type { SearchIndex } from './searchIndex';
+import { isMainBrand } from '../catalog/isMainBrand';
 import type { Paint } from '../catalog/paint';
 
 export interface RankedPaints {
   /** Most relevant first; equally relevant paints keep the order of the indexed array. */
   paintIndexes: readonly number[];
-  /** How many of the first paintIndexes the query identifies by a whole code or standard. */
+  /** How many of the first paintIndexes have a word of the query as a whole code or standard. */
   exactCodeCount: number;
 }
 
@@ -14,6 +15,7 @@ export interface RankedPaints {
 const EXACT_CODE_WEIGHT = 600;
 const MODEL_PAINT_WEIGHT = 300;
 const CURRENT_PAINT_WEIGHT = 3;
+const MAIN_BRAND_WEIGHT = 3;
 const WORD_SCORE_WEIGHT = 2;
 const WHOLE_NAME_WEIGHT = 1;
 
@@ -21,6 +23,7 @@ const WHOLE_NAME_WEIGHT = 1;
 export function getBaseRelevance(paint: Paint): number {
   return (
     (paint.section === 'model' ? MODEL_PAINT_WEIGHT : 0) +
+    (isMainBrand(paint.brand) ? MAIN_BRAND_WEIGHT : 0) +
     (paint.isDiscontinued ? 0 : CURRENT_PAINT_WEIGHT)
   );
 }
@@ -57,15 +60,20 @@ export function rankPaints(
   const firstScores = wordScores[0]!;
   const candidateCount = (scope ?? firstScores).length;
   // A bucket sort: a comparison sort of the 15,000 matches of one letter would take too long.
-  const indexesByRelevance: number[][] = [];
+  const indexesByRelevance = new Map<number, number[]>();
   let exactCodeCount = 0;
   for (let candidate = 0; candidate < candidateCount; candidate++) {
     const paintIndex = scope ? scope[candidate]! : candidate;
     if (firstScores[paintIndex] === 0) continue;
     const relevance = getRelevance(index, wordScores, paintIndex);
-    if (relevance > 0) (indexesByRelevance[relevance] ??= []).push(paintIndex);
+    if (relevance === 0) continue;
+    const bucket = indexesByRelevance.get(relevance);
+    if (bucket) bucket.push(paintIndex);
+    else indexesByRelevance.set(relevance, [paintIndex]);
     if (relevance >= EXACT_CODE_WEIGHT) exactCodeCount++;
   }
-  const buckets = Object.values(indexesByRelevance).reverse();
+  const buckets = Array.from(indexesByRelevance.keys())
+    .sort((first, second) => second - first)
+    .map(relevance => indexesByRelevance.get(relevance)!);
   return { paintIndexes: ([] as number[]).concat(...buckets), exactCodeCount };
 }

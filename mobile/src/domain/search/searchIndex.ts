@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import { memoizeByReference } from '../memoizeByReference';
 import {
   countMainNameWords,
@@ -13,7 +15,8 @@ import type { PostingsByTerm, TermTable } from './termTable';
 import { buildAllPaints } from '../catalog/buildAllPaints';
 import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';
-import { splitWords } from '../paintText/normalize';
+import { tokenize } from '../paintText/tokenize';
+import { getAllPaintNames } from '../catalog/paintNames';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 /** A JSON value that indexes an array of paints. */
@@ -28,6 +31,12 @@ export interface SearchIndex {
   typeRunStarts: readonly number[];
   nameWordCounts: readonly number[];
   baseRelevances: readonly number[];
+}
+
+export interface IndexedCatalog {
+  catalog: Catalog;
+  /** Indexes catalog.getAllPaints(), so a run of paints is an element of catalog.types. */
+  index: SearchIndex;
 }
 
 const PAINT_COUNT_PER_STEP = 50;
@@ -57,14 +66,13 @@ function* forEachPaint(
 }
 
 export function* buildSearchIndex(paints: readonly Paint[]): SlicedTask<SearchIndex> {
-  const wordsOfNames: string[][] = [];
-  const vocabulary = new Map<string, number>();
+  const getTokens = memoize(tokenize);
+  const wordCounts = new Map<string, number>();
   const nameWordCounts: number[] = [];
   yield* forEachPaint(paints, 0, paint => {
-    const nameWords = splitWords(paint.name);
-    wordsOfNames.push(nameWords);
-    nameWords.forEach(word => vocabulary.set(word, (vocabulary.get(word) ?? 0) + 1));
-    nameWordCounts.push(countMainNameWords(paint.name));
+    const tokens = getTokens(paint.name);
+    tokens.forEach(({ key }) => wordCounts.set(key, (wordCounts.get(key) ?? 0) + 1));
+    nameWordCounts.push(countMainNameWords(tokens));
   });
 
   const paintPostings: PostingsByTerm = new Map();
@@ -74,12 +82,12 @@ export function* buildSearchIndex(paints: readonly Paint[]): SlicedTask<SearchIn
   yield* forEachPaint(paints, 0.2, (paint, paintIndex) => {
     const previousPaint = paints[paintIndex - 1];
     if (paint.brand !== previousPaint?.brand || paint.type !== previousPaint.type) {
-      addPostings(typePostings, extractTypeTerms(paint, vocabulary), typeRunStarts.length);
+      addPostings(typePostings, extractTypeTerms(paint, wordCounts), typeRunStarts.length);
       typeRunStarts.push(paintIndex);
     }
     addPostings(
       paintPostings,
-      extractPaintTerms(paint, wordsOfNames[paintIndex]!, vocabulary),
+      extractPaintTerms(paint, getAllPaintNames(paint).map(name => getTokens(name)), wordCounts),
       paintIndex,
     );
     addPostings(attributePostings, getAttributeTerms(paint.attributeKeys), paintIndex);

@@ -4,21 +4,15 @@ import type { IndexMatches } from './queryIndex';
 import { queryPaints, removeRedundantCorrections } from './queryPaints';
 import { EMPTY_SEARCH_FILTER, matchesFilter } from './searchFilter';
 import type { SearchFilter } from './searchFilter';
-import type { SearchIndex } from './searchIndex';
+import { identifyPaints } from './identifyPaints';
+import type { IndexedCatalog, SearchIndex } from './searchIndex';
 import type { Catalog } from '../catalog/catalog';
-import type { Paint } from '../catalog/paint';
-import { normalizeCode } from '../paintText/normalize';
-
-export interface IndexedCatalog {
-  catalog: Catalog;
-  /** Indexes catalog.getAllPaints(). */
-  index: SearchIndex;
-}
+import type { Brand, Paint } from '../catalog/paint';
 
 /** The user's paints in the form that a search reads for every match. */
 interface SearchInventory {
   customPaints: readonly Paint[];
-  ownedCustomPaints: ReadonlySet<Paint>;
+  ownedPaints: ReadonlySet<Paint>;
   /** For the index of each variant of an owned paint, the variant that is owned. */
   ownedVariantByIndex: ReadonlyMap<number, Paint>;
 }
@@ -32,20 +26,20 @@ export interface SearchOptions {
 }
 
 export interface SearchResult {
-  /** One paint for each variant group: the owned variant, or else the best match. */
+  /** The matches that pass the filter, one for each variant group: the owned variant if any. */
   paints: Paint[];
-  /** How many of the first paints the query identifies by a whole code, standard or barcode. */
-  exactCodeCount: number;
+  /** The paints that the query identifies, whatever the filter. Those that pass it lead paints. */
+  exactPaints: Paint[];
+  /** The brands of which the query is the name. */
+  brands: Brand[];
   isCorrected: boolean;
 }
 
 type GetIndexes = (matches: IndexMatches) => readonly number[];
 
-const BARCODE_PATTERN = /^\d{7,13}$/;
-
 const EMPTY_SEARCH_INVENTORY: SearchInventory = {
   customPaints: [],
-  ownedCustomPaints: new Set(),
+  ownedPaints: new Set(),
   ownedVariantByIndex: new Map(),
 };
 
@@ -58,21 +52,23 @@ export function buildSearchInventory(
   ownedPaints.forEach(paint =>
     catalog.getVariantIndexes(paint).forEach(index => ownedVariantByIndex.set(index, paint)),
   );
-  const ownedCustomPaints = new Set(ownedPaints.filter(paint => paint.type === null));
-  return { customPaints, ownedCustomPaints, ownedVariantByIndex };
+  return { customPaints, ownedPaints: new Set(ownedPaints), ownedVariantByIndex };
 }
 
-export function queryCatalog(
-  { catalog, index }: IndexedCatalog,
+/** A query that identifies a paint needs no correction. */
+function findMatches(
+  index: SearchIndex,
+  customPaints: readonly Paint[],
   query: string,
-  scope?: readonly number[],
-): IndexMatches {
-  const barcodeIndexes = BARCODE_PATTERN.test(normalizeCode(query))
-    ? catalog.getPaintsWithBarcode(query).map(paint => catalog.getPaintIndex(paint.id)!)
-    : [];
-  if (barcodeIndexes.length === 0) return queryIndex(index, query, scope);
-  const paintIndexes = barcodeIndexes.filter(paintIndex => scope?.includes(paintIndex) ?? true);
-  return { paintIndexes, exactCodeCount: paintIndexes.length, isCorrected: false };
+  isIdentified: boolean,
+): [catalogMatches: IndexMatches, customMatches: IndexMatches] {
+  const options = { corrections: isIdentified ? 'none' : 'wordsAndCodes' } as const;
+  const fullMatches = queryIndex(index, query, options);
+  const needsPartialMatches = !isIdentified && fullMatches.paintIndexes.length === 0;
+  return removeRedundantCorrections(
+    needsPartialMatches ? findPartialMatches(index, query) : fullMatches,
+    queryPaints(customPaints, query, options),
+  );
 }
 
 /** Searches the catalog and the custom paints by name, code, brand, type, standard or barcode. */
@@ -83,13 +79,13 @@ export function searchPaints(
 ): SearchResult {
   const { catalog, index } = indexedCatalog;
   const { maxResultCount, filter = EMPTY_SEARCH_FILTER, isStashFirst = false } = options;
-  const { customPaints, ownedCustomPaints, ownedVariantByIndex } =
+  const { customPaints, ownedPaints, ownedVariantByIndex } =
     options.inventory ?? EMPTY_SEARCH_INVENTORY;
-  const fullMatches = queryCatalog(indexedCatalog, query);
-  const [catalogMatches, customMatches] = removeRedundantCorrections(
-    fullMatches.paintIndexes.length > 0 ? fullMatches : findPartialMatches(index, query),
-    queryPaints(customPaints, query),
+  const { paints: identifiedPaints, conflictingPaints, brands } = identifyPaints(indexedCatalog, query, customPaints);
+  const exactPaints = identifiedPaints.map(
+    paint => ownedVariantByIndex.get(catalog.getPaintIndex(paint.id) ?? -1) ?? paint,
   );
+  const [catalogMatches, customMatches] = findMatches(index, customPaints, query, exactPaints.length > 0);
 
   const paintByGroupId = new Map<string, Paint>();
   function addPaint(paint: Paint): void {
@@ -97,7 +93,7 @@ export function searchPaints(
   }
   function addMatches(getIndexes: GetIndexes, isOwnedRequired: boolean): void {
     for (const paint of getIndexes(customMatches).map(paintIndex => customPaints[paintIndex]!)) {
-      const isOwned = ownedCustomPaints.has(paint);
+      const isOwned = ownedPaints.has(paint);
       if ((isOwned || !isOwnedRequired) && matchesFilter(filter, paint, isOwned)) addPaint(paint);
     }
     for (const paintIndex of getIndexes(catalogMatches)) {
@@ -113,12 +109,13 @@ export function searchPaints(
     if (filter.ownership !== 'owned') addMatches(getIndexes, false);
   }
 
+  exactPaints.concat(conflictingPaints).filter(paint => matchesFilter(filter, paint, ownedPaints.has(paint))).forEach(addPaint);
   addTier(matches => matches.paintIndexes.slice(0, matches.exactCodeCount));
-  const exactCodeCount = paintByGroupId.size;
   addTier(matches => matches.paintIndexes);
   return {
     paints: Array.from(paintByGroupId.values()).slice(0, maxResultCount),
-    exactCodeCount,
-    isCorrected: catalogMatches.isCorrected || customMatches.isCorrected,
+    exactPaints,
+    brands,
+    isCorrected: conflictingPaints.length > 0 || catalogMatches.isCorrected || customMatches.isCorrected,
   };
 }

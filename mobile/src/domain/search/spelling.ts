@@ -7,7 +7,9 @@ import { findTypoCorrections, isTypoOf, transposeLetters } from '../paintText/ty
 
 const MIN_CORRECTED_WORD_LENGTH = 3;
 const MIN_SPLIT_PART_LENGTH = 3;
-const LETTERS_THEN_DIGITS_PATTERN = /^(\D{2,})(\d+)$/;
+/** Fewer letters are the prefix of a code, which as a word would match longer prefixes. */
+const LETTERS_THEN_DIGITS_PATTERN = /^(\D{4,})(\d+)$/;
+const DIGIT_PATTERN = /\d/;
 const SPACED_CODE_PATTERN = /\b([a-z]{2,4}) ?(\d+)\b/g;
 const DOUBLED_LETTER_PATTERN = /([a-z])\1/;
 const FINAL_LETTER_PATTERN = /\D$/;
@@ -75,12 +77,15 @@ function findCorrections(index: SearchIndex, word: string): string[] {
   ];
 }
 
-/** Corrects the words that the index does not know, or all words if it knows each of them. */
+/**
+ * Corrects the words that the index lacks, or all words if it has each of them. A code is never
+ * corrected, because X-18 and XF-18 are different paints.
+ */
 export function findCorrectionsByWord(index: SearchIndex, words: readonly string[]): string[][] {
   const unknownWords = words.filter(word => !isKnownWord(index, word));
-  const suspectWords = unknownWords.length > 0 ? unknownWords : words;
+  const correctableWords = unknownWords.length > 0 ? unknownWords : words;
   return words.map(word =>
-    suspectWords.includes(word) && word.length >= MIN_CORRECTED_WORD_LENGTH
+    correctableWords.includes(word) && !DIGIT_PATTERN.test(word) && word.length >= MIN_CORRECTED_WORD_LENGTH
       ? findCorrections(index, removeLeadingZeros(word))
       : [],
   );

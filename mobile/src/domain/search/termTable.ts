@@ -47,16 +47,32 @@ export function* buildTermTable(
   return { terms, offsets, postings };
 }
 
-/** Returns the index of the first term that is not less than text. */
-function findLowerBound(terms: readonly string[], text: string): number {
-  let low = 0;
-  let high = terms.length;
+/** Returns the first index from low up to high whose element is not less than value. */
+function findLowerBound<Value>(
+  sortedValues: readonly Value[],
+  value: Value,
+  low = 0,
+  high = sortedValues.length,
+): number {
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (terms[middle]! < text) low = middle + 1;
+    if (sortedValues[middle]! < value) low = middle + 1;
     else high = middle;
   }
   return low;
+}
+
+/** Returns the postings of the whole term from minPosting up to, but not including, maxPosting. */
+export function getPostings(
+  { terms, offsets, postings }: TermTable,
+  term: string,
+  minPosting = 0,
+  maxPosting = Infinity,
+): number[] {
+  const termIndex = findLowerBound(terms, term);
+  if (terms[termIndex] !== term) return [];
+  const end = findLowerBound(postings, maxPosting, offsets[termIndex], offsets[termIndex + 1]);
+  return postings.slice(findLowerBound(postings, minPosting, offsets[termIndex], end), end);
 }
 
 export function hasTermWithPrefix({ terms }: TermTable, prefix: string): boolean {

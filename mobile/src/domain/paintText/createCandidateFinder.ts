@@ -1,0 +1,105 @@
+import { memoize, uniq } from 'es-toolkit';
+
+import type { CatalogLookup } from './catalogLookup';
+import { CODE_MATCH, comparePaint, hasName } from './comparePaint';
+import type { Candidate } from './comparePaint';
+import { hasBrandConflict } from './conflicts';
+import { getImpliedTypes } from './labelSpans';
+import { buildPaintKeys } from './paintKeys';
+import { isCodeOrNumber } from './parseQuery';
+import type { PaintQuery } from './parseQuery';
+import type { Catalog, IndexRange } from '../catalog/catalog';
+
+export interface CandidateSet {
+  /** The paints that share a code or a whole name with the query, in the catalog's order. */
+  candidates: Candidate[];
+  /** Whether so many paints have the longest name in the query that only the first were compared. */
+  isTruncated: boolean;
+}
+
+/** Searches the given brands, or the whole catalog if brandIds is empty. */
+type FindCandidates = (query: PaintQuery, brandIds: readonly string[]) => CandidateSet;
+
+const MIN_BARCODE_LENGTH = 7;
+const MAX_NAME_TERM_COUNT = 10;
+const MAX_UNBRANDED_NAME_COUNT = 24;
+
+function isRelevant(candidate: Candidate, query: PaintQuery): boolean {
+  if (hasBrandConflict(candidate, query)) return candidate.codeTerm?.span.kind === 'code';
+  return candidate.codeTerm !== undefined || hasName(candidate);
+}
+
+/** Whether no name can describe the query better. */
+function isConclusive({ codeMatch, otherTerms }: Candidate): boolean {
+  return codeMatch > CODE_MATCH.number && otherTerms.length === 0;
+}
+
+export function createCandidateFinder(catalog: Catalog, lookup: CatalogLookup): FindCandidates {
+  const wholeCatalog = { start: 0, end: catalog.paintCount };
+  const getPaintKeys = memoize((paintIndex: number) => buildPaintKeys(catalog.getPaintAt(paintIndex)));
+
+  function findByBarcode(digits: string): number[] {
+    if (digits.length < MIN_BARCODE_LENGTH) return [];
+    return catalog.getPaintsWithBarcode(digits).map(paint => catalog.getPaintIndex(paint.id)!);
+  }
+
+  /** The number of a code, such as 12 for H12, counts only within scopes. */
+  function findByCodes({ terms }: PaintQuery, scopes: IndexRange[], hasBrand: boolean): number[] {
+    return terms
+      .filter(term => isCodeOrNumber(term.span))
+      .flatMap(({ span: { kind, key } }) => [
+        ...(kind === 'number' ? findByBarcode(key) : []),
+        ...(hasBrand ? [] : lookup.findByCode(key, wholeCatalog)),
+        ...scopes.flatMap(scope => lookup.findByTerm(key, scope)),
+      ]);
+  }
+
+  /** Returns the key of each run of terms that is a name in the catalog, longest first. */
+  function findNameKeys({ terms }: PaintQuery): string[] {
+    const termKeys = terms.map(term => term.nameKey).filter(key => key !== '');
+    const nameKeys: string[] = [];
+    termKeys.forEach((_, start) => {
+      let nameKey = '';
+      for (const termKey of termKeys.slice(start, start + MAX_NAME_TERM_COUNT)) {
+        nameKey += termKey;
+        if (!lookup.hasNamePrefix(nameKey)) break;
+        nameKeys.push(nameKey);
+      }
+    });
+    return nameKeys.sort((first, second) => second.length - first.length);
+  }
+
+  /** Returns one non-empty list for each name and standard in query, the longest name first. */
+  function findByNames(query: PaintQuery, ranges: IndexRange[]): number[][] {
+    const standards = query.terms.filter(({ span }) => span.kind === 'standard');
+    return [
+      ...findNameKeys(query).map(key => ranges.flatMap(range => lookup.findByName(key, range))),
+      ...standards.map(({ span }) => ranges.flatMap(range => lookup.findByTerm(span.key, range))),
+    ].filter(paintIndexes => paintIndexes.length > 0);
+  }
+
+  function comparePaints(query: PaintQuery, paintIndexes: number[]): Candidate[] {
+    return uniq(paintIndexes)
+      .sort((first, second) => first - second)
+      .map(paintIndex => comparePaint(query, getPaintKeys(paintIndex)))
+      .filter(candidate => isRelevant(candidate, query));
+  }
+
+  return function findCandidates(query, brandIds) {
+    const hasBrand = brandIds.length > 0;
+    const scopes = hasBrand
+      ? brandIds.map(brandId => lookup.getBrandRange(brandId))
+      : query.terms.flatMap(term => getImpliedTypes(term.span)).map(type => catalog.getIndexRangeOfType(type.id));
+    const codeIndexes = findByCodes(query, scopes, hasBrand);
+    const candidates = comparePaints(query, codeIndexes);
+    if (candidates.some(isConclusive)) return { candidates, isTruncated: false };
+
+    const indexLists = findByNames(query, hasBrand ? scopes : [...scopes, wholeCatalog]);
+    const maxCount = hasBrand ? Infinity : MAX_UNBRANDED_NAME_COUNT;
+    const nameIndexes = indexLists.flatMap(indexes => indexes.slice(0, maxCount)).slice(0, maxCount);
+    return {
+      candidates: comparePaints(query, codeIndexes.concat(nameIndexes)),
+      isTruncated: (indexLists[0]?.length ?? 0) > maxCount,
+    };
+  };
+}

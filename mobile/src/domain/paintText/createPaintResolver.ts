@@ -1,0 +1,125 @@
+import { memoize } from 'es-toolkit';
+
+import { createCatalogLookup } from './catalogLookup';
+import { createCandidateFinder } from './createCandidateFinder';
+import { decideResolution } from './decideResolution';
+import { labelSpans } from './labelSpans';
+import type { Span } from './labelSpans';
+import { getCanonicalWords } from './parseName';
+import { parseQuery } from './parseQuery';
+import type { PaintContext, PaintQuery } from './parseQuery';
+import { isIdentified, UNKNOWN_RESOLUTION } from './resolution';
+import type { Resolution } from './resolution';
+import { resolveBrand } from './resolveBrand';
+import type { BrandResolution } from './resolveBrand';
+import { addRenamedPaints, addSimilarNames } from './similarPaints';
+import type { IndexedCatalog } from '../search/searchIndex';
+
+/** The cells of a table row. code and name may each hold both a code and a name. */
+export interface PaintCells {
+  brand?: string;
+  /** A range or a binder, in the user's words. */
+  range?: string;
+  code?: string;
+  name?: string;
+  barcode?: string;
+  volumeMl?: number | null;
+}
+
+export interface PaintResolver {
+  labelSpans(text: string): Span[];
+  /** Returns null unless text names a brand of the catalog, or a range of only one brand. */
+  resolveBrand(text: string): BrandResolution | null;
+  /** Resolves the text of one paint. Quantities, prices and ratios in it are ignored. */
+  resolveText(text: string, context?: PaintContext): Resolution;
+  /** Like resolveText, for the part of a line's spans that concerns one paint. */
+  resolveSpans(spans: readonly Span[], context?: PaintContext): Resolution;
+  /** A brand cell that resolveBrand rejects makes the row unknown, unless its barcode is known. */
+  resolveCells(cells: PaintCells, context?: PaintContext): Resolution;
+}
+
+interface ResolverOptions {
+  /** Whether an unresolved name is searched for, which takes about as long as 30 resolutions. */
+  includesSimilarNames?: boolean;
+}
+
+/** A longer text is prose or a list. The limit bounds the time of one resolution. */
+const MAX_TERM_COUNT = 40;
+
+/** The resolver caches what it has compared, so create one for each import or screen. */
+export function createPaintResolver(indexedCatalog: IndexedCatalog, { includesSimilarNames = true }: ResolverOptions = {}): PaintResolver {
+  const { catalog } = indexedCatalog;
+  const lookup = createCatalogLookup(indexedCatalog);
+  const findCandidates = createCandidateFinder(catalog, lookup);
+  const resolveBrandText = memoize((text: string) => resolveBrand(text, lookup));
+  const getRangeWords = memoize(getCanonicalWords);
+  const labelText = (text = ''): Span[] => (text === '' ? [] : labelSpans(text, lookup));
+
+  /** An empty brandIds stands for the whole catalog. */
+  function resolveInBrands(query: PaintQuery, brandIds: readonly string[]): Resolution {
+    const resolution = decideResolution(query, findCandidates(query, brandIds), catalog);
+    if (brandIds.length > 0 || !isIdentified(resolution) || resolution.otherSpans.length === 0) {
+      return resolution;
+    }
+    // Only a search within the brand compares all of its names with otherSpans.
+    const brandResolution = resolveInBrands(query, [resolution.paints[0]!.brand.id]);
+    return isIdentified(brandResolution) ? resolution : brandResolution;
+  }
+
+  /** Tries the stated brands, then the context's, then the whole catalog. */
+  function resolveQuery(query: PaintQuery): Resolution {
+    if (query.terms.length === 0 || query.terms.length > MAX_TERM_COUNT) return UNKNOWN_RESOLUTION;
+    const brandScopes = [query.brandIds, query.context.brandIds ?? []].filter(ids => ids.length > 0);
+    const resolutions: Resolution[] = [];
+    for (const brandIds of [...brandScopes, []]) {
+      const resolution = resolveInBrands(query, brandIds);
+      if (isIdentified(resolution)) return addRenamedPaints(resolution, query, catalog, lookup);
+      resolutions.push(resolution);
+    }
+    const resolution = resolutions.find(({ status }) => status !== 'unknown') ?? UNKNOWN_RESOLUTION;
+    return includesSimilarNames ? addSimilarNames(resolution, query, indexedCatalog, lookup) : resolution;
+  }
+
+  /** In "Golden Yellow" the art brand Golden is the first word of a model paint's name. */
+  function isStartOfName(span: Span, nextSpan: Span | undefined): boolean {
+    if (span.kind !== 'brand' || nextSpan?.kind !== 'word') return false;
+    const { start } = catalog.getIndexRangeOfType(span.types[0]!.id);
+    const nameKey = span.words.concat(nextSpan.words).join('');
+    return catalog.getPaintAt(start).section !== 'model' && lookup.hasNamePrefix(nameKey);
+  }
+
+  function unlabelBrandsInNames(spans: readonly Span[]): Span[] {
+    return spans.map((span, index) =>
+      isStartOfName(span, spans[index + 1]) ? { ...span, kind: 'word', types: [] } : span,
+    );
+  }
+
+  function resolveSpans(spans: readonly Span[], context: PaintContext = {}): Resolution {
+    return resolveQuery(parseQuery(unlabelBrandsInNames(spans), context));
+  }
+
+  function resolveCells(cells: PaintCells, context: PaintContext = {}): Resolution {
+    const barcodeResolution = cells.barcode ? resolveSpans(labelText(cells.barcode)) : null;
+    if (barcodeResolution?.status === 'matched') return barcodeResolution;
+    const brand = cells.brand ? resolveBrandText(cells.brand) : undefined;
+    if (brand === null) return UNKNOWN_RESOLUTION;
+
+    const codeSpans = labelText(cells.code);
+    const spans = unlabelBrandsInNames(codeSpans.concat(labelText(cells.name)));
+    return resolveQuery(
+      parseQuery(brand ? [brand.span, ...spans] : spans, context, {
+        codeSpan: codeSpans.length === 1 && codeSpans[0]!.kind === 'number' ? codeSpans[0] : undefined,
+        rangeWords: getRangeWords(cells.range ?? '').concat(brand?.rangeWords ?? []),
+        volumeMl: cells.volumeMl,
+      }),
+    );
+  }
+
+  return {
+    labelSpans: labelText,
+    resolveBrand: resolveBrandText,
+    resolveText: (text, context) => resolveSpans(labelText(text), context),
+    resolveSpans,
+    resolveCells,
+  };
+}

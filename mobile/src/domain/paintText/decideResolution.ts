@@ -1,0 +1,81 @@
+import { uniqBy } from 'es-toolkit';
+
+import { checkEvidence, isBrandStated } from './checkEvidence';
+import type { CandidateSet } from './createCandidateFinder';
+import { hasName } from './comparePaint';
+import type { Candidate } from './comparePaint';
+import { hasConflict } from './conflicts';
+import type { PaintQuery } from './parseQuery';
+import { UNKNOWN_RESOLUTION } from './resolution';
+import type { AmbiguityReason, Resolution } from './resolution';
+import { isSameColor, keepBestEvidence, selectCandidates } from './selectCandidates';
+import type { Catalog } from '../catalog/catalog';
+
+/** Returns the paints of best's brand that are named by text which does not describe best. */
+function findOtherNamedPaints(best: Candidate, candidates: Candidate[]): Candidate[] {
+  const isConfirmed = best.codeTerm !== undefined && hasName(best);
+  return candidates.filter(
+    other =>
+      other.nameTerms.some(term => best.otherTerms.includes(term)) &&
+      other.paint.brand === best.paint.brand &&
+      !isSameColor(best, other) &&
+      (!isConfirmed || best.nameTerms.every(term => other.nameTerms.includes(term))),
+  );
+}
+
+/** Returns the paints that fit all but best's code: Humbrol 21 for "Humbrol 33 Gloss Black". */
+function findPaintsWithOtherCode(best: Candidate, candidates: Candidate[]): Candidate[] {
+  return candidates.filter(
+    other =>
+      hasName(other) &&
+      other.paint.brand === best.paint.brand &&
+      other.otherTerms.length === 1 &&
+      other.otherTerms[0] === best.codeTerm,
+  );
+}
+
+function checkCount(selected: Candidate[]): AmbiguityReason | null {
+  if (selected.length === 1) return null;
+  const differsOnlyInBinder =
+    selected.every(other => other.paint.binder !== null && isSameColor(selected[0]!, other)) &&
+    uniqBy(selected, ({ paint }) => paint.binder).length === selected.length;
+  return differsOnlyInBinder ? 'binder' : 'severalPaints';
+}
+
+/** A code decides before a name, unless a name includes it, as `Ocean gray 2` and `XV-88` do. */
+function selectBest(candidates: Candidate[], query: PaintQuery): Candidate[] {
+  const completeCandidates = candidates.filter(({ otherTerms }) => otherTerms.length === 0);
+  const codeCandidates = candidates.filter(
+    candidate =>
+      candidate.codeTerm?.isCode &&
+      (candidate.codeTerm.span.kind === 'code' || isBrandStated(candidate, query)),
+  );
+  const groups = [completeCandidates, codeCandidates];
+  return selectCandidates(groups.find(group => group.length > 0) ?? candidates, query);
+}
+
+/** A query is matched only if one paint fits every part of it that concerns a paint. */
+export function decideResolution(query: PaintQuery, set: CandidateSet, catalog: Catalog): Resolution {
+  const { candidates } = set;
+  const selected = selectBest(candidates, query);
+  const best = keepBestEvidence(selected, query)[0];
+  if (!best) return UNKNOWN_RESOLUTION;
+
+  const conflicting =
+    best.otherTerms.length > 0
+      ? [...findOtherNamedPaints(best, candidates), ...findPaintsWithOtherCode(best, candidates)]
+      : [];
+  const isConflicting =
+    conflicting.length > 0 || hasConflict(best, query, catalog.getTypesOfBrand(best.paint.brand.id));
+  const reason =
+    checkEvidence(best, query, set, catalog) ?? (isConflicting ? 'conflict' : checkCount(selected));
+  const paints = selected.concat(selectCandidates(conflicting, query)).map(({ paint }) => paint);
+  return {
+    status: reason ? 'ambiguous' : 'matched',
+    reason,
+    paints: reason ? uniqBy(paints, paint => paint.variantGroupId) : paints,
+    hasCode: best.codeTerm !== undefined,
+    hasName: hasName(best),
+    otherSpans: best.otherTerms.map(term => term.span),
+  };
+}

@@ -1,0 +1,44 @@
+import type { Span } from './labelSpans';
+import type { Paint } from '../catalog/paint';
+
+/** Why a text is ambiguous. */
+export type AmbiguityReason =
+  /** One code of one brand, which exists in several binders. */
+  | 'binder'
+  /** Each of the paints fits the whole text, as H12 and C12 fit "Gunze 12". */
+  | 'severalPaints'
+  /** Parts of the text contradict each other, as in "XF-56 Flat Aluminum". */
+  | 'conflict'
+  /** The number or name needs a brand, or belongs to another brand than the context's. */
+  | 'missingBrand'
+  /** A number among words that are not its name, as in a title or a step. */
+  | 'numberInText'
+  /** The paints only resemble the name. */
+  | 'similarName';
+
+export interface Resolution {
+  status: 'matched' | 'ambiguous' | 'unknown';
+  /** null unless status is ambiguous. */
+  reason: AmbiguityReason | null;
+  /** One for each variant group, best first: one if matched, none if unknown. */
+  paints: Paint[];
+  /** Whether the text has the code, and a whole name, of paints[0]. */
+  hasCode: boolean;
+  hasName: boolean;
+  /** The words, codes and numbers that do not describe paints[0], such as a usage. */
+  otherSpans: Span[];
+}
+
+export const UNKNOWN_RESOLUTION: Resolution = {
+  status: 'unknown',
+  reason: null,
+  paints: [],
+  hasCode: false,
+  hasName: false,
+  otherSpans: [],
+};
+
+/** Whether the text certainly means one of resolution.paints. */
+export function isIdentified({ status, reason }: Resolution): boolean {
+  return status === 'matched' || reason === 'binder' || reason === 'severalPaints';
+}

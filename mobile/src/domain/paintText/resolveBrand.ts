@@ -1,0 +1,74 @@
+import { getBrandIds } from './catalogLookup';
+import type { CatalogLookup } from './catalogLookup';
+import { getImpliedRangeWords, labelSpans } from './labelSpans';
+import type { Span } from './labelSpans';
+import { getTypeWords } from './paintKeys';
+import { findTypoCorrections } from './typos';
+import { STOP_WORDS } from './vocabulary';
+import type { PaintType } from '../catalog/paint';
+
+/** A brand cell or a heading. It can be passed as a PaintContext. */
+export interface BrandResolution {
+  /** Several when brands share an alias, as AK's two do. */
+  brandIds: string[];
+  /** The ranges that the text names; empty if it names none. */
+  typeIds: string[];
+  /** Whether the text has more than a brand and a range, as "Tamiya XF-1" has. */
+  hasOtherText: boolean;
+  /** Whether the brand follows only from the name of a range, as in "Model Air". */
+  isImplied: boolean;
+  /** The brand as one span, and the canonical words of the remaining text. */
+  span: Span;
+  rangeWords: string[];
+}
+
+const MIN_CORRECTED_KEY_LENGTH = 5;
+
+function findTypesOfMisspelledBrand(key: string, lookup: CatalogLookup): readonly PaintType[] {
+  if (key.length < MIN_CORRECTED_KEY_LENGTH) return [];
+  return findTypoCorrections(key, prefix => lookup.hasPhrasePrefix('brand', prefix))
+    .filter(correction => correction[0] === key[0])
+    .flatMap(correction => lookup.findTypes('brand', correction));
+}
+
+/** Returns the types with all of words, or only those with no other word if there are such. */
+function selectTypes(types: readonly PaintType[], words: string[], lookup: CatalogLookup): PaintType[] {
+  if (words.every(word => STOP_WORDS.has(word))) return [];
+  const namedTypes = lookup.findTypes('range', words.join('')).filter(type => types.includes(type));
+  if (namedTypes.length > 0) return namedTypes;
+  return types.filter(type =>
+    words.every(word => STOP_WORDS.has(word) || getTypeWords(type).includes(word)),
+  );
+}
+
+/** Returns the spans that name the brand, and its types. A range of one brand takes no span. */
+function findBrand(spans: Span[], lookup: CatalogLookup): { brandSpans: Span[]; types: readonly PaintType[] } {
+  const brandSpan = spans.find(span => span.kind === 'brand');
+  if (brandSpan) return { brandSpans: [brandSpan], types: brandSpan.types };
+  for (const brandSpans of [spans, spans.slice(0, 1)]) {
+    const types = findTypesOfMisspelledBrand(brandSpans.map(span => span.key).join(''), lookup);
+    if (types.length > 0) return { brandSpans, types };
+  }
+  const words = spans.flatMap(span => span.words);
+  const brandIds = getBrandIds(selectTypes(lookup.findTypesWithWords(words), words, lookup));
+  return { brandSpans: [], types: brandIds.length === 1 ? lookup.getTypesOfBrand(brandIds[0]!) : [] };
+}
+
+/** Resolves text by a brand's name or alias, that name with one typo, or the name of a range. */
+export function resolveBrand(text: string, lookup: CatalogLookup): BrandResolution | null {
+  const spans = labelSpans(text, lookup);
+  const { brandSpans, types } = findBrand(spans, lookup);
+  if (types.length === 0) return null;
+
+  const span: Span = { ...(brandSpans[0] ?? spans[0]!), kind: 'brand', types };
+  const rangeWords = spans.filter(other => !brandSpans.includes(other)).flatMap(other => other.words);
+  const rangeTypes = selectTypes(types, getImpliedRangeWords(span).concat(rangeWords), lookup);
+  return {
+    brandIds: getBrandIds(types),
+    typeIds: rangeTypes.map(type => type.id),
+    hasOtherText: rangeTypes.length === 0 && !rangeWords.every(word => STOP_WORDS.has(word)),
+    isImplied: brandSpans.length === 0,
+    span,
+    rangeWords,
+  };
+}

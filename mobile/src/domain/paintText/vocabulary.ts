@@ -1,0 +1,107 @@
+import { compactText } from './normalize';
+
+/** A brand that a nickname stands for, and optionally one of its ranges. */
+interface Nickname {
+  brandName: string;
+  rangeName?: string;
+  /** The nickname applies only before a number, as in MM1749. */
+  isCodePrefix?: boolean;
+}
+
+function parseWordList(text: string): string[] {
+  return text.split(' ').map(compactText);
+}
+
+/** Abbreviations, and translations from German, French, Spanish and Japanese (model-labelled). */
+const SYNONYMS_BY_CANONICAL_WORD = {
+  black: 'blk schwarz noir negro ブラック 黒',
+  white: 'wht weiß blanc blanco ホワイト 白',
+  gray: 'grau gris グレー グレイ',
+  red: 'rot rouge rojo レッド 赤',
+  green: 'grn grün vert verde グリーン 緑',
+  blue: 'blau bleu azul ブルー 青',
+  yellow: 'gelb jaune amarillo イエロー 黄',
+  brown: 'brn braun brun marrón ブラウン 茶',
+  silver: 'silber argent plata シルバー 銀',
+  dark: 'dk drk',
+  light: 'lt',
+  medium: 'med',
+  matt: 'flat mat mate フラット つや消し',
+  satin: 'semigloss semimatt silk silky seidenmatt satiné satinado 半光沢',
+  gloss: 'glossy glänzend brillant brillante 光沢',
+  acrylic: 'acryl acrylique acrílico acrílica アクリル 水性',
+  enamel: 'email emaille esmalte エナメル',
+  lacquer: 'lack laque laca ラッカー',
+  spray: 'aerosol bombe スプレー',
+  air: 'airbrush',
+  primer: 'prime',
+  wash: 'washes',
+  fluorescent: 'fluo fluor',
+  '3rd': '3g 3gen',
+};
+
+const CANONICAL_WORD_BY_SYNONYM = new Map(
+  Object.entries(SYNONYMS_BY_CANONICAL_WORD).flatMap(([canonicalWord, synonyms]) =>
+    parseWordList(synonyms).map(synonym => [synonym, canonicalWord] as const),
+  ),
+);
+
+/** The catalog supplies the aliases of brands. Most of these add a range or start a shop's code. */
+export const NICKNAME_BY_KEY = new Map<string, Nickname>([
+  ['vmc', { brandName: 'Vallejo', rangeName: 'Model Color' }],
+  ['vma', { brandName: 'Vallejo', rangeName: 'Model Air' }],
+  ['vgc', { brandName: 'Vallejo', rangeName: 'Game Color' }],
+  ['vga', { brandName: 'Vallejo', rangeName: 'Game Air' }],
+  ['mrcolor', { brandName: 'Mr Hobby', rangeName: 'Mr Color' }],
+  ['aqueous', { brandName: 'Mr Hobby', rangeName: 'Aqueous Hobby Color' }],
+  [compactText('ガイア'), { brandName: 'Gaianotes' }],
+  [compactText('ガイアカラー'), { brandName: 'Gaianotes' }],
+  ['fanatic', { brandName: 'Army Painter', rangeName: 'Fanatic' }],
+  ['modelmaster', { brandName: 'Testors', rangeName: 'Model Master' }],
+  ['mm', { brandName: 'Testors', rangeName: 'Model Master', isCodePrefix: true }],
+  ['tes', { brandName: 'Testors', isCodePrefix: true }],
+  ['av', { brandName: 'Vallejo', isCodePrefix: true }],
+  ['val', { brandName: 'Vallejo', isCodePrefix: true }],
+  ['vj', { brandName: 'Vallejo', isCodePrefix: true }],
+  ['hum', { brandName: 'Humbrol', isCodePrefix: true }],
+  ['rev', { brandName: 'Revell', isCodePrefix: true }],
+  ['tam', { brandName: 'Tamiya', isCodePrefix: true }],
+]);
+
+export const COLOR_WORDS = new Set(
+  parseWordList(
+    'black white gray red green blue yellow brown orange pink purple violet olive silver gold',
+  ),
+);
+const SHADE_WORDS = new Set(parseWordList('light dark medium pale deep bright'));
+export const FINISH_WORDS = new Set(parseWordList('matt satin gloss metallic'));
+export const APPLICATOR_WORDS = new Set(parseWordList('spray marker pen air'));
+
+/** Words that label a number and are no part of a code: No. 78, Mk.1. */
+const NUMBER_LABELS = 'no nr mk 番';
+const PREPOSITIONS = 'with for then of on in over mit für avec pour con para の';
+
+/** Words that end a name as punctuation does: "Wash with Nuln Oil". */
+export const PREPOSITION_WORDS = new Set(parseWordList(PREPOSITIONS));
+
+/** Words that neither identify a paint nor contradict one. */
+export const STOP_WORDS = new Set(
+  parseWordList(`${NUMBER_LABELS} ${PREPOSITIONS} and or by the paint color`),
+);
+
+/** Whether the canonical word is a basic color, a shade or a finish. */
+export function isAppearanceWord(word: string): boolean {
+  return COLOR_WORDS.has(word) || SHADE_WORDS.has(word) || FINISH_WORDS.has(word);
+}
+
+export function replaceSynonym(word: string): string {
+  return CANONICAL_WORD_BY_SYNONYM.get(word) ?? word;
+}
+
+/** The form in which words are compared: singular, with synonyms replaced. word is normalized. */
+export function getCanonicalWord(word: string): string {
+  const isPlural = word.length > 3 && word.endsWith('s') && !word.endsWith('ss');
+  return (
+    CANONICAL_WORD_BY_SYNONYM.get(word) ?? (isPlural ? replaceSynonym(word.slice(0, -1)) : word)
+  );
+}
