@@ -1,6 +1,6 @@
-import type { PaintMatcher } from './matching/createPaintMatcher';
-import { NO_MATCH } from './matching/decideMatch';
-import { splitCodeAndName } from './matching/splitCodeAndName';
+import { isCertain, type PaintMatcher } from './matching/createPaintMatcher';
+import { isCodeOrNumber } from '../paintText/parseQuery';
+import { UNKNOWN_RESOLUTION } from '../paintText/resolution';
 import { PARSING_PROGRESS_SHARE, type PaintEntry } from './parsing/paintEntry';
 import type { Paint } from '../catalog/paint';
 import type { CustomPaint } from '../inventory/customPaint';
@@ -18,22 +18,30 @@ export interface PaintImportRow {
   customPaint: CustomPaintFields;
 }
 
-export function namesPaint({ code, name, barcode, paintId }: PaintEntry): boolean {
+export function hasPaintFields({ code, name, barcode, paintId }: PaintEntry): boolean {
   return Boolean(code || name || barcode || paintId);
 }
 
-function describeCustomPaint(entry: PaintEntry, { brands }: PaintMatcher): CustomPaintFields {
+const OUTER_SEPARATOR_PATTERN = /^[\s,:;–—-]+|[\s,:;–—-]+$/g;
+
+function removeText(text: string, part: string): string {
+  return text.replace(part, '').replace('  ', ' ').replace(OUTER_SEPARATOR_PATTERN, '');
+}
+
+function describeCustomPaint(entry: PaintEntry, matcher: PaintMatcher): CustomPaintFields {
   const { brand, code, hex, appearanceCategory } = entry;
   if (brand || code || entry.paintId) {
     const brandName = entry.paintId ? brand : brand || entry.heading;
     const name = entry.name || code || entry.barcode;
     return { brandName, code: code || null, name, hex, appearanceCategory };
   }
-  const inline = brands.findInText(entry.name);
-  const text = inline?.remainingText || entry.name || entry.barcode;
-  const split = splitCodeAndName(text).find(candidate => !/[a-z]{3} /.test(candidate.code));
-  const brandName = inline?.brandText ?? entry.heading;
-  return { brandName, code: split?.name ? split.code : null, name: split?.name || text, hex };
+  const text = entry.name || entry.barcode;
+  const spans = matcher.labelSpans(text);
+  const brandText = spans.find(span => span.kind === 'brand')?.text ?? '';
+  const codeText = spans.find(isCodeOrNumber)?.text ?? '';
+  const title = removeText(text, brandText) || text;
+  const name = removeText(title, codeText);
+  return { brandName: brandText || entry.heading, code: (name && codeText) || null, name: name || title, hex };
 }
 
 export function* matchPaintEntries(
@@ -42,9 +50,9 @@ export function* matchPaintEntries(
 ): SlicedTask<PaintImportRow[]> {
   const rows: PaintImportRow[] = [];
   for (const entry of entries) {
-    const { candidates, isCertain } = namesPaint(entry) ? matcher.matchQuery(entry) : NO_MATCH;
+    const resolution = hasPaintFields(entry) ? matcher.matchQuery(entry) : UNKNOWN_RESOLUTION;
     const customPaint = describeCustomPaint(entry, matcher);
-    rows.push({ index: rows.length, entry, candidates, isCertain, customPaint });
+    rows.push({ index: rows.length, entry, candidates: resolution.paints, isCertain: isCertain(resolution), customPaint });
     yield PARSING_PROGRESS_SHARE + ((1 - PARSING_PROGRESS_SHARE) * rows.length) / entries.length;
   }
   return rows;

@@ -1,6 +1,6 @@
 import { groupBy, uniq } from 'es-toolkit';
 
-import { namesPaint } from './matchPaintEntries';
+import { hasPaintFields } from './matchPaintEntries';
 import type { PaintImportRow } from './matchPaintEntries';
 import type { PaintEntry } from './parsing/paintEntry';
 import type { Binder, Brand, Paint } from '../catalog/paint';
@@ -42,7 +42,7 @@ export function isOwnedEntry(entry: PaintEntry): boolean {
 }
 
 function getSkipReason(entry: PaintEntry, destination: ImportDestination): SkipReason | null {
-  if (!namesPaint(entry)) return 'noPaint';
+  if (!hasPaintFields(entry)) return 'noPaint';
   if (destination.kind === 'toBuy' && entry.toBuy === false) return 'notToBuy';
   const hasState = isOwnedEntry(entry) || entry.toBuy || entry.favorite;
   return destination.kind === 'stash' && !hasState ? 'notOwned' : null;

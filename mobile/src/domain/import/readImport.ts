@@ -49,6 +49,6 @@ export function* readImport(rawText: string, matcher: PaintMatcher): SlicedTask<
   if (layout && hasRequiredColumns(layout)) return yield* readTable({ rows, layout }, matcher);
   return {
     kind: 'unassignedTable',
-    table: { rows, layout: layout ?? suggestLayout(rows, matcher.brands.isBrand) },
+    table: { rows, layout: layout ?? suggestLayout(rows, matcher.isBrand) },
   };
 }

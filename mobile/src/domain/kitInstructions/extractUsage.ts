@@ -1,7 +1,7 @@
 import { isSubset, takeWhile } from 'es-toolkit';
 
 import type { Paint } from '../catalog/paint';
-import { isColorWord, isFinishWord } from '../import/matching/colorWords';
+import { isColorWord, isFinishWord } from '../paintText/vocabulary';
 import { compactText, normalizeText, splitWords } from '../paintText/normalize';
 
 const MODIFIER_WORDS = new Set(splitWords('light medium dark'));

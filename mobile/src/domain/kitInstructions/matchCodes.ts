@@ -1,9 +1,8 @@
 import type { InstructionComponent } from './parseInstructionComponent';
-import { hasOtherColorWord } from '../import/matching/colorWords';
-import type { PaintMatcher } from '../import/matching/createPaintMatcher';
-import type { MatchResult } from '../import/matching/decideMatch';
-import { EVIDENCE } from '../import/matching/evidence';
-import { splitWords } from '../paintText/normalize';
+import { isCertain, type PaintMatcher } from '../import/matching/createPaintMatcher';
+import type { Resolution } from '../paintText/resolution';
+import { COLOR_WORDS } from '../paintText/vocabulary';
+import { getCanonicalWords } from '../paintText/parseName';
 
 type BrandRules = readonly [pattern: RegExp, brandName: string][];
 
@@ -32,30 +31,27 @@ export function getPaintBrandOfKitMaker(kitMaker: string): string {
 function matchCode(
   code: string,
   name: string | undefined,
-  matchText: (text: string) => MatchResult,
-): MatchResult {
+  matchText: (text: string) => Resolution,
+): Resolution {
   const codeMatch = matchText(code);
   if (name === undefined) return codeMatch;
   // name may be a usage, so only a color in it can contradict the code.
-  const isContradicted = codeMatch.candidates.every(paint =>
-    hasOtherColorWord(splitWords(name), splitWords(paint.name)),
-  );
-  if (codeMatch.isCertain && !isContradicted) return codeMatch;
+  if (isCertain(codeMatch) && !getCanonicalWords(name).some(word => COLOR_WORDS.has(word))) return codeMatch;
   const match = matchText(`${code} ${name}`);
-  if (match.candidates.length === 0) return codeMatch;
-  return { ...match, isCertain: match.isCertain && match.evidence > EVIDENCE.name };
+  return match.status === 'unknown' || match.reason === 'numberInText' ? codeMatch : match;
 }
 
 /** In a Humbrol list, H33 is Humbrol 33 or Mr. Hobby H33, and only the name can decide. */
-function matchHumbrolShorthand(code: string, name: string, matcher: PaintMatcher): MatchResult {
+function matchHumbrolShorthand(code: string, name: string, matcher: PaintMatcher): Resolution {
   const results = [`Humbrol ${code.replace(H_PREFIX, '')}`, `Mr Hobby ${code}`].map(text =>
     matcher.matchText(`${text} ${name}`.trim()),
   );
   return (
-    results.find(({ evidence }) => evidence === EVIDENCE.codeAndName) ?? {
-      candidates: results.flatMap(({ candidates }) => candidates.slice(0, 2)),
-      isCertain: false,
-      evidence: EVIDENCE.code,
+    results.find(result => isCertain(result) && result.hasName) ?? {
+      ...results[0]!,
+      status: 'ambiguous',
+      reason: 'severalPaints',
+      paints: results.flatMap(({ paints }) => paints.slice(0, 2)),
     }
   );
 }
@@ -65,7 +61,7 @@ export function matchCodes(
   { codes, textSegments: [name] }: InstructionComponent,
   defaultBrandName: string,
   matcher: PaintMatcher,
-): MatchResult[] {
+): Resolution[] {
   // Beside a code that identifies its brand, a bare number is from an unknown column of a table.
   const identifyingCodes = codes.filter(
     ({ brandName, code }) => brandName !== null || !BARE_NUMBER.test(code),

@@ -7,10 +7,9 @@ import { type ComponentMatch, matchComponent } from './matchComponent';
 import { type InstructionComponent, isNameOnly } from './parseInstructionComponent';
 import { type InstructionLine, parseKitInstructions } from './parseKitInstructions';
 import type { Brand, Paint } from '../catalog/paint';
-import { isColorWord, isFinishWord } from '../import/matching/colorWords';
-import type { PaintMatcher } from '../import/matching/createPaintMatcher';
-import type { MatchResult } from '../import/matching/decideMatch';
-import { EVIDENCE } from '../import/matching/evidence';
+import { isColorWord, isFinishWord } from '../paintText/vocabulary';
+import { hasCodeOrName, isCertain, type PaintMatcher } from '../import/matching/createPaintMatcher';
+import type { Resolution } from '../paintText/resolution';
 import {
   createComponent,
   MAX_USAGE_LENGTH,
@@ -43,8 +42,8 @@ export const MAX_INSTRUCTIONS_LENGTH = 5000;
 const MAX_SUGGESTION_COUNT = 3;
 
 /** The first alternative is the one to buy. */
-function getCertainPaints(results: readonly MatchResult[], stash: StashIndex): Paint[] {
-  const paints = results.flatMap(result => (result.isCertain ? result.candidates : []));
+function getCertainPaints(results: readonly Resolution[], stash: StashIndex): Paint[] {
+  const paints = results.flatMap(result => (isCertain(result) ? result.paints : []));
   return uniq(paints).sort(stash.comparePurchases);
 }
 
@@ -67,8 +66,8 @@ function* matchLine(line: InstructionLine, context: MatchContext): SlicedTask<Ma
  * In a list without codes, text that resembles a paint's name may be a misspelling of it.
  */
 function isRemark(component: MatchedComponent, listHasCodes: boolean): boolean {
-  const resemblesPaint = ({ evidence, candidates }: MatchResult): boolean =>
-    listHasCodes ? evidence >= EVIDENCE.name : candidates.length > 0;
+  const resemblesPaint = (result: Resolution): boolean =>
+    listHasCodes ? hasCodeOrName(result) : result.status !== 'unknown';
   return (
     isNameOnly(component) &&
     !component.results.some(resemblesPaint) &&
@@ -98,7 +97,7 @@ function createQuestions(line: MatchedLine, stash: StashIndex): PaintQuestion[] 
   return line.components.flatMap(({ paints, standard, query, results }, componentIndex) => {
     const hasKnownStandard = standard !== null && stash.selectPaintForStandard(standard);
     if (paints.length > 0 || hasKnownStandard) return [];
-    const candidates = uniq(results.flatMap(result => result.candidates));
+    const candidates = uniq(results.flatMap(result => result.paints));
     return {
       requirementId: line.requirementId,
       componentIndex,
@@ -109,7 +108,7 @@ function createQuestions(line: MatchedLine, stash: StashIndex): PaintQuestion[] 
   });
 }
 
-/** Converts each line of a pasted paint list to a requirement; a doubtful paint is a question. */
+/** Converts each line of a pasted paint list to a requirement; an ambiguous paint is a question. */
 export function* matchKitInstructions(text: string, context: MatchContext): SlicedTask<KitReview> {
   const brandNames = context.brands.flatMap(brand => [brand.name, ...brand.aliases]);
   const lines = parseKitInstructions(text, brandNames);

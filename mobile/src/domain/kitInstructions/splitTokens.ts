@@ -1,7 +1,7 @@
 import { dropWhile, takeWhile, uniq } from 'es-toolkit';
 
 import { hasKind, type Token, UNAMBIGUOUS_CODE } from './tokenizeInstruction';
-import { isFinishWord } from '../import/matching/colorWords';
+import { isFinishWord } from '../paintText/vocabulary';
 import { normalizeText } from '../paintText/normalize';
 
 const CONJUNCTION = /^(?:and|&|with|then|und|et)$/i;

@@ -105,3 +105,11 @@ export function getCanonicalWord(word: string): string {
     CANONICAL_WORD_BY_SYNONYM.get(word) ?? (isPlural ? replaceSynonym(word.slice(0, -1)) : word)
   );
 }
+
+export function isColorWord(word: string): boolean {
+  return COLOR_WORDS.has(replaceSynonym(word));
+}
+
+export function isFinishWord(word: string): boolean {
+  return word === 'semi' || FINISH_WORDS.has(replaceSynonym(word));
+}

@@ -27,7 +27,7 @@ describe.each([
     expect(filterPaints(LIST, 'akan', indexedCatalog)).toEqual([CUSTOM]);
   });
 
-  it('forgives a typing error when nothing in the list matches', () => {
+  it('corrects a typo when nothing in the list matches', () => {
     expect(filterPaints(LIST, 'dust', indexedCatalog)).toEqual([RUST]);
   });
 

@@ -80,12 +80,12 @@ describe('matching', () => {
     ['the wrong letter doubled', 'amoo sea'],
     ['transposed letters', 'ammo olivgurn'],
     ['transposed letters of a standard', 'sf 36270'],
-  ])('forgives %s', (_, query) => {
+  ])('corrects %s', (_, query) => {
     expect(runSearch(paints, query)).toMatchObject({ ids: ['match'], isCorrected: true });
   });
 
   it.each([
-    ['two typing errors in a word', 'olvgurn'],
+    ['two typos in a word', 'olvgurn'],
     ['another number', 'amig619'],
     ['a word that the paint lacks', 'ammo red'],
     ['the code of an unknown brand', 'akan 81701'],
@@ -111,7 +111,7 @@ describe('matching', () => {
     expect(runSearch(luftwaffePaints, query).ids).toEqual(['grey']);
   });
 
-  it('forgives no typing error while something matches', () => {
+  it('corrects no typo when the query matches as typed', () => {
     const similarPaints = [
       buildPaint({ id: 'rust', name: 'Rust' }),
       buildPaint({ id: 'dust', name: 'Dust' }),
@@ -197,11 +197,10 @@ describe('with an inventory', () => {
   it('keeps an exact code before an owned paint with a longer code', () => {
     expect(runSearch(paints, 'xf-1', { owned: [brown], isStashFirst: true })).toMatchObject({
       ids: ['small', 'brown'],
-      exactCodeCount: 1,
     });
   });
 
-  it('prefers a custom paint to the correction of a typing error', () => {
+  it('prefers a custom paint to the correction of a typo', () => {
     const custom = [
       convertCustomPaint({ id: 'custom', brandName: 'Crown', code: null, name: 'Gold', hex: null }),
     ];

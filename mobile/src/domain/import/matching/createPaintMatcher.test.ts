@@ -1,9 +1,10 @@
+import { isCertain } from './createPaintMatcher';
 import { EMPTY_PAINT_QUERY } from './paintQuery';
 import { importMatcher } from '../../../../test/importCatalog';
 
 function matchQuery(query) {
   const match = importMatcher.matchQuery({ ...EMPTY_PAINT_QUERY, ...query });
-  return { isCertain: match.isCertain, ids: match.candidates.map(paint => paint.id) };
+  return { isCertain: isCertain(match), ids: match.paints.map(paint => paint.id) };
 }
 
 describe('a certain match', () => {

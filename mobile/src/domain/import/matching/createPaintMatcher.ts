@@ -1,120 +1,75 @@
-import { memoize, uniqBy } from 'es-toolkit';
-
-import { createBrandScope } from './brandScope';
-import { createBrandResolver } from './createBrandResolver';
-import type { BrandMatch, BrandResolver } from './createBrandResolver';
-import { createScopeMatcher, listSplits, selectStrongerMatch } from './createScopeMatcher';
-import { MAX_CANDIDATE_COUNT, NO_MATCH } from './decideMatch';
-import type { MatchResult } from './decideMatch';
-import { EVIDENCE } from './evidence';
 import { CUSTOM_PAINT_MARKER, EMPTY_PAINT_QUERY } from './paintQuery';
 import type { PaintQuery } from './paintQuery';
-import { parseBarcode } from '../../barcode/barcode';
-import { normalizeCode } from '../../paintText/normalize';
-import { searchPaints } from '../../search/searchPaints';
-import type { IndexedCatalog } from '../../search/searchPaints';
+import { createPaintResolver } from '../../paintText/createPaintResolver';
+import type { PaintResolver } from '../../paintText/createPaintResolver';
+import { isIdentified, UNKNOWN_RESOLUTION } from '../../paintText/resolution';
+import type { Resolution } from '../../paintText/resolution';
+import { joinText } from '../../paintText/tokenize';
+import type { IndexedCatalog } from '../../search/searchIndex';
 
-export interface PaintMatcher {
-  brands: BrandResolver;
-  matchQuery(query: PaintQuery): MatchResult;
-  /** Matches free text such as "Gunze H12" or "XF-71 Cockpit green", trying `brandText` first. */
-  matchText(text: string, brandText?: string): MatchResult;
+/** The resolver, with the paint ids and headings of an import. */
+export interface PaintMatcher extends PaintResolver {
+  /** Splits a brand name or alias off free text. */
+  splitBrand(text: string): { brandText: string; remainingText: string } | null;
+  /** Whether `text` names a brand, optionally with one of its ranges, and nothing else. */
+  isBrand(text: string): boolean;
+  /** Whether `text` names a range. An empty `brandText` stands for any brand. */
+  isRange(text: string, brandText: string): boolean;
+  matchQuery(query: PaintQuery): Resolution;
+  /** Matches free text such as "Gunze H12", with the brand in `heading` as its context. */
+  matchText(text: string, heading?: string): Resolution;
 }
 
-const STANDARD = /^(RLM|RAL|FS|BS|ANA) ?\d/i;
-const TRAILING_REMARK = / (\(.*\)|[-–] .*)$/;
-const MAX_SUGGESTION_COUNT = 4;
+/** Whether the paints are one paint, or one code of one brand in several binders. */
+export function isCertain({ status, reason }: Resolution): boolean {
+  return status === 'matched' || reason === 'binder';
+}
+
+/** Whether the text is the code or the whole name of a paint, rather than similar to one. */
+export function hasCodeOrName({ hasCode, hasName, reason }: Resolution): boolean {
+  return (hasCode || hasName) && reason !== 'similarName' && reason !== 'numberInText';
+}
 
 export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher {
-  const { catalog } = indexedCatalog;
-  const brands = createBrandResolver(catalog);
-  const getScope = memoize((brandId: string) => createBrandScope(indexedCatalog, brandId));
-  const matchInScope = createScopeMatcher(indexedCatalog, getScope);
+  const resolver = createPaintResolver(indexedCatalog);
 
-  function matchIdentifier({ paintId, barcode, code, name }: PaintQuery): MatchResult | null {
-    if (paintId === CUSTOM_PAINT_MARKER) return NO_MATCH;
-    const paintWithId = paintId ? catalog.getPaint(paintId) : undefined;
-    const digits = [barcode, code, name].find(text => /^\d{8}/.test(text) && parseBarcode(text));
-    const paintsWithBarcode = digits ? catalog.getPaintsWithBarcode(digits) : [];
-    const candidates = paintWithId
-      ? [paintWithId]
-      : uniqBy(paintsWithBarcode, paint => paint.variantGroupId);
-    return candidates.length === 1
-      ? { candidates, isCertain: true, evidence: EVIDENCE.codeAndName }
-      : null;
+  function splitBrand(text: string): ReturnType<PaintMatcher['splitBrand']> {
+    const spans = resolver.labelSpans(text);
+    const brandSpan = spans.find(span => span.kind === 'brand');
+    if (!brandSpan) return null;
+    return { brandText: brandSpan.text, remainingText: joinText(spans.filter(span => span !== brandSpan)) };
   }
 
-  /** The search forgives typing errors, so its results are suggestions only. */
-  function addSuggestions(match: MatchResult, query: PaintQuery, brandText: string): MatchResult {
-    if (query.code || match.evidence > EVIDENCE.weak) return match;
-    const text = `${brandText} ${query.name.replace(TRAILING_REMARK, '')}`;
-    const { paints, isCorrected } = searchPaints(indexedCatalog, text, {
-      maxResultCount: MAX_SUGGESTION_COUNT,
-    });
-    if (match.candidates.length > 0 && !isCorrected) return match;
-    const candidates = uniqBy(paints.concat(match.candidates), paint => paint.variantGroupId);
-    return { ...match, candidates: candidates.slice(0, MAX_CANDIDATE_COUNT) };
+  function isBrand(text: string): boolean {
+    const brand = resolver.resolveBrand(text);
+    return brand !== null && !brand.isImplied && !brand.hasOtherText;
   }
 
-  function matchInBrand(query: PaintQuery, brandText: string): MatchResult {
-    const brand = brands.resolveBrand(brandText);
-    if (!brand) return NO_MATCH;
-    const match = matchInScope(query, brand);
-    return addSuggestions(match, query, brandText);
+  function isRange(text: string, brandText: string): boolean {
+    if (text === '') return false;
+    const spans = resolver.labelSpans(text);
+    if (brandText === '' && spans.length === 1 && spans[0]!.kind === 'range') return true;
+    return Boolean(resolver.resolveBrand(`${brandText} ${text}`)?.typeIds.length);
   }
 
-  function matchWithoutBrand(query: PaintQuery): MatchResult {
-    // Many brands sell a paint for one standard.
-    const isStandard = !query.code && STANDARD.test(query.name);
-    return addSuggestions(isStandard ? NO_MATCH : matchInScope(query, null), query, '');
-  }
+  function matchQuery(query: PaintQuery): Resolution {
+    if (query.paintId === CUSTOM_PAINT_MARKER) return UNKNOWN_RESOLUTION;
+    const paint = query.paintId ? indexedCatalog.catalog.getPaint(query.paintId) : undefined;
+    if (paint) return { ...UNKNOWN_RESOLUTION, status: 'matched', paints: [paint] };
 
-  /** Whether the query has a code such as SM04, whose letters brand uses too. */
-  function hasCodePrefixOf({ brandIds }: BrandMatch, query: PaintQuery): boolean {
-    return listSplits(query).some(
-      ({ code }) =>
-        /^[a-z]/i.test(code) &&
-        brandIds.some(brandId => getScope(brandId).usesCodeFormat(normalizeCode(code))),
-    );
-  }
-
-  /** A heading may not apply to the row. Another brand's code overrules it; a name does not. */
-  function matchBelowHeading(query: PaintQuery): MatchResult {
-    const brand = brands.resolveBrand(query.heading);
-    if (!brand) return matchWithoutBrand(query);
-    const headingMatch = matchInBrand(query, query.heading);
-    const hasCandidate = headingMatch.candidates.length > 0;
-    const hasCodeOfHeading = headingMatch.isCertain && headingMatch.evidence !== EVIDENCE.name;
-    if (hasCodeOfHeading || (hasCandidate && !/\d/.test(query.code || query.name))) {
-      return headingMatch;
-    }
-    const match = matchInScope(query, null);
-    if (match.evidence >= EVIDENCE.code && !hasCodePrefixOf(brand, query)) {
-      return selectStrongerMatch(headingMatch, match);
-    }
-    return hasCandidate && match.evidence < EVIDENCE.codeAndName
-      ? headingMatch
-      : { ...match, isCertain: false };
-  }
-
-  function matchQuery(query: PaintQuery): MatchResult {
-    const identifierMatch = matchIdentifier(query);
-    if (identifierMatch) return identifierMatch;
-    if (query.brand) return matchInBrand(query, query.brand);
-
-    const inline = brands.findInText(query.name);
-    if (!inline) return matchBelowHeading(query);
-    const match = matchInBrand({ ...query, name: inline.remainingText }, inline.brandText);
-    const isModelPaint =
-      match.evidence >= EVIDENCE.name && match.candidates[0]?.section === 'model';
-    if (isModelPaint || /\d/.test(query.name)) return match;
-    // In "Golden Yellow" the art brand Golden can be a word of the name.
-    const nameMatch = matchInScope(query, brands.resolveBrand(query.heading));
-    return nameMatch.evidence >= Math.max(EVIDENCE.name, match.evidence) ? nameMatch : match;
+    const context = query.heading && !query.brand ? resolver.resolveBrand(query.heading) : undefined;
+    const resolution = resolver.resolveCells({ ...query, range: query.typeText }, context ?? {});
+    // An unknown heading can be a brand that the catalog lacks, with the same names and short codes.
+    const hasUniqueCode = resolution.hasCode && /^[a-z]{2}|\d\.\d/i.test(resolution.paints[0]?.code ?? '');
+    const needsBrand = context === null && isIdentified(resolution) && !hasUniqueCode && !splitBrand(query.name);
+    return needsBrand ? { ...resolution, status: 'ambiguous', reason: 'missingBrand' } : resolution;
   }
 
   return {
-    brands,
+    ...resolver,
+    splitBrand,
+    isBrand,
+    isRange,
     matchQuery,
     matchText: (name, heading = '') => matchQuery({ ...EMPTY_PAINT_QUERY, name, heading }),
   };

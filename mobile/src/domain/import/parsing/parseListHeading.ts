@@ -1,10 +1,9 @@
 import { isSubset } from 'es-toolkit';
 
 import { findColumns } from './columns';
-import type { PaintMatcher } from '../matching/createPaintMatcher';
-import { EVIDENCE } from '../matching/evidence';
+import { hasCodeOrName, type PaintMatcher } from '../matching/createPaintMatcher';
 import { EMPTY_PAINT_QUERY, type PaintQuery } from '../matching/paintQuery';
-import { splitMatchWords } from '../matching/splitMatchWords';
+import { getCanonicalWords } from '../../paintText/parseName';
 
 /** What the headings above a line state: the brand, and a range of that brand. */
 type Headings = Pick<PaintQuery, 'heading' | 'typeText'>;
@@ -35,10 +34,10 @@ export function isTitle(line: string): boolean {
 function parseLabel(
   label: string,
   previousHeadings: Headings,
-  { brands }: PaintMatcher,
+  matcher: PaintMatcher,
 ): Headings | null {
-  if (brands.isBrand(label)) return { ...NO_HEADINGS, heading: label };
-  const isRange = brands.isRange(label, previousHeadings.heading);
+  if (matcher.isBrand(label)) return { ...NO_HEADINGS, heading: label };
+  const isRange = matcher.isRange(label, previousHeadings.heading);
   return isRange ? { ...previousHeadings, typeText: label } : null;
 }
 
@@ -47,23 +46,23 @@ function startsRange(
   { text, nextText, previousHeadings: { heading } }: ListLine,
   matcher: PaintMatcher,
 ): boolean {
-  if (heading === '' || !matcher.brands.isRange(text, heading)) return false;
+  if (heading === '' || !matcher.isRange(text, heading)) return false;
   const nextQuery = { ...EMPTY_PAINT_QUERY, heading, typeText: text, name: nextText };
   return matcher
     .matchQuery(nextQuery)
-    .candidates.some(({ type }) =>
-      isSubset(splitMatchWords(type?.name ?? ''), splitMatchWords(text)),
+    .paints.some(({ type }) =>
+      isSubset(getCanonicalWords(type?.name ?? ''), getCanonicalWords(text)),
     );
 }
 
 function isHeadingWithoutColon(line: ListLine, matcher: PaintMatcher): boolean {
   const { text, previousHeadings } = line;
   if (/:| – /.test(text)) return false;
-  if (!matcher.brands.isBrand(text) && !startsRange(line, matcher)) return false;
+  if (!matcher.isBrand(text) && !startsRange(line, matcher)) return false;
   // "Vallejo Gold" is a paint although a range is called Liquid Gold.
   return (
-    matcher.brands.findInText(text)?.remainingText === '' ||
-    matcher.matchText(text, previousHeadings.heading).evidence < EVIDENCE.name
+    matcher.splitBrand(text)?.remainingText === '' ||
+    !hasCodeOrName(matcher.matchText(text, previousHeadings.heading))
   );
 }
 
@@ -80,6 +79,6 @@ export function parseListHeading(
   if (!label || itemsText) return { headings: previousHeadings, itemsText: text };
 
   // Any other heading can be a brand that the catalog lacks.
-  const isListTitle = isTitle(label) && !matcher.brands.findInText(label);
+  const isListTitle = isTitle(label) && !matcher.splitBrand(label);
   return { headings: { ...NO_HEADINGS, heading: isListTitle ? '' : label }, itemsText };
 }

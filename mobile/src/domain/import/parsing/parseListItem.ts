@@ -1,6 +1,6 @@
 import type { PaintEntry } from './paintEntry';
 import { parseVolumeMl } from './parseCellValues';
-import type { PaintMatcher } from '../matching/createPaintMatcher';
+import { isCertain, type PaintMatcher } from '../matching/createPaintMatcher';
 
 type ItemFields = Partial<PaintEntry>;
 
@@ -15,21 +15,21 @@ function parseShareText(item: string, matcher: PaintMatcher): ItemFields | null 
   const [, brand, codeOrRange = '', name = ''] = SHARE_TEXT_LINE.exec(item) ?? [];
   if (!brand) return null;
   // A word processor also puts this dash into "XF-1 – Flat Black", which starts with no brand.
-  if (!matcher.brands.isBrand(brand)) {
-    const isCatalogPaint = [item, brand].some(text => matcher.matchText(text).isCertain);
-    const startsWithBrandAndCode = /\d/.test(matcher.brands.findInText(brand)?.remainingText ?? '');
-    return isCatalogPaint || startsWithBrandAndCode || matcher.brands.isBrand(name)
+  if (!matcher.isBrand(brand)) {
+    const isCatalogPaint = [item, brand].some(text => isCertain(matcher.matchText(text)));
+    const startsWithBrandAndCode = /\d/.test(matcher.splitBrand(brand)?.remainingText ?? '');
+    return isCatalogPaint || startsWithBrandAndCode || matcher.isBrand(name)
       ? null
       : { brand, code: codeOrRange, name };
   }
-  if (matcher.brands.isRange(codeOrRange, brand)) return { brand, typeText: codeOrRange, name };
+  if (matcher.isRange(codeOrRange, brand)) return { brand, typeText: codeOrRange, name };
   const endsWithCode = /\d/.test(name) && /^\D+$/.test(codeOrRange);
   return endsWithCode ? null : { brand, code: codeOrRange, name };
 }
 
-function parseFreeText(item: string, { brands }: PaintMatcher): ItemFields {
+function parseFreeText(item: string, matcher: PaintMatcher): ItemFields {
   const itemWithoutQuantity = item.replace(QUANTITY, '');
-  const hasQuantity = itemWithoutQuantity !== item && !brands.isBrand(itemWithoutQuantity);
+  const hasQuantity = itemWithoutQuantity !== item && !matcher.isBrand(itemWithoutQuantity);
   const volumeText = VOLUME.exec(item)?.[0] ?? '';
   return {
     name: (hasQuantity ? itemWithoutQuantity : item).replace(volumeText, '').trim(),

@@ -21,9 +21,9 @@ function cleanLine(line: string): string {
 function listItems(text: string, heading: string, matcher: PaintMatcher): string[] {
   const items = splitListItems(text);
   if (items.length !== 2) return items;
-  const title = compactText(matcher.brands.findInText(text)?.remainingText ?? text);
-  const { candidates } = matcher.matchText(text, heading);
-  return candidates.some(paint => compactText(formatPaintTitle(paint, 'en')) === title)
+  const title = compactText(matcher.splitBrand(text)?.remainingText ?? text);
+  const { paints } = matcher.matchText(text, heading);
+  return paints.some(paint => compactText(formatPaintTitle(paint, 'en')) === title)
     ? [text]
     : items;
 }
@@ -50,7 +50,7 @@ export function* parseLooseList(text: string, matcher: PaintMatcher): SlicedTask
       const fields = parseListItem(item, matcher);
       entries.push({ ...EMPTY_PAINT_ENTRY, ...headings, heading, sourceText: item, ...fields });
       if (items.length > 1 && /\d/.test(item)) {
-        heading = matcher.brands.findInText(item)?.brandText ?? heading;
+        heading = matcher.splitBrand(item)?.brandText ?? heading;
       }
       yield (PARSING_PROGRESS_SHARE * lineIndex) / lines.length;
     }

@@ -23,7 +23,7 @@ export interface ModelEntry {
   shopId: string | null;
   requiredPaints: RequiredPaints | null;
   status: ModelStatus | null;
-  /** The two readings differ for a cell such as 01/03/2026. */
+  /** Day-first and month-first order give different dates for a cell such as 01/03/2026. */
   purchaseDateByOrder: Record<DateOrder, string | null>;
 }
 
