@@ -76,10 +76,10 @@ export const IMPORT_PAINTS = [
   buildType(humbrol, 'Enamels Metallics', 'enamel', [['hu55-enamel', '55', 'Bronze']]),
   buildType(ammo, 'Drybrush', 'acrylic', [['chipping', 'A.MIG-0618', 'Chipping']]),
   buildType(armyPainter, 'Warpaints Fanatic', 'acrylic', [
-    ['fanatic-black', 'WP3001P', 'Matt Black'],
+    ['fanatic-black', 'WP3001', 'Matt Black', { codeAliases: ['WP3001P'] }],
   ]),
   buildType(armyPainter, 'Warpaints', 'acrylic', [['warpaints-black', 'WP1101', 'Matt Black']]),
-  buildType(monument, 'Paints', 'acrylic', [['coal-black', '002', 'Coal Black']]),
+  buildType(monument, 'Paints', 'acrylic', [['coal-black', '002', 'Coal Black', { codeAliases: ['MPA-002'] }]]),
   buildType(monument, 'Primer', 'acrylic', [['prime-black', '002P', 'PRIME Black']]),
   buildType(dalerRowney, 'FW Acrylic Ink', 'acrylic', [['fw-white', 'D160029011', 'White']]),
   buildType(hobbyMio, 'Basic', 'lacquer', [['mio-h902', 'H902', 'X-11']]),

@@ -32,13 +32,13 @@ export const getTypeWords = memoizeByReference((type: PaintType) => [
 
 /** Catalog paints with equal attributes share one attributeKeys array. */
 const getAttributeWords = memoizeByReference((attributeKeys: readonly string[]) =>
-  attributeKeys.flatMap(key => getCanonicalWords(key.slice(key.indexOf('.')))),
+  attributeKeys.filter(key => !key.startsWith('binder.')).flatMap(key => getCanonicalWords(key.slice(key.indexOf('.')))),
 );
 
 export function buildPaintKeys(paint: Paint): PaintKeys {
   // The vocabulary lacks the brand of a custom paint, so its words count as a range.
   const typeWords = paint.type ? getTypeWords(paint.type) : getCanonicalWords(paint.brand.name);
-  const productWords = typeWords.concat(getAttributeWords(paint.attributeKeys));
+  const productWords = typeWords.concat(paint.binder ?? [], getAttributeWords(paint.attributeKeys));
   const names = getAllPaintNames(paint).map(name => parseName(name, typeWords));
   return {
     paint,

@@ -7,7 +7,7 @@ import type { ParsedName } from './parseName';
 import { isMainBrand } from '../catalog/isMainBrand';
 import type { PaintQuery } from './parseQuery';
 import { FINISH_WORDS, STOP_WORDS } from './vocabulary';
-import type { PaintType } from '../catalog/paint';
+import type { Paint, PaintType } from '../catalog/paint';
 import { memoizeByReference } from '../memoizeByReference';
 
 /** Only the candidates with the highest score remain. */

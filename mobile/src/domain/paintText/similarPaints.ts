@@ -43,7 +43,9 @@ export function addRenamedPaints(
     .map(catalog.getPaintAt)
     .filter(paint => {
       const nameWords = getCanonicalWords(paint.name);
-      return isSubset(nameWords, queryWords) || isSubset(queryWords, nameWords);
+      const isShorter = isSubset(queryWords, nameWords);
+      const isLonger = isSubset(nameWords, queryWords);
+      return isShorter !== isLonger;
     });
   if (renamedPaints.length === 0) return resolution;
   return { ...resolution, status: 'ambiguous', reason: 'severalPaints', paints: uniqByVariantGroup(renamedPaints.concat(paints)) };
