@@ -2,7 +2,7 @@ import { intersection, memoize, uniq } from 'es-toolkit';
 
 import { removeLeadingZeros } from './normalize';
 import { PHRASE_MARKER } from './phraseTerms';
-import type { IndexRange } from '../catalog/catalog';
+import type { IndexRange } from '../catalog/paintReader';
 import type { PaintType } from '../catalog/paint';
 import { memoizeByReference } from '../memoizeByReference';
 import { MATCH_SCORE, SCORE_BIT_COUNT, SCORE_MASK } from '../search/matchScore';
@@ -40,6 +40,7 @@ export function createCatalogLookup({ catalog, index }: IndexedCatalog): Catalog
   function getType(posting: number): PaintType {
     return catalog.types[posting >> SCORE_BIT_COUNT]!;
   }
+  const hasTypeTermPrefix = memoize((prefix: string) => hasTermWithPrefix(typeTerms, prefix));
   const findTypesOfTerm = memoize((term: string) => getPostings(typeTerms, term).map(getType));
 
   function findTypesWithWords(wordPrefixes: readonly string[]): PaintType[] {
@@ -66,8 +67,7 @@ export function createCatalogLookup({ catalog, index }: IndexedCatalog): Catalog
   }
 
   return {
-    hasPhrasePrefix: (kind, keyPrefix) =>
-      hasTermWithPrefix(typeTerms, PHRASE_MARKER[kind] + keyPrefix),
+    hasPhrasePrefix: (kind, keyPrefix) => hasTypeTermPrefix(PHRASE_MARKER[kind] + keyPrefix),
     findTypes: (kind, key) => findTypesOfTerm(PHRASE_MARKER[kind] + key),
     findTypesWithWords,
     getTypesOfBrand: catalog.getTypesOfBrand,

@@ -36,23 +36,22 @@ export interface Candidate {
 const MIN_CODE_SUFFIX_LENGTH = 3;
 const DOTTED_NUMBER_PATTERN = /^\d+[.,]\d/;
 
-function compareCode(span: Span, { paint, codeKey, codeDigits }: PaintKeys): number {
-  const { key } = span;
-  if (key === codeKey && span.text.toUpperCase() === paint.code?.toUpperCase()) return CODE_MATCH.exact;
+function compareCode({ span, unpaddedKey }: QueryTerm, keys: PaintKeys): number {
+  const { code, codeAliases, barcodes } = keys.paint;
+  const hasSameKey = span.key === keys.codeKey;
+  if (hasSameKey && span.text.toUpperCase() === code?.toUpperCase()) return CODE_MATCH.exact;
   if (!isCodeOrNumber(span)) return CODE_MATCH.none;
   // Without its dot, Vallejo's 85.019 equals a Tamiya item number.
-  if (!paint.code?.includes('.') && DOTTED_NUMBER_PATTERN.test(span.text)) return CODE_MATCH.none;
-  if (key === codeKey) return CODE_MATCH.otherPunctuation;
-
-  const unpaddedKey = removeLeadingZeros(key);
-  const equalsUnpadded = (otherKey: string): boolean => removeLeadingZeros(otherKey) === unpaddedKey;
-  if (equalsUnpadded(codeKey)) return CODE_MATCH.otherPadding;
+  if (!code?.includes('.') && DOTTED_NUMBER_PATTERN.test(span.text)) return CODE_MATCH.none;
+  if (hasSameKey) return CODE_MATCH.otherPunctuation;
+  if (unpaddedKey === keys.unpaddedCodeKey) return CODE_MATCH.otherPadding;
   // Checked before the aliases, because the alias 12 of C12 fits H12 as well.
-  if (equalsUnpadded(codeDigits)) return CODE_MATCH.number;
-  const aliasKeys = paint.codeAliases.map(compactText);
-  if (aliasKeys.includes(key) || paint.barcodes.some(equalsUnpadded)) return CODE_MATCH.alias;
-  if (aliasKeys.some(equalsUnpadded)) return CODE_MATCH.otherPadding;
-  return key.length >= MIN_CODE_SUFFIX_LENGTH && codeDigits.endsWith(key) ? CODE_MATCH.number : CODE_MATCH.none;
+  if (unpaddedKey === keys.codeNumber) return CODE_MATCH.number;
+
+  const aliasKey = codeAliases.map(compactText).concat(barcodes).find(key => removeLeadingZeros(key) === unpaddedKey);
+  if (aliasKey) return aliasKey === span.key ? CODE_MATCH.alias : CODE_MATCH.otherPadding;
+  const isSuffix = span.key.length >= MIN_CODE_SUFFIX_LENGTH && keys.codeNumber.endsWith(span.key);
+  return isSuffix ? CODE_MATCH.number : CODE_MATCH.none;
 }
 
 /** Returns the consecutive terms whose keys join to nameKey. */
@@ -91,7 +90,7 @@ function describesPaint({ types, words }: Span, keys: PaintKeys): boolean {
 }
 
 export function comparePaint({ terms }: PaintQuery, keys: PaintKeys): Candidate {
-  const codeMatches = terms.map(term => compareCode(term.span, keys));
+  const codeMatches = terms.map(term => compareCode(term, keys));
   const codeMatch = Math.max(...codeMatches);
   const nameTerms = findNameTerms(terms, keys);
   return {

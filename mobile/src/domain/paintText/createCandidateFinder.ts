@@ -8,7 +8,8 @@ import { getImpliedTypes } from './labelSpans';
 import { buildPaintKeys } from './paintKeys';
 import { isCodeOrNumber } from './parseQuery';
 import type { PaintQuery } from './parseQuery';
-import type { Catalog, IndexRange } from '../catalog/catalog';
+import type { Catalog } from '../catalog/catalog';
+import type { IndexRange } from '../catalog/paintReader';
 
 export interface CandidateSet {
   /** The paints that share a code or a whole name with the query, in the catalog's order. */
@@ -32,6 +33,10 @@ function isRelevant(candidate: Candidate, query: PaintQuery): boolean {
 /** Whether no name can describe the query better. */
 function isConclusive({ codeMatch, otherTerms }: Candidate): boolean {
   return codeMatch > CODE_MATCH.number && otherTerms.length === 0;
+}
+
+function isNameWholeQuery({ nameTerms }: Candidate, { terms }: PaintQuery): boolean {
+  return terms.every(term => (term.span.kind === 'brand') !== nameTerms.includes(term));
 }
 
 export function createCandidateFinder(catalog: Catalog, lookup: CatalogLookup): FindCandidates {
@@ -96,10 +101,12 @@ export function createCandidateFinder(catalog: Catalog, lookup: CatalogLookup): 
 
     const indexLists = findByNames(query, hasBrand ? scopes : [...scopes, wholeCatalog]);
     const maxCount = hasBrand ? Infinity : MAX_UNBRANDED_NAME_COUNT;
-    const nameIndexes = indexLists.flatMap(indexes => indexes.slice(0, maxCount)).slice(0, maxCount);
-    return {
-      candidates: comparePaints(query, codeIndexes.concat(nameIndexes)),
-      isTruncated: (indexLists[0]?.length ?? 0) > maxCount,
-    };
+    const isTruncated = (indexLists[0]?.length ?? 0) > maxCount;
+    const compareNames = (lists: number[][]): Candidate[] =>
+      comparePaints(query, codeIndexes.concat(lists.flatMap(list => list.slice(0, maxCount)).slice(0, maxCount)));
+    // If the longest name leaves no other text, the many paints with a shorter name are irrelevant.
+    const longestNameCandidates = compareNames(indexLists.slice(0, 1));
+    const isComplete = indexLists.length < 2 || longestNameCandidates.some(candidate => isNameWholeQuery(candidate, query));
+    return { candidates: isComplete ? longestNameCandidates : compareNames(indexLists), isTruncated };
   };
 }

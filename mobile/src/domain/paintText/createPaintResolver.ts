@@ -3,28 +3,18 @@ import { memoize } from 'es-toolkit';
 import { createCatalogLookup } from './catalogLookup';
 import { createCandidateFinder } from './createCandidateFinder';
 import { decideResolution } from './decideResolution';
+import { findVerbatimPaint } from './findVerbatimPaint';
 import { labelSpans } from './labelSpans';
 import type { Span } from './labelSpans';
 import { getCanonicalWords } from './parseName';
 import { parseQuery } from './parseQuery';
-import type { PaintContext, PaintQuery } from './parseQuery';
-import { isIdentified, UNKNOWN_RESOLUTION } from './resolution';
+import type { PaintCells, PaintContext, PaintQuery } from './parseQuery';
+import { createMatch, isIdentified, UNKNOWN_RESOLUTION } from './resolution';
 import type { Resolution } from './resolution';
 import { resolveBrand } from './resolveBrand';
 import type { BrandResolution } from './resolveBrand';
 import { addRenamedPaints, addSimilarNames } from './similarPaints';
 import type { IndexedCatalog } from '../search/searchIndex';
-
-/** The cells of a table row. code and name may each hold both a code and a name. */
-export interface PaintCells {
-  brand?: string;
-  /** A range or a binder, in the user's words. */
-  range?: string;
-  code?: string;
-  name?: string;
-  barcode?: string;
-  volumeMl?: number | null;
-}
 
 export interface PaintResolver {
   labelSpans(text: string): Span[];
@@ -83,9 +73,8 @@ export function createPaintResolver(indexedCatalog: IndexedCatalog, { includesSi
   /** In "Golden Yellow" the art brand Golden is the first word of a model paint's name. */
   function isStartOfName(span: Span, nextSpan: Span | undefined): boolean {
     if (span.kind !== 'brand' || nextSpan?.kind !== 'word') return false;
-    const { start } = catalog.getIndexRangeOfType(span.types[0]!.id);
     const nameKey = span.words.concat(nextSpan.words).join('');
-    return catalog.getPaintAt(start).section !== 'model' && lookup.hasNamePrefix(nameKey);
+    return catalog.getSectionOfType(span.types[0]!.id) !== 'model' && lookup.hasNamePrefix(nameKey);
   }
 
   function unlabelBrandsInNames(spans: readonly Span[]): Span[] {
@@ -103,6 +92,8 @@ export function createPaintResolver(indexedCatalog: IndexedCatalog, { includesSi
     if (barcodeResolution?.status === 'matched') return barcodeResolution;
     const brand = cells.brand ? resolveBrandText(cells.brand) : undefined;
     if (brand === null) return UNKNOWN_RESOLUTION;
+    const paint = brand && findVerbatimPaint(cells, brand.brandIds, catalog, lookup);
+    if (paint) return createMatch(paint);
 
     const codeSpans = labelText(cells.code);
     const spans = unlabelBrandsInNames(codeSpans.concat(labelText(cells.name)));

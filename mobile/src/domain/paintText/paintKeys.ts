@@ -11,8 +11,9 @@ export interface PaintKeys {
   paint: Paint;
   /** The code without punctuation and with its leading zeros; empty for a paint without a code. */
   codeKey: string;
-  /** The last run of digits in the code: `0618` for A.MIG-0618. */
-  codeDigits: string;
+  unpaddedCodeKey: string;
+  /** The last number in the code: `618` for A.MIG-0618. */
+  codeNumber: string;
   names: ParsedName[];
   /** The canonical words of all names, and the keys of the standards. */
   nameWords: string[];
@@ -22,7 +23,7 @@ export interface PaintKeys {
   isPot: boolean;
 }
 
-const LAST_NUMBER_PATTERN = /\d+(?=\D*$)/;
+const LAST_NUMBER_PATTERN = /0*(\d+)\D*$/;
 
 /** An alias can be a former range such as Enamels Gloss, whose finish not every paint has. */
 export const getTypeWords = memoizeByReference((type: PaintType) => [
@@ -40,10 +41,12 @@ export function buildPaintKeys(paint: Paint): PaintKeys {
   const typeWords = paint.type ? getTypeWords(paint.type) : getCanonicalWords(paint.brand.name);
   const productWords = typeWords.concat(paint.binder ?? [], getAttributeWords(paint.attributeKeys));
   const names = getAllPaintNames(paint).map(name => parseName(name, typeWords));
+  const codeKey = paint.code ? compactText(paint.code) : '';
   return {
     paint,
-    codeKey: compactText(paint.code ?? ''),
-    codeDigits: LAST_NUMBER_PATTERN.exec(paint.code ?? '')?.[0] ?? '',
+    codeKey,
+    unpaddedCodeKey: removeLeadingZeros(codeKey),
+    codeNumber: LAST_NUMBER_PATTERN.exec(paint.code ?? '')?.[1] ?? '',
     names,
     nameWords: names.flatMap(name => name.words).concat(paint.standards.map(normalizeCode)),
     productWords,

@@ -1,5 +1,6 @@
 import { getImpliedRangeWords, getStatedBrandIds } from './labelSpans';
 import type { Span } from './labelSpans';
+import { removeLeadingZeros } from './normalize';
 import { getNameKey } from './parseName';
 import { isPaintDescriptor } from './tokenize';
 import { PREPOSITION_WORDS } from './vocabulary';
@@ -11,9 +12,22 @@ export interface PaintContext {
   typeIds?: readonly string[];
 }
 
+/** The cells of a table row. code and name may each hold both a code and a name. */
+export interface PaintCells {
+  brand?: string;
+  /** A range or a binder, in the user's words. */
+  range?: string;
+  code?: string;
+  name?: string;
+  barcode?: string;
+  volumeMl?: number | null;
+}
+
 /** A span that can describe a paint. */
 export interface QueryTerm {
   span: Span;
+  /** The key without leading zeros for a code or a number, and otherwise empty. */
+  unpaddedKey: string;
   /** The span's part of a name key. Empty for a finish and for a standard. */
   nameKey: string;
   /** Punctuation, a preposition and the start of a cell each begin a new clause. */
@@ -66,7 +80,8 @@ export function parseQuery(
     if (startsClause(span, spans[index - 1])) clauseIndex++;
     if (!isPaintDescriptor(span)) return;
     const nameKey = span.kind === 'standard' ? '' : getNameKey(span.words);
-    terms.push({ span, nameKey, clauseIndex, isCode: span.kind === 'code' || span === codeSpan });
+    const unpaddedKey = isCodeOrNumber(span) ? removeLeadingZeros(span.key) : '';
+    terms.push({ span, unpaddedKey, nameKey, clauseIndex, isCode: span.kind === 'code' || span === codeSpan });
   });
   return {
     terms,

@@ -38,6 +38,10 @@ export const UNKNOWN_RESOLUTION: Resolution = {
   otherSpans: [],
 };
 
+export function createMatch(paint: Paint): Resolution {
+  return { status: 'matched', reason: null, paints: [paint], hasCode: true, hasName: true, otherSpans: [] };
+}
+
 /** Whether the text certainly means one of resolution.paints. */
 export function isIdentified({ status, reason }: Resolution): boolean {
   return status === 'matched' || reason === 'binder' || reason === 'severalPaints';

@@ -1,5 +1,5 @@
 import { MATCH_SCORE } from './matchScore';
-import type { WordScores } from './scoreWords';
+import { SCORE_BLOCK_LENGTH, type WordScores } from './scoreWords';
 import type { SearchIndex } from './searchIndex';
 import { isMainBrand } from '../catalog/isMainBrand';
 import type { Paint } from '../catalog/paint';
@@ -51,20 +51,40 @@ function getRelevance(index: SearchIndex, wordScores: WordScores, paintIndex: nu
   );
 }
 
-/** Ranks the paints that match every word, among the paint indexes in scope if given. */
+/**
+ * Returns the paints that match the first word. Most scores are 0, so they are read as blocks of
+ * four, and a block in which the first or the last word matches nothing is skipped.
+ */
+function findCandidateIndexes(wordScores: WordScores): Uint32Array {
+  const firstScores = wordScores[0]!;
+  const firstBlocks = new Uint32Array(firstScores.buffer);
+  const lastBlocks = new Uint32Array(wordScores.at(-1)!.buffer);
+  const blockCount = firstBlocks.length;
+  const paintIndexes = new Uint32Array(firstScores.length);
+  let matchCount = 0;
+  for (let blockIndex = 0; blockIndex < blockCount; blockIndex++) {
+    if (firstBlocks[blockIndex] === 0 || lastBlocks[blockIndex] === 0) continue;
+    const start = blockIndex * SCORE_BLOCK_LENGTH;
+    const end = start + SCORE_BLOCK_LENGTH;
+    for (let paintIndex = start; paintIndex < end; paintIndex++) {
+      if (firstScores[paintIndex] !== 0) paintIndexes[matchCount++] = paintIndex;
+    }
+  }
+  return paintIndexes.subarray(0, matchCount);
+}
+
+ that match every word, among the paint indexes in scope if given. */
 export function rankPaints(
   index: SearchIndex,
   wordScores: WordScores,
   scope?: readonly number[],
 ): RankedPaints {
-  const firstScores = wordScores[0]!;
-  const candidateCount = (scope ?? firstScores).length;
   // A bucket sort: a comparison sort of the 15,000 matches of one letter would take too long.
   const indexesByRelevance = new Map<number, number[]>();
   let exactCodeCount = 0;
-  for (let candidate = 0; candidate < candidateCount; candidate++) {
-    const paintIndex = scope ? scope[candidate]! : candidate;
-    if (firstScores[paintIndex] === 0) continue;
+  const candidateIndexes = scope ?? findCandidateIndexes(wordScores);
+  for (let offset = 0; offset < candidateIndexes.length; offset++) {
+    const paintIndex = candidateIndexes[offset]!;
     const relevance = getRelevance(index, wordScores, paintIndex);
     if (relevance === 0) continue;
     const bucket = indexesByRelevance.get(relevance);

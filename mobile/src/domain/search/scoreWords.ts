@@ -5,8 +5,10 @@ import { findPostingRange } from './termTable';
 import type { TermTable } from './termTable';
 import { removeLeadingZeros, CANONICAL_SPELLING_BY_VARIANT } from '../paintText/normalize';
 
-/** For each query word, the MATCH_SCORE of every paint. */
+/** For each query word, the MATCH_SCORE of every paint, padded to whole blocks. */
 export type WordScores = readonly Uint8Array[];
+
+export const SCORE_BLOCK_LENGTH = Uint32Array.BYTES_PER_ELEMENT;
 
 /** `A.MIG-0618` has the most parts of any common code. */
 const MAX_JOINED_WORD_COUNT = 4;
@@ -48,7 +50,8 @@ function fillTypeScores(scores: Uint8Array, index: SearchIndex, terms: readonly 
 
 /** Returns, for each paint, the score of the best match among terms. */
 export function scoreTerms(index: SearchIndex, terms: readonly string[]): Uint8Array {
-  const scores = new Uint8Array(index.baseRelevances.length);
+  const blockCount = Math.ceil(index.baseRelevances.length / SCORE_BLOCK_LENGTH);
+  const scores = new Uint8Array(blockCount * SCORE_BLOCK_LENGTH);
   // Types come first, because they overwrite whole runs of paints.
   fillTypeScores(scores, index, terms);
   for (const term of terms) {

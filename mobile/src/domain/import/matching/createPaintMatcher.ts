@@ -2,7 +2,7 @@ import { CUSTOM_PAINT_MARKER, EMPTY_PAINT_QUERY } from './paintQuery';
 import type { PaintQuery } from './paintQuery';
 import { createPaintResolver } from '../../paintText/createPaintResolver';
 import type { PaintResolver } from '../../paintText/createPaintResolver';
-import { isIdentified, UNKNOWN_RESOLUTION } from '../../paintText/resolution';
+import { createMatch, isIdentified, UNKNOWN_RESOLUTION } from '../../paintText/resolution';
 import type { Resolution } from '../../paintText/resolution';
 import { joinText } from '../../paintText/tokenize';
 import type { IndexedCatalog } from '../../search/searchIndex';
@@ -55,7 +55,7 @@ export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher
   function matchQuery(query: PaintQuery): Resolution {
     if (query.paintId === CUSTOM_PAINT_MARKER) return UNKNOWN_RESOLUTION;
     const paint = query.paintId ? indexedCatalog.catalog.getPaint(query.paintId) : undefined;
-    if (paint) return { ...UNKNOWN_RESOLUTION, status: 'matched', paints: [paint] };
+    if (paint) return createMatch(paint);
 
     const context = query.heading && !query.brand ? resolver.resolveBrand(query.heading) : undefined;
     const resolution = resolver.resolveCells({ ...query, range: query.typeText }, context ?? {});
