@@ -1,4 +1,7 @@
+import { uniq } from 'es-toolkit';
+
 import {
+  type Binder,
   type Brand,
   DEFAULT_PAINT_FIELDS,
   type Paint,
@@ -53,4 +56,24 @@ export function buildPaint(overrides: Partial<Paint> = {}): Paint {
     sortIndex: 0,
     ...overrides,
   };
+}
+
+type PaintRow = [id: string, code: string | null, name: string, overrides?: Partial<Paint>];
+
+export function buildPaintsOfType(
+  brand: Brand,
+  typeName: string,
+  binder: Binder,
+  rows: PaintRow[],
+): Paint[] {
+  const codePrefixes = uniq(rows.flatMap(([, code]) => code?.match(/^[A-Z]+/) ?? []));
+  const type = buildType({
+    id: `${brand.id}/${typeName}`,
+    brandId: brand.id,
+    name: typeName,
+    codePrefixes,
+  });
+  return rows.map(([id, code, name, overrides]) =>
+    buildPaint({ id, brand, type, binder, code, name, ...overrides }),
+  );
 }

@@ -1,11 +1,8 @@
 import { buildCatalog } from './buildCatalog';
-import { buildBrand, buildPaint, buildType } from './buildPaint';
-import type { Binder, Brand, Paint } from '../src/domain/catalog/paint';
+import { buildBrand, buildPaintsOfType } from './buildPaint';
 import { createPaintMatcher } from '../src/domain/import/matching/createPaintMatcher';
 import { runToCompletion } from '../src/domain/scheduling/runToCompletion';
 import { buildSearchIndex } from '../src/domain/search/searchIndex';
-
-type PaintRow = [id: string, code: string | null, name: string, overrides?: Partial<Paint>];
 
 const tamiya = buildBrand();
 const vallejo = buildBrand({ id: 'vallejo', name: 'Vallejo' });
@@ -24,15 +21,8 @@ const dalerRowney = buildBrand({ id: 'daler-rowney', name: 'Daler-Rowney' });
 const hobbyMio = buildBrand({ id: 'hobby-mio', name: 'Hobby Mio' });
 const golden = buildBrand({ id: 'golden', name: 'Golden' });
 
-function buildType(brand: Brand, typeName: string, binder: Binder, rows: PaintRow[]): Paint[] {
-  const type = buildType({ id: `${brand.id}/${typeName}`, brandId: brand.id, name: typeName });
-  return rows.map(([id, code, name, overrides]) =>
-    buildPaint({ id, brand, type, binder, code, name, ...overrides }),
-  );
-}
-
 export const IMPORT_PAINTS = [
-  buildType(tamiya, 'Acrylics', 'acrylic', [
+  buildPaintsOfType(tamiya, 'Acrylics', 'acrylic', [
     ['xf1', 'XF-1', 'Flat black'],
     ['xf1-large', 'XF-1', 'Flat black', { variantGroupId: 'xf1', volumeMl: 23 }],
     ['xf2', 'XF-2', 'Flat white'],
@@ -40,14 +30,14 @@ export const IMPORT_PAINTS = [
     ['x11', 'X-11', 'Chrome silver'],
     ['x27', 'X-27', 'Clear red', { codeAliases: ['81527'] }],
   ]),
-  buildType(tamiya, 'Enamels', 'enamel', [
+  buildPaintsOfType(tamiya, 'Enamels', 'enamel', [
     ['xf1-enamel', 'XF-1', 'Flat black'],
     ['xf2-enamel', 'XF-2', 'Flat white'],
     ['xf60-enamel', 'XF-60', 'Dark yellow'],
     ['x27-enamel', 'X-27', 'Clear red'],
   ]),
-  buildType(tamiya, 'Paint Markers', 'enamel', [['x11-marker', 'X-11', 'Chrome silver']]),
-  buildType(vallejo, 'Model Color', 'acrylic', [
+  buildPaintsOfType(tamiya, 'Paint Markers', 'enamel', [['x11-marker', 'X-11', 'Chrome silver']]),
+  buildPaintsOfType(vallejo, 'Model Color', 'acrylic', [
     ['v863', '70.863', 'Gunmetal Grey'],
     ['v867', '70.867', 'Dark Blue Grey'],
     ['v904', '70.904', 'Dark Blue Grey'],
@@ -55,35 +45,41 @@ export const IMPORT_PAINTS = [
     ['v951', '70.951', 'White'],
     ['v948', '70.948', 'Golden Yellow'],
   ]),
-  buildType(vallejo, 'Model Air', 'acrylic', [['v001', '71.001', 'White']]),
-  buildType(citadel, 'Air', 'acrylic', [['mephiston-air', null, 'Mephiston Red']]),
-  buildType(citadel, 'Base', 'acrylic', [
+  buildPaintsOfType(vallejo, 'Model Air', 'acrylic', [['v001', '71.001', 'White']]),
+  buildPaintsOfType(citadel, 'Air', 'acrylic', [['mephiston-air', null, 'Mephiston Red']]),
+  buildPaintsOfType(citadel, 'Base', 'acrylic', [
     ['mephiston', null, 'Mephiston Red'],
     ['abaddon', null, 'Abaddon Black'],
   ]),
-  buildType(mrHobby, 'Aqueous Hobby Color', 'acrylic', [
+  buildPaintsOfType(mrHobby, 'Aqueous Hobby Color', 'acrylic', [
     ['h11', 'H11', 'Flat White'],
     ['h12', 'H12', 'Flat Black'],
   ]),
-  buildType(mrHobby, 'Acrysion', 'acrylic', [['n18', 'N18', 'Steel']]),
-  buildType(mrHobby, 'Mr Color', 'lacquer', [
+  buildPaintsOfType(mrHobby, 'Acrysion', 'acrylic', [['n18', 'N18', 'Steel']]),
+  buildPaintsOfType(mrHobby, 'Mr Color', 'lacquer', [
     ['c12', 'C12', 'Olive Drab', { codeAliases: ['12'] }],
   ]),
-  buildType(revell, 'Aqua Color', 'acrylic', [['r31-aqua', '31', 'Fiery Red']]),
-  buildType(revell, 'Email Color', 'enamel', [['r31-enamel', '31', 'Fiery Red']]),
-  buildType(humbrol, 'Enamels', 'enamel', [['hu33', '33', 'Black']]),
-  buildType(humbrol, 'Acrylics Metallics', 'acrylic', [['hu55', '55', 'Bronze Metallic']]),
-  buildType(humbrol, 'Enamels Metallics', 'enamel', [['hu55-enamel', '55', 'Bronze']]),
-  buildType(ammo, 'Drybrush', 'acrylic', [['chipping', 'A.MIG-0618', 'Chipping']]),
-  buildType(armyPainter, 'Warpaints Fanatic', 'acrylic', [
+  buildPaintsOfType(revell, 'Aqua Color', 'acrylic', [['r31-aqua', '31', 'Fiery Red']]),
+  buildPaintsOfType(revell, 'Email Color', 'enamel', [['r31-enamel', '31', 'Fiery Red']]),
+  buildPaintsOfType(humbrol, 'Enamels', 'enamel', [['hu33', '33', 'Black']]),
+  buildPaintsOfType(humbrol, 'Acrylics Metallics', 'acrylic', [['hu55', '55', 'Bronze Metallic']]),
+  buildPaintsOfType(humbrol, 'Enamels Metallics', 'enamel', [['hu55-enamel', '55', 'Bronze']]),
+  buildPaintsOfType(ammo, 'Drybrush', 'acrylic', [['chipping', 'A.MIG-0618', 'Chipping']]),
+  buildPaintsOfType(armyPainter, 'Warpaints Fanatic', 'acrylic', [
     ['fanatic-black', 'WP3001', 'Matt Black', { codeAliases: ['WP3001P'] }],
   ]),
-  buildType(armyPainter, 'Warpaints', 'acrylic', [['warpaints-black', 'WP1101', 'Matt Black']]),
-  buildType(monument, 'Paints', 'acrylic', [['coal-black', '002', 'Coal Black', { codeAliases: ['MPA-002'] }]]),
-  buildType(monument, 'Primer', 'acrylic', [['prime-black', '002P', 'PRIME Black']]),
-  buildType(dalerRowney, 'FW Acrylic Ink', 'acrylic', [['fw-white', 'D160029011', 'White']]),
-  buildType(hobbyMio, 'Basic', 'lacquer', [['mio-h902', 'H902', 'X-11']]),
-  buildType(golden, 'Fluid', 'acrylic', [['hansa', '2190', 'Hansa Yellow']]),
+  buildPaintsOfType(armyPainter, 'Warpaints', 'acrylic', [
+    ['warpaints-black', 'WP1101', 'Matt Black'],
+  ]),
+  buildPaintsOfType(monument, 'Paints', 'acrylic', [
+    ['coal-black', '002', 'Coal Black', { codeAliases: ['MPA-002'] }],
+  ]),
+  buildPaintsOfType(monument, 'Primer', 'acrylic', [['prime-black', '002P', 'PRIME Black']]),
+  buildPaintsOfType(dalerRowney, 'FW Acrylic Ink', 'acrylic', [
+    ['fw-white', 'D160029011', 'White'],
+  ]),
+  buildPaintsOfType(hobbyMio, 'Basic', 'lacquer', [['mio-h902', 'H902', 'X-11']]),
+  buildPaintsOfType(golden, 'Fluid', 'acrylic', [['hansa', '2190', 'Hansa Yellow']]),
 ].flat();
 
 export const importCatalog = buildCatalog(IMPORT_PAINTS);

@@ -3,7 +3,11 @@ import { buildBrand, buildPaintsOfType } from './buildPaint';
 
 const tamiya = buildBrand({ aliases: ['タミヤ'] });
 const vallejo = buildBrand({ id: 'vallejo', name: 'Vallejo' });
-const mrHobby = buildBrand({ id: 'mr-hobby', name: 'Mr Hobby', aliases: ['Gunze', 'Mr Color', 'クレオス'] });
+const mrHobby = buildBrand({
+  id: 'mr-hobby',
+  name: 'Mr Hobby',
+  aliases: ['Gunze', 'Mr Color', 'クレオス'],
+});
 const humbrol = buildBrand({ id: 'humbrol', name: 'Humbrol' });
 const citadel = buildBrand({ id: 'citadel', name: 'Citadel' });
 const testors = buildBrand({ id: 'testors', name: 'Testors' });
@@ -38,12 +42,15 @@ export const paintTextCatalog = buildIndexedCatalog(
       ['v957', '70.957', 'Flat Red'],
     ]),
     buildPaintsOfType(vallejo, 'Weathering FX', 'acrylic', [['fx822', '73.822', 'Slimy Grime']]),
-    buildPaintsOfType(vallejo, 'Spray', 'acrylic', [['uniform-spray', '28.007', 'Russian Uniform']]),
+    buildPaintsOfType(vallejo, 'Spray', 'acrylic', [
+      ['uniform-spray', '28.007', 'Russian Uniform'],
+    ]),
     buildPaintsOfType(mrHobby, 'Mr Color', 'lacquer', [
       ['c1', 'C1', 'White', GLOSS],
       ['c12', 'C12', 'Olive Drab', { codeAliases: ['12'] }],
       ['c33', 'C33', 'Flat Black'],
       ['c41', 'C41', 'Red Brown'],
+      ['c316', 'C316', 'White FS 17875', { standards: ['FS 17875'] }],
       ['c68', 'C68', 'Madder Red', { nameAliases: ['Monza Red'] }],
     ]),
     buildPaintsOfType(mrHobby, 'Aqueous Hobby Color', 'acrylic', [
@@ -72,7 +79,11 @@ export const paintTextCatalog = buildIndexedCatalog(
       ['c041', 'HTK-C041', 'Night Black', { codeAliases: ['C041'] }],
     ]),
     buildPaintsOfType(colourcoats, 'Enamels', 'enamel', [['c01', 'C01', 'White']]),
-    buildPaintsOfType(dirtyDown, 'Ageing Spray', 'lacquer', [['rust-spray', 'AS-7', 'Rust', { volumeMl: 400 }]]),
-    buildPaintsOfType(dirtyDown, 'Effects', 'lacquer', [['rust-pot', 'RE-1', 'Rust Effect', { volumeMl: 25 }]]),
+    buildPaintsOfType(dirtyDown, 'Ageing Spray', 'lacquer', [
+      ['rust-spray', 'AS-7', 'Rust', { volumeMl: 400 }],
+    ]),
+    buildPaintsOfType(dirtyDown, 'Effects', 'lacquer', [
+      ['rust-pot', 'RE-1', 'Rust Effect', { volumeMl: 25 }],
+    ]),
   ].flat(),
 );

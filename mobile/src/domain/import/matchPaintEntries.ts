@@ -41,7 +41,12 @@ function describeCustomPaint(entry: PaintEntry, matcher: PaintMatcher): CustomPa
   const codeText = spans.find(isCodeOrNumber)?.text ?? '';
   const title = removeText(text, brandText) || text;
   const name = removeText(title, codeText);
-  return { brandName: brandText || entry.heading, code: (name && codeText) || null, name: name || title, hex };
+  return {
+    brandName: brandText || entry.heading,
+    code: (name && codeText) || null,
+    name: name || title,
+    hex,
+  };
 }
 
 export function* matchPaintEntries(
@@ -52,7 +57,13 @@ export function* matchPaintEntries(
   for (const entry of entries) {
     const resolution = hasPaintFields(entry) ? matcher.matchQuery(entry) : UNKNOWN_RESOLUTION;
     const customPaint = describeCustomPaint(entry, matcher);
-    rows.push({ index: rows.length, entry, candidates: resolution.paints, isCertain: isCertain(resolution), customPaint });
+    rows.push({
+      index: rows.length,
+      entry,
+      candidates: resolution.paints,
+      isCertain: isCertain(resolution),
+      customPaint,
+    });
     yield PARSING_PROGRESS_SHARE + ((1 - PARSING_PROGRESS_SHARE) * rows.length) / entries.length;
   }
   return rows;

@@ -1,8 +1,8 @@
 import { isSubset, takeWhile } from 'es-toolkit';
 
 import type { Paint } from '../catalog/paint';
-import { isColorWord, isFinishWord } from '../paintText/vocabulary';
 import { compactText, normalizeText, splitWords } from '../paintText/normalize';
+import { isColorWord, isFinishWord } from '../paintText/vocabulary';
 
 const MODIFIER_WORDS = new Set(splitWords('light medium dark'));
 const JAPANESE_TEXT = /[\u3040-\u9fff]/;

@@ -1,8 +1,8 @@
 import type { InstructionComponent } from './parseInstructionComponent';
 import { isCertain, type PaintMatcher } from '../import/matching/createPaintMatcher';
+import { getCanonicalWords } from '../paintText/parseName';
 import type { Resolution } from '../paintText/resolution';
 import { COLOR_WORDS } from '../paintText/vocabulary';
-import { getCanonicalWords } from '../paintText/parseName';
 
 type BrandRules = readonly [pattern: RegExp, brandName: string][];
 
@@ -36,7 +36,8 @@ function matchCode(
   const codeMatch = matchText(code);
   if (name === undefined) return codeMatch;
   // name may be a usage, so only a color in it can contradict the code.
-  if (isCertain(codeMatch) && !getCanonicalWords(name).some(word => COLOR_WORDS.has(word))) return codeMatch;
+  if (isCertain(codeMatch) && !getCanonicalWords(name).some(word => COLOR_WORDS.has(word)))
+    return codeMatch;
   const match = matchText(`${code} ${name}`);
   return match.status === 'unknown' || match.reason === 'numberInText' ? codeMatch : match;
 }

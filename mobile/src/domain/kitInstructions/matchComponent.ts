@@ -4,8 +4,8 @@ import { matchCodes } from './matchCodes';
 import { type InstructionComponent, isNameOnly } from './parseInstructionComponent';
 import { KIT_REFERENCE } from './tokenizeInstruction';
 import { hasCodeOrName, type PaintMatcher } from '../import/matching/createPaintMatcher';
-import type { Resolution } from '../paintText/resolution';
 import { splitWords } from '../paintText/normalize';
+import type { Resolution } from '../paintText/resolution';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 export interface ComponentMatch {
@@ -40,7 +40,8 @@ function* matchTextSegments(
     }));
     return { query: longestName.query, results };
   }
-  const bestMatch = longestName ?? matches.find(({ result }) => result.status !== 'unknown') ?? matches[0];
+  const bestMatch =
+    longestName ?? matches.find(({ result }) => result.status !== 'unknown') ?? matches[0];
   return { query: bestMatch?.query ?? '', results: bestMatch ? [bestMatch.result] : [] };
 }
 

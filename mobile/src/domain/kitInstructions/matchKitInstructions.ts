@@ -7,9 +7,7 @@ import { type ComponentMatch, matchComponent } from './matchComponent';
 import { type InstructionComponent, isNameOnly } from './parseInstructionComponent';
 import { type InstructionLine, parseKitInstructions } from './parseKitInstructions';
 import type { Brand, Paint } from '../catalog/paint';
-import { isColorWord, isFinishWord } from '../paintText/vocabulary';
 import { hasCodeOrName, isCertain, type PaintMatcher } from '../import/matching/createPaintMatcher';
-import type { Resolution } from '../paintText/resolution';
 import {
   createComponent,
   MAX_USAGE_LENGTH,
@@ -17,6 +15,8 @@ import {
 } from '../inventory/paintRequirement';
 import type { StashIndex } from '../models/stashIndex';
 import { splitWords } from '../paintText/normalize';
+import type { Resolution } from '../paintText/resolution';
+import { isColorWord, isFinishWord } from '../paintText/vocabulary';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 interface MatchContext {

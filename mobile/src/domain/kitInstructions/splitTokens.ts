@@ -1,8 +1,8 @@
 import { dropWhile, takeWhile, uniq } from 'es-toolkit';
 
 import { hasKind, type Token, UNAMBIGUOUS_CODE } from './tokenizeInstruction';
-import { isFinishWord } from '../paintText/vocabulary';
 import { normalizeText } from '../paintText/normalize';
+import { isFinishWord } from '../paintText/vocabulary';
 
 const CONJUNCTION = /^(?:and|&|with|then|und|et)$/i;
 const USAGE_SEPARATOR = /[:\t|=(–—→]| - /;

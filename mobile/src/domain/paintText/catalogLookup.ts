@@ -2,8 +2,8 @@ import { intersection, memoize, uniq } from 'es-toolkit';
 
 import { removeLeadingZeros } from './normalize';
 import { PHRASE_MARKER } from './phraseTerms';
-import type { IndexRange } from '../catalog/paintReader';
 import type { PaintType } from '../catalog/paint';
+import type { IndexRange } from '../catalog/paintReader';
 import { memoizeByReference } from '../memoizeByReference';
 import { MATCH_SCORE, SCORE_BIT_COUNT, SCORE_MASK } from '../search/matchScore';
 import type { IndexedCatalog } from '../search/searchIndex';
@@ -62,7 +62,9 @@ export function createCatalogLookup({ catalog, index }: IndexedCatalog): Catalog
   }
 
   function getBrandRange(brandId: string): IndexRange {
-    const ranges = catalog.getTypesOfBrand(brandId).map(({ id }) => catalog.getIndexRangeOfType(id));
+    const ranges = catalog
+      .getTypesOfBrand(brandId)
+      .map(({ id }) => catalog.getIndexRangeOfType(id));
     return { start: ranges[0]?.start ?? 0, end: ranges.at(-1)?.end ?? 0 };
   }
 

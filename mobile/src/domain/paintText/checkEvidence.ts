@@ -1,13 +1,13 @@
 import { CODE_MATCH, hasName } from './comparePaint';
 import type { Candidate } from './comparePaint';
-import type { CandidateSet } from './createCandidateFinder';
 import { isPartOfLongerName } from './conflicts';
+import type { CandidateSet } from './createCandidateFinder';
 import { getImpliedTypes } from './labelSpans';
 import type { PaintQuery } from './parseQuery';
 import type { AmbiguityReason } from './resolution';
 import { findCompleteName, keepBestEvidence } from './selectCandidates';
-import { isMainBrand } from '../catalog/isMainBrand';
 import type { Catalog } from '../catalog/catalog';
+import { isMainBrand } from '../catalog/isMainBrand';
 
 /** An item number such as 81701 needs no brand; dozens of brands have a paint 33 or 1001. */
 const MIN_UNIQUE_NUMBER_LENGTH = 5;
@@ -15,7 +15,9 @@ const MIN_UNIQUE_NUMBER_LENGTH = 5;
 export function isBrandStated({ paint, nameTerms }: Candidate, query: PaintQuery): boolean {
   if (query.brandIds.includes(paint.brand.id)) return true;
   // Model Air implies its brand, but Candy in the name "Candy Red" does not.
-  return query.terms.some(term => getImpliedTypes(term.span).includes(paint.type!) && !nameTerms.includes(term));
+  return query.terms.some(
+    term => getImpliedTypes(term.span).includes(paint.type!) && !nameTerms.includes(term),
+  );
 }
 
 function isInContext({ paint }: Candidate, { context }: PaintQuery): boolean {
@@ -30,7 +32,8 @@ function checkNumber(best: Candidate, query: PaintQuery): AmbiguityReason | null
   const { span, isCode } = best.codeTerm!;
   const isStated = isBrandStated(best, query);
   const hasBrand = isStated || isInContext(best, query);
-  const isUnique = span.key.length >= MIN_UNIQUE_NUMBER_LENGTH && best.codeMatch > CODE_MATCH.number;
+  const isUnique =
+    span.key.length >= MIN_UNIQUE_NUMBER_LENGTH && best.codeMatch > CODE_MATCH.number;
   const hasOtherText = best.otherTerms.length > 0;
   if (hasName(best)) {
     const isAlone = !hasOtherText && !query.context.brandIds?.length;
@@ -70,7 +73,14 @@ function checkName(best: Candidate, query: PaintQuery, set: CandidateSet): Ambig
 }
 
 /** Returns null if the code or name that best shares with query is enough to identify it. */
-export function checkEvidence(best: Candidate, query: PaintQuery, set: CandidateSet, catalog: Catalog): AmbiguityReason | null {
+export function checkEvidence(
+  best: Candidate,
+  query: PaintQuery,
+  set: CandidateSet,
+  catalog: Catalog,
+): AmbiguityReason | null {
   if (!best.codeTerm) return checkName(best, query, set);
-  return best.codeTerm.span.kind === 'number' ? checkNumber(best, query) : checkCode(best, query, catalog);
+  return best.codeTerm.span.kind === 'number'
+    ? checkNumber(best, query)
+    : checkCode(best, query, catalog);
 }

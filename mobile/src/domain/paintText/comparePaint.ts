@@ -1,8 +1,8 @@
+import type { Span } from './labelSpans';
 import { compactText, removeLeadingZeros } from './normalize';
 import type { PaintKeys } from './paintKeys';
 import { isCodeOrNumber } from './parseQuery';
 import type { PaintQuery, QueryTerm } from './parseQuery';
-import type { Span } from './labelSpans';
 import { STOP_WORDS } from './vocabulary';
 import type { Paint } from '../catalog/paint';
 
@@ -48,7 +48,10 @@ function compareCode({ span, unpaddedKey }: QueryTerm, keys: PaintKeys): number 
   // Checked before the aliases, because the alias 12 of C12 fits H12 as well.
   if (unpaddedKey === keys.codeNumber) return CODE_MATCH.number;
 
-  const aliasKey = codeAliases.map(compactText).concat(barcodes).find(key => removeLeadingZeros(key) === unpaddedKey);
+  const aliasKey = codeAliases
+    .map(compactText)
+    .concat(barcodes)
+    .find(key => removeLeadingZeros(key) === unpaddedKey);
   if (aliasKey) return aliasKey === span.key ? CODE_MATCH.alias : CODE_MATCH.otherPadding;
   const isSuffix = span.key.length >= MIN_CODE_SUFFIX_LENGTH && keys.codeNumber.endsWith(span.key);
   return isSuffix ? CODE_MATCH.number : CODE_MATCH.none;
@@ -59,7 +62,11 @@ function findTermsOfName(terms: readonly QueryTerm[], nameKey: string): QueryTer
   for (let start = 0; start < terms.length; start++) {
     if (terms[start]!.nameKey === '') continue;
     let offset = 0;
-    for (let end = start; end < terms.length && nameKey.startsWith(terms[end]!.nameKey, offset); end++) {
+    for (
+      let end = start;
+      end < terms.length && nameKey.startsWith(terms[end]!.nameKey, offset);
+      end++
+    ) {
       offset += terms[end]!.nameKey.length;
       if (offset === nameKey.length) return terms.slice(start, end + 1);
     }

@@ -21,7 +21,8 @@ function hasProductConflict(candidate: Candidate): boolean {
   const { binder } = candidate.paint;
   const otherBinders = binder === 'enamel' ? ['acrylic', 'lacquer'] : ['enamel'];
   return getOtherWords(candidate).some(
-    word => word === 'spray' || word === 'marker' || (binder !== null && otherBinders.includes(word)),
+    word =>
+      word === 'spray' || word === 'marker' || (binder !== null && otherBinders.includes(word)),
   );
 }
 
@@ -79,9 +80,15 @@ export function hasBrandConflict({ paint, otherTerms }: Candidate, query: PaintQ
 }
 
 /** Whether the text continues the name, as "Dark Sea Green" and "Sea Green, dark" do Sea Green. */
-export function isPartOfLongerName({ nameTerms, otherTerms }: Candidate, { terms }: PaintQuery): boolean {
+export function isPartOfLongerName(
+  { nameTerms, otherTerms }: Candidate,
+  { terms }: PaintQuery,
+): boolean {
   return otherTerms.some(({ clauseIndex }) => {
     const isInClause = (term: QueryTerm): boolean => term.clauseIndex === clauseIndex;
-    return nameTerms.some(isInClause) || terms.filter(isInClause).every(term => term.span.words.every(isAppearanceWord));
+    return (
+      nameTerms.some(isInClause) ||
+      terms.filter(isInClause).every(term => term.span.words.every(isAppearanceWord))
+    );
   });
 }

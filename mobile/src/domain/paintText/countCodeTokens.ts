@@ -11,7 +11,9 @@ const VALLEJO_SERIES_PATTERN = /^(69|7\d)$/;
 const VALLEJO_NUMBER_LENGTH = 3;
 
 function isCodePrefix(token: Token | undefined): boolean {
-  return token?.kind === 'word' && !STOP_WORDS.has(token.key) && CODE_LETTERS_PATTERN.test(token.key);
+  return (
+    token?.kind === 'word' && !STOP_WORDS.has(token.key) && CODE_LETTERS_PATTERN.test(token.key)
+  );
 }
 
 /** A code may be typed with spaces, as in `XF 1` and `70 950`, or with a decimal comma. */
@@ -56,7 +58,12 @@ function isSuffix(token: Token | undefined): boolean {
 /** Returns the length of the run from start that has the form of `XF-999`, `70.999` or `4999AP`. */
 export function countUnknownCodeTokens(tokens: readonly Token[], start: number): number {
   let end = start;
-  while (end - start < MAX_PREFIX_TOKEN_COUNT && isAttached(tokens[end + 1]) && isCodePrefix(tokens[end])) end++;
+  while (
+    end - start < MAX_PREFIX_TOKEN_COUNT &&
+    isAttached(tokens[end + 1]) &&
+    isCodePrefix(tokens[end])
+  )
+    end++;
   if (tokens[end]?.kind !== 'number') return 0;
   end++;
   const next = tokens[end];

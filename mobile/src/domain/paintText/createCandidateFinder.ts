@@ -41,7 +41,9 @@ function isNameWholeQuery({ nameTerms }: Candidate, { terms }: PaintQuery): bool
 
 export function createCandidateFinder(catalog: Catalog, lookup: CatalogLookup): FindCandidates {
   const wholeCatalog = { start: 0, end: catalog.paintCount };
-  const getPaintKeys = memoize((paintIndex: number) => buildPaintKeys(catalog.getPaintAt(paintIndex)));
+  const getPaintKeys = memoize((paintIndex: number) =>
+    buildPaintKeys(catalog.getPaintAt(paintIndex)),
+  );
 
   function findByBarcode(digits: string): number[] {
     if (digits.length < MIN_BARCODE_LENGTH) return [];
@@ -94,7 +96,9 @@ export function createCandidateFinder(catalog: Catalog, lookup: CatalogLookup): 
     const hasBrand = brandIds.length > 0;
     const scopes = hasBrand
       ? brandIds.map(brandId => lookup.getBrandRange(brandId))
-      : query.terms.flatMap(term => getImpliedTypes(term.span)).map(type => catalog.getIndexRangeOfType(type.id));
+      : query.terms
+          .flatMap(term => getImpliedTypes(term.span))
+          .map(type => catalog.getIndexRangeOfType(type.id));
     const codeIndexes = findByCodes(query, scopes, hasBrand);
     const candidates = comparePaints(query, codeIndexes);
     if (candidates.some(isConclusive)) return { candidates, isTruncated: false };
@@ -103,10 +107,18 @@ export function createCandidateFinder(catalog: Catalog, lookup: CatalogLookup): 
     const maxCount = hasBrand ? Infinity : MAX_UNBRANDED_NAME_COUNT;
     const isTruncated = (indexLists[0]?.length ?? 0) > maxCount;
     const compareNames = (lists: number[][]): Candidate[] =>
-      comparePaints(query, codeIndexes.concat(lists.flatMap(list => list.slice(0, maxCount)).slice(0, maxCount)));
+      comparePaints(
+        query,
+        codeIndexes.concat(lists.flatMap(list => list.slice(0, maxCount)).slice(0, maxCount)),
+      );
     // If the longest name leaves no other text, the many paints with a shorter name are irrelevant.
     const longestNameCandidates = compareNames(indexLists.slice(0, 1));
-    const isComplete = indexLists.length < 2 || longestNameCandidates.some(candidate => isNameWholeQuery(candidate, query));
-    return { candidates: isComplete ? longestNameCandidates : compareNames(indexLists), isTruncated };
+    const isComplete =
+      indexLists.length < 2 ||
+      longestNameCandidates.some(candidate => isNameWholeQuery(candidate, query));
+    return {
+      candidates: isComplete ? longestNameCandidates : compareNames(indexLists),
+      isTruncated,
+    };
   };
 }

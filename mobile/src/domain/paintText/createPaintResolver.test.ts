@@ -51,9 +51,12 @@ describe('resolveText', () => {
     expect(summarize(resolver.resolveText(text))).toBe(expectedSummary);
   });
 
-  it.each(['XF-999', 'Paints required', '', 'red '.repeat(500)])('finds no paint for text %#', text => {
-    expect(summarize(resolver.resolveText(text))).toBe('unknown');
-  });
+  it.each(['XF-999', 'Paints required', '', 'red '.repeat(500)])(
+    'finds no paint for text %#',
+    text => {
+      expect(summarize(resolver.resolveText(text))).toBe('unknown');
+    },
+  );
 
   it('returns the text that is no part of the paint', () => {
     const { otherSpans } = resolver.resolveText('XF-58 Olive green upper hull');
@@ -72,16 +75,34 @@ describe('resolveText with a context', () => {
     ['does not yield to the name of another brand', 'Humbrol', 'Slimy Grime', 'missingBrand fx822'],
     ['does not make a paint of a title', 'Humbrol', 'Skill level 21', 'numberInText hu21'],
   ])('%s', (_, heading, text, expectedSummary) => {
-    expect(summarize(resolver.resolveText(text, resolver.resolveBrand(heading)))).toBe(expectedSummary);
+    expect(summarize(resolver.resolveText(text, resolver.resolveBrand(heading)))).toBe(
+      expectedSummary,
+    );
   });
 });
 
 describe('resolveCells', () => {
   it.each([
-    ['tells paints of one name apart by code', { brand: 'Humbrol', code: '85', name: 'Black' }, 'matched hu85'],
-    ['reads a name in the code cell', { brand: 'Citadel', code: 'Leadbelcher' }, 'matched leadbelcher'],
-    ['selects the pot by its volume', { brand: 'Dirty Down', name: 'Rust', volumeMl: 25 }, 'matched rust-pot'],
-    ['ignores an unknown range', { brand: 'Citadel', name: 'XV-88', range: 'Shelf' }, 'matched xv88'],
+    [
+      'tells paints of one name apart by code',
+      { brand: 'Humbrol', code: '85', name: 'Black' },
+      'matched hu85',
+    ],
+    [
+      'reads a name in the code cell',
+      { brand: 'Citadel', code: 'Leadbelcher' },
+      'matched leadbelcher',
+    ],
+    [
+      'selects the pot by its volume',
+      { brand: 'Dirty Down', name: 'Rust', volumeMl: 25 },
+      'matched rust-pot',
+    ],
+    [
+      'ignores an unknown range',
+      { brand: 'Citadel', name: 'XV-88', range: 'Shelf' },
+      'matched xv88',
+    ],
     ['finds no paint of an unknown brand', { brand: 'Agama', code: 'H12' }, 'unknown'],
   ])('%s', (_, cells, expectedSummary) => {
     expect(summarize(resolver.resolveCells(cells))).toBe(expectedSummary);

@@ -37,7 +37,10 @@ interface ResolverOptions {
 const MAX_TERM_COUNT = 40;
 
 /** The resolver caches what it has compared, so create one for each import or screen. */
-export function createPaintResolver(indexedCatalog: IndexedCatalog, { includesSimilarNames = true }: ResolverOptions = {}): PaintResolver {
+export function createPaintResolver(
+  indexedCatalog: IndexedCatalog,
+  { includesSimilarNames = true }: ResolverOptions = {},
+): PaintResolver {
   const { catalog } = indexedCatalog;
   const lookup = createCatalogLookup(indexedCatalog);
   const findCandidates = createCandidateFinder(catalog, lookup);
@@ -59,7 +62,9 @@ export function createPaintResolver(indexedCatalog: IndexedCatalog, { includesSi
   /** Tries the stated brands, then the context's, then the whole catalog. */
   function resolveQuery(query: PaintQuery): Resolution {
     if (query.terms.length === 0 || query.terms.length > MAX_TERM_COUNT) return UNKNOWN_RESOLUTION;
-    const brandScopes = [query.brandIds, query.context.brandIds ?? []].filter(ids => ids.length > 0);
+    const brandScopes = [query.brandIds, query.context.brandIds ?? []].filter(
+      ids => ids.length > 0,
+    );
     const resolutions: Resolution[] = [];
     for (const brandIds of [...brandScopes, []]) {
       const resolution = resolveInBrands(query, brandIds);
@@ -67,7 +72,9 @@ export function createPaintResolver(indexedCatalog: IndexedCatalog, { includesSi
       resolutions.push(resolution);
     }
     const resolution = resolutions.find(({ status }) => status !== 'unknown') ?? UNKNOWN_RESOLUTION;
-    return includesSimilarNames ? addSimilarNames(resolution, query, indexedCatalog, lookup) : resolution;
+    return includesSimilarNames
+      ? addSimilarNames(resolution, query, indexedCatalog, lookup)
+      : resolution;
   }
 
   /** In "Golden Yellow" the art brand Golden is the first word of a model paint's name. */
@@ -99,7 +106,8 @@ export function createPaintResolver(indexedCatalog: IndexedCatalog, { includesSi
     const spans = unlabelBrandsInNames(codeSpans.concat(labelText(cells.name)));
     return resolveQuery(
       parseQuery(brand ? [brand.span, ...spans] : spans, context, {
-        codeSpan: codeSpans.length === 1 && codeSpans[0]!.kind === 'number' ? codeSpans[0] : undefined,
+        codeSpan:
+          codeSpans.length === 1 && codeSpans[0]!.kind === 'number' ? codeSpans[0] : undefined,
         rangeWords: getRangeWords(cells.range ?? '').concat(brand?.rangeWords ?? []),
         volumeMl: cells.volumeMl,
       }),

@@ -1,10 +1,10 @@
 import { uniqBy } from 'es-toolkit';
 
 import { checkEvidence, isBrandStated } from './checkEvidence';
-import type { CandidateSet } from './createCandidateFinder';
 import { hasName } from './comparePaint';
 import type { Candidate } from './comparePaint';
 import { hasConflict } from './conflicts';
+import type { CandidateSet } from './createCandidateFinder';
 import type { PaintQuery } from './parseQuery';
 import { UNKNOWN_RESOLUTION } from './resolution';
 import type { AmbiguityReason, Resolution } from './resolution';
@@ -55,7 +55,11 @@ function selectBest(candidates: Candidate[], query: PaintQuery): Candidate[] {
 }
 
 /** A query is matched only if one paint fits every part of it that concerns a paint. */
-export function decideResolution(query: PaintQuery, set: CandidateSet, catalog: Catalog): Resolution {
+export function decideResolution(
+  query: PaintQuery,
+  set: CandidateSet,
+  catalog: Catalog,
+): Resolution {
   const { candidates } = set;
   const selected = selectBest(candidates, query);
   const best = keepBestEvidence(selected, query)[0];
@@ -66,7 +70,8 @@ export function decideResolution(query: PaintQuery, set: CandidateSet, catalog: 
       ? [...findOtherNamedPaints(best, candidates), ...findPaintsWithOtherCode(best, candidates)]
       : [];
   const isConflicting =
-    conflicting.length > 0 || hasConflict(best, query, catalog.getTypesOfBrand(best.paint.brand.id));
+    conflicting.length > 0 ||
+    hasConflict(best, query, catalog.getTypesOfBrand(best.paint.brand.id));
   const reason =
     checkEvidence(best, query, set, catalog) ?? (isConflicting ? 'conflict' : checkCount(selected));
   const paints = selected.concat(selectCandidates(conflicting, query)).map(({ paint }) => paint);

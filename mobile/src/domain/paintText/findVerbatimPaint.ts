@@ -1,6 +1,6 @@
 import type { CatalogLookup } from './catalogLookup';
-import type { PaintCells } from './parseQuery';
 import { compactText } from './normalize';
+import type { PaintCells } from './parseQuery';
 import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';
 

@@ -4,7 +4,10 @@ import { paintTextCatalog } from '../../../test/paintTextCatalog';
 const { labelSpans } = createPaintResolver(paintTextCatalog);
 
 it.each([
-  ['Vallejo Model Color 70.950 Black', 'brand(Vallejo) range(Model Color) code(70.950) word(Black)'],
+  [
+    'Vallejo Model Color 70.950 Black',
+    'brand(Vallejo) range(Model Color) code(70.950) word(Black)',
+  ],
   ['Mr. Hobby H 12', 'brand(Mr. Hobby) code(H 12)'],
   ['MM1749', 'brand(MM) number(1749)'],
   ['humbrol33', 'brand(humbrol) number(33)'],
@@ -21,5 +24,9 @@ it.each([
   ['XF-56:3', 'code(XF-56) number(3)'],
   ['33 €2.50 14 ml', 'number(33) price(€2.50) volume(14 ml)'],
 ])('labels %s', (text, expectedLabels) => {
-  expect(labelSpans(text).map(span => `${span.kind}(${span.text})`).join(' ')).toBe(expectedLabels);
+  expect(
+    labelSpans(text)
+      .map(span => `${span.kind}(${span.text})`)
+      .join(' '),
+  ).toBe(expectedLabels);
 });

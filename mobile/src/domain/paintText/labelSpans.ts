@@ -43,14 +43,20 @@ function matchPhrase(
     const token = tokens[end - 1]!;
     key += kind === 'range' ? getCanonicalWord(token.key) : token.key;
     if (!lookup.hasPhrasePrefix(kind, key)) break;
-    const isCodePrefix = key.length < MIN_ATTACHED_PHRASE_LENGTH && countUnknownCodeTokens(tokens, start) > end - start;
+    const isCodePrefix =
+      key.length < MIN_ATTACHED_PHRASE_LENGTH &&
+      countUnknownCodeTokens(tokens, start) > end - start;
     const types = isCodePrefix ? NO_TYPES : lookup.findTypes(kind, key);
     if (types.length > 0) match = { kind, tokenCount: end - start, types };
   }
   return match;
 }
 
-function matchNickname(tokens: readonly Token[], start: number, lookup: CatalogLookup): SpanMatch | null {
+function matchNickname(
+  tokens: readonly Token[],
+  start: number,
+  lookup: CatalogLookup,
+): SpanMatch | null {
   const nickname = NICKNAME_BY_KEY.get(tokens[start]!.key);
   if (!nickname || (nickname.isCodePrefix && tokens[start + 1]?.kind !== 'number')) return null;
   const types = lookup.findTypes('brand', getBrandKey(nickname.brandName));
@@ -76,7 +82,9 @@ function isQuantity(span: Span, previous: Span | undefined, next: Span | undefin
   if (span.kind !== 'code' || !MULTIPLIER_PATTERN.test(span.text)) return false;
   const isOtherCode = (other: Span | undefined): boolean =>
     (other?.kind === 'code' || other?.kind === 'number') && !MULTIPLIER_PATTERN.test(other.text);
-  const followsPaint = (isOtherCode(previous) || previous?.kind === 'word') && !LIST_SEPARATOR_PATTERN.test(span.separator);
+  const followsPaint =
+    (isOtherCode(previous) || previous?.kind === 'word') &&
+    !LIST_SEPARATOR_PATTERN.test(span.separator);
   return followsPaint || (isOtherCode(next) && next?.separator === ' ');
 }
 
@@ -84,15 +92,25 @@ function isQuantity(span: Span, previous: Span | undefined, next: Span | undefin
 export function labelSpans(text: string, lookup: CatalogLookup): Span[] {
   const tokens = tokenize(text);
   const spans: Span[] = [];
-  for (let index = 0; index < tokens.length; ) {
+  for (let index = 0; index < tokens.length;) {
     const { kind, tokenCount, types } = matchSpan(tokens, index, lookup);
     const { separator, start } = tokens[index]!;
     const spanTokens = tokens.slice(index, index + tokenCount);
     const words = spanTokens.map(token => getCanonicalWord(token.key));
-    spans.push({ kind, text: joinText(spanTokens), key: joinKeys(spanTokens), separator, start, words, types });
+    spans.push({
+      kind,
+      text: joinText(spanTokens),
+      key: joinKeys(spanTokens),
+      separator,
+      start,
+      words,
+      types,
+    });
     index += tokenCount;
   }
-  return spans.map((span, index) => (isQuantity(span, spans[index - 1], spans[index + 1]) ? { ...span, kind: 'quantity' } : span));
+  return spans.map((span, index) =>
+    isQuantity(span, spans[index - 1], spans[index + 1]) ? { ...span, kind: 'quantity' } : span,
+  );
 }
 
 /** The brands that the brand spans among spans name. */
@@ -102,7 +120,9 @@ export function getStatedBrandIds(spans: readonly Span[]): string[] {
 
 /** The types of a range span, unless many brands have a range of that name, such as Spray. */
 export function getImpliedTypes({ kind, types }: Span): readonly PaintType[] {
-  return kind === 'range' && getBrandIds(types).length <= MAX_IMPLIED_BRAND_COUNT ? types : NO_TYPES;
+  return kind === 'range' && getBrandIds(types).length <= MAX_IMPLIED_BRAND_COUNT
+    ? types
+    : NO_TYPES;
 }
 
 /** The words of the range that a nickname such as VMC or Mr Color implies. */

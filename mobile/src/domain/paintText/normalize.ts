@@ -41,7 +41,10 @@ const UNNORMALIZED_WORD_PATTERN = new RegExp(`[^a-z]|${VARIANT_SPELLING_PATTERN.
 /** Converts full-width and half-width characters, and keeps case, accents and punctuation. */
 export function normalizeWidth(text: string): string {
   if (!NON_ASCII_PATTERN.test(text)) return text;
-  return text.replace(TRADEMARK_SIGN_PATTERN, '').replace(APOSTROPHE_PATTERN, "'").normalize('NFKC');
+  return text
+    .replace(TRADEMARK_SIGN_PATTERN, '')
+    .replace(APOSTROPHE_PATTERN, "'")
+    .normalize('NFKC');
 }
 
 function foldCharacters(text: string): string {

@@ -1,6 +1,6 @@
+import { compactText, normalizeCode, removeLeadingZeros } from './normalize';
 import { getCanonicalWords, parseName } from './parseName';
 import type { ParsedName } from './parseName';
-import { compactText, normalizeCode } from './normalize';
 import { APPLICATOR_WORDS, FINISH_WORDS } from './vocabulary';
 import type { Paint, PaintType } from '../catalog/paint';
 import { getAllPaintNames } from '../catalog/paintNames';
@@ -33,7 +33,9 @@ export const getTypeWords = memoizeByReference((type: PaintType) => [
 
 /** Catalog paints with equal attributes share one attributeKeys array. */
 const getAttributeWords = memoizeByReference((attributeKeys: readonly string[]) =>
-  attributeKeys.filter(key => !key.startsWith('binder.')).flatMap(key => getCanonicalWords(key.slice(key.indexOf('.')))),
+  attributeKeys
+    .filter(key => !key.startsWith('binder.'))
+    .flatMap(key => getCanonicalWords(key.slice(key.indexOf('.')))),
 );
 
 export function buildPaintKeys(paint: Paint): PaintKeys {
@@ -53,4 +55,3 @@ export function buildPaintKeys(paint: Paint): PaintKeys {
     isPot: !productWords.some(word => APPLICATOR_WORDS.has(word)),
   };
 }
-

@@ -81,7 +81,13 @@ export function parseQuery(
     if (!isPaintDescriptor(span)) return;
     const nameKey = span.kind === 'standard' ? '' : getNameKey(span.words);
     const unpaddedKey = isCodeOrNumber(span) ? removeLeadingZeros(span.key) : '';
-    terms.push({ span, unpaddedKey, nameKey, clauseIndex, isCode: span.kind === 'code' || span === codeSpan });
+    terms.push({
+      span,
+      unpaddedKey,
+      nameKey,
+      clauseIndex,
+      isCode: span.kind === 'code' || span === codeSpan,
+    });
   });
   return {
     terms,

@@ -39,7 +39,14 @@ export const UNKNOWN_RESOLUTION: Resolution = {
 };
 
 export function createMatch(paint: Paint): Resolution {
-  return { status: 'matched', reason: null, paints: [paint], hasCode: true, hasName: true, otherSpans: [] };
+  return {
+    status: 'matched',
+    reason: null,
+    paints: [paint],
+    hasCode: true,
+    hasName: true,
+    otherSpans: [],
+  };
 }
 
 /** Whether the text certainly means one of resolution.paints. */

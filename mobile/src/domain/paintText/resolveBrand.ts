@@ -32,7 +32,11 @@ function findTypesOfMisspelledBrand(key: string, lookup: CatalogLookup): readonl
 }
 
 /** Returns the types with all of words, or only those with no other word if there are such. */
-function selectTypes(types: readonly PaintType[], words: string[], lookup: CatalogLookup): PaintType[] {
+function selectTypes(
+  types: readonly PaintType[],
+  words: string[],
+  lookup: CatalogLookup,
+): PaintType[] {
   if (words.every(word => STOP_WORDS.has(word))) return [];
   const namedTypes = lookup.findTypes('range', words.join('')).filter(type => types.includes(type));
   if (namedTypes.length > 0) return namedTypes;
@@ -42,7 +46,10 @@ function selectTypes(types: readonly PaintType[], words: string[], lookup: Catal
 }
 
 /** Returns the spans that name the brand, and its types. A range of one brand takes no span. */
-function findBrand(spans: Span[], lookup: CatalogLookup): { brandSpans: Span[]; types: readonly PaintType[] } {
+function findBrand(
+  spans: Span[],
+  lookup: CatalogLookup,
+): { brandSpans: Span[]; types: readonly PaintType[] } {
   const brandSpan = spans.find(span => span.kind === 'brand');
   if (brandSpan) return { brandSpans: [brandSpan], types: brandSpan.types };
   for (const brandSpans of [spans, spans.slice(0, 1)]) {
@@ -51,7 +58,10 @@ function findBrand(spans: Span[], lookup: CatalogLookup): { brandSpans: Span[]; 
   }
   const words = spans.flatMap(span => span.words);
   const brandIds = getBrandIds(selectTypes(lookup.findTypesWithWords(words), words, lookup));
-  return { brandSpans: [], types: brandIds.length === 1 ? lookup.getTypesOfBrand(brandIds[0]!) : [] };
+  return {
+    brandSpans: [],
+    types: brandIds.length === 1 ? lookup.getTypesOfBrand(brandIds[0]!) : [],
+  };
 }
 
 /** Resolves text by a brand's name or alias, that name with one typo, or the name of a range. */
@@ -61,7 +71,9 @@ export function resolveBrand(text: string, lookup: CatalogLookup): BrandResoluti
   if (types.length === 0) return null;
 
   const span: Span = { ...(brandSpans[0] ?? spans[0]!), kind: 'brand', types };
-  const rangeWords = spans.filter(other => !brandSpans.includes(other)).flatMap(other => other.words);
+  const rangeWords = spans
+    .filter(other => !brandSpans.includes(other))
+    .flatMap(other => other.words);
   const rangeTypes = selectTypes(types, getImpliedRangeWords(span).concat(rangeWords), lookup);
   return {
     brandIds: getBrandIds(types),

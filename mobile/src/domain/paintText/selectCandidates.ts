@@ -4,9 +4,9 @@ import { CODE_MATCH, hasWord } from './comparePaint';
 import type { Candidate } from './comparePaint';
 import { getCanonicalWords } from './parseName';
 import type { ParsedName } from './parseName';
-import { isMainBrand } from '../catalog/isMainBrand';
 import type { PaintQuery } from './parseQuery';
 import { FINISH_WORDS, STOP_WORDS } from './vocabulary';
+import { isMainBrand } from '../catalog/isMainBrand';
 import type { Paint, PaintType } from '../catalog/paint';
 import { memoizeByReference } from '../memoizeByReference';
 
@@ -52,10 +52,17 @@ function isInContextRange({ paint }: Candidate, { context }: PaintQuery): boolea
 }
 
 /** Returns the name that the query states with its finish, number and parenthesis. */
-export function findCompleteName({ keys, nameTerms }: Candidate, query: PaintQuery): ParsedName | undefined {
+export function findCompleteName(
+  { keys, nameTerms }: Candidate,
+  query: PaintQuery,
+): ParsedName | undefined {
   const queryWords = getQueryWords(query);
   const nameKey = nameTerms.map(term => term.nameKey).join('');
-  return keys.names.find(name => name.keys[0] === nameKey && name.words.every(word => !FINISH_WORDS.has(word) || queryWords.includes(word)));
+  return keys.names.find(
+    name =>
+      name.keys[0] === nameKey &&
+      name.words.every(word => !FINISH_WORDS.has(word) || queryWords.includes(word)),
+  );
 }
 
 function hasFinishInName(candidate: Candidate, query: PaintQuery): boolean {
@@ -63,7 +70,9 @@ function hasFinishInName(candidate: Candidate, query: PaintQuery): boolean {
 }
 
 function countCodeAndNameTerms({ codeTerm, nameTerms }: Candidate, { terms }: PaintQuery): number {
-  return terms.filter(term => term.span.kind !== 'brand' && (term === codeTerm || nameTerms.includes(term))).length;
+  return terms.filter(
+    term => term.span.kind !== 'brand' && (term === codeTerm || nameTerms.includes(term)),
+  ).length;
 }
 
 /** Whether both are binders, applicators or releases of what a brand sells under one code or name. */
@@ -113,6 +122,12 @@ const PREFERENCES: Preference[] = [
     isSameColor(preferred, other) &&
     preferred.paint.binder === other.paint.binder &&
     preferred.keys.isPot === other.keys.isPot,
+  // Within one range, "White" is that name rather than White FS 17875.
+  (preferred, other) =>
+    preferred.paint.type === other.paint.type &&
+    preferred.codeTerm === undefined &&
+    preferred.paint.standards.length === 0 &&
+    other.paint.standards.some(standard => other.paint.name.includes(standard)),
   // "Flat Red" is that name rather than a Red with a matt finish.
   (preferred, other, query) =>
     (preferred.keys.isPot || !other.keys.isPot) &&
@@ -127,7 +142,11 @@ const VARIANT_SCORES: GetScore[] = [
   ({ paint }) => paint.id === paint.variantGroupId,
 ];
 
-function keepHighestScores(candidates: Candidate[], getScores: GetScore[], query: PaintQuery): Candidate[] {
+function keepHighestScores(
+  candidates: Candidate[],
+  getScores: GetScore[],
+  query: PaintQuery,
+): Candidate[] {
   return getScores.reduce((remaining, getScore) => {
     if (remaining.length < 2) return remaining;
     const scores = remaining.map(candidate => Number(getScore(candidate, query)));
@@ -162,7 +181,10 @@ export function selectCandidates(candidates: Candidate[], query: PaintQuery): Ca
   if (candidates.length < 2) return candidates;
   const preferred = PREFERENCES.reduce(
     (remaining, isPreferred) =>
-      remaining.filter(other => !remaining.some(candidate => candidate !== other && isPreferred(candidate, other, query))),
+      remaining.filter(
+        other =>
+          !remaining.some(candidate => candidate !== other && isPreferred(candidate, other, query)),
+      ),
     keepHighestScores(keepBestEvidence(candidates, query), DETAIL_SCORES, query),
   );
   const selected = candidates.filter(other =>

@@ -30,9 +30,12 @@ export function addRenamedPaints(
   const { paints, hasCode } = resolution;
   if (hasCode || rangeWords.length > 0) return resolution;
   const mainType = catalog.getTypesOfBrand(paints[0]!.brand.id)[0]!;
-  if (paints.some(({ type }) => type === mainType || context.typeIds?.includes(type!.id))) return resolution;
+  if (paints.some(({ type }) => type === mainType || context.typeIds?.includes(type!.id)))
+    return resolution;
 
-  const spans = terms.map(term => term.span).filter(span => span.kind !== 'brand' && !resolution.otherSpans.includes(span));
+  const spans = terms
+    .map(term => term.span)
+    .filter(span => span.kind !== 'brand' && !resolution.otherSpans.includes(span));
   const queryWords = spans.flatMap(span => span.words);
   const mainRange = catalog.getIndexRangeOfType(mainType.id);
   const indexLists = spans
@@ -48,7 +51,12 @@ export function addRenamedPaints(
       return isShorter !== isLonger;
     });
   if (renamedPaints.length === 0) return resolution;
-  return { ...resolution, status: 'ambiguous', reason: 'severalPaints', paints: uniqByVariantGroup(renamedPaints.concat(paints)) };
+  return {
+    ...resolution,
+    status: 'ambiguous',
+    reason: 'severalPaints',
+    paints: uniqByVariantGroup(renamedPaints.concat(paints)),
+  };
 }
 
 /** Searches for a misspelled or incomplete name. A code is never completed or corrected. */
@@ -61,11 +69,17 @@ export function addSimilarNames(
   const terms = query.terms.filter(({ span }) => span.kind !== 'brand');
   const brandIds = query.brandIds.length > 0 ? query.brandIds : (query.context.brandIds ?? []);
   const isSharedName = resolution.reason === 'missingBrand' && brandIds.length === 0;
-  const isName = terms.some(({ span }) => span.kind === 'word' || span.kind === 'range') && !terms.some(term => term.isCode);
+  const isName =
+    terms.some(({ span }) => span.kind === 'word' || span.kind === 'range') &&
+    !terms.some(term => term.isCode);
   if (!isName || isSharedName || resolution.hasCode) return resolution;
 
-  const text = joinText(terms.filter(term => term.clauseIndex === terms[0]!.clauseIndex).map(term => term.span));
-  const scope = brandIds.map(brandId => lookup.getBrandRange(brandId)).flatMap(({ start, end }) => range(start, end));
+  const text = joinText(
+    terms.filter(term => term.clauseIndex === terms[0]!.clauseIndex).map(term => term.span),
+  );
+  const scope = brandIds
+    .map(brandId => lookup.getBrandRange(brandId))
+    .flatMap(({ start, end }) => range(start, end));
   const { paintIndexes } = queryIndex(index, text, scope.length > 0 ? { scope } : {});
   if (paintIndexes.length === 0) return resolution;
   const similarPaints = paintIndexes.slice(0, MAX_SUGGESTION_COUNT).map(catalog.getPaintAt);

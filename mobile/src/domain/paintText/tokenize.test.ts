@@ -13,9 +13,22 @@ it.each([
 });
 
 it('splits Japanese text where the script changes', () => {
-  expect(tokenize('クレオスのC2番黒').map(token => token.text)).toEqual(['クレオス', 'の', 'C', '2', '番', '黒']);
+  expect(tokenize('クレオスのC2番黒').map(token => token.text)).toEqual([
+    'クレオス',
+    'の',
+    'C',
+    '2',
+    '番',
+    '黒',
+  ]);
 });
 
 it('keeps the separator and the start index of a token', () => {
-  expect(tokenize('Hull: Olivgrün')[1]).toEqual({ kind: 'word', text: 'Olivgrün', key: 'olivgrun', separator: ': ', start: 6 });
+  expect(tokenize('Hull: Olivgrün')[1]).toEqual({
+    kind: 'word',
+    text: 'Olivgrün',
+    key: 'olivgrun',
+    separator: ': ',
+    start: 6,
+  });
 });

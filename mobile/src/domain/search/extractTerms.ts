@@ -2,12 +2,12 @@ import { takeWhile } from 'es-toolkit';
 
 import { MATCH_SCORE } from './matchScore';
 import { joinCodeTokens } from './queryWords';
-import { getNamePhraseTerms, getTypePhraseTerms } from '../paintText/phraseTerms';
-import { FINISH_WORDS, getCanonicalWord } from '../paintText/vocabulary';
-import { tokenize } from '../paintText/tokenize';
-import type { Token } from '../paintText/tokenize';
 import type { Paint } from '../catalog/paint';
 import { normalizeCode, removeLeadingZeros } from '../paintText/normalize';
+import { getNamePhraseTerms, getTypePhraseTerms } from '../paintText/phraseTerms';
+import { tokenize } from '../paintText/tokenize';
+import type { Token } from '../paintText/tokenize';
+import { FINISH_WORDS, getCanonicalWord } from '../paintText/vocabulary';
 
 export type ScoreByTerm = Map<string, number>;
 
@@ -49,9 +49,15 @@ function joinAdjacentWords(words: readonly string[]): string[] {
 function addName(scoreByTerm: ScoreByTerm, tokens: readonly Token[], wordCounts: WordCounts): void {
   const words = tokens.map(token => token.key);
   const compounds = joinAdjacentWords(words).filter(compound => wordCounts.has(compound));
-  const hasCode = tokens.some((token, index) => index > 0 && (token.separator !== ' ' || token.kind === 'number'));
+  const hasCode = tokens.some(
+    (token, index) => index > 0 && (token.separator !== ' ' || token.kind === 'number'),
+  );
   for (const word of words.concat(compounds, hasCode ? joinCodeTokens(tokens) : [])) {
-    addTerm(scoreByTerm, word, NUMBER_PATTERN.test(word) ? MATCH_SCORE.fragment : MATCH_SCORE.nameWord);
+    addTerm(
+      scoreByTerm,
+      word,
+      NUMBER_PATTERN.test(word) ? MATCH_SCORE.fragment : MATCH_SCORE.nameWord,
+    );
   }
 }
 
@@ -95,7 +101,9 @@ function getAliasWords(alias: string): string[] {
 /** The terms that paint shares with all other paints of its type. */
 export function extractTypeTerms(paint: Paint, wordCounts: WordCounts): ScoreByTerm {
   const { brand, type } = paint;
-  const scoreByTerm: ScoreByTerm = new Map(getTypePhraseTerms(paint).map(term => [term, MATCH_SCORE.typeWord]));
+  const scoreByTerm: ScoreByTerm = new Map(
+    getTypePhraseTerms(paint).map(term => [term, MATCH_SCORE.typeWord]),
+  );
   const getTerms = (words: string[]): string[] => words.concat(joinAdjacentWords(words));
   for (const term of [brand.name, ...brand.aliases].map(getWords).flatMap(getTerms)) {
     // Someone who types "green" means the color, not Green Stuff World.
@@ -104,7 +112,9 @@ export function extractTypeTerms(paint: Paint, wordCounts: WordCounts): ScoreByT
   }
   const brandWords = getWords(brand.name);
   const typeWords = getWords(type?.name ?? '');
-  [typeWords, ...(type?.aliases ?? []).map(getAliasWords)].flatMap(getTerms).forEach(term => addTerm(scoreByTerm, term, MATCH_SCORE.typeWord));
+  [typeWords, ...(type?.aliases ?? []).map(getAliasWords)]
+    .flatMap(getTerms)
+    .forEach(term => addTerm(scoreByTerm, term, MATCH_SCORE.typeWord));
   addTerm(scoreByTerm, getInitials(brandWords, 2), MATCH_SCORE.typeWord);
   const typeInitials = getInitials(brandWords.concat(typeWords), MIN_TYPE_INITIAL_COUNT);
   addTerm(scoreByTerm, typeInitials, MATCH_SCORE.attribute);
@@ -119,5 +129,7 @@ export function extractTypeTerms(paint: Paint, wordCounts: WordCounts): ScoreByT
 
 /** Counts 2 for `Ocean gray 2 (RAF)` and for `Ocean Grey BS 629`. */
 export function countMainNameWords(tokens: readonly Token[]): number {
-  return takeWhile(tokens, ({ separator }) => !separator.includes('(')).filter(({ kind }) => kind === 'word').length;
+  return takeWhile(tokens, ({ separator }) => !separator.includes('(')).filter(
+    ({ kind }) => kind === 'word',
+  ).length;
 }

@@ -48,5 +48,8 @@ describe.each([
 it('shows the paint of each of two codes', () => {
   const paints = [RED, SEMI_GLOSS, BLUE];
 
-  expect(filterPaints(paints, 'X-18/XF-18', buildIndexedCatalog(paints))).toEqual([SEMI_GLOSS, BLUE]);
+  expect(filterPaints(paints, 'X-18/XF-18', buildIndexedCatalog(paints))).toEqual([
+    SEMI_GLOSS,
+    BLUE,
+  ]);
 });

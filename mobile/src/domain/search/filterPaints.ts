@@ -1,6 +1,6 @@
-import { queryPaints, removeRedundantCorrections } from './queryPaints';
 import { identifyPaints } from './identifyPaints';
 import { queryIndex } from './queryIndex';
+import { queryPaints, removeRedundantCorrections } from './queryPaints';
 import type { IndexedCatalog } from './searchIndex';
 import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';

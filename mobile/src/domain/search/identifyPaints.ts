@@ -24,7 +24,9 @@ interface Identification {
 /** The digits below a barcode are printed in groups. */
 const SPACED_BARCODE_PATTERN = /^\d \d{5,6} \d{5,6}( \d)?$|^\d{4} \d{4}$/;
 
-const getResolver = memoizeByReference((indexedCatalog: IndexedCatalog) => createPaintResolver(indexedCatalog, { includesSimilarNames: false }));
+const getResolver = memoizeByReference((indexedCatalog: IndexedCatalog) =>
+  createPaintResolver(indexedCatalog, { includesSimilarNames: false }),
+);
 const getCustomPaintKeys = memoizeByReference(buildPaintKeys);
 
 /** Resolves each code of "H12/C33 flat black" with the other words. All must identify a paint. */
@@ -45,11 +47,17 @@ function identifyEachCode(resolver: PaintResolver, spans: Span[]): Paint[] {
 }
 
 /** A name that many brands share identifies a custom paint only together with its brand. */
-function identifyCustomPaints(customPaints: readonly Paint[], spans: Span[], isSharedName: boolean): Paint[] {
+function identifyCustomPaints(
+  customPaints: readonly Paint[],
+  spans: Span[],
+  isSharedName: boolean,
+): Paint[] {
   const query = parseQuery(spans, {});
   return customPaints.filter(paint => {
     const candidate = comparePaint(query, getCustomPaintKeys(paint));
-    const isNameEnough = !isSharedName || candidate.nameTerms.length < query.terms.filter(term => term.nameKey !== '').length;
+    const isNameEnough =
+      !isSharedName ||
+      candidate.nameTerms.length < query.terms.filter(term => term.nameKey !== '').length;
     return (
       candidate.otherTerms.length === 0 &&
       (candidate.codeTerm !== undefined || (hasName(candidate) && isNameEnough))
@@ -64,18 +72,27 @@ export function identifyPaints(
   customPaints: readonly Paint[],
 ): Identification {
   const resolver = getResolver(indexedCatalog);
-  const spans = resolver.labelSpans(SPACED_BARCODE_PATTERN.test(query) ? query.replace(/ /g, '') : query);
+  const spans = resolver.labelSpans(
+    SPACED_BARCODE_PATTERN.test(query) ? query.replace(/ /g, '') : query,
+  );
   const brandIds = spans.length === 1 ? getStatedBrandIds(spans) : [];
   if (brandIds.length > 0) {
-    return { paints: [], conflictingPaints: [], brands: brandIds.map(brandId => indexedCatalog.catalog.getBrand(brandId)!) };
+    return {
+      paints: [],
+      conflictingPaints: [],
+      brands: brandIds.map(brandId => indexedCatalog.catalog.getBrand(brandId)!),
+    };
   }
 
   const resolution = resolver.resolveSpans(spans);
-  const catalogPaints = isIdentified(resolution) ? resolution.paints : identifyEachCode(resolver, spans);
+  const catalogPaints = isIdentified(resolution)
+    ? resolution.paints
+    : identifyEachCode(resolver, spans);
   const isSharedName = resolution.reason === 'missingBrand';
   return {
     paints: identifyCustomPaints(customPaints, spans, isSharedName).concat(catalogPaints),
-    conflictingPaints: resolution.reason === 'conflict' && catalogPaints.length === 0 ? resolution.paints : [],
+    conflictingPaints:
+      resolution.reason === 'conflict' && catalogPaints.length === 0 ? resolution.paints : [],
     brands: [],
   };
 }

@@ -35,14 +35,18 @@ export function queryIndex(
   const wordSequences = getWordSequences(query);
   const queryWords = wordSequences.at(-1);
   if (!queryWords) return NO_MATCHES;
-  for (const words of uniqWith([...wordSequences, insertMissingSpaces(index, queryWords)], isEqual)) {
+  for (const words of uniqWith(
+    [...wordSequences, insertMissingSpaces(index, queryWords)],
+    isEqual,
+  )) {
     const matches = findMatches(words);
     if (matches) return { ...matches, isCorrected: false };
   }
 
   if (corrections === 'none') return NO_MATCHES;
 
-  const transposedWords = corrections === 'wordsAndCodes' ? correctTransposedCodes(index, queryWords) : queryWords;
+  const transposedWords =
+    corrections === 'wordsAndCodes' ? correctTransposedCodes(index, queryWords) : queryWords;
   const codeMatches = isEqual(transposedWords, queryWords) ? null : findMatches(transposedWords);
   if (codeMatches) return { ...codeMatches, isCorrected: true };
 

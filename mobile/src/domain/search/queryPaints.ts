@@ -10,7 +10,11 @@ const getIndex = memoizeByReference((paints: readonly Paint[]) =>
 );
 
 /** Searches a short array, such as the custom paints, which is indexed on its first query. */
-export function queryPaints(paints: readonly Paint[], query: string, options?: QueryOptions): IndexMatches {
+export function queryPaints(
+  paints: readonly Paint[],
+  query: string,
+  options?: QueryOptions,
+): IndexMatches {
   return paints.length === 0 ? NO_MATCHES : queryIndex(getIndex(paints), query, options);
 }
 

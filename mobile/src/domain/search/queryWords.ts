@@ -40,7 +40,9 @@ export function getEssentialWords(query: string): string[] {
     if (!isPaintDescriptor(token) || STOP_WORDS.has(token.key)) return ' ';
     return expandNickname(token, tokens[index + 1]) ?? token.separator + token.text;
   });
-  return joinCodeTokens(tokenize(texts.join(''))).slice(0, MAX_WORD_COUNT).map(replaceSynonym);
+  return joinCodeTokens(tokenize(texts.join('')))
+    .slice(0, MAX_WORD_COUNT)
+    .map(replaceSynonym);
 }
 
 /** Returns the words of query as typed, and then its essential words if they differ. */

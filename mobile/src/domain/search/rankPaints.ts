@@ -73,7 +73,7 @@ function findCandidateIndexes(wordScores: WordScores): Uint32Array {
   return paintIndexes.subarray(0, matchCount);
 }
 
- that match every word, among the paint indexes in scope if given. */
+/** Ranks the paints that match every word, among the paint indexes in scope if given. */
 export function rankPaints(
   index: SearchIndex,
   wordScores: WordScores,

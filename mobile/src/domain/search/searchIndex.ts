@@ -15,8 +15,8 @@ import type { PostingsByTerm, TermTable } from './termTable';
 import { buildAllPaints } from '../catalog/buildAllPaints';
 import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';
-import { tokenize } from '../paintText/tokenize';
 import { getAllPaintNames } from '../catalog/paintNames';
+import { tokenize } from '../paintText/tokenize';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 /** A JSON value that indexes an array of paints. */
@@ -87,7 +87,11 @@ export function* buildSearchIndex(paints: readonly Paint[]): SlicedTask<SearchIn
     }
     addPostings(
       paintPostings,
-      extractPaintTerms(paint, getAllPaintNames(paint).map(name => getTokens(name)), wordCounts),
+      extractPaintTerms(
+        paint,
+        getAllPaintNames(paint).map(name => getTokens(name)),
+        wordCounts,
+      ),
       paintIndex,
     );
     addPostings(attributePostings, getAttributeTerms(paint.attributeKeys), paintIndex);

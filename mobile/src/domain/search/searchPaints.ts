@@ -1,10 +1,10 @@
 import { findPartialMatches } from './findPartialMatches';
+import { identifyPaints } from './identifyPaints';
 import { queryIndex } from './queryIndex';
 import type { IndexMatches } from './queryIndex';
 import { queryPaints, removeRedundantCorrections } from './queryPaints';
 import { EMPTY_SEARCH_FILTER, matchesFilter } from './searchFilter';
 import type { SearchFilter } from './searchFilter';
-import { identifyPaints } from './identifyPaints';
 import type { IndexedCatalog, SearchIndex } from './searchIndex';
 import type { Catalog } from '../catalog/catalog';
 import type { Brand, Paint } from '../catalog/paint';
@@ -81,11 +81,20 @@ export function searchPaints(
   const { maxResultCount, filter = EMPTY_SEARCH_FILTER, isStashFirst = false } = options;
   const { customPaints, ownedPaints, ownedVariantByIndex } =
     options.inventory ?? EMPTY_SEARCH_INVENTORY;
-  const { paints: identifiedPaints, conflictingPaints, brands } = identifyPaints(indexedCatalog, query, customPaints);
+  const {
+    paints: identifiedPaints,
+    conflictingPaints,
+    brands,
+  } = identifyPaints(indexedCatalog, query, customPaints);
   const exactPaints = identifiedPaints.map(
     paint => ownedVariantByIndex.get(catalog.getPaintIndex(paint.id) ?? -1) ?? paint,
   );
-  const [catalogMatches, customMatches] = findMatches(index, customPaints, query, exactPaints.length > 0);
+  const [catalogMatches, customMatches] = findMatches(
+    index,
+    customPaints,
+    query,
+    exactPaints.length > 0,
+  );
 
   const paintByGroupId = new Map<string, Paint>();
   function addPaint(paint: Paint): void {
@@ -109,13 +118,17 @@ export function searchPaints(
     if (filter.ownership !== 'owned') addMatches(getIndexes, false);
   }
 
-  exactPaints.concat(conflictingPaints).filter(paint => matchesFilter(filter, paint, ownedPaints.has(paint))).forEach(addPaint);
+  exactPaints
+    .concat(conflictingPaints)
+    .filter(paint => matchesFilter(filter, paint, ownedPaints.has(paint)))
+    .forEach(addPaint);
   addTier(matches => matches.paintIndexes.slice(0, matches.exactCodeCount));
   addTier(matches => matches.paintIndexes);
   return {
     paints: Array.from(paintByGroupId.values()).slice(0, maxResultCount),
     exactPaints,
     brands,
-    isCorrected: conflictingPaints.length > 0 || catalogMatches.isCorrected || customMatches.isCorrected,
+    isCorrected:
+      conflictingPaints.length > 0 || catalogMatches.isCorrected || customMatches.isCorrected,
   };
 }

@@ -85,7 +85,9 @@ export function findCorrectionsByWord(index: SearchIndex, words: readonly string
   const unknownWords = words.filter(word => !isKnownWord(index, word));
   const correctableWords = unknownWords.length > 0 ? unknownWords : words;
   return words.map(word =>
-    correctableWords.includes(word) && !DIGIT_PATTERN.test(word) && word.length >= MIN_CORRECTED_WORD_LENGTH
+    correctableWords.includes(word) &&
+    !DIGIT_PATTERN.test(word) &&
+    word.length >= MIN_CORRECTED_WORD_LENGTH
       ? findCorrections(index, removeLeadingZeros(word))
       : [],
   );

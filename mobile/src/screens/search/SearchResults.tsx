@@ -26,10 +26,8 @@ interface SearchResultsProps {
 
 function OwnershipNotice({ result }: { result: SearchResult }): ReactNode {
   const { t } = useTranslation();
-  // Only exact matches count: XF-10 also matches the query XF-1.
-  const paints =
-    result.exactCodeCount > 0 ? result.paints.slice(0, result.exactCodeCount) : result.paints;
-  const count = useOwnedCount(paints);
+  const count = useOwnedCount(result.exactPaints);
+  if (result.exactPaints.length === 0) return null;
   return count > 0 ? (
     <InlineMessage
       tone="success"

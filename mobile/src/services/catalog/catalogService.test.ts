@@ -4,7 +4,8 @@ import { buildBrand, buildPaint } from '../../../test/buildPaint';
 import { createFakeFileStore } from '../../../test/createFakeStorage';
 import { createMockedApiClient } from '../../../test/createMockedApiClient';
 import FORMAT_2_FILES from '../../../test/formatFixtures/catalogFormat2.json';
-import { searchPaints, type IndexedCatalog } from '../../domain/search/searchPaints';
+import type { IndexedCatalog } from '../../domain/search/searchIndex';
+import { searchPaints } from '../../domain/search/searchPaints';
 
 const PAINTS = ['black', 'white', 'red'].map((id, sortIndex) =>
   buildPaint({ id, name: id, sortIndex }),

@@ -12,7 +12,7 @@ import { createCatalog, type Catalog } from '../../domain/catalog/catalog';
 import { getLightnessIndex } from '../../domain/color/nearestPaints';
 import { runInTimeSlices } from '../../domain/scheduling/runInTimeSlices';
 import { buildCatalogIndex } from '../../domain/search/searchIndex';
-import type { IndexedCatalog } from '../../domain/search/searchPaints';
+import type { IndexedCatalog } from '../../domain/search/searchIndex';
 import type { ApiClient } from '../api/apiClient';
 import { getApiFailure, logRequestError, type ApiFailure } from '../api/apiFailure';
 import { runExclusive } from '../runExclusive';

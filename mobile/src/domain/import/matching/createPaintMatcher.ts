@@ -37,7 +37,10 @@ export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher
     const spans = resolver.labelSpans(text);
     const brandSpan = spans.find(span => span.kind === 'brand');
     if (!brandSpan) return null;
-    return { brandText: brandSpan.text, remainingText: joinText(spans.filter(span => span !== brandSpan)) };
+    return {
+      brandText: brandSpan.text,
+      remainingText: joinText(spans.filter(span => span !== brandSpan)),
+    };
   }
 
   function isBrand(text: string): boolean {
@@ -57,11 +60,14 @@ export function createPaintMatcher(indexedCatalog: IndexedCatalog): PaintMatcher
     const paint = query.paintId ? indexedCatalog.catalog.getPaint(query.paintId) : undefined;
     if (paint) return createMatch(paint);
 
-    const context = query.heading && !query.brand ? resolver.resolveBrand(query.heading) : undefined;
+    const context =
+      query.heading && !query.brand ? resolver.resolveBrand(query.heading) : undefined;
     const resolution = resolver.resolveCells({ ...query, range: query.typeText }, context ?? {});
     // An unknown heading can be a brand that the catalog lacks, with the same names and short codes.
-    const hasUniqueCode = resolution.hasCode && /^[a-z]{2}|\d\.\d/i.test(resolution.paints[0]?.code ?? '');
-    const needsBrand = context === null && isIdentified(resolution) && !hasUniqueCode && !splitBrand(query.name);
+    const hasUniqueCode =
+      resolution.hasCode && /^[a-z]{2}|\d\.\d/i.test(resolution.paints[0]?.code ?? '');
+    const needsBrand =
+      context === null && isIdentified(resolution) && !hasUniqueCode && !splitBrand(query.name);
     return needsBrand ? { ...resolution, status: 'ambiguous', reason: 'missingBrand' } : resolution;
   }
 

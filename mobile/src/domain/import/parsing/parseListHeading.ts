@@ -1,9 +1,9 @@
 import { isSubset } from 'es-toolkit';
 
 import { findColumns } from './columns';
+import { getCanonicalWords } from '../../paintText/parseName';
 import { hasCodeOrName, type PaintMatcher } from '../matching/createPaintMatcher';
 import { EMPTY_PAINT_QUERY, type PaintQuery } from '../matching/paintQuery';
-import { getCanonicalWords } from '../../paintText/parseName';
 
 /** What the headings above a line state: the brand, and a range of that brand. */
 type Headings = Pick<PaintQuery, 'heading' | 'typeText'>;
