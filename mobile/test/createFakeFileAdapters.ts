@@ -22,7 +22,7 @@ function createTemporaryFile(localFiles: LocalFiles, content: string): string {
   return uri;
 }
 
-function createFakeBlobStore(localFiles: LocalFiles) {
+export function createFakeBlobStore(localFiles: LocalFiles) {
   const getUri = (path: string) => `file:///documents/${path}`;
   const blobStore: BlobStore = {
     async inspectFile(uri) {
@@ -56,7 +56,7 @@ function createFakeBlobStore(localFiles: LocalFiles) {
   };
 }
 
-function createFakeCloudDrive(localFiles: LocalFiles, driveFiles: Map<string, string>) {
+export function createFakeCloudDrive(localFiles: LocalFiles, driveFiles: Map<string, string>) {
   const cloudDrive: Omit<CloudDrive, 'isAvailable'> = {
     save: async (drivePath, sourceUri) =>
       void driveFiles.set(drivePath, readFile(localFiles, sourceUri)),

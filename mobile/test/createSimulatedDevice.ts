@@ -1,6 +1,7 @@
 import { mapValues, pick } from 'es-toolkit';
 
-import { hashContent } from './createFakeFileAdapters';
+import { createFakeBlobStore, createFakeCloudDrive, hashContent } from './createFakeFileAdapters';
+import { createFakeFileApi } from './createFakeFileApi';
 import { createFakeFileStore, createFakeKeyValueStore } from './createFakeStorage';
 import type { FakeSyncServer } from './createFakeSyncServer';
 import { createTestDevice } from './createTestDevice';
@@ -10,7 +11,23 @@ export type Outcome = 'succeed' | 'failBefore' | 'failAfter';
 
 type AsyncFunction = (...parameters: unknown[]) => Promise<unknown>;
 
+export type SimulatedDevice = ReturnType<typeof createSimulatedDevice>;
+
+/** driveView is the state of the drive that has reached the device. */
+type Disk = Record<'entries' | 'files' | 'blobs' | 'driveView', Map<string, string>>;
+
 let uuidCount = 0;
+
+/** Reads the device's view of the drive, and writes both to that view and to driveFiles. */
+function createLaggingDrive({ blobs, driveView }: Disk, driveFiles: Map<string, string>) {
+  const view = createFakeCloudDrive(blobs, driveView);
+  const drives = [view, createFakeCloudDrive(blobs, driveFiles)];
+  return {
+    ...pick(view, ['download', 'getRevision']),
+    save: (drivePath: string, uri: string) => Promise.all(drives.map(drive => drive.save(drivePath, uri))),
+    remove: (drivePath: string) => Promise.all(drives.map(drive => drive.remove(drivePath))),
+  };
+}
 
 /**
  * One launch whose writes and requests each wait for completeOperation. Abandoning the launch
@@ -18,7 +35,7 @@ let uuidCount = 0;
  */
 export function createSimulatedDevice(
   server: FakeSyncServer,
-  disk = { entries: new Map<string, string>(), files: new Map<string, string>() },
+  disk: Disk = { entries: new Map(), files: new Map(), blobs: new Map(), driveView: new Map() },
 ) {
   const waitingOperations: ((outcome: Outcome) => void)[] = [];
   let isPaused = true;
@@ -45,6 +62,8 @@ export function createSimulatedDevice(
       getTimeMs: () => Date.UTC(2027, 0, 1),
       hashText: async (text: string) => hashContent(text),
     },
+    blobStore: createFakeBlobStore(disk.blobs),
+    cloudDrive: pauseOperations(createLaggingDrive(disk, server.driveFiles), { canLoseResult: true }),
     logger: { logError: () => {} },
     keyValueStore: {
       ...keyValueStore,
@@ -53,16 +72,30 @@ export function createSimulatedDevice(
     fileStore: { ...fileStore, ...pauseOperations(pick(fileStore, ['writeText', 'removeFile'])) },
   };
   const snapshotApi = pauseOperations(server.snapshotApi, { canLoseResult: true });
+  const fileApi = pauseOperations(createFakeFileApi(server, adapters), { canLoseResult: true });
+
+  function completeAllOperations() {
+    isPaused = false;
+    waitingOperations.splice(0).forEach(resolve => resolve('succeed'));
+  }
 
   return {
-    ...createTestDevice({ snapshotApi }, { adapters }),
-    copyDisk: () => ({ entries: new Map(disk.entries), files: new Map(disk.files) }),
+    ...createTestDevice({ snapshotApi }, { adapters, fileApi }),
+    copyDisk: () => mapValues(disk, map => new Map(map)),
+    refreshDrive() {
+      disk.driveView.clear();
+      server.driveFiles.forEach((content, drivePath) => disk.driveView.set(drivePath, content));
+    },
     completeOperation(outcome: Outcome, { isNewestFirst = false } = {}) {
       (isNewestFirst ? waitingOperations.pop() : waitingOperations.shift())?.(outcome);
     },
-    completeAllOperations() {
-      isPaused = false;
-      waitingOperations.splice(0).forEach(resolve => resolve('succeed'));
+    completeAllOperations,
+    async runWithoutFaults<Result>(task: () => Promise<Result>) {
+      const wasPaused = isPaused;
+      completeAllOperations();
+      const result = await task();
+      isPaused = wasPaused;
+      return result;
     },
   };
 }

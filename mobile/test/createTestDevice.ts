@@ -23,10 +23,9 @@ function createDeviceAdapters(server: FakeSyncServer) {
 /** One launch of the inventory, sync and attachment services. Nothing runs automatically. */
 export function createTestDevice(
   server: FakeSyncServer,
-  { adapters = createDeviceAdapters(server), accountId = 'account', hasEditAccess = true } = {},
+  { adapters = createDeviceAdapters(server), fileApi = createFakeFileApi(server, adapters), accountId = 'account', hasEditAccess = true } = {},
 ) {
   const snapshotApi = { ...server.snapshotApi };
-  const fileApi = createFakeFileApi(server, adapters);
   const recoveryCopies = createRecoveryCopies(adapters, accountId);
   const connection = { getToken: () => 'token' };
   const dependencies = { accountId, adapters, connection, fileApi, recoveryCopies, snapshotApi };

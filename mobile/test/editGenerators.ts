@@ -13,6 +13,7 @@ import type { Inventory } from '../src/domain/inventory/inventory';
 import { createComponent } from '../src/domain/inventory/paintRequirement';
 import { getPaintState } from '../src/domain/inventory/paintState';
 import { getCustomPaints, getDiaryEntries } from '../src/domain/inventory/selectors';
+import type { ImportedFile } from '../src/services/attachments/importFile';
 
 export interface GeneratorContext {
   /** What the user sees. It is older than the device's inventory while an editor is open. */
@@ -21,6 +22,8 @@ export interface GeneratorContext {
   id: string;
   /** A unique text that stands for the user's input. The property test traces it. */
   marker: string;
+  /** The file that the user picked, for the edits that attach one. Its fileName is marker. */
+  file?: ImportedFile;
   chooseItem<Item>(items: readonly Item[]): Item | undefined;
   /** The Undo of the device's last edit. */
   inverseEdit?: InventoryEdit;
@@ -54,10 +57,6 @@ function chooseChanges(record, candidates: object[], { chooseItem }: GeneratorCo
 function buildRequirement(context: GeneratorContext) {
   const components = [createComponent({ paintIds: [choosePaintId(context)] })];
   return { id: context.id, usage: context.marker, components };
-}
-
-function buildFile({ id, marker }: GeneratorContext) {
-  return { fileName: marker, drivePath: `/${id}.jpg`, contentHash: hashContent(marker) };
 }
 
 /** A new edit type needs an entry here, with marker in each text that the user types. */
@@ -177,10 +176,10 @@ export const EDIT_GENERATORS: Record<InventoryEdit['type'], EditGenerator> = {
   saveAttachments: withRecord('models', ({ id: modelId }, context) => {
     const entry = context.chooseItem([...getDiaryEntries(context.inventory, modelId), null]);
     const owner = { id: context.id, modelId, diaryEntryId: entry?.id ?? null };
-    return { attachments: [buildAttachment({ ...owner, ...buildFile(context) })] };
+    return { attachments: [buildAttachment({ ...owner, ...context.file })] };
   }),
   replaceAttachment: withRecord('attachments', (attachment, context) => ({
-    attachment: { ...attachment, ...buildFile(context) },
+    attachment: { ...attachment, ...context.file },
     expectedRevision: attachment.revision,
   })),
   recordDriveChange: withRecord('attachments', ({ id, drivePath }, { marker }) => ({

@@ -8,6 +8,9 @@ import { createMarkerLedger, findMarkers, setRestoreId } from './createMarkerLed
 import { createSimulatedDevice, type Outcome } from './createSimulatedDevice';
 import { EDIT_GENERATORS, generateEdit } from './editGenerators';
 
+import { completeFileWork, FILE_STEPS, findLostFiles, hasUncopiedFile } from './fileSteps';
+import { getReferencedAttachments } from '../src/domain/attachments/referencedAttachments';
+
 const DEVICE_INDEXES = [0, 1, 2];
 
 /** One record of each kind, so that the devices' edits meet. */
@@ -24,6 +27,11 @@ const INITIAL_EDIT_TYPES = [
   'saveSearch',
 ];
 
+const ATTACHING_EDIT_TYPES = ['saveAttachments', 'replaceAttachment'];
+const FILE_EDIT_TYPES = [...ATTACHING_EDIT_TYPES, 'recordDriveChange', 'removeAttachments', 'restoreRecord'];
+/** Few enough that some attachments share their content. */
+const FILE_CONTENT_COUNT = 16;
+
 const deviceIndex = fc.constantFrom(...DEVICE_INDEXES);
 const outcome = fc.oneof(
   { weight: 12, arbitrary: fc.constant<Outcome>('succeed') },
@@ -31,6 +39,7 @@ const outcome = fc.oneof(
 );
 const editType = fc.oneof(
   { weight: 8, arbitrary: fc.noBias(fc.constantFrom(...Object.keys(EDIT_GENERATORS))) },
+  { weight: 2, arbitrary: fc.noBias(fc.constantFrom(...FILE_EDIT_TYPES)) },
   fc.constant('revertChanges'),
 );
 
@@ -47,6 +56,7 @@ export const schedules = fc.array(
       outcomes: fc.array(outcome, { minLength: 1, maxLength: 8 }),
       isNewestFirst: fc.boolean(),
     }),
+    ...Object.keys(FILE_STEPS).map(type => defineStep(1, type, { choice: fc.nat(999) })),
     defineStep(1, 'terminate'),
     defineStep(1, 'clone', { sourceIndex: deviceIndex }),
     defineStep(1, 'reinstall'),
@@ -82,7 +92,14 @@ export async function runSchedule(steps) {
     return { ...device, editorInventory: null, getInverseEdit: null, unwrittenEditCount: 0 };
   }
 
-  async function makeEdit(device, { editType: type, choice = 0 }) {
+  async function pickFile(device, { editType: type, choice = 0 }) {
+    if (!ATTACHING_EDIT_TYPES.includes(type)) return undefined;
+    const uri = device.adapters.blobStore.createTemporaryFile(`content-${choice % FILE_CONTENT_COUNT}`);
+    const pickedFile = { uri, fileName: `${editCount}.pdf` };
+    return (await device.runWithoutFaults(() => device.attachments.importFile(pickedFile))).file;
+  }
+
+  async function makeEdit(device, { editType: type, choice = 0 }, file) {
     editCount += 1;
     const [id, marker] = [`id-${editCount}`, `marker-${editCount}`];
     const isEditorOpen = device.editorInventory !== null && type !== 'revertChanges';
@@ -90,6 +107,7 @@ export async function runSchedule(steps) {
     const context = {
       id,
       marker,
+      file: file && { ...file, fileName: marker },
       inventory: type === 'restoreInventory' ? setRestoreId(inventory, id) : inventory,
       chooseItem: createItemChooser(choice),
       inverseEdit: device.getInverseEdit?.(),
@@ -97,6 +115,11 @@ export async function runSchedule(steps) {
     // A write takes milliseconds, so the user's next edit never builds on one that can still fail.
     const edit =
       (device.unwrittenEditCount === 0 && generateEdit(type, context)) || buildOwnEdit(marker);
+    if (edit.type === 'recordDriveChange') {
+      // The user changes the file in another app. A device that notices it makes the edit.
+      if (server.driveFiles.has(edit.drivePath)) server.driveFiles.set(edit.drivePath, marker);
+      return;
+    }
     const confirmEdit = ledger.recordEdit(inventory, edit);
     device.editorInventory = null;
     device.unwrittenEditCount += 1;
@@ -110,7 +133,10 @@ export async function runSchedule(steps) {
 
   const firstDevice = await launchDevice();
   firstDevice.completeAllOperations();
-  for (const type of INITIAL_EDIT_TYPES) await makeEdit(firstDevice, { editType: type });
+  for (const type of INITIAL_EDIT_TYPES) {
+    const step = { editType: type };
+    await makeEdit(firstDevice, step, await pickFile(firstDevice, step));
+  }
   await firstDevice.syncInventory();
   const devices = await Promise.all(DEVICE_INDEXES.map(() => launchDevice(firstDevice.copyDisk())));
   const editPromises: Promise<void>[] = [];
@@ -118,7 +144,7 @@ export async function runSchedule(steps) {
   for (const step of steps) {
     const device = devices[step.deviceIndex];
     if (step.type === 'edit') {
-      editPromises.push(makeEdit(device, step));
+      editPromises.push(makeEdit(device, step, await pickFile(device, step)));
       await flushPromises();
       if (step.isWrittenAtOnce) device.completeOperation('succeed', { isNewestFirst: true });
     } else if (step.type === 'openEditor') {
@@ -130,10 +156,12 @@ export async function runSchedule(steps) {
         device.completeOperation(stepOutcome, step);
         await flushPromises();
       }
+    } else if (step.type in FILE_STEPS) {
+      await FILE_STEPS[step.type](device, { server, chooseItem: createItemChooser(step.choice) });
     } else if (step.type === 'terminate') {
       devices[step.deviceIndex] = await launchDevice(device.copyDisk());
-    } else if (device.inventory.store.getState().unsyncedEditCount === 0) {
-      // Erasing a device destroys its unsynced edits, so only a device that reports none is erased.
+    } else if (device.inventory.store.getState().unsyncedEditCount === 0 && !hasUncopiedFile(server, device)) {
+      // Erasing a device destroys its unsynced edits and uncopied files, so it must have none.
       const disk = step.type === 'clone' ? devices[step.sourceIndex].copyDisk() : undefined;
       devices[step.deviceIndex] = await launchDevice(disk);
     }
@@ -143,15 +171,21 @@ export async function runSchedule(steps) {
   devices.forEach(device => device.completeAllOperations());
   // An edit of a terminated launch never settles, but an invalid one rejects at once.
   await Promise.race([Promise.all(editPromises), flushPromises()]);
-  // The first round sends each device's edits, and the second distributes them.
-  for (const device of [...devices, ...devices]) await device.syncInventory();
+  // The first round sends each device's edits and files, and the second distributes them.
+  for (const device of [...devices, ...devices]) await completeFileWork(device);
 
   const newDevice = await launchDevice();
   newDevice.completeAllOperations();
   await newDevice.syncInventory();
+  newDevice.refreshDrive();
+  await Promise.all(getReferencedAttachments(newDevice.getInventory()).map(newDevice.readFile));
+  await completeFileWork(newDevice);
+  // newDevice can have found a changed drive file.
+  for (const device of devices) await device.syncInventory();
+
   const serverInventory = newDevice.getInventory();
   const lostMarkers = ledger
     .findLostMarkers(serverInventory)
     .filter(marker => !noticedMarkers.has(marker));
-  return { devices, serverInventory, lostMarkers };
+  return { devices, serverInventory, lostMarkers, lostFiles: findLostFiles(server, devices) };
 }

@@ -3,7 +3,7 @@ import { startAccount } from './startAccount';
 import { createFakeAdapters } from '../../test/createFakeAdapters';
 import { mockApi, SESSION } from '../../test/mockApi';
 
-const REFRESHED_URLS = ['/entitlements/verify', '/paints', '/shops', '/snapshot/patches'];
+const REFRESHED_URLS = ['/entitlements/verify', '/files', '/paints', '/shops', '/snapshot/patches'];
 
 async function startSignedInAccount() {
   const api = mockApi();

@@ -29,12 +29,13 @@ describe('three devices under a random schedule of edits and faults', () => {
   });
 
   it(
-    'converge on one inventory with all input that no one knowingly deleted or replaced',
+    'converge on one inventory with every text and file that no one knowingly deleted or replaced',
     async () => {
       const property = fc.asyncProperty(schedules, async steps => {
-        const { devices, serverInventory, lostMarkers } = await runSchedule(steps);
+        const { devices, serverInventory, lostMarkers, lostFiles } = await runSchedule(steps);
 
         expect(lostMarkers).toEqual([]);
+        expect(lostFiles).toEqual([]);
         expect(findDeletedPaintReferences(serverInventory)).toEqual([]);
         for (const device of devices) {
           expect(device.getInventory()).toEqual(serverInventory);
