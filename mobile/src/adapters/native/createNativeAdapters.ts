@@ -26,12 +26,13 @@ import { createFileLogger } from '../logging/createFileLogger';
 
 export function createNativeAdapters(): Adapters {
   const isIos = nativeDevice.platform === 'ios';
+  const logger = createFileLogger(nativeFileStore);
   return {
     barcodeScanner: nativeBarcodeScanner,
     billing: createStoreBilling(nativeDevice.platform),
     blobStore: nativeBlobStore,
     cameraPermission: nativeCameraPermission,
-    cloudDrive: isIos ? createICloudDrive() : createGoogleDrive(),
+    cloudDrive: isIos ? createICloudDrive() : createGoogleDrive(logger),
     datePicker: nativeDatePicker,
     device: nativeDevice,
     documentPicker: nativeDocumentPicker,
@@ -45,7 +46,7 @@ export function createNativeAdapters(): Adapters {
     keyValueStore: AsyncStorage,
     lifecycle: nativeLifecycle,
     links: nativeLinks,
-    logger: createFileLogger(nativeFileStore),
+    logger,
     photoPicker: createPhotoPicker(nativeCameraPermission),
     pixelReader: nativePixelReader,
     secretStore: nativeSecretStore,

@@ -37,7 +37,7 @@ function createDrive({ scopes = [GOOGLE_DRIVE_SCOPE] } = {}) {
     jest.mocked(GoogleSignin.getCurrentUser).mockReturnValue(null);
     return null;
   });
-  return { drive: createGoogleDrive(), storage };
+  return { drive: createGoogleDrive({ logError: jest.fn() }), storage };
 }
 
 /** As in the Android module, a new request rejects the one that is in progress. */

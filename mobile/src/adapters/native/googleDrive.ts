@@ -9,6 +9,7 @@ import {
 } from 'react-native-cloud-storage';
 
 import type { CloudDrive } from '../CloudDrive';
+import type { Logger } from '../Logger';
 import { createCloudStorageFiles } from './cloudStorageFiles';
 import { getGoogleAccessToken } from './googleAccessToken';
 
@@ -28,7 +29,7 @@ function isAuthenticationError(error: unknown): boolean {
   );
 }
 
-export function createGoogleDrive(): CloudDrive {
+export function createGoogleDrive(logger: Logger): CloudDrive {
   const storage = new CloudStorage(CloudStorageProvider.GoogleDrive, {
     scope: CloudStorageScope.Documents,
     timeout: METADATA_TIMEOUT_MS,
@@ -58,6 +59,7 @@ export function createGoogleDrive(): CloudDrive {
         await runAuthorized(() => storage.exists(APP_DIRECTORY));
         return true;
       } catch (error) {
+        logger.logError('checkGoogleDrive', error);
         return hasDriveScope() && !isAuthenticationError(error);
       }
     },

@@ -1,8 +1,7 @@
-import { noop } from 'es-toolkit';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 import type { Haptics } from '../Haptics';
 
 export const nativeHaptics: Haptics = {
-  playLightImpact: () => void impactAsync(ImpactFeedbackStyle.Light).catch(noop),
+  playLightImpact: () => void impactAsync(ImpactFeedbackStyle.Light),
 };
