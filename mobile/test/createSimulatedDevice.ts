@@ -24,7 +24,8 @@ function createLaggingDrive({ blobs, driveView }: Disk, driveFiles: Map<string, 
   const drives = [view, createFakeCloudDrive(blobs, driveFiles)];
   return {
     ...pick(view, ['download', 'getRevision']),
-    save: (drivePath: string, uri: string) => Promise.all(drives.map(drive => drive.save(drivePath, uri))),
+    save: (drivePath: string, uri: string) =>
+      Promise.all(drives.map(drive => drive.save(drivePath, uri))),
     remove: (drivePath: string) => Promise.all(drives.map(drive => drive.remove(drivePath))),
   };
 }
@@ -63,7 +64,9 @@ export function createSimulatedDevice(
       hashText: async (text: string) => hashContent(text),
     },
     blobStore: createFakeBlobStore(disk.blobs),
-    cloudDrive: pauseOperations(createLaggingDrive(disk, server.driveFiles), { canLoseResult: true }),
+    cloudDrive: pauseOperations(createLaggingDrive(disk, server.driveFiles), {
+      canLoseResult: true,
+    }),
     logger: { logError: () => {} },
     keyValueStore: {
       ...keyValueStore,

@@ -23,7 +23,12 @@ function createDeviceAdapters(server: FakeSyncServer) {
 /** One launch of the inventory, sync and attachment services. Nothing runs automatically. */
 export function createTestDevice(
   server: FakeSyncServer,
-  { adapters = createDeviceAdapters(server), fileApi = createFakeFileApi(server, adapters), accountId = 'account', hasEditAccess = true } = {},
+  {
+    adapters = createDeviceAdapters(server),
+    fileApi = createFakeFileApi(server, adapters),
+    accountId = 'account',
+    hasEditAccess = true,
+  } = {},
 ) {
   const snapshotApi = { ...server.snapshotApi };
   const recoveryCopies = createRecoveryCopies(adapters, accountId);

@@ -14,7 +14,10 @@ interface StepContext {
 const MINUTE_MS = 60_000;
 
 /** The steps of a schedule that concern files. Simulated faults make them reject. */
-export const FILE_STEPS: Record<string, (device: SimulatedDevice, context: StepContext) => unknown> = {
+export const FILE_STEPS: Record<
+  string,
+  (device: SimulatedDevice, context: StepContext) => unknown
+> = {
   processFiles(device) {
     advanceClock(device, MINUTE_MS);
     device.attachments.processFiles().catch(noop);
@@ -60,7 +63,8 @@ export function findLostFiles(server: FakeSyncServer, devices: SimulatedDevice[]
   const localHashes = devices.flatMap(getLocalHashes);
   return Object.values(inventory.attachments).filter(file => {
     const isRetainedByServer = server.files.has(file.contentHash);
-    if (!attachedFiles.includes(file)) return !isRetainedByServer && !localHashes.includes(file.contentHash);
+    if (!attachedFiles.includes(file))
+      return !isRetainedByServer && !localHashes.includes(file.contentHash);
     const isOnServer = isRetainedByServer && !server.deletedHashes.has(file.contentHash);
     return !isOnServer || !server.driveFiles.get(file.drivePath);
   });

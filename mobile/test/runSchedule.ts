@@ -7,7 +7,6 @@ import { createFakeSyncServer } from './createFakeSyncServer';
 import { createMarkerLedger, findMarkers, setRestoreId } from './createMarkerLedger';
 import { createSimulatedDevice, type Outcome } from './createSimulatedDevice';
 import { EDIT_GENERATORS, generateEdit } from './editGenerators';
-
 import { completeFileWork, FILE_STEPS, findLostFiles, hasUncopiedFile } from './fileSteps';
 import { getReferencedAttachments } from '../src/domain/attachments/referencedAttachments';
 
@@ -28,7 +27,12 @@ const INITIAL_EDIT_TYPES = [
 ];
 
 const ATTACHING_EDIT_TYPES = ['saveAttachments', 'replaceAttachment'];
-const FILE_EDIT_TYPES = [...ATTACHING_EDIT_TYPES, 'recordDriveChange', 'removeAttachments', 'restoreRecord'];
+const FILE_EDIT_TYPES = [
+  ...ATTACHING_EDIT_TYPES,
+  'recordDriveChange',
+  'removeAttachments',
+  'restoreRecord',
+];
 /** Few enough that some attachments share their content. */
 const FILE_CONTENT_COUNT = 16;
 
@@ -94,7 +98,9 @@ export async function runSchedule(steps) {
 
   async function pickFile(device, { editType: type, choice = 0 }) {
     if (!ATTACHING_EDIT_TYPES.includes(type)) return undefined;
-    const uri = device.adapters.blobStore.createTemporaryFile(`content-${choice % FILE_CONTENT_COUNT}`);
+    const uri = device.adapters.blobStore.createTemporaryFile(
+      `content-${choice % FILE_CONTENT_COUNT}`,
+    );
     const pickedFile = { uri, fileName: `${editCount}.pdf` };
     return (await device.runWithoutFaults(() => device.attachments.importFile(pickedFile))).file;
   }
@@ -160,7 +166,10 @@ export async function runSchedule(steps) {
       await FILE_STEPS[step.type](device, { server, chooseItem: createItemChooser(step.choice) });
     } else if (step.type === 'terminate') {
       devices[step.deviceIndex] = await launchDevice(device.copyDisk());
-    } else if (device.inventory.store.getState().unsyncedEditCount === 0 && !hasUncopiedFile(server, device)) {
+    } else if (
+      device.inventory.store.getState().unsyncedEditCount === 0 &&
+      !hasUncopiedFile(server, device)
+    ) {
       // Erasing a device destroys its unsynced edits and uncopied files, so it must have none.
       const disk = step.type === 'clone' ? devices[step.sourceIndex].copyDisk() : undefined;
       devices[step.deviceIndex] = await launchDevice(disk);

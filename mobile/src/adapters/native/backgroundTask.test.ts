@@ -17,7 +17,9 @@ describe('registerBackgroundTask', () => {
   });
 
   it('reports a rejected task as failed', async () => {
-    await registerBackgroundTask(() => Promise.reject(new Error('offline')), { logError: jest.fn() });
+    await registerBackgroundTask(() => Promise.reject(new Error('offline')), {
+      logError: jest.fn(),
+    });
     const [, executeTask] = jest.mocked(defineTask).mock.lastCall;
 
     expect(await executeTask()).toBe('failed');

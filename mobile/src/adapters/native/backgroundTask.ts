@@ -8,7 +8,10 @@ const TASK_NAME = 'tinlet-sync';
 const MINIMUM_INTERVAL_MINUTES = 15;
 
 /** Call it while the entry module loads: the system unregisters a task that is undefined then. */
-export function registerBackgroundTask(runTask: () => Promise<void>, logger: Logger): Promise<void> {
+export function registerBackgroundTask(
+  runTask: () => Promise<void>,
+  logger: Logger,
+): Promise<void> {
   defineTask(TASK_NAME, async () => {
     try {
       await runTask();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SYNC_STATUS_ICONS, useSyncStatus } from './useSyncStatus';
 import { hasFailedCopy } from '../../domain/attachments/copyState';
+import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
 import { useAppNavigation } from '../../routes/appRoutes';
 import { useAttachmentStore, useInventoryStore } from '../../store/services';
 import { IconButton } from '../primitives';
@@ -12,8 +13,8 @@ export function SyncIndicator(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const status = useSyncStatus();
-  const fileState = useAttachmentStore(state => state);
-  const isCopyFailed = useInventoryStore(state => hasFailedCopy(state.inventory, fileState));
+  const attachments = useInventoryStore(state => getReferencedAttachments(state.inventory));
+  const isCopyFailed = useAttachmentStore(state => hasFailedCopy(attachments, state));
   if (status === 'synced' && !isCopyFailed) return null;
   return (
     <IconButton

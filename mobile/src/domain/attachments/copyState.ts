@@ -6,9 +6,7 @@ import {
   getFileKey,
   isInDrive,
 } from './fileRecord';
-import { getReferencedAttachments } from './referencedAttachments';
 import type { Attachment } from '../inventory/attachment';
-import type { Inventory } from '../inventory/inventory';
 
 export const MAX_ATTEMPT_COUNT = 5;
 
@@ -60,20 +58,20 @@ export function findLocalRecord(state: FileState, file: FileReference): FileReco
 }
 
 export function getAttachmentCopies(
-  inventory: Inventory,
+  attachments: readonly Attachment[],
   state: FileState,
   copyState: CopyState,
 ): AttachmentCopy[] {
-  return getReferencedAttachments(inventory).flatMap(attachment => {
+  return attachments.flatMap(attachment => {
     const record = findLocalRecord(state, attachment);
     return record && getCopyState(record) === copyState ? { attachment, record } : [];
   });
 }
 
-export function hasFailedCopy(inventory: Inventory, state: FileState): boolean {
+export function hasFailedCopy(attachments: readonly Attachment[], state: FileState): boolean {
   // Usually no record has failed, and the attachments then need no scan.
   const hasFailedRecord = Object.values(state.records).some(
     record => getCopyState(record) === 'failed',
   );
-  return hasFailedRecord && getAttachmentCopies(inventory, state, 'failed').length > 0;
+  return hasFailedRecord && getAttachmentCopies(attachments, state, 'failed').length > 0;
 }

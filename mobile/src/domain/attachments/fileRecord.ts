@@ -24,7 +24,8 @@ export const fileRecordSchema = z.object({
    * after a restore dropped its attachment, and after its content changed in the drive.
    */
   status: z.enum(['referenced', 'deleted', 'unreferenced']),
-  statusChangedAtMs: z.number(),
+  /** The start of the retention period of a file that is not `referenced`. */
+  unreferencedAtMs: z.number(),
   /** True once the removal of a `deleted` file is complete. */
   isRemoved: z.boolean(),
   /** null while unknown. */
@@ -73,7 +74,7 @@ export function createFileRecord(file: FileReference, nowMs: number): FileRecord
     drivePath: file.drivePath,
     contentHash: file.contentHash,
     status: 'unreferenced',
-    statusChangedAtMs: nowMs,
+    unreferencedAtMs: nowMs,
     isRemoved: false,
     isOnServer: null,
     driveState: 'unknown',

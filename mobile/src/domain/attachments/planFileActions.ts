@@ -92,7 +92,7 @@ function canBeDownloaded({ isOnServer, driveState }: FileRecord): boolean {
 }
 
 function getTimeUntilExpiryMs(record: FileRecord, nowMs: number): number {
-  return dayjs(record.statusChangedAtMs).add(RETENTION_DAY_COUNT, 'day').diff(nowMs);
+  return dayjs(record.unreferencedAtMs).add(RETENTION_DAY_COUNT, 'day').diff(nowMs);
 }
 
 /** Returns at most one action for each file. An action is due when its delayMs is 0. */

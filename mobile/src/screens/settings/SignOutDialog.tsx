@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/primitives';
 import { type CopyState, getAttachmentCopies } from '../../domain/attachments/copyState';
 import type { FileState } from '../../domain/attachments/fileRecord';
+import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
 import { useReportError } from '../../hooks/device/useReportError';
 import type { InventoryState } from '../../services/inventory/inventoryService';
 import { useAttachmentStore, useInventoryStore, useServices } from '../../store/services';
@@ -15,7 +16,7 @@ function getMessageName(
   fileState: FileState,
 ): 'signOutUnsyncedMessage' | 'signOutDiscardedMessage' | 'signOutMessage' {
   const hasFiles = (copyState: CopyState): boolean =>
-    getAttachmentCopies(inventory, fileState, copyState).length > 0;
+    getAttachmentCopies(getReferencedAttachments(inventory), fileState, copyState).length > 0;
   if (unsyncedEditCount > 0 || hasFiles('pending') || hasFiles('failed'))
     return 'signOutUnsyncedMessage';
   return hasFiles('discarded') ? 'signOutDiscardedMessage' : 'signOutMessage';

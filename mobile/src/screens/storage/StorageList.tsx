@@ -20,6 +20,7 @@ import {
 } from '../../components/primitives';
 import { SyncNotice } from '../../components/sync/SyncNotice';
 import { getAttachmentCopies } from '../../domain/attachments/copyState';
+import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
 import { useAccountServices, useAttachmentStore, useInventoryStore } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 
@@ -29,10 +30,10 @@ export function StorageList(): ReactNode {
   const drive = useDriveName();
   const contentStyle = useContentStyle();
   const { syncInventory } = useAccountServices().sync;
-  const inventory = useInventoryStore(state => state.inventory);
+  const attachments = useInventoryStore(state => getReferencedAttachments(state.inventory));
   const fileState = useAttachmentStore(state => state);
   const { retryCopy } = useAccountServices().attachments;
-  const failedFiles = getAttachmentCopies(inventory, fileState, 'failed');
+  const failedFiles = getAttachmentCopies(attachments, fileState, 'failed');
   const retryAllAction = {
     label: t('storage.retryAll'),
     onPress: () => Promise.all(failedFiles.map(file => retryCopy(file.attachment))),
@@ -49,7 +50,7 @@ export function StorageList(): ReactNode {
       key: 'waiting',
       title: t('storage.waitingTitle'),
       Row: WaitingUploadRow,
-      data: getAttachmentCopies(inventory, fileState, 'pending'),
+      data: getAttachmentCopies(attachments, fileState, 'pending'),
     },
   ].filter(section => section.data.length > 0);
 

@@ -37,7 +37,7 @@ export interface DeviceFiles {
 }
 
 export function createDeviceFiles(adapters: Adapters, accountId: string): DeviceFiles {
-  const { blobStore, device, keyValueStore } = adapters;
+  const { blobStore, device, fileStore, keyValueStore } = adapters;
   const accountPath = getAccountPath(accountId);
   const recordsPath = `${accountPath}/fileRecords`;
   const copiesPath = `${accountPath}/files`;
@@ -50,7 +50,9 @@ export function createDeviceFiles(adapters: Adapters, accountId: string): Device
   }
 
   async function migrateUploadRecords(): Promise<void> {
-    for (const [key, text] of await readEntries(keyValueStore, `${accountPath}/uploads`)) {
+    const entries = await readEntries(keyValueStore, `${accountPath}/uploads`);
+    if (entries.length > 0) await fileStore.removeFile(`${accountPath}/trackedFiles.json`);
+    for (const [key, text] of entries) {
       const record = migrateUploadRecord(text, device.getTimeMs());
       if (record) await writeRecord(record);
       await keyValueStore.removeItem(key);

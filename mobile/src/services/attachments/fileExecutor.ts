@@ -3,7 +3,7 @@ import { minBy, Mutex, sortBy } from 'es-toolkit';
 import { type CopyContext, copyFile } from './copyFile';
 import { inspectDriveFile } from './inspectDriveFile';
 import { evictCopy, expireFile, removeFile } from './removeFile';
-import { type FileReference, type FileStatus } from '../../domain/attachments/fileRecord';
+import type { FileReference, FileStatus } from '../../domain/attachments/fileRecord';
 import {
   type FileAction,
   type Inventories,
@@ -56,14 +56,14 @@ export function createFileExecutor(context: CopyContext): FileExecutor {
 
   function updateStatus(file: FileReference, status: FileStatus): Promise<void> {
     const nowMs = device.getTimeMs();
-    const { driveState, driveRevision } = deviceFiles.getRecord(file);
+    const record = deviceFiles.getRecord(file);
     return deviceFiles.updateRecord(file, {
       status,
-      statusChangedAtMs: nowMs,
+      unreferencedAtMs: record.status === 'referenced' ? nowMs : record.unreferencedAtMs,
       isRemoved: false,
       nextAttemptAtMs: status === 'deleted' ? nowMs + REMOVAL_DELAY_MS : 0,
       // Different content was not imported while the file had no attachment, so it is read again.
-      driveRevision: driveState === 'different' ? null : driveRevision,
+      driveRevision: record.driveState === 'different' ? null : record.driveRevision,
       driveCheckedAtMs: 0,
     });
   }
