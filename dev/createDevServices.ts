@@ -48,7 +48,10 @@ export async function createDevServices(): Promise<Services> {
   const services = createServices(adapters, serverUrl);
   if (Platform.OS !== 'web') {
     const backgroundTask = await import('@tinlet/mobile/src/adapters/native/backgroundTask');
-    void backgroundTask.registerBackgroundTask(() => runBackgroundSync(services));
+    void backgroundTask.registerBackgroundTask(
+      () => runBackgroundSync(services),
+      services.adapters.logger,
+    );
   }
   return services;
 }
