@@ -36,12 +36,17 @@ function createFakeLifecycle() {
   };
 }
 
+/** An unsigned JWT. */
+export function buildIdentityToken(claims = { sub: 'modeller', email: 'modeller@example.com' }) {
+  return `header.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.`;
+}
+
 function createFakeIdentityProvider() {
   return {
     // A host element, because tests of services load this file without React Native.
     SignInButton: ({ onPress }: SignInButtonProps) =>
       createElement('Text', { role: 'button', onPress }, 'Sign in with a test account'),
-    signIn: jest.fn().mockResolvedValue({ identityToken: 'identity', authorizationCode: 'code' }),
+    signIn: jest.fn().mockResolvedValue({ identityToken: buildIdentityToken(), authorizationCode: 'code' }),
     signOut: jest.fn().mockResolvedValue(undefined),
   };
 }

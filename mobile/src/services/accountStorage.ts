@@ -29,3 +29,18 @@ export async function eraseAccountStorage(
   await keyValueStore.multiRemove(await listKeys(keyValueStore, accountPath));
   await fileStore.removeDirectory(accountPath);
 }
+
+/** Can be repeated after an interruption. */
+export async function moveAccountStorage(
+  { fileStore, keyValueStore }: StorageAdapters,
+  accountId: string,
+  newAccountId: string,
+): Promise<void> {
+  const [path, newPath] = [getAccountPath(accountId), getAccountPath(newAccountId)];
+  await fileStore.renameDirectory(path, newPath);
+  const entries = await readEntries(keyValueStore, path);
+  for (const [key, value] of entries) {
+    if (value !== null) await keyValueStore.setItem(key.replace(path, newPath), value);
+  }
+  await keyValueStore.multiRemove(entries.map(([key]) => key));
+}

@@ -66,11 +66,6 @@ export function createAccountServices(dependencies: Dependencies): AccountServic
       snapshotApi,
       onServerRollback: attachments.checkServerCopies,
     }),
-    purchase: createPurchaseService({
-      accountId,
-      billing: adapters.billing,
-      entitlement,
-      logger: adapters.logger,
-    }),
+    purchase: createPurchaseService({ accountId, adapters, entitlement }),
   };
 }

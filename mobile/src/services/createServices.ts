@@ -27,7 +27,8 @@ export function createServices(adapters: Adapters, serverUrl: string): Services 
   const connection: ApiConnection = {
     baseUrl: serverUrl,
     getToken: () => session.getSession()?.token ?? null,
-    reportUnauthorized: session.expireSession,
+    reportUnauthorized: token => session.endSession(token, 'expired'),
+    reportAccountDeleted: token => session.endSession(token, 'accountDeleted'),
   };
   const apiClient = createApiClient(connection);
 

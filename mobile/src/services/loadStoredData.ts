@@ -2,10 +2,11 @@ import type { Services } from './createServices';
 
 /** Reads what the device holds of the account. A repeated call reads no file again. Never rejects. */
 export async function loadAccountData(services: Services, accountId: string): Promise<void> {
-  const { entitlement, inventory } = services.getAccountServices(accountId);
+  const { entitlement, inventory, sync } = services.getAccountServices(accountId);
   await Promise.all([
     entitlement.loadEntitlement(),
     inventory.loadInventory(),
+    sync.loadLastSyncTime(),
     services.catalog.readCache(),
   ]);
 }

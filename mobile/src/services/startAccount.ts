@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../adapters/Lifecycle';
+import { startReceiptRetries } from './account/startReceiptRetries';
 import { startAutomaticCopying } from './attachments/startAutomaticCopying';
 import { followPaintRenames } from './catalog/followPaintRenames';
 import type { Services } from './createServices';
@@ -22,6 +23,7 @@ export function startAccount(services: Services, accountId: string): Unsubscribe
   let isStopped = false;
   const subscriptions = [
     billing.onPurchaseUpdate(entitlement.refreshEntitlement),
+    startReceiptRetries(entitlement),
     followPaintRenames(catalog, inventory),
   ];
 
@@ -42,7 +44,6 @@ export function startAccount(services: Services, accountId: string): Unsubscribe
     );
   }
 
-  void sync.loadLastSyncTime();
   void loadAccountData(services, accountId).then(connectToServer);
 
   return () => {

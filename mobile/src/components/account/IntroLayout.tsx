@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens.generated';
-import { Header, Screen, ScrollContent, Text, useIsNarrowLayout } from '../primitives';
+import { ActionBar, Header, Screen, ScrollContent, Text, useIsLargeText, useIsNarrowLayout } from '../primitives';
 
 interface IntroLayoutProps {
   leading?: 'back' | 'close' | 'none';
@@ -13,12 +13,16 @@ interface IntroLayoutProps {
   children: ReactNode;
   /** Aligned to the bottom, and scrolls with the content when the screen is too short. */
   footer: ReactNode;
+  /** Keeps footer in view instead, unless large text would leave no room for the content. */
+  isFooterDocked?: boolean;
 }
 
 /** A full screen with a large title, for onboarding and the Paywall. */
 export function IntroLayout(props: IntroLayoutProps): ReactNode {
   const { leading = 'none', illustration, title, message, children, footer } = props;
   const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
+  const isDocked = props.isFooterDocked && !isLargeText;
   return (
     <Screen background="surface">
       <Header leading={leading} />
@@ -33,8 +37,9 @@ export function IntroLayout(props: IntroLayoutProps): ReactNode {
           </Text>
         )}
         {children}
-        <View style={styles.footer}>{footer}</View>
+        {!isDocked && <View style={styles.footer}>{footer}</View>}
       </ScrollContent>
+{isDocked && <ActionBar>{footer}</ActionBar>}
     </Screen>
   );
 }

@@ -1,37 +1,44 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
+import { type CategoryComparison, compareInventories } from '../../domain/inventory/compareInventories';
 import type { Inventory } from '../../domain/inventory/inventory';
-import { getLists, getModels } from '../../domain/inventory/selectors';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useInventoryStore } from '../../store/services';
 import { ListRow, RowGroup } from '../primitives';
 
-const ROWS = [
-  { name: 'stash', getItems: (inventory: Inventory) => inventory.stashPaintIds },
-  { name: 'toBuy', getItems: (inventory: Inventory) => inventory.toBuyPaintIds },
-  { name: 'lists', getItems: getLists },
-  { name: 'models', getItems: getModels },
-  { name: 'files', getItems: getReferencedAttachments },
-] as const;
+const DIFFERENCE_NAMES = ['addedCount', 'changedCount', 'removedCount'] as const;
 
-/** What a backup holds, compared with the current inventory. */
-export function BackupContents({ backup }: { backup: Inventory }): ReactNode {
+function ComparisonRow({ comparison }: { comparison: CategoryComparison }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const { category, backupCount, currentCount } = comparison;
+  const differences = DIFFERENCE_NAMES.filter(name => comparison[name] > 0).map(name =>
+    t(`backups.${name}`, { itemCount: comparison[name] }),
+  );
+  return (
+    <ListRow
+      label={t(`backups.contents.${category}`)}
+      description={differences.length > 0 ? differences.join(' · ') : undefined}
+      value={
+        backupCount === currentCount
+          ? formatNumber(backupCount)
+          : t('backups.comparedCount', { backupCount, currentCount })
+      }
+    />
+  );
+}
+
+/** What a backup holds, and what restoring it would add, change and remove. */
+export function BackupContents({ backup }: { backup: Inventory }): ReactNode {
   const current = useInventoryStore(state => state.inventory);
+  const comparisons = compareInventories(current, backup);
+  if (comparisons.length === 0) return null;
   return (
     <RowGroup>
-      {ROWS.map(({ name, getItems }) => {
-        const backupCount = getItems(backup).length;
-        const currentCount = getItems(current).length;
-        const value =
-          backupCount === currentCount
-            ? formatNumber(backupCount)
-            : t('backups.comparedCount', { backupCount, currentCount });
-        return <ListRow key={name} label={t(`backups.contents.${name}`)} value={value} />;
-      })}
+      {comparisons.map(comparison => (
+        <ComparisonRow key={comparison.category} comparison={comparison} />
+      ))}
     </RowGroup>
   );
 }

@@ -27,12 +27,14 @@ function useNoticeKind(): NoticeKind | null {
   const hasNeverSynced = useSyncStore(state => state.lastSyncedAtMs === null);
   const isStorageDamaged = useInventoryStore(state => state.storageProblem === 'unreadable');
   const hasRollbackCopy = useBackupStore(state => state.recoveryCopies.some(isRollbackCopy));
+  const isStashEmpty = useInventoryStore(state => state.inventory.stashPaintIds.length === 0);
   const isTransientProblem = syncProblem === 'offline' || syncProblem === 'failed';
 
   if (syncProblem !== null && !isTransientProblem) return syncProblem;
   if (hasRollbackCopy) return 'serverRollback';
   if (isStorageDamaged) return 'damagedStorage';
-  return isTransientProblem && hasNeverSynced ? 'firstSyncFailed' : null;
+  // In place of an empty stash, CollectionEmptyState already shows this notice.
+  return isTransientProblem && hasNeverSynced && !isStashEmpty ? 'firstSyncFailed' : null;
 }
 
 function useNoticeAction(kind: NoticeKind | null): ButtonAction | undefined {

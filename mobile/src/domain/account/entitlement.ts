@@ -12,6 +12,8 @@ export const entitlementSchema = z.object({
   trialEndsAt: z.string(),
   productId: z.string().nullable(),
   expiresAt: z.string().nullable(),
+  /** Set by the device once its clock has passed the end, so that setting it back has no effect. */
+  hasLapsed: z.boolean().optional(),
 });
 
 export type Entitlement = z.infer<typeof entitlementSchema>;
@@ -19,10 +21,10 @@ export type EntitlementStatus = Entitlement['status'];
 
 /** The status at timeMs of an entitlement that the server reported earlier. */
 export function getEntitlementStatus(entitlement: Entitlement, timeMs: number): EntitlementStatus {
-  const { status, trialEndsAt, expiresAt } = entitlement;
+  const { status, trialEndsAt, expiresAt, hasLapsed } = entitlement;
   const endsAt =
     status === 'active' ? dayjs(expiresAt).add(OFFLINE_GRACE_DAYS, 'day') : dayjs(trialEndsAt);
-  return endsAt.isBefore(timeMs) ? 'expired' : status;
+  return hasLapsed || endsAt.isBefore(timeMs) ? 'expired' : status;
 }
 
 /** A started day counts as a whole day. */

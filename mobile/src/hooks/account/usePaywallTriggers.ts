@@ -12,7 +12,11 @@ export function usePaywallTriggers(): void {
   const isRenewalUnchecked = useEntitlementStore(
     state => state.entitlement?.status === 'active' && !state.hasRefreshEnded,
   );
-  const { onEditRefused } = useAccountServices().entitlement;
+  const { checkExpiry, onEditRefused } = useAccountServices().entitlement;
+
+  useEffect(() => {
+    if (isExpired) checkExpiry();
+  }, [checkExpiry, isExpired]);
 
   useEffect(() => {
     if (isExpired && !isRenewalUnchecked) navigation.navigate('Paywall');

@@ -1,10 +1,12 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Backup } from './backup';
-import { Button, InlineMessage, showToast, Skeleton, Text } from '../../components/primitives';
+import { Button, ConfirmDialog, InlineMessage, showToast, Skeleton } from '../../components/primitives';
 import { BackupContents } from '../../components/sync/BackupContents';
 import type { Inventory } from '../../domain/inventory/inventory';
+import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useAsyncValue } from '../../hooks/tasks/useAsyncValue';
 import { useAccountServices } from '../../store/services';
@@ -17,13 +19,16 @@ interface BackupPreviewProps {
 
 export function BackupPreview({ backup, onRestored }: BackupPreviewProps): ReactNode {
   const { t } = useTranslation();
+  const guardEdit = useEditGuard();
   const dispatchEdit = useDispatchEdit();
   const { readCopy, readVersion, removeCopy } = useAccountServices().backups;
   const readBackup = backup.location === 'device' ? readCopy : readVersion;
   const content = useAsyncValue(useCallback(() => readBackup(backup.id), [readBackup, backup.id]));
   const [isRestoring, setIsRestoring] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   async function restoreBackup(inventory: Inventory): Promise<void> {
+    setIsConfirming(false);
     setIsRestoring(true);
     const isStored = await dispatchEdit({ type: 'restoreInventory', inventory });
     setIsRestoring(false);
@@ -49,13 +54,19 @@ export function BackupPreview({ backup, onRestored }: BackupPreviewProps): React
   return (
     <>
       <BackupContents backup={result.value} />
-      <Text variant="metadata" color="secondaryText">
-        {t('backups.restoreExplanation')}
-      </Text>
       <Button
         label={t('backups.restore')}
         isBusy={isRestoring}
-        onPress={() => restoreBackup(result.value)}
+        onPress={guardEdit(() => setIsConfirming(true))}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        icon={RotateCcw}
+        title={t('exporting.restore.title')}
+        message={t('backups.restoreExplanation')}
+        confirmLabel={t('exporting.restore.confirm')}
+        onConfirm={() => restoreBackup(result.value)}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

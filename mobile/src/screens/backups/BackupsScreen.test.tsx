@@ -23,6 +23,11 @@ async function openDailyBackup(content = VERSION_TEXT) {
   return app;
 }
 
+async function restoreOpenBackup() {
+  await pressControl('Restore this backup');
+  await pressControl('Restore');
+}
+
 describe('BackupsScreen', () => {
   it('compares a backup with the current inventory', async () => {
     await openDailyBackup();
@@ -30,20 +35,28 @@ describe('BackupsScreen', () => {
     expect(await screen.findByText('2 (now 1)')).toBeOnTheScreen();
   });
 
-  it('replaces the inventory with the restored backup', async () => {
+  it('changes nothing until the restore is confirmed', async () => {
     const { getInventory } = await openDailyBackup();
 
     await pressControl('Restore this backup');
+
+    expect(getInventory().stashPaintIds).toEqual(['red']);
+  });
+
+  it('replaces the inventory with the restored backup', async () => {
+    const { getInventory } = await openDailyBackup();
+
+    await restoreOpenBackup();
 
     expect(getInventory().stashPaintIds).toEqual(['green', 'blue']);
   });
 
   it('offers the inventory from before a restore as a backup', async () => {
     const { getInventory } = await openDailyBackup();
-    await pressControl('Restore this backup');
+    await restoreOpenBackup();
 
     await pressControl(/Saved before a restore/);
-    await pressControl('Restore this backup');
+    await restoreOpenBackup();
 
     expect(getInventory().stashPaintIds).toEqual(['red']);
   });

@@ -3,7 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Backup, convertRecoveryCopy, convertSnapshotVersion } from './backup';
+import { type Backup, convertSnapshotVersion, getDeviceBackups } from './backup';
 import { BackupPreview } from './BackupPreview';
 import { BackupSection } from './BackupSection';
 import {
@@ -56,7 +56,7 @@ export function BackupsScreen(): ReactNode {
         />
         <BackupSection
           title={t('backups.onDevice')}
-          backups={recoveryCopies.map(convertRecoveryCopy)}
+          backups={getDeviceBackups(recoveryCopies, versions.value)}
           onSelect={showPreview}
         />
         {versions.status === 'loading' && (

@@ -9,10 +9,17 @@ export interface Backup {
   savedAt: string | number;
 }
 
-export function convertRecoveryCopy({ id, reason, createdAtMs }: RecoveryCopy): Backup {
+function convertRecoveryCopy({ id, reason, createdAtMs }: RecoveryCopy): Backup {
   return { id, location: 'device', kind: reason, savedAt: createdAtMs };
 }
 
 export function convertSnapshotVersion({ id, kind, savedAt }: SnapshotVersion): Backup {
   return { id, location: 'server', kind, savedAt };
+}
+
+/** Omits the copy of a restore for which the server lists a version. */
+export function getDeviceBackups(copies: RecoveryCopy[], versions: SnapshotVersion[] = []): Backup[] {
+  return copies
+    .filter(copy => !versions.some(version => version.editId === copy.editId))
+    .map(convertRecoveryCopy);
 }

@@ -10,6 +10,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 const TONE_BY_NOTICE = {
   cancelled: 'neutral',
   expired: 'accent',
+  accountDeleted: 'warning',
   offline: 'warning',
   failed: 'error',
 } as const;

@@ -89,3 +89,11 @@ it('opens when the launch check finds no renewal', async () => {
 
   expect(await screen.findByText(/keep editing/)).toBeOnTheScreen();
 });
+
+it('asks a subscriber to connect when the renewal cannot be checked', async () => {
+  const { sendResponse } = await launchAfterCachedExpiry();
+
+  await act(async () => sendResponse([503]));
+
+  expect(await screen.findByText('Connect to confirm your subscription')).toBeOnTheScreen();
+});

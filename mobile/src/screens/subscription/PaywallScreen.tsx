@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProductOptions } from './ProductOptions';
 import { PurchaseControls } from './PurchaseControls';
+import { RenewalCheck } from './RenewalCheck';
 import { BenefitList } from '../../components/account/BenefitList';
 import { IntroLayout } from '../../components/account/IntroLayout';
 import { ProgressBar, showToast, Text } from '../../components/primitives';
@@ -16,7 +17,7 @@ import { useAccountServices, usePurchaseStore } from '../../store/services';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
-  const { status = 'expired', trialDaysLeft = 0 } = useEntitlementSummary() ?? {};
+  const { status = 'expired', trialDaysLeft = 0, isRenewalUnconfirmed } = useEntitlementSummary() ?? {};
   const firstProductId = usePurchaseStore(state => state.products?.[0]?.id);
   const { loadProducts } = useAccountServices().purchase;
   const [chosenProductId, setChosenProductId] = useState<string>();
@@ -30,8 +31,10 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
     navigation.goBack();
   }, [navigation, status, t]);
 
+  if (isRenewalUnconfirmed) return <RenewalCheck />;
   return (
     <IntroLayout
+      isFooterDocked
       leading="close"
       title={t(`subscription.${status}Title`, { count: trialDaysLeft })}
       message={status === 'expired' ? t('subscription.expiredMessage') : undefined}
@@ -52,7 +55,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
       />
       <ProductOptions selectedId={productId} onSelect={setChosenProductId} />
       <Text variant="metadata" color="tertiaryText">
-        {t('subscription.readOnlyNote')}
+        {t('subscription.renewalNote')} {t('subscription.readOnlyNote')}
       </Text>
     </IntroLayout>
   );

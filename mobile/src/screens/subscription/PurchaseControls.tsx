@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LegalLinks } from '../../components/account/LegalLinks';
-import { Button, InlineMessage, Text } from '../../components/primitives';
+import { Button, InlineMessage } from '../../components/primitives';
 import { useAccountServices, usePurchaseStore } from '../../store/services';
 
 interface PurchaseControlsProps {
@@ -40,9 +40,6 @@ export function PurchaseControls({ productId }: PurchaseControlsProps): ReactNod
         isDisabled={productId === undefined || runningAction === 'restore'}
         onPress={() => productId !== undefined && purchaseProduct(productId)}
       />
-      <Text variant="metadata" color="tertiaryText" align="center">
-        {t('subscription.renewalNote')}
-      </Text>
       <View>
         <Button
           label={t('subscription.restore')}

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { delay } from 'es-toolkit';
 
+import { startReceiptRetries } from './startReceiptRetries';
 import { createFakeAdapters } from '../../../test/createFakeAdapters';
 import { RECEIPT } from '../../../test/createFakeBilling';
 import { buildEntitlement, mockApi, SESSION } from '../../../test/mockApi';
@@ -18,9 +19,9 @@ async function signInWithEntitlement(entitlement) {
   const adapters = createFakeAdapters();
   const services = createServices(adapters, 'https://tinlet.example');
   await services.signIn.signIn();
-  const service = services.getAccountServices(SESSION.account.id).entitlement;
+  const { entitlement: service, purchase } = services.getAccountServices(SESSION.account.id);
   await service.loadEntitlement();
-  return { api, billing: adapters.billing, service };
+  return { api, adapters, billing: adapters.billing, purchase, service };
 }
 
 it('keeps edit access for a subscriber who is offline', async () => {
@@ -80,4 +81,114 @@ it.each([
   await service.refreshEntitlement();
 
   expect(billing.finishPurchases).toHaveBeenCalledTimes(expectedCount);
+});
+
+function relaunchApp(adapters) {
+  return createServices(adapters, 'https://tinlet.example').getAccountServices(SESSION.account.id);
+}
+
+function setClockOffset(adapters, dayCount: number) {
+  adapters.device.getTimeMs = () => dayjs().add(dayCount, 'day').valueOf();
+}
+
+describe('a trial that was seen to expire', () => {
+  async function expireTrialAndSetClockBack() {
+    const { adapters } = await signInWithEntitlement(buildEntitlement());
+    setClockOffset(adapters, 15);
+    await relaunchApp(adapters).entitlement.loadEntitlement();
+    setClockOffset(adapters, 0);
+    const { entitlement } = relaunchApp(adapters);
+    await entitlement.loadEntitlement();
+    return entitlement;
+  }
+
+  it('stays expired when the clock is set back', async () => {
+    const service = await expireTrialAndSetClockBack();
+
+    expect(service.requireEditAccess()).toBe(false);
+  });
+
+  it('resumes when the server reports that it is still running', async () => {
+    const service = await expireTrialAndSetClockBack();
+
+    await service.refreshEntitlement();
+
+    expect(service.requireEditAccess()).toBe(true);
+  });
+});
+
+describe('a purchase whose check met HTTP 503', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function purchaseDuringOutage() {
+    const { api, purchase, service } = await signInWithEntitlement(EXPIRED);
+    startReceiptRetries(service);
+    api.onPost('/entitlements/verify').reply(503);
+    await purchase.purchaseProduct('tinlet.yearly');
+    await jest.advanceTimersByTimeAsync(10_000);
+    return { api, purchase, service };
+  }
+
+  it('unlocks editing within a minute after the outage', async () => {
+    const { api, service } = await purchaseDuringOutage();
+    api
+      .onPost('/entitlements/verify')
+      .reply(({ data }) => [200, JSON.parse(data).receipt ? ACTIVE : EXPIRED]);
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(service.requireEditAccess()).toBe(true);
+  });
+
+  it('shows the refusal that a retry meets', async () => {
+    const { api, purchase } = await purchaseDuringOutage();
+    api.onPost('/entitlements/verify').reply(409);
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(purchase.store.getState().problem).toBe('otherAccount');
+  });
+
+  it('is still shown when the Paywall opens again', async () => {
+    const { purchase } = await purchaseDuringOutage();
+
+    await purchase.loadProducts();
+
+    expect(purchase.store.getState().problem).toBe('unconfirmed');
+  });
+});
+
+describe('a pending purchase', () => {
+  async function startPendingPurchase() {
+    const { adapters, billing, purchase, service } = await signInWithEntitlement(ACTIVE);
+    billing.purchase.mockResolvedValue({ status: 'pending' });
+    await purchase.purchaseProduct('tinlet.yearly');
+    return { adapters, service };
+  }
+
+  async function getProblemAtNextLaunch(adapters) {
+    const { purchase } = relaunchApp(adapters);
+    await purchase.loadProducts();
+    return purchase.store.getState().problem;
+  }
+
+  it.each([
+    [2, 'pending'],
+    [4, null],
+  ])('is shown after %i days as %s', async (dayCount, expectedProblem) => {
+    const { adapters } = await startPendingPurchase();
+
+    setClockOffset(adapters, dayCount);
+
+    expect(await getProblemAtNextLaunch(adapters)).toBe(expectedProblem);
+  });
+
+  it('ends when its receipt is accepted', async () => {
+    const { adapters, service } = await startPendingPurchase();
+
+    await service.verifyReceipt(RECEIPT);
+
+    expect(await getProblemAtNextLaunch(adapters)).toBeNull();
+  });
 });

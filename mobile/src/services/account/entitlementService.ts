@@ -1,3 +1,4 @@
+import { HttpStatusCode } from 'axios';
 import { Mutex, once } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -10,6 +11,9 @@ import { getResponseStatus, logRequestError } from '../api/apiFailure';
 import { coalesceCalls } from '../coalesceCalls';
 import { createEmitter, type Subscribe } from '../createEmitter';
 import { runExclusive } from '../runExclusive';
+
+/** `unconfirmed` means that the server or the store did not answer. */
+export type ReceiptProblem = 'unconfirmed' | 'otherAccount' | 'invalid' | 'nothingToRestore';
 
 export interface EntitlementState {
   /** null until the cached entitlement has been read. */
@@ -24,7 +28,12 @@ export interface EntitlementService {
   loadEntitlement(): Promise<void>;
   /** Asks the server. When it cannot answer, the last known entitlement stays in force. */
   refreshEntitlement(): Promise<void>;
-  verifyReceipt(receipt: Receipt): Promise<Entitlement>;
+  /** Resolves with null if the subscription is active. Never rejects. */
+  verifyReceipt(receipt: Receipt): Promise<ReceiptProblem | null>;
+  /** Emits the result of each verifyReceipt, including those of a refresh. */
+  onReceiptChecked: Subscribe<ReceiptProblem | null>;
+  /** Returns true if the entitlement is expired. It then stays so until the server answers. */
+  checkExpiry(): boolean;
   /** Returns false, and emits onEditRefused, when the entitlement is expired. */
   requireEditAccess(): boolean;
   onEditRefused: Subscribe<void>;
@@ -36,6 +45,12 @@ interface Dependencies {
   apiClient: ApiClient;
 }
 
+function getReceiptProblem(error: unknown): ReceiptProblem {
+  const status = getResponseStatus(error);
+  if (status === HttpStatusCode.Conflict) return 'otherAccount';
+  return status === HttpStatusCode.UnprocessableEntity ? 'invalid' : 'unconfirmed';
+}
+
 export function createEntitlementService(dependencies: Dependencies): EntitlementService {
   const { accountId, adapters, apiClient } = dependencies;
   const { billing, logger } = adapters;
@@ -45,24 +60,56 @@ export function createEntitlementService(dependencies: Dependencies): Entitlemen
     hasRefreshEnded: false,
   }));
   const refusalEmitter = createEmitter();
+  const receiptEmitter = createEmitter<ReceiptProblem | null>();
   // Closing the store's sheet resumes the app. That refresh must not overwrite the purchase.
   const mutex = new Mutex();
+  let unconfirmedReceipt: Receipt | null = null;
 
-  function verifyReceipt(receipt: Receipt | null): Promise<Entitlement> {
+  function saveEntitlement(entitlement: Entitlement): Promise<void> {
+    store.setState({ entitlement });
+    return cache.writeEntitlement(entitlement);
+  }
+
+  function fetchEntitlement(receipt: Receipt | null): Promise<Entitlement> {
     return runExclusive(mutex, async () => {
-      const { data: entitlement } = await apiClient.post('/entitlements/verify', {
-        body: { receipt },
-      });
-      store.setState({ entitlement });
-      await cache.writeEntitlement(entitlement);
-      if (receipt !== null) await billing.finishPurchases();
-      return entitlement;
+      const { data } = await apiClient.post('/entitlements/verify', { body: { receipt } });
+      await saveEntitlement(data);
+      return data;
     });
+  }
+
+  async function verifyReceipt(receipt: Receipt): Promise<ReceiptProblem | null> {
+    let problem: ReceiptProblem | null;
+    try {
+      const { status } = await fetchEntitlement(receipt);
+      await billing.finishPurchases();
+      problem = status === 'active' ? null : 'nothingToRestore';
+    } catch (error) {
+      logRequestError(logger, 'verifyReceipt', error);
+      problem = getReceiptProblem(error);
+    }
+    unconfirmedReceipt = problem === 'unconfirmed' ? receipt : null;
+    receiptEmitter.emit(problem);
+    return problem;
+  }
+
+  function checkExpiry(): boolean {
+    const { entitlement } = store.getState();
+    const isExpired =
+      entitlement !== null &&
+      getEntitlementStatus(entitlement, adapters.device.getTimeMs()) === 'expired';
+    if (isExpired && !entitlement.hasLapsed) {
+      saveEntitlement({ ...entitlement, hasLapsed: true }).catch(error =>
+        logger.logError('saveEntitlement', error),
+      );
+    }
+    return isExpired;
   }
 
   async function readCache(): Promise<void> {
     try {
       store.setState({ entitlement: await cache.readEntitlement() });
+      checkExpiry();
     } catch (error) {
       logger.logError('readEntitlement', error);
     }
@@ -77,18 +124,13 @@ export function createEntitlementService(dependencies: Dependencies): Entitlemen
     }
   }
 
-  async function fetchEntitlement(receipt: Receipt | null): Promise<void> {
-    try {
-      await verifyReceipt(receipt);
-    } catch (error) {
-      logRequestError(logger, 'verifyReceipt', error);
-      // The server also knows the status when the store is down or receipt has another owner.
-      if (receipt !== null && getResponseStatus(error) !== undefined) await fetchEntitlement(null);
-    }
-  }
-
   async function refreshEntitlement(): Promise<void> {
-    await fetchEntitlement(await getCurrentReceipt());
+    const receipt = unconfirmedReceipt ?? (await getCurrentReceipt());
+    const isSubscribed = receipt !== null && (await verifyReceipt(receipt)) === null;
+    // The server also knows the status when the store is down or receipt has another owner.
+    if (!isSubscribed) {
+      await fetchEntitlement(null).catch(error => logRequestError(logger, 'fetchEntitlement', error));
+    }
     store.setState({ hasRefreshEnded: true });
   }
 
@@ -97,11 +139,10 @@ export function createEntitlementService(dependencies: Dependencies): Entitlemen
     loadEntitlement: once(() => runExclusive(mutex, readCache)),
     refreshEntitlement: coalesceCalls(refreshEntitlement),
     verifyReceipt,
+    onReceiptChecked: receiptEmitter.subscribe,
+    checkExpiry,
     requireEditAccess() {
-      const { entitlement } = store.getState();
-      const isExpired =
-        entitlement !== null &&
-        getEntitlementStatus(entitlement, adapters.device.getTimeMs()) === 'expired';
+      const isExpired = checkExpiry();
       if (isExpired) refusalEmitter.emit();
       return !isExpired;
     },

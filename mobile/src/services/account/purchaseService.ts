@@ -1,14 +1,13 @@
-import { HttpStatusCode } from 'axios';
+import dayjs from 'dayjs';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { EntitlementService } from './entitlementService';
-import type { Billing, Product, Receipt } from '../../adapters/Billing';
-import type { Logger } from '../../adapters/Logger';
-import { getApiFailure, getResponseStatus, logRequestError } from '../api/apiFailure';
+import type { EntitlementService, ReceiptProblem } from './entitlementService';
+import type { Adapters } from '../../adapters/Adapters';
+import type { Product } from '../../adapters/Billing';
+import { getAccountPath } from '../accountStorage';
 
 type PurchaseAction = 'purchase' | 'restore';
-type PurchaseProblem =
-  'pending' | 'refused' | 'nothingToRestore' | 'otherAccount' | 'invalid' | 'unconfirmed';
+type PurchaseProblem = ReceiptProblem | 'pending' | 'refused';
 
 export interface PurchaseState {
   /** null while loading; empty when the store is unreachable. */
@@ -26,28 +25,41 @@ export interface PurchaseService {
 
 interface Dependencies {
   accountId: string;
-  billing: Billing;
+  adapters: Pick<Adapters, 'billing' | 'device' | 'keyValueStore' | 'logger'>;
   entitlement: EntitlementService;
-  logger: Logger;
 }
 
+/** The stores report no declined or abandoned purchase, so one is shown as pending for this long. */
+const PENDING_DAY_COUNT = 3;
+
 export function createPurchaseService(dependencies: Dependencies): PurchaseService {
-  const { accountId, billing, entitlement, logger } = dependencies;
+  const { accountId, adapters, entitlement } = dependencies;
+  const { billing, device, keyValueStore, logger } = adapters;
+  const pendingKey = `${getAccountPath(accountId)}/purchasePendingSinceMs`;
   const store = createStore<PurchaseState>(() => ({
     products: null,
     runningAction: null,
     problem: null,
   }));
 
-  async function submitReceipt(receipt: Receipt): Promise<PurchaseProblem | null> {
-    try {
-      const { status } = await entitlement.verifyReceipt(receipt);
-      return status === 'active' ? null : 'nothingToRestore';
-    } catch (error) {
-      logRequestError(logger, 'submitReceipt', error);
-      if (getResponseStatus(error) === HttpStatusCode.Conflict) return 'otherAccount';
-      return getApiFailure(error) === 'refused' ? 'invalid' : 'unconfirmed';
+  entitlement.onReceiptChecked(receiptProblem => {
+    const isSubscribed = receiptProblem === null;
+    if (isSubscribed || store.getState().problem === 'unconfirmed') {
+      store.setState({ problem: receiptProblem });
     }
+    if (isSubscribed) {
+      keyValueStore.removeItem(pendingKey).catch(error => logger.logError('clearPendingPurchase', error));
+    }
+  });
+
+  /** Keeps only the problem of a purchase that is still under way. */
+  async function resetProblem(): Promise<void> {
+    if (store.getState().problem === 'unconfirmed') return;
+    store.setState({ problem: null });
+    const pendingSinceMs = await keyValueStore.getItem(pendingKey);
+    if (pendingSinceMs === null) return;
+    const dayCount = dayjs(device.getTimeMs()).diff(Number(pendingSinceMs), 'day');
+    if (dayCount < PENDING_DAY_COUNT) store.setState({ problem: 'pending' });
   }
 
   async function runAction(
@@ -66,8 +78,9 @@ export function createPurchaseService(dependencies: Dependencies): PurchaseServi
   return {
     store,
     async loadProducts() {
-      store.setState({ products: null, problem: null });
+      store.setState({ products: null });
       try {
+        await resetProblem();
         store.setState({ products: await billing.getProducts() });
       } catch (error) {
         logger.logError('getProducts', error);
@@ -77,13 +90,15 @@ export function createPurchaseService(dependencies: Dependencies): PurchaseServi
     purchaseProduct: productId =>
       runAction('purchase', async () => {
         const result = await billing.purchase(productId, accountId);
-        if (result.status === 'purchased') return submitReceipt(result.receipt);
-        return result.status === 'pending' ? 'pending' : null;
+        if (result.status === 'purchased') return entitlement.verifyReceipt(result.receipt);
+        if (result.status === 'cancelled') return null;
+        await keyValueStore.setItem(pendingKey, String(device.getTimeMs()));
+        return 'pending';
       }),
     restorePurchases: () =>
       runAction('restore', async () => {
         const receipt = await billing.restore();
-        return receipt === null ? 'nothingToRestore' : submitReceipt(receipt);
+        return receipt === null ? 'nothingToRestore' : entitlement.verifyReceipt(receipt);
       }),
   };
 }

@@ -3,6 +3,11 @@ import { sessionSchema, type Session } from '../../domain/account/session';
 import { parseStoredJson } from '../../domain/parseStoredJson';
 import { createEmitter, type Subscribe } from '../createEmitter';
 
+export interface SessionEnd {
+  accountId: string;
+  reason: 'expired' | 'accountDeleted';
+}
+
 /** Holds the session of the signed-in account. */
 export interface SessionService {
   getSession(): Session | null;
@@ -11,8 +16,8 @@ export interface SessionService {
   saveSession(session: Session): Promise<void>;
   clearSession(): Promise<void>;
   /** Ends the session if token is its token; a late 401 for an earlier session is ignored. */
-  expireSession(token: string): void;
-  onSessionExpired: Subscribe<void>;
+  endSession(token: string, reason: SessionEnd['reason']): void;
+  onSessionEnd: Subscribe<SessionEnd>;
 }
 
 const SESSION_KEY = 'session';
@@ -21,7 +26,7 @@ export function createSessionService({
   logger,
   secretStore,
 }: Pick<Adapters, 'logger' | 'secretStore'>): SessionService {
-  const expiryEmitter = createEmitter();
+  const endEmitter = createEmitter<SessionEnd>();
   let currentSession: Session | null = null;
 
   return {
@@ -38,13 +43,14 @@ export function createSessionService({
       await secretStore.removeItem(SESSION_KEY);
       currentSession = null;
     },
-    expireSession(token) {
+    endSession(token, reason) {
       if (token !== currentSession?.token) return;
+      const accountId = currentSession.account.id;
       currentSession = null;
       // A token that stays in the secret store is refused again at the next launch.
-      secretStore.removeItem(SESSION_KEY).catch(error => logger.logError('expireSession', error));
-      expiryEmitter.emit();
+      secretStore.removeItem(SESSION_KEY).catch(error => logger.logError('endSession', error));
+      endEmitter.emit({ accountId, reason });
     },
-    onSessionExpired: expiryEmitter.subscribe,
+    onSessionEnd: endEmitter.subscribe,
   };
 }

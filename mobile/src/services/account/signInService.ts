@@ -1,12 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createEntitlementCache } from './entitlementCache';
-import type { SessionService } from './sessionService';
+import { createKnownAccounts } from './knownAccounts';
+import type { SessionEnd, SessionService } from './sessionService';
 import type { Adapters } from '../../adapters/Adapters';
 import type { IdentityCredential } from '../../adapters/IdentityProvider';
 import { getTrialDaysLeft, TRIAL_LENGTH_DAYS } from '../../domain/account/entitlement';
 import type { Account } from '../../domain/account/session';
-import { eraseAccountStorage } from '../accountStorage';
+import { eraseAccountStorage, moveAccountStorage } from '../accountStorage';
 import { createAuthorizationHeaders, type ApiClient } from '../api/apiClient';
 import { getApiFailure, logRequestError } from '../api/apiFailure';
 
@@ -15,7 +16,7 @@ export interface SignInState {
   account: Account | null;
   isSigningIn: boolean;
   /** Why the user is on the sign-in screen, or is still on it. */
-  signInNotice: 'cancelled' | 'offline' | 'failed' | 'expired' | null;
+  signInNotice: 'cancelled' | 'offline' | 'failed' | SessionEnd['reason'] | null;
   /** True from the start of a trial until the user leaves the trial screen. */
   isTrialIntroPending: boolean;
 }
@@ -46,19 +47,37 @@ export function createSignInService({ adapters, apiClient, session }: Dependenci
     signInNotice: null,
     isTrialIntroPending: false,
   }));
+  const knownAccounts = createKnownAccounts(keyValueStore);
   let isDeletingAccount = false;
 
-  // A deletion ends the session on the WebSocket, possibly before its own response arrives.
-  session.onSessionExpired(() =>
-    store.setState({ account: null, signInNotice: isDeletingAccount ? null : 'expired' }),
-  );
+  async function eraseAccount(accountId: string): Promise<void> {
+    await eraseAccountStorage(adapters, accountId);
+    // Removed last, so that the next sign-in completes an interrupted erasure.
+    await knownAccounts.removeAccountId(accountId);
+  }
+
+  session.onSessionEnd(({ accountId, reason }) => {
+    // Another request can learn of this device's own deletion before its response arrives.
+    store.setState({ account: null, signInNotice: isDeletingAccount ? null : reason });
+    if (reason !== 'accountDeleted') return;
+    eraseAccount(accountId).catch(error => logger.logError('eraseAccount', error));
+  });
 
   async function createSession({ identityToken, nonce }: IdentityCredential): Promise<void> {
+    const previousAccountId = await knownAccounts.findAccountId(identityToken);
     const { data } = await apiClient.post('/sessions', {
-      body: { nonce },
+      body: { nonce, previousAccountId },
       headers: createAuthorizationHeaders(identityToken),
     });
-    const { token, account, isNewAccount, entitlement } = data;
+    const { token, account, isNewAccount, entitlement, previousAccountStatus } = data;
+    if (previousAccountId && previousAccountStatus === 'deleted') {
+      await eraseAccount(previousAccountId);
+    } else if (previousAccountId && previousAccountStatus === 'unknown') {
+      // A restore of the server lost the account. The next sync uploads its data to the new one.
+      await moveAccountStorage(adapters, previousAccountId, account.id);
+      await knownAccounts.removeAccountId(previousAccountId);
+    }
+    await knownAccounts.saveAccountId(identityToken, account.id);
     await createEntitlementCache(keyValueStore, account.id).writeEntitlement(entitlement);
     await session.saveSession({ token, account });
     // A recreated account inherits the end of its earlier trial.
@@ -83,6 +102,11 @@ export function createSignInService({ adapters, apiClient, session }: Dependenci
     async loadSession() {
       try {
         const storedSession = await session.loadSession();
+        if (storedSession !== null) {
+          await knownAccounts
+            .saveAccountIfUnknown(storedSession.account)
+            .catch(error => logger.logError('saveKnownAccount', error));
+        }
         store.setState({ loadStatus: 'loaded', account: storedSession?.account ?? null });
       } catch (error) {
         logger.logError('loadSession', error);
@@ -122,7 +146,7 @@ export function createSignInService({ adapters, apiClient, session }: Dependenci
       } finally {
         isDeletingAccount = false;
       }
-      await eraseAccountStorage(adapters, account.id);
+      await eraseAccount(account.id);
     },
   };
 }

@@ -1,7 +1,7 @@
 import axios, { HttpStatusCode, type AxiosInstance } from 'axios';
 import axiosRetry, { exponentialDelay, isSafeRequestError } from 'axios-retry';
 
-import { getResponseStatus, SignedOutError } from './apiFailure';
+import { getResponseStatus, isAccountDeletedError, SignedOutError } from './apiFailure';
 import type { HttpMethod, SendRequest, TransportOptions } from './apiTypes';
 
 /** Accepts only the paths, parameters and bodies of the server's OpenAPI file. */
@@ -20,6 +20,8 @@ export interface ApiConnection {
   getToken(): string | null;
   /** Reports that the server answered token with HTTP 401. */
   reportUnauthorized(token: string): void;
+  /** Reports that the server answered token with HTTP 410 `account_deleted`. */
+  reportAccountDeleted(token: string): void;
 }
 
 const TIMEOUT_MS = 10_000;
@@ -43,10 +45,10 @@ function createAxiosInstance(connection: ApiConnection): AxiosInstance {
   });
 
   client.interceptors.response.use(undefined, (error: unknown) => {
-    if (axios.isAxiosError(error) && getResponseStatus(error) === HttpStatusCode.Unauthorized) {
-      const authorization = String(error.config?.headers.getAuthorization());
-      connection.reportUnauthorized(authorization.slice(BEARER_PREFIX.length));
-    }
+    if (!axios.isAxiosError(error)) throw error;
+    const token = String(error.config?.headers.getAuthorization()).slice(BEARER_PREFIX.length);
+    if (getResponseStatus(error) === HttpStatusCode.Unauthorized) connection.reportUnauthorized(token);
+    if (isAccountDeletedError(error)) connection.reportAccountDeleted(token);
     throw error;
   });
 

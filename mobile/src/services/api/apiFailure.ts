@@ -16,8 +16,17 @@ export function getResponseStatus(error: unknown): number | undefined {
   return isAxiosError(error) ? error.response?.status : undefined;
 }
 
+/** Requires the API's own error code, because the account's data is erased on this answer. */
+export function isAccountDeletedError(error: unknown): boolean {
+  return (
+    isAxiosError(error) &&
+    error.response?.status === HttpStatusCode.Gone &&
+    error.response.data?.error?.code === 'account_deleted'
+  );
+}
+
 export function getApiFailure(error: unknown): ApiFailure {
-  if (error instanceof SignedOutError) return 'unauthorized';
+  if (error instanceof SignedOutError || isAccountDeletedError(error)) return 'unauthorized';
   if (error instanceof ConnectionError) return 'offline';
   if (!isAxiosError(error)) return 'unexpected';
   const status = getResponseStatus(error);

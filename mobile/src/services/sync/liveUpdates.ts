@@ -55,7 +55,8 @@ export function startLiveUpdates(
     socket.onopen = () => socket.send(JSON.stringify({ token }));
     socket.onmessage = event => handleMessage(event.data);
     socket.onclose = event => {
-      if (event.code === UNAUTHORIZED_CLOSE_CODE) connection.reportUnauthorized(token);
+      // Only an HTTP request tells an expired session from a deleted account.
+      if (event.code === UNAUTHORIZED_CLOSE_CODE) handlers.entitlement();
       reconnectTimer = setTimeout(openSocket, getBackoffDelayMs(failureCount));
       failureCount += 1;
     };

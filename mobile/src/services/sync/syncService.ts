@@ -17,6 +17,7 @@ export interface SyncState {
   /** Why the last sync did not complete. */
   syncProblem: SyncProblem | null;
   lastSyncedAtMs: number | null;
+  hasSyncedSinceLaunch: boolean;
 }
 
 export interface SyncService {
@@ -54,6 +55,7 @@ export function createSyncService(dependencies: Dependencies): SyncService {
     isSyncing: false,
     syncProblem: null,
     lastSyncedAtMs: null,
+    hasSyncedSinceLaunch: false,
   }));
   let latestSync: Promise<SyncProblem | null> = Promise.resolve(null);
 
@@ -86,7 +88,7 @@ export function createSyncService(dependencies: Dependencies): SyncService {
     if (syncProblem === null) {
       const lastSyncedAtMs = device.getTimeMs();
       await keyValueStore.setItem(lastSyncKey, String(lastSyncedAtMs));
-      store.setState({ lastSyncedAtMs });
+      store.setState({ lastSyncedAtMs, hasSyncedSinceLaunch: true });
     }
     return syncProblem;
   }

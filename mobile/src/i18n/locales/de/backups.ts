@@ -1,8 +1,7 @@
 export const backups = {
   title: 'Backups',
   introductionTitle: 'Automatisch gesichert',
-  introduction:
-    'Tinlet sichert deine Farben, Listen, Modelle und Notizen an jedem Tag, an dem du sie änderst, und behält jedes Backup 30 Tage.',
+introduction: "Tinlet behält stündliche Backups einen Tag und tägliche 30 Tage lang. Auch vor jedem Import, jeder Wiederherstellung und jedem größeren Löschen wird gesichert.",
   onDevice: 'Auf diesem Gerät',
   online: 'Online',
   kinds: {
@@ -14,16 +13,23 @@ export const backups = {
     serverRollback: 'Enthält Änderungen, die deiner Online-Kopie fehlen',
   },
   emptyTitle: 'Noch keine Backups',
-  emptyMessage: 'Das erste erscheint, wenn du deine Sammlung an einem anderen Tag änderst.',
+emptyMessage: "Deine Sammlung wird laufend online gespeichert. Frühere Stände erscheinen hier, wenn du sie weiter änderst.",
   listFailedTitle: 'Backups ließen sich nicht laden',
   contents: {
     stash: 'Bestand',
     toBuy: 'Einkaufsliste',
     lists: 'Listen',
+customPaints: "Eigene Farben",
     models: 'Modelle',
-    files: 'Fotos und Dateien',
+notes: "Notizen",
+diaryEntries: "Tagebucheinträge",
+todoItems: "Aufgaben",
+    attachments: 'Fotos und Dateien',
   },
   comparedCount: '{{backupCount, number}} (jetzt {{currentCount, number}})',
+addedCount: "Ergänzt {{itemCount, number}}",
+changedCount: "Ändert {{itemCount, number}}",
+removedCount: "Entfernt {{itemCount, number}}",
   restoreExplanation:
     'Das Wiederherstellen ersetzt deine Sammlung auf allen deinen Geräten. Der jetzige Stand wird vorher als Backup gesichert.',
   restore: 'Backup wiederherstellen',

@@ -15,6 +15,8 @@ export const sync = {
     '{{count, number}} Änderungen sind auf diesem Gerät gespeichert und werden später synchronisiert.',
   lastSynced: 'Zuletzt synchronisiert {{time}}',
   neverSynced: 'Auf diesem Gerät noch nicht synchronisiert',
+loadingTitle: "Deine Sammlung wird geladen …",
+loadingMessage: "Alles, was du bisher gespeichert hast, erscheint gleich.",
   syncNow: 'Jetzt synchronisieren',
   repair: 'Vom Gerät wiederherstellen',
   openBackups: 'Backups öffnen',

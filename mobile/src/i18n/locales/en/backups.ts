@@ -1,8 +1,7 @@
 export const backups = {
   title: 'Backups',
   introductionTitle: 'Backed up automatically',
-  introduction:
-    'Tinlet keeps a backup of your paints, lists, models and notes for each day you changed them, for 30 days.',
+introduction: "Tinlet keeps hourly backups for a day and daily ones for 30 days. It also saves one before each import, restore or large deletion.",
   onDevice: 'On this device',
   online: 'Online',
   kinds: {
@@ -14,16 +13,23 @@ export const backups = {
     serverRollback: 'Has changes that your online copy lost',
   },
   emptyTitle: 'No backups yet',
-  emptyMessage: 'The first one appears when you change your collection on another day.',
+emptyMessage: "Your collection is saved online as you go. Earlier states of it appear here as you keep making changes.",
   listFailedTitle: 'Backups couldn’t be loaded',
   contents: {
     stash: 'Stash',
     toBuy: 'To-buy',
     lists: 'Lists',
+customPaints: "Custom paints",
     models: 'Models',
-    files: 'Photos and files',
+notes: "Notes",
+diaryEntries: "Diary entries",
+todoItems: "To-dos",
+    attachments: 'Photos and files',
   },
   comparedCount: '{{backupCount, number}} (now {{currentCount, number}})',
+addedCount: "Adds {{itemCount, number}}",
+changedCount: "Changes {{itemCount, number}}",
+removedCount: "Removes {{itemCount, number}}",
   restoreExplanation:
     'Restoring replaces your collection on all your devices. What you have now is saved as a backup first.',
   restore: 'Restore this backup',

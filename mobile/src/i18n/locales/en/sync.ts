@@ -11,6 +11,8 @@ export const sync = {
   unsyncedCount_other: '{{count, number}} changes are saved on this device and will sync later.',
   lastSynced: 'Last synced {{time}}',
   neverSynced: 'Not synced on this device yet',
+loadingTitle: "Loading your collection…",
+loadingMessage: "Everything you saved before appears in a moment.",
   syncNow: 'Sync now',
   repair: 'Restore from this device',
   openBackups: 'Open Backups',

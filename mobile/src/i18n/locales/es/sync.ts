@@ -16,6 +16,8 @@ export const sync = {
     '{{count, number}} cambios están guardados en este dispositivo y se sincronizarán más tarde.',
   lastSynced: 'Última vez {{time}}',
   neverSynced: 'Aún sin sincronizar en este dispositivo',
+loadingTitle: "Cargando tu colección…",
+loadingMessage: "Todo lo que guardaste aparecerá en un momento.",
   syncNow: 'Sincronizar ahora',
   repair: 'Restaurar desde este dispositivo',
   openBackups: 'Abrir las copias',

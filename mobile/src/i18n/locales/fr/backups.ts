@@ -1,8 +1,7 @@
 export const backups = {
   title: 'Sauvegardes',
   introductionTitle: 'Sauvegarde automatique',
-  introduction:
-    'Tinlet sauvegarde vos peintures, listes, maquettes et notes chaque jour où vous les modifiez, et garde ces sauvegardes 30 jours.',
+introduction: "Tinlet garde les sauvegardes horaires un jour et les quotidiennes 30 jours. Il en fait aussi une avant chaque import, restauration ou suppression importante.",
   onDevice: 'Sur cet appareil',
   online: 'En ligne',
   kinds: {
@@ -14,16 +13,23 @@ export const backups = {
     serverRollback: 'Contient des modifications absentes de votre copie en ligne',
   },
   emptyTitle: 'Aucune sauvegarde',
-  emptyMessage: 'La première apparaîtra quand vous modifierez votre collection un autre jour.',
+emptyMessage: "Votre collection est enregistrée en ligne au fur et à mesure. Ses états précédents apparaîtront ici au fil de vos modifications.",
   listFailedTitle: 'Impossible de charger les sauvegardes',
   contents: {
     stash: 'Stock',
     toBuy: 'À acheter',
     lists: 'Listes',
+customPaints: "Peintures perso",
     models: 'Maquettes',
-    files: 'Photos et fichiers',
+notes: "Notes",
+diaryEntries: "Entrées du journal",
+todoItems: "Tâches",
+    attachments: 'Photos et fichiers',
   },
   comparedCount: '{{backupCount, number}} (actuellement {{currentCount, number}})',
+addedCount: "En ajoute {{itemCount, number}}",
+changedCount: "En modifie {{itemCount, number}}",
+removedCount: "En retire {{itemCount, number}}",
   restoreExplanation:
     'La restauration remplace votre collection sur tous vos appareils. L’état actuel est d’abord sauvegardé.',
   restore: 'Restaurer cette sauvegarde',

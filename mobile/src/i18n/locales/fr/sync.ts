@@ -16,6 +16,8 @@ export const sync = {
     '{{count, number}} modifications sont enregistrées sur cet appareil et seront synchronisées plus tard.',
   lastSynced: 'Dernière synchro {{time}}',
   neverSynced: 'Pas encore synchronisée sur cet appareil',
+loadingTitle: "Chargement de votre collection…",
+loadingMessage: "Tout ce que vous avez enregistré apparaît dans un instant.",
   syncNow: 'Synchroniser',
   repair: 'Restaurer depuis cet appareil',
   openBackups: 'Ouvrir les sauvegardes',

@@ -10,6 +10,8 @@ export const sync = {
   unsyncedCount_other: '{{count, number}}件の変更がこの端末に保存されており、あとで同期されます。',
   lastSynced: '最終同期：{{time}}',
   neverSynced: 'この端末ではまだ同期していません',
+loadingTitle: "コレクションを読み込み中…",
+loadingMessage: "保存した内容はまもなく表示されます。",
   syncNow: '今すぐ同期',
   repair: 'この端末から復元',
   openBackups: 'バックアップを開く',

@@ -1,0 +1,36 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsCollectionLoading } from './useIsCollectionLoading';
+import { useAccountServices, useSyncStore } from '../../store/services';
+import { EmptyState } from '../primitives';
+
+/** An EmptyState about the user's data. Until that has loaded, it says so instead. */
+export function CollectionEmptyState(props: ComponentProps<typeof EmptyState>): ReactNode {
+  const { t } = useTranslation();
+  const { syncInventory } = useAccountServices().sync;
+  const isLoading = useIsCollectionLoading();
+  const hasSyncFailed = useSyncStore(state => state.syncProblem !== null);
+  const isSyncing = useSyncStore(state => isLoading && state.isSyncing);
+
+  if (!isLoading) return <EmptyState {...props} />;
+  if (!hasSyncFailed) {
+    return (
+      <EmptyState
+        icon={CloudDownload}
+        title={t('sync.loadingTitle')}
+        message={t('sync.loadingMessage')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={CloudOff}
+      title={t('sync.notices.firstSyncFailed.title')}
+      message={t('sync.notices.firstSyncFailed.message')}
+      action={{ label: t('common.retry'), isBusy: isSyncing, onPress: syncInventory }}
+    />
+  );
+}
