@@ -19,6 +19,7 @@ export async function fetchDevCatalog(apiUrl = DEFAULT_API_URL): Promise<Catalog
     baseUrl: apiUrl,
     getToken: () => token,
     reportUnauthorized: noop,
+    reportAccountDeleted: noop,
   });
   const pageCache = { readPage: async () => null, writePage: asyncNoop };
   const download = await downloadCatalog({ apiClient, pageCache, onProgress: noop }, null);

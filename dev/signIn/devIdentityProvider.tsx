@@ -30,7 +30,7 @@ export function createDevIdentityProvider(serverUrl: string): IdentityProvider {
             baseUrl: serverUrl,
             getToken: () => identityToken,
             reportUnauthorized: noop,
-reportAccountDeleted: noop,
+            reportAccountDeleted: noop,
           }),
         );
       }

@@ -46,7 +46,9 @@ function createFakeIdentityProvider() {
     // A host element, because tests of services load this file without React Native.
     SignInButton: ({ onPress }: SignInButtonProps) =>
       createElement('Text', { role: 'button', onPress }, 'Sign in with a test account'),
-    signIn: jest.fn().mockResolvedValue({ identityToken: buildIdentityToken(), authorizationCode: 'code' }),
+    signIn: jest
+      .fn()
+      .mockResolvedValue({ identityToken: buildIdentityToken(), authorizationCode: 'code' }),
     signOut: jest.fn().mockResolvedValue(undefined),
   };
 }

@@ -92,3 +92,32 @@ test('a deleted account comes back empty', async ({ app }) => {
   await app.signIn('fresh');
   await expect(app.getText('Mark paints as owned to build your stash.')).toBeVisible();
 });
+
+test('another device says that the account was deleted and erases its copy', async ({
+  app: phone,
+  openDevice,
+}) => {
+  await phone.launchSignedIn();
+  const tablet = await openDevice();
+  await tablet.launchSignedIn();
+  await togglePaints(tablet, 'Owned', ['XF-3']);
+
+  await chooseAccountAction(phone, 'Delete account', 'Delete');
+  await phone.getButton(/Fresh account/).click();
+
+  await expect(tablet.getText(/^Your account was deleted/)).toBeVisible();
+  const listAccountKeys = () =>
+    Object.keys(localStorage).filter(key => key.startsWith('accounts/'));
+  await expect.poll(() => tablet.page.evaluate(listAccountKeys)).toEqual([]);
+});
+
+test('Restore purchases, Terms and Privacy are in view at 360x740', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await app.launchSignedIn();
+
+  await expireTrial(app);
+
+  for (const label of ['Restore purchases', 'Terms', 'Privacy']) {
+    await expect(app.getText(label)).toBeInViewport({ ratio: 1 });
+  }
+});

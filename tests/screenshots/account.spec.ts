@@ -57,6 +57,15 @@ test('unreadable device storage and an expired session', async ({ app, page }) =
   await app.saveScreenshots('onboarding/session-error');
 });
 
+test('an account that another device deleted', async ({ app, page }) => {
+  await app.launchSignedIn();
+  const json = { error: { code: 'account_deleted' } };
+  await page.route('**/entitlements/verify', route => route.fulfill({ status: 410, json }));
+  await app.restart();
+  await expect(app.getText(/^Your account was deleted/)).toBeVisible();
+  await app.saveScreenshots('onboarding/account-deleted');
+});
+
 test('sign-in in progress', async ({ app }) => {
   await stallRequests(app, '/dev/identity-tokens');
   await app.launch();
@@ -118,6 +127,14 @@ test('paywall', async ({ app }) => {
   await app.getButton('Subscribe').click();
   await expect(app.getText('Subscribed')).toBeVisible();
   await app.saveScreenshots('settings/subscribed');
+
+  await app.setDevControls({ network: 'offline', clockOffsetMs: 400 * 86_400_000 });
+  await app.restart();
+  await expect(app.getText('Connect to confirm your subscription')).toBeVisible();
+  await app.saveScreenshots('paywall/renewal-unconfirmed');
+  await app.getButton('Close').click();
+  await app.getTab('Settings').click();
+  await app.saveScreenshots('settings/renewal-unconfirmed');
 });
 
 test('read-only after the trial', async ({ app }) => {

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop, omit } from 'es-toolkit';
 
 import { API_URL } from '../support/environment';
 import type { TinletApp } from '../support/TinletApp';
@@ -15,4 +15,12 @@ export async function replaceResponse(app: TinletApp, apiPath: string, json: unk
 /** Leaves each request for apiPath unanswered, which keeps a screen in its loading state. */
 export async function stallRequests(app: TinletApp, apiPath: string) {
   await app.page.route(API_URL + apiPath, noop);
+}
+
+/** Makes the next sync download content as another device's full snapshot. */
+export async function replaceSnapshot(app: TinletApp, content: string) {
+  await app.page.route(`${API_URL}/snapshot/patches`, route =>
+    route.continue({ headers: omit(route.request().headers(), ['if-none-match']) }),
+  );
+  await replaceResponse(app, '/snapshot', { content });
 }

@@ -1,4 +1,4 @@
-import { replaceResponse, stallRequests } from './apiRoutes';
+import { replaceResponse, replaceSnapshot, stallRequests } from './apiRoutes';
 import { expect, test } from './fixtures';
 import { attachFiles, exhaustUploadAttempts, PHOTO_PATH } from '../support/attachmentSteps';
 import type { TinletApp } from '../support/TinletApp';
@@ -81,7 +81,7 @@ test('storage and backups of an empty account', async ({ app }) => {
   await app.saveScreenshots('storage/loading');
   await app.getButton('Back').click();
 
-  await stallRequests(app, '/snapshot/versions');
+  await stallRequests(app, '/snapshot/versions?allKinds=true');
   await app.getButton('Backups').click();
   await app.saveScreenshots('backups/loading');
 });
@@ -102,12 +102,16 @@ test('backups', async ({ app, page }) => {
   await expect(app.getButton('Retry')).toBeVisible();
   await app.saveScreenshots('backups/offline');
 
-  await replaceResponse(app, '/snapshot/versions', [
+  await replaceResponse(app, '/snapshot/versions?allKinds=true', [
+    { id: 'hour', kind: 'hourly', savedAt: '2027-01-08T19:52:00Z' },
+    { id: 'import', kind: 'beforeImport', savedAt: '2027-01-08T18:20:00Z' },
+    { id: 'removal', kind: 'beforeRemoval', savedAt: '2027-01-08T09:05:00Z' },
     { id: 'a', kind: 'daily', savedAt: '2027-01-07T21:14:00Z' },
     { id: 'b', kind: 'beforeRestore', savedAt: '2027-01-05T18:02:00Z' },
     { id: 'c', kind: 'daily', savedAt: '2027-01-03T11:47:00Z' },
   ]);
   await replaceResponse(app, '/snapshot/versions/a', await (await snapshotResponse).json());
+  await replaceResponse(app, '/snapshot/versions/a/patches', { patches: [] });
   await app.setDevControls({ network: 'online' });
   await app.getButton('Retry').click();
   await app.getButton(/^Jan 3/).click();
@@ -117,15 +121,17 @@ test('backups', async ({ app, page }) => {
   await app.getButton(/^Jan 7/).click();
   await app.saveScreenshots('backups/preview');
   await app.getButton('Restore this backup').click();
+  await app.saveScreenshots('backups/confirm');
+  await app.getButton('Restore').click();
   await app.saveScreenshots('backups/list');
   await app.getButton('Back').click();
 
   await app.openSettingsPage('Storage');
   await expect(app.getText('Your collection is synced')).toBeVisible();
-  await replaceResponse(app, '/snapshot', { content: '{"formatVersion":99}' });
+  await replaceSnapshot(app, '{"formatVersion":99}');
   await app.getButton('Sync now').click();
   await app.saveScreenshots('storage/newer-format');
-  await replaceResponse(app, '/snapshot', { content: 'damaged' });
+  await replaceSnapshot(app, 'damaged');
   await app.getButton('Sync now').click();
   await app.getButton('Back').click();
   await app.getTab('Home').click();

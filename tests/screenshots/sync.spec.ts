@@ -1,3 +1,4 @@
+import { stallRequests } from './apiRoutes';
 import { expect, test } from './fixtures';
 import { API_URL } from '../support/environment';
 import { chooseListAction, getCheckbox, openList, renameList } from '../support/listSteps';
@@ -28,6 +29,15 @@ test('offline with an unsynced edit', async ({ app }) => {
   await app.openSettingsPage('Account');
   await app.getButton('Sign out').click();
   await app.saveScreenshots('offline/sign-out');
+});
+
+test('during the first sync', async ({ app }) => {
+  await stallRequests(app, '/snapshot/patches');
+  await app.launchSignedIn();
+  await expect(app.getText('Loading your collection…')).toBeVisible();
+  await app.saveScreenshots('home/first-sync');
+  await app.getTab('Models').click();
+  await app.saveScreenshots('models/first-sync');
 });
 
 test('offline before the first sync', async ({ app, page }) => {

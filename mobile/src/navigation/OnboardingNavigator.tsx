@@ -9,10 +9,10 @@ import { useSessionStore } from '../store/services';
 const Stack = createNativeStackNavigator<OnboardingParamList>();
 
 export function OnboardingNavigator(): ReactNode {
-  const hasSessionExpired = useSessionStore(state => state.signInNotice === 'expired');
+  const hasNotice = useSessionStore(state => state.signInNotice !== null);
   return (
     <Stack.Navigator
-      initialRouteName={hasSessionExpired ? 'SignIn' : 'Welcome'}
+      initialRouteName={hasNotice ? 'SignIn' : 'Welcome'}
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="Welcome" component={WelcomeScreen} />

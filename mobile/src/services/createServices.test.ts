@@ -23,7 +23,7 @@ it('ignores a 401 for the token of an earlier session', async () => {
   const services = await createSignedInServices();
   await services.session.saveSession(OTHER_SESSION);
 
-  services.session.expireSession(SESSION.token);
+  services.session.endSession(SESSION.token, 'expired');
 
   expect(services.session.getSession()).toEqual(OTHER_SESSION);
 });

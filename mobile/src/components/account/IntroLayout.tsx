@@ -2,7 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens.generated';
-import { ActionBar, Header, Screen, ScrollContent, Text, useIsLargeText, useIsNarrowLayout } from '../primitives';
+import {
+  ActionBar,
+  Header,
+  Screen,
+  ScrollContent,
+  Text,
+  useIsLargeText,
+  useIsNarrowLayout,
+} from '../primitives';
 
 interface IntroLayoutProps {
   leading?: 'back' | 'close' | 'none';
@@ -39,7 +47,7 @@ export function IntroLayout(props: IntroLayoutProps): ReactNode {
         {children}
         {!isDocked && <View style={styles.footer}>{footer}</View>}
       </ScrollContent>
-{isDocked && <ActionBar>{footer}</ActionBar>}
+      {isDocked && <ActionBar>{footer}</ActionBar>}
     </Screen>
   );
 }

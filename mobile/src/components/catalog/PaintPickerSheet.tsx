@@ -21,6 +21,7 @@ import {
   ListSheet,
   SkeletonRows,
 } from '../primitives';
+import { CollectionEmptyState } from '../sync/CollectionEmptyState';
 
 interface PaintPickerProps {
   title: string;
@@ -70,7 +71,7 @@ function PaintPicker({
     if (isCatalogSource && !isActive) return <SearchIntro />;
     if (!isCatalogSource && query.trim() === '') {
       return (
-        <EmptyState
+        <CollectionEmptyState
           title={t('catalog.picker.emptySource')}
           message={t('catalog.picker.emptySourceHint')}
         />

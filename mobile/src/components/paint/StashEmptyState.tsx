@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useAppNavigation } from '../../routes/appRoutes';
 import { useBrowseCatalogAction } from '../catalog/useBrowseCatalogAction';
-import { EmptyState } from '../primitives';
+import { CollectionEmptyState } from '../sync/CollectionEmptyState';
 
 export function StashEmptyState(): ReactNode {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function StashEmptyState(): ReactNode {
   const navigation = useAppNavigation();
   const browseCatalogAction = useBrowseCatalogAction();
   return (
-    <EmptyState
+    <CollectionEmptyState
       title={t('lists.empty.stash.title')}
       message={t('lists.empty.stash.message')}
       action={browseCatalogAction}

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type CategoryComparison, compareInventories } from '../../domain/inventory/compareInventories';
+import {
+  type CategoryComparison,
+  compareInventories,
+} from '../../domain/inventory/compareInventories';
 import type { Inventory } from '../../domain/inventory/inventory';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useInventoryStore } from '../../store/services';

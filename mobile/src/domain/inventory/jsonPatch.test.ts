@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { applyJsonPatches, createJsonPatch, jsonPatchSchema } from './jsonPatch';
+import { applyJsonPatches, createJsonPatch } from './jsonPatch';
 import { PROPERTY_TEST_OPTIONS } from '../../../test/propertyTestOptions';
 
 const { json: jsonArbitrary } = fc.letrec(getArbitrary => ({
@@ -14,7 +14,7 @@ const { json: jsonArbitrary } = fc.letrec(getArbitrary => ({
 }));
 
 function transmitPatch(before, after) {
-  return jsonPatchSchema.parse(JSON.parse(JSON.stringify(createJsonPatch(before, after))));
+  return JSON.parse(JSON.stringify(createJsonPatch(before, after)));
 }
 
 describe('createJsonPatch', () => {

@@ -1,5 +1,4 @@
 import { isPlainObject } from 'es-toolkit';
-import { z } from 'zod';
 
 import type { JsonObject } from './jsonChange';
 
@@ -9,14 +8,6 @@ type ArrayPart = { start: number; end: number } | { value: unknown };
 /** The exact difference between two JSON values. A property whose patch is null is removed. */
 export type JsonPatch =
   { properties: Record<string, JsonPatch | null> } | { parts: ArrayPart[] } | { value: unknown };
-
-const valueSchema = z.object({ value: z.unknown().refine(value => value !== undefined) });
-
-export const jsonPatchSchema: z.ZodType<JsonPatch> = z.union([
-  z.object({ properties: z.record(z.string(), z.lazy(() => jsonPatchSchema).nullable()) }),
-  z.object({ parts: z.array(z.union([z.object({ start: z.int(), end: z.int() }), valueSchema])) }),
-  valueSchema,
-]);
 
 function diffArrays(before: unknown[], after: unknown[]): ArrayPart[] {
   const sharedLength = Math.min(before.length, after.length);
@@ -83,7 +74,7 @@ function applyJsonPatch(value: unknown, patch: JsonPatch, copies: Set<JsonObject
   return result;
 }
 
-/** Leaves value unchanged, and copies each object at most once. Throws if a patch does not fit. */
+/** Leaves value unchanged, and copies each object at most once. Throws for a malformed patch. */
 export function applyJsonPatches(value: unknown, patches: readonly JsonPatch[]): unknown {
   const copies = new Set<JsonObject>();
   return patches.reduce((result, patch) => applyJsonPatch(result, patch, copies), value);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { EMPTY_INVENTORY, type Inventory, INVENTORY_FORMAT_VERSION } from './inventory';
 import type { JsonObject } from './jsonChange';
-import { applyJsonPatches, createJsonPatch, type JsonPatch, jsonPatchSchema } from './jsonPatch';
+import { applyJsonPatches, createJsonPatch, type JsonPatch } from './jsonPatch';
 import type { Snapshot } from './snapshot';
 import { type ParseResult, parseVersionedJson } from './storedFormat';
 import { validateInventory } from './validateInventory';
@@ -35,8 +35,9 @@ const snapshotSchema: z.ZodType<Snapshot> = z.object({
   inventory: z.custom<Inventory>(hasInventoryKeys),
 });
 
+/** A patch needs no schema: applying a malformed one throws, and the result is validated. */
 function parsePatch(text: string): JsonPatch {
-  return jsonPatchSchema.parse(JSON.parse(text));
+  return JSON.parse(text);
 }
 
 export async function isInventoryValid(inventory: JsonObject): Promise<boolean> {

@@ -3,7 +3,13 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Backup } from './backup';
-import { Button, ConfirmDialog, InlineMessage, showToast, Skeleton } from '../../components/primitives';
+import {
+  Button,
+  ConfirmDialog,
+  InlineMessage,
+  showToast,
+  Skeleton,
+} from '../../components/primitives';
 import { BackupContents } from '../../components/sync/BackupContents';
 import type { Inventory } from '../../domain/inventory/inventory';
 import { useEditGuard } from '../../hooks/account/useEditGuard';

@@ -18,7 +18,10 @@ export function convertSnapshotVersion({ id, kind, savedAt }: SnapshotVersion): 
 }
 
 /** Omits the copy of a restore for which the server lists a version. */
-export function getDeviceBackups(copies: RecoveryCopy[], versions: SnapshotVersion[] = []): Backup[] {
+export function getDeviceBackups(
+  copies: RecoveryCopy[],
+  versions: SnapshotVersion[] = [],
+): Backup[] {
   return copies
     .filter(copy => !versions.some(version => version.editId === copy.editId))
     .map(convertRecoveryCopy);

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaintBrowser } from './PaintBrowser';
-import { EmptyState, IconButton } from '../../components/primitives';
+import { IconButton } from '../../components/primitives';
+import { CollectionEmptyState } from '../../components/sync/CollectionEmptyState';
 import { useOpenCustomPaintEditor } from '../../hooks/catalog/useOpenCustomPaintEditor';
 import { useCustomPaints } from '../../hooks/catalog/usePaints';
 
@@ -19,7 +20,7 @@ export function CustomPaintsScreen(): ReactNode {
       searchPlaceholder={t('catalog.customPaint.searchPlaceholder')}
       headerAction={<IconButton icon={Plus} {...addAction} />}
       emptyState={
-        <EmptyState
+        <CollectionEmptyState
           title={t('catalog.customPaint.emptyTitle')}
           message={t('catalog.customPaint.emptyMessage')}
           action={addAction}

@@ -19,10 +19,12 @@ import {
   SettingsGroup,
   Text,
 } from '../../components/primitives';
+import { useIsCollectionLoading } from '../../components/sync/useIsCollectionLoading';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation();
+  const loadingKey = useIsCollectionLoading() ? 'sync.loadingTitle' : null;
   const { formatNumber } = useFormatters();
   const { paintCount, modelCount, sharePaints, shareModels, shareBackup } = useExportFiles();
   const { backup, pickBackup, restoreBackup, dismissBackup } = useBackupRestore();
@@ -36,7 +38,9 @@ export function ExportScreen(): ReactNode {
           <ListRow
             leading={<IconTile icon={SwatchBook} />}
             label={t('exporting.paints')}
-            description={t(paintCount > 0 ? 'exporting.paintsDescription' : 'exporting.noPaints')}
+            description={t(
+              paintCount > 0 ? 'exporting.paintsDescription' : (loadingKey ?? 'exporting.noPaints'),
+            )}
             accessory={paintCount > 0 && <Badge label={formatNumber(paintCount)} />}
             isDisabled={paintCount === 0}
             onPress={sharePaints}
@@ -44,7 +48,9 @@ export function ExportScreen(): ReactNode {
           <ListRow
             leading={<IconTile icon={Plane} />}
             label={t('exporting.models')}
-            description={t(modelCount > 0 ? 'exporting.modelsDescription' : 'exporting.noModels')}
+            description={t(
+              modelCount > 0 ? 'exporting.modelsDescription' : (loadingKey ?? 'exporting.noModels'),
+            )}
             accessory={modelCount > 0 && <Badge label={formatNumber(modelCount)} />}
             isDisabled={modelCount === 0}
             onPress={shareModels}

@@ -9,6 +9,7 @@ import { useListContents } from './useListContents';
 import { joinMetadata } from '../../components/joinMetadata';
 import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { Card, Icon, IconTile, Text, useIsWideLayout } from '../../components/primitives';
+import { useIsCollectionLoading } from '../../components/sync/useIsCollectionLoading';
 import { getLowStockPaintIds } from '../../domain/inventory/selectors';
 import { useAppNavigation } from '../../routes/appRoutes';
 import { useInventoryStore } from '../../store/services';
@@ -26,6 +27,7 @@ const ICON_TILES = {
 
 function BuiltInListCard({ kind, detail }: BuiltInListCardProps): ReactNode {
   const { t } = useTranslation();
+  const isLoading = useIsCollectionLoading();
   const { navigate } = useAppNavigation();
   const isWide = useIsWideLayout();
   const { title, paints } = useListContents({ kind });
@@ -39,7 +41,7 @@ function BuiltInListCard({ kind, detail }: BuiltInListCardProps): ReactNode {
           <Text variant="section">{title}</Text>
           <Text variant="metadata" color="tertiaryText">
             {isEmpty
-              ? t(`lists.empty.${kind}.message`)
+              ? t(isLoading ? 'sync.loadingTitle' : `lists.empty.${kind}.message`)
               : joinMetadata([t('common.paintCount', { count: paints.length }), detail])}
           </Text>
         </View>

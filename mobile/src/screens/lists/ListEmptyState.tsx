@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PurchaseSuggestions } from './PurchaseSuggestions';
 import { StashEmptyState } from '../../components/paint/StashEmptyState';
-import { EmptyState, RefreshControl, ScrollContent } from '../../components/primitives';
+import { RefreshControl, ScrollContent } from '../../components/primitives';
+import { CollectionEmptyState } from '../../components/sync/CollectionEmptyState';
 import type { PaintListSource } from '../../domain/lists/paintListSource';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useAppNavigation } from '../../routes/appRoutes';
@@ -29,7 +30,7 @@ export function ListEmptyState({ source, onAdd }: ListEmptyStateProps): ReactNod
       {kind === 'stash' ? (
         <StashEmptyState />
       ) : (
-        <EmptyState
+        <CollectionEmptyState
           title={t(`lists.empty.${kind}.title`)}
           message={t(`lists.empty.${kind}.message`)}
           action={{ label: t('lists.addPaints'), onPress: onAdd }}

@@ -9,7 +9,6 @@ import { NewListDialog } from '../../components/paint/NewListDialog';
 import {
   Card,
   CardSegment,
-  EmptyState,
   IconButton,
   RefreshControl,
   Screen,
@@ -17,6 +16,7 @@ import {
   TabHeader,
   useContentStyle,
 } from '../../components/primitives';
+import { CollectionEmptyState } from '../../components/sync/CollectionEmptyState';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { getLists } from '../../domain/inventory/selectors';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
@@ -58,7 +58,7 @@ export function ListsScreen(): ReactNode {
         }
         ListEmptyComponent={
           <Card>
-            <EmptyState
+            <CollectionEmptyState
               title={t('lists.empty.lists.title')}
               message={t('lists.empty.lists.message')}
               action={{ label: t('lists.empty.lists.create'), onPress: startNewList }}

@@ -6,7 +6,6 @@ import { SectionList, StyleSheet } from 'react-native';
 import { DeletedRow } from './DeletedRow';
 import {
   CardSegment,
-  EmptyState,
   Header,
   Screen,
   ScrollContent,
@@ -14,6 +13,7 @@ import {
   Text,
   useContentStyle,
 } from '../../components/primitives';
+import { CollectionEmptyState } from '../../components/sync/CollectionEmptyState';
 import { COLLECTION_NAMES } from '../../domain/inventory/deletableRecord';
 import { getRecentDeletions } from '../../domain/inventory/recentlyDeleted';
 import { useCurrentTimeMs } from '../../hooks/device/useCurrentTimeMs';
@@ -35,7 +35,7 @@ export function RecentlyDeletedScreen(): ReactNode {
       <Header title={t('recentlyDeleted.title')} />
       {sections.length === 0 ? (
         <ScrollContent>
-          <EmptyState
+          <CollectionEmptyState
             icon={Trash}
             title={t('recentlyDeleted.emptyTitle')}
             message={t('recentlyDeleted.emptyMessage')}

@@ -1,4 +1,5 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
@@ -20,6 +21,7 @@ import { useAdapters } from '../../store/services';
 const TILE_BY_STATUS = {
   trial: { icon: Hourglass, tone: 'accent' },
   active: { icon: BadgeCheck, tone: 'success' },
+  unconfirmed: { icon: CloudOff, tone: 'accent' },
   expired: { icon: LockKeyhole, tone: 'warning' },
 } as const;
 
@@ -50,10 +52,12 @@ export function SubscriptionCard(): ReactNode {
   const isNarrow = useIsNarrowLayout();
   const entitlement = useEntitlementSummary();
   if (entitlement === null) return null;
-  const { status, trialDaysLeft, expiresAt } = entitlement;
+  const { trialDaysLeft, expiresAt } = entitlement;
+  const status = entitlement.isRenewalUnconfirmed ? 'unconfirmed' : entitlement.status;
 
   function getDescription(): string {
     if (status === 'trial') return t('settings.subscription.daysLeft', { count: trialDaysLeft });
+    if (status === 'unconfirmed') return t('subscription.renewalCheckTitle');
     if (status === 'expired' || expiresAt === null) return t('settings.subscription.readOnly');
     return t('settings.subscription.paidUntil', { date: formatDate(expiresAt) });
   }
@@ -64,7 +68,9 @@ export function SubscriptionCard(): ReactNode {
         leading={!isNarrow && <IconTile {...TILE_BY_STATUS[status]} isRound />}
         label={t(`settings.subscription.${status}`)}
         description={getDescription()}
-        accessory={<SubscriptionButton isSubscribed={status === 'active'} />}
+        accessory={
+          <SubscriptionButton isSubscribed={status === 'active' || status === 'unconfirmed'} />
+        }
       />
     </SettingsGroup>
   );

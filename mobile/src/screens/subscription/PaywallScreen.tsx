@@ -17,7 +17,11 @@ import { useAccountServices, usePurchaseStore } from '../../store/services';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
-  const { status = 'expired', trialDaysLeft = 0, isRenewalUnconfirmed } = useEntitlementSummary() ?? {};
+  const {
+    status = 'expired',
+    trialDaysLeft = 0,
+    isRenewalUnconfirmed,
+  } = useEntitlementSummary() ?? {};
   const firstProductId = usePurchaseStore(state => state.products?.[0]?.id);
   const { loadProducts } = useAccountServices().purchase;
   const [chosenProductId, setChosenProductId] = useState<string>();

@@ -6,6 +6,7 @@ import { createFakeAdapters } from '../../../test/createFakeAdapters';
 import { RECEIPT } from '../../../test/createFakeBilling';
 import { buildEntitlement, mockApi, SESSION } from '../../../test/mockApi';
 import { createServices } from '../createServices';
+import { loadStoredData } from '../loadStoredData';
 
 const EXPIRED = buildEntitlement({ status: 'expired' });
 const ACTIVE = buildEntitlement({
@@ -83,8 +84,10 @@ it.each([
   expect(billing.finishPurchases).toHaveBeenCalledTimes(expectedCount);
 });
 
-function relaunchApp(adapters) {
-  return createServices(adapters, 'https://tinlet.example').getAccountServices(SESSION.account.id);
+async function relaunchApp(adapters) {
+  const services = createServices(adapters, 'https://tinlet.example');
+  await loadStoredData(services);
+  return services.getAccountServices(SESSION.account.id);
 }
 
 function setClockOffset(adapters, dayCount: number) {
@@ -95,11 +98,9 @@ describe('a trial that was seen to expire', () => {
   async function expireTrialAndSetClockBack() {
     const { adapters } = await signInWithEntitlement(buildEntitlement());
     setClockOffset(adapters, 15);
-    await relaunchApp(adapters).entitlement.loadEntitlement();
+    await relaunchApp(adapters);
     setClockOffset(adapters, 0);
-    const { entitlement } = relaunchApp(adapters);
-    await entitlement.loadEntitlement();
-    return entitlement;
+    return (await relaunchApp(adapters)).entitlement;
   }
 
   it('stays expired when the clock is set back', async () => {
@@ -168,7 +169,7 @@ describe('a pending purchase', () => {
   }
 
   async function getProblemAtNextLaunch(adapters) {
-    const { purchase } = relaunchApp(adapters);
+    const { purchase } = await relaunchApp(adapters);
     await purchase.loadProducts();
     return purchase.store.getState().problem;
   }

@@ -129,7 +129,9 @@ export function createEntitlementService(dependencies: Dependencies): Entitlemen
     const isSubscribed = receipt !== null && (await verifyReceipt(receipt)) === null;
     // The server also knows the status when the store is down or receipt has another owner.
     if (!isSubscribed) {
-      await fetchEntitlement(null).catch(error => logRequestError(logger, 'fetchEntitlement', error));
+      await fetchEntitlement(null).catch(error =>
+        logRequestError(logger, 'fetchEntitlement', error),
+      );
     }
     store.setState({ hasRefreshEnded: true });
   }

@@ -48,7 +48,9 @@ export function createPurchaseService(dependencies: Dependencies): PurchaseServi
       store.setState({ problem: receiptProblem });
     }
     if (isSubscribed) {
-      keyValueStore.removeItem(pendingKey).catch(error => logger.logError('clearPendingPurchase', error));
+      keyValueStore
+        .removeItem(pendingKey)
+        .catch(error => logger.logError('clearPendingPurchase', error));
     }
   });
 

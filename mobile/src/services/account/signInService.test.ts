@@ -13,7 +13,10 @@ async function signIn({ api = mockApi(), adapters = createFakeAdapters() } = {})
 
 it('sends the nonce of the identity token', async () => {
   const adapters = createFakeAdapters();
-  adapters.identityProvider.signIn.mockResolvedValue({ identityToken: buildIdentityToken(), nonce: 'nonce-1' });
+  adapters.identityProvider.signIn.mockResolvedValue({
+    identityToken: buildIdentityToken(),
+    nonce: 'nonce-1',
+  });
 
   const { api } = await signIn({ adapters });
 
@@ -70,7 +73,10 @@ describe('a refused session', () => {
     await services.getAccountServices('account-1').sync.syncInventory();
     await delay(0);
 
-    expect([services.signIn.store.getState().signInNotice, [...adapters.fileStore.files.keys()]]).toEqual([expectedNotice, expectedPaths]);
+    expect([
+      services.signIn.store.getState().signInNotice,
+      [...adapters.fileStore.files.keys()],
+    ]).toEqual([expectedNotice, expectedPaths]);
   });
 });
 
@@ -115,7 +121,9 @@ describe('previousAccountId', () => {
     [{ sub: 'partner', email: 'partner@example.com' }, null],
   ])('for the identity %j is %s', async (claims, expectedAccountId) => {
     const { adapters } = await signIn();
-    adapters.identityProvider.signIn.mockResolvedValue({ identityToken: buildIdentityToken(claims) });
+    adapters.identityProvider.signIn.mockResolvedValue({
+      identityToken: buildIdentityToken(claims),
+    });
 
     expect(await getSentAccountId(adapters)).toBe(expectedAccountId);
   });

@@ -47,7 +47,8 @@ function createAxiosInstance(connection: ApiConnection): AxiosInstance {
   client.interceptors.response.use(undefined, (error: unknown) => {
     if (!axios.isAxiosError(error)) throw error;
     const token = String(error.config?.headers.getAuthorization()).slice(BEARER_PREFIX.length);
-    if (getResponseStatus(error) === HttpStatusCode.Unauthorized) connection.reportUnauthorized(token);
+    if (getResponseStatus(error) === HttpStatusCode.Unauthorized)
+      connection.reportUnauthorized(token);
     if (isAccountDeletedError(error)) connection.reportAccountDeleted(token);
     throw error;
   });

@@ -1,7 +1,8 @@
 export const backups = {
   title: 'Backups',
   introductionTitle: 'Automatisch gesichert',
-introduction: "Tinlet behält stündliche Backups einen Tag und tägliche 30 Tage lang. Auch vor jedem Import, jeder Wiederherstellung und jedem größeren Löschen wird gesichert.",
+  introduction:
+    'Tinlet behält stündliche Backups einen Tag und tägliche 30 Tage lang. Auch vor jedem Import, jeder Wiederherstellung und jedem größeren Löschen wird gesichert.',
   onDevice: 'Auf diesem Gerät',
   online: 'Online',
   kinds: {
@@ -13,23 +14,24 @@ introduction: "Tinlet behält stündliche Backups einen Tag und tägliche 30 Tag
     serverRollback: 'Enthält Änderungen, die deiner Online-Kopie fehlen',
   },
   emptyTitle: 'Noch keine Backups',
-emptyMessage: "Deine Sammlung wird laufend online gespeichert. Frühere Stände erscheinen hier, wenn du sie weiter änderst.",
+  emptyMessage:
+    'Deine Sammlung wird laufend online gespeichert. Frühere Stände erscheinen hier, wenn du sie weiter änderst.',
   listFailedTitle: 'Backups ließen sich nicht laden',
   contents: {
     stash: 'Bestand',
     toBuy: 'Einkaufsliste',
     lists: 'Listen',
-customPaints: "Eigene Farben",
+    customPaints: 'Eigene Farben',
     models: 'Modelle',
-notes: "Notizen",
-diaryEntries: "Tagebucheinträge",
-todoItems: "Aufgaben",
+    notes: 'Notizen',
+    diaryEntries: 'Tagebucheinträge',
+    todoItems: 'Aufgaben',
     attachments: 'Fotos und Dateien',
   },
   comparedCount: '{{backupCount, number}} (jetzt {{currentCount, number}})',
-addedCount: "Ergänzt {{itemCount, number}}",
-changedCount: "Ändert {{itemCount, number}}",
-removedCount: "Entfernt {{itemCount, number}}",
+  addedCount: 'Ergänzt {{itemCount, number}}',
+  changedCount: 'Ändert {{itemCount, number}}',
+  removedCount: 'Entfernt {{itemCount, number}}',
   restoreExplanation:
     'Das Wiederherstellen ersetzt deine Sammlung auf allen deinen Geräten. Der jetzige Stand wird vorher als Backup gesichert.',
   restore: 'Backup wiederherstellen',

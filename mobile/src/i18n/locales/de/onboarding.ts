@@ -18,7 +18,8 @@ export const onboarding = {
       offline:
         'Keine Verbindung. Zum Anmelden brauchst du einmal Internet, danach funktioniert Tinlet offline.',
       failed: 'Die Anmeldung ist fehlgeschlagen. Versuche es gleich noch einmal.',
-accountDeleted: "Dein Konto wurde gelöscht, deshalb wurde die Sammlung auch von diesem Gerät entfernt. Wenn du dich anmeldest, beginnst du mit einem neuen, leeren Konto.",
+      accountDeleted:
+        'Dein Konto wurde gelöscht, deshalb wurde die Sammlung auch von diesem Gerät entfernt. Wenn du dich anmeldest, beginnst du mit einem neuen, leeren Konto.',
       expired: 'Bitte melde dich erneut an. Deine Sammlung ist noch auf diesem Gerät.',
     },
   },

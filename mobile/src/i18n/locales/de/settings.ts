@@ -3,6 +3,7 @@ export const settings = {
   subscription: {
     trial: 'Testphase',
     active: 'Abo aktiv',
+    unconfirmed: 'Noch nicht bestätigt',
     expired: 'Kein Abo',
     daysLeft_one: 'Noch {{count}} Tag',
     daysLeft_other: 'Noch {{count}} Tage',

@@ -3,8 +3,9 @@ export const subscription = {
   trialTitle_other: 'Noch {{count}} Tage\nzum Testen',
   expiredTitle: 'Mit Abo weiter\nbearbeiten',
   expiredMessage: 'Deine Testphase oder dein Abo ist abgelaufen.',
-renewalCheckTitle: "Geh online, um dein Abo zu bestätigen",
-renewalCheckMessage: "Tinlet konnte deine Verlängerung noch nicht prüfen. Geh kurz online, um weiter zu bearbeiten. Bis dahin kannst du alles lesen, teilen und exportieren.",
+  renewalCheckTitle: 'Geh online, um dein Abo zu bestätigen',
+  renewalCheckMessage:
+    'Tinlet konnte deine Verlängerung noch nicht prüfen. Geh kurz online, um weiter zu bearbeiten. Bis dahin kannst du alles lesen, teilen und exportieren.',
   activeTitle: 'Dein Abo ist aktiv',
   trialProgress: 'Verstrichene Testphase',
   benefits: {
@@ -37,6 +38,7 @@ renewalCheckMessage: "Tinlet konnte deine Verlängerung noch nicht prüfen. Geh 
     nothingToRestore: 'Für dieses Store-Konto wurde kein aktives Abo gefunden.',
     otherAccount: 'Dieses Abo gehört zu einem anderen Tinlet-Konto. Melde dich damit an.',
     invalid: 'Der Beleg des Stores wurde nicht akzeptiert. Versuche „Käufe wiederherstellen“.',
-unconfirmed: "Dein Kauf ist im Store gesichert, wir konnten ihn aber noch nicht bestätigen. Wir versuchen es automatisch erneut.",
+    unconfirmed:
+      'Dein Kauf ist im Store gesichert, wir konnten ihn aber noch nicht bestätigen. Wir versuchen es automatisch erneut.',
   },
 };

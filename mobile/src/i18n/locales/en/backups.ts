@@ -1,7 +1,8 @@
 export const backups = {
   title: 'Backups',
   introductionTitle: 'Backed up automatically',
-introduction: "Tinlet keeps hourly backups for a day and daily ones for 30 days. It also saves one before each import, restore or large deletion.",
+  introduction:
+    'Tinlet keeps hourly backups for a day and daily ones for 30 days. It also saves one before each import, restore or large deletion.',
   onDevice: 'On this device',
   online: 'Online',
   kinds: {
@@ -13,23 +14,24 @@ introduction: "Tinlet keeps hourly backups for a day and daily ones for 30 days.
     serverRollback: 'Has changes that your online copy lost',
   },
   emptyTitle: 'No backups yet',
-emptyMessage: "Your collection is saved online as you go. Earlier states of it appear here as you keep making changes.",
+  emptyMessage:
+    'Your collection is saved online as you go. Earlier states of it appear here as you keep making changes.',
   listFailedTitle: 'Backups couldn’t be loaded',
   contents: {
     stash: 'Stash',
     toBuy: 'To-buy',
     lists: 'Lists',
-customPaints: "Custom paints",
+    customPaints: 'Custom paints',
     models: 'Models',
-notes: "Notes",
-diaryEntries: "Diary entries",
-todoItems: "To-dos",
+    notes: 'Notes',
+    diaryEntries: 'Diary entries',
+    todoItems: 'To-dos',
     attachments: 'Photos and files',
   },
   comparedCount: '{{backupCount, number}} (now {{currentCount, number}})',
-addedCount: "Adds {{itemCount, number}}",
-changedCount: "Changes {{itemCount, number}}",
-removedCount: "Removes {{itemCount, number}}",
+  addedCount: 'Adds {{itemCount, number}}',
+  changedCount: 'Changes {{itemCount, number}}',
+  removedCount: 'Removes {{itemCount, number}}',
   restoreExplanation:
     'Restoring replaces your collection on all your devices. What you have now is saved as a backup first.',
   restore: 'Restore this backup',

@@ -18,7 +18,8 @@ export const onboarding = {
       offline:
         'No connection. Signing in needs the internet once; after that Tinlet works offline.',
       failed: 'Couldn’t sign you in. Please try again in a moment.',
-accountDeleted: "Your account was deleted, so its collection was erased from this device too. Signing in starts a new, empty account.",
+      accountDeleted:
+        'Your account was deleted, so its collection was erased from this device too. Signing in starts a new, empty account.',
       expired: 'Please sign in again. Your collection is still on this device.',
     },
   },

@@ -3,6 +3,7 @@ export const settings = {
   subscription: {
     trial: 'Free trial',
     active: 'Subscribed',
+    unconfirmed: 'Not confirmed yet',
     expired: 'No subscription',
     daysLeft_one: '{{count}} day left',
     daysLeft_other: '{{count}} days left',

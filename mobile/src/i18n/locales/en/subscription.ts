@@ -3,8 +3,9 @@ export const subscription = {
   trialTitle_other: '{{count}} days left\nin your trial',
   expiredTitle: 'Subscribe to\nkeep editing',
   expiredMessage: 'Your trial or subscription has ended.',
-renewalCheckTitle: "Connect to confirm your subscription",
-renewalCheckMessage: "Tinlet hasn’t been able to check your renewal. Go online for a moment to keep editing. Until then you can read, share and export everything.",
+  renewalCheckTitle: 'Connect to confirm your subscription',
+  renewalCheckMessage:
+    'Tinlet hasn’t been able to check your renewal. Go online for a moment to keep editing. Until then you can read, share and export everything.',
   activeTitle: 'You’re subscribed',
   trialProgress: 'Trial used',
   benefits: {
@@ -31,6 +32,7 @@ renewalCheckMessage: "Tinlet hasn’t been able to check your renewal. Go online
     nothingToRestore: 'No active subscription was found for this store account.',
     otherAccount: 'This subscription belongs to another Tinlet account. Sign in with that one.',
     invalid: 'The store’s receipt couldn’t be accepted. Try Restore purchases.',
-unconfirmed: "Your purchase is safe with the store, but we couldn’t confirm it yet. We’ll try again automatically.",
+    unconfirmed:
+      'Your purchase is safe with the store, but we couldn’t confirm it yet. We’ll try again automatically.',
   },
 };

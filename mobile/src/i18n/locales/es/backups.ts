@@ -1,7 +1,8 @@
 export const backups = {
   title: 'Copias de seguridad',
   introductionTitle: 'Copias automáticas',
-introduction: "Tinlet conserva copias de cada hora durante un día y copias diarias durante 30 días. También guarda una antes de importar, restaurar o eliminar muchas cosas.",
+  introduction:
+    'Tinlet conserva copias de cada hora durante un día y copias diarias durante 30 días. También guarda una antes de importar, restaurar o eliminar muchas cosas.',
   onDevice: 'En este dispositivo',
   online: 'En línea',
   kinds: {
@@ -13,23 +14,24 @@ introduction: "Tinlet conserva copias de cada hora durante un día y copias diar
     serverRollback: 'Tiene cambios que perdió tu copia en línea',
   },
   emptyTitle: 'Aún no hay copias',
-emptyMessage: "Tu colección se guarda en línea sobre la marcha. Sus estados anteriores aparecerán aquí a medida que la cambies.",
+  emptyMessage:
+    'Tu colección se guarda en línea sobre la marcha. Sus estados anteriores aparecerán aquí a medida que la cambies.',
   listFailedTitle: 'No se pudieron cargar las copias',
   contents: {
     stash: 'Inventario',
     toBuy: 'Por comprar',
     lists: 'Listas',
-customPaints: "Pinturas propias",
+    customPaints: 'Pinturas propias',
     models: 'Maquetas',
-notes: "Notas",
-diaryEntries: "Entradas del diario",
-todoItems: "Tareas",
+    notes: 'Notas',
+    diaryEntries: 'Entradas del diario',
+    todoItems: 'Tareas',
     attachments: 'Fotos y archivos',
   },
   comparedCount: '{{backupCount, number}} (ahora {{currentCount, number}})',
-addedCount: "Añade {{itemCount, number}}",
-changedCount: "Cambia {{itemCount, number}}",
-removedCount: "Quita {{itemCount, number}}",
+  addedCount: 'Añade {{itemCount, number}}',
+  changedCount: 'Cambia {{itemCount, number}}',
+  removedCount: 'Quita {{itemCount, number}}',
   restoreExplanation:
     'Al restaurar se reemplaza tu colección en todos tus dispositivos. Antes se guarda una copia de lo que tienes ahora.',
   restore: 'Restaurar esta copia',

@@ -18,7 +18,8 @@ export const onboarding = {
       offline:
         'Sin conexión. Necesitas internet una vez para iniciar sesión; después, Tinlet funciona sin conexión.',
       failed: 'No se pudo iniciar sesión. Vuelve a intentarlo en un momento.',
-accountDeleted: "Tu cuenta se eliminó, así que su colección también se borró de este dispositivo. Al iniciar sesión empezarás con una cuenta nueva y vacía.",
+      accountDeleted:
+        'Tu cuenta se eliminó, así que su colección también se borró de este dispositivo. Al iniciar sesión empezarás con una cuenta nueva y vacía.',
       expired: 'Vuelve a iniciar sesión. Tu colección sigue en este dispositivo.',
     },
   },

@@ -3,6 +3,7 @@ export const settings = {
   subscription: {
     trial: 'Prueba gratis',
     active: 'Suscripción activa',
+    unconfirmed: 'Aún sin confirmar',
     expired: 'Sin suscripción',
     daysLeft_one: 'Queda {{count}} día',
     daysLeft_many: 'Quedan {{count}} de días',

@@ -4,8 +4,9 @@ export const subscription = {
   trialTitle_other: 'Te quedan {{count}} días\nde prueba',
   expiredTitle: 'Suscríbete para\nseguir editando',
   expiredMessage: 'Tu prueba o tu suscripción ha terminado.',
-renewalCheckTitle: "Conéctate para confirmar tu suscripción",
-renewalCheckMessage: "Tinlet no ha podido comprobar tu renovación. Conéctate un momento para seguir editando. Mientras tanto puedes leer, compartir y exportar todo.",
+  renewalCheckTitle: 'Conéctate para confirmar tu suscripción',
+  renewalCheckMessage:
+    'Tinlet no ha podido comprobar tu renovación. Conéctate un momento para seguir editando. Mientras tanto puedes leer, compartir y exportar todo.',
   activeTitle: 'Tu suscripción está activa',
   trialProgress: 'Prueba consumida',
   benefits: {
@@ -40,6 +41,7 @@ renewalCheckMessage: "Tinlet no ha podido comprobar tu renovación. Conéctate u
     nothingToRestore: 'No se encontró ninguna suscripción activa en esta cuenta de la tienda.',
     otherAccount: 'Esta suscripción es de otra cuenta de Tinlet. Inicia sesión con ella.',
     invalid: 'No se pudo aceptar el recibo de la tienda. Prueba con Restaurar compras.',
-unconfirmed: "Tu compra está a salvo en la tienda, pero aún no hemos podido confirmarla. Lo volveremos a intentar automáticamente.",
+    unconfirmed:
+      'Tu compra está a salvo en la tienda, pero aún no hemos podido confirmarla. Lo volveremos a intentar automáticamente.',
   },
 };

@@ -1,7 +1,8 @@
 export const backups = {
   title: 'Sauvegardes',
   introductionTitle: 'Sauvegarde automatique',
-introduction: "Tinlet garde les sauvegardes horaires un jour et les quotidiennes 30 jours. Il en fait aussi une avant chaque import, restauration ou suppression importante.",
+  introduction:
+    'Tinlet garde les sauvegardes horaires un jour et les quotidiennes 30 jours. Il en fait aussi une avant chaque import, restauration ou suppression importante.',
   onDevice: 'Sur cet appareil',
   online: 'En ligne',
   kinds: {
@@ -13,23 +14,24 @@ introduction: "Tinlet garde les sauvegardes horaires un jour et les quotidiennes
     serverRollback: 'Contient des modifications absentes de votre copie en ligne',
   },
   emptyTitle: 'Aucune sauvegarde',
-emptyMessage: "Votre collection est enregistrée en ligne au fur et à mesure. Ses états précédents apparaîtront ici au fil de vos modifications.",
+  emptyMessage:
+    'Votre collection est enregistrée en ligne au fur et à mesure. Ses états précédents apparaîtront ici au fil de vos modifications.',
   listFailedTitle: 'Impossible de charger les sauvegardes',
   contents: {
     stash: 'Stock',
     toBuy: 'À acheter',
     lists: 'Listes',
-customPaints: "Peintures perso",
+    customPaints: 'Peintures perso',
     models: 'Maquettes',
-notes: "Notes",
-diaryEntries: "Entrées du journal",
-todoItems: "Tâches",
+    notes: 'Notes',
+    diaryEntries: 'Entrées du journal',
+    todoItems: 'À faire',
     attachments: 'Photos et fichiers',
   },
   comparedCount: '{{backupCount, number}} (actuellement {{currentCount, number}})',
-addedCount: "En ajoute {{itemCount, number}}",
-changedCount: "En modifie {{itemCount, number}}",
-removedCount: "En retire {{itemCount, number}}",
+  addedCount: 'En ajoute {{itemCount, number}}',
+  changedCount: 'En modifie {{itemCount, number}}',
+  removedCount: 'En retire {{itemCount, number}}',
   restoreExplanation:
     'La restauration remplace votre collection sur tous vos appareils. L’état actuel est d’abord sauvegardé.',
   restore: 'Restaurer cette sauvegarde',

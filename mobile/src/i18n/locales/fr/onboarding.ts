@@ -19,7 +19,8 @@ export const onboarding = {
       offline:
         'Pas de réseau. Il faut Internet une fois pour se connecter ; ensuite, Tinlet fonctionne hors ligne.',
       failed: 'Connexion impossible. Réessayez dans un instant.',
-accountDeleted: "Votre compte a été supprimé, et sa collection a donc aussi été effacée de cet appareil. En vous connectant, vous repartez d’un compte vide.",
+      accountDeleted:
+        'Votre compte a été supprimé, et sa collection a donc aussi été effacée de cet appareil. En vous connectant, vous repartez d’un compte vide.',
       expired: 'Veuillez vous reconnecter. Votre collection est toujours sur cet appareil.',
     },
   },

@@ -3,6 +3,7 @@ export const settings = {
   subscription: {
     trial: 'Essai gratuit',
     active: 'Abonnement actif',
+    unconfirmed: 'Pas encore confirmé',
     expired: 'Aucun abonnement',
     daysLeft_one: '{{count}} jour restant',
     daysLeft_many: '{{count}} de jours restants',

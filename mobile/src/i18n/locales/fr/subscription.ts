@@ -4,8 +4,9 @@ export const subscription = {
   trialTitle_other: 'Encore {{count}} jours\nd’essai',
   expiredTitle: 'Abonnez-vous\npour continuer',
   expiredMessage: 'Votre essai ou votre abonnement a pris fin.',
-renewalCheckTitle: "Passez en ligne pour confirmer votre abonnement",
-renewalCheckMessage: "Tinlet n’a pas pu vérifier votre renouvellement. Passez en ligne un instant pour continuer à modifier. D’ici là, vous pouvez tout consulter, partager et exporter.",
+  renewalCheckTitle: 'Passez en ligne pour confirmer votre abonnement',
+  renewalCheckMessage:
+    'Tinlet n’a pas pu vérifier votre renouvellement. Passez en ligne un instant pour continuer à modifier. D’ici là, vous pouvez tout consulter, partager et exporter.',
   activeTitle: 'Votre abonnement est actif',
   trialProgress: 'Essai écoulé',
   benefits: {
@@ -40,6 +41,7 @@ renewalCheckMessage: "Tinlet n’a pas pu vérifier votre renouvellement. Passez
     otherAccount:
       'Cet abonnement appartient à un autre compte Tinlet. Connectez-vous avec celui-ci.',
     invalid: 'Le reçu du store n’a pas été accepté. Essayez « Restaurer les achats ».',
-unconfirmed: "Votre achat est bien enregistré par le store, mais nous n’avons pas encore pu le confirmer. Nous réessaierons automatiquement.",
+    unconfirmed:
+      'Votre achat est bien enregistré par le store, mais nous n’avons pas encore pu le confirmer. Nous réessaierons automatiquement.',
   },
 };

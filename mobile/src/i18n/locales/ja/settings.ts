@@ -3,6 +3,7 @@ export const settings = {
   subscription: {
     trial: '無料体験中',
     active: '登録中',
+    unconfirmed: '未確認',
     expired: '未登録',
     daysLeft_other: '残り{{count}}日',
     paidUntil: '{{date}}まで有効',

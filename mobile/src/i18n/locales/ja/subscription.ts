@@ -2,8 +2,9 @@ export const subscription = {
   trialTitle_other: '無料体験は\n残り{{count}}日です',
   expiredTitle: '編集を続けるには\n登録が必要です',
   expiredMessage: '無料体験または登録期間が終了しました。',
-renewalCheckTitle: "接続して登録状況を確認してください",
-renewalCheckMessage: "更新をまだ確認できていません。編集を続けるには、一度オンラインにしてください。それまでも閲覧、共有、エクスポートはできます。",
+  renewalCheckTitle: '接続して登録状況を確認してください',
+  renewalCheckMessage:
+    '更新をまだ確認できていません。編集を続けるには、一度オンラインにしてください。それまでも閲覧、共有、エクスポートはできます。',
   activeTitle: '登録済みです',
   trialProgress: '無料体験の経過',
   benefits: {
@@ -36,6 +37,6 @@ renewalCheckMessage: "更新をまだ確認できていません。編集を続�
     otherAccount:
       'このサブスクリプションは別のTinletアカウントのものです。そのアカウントでサインインしてください。',
     invalid: 'ストアのレシートを確認できませんでした。「購入を復元」をお試しください。',
-unconfirmed: "購入はストアに記録されていますが、まだ確認できていません。自動的に再確認します。",
+    unconfirmed: '購入はストアに記録されていますが、まだ確認できていません。自動的に再確認します。',
   },
 };

@@ -6,7 +6,8 @@ import { ColorMap } from './ColorMap';
 import { MapLegend } from './MapLegend';
 import { useMapContent } from './useMapContent';
 import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCatalogAction';
-import { EmptyState, ScrollContent } from '../../../components/primitives';
+import { ScrollContent } from '../../../components/primitives';
+import { CollectionEmptyState } from '../../../components/sync/CollectionEmptyState';
 import type { Size } from '../../../domain/color/geometry';
 import type { ColorMapSource } from '../../../routes/appRoutes';
 
@@ -20,7 +21,7 @@ export function MapArea({ source }: { source: ColorMapSource }): ReactNode {
   if (content.paints.length === 0) {
     return (
       <ScrollContent>
-        <EmptyState
+        <CollectionEmptyState
           title={t('color.map.empty.title')}
           message={
             colorlessCount > 0

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCatalogAction';
 import { MatchSection } from '../../../components/color/MatchSection';
-import { EmptyState, InlineMessage, Section } from '../../../components/primitives';
+import { InlineMessage, Section } from '../../../components/primitives';
+import { CollectionEmptyState } from '../../../components/sync/CollectionEmptyState';
 import type { Paint } from '../../../domain/catalog/paint';
 import { convertHexToLab } from '../../../domain/color/convertColor';
 import { findSufficientPaints } from '../../../domain/mix/searchMixes';
@@ -38,7 +39,7 @@ export function MixResults({ targetPaint, ...cardProps }: MixResultsProps): Reac
   const [bestRecipe, ...otherRecipes] = recipes;
   if (!bestRecipe) {
     return (
-      <EmptyState
+      <CollectionEmptyState
         title={t('color.mix.noRecipes.title')}
         message={t('color.mix.noRecipes.message')}
         action={browseCatalogAction}

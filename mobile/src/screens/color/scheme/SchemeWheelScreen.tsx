@@ -13,6 +13,7 @@ import {
   Screen,
   ScrollContent,
 } from '../../../components/primitives';
+import { useIsCollectionLoading } from '../../../components/sync/useIsCollectionLoading';
 import { hasColor } from '../../../domain/color/coloredPaint';
 import { getLch, type Lch } from '../../../domain/color/lch';
 import {
@@ -29,6 +30,7 @@ import type { ScreenProps } from '../../../routes/appRoutes';
 
 export function SchemeWheelScreen({ route }: ScreenProps<'SchemeWheel'>): ReactNode {
   const { t } = useTranslation();
+  const isLoading = useIsCollectionLoading();
   const paint = usePaint(route.params.paintId);
   const stashPaints = useStashPaints();
   const browseCatalogAction = useBrowseCatalogAction();
@@ -72,9 +74,9 @@ export function SchemeWheelScreen({ route }: ScreenProps<'SchemeWheel'>): ReactN
         )}
         {!stashPaints.some(hasColor) && (
           <InlineMessage
-            title={t('color.scheme.emptyStash.title')}
-            message={t('color.scheme.emptyStash.message')}
-            action={browseCatalogAction}
+            title={t(isLoading ? 'sync.loadingTitle' : 'color.scheme.emptyStash.title')}
+            message={t(isLoading ? 'sync.loadingMessage' : 'color.scheme.emptyStash.message')}
+            action={isLoading ? undefined : browseCatalogAction}
           />
         )}
         {matchedScheme.map(color => (

@@ -6,6 +6,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { ModelCard } from './ModelCard';
 import { useModelResults } from './useModelResults';
 import { Button, EmptyState, RefreshControl } from '../../../components/primitives';
+import { CollectionEmptyState } from '../../../components/sync/CollectionEmptyState';
 import type { ModelFilter } from '../../../domain/models/modelSearch';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
@@ -44,7 +45,7 @@ function EmptyModelList({ onAddModel, onClearFilter }: EmptyModelListProps): Rea
     );
   }
   return (
-    <EmptyState
+    <CollectionEmptyState
       title={t(hasModels ? 'models.list.allDisposedTitle' : 'models.list.emptyTitle')}
       message={t('models.list.emptyMessage')}
       action={{ label: t('models.add'), onPress: onAddModel }}

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ModelFilterProps } from './ModelFilterFields';
 import { Button, IconButton, ListRow, Text } from '../../../components/primitives';
+import { useIsCollectionLoading } from '../../../components/sync/useIsCollectionLoading';
 import type { SavedSearch } from '../../../domain/inventory/savedSearch';
 import { getSavedSearches } from '../../../domain/inventory/selectors';
 import { getSavedFilter } from '../../../domain/models/modelSearch';
@@ -27,6 +28,7 @@ export function SavedSearchList({
   onEditSearch,
 }: SavedSearchListProps): ReactNode {
   const { t } = useTranslation();
+  const isLoading = useIsCollectionLoading();
   const { device } = useAdapters();
   const savedSearches = useInventoryStore(state => getSavedSearches(state.inventory));
   const searches = sortBy(savedSearches, [search => normalizeText(search.name)]);
@@ -62,7 +64,9 @@ export function SavedSearchList({
       {searches.length > 0 ? (
         <View>{searches.map(renderSearch)}</View>
       ) : (
-        <Text color="secondaryText">{t('models.savedSearches.empty')}</Text>
+        <Text color="secondaryText">
+          {t(isLoading ? 'sync.loadingTitle' : 'models.savedSearches.empty')}
+        </Text>
       )}
       <Button
         label={t('models.savedSearches.create')}
