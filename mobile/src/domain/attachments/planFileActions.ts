@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { differenceBy, sortBy, sumBy } from 'es-toolkit';
+import { difference, differenceBy, sumBy } from 'es-toolkit';
 
 import { getCopyState, getTimeUntilAttemptMs } from './copyState';
 import {
@@ -34,27 +34,28 @@ export type FileAction = { file: FileReference; delayMs: number } & (
   | { type: 'copy' | 'remove' | 'expire' | 'excludeFromBackup' | 'evict' }
 );
 
-function findStatusUpdates({ current, synced }: Inventories, state: FileState): StatusUpdate[] {
-  const records = Object.values(state.records);
-  const updateByKey = new Map<string, StatusUpdate>();
-  function assignStatus(files: FileReference[], status: FileStatus): void {
-    for (const file of files) updateByKey.set(getFileKey(file), { file, status });
+function findStatusUpdates({ current, synced }: Inventories, { records, localCopies }: FileState): StatusUpdate[] {
+  const updates: StatusUpdate[] = [];
+  const assignedKeys = new Set<string>();
+
+  function assignStatus(file: FileReference, status: FileStatus, key = getFileKey(file)): void {
+    if (assignedKeys.has(key)) return;
+    assignedKeys.add(key);
+    const record = records[key];
+    // A file that this device has never held needs no record until it is deleted.
+    const isOutdated = record ? record.status !== status : status === 'deleted' || file.contentHash in localCopies;
+    if (isOutdated) updates.push({ file, status });
   }
 
-  // A later assignment wins, so a deletion and its Undo count only once they are synced.
-  assignStatus(records, 'unreferenced');
-  assignStatus(getReferencedAttachments(current), 'referenced');
-  assignStatus(
-    Object.values(synced.attachments).filter(file => isRecordDeleted(synced, file)),
-    'deleted',
-  );
-  assignStatus(getReferencedAttachments(synced), 'referenced');
-
-  return Array.from(updateByKey.values()).filter(({ file, status }) => {
-    const record = state.records[getFileKey(file)];
-    if (record) return record.status !== status;
-    return status === 'deleted' || file.contentHash in state.localCopies;
-  });
+  // The first assignment holds, so a deletion and its Undo count only once they are synced.
+  for (const file of getReferencedAttachments(synced)) assignStatus(file, 'referenced');
+  for (const file of Object.values(synced.attachments)) {
+    if (isRecordDeleted(synced, file)) assignStatus(file, 'deleted');
+  }
+  const unsyncedFiles = difference(getReferencedAttachments(current), getReferencedAttachments(synced));
+  for (const file of unsyncedFiles) assignStatus(file, 'referenced');
+  for (const [key, record] of Object.entries(records)) assignStatus(record, 'unreferenced', key);
+  return updates;
 }
 
 /** A copy that has lost both its record and its attachment gets a record, so that it expires. */
@@ -78,7 +79,7 @@ function findEvictedHashes({ records, localCopies }: FileState): Set<string> {
   );
   const evictedHashes = new Set<string>();
   let excessBytes = sumBy(copies, copy => copy.byteCount) - MAX_EVICTABLE_BYTES;
-  for (const copy of sortBy(copies, ['storedAtMs'])) {
+  for (const copy of copies.sort((first, second) => first.storedAtMs - second.storedAtMs)) {
     if (excessBytes <= 0) break;
     if (copy.isInUse) continue;
     evictedHashes.add(copy.contentHash);

@@ -1,6 +1,6 @@
-import { debounce } from 'es-toolkit';
-import { shallow } from 'zustand/vanilla/shallow';
+import { debounce, isEqual } from 'es-toolkit';
 
+import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
 import type { AttachmentService } from './attachmentService';
 import type { Adapters } from '../../adapters/Adapters';
 import type { Unsubscribe } from '../../adapters/Lifecycle';
@@ -20,11 +20,11 @@ const ERROR_RETRY_DELAY_MS = 60_000;
 /** setTimeout overflows above this value, which is shorter than the retention period. */
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 
-/** The collections that decide whether a file is referenced or deleted. */
-function getFileOwners(inventory: InventoryService): object[] {
+/** The parts of the inventories on which the plan depends. Most edits leave them unchanged. */
+function getPlanInputs(inventory: InventoryService): object[] {
   const current = inventory.store.getState().inventory;
   const synced = inventory.getSyncedSnapshot().snapshot.inventory;
-  return [current.attachments, current.models, synced.attachments, synced.models];
+  return [getReferencedAttachments(current), getReferencedAttachments(synced), synced.attachments];
 }
 
 /** Copies and removes files while the app is open, until the result is called. */
@@ -33,7 +33,7 @@ export function startAutomaticCopying(dependencies: Dependencies): Unsubscribe {
   const { lifecycle, logger } = adapters;
   const scheduleRun = debounce(runExecutor, RUN_DEBOUNCE_MS);
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let fileOwners = getFileOwners(inventory);
+  let planInputs = getPlanInputs(inventory);
   let isStopped = false;
 
   function logError(error: unknown): void {
@@ -57,9 +57,9 @@ export function startAutomaticCopying(dependencies: Dependencies): Unsubscribe {
   }
 
   function handleInventoryChange(): void {
-    const previousOwners = fileOwners;
-    fileOwners = getFileOwners(inventory);
-    if (!shallow(fileOwners, previousOwners)) scheduleRun();
+    const previousInputs = planInputs;
+    planInputs = getPlanInputs(inventory);
+    if (!isEqual(planInputs, previousInputs)) scheduleRun();
   }
 
   const subscriptions = [
