@@ -69,6 +69,24 @@ test('storage', async ({ app, page }) => {
   await app.saveScreenshots('storage/offline-narrow');
 });
 
+test('a discarded photo', async ({ app }) => {
+  await app.launchSignedIn('demo', { isUploadBlocked: true });
+  await openFiles(app, /^Spitfire/);
+  await attachFiles(app, 'Choose from library', PHOTO_PATH);
+  await app.openSettingsPage('Storage');
+  await exhaustUploadAttempts(app);
+  await app.getButton('Discard').click();
+  await app.getButton('Stop copying').click();
+  await app.getButton('Back').click();
+  await app.getTab('Models').click();
+  await app.getButton(/No safety copy$/).scrollIntoViewIfNeeded();
+  await app.saveScreenshots('files/discarded');
+
+  await app.openSettingsPage('Account');
+  await app.getButton('Sign out').click();
+  await app.saveScreenshots('storage/sign-out-discarded');
+});
+
 test('storage and backups of an empty account', async ({ app }) => {
   await app.launchSignedIn();
   await app.openSettingsPage('Storage');

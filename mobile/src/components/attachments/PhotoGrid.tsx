@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { AttachmentImage } from './AttachmentImage';
+import { PhotoTile } from './PhotoTile';
 import { PhotoViewer } from './viewer/PhotoViewer';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
-import { radii, spacing } from '../../theme/tokens.generated';
-import { Badge, Touchable, useIsWideLayout } from '../primitives';
+import { spacing } from '../../theme/tokens.generated';
+import { useIsWideLayout } from '../primitives';
 
 interface PhotoGridProps {
   photos: readonly AttachmentDraft[];
@@ -16,7 +15,6 @@ interface PhotoGridProps {
 
 /** Square tiles that open the full-screen viewer. An enclosing list virtualizes their rows. */
 export function PhotoGrid({ photos, coverId, onShowMenu }: PhotoGridProps): ReactNode {
-  const { t } = useTranslation();
   const columnCount = useIsWideLayout() ? 5 : 3;
   const [openedIndex, setOpenedIndex] = useState<number | null>(null);
   return (
@@ -29,19 +27,13 @@ export function PhotoGrid({ photos, coverId, onShowMenu }: PhotoGridProps): Reac
         scrollEnabled={false}
         style={styles.grid}
         renderItem={({ item: photo, index }) => (
-          <Touchable
-            aria-label={photo.fileName}
+          <PhotoTile
+            photo={photo}
+            width={`${100 / columnCount}%`}
+            isCover={photo.id === coverId}
             onPress={() => setOpenedIndex(index)}
             onLongPress={onShowMenu && (() => onShowMenu(photo))}
-            style={[styles.cell, { width: `${100 / columnCount}%` }]}
-          >
-            <AttachmentImage photo={photo} style={styles.image} />
-            {photo.id === coverId && (
-              <View style={styles.badge}>
-                <Badge label={t('attachments.cover')} tone="primary" />
-              </View>
-            )}
-          </Touchable>
+          />
         )}
       />
       {openedIndex !== null && (
@@ -58,7 +50,4 @@ export function PhotoGrid({ photos, coverId, onShowMenu }: PhotoGridProps): Reac
 
 const styles = StyleSheet.create({
   grid: { flexGrow: 0, margin: -spacing.xs },
-  cell: { padding: spacing.xs },
-  image: { aspectRatio: 1, borderRadius: radii.field },
-  badge: { position: 'absolute', left: 10, bottom: 10 },
 });

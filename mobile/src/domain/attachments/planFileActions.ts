@@ -34,7 +34,10 @@ export type FileAction = { file: FileReference; delayMs: number } & (
   | { type: 'copy' | 'remove' | 'expire' | 'excludeFromBackup' | 'evict' }
 );
 
-function findStatusUpdates({ current, synced }: Inventories, { records, localCopies }: FileState): StatusUpdate[] {
+function findStatusUpdates(
+  { current, synced }: Inventories,
+  { records, localCopies }: FileState,
+): StatusUpdate[] {
   const updates: StatusUpdate[] = [];
   const assignedKeys = new Set<string>();
 
@@ -43,7 +46,9 @@ function findStatusUpdates({ current, synced }: Inventories, { records, localCop
     assignedKeys.add(key);
     const record = records[key];
     // A file that this device has never held needs no record until it is deleted.
-    const isOutdated = record ? record.status !== status : status === 'deleted' || file.contentHash in localCopies;
+    const isOutdated = record
+      ? record.status !== status
+      : status === 'deleted' || file.contentHash in localCopies;
     if (isOutdated) updates.push({ file, status });
   }
 
@@ -52,7 +57,10 @@ function findStatusUpdates({ current, synced }: Inventories, { records, localCop
   for (const file of Object.values(synced.attachments)) {
     if (isRecordDeleted(synced, file)) assignStatus(file, 'deleted');
   }
-  const unsyncedFiles = difference(getReferencedAttachments(current), getReferencedAttachments(synced));
+  const unsyncedFiles = difference(
+    getReferencedAttachments(current),
+    getReferencedAttachments(synced),
+  );
   for (const file of unsyncedFiles) assignStatus(file, 'referenced');
   for (const [key, record] of Object.entries(records)) assignStatus(record, 'unreferenced', key);
   return updates;

@@ -24,7 +24,7 @@ it('warns about unsynced edits before signing out', async () => {
   expect(screen.getByText(/Some changes aren’t backed up yet/)).toBeOnTheScreen();
 });
 
-it('warns about a file that is not copied yet before signing out', async () => {
+async function renderWithUncopiedFile({ isDiscarded = false } = {}) {
   const { accountServices, adapters, api } = await renderScreen('Account', {
     edits: [CREATE_MODEL],
   });
@@ -38,9 +38,22 @@ it('warns about a file that is not copied yet before signing out', async () => {
       { type: 'saveAttachments', attachments: [buildAttachment(file)] },
     ]);
     await attachments.processFiles();
+    if (isDiscarded) await attachments.discardCopy(file);
     await sync.syncInventory();
   });
   expect(inventory.store.getState().unsyncedEditCount).toBe(0);
+}
+
+it('does not call a discarded file backed up before signing out', async () => {
+  await renderWithUncopiedFile({ isDiscarded: true });
+
+  await pressControl('Sign out');
+
+  expect(screen.getByText(/Some files have no safety copy/)).toBeOnTheScreen();
+});
+
+it('warns about a file that is not copied yet before signing out', async () => {
+  await renderWithUncopiedFile();
 
   await pressControl('Sign out');
 

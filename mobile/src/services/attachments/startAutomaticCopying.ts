@@ -1,9 +1,9 @@
 import { debounce, isEqual } from 'es-toolkit';
 
-import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
 import type { AttachmentService } from './attachmentService';
 import type { Adapters } from '../../adapters/Adapters';
 import type { Unsubscribe } from '../../adapters/Lifecycle';
+import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
 import type { EntitlementService } from '../account/entitlementService';
 import { logRequestError } from '../api/apiFailure';
 import type { InventoryService } from '../inventory/inventoryService';
