@@ -11,12 +11,16 @@ from tinlet.catalog_import.rules.ordering import sort_brand_ids
 from tinlet.catalog_import.rules.ranges import get_type_id
 from tinlet.catalog_import.source import CatalogSource, SourceBrand, SourcePaint, SupplementFiles
 from tinlet.catalog_import.supplements import colorack
+from tinlet.catalog_import.supplements.charts import color_conversion
 from tinlet_testing.settings import REPOSITORY_DIRECTORY
 
 SAMPLE_DIRECTORY = REPOSITORY_DIRECTORY / "dev" / "fixtures" / "catalog"
 SAMPLE_SOURCE_NAME = "sample"
 # Model-labelled files in the formats of the real supplements.
-SAMPLE_FILE_BY_SUPPLEMENT = {colorack.FILE_NAME: "supplements/names.json"}
+SAMPLE_FILE_BY_SUPPLEMENT = {
+    colorack.FILE_NAME: "supplements/names.json",
+    color_conversion.MODEL_AIR_FILE_NAME: "supplements/chart.json",
+}
 
 
 def load_sample_source() -> CatalogSource:

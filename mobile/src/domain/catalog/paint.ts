@@ -51,7 +51,15 @@ export interface Paint {
   /** hex and lab are both null when the color is unknown or the paint is colorless. */
   hex: string | null;
   lab: Lab | null;
+  /** The maker's swatch, if the consensus of other makers has replaced it in hex and lab. */
+  makerHex: string | null;
   standards: readonly string[];
+  /** A known color that has no number, such as `RAF Ocean Grey`. */
+  namedColor: string | null;
+  /** This color in the maker's other ranges. Links only default variants, as chartPairs does. */
+  sameColorIds: readonly string[];
+  /** The ids of the paints that a chart pairs with this one, by the id of the chart's brand. */
+  chartPairs: Readonly<Record<string, readonly string[]>>;
   binder: Binder | null;
   /** Vocabulary keys in display order, such as `binder.acrylic` and `finish.matte`. */
   attributeKeys: readonly string[];
@@ -81,7 +89,11 @@ export const DEFAULT_PAINT_FIELDS = {
   nameAliases: [],
   hex: null,
   lab: null,
+  makerHex: null,
   standards: [],
+  namedColor: null,
+  sameColorIds: [],
+  chartPairs: {},
   qualifier: null,
   replacementId: null,
   codeAliases: [],

@@ -1,5 +1,6 @@
 """Parses and validates source files. Every error names the file."""
 
+import csv
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import TypeVar
@@ -22,6 +23,12 @@ def parse_yaml(path: str, content: bytes, document_type: type[Document]) -> Docu
 def parse_json(path: str, content: bytes, document_type: type[Document]) -> Document:
     with _convert_parse_errors(path):
         return TypeAdapter(document_type).validate_json(content)
+
+
+def parse_csv(path: str, content: bytes, document_type: type[Document]) -> Document:
+    with _convert_parse_errors(path):
+        rows = csv.DictReader(content.decode("utf-8-sig").splitlines())
+        return TypeAdapter(document_type).validate_python(list(rows))
 
 
 @contextmanager

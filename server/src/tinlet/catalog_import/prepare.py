@@ -10,17 +10,21 @@ from tinlet.catalog_import.rules import (
     brands,
     codes,
     colors,
+    consensus,
+    named_colors,
     names,
     ordering,
     qualifiers,
     ranges,
     references,
+    same_colors,
     standards,
     uses,
     variants,
 )
 from tinlet.catalog_import.source import CatalogSource, CatalogSourceError, SourceBrand, SourcePaint
 from tinlet.catalog_import.supplements import colorack
+from tinlet.catalog_import.supplements.charts.apply import add_chart_statements
 
 
 def prepare_catalog(source: CatalogSource) -> PreparedCatalog:
@@ -35,6 +39,7 @@ def prepare_catalog(source: CatalogSource) -> PreparedCatalog:
     colorack.add_names_and_colors(paints, source.supplements)
     variants.assign_variant_groups(paints, {paint.id: paint for paint in source_paints})
     variants.reconcile_variants(paints)
+    _add_color_evidence(paints, source)
     ordering.assign_sort_indexes(paints)
     types = prepare_types(source.brands, paints)
     qualifiers.assign_qualifiers(paints, types)
@@ -89,6 +94,15 @@ def prepare_paint(brand_id: str, paint: SourcePaint) -> PaintRow:
         barcodes=codes.get_barcodes(paint),
         variant_group_id=paint.id,
     )
+
+
+def _add_color_evidence(paints: list[PaintRow], source: CatalogSource) -> None:
+    model_paints = [paint for paint in paints if paint.section == "model"]
+    products = [paint for paint in model_paints if paint.id == paint.variant_group_id]
+    add_chart_statements(model_paints, source)
+    same_colors.assign_same_color_ids(products)
+    named_colors.assign_named_colors(model_paints, products)
+    consensus.assign_consensus_colors(model_paints, products, source.hex_by_standard)
 
 
 def _prepare_brands(source_brands: list[SourceBrand]) -> list[BrandRow]:

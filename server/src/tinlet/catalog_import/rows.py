@@ -1,6 +1,6 @@
 """The prepared catalog. Field names equal the column names in tinlet.models.catalog."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from tinlet.catalog_vocabulary import AppearanceCategory, Binder, CatalogSection, Qualifier
 
@@ -49,11 +49,26 @@ class PaintRow:
     barcodes: list[str]
     variant_group_id: str
     qualifier: Qualifier | None = None
+    maker_hex: str | None = None
+    named_color: str | None = None
+    same_color_ids: list[str] = field(default_factory=list)
+    chart_pairs: dict[str, list[str]] = field(default_factory=dict)
     sort_index: int = 0
 
     def get_attribute_keys(self, group: str) -> tuple[str, ...]:
         """Return the keys of one group, such as "use" for use.primer and use.spray."""
         return tuple(key for key in self.attribute_keys if key.startswith(f"{group}."))
+
+    def get_family_ids(self) -> list[str]:
+        return [self.id, *self.same_color_ids]
+
+    def is_opaque_color(self) -> bool:
+        """True for an ordinary opaque color, in a pot or a spray can."""
+        return (
+            self.appearance_category == "opaque"
+            and "opacity.colorless" not in self.attribute_keys
+            and set(self.get_attribute_keys("use")) <= {"use.airbrush", "use.spray"}
+        )
 
 
 @dataclass(frozen=True, kw_only=True)

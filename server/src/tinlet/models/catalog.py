@@ -67,7 +67,11 @@ class Paint(Base):
     name_aliases: Mapped[TextArray]
     hex: Mapped[str | None]
     lab: Mapped[list[float] | None] = mapped_column(ARRAY(Double))
+    maker_hex: Mapped[str | None]
     standards: Mapped[TextArray]
+    named_color: Mapped[str | None]
+    same_color_ids: Mapped[TextArray]
+    chart_pairs: Mapped[dict[str, list[str]]] = mapped_column(JSONB)
     binder: Mapped[Binder | None] = mapped_column(Text)
     attribute_keys: Mapped[TextArray]
     appearance_category: Mapped[AppearanceCategory] = mapped_column(Text)

@@ -37,7 +37,16 @@ class Paint(Schema):
     name_aliases: list[str] = Field(description="Other English names.")
     hex: str | None
     lab: tuple[float, float, float] | None = Field(description="CIELAB, D65 white point.")
+    maker_hex: str | None = Field(description="The maker's swatch, if hex has replaced it.")
     standards: list[str]
+    named_color: str | None = Field(description="A color without a number, such as `RAF Sky`.")
+    same_color_ids: list[str] = Field(
+        description="This color in the maker's other ranges. Links only default variants."
+    )
+    chart_pairs: dict[str, list[str]] = Field(
+        description="The ids of the paints that a chart pairs with this one, by the id of the "
+        "brand that publishes the chart. Links only default variants."
+    )
     binder: Binder | None
     attribute_keys: list[str]
     attributes: dict[str, list[str]] = Field(description="The labels of attributeKeys by language.")

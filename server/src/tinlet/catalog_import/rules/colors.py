@@ -13,5 +13,12 @@ def convert_hex_to_lab(hex_color: str) -> tuple[float, ...]:
     return tuple(round(coordinate, LAB_DECIMAL_COUNT) + 0.0 for coordinate in coordinates)
 
 
+@cache
+def convert_lab_to_hex(lab: tuple[float, ...]) -> str:
+    return Color("lab-d65", lab).convert("srgb").to_string(hex=True, upper=True, fit="clip")
+
+
+@cache
 def compute_delta_e(first_hex: str, second_hex: str) -> float:
-    return Color(first_hex).delta_e(second_hex, method="2000")
+    first_color = Color("lab-d65", convert_hex_to_lab(first_hex))
+    return first_color.delta_e(Color("lab-d65", convert_hex_to_lab(second_hex)), method="2000")

@@ -47,6 +47,12 @@ def get_name_key(name: str) -> str:
     return PUNCTUATION_PATTERN.sub("", name.casefold()).replace("gray", "grey")
 
 
+def get_name_words(name: str) -> frozenset[str]:
+    """Return the words of name in one spelling: lowercase, grey for gray, flat for matt."""
+    spelled_name = re.sub(r"\bmatte?\b", "flat", name.casefold().replace("gray", "grey"))
+    return frozenset(re.findall(r"\w+", spelled_name))
+
+
 def get_localized_names(brand_id: str, code: str | None) -> dict[str, str]:
     return dict(_load_localized_name_table().get((brand_id, code), {}))
 

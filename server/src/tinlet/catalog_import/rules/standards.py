@@ -30,3 +30,12 @@ def parse_standards(name: str) -> list[str]:
         for number in pattern.findall(name)
     ]
     return [CURRENT_STANDARD_BY_FORMER.get(standard, standard) for standard in standards]
+
+
+def get_system(standard: str) -> str:
+    return standard.split()[0]
+
+
+def get_color_key(standard: str) -> str:
+    """Return one key for FS 16440 and FS 36440, since the first digit is only the finish."""
+    return re.sub(r"^FS \d", "FS ", standard)

@@ -1,0 +1,97 @@
+"""Recognizes colors that modellers know by name, without a number. Model-labelled."""
+
+import re
+
+from tinlet.catalog_import.rows import PaintRow
+
+# In other ranges, a name such as Dark Earth means no particular color.
+HISTORICAL_TYPE_PATTERN = re.compile(
+    r"tamiya-|mr-hobby-(mr-color|mr-color-spray|aqueous-hobby-color|acrysion)$|vallejo-model-air"
+    r"|ak-interactive-(air|afv|naval|general)|ak-real-color-|revell-|humbrol-|testors-model-master"
+    r"|ammo-mig-(acrylics|atom)$|mr-paint-(lacquer|aqua-colors)$|mission-models-|lifecolor-"
+    r"|hataka-|icm-|italeri-|xtra|colourcoats-|scale-modellers-supply-premium|gaianotes-military"
+)
+# Faded, shaded and modulated versions are other colors.
+DERIVED_COLOR_PATTERN = re.compile(r"faded|shad(e|ow)|shine|high ?light|(dark|light) base")
+
+# The first pattern found in "<name> | <standards>", in lowercase and spelled with grey, applies.
+PATTERN_BY_HISTORICAL_COLOR = {
+    "RAF Ocean Grey": r"^(raf )?ocean grey(?! 5| \(?fs)",
+    "RAF Dark Earth": r"^(raf |bs |british )?dark earth(?! bs987)|bs 450",
+    "RAF Dark Green": r"(raf|bs) dark green|dark green.*raf|bs 641",
+    "RAF Sky": r"^(raf (underside )?)?sky\b(?! (blue|grey|green|azure))|bs 210|ana 610",
+    "RAF Middle Stone": r"^(raf |bs )?mid(dle)? ?stone|ana 615",
+    "RAF Azure Blue": r"azure blue|ana 609",
+    "RAF Medium Sea Grey": r"medium sea ?grey|sea grey medium|bs 637",
+    "RAF Extra Dark Sea Grey": r"extra dark sea ?grey|bs 640",
+    "RAF Dark Sea Grey": r"dark sea ?grey|bs 638",
+    "RAF Dark Slate Grey": r"dark slate grey|bs 634",
+    "RAF PRU Blue": r"pru blue|bs 636",
+    "RAF Interior Grey Green": r"raf (interior|cockpit) gre|^interior grey.green|bs 283",
+    "Russian 4BO": r"\b4b[o0]\b",
+    "Soviet Cockpit Turquoise": (
+        r"(cockpit|interior).*(turq|emerald)|turquoise cockpit|soviet \w+ blue.green"
+    ),
+    "IJN Kure Grey": r"\bkure\b",
+    "IJN Maizuru Grey": r"maizuru",
+    "IJN Sasebo Grey": r"sasebo",
+    "IJN Yokosuka Grey": r"yokosuka",
+    "IJN Linoleum": r"linoleum",
+    "IJN Cowling Blue-Black": r"cowl|\bq1\b",
+    "Mitsubishi Cockpit Green": r"mitsubishi (interior|cockpit)|cockpit.*(mitsubishi|ijn)",
+    "Nakajima Cockpit Green": r"nakajima (interior|cockpit)|cockpit.*nakajima",
+    "IJN Dark Green": (
+        r"(\bi?jn|japanese navy) ((deep|dark|nakajima|mitsubishi) )*green|\bd1\b"
+        r"|dark green (2 )?\((ijn|mitsubishi)"
+    ),
+    "IJN Grey": (
+        r"^(i?jn|imperial japanese navy)\S* (ash |sky )?grey(?! green)|light grey \(ijn|j3 hai"
+    ),
+    "IJN Grey Green": r"j3 sp|grey green \(ijn",
+    "IJA Dark Green": r"(\bi?ja|japanese army) (dark )?green|dark green \(ija",
+    "IJA Grey Green": r"(\bi?ja|japanese army) (light )?grey|light grey \(ija|hairyokushoku",
+    "Zinc Chromate Yellow": r"chromate yellow|yellow zinc|zinc chrome yellow|fs 33481",
+    "US Interior Green": r"^(us |usn/usaaf )?interior green(?! fs 24110)|ana 611|fs 34151",
+    "US Neutral Gray": r"neutral grey(?!.*fs 36270)",
+    "US Olive Drab": r"^(us |usaaf |us army )?olive drab (\(1\) |41 |base )?(\||ww)|ana 613",
+    "Panzer Grey": r"^(german|panzer|panzer dark) grey|ral 7021",
+    "Dunkelgelb": r"dunkelgelb|ral 7028",
+    "NATO Green": r"nato green(?!.*bs 285)|ral 6031",
+    "NATO Brown": r"nato brown|ral 8027",
+    "NATO Black": r"nato black|ral 9021",
+    "Tire Black": r"\bt[iy]res?\b|^(black )?rubber( black)? \|",
+}
+# A wash's swatch cannot tell these apart, and wargaming ranges name them freely.
+PATTERN_BY_WASH = {
+    "Black Wash": r"^(nuln oil|dark tone|badab black|black( wash| shade)? \|)",
+    "Dark Brown Wash": (
+        r"^(agrax earthshade|strong tone|devlan mud|(umber|dark brown)( wash| shade)? \|)"
+    ),
+    "Sepia Wash": r"^soft tone|sepia",
+    "Flesh Wash": r"flesh|^strong skin shade",
+}
+
+
+def assign_named_colors(paints: list[PaintRow], products: list[PaintRow]) -> None:
+    """Find the color of each of products, and give it to all of its variants in paints."""
+    own_color_by_id = {product.id: _find_named_color(product) for product in products}
+    product_by_id = {product.id: product for product in products}
+    for paint in paints:
+        family_ids = product_by_id[paint.variant_group_id].get_family_ids()
+        paint.named_color = next(filter(None, map(own_color_by_id.get, family_ids)), None)
+
+
+def _find_named_color(paint: PaintRow) -> str | None:
+    if "use.wash" in paint.attribute_keys:
+        return _search_patterns(paint, PATTERN_BY_WASH)
+    if paint.is_opaque_color() and HISTORICAL_TYPE_PATTERN.match(paint.type_id):
+        is_derived = DERIVED_COLOR_PATTERN.search(paint.name.lower())
+        return None if is_derived else _search_patterns(paint, PATTERN_BY_HISTORICAL_COLOR)
+    return None
+
+
+def _search_patterns(paint: PaintRow, pattern_by_color: dict[str, str]) -> str | None:
+    text = f"{paint.name} | {' '.join(paint.standards)}".lower()
+    text = text.replace("gray", "grey").replace(".", "")
+    matches = (color for color, pattern in pattern_by_color.items() if re.search(pattern, text))
+    return next(matches, None)

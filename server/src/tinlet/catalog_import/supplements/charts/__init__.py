@@ -1,0 +1,1 @@
+"""The makers' conversion charts, with one reader for each format."""
