@@ -71,6 +71,7 @@ export const EDIT_GENERATORS: Record<InventoryEdit['type'], EditGenerator> = {
   }),
   setPaintsFavorite: context => ({ paintIds: [choosePaintId(context)], favorite: true }),
   setTypeFavorite: ({ marker }) => ({ typeId: marker, favorite: true }),
+  setTypePreferred: ({ marker }) => ({ typeId: marker, isPreferred: true }),
   updatePaintStock(context) {
     const paintId = choosePaintId(context);
     const state = getPaintState(context.inventory, paintId);

@@ -17,6 +17,7 @@ import {
   setTypeFavorite,
   type StateChangeEdit,
 } from './paintState';
+import { applyPreferredTypeEdit, preferredTypeEditSchema } from './preferredTypeEdit';
 import { markChanged } from './recordChanges';
 import { applyRequirementEdit, requirementEditSchema } from './requirementEdits';
 import { restoreInventory } from './restoreInventory';
@@ -26,6 +27,7 @@ import { applyTodoEdit, todoEditSchema } from './todoItem';
 
 export const inventoryEditSchema = z.discriminatedUnion('type', [
   paintStateEditSchema,
+  preferredTypeEditSchema,
   stockEditSchema,
   listEditSchema,
   customPaintEditSchema,
@@ -64,6 +66,8 @@ function applyEdit(
   switch (edit.type) {
     case 'setTypeFavorite':
       return setTypeFavorite(inventory, edit.typeId, edit.favorite);
+    case 'setTypePreferred':
+      return applyPreferredTypeEdit(inventory, edit);
     case 'setPaintStocks':
       return setPaintStocks(inventory, edit.stockByPaintId, editedAt);
     case 'createList':

@@ -23,6 +23,8 @@ export const inventorySchema = z.object({
   /** The paints whose state is toBuy, in the user's order. */
   toBuyPaintIds: z.array(z.string()),
   favoriteTypeIds: z.array(z.string()),
+  /** The user's additions to and removals from the preferred types, which start from the stash. */
+  isPreferredByTypeId: z.record(z.string(), z.boolean()).optional(),
   lists: z.record(z.string(), colorListSchema),
   customPaints: z.record(z.string(), customPaintRecordSchema),
   paintIdByBarcode: z.record(z.string(), z.string()),

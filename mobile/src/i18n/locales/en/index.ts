@@ -5,6 +5,7 @@ import { color } from './color';
 import { common } from './common';
 import { conflicts } from './conflicts';
 import { diary } from './diary';
+import { equivalents } from './equivalents';
 import { exporting } from './exporting';
 import { forms } from './forms';
 import { home } from './home';
@@ -33,6 +34,7 @@ export const en = {
   common,
   conflicts,
   diary,
+  equivalents,
   exporting,
   forms,
   home,

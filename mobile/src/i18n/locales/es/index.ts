@@ -5,6 +5,7 @@ import { color } from './color';
 import { common } from './common';
 import { conflicts } from './conflicts';
 import { diary } from './diary';
+import { equivalents } from './equivalents';
 import { exporting } from './exporting';
 import { forms } from './forms';
 import { home } from './home';
@@ -34,6 +35,7 @@ export const es: Translation<'one' | 'many' | 'other'> = {
   common,
   conflicts,
   diary,
+  equivalents,
   exporting,
   forms,
   home,

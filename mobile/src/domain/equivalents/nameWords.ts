@@ -1,0 +1,82 @@
+import { memoize, uniq } from 'es-toolkit';
+
+import { splitWords } from '../paintText/normalize';
+
+function createWordSet(text: string): Set<string> {
+  return new Set(text.split(/\s+/));
+}
+
+/** These state a finish, a kind of product, a standard or an era, which are compared elsewhere. */
+const IGNORED_WORDS = createWordSet(
+  `flat matt gloss glossy satin semi semigloss silk clear transparent crystal metallic primer
+  surfacer wash shade ink color paint acrylic enamel spray mr basic pure super fs ral rlm bs bsc
+  ana f9 381c ww2 wwii no type for and of the`,
+);
+const SHADE_WORDS = createWordSet('light pale medium dark deep bright extra');
+const HUE_WORDS = createWordSet('black white gray red orange yellow green blue violet pink brown');
+
+const REPLACEMENT_BY_WORD = new Map(
+  Object.entries({
+    bluish: 'blue',
+    fluo: 'fluorescent',
+    golden: 'gold',
+    grayish: 'gray',
+    greenish: 'green',
+    gunmetal: 'gun metal',
+    lt: 'light',
+    luminous: 'fluorescent',
+    mid: 'medium',
+    middle: 'medium',
+    middlestone: 'medium stone',
+    offwhite: 'off white',
+    panzer: 'tank',
+    purple: 'violet',
+    reddish: 'red',
+    sandy: 'sand',
+    seablue: 'sea blue',
+    seagray: 'sea gray',
+    skin: 'flesh',
+    smokey: 'smoke',
+  }),
+);
+
+/** German writes compounds, such as Schwarzgrün for black green. */
+const ENGLISH_BY_GERMAN_STEM: Record<string, string> = {
+  blau: 'blue',
+  braun: 'brown',
+  dunkel: 'dark',
+  feld: 'field',
+  gelb: 'yellow',
+  grau: 'gray',
+  grun: 'green',
+  hell: 'light',
+  licht: 'light',
+  oliv: 'olive',
+  rot: 'red',
+  sand: 'sand',
+  schwarz: 'black',
+  violett: 'violet',
+  weiss: 'white',
+};
+const GERMAN_STEM_PATTERN = new RegExp(Object.keys(ENGLISH_BY_GERMAN_STEM).join('|'), 'g');
+const NUMBER_PATTERN = /^\d+$/;
+
+function convertToCanonicalWords(word: string): string[] {
+  const stems = word.match(GERMAN_STEM_PATTERN);
+  if (stems?.join('') === word) return stems.map(stem => ENGLISH_BY_GERMAN_STEM[stem]!);
+  return (REPLACEMENT_BY_WORD.get(word) ?? word).split(' ');
+}
+
+/** Returns the distinct words of name that describe its color, in English. */
+export const getNameWords = memoize((name: string): readonly string[] =>
+  uniq(
+    splitWords(name)
+      .filter(word => !IGNORED_WORDS.has(word) && !NUMBER_PATTERN.test(word))
+      .flatMap(convertToCanonicalWords),
+  ),
+);
+
+/** True for a word that many unrelated colors share, such as dark or green. */
+export function isGenericWord(word: string): boolean {
+  return SHADE_WORDS.has(word) || HUE_WORDS.has(word);
+}

@@ -1,0 +1,37 @@
+import { countBy, orderBy, uniq } from 'es-toolkit';
+
+import { hasComparableUse, ORDINARY_COLOR } from './comparableUse';
+import type { Catalog } from '../catalog/catalog';
+import type { Paint, PaintType } from '../catalog/paint';
+import type { Inventory } from '../inventory/inventory';
+
+const MAX_DEFAULT_TYPE_COUNT = 4;
+
+/** The types in which the user owns the most ordinary colors. */
+function getDefaultTypeIds(stashPaints: readonly Paint[]): string[] {
+  const typeIds = stashPaints
+    .filter(paint => hasComparableUse(ORDINARY_COLOR, paint))
+    .flatMap(paint => paint.type?.id ?? []);
+  const counts = Object.entries(countBy(typeIds, typeId => typeId));
+  return orderBy(counts, [([, count]) => count], ['desc'])
+    .slice(0, MAX_DEFAULT_TYPE_COUNT)
+    .map(([typeId]) => typeId);
+}
+
+/** Returns "Your ranges": the stash's main types, with the user's additions and removals. */
+export function getPreferredTypes(
+  stashPaints: readonly Paint[],
+  catalog: Pick<Catalog, 'getType'>,
+  isPreferredByTypeId: Inventory['isPreferredByTypeId'] = {},
+): PaintType[] {
+  const types = [...getDefaultTypeIds(stashPaints), ...Object.keys(isPreferredByTypeId)].flatMap(
+    typeId => {
+      const type = catalog.getType(typeId);
+      // A choice under the type's current id overrides one under a former id.
+      return type && (isPreferredByTypeId[type.id] ?? isPreferredByTypeId[typeId] ?? true)
+        ? type
+        : [];
+    },
+  );
+  return uniq(types);
+}

@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+
+import { useCatalog } from './useCatalog';
+import type { Paint } from '../../domain/catalog/paint';
+import type { Equivalent, EquivalentReference } from '../../domain/equivalents/equivalent';
+import { findEquivalents } from '../../domain/equivalents/rankEquivalents';
+
+/** The candidates that can replace reference, best first. Both arguments must be stable. */
+export function useEquivalents(
+  reference: EquivalentReference,
+  candidates: readonly Paint[],
+): Equivalent[] {
+  const catalog = useCatalog();
+  return useMemo(
+    () => findEquivalents(reference, candidates, catalog),
+    [candidates, catalog, reference],
+  );
+}

@@ -1,0 +1,15 @@
+import { useMemo } from 'react';
+
+import { useCatalog } from './useCatalog';
+import type { Paint, PaintType } from '../../domain/catalog/paint';
+import { getPreferredTypes } from '../../domain/equivalents/preferredTypes';
+import { useInventoryStore } from '../../store/services';
+
+export function usePreferredTypes(stashPaints: readonly Paint[]): PaintType[] {
+  const catalog = useCatalog();
+  const isPreferredByTypeId = useInventoryStore(state => state.inventory.isPreferredByTypeId);
+  return useMemo(
+    () => getPreferredTypes(stashPaints, catalog, isPreferredByTypeId),
+    [catalog, isPreferredByTypeId, stashPaints],
+  );
+}

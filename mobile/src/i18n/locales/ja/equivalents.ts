@@ -1,0 +1,47 @@
+export const equivalents = {
+  title: '相当色',
+  reason: {
+    sameMaker: '別シリーズの同じ色',
+    chart: '{{brand}}の対応表に掲載',
+    sameColor: 'どちらも{{color}}',
+    sameVarnish: '同じツヤのクリアー',
+    sameName: '同じ色名で近い色',
+    sameNameWithoutColor: '同じ名前',
+    commonMatch: 'どちらも{{paint}}に相当',
+    similarColor: '色が近いだけ',
+  },
+  version: {
+    acrylic: '同じ色のアクリル版',
+    enamel: '同じ色のエナメル版',
+    lacquer: '同じ色のラッカー版',
+    spray: '同じ色のスプレー版',
+  },
+  differences: '相違点：{{attributes}}',
+  owned_other: '手持ちに相当色が{{count, number}}色あります',
+  ownedSimilar: '手持ちの近い色',
+  noneOwned: '手持ちに代用できる塗料はありません。',
+  seeAll: 'すべて見る',
+  section: {
+    stash: '手持ち',
+    preferred: 'よく使うシリーズ',
+    other: 'その他のシリーズ',
+  },
+  nothingCloseFrom: '{{names}}には近い色がありません。',
+  empty: {
+    title: '相当色が見つかりません',
+    message: '対応表・色規格・色名・色のいずれでも、同じ用途の塗料が見つかりませんでした。',
+  },
+  ranges: {
+    change: '変更',
+    choose: '選ぶ',
+    hint: 'よく買うシリーズを選ぶと、先に表示されます。',
+    search: 'シリーズを検索',
+    noResults: 'その名前のシリーズはありません',
+  },
+  adjustedColor: {
+    title: '色を補正しています',
+    message: 'メーカーの色見本が他の資料の色と大きく異なるため、補正した色を使っています。',
+    maker: 'メーカーの色見本',
+    adjusted: '補正後',
+  },
+};
