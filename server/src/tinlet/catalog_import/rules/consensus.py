@@ -1,6 +1,7 @@
 """Replaces a maker's swatch that disagrees with other makers' swatches of the same color."""
 
 import csv
+import math
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
 from pathlib import Path
@@ -12,6 +13,7 @@ from tinlet.catalog_import.rules.colors import (
     convert_hex_to_lab,
     convert_lab_to_hex,
 )
+from tinlet.catalog_import.rules.named_colors import is_derived_color
 from tinlet.catalog_import.rules.standards import get_color_key
 
 ESTIMATED_KEY = "color.estimated"
@@ -21,7 +23,10 @@ MIN_AGREEING_REFERENCE_COUNT = 2
 MIN_DISAGREEING_REFERENCE_COUNT = 4
 # An outlier is this many times further from the median than the median reference is.
 MIN_OUTLIER_RATIO = 1.5
-# Model-labelled colors for plainly wrong swatches that have too few references.
+# Charts pair any two whites, or a lemon yellow with a warm one, so such swatches are kept.
+MIN_VIVID_CHROMA = 65
+MIN_WHITE_LIGHTNESS = 88
+# Model-labelled colors for plainly wrong swatches that the references do not correct.
 CORRECTION_TABLE_PATH = Path(__file__).with_name("color_corrections.csv")
 
 
@@ -29,7 +34,11 @@ def assign_consensus_colors(
     paints: list[PaintRow], products: list[PaintRow], hex_by_standard: Mapping[str, str]
 ) -> None:
     """Compute a color for each of products, and give it to all of its variants in paints."""
-    colors = [product for product in products if product.is_opaque_color()]
+    colors = [
+        product
+        for product in products
+        if product.is_opaque_color() and not is_derived_color(product)
+    ]
     swatches = _SwatchIndex(colors, hex_by_standard)
     correction_by_code = _load_corrections()
     hex_by_group_id = {
@@ -53,17 +62,21 @@ class _SwatchIndex:
 
     def list_references(self, paint: PaintRow) -> list[str]:
         """Return the colors of paint's standards, and one for each other brand that sells it."""
-        family = [self._paint_by_id[id] for id in paint.get_family_ids() if id in self._paint_by_id]
+        family = list(filter(None, map(self._paint_by_id.get, paint.get_family_ids())))
         keys = {key for member in family for key in _list_color_keys(member)}
-        hex_by_id_by_brand: dict[str, dict[str, str]] = defaultdict(dict)
-        for key in keys:
-            for other in self._paints_by_key[key]:
-                if other.hex and ESTIMATED_KEY not in other.attribute_keys:
-                    hex_by_id_by_brand[other.brand_id][other.id] = other.hex
-        hex_by_id_by_brand.pop(paint.brand_id, None)
+        linked = {other.id: other for key in keys for other in self._paints_by_key[key]}.values()
+        # A chart of fantasy colors lists the nearest paint, which is not the same color.
+        if not any(other.standards or other.named_color for other in linked):
+            return []
+
+        swatches_by_brand: dict[str, list[str]] = defaultdict(list)
+        for other in linked:
+            if other.hex and ESTIMATED_KEY not in other.attribute_keys:
+                swatches_by_brand[other.brand_id].append(other.hex)
+        swatches_by_brand.pop(paint.brand_id, None)
         standards = {standard for member in family for standard in member.standards}
         return [
-            *(_compute_median(hex_by_id.values()) for hex_by_id in hex_by_id_by_brand.values()),
+            *map(_compute_median, swatches_by_brand.values()),
             *(self._hex_by_standard[code] for code in standards if code in self._hex_by_standard),
         ]
 
@@ -81,7 +94,7 @@ def _compute_consensus(maker_hex: str | None, references: list[str]) -> str | No
     if len(references) < MIN_AGREEING_REFERENCE_COUNT:
         return None
     median_hex = _compute_median(references)
-    if maker_hex and compute_delta_e(maker_hex, median_hex) <= MAX_AGREEING_DELTA_E:
+    if maker_hex and _is_acceptable_swatch(maker_hex, median_hex):
         return None
     distances = [compute_delta_e(reference, median_hex) for reference in references]
     agreeing_count = sum(distance <= MAX_AGREEING_DELTA_E for distance in distances)
@@ -94,6 +107,15 @@ def _compute_consensus(maker_hex: str | None, references: list[str]) -> str | No
         return median_hex
     is_outlier = compute_delta_e(maker_hex, median_hex) > MIN_OUTLIER_RATIO * median(distances)
     return _compute_median([maker_hex, *references]) if is_outlier else None
+
+
+def _is_acceptable_swatch(maker_hex: str, median_hex: str) -> bool:
+    labs = [convert_hex_to_lab(maker_hex), convert_hex_to_lab(median_hex)]
+    return (
+        compute_delta_e(maker_hex, median_hex) <= MAX_AGREEING_DELTA_E
+        or all(math.hypot(a, b) >= MIN_VIVID_CHROMA for _, a, b in labs)
+        or all(lightness >= MIN_WHITE_LIGHTNESS for lightness, _, _ in labs)
+    )
 
 
 def _compute_median(hex_colors: Iterable[str]) -> str:

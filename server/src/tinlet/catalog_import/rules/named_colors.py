@@ -11,8 +11,10 @@ HISTORICAL_TYPE_PATTERN = re.compile(
     r"|ammo-mig-(acrylics|atom)$|mr-paint-(lacquer|aqua-colors)$|mission-models-|lifecolor-"
     r"|hataka-|icm-|italeri-|xtra|colourcoats-|scale-modellers-supply-premium|gaianotes-military"
 )
-# Faded, shaded and modulated versions are other colors.
-DERIVED_COLOR_PATTERN = re.compile(r"faded|shad(e|ow)|shine|high ?light|(dark|light) base")
+DERIVED_COLOR_PATTERN = re.compile(
+    r"faded|shad(e|ow)|shine$|high ?light|(dark|light) base|\b(var|variant|version|late|dg i+)\b",
+    re.IGNORECASE,
+)
 
 # The first pattern found in "<name> | <standards>", in lowercase and spelled with grey, applies.
 PATTERN_BY_HISTORICAL_COLOR = {
@@ -81,12 +83,17 @@ def assign_named_colors(paints: list[PaintRow], products: list[PaintRow]) -> Non
         paint.named_color = next(filter(None, map(own_color_by_id.get, family_ids)), None)
 
 
+def is_derived_color(paint: PaintRow) -> bool:
+    """True for a faded, shaded or alternative version, which differs from its color on purpose."""
+    return DERIVED_COLOR_PATTERN.search(paint.name) is not None
+
+
 def _find_named_color(paint: PaintRow) -> str | None:
     if "use.wash" in paint.attribute_keys:
         return _search_patterns(paint, PATTERN_BY_WASH)
-    if paint.is_opaque_color() and HISTORICAL_TYPE_PATTERN.match(paint.type_id):
-        is_derived = DERIVED_COLOR_PATTERN.search(paint.name.lower())
-        return None if is_derived else _search_patterns(paint, PATTERN_BY_HISTORICAL_COLOR)
+    is_historical = paint.is_opaque_color() and HISTORICAL_TYPE_PATTERN.match(paint.type_id)
+    if is_historical and not is_derived_color(paint):
+        return _search_patterns(paint, PATTERN_BY_HISTORICAL_COLOR)
     return None
 
 
