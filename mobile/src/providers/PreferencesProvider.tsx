@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 import { Appearance, useColorScheme } from 'react-native';
 
 import { selectLanguage } from '../domain/language';
+import { LanguageContext } from '../hooks/localization/useLanguage';
 import { applyLocale, i18n } from '../i18n/i18n';
 import { useAdapters } from '../store/services';
 import { usePreferencesStore } from '../store/viewStores';
@@ -37,13 +38,18 @@ function usePreferredLanguage(): void {
   }, [device, lifecycle, language]);
 }
 
+function LanguageProvider({ children }: { children: ReactNode }): ReactNode {
+  const language = selectLanguage([useTranslation().i18n.language]);
+  return <LanguageContext value={language}>{children}</LanguageContext>;
+}
+
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactNode {
   const colorScheme = usePreferredColorScheme();
   usePreferredLanguage();
   return (
     <ThemeProvider colorScheme={colorScheme}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+      <I18nextProvider i18n={i18n}><LanguageProvider>{children}</LanguageProvider></I18nextProvider>
     </ThemeProvider>
   );
 }

@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { type ComponentType, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -31,12 +31,14 @@ interface PaintListProps extends Pick<
   /** false hides the owned mark of grid tiles. */
   hasOwnedMarks?: boolean;
   selection?: Pick<PaintSelection, 'selectedIds' | 'togglePaint'>;
-  /** The list scrolls to its top when this changes. */
+  /** The search query. The list scrolls to its top when it changes. */
   scrollResetKey?: string;
   /** Replaces PaintRow in the list layout; wrap it in memo. */
   RowComponent?: ComponentType<SelectablePaintProps>;
 }
 
+/** Each keystroke replaces every mounted row, and the default window holds over 100. */
+const TYPING_WINDOW_SIZE = 3;
 const GRID_GAP = spacing.md;
 const PHONE_COLUMN_COUNT = 4;
 const WIDE_COLUMN_WIDTH = 98;
@@ -62,7 +64,7 @@ export function PaintList({
   layout = 'list',
   hasOwnedMarks,
   selection,
-  scrollResetKey,
+  scrollResetKey = '',
   RowComponent = PaintRow,
   ...listProps
 }: PaintListProps): ReactNode {
@@ -72,6 +74,8 @@ export function PaintList({
   const contentStyle = useContentStyle({ isPadded: false });
   const { selectedIds, togglePaint } = selection ?? {};
   const listRef = useRef<FlatList<Paint>>(null);
+  const [lastDraggedKey, setLastDraggedKey] = useState('');
+  const isTyping = scrollResetKey !== '' && scrollResetKey !== lastDraggedKey;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -105,6 +109,8 @@ export function PaintList({
       numColumns={isGrid ? columnCount : 1}
       columnWrapperStyle={isGrid ? styles.gridRow : undefined}
       ItemSeparatorComponent={isGrid ? undefined : Divider}
+      windowSize={isTyping ? TYPING_WINDOW_SIZE : undefined}
+      onScrollBeginDrag={() => setLastDraggedKey(scrollResetKey)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={[styles.list, paints.length > 0 && styles.filledList]}

@@ -1,7 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { createContext, use } from 'react';
 
-import { selectLanguage, type Language } from '../../domain/language';
+import type { Language } from '../../domain/language';
+
+/** A context, because each useTranslation adds a listener and a paint row needs the language often. */
+export const LanguageContext = createContext<Language>('en');
 
 export function useLanguage(): Language {
-  return selectLanguage([useTranslation().i18n.language]);
+  return use(LanguageContext);
 }

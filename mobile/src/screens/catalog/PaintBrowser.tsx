@@ -107,6 +107,7 @@ export function PaintBrowser({
       <PaintList
         {...listProps}
         paints={visiblePaints}
+        scrollResetKey={query}
         layout={layout}
         selection={selection}
         ListEmptyComponent={paints.length > 0 ? noMatchState : emptyState}

@@ -16,7 +16,7 @@ import { useAccountServices } from '../../store/services';
 
 interface ListBodyProps extends Pick<ListFilter, 'order' | 'layout' | 'visiblePaints'> {
   source: PaintListSource;
-  hasQuery: boolean;
+  query: string;
   selection: PaintSelection;
   onAdd: () => void;
   onClearFilters: () => void;
@@ -27,7 +27,7 @@ export function ListBody({
   order,
   layout,
   visiblePaints,
-  hasQuery,
+  query,
   selection,
   onAdd,
   onClearFilters,
@@ -65,7 +65,7 @@ export function ListBody({
         {...listProps}
         order={order}
         RowComponent={ToBuyRow}
-        ListFooterComponent={isBrowsing && !hasQuery ? <PurchaseSuggestions /> : null}
+        ListFooterComponent={isBrowsing && query === '' ? <PurchaseSuggestions /> : null}
       />
     );
   }
@@ -76,6 +76,7 @@ export function ListBody({
     <PaintList
       {...listProps}
       layout={layout}
+      scrollResetKey={query}
       hasOwnedMarks={source.kind !== 'stash'}
       RowComponent={source.kind === 'stash' ? StashRow : undefined}
     />

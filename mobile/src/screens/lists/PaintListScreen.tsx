@@ -83,7 +83,7 @@ function PaintListView({ list }: { list: ListContents }): ReactNode {
           order={filter.order}
           layout={filter.layout}
           visiblePaints={filter.visiblePaints}
-          hasQuery={filter.query !== ''}
+          query={filter.query}
           selection={selection}
           onAdd={startAdding}
           onClearFilters={filter.clearFilters}

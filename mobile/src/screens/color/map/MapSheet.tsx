@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -30,6 +30,8 @@ interface MapSheetProps {
 }
 
 const MIN_COLLAPSED_HEIGHT = 130;
+/** The list scrolls only in the expanded sheet. These rows fill a tablet during the drag. */
+const COLLAPSED_ROW_COUNT = 20;
 
 function sortPaints(paints: readonly ColoredPaint[], reference?: ColoredPaint): ColoredPaint[] {
   return paints
@@ -52,6 +54,7 @@ export function MapSheet({
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const bottomInset = useBottomInset();
+  const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(
     () => [Math.max(MIN_COLLAPSED_HEIGHT, collapsedHeight), '100%'],
     [collapsedHeight],
@@ -70,6 +73,7 @@ export function MapSheet({
       animateOnMount={false}
       enableDynamicSizing={false}
       snapPoints={snapPoints}
+      onChange={snapIndex => setIsExpanded(snapIndex > 0)}
       backgroundComponent={SheetBackground}
       backgroundStyle={styles.background}
       handleComponent={SheetHandle}
@@ -93,7 +97,7 @@ export function MapSheet({
       <BottomSheetFlatList
         // A new key resets the scroll position for each tapped dot.
         key={onClearSelection && paints[0]?.id}
-        data={sortedPaints}
+        data={isExpanded ? sortedPaints : sortedPaints.slice(0, COLLAPSED_ROW_COUNT)}
         keyExtractor={(paint: ColoredPaint) => paint.id}
         renderItem={({ item }: { item: ColoredPaint }) => <PaintRow paint={item} />}
         ItemSeparatorComponent={Divider}
