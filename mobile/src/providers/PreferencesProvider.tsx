@@ -49,7 +49,9 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
   return (
     <ThemeProvider colorScheme={colorScheme}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      <I18nextProvider i18n={i18n}><LanguageProvider>{children}</LanguageProvider></I18nextProvider>
+      <I18nextProvider i18n={i18n}>
+        <LanguageProvider>{children}</LanguageProvider>
+      </I18nextProvider>
     </ThemeProvider>
   );
 }

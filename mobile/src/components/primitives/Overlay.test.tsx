@@ -1,15 +1,19 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { ActionSheet, OverlayProvider, Sheet, showToast, Text, TextField } from '.';
 import { pressControl } from '../../../test/pressControl';
+import { i18n } from '../../i18n/i18n';
 
 function Providers({ children }) {
   return (
     <NavigationContainer>
-      <OverlayProvider>{children}</OverlayProvider>
+      <I18nextProvider i18n={i18n}>
+        <OverlayProvider>{children}</OverlayProvider>
+      </I18nextProvider>
     </NavigationContainer>
   );
 }
