@@ -24,7 +24,7 @@ function lookUpEquivalents(line: string, catalog: Catalog): object {
   if (unknownTypeId) return { error: `Unknown type id: ${unknownTypeId}`, results: [] };
 
   const paints = typeIds.flatMap(typeId => catalog.getPaintsOfType(catalog.getType(typeId)!.id));
-  const results = rankEquivalents(reference, collapseVariants(paints, []), catalog)
+  const results = rankEquivalents(reference, collapseVariants(paints), catalog)
     .slice(0, MAX_RESULT_COUNT)
     .map(({ paint: { id, code, name }, grade, reason }) => ({
       id,

@@ -1,4 +1,5 @@
 import { buildCatalog } from './buildCatalog';
+import { buildInventory, buildOwnEdit } from './buildInventory';
 import type { Paint } from '../src/domain/catalog/paint';
 import {
   createComponent,
@@ -7,6 +8,7 @@ import {
   type RequirementComponent,
 } from '../src/domain/inventory/paintRequirement';
 import { createStashIndex, type StashIndex } from '../src/domain/models/stashIndex';
+import { selectOwnership } from '../src/domain/ownership/ownership';
 
 /** Each argument is one component: a paint, or the fields of a component. */
 export function buildRequirement(
@@ -23,10 +25,15 @@ export function buildStashIndex(
   { owned = [], toBuy = [] }: { owned?: Paint[]; toBuy?: Paint[] } = {},
 ): StashIndex {
   const catalog = buildCatalog(catalogPaints);
+  const inventory = buildInventory(buildOwnEdit(...owned.map(paint => paint.id)), {
+    type: 'setPaintsToBuy',
+    paintIds: toBuy.map(paint => paint.id),
+    toBuy: true,
+  });
   return createStashIndex({
     catalog,
     getPaint: catalog.getPaint,
     stashPaints: owned,
-    toBuyPaints: toBuy,
+    ownership: selectOwnership(catalog, inventory),
   });
 }

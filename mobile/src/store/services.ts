@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { useRequiredContext } from './useRequiredContext';
 import type { Adapters } from '../adapters/Adapters';
 import type { FileState } from '../domain/attachments/fileRecord';
-import { getPaintState, type PaintState } from '../domain/inventory/paintState';
 import type { EntitlementState } from '../services/account/entitlementService';
 import type { PurchaseState } from '../services/account/purchaseService';
 import type { SignInState } from '../services/account/signInService';
@@ -65,8 +64,4 @@ export function useAttachmentStore<Value>(selector: (state: FileState) => Value)
 
 export function useInventoryStore<Value>(selector: (state: InventoryState) => Value): Value {
   return useStore(useAccountServices().inventory.store, selector);
-}
-
-export function usePaintState(paintId: string): PaintState {
-  return useInventoryStore(state => getPaintState(state.inventory, paintId));
 }

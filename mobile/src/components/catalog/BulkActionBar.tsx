@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -7,10 +8,21 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
+import { planOwnedEdits, planToBuyEdits } from '../../domain/ownership/ownershipEdits';
+import { useGetPaint } from '../../hooks/catalog/usePaints';
 import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
+import { useGetOwnership } from '../../hooks/inventory/useOwnership';
+import { joinMetadata } from '../joinMetadata';
 import { AddToListSheet } from '../paint/AddToListSheet';
-import { ActionBar, ActionSheet, Button, IconButton, type SheetAction } from '../primitives';
+import {
+  ActionBar,
+  ActionSheet,
+  Button,
+  IconButton,
+  type SheetAction,
+  showToast,
+} from '../primitives';
 
 interface BulkActionBarProps {
   selection: PaintSelection;
@@ -25,12 +37,15 @@ const MIN_WIDTH_FOR_ICONS = 360;
 export function BulkActionBar({ selection, extraActions = [] }: BulkActionBarProps): ReactNode {
   const { t } = useTranslation();
   const dispatchEdit = useDispatchEdit();
+  const getOwnership = useGetOwnership();
+  const getPaint = useGetPaint();
   const { width, fontScale } = useWindowDimensions();
   const [openSheet, setOpenSheet] = useState<'menu' | 'lists' | null>(null);
   if (selection.selectedIds === null) return null;
 
   const paintIds = Array.from(selection.selectedIds);
-  const count = paintIds.length;
+  const paints = compact(paintIds.map(getPaint));
+  const count = paints.length;
   const hasIcons = width >= MIN_WIDTH_FOR_ICONS * fontScale;
   const closeSheet = (): void => setOpenSheet(null);
   const listAction = {
@@ -44,8 +59,34 @@ export function BulkActionBar({ selection, extraActions = [] }: BulkActionBarPro
     onPress: () => setOpenSheet('menu'),
   };
 
-  async function submitEdit(edit: InventoryEdit, undoMessage: string): Promise<void> {
-    if (await dispatchEdit(edit, { undoMessage })) selection.endSelection();
+  async function submitEdits(edits: InventoryEdit[], message: string): Promise<void> {
+    if (edits.length === 0) showToast(message);
+    else if (!(await dispatchEdit(edits, { undoMessage: message }))) return;
+    selection.endSelection();
+  }
+
+  function markToBuy(): Promise<void> {
+    const ownership = getOwnership();
+    const newPaints = paints.filter(paint => !ownership.isOnToBuy(paint));
+    return submitEdits(
+      planToBuyEdits(ownership, newPaints, true),
+      newPaints.length > 0
+        ? t('catalog.selection.markedToBuy', { count: newPaints.length })
+        : t('lists.alreadyInList', { list: t('lists.toBuy') }),
+    );
+  }
+
+  function markOwned(): Promise<void> {
+    const ownership = getOwnership();
+    const newCount = paints.filter(paint => !ownership.isOwned(paint)).length;
+    const toBuyCount = paints.filter(ownership.isOnToBuy).length;
+    const message = joinMetadata([
+      newCount > 0
+        ? t('catalog.selection.markedOwned', { count: newCount })
+        : t('lists.alreadyInList', { list: t('lists.stash') }),
+      toBuyCount > 0 && t('catalog.selection.leftToBuy', { count: toBuyCount }),
+    ]);
+    return submitEdits(planOwnedEdits(ownership, paints, true), message);
   }
 
   return (
@@ -61,24 +102,14 @@ export function BulkActionBar({ selection, extraActions = [] }: BulkActionBarPro
           variant="secondary"
           flex={1}
           isDisabled={count === 0}
-          onPress={() =>
-            submitEdit(
-              { type: 'setPaintsToBuy', paintIds, toBuy: true },
-              t('catalog.selection.markedToBuy', { count }),
-            )
-          }
+          onPress={markToBuy}
         />
         <Button
           label={t('catalog.selection.markOwned')}
           icon={hasIcons ? Check : undefined}
           flex={1}
           isDisabled={count === 0}
-          onPress={() =>
-            submitEdit(
-              { type: 'setPaintsOwned', paintIds, owned: true },
-              t('catalog.selection.markedOwned', { count }),
-            )
-          }
+          onPress={markOwned}
         />
       </ActionBar>
       <ActionSheet

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Paint } from '../../domain/catalog/paint';
-import { usePaintState } from '../../store/services';
+import { useGroupState } from '../../hooks/inventory/useOwnership';
 import { PaintRowLayout } from '../paint/PaintRowLayout';
 import { Badge } from '../primitives';
 
@@ -19,7 +19,7 @@ export const PaintPickerRow = memo(function PaintPickerRow({
   onPress,
 }: PaintPickerRowProps): ReactNode {
   const { t } = useTranslation();
-  const { owned } = usePaintState(paint.id);
+  const { owned } = useGroupState(paint);
   return (
     <PaintRowLayout
       paint={paint}

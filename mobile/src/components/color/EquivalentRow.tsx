@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ReasonLine } from './ReasonLine';
 import type { Equivalent } from '../../domain/equivalents/equivalent';
-import { usePaintState } from '../../store/services';
+import { useGroupState } from '../../hooks/inventory/useOwnership';
 import { PaintRow } from '../paint/PaintRow';
 import { ComparisonSwatch } from '../paint/Swatch';
 
@@ -18,7 +18,7 @@ export const EquivalentRow = memo(function EquivalentRow(props: EquivalentRowPro
   const { reference, equivalent, ...rowProps } = props;
   const { t } = useTranslation();
   const { paint } = equivalent;
-  const { owned, isLowStock, storageLocation } = usePaintState(paint.id);
+  const { owned, isLowStock, storageLocation } = useGroupState(paint);
   return (
     <PaintRow
       {...rowProps}

@@ -1,14 +1,14 @@
-import { difference } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListNameDialog } from './ListNameDialog';
 import { PaletteThumbnail } from './PaletteStrip';
+import { excludeGroups } from '../../domain/catalog/collapseVariants';
 import type { ColorList } from '../../domain/inventory/colorList';
 import { getLists } from '../../domain/inventory/selectors';
 import { usePaints } from '../../hooks/catalog/usePaints';
-import { useListEdits } from '../../hooks/inventory/useListEdits';
+import { type NamedList, useListEdits } from '../../hooks/inventory/useListEdits';
 import { useInventoryStore } from '../../store/services';
 import { IconTile, ListRow, OptionRow, Sheet } from '../primitives';
 
@@ -30,7 +30,13 @@ function ListOption({ list, paintIds, onDone }: ListOptionProps): ReactNode {
   const { t } = useTranslation();
   const { addPaints, removePaints } = useListEdits();
   const paints = usePaints(list.paintIds);
-  const hasAllPaints = difference(paintIds, list.paintIds).length === 0;
+  const chosenPaints = usePaints(paintIds);
+  const hasAllPaints = excludeGroups(chosenPaints, paints).length === 0;
+  const namedList: NamedList = {
+    source: { kind: 'list', listId: list.id },
+    title: list.name,
+    paints,
+  };
   return (
     <OptionRow
       role="checkbox"
@@ -39,8 +45,8 @@ function ListOption({ list, paintIds, onDone }: ListOptionProps): ReactNode {
       leading={<PaletteThumbnail paints={paints} />}
       isSelected={hasAllPaints}
       onPress={() => {
-        if (hasAllPaints) removePaints(list, paintIds);
-        else addPaints(list, paintIds);
+        if (hasAllPaints) removePaints(namedList, chosenPaints);
+        else addPaints(namedList, chosenPaints);
         onDone();
       }}
     />

@@ -10,8 +10,8 @@ import { describePaintBriefly } from '../../domain/catalog/describePaint';
 import { getPaintName } from '../../domain/catalog/paintNames';
 import { formatPaintTitle, formatShortPaintTitle } from '../../domain/lists/formatPaint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
+import { useGroupState } from '../../hooks/inventory/useOwnership';
 import { useLanguage } from '../../hooks/localization/useLanguage';
-import { usePaintState } from '../../store/services';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/tokens.generated';
 import { joinMetadata } from '../joinMetadata';
@@ -29,7 +29,7 @@ export const PaintTile = memo(function PaintTile(props: PaintTileProps): ReactNo
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
-  const { owned, toBuy } = usePaintState(paint.id);
+  const { owned, toBuy } = useGroupState(paint);
   const pressHandlers = usePaintPressHandlers(props);
   const isSelecting = isSelected !== undefined;
   const description = joinMetadata(describePaintBriefly(paint, useAttributeLabel()));

@@ -2,32 +2,40 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
+import type { Paint } from '../../domain/catalog/paint';
 import { findFieldChanges } from '../../domain/inventory/fieldChanges';
 import { getStorageLocations } from '../../domain/inventory/stock';
-import { useUpdateStock } from '../../hooks/inventory/useUpdateStock';
-import { useInventoryStore, usePaintState } from '../../store/services';
+import { planStockEdits } from '../../domain/ownership/ownershipEdits';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
+import { useGetOwnership, useGroupState } from '../../hooks/inventory/useOwnership';
+import { useInventoryStore } from '../../store/services';
 import { Button, Chip, ChipRow, TextField } from '../primitives';
 
 interface LocationFormProps {
-  paintId: string;
+  paint: Paint;
   onSaved: () => void;
 }
 
 const MAX_LOCATION_LENGTH = 60;
 const MAX_SUGGESTION_COUNT = 8;
 
-export function LocationForm({ paintId, onSaved }: LocationFormProps): ReactNode {
+export function LocationForm({ paint, onSaved }: LocationFormProps): ReactNode {
   const { t } = useTranslation();
-  const [initialState] = useState(usePaintState(paintId));
+  const [initialState] = useState(useGroupState(paint));
   const [text, setText] = useState(initialState.storageLocation ?? '');
   const usedLocations = useInventoryStore(
     useShallow(state => getStorageLocations(state.inventory)),
   );
-  const updateStock = useUpdateStock(paintId);
+  const dispatchEdit = useDispatchEdit();
+  const getOwnership = useGetOwnership();
 
   async function saveLocation(location: string): Promise<void> {
     const edited = findFieldChanges(initialState, { storageLocation: location.trim() || null });
-    if (!edited || (await updateStock(edited.changes, edited.previous))) onSaved();
+    if (
+      !edited ||
+      (await dispatchEdit(planStockEdits(getOwnership(), [paint], edited.changes, edited.previous)))
+    )
+      onSaved();
   }
 
   return (

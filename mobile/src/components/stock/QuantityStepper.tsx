@@ -1,58 +1,48 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
+import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { Stepper } from './Stepper';
 import type { Paint } from '../../domain/catalog/paint';
 import { getPaintName } from '../../domain/catalog/paintNames';
-import { MAX_QUANTITY } from '../../domain/inventory/stock';
-import { useUpdateStock } from '../../hooks/inventory/useUpdateStock';
+import { planDecrementEdits, planIncrementEdits } from '../../domain/ownership/ownershipEdits';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
+import { useOwnership } from '../../hooks/inventory/useOwnership';
 import { useLanguage } from '../../hooks/localization/useLanguage';
-import { usePaintState } from '../../store/services';
-import { announceText, IconButton, Text } from '../primitives';
+import { joinMetadata } from '../joinMetadata';
+
+/** The variants of a paint that have one volume. */
+export interface PotSize {
+  label: string;
+  paintIds: readonly string[];
+}
 
 interface QuantityStepperProps {
   paint: Paint;
-  /** Called for a decrease from 1. Without it, 1 is the minimum. */
-  onRemove?: () => void;
+  /** Without it, the stepper counts the pots of all sizes. */
+  size?: PotSize;
+  /** Whether a decrease can remove the paint's last pot. */
+  canEmptyStock?: boolean;
 }
 
-export function QuantityStepper({ paint, onRemove }: QuantityStepperProps): ReactNode {
-  const { t } = useTranslation();
+export function QuantityStepper({ paint, size, canEmptyStock }: QuantityStepperProps): ReactNode {
   const language = useLanguage();
-  const { quantity } = usePaintState(paint.id);
-  const updateStock = useUpdateStock(paint.id);
-
-  async function changeQuantity(newQuantity: number): Promise<void> {
-    if (await updateStock({ quantity: newQuantity })) announceText(String(newQuantity));
-  }
-
+  const dispatchEdit = useDispatchEdit();
+  const ownership = useOwnership();
+  const variants = ownership
+    .getVariantStates(paint)
+    .filter(({ paintId }) => !size || size.paintIds.includes(paintId));
+  const quantity = sumBy(variants, variant => (variant.owned ? variant.quantity : 0));
+  const hasOtherSizes = ownership.getGroupState(paint).quantity > quantity;
   return (
-    <View style={styles.row}>
-      <IconButton
-        icon={Minus}
-        variant="tonal"
-        label={t('stock.decrease', { name: getPaintName(paint, language) })}
-        isDisabled={quantity <= 1 && !onRemove}
-        onPress={() => (quantity > 1 ? changeQuantity(quantity - 1) : onRemove?.())}
-      />
-      <Text variant="header" align="center" isTabular style={styles.quantity}>
-        {quantity}
-      </Text>
-      <IconButton
-        icon={Plus}
-        variant="tonal"
-        label={t('stock.increase', { name: getPaintName(paint, language) })}
-        isDisabled={quantity >= MAX_QUANTITY}
-        onPress={() => changeQuantity(quantity + 1)}
-      />
-    </View>
+    <Stepper
+      name={joinMetadata([getPaintName(paint, language), size?.label])}
+      quantity={quantity}
+      minQuantity={canEmptyStock || hasOtherSizes ? 0 : 1}
+      onChange={newQuantity =>
+        dispatchEdit(
+          newQuantity > quantity ? planIncrementEdits(variants) : planDecrementEdits(variants),
+        )
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  // The negative margin keeps the touch targets from adding to the height of a list row.
-  row: { flexDirection: 'row', alignItems: 'center', marginVertical: -8 },
-  quantity: { minWidth: 22 },
-});

@@ -1,13 +1,15 @@
+import { groupBy } from 'es-toolkit';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QuantityStepper } from './QuantityStepper';
+import { type PotSize, QuantityStepper } from './QuantityStepper';
 import type { Paint } from '../../domain/catalog/paint';
+import { planStockEdits, planToBuyEdits } from '../../domain/ownership/ownershipEdits';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import { useUpdateStock } from '../../hooks/inventory/useUpdateStock';
-import { usePaintState } from '../../store/services';
+import { useGetOwnership, useGroupState } from '../../hooks/inventory/useOwnership';
 import { IconTile, ListRow, RowGroup, SwitchRow } from '../primitives';
 
 interface StockRowsProps {
@@ -15,21 +17,45 @@ interface StockRowsProps {
   onEditLocation: () => void;
 }
 
+function usePotSizes(paint: Paint): PotSize[] {
+  const { t } = useTranslation();
+  const variantsByLabel = groupBy(useCatalog().getVariants(paint), ({ volumeMl }) =>
+    volumeMl === null ? t('stock.otherSize') : t('catalog.detail.volume', { volumeMl }),
+  );
+  return Object.entries(variantsByLabel).map(([label, variants]) => ({
+    label,
+    paintIds: variants.map(variant => variant.id),
+  }));
+}
+
 export function StockRows({ paint, onEditLocation }: StockRowsProps): ReactNode {
   const { t } = useTranslation();
-  const { toBuy, isLowStock, storageLocation } = usePaintState(paint.id);
+  const { toBuy, isLowStock, storageLocation } = useGroupState(paint);
   const guardEdit = useEditGuard();
   const dispatchEdit = useDispatchEdit();
-  const updateStock = useUpdateStock(paint.id);
+  const getOwnership = useGetOwnership();
+  const sizes = usePotSizes(paint);
 
   return (
     <RowGroup>
-      <ListRow label={t('stock.quantity')} trailing={<QuantityStepper paint={paint} />} />
+      {sizes.length === 1 ? (
+        <ListRow label={t('stock.quantity')} trailing={<QuantityStepper paint={paint} />} />
+      ) : (
+        sizes.map(size => (
+          <ListRow
+            key={size.label}
+            label={size.label}
+            trailing={<QuantityStepper paint={paint} size={size} />}
+          />
+        ))
+      )}
       <SwitchRow
         label={t('stock.runningLow')}
         description={isLowStock && toBuy ? t('stock.onToBuy') : undefined}
         value={isLowStock}
-        onChange={value => updateStock({ isLowStock: value })}
+        onChange={value =>
+          dispatchEdit(planStockEdits(getOwnership(), [paint], { isLowStock: value }))
+        }
       />
       {isLowStock && !toBuy && (
         <ListRow
@@ -37,9 +63,7 @@ export function StockRows({ paint, onEditLocation }: StockRowsProps): ReactNode 
           description={t('stock.restockHint')}
           leading={<IconTile icon={ShoppingCart} tone="accent" />}
           hasChevron={false}
-          onPress={() =>
-            dispatchEdit({ type: 'setPaintsToBuy', paintIds: [paint.id], toBuy: true })
-          }
+          onPress={() => dispatchEdit(planToBuyEdits(getOwnership(), [paint], true))}
         />
       )}
       <ListRow

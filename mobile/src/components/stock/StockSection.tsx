@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { LocationForm } from './LocationForm';
 import { StockRows } from './StockRows';
 import type { Paint } from '../../domain/catalog/paint';
-import { usePaintState } from '../../store/services';
+import { useGroupState } from '../../hooks/inventory/useOwnership';
 import { Section, Sheet } from '../primitives';
 
 /** Renders nothing for a paint that is not owned. */
 export function StockSection({ paint }: { paint: Paint }): ReactNode {
   const { t } = useTranslation();
-  const { owned } = usePaintState(paint.id);
+  const { owned } = useGroupState(paint);
   const [isEditingLocation, setIsEditingLocation] = useState(false);
   const closeSheet = (): void => setIsEditingLocation(false);
   if (!owned) return null;
@@ -19,7 +19,7 @@ export function StockSection({ paint }: { paint: Paint }): ReactNode {
     <Section title={t('stock.title')}>
       <StockRows paint={paint} onEditLocation={() => setIsEditingLocation(true)} />
       <Sheet isVisible={isEditingLocation} title={t('stock.locationQuestion')} onClose={closeSheet}>
-        <LocationForm paintId={paint.id} onSaved={closeSheet} />
+        <LocationForm paint={paint} onSaved={closeSheet} />
       </Sheet>
     </Section>
   );

@@ -27,13 +27,15 @@ export interface Catalog extends CatalogMetadata, PaintReader {
   getPaintsWithBarcode(barcode: string): readonly Paint[];
   /** All sizes and releases of paint, including paint itself. */
   getVariants(paint: Paint): readonly Paint[];
+  /** The ids of getVariants, the default variant first. Parses no paint. */
+  getVariantIds(variantGroupId: string): string[];
   /** Empty for a custom paint. */
   getVariantIndexes(paint: Paint): readonly number[];
   getAttributeLabel(attributeKey: string, language: string): string;
 }
 
 export function createCatalog(data: CatalogData): Catalog {
-  const { metadata, removals } = data;
+  const { metadata, removals, paintIds } = data;
   const reader = createPaintReader(data);
   const { getPaintAt, getPaintIndex, getPaintsOfType } = reader;
   const brandById = new Map(metadata.brands.map(brand => [brand.id, brand]));
@@ -81,6 +83,12 @@ export function createCatalog(data: CatalogData): Catalog {
     return defaultIndex === undefined ? otherIndexes : [defaultIndex, ...otherIndexes];
   }
 
+  function getVariantIds(variantGroupId: string): string[] {
+    const otherIndexes = indexesByVariantGroupId.get(variantGroupId);
+    if (!otherIndexes) return [variantGroupId];
+    return [variantGroupId].concat(otherIndexes.map(paintIndex => paintIds[paintIndex]!));
+  }
+
   function getVariants(paint: Paint): Paint[] {
     const variants = getVariantIndexes(paint).map(getPaintAt);
     return variants.length > 0 ? variants : [paint];
@@ -106,6 +114,7 @@ export function createCatalog(data: CatalogData): Catalog {
     getPaintsWithStandard: code => (indexesByStandard.get(code) ?? []).map(getPaintAt),
     getPaintsWithBarcode,
     getVariants,
+    getVariantIds,
     getVariantIndexes,
     getAttributeLabel,
   };

@@ -86,7 +86,7 @@ const inventoryArbitrary = fc
 function exportPaints(inventory) {
   const getPaint = id =>
     importCatalog.getPaint(id) ?? convertCustomPaint(inventory.customPaints[id]);
-  return formatPaintsCsv(inventory, getPaint);
+  return formatPaintsCsv(inventory, importCatalog, getPaint);
 }
 
 function exportModels(models, customPaints = []) {

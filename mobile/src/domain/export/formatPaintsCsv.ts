@@ -1,19 +1,26 @@
-import { uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import { formatCsv } from './formatCsv';
 import type { CsvColumns } from './formatCsv';
+import type { Catalog } from '../catalog/catalog';
+import { uniqByGroup } from '../catalog/collapseVariants';
 import type { Paint } from '../catalog/paint';
 import { CUSTOM_PAINT_MARKER } from '../import/matching/paintQuery';
 import type { Inventory } from '../inventory/inventory';
-import { getPaintState } from '../inventory/paintState';
-import type { PaintState } from '../inventory/paintState';
-import { getFavoritePaintIds } from '../inventory/selectors';
+import { getListedPaintIds } from '../lists/paintListSource';
+import type { PaintLookup } from '../models/stashIndex';
+import { type GroupState, type Ownership, selectOwnership } from '../ownership/ownership';
+
+interface PaintRow {
+  paint: Paint;
+  state: GroupState;
+}
 
 function formatFlag(isSet: boolean): string {
   return isSet ? 'yes' : 'no';
 }
 
-const COLUMNS: CsvColumns<{ paint: Paint; state: PaintState }> = {
+const COLUMNS: CsvColumns<PaintRow> = {
   Brand: ({ paint }) => paint.brand.name,
   Code: ({ paint }) => paint.code,
   Name: ({ paint }) => paint.name,
@@ -30,19 +37,36 @@ const COLUMNS: CsvColumns<{ paint: Paint; state: PaintState }> = {
   'Tinlet ID': ({ paint }) => (paint.type ? paint.id : CUSTOM_PAINT_MARKER),
 };
 
-export function getExportedPaintIds(inventory: Inventory): string[] {
-  return uniq(
-    inventory.stashPaintIds.concat(inventory.toBuyPaintIds, getFavoritePaintIds(inventory)),
-  );
+const EXPORTED_LIST_KINDS = ['stash', 'toBuy', 'favorites'] as const;
+
+/** One paint for each variant group that is owned, on To-buy or a favorite. */
+export function getExportedPaints(inventory: Inventory, getPaint: PaintLookup): Paint[] {
+  const paintIds = EXPORTED_LIST_KINDS.flatMap(kind => getListedPaintIds(inventory, { kind }));
+  return uniqByGroup(compact(paintIds.map(getPaint)));
+}
+
+/** A paint that is owned in several variants has a row with the stock of each. */
+function getRows(paint: Paint, ownership: Ownership, getPaint: PaintLookup): PaintRow[] {
+  const state = ownership.getGroupState(paint);
+  if (!state.owned) return [{ paint, state }];
+  return ownership
+    .getVariantStates(paint)
+    .filter(variant => variant.owned)
+    .map(({ paintId, quantity, isLowStock, storageLocation }) => ({
+      paint: getPaint(paintId) ?? paint,
+      state: { ...state, quantity, isLowStock, storageLocation },
+    }));
 }
 
 export function formatPaintsCsv(
   inventory: Inventory,
-  getPaint: (paintId: string) => Paint | undefined,
+  catalog: Catalog,
+  getPaint: PaintLookup,
 ): string {
-  const items = getExportedPaintIds(inventory).flatMap(paintId => {
-    const paint = getPaint(paintId);
-    return paint ? { paint, state: getPaintState(inventory, paintId) } : [];
-  });
-  return formatCsv(COLUMNS, items);
+  const ownership = selectOwnership(catalog, inventory);
+  const paints = getExportedPaints(inventory, getPaint);
+  return formatCsv(
+    COLUMNS,
+    paints.flatMap(paint => getRows(paint, ownership, getPaint)),
+  );
 }

@@ -9,6 +9,7 @@ import type { Inventory } from '../inventory/inventory';
 import { getPaintState } from '../inventory/paintState';
 import { MAX_QUANTITY, type Stock } from '../inventory/stock';
 import { getListedPaintIds } from '../lists/paintListSource';
+import { type PaintKey, selectOwnership } from '../ownership/ownership';
 
 export interface ImportCounts {
   addedCount: number;
@@ -17,67 +18,52 @@ export interface ImportCounts {
 }
 
 interface ResolvedRow {
-  paintId: string;
+  paint: PaintKey;
   entry: PaintEntry;
 }
 
 const EMPTY_STOCK: Stock = { quantity: 0, isLowStock: false, storageLocation: null };
 
-/** Reuses a custom paint, or a variant in the destination, instead of adding a duplicate. */
-function resolveRows(
-  rows: readonly ReviewRow[],
-  target: ImportTarget,
-  resolver: CustomPaintResolver,
-): ResolvedRow[] {
-  const existingIdByGroupId = new Map(
-    getListedPaintIds(target.inventory, target.destination).map(id => [
-      target.catalog.getPaint(id)?.variantGroupId,
-      id,
-    ]),
-  );
+/** Reuses a custom paint instead of adding a duplicate. */
+function resolveRows(rows: readonly ReviewRow[], resolver: CustomPaintResolver): ResolvedRow[] {
   const resolvedRows: ResolvedRow[] = [];
   for (const { row, outcome } of rows) {
     const { entry } = row;
     if (outcome.status === 'custom') {
-      resolvedRows.push({ entry, paintId: resolver.resolveId(row.customPaint) });
+      const id = resolver.resolveId(row.customPaint);
+      resolvedRows.push({ entry, paint: { id, variantGroupId: id } });
     } else if (outcome.status === 'matched') {
-      // A row of our own export names one variant exactly.
-      const existingId = entry.paintId
-        ? null
-        : existingIdByGroupId.get(outcome.paint.variantGroupId);
-      resolvedRows.push({ entry, paintId: existingId ?? outcome.paint.id });
+      resolvedRows.push({ entry, paint: outcome.paint });
     }
   }
   return resolvedRows;
 }
 
 function getPaintIds(rows: ResolvedRow[]): string[] {
-  return uniq(rows.map(row => row.paintId));
+  return uniq(rows.map(row => row.paint.id));
 }
 
 function countPaints(rows: ResolvedRow[]): number {
-  return new Set(rows.map(row => row.paintId)).size;
+  return new Set(rows.map(row => row.paint.variantGroupId)).size;
 }
 
 /** Returns the rows that set each flag. Only an import into the stash follows the flag columns. */
 function selectNewRows(
   rows: ResolvedRow[],
-  target: ImportTarget,
+  { destination, inventory, catalog }: ImportTarget,
 ): Record<'owned' | 'toBuy' | 'favorite' | 'list', ResolvedRow[]> {
-  const { destination, inventory } = target;
   if (destination.kind !== 'stash') {
-    const existingIds = new Set(getListedPaintIds(target.inventory, target.destination));
-    const newRows = rows.filter(row => !existingIds.has(row.paintId));
+    const listedIds = new Set(getListedPaintIds(inventory, destination));
+    const newRows = rows.filter(
+      ({ paint }) => !catalog.getVariantIds(paint.variantGroupId).some(id => listedIds.has(id)),
+    );
     return { owned: [], toBuy: [], favorite: [], list: [], [destination.kind]: newRows };
   }
+  const { isOwned, isOnToBuy, isFavorite } = selectOwnership(catalog, inventory);
   return {
-    owned: rows.filter(
-      row => isOwnedEntry(row.entry) && !getPaintState(inventory, row.paintId).owned,
-    ),
-    toBuy: rows.filter(row => row.entry.toBuy && !getPaintState(inventory, row.paintId).toBuy),
-    favorite: rows.filter(
-      row => row.entry.favorite && !getPaintState(inventory, row.paintId).favorite,
-    ),
+    owned: rows.filter(row => isOwnedEntry(row.entry) && !isOwned(row.paint)),
+    toBuy: rows.filter(row => row.entry.toBuy && !isOnToBuy(row.paint)),
+    favorite: rows.filter(row => row.entry.favorite && !isFavorite(row.paint)),
     list: [],
   };
 }
@@ -94,8 +80,8 @@ function addToStock(stock: Stock, entry: PaintEntry): Stock {
 /** Omits the usual stock of one full pot, which setPaintsOwned implies. */
 function getChangedStocks(rows: ResolvedRow[], inventory: Inventory): Record<string, Stock> {
   const stockByPaintId = new Map<string, Stock>();
-  for (const { paintId, entry } of rows) {
-    stockByPaintId.set(paintId, addToStock(stockByPaintId.get(paintId) ?? EMPTY_STOCK, entry));
+  for (const { paint, entry } of rows) {
+    stockByPaintId.set(paint.id, addToStock(stockByPaintId.get(paint.id) ?? EMPTY_STOCK, entry));
   }
   const changedStocks: Record<string, Stock> = {};
   stockByPaintId.forEach((stock, paintId) => {
@@ -118,7 +104,7 @@ export function countImportedPaints(
 ): ImportCounts {
   let idCount = 0;
   const resolver = createCustomPaintResolver(target.inventory, () => String(++idCount));
-  const resolvedRows = resolveRows(rows, target, resolver);
+  const resolvedRows = resolveRows(rows, resolver);
   const { owned, toBuy, favorite, list } = selectNewRows(resolvedRows, target);
   const addedCount = countPaints(owned.concat(toBuy, favorite, list));
   return { addedCount, existingCount: countPaints(resolvedRows) - addedCount };
@@ -135,10 +121,7 @@ export function planPaintImport(
 ): InventoryEdit[] {
   const { destination, inventory } = target;
   const resolver = createCustomPaintResolver(inventory, createId);
-  const { owned, toBuy, favorite, list } = selectNewRows(
-    resolveRows(rows, target, resolver),
-    target,
-  );
+  const { owned, toBuy, favorite, list } = selectNewRows(resolveRows(rows, resolver), target);
   const saveEdit: InventoryEdit = { type: 'saveCustomPaints', paints: resolver.newPaints };
   if (destination.kind === 'list') {
     return [

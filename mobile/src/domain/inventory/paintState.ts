@@ -14,6 +14,8 @@ export const paintStateSchema = z.object({
   quantity: z.number(),
   isLowStock: z.boolean(),
   storageLocation: z.string().nullable(),
+  /** Whether quantity is that of the time when the paint last left the stash. */
+  isQuantityKept: z.boolean().optional(),
   updatedAt: timestampSchema,
 });
 export type PaintState = z.infer<typeof paintStateSchema>;
@@ -30,7 +32,13 @@ export const DEFAULT_PAINT_STATE: PaintState = {
 };
 
 export const paintStateEditSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('setPaintsOwned'), paintIds: paintIdsSchema, owned: z.boolean() }),
+  z.object({
+    type: z.literal('setPaintsOwned'),
+    paintIds: paintIdsSchema,
+    owned: z.boolean(),
+    /** Without it, a paint that leaves the stash gets a quantity of 1. */
+    isQuantityKept: z.boolean().optional(),
+  }),
   z.object({ type: z.literal('setPaintsToBuy'), paintIds: paintIdsSchema, toBuy: z.boolean() }),
   z.object({
     type: z.literal('setPaintsFavorite'),
@@ -40,6 +48,7 @@ export const paintStateEditSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('setTypeFavorite'), typeId: idSchema, favorite: z.boolean() }),
 ]);
 
+/** The stored state of one size or release. What the user owns is read with selectOwnership. */
 export function getPaintState(inventory: Inventory, paintId: string): PaintState {
   return inventory.paintStates[paintId] ?? DEFAULT_PAINT_STATE;
 }
@@ -61,9 +70,10 @@ export function isStateChangeEdit(edit: InventoryEdit): edit is StateChangeEdit 
 function getStateChanges(edit: StateChangeEdit): PaintStateChanges {
   switch (edit.type) {
     case 'setPaintsOwned':
-      return edit.owned
-        ? { owned: true, toBuy: false, isLowStock: false }
-        : { owned: false, quantity: 1, isLowStock: false };
+      if (edit.owned) return { owned: true, toBuy: false, isLowStock: false };
+      return edit.isQuantityKept
+        ? { owned: false, isLowStock: false, isQuantityKept: true }
+        : { owned: false, isLowStock: false, isQuantityKept: false, quantity: 1 };
     case 'setPaintsToBuy':
       return { toBuy: edit.toBuy };
     case 'setPaintsFavorite':

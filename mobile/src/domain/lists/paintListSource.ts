@@ -1,12 +1,16 @@
+import type { Paint } from '../catalog/paint';
 import type { InventoryEdit } from '../inventory/applyEdit';
 import type { Inventory } from '../inventory/inventory';
 import { getFavoritePaintIds } from '../inventory/selectors';
+import type { Ownership } from '../ownership/ownership';
+import { planFavoriteEdits, planOwnedEdits, planToBuyEdits } from '../ownership/ownershipEdits';
 
 export type PaintListSource =
   { kind: 'stash' | 'toBuy' | 'favorites' } | { kind: 'list'; listId: string };
 
 export const NO_PAINT_IDS: readonly string[] = [];
 
+/** The stored ids, which can include several variants of one paint. */
 export function getListedPaintIds(
   inventory: Inventory,
   source: PaintListSource,
@@ -23,24 +27,27 @@ export function getListedPaintIds(
   }
 }
 
-/** Creates the edit that adds paintIds to source, or removes them when isMember is false. */
-export function createMembershipEdit(
+/** Returns the edits that add paints to source, or that remove all their variants from it. */
+export function planMembershipEdits(
+  ownership: Ownership,
   source: PaintListSource,
-  paintIds: readonly string[],
+  paints: readonly Paint[],
   isMember: boolean,
-): InventoryEdit {
+): InventoryEdit[] {
   switch (source.kind) {
     case 'stash':
-      return { type: 'setPaintsOwned', paintIds, owned: isMember };
+      return planOwnedEdits(ownership, paints, isMember);
     case 'toBuy':
-      return { type: 'setPaintsToBuy', paintIds, toBuy: isMember };
+      return planToBuyEdits(ownership, paints, isMember);
     case 'favorites':
-      return { type: 'setPaintsFavorite', paintIds, favorite: isMember };
-    case 'list':
-      return {
-        type: isMember ? 'addPaintsToList' : 'removePaintsFromList',
-        listId: source.listId,
-        paintIds,
-      };
+      return planFavoriteEdits(ownership, paints, isMember);
+    case 'list': {
+      const { listId } = source;
+      if (isMember) {
+        return [{ type: 'addPaintsToList', listId, paintIds: paints.map(paint => paint.id) }];
+      }
+      const paintIds = paints.flatMap(ownership.getVariantStates).map(state => state.paintId);
+      return [{ type: 'removePaintsFromList', listId, paintIds }];
+    }
   }
 }

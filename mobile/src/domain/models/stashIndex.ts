@@ -3,6 +3,7 @@ import { countBy, memoize, once } from 'es-toolkit';
 import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';
 import { compareTiedPaints } from '../color/paintMatch';
+import type { Ownership } from '../ownership/ownership';
 
 export type PaintLookup = (paintId: string) => Paint | undefined;
 
@@ -11,29 +12,19 @@ interface StashSources {
   /** Resolves custom paints as well as catalog paints. */
   getPaint: PaintLookup;
   stashPaints: readonly Paint[];
-  toBuyPaints: readonly Paint[];
+  ownership: Ownership;
 }
 
-/** The ownership queries that requirements need. Any size or release of a paint counts as it. */
-export interface StashIndex {
+/** Ownership, with the further queries that requirements need. */
+export interface StashIndex extends Ownership {
   stashPaints: readonly Paint[];
   getPaint: PaintLookup;
-  isOwned(paint: Paint): boolean;
-  isOnToBuy(paint: Paint): boolean;
   /** Orders by suitability: paints on sale, then the brand, binder and type that are owned most. */
   comparePurchases(first: Paint, second: Paint): number;
   getOwnedWithStandard(standard: string): Paint[];
   /** An owned paint with standard, or else the most suitable one to buy. */
   selectPaintForStandard(standard: string): Paint | undefined;
   getStandardHex(standard: string): string | null;
-}
-
-/** Returns a predicate that is true for each variant of each of paints. */
-function createVariantPredicate(paints: readonly Paint[]): (paint: Paint) => boolean {
-  // Hermes fills an object about three times as fast as a Set.
-  const isListedByGroupId: Record<string, true> = Object.create(null);
-  for (const paint of paints) isListedByGroupId[paint.variantGroupId] = true;
-  return paint => isListedByGroupId[paint.variantGroupId] === true;
 }
 
 /** Returns a function that counts the entries of paints that have the key of its argument. */
@@ -46,9 +37,8 @@ function createCounter(
 }
 
 export function createStashIndex(sources: StashSources): StashIndex {
-  const { catalog, getPaint, stashPaints, toBuyPaints } = sources;
-  const isOwned = createVariantPredicate(stashPaints);
-  const isOnToBuy = createVariantPredicate(toBuyPaints);
+  const { catalog, getPaint, stashPaints, ownership } = sources;
+  const { isOwned, isOnToBuy } = ownership;
   const countOwnedOfBinder = createCounter(
     stashPaints,
     paint => `${paint.brand.id}/${paint.binder}`,
@@ -75,10 +65,9 @@ export function createStashIndex(sources: StashSources): StashIndex {
   }
 
   return {
+    ...ownership,
     stashPaints,
     getPaint,
-    isOwned,
-    isOnToBuy,
     comparePurchases,
     getOwnedWithStandard: standard => catalog.getPaintsWithStandard(standard).filter(isOwned),
     selectPaintForStandard: memoize(selectPaintForStandard),

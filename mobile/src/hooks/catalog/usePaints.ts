@@ -1,15 +1,18 @@
-import { uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { useCatalog } from './useCatalog';
 import type { Catalog } from '../../domain/catalog/catalog';
+import { uniqByGroup } from '../../domain/catalog/collapseVariants';
 import { convertCustomPaint } from '../../domain/catalog/convertCustomPaint';
 import type { Paint } from '../../domain/catalog/paint';
 import type { Inventory } from '../../domain/inventory/inventory';
 import { getCustomPaints } from '../../domain/inventory/selectors';
+import { getListedPaintIds, type PaintListSource } from '../../domain/lists/paintListSource';
 import { memoizeByReferencePair } from '../../domain/memoizeByReference';
 import type { PaintLookup } from '../../domain/models/stashIndex';
 import { useInventoryStore } from '../../store/services';
+import { useFreezableValue } from '../inventory/useRowFreeze';
 
 const createPaintGetter = memoizeByReferencePair(
   (catalog: Catalog, customPaints: Inventory['customPaints']) => {
@@ -33,20 +36,26 @@ export function usePaint(paintId: string | null | undefined): Paint | undefined 
 
 /** Cached outside the hook, so that all screens share one array for the stash. */
 const resolvePaints = memoizeByReferencePair((getPaint: PaintLookup, paintIds: readonly string[]) =>
-  uniq(paintIds.flatMap(id => getPaint(id) ?? [])),
+  uniqByGroup(compact(paintIds.map(getPaint))),
 );
 
-/** Leaves out an id that this device's catalog does not have yet. */
+/** Returns the first paint of each variant group, and omits an id that the catalog lacks. */
 export function usePaints(paintIds: readonly string[]): readonly Paint[] {
   return resolvePaints(useGetPaint(), paintIds);
 }
 
+/** For rows: after a tap on a paint's toggle, the result follows with a delay. See useFreezeRows. */
+export function useListedPaints(source: PaintListSource): readonly Paint[] {
+  const paintIds = useInventoryStore(state => getListedPaintIds(state.inventory, source));
+  return usePaints(useFreezableValue(paintIds));
+}
+
 export function useStashPaints(): readonly Paint[] {
-  return usePaints(useInventoryStore(state => state.inventory.stashPaintIds));
+  return useListedPaints({ kind: 'stash' });
 }
 
 export function useToBuyPaints(): readonly Paint[] {
-  return usePaints(useInventoryStore(state => state.inventory.toBuyPaintIds));
+  return useListedPaints({ kind: 'toBuy' });
 }
 
 export function useCustomPaints(): readonly Paint[] {

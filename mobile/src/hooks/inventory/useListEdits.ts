@@ -1,22 +1,34 @@
-import { difference } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { useDispatchEdit } from './useDispatchEdit';
-import type { ColorList } from '../../domain/inventory/colorList';
+import { useGetOwnership } from './useOwnership';
+import { showToast } from '../../components/primitives';
+import { excludeGroups } from '../../domain/catalog/collapseVariants';
+import type { Paint } from '../../domain/catalog/paint';
+import { type PaintListSource, planMembershipEdits } from '../../domain/lists/paintListSource';
 import { useAdapters } from '../../store/services';
+
+export interface NamedList {
+  source: PaintListSource;
+  title: string;
+  /** One for each variant group, in the user's order. */
+  paints: readonly Paint[];
+}
 
 interface ListEdits {
   /** Resolves with the id of the new list, or null if it was not stored. */
   createList: (name: string, paintIds?: readonly string[]) => Promise<string | null>;
-  addPaints: (list: ColorList, paintIds: readonly string[]) => void;
-  removePaints: (list: ColorList, paintIds: readonly string[]) => void;
+  /** Skips the paints of which list has any variant. */
+  addPaints: (list: NamedList, paints: readonly Paint[]) => void;
+  removePaints: (list: NamedList, paints: readonly Paint[]) => void;
 }
 
-/** The edits of custom lists, each with its toast. */
+/** The edits of lists, each with its toast. */
 export function useListEdits(): ListEdits {
   const { t } = useTranslation();
   const { device } = useAdapters();
   const dispatchEdit = useDispatchEdit();
+  const getOwnership = useGetOwnership();
 
   async function createList(
     name: string,
@@ -34,20 +46,21 @@ export function useListEdits(): ListEdits {
     return isStored ? listId : null;
   }
 
-  function addPaints(list: ColorList, paintIds: readonly string[]): void {
-    const count = difference(paintIds, list.paintIds).length;
-    if (count === 0) return;
-    void dispatchEdit(
-      { type: 'addPaintsToList', listId: list.id, paintIds },
-      { undoMessage: t('lists.addSheet.added', { count, list: list.name }) },
-    );
+  function addPaints(list: NamedList, paints: readonly Paint[]): void {
+    const newPaints = excludeGroups(paints, list.paints);
+    if (newPaints.length === 0) {
+      showToast(t('lists.alreadyInList', { list: list.title }));
+      return;
+    }
+    void dispatchEdit(planMembershipEdits(getOwnership(), list.source, newPaints, true), {
+      undoMessage: t('lists.addSheet.added', { count: newPaints.length, list: list.title }),
+    });
   }
 
-  function removePaints(list: ColorList, paintIds: readonly string[]): void {
-    void dispatchEdit(
-      { type: 'removePaintsFromList', listId: list.id, paintIds },
-      { undoMessage: t('lists.addSheet.removed', { count: paintIds.length, list: list.name }) },
-    );
+  function removePaints(list: NamedList, paints: readonly Paint[]): void {
+    void dispatchEdit(planMembershipEdits(getOwnership(), list.source, paints, false), {
+      undoMessage: t('lists.addSheet.removed', { count: paints.length, list: list.title }),
+    });
   }
 
   return { createList, addPaints, removePaints };

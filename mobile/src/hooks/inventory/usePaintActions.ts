@@ -1,9 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDispatchEdit } from './useDispatchEdit';
+import { useGetOwnership, useGroupState } from './useOwnership';
+import { useFreezeRows } from './useRowFreeze';
 import type { Paint } from '../../domain/catalog/paint';
+import type { InventoryEdit } from '../../domain/inventory/applyEdit';
 import { formatShortPaintTitle } from '../../domain/lists/formatPaint';
-import { useAdapters, usePaintState } from '../../store/services';
+import {
+  planOwnedEdits,
+  planPurchaseEdits,
+  planToBuyEdits,
+} from '../../domain/ownership/ownershipEdits';
+import { useAdapters } from '../../store/services';
 import { useLanguage } from '../localization/useLanguage';
 
 interface PaintActions {
@@ -11,16 +19,19 @@ interface PaintActions {
   toBuy: boolean;
   setOwned: (owned: boolean) => void;
   setToBuy: (toBuy: boolean) => void;
+  /** Moves paint from To-buy to the stash, in addition to the pots that are there. */
+  markBought: () => void;
 }
 
-/** The owned and toBuy flags of paint, with setters that give haptic feedback and offer Undo. */
+/** The owned and toBuy flags of paint's group, with setters that give haptic feedback and offer Undo. */
 export function usePaintActions(paint: Paint): PaintActions {
   const { t } = useTranslation();
   const language = useLanguage();
   const { haptics } = useAdapters();
   const dispatchEdit = useDispatchEdit();
-  const state = usePaintState(paint.id);
-  const paintIds = [paint.id];
+  const state = useGroupState(paint);
+  const getOwnership = useGetOwnership();
+  const freezeRows = useFreezeRows();
   const values = { paint: formatShortPaintTitle(paint, language) };
 
   function getOwnedUndoMessage(owned: boolean): string | undefined {
@@ -28,21 +39,26 @@ export function usePaintActions(paint: Paint): PaintActions {
     return state.toBuy ? t('paint.movedToStash', values) : undefined;
   }
 
-  function setOwned(owned: boolean): void {
+  function submitEdits(edits: InventoryEdit[], undoMessage: string | undefined): void {
     haptics.playLightImpact();
-    void dispatchEdit(
-      { type: 'setPaintsOwned', paintIds, owned },
-      { undoMessage: getOwnedUndoMessage(owned) },
-    );
+    freezeRows();
+    void dispatchEdit(edits, { undoMessage });
+  }
+
+  function setOwned(owned: boolean): void {
+    submitEdits(planOwnedEdits(getOwnership(), [paint], owned), getOwnedUndoMessage(owned));
   }
 
   function setToBuy(toBuy: boolean): void {
-    haptics.playLightImpact();
-    void dispatchEdit(
-      { type: 'setPaintsToBuy', paintIds, toBuy },
-      { undoMessage: toBuy ? undefined : t('paint.removedFromToBuy', values) },
+    submitEdits(
+      planToBuyEdits(getOwnership(), [paint], toBuy),
+      toBuy ? undefined : t('paint.removedFromToBuy', values),
     );
   }
 
-  return { owned: state.owned, toBuy: state.toBuy, setOwned, setToBuy };
+  function markBought(): void {
+    submitEdits(planPurchaseEdits(getOwnership(), [paint]), t('paint.movedToStash', values));
+  }
+
+  return { owned: state.owned, toBuy: state.toBuy, setOwned, setToBuy, markBought };
 }

@@ -16,6 +16,7 @@ import {
   useContentStyle,
 } from '../../components/primitives';
 import type { ColorStandard } from '../../domain/catalog/catalogData';
+import { uniqByGroup } from '../../domain/catalog/collapseVariants';
 import { filterStandards } from '../../domain/catalog/filterStandards';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useAppNavigation } from '../../routes/appRoutes';
@@ -31,7 +32,7 @@ const SYSTEM_OPTIONS = ['FS', 'RAL', 'RLM', 'BS', 'ANA'].map(value => ({ value, 
 const StandardRow = memo(function StandardRow({ code, hex }: ColorStandard): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const paints = useCatalog().getPaintsWithStandard(code);
+  const paints = uniqByGroup(useCatalog().getPaintsWithStandard(code));
   return (
     <ListRow
       label={code}

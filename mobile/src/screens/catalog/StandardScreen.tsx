@@ -9,7 +9,6 @@ import { Swatch } from '../../components/paint/Swatch';
 import { EmptyState } from '../../components/primitives';
 import { collapseVariants } from '../../domain/catalog/collapseVariants';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
-import { useStashPaints } from '../../hooks/catalog/usePaints';
 import type { ScreenProps } from '../../routes/appRoutes';
 import { radii, spacing } from '../../theme/tokens.generated';
 
@@ -17,10 +16,9 @@ export function StandardScreen({ navigation, route }: ScreenProps<'Standard'>): 
   const { t } = useTranslation();
   const { standard } = route.params;
   const catalog = useCatalog();
-  const stashPaints = useStashPaints();
   const paints = useMemo(
-    () => collapseVariants(catalog.getPaintsWithStandard(standard), stashPaints),
-    [catalog, standard, stashPaints],
+    () => collapseVariants(catalog.getPaintsWithStandard(standard)),
+    [catalog, standard],
   );
   const hex = catalog.getStandardHex(standard);
   const mixAction = {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow, ChoiceChips } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
-import { useAccountServices } from '../../store/services';
+import { useGetOwnership } from '../../hooks/inventory/useOwnership';
 
 type FilterName = 'all' | 'owned' | 'notOwned' | 'metallic';
 
@@ -24,16 +24,16 @@ const FILTERS: Record<FilterName, (paint: Paint, isOwned: boolean) => boolean> =
 export function usePaintFilterChips(paints: readonly Paint[]): PaintFilterChips {
   const { t } = useTranslation();
   const getAttributeLabel = useAttributeLabel();
-  const inventoryStore = useAccountServices().inventory.store;
-  const [filter, setFilter] = useState({ name: 'all' as FilterName, ownedIds: new Set<string>() });
+  const getOwnership = useGetOwnership();
+  const [filter, setFilter] = useState({ name: 'all' as FilterName, ownership: getOwnership() });
   const filteredPaints = useMemo(
-    () => paints.filter(paint => FILTERS[filter.name](paint, filter.ownedIds.has(paint.id))),
+    () => paints.filter(paint => FILTERS[filter.name](paint, filter.ownership.isOwned(paint))),
     [paints, filter],
   );
 
   // The stash is read when a chip is chosen, so that a toggled row stays in the list.
   function chooseFilter(name: FilterName): void {
-    setFilter({ name, ownedIds: new Set(inventoryStore.getState().inventory.stashPaintIds) });
+    setFilter({ name, ownership: getOwnership() });
   }
 
   const options = [

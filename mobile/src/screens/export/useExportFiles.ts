@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatModelsCsv } from '../../domain/export/formatModelsCsv';
-import { formatPaintsCsv, getExportedPaintIds } from '../../domain/export/formatPaintsCsv';
+import { formatPaintsCsv, getExportedPaints } from '../../domain/export/formatPaintsCsv';
 import { formatLocalDate } from '../../domain/formatLocalDate';
 import { getModels } from '../../domain/inventory/selectors';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useGetPaint } from '../../hooks/catalog/usePaints';
 import { useReportError } from '../../hooks/device/useReportError';
 import { useAdapters, useInventoryStore } from '../../store/services';
@@ -23,6 +24,7 @@ export function useExportFiles(): ExportFiles {
   const reportError = useReportError();
   const { device, sharing } = useAdapters();
   const inventory = useInventoryStore(state => state.inventory);
+  const catalog = useCatalog();
   const getPaint = useGetPaint();
 
   function shareFile(name: string, extension: 'csv' | 'json', text: string): void {
@@ -33,9 +35,9 @@ export function useExportFiles(): ExportFiles {
   }
 
   return {
-    paintCount: getExportedPaintIds(inventory).length,
+    paintCount: getExportedPaints(inventory, getPaint).length,
     modelCount: getModels(inventory).length,
-    sharePaints: () => shareFile('paints', 'csv', formatPaintsCsv(inventory, getPaint)),
+    sharePaints: () => shareFile('paints', 'csv', formatPaintsCsv(inventory, catalog, getPaint)),
     shareModels: () => shareFile('models', 'csv', formatModelsCsv(inventory)),
     shareBackup: () => shareFile('backup', 'json', JSON.stringify(inventory)),
   };

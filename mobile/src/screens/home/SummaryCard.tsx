@@ -6,7 +6,7 @@ import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { StashEmptyState } from '../../components/paint/StashEmptyState';
 import { Card, CountTiles, useIsWideLayout } from '../../components/primitives';
 import { getLists } from '../../domain/inventory/selectors';
-import { useStashPaints } from '../../hooks/catalog/usePaints';
+import { useStashPaints, useToBuyPaints } from '../../hooks/catalog/usePaints';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useAppNavigation } from '../../routes/appRoutes';
 import { useInventoryStore } from '../../store/services';
@@ -27,9 +27,9 @@ export function SummaryCard(): ReactNode {
   const styles = useStyles();
   const { formatNumber } = useFormatters();
   const navigation = useAppNavigation();
-  const stashCount = useInventoryStore(state => state.inventory.stashPaintIds.length);
+  const stashCount = useStashPaints().length;
   const isStashEmpty = stashCount === 0;
-  const toBuyCount = useInventoryStore(state => state.inventory.toBuyPaintIds.length);
+  const toBuyCount = useToBuyPaints().length;
   const listCount = useInventoryStore(state => getLists(state.inventory).length);
 
   const tiles = [

@@ -11,6 +11,7 @@ import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { Card, Icon, IconTile, Text, useIsWideLayout } from '../../components/primitives';
 import { useIsCollectionLoading } from '../../components/sync/useIsCollectionLoading';
 import { getLowStockPaintIds } from '../../domain/inventory/selectors';
+import { usePaints } from '../../hooks/catalog/usePaints';
 import { useAppNavigation } from '../../routes/appRoutes';
 import { useInventoryStore } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
@@ -54,7 +55,9 @@ function BuiltInListCard({ kind, detail }: BuiltInListCardProps): ReactNode {
 export function BuiltInListCards(): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
-  const lowCount = useInventoryStore(state => getLowStockPaintIds(state.inventory).length);
+  const lowCount = usePaints(
+    useInventoryStore(state => getLowStockPaintIds(state.inventory)),
+  ).length;
   return (
     <View style={[styles.cards, isWide && styles.wideCards]}>
       <BuiltInListCard

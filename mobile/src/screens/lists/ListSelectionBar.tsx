@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { ListContents } from './useListContents';
 import { BulkActionBar } from '../../components/catalog/BulkActionBar';
-import { createMembershipEdit } from '../../domain/lists/paintListSource';
 import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
-import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
+import { useListEdits } from '../../hooks/inventory/useListEdits';
 
 interface ListSelectionBarProps {
   list: ListContents;
@@ -15,14 +14,14 @@ interface ListSelectionBarProps {
 
 export function ListSelectionBar({ list, selection }: ListSelectionBarProps): ReactNode {
   const { t } = useTranslation();
-  const dispatchEdit = useDispatchEdit();
+  const { removePaints } = useListEdits();
 
   function removeSelectedPaints(): void {
-    const paintIds = Array.from(selection.selectedIds ?? []);
     selection.endSelection();
-    void dispatchEdit(createMembershipEdit(list.source, paintIds, false), {
-      undoMessage: t('lists.addSheet.removed', { count: paintIds.length, list: list.title }),
-    });
+    removePaints(
+      list,
+      list.paints.filter(paint => selection.selectedIds?.has(paint.id)),
+    );
   }
 
   return (

@@ -1,3 +1,4 @@
+import { intersection } from 'es-toolkit';
 import { type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
@@ -6,8 +7,11 @@ import { ReorderRow } from './ReorderRow';
 import type { ListContents } from './useListContents';
 import { Button, Header, Screen, Text, useContentStyle } from '../../components/primitives';
 import { STASH_LIST_ID, TO_BUY_LIST_ID } from '../../domain/inventory/colorList';
+import { getListedPaintIds } from '../../domain/lists/paintListSource';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useBackHandler } from '../../hooks/device/useBackHandler';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
+import { useInventoryStore } from '../../store/services';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface ReorderViewProps {
@@ -16,11 +20,13 @@ interface ReorderViewProps {
 }
 
 export function ReorderView({ list, onDone }: ReorderViewProps): ReactNode {
-  const { source, customList, paintIds, paints } = list;
+  const { source, customList, paints } = list;
   const { t } = useTranslation();
   const styles = useStyles();
   const contentStyle = useContentStyle({ isPadded: false });
   const dispatchEdit = useDispatchEdit();
+  const catalog = useCatalog();
+  const paintIds = useInventoryStore(state => getListedPaintIds(state.inventory, source));
   const listId = customList?.id ?? (source.kind === 'stash' ? STASH_LIST_ID : TO_BUY_LIST_ID);
   const data = useMemo(() => [...paints], [paints]);
   useBackHandler(onDone);
@@ -28,9 +34,12 @@ export function ReorderView({ list, onDone }: ReorderViewProps): ReactNode {
   const movePaint = useCallback(
     ({ from, to }: ReorderableListReorderEvent) => {
       const toIndex = paintIds.indexOf(paints[to]!.id);
-      void dispatchEdit({ type: 'movePaintInList', listId, paintId: paints[from]!.id, toIndex });
+      const movedIds = intersection(paintIds, catalog.getVariantIds(paints[from]!.variantGroupId));
+      void dispatchEdit(
+        movedIds.map(paintId => ({ type: 'movePaintInList', listId, paintId, toIndex })),
+      );
     },
-    [dispatchEdit, listId, paintIds, paints],
+    [catalog, dispatchEdit, listId, paintIds, paints],
   );
 
   return (
@@ -46,7 +55,7 @@ export function ReorderView({ list, onDone }: ReorderViewProps): ReactNode {
       </Header>
       <ReorderableList
         data={data}
-        keyExtractor={paint => paint.id}
+        keyExtractor={paint => paint.variantGroupId}
         renderItem={({ item, index }) => (
           <ReorderRow
             paint={item}

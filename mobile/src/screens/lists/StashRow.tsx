@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
+import { useGroupState } from '../../hooks/inventory/useOwnership';
 import type { ListView } from '../../store/listViewStore';
-import { usePaintState } from '../../store/services';
 
 interface StashRowProps extends SelectablePaintProps {
   groupedBy?: ListView['order'];
@@ -18,7 +18,7 @@ export const StashRow = memo(function StashRow({
 }: StashRowProps): ReactNode {
   const { paint } = rowProps;
   const { t } = useTranslation();
-  const { quantity, isLowStock, storageLocation } = usePaintState(paint.id);
+  const { quantity, isLowStock, storageLocation } = useGroupState(paint);
   const note = joinMetadata([
     quantity > 1 && t('lists.potCount', { count: quantity }),
     groupedBy !== 'location' && storageLocation,

@@ -8,12 +8,14 @@ import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
 import { SelectionMark, Touchable } from '../../components/primitives';
-import { formatPaintTitle } from '../../domain/lists/formatPaint';
+import { formatPaintTitle, formatShortPaintTitle } from '../../domain/lists/formatPaint';
+import { planToBuyEdits } from '../../domain/ownership/ownershipEdits';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
+import { useGetOwnership, useGroupState } from '../../hooks/inventory/useOwnership';
 import { usePaintActions } from '../../hooks/inventory/usePaintActions';
 import { useLanguage } from '../../hooks/localization/useLanguage';
 import { useModelsNeedingPaint } from '../../hooks/models/useModelsByPaint';
 import type { ListView } from '../../store/listViewStore';
-import { usePaintState } from '../../store/services';
 import { sizes } from '../../theme/tokens.generated';
 
 interface ToBuyRowProps extends SelectablePaintProps {
@@ -23,14 +25,15 @@ interface ToBuyRowProps extends SelectablePaintProps {
 function BoughtCheckbox({ paint }: Pick<SelectablePaintProps, 'paint'>): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { owned, toBuy, setOwned } = usePaintActions(paint);
+  const { owned, toBuy, markBought } = usePaintActions(paint);
   const isBought = owned && !toBuy;
   return (
     <Touchable
       role="checkbox"
       aria-checked={isBought}
       aria-label={t('lists.shopping.markBought', { paint: formatPaintTitle(paint, language) })}
-      onPress={() => setOwned(true)}
+      // A bought row stays for a moment; a second tap must not buy again.
+      onPress={() => toBuy && markBought()}
       style={styles.checkbox}
     >
       <SelectionMark isSelected={isBought} />
@@ -45,15 +48,23 @@ export const ToBuyRow = memo(function ToBuyRow({
 }: ToBuyRowProps): ReactNode {
   const { paint, isSelected } = rowProps;
   const { t } = useTranslation();
-  const { setToBuy } = usePaintActions(paint);
-  const { owned, toBuy, isLowStock } = usePaintState(paint.id);
+  const language = useLanguage();
+  const dispatchEdit = useDispatchEdit();
+  const getOwnership = useGetOwnership();
+  const { owned, toBuy, isLowStock } = useGroupState(paint);
   const models = useModelsNeedingPaint()(paint);
+
+  function removePaint(): void {
+    void dispatchEdit(planToBuyEdits(getOwnership(), [paint], false), {
+      undoMessage: t('paint.removedFromToBuy', { paint: formatShortPaintTitle(paint, language) }),
+    });
+  }
 
   const stockNote =
     owned && toBuy && t(isLowStock ? 'stock.runningLow' : 'lists.shopping.alreadyOwned');
   const modelNote = groupedBy !== 'model' && describeModels(t, 'forModel', models);
   return (
-    <SwipeToRemove isEnabled={isSelected === undefined} onRemove={() => setToBuy(false)}>
+    <SwipeToRemove isEnabled={isSelected === undefined} onRemove={removePaint}>
       <PaintRow
         {...rowProps}
         note={joinMetadata([stockNote, modelNote])}

@@ -1,19 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Paint } from '../../domain/catalog/paint';
 import type { ColorList } from '../../domain/inventory/colorList';
-import { getListedPaintIds, type PaintListSource } from '../../domain/lists/paintListSource';
-import { usePaints } from '../../hooks/catalog/usePaints';
+import type { PaintListSource } from '../../domain/lists/paintListSource';
+import { useListedPaints } from '../../hooks/catalog/usePaints';
+import type { NamedList } from '../../hooks/inventory/useListEdits';
 import { useInventoryStore } from '../../store/services';
 
-export interface ListContents {
-  source: PaintListSource;
+export interface ListContents extends NamedList {
   /** undefined for a built-in list, and for a custom list that the inventory has dropped. */
   customList: ColorList | undefined;
-  title: string;
-  /** paintIds and paints are in the user's order. paints omits the ids that the catalog lacks. */
-  paintIds: readonly string[];
-  paints: readonly Paint[];
 }
 
 export function useListContents(source: PaintListSource): ListContents {
@@ -21,8 +16,7 @@ export function useListContents(source: PaintListSource): ListContents {
   const customList = useInventoryStore(({ inventory }) =>
     source.kind === 'list' ? inventory.lists[source.listId] : undefined,
   );
-  const paintIds = useInventoryStore(({ inventory }) => getListedPaintIds(inventory, source));
-  const paints = usePaints(paintIds);
+  const paints = useListedPaints(source);
   const title = source.kind === 'list' ? (customList?.name ?? '') : t(`lists.${source.kind}`);
-  return { source, customList, title, paintIds, paints };
+  return { source, customList, title, paints };
 }

@@ -1,3 +1,4 @@
+import { intersectionBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -8,6 +9,8 @@ import type { Language } from '../../domain/language';
 import { NO_PAINT_IDS } from '../../domain/lists/paintListSource';
 import { sortPaints } from '../../domain/lists/sortPaints';
 import { useFilteredPaints } from '../../hooks/catalog/useFilteredPaints';
+import { usePaints } from '../../hooks/catalog/usePaints';
+import { useFreezableValue } from '../../hooks/inventory/useRowFreeze';
 import { useLanguage } from '../../hooks/localization/useLanguage';
 import type { ListView } from '../../store/listViewStore';
 import { useInventoryStore } from '../../store/services';
@@ -44,17 +47,21 @@ export function useListFilter({ source: { kind }, paints }: ListContents): ListF
   const lowStockIds = useInventoryStore(state =>
     kind === 'stash' ? getLowStockPaintIds(state.inventory) : NO_PAINT_IDS,
   );
-  const isLowStockOnly = lowStockIds.length > 0 ? isLowStockRequested : undefined;
+  const lowStockPaints = usePaints(useFreezableValue(lowStockIds));
+  const isLowStockOnly = lowStockPaints.length > 0 ? isLowStockRequested : undefined;
 
   const { layout, order } = view;
   const orderedPaints = useMemo(
     () => orderPaints(paints, order, language),
     [paints, order, language],
   );
-  const searchedPaints = useMemo(() => {
-    const idSet = new Set(lowStockIds);
-    return isLowStockOnly ? orderedPaints.filter(({ id }) => idSet.has(id)) : orderedPaints;
-  }, [orderedPaints, isLowStockOnly, lowStockIds]);
+  const searchedPaints = useMemo(
+    () =>
+      isLowStockOnly
+        ? intersectionBy(orderedPaints, lowStockPaints, paint => paint.variantGroupId)
+        : orderedPaints,
+    [orderedPaints, isLowStockOnly, lowStockPaints],
+  );
 
   function clearFilters(): void {
     setQuery('');

@@ -8,7 +8,7 @@ import { PaintFacts } from './PaintFacts';
 import { PaintHeader } from './PaintHeader';
 import { PaintSummaryCard } from './PaintSummaryCard';
 import { PaintTools } from './PaintTools';
-import { OwnedVariantNotice, ReplacementSection, VariantSection } from './RelatedPaints';
+import { ReplacementSection } from './ReplacementSection';
 import { NotInCatalog } from '../../components/catalog/NotInCatalog';
 import { ClosestInStash } from '../../components/color/ClosestInStash';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
@@ -56,7 +56,6 @@ export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactN
             title={t('catalog.customPaint.deleted')}
             hasMargin={false}
           />
-          <OwnedVariantNotice paint={paint} />
           <PaintTools paint={paint} />
           {paint.hex === null && (
             <InlineMessage tone="neutral" message={t('catalog.detail.noColor')} />
@@ -65,7 +64,6 @@ export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactN
           <StockSection paint={paint} />
           <ClosestInStash paint={paint} />
           <ModelsUsingPaint paint={paint} />
-          <VariantSection paint={paint} />
           <PaintFacts paint={paint} />
         </View>
       </ScrollContent>

@@ -12,11 +12,13 @@ import { HeaderTitle, IconButton } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { isLightColor } from '../../domain/color/isLightColor';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
+import { planFavoriteEdits } from '../../domain/ownership/ownershipEdits';
 import { useOpenCustomPaintEditor } from '../../hooks/catalog/useOpenCustomPaintEditor';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
+import { useGetOwnership, useGroupState } from '../../hooks/inventory/useOwnership';
 import { useLanguage } from '../../hooks/localization/useLanguage';
 import { useAppNavigation } from '../../routes/appRoutes';
-import { useAdapters, usePaintState } from '../../store/services';
+import { useAdapters } from '../../store/services';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface PaintHeaderProps {
@@ -35,11 +37,12 @@ export function PaintHeader({ paint, isOverHero }: PaintHeaderProps): ReactNode 
   const isFocused = useIsFocused();
   const dispatchEdit = useDispatchEdit();
   const openCustomPaintEditor = useOpenCustomPaintEditor();
-  const { favorite } = usePaintState(paint.id);
+  const getOwnership = useGetOwnership();
+  const { favorite } = useGroupState(paint);
 
   function toggleFavorite(): void {
     haptics.playLightImpact();
-    void dispatchEdit({ type: 'setPaintsFavorite', paintIds: [paint.id], favorite: !favorite });
+    void dispatchEdit(planFavoriteEdits(getOwnership(), [paint], !favorite));
   }
 
   return (

@@ -57,7 +57,7 @@ export function LastScan({ barcode, paints, onChoosePaint, onLink }: LastScanPro
   }
   return (
     <>
-      <OwnershipVerdict scannedPaint={firstPaint} />
+      <OwnershipVerdict paint={firstPaint} />
       <Button variant="text" size="medium" label={t('scan.wrongPaint')} onPress={onLink} />
     </>
   );

@@ -10,13 +10,10 @@ import { joinMetadata } from '../../components/joinMetadata';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
 import { PaintRow } from '../../components/paint/PaintRow';
 import { IconTile, RowGroup, Text, useAnnouncement } from '../../components/primitives';
-import { findOwnedVariant } from '../../domain/barcode/scanOutcome';
 import type { Paint } from '../../domain/catalog/paint';
 import { getPaintName } from '../../domain/catalog/paintNames';
-import { useCatalog } from '../../hooks/catalog/useCatalog';
-import { useStashIndex } from '../../hooks/inventory/useStashIndex';
+import { useGroupState } from '../../hooks/inventory/useOwnership';
 import { useLanguage } from '../../hooks/localization/useLanguage';
-import { useInventoryStore, usePaintState } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 
 const ICON_TILE_BY_VERDICT = {
@@ -25,23 +22,17 @@ const ICON_TILE_BY_VERDICT = {
   notOwned: { icon: CircleDashed, tone: 'neutral' },
 } as const;
 
-/** Answers whether the user should buy scannedPaint. */
-export function OwnershipVerdict({ scannedPaint }: { scannedPaint: Paint }): ReactNode {
+/** Answers whether the user should buy paint. */
+export function OwnershipVerdict({ paint }: { paint: Paint }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const catalog = useCatalog();
-  const { isOnToBuy } = useStashIndex();
-  const paint = useInventoryStore(
-    state => findOwnedVariant(scannedPaint, catalog, state.inventory) ?? scannedPaint,
-  );
-  const { owned, isLowStock, quantity, storageLocation } = usePaintState(paint.id);
+  const { owned, toBuy, isLowStock, quantity, storageLocation } = useGroupState(paint);
   const ownedVerdict = isLowStock ? 'low' : 'owned';
   const verdict = owned ? ownedVerdict : 'notOwned';
   const details = joinMetadata([
     owned && t('scan.ownedQuantity', { quantity }),
-    paint !== scannedPaint && t('scan.otherVariant'),
     owned && storageLocation,
-    isOnToBuy(paint) && t('scan.onToBuy'),
+    toBuy && t('scan.onToBuy'),
   ]);
   const verdictText = t(`scan.verdict.${verdict}`);
   useAnnouncement(joinMetadata([getPaintName(paint, language), verdictText]));

@@ -8,7 +8,7 @@ import { OwnedToggle } from '../../components/paint/PaintToggles';
 import { Text, useAnnouncement } from '../../components/primitives';
 import { QuantityStepper } from '../../components/stock/QuantityStepper';
 import { getPaintName } from '../../domain/catalog/paintNames';
-import { usePaintActions } from '../../hooks/inventory/usePaintActions';
+import { useGroupState } from '../../hooks/inventory/useOwnership';
 import { useLanguage } from '../../hooks/localization/useLanguage';
 
 const COLOR_BY_OUTCOME = {
@@ -25,7 +25,7 @@ export function ScannedPaintRow({
 }: ScannedPaint & { isNewest: boolean }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { owned, setOwned } = usePaintActions(paint);
+  const { owned } = useGroupState(paint);
   const currentOutcome = owned ? outcome : 'removed';
   const outcomeText = t(`scan.outcome.${currentOutcome}`);
   useAnnouncement(
@@ -41,11 +41,7 @@ export function ScannedPaintRow({
         </Text>
       }
       trailing={
-        owned ? (
-          <QuantityStepper paint={paint} onRemove={() => setOwned(false)} />
-        ) : (
-          <OwnedToggle paint={paint} />
-        )
+        owned ? <QuantityStepper paint={paint} canEmptyStock /> : <OwnedToggle paint={paint} />
       }
     />
   );

@@ -2,13 +2,10 @@ import { uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 
 import { findPaintsByBarcode } from '../../domain/barcode/barcode';
-import {
-  findOwnedVariant,
-  getScanOutcome,
-  type ScanOutcome,
-} from '../../domain/barcode/scanOutcome';
+import { getScanOutcome, type ScanOutcome } from '../../domain/barcode/scanOutcome';
 import type { Paint } from '../../domain/catalog/paint';
-import { getPaintState } from '../../domain/inventory/paintState';
+import { selectOwnership } from '../../domain/ownership/ownership';
+import { planPurchaseEdits } from '../../domain/ownership/ownershipEdits';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useGetPaint } from '../../hooks/catalog/usePaints';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
@@ -41,14 +38,15 @@ export function useScanSession(mode: ScanMode): ScanSession {
   const [lastScan, setLastScan] = useState<ScanSession['lastScan']>(null);
   const [scannedPaints, setScannedPaints] = useState<ScannedPaint[]>([]);
 
-  async function addToStash(scannedPaint: Paint): Promise<void> {
-    const paint = findOwnedVariant(scannedPaint, catalog, inventory) ?? scannedPaint;
-    const outcome = getScanOutcome(getPaintState(inventory, paint.id));
+  async function addToStash(paint: Paint): Promise<void> {
+    const ownership = selectOwnership(catalog, inventory);
+    const outcome = getScanOutcome(ownership.getGroupState(paint));
     const isOwned =
-      outcome === 'alreadyOwned' ||
-      (await dispatchEdit({ type: 'setPaintsOwned', paintIds: [paint.id], owned: true }));
+      outcome === 'alreadyOwned' || (await dispatchEdit(planPurchaseEdits(ownership, [paint])));
     if (!isOwned) return;
-    setScannedPaints(previous => uniqBy([{ paint, outcome }, ...previous], item => item.paint.id));
+    setScannedPaints(previous =>
+      uniqBy([{ paint, outcome }, ...previous], item => item.paint.variantGroupId),
+    );
   }
 
   function choosePaint(barcode: string, paint: Paint): void {

@@ -72,6 +72,8 @@ export const catalog = {
     markToBuy: 'Kaufen',
     markedOwned_one: '{{count, number}} Farbe in den Bestand aufgenommen',
     markedOwned_other: '{{count, number}} Farben in den Bestand aufgenommen',
+    leftToBuy_one: '{{count, number}} von der Einkaufsliste entfernt',
+    leftToBuy_other: '{{count, number}} von der Einkaufsliste entfernt',
     markedToBuy_one: '{{count, number}} Farbe auf die Einkaufsliste gesetzt',
     markedToBuy_other: '{{count, number}} Farben auf die Einkaufsliste gesetzt',
   },
@@ -123,8 +125,7 @@ export const catalog = {
     noColor:
       'Dieses Produkt ist farblos oder sein Farbton ist unbekannt. Die Farbwerkzeuge lassen es daher aus.',
     replacement: 'Ersetzt durch',
-    variants: 'Andere Größen und Ausgaben',
-    variantOwned: 'Du hast diese Farbe in anderer Größe oder Ausgabe',
+    sizes: 'Größen',
     details: 'Details',
     screenColor: 'Bildschirmfarbe',
     otherCodes: 'Weitere Nummern',

@@ -55,6 +55,5 @@ export const scan = {
     notOwned: 'Nicht in deinem Bestand',
   },
   ownedQuantity: '{{quantity, number}} im Bestand',
-  otherVariant: 'Andere Größe oder Ausgabe',
   onToBuy: 'Auf deiner Einkaufsliste',
 };

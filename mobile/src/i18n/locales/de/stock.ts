@@ -1,6 +1,7 @@
 export const stock = {
   title: 'Dein Vorrat',
   quantity: 'Menge',
+  otherSize: 'Andere Größe',
   increase: 'Menge erhöhen: {{name}}',
   decrease: 'Menge verringern: {{name}}',
   runningLow: 'Fast leer',

@@ -49,6 +49,5 @@ export const scan = {
     notOwned: 'Not in your stash',
   },
   ownedQuantity: '{{quantity, number}} in your stash',
-  otherVariant: 'Another size or release',
   onToBuy: 'On your To-buy list',
 };

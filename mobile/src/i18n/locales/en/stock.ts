@@ -1,6 +1,7 @@
 export const stock = {
   title: 'Your stock',
   quantity: 'Quantity',
+  otherSize: 'Other size',
   increase: 'One more {{name}}',
   decrease: 'One fewer {{name}}',
   runningLow: 'Running low',

@@ -56,6 +56,5 @@ export const scan = {
     notOwned: 'No está en tu inventario',
   },
   ownedQuantity: '{{quantity, number}} en tu inventario',
-  otherVariant: 'Otro tamaño o edición',
   onToBuy: 'En tu lista «Por comprar»',
 };

@@ -1,6 +1,7 @@
 export const stock = {
   title: 'Tus existencias',
   quantity: 'Cantidad',
+  otherSize: 'Otro tamaño',
   increase: 'Aumentar cantidad: {{name}}',
   decrease: 'Reducir cantidad: {{name}}',
   runningLow: 'Queda poca',

@@ -56,6 +56,5 @@ export const scan = {
     notOwned: 'Pas dans votre stock',
   },
   ownedQuantity: '{{quantity, number}} en stock',
-  otherVariant: 'Autre format ou édition',
   onToBuy: 'Dans votre liste « À acheter »',
 };

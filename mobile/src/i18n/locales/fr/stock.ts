@@ -1,6 +1,7 @@
 export const stock = {
   title: 'Votre réserve',
   quantity: 'Quantité',
+  otherSize: 'Autre contenance',
   increase: 'Augmenter la quantité : {{name}}',
   decrease: 'Diminuer la quantité : {{name}}',
   runningLow: 'Presque vide',

@@ -67,6 +67,7 @@ export const catalog = {
     markOwned: '所持',
     markToBuy: '買う',
     markedOwned_other: '{{count, number}}色を手持ちに追加しました',
+    leftToBuy_other: '{{count, number}}件を買い物リストから削除',
     markedToBuy_other: '{{count, number}}色を買い物リストに追加しました',
   },
   search: {
@@ -114,8 +115,7 @@ export const catalog = {
     volume: '{{volumeMl, number}} ml',
     noColor: 'この塗料は無色か色が不明のため、色のツールでは対象外です。',
     replacement: '後継品',
-    variants: 'ほかの容量・バージョン',
-    variantOwned: '別の容量・バージョンを持っています',
+    sizes: '容量',
     details: '詳細',
     screenColor: '画面上の色',
     otherCodes: 'ほかの品番',

@@ -54,6 +54,5 @@ export const scan = {
     notOwned: '手持ちにありません',
   },
   ownedQuantity: '手持ちに{{quantity, number}}本',
-  otherVariant: '別の容量・バージョン',
   onToBuy: '買い物リストにあります',
 };

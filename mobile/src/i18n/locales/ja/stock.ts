@@ -1,6 +1,7 @@
 export const stock = {
   title: '在庫',
   quantity: '数量',
+  otherSize: 'その他の容量',
   increase: '{{name}}を1つ増やす',
   decrease: '{{name}}を1つ減らす',
   runningLow: '残りわずか',

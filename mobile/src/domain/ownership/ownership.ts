@@ -1,0 +1,83 @@
+import { compact, sumBy, uniq } from 'es-toolkit';
+
+import type { Catalog } from '../catalog/catalog';
+import type { Paint } from '../catalog/paint';
+import type { Inventory } from '../inventory/inventory';
+import { DEFAULT_PAINT_STATE, type PaintState } from '../inventory/paintState';
+import { memoizeByReferencePair } from '../memoizeByReference';
+
+export type PaintKey = Pick<Paint, 'id' | 'variantGroupId'>;
+
+/** The stored state of one size or release. */
+export interface VariantState extends PaintState {
+  paintId: string;
+}
+
+/** The states of all sizes and releases of a paint, combined. */
+export interface GroupState {
+  owned: boolean;
+  toBuy: boolean;
+  favorite: boolean;
+  /** 0 unless owned is true. */
+  quantity: number;
+  isLowStock: boolean;
+  /** The locations of the owned variants, separated by commas. */
+  storageLocation: string | null;
+}
+
+/** Each function gives the same answer for every variant of a group. */
+export interface Ownership {
+  isOwned(paint: PaintKey): boolean;
+  isOnToBuy(paint: PaintKey): boolean;
+  isFavorite(paint: PaintKey): boolean;
+  getGroupState(paint: PaintKey): GroupState;
+  /** The state of paint itself comes first. For edits, and for the stock of each size. */
+  getVariantStates(paint: PaintKey): VariantState[];
+}
+
+function combineStates(states: readonly PaintState[]): GroupState {
+  const ownedStates = states.filter(state => state.owned);
+  const locations = uniq(compact(ownedStates.map(state => state.storageLocation)));
+  return {
+    owned: ownedStates.length > 0,
+    toBuy: states.some(state => state.toBuy),
+    favorite: states.some(state => state.favorite),
+    quantity: sumBy(ownedStates, state => state.quantity),
+    isLowStock: ownedStates.some(state => state.isLowStock),
+    storageLocation: locations.join(', ') || null,
+  };
+}
+
+function createOwnership(catalog: Catalog, paintStates: Inventory['paintStates']): Ownership {
+  function hasFlag(paint: PaintKey, flagName: 'owned' | 'toBuy' | 'favorite'): boolean {
+    return (
+      paintStates[paint.id]?.[flagName] ||
+      catalog.getVariantIds(paint.variantGroupId).some(id => paintStates[id]?.[flagName])
+    );
+  }
+
+  function getVariantStates(paint: PaintKey): VariantState[] {
+    const otherIds = catalog.getVariantIds(paint.variantGroupId).filter(id => id !== paint.id);
+    return [paint.id]
+      .concat(otherIds)
+      .map(paintId => ({ ...(paintStates[paintId] ?? DEFAULT_PAINT_STATE), paintId }));
+  }
+
+  return {
+    isOwned: paint => hasFlag(paint, 'owned'),
+    isOnToBuy: paint => hasFlag(paint, 'toBuy'),
+    isFavorite: paint => hasFlag(paint, 'favorite'),
+    getGroupState: paint => combineStates(getVariantStates(paint)),
+    getVariantStates,
+  };
+}
+
+const getCachedOwnership = memoizeByReferencePair(createOwnership);
+
+/**
+ * The one way to read what the user owns, wants or favors. States are stored by paint id and
+ * combined on each read, because the variant groups change with the catalog.
+ */
+export function selectOwnership(catalog: Catalog, inventory: Inventory): Ownership {
+  return getCachedOwnership(catalog, inventory.paintStates);
+}
