@@ -8,6 +8,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { PaintTile } from '../../components/paint/PaintTile';
 import { PaletteThumbnail } from '../../components/paint/PaletteStrip';
 import { IconTile, ListRow, RowGroup, Section, useTextScale } from '../../components/primitives';
+import { useIsCollectionLoading } from '../../components/sync/useIsCollectionLoading';
 import type { Paint, PaintType } from '../../domain/catalog/paint';
 import { getFavoritePaintIds } from '../../domain/inventory/selectors';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
@@ -66,6 +67,7 @@ function FavoriteTypeRow({ type }: { type: PaintType }): ReactNode {
 
 export function Favorites(): ReactNode {
   const { t } = useTranslation();
+  const isLoading = useIsCollectionLoading();
   const catalog = useCatalog();
   const paints = usePaints(
     useInventoryStore(useShallow(state => getFavoritePaintIds(state.inventory))),
@@ -74,6 +76,7 @@ export function Favorites(): ReactNode {
   const types = uniq(typeIds.flatMap(typeId => catalog.getType(typeId) ?? []));
 
   if (paints.length === 0 && types.length === 0) {
+    if (isLoading) return null;
     return (
       <RowGroup>
         <ListRow

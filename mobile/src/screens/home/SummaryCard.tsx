@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { StashEmptyState } from '../../components/paint/StashEmptyState';
 import { Card, CountTiles, useIsWideLayout } from '../../components/primitives';
+import { useIsCollectionLoading } from '../../components/sync/useIsCollectionLoading';
 import { getLists } from '../../domain/inventory/selectors';
 import { useStashPaints, useToBuyPaints } from '../../hooks/catalog/usePaints';
 import { useFormatters } from '../../hooks/localization/useFormatters';
@@ -31,21 +32,24 @@ export function SummaryCard(): ReactNode {
   const isStashEmpty = stashCount === 0;
   const toBuyCount = useToBuyPaints().length;
   const listCount = useInventoryStore(state => getLists(state.inventory).length);
+  const isLoading = useIsCollectionLoading();
+  const formatCount = (count: number): string =>
+    isLoading && count === 0 ? '–' : formatNumber(count);
 
   const tiles = [
     {
       label: t('lists.stash'),
-      value: formatNumber(stashCount),
+      value: formatCount(stashCount),
       onPress: () => navigation.navigate('PaintList', { source: { kind: 'stash' } }),
     },
     {
       label: t('lists.toBuy'),
-      value: formatNumber(toBuyCount),
+      value: formatCount(toBuyCount),
       onPress: () => navigation.navigate('PaintList', { source: { kind: 'toBuy' } }),
     },
     {
       label: t('lists.title'),
-      value: formatNumber(listCount),
+      value: formatCount(listCount),
       onPress: () =>
         navigation.popTo('Tabs', { screen: 'ListsTab', params: { screen: 'Lists', pop: true } }),
     },

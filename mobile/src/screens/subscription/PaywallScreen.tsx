@@ -3,6 +3,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { ProductOptions } from './ProductOptions';
 import { PurchaseControls } from './PurchaseControls';
@@ -15,6 +16,9 @@ import { useEntitlementSummary } from '../../hooks/account/useEntitlementSummary
 import type { ScreenProps } from '../../routes/appRoutes';
 import { useAccountServices, usePurchaseStore } from '../../store/services';
 
+/** In a shorter window the benefits would push the prices out of view, so they follow them. */
+const MIN_TALL_WINDOW_HEIGHT = 800;
+
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
   const {
@@ -25,6 +29,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
   const firstProductId = usePurchaseStore(state => state.products?.[0]?.id);
   const { loadProducts } = useAccountServices().purchase;
   const [chosenProductId, setChosenProductId] = useState<string>();
+  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const productId = chosenProductId ?? firstProductId;
 
   useEffect(() => void loadProducts(), [loadProducts]);
@@ -36,6 +41,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
   }, [navigation, status, t]);
 
   if (isRenewalUnconfirmed) return <RenewalCheck />;
+  const productOptions = <ProductOptions selectedId={productId} onSelect={setChosenProductId} />;
   return (
     <IntroLayout
       isFooterDocked
@@ -50,6 +56,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
           fraction={1 - trialDaysLeft / TRIAL_LENGTH_DAYS}
         />
       )}
+      {!isWindowTall && productOptions}
       <BenefitList
         benefits={[
           { icon: SwatchBook, label: t('subscription.benefits.stash') },
@@ -57,7 +64,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
           { icon: Cloud, label: t('subscription.benefits.copy') },
         ]}
       />
-      <ProductOptions selectedId={productId} onSelect={setChosenProductId} />
+      {isWindowTall && productOptions}
       <Text variant="metadata" color="tertiaryText">
         {t('subscription.renewalNote')} {t('subscription.readOnlyNote')}
       </Text>
