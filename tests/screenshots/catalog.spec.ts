@@ -34,6 +34,8 @@ test('browsing', async ({ app }) => {
   await app.getField('Filter brands').fill('tam');
   await app.getButton(/^Tamiya/).click();
   await app.saveScreenshots('catalog/brand');
+  await app.getButton(/^Show all \d+ types/).click();
+  await app.saveScreenshots('catalog/brand-all-types');
   await app.getButton(/^Acrylics/).click();
   await app.saveScreenshots('catalog/type-list');
 

@@ -22,3 +22,15 @@ it.each([
 
   expect(describePaint(paint, key => key)).toEqual(['Tamiya', ...expectedParts]);
 });
+
+it('names a redundant type if only the type distinguishes the paint', () => {
+  const paint = buildPaint({ attributeKeys: ['binder.acrylic'], qualifier: 'type' });
+
+  expect(describePaint(paint, key => key)).toEqual(['Tamiya', 'Acrylics']);
+});
+
+it('omits a use that the name of the type states', () => {
+  const paint = buildPaint({ type: buildType({ name: 'Aircraft Spray' }), attributeKeys: ['use.spray'] });
+
+  expect(describePaint(paint, () => 'Spray')).toEqual(['Tamiya', 'Aircraft Spray']);
+});

@@ -11,7 +11,7 @@ function getAttributeKeys({ attributeKeys }: Paint, group: string): string[] {
 function isTypeNameRedundant(typeName: string, attributeKeys: readonly string[]): boolean {
   const terms = ['paint', ...attributeKeys.map(key => key.slice(key.indexOf('.') + 1))];
   const words = typeName.toLowerCase().split(' ');
-  return words.every(word => terms.some(term => word.startsWith(term)));
+  return words.every(word => terms.some(term => [term, `${term}s`, `${term}es`].includes(word)));
 }
 
 /**
@@ -23,12 +23,13 @@ export function describePaint(paint: Paint, getLabel: GetAttributeLabel): string
   const useKeys = getAttributeKeys(paint, 'use');
   const binderKeys = getAttributeKeys(paint, 'binder');
   const finishKeys = [...getAttributeKeys(paint, 'effect'), ...getAttributeKeys(paint, 'finish')];
-  const hasTypeName = type !== null && !isTypeNameRedundant(type.name, [...useKeys, ...binderKeys]);
+  const isRedundant = isTypeNameRedundant(type?.name ?? '', [...useKeys, ...binderKeys]);
+  const typeName = isRedundant && qualifier !== 'type' ? undefined : type?.name;
   const hasFinish = useKeys.length === 0 || qualifier === 'finish';
   return [
     brand.name,
-    ...useKeys.map(getLabel),
-    ...(hasTypeName ? [type.name] : binderKeys.map(getLabel)),
+    ...useKeys.map(getLabel).filter(label => !typeName?.includes(label)),
+    ...(typeName ? [typeName] : binderKeys.map(getLabel)),
     ...(hasFinish ? finishKeys.slice(0, 1).map(getLabel) : []),
   ];
 }

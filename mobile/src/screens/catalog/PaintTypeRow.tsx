@@ -1,9 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinMetadata } from '../../components/joinMetadata';
 import { PaletteThumbnail } from '../../components/paint/PaletteStrip';
-import { Badge, ListRow } from '../../components/primitives';
+import { ListRow } from '../../components/primitives';
 import type { PaintType } from '../../domain/catalog/paint';
 import { usePaintsOfType } from '../../hooks/catalog/usePaintsOfType';
 import { useOwnedCount } from '../../hooks/inventory/useOwnedCount';
@@ -19,7 +18,6 @@ export const PaintTypeRow = memo(function PaintTypeRow({ type }: { type: PaintTy
   const navigation = useAppNavigation();
   const paints = usePaintsOfType(type.id);
   const ownedCount = useOwnedCount(paints);
-  const codePrefixes = joinMetadata(type.codePrefixes.map(formatCodePrefix));
   return (
     <ListRow
       label={type.name}
@@ -29,7 +27,7 @@ export const PaintTypeRow = memo(function PaintTypeRow({ type }: { type: PaintTy
           : t('common.paintCount', { count: paints.length })
       }
       leading={<PaletteThumbnail paints={paints} />}
-      accessory={codePrefixes !== '' && <Badge label={codePrefixes} />}
+      value={type.codePrefixes.map(formatCodePrefix).join(', ')}
       onPress={() => navigation.navigate('PaintType', { typeId: type.id })}
     />
   );

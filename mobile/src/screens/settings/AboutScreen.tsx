@@ -6,16 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DiagnosticsGroup } from './DiagnosticsGroup';
 import appIcon from '../../../assets/icon.png';
-import { joinMetadata } from '../../components/joinMetadata';
-import {
-  Header,
-  Icon,
-  ListRow,
-  Screen,
-  ScrollContent,
-  SettingsGroup,
-  Text,
-} from '../../components/primitives';
+import { Header, Icon, ListRow, Screen, ScrollContent, SettingsGroup, Text } from '../../components/primitives';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useOpenUrl } from '../../hooks/device/useOpenUrl';
 import { useAdapters, useServices } from '../../store/services';
@@ -75,7 +66,7 @@ export function AboutScreen(): ReactNode {
             <LinkRow
               key={repository}
               label={repository}
-              description={joinMetadata([t(descriptionKey), copyright])}
+              description={[t(descriptionKey), copyright].filter(Boolean).join('\n')}
               url={`https://github.com/${repository}`}
             />
           ))}
