@@ -30,7 +30,10 @@ it('names a redundant type if only the type distinguishes the paint', () => {
 });
 
 it('omits a use that the name of the type states', () => {
-  const paint = buildPaint({ type: buildType({ name: 'Aircraft Spray' }), attributeKeys: ['use.spray'] });
+  const paint = buildPaint({
+    type: buildType({ name: 'Aircraft Spray' }),
+    attributeKeys: ['use.spray'],
+  });
 
   expect(describePaint(paint, () => 'Spray')).toEqual(['Tamiya', 'Aircraft Spray']);
 });

@@ -6,7 +6,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { DiagnosticsGroup } from './DiagnosticsGroup';
 import appIcon from '../../../assets/icon.png';
-import { Header, Icon, ListRow, Screen, ScrollContent, SettingsGroup, Text } from '../../components/primitives';
+import {
+  Header,
+  Icon,
+  ListRow,
+  Screen,
+  ScrollContent,
+  SettingsGroup,
+  Text,
+} from '../../components/primitives';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useOpenUrl } from '../../hooks/device/useOpenUrl';
 import { useAdapters, useServices } from '../../store/services';
