@@ -70,8 +70,11 @@ test('search', async ({ app }) => {
   await app.getButton('Do I have…?').click();
   await app.saveScreenshots('search/intro');
   for (const [name, query, expectedText] of [
-    ['in-stash', 'dark yellow', /^Yes/],
-    ['not-in-stash', 'xf-82', /not in your stash/],
+    ['in-stash', '70.950', 'In your stash'],
+    ['not-in-stash', 'xf-82', 'Not in your stash'],
+    ['several-paints', 'xf-1', /^You own/],
+    ['no-answer', 'dark yellow', 'Can’t find your paint?'],
+    ['brand', 'gunze', /^Brand/],
     ['corrected', 'dunkelgleb', /^No exact match/],
     ['no-results', 'akan 73001', 'No paint found'],
   ]) {

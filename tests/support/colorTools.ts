@@ -4,7 +4,8 @@ import type { TinletApp } from './TinletApp';
 export async function openPaint(app: TinletApp, query: string, title: RegExp) {
   await app.getButton('Do I have…?').click();
   await app.page.getByRole('searchbox').fill(query);
-  await app.getButton(title).first().click();
+  const answerCard = app.getButton(/^(In|Not in) your stash/);
+  await app.getButton(title).or(answerCard).first().click();
 }
 
 /** Chooses a drawn photo of three-tone camouflage, whose center is dark yellow. */

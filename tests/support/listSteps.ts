@@ -10,7 +10,12 @@ export async function togglePaints(app: TinletApp, toggle: 'Owned' | 'To-buy', c
   await app.getButton('Do I have…?').click();
   for (const code of codes) {
     await app.getField('Do I have…?').fill(`tamiya ${code}`);
-    await getCheckbox(app, `${toggle}: ${code} `).first().click();
+    await app
+      .getButton(new RegExp(`${code} `))
+      .first()
+      .waitFor();
+    const answerToggle = getCheckbox(app, toggle === 'Owned' ? /^I own this$/ : /^To-buy$/);
+    await getCheckbox(app, `${toggle}: ${code} `).or(answerToggle).first().click();
   }
   await app.getButton('Back').click();
 }

@@ -1,13 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PaintMetadata, type PaintMetadataProps } from './PaintMetadata';
+import { PaintTitle } from './PaintTitle';
 import { Swatch } from './Swatch';
-import { getPaintName } from '../../domain/catalog/paintNames';
-import { useLanguage } from '../../hooks/localization/useLanguage';
 import { spacing } from '../../theme/tokens.generated';
-import { AccessoryLayout, Icon, SelectionMark, Text, Touchable } from '../primitives';
+import { AccessoryLayout, Icon, SelectionMark, Touchable } from '../primitives';
 
 export interface PaintRowLayoutProps extends PaintMetadataProps {
   /** Defaults to the paint's swatch. */
@@ -40,17 +39,12 @@ export function PaintRowLayout({
   onPress,
   onLongPress,
 }: PaintRowLayoutProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const name = getPaintName(paint, useLanguage());
   const mainStyle = [styles.main, Boolean(trailing) && styles.mainBeforeControls];
   const content = (
     <>
       {leading ?? <Swatch paint={paint} />}
       <AccessoryLayout accessory={accessory}>
-        <Text numberOfLines={Math.ceil(fontScale) + 1}>
-          {paint.code !== null && <Text variant="bodyStrong">{paint.code}</Text>}
-          {paint.code === null ? name : ` ${name}`}
-        </Text>
+        <PaintTitle paint={paint} />
         <PaintMetadata paint={paint} note={note} warning={warning} />
         {footer}
       </AccessoryLayout>

@@ -4,22 +4,20 @@ import { queryPaints, removeRedundantCorrections } from './queryPaints';
 import type { IndexedCatalog } from './searchIndex';
 import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';
-import { memoizeByReference } from '../memoizeByReference';
+import { memoizeByReferencePair } from '../memoizeByReference';
 import { splitWords } from '../paintText/normalize';
 
 /** Splits paints into catalog indexes and the rest, once for all keystrokes of a search. */
-const createPaintSplitter = memoizeByReference((catalog: Catalog) =>
-  memoizeByReference((paints: readonly Paint[]) => {
-    const scope: number[] = [];
-    const otherPaints: Paint[] = [];
-    for (const paint of paints) {
-      const paintIndex = catalog.getPaintIndex(paint.id);
-      if (paintIndex === undefined) otherPaints.push(paint);
-      else scope.push(paintIndex);
-    }
-    return { scope, otherPaints };
-  }),
-);
+const splitPaints = memoizeByReferencePair((catalog: Catalog, paints: readonly Paint[]) => {
+  const scope: number[] = [];
+  const otherPaints: Paint[] = [];
+  for (const paint of paints) {
+    const paintIndex = catalog.getPaintIndex(paint.id);
+    if (paintIndex === undefined) otherPaints.push(paint);
+    else scope.push(paintIndex);
+  }
+  return { scope, otherPaints };
+});
 
 function findMatchingPaints(
   paints: readonly Paint[],
@@ -29,7 +27,7 @@ function findMatchingPaints(
   if (!indexedCatalog) return queryPaints(paints, query).paintIndexes.map(index => paints[index]!);
 
   const { catalog, index } = indexedCatalog;
-  const { scope, otherPaints } = createPaintSplitter(catalog)(paints);
+  const { scope, otherPaints } = splitPaints(catalog, paints);
   const exactPaints = identifyPaints(indexedCatalog, query, otherPaints).paints;
   const corrections = exactPaints.length > 0 ? 'none' : 'words';
   const [catalogMatches, otherMatches] = removeRedundantCorrections(

@@ -28,7 +28,7 @@ describe('exactPaints', () => {
     ['H1 White', 'h11', ['h1']],
     ['agrax earthshade', 'agrax-gloss', ['agrax']],
     ['C1 White', 'c1', ['c1']],
-    ['gunze 12', 'h12', ['c12', 'h12']],
+    ['gunze 12', 'h12', ['h12', 'c12']],
     ['5055171601148', 'hu33', ['hu21']],
   ])('for %s does not depend on owning %s', (query, ownedId, expectedIds) => {
     expect(getIds(runSearch(query, { ownedIds: [ownedId] }).exactPaints)).toEqual(expectedIds);

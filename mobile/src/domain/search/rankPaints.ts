@@ -82,9 +82,11 @@ export function rankPaints(
   // A bucket sort: a comparison sort of the 15,000 matches of one letter would take too long.
   const indexesByRelevance = new Map<number, number[]>();
   let exactCodeCount = 0;
+  const firstScores = wordScores[0]!;
   const candidateIndexes = scope ?? findCandidateIndexes(wordScores);
   for (let offset = 0; offset < candidateIndexes.length; offset++) {
     const paintIndex = candidateIndexes[offset]!;
+    if (firstScores[paintIndex] === 0) continue;
     const relevance = getRelevance(index, wordScores, paintIndex);
     if (relevance === 0) continue;
     const bucket = indexesByRelevance.get(relevance);

@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+
 import { findPartialMatches } from './findPartialMatches';
 import { identifyPaints } from './identifyPaints';
 import { queryIndex } from './queryIndex';
@@ -86,8 +88,11 @@ export function searchPaints(
     conflictingPaints,
     brands,
   } = identifyPaints(indexedCatalog, query, customPaints);
-  const exactPaints = identifiedPaints.map(
-    paint => ownedVariantByIndex.get(catalog.getPaintIndex(paint.id) ?? -1) ?? paint,
+  const exactPaints = sortBy(
+    identifiedPaints.map(
+      paint => ownedVariantByIndex.get(catalog.getPaintIndex(paint.id) ?? -1) ?? paint,
+    ),
+    [paint => (isStashFirst && ownedPaints.has(paint) ? 0 : 1)],
   );
   const [catalogMatches, customMatches] = findMatches(
     index,

@@ -1,18 +1,25 @@
-import Check from 'lucide-react-native/icons/check';
+import { difference } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import SpellCheck from 'lucide-react-native/icons/spell-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { AnswerCard, MAX_ANSWER_PAINT_COUNT } from './AnswerCard';
+import { BrandLinks } from './BrandLinks';
 import { PaintList } from '../../components/paint/PaintList';
-import { Button, EmptyState, InlineMessage, SkeletonRows, Text } from '../../components/primitives';
+import {
+  Button,
+  EmptyState,
+  InlineMessage,
+  SectionHeader,
+  SkeletonRows,
+  Text,
+} from '../../components/primitives';
 import type { SearchResult } from '../../domain/search/searchPaints';
 import { useOpenCustomPaintEditor } from '../../hooks/catalog/useOpenCustomPaintEditor';
 import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
-import { useOwnedCount } from '../../hooks/inventory/useOwnedCount';
-import { spacing } from '../../theme/tokens.generated';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface SearchResultsProps {
   query: string;
@@ -24,27 +31,6 @@ interface SearchResultsProps {
   onResetFilter: (() => void) | undefined;
 }
 
-function OwnershipNotice({ result }: { result: SearchResult }): ReactNode {
-  const { t } = useTranslation();
-  const count = useOwnedCount(result.exactPaints);
-  if (result.exactPaints.length === 0) return null;
-  return count > 0 ? (
-    <InlineMessage
-      tone="success"
-      icon={Check}
-      title={t('catalog.search.inStash', { count })}
-      style={styles.message}
-    />
-  ) : (
-    <InlineMessage
-      tone="neutral"
-      icon={SearchX}
-      title={t('catalog.search.notInStash')}
-      style={styles.message}
-    />
-  );
-}
-
 export function SearchResults({
   query,
   result,
@@ -54,10 +40,14 @@ export function SearchResults({
   onResetFilter,
 }: SearchResultsProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const openCustomPaintEditor = useOpenCustomPaintEditor();
   if (result === null) return <SkeletonRows />;
 
-  const hasResults = result.paints.length > 0;
+  // In selection mode the identified paints are rows, so that they can be selected too.
+  const answerPaints = isStashFirst && selection.selectedIds === null ? result.exactPaints : [];
+  const paints = difference(result.paints, answerPaints.slice(0, MAX_ANSWER_PAINT_COUNT));
+  const hasResults = paints.length > 0 || answerPaints.length > 0;
   const customPaintAction = {
     label: t('catalog.search.addCustomPaint'),
     onPress: () => openCustomPaintEditor({ query }),
@@ -72,7 +62,17 @@ export function SearchResults({
           style={styles.message}
         />
       )}
-      {isStashFirst && !result.isCorrected && <OwnershipNotice result={result} />}
+      {result.brands.length > 0 && (
+        <View style={styles.cardArea}>
+          <BrandLinks brands={result.brands} />
+        </View>
+      )}
+      {answerPaints.length > 0 && (
+        <View style={styles.cardArea}>
+          <AnswerCard paints={answerPaints} />
+          {paints.length > 0 && <SectionHeader title={t('catalog.search.otherResults')} />}
+        </View>
+      )}
     </>
   );
   const footer = (
@@ -102,18 +102,24 @@ export function SearchResults({
 
   return (
     <PaintList
-      paints={result.paints}
+      paints={paints}
       scrollResetKey={query}
       selection={selection}
       ListHeaderComponent={hasResults ? header : null}
       ListFooterComponent={hasResults ? footer : null}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={hasResults ? null : emptyState}
       onEndReached={onLoadMore}
     />
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  cardArea: {
+    gap: spacing.lg,
+    padding: spacing.lg,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.background,
+  },
   message: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
   footer: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
-});
+}));

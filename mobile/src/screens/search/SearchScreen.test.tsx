@@ -35,16 +35,58 @@ function getResultCodes() {
     .map(toggle => toggle.props.accessibilityLabel.split(' ')[1]);
 }
 
-it('answers yes for a paint in the stash', async () => {
-  await searchFromHome('brown', ['brown']);
+it('names an owned paint and its stock', async () => {
+  await searchFromHome('flat brown', ['brown']);
 
-  expect(screen.getByText('Yes, 1 match is in your stash')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^In your stash/ })).toHaveTextContent(
+    /XF-10 Flat brown.*1 in your stash/,
+  );
 });
 
 it('answers no for XF-1 when only XF-10 is owned', async () => {
   await searchFromHome('xf1', ['brown']);
 
-  expect(screen.getByText('No, it’s not in your stash')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Not in your stash/ })).toHaveTextContent(
+    /XF-1 Flat black/,
+  );
+});
+
+it('answers yes when the filter excludes owned paints', async () => {
+  await searchFromHome('XF-1', ['black']);
+
+  await pressControl('Filters');
+  await pressControl('Not owned', 'radio');
+  await pressControl('Done');
+
+  expect(screen.getByText('In your stash')).toBeOnTheScreen();
+});
+
+it('counts the owned paints when the query identifies several', async () => {
+  await searchFromHome('XF-1/XF-10', ['brown']);
+
+  expect(screen.getByText('You own 1 of 2 matches')).toBeOnTheScreen();
+});
+
+it('gives no answer when the query identifies no paint', async () => {
+  await searchFromHome('flat', ['brown']);
+
+  expect(screen.queryByText(/in your stash|You own/i)).toBeNull();
+});
+
+it('changes the answer when the paint is marked as owned', async () => {
+  await searchFromHome('xf1');
+
+  await pressControl('I own this', 'checkbox');
+
+  expect(await screen.findByText('In your stash')).toBeOnTheScreen();
+});
+
+it('opens the brand that the query names', async () => {
+  await searchFromHome('tamiya');
+
+  await pressControl(/^Tamiya.*Brand/);
+
+  expect(await screen.findByRole('heading', { name: 'Tamiya' })).toBeOnTheScreen();
 });
 
 it('keeps a row at its index when it is marked as owned', async () => {
@@ -52,7 +94,7 @@ it('keeps a row at its index when it is marked as owned', async () => {
 
   await pressControl('Owned: XF-10 Flat brown', 'checkbox');
 
-  await screen.findByText('Yes, 1 match is in your stash');
+  await screen.findByRole('checkbox', { name: /^Owned: XF-10/, checked: true });
   expect(getResultCodes()).toEqual(['XF-1', 'XF-10']);
 });
 
