@@ -49,6 +49,22 @@ const MISSING_ON_HERMES = [
   ),
 ].map(restriction => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
+const HERMES_PROPERTIES = [
+  ...MISSING_ON_HERMES,
+  { property: 'localeCompare', message: 'Hermes builds a collator for each call.' },
+];
+
+const VARIANT_STATE_MESSAGE =
+  'This is the state of one size or release. Use selectOwnership, useGroupState or useListedPaints.';
+const VARIANT_STATE_PROPERTIES = ['paintStates', 'stashPaintIds', 'toBuyPaintIds'].map(
+  property => ({ property, message: VARIANT_STATE_MESSAGE }),
+);
+const VARIANT_STATE_PATTERN = {
+  regex: '/inventory/paintState$',
+  importNames: ['getPaintState'],
+  message: VARIANT_STATE_MESSAGE,
+};
+
 const ITERATOR_HELPER_SYNTAX = {
   selector:
     'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
@@ -110,11 +126,7 @@ module.exports = defineConfig([
         'error',
         { paths: APP_IMPORT_PATHS, patterns: [DEV_IMPORT_PATTERN] },
       ],
-      'no-restricted-properties': [
-        'error',
-        ...MISSING_ON_HERMES,
-        { property: 'localeCompare', message: 'Hermes builds a collator for each call.' },
-      ],
+      'no-restricted-properties': ['error', ...HERMES_PROPERTIES],
       'no-restricted-syntax': ['error', ITERATOR_HELPER_SYNTAX],
     },
   },
@@ -128,6 +140,14 @@ module.exports = defineConfig([
         RAW_CONTROL_SYNTAX,
         COLOR_LITERAL_SYNTAX,
       ],
+    },
+  },
+  {
+    files: ['mobile/src/**'],
+    ignores: ['mobile/src/domain/{inventory,ownership}/**', '**/*.test.*'],
+    rules: {
+      'no-restricted-properties': ['error', ...HERMES_PROPERTIES, ...VARIANT_STATE_PROPERTIES],
+      '@typescript-eslint/no-restricted-imports': ['error', { patterns: [VARIANT_STATE_PATTERN] }],
     },
   },
   restrictLayer(['screens'], ROOT_LAYERS),

@@ -17,6 +17,10 @@ export function buildOwnEdit(...paintIds: string[]): InventoryEdit {
   return { type: 'setPaintsOwned', paintIds, owned: true };
 }
 
+export function buildToBuyEdit(...paintIds: string[]): InventoryEdit {
+  return { type: 'setPaintsToBuy', paintIds, toBuy: true };
+}
+
 export function buildModel(overrides: Partial<Model> = {}): Model {
   return {
     ...DEFAULT_MODEL_FIELDS,

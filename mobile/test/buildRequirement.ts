@@ -1,5 +1,5 @@
 import { buildCatalog } from './buildCatalog';
-import { buildInventory, buildOwnEdit } from './buildInventory';
+import { buildInventory, buildOwnEdit, buildToBuyEdit } from './buildInventory';
 import type { Paint } from '../src/domain/catalog/paint';
 import {
   createComponent,
@@ -8,7 +8,6 @@ import {
   type RequirementComponent,
 } from '../src/domain/inventory/paintRequirement';
 import { createStashIndex, type StashIndex } from '../src/domain/models/stashIndex';
-import { selectOwnership } from '../src/domain/ownership/ownership';
 
 /** Each argument is one component: a paint, or the fields of a component. */
 export function buildRequirement(
@@ -25,15 +24,9 @@ export function buildStashIndex(
   { owned = [], toBuy = [] }: { owned?: Paint[]; toBuy?: Paint[] } = {},
 ): StashIndex {
   const catalog = buildCatalog(catalogPaints);
-  const inventory = buildInventory(buildOwnEdit(...owned.map(paint => paint.id)), {
-    type: 'setPaintsToBuy',
-    paintIds: toBuy.map(paint => paint.id),
-    toBuy: true,
-  });
-  return createStashIndex({
-    catalog,
-    getPaint: catalog.getPaint,
-    stashPaints: owned,
-    ownership: selectOwnership(catalog, inventory),
-  });
+  const inventory = buildInventory(
+    buildOwnEdit(...owned.map(paint => paint.id)),
+    buildToBuyEdit(...toBuy.map(paint => paint.id)),
+  );
+  return createStashIndex(catalog, inventory);
 }

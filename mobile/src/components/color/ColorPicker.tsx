@@ -16,6 +16,8 @@ interface ColorPickerProps {
   initialHex: string;
   /** Receives `#RRGGBB`, on every step of a drag. */
   onChange: (hex: string) => void;
+  /** Called instead of onChange when the hex field holds no color. */
+  onInvalidInput: () => void;
 }
 
 const FULL_TURN_DEGREES = 360;
@@ -70,7 +72,7 @@ function HueGradient(): ReactNode {
 }
 
 /** Picks a color by dragging. The hex field is the alternative that needs no gesture. */
-export function ColorPicker({ initialHex, onChange }: ColorPickerProps): ReactNode {
+export function ColorPicker({ initialHex, onChange, onInvalidInput }: ColorPickerProps): ReactNode {
   const { t } = useTranslation();
   // The state is HSV because a gray's hex value would lose the hue.
   const [hsv, setHsv] = useState(() => convertHexToHsv(initialHex));
@@ -86,7 +88,8 @@ export function ColorPicker({ initialHex, onChange }: ColorPickerProps): ReactNo
 
   function changeHexText(text: string): void {
     const parsedHex = parseHexInput(text);
-    if (parsedHex !== null) changeColor(convertHexToHsv(parsedHex));
+    if (parsedHex === null) onInvalidInput();
+    else changeColor(convertHexToHsv(parsedHex));
     setTypedHex(text);
   }
 

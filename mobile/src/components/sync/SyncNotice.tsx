@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_SNAPSHOT_BYTES } from '../../domain/inventory/snapshot';
+import { getListedPaintIds } from '../../domain/lists/paintListSource';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useAppNavigation } from '../../routes/appRoutes';
@@ -27,7 +28,9 @@ function useNoticeKind(): NoticeKind | null {
   const hasNeverSynced = useSyncStore(state => state.lastSyncedAtMs === null);
   const isStorageDamaged = useInventoryStore(state => state.storageProblem === 'unreadable');
   const hasRollbackCopy = useBackupStore(state => state.recoveryCopies.some(isRollbackCopy));
-  const isStashEmpty = useInventoryStore(state => state.inventory.stashPaintIds.length === 0);
+  const isStashEmpty = useInventoryStore(
+    state => getListedPaintIds(state.inventory, { kind: 'stash' }).length === 0,
+  );
   const isTransientProblem = syncProblem === 'offline' || syncProblem === 'failed';
 
   if (syncProblem !== null && !isTransientProblem) return syncProblem;

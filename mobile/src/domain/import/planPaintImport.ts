@@ -1,15 +1,13 @@
-import { uniq } from 'es-toolkit';
+import { groupBy, uniq } from 'es-toolkit';
 
 import { createCustomPaintResolver, type CustomPaintResolver } from './createCustomPaintResolver';
 import { type ImportTarget } from './existingPaints';
 import { isOwnedEntry, type ReviewRow } from './paintReview';
 import type { PaintEntry } from './parsing/paintEntry';
 import type { InventoryEdit } from '../inventory/applyEdit';
-import type { Inventory } from '../inventory/inventory';
-import { getPaintState } from '../inventory/paintState';
 import { MAX_QUANTITY, type Stock } from '../inventory/stock';
 import { getListedPaintIds } from '../lists/paintListSource';
-import { type PaintKey, selectOwnership } from '../ownership/ownership';
+import { type Ownership, type PaintKey, selectOwnership } from '../ownership/ownership';
 
 export interface ImportCounts {
   addedCount: number;
@@ -77,23 +75,21 @@ function addToStock(stock: Stock, entry: PaintEntry): Stock {
   };
 }
 
-/** Omits the usual stock of one full pot, which setPaintsOwned implies. */
-function getChangedStocks(rows: ResolvedRow[], inventory: Inventory): Record<string, Stock> {
-  const stockByPaintId = new Map<string, Stock>();
-  for (const { paint, entry } of rows) {
-    stockByPaintId.set(paint.id, addToStock(stockByPaintId.get(paint.id) ?? EMPTY_STOCK, entry));
-  }
+/** Omits each stock that equals the stored one, which is usually one full pot. */
+function getChangedStocks(rows: ResolvedRow[], ownership: Ownership): Record<string, Stock> {
   const changedStocks: Record<string, Stock> = {};
-  stockByPaintId.forEach((stock, paintId) => {
-    const { quantity, storageLocation } = getPaintState(inventory, paintId);
+  for (const paintRows of Object.values(groupBy(rows, row => row.paint.id))) {
+    const { paint } = paintRows[0]!;
+    const stock = paintRows.map(row => row.entry).reduce(addToStock, EMPTY_STOCK);
+    const { quantity, storageLocation } = ownership.getVariantStates(paint)[0]!;
     if (
       stock.isLowStock ||
       stock.quantity !== quantity ||
       stock.storageLocation !== storageLocation
     ) {
-      changedStocks[paintId] = stock;
+      changedStocks[paint.id] = stock;
     }
-  });
+  }
   return changedStocks;
 }
 
@@ -119,7 +115,7 @@ export function planPaintImport(
   target: ImportTarget,
   createId: () => string,
 ): InventoryEdit[] {
-  const { destination, inventory } = target;
+  const { destination, inventory, catalog } = target;
   const resolver = createCustomPaintResolver(inventory, createId);
   const { owned, toBuy, favorite, list } = selectNewRows(resolveRows(rows, resolver), target);
   const saveEdit: InventoryEdit = { type: 'saveCustomPaints', paints: resolver.newPaints };
@@ -132,7 +128,10 @@ export function planPaintImport(
   return [
     saveEdit,
     { type: 'setPaintsOwned', paintIds: getPaintIds(owned), owned: true },
-    { type: 'setPaintStocks', stockByPaintId: getChangedStocks(owned, inventory) },
+    {
+      type: 'setPaintStocks',
+      stockByPaintId: getChangedStocks(owned, selectOwnership(catalog, inventory)),
+    },
     // setPaintsOwned clears toBuy, also for a paint whose row sets both flags.
     {
       type: 'setPaintsToBuy',

@@ -2,22 +2,19 @@ import { countBy, memoize, once } from 'es-toolkit';
 
 import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';
+import { getPaintLookup, resolvePaints } from '../catalog/paintLookup';
 import { compareTiedPaints } from '../color/paintMatch';
+import type { Inventory } from '../inventory/inventory';
+import { getListedPaintIds } from '../lists/paintListSource';
+import { selectOwnership } from '../ownership/ownership';
 import type { Ownership } from '../ownership/ownership';
 
 export type PaintLookup = (paintId: string) => Paint | undefined;
 
-interface StashSources {
-  catalog: Catalog;
-  /** Resolves custom paints as well as catalog paints. */
-  getPaint: PaintLookup;
-  stashPaints: readonly Paint[];
-  ownership: Ownership;
-}
-
 /** Ownership, with the further queries that requirements need. */
-export interface StashIndex extends Ownership {
+export interface StashIndex extends Pick<Ownership, 'isOwned' | 'isOnToBuy'> {
   stashPaints: readonly Paint[];
+  /** Resolves custom paints as well as catalog paints. */
   getPaint: PaintLookup;
   /** Orders by suitability: paints on sale, then the brand, binder and type that are owned most. */
   comparePurchases(first: Paint, second: Paint): number;
@@ -36,9 +33,10 @@ function createCounter(
   return paint => getCountByKey()[getKey(paint)] ?? 0;
 }
 
-export function createStashIndex(sources: StashSources): StashIndex {
-  const { catalog, getPaint, stashPaints, ownership } = sources;
-  const { isOwned, isOnToBuy } = ownership;
+export function createStashIndex(catalog: Catalog, inventory: Inventory): StashIndex {
+  const getPaint = getPaintLookup(catalog, inventory.customPaints);
+  const stashPaints = resolvePaints(getPaint, getListedPaintIds(inventory, { kind: 'stash' }));
+  const { isOwned, isOnToBuy } = selectOwnership(catalog, inventory);
   const countOwnedOfBinder = createCounter(
     stashPaints,
     paint => `${paint.brand.id}/${paint.binder}`,
@@ -65,7 +63,8 @@ export function createStashIndex(sources: StashSources): StashIndex {
   }
 
   return {
-    ...ownership,
+    isOwned,
+    isOnToBuy,
     stashPaints,
     getPaint,
     comparePurchases,
@@ -73,4 +72,21 @@ export function createStashIndex(sources: StashSources): StashIndex {
     selectPaintForStandard: memoize(selectPaintForStandard),
     getStandardHex: catalog.getStandardHex,
   };
+}
+
+const cacheByStashPaints = new WeakMap<
+  readonly Paint[],
+  { toBuyIds: readonly string[]; index: StashIndex }
+>();
+
+/** Returns the same index until a paint enters or leaves the stash or To-buy. */
+export function selectStashIndex(catalog: Catalog, inventory: Inventory): StashIndex {
+  const getPaint = getPaintLookup(catalog, inventory.customPaints);
+  const stashPaints = resolvePaints(getPaint, getListedPaintIds(inventory, { kind: 'stash' }));
+  const toBuyIds = getListedPaintIds(inventory, { kind: 'toBuy' });
+  const cached = cacheByStashPaints.get(stashPaints);
+  if (cached?.toBuyIds === toBuyIds) return cached.index;
+  const index = createStashIndex(catalog, inventory);
+  cacheByStashPaints.set(stashPaints, { toBuyIds, index });
+  return index;
 }

@@ -1,43 +1,24 @@
-import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { useCatalog } from './useCatalog';
-import type { Catalog } from '../../domain/catalog/catalog';
-import { uniqByGroup } from '../../domain/catalog/collapseVariants';
 import { convertCustomPaint } from '../../domain/catalog/convertCustomPaint';
 import type { Paint } from '../../domain/catalog/paint';
-import type { Inventory } from '../../domain/inventory/inventory';
+import { getPaintLookup, resolvePaints } from '../../domain/catalog/paintLookup';
 import { getCustomPaints } from '../../domain/inventory/selectors';
 import { getListedPaintIds, type PaintListSource } from '../../domain/lists/paintListSource';
-import { memoizeByReferencePair } from '../../domain/memoizeByReference';
 import type { PaintLookup } from '../../domain/models/stashIndex';
 import { useInventoryStore } from '../../store/services';
 import { useFreezableValue } from '../inventory/useRowFreeze';
 
-const createPaintGetter = memoizeByReferencePair(
-  (catalog: Catalog, customPaints: Inventory['customPaints']) => {
-    return function getPaint(paintId: string) {
-      const customPaint = customPaints[paintId];
-      return customPaint ? convertCustomPaint(customPaint) : catalog.getPaint(paintId);
-    };
-  },
-);
-
-/** Looks up a catalog or custom paint. All components get one function, so it can key a cache. */
 export function useGetPaint(): PaintLookup {
   const customPaints = useInventoryStore(state => state.inventory.customPaints);
-  return createPaintGetter(useCatalog(), customPaints);
+  return getPaintLookup(useCatalog(), customPaints);
 }
 
 export function usePaint(paintId: string | null | undefined): Paint | undefined {
   const getPaint = useGetPaint();
   return paintId ? getPaint(paintId) : undefined;
 }
-
-/** Cached outside the hook, so that all screens share one array for the stash. */
-const resolvePaints = memoizeByReferencePair((getPaint: PaintLookup, paintIds: readonly string[]) =>
-  uniqByGroup(compact(paintIds.map(getPaint))),
-);
 
 /** Returns the first paint of each variant group, and omits an id that the catalog lacks. */
 export function usePaints(paintIds: readonly string[]): readonly Paint[] {

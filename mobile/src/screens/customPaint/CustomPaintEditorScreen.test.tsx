@@ -11,6 +11,9 @@ const PAINT = { id: 'custom', brandName: 'AKAN', code: '73001', name: 'Green', h
 const fillField = (label: string, text: string) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
 
+const setHasColor = (hasColor: boolean) =>
+  fireEvent(screen.getByLabelText('Give it a color'), 'valueChange', hasColor);
+
 async function editExistingPaint() {
   const app = await renderScreen('PaintDetail', {
     params: { paintId: PAINT.id },
@@ -45,12 +48,48 @@ it('asks for a missing name at the field', async () => {
 
 it('saves a typed color', async () => {
   const { getInventory } = await editExistingPaint();
-  fireEvent(screen.getByLabelText('Give it a color'), 'valueChange', true);
+  setHasColor(true);
   fillField('Hex value', '4b5320');
 
   await pressControl('Save');
 
   expect(getInventory().customPaints.custom.hex).toBe('#4B5320');
+});
+
+it('does not save while the hex value is invalid', async () => {
+  const { getInventory } = await editExistingPaint();
+  setHasColor(true);
+  fillField('Hex value', '4b53zz');
+
+  await pressControl('Save');
+
+  expect(getInventory().customPaints.custom.hex).toBeNull();
+});
+
+it('keeps the color when the switch is turned off and on', async () => {
+  await editExistingPaint();
+  setHasColor(true);
+  fillField('Hex value', '4b5320');
+  setHasColor(false);
+
+  setHasColor(true);
+
+  expect(screen.getByLabelText('Hex value')).toHaveDisplayValue('#4B5320');
+});
+
+it.each([
+  ['tamiya', 'xf1', /^XF-1 Flat black/],
+  ['akan', '73001', /^73001 Green/],
+])('points out that %s %s already exists', async (brandName, code, expectedRowName) => {
+  await renderScreen('CustomPaintEditor', {
+    params: {},
+    edits: [{ type: 'saveCustomPaints', paints: [PAINT] }],
+  });
+  fillField('Brand', brandName);
+
+  fillField('Code (optional)', code);
+
+  expect(await screen.findByRole('button', { name: expectedRowName })).toBeOnTheScreen();
 });
 
 it('saves a paint as metallic', async () => {

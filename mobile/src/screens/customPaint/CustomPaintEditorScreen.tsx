@@ -1,11 +1,21 @@
 import { useState, type ReactNode } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppearanceField, ColorField, DestinationField, TextFields } from './CustomPaintFields';
 import { DeleteCustomPaintRow } from './DeleteCustomPaintRow';
+import { ExistingPaints } from './ExistingPaints';
 import { useCustomPaintForm, type CustomPaintValues } from './useCustomPaintForm';
 import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
-import { ActionBar, Button, Card, FormContent, Header, Screen } from '../../components/primitives';
+import {
+  ActionBar,
+  Button,
+  Card,
+  FormContent,
+  Header,
+  Screen,
+  showToast,
+} from '../../components/primitives';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
 import type { CustomPaint } from '../../domain/inventory/customPaint';
 import { findFieldChanges } from '../../domain/inventory/fieldChanges';
@@ -18,9 +28,9 @@ import { useAdapters, useInventoryStore } from '../../store/services';
 function createSaveEdits(
   id: string,
   initialPaint: CustomPaint | undefined,
-  { destination, ...values }: CustomPaintValues,
+  { destination, hasColor, isHexInputValid, ...values }: CustomPaintValues,
 ): InventoryEdit[] {
-  const fields = { ...values, code: values.code || null };
+  const fields = { ...values, code: values.code || null, hex: hasColor ? values.hex : null };
   if (initialPaint) {
     const { appearanceCategory = 'opaque' } = initialPaint;
     const fieldChanges = findFieldChanges({ ...initialPaint, appearanceCategory }, fields);
@@ -30,6 +40,11 @@ function createSaveEdits(
   if (destination === 'stash') edits.push({ type: 'setPaintsOwned', paintIds: [id], owned: true });
   if (destination === 'toBuy') edits.push({ type: 'setPaintsToBuy', paintIds: [id], toBuy: true });
   return edits;
+}
+
+/** The hex field is often out of view when Save is pressed. */
+function showHexError({ isHexInputValid }: FieldErrors<CustomPaintValues>): void {
+  if (isHexInputValid?.message) showToast(isHexInputValid.message, { isError: true });
 }
 
 export function CustomPaintEditorScreen({
@@ -70,6 +85,9 @@ export function CustomPaintEditorScreen({
       <FormContent>
         <Card>
           <TextFields control={control} />
+        </Card>
+        <ExistingPaints control={control} paintId={paintId} />
+        <Card>
           <AppearanceField control={control} />
           {isNew && <DestinationField control={control} />}
         </Card>
@@ -79,7 +97,11 @@ export function CustomPaintEditorScreen({
         )}
       </FormContent>
       <ActionBar>
-        <Button label={t('common.save')} isBusy={isCommitting} onPress={handleSubmit(savePaint)} />
+        <Button
+          label={t('common.save')}
+          isBusy={isCommitting}
+          onPress={handleSubmit(savePaint, showHexError)}
+        />
       </ActionBar>
       <UnsavedChangesGuard
         hasChanges={formState.isDirty}

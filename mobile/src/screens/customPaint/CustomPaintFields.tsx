@@ -10,14 +10,13 @@ import { ChoiceChips, FormTextField, RowGroup, SwitchRow } from '../../component
 import { ATTRIBUTE_KEY_BY_APPEARANCE } from '../../domain/catalog/convertCustomPaint';
 import { APPEARANCE_CATEGORIES } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
-import { colorsByScheme, spacing } from '../../theme/tokens.generated';
+import { spacing } from '../../theme/tokens.generated';
 
 interface FieldProps {
   control: Control<CustomPaintValues>;
 }
 
 const MAX_TEXT_LENGTH = 100;
-const INITIAL_HEX = colorsByScheme.light.illustrationGreen;
 
 export function TextFields({ control }: FieldProps): ReactNode {
   const { t } = useTranslation();
@@ -77,18 +76,35 @@ export function AppearanceField({ control }: FieldProps): ReactNode {
 
 export function ColorField({ control }: FieldProps): ReactNode {
   const { t } = useTranslation();
-  const { field } = useController({ control, name: 'hex' });
+  const hasColor = useController({ control, name: 'hasColor' }).field;
+  const hex = useController({ control, name: 'hex' }).field;
+  const isHexInputValid = useController({ control, name: 'isHexInputValid' }).field;
+
+  function changeHasColor(value: boolean): void {
+    hasColor.onChange(value);
+    isHexInputValid.onChange(true);
+  }
+
+  function changeHex(value: string): void {
+    hex.onChange(value);
+    isHexInputValid.onChange(true);
+  }
+
   return (
     <RowGroup>
       <SwitchRow
         label={t('catalog.customPaint.hasColor')}
         description={t('catalog.customPaint.hasColorHint')}
-        value={field.value !== null}
-        onChange={hasColor => field.onChange(hasColor ? INITIAL_HEX : null)}
+        value={hasColor.value}
+        onChange={changeHasColor}
       />
-      {field.value !== null && (
+      {hasColor.value && (
         <View style={styles.picker}>
-          <ColorPicker initialHex={field.value} onChange={field.onChange} />
+          <ColorPicker
+            initialHex={hex.value}
+            onChange={changeHex}
+            onInvalidInput={() => isHexInputValid.onChange(false)}
+          />
         </View>
       )}
     </RowGroup>

@@ -9,6 +9,7 @@ import { APPEARANCE_CATEGORIES, type AppearanceCategory } from '../../domain/cat
 import type { CustomPaint } from '../../domain/inventory/customPaint';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useCustomPaints } from '../../hooks/catalog/usePaints';
+import { colorsByScheme } from '../../theme/tokens.generated';
 
 export const DESTINATIONS = ['stash', 'toBuy', 'none'] as const;
 
@@ -16,9 +17,20 @@ export interface CustomPaintValues {
   brandName: string;
   code: string;
   name: string;
-  hex: string | null;
+  hasColor: boolean;
+  /** The last valid color, also while hasColor is false. */
+  hex: string;
+  isHexInputValid: boolean;
   appearanceCategory: AppearanceCategory;
   destination: (typeof DESTINATIONS)[number];
+}
+
+const INITIAL_HEX = colorsByScheme.light.illustrationGreen;
+
+function getColorValues(
+  hex: string | null,
+): Pick<CustomPaintValues, 'hasColor' | 'hex' | 'isHexInputValid'> {
+  return { hasColor: hex !== null, hex: hex ?? INITIAL_HEX, isHexInputValid: true };
 }
 
 /** The form starts from customPaint, or else from the query that found no paint. */
@@ -31,15 +43,21 @@ export function useCustomPaintForm(
   const customPaints = useCustomPaints();
   const [defaultValues] = useState((): CustomPaintValues => {
     if (customPaint) {
-      const { code, appearanceCategory = 'opaque' } = customPaint;
-      return { ...customPaint, code: code ?? '', appearanceCategory, destination: 'none' };
+      const { code, hex, appearanceCategory = 'opaque' } = customPaint;
+      return {
+        ...customPaint,
+        ...getColorValues(hex),
+        code: code ?? '',
+        appearanceCategory,
+        destination: 'none',
+      };
     }
     const brandNames = [...customPaints.map(paint => paint.brand), ...brands].map(
       brand => brand.name,
     );
     return {
       ...draftCustomPaint(query, brandNames),
-      hex: null,
+      ...getColorValues(null),
       appearanceCategory: 'opaque',
       destination: 'stash',
     };
@@ -48,7 +66,9 @@ export function useCustomPaintForm(
     brandName: z.string().trim().min(1, t('catalog.customPaint.brandRequired')),
     code: z.string().trim(),
     name: z.string().trim().min(1, t('catalog.customPaint.nameRequired')),
-    hex: z.string().nullable(),
+    hasColor: z.boolean(),
+    hex: z.string(),
+    isHexInputValid: z.boolean().refine(isValid => isValid, t('catalog.colorPicker.invalidHex')),
     appearanceCategory: z.enum(APPEARANCE_CATEGORIES),
     destination: z.enum(DESTINATIONS),
   });

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildOwnEdit } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
@@ -93,6 +93,32 @@ describe('To-buy', () => {
     await pressControl('Bought: X-7 Red', 'checkbox');
 
     expect(getInventory()).toMatchObject({ stashPaintIds: ['red'], toBuyPaintIds: ['blue'] });
+  });
+
+  it('keeps a bought row in place', async () => {
+    await renderList({ kind: 'toBuy' }, [TO_BUY_EDIT]);
+
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Bought: X-4 Blue' }));
+
+    expect(getVisibleCodes()).toEqual(['X-4', 'X-7']);
+  });
+
+  it('removes a bought row after a delay', async () => {
+    await renderList({ kind: 'toBuy' }, [TO_BUY_EDIT]);
+
+    await pressControl('Bought: X-4 Blue', 'checkbox');
+
+    await waitFor(() => expect(getVisibleCodes()).toEqual(['X-7']));
+  });
+
+  it('buys one pot on a double tap', async () => {
+    const { getInventory } = await renderList({ kind: 'toBuy' }, [TO_BUY_EDIT]);
+    const checkbox = screen.getByRole('checkbox', { name: 'Bought: X-4 Blue' });
+    fireEvent.press(checkbox);
+
+    fireEvent.press(checkbox);
+
+    expect(getInventory().paintStates.blue.quantity).toBe(1);
   });
 
   it('sends its paints as a message', async () => {

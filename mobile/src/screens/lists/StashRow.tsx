@@ -5,6 +5,7 @@ import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
 import type { SelectablePaintProps } from '../../components/paint/usePaintPressHandlers';
 import { useGroupState } from '../../hooks/inventory/useOwnership';
+import { useFreezableValue } from '../../hooks/inventory/useRowFreeze';
 import type { ListView } from '../../store/listViewStore';
 
 interface StashRowProps extends SelectablePaintProps {
@@ -18,7 +19,7 @@ export const StashRow = memo(function StashRow({
 }: StashRowProps): ReactNode {
   const { paint } = rowProps;
   const { t } = useTranslation();
-  const { quantity, isLowStock, storageLocation } = useGroupState(paint);
+  const { quantity, isLowStock, storageLocation } = useFreezableValue(useGroupState(paint));
   const note = joinMetadata([
     quantity > 1 && t('lists.potCount', { count: quantity }),
     groupedBy !== 'location' && storageLocation,

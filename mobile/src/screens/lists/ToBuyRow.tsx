@@ -13,6 +13,7 @@ import { planToBuyEdits } from '../../domain/ownership/ownershipEdits';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useGetOwnership, useGroupState } from '../../hooks/inventory/useOwnership';
 import { usePaintActions } from '../../hooks/inventory/usePaintActions';
+import { useFreezableValue } from '../../hooks/inventory/useRowFreeze';
 import { useLanguage } from '../../hooks/localization/useLanguage';
 import { useModelsNeedingPaint } from '../../hooks/models/useModelsByPaint';
 import type { ListView } from '../../store/listViewStore';
@@ -51,7 +52,7 @@ export const ToBuyRow = memo(function ToBuyRow({
   const language = useLanguage();
   const dispatchEdit = useDispatchEdit();
   const getOwnership = useGetOwnership();
-  const { owned, toBuy, isLowStock } = useGroupState(paint);
+  const { owned, toBuy, isLowStock } = useFreezableValue(useGroupState(paint));
   const models = useModelsNeedingPaint()(paint);
 
   function removePaint(): void {

@@ -30,10 +30,18 @@ it('adds the paint to the stash', async () => {
   expect(getInventory().stashPaintIds).toEqual(['small']);
 });
 
-it('says that another size is owned', async () => {
+it('shows a paint as owned when another size is', async () => {
   await renderDetail('small', [buildOwnEdit('large')]);
 
-  expect(screen.getByText('You own this paint in another size or release')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Your stock' })).toBeOnTheScreen();
+});
+
+it('adds a pot of the chosen size', async () => {
+  const { getInventory } = await renderDetail('small', [buildOwnEdit('large')]);
+
+  await pressControl(/One more Flat black.*10.ml/);
+
+  expect(getInventory().stashPaintIds).toEqual(['large', 'small']);
 });
 
 it('opens the replacement of a discontinued paint', async () => {

@@ -157,6 +157,8 @@ export const catalog = {
     },
     brandRequired: 'Gib eine Marke ein oder etwas wie „Eigene Mischung“.',
     nameRequired: 'Gib einen Namen ein.',
+    exists: 'Diese Farbe gibt es schon',
+    existsHint: 'Du kannst sie hier abhaken, statt sie neu anzulegen.',
     delete: 'Eigene Farbe löschen',
     deleted: 'Eigene Farbe gelöscht',
     usedByModel: 'Entferne sie zuerst aus {{modelName}}.',

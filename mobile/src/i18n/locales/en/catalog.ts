@@ -148,6 +148,8 @@ export const catalog = {
     destinations: { stash: 'Stash', toBuy: 'To-buy', none: 'Neither' },
     brandRequired: 'Enter a brand, or something like “Own mix”.',
     nameRequired: 'Enter a name.',
+    exists: 'This paint already exists',
+    existsHint: 'You can tick it here instead of adding it again.',
     delete: 'Delete custom paint',
     deleted: 'Custom paint deleted',
     usedByModel: 'Remove it from {{modelName}} first.',

@@ -160,6 +160,8 @@ export const catalog = {
     },
     brandRequired: 'Escribe una marca o algo como «Mezcla propia».',
     nameRequired: 'Escribe un nombre.',
+    exists: 'Esta pintura ya existe',
+    existsHint: 'Puedes marcarla aquí en vez de crearla de nuevo.',
     delete: 'Eliminar pintura propia',
     deleted: 'Pintura propia eliminada',
     usedByModel: 'Quítala primero de {{modelName}}.',

@@ -161,6 +161,8 @@ export const catalog = {
     },
     brandRequired: 'Saisissez une marque, ou par exemple « Mélange perso ».',
     nameRequired: 'Saisissez un nom.',
+    exists: 'Cette peinture existe déjà',
+    existsHint: 'Vous pouvez la cocher ici au lieu de la recréer.',
     delete: 'Supprimer la peinture perso',
     deleted: 'Peinture perso supprimée',
     usedByModel: 'Retirez-la d’abord de « {{modelName}} ».',

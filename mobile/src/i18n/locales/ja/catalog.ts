@@ -148,6 +148,8 @@ export const catalog = {
     },
     brandRequired: 'ブランド名か、「自家調色」などを入力してください。',
     nameRequired: '名前を入力してください。',
+    exists: 'この塗料はすでにあります',
+    existsHint: '新しく追加しなくても、ここでチェックできます。',
     delete: 'カスタム塗料を削除',
     deleted: 'カスタム塗料を削除しました',
     usedByModel: '先に「{{modelName}}」から外してください。',

@@ -12,11 +12,16 @@ interface ColorPickerSheetProps {
 
 export function ColorPickerSheet({ onSelect, onClose }: ColorPickerSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [hex, setHex] = useState(useTheme().colors.illustrationGreen);
+  const initialHex = useTheme().colors.illustrationGreen;
+  const [hex, setHex] = useState<string | null>(initialHex);
   return (
     <Sheet isVisible title={t('color.mix.choose.colorTitle')} onClose={onClose}>
-      <ColorPicker initialHex={hex} onChange={setHex} />
-      <Button label={t('color.mix.choose.findMixes')} onPress={() => onSelect(hex)} />
+      <ColorPicker initialHex={initialHex} onChange={setHex} onInvalidInput={() => setHex(null)} />
+      <Button
+        label={t('color.mix.choose.findMixes')}
+        isDisabled={hex === null}
+        onPress={() => hex && onSelect(hex)}
+      />
     </Sheet>
   );
 }
