@@ -46,6 +46,7 @@ export function createTestDevice(
     ...dependencies,
     attachments,
     inventory,
+    onServerRollback,
     sync,
     syncInventory: sync.syncInventory,
     getInventory: () => inventory.store.getState().inventory,

@@ -113,3 +113,23 @@ describe('syncAnnouncedSnapshot', () => {
     expect(fetchSnapshot).toHaveBeenCalledTimes(1);
   });
 });
+
+describe('onServerRollback', () => {
+  it.each([
+    ['an older snapshot', contents => contents[0], 1],
+    ['no snapshot', () => null, 1],
+    ['the same state as a new full snapshot', contents => contents[1], 0],
+  ])('when the server has %s', async (_, selectContent, expectedCallCount) => {
+    const { server, phone } = createDevices();
+    const contents = [];
+    for (const paintId of ['red', 'blue']) {
+      await phone.dispatchAndSync(buildOwnEdit(paintId));
+      contents.push(server.content);
+    }
+    server.content = selectContent(contents);
+
+    await phone.syncInventory();
+
+    expect(phone.onServerRollback).toHaveBeenCalledTimes(expectedCallCount);
+  });
+});
