@@ -1,3 +1,4 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
@@ -6,7 +7,7 @@ import { AttachmentImage } from './AttachmentImage';
 import { useIsCopyStopped } from './useIsCopyStopped';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
 import { radii, spacing } from '../../theme/tokens.generated';
-import { Badge, Touchable } from '../primitives';
+import { Badge, IconTile, Touchable } from '../primitives';
 
 interface PhotoTileProps {
   photo: AttachmentDraft;
@@ -29,7 +30,7 @@ export function PhotoTile({ photo, width, isCover, ...pressProps }: PhotoTilePro
       <AttachmentImage photo={photo} style={styles.image} />
       {isCopyStopped && (
         <View style={styles.warningBadge}>
-          <Badge label={warning} tone="warning" />
+          <IconTile icon={CloudAlert} tone="warning" size={32} isRound />
         </View>
       )}
       {isCover && (
@@ -44,6 +45,6 @@ export function PhotoTile({ photo, width, isCover, ...pressProps }: PhotoTilePro
 const styles = StyleSheet.create({
   cell: { padding: spacing.xs },
   image: { aspectRatio: 1, borderRadius: radii.field },
-  warningBadge: { position: 'absolute', top: 10, left: 10, right: 10, flexDirection: 'row' },
+  warningBadge: { position: 'absolute', top: 10, right: 10 },
   coverBadge: { position: 'absolute', left: 10, bottom: 10 },
 });

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useDriveName } from './useDriveName';
 import { useFileSummary } from './useFileSummary';
 import { AttachmentIcon } from '../../components/attachments/AttachmentIcon';
-import { joinMetadata } from '../../components/joinMetadata';
 import { Badge, IconButton, ListRow } from '../../components/primitives';
 import { type AttachmentCopy, getTimeUntilAttemptMs } from '../../domain/attachments/copyState';
 import { getFileKey } from '../../domain/attachments/fileRecord';
@@ -35,15 +34,16 @@ export function WaitingUploadRow({ attachment, record }: AttachmentCopy): ReactN
     );
   }
 
-  const retryStatus = joinMetadata([
+  const descriptionLines = [
+    summary,
     t(`storage.retryReasons.${record.failure}`, { drive }),
     t('storage.nextTry', { time: formatRelativeTime(record.nextAttemptAtMs, nowMs) }),
-  ]);
+  ];
   return (
     <ListRow
       leading={leading}
       label={fileName}
-      description={`${summary}\n${retryStatus}`}
+      description={descriptionLines.join('\n')}
       trailing={
         <IconButton
           icon={RefreshCw}
