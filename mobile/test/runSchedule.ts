@@ -2,6 +2,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import fc from 'fast-check';
 
+import { prependReinsertion } from '../src/domain/inventory/prependReinsertion';
 import { buildOwnEdit } from './buildInventory';
 import { createFakeSyncServer } from './createFakeSyncServer';
 import { createMarkerLedger, findMarkers, setRestoreId } from './createMarkerLedger';
@@ -11,6 +12,8 @@ import { completeFileWork, FILE_STEPS, findLostFiles, hasUncopiedFile } from './
 import { getReferencedAttachments } from '../src/domain/attachments/referencedAttachments';
 
 const DEVICE_INDEXES = [0, 1, 2];
+const EDIT_TYPES = Object.keys(EDIT_GENERATORS);
+const FREQUENT_TYPE_COUNT = 3;
 
 /** One record of each kind, so that the devices' edits meet. */
 const INITIAL_EDIT_TYPES = [
@@ -41,17 +44,19 @@ const outcome = fc.oneof(
   { weight: 12, arbitrary: fc.constant<Outcome>('succeed') },
   fc.constantFrom<Outcome>('failBefore', 'failAfter'),
 );
-const editType = fc.oneof(
-  { weight: 8, arbitrary: fc.noBias(fc.constantFrom(...Object.keys(EDIT_GENERATORS))) },
-  { weight: 2, arbitrary: fc.noBias(fc.constantFrom(...FILE_EDIT_TYPES)) },
-  fc.constant('revertChanges'),
-);
 
 function defineStep(weight: number, type: string, fields = {}) {
   return { weight, arbitrary: fc.record({ type: fc.constant(type), deviceIndex, ...fields }) };
 }
 
-export const schedules = fc.array(
+function defineSchedule(frequentTypes: string[]) {
+  const editType = fc.oneof(
+    { weight: 6, arbitrary: fc.noBias(fc.constantFrom(...frequentTypes)) },
+    { weight: 4, arbitrary: fc.noBias(fc.constantFrom(...EDIT_TYPES)) },
+    fc.noBias(fc.constantFrom(...FILE_EDIT_TYPES)),
+    fc.constant('revertChanges'),
+  );
+  return fc.array(
   fc.oneof(
     defineStep(16, 'edit', { editType, choice: fc.nat(999), isWrittenAtOnce: fc.boolean() }),
     defineStep(2, 'openEditor'),
@@ -67,6 +72,12 @@ export const schedules = fc.array(
   ),
   { maxLength: 150, size: 'max' },
 );
+}
+
+/** Each schedule favors a few adjacent edit types, which concern one kind of record and so conflict. */
+export const schedules = fc
+  .noBias(fc.nat(EDIT_TYPES.length - 1))
+  .chain(index => defineSchedule(EDIT_TYPES.slice(index, index + FREQUENT_TYPE_COUNT)));
 
 /** Derives each of a generator's decisions from one number, which fast-check can shrink. */
 function createItemChooser(choice: number) {
@@ -129,7 +140,8 @@ export async function runSchedule(steps) {
     const confirmEdit = ledger.recordEdit(inventory, edit);
     device.editorInventory = null;
     device.unwrittenEditCount += 1;
-    const result = await device.dispatchEdit(edit);
+    const edits = prependReinsertion([edit], inventory, device.getInventory());
+    const result = await device.dispatchEdit(...edits);
     device.unwrittenEditCount -= 1;
     if (result.status === 'invalid') throw new Error(`invalid edit ${JSON.stringify(edit)}`);
     if (result.status === 'stored') confirmEdit();

@@ -11,6 +11,7 @@ async function restoreOnlyItem(app: TinletApp) {
   await app.openSettingsPage('Recently deleted');
   await app.getButton(/^Restore /).click();
   await expect(app.getText('Nothing deleted')).toBeVisible();
+  await app.getButton('Back').click();
 }
 
 function waitForFileRequest(app: TinletApp, method: string) {
@@ -32,6 +33,7 @@ test('recently deleted: a model is restored alone, with its notes', async ({ app
   await app.getButton('Restore Spitfire').click();
 
   await expect(app.getButton('Restore RAF')).toBeVisible();
+  await app.getButton('Back').click();
   await openModel(app, 'Spitfire');
   await app.getTab('Details').click();
   await expect(app.getText('Wings glued')).toBeVisible();
@@ -107,6 +109,8 @@ test('recently deleted: an item leaves after 30 days', async ({ app }) => {
   await expect(app.getText(/30 days left/)).toBeVisible();
 
   await app.setDevControls({ clockOffsetMs: 31 * DAY_MS });
+  await app.getButton('Back').click();
+  await app.openSettingsPage('Recently deleted');
 
   await expect(app.getText('Nothing deleted')).toBeVisible();
 });

@@ -7,6 +7,7 @@ test('Recently deleted', async ({ app }) => {
   await app.launchSignedIn('demo');
   await app.openSettingsPage('Recently deleted');
   await app.saveScreenshots('recently-deleted/empty');
+  await app.getButton('Back').click();
 
   await createCustomPaint(app, 'Exhaust rust');
   await deleteCustomPaint(app);

@@ -4,7 +4,7 @@ import type { TinletApp } from './TinletApp';
 export async function createCustomPaint(app: TinletApp, name: string) {
   await app.getTab('Home').click();
   await app.getButton('Add').click();
-  await app.getButton(/custom paint/i).click();
+  await app.getButton('A paint of your own').click();
   await app.getField('Brand').fill('Own mix');
   await app.getField('Name').fill(name);
   await app.getButton('Save').click();

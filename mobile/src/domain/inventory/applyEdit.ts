@@ -117,7 +117,7 @@ function applyEdit(
     case 'revertChanges':
       return applyInverseEdit(inventory, edit, editedAt);
     case 'restoreInventory':
-      return restoreInventory(inventory, edit.inventory);
+      return restoreInventory(inventory, edit.inventory, editedAt);
   }
 }
 

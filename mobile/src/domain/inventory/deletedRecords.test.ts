@@ -149,7 +149,7 @@ describe('restoreInventory', () => {
   it("does not repeat the backup's deletion of a file that is in use again", () => {
     const edit = { type: 'restoreInventory', inventory: deleteRecords('attachments') };
 
-    expect(editInventory(SYNCED_INVENTORY, edit).attachments).toEqual({});
+    expect(editInventory(SYNCED_INVENTORY, edit).attachments.cockpit.deletedAt).toBeNull();
   });
 
   it('never lowers a revision', () => {

@@ -1,14 +1,17 @@
-import { COLLECTION_NAMES, getRecords, setRecords } from './deletableRecord';
-import { dropRecords } from './deletedRecords';
+import { COLLECTION_NAMES, getRecords, isRecordDeleted, setRecords } from './deletableRecord';
 import type { Inventory } from './inventory';
+import { markChanged } from './recordChanges';
 
 /** Returns the inventory that replaces current when the user restores backup. */
-export function restoreInventory(current: Inventory, backup: Inventory): Inventory {
+export function restoreInventory(current: Inventory, backup: Inventory, editedAt: string): Inventory {
   // A deletion that was reversed since is not repeated, because it would remove files from the drive.
-  let result = dropRecords(
-    backup,
-    (record, name) => record.deletedAt !== null && current[name][record.id]?.deletedAt === null,
+  const undeletedKeys = COLLECTION_NAMES.flatMap(collectionName =>
+    getRecords(current, collectionName)
+      .filter(record => backup[collectionName][record.id]?.deletedAt)
+      .filter(record => !isRecordDeleted(current, record))
+      .map(record => ({ collectionName, recordId: record.id })),
   );
+  let result = markChanged(backup, undeletedKeys, editedAt);
   // A revision never decreases, or another device's pending deletion could match it by accident.
   for (const name of COLLECTION_NAMES) {
     const olderRecords = getRecords(result, name).flatMap(record => {

@@ -1,5 +1,8 @@
 import { useState } from 'react';
 
+import { useInitialInventory } from './useInitialInventory';
+import { prependReinsertion } from '../../domain/inventory/prependReinsertion';
+import { useAccountServices } from '../../store/services';
 import { useDispatchEdit } from './useDispatchEdit';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
 import type { DispatchOptions } from '../../services/inventory/inventoryService';
@@ -13,11 +16,14 @@ interface EditCommit {
 /** For the edit that closes a screen. isCommitting stays true once the edit is stored. */
 export function useCommitEdit(onStored: () => void, options?: DispatchOptions): EditCommit {
   const dispatchEdit = useDispatchEdit();
+  const inventoryStore = useAccountServices().inventory.store;
+  const initialInventory = useInitialInventory();
   const [isCommitting, setIsCommitting] = useState(false);
 
   async function commitEdit(edits: InventoryEdit[], undoMessage?: string): Promise<void> {
     setIsCommitting(true);
-    if (await dispatchEdit(edits, { ...options, undoMessage })) onStored();
+    const completeEdits = prependReinsertion(edits, initialInventory, inventoryStore.getState().inventory);
+    if (await dispatchEdit(completeEdits, { ...options, undoMessage })) onStored();
     else setIsCommitting(false);
   }
 
