@@ -2,7 +2,6 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import fc from 'fast-check';
 
-import { prependReinsertion } from '../src/domain/inventory/prependReinsertion';
 import { buildOwnEdit } from './buildInventory';
 import { createFakeSyncServer } from './createFakeSyncServer';
 import { createMarkerLedger, findMarkers, setRestoreId } from './createMarkerLedger';
@@ -10,6 +9,7 @@ import { createSimulatedDevice, type Outcome } from './createSimulatedDevice';
 import { EDIT_GENERATORS, generateEdit } from './editGenerators';
 import { completeFileWork, FILE_STEPS, findLostFiles, hasUncopiedFile } from './fileSteps';
 import { getReferencedAttachments } from '../src/domain/attachments/referencedAttachments';
+import { prependReinsertion } from '../src/domain/inventory/prependReinsertion';
 
 const DEVICE_INDEXES = [0, 1, 2];
 const EDIT_TYPES = Object.keys(EDIT_GENERATORS);
@@ -57,21 +57,21 @@ function defineSchedule(frequentTypes: string[]) {
     fc.constant('revertChanges'),
   );
   return fc.array(
-  fc.oneof(
-    defineStep(16, 'edit', { editType, choice: fc.nat(999), isWrittenAtOnce: fc.boolean() }),
-    defineStep(2, 'openEditor'),
-    defineStep(5, 'startSync'),
-    defineStep(14, 'completeOperations', {
-      outcomes: fc.array(outcome, { minLength: 1, maxLength: 8 }),
-      isNewestFirst: fc.boolean(),
-    }),
-    ...Object.keys(FILE_STEPS).map(type => defineStep(1, type, { choice: fc.nat(999) })),
-    defineStep(1, 'terminate'),
-    defineStep(1, 'clone', { sourceIndex: deviceIndex }),
-    defineStep(1, 'reinstall'),
-  ),
-  { maxLength: 150, size: 'max' },
-);
+    fc.oneof(
+      defineStep(16, 'edit', { editType, choice: fc.nat(999), isWrittenAtOnce: fc.boolean() }),
+      defineStep(2, 'openEditor'),
+      defineStep(5, 'startSync'),
+      defineStep(14, 'completeOperations', {
+        outcomes: fc.array(outcome, { minLength: 1, maxLength: 8 }),
+        isNewestFirst: fc.boolean(),
+      }),
+      ...Object.keys(FILE_STEPS).map(type => defineStep(1, type, { choice: fc.nat(999) })),
+      defineStep(1, 'terminate'),
+      defineStep(1, 'clone', { sourceIndex: deviceIndex }),
+      defineStep(1, 'reinstall'),
+    ),
+    { maxLength: 150, size: 'max' },
+  );
 }
 
 /** Each schedule favors a few adjacent edit types, which concern one kind of record and so conflict. */

@@ -1,4 +1,5 @@
 import { getRecord, isRecordDeleted } from './deletableRecord';
+import { createInverseEdit } from './inverseEdit';
 import { getAttachments } from './selectors';
 import { buildAttachment, editInventory } from '../../../test/buildInventory';
 import { DELETIONS, REQUIREMENT, SYNCED_INVENTORY } from '../../../test/syncedInventory';
@@ -87,6 +88,24 @@ describe('a deleted custom paint', () => {
       [],
       {},
     ]);
+  });
+
+  it("keeps another device's stock change when the edit that undeleted it is undone", () => {
+    const undeleted = editInventory(deleted, BUY_PAINT);
+    const stockEdit = { type: 'updatePaintStock', paintIds: ['rust'], changes: { quantity: 3 } };
+
+    const { paintStates } = editInventory(
+      undeleted,
+      stockEdit,
+      createInverseEdit(deleted, undeleted),
+    );
+
+    expect(paintStates.rust).toMatchObject({
+      owned: true,
+      toBuy: false,
+      quantity: 3,
+      storageLocation: 'Drawer',
+    });
   });
 
   it('returns with its stock, lists and barcodes when it is put on To-buy', () => {

@@ -9,6 +9,7 @@ import {
   type RecordKey,
   setRecords,
 } from './deletableRecord';
+import { restoreDependents } from './dependents';
 import type { Inventory } from './inventory';
 import {
   diffObjects,
@@ -29,7 +30,12 @@ type ChangeEntry = [id: string, change: JsonChange];
 
 /** Creates the edit that undoes whichever edits turned before into after. */
 export function createInverseEdit(before: Inventory, after: Inventory): InverseEdit {
-  return { type: 'revertChanges', changes: diffObjects(before, after) };
+  // A custom paint that the edits undeleted stays after their Undo, and so must its references.
+  const withReferences = Object.values(before.customPaints)
+    .filter(({ id, deletedAt }) => deletedAt !== null && after.customPaints[id]?.deletedAt === null)
+    .map((paint): RecordKey => ({ collectionName: 'customPaints', recordId: paint.id }))
+    .reduce(restoreDependents, before);
+  return { type: 'revertChanges', changes: diffObjects(withReferences, after) };
 }
 
 function getChangeEntries(collectionChange: JsonChange | undefined): ChangeEntry[] {

@@ -4,7 +4,9 @@ import { getDiaryEntries, getModels } from './selectors';
 import { buildInventory } from '../../../test/buildInventory';
 import { SYNCED_INVENTORY } from '../../../test/syncedInventory';
 
-const EDITS = [{ type: 'setModelNotes', modelId: 'spitfire', notes: 'Wings glued', previousNotes: '' }];
+const EDITS = [
+  { type: 'setModelNotes', modelId: 'spitfire', notes: 'Wings glued', previousNotes: '' },
+];
 
 describe('notes saved after a restore dropped their model', () => {
   const inventory = buildInventory(...prependReinsertion(EDITS, SYNCED_INVENTORY, EMPTY_INVENTORY));

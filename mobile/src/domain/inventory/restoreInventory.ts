@@ -3,7 +3,11 @@ import type { Inventory } from './inventory';
 import { markChanged } from './recordChanges';
 
 /** Returns the inventory that replaces current when the user restores backup. */
-export function restoreInventory(current: Inventory, backup: Inventory, editedAt: string): Inventory {
+export function restoreInventory(
+  current: Inventory,
+  backup: Inventory,
+  editedAt: string,
+): Inventory {
   // A deletion that was reversed since is not repeated, because it would remove files from the drive.
   const undeletedKeys = COLLECTION_NAMES.flatMap(collectionName =>
     getRecords(current, collectionName)

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { useInitialInventory } from './useInitialInventory';
-import { prependReinsertion } from '../../domain/inventory/prependReinsertion';
-import { useAccountServices } from '../../store/services';
 import { useDispatchEdit } from './useDispatchEdit';
+import { useInitialInventory } from './useInitialInventory';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
+import { prependReinsertion } from '../../domain/inventory/prependReinsertion';
 import type { DispatchOptions } from '../../services/inventory/inventoryService';
+import { useAccountServices } from '../../store/services';
 
 interface EditCommit {
   /** Disable the controls while true: a repeated edit would replace Undo with an empty one. */
@@ -22,7 +22,11 @@ export function useCommitEdit(onStored: () => void, options?: DispatchOptions): 
 
   async function commitEdit(edits: InventoryEdit[], undoMessage?: string): Promise<void> {
     setIsCommitting(true);
-    const completeEdits = prependReinsertion(edits, initialInventory, inventoryStore.getState().inventory);
+    const completeEdits = prependReinsertion(
+      edits,
+      initialInventory,
+      inventoryStore.getState().inventory,
+    );
     if (await dispatchEdit(completeEdits, { ...options, undoMessage })) onStored();
     else setIsCommitting(false);
   }
