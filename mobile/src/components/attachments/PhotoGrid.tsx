@@ -16,6 +16,7 @@ interface PhotoGridProps {
 /** Square tiles that open the full-screen viewer. An enclosing list virtualizes their rows. */
 export function PhotoGrid({ photos, coverId, onShowMenu }: PhotoGridProps): ReactNode {
   const columnCount = useIsWideLayout() ? 5 : 3;
+  const rowCount = Math.ceil(photos.length / columnCount);
   const [openedIndex, setOpenedIndex] = useState<number | null>(null);
   return (
     <>
@@ -25,7 +26,8 @@ export function PhotoGrid({ photos, coverId, onShowMenu }: PhotoGridProps): Reac
         data={photos}
         numColumns={columnCount}
         scrollEnabled={false}
-        style={styles.grid}
+        // The full height keeps the enclosing list's layout constant while rows mount.
+        style={[styles.grid, { aspectRatio: columnCount / rowCount }]}
         renderItem={({ item: photo, index }) => (
           <PhotoTile
             photo={photo}
