@@ -109,6 +109,8 @@ test('recently deleted: an item leaves after 30 days', async ({ app }) => {
   await expect(app.getText(/30 days left/)).toBeVisible();
 
   await app.setDevControls({ clockOffsetMs: 31 * DAY_MS });
+  // The trial has ended by then, which opens the Paywall.
+  await app.getButton('Close').click();
   await app.getButton('Back').click();
   await app.openSettingsPage('Recently deleted');
 

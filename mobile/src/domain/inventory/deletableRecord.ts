@@ -13,8 +13,8 @@ export const COLLECTION_NAMES = [
 ] as const;
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
 
-/** The first line, up to 80 code points. */
-const EXCERPT_PATTERN = /^.{0,80}/u;
+/** The first line, up to 40 code points. */
+const EXCERPT_PATTERN = /^.{0,40}/u;
 
 /** A deleted record stays in its collection, with deletedAt set, until it is purged. */
 export type DeletableRecord<Name extends CollectionName = CollectionName> = Inventory[Name][string];

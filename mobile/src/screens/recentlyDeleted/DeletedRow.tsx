@@ -6,18 +6,22 @@ import List from 'lucide-react-native/icons/list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plane from 'lucide-react-native/icons/plane';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { AttachmentIcon } from '../../components/attachments/AttachmentIcon';
 import { Swatch } from '../../components/paint/Swatch';
-import { Button, IconTile, ListRow, showToast } from '../../components/primitives';
+import { Button, IconButton, IconTile, ListRow, showToast } from '../../components/primitives';
 import { convertCustomPaint } from '../../domain/catalog/convertCustomPaint';
 import { type CollectionName, getRecordName } from '../../domain/inventory/deletableRecord';
 import type { RecentDeletion } from '../../domain/inventory/recentlyDeleted';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 
 const TILE_SIZE = 48;
+/** In a narrower window, a labeled button leaves too little room for the name. */
+const MIN_WIDTH_FOR_LABEL = 375;
 const ICONS: Partial<Record<CollectionName, LucideIcon>> = {
   models: Plane,
   lists: List,
@@ -36,7 +40,9 @@ export function DeletedRow(deletion: RecentDeletion): ReactNode {
   const { collectionName, record, model, remainingDayCount } = deletion;
   const { t } = useTranslation();
   const dispatchEdit = useDispatchEdit();
+  const hasLabeledButton = useWindowDimensions().width >= MIN_WIDTH_FOR_LABEL;
   const name = getRecordName(record) || t('recentlyDeleted.untitled');
+  const restoreLabel = t('recentlyDeleted.restoreNamed', { name });
   const details = compact([
     model?.name,
     'brandName' in record && record.brandName,
@@ -60,14 +66,21 @@ export function DeletedRow(deletion: RecentDeletion): ReactNode {
       leading={<RecordTile {...deletion} />}
       label={name}
       description={details.join(' · ')}
+      trailing={
+        !hasLabeledButton && (
+          <IconButton icon={Undo2} label={restoreLabel} onPress={restoreRecord} />
+        )
+      }
       accessory={
-        <Button
-          label={t('recentlyDeleted.restore')}
-          aria-label={t('recentlyDeleted.restoreNamed', { name })}
-          variant="secondary"
-          size="small"
-          onPress={restoreRecord}
-        />
+        hasLabeledButton && (
+          <Button
+            label={t('recentlyDeleted.restore')}
+            aria-label={restoreLabel}
+            variant="secondary"
+            size="small"
+            onPress={restoreRecord}
+          />
+        )
       }
     />
   );
