@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { FlatList } from 'react-native';
 
@@ -20,11 +20,12 @@ const PAINTS = [
 ];
 
 async function searchFromHome(query: string, ownedIds: string[] = []) {
-  await renderScreen('Search', {
+  const { accountServices } = await renderScreen('Search', {
     params: { isStashFirst: true },
     api: mockApi({ paints: PAINTS }),
     edits: [buildOwnEdit(...ownedIds)],
   });
+  act(() => accountServices.sync.store.setState({ lastSyncedAtMs: Date.now() }));
   fireEvent.changeText(screen.getByRole('searchbox'), query);
   await screen.findByRole('button', { name: 'Add a custom paint' });
 }
@@ -84,7 +85,7 @@ it('changes the answer when the paint is marked as owned', async () => {
 it('opens the brand that the query names', async () => {
   await searchFromHome('tamiya');
 
-  await pressControl(/^Tamiya.*Brand/);
+  await pressControl(/^Brand/);
 
   expect(await screen.findByRole('heading', { name: 'Tamiya' })).toBeOnTheScreen();
 });
