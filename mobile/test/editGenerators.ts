@@ -141,7 +141,14 @@ export const EDIT_GENERATORS: Record<InventoryEdit['type'], EditGenerator> = {
   })),
   updateRequirement: withRecord('models', ({ id: modelId, requirements }, context) => {
     const previous = context.chooseItem(requirements);
-    const changes = { usage: context.marker };
+    const substitute = context.chooseItem([
+      { substitutePaintId: choosePaintId(context) },
+      { substituteMix: { mixUnit: 'percent', components: buildRequirement(context).components } },
+    ]);
+    const changes = context.chooseItem([
+      { usage: context.marker },
+      { components: [createComponent({ paintIds: ['red'], ...substitute })] },
+    ]);
     return previous && { modelId, requirementId: previous.id, changes, previous };
   }),
   removeRequirements: withRecord('models', ({ id: modelId, requirements }) => {

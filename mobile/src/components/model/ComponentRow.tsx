@@ -4,20 +4,18 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatCallOut } from './useFormatCallOut';
 import type { RequirementComponent } from '../../domain/inventory/paintRequirement';
 import { formatShortPaintTitle } from '../../domain/lists/formatPaint';
-import {
-  getAlternativePaints,
-  resolveComponent,
-  type ResolvedComponent,
-} from '../../domain/models/readiness';
+import { getCallOut } from '../../domain/models/callOut';
+import { resolveComponent, type ResolvedComponent } from '../../domain/models/readiness';
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { hasSubstitute } from '../../domain/models/substitutes';
 import { useLanguage } from '../../hooks/localization/useLanguage';
 import { spacing } from '../../theme/tokens.generated';
 import { joinMetadata } from '../joinMetadata';
 import { PaintRowLayout } from '../paint/PaintRowLayout';
-import { Swatch } from '../paint/Swatch';
+import { ComparisonSwatch, Swatch } from '../paint/Swatch';
 import { Badge, Icon, ListRow, Text, useIsNarrowLayout } from '../primitives';
 
 interface StatusBadgeProps {
@@ -35,17 +33,12 @@ interface ComponentRowProps {
 
 function StatusBadge({ resolved, stash }: StatusBadgeProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const { status, paint, substitute } = resolved;
-  if (substitute) {
+  const { status, paint, isSubstitute } = resolved;
+  if (status === 'owned') {
     return (
-      <Badge
-        tone="success"
-        label={t('requiredPaints.using', { paint: formatShortPaintTitle(substitute, language) })}
-      />
+      <Badge tone="success" label={t(isSubstitute ? 'requiredPaints.substitute' : 'paint.owned')} />
     );
   }
-  if (status === 'owned') return <Badge tone="success" label={t('paint.owned')} />;
   if (paint && stash.isOnToBuy(paint)) {
     return <Badge tone="accent" label={t('requiredPaints.onToBuy')} />;
   }
@@ -55,19 +48,19 @@ function StatusBadge({ resolved, stash }: StatusBadgeProps): ReactNode {
 export function ComponentRow({ component, stash, detail, onPress }: ComponentRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const formatCallOut = useFormatCallOut();
   const isNarrow = useIsNarrowLayout();
   const resolved = useMemo(() => resolveComponent(component, stash), [component, stash]);
   const isSubstituteOwned = useMemo(() => hasSubstitute(resolved, stash), [resolved, stash]);
-  const { paint } = resolved;
+  const { paint, isSubstitute } = resolved;
+  const callOut = getCallOut(component, stash);
   const badge = <StatusBadge resolved={resolved} stash={stash} />;
 
   if (!paint) {
     return (
       <ListRow
-        leading={
-          <Swatch paint={{ hex: component.standard && stash.getStandardHex(component.standard) }} />
-        }
-        label={component.standard ?? t('requiredPaints.unknownPaint')}
+        leading={<Swatch paint={callOut.color} />}
+        label={formatCallOut(callOut)}
         description={detail ?? undefined}
         trailing={badge}
         onPress={onPress}
@@ -76,30 +69,37 @@ export function ComponentRow({ component, stash, detail, onPress }: ComponentRow
   }
 
   const alternativeCodes = uniq(
-    getAlternativePaints(resolved, stash).map(alternative =>
-      formatShortPaintTitle(alternative, language),
-    ),
-  ).filter(code => code !== paint.code);
-  const note = joinMetadata([
-    detail,
-    component.paintIds.length === 0 &&
-      t('requiredPaints.anyWithStandard', { standard: component.standard }),
-    alternativeCodes.length > 0 &&
-      t('requiredPaints.alternatives', { paints: alternativeCodes.join(', ') }),
-  ]);
+    callOut.paints.map(alternative => formatShortPaintTitle(alternative, language)),
+  ).filter(code => code !== formatShortPaintTitle(paint, language));
+  const callOutNotes = isSubstitute
+    ? [t('requiredPaints.forCallOut', { callOut: formatCallOut(callOut) })]
+    : [
+        component.paintIds.length === 0 &&
+          t('requiredPaints.anyWithStandard', { standard: component.standard }),
+        alternativeCodes.length > 0 &&
+          t('requiredPaints.alternatives', { paints: alternativeCodes.join(', ') }),
+      ];
+  const isCallOutOwned = resolved.status === 'missing' && callOut.paints.some(stash.isOwned);
   return (
     <PaintRowLayout
       paint={paint}
+      leading={
+        isSubstitute ? (
+          <ComparisonSwatch reference={callOut.color} paint={paint} style={styles.swatch} />
+        ) : undefined
+      }
       accessory={!isNarrow && badge}
       onPress={onPress}
-      note={note}
+      note={joinMetadata([detail, ...callOutNotes])}
       footer={
         <>
-          {isSubstituteOwned && (
+          {(isCallOutOwned || isSubstituteOwned) && (
             <View style={styles.hint}>
               <Icon icon={ArrowLeftRight} size={13} color="accentText" />
               <Text variant="label" color="accentText" style={styles.hintText}>
-                {t('requiredPaints.substituteOwned')}
+                {t(
+                  isCallOutOwned ? 'requiredPaints.callOutOwned' : 'requiredPaints.substituteOwned',
+                )}
               </Text>
             </View>
           )}
@@ -111,6 +111,8 @@ export function ComponentRow({ component, stash, detail, onPress }: ComponentRow
 }
 
 const styles = StyleSheet.create({
+  // As wide as the plain swatches of the other rows.
+  swatch: { width: 48 },
   hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   hintText: { flexShrink: 1 },
   badgeLine: { flexDirection: 'row', paddingTop: spacing.xs },

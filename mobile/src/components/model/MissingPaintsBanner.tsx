@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatReadiness } from './formatReadiness';
 import type { PaintRequirement } from '../../domain/inventory/paintRequirement';
 import { getMissingPaints, getReadiness } from '../../domain/models/readiness';
 import type { StashIndex } from '../../domain/models/stashIndex';
@@ -33,11 +34,13 @@ export function MissingPaintsBanner({ requirements, stash }: MissingPaintsBanner
 
   if (totalCount === 0) return null;
   if (missingCount === 0) {
-    return <InlineMessage tone="success" icon={CircleCheck} title={t('requiredPaints.allOwned')} />;
+    return (
+      <InlineMessage tone="success" icon={CircleCheck} title={formatReadiness(readiness, t)} />
+    );
   }
   return (
     <InlineMessage
-      title={t('requiredPaints.missingCount', { count: missingCount })}
+      title={formatReadiness(readiness, t)}
       message={t(
         isRestOnToBuy ? 'requiredPaints.ownedShareAllListed' : 'requiredPaints.ownedShare',
         counts,

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { RequirementRows } from './RequirementRows';
 import { RequirementSheet } from './RequirementSheet';
+import type { Paint } from '../../domain/catalog/paint';
 import { getComponentKey, type PaintRequirement } from '../../domain/inventory/paintRequirement';
-import { resolveComponent } from '../../domain/models/readiness';
-import { setSubstitute } from '../../domain/models/requirementList';
+import { formatPaintTitle } from '../../domain/lists/formatPaint';
 import type { StashIndex } from '../../domain/models/stashIndex';
+import { setSubstitute } from '../../domain/models/substituteChoice';
+import { useLanguage } from '../../hooks/localization/useLanguage';
 import { RowGroup } from '../primitives';
 
 interface RequirementListProps {
@@ -14,7 +16,7 @@ interface RequirementListProps {
   modelId?: string;
   requirements: readonly PaintRequirement[];
   stash: StashIndex;
-  /** undoMessage is set for a removal. */
+  /** undoMessage is set for a removal and for a change of substitute. */
   onChange: (requirements: PaintRequirement[], undoMessage?: string) => void;
 }
 
@@ -31,6 +33,7 @@ export function RequirementList({
   onChange,
 }: RequirementListProps): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const [selection, setSelection] = useState<Selection | null>(null);
   const selected = requirements.find(({ id }) => id === selection?.requirementId);
   const selectedComponent = selection && selected?.components[selection.componentIndex];
@@ -38,6 +41,15 @@ export function RequirementList({
   function submitChange(changedRequirements: PaintRequirement[], undoMessage?: string): void {
     setSelection(null);
     onChange(changedRequirements, undoMessage);
+  }
+
+  function changeSubstitute(componentKey: string, paint: Paint | null): void {
+    submitChange(
+      setSubstitute(requirements, componentKey, paint, stash.getPaint),
+      paint
+        ? t('requiredPaints.using', { paint: formatPaintTitle(paint, language) })
+        : t('requiredPaints.callOutRestored'),
+    );
   }
 
   if (requirements.length === 0) return null;
@@ -59,11 +71,9 @@ export function RequirementList({
         <RequirementSheet
           modelId={modelId}
           requirement={selected}
-          resolved={resolveComponent(selectedComponent, stash)}
+          component={selectedComponent}
           stash={stash}
-          onSubstituteChange={paintId =>
-            submitChange(setSubstitute(requirements, getComponentKey(selectedComponent), paintId))
-          }
+          onSubstituteChange={paint => changeSubstitute(getComponentKey(selectedComponent), paint)}
           onUsageChange={usage =>
             submitChange(
               requirements.map(other => (other === selected ? { ...other, usage } : other)),

@@ -1,10 +1,13 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ComponentRow } from './ComponentRow';
+import { useFormatAmount } from './useFormatAmount';
+import { useFormatCallOut } from './useFormatCallOut';
 import type { PaintRequirement } from '../../domain/inventory/paintRequirement';
+import { getCallOut } from '../../domain/models/callOut';
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { spacing } from '../../theme/tokens.generated';
 import { joinMetadata } from '../joinMetadata';
@@ -16,29 +19,60 @@ interface RequirementRowsProps {
   onSelect: (componentIndex: number) => void;
 }
 
+function MixCaption({ text }: { text: string }): ReactNode {
+  return (
+    <View style={styles.caption}>
+      <Icon icon={FlaskConical} size={16} color="secondaryText" />
+      <Text variant="label" color="secondaryText" style={styles.captionText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** The row of a component, or the call-out and the ingredients of its substitute mix. */
+function ComponentRows(props: ComponentProps<typeof ComponentRow>): ReactNode {
+  const { component, stash, detail } = props;
+  const { t } = useTranslation();
+  const formatAmount = useFormatAmount();
+  const formatCallOut = useFormatCallOut();
+  const mix = component.substituteMix;
+  if (!mix) return <ComponentRow {...props} />;
+
+  const callOut = formatCallOut(getCallOut(component, stash));
+  return (
+    <>
+      <MixCaption text={joinMetadata([t('requiredPaints.mixFor', { callOut }), detail])} />
+      {mix.components.map((ingredient, index) => (
+        <ComponentRow
+          key={index}
+          {...props}
+          component={ingredient}
+          detail={formatAmount(ingredient, mix)}
+        />
+      ))}
+    </>
+  );
+}
+
 /** One row for a single paint; a caption and one row for each paint of a mix. */
 export function RequirementRows({ requirement, stash, onSelect }: RequirementRowsProps): ReactNode {
   const { t } = useTranslation();
+  const formatAmount = useFormatAmount();
   const { components, usage } = requirement;
   const isMix = components.length > 1;
   return (
     <>
-      {isMix && (
-        <View style={styles.caption}>
-          <Icon icon={FlaskConical} size={16} color="secondaryText" />
-          <Text variant="label" color="secondaryText" style={styles.captionText}>
-            {joinMetadata([t('requiredPaints.mix'), usage])}
-          </Text>
-        </View>
-      )}
+      {isMix && <MixCaption text={joinMetadata([t('requiredPaints.mix'), usage])} />}
       {components.map((component, index) => (
-        <ComponentRow
-          key={index}
-          component={component}
-          stash={stash}
-          detail={isMix ? t('color.mix.parts', { count: component.parts }) : usage}
-          onPress={() => onSelect(index)}
-        />
+        <View key={index} style={isMix && component.substituteMix && styles.nestedMix}>
+          <ComponentRows
+            component={component}
+            stash={stash}
+            detail={isMix ? formatAmount(component, requirement) : usage}
+            onPress={() => onSelect(index)}
+          />
+        </View>
       ))}
     </>
   );
@@ -53,4 +87,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
   },
   captionText: { flex: 1 },
+  nestedMix: { paddingLeft: spacing.xl },
 });

@@ -1,18 +1,28 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Search from 'lucide-react-native/icons/search';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubstituteOptions } from './SubstituteOptions';
-import { getPaintName } from '../../domain/catalog/paintNames';
-import { MAX_USAGE_LENGTH, type PaintRequirement } from '../../domain/inventory/paintRequirement';
-import { getAlternativePaints, type ResolvedComponent } from '../../domain/models/readiness';
+import { useFormatCallOut } from './useFormatCallOut';
+import type { Paint } from '../../domain/catalog/paint';
+import {
+  hasChoice,
+  MAX_USAGE_LENGTH,
+  type PaintRequirement,
+  type RequirementComponent,
+} from '../../domain/inventory/paintRequirement';
+import { type CallOut, getCallOut } from '../../domain/models/callOut';
+import { resolveComponent } from '../../domain/models/readiness';
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
-import { useLanguage } from '../../hooks/localization/useLanguage';
+import { usePreferredTypes } from '../../hooks/catalog/usePreferredTypes';
 import { useTextValidator } from '../../hooks/localization/useTextValidator';
 import { type MixTarget, useAppNavigation } from '../../routes/appRoutes';
+import { PaintPickerSheet } from '../catalog/PaintPickerSheet';
 import { PaintRow } from '../paint/PaintRow';
 import { Divider, ListRow, PromptDialog, Sheet } from '../primitives';
 
@@ -21,30 +31,28 @@ interface RequirementSheetProps {
   modelId: string | undefined;
   requirement: PaintRequirement;
   /** The component of requirement that the user tapped. */
-  resolved: ResolvedComponent;
+  component: RequirementComponent;
   stash: StashIndex;
-  onSubstituteChange: (paintId: string | null) => void;
+  /** Receives null to restore the call-out. */
+  onSubstituteChange: (paint: Paint | null) => void;
   onUsageChange: (usage: string | null) => void;
   onRemove: () => void;
   onClose: () => void;
 }
 
-/** undefined when the component's color is unknown. */
+/** undefined when the call-out's color is unknown. */
 function getMixTarget(
-  { component, paint }: ResolvedComponent,
+  { paints: [paint], standard }: CallOut,
   stash: StashIndex,
 ): MixTarget | undefined {
-  const { paintIds, standard } = component;
-  if (paintIds.length === 0 && standard !== null && stash.getStandardHex(standard) !== null) {
-    return { kind: 'standard', standard };
-  }
-  return paint?.hex ? { kind: 'paint', paintId: paint.id } : undefined;
+  if (paint?.hex) return { kind: 'paint', paintId: paint.id };
+  return standard && stash.getStandardHex(standard) ? { kind: 'standard', standard } : undefined;
 }
 
 export function RequirementSheet({
   modelId,
   requirement,
-  resolved,
+  component,
   stash,
   onSubstituteChange,
   onUsageChange,
@@ -52,23 +60,38 @@ export function RequirementSheet({
   onClose,
 }: RequirementSheetProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const formatCallOut = useFormatCallOut();
   const navigation = useAppNavigation();
   const guardEdit = useEditGuard();
   const validateUsage = useTextValidator({ maxLength: MAX_USAGE_LENGTH, isOptional: true });
-  const [isEditingUsage, setIsEditingUsage] = useState(false);
-  const { paint, status, component } = resolved;
-  const paints = paint ? [paint, ...getAlternativePaints(resolved, stash)] : [];
-  const paintName = paint && getPaintName(paint, language);
+  const preferredTypes = usePreferredTypes(stash.stashPaints);
+  const [view, setView] = useState<'actions' | 'usage' | 'picker'>('actions');
+  const { paint, status } = resolveComponent(component, stash);
+  const callOut = getCallOut(component, stash);
+  const title = formatCallOut(callOut);
+  const isReplaced = hasChoice(component);
+  const isSettled = status === 'owned' && !isReplaced;
+  const paints = callOut.paints.length === 0 && paint && !isReplaced ? [paint] : callOut.paints;
   const isMix = requirement.components.length > 1;
-  const mixTarget = getMixTarget(resolved, stash);
+  const mixTarget = getMixTarget(callOut, stash);
 
-  if (isEditingUsage) {
+  if (view === 'picker') {
+    return (
+      <PaintPickerSheet
+        isVisible
+        isSingle
+        title={t('requiredPaints.forCallOut', { callOut: title })}
+        onSelect={([chosenPaint]) => onSubstituteChange(chosenPaint!)}
+        onClose={onClose}
+      />
+    );
+  }
+  if (view === 'usage') {
     return (
       <PromptDialog
         isVisible
         icon={Tag}
-        title={paintName ?? t('requiredPaints.usage')}
+        title={title}
         label={t('requiredPaints.usage')}
         placeholder={t('requiredPaints.usagePlaceholder')}
         initialValue={requirement.usage ?? ''}
@@ -80,22 +103,34 @@ export function RequirementSheet({
     );
   }
 
-  const title = component.paintIds.length === 0 ? component.standard : paintName;
   return (
-    <Sheet
-      isVisible
-      isPadded={false}
-      title={title ?? t('requiredPaints.unknownPaint')}
-      onClose={onClose}
-    >
+    <Sheet isVisible isPadded={false} title={title} onClose={onClose}>
       {paints.map(listedPaint => (
         <PaintRow key={listedPaint.id} paint={listedPaint} />
       ))}
-      {status !== 'owned' && (
-        <SubstituteOptions resolved={resolved} stash={stash} onChange={onSubstituteChange} />
+      {!isSettled && (
+        <SubstituteOptions
+          component={component}
+          types={preferredTypes}
+          stash={stash}
+          onChange={onSubstituteChange}
+        />
       )}
       <Divider />
-      {status === 'missing' && mixTarget && (
+      <ListRow
+        icon={Search}
+        label={t('requiredPaints.chooseAnother')}
+        onPress={guardEdit(() => setView('picker'))}
+      />
+      {isReplaced && (
+        <ListRow
+          icon={Undo2}
+          label={t('requiredPaints.restoreCallOut')}
+          hasChevron={false}
+          onPress={() => onSubstituteChange(null)}
+        />
+      )}
+      {!isSettled && mixTarget && (
         <ListRow
           icon={FlaskConical}
           label={t('requiredPaints.mixFromStash')}
@@ -109,7 +144,7 @@ export function RequirementSheet({
         icon={Tag}
         label={t('requiredPaints.usage')}
         value={requirement.usage ?? undefined}
-        onPress={guardEdit(() => setIsEditingUsage(true))}
+        onPress={guardEdit(() => setView('usage'))}
       />
       <ListRow
         isDestructive

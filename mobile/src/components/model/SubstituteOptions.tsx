@@ -1,50 +1,43 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ResolvedComponent } from '../../domain/models/readiness';
+import { SubstituteReason } from './SubstituteReason';
+import type { Paint, PaintType } from '../../domain/catalog/paint';
+import type { RequirementComponent } from '../../domain/inventory/paintRequirement';
+import { getCallOut } from '../../domain/models/callOut';
 import type { StashIndex } from '../../domain/models/stashIndex';
-import { findSubstitutes, getTargetHex, type Substitute } from '../../domain/models/substitutes';
-import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
+import { findSubstitutes } from '../../domain/models/substitutes';
+import { usePurchasablePaints } from '../../hooks/catalog/usePurchasablePaints';
 import { useModels } from '../../hooks/models/useModels';
 import { spacing } from '../../theme/tokens.generated';
-import { DeltaEValue } from '../color/DeltaEValue';
-import { joinMetadata } from '../joinMetadata';
 import { PaintRowLayout } from '../paint/PaintRowLayout';
 import { ComparisonSwatch } from '../paint/Swatch';
 import { Text } from '../primitives';
 
 interface SubstituteOptionsProps {
-  resolved: ResolvedComponent;
+  component: RequirementComponent;
+  /** The types from which unowned paints are offered. */
+  types: readonly PaintType[];
   stash: StashIndex;
-  /** Receives null when the user deselects the accepted substitute. */
-  onChange: (paintId: string | null) => void;
+  /** Receives null when the user deselects the current choice. */
+  onChange: (paint: Paint | null) => void;
 }
 
 export function SubstituteOptions({
-  resolved,
+  component,
+  types,
   stash,
   onChange,
 }: SubstituteOptionsProps): ReactNode {
   const { t } = useTranslation();
-  const getAttributeLabel = useAttributeLabel();
   const models = useModels();
-  const substitutes = findSubstitutes(resolved, stash, models);
-  const reference = { ...resolved.paint, hex: getTargetHex(resolved, stash) };
-
-  function describeReasons({ sharedStandard, isPreviousChoice }: Substitute): string {
-    return joinMetadata([
-      sharedStandard &&
-        t('requiredPaints.substitutes.sharedStandard', { standard: sharedStandard }),
-      isPreviousChoice && t('requiredPaints.substitutes.previousChoice'),
-    ]);
-  }
-
-  function getBinderWarning({ paint, hasOtherBinder }: Substitute): string | undefined {
-    if (!hasOtherBinder) return undefined;
-    const binder = getAttributeLabel(`binder.${paint.binder}`);
-    return t('requiredPaints.substitutes.otherBinder', { binder });
-  }
+  const purchasablePaints = usePurchasablePaints(types);
+  const substitutes = useMemo(
+    () => findSubstitutes(component, purchasablePaints, models, stash),
+    [component, models, purchasablePaints, stash],
+  );
+  const { color } = getCallOut(component, stash);
 
   return (
     <View style={styles.section}>
@@ -57,18 +50,21 @@ export function SubstituteOptions({
         </Text>
       )}
       {substitutes.map(substitute => {
-        const { paint, deltaE } = substitute;
-        const isSelected = paint.variantGroupId === resolved.substitute?.variantGroupId;
+        const { paint } = substitute;
+        const isSelected = substitute.source === 'currentChoice';
         return (
           <PaintRowLayout
             key={paint.id}
             paint={paint}
-            leading={<ComparisonSwatch reference={reference} paint={paint} />}
-            note={describeReasons(substitute)}
-            warning={getBinderWarning(substitute)}
-            accessory={deltaE !== null && <DeltaEValue deltaE={deltaE} />}
+            leading={<ComparisonSwatch reference={color} paint={paint} />}
+            note={t(
+              stash.isOwned(paint)
+                ? 'requiredPaints.substitutes.owned'
+                : 'requiredPaints.substitutes.notOwned',
+            )}
+            footer={<SubstituteReason substitute={substitute} />}
             isSelected={isSelected}
-            onPress={() => onChange(isSelected ? null : paint.id)}
+            onPress={() => onChange(isSelected ? null : paint)}
           />
         );
       })}

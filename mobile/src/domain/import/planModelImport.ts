@@ -4,7 +4,7 @@ import type { ModelEntry } from './parsing/readModelEntries';
 import type { RequiredPaints } from './requiredPaintsCell';
 import type { InventoryEdit } from '../inventory/applyEdit';
 import type { Inventory } from '../inventory/inventory';
-import type { PaintRequirement } from '../inventory/paintRequirement';
+import { mapComponents, type PaintRequirement } from '../inventory/paintRequirement';
 import type { Shop } from '../shops/shop';
 
 interface ModelImportTarget {
@@ -21,13 +21,10 @@ function resolveRequirements(
     const customPaint = customPaints.find(paint => paint.id === paintId);
     return customPaint ? resolver.resolveId(customPaint) : paintId;
   }
-  return requirements.map(requirement => ({
-    ...requirement,
-    components: requirement.components.map(component => ({
-      ...component,
-      paintIds: component.paintIds.map(resolvePaintId),
-      substitutePaintId: component.substitutePaintId && resolvePaintId(component.substitutePaintId),
-    })),
+  return mapComponents(requirements, component => ({
+    ...component,
+    paintIds: component.paintIds.map(resolvePaintId),
+    substitutePaintId: component.substitutePaintId && resolvePaintId(component.substitutePaintId),
   }));
 }
 

@@ -1,6 +1,10 @@
 import type { PaintLookup } from './stashIndex';
 import type { Paint } from '../catalog/paint';
-import type { PaintRequirement, RequirementComponent } from '../inventory/paintRequirement';
+import {
+  getComponentKey,
+  type PaintRequirement,
+  type RequirementComponent,
+} from '../inventory/paintRequirement';
 import { memoizeByReferencePair } from '../memoizeByReference';
 
 /** A component with the paints that its ids name. Ids that the catalog lacks are left out. */
@@ -22,10 +26,21 @@ export function lookUpComponent(
   };
 }
 
-/** Cached, because each change to the stash evaluates the requirements of every model again. */
+/** The variant group ids of the call-out, or else its standard. */
+export function getCallOutKeys({ component, paints }: ComponentPaints): string[] {
+  return paints.length > 0
+    ? paints.map(paint => paint.variantGroupId)
+    : [getComponentKey(component)];
+}
+
+/**
+ * The ingredients of a substitute mix replace their component. Cached, because each change to the
+ * stash evaluates the requirements of every model again.
+ */
 export const lookUpComponents = memoizeByReferencePair(
   (requirements: readonly PaintRequirement[], getPaint: PaintLookup): ComponentPaints[] =>
     requirements
       .flatMap(requirement => requirement.components)
+      .flatMap(component => component.substituteMix?.components ?? component)
       .map(component => lookUpComponent(component, getPaint)),
 );

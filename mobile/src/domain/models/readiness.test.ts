@@ -93,8 +93,8 @@ describe('substitutes', () => {
     expect(getMissingIds(requirements, { owned: [gray] })).toEqual([]);
   });
 
-  it('reports the paint again when the substitute is no longer owned', () => {
-    expect(getMissingIds(requirements, {})).toEqual(['black']);
+  it('reports an unowned substitute instead of the call-out', () => {
+    expect(getMissingIds(requirements, {})).toEqual(['gray']);
   });
 
   it('lists the substitute as the paint in use', () => {
@@ -103,9 +103,29 @@ describe('substitutes', () => {
     expect(getPaintsInUse(readiness)).toMatchObject([{ id: 'gray' }]);
   });
 
-  it('prefers the required paint to its substitute once both are owned', () => {
-    const readiness = getReadiness(requirements, buildStashIndex(PAINTS, { owned: [gray, black] }));
+  it('keeps the substitute when the call-out is owned', () => {
+    expect(getMissingIds(requirements, { owned: [black] })).toEqual(['gray']);
+  });
 
-    expect(getPaintsInUse(readiness)).toMatchObject([{ id: 'black' }]);
+  it('reports the unowned ingredients of a substitute mix instead of the call-out', () => {
+    const mixed = buildRequirement({
+      paintIds: ['gray'],
+      substituteMix: buildRequirement(black, white),
+    });
+
+    expect(getMissingIds([mixed], { owned: [black] })).toEqual(['white']);
+  });
+});
+
+describe('substituteCount', () => {
+  it.each([
+    ['another paint', { paintIds: ['black'], substitutePaintId: 'gray' }, 1],
+    ['a mix', { paintIds: ['gray'], substituteMix: buildRequirement(black, white) }, 1],
+    ['an alternative', { paintIds: ['black', 'gray'], substitutePaintId: 'gray' }, 0],
+    ['a paint with the standard', { standard: 'RLM 02', substitutePaintId: 'hataka-rlm-02' }, 0],
+  ])('counts the choice of %s', (_description, component, expectedCount) => {
+    const readiness = getReadiness([buildRequirement(component)], buildStashIndex(PAINTS));
+
+    expect(readiness.substituteCount).toBe(expectedCount);
   });
 });

@@ -6,23 +6,26 @@ import type { Paint } from '../catalog/paint';
 import type { Model } from '../inventory/model';
 import {
   getComponentKey,
+  hasChoice,
   type PaintRequirement,
   type RequirementComponent,
 } from '../inventory/paintRequirement';
 
 export interface ResolvedComponent {
   component: RequirementComponent;
-  status: 'owned' | 'substituted' | 'missing';
-  /** The owned alternative, or else the one to buy; undefined when the catalog has none. */
+  status: 'owned' | 'missing';
+  /** The paint to use or to buy: the user's choice, or else that of the call-out. */
   paint: Paint | undefined;
-  /** Set when status is substituted. */
-  substitute: Paint | undefined;
+  /** True if the call-out does not accept paint. */
+  isSubstitute: boolean;
 }
 
 export interface Readiness {
   /** A paint that several requirements use appears once. */
   components: ResolvedComponent[];
   missingComponents: ResolvedComponent[];
+  /** The number of call-outs that another paint or a mix replaces. */
+  substituteCount: number;
 }
 
 /** Finished and disposed models need no more paint. */
@@ -30,7 +33,11 @@ export function isActiveModel(model: Model): boolean {
   return model.status === 'planned' || model.status === 'building';
 }
 
-function selectPaint({ component, paints }: ComponentPaints, stash: StashIndex): Paint | undefined {
+/** The owned alternative, or else the one to buy; undefined when the catalog has none. */
+export function selectCallOutPaint(
+  { component, paints }: ComponentPaints,
+  stash: StashIndex,
+): Paint | undefined {
   if (component.paintIds.length === 0 && component.standard !== null) {
     return stash.selectPaintForStandard(component.standard);
   }
@@ -38,17 +45,24 @@ function selectPaint({ component, paints }: ComponentPaints, stash: StashIndex):
   return paints.find(stash.isOwned) ?? paints.find(stash.isOnToBuy) ?? paints[0];
 }
 
-function resolveEntry(entry: ComponentPaints, stash: StashIndex): ResolvedComponent {
-  const { component, substitute } = entry;
-  const paint = selectPaint(entry, stash);
-  if (paint && stash.isOwned(paint)) {
-    return { component, status: 'owned', paint, substitute: undefined };
-  }
-  return substitute && stash.isOwned(substitute)
-    ? { component, status: 'substituted', paint, substitute }
-    : { component, status: 'missing', paint, substitute: undefined };
+function isCalledOut({ component, paints }: ComponentPaints, paint: Paint): boolean {
+  return component.paintIds.length === 0
+    ? paint.standards.some(standard => standard === component.standard)
+    : paints.some(({ variantGroupId }) => variantGroupId === paint.variantGroupId);
 }
 
+function resolveEntry(entry: ComponentPaints, stash: StashIndex): ResolvedComponent {
+  const { component, substitute } = entry;
+  const paint = substitute ?? selectCallOutPaint(entry, stash);
+  return {
+    component,
+    status: paint && stash.isOwned(paint) ? 'owned' : 'missing',
+    paint,
+    isSubstitute: substitute !== undefined && !isCalledOut(entry, substitute),
+  };
+}
+
+/** Ignores component.substituteMix, whose ingredients are components themselves. */
 export function resolveComponent(
   component: RequirementComponent,
   stash: StashIndex,
@@ -56,17 +70,11 @@ export function resolveComponent(
   return resolveEntry(lookUpComponent(component, stash.getPaint), stash);
 }
 
-/** The paints other than resolved.paint that the component names. */
-export function getAlternativePaints(resolved: ResolvedComponent, stash: StashIndex): Paint[] {
-  const { paints } = lookUpComponent(resolved.component, stash.getPaint);
-  return paints.filter(paint => paint.id !== resolved.paint?.id);
-}
-
 function getPaintKey({ paint, component }: ResolvedComponent): string {
   return paint?.variantGroupId ?? getComponentKey(component);
 }
 
-/** A paint is missing as long as one of its uses has no substitute. */
+/** A paint that several requirements use appears once. */
 export function getMissingComponents(
   requirements: readonly PaintRequirement[],
   stash: StashIndex,
@@ -93,6 +101,16 @@ export function hasMissingPaint(
   );
 }
 
+function countSubstitutes(requirements: readonly PaintRequirement[], stash: StashIndex): number {
+  const replacedComponents = requirements
+    .flatMap(requirement => requirement.components)
+    .filter(hasChoice)
+    .filter(
+      component => component.substituteMix ?? resolveComponent(component, stash).isSubstitute,
+    );
+  return uniqBy(replacedComponents, getComponentKey).length;
+}
+
 export function getReadiness(
   requirements: readonly PaintRequirement[],
   stash: StashIndex,
@@ -103,12 +121,13 @@ export function getReadiness(
   return {
     components: uniqBy(components, getPaintKey),
     missingComponents: getMissingComponents(requirements, stash),
+    substituteCount: countSubstitutes(requirements, stash),
   };
 }
 
-/** The paints that the model will be painted with: an accepted substitute replaces its original. */
+/** The paints that the model will be painted with: a substitute replaces its call-out. */
 export function getPaintsInUse({ components }: Readiness): Paint[] {
-  return components.flatMap(({ paint, substitute }) => substitute ?? paint ?? []);
+  return components.flatMap(({ paint }) => paint ?? []);
 }
 
 export function getMissingPaints({ missingComponents }: Readiness): Paint[] {

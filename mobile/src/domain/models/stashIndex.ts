@@ -4,6 +4,8 @@ import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';
 import { getPaintLookup, resolvePaints } from '../catalog/paintLookup';
 import { compareTiedPaints } from '../color/paintMatch';
+import type { Equivalent, EquivalentReference } from '../equivalents/equivalent';
+import { findEquivalents } from '../equivalents/rankEquivalents';
 import type { Inventory } from '../inventory/inventory';
 import { getListedPaintIds } from '../lists/paintListSource';
 import { selectOwnership } from '../ownership/ownership';
@@ -18,7 +20,7 @@ export interface StashIndex extends Pick<Ownership, 'isOwned' | 'isOnToBuy'> {
   getPaint: PaintLookup;
   /** Orders by suitability: paints on sale, then the brand, binder and type that are owned most. */
   comparePurchases(first: Paint, second: Paint): number;
-  getOwnedWithStandard(standard: string): Paint[];
+  findEquivalents(reference: EquivalentReference, candidates: readonly Paint[]): Equivalent[];
   /** An owned paint with standard, or else the most suitable one to buy. */
   selectPaintForStandard(standard: string): Paint | undefined;
   getStandardHex(standard: string): string | null;
@@ -68,7 +70,7 @@ export function createStashIndex(catalog: Catalog, inventory: Inventory): StashI
     stashPaints,
     getPaint,
     comparePurchases,
-    getOwnedWithStandard: standard => catalog.getPaintsWithStandard(standard).filter(isOwned),
+    findEquivalents: (reference, candidates) => findEquivalents(reference, candidates, catalog),
     selectPaintForStandard: memoize(selectPaintForStandard),
     getStandardHex: catalog.getStandardHex,
   };

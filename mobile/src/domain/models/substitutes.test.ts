@@ -1,76 +1,101 @@
 import { resolveComponent } from './readiness';
-import { findSubstitutes } from './substitutes';
+import { findSubstitutes, hasSubstitute } from './substitutes';
 import { buildModel } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
 import { buildRequirement, buildStashIndex } from '../../../test/buildRequirement';
 import { createComponent } from '../inventory/paintRequirement';
 
-const target = buildPaint({ id: 'target', hex: '#708F5C', standards: ['FS 34151'] });
-const closest = buildPaint({ id: 'closest', hex: '#71905D' });
-const close = buildPaint({ id: 'close', hex: '#769562' });
+const standards = ['FS 34151'];
+const target = buildPaint({
+  id: 'target',
+  name: 'Interior',
+  hex: '#708F5C',
+  standards,
+  attributeKeys: ['binder.acrylic'],
+});
+const equivalent = buildPaint({
+  id: 'equivalent',
+  name: 'Chromate',
+  hex: '#769562',
+  standards,
+  attributeKeys: ['binder.enamel'],
+});
+const similar = buildPaint({ id: 'similar', name: 'Goblin', hex: '#71905D' });
+const distant = buildPaint({
+  id: 'distant',
+  name: 'Brick',
+  hex: '#AA3A2A',
+  attributeKeys: ['binder.enamel'],
+});
+const PAINTS = [target, equivalent, similar, distant];
 
-function findAmong(owned, models = []) {
-  const stash = buildStashIndex([target, closest, ...owned.filter(paint => paint !== closest)], {
-    owned,
-  });
-  const resolved = resolveComponent(createComponent({ paintIds: ['target'] }), stash);
-  return findSubstitutes(resolved, stash, models);
+function findOptions({
+  owned = [],
+  purchasable = [],
+  models = [],
+  callOut = { paintIds: ['target'] },
+}) {
+  const stash = buildStashIndex(PAINTS, { owned });
+  return findSubstitutes(createComponent(callOut), purchasable, models, stash);
 }
 
-function getIds(substitutes) {
-  return substitutes.map(({ paint }) => paint.id);
+function findIds(options) {
+  return findOptions(options).map(({ paint }) => paint.id);
 }
 
-function buildModelUsing(substitutePaintId) {
-  return buildModel({
-    requirements: [buildRequirement({ paintIds: ['target'], substitutePaintId })],
-  });
+function buildModelUsing(substitutePaintId, updatedAt = '2027-01-01T00:00:00Z') {
+  const requirements = [buildRequirement({ paintIds: ['target'], substitutePaintId })];
+  return { ...buildModel({ requirements }), updatedAt };
 }
 
 describe('findSubstitutes', () => {
-  it('returns the owned paints within ΔE 5, closest first', () => {
-    const distant = buildPaint({ id: 'distant', hex: '#4A6A3A' });
-
-    expect(getIds(findAmong([distant, close, closest]))).toEqual(['closest', 'close']);
+  it('returns an equivalent before a similar color, and no distant color', () => {
+    expect(findIds({ owned: [distant, similar, equivalent] })).toEqual(['equivalent', 'similar']);
   });
 
-  it('returns a paint of unknown color that shares a standard', () => {
-    const sameStandard = buildPaint({ id: 'same-standard', hex: null, standards: ['FS 34151'] });
-
-    expect(findAmong([sameStandard])).toMatchObject([{ sharedStandard: 'FS 34151', deltaE: null }]);
-  });
-
-  it('omits a paint of another appearance category', () => {
-    const metallic = buildPaint({
-      ...target,
-      id: 'metallic',
-      variantGroupId: 'metallic',
-      appearanceCategory: 'metallic',
-    });
-
-    expect(findAmong([metallic])).toEqual([]);
-  });
-
-  it('reports a different binder', () => {
-    expect(findAmong([{ ...close, binder: 'enamel' }])).toMatchObject([{ hasOtherBinder: true }]);
-  });
-
-  it('accepts the binder of any alternative', () => {
-    const enamel = buildPaint({ id: 'enamel', hex: '#708F5C', binder: 'enamel' });
-    const stash = buildStashIndex([enamel, target, close], { owned: [close] });
-    const resolved = resolveComponent(createComponent({ paintIds: ['enamel', 'target'] }), stash);
-
-    expect(findSubstitutes(resolved, stash, [])).toMatchObject([{ hasOtherBinder: false }]);
-  });
-
-  it('returns the substitute that another model uses first', () => {
-    expect(getIds(findAmong([closest, close], [buildModelUsing('close')]))).toEqual([
-      'close',
-      'closest',
+  it('returns owned paints before purchasable ones', () => {
+    expect(findIds({ owned: [similar], purchasable: [equivalent] })).toEqual([
+      'similar',
+      'equivalent',
     ]);
   });
 
-  it('omits a previous choice that is no longer owned', () => {
-    expect(getIds(findAmong([close], [buildModelUsing('closest')]))).toEqual(['close']);
+  it('returns the equivalents of every alternative', () => {
+    const callOut = { paintIds: ['distant', 'target'] };
+
+    expect(findIds({ owned: [equivalent], callOut })).toEqual(['equivalent']);
+  });
+
+  it.each([
+    [['target'], ['binder.enamel']],
+    [['target', 'distant'], []],
+  ])('compares the binder with each of the alternatives %j', (paintIds, expectedKeys) => {
+    const [substitute] = findOptions({ owned: [equivalent], callOut: { paintIds } });
+
+    expect(substitute.equivalent.differenceKeys).toEqual(expectedKeys);
+  });
+
+  it('returns a previous choice first, even if it is unowned and distant', () => {
+    const models = [buildModelUsing('distant')];
+
+    expect(findIds({ owned: [equivalent], models })).toEqual(['distant', 'equivalent']);
+  });
+
+  it('returns the choice of the last changed model first', () => {
+    const models = [buildModelUsing('distant'), buildModelUsing('similar', '2027-01-02T00:00:00Z')];
+
+    expect(findIds({ models })).toEqual(['similar', 'distant']);
+  });
+});
+
+describe('hasSubstitute', () => {
+  it.each([
+    ['an equivalent', equivalent, true],
+    ['a similar color', similar, false],
+  ])('evaluates a stash with %s', (_description, paint, expected) => {
+    const stash = buildStashIndex(PAINTS, { owned: [paint] });
+    const resolved = resolveComponent(createComponent({ paintIds: ['target'] }), stash);
+
+    expect(hasSubstitute(resolved, stash)).toBe(expected);
   });
 });

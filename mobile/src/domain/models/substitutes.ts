@@ -1,105 +1,115 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { difference, orderBy, partition, uniqBy } from 'es-toolkit';
 
-import { type ComponentPaints, lookUpComponent, lookUpComponents } from './componentPaints';
+import { getCallOutKeys, lookUpComponent, lookUpComponents } from './componentPaints';
 import type { ResolvedComponent } from './readiness';
-import type { StashIndex } from './stashIndex';
-import type { Lab, Paint } from '../catalog/paint';
-import { convertHexToLab } from '../color/convertColor';
-import { getDeltaE, MAX_CLOSE_DELTA_E } from '../color/deltaE';
-import { findNearestPaints } from '../color/nearestPaints';
+import type { PaintLookup, StashIndex } from './stashIndex';
+import type { Paint } from '../catalog/paint';
+import type { Equivalent } from '../equivalents/equivalent';
 import type { Model } from '../inventory/model';
-import { getComponentKey } from '../inventory/paintRequirement';
+import type { RequirementComponent } from '../inventory/paintRequirement';
+import { memoizeByReferencePair } from '../memoizeByReference';
 
+/** A paint that is offered for a call-out. */
 export interface Substitute {
   paint: Paint;
-  /** null when either color is unknown. */
-  deltaE: number | null;
-  sharedStandard: string | null;
-  hasOtherBinder: boolean;
-  isPreviousChoice: boolean;
+  source: 'callOut' | 'currentChoice' | 'previousChoice' | 'ranking';
+  /** undefined if the ranking does not offer paint. */
+  equivalent: Equivalent | undefined;
 }
 
-const MAX_NEAREST_COUNT = 8;
+/** The keys are those of getCallOutKeys. The choice in the last changed model comes first. */
+const indexChoices = memoizeByReferencePair((models: readonly Model[], getPaint: PaintLookup) => {
+  const paintsByKey = new Map<string, Set<Paint>>();
+  for (const model of orderBy(models, ['updatedAt'], ['desc'])) {
+    for (const entry of lookUpComponents(model.requirements, getPaint)) {
+      if (!entry.substitute) continue;
+      for (const key of getCallOutKeys(entry)) {
+        paintsByKey.set(key, (paintsByKey.get(key) ?? new Set<Paint>()).add(entry.substitute));
+      }
+    }
+  }
+  return paintsByKey;
+});
 
-function getColorKeys({ component, paints }: ComponentPaints): string[] {
-  return paints.length > 0
-    ? paints.map(paint => paint.variantGroupId)
-    : [getComponentKey(component)];
+export function uniqByPaintGroup<Item extends { paint: Paint }>(items: readonly Item[]): Item[] {
+  return uniqBy(items, ({ paint }) => paint.variantGroupId);
 }
 
-/** The owned substitutes that the user accepted for the target's color in any of models. */
-function findPreviousChoices(
-  target: ResolvedComponent,
+/** Ranks candidates for each paint and the standard of the call-out. Equivalents come first. */
+export function rankSubstitutes(
+  component: RequirementComponent,
+  candidates: readonly Paint[],
   stash: StashIndex,
-  models: readonly Model[],
-): Paint[] {
-  const targetKeys = getColorKeys(lookUpComponent(target.component, stash.getPaint));
-  const replacesTarget = (entry: ComponentPaints): boolean =>
-    entry.substitute !== undefined && getColorKeys(entry).some(key => targetKeys.includes(key));
-  return models
-    .flatMap(model => lookUpComponents(model.requirements, stash.getPaint).filter(replacesTarget))
-    .flatMap(({ substitute }) => substitute ?? [])
-    .filter(stash.isOwned);
-}
-
-/** A bare standard has its own reference color; a paint that carries it only approximates that. */
-export function getTargetHex(
-  { component, paint }: ResolvedComponent,
-  stash: StashIndex,
-): string | null {
-  const { paintIds, standard } = component;
-  const standardHex = paintIds.length === 0 && standard ? stash.getStandardHex(standard) : null;
-  return standardHex ?? paint?.hex ?? null;
-}
-
-function findClosePaints(
-  stash: StashIndex,
-  targetLab: Lab,
-  isIncluded: (paint: Paint) => boolean,
-): Paint[] {
-  const options = { maxResultCount: MAX_NEAREST_COUNT, maxDeltaE: MAX_CLOSE_DELTA_E, isIncluded };
-  return findNearestPaints(stash.stashPaints, targetLab, options).map(match => match.paint);
-}
-
-/**
- * Returns the owned paints of the target's appearance category that share a standard with it or
- * are close to it. Previous choices come first, then shared standards, then the lowest ΔE.
- */
-export function findSubstitutes(
-  target: ResolvedComponent,
-  stash: StashIndex,
-  models: readonly Model[],
 ): Substitute[] {
-  const targetHex = getTargetHex(target, stash);
-  const targetLab = targetHex === null ? null : convertHexToLab(targetHex);
-  const targetStandards = [target.component.standard, ...(target.paint?.standards ?? [])];
-  const { paints: alternatives } = lookUpComponent(target.component, stash.getPaint);
-  const targetBinders = alternatives.flatMap(paint => paint.binder ?? []);
-  const previousChoices = findPreviousChoices(target, stash, models);
-
-  const hasTargetAppearance = (paint: Paint): boolean =>
-    paint.appearanceCategory === (target.paint?.appearanceCategory ?? 'opaque');
-  const candidates = [
-    ...previousChoices,
-    ...targetStandards.flatMap(standard => (standard ? stash.getOwnedWithStandard(standard) : [])),
-    ...(targetLab ? findClosePaints(stash, targetLab, hasTargetAppearance) : []),
-  ].filter(hasTargetAppearance);
-
-  const substitutes = uniqBy(candidates, paint => paint.variantGroupId).map(paint => ({
-    paint,
-    deltaE: targetLab && paint.lab && getDeltaE(targetLab, paint.lab),
-    sharedStandard: paint.standards.find(standard => targetStandards.includes(standard)) ?? null,
-    hasOtherBinder:
-      targetBinders.length > 0 && paint.binder !== null && !targetBinders.includes(paint.binder),
-    isPreviousChoice: previousChoices.includes(paint),
-  }));
-  return sortBy(substitutes, [
-    substitute => !substitute.isPreviousChoice,
-    substitute => substitute.sharedStandard === null,
-    substitute => substitute.deltaE ?? Infinity,
-  ]);
+  const { standard } = component;
+  const { paints } = lookUpComponent(component, stash.getPaint);
+  const references = standard === null ? paints : [...paints, { standard }];
+  const acceptedKeys = paints.flatMap(paint => paint.attributeKeys);
+  const results = references
+    .flatMap(reference => stash.findEquivalents(reference, candidates))
+    .filter(result => !paints.some(paint => paint.variantGroupId === result.paint.variantGroupId));
+  return uniqByPaintGroup(partition(results, ({ grade }) => grade === 'equivalent').flat()).map(
+    result => ({
+      paint: result.paint,
+      source: 'ranking',
+      equivalent: { ...result, differenceKeys: difference(result.differenceKeys, acceptedKeys) },
+    }),
+  );
 }
 
-export function hasSubstitute(target: ResolvedComponent, stash: StashIndex): boolean {
-  return target.status === 'missing' && findSubstitutes(target, stash, []).length > 0;
+export function rateChoice(
+  component: RequirementComponent,
+  paint: Paint,
+  source: Substitute['source'],
+  stash: StashIndex,
+): Substitute {
+  return { paint, source, equivalent: rankSubstitutes(component, [paint], stash)[0]?.equivalent };
+}
+
+/** Returns the paints, owned or not, that the user chose for the same call-out in any of models. */
+export function findPreviousChoices(
+  component: RequirementComponent,
+  models: readonly Model[],
+  stash: StashIndex,
+): Substitute[] {
+  const paintsByKey = indexChoices(models, stash.getPaint);
+  return getCallOutKeys(lookUpComponent(component, stash.getPaint))
+    .flatMap(key => Array.from(paintsByKey.get(key) ?? []))
+    .map(paint => rateChoice(component, paint, 'previousChoice', stash));
+}
+
+/** False for a paint that only has a similar color, which the user must accept explicitly. */
+export function isReliable({ source, equivalent }: Substitute): boolean {
+  return source !== 'ranking' || equivalent?.grade === 'equivalent';
+}
+
+/** True if the paint is missing and the stash has an equivalent of its call-out. */
+export function hasSubstitute(
+  { component, status }: ResolvedComponent,
+  stash: StashIndex,
+): boolean {
+  return (
+    status === 'missing' && rankSubstitutes(component, stash.stashPaints, stash).some(isReliable)
+  );
+}
+
+const MAX_STASH_OPTION_COUNT = 4;
+const MAX_PURCHASE_OPTION_COUNT = 3;
+
+/** Returns the current choice, the previous ones, then the best owned paints and purchases. */
+export function findSubstitutes(
+  component: RequirementComponent,
+  purchasablePaints: readonly Paint[],
+  models: readonly Model[],
+  stash: StashIndex,
+): Substitute[] {
+  const { substitute } = lookUpComponent(component, stash.getPaint);
+  return uniqByPaintGroup([
+    ...(substitute ? [rateChoice(component, substitute, 'currentChoice', stash)] : []),
+    ...findPreviousChoices(component, models, stash),
+    ...rankSubstitutes(component, stash.stashPaints, stash).slice(0, MAX_STASH_OPTION_COUNT),
+    ...rankSubstitutes(component, purchasablePaints, stash)
+      .filter(({ paint }) => !stash.isOwned(paint))
+      .slice(0, MAX_PURCHASE_OPTION_COUNT),
+  ]);
 }

@@ -1,17 +1,16 @@
 import type { Model } from '../../domain/inventory/model';
 import type { RequirementComponent } from '../../domain/inventory/paintRequirement';
-import {
-  createRequirementEdits,
-  replaceOrAppendRequirement,
-} from '../../domain/models/requirementList';
+import { createRequirementEdits } from '../../domain/models/requirementList';
+import { substituteOrAppend } from '../../domain/models/substituteChoice';
 import { useAdapters } from '../../store/services';
 import { useDispatchEdit } from '../inventory/useDispatchEdit';
+import { useStashIndex } from '../inventory/useStashIndex';
 
 export interface RequirementDraft {
   /** One component for a paint, several for a mix. */
   components: RequirementComponent[];
   usage?: string;
-  /** The paint id or standard that a mix replaces in a model that requires it. */
+  /** The variant group id or standard for which a mix is the substitute, if a model requires it. */
   replacedKey?: string;
 }
 
@@ -22,9 +21,10 @@ export function useAddRequirement({
 }: RequirementDraft): (model: Model, undoMessage: string) => Promise<boolean> {
   const { device } = useAdapters();
   const dispatchEdit = useDispatchEdit();
+  const { getPaint } = useStashIndex();
   return (model, undoMessage) => {
     const addition = { id: device.createUuid(), usage: usage ?? null, components };
-    const requirements = replaceOrAppendRequirement(model.requirements, addition, replacedKey);
+    const requirements = substituteOrAppend(model.requirements, addition, replacedKey, getPaint);
     return dispatchEdit(createRequirementEdits(model.id, model.requirements, requirements), {
       undoMessage,
     });

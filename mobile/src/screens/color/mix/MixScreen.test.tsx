@@ -53,14 +53,21 @@ it('saves a recipe to the model as one requirement with parts', async () => {
   ]);
 });
 
-it('replaces the target paint in a model that requires it', async () => {
+it('saves a recipe as the substitute in a model that requires the target paint', async () => {
   const { getInventory } = await renderMix({ target, modelId: 'yamato' });
 
   await pressControl('Save to Yamato');
 
   await screen.findByRole('button', { name: 'Undo' });
   expect(getInventory().models.yamato.requirements).toMatchObject([
-    { components: [{ paintIds: ['white'] }, { paintIds: ['black'] }] },
+    {
+      components: [
+        {
+          paintIds: ['grey'],
+          substituteMix: { components: [{ paintIds: ['white'] }, { paintIds: ['black'] }] },
+        },
+      ],
+    },
   ]);
 });
 

@@ -59,7 +59,7 @@ export function MixScreen({ route }: ScreenProps<'Mix'>): ReactNode {
           <MixResults
             targetHex={color.hex}
             targetName={color.name}
-            targetKey={target?.kind === 'standard' ? target.standard : color.paint?.id}
+            targetKey={target?.kind === 'standard' ? target.standard : color.paint?.variantGroupId}
             targetPaint={color.paint}
             modelId={modelId}
           />

@@ -15,7 +15,7 @@ interface RecipeCardProps {
   recipe: MixRecipe;
   targetHex: string;
   targetName: string;
-  /** The paint id or standard of the target, if it has one. */
+  /** The variant group id or standard of the target, if it has one. */
   targetKey?: string;
   modelId: string | undefined;
   isFeatured?: boolean;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ModelCover } from '../../../components/attachments/ModelCover';
 import { formatKit } from '../../../components/model/formatKit';
+import { formatReadiness } from '../../../components/model/formatReadiness';
 import { ModelStatusBadge } from '../../../components/model/ModelStatusBadge';
 import { PaletteStrip } from '../../../components/paint/PaletteStrip';
 import { AccessoryLayout, Card, ProgressBar, Text } from '../../../components/primitives';
@@ -23,7 +24,8 @@ interface ModelCardProps {
   stash: StashIndex;
 }
 
-function ReadinessBar({ components, missingComponents }: Readiness): ReactNode {
+function ReadinessBar(readiness: Readiness): ReactNode {
+  const { components, missingComponents } = readiness;
   const { t } = useTranslation();
   const missingCount = missingComponents.length;
   const counts = { ownedCount: components.length - missingCount, totalCount: components.length };
@@ -39,9 +41,7 @@ function ReadinessBar({ components, missingComponents }: Readiness): ReactNode {
         color={missingCount > 0 ? 'warningText' : 'successText'}
         style={styles.readinessText}
       >
-        {missingCount > 0
-          ? t('requiredPaints.missingCount', { count: missingCount })
-          : t('requiredPaints.allOwned')}
+        {formatReadiness(readiness, t)}
       </Text>
     </View>
   );

@@ -1,0 +1,104 @@
+import { pick } from 'es-toolkit';
+
+import { getCallOutKeys, lookUpComponent } from './componentPaints';
+import { getMissingComponents, isActiveModel, resolveComponent } from './readiness';
+import { createRequirementEdits } from './requirementList';
+import type { PaintLookup, StashIndex } from './stashIndex';
+import type { Paint } from '../catalog/paint';
+import type { InventoryEdit } from '../inventory/applyEdit';
+import type { Model } from '../inventory/model';
+import {
+  getComponentKey,
+  mapComponents,
+  type PaintRequirement,
+  type RequirementComponent,
+  setSubstitutePaint,
+} from '../inventory/paintRequirement';
+
+/** Choosing the only paint of the call-out restores the call-out, as null does. */
+function choosePaint(
+  component: RequirementComponent,
+  paint: Paint | null,
+  getPaint: PaintLookup,
+): RequirementComponent {
+  const callOutKeys = getCallOutKeys(lookUpComponent(component, getPaint));
+  const isRestored = paint === null || callOutKeys.every(key => key === paint.variantGroupId);
+  return setSubstitutePaint(component, isRestored ? null : paint.id);
+}
+
+/** Sets the substitute in every requirement that has the call-out, including the kit's mixes. */
+export function setSubstitute(
+  requirements: readonly PaintRequirement[],
+  componentKey: string,
+  paint: Paint | null,
+  getPaint: PaintLookup,
+): PaintRequirement[] {
+  return requirements.map(requirement => ({
+    ...requirement,
+    components: requirement.components.map(component =>
+      getComponentKey(component) === componentKey
+        ? choosePaint(component, paint, getPaint)
+        : component,
+    ),
+  }));
+}
+
+/**
+ * Makes addition the substitute mix of each component whose call-out or substitute is replacedKey,
+ * a variant group id or a standard. Appends addition if there is no such component.
+ */
+export function substituteOrAppend(
+  requirements: readonly PaintRequirement[],
+  addition: PaintRequirement,
+  replacedKey: string | undefined,
+  getPaint: PaintLookup,
+): PaintRequirement[] {
+  function isReplaced(component: RequirementComponent): boolean {
+    const entry = lookUpComponent(component, getPaint);
+    const keys = [...getCallOutKeys(entry), component.standard, entry.substitute?.variantGroupId];
+    return replacedKey !== undefined && keys.includes(replacedKey);
+  }
+  if (!requirements.some(({ components }) => components.some(isReplaced))) {
+    return [...requirements, addition];
+  }
+  const substituteMix = pick(addition, ['mixUnit', 'components']);
+  return requirements.map(requirement => ({
+    ...requirement,
+    components: requirement.components.map(component =>
+      isReplaced(component) ? { ...component, substitutePaintId: null, substituteMix } : component,
+    ),
+  }));
+}
+
+/** Returns the planned and building models in which any variant of paint is missing. */
+export function findModelsMissingPaint(
+  models: readonly Model[],
+  paint: Paint,
+  stash: StashIndex,
+): Model[] {
+  return models
+    .filter(isActiveModel)
+    .filter(model =>
+      getMissingComponents(model.requirements, stash).some(
+        missing => missing.paint?.variantGroupId === paint.variantGroupId,
+      ),
+    );
+}
+
+/** Returns the edits that make every model that lacks missingPaint use alternative instead. */
+export function planAlternativeEdits(
+  models: readonly Model[],
+  missingPaint: Paint,
+  alternative: Paint,
+  stash: StashIndex,
+): InventoryEdit[] {
+  return findModelsMissingPaint(models, missingPaint, stash).flatMap(({ id, requirements }) => {
+    const changedRequirements = mapComponents(requirements, component => {
+      const { paint } = resolveComponent(component, stash);
+      return !component.substituteMix && paint?.variantGroupId === missingPaint.variantGroupId
+        ? choosePaint(component, alternative, stash.getPaint)
+        : component;
+    });
+    return createRequirementEdits(id, requirements, changedRequirements);
+  });
+}
