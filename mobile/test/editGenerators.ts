@@ -1,4 +1,5 @@
 import { buildAttachment } from './buildInventory';
+import { buildShop } from './buildShop';
 import { hashContent } from './createFakeFileAdapters';
 import type { InventoryEdit } from '../src/domain/inventory/applyEdit';
 import {
@@ -123,8 +124,19 @@ export const EDIT_GENERATORS: Record<InventoryEdit['type'], EditGenerator> = {
   createModels: ({ id, marker }) => ({ models: [{ id, name: marker }] }),
   updateModel: withRecord('models', (model, context) => ({
     modelId: model.id,
-    ...chooseChanges(model, [{ name: context.marker }, { maker: context.marker }], context),
+    ...chooseChanges(
+      model,
+      [
+        { name: context.marker },
+        { maker: context.marker },
+        { isOnWishlist: true },
+        { status: 'finished', startDate: '2027-01-01', finishDate: '2027-01-02' },
+        { shop: buildShop() },
+      ],
+      context,
+    ),
   })),
+  recordShopCorrections: () => ({ shops: [buildShop({ address: '2 Corrected Street' })] }),
   setModelNotes: withRecord('models', ({ id, notes }, { marker }) => ({
     modelId: id,
     notes: `${notes} ${marker}`,
@@ -147,9 +159,17 @@ export const EDIT_GENERATORS: Record<InventoryEdit['type'], EditGenerator> = {
     ]);
     const changes = context.chooseItem([
       { usage: context.marker },
+      { part: context.marker },
+      { note: context.marker },
+      { technique: 'wash' },
+      { completedDate: context.chooseItem(['2027-01-02', null]) },
       { components: [createComponent({ paintIds: ['red'], ...substitute })] },
     ]);
     return previous && { modelId, requirementId: previous.id, changes, previous };
+  }),
+  moveRequirements: withRecord('models', ({ id: modelId, requirements }, { chooseItem }) => {
+    const ids = requirements.map(({ id }) => id);
+    return { modelId, requirementIds: ids.slice(-1), beforeId: chooseItem([...ids, null]) };
   }),
   removeRequirements: withRecord('models', ({ id: modelId, requirements }) => {
     const previous = requirements.slice(0, 1);

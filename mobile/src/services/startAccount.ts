@@ -4,6 +4,7 @@ import { startAutomaticCopying } from './attachments/startAutomaticCopying';
 import { followPaintRenames } from './catalog/followPaintRenames';
 import type { Services } from './createServices';
 import { loadAccountData } from './loadStoredData';
+import { followShopCorrections } from './shops/followShopCorrections';
 import { startLiveUpdates } from './sync/liveUpdates';
 import { startAutomaticSync } from './sync/startAutomaticSync';
 
@@ -25,6 +26,7 @@ export function startAccount(services: Services, accountId: string): Unsubscribe
     billing.onPurchaseUpdate(entitlement.refreshEntitlement),
     startReceiptRetries(entitlement),
     followPaintRenames(catalog, inventory),
+    followShopCorrections(shops, inventory),
   ];
 
   function connectToServer(): void {

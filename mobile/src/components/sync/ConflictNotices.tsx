@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import type { ConflictNotice, OneLineFieldName } from '../../domain/inventory/conflictNotices';
 import { MODEL_STATUSES } from '../../domain/inventory/model';
+import { TECHNIQUES } from '../../domain/inventory/paintRequirement';
 import { usePaint } from '../../hooks/catalog/usePaints';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useAppNavigation } from '../../routes/appRoutes';
@@ -20,12 +21,16 @@ const FIELD_LABEL_KEYS = {
   kitNumber: 'models.fields.kitNumber',
   scaleDenominator: 'models.fields.scaleDenominator',
   status: 'models.fields.status',
+  startDate: 'models.fields.startDate',
+  finishDate: 'models.fields.finishDate',
   shop: 'models.fields.shop',
   purchaseSource: 'models.fields.purchaseSource',
   purchaseDate: 'models.fields.purchaseDate',
   price: 'models.fields.price',
   currency: 'models.fields.currency',
   usage: 'requiredPaints.usage',
+  part: 'plan.part',
+  technique: 'plan.technique',
   date: 'diary.editor.date',
   brandName: 'catalog.customPaint.brand',
   code: 'conflicts.codeLabel',
@@ -45,7 +50,9 @@ function ConflictBanner({ notice }: { notice: ConflictNotice }): ReactNode {
   function formatValue(fieldName: OneLineFieldName, value: string): string {
     const status = MODEL_STATUSES.find(candidate => candidate === value);
     if (fieldName === 'status' && status) return t(`models.status.${status}`);
-    if (fieldName === 'date' || fieldName === 'purchaseDate') return formatDate(value);
+    const technique = TECHNIQUES.find(candidate => candidate === value);
+    if (fieldName === 'technique' && technique) return t(`plan.techniques.${technique}`);
+    if (fieldName === 'date' || fieldName.endsWith('Date')) return formatDate(value);
     return fieldName === 'scaleDenominator' ? `1/${value}` : value;
   }
 

@@ -53,9 +53,12 @@ export interface TimedEdit<Edit = InventoryEdit> {
   editedAt: string;
 }
 
-/** False for an edit that follows a change in the catalog or the drive; it needs no entitlement. */
+/**
+ * False for an edit that follows a change in the catalog, the shop directory or the drive; it needs
+ * no entitlement.
+ */
 export function isUserEdit({ type }: InventoryEdit): boolean {
-  return type !== 'replacePaintIds' && type !== 'recordDriveChange';
+  return !['replacePaintIds', 'recordShopCorrections', 'recordDriveChange'].includes(type);
 }
 
 function applyEdit(
@@ -86,9 +89,11 @@ function applyEdit(
     case 'createModels':
     case 'updateModel':
     case 'setModelNotes':
+    case 'recordShopCorrections':
       return applyModelEdit(inventory, edit, editedAt);
     case 'addRequirements':
     case 'updateRequirement':
+    case 'moveRequirements':
     case 'removeRequirements':
       return applyRequirementEdit(inventory, edit, editedAt);
     case 'saveDiaryEntry':

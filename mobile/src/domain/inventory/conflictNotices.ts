@@ -7,6 +7,7 @@ import { getDeletedKeys, isDeletionSkipped } from './deleteEdits';
 import type { FieldChanges } from './fieldChanges';
 import type { Inventory } from './inventory';
 import type { JsonObject } from './jsonChange';
+import { ABSENT_STEP_FIELDS } from './paintRequirement';
 import { getPaintState } from './paintState';
 import type { QueuedEdit } from './queuedEdit';
 import { isRemovalSkipped } from './requirementEdits';
@@ -18,12 +19,16 @@ const ONE_LINE_FIELD_NAMES = [
   'kitNumber',
   'scaleDenominator',
   'status',
+  'startDate',
+  'finishDate',
   'shop',
   'purchaseSource',
   'purchaseDate',
   'price',
   'currency',
   'usage',
+  'part',
+  'technique',
   'date',
   'brandName',
   'code',
@@ -94,7 +99,10 @@ function findRequirementConflicts(
   const { requirementId, changes, previous } = edit;
   const stored = requirements.find(({ id }) => id === requirementId);
   return stored && previous
-    ? findReplacedValues({ recordName: name }, stored, { changes, previous })
+    ? findReplacedValues({ recordName: name }, stored, {
+        changes,
+        previous: { ...ABSENT_STEP_FIELDS, ...previous },
+      })
     : [];
 }
 

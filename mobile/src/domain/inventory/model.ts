@@ -15,6 +15,10 @@ export const modelFieldsSchema = z.object({
   kitNumber: z.string().nullable(),
   scaleDenominator: z.int().positive().nullable(),
   status: z.enum(MODEL_STATUSES),
+  /** Applies only while status is planned; read it through isWishlistKit. */
+  isOnWishlist: z.boolean().optional(),
+  startDate: z.iso.date().nullish(),
+  finishDate: z.iso.date().nullish(),
   /** A copy of the directory entry, which is shown once the shop has left the directory. */
   shop: shopSchema.nullable(),
   /** Free text for a kit that came from no listed shop. */
@@ -49,3 +53,11 @@ export const DEFAULT_MODEL_FIELDS: Omit<ModelFields, 'name'> = {
   currency: null,
   coverAttachmentId: null,
 };
+
+/** The meaning of each optional field when it is absent. */
+export const ABSENT_MODEL_FIELDS = { isOnWishlist: false, startDate: null, finishDate: null };
+
+/** True for a kit that the user does not own yet. */
+export function isWishlistKit(model: Pick<ModelFields, 'status' | 'isOnWishlist'>): boolean {
+  return model.status === 'planned' && model.isOnWishlist === true;
+}

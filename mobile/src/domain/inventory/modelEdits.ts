@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 
 import { createFieldChangesShape } from './fieldChanges';
@@ -7,6 +8,7 @@ import { mergeText } from './mergeText';
 import { DEFAULT_MODEL_FIELDS, type Model, modelFieldsSchema } from './model';
 import { paintRequirementSchema } from './paintRequirement';
 import { updateRecord } from './recordChanges';
+import { type Shop, shopSchema } from '../shops/shop';
 
 const notesSchema = z.string().max(MAX_NOTES_LENGTH);
 
@@ -31,6 +33,7 @@ export const modelEditSchema = z.discriminatedUnion('type', [
     notes: notesSchema,
     previousNotes: z.string(),
   }),
+  z.object({ type: z.literal('recordShopCorrections'), shops: z.array(shopSchema) }),
 ]);
 
 export function updateModel(
@@ -63,6 +66,15 @@ function createModels(inventory: Inventory, newModels: NewModel[], editedAt: str
   return { ...inventory, models };
 }
 
+/** Not a change by the user, so revision, updatedAt and deletedAt stay. */
+function recordShopCorrections(inventory: Inventory, shops: Shop[]): Inventory {
+  const models = mapValues(inventory.models, model => {
+    const shop = shops.find(({ id }) => id === model.shop?.id);
+    return shop ? { ...model, shop } : model;
+  });
+  return { ...inventory, models };
+}
+
 export function applyModelEdit(
   inventory: Inventory,
   edit: z.infer<typeof modelEditSchema>,
@@ -73,6 +85,8 @@ export function applyModelEdit(
       return createModels(inventory, edit.models, editedAt);
     case 'updateModel':
       return updateModel(inventory, edit.modelId, editedAt, () => edit.changes);
+    case 'recordShopCorrections':
+      return recordShopCorrections(inventory, edit.shops);
     case 'setModelNotes':
       return updateModel(inventory, edit.modelId, editedAt, model => ({
         notes: mergeText({

@@ -4,6 +4,17 @@ import { z } from 'zod';
 import { idSchema } from './fields';
 
 export const MAX_USAGE_LENGTH = 200;
+export const MAX_PART_LENGTH = 60;
+export const TECHNIQUES = [
+  'prime',
+  'airbrush',
+  'brush',
+  'spray',
+  'wash',
+  'drybrush',
+  'varnish',
+] as const;
+export type Technique = (typeof TECHNIQUES)[number];
 
 /** The unit of the components' parts. Absent means parts. */
 const mixUnitSchema = z.enum(['parts', 'percent']).optional();
@@ -33,14 +44,24 @@ const requirementComponentSchema = ingredientSchema.extend({
 });
 export type RequirementComponent = z.infer<typeof requirementComponentSchema>;
 
+/** A paint or mix that a model needs, and one step of its painting plan. */
 export const paintRequirementSchema = z.object({
   id: idSchema,
   usage: z.string().max(MAX_USAGE_LENGTH).nullable(),
   mixUnit: mixUnitSchema,
   /** More than one component is a mix. */
   components: z.array(requirementComponentSchema).min(1),
+  /** The part of the model, such as Cockpit, under which the plan lists the step. */
+  part: z.string().min(1).max(MAX_PART_LENGTH).nullish(),
+  technique: z.enum(TECHNIQUES).nullish(),
+  /** Has no maximum length, because mergeText can keep two versions. */
+  note: z.string().optional(),
+  completedDate: z.iso.date().nullish(),
 });
 export type PaintRequirement = z.infer<typeof paintRequirementSchema>;
+
+/** The meaning of each step field when it is absent. */
+export const ABSENT_STEP_FIELDS = { part: null, technique: null, note: '', completedDate: null };
 
 export function createComponent(fields: Partial<RequirementComponent>): RequirementComponent {
   return { paintIds: [], standard: null, parts: 1, substitutePaintId: null, ...fields };

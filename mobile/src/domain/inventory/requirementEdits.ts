@@ -1,10 +1,13 @@
-import { isEqual, unionBy } from 'es-toolkit';
+import { isEqual, partition, unionBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { idSchema } from './fields';
 import type { Inventory } from './inventory';
+import { mergeText } from './mergeText';
 import { updateModel } from './modelEdits';
 import { type PaintRequirement, paintRequirementSchema } from './paintRequirement';
+
+const NOTE_SEPARATOR = ' / ';
 
 export const requirementEditSchema = z.discriminatedUnion('type', [
   z.object({
@@ -27,6 +30,13 @@ export const requirementEditSchema = z.discriminatedUnion('type', [
     /** The requirements as the user saw them. One that another device has changed stays. */
     previous: z.array(paintRequirementSchema).default([]),
   }),
+  z.object({
+    type: z.literal('moveRequirements'),
+    modelId: idSchema,
+    requirementIds: z.array(idSchema),
+    /** An id, because another device's edits shift indexes. null moves to the end. */
+    beforeId: idSchema.nullable(),
+  }),
 ]);
 type RequirementEdit = z.infer<typeof requirementEditSchema>;
 
@@ -35,6 +45,28 @@ export function isRemovalSkipped(
   { previous }: Extract<RequirementEdit, { type: 'removeRequirements' }>,
 ): boolean {
   return previous.some(seen => seen.id === requirement.id && !isEqual(seen, requirement));
+}
+
+function updateRequirement(
+  stored: PaintRequirement,
+  { changes, previous }: Extract<RequirementEdit, { type: 'updateRequirement' }>,
+): PaintRequirement {
+  if (changes.note === undefined) return { ...stored, ...changes };
+  const note = mergeText(
+    { storedText: stored.note ?? '', previousText: previous?.note ?? '', editedText: changes.note },
+    NOTE_SEPARATOR,
+  );
+  return { ...stored, ...changes, note };
+}
+
+/** Changes nothing if another device removed the requirement with beforeId. */
+function moveRequirements(
+  requirements: PaintRequirement[],
+  { requirementIds, beforeId }: Extract<RequirementEdit, { type: 'moveRequirements' }>,
+): PaintRequirement[] {
+  const [moved, others] = partition(requirements, ({ id }) => requirementIds.includes(id));
+  const index = beforeId === null ? others.length : others.findIndex(({ id }) => id === beforeId);
+  return index === -1 ? requirements : others.slice(0, index).concat(moved, others.slice(index));
 }
 
 function editRequirements(
@@ -47,8 +79,12 @@ function editRequirements(
     case 'updateRequirement':
       return unionBy(requirements, edit.previous ? [edit.previous] : [], ({ id }) => id).map(
         requirement =>
-          requirement.id === edit.requirementId ? { ...requirement, ...edit.changes } : requirement,
+          requirement.id === edit.requirementId
+            ? updateRequirement(requirement, edit)
+            : requirement,
       );
+    case 'moveRequirements':
+      return moveRequirements(requirements, edit);
     case 'removeRequirements':
       return requirements.filter(
         requirement =>

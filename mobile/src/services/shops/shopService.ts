@@ -16,6 +16,8 @@ import { coalesceCalls } from '../coalesceCalls';
 export interface ShopState extends Pick<ShopDirectory, 'shopsById'> {
   /** A failed refresh keeps a loaded directory, so `failed` means that there is none. */
   status: 'loading' | 'loaded' | 'failed';
+  /** Incremented each time the server has confirmed that shopsById is current. */
+  refreshCount: number;
 }
 
 export interface ShopService {
@@ -37,6 +39,7 @@ export function createShopService({ fileStore, apiClient, logger }: Dependencies
   const store = createStore<ShopState>(() => ({
     shopsById: {},
     status: 'loading',
+    refreshCount: 0,
   }));
   let directory: ShopDirectory | null = null;
 
@@ -60,6 +63,7 @@ export function createShopService({ fileStore, apiClient, logger }: Dependencies
     try {
       if (!directory) await loadCache();
       await downloadChanges();
+      store.setState(state => ({ refreshCount: state.refreshCount + 1 }));
     } catch (error) {
       logRequestError(logger, 'refreshShops', error);
       if (!directory) store.setState({ status: 'failed' });

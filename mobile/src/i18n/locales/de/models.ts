@@ -58,6 +58,8 @@ export const models = {
     price: 'Preis',
     currency: 'Währung',
     notes: 'Notizen',
+    startDate: 'Baubeginn',
+    finishDate: 'Fertig am',
   },
   errors: {
     required: 'Gib einen Namen ein.',

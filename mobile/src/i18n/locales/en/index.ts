@@ -15,6 +15,7 @@ import { lists } from './lists';
 import { models } from './models';
 import { onboarding } from './onboarding';
 import { paint } from './paint';
+import { plan } from './plan';
 import { recentlyDeleted } from './recentlyDeleted';
 import { requiredPaints } from './requiredPaints';
 import { scan } from './scan';
@@ -44,6 +45,7 @@ export const en = {
   models,
   onboarding,
   paint,
+  plan,
   recentlyDeleted,
   requiredPaints,
   scan,

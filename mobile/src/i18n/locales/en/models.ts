@@ -57,6 +57,8 @@ export const models = {
     price: 'Price',
     currency: 'Currency',
     notes: 'Notes',
+    startDate: 'Start date',
+    finishDate: 'Finish date',
   },
   errors: {
     required: 'Enter a name.',

@@ -58,6 +58,8 @@ export const models = {
     price: 'Precio',
     currency: 'Moneda',
     notes: 'Notas',
+    startDate: 'Fecha de inicio',
+    finishDate: 'Fecha de fin',
   },
   errors: {
     required: 'Escribe un nombre.',

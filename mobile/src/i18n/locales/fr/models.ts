@@ -58,6 +58,8 @@ export const models = {
     price: 'Prix',
     currency: 'Devise',
     notes: 'Notes',
+    startDate: 'Date de début',
+    finishDate: 'Date de fin',
   },
   errors: {
     required: 'Saisissez un nom.',

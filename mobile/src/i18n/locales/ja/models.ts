@@ -56,6 +56,8 @@ export const models = {
     price: '価格',
     currency: '通貨',
     notes: 'メモ',
+    startDate: '製作開始日',
+    finishDate: '完成日',
   },
   errors: {
     required: '名前を入力してください。',
