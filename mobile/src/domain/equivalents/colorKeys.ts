@@ -5,6 +5,12 @@ export function getStandardKey(standard: string): string {
   return standard.startsWith('FS ') ? `FS ${standard.slice(4)}` : standard;
 }
 
+/** Returns the gloss, satin and matte numbers of an FS color, and any other standard as it is. */
+export function getAllFinishesOfStandard(standard: string): string[] {
+  if (!standard.startsWith('FS ')) return [standard];
+  return [1, 2, 3].map(finishDigit => `FS ${finishDigit}${standard.slice(4)}`);
+}
+
 /** `RLM` for `RLM 02`. */
 export function getStandardSystem(standard: string): string {
   return standard.slice(0, standard.indexOf(' '));
