@@ -13,6 +13,6 @@ export function createSimilarityFiltersStore(
     keyValueStore,
     key: 'similarityFilters',
     schema: similarityFiltersSchema,
-    defaults: NO_SIMILARITY_FILTERS,
+    defaults: { ...NO_SIMILARITY_FILTERS, isComparableOnly: true },
   });
 }

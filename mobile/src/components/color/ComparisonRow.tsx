@@ -5,7 +5,6 @@ import { DeltaEValue } from './DeltaEValue';
 import type { AppearanceCategory, Paint } from '../../domain/catalog/paint';
 import { joinMetadata } from '../joinMetadata';
 import { PaintRow } from '../paint/PaintRow';
-import { OwnedToggle } from '../paint/PaintToggles';
 import { ComparisonSwatch } from '../paint/Swatch';
 
 interface ComparisonRowProps {
@@ -15,7 +14,7 @@ interface ComparisonRowProps {
   deltaE: number | null;
   /** A caveat, shown beside the note about a different appearanceCategory. */
   warning?: string;
-  /** Defaults to the owned toggle; false leaves it out. */
+  /** Defaults to both toggles; false leaves them out. */
   trailing?: ReactNode;
   /** Defaults to opening the paint's detail screen. */
   onPress?: (paint: Paint) => void;
@@ -41,8 +40,8 @@ export const ComparisonRow = memo(function ComparisonRow(props: ComparisonRowPro
       paint={paint}
       leading={<ComparisonSwatch reference={reference} paint={paint} />}
       warning={joinMetadata([getCategoryWarning(), warning])}
-      accessory={deltaE !== null && <DeltaEValue deltaE={deltaE} />}
-      trailing={trailing ?? <OwnedToggle paint={paint} />}
+      footer={deltaE !== null && <DeltaEValue deltaE={deltaE} isInline />}
+      trailing={trailing}
       onPress={onPress}
     />
   );

@@ -7,12 +7,18 @@ import { Text, useIsLargeText } from '../primitives';
 import { useFormatDeltaE } from './useFormatDeltaE';
 import { spacing } from '../../theme/tokens.generated';
 
-export function DeltaEValue({ deltaE }: { deltaE: number }): ReactNode {
+interface DeltaEValueProps {
+  deltaE: number;
+  /** Puts "Close" beside the value instead of below it. */
+  isInline?: boolean;
+}
+
+export function DeltaEValue({ deltaE, isInline = false }: DeltaEValueProps): ReactNode {
   const { t } = useTranslation();
   const formatDeltaE = useFormatDeltaE();
   const isLargeText = useIsLargeText();
   return (
-    <View style={isLargeText && styles.line}>
+    <View style={(isInline || isLargeText) && styles.line}>
       <Text variant="bodyStrong" align="right" isTabular>
         <Text variant="caption" color="tertiaryText">
           ΔE{' '}

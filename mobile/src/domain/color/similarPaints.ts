@@ -7,8 +7,11 @@ import { findNearestPaints } from './nearestPaints';
 import { compareTiedPaints, type PaintMatch } from './paintMatch';
 import type { Catalog } from '../catalog/catalog';
 import type { Paint } from '../catalog/paint';
+import { hasComparableUse } from '../equivalents/comparableUse';
 
 export const similarityFiltersSchema = z.object({
+  /** Narrows the closest colors, but not the standard matches, to paints of comparable use. */
+  isComparableOnly: z.boolean(),
   isStashOnly: z.boolean(),
   isModelPaintsOnly: z.boolean(),
   isSameCategory: z.boolean(),
@@ -31,6 +34,7 @@ export interface StandardMatch {
 }
 
 export const NO_SIMILARITY_FILTERS: SimilarityFilters = {
+  isComparableOnly: false,
   isStashOnly: false,
   isModelPaintsOnly: false,
   isSameCategory: false,
@@ -69,12 +73,14 @@ function getCatalogCandidates({ catalog, filters }: SimilarityScope): readonly P
 }
 
 export function findSimilarPaints(reference: ColoredPaint, scope: SimilarityScope): PaintMatch[] {
+  const { stashPaints, filters } = scope;
+  const passesPaintFilter = createPaintFilter(reference, stashPaints.filter(hasColor), filters);
   const options = {
     maxResultCount: MAX_SIMILAR_PAINT_COUNT,
     preferredCategory: reference.appearanceCategory,
-    isIncluded: createPaintFilter(reference, scope.stashPaints.filter(hasColor), scope.filters),
+    isIncluded: (paint: Paint) => passesPaintFilter(paint) && (!filters.isComparableOnly || hasComparableUse(reference, paint)),
   };
-  const candidates = [scope.stashPaints, getCatalogCandidates(scope)]
+  const candidates = [stashPaints, getCatalogCandidates(scope)]
     .flatMap(paints => findNearestPaints(paints, reference.lab, options))
     .map(match => match.paint);
   return findNearestPaints(candidates, reference.lab, options);
@@ -100,20 +106,4 @@ export function findStandardMatches(
         compareTiedPaints(first.paint, second.paint, reference.appearanceCategory),
     );
   return uniqBy(matches, match => match.paint.variantGroupId);
-}
-
-/** Prefers a paint of the same appearanceCategory, since a flat grey cannot replace a metallic. */
-export function findClosestStashPaint(
-  reference: ColoredPaint,
-  stashPaints: readonly Paint[],
-): PaintMatch | undefined {
-  const findClosest = (isIncluded: (paint: Paint) => boolean): PaintMatch | undefined =>
-    findNearestPaints(stashPaints, reference.lab, {
-      maxResultCount: 1,
-      isIncluded: paint => paint.variantGroupId !== reference.variantGroupId && isIncluded(paint),
-    })[0];
-  return (
-    findClosest(paint => paint.appearanceCategory === reference.appearanceCategory) ??
-    findClosest(() => true)
-  );
 }

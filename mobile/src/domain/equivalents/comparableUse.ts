@@ -42,3 +42,12 @@ export function hasComparableUse(reference: PaintUse, candidate: PaintUse): bool
     (candidateKind === referenceKind || (candidateKind === '' && referenceKind === 'use.drybrush'))
   );
 }
+
+/** True for a wash, a primer, a varnish and their like, which makers sell in minor ranges. */
+export function isSpecialProduct({ attributeKeys }: PaintUse): boolean {
+  return getProductKind(attributeKeys) !== '';
+}
+
+export function isWash({ attributeKeys }: PaintUse): boolean {
+  return attributeKeys.includes('use.wash');
+}

@@ -2,8 +2,8 @@ import { getColorKeys, getStandardKey, getStandardSystem } from './colorKeys';
 import type { PaintUse } from './comparableUse';
 import { getNameSimilarity } from './nameSimilarity';
 import type { Target } from './target';
-import type { Lab, Paint } from '../catalog/paint';
-import { getDeltaE } from '../color/deltaE';
+import type { Paint } from '../catalog/paint';
+import { getSwatchDeltaE } from './swatchDeltaE';
 
 /** What speaks for and against one candidate. */
 export interface Evidence {
@@ -23,7 +23,7 @@ export interface Evidence {
   finishDistance: number | null;
   /** One is a spray can and the other a pot. */
   hasOtherContainer: boolean;
-  /** null if either color is unknown. */
+  /** The result of getSwatchDeltaE; null if either color is unknown. */
   deltaE: number | null;
 }
 
@@ -32,7 +32,6 @@ const GLOSS_LEVEL_BY_KEY: Partial<Record<string, number>> = {
   'finish.satin': 0.5,
   'finish.gloss': 1,
 };
-const WASH_LIGHTNESS = 50;
 
 function getGlossLevel({ attributeKeys }: PaintUse): number | undefined {
   const finishKey = attributeKeys.find(key => key in GLOSS_LEVEL_BY_KEY);
@@ -44,11 +43,6 @@ function getFinishDistance(first: PaintUse, second: PaintUse): number | null {
   const secondLevel = getGlossLevel(second);
   if (firstLevel === undefined || secondLevel === undefined) return null;
   return Math.abs(firstLevel - secondLevel);
-}
-
-/** Makers draw a wash either as its pale tint or as its color in the pot, so L* is ignored. */
-function getWashDeltaE(first: Lab, second: Lab): number {
-  return getDeltaE([WASH_LIGHTNESS, first[1], first[2]], [WASH_LIGHTNESS, second[1], second[2]]);
 }
 
 function isOtherKnownColor(target: Target, { standards, namedColor }: Paint): boolean {
@@ -89,7 +83,6 @@ export function collectEvidence(target: Target, paint: Paint): Evidence {
   const { variantGroupId, name, lab } = paint;
   const sharedStandard = findSharedStandard(target, paint);
   const sharedNamedColor = findSharedNamedColor(target, paint);
-  const getDistance = target.isWash ? getWashDeltaE : getDeltaE;
   return {
     isSameMakerColor: target.sameColorIds.includes(variantGroupId),
     chartBrandName: target.chartBrandNameById.get(variantGroupId),
@@ -106,6 +99,6 @@ export function collectEvidence(target: Target, paint: Paint): Evidence {
     peerNameSimilarity: getNameSimilarity(target.peerNameVector, name),
     finishDistance: getFinishDistance(target.use, paint),
     hasOtherContainer: isSpray(target.use) !== isSpray(paint),
-    deltaE: target.lab && lab && getDistance(target.lab, lab),
+    deltaE: target.lab && lab && getSwatchDeltaE(target.lab, lab, target.use),
   };
 }

@@ -35,3 +35,9 @@ export function getPreferredTypes(
   );
   return uniq(types);
 }
+
+/** Such as "Vallejo Model Air". */
+export function formatTypeTitle(type: PaintType, catalog: Pick<Catalog, 'getBrand'>): string {
+  const brandName = catalog.getBrand(type.brandId)?.name ?? '';
+  return type.name.startsWith(brandName) ? type.name : `${brandName} ${type.name}`;
+}

@@ -3,11 +3,11 @@ import { uniqBy } from 'es-toolkit';
 import { hasComparableUse } from './comparableUse';
 import type { Equivalent, EquivalentReference, RankedPaint } from './equivalent';
 import { collectEvidence, hasStatedEvidence } from './evidence';
-import { findReason, getMaxInferredDeltaE } from './reason';
+import { findReason, MAX_INFERRED_DELTA_E } from './reason';
 import { computeScore } from './score';
 import { createTarget, type EquivalentsCatalog, type Target } from './target';
 import type { Paint } from '../catalog/paint';
-import { createDeltaELowerBound } from '../color/deltaE';
+import { createSwatchLowerBound } from './swatchDeltaE';
 
 const COMPARED_ATTRIBUTE_GROUPS = ['binder.', 'finish.'];
 
@@ -72,12 +72,11 @@ export function findEquivalents(
   catalog: EquivalentsCatalog,
 ): Equivalent[] {
   const target = createTarget(reference, catalog);
-  const maxDeltaE = getMaxInferredDeltaE(target);
-  const getLowerBound = target.lab && !target.isWash ? createDeltaELowerBound(target.lab) : () => 0;
+  const getLowerBound = target.lab ? createSwatchLowerBound(target.lab, target.use) : () => 0;
   const nearCandidates = candidates.filter(
     paint =>
       paint.lab === null ||
-      getLowerBound(paint.lab) <= maxDeltaE ||
+      getLowerBound(paint.lab) <= MAX_INFERRED_DELTA_E ||
       hasStatedEvidence(target, paint),
   );
   return rankCandidates(target, nearCandidates).filter(

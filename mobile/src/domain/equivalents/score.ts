@@ -3,14 +3,14 @@ import type { Evidence } from './evidence';
 /** docs/equivalents.md says which of these were fitted, and on what. */
 const WEIGHTS = {
   sameMakerColor: 8,
-  chartPair: 2.5,
-  pairedPeers: 1.4,
-  sharedColor: 0.5,
+  chartPair: 2,
+  pairedPeers: 1.1,
+  sharedColor: 1,
   peerColorShare: 1.6,
   nameSimilarity: 1.7,
   peerNameSimilarity: 2.4,
-  finishDistance: -1.9,
-  colorDistance: -2.4,
+  finishDistance: -2,
+  colorDistance: -2.6,
   otherContainer: -2.2,
 };
 const UNKNOWN_FINISH_DISTANCE = 0.3;

@@ -22,7 +22,6 @@ export interface Target {
   /** null for a bare standard. */
   variantGroupId: string | null;
   use: PaintUse;
-  isWash: boolean;
   lab: Lab | null;
   namedColor: string | null;
   standardKeys: readonly string[];
@@ -110,7 +109,6 @@ export function createTarget(reference: EquivalentReference, catalog: Equivalent
   return {
     variantGroupId: product?.variantGroupId ?? null,
     use: product ?? ORDINARY_COLOR,
-    isWash: product?.attributeKeys.includes('use.wash') ?? false,
     lab: isStandard ? getStandardLab(reference.standard, catalog) : reference.lab,
     namedColor: product?.namedColor ?? null,
     standardKeys: standards.map(getStandardKey),

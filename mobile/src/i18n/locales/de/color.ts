@@ -16,6 +16,7 @@ export const color = {
     standardsTab: 'Gleiche Norm',
     colorTab: 'Nächster Farbton',
     deltaENote: 'ΔE ist der Farbabstand. Bis 5 gilt als nah.',
+    isComparableOnly: 'Vergleichbare Farben',
     isStashOnly: 'Nur mein Bestand',
     isSameCategory: 'Gleicher Effekt',
     isModelPaintsOnly: 'Modellbaufarben',

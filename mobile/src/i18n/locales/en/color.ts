@@ -10,6 +10,7 @@ export const color = {
     standardsTab: 'Same standard',
     colorTab: 'Closest color',
     deltaENote: 'ΔE is the color difference. Up to 5 is close.',
+    isComparableOnly: 'Comparable paints',
     isStashOnly: 'Only my stash',
     isSameCategory: 'Same finish',
     isModelPaintsOnly: 'Model paints',

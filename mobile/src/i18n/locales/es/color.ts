@@ -16,6 +16,7 @@ export const color = {
     standardsTab: 'Mismo estándar',
     colorTab: 'Color más cercano',
     deltaENote: 'ΔE es la diferencia de color. Hasta 5, está cerca.',
+    isComparableOnly: 'Pinturas comparables',
     isStashOnly: 'Solo las mías',
     isSameCategory: 'Mismo acabado',
     isModelPaintsOnly: 'De modelismo',

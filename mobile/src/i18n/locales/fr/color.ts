@@ -16,6 +16,7 @@ export const color = {
     standardsTab: 'Même norme',
     colorTab: 'Teinte proche',
     deltaENote: 'ΔE est l’écart de couleur. Jusqu’à 5, la teinte est proche.',
+    isComparableOnly: 'Peintures comparables',
     isStashOnly: 'Mon stock seul',
     isSameCategory: 'Même finition',
     isModelPaintsOnly: 'Modélisme',

@@ -16,6 +16,7 @@ export const color = {
     standardsTab: '同じ規格',
     colorTab: '近い色',
     deltaENote: 'ΔEは色差です。5以下なら近い色です。',
+    isComparableOnly: '同じ用途の塗料',
     isStashOnly: '手持ちのみ',
     isSameCategory: '同じ仕上がり',
     isModelPaintsOnly: '模型用塗料',

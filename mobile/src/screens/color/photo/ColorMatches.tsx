@@ -56,7 +56,6 @@ export const ColorMatches = memo(function ColorMatches({
         title={t('color.closestInStash')}
         reference={{ hex }}
         matches={stashMatches}
-        trailing={false}
       />
       <MatchSection
         title={t('color.photo.closestInCatalog')}

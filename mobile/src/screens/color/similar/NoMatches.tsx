@@ -26,14 +26,18 @@ export function NoMatches({ reference, tab, onChangeTab }: NoMatchesProps): Reac
     onPress: () => navigation.push('Search', { isStashFirst: false, query: reference.name }),
   };
 
-  if (isSearchable[tab] && !isEqual(filters, NO_SIMILARITY_FILTERS)) {
+  // The standards tab neither shows nor applies isComparableOnly.
+  const isComparableOnly = tab === 'standards' && filters.isComparableOnly;
+  const clearedFilters = { ...NO_SIMILARITY_FILTERS, isComparableOnly };
+
+  if (isSearchable[tab] && !isEqual(filters, clearedFilters)) {
     return (
       <EmptyState
         title={t('color.similar.filtered.title')}
         message={t('color.similar.filtered.message')}
         action={{
           label: t('color.similar.clearFilters'),
-          onPress: () => updateFilters(NO_SIMILARITY_FILTERS),
+          onPress: () => updateFilters(clearedFilters),
         }}
       />
     );

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EquivalentList } from './EquivalentList';
 import { SimilarityFilterChips } from './SimilarityFilterChips';
 import { SimilarPaintList } from './SimilarPaintList';
 import type { SimilarityTab } from './useMatchSections';
@@ -10,14 +11,12 @@ import { Badge, Header, Screen, Tabs, useIsNarrowLayout } from '../../../compone
 import { usePaint } from '../../../hooks/catalog/usePaints';
 import type { ScreenProps } from '../../../routes/appRoutes';
 
-const TABS = ['standards', 'color'] as const;
-
 export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): ReactNode {
   const { t } = useTranslation();
   const paint = usePaint(route.params.paintId);
   const isNarrow = useIsNarrowLayout();
   const firstStandard = paint?.standards[0];
-  const [tab, setTab] = useState<SimilarityTab>(firstStandard ? 'standards' : 'color');
+  const [tab, setTab] = useState<'equivalents' | SimilarityTab>('equivalents');
 
   if (!paint) return <NotInCatalog />;
   return (
@@ -28,13 +27,13 @@ export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): Re
           accessory={!isNarrow && firstStandard && <Badge label={firstStandard} />}
         />
         <Tabs
-          options={TABS.map(value => ({ value, label: t(`color.similar.${value}Tab`) }))}
+          options={[{ value: 'equivalents', label: t('equivalents.title') }, { value: 'standards', label: t('color.similar.standardsTab') }, { value: 'color', label: t('color.similar.colorTab') }]}
           value={tab}
           onChange={setTab}
         />
-        <SimilarityFilterChips />
+        {tab !== 'equivalents' && <SimilarityFilterChips tab={tab} />}
       </Header>
-      <SimilarPaintList key={tab} reference={paint} tab={tab} onChangeTab={setTab} />
+      {tab === 'equivalents' ? <EquivalentList reference={paint} onShowClosest={() => setTab('color')} /> : <SimilarPaintList key={tab} reference={paint} tab={tab} onChangeTab={setTab} />}
     </Screen>
   );
 }

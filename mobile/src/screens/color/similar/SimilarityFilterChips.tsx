@@ -3,11 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { BrandFilterSheet } from './BrandFilterSheet';
 import { Chip, ChipRow } from '../../../components/primitives';
+import type { SimilarityTab } from './useMatchSections';
+import type { SimilarityFilters } from '../../../domain/color/similarPaints';
 import { useSimilarityFilters } from '../../../store/viewStores';
 
-const FILTER_FLAGS = ['isStashOnly', 'isSameCategory', 'isModelPaintsOnly'] as const;
+type FilterFlag = Exclude<keyof SimilarityFilters, 'brandIds'>;
 
-export function SimilarityFilterChips(): ReactNode {
+const FLAGS_IMPLIED_BY_COMPARABLE = ['isSameCategory', 'isModelPaintsOnly'] as const;
+
+function getVisibleFlags(filters: SimilarityFilters, tab: SimilarityTab): FilterFlag[] {
+  if (tab === 'standards') return ['isStashOnly', ...FLAGS_IMPLIED_BY_COMPARABLE];
+  const otherFlags = FLAGS_IMPLIED_BY_COMPARABLE.filter(flag => filters[flag] || !filters.isComparableOnly);
+  return ['isComparableOnly', 'isStashOnly', ...otherFlags];
+}
+
+export function SimilarityFilterChips({ tab }: { tab: SimilarityTab }): ReactNode {
   const { t } = useTranslation();
   const [filters, updateFilters] = useSimilarityFilters();
   const [isChoosingBrands, setIsChoosingBrands] = useState(false);
@@ -15,7 +25,7 @@ export function SimilarityFilterChips(): ReactNode {
   return (
     <>
       <ChipRow>
-        {FILTER_FLAGS.map(flag => (
+        {getVisibleFlags(filters, tab).map(flag => (
           <Chip
             key={flag}
             label={t(`color.similar.${flag}`)}
