@@ -4,7 +4,7 @@ import hashlib
 
 from tinlet.catalog_import.manifest import Manifest
 from tinlet.catalog_import.prepare import prepare_catalog
-from tinlet.catalog_import.source import CatalogSource, SourceBrand, SourcePaint
+from tinlet.catalog_import.source import CatalogSource, SourceBrand, SourcePaint, SupplementFiles
 from tinlet.catalog_import.store import store_catalog
 
 TAMIYA_FILE = "data/paints/brands/tamiya.yaml"
@@ -46,6 +46,23 @@ def prepare_paints(*paints, brand_id="acme"):
 def prepare_one_paint(brand_id="acme", **fields):
     [paint] = prepare_paints(build_source_paint(**fields), brand_id=brand_id)
     return paint
+
+
+def prepare_brands(paints_by_brand, text_by_supplement=None, hex_by_standard=None):
+    """Return the prepared paints of several brands by their id."""
+    source = CatalogSource(
+        name="test",
+        brands=[
+            SourceBrand(id=brand_id, name=brand_id.title(), paints=paints)
+            for brand_id, paints in paints_by_brand.items()
+        ],
+        hex_by_standard=hex_by_standard or {},
+        standards_notice="Notice",
+        supplements=SupplementFiles(
+            {name: text.encode() for name, text in (text_by_supplement or {}).items()}
+        ),
+    )
+    return {paint.id: paint for paint in prepare_catalog(source).paints}
 
 
 def prepare_types(*range_names, brand_id):

@@ -16,6 +16,7 @@ test('acceptance 4: each paint on the Standards tab carries RAL 7028', async ({ 
   await openPaint(app, 'rc859', /^RC859 /);
 
   await app.getButton('Similar').click();
+  await app.getTab('Same standard').click();
 
   await expect(page.getByRole('heading', { name: 'RAL 7028', exact: true })).toBeVisible();
   const toggles = getCheckbox(app, /^Owned: /);

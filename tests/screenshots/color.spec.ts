@@ -5,6 +5,11 @@ test('color tools of one paint', async ({ app, page }) => {
   await app.launchSignedIn('demo');
   await openPaint(app, 'rc859', /^RC859 /);
   await app.getButton('Similar').click();
+  await app.saveScreenshots('color/similar-equivalents');
+  await app.getButton('Change').click();
+  await app.saveScreenshots('color/similar-ranges');
+  await app.getButton('Close').click();
+  await app.getTab('Same standard').click();
   await app.saveScreenshots('color/similar-standards');
   await app.getTab('Closest color').click();
   await app.saveScreenshots('color/similar-closest');
@@ -105,7 +110,16 @@ test('color tools with an empty stash', async ({ app }) => {
 
   await openPaint(app, 'ALC-112', /^ALC-112 /);
   await app.getButton('Similar').click();
+  await app.saveScreenshots('color/similar-equivalents-without-color');
+  await app.getTab('Closest color').click();
   await app.saveScreenshots('color/similar-no-color');
   await app.getTab('Same standard').click();
   await app.saveScreenshots('color/similar-no-standard');
+});
+
+test('an adjusted color and its owned equivalents', async ({ app }) => {
+  await app.launchSignedIn('demo');
+  await openPaint(app, 'XF-88', /XF-88 /);
+  await app.getText('Maker’s swatch').scrollIntoViewIfNeeded();
+  await app.saveScreenshots('color/adjusted-color');
 });

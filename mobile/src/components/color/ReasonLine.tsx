@@ -36,7 +36,8 @@ export function ReasonLine({ equivalent }: { equivalent: Equivalent }): ReactNod
       case 'chart':
         return t('equivalents.reason.chart', { brand: reason.brandName });
       case 'sameColor':
-        return t('equivalents.reason.sameColor', { color: reason.colorName });
+        // A no-break space keeps a standard's number beside its system.
+        return t('equivalents.reason.sameColor', { color: reason.colorName.replace(/ (?=\d)/g, '\u00a0') });
       case 'commonMatch': {
         const label = reason.paint.code ?? getPaintName(reason.paint, language);
         return t('equivalents.reason.commonMatch', {
@@ -66,7 +67,7 @@ export function ReasonLine({ equivalent }: { equivalent: Equivalent }): ReactNod
         </Text>
       </View>
       {differences.length > 0 && (
-        <Text variant="metadata" color="warningText">
+        <Text variant="metadata" color="secondaryText">
           {t('equivalents.differences', {
             attributes: joinMetadata(differences.map(getAttributeLabel)),
           })}

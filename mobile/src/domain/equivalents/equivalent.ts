@@ -11,7 +11,7 @@ export type EquivalentReason =
   | { kind: 'sameColor'; colorName: string }
   | { kind: 'sameVarnish' }
   | { kind: 'sameName' }
-  | { kind: 'sameNameWithoutColor' }
+  | { kind: 'sameNameOnly' }
   /** Both the reference and the result are equivalents of paint. */
   | { kind: 'commonMatch'; paint: Paint }
   | { kind: 'similarColor' };

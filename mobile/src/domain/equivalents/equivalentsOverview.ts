@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { partition, uniqBy } from 'es-toolkit';
 
 import { isSpecialProduct } from './comparableUse';
 import type { Equivalent } from './equivalent';
@@ -14,15 +14,16 @@ interface OverviewScope {
 
 export interface EquivalentsOverview {
   stash: Equivalent[];
-  /** The best paint of each preferred type, unless it is among stash. */
+  /** The best paint of each preferred type, unless it is among stash. Equivalents come first. */
   preferred: Equivalent[];
-  /** The same for each other type: equivalents first, then by the brand's popularity. */
+  /** The same for each other type, by the brand's popularity. */
   other: Equivalent[];
   preferredTypesWithoutMatch: PaintType[];
   popularBrandsWithoutMatch: Brand[];
 }
 
-const MAX_STASH_RESULT_COUNT = 5;
+/** Every owned equivalent is listed, but a similar color only in the first rows. */
+const MAX_SIMILAR_STASH_INDEX = 2;
 /** The remaining brands are hard to buy. Closest color still finds their paints. */
 const SEARCHED_BRAND_COUNT = 46;
 const REPORTED_BRAND_COUNT = 7;
@@ -63,27 +64,25 @@ export function buildEquivalentsOverview(
   const preferredTypes = scope.preferredTypes.filter(type => type !== reference.type);
   const otherTypes = getOtherTypes(reference, scope);
   const searchedTypes = [...preferredTypes, ...otherTypes];
-  const stash = findEquivalents(reference, stashPaints, catalog).slice(0, MAX_STASH_RESULT_COUNT);
+  const stash = findEquivalents(reference, stashPaints, catalog).filter(({ grade }, index) => grade === 'equivalent' || index <= MAX_SIMILAR_STASH_INDEX);
   const bestByType = findBestOfEachType(reference, searchedTypes, catalog);
 
   const stashGroupIds = stash.map(({ paint }) => paint.variantGroupId);
-  const getBestOfTypes = (types: readonly PaintType[]): Equivalent[] =>
-    types
+  const getBestOfTypes = (types: readonly PaintType[]): Equivalent[] => {
+    const results = types
       .flatMap(type => bestByType.get(type) ?? [])
       .filter(({ paint }) => !stashGroupIds.includes(paint.variantGroupId));
+    return partition(results, ({ grade }) => grade === 'equivalent').flat();
+  };
   const lacksMatch = (brand: Brand): boolean => {
     const brandTypes = searchedTypes.filter(type => type.brandId === brand.id);
     return brand !== reference.brand && brandTypes.length > 0 && !brandTypes.some(type => bestByType.has(type));
   };
 
-  const otherResults = getBestOfTypes(otherTypes);
   return {
     stash,
     preferred: getBestOfTypes(preferredTypes),
-    other: [
-      ...otherResults.filter(({ grade }) => grade === 'equivalent'),
-      ...otherResults.filter(({ grade }) => grade === 'similar'),
-    ],
+    other: getBestOfTypes(otherTypes),
     preferredTypesWithoutMatch: preferredTypes.filter(type => !bestByType.has(type)),
     popularBrandsWithoutMatch: catalog.brands.slice(0, REPORTED_BRAND_COUNT).filter(lacksMatch),
   };

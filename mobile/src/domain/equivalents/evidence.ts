@@ -9,10 +9,14 @@ import { getSwatchDeltaE } from './swatchDeltaE';
 export interface Evidence {
   isSameMakerColor: boolean;
   chartBrandName: string | undefined;
-  pairedMembers: readonly Paint[];
-  pairedPeers: readonly Paint[];
-  sharedStandard: string | undefined;
-  sharedNamedColor: string | undefined;
+  /** A chart pairs its family with the reference's family. */
+  isPairedWithFamily: boolean;
+  /** The share of the peers that a chart pairs with its family. */
+  pairedPeerShare: number;
+  /** One member of the reference's family, or else one peer, that is so paired. */
+  commonMatch: Paint | undefined;
+  /** A standard or a named color that both represent. */
+  sharedColorName: string | undefined;
   /** It represents another color of a system that the reference is in, as RLM 75 beside RLM 74. */
   isOtherKnownColor: boolean;
   /** The largest share of the peers that have one of its standards or its named color. */
@@ -52,18 +56,33 @@ function isOtherKnownColor(target: Target, { standards, namedColor }: Paint): bo
   );
 }
 
-function getPeerColorShare({ peerCount, peerCountByColorKey }: Target, paint: Paint): number {
-  const counts = getColorKeys(paint).map(colorKey => peerCountByColorKey[colorKey] ?? 0);
-  // Adding 1 keeps a single peer from counting as unanimity.
-  return Math.max(0, ...counts) / (peerCount + 1);
+/** Adding 1 keeps a single peer from counting as unanimity. */
+function getShareOfPeers({ peerCount }: Target, count: number): number {
+  return count / (peerCount + 1);
 }
 
-function findSharedStandard({ standardKeys }: Target, paint: Paint): string | undefined {
-  return paint.standards.find(standard => standardKeys.includes(getStandardKey(standard)));
+function getPeerColorShare(target: Target, paint: Paint): number {
+  const counts = getColorKeys(paint).map(colorKey => target.peerCountByColorKey[colorKey] ?? 0);
+  return getShareOfPeers(target, Math.max(0, ...counts));
 }
 
-function findSharedNamedColor(target: Target, { namedColor }: Paint): string | undefined {
-  return namedColor !== null && namedColor === target.namedColor ? namedColor : undefined;
+function findSharedColorName(target: Target, { standards, namedColor }: Paint): string | undefined {
+  const sharedNamedColor = namedColor !== null && namedColor === target.namedColor ? namedColor : undefined;
+  if (standards.length === 0 || target.standards.length === 0) return sharedNamedColor;
+  return (
+    standards.find(standard => target.standards.includes(standard)) ??
+    sharedNamedColor ??
+    describeFinishVariants(target, standards)
+  );
+}
+
+/** Returns `FS 16440 / FS 36440` if the reference and standards have one color in two finishes. */
+function describeFinishVariants(target: Target, standards: readonly string[]): string | undefined {
+  for (const standard of standards) {
+    const index = target.standardKeys.indexOf(getStandardKey(standard));
+    if (index >= 0) return `${target.standards[index]} / ${standard}`;
+  }
+  return undefined;
 }
 
 function isSpray({ attributeKeys }: PaintUse): boolean {
@@ -75,22 +94,23 @@ export function hasStatedEvidence(target: Target, paint: Paint): boolean {
   return (
     target.sameColorIds.includes(paint.variantGroupId) ||
     target.chartBrandNameById.has(paint.variantGroupId) ||
-    (findSharedNamedColor(target, paint) ?? findSharedStandard(target, paint)) !== undefined
+    findSharedColorName(target, paint) !== undefined
   );
 }
 
 export function collectEvidence(target: Target, paint: Paint): Evidence {
   const { variantGroupId, name, lab } = paint;
-  const sharedStandard = findSharedStandard(target, paint);
-  const sharedNamedColor = findSharedNamedColor(target, paint);
+  const sharedColorName = findSharedColorName(target, paint);
+  const pairedMember = target.pairedMembersById.get(variantGroupId)?.[0];
+  const pairedPeers = target.pairedPeersById.get(variantGroupId) ?? [];
   return {
     isSameMakerColor: target.sameColorIds.includes(variantGroupId),
     chartBrandName: target.chartBrandNameById.get(variantGroupId),
-    pairedMembers: target.pairedMembersById.get(variantGroupId) ?? [],
-    pairedPeers: target.pairedPeersById.get(variantGroupId) ?? [],
-    sharedStandard,
-    sharedNamedColor,
-    isOtherKnownColor: !sharedStandard && !sharedNamedColor && isOtherKnownColor(target, paint),
+    isPairedWithFamily: pairedMember !== undefined,
+    pairedPeerShare: getShareOfPeers(target, pairedPeers.length),
+    commonMatch: pairedMember ?? pairedPeers[0],
+    sharedColorName,
+    isOtherKnownColor: !sharedColorName && isOtherKnownColor(target, paint),
     peerColorShare: getPeerColorShare(target, paint),
     nameSimilarity: Math.max(
       0,

@@ -3,7 +3,7 @@ import { uniqBy } from 'es-toolkit';
 import { hasComparableUse } from './comparableUse';
 import type { Equivalent, EquivalentReference, RankedPaint } from './equivalent';
 import { collectEvidence, hasStatedEvidence } from './evidence';
-import { findReason, MAX_INFERRED_DELTA_E } from './reason';
+import { findReason, getMaxUnstatedDeltaE } from './reason';
 import { computeScore } from './score';
 import { createTarget, type EquivalentsCatalog, type Target } from './target';
 import type { Paint } from '../catalog/paint';
@@ -72,11 +72,12 @@ export function findEquivalents(
   catalog: EquivalentsCatalog,
 ): Equivalent[] {
   const target = createTarget(reference, catalog);
+  const maxDeltaE = getMaxUnstatedDeltaE(target);
   const getLowerBound = target.lab ? createSwatchLowerBound(target.lab, target.use) : () => 0;
   const nearCandidates = candidates.filter(
     paint =>
       paint.lab === null ||
-      getLowerBound(paint.lab) <= MAX_INFERRED_DELTA_E ||
+      getLowerBound(paint.lab) <= maxDeltaE ||
       hasStatedEvidence(target, paint),
   );
   return rankCandidates(target, nearCandidates).filter(

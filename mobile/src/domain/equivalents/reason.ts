@@ -1,4 +1,4 @@
-import { isWash } from './comparableUse';
+import { isSpecialProduct, isWash } from './comparableUse';
 import type { EquivalentReason } from './equivalent';
 import type { Evidence } from './evidence';
 import { getNameWords, isGenericWord } from './nameWords';
@@ -9,9 +9,9 @@ import { MAX_CLOSE_DELTA_E } from '../color/deltaE';
 /** Beyond this ΔE, the colors contradict even a chart or a standard. */
 const MAX_STATED_DELTA_E = 20;
 /** Beyond this ΔE, they contradict a name or a common match. */
-export const MAX_INFERRED_DELTA_E = 10;
-/** Many colors are named Dark Green, so such a name needs a closer color. */
-const MAX_GENERIC_NAME_DELTA_E = { withStandard: 3, withoutStandard: 6 };
+const MAX_INFERRED_DELTA_E = 10;
+/** Many standards are named Dark Green, so such a name needs a very close color. */
+const MAX_GENERIC_STANDARD_NAME_DELTA_E = 3;
 const MIN_SAME_NAME_SIMILARITY = 0.9;
 /** A common match alone is often wrong, so the remaining evidence must support it. */
 const MIN_COMMON_MATCH_SCORE = 2;
@@ -21,12 +21,11 @@ const MIN_SUPPORTED_SIMILAR_SCORE = -0.5;
 const MIN_WASH_CHROMA = 6;
 
 function findStatedReason(evidence: Evidence): EquivalentReason | null {
-  const { isSameMakerColor, chartBrandName, sharedStandard, sharedNamedColor, deltaE } = evidence;
+  const { isSameMakerColor, chartBrandName, sharedColorName, deltaE } = evidence;
   if (isSameMakerColor) return { kind: 'sameMaker' };
   if (deltaE !== null && deltaE > MAX_STATED_DELTA_E) return null;
   if (chartBrandName) return { kind: 'chart', brandName: chartBrandName };
-  const colorName = sharedStandard ?? sharedNamedColor;
-  return colorName ? { kind: 'sameColor', colorName } : null;
+  return sharedColorName ? { kind: 'sameColor', colorName: sharedColorName } : null;
 }
 
 /** A thinner or a medium for another binder would ruin the paint. */
@@ -40,17 +39,28 @@ function findColorlessReason(
   }
   const hasSameBinder = target.use.attributeKeys.includes(`binder.${paint.binder}`);
   const hasSameName = evidence.nameSimilarity >= MIN_SAME_NAME_SIMILARITY;
-  return hasSameBinder && hasSameName ? { kind: 'sameNameWithoutColor' } : null;
+  return hasSameBinder && hasSameName ? { kind: 'sameNameOnly' } : null;
+}
+
+/** A metal or a clear color is defined by its name, since no swatch can show it. */
+function isDefinedByName({ use }: Target): boolean {
+  return use.appearanceCategory !== 'opaque' && !isSpecialProduct(use);
+}
+
+/** Beyond this ΔE, only stated evidence gives a reason. */
+export function getMaxUnstatedDeltaE(target: Target): number {
+  return isDefinedByName(target) ? MAX_STATED_DELTA_E : MAX_INFERRED_DELTA_E;
 }
 
 function findNameReason(target: Target, paint: Paint, evidence: Evidence): EquivalentReason | null {
   const { nameSimilarity, deltaE } = evidence;
   if (nameSimilarity < MIN_SAME_NAME_SIMILARITY) return null;
-  if (!getNameWords(paint.name).every(isGenericWord)) {
-    return { kind: deltaE === null ? 'sameNameWithoutColor' : 'sameName' };
+  if (isDefinedByName(target) || !getNameWords(paint.name).every(isGenericWord)) {
+    const isClose = deltaE !== null && deltaE <= MAX_CLOSE_DELTA_E;
+    return { kind: isClose ? 'sameName' : 'sameNameOnly' };
   }
-  const hasStandard = target.standardKeys.length > 0 || paint.standards.length > 0;
-  const maxDeltaE = MAX_GENERIC_NAME_DELTA_E[hasStandard ? 'withStandard' : 'withoutStandard'];
+  const hasStandard = target.standards.length > 0 || paint.standards.length > 0;
+  const maxDeltaE = hasStandard ? MAX_GENERIC_STANDARD_NAME_DELTA_E : MAX_CLOSE_DELTA_E;
   return deltaE !== null && deltaE <= maxDeltaE ? { kind: 'sameName' } : null;
 }
 
@@ -60,11 +70,10 @@ function findInferredReason(
   evidence: Evidence,
   score: number,
 ): EquivalentReason | null {
-  const { deltaE, isOtherKnownColor, pairedMembers, pairedPeers } = evidence;
-  if (isOtherKnownColor || (deltaE ?? 0) > MAX_INFERRED_DELTA_E) return null;
+  const { deltaE, isOtherKnownColor, commonMatch } = evidence;
+  if (isOtherKnownColor || (deltaE ?? 0) > getMaxUnstatedDeltaE(target)) return null;
   const nameReason = findNameReason(target, paint, evidence);
   if (nameReason) return nameReason;
-  const commonMatch = pairedMembers[0] ?? pairedPeers[0];
   return commonMatch && score >= MIN_COMMON_MATCH_SCORE
     ? { kind: 'commonMatch', paint: commonMatch }
     : null;

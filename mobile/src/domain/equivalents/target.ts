@@ -24,6 +24,8 @@ export interface Target {
   use: PaintUse;
   lab: Lab | null;
   namedColor: string | null;
+  standards: readonly string[];
+  /** One for each of standards. */
   standardKeys: readonly string[];
   standardSystems: readonly string[];
   sameColorIds: readonly string[];
@@ -111,6 +113,7 @@ export function createTarget(reference: EquivalentReference, catalog: Equivalent
     use: product ?? ORDINARY_COLOR,
     lab: isStandard ? getStandardLab(reference.standard, catalog) : reference.lab,
     namedColor: product?.namedColor ?? null,
+    standards,
     standardKeys: standards.map(getStandardKey),
     standardSystems: standards.map(getStandardSystem),
     sameColorIds: product?.sameColorIds ?? [],

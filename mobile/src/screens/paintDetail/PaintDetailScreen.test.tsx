@@ -8,6 +8,7 @@ import { renderScreen } from '../../../test/renderApp';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
 
 const PAINTS = [
+  buildPaint({ id: 'aqueous', code: 'H12', makerHex: '#323232' }),
   buildPaint({ id: 'small' }),
   buildPaint({ id: 'large', variantGroupId: 'small', volumeMl: 23 }),
   buildPaint({ id: 'old', code: 'XF-0', isDiscontinued: true, replacementId: 'small' }),
@@ -62,4 +63,16 @@ it('offers a search for an unknown paintId', async () => {
   await renderDetail('unknown');
 
   expect(screen.getByRole('button', { name: 'Search the catalog' })).toBeOnTheScreen();
+});
+
+it('counts the owned equivalents', async () => {
+  await renderDetail('aqueous', [buildOwnEdit('small')]);
+
+  expect(screen.getByRole('heading', { name: 'You own 1 equivalent' })).toBeOnTheScreen();
+});
+
+it('shows the maker’s swatch of an adjusted color', async () => {
+  await renderDetail('aqueous');
+
+  expect(screen.getByText('Maker’s swatch')).toBeOnTheScreen();
 });

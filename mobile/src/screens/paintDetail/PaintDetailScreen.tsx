@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AdjustedColorCard } from './AdjustedColorCard';
 import { OwnershipBar } from './OwnershipBar';
 import { PaintFacts } from './PaintFacts';
 import { PaintHeader } from './PaintHeader';
@@ -10,7 +11,7 @@ import { PaintSummaryCard } from './PaintSummaryCard';
 import { PaintTools } from './PaintTools';
 import { ReplacementSection } from './ReplacementSection';
 import { NotInCatalog } from '../../components/catalog/NotInCatalog';
-import { ClosestInStash } from '../../components/color/ClosestInStash';
+import { OwnedEquivalents } from '../../components/color/OwnedEquivalents';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
 import { Swatch } from '../../components/paint/Swatch';
 import {
@@ -62,7 +63,8 @@ export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactN
           )}
           <ReplacementSection paint={paint} />
           <StockSection paint={paint} />
-          <ClosestInStash paint={paint} />
+          <OwnedEquivalents paint={paint} />
+          <AdjustedColorCard paint={paint} />
           <ModelsUsingPaint paint={paint} />
           <PaintFacts paint={paint} />
         </View>

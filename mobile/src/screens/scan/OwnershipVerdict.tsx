@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ClosestInStash } from '../../components/color/ClosestInStash';
+import { OwnedEquivalents } from '../../components/color/OwnedEquivalents';
 import { joinMetadata } from '../../components/joinMetadata';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
 import { PaintRow } from '../../components/paint/PaintRow';
@@ -53,7 +53,7 @@ export function OwnershipVerdict({ paint }: { paint: Paint }): ReactNode {
         </View>
         <PaintRow paint={paint} />
       </RowGroup>
-      {verdict !== 'owned' && <ClosestInStash paint={paint} />}
+      {verdict !== 'owned' && <OwnedEquivalents paint={paint} />}
       <ModelsUsingPaint paint={paint} />
     </>
   );

@@ -6,7 +6,7 @@ export const equivalents = {
     sameColor: 'Beide sind {{color}}',
     sameVarnish: 'Klarlack mit gleichem Glanzgrad',
     sameName: 'Gleicher Name, naher Farbton',
-    sameNameWithoutColor: 'Gleicher Name',
+    sameNameOnly: 'Gleicher Name',
     commonMatch: 'Beide entsprechen {{paint}}',
     similarColor: 'Nur ähnlicher Farbton',
   },

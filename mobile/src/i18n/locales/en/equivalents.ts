@@ -6,7 +6,7 @@ export const equivalents = {
     sameColor: 'Both are {{color}}',
     sameVarnish: 'Varnish of the same finish',
     sameName: 'Same name, close color',
-    sameNameWithoutColor: 'Same name',
+    sameNameOnly: 'Same name',
     commonMatch: 'Both match {{paint}}',
     similarColor: 'Similar color only',
   },

@@ -6,7 +6,7 @@ export const equivalents = {
     sameColor: 'Ambas son {{color}}',
     sameVarnish: 'Barniz del mismo acabado',
     sameName: 'Mismo nombre, color cercano',
-    sameNameWithoutColor: 'Mismo nombre',
+    sameNameOnly: 'Mismo nombre',
     commonMatch: 'Ambas equivalen a {{paint}}',
     similarColor: 'Solo color parecido',
   },

@@ -6,7 +6,7 @@ export const equivalents = {
     sameColor: 'Toutes deux {{color}}',
     sameVarnish: 'Vernis de même finition',
     sameName: 'Même nom, teinte proche',
-    sameNameWithoutColor: 'Même nom',
+    sameNameOnly: 'Même nom',
     commonMatch: 'Toutes deux équivalent à {{paint}}',
     similarColor: 'Teinte proche seulement',
   },

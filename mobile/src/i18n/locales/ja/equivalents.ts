@@ -6,7 +6,7 @@ export const equivalents = {
     sameColor: 'どちらも{{color}}',
     sameVarnish: '同じツヤのクリアー',
     sameName: '同じ色名で近い色',
-    sameNameWithoutColor: '同じ名前',
+    sameNameOnly: '同じ名前',
     commonMatch: 'どちらも{{paint}}に相当',
     similarColor: '色が近いだけ',
   },

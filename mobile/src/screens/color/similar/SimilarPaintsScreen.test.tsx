@@ -25,26 +25,42 @@ function renderSimilarPaints(paintId, options = {}) {
   });
 }
 
+async function renderClosestColors(paintId, options = {}) {
+  const result = await renderSimilarPaints(paintId, options);
+  await pressControl('Closest color', 'tab');
+  return result;
+}
+
+it('starts with only comparable paints among the closest colors', async () => {
+  await renderClosestColors('metal');
+
+  expect(screen.queryByText('XF-53 Neutral grey')).toBeNull();
+});
+
 it('shows an identical color as close, with a ΔE of 0', async () => {
-  await renderSimilarPaints('metal');
+  await renderClosestColors('metal');
+
+  await pressControl('Comparable paints', 'checkbox');
 
   expect(screen.getByRole('button', { name: /Neutral grey/ })).toHaveTextContent(/ΔE 0\.0Close/);
 });
 
 it('says that a flat paint is not metallic', async () => {
-  await renderSimilarPaints('metal');
+  await renderClosestColors('metal');
+
+  await pressControl('Comparable paints', 'checkbox');
 
   expect(screen.getByText('Not metallic')).toBeVisible();
 });
 
 it('says why a paint without a color has no matches', async () => {
-  await renderSimilarPaints('clear');
+  await renderClosestColors('clear');
 
   expect(screen.getByText('No color to compare')).toBeVisible();
 });
 
 it('offers a search by name for a paint without a color or a standard', async () => {
-  await renderSimilarPaints('clear');
+  await renderClosestColors('clear');
 
   await pressControl('Search by its name');
 
@@ -52,7 +68,7 @@ it('offers a search by name for a paint without a color or a standard', async ()
 });
 
 it('offers to clear filters that leave no match', async () => {
-  await renderSimilarPaints('metal');
+  await renderClosestColors('metal');
   await pressControl('Only my stash', 'checkbox');
 
   await pressControl('Clear filters');
@@ -61,11 +77,11 @@ it('offers to clear filters that leave no match', async () => {
 });
 
 it('remembers a filter after a restart', async () => {
-  const { adapters } = await renderSimilarPaints('metal');
-  await pressControl('Same finish', 'checkbox');
+  const { adapters } = await renderClosestColors('metal');
+  await pressControl('Only my stash', 'checkbox');
   screen.unmount();
 
-  await renderSimilarPaints('grey', { adapters });
+  await renderClosestColors('grey', { adapters });
 
-  expect(screen.getByRole('checkbox', { name: 'Same finish' })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: 'Only my stash' })).toBeChecked();
 });

@@ -26,7 +26,7 @@ export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): Re
           paint={paint}
           accessory={!isNarrow && firstStandard && <Badge label={firstStandard} />}
         />
-        <Tabs
+        <Tabs<typeof tab>
           options={[{ value: 'equivalents', label: t('equivalents.title') }, { value: 'standards', label: t('color.similar.standardsTab') }, { value: 'color', label: t('color.similar.colorTab') }]}
           value={tab}
           onChange={setTab}

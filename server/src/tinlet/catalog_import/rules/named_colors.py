@@ -1,5 +1,6 @@
 """Recognizes colors that modellers know by name, without a number. Model-labelled."""
 
+import math
 import re
 
 from tinlet.catalog_import.rows import PaintRow
@@ -12,9 +13,11 @@ HISTORICAL_TYPE_PATTERN = re.compile(
     r"|hataka-|icm-|italeri-|xtra|colourcoats-|scale-modellers-supply-premium|gaianotes-military"
 )
 DERIVED_COLOR_PATTERN = re.compile(
-    r"faded|shad(e|ow)|shine$|high ?light|(dark|light) base|\b(var|variant|version|late|dg i+)\b",
+    r"faded|shad(e|ow)|shine$|high ?light|(dark|light) base"
+    r"|\b(var|variant|version|(?<!/)late|dg i+)\b",
     re.IGNORECASE,
 )
+FINISH_PATTERN = r"((super|pure|flat|matt|satin|semi|gloss)[ -])*"
 
 # The first pattern found in "<name> | <standards>", in lowercase and spelled with grey, applies.
 PATTERN_BY_HISTORICAL_COLOR = {
@@ -62,6 +65,8 @@ PATTERN_BY_HISTORICAL_COLOR = {
     "NATO Brown": r"nato brown|ral 8027",
     "NATO Black": r"nato black|ral 9021",
     "Tire Black": r"\bt[iy]res?\b|^(black )?rubber( black)? \|",
+    "Black": rf"^{FINISH_PATTERN}black(/basic black)? \|",
+    "White": rf"^{FINISH_PATTERN}white(/basic white)? \|",
 }
 # A wash's swatch cannot tell these apart, and wargaming ranges name them freely.
 PATTERN_BY_WASH = {
@@ -71,6 +76,13 @@ PATTERN_BY_WASH = {
     ),
     "Sepia Wash": r"^soft tone|sepia",
     "Flesh Wash": r"flesh|^strong skin shade",
+}
+# A neutral primer is covered by paint, so only its rough lightness matters.
+MAX_NEUTRAL_CHROMA = 10
+LIGHTNESS_RANGE_BY_PRIMER = {
+    "Black Primer": (0, 22),
+    "Grey Primer": (45, 88),
+    "White Primer": (90, 100),
 }
 
 
@@ -91,9 +103,21 @@ def is_derived_color(paint: PaintRow) -> bool:
 def _find_named_color(paint: PaintRow) -> str | None:
     if "use.wash" in paint.attribute_keys:
         return _search_patterns(paint, PATTERN_BY_WASH)
+    if "use.primer" in paint.attribute_keys:
+        return _find_neutral_primer(paint)
     is_historical = paint.is_opaque_color() and HISTORICAL_TYPE_PATTERN.match(paint.type_id)
     if is_historical and not is_derived_color(paint):
         return _search_patterns(paint, PATTERN_BY_HISTORICAL_COLOR)
+    return None
+
+
+def _find_neutral_primer(paint: PaintRow) -> str | None:
+    if paint.lab is None or paint.appearance_category != "opaque":
+        return None
+    lightness, a, b = paint.lab
+    for primer, (min_lightness, max_lightness) in LIGHTNESS_RANGE_BY_PRIMER.items():
+        if min_lightness <= lightness <= max_lightness and math.hypot(a, b) <= MAX_NEUTRAL_CHROMA:
+            return primer
     return None
 
 
