@@ -1,6 +1,7 @@
 """Imports the real source once. Skipped unless CATALOG_SOURCE_DIRECTORY holds it."""
 
 import csv
+import math
 
 import pytest
 from sqlalchemy import func, select
@@ -70,3 +71,29 @@ def test_every_sample_paint_has_a_real_replacement(session):
     sample_ids = {paint.id for brand in load_sample_source().brands for paint in brand.paints}
 
     assert sample_ids - set(session.scalars(select(PaintRemoval.id))) == set()
+
+
+def test_every_chart_maker_has_pairs(session):
+    brand_ids = session.scalars(select(func.jsonb_object_keys(Paint.chart_pairs)).distinct())
+
+    assert set(brand_ids) == {
+        "ak-interactive",
+        "ak-real-color",
+        "ammo-mig",
+        "army-painter",
+        "vallejo",
+    }
+
+
+@pytest.mark.parametrize(
+    ("type_id", "code"),
+    [
+        ("mr-hobby-aqueous-hobby-color", "H308"),
+        ("mr-hobby-mr-color", "C40"),
+        ("humbrol-enamels", "106"),
+    ],
+)
+def test_grey_with_a_tinted_swatch_becomes_neutral(session, type_id, code):
+    _, a, b = session.scalar(select(Paint.lab).filter_by(type_id=type_id, code=code))
+
+    assert math.hypot(a, b) < 8

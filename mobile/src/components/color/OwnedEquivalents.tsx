@@ -21,7 +21,11 @@ export function OwnedEquivalents({ paint }: { paint: Paint }): ReactNode {
   const hasEquivalents = equivalents.length > 0;
   return (
     <Section
-      title={hasEquivalents ? t('equivalents.owned', { count: equivalents.length }) : t('equivalents.ownedSimilar')}
+      title={
+        hasEquivalents
+          ? t('equivalents.owned', { count: equivalents.length })
+          : t('equivalents.ownedSimilar')
+      }
       action={{
         label: t('equivalents.seeAll'),
         onPress: () => navigation.push('SimilarPaints', { paintId: paint.id }),
@@ -29,7 +33,12 @@ export function OwnedEquivalents({ paint }: { paint: Paint }): ReactNode {
     >
       <RowGroup>
         {(hasEquivalents ? equivalents : results).slice(0, MAX_ROW_COUNT).map(equivalent => (
-          <EquivalentRow key={equivalent.paint.id} reference={paint} equivalent={equivalent} trailing={false} />
+          <EquivalentRow
+            key={equivalent.paint.id}
+            reference={paint}
+            equivalent={equivalent}
+            trailing={false}
+          />
         ))}
       </RowGroup>
     </Section>

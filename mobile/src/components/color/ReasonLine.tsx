@@ -37,7 +37,9 @@ export function ReasonLine({ equivalent }: { equivalent: Equivalent }): ReactNod
         return t('equivalents.reason.chart', { brand: reason.brandName });
       case 'sameColor':
         // A no-break space keeps a standard's number beside its system.
-        return t('equivalents.reason.sameColor', { color: reason.colorName.replace(/ (?=\d)/g, '\u00a0') });
+        return t('equivalents.reason.sameColor', {
+          color: reason.colorName.replace(/ (?=\d)/g, '\u00a0'),
+        });
       case 'commonMatch': {
         const label = reason.paint.code ?? getPaintName(reason.paint, language);
         return t('equivalents.reason.commonMatch', {

@@ -1,10 +1,6 @@
 import { range } from 'es-toolkit';
 
-import {
-  findSimilarPaints,
-  findStandardMatches,
-  NO_SIMILARITY_FILTERS,
-} from './similarPaints';
+import { findSimilarPaints, findStandardMatches, NO_SIMILARITY_FILTERS } from './similarPaints';
 import { buildCatalog } from '../../../test/buildCatalog';
 import { buildBrand, buildPaint } from '../../../test/buildPaint';
 

@@ -78,7 +78,8 @@ export function findSimilarPaints(reference: ColoredPaint, scope: SimilarityScop
   const options = {
     maxResultCount: MAX_SIMILAR_PAINT_COUNT,
     preferredCategory: reference.appearanceCategory,
-    isIncluded: (paint: Paint) => passesPaintFilter(paint) && (!filters.isComparableOnly || hasComparableUse(reference, paint)),
+    isIncluded: (paint: Paint) =>
+      passesPaintFilter(paint) && (!filters.isComparableOnly || hasComparableUse(reference, paint)),
   };
   const candidates = [stashPaints, getCatalogCandidates(scope)]
     .flatMap(paints => findNearestPaints(paints, reference.lab, options))

@@ -51,3 +51,8 @@ export function isSpecialProduct({ attributeKeys }: PaintUse): boolean {
 export function isWash({ attributeKeys }: PaintUse): boolean {
   return attributeKeys.includes('use.wash');
 }
+
+/** References with the same key have the same comparable paints. */
+export function getUseKey({ section, appearanceCategory, attributeKeys }: PaintUse): string {
+  return `${section} ${appearanceCategory} ${getProductKind(attributeKeys)}`;
+}

@@ -31,7 +31,9 @@ it('does not repeat a paint of the stash', () => {
 });
 
 it('lists a preferred type separately', () => {
-  expect(getIds(buildOverview({ preferredTypeIds: ['ammo/acrylics'] }).preferred)).toEqual(['soot']);
+  expect(getIds(buildOverview({ preferredTypeIds: ['ammo/acrylics'] }).preferred)).toEqual([
+    'soot',
+  ]);
 });
 
 it('names the popular brands that have nothing close', () => {

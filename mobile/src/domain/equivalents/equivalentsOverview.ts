@@ -1,8 +1,8 @@
-import { partition, uniqBy } from 'es-toolkit';
+import { difference, partition, uniqBy } from 'es-toolkit';
 
-import { isSpecialProduct } from './comparableUse';
 import type { Equivalent } from './equivalent';
 import { findEquivalents } from './rankEquivalents';
+import { getDefaultVariants, getSearchedPaints } from './searchedPaints';
 import type { Catalog } from '../catalog/catalog';
 import type { Brand, Paint, PaintType } from '../catalog/paint';
 
@@ -24,34 +24,17 @@ export interface EquivalentsOverview {
 
 /** Every owned equivalent is listed, but a similar color only in the first rows. */
 const MAX_SIMILAR_STASH_INDEX = 2;
-/** The remaining brands are hard to buy. Closest color still finds their paints. */
-const SEARCHED_BRAND_COUNT = 46;
 const REPORTED_BRAND_COUNT = 7;
-
-function getOtherTypes(reference: Paint, { catalog, preferredTypes }: OverviewScope): PaintType[] {
-  const includesMinorTypes = isSpecialProduct(reference);
-  return catalog.brands
-    .map(brand =>
-      catalog
-        .getTypesOfBrand(brand.id)
-        .filter(type => type.isMain || includesMinorTypes)
-        .filter(type => catalog.getSectionOfType(type.id) === reference.section),
-    )
-    .filter(types => types.length > 0)
-    .slice(0, SEARCHED_BRAND_COUNT)
-    .flat()
-    .filter(type => type !== reference.type && !preferredTypes.includes(type));
-}
 
 function findBestOfEachType(
   reference: Paint,
-  types: readonly PaintType[],
+  candidates: readonly Paint[],
   catalog: Catalog,
 ): Map<PaintType | null, Equivalent> {
-  const candidates = types
-    .flatMap(type => catalog.getPaintsOfType(type.id))
-    .filter(paint => paint.id === paint.variantGroupId);
-  const results = uniqBy(findEquivalents(reference, candidates, catalog), ({ paint }) => paint.type);
+  const results = uniqBy(
+    findEquivalents(reference, candidates, catalog),
+    ({ paint }) => paint.type,
+  );
   return new Map(results.map(result => [result.paint.type, result]));
 }
 
@@ -62,10 +45,15 @@ export function buildEquivalentsOverview(
 ): EquivalentsOverview {
   const { catalog, stashPaints } = scope;
   const preferredTypes = scope.preferredTypes.filter(type => type !== reference.type);
-  const otherTypes = getOtherTypes(reference, scope);
-  const searchedTypes = [...preferredTypes, ...otherTypes];
-  const stash = findEquivalents(reference, stashPaints, catalog).filter(({ grade }, index) => grade === 'equivalent' || index <= MAX_SIMILAR_STASH_INDEX);
-  const bestByType = findBestOfEachType(reference, searchedTypes, catalog);
+  const searched = getSearchedPaints(reference, catalog);
+  const otherTypes = difference(searched.types, preferredTypes).filter(
+    type => type !== reference.type,
+  );
+  const addedPaints = getDefaultVariants(difference(preferredTypes, searched.types), catalog);
+  const stash = findEquivalents(reference, stashPaints, catalog).filter(
+    ({ grade }, index) => grade === 'equivalent' || index <= MAX_SIMILAR_STASH_INDEX,
+  );
+  const bestByType = findBestOfEachType(reference, searched.paints.concat(addedPaints), catalog);
 
   const stashGroupIds = stash.map(({ paint }) => paint.variantGroupId);
   const getBestOfTypes = (types: readonly PaintType[]): Equivalent[] => {
@@ -75,8 +63,12 @@ export function buildEquivalentsOverview(
     return partition(results, ({ grade }) => grade === 'equivalent').flat();
   };
   const lacksMatch = (brand: Brand): boolean => {
-    const brandTypes = searchedTypes.filter(type => type.brandId === brand.id);
-    return brand !== reference.brand && brandTypes.length > 0 && !brandTypes.some(type => bestByType.has(type));
+    const brandTypes = searched.types.filter(type => type.brandId === brand.id);
+    return (
+      brand !== reference.brand &&
+      brandTypes.length > 0 &&
+      !brandTypes.some(type => bestByType.has(type))
+    );
   };
 
   return {

@@ -1,9 +1,9 @@
 import { getColorKeys, getStandardKey, getStandardSystem } from './colorKeys';
-import type { PaintUse } from './comparableUse';
 import { getNameSimilarity } from './nameSimilarity';
+import { getProductTraits, type ProductTraits } from './productTraits';
+import { getSwatchDeltaE } from './swatchDeltaE';
 import type { Target } from './target';
 import type { Paint } from '../catalog/paint';
-import { getSwatchDeltaE } from './swatchDeltaE';
 
 /** What speaks for and against one candidate. */
 export interface Evidence {
@@ -31,22 +31,11 @@ export interface Evidence {
   deltaE: number | null;
 }
 
-const GLOSS_LEVEL_BY_KEY: Partial<Record<string, number>> = {
-  'finish.matte': 0,
-  'finish.satin': 0.5,
-  'finish.gloss': 1,
-};
+const FINISH_KEYS = ['finish.matte', 'finish.satin', 'finish.gloss'];
 
-function getGlossLevel({ attributeKeys }: PaintUse): number | undefined {
-  const finishKey = attributeKeys.find(key => key in GLOSS_LEVEL_BY_KEY);
-  return finishKey === undefined ? undefined : GLOSS_LEVEL_BY_KEY[finishKey];
-}
-
-function getFinishDistance(first: PaintUse, second: PaintUse): number | null {
-  const firstLevel = getGlossLevel(first);
-  const secondLevel = getGlossLevel(second);
-  if (firstLevel === undefined || secondLevel === undefined) return null;
-  return Math.abs(firstLevel - secondLevel);
+function getFinishDistance(first: ProductTraits, second: ProductTraits): number | null {
+  if (!first.finishKey || !second.finishKey) return null;
+  return Math.abs(FINISH_KEYS.indexOf(first.finishKey) - FINISH_KEYS.indexOf(second.finishKey)) / 2;
 }
 
 function isOtherKnownColor(target: Target, { standards, namedColor }: Paint): boolean {
@@ -62,12 +51,14 @@ function getShareOfPeers({ peerCount }: Target, count: number): number {
 }
 
 function getPeerColorShare(target: Target, paint: Paint): number {
+  if (paint.standards.length === 0 && paint.namedColor === null) return 0;
   const counts = getColorKeys(paint).map(colorKey => target.peerCountByColorKey[colorKey] ?? 0);
   return getShareOfPeers(target, Math.max(0, ...counts));
 }
 
 function findSharedColorName(target: Target, { standards, namedColor }: Paint): string | undefined {
-  const sharedNamedColor = namedColor !== null && namedColor === target.namedColor ? namedColor : undefined;
+  const sharedNamedColor =
+    namedColor !== null && namedColor === target.namedColor ? namedColor : undefined;
   if (standards.length === 0 || target.standards.length === 0) return sharedNamedColor;
   return (
     standards.find(standard => target.standards.includes(standard)) ??
@@ -85,21 +76,10 @@ function describeFinishVariants(target: Target, standards: readonly string[]): s
   return undefined;
 }
 
-function isSpray({ attributeKeys }: PaintUse): boolean {
-  return attributeKeys.includes('use.spray');
-}
-
-/** Whether a maker, a chart, a standard or a named color links paint to the reference. */
-export function hasStatedEvidence(target: Target, paint: Paint): boolean {
-  return (
-    target.sameColorIds.includes(paint.variantGroupId) ||
-    target.chartBrandNameById.has(paint.variantGroupId) ||
-    findSharedColorName(target, paint) !== undefined
-  );
-}
-
 export function collectEvidence(target: Target, paint: Paint): Evidence {
   const { variantGroupId, name, lab } = paint;
+  const referenceTraits = getProductTraits(target.use.attributeKeys);
+  const traits = getProductTraits(paint.attributeKeys);
   const sharedColorName = findSharedColorName(target, paint);
   const pairedMember = target.pairedMembersById.get(variantGroupId)?.[0];
   const pairedPeers = target.pairedPeersById.get(variantGroupId) ?? [];
@@ -117,8 +97,8 @@ export function collectEvidence(target: Target, paint: Paint): Evidence {
       ...target.nameVectors.map(vector => getNameSimilarity(vector, name)),
     ),
     peerNameSimilarity: getNameSimilarity(target.peerNameVector, name),
-    finishDistance: getFinishDistance(target.use, paint),
-    hasOtherContainer: isSpray(target.use) !== isSpray(paint),
+    finishDistance: getFinishDistance(referenceTraits, traits),
+    hasOtherContainer: referenceTraits.isSpray !== traits.isSpray,
     deltaE: target.lab && lab && getSwatchDeltaE(target.lab, lab, target.use),
   };
 }

@@ -12,12 +12,22 @@ function buildReference(fields = {}) {
 }
 
 function buildCandidate(fields = {}) {
-  return buildPaint({ id: 'candidate', brand: vallejo, name: 'Ochre', hex: DARK_YELLOW, ...fields });
+  return buildPaint({
+    id: 'candidate',
+    brand: vallejo,
+    name: 'Ochre',
+    hex: DARK_YELLOW,
+    ...fields,
+  });
 }
 
 function ratePair(referenceFields, candidateFields, otherPaints = []) {
   const [reference, candidate] = [buildReference(referenceFields), buildCandidate(candidateFields)];
-  return findEquivalents(reference, [candidate], buildCatalog([reference, candidate, ...otherPaints]))[0];
+  return findEquivalents(
+    reference,
+    [candidate],
+    buildCatalog([reference, candidate, ...otherPaints]),
+  )[0];
 }
 
 function buildColorless(name, ...keys) {
@@ -34,7 +44,9 @@ describe('reason', () => {
   it('uses the links of the default variant for another size', () => {
     const small = buildReference({ id: 'small', sameColorIds: ['candidate'] });
 
-    expect(ratePair({ variantGroupId: 'small' }, {}, [small]).reason).toEqual({ kind: 'sameMaker' });
+    expect(ratePair({ variantGroupId: 'small' }, {}, [small]).reason).toEqual({
+      kind: 'sameMaker',
+    });
   });
 
   it.each([
@@ -42,7 +54,10 @@ describe('reason', () => {
     [{ standards: ['FS 16440'] }, { standards: ['FS 36440'] }, 'FS 16440 / FS 36440'],
     [{ namedColor: 'RAF Sky' }, { namedColor: 'RAF Sky' }, 'RAF Sky'],
   ])('names the color of %j and %j', (referenceFields, candidateFields, colorName) => {
-    expect(ratePair(referenceFields, candidateFields).reason).toEqual({ kind: 'sameColor', colorName });
+    expect(ratePair(referenceFields, candidateFields).reason).toEqual({
+      kind: 'sameColor',
+      colorName,
+    });
   });
 
   it.each(['Matt Dark Yellow', 'Dunkelgelb'])('treats %s as the same name', name => {
@@ -69,7 +84,10 @@ describe('reason', () => {
   it('pairs varnishes of one finish', () => {
     const keys = ['finish.matte', 'use.varnish'];
 
-    const result = ratePair(buildColorless('Flat clear', ...keys), buildColorless('Varnish', ...keys));
+    const result = ratePair(
+      buildColorless('Flat clear', ...keys),
+      buildColorless('Varnish', ...keys),
+    );
 
     expect(result.reason).toEqual({ kind: 'sameVarnish' });
   });
@@ -81,19 +99,26 @@ describe('grade', () => {
   });
 
   it('is only similar for one name on two numbers of a standard', () => {
-    const result = ratePair({ standards: ['RLM 71'] }, { name: 'Dark yellow', standards: ['RLM 83'] });
+    const result = ratePair(
+      { standards: ['RLM 71'] },
+      { name: 'Dark yellow', standards: ['RLM 83'] },
+    );
 
     expect(result.grade).toBe('similar');
   });
 
   it('is similar for the tint and the pot color of a wash', () => {
-    expect(ratePair({ ...WASH, hex: '#B79CC9' }, { ...WASH, hex: '#4F3A61' }).grade).toBe('similar');
+    expect(ratePair({ ...WASH, hex: '#B79CC9' }, { ...WASH, hex: '#4F3A61' }).grade).toBe(
+      'similar',
+    );
   });
 
   it('is none for the only candidate when it is a different color', () => {
     const [reference, blue] = [buildReference(), buildCandidate({ hex: '#0000FF' })];
 
-    expect(rankEquivalents(reference, [blue], buildCatalog([reference, blue]))[0].grade).toBe('none');
+    expect(rankEquivalents(reference, [blue], buildCatalog([reference, blue]))[0].grade).toBe(
+      'none',
+    );
   });
 });
 
@@ -103,9 +128,17 @@ it.each([
   ['a craft paint for a model paint', {}, { section: 'craft' }],
   ['a metallic for an opaque color', {}, { appearanceCategory: 'metallic' }],
   ['another size of the reference', {}, { variantGroupId: 'reference' }],
-  ['a listed paint of a contradicting color', { chartPairs: { vallejo: ['candidate'] } }, { hex: '#000000' }],
+  [
+    'a listed paint of a contradicting color',
+    { chartPairs: { vallejo: ['candidate'] } },
+    { hex: '#000000' },
+  ],
   ['a generic name on a distant color', {}, { name: 'Dark yellow', hex: DISTANT_YELLOW }],
-  ['a white wash for the tint of a black one', { ...WASH, hex: '#9E9A98' }, { ...WASH, hex: '#FFFFFF' }],
+  [
+    'a white wash for the tint of a black one',
+    { ...WASH, hex: '#9E9A98' },
+    { ...WASH, hex: '#FFFFFF' },
+  ],
   [
     'a gloss varnish for a matte one',
     buildColorless('Varnish', 'finish.matte', 'use.varnish'),
@@ -129,7 +162,10 @@ it('names a different binder, finish and container', () => {
 it('ranks a shared standard above a closer color', () => {
   const standards = ['RAL 7028'];
   const reference = buildReference({ standards });
-  const candidates = [buildCandidate(), buildCandidate({ id: 'ral', hex: DISTANT_YELLOW, standards })];
+  const candidates = [
+    buildCandidate(),
+    buildCandidate({ id: 'ral', hex: DISTANT_YELLOW, standards }),
+  ];
 
   const results = findEquivalents(reference, candidates, buildCatalog([reference, ...candidates]));
 

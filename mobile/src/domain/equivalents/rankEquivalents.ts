@@ -1,26 +1,24 @@
-import { uniqBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 
+import { createCandidateFilter } from './candidateFilter';
 import { hasComparableUse } from './comparableUse';
 import type { Equivalent, EquivalentReference, RankedPaint } from './equivalent';
-import { collectEvidence, hasStatedEvidence } from './evidence';
-import { findReason, getMaxUnstatedDeltaE } from './reason';
+import { collectEvidence } from './evidence';
+import { getProductTraits } from './productTraits';
+import { findReason } from './reason';
 import { computeScore } from './score';
 import { createTarget, type EquivalentsCatalog, type Target } from './target';
 import type { Paint } from '../catalog/paint';
-import { createSwatchLowerBound } from './swatchDeltaE';
 
-const COMPARED_ATTRIBUTE_GROUPS = ['binder.', 'finish.'];
-
-/** An attribute differs only if the reference's is known. A spray can always differs from a pot. */
-function getDifferenceKeys({ use }: Target, paint: Paint): string[] {
-  const knownGroups = COMPARED_ATTRIBUTE_GROUPS.filter(group =>
-    use.attributeKeys.some(key => key.startsWith(group)),
-  );
-  return paint.attributeKeys.filter(
-    key =>
-      !use.attributeKeys.includes(key) &&
-      (key === 'use.spray' || knownGroups.some(group => key.startsWith(group))),
-  );
+/** An attribute differs only if both are known. A spray can always differs from a pot. */
+function getDifferenceKeys(target: Target, paint: Paint): string[] {
+  const reference = getProductTraits(target.use.attributeKeys);
+  const { binderKey, finishKey, isSpray } = getProductTraits(paint.attributeKeys);
+  return compact([
+    reference.binderKey && binderKey !== reference.binderKey && binderKey,
+    reference.finishKey && finishKey !== reference.finishKey && finishKey,
+    isSpray && !reference.isSpray && 'use.spray',
+  ]);
 }
 
 function getGrade(reason: RankedPaint['reason']): RankedPaint['grade'] {
@@ -72,15 +70,7 @@ export function findEquivalents(
   catalog: EquivalentsCatalog,
 ): Equivalent[] {
   const target = createTarget(reference, catalog);
-  const maxDeltaE = getMaxUnstatedDeltaE(target);
-  const getLowerBound = target.lab ? createSwatchLowerBound(target.lab, target.use) : () => 0;
-  const nearCandidates = candidates.filter(
-    paint =>
-      paint.lab === null ||
-      getLowerBound(paint.lab) <= maxDeltaE ||
-      hasStatedEvidence(target, paint),
-  );
-  return rankCandidates(target, nearCandidates).filter(
+  return rankCandidates(target, candidates.filter(createCandidateFilter(target))).filter(
     (result): result is Equivalent => result.grade !== 'none',
   );
 }

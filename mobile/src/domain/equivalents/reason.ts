@@ -15,7 +15,7 @@ const MAX_GENERIC_STANDARD_NAME_DELTA_E = 3;
 const MIN_SAME_NAME_SIMILARITY = 0.9;
 /** A common match alone is often wrong, so the remaining evidence must support it. */
 const MIN_COMMON_MATCH_SCORE = 2;
-/** From this score on, a color that is not quite close is still similar. */
+/** From this score on, a related name whose color is not quite close is still similar. */
 const MIN_SUPPORTED_SIMILAR_SCORE = -0.5;
 /** A wash with less chroma has no hue to compare: it can be black or white. */
 const MIN_WASH_CHROMA = 6;
@@ -83,10 +83,11 @@ function hasHue(lab: Lab | null): boolean {
   return lab !== null && Math.hypot(lab[1], lab[2]) >= MIN_WASH_CHROMA;
 }
 
-function hasSimilarColor(target: Target, paint: Paint, { deltaE }: Evidence, score: number): boolean {
+function hasSimilarColor(target: Target, paint: Paint, evidence: Evidence, score: number): boolean {
   if (isWash(target.use) && !(hasHue(target.lab) && hasHue(paint.lab))) return false;
-  const maxDeltaE = score >= MIN_SUPPORTED_SIMILAR_SCORE ? MAX_INFERRED_DELTA_E : MAX_CLOSE_DELTA_E;
-  return deltaE !== null && deltaE <= maxDeltaE;
+  const { deltaE, peerNameSimilarity } = evidence;
+  const isSupported = peerNameSimilarity > 0 && score >= MIN_SUPPORTED_SIMILAR_SCORE;
+  return deltaE !== null && deltaE <= (isSupported ? MAX_INFERRED_DELTA_E : MAX_CLOSE_DELTA_E);
 }
 
 /** Returns the strongest reason that nothing contradicts. */

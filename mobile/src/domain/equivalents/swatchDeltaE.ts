@@ -1,9 +1,12 @@
+import { range } from 'es-toolkit';
+
 import { isWash, type PaintUse } from './comparableUse';
 import type { Lab } from '../catalog/paint';
-import { createDeltaELowerBound, getDeltaE } from '../color/deltaE';
+import { createDeltaELowerBound, getDeltaE, getLightnessDeltaE } from '../color/deltaE';
 
 /** Makers draw black with any L* up to this. */
 const BLACK_LIGHTNESS = 12;
+const MAX_LIGHTNESS = 100;
 /** Makers draw a wash either as its pale tint or as its color in the pot, so L* is ignored. */
 const WASH_LIGHTNESS = 50;
 /** The swatches of one metallic or clear color differ far more than those of an opaque one. */
@@ -27,10 +30,27 @@ export function getSwatchDeltaE(first: Lab, second: Lab, use: PaintUse): number 
   );
 }
 
-/** Returns a function that computes a lower bound of getSwatchDeltaE(target, lab) in less time. */
-export function createSwatchLowerBound(target: Lab, use: PaintUse): (lab: Lab) => number {
-  const isWashSwatch = isWash(use);
+/** Returns getSwatchDeltaE from target as a function that may return Infinity above maxDeltaE. */
+export function createBoundedSwatchDeltaE(
+  target: Lab,
+  use: PaintUse,
+  maxDeltaE: number,
+): (lab: Lab) => number {
+  if (isWash(use)) return lab => getSwatchDeltaE(target, lab, use);
+
   const factor = getFactor(use);
-  const getLowerBound = createDeltaELowerBound(normalizeLightness(target, isWashSwatch));
-  return lab => factor * getLowerBound(normalizeLightness(lab, isWashSwatch));
+  const maxUnscaledDeltaE = maxDeltaE / factor;
+  const targetLab = normalizeLightness(target, false);
+  const getLowerBound = createDeltaELowerBound(targetLab);
+  const nearLightnesses = range(BLACK_LIGHTNESS, MAX_LIGHTNESS + 1).filter(
+    lightness => getLightnessDeltaE(targetLab[0], lightness) <= maxUnscaledDeltaE,
+  );
+  const minLightness = nearLightnesses[0] === BLACK_LIGHTNESS ? 0 : nearLightnesses[0]! - 1;
+  const maxLightness = nearLightnesses.at(-1)! + 1;
+  return lab => {
+    if (lab[0] < minLightness || lab[0] > maxLightness) return Infinity;
+    const normalizedLab = normalizeLightness(lab, false);
+    if (getLowerBound(normalizedLab) > maxUnscaledDeltaE) return Infinity;
+    return factor * getDeltaE(targetLab, normalizedLab);
+  };
 }

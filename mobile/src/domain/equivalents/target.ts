@@ -1,6 +1,11 @@
 import { countBy, median, uniq, uniqBy } from 'es-toolkit';
 
-import { getAllFinishesOfStandard, getColorKeys, getStandardKey, getStandardSystem } from './colorKeys';
+import {
+  getAllFinishesOfStandard,
+  getColorKeys,
+  getStandardKey,
+  getStandardSystem,
+} from './colorKeys';
 import { ORDINARY_COLOR, type PaintUse } from './comparableUse';
 import type { EquivalentReference } from './equivalent';
 import { buildNameVector, type NameVector } from './nameSimilarity';
@@ -84,7 +89,9 @@ function findPeers(
 ): Paint[] {
   const paints = [
     ...family.flatMap(member => getPairedPaints(member, catalog)),
-    ...uniq(standards.flatMap(getAllFinishesOfStandard)).flatMap(standard => catalog.getPaintsWithStandard(standard)),
+    ...uniq(standards.flatMap(getAllFinishesOfStandard)).flatMap(standard =>
+      catalog.getPaintsWithStandard(standard),
+    ),
   ].filter(paint => paint.id === paint.variantGroupId && !family.includes(paint));
   return uniqBy(paints, paint => getFamilyIds(paint).sort()[0]);
 }

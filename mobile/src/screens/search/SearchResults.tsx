@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AnswerCard, MAX_ANSWER_PAINT_COUNT } from './AnswerCard';
+import { AnswerEquivalents } from './AnswerEquivalents';
 import { BrandLinks } from './BrandLinks';
 import { PaintList } from '../../components/paint/PaintList';
 import {
@@ -70,6 +71,7 @@ export function SearchResults({
       {answerPaints.length > 0 && (
         <View style={styles.cardArea}>
           <AnswerCard paints={answerPaints} />
+          <AnswerEquivalents paints={answerPaints} />
           {paints.length > 0 && <SectionHeader title={t('catalog.search.otherResults')} />}
         </View>
       )}

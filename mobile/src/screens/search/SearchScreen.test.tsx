@@ -138,3 +138,15 @@ it('offers a custom paint that starts from a query without results', async () =>
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Rosso Corsa');
 });
+
+it('offers an owned equivalent of a paint that is not owned', async () => {
+  await renderScreen('Search', {
+    params: { isStashFirst: true },
+    api: mockApi({ paints: [...PAINTS, buildPaint({ id: 'aqueous', code: 'H12' })] }),
+    edits: [buildOwnEdit('black')],
+  });
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'H12');
+
+  expect(await screen.findByRole('heading', { name: 'You own 1 equivalent' })).toBeOnTheScreen();
+});

@@ -38,6 +38,17 @@ const DATA_SOURCES = [
     copyright: '© 2022 Rick Fleuren',
   },
   { repository: 'sgwkzy/colorack', descriptionKey: 'settings.about.namesCredit', copyright: null },
+  {
+    repository: 'Secuter/ColorConversion',
+    descriptionKey: 'settings.about.chartCredit',
+    copyright: null,
+  },
+  { repository: 'juhyxx/samec', descriptionKey: 'settings.about.chartCredit', copyright: null },
+  {
+    repository: 'liadhoro-bot/obsidian-gallery',
+    descriptionKey: 'settings.about.chartCredit',
+    copyright: null,
+  },
 ] as const;
 
 function LinkRow({ url, ...rowProps }: LinkRowProps): ReactNode {

@@ -55,6 +55,7 @@ export const settings = {
       'Vieles davon stammt aus Shops und Farbtafeln der Hersteller. Markennamen gehören ihren Inhabern. Bildschirmfarben sind nur ein Anhaltspunkt.',
     catalogCredit: 'Der Farbkatalog, MIT-Lizenz',
     baseCredit: 'Die zugrunde liegenden Daten, MIT-Lizenz',
+    chartCredit: 'Vergleichstabellen der Hersteller',
     namesCredit: 'Japanische Namen und Gaianotes-Farbtöne',
     standardsFooter:
       'Dieser Hinweis gilt für die Farbtöne des Federal Standard. RAL-Farbtöne stammen aus Wikipedia, die übrigen aus Farbtafeln der Hersteller.',

@@ -48,6 +48,7 @@ export const settings = {
       'Much of it was collected from makers’ shops and charts. Brand names belong to their owners. Screen colors are only a guide.',
     catalogCredit: 'The paint catalog, MIT license',
     baseCredit: 'The data it builds on, MIT license',
+    chartCredit: 'Makers’ conversion charts',
     namesCredit: 'Japanese names and Gaianotes colors',
     standardsFooter:
       'The Federal Standard colors carry this notice. RAL colors come from Wikipedia, the others from makers’ charts.',

@@ -57,6 +57,7 @@ export const settings = {
       'Gran parte procede de las tiendas y cartas de color de los fabricantes. Las marcas pertenecen a sus propietarios. Los colores en pantalla son orientativos.',
     catalogCredit: 'El catálogo de pinturas, licencia MIT',
     baseCredit: 'Los datos en que se basa, licencia MIT',
+    chartCredit: 'Tablas de equivalencias de los fabricantes',
     namesCredit: 'Nombres en japonés y colores de Gaianotes',
     standardsFooter:
       'Este aviso corresponde a los colores Federal Standard. Los RAL proceden de Wikipedia y los demás, de las cartas de los fabricantes.',

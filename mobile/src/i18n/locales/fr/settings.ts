@@ -58,6 +58,7 @@ export const settings = {
       'Elles proviennent en grande partie des boutiques et nuanciers des fabricants. Les marques appartiennent à leurs propriétaires. Les teintes à l’écran sont indicatives.',
     catalogCredit: 'Le catalogue de peintures, licence MIT',
     baseCredit: 'Les données d’origine, licence MIT',
+    chartCredit: 'Tableaux d’équivalence des fabricants',
     namesCredit: 'Noms japonais et teintes Gaianotes',
     standardsFooter:
       'Cette mention concerne les teintes Federal Standard. Les teintes RAL viennent de Wikipédia, les autres des nuanciers des fabricants.',

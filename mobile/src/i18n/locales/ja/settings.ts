@@ -56,6 +56,7 @@ export const settings = {
       '多くはメーカーのショップやカラーチャートから集められたものです。ブランド名は各権利者に帰属します。画面の色は目安です。',
     catalogCredit: '塗料カタログ（MITライセンス）',
     baseCredit: 'その元データ（MITライセンス）',
+    chartCredit: 'メーカーの対応表',
     namesCredit: '日本語の塗料名とガイアノーツの色',
     standardsFooter:
       'この表示はFederal Standardの色に適用されます。RALの色はWikipedia、その他はメーカーのカラーチャートに基づきます。',

@@ -14,7 +14,11 @@ const paints = [
     type: buildType({ id: 'tamiya/lacquers', name: 'Lacquers' }),
     attributeKeys: ['binder.lacquer', 'finish.matte'],
   }),
-  buildPaint({ id: '71.057', code: '71.057', brand: buildBrand({ id: 'vallejo', name: 'Vallejo' }) }),
+  buildPaint({
+    id: '71.057',
+    code: '71.057',
+    brand: buildBrand({ id: 'vallejo', name: 'Vallejo' }),
+  }),
   buildPaint({ id: 'x-17', code: 'X-17', name: 'Pink', hex: '#FF80AA' }),
 ];
 

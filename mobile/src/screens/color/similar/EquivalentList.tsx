@@ -5,7 +5,12 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { PreferredTypesSheet } from './PreferredTypesSheet';
 import { useEquivalentSections } from './useEquivalentSections';
 import { EquivalentRow } from '../../../components/color/EquivalentRow';
-import { Divider, EmptyState, SectionHeader, useContentStyle } from '../../../components/primitives';
+import {
+  Divider,
+  EmptyState,
+  SectionHeader,
+  useContentStyle,
+} from '../../../components/primitives';
 import type { Paint } from '../../../domain/catalog/paint';
 import { useStashPaints } from '../../../hooks/catalog/usePaints';
 import { usePreferredTypes } from '../../../hooks/catalog/usePreferredTypes';
@@ -76,13 +81,20 @@ export function EquivalentList({ reference, onShowClosest }: EquivalentListProps
         contentContainerStyle={contentStyle}
       />
       {isChoosingTypes && (
-        <PreferredTypesSheet preferredTypes={preferredTypes} onClose={() => setIsChoosingTypes(false)} />
+        <PreferredTypesSheet
+          preferredTypes={preferredTypes}
+          onClose={() => setIsChoosingTypes(false)}
+        />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  sectionHeader: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
+  sectionHeader: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
   footnote: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -27,12 +27,17 @@ function filterTypes(types: PaintType[], query: string, catalog: Catalog): Paint
   if (queryWords.length === 0) return types;
   return types.filter(type => {
     const brandAliases = catalog.getBrand(type.brandId)?.aliases ?? [];
-    const text = normalizeText([formatTypeTitle(type, catalog), ...type.aliases, ...brandAliases].join(' '));
+    const text = normalizeText(
+      [formatTypeTitle(type, catalog), ...type.aliases, ...brandAliases].join(' '),
+    );
     return queryWords.every(word => text.includes(word));
   });
 }
 
-export function PreferredTypesSheet({ preferredTypes, onClose }: PreferredTypesSheetProps): ReactNode {
+export function PreferredTypesSheet({
+  preferredTypes,
+  onClose,
+}: PreferredTypesSheetProps): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const dispatchEdit = useDispatchEdit();
@@ -56,7 +61,11 @@ export function PreferredTypesSheet({ preferredTypes, onClose }: PreferredTypesS
             description={t('common.paintCount', { count: catalog.getGroupCountOfType(type.id) })}
             isSelected={isPreferred}
             onPress={() =>
-              void dispatchEdit({ type: 'setTypePreferred', typeId: type.id, isPreferred: !isPreferred })
+              void dispatchEdit({
+                type: 'setTypePreferred',
+                typeId: type.id,
+                isPreferred: !isPreferred,
+              })
             }
           />
         );

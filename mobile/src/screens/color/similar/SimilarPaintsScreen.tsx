@@ -27,13 +27,21 @@ export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): Re
           accessory={!isNarrow && firstStandard && <Badge label={firstStandard} />}
         />
         <Tabs<typeof tab>
-          options={[{ value: 'equivalents', label: t('equivalents.title') }, { value: 'standards', label: t('color.similar.standardsTab') }, { value: 'color', label: t('color.similar.colorTab') }]}
+          options={[
+            { value: 'equivalents', label: t('equivalents.title') },
+            { value: 'standards', label: t('color.similar.standardsTab') },
+            { value: 'color', label: t('color.similar.colorTab') },
+          ]}
           value={tab}
           onChange={setTab}
         />
         {tab !== 'equivalents' && <SimilarityFilterChips tab={tab} />}
       </Header>
-      {tab === 'equivalents' ? <EquivalentList reference={paint} onShowClosest={() => setTab('color')} /> : <SimilarPaintList key={tab} reference={paint} tab={tab} onChangeTab={setTab} />}
+      {tab === 'equivalents' ? (
+        <EquivalentList reference={paint} onShowClosest={() => setTab('color')} />
+      ) : (
+        <SimilarPaintList key={tab} reference={paint} tab={tab} onChangeTab={setTab} />
+      )}
     </Screen>
   );
 }

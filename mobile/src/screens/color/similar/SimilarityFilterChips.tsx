@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BrandFilterSheet } from './BrandFilterSheet';
-import { Chip, ChipRow } from '../../../components/primitives';
 import type { SimilarityTab } from './useMatchSections';
+import { Chip, ChipRow } from '../../../components/primitives';
 import type { SimilarityFilters } from '../../../domain/color/similarPaints';
 import { useSimilarityFilters } from '../../../store/viewStores';
 
@@ -13,7 +13,9 @@ const FLAGS_IMPLIED_BY_COMPARABLE = ['isSameCategory', 'isModelPaintsOnly'] as c
 
 function getVisibleFlags(filters: SimilarityFilters, tab: SimilarityTab): FilterFlag[] {
   if (tab === 'standards') return ['isStashOnly', ...FLAGS_IMPLIED_BY_COMPARABLE];
-  const otherFlags = FLAGS_IMPLIED_BY_COMPARABLE.filter(flag => filters[flag] || !filters.isComparableOnly);
+  const otherFlags = FLAGS_IMPLIED_BY_COMPARABLE.filter(
+    flag => filters[flag] || !filters.isComparableOnly,
+  );
   return ['isComparableOnly', 'isStashOnly', ...otherFlags];
 }
 

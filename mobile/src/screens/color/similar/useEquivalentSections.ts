@@ -22,15 +22,18 @@ export function useEquivalentSections(
 ): EquivalentSection[] {
   const { t } = useTranslation();
   const catalog = useCatalog();
-  const { stash, preferred, other, preferredTypesWithoutMatch, popularBrandsWithoutMatch } = useMemo(
-    () => buildEquivalentsOverview(reference, { catalog, stashPaints, preferredTypes }),
-    [catalog, preferredTypes, reference, stashPaints],
-  );
+  const { stash, preferred, other, preferredTypesWithoutMatch, popularBrandsWithoutMatch } =
+    useMemo(
+      () => buildEquivalentsOverview(reference, { catalog, stashPaints, preferredTypes }),
+      [catalog, preferredTypes, reference, stashPaints],
+    );
   if (stash.length + preferred.length + other.length === 0) return [];
 
   const describeMissing = (names: string[]): string | null =>
     names.length === 0 ? null : t('equivalents.nothingCloseFrom', { names: names.join(', ') });
-  const missingTypes = describeMissing(preferredTypesWithoutMatch.map(type => formatTypeTitle(type, catalog)));
+  const missingTypes = describeMissing(
+    preferredTypesWithoutMatch.map(type => formatTypeTitle(type, catalog)),
+  );
   const sections: EquivalentSection[] = [
     {
       key: 'stash',

@@ -1,0 +1,34 @@
+import { getAllFinishesOfStandard } from './colorKeys';
+import { getNameWords } from './nameWords';
+import { getMaxUnstatedDeltaE } from './reason';
+import { createBoundedSwatchDeltaE } from './swatchDeltaE';
+import type { Target } from './target';
+import type { Paint } from '../catalog/paint';
+import { MAX_CLOSE_DELTA_E } from '../color/deltaE';
+
+/** Returns a fast predicate that is false only for paints for which findReason finds no reason. */
+export function createCandidateFilter(target: Target): (paint: Paint) => boolean {
+  const { lab, use, namedColor, peerNameVector, pairedMembersById, pairedPeersById } = target;
+  if (use.attributeKeys.includes('opacity.colorless')) return () => true;
+
+  const linkedIds = new Set([...target.sameColorIds, ...target.chartBrandNameById.keys()]);
+  const standards = new Set(target.standards.flatMap(getAllFinishesOfStandard));
+  const isSharedStandard = (standard: string): boolean => standards.has(standard);
+  const isSharedWord = (word: string): boolean => peerNameVector.has(word);
+  const maxDeltaE = getMaxUnstatedDeltaE(target);
+  const getBoundedDeltaE = lab && createBoundedSwatchDeltaE(lab, use, maxDeltaE);
+
+  return paint => {
+    const deltaE = getBoundedDeltaE && paint.lab ? getBoundedDeltaE(paint.lab) : maxDeltaE;
+    return (
+      deltaE <= MAX_CLOSE_DELTA_E ||
+      linkedIds.has(paint.variantGroupId) ||
+      (namedColor !== null && paint.namedColor === namedColor) ||
+      (paint.standards.length > 0 && paint.standards.some(isSharedStandard)) ||
+      (deltaE <= maxDeltaE &&
+        (getNameWords(paint.name).some(isSharedWord) ||
+          pairedMembersById.has(paint.variantGroupId) ||
+          pairedPeersById.has(paint.variantGroupId)))
+    );
+  };
+}

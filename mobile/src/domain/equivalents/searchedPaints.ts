@@ -1,0 +1,46 @@
+import { getUseKey, hasComparableUse, isSpecialProduct, type PaintUse } from './comparableUse';
+import type { Catalog } from '../catalog/catalog';
+import type { Paint, PaintType } from '../catalog/paint';
+import { memoizeByReference } from '../memoizeByReference';
+
+interface SearchedPaints {
+  /** By the brand's popularity. */
+  types: readonly PaintType[];
+  paints: readonly Paint[];
+}
+
+/** The remaining brands are hard to buy. Closest color still finds their paints. */
+const SEARCHED_BRAND_COUNT = 46;
+
+const getCache = memoizeByReference<Catalog, Map<string, SearchedPaints>>(() => new Map());
+
+function listTypes(use: PaintUse, catalog: Catalog): PaintType[] {
+  const includesMinorTypes = isSpecialProduct(use);
+  return catalog.brands
+    .map(brand =>
+      catalog
+        .getTypesOfBrand(brand.id)
+        .filter(type => type.isMain || includesMinorTypes)
+        .filter(type => catalog.getSectionOfType(type.id) === use.section),
+    )
+    .filter(types => types.length > 0)
+    .slice(0, SEARCHED_BRAND_COUNT)
+    .flat();
+}
+
+export function getDefaultVariants(types: readonly PaintType[], catalog: Catalog): Paint[] {
+  return types
+    .flatMap(type => catalog.getPaintsOfType(type.id))
+    .filter(paint => paint.id === paint.variantGroupId);
+}
+
+/** Returns the types that are searched for every user, and their paints that are comparable to use. */
+export function getSearchedPaints(use: PaintUse, catalog: Catalog): SearchedPaints {
+  const cache = getCache(catalog);
+  const cachedResult = cache.get(getUseKey(use));
+  if (cachedResult) return cachedResult;
+  const types = listTypes(use, catalog);
+  const paints = getDefaultVariants(types, catalog).filter(paint => hasComparableUse(use, paint));
+  cache.set(getUseKey(use), { types, paints });
+  return { types, paints };
+}
