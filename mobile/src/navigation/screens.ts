@@ -29,6 +29,7 @@ import { ModelScreen } from '../screens/models/detail/ModelScreen';
 import { DiaryEntryEditorScreen } from '../screens/models/diary/DiaryEntryEditorScreen';
 import { ModelEditorScreen } from '../screens/models/editor/ModelEditorScreen';
 import { ModelNotesScreen } from '../screens/models/editor/ModelNotesScreen';
+import { ConvertPaintsScreen } from '../screens/models/convert/ConvertPaintsScreen';
 import { KitInstructionsScreen } from '../screens/models/kitInstructions/KitInstructionsScreen';
 import { ModelsScreen } from '../screens/models/list/ModelsScreen';
 import { PaintDetailScreen } from '../screens/paintDetail/PaintDetailScreen';
@@ -73,6 +74,7 @@ export const FULL_SCREENS: ScreenGetters<keyof FullScreenParamList> = {
   DiaryEntryEditor: () => DiaryEntryEditorScreen,
   Export: () => ExportScreen,
   Import: () => ImportScreen,
+  ConvertPaints: () => ConvertPaintsScreen,
   KitInstructions: () => KitInstructionsScreen,
   Mix: () => MixScreen,
   ModelEditor: () => ModelEditorScreen,

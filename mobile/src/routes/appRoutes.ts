@@ -51,6 +51,7 @@ export type FullScreenParamList = {
   ModelEditor: { modelId?: string };
   ModelNotes: { modelId: string };
   DiaryEntryEditor: { modelId: string; entryId?: string };
+  ConvertPaints: { modelId: string };
   KitInstructions: { modelId: string };
   Import: { destination?: PaintListSource; isForModels?: boolean };
   Export: undefined;

@@ -10,6 +10,8 @@ import type { PaintRequirement } from '../../domain/inventory/paintRequirement';
 import { getCallOut } from '../../domain/models/callOut';
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { spacing } from '../../theme/tokens.generated';
+import { getIngredientPaints } from '../../domain/models/readiness';
+import { MixWarningLine } from '../color/MixWarningLine';
 import { joinMetadata } from '../joinMetadata';
 import { Icon, Text } from '../primitives';
 
@@ -74,6 +76,7 @@ export function RequirementRows({ requirement, stash, onSelect }: RequirementRow
           />
         </View>
       ))}
+      <MixWarningLine paints={getIngredientPaints(requirement, stash)} />
     </>
   );
 }

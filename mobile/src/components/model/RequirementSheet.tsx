@@ -1,12 +1,11 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Search from 'lucide-react-native/icons/search';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SubstituteOptions } from './SubstituteOptions';
+import { SubstituteSheet } from './SubstituteSheet';
 import { useFormatCallOut } from './useFormatCallOut';
 import type { Paint } from '../../domain/catalog/paint';
 import {
@@ -22,9 +21,7 @@ import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { usePreferredTypes } from '../../hooks/catalog/usePreferredTypes';
 import { useTextValidator } from '../../hooks/localization/useTextValidator';
 import { type MixTarget, useAppNavigation } from '../../routes/appRoutes';
-import { PaintPickerSheet } from '../catalog/PaintPickerSheet';
-import { PaintRow } from '../paint/PaintRow';
-import { Divider, ListRow, PromptDialog, Sheet } from '../primitives';
+import { ListRow, PromptDialog } from '../primitives';
 
 interface RequirementSheetProps {
   /** The stored model to which a mix is saved; undefined in a form. */
@@ -65,33 +62,19 @@ export function RequirementSheet({
   const guardEdit = useEditGuard();
   const validateUsage = useTextValidator({ maxLength: MAX_USAGE_LENGTH, isOptional: true });
   const preferredTypes = usePreferredTypes(stash.stashPaints);
-  const [view, setView] = useState<'actions' | 'usage' | 'picker'>('actions');
-  const { paint, status } = resolveComponent(component, stash);
+  const [isEditingUsage, setIsEditingUsage] = useState(false);
   const callOut = getCallOut(component, stash);
-  const title = formatCallOut(callOut);
   const isReplaced = hasChoice(component);
-  const isSettled = status === 'owned' && !isReplaced;
-  const paints = callOut.paints.length === 0 && paint && !isReplaced ? [paint] : callOut.paints;
+  const isMissing = resolveComponent(component, stash).status === 'missing';
   const isMix = requirement.components.length > 1;
   const mixTarget = getMixTarget(callOut, stash);
 
-  if (view === 'picker') {
-    return (
-      <PaintPickerSheet
-        isVisible
-        isSingle
-        title={t('requiredPaints.forCallOut', { callOut: title })}
-        onSelect={([chosenPaint]) => onSubstituteChange(chosenPaint!)}
-        onClose={onClose}
-      />
-    );
-  }
-  if (view === 'usage') {
+  if (isEditingUsage) {
     return (
       <PromptDialog
         isVisible
         icon={Tag}
-        title={title}
+        title={formatCallOut(callOut)}
         label={t('requiredPaints.usage')}
         placeholder={t('requiredPaints.usagePlaceholder')}
         initialValue={requirement.usage ?? ''}
@@ -104,24 +87,7 @@ export function RequirementSheet({
   }
 
   return (
-    <Sheet isVisible isPadded={false} title={title} onClose={onClose}>
-      {paints.map(listedPaint => (
-        <PaintRow key={listedPaint.id} paint={listedPaint} />
-      ))}
-      {!isSettled && (
-        <SubstituteOptions
-          component={component}
-          types={preferredTypes}
-          stash={stash}
-          onChange={onSubstituteChange}
-        />
-      )}
-      <Divider />
-      <ListRow
-        icon={Search}
-        label={t('requiredPaints.chooseAnother')}
-        onPress={guardEdit(() => setView('picker'))}
-      />
+    <SubstituteSheet component={component} types={preferredTypes} stash={stash} onChange={onSubstituteChange} onClose={onClose}>
       {isReplaced && (
         <ListRow
           icon={Undo2}
@@ -130,7 +96,7 @@ export function RequirementSheet({
           onPress={() => onSubstituteChange(null)}
         />
       )}
-      {!isSettled && mixTarget && (
+      {(isMissing || isReplaced) && mixTarget && (
         <ListRow
           icon={FlaskConical}
           label={t('requiredPaints.mixFromStash')}
@@ -144,7 +110,7 @@ export function RequirementSheet({
         icon={Tag}
         label={t('requiredPaints.usage')}
         value={requirement.usage ?? undefined}
-        onPress={guardEdit(() => setView('usage'))}
+        onPress={guardEdit(() => setIsEditingUsage(true))}
       />
       <ListRow
         isDestructive
@@ -152,6 +118,6 @@ export function RequirementSheet({
         label={t(isMix ? 'requiredPaints.removeMix' : 'requiredPaints.remove')}
         onPress={onRemove}
       />
-    </Sheet>
+    </SubstituteSheet>
   );
 }

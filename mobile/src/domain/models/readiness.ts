@@ -130,6 +130,11 @@ export function getPaintsInUse({ components }: Readiness): Paint[] {
   return components.flatMap(({ paint }) => paint ?? []);
 }
 
+/** The paints that are poured together for one requirement. */
+export function getIngredientPaints(requirement: PaintRequirement, stash: StashIndex): Paint[] {
+  return getPaintsInUse(getReadiness([requirement], stash));
+}
+
 export function getMissingPaints({ missingComponents }: Readiness): Paint[] {
   return missingComponents.flatMap(({ paint }) => paint ?? []);
 }

@@ -32,6 +32,23 @@ export const requiredPaints = {
   remove: 'この模型から外す',
   removeMix: 'このレシピを外す',
   removed: 'この模型から外しました',
+  mixWarning: {
+    binders: 'アクリルとエナメルなど、種類の異なる塗料は混ぜられません。',
+    makers: 'メーカーの異なる塗料は分離することがあります。まず数滴で試してください。',
+  },
+  convert: {
+    title: '塗料を置き換える',
+    range: '手持ちを優先し、足りない色は',
+    chooseRange: 'シリーズを選ぶ',
+    counts: { stash: '所持', toBuy: '購入', noMatch: '該当なし' },
+    sections: { stash: '手持ちから', toBuy: '購入する塗料', noMatch: '相当色なし' },
+    unchanged: '塗料を選ばなければ、そのまま残ります',
+    accept: '{{callOut}}の代わりに{{paint}}を使う',
+    mixWarning: 'メーカーや種類の異なる塗料を混ぜる調色があります。塗装の前に試してください。',
+    noChange: '変更はありません',
+    apply_other: '{{count, number}}色をこの模型に使う',
+    applied_other: '{{count, number}}色を置き換えました',
+  },
   substitutes: {
     title: '代用色',
     none: '手持ちにも、よく使うシリーズにも代用できる塗料はありません。',

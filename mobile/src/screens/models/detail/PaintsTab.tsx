@@ -8,6 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AddPaintsButton } from '../../../components/model/AddPaintsButton';
+import { ConvertButton } from '../../../components/model/convert/ConvertButton';
+import { hasMissingPaint } from '../../../domain/models/readiness';
 import { MissingPaintsBanner } from '../../../components/model/MissingPaintsBanner';
 import { RequirementList } from '../../../components/model/RequirementList';
 import { Button, Card, EmptyState, ToolTile, ToolTileRow } from '../../../components/primitives';
@@ -80,6 +82,9 @@ export function PaintsTab({ model, stash }: PaintsTabProps): ReactNode {
         />
       )}
       <MissingPaintsBanner requirements={requirements} stash={stash} />
+      {hasMissingPaint(requirements, stash) && (
+<ConvertButton onPress={guardEdit(() => navigation.navigate('ConvertPaints', { modelId }))} />
+)}
       <RequirementList
         modelId={modelId}
         requirements={requirements}

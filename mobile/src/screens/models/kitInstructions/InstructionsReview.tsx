@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaintQuestionCard } from './PaintQuestionCard';
 import { joinMetadata } from '../../../components/joinMetadata';
+import { ConversionReview } from '../../../components/model/convert/ConversionReview';
+import { ConvertButton } from '../../../components/model/convert/ConvertButton';
 import { RequirementList } from '../../../components/model/RequirementList';
 import {
   ActionBar,
@@ -46,13 +48,23 @@ export function InstructionsReview({
 }: InstructionsReviewProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const [isConverting, setIsConverting] = useState(false);
   const requirements = getMatchedRequirements(review);
   const { components, missingComponents } = getReadiness(requirements, stash);
   const ownedCount = components.length - missingComponents.length;
   const substituteCount = missingComponents.filter(missing => hasSubstitute(missing, stash)).length;
   const toBuyCount = missingComponents.length - substituteCount;
 
-  useBackHandler(onBack);
+  useBackHandler(onBack, !isConverting);
+
+  function changeRequirements(changedRequirements: PaintRequirement[]): void {
+    setIsConverting(false);
+    onChange(replaceMatchedRequirements(review, changedRequirements));
+  }
+
+  if (isConverting) {
+    return <ConversionReview requirements={requirements} onApply={changeRequirements} onBack={() => setIsConverting(false)} />;
+  }
 
   return (
     <>
@@ -98,13 +110,8 @@ export function InstructionsReview({
             {t('kitInstructions.review.skipped', { texts: joinMetadata(review.skippedTexts) })}
           </Text>
         )}
-        <RequirementList
-          requirements={requirements}
-          stash={stash}
-          onChange={changedRequirements =>
-            onChange(replaceMatchedRequirements(review, changedRequirements))
-          }
-        />
+        {missingComponents.length > 0 && <ConvertButton onPress={() => setIsConverting(true)} />}
+        <RequirementList requirements={requirements} stash={stash} onChange={changeRequirements} />
       </ScrollContent>
       <ActionBar>
         <Button

@@ -1,0 +1,65 @@
+import { applyConversion, getOutcome, planConversion } from './conversion';
+import { buildModel } from '../../../test/buildInventory';
+import { buildPaint } from '../../../test/buildPaint';
+import { buildRequirement, buildStashIndex } from '../../../test/buildRequirement';
+import { runToCompletion } from '../scheduling/runToCompletion';
+
+const [tamiya, hataka, vallejo] = ['tamiya', 'hataka', 'vallejo'].map(id =>
+  buildPaint({ id, name: 'Interior', hex: '#708F5C', standards: ['FS 34151'] }),
+);
+const similar = buildPaint({ id: 'similar', name: 'Goblin', hex: '#71905D' });
+const distant = buildPaint({ id: 'distant', name: 'Brick', hex: '#AA3A2A' });
+const PAINTS = [tamiya, hataka, vallejo, similar, distant];
+const cockpit = { ...buildRequirement(tamiya), usage: 'Cockpit' };
+const convertedToHataka = buildRequirement({ paintIds: ['tamiya'], substitutePaintId: 'hataka' });
+const emptyStash = buildStashIndex(PAINTS);
+
+function planRows({ requirements = [cockpit], owned = [], rangePaints = [vallejo], models = [] }) {
+  const stash = buildStashIndex(PAINTS, { owned });
+  return runToCompletion(planConversion(requirements, { stash, rangePaints, models }));
+}
+
+describe('planConversion', () => {
+  it.each([
+    ['keeps an owned call-out', { owned: [tamiya, hataka] }, 'stash', 'tamiya'],
+    ['prefers an owned equivalent to the range', { owned: [hataka] }, 'stash', 'hataka'],
+    ['prefers the range to an owned similar color', { owned: [similar] }, 'toBuy', 'vallejo'],
+    ['keeps a call-out of the range', { rangePaints: [vallejo, tamiya] }, 'toBuy', 'tamiya'],
+    ['does not count a similar color as a match', { rangePaints: [similar] }, 'noMatch', 'similar'],
+    ['proposes no distant color', { rangePaints: [distant] }, 'noMatch', undefined],
+    ['prefers the choice in another model', { owned: [vallejo], models: [buildModel({ requirements: [convertedToHataka] })] }, 'toBuy', 'hataka'],
+    ['converts a converted model to another range', { requirements: [convertedToHataka], models: [buildModel({ requirements: [convertedToHataka] })] }, 'toBuy', 'vallejo'],
+    ['takes the ingredient of a mix from the range', { requirements: [buildRequirement(tamiya, distant)], owned: [hataka] }, 'toBuy', 'vallejo'],
+  ])('%s', (_description, sources, expectedSection, expectedPaintId) => {
+    const [row] = planRows(sources);
+
+    expect([row.section, row.substitute?.paint.id]).toEqual([expectedSection, expectedPaintId]);
+  });
+
+  it('lists a call-out of several requirements once', () => {
+    expect(planRows({ requirements: [cockpit, { ...cockpit, id: 'wheel-wells' }] })).toHaveLength(1);
+  });
+});
+
+describe('getOutcome', () => {
+  it('counts a declined owned equivalent as a paint to buy', () => {
+    const [row] = planRows({ owned: [hataka] });
+
+    expect(getOutcome({ ...row, isAccepted: false }, emptyStash)).toBe('toBuy');
+  });
+});
+
+describe('applyConversion', () => {
+  it('keeps the call-out and the usage', () => {
+    expect(applyConversion([cockpit], planRows({}), emptyStash).requirements).toMatchObject([
+      { usage: 'Cockpit', components: [{ paintIds: ['tamiya'], substitutePaintId: 'vallejo' }] },
+    ]);
+  });
+
+  it('does not apply a similar color that the user has not accepted', () => {
+    expect(applyConversion([cockpit], planRows({ rangePaints: [similar] }), emptyStash)).toEqual({
+      requirements: [cockpit],
+      changeCount: 0,
+    });
+  });
+});
