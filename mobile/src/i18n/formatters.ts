@@ -12,6 +12,8 @@ import type { Language } from '../domain/language';
 type DateInput = string | number;
 
 export interface Formatters {
+  /** The character between thousands. */
+  groupSeparator: string;
   /** Shows exactly fractionDigitCount digits after the decimal separator. */
   formatNumber(value: number, fractionDigitCount?: number): string;
   formatBytes(byteCount: number): string;
@@ -64,6 +66,8 @@ export function createFormatters(language: Language, regionCode: string | null):
   }
 
   return {
+    // Hermes has no formatToParts on iOS, and Spanish does not group four digits.
+    groupSeparator: formatNumber(10_000).replace(/\d/g, ''),
     formatNumber,
     formatBytes,
     // dayjs reads a date without a time as local midnight; Date would read it as UTC.

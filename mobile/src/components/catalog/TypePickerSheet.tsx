@@ -31,12 +31,21 @@ function filterTypes(types: PaintType[], query: string, catalog: Catalog): Paint
   if (queryWords.length === 0) return types;
   return types.filter(type => {
     const brandAliases = catalog.getBrand(type.brandId)?.aliases ?? [];
-    const text = normalizeText([formatTypeTitle(type, catalog), ...type.aliases, ...brandAliases].join(' '));
+    const text = normalizeText(
+      [formatTypeTitle(type, catalog), ...type.aliases, ...brandAliases].join(' '),
+    );
     return queryWords.every(word => text.includes(word));
   });
 }
 
-export function TypePickerSheet({ title, preferredTypes, selectedTypes, selectionRole, onPress, onClose }: TypePickerSheetProps): ReactNode {
+export function TypePickerSheet({
+  title,
+  preferredTypes,
+  selectedTypes,
+  selectionRole,
+  onPress,
+  onClose,
+}: TypePickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const [query, setQuery] = useState('');

@@ -87,7 +87,13 @@ export function RequirementSheet({
   }
 
   return (
-    <SubstituteSheet component={component} types={preferredTypes} stash={stash} onChange={onSubstituteChange} onClose={onClose}>
+    <SubstituteSheet
+      component={component}
+      types={preferredTypes}
+      stash={stash}
+      onChange={onSubstituteChange}
+      onClose={onClose}
+    >
       {isReplaced && (
         <ListRow
           icon={Undo2}

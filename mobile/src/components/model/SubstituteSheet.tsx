@@ -19,7 +19,11 @@ interface SubstituteSheetProps extends ComponentProps<typeof SubstituteOptions> 
 }
 
 /** The call-out of a component, its substitutes, and a search for any other paint. */
-export function SubstituteSheet({ children, onClose, ...optionsProps }: SubstituteSheetProps): ReactNode {
+export function SubstituteSheet({
+  children,
+  onClose,
+  ...optionsProps
+}: SubstituteSheetProps): ReactNode {
   const { component, stash, onChange } = optionsProps;
   const { t } = useTranslation();
   const guardEdit = useEditGuard();

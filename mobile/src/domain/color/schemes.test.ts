@@ -61,8 +61,14 @@ describe('matchScheme', () => {
 });
 
 describe('getSchemePaintIds', () => {
-  it('lists a paint once when it is the closest to two colors', () => {
-    expect(getSchemePaintIds(matchScheme(redScheme, [teal]))).toEqual(['teal']);
+  it('leaves out a color whose closest paint is distant', () => {
+    expect(getSchemePaintIds(matchScheme(redScheme, [red, buildPaint()]))).toEqual(['red']);
+  });
+
+  it('takes no metallic paint', () => {
+    const metallicTeal = { ...teal, appearanceCategory: 'metallic' };
+
+    expect(getSchemePaintIds(matchScheme(redScheme, [red, metallicTeal]))).toEqual(['red']);
   });
 
   it('uses basePaint for the base color', () => {

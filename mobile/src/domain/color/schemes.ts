@@ -5,6 +5,7 @@ import { getDisplayableLab, type Lch, normalizeHue } from './lch';
 import { findNearestPaints } from './nearestPaints';
 import type { PaintMatch } from './paintMatch';
 import type { Lab, Paint } from '../catalog/paint';
+import { isOrdinaryColor } from '../mix/ingredientRules';
 
 export const SCHEME_MODES = [
   'complementary',
@@ -31,6 +32,8 @@ export const SCHEME_MATCH_COUNT = 5;
 /** Below this chroma, all hues look like the same grey. */
 export const MIN_HUED_CHROMA = 5;
 
+/** A scheme depends on hues, so it tolerates more than a match to a reference does. */
+const MAX_SCHEME_DELTA_E = 10;
 /** Half the angle between the closest scheme colors, which are the analogous ones. */
 const MAX_TOUCH_ANGLE = 15;
 
@@ -94,13 +97,19 @@ export function matchScheme(
   }));
 }
 
-/** Returns the closest paint of each color; basePaint, when given, stands for the base color. */
+/** Returns the closest ordinary color, unless it is too distant to fill the role. */
+export function findSchemePaint({ matches }: MatchedSchemeColor): Paint | undefined {
+  return matches.find(({ paint, deltaE }) => deltaE <= MAX_SCHEME_DELTA_E && isOrdinaryColor(paint))
+    ?.paint;
+}
+
+/** Returns the paint of each color that has one; basePaint, when given, stands for the base color. */
 export function getSchemePaintIds(
   scheme: readonly MatchedSchemeColor[],
   basePaint?: Paint,
 ): string[] {
-  const paints = scheme.map(({ role, matches }) =>
-    role === 'base' && basePaint ? basePaint : matches[0]?.paint,
+  const paints = scheme.map(color =>
+    color.role === 'base' && basePaint ? basePaint : findSchemePaint(color),
   );
   return uniq(compact(paints).map(paint => paint.id));
 }

@@ -1,13 +1,13 @@
 import { minBy, range } from 'es-toolkit';
 import { Color } from 'spectral.js';
 
+import { createPigment, type Pigment } from './pigment';
 import type { Ratio } from './ratios';
 import type { Lab } from '../catalog/paint';
 import { convertHexToLab } from '../color/convertColor';
 
 /** A pigment reduced to the sampled bands. */
-export interface PigmentSample {
-  luminance: number;
+export interface PigmentSample extends Pick<Pigment, 'strength' | 'xyzCorrection'> {
   /** Absorption divided by scattering, for each sampled band. */
   ksValues: number[];
 }
@@ -30,8 +30,8 @@ const BAND_WEIGHTS = SAMPLED_BAND_INDEXES.map(sampledIndex => {
 
 const { cbrt, sqrt } = Math;
 
-export function samplePigment({ KS, luminance }: Color): PigmentSample {
-  return { luminance, ksValues: SAMPLED_BAND_INDEXES.map(index => KS[index]!) };
+export function samplePigment({ color, strength, xyzCorrection }: Pigment): PigmentSample {
+  return { strength, xyzCorrection, ksValues: SAMPLED_BAND_INDEXES.map(index => color.KS[index]!) };
 }
 
 /** The transfer function of CIELAB. */
@@ -41,19 +41,28 @@ function compressResponse(value: number): number {
 
 /** The Kubelka-Munk model of mixPigments on the sampled bands, with offset added to the result. */
 function mixSamples(samples: readonly PigmentSample[], ratio: Ratio, offset: Lab): Lab {
-  const { luminance: firstLuminance, ksValues: firstKs } = samples[0]!;
-  const { luminance: secondLuminance, ksValues: secondKs } = samples[1] ?? samples[0]!;
-  const { luminance: thirdLuminance, ksValues: thirdKs } = samples[2] ?? samples[0]!;
-  const first = ratio[0] * firstLuminance;
-  const second = ratio[1] * secondLuminance;
-  const third = (ratio[2] ?? 0) * thirdLuminance;
-  const total = first + second + third;
+  const { strength: firstStrength, ksValues: firstKs, xyzCorrection: firstXyz } = samples[0]!;
+  const {
+    strength: secondStrength,
+    ksValues: secondKs,
+    xyzCorrection: secondXyz,
+  } = samples[1] ?? samples[0]!;
+  const {
+    strength: thirdStrength,
+    ksValues: thirdKs,
+    xyzCorrection: thirdXyz,
+  } = samples[2] ?? samples[0]!;
+  const total =
+    ratio[0] * firstStrength + ratio[1] * secondStrength + (ratio[2] ?? 0) * thirdStrength;
+  const first = (ratio[0] * firstStrength) / total;
+  const second = (ratio[1] * secondStrength) / total;
+  const third = 1 - first - second;
 
-  let x = 0;
-  let y = 0;
-  let z = 0;
+  let x = (first * firstXyz[0] + second * secondXyz[0] + third * thirdXyz[0]) / WHITE_X;
+  let y = first * firstXyz[1] + second * secondXyz[1] + third * thirdXyz[1];
+  let z = (first * firstXyz[2] + second * secondXyz[2] + third * thirdXyz[2]) / WHITE_Z;
   for (let band = 0; band < BAND_WEIGHTS.length; band++) {
-    const ks = (first * firstKs[band]! + second * secondKs[band]! + third * thirdKs[band]!) / total;
+    const ks = first * firstKs[band]! + second * secondKs[band]! + third * thirdKs[band]!;
     const reflectance = 1 / (1 + ks + sqrt(ks * ks + 2 * ks));
     const weights = BAND_WEIGHTS[band]!;
     x += reflectance * weights.x;
@@ -74,7 +83,7 @@ function mixSamples(samples: readonly PigmentSample[], ratio: Ratio, offset: Lab
  */
 export function createLabEstimator(calibrationHex: string): LabEstimator {
   const exact = convertHexToLab(calibrationHex);
-  const sampled = mixSamples([samplePigment(new Color(calibrationHex))], [1, 0], [0, 0, 0]);
+  const sampled = mixSamples([samplePigment(createPigment(calibrationHex))], [1, 0], [0, 0, 0]);
   const offset: Lab = [exact[0] - sampled[0], exact[1] - sampled[1], exact[2] - sampled[2]];
   return (samples, ratio) => mixSamples(samples, ratio, offset);
 }

@@ -8,8 +8,8 @@ type RatioFilter = (pigments: readonly PigmentSample[], maxDeltaE: number) => Ra
 
 /** The colors at these ratios span those at all other ratios. */
 const BOUNDARY_RATIOS = {
-  2: { first: [9, 1], second: [1, 1], third: [1, 9] },
-  3: { first: [4, 1, 1], second: [1, 4, 1], third: [1, 1, 4] },
+  2: { first: [30, 1], second: [3, 1], third: [1, 9] },
+  3: { first: [20, 1, 1], second: [1, 4, 1], third: [1, 1, 4] },
 } as const;
 /** The error of an estimate, in ΔE, grows with the spread of the colors that are mixed. */
 const TOLERANCE_PER_SPREAD = 0.035;

@@ -1,8 +1,7 @@
 import { zipWith } from 'es-toolkit';
-import { Color } from 'spectral.js';
 
 import { type PigmentSample, samplePigment } from './mixEstimate';
-import { mixPigments } from './pigment';
+import { createPigment, mixPigments, type Pigment } from './pigment';
 import type { Ratio } from './ratios';
 import type { Lab } from '../catalog/paint';
 import type { ColoredPaint } from '../color/coloredPaint';
@@ -11,7 +10,7 @@ import { getDeltaE } from '../color/deltaE';
 
 export interface Ingredient extends PigmentSample {
   paint: ColoredPaint;
-  pigment: Color;
+  pigment: Pigment;
 }
 
 export interface MixRecipe {
@@ -22,7 +21,7 @@ export interface MixRecipe {
 }
 
 export function createIngredient(paint: ColoredPaint): Ingredient {
-  const pigment = new Color(paint.hex);
+  const pigment = createPigment(paint.hex);
   return { paint, pigment, ...samplePigment(pigment) };
 }
 

@@ -1,33 +1,52 @@
 import { sortBy } from 'es-toolkit';
 
+import {
+  haveOneBinder,
+  haveOneRange,
+  type IngredientRule,
+  isMixable,
+  isOrdinaryColor,
+} from './ingredientRules';
 import { createIngredient, type Ingredient, type MixRecipe } from './recipe';
-import { searchRecipes } from './searchRecipes';
+import { type RecipeBaseline, searchRecipes } from './searchRecipes';
 import type { Lab, Paint } from '../catalog/paint';
-import { hasColor } from '../color/coloredPaint';
+import { convertLabToHex } from '../color/convertColor';
+import { isCloseDeltaE } from '../color/deltaE';
 import { findNearestPaints } from '../color/nearestPaints';
 import type { PaintMatch } from '../color/paintMatch';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
-/** These products cannot be measured out in parts. */
-const UNMEASURABLE_USES = ['use.spray', 'use.marker', 'use.texture'];
+/** Beyond this ΔE, a result is plainly another color and is not offered. */
+export const MAX_MIX_DELTA_E = 8;
 const MAX_INGREDIENT_COUNT = 80;
 /** The smallest difference that is visible side by side. */
 const NOTICEABLE_DELTA_E = 1;
+/** The error of a prediction exceeds this ΔE, so a more complex solution cannot be trusted to win. */
+const ADEQUATE_DELTA_E = 2;
 
-/** A paint of unknown binder is not mixable, since the wrong binder curdles a mix. */
-export function isMixable(paint: Paint): boolean {
-  return (
-    hasColor(paint) &&
-    paint.appearanceCategory === 'opaque' &&
-    paint.binder !== null &&
-    !paint.attributeKeys.some(key => UNMEASURABLE_USES.includes(key))
+/**
+ * A triple is returned only if its ΔE is below that of every pair, and precedes a pair only if it
+ * is noticeably lower.
+ */
+function* searchPairsAndTriples(
+  ingredients: readonly Ingredient[],
+  areCompatible: IngredientRule,
+  target: Lab,
+  baseline: RecipeBaseline,
+): SlicedTask<MixRecipe[]> {
+  const search = { ingredients, areCompatible, target };
+  const pairs = yield* searchRecipes(search, 2, baseline);
+  const triples = yield* searchRecipes(search, 3, pairs[0] ?? baseline);
+  return sortBy(
+    [...pairs, ...triples],
+    [recipe => recipe.deltaE + recipe.components.length * NOTICEABLE_DELTA_E],
   );
 }
 
 /**
- * Finds the best recipes of two or three opaque paints of one binder. A triple is offered only if
- * its ΔE is below that of every pair, and precedes a pair only if it is noticeably lower. The
- * yielded progress runs once for pairs and once for triples.
+ * Finds the best recipes of two or three paints within MAX_MIX_DELTA_E. Close recipes from one range
+ * come first; ranges of one binder are combined only for a noticeable gain. The yielded progress
+ * starts again for each kind of recipe.
  */
 export function* searchMixes(paints: readonly Paint[], target: Lab): SlicedTask<MixRecipe[]> {
   const ingredients: Ingredient[] = [];
@@ -36,23 +55,30 @@ export function* searchMixes(paints: readonly Paint[], target: Lab): SlicedTask<
     yield 0;
     ingredients.push(createIngredient(paint));
   }
-  const pairs = yield* searchRecipes(ingredients, 2, target);
-  const triples = yield* searchRecipes(ingredients, 3, target, pairs[0]);
-  return sortBy(
-    [...pairs, ...triples],
-    [recipe => recipe.deltaE + recipe.components.length * NOTICEABLE_DELTA_E],
-  );
+  const limit = { deltaE: MAX_MIX_DELTA_E, predictedHex: convertLabToHex(target) };
+  const inRange = yield* searchPairsAndTriples(ingredients, haveOneRange, target, limit);
+  const [best] = inRange;
+  if (best && best.deltaE <= ADEQUATE_DELTA_E) return inRange;
+
+  const baseline = best ? { ...best, deltaE: best.deltaE - NOTICEABLE_DELTA_E } : limit;
+  const acrossRanges = yield* searchPairsAndTriples(ingredients, haveOneBinder, target, baseline);
+  return best && isCloseDeltaE(best.deltaE)
+    ? [...inRange, ...acrossRanges.slice(0, 1)]
+    : [...acrossRanges, ...inRange.slice(0, 1)];
 }
 
-/** Returns the nearest opaque paint, unless recipe is noticeably closer to target. */
+/** Returns the nearest ordinary color, unless it is distant or recipe is noticeably better. */
 export function findSufficientPaints(
   paints: readonly Paint[],
   target: Lab,
-  recipe: MixRecipe,
+  recipe: MixRecipe | undefined,
 ): PaintMatch[] {
+  const maxDeltaE = recipe
+    ? Math.max(recipe.deltaE + NOTICEABLE_DELTA_E, ADEQUATE_DELTA_E)
+    : MAX_MIX_DELTA_E;
   return findNearestPaints(paints, target, {
     maxResultCount: 1,
-    maxDeltaE: recipe.deltaE + NOTICEABLE_DELTA_E,
-    isIncluded: paint => paint.appearanceCategory === 'opaque',
+    maxDeltaE,
+    isIncluded: isOrdinaryColor,
   });
 }

@@ -1,13 +1,22 @@
 import { minBy, sortBy } from 'es-toolkit';
 
+import type { IngredientRule } from './ingredientRules';
 import { createRatioFilter } from './ratioFilter';
 import { createRecipe, type Ingredient, type MixRecipe } from './recipe';
 import type { Lab } from '../catalog/paint';
-import { convertLabToHex } from '../color/convertColor';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
+interface RecipeSearch {
+  /** Nearest to target first. */
+  ingredients: readonly Ingredient[];
+  areCompatible: IngredientRule;
+  target: Lab;
+}
+
+export type RecipeBaseline = Pick<MixRecipe, 'deltaE' | 'predictedHex'>;
+
 const MAX_RECIPE_COUNT = { 2: 3, 3: 2 };
-/** Every pair of 60 paints and every triple of 40 paints of one binder. */
+/** Every pair of 60 paints and every triple of 40 compatible paints. */
 const MAX_COMBINATION_COUNT = { 2: 1770, 3: 9880 };
 /** No other recipe can be visibly better than one this close, so the search ends. */
 const SUFFICIENT_DELTA_E = 0.5;
@@ -16,19 +25,33 @@ const MIN_DELTA_E_GAIN = 0.1;
 /** Far from the target, thousands of mixes are about equally distant. */
 const MIN_RELATIVE_GAIN = 0.05;
 
-/** Yields the combinations of one binder, all those of earlier ingredients before any later one. */
+function compareLightness(first: Ingredient, second: Ingredient): number {
+  return second.paint.lab[0] - first.paint.lab[0];
+}
+
+/**
+ * Yields the compatible combinations, all those of earlier ingredients before any later one. Each
+ * has its lightest paint first.
+ */
 function* combineIngredients(
-  ingredients: readonly Ingredient[],
+  { ingredients, areCompatible }: RecipeSearch,
   paintCount: number,
 ): Generator<Ingredient[]> {
   for (const [index, last] of ingredients.entries()) {
     const earlierIngredients = ingredients
       .slice(0, index)
-      .filter(({ paint }) => paint.binder === last.paint.binder);
+      .filter(({ paint }) => areCompatible(paint, last.paint))
+      .sort(compareLightness);
+    const addLast = (others: Ingredient[]): Ingredient[] =>
+      compareLightness(last, others[0]!) < 0 ? [last].concat(others) : others.concat(last);
     for (const [secondIndex, second] of earlierIngredients.entries()) {
-      if (paintCount === 2) yield [second, last];
-      else
-        for (const first of earlierIngredients.slice(0, secondIndex)) yield [first, second, last];
+      if (paintCount === 2) {
+        yield addLast([second]);
+        continue;
+      }
+      for (const first of earlierIngredients.slice(0, secondIndex)) {
+        if (areCompatible(first.paint, second.paint)) yield addLast([first, second]);
+      }
     }
   }
 }
@@ -38,25 +61,23 @@ function* combineIngredients(
  * of paints, in ascending ΔE.
  */
 export function* searchRecipes(
-  nearestIngredients: readonly Ingredient[],
+  search: RecipeSearch,
   paintCount: 2 | 3,
-  target: Lab,
-  baseline?: MixRecipe,
+  baseline: RecipeBaseline,
 ): SlicedTask<MixRecipe[]> {
-  const deltaELimit = baseline?.deltaE ?? Infinity;
-  if (deltaELimit < SUFFICIENT_DELTA_E) return [];
+  if (baseline.deltaE < SUFFICIENT_DELTA_E) return [];
+  const { target } = search;
   const maxRecipeCount = MAX_RECIPE_COUNT[paintCount];
-  const calibrationHex = baseline?.predictedHex ?? convertLabToHex(target);
-  let filterRatios = createRatioFilter(target, paintCount, calibrationHex);
+  let filterRatios = createRatioFilter(target, paintCount, baseline.predictedHex);
   let recipes: MixRecipe[] = [];
   let combinationCount = 0;
 
-  for (const ingredients of combineIngredients(nearestIngredients, paintCount)) {
+  for (const ingredients of combineIngredients(search, paintCount)) {
     const progress = combinationCount++ / MAX_COMBINATION_COUNT[paintCount];
     if (progress >= 1) break;
     yield progress;
 
-    const maxDeltaE = recipes[maxRecipeCount - 1]?.deltaE ?? deltaELimit;
+    const maxDeltaE = recipes[maxRecipeCount - 1]?.deltaE ?? baseline.deltaE;
     const ratios = filterRatios(
       ingredients,
       Math.min(maxDeltaE - MIN_DELTA_E_GAIN, maxDeltaE * (1 - MIN_RELATIVE_GAIN)),

@@ -27,9 +27,27 @@ describe('planConversion', () => {
     ['keeps a call-out of the range', { rangePaints: [vallejo, tamiya] }, 'toBuy', 'tamiya'],
     ['does not count a similar color as a match', { rangePaints: [similar] }, 'noMatch', 'similar'],
     ['proposes no distant color', { rangePaints: [distant] }, 'noMatch', undefined],
-    ['prefers the choice in another model', { owned: [vallejo], models: [buildModel({ requirements: [convertedToHataka] })] }, 'toBuy', 'hataka'],
-    ['converts a converted model to another range', { requirements: [convertedToHataka], models: [buildModel({ requirements: [convertedToHataka] })] }, 'toBuy', 'vallejo'],
-    ['takes the ingredient of a mix from the range', { requirements: [buildRequirement(tamiya, distant)], owned: [hataka] }, 'toBuy', 'vallejo'],
+    [
+      'prefers the choice in another model',
+      { owned: [vallejo], models: [buildModel({ requirements: [convertedToHataka] })] },
+      'toBuy',
+      'hataka',
+    ],
+    [
+      'converts a converted model to another range',
+      {
+        requirements: [convertedToHataka],
+        models: [buildModel({ requirements: [convertedToHataka] })],
+      },
+      'toBuy',
+      'vallejo',
+    ],
+    [
+      'takes the ingredient of a mix from the range',
+      { requirements: [buildRequirement(tamiya, distant)], owned: [hataka] },
+      'toBuy',
+      'vallejo',
+    ],
   ])('%s', (_description, sources, expectedSection, expectedPaintId) => {
     const [row] = planRows(sources);
 
@@ -37,7 +55,9 @@ describe('planConversion', () => {
   });
 
   it('lists a call-out of several requirements once', () => {
-    expect(planRows({ requirements: [cockpit, { ...cockpit, id: 'wheel-wells' }] })).toHaveLength(1);
+    expect(planRows({ requirements: [cockpit, { ...cockpit, id: 'wheel-wells' }] })).toHaveLength(
+      1,
+    );
   });
 });
 

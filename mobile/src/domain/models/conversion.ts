@@ -4,7 +4,13 @@ import { getCallOut } from './callOut';
 import { resolveComponent, type ResolvedComponent } from './readiness';
 import type { StashIndex } from './stashIndex';
 import { setSubstitute } from './substituteChoice';
-import { findPreviousChoices, isReliable, rankSubstitutes, rateChoice, type Substitute } from './substitutes';
+import {
+  findPreviousChoices,
+  isReliable,
+  rankSubstitutes,
+  rateChoice,
+  type Substitute,
+} from './substitutes';
 import type { Paint } from '../catalog/paint';
 import type { Model } from '../inventory/model';
 import { getComponentKey, type PaintRequirement } from '../inventory/paintRequirement';
@@ -45,9 +51,11 @@ function proposeSubstitute(
   if (paint && (status === 'owned' || (isSubstitute && isInRange(paint)))) {
     return rateChoice(component, paint, isSubstitute ? 'currentChoice' : 'callOut', stash);
   }
-  const callOuts = getCallOut(component, stash).paints.map(
-    (callOutPaint): Substitute => ({ paint: callOutPaint, source: 'callOut', equivalent: undefined }),
-  );
+  const callOuts = getCallOut(component, stash).paints.map((callOutPaint): Substitute => ({
+    paint: callOutPaint,
+    source: 'callOut',
+    equivalent: undefined,
+  }));
   const options = [
     // Without this filter, a converted model could not be converted to another range.
     ...findPreviousChoices(component, models, stash).filter(choice => choice.paint !== paint),
@@ -59,7 +67,10 @@ function proposeSubstitute(
   return options.find(isReliable) ?? options[0];
 }
 
-function getSection({ substitute, isAccepted }: ConversionChoice, stash: StashIndex): ConversionSection {
+function getSection(
+  { substitute, isAccepted }: ConversionChoice,
+  stash: StashIndex,
+): ConversionSection {
   if (!substitute || !isAccepted) return 'noMatch';
   return stash.isOwned(substitute.paint) ? 'stash' : 'toBuy';
 }
@@ -74,7 +85,9 @@ export function* planConversion(
 ): SlicedTask<ConversionRow[]> {
   const { stash, rangePaints } = sources;
   const components = uniqBy(
-    requirements.flatMap(requirement => requirement.components).filter(({ substituteMix }) => !substituteMix),
+    requirements
+      .flatMap(requirement => requirement.components)
+      .filter(({ substituteMix }) => !substituteMix),
     getComponentKey,
   );
   const ingredientKeys = requirements
@@ -88,7 +101,9 @@ export function* planConversion(
     yield rows.length / components.length;
     const componentKey = getComponentKey(component);
     const current = resolveComponent(component, stash);
-    const ownedPaints = ingredientKeys.includes(componentKey) ? ownedIngredients : stash.stashPaints;
+    const ownedPaints = ingredientKeys.includes(componentKey)
+      ? ownedIngredients
+      : stash.stashPaints;
     const substitute = proposeSubstitute(current, ownedPaints, sources);
     const choice = { substitute, isAccepted: substitute !== undefined && isReliable(substitute) };
     rows.push({ ...choice, componentKey, current, section: getSection(choice, stash) });

@@ -1,7 +1,7 @@
 import { getFractionDigitCount } from './scaleConversion';
 import { evaluateScaleInput } from './scaleInput';
 
-function evaluateInput(overrides = {}) {
+function evaluateInput(overrides = {}, groupSeparator = ',') {
   const input = {
     sizeKind: 'model',
     sizeText: '100',
@@ -9,7 +9,7 @@ function evaluateInput(overrides = {}) {
     sourceText: '35',
     targetText: '48',
   };
-  return evaluateScaleInput({ ...input, ...overrides });
+  return evaluateScaleInput({ ...input, ...overrides }, groupSeparator);
 }
 
 it('converts 100 mm at 1/35 to 72.9 mm at 1/48', () => {
@@ -37,8 +37,22 @@ it('ignores the source scale for a real size', () => {
   expect(evaluateInput({ sizeKind: 'real', sourceText: '0' }).isInvalid.source).toBe(false);
 });
 
-it.each(['1.125', '1,125', ' １．１２５ '])('reads the size "%s" as 1.125', sizeText => {
-  expect(evaluateInput({ sizeText, targetText: '35' }).result.size.value).toBe(1.125);
+it.each([
+  ['6,316', ',', 6316],
+  ['6.316', ',', 6.316],
+  ['6,316.5', ',', 6316.5],
+  ['9,12', ',', 9.12],
+  ['0,125', ',', 0.125],
+  [' １．１２５ ', ',', 1.125],
+  ['6,316', '.', 6.316],
+  ['6.316,5', '.', 6316.5],
+  ['6 316,5', '\u202F', 6316.5],
+  ['6.316', '\u202F', 6.316],
+])('reads the size %j with the group separator %j as %d', (sizeText, separator, expectedSize) => {
+  expect(evaluateInput({ sizeText, targetText: '35' }, separator).result.size.value).toBeCloseTo(
+    expectedSize,
+    6,
+  );
 });
 
 it.each(['-5', '1.2.3', '1e3', 'ten'])('rejects the size "%s"', sizeText => {

@@ -1,3 +1,5 @@
+import { escapeRegExp } from 'es-toolkit';
+
 import {
   convertSize,
   getPrintPercentage,
@@ -28,9 +30,18 @@ export interface ScaleEvaluation {
   result: ScaleResult | null;
 }
 
-/** A comma or point is always the decimal separator here, since `1.125` is a usual size in inches. */
-function parseSize(text: string): number | null {
-  const decimalText = text.normalize('NFKC').trim().replace(',', '.');
+/**
+ * Removes groupSeparator, spaces and apostrophes where they separate thousands. Any other comma or
+ * point is the decimal separator, since a keypad offers only one of them.
+ */
+function parseSize(text: string, groupSeparator: string): number | null {
+  const separator = `[${escapeRegExp(groupSeparator)} '’]`;
+  const groupedInteger = new RegExp(`^[1-9]\\d{0,2}(${separator}\\d{3})+(?!\\d)`);
+  const decimalText = text
+    .normalize('NFKC')
+    .trim()
+    .replace(groupedInteger, digits => digits.replace(/\D/g, ''))
+    .replace(',', '.');
   const size = /^\d*\.?\d*$/.test(decimalText) ? Number(decimalText) : 0;
   return size > 0 ? size : null;
 }
@@ -40,8 +51,8 @@ function isIncompleteSize(text: string): boolean {
   return /^0*[.,]?0*$/.test(text.trim());
 }
 
-export function evaluateScaleInput(input: ScaleInput): ScaleEvaluation {
-  const value = parseSize(input.sizeText);
+export function evaluateScaleInput(input: ScaleInput, groupSeparator: string): ScaleEvaluation {
+  const value = parseSize(input.sizeText, groupSeparator);
   const source =
     input.sizeKind === 'real' ? REAL_SIZE_DENOMINATOR : parseScaleDenominator(input.sourceText);
   const target = parseScaleDenominator(input.targetText);

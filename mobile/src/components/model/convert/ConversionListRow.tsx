@@ -21,13 +21,20 @@ interface ConversionListRowProps {
   onToggle: () => void;
 }
 
-export function ConversionListRow({ row, stash, onPress, onToggle }: ConversionListRowProps): ReactNode {
+export function ConversionListRow({
+  row,
+  stash,
+  onPress,
+  onToggle,
+}: ConversionListRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const formatCallOut = useFormatCallOut();
   const { substitute, isAccepted } = row;
   const callOut = getCallOut(row.current.component, stash);
-  const swatch = <ComparisonSwatch reference={callOut.color} paint={substitute?.paint ?? callOut.color} />;
+  const swatch = (
+    <ComparisonSwatch reference={callOut.color} paint={substitute?.paint ?? callOut.color} />
+  );
 
   if (!substitute) {
     return (

@@ -6,13 +6,27 @@ import { RangeField } from './RangeField';
 import { useConversion } from './useConversion';
 import type { PaintRequirement } from '../../../domain/inventory/paintRequirement';
 import { getMixWarning } from '../../../domain/mix/mixWarning';
-import { applyConversion, CONVERSION_SECTIONS, getOutcome } from '../../../domain/models/conversion';
+import {
+  applyConversion,
+  CONVERSION_SECTIONS,
+  getOutcome,
+} from '../../../domain/models/conversion';
 import { getIngredientPaints } from '../../../domain/models/readiness';
 import { usePreferredTypes } from '../../../hooks/catalog/usePreferredTypes';
 import { useBackHandler } from '../../../hooks/device/useBackHandler';
 import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
 import { useFormatters } from '../../../hooks/localization/useFormatters';
-import { ActionBar, Button, Card, CountTiles, Header, InlineMessage, RowGroup, ScrollContent, SkeletonRows } from '../../primitives';
+import {
+  ActionBar,
+  Button,
+  Card,
+  CountTiles,
+  Header,
+  InlineMessage,
+  RowGroup,
+  ScrollContent,
+  SkeletonRows,
+} from '../../primitives';
 
 interface ConversionReviewProps {
   requirements: readonly PaintRequirement[];
@@ -25,12 +39,21 @@ interface ConversionReviewProps {
 const COUNT_COLORS = { stash: 'successText', toBuy: 'text', noMatch: 'warningText' } as const;
 
 /** The whole content of a Screen. It stores nothing. */
-export function ConversionReview({ requirements, isSaving = false, onApply, onBack }: ConversionReviewProps): ReactNode {
+export function ConversionReview({
+  requirements,
+  isSaving = false,
+  onApply,
+  onBack,
+}: ConversionReviewProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const stash = useStashIndex();
   const preferredTypes = usePreferredTypes(stash.stashPaints);
-  const { type, rows, changeType, setChoice } = useConversion(requirements, stash, preferredTypes[0]);
+  const { type, rows, changeType, setChoice } = useConversion(
+    requirements,
+    stash,
+    preferredTypes[0],
+  );
   const { requirements: converted, changeCount } = applyConversion(requirements, rows ?? [], stash);
   const tiles = CONVERSION_SECTIONS.map(section => ({
     label: t(`requiredPaints.convert.counts.${section}`),

@@ -3,8 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { ConversionListRow } from './ConversionListRow';
 import type { Paint, PaintType } from '../../../domain/catalog/paint';
-import { type RequirementComponent, setSubstitutePaint } from '../../../domain/inventory/paintRequirement';
-import { CONVERSION_SECTIONS, type ConversionChoice, type ConversionRow, getNewPaint } from '../../../domain/models/conversion';
+import {
+  type RequirementComponent,
+  setSubstitutePaint,
+} from '../../../domain/inventory/paintRequirement';
+import {
+  CONVERSION_SECTIONS,
+  type ConversionChoice,
+  type ConversionRow,
+  getNewPaint,
+} from '../../../domain/models/conversion';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { rateChoice } from '../../../domain/models/substitutes';
 import { RowGroup, Section } from '../../primitives';
@@ -24,7 +32,12 @@ function getConvertedComponent(row: ConversionRow): RequirementComponent {
 }
 
 /** A row opens the other paints that can replace its call-out. */
-export function ConversionSections({ rows, type, stash, onChange }: ConversionSectionsProps): ReactNode {
+export function ConversionSections({
+  rows,
+  type,
+  stash,
+  onChange,
+}: ConversionSectionsProps): ReactNode {
   const { t } = useTranslation();
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const selectedRow = rows.find(row => row.componentKey === selectedKey);
@@ -34,28 +47,34 @@ export function ConversionSections({ rows, type, stash, onChange }: ConversionSe
   }
 
   function choosePaint(row: ConversionRow, paint: Paint | null): void {
-    const substitute = paint ? rateChoice(row.current.component, paint, 'currentChoice', stash) : row.substitute;
+    const substitute = paint
+      ? rateChoice(row.current.component, paint, 'currentChoice', stash)
+      : row.substitute;
     setSelectedKey(null);
     setAccepted({ ...row, substitute }, paint !== null);
   }
 
   return (
     <>
-      {CONVERSION_SECTIONS.filter(section => rows.some(row => row.section === section)).map(section => (
-        <Section key={section} title={t(`requiredPaints.convert.sections.${section}`)}>
-          <RowGroup>
-            {rows.filter(row => row.section === section).map(row => (
-              <ConversionListRow
-                key={row.componentKey}
-                row={row}
-                stash={stash}
-                onPress={() => setSelectedKey(row.componentKey)}
-                onToggle={() => setAccepted(row, !row.isAccepted)}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      ))}
+      {CONVERSION_SECTIONS.filter(section => rows.some(row => row.section === section)).map(
+        section => (
+          <Section key={section} title={t(`requiredPaints.convert.sections.${section}`)}>
+            <RowGroup>
+              {rows
+                .filter(row => row.section === section)
+                .map(row => (
+                  <ConversionListRow
+                    key={row.componentKey}
+                    row={row}
+                    stash={stash}
+                    onPress={() => setSelectedKey(row.componentKey)}
+                    onToggle={() => setAccepted(row, !row.isAccepted)}
+                  />
+                ))}
+            </RowGroup>
+          </Section>
+        ),
+      )}
       {selectedRow && (
         <SubstituteSheet
           component={getConvertedComponent(selectedRow)}

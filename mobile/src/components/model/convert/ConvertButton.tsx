@@ -7,6 +7,12 @@ import { Button } from '../../primitives';
 export function ConvertButton({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Button label={t('requiredPaints.convert.title')} icon={ArrowLeftRight} variant="secondary" size="medium" onPress={onPress} />
+    <Button
+      label={t('requiredPaints.convert.title')}
+      icon={ArrowLeftRight}
+      variant="secondary"
+      size="medium"
+      onPress={onPress}
+    />
   );
 }

@@ -2,7 +2,12 @@ import { useCallback, useMemo, useState } from 'react';
 
 import type { PaintType } from '../../../domain/catalog/paint';
 import type { PaintRequirement } from '../../../domain/inventory/paintRequirement';
-import { type ConversionChoice, type ConversionRow, type ConversionSources, planConversion } from '../../../domain/models/conversion';
+import {
+  type ConversionChoice,
+  type ConversionRow,
+  type ConversionSources,
+  planConversion,
+} from '../../../domain/models/conversion';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import type { SlicedTask } from '../../../domain/scheduling/runInTimeSlices';
 import { usePurchasablePaints } from '../../../hooks/catalog/usePurchasablePaints';
@@ -31,19 +36,27 @@ export function useConversion(
 ): Conversion {
   const initialModels = useModels();
   // Saving the result changes both, which must not change the rows of the closing screen.
-  const [{ requirements, models }] = useState({ requirements: initialRequirements, models: initialModels });
+  const [{ requirements, models }] = useState({
+    requirements: initialRequirements,
+    models: initialModels,
+  });
   const [type, setType] = useState(initialType);
   const [choiceByKey, setChoiceByKey] = useState(new Map<string, ConversionChoice>());
   const rangePaints = usePurchasablePaints(useMemo(() => (type ? [type] : []), [type]));
   const plan = useSlicedTask(
-    useCallback(() => planRangeConversion(requirements, { stash, rangePaints, models }), [models, rangePaints, requirements, stash]),
+    useCallback(
+      () => planRangeConversion(requirements, { stash, rangePaints, models }),
+      [models, rangePaints, requirements, stash],
+    ),
   );
 
   /** Keeps the paints that the user picked, and resets the other rows. */
   function changeType(changedType: PaintType): void {
     setType(changedType);
     setChoiceByKey(
-      new Map([...choiceByKey].filter(([, { substitute }]) => substitute?.source === 'currentChoice')),
+      new Map(
+        [...choiceByKey].filter(([, { substitute }]) => substitute?.source === 'currentChoice'),
+      ),
     );
   }
 
@@ -54,6 +67,7 @@ export function useConversion(
         ? plan.rows.map(row => ({ ...row, ...choiceByKey.get(row.componentKey) }))
         : undefined,
     changeType,
-    setChoice: (componentKey, choice) => setChoiceByKey(new Map(choiceByKey).set(componentKey, choice)),
+    setChoice: (componentKey, choice) =>
+      setChoiceByKey(new Map(choiceByKey).set(componentKey, choice)),
   };
 }

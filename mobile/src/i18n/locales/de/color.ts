@@ -75,7 +75,8 @@ export const color = {
     rotateRight: 'Im Uhrzeigersinn drehen',
     saveAsList: 'Als Liste speichern',
     listName: 'Schema: {{mode}}',
-    matchLabel: '{{paint}}, ΔE {{value}}',
+    noClosePaint:
+      'Keine Deckfarbe in deinem Bestand kommt nah heran. In einer gespeicherten Liste fehlt dieser Farbton.',
     mixColor: 'Diesen Farbton mischen: {{role}}',
     modes: {
       complementary: 'Komplementär',
@@ -145,6 +146,7 @@ export const color = {
     },
     source: 'Von Maßstab',
     target: 'In Maßstab',
+    commonScales: { source: 'Von einem gängigen Maßstab', target: 'In einen gängigen Maßstab' },
     swap: 'Maßstäbe tauschen',
     sizeAt: 'Maß in 1/{{denominator}}',
     convertedSize: 'Umgerechnetes Maß',
@@ -177,6 +179,12 @@ export const color = {
     noColor: {
       title: 'Kein Farbton zum Mischen',
       message: 'Dieser Farbton ist unbekannt. Wähle einen anderen.',
+    },
+    unreachable: {
+      title: 'Mit deinen Farben nicht mischbar',
+      message: 'Keine Mischung aus zwei oder drei davon kommt nah heran.',
+      purchase: 'Diese Farbe hilft am meisten',
+      recipe: 'So mischst du sie mit deinen Farben',
     },
     noRecipes: {
       title: 'Zu wenige Farben zum Mischen',

@@ -47,7 +47,8 @@ export const requiredPaints = {
     sections: { stash: 'Aus deinem Bestand', toBuy: 'Zu kaufen', noMatch: 'Keine Entsprechung' },
     unchanged: 'Bleibt, bis du eine Farbe wählst',
     accept: '{{paint}} für {{callOut}} verwenden',
-    mixWarning: 'Eine Mischung in dieser Liste enthält verschiedene Hersteller oder Farbarten. Teste sie vor dem Lackieren.',
+    mixWarning:
+      'Eine Mischung in dieser Liste enthält verschiedene Hersteller oder Farbarten. Teste sie vor dem Lackieren.',
     noChange: 'Nichts zu ändern',
     apply_one: '{{count, number}} Farbe übernehmen',
     apply_other: '{{count, number}} Farben übernehmen',

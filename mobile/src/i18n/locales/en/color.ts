@@ -68,7 +68,7 @@ export const color = {
     rotateRight: 'Rotate clockwise',
     saveAsList: 'Save as a list',
     listName: 'Scheme: {{mode}}',
-    matchLabel: '{{paint}}, ΔE {{value}}',
+    noClosePaint: 'No plain color in your stash is close. A saved list leaves this one out.',
     mixColor: 'Mix this color: {{role}}',
     modes: {
       complementary: 'Complementary',
@@ -103,6 +103,7 @@ export const color = {
     unitNames: { mm: 'Millimeters', cm: 'Centimeters', m: 'Meters', in: 'Inches', ft: 'Feet' },
     source: 'From scale',
     target: 'To scale',
+    commonScales: { source: 'From a common scale', target: 'To a common scale' },
     swap: 'Swap scales',
     sizeAt: 'Size at 1/{{denominator}}',
     convertedSize: 'Converted size',
@@ -134,6 +135,12 @@ export const color = {
     noColor: {
       title: 'No color to mix',
       message: 'The color of this one isn’t known. Choose another.',
+    },
+    unreachable: {
+      title: 'Your paints can’t make this',
+      message: 'No mix of two or three of them comes close.',
+      purchase: 'The paint that helps most',
+      recipe: 'Its mix with your paints',
     },
     noRecipes: {
       title: 'Not enough paints to mix',

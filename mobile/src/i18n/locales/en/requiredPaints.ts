@@ -46,7 +46,8 @@ export const requiredPaints = {
     sections: { stash: 'From your stash', toBuy: 'To buy', noMatch: 'No equivalent' },
     unchanged: 'Stays as it is unless you choose a paint',
     accept: 'Use {{paint}} for {{callOut}}',
-    mixWarning: 'A mix in this list combines different makers or kinds of paint. Test it before you paint.',
+    mixWarning:
+      'A mix in this list combines different makers or kinds of paint. Test it before you paint.',
     noChange: 'Nothing to change',
     apply_one: 'Use {{count, number}} paint for this model',
     apply_other: 'Use {{count, number}} paints for this model',

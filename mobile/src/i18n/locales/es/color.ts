@@ -80,7 +80,7 @@ export const color = {
     rotateRight: 'Girar en sentido horario',
     saveAsList: 'Guardar como lista',
     listName: 'Esquema: {{mode}}',
-    matchLabel: '{{paint}}, ΔE {{value}}',
+    noClosePaint: 'Ningún color liso de tu inventario se acerca. Una lista guardada omite este.',
     mixColor: 'Mezclar este color: {{role}}',
     modes: {
       complementary: 'Complementario',
@@ -150,6 +150,7 @@ export const color = {
     },
     source: 'De la escala',
     target: 'A la escala',
+    commonScales: { source: 'Desde una escala habitual', target: 'A una escala habitual' },
     swap: 'Intercambiar escalas',
     sizeAt: 'Medida a 1/{{denominator}}',
     convertedSize: 'Medida convertida',
@@ -183,6 +184,12 @@ export const color = {
     noColor: {
       title: 'No hay color que mezclar',
       message: 'No se conoce este color. Elige otro.',
+    },
+    unreachable: {
+      title: 'Tus pinturas no dan este color',
+      message: 'Ninguna mezcla de dos o tres se le acerca.',
+      purchase: 'La pintura que más ayuda',
+      recipe: 'Su mezcla con tus pinturas',
     },
     noRecipes: {
       title: 'Faltan pinturas para mezclar',

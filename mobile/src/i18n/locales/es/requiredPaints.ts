@@ -48,7 +48,8 @@ export const requiredPaints = {
     sections: { stash: 'De tu inventario', toBuy: 'Por comprar', noMatch: 'Sin equivalente' },
     unchanged: 'No cambia salvo que elijas una pintura',
     accept: 'Usar {{paint}} en lugar de {{callOut}}',
-    mixWarning: 'Una mezcla de esta lista combina distintos fabricantes o tipos de pintura. Pruébala antes de pintar.',
+    mixWarning:
+      'Una mezcla de esta lista combina distintos fabricantes o tipos de pintura. Pruébala antes de pintar.',
     noChange: 'Nada que cambiar',
     apply_one: 'Usar {{count, number}} pintura en la maqueta',
     apply_many: 'Usar {{count, number}} de pinturas en la maqueta',

@@ -80,7 +80,8 @@ export const color = {
     rotateRight: 'Tourner dans le sens horaire',
     saveAsList: 'Enregistrer comme liste',
     listName: 'Harmonie : {{mode}}',
-    matchLabel: '{{paint}}, ΔE {{value}}',
+    noClosePaint:
+      'Aucune teinte unie de votre stock n’est proche. Une liste enregistrée omet celle-ci.',
     mixColor: 'Mélanger cette teinte : {{role}}',
     modes: {
       complementary: 'Complémentaire',
@@ -151,6 +152,7 @@ export const color = {
     },
     source: 'De l’échelle',
     target: 'À l’échelle',
+    commonScales: { source: 'Depuis une échelle courante', target: 'Vers une échelle courante' },
     swap: 'Inverser les échelles',
     sizeAt: 'Taille au 1/{{denominator}}',
     convertedSize: 'Taille convertie',
@@ -184,6 +186,12 @@ export const color = {
     noColor: {
       title: 'Aucune teinte à mélanger',
       message: 'Cette teinte est inconnue. Choisissez-en une autre.',
+    },
+    unreachable: {
+      title: 'Vos peintures ne donnent pas cette teinte',
+      message: 'Aucun mélange de deux ou trois d’entre elles ne s’en approche.',
+      purchase: 'La peinture la plus utile',
+      recipe: 'Son mélange avec vos peintures',
     },
     noRecipes: {
       title: 'Pas assez de peintures à mélanger',

@@ -38,8 +38,10 @@ export const requiredPaints = {
   removeMix: 'Retirer ce mélange',
   removed: 'Retirée de cette maquette',
   mixWarning: {
-    binders: 'Des peintures de types différents, comme l’acrylique et l’émail, ne se mélangent pas.',
-    makers: 'Des peintures de fabricants différents peuvent cailler. Testez d’abord quelques gouttes.',
+    binders:
+      'Des peintures de types différents, comme l’acrylique et l’émail, ne se mélangent pas.',
+    makers:
+      'Des peintures de fabricants différents peuvent cailler. Testez d’abord quelques gouttes.',
   },
   convert: {
     title: 'Convertir les peintures',
@@ -49,7 +51,8 @@ export const requiredPaints = {
     sections: { stash: 'Dans votre stock', toBuy: 'À acheter', noMatch: 'Sans équivalent' },
     unchanged: 'Inchangée, sauf si vous en choisissez une autre',
     accept: 'Utiliser {{paint}} à la place de {{callOut}}',
-    mixWarning: 'Un mélange de cette liste associe plusieurs fabricants ou types de peinture. Testez-le avant de peindre.',
+    mixWarning:
+      'Un mélange de cette liste associe plusieurs fabricants ou types de peinture. Testez-le avant de peindre.',
     noChange: 'Rien à changer',
     apply_one: 'Utiliser {{count, number}} peinture',
     apply_many: 'Utiliser {{count, number}} de peintures',

@@ -70,7 +70,7 @@ export const color = {
     rotateRight: '時計回りに回す',
     saveAsList: 'リストとして保存',
     listName: '配色：{{mode}}',
-    matchLabel: '{{paint}}、ΔE {{value}}',
+    noClosePaint: '手持ちに近いソリッドカラーがありません。保存するリストにこの色は入りません。',
     mixColor: 'この色を調色：{{role}}',
     modes: {
       complementary: '補色',
@@ -140,6 +140,7 @@ export const color = {
     },
     source: '変換元',
     target: '変換先',
+    commonScales: { source: '変換元の定番スケール', target: '変換先の定番スケール' },
     swap: 'スケールを入れ替える',
     sizeAt: '1/{{denominator}}での寸法',
     convertedSize: '変換後の寸法',
@@ -170,6 +171,12 @@ export const color = {
     noColor: {
       title: '調色できる色がありません',
       message: '色が不明です。別のものを選んでください。',
+    },
+    unreachable: {
+      title: '手持ちの塗料では作れません',
+      message: '2〜3色をどう混ぜても近い色になりません。',
+      purchase: '買い足すならこの1色',
+      recipe: '手持ちと合わせた調色',
     },
     noRecipes: {
       title: '調色に使える塗料が足りません',

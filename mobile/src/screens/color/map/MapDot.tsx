@@ -12,7 +12,7 @@ interface MapDotProps {
   paintCount: number;
   /** Draws paintCount on the dot. */
   hasLabel: boolean;
-  /** Draws the dark ring of an owned paint. */
+  /** Draws the black ring of an owned paint, which the white border separates from a dark color. */
   isMarked: boolean;
   /** Draws the paint that the map was opened on. */
   isFocused: boolean;
@@ -75,7 +75,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     // Without clipping, iOS renders the border to a new image after each layout.
     overflow: 'hidden',
   },
-  markedDot: { borderWidth: 2, borderColor: colors.media },
+  markedDot: { outlineWidth: 2, outlineStyle: 'solid', outlineColor: colors.media },
   count: { fontSize: 9.5, lineHeight: 12 },
   ring: { borderWidth: 3, borderColor: colors.accent, overflow: 'hidden' },
 }));

@@ -21,7 +21,9 @@ function LegendItem({
   const styles = useStyles();
   return (
     <View style={styles.item}>
-      <View style={[styles.dot, dotStyle]} />
+      <View style={styles.disc}>
+        <View style={[styles.dot, dotStyle]} />
+      </View>
       <Text variant="metadata" color="secondaryText">
         {label}
       </Text>
@@ -80,6 +82,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     rowGap: spacing.xs,
   },
   item: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // The map's disc is light in both themes.
+  disc: { padding: 4, borderRadius: radii.full, backgroundColor: colors.onMedia },
   dot: {
     width: 14,
     height: 14,
@@ -87,10 +91,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderWidth: 2,
     borderColor: colors.onMedia,
     backgroundColor: colors.neutral,
-    outlineWidth: 1,
     outlineStyle: 'solid',
-    outlineColor: colors.outline,
   },
-  ownedDot: { borderColor: colors.media, outlineColor: colors.neutral },
+  ownedDot: { outlineWidth: 2, outlineColor: colors.media },
   focusedDot: { width: 16, height: 16, outlineWidth: 2, outlineColor: colors.accent },
 }));

@@ -2,6 +2,9 @@ import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecipeCard, type RecipeTarget } from './RecipeCard';
+import { RecipeSkeleton } from './RecipeSkeleton';
+import { useMixRecipes } from './useMixRecipes';
 import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCatalogAction';
 import { MatchSection } from '../../../components/color/MatchSection';
 import { InlineMessage, Section } from '../../../components/primitives';
@@ -11,17 +14,12 @@ import { convertHexToLab } from '../../../domain/color/convertColor';
 import { findSufficientPaints } from '../../../domain/mix/searchMixes';
 import { useStashPaints } from '../../../hooks/catalog/usePaints';
 import { Footnote } from '../Footnote';
-import { RecipeCard } from './RecipeCard';
-import { RecipeSkeleton } from './RecipeSkeleton';
-import { useMixRecipes } from './useMixRecipes';
+import { UnreachableColor } from './UnreachableColor';
+import { isMixable } from '../../../domain/mix/ingredientRules';
 
-interface MixResultsProps {
-  targetHex: string;
-  targetName: string;
-  targetKey: string | undefined;
+interface MixResultsProps extends RecipeTarget {
   /** Never an ingredient of its own mix. */
   targetPaint: Paint | undefined;
-  modelId: string | undefined;
 }
 
 export function MixResults({ targetPaint, ...cardProps }: MixResultsProps): ReactNode {
@@ -37,8 +35,11 @@ export function MixResults({ targetPaint, ...cardProps }: MixResultsProps): Reac
   if (!recipes) return <RecipeSkeleton />;
 
   const [bestRecipe, ...otherRecipes] = recipes;
-  if (!bestRecipe) {
-    return (
+  const sufficientPaints = findSufficientPaints(paints, convertHexToLab(targetHex), bestRecipe);
+  if (!bestRecipe && sufficientPaints.length === 0) {
+    return paints.filter(isMixable).length > 1 ? (
+      <UnreachableColor ownedPaints={paints} {...cardProps} />
+    ) : (
       <CollectionEmptyState
         title={t('color.mix.noRecipes.title')}
         message={t('color.mix.noRecipes.message')}
@@ -52,15 +53,17 @@ export function MixResults({ targetPaint, ...cardProps }: MixResultsProps): Reac
         <InlineMessage tone="warning" icon={Info} message={t('color.mix.opaqueOnly')} />
       )}
       <MatchSection
-        title={t('color.mix.noMixNeeded')}
+        title={t(bestRecipe ? 'color.mix.noMixNeeded' : 'color.closestInStash')}
         reference={targetPaint ?? { hex: targetHex }}
-        matches={findSufficientPaints(paints, convertHexToLab(targetHex), bestRecipe)}
+        matches={sufficientPaints}
         trailing={false}
       />
-      <Section title={t('color.mix.bestRecipe')}>
-        <RecipeCard isFeatured recipe={bestRecipe} {...cardProps} />
-        <Footnote>{t('color.mix.estimateNote')}</Footnote>
-      </Section>
+      {bestRecipe && (
+        <Section title={t('color.mix.bestRecipe')}>
+          <RecipeCard isFeatured recipe={bestRecipe} {...cardProps} />
+          <Footnote>{t('color.mix.estimateNote')}</Footnote>
+        </Section>
+      )}
       {otherRecipes.length > 0 && (
         <Section title={t('color.mix.otherRecipes')}>
           {otherRecipes.map((recipe, rank) => (

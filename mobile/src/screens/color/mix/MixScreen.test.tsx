@@ -7,10 +7,13 @@ import { mockApi } from '../../../../test/mockApi';
 import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderApp';
 
-// grey is the color that spectral.js predicts for 3 parts white and 1 part black.
-const paints = Object.entries({ white: '#F5F5F5', black: '#1A1A1A', grey: '#C4C4C4' }).map(
-  ([id, hex]) => buildPaint({ id, code: null, name: id, hex }),
-);
+// grey is the color that mixPigments predicts for 3 parts white and 1 part black.
+const paints = Object.entries({
+  white: '#F5F5F5',
+  black: '#1A1A1A',
+  grey: '#737373',
+  red: '#C62828',
+}).map(([id, hex]) => buildPaint({ id, code: null, name: id, hex }));
 const target = { kind: 'paint', paintId: 'grey' };
 
 function renderMix(params, ownedIds = ['white', 'black']) {
@@ -75,4 +78,10 @@ it('does not use the target paint as an ingredient', async () => {
   await renderMix({ target }, ['white', 'grey']);
 
   expect(await screen.findByText('Not enough paints to mix')).toBeVisible();
+});
+
+it('names the paint to buy for an unreachable color', async () => {
+  await renderMix({ target: { kind: 'color', hex: '#C42A2A' } });
+
+  expect(await screen.findByRole('button', { name: /^red/ })).toBeVisible();
 });

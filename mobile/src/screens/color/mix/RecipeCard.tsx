@@ -6,18 +6,22 @@ import { MixPreview } from './MixPreview';
 import { PartDrops } from './PartDrops';
 import { SaveRecipeButton } from './SaveRecipeButton';
 import { DeltaEValue } from '../../../components/color/DeltaEValue';
+import { MixWarningLine } from '../../../components/color/MixWarningLine';
 import { PaintRow } from '../../../components/paint/PaintRow';
 import { AccessoryLayout, Badge, RowGroup, Text } from '../../../components/primitives';
 import type { MixRecipe } from '../../../domain/mix/recipe';
 import { spacing } from '../../../theme/tokens.generated';
 
-interface RecipeCardProps {
-  recipe: MixRecipe;
+export interface RecipeTarget {
   targetHex: string;
   targetName: string;
   /** The variant group id or standard of the target, if it has one. */
   targetKey?: string;
   modelId: string | undefined;
+}
+
+interface RecipeCardProps extends RecipeTarget {
+  recipe: MixRecipe;
   isFeatured?: boolean;
 }
 
@@ -58,6 +62,7 @@ export function RecipeCard({
           trailing={false}
         />
       ))}
+      <MixWarningLine paints={recipe.components.map(({ paint }) => paint)} />
       <View style={styles.footer}>
         <SaveRecipeButton
           recipe={recipe}

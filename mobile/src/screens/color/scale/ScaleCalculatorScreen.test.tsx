@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 
 import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderApp';
@@ -21,10 +21,10 @@ it('converts a real size in meters, typed with a decimal comma', async () => {
   expect(screen.getByText('190.0 mm')).toBeVisible();
 });
 
-it('fills the last focused field from a chip', async () => {
-  fireEvent(screen.getByLabelText('From scale'), 'focus');
+it('fills a field from one of its own chips', async () => {
+  const sourceChips = within(screen.getByLabelText('From a common scale'));
 
-  await pressControl('1/72', 'radio');
+  await userEvent.press(sourceChips.getByRole('radio', { name: '1/72' }));
 
   expect(screen.getByLabelText('From scale')).toHaveDisplayValue('72');
 });

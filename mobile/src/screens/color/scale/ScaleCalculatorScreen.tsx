@@ -6,6 +6,7 @@ import { ScaleResultCard } from './ScaleResultCard';
 import { UnitButton } from './UnitButton';
 import { Card, FormContent, Header, Screen, Tabs, TextField } from '../../../components/primitives';
 import { evaluateScaleInput, type ScaleInput } from '../../../domain/scale/scaleInput';
+import { useFormatters } from '../../../hooks/localization/useFormatters';
 import { ThemeProvider } from '../../../theme/ThemeProvider';
 
 const SIZE_KINDS = ['real', 'model'] as const;
@@ -21,7 +22,7 @@ const MAX_SIZE_LENGTH = 12;
 export function ScaleCalculatorScreen(): ReactNode {
   const { t } = useTranslation();
   const [input, setInput] = useState(INITIAL_INPUT);
-  const { isInvalid, result } = evaluateScaleInput(input);
+  const { isInvalid, result } = evaluateScaleInput(input, useFormatters().groupSeparator);
 
   function updateInput(changes: Partial<ScaleInput>): void {
     setInput(previousInput => ({ ...previousInput, ...changes }));

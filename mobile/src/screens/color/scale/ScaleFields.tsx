@@ -1,5 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import {
   ChipRow,
   ChoiceChips,
   IconButton,
+  Text,
   TextField,
   useTextScale,
 } from '../../../components/primitives';
@@ -25,13 +26,10 @@ const COMMON_SCALE_OPTIONS = ['12', '16', '24', '32', '35', '48', '72', '144', '
   value => ({ value, label: `1/${value}` }),
 );
 
-/** The chips fill the field that had the focus last. */
 export function ScaleFields({ input, isInvalid, onChange }: ScaleFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const [lastFocusedField, setLastFocusedField] = useState<ScaleField>('target');
   const labelHeight = typography.metadata.lineHeight * useTextScale();
   const hasSource = input.sizeKind === 'model';
-  const chipField = hasSource ? lastFocusedField : 'target';
 
   function renderField(field: ScaleField): ReactNode {
     return (
@@ -43,10 +41,27 @@ export function ScaleFields({ input, isInvalid, onChange }: ScaleFieldsProps): R
         inputMode="numeric"
         value={input[`${field}Text`]}
         error={isInvalid[field] ? t('color.scale.invalidScale') : undefined}
-        onFocus={() => setLastFocusedField(field)}
         onChangeText={text => onChange({ [`${field}Text`]: text })}
         style={styles.field}
       />
+    );
+  }
+
+  function renderChips(field: ScaleField): ReactNode {
+    const label = t(`color.scale.commonScales.${field}`);
+    return (
+      <View role="radiogroup" aria-label={label}>
+        <Text variant="metadata" color="tertiaryText">
+          {label}
+        </Text>
+        <ChipRow isWrapping>
+          <ChoiceChips
+            options={COMMON_SCALE_OPTIONS}
+            value={input[`${field}Text`]}
+            onChange={text => onChange({ [`${field}Text`]: text })}
+          />
+        </ChipRow>
+      </View>
     );
   }
 
@@ -68,13 +83,8 @@ export function ScaleFields({ input, isInvalid, onChange }: ScaleFieldsProps): R
         )}
         {renderField('target')}
       </View>
-      <ChipRow isWrapping>
-        <ChoiceChips
-          options={COMMON_SCALE_OPTIONS}
-          value={input[`${chipField}Text`]}
-          onChange={text => onChange({ [`${chipField}Text`]: text })}
-        />
-      </ChipRow>
+      {hasSource && renderChips('source')}
+      {renderChips('target')}
     </>
   );
 }

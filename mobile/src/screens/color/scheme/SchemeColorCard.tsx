@@ -1,42 +1,30 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useFormatDeltaE } from '../../../components/color/useFormatDeltaE';
-import { Swatch } from '../../../components/paint/Swatch';
-import { Card, IconButton, Text, Touchable } from '../../../components/primitives';
-import { isCloseDeltaE } from '../../../domain/color/deltaE';
+import { DeltaEValue } from '../../../components/color/DeltaEValue';
+import { PaintMetadata } from '../../../components/paint/PaintMetadata';
+import { PaintTitle } from '../../../components/paint/PaintTitle';
+import { ComparisonSwatch, Swatch } from '../../../components/paint/Swatch';
+import { AccessoryLayout, Card, IconButton, Text, Touchable } from '../../../components/primitives';
 import type { PaintMatch } from '../../../domain/color/paintMatch';
-import { type MatchedSchemeColor, SCHEME_MATCH_COUNT } from '../../../domain/color/schemes';
-import { formatPaintTitle, formatShortPaintTitle } from '../../../domain/lists/formatPaint';
-import { useLanguage } from '../../../hooks/localization/useLanguage';
+import { findSchemePaint, type MatchedSchemeColor } from '../../../domain/color/schemes';
 import { useAppNavigation } from '../../../routes/appRoutes';
-import { radii, spacing } from '../../../theme/tokens.generated';
+import { radii, sizes, spacing } from '../../../theme/tokens.generated';
 
-function MatchTile({ paint, deltaE }: PaintMatch): ReactNode {
-  const { t } = useTranslation();
-  const language = useLanguage();
+function MatchRow({ paint, deltaE, hex }: PaintMatch & { hex: string }): ReactNode {
   const navigation = useAppNavigation();
-  const value = useFormatDeltaE()(deltaE);
-  const columnCount = Math.round(SCHEME_MATCH_COUNT / Math.max(1, useWindowDimensions().fontScale));
   return (
     <Touchable
-      aria-label={t('color.scheme.matchLabel', { paint: formatPaintTitle(paint, language), value })}
       onPress={() => navigation.push('PaintDetail', { paintId: paint.id })}
-      style={[styles.tile, { width: `${Math.floor(100 / columnCount)}%` }]}
+      style={styles.row}
     >
-      <Swatch paint={paint} radius={radii.chip} style={styles.swatch} />
-      <Text variant="badge" align="center" numberOfLines={1}>
-        {formatShortPaintTitle(paint, language)}
-      </Text>
-      <Text
-        variant="caption"
-        align="center"
-        color={isCloseDeltaE(deltaE) ? 'successText' : 'tertiaryText'}
-      >
-        {t('color.deltaE', { value })}
-      </Text>
+      <ComparisonSwatch reference={{ hex }} paint={paint} size={31} radius={radii.chip} />
+      <AccessoryLayout accessory={<DeltaEValue deltaE={deltaE} />}>
+        <PaintTitle paint={paint} />
+        <PaintMetadata paint={paint} />
+      </AccessoryLayout>
     </Touchable>
   );
 }
@@ -68,14 +56,15 @@ export const SchemeColorCard = memo(function SchemeColorCard({
           onPress={() => navigation.push('Mix', { target: { kind: 'color', hex: color.hex } })}
         />
       </View>
-      {color.matches.length > 0 && (
-        <View style={styles.tiles}>
-          {/* Keyed by rank, so that a drag updates the tiles instead of mounting new ones. */}
-          {color.matches.map((match, rank) => (
-            <MatchTile key={rank} {...match} />
-          ))}
-        </View>
+      {color.matches.length > 0 && !findSchemePaint(color) && (
+        <Text variant="metadata" color="warningText">
+          {t('color.scheme.noClosePaint')}
+        </Text>
       )}
+      {/* Keyed by rank, so that a drag updates the rows instead of mounting new ones. */}
+      {color.matches.map((match, rank) => (
+        <MatchRow key={rank} {...match} hex={color.hex} />
+      ))}
     </Card>
   );
 });
@@ -84,7 +73,10 @@ const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md, gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -spacing.xs },
   texts: { flex: 1 },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginHorizontal: -3 },
-  tile: { paddingHorizontal: 3 },
-  swatch: { width: '100%', height: 36, marginBottom: spacing.xs },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
 });

@@ -9,7 +9,10 @@ import { useCommitEdit } from '../../../hooks/inventory/useCommitEdit';
 import { useModel } from '../../../hooks/models/useModels';
 import type { ScreenProps } from '../../../routes/appRoutes';
 
-export function ConvertPaintsScreen({ navigation, route }: ScreenProps<'ConvertPaints'>): ReactNode {
+export function ConvertPaintsScreen({
+  navigation,
+  route,
+}: ScreenProps<'ConvertPaints'>): ReactNode {
   const { t } = useTranslation();
   const model = useModel(route.params.modelId);
   const { isCommitting, commitEdit } = useCommitEdit(navigation.goBack);

@@ -9,12 +9,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AddPaintsButton } from '../../../components/model/AddPaintsButton';
 import { ConvertButton } from '../../../components/model/convert/ConvertButton';
-import { hasMissingPaint } from '../../../domain/models/readiness';
 import { MissingPaintsBanner } from '../../../components/model/MissingPaintsBanner';
 import { RequirementList } from '../../../components/model/RequirementList';
 import { Button, Card, EmptyState, ToolTile, ToolTileRow } from '../../../components/primitives';
 import type { Model } from '../../../domain/inventory/model';
 import type { PaintRequirement } from '../../../domain/inventory/paintRequirement';
+import { hasMissingPaint } from '../../../domain/models/readiness';
 import { createRequirementEdits } from '../../../domain/models/requirementList';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
@@ -83,8 +83,10 @@ export function PaintsTab({ model, stash }: PaintsTabProps): ReactNode {
       )}
       <MissingPaintsBanner requirements={requirements} stash={stash} />
       {hasMissingPaint(requirements, stash) && (
-<ConvertButton onPress={guardEdit(() => navigation.navigate('ConvertPaints', { modelId }))} />
-)}
+        <ConvertButton
+          onPress={guardEdit(() => navigation.navigate('ConvertPaints', { modelId }))}
+        />
+      )}
       <RequirementList
         modelId={modelId}
         requirements={requirements}

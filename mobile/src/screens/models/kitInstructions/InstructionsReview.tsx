@@ -63,7 +63,13 @@ export function InstructionsReview({
   }
 
   if (isConverting) {
-    return <ConversionReview requirements={requirements} onApply={changeRequirements} onBack={() => setIsConverting(false)} />;
+    return (
+      <ConversionReview
+        requirements={requirements}
+        onApply={changeRequirements}
+        onBack={() => setIsConverting(false)}
+      />
+    );
   }
 
   return (

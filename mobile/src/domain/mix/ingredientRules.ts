@@ -1,0 +1,47 @@
+import type { Paint } from '../catalog/paint';
+import { type ColoredPaint, hasColor } from '../color/coloredPaint';
+import { getLch } from '../color/lch';
+
+export type IngredientRule = (first: Paint, second: Paint) => boolean;
+
+const ORDINARY_USE_KEYS = ['use.airbrush', 'use.spray'];
+const MAX_MASSTONE_LIGHTNESS = 28;
+const MIN_MASSTONE_CHROMA = 5;
+
+/** False for a metallic, a wash, a primer, a fabric paint and their like. */
+export function isOrdinaryColor({ appearanceCategory, attributeKeys }: Paint): boolean {
+  const isSpecial = (key: string): boolean =>
+    key.startsWith('effect.') || (key.startsWith('use.') && !ORDINARY_USE_KEYS.includes(key));
+  return appearanceCategory === 'opaque' && !attributeKeys.some(isSpecial);
+}
+
+/** The swatch of a dark artists' pigment, such as phthalo blue, does not predict its tints. */
+function hidesHue({ section, lab }: ColoredPaint): boolean {
+  if (section !== 'art') return false;
+  const { lightness, chroma } = getLch(lab);
+  return lightness < MAX_MASSTONE_LIGHTNESS && chroma > MIN_MASSTONE_CHROMA;
+}
+
+/** A spray cannot be measured out in parts. */
+export function isMixable(paint: Paint): boolean {
+  return (
+    hasColor(paint) &&
+    isOrdinaryColor(paint) &&
+    !paint.attributeKeys.includes('use.spray') &&
+    !hidesHue(paint)
+  );
+}
+
+/** An unknown binder counts as that of the range. */
+export function haveOneRange(first: Paint, second: Paint): boolean {
+  return (
+    first.type !== null &&
+    first.type.id === second.type?.id &&
+    (first.binder === null || second.binder === null || first.binder === second.binder)
+  );
+}
+
+/** An unknown binder matches none, since the wrong binder curdles a mix. */
+export function haveOneBinder(first: Paint, second: Paint): boolean {
+  return first.binder !== null && first.binder === second.binder;
+}
