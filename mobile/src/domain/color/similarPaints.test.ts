@@ -39,6 +39,7 @@ describe('findSimilarPaints', () => {
   });
 
   it.each([
+    { isComparableOnly: true },
     { isStashOnly: true },
     { isModelPaintsOnly: true },
     { isSameCategory: true },

@@ -21,6 +21,8 @@ export interface Evidence {
   isOtherKnownColor: boolean;
   /** The largest share of the peers that have one of its standards or its named color. */
   peerColorShare: number;
+  hasSameName: boolean;
+  /** To the most similar name in the reference's family. */
   nameSimilarity: number;
   peerNameSimilarity: number;
   /** 0 for the same finish, 1 for matte beside gloss, and null if either is unknown. */
@@ -31,6 +33,8 @@ export interface Evidence {
   deltaE: number | null;
 }
 
+/** Allows for rounding, but not for one more word. */
+const MIN_SAME_NAME_SIMILARITY = 0.99;
 const FINISH_KEYS = ['finish.matte', 'finish.satin', 'finish.gloss'];
 
 function getFinishDistance(first: ProductTraits, second: ProductTraits): number | null {
@@ -83,6 +87,7 @@ export function collectEvidence(target: Target, paint: Paint): Evidence {
   const sharedColorName = findSharedColorName(target, paint);
   const pairedMember = target.pairedMembersById.get(variantGroupId)?.[0];
   const pairedPeers = target.pairedPeersById.get(variantGroupId) ?? [];
+  const nameSimilarities = target.nameVectors.map(vector => getNameSimilarity(vector, name));
   return {
     isSameMakerColor: target.sameColorIds.includes(variantGroupId),
     chartBrandName: target.chartBrandNameById.get(variantGroupId),
@@ -92,10 +97,8 @@ export function collectEvidence(target: Target, paint: Paint): Evidence {
     sharedColorName,
     isOtherKnownColor: !sharedColorName && isOtherKnownColor(target, paint),
     peerColorShare: getPeerColorShare(target, paint),
-    nameSimilarity: Math.max(
-      0,
-      ...target.nameVectors.map(vector => getNameSimilarity(vector, name)),
-    ),
+    hasSameName: (nameSimilarities[0] ?? 0) >= MIN_SAME_NAME_SIMILARITY,
+    nameSimilarity: Math.max(0, ...nameSimilarities),
     peerNameSimilarity: getNameSimilarity(target.peerNameVector, name),
     finishDistance: getFinishDistance(referenceTraits, traits),
     hasOtherContainer: referenceTraits.isSpray !== traits.isSpray,

@@ -107,6 +107,10 @@ describe('grade', () => {
     expect(result.grade).toBe('similar');
   });
 
+  it('is only similar for a name with one more word', () => {
+    expect(ratePair({ name: 'Olive Drab' }, { name: 'Dark Olive Drab' }).grade).toBe('similar');
+  });
+
   it('is similar for the tint and the pot color of a wash', () => {
     expect(ratePair({ ...WASH, hex: '#B79CC9' }, { ...WASH, hex: '#4F3A61' }).grade).toBe(
       'similar',

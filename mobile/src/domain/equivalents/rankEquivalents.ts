@@ -10,7 +10,7 @@ import { computeScore } from './score';
 import { createTarget, type EquivalentsCatalog, type Target } from './target';
 import type { Paint } from '../catalog/paint';
 
-/** An attribute differs only if both are known. A spray can always differs from a pot. */
+/** An attribute differs only if both are known. A spray in place of a pot also counts. */
 function getDifferenceKeys(target: Target, paint: Paint): string[] {
   const reference = getProductTraits(target.use.attributeKeys);
   const { binderKey, finishKey, isSpray } = getProductTraits(paint.attributeKeys);

@@ -12,7 +12,6 @@ const MAX_STATED_DELTA_E = 20;
 const MAX_INFERRED_DELTA_E = 10;
 /** Many standards are named Dark Green, so such a name needs a very close color. */
 const MAX_GENERIC_STANDARD_NAME_DELTA_E = 3;
-const MIN_SAME_NAME_SIMILARITY = 0.9;
 /** A common match alone is often wrong, so the remaining evidence must support it. */
 const MIN_COMMON_MATCH_SCORE = 2;
 /** From this score on, a related name whose color is not quite close is still similar. */
@@ -38,8 +37,7 @@ function findColorlessReason(
     return evidence.finishDistance === 0 ? { kind: 'sameVarnish' } : null;
   }
   const hasSameBinder = target.use.attributeKeys.includes(`binder.${paint.binder}`);
-  const hasSameName = evidence.nameSimilarity >= MIN_SAME_NAME_SIMILARITY;
-  return hasSameBinder && hasSameName ? { kind: 'sameNameOnly' } : null;
+  return hasSameBinder && evidence.hasSameName ? { kind: 'sameNameOnly' } : null;
 }
 
 /** A metal or a clear color is defined by its name, since no swatch can show it. */
@@ -53,8 +51,8 @@ export function getMaxUnstatedDeltaE(target: Target): number {
 }
 
 function findNameReason(target: Target, paint: Paint, evidence: Evidence): EquivalentReason | null {
-  const { nameSimilarity, deltaE } = evidence;
-  if (nameSimilarity < MIN_SAME_NAME_SIMILARITY) return null;
+  const { hasSameName, deltaE } = evidence;
+  if (!hasSameName) return null;
   if (isDefinedByName(target) || !getNameWords(paint.name).every(isGenericWord)) {
     const isClose = deltaE !== null && deltaE <= MAX_CLOSE_DELTA_E;
     return { kind: isClose ? 'sameName' : 'sameNameOnly' };

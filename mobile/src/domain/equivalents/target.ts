@@ -34,7 +34,7 @@ export interface Target {
   standardKeys: readonly string[];
   standardSystems: readonly string[];
   sameColorIds: readonly string[];
-  /** One for each name in the family. */
+  /** One for each name in the family, starting with the reference's own. */
   nameVectors: readonly NameVector[];
   /** The publisher of a chart that pairs a paint with the reference itself. */
   chartBrandNameById: ReadonlyMap<string, string>;

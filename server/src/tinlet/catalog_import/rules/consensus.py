@@ -22,11 +22,11 @@ MAX_AGREEING_DELTA_E = 6
 MIN_AGREEING_REFERENCE_COUNT = 2
 MIN_DISAGREEING_REFERENCE_COUNT = 4
 # An outlier is this many times further from the median than the median reference is.
-MIN_OUTLIER_RATIO = 1.5
+MIN_OUTLIER_RATIO = 1.25
 # Charts pair any two whites, or a lemon yellow with a warm one, so such swatches are kept.
 MIN_VIVID_CHROMA = 65
-MIN_WHITE_LIGHTNESS = 88
-# Model-labelled colors for plainly wrong swatches that the references do not correct.
+MIN_WHITE_LIGHTNESS = 85
+# Model-labelled colors for paints whose swatch or consensus is plainly wrong.
 CORRECTION_TABLE_PATH = Path(__file__).with_name("color_corrections.csv")
 
 
