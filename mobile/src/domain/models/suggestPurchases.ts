@@ -1,12 +1,12 @@
 import { getMissingComponents, isActiveModel } from './readiness';
 import type { StashIndex } from './stashIndex';
 import type { Paint } from '../catalog/paint';
-import type { Model } from '../inventory/model';
+import { isWishlistKit, type Model } from '../inventory/model';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 export interface PurchaseSuggestion {
   paint: Paint;
-  /** The planned and building models that lack paint. */
+  /** The planned and building models that lack paint, without those on the wishlist. */
   models: Model[];
   /** The entries of models that lack nothing else, apart from paints already on To-buy. */
   completedModels: Model[];
@@ -41,7 +41,7 @@ export function* suggestPurchases(
   stash: StashIndex,
   maxResultCount: number,
 ): SlicedTask<PurchaseSuggestion[]> {
-  const activeModels = models.filter(isActiveModel);
+  const activeModels = models.filter(model => isActiveModel(model) && !isWishlistKit(model));
   const suggestionByGroupId = new Map<string, PurchaseSuggestion>();
 
   for (const [index, model] of activeModels.entries()) {
