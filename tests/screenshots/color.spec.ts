@@ -60,7 +60,10 @@ test('color tools from Home', async ({ app, page }) => {
   await app.getButton('Close').click();
   await app.getButton(/^Any color/).click();
   await app.saveScreenshots('color/mix-choose-color');
-  await app.getButton('Close').click();
+  await app.getField('Hex value').fill('#D81BB0');
+  await app.getButton('Find mixes').click();
+  await expect(app.getText('Your paints can’t make this')).toBeVisible();
+  await app.saveScreenshots('color/mix-unreachable');
   await app.getButton('Back').click();
 
   await app.getButton('Photo').click();

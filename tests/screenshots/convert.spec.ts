@@ -1,0 +1,43 @@
+import { test } from './fixtures';
+import { addKitList, pasteKitList, reviewConversion } from '../support/convertSteps';
+
+const KIT_LIST = [
+  'H12 Flat black - propeller',
+  'XF-60 Dark yellow - drop tank',
+  'XF-81 Dark green 2 - camouflage',
+  'XF-21 Sky - spinner',
+  'XF-2 75% + XF-19 25% underside',
+  'X-31 - exhausts',
+  'RLM 02 wheel wells',
+];
+
+test('convert a kit', async ({ app, page }) => {
+  await app.launchSignedIn('demo');
+  await pasteKitList(app, 'Typhoon', KIT_LIST);
+  await addKitList(app);
+  await reviewConversion(app, 'Vallejo Model Air');
+  await app.saveScreenshots('convert/review');
+  await app.getButton(/X-31/).scrollIntoViewIfNeeded();
+  await app.saveScreenshots('convert/no-match');
+  await app.getButton(/XF-81/).click();
+  await app.saveScreenshots('convert/options');
+  await app.getButton('Close').click();
+  await app.getButton(/^Use \d+ paints? for this model/).click();
+  await app.getTab('Diary').waitFor();
+
+  await app.getButton(/XF-81/).click();
+  await app.saveScreenshots('convert/converted-paint');
+  await app.getButton('Mix it from my stash').click();
+  await app.getText('Best mix').waitFor();
+  await app.saveScreenshots('convert/mix');
+  await app.getButton('Save to Typhoon').first().click();
+  await app.getButton('Back').click();
+  await app
+    .getText(/^Mix for XF-81/)
+    .evaluate(caption => caption.scrollIntoView({ block: 'center' }));
+  await app.saveScreenshots('convert/model');
+
+  await page.setViewportSize({ width: 320, height: 693 });
+  await app.getButton('Convert paints').click();
+  await app.saveScreenshots('convert/narrow');
+});
