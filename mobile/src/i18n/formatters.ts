@@ -17,7 +17,10 @@ export interface Formatters {
   /** Shows exactly fractionDigitCount digits after the decimal separator. */
   formatNumber(value: number, fractionDigitCount?: number): string;
   formatBytes(byteCount: number): string;
+  /** Omits the fraction of a whole amount. A null currency gives the bare number. */
+  formatPrice(amount: number, currency: string | null): string;
   formatDate(date: DateInput): string;
+  formatMonth(date: DateInput, width: 'long' | 'narrow'): string;
   formatDateTime(date: DateInput): string;
   /** For example "in 4 minutes" or "2 days ago". */
   formatRelativeTime(date: DateInput, nowMs: number): string;
@@ -40,6 +43,9 @@ export function createFormatters(language: Language, regionCode: string | null):
   const timeOptions = { hour: 'numeric', minute: '2-digit' } as const;
   const dateFormat = new Intl.DateTimeFormat(locale, dateOptions);
   const dateTimeFormat = new Intl.DateTimeFormat(locale, { ...dateOptions, ...timeOptions });
+  const getMonthFormat = memoize(
+    (month: 'long' | 'narrow') => new Intl.DateTimeFormat(locale, { month }),
+  );
   const getNumberFormat = memoize(
     (digitCount: number) =>
       new Intl.NumberFormat(locale, {
@@ -65,13 +71,26 @@ export function createFormatters(language: Language, regionCode: string | null):
     return `${formatNumber(value, hasFraction ? 1 : 0)} ${units[unitIndex]}`;
   }
 
+  function formatPrice(amount: number, currency: string | null): string {
+    const digitCount = Number.isInteger(amount) ? 0 : 2;
+    if (currency === null) return formatNumber(amount, digitCount);
+    return new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digitCount,
+      maximumFractionDigits: digitCount,
+    }).format(amount);
+  }
+
   return {
     // Hermes has no formatToParts on iOS, and Spanish does not group four digits.
     groupSeparator: formatNumber(10_000).replace(/\d/g, ''),
     formatNumber,
+    formatPrice,
     formatBytes,
     // dayjs reads a date without a time as local midnight; Date would read it as UTC.
     formatDate: date => dateFormat.format(dayjs(date).toDate()),
+    formatMonth: (date, width) => getMonthFormat(width).format(dayjs(date).toDate()),
     formatDateTime: date => dateTimeFormat.format(dayjs(date).toDate()),
     formatRelativeTime: (date, nowMs) => dayjs(date).locale(language).from(nowMs),
   };

@@ -32,6 +32,7 @@ import { ModelEditorScreen } from '../screens/models/editor/ModelEditorScreen';
 import { ModelNotesScreen } from '../screens/models/editor/ModelNotesScreen';
 import { KitInstructionsScreen } from '../screens/models/kitInstructions/KitInstructionsScreen';
 import { ModelsScreen } from '../screens/models/list/ModelsScreen';
+import { YearSummaryScreen } from '../screens/models/year/YearSummaryScreen';
 import { PaintDetailScreen } from '../screens/paintDetail/PaintDetailScreen';
 import { RecentlyDeletedScreen } from '../screens/recentlyDeleted/RecentlyDeletedScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
@@ -63,6 +64,7 @@ export const BROWSE_SCREENS: ScreenGetters<keyof BrowseParamList> = {
   PaintType: () => PaintTypeScreen,
   Search: () => SearchScreen,
   Standard: () => StandardScreen,
+  YearSummary: () => YearSummaryScreen,
 };
 
 export const FULL_SCREENS: ScreenGetters<keyof FullScreenParamList> = {

@@ -36,6 +36,7 @@ export type BrowseParamList = {
   Search: { isStashFirst: boolean; query?: string };
   PaintList: { source: PaintListSource };
   Model: { modelId: string };
+  YearSummary: undefined;
 };
 
 /** Screens that cover the tab bar. */

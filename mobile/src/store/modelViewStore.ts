@@ -7,6 +7,7 @@ import { MODEL_SORT_ORDERS } from '../domain/models/sortModels';
 const modelViewSchema = z.object({
   sortOrder: z.enum(MODEL_SORT_ORDERS),
   isDisposedShown: z.boolean(),
+  isCompact: z.boolean(),
 });
 
 export type ModelView = z.infer<typeof modelViewSchema>;
@@ -16,6 +17,6 @@ export function createModelViewStore(keyValueStore: KeyValueStore): PersistedSto
     keyValueStore,
     key: 'modelView',
     schema: modelViewSchema,
-    defaults: { sortOrder: 'updated', isDisposedShown: false },
+    defaults: { sortOrder: 'updated', isDisposedShown: false, isCompact: false },
   });
 }

@@ -78,7 +78,7 @@ function ModelChoice({ onClose, ...draft }: ModelChoiceProps): ReactNode {
           <ListRow
             label={model.name}
             description={isListed ? t('models.addToModel.alreadyListed') : formatKit(model)}
-            accessory={<ModelStatusBadge status={model.status} />}
+            accessory={<ModelStatusBadge model={model} />}
             hasChevron={false}
             isDisabled={isListed}
             onPress={() => addToModel(model)}

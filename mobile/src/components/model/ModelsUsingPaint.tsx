@@ -39,7 +39,7 @@ export function ModelsUsingPaint({ paint }: { paint: Paint }): ReactNode {
             key={model.id}
             label={model.name}
             description={formatKit(model)}
-            accessory={<ModelStatusBadge status={model.status} />}
+            accessory={<ModelStatusBadge model={model} />}
             onPress={() => openModel(model.id)}
           />
         ))}

@@ -24,9 +24,9 @@ function groupByModel<T extends ModelRecord>(records: Record<string, T>): Record
 }
 
 /** Returns a function that selects the records of one model, oldest first. */
-function createModelRecordSelector<T extends ModelRecord>(
-  getRecords: (inventory: Inventory) => Record<string, T>,
-): (inventory: Inventory, modelId: string) => readonly T[] {
+function createModelRecordSelector<T extends ModelRecord, Source = Inventory>(
+  getRecords: (inventory: Source) => Record<string, T>,
+): (inventory: Source, modelId: string) => readonly T[] {
   const groupRecords = memoizeByReference(groupByModel<T>);
   const sortRecords = memoizeByReference((records: T[]) => sortBy(records, ['createdAt']));
   return (inventory, modelId) => {
@@ -72,9 +72,10 @@ export function getLowStockPaintIds(inventory: Inventory): readonly string[] {
   return filterLowStockIds(inventory.paintStates);
 }
 
-export const getDiaryEntries = createModelRecordSelector<DiaryEntry>(
-  inventory => inventory.diaryEntries,
-);
+export const getDiaryEntries = createModelRecordSelector<
+  DiaryEntry,
+  Pick<Inventory, 'diaryEntries'>
+>(inventory => inventory.diaryEntries);
 export const getTodoItems = createModelRecordSelector<TodoItem>(inventory => inventory.todoItems);
 export const getAttachments = createModelRecordSelector<Attachment>(
   inventory => inventory.attachments,

@@ -1,4 +1,4 @@
-import type { Model } from '../inventory/model';
+import { isWishlistKit, type Model } from '../inventory/model';
 import { memoizeByReference } from '../memoizeByReference';
 import { normalizeCode } from '../paintText/normalize';
 
@@ -9,13 +9,14 @@ const normalizeKit = memoizeByReference((kit: Kit) => ({
   kitNumber: normalizeCode(kit.kitNumber ?? ''),
 }));
 
-/** Returns the other models with kit's number. Makers reuse numbers, so known makers must match. */
+/** Returns the other owned kits with kit's number. Makers reuse numbers, so known makers must match. */
 export function findDuplicateKits(models: readonly Model[], kit: Kit): Model[] {
   const { maker, kitNumber } = normalizeKit(kit);
   if (kitNumber === '') return [];
   return models.filter(model => {
     const other = normalizeKit(model);
     const hasSameMaker = maker === '' || other.maker === '' || maker === other.maker;
-    return model.id !== kit.id && other.kitNumber === kitNumber && hasSameMaker;
+    const isOwned = model.status !== 'disposed' && !isWishlistKit(model);
+    return model.id !== kit.id && isOwned && other.kitNumber === kitNumber && hasSameMaker;
   });
 }

@@ -4,12 +4,17 @@ import { createRequirementEdits } from './requirementList';
 import type { InventoryEdit } from '../inventory/applyEdit';
 import { findFieldChanges } from '../inventory/fieldChanges';
 import { MAX_NOTES_LENGTH } from '../inventory/fields';
-import { MAX_MODEL_NAME_LENGTH, type Model, modelSchema } from '../inventory/model';
+import {
+  ABSENT_MODEL_FIELDS,
+  MAX_MODEL_NAME_LENGTH,
+  type Model,
+  modelSchema,
+} from '../inventory/model';
 import { parseCurrencyCode, parseDecimal, parseScaleDenominator } from '../parseNumbers';
 
 /** The issue messages of modelFormSchema, which the editor translates. */
 export type ModelFormError =
-  'required' | 'tooLong' | 'notesTooLong' | 'scale' | 'price' | 'currency';
+  'required' | 'tooLong' | 'notesTooLong' | 'scale' | 'price' | 'currency' | 'finishDate';
 
 const shortTextSchema = z.string().trim().max(MAX_MODEL_NAME_LENGTH, 'tooLong');
 const optionalTextSchema = shortTextSchema.transform(text => text || null);
@@ -26,20 +31,28 @@ function createParsedFieldSchema<Value>(
     .transform(parseText);
 }
 
-export const modelFormSchema = z.object({
-  name: shortTextSchema.min(1, 'required'),
-  maker: optionalTextSchema,
-  kitNumber: optionalTextSchema,
-  scaleDenominator: createParsedFieldSchema(parseScaleDenominator, 'scale'),
-  status: modelSchema.shape.status,
-  shop: modelSchema.shape.shop,
-  purchaseSource: optionalTextSchema,
-  purchaseDate: modelSchema.shape.purchaseDate,
-  price: createParsedFieldSchema(parseDecimal, 'price'),
-  currency: createParsedFieldSchema(parseCurrencyCode, 'currency'),
-  notes: z.string().max(MAX_NOTES_LENGTH, 'notesTooLong'),
-  requirements: modelSchema.shape.requirements,
-});
+export const modelFormSchema = z
+  .object({
+    name: shortTextSchema.min(1, 'required'),
+    maker: optionalTextSchema,
+    kitNumber: optionalTextSchema,
+    scaleDenominator: createParsedFieldSchema(parseScaleDenominator, 'scale'),
+    status: modelSchema.shape.status,
+    isOnWishlist: z.boolean(),
+    startDate: z.iso.date().nullable(),
+    finishDate: z.iso.date().nullable(),
+    shop: modelSchema.shape.shop,
+    purchaseSource: optionalTextSchema,
+    purchaseDate: modelSchema.shape.purchaseDate,
+    price: createParsedFieldSchema(parseDecimal, 'price'),
+    currency: createParsedFieldSchema(parseCurrencyCode, 'currency'),
+    notes: z.string().max(MAX_NOTES_LENGTH, 'notesTooLong'),
+    requirements: modelSchema.shape.requirements,
+  })
+  .refine(({ startDate, finishDate }) => !startDate || !finishDate || startDate <= finishDate, {
+    path: ['finishDate'],
+    message: 'finishDate',
+  });
 export type ModelFormInput = z.input<typeof modelFormSchema>;
 export type ModelFormValues = z.output<typeof modelFormSchema>;
 
@@ -55,6 +68,9 @@ export function createModelFormInput(
     kitNumber: model?.kitNumber ?? '',
     scaleDenominator: model?.scaleDenominator?.toString() ?? '',
     status: model?.status ?? 'planned',
+    isOnWishlist: model?.isOnWishlist ?? false,
+    startDate: model?.startDate ?? null,
+    finishDate: model?.finishDate ?? null,
     shop: model?.shop ?? null,
     purchaseSource: model?.purchaseSource ?? '',
     purchaseDate: model?.purchaseDate ?? null,
@@ -77,7 +93,7 @@ export function createModelEdits(
   if (!model) return [{ type: 'createModels', models: [{ ...values, id: modelId }] }];
 
   const { notes, requirements, ...fields } = values;
-  const fieldChanges = findFieldChanges(model, fields);
+  const fieldChanges = findFieldChanges({ ...ABSENT_MODEL_FIELDS, ...model }, fields);
   const edits = createRequirementEdits(modelId, model.requirements, requirements);
   if (fieldChanges) edits.push({ type: 'updateModel', modelId, ...fieldChanges });
   if (notes !== model.notes) {

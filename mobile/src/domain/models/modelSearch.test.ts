@@ -31,7 +31,7 @@ const MODELS = [
     status: 'finished',
     requirements: [buildRequirement(ownedPaint)],
   }),
-  buildModel({ id: 'lotus', name: 'Lotus 49', purchaseSource: 'Club raffle' }),
+  buildModel({ id: 'lotus', name: 'Lotus 49', purchaseSource: 'Club raffle', isOnWishlist: true }),
 ];
 
 function findModelIds(filter, shopsById = {}) {
@@ -44,11 +44,16 @@ function findModelIds(filter, shopsById = {}) {
       disposed: 'Abgegeben',
     },
     shopsById,
+    contentByModelId: {},
   };
   return filterModels(MODELS, { ...EMPTY_MODEL_FILTER, ...filter }, context).map(({ id }) => id);
 }
 
 describe('filterModels', () => {
+  it('returns only wishlist kits if isWishlistOnly is true', () => {
+    expect(findModelIds({ isWishlistOnly: true })).toEqual(['lotus']);
+  });
+
   it.each([
     ['bf109', ['bf109']],
     ['eduard 1:48', ['bf109']],

@@ -1,8 +1,14 @@
-import { mapValues, memoize } from 'es-toolkit';
+import { mapValues, memoize, partition, union, uniq } from 'es-toolkit';
 
+import {
+  type ContentLine,
+  type ContentSource,
+  findContentLine,
+  getContentPattern,
+} from './modelContent';
 import { hasMissingPaint, isActiveModel } from './readiness';
 import type { StashIndex } from './stashIndex';
-import type { Model, ModelStatus } from '../inventory/model';
+import { isWishlistKit, type Model, type ModelStatus } from '../inventory/model';
 import type { SavedSearch } from '../inventory/savedSearch';
 import { memoizeByReference } from '../memoizeByReference';
 import { compactText, splitWords } from '../paintText/normalize';
@@ -15,23 +21,41 @@ export const EMPTY_MODEL_FILTER: ModelFilter = {
   statuses: [],
   shopId: null,
   isReadyOnly: false,
+  isWishlistOnly: false,
 };
 
-interface ModelSearchContext {
-  stash: StashIndex;
+interface FieldContext {
   statusLabels: Record<ModelStatus, string>;
   shopsById: Record<string, Shop>;
 }
 
-const SCALE_TERM = /\b1[/:](\d+)/;
+interface ModelSearchContext extends FieldContext {
+  stash: StashIndex;
+  /** The result of indexContent. */
+  contentByModelId: Record<string, string>;
+}
 
-export function getSavedFilter({ id, name, ...filter }: SavedSearch): ModelFilter {
-  return filter;
+interface SearchEntry {
+  model: Model;
+  text: string;
+}
+
+const SCALE_TERM = /\b1[/:](\d+)/;
+const SPACED_CODE_PREFIX = /\b([a-z]{1,4})\s+(?=\d)/gi;
+
+export function getSavedFilter({
+  query,
+  statuses,
+  shopId,
+  isReadyOnly,
+  isWishlistOnly = false,
+}: SavedSearch): ModelFilter {
+  return { query, statuses, shopId, isReadyOnly, isWishlistOnly };
 }
 
 const getLabelWords = memoize(splitWords);
 const getShopText = memoizeByReference((shop: Shop) => compactText(shop.name));
-const getSearchEntry = memoizeByReference((model: Model) => {
+const getSearchEntry = memoizeByReference((model: Model): SearchEntry => {
   const { scaleDenominator, name, maker, kitNumber, purchaseSource } = model;
   const text = compactText([scaleDenominator, name, maker, kitNumber, purchaseSource].join(' '));
   return { model, text };
@@ -43,44 +67,84 @@ const getSearchEntries = memoizeByReference((models: readonly Model[]) =>
 function isReadyToPaint(model: Model, stash: StashIndex): boolean {
   return (
     isActiveModel(model) &&
+    !isWishlistKit(model) &&
     model.requirements.length > 0 &&
     !hasMissingPaint(model.requirements, stash)
   );
 }
 
+/** Returns the terms of each interpretation of query: `xf 1` is two terms or one paint code. */
+function parseTermLists(query: string): string[][] {
+  const text = query.replace(SCALE_TERM, '');
+  return uniq([text, text.replace(SPACED_CODE_PREFIX, '$1')]).map(variant =>
+    variant.split(/\s+/).map(compactText).filter(Boolean),
+  );
+}
+
+/** The result tests the name, maker, kit number, scale, status, source and shop. */
+function createFieldMatcher(
+  term: string,
+  { statusLabels, shopsById }: FieldContext,
+): (entry: SearchEntry) => boolean {
+  const matchesStatus = mapValues(statusLabels, label =>
+    getLabelWords(label).some(word => word.startsWith(term)),
+  );
+  return ({ model, text }) =>
+    matchesStatus[model.status] ||
+    text.includes(term) ||
+    (model.shop !== null && getShopText(shopsById[model.shop.id] ?? model.shop).includes(term));
+}
+
+/** The models that match by their fields alone come first. */
 function findModelsWithTerms(
   models: readonly Model[],
   terms: readonly string[],
-  { statusLabels, shopsById }: ModelSearchContext,
+  context: ModelSearchContext,
 ): readonly Model[] {
   if (terms.length === 0) return models;
-  let entries = getSearchEntries(models);
+  let fieldMatches = getSearchEntries(models);
+  let contentMatches: SearchEntry[] = [];
   for (const term of terms) {
-    const matchesStatus = mapValues(statusLabels, label =>
-      getLabelWords(label).some(word => word.startsWith(term)),
-    );
-    entries = entries.filter(
-      ({ model, text }) =>
-        matchesStatus[model.status] ||
-        text.includes(term) ||
-        (model.shop !== null && getShopText(shopsById[model.shop.id] ?? model.shop).includes(term)),
-    );
+    const matchesFields = createFieldMatcher(term, context);
+    const pattern = getContentPattern(term);
+    const matchesContent = ({ model }: SearchEntry): boolean =>
+      context.contentByModelId[model.id]?.includes(pattern) === true;
+    const [remainingMatches, otherEntries] = partition(fieldMatches, matchesFields);
+    fieldMatches = remainingMatches;
+    contentMatches = otherEntries
+      .filter(matchesContent)
+      .concat(contentMatches.filter(entry => matchesFields(entry) || matchesContent(entry)));
   }
-  return entries.map(entry => entry.model);
+  return fieldMatches.concat(contentMatches).map(entry => entry.model);
 }
 
-/** Each term of the query must match the name, maker, kit number, scale, status or shop. */
+/** Each term of the query must match a field or the content of a model. */
 export function filterModels(
   models: readonly Model[],
-  { query, statuses, shopId, isReadyOnly }: ModelFilter,
+  { query, statuses, shopId, isReadyOnly, isWishlistOnly }: ModelFilter,
   context: ModelSearchContext,
 ): readonly Model[] {
   const scaleText = SCALE_TERM.exec(query)?.[1];
-  const terms = query.replace(SCALE_TERM, '').split(/\s+/).map(compactText).filter(Boolean);
-
-  let matches = findModelsWithTerms(models, terms, context);
+  let matches = parseTermLists(query)
+    .map(terms => findModelsWithTerms(models, terms, context))
+    .reduce((first, second) => union(first, second));
   if (statuses.length > 0) matches = matches.filter(model => statuses.includes(model.status));
+  if (isWishlistOnly) matches = matches.filter(isWishlistKit);
   if (shopId !== null) matches = matches.filter(model => model.shop?.id === shopId);
   if (scaleText) matches = matches.filter(model => model.scaleDenominator === Number(scaleText));
   return isReadyOnly ? matches.filter(model => isReadyToPaint(model, context.stash)) : matches;
+}
+
+/** Explains a result of filterModels. Returns undefined if the model's fields match every term. */
+export function findMatchingLine(
+  model: Model,
+  query: string,
+  context: FieldContext & ContentSource,
+): ContentLine | undefined {
+  const entry = getSearchEntry(model);
+  const contentTermLists = parseTermLists(query).map(terms =>
+    terms.filter(term => !createFieldMatcher(term, context)(entry)),
+  );
+  if (contentTermLists.some(terms => terms.length === 0)) return undefined;
+  return findContentLine(model, contentTermLists.flat(), context);
 }

@@ -18,6 +18,11 @@ export const models = {
     clearFilters: 'Suche und Filter leeren',
     showDisposed_one: '{{count, number}} abgegebenes Modell anzeigen',
     showDisposed_other: '{{count, number}} abgegebene Modelle anzeigen',
+    modelCount_one: '{{count, number}} Modell',
+    modelCount_other: '{{count, number}} Modelle',
+    ownedPaints: 'Farben im Bestand: {{ownedCount, number}} von {{totalCount, number}}',
+    showCompact: 'Kompakte Ansicht',
+    showCards: 'Kartenansicht',
   },
   filter: {
     title: 'Filtern und sortieren',
@@ -68,6 +73,7 @@ export const models = {
     scale: 'Gib eine ganze Zahl von 1 bis 10.000 ein.',
     price: 'Gib einen Betrag ein, z. B. 24,50.',
     currency: 'Gib drei Buchstaben ein, z. B. EUR.',
+    finishDate: 'Das Modell kann nicht vor dem Baubeginn fertig sein.',
   },
   editor: {
     newTitle: 'Neues Modell',
@@ -102,6 +108,7 @@ export const models = {
       'Es bleibt samt Tagebuch, Fotos und Dateien 30 Tage in den Einstellungen unter „Zuletzt gelöscht“. Dein Bestand bleibt unverändert.',
     deleted: '{{name}} gelöscht',
     notFoundTitle: 'Dieses Modell wurde gelöscht',
+    statusChanged: 'Status auf „{{status}}“ geändert',
   },
   addToModel: {
     title: 'Zu einem Modell hinzufügen',
@@ -112,4 +119,12 @@ export const models = {
     neededFor: 'Benötigt für',
     usedOn: 'Verwendet für',
   },
+  wishlist: {
+    title: 'Wunschliste',
+    switch: 'Auf meiner Wunschliste',
+    description: 'Diesen Bausatz habe ich noch nicht',
+    count: '{{kitCount, number}} auf der Wunschliste',
+  },
+  buildCount_one: '{{count, number}} Modell',
+  buildCount_other: '{{count, number}} Modelle',
 };

@@ -26,6 +26,7 @@ import { storage } from './storage';
 import { subscription } from './subscription';
 import { sync } from './sync';
 import { tabs } from './tabs';
+import { yearSummary } from './yearSummary';
 
 export const en = {
   attachments,
@@ -56,4 +57,5 @@ export const en = {
   subscription,
   sync,
   tabs,
+  yearSummary,
 };

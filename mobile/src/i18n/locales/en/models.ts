@@ -17,6 +17,11 @@ export const models = {
     clearFilters: 'Clear search and filters',
     showDisposed_one: 'Show {{count, number}} disposed model',
     showDisposed_other: 'Show {{count, number}} disposed models',
+    modelCount_one: '{{count, number}} model',
+    modelCount_other: '{{count, number}} models',
+    ownedPaints: 'Paints owned: {{ownedCount, number}} of {{totalCount, number}}',
+    showCompact: 'Compact view',
+    showCards: 'Card view',
   },
   filter: {
     title: 'Filter and sort',
@@ -67,6 +72,7 @@ export const models = {
     scale: 'Enter a whole number from 1 to 10,000.',
     price: 'Enter an amount, such as 24.50.',
     currency: 'Enter three letters, such as EUR.',
+    finishDate: 'The finish date can’t be before the start date.',
   },
   editor: {
     newTitle: 'New model',
@@ -95,6 +101,7 @@ export const models = {
       'It moves to Recently deleted in Settings for 30 days, with its diary, photos and files. Your stash stays as it is.',
     deleted: '{{name}} deleted',
     notFoundTitle: 'This model was deleted',
+    statusChanged: 'Status changed to {{status}}',
   },
   addToModel: {
     title: 'Add to a model',
@@ -105,4 +112,12 @@ export const models = {
     neededFor: 'Needed for',
     usedOn: 'Used on',
   },
+  wishlist: {
+    title: 'Wishlist',
+    switch: 'On my wishlist',
+    description: 'I don’t own this kit yet',
+    count: '{{kitCount, number}} on the wishlist',
+  },
+  buildCount_one: '{{count, number}} build',
+  buildCount_other: '{{count, number}} builds',
 };

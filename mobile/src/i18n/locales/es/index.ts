@@ -26,6 +26,7 @@ import { storage } from './storage';
 import { subscription } from './subscription';
 import { sync } from './sync';
 import { tabs } from './tabs';
+import { yearSummary } from './yearSummary';
 import type { Translation } from '../../Translation';
 
 export const es: Translation<'one' | 'many' | 'other'> = {
@@ -57,4 +58,5 @@ export const es: Translation<'one' | 'many' | 'other'> = {
   subscription,
   sync,
   tabs,
+  yearSummary,
 };

@@ -18,6 +18,12 @@ export const models = {
     showDisposed_one: 'Ver {{count, number}} maqueta retirada',
     showDisposed_many: 'Ver {{count, number}} de maquetas retiradas',
     showDisposed_other: 'Ver {{count, number}} maquetas retiradas',
+    modelCount_one: '{{count, number}} maqueta',
+    modelCount_many: '{{count, number}} maquetas',
+    modelCount_other: '{{count, number}} maquetas',
+    ownedPaints: 'Pinturas que tienes: {{ownedCount, number}} de {{totalCount, number}}',
+    showCompact: 'Vista compacta',
+    showCards: 'Vista de tarjetas',
   },
   filter: {
     title: 'Filtrar y ordenar',
@@ -68,6 +74,7 @@ export const models = {
     scale: 'Escribe un número entero de 1 a 10 000.',
     price: 'Escribe un importe, como 24,50.',
     currency: 'Escribe tres letras, como EUR.',
+    finishDate: 'La fecha de fin no puede ser anterior a la de inicio.',
   },
   editor: {
     newTitle: 'Nueva maqueta',
@@ -103,6 +110,7 @@ export const models = {
       'Se queda 30 días en Ajustes › Eliminado recientemente, con su diario, sus fotos y sus archivos. Tu inventario no cambia.',
     deleted: 'Se eliminó {{name}}',
     notFoundTitle: 'Esta maqueta se ha eliminado',
+    statusChanged: 'Estado cambiado a «{{status}}»',
   },
   addToModel: {
     title: 'Añadir a una maqueta',
@@ -113,4 +121,13 @@ export const models = {
     neededFor: 'Necesaria para',
     usedOn: 'Usada en',
   },
+  wishlist: {
+    title: 'Lista de deseos',
+    switch: 'En mi lista de deseos',
+    description: 'Aún no tengo este kit',
+    count: '{{kitCount, number}} en la lista de deseos',
+  },
+  buildCount_one: '{{count, number}} montaje',
+  buildCount_many: '{{count, number}} montajes',
+  buildCount_other: '{{count, number}} montajes',
 };

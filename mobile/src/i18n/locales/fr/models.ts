@@ -18,6 +18,12 @@ export const models = {
     showDisposed_one: 'Afficher {{count, number}} maquette cédée',
     showDisposed_many: 'Afficher {{count, number}} de maquettes cédées',
     showDisposed_other: 'Afficher {{count, number}} maquettes cédées',
+    modelCount_one: '{{count, number}} maquette',
+    modelCount_many: '{{count, number}} maquettes',
+    modelCount_other: '{{count, number}} maquettes',
+    ownedPaints: 'Peintures en stock : {{ownedCount, number}} sur {{totalCount, number}}',
+    showCompact: 'Vue compacte',
+    showCards: 'Vue en cartes',
   },
   filter: {
     title: 'Filtrer et trier',
@@ -68,6 +74,7 @@ export const models = {
     scale: 'Saisissez un nombre entier de 1 à 10 000.',
     price: 'Saisissez un montant, par exemple 24,50.',
     currency: 'Saisissez trois lettres, par exemple EUR.',
+    finishDate: 'La date de fin ne peut pas précéder la date de début.',
   },
   editor: {
     newTitle: 'Nouvelle maquette',
@@ -104,6 +111,7 @@ export const models = {
       'Elle reste 30 jours dans Réglages › Supprimés récemment, avec son journal, ses photos et ses fichiers. Votre stock ne change pas.',
     deleted: '« {{name}} » supprimée',
     notFoundTitle: 'Cette maquette a été supprimée',
+    statusChanged: 'Statut passé à « {{status}} »',
   },
   addToModel: {
     title: 'Ajouter à une maquette',
@@ -114,4 +122,13 @@ export const models = {
     neededFor: 'Nécessaire pour',
     usedOn: 'Utilisée sur',
   },
+  wishlist: {
+    title: 'Liste d’envies',
+    switch: 'Dans ma liste d’envies',
+    description: 'Je n’ai pas encore ce kit',
+    count: '{{kitCount, number}} dans la liste d’envies',
+  },
+  buildCount_one: '{{count, number}} montage',
+  buildCount_many: '{{count, number}} montages',
+  buildCount_other: '{{count, number}} montages',
 };

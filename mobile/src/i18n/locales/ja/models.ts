@@ -16,6 +16,10 @@ export const models = {
     noMatchMessage: '別の言葉にするか、条件を減らしてください。',
     clearFilters: '検索と絞り込みを解除',
     showDisposed_other: '処分済みの模型{{count, number}}件を表示',
+    modelCount_other: '模型{{count, number}}件',
+    ownedPaints: '手持ちの塗料：{{totalCount, number}}色中{{ownedCount, number}}色',
+    showCompact: 'コンパクト表示',
+    showCards: 'カード表示',
   },
   filter: {
     title: '絞り込みと並べ替え',
@@ -66,6 +70,7 @@ export const models = {
     scale: '1〜10,000の整数を入力してください。',
     price: '2400のように、金額を入力してください。',
     currency: 'JPYのように、英字3文字で入力してください。',
+    finishDate: '完成日は製作開始日以降にしてください。',
   },
   editor: {
     newTitle: '新しい模型',
@@ -98,6 +103,7 @@ export const models = {
       '日記、写真、ファイルと一緒に、設定の「最近削除した項目」に30日間残ります。手持ちの塗料は変わりません。',
     deleted: '「{{name}}」を削除しました',
     notFoundTitle: 'この模型は削除されました',
+    statusChanged: '状態を「{{status}}」に変更しました',
   },
   addToModel: {
     title: '模型に追加',
@@ -108,4 +114,11 @@ export const models = {
     neededFor: 'この塗料が必要な模型',
     usedOn: 'この塗料を使った模型',
   },
+  wishlist: {
+    title: 'ほしい物',
+    switch: 'ほしい物リストに入れる',
+    description: 'まだ持っていないキット',
+    count: 'ほしい物{{kitCount, number}}件',
+  },
+  buildCount_other: '{{count, number}}作品',
 };

@@ -12,11 +12,12 @@ import {
   Text,
 } from '../../../components/primitives';
 import { ShopCard } from '../../../components/shop/ShopCard';
-import type { Model } from '../../../domain/inventory/model';
+import { isWishlistKit, type Model } from '../../../domain/inventory/model';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
 import { useFormatters } from '../../../hooks/localization/useFormatters';
 import { useAppNavigation } from '../../../routes/appRoutes';
+import { WishlistSwitch } from '../WishlistSwitch';
 
 interface DetailsProps {
   model: Model;
@@ -24,9 +25,8 @@ interface DetailsProps {
 
 function ModelFacts({ model }: DetailsProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatters();
-  const { scaleDenominator, purchaseDate, price, currency } = model;
-  const amount = price === null ? null : formatNumber(price, Number.isInteger(price) ? 0 : 2);
+  const { formatDate, formatPrice } = useFormatters();
+  const { scaleDenominator, purchaseDate, price, currency, startDate, finishDate } = model;
   const facts: [label: string, value: string | null][] = [
     [t('models.fields.maker'), model.maker],
     [t('models.fields.kitNumber'), model.kitNumber],
@@ -36,7 +36,9 @@ function ModelFacts({ model }: DetailsProps): ReactNode {
     ],
     [t('models.fields.purchaseSource'), model.purchaseSource],
     [t('models.fields.purchaseDate'), purchaseDate && formatDate(purchaseDate)],
-    [t('models.fields.price'), amount && currency ? `${amount} ${currency}` : amount],
+    [t('models.fields.price'), price === null ? null : formatPrice(price, currency)],
+    [t('models.fields.startDate'), startDate ? formatDate(startDate) : null],
+    [t('models.fields.finishDate'), finishDate ? formatDate(finishDate) : null],
     [t('models.detail.added'), formatDate(model.createdAt)],
   ];
   return (
@@ -44,6 +46,25 @@ function ModelFacts({ model }: DetailsProps): ReactNode {
       {facts.map(
         ([label, value]) => value !== null && <ListRow key={label} label={label} value={value} />,
       )}
+    </RowGroup>
+  );
+}
+
+function WishlistCard({ model }: DetailsProps): ReactNode {
+  const dispatchEdit = useDispatchEdit();
+  return (
+    <RowGroup>
+      <WishlistSwitch
+        value={isWishlistKit(model)}
+        onChange={isOnWishlist =>
+          dispatchEdit({
+            type: 'updateModel',
+            modelId: model.id,
+            changes: { isOnWishlist },
+            previous: { isOnWishlist: !isOnWishlist },
+          })
+        }
+      />
     </RowGroup>
   );
 }
@@ -96,6 +117,7 @@ export function DetailsTab({ model }: DetailsProps): ReactNode {
 
   return (
     <>
+      {model.status === 'planned' && <WishlistCard model={model} />}
       {model.shop && <ShopCard shop={model.shop} />}
       <ModelFacts model={model} />
       <Section

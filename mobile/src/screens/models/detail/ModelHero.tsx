@@ -8,18 +8,21 @@ import { ModelStatusBadge } from '../../../components/model/ModelStatusBadge';
 import { PaletteStrip } from '../../../components/paint/PaletteStrip';
 import {
   AccessoryLayout,
-  OptionSheet,
   readableWidthStyle,
   Text,
   Touchable,
   useIsWideLayout,
 } from '../../../components/primitives';
-import { type Model, MODEL_STATUSES } from '../../../domain/inventory/model';
+import { findFieldChanges } from '../../../domain/inventory/fieldChanges';
+import { ABSENT_MODEL_FIELDS, type Model, type ModelStatus } from '../../../domain/inventory/model';
 import { getPaintsInUse, getReadiness } from '../../../domain/models/readiness';
 import type { StashIndex } from '../../../domain/models/stashIndex';
+import { changeStatus } from '../../../domain/models/statusChange';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
+import { useToday } from '../../../hooks/device/useToday';
 import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
 import { radii, sizes, spacing } from '../../../theme/tokens.generated';
+import { StatusSheet } from '../StatusSheet';
 
 interface ModelHeroProps {
   model: Model;
@@ -31,6 +34,7 @@ export function ModelHero({ model, stash }: ModelHeroProps): ReactNode {
   const dispatchEdit = useDispatchEdit();
   const isWide = useIsWideLayout();
   const guardEdit = useEditGuard();
+  const today = useToday();
   const [isChoosingStatus, setIsChoosingStatus] = useState(false);
   const paints = getPaintsInUse(getReadiness(model.requirements, stash));
   const kitText = formatKit(model);
@@ -42,9 +46,21 @@ export function ModelHero({ model, stash }: ModelHeroProps): ReactNode {
       onPress={guardEdit(() => setIsChoosingStatus(true))}
       style={styles.status}
     >
-      <ModelStatusBadge status={model.status} />
+      <ModelStatusBadge model={model} />
     </Touchable>
   );
+
+  function selectStatus(status: ModelStatus): void {
+    const fieldChanges = findFieldChanges(
+      { ...ABSENT_MODEL_FIELDS, ...model },
+      changeStatus(model, status, today),
+    );
+    if (!fieldChanges) return;
+    void dispatchEdit(
+      { type: 'updateModel', modelId: model.id, ...fieldChanges },
+      { undoMessage: t('models.detail.statusChanged', { status: t(`models.status.${status}`) }) },
+    );
+  }
 
   return (
     <View style={[readableWidthStyle, styles.hero]}>
@@ -75,19 +91,10 @@ export function ModelHero({ model, stash }: ModelHeroProps): ReactNode {
           )}
         </AccessoryLayout>
       </View>
-      <OptionSheet
+      <StatusSheet
         isVisible={isChoosingStatus}
-        title={t('models.fields.status')}
-        options={MODEL_STATUSES.map(value => ({ value, label: t(`models.status.${value}`) }))}
-        value={model.status}
-        onChange={status =>
-          dispatchEdit({
-            type: 'updateModel',
-            modelId: model.id,
-            changes: { status },
-            previous: { status: model.status },
-          })
-        }
+        status={model.status}
+        onChange={selectStatus}
         onClose={() => setIsChoosingStatus(false)}
       />
     </View>

@@ -1,12 +1,12 @@
 import Copy from 'lucide-react-native/icons/copy';
-import { memo, type ReactNode, useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { memo, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type ModelFormProps, ModelTextField } from './ModelTextField';
+import { StatusFields } from './StatusFields';
 import { FieldRow } from '../../../components/form/FieldRow';
-import { Card, InlineMessage, OptionSheet, SelectField } from '../../../components/primitives';
-import { MODEL_STATUSES } from '../../../domain/inventory/model';
+import { Card, InlineMessage } from '../../../components/primitives';
 import { findDuplicateKits } from '../../../domain/models/findDuplicateKits';
 import { useModels } from '../../../hooks/models/useModels';
 
@@ -28,29 +28,6 @@ function DuplicateKitNotice({ control, modelId }: KitFieldsProps): ReactNode {
         name: duplicates[0].name,
       })}
     />
-  );
-}
-
-function StatusField({ control }: ModelFormProps): ReactNode {
-  const { t } = useTranslation();
-  const { value: status, onChange: setStatus } = useController({ control, name: 'status' }).field;
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  return (
-    <>
-      <SelectField
-        label={t('models.fields.status')}
-        value={t(`models.status.${status}`)}
-        onPress={() => setIsSheetVisible(true)}
-      />
-      <OptionSheet
-        isVisible={isSheetVisible}
-        title={t('models.fields.status')}
-        options={MODEL_STATUSES.map(value => ({ value, label: t(`models.status.${value}`) }))}
-        value={status}
-        onChange={setStatus}
-        onClose={() => setIsSheetVisible(false)}
-      />
-    </>
   );
 }
 
@@ -81,7 +58,7 @@ export const KitFields = memo(function KitFields({ control, modelId }: KitFields
         />
       </FieldRow>
       <DuplicateKitNotice control={control} modelId={modelId} />
-      <StatusField control={control} />
+      <StatusFields control={control} />
     </Card>
   );
 });

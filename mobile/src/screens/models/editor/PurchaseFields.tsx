@@ -9,11 +9,13 @@ import { Card, Section, SelectField } from '../../../components/primitives';
 import { ShopCard } from '../../../components/shop/ShopCard';
 import { ShopPickerSheet } from '../../../components/shop/ShopPickerSheet';
 import type { Shop } from '../../../domain/shops/shop';
+import { useShopStore } from '../../../store/services';
 
 export const PurchaseFields = memo(function PurchaseFields({ control }: ModelFormProps): ReactNode {
   const { t } = useTranslation();
   const { value: shop, onChange: setShop } = useController({ control, name: 'shop' }).field;
   const { value: date, onChange: setDate } = useController({ control, name: 'purchaseDate' }).field;
+  const listedShop = useShopStore(state => shop && state.shopsById[shop.id]);
   const [isPickingShop, setIsPickingShop] = useState(false);
 
   function selectShop(selectedShop: Shop): void {
@@ -32,7 +34,7 @@ export const PurchaseFields = memo(function PurchaseFields({ control }: ModelFor
       <Card>
         <SelectField
           label={t('models.fields.shop')}
-          value={shop?.name}
+          value={(listedShop ?? shop)?.name}
           placeholder={t('shops.picker.title')}
           onPress={() => setIsPickingShop(true)}
         />

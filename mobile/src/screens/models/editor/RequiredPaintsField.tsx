@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ModelFormProps } from './ModelTextField';
@@ -15,9 +15,10 @@ export const RequiredPaintsField = memo(function RequiredPaintsField({
   const { t } = useTranslation();
   const stash = useStashIndex();
   const { value: requirements, onChange } = useController({ control, name: 'requirements' }).field;
+  const isDisposed = useWatch({ control, name: 'status' }) === 'disposed';
   return (
     <Section title={t('requiredPaints.title')}>
-      <MissingPaintsBanner requirements={requirements} stash={stash} />
+      {!isDisposed && <MissingPaintsBanner requirements={requirements} stash={stash} />}
       <RequirementList requirements={requirements} stash={stash} onChange={onChange} />
       <AddPaintsButton requirements={requirements} onChange={onChange} />
     </Section>

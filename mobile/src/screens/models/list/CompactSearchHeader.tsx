@@ -13,7 +13,7 @@ import { SyncIndicator } from '../../../components/sync/SyncIndicator';
 import { EMPTY_MODEL_FILTER } from '../../../domain/models/modelSearch';
 
 interface CompactSearchHeaderProps extends SavedSearchListProps {
-  addButton: ReactNode;
+  actions: ReactNode;
 }
 
 /** The phone layout's header, which opens the contents of SearchSidePanel in sheets. */
@@ -21,7 +21,7 @@ export function CompactSearchHeader({
   filter,
   onChange,
   onEditSearch,
-  addButton,
+  actions,
 }: CompactSearchHeaderProps): ReactNode {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'filter' | 'savedSearches' | null>(null);
@@ -40,7 +40,7 @@ export function CompactSearchHeader({
               label={t('models.savedSearches.title')}
               onPress={() => setOpenSheet('savedSearches')}
             />
-            {addButton}
+            {actions}
           </>
         }
       >

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MatchingLine } from './MatchingLine';
 import { ModelCover } from '../../../components/attachments/ModelCover';
 import { formatKit } from '../../../components/model/formatKit';
 import { formatReadiness } from '../../../components/model/formatReadiness';
@@ -9,6 +10,7 @@ import { ModelStatusBadge } from '../../../components/model/ModelStatusBadge';
 import { PaletteStrip } from '../../../components/paint/PaletteStrip';
 import { AccessoryLayout, Card, ProgressBar, Text } from '../../../components/primitives';
 import type { Model } from '../../../domain/inventory/model';
+import type { ContentLine } from '../../../domain/models/modelContent';
 import {
   getPaintsInUse,
   getReadiness,
@@ -19,9 +21,10 @@ import type { StashIndex } from '../../../domain/models/stashIndex';
 import { useAppNavigation } from '../../../routes/appRoutes';
 import { radii, spacing } from '../../../theme/tokens.generated';
 
-interface ModelCardProps {
+export interface ModelCardProps {
   model: Model;
   stash: StashIndex;
+  matchingLine: ContentLine | undefined;
 }
 
 function ReadinessBar(readiness: Readiness): ReactNode {
@@ -29,25 +32,27 @@ function ReadinessBar(readiness: Readiness): ReactNode {
   const { t } = useTranslation();
   const missingCount = missingComponents.length;
   const counts = { ownedCount: components.length - missingCount, totalCount: components.length };
+  const label = t('models.list.ownedPaints', counts);
   return (
-    <View style={styles.row}>
-      <ProgressBar
-        label={t('requiredPaints.ownedShare', counts)}
-        fraction={counts.ownedCount / counts.totalCount}
-        style={styles.fill}
-      />
-      <Text
-        variant="metadata"
-        color={missingCount > 0 ? 'warningText' : 'successText'}
-        style={styles.readinessText}
-      >
-        {formatReadiness(readiness, t)}
-      </Text>
+    <View style={styles.readiness}>
+      <View style={styles.readinessLabels}>
+        <Text variant="metadata" color="tertiaryText">
+          {label}
+        </Text>
+        <Text variant="metadata" color={missingCount > 0 ? 'warningText' : 'successText'}>
+          {formatReadiness(readiness, t)}
+        </Text>
+      </View>
+      <ProgressBar label={label} fraction={counts.ownedCount / counts.totalCount} />
     </View>
   );
 }
 
-export const ModelCard = memo(function ModelCard({ model, stash }: ModelCardProps): ReactNode {
+export const ModelCard = memo(function ModelCard({
+  model,
+  stash,
+  matchingLine,
+}: ModelCardProps): ReactNode {
   const navigation = useAppNavigation();
   const readiness = getReadiness(model.requirements, stash);
   const paints = getPaintsInUse(readiness);
@@ -64,7 +69,7 @@ export const ModelCard = memo(function ModelCard({ model, stash }: ModelCardProp
         }
       />
       <View style={styles.row}>
-        <AccessoryLayout accessory={<ModelStatusBadge status={model.status} />}>
+        <AccessoryLayout accessory={<ModelStatusBadge model={model} />}>
           <Text variant="button" numberOfLines={2}>
             {model.name}
           </Text>
@@ -73,6 +78,7 @@ export const ModelCard = memo(function ModelCard({ model, stash }: ModelCardProp
               {kitText}
             </Text>
           )}
+          {matchingLine && <MatchingLine line={matchingLine} />}
         </AccessoryLayout>
       </View>
       {isActiveModel(model) && readiness.components.length > 0 && <ReadinessBar {...readiness} />}
@@ -90,6 +96,11 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  fill: { flex: 1 },
-  readinessText: { maxWidth: '70%' },
+  readiness: { gap: 6, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+  readinessLabels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

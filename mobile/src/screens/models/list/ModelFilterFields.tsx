@@ -1,13 +1,12 @@
-import { sortBy, uniqBy, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useShopOptions } from './useShopOptions';
 import { ChipField } from '../../../components/form/ChipField';
 import { Chip, ChoiceChips } from '../../../components/primitives';
 import { MODEL_STATUSES } from '../../../domain/inventory/model';
 import type { ModelFilter } from '../../../domain/models/modelSearch';
-import { useModels } from '../../../hooks/models/useModels';
-import { useShopStore } from '../../../store/services';
 
 export interface ModelFilterProps {
   filter: ModelFilter;
@@ -17,15 +16,7 @@ export interface ModelFilterProps {
 /** The status and shop criteria of a search. */
 export function ModelFilterFields({ filter, onChange }: ModelFilterProps): ReactNode {
   const { t } = useTranslation();
-  const shopsById = useShopStore(state => state.shopsById);
-  const usedShops = uniqBy(
-    useModels().flatMap(model => model.shop ?? []),
-    shop => shop.id,
-  );
-  const shopOptions = usedShops.map(({ id, name }) => ({
-    value: id,
-    label: shopsById[id]?.name ?? name,
-  }));
+  const shopOptions = useShopOptions();
 
   return (
     <>
@@ -43,14 +34,16 @@ export function ModelFilterFields({ filter, onChange }: ModelFilterProps): React
           isSelected={filter.isReadyOnly}
           onPress={() => onChange({ ...filter, isReadyOnly: !filter.isReadyOnly })}
         />
+        <Chip
+          label={t('models.wishlist.title')}
+          isSelected={filter.isWishlistOnly === true}
+          onPress={() => onChange({ ...filter, isWishlistOnly: !filter.isWishlistOnly })}
+        />
       </ChipField>
       {(shopOptions.length > 0 || filter.shopId !== null) && (
         <ChipField label={t('models.fields.shop')}>
           <ChoiceChips
-            options={[
-              { value: null, label: t('models.filter.anyShop') },
-              ...sortBy(shopOptions, ['label']),
-            ]}
+            options={[{ value: null, label: t('models.filter.anyShop') }, ...shopOptions]}
             value={filter.shopId}
             onChange={shopId => onChange({ ...filter, shopId })}
           />

@@ -1,12 +1,21 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ModelCard } from './ModelCard';
+import { ModelListHeader } from './ModelListHeader';
+import { ModelRow } from './ModelRow';
 import { useModelResults } from './useModelResults';
-import { Button, EmptyState, RefreshControl } from '../../../components/primitives';
+import {
+  Button,
+  CardSegment,
+  EmptyState,
+  RefreshControl,
+  SkeletonRows,
+} from '../../../components/primitives';
 import { CollectionEmptyState } from '../../../components/sync/CollectionEmptyState';
+import type { Model } from '../../../domain/inventory/model';
 import type { ModelFilter } from '../../../domain/models/modelSearch';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
@@ -24,7 +33,7 @@ interface EmptyModelListProps {
 
 interface ModelListProps extends EmptyModelListProps {
   filter: ModelFilter;
-  columnCount: number;
+  cardColumnCount: number;
 }
 
 const CELL_PADDING = spacing.md / 2;
@@ -57,12 +66,32 @@ function EmptyModelList({ onAddModel, onClearFilter }: EmptyModelListProps): Rea
   );
 }
 
-export function ModelList({ filter, columnCount, ...emptyListProps }: ModelListProps): ReactNode {
+export function ModelList({
+  filter,
+  cardColumnCount,
+  ...emptyListProps
+}: ModelListProps): ReactNode {
   const { t } = useTranslation();
   const stash = useStashIndex();
-  const { models, hiddenCount } = useModelResults(filter, stash);
-  const [, updateView] = useModelView();
+  const { models, hiddenCount, isIncomplete, getMatchingLine } = useModelResults(filter, stash);
+  const [{ isCompact }, updateView] = useModelView();
   const { syncInventory } = useAccountServices().sync;
+  const columnCount = isCompact ? 1 : cardColumnCount;
+
+  function renderModel(model: Model, index: number): ReactElement {
+    const props = { model, stash, matchingLine: getMatchingLine(model) };
+    return isCompact ? (
+      <View style={styles.row}>
+        <CardSegment isFirst={index === 0} isLast={index === models.length - 1}>
+          <ModelRow {...props} />
+        </CardSegment>
+      </View>
+    ) : (
+      <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+        <ModelCard {...props} />
+      </View>
+    );
+  }
 
   return (
     <FlatList
@@ -70,13 +99,9 @@ export function ModelList({ filter, columnCount, ...emptyListProps }: ModelListP
       key={columnCount}
       numColumns={columnCount}
       data={models}
-      extraData={stash}
-      renderItem={({ item }) => (
-        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-          <ModelCard model={item} stash={stash} />
-        </View>
-      )}
-      ListEmptyComponent={<EmptyModelList {...emptyListProps} />}
+      renderItem={({ item, index }) => renderModel(item, index)}
+      ListHeaderComponent={<ModelListHeader models={models} />}
+      ListEmptyComponent={isIncomplete ? <SkeletonRows /> : <EmptyModelList {...emptyListProps} />}
       ListFooterComponent={
         hiddenCount > 0 ? (
           <Button
@@ -99,5 +124,6 @@ export function ModelList({ filter, columnCount, ...emptyListProps }: ModelListP
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: spacing.lg - CELL_PADDING },
   cell: { padding: CELL_PADDING },
+  row: { paddingHorizontal: CELL_PADDING },
   footer: { marginTop: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import { isEqual } from 'es-toolkit';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,8 +27,15 @@ export function ModelsScreen({ navigation }: ScreenProps<'Models'>): ReactNode {
   const [editedSearch, setEditedSearch] = useState<SavedSearch | null>(null);
 
   const addModel = guardEdit(() => navigation.navigate('ModelEditor', {}));
-  const addButton = (
-    <IconButton icon={Plus} label={t('models.editor.newTitle')} onPress={addModel} />
+  const actions = (
+    <>
+      <IconButton
+        icon={ChartColumn}
+        label={t('yearSummary.title')}
+        onPress={() => navigation.navigate('YearSummary')}
+      />
+      <IconButton icon={Plus} label={t('models.editor.newTitle')} onPress={addModel} />
+    </>
   );
   const searchProps = { filter, onChange: setFilter, onEditSearch: guardEdit(setEditedSearch) };
 
@@ -40,18 +48,18 @@ export function ModelsScreen({ navigation }: ScreenProps<'Models'>): ReactNode {
           actions={
             <>
               <SyncIndicator />
-              {addButton}
+              {actions}
             </>
           }
         />
       ) : (
-        <CompactSearchHeader {...searchProps} addButton={addButton} />
+        <CompactSearchHeader {...searchProps} actions={actions} />
       )}
       <View style={styles.columns}>
         {isWide && <SearchSidePanel {...searchProps} />}
         <ModelList
           filter={filter}
-          columnCount={Math.max(1, Math.floor((width - SIDE_PANEL_WIDTH) / MIN_CARD_WIDTH))}
+          cardColumnCount={Math.max(1, Math.floor((width - SIDE_PANEL_WIDTH) / MIN_CARD_WIDTH))}
           onAddModel={addModel}
           onClearFilter={
             isEqual(filter, EMPTY_MODEL_FILTER) ? undefined : () => setFilter(EMPTY_MODEL_FILTER)

@@ -2,18 +2,39 @@ import { useCallback, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Model } from '../../../domain/inventory/model';
-import { filterModels, type ModelFilter } from '../../../domain/models/modelSearch';
+import { getDiaryEntries } from '../../../domain/inventory/selectors';
+import {
+  type ContentLine,
+  type ContentSource,
+  indexContent,
+} from '../../../domain/models/modelContent';
+import {
+  filterModels,
+  findMatchingLine,
+  type ModelFilter,
+} from '../../../domain/models/modelSearch';
 import { countMissingPaints, sortModels } from '../../../domain/models/sortModels';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { useModels } from '../../../hooks/models/useModels';
 import { useSlicedTask } from '../../../hooks/tasks/useSlicedTask';
-import { useShopStore } from '../../../store/services';
+import { useInventoryStore, useShopStore } from '../../../store/services';
 import { useModelView } from '../../../store/viewStores';
 
 interface ModelResults {
   models: Model[];
   /** The number of matches that the disposed toggle hides. */
   hiddenCount: number;
+  /** True while a query may still gain matches, because the content is not indexed yet. */
+  isIncomplete: boolean;
+  getMatchingLine: (model: Model) => ContentLine | undefined;
+}
+
+function useContentSource({ getPaint }: StashIndex): ContentSource {
+  const diaryEntries = useInventoryStore(state => state.inventory.diaryEntries);
+  return useMemo(
+    () => ({ getPaint, getDiaryEntries: modelId => getDiaryEntries({ diaryEntries }, modelId) }),
+    [getPaint, diaryEntries],
+  );
 }
 
 export function useModelResults(filter: ModelFilter, stash: StashIndex): ModelResults {
@@ -32,12 +53,37 @@ export function useModelResults(filter: ModelFilter, stash: StashIndex): ModelRe
     () => sortModels(allModels, sortOrder, missingCounts),
     [allModels, sortOrder, missingCounts],
   );
+  const source = useContentSource(stash);
+  const contentByModelId = useSlicedTask(
+    useCallback(() => indexContent(allModels, source), [allModels, source]),
+  );
 
   return useMemo(() => {
     const statusLabels = t('models.status', { returnObjects: true });
-    const matches = filterModels(sortedModels, deferredFilter, { stash, statusLabels, shopsById });
+    const context = {
+      ...source,
+      stash,
+      statusLabels,
+      shopsById,
+      contentByModelId: contentByModelId ?? {},
+    };
+    const matches = filterModels(sortedModels, deferredFilter, context);
     const includesDisposed = isDisposedShown || deferredFilter.statuses.includes('disposed');
     const models = matches.filter(model => includesDisposed || model.status !== 'disposed');
-    return { models, hiddenCount: matches.length - models.length };
-  }, [t, sortedModels, deferredFilter, stash, shopsById, isDisposedShown]);
+    return {
+      models,
+      hiddenCount: matches.length - models.length,
+      isIncomplete: deferredFilter.query !== '' && !contentByModelId,
+      getMatchingLine: model => findMatchingLine(model, deferredFilter.query, context),
+    };
+  }, [
+    t,
+    sortedModels,
+    deferredFilter,
+    stash,
+    shopsById,
+    isDisposedShown,
+    source,
+    contentByModelId,
+  ]);
 }

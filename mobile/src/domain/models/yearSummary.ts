@@ -1,0 +1,120 @@
+import { orderBy, range, uniq } from 'es-toolkit';
+
+import { getPaintsInUse, getReadiness, isActiveModel } from './readiness';
+import type { StashIndex } from './stashIndex';
+import type { Paint } from '../catalog/paint';
+import { isWishlistKit, type Model } from '../inventory/model';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
+
+/** A year as YYYY, or null for all time. */
+export type Period = string | null;
+
+export interface FinishedCount {
+  /** A month as YYYY-MM, or a year as YYYY in the summary of all time. */
+  datePrefix: string;
+  count: number;
+}
+
+export interface YearSummary {
+  /** The latest first. */
+  finishedModels: Model[];
+  finishedCounts: FinishedCount[];
+  /** The number of finished models that no period includes, because they have no finishDate. */
+  undatedCount: number;
+  boughtCount: number;
+  /** One total for each currency. */
+  spentAmounts: { amount: number; currency: string | null }[];
+  /** The kits that were owned by the end of the period and are unfinished today. */
+  unbuiltCount: number;
+}
+
+export interface PaintUse {
+  paint: Paint;
+  modelCount: number;
+}
+
+const MONTH_COUNT = 12;
+const CHART_YEAR_COUNT = 8;
+
+export function getYear(date: string): string {
+  return date.slice(0, 4);
+}
+
+function isInPeriod(date: string | null | undefined, period: Period): boolean {
+  return date?.startsWith(period ?? '') === true;
+}
+
+/** The current year and each year with a recorded date, the latest first. */
+export function listYears(models: readonly Model[], today: string): string[] {
+  const dates = new Set([today]);
+  for (const model of models) {
+    if (model.finishDate) dates.add(model.finishDate);
+    if (model.purchaseDate && !isWishlistKit(model)) dates.add(model.purchaseDate);
+    for (const step of model.requirements) if (step.completedDate) dates.add(step.completedDate);
+  }
+  return uniq(Array.from(dates, getYear)).sort().reverse();
+}
+
+function countFinished(finishedModels: Model[], period: Period, today: string): FinishedCount[] {
+  const datePrefixes =
+    period === null
+      ? range(1 - CHART_YEAR_COUNT, 1).map(offset => String(Number(getYear(today)) + offset))
+      : range(1, MONTH_COUNT + 1).map(month => `${period}-${String(month).padStart(2, '0')}`);
+  return datePrefixes.map(datePrefix => ({
+    datePrefix,
+    count: finishedModels.filter(model => model.finishDate?.startsWith(datePrefix)).length,
+  }));
+}
+
+function sumPrices(models: Model[]): YearSummary['spentAmounts'] {
+  const amountByCurrency = new Map<string | null, number>();
+  for (const { price, currency } of models) {
+    if (price) amountByCurrency.set(currency, (amountByCurrency.get(currency) ?? 0) + price);
+  }
+  return Array.from(amountByCurrency, ([currency, amount]) => ({ amount, currency }));
+}
+
+/** A kit without purchaseDate is owned today, but not known to have been owned in a past year. */
+function wasOwnedIn({ purchaseDate }: Model, period: Period, today: string): boolean {
+  return period === null || getYear(purchaseDate ?? today) <= period;
+}
+
+export function summarizeYear(
+  models: readonly Model[],
+  period: Period,
+  today: string,
+): YearSummary {
+  const kits = models.filter(model => !isWishlistKit(model));
+  const finishedModels = kits.filter(model => isInPeriod(model.finishDate, period));
+  const boughtKits = kits.filter(model => isInPeriod(model.purchaseDate, period));
+  return {
+    finishedModels: orderBy(finishedModels, ['finishDate'], ['desc']),
+    finishedCounts: countFinished(finishedModels, period, today),
+    undatedCount: kits.filter(model => model.status === 'finished' && !model.finishDate).length,
+    boughtCount: boughtKits.length,
+    spentAmounts: sumPrices(boughtKits),
+    unbuiltCount: kits.filter(kit => isActiveModel(kit) && wasOwnedIn(kit, period, today)).length,
+  };
+}
+
+/** A step counts on its completedDate, or else on the finishDate of its model. */
+export function* findMostUsedPaints(
+  models: readonly Model[],
+  period: Period,
+  stash: StashIndex,
+  maxResultCount: number,
+): SlicedTask<PaintUse[]> {
+  const useByGroupId = new Map<string, PaintUse>();
+  for (const [index, { requirements, finishDate }] of models.entries()) {
+    const steps = requirements.filter(step => isInPeriod(step.completedDate ?? finishDate, period));
+    if (steps.length === 0) continue;
+    for (const paint of getPaintsInUse(getReadiness(steps, stash))) {
+      const modelCount = (useByGroupId.get(paint.variantGroupId)?.modelCount ?? 0) + 1;
+      useByGroupId.set(paint.variantGroupId, { paint, modelCount });
+    }
+    yield index / models.length;
+  }
+  return Array.from(useByGroupId.values())
+    .sort((first, second) => second.modelCount - first.modelCount)
+    .slice(0, maxResultCount);
+}
