@@ -1,11 +1,17 @@
-import { applyConversion, getOutcome, planConversion } from './conversion';
+import { applyConversion, findConvertedType, getOutcome, planConversion } from './conversion';
 import { buildModel } from '../../../test/buildInventory';
-import { buildPaint } from '../../../test/buildPaint';
+import { buildBrand, buildPaint } from '../../../test/buildPaint';
 import { buildRequirement, buildStashIndex } from '../../../test/buildRequirement';
 import { runToCompletion } from '../scheduling/runToCompletion';
 
 const [tamiya, hataka, vallejo] = ['tamiya', 'hataka', 'vallejo'].map(id =>
-  buildPaint({ id, name: 'Interior', hex: '#708F5C', standards: ['FS 34151'] }),
+  buildPaint({
+    id,
+    brand: buildBrand({ id }),
+    name: 'Interior',
+    hex: '#708F5C',
+    standards: ['FS 34151'],
+  }),
 );
 const similar = buildPaint({ id: 'similar', name: 'Goblin', hex: '#71905D' });
 const distant = buildPaint({ id: 'distant', name: 'Brick', hex: '#AA3A2A' });
@@ -21,7 +27,7 @@ function planRows({ requirements = [cockpit], owned = [], rangePaints = [vallejo
 
 describe('planConversion', () => {
   it.each([
-    ['keeps an owned call-out', { owned: [tamiya, hataka] }, 'stash', 'tamiya'],
+    ['keeps an owned call-out', { owned: [tamiya, hataka] }, 'settled', 'tamiya'],
     ['prefers an owned equivalent to the range', { owned: [hataka] }, 'stash', 'hataka'],
     ['prefers the range to an owned similar color', { owned: [similar] }, 'toBuy', 'vallejo'],
     ['keeps a call-out of the range', { rangePaints: [vallejo, tamiya] }, 'toBuy', 'tamiya'],
@@ -58,6 +64,12 @@ describe('planConversion', () => {
     expect(planRows({ requirements: [cockpit, { ...cockpit, id: 'wheel-wells' }] })).toHaveLength(
       1,
     );
+  });
+});
+
+describe('findConvertedType', () => {
+  it('returns the type of the missing substitutes', () => {
+    expect(findConvertedType([convertedToHataka], emptyStash).id).toBe('hataka/acrylics');
   });
 });
 

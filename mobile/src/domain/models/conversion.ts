@@ -1,7 +1,7 @@
-import { uniqBy } from 'es-toolkit';
+import { maxBy, uniqBy } from 'es-toolkit';
 
 import { getCallOut } from './callOut';
-import { resolveComponent, type ResolvedComponent } from './readiness';
+import { getMissingComponents, resolveComponent, type ResolvedComponent } from './readiness';
 import type { StashIndex } from './stashIndex';
 import { setSubstitute } from './substituteChoice';
 import {
@@ -11,13 +11,15 @@ import {
   rateChoice,
   type Substitute,
 } from './substitutes';
-import type { Paint } from '../catalog/paint';
+import type { Paint, PaintType } from '../catalog/paint';
 import type { Model } from '../inventory/model';
 import { getComponentKey, type PaintRequirement } from '../inventory/paintRequirement';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
-export const CONVERSION_SECTIONS = ['stash', 'toBuy', 'noMatch'] as const;
-type ConversionSection = (typeof CONVERSION_SECTIONS)[number];
+export const CONVERSION_OUTCOMES = ['stash', 'toBuy', 'noMatch'] as const;
+type ConversionOutcome = (typeof CONVERSION_OUTCOMES)[number];
+/** A settled call-out already has an owned paint. */
+export const CONVERSION_SECTIONS = [...CONVERSION_OUTCOMES, 'settled'] as const;
 
 export interface ConversionChoice {
   substitute: Substitute | undefined;
@@ -30,7 +32,7 @@ export interface ConversionRow extends ConversionChoice {
   /** The state before the conversion. */
   current: ResolvedComponent;
   /** Follows the proposal and not the user's choice, so that a row never moves. */
-  section: ConversionSection;
+  section: (typeof CONVERSION_SECTIONS)[number];
 }
 
 export interface ConversionSources {
@@ -67,10 +69,10 @@ function proposeSubstitute(
   return options.find(isReliable) ?? options[0];
 }
 
-function getSection(
+function getChoiceOutcome(
   { substitute, isAccepted }: ConversionChoice,
   stash: StashIndex,
-): ConversionSection {
+): ConversionOutcome {
   if (!substitute || !isAccepted) return 'noMatch';
   return stash.isOwned(substitute.paint) ? 'stash' : 'toBuy';
 }
@@ -106,14 +108,15 @@ export function* planConversion(
       : stash.stashPaints;
     const substitute = proposeSubstitute(current, ownedPaints, sources);
     const choice = { substitute, isAccepted: substitute !== undefined && isReliable(substitute) };
-    rows.push({ ...choice, componentKey, current, section: getSection(choice, stash) });
+    const section = current.status === 'owned' ? 'settled' : getChoiceOutcome(choice, stash);
+    rows.push({ ...choice, componentKey, current, section });
   }
   return rows;
 }
 
-/** The section in which row counts. A declined equivalent leaves the current paint to buy. */
-export function getOutcome(row: ConversionRow, stash: StashIndex): ConversionSection {
-  if (row.isAccepted || row.section === 'noMatch') return getSection(row, stash);
+/** A declined equivalent leaves the current paint to buy. */
+export function getOutcome(row: ConversionRow, stash: StashIndex): ConversionOutcome {
+  if (row.isAccepted || row.section === 'noMatch') return getChoiceOutcome(row, stash);
   return row.current.status === 'owned' ? 'stash' : 'toBuy';
 }
 
@@ -121,6 +124,17 @@ export function getOutcome(row: ConversionRow, stash: StashIndex): ConversionSec
 export function getNewPaint({ substitute, current }: ConversionRow): Paint | undefined {
   const paint = substitute?.paint;
   return paint?.variantGroupId === current.paint?.variantGroupId ? undefined : paint;
+}
+
+/** Returns the range of an earlier conversion whose paints are still to be bought. */
+export function findConvertedType(
+  requirements: readonly PaintRequirement[],
+  stash: StashIndex,
+): PaintType | undefined {
+  const types = getMissingComponents(requirements, stash)
+    .filter(({ isSubstitute }) => isSubstitute)
+    .flatMap(({ paint }) => paint?.type ?? []);
+  return maxBy(types, type => types.filter(({ id }) => id === type.id).length);
 }
 
 export function applyConversion(

@@ -53,10 +53,10 @@ describe('findSubstitutes', () => {
     expect(findIds({ owned: [distant, similar, equivalent] })).toEqual(['equivalent', 'similar']);
   });
 
-  it('returns owned paints before purchasable ones', () => {
+  it('returns a purchasable equivalent before an owned similar color', () => {
     expect(findIds({ owned: [similar], purchasable: [equivalent] })).toEqual([
-      'similar',
       'equivalent',
+      'similar',
     ]);
   });
 

@@ -17,6 +17,10 @@ export interface Substitute {
   equivalent: Equivalent | undefined;
 }
 
+const MAX_STASH_OPTION_COUNT = 3;
+const MAX_PURCHASE_OPTION_COUNT = 2;
+const MAX_OPTION_COUNT = 4;
+
 /** The keys are those of getCallOutKeys. The choice in the last changed model comes first. */
 const indexChoices = memoizeByReferencePair((models: readonly Model[], getPaint: PaintLookup) => {
   const paintsByKey = new Map<string, Set<Paint>>();
@@ -31,7 +35,7 @@ const indexChoices = memoizeByReferencePair((models: readonly Model[], getPaint:
   return paintsByKey;
 });
 
-export function uniqByPaintGroup<Item extends { paint: Paint }>(items: readonly Item[]): Item[] {
+function uniqByPaintGroup<Item extends { paint: Paint }>(items: readonly Item[]): Item[] {
   return uniqBy(items, ({ paint }) => paint.variantGroupId);
 }
 
@@ -93,10 +97,10 @@ export function hasSubstitute(
   );
 }
 
-const MAX_STASH_OPTION_COUNT = 4;
-const MAX_PURCHASE_OPTION_COUNT = 3;
-
-/** Returns the current choice, the previous ones, then the best owned paints and purchases. */
+/**
+ * Returns the current choice, the previous ones, the owned and the purchasable equivalents, and then
+ * the similar colors.
+ */
 export function findSubstitutes(
   component: RequirementComponent,
   purchasablePaints: readonly Paint[],
@@ -104,7 +108,7 @@ export function findSubstitutes(
   stash: StashIndex,
 ): Substitute[] {
   const { substitute } = lookUpComponent(component, stash.getPaint);
-  return uniqByPaintGroup([
+  const options = uniqByPaintGroup([
     ...(substitute ? [rateChoice(component, substitute, 'currentChoice', stash)] : []),
     ...findPreviousChoices(component, models, stash),
     ...rankSubstitutes(component, stash.stashPaints, stash).slice(0, MAX_STASH_OPTION_COUNT),
@@ -112,4 +116,5 @@ export function findSubstitutes(
       .filter(({ paint }) => !stash.isOwned(paint))
       .slice(0, MAX_PURCHASE_OPTION_COUNT),
   ]);
+  return partition(options, isReliable).flat().slice(0, MAX_OPTION_COUNT);
 }

@@ -52,8 +52,16 @@ export function ConversionListRow({
     <PaintRowLayout
       paint={paint}
       leading={swatch}
-      note={source === 'callOut' ? undefined : t('requiredPaints.forCallOut', titles)}
-      footer={<SubstituteReason substitute={substitute} />}
+      note={
+        source === 'callOut' && callOut.paints.length > 0
+          ? undefined
+          : t('requiredPaints.forCallOut', titles)
+      }
+      footer={
+        (row.section !== 'settled' || source !== 'callOut') && (
+          <SubstituteReason substitute={substitute} />
+        )
+      }
       trailing={
         getNewPaint(row) && (
           <Touchable

@@ -8,7 +8,8 @@ import type { PaintRequirement } from '../../../domain/inventory/paintRequiremen
 import { getMixWarning } from '../../../domain/mix/mixWarning';
 import {
   applyConversion,
-  CONVERSION_SECTIONS,
+  CONVERSION_OUTCOMES,
+  findConvertedType,
   getOutcome,
 } from '../../../domain/models/conversion';
 import { getIngredientPaints } from '../../../domain/models/readiness';
@@ -52,13 +53,13 @@ export function ConversionReview({
   const { type, rows, changeType, setChoice } = useConversion(
     requirements,
     stash,
-    preferredTypes[0],
+    findConvertedType(requirements, stash) ?? preferredTypes[0],
   );
   const { requirements: converted, changeCount } = applyConversion(requirements, rows ?? [], stash);
-  const tiles = CONVERSION_SECTIONS.map(section => ({
-    label: t(`requiredPaints.convert.counts.${section}`),
-    value: rows ? formatNumber(rows.filter(row => getOutcome(row, stash) === section).length) : '–',
-    color: COUNT_COLORS[section],
+  const tiles = CONVERSION_OUTCOMES.map(outcome => ({
+    label: t(`requiredPaints.convert.counts.${outcome}`),
+    value: rows ? formatNumber(rows.filter(row => getOutcome(row, stash) === outcome).length) : '–',
+    color: COUNT_COLORS[outcome],
   }));
 
   useBackHandler(onBack);

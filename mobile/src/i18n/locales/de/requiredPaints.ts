@@ -44,7 +44,12 @@ export const requiredPaints = {
     range: 'Mein Bestand, dann',
     chooseRange: 'Farbserie wählen',
     counts: { stash: 'Vorhanden', toBuy: 'Zu kaufen', noMatch: 'Kein Treffer' },
-    sections: { stash: 'Aus deinem Bestand', toBuy: 'Zu kaufen', noMatch: 'Keine Entsprechung' },
+    sections: {
+      stash: 'Aus deinem Bestand',
+      toBuy: 'Zu kaufen',
+      noMatch: 'Keine Entsprechung',
+      settled: 'Schon vorhanden',
+    },
     unchanged: 'Bleibt, bis du eine Farbe wählst',
     accept: '{{paint}} für {{callOut}} verwenden',
     mixWarning:

@@ -43,7 +43,12 @@ export const requiredPaints = {
     range: 'My stash, then',
     chooseRange: 'Choose a range',
     counts: { stash: 'You own', toBuy: 'To buy', noMatch: 'No match' },
-    sections: { stash: 'From your stash', toBuy: 'To buy', noMatch: 'No equivalent' },
+    sections: {
+      stash: 'From your stash',
+      toBuy: 'To buy',
+      noMatch: 'No equivalent',
+      settled: 'Already covered',
+    },
     unchanged: 'Stays as it is unless you choose a paint',
     accept: 'Use {{paint}} for {{callOut}}',
     mixWarning:

@@ -45,7 +45,12 @@ export const requiredPaints = {
     range: 'Mi inventario y después',
     chooseRange: 'Elige una gama',
     counts: { stash: 'Tienes', toBuy: 'Por comprar', noMatch: 'Sin equivalente' },
-    sections: { stash: 'De tu inventario', toBuy: 'Por comprar', noMatch: 'Sin equivalente' },
+    sections: {
+      stash: 'De tu inventario',
+      toBuy: 'Por comprar',
+      noMatch: 'Sin equivalente',
+      settled: 'Ya las tienes',
+    },
     unchanged: 'No cambia salvo que elijas una pintura',
     accept: 'Usar {{paint}} en lugar de {{callOut}}',
     mixWarning:

@@ -48,7 +48,12 @@ export const requiredPaints = {
     range: 'Mon stock, puis',
     chooseRange: 'Choisir une gamme',
     counts: { stash: 'En stock', toBuy: 'À acheter', noMatch: 'Sans équivalent' },
-    sections: { stash: 'Dans votre stock', toBuy: 'À acheter', noMatch: 'Sans équivalent' },
+    sections: {
+      stash: 'Dans votre stock',
+      toBuy: 'À acheter',
+      noMatch: 'Sans équivalent',
+      settled: 'Déjà en stock',
+    },
     unchanged: 'Inchangée, sauf si vous en choisissez une autre',
     accept: 'Utiliser {{paint}} à la place de {{callOut}}',
     mixWarning:

@@ -41,7 +41,12 @@ export const requiredPaints = {
     range: '手持ちを優先し、足りない色は',
     chooseRange: 'シリーズを選ぶ',
     counts: { stash: '所持', toBuy: '購入', noMatch: '該当なし' },
-    sections: { stash: '手持ちから', toBuy: '購入する塗料', noMatch: '相当色なし' },
+    sections: {
+      stash: '手持ちから',
+      toBuy: '購入する塗料',
+      noMatch: '相当色なし',
+      settled: 'すでに所持',
+    },
     unchanged: '塗料を選ばなければ、そのまま残ります',
     accept: '{{callOut}}の代わりに{{paint}}を使う',
     mixWarning: 'メーカーや種類の異なる塗料を混ぜる調色があります。塗装の前に試してください。',
