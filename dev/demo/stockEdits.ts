@@ -27,4 +27,12 @@ export const STOCK_EDITS: InventoryEdit[] = [
       'mr-hobby-mr-color/c8': { quantity: 1, isLowStock: true, storageLocation: 'Spray booth' },
     },
   },
+  {
+    type: 'setPaintNote',
+    paintId: 'tamiya-acrylics-mini-flat/xf-60',
+    note: 'Thin 1:1 with lacquer thinner',
+    previousNote: '',
+  },
+  { type: 'addSupply', supply: { id: 'demo-cement', text: 'Extra thin cement', quantity: 1 } },
+  { type: 'addSupply', supply: { id: 'demo-tape', text: 'Masking tape, 6 mm', quantity: 2 } },
 ];

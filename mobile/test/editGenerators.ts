@@ -65,10 +65,12 @@ export const EDIT_GENERATORS: Record<InventoryEdit['type'], EditGenerator> = {
   setPaintsOwned: context => ({
     paintIds: [context.marker, choosePaintId(context)],
     owned: context.chooseItem([true, false]),
+    isQuantityKept: context.chooseItem([true, false]),
   }),
   setPaintsToBuy: context => ({
     paintIds: [choosePaintId(context)],
     toBuy: context.chooseItem([true, false]),
+    quantity: context.chooseItem([1, 2]),
   }),
   setPaintsFavorite: context => ({ paintIds: [choosePaintId(context)], favorite: true }),
   setTypeFavorite: ({ marker }) => ({ typeId: marker, favorite: true }),
@@ -82,8 +84,23 @@ export const EDIT_GENERATORS: Record<InventoryEdit['type'], EditGenerator> = {
   setPaintStocks: ({ id, marker }) => ({
     stockByPaintId: { [id]: { quantity: 2, isLowStock: false, storageLocation: marker } },
   }),
+  setPaintNote(context) {
+    const paintId = choosePaintId(context);
+    const previousNote = getPaintState(context.inventory, paintId).note ?? '';
+    return { paintId, note: `${previousNote} ${context.marker}`, previousNote };
+  },
   replacePaintIds: () => ({ newIdByOldId: { red: 'crimson' } }),
   linkBarcode: context => ({ barcode: '1', paintId: choosePaintId(context) }),
+
+  addSupply: ({ id, marker }) => ({ supply: { id, text: marker, quantity: 1 } }),
+  updateSupply: withRecord('supplies', (supply, context) => ({
+    supplyId: supply.id,
+    ...chooseChanges(supply, [{ text: context.marker }, { isBought: !supply.isBought }], context),
+  })),
+  deleteSupply: withRecord('supplies', ({ id, revision }) => ({
+    supplyId: id,
+    expectedRevision: revision,
+  })),
 
   createList: ({ id, marker }) => ({ listId: id, name: marker }),
   renameList: withRecord('lists', ({ id, name }, { marker }) => ({

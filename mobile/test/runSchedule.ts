@@ -27,6 +27,7 @@ const INITIAL_EDIT_TYPES = [
   'addTodoItem',
   'saveAttachments',
   'saveSearch',
+  'addSupply',
 ];
 
 const ATTACHING_EDIT_TYPES = ['saveAttachments', 'replaceAttachment'];

@@ -28,13 +28,19 @@ interface BulkActionBarProps {
   selection: PaintSelection;
   /** Shown in a menu after "Add to a list". */
   extraActions?: readonly SheetAction[];
+  /** Replaces the Owned button. */
+  mainAction?: SheetAction;
 }
 
 /** In a narrower window, a button's icon would make its label wrap. */
 const MIN_WIDTH_FOR_ICONS = 360;
 
 /** Applies one edit, with one Undo, to the selected paints. Renders nothing outside selection mode. */
-export function BulkActionBar({ selection, extraActions = [] }: BulkActionBarProps): ReactNode {
+export function BulkActionBar({
+  selection,
+  extraActions = [],
+  mainAction,
+}: BulkActionBarProps): ReactNode {
   const { t } = useTranslation();
   const dispatchEdit = useDispatchEdit();
   const getOwnership = useGetOwnership();
@@ -89,6 +95,11 @@ export function BulkActionBar({ selection, extraActions = [] }: BulkActionBarPro
     return submitEdits(planOwnedEdits(ownership, paints, true), message);
   }
 
+  const { label, icon, onPress } = mainAction ?? {
+    label: t('catalog.selection.markOwned'),
+    icon: Check,
+    onPress: markOwned,
+  };
   return (
     <>
       <ActionBar isRow>
@@ -105,11 +116,11 @@ export function BulkActionBar({ selection, extraActions = [] }: BulkActionBarPro
           onPress={markToBuy}
         />
         <Button
-          label={t('catalog.selection.markOwned')}
-          icon={hasIcons ? Check : undefined}
+          label={label}
+          icon={hasIcons ? icon : undefined}
           flex={1}
           isDisabled={count === 0}
-          onPress={markOwned}
+          onPress={onPress}
         />
       </ActionBar>
       <ActionSheet

@@ -6,6 +6,7 @@ import type { Equivalent } from '../../domain/equivalents/equivalent';
 import { useGroupState } from '../../hooks/inventory/useOwnership';
 import { PaintRow } from '../paint/PaintRow';
 import { ComparisonSwatch } from '../paint/Swatch';
+import { LocationBadge } from '../stock/LocationBadge';
 
 interface EquivalentRowProps extends Pick<ComponentProps<typeof PaintRow>, 'trailing' | 'onPress'> {
   /** A Paint, or `{ hex }` for a standard. */
@@ -18,15 +19,19 @@ export const EquivalentRow = memo(function EquivalentRow(props: EquivalentRowPro
   const { reference, equivalent, ...rowProps } = props;
   const { t } = useTranslation();
   const { paint } = equivalent;
-  const { owned, isLowStock, storageLocation } = useGroupState(paint);
+  const { isLowStock } = useGroupState(paint);
   return (
     <PaintRow
       {...rowProps}
       paint={paint}
       leading={<ComparisonSwatch reference={reference} paint={paint} />}
-      note={owned && storageLocation ? storageLocation : undefined}
-      warning={owned && isLowStock ? t('stock.runningLow') : undefined}
-      footer={<ReasonLine equivalent={equivalent} />}
+      warning={isLowStock ? t('stock.runningLow') : undefined}
+      footer={
+        <>
+          <ReasonLine equivalent={equivalent} />
+          <LocationBadge paint={paint} />
+        </>
+      }
     />
   );
 });

@@ -17,6 +17,7 @@ import { joinMetadata } from '../joinMetadata';
 import { PaintRowLayout } from '../paint/PaintRowLayout';
 import { ComparisonSwatch, Swatch } from '../paint/Swatch';
 import { Badge, Icon, ListRow, Text, useIsNarrowLayout } from '../primitives';
+import { LocationBadge } from '../stock/LocationBadge';
 
 interface StatusBadgeProps {
   resolved: ResolvedComponent;
@@ -103,6 +104,7 @@ export function ComponentRow({ component, stash, detail, onPress }: ComponentRow
               </Text>
             </View>
           )}
+          <LocationBadge paint={paint} />
           {isNarrow && <View style={styles.badgeLine}>{badge}</View>}
         </>
       }

@@ -1,11 +1,4 @@
-import {
-  type ComponentType,
-  type ReactNode,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
+import { type ComponentType, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -17,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PaintRow } from './PaintRow';
 import { PaintTile } from './PaintTile';
 import type { SelectablePaintProps } from './usePaintPressHandlers';
+import { useTypingWindow } from './useTypingWindow';
 import type { Paint } from '../../domain/catalog/paint';
 import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -44,8 +38,6 @@ interface PaintListProps extends Pick<
   RowComponent?: ComponentType<SelectablePaintProps>;
 }
 
-/** Each keystroke replaces every mounted row, and the default window holds over 100. */
-const TYPING_WINDOW_SIZE = 3;
 const GRID_GAP = spacing.md;
 const PHONE_COLUMN_COUNT = 4;
 const WIDE_COLUMN_WIDTH = 98;
@@ -81,8 +73,7 @@ export function PaintList({
   const contentStyle = useContentStyle({ isPadded: false });
   const { selectedIds, togglePaint } = selection ?? {};
   const listRef = useRef<FlatList<Paint>>(null);
-  const [lastDraggedKey, setLastDraggedKey] = useState('');
-  const isTyping = scrollResetKey !== '' && scrollResetKey !== lastDraggedKey;
+  const windowProps = useTypingWindow(scrollResetKey);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -116,8 +107,7 @@ export function PaintList({
       numColumns={isGrid ? columnCount : 1}
       columnWrapperStyle={isGrid ? styles.gridRow : undefined}
       ItemSeparatorComponent={isGrid ? undefined : Divider}
-      windowSize={isTyping ? TYPING_WINDOW_SIZE : undefined}
-      onScrollBeginDrag={() => setLastDraggedKey(scrollResetKey)}
+      {...windowProps}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={[styles.list, paints.length > 0 && styles.filledList]}

@@ -12,15 +12,15 @@ interface StepperProps {
   name: string;
   quantity: number;
   minQuantity: number;
-  /** Resolves with true if the quantity was stored. */
-  onChange: (quantity: number) => Promise<boolean>;
+  /** Resolves with false if the quantity was refused. */
+  onChange: (quantity: number) => Promise<boolean> | void;
 }
 
 export function Stepper({ name, quantity, minQuantity, onChange }: StepperProps): ReactNode {
   const { t } = useTranslation();
 
   async function changeQuantity(newQuantity: number): Promise<void> {
-    if (await onChange(newQuantity)) announceText(String(newQuantity));
+    if ((await onChange(newQuantity)) !== false) announceText(String(newQuantity));
   }
 
   return (

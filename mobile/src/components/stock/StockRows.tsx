@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type PotSize, QuantityStepper } from './QuantityStepper';
 import type { Paint } from '../../domain/catalog/paint';
-import { planStockEdits, planToBuyEdits } from '../../domain/ownership/ownershipEdits';
+import { planLowStockEdits, planToBuyEdits } from '../../domain/ownership/ownershipEdits';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
@@ -53,9 +53,7 @@ export function StockRows({ paint, onEditLocation }: StockRowsProps): ReactNode 
         label={t('stock.runningLow')}
         description={isLowStock && toBuy ? t('stock.onToBuy') : undefined}
         value={isLowStock}
-        onChange={value =>
-          dispatchEdit(planStockEdits(getOwnership(), [paint], { isLowStock: value }))
-        }
+        onChange={value => dispatchEdit(planLowStockEdits(getOwnership(), [paint], value))}
       />
       {isLowStock && !toBuy && (
         <ListRow

@@ -35,6 +35,8 @@ const COLUMNS: CsvColumns<PaintRow> = {
   Favorite: ({ state }) => formatFlag(state.favorite),
   'Tinlet appearance': ({ paint }) => paint.appearanceCategory,
   'Tinlet ID': ({ paint }) => (paint.type ? paint.id : CUSTOM_PAINT_MARKER),
+  Note: ({ state }) => state.note,
+  'Pots to buy': ({ state }) => (state.toBuy ? state.toBuyQuantity : null),
 };
 
 const EXPORTED_LIST_KINDS = ['stash', 'toBuy', 'favorites'] as const;

@@ -9,6 +9,7 @@ import { applyDiaryEdit, diaryEditSchema } from './diaryEntry';
 import { type Inventory, inventorySchema } from './inventory';
 import { applyInverseEdit, inverseEditSchema } from './inverseEdit';
 import { applyModelEdit, modelEditSchema } from './modelEdits';
+import { applyPaintNoteEdit, paintNoteEditSchema } from './paintNote';
 import { applyPaintReferenceEdit, paintReferenceEditSchema } from './paintReferences';
 import {
   applyStateChangeEdits,
@@ -23,12 +24,15 @@ import { applyRequirementEdit, requirementEditSchema } from './requirementEdits'
 import { restoreInventory } from './restoreInventory';
 import { applySavedSearchEdit, savedSearchEditSchema } from './savedSearch';
 import { setPaintStocks, stockEditSchema } from './stock';
+import { applySupplyEdit, supplyEditSchema } from './supply';
 import { applyTodoEdit, todoEditSchema } from './todoItem';
 
 export const inventoryEditSchema = z.discriminatedUnion('type', [
   paintStateEditSchema,
   preferredTypeEditSchema,
   stockEditSchema,
+  paintNoteEditSchema,
+  supplyEditSchema,
   listEditSchema,
   customPaintEditSchema,
   paintReferenceEditSchema,
@@ -73,6 +77,11 @@ function applyEdit(
       return applyPreferredTypeEdit(inventory, edit);
     case 'setPaintStocks':
       return setPaintStocks(inventory, edit.stockByPaintId, editedAt);
+    case 'setPaintNote':
+      return applyPaintNoteEdit(inventory, edit, editedAt);
+    case 'addSupply':
+    case 'updateSupply':
+      return applySupplyEdit(inventory, edit, editedAt);
     case 'createList':
     case 'renameList':
     case 'addPaintsToList':
@@ -115,6 +124,7 @@ function applyEdit(
     case 'deleteDiaryEntry':
     case 'deleteTodoItem':
     case 'deleteSavedSearch':
+    case 'deleteSupply':
     case 'removeAttachments':
       return applyDeleteEdit(inventory, edit, editedAt);
     case 'restoreRecord':

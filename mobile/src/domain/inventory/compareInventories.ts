@@ -23,7 +23,12 @@ function getItems(inventory: Inventory, category: Category): Items {
     case 'stash':
       return inventory.stashPaintIds.map(paintId => [
         paintId,
-        omit(getPaintState(inventory, paintId), ['toBuy', 'updatedAt']),
+        omit(getPaintState(inventory, paintId), [
+          'toBuy',
+          'toBuyQuantity',
+          'isQuantityKept',
+          'updatedAt',
+        ]),
       ]);
     case 'toBuy':
       return inventory.toBuyPaintIds.map(paintId => [paintId, null]);
@@ -39,6 +44,7 @@ function getItems(inventory: Inventory, category: Category): Items {
 const CATEGORIES = [
   'stash',
   'toBuy',
+  'supplies',
   'lists',
   'customPaints',
   'models',

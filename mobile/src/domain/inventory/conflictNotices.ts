@@ -128,6 +128,8 @@ function findConflicts(inventory: Inventory, edit: ConditionalEdit): Conflict[] 
       return findRecordConflicts(inventory.todoItems[edit.itemId], edit);
     case 'updateSavedSearch':
       return findRecordConflicts(inventory.savedSearches[edit.searchId], edit);
+    case 'updateSupply':
+      return findRecordConflicts(inventory.supplies?.[edit.supplyId], edit);
     case 'renameList':
       return findRecordConflicts(inventory.lists[edit.listId], {
         ...edit,

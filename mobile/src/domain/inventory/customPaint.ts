@@ -67,6 +67,7 @@ function getUsedPaintIds(edit: InventoryEdit): readonly string[] {
     case 'setPaintStocks':
       return Object.keys(edit.stockByPaintId);
     case 'linkBarcode':
+    case 'setPaintNote':
       return [edit.paintId];
     case 'createModels':
       return getRequiredPaintIds(edit.models.flatMap(model => model.requirements ?? []));

@@ -10,6 +10,7 @@ export const COLLECTION_NAMES = [
   'todoItems',
   'attachments',
   'savedSearches',
+  'supplies',
 ] as const;
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
 
@@ -17,25 +18,36 @@ export type CollectionName = (typeof COLLECTION_NAMES)[number];
 const EXCERPT_PATTERN = /^.{0,40}/u;
 
 /** A deleted record stays in its collection, with deletedAt set, until it is purged. */
-export type DeletableRecord<Name extends CollectionName = CollectionName> = Inventory[Name][string];
+export type DeletableRecord<Name extends CollectionName = CollectionName> =
+  Required<Inventory>[Name][string];
 
 export interface RecordKey<Name extends CollectionName = CollectionName> {
   collectionName: Name;
   recordId: string;
 }
 
+const EMPTY_COLLECTION = {};
+
+/** inventory.supplies is absent until its first record. */
+export function getCollection(
+  inventory: Inventory,
+  collectionName: CollectionName,
+): Record<string, DeletableRecord> {
+  return inventory[collectionName] ?? EMPTY_COLLECTION;
+}
+
 export function getRecord<Name extends CollectionName>(
   inventory: Inventory,
   { collectionName, recordId }: RecordKey<Name>,
 ): DeletableRecord<Name> | undefined {
-  return inventory[collectionName][recordId] as DeletableRecord<Name> | undefined;
+  return getCollection(inventory, collectionName)[recordId] as DeletableRecord<Name> | undefined;
 }
 
 export function getRecords(
   inventory: Inventory,
   collectionName: CollectionName,
 ): DeletableRecord[] {
-  return Object.values<DeletableRecord>(inventory[collectionName]);
+  return Object.values(getCollection(inventory, collectionName));
 }
 
 /** Stores records as they are. A user's change goes through saveRecords or updateRecord instead. */
@@ -45,7 +57,10 @@ export function setRecords<Name extends CollectionName>(
   records: readonly DeletableRecord<Name>[],
 ): Inventory {
   if (records.length === 0) return inventory;
-  const collection = { ...inventory[collectionName], ...keyBy(records, record => record.id) };
+  const collection = {
+    ...getCollection(inventory, collectionName),
+    ...keyBy(records, record => record.id),
+  };
   return { ...inventory, [collectionName]: collection };
 }
 

@@ -19,6 +19,7 @@ export const deleteEditSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('deleteDiaryEntry'), entryId: idSchema, expectedRevision }),
   z.object({ type: z.literal('deleteTodoItem'), itemId: idSchema, expectedRevision }),
   z.object({ type: z.literal('deleteSavedSearch'), searchId: idSchema, expectedRevision }),
+  z.object({ type: z.literal('deleteSupply'), supplyId: idSchema, expectedRevision }),
   z.object({
     type: z.literal('removeAttachments'),
     attachmentIds: z.array(idSchema),
@@ -49,6 +50,8 @@ export function getDeletedKeys(edit: DeletingEdit): RecordKey[] {
       return [{ collectionName: 'todoItems', recordId: edit.itemId }];
     case 'deleteSavedSearch':
       return [{ collectionName: 'savedSearches', recordId: edit.searchId }];
+    case 'deleteSupply':
+      return [{ collectionName: 'supplies', recordId: edit.supplyId }];
     case 'removeAttachments':
       return edit.attachmentIds.map(recordId => ({ collectionName: 'attachments', recordId }));
     case 'replaceAttachment':

@@ -5,6 +5,7 @@ import {
   COLLECTION_NAMES,
   type CollectionName,
   type DeletableRecord,
+  getCollection,
   getParentKeys,
   getRecord,
   getRecords,
@@ -41,7 +42,8 @@ export function dropRecords(inventory: Inventory, isDropped: RecordPredicate): I
     const droppedIds = getRecords(inventory, name)
       .filter(record => isDropped(record, name) || hasDroppedParent(record))
       .map(record => record.id);
-    if (droppedIds.length > 0) result = { ...result, [name]: omit(inventory[name], droppedIds) };
+    if (droppedIds.length > 0)
+      result = { ...result, [name]: omit(getCollection(inventory, name), droppedIds) };
   }
   return result;
 }
@@ -75,8 +77,10 @@ export function reinsertDroppedRecords(inventory: Inventory, olderInventory: Inv
 
   let result = inventory;
   for (const name of COLLECTION_NAMES) {
-    if (inventory[name] === olderInventory[name]) continue;
-    const dropped = getRecords(olderInventory, name).filter(({ id }) => !(id in inventory[name]));
+    if (getCollection(inventory, name) === getCollection(olderInventory, name)) continue;
+    const dropped = getRecords(olderInventory, name).filter(
+      ({ id }) => !(id in getCollection(inventory, name)),
+    );
     result = setRecords(result, name, dropped.map(markExpired));
   }
   return result;

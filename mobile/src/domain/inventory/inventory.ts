@@ -7,6 +7,7 @@ import { diaryEntrySchema } from './diaryEntry';
 import { modelSchema } from './model';
 import { paintStateSchema } from './paintState';
 import { savedSearchRecordSchema } from './savedSearch';
+import { supplySchema } from './supply';
 import { todoItemSchema } from './todoItem';
 
 /**
@@ -33,6 +34,7 @@ export const inventorySchema = z.object({
   todoItems: z.record(z.string(), todoItemSchema),
   attachments: z.record(z.string(), attachmentSchema),
   savedSearches: z.record(z.string(), savedSearchRecordSchema),
+  supplies: z.record(z.string(), supplySchema).optional(),
 });
 
 /**

@@ -35,7 +35,9 @@ export function createInverseEdit(before: Inventory, after: Inventory): InverseE
     .filter(({ id, deletedAt }) => deletedAt !== null && after.customPaints[id]?.deletedAt === null)
     .map((paint): RecordKey => ({ collectionName: 'customPaints', recordId: paint.id }))
     .reduce(restoreDependents, before);
-  return { type: 'revertChanges', changes: diffObjects(withReferences, after) };
+  // With supplies on both sides, the first supply is a change to a record like any other.
+  const changes = diffObjects({ supplies: {}, ...withReferences }, { supplies: {}, ...after });
+  return { type: 'revertChanges', changes };
 }
 
 function getChangeEntries(collectionChange: JsonChange | undefined): ChangeEntry[] {

@@ -3,6 +3,7 @@ import { difference } from 'es-toolkit';
 import type { FieldChanges } from './fieldChanges';
 
 const PARAGRAPH_SEPARATOR = '\n\n———\n\n';
+export const INLINE_SEPARATOR = ' ——— ';
 
 interface TextVersions {
   storedText: string;

@@ -28,6 +28,8 @@ function mergePaintStates(first: PaintState, second: PaintState): PaintState {
     favorite: first.favorite || second.favorite,
     quantity: first.owned && second.owned ? first.quantity + second.quantity : ownedState.quantity,
     storageLocation: locations.join(', ') || null,
+    toBuyQuantity: Math.max(first.toBuyQuantity ?? 1, second.toBuyQuantity ?? 1),
+    note: uniq(compact([first.note, second.note])).join('\n'),
   };
 }
 

@@ -16,6 +16,9 @@ export const paintStateSchema = z.object({
   storageLocation: z.string().nullable(),
   /** Whether quantity is that of the time when the paint last left the stash. */
   isQuantityKept: z.boolean().optional(),
+  /** The number of pots to buy; 1 if absent. */
+  toBuyQuantity: z.number().optional(),
+  note: z.string().optional(),
   updatedAt: timestampSchema,
 });
 export type PaintState = z.infer<typeof paintStateSchema>;
@@ -39,7 +42,12 @@ export const paintStateEditSchema = z.discriminatedUnion('type', [
     /** Without it, a paint that leaves the stash gets a quantity of 1. */
     isQuantityKept: z.boolean().optional(),
   }),
-  z.object({ type: z.literal('setPaintsToBuy'), paintIds: paintIdsSchema, toBuy: z.boolean() }),
+  z.object({
+    type: z.literal('setPaintsToBuy'),
+    paintIds: paintIdsSchema,
+    toBuy: z.boolean(),
+    quantity: z.int().min(1).optional(),
+  }),
   z.object({
     type: z.literal('setPaintsFavorite'),
     paintIds: paintIdsSchema,
@@ -75,7 +83,9 @@ function getStateChanges(edit: StateChangeEdit): PaintStateChanges {
         ? { owned: false, isLowStock: false, isQuantityKept: true }
         : { owned: false, isLowStock: false, isQuantityKept: false, quantity: 1 };
     case 'setPaintsToBuy':
-      return { toBuy: edit.toBuy };
+      return edit.quantity
+        ? { toBuy: edit.toBuy, toBuyQuantity: edit.quantity }
+        : { toBuy: edit.toBuy };
     case 'setPaintsFavorite':
       return { favorite: edit.favorite };
     case 'updatePaintStock':

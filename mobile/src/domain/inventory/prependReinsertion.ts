@@ -1,4 +1,5 @@
 import { applyEdits, type InventoryEdit } from './applyEdit';
+import { getCollection } from './deletableRecord';
 import { dropRecords, reinsertDroppedRecords } from './deletedRecords';
 import type { Inventory } from './inventory';
 import { createInverseEdit } from './inverseEdit';
@@ -17,7 +18,9 @@ export function prependReinsertion(
   const edited = applyEdits(withDropped, edits, new Date(0).toISOString());
   const withChanged = dropRecords(
     withDropped,
-    ({ id }, name) => !(id in inventory[name]) && edited[name][id]?.deletedAt !== null,
+    ({ id }, name) =>
+      !(id in getCollection(inventory, name)) &&
+      getCollection(edited, name)[id]?.deletedAt !== null,
   );
   return [createInverseEdit(withChanged, inventory), ...edits];
 }

@@ -1,4 +1,10 @@
-import { COLLECTION_NAMES, getRecords, isRecordDeleted, setRecords } from './deletableRecord';
+import {
+  COLLECTION_NAMES,
+  getCollection,
+  getRecords,
+  isRecordDeleted,
+  setRecords,
+} from './deletableRecord';
 import type { Inventory } from './inventory';
 import { markChanged } from './recordChanges';
 
@@ -11,7 +17,7 @@ export function restoreInventory(
   // A deletion that was reversed since is not repeated, because it would remove files from the drive.
   const undeletedKeys = COLLECTION_NAMES.flatMap(collectionName =>
     getRecords(current, collectionName)
-      .filter(record => backup[collectionName][record.id]?.deletedAt)
+      .filter(record => getCollection(backup, collectionName)[record.id]?.deletedAt)
       .filter(record => !isRecordDeleted(current, record))
       .map(record => ({ collectionName, recordId: record.id })),
   );
@@ -19,7 +25,7 @@ export function restoreInventory(
   // A revision never decreases, or another device's pending deletion could match it by accident.
   for (const name of COLLECTION_NAMES) {
     const olderRecords = getRecords(result, name).flatMap(record => {
-      const currentRevision = current[name][record.id]?.revision ?? 0;
+      const currentRevision = getCollection(current, name)[record.id]?.revision ?? 0;
       return record.revision < currentRevision ? { ...record, revision: currentRevision + 1 } : [];
     });
     result = setRecords(result, name, olderRecords);

@@ -3,11 +3,10 @@ import { z } from 'zod';
 import { createFieldChangesShape } from './fieldChanges';
 import { deletableRecordSchema, idSchema, NEW_RECORD_FIELDS, timestampSchema } from './fields';
 import type { Inventory } from './inventory';
-import { mergeTextField } from './mergeText';
+import { INLINE_SEPARATOR, mergeTextField } from './mergeText';
 import { saveRecords, updateRecord } from './recordChanges';
 
 export const MAX_TODO_LENGTH = 500;
-const VERSION_SEPARATOR = ' ——— ';
 
 export const todoItemSchema = deletableRecordSchema.extend({
   modelId: idSchema,
@@ -45,6 +44,6 @@ export function applyTodoEdit(
   const key = { collectionName: 'todoItems', recordId: edit.itemId } as const;
   return updateRecord(inventory, key, editedAt, item => ({
     ...edit.changes,
-    text: mergeTextField(item.text, edit, VERSION_SEPARATOR),
+    text: mergeTextField(item.text, edit, INLINE_SEPARATOR),
   }));
 }

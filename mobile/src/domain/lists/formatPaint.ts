@@ -14,6 +14,11 @@ export function formatShortPaintTitle(paint: Paint, language: Language): string 
   return paint.code ?? getPaintName(paint, language);
 }
 
+/** For example "Tamiya XF-1". */
+export function formatBrandAndCode(paint: Paint, language: Language): string {
+  return `${paint.brand.name} ${formatShortPaintTitle(paint, language)}`;
+}
+
 /** One line for each paint, such as "Tamiya – XF-63 – German grey (enamel)". */
 export function formatShareText(
   paints: readonly Paint[],

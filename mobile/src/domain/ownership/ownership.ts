@@ -23,6 +23,9 @@ export interface GroupState {
   isLowStock: boolean;
   /** The locations of the owned variants, separated by commas. */
   storageLocation: string | null;
+  /** 1 unless toBuy is true. */
+  toBuyQuantity: number;
+  note: string;
 }
 
 /** Each function gives the same answer for every variant of a group. */
@@ -31,20 +34,34 @@ export interface Ownership {
   isOnToBuy(paint: PaintKey): boolean;
   isFavorite(paint: PaintKey): boolean;
   getGroupState(paint: PaintKey): GroupState;
+  /** Parts of getGroupState that are cheap enough to read for a whole stash. */
+  getLocations(paint: PaintKey): string[];
+  getNote(paint: PaintKey): string;
   /** The state of paint itself comes first. For edits, and for the stock of each size. */
   getVariantStates(paint: PaintKey): VariantState[];
 }
 
+function collectLocations(states: readonly PaintState[]): string[] {
+  const locations = compact(states.map(state => (state.owned ? state.storageLocation : null)));
+  return locations.length > 1 ? uniq(locations) : locations;
+}
+
+function joinNotes(states: readonly PaintState[]): string {
+  return compact(states.map(state => state.note)).join('\n');
+}
+
 function combineStates(states: readonly PaintState[]): GroupState {
   const ownedStates = states.filter(state => state.owned);
-  const locations = uniq(compact(ownedStates.map(state => state.storageLocation)));
+  const toBuyStates = states.filter(state => state.toBuy);
   return {
     owned: ownedStates.length > 0,
-    toBuy: states.some(state => state.toBuy),
+    toBuy: toBuyStates.length > 0,
     favorite: states.some(state => state.favorite),
     quantity: sumBy(ownedStates, state => state.quantity),
     isLowStock: ownedStates.some(state => state.isLowStock),
-    storageLocation: locations.join(', ') || null,
+    storageLocation: collectLocations(states).join(', ') || null,
+    toBuyQuantity: Math.max(1, ...toBuyStates.map(state => state.toBuyQuantity ?? 1)),
+    note: joinNotes(states),
   };
 }
 
@@ -54,6 +71,10 @@ function createOwnership(catalog: Catalog, paintStates: Inventory['paintStates']
       paintStates[paint.id]?.[flagName] ||
       catalog.getVariantIds(paint.variantGroupId).some(id => paintStates[id]?.[flagName])
     );
+  }
+
+  function getStates({ variantGroupId }: PaintKey): PaintState[] {
+    return catalog.getVariantIds(variantGroupId).map(id => paintStates[id] ?? DEFAULT_PAINT_STATE);
   }
 
   function getVariantStates(paint: PaintKey): VariantState[] {
@@ -67,7 +88,9 @@ function createOwnership(catalog: Catalog, paintStates: Inventory['paintStates']
     isOwned: paint => hasFlag(paint, 'owned'),
     isOnToBuy: paint => hasFlag(paint, 'toBuy'),
     isFavorite: paint => hasFlag(paint, 'favorite'),
-    getGroupState: paint => combineStates(getVariantStates(paint)),
+    getGroupState: paint => combineStates(getStates(paint)),
+    getLocations: paint => collectLocations(getStates(paint)),
+    getNote: paint => joinNotes(getStates(paint)),
     getVariantStates,
   };
 }

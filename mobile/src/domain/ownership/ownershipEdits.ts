@@ -18,6 +18,10 @@ function omitEmptyEdits(edits: StateChangeEdit[]): InventoryEdit[] {
   return edits.filter(edit => edit.paintIds.length > 0);
 }
 
+function createQuantityEdit({ paintId }: VariantState, quantity: number): StateChangeEdit {
+  return { type: 'updatePaintStock', paintIds: [paintId], changes: { quantity }, previous: {} };
+}
+
 export function planToBuyEdits(
   ownership: Ownership,
   paints: readonly PaintKey[],
@@ -26,7 +30,16 @@ export function planToBuyEdits(
   const paintIds = toBuy
     ? paints.filter(paint => !ownership.isOnToBuy(paint)).map(paint => paint.id)
     : findVariantIds(ownership, paints, state => state.toBuy);
-  return omitEmptyEdits([{ type: 'setPaintsToBuy', paintIds, toBuy }]);
+  return omitEmptyEdits([{ type: 'setPaintsToBuy', paintIds, toBuy, quantity: 1 }]);
+}
+
+export function planToBuyQuantityEdits(
+  ownership: Ownership,
+  paint: PaintKey,
+  quantity: number,
+): InventoryEdit[] {
+  const paintIds = findVariantIds(ownership, [paint], state => state.toBuy);
+  return omitEmptyEdits([{ type: 'setPaintsToBuy', paintIds, toBuy: true, quantity }]);
 }
 
 export function planFavoriteEdits(
@@ -40,15 +53,25 @@ export function planFavoriteEdits(
   return omitEmptyEdits([{ type: 'setPaintsFavorite', paintIds, favorite }]);
 }
 
-/** The variants that last left the stash together return together, with their quantities. */
+/** The variants that last left the stash return with their quantities. Others get toBuyQuantity. */
 function planStashAdditions(ownership: Ownership, paints: readonly PaintKey[]): InventoryEdit[] {
-  const paintIds = paints
-    .filter(paint => !ownership.isOwned(paint))
-    .flatMap(paint => {
-      const keptIds = findVariantIds(ownership, [paint], state => state.isQuantityKept);
-      return keptIds.length > 0 ? keptIds : paint.id;
-    });
-  return omitEmptyEdits([{ type: 'setPaintsOwned', paintIds, owned: true }]);
+  const paintIds: string[] = [];
+  const quantityEdits: StateChangeEdit[] = [];
+  for (const paint of paints) {
+    if (ownership.isOwned(paint)) continue;
+    const variants = ownership.getVariantStates(paint);
+    const keptVariants = variants.filter(variant => variant.isQuantityKept);
+    if (keptVariants.length > 0) {
+      paintIds.push(...keptVariants.map(variant => variant.paintId));
+      continue;
+    }
+    paintIds.push(paint.id);
+    const { toBuyQuantity } = ownership.getGroupState(paint);
+    if (variants[0]!.quantity !== toBuyQuantity) {
+      quantityEdits.push(createQuantityEdit(variants[0]!, toBuyQuantity));
+    }
+  }
+  return omitEmptyEdits([{ type: 'setPaintsOwned', paintIds, owned: true }, ...quantityEdits]);
 }
 
 function planStashRemovals(ownership: Ownership, paints: readonly PaintKey[]): InventoryEdit[] {
@@ -75,15 +98,32 @@ export function planOwnedEdits(
   return [...planStashAdditions(ownership, paints), ...planToBuyEdits(ownership, paints, false)];
 }
 
-/** Changes the stock of each owned variant. previous has the values that the user saw. */
-export function planStockEdits(
+export function planLowStockEdits(
   ownership: Ownership,
   paints: readonly PaintKey[],
-  changes: Partial<Omit<Stock, 'quantity'>>,
-  previous: Partial<Stock> = {},
+  isLowStock: boolean,
 ): InventoryEdit[] {
   const paintIds = findVariantIds(ownership, paints, state => state.owned);
-  return omitEmptyEdits([{ type: 'updatePaintStock', paintIds, changes, previous }]);
+  return omitEmptyEdits([
+    { type: 'updatePaintStock', paintIds, changes: { isLowStock }, previous: {} },
+  ]);
+}
+
+/** note replaces the notes of all variants. ownership is the one that the user started from. */
+export function planNoteEdits(
+  ownership: Ownership,
+  paint: PaintKey,
+  note: string,
+): InventoryEdit[] {
+  const variants = ownership.getVariantStates(paint).filter(variant => variant.note);
+  if (variants.length === 0)
+    return [{ type: 'setPaintNote', paintId: paint.id, note, previousNote: '' }];
+  return variants.map((variant, index) => ({
+    type: 'setPaintNote',
+    paintId: variant.paintId,
+    note: index === 0 ? note : '',
+    previousNote: variant.note ?? '',
+  }));
 }
 
 /** Adds potCount pots of exactly the given variants, which ends their To-buy and running low. */
@@ -103,14 +143,10 @@ export function planPurchaseEdits(
   }
   return [
     ...planToBuyEdits(ownership, paints, false),
-    ...planStockEdits(ownership, paints, { isLowStock: false }),
+    ...planLowStockEdits(ownership, paints, false),
     { type: 'setPaintsOwned', paintIds: paints.map(paint => paint.id), owned: true },
     { type: 'setPaintStocks', stockByPaintId },
   ];
-}
-
-function createQuantityEdit({ paintId }: VariantState, quantity: number): InventoryEdit {
-  return { type: 'updatePaintStock', paintIds: [paintId], changes: { quantity }, previous: {} };
 }
 
 /** Adds a pot to the first owned one of variants, or else to the first one. To-buy is unchanged. */

@@ -57,7 +57,10 @@ export function usePaintActions(paint: Paint): PaintActions {
   }
 
   function markBought(): void {
-    submitEdits(planPurchaseEdits(getOwnership(), [paint]), t('paint.movedToStash', values));
+    submitEdits(
+      planPurchaseEdits(getOwnership(), [paint], state.toBuyQuantity),
+      t('paint.movedToStash', values),
+    );
   }
 
   return { owned: state.owned, toBuy: state.toBuy, setOwned, setToBuy, markBought };

@@ -3,8 +3,10 @@ import { useCallback } from 'react';
 import { useModels } from './useModels';
 import { memoizeByReferencePair } from '../../domain/memoizeByReference';
 import { indexModelsByPaint, type ModelsByPaint } from '../../domain/models/paintUsage';
-import { isActiveModel } from '../../domain/models/readiness';
+import { findModelsMissingPaint } from '../../domain/models/substituteChoice';
 import { useGetPaint } from '../catalog/usePaints';
+import { useFreezableValue } from '../inventory/useRowFreeze';
+import { useStashIndex } from '../inventory/useStashIndex';
 
 /** Cached outside the hook, so that all rows of a list share one index. */
 const getModelsByPaint = memoizeByReferencePair(indexModelsByPaint);
@@ -15,11 +17,12 @@ export function useModelsUsingPaint(): ModelsByPaint {
   return getModelsByPaint(models, getPaint);
 }
 
-/** Limits useModelsUsingPaint to planned and building models. */
+/** Limits useModelsUsingPaint to the models that still lack the paint. Follows useFreezeRows. */
 export function useModelsNeedingPaint(): ModelsByPaint {
   const getModelsUsingPaint = useModelsUsingPaint();
+  const stash = useFreezableValue(useStashIndex());
   return useCallback(
-    paint => getModelsUsingPaint(paint).filter(isActiveModel),
-    [getModelsUsingPaint],
+    paint => findModelsMissingPaint(getModelsUsingPaint(paint), paint, stash),
+    [getModelsUsingPaint, stash],
   );
 }

@@ -8,6 +8,7 @@ import { Card, CountTiles, useIsWideLayout } from '../../components/primitives';
 import { useIsCollectionLoading } from '../../components/sync/useIsCollectionLoading';
 import { getLists } from '../../domain/inventory/selectors';
 import { useStashPaints, useToBuyPaints } from '../../hooks/catalog/usePaints';
+import { useSuppliesToBuy } from '../../hooks/inventory/useSupplies';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useAppNavigation } from '../../routes/appRoutes';
 import { useInventoryStore } from '../../store/services';
@@ -30,7 +31,7 @@ export function SummaryCard(): ReactNode {
   const navigation = useAppNavigation();
   const stashCount = useStashPaints().length;
   const isStashEmpty = stashCount === 0;
-  const toBuyCount = useToBuyPaints().length;
+  const toBuyCount = useToBuyPaints().length + useSuppliesToBuy().length;
   const listCount = useInventoryStore(state => getLists(state.inventory).length);
   const isLoading = useIsCollectionLoading();
   const formatCount = (count: number): string =>

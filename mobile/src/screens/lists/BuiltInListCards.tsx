@@ -12,6 +12,7 @@ import { Card, Icon, IconTile, Text, useIsWideLayout } from '../../components/pr
 import { useIsCollectionLoading } from '../../components/sync/useIsCollectionLoading';
 import { getLowStockPaintIds } from '../../domain/inventory/selectors';
 import { usePaints } from '../../hooks/catalog/usePaints';
+import { useSuppliesToBuy } from '../../hooks/inventory/useSupplies';
 import { useAppNavigation } from '../../routes/appRoutes';
 import { useInventoryStore } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
@@ -41,7 +42,7 @@ function BuiltInListCard({ kind, detail }: BuiltInListCardProps): ReactNode {
         <View style={styles.fill}>
           <Text variant="section">{title}</Text>
           <Text variant="metadata" color="tertiaryText">
-            {isEmpty
+            {isEmpty && !detail
               ? t(isLoading ? 'sync.loadingTitle' : `lists.empty.${kind}.message`)
               : joinMetadata([t('common.paintCount', { count: paints.length }), detail])}
           </Text>
@@ -55,6 +56,7 @@ function BuiltInListCard({ kind, detail }: BuiltInListCardProps): ReactNode {
 export function BuiltInListCards(): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
+  const supplyCount = useSuppliesToBuy().length;
   const lowCount = usePaints(
     useInventoryStore(state => getLowStockPaintIds(state.inventory)),
   ).length;
@@ -64,7 +66,10 @@ export function BuiltInListCards(): ReactNode {
         kind="stash"
         detail={lowCount > 0 && t('lists.runningLowCount', { lowCount })}
       />
-      <BuiltInListCard kind="toBuy" />
+      <BuiltInListCard
+        kind="toBuy"
+        detail={supplyCount > 0 && t('lists.supplyCount', { count: supplyCount })}
+      />
     </View>
   );
 }

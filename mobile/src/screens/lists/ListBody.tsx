@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListSummary } from './ListSummary';
-import { PurchaseSuggestions } from './PurchaseSuggestions';
 import { SectionedPaintList } from './SectionedPaintList';
 import { StashRow } from './StashRow';
-import { ToBuyRow } from './ToBuyRow';
+import { ToBuyFooter } from './toBuy/ToBuyFooter';
+import { ToBuyProvider } from './toBuy/ToBuyProvider';
+import { ToBuyRow } from './toBuy/ToBuyRow';
 import type { ListFilter } from './useListFilter';
 import { PaintList } from '../../components/paint/PaintList';
 import { EmptyState, RefreshControl } from '../../components/primitives';
@@ -61,16 +62,21 @@ export function ListBody({
 
   if (source.kind === 'toBuy') {
     return (
-      <SectionedPaintList
-        {...listProps}
-        order={order}
-        RowComponent={ToBuyRow}
-        ListFooterComponent={isBrowsing && query === '' ? <PurchaseSuggestions /> : null}
-      />
+      <ToBuyProvider>
+        <SectionedPaintList
+          {...listProps}
+          order={order}
+          query={query}
+          RowComponent={ToBuyRow}
+          ListFooterComponent={isBrowsing && query === '' ? <ToBuyFooter /> : null}
+        />
+      </ToBuyProvider>
     );
   }
-  if (order === 'location') {
-    return <SectionedPaintList {...listProps} order={order} RowComponent={StashRow} />;
+  if (order === 'location' || (source.kind === 'stash' && order === 'brand' && layout === 'list')) {
+    return (
+      <SectionedPaintList {...listProps} order={order} query={query} RowComponent={StashRow} />
+    );
   }
   return (
     <PaintList

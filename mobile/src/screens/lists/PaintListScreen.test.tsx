@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildOwnEdit } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
@@ -98,7 +98,9 @@ describe('To-buy', () => {
   it('keeps a bought row in place', async () => {
     await renderList({ kind: 'toBuy' }, [TO_BUY_EDIT]);
 
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Bought: X-4 Blue' }));
+    await act(async () =>
+      fireEvent.press(screen.getByRole('checkbox', { name: 'Bought: X-4 Blue' })),
+    );
 
     expect(getVisibleCodes()).toEqual(['X-4', 'X-7']);
   });
@@ -114,9 +116,9 @@ describe('To-buy', () => {
   it('buys one pot on a double tap', async () => {
     const { getInventory } = await renderList({ kind: 'toBuy' }, [TO_BUY_EDIT]);
     const checkbox = screen.getByRole('checkbox', { name: 'Bought: X-4 Blue' });
-    fireEvent.press(checkbox);
+    await act(async () => fireEvent.press(checkbox));
 
-    fireEvent.press(checkbox);
+    await act(async () => fireEvent.press(checkbox));
 
     expect(getInventory().paintStates.blue.quantity).toBe(1);
   });

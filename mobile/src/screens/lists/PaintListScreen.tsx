@@ -17,6 +17,7 @@ import { DeletedItem } from '../../components/sync/DeletedItem';
 import { DeletedNotice } from '../../components/sync/DeletedNotice';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { usePaintSelection } from '../../hooks/catalog/usePaintSelection';
+import { useSuppliesToBuy } from '../../hooks/inventory/useSupplies';
 import type { ScreenProps } from '../../routes/appRoutes';
 
 function PaintListView({ list }: { list: ListContents }): ReactNode {
@@ -27,6 +28,8 @@ function PaintListView({ list }: { list: ListContents }): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
   const [isReordering, setIsReordering] = useState(false);
   const hasPaints = list.paints.length > 0;
+  const isToBuy = list.source.kind === 'toBuy';
+  const hasSupplies = useSuppliesToBuy().length > 0 && isToBuy;
   const isSelecting = selection.selectedIds !== null;
   const startAdding = guardEdit(() => setIsAdding(true));
   const startReordering = guardEdit(() => {
@@ -49,8 +52,9 @@ function PaintListView({ list }: { list: ListContents }): ReactNode {
           title={list.title}
           actions={
             <>
-              {hasPaints && (
+              {(hasPaints || hasSupplies) && (
                 <ShareButtons
+                  isToBuy={isToBuy}
                   title={list.title}
                   allPaints={filter.orderedPaints}
                   visiblePaints={filter.visiblePaints}

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import List from 'lucide-react-native/icons/list';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -5,6 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatToBuyDetails } from './toBuy/useFormatToBuyDetails';
 import { ActionSheet, IconButton } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { formatShareText } from '../../domain/lists/formatPaint';
@@ -15,6 +17,8 @@ import { useAdapters } from '../../store/services';
 
 interface ShareButtonsProps {
   title: string;
+  /** Adds the quantities and the supplies below the paints. */
+  isToBuy: boolean;
   allPaints: readonly Paint[];
   visiblePaints: readonly Paint[];
 }
@@ -24,19 +28,31 @@ interface ShareButtonProps extends ShareButtonsProps {
 }
 
 /** Asks which paints to send while a filter shows only a part of the list. */
-function ShareButton({ format, title, allPaints, visiblePaints }: ShareButtonProps): ReactNode {
+function ShareButton({
+  format,
+  title,
+  isToBuy,
+  allPaints,
+  visiblePaints,
+}: ShareButtonProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const reportError = useReportError();
   const { sharing } = useAdapters();
   const getAttributeLabel = useAttributeLabel();
+  const formatToBuyDetails = useFormatToBuyDetails();
   const [isChoosing, setIsChoosing] = useState(false);
   const isFile = format === 'file';
   const isPartlyVisible = visiblePaints.length > 0 && visiblePaints.length < allPaints.length;
   const label = t(isFile ? 'lists.share' : 'lists.sendAsMessage');
 
   function sharePaints(paints: readonly Paint[]): void {
-    const text = formatShareText(paints, language, getAttributeLabel);
+    const details = isToBuy
+      ? formatToBuyDetails(paints, { hasSupplies: paints === allPaints })
+      : [];
+    const text = compact([formatShareText(paints, language, getAttributeLabel), ...details]).join(
+      '\n\n',
+    );
     const request = isFile
       ? sharing.shareTextFile({ fileName: `${title}.txt`, mimeType: 'text/plain', text })
       : sharing.shareMessage(text);

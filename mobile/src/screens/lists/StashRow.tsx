@@ -12,19 +12,24 @@ interface StashRowProps extends SelectablePaintProps {
   groupedBy?: ListView['order'];
 }
 
-/** A paint row that shows the stock. */
+/** A paint row that shows the stock and the user's note. */
 export const StashRow = memo(function StashRow({
   groupedBy,
   ...rowProps
 }: StashRowProps): ReactNode {
   const { paint } = rowProps;
   const { t } = useTranslation();
-  const { quantity, isLowStock, storageLocation } = useFreezableValue(useGroupState(paint));
-  const note = joinMetadata([
+  const { quantity, isLowStock, storageLocation, note } = useFreezableValue(useGroupState(paint));
+  const stockNote = joinMetadata([
     quantity > 1 && t('lists.potCount', { count: quantity }),
     groupedBy !== 'location' && storageLocation,
+    note,
   ]);
   return (
-    <PaintRow {...rowProps} note={note} warning={isLowStock ? t('stock.runningLow') : undefined} />
+    <PaintRow
+      {...rowProps}
+      note={stockNote}
+      warning={isLowStock ? t('stock.runningLow') : undefined}
+    />
   );
 });

@@ -1,5 +1,5 @@
-import { intersectionBy } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { intersection, intersectionBy } from 'es-toolkit';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { ListContents } from './useListContents';
@@ -8,8 +8,10 @@ import { getLowStockPaintIds } from '../../domain/inventory/selectors';
 import type { Language } from '../../domain/language';
 import { NO_PAINT_IDS } from '../../domain/lists/paintListSource';
 import { sortPaints } from '../../domain/lists/sortPaints';
+import { filterByStockText } from '../../domain/ownership/filterByStockText';
 import { useFilteredPaints } from '../../hooks/catalog/useFilteredPaints';
 import { usePaints } from '../../hooks/catalog/usePaints';
+import { useOwnershipSelector } from '../../hooks/inventory/useOwnership';
 import { useFreezableValue } from '../../hooks/inventory/useRowFreeze';
 import { useLanguage } from '../../hooks/localization/useLanguage';
 import type { ListView } from '../../store/listViewStore';
@@ -36,6 +38,22 @@ function orderPaints(
 ): readonly Paint[] {
   if (order === 'manual') return paints;
   return sortPaints(paints, order === 'model' || order === 'location' ? 'brand' : order, language);
+}
+
+/** Keeps the paints that match query in the catalog, or by their location or note. */
+function useMatchingPaints(paints: readonly Paint[], query: string): readonly Paint[] {
+  const catalogMatches = useFilteredPaints(paints, query);
+  const deferredQuery = useDeferredValue(query.trim());
+  const ownership = useFreezableValue(
+    useOwnershipSelector(current => (deferredQuery === '' ? undefined : current)),
+  );
+  return useMemo(() => {
+    if (!ownership) return catalogMatches;
+    const stockMatches = filterByStockText(paints, deferredQuery, ownership);
+    return stockMatches.length === 0
+      ? catalogMatches
+      : intersection(paints, stockMatches.concat(catalogMatches));
+  }, [catalogMatches, deferredQuery, ownership, paints]);
 }
 
 export function useListFilter({ source: { kind }, paints }: ListContents): ListFilter {
@@ -74,7 +92,7 @@ export function useListFilter({ source: { kind }, paints }: ListContents): ListF
     query,
     isLowStockOnly,
     orderedPaints,
-    visiblePaints: useFilteredPaints(searchedPaints, query),
+    visiblePaints: useMatchingPaints(searchedPaints, query),
     updateView: changes => listViews.setState({ [kind]: { ...view, ...changes } }),
     setQuery,
     setIsLowStockOnly,

@@ -1,18 +1,19 @@
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 
+import { ToBuyContext } from './toBuy/ToBuyContext';
 import type { Paint } from '../../domain/catalog/paint';
 import { groupPaints, type PaintSection } from '../../domain/lists/groupPaints';
-import { useModelsNeedingPaint } from '../../hooks/models/useModelsByPaint';
+import { useOwnershipSelector } from '../../hooks/inventory/useOwnership';
+import { useFreezableValue } from '../../hooks/inventory/useRowFreeze';
 import type { ListView } from '../../store/listViewStore';
-import { useInventoryStore } from '../../store/services';
 
 export function usePaintSections(
   paints: readonly Paint[],
   order: ListView['order'],
 ): PaintSection[] {
-  const getModelsNeedingPaint = useModelsNeedingPaint();
-  const paintStates = useInventoryStore(state =>
-    order === 'location' ? state.inventory.paintStates : undefined,
+  const getModelsNeedingPaint = useContext(ToBuyContext)?.getModelsNeedingPaint;
+  const ownership = useFreezableValue(
+    useOwnershipSelector(current => (order === 'location' ? current : undefined)),
   );
   return useMemo(() => {
     switch (order) {
@@ -20,14 +21,13 @@ export function usePaintSections(
         // The name is the id, so that a custom paint joins the catalog's paints of its brand.
         return groupPaints(paints, ({ brand: { name } }) => (name ? [{ id: name, name }] : []));
       case 'model':
-        return groupPaints(paints, getModelsNeedingPaint);
+        return groupPaints(paints, paint => getModelsNeedingPaint?.(paint) ?? []);
       case 'location':
-        return groupPaints(paints, paint => {
-          const name = paintStates?.[paint.id]?.storageLocation;
-          return name ? [{ id: name, name }] : [];
-        });
+        return groupPaints(paints, paint =>
+          (ownership?.getLocations(paint) ?? []).map(name => ({ id: name, name })),
+        );
       default:
         return groupPaints(paints, () => []);
     }
-  }, [paints, order, getModelsNeedingPaint, paintStates]);
+  }, [paints, order, getModelsNeedingPaint, ownership]);
 }

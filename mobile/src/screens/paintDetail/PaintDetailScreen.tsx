@@ -7,6 +7,7 @@ import { AdjustedColorCard } from './AdjustedColorCard';
 import { OwnershipBar } from './OwnershipBar';
 import { PaintFacts } from './PaintFacts';
 import { PaintHeader } from './PaintHeader';
+import { PaintNote } from './PaintNote';
 import { PaintSummaryCard } from './PaintSummaryCard';
 import { PaintTools } from './PaintTools';
 import { ReplacementSection } from './ReplacementSection';
@@ -63,6 +64,7 @@ export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactN
           )}
           <ReplacementSection paint={paint} />
           <StockSection paint={paint} />
+          <PaintNote paint={paint} />
           <OwnedEquivalents paint={paint} />
           <AdjustedColorCard paint={paint} />
           <ModelsUsingPaint paint={paint} />

@@ -6,6 +6,7 @@ import List from 'lucide-react-native/icons/list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plane from 'lucide-react-native/icons/plane';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +29,7 @@ const ICONS: Partial<Record<CollectionName, LucideIcon>> = {
   diaryEntries: NotebookPen,
   todoItems: ListChecks,
   savedSearches: Bookmark,
+  supplies: ShoppingCart,
 };
 
 function RecordTile({ collectionName, record }: RecentDeletion): ReactNode {

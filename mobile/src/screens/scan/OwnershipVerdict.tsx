@@ -10,6 +10,7 @@ import { joinMetadata } from '../../components/joinMetadata';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
 import { PaintRow } from '../../components/paint/PaintRow';
 import { IconTile, RowGroup, Text, useAnnouncement } from '../../components/primitives';
+import { LocationBadge } from '../../components/stock/LocationBadge';
 import type { Paint } from '../../domain/catalog/paint';
 import { getPaintName } from '../../domain/catalog/paintNames';
 import { useGroupState } from '../../hooks/inventory/useOwnership';
@@ -26,12 +27,11 @@ const ICON_TILE_BY_VERDICT = {
 export function OwnershipVerdict({ paint }: { paint: Paint }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { owned, toBuy, isLowStock, quantity, storageLocation } = useGroupState(paint);
+  const { owned, toBuy, isLowStock, quantity } = useGroupState(paint);
   const ownedVerdict = isLowStock ? 'low' : 'owned';
   const verdict = owned ? ownedVerdict : 'notOwned';
   const details = joinMetadata([
     owned && t('scan.ownedQuantity', { quantity }),
-    owned && storageLocation,
     toBuy && t('scan.onToBuy'),
   ]);
   const verdictText = t(`scan.verdict.${verdict}`);
@@ -49,6 +49,7 @@ export function OwnershipVerdict({ paint }: { paint: Paint }): ReactNode {
                 {details}
               </Text>
             )}
+            <LocationBadge paint={paint} />
           </View>
         </View>
         <PaintRow paint={paint} />

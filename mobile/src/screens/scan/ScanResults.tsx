@@ -2,57 +2,98 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { LastScan } from './LastScan';
+import { OwnershipVerdict } from './OwnershipVerdict';
 import { ScannedPaintRow } from './ScannedPaintRow';
-import type { ScanMode, ScannedPaint, ScanSession } from './useScanSession';
+import { UnresolvedScan } from './UnresolvedScan';
+import type { Scan, ScanMode, ScanSession } from './useScanSession';
 import {
+  Button,
   CardSegment,
   EmptyState,
   SectionHeader,
   useContentStyle,
 } from '../../components/primitives';
+import { LocationField } from '../../components/stock/LocationField';
+import { uniqByGroup } from '../../domain/catalog/collapseVariants';
+import type { Paint } from '../../domain/catalog/paint';
 import { spacing } from '../../theme/tokens.generated';
 
 interface ScanResultsProps {
   mode: ScanMode;
   session: ScanSession;
-  onLink: () => void;
+  /** Lets the user choose the paint of scan. */
+  onLink: (scan: Scan) => void;
   onTypeBarcode: () => void;
+}
+
+function getResolvedPaint({ paints }: Scan): Paint | undefined {
+  return paints.length === 1 ? paints[0] : undefined;
+}
+
+function ScanRow({
+  scan,
+  session,
+  onLink,
+}: { scan: Scan } & Pick<ScanResultsProps, 'session' | 'onLink'>): ReactNode {
+  const paint = getResolvedPaint(scan);
+  const rowProps = { isNewest: scan === session.scans[0], onLink: () => onLink(scan) };
+  if (paint && scan.outcome)
+    return <ScannedPaintRow {...rowProps} paint={paint} outcome={scan.outcome} />;
+  return (
+    <UnresolvedScan
+      {...rowProps}
+      scan={scan}
+      onChoosePaint={chosenPaint => session.choosePaint(scan, chosenPaint)}
+      onDismiss={() => session.dismissScan(scan.barcode)}
+    />
+  );
 }
 
 export function ScanResults({ mode, session, onLink, onTypeBarcode }: ScanResultsProps): ReactNode {
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
-  const { lastScan } = session;
-  const scannedPaints = mode === 'add' ? session.scannedPaints : [];
-  const isLastScanShown = lastScan !== null && (mode === 'check' || lastScan.paints.length !== 1);
+  const [lastScan] = session.scans;
+  const checkedPaint = mode === 'check' && lastScan && getResolvedPaint(lastScan);
+  const listedScans = session.scans.filter(
+    scan => !getResolvedPaint(scan) || (mode === 'add' && scan.outcome),
+  );
+  const paintCount = uniqByGroup(listedScans.flatMap(scan => getResolvedPaint(scan) ?? [])).length;
 
   // The newest result is at the top, where an unknown barcode must not go unnoticed.
-  const listRef = useRef<FlatList<ScannedPaint>>(null);
+  const listRef = useRef<FlatList<Scan>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [lastScan]);
 
   return (
     <FlatList
       ref={listRef}
-      data={scannedPaints}
-      keyExtractor={({ paint }) => paint.id}
+      data={listedScans}
+      keyExtractor={scan => scan.barcode}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={
         <View style={styles.header}>
-          {isLastScanShown && (
-            <LastScan
-              {...lastScan}
-              onChoosePaint={paint => session.choosePaint(lastScan.barcode, paint)}
-              onLink={onLink}
+          {mode === 'add' && (
+            <LocationField
+              label={t('scan.location')}
+              value={session.location}
+              onChange={session.setLocation}
             />
           )}
-          {scannedPaints.length > 0 && (
-            <SectionHeader title={t('scan.scanned', { count: scannedPaints.length })} />
+          {checkedPaint && (
+            <>
+              <OwnershipVerdict paint={checkedPaint} />
+              <Button
+                variant="text"
+                size="medium"
+                label={t('scan.wrongPaint')}
+                onPress={() => onLink(lastScan)}
+              />
+            </>
           )}
+          {paintCount > 0 && <SectionHeader title={t('scan.scanned', { count: paintCount })} />}
         </View>
       }
       ListEmptyComponent={
-        isLastScanShown ? null : (
+        checkedPaint ? null : (
           <EmptyState
             title={t(`scan.empty.${mode}.title`)}
             message={t(`scan.empty.${mode}.message`)}
@@ -61,8 +102,8 @@ export function ScanResults({ mode, session, onLink, onTypeBarcode }: ScanResult
         )
       }
       renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === scannedPaints.length - 1}>
-          <ScannedPaintRow {...item} isNewest={index === 0} />
+        <CardSegment isFirst={index === 0} isLast={index === listedScans.length - 1}>
+          <ScanRow scan={item} session={session} onLink={onLink} />
         </CardSegment>
       )}
     />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CameraArea } from './CameraArea';
 import { ScanResults } from './ScanResults';
-import { useScanSession, type ScanMode } from './useScanSession';
+import { type Scan, type ScanMode, useScanSession } from './useScanSession';
 import { PaintPickerSheet } from '../../components/catalog/PaintPickerSheet';
 import { Header, IconButton, PromptDialog, Screen, Tabs } from '../../components/primitives';
 import { parseBarcode } from '../../domain/barcode/barcode';
@@ -16,12 +16,12 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>): ReactNod
   const { t } = useTranslation();
   const { mode } = route.params;
   const session = useScanSession(mode);
-  const [overlay, setOverlay] = useState<'manualEntry' | 'paintPicker' | null>(null);
-  const { lastScan, lookUpBarcode, linkBarcode } = session;
-  const closeOverlay = (): void => setOverlay(null);
+  const [isTyping, setIsTyping] = useState(false);
+  const [scanToLink, setScanToLink] = useState<Scan | null>(null);
+  const { lookUpBarcode, linkBarcode } = session;
 
   function submitTypedBarcode(text: string): void {
-    closeOverlay();
+    setIsTyping(false);
     lookUpBarcode(parseBarcode(text)!);
   }
 
@@ -33,7 +33,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>): ReactNod
           <IconButton
             icon={Keyboard}
             label={t('scan.manual.title')}
-            onPress={() => setOverlay('manualEntry')}
+            onPress={() => setIsTyping(true)}
           />
         }
       >
@@ -44,16 +44,16 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>): ReactNod
         />
       </Header>
 
-      <CameraArea onBarcode={barcode => overlay === null && lookUpBarcode(barcode)} />
+      <CameraArea onBarcode={barcode => !isTyping && !scanToLink && lookUpBarcode(barcode)} />
       <ScanResults
         mode={mode}
         session={session}
-        onTypeBarcode={() => setOverlay('manualEntry')}
-        onLink={() => setOverlay('paintPicker')}
+        onTypeBarcode={() => setIsTyping(true)}
+        onLink={setScanToLink}
       />
 
       <PromptDialog
-        isVisible={overlay === 'manualEntry'}
+        isVisible={isTyping}
         icon={Keyboard}
         title={t('scan.manual.title')}
         label={t('scan.manual.label')}
@@ -61,14 +61,14 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>): ReactNod
         confirmLabel={t('scan.manual.confirm')}
         validate={text => (parseBarcode(text) ? undefined : t('scan.manual.invalid'))}
         onSubmit={submitTypedBarcode}
-        onClose={closeOverlay}
+        onClose={() => setIsTyping(false)}
       />
       <PaintPickerSheet
-        isVisible={overlay === 'paintPicker'}
+        isVisible={scanToLink !== null}
         isSingle
         title={t('scan.unknown.link')}
-        onSelect={([paint]) => lastScan && paint && linkBarcode(lastScan.barcode, paint)}
-        onClose={closeOverlay}
+        onSelect={([paint]) => scanToLink && paint && linkBarcode(scanToLink, paint)}
+        onClose={() => setScanToLink(null)}
       />
     </Screen>
   );

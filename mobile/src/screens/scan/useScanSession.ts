@@ -1,71 +1,104 @@
-import { uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 
 import { findPaintsByBarcode } from '../../domain/barcode/barcode';
-import { getScanOutcome, type ScanOutcome } from '../../domain/barcode/scanOutcome';
+import { getScanOutcome, planScanEdits, type ScanOutcome } from '../../domain/barcode/scanOutcome';
 import type { Paint } from '../../domain/catalog/paint';
+import type { InventoryEdit } from '../../domain/inventory/applyEdit';
+import { createInverseEdit } from '../../domain/inventory/inverseEdit';
 import { selectOwnership } from '../../domain/ownership/ownership';
-import { planPurchaseEdits } from '../../domain/ownership/ownershipEdits';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useGetPaint } from '../../hooks/catalog/usePaints';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import type { AppParamList } from '../../routes/appRoutes';
-import { useAdapters, useInventoryStore } from '../../store/services';
+import { useAccountServices, useAdapters } from '../../store/services';
 
 export type ScanMode = AppParamList['Scan']['mode'];
 
-export interface ScannedPaint {
-  paint: Paint;
-  outcome: ScanOutcome;
+export interface Scan {
+  barcode: string;
+  /** Empty for an unknown barcode. Has several elements for a shared one until the user chooses. */
+  paints: Paint[];
+  /** The session's location at the time of the scan. */
+  location: string | null;
+  /** Set once the add mode has put the paint into the stash. */
+  outcome?: ScanOutcome;
+  /** Revert what the add mode did with this barcode, newest first. */
+  inverseEdits: InventoryEdit[];
 }
 
 export interface ScanSession {
-  /** paints is empty for an unknown barcode, and has several elements for a shared one. */
-  lastScan: { barcode: string; paints: Paint[] } | null;
-  /** The paints of the add mode, most recent first. */
-  scannedPaints: ScannedPaint[];
+  /** One for each barcode, most recent first. */
+  scans: Scan[];
+  /** The location that the add mode gives to the next scans. */
+  location: string | null;
+  setLocation: (location: string | null) => void;
   lookUpBarcode: (barcode: string) => void;
-  choosePaint: (barcode: string, paint: Paint) => void;
-  linkBarcode: (barcode: string, paint: Paint) => Promise<void>;
+  choosePaint: (scan: Scan, paint: Paint) => void;
+  /** Remembers paint for the barcode, and takes back the paint that scan added instead. */
+  linkBarcode: (scan: Scan, paint: Paint) => Promise<void>;
+  dismissScan: (barcode: string) => void;
 }
 
 export function useScanSession(mode: ScanMode): ScanSession {
   const { haptics } = useAdapters();
   const catalog = useCatalog();
   const getPaint = useGetPaint();
-  const inventory = useInventoryStore(state => state.inventory);
+  const { store } = useAccountServices().inventory;
   const dispatchEdit = useDispatchEdit();
-  const [lastScan, setLastScan] = useState<ScanSession['lastScan']>(null);
-  const [scannedPaints, setScannedPaints] = useState<ScannedPaint[]>([]);
+  const [scans, setScans] = useState<Scan[]>([]);
+  const [location, setLocation] = useState<string | null>(null);
 
-  async function addToStash(paint: Paint): Promise<void> {
-    const ownership = selectOwnership(catalog, inventory);
-    const outcome = getScanOutcome(ownership.getGroupState(paint));
-    const isOwned =
-      outcome === 'alreadyOwned' || (await dispatchEdit(planPurchaseEdits(ownership, [paint])));
-    if (!isOwned) return;
-    setScannedPaints(previous =>
-      uniqBy([{ paint, outcome }, ...previous], item => item.paint.variantGroupId),
-    );
+  function recordScan(scan: Scan): void {
+    setScans(currentScans => {
+      const earlierScan = currentScans.find(({ barcode }) => barcode === scan.barcode);
+      const inverseEdits = scan.inverseEdits.concat(earlierScan?.inverseEdits ?? []);
+      return [
+        { ...earlierScan, ...scan, inverseEdits },
+        ...currentScans.filter(other => other !== earlierScan),
+      ];
+    });
   }
 
-  function choosePaint(barcode: string, paint: Paint): void {
-    setLastScan({ barcode, paints: [paint] });
-    if (mode === 'add') void addToStash(paint);
+  function dismissScan(barcode: string): void {
+    setScans(currentScans => currentScans.filter(scan => scan.barcode !== barcode));
+  }
+
+  async function addToStash(scan: Scan, paint: Paint): Promise<void> {
+    const before = store.getState().inventory;
+    const ownership = selectOwnership(catalog, before);
+    const outcome = getScanOutcome(ownership.getGroupState(paint));
+    const edits = planScanEdits(ownership, paint, scan.location);
+    // The store changes before dispatchEdit resolves.
+    const isStored = edits.length === 0 || dispatchEdit(edits);
+    const inverseEdit = createInverseEdit(before, store.getState().inventory);
+    if (await isStored)
+      recordScan({ ...scan, paints: [paint], outcome, inverseEdits: [inverseEdit] });
+  }
+
+  function choosePaint(scan: Scan, paint: Paint): void {
+    if (mode === 'add') void addToStash(scan, paint);
+    else recordScan({ ...scan, paints: [paint], inverseEdits: [] });
   }
 
   function lookUpBarcode(barcode: string): void {
     haptics.playLightImpact();
-    const { paintIdByBarcode } = inventory;
+    const { paintIdByBarcode } = store.getState().inventory;
     const paints = findPaintsByBarcode(barcode, { catalog, paintIdByBarcode, getPaint });
-    if (paints.length === 1) choosePaint(barcode, paints[0]!);
-    else setLastScan({ barcode, paints });
+    const scan = { barcode, paints, location, inverseEdits: [] };
+    if (paints.length === 1) choosePaint(scan, paints[0]!);
+    else recordScan(scan);
   }
 
-  async function linkBarcode(barcode: string, paint: Paint): Promise<void> {
-    const isStored = await dispatchEdit({ type: 'linkBarcode', barcode, paintId: paint.id });
-    if (isStored) choosePaint(barcode, paint);
+  async function linkBarcode(scan: Scan, paint: Paint): Promise<void> {
+    const { barcode, inverseEdits } = scan;
+    const isStored = await dispatchEdit([
+      ...inverseEdits,
+      { type: 'linkBarcode', barcode, paintId: paint.id },
+    ]);
+    if (!isStored) return;
+    dismissScan(barcode);
+    choosePaint(scan, paint);
   }
 
-  return { lastScan, scannedPaints, lookUpBarcode, choosePaint, linkBarcode };
+  return { scans, location, setLocation, lookUpBarcode, choosePaint, linkBarcode, dismissScan };
 }

@@ -18,6 +18,7 @@ import {
   Touchable,
   useAnnouncement,
 } from '../../components/primitives';
+import { LocationBadge } from '../../components/stock/LocationBadge';
 import { useIsCollectionLoading } from '../../components/sync/useIsCollectionLoading';
 import type { Paint } from '../../domain/catalog/paint';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
@@ -34,10 +35,10 @@ const SWATCH_SIZE = 64;
 
 function useStockNote(paint: Paint): Pick<PaintMetadataProps, 'note' | 'warning'> {
   const { t } = useTranslation();
-  const { owned, isLowStock, quantity, storageLocation } = useGroupState(paint);
+  const { owned, isLowStock, quantity } = useGroupState(paint);
   if (!owned) return {};
   return {
-    note: joinMetadata([t('scan.ownedQuantity', { quantity }), storageLocation]),
+    note: t('scan.ownedQuantity', { quantity }),
     warning: isLowStock ? t('stock.runningLow') : undefined,
   };
 }
@@ -67,6 +68,7 @@ function SinglePaintAnswer({ paint }: { paint: Paint }): ReactNode {
           </Text>
           <PaintTitle paint={paint} />
           <PaintMetadata paint={paint} {...stockNote} />
+          <LocationBadge paint={paint} />
         </View>
       </Touchable>
       <View style={styles.actions}>
@@ -94,7 +96,9 @@ function SinglePaintAnswer({ paint }: { paint: Paint }): ReactNode {
 }
 
 function AnswerRow({ paint }: { paint: Paint }): ReactNode {
-  return <PaintRow paint={paint} {...useStockNote(paint)} />;
+  return (
+    <PaintRow paint={paint} {...useStockNote(paint)} footer={<LocationBadge paint={paint} />} />
+  );
 }
 
 function MultiplePaintAnswer({ paints }: { paints: readonly Paint[] }): ReactNode {

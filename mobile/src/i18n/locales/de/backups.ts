@@ -20,6 +20,7 @@ export const backups = {
   contents: {
     stash: 'Bestand',
     toBuy: 'Einkaufsliste',
+    supplies: 'Zubehör',
     lists: 'Listen',
     customPaints: 'Eigene Farben',
     models: 'Modelle',

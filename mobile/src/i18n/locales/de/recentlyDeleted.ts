@@ -13,6 +13,7 @@ export const recentlyDeleted = {
     todoItems: 'Aufgaben',
     attachments: 'Fotos und Dateien',
     savedSearches: 'Gespeicherte Suchen',
+    supplies: 'Zubehör',
   },
   untitled: 'Eintrag ohne Text',
   remainingDays_one: 'noch {{count, number}} Tag',

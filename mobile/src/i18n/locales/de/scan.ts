@@ -56,4 +56,6 @@ export const scan = {
   },
   ownedQuantity: '{{quantity, number}} im Bestand',
   onToBuy: 'Auf deiner Einkaufsliste',
+  dismiss: '{{barcode}} verwerfen',
+  location: 'Nächste Farben nach',
 };

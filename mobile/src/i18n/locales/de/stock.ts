@@ -12,4 +12,17 @@ export const stock = {
   noLocation: 'Keine Angabe',
   locationQuestion: 'Wo bewahrst du sie auf?',
   locationPlaceholder: 'Oberste Schublade',
+  locationOfPaints_one: 'Lagerort für {{count, number}} Farbe',
+  locationOfPaints_other: 'Lagerort für {{count, number}} Farben',
+  moved_one: '{{count, number}} Farbe nach „{{location}}“ verschoben',
+  moved_other: '{{count, number}} Farben nach „{{location}}“ verschoben',
+  locationRemoved: 'Lagerort entfernt',
+  renameLocation: '„{{location}}“ umbenennen oder zusammenlegen',
+  locationRenamed: '„{{location}}“ heißt jetzt „{{newLocation}}“',
+  mergeHint:
+    'Gib einen neuen Namen ein oder wähle einen anderen Lagerort, um beide zusammenzulegen.',
+  note: 'Notiz',
+  yourNote: 'Deine Notiz',
+  addNote: 'Notiz hinzufügen',
+  notePlaceholder: '1:1 verdünnen, trocknet dunkler',
 };

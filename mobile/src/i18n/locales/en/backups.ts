@@ -20,6 +20,7 @@ export const backups = {
   contents: {
     stash: 'Stash',
     toBuy: 'To-buy',
+    supplies: 'Supplies',
     lists: 'Lists',
     customPaints: 'Custom paints',
     models: 'Models',

@@ -13,6 +13,7 @@ export const recentlyDeleted = {
     todoItems: 'To-dos',
     attachments: 'Photos and files',
     savedSearches: 'Saved searches',
+    supplies: 'Supplies',
   },
   untitled: 'Entry without text',
   remainingDays_one: '{{count, number}} day left',

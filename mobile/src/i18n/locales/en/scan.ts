@@ -50,4 +50,6 @@ export const scan = {
   },
   ownedQuantity: '{{quantity, number}} in your stash',
   onToBuy: 'On your To-buy list',
+  dismiss: 'Dismiss {{barcode}}',
+  location: 'Next pots go to',
 };

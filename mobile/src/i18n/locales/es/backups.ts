@@ -20,6 +20,7 @@ export const backups = {
   contents: {
     stash: 'Inventario',
     toBuy: 'Por comprar',
+    supplies: 'Material',
     lists: 'Listas',
     customPaints: 'Pinturas propias',
     models: 'Maquetas',

@@ -13,6 +13,7 @@ export const recentlyDeleted = {
     todoItems: 'Tareas',
     attachments: 'Fotos y archivos',
     savedSearches: 'Búsquedas guardadas',
+    supplies: 'Material',
   },
   untitled: 'Entrada sin texto',
   remainingDays_one: 'queda {{count, number}} día',

@@ -57,4 +57,6 @@ export const scan = {
   },
   ownedQuantity: '{{quantity, number}} en tu inventario',
   onToBuy: 'En tu lista «Por comprar»',
+  dismiss: 'Descartar {{barcode}}',
+  location: 'Guardar los siguientes en',
 };

@@ -20,6 +20,7 @@ export const backups = {
   contents: {
     stash: 'Stock',
     toBuy: 'À acheter',
+    supplies: 'Fournitures',
     lists: 'Listes',
     customPaints: 'Peintures perso',
     models: 'Maquettes',

@@ -13,6 +13,7 @@ export const recentlyDeleted = {
     todoItems: 'Tâches',
     attachments: 'Photos et fichiers',
     savedSearches: 'Recherches enregistrées',
+    supplies: 'Fournitures',
   },
   untitled: 'Entrée sans texte',
   remainingDays_one: 'encore {{count, number}} jour',

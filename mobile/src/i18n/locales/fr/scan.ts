@@ -57,4 +57,6 @@ export const scan = {
   },
   ownedQuantity: '{{quantity, number}} en stock',
   onToBuy: 'Dans votre liste « À acheter »',
+  dismiss: 'Ignorer {{barcode}}',
+  location: 'Ranger les suivants dans',
 };

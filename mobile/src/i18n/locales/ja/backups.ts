@@ -20,6 +20,7 @@ export const backups = {
   contents: {
     stash: '手持ち',
     toBuy: '買い物リスト',
+    supplies: '用品',
     lists: 'リスト',
     customPaints: 'カスタム塗料',
     models: '模型',

@@ -11,6 +11,7 @@ export const recentlyDeleted = {
     todoItems: 'やること',
     attachments: '写真とファイル',
     savedSearches: '保存した検索',
+    supplies: '用品',
   },
   untitled: '本文のない日記',
   remainingDays_other: '残り{{count, number}}日',

@@ -55,4 +55,6 @@ export const scan = {
   },
   ownedQuantity: '手持ちに{{quantity, number}}本',
   onToBuy: '買い物リストにあります',
+  dismiss: '{{barcode}}を閉じる',
+  location: '次の塗料の保管場所',
 };

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeModels } from './describeModels';
-import { PaintRow } from '../../components/paint/PaintRow';
-import { ToBuyToggle } from '../../components/paint/PaintToggles';
-import { RowGroup, Section } from '../../components/primitives';
-import { usePurchaseSuggestions } from '../../hooks/models/usePurchaseSuggestions';
+import { PaintRow } from '../../../components/paint/PaintRow';
+import { ToBuyToggle } from '../../../components/paint/PaintToggles';
+import { RowGroup, Section } from '../../../components/primitives';
+import { usePurchaseSuggestions } from '../../../hooks/models/usePurchaseSuggestions';
 
 export function PurchaseSuggestions(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Model } from '../../domain/inventory/model';
+import type { Model } from '../../../domain/inventory/model';
 
 /** For example "For Spitfire and 1 more"; undefined when models is empty. */
 export function describeModels(

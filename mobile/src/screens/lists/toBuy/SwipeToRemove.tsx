@@ -3,8 +3,8 @@ import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Icon } from '../../components/primitives';
-import { createThemedStyles } from '../../theme/createThemedStyles';
+import { Icon } from '../../../components/primitives';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
 
 interface SwipeToRemoveProps {
   isEnabled: boolean;

@@ -1,0 +1,73 @@
+import { uniq, uniqBy } from 'es-toolkit';
+
+import type { Catalog } from '../catalog/catalog';
+import { collapseVariants } from '../catalog/collapseVariants';
+import type { Paint, PaintType } from '../catalog/paint';
+import type { Equivalent } from '../equivalents/equivalent';
+import { findEquivalents } from '../equivalents/rankEquivalents';
+import type { StashIndex } from '../models/stashIndex';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
+
+/** What can replace a paint on To-buy. A merely similar color is not offered. */
+export interface PurchaseOptions {
+  owned: Equivalent[];
+  /** The best paint of each type, preferred types first. */
+  alternatives: Equivalent[];
+}
+
+interface PurchaseScope {
+  catalog: Catalog;
+  stash: StashIndex;
+  preferredTypes: readonly PaintType[];
+}
+
+/** The brands that most shops stock. */
+const SEARCHED_BRAND_COUNT = 8;
+const MAX_OWNED_COUNT = 2;
+const MAX_ALTERNATIVE_COUNT = 5;
+
+function getSearchedTypes({ catalog, preferredTypes }: PurchaseScope): PaintType[] {
+  const mainTypes = catalog.brands
+    .slice(0, SEARCHED_BRAND_COUNT)
+    .flatMap(brand => catalog.getTypesOfBrand(brand.id))
+    .filter(type => type.isMain);
+  return uniq([...preferredTypes, ...mainTypes]);
+}
+
+function findOptions(
+  paint: Paint,
+  paintsOnSale: readonly Paint[],
+  { catalog, stash, preferredTypes }: PurchaseScope,
+): PurchaseOptions {
+  const findAmong = (candidates: readonly Paint[]): Equivalent[] =>
+    findEquivalents(paint, candidates, catalog).filter(({ grade }) => grade === 'equivalent');
+  const results = findAmong(paintsOnSale);
+  const preferredResults = results.filter(result =>
+    preferredTypes.some(type => type === result.paint.type),
+  );
+  const alternatives = uniqBy([...preferredResults, ...results], result => result.paint.type);
+  return {
+    owned: findAmong(stash.stashPaints).slice(0, MAX_OWNED_COUNT),
+    alternatives: alternatives.slice(0, MAX_ALTERNATIVE_COUNT),
+  };
+}
+
+export function* findPurchaseOptions(
+  paints: readonly Paint[],
+  scope: PurchaseScope,
+): SlicedTask<Map<Paint, PurchaseOptions>> {
+  const paintsOnSale: Paint[] = [];
+  for (const type of getSearchedTypes(scope)) {
+    yield 0;
+    const typePaints = collapseVariants(scope.catalog.getPaintsOfType(type.id));
+    paintsOnSale.push(
+      ...typePaints.filter(paint => !paint.isDiscontinued && !scope.stash.isOwned(paint)),
+    );
+  }
+  const optionsByPaint = new Map<Paint, PurchaseOptions>();
+  for (const [index, paint] of paints.entries()) {
+    yield index / paints.length;
+    optionsByPaint.set(paint, findOptions(paint, paintsOnSale, scope));
+  }
+  return optionsByPaint;
+}

@@ -1,0 +1,61 @@
+import { filterByStockText } from './filterByStockText';
+import { parseLocation, planLocationEdits, planRenameEdits } from './locations';
+import { editInventory } from '../../../test/buildInventory';
+import {
+  applyPlan,
+  buildStash,
+  getOwnership,
+  LARGE_POT,
+  OTHER_PAINT,
+  SMALL_POT,
+} from '../../../test/variantGroup';
+import { planScanEdits } from '../barcode/scanOutcome';
+import { getStorageLocations } from '../inventory/stock';
+
+const STASH = buildStash(
+  {
+    small: { storageLocation: 'Rack 1' },
+    large: { storageLocation: 'Drawer' },
+    other: { storageLocation: 'Rack 12' },
+  },
+  { type: 'setPaintNote', paintId: 'other', note: 'Verdünnen (1:1) 二倍希釈', previousNote: '' },
+);
+
+it.each([
+  ['  rack   1 ', 'Rack 1'],
+  ['Shelf', 'Shelf'],
+  ['  ', null],
+])('parses the location "%s" as %s', (text, expectedLocation) => {
+  expect(parseLocation(text, ['Rack 1'])).toBe(expectedLocation);
+});
+
+it('moves every owned size of the selected paints', () => {
+  const inventory = applyPlan(STASH, ownership => planLocationEdits(ownership, [SMALL_POT], 'Box'));
+
+  expect(getStorageLocations(inventory)).toEqual(['Box', 'Rack 12']);
+});
+
+it('merges a location that is renamed to another one', () => {
+  const inventory = editInventory(STASH, ...planRenameEdits(STASH, 'Rack 1', 'Rack 12'));
+
+  expect(getStorageLocations(inventory)).toEqual(['Rack 12', 'Drawer']);
+});
+
+it('moves only the scanned size to the location of the session', () => {
+  const inventory = applyPlan(STASH, ownership => planScanEdits(ownership, LARGE_POT, 'Box'));
+
+  expect(getOwnership(inventory).getLocations(SMALL_POT)).toEqual(['Rack 1', 'Box']);
+});
+
+it.each([
+  ['rack', ['small', 'other']],
+  ['rack 1', ['small']],
+  ['DRAW', ['small']],
+  ['ack', []],
+  ['verdunnen (1:1', ['other']],
+  ['希釈', ['other']],
+])('finds the location or note "%s" on %j', (query, expectedIds) => {
+  const paints = filterByStockText([SMALL_POT, OTHER_PAINT], query, getOwnership(STASH));
+
+  expect(paints.map(paint => paint.id)).toEqual(expectedIds);
+});

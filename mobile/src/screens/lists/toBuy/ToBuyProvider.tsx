@@ -1,0 +1,46 @@
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
+
+import { ToBuyContext } from './ToBuyContext';
+import { ToBuySheet } from './ToBuySheet';
+import type { Paint } from '../../../domain/catalog/paint';
+import { findPurchaseOptions } from '../../../domain/lists/purchaseOptions';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
+import { useToBuyPaints } from '../../../hooks/catalog/usePaints';
+import { usePreferredTypes } from '../../../hooks/catalog/usePreferredTypes';
+import { useFreezableValue } from '../../../hooks/inventory/useRowFreeze';
+import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
+import { useModelsNeedingPaint } from '../../../hooks/models/useModelsByPaint';
+import { useSlicedTask } from '../../../hooks/tasks/useSlicedTask';
+
+/** Reads the stash and the models once for all rows, and shows the sheet of the pressed one. */
+export function ToBuyProvider({ children }: { children: ReactNode }): ReactNode {
+  const catalog = useCatalog();
+  const paints = useToBuyPaints();
+  const stash = useFreezableValue(useStashIndex());
+  const preferredTypes = usePreferredTypes(stash.stashPaints);
+  const getModelsNeedingPaint = useModelsNeedingPaint();
+  const [sheetPaint, setSheetPaint] = useState<Paint | null>(null);
+
+  const createTask = useCallback(
+    () => findPurchaseOptions(paints, { catalog, stash, preferredTypes }),
+    [catalog, paints, preferredTypes, stash],
+  );
+  const optionsByPaint = useFreezableValue(useSlicedTask(createTask));
+  const context = useMemo(
+    () => ({ getModelsNeedingPaint, optionsByPaint, openSheet: setSheetPaint }),
+    [getModelsNeedingPaint, optionsByPaint],
+  );
+
+  return (
+    <ToBuyContext value={context}>
+      {children}
+      {sheetPaint && (
+        <ToBuySheet
+          paint={sheetPaint}
+          options={optionsByPaint?.get(sheetPaint)}
+          onClose={() => setSheetPaint(null)}
+        />
+      )}
+    </ToBuyContext>
+  );
+}

@@ -1,0 +1,98 @@
+import { uniq } from 'es-toolkit';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BoughtCheckbox } from './BoughtCheckbox';
+import { describeModels } from './describeModels';
+import { SwipeToRemove } from './SwipeToRemove';
+import { ToBuyContext } from './ToBuyContext';
+import { useToBuyEdits } from './useToBuyEdits';
+import { joinMetadata } from '../../../components/joinMetadata';
+import { PaintRow } from '../../../components/paint/PaintRow';
+import type { SelectablePaintProps } from '../../../components/paint/usePaintPressHandlers';
+import { Badge, Text } from '../../../components/primitives';
+import { formatBrandAndCode, formatPaintTitle } from '../../../domain/lists/formatPaint';
+import type { PurchaseOptions } from '../../../domain/lists/purchaseOptions';
+import { useGroupState } from '../../../hooks/inventory/useOwnership';
+import { usePaintActions } from '../../../hooks/inventory/usePaintActions';
+import { useFreezableValue } from '../../../hooks/inventory/useRowFreeze';
+import { useLanguage } from '../../../hooks/localization/useLanguage';
+import type { ListView } from '../../../store/listViewStore';
+import { useRequiredContext } from '../../../store/useRequiredContext';
+
+interface ToBuyRowProps extends SelectablePaintProps {
+  groupedBy: ListView['order'];
+}
+
+/** The sheet lists the others. */
+const NAMED_ALTERNATIVE_COUNT = 2;
+
+function PaintCheckbox({ paint }: Pick<SelectablePaintProps, 'paint'>): ReactNode {
+  const { owned, toBuy, markBought } = usePaintActions(paint);
+  return (
+    <BoughtCheckbox
+      name={formatPaintTitle(paint, useLanguage())}
+      isBought={owned && !toBuy}
+      // A bought row stays for a moment; a second tap must not buy again.
+      onPress={() => toBuy && markBought()}
+    />
+  );
+}
+
+function OptionLines({ owned: [ownedEquivalent], alternatives }: PurchaseOptions): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const alternativeNames = uniq(
+    alternatives.map(({ paint }) => formatBrandAndCode(paint, language)),
+  );
+  return (
+    <>
+      {ownedEquivalent && (
+        <Text variant="label" color="successText">
+          {t('lists.shopping.equivalentOwned', {
+            paint: formatBrandAndCode(ownedEquivalent.paint, language),
+          })}
+        </Text>
+      )}
+      {alternativeNames.length > 0 && (
+        <Text variant="metadata" color="secondaryText">
+          {t('lists.shopping.alternatives', {
+            paints: alternativeNames.slice(0, NAMED_ALTERNATIVE_COUNT).join(', '),
+          })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** A shopping list row: why the paint is needed, what can replace it, and its checkbox. */
+export const ToBuyRow = memo(function ToBuyRow({
+  groupedBy,
+  ...rowProps
+}: ToBuyRowProps): ReactNode {
+  const { paint, isSelected } = rowProps;
+  const { t } = useTranslation();
+  const { removePaint } = useToBuyEdits(paint);
+  const { owned, isLowStock, toBuyQuantity } = useFreezableValue(useGroupState(paint));
+  const { getModelsNeedingPaint, optionsByPaint, openSheet } = useRequiredContext(
+    ToBuyContext,
+    'ToBuyContext',
+  );
+  const options = optionsByPaint?.get(paint);
+
+  const stockNote = owned && t(isLowStock ? 'stock.runningLow' : 'lists.shopping.alreadyOwned');
+  const modelNote =
+    groupedBy !== 'model' && describeModels(t, 'forModel', getModelsNeedingPaint(paint));
+  return (
+    <SwipeToRemove isEnabled={isSelected === undefined} onRemove={removePaint}>
+      <PaintRow
+        {...rowProps}
+        onPress={openSheet}
+        note={joinMetadata([stockNote, modelNote])}
+        footer={options && <OptionLines {...options} />}
+        accessory={toBuyQuantity > 1 && <Badge tone="accent" label={`× ${toBuyQuantity}`} />}
+        trailing={<PaintCheckbox paint={paint} />}
+      />
+    </SwipeToRemove>
+  );
+});

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Paint } from '../../../domain/catalog/paint';
+import { formatShortPaintTitle } from '../../../domain/lists/formatPaint';
+import { planReplacementEdits } from '../../../domain/lists/planReplacementEdits';
+import { planToBuyEdits, planToBuyQuantityEdits } from '../../../domain/ownership/ownershipEdits';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
+import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
+import { useGetOwnership } from '../../../hooks/inventory/useOwnership';
+import { useLanguage } from '../../../hooks/localization/useLanguage';
+import { useAccountServices } from '../../../store/services';
+
+interface ToBuyEdits {
+  setQuantity: (quantity: number) => Promise<boolean>;
+  removePaint: () => void;
+  replacePaint: (replacement: Paint) => void;
+}
+
+export function useToBuyEdits(paint: Paint): ToBuyEdits {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const catalog = useCatalog();
+  const { store } = useAccountServices().inventory;
+  const dispatchEdit = useDispatchEdit();
+  const getOwnership = useGetOwnership();
+  const title = formatShortPaintTitle(paint, language);
+
+  function removePaint(): void {
+    void dispatchEdit(planToBuyEdits(getOwnership(), [paint], false), {
+      undoMessage: t('paint.removedFromToBuy', { paint: title }),
+    });
+  }
+
+  function replacePaint(replacement: Paint): void {
+    const { inventory } = store.getState();
+    void dispatchEdit(planReplacementEdits(catalog, inventory, paint, replacement), {
+      undoMessage: t('lists.shopping.replaced', {
+        paint: title,
+        replacement: formatShortPaintTitle(replacement, language),
+      }),
+    });
+  }
+
+  return {
+    setQuantity: quantity => dispatchEdit(planToBuyQuantityEdits(getOwnership(), paint, quantity)),
+    removePaint,
+    replacePaint,
+  };
+}
