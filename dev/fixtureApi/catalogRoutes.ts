@@ -11,6 +11,7 @@ interface CatalogFixture {
   standards: Schemas['StandardList'];
   attributes: Schemas['Attribute'][];
   paints: Schemas['Paint'][];
+  paintSets: Schemas['PaintSet'][];
 }
 
 type ShopRow = Record<Exclude<keyof Schemas['Shop'], 'hasWebshop'> | 'has_webshop', string>;
@@ -55,6 +56,17 @@ catalogRoutes.get('/paints', context => {
   return context.json<Schemas['PaintPage']>({
     items,
     removals: [],
+    nextCursor: null,
+    totalCount: items.length,
+    catalogUpdatedAt: UPDATED_AT,
+  });
+});
+
+catalogRoutes.get('/paint-sets', context => {
+  const items = context.req.query('updatedSince') ? [] : catalog.paintSets;
+  return context.json<Schemas['PaintSetPage']>({
+    items,
+    removedIds: [],
     nextCursor: null,
     totalCount: items.length,
     catalogUpdatedAt: UPDATED_AT,

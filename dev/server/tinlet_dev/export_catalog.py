@@ -15,7 +15,9 @@ from tinlet.catalog_import.source_files import read_catalog_source
 from tinlet.catalog_import.store import store_catalog
 from tinlet.database import Database, create_database
 from tinlet.services import catalog
-from tinlet.services.paints import PageRequest, get_compressed_paint_page
+from tinlet.services.catalog_pages import PageQuery, PageRequest, get_compressed_page
+from tinlet.services.paint_sets import query_paint_set_page
+from tinlet.services.paints import query_paint_page
 from tinlet.settings import load_settings
 from tinlet_dev.sample_catalog import load_sample_source
 from tinlet_dev.settings import DevSettings
@@ -31,12 +33,13 @@ def read_real_source(settings: DevSettings) -> CatalogSource:
     )
 
 
-def collect_paint_pages(database: Database) -> list[dict[str, Any]]:
+def collect_pages(database: Database, query_page: PageQuery) -> list[dict[str, Any]]:
     pages = []
     cursor = None
     while True:
         request = PageRequest(limit=DEFAULT_PAGE_SIZE, cursor=cursor)
-        pages.append(json.loads(gzip.decompress(get_compressed_paint_page(database, request))))
+        content = gzip.decompress(get_compressed_page(database, query_page, request))
+        pages.append(json.loads(content))
         cursor = pages[-1]["nextCursor"]
         if cursor is None:
             return pages
@@ -49,14 +52,16 @@ def collect_responses(database: Database) -> dict[str, Any]:
             "types": to_jsonable_python(catalog.list_types(session)),
             "standards": to_jsonable_python(catalog.list_standards(session)),
             "attributes": to_jsonable_python(catalog.list_attributes()),
-            "paintPages": collect_paint_pages(database),
+            "paintPages": collect_pages(database, query_paint_page),
+            "paintSetPages": collect_pages(database, query_paint_set_page),
         }
 
 
 def format_sample_fixture(database: Database) -> str:
     """Return the text of catalog.generated.json: no timestamps, and one list item a line."""
     responses = collect_responses(database)
-    responses["paints"] = [paint for page in responses.pop("paintPages") for paint in page["items"]]
+    for name, pages_name in [("paints", "paintPages"), ("paintSets", "paintSetPages")]:
+        responses[name] = [item for page in responses.pop(pages_name) for item in page["items"]]
     members = [f'"{name}": {_format_response(response)}' for name, response in responses.items()]
     return "{\n" + ",\n".join(members) + "\n}\n"
 

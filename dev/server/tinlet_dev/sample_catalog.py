@@ -12,6 +12,7 @@ from tinlet.catalog_import.rules.ranges import get_type_id
 from tinlet.catalog_import.source import CatalogSource, SourceBrand, SourcePaint, SupplementFiles
 from tinlet.catalog_import.supplements import colorack
 from tinlet.catalog_import.supplements.charts import color_conversion
+from tinlet.catalog_import.supplements.paint_sets import products
 from tinlet_testing.settings import REPOSITORY_DIRECTORY
 
 SAMPLE_DIRECTORY = REPOSITORY_DIRECTORY / "dev" / "fixtures" / "catalog"
@@ -20,6 +21,8 @@ SAMPLE_SOURCE_NAME = "sample"
 SAMPLE_FILE_BY_SUPPLEMENT = {
     colorack.FILE_NAME: "supplements/names.json",
     color_conversion.MODEL_AIR_FILE_NAME: "supplements/chart.json",
+    f"{products.FILE_NAME_PREFIX}ak-interactive.yaml": "supplements/ak-sets.yaml",
+    f"{products.FILE_NAME_PREFIX}vallejo.yaml": "supplements/vallejo-sets.yaml",
 }
 
 

@@ -25,6 +25,7 @@ from tinlet.catalog_import.rules import (
 from tinlet.catalog_import.source import CatalogSource, CatalogSourceError, SourceBrand, SourcePaint
 from tinlet.catalog_import.supplements import colorack
 from tinlet.catalog_import.supplements.charts.apply import add_chart_statements
+from tinlet.catalog_import.supplements.paint_sets.prepare import prepare_paint_sets
 
 
 def prepare_catalog(source: CatalogSource) -> PreparedCatalog:
@@ -51,6 +52,7 @@ def prepare_catalog(source: CatalogSource) -> PreparedCatalog:
         brands=_prepare_brands(source.brands),
         types=types,
         paints=paints,
+        paint_sets=prepare_paint_sets(paints, source),
         standards=[
             StandardRow(code=code, hex=source.hex_by_standard.get(code))
             for code in sorted(standard_codes)

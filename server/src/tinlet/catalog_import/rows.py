@@ -72,6 +72,18 @@ class PaintRow:
 
 
 @dataclass(frozen=True, kw_only=True)
+class PaintSetRow:
+    id: str
+    brand_id: str
+    code: str | None
+    name: str
+    barcodes: list[str]
+    paint_ids: list[str]
+    other_items: list[str]
+    is_removed: bool = False
+
+
+@dataclass(frozen=True, kw_only=True)
 class StandardRow:
     code: str
     hex: str | None
@@ -84,6 +96,7 @@ class PreparedCatalog:
     brands: list[BrandRow]
     types: list[PaintTypeRow]
     paints: list[PaintRow]
+    paint_sets: list[PaintSetRow]
     standards: list[StandardRow]
     current_id_by_former_id: dict[str, str]
     supplement_content_by_name: dict[str, bytes]

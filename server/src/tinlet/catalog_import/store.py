@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Mapping
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, exists, select, text
+from sqlalchemy import delete, exists, select, text, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -16,6 +16,7 @@ from tinlet.models.catalog import (
     CatalogSupplement,
     Paint,
     PaintRemoval,
+    PaintSet,
     PaintType,
     Standard,
 )
@@ -43,6 +44,7 @@ def store_catalog(session: Session, catalog: PreparedCatalog) -> int:
             _upsert_changed_rows(session, Paint, map(vars, catalog.paints), updated_at=imported_at),
             _store_removals(session, catalog, imported_at),
             _retire_missing_paints(session, catalog, imported_at),
+            _store_paint_sets(session, catalog, imported_at),
         ]
     )
     if changed_row_count > 0:
@@ -136,6 +138,17 @@ def _retire_missing_paints(
             paint.updated_at = imported_at
             changed_row_count += 1
     return changed_row_count
+
+
+def _store_paint_sets(session: Session, catalog: PreparedCatalog, imported_at: datetime) -> int:
+    removed_ids = session.scalars(
+        update(PaintSet)
+        .where(~PaintSet.is_removed, PaintSet.id.not_in([row.id for row in catalog.paint_sets]))
+        .values(is_removed=True, updated_at=imported_at)
+        .returning(PaintSet.id)
+    ).all()
+    rows = map(vars, catalog.paint_sets)
+    return len(removed_ids) + _upsert_changed_rows(session, PaintSet, rows, updated_at=imported_at)
 
 
 def _delete_unused_rows(session: Session, catalog: PreparedCatalog) -> None:

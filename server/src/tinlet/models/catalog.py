@@ -97,6 +97,22 @@ class PaintRemoval(Base):
     updated_at: Mapped[datetime]
 
 
+class PaintSet(Base):
+    """A removed set keeps its row, so that devices learn of it. Its brand may be gone by then."""
+
+    __tablename__ = "paint_sets"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    brand_id: Mapped[str]
+    code: Mapped[str | None]
+    name: Mapped[str]
+    barcodes: Mapped[TextArray]
+    paint_ids: Mapped[TextArray]
+    other_items: Mapped[TextArray]
+    is_removed: Mapped[bool]
+    updated_at: Mapped[datetime]
+
+
 class Standard(Base):
     __tablename__ = "standards"
 

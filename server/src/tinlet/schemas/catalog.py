@@ -72,14 +72,32 @@ class PaintRemoval(Schema):
     replacement_id: str
 
 
-class PaintPage(Schema):
-    items: list[Paint]
-    removals: list[PaintRemoval] = Field(description="Empty on every page but the last.")
+class PaintSet(Schema):
+    id: str
+    brand_id: str
+    code: str | None = Field(description="As printed on the box.")
+    name: str
+    barcodes: list[str]
+    paint_ids: list[str] = Field(description="At least two, and one for each variant group.")
+    other_items: list[str] = Field(description="Tools and unidentified paints, as printed.")
+
+
+class CatalogPage(Schema):
     next_cursor: str | None
     total_count: int
     catalog_updated_at: datetime = Field(
         description="The last page's value is the updatedSince of the next refresh."
     )
+
+
+class PaintPage(CatalogPage):
+    items: list[Paint]
+    removals: list[PaintRemoval] = Field(description="Empty on every page but the last.")
+
+
+class PaintSetPage(CatalogPage):
+    items: list[PaintSet]
+    removed_ids: list[str] = Field(description="Empty on every page but the last.")
 
 
 class Standard(Schema):
