@@ -4,11 +4,13 @@ import {
   applyCatalogChanges,
   type CatalogChanges,
 } from '../src/domain/catalog/applyCatalogChanges';
+import { EMPTY_PAINT_SET_CHANGES } from '../src/domain/catalog/applyPaintSetChanges';
 import { createCatalog } from '../src/domain/catalog/catalog';
 import type { Catalog } from '../src/domain/catalog/catalog';
 import { EMPTY_METADATA } from '../src/domain/catalog/catalogData';
 import type { CatalogData, PaintRemoval } from '../src/domain/catalog/catalogData';
 import type { Paint } from '../src/domain/catalog/paint';
+import type { PaintSetRecord } from '../src/domain/catalog/paintSet';
 import { runToCompletion } from '../src/domain/scheduling/runToCompletion';
 import { buildCatalogIndex } from '../src/domain/search/searchIndex';
 
@@ -45,6 +47,7 @@ export function buildCatalogChanges(
     },
     records: paints.map(({ brand, type, ...fields }) => ({ ...fields, typeId: type!.id })),
     removals,
+    paintSets: EMPTY_PAINT_SET_CHANGES,
     isComplete: false,
   };
 }
@@ -58,6 +61,24 @@ export function buildCatalogData(
 
 export function buildCatalog(paints: readonly Paint[], removals: PaintRemoval[] = []): Catalog {
   return createCatalog(buildCatalogData(paints, removals));
+}
+
+export function buildPaintSet(overrides: Partial<PaintSetRecord> = {}): PaintSetRecord {
+  return {
+    id: 'set',
+    brandId: 'tamiya',
+    code: null,
+    name: 'Basic colors',
+    barcodes: [],
+    paintIds: [],
+    otherItems: [],
+    ...overrides,
+  };
+}
+
+export function buildCatalogWithSets(paints: readonly Paint[], records: PaintSetRecord[]): Catalog {
+  const changes = { ...buildCatalogChanges(paints), paintSets: { records, removedIds: [] } };
+  return createCatalog(runToCompletion(applyCatalogChanges(null, changes)));
 }
 
 export function buildIndexedCatalog(paints: readonly Paint[]) {

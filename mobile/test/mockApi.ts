@@ -7,6 +7,7 @@ import { buildPaint } from './buildPaint';
 import type { Entitlement } from '../src/domain/account/entitlement';
 import type { Session } from '../src/domain/account/session';
 import type { Paint } from '../src/domain/catalog/paint';
+import type { PaintSetRecord } from '../src/domain/catalog/paintSet';
 
 const UPDATED_AT = '2027-01-01T00:00:00Z';
 
@@ -58,11 +59,13 @@ function mockCatalog(api: MockAdapter, paints: Paint[]) {
 /** Answers each axios client created afterwards. A later handler for one route replaces this one. */
 export function mockApi({
   paints = [buildPaint()],
+  paintSets = [] as PaintSetRecord[],
   shops = [],
   entitlement = buildEntitlement(),
 } = {}) {
   const api = new MockAdapter(axios);
   mockCatalog(api, paints);
+  api.onGet('/paint-sets').reply(200, { items: paintSets, removedIds: [], nextCursor: null });
   api.onGet('/shops').reply(200, { items: shops, removedIds: [], shopsUpdatedAt: UPDATED_AT });
   api.onPost('/sessions').reply(201, { ...SESSION, isNewAccount: true, entitlement });
   api.onPost('/entitlements/verify').reply(200, entitlement);

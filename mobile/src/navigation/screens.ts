@@ -34,6 +34,8 @@ import { KitInstructionsScreen } from '../screens/models/kitInstructions/KitInst
 import { ModelsScreen } from '../screens/models/list/ModelsScreen';
 import { YearSummaryScreen } from '../screens/models/year/YearSummaryScreen';
 import { PaintDetailScreen } from '../screens/paintDetail/PaintDetailScreen';
+import { PaintSetScreen } from '../screens/paintSets/PaintSetScreen';
+import { PaintSetsScreen } from '../screens/paintSets/PaintSetsScreen';
 import { RecentlyDeletedScreen } from '../screens/recentlyDeleted/RecentlyDeletedScreen';
 import { ScanScreen } from '../screens/scan/ScanScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
@@ -61,6 +63,7 @@ export const BROWSE_SCREENS: ScreenGetters<keyof BrowseParamList> = {
   CustomPaints: () => CustomPaintsScreen,
   Model: () => ModelScreen,
   PaintList: () => PaintListScreen,
+  PaintSets: () => PaintSetsScreen,
   PaintType: () => PaintTypeScreen,
   Search: () => SearchScreen,
   Standard: () => StandardScreen,
@@ -82,6 +85,7 @@ export const FULL_SCREENS: ScreenGetters<keyof FullScreenParamList> = {
   ModelEditor: () => ModelEditorScreen,
   ModelNotes: () => ModelNotesScreen,
   PaintDetail: () => PaintDetailScreen,
+  PaintSet: () => PaintSetScreen,
   Paywall: () => PaywallScreen,
   PhotoColor: () => PhotoColorScreen,
   RecentlyDeleted: () => RecentlyDeletedScreen,

@@ -32,6 +32,8 @@ export type BrowseParamList = {
   Brand: { brandId: string; section: CatalogSection };
   CustomPaints: undefined;
   PaintType: { typeId: string };
+  /** Lists the sets of a brand, those that hold a paint, or else all of them. */
+  PaintSets: { brandId?: string; paintId?: string; query?: string };
   Standard: { standard: string };
   Search: { isStashFirst: boolean; query?: string };
   PaintList: { source: PaintListSource };
@@ -42,6 +44,7 @@ export type BrowseParamList = {
 /** Screens that cover the tab bar. */
 export type FullScreenParamList = {
   PaintDetail: { paintId: string };
+  PaintSet: { paintSetId: string };
   CustomPaintEditor: { paintId?: string; query?: string };
   SimilarPaints: { paintId: string };
   ColorMap: { source: ColorMapSource };

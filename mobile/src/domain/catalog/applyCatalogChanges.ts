@@ -1,5 +1,6 @@
 import { groupBy, sortBy } from 'es-toolkit';
 
+import { applyPaintSetChanges, type PaintSetChanges } from './applyPaintSetChanges';
 import type { Catalog } from './catalog';
 import { getBarcodeSuffix, getIdPrefix } from './catalogData';
 import type { CatalogData, CatalogMetadata, PaintLookup, PaintRemoval } from './catalogData';
@@ -13,7 +14,8 @@ export interface CatalogChanges {
   metadata: CatalogMetadata;
   records: readonly PaintRecord[];
   removals: readonly PaintRemoval[];
-  /** Whether records holds every paint, and not only the changed ones. */
+  paintSets: PaintSetChanges;
+  /** Whether every paint and set is included, and not only the changed ones. */
   isComplete: boolean;
 }
 
@@ -105,16 +107,19 @@ export function* applyCatalogChanges(
     yield paintsJsons.length / paintsOfTypes.length;
   }
 
+  const paintIds = paintsOfTypes.flat().map(paint => paint.id);
+  const keptCatalog = changes.isComplete ? null : catalog;
   return {
     metadata,
     removals,
     paintsJsons,
+    paintSetsJson: yield* applyPaintSetChanges(keptCatalog, changes.paintSets, { metadata, paintIds }),
     typeSummaries: paintsOfTypes.map(paints => ({
       section: paints[0]!.section,
       paintCount: paints.length,
       groupCount: new Set(paints.map(paint => paint.variantGroupId)).size,
     })),
-    paintIds: paintsOfTypes.flat().map(paint => paint.id),
+    paintIds,
     idLookup: yield* buildLookup(paintsOfTypes, paint => [getIdPrefix(paint.id)]),
     standardLookup: yield* buildLookup(paintsOfTypes, paint => paint.standards),
     variantLookup: yield* buildLookup(paintsOfTypes, ({ id, variantGroupId }) =>

@@ -4,6 +4,7 @@ import { getBarcodeSuffix } from './catalogData';
 import type { CatalogData, CatalogMetadata, PaintRemoval } from './catalogData';
 import type { Brand, Paint, PaintType } from './paint';
 import { createPaintReader, type PaintReader } from './paintReader';
+import type { PaintSet } from './paintSet';
 import { normalizeCode } from '../paintText/normalize';
 
 /** The immutable catalog. */
@@ -32,12 +33,16 @@ export interface Catalog extends CatalogMetadata, PaintReader {
   /** Empty for a custom paint. */
   getVariantIndexes(paint: Paint): readonly number[];
   getAttributeLabel(attributeKey: string, language: string): string;
+  getPaintSet(paintSetId: string): PaintSet | undefined;
+  getPaintSetsOfBrand(brandId: string): readonly PaintSet[];
+  /** paintSet must come from this catalog. */
+  getPaintsOfSet(paintSet: PaintSet): readonly Paint[];
 }
 
 export function createCatalog(data: CatalogData): Catalog {
   const { metadata, removals, paintIds } = data;
   const reader = createPaintReader(data);
-  const { getPaintAt, getPaintIndex, getPaintsOfType } = reader;
+  const { getPaintAt, getPaintIndex, getPaintsOfType, getPaintSets } = reader;
   const brandById = new Map(metadata.brands.map(brand => [brand.id, brand]));
   const typeById = new Map(metadata.types.map(type => [type.id, type]));
   const typesByBrandId = groupBy(metadata.types, type => type.brandId);
@@ -117,5 +122,8 @@ export function createCatalog(data: CatalogData): Catalog {
     getVariantIds,
     getVariantIndexes,
     getAttributeLabel,
+    getPaintSet: paintSetId => getPaintSets().find(({ id }) => id === paintSetId),
+    getPaintSetsOfBrand: brandId => getPaintSets().filter(paintSet => paintSet.brandId === brandId),
+    getPaintsOfSet: paintSet => paintSet.paintIndexes.map(getPaintAt),
   };
 }

@@ -51,6 +51,8 @@ export interface CatalogData {
   typeSummaries: readonly TypeSummary[];
   /** The result of formatPaintsJson for each element of metadata.types. */
   paintsJsons: readonly string[];
+  /** An array of PaintSet as one line, ordered by brand popularity and then by id. */
+  paintSetsJson: string;
   /** By paintIndex. */
   paintIds: readonly string[];
   /** By getIdPrefix. */

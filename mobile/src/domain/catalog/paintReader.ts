@@ -2,6 +2,7 @@ import { keyBy, memoize } from 'es-toolkit';
 
 import { type CatalogData, getIdPrefix } from './catalogData';
 import type { CatalogSection, Paint, PaintType } from './paint';
+import type { PaintSet } from './paintSet';
 import { parsePaintsJson } from './paintsJson';
 
 /** Paint indexes from start up to, but not including, end. */
@@ -19,6 +20,8 @@ export interface PaintReader {
   getIndexRangeOfType(typeId: string): IndexRange;
   getSectionOfType(typeId: string): CatalogSection | undefined;
   getGroupCountOfType(typeId: string): number;
+  /** The most popular brand's first. */
+  getPaintSets(): readonly PaintSet[];
 }
 
 interface TypeEntry extends IndexRange {
@@ -43,8 +46,8 @@ function createTypeEntries({ metadata, typeSummaries, paintsJsons }: CatalogData
 }
 
 /**
- * Parses each type on first use, because parsing all of them would delay the launch. The result
- * must not refer to data, since that would keep all of data.paintsJsons in memory.
+ * Parses each type, and the sets, on first use, because parsing all would delay the launch. The
+ * result must not refer to data, since that would keep all of its JSON text in memory.
  */
 export function createPaintReader(data: CatalogData): PaintReader {
   const { paintIds } = data;
@@ -54,6 +57,7 @@ export function createPaintReader(data: CatalogData): PaintReader {
   const entryByTypeId = new Map(entries.map(entry => [entry.type.id, entry]));
   const typeIndexByPaintIndex = new Uint32Array(paintIds.length);
   entries.forEach(({ start, end }, typeIndex) => typeIndexByPaintIndex.fill(typeIndex, start, end));
+  let paintSets: string | readonly PaintSet[] = data.paintSetsJson;
 
   const getIdMapOfPrefix = memoize((idPrefix: string) => {
     const indexById = new Map<string, number>();
@@ -89,5 +93,9 @@ export function createPaintReader(data: CatalogData): PaintReader {
     },
     getSectionOfType: typeId => entryByTypeId.get(typeId)?.section,
     getGroupCountOfType: typeId => entryByTypeId.get(typeId)?.groupCount ?? 0,
+    getPaintSets() {
+      if (typeof paintSets === 'string') paintSets = JSON.parse(paintSets) as PaintSet[];
+      return paintSets;
+    },
   };
 }

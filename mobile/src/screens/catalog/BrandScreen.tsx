@@ -3,6 +3,7 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 
+import { BrandSetsLink } from './BrandSetsLink';
 import { PaintTypeRow } from './PaintTypeRow';
 import { useTypeSections } from './useTypeSections';
 import { NotInCatalog } from '../../components/catalog/NotInCatalog';
@@ -68,6 +69,7 @@ export function BrandScreen({ navigation, route }: ScreenProps<'Brand'>): ReactN
             />
           ) : null
         }
+        ListHeaderComponent={<BrandSetsLink brandId={brandId} />}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={contentStyle}
       />

@@ -1,5 +1,6 @@
 import { convertMetadataResponses } from './catalogResponses';
 import type { PaintPageResponse } from './catalogResponses';
+import type { PaintSetChanges } from '../../domain/catalog/applyPaintSetChanges';
 import type { CatalogMetadata } from '../../domain/catalog/catalogData';
 import type { ApiClient } from '../api/apiClient';
 
@@ -13,6 +14,18 @@ export async function fetchPaintPage(
 ): Promise<PaintPageResponse> {
   const query = { updatedSince, cursor, limit: PAGE_SIZE };
   return (await apiClient.get('/paints', { query })).data;
+}
+
+export async function fetchPaintSetChanges(
+  apiClient: ApiClient,
+  updatedSince: string | null,
+  cursor: string | null = null,
+): Promise<PaintSetChanges> {
+  const query = { updatedSince, cursor, limit: PAGE_SIZE };
+  const { items, removedIds, nextCursor } = (await apiClient.get('/paint-sets', { query })).data;
+  if (nextCursor === null) return { records: items, removedIds };
+  const laterChanges = await fetchPaintSetChanges(apiClient, updatedSince, nextCursor);
+  return { ...laterChanges, records: [...items, ...laterChanges.records] };
 }
 
 export async function fetchCatalogMetadata(apiClient: ApiClient): Promise<CatalogMetadata> {

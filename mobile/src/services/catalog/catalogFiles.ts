@@ -14,7 +14,7 @@ export interface CachedCatalog {
   data: CatalogData;
 }
 
-type CatalogSummary = Omit<CatalogData, 'paintsJsons'> & Pick<CachedCatalog, 'updatedAt'>;
+type CatalogSummary = Omit<CatalogData, 'paintsJsons' | 'paintSetsJson'> & Pick<CachedCatalog, 'updatedAt'>;
 
 /** Increment in a release that changes CatalogData or Paint, and extend migrateCatalogFile. */
 export const CATALOG_FORMAT_VERSION = 3;
@@ -35,12 +35,12 @@ export function parseCacheFile<Content>(formatVersion: number, text: string): Co
   return parseStoredJson(schema, text)?.content ?? null;
 }
 
-/** One line for each type, then the summary. A truncated file therefore has no valid summary. */
+/** A line for each type, one for the sets, then the summary, which a truncated file thus lacks. */
 export function formatCatalogFile({ updatedAt, data }: CachedCatalog): string {
-  const { paintsJsons, ...otherData } = data;
+  const { paintsJsons, paintSetsJson, ...otherData } = data;
   const summary: CatalogSummary = { updatedAt, ...otherData };
   const summaryLine = escapeNonAscii(formatCacheFile(CATALOG_FORMAT_VERSION, summary));
-  return [...paintsJsons, summaryLine].join('\n');
+  return [...paintsJsons, paintSetsJson, summaryLine].join('\n');
 }
 
 export function parseCatalogFile(text: string): CachedCatalog | null {
@@ -48,5 +48,5 @@ export function parseCatalogFile(text: string): CachedCatalog | null {
   const summary = parseCacheFile<CatalogSummary>(CATALOG_FORMAT_VERSION, lines.at(-1)!);
   if (summary === null) return null;
   const { updatedAt, ...otherData } = summary;
-  return { updatedAt, data: { ...otherData, paintsJsons: lines.slice(0, -1) } };
+  return { updatedAt, data: { ...otherData, paintsJsons: lines.slice(0, -2), paintSetsJson: lines.at(-2)! } };
 }

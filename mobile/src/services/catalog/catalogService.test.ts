@@ -1,5 +1,5 @@
 import { createCatalogService } from './catalogService';
-import { buildCatalogChanges } from '../../../test/buildCatalog';
+import { buildCatalogChanges, buildPaintSet } from '../../../test/buildCatalog';
 import { buildBrand, buildPaint } from '../../../test/buildPaint';
 import { createFakeFileStore } from '../../../test/createFakeStorage';
 import { createMockedApiClient } from '../../../test/createMockedApiClient';
@@ -18,6 +18,8 @@ const { apiClient, api } = createMockedApiClient();
 function serveCatalog({
   paints = PAINTS,
   removals = [],
+  paintSets = [buildPaintSet({ paintIds: ['red', 'black'] })],
+  removedSetIds = [],
   updatedAt = 'v1',
   failingCursor = '',
 } = {}) {
@@ -27,6 +29,12 @@ function serveCatalog({
   api.onGet('/types').reply(200, metadata.types);
   api.onGet('/standards').reply(200, { notice: '', items: [] });
   api.onGet('/attributes').reply(200, []);
+  api.onGet('/paint-sets').reply(({ params }) => [
+    200,
+    params.cursor
+      ? { items: paintSets.slice(1), removedIds: removedSetIds, nextCursor: null }
+      : { items: paintSets.slice(0, 1), removedIds: [], nextCursor: '1' },
+  ]);
   api
     .onGet('/paints', { params: expect.objectContaining({ cursor: failingCursor }) })
     .networkError();
@@ -269,5 +277,41 @@ describe('with a cache of format 2', () => {
     serveCatalog();
 
     expect((await launchService()).paintIds).toEqual(['black', 'white', 'red']);
+  });
+});
+
+describe('paint sets', () => {
+  async function launchAndListContents() {
+    const { catalog } = await launchService();
+    return catalog.getPaintSets().map(paintSet => catalog.getPaintsOfSet(paintSet).map(({ id }) => id));
+  }
+
+  it('downloads every page', async () => {
+    const paintSets = ['black', 'white'].map(id => buildPaintSet({ id, paintIds: [id, 'red'] }));
+    serveCatalog({ paintSets });
+
+    expect(await launchAndListContents()).toEqual([['black', 'red'], ['white', 'red']]);
+  });
+
+  it('reads the sets from the cache while offline', async () => {
+    await launchService();
+    failAllRequests();
+
+    expect(await launchAndListContents()).toEqual([['red', 'black']]);
+  });
+
+  it('keeps the contents of an unchanged set when a new paint shifts the indexes', async () => {
+    await launchService();
+    const paints = [buildPaint({ id: 'blue', sortIndex: -1 })];
+    serveCatalog({ paints, paintSets: [], updatedAt: 'v2' });
+
+    expect(await launchAndListContents()).toEqual([['red', 'black']]);
+  });
+
+  it('drops a set that the server has removed', async () => {
+    await launchService();
+    serveCatalog({ paintSets: [], removedSetIds: ['set'], updatedAt: 'v2' });
+
+    expect(await launchAndListContents()).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import { fetchCatalogMetadata, fetchPaintPage } from './catalogApi';
+import { fetchCatalogMetadata, fetchPaintPage, fetchPaintSetChanges } from './catalogApi';
 import type { CachedPage, CatalogCache } from './catalogCache';
 import type { CachedCatalog } from './catalogFiles';
 import { convertPaintResponse } from './catalogResponses';
@@ -63,8 +63,8 @@ export async function downloadCatalog(
   // Only the last page carries the removals, and the metadata must be at least as new as that page.
   const { removals, catalogUpdatedAt: updatedAt } = page;
   if (updatedAt === updatedSince) return null;
-  const metadata = await fetchCatalogMetadata(apiClient);
-  const changes = { metadata, records, removals, isComplete: updatedSince === null };
+  const [metadata, paintSets] = await Promise.all([fetchCatalogMetadata(apiClient), fetchPaintSetChanges(apiClient, updatedSince)]);
+  const changes = { metadata, records, removals, paintSets, isComplete: updatedSince === null };
   const data = await runInTimeSlices(applyCatalogChanges(current?.catalog ?? null, changes));
   // runInTimeSlices resolves with null only when a signal aborts it.
   return { updatedAt, data: data! };

@@ -2,6 +2,7 @@ import { chunk } from 'es-toolkit';
 
 import { type CachedCatalog, parseCacheFile } from './catalogFiles';
 import { applyCatalogChanges, type PaintRecord } from '../../domain/catalog/applyCatalogChanges';
+import { EMPTY_PAINT_SET_CHANGES } from '../../domain/catalog/applyPaintSetChanges';
 import {
   type CatalogMetadata,
   EMPTY_METADATA,
@@ -100,6 +101,7 @@ export function* migrateCatalogFile(text: string): SlicedTask<CachedCatalog | nu
     metadata: migrateMetadata(summary.metadata),
     records,
     removals: summary.removals,
+    paintSets: EMPTY_PAINT_SET_CHANGES,
     isComplete: true,
   });
   return { updatedAt: null, data };

@@ -15,6 +15,7 @@ import { lists } from './lists';
 import { models } from './models';
 import { onboarding } from './onboarding';
 import { paint } from './paint';
+import { paintSets } from './paintSets';
 import { plan } from './plan';
 import { recentlyDeleted } from './recentlyDeleted';
 import { requiredPaints } from './requiredPaints';
@@ -47,6 +48,7 @@ export const es: Translation<'one' | 'many' | 'other'> = {
   models,
   onboarding,
   paint,
+  paintSets,
   plan,
   recentlyDeleted,
   requiredPaints,

@@ -1,0 +1,43 @@
+import { sumBy } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Paint } from '../../domain/catalog/paint';
+import { planPurchaseEdits } from '../../domain/ownership/ownershipEdits';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
+import { useOwnership } from '../../hooks/inventory/useOwnership';
+import { useAdapters } from '../../store/services';
+import { Button } from '../primitives';
+
+interface OwnSetButtonProps {
+  paints: readonly Paint[];
+  flex?: number;
+}
+
+/** Adds one pot of each paint. It is then disabled until Undo, so a double tap adds one box. */
+export function OwnSetButton({ paints, flex }: OwnSetButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { haptics } = useAdapters();
+  const dispatchEdit = useDispatchEdit();
+  const ownership = useOwnership();
+  const [potCountAtPress, setPotCountAtPress] = useState<number | null>(null);
+  const potCount = sumBy(paints, paint => ownership.getGroupState(paint).quantity);
+  const isAdded = potCountAtPress !== null && potCount >= potCountAtPress + paints.length;
+
+  function addPots(): void {
+    haptics.playLightImpact();
+    setPotCountAtPress(potCount);
+    void dispatchEdit(planPurchaseEdits(ownership, paints), {
+      undoMessage: t('paintSets.addedMessage'),
+    });
+  }
+
+  return (
+    <Button
+      label={t(isAdded ? 'paintSets.added' : 'paintSets.own')}
+      isDisabled={isAdded}
+      flex={flex}
+      onPress={addPots}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+export const paintSets = {
+  title: '塗料セット',
+  listTitle: '塗料セット',
+  setCount_other: '{{count, number}}セット',
+  searchPlaceholder: 'セット名や品番で検索',
+  noMatch: '一致するセットがありません',
+  noMatchHint: '箱の品番や、名前の一部で試してください。',
+  ownedShare: '{{totalCount, number}}色中{{ownedCount, number}}色を所持',
+  neededShare: '{{totalCount, number}}色中{{neededCount, number}}色が必要',
+  own: 'セットを持っている',
+  added: '追加しました',
+  addedMessage: '各色を1本ずつ手持ちに追加しました',
+  missingToBuy: '不足分を買い物リストへ',
+  otherItems: 'その他の同梱品',
+  otherItemsHint: '箱の表記のままです。色数には数えず、手持ちにも追加しません。',
+  withPaint: 'この塗料を含むセット',
+  suggestions: 'セットでも買えます',
+};

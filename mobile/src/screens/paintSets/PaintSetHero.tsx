@@ -1,0 +1,53 @@
+import { uniq } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { joinMetadata } from '../../components/joinMetadata';
+import { PaletteStrip } from '../../components/paint/PaletteStrip';
+import { useOwnedShare } from '../../components/paintSet/useOwnedShare';
+import { ProgressBar, Text } from '../../components/primitives';
+import type { PaintSet } from '../../domain/catalog/paintSet';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
+import { usePaintsOfSet } from '../../hooks/paintSets/usePaintsOfSet';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radii } from '../../theme/tokens.generated';
+
+export function PaintSetHero({ paintSet }: { paintSet: PaintSet }): ReactNode {
+  const styles = useStyles();
+  const brand = useCatalog().getBrand(paintSet.brandId);
+  const paints = usePaintsOfSet(paintSet);
+  const ownedShare = useOwnedShare(paints);
+  const typeNames = uniq(paints.map(paint => paint.type?.name));
+  return (
+    <View style={styles.hero}>
+      <PaletteStrip paints={paints} maxColorCount={24} height={96} radius={radii.card} />
+      <View style={styles.titles}>
+        <Text variant="metadata" color="tertiaryText">
+          {joinMetadata([brand?.name, typeNames.length === 1 && typeNames[0], paintSet.code])}
+        </Text>
+        <Text role="heading" variant="headline">
+          {paintSet.name}
+        </Text>
+      </View>
+      <View style={styles.ownedShare}>
+        <ProgressBar label={ownedShare.text} fraction={ownedShare.fraction} style={styles.bar} />
+        <Text aria-hidden variant="metadata" color="tertiaryText" isTabular>
+          {ownedShare.text}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  hero: {
+    gap: spacing.md,
+    marginBottom: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+    backgroundColor: colors.surface,
+  },
+  titles: { gap: 2 },
+  ownedShare: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  bar: { flexGrow: 1, minWidth: 96 },
+}));
