@@ -1,9 +1,8 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { compact, groupBy, sortBy } from 'es-toolkit';
 
 import type { Catalog } from './catalog';
 import type { CatalogData } from './catalogData';
-import { createPaintSet, type PaintSetRecord } from './paintSet';
-import { escapeNonAscii } from '../escapeNonAscii';
+import { formatPaintSetJson, type PaintSetRecord } from './paintSet';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 export interface PaintSetChanges {
@@ -21,9 +20,9 @@ function* mergeRecords(
 ): SlicedTask<PaintSetRecord[]> {
   const recordById = new Map<string, PaintSetRecord>();
   for (const paintSet of catalog?.getPaintSets() ?? []) {
-    const { paintIndexes, codeKey, searchText, ...fields } = paintSet;
-    const paints = catalog?.getPaintsOfSet(paintSet) ?? [];
-    recordById.set(fields.id, { ...fields, paintIds: paints.map(paint => paint.id) });
+    const { paintIndexes, barcodeText, searchText, ...fields } = paintSet;
+    const paintIds = catalog!.getPaintsOfSet(paintSet).map(paint => paint.id);
+    recordById.set(fields.id, { ...fields, barcodes: compact(barcodeText.split(' ')), paintIds });
     yield 1;
   }
   for (const record of changes.records) recordById.set(record.id, record);
@@ -48,12 +47,14 @@ export function* applyPaintSetChanges(
 ): SlicedTask<string> {
   const recordsByBrandId = groupBy(yield* mergeRecords(catalog, changes), ({ brandId }) => brandId);
   const indexByPaintId = yield* indexPaintIds(newData.paintIds);
-  const paintSetJsons: string[] = [];
+  const brandJsons: string[] = [];
   for (const brand of newData.metadata.brands) {
+    const paintSetJsons: string[] = [];
     for (const record of sortBy(recordsByBrandId[brand.id] ?? [], ['id'])) {
-      paintSetJsons.push(escapeNonAscii(JSON.stringify(createPaintSet(record, indexByPaintId))));
+      paintSetJsons.push(formatPaintSetJson(record, indexByPaintId));
       yield 1;
     }
+    brandJsons.push(`[${paintSetJsons.join(',')}]`);
   }
-  return `[${paintSetJsons.join(',')}]`;
+  return `[${brandJsons.join(',')}]`;
 }

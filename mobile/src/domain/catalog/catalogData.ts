@@ -51,7 +51,7 @@ export interface CatalogData {
   typeSummaries: readonly TypeSummary[];
   /** The result of formatPaintsJson for each element of metadata.types. */
   paintsJsons: readonly string[];
-  /** An array of PaintSet as one line, ordered by brand popularity and then by id. */
+  /** One line for parsePaintSetsJson, with the sets of each element of metadata.brands. */
   paintSetsJson: string;
   /** By paintIndex. */
   paintIds: readonly string[];

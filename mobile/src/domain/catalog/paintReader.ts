@@ -2,7 +2,7 @@ import { keyBy, memoize } from 'es-toolkit';
 
 import { type CatalogData, getIdPrefix } from './catalogData';
 import type { CatalogSection, Paint, PaintType } from './paint';
-import type { PaintSet } from './paintSet';
+import { type PaintSet, parsePaintSetsJson } from './paintSet';
 import { parsePaintsJson } from './paintsJson';
 
 /** Paint indexes from start up to, but not including, end. */
@@ -51,6 +51,7 @@ function createTypeEntries({ metadata, typeSummaries, paintsJsons }: CatalogData
  */
 export function createPaintReader(data: CatalogData): PaintReader {
   const { paintIds } = data;
+  const brandIds = data.metadata.brands.map(brand => brand.id);
   const brandById = keyBy(data.metadata.brands, brand => brand.id);
   const indexesByIdPrefix = new Map(data.idLookup);
   const entries = createTypeEntries(data);
@@ -94,7 +95,7 @@ export function createPaintReader(data: CatalogData): PaintReader {
     getSectionOfType: typeId => entryByTypeId.get(typeId)?.section,
     getGroupCountOfType: typeId => entryByTypeId.get(typeId)?.groupCount ?? 0,
     getPaintSets() {
-      if (typeof paintSets === 'string') paintSets = JSON.parse(paintSets) as PaintSet[];
+      if (typeof paintSets === 'string') paintSets = parsePaintSetsJson(paintSets, brandIds);
       return paintSets;
     },
   };

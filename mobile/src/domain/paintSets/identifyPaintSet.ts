@@ -4,7 +4,7 @@ import { filterPaintSets, getBrandPhrases, hasSetTerm, splitSignificantWords } f
 import type { Catalog } from '../catalog/catalog';
 import type { PaintSet } from '../catalog/paintSet';
 import { memoizeByReference } from '../memoizeByReference';
-import { normalizeCode, splitWords } from '../paintText/normalize';
+import { compactText, normalizeCode, splitWords } from '../paintText/normalize';
 
 /** Consecutive words that may spell a code, as `a`, `mig` and `7144` do. */
 interface CodeCandidate {
@@ -15,11 +15,10 @@ interface CodeCandidate {
 const MAX_CODE_WORD_COUNT = 3;
 /** A shorter code is more likely that of a paint, and a shorter word of a name is no evidence. */
 const MIN_KEY_LENGTH = 4;
-const CODE_SUFFIX_LENGTH = 2;
 const BARCODE_PATTERN = /^\d{11,13}$/;
 
-const groupByCodeSuffix = memoizeByReference((paintSets: readonly PaintSet[]) =>
-  groupBy(paintSets, ({ codeKey }) => codeKey.slice(-CODE_SUFFIX_LENGTH)),
+const groupByLastCodeCharacter = memoizeByReference((paintSets: readonly PaintSet[]) =>
+  groupBy(paintSets, ({ code }) => code?.slice(-1).toLowerCase() ?? ''),
 );
 
 function listCodeCandidates(words: string[]): CodeCandidate[] {
@@ -43,12 +42,14 @@ function findBrandWords(catalog: Catalog, paintSet: PaintSet, words: string[]): 
 }
 
 function matchesCode(catalog: Catalog, paintSet: PaintSet, candidate: CodeCandidate): boolean {
-  const { code, codeKey, name } = paintSet;
+  const { code, name, searchText } = paintSet;
   const { key, otherWords } = candidate;
-  if (code === null || !codeKey.endsWith(key)) return false;
+  if (code === null || !searchText.includes(key)) return false;
+  const codeKey = compactText(code);
+  if (!codeKey.endsWith(key)) return false;
   const omittedPrefix = codeKey.slice(0, -key.length);
   // A stated brand replaces the letters before a code, as in "Hataka AS07".
-  if (findBrandWords(catalog, paintSet, otherWords).length > 0) return !/\d/.test(omittedPrefix);
+  if (findBrandWords(catalog, paintSet, otherWords).length > 0) return omittedPrefix === '' || (/\d/.test(key) && !/\d/.test(omittedPrefix));
   if (omittedPrefix !== '' || /^\d+$/.test(code)) return false;
   const statedWords = splitSignificantWords(otherWords.join(' '));
   const sharedWords = intersection(statedWords, splitWords(name));
@@ -56,9 +57,9 @@ function matchesCode(catalog: Catalog, paintSet: PaintSet, candidate: CodeCandid
 }
 
 function findByCode(catalog: Catalog, words: string[]): PaintSet[] {
-  const setsBySuffix = groupByCodeSuffix(catalog.getPaintSets());
+  const setsByLastCharacter = groupByLastCodeCharacter(catalog.getPaintSets());
   return listCodeCandidates(words).flatMap(candidate =>
-    (setsBySuffix[candidate.key.slice(-CODE_SUFFIX_LENGTH)] ?? []).filter(paintSet =>
+    (setsByLastCharacter[candidate.key.slice(-1)] ?? []).filter(paintSet =>
       matchesCode(catalog, paintSet, candidate),
     ),
   );
@@ -80,7 +81,7 @@ export function findPaintSetByBarcode(catalog: Catalog, barcode: string): PaintS
   const digits = normalizeCode(barcode);
   if (!BARCODE_PATTERN.test(digits)) return undefined;
   const ean13 = digits.padStart(13, '0');
-  return catalog.getPaintSets().find(({ barcodes }) => barcodes.includes(ean13));
+  return catalog.getPaintSets().find(({ barcodeText }) => barcodeText.includes(ean13));
 }
 
 /**

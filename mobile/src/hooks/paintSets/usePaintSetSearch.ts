@@ -10,7 +10,7 @@ import { useCatalog } from '../catalog/useCatalog';
 interface PaintSetSearch {
   paintSets: readonly PaintSet[];
   /** Whether the sets answer the query better than the paints do. */
-  isPreferred: boolean;
+  areSetsFirst: boolean;
 }
 
 const MIN_QUERY_LENGTH = 3;
@@ -19,13 +19,13 @@ export function usePaintSetSearch(query: string, paintResult: SearchResult | nul
   const catalog = useCatalog();
   return useMemo(() => {
     if (!paintResult || compactText(query).length < MIN_QUERY_LENGTH) {
-      return { paintSets: [], isPreferred: false };
+      return { paintSets: [], areSetsFirst: false };
     }
     const { paints, exactPaints, isCorrected } = paintResult;
     const exactSet = identifyPaintSet(catalog, query);
-    if (exactSet) return { paintSets: [exactSet], isPreferred: exactPaints.length === 0 };
-    const paintSets = filterPaintSets(catalog, catalog.getPaintSets(), query);
-    const hasWeakPaints = exactPaints.length === 0 && (paints.length === 0 || isCorrected);
-    return { paintSets, isPreferred: paintSets.length > 0 && (hasWeakPaints || hasSetTerm(query)) };
+    const paintSets = exactSet ? [exactSet] : filterPaintSets(catalog, catalog.getPaintSets(), query);
+    const isSetQuery = exactSet !== undefined || hasSetTerm(query);
+    const hasBetterPaints = exactPaints.length > 0 || (paints.length > 0 && !isCorrected && !isSetQuery);
+    return { paintSets, areSetsFirst: paintSets.length > 0 && !hasBetterPaints };
   }, [catalog, query, paintResult]);
 }

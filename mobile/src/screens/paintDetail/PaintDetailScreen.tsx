@@ -15,6 +15,7 @@ import { NotInCatalog } from '../../components/catalog/NotInCatalog';
 import { OwnedEquivalents } from '../../components/color/OwnedEquivalents';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
 import { Swatch } from '../../components/paint/Swatch';
+import { SetsWithPaint } from '../../components/paintSet/SetsWithPaint';
 import {
   InlineMessage,
   readableWidthStyle,
@@ -68,6 +69,7 @@ export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactN
           <OwnedEquivalents paint={paint} />
           <AdjustedColorCard paint={paint} />
           <ModelsUsingPaint paint={paint} />
+          <SetsWithPaint paint={paint} />
           <PaintFacts paint={paint} />
         </View>
       </ScrollContent>

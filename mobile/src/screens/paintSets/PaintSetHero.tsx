@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { useOwnedShare } from '../../components/paintSet/useOwnedShare';
 import { ProgressBar, Text } from '../../components/primitives';
 import type { PaintSet } from '../../domain/catalog/paintSet';
+import { formatTypeTitle } from '../../domain/equivalents/preferredTypes';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { usePaintsOfSet } from '../../hooks/paintSets/usePaintsOfSet';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -14,16 +15,17 @@ import { radii } from '../../theme/tokens.generated';
 
 export function PaintSetHero({ paintSet }: { paintSet: PaintSet }): ReactNode {
   const styles = useStyles();
-  const brand = useCatalog().getBrand(paintSet.brandId);
+  const catalog = useCatalog();
   const paints = usePaintsOfSet(paintSet);
   const ownedShare = useOwnedShare(paints);
-  const typeNames = uniq(paints.map(paint => paint.type?.name));
+  const types = compact(uniq(paints.map(paint => paint.type)));
+  const rangeTitle = types.length === 1 ? formatTypeTitle(types[0]!, catalog) : catalog.getBrand(paintSet.brandId)?.name;
   return (
     <View style={styles.hero}>
       <PaletteStrip paints={paints} maxColorCount={24} height={96} radius={radii.card} />
       <View style={styles.titles}>
         <Text variant="metadata" color="tertiaryText">
-          {joinMetadata([brand?.name, typeNames.length === 1 && typeNames[0], paintSet.code])}
+          {joinMetadata([rangeTitle, paintSet.code])}
         </Text>
         <Text role="heading" variant="headline">
           {paintSet.name}

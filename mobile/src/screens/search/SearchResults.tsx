@@ -9,6 +9,7 @@ import { AnswerCard, MAX_ANSWER_PAINT_COUNT } from './AnswerCard';
 import { AnswerEquivalents } from './AnswerEquivalents';
 import { BrandLinks } from './BrandLinks';
 import { PaintList } from '../../components/paint/PaintList';
+import { PaintSetSection } from '../../components/paintSet/PaintSetSection';
 import {
   Button,
   EmptyState,
@@ -20,6 +21,7 @@ import {
 import type { SearchResult } from '../../domain/search/searchPaints';
 import { useOpenCustomPaintEditor } from '../../hooks/catalog/useOpenCustomPaintEditor';
 import type { PaintSelection } from '../../hooks/catalog/usePaintSelection';
+import { usePaintSetSearch } from '../../hooks/paintSets/usePaintSetSearch';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface SearchResultsProps {
@@ -43,19 +45,27 @@ export function SearchResults({
   const { t } = useTranslation();
   const styles = useStyles();
   const openCustomPaintEditor = useOpenCustomPaintEditor();
+  const { paintSets, areSetsFirst } = usePaintSetSearch(query, result);
   if (result === null) return <SkeletonRows />;
 
   // In selection mode the identified paints are rows, so that they can be selected too.
   const answerPaints = isStashFirst && selection.selectedIds === null ? result.exactPaints : [];
   const paints = difference(result.paints, answerPaints.slice(0, MAX_ANSWER_PAINT_COUNT));
-  const hasResults = paints.length > 0 || answerPaints.length > 0;
+  const hasResults = paints.length > 0 || answerPaints.length > 0 || areSetsFirst;
   const customPaintAction = {
     label: t('catalog.search.addCustomPaint'),
     onPress: () => openCustomPaintEditor({ query }),
   };
+  const setResults = paintSets.length > 0 && (
+    <View style={styles.cardArea}>
+      <PaintSetSection title={t('paintSets.listTitle')} paintSets={paintSets} listParams={{ query }} />
+      {areSetsFirst && paints.length > 0 && <SectionHeader title={t('catalog.search.otherResults')} />}
+    </View>
+  );
   const header = (
     <>
-      {result.isCorrected && (
+      {areSetsFirst && setResults}
+      {result.isCorrected && !areSetsFirst && (
         <InlineMessage
           tone="neutral"
           icon={SpellCheck}
@@ -78,12 +88,15 @@ export function SearchResults({
     </>
   );
   const footer = (
+    <>
+    {!areSetsFirst && setResults}
     <View style={styles.footer}>
       <Text variant="metadata" color="tertiaryText">
         {t('catalog.search.missingPaint')}
       </Text>
       <Button {...customPaintAction} icon={Plus} variant="secondary" size="small" />
     </View>
+    </>
   );
   // The View keeps the buttons at the top, clear of the keyboard.
   const emptyState = (

@@ -2,6 +2,7 @@
 
 from collections import Counter
 
+from tinlet.catalog_import.garbage_collection import pause_garbage_collection
 from tinlet.catalog_import.prepare_types import prepare_types
 from tinlet.catalog_import.rows import BrandRow, PaintRow, PreparedCatalog, StandardRow
 from tinlet.catalog_import.rules import (
@@ -28,6 +29,7 @@ from tinlet.catalog_import.supplements.charts.apply import add_chart_statements
 from tinlet.catalog_import.supplements.paint_sets.prepare import prepare_paint_sets
 
 
+@pause_garbage_collection()
 def prepare_catalog(source: CatalogSource) -> PreparedCatalog:
     source_paints = [paint for brand in source.brands for paint in brand.paints]
     _validate_paint_ids(source_paints)

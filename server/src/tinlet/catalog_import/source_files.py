@@ -1,13 +1,12 @@
 """Reads the files of a manifest as a CatalogSource."""
 
-import gc
 import itertools
 import re
-from collections.abc import Callable, Iterator, Mapping
-from contextlib import contextmanager
+from collections.abc import Callable, Mapping
 from pathlib import Path
 
 from tinlet.catalog_import.documents import parse_yaml
+from tinlet.catalog_import.garbage_collection import pause_garbage_collection
 from tinlet.catalog_import.manifest import Manifest, read_pinned_file
 from tinlet.catalog_import.rules.ordering import sort_brand_ids
 from tinlet.catalog_import.source import (
@@ -29,17 +28,7 @@ class StandardSystem(SourceModel):
     colours: dict[str, HexColor]
 
 
-@contextmanager
-def _pause_garbage_collection() -> Iterator[None]:
-    """Parsing allocates millions of objects without cycles. Scanning them doubles its duration."""
-    gc.disable()
-    try:
-        yield
-    finally:
-        gc.enable()
-
-
-@_pause_garbage_collection()
+@pause_garbage_collection()
 def read_catalog_source(
     manifest: Manifest,
     *,

@@ -3,7 +3,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Pipette from 'lucide-react-native/icons/pipette';
 import Radar from 'lucide-react-native/icons/radar';
 import Ruler from 'lucide-react-native/icons/ruler';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,10 +11,12 @@ import { AddPaintsButton } from '../../../components/model/AddPaintsButton';
 import { ConvertButton } from '../../../components/model/convert/ConvertButton';
 import { MissingPaintsBanner } from '../../../components/model/MissingPaintsBanner';
 import { RequirementList } from '../../../components/model/RequirementList';
+import { PaintSetSuggestions } from '../../../components/paintSet/PaintSetSuggestions';
 import { Button, Card, EmptyState, ToolTile, ToolTileRow } from '../../../components/primitives';
 import type { Model } from '../../../domain/inventory/model';
 import type { PaintRequirement } from '../../../domain/inventory/paintRequirement';
 import { hasMissingPaint } from '../../../domain/models/readiness';
+import { getMissingPaints, getReadiness } from '../../../domain/models/readiness';
 import { createRequirementEdits } from '../../../domain/models/requirementList';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
@@ -66,6 +68,7 @@ export function PaintsTab({ model, stash }: PaintsTabProps): ReactNode {
   const dispatchEdit = useDispatchEdit();
   const guardEdit = useEditGuard();
   const { id: modelId, requirements } = model;
+  const missingPaints = useMemo(() => getMissingPaints(getReadiness(requirements, stash)), [requirements, stash]);
 
   function saveRequirements(changedRequirements: PaintRequirement[], undoMessage?: string): void {
     void dispatchEdit(createRequirementEdits(modelId, requirements, changedRequirements), {
@@ -108,6 +111,7 @@ export function PaintsTab({ model, stash }: PaintsTabProps): ReactNode {
           style={styles.button}
         />
       </View>
+      <PaintSetSuggestions neededPaints={missingPaints} />
       <ModelTools model={model} />
     </>
   );
