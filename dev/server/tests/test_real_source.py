@@ -10,7 +10,7 @@ from tinlet.catalog_import.manifest import load_pinned_manifest
 from tinlet.catalog_import.rules.names import LOCALIZED_NAME_TABLE_PATH
 from tinlet.catalog_import.rules.references import REFERENCE_TABLE_PATH
 from tinlet.database import create_database
-from tinlet.models.catalog import Brand, Paint, PaintRemoval
+from tinlet.models.catalog import Brand, Paint, PaintRemoval, PaintSet
 from tinlet_dev.sample_catalog import load_sample_source
 from tinlet_dev.seed_catalog import seed_real_catalog
 from tinlet_dev.settings import DevSettings
@@ -97,3 +97,34 @@ def test_grey_with_a_tinted_swatch_becomes_neutral(session, type_id, code):
     _, a, b = session.scalar(select(Paint.lab).filter_by(type_id=type_id, code=code))
 
     assert math.hypot(a, b) < 8
+
+
+def test_complete_sets_and_their_barcodes_are_imported(session):
+    query = select(func.count(), func.count().filter(PaintSet.barcodes != []))
+
+    assert session.execute(query.where(PaintSet.other_items == [])).one() == (2775, 1657)
+
+
+@pytest.mark.parametrize(
+    ("paint_set_id", "expected_type_ids"),
+    [
+        ("vallejo/71162", {"vallejo-model-air"}),
+        ("hataka/HTK-CS120", {"hataka-orange-line"}),
+        ("hornby-hobbies/AB9061", {"humbrol-acrylics"}),
+        ("revell/32341", {"revell-email-color"}),
+        ("games-workshop/99179950002", {"citadel-colour-base"}),
+        ("games-workshop/99179958001", {"citadel-colour-air"}),
+    ],
+)
+def test_set_holds_the_paints_of_its_range(session, paint_set_id, expected_type_ids):
+    paint_ids = session.get_one(PaintSet, paint_set_id).paint_ids
+
+    type_ids = session.scalars(select(Paint.type_id).where(Paint.id.in_(paint_ids)))
+
+    assert set(type_ids) == expected_type_ids
+
+
+def test_contents_table_completes_a_current_citadel_box(session):
+    paint_set = session.get_one(PaintSet, "games-workshop/warhammer-40k-paints-and-tools-set")
+
+    assert (len(paint_set.paint_ids), paint_set.other_items) == (13, [])

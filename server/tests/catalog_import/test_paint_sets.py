@@ -57,9 +57,14 @@ def test_rule_limits_a_name_to_the_pots_of_the_box():
 
 
 def test_first_rule_that_fits_the_box_chooses_the_range():
-    range_rules = [{"codeMatches": "1", "order": ["Base"]}, {"nameMatches": r"x\z", "order": ["Air"]}]
+    range_rules = [
+        {"codeMatches": "1", "order": ["Base"]},
+        {"nameMatches": r"x\z", "order": ["Air"]},
+    ]
 
-    [paint_set] = prepare_sets(build_product({"name": "Black"}), {"ranges": {"vallejo": range_rules}})
+    [paint_set] = prepare_sets(
+        build_product({"name": "Black"}), {"ranges": {"vallejo": range_rules}}
+    )
 
     assert paint_set.paint_ids[-1] == "air-black"
 

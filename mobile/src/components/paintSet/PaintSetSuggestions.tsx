@@ -10,7 +10,11 @@ import { RowGroup, Section } from '../primitives';
 const MAX_SUGGESTION_COUNT = 3;
 
 /** Renders nothing unless a set is worth buying for neededPaints. */
-export function PaintSetSuggestions({ neededPaints }: { neededPaints: readonly Paint[] }): ReactNode {
+export function PaintSetSuggestions({
+  neededPaints,
+}: {
+  neededPaints: readonly Paint[];
+}): ReactNode {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const coverages = useMemo(() => suggestPaintSets(catalog, neededPaints), [catalog, neededPaints]);

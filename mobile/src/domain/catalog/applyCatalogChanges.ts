@@ -113,7 +113,10 @@ export function* applyCatalogChanges(
     metadata,
     removals,
     paintsJsons,
-    paintSetsJson: yield* applyPaintSetChanges(keptCatalog, changes.paintSets, { metadata, paintIds }),
+    paintSetsJson: yield* applyPaintSetChanges(keptCatalog, changes.paintSets, {
+      metadata,
+      paintIds,
+    }),
     typeSummaries: paintsOfTypes.map(paints => ({
       section: paints[0]!.section,
       paintCount: paints.length,

@@ -49,7 +49,15 @@ export function formatPaintSetJson(
   const paintIndexes = paintIds.flatMap(paintId => indexByPaintId[paintId] ?? []);
   const codeWords = code === null ? [] : [compactText(code), ...splitWords(code)];
   const searchText = ` ${uniq([...codeWords, ...splitWords(name)]).join(' ')}`;
-  const row: StoredPaintSet = [id, code, name, otherItems, barcodes.join(' '), paintIndexes, searchText];
+  const row: StoredPaintSet = [
+    id,
+    code,
+    name,
+    otherItems,
+    barcodes.join(' '),
+    paintIndexes,
+    searchText,
+  ];
   return escapeNonAscii(JSON.stringify(row));
 }
 

@@ -13,21 +13,23 @@ interface Coverage {
 const MIN_COVERED_COUNT = 3;
 const MIN_COVERED_FRACTION = 0.5;
 
+/** Omits the sets that hold none of paints. */
 function listCoverages(catalog: Catalog, paints: readonly Paint[]): Coverage[] {
   const maskByPaintIndex = new Uint8Array(catalog.paintCount);
   for (const paintIndex of paints.flatMap(catalog.getVariantIndexes)) {
     maskByPaintIndex[paintIndex] = 1;
   }
-  return catalog.getPaintSets().map(paintSet => ({
-    paintSet,
-    coveredCount: paintSet.paintIndexes.reduce((sum, index) => sum + maskByPaintIndex[index]!, 0),
-  }));
+  const coverages: Coverage[] = [];
+  for (const paintSet of catalog.getPaintSets()) {
+    let coveredCount = 0;
+    for (const paintIndex of paintSet.paintIndexes) coveredCount += maskByPaintIndex[paintIndex]!;
+    if (coveredCount > 0) coverages.push({ paintSet, coveredCount });
+  }
+  return coverages;
 }
 
 export function findSetsWithPaint(catalog: Catalog, paint: Paint): PaintSet[] {
-  return listCoverages(catalog, [paint])
-    .filter(({ coveredCount }) => coveredCount > 0)
-    .map(({ paintSet }) => paintSet);
+  return listCoverages(catalog, [paint]).map(({ paintSet }) => paintSet);
 }
 
 /** Returns the sets worth buying for neededPaints: the most covered first, then the smallest. */

@@ -1,6 +1,11 @@
 import { difference, groupBy, intersection, isEqual, uniq } from 'es-toolkit';
 
-import { filterPaintSets, getBrandPhrases, hasSetTerm, splitSignificantWords } from './filterPaintSets';
+import {
+  filterPaintSets,
+  getBrandPhrases,
+  hasSetTerm,
+  splitSignificantWords,
+} from './filterPaintSets';
 import type { Catalog } from '../catalog/catalog';
 import type { PaintSet } from '../catalog/paintSet';
 import { memoizeByReference } from '../memoizeByReference';
@@ -49,7 +54,8 @@ function matchesCode(catalog: Catalog, paintSet: PaintSet, candidate: CodeCandid
   if (!codeKey.endsWith(key)) return false;
   const omittedPrefix = codeKey.slice(0, -key.length);
   // A stated brand replaces the letters before a code, as in "Hataka AS07".
-  if (findBrandWords(catalog, paintSet, otherWords).length > 0) return omittedPrefix === '' || (/\d/.test(key) && !/\d/.test(omittedPrefix));
+  if (findBrandWords(catalog, paintSet, otherWords).length > 0)
+    return omittedPrefix === '' || (/\d/.test(key) && !/\d/.test(omittedPrefix));
   if (omittedPrefix !== '' || /^\d+$/.test(code)) return false;
   const statedWords = splitSignificantWords(otherWords.join(' '));
   const sharedWords = intersection(statedWords, splitWords(name));

@@ -23,9 +23,12 @@ export function usePaintSetSearch(query: string, paintResult: SearchResult | nul
     }
     const { paints, exactPaints, isCorrected } = paintResult;
     const exactSet = identifyPaintSet(catalog, query);
-    const paintSets = exactSet ? [exactSet] : filterPaintSets(catalog, catalog.getPaintSets(), query);
+    const paintSets = exactSet
+      ? [exactSet]
+      : filterPaintSets(catalog, catalog.getPaintSets(), query);
     const isSetQuery = exactSet !== undefined || hasSetTerm(query);
-    const hasBetterPaints = exactPaints.length > 0 || (paints.length > 0 && !isCorrected && !isSetQuery);
+    const hasBetterPaints =
+      exactPaints.length > 0 || (paints.length > 0 && !isCorrected && !isSetQuery);
     return { paintSets, areSetsFirst: paintSets.length > 0 && !hasBetterPaints };
   }, [catalog, query, paintResult]);
 }

@@ -19,7 +19,10 @@ export function PaintSetHero({ paintSet }: { paintSet: PaintSet }): ReactNode {
   const paints = usePaintsOfSet(paintSet);
   const ownedShare = useOwnedShare(paints);
   const types = compact(uniq(paints.map(paint => paint.type)));
-  const rangeTitle = types.length === 1 ? formatTypeTitle(types[0]!, catalog) : catalog.getBrand(paintSet.brandId)?.name;
+  const rangeTitle =
+    types.length === 1
+      ? formatTypeTitle(types[0]!, catalog)
+      : catalog.getBrand(paintSet.brandId)?.name;
   return (
     <View style={styles.hero}>
       <PaletteStrip paints={paints} maxColorCount={24} height={96} radius={radii.card} />

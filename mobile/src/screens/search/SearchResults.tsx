@@ -58,8 +58,14 @@ export function SearchResults({
   };
   const setResults = paintSets.length > 0 && (
     <View style={styles.cardArea}>
-      <PaintSetSection title={t('paintSets.listTitle')} paintSets={paintSets} listParams={{ query }} />
-      {areSetsFirst && paints.length > 0 && <SectionHeader title={t('catalog.search.otherResults')} />}
+      <PaintSetSection
+        title={t('paintSets.listTitle')}
+        paintSets={paintSets}
+        listParams={{ query }}
+      />
+      {areSetsFirst && paints.length > 0 && (
+        <SectionHeader title={t('catalog.search.otherResults')} />
+      )}
     </View>
   );
   const header = (
@@ -89,13 +95,13 @@ export function SearchResults({
   );
   const footer = (
     <>
-    {!areSetsFirst && setResults}
-    <View style={styles.footer}>
-      <Text variant="metadata" color="tertiaryText">
-        {t('catalog.search.missingPaint')}
-      </Text>
-      <Button {...customPaintAction} icon={Plus} variant="secondary" size="small" />
-    </View>
+      {!areSetsFirst && setResults}
+      <View style={styles.footer}>
+        <Text variant="metadata" color="tertiaryText">
+          {t('catalog.search.missingPaint')}
+        </Text>
+        <Button {...customPaintAction} icon={Plus} variant="secondary" size="small" />
+      </View>
     </>
   );
   // The View keeps the buttons at the top, clear of the keyboard.

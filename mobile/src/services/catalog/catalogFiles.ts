@@ -14,7 +14,8 @@ export interface CachedCatalog {
   data: CatalogData;
 }
 
-type CatalogSummary = Omit<CatalogData, 'paintsJsons' | 'paintSetsJson'> & Pick<CachedCatalog, 'updatedAt'>;
+type CatalogSummary = Omit<CatalogData, 'paintsJsons' | 'paintSetsJson'> &
+  Pick<CachedCatalog, 'updatedAt'>;
 
 /** Increment in a release that changes CatalogData or Paint, and extend migrateCatalogFile. */
 export const CATALOG_FORMAT_VERSION = 3;
@@ -48,5 +49,8 @@ export function parseCatalogFile(text: string): CachedCatalog | null {
   const summary = parseCacheFile<CatalogSummary>(CATALOG_FORMAT_VERSION, lines.at(-1)!);
   if (summary === null) return null;
   const { updatedAt, ...otherData } = summary;
-  return { updatedAt, data: { ...otherData, paintsJsons: lines.slice(0, -2), paintSetsJson: lines.at(-2)! } };
+  return {
+    updatedAt,
+    data: { ...otherData, paintsJsons: lines.slice(0, -2), paintSetsJson: lines.at(-2)! },
+  };
 }

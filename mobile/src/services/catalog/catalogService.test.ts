@@ -29,12 +29,14 @@ function serveCatalog({
   api.onGet('/types').reply(200, metadata.types);
   api.onGet('/standards').reply(200, { notice: '', items: [] });
   api.onGet('/attributes').reply(200, []);
-  api.onGet('/paint-sets').reply(({ params }) => [
-    200,
-    params.cursor
-      ? { items: paintSets.slice(1), removedIds: removedSetIds, nextCursor: null }
-      : { items: paintSets.slice(0, 1), removedIds: [], nextCursor: '1' },
-  ]);
+  api
+    .onGet('/paint-sets')
+    .reply(({ params }) => [
+      200,
+      params.cursor
+        ? { items: paintSets.slice(1), removedIds: removedSetIds, nextCursor: null }
+        : { items: paintSets.slice(0, 1), removedIds: [], nextCursor: '1' },
+    ]);
   api
     .onGet('/paints', { params: expect.objectContaining({ cursor: failingCursor }) })
     .networkError();
@@ -283,14 +285,19 @@ describe('with a cache of format 2', () => {
 describe('paint sets', () => {
   async function launchAndListContents() {
     const { catalog } = await launchService();
-    return catalog.getPaintSets().map(paintSet => catalog.getPaintsOfSet(paintSet).map(({ id }) => id));
+    return catalog
+      .getPaintSets()
+      .map(paintSet => catalog.getPaintsOfSet(paintSet).map(({ id }) => id));
   }
 
   it('downloads every page', async () => {
     const paintSets = ['black', 'white'].map(id => buildPaintSet({ id, paintIds: [id, 'red'] }));
     serveCatalog({ paintSets });
 
-    expect(await launchAndListContents()).toEqual([['black', 'red'], ['white', 'red']]);
+    expect(await launchAndListContents()).toEqual([
+      ['black', 'red'],
+      ['white', 'red'],
+    ]);
   });
 
   it('reads the sets from the cache while offline', async () => {

@@ -63,7 +63,10 @@ export async function downloadCatalog(
   // Only the last page carries the removals, and the metadata must be at least as new as that page.
   const { removals, catalogUpdatedAt: updatedAt } = page;
   if (updatedAt === updatedSince) return null;
-  const [metadata, paintSets] = await Promise.all([fetchCatalogMetadata(apiClient), fetchPaintSetChanges(apiClient, updatedSince)]);
+  const [metadata, paintSets] = await Promise.all([
+    fetchCatalogMetadata(apiClient),
+    fetchPaintSetChanges(apiClient, updatedSince),
+  ]);
   const changes = { metadata, records, removals, paintSets, isComplete: updatedSince === null };
   const data = await runInTimeSlices(applyCatalogChanges(current?.catalog ?? null, changes));
   // runInTimeSlices resolves with null only when a signal aborts it.

@@ -6,7 +6,15 @@ from pydantic import AwareDatetime
 from tinlet.api.authentication import authenticate_request
 from tinlet.api.compressed_response import build_compressed_response
 from tinlet.api.dependencies import DatabaseDependency
-from tinlet.schemas.catalog import Attribute, Brand, CatalogId, PaintPage, PaintSetPage, PaintType, StandardList
+from tinlet.schemas.catalog import (
+    Attribute,
+    Brand,
+    CatalogId,
+    PaintPage,
+    PaintSetPage,
+    PaintType,
+    StandardList,
+)
 from tinlet.services import catalog
 from tinlet.services.catalog_pages import PageRequest, get_compressed_page
 from tinlet.services.paint_sets import query_paint_set_page

@@ -13,7 +13,8 @@ export const paintSets = {
   addedMessage: 'Jede Farbe einmal in den Bestand aufgenommen',
   missingToBuy: 'Rest auf die Einkaufsliste',
   otherItems: 'Außerdem enthalten',
-  otherItemsHint: 'So steht es auf der Packung. Es wird weder mitgezählt noch in den Bestand aufgenommen.',
+  otherItemsHint:
+    'So steht es auf der Packung. Es wird weder mitgezählt noch in den Bestand aufgenommen.',
   withPaint: 'In Farbsets',
   suggestions: 'Auch als Set erhältlich',
 };

@@ -14,7 +14,8 @@ export const paintSets = {
   addedMessage: 'Un pot de chaque ajouté à votre stock',
   missingToBuy: 'Marquer le reste à acheter',
   otherItems: 'Aussi dans la boîte',
-  otherItemsHint: 'Tel qu’imprimé sur la boîte. Ces articles ne sont ni comptés ni ajoutés à votre stock.',
+  otherItemsHint:
+    'Tel qu’imprimé sur la boîte. Ces articles ne sont ni comptés ni ajoutés à votre stock.',
   withPaint: 'Dans les coffrets',
   suggestions: 'Existe aussi en coffret',
 };

@@ -68,7 +68,10 @@ export function PaintsTab({ model, stash }: PaintsTabProps): ReactNode {
   const dispatchEdit = useDispatchEdit();
   const guardEdit = useEditGuard();
   const { id: modelId, requirements } = model;
-  const missingPaints = useMemo(() => getMissingPaints(getReadiness(requirements, stash)), [requirements, stash]);
+  const missingPaints = useMemo(
+    () => getMissingPaints(getReadiness(requirements, stash)),
+    [requirements, stash],
+  );
 
   function saveRequirements(changedRequirements: PaintRequirement[], undoMessage?: string): void {
     void dispatchEdit(createRequirementEdits(modelId, requirements, changedRequirements), {
