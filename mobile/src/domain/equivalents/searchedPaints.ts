@@ -1,10 +1,12 @@
+import { partition } from 'es-toolkit';
+
 import { getUseKey, hasComparableUse, isSpecialProduct, type PaintUse } from './comparableUse';
 import type { Catalog } from '../catalog/catalog';
 import type { Paint, PaintType } from '../catalog/paint';
 import { memoizeByReference } from '../memoizeByReference';
 
 interface SearchedPaints {
-  /** By the brand's popularity. */
+  /** Main types first, then by the brand's popularity. */
   types: readonly PaintType[];
   paints: readonly Paint[];
 }
@@ -16,7 +18,7 @@ const getCache = memoizeByReference<Catalog, Map<string, SearchedPaints>>(() => 
 
 function listTypes(use: PaintUse, catalog: Catalog): PaintType[] {
   const includesMinorTypes = isSpecialProduct(use);
-  return catalog.brands
+  const searchedTypes = catalog.brands
     .map(brand =>
       catalog
         .getTypesOfBrand(brand.id)
@@ -26,6 +28,7 @@ function listTypes(use: PaintUse, catalog: Catalog): PaintType[] {
     .filter(types => types.length > 0)
     .slice(0, SEARCHED_BRAND_COUNT)
     .flat();
+  return partition(searchedTypes, type => type.isMain).flat();
 }
 
 export function getDefaultVariants(types: readonly PaintType[], catalog: Catalog): Paint[] {

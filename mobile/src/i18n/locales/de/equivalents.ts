@@ -1,5 +1,5 @@
 export const equivalents = {
-  title: 'Entsprechungen',
+  title: 'Ersatz',
   reason: {
     sameMaker: 'Gleicher Farbton, andere Serie',
     chart: 'Laut Tabelle von {{brand}}',
