@@ -33,7 +33,11 @@ test('acceptance 5: the 30 ΔE values ascend from a value above 0', async ({ app
   await app.getTab('Closest color').click();
 
   const valueTexts = app.getText(/^ΔE \d+\.\d$/);
-  await expect(valueTexts).toHaveCount(30);
+  // The list is virtualized, and only scrolling is sure to render its remaining rows.
+  await expect(async () => {
+    await valueTexts.last().scrollIntoViewIfNeeded();
+    expect(await valueTexts.count()).toBe(30);
+  }).toPass();
   const values = (await valueTexts.allTextContents()).map(text => Number(text.replace('ΔE', '')));
   expect(values).toEqual(values.toSorted((first, second) => first - second));
   expect(values[0]).toBeGreaterThan(0);
