@@ -43,3 +43,14 @@ export async function renameList(app: TinletApp, name: string) {
   await app.page.getByRole('dialog').getByRole('textbox').fill(name);
   await app.getButton('Save').click();
 }
+
+export async function selectAllPaints(app: TinletApp) {
+  await chooseListAction(app, 'Select paints');
+  await app.getButton('Select all').click();
+}
+
+/** Fills the text field of the open sheet and saves it. */
+export async function saveSheetText(app: TinletApp, text: string) {
+  await app.page.getByRole('dialog').getByRole('textbox').fill(text);
+  await app.getButton('Save').click();
+}

@@ -28,8 +28,7 @@ function PaintListView({ list }: { list: ListContents }): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
   const [isReordering, setIsReordering] = useState(false);
   const hasPaints = list.paints.length > 0;
-  const isToBuy = list.source.kind === 'toBuy';
-  const hasSupplies = useSuppliesToBuy().length > 0 && isToBuy;
+  const hasSupplies = useSuppliesToBuy().length > 0 && list.source.kind === 'toBuy';
   const isSelecting = selection.selectedIds !== null;
   const startAdding = guardEdit(() => setIsAdding(true));
   const startReordering = guardEdit(() => {
@@ -54,7 +53,7 @@ function PaintListView({ list }: { list: ListContents }): ReactNode {
             <>
               {(hasPaints || hasSupplies) && (
                 <ShareButtons
-                  isToBuy={isToBuy}
+                  source={list.source}
                   title={list.title}
                   allPaints={filter.orderedPaints}
                   visiblePaints={filter.visiblePaints}

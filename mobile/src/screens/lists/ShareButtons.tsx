@@ -10,15 +10,15 @@ import { useFormatToBuyDetails } from './toBuy/useFormatToBuyDetails';
 import { ActionSheet, IconButton } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
 import { formatShareText } from '../../domain/lists/formatPaint';
+import { getListedPaintIds, type PaintListSource } from '../../domain/lists/paintListSource';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { useReportError } from '../../hooks/device/useReportError';
 import { useLanguage } from '../../hooks/localization/useLanguage';
-import { useAdapters } from '../../store/services';
+import { useAccountServices, useAdapters } from '../../store/services';
 
 interface ShareButtonsProps {
   title: string;
-  /** Adds the quantities and the supplies below the paints. */
-  isToBuy: boolean;
+  source: PaintListSource;
   allPaints: readonly Paint[];
   visiblePaints: readonly Paint[];
 }
@@ -31,7 +31,7 @@ interface ShareButtonProps extends ShareButtonsProps {
 function ShareButton({
   format,
   title,
-  isToBuy,
+  source,
   allPaints,
   visiblePaints,
 }: ShareButtonProps): ReactNode {
@@ -41,18 +41,23 @@ function ShareButton({
   const { sharing } = useAdapters();
   const getAttributeLabel = useAttributeLabel();
   const formatToBuyDetails = useFormatToBuyDetails();
+  const { store } = useAccountServices().inventory;
   const [isChoosing, setIsChoosing] = useState(false);
   const isFile = format === 'file';
   const isPartlyVisible = visiblePaints.length > 0 && visiblePaints.length < allPaints.length;
   const label = t(isFile ? 'lists.share' : 'lists.sendAsMessage');
 
+  function formatText(shownPaints: readonly Paint[]): string {
+    // A paint that just left the list is still shown for a moment.
+    const listedIds = new Set(getListedPaintIds(store.getState().inventory, source));
+    const paints = shownPaints.filter(paint => listedIds.has(paint.id));
+    const hasSupplies = shownPaints === allPaints;
+    const details = source.kind === 'toBuy' ? formatToBuyDetails(paints, { hasSupplies }) : [];
+    return compact([formatShareText(paints, language, getAttributeLabel), ...details]).join('\n\n');
+  }
+
   function sharePaints(paints: readonly Paint[]): void {
-    const details = isToBuy
-      ? formatToBuyDetails(paints, { hasSupplies: paints === allPaints })
-      : [];
-    const text = compact([formatShareText(paints, language, getAttributeLabel), ...details]).join(
-      '\n\n',
-    );
+    const text = formatText(paints);
     const request = isFile
       ? sharing.shareTextFile({ fileName: `${title}.txt`, mimeType: 'text/plain', text })
       : sharing.shareMessage(text);

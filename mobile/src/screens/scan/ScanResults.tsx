@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { OwnershipVerdict } from './OwnershipVerdict';
 import { ScannedPaintRow } from './ScannedPaintRow';
 import { UnresolvedScan } from './UnresolvedScan';
-import type { Scan, ScanMode, ScanSession } from './useScanSession';
+import { getScanKey, type Scan, type ScanMode, type ScanSession } from './useScanSession';
 import {
   Button,
   CardSegment,
@@ -44,7 +44,7 @@ function ScanRow({
       {...rowProps}
       scan={scan}
       onChoosePaint={chosenPaint => session.choosePaint(scan, chosenPaint)}
-      onDismiss={() => session.dismissScan(scan.barcode)}
+      onDismiss={() => session.dismissScan(scan)}
     />
   );
 }
@@ -67,7 +67,7 @@ export function ScanResults({ mode, session, onLink, onTypeBarcode }: ScanResult
     <FlatList
       ref={listRef}
       data={listedScans}
-      keyExtractor={scan => scan.barcode}
+      keyExtractor={getScanKey}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={
         <View style={styles.header}>

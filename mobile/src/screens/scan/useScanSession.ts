@@ -27,7 +27,7 @@ export interface Scan {
 }
 
 export interface ScanSession {
-  /** One for each barcode, most recent first. */
+  /** One for each getScanKey, most recent first. */
   scans: Scan[];
   /** The location that the add mode gives to the next scans. */
   location: string | null;
@@ -36,7 +36,12 @@ export interface ScanSession {
   choosePaint: (scan: Scan, paint: Paint) => void;
   /** Remembers paint for the barcode, and takes back the paint that scan added instead. */
   linkBarcode: (scan: Scan, paint: Paint) => Promise<void>;
-  dismissScan: (barcode: string) => void;
+  dismissScan: (scan: Scan) => void;
+}
+
+/** The paints that share a barcode each get a row. */
+export function getScanKey({ barcode, paints }: Scan): string {
+  return [barcode, ...paints.map(paint => paint.id)].join(' ');
 }
 
 export function useScanSession(mode: ScanMode): ScanSession {
@@ -50,7 +55,7 @@ export function useScanSession(mode: ScanMode): ScanSession {
 
   function recordScan(scan: Scan): void {
     setScans(currentScans => {
-      const earlierScan = currentScans.find(({ barcode }) => barcode === scan.barcode);
+      const earlierScan = currentScans.find(other => getScanKey(other) === getScanKey(scan));
       const inverseEdits = scan.inverseEdits.concat(earlierScan?.inverseEdits ?? []);
       return [
         { ...earlierScan, ...scan, inverseEdits },
@@ -59,8 +64,8 @@ export function useScanSession(mode: ScanMode): ScanSession {
     });
   }
 
-  function dismissScan(barcode: string): void {
-    setScans(currentScans => currentScans.filter(scan => scan.barcode !== barcode));
+  function dismissScan(scan: Scan): void {
+    setScans(currentScans => currentScans.filter(other => other !== scan));
   }
 
   async function addToStash(scan: Scan, paint: Paint): Promise<void> {
@@ -76,6 +81,7 @@ export function useScanSession(mode: ScanMode): ScanSession {
   }
 
   function choosePaint(scan: Scan, paint: Paint): void {
+    dismissScan(scan);
     if (mode === 'add') void addToStash(scan, paint);
     else recordScan({ ...scan, paints: [paint], inverseEdits: [] });
   }
@@ -95,9 +101,7 @@ export function useScanSession(mode: ScanMode): ScanSession {
       ...inverseEdits,
       { type: 'linkBarcode', barcode, paintId: paint.id },
     ]);
-    if (!isStored) return;
-    dismissScan(barcode);
-    choosePaint(scan, paint);
+    if (isStored) choosePaint(scan, paint);
   }
 
   return { scans, location, setLocation, lookUpBarcode, choosePaint, linkBarcode, dismissScan };
