@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -52,7 +52,14 @@ export function ComponentRow({ component, stash, detail, onPress }: ComponentRow
   const formatCallOut = useFormatCallOut();
   const isNarrow = useIsNarrowLayout();
   const resolved = useMemo(() => resolveComponent(component, stash), [component, stash]);
-  const isSubstituteOwned = useMemo(() => hasSubstitute(resolved, stash), [resolved, stash]);
+  // Deferred, because ranking the stash for every row takes several frames.
+  const deferredStash = useDeferredValue<StashIndex | null>(stash, null);
+  const isSubstituteOwned = useMemo(
+    () =>
+      deferredStash !== null &&
+      hasSubstitute(resolveComponent(component, deferredStash), deferredStash),
+    [component, deferredStash],
+  );
   const { paint, isSubstitute } = resolved;
   const callOut = getCallOut(component, stash);
   const badge = <StatusBadge resolved={resolved} stash={stash} />;

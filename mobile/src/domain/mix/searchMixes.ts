@@ -58,7 +58,8 @@ export function* searchMixes(paints: readonly Paint[], target: Lab): SlicedTask<
   const limit = { deltaE: MAX_MIX_DELTA_E, predictedHex: convertLabToHex(target) };
   const inRange = yield* searchPairsAndTriples(ingredients, haveOneRange, target, limit);
   const [best] = inRange;
-  if (best && best.deltaE <= ADEQUATE_DELTA_E) return inRange;
+  const isOneRange = ingredients.every(({ paint }) => haveOneRange(paint, ingredients[0]!.paint));
+  if (isOneRange || (best && best.deltaE <= ADEQUATE_DELTA_E)) return inRange;
 
   const baseline = best ? { ...best, deltaE: best.deltaE - NOTICEABLE_DELTA_E } : limit;
   const acrossRanges = yield* searchPairsAndTriples(ingredients, haveOneBinder, target, baseline);

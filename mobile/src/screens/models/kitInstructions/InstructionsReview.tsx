@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaintQuestionCard } from './PaintQuestionCard';
@@ -25,9 +25,9 @@ import {
 } from '../../../domain/kitInstructions/kitReview';
 import { getReadiness } from '../../../domain/models/readiness';
 import type { StashIndex } from '../../../domain/models/stashIndex';
-import { hasSubstitute } from '../../../domain/models/substitutes';
 import { useBackHandler } from '../../../hooks/device/useBackHandler';
 import { useFormatters } from '../../../hooks/localization/useFormatters';
+import { useSubstituteCounts } from '../../../hooks/models/useSubstituteCounts';
 
 interface InstructionsReviewProps {
   review: KitReview;
@@ -49,11 +49,10 @@ export function InstructionsReview({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const [isConverting, setIsConverting] = useState(false);
-  const requirements = getMatchedRequirements(review);
+  const requirements = useMemo(() => getMatchedRequirements(review), [review]);
   const { components, missingComponents } = getReadiness(requirements, stash);
   const ownedCount = components.length - missingComponents.length;
-  const substituteCount = missingComponents.filter(missing => hasSubstitute(missing, stash)).length;
-  const toBuyCount = missingComponents.length - substituteCount;
+  const counts = useSubstituteCounts(requirements, stash);
 
   useBackHandler(onBack, !isConverting);
 
@@ -86,12 +85,12 @@ export function InstructionsReview({
               },
               {
                 label: t('requiredPaints.substituteOwned'),
-                value: formatNumber(substituteCount),
+                value: counts ? formatNumber(counts.substituteCount) : '–',
                 color: 'accentText',
               },
               {
                 label: t('kitInstructions.review.toBuy'),
-                value: formatNumber(toBuyCount),
+                value: counts ? formatNumber(counts.toBuyCount) : '–',
                 color: 'warningText',
               },
             ]}
