@@ -1,9 +1,16 @@
-import { attempt } from 'es-toolkit';
 import type { ZodType } from 'zod';
 
-/** Returns null when text is absent, is not JSON or does not match schema. */
-export function parseStoredJson<Value>(schema: ZodType<Value>, text: string | null): Value | null {
+/** Returns null if text is absent. If it is not JSON or violates schema, calls onError first. */
+export function parseStoredJson<Value>(
+  schema: ZodType<Value>,
+  text: string | null,
+  onError?: (error: unknown) => void,
+): Value | null {
   if (text === null) return null;
-  const [, value] = attempt(() => schema.parse(JSON.parse(text)));
-  return value;
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch (error) {
+    onError?.(error);
+    return null;
+  }
 }

@@ -54,7 +54,7 @@ export function createAccountServices(dependencies: Dependencies): AccountServic
   return {
     accountId,
     attachments,
-    backups: createBackupService(recoveryCopies, snapshotApi),
+    backups: createBackupService(recoveryCopies, snapshotApi, adapters.logger),
     connection,
     entitlement,
     inventory,

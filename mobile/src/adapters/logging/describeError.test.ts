@@ -1,4 +1,5 @@
 import { AxiosError } from 'axios';
+import { z } from 'zod';
 
 import { describeError } from './describeError';
 
@@ -16,6 +17,14 @@ it('includes the cause', () => {
   const error = new Error('write failed', { cause: new Error('disk full') });
 
   expect(describeError(error)).toContain('Caused by Error: disk full');
+});
+
+it('names the field of a schema violation, but not the id of its record', () => {
+  const schema = z.record(z.string(), z.object({ bytes: z.number() }));
+
+  const { error } = schema.safeParse({ '/My plan.pdf': { bytes: 'many' } });
+
+  expect(describeError(error).split('\n')[0]).toBe('ZodError: invalid_type at $.*.bytes');
 });
 
 it('describes a request without its headers and body', () => {

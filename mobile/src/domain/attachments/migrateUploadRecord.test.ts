@@ -10,7 +10,7 @@ it.each([
   ['failed', 'failed'],
   ['discarded', 'discarded'],
 ])('migrates copyState %s to %s', (copyState, expectedState) => {
-  const record = migrateUploadRecord(PENDING_RECORD.replace('pending', copyState), 0);
+  const record = migrateUploadRecord({ ...JSON.parse(PENDING_RECORD), copyState }, 0);
 
   expect(getCopyState(record)).toBe(expectedState);
 });

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { MAX_ATTEMPT_COUNT } from './copyState';
 import { copyFailureSchema, createFileRecord, type FileRecord } from './fileRecord';
-import { parseStoredJson } from '../parseStoredJson';
 
-const uploadRecordSchema = z.object({
+/** The file record of format 1. */
+export const uploadRecordSchema = z.object({
   formatVersion: z.literal(1),
   drivePath: z.string(),
   contentHash: z.string(),
@@ -17,16 +17,16 @@ const uploadRecordSchema = z.object({
   driveRevision: z.string().nullable(),
 });
 
-/** Converts the JSON of a format 1 record; returns null if it is unreadable. */
-export function migrateUploadRecord(text: string | null, nowMs: number): FileRecord | null {
-  const upload = parseStoredJson(uploadRecordSchema, text);
-  if (upload === null) return null;
+export function migrateUploadRecord(
+  upload: z.infer<typeof uploadRecordSchema>,
+  nowMs: number,
+): FileRecord {
   return {
     ...createFileRecord(upload, nowMs),
     status: 'referenced',
     isOnServer: upload.isOnServer,
     driveState: upload.isInDrive ? 'matching' : 'unknown',
-    driveRevision: upload.driveRevision,
+    driveRevision: upload.isInDrive ? upload.driveRevision : null,
     attemptCount: upload.copyState === 'failed' ? MAX_ATTEMPT_COUNT : upload.attempts,
     nextAttemptAtMs: upload.nextAttemptAtMs,
     failure: upload.failure,

@@ -61,7 +61,7 @@ function applyJsonPatch(value: unknown, patch: JsonPatch, copies: Set<JsonObject
       'value' in part ? [part.value] : value.slice(part.start, part.end),
     );
     // flat is many times slower on Hermes.
-    return Array.prototype.concat(...runs);
+    return ([] as unknown[]).concat(...runs);
   }
   if (!isPlainObject(value))
     throw new Error('patch has properties, but the value is not an object');

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { applyTimedEdits, type InventoryEdit, inventoryEditSchema } from './applyEdit';
 import { idSchema, timestampSchema } from './fields';
 import { type Inventory, INVENTORY_FORMAT_VERSION } from './inventory';
-import { parseStoredJson } from '../parseStoredJson';
 
 /** The edits of one user action, which are stored and synced atomically. */
 export const queuedEditSchema = z.object({
@@ -35,12 +34,12 @@ export function isRestoreEdit(queuedEdit: QueuedEdit): boolean {
   return queuedEdit.edits.some(edit => edit.type === 'restoreInventory');
 }
 
-/** Returns null if an edit violates its schema. */
+/** Throws if an edit violates its schema. */
 export function createQueuedEdit(
   stamp: Pick<QueuedEdit, 'streamId' | 'sequence' | 'editedAt' | 'isImport'>,
   edits: readonly InventoryEdit[],
-): QueuedEdit | null {
+): QueuedEdit {
   // The JSON round trip drops undefined properties, so the edit behaves as it will after a restart.
   const text = JSON.stringify({ formatVersion: INVENTORY_FORMAT_VERSION, ...stamp, edits });
-  return parseStoredJson(queuedEditSchema, text);
+  return queuedEditSchema.parse(JSON.parse(text));
 }

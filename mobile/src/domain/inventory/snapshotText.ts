@@ -1,9 +1,10 @@
-import { attempt, isPlainObject, mapValues, pick } from 'es-toolkit';
+import { isPlainObject, mapValues, pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import { EMPTY_INVENTORY, type Inventory, INVENTORY_FORMAT_VERSION } from './inventory';
 import type { JsonObject } from './jsonChange';
 import { applyJsonPatches, createJsonPatch, type JsonPatch } from './jsonPatch';
+import type { VersionedJson } from './migrations/migrateStoredJson';
 import type { Snapshot } from './snapshot';
 import { type ParseResult, parseVersionedJson } from './storedFormat';
 import { validateInventory } from './validateInventory';
@@ -23,8 +24,6 @@ export interface ParsedSnapshot {
   isMigrated: boolean;
 }
 
-const UNREADABLE = { status: 'unreadable' } as const;
-
 function hasInventoryKeys(value: unknown): boolean {
   return isPlainObject(value) && Object.keys(EMPTY_INVENTORY).every(key => key in value);
 }
@@ -40,16 +39,12 @@ function parsePatch(text: string): JsonPatch {
   return JSON.parse(text);
 }
 
-export async function isInventoryValid(inventory: JsonObject): Promise<boolean> {
-  return (await runInTimeSlices(validateInventory(inventory))) === true;
-}
-
 /** For text whose hash was verified. Skipping the validation of each record is 5 times faster. */
 export function parseVerifiedSnapshot(text: SnapshotText): ParseResult<ParsedSnapshot> {
   let isMigrated = false;
   const result = parseVersionedJson(snapshotSchema, text.content, json => {
     isMigrated = json.formatVersion < INVENTORY_FORMAT_VERSION;
-    return applyJsonPatches(json, text.patches.map(parsePatch));
+    return applyJsonPatches(json, text.patches.map(parsePatch)) as VersionedJson;
   });
   return result.status === 'valid'
     ? { status: 'valid', value: { snapshot: result.value, isMigrated } }
@@ -59,7 +54,12 @@ export function parseVerifiedSnapshot(text: SnapshotText): ParseResult<ParsedSna
 export async function parseSnapshot(text: SnapshotText): Promise<ParseResult<ParsedSnapshot>> {
   const result = parseVerifiedSnapshot(text);
   if (result.status !== 'valid') return result;
-  return (await isInventoryValid(result.value.snapshot.inventory)) ? result : UNREADABLE;
+  try {
+    await runInTimeSlices(validateInventory(result.value.snapshot.inventory));
+    return result;
+  } catch (cause) {
+    return { status: 'unreadable', cause };
+  }
 }
 
 export function createSnapshotPatch(before: Snapshot, after: Snapshot): string {
@@ -82,14 +82,13 @@ function pickPatchedValues(inventory: JsonObject, snapshotPatches: JsonPatch[]):
   });
 }
 
-/** Validates only what changed. Resolves with null if a patch does not fit or a result is invalid. */
+/** Validates only what changed. Rejects if a patch does not fit or the result is invalid. */
 export async function applySnapshotPatches(
   snapshot: Snapshot,
   patchTexts: string[],
-): Promise<Snapshot | null> {
-  const [, patches] = attempt(() => patchTexts.map(parsePatch));
-  if (patches === null) return null;
-  const [, result] = attempt(() => snapshotSchema.parse(applyJsonPatches(snapshot, patches)));
-  if (result === null) return null;
-  return (await isInventoryValid(pickPatchedValues(result.inventory, patches))) ? result : null;
+): Promise<Snapshot> {
+  const patches = patchTexts.map(parsePatch);
+  const result = snapshotSchema.parse(applyJsonPatches(snapshot, patches));
+  await runInTimeSlices(validateInventory(pickPatchedValues(result.inventory, patches)));
+  return result;
 }

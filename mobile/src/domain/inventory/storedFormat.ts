@@ -1,32 +1,31 @@
-import { attempt, identity, isPlainObject } from 'es-toolkit';
-import { z } from 'zod';
+import { identity } from 'es-toolkit';
+import type { ZodType } from 'zod';
 
 import { INVENTORY_FORMAT_VERSION } from './inventory';
-import { parseStoredJson } from '../parseStoredJson';
 import { migrateStoredJson, type VersionedJson } from './migrations/migrateStoredJson';
 
-export type FormatProblem = 'newerFormat' | 'unreadable';
-export type ParseResult<T> = { status: 'valid'; value: T } | { status: FormatProblem };
-
-// An object schema would copy the value, which makes a long edit queue load almost twice as slowly.
-const versionedJsonSchema = z.custom<VersionedJson>(
-  json => isPlainObject(json) && Number.isInteger(json.formatVersion) && json.formatVersion > 0,
-);
+export type ParseFailure = { status: 'newerFormat' } | { status: 'unreadable'; cause: unknown };
+export type FormatProblem = ParseFailure['status'];
+export type ParseResult<T> = { status: 'valid'; value: T } | ParseFailure;
 
 /**
  * Migrates text of an older format, then checks it against schema, which has the current one.
  * applyPatches runs before the migration, and may throw on malformed data.
  */
 export function parseVersionedJson<T>(
-  schema: z.ZodType<T>,
+  schema: ZodType<T>,
   text: string,
-  applyPatches: (json: VersionedJson) => unknown = identity,
+  applyPatches: (json: VersionedJson) => VersionedJson = identity,
 ): ParseResult<T> {
-  const json = parseStoredJson(versionedJsonSchema, text);
-  if (json === null) return { status: 'unreadable' };
-  if (json.formatVersion > INVENTORY_FORMAT_VERSION) return { status: 'newerFormat' };
-  const [, value] = attempt(() =>
-    schema.parse(migrateStoredJson(versionedJsonSchema.parse(applyPatches(json)))),
-  );
-  return value === null ? { status: 'unreadable' } : { status: 'valid', value };
+  try {
+    const json = JSON.parse(text);
+    const formatVersion = json?.formatVersion;
+    if (!Number.isInteger(formatVersion) || formatVersion < 1) {
+      throw new Error('formatVersion is not a positive integer');
+    }
+    if (formatVersion > INVENTORY_FORMAT_VERSION) return { status: 'newerFormat' };
+    return { status: 'valid', value: schema.parse(migrateStoredJson(applyPatches(json))) };
+  } catch (cause) {
+    return { status: 'unreadable', cause };
+  }
 }

@@ -6,19 +6,23 @@ import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 const RECORD_COUNT_PER_STEP = 20;
 
-/** Checks inventory against inventorySchema, a few records at a time. */
-export function* validateInventory(inventory: Record<string, unknown>): SlicedTask<boolean> {
+function validateValue(schema: z.ZodType, value: unknown, fieldName: string): void {
+  const { error } = schema.safeParse(value);
+  if (error) throw new Error(`inventory.${fieldName} violates its schema`, { cause: error });
+}
+
+/** Throws if inventory violates inventorySchema. Each step checks a few records. */
+export function* validateInventory(inventory: Record<string, unknown>): SlicedTask<void> {
   const fields = Object.entries(inventorySchema.shape);
-  for (const [fieldIndex, [key, schema]] of fields.entries()) {
-    const value = inventory[key];
+  for (const [fieldIndex, [fieldName, schema]] of fields.entries()) {
+    const value = inventory[fieldName];
     if (!(schema instanceof z.ZodRecord) || !isPlainObject(value)) {
-      if (!schema.safeParse(value).success) return false;
+      validateValue(schema, value, fieldName);
       continue;
     }
     for (const [index, record] of Object.values(value).entries()) {
-      if (!schema.valueType.safeParse(record).success) return false;
+      validateValue(schema.valueType, record, fieldName);
       if ((index + 1) % RECORD_COUNT_PER_STEP === 0) yield fieldIndex / fields.length;
     }
   }
-  return true;
 }

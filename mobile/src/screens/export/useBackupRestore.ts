@@ -5,7 +5,7 @@ import type { DocumentPicker } from '../../adapters/DocumentPicker';
 import { showToast } from '../../components/primitives';
 import { inventorySchema, type Inventory } from '../../domain/inventory/inventory';
 import { MAX_SNAPSHOT_BYTES } from '../../domain/inventory/snapshot';
-import { parseVersionedJson, type ParseResult } from '../../domain/inventory/storedFormat';
+import { parseVersionedJson, type ParseFailure, type ParseResult } from '../../domain/inventory/storedFormat';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useAccountServices, useAdapters } from '../../store/services';
 
@@ -17,12 +17,12 @@ interface BackupRestore {
   dismissBackup: () => void;
 }
 
-const UNREADABLE = { status: 'unreadable' } as const;
-
 async function readBackup(picker: DocumentPicker): Promise<ParseResult<Inventory> | null> {
   const document = await picker.pickDocument();
   if (!document) return null;
-  if (document.byteCount > MAX_SNAPSHOT_BYTES) return UNREADABLE;
+  if (document.byteCount > MAX_SNAPSHOT_BYTES) {
+    throw new Error(`byteCount ${document.byteCount} exceeds ${MAX_SNAPSHOT_BYTES}`);
+  }
   const text = new TextDecoder('utf-8', { fatal: true }).decode(await picker.readBytes(document));
   return parseVersionedJson(inventorySchema, text);
 }
@@ -36,12 +36,11 @@ export function useBackupRestore(): BackupRestore {
 
   async function pickBackup(): Promise<void> {
     if (!requireEditAccess()) return;
-    try {
-      setBackup(await readBackup(documentPicker));
-    } catch (error) {
-      logger.logError('readBackupFile', error);
-      setBackup(UNREADABLE);
-    }
+    const result = await readBackup(documentPicker).catch(
+      (cause): ParseFailure => ({ status: 'unreadable', cause }),
+    );
+    if (result?.status === 'unreadable') logger.logError('readBackupFile', result.cause);
+    setBackup(result);
   }
 
   async function restoreBackup(inventory: Inventory): Promise<void> {

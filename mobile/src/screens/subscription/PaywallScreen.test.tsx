@@ -9,7 +9,7 @@ import { createEntitlementCache } from '../../services/account/entitlementCache'
 /** The launch check waits for sendResponse. */
 async function launchAfterCachedExpiry() {
   const adapters = createFakeAdapters();
-  await createEntitlementCache(adapters.keyValueStore, SESSION.account.id).writeEntitlement(
+  await createEntitlementCache(adapters, SESSION.account.id).writeEntitlement(
     buildEntitlement({ status: 'active', expiresAt: '2020-01-01T00:00:00Z' }),
   );
   const api = mockApi();

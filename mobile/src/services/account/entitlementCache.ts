@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../../adapters/KeyValueStore';
+import type { Adapters } from '../../adapters/Adapters';
 import { entitlementSchema, type Entitlement } from '../../domain/account/entitlement';
 import { parseStoredJson } from '../../domain/parseStoredJson';
 import { getAccountPath } from '../accountStorage';
@@ -9,10 +9,16 @@ interface EntitlementCache {
 }
 
 /** The last entitlement that the server reported for accountId. */
-export function createEntitlementCache(store: KeyValueStore, accountId: string): EntitlementCache {
+export function createEntitlementCache(
+  { keyValueStore, logger }: Pick<Adapters, 'keyValueStore' | 'logger'>,
+  accountId: string,
+): EntitlementCache {
   const key = `${getAccountPath(accountId)}/entitlement`;
   return {
-    readEntitlement: async () => parseStoredJson(entitlementSchema, await store.getItem(key)),
-    writeEntitlement: entitlement => store.setItem(key, JSON.stringify(entitlement)),
+    readEntitlement: async () =>
+      parseStoredJson(entitlementSchema, await keyValueStore.getItem(key), error =>
+        logger.logError('parseEntitlement', error),
+      ),
+    writeEntitlement: entitlement => keyValueStore.setItem(key, JSON.stringify(entitlement)),
   };
 }

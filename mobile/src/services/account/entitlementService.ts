@@ -54,7 +54,7 @@ function getReceiptProblem(error: unknown): ReceiptProblem {
 export function createEntitlementService(dependencies: Dependencies): EntitlementService {
   const { accountId, adapters, apiClient } = dependencies;
   const { billing, logger } = adapters;
-  const cache = createEntitlementCache(adapters.keyValueStore, accountId);
+  const cache = createEntitlementCache(adapters, accountId);
   const store = createStore<EntitlementState>(() => ({
     entitlement: null,
     hasRefreshEnded: false,

@@ -78,7 +78,7 @@ export function createSignInService({ adapters, apiClient, session }: Dependenci
       await knownAccounts.removeAccountId(previousAccountId);
     }
     await knownAccounts.saveAccountId(identityToken, account.id);
-    await createEntitlementCache(keyValueStore, account.id).writeEntitlement(entitlement);
+    await createEntitlementCache(adapters, account.id).writeEntitlement(entitlement);
     await session.saveSession({ token, account });
     // A recreated account inherits the end of its earlier trial.
     const hasFullTrial = getTrialDaysLeft(entitlement, device.getTimeMs()) === TRIAL_LENGTH_DAYS;

@@ -12,7 +12,7 @@ import {
   getFileKey,
   type LocalCopy,
 } from '../../domain/attachments/fileRecord';
-import { migrateUploadRecord } from '../../domain/attachments/migrateUploadRecord';
+import { migrateUploadRecord, uploadRecordSchema } from '../../domain/attachments/migrateUploadRecord';
 import { parseStoredJson } from '../../domain/parseStoredJson';
 import { getAccountPath, readEntries } from '../accountStorage';
 import { runExclusive } from '../runExclusive';
@@ -37,13 +37,17 @@ export interface DeviceFiles {
 }
 
 export function createDeviceFiles(adapters: Adapters, accountId: string): DeviceFiles {
-  const { blobStore, device, fileStore, keyValueStore } = adapters;
+  const { blobStore, device, fileStore, keyValueStore, logger } = adapters;
   const accountPath = getAccountPath(accountId);
   const recordsPath = `${accountPath}/fileRecords`;
   const copiesPath = `${accountPath}/files`;
   const store = createStore<FileState>(() => ({ records: {}, localCopies: {}, copyingKey: null }));
   const recordMutex = new Mutex();
   let loading: Promise<void> | null = null;
+
+  function logUnreadableRecord(error: unknown): void {
+    logger.logError('parseFileRecord', error);
+  }
 
   function writeRecord(record: FileRecord): Promise<void> {
     return keyValueStore.setItem(`${recordsPath}/${getFileKey(record)}`, JSON.stringify(record));
@@ -53,8 +57,8 @@ export function createDeviceFiles(adapters: Adapters, accountId: string): Device
     const entries = await readEntries(keyValueStore, `${accountPath}/uploads`);
     if (entries.length > 0) await fileStore.removeFile(`${accountPath}/trackedFiles.json`);
     for (const [key, text] of entries) {
-      const record = migrateUploadRecord(text, device.getTimeMs());
-      if (record) await writeRecord(record);
+      const upload = parseStoredJson(uploadRecordSchema, text, logUnreadableRecord);
+      if (upload) await writeRecord(migrateUploadRecord(upload, device.getTimeMs()));
       await keyValueStore.removeItem(key);
     }
   }
@@ -62,7 +66,7 @@ export function createDeviceFiles(adapters: Adapters, accountId: string): Device
   async function readStorage(): Promise<void> {
     await migrateUploadRecords();
     const entries = await readEntries(keyValueStore, recordsPath);
-    const records = entries.flatMap(([, text]) => parseStoredJson(fileRecordSchema, text) ?? []);
+    const records = entries.flatMap(([, text]) => parseStoredJson(fileRecordSchema, text, logUnreadableRecord) ?? []);
     const localCopies = (await blobStore.listFiles(copiesPath)).map(blob => ({
       contentHash: blob.fileName,
       byteCount: blob.byteCount,

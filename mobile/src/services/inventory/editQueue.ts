@@ -1,6 +1,7 @@
+import type { InventoryAdapters } from './inventoryStorage';
 import { type QueuedEdit, queuedEditSchema } from '../../domain/inventory/queuedEdit';
 import { type FormatProblem, parseVersionedJson } from '../../domain/inventory/storedFormat';
-import { readEntries, type StorageAdapters } from '../accountStorage';
+import { readEntries } from '../accountStorage';
 
 /** The edits that are stored on the device until a synced snapshot includes them. */
 interface EditQueue {
@@ -17,7 +18,7 @@ const FILE_MARKER = 'file';
 const INDEX_DIGIT_COUNT = 10;
 
 export function createEditQueue(
-  { fileStore, keyValueStore }: StorageAdapters,
+  { fileStore, keyValueStore, logger }: InventoryAdapters,
   queuePath: string,
   quarantineText: (text: string) => Promise<void>,
 ): EditQueue {
@@ -43,6 +44,7 @@ export function createEditQueue(
         if (result.status === 'valid') editByKey.set(key, result.value);
         else problems.push(result.status);
         if (result.status === 'unreadable') {
+          logger.logError('parseQueuedEdit', result.cause);
           await quarantineText(text);
           await removeEntries([key]);
         }

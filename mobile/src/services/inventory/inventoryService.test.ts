@@ -139,6 +139,20 @@ describe('loadInventory', () => {
     });
   });
 
+  it.each([
+    ['an edit', 'parseQueuedEdit', ({ keyValueStore }) => keyValueStore.entries.set(FIRST_EDIT_KEY, '{')],
+    ['a snapshot', 'readSnapshotCache', ({ fileStore }) => fileStore.files.set(SNAPSHOT_PATH, '{')],
+  ])('logs why %s is unreadable', async (_, expectedOperationName, damageStorage) => {
+    const device = createDevice();
+    damageStorage(device.adapters);
+
+    await device.inventory.loadInventory();
+
+    expect(device.adapters.logger.logError.mock.calls).toEqual([
+      [expectedOperationName, expect.objectContaining({ name: 'SyntaxError' })],
+    ]);
+  });
+
   it('never overwrites a local snapshot that has a newer formatVersion', async () => {
     const device = createDevice();
     device.adapters.fileStore.files.set(SNAPSHOT_PATH, '{"formatVersion":99}');

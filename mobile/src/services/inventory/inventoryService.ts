@@ -1,4 +1,4 @@
-import { Mutex, union } from 'es-toolkit';
+import { attempt, Mutex, union } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
@@ -118,8 +118,12 @@ export function createInventoryService(dependencies: Dependencies): InventorySer
 
     sequence += 1;
     const editedAt = new Date(adapters.device.getTimeMs()).toISOString();
-    const queuedEdit = createQueuedEdit({ streamId, sequence, editedAt, isImport }, edits);
-    if (queuedEdit === null) return { status: 'invalid' };
+    const stamp = { streamId, sequence, editedAt, isImport };
+    const [schemaError, queuedEdit] = attempt(() => createQueuedEdit(stamp, edits));
+    if (queuedEdit === null) {
+      adapters.logger.logError('createQueuedEdit', schemaError);
+      return { status: 'invalid' };
+    }
 
     const { inventory: before, unsyncedEditCount } = store.getState();
     const after = applyQueuedEdits(before, [queuedEdit]);

@@ -46,7 +46,7 @@ export function isRollbackCopy(copy: RecoveryCopy): boolean {
 }
 
 export function createRecoveryCopies(
-  { device, fileStore }: InventoryAdapters,
+  { device, fileStore, logger }: InventoryAdapters,
   accountId: string,
 ): RecoveryCopies {
   const directoryPath = `${getAccountPath(accountId)}/recovery`;
@@ -79,7 +79,9 @@ export function createRecoveryCopies(
     },
     async readCopy(copyId) {
       const text = await fileStore.readText(`${directoryPath}/${copyId}`);
-      return parseVersionedJson(inventorySchema, text ?? '');
+      const result = parseVersionedJson(inventorySchema, text ?? '');
+      if (result.status === 'unreadable') logger.logError('parseRecoveryCopy', result.cause);
+      return result;
     },
     async removeCopy(copyId) {
       await fileStore.removeFile(`${directoryPath}/${copyId}`);

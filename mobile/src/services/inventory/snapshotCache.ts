@@ -61,6 +61,10 @@ export function createSnapshotCache(
   const manifestPath = `${accountPath}/snapshotManifest.json`;
   let contentFile: Pick<Manifest, 'contentFileName' | 'contentHash'> | null = null;
 
+  function logDamage(error: unknown): void {
+    logger.logError('readSnapshotCache', error);
+  }
+
   function hashPatches(patches: string[]): Promise<string> {
     return device.hashText(patches.join('\n'));
   }
@@ -97,12 +101,15 @@ export function createSnapshotCache(
     const manifest =
       manifestText === null
         ? await buildInitialManifest()
-        : parseStoredJson(manifestSchema, manifestText);
+        : parseStoredJson(manifestSchema, manifestText, logDamage);
     if (manifest === null) return discardCache(manifestText);
     const { contentFileName, contentHash, etag, patches, patchesHash } = manifest;
     const content = await fileStore.readText(`${accountPath}/${contentFileName}`);
-    if (content === null && manifestText !== null) return discardCache(manifestText);
-    if (content === null) return { synced: UNSYNCED_SNAPSHOT, problem: null };
+    if (content === null) {
+      if (manifestText === null) return { synced: UNSYNCED_SNAPSHOT, problem: null };
+      logDamage(new Error('the file of contentFileName is missing'));
+      return discardCache(manifestText);
+    }
 
     // The hashes are computed off the JavaScript thread while the text is parsed.
     const [actualContentHash, actualPatchesHash, result] = await Promise.all([
@@ -112,10 +119,12 @@ export function createSnapshotCache(
     ]);
     const isVerified = actualContentHash === contentHash && actualPatchesHash === patchesHash;
     const isDamaged = !isVerified && contentHash !== null;
+    if (isDamaged) logDamage(new Error('contentHash or patchesHash mismatch'));
     if (result.status === 'newerFormat' && !isDamaged) {
       return { synced: UNSYNCED_SNAPSHOT, problem: 'newerFormat' };
     }
     const validResult = isVerified ? result : await parseSnapshot({ content, patches });
+    if (validResult.status === 'unreadable') logDamage(validResult.cause);
     if (validResult.status !== 'valid') return discardCache(manifestText, content);
 
     contentFile = { contentFileName, contentHash };

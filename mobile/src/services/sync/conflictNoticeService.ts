@@ -34,9 +34,13 @@ export function createConflictNoticeService(
   const store = createStore<ConflictNoticeState>(() => ({ notices: [] }));
   const fileMutex = new Mutex();
 
+  function parseNotices(text: string | null): ConflictNotice[] | null {
+    return parseStoredJson(noticesSchema, text, error => logger.logError('parseNotices', error));
+  }
+
   function updateNotices(update: (stored: ConflictNotice[]) => ConflictNotice[]): Promise<void> {
     return runExclusive(fileMutex, async () => {
-      const stored = parseStoredJson(noticesSchema, await fileStore.readText(path)) ?? [];
+      const stored = parseNotices(await fileStore.readText(path)) ?? [];
       const notices = update(stored);
       if (notices.length !== stored.length)
         await fileStore.writeText(path, JSON.stringify(notices));

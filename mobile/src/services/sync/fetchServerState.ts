@@ -1,11 +1,12 @@
 import type { SnapshotApi, SnapshotChanges } from './snapshotApi';
+import type { Logger } from '../../adapters/Logger';
 import { applySnapshotPatches, parseSnapshot } from '../../domain/inventory/snapshotText';
-import type { FormatProblem } from '../../domain/inventory/storedFormat';
+import type { ParseFailure } from '../../domain/inventory/storedFormat';
 import type { SnapshotUpdate, SyncedSnapshot } from '../inventory/snapshotCache';
 
 type ServerState =
   | { status: 'changed'; update: SnapshotUpdate }
-  | { status: FormatProblem; etag: string }
+  | (ParseFailure & { etag: string })
   | { status: 'unchanged' | 'missing' | 'conflict' };
 
 async function applyChanges(
@@ -14,24 +15,30 @@ async function applyChanges(
 ): Promise<ServerState> {
   if (content !== undefined) {
     const result = await parseSnapshot({ content, patches });
-    if (result.status !== 'valid') return { status: result.status, etag };
+    if (result.status !== 'valid') return { ...result, etag };
     return { status: 'changed', update: { ...result.value, content, patches, etag } };
   }
-  const snapshot = local.isMigrated ? null : await applySnapshotPatches(local.snapshot, patches);
-  if (snapshot === null) return { status: 'unreadable', etag };
-  const update = { ...local, snapshot, patches: [...local.patches, ...patches], etag };
-  return { status: 'changed', update };
+  try {
+    if (local.isMigrated) throw new Error('patches do not fit a migrated snapshot');
+    const snapshot = await applySnapshotPatches(local.snapshot, patches);
+    const update = { ...local, snapshot, patches: [...local.patches, ...patches], etag };
+    return { status: 'changed', update };
+  } catch (cause) {
+    return { status: 'unreadable', cause, etag };
+  }
 }
 
 /** Fetches the changes since local, or everything if they cannot be applied to it. */
 export async function fetchServerState(
   snapshotApi: SnapshotApi,
   local: SyncedSnapshot,
+  logger: Pick<Logger, 'logError'>,
 ): Promise<ServerState> {
   const response = await snapshotApi.fetchSnapshot(local.etag);
   if (response.status !== 'changed') return response;
   const state = await applyChanges(local, response);
-  const isPatchUnusable =
-    state.status === 'unreadable' && response.content === undefined && local.etag !== null;
-  return isPatchUnusable ? fetchServerState(snapshotApi, { ...local, etag: null }) : state;
+  if (state.status !== 'unreadable') return state;
+  logger.logError('parseServerSnapshot', state.cause);
+  const hasOnlyPatches = response.content === undefined && local.etag !== null;
+  return hasOnlyPatches ? fetchServerState(snapshotApi, { ...local, etag: null }, logger) : state;
 }

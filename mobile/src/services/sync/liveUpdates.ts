@@ -19,7 +19,7 @@ type LiveUpdateHandlers = Record<(typeof TOPICS)[number], (etag?: string) => unk
 
 /** Calls a topic's handler when the server announces a change, until the result is called. */
 export function startLiveUpdates(
-  { lifecycle, sockets }: Pick<Adapters, 'lifecycle' | 'sockets'>,
+  { lifecycle, logger, sockets }: Pick<Adapters, 'lifecycle' | 'logger' | 'sockets'>,
   connection: ApiConnection,
   handlers: LiveUpdateHandlers,
 ): Unsubscribe {
@@ -28,7 +28,8 @@ export function startLiveUpdates(
   let failureCount = 0;
 
   function handleMessage(text: string): void {
-    const { topic, etag } = parseStoredJson(messageSchema, text) ?? {};
+    const message = parseStoredJson(messageSchema, text, error => logger.logError('parseLiveUpdate', error));
+    const { topic, etag } = message ?? {};
     if (topic === 'ready') {
       // Launch and resume refresh everything themselves; an outage in between does not.
       const missedTopics = failureCount > 0 ? TOPICS : (['snapshot'] as const);

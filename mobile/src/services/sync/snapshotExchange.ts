@@ -95,7 +95,7 @@ export function createSnapshotExchange(
 
   return async function exchangeSnapshot() {
     const local = inventory.getSyncedSnapshot();
-    const serverState = await fetchServerState(snapshotApi, local);
+    const serverState = await fetchServerState(snapshotApi, local, adapters.logger);
     const pendingEdits = inventory.getPendingEdits();
     switch (serverState.status) {
       case 'changed':

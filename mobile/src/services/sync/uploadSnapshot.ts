@@ -7,8 +7,9 @@ import type { Snapshot } from '../../domain/inventory/snapshot';
 import {
   applySnapshotPatches,
   createSnapshotPatch,
-  isInventoryValid,
 } from '../../domain/inventory/snapshotText';
+import { validateInventory } from '../../domain/inventory/validateInventory';
+import { runInTimeSlices } from '../../domain/scheduling/runInTimeSlices';
 import type { SnapshotUpdate } from '../inventory/snapshotCache';
 
 export interface SnapshotWrite {
@@ -24,12 +25,6 @@ const MAX_PATCH_COUNT = 200;
 const MAX_PATCH_LENGTH = 100_000;
 /** Bounds the text that the cache rewrites at each sync and applies at each launch. */
 const MAX_TOTAL_PATCH_LENGTH = 500_000;
-
-class InvalidInventoryError extends Error {
-  constructor() {
-    super('snapshot not sent: the inventory violates its schema');
-  }
-}
 
 function getReferencedHashes(inventory: Inventory): string[] {
   return uniq(getReferencedAttachments(inventory).map(attachment => attachment.contentHash));
@@ -61,7 +56,7 @@ async function uploadFullSnapshot(
   snapshotApi: SnapshotApi,
   { base, snapshot, version }: SnapshotWrite,
 ): Promise<SnapshotUpdate | null> {
-  if (!(await isInventoryValid(snapshot.inventory))) throw new InvalidInventoryError();
+  await runInTimeSlices(validateInventory(snapshot.inventory));
   const content = JSON.stringify(snapshot);
   const referencedHashes = getReferencedHashes(snapshot.inventory);
   const etag = await snapshotApi.putSnapshot(base.etag, { content, referencedHashes, ...version });
@@ -87,7 +82,6 @@ export async function uploadSnapshot(
 
   // The device validates and keeps exactly the result that other devices will compute.
   const snapshot = await applySnapshotPatches(base.snapshot, [patch]);
-  if (snapshot === null) throw new InvalidInventoryError();
   const etag = await snapshotApi.postPatch(base.etag, {
     content: patch,
     ...diffReferencedHashes(base.snapshot.inventory, snapshot.inventory),
