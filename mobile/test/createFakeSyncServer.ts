@@ -18,6 +18,8 @@ export interface FakeSyncServer {
   files: Map<string, string>;
   deletedHashes: Set<string>;
   driveFiles: Map<string, string>;
+  /** Absent unless a test sets it, so that each device's own clock counts. */
+  timeMs?: number;
   snapshotApi: SnapshotApi;
 }
 
@@ -53,7 +55,7 @@ export function createFakeSyncServer(): FakeSyncServer {
   const snapshotApi: SnapshotApi = {
     async fetchSnapshot(knownEtag) {
       if (fullContent === null) return { status: 'missing' };
-      if (isCurrentEtag(knownEtag)) return { status: 'unchanged' };
+      if (isCurrentEtag(knownEtag)) return { status: 'unchanged', serverTimeMs: server.timeMs };
       const { patches } = server;
       const knownPatchCount = patches.findIndex((_, index) => getEtag(index) === knownEtag);
       return knownPatchCount === -1

@@ -50,6 +50,7 @@ export function createTestDevice(
     sync,
     syncInventory: sync.syncInventory,
     getInventory: () => inventory.store.getState().inventory,
+    getSyncedInventory: () => inventory.getSyncedSnapshot().snapshot.inventory,
     dispatchEdit: (...edits: InventoryEdit[]) => inventory.dispatchEdit(edits),
     async dispatchAndSync(...edits: InventoryEdit[]) {
       await inventory.dispatchEdit(edits);

@@ -58,7 +58,7 @@ export async function completeFileWork(device: SimulatedDevice) {
  * server or by a device, so that it can be brought back.
  */
 export function findLostFiles(server: FakeSyncServer, devices: SimulatedDevice[]) {
-  const inventory = devices[0].getInventory();
+  const inventory = devices[0].getSyncedInventory();
   const attachedFiles = getReferencedAttachments(inventory);
   const localHashes = devices.flatMap(getLocalHashes);
   return Object.values(inventory.attachments).filter(file => {

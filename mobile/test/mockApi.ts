@@ -11,6 +11,8 @@ import type { PaintSetRecord } from '../src/domain/catalog/paintSet';
 
 const UPDATED_AT = '2027-01-01T00:00:00Z';
 
+export const SNAPSHOT_NOT_FOUND = { error: { code: 'snapshot_not_found' } };
+
 export const SESSION: Session = {
   token: 'session-token',
   account: { id: 'account-1', provider: 'apple', email: 'modeller@example.com' },
@@ -69,6 +71,7 @@ export function mockApi({
   api.onGet('/shops').reply(200, { items: shops, removedIds: [], shopsUpdatedAt: UPDATED_AT });
   api.onPost('/sessions').reply(201, { ...SESSION, isNewAccount: true, entitlement });
   api.onPost('/entitlements/verify').reply(200, entitlement);
+  api.onGet('/snapshot/patches').reply(404, SNAPSHOT_NOT_FOUND);
   api.onGet('/files').reply(200, []);
   api.onGet('/usage').reply(200, { usedBytes: 0, quotaBytes: 5e9, fileCount: 0 });
   return api;

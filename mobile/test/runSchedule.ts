@@ -9,7 +9,6 @@ import { createSimulatedDevice, type Outcome } from './createSimulatedDevice';
 import { EDIT_GENERATORS, generateEdit } from './editGenerators';
 import { completeFileWork, FILE_STEPS, findLostFiles, hasUncopiedFile } from './fileSteps';
 import { getReferencedAttachments } from '../src/domain/attachments/referencedAttachments';
-import { prependReinsertion } from '../src/domain/inventory/prependReinsertion';
 
 const DEVICE_INDEXES = [0, 1, 2];
 const EDIT_TYPES = Object.keys(EDIT_GENERATORS);
@@ -141,8 +140,7 @@ export async function runSchedule(steps) {
     const confirmEdit = ledger.recordEdit(inventory, edit);
     device.editorInventory = null;
     device.unwrittenEditCount += 1;
-    const edits = prependReinsertion([edit], inventory, device.getInventory());
-    const result = await device.dispatchEdit(...edits);
+    const result = await device.dispatchEdit(edit);
     device.unwrittenEditCount -= 1;
     if (result.status === 'invalid') throw new Error(`invalid edit ${JSON.stringify(edit)}`);
     if (result.status === 'stored') confirmEdit();
@@ -205,7 +203,7 @@ export async function runSchedule(steps) {
   // newDevice can have found a changed drive file.
   for (const device of devices) await device.syncInventory();
 
-  const serverInventory = newDevice.getInventory();
+  const serverInventory = newDevice.getSyncedInventory();
   const lostMarkers = ledger
     .findLostMarkers(serverInventory)
     .filter(marker => !noticedMarkers.has(marker));

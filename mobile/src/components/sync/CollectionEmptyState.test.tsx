@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 
-import { mockApi } from '../../../test/mockApi';
+import { mockApi, SNAPSHOT_NOT_FOUND } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/renderApp';
 
 it.each([
   ['is running', () => new Promise(noop), 'Loading your collection…'],
   ['has failed', () => [429], 'Your collection hasn’t loaded yet'],
-  ['has found no snapshot', () => [404], 'No paints yet'],
+  ['has found no snapshot', () => [404, SNAPSHOT_NOT_FOUND], 'No paints yet'],
 ])('shows its own title when the first sync %s', async (_, getResponse, expectedTitle) => {
   const api = mockApi();
   api.onGet('/snapshot/patches').reply(getResponse);

@@ -3,7 +3,6 @@ import { omit, once } from 'es-toolkit';
 
 import {
   COLLECTION_NAMES,
-  type CollectionName,
   type DeletableRecord,
   getCollection,
   getParentKeys,
@@ -11,14 +10,14 @@ import {
   getRecords,
   setRecords,
 } from './deletableRecord';
+import { DROPPED_TIME } from './droppedRecords';
 import type { Inventory } from './inventory';
 import { getRequiredPaintIds } from './paintRequirement';
 
-type RecordPredicate = (record: DeletableRecord, collectionName: CollectionName) => boolean;
+type RecordPredicate = (record: DeletableRecord) => boolean;
 
 /** How long deleted or replaced data can be brought back. The server keeps versions as long. */
 export const RETENTION_DAY_COUNT = 30;
-const EXPIRED_DELETION_TIME = new Date(0).toISOString();
 
 /** A record whose deletedAt is earlier than the result can no longer be restored. */
 export function getRetentionStartTime(nowMs: number): string {
@@ -30,17 +29,17 @@ export function dropRecords(inventory: Inventory, isDropped: RecordPredicate): I
   const hasDroppedParent = (record: DeletableRecord): boolean =>
     getParentKeys(record).some(key => {
       const parent = getRecord(inventory, key);
-      return parent !== undefined && isDropped(parent, key.collectionName);
+      return parent !== undefined && isDropped(parent);
     });
   const hasMatch = COLLECTION_NAMES.some(name =>
-    getRecords(inventory, name).some(record => isDropped(record, name)),
+    getRecords(inventory, name).some(isDropped),
   );
   if (!hasMatch) return inventory;
 
   let result = inventory;
   for (const name of COLLECTION_NAMES) {
     const droppedIds = getRecords(inventory, name)
-      .filter(record => isDropped(record, name) || hasDroppedParent(record))
+      .filter(record => isDropped(record) || hasDroppedParent(record))
       .map(record => record.id);
     if (droppedIds.length > 0)
       result = { ...result, [name]: omit(getCollection(inventory, name), droppedIds) };
@@ -54,34 +53,33 @@ export function dropRecords(inventory: Inventory, isDropped: RecordPredicate): I
  */
 export function purgeDeletedRecords(inventory: Inventory, nowMs: number): Inventory {
   const startTime = getRetentionStartTime(nowMs);
+  const isExpired = ({ deletedAt }: DeletableRecord): boolean =>
+    deletedAt !== null && deletedAt < startTime;
   const getRequiredIds = once(() => {
-    const requirements = Object.values(inventory.models).flatMap(model => model.requirements);
-    return new Set(getRequiredPaintIds(requirements));
+    const models = Object.values(inventory.models).filter(model => !isExpired(model));
+    return new Set(getRequiredPaintIds(models.flatMap(model => model.requirements)));
   });
-  return dropRecords(
-    inventory,
-    ({ id, deletedAt }) => deletedAt !== null && deletedAt < startTime && !getRequiredIds().has(id),
-  );
+  return dropRecords(inventory, record => isExpired(record) && !getRequiredIds().has(record.id));
 }
 
 /**
- * Adds back, as deleted, each record of olderInventory that inventory has dropped. A pending edit
- * that changes such a record undeletes it; purgeDeletedRecords drops the others again.
+ * Starts the retention period at nowMs for each deletion since baseInventory that has already expired,
+ * because the device was offline for that long or its clock was wrong.
  */
-export function reinsertDroppedRecords(inventory: Inventory, olderInventory: Inventory): Inventory {
-  // The records of a dropped model stay as they were, so that they return with it.
-  const markExpired = (record: DeletableRecord): DeletableRecord =>
-    'modelId' in record && !(record.modelId in inventory.models)
-      ? record
-      : { ...record, deletedAt: EXPIRED_DELETION_TIME };
-
+export function renewExpiredDeletions(
+  inventory: Inventory,
+  baseInventory: Inventory,
+  nowMs: number,
+): Inventory {
+  const startTime = getRetentionStartTime(nowMs);
   let result = inventory;
   for (const name of COLLECTION_NAMES) {
-    if (getCollection(inventory, name) === getCollection(olderInventory, name)) continue;
-    const dropped = getRecords(olderInventory, name).filter(
-      ({ id }) => !(id in getCollection(inventory, name)),
-    );
-    result = setRecords(result, name, dropped.map(markExpired));
+    if (inventory[name] === baseInventory[name]) continue;
+    const records = getRecords(inventory, name)
+      .filter(({ deletedAt }) => deletedAt && deletedAt !== DROPPED_TIME && deletedAt < startTime)
+      .filter(({ id }) => getCollection(baseInventory, name)[id]?.deletedAt === null)
+      .map(record => ({ ...record, deletedAt: new Date(nowMs).toISOString() }));
+    result = setRecords(result, name, records);
   }
   return result;
 }

@@ -5,6 +5,7 @@ import {
   isRecordDeleted,
   setRecords,
 } from './deletableRecord';
+import { findDroppedRecords, reinsertDroppedRecords } from './droppedRecords';
 import type { Inventory } from './inventory';
 import { markChanged } from './recordChanges';
 
@@ -30,5 +31,5 @@ export function restoreInventory(
     });
     result = setRecords(result, name, olderRecords);
   }
-  return result;
+  return reinsertDroppedRecords(result, findDroppedRecords(result, current));
 }

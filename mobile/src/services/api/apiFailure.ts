@@ -16,13 +16,13 @@ export function getResponseStatus(error: unknown): number | undefined {
   return isAxiosError(error) ? error.response?.status : undefined;
 }
 
+export function getErrorCode(error: unknown): string | undefined {
+  return isAxiosError(error) ? error.response?.data?.error?.code : undefined;
+}
+
 /** Requires the API's own error code, because the account's data is erased on this answer. */
 export function isAccountDeletedError(error: unknown): boolean {
-  return (
-    isAxiosError(error) &&
-    error.response?.status === HttpStatusCode.Gone &&
-    error.response.data?.error?.code === 'account_deleted'
-  );
+  return getResponseStatus(error) === HttpStatusCode.Gone && getErrorCode(error) === 'account_deleted';
 }
 
 export function getApiFailure(error: unknown): ApiFailure {

@@ -42,7 +42,7 @@ type DispatchResult =
 
 export interface InventoryService extends Pick<
   InventoryStorage,
-  'getSyncedSnapshot' | 'getPendingEdits'
+  'getSyncedSnapshot' | 'getPendingEdits' | 'getBaseInventory'
 > {
   store: StoreApi<InventoryState>;
   /** Reads storage once, or again after a failure; resolves with true on success. */
@@ -76,7 +76,7 @@ export function createInventoryService(dependencies: Dependencies): InventorySer
   function computeState(): Pick<InventoryState, 'inventory' | 'unsyncedEditCount'> {
     const pendingEdits = union(storage.getPendingEdits(), Array.from(unwrittenEdits));
     return {
-      inventory: applyQueuedEdits(storage.getSyncedSnapshot().snapshot.inventory, pendingEdits),
+      inventory: applyQueuedEdits(storage.getBaseInventory(), pendingEdits),
       unsyncedEditCount: pendingEdits.length,
     };
   }
@@ -144,6 +144,7 @@ export function createInventoryService(dependencies: Dependencies): InventorySer
     store,
     getSyncedSnapshot: storage.getSyncedSnapshot,
     getPendingEdits: storage.getPendingEdits,
+    getBaseInventory: storage.getBaseInventory,
     loadInventory,
     dispatchEdit,
     acceptSnapshot: update =>

@@ -38,7 +38,7 @@ describe('three devices under a random schedule of edits and faults', () => {
         expect(lostFiles).toEqual([]);
         expect(findDeletedPaintReferences(serverInventory)).toEqual([]);
         for (const device of devices) {
-          expect(device.getInventory()).toEqual(serverInventory);
+          expect(device.getSyncedInventory()).toEqual(serverInventory);
           expect(device.inventory.store.getState().unsyncedEditCount).toBe(0);
           expect((await device.recoveryCopies.loadCopies()).filter(isRollbackCopy)).toEqual([]);
         }

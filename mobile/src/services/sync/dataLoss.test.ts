@@ -75,7 +75,7 @@ describe('a model deleted on another device', () => {
   ])('leaves after %i days the records %j', async (dayCount, expectedIds) => {
     const { phone } = await deleteModelAndWait(dayCount);
 
-    expect(Object.keys(phone.getInventory().models)).toEqual(expectedIds);
+    expect(Object.keys(phone.getSyncedInventory().models)).toEqual(expectedIds);
   });
 
   it('is undeleted by notes that arrive after its record was dropped', async () => {
@@ -91,7 +91,7 @@ describe('a model deleted on another device', () => {
 
     await tablet.dispatchAndSync(buildOwnEdit('blue'));
 
-    expect(tablet.getInventory().models).toEqual({});
+    expect(tablet.getSyncedInventory().models).toEqual({});
   });
 });
 

@@ -1,4 +1,4 @@
-import type { SnapshotApi, SnapshotChanges } from './snapshotApi';
+import type { ServerTime, SnapshotApi, SnapshotChanges } from './snapshotApi';
 import type { Logger } from '../../adapters/Logger';
 import { applySnapshotPatches, parseSnapshot } from '../../domain/inventory/snapshotText';
 import type { ParseFailure } from '../../domain/inventory/storedFormat';
@@ -33,10 +33,10 @@ export async function fetchServerState(
   snapshotApi: SnapshotApi,
   local: SyncedSnapshot,
   logger: Pick<Logger, 'logError'>,
-): Promise<ServerState> {
+): Promise<ServerState & ServerTime> {
   const response = await snapshotApi.fetchSnapshot(local.etag);
   if (response.status !== 'changed') return response;
-  const state = await applyChanges(local, response);
+  const state = { ...(await applyChanges(local, response)), serverTimeMs: response.serverTimeMs };
   if (state.status !== 'unreadable') return state;
   logger.logError('parseServerSnapshot', state.cause);
   const hasOnlyPatches = response.content === undefined && local.etag !== null;

@@ -12,13 +12,27 @@ function createApi() {
 
 describe('createSnapshotApi', () => {
   it.each([
-    [304, 'unchanged'],
-    [404, 'missing'],
-  ])('maps HTTP %i of a fetch to %s', async (httpStatus, expectedStatus) => {
+    [304, '', 'unchanged'],
+    [404, { error: { code: 'snapshot_not_found' } }, 'missing'],
+  ])('maps HTTP %i with %j to %s', async (httpStatus, body, expectedStatus) => {
     const { server, snapshotApi } = createApi();
-    server.onGet('/snapshot/patches').reply(httpStatus);
+    server.onGet('/snapshot/patches').reply(httpStatus, body, {});
 
     expect(await snapshotApi.fetchSnapshot('"a"')).toEqual({ status: expectedStatus });
+  });
+
+  it("rejects a proxy's HTTP 404", async () => {
+    const { server, snapshotApi } = createApi();
+    server.onGet('/snapshot/patches').reply(404, '<html>', {});
+
+    await expect(snapshotApi.fetchSnapshot(null)).rejects.toThrow('404');
+  });
+
+  it("reads the server's time from the Date header", async () => {
+    const { server, snapshotApi } = createApi();
+    server.onGet('/snapshot/patches').reply(304, '', { date: 'Fri, 01 Jan 2027 00:00:00 GMT' });
+
+    expect((await snapshotApi.fetchSnapshot('"a"')).serverTimeMs).toBe(Date.UTC(2027, 0, 1));
   });
 
   it('rejects a fetched page that has no ETag', async () => {

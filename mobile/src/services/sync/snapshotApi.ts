@@ -1,11 +1,11 @@
-import { type AxiosResponse, HttpStatusCode } from 'axios';
+import { type AxiosResponse, HttpStatusCode, isAxiosError } from 'axios';
 import { strToU8 } from 'fflate';
 
 import { compressBytes } from './compressBytes';
 import type { SnapshotText } from '../../domain/inventory/snapshotText';
 import { runInTimeSlices } from '../../domain/scheduling/runInTimeSlices';
 import type { ApiClient } from '../api/apiClient';
-import { getResponseStatus } from '../api/apiFailure';
+import { getErrorCode, getResponseStatus } from '../api/apiFailure';
 import type { components, operations } from '../api/schema.generated';
 
 type Upload<Name extends 'putSnapshot' | 'createSnapshotPatch'> =
@@ -22,8 +22,13 @@ export interface SnapshotChanges {
   etag: string;
 }
 
+export interface ServerTime {
+  /** Absent if the response has no readable Date header. */
+  serverTimeMs?: number;
+}
+
 /** `conflict` means that another device replaced the full snapshot during the download. */
-type SnapshotResponse = SnapshotChanges | { status: 'unchanged' | 'missing' | 'conflict' };
+type SnapshotResponse = ServerTime & (SnapshotChanges | { status: 'unchanged' | 'missing' | 'conflict' });
 
 export interface SnapshotApi {
   fetchSnapshot(knownEtag: string | null): Promise<SnapshotResponse>;
@@ -47,6 +52,10 @@ function getEtag({ config, headers }: AxiosResponse): string {
   return headers.etag.replace(/^W\//, '');
 }
 
+function getServerTimeMs({ headers }: AxiosResponse): number | undefined {
+  return Date.parse(headers.date) || undefined;
+}
+
 async function getWrittenEtag(request: Promise<AxiosResponse>): Promise<string | null> {
   try {
     return getEtag(await request);
@@ -64,11 +73,12 @@ export function createSnapshotApi(apiClient: ApiClient): SnapshotApi {
     });
     const etag = getEtag(response);
     const { fullSnapshotEtag, patches } = response.data;
-    if (fullSnapshotEtag === null) return { status: 'changed', patches, etag };
+    const changes = { status: 'changed', patches, etag, serverTimeMs: getServerTimeMs(response) } as const;
+    if (fullSnapshotEtag === null) return changes;
 
     const fullResponse = await apiClient.get('/snapshot', { timeout: FULL_SNAPSHOT_TIMEOUT_MS });
     if (getEtag(fullResponse) !== fullSnapshotEtag) return { status: 'conflict' };
-    return { status: 'changed', content: fullResponse.data.content, patches, etag };
+    return { ...changes, content: fullResponse.data.content };
   }
 
   return {
@@ -76,9 +86,13 @@ export function createSnapshotApi(apiClient: ApiClient): SnapshotApi {
       try {
         return await fetchChanges(knownEtag);
       } catch (error) {
-        const status = getResponseStatus(error);
-        if (status === HttpStatusCode.NotModified) return { status: 'unchanged' };
-        if (status === HttpStatusCode.NotFound) return { status: 'missing' };
+        if (!isAxiosError(error) || !error.response) throw error;
+        const serverTimeMs = getServerTimeMs(error.response);
+        if (error.response.status === HttpStatusCode.NotModified) {
+          return { status: 'unchanged', serverTimeMs };
+        }
+        // A proxy's HTTP 404 must not make the account look empty.
+        if (getErrorCode(error) === 'snapshot_not_found') return { status: 'missing', serverTimeMs };
         throw error;
       }
     },

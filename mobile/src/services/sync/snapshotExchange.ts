@@ -5,7 +5,7 @@ import { fetchServerState } from './fetchServerState';
 import type { SnapshotApi } from './snapshotApi';
 import { type SnapshotWrite, uploadSnapshot } from './uploadSnapshot';
 import { findConflictNotices } from '../../domain/inventory/conflictNotices';
-import { purgeDeletedRecords, reinsertDroppedRecords } from '../../domain/inventory/deletedRecords';
+import { purgeDeletedRecords, renewExpiredDeletions } from '../../domain/inventory/deletedRecords';
 import { getEditId, isRestoreEdit, type QueuedEdit } from '../../domain/inventory/queuedEdit';
 import {
   appendEdits,
@@ -51,25 +51,22 @@ export function createSnapshotExchange(
     dependencies;
   let lastRecoveredSnapshot: Snapshot | null = null;
 
-  function buildNextSnapshot(base: Snapshot, batch: QueuedEdit[]): Snapshot {
-    const localInventory = inventory.getSyncedSnapshot().snapshot.inventory;
-    const baseInventory = reinsertDroppedRecords(base.inventory, localInventory);
-    const edited = appendEdits({ ...base, inventory: baseInventory }, batch);
-    return {
-      ...edited,
-      inventory: purgeDeletedRecords(edited.inventory, adapters.device.getTimeMs()),
-    };
+  function buildNextSnapshot(base: Snapshot, batch: QueuedEdit[], nowMs: number): Snapshot {
+    const edited = appendEdits({ ...base, inventory: inventory.getBaseInventory(base) }, batch);
+    const renewedInventory = renewExpiredDeletions(edited.inventory, base.inventory, nowMs);
+    return { ...edited, inventory: purgeDeletedRecords(renewedInventory, nowMs) };
   }
 
   async function pushEdits(
     base: SnapshotUpdate,
+    nowMs: number,
     version?: SnapshotWrite['version'],
   ): Promise<ExchangeResult> {
     const batch = takeBatch(inventory.getPendingEdits(base.snapshot));
     await conflictNotices.addNotices(findConflictNotices(base.snapshot.inventory, batch));
     const update = await uploadSnapshot(snapshotApi, {
       base,
-      snapshot: buildNextSnapshot(base.snapshot, batch),
+      snapshot: buildNextSnapshot(base.snapshot, batch, nowMs),
       version: version ?? getVersionRequest(batch),
     });
     if (update === null) return 'conflict';
@@ -86,9 +83,9 @@ export function createSnapshotExchange(
     onServerRollback();
   }
 
-  async function mergeServerState(update: SnapshotUpdate): Promise<ExchangeResult> {
+  async function mergeServerState(update: SnapshotUpdate, nowMs: number): Promise<ExchangeResult> {
     await recoverFromRollback(update.snapshot);
-    if (inventory.getPendingEdits(update.snapshot).length > 0) return pushEdits(update);
+    if (inventory.getPendingEdits(update.snapshot).length > 0) return pushEdits(update, nowMs);
     await inventory.acceptSnapshot(update);
     return 'complete';
   }
@@ -97,21 +94,23 @@ export function createSnapshotExchange(
     const local = inventory.getSyncedSnapshot();
     const serverState = await fetchServerState(snapshotApi, local, adapters.logger);
     const pendingEdits = inventory.getPendingEdits();
+    // A device with a wrong clock would purge Recently deleted for every device.
+    const nowMs = serverState.serverTimeMs ?? adapters.device.getTimeMs();
     switch (serverState.status) {
       case 'changed':
-        return mergeServerState(serverState.update);
+        return mergeServerState(serverState.update, nowMs);
       case 'unchanged':
-        return pendingEdits.length > 0 ? pushEdits(local) : 'complete';
+        return pendingEdits.length > 0 ? pushEdits(local, nowMs) : 'complete';
       case 'missing': {
         const isLost = local.snapshot !== EMPTY_SNAPSHOT;
         if (isLost) onServerRollback();
-        return isLost || pendingEdits.length > 0 ? pushEdits({ ...local, etag: null }) : 'complete';
+        return isLost || pendingEdits.length > 0 ? pushEdits({ ...local, etag: null }, nowMs) : 'complete';
       }
       case 'unreadable':
         // Only a restore replaces an unreadable snapshot. Its version gets no editId, because it
         // must not stand in for the device's recovery copy.
         return pendingEdits.some(isRestoreEdit)
-          ? pushEdits({ ...local, etag: serverState.etag }, { versionKind: 'beforeRestore' })
+          ? pushEdits({ ...local, etag: serverState.etag }, nowMs, { versionKind: 'beforeRestore' })
           : 'unreadable';
       default:
         return serverState.status;
