@@ -37,5 +37,7 @@ export function createDevCloudDrive(blobStore: BlobStore): CloudDrive {
       const uri = await blobStore.findUri(getPath(drivePath));
       return uri === null ? null : (await blobStore.inspectFile(uri)).contentHash;
     },
+    // No other device shares the directory, so its files are never stale.
+    getModifiedAtMs: async () => Date.now(),
   };
 }

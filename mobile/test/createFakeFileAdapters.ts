@@ -64,6 +64,7 @@ export function createFakeCloudDrive(localFiles: LocalFiles, driveFiles: Map<str
     download: async drivePath => createTemporaryFile(localFiles, readFile(driveFiles, drivePath)),
     getRevision: async drivePath =>
       driveFiles.has(drivePath) ? hashContent(readFile(driveFiles, drivePath)) : null,
+    getModifiedAtMs: async () => 0,
   };
   return { ...cloudDrive, isAvailable: jest.fn().mockResolvedValue(true), files: driveFiles };
 }

@@ -23,7 +23,7 @@ function createLaggingDrive({ blobs, driveView }: Disk, driveFiles: Map<string, 
   const view = createFakeCloudDrive(blobs, driveView);
   const drives = [view, createFakeCloudDrive(blobs, driveFiles)];
   return {
-    ...pick(view, ['download', 'getRevision']),
+    ...pick(view, ['download', 'getRevision', 'getModifiedAtMs']),
     save: (drivePath: string, uri: string) =>
       Promise.all(drives.map(drive => drive.save(drivePath, uri))),
     remove: (drivePath: string) => Promise.all(drives.map(drive => drive.remove(drivePath))),

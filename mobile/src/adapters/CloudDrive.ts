@@ -13,4 +13,6 @@ export interface CloudDrive {
   download(drivePath: string): Promise<string>;
   /** An opaque value that changes with the file's content; null if the file is not visible. */
   getRevision(drivePath: string): Promise<string | null>;
+  /** When the content was saved, which is the same on every device. Call it after download. */
+  getModifiedAtMs(drivePath: string): Promise<number>;
 }

@@ -32,5 +32,6 @@ export function createCloudStorageFiles(storage: CloudStorage): Omit<CloudDrive,
       // An interrupted Google Drive upload leaves an empty file, and Drive reports size as a string.
       return Number(size) === 0 ? null : `${mtimeMs}:${size}`;
     },
+    getModifiedAtMs: async path => (await storage.stat(path)).mtimeMs,
   };
 }

@@ -34,6 +34,8 @@ export const attachmentSchema = attachmentDraftSchema.extend({
   createdAt: timestampSchema,
   /** Earlier values of contentHash at drivePath. A drive file with one of them is stale. */
   previousHashes: z.array(z.string()).optional(),
+  /** The drive's modification time of content that the user saved there with another app. */
+  driveModifiedAtMs: z.number().optional(),
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
 export type AttachmentKind = Attachment['kind'];
@@ -41,7 +43,7 @@ export type AttachmentKind = Attachment['kind'];
 export const attachmentEditSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('saveAttachments'), attachments: z.array(attachmentDraftSchema) }),
   attachmentSchema
-    .pick({ drivePath: true, contentHash: true, bytes: true })
+    .pick({ drivePath: true, contentHash: true, bytes: true, driveModifiedAtMs: true })
     .extend({ type: z.literal('recordDriveChange'), attachmentId: idSchema }),
   z.object({
     type: z.literal('replaceAttachment'),
@@ -73,6 +75,15 @@ function replaceAttachment(
   return setRecords(result, 'models', [{ ...model, coverAttachmentId: id }]);
 }
 
+/** False for the attachment's own content, and for any earlier version that a lagging drive shows. */
+export function isNewerContent(
+  attachment: Attachment,
+  { contentHash, driveModifiedAtMs = Infinity }: Pick<Attachment, 'contentHash' | 'driveModifiedAtMs'>,
+): boolean {
+  const knownHashes = [attachment.contentHash, ...(attachment.previousHashes ?? [])];
+  return !knownHashes.includes(contentHash) && driveModifiedAtMs >= (attachment.driveModifiedAtMs ?? 0);
+}
+
 export function applyAttachmentEdit(
   inventory: Inventory,
   edit: AttachmentEdit,
@@ -91,13 +102,13 @@ export function applyAttachmentEdit(
     case 'replaceAttachment':
       return replaceAttachment(inventory, edit, editedAt);
     case 'recordDriveChange': {
-      const { attachmentId, drivePath, contentHash, bytes } = edit;
+      const { attachmentId, drivePath, contentHash, bytes, driveModifiedAtMs = 0 } = edit;
       const attachment = inventory.attachments[attachmentId];
       if (attachment?.drivePath !== drivePath) return inventory;
-      const previousHashes = [...(attachment.previousHashes ?? []), attachment.contentHash];
       // A device with an older inventory can take a stale drive file for a change.
-      if (previousHashes.includes(contentHash)) return inventory;
-      const record = { ...attachment, contentHash, bytes, previousHashes };
+      if (!isNewerContent(attachment, edit)) return inventory;
+      const previousHashes = [...(attachment.previousHashes ?? []), attachment.contentHash];
+      const record = { ...attachment, contentHash, bytes, driveModifiedAtMs, previousHashes };
       return saveRecords(inventory, 'attachments', [record], editedAt);
     }
   }

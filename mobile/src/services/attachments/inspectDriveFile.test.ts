@@ -64,6 +64,46 @@ describe('a stale drive file', () => {
   });
 });
 
+describe('an intermediate version that a lagging drive shows', () => {
+  async function noticeVersion({ server, file }, device, version) {
+    server.driveFiles.set(file.drivePath, `version ${version}`);
+    device.adapters.cloudDrive.getModifiedAtMs = async () => version;
+    await device.attachments.checkDriveFiles();
+  }
+
+  async function createTwoDevices() {
+    const scenario = await createDeviceWithCopiedFile();
+    const tablet = await createSyncedDevice(scenario.server);
+    await readPlan(tablet);
+    await settleFiles(tablet);
+    return { scenario, phone: scenario.device, tablet };
+  }
+
+  it.each([
+    [3, 2],
+    [2, 3],
+  ])('loses when version %i syncs before version %i', async (firstVersion, secondVersion) => {
+    const { scenario, phone, tablet } = await createTwoDevices();
+    await noticeVersion(scenario, phone, firstVersion);
+    await settleFiles(phone);
+    await noticeVersion(scenario, tablet, secondVersion);
+
+    await settleFiles(tablet);
+
+    expect(await readPlan(tablet)).toBe('version 3');
+  });
+
+  it('is not assumed on a device whose drive has already shown the newest version', async () => {
+    const { scenario, phone } = await createTwoDevices();
+    await noticeVersion(scenario, phone, 3);
+    await settleFiles(phone);
+
+    await noticeVersion(scenario, phone, 2);
+
+    expect(await readPlan(phone)).toBe('version 2');
+  });
+});
+
 describe('a drive file that is truncated to 0 bytes', () => {
   it('does not replace the content', async () => {
     const { device } = await changeDriveFile('');

@@ -8,31 +8,42 @@ import {
   MAX_ATTACHMENT_BYTES,
 } from '../../domain/attachments/fileRecord';
 import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
-import type { Attachment } from '../../domain/inventory/attachment';
+import { type Attachment, isNewerContent } from '../../domain/inventory/attachment';
 
-function isNewContent(attachment: Attachment, { contentHash, byteCount }: TemporaryFile): boolean {
-  const knownHashes = [attachment.contentHash, ...(attachment.previousHashes ?? [])];
-  return byteCount <= MAX_ATTACHMENT_BYTES && !knownHashes.includes(contentHash);
+/**
+ * A file that replaced the attachment's content in this device's view of the drive is newer whatever
+ * its time, because a copied file keeps the time of its original.
+ */
+async function getDriveModifiedAtMs(
+  { adapters, deviceFiles }: AttachmentContext,
+  attachment: Attachment,
+): Promise<number> {
+  const modifiedAtMs = await adapters.cloudDrive.getModifiedAtMs(attachment.drivePath);
+  const isReplacement = deviceFiles.getRecord(attachment).driveState === 'matching';
+  return isReplacement ? Math.max(modifiedAtMs, attachment.driveModifiedAtMs ?? 0) : modifiedAtMs;
 }
 
 /** Gives the attachment at drivePath the content that the user saved there with another app. */
 async function importDriveChange(
-  { deviceFiles, inventory }: AttachmentContext,
+  context: AttachmentContext,
   { drivePath, driveRevision }: Pick<FileRecord, 'drivePath' | 'driveRevision'>,
   download: TemporaryFile,
 ): Promise<void> {
+  const { deviceFiles, inventory } = context;
+  const { contentHash, byteCount: bytes } = download;
   const attachments = getReferencedAttachments(inventory.store.getState().inventory);
   const attachment = attachments.find(candidate => candidate.drivePath === drivePath);
-  if (!attachment || !isNewContent(attachment, download)) return;
+  if (!attachment || bytes > MAX_ATTACHMENT_BYTES) return;
+  const content = { contentHash, bytes, driveModifiedAtMs: await getDriveModifiedAtMs(context, attachment) };
+  if (!isNewerContent(attachment, content)) return;
 
-  const { contentHash, byteCount: bytes } = download;
   await deviceFiles.storeCopy(drivePath, download);
   await deviceFiles.updateRecord(
     { drivePath, contentHash },
     { driveState: 'matching', driveRevision },
   );
   const { status } = await inventory.dispatchEdit([
-    { type: 'recordDriveChange', attachmentId: attachment.id, drivePath, contentHash, bytes },
+    { type: 'recordDriveChange', attachmentId: attachment.id, drivePath, ...content },
   ]);
   if (status !== 'stored') throw new Error(`recordDriveChange returned status ${status}`);
 }
