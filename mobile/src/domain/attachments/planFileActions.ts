@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { difference, differenceBy, sumBy } from 'es-toolkit';
+import { difference, differenceBy, once, sumBy } from 'es-toolkit';
 
 import { getCopyState, getTimeUntilAttemptMs } from './copyState';
 import {
@@ -39,12 +39,12 @@ function findStatusUpdates(
   { records, localCopies }: FileState,
 ): StatusUpdate[] {
   const updates: StatusUpdate[] = [];
-  const assignedKeys = new Set<string>();
+  const assignedRecords = new Set<FileRecord>();
 
-  function assignStatus(file: FileReference, status: FileStatus, key = getFileKey(file)): void {
-    if (assignedKeys.has(key)) return;
-    assignedKeys.add(key);
-    const record = records[key];
+  function assignStatus(file: FileReference, status: FileStatus): void {
+    const record = records[getFileKey(file)];
+    if (record && assignedRecords.has(record)) return;
+    if (record) assignedRecords.add(record);
     // A file that this device has never held needs no record until it is deleted.
     const isOutdated = record
       ? record.status !== status
@@ -62,7 +62,9 @@ function findStatusUpdates(
     getReferencedAttachments(synced),
   );
   for (const file of unsyncedFiles) assignStatus(file, 'referenced');
-  for (const [key, record] of Object.entries(records)) assignStatus(record, 'unreferenced', key);
+  for (const record of Object.values(records)) {
+    if (!assignedRecords.has(record)) assignStatus(record, 'unreferenced');
+  }
   return updates;
 }
 
@@ -77,15 +79,14 @@ function findOrphanedCopies({ records, localCopies }: FileState): StatusUpdate[]
 
 /** The oldest copies beyond MAX_EVICTABLE_BYTES, among those that both stores hold. */
 function findEvictedHashes({ records, localCopies }: FileState): Set<string> {
+  const evictedHashes = new Set<string>();
+  const allCopies = Object.values(localCopies);
+  if (sumBy(allCopies, copy => copy.byteCount) <= MAX_EVICTABLE_BYTES) return evictedHashes;
   const unconfirmedRecords = Object.values(records).filter(
     record => !record.isOnServer || record.driveState !== 'matching',
   );
   const copies = differenceBy(
-    Object.values(localCopies),
-    unconfirmedRecords,
-    file => file.contentHash,
-  );
-  const evictedHashes = new Set<string>();
+    allCopies, unconfirmedRecords, file => file.contentHash);
   let excessBytes = sumBy(copies, copy => copy.byteCount) - MAX_EVICTABLE_BYTES;
   for (const copy of copies.sort((first, second) => first.storedAtMs - second.storedAtMs)) {
     if (excessBytes <= 0) break;
@@ -116,20 +117,20 @@ export function planFileActions(
   if (updates.length > 0)
     return updates.map(update => ({ ...update, type: 'updateStatus', delayMs: 0 }));
 
-  const attachedPaths = new Set(
+  const getAttachedPaths = once(() => new Set(
     getReferencedAttachments(inventories.current).map(file => file.drivePath),
-  );
+  ));
+  const isAttached = (record: FileRecord): boolean => getAttachedPaths().has(record.drivePath);
   const evictedHashes = findEvictedHashes(state);
 
   function chooseActionType(
     record: FileRecord,
   ): Exclude<FileAction['type'], 'updateStatus'> | null {
-    const isAttached = attachedPaths.has(record.drivePath);
     const isOnDevice = record.contentHash in state.localCopies;
     if (record.status === 'unreferenced') return inventories.isComplete ? 'expire' : null;
-    if (record.status === 'deleted') return isAttached || record.isRemoved ? null : 'remove';
+    if (record.status === 'deleted') return record.isRemoved || isAttached(record) ? null : 'remove';
     if (getCopyState(record) === 'pending') {
-      return isAttached && (isOnDevice || canBeDownloaded(record)) ? 'copy' : null;
+      return isAttached(record) && (isOnDevice || canBeDownloaded(record)) ? 'copy' : null;
     }
     if (!isOnDevice || !record.isOnServer) return null;
     if (evictedHashes.has(record.contentHash)) return 'evict';
