@@ -1,9 +1,14 @@
 import { Hono } from 'hono';
 
-import { buildEntitlement, createToken, deleteAccount, getAccount } from './accounts';
-import type { Schemas } from './schemas';
+import { buildEntitlement, createToken, deleteAccount, deletedAccountIds, getAccount, isAccountDeleted } from './accounts';
+import { buildError, type Schemas } from './schemas';
 
 export const accountRoutes = new Hono();
+
+accountRoutes.use(async (context, next) => {
+  if (!isAccountDeleted(context)) return next();
+  return context.json(buildError('account_deleted', 'the account was deleted'), 410);
+});
 
 accountRoutes.post('/dev/identity-tokens', async context => {
   const { subject } = await context.req.json<{ subject: string }>();
@@ -18,12 +23,13 @@ accountRoutes.put('/dev/entitlement', async context => {
 });
 
 accountRoutes.post('/sessions', async context => {
+  const { previousAccountId } = await context.req.json<Schemas['SessionRequest']>();
   const account = getAccount(context);
   const session: Schemas['CreatedSession'] = {
-    token: await createToken(account.id),
-    account: { id: `fixture-${account.id}`, provider: 'apple', email: `${account.id}@example.com` },
+    token: await createToken(account.subject, account.id),
+    account: { id: account.id, provider: 'apple', email: `${account.subject}@example.com` },
     isNewAccount: !account.hasSignedIn && account.snapshot === null,
-    previousAccountStatus: null,
+    previousAccountStatus: deletedAccountIds.has(previousAccountId ?? '') ? 'deleted' : null,
     entitlement: account.entitlement,
   };
   account.hasSignedIn = true;

@@ -18,8 +18,8 @@ export interface FixtureVersion {
 }
 
 interface FixtureAccount {
-  /** The subject of the account's token. */
   id: string;
+  subject: string;
   hasSignedIn: boolean;
   entitlement: Schemas['Entitlement'];
   snapshot: FixtureSnapshot | null;
@@ -39,8 +39,11 @@ export function buildEntitlement(status: Schemas['EntitlementStatus']): Schemas[
   };
 }
 
-const getAccountById = memoize((id: string): FixtureAccount => ({
-  id,
+export const deletedAccountIds = new Set<string>();
+
+const getAccountBySubject = memoize((subject: string): FixtureAccount => ({
+  id: `fixture-${subject}-${deletedAccountIds.size}`,
+  subject,
   hasSignedIn: false,
   entitlement: buildEntitlement('trial'),
   snapshot: null,
@@ -48,16 +51,26 @@ const getAccountById = memoize((id: string): FixtureAccount => ({
   fileByHash: new Map(),
 }));
 
-/** One token serves as identity token and session token. Its signature is never verified. */
-export function createToken(subject: string): Promise<string> {
-  return sign({ sub: subject }, 'fixture');
+/** Only a session token has an accountId. The signature is never verified. */
+export function createToken(subject: string, accountId?: string): Promise<string> {
+  return sign({ sub: subject, accountId }, 'fixture');
+}
+
+function getClaim(context: Context, claimName: 'sub' | 'accountId'): string {
+  const token = context.req.header('Authorization')?.replace('Bearer ', '');
+  return String(token && decode(token).payload[claimName]);
 }
 
 export function getAccount(context: Context): FixtureAccount {
-  const token = (context.req.header('Authorization') ?? '').replace('Bearer ', '');
-  return getAccountById(String(decode(token).payload.sub));
+  return getAccountBySubject(getClaim(context, 'sub'));
+}
+
+export function isAccountDeleted(context: Context): boolean {
+  return deletedAccountIds.has(getClaim(context, 'accountId'));
 }
 
 export function deleteAccount(context: Context): void {
-  getAccountById.cache.delete(getAccount(context).id);
+  const { id, subject } = getAccount(context);
+  deletedAccountIds.add(id);
+  getAccountBySubject.cache.delete(subject);
 }

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 
 import { serve } from '@hono/node-server';
 
+import { createToken } from '../../dev/fixtureApi/accounts';
 import { fixtureApi } from '../../dev/fixtureApi/app';
 import { expect, test as base } from '../support/fixtures';
 
@@ -35,4 +36,16 @@ test('the fixture API answers an upload with the configured uploadStatus', async
   const response = await fixtureApi.request('/files/abc', { method: 'PUT', body: 'content' });
 
   expect(response.status).toBe(409);
+});
+
+test('the in-memory API answers 410 to a session of a deleted account', async () => {
+  const sendRequest = (method: string, path: string, token: string) =>
+    fixtureApi.request(path, { method, headers: { Authorization: `Bearer ${token}` }, body: '{}' });
+  const session = await sendRequest('POST', '/sessions', await createToken('deleted'));
+  const { token } = await session.json();
+  await sendRequest('DELETE', '/account', token);
+
+  const response = await sendRequest('POST', '/snapshot/patches', token);
+
+  expect(response.status).toBe(410);
 });
