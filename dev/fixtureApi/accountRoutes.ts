@@ -1,6 +1,13 @@
 import { Hono } from 'hono';
 
-import { buildEntitlement, createToken, deleteAccount, deletedAccountIds, getAccount, isAccountDeleted } from './accounts';
+import {
+  buildEntitlement,
+  createToken,
+  deleteAccount,
+  deletedAccountIds,
+  getAccount,
+  isAccountDeleted,
+} from './accounts';
 import { buildError, type Schemas } from './schemas';
 
 export const accountRoutes = new Hono();

@@ -4,13 +4,13 @@ import type { ZodType } from 'zod';
 export function parseStoredJson<Value>(
   schema: ZodType<Value>,
   text: string | null,
-  onError?: (error: unknown) => void,
+  onError: (error: unknown) => void,
 ): Value | null {
   if (text === null) return null;
   try {
     return schema.parse(JSON.parse(text));
   } catch (error) {
-    onError?.(error);
+    onError(error);
     return null;
   }
 }

@@ -77,6 +77,7 @@ export function createGoogleDrive(logger: Logger): CloudDrive {
     remove: drivePath => runAuthorized(() => files.remove(APP_DIRECTORY + drivePath)),
     download: drivePath => runAuthorized(() => files.download(APP_DIRECTORY + drivePath)),
     getRevision: drivePath => runAuthorized(() => files.getRevision(APP_DIRECTORY + drivePath)),
-    getModifiedAtMs: drivePath => runAuthorized(() => files.getModifiedAtMs(APP_DIRECTORY + drivePath)),
+    getModifiedAtMs: drivePath =>
+      runAuthorized(() => files.getModifiedAtMs(APP_DIRECTORY + drivePath)),
   };
 }

@@ -85,8 +85,7 @@ function findEvictedHashes({ records, localCopies }: FileState): Set<string> {
   const unconfirmedRecords = Object.values(records).filter(
     record => !record.isOnServer || record.driveState !== 'matching',
   );
-  const copies = differenceBy(
-    allCopies, unconfirmedRecords, file => file.contentHash);
+  const copies = differenceBy(allCopies, unconfirmedRecords, file => file.contentHash);
   let excessBytes = sumBy(copies, copy => copy.byteCount) - MAX_EVICTABLE_BYTES;
   for (const copy of copies.sort((first, second) => first.storedAtMs - second.storedAtMs)) {
     if (excessBytes <= 0) break;
@@ -117,9 +116,9 @@ export function planFileActions(
   if (updates.length > 0)
     return updates.map(update => ({ ...update, type: 'updateStatus', delayMs: 0 }));
 
-  const getAttachedPaths = once(() => new Set(
-    getReferencedAttachments(inventories.current).map(file => file.drivePath),
-  ));
+  const getAttachedPaths = once(
+    () => new Set(getReferencedAttachments(inventories.current).map(file => file.drivePath)),
+  );
   const isAttached = (record: FileRecord): boolean => getAttachedPaths().has(record.drivePath);
   const evictedHashes = findEvictedHashes(state);
 
@@ -128,7 +127,8 @@ export function planFileActions(
   ): Exclude<FileAction['type'], 'updateStatus'> | null {
     const isOnDevice = record.contentHash in state.localCopies;
     if (record.status === 'unreferenced') return inventories.isComplete ? 'expire' : null;
-    if (record.status === 'deleted') return record.isRemoved || isAttached(record) ? null : 'remove';
+    if (record.status === 'deleted')
+      return record.isRemoved || isAttached(record) ? null : 'remove';
     if (getCopyState(record) === 'pending') {
       return isAttached(record) && (isOnDevice || canBeDownloaded(record)) ? 'copy' : null;
     }

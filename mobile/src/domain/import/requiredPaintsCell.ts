@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { noop, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { customPaintSchema } from '../inventory/customPaint';
@@ -31,6 +31,7 @@ export function formatRequiredPaints(
   return JSON.stringify({ formatVersion: CELL_FORMAT_VERSION, requirements, customPaints });
 }
 
+/** Returns null for any other cell, such as free text from another app. */
 export function parseRequiredPaints(cell: string): RequiredPaints | null {
-  return parseStoredJson(requiredPaintsSchema, cell);
+  return parseStoredJson(requiredPaintsSchema, cell, noop);
 }

@@ -78,10 +78,15 @@ function replaceAttachment(
 /** False for the attachment's own content, and for any earlier version that a lagging drive shows. */
 export function isNewerContent(
   attachment: Attachment,
-  { contentHash, driveModifiedAtMs = Infinity }: Pick<Attachment, 'contentHash' | 'driveModifiedAtMs'>,
+  {
+    contentHash,
+    driveModifiedAtMs = Infinity,
+  }: Pick<Attachment, 'contentHash' | 'driveModifiedAtMs'>,
 ): boolean {
   const knownHashes = [attachment.contentHash, ...(attachment.previousHashes ?? [])];
-  return !knownHashes.includes(contentHash) && driveModifiedAtMs >= (attachment.driveModifiedAtMs ?? 0);
+  return (
+    !knownHashes.includes(contentHash) && driveModifiedAtMs >= (attachment.driveModifiedAtMs ?? 0)
+  );
 }
 
 export function applyAttachmentEdit(

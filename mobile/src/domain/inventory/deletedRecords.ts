@@ -31,9 +31,7 @@ export function dropRecords(inventory: Inventory, isDropped: RecordPredicate): I
       const parent = getRecord(inventory, key);
       return parent !== undefined && isDropped(parent);
     });
-  const hasMatch = COLLECTION_NAMES.some(name =>
-    getRecords(inventory, name).some(isDropped),
-  );
+  const hasMatch = COLLECTION_NAMES.some(name => getRecords(inventory, name).some(isDropped));
   if (!hasMatch) return inventory;
 
   let result = inventory;

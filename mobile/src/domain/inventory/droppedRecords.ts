@@ -1,4 +1,11 @@
-import { COLLECTION_NAMES, type CollectionName, type DeletableRecord, getCollection, getRecords, setRecords } from './deletableRecord';
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type DeletableRecord,
+  getCollection,
+  getRecords,
+  setRecords,
+} from './deletableRecord';
 import { EMPTY_INVENTORY, type Inventory } from './inventory';
 
 /**
@@ -7,7 +14,11 @@ import { EMPTY_INVENTORY, type Inventory } from './inventory';
  */
 export const DROPPED_TIME = new Date(0).toISOString();
 
-function findMissingRecords(inventory: Inventory, otherInventory: Inventory, name: CollectionName): DeletableRecord[] {
+function findMissingRecords(
+  inventory: Inventory,
+  otherInventory: Inventory,
+  name: CollectionName,
+): DeletableRecord[] {
   const collection = getCollection(inventory, name);
   if (collection === otherInventory[name]) return [];
   return getRecords(otherInventory, name).filter(({ id }) => !(id in collection));

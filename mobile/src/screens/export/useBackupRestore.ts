@@ -5,7 +5,11 @@ import type { DocumentPicker } from '../../adapters/DocumentPicker';
 import { showToast } from '../../components/primitives';
 import { inventorySchema, type Inventory } from '../../domain/inventory/inventory';
 import { MAX_SNAPSHOT_BYTES } from '../../domain/inventory/snapshot';
-import { parseVersionedJson, type ParseFailure, type ParseResult } from '../../domain/inventory/storedFormat';
+import {
+  parseVersionedJson,
+  type ParseFailure,
+  type ParseResult,
+} from '../../domain/inventory/storedFormat';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useAccountServices, useAdapters } from '../../store/services';
 
@@ -36,9 +40,10 @@ export function useBackupRestore(): BackupRestore {
 
   async function pickBackup(): Promise<void> {
     if (!requireEditAccess()) return;
-    const result = await readBackup(documentPicker).catch(
-      (cause): ParseFailure => ({ status: 'unreadable', cause }),
-    );
+    const result = await readBackup(documentPicker).catch((cause): ParseFailure => ({
+      status: 'unreadable',
+      cause,
+    }));
     if (result?.status === 'unreadable') logger.logError('readBackupFile', result.cause);
     setBackup(result);
   }

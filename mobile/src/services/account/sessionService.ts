@@ -32,7 +32,11 @@ export function createSessionService({
   return {
     getSession: () => currentSession,
     async loadSession() {
-      currentSession ??= parseStoredJson(sessionSchema, await secretStore.getItem(SESSION_KEY), error => logger.logError('parseSession', error));
+      currentSession ??= parseStoredJson(
+        sessionSchema,
+        await secretStore.getItem(SESSION_KEY),
+        error => logger.logError('parseSession', error),
+      );
       return currentSession;
     },
     async saveSession(session) {

@@ -22,7 +22,9 @@ export function getErrorCode(error: unknown): string | undefined {
 
 /** Requires the API's own error code, because the account's data is erased on this answer. */
 export function isAccountDeletedError(error: unknown): boolean {
-  return getResponseStatus(error) === HttpStatusCode.Gone && getErrorCode(error) === 'account_deleted';
+  return (
+    getResponseStatus(error) === HttpStatusCode.Gone && getErrorCode(error) === 'account_deleted'
+  );
 }
 
 export function getApiFailure(error: unknown): ApiFailure {

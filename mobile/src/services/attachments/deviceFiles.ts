@@ -12,7 +12,10 @@ import {
   getFileKey,
   type LocalCopy,
 } from '../../domain/attachments/fileRecord';
-import { migrateUploadRecord, uploadRecordSchema } from '../../domain/attachments/migrateUploadRecord';
+import {
+  migrateUploadRecord,
+  uploadRecordSchema,
+} from '../../domain/attachments/migrateUploadRecord';
 import { parseStoredJson } from '../../domain/parseStoredJson';
 import { getAccountPath, readEntries } from '../accountStorage';
 import { runExclusive } from '../runExclusive';
@@ -66,7 +69,9 @@ export function createDeviceFiles(adapters: Adapters, accountId: string): Device
   async function readStorage(): Promise<void> {
     await migrateUploadRecords();
     const entries = await readEntries(keyValueStore, recordsPath);
-    const records = entries.flatMap(([, text]) => parseStoredJson(fileRecordSchema, text, logUnreadableRecord) ?? []);
+    const records = entries.flatMap(
+      ([, text]) => parseStoredJson(fileRecordSchema, text, logUnreadableRecord) ?? [],
+    );
     const localCopies = (await blobStore.listFiles(copiesPath)).map(blob => ({
       contentHash: blob.fileName,
       byteCount: blob.byteCount,

@@ -34,7 +34,11 @@ async function importDriveChange(
   const attachments = getReferencedAttachments(inventory.store.getState().inventory);
   const attachment = attachments.find(candidate => candidate.drivePath === drivePath);
   if (!attachment || bytes > MAX_ATTACHMENT_BYTES) return;
-  const content = { contentHash, bytes, driveModifiedAtMs: await getDriveModifiedAtMs(context, attachment) };
+  const content = {
+    contentHash,
+    bytes,
+    driveModifiedAtMs: await getDriveModifiedAtMs(context, attachment),
+  };
   if (!isNewerContent(attachment, content)) return;
 
   await deviceFiles.storeCopy(drivePath, download);

@@ -48,12 +48,16 @@ function getPagePath(pageIndex: number): string {
 }
 
 export function createCatalogCache(fileStore: FileStore, logger: Logger): CatalogCache {
-  async function readText(path: string): Promise<string> {
+  async function readFile<Content>(
+    path: string,
+    parseText: (text: string) => Content | null | Promise<Content | null>,
+  ): Promise<Content | null> {
     try {
-      return (await fileStore.readText(path)) ?? '';
+      const text = await fileStore.readText(path);
+      return text === null ? null : await parseText(text);
     } catch (error) {
       logger.logError('readCatalogCache', error);
-      return '';
+      return null;
     }
   }
 
@@ -62,30 +66,23 @@ export function createCatalogCache(fileStore: FileStore, logger: Logger): Catalo
   }
 
   async function migrateCatalog(text: string): Promise<CachedCatalog | null> {
-    try {
-      const catalog = await runInTimeSlices(migrateCatalogFile(text));
-      if (catalog === null) return null;
-      // After a failed write, the next launch migrates the file again.
-      await writeCatalog(catalog).catch(error => logger.logError('writeMigratedCatalog', error));
-      return catalog;
-    } catch (error) {
-      logger.logError('migrateCatalogFile', error);
-      return null;
-    }
+    const catalog = await runInTimeSlices(migrateCatalogFile(text));
+    if (catalog === null) return null;
+    // After a failed write, the next launch migrates the file again.
+    await writeCatalog(catalog).catch(error => logger.logError('writeMigratedCatalog', error));
+    return catalog;
   }
 
   return {
-    async readCatalog() {
-      const text = await readText(CATALOG_PATH);
-      return parseCatalogFile(text) ?? migrateCatalog(text);
-    },
+    readCatalog: () =>
+      readFile(CATALOG_PATH, text => parseCatalogFile(text) ?? migrateCatalog(text)),
     writeCatalog,
-    readSearchIndex: async () =>
-      parseCacheFile(SEARCH_INDEX_FORMAT_VERSION, await readText(SEARCH_INDEX_PATH)),
+    readSearchIndex: () =>
+      readFile(SEARCH_INDEX_PATH, text => parseCacheFile(SEARCH_INDEX_FORMAT_VERSION, text)),
     writeSearchIndex: index =>
       fileStore.writeText(SEARCH_INDEX_PATH, formatCacheFile(SEARCH_INDEX_FORMAT_VERSION, index)),
-    readPage: async pageIndex =>
-      parseCacheFile(CATALOG_FORMAT_VERSION, await readText(getPagePath(pageIndex))),
+    readPage: pageIndex =>
+      readFile(getPagePath(pageIndex), text => parseCacheFile(CATALOG_FORMAT_VERSION, text)),
     writePage: (pageIndex, page) =>
       fileStore.writeText(getPagePath(pageIndex), formatCacheFile(CATALOG_FORMAT_VERSION, page)),
     removePages: () => fileStore.removeDirectory(PAGE_DIRECTORY),

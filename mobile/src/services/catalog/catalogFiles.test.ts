@@ -28,9 +28,9 @@ describe('parseCatalogFile', () => {
     expect(catalog.getPaint('paint').name).toBe(name);
   });
 
-  it('returns null for a file that is truncated at the end of a line', () => {
+  it('throws for a file that is truncated at the end of a line', () => {
     const text = formatPaints([buildPaint()]);
 
-    expect(parseCatalogFile(text.slice(0, text.lastIndexOf('\n')))).toBeNull();
+    expect(() => parseCatalogFile(text.slice(0, text.lastIndexOf('\n')))).toThrow();
   });
 });

@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 import type { CatalogData } from '../../domain/catalog/catalogData';
 import { escapeNonAscii } from '../../domain/escapeNonAscii';
-import { parseStoredJson } from '../../domain/parseStoredJson';
 
 export interface CachedCatalog {
   /**
@@ -26,14 +25,12 @@ export function formatCacheFile(formatVersion: number, content: object): string 
   return JSON.stringify({ formatVersion, content });
 }
 
-/** Returns null for text that is corrupt or of another formatVersion. */
+/** Returns null for text of another formatVersion, and throws for corrupt text. */
 export function parseCacheFile<Content>(formatVersion: number, text: string): Content | null {
   // Validating the content would take several times as long as parsing it.
-  const schema = z.object({
-    formatVersion: z.literal(formatVersion),
-    content: z.custom<Content>(isPlainObject),
-  });
-  return parseStoredJson(schema, text)?.content ?? null;
+  const schema = z.object({ formatVersion: z.int(), content: z.custom<Content>(isPlainObject) });
+  const file = schema.parse(JSON.parse(text));
+  return file.formatVersion === formatVersion ? file.content : null;
 }
 
 /** A line for each type, one for the sets, then the summary, which a truncated file thus lacks. */

@@ -140,7 +140,11 @@ describe('loadInventory', () => {
   });
 
   it.each([
-    ['an edit', 'parseQueuedEdit', ({ keyValueStore }) => keyValueStore.entries.set(FIRST_EDIT_KEY, '{')],
+    [
+      'an edit',
+      'parseQueuedEdit',
+      ({ keyValueStore }) => keyValueStore.entries.set(FIRST_EDIT_KEY, '{'),
+    ],
     ['a snapshot', 'readSnapshotCache', ({ fileStore }) => fileStore.files.set(SNAPSHOT_PATH, '{')],
   ])('logs why %s is unreadable', async (_, expectedOperationName, damageStorage) => {
     const device = createDevice();

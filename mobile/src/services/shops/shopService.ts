@@ -45,7 +45,9 @@ export function createShopService({ fileStore, apiClient, logger }: Dependencies
 
   async function loadCache(): Promise<void> {
     store.setState({ status: 'loading' });
-    directory = parseStoredJson(shopDirectorySchema, await fileStore.readText(CACHE_PATH), error => logger.logError('parseShopCache', error));
+    directory = parseStoredJson(shopDirectorySchema, await fileStore.readText(CACHE_PATH), error =>
+      logger.logError('parseShopCache', error),
+    );
     if (directory) store.setState({ shopsById: directory.shopsById, status: 'loaded' });
   }
 

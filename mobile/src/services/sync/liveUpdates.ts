@@ -28,7 +28,9 @@ export function startLiveUpdates(
   let failureCount = 0;
 
   function handleMessage(text: string): void {
-    const message = parseStoredJson(messageSchema, text, error => logger.logError('parseLiveUpdate', error));
+    const message = parseStoredJson(messageSchema, text, error =>
+      logger.logError('parseLiveUpdate', error),
+    );
     const { topic, etag } = message ?? {};
     if (topic === 'ready') {
       // Launch and resume refresh everything themselves; an outage in between does not.

@@ -28,7 +28,8 @@ export interface ServerTime {
 }
 
 /** `conflict` means that another device replaced the full snapshot during the download. */
-type SnapshotResponse = ServerTime & (SnapshotChanges | { status: 'unchanged' | 'missing' | 'conflict' });
+type SnapshotResponse = ServerTime &
+  (SnapshotChanges | { status: 'unchanged' | 'missing' | 'conflict' });
 
 export interface SnapshotApi {
   fetchSnapshot(knownEtag: string | null): Promise<SnapshotResponse>;
@@ -73,7 +74,12 @@ export function createSnapshotApi(apiClient: ApiClient): SnapshotApi {
     });
     const etag = getEtag(response);
     const { fullSnapshotEtag, patches } = response.data;
-    const changes = { status: 'changed', patches, etag, serverTimeMs: getServerTimeMs(response) } as const;
+    const changes = {
+      status: 'changed',
+      patches,
+      etag,
+      serverTimeMs: getServerTimeMs(response),
+    } as const;
     if (fullSnapshotEtag === null) return changes;
 
     const fullResponse = await apiClient.get('/snapshot', { timeout: FULL_SNAPSHOT_TIMEOUT_MS });
@@ -92,7 +98,8 @@ export function createSnapshotApi(apiClient: ApiClient): SnapshotApi {
           return { status: 'unchanged', serverTimeMs };
         }
         // A proxy's HTTP 404 must not make the account look empty.
-        if (getErrorCode(error) === 'snapshot_not_found') return { status: 'missing', serverTimeMs };
+        if (getErrorCode(error) === 'snapshot_not_found')
+          return { status: 'missing', serverTimeMs };
         throw error;
       }
     },

@@ -104,7 +104,9 @@ export function createSnapshotExchange(
       case 'missing': {
         const isLost = local.snapshot !== EMPTY_SNAPSHOT;
         if (isLost) onServerRollback();
-        return isLost || pendingEdits.length > 0 ? pushEdits({ ...local, etag: null }, nowMs) : 'complete';
+        return isLost || pendingEdits.length > 0
+          ? pushEdits({ ...local, etag: null }, nowMs)
+          : 'complete';
       }
       case 'unreadable':
         // Only a restore replaces an unreadable snapshot. Its version gets no editId, because it

@@ -4,10 +4,7 @@ import type { PatchUpload, SnapshotApi } from './snapshotApi';
 import { getReferencedAttachments } from '../../domain/attachments/referencedAttachments';
 import type { Inventory } from '../../domain/inventory/inventory';
 import type { Snapshot } from '../../domain/inventory/snapshot';
-import {
-  applySnapshotPatches,
-  createSnapshotPatch,
-} from '../../domain/inventory/snapshotText';
+import { applySnapshotPatches, createSnapshotPatch } from '../../domain/inventory/snapshotText';
 import { validateInventory } from '../../domain/inventory/validateInventory';
 import { runInTimeSlices } from '../../domain/scheduling/runInTimeSlices';
 import type { SnapshotUpdate } from '../inventory/snapshotCache';
