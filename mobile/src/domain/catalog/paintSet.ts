@@ -39,7 +39,12 @@ type StoredPaintSet = [
   searchText: string,
 ];
 
+const SYNONYM_GROUPS = [['wwi', 'ww1'], ['wwii', 'ww2'], ['40k', '40000']];
 const NO_ITEMS: readonly string[] = [];
+
+function listSynonyms(word: string): string[] {
+  return SYNONYM_GROUPS.find(group => group.includes(word)) ?? [word];
+}
 
 export function formatPaintSetJson(
   { id, code, name, otherItems, barcodes, paintIds }: PaintSetRecord,
@@ -48,7 +53,8 @@ export function formatPaintSetJson(
   // A set that changed during the download can name a newer paint. The next refresh repeats it.
   const paintIndexes = paintIds.flatMap(paintId => indexByPaintId[paintId] ?? []);
   const codeWords = code === null ? [] : [compactText(code), ...splitWords(code)];
-  const searchText = ` ${uniq([...codeWords, ...splitWords(name)]).join(' ')}`;
+  const nameWords = splitWords(name).flatMap(listSynonyms);
+  const searchText = ` ${uniq([...codeWords, ...nameWords]).join(' ')}`;
   const row: StoredPaintSet = [
     id,
     code,

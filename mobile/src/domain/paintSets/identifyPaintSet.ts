@@ -14,12 +14,16 @@ import { compactText, normalizeCode, splitWords } from '../paintText/normalize';
 /** Consecutive words that may spell a code, as `a`, `mig` and `7144` do. */
 interface CodeCandidate {
   key: string;
+  codeWords: string[];
   otherWords: string[];
 }
 
-const MAX_CODE_WORD_COUNT = 3;
+const MAX_CODE_WORD_COUNT = 4;
 /** A shorter code is more likely that of a paint, and a shorter word of a name is no evidence. */
 const MIN_KEY_LENGTH = 4;
+/** HTK- in HTK-AS07. A prefix directly before the number is required, since it names the range. */
+const BRAND_PREFIX_PATTERN = /^[A-Z]+[.-](?=[A-Z]+-?\d)/;
+const NUMBER_PATTERN = /^\d+$/;
 const BARCODE_PATTERN = /^\d{11,13}$/;
 
 const groupByLastCodeCharacter = memoizeByReference((paintSets: readonly PaintSet[]) =>
@@ -31,8 +35,9 @@ function listCodeCandidates(words: string[]): CodeCandidate[] {
   for (let start = 0; start < words.length; start++) {
     const maxEnd = Math.min(start + MAX_CODE_WORD_COUNT, words.length);
     for (let end = start + 1; end <= maxEnd; end++) {
-      const key = words.slice(start, end).join('');
-      candidates.push({ key, otherWords: words.slice(0, start).concat(words.slice(end)) });
+      const codeWords = words.slice(start, end);
+      const otherWords = words.slice(0, start).concat(words.slice(end));
+      candidates.push({ key: codeWords.join(''), codeWords, otherWords });
     }
   }
   return candidates.filter(({ key }) => key.length >= MIN_KEY_LENGTH);
@@ -48,15 +53,12 @@ function findBrandWords(catalog: Catalog, paintSet: PaintSet, words: string[]): 
 
 function matchesCode(catalog: Catalog, paintSet: PaintSet, candidate: CodeCandidate): boolean {
   const { code, name, searchText } = paintSet;
-  const { key, otherWords } = candidate;
+  const { key, codeWords, otherWords } = candidate;
   if (code === null || !searchText.includes(key)) return false;
-  const codeKey = compactText(code);
-  if (!codeKey.endsWith(key)) return false;
-  const omittedPrefix = codeKey.slice(0, -key.length);
-  // A stated brand replaces the letters before a code, as in "Hataka AS07".
-  if (findBrandWords(catalog, paintSet, otherWords).length > 0)
-    return omittedPrefix === '' || (/\d/.test(key) && !/\d/.test(omittedPrefix));
-  if (omittedPrefix !== '' || /^\d+$/.test(code)) return false;
+  if (findBrandWords(catalog, paintSet, [...otherWords, ...codeWords]).length > 0) {
+    return key === compactText(code) || key === compactText(code.replace(BRAND_PREFIX_PATTERN, ''));
+  }
+  if (key !== compactText(code) || NUMBER_PATTERN.test(code)) return false;
   const statedWords = splitSignificantWords(otherWords.join(' '));
   const sharedWords = intersection(statedWords, splitWords(name));
   return statedWords.length === 0 || sharedWords.some(word => word.length >= MIN_KEY_LENGTH);
@@ -64,11 +66,13 @@ function matchesCode(catalog: Catalog, paintSet: PaintSet, candidate: CodeCandid
 
 function findByCode(catalog: Catalog, words: string[]): PaintSet[] {
   const setsByLastCharacter = groupByLastCodeCharacter(catalog.getPaintSets());
-  return listCodeCandidates(words).flatMap(candidate =>
+  const matches = listCodeCandidates(words).flatMap(candidate =>
     (setsByLastCharacter[candidate.key.slice(-1)] ?? []).filter(paintSet =>
       matchesCode(catalog, paintSet, candidate),
     ),
   );
+  // The text MEA-SET-2 also contains the code MEA-SET.
+  return matches.filter(({ code }) => !matches.some(other => other.code?.startsWith(`${code}-`)));
 }
 
 function findByBrandAndName(catalog: Catalog, text: string): PaintSet[] {

@@ -15,7 +15,8 @@ interface PaintSetSearch {
 
 const MIN_QUERY_LENGTH = 3;
 
-export function usePaintSetSearch(query: string, paintResult: SearchResult | null): PaintSetSearch {
+/** hasFilter says that paintResult may be empty only because of the user's filter. */
+export function usePaintSetSearch(query: string, paintResult: SearchResult | null, hasFilter: boolean): PaintSetSearch {
   const catalog = useCatalog();
   return useMemo(() => {
     if (!paintResult || compactText(query).length < MIN_QUERY_LENGTH) {
@@ -23,12 +24,10 @@ export function usePaintSetSearch(query: string, paintResult: SearchResult | nul
     }
     const { paints, exactPaints, isCorrected } = paintResult;
     const exactSet = identifyPaintSet(catalog, query);
-    const paintSets = exactSet
-      ? [exactSet]
-      : filterPaintSets(catalog, catalog.getPaintSets(), query);
+    const paintSets = exactSet ? [exactSet] : filterPaintSets(catalog, catalog.getPaintSets(), query);
+    if (paintSets.length === 0 || exactPaints.length > 0) return { paintSets, areSetsFirst: false };
     const isSetQuery = exactSet !== undefined || hasSetTerm(query);
-    const hasBetterPaints =
-      exactPaints.length > 0 || (paints.length > 0 && !isCorrected && !isSetQuery);
-    return { paintSets, areSetsFirst: paintSets.length > 0 && !hasBetterPaints };
-  }, [catalog, query, paintResult]);
+    const lacksPaints = isCorrected || (paints.length === 0 && !hasFilter);
+    return { paintSets, areSetsFirst: isSetQuery || lacksPaints };
+  }, [catalog, query, paintResult, hasFilter]);
 }

@@ -45,7 +45,7 @@ export function SearchResults({
   const { t } = useTranslation();
   const styles = useStyles();
   const openCustomPaintEditor = useOpenCustomPaintEditor();
-  const { paintSets, areSetsFirst } = usePaintSetSearch(query, result);
+  const { paintSets, areSetsFirst } = usePaintSetSearch(query, result, onResetFilter !== undefined);
   if (result === null) return <SkeletonRows />;
 
   // In selection mode the identified paints are rows, so that they can be selected too.
