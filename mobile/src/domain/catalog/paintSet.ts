@@ -39,7 +39,11 @@ type StoredPaintSet = [
   searchText: string,
 ];
 
-const SYNONYM_GROUPS = [['wwi', 'ww1'], ['wwii', 'ww2'], ['40k', '40000']];
+const SYNONYM_GROUPS = [
+  ['wwi', 'ww1'],
+  ['wwii', 'ww2'],
+  ['40k', '40000'],
+];
 const NO_ITEMS: readonly string[] = [];
 
 function listSynonyms(word: string): string[] {

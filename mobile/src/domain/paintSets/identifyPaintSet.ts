@@ -21,8 +21,8 @@ interface CodeCandidate {
 const MAX_CODE_WORD_COUNT = 4;
 /** A shorter code is more likely that of a paint, and a shorter word of a name is no evidence. */
 const MIN_KEY_LENGTH = 4;
-/** HTK- in HTK-AS07. A prefix directly before the number is required, since it names the range. */
-const BRAND_PREFIX_PATTERN = /^[A-Z]+[.-](?=[A-Z]+-?\d)/;
+/** Optional beside the brand, in HTK-AS07 and A.MIG-7144. Any other prefix names the range. */
+const BRAND_PREFIX_PATTERN = /^(?:HTK-|A\.)/;
 const NUMBER_PATTERN = /^\d+$/;
 const BARCODE_PATTERN = /^\d{11,13}$/;
 

@@ -16,7 +16,11 @@ interface PaintSetSearch {
 const MIN_QUERY_LENGTH = 3;
 
 /** hasFilter says that paintResult may be empty only because of the user's filter. */
-export function usePaintSetSearch(query: string, paintResult: SearchResult | null, hasFilter: boolean): PaintSetSearch {
+export function usePaintSetSearch(
+  query: string,
+  paintResult: SearchResult | null,
+  hasFilter: boolean,
+): PaintSetSearch {
   const catalog = useCatalog();
   return useMemo(() => {
     if (!paintResult || compactText(query).length < MIN_QUERY_LENGTH) {
@@ -24,7 +28,9 @@ export function usePaintSetSearch(query: string, paintResult: SearchResult | nul
     }
     const { paints, exactPaints, isCorrected } = paintResult;
     const exactSet = identifyPaintSet(catalog, query);
-    const paintSets = exactSet ? [exactSet] : filterPaintSets(catalog, catalog.getPaintSets(), query);
+    const paintSets = exactSet
+      ? [exactSet]
+      : filterPaintSets(catalog, catalog.getPaintSets(), query);
     if (paintSets.length === 0 || exactPaints.length > 0) return { paintSets, areSetsFirst: false };
     const isSetQuery = exactSet !== undefined || hasSetTerm(query);
     const lacksPaints = isCorrected || (paints.length === 0 && !hasFilter);

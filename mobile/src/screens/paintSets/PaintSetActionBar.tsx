@@ -35,7 +35,7 @@ export function PaintSetActionBar({ paintSet }: { paintSet: PaintSet }): ReactNo
         flex={flex}
         onPress={addMissingToBuy}
       />
-      <OwnSetButton paints={paints} flex={flex} />
+      <OwnSetButton paintSet={paintSet} flex={flex} />
     </ActionBar>
   );
 }

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { OwnershipVerdict } from './OwnershipVerdict';
+import { PaintSetVerdict } from './PaintSetVerdict';
 import { ScannedPaintRow } from './ScannedPaintRow';
 import { UnresolvedScan } from './UnresolvedScan';
 import { getScanKey, type Scan, type ScanMode, type ScanSession } from './useScanSession';
+import { OwnSetButton } from '../../components/paintSet/OwnSetButton';
 import {
   Button,
   CardSegment,
@@ -52,8 +54,9 @@ function ScanRow({
 export function ScanResults({ mode, session, onLink, onTypeBarcode }: ScanResultsProps): ReactNode {
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
+  const { scannedSet } = session;
   const [lastScan] = session.scans;
-  const checkedPaint = mode === 'check' && lastScan && getResolvedPaint(lastScan);
+  const checkedPaint = mode === 'check' && !scannedSet && lastScan && getResolvedPaint(lastScan);
   const listedScans = session.scans.filter(
     scan => !getResolvedPaint(scan) || (mode === 'add' && scan.outcome),
   );
@@ -61,7 +64,7 @@ export function ScanResults({ mode, session, onLink, onTypeBarcode }: ScanResult
 
   // The newest result is at the top, where an unknown barcode must not go unnoticed.
   const listRef = useRef<FlatList<Scan>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [lastScan]);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [lastScan, scannedSet]);
 
   return (
     <FlatList
@@ -78,6 +81,10 @@ export function ScanResults({ mode, session, onLink, onTypeBarcode }: ScanResult
               onChange={session.setLocation}
             />
           )}
+          {scannedSet && <PaintSetVerdict paintSet={scannedSet} />}
+          {scannedSet && mode === 'add' && (
+            <OwnSetButton key={scannedSet.id} paintSet={scannedSet} location={session.location} />
+          )}
           {checkedPaint && (
             <>
               <OwnershipVerdict paint={checkedPaint} />
@@ -93,7 +100,7 @@ export function ScanResults({ mode, session, onLink, onTypeBarcode }: ScanResult
         </View>
       }
       ListEmptyComponent={
-        checkedPaint ? null : (
+        checkedPaint || scannedSet ? null : (
           <EmptyState
             title={t(`scan.empty.${mode}.title`)}
             message={t(`scan.empty.${mode}.message`)}

@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { findPaintsByBarcode } from '../../domain/barcode/barcode';
 import { getScanOutcome, planScanEdits, type ScanOutcome } from '../../domain/barcode/scanOutcome';
 import type { Paint } from '../../domain/catalog/paint';
+import type { PaintSet } from '../../domain/catalog/paintSet';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
 import { createInverseEdit } from '../../domain/inventory/inverseEdit';
 import { selectOwnership } from '../../domain/ownership/ownership';
+import { findPaintSetByBarcode } from '../../domain/paintSets/identifyPaintSet';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useGetPaint } from '../../hooks/catalog/usePaints';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
@@ -29,6 +31,8 @@ export interface Scan {
 export interface ScanSession {
   /** One for each getScanKey, most recent first. */
   scans: Scan[];
+  /** Set while the most recent barcode is that of a box, which is not among scans. */
+  scannedSet: PaintSet | undefined;
   /** The location that the add mode gives to the next scans. */
   location: string | null;
   setLocation: (location: string | null) => void;
@@ -51,6 +55,8 @@ export function useScanSession(mode: ScanMode): ScanSession {
   const { store } = useAccountServices().inventory;
   const dispatchEdit = useDispatchEdit();
   const [scans, setScans] = useState<Scan[]>([]);
+  const [scannedSetId, setScannedSetId] = useState<string>();
+  const scannedSet = scannedSetId ? catalog.getPaintSet(scannedSetId) : undefined;
   const [location, setLocation] = useState<string | null>(null);
 
   function recordScan(scan: Scan): void {
@@ -82,12 +88,16 @@ export function useScanSession(mode: ScanMode): ScanSession {
 
   function choosePaint(scan: Scan, paint: Paint): void {
     dismissScan(scan);
+    setScannedSetId(undefined);
     if (mode === 'add') void addToStash(scan, paint);
     else recordScan({ ...scan, paints: [paint], inverseEdits: [] });
   }
 
   function lookUpBarcode(barcode: string): void {
     haptics.playLightImpact();
+    const paintSet = findPaintSetByBarcode(catalog, barcode);
+    setScannedSetId(paintSet?.id);
+    if (paintSet) return;
     const { paintIdByBarcode } = store.getState().inventory;
     const paints = findPaintsByBarcode(barcode, { catalog, paintIdByBarcode, getPaint });
     const scan = { barcode, paints, location, inverseEdits: [] };
@@ -104,5 +114,14 @@ export function useScanSession(mode: ScanMode): ScanSession {
     if (isStored) choosePaint(scan, paint);
   }
 
-  return { scans, location, setLocation, lookUpBarcode, choosePaint, linkBarcode, dismissScan };
+  return {
+    scans,
+    scannedSet,
+    location,
+    setLocation,
+    lookUpBarcode,
+    choosePaint,
+    linkBarcode,
+    dismissScan,
+  };
 }
