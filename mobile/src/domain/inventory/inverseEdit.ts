@@ -15,6 +15,7 @@ import {
   diffObjects,
   type JsonChange,
   type JsonObject,
+  type PropertyChanges,
   propertyChangesSchema,
   revertObject,
 } from './jsonChange';
@@ -23,7 +24,8 @@ import { markChanged } from './recordChanges';
 
 export const inverseEditSchema = z.object({
   type: z.literal('revertChanges'),
-  changes: propertyChangesSchema,
+  // Zod tracks cycles in every schema that contains a recursive one, which would slow every edit's parsing.
+  changes: z.custom<PropertyChanges>(changes => propertyChangesSchema.safeParse(changes).success),
 });
 type InverseEdit = z.infer<typeof inverseEditSchema>;
 type ChangeEntry = [id: string, change: JsonChange];

@@ -17,7 +17,7 @@ export type JsonChange =
   | ArrayChange
   | { kind: 'value'; before?: unknown; after?: unknown };
 
-interface PropertyChanges {
+export interface PropertyChanges {
   [key: string]: JsonChange;
 }
 
