@@ -5,7 +5,7 @@ export interface ScannerViewProps {
   /** Called with the digits of an EAN-13, EAN-8 or UPC-A barcode, repeatedly while it is in view. */
   onScan: (digits: string) => void;
   /** Called when the camera cannot start. */
-  onError: () => void;
+  onError: (error: Error) => void;
 }
 
 export interface BarcodeScanner {

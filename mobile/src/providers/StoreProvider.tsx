@@ -12,7 +12,7 @@ interface StoreProviderProps {
 }
 
 export function StoreProvider({ services, children }: StoreProviderProps): ReactNode {
-  const [viewStores] = useState(() => createViewStores(services.adapters.keyValueStore));
+  const [viewStores] = useState(() => createViewStores(services.adapters));
   const accountId = useStore(services.signIn.store, state => state.account?.id);
 
   useEffect(() => {

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
-import type { KeyValueStore } from '../adapters/KeyValueStore';
+import {
+  createPersistedStore,
+  type PersistedStore,
+  type StoreAdapters,
+} from './createPersistedStore';
 import { getAccountPath } from '../services/accountStorage';
 
 const catalogViewSchema = z.object({
@@ -12,11 +15,11 @@ const catalogViewSchema = z.object({
 export type CatalogView = z.infer<typeof catalogViewSchema>;
 
 export function createCatalogViewStore(
-  keyValueStore: KeyValueStore,
+  adapters: StoreAdapters,
   accountId: string,
 ): PersistedStore<CatalogView> {
   return createPersistedStore<CatalogView>({
-    keyValueStore,
+    adapters,
     key: `${getAccountPath(accountId)}/catalogView`,
     schema: catalogViewSchema,
     defaults: { layout: 'list', brandOrder: 'popularity', recentQueries: [] },

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
-import type { KeyValueStore } from '../adapters/KeyValueStore';
+import {
+  createPersistedStore,
+  type PersistedStore,
+  type StoreAdapters,
+} from './createPersistedStore';
 
 const listViewSchema = z.object({
   order: z.enum(['manual', 'brand', 'name', 'color', 'model', 'location']),
@@ -13,9 +16,9 @@ export type ListView = z.infer<typeof listViewSchema>;
 export type ListViews = z.infer<typeof listViewsSchema>;
 
 /** Stores the order and layout of each kind of paint list. */
-export function createListViewStore(keyValueStore: KeyValueStore): PersistedStore<ListViews> {
+export function createListViewStore(adapters: StoreAdapters): PersistedStore<ListViews> {
   return createPersistedStore({
-    keyValueStore,
+    adapters,
     key: 'listViews',
     schema: listViewsSchema,
     defaults: {

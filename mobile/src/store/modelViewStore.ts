@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
-import type { KeyValueStore } from '../adapters/KeyValueStore';
+import {
+  createPersistedStore,
+  type PersistedStore,
+  type StoreAdapters,
+} from './createPersistedStore';
 import { MODEL_SORT_ORDERS } from '../domain/models/sortModels';
 
 const modelViewSchema = z.object({
@@ -12,9 +15,9 @@ const modelViewSchema = z.object({
 
 export type ModelView = z.infer<typeof modelViewSchema>;
 
-export function createModelViewStore(keyValueStore: KeyValueStore): PersistedStore<ModelView> {
+export function createModelViewStore(adapters: StoreAdapters): PersistedStore<ModelView> {
   return createPersistedStore({
-    keyValueStore,
+    adapters,
     key: 'modelView',
     schema: modelViewSchema,
     defaults: { sortOrder: 'updated', isDisposedShown: false, isCompact: false },

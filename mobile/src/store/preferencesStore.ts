@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
-import type { KeyValueStore } from '../adapters/KeyValueStore';
+import {
+  createPersistedStore,
+  type PersistedStore,
+  type StoreAdapters,
+} from './createPersistedStore';
 import { LANGUAGES } from '../domain/language';
 
 const preferencesSchema = z.object({
@@ -11,9 +14,9 @@ const preferencesSchema = z.object({
 
 export type Preferences = z.infer<typeof preferencesSchema>;
 
-export function createPreferencesStore(keyValueStore: KeyValueStore): PersistedStore<Preferences> {
+export function createPreferencesStore(adapters: StoreAdapters): PersistedStore<Preferences> {
   return createPersistedStore({
-    keyValueStore,
+    adapters,
     key: 'preferences',
     schema: preferencesSchema,
     defaults: { appearance: 'system', language: 'system' },

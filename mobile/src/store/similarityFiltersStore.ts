@@ -1,5 +1,8 @@
-import { createPersistedStore, type PersistedStore } from './createPersistedStore';
-import type { KeyValueStore } from '../adapters/KeyValueStore';
+import {
+  createPersistedStore,
+  type PersistedStore,
+  type StoreAdapters,
+} from './createPersistedStore';
 import {
   NO_SIMILARITY_FILTERS,
   type SimilarityFilters,
@@ -7,10 +10,10 @@ import {
 } from '../domain/color/similarPaints';
 
 export function createSimilarityFiltersStore(
-  keyValueStore: KeyValueStore,
+  adapters: StoreAdapters,
 ): PersistedStore<SimilarityFilters> {
   return createPersistedStore({
-    keyValueStore,
+    adapters,
     key: 'similarityFilters',
     schema: similarityFiltersSchema,
     defaults: { ...NO_SIMILARITY_FILTERS, isComparableOnly: true },

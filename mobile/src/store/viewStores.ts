@@ -3,14 +3,13 @@ import { createContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { createCatalogViewStore, type CatalogView } from './catalogViewStore';
-import type { PersistedStore } from './createPersistedStore';
+import type { PersistedStore, StoreAdapters } from './createPersistedStore';
 import { createListViewStore, type ListViews } from './listViewStore';
 import { createModelViewStore, type ModelView } from './modelViewStore';
 import { createPreferencesStore, type Preferences } from './preferencesStore';
 import { useAccountServices, useCatalogStore } from './services';
 import { createSimilarityFiltersStore } from './similarityFiltersStore';
 import { useRequiredContext } from './useRequiredContext';
-import type { KeyValueStore } from '../adapters/KeyValueStore';
 import type { SimilarityFilters } from '../domain/color/similarPaints';
 
 /** The view preferences of this device, which are not synced. */
@@ -27,14 +26,14 @@ type ViewState<View> = [view: View, updateView: (changes: Partial<View>) => void
 
 export const ViewStoresContext = createContext<ViewStores | null>(null);
 
-export function createViewStores(keyValueStore: KeyValueStore): ViewStores {
+export function createViewStores(adapters: StoreAdapters): ViewStores {
   return {
-    preferences: createPreferencesStore(keyValueStore),
-    similarityFilters: createSimilarityFiltersStore(keyValueStore),
-    listViews: createListViewStore(keyValueStore),
-    modelView: createModelViewStore(keyValueStore),
+    preferences: createPreferencesStore(adapters),
+    similarityFilters: createSimilarityFiltersStore(adapters),
+    listViews: createListViewStore(adapters),
+    modelView: createModelViewStore(adapters),
     getCatalogViewStore: memoize((accountId: string) =>
-      createCatalogViewStore(keyValueStore, accountId),
+      createCatalogViewStore(adapters, accountId),
     ),
   };
 }

@@ -20,7 +20,7 @@ function ScannerView({ isTorchOn, onScan, onError }: ScannerViewProps): ReactNod
       enableTorch={isTorchOn}
       barcodeScannerSettings={SCANNER_SETTINGS}
       onBarcodeScanned={result => onScan(result.data)}
-      onMountError={onError}
+      onMountError={({ message }) => onError(new Error(message))}
     />
   );
 }

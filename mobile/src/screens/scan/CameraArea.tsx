@@ -6,15 +6,22 @@ import { StyleSheet, View } from 'react-native';
 import { useCameraAccess } from './useCameraAccess';
 import { Viewfinder } from './Viewfinder';
 import { InlineMessage, readableWidthStyle } from '../../components/primitives';
+import { useAdapters } from '../../store/services';
 import { spacing } from '../../theme/tokens.generated';
 
 export function CameraArea({ onBarcode }: { onBarcode: (barcode: string) => void }): ReactNode {
   const { t } = useTranslation();
+  const { logger } = useAdapters();
   const { isGranted, openSettings } = useCameraAccess();
   const [hasFailed, setHasFailed] = useState(false);
+
+  function handleError(error: Error): void {
+    logger.logError('startCamera', error);
+    setHasFailed(true);
+  }
+
   if (isGranted === null) return null;
-  if (isGranted && !hasFailed)
-    return <Viewfinder onBarcode={onBarcode} onError={() => setHasFailed(true)} />;
+  if (isGranted && !hasFailed) return <Viewfinder onBarcode={onBarcode} onError={handleError} />;
 
   const problem = hasFailed ? 'failed' : 'denied';
   return (

@@ -12,7 +12,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface ViewfinderProps {
   onBarcode: (barcode: string) => void;
-  onError: () => void;
+  onError: (error: Error) => void;
 }
 
 /** Each corner of the frame is the top left one, rotated. */
