@@ -14,6 +14,7 @@ import { browserLifecycle } from './lifecycle';
 import { browserPixelReader } from './pixelReader';
 import { polyfillReactNative } from './polyfillReactNative';
 import { browserSharing } from './sharing';
+import { browserViewCapture } from './viewCapture';
 
 export function createBrowserAdapters(): PlatformAdapters {
   polyfillReactNative();
@@ -36,5 +37,6 @@ export function createBrowserAdapters(): PlatformAdapters {
     secretStore: AsyncStorage,
     sharing: browserSharing,
     sockets: { openSocket: url => new WebSocket(url) },
+    viewCapture: browserViewCapture,
   };
 }

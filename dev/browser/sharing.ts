@@ -1,14 +1,19 @@
 import type { Sharing } from '@tinlet/mobile/src/adapters/Sharing';
 
-function downloadText(fileName: string, mimeType: string, text: string): void {
+function downloadUrl(fileName: string, url: string): void {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.href = url;
   link.download = fileName;
   link.click();
+}
+
+function downloadText(fileName: string, mimeType: string, text: string): void {
+  downloadUrl(fileName, URL.createObjectURL(new Blob([text], { type: mimeType })));
 }
 
 /** What a phone would hand to the share sheet becomes a download. */
 export const browserSharing: Sharing = {
   shareTextFile: async ({ fileName, mimeType, text }) => downloadText(fileName, mimeType, text),
+  shareImage: async ({ fileName, uri }) => downloadUrl(fileName, uri),
   shareMessage: async message => downloadText('message.txt', 'text/plain', message),
 };

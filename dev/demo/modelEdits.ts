@@ -1,29 +1,11 @@
 import type { InventoryEdit } from '@tinlet/mobile/src/domain/inventory/applyEdit';
 import type { NewModel } from '@tinlet/mobile/src/domain/inventory/modelEdits';
-import {
-  createComponent,
-  type PaintRequirement,
-  type RequirementComponent,
-} from '@tinlet/mobile/src/domain/inventory/paintRequirement';
+
+import { FINISHED_MODELS } from './finishedModels';
+import { createRequirement, createTamiyaRequirements, getTamiyaId } from './requirements';
+import { SPITFIRE_PLAN } from './spitfirePlan';
 
 export const SPITFIRE_ID = 'demo-spitfire';
-
-function getTamiyaId(code: string): string {
-  return `tamiya-acrylics-mini-${code.startsWith('xf') ? 'flat' : 'gloss'}/${code}`;
-}
-
-function createRequirement(
-  usage: string,
-  ...components: Partial<RequirementComponent>[]
-): PaintRequirement {
-  return { id: usage, usage, components: components.map(createComponent) };
-}
-
-function createTamiyaRequirements(usageByCode: Record<string, string>): PaintRequirement[] {
-  return Object.entries(usageByCode).map(([code, usage]) =>
-    createRequirement(usage, { paintIds: [getTamiyaId(code)] }),
-  );
-}
 
 const MODELS: NewModel[] = [
   {
@@ -48,23 +30,8 @@ const MODELS: NewModel[] = [
     price: 27.5,
     currency: 'USD',
     notes: 'Day fighter scheme, spring 1942. Etched seat belts; drill out the exhaust stacks.',
-    requirements: [
-      ...createTamiyaRequirements({
-        'xf-81': 'Upper camouflage',
-        'xf-82': 'Upper base coat',
-        'xf-83': 'Underside',
-        'xf-21': 'Spinner and band',
-      }),
-      createRequirement('Wheel wells', {
-        paintIds: [getTamiyaId('xf-76')],
-        substitutePaintId: getTamiyaId('xf-14'),
-      }),
-      ...createTamiyaRequirements({
-        'xf-71': 'Cockpit',
-        'xf-3': 'Leading edges',
-        'xf-85': 'Tires',
-      }),
-    ],
+    startDate: '2026-10-04',
+    requirements: SPITFIRE_PLAN,
   },
   {
     id: 'demo-panther',
@@ -132,6 +99,14 @@ const MODELS: NewModel[] = [
     scaleDenominator: 72,
     status: 'disposed',
   },
+  {
+    id: 'demo-mosquito',
+    name: 'Mosquito FB Mk.VI',
+    maker: 'Tamiya',
+    scaleDenominator: 32,
+    isOnWishlist: true,
+  },
+  ...FINISHED_MODELS,
 ];
 
 const DIARY_TEXT_BY_DATE = {

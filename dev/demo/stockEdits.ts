@@ -14,6 +14,11 @@ export const STOCK_EDITS: InventoryEdit[] = [
         isLowStock: true,
         storageLocation: 'Desk rack',
       },
+      'tamiya-acrylics-mini-flat/xf-14': {
+        quantity: 1,
+        isLowStock: false,
+        storageLocation: 'Desk rack',
+      },
       'tamiya-acrylics-mini-flat/xf-60': {
         quantity: 2,
         isLowStock: false,

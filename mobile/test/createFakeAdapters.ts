@@ -77,8 +77,10 @@ export function createFakeAdapters() {
     secretStore: createFakeKeyValueStore(),
     sharing: {
       shareTextFile: jest.fn().mockResolvedValue(undefined),
+      shareImage: jest.fn().mockResolvedValue(undefined),
       shareMessage: jest.fn().mockResolvedValue(undefined),
     },
     sockets: { openSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })) },
+    viewCapture: { captureView: jest.fn().mockResolvedValue('file:///capture.png') },
   };
 }

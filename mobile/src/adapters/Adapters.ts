@@ -20,6 +20,7 @@ import type { PixelReader } from './PixelReader';
 import type { SecretStore } from './SecretStore';
 import type { Sharing } from './Sharing';
 import type { Sockets } from './Sockets';
+import type { ViewCapture } from './ViewCapture';
 
 /** Everything the app needs from the platform. An entry point supplies it. */
 export interface Adapters {
@@ -45,4 +46,5 @@ export interface Adapters {
   secretStore: SecretStore;
   sharing: Sharing;
   sockets: Sockets;
+  viewCapture: ViewCapture;
 }

@@ -32,6 +32,9 @@ import { ModelEditorScreen } from '../screens/models/editor/ModelEditorScreen';
 import { ModelNotesScreen } from '../screens/models/editor/ModelNotesScreen';
 import { KitInstructionsScreen } from '../screens/models/kitInstructions/KitInstructionsScreen';
 import { ModelsScreen } from '../screens/models/list/ModelsScreen';
+import { ReorderStepsScreen } from '../screens/models/plan/ReorderStepsScreen';
+import { StepEditorScreen } from '../screens/models/plan/StepEditorScreen';
+import { ShareBuildScreen } from '../screens/models/share/ShareBuildScreen';
 import { YearSummaryScreen } from '../screens/models/year/YearSummaryScreen';
 import { PaintDetailScreen } from '../screens/paintDetail/PaintDetailScreen';
 import { PaintSetScreen } from '../screens/paintSets/PaintSetScreen';
@@ -89,9 +92,12 @@ export const FULL_SCREENS: ScreenGetters<keyof FullScreenParamList> = {
   Paywall: () => PaywallScreen,
   PhotoColor: () => PhotoColorScreen,
   RecentlyDeleted: () => RecentlyDeletedScreen,
+  ReorderSteps: () => ReorderStepsScreen,
   ScaleCalculator: () => ScaleCalculatorScreen,
   Scan: () => ScanScreen,
   SchemeWheel: () => SchemeWheelScreen,
+  ShareBuild: () => ShareBuildScreen,
   SimilarPaints: () => SimilarPaintsScreen,
+  StepEditor: () => StepEditorScreen,
   Storage: () => StorageScreen,
 };

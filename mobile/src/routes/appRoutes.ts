@@ -54,6 +54,9 @@ export type FullScreenParamList = {
   PhotoColor: { modelId?: string };
   ModelEditor: { modelId?: string };
   ModelNotes: { modelId: string };
+  StepEditor: { modelId: string; stepId?: string };
+  ReorderSteps: { modelId: string };
+  ShareBuild: { modelId: string };
   DiaryEntryEditor: { modelId: string; entryId?: string };
   ConvertPaints: { modelId: string };
   KitInstructions: { modelId: string };

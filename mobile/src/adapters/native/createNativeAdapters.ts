@@ -22,6 +22,7 @@ import { nativeSecretStore } from './secretStore';
 import { nativeSharing } from './sharing';
 import { createStoreBilling } from './storeBilling';
 import type { Adapters } from '../Adapters';
+import { nativeViewCapture } from './viewCapture';
 import { createFileLogger } from '../logging/createFileLogger';
 
 export function createNativeAdapters(): Adapters {
@@ -51,6 +52,7 @@ export function createNativeAdapters(): Adapters {
     pixelReader: nativePixelReader,
     secretStore: nativeSecretStore,
     sharing: nativeSharing,
+    viewCapture: nativeViewCapture,
     sockets: { openSocket: url => new WebSocket(url) },
   };
 }

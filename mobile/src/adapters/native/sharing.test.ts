@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { nativeSharing } from './sharing';
@@ -20,4 +20,16 @@ it('replaces a path separator in the file name', async () => {
   const file = await shareFile('1/35.txt');
 
   expect(file.name).toBe('1_35.txt');
+});
+
+it('hands an image to the share sheet under fileName', async () => {
+  const capture = new File(Paths.cache, 'capture.png');
+  capture.create();
+
+  await nativeSharing.shareImage({ uri: capture.uri, fileName: 'Spitfire.png' });
+
+  expect(new File(shareAsync.mock.lastCall[0])).toMatchObject({
+    name: 'Spitfire.png',
+    exists: true,
+  });
 });

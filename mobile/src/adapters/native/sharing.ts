@@ -12,12 +12,22 @@ const UTI_BY_MIME_TYPE: Record<SharedTextFile['mimeType'], string> = {
   'application/json': 'public.json',
 };
 
+function getSharedFile(fileName: string): File {
+  return new File(Paths.cache, 'shared', sanitizeFileName(fileName));
+}
+
 export const nativeSharing: Sharing = {
   async shareTextFile({ fileName, mimeType, text }) {
-    const file = new File(Paths.cache, 'shared', sanitizeFileName(fileName));
+    const file = getSharedFile(fileName);
     file.create({ intermediates: true, overwrite: true });
     await writeAsStringAsync(file.uri, text);
     await shareAsync(file.uri, { mimeType, UTI: UTI_BY_MIME_TYPE[mimeType] });
+  },
+  async shareImage({ fileName, uri }) {
+    const file = getSharedFile(fileName);
+    file.parentDirectory.create({ idempotent: true });
+    new File(uri).moveSync(file, { overwrite: true });
+    await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png' });
   },
   async shareMessage(message) {
     await Share.share({ message });

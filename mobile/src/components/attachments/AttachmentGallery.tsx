@@ -10,7 +10,7 @@ import { FileRow } from './FileRow';
 import { FileSourceSheet } from './FileSourceSheet';
 import { PermissionDeniedMessage } from './PermissionDeniedMessage';
 import { PhotoGrid } from './PhotoGrid';
-import { type FileSource, useFilePicker } from './useFilePicker';
+import { type FileSource, MAX_PICKED_PHOTO_COUNT, useFilePicker } from './useFilePicker';
 import { useOpenAttachment } from './useOpenAttachment';
 import { isPhoto } from '../../domain/attachments/photos';
 import type { AttachmentDraft } from '../../domain/inventory/attachment';
@@ -31,8 +31,6 @@ interface AttachmentGalleryProps {
   onDelete: (attachment: AttachmentDraft) => void;
   onSetCover?: (photo: AttachmentDraft) => void;
 }
-
-const MAX_PICKED_PHOTO_COUNT = 20;
 
 /** Photo tiles and file rows, with the controls that add, open, replace and delete them. */
 export function AttachmentGallery(props: AttachmentGalleryProps): ReactNode {

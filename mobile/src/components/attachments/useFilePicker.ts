@@ -20,6 +20,8 @@ interface FilePicker {
   pickFiles: (source: FileSource, maxFileCount: number) => Promise<ImportedFile[]>;
 }
 
+export const MAX_PICKED_PHOTO_COUNT = 20;
+
 function createPhotoName(timeMs: number, index: number): string {
   const suffix = index === 0 ? '' : ` (${index + 1})`;
   return `${dayjs(timeMs).format('YYYY-MM-DD HH.mm.ss')}${suffix}.jpg`;

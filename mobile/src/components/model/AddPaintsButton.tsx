@@ -6,6 +6,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { Paint } from '../../domain/catalog/paint';
 import { createComponent, type PaintRequirement } from '../../domain/inventory/paintRequirement';
 import { appendRequirements } from '../../domain/models/requirementList';
+import { isPlan } from '../../domain/plan/planParts';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useAdapters } from '../../store/services';
 import { PaintPickerSheet } from '../catalog/PaintPickerSheet';
@@ -33,7 +34,12 @@ export function AddPaintsButton({
       usage: null,
       components: [createComponent({ paintIds: [paint.id] })],
     }));
-    onChange(appendRequirements(requirements, additions));
+    // A plan can use one paint in several steps.
+    onChange(
+      isPlan(requirements)
+        ? [...requirements, ...additions]
+        : appendRequirements(requirements, additions),
+    );
   }
 
   return (

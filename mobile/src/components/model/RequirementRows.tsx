@@ -33,7 +33,7 @@ function MixCaption({ text }: { text: string }): ReactNode {
 }
 
 /** The row of a component, or the call-out and the ingredients of its substitute mix. */
-function ComponentRows(props: ComponentProps<typeof ComponentRow>): ReactNode {
+export function ComponentRows(props: ComponentProps<typeof ComponentRow>): ReactNode {
   const { component, stash, detail } = props;
   const { t } = useTranslation();
   const formatAmount = useFormatAmount();

@@ -1,4 +1,5 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -118,6 +119,17 @@ export function RequirementSheet({
         value={requirement.usage ?? undefined}
         onPress={guardEdit(() => setIsEditingUsage(true))}
       />
+      {modelId !== undefined && (
+        <ListRow
+          icon={ListChecks}
+          label={t('plan.editStep')}
+          description={t('plan.stepDescription')}
+          onPress={() => {
+            onClose();
+            navigation.navigate('StepEditor', { modelId, stepId: requirement.id });
+          }}
+        />
+      )}
       <ListRow
         isDestructive
         icon={Trash}

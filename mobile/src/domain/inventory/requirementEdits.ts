@@ -3,11 +3,9 @@ import { z } from 'zod';
 
 import { idSchema } from './fields';
 import type { Inventory } from './inventory';
-import { mergeText } from './mergeText';
+import { INLINE_SEPARATOR, mergeText } from './mergeText';
 import { updateModel } from './modelEdits';
 import { type PaintRequirement, paintRequirementSchema } from './paintRequirement';
-
-const NOTE_SEPARATOR = ' / ';
 
 export const requirementEditSchema = z.discriminatedUnion('type', [
   z.object({
@@ -54,7 +52,7 @@ function updateRequirement(
   if (changes.note === undefined) return { ...stored, ...changes };
   const note = mergeText(
     { storedText: stored.note ?? '', previousText: previous?.note ?? '', editedText: changes.note },
-    NOTE_SEPARATOR,
+    INLINE_SEPARATOR,
   );
   return { ...stored, ...changes, note };
 }

@@ -1,5 +1,4 @@
-import { indexContent } from './modelContent';
-import { EMPTY_MODEL_FILTER, filterModels, findMatchingLine } from './modelSearch';
+import { EMPTY_MODEL_FILTER, filterModels, findMatchingLine, indexContent } from './modelSearch';
 import { buildModel } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
 import { buildRequirement, buildStashIndex } from '../../../test/buildRequirement';

@@ -7,7 +7,6 @@ import type { DiaryEntry } from '../inventory/diaryEntry';
 import type { Model } from '../inventory/model';
 import { memoizeByReference, memoizeByReferencePair } from '../memoizeByReference';
 import { compactText, normalizeCode, removeLeadingZeros, splitWords } from '../paintText/normalize';
-import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 /** The content of a model is its notes, diary text and paints, none of which its card names. */
 export interface ContentSource {
@@ -34,7 +33,7 @@ function joinWords(words: readonly string[]): string {
   return ` ${uniq(words).join(' ')} `;
 }
 
-/** The text that joinWords contains if term matches. A code must be whole: XF-1 is not XF-16. */
+/** What the content text contains if term matches. A code must be whole: XF-1 is not XF-16. */
 export function getContentPattern(term: string): string {
   if (UNSPACED_SCRIPT.test(term)) return term;
   const isWholeWord = /\d$/.test(term) || term.length < MIN_PREFIX_LENGTH;
@@ -76,18 +75,9 @@ const getDiaryText = memoizeByReference((entries: readonly DiaryEntry[]) =>
   joinWords(entries.flatMap(getEntryWords)),
 );
 
-/** Normalizing all diaries takes many frames. An unchanged record is normalized once. */
-export function* indexContent(
-  models: readonly Model[],
-  { getPaint, getDiaryEntries }: ContentSource,
-): SlicedTask<Record<string, string>> {
-  const contentByModelId: Record<string, string> = {};
-  for (const [index, model] of models.entries()) {
-    contentByModelId[model.id] =
-      getModelText(model, getPaint) + getDiaryText(getDiaryEntries(model.id));
-    yield index / models.length;
-  }
-  return contentByModelId;
+/** The distinct normalized words of the content. An unchanged record is normalized once. */
+export function getContentText(model: Model, { getPaint, getDiaryEntries }: ContentSource): string {
+  return getModelText(model, getPaint) + getDiaryText(getDiaryEntries(model.id));
 }
 
 function countMatches(words: readonly string[], patterns: readonly string[]): number {

@@ -5,6 +5,7 @@ import {
   type ContentSource,
   findContentLine,
   getContentPattern,
+  getContentText,
 } from './modelContent';
 import { hasMissingPaint, isActiveModel } from './readiness';
 import type { StashIndex } from './stashIndex';
@@ -12,6 +13,7 @@ import { isWishlistKit, type Model, type ModelStatus } from '../inventory/model'
 import type { SavedSearch } from '../inventory/savedSearch';
 import { memoizeByReference } from '../memoizeByReference';
 import { compactText, splitWords } from '../paintText/normalize';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
 import type { Shop } from '../shops/shop';
 
 export type ModelFilter = Omit<SavedSearch, 'id' | 'name'>;
@@ -63,6 +65,21 @@ const getSearchEntry = memoizeByReference((model: Model): SearchEntry => {
 const getSearchEntries = memoizeByReference((models: readonly Model[]) =>
   models.map(getSearchEntry),
 );
+
+/** Normalizes all text ahead of the first keystroke, since 1,000 diaries take many frames. */
+export function* indexContent(
+  models: readonly Model[],
+  source: ContentSource,
+): SlicedTask<Record<string, string>> {
+  const contentByModelId: Record<string, string> = {};
+  for (const [index, model] of models.entries()) {
+    // Fills the cache of the fields' text.
+    getSearchEntry(model);
+    contentByModelId[model.id] = getContentText(model, source);
+    yield index / models.length;
+  }
+  return contentByModelId;
+}
 
 function isReadyToPaint(model: Model, stash: StashIndex): boolean {
   return (

@@ -132,7 +132,14 @@ export function getPaintsInUse({ components }: Readiness): Paint[] {
 
 /** The paints that are poured together for one requirement. */
 export function getIngredientPaints(requirement: PaintRequirement, stash: StashIndex): Paint[] {
-  return getPaintsInUse(getReadiness([requirement], stash));
+  const paints: Paint[] = [];
+  for (const component of requirement.components) {
+    for (const ingredient of component.substituteMix?.components ?? [component]) {
+      const { paint } = resolveComponent(ingredient, stash);
+      if (paint) paints.push(paint);
+    }
+  }
+  return paints;
 }
 
 export function getMissingPaints({ missingComponents }: Readiness): Paint[] {

@@ -36,6 +36,10 @@ describe('suggestPurchases', () => {
     expect(suggestPaintIds(models)[0]).toBe('green');
   });
 
+  it('ignores wishlist kits', () => {
+    expect(suggestPaintIds([buildModelNeeding([red], { isOnWishlist: true })])).toEqual([]);
+  });
+
   it('keeps the best maxResultCount suggestions', () => {
     const models = [buildModelNeeding([red, green]), buildModelNeeding([blue])];
 

@@ -1,6 +1,6 @@
 import { orderBy, range, uniq } from 'es-toolkit';
 
-import { getPaintsInUse, getReadiness, isActiveModel } from './readiness';
+import { getIngredientPaints, isActiveModel } from './readiness';
 import type { StashIndex } from './stashIndex';
 import type { Paint } from '../catalog/paint';
 import { isWishlistKit, type Model } from '../inventory/model';
@@ -104,17 +104,21 @@ export function* findMostUsedPaints(
   stash: StashIndex,
   maxResultCount: number,
 ): SlicedTask<PaintUse[]> {
-  const useByGroupId = new Map<string, PaintUse>();
-  for (const [index, { requirements, finishDate }] of models.entries()) {
+  const useByGroupId = new Map<string, { paint: Paint; modelIds: Set<string> }>();
+  for (const [index, { id, requirements, finishDate }] of models.entries()) {
     const steps = requirements.filter(step => isInPeriod(step.completedDate ?? finishDate, period));
     if (steps.length === 0) continue;
-    for (const paint of getPaintsInUse(getReadiness(steps, stash))) {
-      const modelCount = (useByGroupId.get(paint.variantGroupId)?.modelCount ?? 0) + 1;
-      useByGroupId.set(paint.variantGroupId, { paint, modelCount });
+    for (const paint of steps.flatMap(step => getIngredientPaints(step, stash))) {
+      const use = useByGroupId.get(paint.variantGroupId);
+      if (use) use.modelIds.add(id);
+      else useByGroupId.set(paint.variantGroupId, { paint, modelIds: new Set([id]) });
     }
     yield index / models.length;
   }
-  return Array.from(useByGroupId.values())
+  return Array.from(useByGroupId.values(), use => ({
+    paint: use.paint,
+    modelCount: use.modelIds.size,
+  }))
     .sort((first, second) => second.modelCount - first.modelCount)
     .slice(0, maxResultCount);
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AddMenu } from './AddMenu';
 import { Favorites } from './Favorites';
 import { HomeTools } from './HomeTools';
+import { OnTheBench } from './OnTheBench';
 import { SummaryCard } from './SummaryCard';
 import { ReadOnlyNotice } from '../../components/account/ReadOnlyNotice';
 import { ScanButton } from '../../components/catalog/ScanButton';
@@ -46,6 +47,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <ReadOnlyNotice />
         <SummaryCard />
         <HomeTools />
+        <OnTheBench />
         <Favorites />
       </ScrollContent>
     </Screen>

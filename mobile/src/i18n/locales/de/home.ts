@@ -17,4 +17,19 @@ export const home = {
     title: 'Noch keine Favoriten',
     message: 'Tippe bei einer Farbe oder Farbserie auf den Stern, um sie hier abzulegen.',
   },
+  bench: {
+    title: 'Auf der Werkbank',
+    progress_one: '{{doneCount, number}} von {{count, number}} Schritt',
+    progress_other: '{{doneCount, number}} von {{count, number}} Schritten',
+    day: 'Tag {{day, number}}',
+    addPhoto: 'Foto zum Bautagebuch hinzufügen',
+    photosAdded_one: '{{count, number}} Foto zum Bautagebuch hinzugefügt',
+    photosAdded_other: '{{count, number}} Fotos zum Bautagebuch hinzugefügt',
+  },
+  start: {
+    scan: 'Farben scannen',
+    scanDescription: 'Ein Barcode nach dem anderen',
+    typeDescription: 'Zum Beispiel XF-1, XF-2, 70.950',
+    importDescription: 'Aus einer Tabelle oder anderen App',
+  },
 };

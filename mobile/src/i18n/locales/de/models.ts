@@ -26,7 +26,7 @@ export const models = {
   },
   filter: {
     title: 'Filtern und sortieren',
-    searchPlaceholder: 'Name, Status, Händler',
+    searchPlaceholder: 'Name, Händler, Farbe, Notiz',
     all: 'Alle',
     readyToPaint: 'Alle Farben da',
     anyShop: 'Alle Händler',

@@ -27,7 +27,7 @@ export const models = {
   },
   filter: {
     title: 'Filtrar y ordenar',
-    searchPlaceholder: 'Nombre, estado o tienda',
+    searchPlaceholder: 'Nombre, tienda, pintura, nota',
     all: 'Todas',
     readyToPaint: 'Listas para pintar',
     anyShop: 'Cualquier tienda',

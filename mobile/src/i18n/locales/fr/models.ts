@@ -27,7 +27,7 @@ export const models = {
   },
   filter: {
     title: 'Filtrer et trier',
-    searchPlaceholder: 'Nom, statut, boutique',
+    searchPlaceholder: 'Nom, boutique, peinture, note',
     all: 'Toutes',
     readyToPaint: 'Prêtes à peindre',
     anyShop: 'Toutes les boutiques',

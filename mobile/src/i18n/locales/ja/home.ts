@@ -17,4 +17,17 @@ export const home = {
     title: 'お気に入りはまだありません',
     message: '塗料やシリーズの星をタップすると、ここに表示されます。',
   },
+  bench: {
+    title: '製作中の模型',
+    progress_other: '{{doneCount, number}} / {{count, number}}工程',
+    day: '{{day, number}}日目',
+    addPhoto: '製作日記に写真を追加',
+    photosAdded_other: '製作日記に写真を{{count, number}}枚追加しました',
+  },
+  start: {
+    scan: '塗料をスキャン',
+    scanDescription: 'バーコードを続けて読み取ります',
+    typeDescription: '例：XF-1、XF-2、70.950',
+    importDescription: '表計算ファイルやほかのアプリから',
+  },
 };

@@ -21,6 +21,7 @@ import { recentlyDeleted } from './recentlyDeleted';
 import { requiredPaints } from './requiredPaints';
 import { scan } from './scan';
 import { settings } from './settings';
+import { shareBuild } from './shareBuild';
 import { shops } from './shops';
 import { stock } from './stock';
 import { storage } from './storage';
@@ -54,6 +55,7 @@ export const ja: Translation<'other'> = {
   requiredPaints,
   scan,
   settings,
+  shareBuild,
   shops,
   stock,
   storage,

@@ -23,7 +23,7 @@ export const models = {
   },
   filter: {
     title: '絞り込みと並べ替え',
-    searchPlaceholder: '名前・ステータス・ショップ',
+    searchPlaceholder: '名前・ショップ・塗料・メモ',
     all: 'すべて',
     readyToPaint: '塗装準備OK',
     anyShop: 'すべてのショップ',
@@ -103,7 +103,7 @@ export const models = {
       '日記、写真、ファイルと一緒に、設定の「最近削除した項目」に30日間残ります。手持ちの塗料は変わりません。',
     deleted: '「{{name}}」を削除しました',
     notFoundTitle: 'この模型は削除されました',
-    statusChanged: '状態を「{{status}}」に変更しました',
+    statusChanged: 'ステータスを「{{status}}」に変更しました',
   },
   addToModel: {
     title: '模型に追加',

@@ -1,4 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
@@ -56,7 +57,14 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactN
       <Header
         title={hero.isCollapsed ? model.name : undefined}
         actions={
-          <IconButton icon={Pencil} label={t('models.editor.editTitle')} onPress={editModel} />
+          <>
+            <IconButton
+              icon={Share}
+              label={t('shareBuild.title')}
+              onPress={() => navigation.navigate('ShareBuild', { modelId })}
+            />
+            <IconButton icon={Pencil} label={t('models.editor.editTitle')} onPress={editModel} />
+          </>
         }
       />
       <DeletedNotice

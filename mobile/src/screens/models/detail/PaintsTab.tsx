@@ -3,7 +3,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Pipette from 'lucide-react-native/icons/pipette';
 import Radar from 'lucide-react-native/icons/radar';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,10 +19,13 @@ import { hasMissingPaint } from '../../../domain/models/readiness';
 import { getMissingPaints, getReadiness } from '../../../domain/models/readiness';
 import { createRequirementEdits } from '../../../domain/models/requirementList';
 import type { StashIndex } from '../../../domain/models/stashIndex';
+import { isPlan } from '../../../domain/plan/planParts';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
 import { useAppNavigation } from '../../../routes/appRoutes';
 import { spacing } from '../../../theme/tokens.generated';
+import { PaintingPlan } from '../plan/PaintingPlan';
+import { PlanMenuButton } from '../plan/PlanMenuButton';
 
 interface PaintsTabProps {
   model: Model;
@@ -68,6 +71,10 @@ export function PaintsTab({ model, stash }: PaintsTabProps): ReactNode {
   const dispatchEdit = useDispatchEdit();
   const guardEdit = useEditGuard();
   const { id: modelId, requirements } = model;
+  const isDisposed = model.status === 'disposed';
+  // Once shown, the plan stays while the tab is open, even if its only tick is removed.
+  const [isPlanShown, setIsPlanShown] = useState(false);
+  if (!isPlanShown && isPlan(requirements)) setIsPlanShown(true);
   const missingPaints = useMemo(
     () => getMissingPaints(getReadiness(requirements, stash)),
     [requirements, stash],
@@ -79,6 +86,7 @@ export function PaintsTab({ model, stash }: PaintsTabProps): ReactNode {
     });
   }
 
+  const listProps = { modelId, requirements, stash, onChange: saveRequirements };
   return (
     <>
       {requirements.length === 0 && (
@@ -87,18 +95,13 @@ export function PaintsTab({ model, stash }: PaintsTabProps): ReactNode {
           message={t('requiredPaints.emptyMessage')}
         />
       )}
-      <MissingPaintsBanner requirements={requirements} stash={stash} />
-      {hasMissingPaint(requirements, stash) && (
+      {!isDisposed && <MissingPaintsBanner requirements={requirements} stash={stash} />}
+      {!isDisposed && hasMissingPaint(requirements, stash) && (
         <ConvertButton
           onPress={guardEdit(() => navigation.navigate('ConvertPaints', { modelId }))}
         />
       )}
-      <RequirementList
-        modelId={modelId}
-        requirements={requirements}
-        stash={stash}
-        onChange={saveRequirements}
-      />
+      {isPlanShown ? <PaintingPlan {...listProps} /> : <RequirementList {...listProps} />}
       <View style={styles.buttons}>
         <AddPaintsButton
           requirements={requirements}
@@ -113,8 +116,13 @@ export function PaintsTab({ model, stash }: PaintsTabProps): ReactNode {
           onPress={guardEdit(() => navigation.navigate('KitInstructions', { modelId }))}
           style={styles.button}
         />
+        <PlanMenuButton
+          model={model}
+          onShowSteps={isPlanShown ? undefined : () => setIsPlanShown(true)}
+          style={styles.button}
+        />
       </View>
-      <PaintSetSuggestions neededPaints={missingPaints} />
+      {!isDisposed && <PaintSetSuggestions neededPaints={missingPaints} />}
       <ModelTools model={model} />
     </>
   );

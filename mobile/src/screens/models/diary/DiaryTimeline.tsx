@@ -1,4 +1,3 @@
-import { orderBy } from 'es-toolkit';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -6,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CompletedStep } from './CompletedStep';
 import { DiaryPhotos } from '../../../components/attachments/DiaryPhotos';
 import {
   Button,
@@ -16,28 +16,30 @@ import {
   Section,
   Text,
 } from '../../../components/primitives';
-import type { DiaryEntry } from '../../../domain/inventory/diaryEntry';
 import { getDiaryEntries } from '../../../domain/inventory/selectors';
+import { buildTimeline, type TimelineItem } from '../../../domain/plan/diaryTimeline';
 import { useEditGuard } from '../../../hooks/account/useEditGuard';
 import { useFormatters } from '../../../hooks/localization/useFormatters';
+import { useModel } from '../../../hooks/models/useModels';
 import { useAppNavigation } from '../../../routes/appRoutes';
 import { useInventoryStore } from '../../../store/services';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 
 interface TimelineEntryProps {
-  entry: DiaryEntry;
+  item: TimelineItem;
   isLast: boolean;
-  onEdit: () => void;
+  onEdit: (entryId: string) => void;
 }
 
 const PAGE_SIZE = 15;
 const DOT_SIZE = 10;
 const LINE_WIDTH = 2;
 
-function TimelineEntry({ entry, isLast, onEdit }: TimelineEntryProps): ReactNode {
+function TimelineEntry({ item, isLast, onEdit }: TimelineEntryProps): ReactNode {
+  const { entry, steps } = item;
   const { t } = useTranslation();
   const styles = useStyles();
-  const date = useFormatters().formatDate(entry.date);
+  const date = useFormatters().formatDate(item.date);
   return (
     <View>
       {!isLast && <View style={styles.line} />}
@@ -46,16 +48,21 @@ function TimelineEntry({ entry, isLast, onEdit }: TimelineEntryProps): ReactNode
         <Text variant="control" color="accentText" style={styles.date}>
           {date}
         </Text>
-        <IconButton
-          icon={Pencil}
-          variant="muted"
-          label={t('diary.editEntry', { date })}
-          onPress={onEdit}
-        />
+        {entry && (
+          <IconButton
+            icon={Pencil}
+            variant="muted"
+            label={t('diary.editEntry', { date })}
+            onPress={() => onEdit(entry.id)}
+          />
+        )}
       </View>
       <View style={styles.body}>
-        {entry.text !== '' && <Text selectable>{entry.text}</Text>}
-        <DiaryPhotos entry={entry} />
+        {entry && entry.text !== '' && <Text selectable>{entry.text}</Text>}
+        {entry && <DiaryPhotos entry={entry} />}
+        {steps.map(step => (
+          <CompletedStep key={step.id} step={step} />
+        ))}
       </View>
     </View>
   );
@@ -67,12 +74,13 @@ export function DiaryTimeline({ modelId }: { modelId: string }): ReactNode {
   const guardEdit = useEditGuard();
   const entries = useInventoryStore(state => getDiaryEntries(state.inventory, modelId));
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
-  const shownEntries = orderBy(entries, ['date', 'createdAt'], ['desc']).slice(0, shownCount);
+  const items = buildTimeline(entries, useModel(modelId)?.requirements ?? []);
+  const shownItems = items.slice(0, shownCount);
   const openEditor = guardEdit((entryId?: string) =>
     navigation.navigate('DiaryEntryEditor', { modelId, entryId }),
   );
 
-  if (entries.length === 0) {
+  if (items.length === 0) {
     return (
       <Section title={t('diary.title')}>
         <RowGroup>
@@ -92,16 +100,16 @@ export function DiaryTimeline({ modelId }: { modelId: string }): ReactNode {
       <Card>
         <Button label={t('diary.addEntry')} icon={Plus} size="medium" onPress={openEditor} />
         <View>
-          {shownEntries.map(entry => (
+          {shownItems.map(item => (
             <TimelineEntry
-              key={entry.id}
-              entry={entry}
-              isLast={entry === shownEntries.at(-1)}
-              onEdit={() => openEditor(entry.id)}
+              key={item.entry?.id ?? item.date}
+              item={item}
+              isLast={item === shownItems.at(-1)}
+              onEdit={openEditor}
             />
           ))}
         </View>
-        {entries.length > shownCount && (
+        {items.length > shownCount && (
           <Button
             label={t('diary.showEarlier')}
             variant="secondary"
@@ -125,6 +133,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.outline,
   },
   dateRow: {
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

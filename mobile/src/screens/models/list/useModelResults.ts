@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Model } from '../../../domain/inventory/model';
 import { getDiaryEntries } from '../../../domain/inventory/selectors';
-import {
-  type ContentLine,
-  type ContentSource,
-  indexContent,
-} from '../../../domain/models/modelContent';
+import type { ContentLine, ContentSource } from '../../../domain/models/modelContent';
 import {
   filterModels,
   findMatchingLine,
+  indexContent,
   type ModelFilter,
 } from '../../../domain/models/modelSearch';
 import { countMissingPaints, sortModels } from '../../../domain/models/sortModels';

@@ -1,0 +1,141 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useStepPaints } from './useStepPaints';
+import type { PaintRequirement } from '../../domain/inventory/paintRequirement';
+import type { StashIndex } from '../../domain/models/stashIndex';
+import { isStepCompleted } from '../../domain/plan/planParts';
+import { createStepUpdateEdits } from '../../domain/plan/stepEdits';
+import type { Portion } from '../../domain/plan/stepMix';
+import { useToday } from '../../hooks/device/useToday';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
+import { useAdapters } from '../../store/services';
+import { sizes, spacing } from '../../theme/tokens.generated';
+import { joinMetadata } from '../joinMetadata';
+import { Swatch } from '../paint/Swatch';
+import {
+  AccessoryLayout,
+  Badge,
+  SelectionMark,
+  Text,
+  Touchable,
+  useIsNarrowLayout,
+} from '../primitives';
+import { LocationBadge } from '../stock/LocationBadge';
+
+interface StepRowProps {
+  modelId: string;
+  step: PaintRequirement;
+  stash: StashIndex;
+  /** For a row outside the plan. It names its part, and offers Undo, since a tick replaces it. */
+  isNextStep?: boolean;
+  onPress: () => void;
+}
+
+/** Says that a paint is missing, or else where the paint of an open step is stored. */
+function StepBadge({
+  portions,
+  stash,
+  isCompleted,
+}: {
+  portions: Portion[];
+  stash: StashIndex;
+  isCompleted: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const missingPortions = portions.filter(({ status }) => status === 'missing');
+  if (missingPortions.length > 0) {
+    return missingPortions.every(({ paint }) => paint && stash.isOnToBuy(paint)) ? (
+      <Badge tone="accent" label={t('requiredPaints.onToBuy')} />
+    ) : (
+      <Badge tone="warning" label={t('requiredPaints.missing')} />
+    );
+  }
+  const onlyPaint = portions.length === 1 ? portions[0]?.paint : undefined;
+  return onlyPaint && !isCompleted && <LocationBadge paint={onlyPaint} />;
+}
+
+export function StepRow({
+  modelId,
+  step,
+  stash,
+  isNextStep = false,
+  onPress,
+}: StepRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { haptics } = useAdapters();
+  const dispatchEdit = useDispatchEdit();
+  const today = useToday();
+  const isNarrow = useIsNarrowLayout();
+  const { portions, color, prefix, name, title, replacedCallOut } = useStepPaints(step, stash);
+  const isCompleted = isStepCompleted(step);
+  const textColor = isCompleted ? 'tertiaryText' : 'text';
+  const badge = <StepBadge portions={portions} stash={stash} isCompleted={isCompleted} />;
+  const details = isNextStep
+    ? [t('plan.next'), step.part, step.usage]
+    : [
+        portions.length === 1 && portions[0]?.paint?.brand.name,
+        replacedCallOut && t('requiredPaints.forCallOut', { callOut: replacedCallOut }),
+        step.technique && t(`plan.techniques.${step.technique}`),
+        step.usage,
+      ];
+
+  function toggleStep(): void {
+    haptics.playLightImpact();
+    void dispatchEdit(
+      createStepUpdateEdits(modelId, step, { completedDate: isCompleted ? null : today }),
+      {
+        undoMessage: isNextStep ? t('plan.stepDone', { step: title }) : undefined,
+      },
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isCompleted}
+        aria-label={t('plan.stepDone', { step: title })}
+        onPress={toggleStep}
+        style={styles.checkbox}
+      >
+        <SelectionMark isSelected={isCompleted} />
+      </Touchable>
+      <Touchable onPress={onPress} style={styles.main}>
+        <Swatch paint={color} size={sizes.touchTarget} />
+        <AccessoryLayout accessory={!isNarrow && badge}>
+          <Text color={textColor}>
+            {prefix !== null && <Text variant="bodyStrong" color={textColor}>{`${prefix} `}</Text>}
+            {name}
+          </Text>
+          {details.some(Boolean) && (
+            <Text variant="metadata" color="tertiaryText">
+              {joinMetadata(details)}
+            </Text>
+          )}
+          {Boolean(step.note) && (
+            <Text variant="metadata" color={isCompleted ? 'tertiaryText' : 'accentText'}>
+              {step.note}
+            </Text>
+          )}
+          {isNarrow && <View style={styles.badgeLine}>{badge}</View>}
+        </AccessoryLayout>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  checkbox: { justifyContent: 'center', paddingLeft: 14, paddingRight: spacing.md },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingRight: spacing.md,
+    paddingVertical: 10,
+  },
+  badgeLine: { flexDirection: 'row', paddingTop: 2 },
+});

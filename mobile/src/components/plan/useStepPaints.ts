@@ -1,0 +1,72 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Paint } from '../../domain/catalog/paint';
+import { getPaintName } from '../../domain/catalog/paintNames';
+import type {
+  PaintRequirement,
+  RequirementComponent,
+} from '../../domain/inventory/paintRequirement';
+import { formatShortPaintTitle } from '../../domain/lists/formatPaint';
+import { getCallOut } from '../../domain/models/callOut';
+import { resolveComponent } from '../../domain/models/readiness';
+import type { StashIndex } from '../../domain/models/stashIndex';
+import { getPortions, getStepMix, type Portion, predictMixHex } from '../../domain/plan/stepMix';
+import { useLanguage } from '../../hooks/localization/useLanguage';
+import { useFormatAmount } from '../model/useFormatAmount';
+
+interface StepPaints {
+  portions: Portion[];
+  color: Pick<Paint, 'hex' | 'appearanceCategory'>;
+  /** A paint's code, or "Mix". */
+  prefix: string | null;
+  /** A paint's name, or a recipe such as "XF-81 80% + XF-21 20%". */
+  name: string;
+  /** prefix and name together. */
+  title: string;
+  /** The code or standard that the kit asks for, if the step uses something else. */
+  replacedCallOut: string | null;
+}
+
+export function useStepPaints(step: PaintRequirement, stash: StashIndex): StepPaints {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const formatAmount = useFormatAmount();
+  const portions = useMemo(() => getPortions(step, stash), [step, stash]);
+  const isMix = portions.length > 1;
+  const mixHex = useMemo(() => (isMix ? predictMixHex(portions) : null), [isMix, portions]);
+  const mix = getStepMix(step);
+  const paint = isMix ? undefined : portions[0]?.paint;
+  const firstComponent = step.components[0]!;
+
+  function formatCode({ standard }: RequirementComponent, namedPaint: Paint | undefined): string {
+    if (namedPaint) return formatShortPaintTitle(namedPaint, language);
+    return standard ?? t('requiredPaints.unknownPaint');
+  }
+
+  function formatIngredient(component: RequirementComponent): string {
+    const code = formatCode(component, resolveComponent(component, stash).paint);
+    const isPercent = mix.mixUnit === 'percent' && !component.isTrace;
+    const amount = formatAmount(component, mix);
+    return isPercent ? `${code} ${amount}` : `${code} (${amount})`;
+  }
+
+  function formatName(): string {
+    if (isMix) return mix.components.map(formatIngredient).join(' + ');
+    return paint ? getPaintName(paint, language) : formatCode(firstComponent, undefined);
+  }
+
+  const prefix = isMix ? t('requiredPaints.mix') : (paint?.code ?? null);
+  const name = formatName();
+  const isReplaced = mix !== step || (!isMix && portions.some(portion => portion.isSubstitute));
+  return {
+    portions,
+    color: paint ?? { hex: mixHex, appearanceCategory: 'opaque' },
+    prefix,
+    name,
+    title: prefix === null ? name : `${prefix} ${name}`,
+    replacedCallOut: isReplaced
+      ? formatCode(firstComponent, getCallOut(firstComponent, stash).paints[0])
+      : null,
+  };
+}

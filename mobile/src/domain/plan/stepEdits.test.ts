@@ -1,0 +1,96 @@
+import { copySteps, createStepSaveEdits } from './stepEdits';
+import { buildInventory, editInventory } from '../../../test/buildInventory';
+import { buildRequirement } from '../../../test/buildRequirement';
+import { findConflictNotices } from '../inventory/conflictNotices';
+import { ABSENT_STEP_FIELDS } from '../inventory/paintRequirement';
+
+const STEPS = ['a', 'b', 'c', 'd'].map(id => buildRequirement({ paintIds: [id] }));
+const MODEL = { id: 'tiger', name: 'Tiger', requirements: STEPS };
+const INVENTORY = buildInventory({ type: 'createModels', models: [MODEL] });
+
+/** The edits of an editor that saves all fields of the first step. */
+function saveFirstStep(fields, model = MODEL) {
+  return createStepSaveEdits(model, { ...STEPS[0], ...ABSENT_STEP_FIELDS, ...fields });
+}
+
+function buildMove(id, beforeId) {
+  return { type: 'moveRequirements', modelId: 'tiger', requirementIds: [id], beforeId };
+}
+
+/** Each argument holds the edits of one device that had not seen the others. */
+function mergeSteps(...deviceEdits) {
+  return editInventory(INVENTORY, ...deviceEdits.flat()).models.tiger.requirements;
+}
+
+describe('createStepSaveEdits', () => {
+  it('returns no edit for an unchanged step', () => {
+    expect(saveFirstStep({})).toEqual([]);
+  });
+
+  it('moves a step to the end of the part that it joins in another letter case', () => {
+    const model = { ...MODEL, requirements: [STEPS[0], { ...STEPS[1], part: 'Turret' }] };
+
+    expect(saveFirstStep({ part: 'turret' }, model)).toMatchObject([
+      { changes: { part: 'Turret' } },
+      { requirementIds: ['a'], beforeId: null },
+    ]);
+  });
+});
+
+describe('steps on two devices', () => {
+  it('keeps changes to different fields', () => {
+    const [step] = mergeSteps(
+      saveFirstStep({ completedDate: '2027-01-02' }),
+      saveFirstStep({ technique: 'wash' }),
+    );
+
+    expect(step).toMatchObject({ completedDate: '2027-01-02', technique: 'wash' });
+  });
+
+  it('keeps both notes', () => {
+    const [step] = mergeSteps(
+      saveFirstStep({ note: '18 psi' }),
+      saveFirstStep({ note: 'Thin 1:1' }),
+    );
+
+    expect(step.note).toBe('18 psi ——— Thin 1:1');
+  });
+
+  it('names a replaced part in a notice', () => {
+    const serverInventory = editInventory(INVENTORY, ...saveFirstStep({ part: 'Hull' }));
+
+    const [notice] = findConflictNotices(serverInventory, [
+      { edits: saveFirstStep({ part: 'Turret' }) },
+    ]);
+
+    expect(notice.replaced).toEqual({ fieldName: 'part', value: 'Hull' });
+  });
+
+  it('keeps moves of different steps', () => {
+    expect(mergeSteps(buildMove('b', 'a'), buildMove('d', 'c')).map(({ id }) => id)).toEqual([
+      'b',
+      'a',
+      'd',
+      'c',
+    ]);
+  });
+
+  it('keeps a step that was moved before a removed one', () => {
+    const removal = {
+      type: 'removeRequirements',
+      modelId: 'tiger',
+      requirementIds: ['a'],
+      previous: [],
+    };
+
+    expect(mergeSteps(removal, buildMove('b', 'a')).map(({ id }) => id)).toEqual(['b', 'c', 'd']);
+  });
+});
+
+describe('copySteps', () => {
+  it('returns open steps with new ids', () => {
+    const step = { id: 'seat', part: 'Cockpit', completedDate: '2027-01-02' };
+
+    expect(copySteps([step], () => 'copy')).toEqual([{ id: 'copy', part: 'Cockpit' }]);
+  });
+});

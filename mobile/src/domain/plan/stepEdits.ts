@@ -1,0 +1,47 @@
+import { omit } from 'es-toolkit';
+
+import type { InventoryEdit } from '../inventory/applyEdit';
+import { findFieldChanges } from '../inventory/fieldChanges';
+import type { Model } from '../inventory/model';
+import { ABSENT_STEP_FIELDS, type PaintRequirement } from '../inventory/paintRequirement';
+
+type StepFields = Partial<Omit<PaintRequirement, 'id'>>;
+
+/** Writes only the fields that differ from step, so that another device's changes hold. */
+export function createStepUpdateEdits(
+  modelId: string,
+  step: PaintRequirement,
+  fields: StepFields,
+): InventoryEdit[] {
+  const changes = findFieldChanges({ ...ABSENT_STEP_FIELDS, ...step }, fields)?.changes;
+  return changes
+    ? [{ type: 'updateRequirement', modelId, requirementId: step.id, changes, previous: step }]
+    : [];
+}
+
+/** Adds or updates step. It joins an existing part in any letter case, as that part's last step. */
+export function createStepSaveEdits(
+  { id: modelId, requirements }: Pick<Model, 'id' | 'requirements'>,
+  { id, ...typedFields }: PaintRequirement,
+): InventoryEdit[] {
+  const previous = requirements.find(other => other.id === id);
+  const sibling = requirements.find(
+    other => other !== previous && other.part?.toLowerCase() === typedFields.part?.toLowerCase(),
+  );
+  const fields = { ...typedFields, part: (sibling ?? typedFields).part ?? null };
+  if (!previous) return [{ type: 'addRequirements', modelId, requirements: [{ ...fields, id }] }];
+
+  const edits = createStepUpdateEdits(modelId, previous, fields);
+  if (sibling && fields.part !== (previous.part ?? null)) {
+    edits.push({ type: 'moveRequirements', modelId, requirementIds: [id], beforeId: null });
+  }
+  return edits;
+}
+
+/** The copies keep their substitutes and notes, and are not completed. */
+export function copySteps(
+  steps: readonly PaintRequirement[],
+  createId: () => string,
+): PaintRequirement[] {
+  return steps.map(step => ({ ...omit(step, ['completedDate']), id: createId() }));
+}
