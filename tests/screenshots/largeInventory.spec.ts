@@ -39,7 +39,7 @@ test('paints and lists with many items and long text', async ({ app }) => {
 test('models with many items and long text', async ({ app }) => {
   await app.getTab('Models').click();
   await app.saveScreenshots('large/models');
-  await app.getField('Name, status or shop').fill('vehicle 100');
+  await app.getField('Name, shop, paint or note').fill('vehicle 100');
   await app.getButton(/vehicle 100/).click();
   await app.saveScreenshots('large/model');
   await app.getButton(/^MIX-2026/).click();

@@ -29,7 +29,7 @@ test('model list', async ({ app }) => {
   await app.saveScreenshots('models/saved-search-editor');
   await app.getButton('Save').click();
 
-  await app.getField('Name, status or shop').fill('phantom');
+  await app.getField('Name, shop, paint or note').fill('phantom');
   await app.saveScreenshots('models/no-match');
 });
 

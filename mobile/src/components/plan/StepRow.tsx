@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useStepPaints } from './useStepPaints';
 import type { PaintRequirement } from '../../domain/inventory/paintRequirement';
+import { hasBareNumber } from '../../domain/lists/formatPaint';
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { isStepCompleted } from '../../domain/plan/planParts';
 import { createStepUpdateEdits } from '../../domain/plan/stepEdits';
@@ -68,14 +69,17 @@ export function StepRow({
   const dispatchEdit = useDispatchEdit();
   const today = useToday();
   const isNarrow = useIsNarrowLayout();
-  const { portions, color, prefix, name, title, replacedCallOut } = useStepPaints(step, stash);
+  const { portions, paint, color, prefix, name, title, replacedCallOut } = useStepPaints(
+    step,
+    stash,
+  );
   const isCompleted = isStepCompleted(step);
   const textColor = isCompleted ? 'tertiaryText' : 'text';
   const badge = <StepBadge portions={portions} stash={stash} isCompleted={isCompleted} />;
   const details = isNextStep
-    ? [t('plan.next'), step.part, step.usage]
+    ? [t('plan.next'), step.part ?? step.usage]
     : [
-        portions.length === 1 && portions[0]?.paint?.brand.name,
+        paint !== undefined && hasBareNumber(paint) && paint.brand.name,
         replacedCallOut && t('requiredPaints.forCallOut', { callOut: replacedCallOut }),
         step.technique && t(`plan.techniques.${step.technique}`),
         step.usage,

@@ -17,6 +17,8 @@ import { useFormatAmount } from '../model/useFormatAmount';
 
 interface StepPaints {
   portions: Portion[];
+  /** undefined for a mix, and for a paint that the catalog lacks. */
+  paint: Paint | undefined;
   color: Pick<Paint, 'hex' | 'appearanceCategory'>;
   /** A paint's code, or "Mix". */
   prefix: string | null;
@@ -61,6 +63,7 @@ export function useStepPaints(step: PaintRequirement, stash: StashIndex): StepPa
   const isReplaced = mix !== step || (!isMix && portions.some(portion => portion.isSubstitute));
   return {
     portions,
+    paint,
     color: paint ?? { hex: mixHex, appearanceCategory: 'opaque' },
     prefix,
     name,

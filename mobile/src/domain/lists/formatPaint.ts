@@ -19,6 +19,11 @@ export function formatBrandAndCode(paint: Paint, language: Language): string {
   return `${paint.brand.name} ${formatShortPaintTitle(paint, language)}`;
 }
 
+/** True for a code such as 33, which identifies no paint without its brand. */
+export function hasBareNumber({ code }: Paint): boolean {
+  return /^\d{1,3}$/.test(code ?? '');
+}
+
 /** One line for each paint, such as "Tamiya – XF-63 – German grey (enamel)". */
 export function formatShareText(
   paints: readonly Paint[],

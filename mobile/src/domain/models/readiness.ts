@@ -131,7 +131,10 @@ export function getPaintsInUse({ components }: Readiness): Paint[] {
 }
 
 /** The paints that are poured together for one requirement. */
-export function getIngredientPaints(requirement: PaintRequirement, stash: StashIndex): Paint[] {
+export function getIngredientPaints(
+  requirement: Pick<PaintRequirement, 'components'>,
+  stash: StashIndex,
+): Paint[] {
   const paints: Paint[] = [];
   for (const component of requirement.components) {
     for (const ingredient of component.substituteMix?.components ?? [component]) {

@@ -85,7 +85,9 @@ export function summarizeYear(
   today: string,
 ): YearSummary {
   const kits = models.filter(model => !isWishlistKit(model));
-  const finishedModels = kits.filter(model => isInPeriod(model.finishDate, period));
+  const finishedModels = kits.filter(
+    kit => !isActiveModel(kit) && isInPeriod(kit.finishDate, period),
+  );
   const boughtKits = kits.filter(model => isInPeriod(model.purchaseDate, period));
   return {
     finishedModels: orderBy(finishedModels, ['finishDate'], ['desc']),

@@ -25,7 +25,7 @@ export const models = {
   },
   filter: {
     title: 'Filter and sort',
-    searchPlaceholder: 'Name, status or shop',
+    searchPlaceholder: 'Name, shop, paint or note',
     all: 'All',
     readyToPaint: 'Ready to paint',
     anyShop: 'Any shop',

@@ -13,7 +13,7 @@ import { MissingPaintsBanner } from '../../../components/model/MissingPaintsBann
 import { RequirementList } from '../../../components/model/RequirementList';
 import { PaintSetSuggestions } from '../../../components/paintSet/PaintSetSuggestions';
 import { Button, Card, EmptyState, ToolTile, ToolTileRow } from '../../../components/primitives';
-import type { Model } from '../../../domain/inventory/model';
+import { isWishlistKit, type Model } from '../../../domain/inventory/model';
 import type { PaintRequirement } from '../../../domain/inventory/paintRequirement';
 import { hasMissingPaint } from '../../../domain/models/readiness';
 import { getMissingPaints, getReadiness } from '../../../domain/models/readiness';
@@ -122,7 +122,7 @@ export function PaintsTab({ model, stash }: PaintsTabProps): ReactNode {
           style={styles.button}
         />
       </View>
-      {!isDisposed && <PaintSetSuggestions neededPaints={missingPaints} />}
+      {!isDisposed && !isWishlistKit(model) && <PaintSetSuggestions neededPaints={missingPaints} />}
       <ModelTools model={model} />
     </>
   );

@@ -22,6 +22,15 @@ describe('ModelEditorScreen', () => {
     expect(await screen.findByRole('alert', { name: 'Enter a name.' })).toBeOnTheScreen();
   });
 
+  it('sets the start date when the status becomes building', async () => {
+    await renderEditor({ modelId: 'spitfire' });
+    await pressControl(/^Status/);
+
+    await pressControl('Building', 'radio');
+
+    expect(screen.getByRole('button', { name: /^Start date/ })).toHaveTextContent(/\d{4}/);
+  });
+
   it('says that a kit number is already recorded', async () => {
     await renderEditor();
 

@@ -61,7 +61,9 @@ export function StatusFields({ control }: ModelFormProps): ReactNode {
           onClear={() => startDate.onChange(null)}
         />
       )}
-      {(status.value === 'finished' || status.value === 'disposed') && (
+      {(status.value === 'finished' ||
+        status.value === 'disposed' ||
+        finishDate.value !== null) && (
         <DateField
           label={t('models.fields.finishDate')}
           value={finishDate.value}

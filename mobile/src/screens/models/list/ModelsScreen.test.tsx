@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildShop } from '../../../../test/buildShop';
 import { pressControl } from '../../../../test/pressControl';
 import { renderScreen } from '../../../../test/renderApp';
 import { getSavedSearches } from '../../../domain/inventory/selectors';
@@ -7,7 +8,12 @@ import { getSavedSearches } from '../../../domain/inventory/selectors';
 const CREATE_MODELS = {
   type: 'createModels',
   models: [
-    { id: 'spitfire', name: 'Spitfire', status: 'building' },
+    {
+      id: 'spitfire',
+      name: 'Spitfire',
+      status: 'building',
+      shop: buildShop({ name: 'Sprue Corner' }),
+    },
     { id: 'yamato', name: 'Yamato' },
   ],
 };
@@ -28,10 +34,21 @@ async function renderWithSavedSearch() {
   return app;
 }
 
+it('clears the shop filter from its chip', async () => {
+  await renderScreen('Models', { edits: [CREATE_MODELS] });
+  await pressControl('Filter and sort');
+  await pressControl('Sprue Corner', 'radio');
+  await pressControl('Done');
+
+  await pressControl('Sprue Corner', 'checkbox');
+
+  expect(screen.getByText('Yamato')).toBeOnTheScreen();
+});
+
 describe('saved searches', () => {
   it('saves the current query and status under a name', async () => {
     const { getInventory } = await renderScreen('Models', { edits: [CREATE_MODELS] });
-    fireEvent.changeText(screen.getByLabelText('Name, status or shop'), 'spit');
+    fireEvent.changeText(screen.getByLabelText('Name, shop, paint or note'), 'spit');
     await pressControl('Building', 'checkbox');
     await pressControl('Saved searches');
     await pressControl('Save this search');

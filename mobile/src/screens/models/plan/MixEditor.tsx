@@ -9,6 +9,7 @@ import { MixWarningLine } from '../../../components/color/MixWarningLine';
 import { ListRow, RowGroup, Tabs } from '../../../components/primitives';
 import type { Paint } from '../../../domain/catalog/paint';
 import { createComponent } from '../../../domain/inventory/paintRequirement';
+import { getIngredientPaints } from '../../../domain/models/readiness';
 import {
   convertMixUnit,
   createMixDraft,
@@ -16,7 +17,6 @@ import {
   type MixDraft,
   parseMixDraft,
 } from '../../../domain/plan/mixDraft';
-import { getPortions } from '../../../domain/plan/stepMix';
 import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
 import { useAdapters } from '../../../store/services';
 
@@ -83,9 +83,7 @@ export function MixEditor({ draft, onChange }: MixEditorProps): ReactNode {
             onRemove={() => setIngredients(ingredients.filter(other => other !== ingredient))}
           />
         ))}
-        {mix && (
-          <MixWarningLine paints={getPortions(mix, stash).flatMap(({ paint }) => paint ?? [])} />
-        )}
+        {mix && <MixWarningLine paints={getIngredientPaints(mix, stash)} />}
         <ListRow
           icon={Plus}
           label={addLabel}

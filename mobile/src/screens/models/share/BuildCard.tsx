@@ -11,7 +11,11 @@ import { Text } from '../../../components/primitives';
 import { getPaintName } from '../../../domain/catalog/paintNames';
 import type { Attachment } from '../../../domain/inventory/attachment';
 import type { Model } from '../../../domain/inventory/model';
-import { formatPaintTitle, formatShortPaintTitle } from '../../../domain/lists/formatPaint';
+import {
+  formatPaintTitle,
+  formatShortPaintTitle,
+  hasBareNumber,
+} from '../../../domain/lists/formatPaint';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { listPaintUsages, type PaintUsages } from '../../../domain/plan/listPaintUsages';
 import { useLanguage } from '../../../hooks/localization/useLanguage';
@@ -26,11 +30,12 @@ interface BuildCardProps {
   onPhotoLoadEnd: () => void;
 }
 
-const MAX_ROW_COUNTS = { oneColumn: 3, twoColumns: 7 };
+const MAX_ONE_COLUMN_COUNT = 3;
+const MAX_TWO_COLUMN_COUNT = 16;
 
 function getColumnCount(paintCount: number): number {
-  if (paintCount <= MAX_ROW_COUNTS.oneColumn) return 1;
-  return paintCount <= 2 * MAX_ROW_COUNTS.twoColumns ? 2 : 3;
+  if (paintCount <= MAX_ONE_COLUMN_COUNT) return 1;
+  return paintCount <= MAX_TWO_COLUMN_COUNT ? 2 : 3;
 }
 
 /** The picture is for other people, so it ignores this device's text size. */
@@ -48,22 +53,21 @@ function PaintCell({
   const isDense = columnCount === 3;
   const title = (columnCount === 1 ? formatPaintTitle : formatShortPaintTitle)(paint, language);
   const name = getPaintName(paint, language);
-  // A bare number such as 33 identifies no paint without its brand.
-  const needsBrand = /^\d{1,3}$/.test(paint.code ?? '');
+  const caption = usages.join(', ') || (title.includes(name) ? paint.type?.name : name);
   return (
     <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-      <Swatch paint={paint} size={isDense ? 22 : 36} radius={radii.full} />
+      <Swatch paint={paint} size={isDense ? 26 : 34} radius={radii.full} />
       <View style={styles.fill}>
         <CardText variant={isDense ? 'badge' : 'control'} numberOfLines={2}>
-          {needsBrand ? `${paint.brand.name} ${title}` : title}
+          {hasBareNumber(paint) ? `${paint.brand.name} ${title}` : title}
         </CardText>
         <CardText
           variant="caption"
           color="tertiaryText"
-          numberOfLines={2}
+          numberOfLines={isDense ? 1 : 2}
           style={isDense && styles.denseText}
         >
-          {usages.join(', ') || (title.includes(name) ? paint.brand.name : name)}
+          {caption}
         </CardText>
       </View>
     </View>
@@ -143,7 +147,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   band: { height: spacing.md, backgroundColor: colors.accent },
   body: { gap: spacing.lg, padding: 20 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginRight: -spacing.md },
-  cell: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.xs },
+  cell: { flexDirection: 'row', gap: spacing.sm, paddingRight: spacing.xs },
   denseText: { fontSize: 10, lineHeight: 13 },
   footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   fill: { flex: 1 },

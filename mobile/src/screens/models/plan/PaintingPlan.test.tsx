@@ -1,0 +1,58 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPaint } from '../../../../test/buildPaint';
+import { buildRequirement } from '../../../../test/buildRequirement';
+import { buildEntitlement } from '../../../../test/mockApi';
+import { pressControl } from '../../../../test/pressControl';
+import { renderScreen } from '../../../../test/renderApp';
+
+const PLAIN_STEP = buildRequirement(buildPaint());
+const STEPS = ['Hull', 'Turret'].map(part => ({ ...PLAIN_STEP, id: part, part }));
+
+function renderModel(fields) {
+  return renderScreen('Model', {
+    params: { modelId: 'tiger' },
+    edits: [{ type: 'createModels', models: [{ id: 'tiger', name: 'Tiger', ...fields }] }],
+  });
+}
+
+it('shows a plain list of paints without checkboxes', async () => {
+  await renderModel({ requirements: [PLAIN_STEP] });
+
+  expect(screen.queryByRole('checkbox')).toBeNull();
+});
+
+it('counts a paint of several steps once as missing', async () => {
+  await renderModel({ requirements: STEPS });
+
+  expect(screen.getByText('1 paint missing')).toBeOnTheScreen();
+});
+
+it('has no missing-paints banner on a disposed model', async () => {
+  await renderModel({ requirements: STEPS, status: 'disposed' });
+
+  expect(screen.queryByText('1 paint missing')).toBeNull();
+});
+
+it('turns a paint into a step of a part', async () => {
+  await renderModel({ requirements: [PLAIN_STEP] });
+  await pressControl(/XF-1/);
+  await pressControl(/Edit step/);
+  fireEvent.changeText(await screen.findByLabelText('Part'), 'Tracks');
+
+  await pressControl('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Tracks' })).toBeOnTheScreen();
+});
+
+it('stores no tick after the entitlement has expired', async () => {
+  const { api, accountServices, getInventory } = await renderModel({ requirements: [STEPS[0]] });
+  const entitlement = buildEntitlement({ status: 'expired', trialEndsAt: '2020-01-01T00:00:00Z' });
+  api.onPost('/entitlements/verify').reply(200, entitlement);
+  await act(accountServices.entitlement.refreshEntitlement);
+  await pressControl('Close');
+
+  await pressControl('Done: XF-1 Flat black', 'checkbox');
+
+  expect(getInventory().models.tiger.requirements[0].completedDate).toBeUndefined();
+});
