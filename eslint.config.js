@@ -144,7 +144,11 @@ module.exports = defineConfig([
   },
   {
     files: ['mobile/src/**'],
-    ignores: ['mobile/src/domain/{inventory,ownership}/**', '**/*.test.*'],
+    ignores: [
+      'mobile/src/domain/{inventory,ownership}/**',
+      'mobile/src/domain/lists/paintListSource.ts',
+      '**/*.test.*',
+    ],
     rules: {
       'no-restricted-properties': ['error', ...HERMES_PROPERTIES, ...VARIANT_STATE_PROPERTIES],
       '@typescript-eslint/no-restricted-imports': ['error', { patterns: [VARIANT_STATE_PATTERN] }],

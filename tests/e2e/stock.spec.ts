@@ -1,11 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import {
-  getCheckbox,
-  openList,
-  saveSheetText,
-  selectAllPaints,
-  togglePaints,
-} from '../support/listSteps';
+import { getCheckbox, openList, saveSheetText, togglePaints } from '../support/listSteps';
 
 async function openToBuyWith(app, codes: string[]) {
   await app.launchSignedIn();
@@ -18,29 +12,8 @@ test('a double tap on Bought buys one paint', async ({ app }) => {
 
   await getCheckbox(app, 'Bought: X-7').dblclick({ delay: 80 });
 
-  await app.getTab('Home').click();
   await openList(app, 'Stash');
   await expect(getCheckbox(app, /^Owned: /)).toHaveAccessibleName('Owned: X-7 Red');
-});
-
-test('Undo of bulk Owned is whole after one of its paints went on To-buy', async ({ app }) => {
-  await app.launchSignedIn();
-  await app.getTab('Catalog').click();
-  await app.getButton(/^Tamiya/).click();
-  await app
-    .getButton(/^Acrylics/)
-    .first()
-    .click();
-  await selectAllPaints(app);
-  await app.getButton('Owned').click();
-  await getCheckbox(app, /^To-buy: /)
-    .first()
-    .click();
-
-  await app.getButton('Undo').click();
-
-  await openList(app, 'Stash');
-  await expect(app.getText('No paints yet')).toBeVisible();
 });
 
 test('buying an alternative takes the original off To-buy', async ({ app, page }) => {

@@ -14,9 +14,14 @@ export function formatShortPaintTitle(paint: Paint, language: Language): string 
   return paint.code ?? getPaintName(paint, language);
 }
 
-/** For example "Tamiya XF-1". */
-export function formatBrandAndCode(paint: Paint, language: Language): string {
-  return `${paint.brand.name} ${formatShortPaintTitle(paint, language)}`;
+/** For example "Tamiya XF-1 (Enamel)". */
+export function formatBrandAndCode(
+  paint: Paint,
+  language: Language,
+  details: readonly string[],
+): string {
+  const title = `${paint.brand.name} ${formatShortPaintTitle(paint, language)}`;
+  return details.length === 0 ? title : `${title} (${details.join(' ')})`;
 }
 
 /** True for a code such as 33, which identifies no paint without its brand. */

@@ -34,22 +34,24 @@ function getSearchedTypes({ catalog, preferredTypes }: PurchaseScope): PaintType
   return uniq([...preferredTypes, ...mainTypes]);
 }
 
-function findOptions(
+function findTrueEquivalents(
+  paint: Paint,
+  candidates: readonly Paint[],
+  catalog: Catalog,
+): Equivalent[] {
+  return findEquivalents(paint, candidates, catalog).filter(({ grade }) => grade === 'equivalent');
+}
+
+function findAlternatives(
   paint: Paint,
   paintsOnSale: readonly Paint[],
-  { catalog, stash, preferredTypes }: PurchaseScope,
-): PurchaseOptions {
-  const findAmong = (candidates: readonly Paint[]): Equivalent[] =>
-    findEquivalents(paint, candidates, catalog).filter(({ grade }) => grade === 'equivalent');
-  const results = findAmong(paintsOnSale);
+  { catalog, preferredTypes }: PurchaseScope,
+): Equivalent[] {
+  const results = findTrueEquivalents(paint, paintsOnSale, catalog);
   const preferredResults = results.filter(result =>
     preferredTypes.some(type => type === result.paint.type),
   );
-  const alternatives = uniqBy([...preferredResults, ...results], result => result.paint.type);
-  return {
-    owned: findAmong(stash.stashPaints).slice(0, MAX_OWNED_COUNT),
-    alternatives: alternatives.slice(0, MAX_ALTERNATIVE_COUNT),
-  };
+  return uniqBy([...preferredResults, ...results], result => result.paint.type);
 }
 
 export function* findPurchaseOptions(
@@ -67,7 +69,12 @@ export function* findPurchaseOptions(
   const optionsByPaint = new Map<Paint, PurchaseOptions>();
   for (const [index, paint] of paints.entries()) {
     yield index / paints.length;
-    optionsByPaint.set(paint, findOptions(paint, paintsOnSale, scope));
+    const owned = findTrueEquivalents(paint, scope.stash.stashPaints, scope.catalog);
+    yield (index + 0.5) / paints.length;
+    optionsByPaint.set(paint, {
+      owned: owned.slice(0, MAX_OWNED_COUNT),
+      alternatives: findAlternatives(paint, paintsOnSale, scope).slice(0, MAX_ALTERNATIVE_COUNT),
+    });
   }
   return optionsByPaint;
 }

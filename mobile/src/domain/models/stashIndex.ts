@@ -26,24 +26,26 @@ export interface StashIndex extends Pick<Ownership, 'isOwned' | 'isOnToBuy'> {
   getStandardHex(standard: string): string | null;
 }
 
-/** Returns a function that counts the entries of paints that have the key of its argument. */
+/** Returns a function that counts the paints that have the key of its argument. */
 function createCounter(
-  paints: readonly Paint[],
+  getPaints: () => readonly Paint[],
   getKey: (paint: Paint) => string,
 ): (paint: Paint) => number {
-  const getCountByKey = once(() => countBy(paints, getKey));
+  const getCountByKey = once(() => countBy(getPaints(), getKey));
   return paint => getCountByKey()[getKey(paint)] ?? 0;
 }
 
 export function createStashIndex(catalog: Catalog, inventory: Inventory): StashIndex {
   const getPaint = getPaintLookup(catalog, inventory.customPaints);
-  const stashPaints = resolvePaints(getPaint, getListedPaintIds(inventory, { kind: 'stash' }));
+  // Resolved on first use, because each tap on a toggle creates an index.
+  const getStashPaints = (): Paint[] =>
+    resolvePaints(getPaint, getListedPaintIds(inventory, { kind: 'stash' }));
   const { isOwned, isOnToBuy } = selectOwnership(catalog, inventory);
   const countOwnedOfBinder = createCounter(
-    stashPaints,
+    getStashPaints,
     paint => `${paint.brand.id}/${paint.binder}`,
   );
-  const countOwnedOfType = createCounter(stashPaints, paint => paint.type?.id ?? '');
+  const countOwnedOfType = createCounter(getStashPaints, paint => paint.type?.id ?? '');
 
   function comparePurchases(first: Paint, second: Paint): number {
     return (
@@ -67,7 +69,9 @@ export function createStashIndex(catalog: Catalog, inventory: Inventory): StashI
   return {
     isOwned,
     isOnToBuy,
-    stashPaints,
+    get stashPaints() {
+      return getStashPaints();
+    },
     getPaint,
     comparePurchases,
     findEquivalents: (reference, candidates) => findEquivalents(reference, candidates, catalog),
@@ -76,19 +80,22 @@ export function createStashIndex(catalog: Catalog, inventory: Inventory): StashI
   };
 }
 
-const cacheByStashPaints = new WeakMap<
-  readonly Paint[],
-  { toBuyIds: readonly string[]; index: StashIndex }
->();
+interface CacheEntry {
+  stashIds: readonly string[];
+  toBuyIds: readonly string[];
+  index: StashIndex;
+}
+
+const entryByLookup = new WeakMap<PaintLookup, CacheEntry>();
 
 /** Returns the same index until a paint enters or leaves the stash or To-buy. */
 export function selectStashIndex(catalog: Catalog, inventory: Inventory): StashIndex {
   const getPaint = getPaintLookup(catalog, inventory.customPaints);
-  const stashPaints = resolvePaints(getPaint, getListedPaintIds(inventory, { kind: 'stash' }));
+  const stashIds = getListedPaintIds(inventory, { kind: 'stash' });
   const toBuyIds = getListedPaintIds(inventory, { kind: 'toBuy' });
-  const cached = cacheByStashPaints.get(stashPaints);
-  if (cached?.toBuyIds === toBuyIds) return cached.index;
+  const entry = entryByLookup.get(getPaint);
+  if (entry?.stashIds === stashIds && entry.toBuyIds === toBuyIds) return entry.index;
   const index = createStashIndex(catalog, inventory);
-  cacheByStashPaints.set(stashPaints, { toBuyIds, index });
+  entryByLookup.set(getPaint, { stashIds, toBuyIds, index });
   return index;
 }

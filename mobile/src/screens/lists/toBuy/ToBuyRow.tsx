@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { union, uniq } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,8 +11,11 @@ import { joinMetadata } from '../../../components/joinMetadata';
 import { PaintRow } from '../../../components/paint/PaintRow';
 import type { SelectablePaintProps } from '../../../components/paint/usePaintPressHandlers';
 import { Badge, Text } from '../../../components/primitives';
+import { describePaintBriefly } from '../../../domain/catalog/describePaint';
+import type { Equivalent } from '../../../domain/equivalents/equivalent';
 import { formatBrandAndCode, formatPaintTitle } from '../../../domain/lists/formatPaint';
 import type { PurchaseOptions } from '../../../domain/lists/purchaseOptions';
+import { useAttributeLabel } from '../../../hooks/catalog/useAttributeLabel';
 import { useGroupState } from '../../../hooks/inventory/useOwnership';
 import { usePaintActions } from '../../../hooks/inventory/usePaintActions';
 import { useFreezableValue } from '../../../hooks/inventory/useRowFreeze';
@@ -42,15 +45,24 @@ function PaintCheckbox({ paint }: Pick<SelectablePaintProps, 'paint'>): ReactNod
 function OptionLines({ owned: [ownedEquivalent], alternatives }: PurchaseOptions): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const alternativeNames = uniq(
-    alternatives.map(({ paint }) => formatBrandAndCode(paint, language)),
-  );
+  const getAttributeLabel = useAttributeLabel();
+
+  function formatOption({ paint, differenceKeys }: Equivalent): string {
+    const binders = differenceKeys.filter(key => key.startsWith('binder.')).map(getAttributeLabel);
+    return formatBrandAndCode(
+      paint,
+      language,
+      union(binders, describePaintBriefly(paint, getAttributeLabel)),
+    );
+  }
+
+  const alternativeNames = uniq(alternatives.map(formatOption));
   return (
     <>
       {ownedEquivalent && (
         <Text variant="label" color="successText">
           {t('lists.shopping.equivalentOwned', {
-            paint: formatBrandAndCode(ownedEquivalent.paint, language),
+            paint: formatOption(ownedEquivalent),
           })}
         </Text>
       )}

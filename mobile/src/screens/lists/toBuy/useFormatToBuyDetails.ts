@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { describeQualifier } from '../../../domain/catalog/describePaint';
 import type { Paint } from '../../../domain/catalog/paint';
 import { formatBrandAndCode } from '../../../domain/lists/formatPaint';
+import { useAttributeLabel } from '../../../hooks/catalog/useAttributeLabel';
 import { useGetOwnership } from '../../../hooks/inventory/useOwnership';
 import { useSuppliesToBuy } from '../../../hooks/inventory/useSupplies';
 import { useLanguage } from '../../../hooks/localization/useLanguage';
@@ -12,6 +14,7 @@ type FormatToBuyDetails = (paints: readonly Paint[], options: { hasSupplies: boo
 export function useFormatToBuyDetails(): FormatToBuyDetails {
   const { t } = useTranslation();
   const language = useLanguage();
+  const getAttributeLabel = useAttributeLabel();
   const getOwnership = useGetOwnership();
   const supplyLines = useSuppliesToBuy().map(({ text, quantity }) =>
     quantity > 1 ? `${text} × ${quantity}` : text,
@@ -20,7 +23,12 @@ export function useFormatToBuyDetails(): FormatToBuyDetails {
   return (paints, { hasSupplies }) => {
     const quantities = paints.flatMap(paint => {
       const { toBuyQuantity } = getOwnership().getGroupState(paint);
-      return toBuyQuantity > 1 ? `${formatBrandAndCode(paint, language)} × ${toBuyQuantity}` : [];
+      const title = formatBrandAndCode(
+        paint,
+        language,
+        describeQualifier(paint, getAttributeLabel),
+      );
+      return toBuyQuantity > 1 ? `${title} × ${toBuyQuantity}` : [];
     });
     const paragraphs: string[] = [];
     if (quantities.length > 0) {
