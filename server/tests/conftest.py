@@ -6,7 +6,7 @@ from joserfc.jwk import RSAKey
 
 from tests.accounts import sign_in
 from tinlet.app import create_app
-from tinlet.context import AppContext
+from tinlet.context import AppContext, open_file_storage
 from tinlet.database import create_database, create_database_engine, migrate_database
 from tinlet.models.base import Base
 from tinlet.settings import DatabaseSettings
@@ -44,7 +44,10 @@ def database(engine):
 @pytest.fixture
 def settings(database_url, tmp_path):
     return LocalSettings(
-        _env_file=None, database_url=database_url, storage_directory=tmp_path / "storage"
+        _env_file=None,
+        database_url=database_url,
+        storage_directory=tmp_path / "storage",
+        s3_url=None,
     )
 
 
@@ -61,7 +64,11 @@ def integrations(issuer):
 @pytest.fixture
 def context(settings, integrations, engine, database):
     return AppContext(
-        settings=settings, integrations=integrations, engine=engine, database=database
+        settings=settings,
+        integrations=integrations,
+        engine=engine,
+        database=database,
+        file_storage=open_file_storage(settings),
     )
 
 

@@ -30,6 +30,7 @@ def add_suggestion(database, corrected_shop_id=None, **fields):
             session,
             SuggestionInput(**SHOP_FIELDS | fields),
             corrected_shop_id=corrected_shop_id,
+            changed_fields=fields.keys() & ShopDetails.model_fields.keys(),
             website_origin="",
         )
     return f"/admin/shop-suggestion/{suggestion.id}"

@@ -33,6 +33,8 @@ test('website', async ({ app }) => {
   await saveInAllViewports(app, 'suggestion-errors');
   await website.suggestShop('Die Leimtube');
   await saveInAllViewports(app, 'thanks');
+  await website.correctShop('the-painted-badger', { Note: 'long '.repeat(25_000) });
+  await saveInAllViewports(app, 'form-too-large');
 });
 
 test('staff view', async ({ app }) => {
@@ -51,4 +53,6 @@ test('staff view', async ({ app }) => {
   await saveInAllViewports(app, 'staff-empty');
   await website.clickLink('Add a shop');
   await saveInAllViewports(app, 'staff-shop-editor');
+  await website.openPage('/admin/shop/the-painted-badger/remove');
+  await saveInAllViewports(app, 'staff-shop-removal');
 });

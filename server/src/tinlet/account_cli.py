@@ -3,7 +3,11 @@ from sqlalchemy import func, select
 
 from tinlet.main import create_production_context
 from tinlet.models.account import Account
-from tinlet.services.account_deletion import delete_account, remove_pending_directories
+from tinlet.services.account_deletion import (
+    delete_account,
+    reapply_deletions,
+    remove_pending_directories,
+)
 
 account_cli = typer.Typer(help="Manage the accounts of the app.", no_args_is_help=True)
 
@@ -23,3 +27,10 @@ def delete_accounts(email: str) -> None:
             delete_account(context, account, authorization_code=None)
             remove_pending_directories(context)
             typer.echo("Deleted.")
+
+
+@account_cli.command("reapply-deletions")
+def reapply_logged_deletions() -> None:
+    """After a restore, delete the accounts and files that the deletion log names."""
+    account_count = reapply_deletions(create_production_context())
+    typer.echo(f"Accounts deleted again: {account_count}.")

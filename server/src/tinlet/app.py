@@ -12,6 +12,7 @@ from tinlet.api import (
     files,
     health,
     live,
+    metrics,
     sessions,
     shops,
     snapshot_versions,
@@ -19,6 +20,7 @@ from tinlet.api import (
 )
 from tinlet.api.body_limit import BodyLimitMiddleware
 from tinlet.api.error_handlers import ERROR_RESPONSES, register_error_handlers
+from tinlet.api.request_limit import AccountRequestLimit
 from tinlet.api.request_log import RequestLogMiddleware
 from tinlet.api.uploads import BINARY_MEDIA_TYPE
 from tinlet.context import AppContext
@@ -26,6 +28,7 @@ from tinlet.website.app import mount_website
 
 API_ROUTERS = [
     health.router,
+    metrics.router,
     sessions.router,
     account.router,
     entitlements.router,
@@ -59,9 +62,10 @@ def create_api() -> FastAPI:
 def create_app(context: AppContext) -> FastAPI:
     app = create_api()
     app.state.context = context
+    app.state.request_limit = AccountRequestLimit(context.settings.account_requests_per_minute)
     mount_website(app)
     mount_admin(app, context)
-    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(BodyLimitMiddleware, timeout_seconds=context.settings.body_timeout_seconds)
     app.add_middleware(
         GZipMiddleware,
         compresslevel=GZIP_LEVEL,

@@ -1,4 +1,5 @@
 import json
+from contextlib import nullcontext
 from pathlib import Path
 from typing import Annotated
 
@@ -10,9 +11,13 @@ from tinlet.admin.cli import shops_cli, staff_cli
 from tinlet.app import create_api
 from tinlet.catalog_import.cli import catalog_cli
 from tinlet.database import create_database_engine, migrate_database
-from tinlet.http_server import run_http_server
+from tinlet.errors import ServiceUnavailableError
+from tinlet.files_cli import files_cli
+from tinlet.http_server import run_http_server, share_child_metrics
 from tinlet.jobs.worker import run_worker
 from tinlet.main import create_production_context
+from tinlet.services.files import purge_staged_files
+from tinlet.services.readiness import check_startup
 from tinlet.settings import DatabaseSettings, load_settings
 
 cli = typer.Typer(help="Tinlet server.", no_args_is_help=True, pretty_exceptions_enable=False)
@@ -20,6 +25,7 @@ database_cli = typer.Typer(help="Manage the database.", no_args_is_help=True)
 cli.add_typer(database_cli, name="db")
 cli.add_typer(account_cli, name="account")
 cli.add_typer(catalog_cli, name="catalog")
+cli.add_typer(files_cli, name="files")
 cli.add_typer(shops_cli, name="shops")
 cli.add_typer(staff_cli, name="staff")
 
@@ -34,11 +40,16 @@ def run_migrations() -> None:
 @cli.command("serve")
 def serve_api(host: str = "127.0.0.1", port: int = 8000, processes: int = 1) -> None:
     """Serve the API and the website."""
-    # Fails once on an invalid setting; uvicorn would restart a failing child process forever.
-    create_production_context()
-    run_http_server(
-        "tinlet.main:create_production_app", host=host, port=port, process_count=processes
-    )
+    # Checked in the parent process, because uvicorn would restart a failing child forever.
+    context = create_production_context()
+    check_startup(context)
+    context.engine.dispose()
+    # With an S3 store, no worker needs to share this machine's staging directory.
+    purge_staged_files(context)
+    with share_child_metrics() if processes > 1 else nullcontext():
+        run_http_server(
+            "tinlet.main:create_production_app", host=host, port=port, process_count=processes
+        )
 
 
 @cli.command("worker")
@@ -47,6 +58,9 @@ def start_worker(
 ) -> None:
     """Run the background jobs."""
     context = create_production_context()
+    check_startup(context)
+    # Celery forks the scheduler, which must not inherit an open connection.
+    context.engine.dispose()
     schedule_path = context.settings.storage_directory / "schedule" if scheduler else None
     run_worker(context, schedule_path=schedule_path, log_level="INFO")
 
@@ -69,3 +83,5 @@ def run_cli() -> None:
         cli()
     except OperationalError as error:
         raise SystemExit(f"The database at DATABASE_URL is unavailable: {error.orig}") from None
+    except ServiceUnavailableError as error:
+        raise SystemExit(f"Error: {error.describe_for_operator()}") from None

@@ -1,16 +1,19 @@
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from functools import cached_property
 
 from sqlalchemy import Engine
 
 from tinlet.database import Database, create_database, create_database_engine
 from tinlet.integrations.apple_revocation import AuthorizationRevoker
-from tinlet.integrations.file_storage import FileStorage
 from tinlet.integrations.identity import TrustedIssuer
 from tinlet.integrations.mail import Mailer
 from tinlet.integrations.receipts import ReceiptVerifier
 from tinlet.models.subscription import Store
-from tinlet.settings import Settings
+from tinlet.settings import Settings, StorageSettings
+from tinlet.storage.file_storage import FileStorage
+from tinlet.storage.local_storage import LocalStorage
+from tinlet.storage.s3_storage import S3Storage
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -31,10 +34,16 @@ class AppContext:
     integrations: Integrations
     engine: Engine
     database: Database
+    file_storage: FileStorage
 
-    @property
-    def file_storage(self) -> FileStorage:
-        return FileStorage(self.settings.storage_directory)
+    @cached_property
+    def autocommit_database(self) -> Database:
+        """Saves the round trips of BEGIN and COMMIT where no lock or atomicity is needed."""
+        return create_database(self.engine.execution_options(isolation_level="AUTOCOMMIT"))
+
+
+def open_file_storage(settings: StorageSettings) -> FileStorage:
+    return S3Storage(settings) if settings.s3_url else LocalStorage(settings.storage_directory)
 
 
 def create_context(settings: Settings, integrations: Integrations) -> AppContext:
@@ -44,4 +53,5 @@ def create_context(settings: Settings, integrations: Integrations) -> AppContext
         integrations=integrations,
         engine=engine,
         database=create_database(engine),
+        file_storage=open_file_storage(settings),
     )

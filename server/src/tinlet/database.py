@@ -1,6 +1,13 @@
+import select
+from functools import cache
+
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import URL, Engine, create_engine, make_url
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from psycopg import Connection
+from sqlalchemy import URL, Engine, create_engine, event, make_url
+from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.orm import Session, sessionmaker
 
 from tinlet.settings import DatabaseSettings
@@ -19,17 +26,28 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def check_idle_connection(connection: Connection, *_: object) -> None:
+    """Replace the connections that a PostgreSQL restart closed, without pool_pre_ping's query.
+
+    The socket of an idle connection becomes readable when the server closes it.
+    """
+    poller = select.poll()
+    poller.register(connection, select.POLLIN)
+    if poller.poll(0):
+        raise InvalidatePoolError("the server closed an idle connection")
+
+
 def create_database_engine(settings: DatabaseSettings) -> Engine:
-    return create_engine(
+    engine = create_engine(
         build_driver_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        # Replaces the connections that a PostgreSQL restart closed.
-        pool_pre_ping=True,
         # Keeps tokens and user data out of logged exceptions.
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
     )
+    event.listen(engine, "checkout", check_idle_connection)
+    return engine
 
 
 def create_database(engine: Engine) -> Database:
@@ -40,10 +58,25 @@ def open_database(settings: DatabaseSettings) -> Database:
     return create_database(create_database_engine(settings))
 
 
-def migrate_database(engine: Engine) -> None:
-    """Apply all pending Alembic revisions in one transaction."""
+def create_alembic_config() -> Config:
     config = Config()
     config.set_main_option("script_location", "tinlet:migrations")
+    return config
+
+
+@cache
+def get_head_revision() -> str | None:
+    return ScriptDirectory.from_config(create_alembic_config()).get_current_head()
+
+
+def get_current_revision(engine: Engine) -> str | None:
+    with engine.connect() as connection:
+        return MigrationContext.configure(connection).get_current_revision()
+
+
+def migrate_database(engine: Engine) -> None:
+    """Apply all pending Alembic revisions in one transaction."""
+    config = create_alembic_config()
     with engine.begin() as connection:
         config.attributes["connection"] = connection
         command.upgrade(config, "head")

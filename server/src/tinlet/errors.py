@@ -12,6 +12,10 @@ class ApiError(Exception):
         self.code = code
         self.message = message
 
+    def describe_for_operator(self) -> str:
+        """Return the text for a log or a terminal. A response holds only message."""
+        return self.message
+
 
 class UnauthorizedError(ApiError):
     status = HTTPStatus.UNAUTHORIZED

@@ -1,3 +1,8 @@
+import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from tempfile import TemporaryDirectory
+
 import uvicorn
 
 SHUTDOWN_TIMEOUT_SECONDS = 20
@@ -7,6 +12,7 @@ KEEP_ALIVE_SECONDS = 75
 # imports alone exceed its default of 5 s.
 PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 MAX_WEBSOCKET_MESSAGE_BYTES = 16 * 1024
+METRICS_DIRECTORY_VARIABLE = "PROMETHEUS_MULTIPROC_DIR"
 
 LOG_CONFIGURATION = {
     "version": 1,
@@ -23,6 +29,14 @@ LOG_CONFIGURATION = {
     "root": {"handlers": ["stdout"], "level": "WARNING"},
     "loggers": {"tinlet": {"level": "INFO"}, "uvicorn": {"level": "INFO"}},
 }
+
+
+@contextmanager
+def share_child_metrics() -> Iterator[None]:
+    """Make child processes keep their metrics in files, so that each can report their sum."""
+    with TemporaryDirectory(prefix="tinlet-metrics-") as metrics_directory:
+        os.environ[METRICS_DIRECTORY_VARIABLE] = metrics_directory
+        yield
 
 
 def run_http_server(app_factory_name: str, *, host: str, port: int, process_count: int = 1) -> None:

@@ -1,16 +1,19 @@
 """Settings, read from environment variables with the same names in upper case."""
 
 from pathlib import Path
-from typing import Annotated, Literal, TypeVar
+from typing import Annotated, Any, Literal, TypeVar
 
 from pydantic import (
     BeforeValidator,
     EmailStr,
     Field,
     HttpUrl,
+    PositiveFloat,
     PositiveInt,
     SecretStr,
     ValidationError,
+    ValidationInfo,
+    field_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
@@ -19,30 +22,56 @@ from tinlet.credential_files import CertificatePath, PrivateKeyPath, ServiceAcco
 MEGABYTE = 1_000_000
 
 DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+BucketUrl = Annotated[str, Field(pattern=r"^https?://[^/@\s]+/[a-z0-9.-]+/?$")]
 CommaSeparatedList = Annotated[
     list[str], NoDecode, BeforeValidator(lambda text: [item.strip() for item in text.split(",")])
 ]
 
 
-class DatabaseSettings(BaseSettings):
-    """The settings of commands that need only the database."""
-
+class EnvironmentSettings(BaseSettings):
     model_config = SettingsConfigDict(extra="ignore", env_ignore_empty=True, frozen=True)
+
+
+class DatabaseSettings(EnvironmentSettings):
+    """The settings of commands that need only the database."""
 
     database_url: DatabaseUrl
     database_pool_size: PositiveInt = 10
 
 
-class Settings(DatabaseSettings):
+class S3Settings(EnvironmentSettings):
+    s3_url: BucketUrl | None = None
+    s3_region: str = "us-east-1"
+    s3_access_key_id: SecretStr = SecretStr("")
+    s3_secret_access_key: SecretStr = SecretStr("")
+
+    @field_validator("s3_access_key_id", "s3_secret_access_key")
+    @classmethod
+    def require_credential(cls, credential: SecretStr, info: ValidationInfo) -> SecretStr:
+        if info.data.get("s3_url") and not credential:
+            raise ValueError("required for an S3 store")
+        return credential
+
+
+class StorageSettings(DatabaseSettings, S3Settings):
+    """The settings of commands that need only the database and the files."""
+
+    storage_directory: Path
+
+
+class Settings(StorageSettings):
     """The settings that every entry point passes to the API and the worker."""
 
     secret_key: Annotated[SecretStr, Field(min_length=32)]
-    storage_directory: Path
+    metrics_token: Annotated[SecretStr, Field(min_length=16)] | None = None
     celery_broker_url: SecretStr | None = None
     max_file_bytes: PositiveInt = 250 * MEGABYTE
     account_quota_bytes: PositiveInt = 5000 * MEGABYTE
     max_snapshot_bytes: PositiveInt = 20 * MEGABYTE
     max_expanded_snapshot_bytes: PositiveInt = 100 * MEGABYTE
+    account_version_bytes: PositiveInt = 100 * MEGABYTE
+    account_requests_per_minute: PositiveInt = 3000
+    body_timeout_seconds: PositiveFloat = 60
     website_url: HttpUrl
     operator_name: str
     support_email: EmailStr
@@ -80,10 +109,13 @@ class ProductionSettings(Settings):
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 
-def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+def load_settings(settings_class: type[SettingsT], **values: Any) -> SettingsT:  # noqa: ANN401
     """Read settings_class, or exit with the names, never the values, of the invalid settings."""
     try:
-        return settings_class()
+        return settings_class(**values)
     except ValidationError as error:
-        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        prefix = settings_class.model_config["env_prefix"]
+        problems = [
+            f"{prefix}{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()
+        ]
         raise SystemExit("\n  ".join(["Invalid settings:", *problems])) from None

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.shop_directory import SHOP_FORM, add_shop, get_shop_names
 
 
@@ -40,3 +42,17 @@ def test_list_is_searched_by_name(staff_browser, database):
 
     assert "Decal Den" in page
     assert "Kit Cave" not in page
+
+
+def test_removal_asks_first(staff_browser, client, database):
+    add_shop(database)
+
+    page = staff_browser.get("/admin/shop/kit-cave/remove").text
+
+    assert "Remove Kit Cave?" in page
+    assert get_shop_names(client) == ["Kit Cave"]
+
+
+@pytest.mark.parametrize("url", ["shop/list?search=%00", "shop-suggestion/list?status=%00"])
+def test_nul_in_a_query_returns_400(staff_browser, url):
+    assert staff_browser.get(f"/admin/{url}").status_code == 400

@@ -116,5 +116,6 @@ def test_decision_erases_the_address_of_the_sender(staff_browser, database, deci
     assert list_rows(database, ShopSuggestion.sender_email) == [None]
 
 
-def test_unknown_suggestion_returns_404(staff_browser):
-    assert staff_browser.get("/admin/shop-suggestion/0").status_code == 404
+@pytest.mark.parametrize("suggestion_id", ["0", "9" * 25, "9" * 5000], ids=len)
+def test_unknown_suggestion_returns_404(staff_browser, suggestion_id):
+    assert staff_browser.get(f"/admin/shop-suggestion/{suggestion_id}").status_code == 404

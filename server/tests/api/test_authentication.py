@@ -8,7 +8,7 @@ PROTECTED_OPERATIONS = [
     (method, path)
     for path, operations in create_api().openapi()["paths"].items()
     for method in operations
-    if path != "/health"
+    if path not in {"/health", "/ready"}
 ]
 
 

@@ -92,6 +92,30 @@ def test_receipt_bought_by_other_account_returns_409(client, other_client, store
     assert get_error(verify_entitlement(client, "receipt")) == (409, "receipt_in_use")
 
 
+def test_subscription_moves_to_account_named_by_latest_transaction(subscriber, other_client, store):
+    store.results["receipt"] = replace(PURCHASE, buyer_account_id=other_client.account_id)
+
+    verify_entitlement(other_client, "receipt")
+
+    assert (get_status(subscriber), get_status(other_client)) == ("expired", "active")
+
+
+def test_previous_account_cannot_reclaim_moved_subscription(subscriber, other_client, store):
+    store.results["receipt"] = replace(PURCHASE, buyer_account_id=other_client.account_id)
+    verify_entitlement(other_client, "receipt")
+
+    assert get_error(verify_entitlement(subscriber, "receipt")) == (409, "receipt_in_use")
+
+
+@pytest.mark.usefixtures("subscriber")
+def test_transaction_that_names_no_account_moves_nothing(other_client, store):
+    store.results["receipt"] = replace(
+        PURCHASE, buyer_account_id=other_client.account_id, is_buyer_assumed=True
+    )
+
+    assert get_error(verify_entitlement(other_client, "receipt")) == (409, "receipt_in_use")
+
+
 def test_one_of_concurrent_accounts_receives_unowned_purchase(client, other_client, store):
     store.results["receipt"] = PURCHASE
 

@@ -9,6 +9,7 @@ from tests.accounts import build_bearer_header
 from tests.api_requests import get_file_url, put_file
 from tests.stored_state import list_disk_files
 from tinlet.settings import MEGABYTE
+from tinlet.storage.staging import stage_file
 from tinlet_testing.processes import HOST, run_api_process
 
 SERVER_MODULE = "tinlet_testing.api_server"
@@ -48,7 +49,7 @@ def test_interrupted_upload_can_be_retried(client, settings, interrupt_upload):
 
 
 @pytest.mark.skipif(sys.platform != "linux", reason="requires O_TMPFILE")
-def test_partly_staged_file_has_no_path_that_a_kill_would_leave(context, settings):
+def test_partly_staged_file_has_no_path_that_a_kill_would_leave(settings):
     paths_during_write = []
 
     async def generate_chunks():
@@ -56,7 +57,7 @@ def test_partly_staged_file_has_no_path_that_a_kill_would_leave(context, setting
         paths_during_write.extend(list_disk_files(settings))
 
     async def stage_chunks():
-        async with context.file_storage.stage_file(generate_chunks()) as staged_file:
+        async with stage_file(settings.storage_directory, generate_chunks()) as staged_file:
             return staged_file.byte_count
 
     assert (asyncio.run(stage_chunks()), paths_during_write) == (len(CONTENT), [])

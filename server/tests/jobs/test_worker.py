@@ -27,3 +27,9 @@ def test_worker_runs_job_sent_through_postgresql(celery_app, database):
         wait_until(lambda: count_rows(database, SessionToken) == 0)
 
     assert count_rows(database, SessionToken) == 0
+
+
+def test_finished_job_makes_server_ready(celery_app, anonymous_client):
+    celery_app.tasks["send_queued_mails"].apply()
+
+    assert anonymous_client.get("/ready").status_code == 200

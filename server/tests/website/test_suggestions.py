@@ -68,6 +68,27 @@ def test_eleventh_suggestion_in_an_hour_is_refused_with_its_input(suggest_shop):
     assert 'value="Eleventh"' in response.text
 
 
+@pytest.mark.parametrize("name", ["", "x" * 100_000], ids=["invalid", "oversized"])
+def test_refused_posts_count_toward_a_limit(suggest_shop, name):
+    for _ in range(30):
+        suggest_shop(name=name)
+
+    assert suggest_shop().status_code == 429
+
+
+def test_oversized_form_gets_a_page_that_names_the_cause(anonymous_client):
+    response = anonymous_client.post(
+        "/shops/suggest", data={"name": "\u0301" * 80_000}, headers={"Accept": "text/html"}
+    )
+
+    assert response.status_code == 413
+    assert "That is too much text" in response.text
+
+
+def test_multipart_form_is_refused(anonymous_client):
+    assert anonymous_client.post("/shops/suggest", files={"name": b"Kit"}).status_code == 415
+
+
 def test_limit_holds_for_concurrent_requests(suggest_shop, database):
     map_concurrently(suggest_shop, ["192.0.2.1"] * 14)
 
@@ -100,7 +121,7 @@ def test_only_expired_rate_limit_events_are_purged(suggest_shop, context, databa
 
     purge_rate_limit_events(context)
 
-    assert count_rows(database, RateLimitEvent) == 1
+    assert count_rows(database, RateLimitEvent) == 2
 
 
 def test_correction_form_is_prefilled(anonymous_client, database):

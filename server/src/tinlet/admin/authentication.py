@@ -1,45 +1,58 @@
 from http import HTTPStatus
+from urllib.parse import quote, urlencode
 
 from fastapi import Request, Response
+from fastapi.responses import RedirectResponse
 from sqladmin.authentication import AuthenticationBackend
 
 from tinlet.admin.transactions import run_in_transaction
-from tinlet.services.staff import LoginRateLimitError, is_valid_session_key, verify_login
+from tinlet.services import staff
 from tinlet.website.client_address import get_client_address
+from tinlet.website.form_values import read_form_values
 from tinlet.website.rendering import render_page
 
 LOGIN_TEMPLATE = "sqladmin/login.html"
+INDEX_PATH = "/admin/"
 
 
 class StaffAuthentication(AuthenticationBackend):
-    async def login(self, request: Request) -> Response | bool:
-        form = await request.form(max_files=0)
-        email = str(form.get("email", ""))
+    async def login(self, request: Request) -> Response:
+        form = await read_form_values(request)
+        email = form.get("email", "")
         try:
-            user = await run_in_transaction(
+            token = await run_in_transaction(
                 request,
-                verify_login,
+                staff.create_staff_session,
                 email=email,
-                password=str(form.get("password", "")),
+                password=form.get("password", ""),
                 client_address=get_client_address(request),
             )
-        except LoginRateLimitError:
+        except staff.LoginRateLimitError:
             return render_page(
                 request, LOGIN_TEMPLATE, status_code=HTTPStatus.TOO_MANY_REQUESTS, email=email
             )
-        if user is None:
+        if token is None:
             return render_page(
                 request, LOGIN_TEMPLATE, status_code=HTTPStatus.BAD_REQUEST, email=email
             )
-        request.session["session_key"] = user.session_key
-        return True
+        request.session["token"] = token
+        next_path = request.query_params.get("next", "")
+        is_staff_page = next_path.startswith(INDEX_PATH)
+        return RedirectResponse(next_path if is_staff_page else INDEX_PATH, HTTPStatus.SEE_OTHER)
 
     async def logout(self, request: Request) -> bool:
+        if token := request.session.get("token"):
+            await run_in_transaction(request, staff.delete_staff_session, token)
         request.session.clear()
         return True
 
-    async def authenticate(self, request: Request) -> bool:
-        session_key = request.session.get("session_key")
-        if session_key is None:
+    async def authenticate(self, request: Request) -> Response | bool:
+        token = request.session.get("token")
+        if token and await run_in_transaction(request, staff.is_staff_session_valid, token):
+            return True
+        # The redirect after the sign-in cannot repeat a POST.
+        if request.method != "GET":
             return False
-        return await run_in_transaction(request, is_valid_session_key, session_key)
+        next_path = f"{quote(request.scope['path'])}?{request.query_params}".removesuffix("?")
+        login_url = f"/admin/login?{urlencode({'next': next_path})}"
+        return RedirectResponse(login_url, HTTPStatus.FOUND)

@@ -33,9 +33,12 @@ class ShopView(StaffView, model=Shop):
             return await self._publish_form(request, shop=shop)
         return _render_editor(request, prefill_shop_form(shop), shop=shop)
 
-    @expose("/{id}/remove", methods=["POST"])
+    @expose("/{id}/remove", methods=["GET", "POST"])
     async def remove_shop(self, request: Request) -> Response:
-        shop = await run_in_transaction(request, shops.remove_shop, request.path_params["id"])
+        shop = await run_in_transaction(request, shops.get_shop, request.path_params["id"])
+        if request.method != "POST":
+            return render_page(request, "admin/shop_removal.html", shop=shop)
+        await run_in_transaction(request, shops.remove_shop, shop.id)
         return self.redirect_to_list(request, f"{shop.name} is removed from the directory.")
 
     async def _publish_form(self, request: Request, *, shop: Shop | None) -> Response:

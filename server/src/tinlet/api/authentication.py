@@ -5,6 +5,7 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from tinlet.api.dependencies import get_context
+from tinlet.api.request_limit import AccountRequestLimit
 from tinlet.errors import UnauthorizedError
 from tinlet.models.account import Account
 from tinlet.services.sessions import authenticate_token
@@ -28,7 +29,10 @@ BearerToken = Annotated[str, Depends(get_bearer_token)]
 
 async def authenticate_request(request: Request, credentials: Credentials) -> Account:
     token = await get_bearer_token(credentials)
-    return await run_in_threadpool(authenticate_token, await get_context(request), token)
+    account = await run_in_threadpool(authenticate_token, await get_context(request), token)
+    request_limit: AccountRequestLimit = request.app.state.request_limit
+    request_limit.count_request(account.id)
+    return account
 
 
 CurrentAccount = Annotated[Account, Depends(authenticate_request)]

@@ -42,7 +42,7 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
         if error.status >= HTTPStatus.INTERNAL_SERVER_ERROR:
-            logger.warning("request failed with %s: %s", error.code, error.message)
+            logger.warning("request failed with %s: %s", error.code, error.describe_for_operator())
         headers = {"WWW-Authenticate": "Bearer"} if isinstance(error, UnauthorizedError) else None
         return build_error_response(error.status, error.code, error.message, headers)
 

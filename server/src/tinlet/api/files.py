@@ -6,14 +6,22 @@ from typing import Annotated
 
 from fastapi import APIRouter, Header, Path, Request, Response
 from fastapi.concurrency import run_in_threadpool
-from fastapi.responses import FileResponse, JSONResponse
+from fastapi.responses import JSONResponse, StreamingResponse
 
 from tinlet.api.authentication import CurrentAccount
 from tinlet.api.dependencies import ContextDependency, DatabaseDependency
-from tinlet.api.uploads import BINARY_MEDIA_TYPE, BINARY_SCHEMA, UPLOAD_REQUEST_BODY, receive_upload
-from tinlet.errors import InsufficientStorageError, InvalidInputError
+from tinlet.api.uploads import (
+    BINARY_MEDIA_TYPE,
+    BINARY_SCHEMA,
+    UPLOAD_REQUEST_BODY,
+    drain_upload,
+    read_upload,
+)
+from tinlet.errors import ForbiddenError, InsufficientStorageError, InvalidInputError
 from tinlet.schemas.files import ContentHash, FileSummary, Usage
-from tinlet.services import files
+from tinlet.services import file_uploads, files
+from tinlet.storage.file_storage import get_file_key
+from tinlet.storage.staging import stage_file
 
 logger = logging.getLogger(__name__)
 router = APIRouter(tags=["files"])
@@ -27,7 +35,7 @@ def list_files(
     account: CurrentAccount,
     if_none_match: Annotated[str | None, Header()] = None,
 ) -> Response:
-    """Returns the hashes of the files that are stored and not deleted, or 304 if unchanged."""
+    """Returns the hashes of the files that are neither deleted nor damaged, or 304 if unchanged."""
     content_hashes = files.list_content_hashes(context, account.id)
     digest = hashlib.sha256("".join(content_hashes).encode()).hexdigest()
     headers = {"ETag": f'"{digest}"', "Cache-Control": "no-store"}
@@ -45,23 +53,30 @@ async def put_file(
     content_hash: ContentHashParameter,
     request: Request,
 ) -> FileSummary:
-    """Stores a file under its SHA-256 hash. It is flushed to disk before the response.
+    """Stores a file under its SHA-256 hash. It is stored durably before the response.
 
-    Errors: 403 `entitlement_expired`, 409 `file_already_stored`, 413 `file_too_large`,
-    413 `quota_exceeded`, 422 `content_hash_mismatch`, 507 `storage_full`.
+    Errors: 403 `entitlement_expired`, 408 `request_timeout`, 409 `file_already_stored`,
+    413 `file_too_large`, 413 `quota_exceeded`, 422 `content_hash_mismatch`,
+    503 `storage_unavailable`, 507 `storage_full`.
     """
     try:
-        async with (
-            receive_upload(request, max_bytes=context.settings.max_file_bytes) as chunks,
-            context.file_storage.stage_file(chunks) as staged_file,
-        ):
+        limit = await run_in_threadpool(
+            file_uploads.authorize_upload, context, account, content_hash
+        )
+    except (file_uploads.FileAlreadyStoredError, ForbiddenError):
+        await drain_upload(request, file_uploads.get_file_size_limit(context.settings))
+        raise
+
+    chunks = read_upload(request, limit)
+    try:
+        async with stage_file(context.settings.storage_directory, chunks) as staged_file:
             actual_hash = staged_file.content_hash
             if actual_hash != content_hash:
                 raise InvalidInputError(
                     "content_hash_mismatch",
                     f"contentHash mismatch: expected {content_hash}, received {actual_hash}",
                 )
-            await run_in_threadpool(files.store_file, context, account.id, staged_file)
+            await run_in_threadpool(file_uploads.store_file, context, account.id, staged_file)
     except OSError as error:
         if error.errno not in {errno.ENOSPC, errno.EDQUOT}:
             raise
@@ -72,26 +87,25 @@ async def put_file(
 
 @router.get(
     "/files/{contentHash}",
-    response_class=FileResponse,
+    response_class=StreamingResponse,
     responses={200: {"content": {BINARY_MEDIA_TYPE: {"schema": BINARY_SCHEMA}}}},
 )
 def get_file(
     context: ContextDependency, account: CurrentAccount, content_hash: ContentHashParameter
-) -> FileResponse:
+) -> StreamingResponse:
     """Returns the bytes of a file. Errors: 404 `file_not_found`."""
-    return FileResponse(
-        files.get_file_path(context, account.id, content_hash),
-        media_type=BINARY_MEDIA_TYPE,
-        headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
-    )
+    byte_count = files.get_intact_file_size(context, account.id, content_hash)
+    chunks = context.file_storage.read_file(get_file_key(account.id, content_hash))
+    return StreamingResponse(chunks, headers=build_file_headers(byte_count))
 
 
 @router.head("/files/{contentHash}", response_class=Response)
 def check_file(
     context: ContextDependency, account: CurrentAccount, content_hash: ContentHashParameter
-) -> FileResponse:
-    """Answers 200 if the file is stored and not deleted, and otherwise 404."""
-    return get_file(context, account, content_hash)
+) -> Response:
+    """Answers 200 if the file is stored, intact and not deleted, and otherwise 404."""
+    byte_count = files.get_intact_file_size(context, account.id, content_hash)
+    return Response(headers=build_file_headers(byte_count))
 
 
 @router.delete("/files/{contentHash}", status_code=HTTPStatus.NO_CONTENT)
@@ -107,5 +121,14 @@ def delete_file(
 def get_usage(context: ContextDependency, account: CurrentAccount) -> Usage:
     """Returns the size of the account's files, excluding deleted ones."""
     quota_bytes = context.settings.account_quota_bytes
-    with context.database.begin() as session:
+    with context.autocommit_database.begin() as session:
         return files.get_usage(session, account.id, quota_bytes=quota_bytes)
+
+
+def build_file_headers(byte_count: int) -> dict[str, str]:
+    return {
+        "Cache-Control": "no-store",
+        "Content-Length": str(byte_count),
+        "Content-Type": BINARY_MEDIA_TYPE,
+        "X-Content-Type-Options": "nosniff",
+    }

@@ -1,10 +1,10 @@
 """Reads the bodies of snapshot writes. FastAPI would read a declared body before authentication."""
 
 import zlib
-from typing import TypeVar
+from typing import TypedDict, TypeVar, cast
 
+import msgspec
 from fastapi import Request
-from fastapi.concurrency import run_in_threadpool
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 
@@ -45,13 +45,27 @@ PATCH_REQUEST_BODY = {
 UploadT = TypeVar("UploadT", bound=SnapshotWrite)
 
 
-async def read_snapshot_upload(request: Request, settings: Settings) -> SnapshotUpload:
+class UnparsedFields(TypedDict, total=False):
+    """The fields of both uploads. msgspec skips any other field without allocating its value."""
+
+    content: msgspec.Raw
+    versionKind: msgspec.Raw
+    editId: msgspec.Raw
+    referencedHashes: msgspec.Raw
+    addedHashes: msgspec.Raw
+    removedHashes: msgspec.Raw
+
+
+async def read_snapshot_body(request: Request, settings: Settings) -> bytes:
     # Escaping JSON text as a JSON string at most doubles its size.
     max_body_bytes = 2 * settings.max_snapshot_bytes + MAX_HASH_LIST_BYTES
     set_body_limit(request, max_bytes=max_body_bytes, error=SnapshotTooLargeError(settings))
-    body = await request.body()
+    return await request.body()
+
+
+def parse_snapshot_body(request: Request, body: bytes, settings: Settings) -> SnapshotUpload:
     if request.headers.get("Content-Type") == GZIP_MEDIA_TYPE:
-        body = await run_in_threadpool(decompress_body, body, settings)
+        body = decompress_body(body, settings)
     return parse_upload(SnapshotUpload, body)
 
 
@@ -77,8 +91,24 @@ def decompress_body(body: bytes, settings: Settings) -> bytes:
     return expanded_body
 
 
+def parse_field(name: str, value: msgspec.Raw) -> object:
+    if name == "content":
+        return msgspec.json.decode(value, type=str)
+    if len(value) > MAX_HASH_LIST_BYTES or bytes(value).count(b",") >= MAX_REFERENCED_HASH_COUNT:
+        raise ValueError(
+            f"{name} exceeds {MAX_REFERENCED_HASH_COUNT} items or {MAX_HASH_LIST_BYTES} bytes"
+        )
+    return msgspec.json.decode(value, type=list[str] | str | None)
+
+
 def parse_upload(schema: type[UploadT], body: bytes) -> UploadT:
+    """Pydantic's own parser first builds every JSON value, at up to 40 times the body's size."""
     try:
-        return schema.model_validate_json(body)
+        values = cast(dict[str, msgspec.Raw], msgspec.json.decode(body, type=UnparsedFields))
+        fields = {name: parse_field(name, value) for name, value in values.items()}
+    except (msgspec.DecodeError, RecursionError, ValueError) as error:
+        raise InvalidInputError("invalid_request", f"body: {error}") from error
+    try:
+        return schema.model_validate(fields)
     except ValidationError as error:
         raise RequestValidationError(error.errors(include_input=False)) from error

@@ -1,6 +1,7 @@
 from http import HTTPStatus
 from typing import Annotated, Any
 
+from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, Header, Request, Response
 from fastapi.concurrency import run_in_threadpool
 
@@ -10,8 +11,9 @@ from tinlet.api.dependencies import ContextDependency, DatabaseDependency
 from tinlet.api.snapshot_uploads import (
     PATCH_REQUEST_BODY,
     SNAPSHOT_REQUEST_BODY,
+    parse_snapshot_body,
     read_patch_upload,
-    read_snapshot_upload,
+    read_snapshot_body,
 )
 from tinlet.errors import PreconditionRequiredError
 from tinlet.schemas.snapshots import SnapshotChanges, SnapshotContent
@@ -23,6 +25,9 @@ ETAG_RESPONSE = {"headers": {"ETag": {"required": True, "schema": {"type": "stri
 READ_RESPONSES: dict[int | str, dict[str, Any]] = {200: ETAG_RESPONSE, 304: ETAG_RESPONSE}
 
 OptionalHeader = Annotated[str | None, Header()]
+
+# Bounds the memory of a process, because a small gzip body can expand to the snapshot limit.
+snapshot_thread_limiter = CapacityLimiter(2)
 
 
 @router.get("", response_model=SnapshotContent, responses=READ_RESPONSES)
@@ -69,16 +74,19 @@ async def put_snapshot(
         raise PreconditionRequiredError(
             "precondition_required", "send If-Match, or If-None-Match: * for the first snapshot"
         )
-    upload = await read_snapshot_upload(request, context.settings)
+    body = await read_snapshot_body(request, context.settings)
     expected_hash = parse_etag(if_match) if if_match else None
-    response.headers["ETag"] = await run_in_threadpool(
-        snapshots.replace_snapshot, context, account.id, upload, expected_hash=expected_hash
-    )
+
+    def store_body() -> str:
+        upload = parse_snapshot_body(request, body, context.settings)
+        return snapshots.replace_snapshot(context, account.id, upload, expected_hash=expected_hash)
+
+    response.headers["ETag"] = await to_thread.run_sync(store_body, limiter=snapshot_thread_limiter)
 
 
 @router.get("/patches", response_model=SnapshotChanges, responses=READ_RESPONSES)
 def list_snapshot_patches(
-    database: DatabaseDependency,
+    context: ContextDependency,
     account: CurrentAccount,
     response: Response,
     if_none_match: OptionalHeader = None,
@@ -88,7 +96,7 @@ def list_snapshot_patches(
     Errors: 404 `snapshot_not_found`.
     """
     known_hash = parse_etag(if_none_match) if if_none_match else None
-    with database.begin() as session:
+    with context.autocommit_database.begin() as session:
         state_hash, changes = snapshot_patches.get_changes(
             session, account.id, known_hash=known_hash
         )

@@ -1,20 +1,18 @@
 """Receives the body of a file upload."""
 
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
-from tempfile import SpooledTemporaryFile
 
 from starlette.datastructures import UploadFile
 from starlette.requests import Request
 
 from tinlet.api.body_limit import set_body_limit
-from tinlet.errors import ContentTooLargeError, InvalidInputError
-from tinlet.settings import MEGABYTE
+from tinlet.errors import InvalidInputError
+from tinlet.services.file_uploads import UploadLimit
+from tinlet.storage.file_storage import CHUNK_BYTES
 
 BINARY_MEDIA_TYPE = "application/octet-stream"
 MULTIPART_MEDIA_TYPE = "multipart/form-data"
 MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024
-CHUNK_BYTES = MEGABYTE
 
 BINARY_SCHEMA = {"type": "string", "format": "binary"}
 UPLOAD_REQUEST_BODY = {
@@ -32,37 +30,34 @@ UPLOAD_REQUEST_BODY = {
 }
 
 
-@asynccontextmanager
-async def receive_upload(
-    request: Request, *, max_bytes: int
-) -> AsyncIterator[AsyncIterator[bytes]]:
-    """Wait for the whole file, then provide its chunks."""
-    error = ContentTooLargeError("file_too_large", f"file exceeds the limit of {max_bytes} bytes")
-    set_body_limit(request, max_bytes=max_bytes + MAX_MULTIPART_OVERHEAD_BYTES, error=error)
-    async with spool_upload(request) as upload:
-        if upload.size and upload.size > max_bytes:
-            raise error
-        yield read_chunks(upload)
+def is_multipart(request: Request) -> bool:
+    return request.headers.get("Content-Type", "").startswith(MULTIPART_MEDIA_TYPE)
 
 
-async def read_chunks(upload: UploadFile) -> AsyncIterator[bytes]:
-    while chunk := await upload.read(CHUNK_BYTES):
-        yield chunk
+def limit_upload(request: Request, limit: UploadLimit) -> None:
+    overhead_bytes = MAX_MULTIPART_OVERHEAD_BYTES if is_multipart(request) else 0
+    set_body_limit(request, max_bytes=limit.max_bytes + overhead_bytes, error=limit.error)
 
 
-@asynccontextmanager
-async def spool_upload(request: Request) -> AsyncIterator[UploadFile]:
-    """Receive into an unnamed temporary file, which the kernel removes if the process is killed."""
-    if request.headers.get("Content-Type", "").startswith(MULTIPART_MEDIA_TYPE):
-        async with request.form(max_files=1, max_fields=10) as form:
-            part = form.get("file")
-            if not isinstance(part, UploadFile):
-                raise InvalidInputError("invalid_request", "the form has no file part named file")
-            yield part
-    else:
-        with SpooledTemporaryFile(max_size=CHUNK_BYTES) as temporary_file:
-            upload = UploadFile(temporary_file, size=0)  # type: ignore[arg-type]
-            async for chunk in request.stream():
-                await upload.write(chunk)
-            await upload.seek(0)
-            yield upload
+def read_upload(request: Request, limit: UploadLimit) -> AsyncIterator[bytes]:
+    """Return the chunks of the file. Reading them raises limit.error as soon as it applies."""
+    limit_upload(request, limit)
+    return read_file_part(request, limit) if is_multipart(request) else request.stream()
+
+
+async def read_file_part(request: Request, limit: UploadLimit) -> AsyncIterator[bytes]:
+    async with request.form(max_files=1, max_fields=10) as form:
+        part = form.get("file")
+        if not isinstance(part, UploadFile):
+            raise InvalidInputError("invalid_request", "the form has no file part named file")
+        if part.size and part.size > limit.max_bytes:
+            raise limit.error
+        while chunk := await part.read(CHUNK_BYTES):
+            yield chunk
+
+
+async def drain_upload(request: Request, limit: UploadLimit) -> None:
+    """Discard the body, because a phone can see an earlier response as a connection reset."""
+    limit_upload(request, limit)
+    async for _ in request.stream():
+        pass

@@ -78,6 +78,7 @@ class AppleReceiptVerifier:
         return Purchase(
             purchase_id=purchase_id,
             buyer_account_id=UUID(account_token) if account_token else account_id,
+            is_buyer_assumed=not account_token,
             product_id=transaction.productId,
             is_entitled=latest.status in ENTITLED_STATUSES and transaction.revocationDate is None,
             expires_at=datetime.fromtimestamp(expiry_ms / 1000, UTC) if expiry_ms else None,

@@ -86,6 +86,7 @@ class GoogleReceiptVerifier:
         return Purchase(
             purchase_id=receipt_token,
             buyer_account_id=buyer_account_id or account_id,
+            is_buyer_assumed=buyer_account_id is None,
             product_id=item.product_id,
             is_entitled=is_entitled,
             expires_at=item.expiry_time,

@@ -27,6 +27,8 @@ class Purchase:
     product_id: str
     is_entitled: bool
     expires_at: datetime | None
+    # The transaction names no account, so buyer_account_id is that of the caller.
+    is_buyer_assumed: bool = False
     replaced_purchase_id: str | None = None
     # The payment or its acknowledgement is outstanding.
     is_incomplete: bool = False

@@ -6,6 +6,7 @@ from celery import Celery
 from tinlet.context import AppContext
 from tinlet.jobs.broker import get_broker_configuration
 from tinlet.jobs.schedule import SCHEDULE, Job
+from tinlet.services.readiness import record_job_run
 
 WORKER_ARGUMENTS = [
     "--quiet",
@@ -38,6 +39,7 @@ def register_job(celery_app: Celery, context: AppContext, job: Job, interval: ti
     @celery_app.task(name=job.__name__, shared=False)
     def run_job() -> None:
         job(context)
+        record_job_run(context, job.__name__)
 
     # A message expires when its successor is due, so an outage builds no backlog.
     seconds = interval.total_seconds()

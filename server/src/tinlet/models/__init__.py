@@ -3,6 +3,7 @@
 from tinlet.models import (
     account,
     catalog,
+    job_run,
     outgoing_mail,
     rate_limit_event,
     shop,
@@ -15,6 +16,7 @@ from tinlet.models import (
 __all__ = [
     "account",
     "catalog",
+    "job_run",
     "outgoing_mail",
     "rate_limit_event",
     "shop",

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tinlet.clock import get_current_time
@@ -27,6 +27,8 @@ class Account(Base):
     email: Mapped[str | None]
     trial_ends_at: Mapped[datetime]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # The size of its files, including deleted ones until their purge. The metrics sum this column.
+    stored_bytes: Mapped[int] = mapped_column(BigInteger, default=0)
 
 
 class SessionToken(Base):

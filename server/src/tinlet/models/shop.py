@@ -41,6 +41,8 @@ class ShopSuggestion(ShopColumns, Base):
     corrected_shop_id: Mapped[str | None] = mapped_column(ForeignKey("shops.id"))
     lat: Mapped[float | None] = mapped_column(Double)
     lon: Mapped[float | None] = mapped_column(Double)
+    # The columns that publishing a correction copies to its shop.
+    changed_fields: Mapped[list[str]] = mapped_column(ARRAY(Text))
     comment: Mapped[str | None]
     sender_email: Mapped[str | None]
     status: Mapped[SuggestionStatus] = mapped_column(default=SuggestionStatus.PENDING)

@@ -53,6 +53,7 @@ class Snapshot(Base):
     account_id: Mapped[AccountId] = mapped_column(primary_key=True)
     full_snapshot_id: Mapped[UUID] = mapped_column(ForeignKey("full_snapshots.id"), index=True)
     patch_count: Mapped[int]
+    patch_bytes: Mapped[int]
     # The ETag without its quotes.
     state_hash: Mapped[str]
     # The uncompressed size of the full snapshot and its patches.

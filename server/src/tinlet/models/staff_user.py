@@ -1,3 +1,6 @@
+from datetime import datetime
+
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tinlet.models.base import Base
@@ -8,5 +11,11 @@ class StaffUser(Base):
 
     email: Mapped[str] = mapped_column(primary_key=True)
     password_hash: Mapped[str]
-    # Signed session cookies carry this value. Replacing it ends all sessions of the user.
-    session_key: Mapped[str] = mapped_column(unique=True)
+
+
+class StaffSession(Base):
+    __tablename__ = "staff_sessions"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    email: Mapped[str] = mapped_column(ForeignKey("staff_users.email", ondelete="CASCADE"))
+    expires_at: Mapped[datetime]

@@ -15,10 +15,12 @@ class StoredFile(Base):
     content_hash: Mapped[str] = mapped_column(primary_key=True)
     byte_count: Mapped[int] = mapped_column(BigInteger)
     deleted_at: Mapped[datetime | None] = mapped_column(index=True)
+    # The store lacks the file or holds other bytes. An upload repairs it.
+    is_damaged: Mapped[bool] = mapped_column(default=False)
 
 
 class PendingDirectoryRemoval(Base):
-    """A deleted account whose files are still on disk."""
+    """A deleted account that is not yet in the deletion log, or whose files are still stored."""
 
     __tablename__ = "pending_directory_removals"
 

@@ -1,4 +1,5 @@
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
@@ -43,6 +44,6 @@ class CreatedSession(Schema):
 
 
 class AccountDeletionRequest(Schema):
-    authorization_code: str | None = Field(
-        default=None, max_length=1000, description="From a new Sign in with Apple, for revocation."
+    authorization_code: Annotated[str, Field(max_length=1000, pattern=r"^[ -~]*$")] | None = Field(
+        default=None, description="From a new Sign in with Apple, for revocation."
     )

@@ -15,6 +15,7 @@ from pydantic import (
     Field,
     HttpUrl,
     ValidationError,
+    field_validator,
 )
 
 from tinlet.countries import parse_country_code
@@ -22,6 +23,7 @@ from tinlet.countries import parse_country_code
 SHOP_ID_PATTERN = r"^[A-Za-z0-9_-]{1,64}$"
 MAX_WEBSITE_COUNT = 5
 MAX_URL_LENGTH = 300
+MAX_INPUT_LENGTH = 4000
 
 MESSAGE_BY_FIELD = {
     "id": "Use up to 64 letters, digits, hyphens and underscores.",
@@ -98,6 +100,14 @@ class ShopContact(BaseModel):
     ] = []
     phone: Phone | None = None
     has_webshop: bool = False
+
+    @field_validator("*", mode="before")
+    @classmethod
+    def check_input_length(cls, value: object) -> object:
+        """Runs first, because Unicode normalization is quadratic in a run of combining marks."""
+        if isinstance(value, str) and len(value) > MAX_INPUT_LENGTH:
+            raise ValueError(f"text exceeds {MAX_INPUT_LENGTH} characters")
+        return value
 
 
 class ShopDetails(ShopContact):

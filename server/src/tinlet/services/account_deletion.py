@@ -1,4 +1,6 @@
 import logging
+import re
+from uuid import UUID
 
 from sqlalchemy import insert, select
 
@@ -16,8 +18,15 @@ from tinlet.schemas.changes import Topic
 from tinlet.services.accounts import hash_identity, lock_account
 from tinlet.services.changes import announce_change
 from tinlet.services.revocations import queue_revocation
+from tinlet.storage.file_storage import (
+    DELETION_LOG_DIRECTORY,
+    StorageUnavailableError,
+    get_account_directory,
+)
 
 logger = logging.getLogger(__name__)
+
+ACCOUNT_ID_PATTERN = re.compile(r"[0-9a-f-]{36}")
 
 
 def delete_account(
@@ -44,13 +53,44 @@ def delete_account(
 
 
 def remove_pending_directories(context: AppContext) -> None:
-    """Remove the files of deleted accounts. The worker repeats a removal that failed."""
+    """Log each committed deletion and remove its files. The worker repeats a failed attempt."""
+    storage = context.file_storage
     query = select(PendingDirectoryRemoval).with_for_update(skip_locked=True)
     with context.database.begin() as session:
         for removal in session.scalars(query).all():
             try:
-                context.file_storage.remove_account_directory(removal.account_id)
-            except OSError:
+                storage.create_empty_file(f"{DELETION_LOG_DIRECTORY}/{removal.account_id}")
+                storage.remove_directory(get_account_directory(removal.account_id))
+            except (OSError, StorageUnavailableError):
                 logger.exception("cannot remove the files of account %s", removal.account_id)
             else:
                 session.delete(removal)
+
+
+def read_deletion_log(context: AppContext) -> set[UUID]:
+    names = context.file_storage.list_file_sizes(DELETION_LOG_DIRECTORY)
+    # A copy tool can leave temporary files in the directory.
+    return {UUID(name) for name in names if ACCOUNT_ID_PATTERN.fullmatch(name)}
+
+
+def count_restored_deleted_accounts(context: AppContext) -> int:
+    deleted_ids = read_deletion_log(context)
+    with context.database.begin() as session:
+        return len(deleted_ids.intersection(session.scalars(select(Account.id))))
+
+
+def reapply_deletions(context: AppContext) -> int:
+    """Delete the rows and files of each logged account. Return how many still had their rows."""
+    restored_count = 0
+    for account_id in read_deletion_log(context):
+        with context.database.begin() as session:
+            account = session.get(Account, account_id)
+            if account is None:
+                # A device would upload the data of an account that the database does not know.
+                session.merge(DeletedAccount(id=account_id))
+                session.merge(PendingDirectoryRemoval(account_id=account_id))
+        if account:
+            delete_account(context, account, authorization_code=None)
+            restored_count += 1
+    remove_pending_directories(context)
+    return restored_count

@@ -42,14 +42,18 @@ def build_entitlement(account: Account, subscriptions: Sequence[Subscription]) -
     )
 
 
-def check_upload_entitlement(session: Session, account: Account) -> None:
-    """Accept uploads for UPLOAD_GRACE_PERIOD after expiry, so that queued files still arrive."""
+def is_grace_period_over(session: Session, account: Account) -> bool:
     subscriptions = list_subscriptions(session, account)
     if build_entitlement(account, subscriptions).status != EntitlementStatus.EXPIRED:
-        return
+        return False
     expiry_times = [item.expires_at for item in subscriptions if item.expires_at]
     expired_at = max([account.trial_ends_at, *expiry_times])
-    if get_current_time() > expired_at + UPLOAD_GRACE_PERIOD:
+    return get_current_time() > expired_at + UPLOAD_GRACE_PERIOD
+
+
+def check_upload_entitlement(session: Session, account: Account) -> None:
+    """Accept uploads for UPLOAD_GRACE_PERIOD after expiry, so that queued files still arrive."""
+    if is_grace_period_over(session, account):
         raise ForbiddenError(
             "entitlement_expired",
             f"the entitlement expired more than {UPLOAD_GRACE_PERIOD.days} days ago",

@@ -9,6 +9,7 @@ from tinlet.context import AppContext
 from tinlet.errors import AccountDeletedError, UnauthorizedError
 from tinlet.integrations.identity import verify_identity_token
 from tinlet.models.account import Account, DeletedAccountToken, SessionToken
+from tinlet.models.staff_user import StaffSession
 from tinlet.schemas.accounts import AccountSummary, CreatedSession, SessionRequest
 from tinlet.schemas.changes import Topic
 from tinlet.services.accounts import find_or_create_account, get_account_status
@@ -71,7 +72,7 @@ def authenticate_token(context: AppContext, token: str) -> Account:
 def authenticate_session_token(context: AppContext, token: str) -> Account:
     now = get_current_time()
     token_hash = hash_token(token)
-    with context.database.begin() as session:
+    with context.autocommit_database.begin() as session:
         row = session.execute(SESSION_QUERY, {"token_hash": token_hash}).first()
         if row is None and session.get(DeletedAccountToken, token_hash) is not None:
             raise AccountDeletedError
@@ -93,5 +94,5 @@ def revoke_session(context: AppContext, account: Account, token: str) -> None:
 
 def purge_expired_sessions(context: AppContext) -> None:
     with context.database.begin() as session:
-        for model in (SessionToken, DeletedAccountToken):
+        for model in (SessionToken, DeletedAccountToken, StaffSession):
             session.execute(delete(model).where(model.expires_at <= get_current_time()))

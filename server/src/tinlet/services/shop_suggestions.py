@@ -15,11 +15,14 @@ def submit_suggestion(
     suggestion_input: SuggestionInput,
     *,
     corrected_shop_id: str | None,
+    changed_fields: set[str],
     website_origin: str,
 ) -> ShopSuggestion:
     """Store the suggestion and, in the same transaction, queue a mail to each staff user."""
     suggestion = ShopSuggestion(
-        corrected_shop_id=corrected_shop_id, **suggestion_input.model_dump()
+        corrected_shop_id=corrected_shop_id,
+        changed_fields=sorted(changed_fields),
+        **suggestion_input.model_dump(),
     )
     session.add(suggestion)
     session.flush()
@@ -36,18 +39,34 @@ def get_suggestion(session: Session, suggestion_id: int) -> ShopSuggestion:
     return suggestion
 
 
+def build_suggested_shop(suggestion: ShopSuggestion) -> ShopDraft:
+    """Return the shop as publishing would leave it."""
+    values = {}
+    for name in ShopDraft.model_fields:
+        is_suggested = suggestion.corrected_shop is None or name in suggestion.changed_fields
+        values[name] = getattr(suggestion if is_suggested else suggestion.corrected_shop, name)
+    # The validators take form text, and these values are already validated.
+    return ShopDraft.model_construct(**values)
+
+
 def edit_suggestion(
-    session: Session, suggestion_id: int, details: ShopDraft | ShopDetails
+    session: Session, suggestion_id: int, details: ShopDraft | ShopDetails, edited_fields: set[str]
 ) -> ShopSuggestion:
     suggestion = _get_pending_suggestion(session, suggestion_id)
-    for field_name, value in details:
-        setattr(suggestion, field_name, value)
+    for field_name in edited_fields:
+        setattr(suggestion, field_name, getattr(details, field_name))
+    suggestion.changed_fields = sorted(edited_fields.union(suggestion.changed_fields))
     return suggestion
 
 
-def publish_suggestion(session: Session, suggestion_id: int, details: ShopDetails) -> None:
-    suggestion = edit_suggestion(session, suggestion_id, details)
-    publish_shop(session, details, shop_id=suggestion.corrected_shop_id)
+def publish_suggestion(
+    session: Session, suggestion_id: int, details: ShopDetails, edited_fields: set[str]
+) -> None:
+    """A correction applies only the fields that the visitor or the staff changed."""
+    suggestion = edit_suggestion(session, suggestion_id, details, edited_fields)
+    shop_id = suggestion.corrected_shop_id
+    field_names = set(suggestion.changed_fields) if shop_id else None
+    publish_shop(session, details, shop_id=shop_id, field_names=field_names)
     if suggestion.sender_email is not None:
         session.add(_build_sender_mail(suggestion, suggestion.sender_email))
     _close_suggestion(suggestion, SuggestionStatus.PUBLISHED)

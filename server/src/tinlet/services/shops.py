@@ -39,10 +39,20 @@ def find_shops_by_name(session: Session, *, name: str, country: str) -> list[Sho
     return list(session.scalars(query))
 
 
-def publish_shop(session: Session, details: ShopDetails, *, shop_id: str | None) -> bool:
-    """Create, update or restore a shop, and return whether the directory changed."""
+def publish_shop(
+    session: Session,
+    details: ShopDetails,
+    *,
+    shop_id: str | None,
+    field_names: set[str] | None = None,
+) -> bool:
+    """Create, update or restore a shop, and return whether the directory changed.
+
+    With field_names, the shop's other fields keep their values.
+    """
     update_time = _begin_directory_update(session)
-    shop = session.merge(Shop(id=shop_id or str(uuid4()), is_removed=False, **details.model_dump()))
+    values = details.model_dump(include=field_names)
+    shop = session.merge(Shop(id=shop_id or str(uuid4()), is_removed=False, **values))
     is_changed = session.is_modified(shop)
     if is_changed:
         shop.updated_at = update_time

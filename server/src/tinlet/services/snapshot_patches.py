@@ -16,9 +16,11 @@ from tinlet.services.snapshots import (
     publish_snapshot,
     set_referenced_files,
 )
+from tinlet.settings import MEGABYTE
 
-# The app sends a full snapshot after 200 patches.
+# The app sends a full snapshot after 200 patches or 500,000 characters.
 MAX_PATCH_COUNT = 250
+MAX_TOTAL_PATCH_BYTES = 2 * MEGABYTE
 DIGEST_BYTES = hashlib.sha256().digest_size
 
 KnownPatch = aliased(SnapshotPatch)
@@ -77,15 +79,19 @@ def append_patch(
     content = upload.content.encode()
     with context.database.begin() as session:
         snapshot = lock_snapshot(session, account_id, expected_hash=expected_hash)
-        if snapshot.patch_count >= MAX_PATCH_COUNT:
+        patch_bytes = snapshot.patch_bytes + len(content)
+        if snapshot.patch_count >= MAX_PATCH_COUNT or patch_bytes > MAX_TOTAL_PATCH_BYTES:
             raise ConflictError(
-                "too_many_patches", f"send a full snapshot after {MAX_PATCH_COUNT} patches"
+                "too_many_patches",
+                f"send a full snapshot after {MAX_PATCH_COUNT} patches"
+                f" or {MAX_TOTAL_PATCH_BYTES} bytes of patches",
             )
         save_replaced_state(session, snapshot, upload)
         if upload.added_hashes or upload.removed_hashes:
             kept_hashes = get_referenced_hashes(snapshot).difference(upload.removed_hashes)
             set_referenced_files(session, snapshot, kept_hashes.union(upload.added_hashes))
         snapshot.patch_count += 1
+        snapshot.patch_bytes = patch_bytes
         snapshot.state_hash = hashlib.sha256(expected_hash.encode() + content).hexdigest()
         snapshot.byte_count += len(content)
         session.add(

@@ -4,12 +4,13 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, delete, exists, or_, select
+from sqlalchemy import and_, bindparam, delete, exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from tinlet.clock import get_current_time
 from tinlet.context import AppContext
 from tinlet.errors import NotFoundError
+from tinlet.models.account import Account
 from tinlet.models.snapshot import (
     FullSnapshot,
     Snapshot,
@@ -18,15 +19,30 @@ from tinlet.models.snapshot import (
     SnapshotVersionKind,
 )
 from tinlet.schemas.snapshots import SnapshotWrite
+from tinlet.services.entitlements import is_grace_period_over
 from tinlet.services.files import RETENTION_PERIOD
 
 MAX_VERSION_COUNT_PER_KIND = 50
 HOURLY_RETENTION_PERIOD = timedelta(days=1)
+EXPIRED_ACCOUNT_SIZE_DIVISOR = 10
 
 VERSIONS_QUERY = (
     select(SnapshotVersion)
     .filter_by(account_id=bindparam("account_id"))
     .order_by(SnapshotVersion.saved_at.desc())
+)
+PATCH_BYTES_QUERY = (
+    select(func.coalesce(func.sum(func.octet_length(SnapshotPatch.content)), 0))
+    .where(SnapshotPatch.full_snapshot_id == FullSnapshot.id)
+    .scalar_subquery()
+)
+# Each full snapshot that a version points to, with its stored size, newest first.
+RETAINED_SIZES_QUERY = (
+    select(FullSnapshot.id, func.octet_length(FullSnapshot.compressed_content) + PATCH_BYTES_QUERY)
+    .join(SnapshotVersion)
+    .where(FullSnapshot.account_id == bindparam("account_id"))
+    .group_by(FullSnapshot.id)
+    .order_by(func.max(SnapshotVersion.saved_at).desc())
 )
 DELETE_UNUSED_STATEMENT = delete(FullSnapshot).where(
     ~exists().where(Snapshot.full_snapshot_id == FullSnapshot.id),
@@ -105,6 +121,18 @@ def list_version_patches(session: Session, account_id: UUID, version_id: UUID) -
         .order_by(SnapshotPatch.sequence)
     )
     return [content.decode() for content in contents]
+
+
+def delete_excess_versions(session: Session, account_id: UUID, *, max_bytes: int) -> None:
+    """Delete the oldest versions until the others occupy at most max_bytes, or less if expired."""
+    if is_grace_period_over(session, session.get_one(Account, account_id)):
+        max_bytes //= EXPIRED_ACCOUNT_SIZE_DIVISOR
+    total_bytes = 0
+    sizes = session.execute(RETAINED_SIZES_QUERY, {"account_id": account_id}).all()
+    for full_snapshot_id, stored_bytes in sizes:
+        total_bytes += stored_bytes
+        if total_bytes > max_bytes:
+            session.execute(delete(SnapshotVersion).filter_by(full_snapshot_id=full_snapshot_id))
 
 
 def delete_unused_full_snapshots(session: Session, account_id: UUID) -> None:

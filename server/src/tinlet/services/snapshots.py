@@ -13,11 +13,15 @@ from tinlet.context import AppContext
 from tinlet.errors import ContentTooLargeError, NotFoundError, PreconditionFailedError
 from tinlet.models.snapshot import FullSnapshot, Snapshot
 from tinlet.schemas.changes import Topic
-from tinlet.schemas.snapshots import SnapshotContent, SnapshotUpload
+from tinlet.schemas.snapshots import MAX_REFERENCED_HASH_COUNT, SnapshotContent, SnapshotUpload
 from tinlet.services.accounts import lock_account
 from tinlet.services.changes import announce_change
 from tinlet.services.files import undelete_files
-from tinlet.services.snapshot_versions import delete_unused_full_snapshots, save_replaced_state
+from tinlet.services.snapshot_versions import (
+    delete_excess_versions,
+    delete_unused_full_snapshots,
+    save_replaced_state,
+)
 from tinlet.settings import Settings
 
 SNAPSHOT_QUERY = select(Snapshot).filter_by(account_id=bindparam("account_id"))
@@ -85,6 +89,11 @@ def publish_snapshot(session: Session, snapshot: Snapshot) -> str:
 
 
 def set_referenced_files(session: Session, snapshot: Snapshot, content_hashes: set[str]) -> None:
+    if len(content_hashes) > MAX_REFERENCED_HASH_COUNT:
+        raise ContentTooLargeError(
+            "snapshot_too_large",
+            f"the snapshot references more than {MAX_REFERENCED_HASH_COUNT} files",
+        )
     undelete_files(session, snapshot.account_id, content_hashes)
     snapshot.referenced_digests = bytes.fromhex("".join(content_hashes))
 
@@ -114,8 +123,11 @@ def replace_snapshot(
         set_referenced_files(session, snapshot, set(upload.referenced_hashes))
         snapshot.full_snapshot_id = full_snapshot.id
         snapshot.patch_count = 0
+        snapshot.patch_bytes = 0
         snapshot.state_hash = full_snapshot.content_hash
         snapshot.byte_count = len(content)
         etag = publish_snapshot(session, snapshot)
+        max_version_bytes = context.settings.account_version_bytes
+        delete_excess_versions(session, account_id, max_bytes=max_version_bytes)
         delete_unused_full_snapshots(session, account_id)
     return etag

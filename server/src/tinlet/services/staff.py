@@ -3,15 +3,20 @@ from datetime import timedelta
 
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
-from sqlalchemy import select
+from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
+from tinlet.clock import get_current_time
 from tinlet.errors import InvalidInputError, NotFoundError
-from tinlet.models.staff_user import StaffUser
+from tinlet.models.staff_user import StaffSession, StaffUser
 from tinlet.schemas.shop_input import normalize_line
 from tinlet.services.rate_limits import RateLimit
+from tinlet.services.sessions import hash_token
 
 MIN_PASSWORD_LENGTH = 12
+# Longer than any valid address, so a truncated one matches no user.
+MAX_EMAIL_INPUT_LENGTH = 500
+SESSION_DURATION = timedelta(hours=12)
 
 LOGIN_WINDOW = timedelta(minutes=15)
 ADDRESS_FAILURE_LIMIT = RateLimit(name="login-address", max_event_count=5, window=LOGIN_WINDOW)
@@ -31,13 +36,9 @@ def save_staff_user(session: Session, *, email: str, password: str) -> None:
         raise InvalidInputError(
             "password_too_short", f"password must have at least {MIN_PASSWORD_LENGTH} characters"
         )
-    session.merge(
-        StaffUser(
-            email=_normalize_email(email),
-            password_hash=password_hasher.hash(password),
-            session_key=secrets.token_urlsafe(),
-        )
-    )
+    email = _normalize_email(email)
+    session.merge(StaffUser(email=email, password_hash=password_hasher.hash(password)))
+    session.execute(delete(StaffSession).filter_by(email=email))
 
 
 def delete_staff_user(session: Session, *, email: str) -> None:
@@ -47,29 +48,36 @@ def delete_staff_user(session: Session, *, email: str) -> None:
     session.delete(user)
 
 
-def verify_login(
+def create_staff_session(
     session: Session, *, email: str, password: str, client_address: str
-) -> StaffUser | None:
-    """Return the user, or record a failed attempt and return None."""
+) -> str | None:
+    """Return the token of a new session, or record a failed attempt and return None."""
     email = _normalize_email(email)
     limits = [(ADDRESS_FAILURE_LIMIT, client_address), (EMAIL_FAILURE_LIMIT, email)]
     if any(limit.is_reached(session, subject) for limit, subject in limits):
         raise LoginRateLimitError
 
-    user = session.get(StaffUser, email)
-    if _verify_password(user, password):
-        return user
+    if _verify_password(session.get(StaffUser, email), password):
+        token = secrets.token_urlsafe()
+        expires_at = get_current_time() + SESSION_DURATION
+        session.add(StaffSession(token_hash=hash_token(token), email=email, expires_at=expires_at))
+        return token
     for limit, subject in limits:
         limit.record_event(session, subject)
     return None
 
 
-def is_valid_session_key(session: Session, session_key: str) -> bool:
-    return session.scalar(select(StaffUser).filter_by(session_key=session_key)) is not None
+def is_staff_session_valid(session: Session, token: str) -> bool:
+    staff_session = session.get(StaffSession, hash_token(token))
+    return staff_session is not None and staff_session.expires_at > get_current_time()
+
+
+def delete_staff_session(session: Session, token: str) -> None:
+    session.execute(delete(StaffSession).filter_by(token_hash=hash_token(token)))
 
 
 def _normalize_email(email: str) -> str:
-    return normalize_line(email).lower()
+    return normalize_line(email[:MAX_EMAIL_INPUT_LENGTH]).lower()
 
 
 def _verify_password(user: StaffUser | None, password: str) -> bool:

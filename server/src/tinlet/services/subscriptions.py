@@ -32,12 +32,12 @@ def verify_entitlement(
 ) -> Entitlement:
     if receipt:
         record_receipt(context, account.id, receipt)
-    with context.database.begin() as session:
+    with context.autocommit_database.begin() as session:
         subscriptions = list_subscriptions(session, account)
     if due_subscriptions := list(filter(is_check_due, subscriptions)):
         for subscription in due_subscriptions:
             recheck_subscription(context, subscription)
-        with context.database.begin() as session:
+        with context.autocommit_database.begin() as session:
             subscriptions = list_subscriptions(session, account)
     return build_entitlement(account, subscriptions)
 
@@ -56,13 +56,19 @@ def record_receipt(context: AppContext, account_id: UUID, receipt: Receipt) -> N
         session.execute(select(func.pg_advisory_xact_lock(func.hashtext(purchase.purchase_id))))
         subscription = session.get(Subscription, (receipt.store, purchase.purchase_id))
         owner_id = subscription.account_id if subscription else purchase.buyer_account_id
+        is_named_buyer = purchase.buyer_account_id == account_id and not purchase.is_buyer_assumed
         # The purchase of a deleted account is transferred to the next account that sends it.
-        if owner_id != account_id and session.get(Account, owner_id) is not None:
+        if owner_id != account_id and not is_named_buyer and session.get(Account, owner_id):
             raise ConflictError("receipt_in_use", "the purchase belongs to another account")
         if subscription is None:
             subscription = Subscription(
                 store=receipt.store, purchase_id=purchase.purchase_id, account_id=account_id
             )
+        elif owner_id != account_id:
+            # Apple keeps one purchase_id when an Apple ID subscribes again for another account.
+            subscription.account_id = account_id
+            announce_change(session, Topic.ENTITLEMENT, account_id=owner_id)
+            announce_change(session, Topic.ENTITLEMENT, account_id=account_id)
         subscription.receipt_token = receipt.token
         apply_purchase(session, subscription, purchase)
         session.add(subscription)

@@ -1,6 +1,5 @@
 """Converts between shop records and the text fields of the shop form."""
 
-import re
 from dataclasses import dataclass, field
 from http import HTTPStatus
 from typing import TypeVar
@@ -11,14 +10,16 @@ from pydantic import ValidationError
 from tinlet.models.shop import Shop, ShopSuggestion
 from tinlet.schemas.shop_input import (
     ShopContact,
+    ShopDraft,
     get_field_messages,
-    normalize_number,
     remove_blank_values,
 )
+from tinlet.website.coordinates import parse_coordinates
+from tinlet.website.form_values import read_form_values
 
-# Matches what maps apps copy: "52.5163, 13.3777", "(52,5163, 13,3777)", "33.86° S, 151.21° E".
-DEGREES = r"([+-]?\d+[.,]\d+)°?\s*"
-COORDINATES_PATTERN = re.compile(rf"\(?{DEGREES}([NS]?)[,;\s]+{DEGREES}([EW]?)\)?")
+# Hidden fields with this prefix return the values with which a form was first shown.
+ORIGINAL_PREFIX = "original_"
+COORDINATE_FIELDS = {"lat", "lon"}
 COORDINATES_MESSAGE = "Enter latitude and longitude, such as 52.5163, 13.3777."
 
 ShopInput = TypeVar("ShopInput", bound=ShopContact)
@@ -33,11 +34,19 @@ class ShopForm:
     def status_code(self) -> HTTPStatus:
         return HTTPStatus.UNPROCESSABLE_ENTITY if self.errors else HTTPStatus.OK
 
+    @property
+    def hidden_values(self) -> dict[str, str]:
+        return {
+            name: text for name, text in self.values.items() if name.startswith(ORIGINAL_PREFIX)
+        }
+
     def validate_as(self, input_class: type[ShopInput]) -> ShopInput | None:
         """Return the validated input, or fill errors and return None."""
-        values = remove_blank_values(self.values)
+        values = remove_blank_values(self.values | {"lat": "", "lon": ""})
         if "coordinates" in values:
-            values["lat"], values["lon"] = _split_coordinates(values["coordinates"])
+            # Empty strings fail validation.
+            coordinates = parse_coordinates(values["coordinates"]) or ("", "")
+            values["lat"], values["lon"] = map(str, coordinates)
         try:
             return input_class.model_validate(values)
         except ValidationError as error:
@@ -46,35 +55,33 @@ class ShopForm:
                 self.errors["coordinates"] = COORDINATES_MESSAGE
             return None
 
+    def find_changed_fields(self, default_original: Shop | ShopSuggestion) -> set[str]:
+        """Return the ShopDraft fields of this valid form that differ from its hidden_values."""
+        original_form = ShopForm(
+            {name.removeprefix(ORIGINAL_PREFIX): text for name, text in self.hidden_values.items()}
+        )
+        original = original_form.validate_as(ShopDraft) or default_original
+        draft = self.validate_as(ShopDraft)
+        names = {
+            name
+            for name in ShopDraft.model_fields
+            if getattr(draft, name) != getattr(original, name)
+        }
+        return names | COORDINATE_FIELDS if names & COORDINATE_FIELDS else names
+
 
 async def read_shop_form(request: Request) -> ShopForm:
-    async with request.form(max_files=0) as form_data:
-        return ShopForm({name: str(value) for name, value in form_data.items()})
+    return ShopForm(await read_form_values(request))
 
 
-def prefill_shop_form(shop: Shop | ShopSuggestion) -> ShopForm:
-    return ShopForm(
-        {
-            "name": shop.name,
-            "country": shop.country,
-            "address": shop.address,
-            "coordinates": "" if shop.lat is None else f"{shop.lat:.5f}, {shop.lon:.5f}",
-            "websites": "\n".join(shop.websites),
-            "phone": shop.phone or "",
-            "has_webshop": "yes" if shop.has_webshop else "",
-        }
-    )
-
-
-def _split_coordinates(text: str) -> tuple[str, str]:
-    """Return two empty strings, which fail validation, if text is no coordinate pair."""
-    match = COORDINATES_PATTERN.fullmatch(normalize_number(text).upper())
-    if match is None:
-        return "", ""
-    latitude, north_or_south, longitude, east_or_west = match.groups()
-    return _format_degrees(latitude, north_or_south), _format_degrees(longitude, east_or_west)
-
-
-def _format_degrees(number: str, hemisphere: str) -> str:
-    sign = "-" if hemisphere in {"S", "W"} else ""
-    return sign + number.replace(",", ".")
+def prefill_shop_form(shop: Shop | ShopDraft) -> ShopForm:
+    values = {
+        "name": shop.name,
+        "country": shop.country,
+        "address": shop.address,
+        "coordinates": "" if shop.lat is None else f"{shop.lat:.5f}, {shop.lon:.5f}",
+        "websites": "\n".join(shop.websites),
+        "phone": shop.phone or "",
+        "has_webshop": "yes" if shop.has_webshop else "",
+    }
+    return ShopForm(values | {ORIGINAL_PREFIX + name: text for name, text in values.items()})

@@ -2,7 +2,7 @@ from datetime import timedelta
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Request, Response
+from fastapi import APIRouter, Depends, HTTPException, Request, Response
 from fastapi.responses import RedirectResponse
 
 from tinlet.api.dependencies import ContextDependency, DatabaseDependency
@@ -18,6 +18,8 @@ from tinlet.website.rendering import render_page
 from tinlet.website.shop_form import ShopForm, prefill_shop_form, read_shop_form
 
 SUGGESTION_LIMIT = RateLimit(name="suggestion", max_event_count=10, window=timedelta(hours=1))
+# Also counts invalid forms, with room for a visitor's mistakes.
+POST_LIMIT = RateLimit(name="shop-form", max_event_count=30, window=timedelta(hours=1))
 
 router = APIRouter(prefix="/shops", include_in_schema=False)
 
@@ -31,6 +33,16 @@ def find_listed_shop(database: DatabaseDependency, shop_id: str) -> Shop | None:
     return None if shop.is_removed else shop
 
 
+def count_post(request: Request, database: DatabaseDependency) -> None:
+    """Runs before the body is read."""
+    client_address = get_client_address(request)
+    with database.begin() as session:
+        if POST_LIMIT.is_reached(session, client_address):
+            message = f"the address exceeds the limit of {POST_LIMIT.max_event_count} posts an hour"
+            raise HTTPException(HTTPStatus.TOO_MANY_REQUESTS, message)
+        POST_LIMIT.record_event(session, client_address)
+
+
 ListedShop = Annotated[Shop | None, Depends(find_listed_shop)]
 SubmittedForm = Annotated[ShopForm, Depends(read_shop_form)]
 
@@ -40,7 +52,7 @@ def show_suggestion_form(request: Request) -> Response:
     return _render_form(request, ShopForm(), shop=None)
 
 
-@router.post("/suggest")
+@router.post("/suggest", dependencies=[Depends(count_post)])
 def receive_suggestion(
     request: Request, context: ContextDependency, form: SubmittedForm
 ) -> Response:
@@ -54,7 +66,7 @@ def show_correction_form(request: Request, shop: ListedShop) -> Response:
     return _render_form(request, prefill_shop_form(shop), shop=shop)
 
 
-@router.post("/{shop_id}/correct")
+@router.post("/{shop_id}/correct", dependencies=[Depends(count_post)])
 def receive_correction(
     request: Request, context: ContextDependency, form: SubmittedForm, shop: ListedShop
 ) -> Response:
@@ -83,6 +95,7 @@ def _submit_form(
             session,
             suggestion_input,
             corrected_shop_id=shop.id if shop else None,
+            changed_fields=form.find_changed_fields(shop) if shop else set(),
             website_origin=context.settings.website_origin,
         )
     return RedirectResponse("/shops/thanks", HTTPStatus.SEE_OTHER)

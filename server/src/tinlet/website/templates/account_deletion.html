@@ -15,7 +15,7 @@
   <p>Your account, your receipts, our copy of your collection with all its versions, and our copies of your photos and files, all at once. Your other devices erase their copies the next time they connect.</p>
 
   <h2>What remains</h2>
-  <p>The files in your own iCloud Drive or Google Drive, which are yours to keep or remove. We keep a one-way code derived from your sign-in and the date your trial ended, so that the trial can be used once. We also keep the account’s random identifier and, for up to 180 days, one-way codes of its sessions, to tell your other devices about the deletion.</p>
+  <p>The files in your own iCloud Drive or Google Drive, which are yours to keep or remove. We keep a one-way code derived from your sign-in and the date your trial ended, so that the trial can be used once. We also keep the account’s random identifier and, for up to 180 days, one-way codes of its sessions, to tell your other devices about the deletion. Erased data leaves our backups within 31 days.</p>
 
   <h2>If you no longer have the app</h2>
   <p>Write to <a href="mailto:{{ settings.support_email }}?subject=Delete%20my%20account">{{ settings.support_email }}</a> from the address you signed in with, and we will delete the account for you.</p>

@@ -35,6 +35,9 @@
 {% endmacro %}
 
 {% macro shop_fields(form, are_coordinates_optional=false) %}
+  {% for name, value in form.hidden_values.items() %}
+    <input type="hidden" name="{{ name }}" value="{{ value }}">
+  {% endfor %}
   <fieldset class="card">
     <legend>The shop</legend>
     {{ text_field(form, "name", "Shop name") }}
@@ -48,7 +51,7 @@
     {% endcall %}
     {{ text_area(form, "address", "Street and town") }}
     {{ text_field(form, "coordinates", "Coordinates", is_optional=are_coordinates_optional,
-      hint="Press and hold the shop in a maps app, then copy the two numbers.") }}
+      hint="Press and hold the shop in a maps app, then copy its coordinates.") }}
   </fieldset>
   <fieldset class="card">
     <legend>How to reach it</legend>

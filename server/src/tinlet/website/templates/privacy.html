@@ -24,6 +24,7 @@
 
   <h2>How long we keep it</h2>
   <p>A file you delete is erased from our servers after 30 days. <a href="/account-deletion">Deleting your account</a> erases your data at once. We keep a one-way code derived from your sign-in and the date your trial ended, so that the trial can be used once. We also keep the account’s random identifier and, for up to 180 days, one-way codes of its sessions, so that your other devices learn of the deletion and erase their copies.</p>
+  <p>Erased data leaves our backups within 31 days. If we restore a backup, we use that identifier to erase your account again before the service resumes.</p>
 
   <h2>Your rights</h2>
   <p>You can export your collection in the app’s Settings at any time, also without a subscription. You can ask us to show, correct or erase your data, object to its use, and complain to your data protection authority.</p>

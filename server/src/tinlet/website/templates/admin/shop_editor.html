@@ -14,7 +14,7 @@
     <div class="actions">
       <button class="button primary">Publish</button>
       {% if shop and not shop.is_removed %}
-        <button class="button danger" formaction="/admin/shop/{{ shop.id }}/remove">Remove from directory</button>
+        <a class="button danger" href="/admin/shop/{{ shop.id }}/remove">Remove from directory</a>
       {% endif %}
     </div>
   </form>

@@ -18,15 +18,14 @@
   }[label] or "–" }}
 {%- endmacro %}
 
-{% macro suggestion_table(suggestion) %}
-  {% set shop = suggestion.corrected_shop %}
+{% macro suggestion_table(suggested_shop, shop) %}
   <table>
     {% if shop %}
       <thead><tr><th scope="col">Field</th><th scope="col">Current</th><th scope="col">Suggested</th></tr></thead>
     {% endif %}
     <tbody>
       {% for label in ["Name", "Country", "Address", "Coordinates", "Websites", "Phone", "Webshop"] %}
-        {% set suggested_value = field_value(suggestion, label) %}
+        {% set suggested_value = field_value(suggested_shop, label) %}
         <tr>
           <th scope="row">{{ label }}</th>
           {% if shop %}<td>{{ field_value(shop, label) }}</td>{% endif %}

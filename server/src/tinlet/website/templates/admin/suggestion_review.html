@@ -1,12 +1,12 @@
 {% extends "admin/layout.html" %}
 {% from "admin/shop_parts.html" import suggestion_table %}
 {% from "fields.html" import error_summary, shop_fields %}
-{% block title %}{{ suggestion.name }}{% endblock %}
+{% block title %}{{ suggested_shop.name }}{% endblock %}
 {% block content %}
   {% set path = "/admin/shop-suggestion/" ~ suggestion.id %}
   <div>
     <p class="eyebrow">{{ "Correction" if suggestion.corrected_shop else "New shop" }} · {{ suggestion.created_at.date() }}</p>
-    <h1>{{ suggestion.name }}</h1>
+    <h1>{{ suggested_shop.name }}</h1>
   </div>
   {{ error_summary(form) }}
   {% if suggestion.status != "pending" %}
@@ -18,13 +18,13 @@
   {% elif suggestion.corrected_shop.is_removed %}
     <p class="notice">This shop has been removed. Publishing lists it again.</p>
   {% elif suggestion.corrected_shop.updated_at > suggestion.created_at %}
-    <p class="notice">This shop changed after the correction was sent. Check that publishing undoes nothing.</p>
+    <p class="notice">This shop changed after the correction was sent. Publishing applies only the highlighted values and your edits.</p>
   {% endif %}
   <div class="columns">
     <div class="stack">
       <section class="card">
         <h2>{{ "What changes" if suggestion.corrected_shop else "What was sent" }}</h2>
-        {{ suggestion_table(suggestion) }}
+        {{ suggestion_table(suggested_shop, suggestion.corrected_shop) }}
       </section>
       {% if suggestion.comment or suggestion.sender_email %}
         <section class="card">

@@ -10,7 +10,7 @@
   {% elif status_code == 429 %}
     <p class="notice error" role="alert">Too many failed attempts. Try again in 15 minutes.</p>
   {% endif %}
-  <form class="card" method="post" action="/admin/login">
+  <form class="card" method="post">
     <div class="field">
       <label for="email">Email</label>
       <input id="email" name="email" type="email" value="{{ email }}" autocomplete="username" required>

@@ -1,4 +1,4 @@
-"""A database of release 1.0.0 serves its snapshots and versions after the upgrade."""
+"""A database of release 1.0.0 keeps its data in the upgrade."""
 
 import gzip
 import json
@@ -7,11 +7,13 @@ from uuid import uuid4
 
 import pytest
 from alembic import command
-from alembic.config import Config
 from sqlalchemy import text
 
 from tests.api_requests import get_file_url, hash_content, post_patch, put_file
-from tinlet.database import create_database_engine, migrate_database
+from tests.shop_directory import list_rows
+from tinlet.database import create_alembic_config, create_database_engine, migrate_database
+from tinlet.models.account import Account
+from tinlet.models.shop import ShopSuggestion
 from tinlet.settings import DatabaseSettings
 from tinlet_testing.databases import create_database_if_missing, derive_database_url, drop_database
 from tinlet_testing.settings import LocalSettings
@@ -33,6 +35,12 @@ INSERT_STATEMENTS = [
     "INSERT INTO snapshots VALUES (:account_id, :content_hash, :content, 7, :digests, now())",
     "INSERT INTO snapshot_versions"
     " VALUES (:version_id, :account_id, 'daily', :version_content, 6, now(), now())",
+    "INSERT INTO stored_files (account_id, content_hash, byte_count) VALUES (:account_id, 'a', 9)",
+    "INSERT INTO shops (id, name, country, address, websites, has_webshop, lat, lon, is_removed,"
+    " updated_at) VALUES ('cave', 'Kit Cave', 'DE', 'Berlin', '{}', false, 52, 13, false, now())",
+    "INSERT INTO shop_suggestions (corrected_shop_id, name, country, address, websites,"
+    " has_webshop, lat, lon, phone, status, created_at)"
+    " VALUES ('cave', 'Kit Cave', 'DE', 'Berlin', '{}', false, 52, 13, '555', 'pending', now())",
 ]
 
 
@@ -42,8 +50,8 @@ def engine():
     create_database_if_missing(url)
     engine = create_database_engine(DatabaseSettings(database_url=url))
     with engine.begin() as connection:
-        config = Config(attributes={"connection": connection})
-        config.set_main_option("script_location", "tinlet:migrations")
+        config = create_alembic_config()
+        config.attributes["connection"] = connection
         command.upgrade(config, RELEASED_REVISION)
         for statement in INSERT_STATEMENTS:
             connection.execute(text(statement), ROW_VALUES)
@@ -73,3 +81,11 @@ def test_file_stays_referenced(client):
     client.delete(get_file_url(PHOTO))
 
     assert client.get(get_file_url(PHOTO)).content == PHOTO
+
+
+def test_stored_bytes_include_existing_files(database):
+    assert list_rows(database, Account.stored_bytes) == [9]
+
+
+def test_pending_correction_gets_its_changed_fields(database):
+    assert list_rows(database, ShopSuggestion.changed_fields) == [["phone"]]

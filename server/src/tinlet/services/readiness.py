@@ -1,0 +1,78 @@
+"""Checks of the database, the file storage and the worker."""
+
+from datetime import timedelta
+from tempfile import TemporaryFile
+from uuid import uuid4
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from tinlet.clock import get_current_time
+from tinlet.context import AppContext
+from tinlet.database import get_current_revision, get_head_revision
+from tinlet.errors import ServiceUnavailableError
+from tinlet.models.job_run import JobRun
+from tinlet.services.account_deletion import count_restored_deleted_accounts
+from tinlet.storage.file_storage import StorageUnavailableError
+from tinlet.storage.staging import STAGING_DIRECTORY
+
+MAX_WORKER_IDLE_MINUTES = 5
+
+
+def check_startup(context: AppContext) -> None:
+    check_schema(context)
+    check_storage(context)
+    if account_count := count_restored_deleted_accounts(context):
+        raise ServiceUnavailableError(
+            "deletions_not_reapplied",
+            f"the database holds {account_count} of the accounts in the deletion log;"
+            " run `tinlet account reapply-deletions`",
+        )
+
+
+def check_readiness(context: AppContext) -> None:
+    check_schema(context)
+    check_storage(context)
+    check_worker(context)
+
+
+def check_schema(context: AppContext) -> None:
+    revision, head_revision = get_current_revision(context.engine), get_head_revision()
+    if revision != head_revision:
+        raise ServiceUnavailableError(
+            "database_not_migrated",
+            f"the database has revision {revision}, and this release needs {head_revision};"
+            " run `tinlet db migrate`",
+        )
+
+
+def check_storage(context: AppContext) -> None:
+    """Write to the staging directory and to the store, as an upload does."""
+    staging_directory = context.settings.storage_directory / STAGING_DIRECTORY
+    probe_key = f"files/probe-{uuid4()}"
+    try:
+        staging_directory.mkdir(parents=True, exist_ok=True)
+        with TemporaryFile(dir=staging_directory) as file:
+            file.write(b"probe")
+        context.file_storage.create_empty_file(probe_key)
+        context.file_storage.remove_file(probe_key)
+    except OSError as error:
+        raise StorageUnavailableError from error
+
+
+def check_worker(context: AppContext) -> None:
+    with context.database.begin() as session:
+        finished_at = session.scalar(select(func.max(JobRun.finished_at)))
+    earliest_time = get_current_time() - timedelta(minutes=MAX_WORKER_IDLE_MINUTES)
+    if finished_at is None or finished_at < earliest_time:
+        raise ServiceUnavailableError(
+            "worker_unavailable",
+            f"the worker has finished no job in the last {MAX_WORKER_IDLE_MINUTES} minutes",
+        )
+
+
+def record_job_run(context: AppContext, job_name: str) -> None:
+    values = {"job_name": job_name, "finished_at": get_current_time()}
+    statement = insert(JobRun).values(values)
+    with context.database.begin() as session:
+        session.execute(statement.on_conflict_do_update(index_elements=["job_name"], set_=values))
