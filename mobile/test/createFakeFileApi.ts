@@ -11,6 +11,8 @@ export function createFakeFileApi(
   return {
     hasFile: async (contentHash: string) => hasFile(contentHash),
     listStoredHashes: async () => new Set(Array.from(server.files.keys()).filter(hasFile)),
+    fetchUsage: async () => ({ usedBytes: 0, quotaBytes: 5_000_000_000, fileCount: 0 }),
+    getRateLimitDelayMs: () => 0,
     async uploadFile(contentHash: string, sourceUri: string) {
       server.files.set(contentHash, blobStore.files.get(sourceUri));
       server.deletedHashes.delete(contentHash);

@@ -1,4 +1,4 @@
-import { ConnectionError, type FileTransfer } from '@tinlet/mobile/src/adapters/FileTransfer';
+import { ConnectionError, type FileTransfer, HttpStatusError } from '@tinlet/mobile/src/adapters/FileTransfer';
 
 import { readBlob } from './objectUrls';
 
@@ -19,7 +19,7 @@ export const browserFileTransfer: FileTransfer = {
   },
   async downloadFile({ url, headers }) {
     const response = await sendRequest(url, { headers });
-    if (!response.ok) throw new Error(`GET ${url} returned HTTP ${response.status}`);
+    if (!response.ok) throw new HttpStatusError(response.status);
     return URL.createObjectURL(await response.blob());
   },
 };

@@ -6,10 +6,16 @@ export interface TransferRequest {
 /** The transfer timed out, or the device has no connection. */
 export class ConnectionError extends Error {}
 
+export class HttpStatusError extends Error {
+  constructor(readonly status: number) {
+    super(`the transfer returned HTTP ${status}`);
+  }
+}
+
 /** Streams files over HTTP. Only a ConnectionError means that the device is offline. */
 export interface FileTransfer {
   /** Sends the file as the body of a PUT request; resolves with the HTTP status. */
   uploadFile(request: TransferRequest, sourceUri: string): Promise<number>;
-  /** Resolves with the URI of a temporary file; rejects unless the HTTP status is 200. */
+  /** Resolves with the URI of a temporary file. Any status but 200 is an HttpStatusError. */
   downloadFile(request: TransferRequest): Promise<string>;
 }

@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util';
 
-import type { FileTransfer, TransferRequest } from '../FileTransfer';
+import { type FileTransfer, HttpStatusError, type TransferRequest } from '../FileTransfer';
 import { convertUriToPath, createTemporaryUri, deleteIfExists } from './localFiles';
 import { runTransfer } from './runTransfer';
 
@@ -59,7 +59,7 @@ async function downloadFile({ url, headers }: TransferRequest): Promise<string> 
   const options = { path: convertUriToPath(targetUri) };
   try {
     const status = await waitForStatus(BlobUtil.config(options).fetch('GET', url, headers));
-    if (status !== 200) throw new Error(`GET ${url} returned HTTP ${status}`);
+    if (status !== 200) throw new HttpStatusError(status);
     return targetUri;
   } catch (error) {
     deleteIfExists(new File(targetUri));

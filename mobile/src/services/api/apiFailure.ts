@@ -1,9 +1,12 @@
 import { HttpStatusCode, isAxiosError } from 'axios';
 
-import { ConnectionError } from '../../adapters/FileTransfer';
+import { ConnectionError, HttpStatusError } from '../../adapters/FileTransfer';
 import type { Logger } from '../../adapters/Logger';
 
-/** `offline` includes a timeout; `refused` is any other 4xx; `unexpected` is not an HTTP error. */
+/**
+ * `offline` includes a timeout, and `server` includes HTTP 429. `refused` is any other 4xx, and
+ * `unexpected` is not an HTTP error.
+ */
 export type ApiFailure = 'offline' | 'unauthorized' | 'server' | 'refused' | 'unexpected';
 
 export class SignedOutError extends Error {
@@ -13,6 +16,7 @@ export class SignedOutError extends Error {
 }
 
 export function getResponseStatus(error: unknown): number | undefined {
+  if (error instanceof HttpStatusError) return error.status;
   return isAxiosError(error) ? error.response?.status : undefined;
 }
 
@@ -30,10 +34,10 @@ export function isAccountDeletedError(error: unknown): boolean {
 export function getApiFailure(error: unknown): ApiFailure {
   if (error instanceof SignedOutError || isAccountDeletedError(error)) return 'unauthorized';
   if (error instanceof ConnectionError) return 'offline';
-  if (!isAxiosError(error)) return 'unexpected';
   const status = getResponseStatus(error);
-  if (status === undefined) return 'offline';
+  if (status === undefined) return isAxiosError(error) ? 'offline' : 'unexpected';
   if (status === HttpStatusCode.Unauthorized) return 'unauthorized';
+  if (status === HttpStatusCode.TooManyRequests) return 'server';
   return status >= HttpStatusCode.InternalServerError ? 'server' : 'refused';
 }
 

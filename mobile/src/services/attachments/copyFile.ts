@@ -14,6 +14,8 @@ export interface CopyContext extends AttachmentContext {
   obtainFile: ObtainFile;
 }
 
+const LARGE_UPLOAD_BYTES = 1_000_000;
+
 async function copyToDrive(context: CopyContext, file: FileReference): Promise<CopyFailure | null> {
   const { adapters, deviceFiles, obtainFile } = context;
   if (isInDrive(deviceFiles.getRecord(file))) return null;
@@ -32,6 +34,17 @@ async function copyToDrive(context: CopyContext, file: FileReference): Promise<C
   }
 }
 
+/** The server ends an upload at the quota, and a phone that is still sending can miss its 413. */
+async function exceedsQuota(
+  { deviceFiles, fileApi }: CopyContext,
+  { contentHash }: FileReference,
+): Promise<boolean> {
+  const byteCount = deviceFiles.store.getState().localCopies[contentHash]?.byteCount ?? 0;
+  if (byteCount < LARGE_UPLOAD_BYTES) return false;
+  const { usedBytes, quotaBytes } = await fileApi.fetchUsage();
+  return usedBytes + byteCount > quotaBytes;
+}
+
 async function copyToServer(
   context: CopyContext,
   file: FileReference,
@@ -42,6 +55,7 @@ async function copyToServer(
     if (!(await fileApi.hasFile(file.contentHash))) {
       const sourceUri = await obtainFile(file);
       if (sourceUri === null) return 'missingFile';
+      if (await exceedsQuota(context, file)) return 'quotaExceeded';
       const result = await fileApi.uploadFile(file.contentHash, sourceUri);
       if (result !== 'stored') return result;
     }
@@ -55,13 +69,17 @@ async function copyToServer(
   }
 }
 
-/** One attempt. It tries both stores, so that a full or unreachable one does not block the other. */
+/**
+ * One attempt, which is not counted after HTTP 429. It tries both stores, so that a full or
+ * unreachable one does not block the other.
+ */
 export async function copyFile(context: CopyContext, file: FileReference): Promise<void> {
-  const { adapters, deviceFiles } = context;
+  const { adapters, deviceFiles, fileApi } = context;
   deviceFiles.store.setState({ copyingKey: getFileKey(file) });
   try {
     const driveFailure = await copyToDrive(context, file);
     const failure = (await copyToServer(context, file)) ?? driveFailure;
+    if (failure && fileApi.getRateLimitDelayMs() > 0) return;
     const retryState = failure
       ? countFailedAttempt(deviceFiles.getRecord(file), failure, adapters.device.getTimeMs())
       : FIRST_ATTEMPT;

@@ -1,7 +1,7 @@
 import { HttpStatusCode } from 'axios';
 
 import type { Adapters } from '../../adapters/Adapters';
-import type { TransferRequest } from '../../adapters/FileTransfer';
+import { HttpStatusError, type TransferRequest } from '../../adapters/FileTransfer';
 import type { CopyFailure } from '../../domain/attachments/fileRecord';
 import { type ApiClient, type ApiConnection, createAuthorizationHeaders } from '../api/apiClient';
 import { getResponseStatus, SignedOutError } from '../api/apiFailure';
@@ -12,7 +12,7 @@ type UploadResult = 'stored' | CopyFailure;
 
 /** The server's copies of the account's files. */
 export interface FileApi {
-  /** Rejects without a response, and with SignedOutError after HTTP 401. */
+  /** Rejects without a response, after HTTP 429, and with SignedOutError after HTTP 401. */
   uploadFile(contentHash: string, sourceUri: string): Promise<UploadResult>;
   /** Resolves with the URI of a temporary file. */
   downloadFile(contentHash: string): Promise<string>;
@@ -21,14 +21,18 @@ export interface FileApi {
   listStoredHashes(): Promise<ReadonlySet<string>>;
   deleteFile(contentHash: string): Promise<void>;
   fetchUsage(): Promise<Usage>;
+  /** The time until the server accepts requests again after HTTP 429, or 0. */
+  getRateLimitDelayMs(): number;
 }
 
 interface Dependencies {
-  adapters: Pick<Adapters, 'fileTransfer' | 'logger'>;
+  adapters: Pick<Adapters, 'device' | 'fileTransfer' | 'logger'>;
   apiClient: ApiClient;
   connection: ApiConnection;
 }
 
+/** The server's rate limit window. A native transfer does not expose Retry-After. */
+const RATE_LIMIT_WINDOW_MS = 60_000;
 const UPLOAD_RESULT_BY_STATUS: Record<number, UploadResult> = {
   [HttpStatusCode.Ok]: 'stored',
   // HTTP 409 means that contentHash is already stored, so the upload counts as copied.
@@ -39,8 +43,16 @@ const UPLOAD_RESULT_BY_STATUS: Record<number, UploadResult> = {
 };
 
 export function createFileApi({ adapters, apiClient, connection }: Dependencies): FileApi {
-  const { fileTransfer, logger } = adapters;
+  const { device, fileTransfer, logger } = adapters;
   let lastListing: { etag?: string; hashes: ReadonlySet<string> } | null = null;
+  let rateLimitEndMs = 0;
+
+  function recordRateLimitAndThrow(error: unknown): never {
+    if (getResponseStatus(error) === HttpStatusCode.TooManyRequests) {
+      rateLimitEndMs = device.getTimeMs() + RATE_LIMIT_WINDOW_MS;
+    }
+    throw error;
+  }
 
   function requireToken(): string {
     const token = connection.getToken();
@@ -63,19 +75,22 @@ export function createFileApi({ adapters, apiClient, connection }: Dependencies)
         connection.reportUnauthorized(token);
         throw new SignedOutError();
       }
+      if (status === HttpStatusCode.TooManyRequests) {
+        recordRateLimitAndThrow(new HttpStatusError(status));
+      }
       const result = UPLOAD_RESULT_BY_STATUS[status];
       if (!result) logger.logError('uploadFile', new Error(`unexpected HTTP status ${status}`));
       return result ?? 'server';
     },
     downloadFile: async contentHash =>
-      fileTransfer.downloadFile(createRequest(contentHash, requireToken())),
+      fileTransfer.downloadFile(createRequest(contentHash, requireToken())).catch(recordRateLimitAndThrow),
     async hasFile(contentHash) {
       try {
         await apiClient.head('/files/{contentHash}', { pathParameters: { contentHash } });
         return true;
       } catch (error) {
         if (getResponseStatus(error) === HttpStatusCode.NotFound) return false;
-        throw error;
+        recordRateLimitAndThrow(error);
       }
     },
     async listStoredHashes() {
@@ -85,13 +100,20 @@ export function createFileApi({ adapters, apiClient, connection }: Dependencies)
         });
         lastListing = { etag: headers.etag, hashes: new Set(data) };
       } catch (error) {
-        if (!lastListing || getResponseStatus(error) !== HttpStatusCode.NotModified) throw error;
+        if (!lastListing || getResponseStatus(error) !== HttpStatusCode.NotModified) {
+ recordRateLimitAndThrow(error);
+}
       }
       return lastListing.hashes;
     },
     async deleteFile(contentHash) {
-      await apiClient.delete('/files/{contentHash}', { pathParameters: { contentHash } });
+      await apiClient.delete('/files/{contentHash}', { pathParameters: { contentHash } }).catch(recordRateLimitAndThrow);
     },
-    fetchUsage: async () => (await apiClient.get('/usage')).data,
+    fetchUsage: async () => (await apiClient.get('/usage').catch(recordRateLimitAndThrow)).data,
+    getRateLimitDelayMs() {
+      const delayMs = rateLimitEndMs - device.getTimeMs();
+      // A delay above the window means that the device's clock was set back.
+      return delayMs > RATE_LIMIT_WINDOW_MS ? 0 : Math.max(delayMs, 0);
+    },
   };
 }

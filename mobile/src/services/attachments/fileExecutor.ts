@@ -32,7 +32,7 @@ const FAILED_ACTION_DELAY_MS = 60_000;
 const MAX_CHECKED_FILE_COUNT = 25;
 
 export function createFileExecutor(context: CopyContext): FileExecutor {
-  const { adapters, connection, deviceFiles, inventory, recoveryCopies } = context;
+  const { adapters, connection, deviceFiles, fileApi, inventory, recoveryCopies } = context;
   const { device, logger } = adapters;
   const mutex = new Mutex();
 
@@ -110,6 +110,8 @@ export function createFileExecutor(context: CopyContext): FileExecutor {
       const dueActions = actions.filter(action => action.delayMs === 0);
       if (dueActions.length === 0) return minBy(actions, action => action.delayMs)?.delayMs ?? null;
       for (const action of dueActions) {
+        const rateLimitDelayMs = fileApi.getRateLimitDelayMs();
+        if (rateLimitDelayMs > 0) return rateLimitDelayMs;
         await runWhileSignedIn(async () => {
           // An edit or a sync outdates the rest of the plan.
           if (getInventories().current === inventories.current) await attemptAction(action);

@@ -51,6 +51,19 @@ describe('startAutomaticSync', () => {
     expect(device.inventory.store.getState().unsyncedEditCount).toBe(0);
   });
 
+  it('sends an edit after a minute of HTTP 429', async () => {
+    const { device } = await startDevice();
+    const error = { isAxiosError: true, response: { status: 429 } };
+    const putSnapshot = jest.spyOn(device.snapshotApi, 'putSnapshot').mockRejectedValue(error);
+    await device.dispatchEdit(buildOwnEdit('red'));
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    putSnapshot.mockRestore();
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(device.inventory.store.getState().unsyncedEditCount).toBe(0);
+  });
+
   it('retries after a failure', async () => {
     const { device } = await startDevice();
     jest.spyOn(device.snapshotApi, 'putSnapshot').mockRejectedValueOnce(new Error('HTTP 503'));
