@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "a3c85e20f7d1"
-down_revision = "4f92c7d1e8a3"
+down_revision = "a63e08b5d7c4"
 
 
 def upgrade() -> None:
