@@ -1,4 +1,8 @@
-import { ConnectionError, type FileTransfer, HttpStatusError } from '@tinlet/mobile/src/adapters/FileTransfer';
+import {
+  ConnectionError,
+  type FileTransfer,
+  HttpStatusError,
+} from '@tinlet/mobile/src/adapters/FileTransfer';
 
 import { readBlob } from './objectUrls';
 

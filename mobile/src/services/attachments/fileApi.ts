@@ -83,7 +83,9 @@ export function createFileApi({ adapters, apiClient, connection }: Dependencies)
       return result ?? 'server';
     },
     downloadFile: async contentHash =>
-      fileTransfer.downloadFile(createRequest(contentHash, requireToken())).catch(recordRateLimitAndThrow),
+      fileTransfer
+        .downloadFile(createRequest(contentHash, requireToken()))
+        .catch(recordRateLimitAndThrow),
     async hasFile(contentHash) {
       try {
         await apiClient.head('/files/{contentHash}', { pathParameters: { contentHash } });
@@ -101,13 +103,15 @@ export function createFileApi({ adapters, apiClient, connection }: Dependencies)
         lastListing = { etag: headers.etag, hashes: new Set(data) };
       } catch (error) {
         if (!lastListing || getResponseStatus(error) !== HttpStatusCode.NotModified) {
- recordRateLimitAndThrow(error);
-}
+          recordRateLimitAndThrow(error);
+        }
       }
       return lastListing.hashes;
     },
     async deleteFile(contentHash) {
-      await apiClient.delete('/files/{contentHash}', { pathParameters: { contentHash } }).catch(recordRateLimitAndThrow);
+      await apiClient
+        .delete('/files/{contentHash}', { pathParameters: { contentHash } })
+        .catch(recordRateLimitAndThrow);
     },
     fetchUsage: async () => (await apiClient.get('/usage').catch(recordRateLimitAndThrow)).data,
     getRateLimitDelayMs() {
