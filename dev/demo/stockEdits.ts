@@ -38,8 +38,8 @@ export const STOCK_EDITS: InventoryEdit[] = [
     note: 'Thin 1:1 with lacquer thinner',
     previousNote: '',
   },
-  // An equivalent of the owned XF-1.
-  { type: 'setPaintsToBuy', paintIds: ['mr-hobby-mr-color/c33'], toBuy: true, quantity: 2 },
+  // The stash has an equivalent of this paint.
+  { type: 'setPaintsToBuy', paintIds: ['mr-hobby-mr-color/c62'], toBuy: true, quantity: 2 },
   { type: 'addSupply', supply: { id: 'demo-cement', text: 'Extra thin cement', quantity: 1 } },
   { type: 'addSupply', supply: { id: 'demo-tape', text: 'Masking tape, 6 mm', quantity: 2 } },
 ];

@@ -21,7 +21,7 @@ export function formatBrandAndCode(
   details: readonly string[],
 ): string {
   const title = `${paint.brand.name} ${formatShortPaintTitle(paint, language)}`;
-  return details.length === 0 ? title : `${title} (${details.join(' ')})`;
+  return details.length === 0 ? title : `${title} (${details.join(', ')})`;
 }
 
 /** True for a code such as 33, which identifies no paint without its brand. */

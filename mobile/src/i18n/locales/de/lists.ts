@@ -47,7 +47,7 @@ export const lists = {
   shopping: {
     markBought: 'Gekauft: {{paint}}',
     equivalentOwned: 'Ersatz im Bestand: {{paint}}',
-    alternatives: 'Oder {{paints}}',
+    alternative: 'Oder {{paint}}',
     ifSoldOut: 'Falls ausverkauft',
     use: 'Nehmen',
     useNamed: 'Stattdessen {{paint}} nehmen',

@@ -47,7 +47,7 @@ export const lists = {
   shopping: {
     markBought: 'Bought: {{paint}}',
     equivalentOwned: 'You own an equivalent: {{paint}}',
-    alternatives: 'Or {{paints}}',
+    alternative: 'Or {{paint}}',
     ifSoldOut: 'If it’s sold out',
     use: 'Use',
     useNamed: 'Use {{paint}} instead',

@@ -48,7 +48,7 @@ export const lists = {
   shopping: {
     markBought: 'Comprada: {{paint}}',
     equivalentOwned: 'Tienes un equivalente: {{paint}}',
-    alternatives: 'O {{paints}}',
+    alternative: 'O {{paint}}',
     ifSoldOut: 'Si está agotada',
     use: 'Usar',
     useNamed: 'Usar {{paint}} en su lugar',

@@ -48,7 +48,7 @@ export const lists = {
   shopping: {
     markBought: 'Achetée : {{paint}}',
     equivalentOwned: 'Équivalent en stock : {{paint}}',
-    alternatives: 'Ou {{paints}}',
+    alternative: 'Ou {{paint}}',
     ifSoldOut: 'En cas de rupture',
     use: 'Utiliser',
     useNamed: 'Utiliser {{paint}} à la place',

@@ -46,7 +46,7 @@ export const lists = {
   shopping: {
     markBought: '購入済み：{{paint}}',
     equivalentOwned: '手持ちの代用色：{{paint}}',
-    alternatives: 'または {{paints}}',
+    alternative: 'または {{paint}}',
     ifSoldOut: '売り切れのときは',
     use: '使う',
     useNamed: '代わりに{{paint}}を使う',

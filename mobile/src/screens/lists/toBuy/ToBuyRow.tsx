@@ -1,6 +1,7 @@
 import { union, uniq } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { BoughtCheckbox } from './BoughtCheckbox';
 import { describeModels } from './describeModels';
@@ -9,9 +10,11 @@ import { ToBuyContext } from './ToBuyContext';
 import { useToBuyEdits } from './useToBuyEdits';
 import { joinMetadata } from '../../../components/joinMetadata';
 import { PaintRow } from '../../../components/paint/PaintRow';
+import { Swatch } from '../../../components/paint/Swatch';
 import type { SelectablePaintProps } from '../../../components/paint/usePaintPressHandlers';
 import { Badge, Text } from '../../../components/primitives';
 import { describePaintBriefly } from '../../../domain/catalog/describePaint';
+import type { Paint } from '../../../domain/catalog/paint';
 import type { Equivalent } from '../../../domain/equivalents/equivalent';
 import { formatBrandAndCode, formatPaintTitle } from '../../../domain/lists/formatPaint';
 import type { PurchaseOptions } from '../../../domain/lists/purchaseOptions';
@@ -22,6 +25,7 @@ import { useFreezableValue } from '../../../hooks/inventory/useRowFreeze';
 import { useLanguage } from '../../../hooks/localization/useLanguage';
 import type { ListView } from '../../../store/listViewStore';
 import { useRequiredContext } from '../../../store/useRequiredContext';
+import { spacing } from '../../../theme/tokens.generated';
 
 interface ToBuyRowProps extends SelectablePaintProps {
   groupedBy: ListView['order'];
@@ -42,17 +46,26 @@ function PaintCheckbox({ paint }: Pick<SelectablePaintProps, 'paint'>): ReactNod
   );
 }
 
+function SwatchWithQuantity({ paint, quantity }: { paint: Paint; quantity: number }): ReactNode {
+  return (
+    <View style={styles.swatch}>
+      <Swatch paint={paint} />
+      <Badge tone="accent" label={`× ${quantity}`} />
+    </View>
+  );
+}
+
 function OptionLines({ owned: [ownedEquivalent], alternatives }: PurchaseOptions): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const getAttributeLabel = useAttributeLabel();
 
   function formatOption({ paint, differenceKeys }: Equivalent): string {
-    const binders = differenceKeys.filter(key => key.startsWith('binder.')).map(getAttributeLabel);
+    const differences = differenceKeys.map(getAttributeLabel);
     return formatBrandAndCode(
       paint,
       language,
-      union(binders, describePaintBriefly(paint, getAttributeLabel)),
+      union(differences, describePaintBriefly(paint, getAttributeLabel)),
     );
   }
 
@@ -66,13 +79,11 @@ function OptionLines({ owned: [ownedEquivalent], alternatives }: PurchaseOptions
           })}
         </Text>
       )}
-      {alternativeNames.length > 0 && (
-        <Text variant="metadata" color="secondaryText">
-          {t('lists.shopping.alternatives', {
-            paints: alternativeNames.slice(0, NAMED_ALTERNATIVE_COUNT).join(', '),
-          })}
+      {alternativeNames.slice(0, NAMED_ALTERNATIVE_COUNT).map(name => (
+        <Text key={name} variant="metadata" color="secondaryText">
+          {t('lists.shopping.alternative', { paint: name })}
         </Text>
-      )}
+      ))}
     </>
   );
 }
@@ -102,9 +113,15 @@ export const ToBuyRow = memo(function ToBuyRow({
         onPress={openSheet}
         note={joinMetadata([stockNote, modelNote])}
         footer={options && <OptionLines {...options} />}
-        accessory={toBuyQuantity > 1 && <Badge tone="accent" label={`× ${toBuyQuantity}`} />}
+        leading={
+          toBuyQuantity > 1 ? (
+            <SwatchWithQuantity paint={paint} quantity={toBuyQuantity} />
+          ) : undefined
+        }
         trailing={<PaintCheckbox paint={paint} />}
       />
     </SwipeToRemove>
   );
 });
+
+const styles = StyleSheet.create({ swatch: { alignItems: 'center', gap: spacing.xs } });

@@ -1,3 +1,4 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,11 +9,13 @@ import { PaintRowLayout } from '../../../components/paint/PaintRowLayout';
 import { usePaintPressHandlers } from '../../../components/paint/usePaintPressHandlers';
 import {
   Button,
+  IconButton,
   ListRow,
   RowGroup,
   Section,
   Sheet,
   SkeletonRows,
+  useIsNarrowLayout,
 } from '../../../components/primitives';
 import { Stepper } from '../../../components/stock/Stepper';
 import type { Paint } from '../../../domain/catalog/paint';
@@ -60,6 +63,23 @@ function OptionSection({
   );
 }
 
+function UseButton({ paint, onPress }: { paint: Paint; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
+  const label = t('lists.shopping.useNamed', { paint: formatPaintTitle(paint, useLanguage()) });
+  if (isNarrow)
+    return <IconButton icon={ArrowLeftRight} variant="tonal" label={label} onPress={onPress} />;
+  return (
+    <Button
+      label={t('lists.shopping.use')}
+      aria-label={label}
+      variant="secondary"
+      size="small"
+      onPress={onPress}
+    />
+  );
+}
+
 /** The quantity of a paint on To-buy, and what can be used or bought instead. */
 export function ToBuySheet({ paint, options, onClose }: ToBuySheetProps): ReactNode {
   const { t } = useTranslation();
@@ -100,13 +120,7 @@ export function ToBuySheet({ paint, options, onClose }: ToBuySheetProps): ReactN
         reference={paint}
         equivalents={options?.owned ?? []}
         renderControl={owned => (
-          <Button
-            label={t('lists.shopping.use')}
-            aria-label={t('lists.shopping.useNamed', { paint: formatPaintTitle(owned, language) })}
-            variant="secondary"
-            size="small"
-            onPress={() => chooseReplacement(owned)}
-          />
+          <UseButton paint={owned} onPress={() => chooseReplacement(owned)} />
         )}
       />
       <OptionSection
