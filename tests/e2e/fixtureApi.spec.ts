@@ -38,7 +38,7 @@ test('the fixture API answers an upload with the configured uploadStatus', async
   expect(response.status).toBe(409);
 });
 
-test('the in-memory API answers 410 to a session of a deleted account', async () => {
+test('the fixture API answers 410 to a session of a deleted account', async () => {
   const sendRequest = (method: string, path: string, token: string) =>
     fixtureApi.request(path, { method, headers: { Authorization: `Bearer ${token}` }, body: '{}' });
   const session = await sendRequest('POST', '/sessions', await createToken('deleted'));

@@ -13,6 +13,7 @@ import { getReferencedAttachments } from './referencedAttachments';
 import { isRecordDeleted } from '../inventory/deletableRecord';
 import { RETENTION_DAY_COUNT } from '../inventory/deletedRecords';
 import type { Inventory } from '../inventory/inventory';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 const MAX_EVICTABLE_BYTES = 1_000_000_000;
 
@@ -34,10 +35,10 @@ export type FileAction = { file: FileReference; delayMs: number } & (
   | { type: 'copy' | 'remove' | 'expire' | 'excludeFromBackup' | 'evict' }
 );
 
-function findStatusUpdates(
+function* findStatusUpdates(
   { current, synced }: Inventories,
   { records, localCopies }: FileState,
-): StatusUpdate[] {
+): SlicedTask<StatusUpdate[]> {
   const updates: StatusUpdate[] = [];
   const assignedRecords = new Set<FileRecord>();
 
@@ -54,6 +55,7 @@ function findStatusUpdates(
 
   // The first assignment holds, so a deletion and its Undo count only once they are synced.
   for (const file of getReferencedAttachments(synced)) assignStatus(file, 'referenced');
+  yield 0.2;
   for (const file of Object.values(synced.attachments)) {
     if (isRecordDeleted(synced, file)) assignStatus(file, 'deleted');
   }
@@ -105,12 +107,13 @@ function getTimeUntilExpiryMs(record: FileRecord, nowMs: number): number {
 }
 
 /** Returns at most one action for each file. An action is due when its delayMs is 0. */
-export function planFileActions(
+export function* planFileActions(
   inventories: Inventories,
   state: FileState,
   nowMs: number,
-): FileAction[] {
-  const statusUpdates = findStatusUpdates(inventories, state);
+): SlicedTask<FileAction[]> {
+  const statusUpdates = yield* findStatusUpdates(inventories, state);
+  yield 0.4;
   const updates = statusUpdates.length > 0 ? statusUpdates : findOrphanedCopies(state);
   // The other actions depend on the statuses, so they wait for the next plan.
   if (updates.length > 0)
@@ -120,7 +123,9 @@ export function planFileActions(
     () => new Set(getReferencedAttachments(inventories.current).map(file => file.drivePath)),
   );
   const isAttached = (record: FileRecord): boolean => getAttachedPaths().has(record.drivePath);
+  yield 0.6;
   const evictedHashes = findEvictedHashes(state);
+  yield 0.8;
 
   function chooseActionType(
     record: FileRecord,

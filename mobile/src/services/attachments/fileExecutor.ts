@@ -9,6 +9,7 @@ import {
   type Inventories,
   planFileActions,
 } from '../../domain/attachments/planFileActions';
+import { runInTimeSlices } from '../../domain/scheduling/runInTimeSlices';
 import { getApiFailure, logRequestError, SignedOutError } from '../api/apiFailure';
 import { coalesceCalls } from '../coalesceCalls';
 import { isRollbackCopy } from '../inventory/recoveryCopies';
@@ -102,11 +103,13 @@ export function createFileExecutor(context: CopyContext): FileExecutor {
     await Promise.all([deviceFiles.loadFiles(), recoveryCopies.loadCopies()]);
     while (true) {
       const inventories = getInventories();
-      const actions = planFileActions(
+      const planning = planFileActions(
         inventories,
         deviceFiles.store.getState(),
         device.getTimeMs(),
       );
+      // runInTimeSlices resolves with null only when a signal aborts it.
+      const actions = (await runInTimeSlices(planning))!;
       const dueActions = actions.filter(action => action.delayMs === 0);
       if (dueActions.length === 0) return minBy(actions, action => action.delayMs)?.delayMs ?? null;
       for (const action of dueActions) {
