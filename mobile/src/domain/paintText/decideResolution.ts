@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 
 import { checkEvidence, isBrandStated } from './checkEvidence';
-import { hasName } from './comparePaint';
+import { CODE_MATCH, hasName } from './comparePaint';
 import type { Candidate } from './comparePaint';
 import { hasConflict } from './conflicts';
 import type { CandidateSet } from './createCandidateFinder';
@@ -32,6 +32,25 @@ function findPaintsWithOtherCode(best: Candidate, candidates: Candidate[]): Cand
       other.otherTerms.length === 1 &&
       other.otherTerms[0] === best.codeTerm,
   );
+}
+
+/** "C2 Flat Black" fits Colourcoats C02, but is more likely Mr Color C2 with the wrong name. */
+function findPaintsWithTypedCode(best: Candidate, candidates: Candidate[], query: PaintQuery): Candidate[] {
+  if (best.codeMatch !== CODE_MATCH.otherPadding || isBrandStated(best, query)) return [];
+  return candidates.filter(
+    other =>
+      other.codeTerm?.span.kind === 'code' &&
+      other.codeMatch >= CODE_MATCH.otherPunctuation &&
+      other.paint.brand.popularityRank < best.paint.brand.popularityRank,
+  );
+}
+
+function findConflictingPaints(best: Candidate, candidates: Candidate[], query: PaintQuery): Candidate[] {
+  return [
+    ...findOtherNamedPaints(best, candidates),
+    ...(best.otherTerms.length > 0 ? findPaintsWithOtherCode(best, candidates) : []),
+    ...findPaintsWithTypedCode(best, candidates, query),
+  ];
 }
 
 function checkCount(selected: Candidate[]): AmbiguityReason | null {
@@ -65,10 +84,7 @@ export function decideResolution(
   const best = keepBestEvidence(selected, query)[0];
   if (!best) return UNKNOWN_RESOLUTION;
 
-  const conflicting =
-    best.otherTerms.length > 0
-      ? [...findOtherNamedPaints(best, candidates), ...findPaintsWithOtherCode(best, candidates)]
-      : [];
+  const conflicting = findConflictingPaints(best, candidates, query);
   const isConflicting =
     conflicting.length > 0 ||
     hasConflict(best, query, catalog.getTypesOfBrand(best.paint.brand.id));

@@ -6,7 +6,9 @@ import { FINISH_WORDS, getCanonicalWord } from './vocabulary';
 export interface ParsedName {
   /** The canonical words, without standards. */
   words: string[];
-  /** The key of the whole name, then those of its usual short forms. */
+  /** The key of the whole name, and of a Japanese name as typed without its middle dots. */
+  wholeKeys: string[];
+  /** wholeKeys, then the keys of the usual short forms. */
   keys: string[];
 }
 
@@ -37,10 +39,12 @@ export function parseName(name: string, typeWords: readonly string[]): ParsedNam
   const parts = NAME_PART_SEPARATOR_PATTERN.test(name)
     ? name.split(NAME_PART_SEPARATOR_PATTERN).map(getCanonicalWords)
     : [];
-  const forms = [words, ...parts];
+  const wholeKeys = [getNameKey(words)];
+  if (name.includes('・')) wholeKeys.push(getNameKey(getCanonicalWords(name.replace(/・/g, ''))));
+  const forms = [...parts];
   const mainWords = parts[0] ?? words;
   if (NUMBER_PATTERN.test(mainWords.at(-1) ?? '')) forms.push(mainWords.slice(0, -1));
   if (words.some(word => typeWords.includes(word))) forms.push(difference(mainWords, typeWords));
-  const keys = compact(forms.map(getNameKey));
-  return { words, keys: keys.length > 1 ? uniq(keys) : keys };
+  const keys = compact(wholeKeys.concat(forms.map(getNameKey)));
+  return { words, wholeKeys, keys: keys.length > 1 ? uniq(keys) : keys };
 }

@@ -60,7 +60,7 @@ export function findCompleteName(
   const nameKey = nameTerms.map(term => term.nameKey).join('');
   return keys.names.find(
     name =>
-      name.keys[0] === nameKey &&
+      name.wholeKeys.includes(nameKey) &&
       name.words.every(word => !FINISH_WORDS.has(word) || queryWords.includes(word)),
   );
 }

@@ -11,6 +11,7 @@ import type { Span } from '../paintText/labelSpans';
 import { buildPaintKeys } from '../paintText/paintKeys';
 import { isCodeOrNumber, parseQuery } from '../paintText/parseQuery';
 import { isIdentified } from '../paintText/resolution';
+import { isBareName, isDistinctiveName } from './distinctiveName';
 
 interface Identification {
   /** The paints that the whole query means, one for each variant group. */
@@ -85,10 +86,11 @@ export function identifyPaints(
   }
 
   const resolution = resolver.resolveSpans(spans);
-  const catalogPaints = isIdentified(resolution)
-    ? resolution.paints
-    : identifyEachCode(resolver, spans);
-  const isSharedName = resolution.reason === 'missingBrand';
+  const isCertain = isBareName(resolution, spans)
+    ? isDistinctiveName(resolution, spans, indexedCatalog)
+    : isIdentified(resolution);
+  const catalogPaints = isCertain ? resolution.paints : identifyEachCode(resolver, spans);
+  const isSharedName = resolution.reason === 'missingBrand' && !isCertain;
   return {
     paints: identifyCustomPaints(customPaints, spans, isSharedName).concat(catalogPaints),
     conflictingPaints:

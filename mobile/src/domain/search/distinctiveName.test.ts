@@ -1,0 +1,46 @@
+import { identifyPaints } from './identifyPaints';
+import { buildIndexedCatalog } from '../../../test/buildCatalog';
+import { buildBrand, buildPaintsOfType } from '../../../test/buildPaint';
+
+const citadel = buildBrand({ id: 'citadel', name: 'Citadel' });
+const vallejo = buildBrand({ id: 'vallejo', name: 'Vallejo' });
+const warcolours = buildBrand({ id: 'warcolours', name: 'Warcolours', popularityRank: 60 });
+
+const indexedCatalog = buildIndexedCatalog([
+  ...buildPaintsOfType(citadel, 'Base', 'acrylic', [
+    ['chaos', null, 'Chaos Black'],
+    ['chaos-xl', null, 'Chaos Black XL'],
+    ['abaddon', null, 'Abaddon Black', { localizedNames: { ja: 'アバドン・ブラック' } }],
+    ['citadel-blood', null, 'Blood Red'],
+    ['citadel-green', null, 'Dark Green'],
+  ]),
+  ...buildPaintsOfType(vallejo, 'Model Color', 'acrylic', [
+    ['vallejo-uniform', '70.924', 'Russian Uniform WWII'],
+    ['vallejo-blood', '70.926', 'Blood Red'],
+  ]),
+  ...buildPaintsOfType(warcolours, 'Nostalgia', 'acrylic', [
+    ['copied-chaos', null, 'Chaos Black'],
+    ['copied-blood', null, 'Blood Red'],
+    ['copied-green', null, 'Dark Green'],
+    ['copied-uniform', null, 'Russian Uniform'],
+    ['bilious', null, 'Bilious Green'],
+  ]),
+]);
+
+it.each([
+  ['a name that one other brand copies', 'chaos black', ['chaos', 'copied-chaos']],
+  ['a name that is unique to a minor brand', 'bilious green', ['bilious']],
+  ['a Japanese name without its middle dot', 'アバドンブラック', ['abaddon']],
+])('identifies %s', (_description, query, expectedIds) => {
+  const { paints } = identifyPaints(indexedCatalog, query, []);
+
+  expect(paints.map(paint => paint.id)).toEqual(expectedIds);
+});
+
+it.each([
+  ['a name of three brands', 'blood red'],
+  ['a plain color of two brands', 'dark green'],
+  ['a name of a minor brand that starts a longer name', 'russian uniform'],
+])('does not identify %s', (_description, query) => {
+  expect(identifyPaints(indexedCatalog, query, []).paints).toEqual([]);
+});
