@@ -50,10 +50,22 @@ def test_mr_hobby_ranges_are_linked(name_by_code, expected_ids):
         ("humbrol", "Extra Dark Sea Grey", "RAF Extra Dark Sea Grey"),
         ("lifecolor", "Russian 4BO Shadow", None),
         ("reaper", "Dark Earth", None),
+        ("reaper", "Pure Black", "Black"),
+        ("citadel-colour", "Abaddon Black", "Black"),
+        ("tamiya", "Field grey", "German Field Grey"),
+        ("tamiya", "Dark ghost gray", "US Dark Ghost Gray"),
     ],
 )
 def test_named_color(brand_id, name, expected_color):
     assert prepare_one_paint(brand_id, name=name).named_color == expected_color
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_color"),
+    [("White Aluminium", "Aluminum"), ("Dark Aluminium", None), ("Chrome for Plastic", "Chrome")],
+)
+def test_metal_is_named(name, expected_color):
+    assert prepare_one_paint(name=name, finish="Metallic").named_color == expected_color
 
 
 def test_wash_is_named_by_its_hue():

@@ -1,6 +1,5 @@
 import { getAllFinishesOfStandard } from './colorKeys';
-import { getNameWords } from './nameWords';
-import { getMaxUnstatedDeltaE } from './reason';
+import { getMaxUnstatedDeltaE, hasRelatedName } from './reason';
 import { createBoundedSwatchDeltaE } from './swatchDeltaE';
 import type { Target } from './target';
 import type { Paint } from '../catalog/paint';
@@ -8,13 +7,12 @@ import { MAX_CLOSE_DELTA_E } from '../color/deltaE';
 
 /** Returns a fast predicate that is false only for paints for which findReason finds no reason. */
 export function createCandidateFilter(target: Target): (paint: Paint) => boolean {
-  const { lab, use, namedColor, peerNameVector, pairedMembersById, pairedPeersById } = target;
+  const { lab, use, namedColor, commonMatchById, pairedPeersById } = target;
   if (use.attributeKeys.includes('opacity.colorless')) return () => true;
 
   const linkedIds = new Set([...target.sameColorIds, ...target.chartBrandNameById.keys()]);
   const standards = new Set(target.standards.flatMap(getAllFinishesOfStandard));
   const isSharedStandard = (standard: string): boolean => standards.has(standard);
-  const isSharedWord = (word: string): boolean => peerNameVector.has(word);
   const maxDeltaE = getMaxUnstatedDeltaE(target);
   const getBoundedDeltaE = lab && createBoundedSwatchDeltaE(lab, use, maxDeltaE);
 
@@ -26,8 +24,8 @@ export function createCandidateFilter(target: Target): (paint: Paint) => boolean
       (namedColor !== null && paint.namedColor === namedColor) ||
       (paint.standards.length > 0 && paint.standards.some(isSharedStandard)) ||
       (deltaE <= maxDeltaE &&
-        (getNameWords(paint.name).some(isSharedWord) ||
-          pairedMembersById.has(paint.variantGroupId) ||
+        (hasRelatedName(target, paint) ||
+          commonMatchById.has(paint.variantGroupId) ||
           pairedPeersById.has(paint.variantGroupId)))
     );
   };

@@ -1,5 +1,7 @@
 import { getColorKeys, getStandardKey, getStandardSystem } from './colorKeys';
-import { getNameSimilarity } from './nameSimilarity';
+import { type EquivalentsCatalog, getDefaultVariant, getPairedPaints } from './linkedPaints';
+import { buildNameVector, getNameSimilarity, getVectorSimilarity } from './nameSimilarity';
+import { memoizeByReferencePair } from '../memoizeByReference';
 import { getProductTraits, type ProductTraits } from './productTraits';
 import { getSwatchDeltaE } from './swatchDeltaE';
 import type { Target } from './target';
@@ -13,10 +15,14 @@ export interface Evidence {
   isPairedWithFamily: boolean;
   /** The share of the peers that a chart pairs with its family. */
   pairedPeerShare: number;
-  /** One member of the reference's family, or else one peer, that is so paired. */
+  /** A third paint that is the same color as both, or is listed for both. */
   commonMatch: Paint | undefined;
   /** A standard or a named color that both represent. */
   sharedColorName: string | undefined;
+  /** They share a standard in full, including the finish digit of an FS number. */
+  hasSameStandard: boolean;
+  /** It has a standard or a named color, and shares none. */
+  hasUnsharedColor: boolean;
   /** It represents another color of a system that the reference is in, as RLM 75 beside RLM 74. */
   isOtherKnownColor: boolean;
   /** The largest share of the peers that have one of its standards or its named color. */
@@ -24,6 +30,7 @@ export interface Evidence {
   hasSameName: boolean;
   /** To the most similar name in the reference's family. */
   nameSimilarity: number;
+  /** Between its name with those that charts list for it, and those of the family and the peers. */
   peerNameSimilarity: number;
   /** 0 for the same finish, 1 for matte beside gloss, and null if either is unknown. */
   finishDistance: number | null;
@@ -31,11 +38,16 @@ export interface Evidence {
   hasOtherContainer: boolean;
   /** The result of getSwatchDeltaE; null if either color is unknown. */
   deltaE: number | null;
+  /** The same from target.chartLab. */
+  chartDeltaE: number | null;
 }
 
 /** Allows for rounding, but not for one more word. */
 const MIN_SAME_NAME_SIMILARITY = 0.99;
 const FINISH_KEYS = ['finish.matte', 'finish.satin', 'finish.gloss'];
+
+/** Humbrol's Beige Green is RAF Sky, as the names of the paints that are listed for it tell. */
+const getPairedNameVector = memoizeByReferencePair((catalog: EquivalentsCatalog, paint: Paint) => buildNameVector([paint, ...getPairedPaints(paint, catalog)].map(({ name }) => name)));
 
 function getFinishDistance(first: ProductTraits, second: ProductTraits): number | null {
   if (!first.finishKey || !second.finishKey) return null;
@@ -80,28 +92,32 @@ function describeFinishVariants(target: Target, standards: readonly string[]): s
   return undefined;
 }
 
-export function collectEvidence(target: Target, paint: Paint): Evidence {
-  const { variantGroupId, name, lab } = paint;
+export function collectEvidence(target: Target, paint: Paint, catalog: EquivalentsCatalog): Evidence {
+  const { variantGroupId, lab, standards, namedColor } = paint;
+  const product = getDefaultVariant(paint, catalog);
   const referenceTraits = getProductTraits(target.use.attributeKeys);
   const traits = getProductTraits(paint.attributeKeys);
   const sharedColorName = findSharedColorName(target, paint);
-  const pairedMember = target.pairedMembersById.get(variantGroupId)?.[0];
+  const familyMatch = target.commonMatchById.get(variantGroupId);
   const pairedPeers = target.pairedPeersById.get(variantGroupId) ?? [];
-  const nameSimilarities = target.nameVectors.map(vector => getNameSimilarity(vector, name));
+  const nameSimilarities = target.nameVectors.map(vector => getNameSimilarity(vector, product.name));
   return {
     isSameMakerColor: target.sameColorIds.includes(variantGroupId),
     chartBrandName: target.chartBrandNameById.get(variantGroupId),
-    isPairedWithFamily: pairedMember !== undefined,
+    isPairedWithFamily: familyMatch !== undefined,
     pairedPeerShare: getShareOfPeers(target, pairedPeers.length),
-    commonMatch: pairedMember ?? pairedPeers[0],
+    commonMatch: familyMatch ?? pairedPeers[0],
     sharedColorName,
+    hasSameStandard: standards.some(standard => target.standards.includes(standard)),
+    hasUnsharedColor: !sharedColorName && (standards.length > 0 || namedColor !== null),
     isOtherKnownColor: !sharedColorName && isOtherKnownColor(target, paint),
     peerColorShare: getPeerColorShare(target, paint),
     hasSameName: (nameSimilarities[0] ?? 0) >= MIN_SAME_NAME_SIMILARITY,
     nameSimilarity: Math.max(0, ...nameSimilarities),
-    peerNameSimilarity: getNameSimilarity(target.peerNameVector, name),
+    peerNameSimilarity: getVectorSimilarity(target.peerNameVector, getPairedNameVector(catalog, product)),
     finishDistance: getFinishDistance(referenceTraits, traits),
     hasOtherContainer: referenceTraits.isSpray !== traits.isSpray,
     deltaE: target.lab && lab && getSwatchDeltaE(target.lab, lab, target.use),
+    chartDeltaE: target.chartLab && lab && getSwatchDeltaE(target.chartLab, lab, target.use),
   };
 }

@@ -19,6 +19,15 @@ export function buildNameVector(names: readonly string[]): NameVector {
   return new Map([...weightByWord].map(([word, weight]) => [word, weight / length]));
 }
 
+/** Like getNameSimilarity, for two vectors. */
+export function getVectorSimilarity(first: NameVector, second: NameVector): number {
+  let dotProduct = 0;
+  second.forEach((weight, word) => {
+    dotProduct += weight * (first.get(word) ?? 0);
+  });
+  return dotProduct;
+}
+
 /** Returns the cosine similarity: 0 without a shared word, 1 for the same words. */
 export function getNameSimilarity(vector: NameVector, name: string): number {
   let dotProduct = 0;

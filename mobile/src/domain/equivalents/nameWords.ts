@@ -18,11 +18,14 @@ const HUE_WORDS = createWordSet('black white gray red orange yellow green blue v
 const REPLACEMENT_BY_WORD = new Map(
   Object.entries({
     bluish: 'blue',
+    fieldgray: 'field gray',
     fluo: 'fluorescent',
     golden: 'gold',
     grayish: 'gray',
     greenish: 'green',
     gunmetal: 'gun metal',
+    ja: 'ija',
+    jn: 'ijn',
     lt: 'light',
     luminous: 'fluorescent',
     mid: 'medium',
@@ -50,15 +53,19 @@ const ENGLISH_BY_GERMAN_STEM: Record<string, string> = {
   grau: 'gray',
   grun: 'green',
   hell: 'light',
+  himmel: 'sky',
   licht: 'light',
   oliv: 'olive',
   rot: 'red',
   sand: 'sand',
+  schwartz: 'black',
   schwarz: 'black',
   violett: 'violet',
   weiss: 'white',
 };
 const GERMAN_STEM_PATTERN = new RegExp(Object.keys(ENGLISH_BY_GERMAN_STEM).join('|'), 'g');
+/** The letters of an abbreviation such as J.N. or U.S. form one word. */
+const INITIAL_PATTERN = /\b([A-Z])\./g;
 const NUMBER_PATTERN = /^\d+$/;
 
 function convertToCanonicalWords(word: string): string[] {
@@ -70,7 +77,7 @@ function convertToCanonicalWords(word: string): string[] {
 /** Returns the distinct words of name that describe its color, in English. */
 export const getNameWords = memoize((name: string): readonly string[] =>
   uniq(
-    splitWords(name)
+    splitWords(name.replace(INITIAL_PATTERN, '$1'))
       .filter(word => !IGNORED_WORDS.has(word) && !NUMBER_PATTERN.test(word))
       .flatMap(convertToCanonicalWords),
   ),

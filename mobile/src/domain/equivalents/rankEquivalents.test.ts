@@ -74,11 +74,23 @@ describe('reason', () => {
 
   it('names the paint for which a chart lists both', () => {
     const chartPairs = { tamiya: ['reference', 'candidate'] };
-    const subject = buildPaint({ id: 'subject', name: 'Ochre', chartPairs });
+    const subject = buildPaint({ id: 'subject', name: 'Ochre', hex: DARK_YELLOW, chartPairs });
 
     const result = ratePair({ chartPairs: { tamiya: ['subject'] } }, {}, [subject]);
 
     expect(result.reason).toMatchObject({ kind: 'commonMatch', paint: { id: 'subject' } });
+  });
+
+  it('names the listed paint, and not the reference, for its version in another range', () => {
+    const listed = buildPaint({ id: 'listed', name: 'Ochre', hex: DARK_YELLOW, sameColorIds: ['candidate'] });
+
+    const result = ratePair({ chartPairs: { tamiya: ['listed'] } }, { name: 'Yellow Ochre' }, [listed]);
+
+    expect(result.reason).toMatchObject({ kind: 'commonMatch', paint: { id: 'listed' } });
+  });
+
+  it('treats J.N. and IJN as one word', () => {
+    expect(ratePair({ name: 'J.N. green' }, { name: 'IJN Green' }).reason).toEqual({ kind: 'sameName' });
   });
 
   it('pairs varnishes of one finish', () => {
@@ -109,6 +121,18 @@ describe('grade', () => {
 
   it('is only similar for a name with one more word', () => {
     expect(ratePair({ name: 'Olive Drab' }, { name: 'Dark Olive Drab' }).grade).toBe('similar');
+  });
+
+  it('is only similar for a generic name on a matte and a gloss paint', () => {
+    const result = ratePair({ attributeKeys: ['finish.matte'] }, { name: 'Dark yellow', attributeKeys: ['finish.gloss'] });
+
+    expect(result.grade).toBe('similar');
+  });
+
+  it('is only similar for the name of a standard whose color is not close', () => {
+    const result = ratePair({ name: 'Sand' }, { name: 'Sand', hex: '#988548', standards: ['ANA 616'] });
+
+    expect(result.grade).toBe('similar');
   });
 
   it('is similar for the tint and the pot color of a wash', () => {
@@ -174,6 +198,28 @@ it('ranks a shared standard above a closer color', () => {
   const results = findEquivalents(reference, candidates, buildCatalog([reference, ...candidates]));
 
   expect(results.map(({ paint }) => paint.id)).toEqual(['ral', 'candidate']);
+});
+
+it('ranks the same finish above a closer swatch of one named color', () => {
+  const satin = { name: 'White', namedColor: 'White', attributeKeys: ['finish.satin'] };
+  const reference = buildReference({ ...satin, hex: '#FFFFFF' });
+  const candidates = [
+    buildCandidate({ ...satin, id: 'matte', hex: '#FFFFFF', attributeKeys: ['finish.matte'] }),
+    buildCandidate({ ...satin, id: 'satin', hex: '#F5F5ED' }),
+  ];
+
+  const results = findEquivalents(reference, candidates, buildCatalog([reference, ...candidates]));
+
+  expect(results.map(({ paint }) => paint.id)).toEqual(['satin', 'matte']);
+});
+
+it('ranks a paint higher if a chart lists a namesake of the reference for it', () => {
+  const [reference, namesake] = [buildReference(), buildReference({ id: 'namesake' })];
+  const candidates = [buildCandidate(), buildCandidate({ id: 'listed', chartPairs: { vallejo: ['namesake'] } })];
+
+  const results = findEquivalents(reference, candidates, buildCatalog([reference, namesake, ...candidates]));
+
+  expect(results.map(({ paint }) => paint.id)).toEqual(['listed', 'candidate']);
 });
 
 it('ranks for a bare standard, by the color of the paints that carry it', () => {

@@ -7,7 +7,8 @@ import { collectEvidence } from './evidence';
 import { getProductTraits } from './productTraits';
 import { findReason } from './reason';
 import { computeScore } from './score';
-import { createTarget, type EquivalentsCatalog, type Target } from './target';
+import type { EquivalentsCatalog } from './linkedPaints';
+import { createTarget, type Target } from './target';
 import type { Paint } from '../catalog/paint';
 
 /** An attribute differs only if both are known. A spray in place of a pot also counts. */
@@ -26,8 +27,8 @@ function getGrade(reason: RankedPaint['reason']): RankedPaint['grade'] {
   return reason.kind === 'similarColor' ? 'similar' : 'equivalent';
 }
 
-function ratePaint(target: Target, paint: Paint): RankedPaint {
-  const evidence = collectEvidence(target, paint);
+function ratePaint(target: Target, paint: Paint, catalog: EquivalentsCatalog): RankedPaint {
+  const evidence = collectEvidence(target, paint, catalog);
   const score = computeScore(evidence);
   const reason = findReason(target, paint, evidence, score);
   const differenceKeys = reason ? getDifferenceKeys(target, paint) : [];
@@ -42,12 +43,12 @@ function compareRankedPaints(first: RankedPaint, second: RankedPaint): number {
   );
 }
 
-function rankCandidates(target: Target, candidates: readonly Paint[]): RankedPaint[] {
+function rankCandidates(target: Target, candidates: readonly Paint[], catalog: EquivalentsCatalog): RankedPaint[] {
   const comparablePaints = candidates.filter(
     paint => paint.variantGroupId !== target.variantGroupId && hasComparableUse(target.use, paint),
   );
   return uniqBy(comparablePaints, paint => paint.variantGroupId)
-    .map(paint => ratePaint(target, paint))
+    .map(paint => ratePaint(target, paint, catalog))
     .sort(compareRankedPaints);
 }
 
@@ -60,7 +61,7 @@ export function rankEquivalents(
   candidates: readonly Paint[],
   catalog: EquivalentsCatalog,
 ): RankedPaint[] {
-  return rankCandidates(createTarget(reference, catalog), candidates);
+  return rankCandidates(createTarget(reference, catalog), candidates, catalog);
 }
 
 /** Returns the results of rankEquivalents that may be offered, without rating distant colors. */
@@ -70,7 +71,8 @@ export function findEquivalents(
   catalog: EquivalentsCatalog,
 ): Equivalent[] {
   const target = createTarget(reference, catalog);
-  return rankCandidates(target, candidates.filter(createCandidateFilter(target))).filter(
+  const nearCandidates = candidates.filter(createCandidateFilter(target));
+  return rankCandidates(target, nearCandidates, catalog).filter(
     (result): result is Equivalent => result.grade !== 'none',
   );
 }

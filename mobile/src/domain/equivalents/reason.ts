@@ -51,12 +51,15 @@ export function getMaxUnstatedDeltaE(target: Target): number {
 }
 
 function findNameReason(target: Target, paint: Paint, evidence: Evidence): EquivalentReason | null {
-  const { hasSameName, deltaE } = evidence;
+  const { hasSameName, hasUnsharedColor, finishDistance, deltaE } = evidence;
   if (!hasSameName) return null;
   if (isDefinedByName(target) || !getNameWords(paint.name).every(isGenericWord)) {
-    const isClose = deltaE !== null && deltaE <= MAX_CLOSE_DELTA_E;
-    return { kind: isClose ? 'sameName' : 'sameNameOnly' };
+    if (deltaE !== null && deltaE <= MAX_CLOSE_DELTA_E) return { kind: 'sameName' };
+    // Sand ANA 616 is one particular sand, so the name alone does not make it another maker's Sand.
+    return hasUnsharedColor && !isDefinedByName(target) ? null : { kind: 'sameNameOnly' };
   }
+  // A maker's matte Blue and gloss Blue are often two colors.
+  if (finishDistance === 1) return null;
   const hasStandard = target.standards.length > 0 || paint.standards.length > 0;
   const maxDeltaE = hasStandard ? MAX_GENERIC_STANDARD_NAME_DELTA_E : MAX_CLOSE_DELTA_E;
   return deltaE !== null && deltaE <= maxDeltaE ? { kind: 'sameName' } : null;
@@ -81,10 +84,15 @@ function hasHue(lab: Lab | null): boolean {
   return lab !== null && Math.hypot(lab[1], lab[2]) >= MIN_WASH_CHROMA;
 }
 
+/** Whether the name of paint shares a word with that of the reference, its family or a peer. */
+export function hasRelatedName({ peerNameVector }: Target, paint: Paint): boolean {
+  return getNameWords(paint.name).some(word => peerNameVector.has(word));
+}
+
 function hasSimilarColor(target: Target, paint: Paint, evidence: Evidence, score: number): boolean {
   if (isWash(target.use) && !(hasHue(target.lab) && hasHue(paint.lab))) return false;
-  const { deltaE, peerNameSimilarity } = evidence;
-  const isSupported = peerNameSimilarity > 0 && score >= MIN_SUPPORTED_SIMILAR_SCORE;
+  const { deltaE } = evidence;
+  const isSupported = score >= MIN_SUPPORTED_SIMILAR_SCORE && hasRelatedName(target, paint);
   return deltaE !== null && deltaE <= (isSupported ? MAX_INFERRED_DELTA_E : MAX_CLOSE_DELTA_E);
 }
 

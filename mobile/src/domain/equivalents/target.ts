@@ -1,7 +1,6 @@
-import { countBy, median, uniq, uniqBy } from 'es-toolkit';
+import { countBy, mean, median, uniq } from 'es-toolkit';
 
 import {
-  getAllFinishesOfStandard,
   getColorKeys,
   getStandardKey,
   getStandardSystem,
@@ -9,25 +8,19 @@ import {
 import { ORDINARY_COLOR, type PaintUse } from './comparableUse';
 import type { EquivalentReference } from './equivalent';
 import { buildNameVector, type NameVector } from './nameSimilarity';
-import type { Catalog } from '../catalog/catalog';
+import { type EquivalentsCatalog, findPeers, getDefaultVariant, getFamily, getFamilyIds, getPairedPaints } from './linkedPaints';
 import type { Lab, Paint } from '../catalog/paint';
 import { hasColor } from '../color/coloredPaint';
 import { convertHexToLab } from '../color/convertColor';
 
-export type EquivalentsCatalog = Pick<
-  Catalog,
-  'getBrand' | 'getPaint' | 'getPaintsWithStandard' | 'getStandardHex'
->;
-
-/**
- * All that the catalog knows about a reference. Its family is its color in all ranges of its maker.
- * Its peers are the other families that a chart or a standard links to it.
- */
+/** All that the catalog knows about a reference. linkedPaints.ts defines family and peers. */
 export interface Target {
   /** null for a bare standard. */
   variantGroupId: string | null;
   use: PaintUse;
   lab: Lab | null;
+  /** The mean color of the reference and of the paints that charts list for its family. */
+  chartLab: Lab | null;
   namedColor: string | null;
   standards: readonly string[];
   /** One for each of standards. */
@@ -38,25 +31,13 @@ export interface Target {
   nameVectors: readonly NameVector[];
   /** The publisher of a chart that pairs a paint with the reference itself. */
   chartBrandNameById: ReadonlyMap<string, string>;
-  /** The members of the family that a chart pairs with a paint's family. */
-  pairedMembersById: ReadonlyMap<string, readonly Paint[]>;
+  /** For each paint whose family a chart pairs with the reference's, one side of that pair. */
+  commonMatchById: ReadonlyMap<string, Paint>;
   /** The peers that a chart pairs with a paint's family. */
   pairedPeersById: ReadonlyMap<string, readonly Paint[]>;
   peerCount: number;
   peerCountByColorKey: Readonly<Partial<Record<string, number>>>;
   peerNameVector: NameVector;
-}
-
-function getPaints(paintIds: readonly string[], catalog: EquivalentsCatalog): Paint[] {
-  return paintIds.flatMap(paintId => catalog.getPaint(paintId) ?? []);
-}
-
-function getFamilyIds({ variantGroupId, sameColorIds }: Paint): string[] {
-  return [variantGroupId, ...sameColorIds];
-}
-
-function getPairedPaints({ chartPairs }: Paint, catalog: EquivalentsCatalog): Paint[] {
-  return getPaints(Object.values(chartPairs).flat(), catalog);
 }
 
 /** Groups paints under the id of each paint whose family a chart pairs them with. */
@@ -73,6 +54,18 @@ function groupByPairedId(
   return paintsById;
 }
 
+/** The reference, which is family[0], is never its own common match. */
+function findCommonMatches(family: readonly Paint[], catalog: EquivalentsCatalog): Map<string, Paint> {
+  const commonMatchById = new Map<string, Paint>();
+  for (const member of family) {
+    for (const pairedPaint of getPairedPaints(member, catalog)) {
+      const commonMatch = member === family[0] ? pairedPaint : member;
+      getFamilyIds(pairedPaint).forEach(paintId => commonMatchById.set(paintId, commonMatch));
+    }
+  }
+  return commonMatchById;
+}
+
 function getChartBrandNames(paint: Paint, catalog: EquivalentsCatalog): Map<string, string> {
   return new Map(
     Object.entries(paint.chartPairs).flatMap(([brandId, paintIds]) =>
@@ -81,44 +74,35 @@ function getChartBrandNames(paint: Paint, catalog: EquivalentsCatalog): Map<stri
   );
 }
 
-/** Returns one paint of each family. */
-function findPeers(
-  family: readonly Paint[],
-  standards: readonly string[],
-  catalog: EquivalentsCatalog,
-): Paint[] {
-  const paints = [
-    ...family.flatMap(member => getPairedPaints(member, catalog)),
-    ...uniq(standards.flatMap(getAllFinishesOfStandard)).flatMap(standard =>
-      catalog.getPaintsWithStandard(standard),
-    ),
-  ].filter(paint => paint.id === paint.variantGroupId && !family.includes(paint));
-  return uniqBy(paints, paint => getFamilyIds(paint).sort()[0]);
+function averageColors(paints: readonly Paint[], getAverage: (values: number[]) => number): Lab | null {
+  const labs = paints.filter(hasColor).map(paint => paint.lab);
+  const averageAxis = (axis: 0 | 1 | 2): number => getAverage(labs.map(lab => lab[axis]));
+  return labs.length === 0 ? null : [averageAxis(0), averageAxis(1), averageAxis(2)];
 }
 
 /** A standard without a published color has the median color of the paints that carry it. */
 function getStandardLab(standard: string, catalog: EquivalentsCatalog): Lab | null {
   const hex = catalog.getStandardHex(standard);
   if (hex !== null) return convertHexToLab(hex);
-  const paints = catalog.getPaintsWithStandard(standard).filter(hasColor);
-  const getMedian = (axis: 0 | 1 | 2): number => median(paints.map(paint => paint.lab[axis]));
-  return paints.length === 0 ? null : [getMedian(0), getMedian(1), getMedian(2)];
+  return averageColors(catalog.getPaintsWithStandard(standard), median);
 }
 
 export function createTarget(reference: EquivalentReference, catalog: EquivalentsCatalog): Target {
   const isStandard = 'standard' in reference;
-  // The default variant holds the links of all sizes and releases.
-  const product = isStandard ? null : (catalog.getPaint(reference.variantGroupId) ?? reference);
-  const family = product ? [product, ...getPaints(product.sameColorIds, catalog)] : [];
+  const product = isStandard ? null : getDefaultVariant(reference, catalog);
+  const family = product ? getFamily(product, catalog) : [];
+  const pairedPaints = uniq(family.flatMap(member => getPairedPaints(member, catalog)));
   const standards = isStandard
     ? [reference.standard]
     : uniq(family.flatMap(member => member.standards));
   const names = uniq(family.flatMap(member => [member.name, ...member.nameAliases]));
   const peers = findPeers(family, standards, catalog);
+  const lab = isStandard ? getStandardLab(reference.standard, catalog) : reference.lab;
   return {
     variantGroupId: product?.variantGroupId ?? null,
     use: product ?? ORDINARY_COLOR,
-    lab: isStandard ? getStandardLab(reference.standard, catalog) : reference.lab,
+    lab,
+    chartLab: isStandard ? lab : averageColors([reference, ...pairedPaints], mean),
     namedColor: product?.namedColor ?? null,
     standards,
     standardKeys: standards.map(getStandardKey),
@@ -126,7 +110,7 @@ export function createTarget(reference: EquivalentReference, catalog: Equivalent
     sameColorIds: product?.sameColorIds ?? [],
     nameVectors: names.map(name => buildNameVector([name])),
     chartBrandNameById: product ? getChartBrandNames(product, catalog) : new Map(),
-    pairedMembersById: groupByPairedId(family, catalog),
+    commonMatchById: findCommonMatches(family, catalog),
     pairedPeersById: groupByPairedId(peers, catalog),
     peerCount: peers.length,
     peerCountByColorKey: countBy(peers.flatMap(getColorKeys), colorKey => colorKey),

@@ -7,7 +7,7 @@ from tinlet.catalog_import.rows import PaintRow
 
 # In other ranges, a name such as Dark Earth means no particular color.
 HISTORICAL_TYPE_PATTERN = re.compile(
-    r"tamiya-|mr-hobby-(mr-color|mr-color-spray|aqueous-hobby-color|acrysion)$|vallejo-model-air"
+    r"tamiya-|mr-hobby-(mr-color|mr-color-spray|aqueous-hobby-color|acrysion)$|vallejo-model-"
     r"|ak-interactive-(air|afv|naval|general)|ak-real-color-|revell-|humbrol-|testors-model-master"
     r"|ammo-mig-(acrylics|atom)$|mr-paint-(lacquer|aqua-colors)$|mission-models-|lifecolor-"
     r"|hataka-|icm-|italeri-|xtra|colourcoats-|scale-modellers-supply-premium|gaianotes-military"
@@ -31,6 +31,9 @@ PATTERN_BY_HISTORICAL_COLOR = {
     "RAF Extra Dark Sea Grey": r"extra dark sea ?grey|bs 640",
     "RAF Dark Sea Grey": r"dark sea ?grey|bs 638",
     "RAF Dark Slate Grey": r"dark slate grey|bs 634",
+    "RAF Light Aircraft Grey": r"light aircraft grey|bs 627",
+    "RAF Barley Grey": r"barley|bs 626",
+    "RAF Hemp": r"\bhemp\b|bs 389",
     "RAF PRU Blue": r"pru blue|bs 636",
     "RAF Interior Grey Green": r"raf (interior|cockpit) gre|^interior grey.green|bs 283",
     "Russian 4BO": r"\b4b[o0]\b",
@@ -59,14 +62,30 @@ PATTERN_BY_HISTORICAL_COLOR = {
     "US Interior Green": r"^(us |usn/usaaf )?interior green(?! fs 24110)|ana 611|fs 34151",
     "US Neutral Gray": r"neutral grey(?!.*fs 36270)",
     "US Olive Drab": r"^(us |usaaf |us army )?olive drab (\(1\) |41 |base )?(\||ww)|ana 613",
-    "Panzer Grey": r"^(german|panzer|panzer dark) grey|ral 7021",
+    "US Light Gull Gray": r"light gull grey|ana 620|fs .6440",
+    "US Dark Gull Gray": r"dark gull grey|ana 621|fs .6231",
+    "US Light Ghost Gray": r"light (compass )?ghost grey|fs .6375",
+    "US Dark Ghost Gray": r"dark (compass )?ghost grey|fs .6320",
+    "US Gunship Gray": r"^(medium )?gunship grey|fs .6118",
+    "US Intermediate Blue": r"intermediate blue|ana 608|fs .5164",
+    "US Sea Blue": rf"^(usn? |us navy )?{FINISH_PATTERN}sea ?blue|ana 6(0[67]|23)|fs .5042",
+    "Panzer Grey": r"^(german|panzer|panzer dark|tank) grey|ral 7021",
+    "German Field Grey": r"^(german )?(field ?grey|feldgrau)(?! \(?1)",
     "Dunkelgelb": r"dunkelgelb|ral 7028",
     "NATO Green": r"nato green(?!.*bs 285)|ral 6031",
     "NATO Brown": r"nato brown|ral 8027",
     "NATO Black": r"nato black|ral 9021",
+    "Hull Red": r"hull red|anti.?fouling red",
     "Tire Black": r"\bt[iy]res?\b|^(black )?rubber( black)? \|",
-    "Black": rf"^{FINISH_PATTERN}black(/basic black)? \|",
-    "White": rf"^{FINISH_PATTERN}white(/basic white)? \|",
+}
+# These apply to every range.
+PATTERN_BY_PURE_COLOR = {
+    "Black": rf"^({FINISH_PATTERN}black(/basic black)?|(abaddon|chaos) black) \|",
+    "White": rf"^({FINISH_PATTERN}white(/basic white)?|white scar|(dead|skull) white) \|",
+}
+PATTERN_BY_METAL = {
+    "Aluminum": rf"^{FINISH_PATTERN}(white |dull )?alumini?um( \(?metallic\)?)? (\||fs|ral)",
+    "Chrome": r"^(bright |mirror )?(silver )?chrome( silver| for plastic| \(metallic\))? (\||fs)",
 }
 # A wash's swatch cannot tell these apart, and wargaming ranges name them freely.
 PATTERN_BY_WASH = {
@@ -76,6 +95,10 @@ PATTERN_BY_WASH = {
     ),
     "Sepia Wash": r"^soft tone|sepia",
     "Flesh Wash": r"flesh|^strong skin shade",
+    "Blue Wash": r"^(drakenhof nightshade|blue( wash| shade| tone)? \|)",
+    "Green Wash": r"^(biel-tan green|green( wash| shade| tone)? \|)",
+    "Purple Wash": r"^(druchii violet|(purple|violet)( wash| shade| tone)? \|)",
+    "Red Wash": r"^(carroburg crimson|red( wash| shade| tone)? \|)",
 }
 # A neutral primer is covered by paint, so only its rough lightness matters.
 MAX_NEUTRAL_CHROMA = 10
@@ -105,10 +128,14 @@ def _find_named_color(paint: PaintRow) -> str | None:
         return _search_patterns(paint, PATTERN_BY_WASH)
     if "use.primer" in paint.attribute_keys:
         return _find_neutral_primer(paint)
-    is_historical = paint.is_opaque_color() and HISTORICAL_TYPE_PATTERN.match(paint.type_id)
-    if is_historical and not is_derived_color(paint):
-        return _search_patterns(paint, PATTERN_BY_HISTORICAL_COLOR)
-    return None
+    if paint.appearance_category == "metallic":
+        return _search_patterns(paint, PATTERN_BY_METAL)
+    if not paint.is_opaque_color() or is_derived_color(paint):
+        return None
+    pure_color = _search_patterns(paint, PATTERN_BY_PURE_COLOR)
+    if pure_color or not HISTORICAL_TYPE_PATTERN.match(paint.type_id):
+        return pure_color
+    return _search_patterns(paint, PATTERN_BY_HISTORICAL_COLOR)
 
 
 def _find_neutral_primer(paint: PaintRow) -> str | None:
