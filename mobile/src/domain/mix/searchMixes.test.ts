@@ -50,6 +50,10 @@ describe('searchMixes', () => {
     expect(recipes.map(recipe => Object.keys(recipe).length)).toEqual([2, 2, 3]);
   });
 
+  it('offers no mix that is further from the target than one of its paints alone', () => {
+    expect(findRecipes([white, grey], grey.lab)).toEqual([]);
+  });
+
   it('offers no triple when a pair already matches', () => {
     const recipes = findRecipes(paints, mixPaints([yellow, 3], [blue, 1]));
 

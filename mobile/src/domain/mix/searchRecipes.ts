@@ -4,6 +4,7 @@ import type { IngredientRule } from './ingredientRules';
 import { createRatioFilter } from './ratioFilter';
 import { createRecipe, type Ingredient, type MixRecipe } from './recipe';
 import type { Lab } from '../catalog/paint';
+import { getDeltaE } from '../color/deltaE';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 interface RecipeSearch {
@@ -57,8 +58,8 @@ function* combineIngredients(
 }
 
 /**
- * Returns the best recipes of paintCount paints that are closer than baseline, one for each set
- * of paints, in ascending ΔE.
+ * Returns the best recipes of paintCount paints that are closer than baseline and than each of
+ * their paints alone, one for each set of paints, in ascending ΔE.
  */
 export function* searchRecipes(
   search: RecipeSearch,
@@ -68,6 +69,9 @@ export function* searchRecipes(
   if (baseline.deltaE < SUFFICIENT_DELTA_E) return [];
   const { target } = search;
   const maxRecipeCount = MAX_RECIPE_COUNT[paintCount];
+  const deltaEByIngredient = new Map(
+    search.ingredients.map(ingredient => [ingredient, getDeltaE(target, ingredient.paint.lab)]),
+  );
   let filterRatios = createRatioFilter(target, paintCount, baseline.predictedHex);
   let recipes: MixRecipe[] = [];
   let combinationCount = 0;
@@ -77,7 +81,10 @@ export function* searchRecipes(
     if (progress >= 1) break;
     yield progress;
 
-    const maxDeltaE = recipes[maxRecipeCount - 1]?.deltaE ?? baseline.deltaE;
+    const maxDeltaE = Math.min(
+      recipes[maxRecipeCount - 1]?.deltaE ?? baseline.deltaE,
+      ...ingredients.map(ingredient => deltaEByIngredient.get(ingredient)!),
+    );
     const ratios = filterRatios(
       ingredients,
       Math.min(maxDeltaE - MIN_DELTA_E_GAIN, maxDeltaE * (1 - MIN_RELATIVE_GAIN)),
