@@ -78,7 +78,10 @@ export const paintTextCatalog = buildIndexedCatalog(
       ['a041', 'HTK-A041', 'Night Black', { codeAliases: ['A041'] }],
       ['c041', 'HTK-C041', 'Night Black', { codeAliases: ['C041'] }],
     ]),
-    buildPaintsOfType(colourcoats, 'Enamels', 'enamel', [['c01', 'C01', 'White'], ['c068', 'C068', 'Teak']]),
+    buildPaintsOfType(colourcoats, 'Enamels', 'enamel', [
+      ['c01', 'C01', 'White'],
+      ['c068', 'C068', 'Teak'],
+    ]),
     buildPaintsOfType(dirtyDown, 'Ageing Spray', 'lacquer', [
       ['rust-spray', 'AS-7', 'Rust', { volumeMl: 400 }],
     ]),

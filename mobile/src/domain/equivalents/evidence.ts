@@ -47,7 +47,9 @@ const MIN_SAME_NAME_SIMILARITY = 0.99;
 const FINISH_KEYS = ['finish.matte', 'finish.satin', 'finish.gloss'];
 
 /** Humbrol's Beige Green is RAF Sky, as the names of the paints that are listed for it tell. */
-const getPairedNameVector = memoizeByReferencePair((catalog: EquivalentsCatalog, paint: Paint) => buildNameVector([paint, ...getPairedPaints(paint, catalog)].map(({ name }) => name)));
+const getPairedNameVector = memoizeByReferencePair((catalog: EquivalentsCatalog, paint: Paint) =>
+  buildNameVector([paint, ...getPairedPaints(paint, catalog)].map(({ name }) => name)),
+);
 
 function getFinishDistance(first: ProductTraits, second: ProductTraits): number | null {
   if (!first.finishKey || !second.finishKey) return null;
@@ -92,7 +94,11 @@ function describeFinishVariants(target: Target, standards: readonly string[]): s
   return undefined;
 }
 
-export function collectEvidence(target: Target, paint: Paint, catalog: EquivalentsCatalog): Evidence {
+export function collectEvidence(
+  target: Target,
+  paint: Paint,
+  catalog: EquivalentsCatalog,
+): Evidence {
   const { variantGroupId, lab, standards, namedColor } = paint;
   const product = getDefaultVariant(paint, catalog);
   const referenceTraits = getProductTraits(target.use.attributeKeys);
@@ -100,7 +106,9 @@ export function collectEvidence(target: Target, paint: Paint, catalog: Equivalen
   const sharedColorName = findSharedColorName(target, paint);
   const familyMatch = target.commonMatchById.get(variantGroupId);
   const pairedPeers = target.pairedPeersById.get(variantGroupId) ?? [];
-  const nameSimilarities = target.nameVectors.map(vector => getNameSimilarity(vector, product.name));
+  const nameSimilarities = target.nameVectors.map(vector =>
+    getNameSimilarity(vector, product.name),
+  );
   return {
     isSameMakerColor: target.sameColorIds.includes(variantGroupId),
     chartBrandName: target.chartBrandNameById.get(variantGroupId),
@@ -114,7 +122,10 @@ export function collectEvidence(target: Target, paint: Paint, catalog: Equivalen
     peerColorShare: getPeerColorShare(target, paint),
     hasSameName: (nameSimilarities[0] ?? 0) >= MIN_SAME_NAME_SIMILARITY,
     nameSimilarity: Math.max(0, ...nameSimilarities),
-    peerNameSimilarity: getVectorSimilarity(target.peerNameVector, getPairedNameVector(catalog, product)),
+    peerNameSimilarity: getVectorSimilarity(
+      target.peerNameVector,
+      getPairedNameVector(catalog, product),
+    ),
     finishDistance: getFinishDistance(referenceTraits, traits),
     hasOtherContainer: referenceTraits.isSpray !== traits.isSpray,
     deltaE: target.lab && lab && getSwatchDeltaE(target.lab, lab, target.use),

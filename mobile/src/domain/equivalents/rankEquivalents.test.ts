@@ -82,15 +82,24 @@ describe('reason', () => {
   });
 
   it('names the listed paint, and not the reference, for its version in another range', () => {
-    const listed = buildPaint({ id: 'listed', name: 'Ochre', hex: DARK_YELLOW, sameColorIds: ['candidate'] });
+    const listed = buildPaint({
+      id: 'listed',
+      name: 'Ochre',
+      hex: DARK_YELLOW,
+      sameColorIds: ['candidate'],
+    });
 
-    const result = ratePair({ chartPairs: { tamiya: ['listed'] } }, { name: 'Yellow Ochre' }, [listed]);
+    const result = ratePair({ chartPairs: { tamiya: ['listed'] } }, { name: 'Yellow Ochre' }, [
+      listed,
+    ]);
 
     expect(result.reason).toMatchObject({ kind: 'commonMatch', paint: { id: 'listed' } });
   });
 
   it('treats J.N. and IJN as one word', () => {
-    expect(ratePair({ name: 'J.N. green' }, { name: 'IJN Green' }).reason).toEqual({ kind: 'sameName' });
+    expect(ratePair({ name: 'J.N. green' }, { name: 'IJN Green' }).reason).toEqual({
+      kind: 'sameName',
+    });
   });
 
   it('pairs varnishes of one finish', () => {
@@ -124,13 +133,19 @@ describe('grade', () => {
   });
 
   it('is only similar for a generic name on a matte and a gloss paint', () => {
-    const result = ratePair({ attributeKeys: ['finish.matte'] }, { name: 'Dark yellow', attributeKeys: ['finish.gloss'] });
+    const result = ratePair(
+      { attributeKeys: ['finish.matte'] },
+      { name: 'Dark yellow', attributeKeys: ['finish.gloss'] },
+    );
 
     expect(result.grade).toBe('similar');
   });
 
   it('is only similar for the name of a standard whose color is not close', () => {
-    const result = ratePair({ name: 'Sand' }, { name: 'Sand', hex: '#988548', standards: ['ANA 616'] });
+    const result = ratePair(
+      { name: 'Sand' },
+      { name: 'Sand', hex: '#988548', standards: ['ANA 616'] },
+    );
 
     expect(result.grade).toBe('similar');
   });
@@ -215,9 +230,16 @@ it('ranks the same finish above a closer swatch of one named color', () => {
 
 it('ranks a paint higher if a chart lists a namesake of the reference for it', () => {
   const [reference, namesake] = [buildReference(), buildReference({ id: 'namesake' })];
-  const candidates = [buildCandidate(), buildCandidate({ id: 'listed', chartPairs: { vallejo: ['namesake'] } })];
+  const candidates = [
+    buildCandidate(),
+    buildCandidate({ id: 'listed', chartPairs: { vallejo: ['namesake'] } }),
+  ];
 
-  const results = findEquivalents(reference, candidates, buildCatalog([reference, namesake, ...candidates]));
+  const results = findEquivalents(
+    reference,
+    candidates,
+    buildCatalog([reference, namesake, ...candidates]),
+  );
 
   expect(results.map(({ paint }) => paint.id)).toEqual(['listed', 'candidate']);
 });

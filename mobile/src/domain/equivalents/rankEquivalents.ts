@@ -4,10 +4,10 @@ import { createCandidateFilter } from './candidateFilter';
 import { hasComparableUse } from './comparableUse';
 import type { Equivalent, EquivalentReference, RankedPaint } from './equivalent';
 import { collectEvidence } from './evidence';
+import type { EquivalentsCatalog } from './linkedPaints';
 import { getProductTraits } from './productTraits';
 import { findReason } from './reason';
 import { computeScore } from './score';
-import type { EquivalentsCatalog } from './linkedPaints';
 import { createTarget, type Target } from './target';
 import type { Paint } from '../catalog/paint';
 
@@ -43,7 +43,11 @@ function compareRankedPaints(first: RankedPaint, second: RankedPaint): number {
   );
 }
 
-function rankCandidates(target: Target, candidates: readonly Paint[], catalog: EquivalentsCatalog): RankedPaint[] {
+function rankCandidates(
+  target: Target,
+  candidates: readonly Paint[],
+  catalog: EquivalentsCatalog,
+): RankedPaint[] {
   const comparablePaints = candidates.filter(
     paint => paint.variantGroupId !== target.variantGroupId && hasComparableUse(target.use, paint),
   );

@@ -21,7 +21,9 @@ const UNKNOWN_DELTA_E = 12;
 const DELTA_E_SCALE = 5;
 
 export function computeScore(evidence: Evidence): number {
-  const colorWeight = evidence.sharedColorName ? WEIGHTS.sharedColorDistance : WEIGHTS.colorDistance;
+  const colorWeight = evidence.sharedColorName
+    ? WEIGHTS.sharedColorDistance
+    : WEIGHTS.colorDistance;
   return (
     WEIGHTS.sameMakerColor * Number(evidence.isSameMakerColor) +
     WEIGHTS.chartPair * Number(evidence.isPairedWithFamily) +

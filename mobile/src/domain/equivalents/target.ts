@@ -1,14 +1,17 @@
 import { countBy, mean, median, uniq } from 'es-toolkit';
 
-import {
-  getColorKeys,
-  getStandardKey,
-  getStandardSystem,
-} from './colorKeys';
+import { getColorKeys, getStandardKey, getStandardSystem } from './colorKeys';
 import { ORDINARY_COLOR, type PaintUse } from './comparableUse';
 import type { EquivalentReference } from './equivalent';
+import {
+  type EquivalentsCatalog,
+  findPeers,
+  getDefaultVariant,
+  getFamily,
+  getFamilyIds,
+  getPairedPaints,
+} from './linkedPaints';
 import { buildNameVector, type NameVector } from './nameSimilarity';
-import { type EquivalentsCatalog, findPeers, getDefaultVariant, getFamily, getFamilyIds, getPairedPaints } from './linkedPaints';
 import type { Lab, Paint } from '../catalog/paint';
 import { hasColor } from '../color/coloredPaint';
 import { convertHexToLab } from '../color/convertColor';
@@ -55,7 +58,10 @@ function groupByPairedId(
 }
 
 /** The reference, which is family[0], is never its own common match. */
-function findCommonMatches(family: readonly Paint[], catalog: EquivalentsCatalog): Map<string, Paint> {
+function findCommonMatches(
+  family: readonly Paint[],
+  catalog: EquivalentsCatalog,
+): Map<string, Paint> {
   const commonMatchById = new Map<string, Paint>();
   for (const member of family) {
     for (const pairedPaint of getPairedPaints(member, catalog)) {
@@ -74,7 +80,10 @@ function getChartBrandNames(paint: Paint, catalog: EquivalentsCatalog): Map<stri
   );
 }
 
-function averageColors(paints: readonly Paint[], getAverage: (values: number[]) => number): Lab | null {
+function averageColors(
+  paints: readonly Paint[],
+  getAverage: (values: number[]) => number,
+): Lab | null {
   const labs = paints.filter(hasColor).map(paint => paint.lab);
   const averageAxis = (axis: 0 | 1 | 2): number => getAverage(labs.map(lab => lab[axis]));
   return labs.length === 0 ? null : [averageAxis(0), averageAxis(1), averageAxis(2)];

@@ -35,7 +35,11 @@ function findPaintsWithOtherCode(best: Candidate, candidates: Candidate[]): Cand
 }
 
 /** "C2 Flat Black" fits Colourcoats C02, but is more likely Mr Color C2 with the wrong name. */
-function findPaintsWithTypedCode(best: Candidate, candidates: Candidate[], query: PaintQuery): Candidate[] {
+function findPaintsWithTypedCode(
+  best: Candidate,
+  candidates: Candidate[],
+  query: PaintQuery,
+): Candidate[] {
   if (best.codeMatch !== CODE_MATCH.otherPadding || isBrandStated(best, query)) return [];
   return candidates.filter(
     other =>
@@ -45,7 +49,11 @@ function findPaintsWithTypedCode(best: Candidate, candidates: Candidate[], query
   );
 }
 
-function findConflictingPaints(best: Candidate, candidates: Candidate[], query: PaintQuery): Candidate[] {
+function findConflictingPaints(
+  best: Candidate,
+  candidates: Candidate[],
+  query: PaintQuery,
+): Candidate[] {
   return [
     ...findOtherNamedPaints(best, candidates),
     ...(best.otherTerms.length > 0 ? findPaintsWithOtherCode(best, candidates) : []),

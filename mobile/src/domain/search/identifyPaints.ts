@@ -3,6 +3,7 @@ import { uniq } from 'es-toolkit';
 import type { IndexedCatalog } from './searchIndex';
 import type { Brand, Paint } from '../catalog/paint';
 import { memoizeByReference } from '../memoizeByReference';
+import { isBareName, isDistinctiveName } from './distinctiveName';
 import { comparePaint, hasName } from '../paintText/comparePaint';
 import { createPaintResolver } from '../paintText/createPaintResolver';
 import type { PaintResolver } from '../paintText/createPaintResolver';
@@ -11,7 +12,6 @@ import type { Span } from '../paintText/labelSpans';
 import { buildPaintKeys } from '../paintText/paintKeys';
 import { isCodeOrNumber, parseQuery } from '../paintText/parseQuery';
 import { isIdentified } from '../paintText/resolution';
-import { isBareName, isDistinctiveName } from './distinctiveName';
 
 interface Identification {
   /** The paints that the whole query means, one for each variant group. */
