@@ -91,6 +91,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderWidth: 2,
     borderColor: colors.onMedia,
     backgroundColor: colors.neutral,
+    outlineWidth: 0,
     outlineStyle: 'solid',
   },
   ownedDot: { outlineWidth: 2, outlineColor: colors.media },
