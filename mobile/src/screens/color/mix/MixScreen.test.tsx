@@ -75,9 +75,9 @@ it('saves a recipe as the substitute in a model that requires the target paint',
 });
 
 it('does not use the target paint as an ingredient', async () => {
-  await renderMix({ target }, ['white', 'grey']);
+  await renderMix({ target }, ['white', 'red', 'grey']);
 
-  expect(await screen.findByText('Not enough paints to mix')).toBeVisible();
+  expect(await screen.findByText('Your paints can’t make this')).toBeVisible();
 });
 
 it('names the paint to buy for an unreachable color', async () => {
