@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@expo.*',
   '@react-navigation',
   '@gorhom',
+  '@exodus',
   'lucide-react-native',
   'standard-navigation',
 ];
@@ -36,7 +37,8 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/src/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/adapters/'],
-      transform: { '\\.ts$': ['babel-jest', { configFile: BABEL_CONFIG_PATH }] },
+      transform: { '\\.[jt]s$': ['babel-jest', { configFile: BABEL_CONFIG_PATH }] },
+      transformIgnorePatterns: ['/node_modules/(?!@exodus/)'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

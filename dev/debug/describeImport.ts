@@ -1,9 +1,17 @@
-import type { PaintMatcher } from '@tinlet/mobile/src/domain/import/matching/createPaintMatcher';
-import type { PaintImportRow } from '@tinlet/mobile/src/domain/import/matchPaintEntries';
-import { getRowOutcome, NO_ANSWERS } from '@tinlet/mobile/src/domain/import/paintReview';
-import type { ImportKind } from '@tinlet/mobile/src/domain/import/parsing/columns';
-import type { ModelEntry } from '@tinlet/mobile/src/domain/import/parsing/readModelEntries';
-import { readTable, type ImportContent } from '@tinlet/mobile/src/domain/import/readImport';
+import type { ImportKind } from '@tinlet/mobile/src/domain/import/importLayout';
+import {
+  getInitialModelAnswers,
+  getModelRows,
+  type ModelRow,
+} from '@tinlet/mobile/src/domain/import/modelReview';
+import {
+  getReviewRows,
+  NO_ANSWERS,
+  type ReviewRow,
+} from '@tinlet/mobile/src/domain/import/paintReview';
+import { type ImportContent, readLayout } from '@tinlet/mobile/src/domain/import/readImport';
+import type { ModelStatus } from '@tinlet/mobile/src/domain/inventory/model';
+import type { PaintResolver } from '@tinlet/mobile/src/domain/paintText/createPaintResolver';
 import { runToCompletion } from '@tinlet/mobile/src/domain/scheduling/runToCompletion';
 
 interface RowDescription {
@@ -11,34 +19,65 @@ interface RowDescription {
   brand: string | null;
   code: string | null;
   name: string;
+  quantity: number;
+  owned: boolean;
+  toBuy: boolean;
+  kitStatus?: ModelStatus;
 }
 
-function describePaintRow(row: PaintImportRow): RowDescription {
-  const { status } = getRowOutcome(row, { kind: 'stash' }, NO_ANSWERS);
+function describePaintRow({ entry, stock, outcome: { status } }: ReviewRow): RowDescription {
+  const isAdded = status !== 'skipped' && status !== 'needsStatus';
+  const state = {
+    quantity: stock.quantity,
+    owned: isAdded && stock.owned,
+    toBuy: isAdded && stock.toBuy === true,
+  };
   // The binder is asked once for a brand; it does not change a row's brand, code or name.
   if (status === 'matched' || status === 'needsBinder') {
-    const { brand, code, name } = row.candidates[0]!;
-    return { status: 'matched', brand: brand.name, code, name };
+    const { brand, code, name } = entry.resolution.paints[0]!;
+    return { status: 'matched', brand: brand.name, code, name, ...state };
   }
-  const { brandName, code, name } = row.customPaint;
-  return { status, brand: brandName || null, code, name };
+  const { brandName, code, name } = entry.customPaint;
+  return {
+    status: status === 'needsStatus' ? 'ambiguous' : status,
+    brand: brandName || null,
+    code,
+    name,
+    ...state,
+  };
 }
 
-function describeModelEntry({ fields: { maker, kitNumber, name } }: ModelEntry): RowDescription {
-  return { status: name ? 'matched' : 'skipped', brand: maker, code: kitNumber, name };
+function describeModelRow({ entry, status, outcome }: ModelRow): RowDescription {
+  const { maker, kitNumber, name } = entry.fields;
+  const isAdded = outcome === 'new';
+  const state = { quantity: 1, owned: isAdded, toBuy: false, kitStatus: status };
+  return { status: isAdded ? 'matched' : 'skipped', brand: maker, code: kitNumber, name, ...state };
 }
 
-/** Accepts the suggested columns of a table without a known header. */
+/** Accepts the suggested columns where the app would ask for them. */
 export function describeImport(
   content: ImportContent,
-  matcher: PaintMatcher,
+  fileName: string,
+  resolver: PaintResolver,
 ): { kind: ImportKind; rows: RowDescription[] } {
   switch (content.kind) {
     case 'paints':
-      return { kind: 'paints', rows: content.rows.map(describePaintRow) };
-    case 'models':
-      return { kind: 'models', rows: content.entries.map(describeModelEntry) };
-    case 'unassignedTable':
-      return describeImport(runToCompletion(readTable(content.table, matcher)), matcher);
+      return {
+        kind: 'paints',
+        rows: getReviewRows(content.entries, { kind: 'stash' }, NO_ANSWERS).map(describePaintRow),
+      };
+    case 'models': {
+      const answers = getInitialModelAnswers(content.entries, fileName);
+      return {
+        kind: 'models',
+        rows: getModelRows(content.entries, answers, []).map(describeModelRow),
+      };
+    }
+    case 'columns':
+      return describeImport(
+        runToCompletion(readLayout(content.layout, resolver)),
+        fileName,
+        resolver,
+      );
   }
 }

@@ -1,6 +1,6 @@
 import { buildCatalog } from './buildCatalog';
 import { buildBrand, buildPaintsOfType } from './buildPaint';
-import { createPaintMatcher } from '../src/domain/import/matching/createPaintMatcher';
+import { createPaintResolver } from '../src/domain/paintText/createPaintResolver';
 import { runToCompletion } from '../src/domain/scheduling/runToCompletion';
 import { buildSearchIndex } from '../src/domain/search/searchIndex';
 
@@ -84,7 +84,7 @@ export const IMPORT_PAINTS = [
 
 export const importCatalog = buildCatalog(IMPORT_PAINTS);
 
-export const importMatcher = createPaintMatcher({
+export const importResolver = createPaintResolver({
   catalog: importCatalog,
   index: runToCompletion(buildSearchIndex(importCatalog.getAllPaints())),
 });

@@ -6,6 +6,8 @@ import 'react-native-gesture-handler/jestSetup';
 configure({ asyncUtilTimeout: 60_000 });
 // The automatic cleanup first yields to the event loop, where a timer would set state outside act.
 afterEach(cleanupAsync);
+// Beside Node's Buffer, @exodus/bytes takes Expo's UTF-8 polyfill for a complete TextDecoder.
+globalThis.TextDecoder = jest.requireActual('node:util').TextDecoder;
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>

@@ -29,6 +29,23 @@ test('one Undo reverts an import', async ({ app }) => {
   await expect(app.getButton('Import a list')).toBeVisible();
 });
 
+test('a workbook is imported, and undone later from the Import screen', async ({ app }) => {
+  await app.launchSignedIn();
+  await app.openSettingsPage('Import');
+  await app.chooseFiles('Choose a file', getSamplePath('sheet-per-brand.xlsx'));
+  await app.page.getByRole('radio', { name: 'Acrylic' }).click();
+  await app.getButton('Add 2 paints to my stash').click();
+  await expect(app.getText('Imported 2 paints')).toBeVisible();
+
+  await app.openSettingsPage('Import');
+  await app.getButton(/^Undo the last import/).click();
+  await app.getButton('Undo import').click();
+
+  await app.getButton('Back').click();
+  await app.openSettingsPage('Export');
+  await expect(app.getButton(/^Paints/)).toBeDisabled();
+});
+
 test('a barcode is looked up offline', async ({ app }) => {
   await app.launchSignedIn();
   await app.setDevControls({ network: 'offline' });

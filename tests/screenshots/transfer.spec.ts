@@ -12,7 +12,7 @@ test('paint import', async ({ app, page }) => {
   await app.saveScreenshots('import/destination');
   await app.getButton('Close').click();
 
-  await app.chooseFiles('Choose a file', buildTextFile('paints.xlsx', 'PK'));
+  await app.chooseFiles('Choose a file', buildTextFile('paints.ods', 'PK'));
   await app.getField('Or paste a list').fill(PASTED_LIST);
   await app.saveScreenshots('import/error');
 
@@ -32,6 +32,23 @@ test('paint import', async ({ app, page }) => {
   await app.chooseFiles('Choose a file', getSamplePath('pasted-list.txt'));
   await page.getByRole('radio', { name: 'Acrylic' }).first().click();
   await app.saveScreenshots('import/binder');
+});
+
+test('typed import', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await app.getButton('Add').click();
+  await app.getButton('Type or paste codes').last().click();
+  await app.getField('Type or paste codes').fill('70.950 x2\nH12 (ordered)\nTo buy:\n70.951');
+  await app.saveScreenshots('import/typing');
+  await app.getButton('Check this list').click();
+  await page.getByRole('radio', { name: 'I own it' }).click();
+  await app.saveScreenshots('import/status');
+
+  await app.getButton('Add 2 to my stash and 1 to To-buy').click();
+  await expect(app.getText('Imported 3 paints')).toBeVisible();
+  await app.openSettingsPage('Import');
+  await app.getButton(/^Undo the last import/).click();
+  await app.saveScreenshots('import/undo');
 });
 
 test('import progress', async ({ app, page }) => {

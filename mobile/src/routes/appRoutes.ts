@@ -60,7 +60,7 @@ export type FullScreenParamList = {
   DiaryEntryEditor: { modelId: string; entryId?: string };
   ConvertPaints: { modelId: string };
   KitInstructions: { modelId: string };
-  Import: { destination?: PaintListSource; isForModels?: boolean };
+  Import: { destination?: PaintListSource; isForModels?: boolean; isForTyping?: boolean };
   Export: undefined;
   Scan: { mode: 'add' | 'check' };
   Storage: undefined;

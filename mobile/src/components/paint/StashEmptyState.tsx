@@ -17,6 +17,10 @@ export function StashEmptyState(): ReactNode {
       message={t('lists.empty.stash.message')}
       action={browseCatalogAction}
       secondaryAction={{
+        label: t('importing.source.typeCodes'),
+        onPress: guardEdit(() => navigation.navigate('Import', { isForTyping: true })),
+      }}
+      tertiaryAction={{
         label: t('lists.importList'),
         onPress: guardEdit(() => navigation.navigate('Import', { destination: { kind: 'stash' } })),
       }}

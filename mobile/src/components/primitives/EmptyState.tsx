@@ -20,6 +20,7 @@ interface EmptyStateProps {
   tone?: Tone;
   action?: ButtonAction & { isBusy?: boolean };
   secondaryAction?: ButtonAction;
+  tertiaryAction?: ButtonAction;
 }
 
 interface ErrorStateProps extends Pick<
@@ -36,6 +37,7 @@ export function EmptyState({
   tone,
   action,
   secondaryAction,
+  tertiaryAction,
 }: EmptyStateProps): ReactNode {
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return (
@@ -55,6 +57,7 @@ export function EmptyState({
         <View style={styles.buttons}>
           {action && <Button {...action} />}
           {secondaryAction && <Button {...secondaryAction} variant="secondary" />}
+          {tertiaryAction && <Button {...tertiaryAction} variant="text" />}
         </View>
       )}
     </View>

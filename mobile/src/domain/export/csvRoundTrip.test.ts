@@ -112,7 +112,7 @@ it('writes the state and stock of a paint', () => {
   );
 
   expect(exportPaints(inventory).split('\r\n')[1].replaceAll('"', '')).toBe(
-    'Humbrol,33,Black,Enamels,10,#1A1A1A,yes,2,no,Rack,no,no,opaque,hu33',
+    'Humbrol,33,Black,Enamels,10,#1A1A1A,yes,2,no,Rack,no,no,opaque,hu33,,',
   );
 });
 

@@ -5,7 +5,7 @@ import type { CsvColumns } from './formatCsv';
 import type { Catalog } from '../catalog/catalog';
 import { uniqByGroup } from '../catalog/collapseVariants';
 import type { Paint } from '../catalog/paint';
-import { CUSTOM_PAINT_MARKER } from '../import/matching/paintQuery';
+import { CUSTOM_PAINT_MARKER } from '../import/paintEntry';
 import type { Inventory } from '../inventory/inventory';
 import { getListedPaintIds } from '../lists/paintListSource';
 import type { PaintLookup } from '../models/stashIndex';

@@ -1,5 +1,5 @@
 import { getCustomPaintKey } from './existingPaints';
-import type { CustomPaintFields } from './matchPaintEntries';
+import type { CustomPaintFields } from './paintEntry';
 import type { CustomPaint } from '../inventory/customPaint';
 import type { Inventory } from '../inventory/inventory';
 import { getCustomPaints } from '../inventory/selectors';

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 
-import type { CustomPaintFields, PaintImportRow } from './matchPaintEntries';
-import { getBinderQuestions } from './paintReview';
+import type { CustomPaintFields, PaintEntry } from './paintEntry';
+import { getBinderQuestions, getReviewRows, NO_ANSWERS } from './paintReview';
 import type { ImportDestination, PaintAnswers, RowAnswer } from './paintReview';
 import type { Catalog } from '../catalog/catalog';
 import type { Binder, Paint } from '../catalog/paint';
@@ -25,7 +25,7 @@ export function getCustomPaintKey({ brandName, code, name }: CustomPaintFields):
  * nothing. The review still shows the questions.
  */
 export function getInitialAnswers(
-  rows: readonly PaintImportRow[],
+  entries: readonly PaintEntry[],
   target: ImportTarget,
 ): PaintAnswers {
   const paintIds = getListedPaintIds(target.inventory, target.destination);
@@ -33,27 +33,32 @@ export function getInitialAnswers(
   const customKeys = new Set(
     paintIds.flatMap(id => target.inventory.customPaints[id] ?? []).map(getCustomPaintKey),
   );
-  const getExistingPaints = (row: PaintImportRow): Paint[] =>
-    row.candidates.filter(paint => groupIds.has(paint.variantGroupId));
+  const getExistingPaints = (entry: PaintEntry): Paint[] =>
+    entry.resolution.paints.filter(paint => groupIds.has(paint.variantGroupId));
+  const rows = getReviewRows(entries, target.destination, NO_ANSWERS);
 
-  const answerByRowIndex: Record<number, RowAnswer> = {};
-  for (const row of rows.filter(({ isCertain }) => !isCertain)) {
-    const [paint, ...otherPaints] = getExistingPaints(row);
-    if (customKeys.has(getCustomPaintKey(row.customPaint))) {
-      answerByRowIndex[row.index] = { status: 'custom' };
+  const answerByIndex: Record<number, RowAnswer> = {};
+  for (const { index, entry } of rows.filter(row => row.section === 'ambiguous')) {
+    const [paint, ...otherPaints] = getExistingPaints(entry);
+    if (customKeys.has(getCustomPaintKey(entry.customPaint))) {
+      answerByIndex[index] = { status: 'custom' };
     } else if (paint && otherPaints.length === 0) {
-      answerByRowIndex[row.index] = { status: 'matched', paint };
+      answerByIndex[index] = { status: 'matched', paint };
     }
   }
 
   const binderByBrandId: Record<string, Binder> = {};
-  for (const question of getBinderQuestions(rows, target.destination)) {
-    const existingPaints = question.rows.map(getExistingPaints);
+  for (const question of getBinderQuestions(rows)) {
+    const existingPaints = question.entries.map(getExistingPaints);
     const [binder, ...otherBinders] = uniq(existingPaints.flat().map(paint => paint.binder));
     const isImported = existingPaints.every(paints => paints.length > 0);
     if (binder && isImported && otherBinders.length === 0) {
       binderByBrandId[question.brand.id] = binder;
     }
   }
-  return { answerByRowIndex, binderByBrandId };
+  // In a file with new paints, an owned candidate is no more likely than another.
+  const isRepeated = rows.every(
+    row => row.section !== 'matched' || !row.stock.owned || getExistingPaints(row.entry).length > 0,
+  );
+  return isRepeated ? { ...NO_ANSWERS, answerByIndex, binderByBrandId } : NO_ANSWERS;
 }

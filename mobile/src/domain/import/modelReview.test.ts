@@ -52,13 +52,30 @@ describe('a Scalemates kit export', () => {
     expect(importModels(sampleText, { fileName: 'kits.csv', inventory })).toEqual(inventory);
   });
 
-  it('adds a second box of a kit from the file of another status', () => {
+  it('updates the kits that have moved on from the stash', () => {
+    const inventory = importModels(sampleText, { fileName: 'My-Stash.csv' });
+
+    const models = getModels(importModels(sampleText, { fileName, inventory }));
+
+    expect(models.map(model => model.status)).toEqual([
+      'building',
+      'building',
+      'building',
+      'building',
+    ]);
+  });
+
+  it('adds a second box of a kit from the file of an earlier status', () => {
     const inventory = importModels(sampleText, { fileName });
 
     expect(
       getModels(importModels(sampleText, { fileName: 'My-Stash.csv', inventory })),
     ).toHaveLength(8);
   });
+});
+
+it('gives a row with a quantity one model for each box', () => {
+  expect(getModels(importModels('Title,Scale,Qty\nTiger I,1:35,3'))).toHaveLength(3);
 });
 
 describe('cells that no field holds', () => {

@@ -1,9 +1,9 @@
 import { groupBy, pull } from 'es-toolkit';
 
-import type { DateOrder } from './parsing/parseDate';
-import { parseModelStatus } from './parsing/parseModelStatus';
-import type { ModelEntry } from './parsing/readModelEntries';
-import type { Model, ModelFields, ModelStatus } from '../inventory/model';
+import type { DateOrder } from './parseDate';
+import { parseModelStatus } from './parseModelStatus';
+import type { ModelEntry } from './readModelEntries';
+import { type Model, MODEL_STATUSES, type ModelFields, type ModelStatus } from '../inventory/model';
 
 export interface ModelAnswers {
   /** The status in the file name, which is where a Scalemates export states it. */
@@ -12,11 +12,19 @@ export interface ModelAnswers {
   defaultStatus: ModelStatus;
   /** null until the file or the user has settled it. */
   dateOrder: DateOrder | null;
-  /** The entries that the user has selected or deselected. */
-  isSelectedByIndex: Readonly<Record<number, boolean>>;
+  outcomeByIndex: Readonly<Record<number, ModelOutcome>>;
 }
 
-export type ModelOutcome = 'new' | 'existing' | 'excluded' | 'noName';
+/** `updated` gives the recorded model the status of the entry. */
+export type ModelOutcome = 'new' | 'updated' | 'existing' | 'excluded' | 'noName';
+
+export interface ModelRow {
+  entry: ModelEntry;
+  status: ModelStatus;
+  /** The recorded model of the same kit. */
+  model: Model | undefined;
+  outcome: ModelOutcome;
+}
 
 type KitFields = Pick<ModelFields, 'name' | 'maker' | 'kitNumber' | 'scaleDenominator'>;
 
@@ -46,7 +54,7 @@ export function getInitialModelAnswers(
     fileStatus,
     defaultStatus: fileStatus ?? 'planned',
     dateOrder: detectDateOrder(entries),
-    isSelectedByIndex: {},
+    outcomeByIndex: {},
   };
 }
 
@@ -54,43 +62,59 @@ function getKitKey(kit: KitFields): string {
   return [kit.name, kit.maker, kit.kitNumber, kit.scaleDenominator].join('|').toLowerCase();
 }
 
+function isLaterStatus(status: ModelStatus, other: ModelStatus): boolean {
+  return MODEL_STATUSES.indexOf(status) > MODEL_STATUSES.indexOf(other);
+}
+
 /** Each recorded model accounts for one entry, so a second box of a kit is still added. */
-function findExistingEntries(
+function pairWithModels(
   entries: readonly ModelEntry[],
   { defaultStatus, fileStatus }: ModelAnswers,
   models: readonly Model[],
-): Set<ModelEntry> {
+): Map<ModelEntry, Model> {
   const remainingModelsByKey = groupBy(models, getKitKey);
-  const existingEntries = new Set<ModelEntry>();
+  const modelByEntry = new Map<ModelEntry, Model>();
   function pairEntries(isSameBox: (entry: ModelEntry, model: Model) => boolean): void {
-    for (const entry of entries.filter(candidate => !existingEntries.has(candidate))) {
+    for (const entry of entries.filter(candidate => !modelByEntry.has(candidate))) {
       const kitModels = remainingModelsByKey[getKitKey(entry.fields)] ?? [];
       const model = kitModels.find(candidate => isSameBox(entry, candidate));
       if (!model) continue;
       pull(kitModels, [model]);
-      existingEntries.add(entry);
+      modelByEntry.set(entry, model);
     }
   }
 
   pairEntries((entry, model) => model.status === (entry.status ?? defaultStatus));
-  // One kit can be in the stash file and in the completed file. Another status means a second box
+  pairEntries((entry, model) => isLaterStatus(entry.status ?? defaultStatus, model.status));
+  // One kit can be in the completed file and in the stash file. An earlier status means a second box
   // only if the input states it and the model has not been edited since its creation.
   pairEntries(
     (entry, model) => !(entry.status ?? fileStatus) || model.updatedAt !== model.createdAt,
   );
-  return existingEntries;
+  return modelByEntry;
 }
 
-export function getModelOutcomes(
+function getDefaultOutcome(
+  entry: ModelEntry,
+  model: Model | undefined,
+  answers: ModelAnswers,
+): ModelOutcome {
+  if (entry.fields.name === '') return 'noName';
+  if (!model) return 'new';
+  return isLaterStatus(entry.status ?? answers.defaultStatus, model.status)
+    ? 'updated'
+    : 'existing';
+}
+
+export function getModelRows(
   entries: readonly ModelEntry[],
   answers: ModelAnswers,
   models: readonly Model[],
-): ModelOutcome[] {
-  const existingEntries = findExistingEntries(entries, answers, models);
+): ModelRow[] {
+  const modelByEntry = pairWithModels(entries, answers, models);
   return entries.map(entry => {
-    if (entry.fields.name === '') return 'noName';
-    const isExisting = existingEntries.has(entry);
-    if (answers.isSelectedByIndex[entry.index] ?? !isExisting) return 'new';
-    return isExisting ? 'existing' : 'excluded';
+    const model = modelByEntry.get(entry);
+    const outcome = answers.outcomeByIndex[entry.index] ?? getDefaultOutcome(entry, model, answers);
+    return { entry, status: entry.status ?? answers.defaultStatus, model, outcome };
   });
 }

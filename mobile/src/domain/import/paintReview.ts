@@ -1,9 +1,8 @@
 import { groupBy, uniq } from 'es-toolkit';
 
-import { hasPaintFields } from './matchPaintEntries';
-import type { PaintImportRow } from './matchPaintEntries';
-import type { PaintEntry } from './parsing/paintEntry';
+import { createStock, type EntryStock, type PaintEntry } from './paintEntry';
 import type { Binder, Brand, Paint } from '../catalog/paint';
+import { MAX_QUANTITY } from '../inventory/stock';
 
 export type ImportDestination = { kind: 'stash' | 'toBuy' } | { kind: 'list'; listId: string };
 
@@ -14,86 +13,178 @@ export type RowAnswer =
   | { status: 'custom' }
   | { status: 'skipped'; reason: SkipReason };
 
-export type RowOutcome = RowAnswer | { status: 'ambiguous' } | { status: 'needsBinder' };
+export type RowOutcome = RowAnswer | { status: 'ambiguous' | 'needsBinder' | 'needsStatus' };
+
+export const STATUS_ANSWERS = ['owned', 'toBuy', 'notOwned'] as const;
+export type StatusAnswer = (typeof STATUS_ANSWERS)[number];
 
 export interface ReviewRow {
-  row: PaintImportRow;
+  index: number;
+  entry: PaintEntry;
+  /** The stock of entry after the answer about its status. */
+  stock: EntryStock;
   outcome: RowOutcome;
   /** A row that raised a question stays under `ambiguous` after it is answered. */
   section: RowOutcome['status'];
 }
 
 export interface PaintAnswers {
-  answerByRowIndex: Readonly<Record<number, RowAnswer>>;
+  answerByIndex: Readonly<Record<number, RowAnswer>>;
   binderByBrandId: Readonly<Record<string, Binder>>;
+  /** The range that was chosen first among the rows with the same getDoubtKey. */
+  typeIdByDoubtKey: Readonly<Record<string, string>>;
+  statusByText: ReadonlyMap<string, StatusAnswer>;
+  /** The location of the rows that state none. */
+  storageLocation: string | null;
 }
 
 /** Asked once for all rows of a brand whose code exists in several binders. */
 export interface BinderQuestion {
   brand: Brand;
   binders: Binder[];
-  rows: PaintImportRow[];
+  entries: PaintEntry[];
 }
 
-export const NO_ANSWERS: PaintAnswers = { answerByRowIndex: {}, binderByBrandId: {} };
-
-export function isOwnedEntry(entry: PaintEntry): boolean {
-  return (entry.owned ?? !entry.toBuy) && entry.quantity > 0;
+/** Asked once for all rows with the same unknown status. */
+export interface StatusQuestion {
+  text: string;
+  entries: PaintEntry[];
 }
 
-function getSkipReason(entry: PaintEntry, destination: ImportDestination): SkipReason | null {
-  if (!hasPaintFields(entry)) return 'noPaint';
-  if (destination.kind === 'toBuy' && entry.toBuy === false) return 'notToBuy';
-  const hasState = isOwnedEntry(entry) || entry.toBuy || entry.favorite;
-  return destination.kind === 'stash' && !hasState ? 'notOwned' : null;
+export const NO_ANSWERS: PaintAnswers = {
+  answerByIndex: {},
+  binderByBrandId: {},
+  typeIdByDoubtKey: {},
+  statusByText: new Map(),
+  storageLocation: null,
+};
+
+/** Equal for rows that lack the same brand or range. null for a doubt about only that row. */
+function getDoubtKey({
+  resolution: { reason, hasCode },
+  cells,
+  heading,
+}: PaintEntry): string | null {
+  if (reason !== 'missingBrand' && reason !== 'severalPaints') return null;
+  return [reason, hasCode, cells.brand || heading.brandText].join('|');
 }
 
-export function getRowOutcome(
-  row: PaintImportRow,
-  destination: ImportDestination,
+/** The first paint chosen for a doubt also gives its range to the other rows with that doubt. */
+export function answerRow(
   answers: PaintAnswers,
-): RowOutcome {
-  const reason = getSkipReason(row.entry, destination);
-  if (reason) return { status: 'skipped', reason };
-  const rowAnswer = answers.answerByRowIndex[row.index];
-  if (rowAnswer) return rowAnswer;
-
-  const firstPaint = row.candidates[0];
-  if (!firstPaint) return { status: 'custom' };
-  if (!row.isCertain) return { status: 'ambiguous' };
-  if (row.candidates.length === 1) return { status: 'matched', paint: firstPaint };
-  const binder = answers.binderByBrandId[firstPaint.brand.id];
-  if (!binder) return { status: 'needsBinder' };
-  const paint = row.candidates.find(candidate => candidate.binder === binder);
-  return paint ? { status: 'matched', paint } : { status: 'ambiguous' };
+  { index, entry }: ReviewRow,
+  answer: RowAnswer,
+): PaintAnswers {
+  const doubtKey = getDoubtKey(entry);
+  const type = answer.status === 'matched' ? answer.paint.type : null;
+  const isRangeChoice =
+    doubtKey && type && entry.resolution.paints.some(paint => paint.type !== type);
+  return {
+    ...answers,
+    answerByIndex: { ...answers.answerByIndex, [index]: answer },
+    typeIdByDoubtKey: {
+      ...(isRangeChoice && { [doubtKey]: type.id }),
+      ...answers.typeIdByDoubtKey,
+    },
+  };
 }
 
-export function getBinderQuestions(
-  rows: readonly PaintImportRow[],
-  destination: ImportDestination,
-): BinderQuestion[] {
-  const rowsByBrandId = groupBy(
-    rows.filter(row => getRowOutcome(row, destination, NO_ANSWERS).status === 'needsBinder'),
-    row => row.candidates[0]!.brand.id,
+function getPaintOutcome(entry: PaintEntry, answers: PaintAnswers): RowOutcome {
+  const { status, reason, paints } = entry.resolution;
+  if (entry.isText) return { status: 'skipped', reason: 'noPaint' };
+  if (status === 'unknown') return { status: 'custom' };
+  if (status === 'matched') return { status, paint: paints[0]! };
+  if (reason !== 'binder') return { status };
+  const binder = answers.binderByBrandId[paints[0]!.brand.id];
+  const paint = paints.find(candidate => candidate.binder === binder);
+  if (paint) return { status: 'matched', paint };
+  return { status: binder ? 'ambiguous' : 'needsBinder' };
+}
+
+function getSharedAnswer(entry: PaintEntry, answers: PaintAnswers): RowAnswer | undefined {
+  const typeId = answers.typeIdByDoubtKey[getDoubtKey(entry) ?? ''];
+  const paints = typeId ? entry.resolution.paints.filter(paint => paint.type!.id === typeId) : [];
+  return paints.length === 1 ? { status: 'matched', paint: paints[0]! } : undefined;
+}
+
+function getAnsweredStock(
+  entryStock: EntryStock,
+  { statusByText, storageLocation }: PaintAnswers,
+): EntryStock {
+  const stock =
+    storageLocation && !entryStock.storageLocation
+      ? { ...entryStock, storageLocation }
+      : entryStock;
+  const status = stock.unknownStatus && statusByText.get(stock.unknownStatus);
+  if (!status) return stock;
+  const { owned, toBuy } = createStock(status);
+  return { ...stock, owned, toBuy: Boolean(toBuy || stock.toBuy), unknownStatus: null };
+}
+
+/** The count of a row that only goes to To-buy, as in "2x XF-1", is the number of pots to buy. */
+export function getToBuyQuantity(stock: EntryStock, { kind }: ImportDestination): number {
+  const countsOwnedPots = kind === 'stash' ? stock.owned : stock.toBuy !== null && stock.owned;
+  return Math.min(
+    Math.max(stock.toBuyQuantity, countsOwnedPots ? 1 : stock.quantity),
+    MAX_QUANTITY,
   );
-  return Object.values(rowsByBrandId).map(brandRows => {
-    const candidates = brandRows.flatMap(row => row.candidates);
-    const binders = uniq(candidates.flatMap(paint => paint.binder ?? []));
-    return { brand: candidates[0]!.brand, binders, rows: brandRows };
-  });
+}
+
+function getStockOutcome(stock: EntryStock, { kind }: ImportDestination): RowOutcome | null {
+  if (kind === 'list') return null;
+  if (stock.unknownStatus) return { status: 'needsStatus' };
+  if (kind === 'toBuy')
+    return stock.toBuy === false ? { status: 'skipped', reason: 'notToBuy' } : null;
+  return stock.owned || stock.toBuy || stock.favorite
+    ? null
+    : { status: 'skipped', reason: 'notOwned' };
 }
 
 export function getReviewRows(
-  rows: readonly PaintImportRow[],
+  entries: readonly PaintEntry[],
   destination: ImportDestination,
   answers: PaintAnswers,
 ): ReviewRow[] {
-  const brandAnswers = { ...answers, answerByRowIndex: {} };
-  return rows.map(row => {
-    const outcome = getRowOutcome(row, destination, answers);
-    const isAnsweredQuestion =
-      row.index in answers.answerByRowIndex &&
-      getRowOutcome(row, destination, brandAnswers).status === 'ambiguous';
-    return { row, outcome, section: isAnsweredQuestion ? 'ambiguous' : outcome.status };
+  return entries.map((entry, index) => {
+    const stock = getAnsweredStock(entry.stock, answers);
+    const stockOutcome = entry.isText ? null : getStockOutcome(stock, destination);
+    const unanswered = stockOutcome ?? getPaintOutcome(entry, answers);
+    const isQuestion = unanswered.status === 'ambiguous';
+    const answer =
+      answers.answerByIndex[index] ?? (isQuestion ? getSharedAnswer(entry, answers) : undefined);
+    const outcome = stockOutcome ?? answer ?? unanswered;
+    return { index, entry, stock, outcome, section: isQuestion ? 'ambiguous' : outcome.status };
   });
+}
+
+/** Includes the answered questions. */
+export function getBinderQuestions(rows: readonly ReviewRow[]): BinderQuestion[] {
+  const askedEntries = rows
+    .filter(
+      ({ entry, outcome }) => entry.resolution.reason === 'binder' && outcome.status !== 'skipped',
+    )
+    .map(row => row.entry);
+  return Object.values(groupBy(askedEntries, entry => entry.resolution.paints[0]!.brand.id)).map(
+    entries => {
+      const paints = entries.flatMap(entry => entry.resolution.paints);
+      return {
+        brand: paints[0]!.brand,
+        binders: uniq(paints.map(paint => paint.binder!)),
+        entries,
+      };
+    },
+  );
+}
+
+export function getStatusQuestions(
+  entries: readonly PaintEntry[],
+  { kind }: ImportDestination,
+): StatusQuestion[] {
+  const askedEntries = entries.filter(
+    entry => kind !== 'list' && !entry.isText && entry.stock.unknownStatus,
+  );
+  // The prefix keeps a text such as "__proto__" from being a special key.
+  return Object.values(groupBy(askedEntries, entry => `status:${entry.stock.unknownStatus}`)).map(
+    statusEntries => ({ text: statusEntries[0]!.stock.unknownStatus!, entries: statusEntries }),
+  );
 }

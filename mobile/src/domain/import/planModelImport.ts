@@ -1,6 +1,5 @@
 import { createCustomPaintResolver, type CustomPaintResolver } from './createCustomPaintResolver';
-import type { ModelAnswers } from './modelReview';
-import type { ModelEntry } from './parsing/readModelEntries';
+import type { ModelAnswers, ModelRow } from './modelReview';
 import type { RequiredPaints } from './requiredPaintsCell';
 import type { InventoryEdit } from '../inventory/applyEdit';
 import type { Inventory } from '../inventory/inventory';
@@ -28,21 +27,34 @@ function resolveRequirements(
   }));
 }
 
+function planStatusUpdate({ model, status, outcome }: ModelRow): InventoryEdit[] {
+  if (outcome !== 'updated' || !model) return [];
+  return [
+    {
+      type: 'updateModel',
+      modelId: model.id,
+      changes: { status },
+      previous: { status: model.status },
+    },
+  ];
+}
+
 /** Returns edits that are to be dispatched together, so that one Undo reverts them. */
 export function planModelImport(
-  newEntries: readonly ModelEntry[],
-  { defaultStatus, dateOrder }: ModelAnswers,
+  rows: readonly ModelRow[],
+  { dateOrder }: ModelAnswers,
   { inventory, shopsById }: ModelImportTarget,
   createId: () => string,
 ): InventoryEdit[] {
   const resolver = createCustomPaintResolver(inventory, createId);
-  const models = newEntries.map(entry => {
+  const newRows = rows.filter(row => row.outcome === 'new');
+  const models = newRows.map(({ entry, status }) => {
     const { fields, requiredPaints, purchaseDateByOrder: dates } = entry;
     const shop = shopsById[entry.shopId ?? ''] ?? null;
     return {
       ...fields,
       id: createId(),
-      status: entry.status ?? defaultStatus,
+      status,
       shop,
       // The export writes the name of a listed shop into the same column.
       purchaseSource: fields.purchaseSource === shop?.name ? null : fields.purchaseSource,
@@ -53,5 +65,6 @@ export function planModelImport(
   return [
     { type: 'saveCustomPaints', paints: resolver.newPaints },
     { type: 'createModels', models },
+    ...rows.flatMap(planStatusUpdate),
   ];
 }

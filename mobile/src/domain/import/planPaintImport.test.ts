@@ -95,3 +95,26 @@ describe('other destinations', () => {
 it('keeps custom paints apart whose names differ only in an unsupported script', () => {
   expect(importPaints('Brand,Name\nAgama,빨강 1\nAgama,파랑 1').stashPaintIds).toHaveLength(2);
 });
+
+it('takes the count of a line on To-buy as the number of pots to buy', () => {
+  const { paintStates } = importPaints('3x H12', { destination: { kind: 'toBuy' } });
+
+  expect(paintStates.h12.toBuyQuantity).toBe(3);
+});
+
+it('restores the note of an exported paint', () => {
+  const { paintStates } = importPaints('Code,Note,Tinlet ID\nH12,Thin well,h12');
+
+  expect(paintStates.h12.note).toBe('Thin well');
+});
+
+it('gives the chosen location only to rows without one', () => {
+  const answers = { storageLocation: 'Desk' };
+
+  const { paintStates } = importPaints('Code,Location\nH11,Rack\nH12,', { answers });
+
+  expect([paintStates.h11.storageLocation, paintStates.h12.storageLocation]).toEqual([
+    'Rack',
+    'Desk',
+  ]);
+});

@@ -1,9 +1,9 @@
-import { groupBy, uniq } from 'es-toolkit';
+import { groupBy, uniq, uniqBy } from 'es-toolkit';
 
 import { createCustomPaintResolver, type CustomPaintResolver } from './createCustomPaintResolver';
 import { type ImportTarget } from './existingPaints';
-import { isOwnedEntry, type ReviewRow } from './paintReview';
-import type { PaintEntry } from './parsing/paintEntry';
+import type { EntryStock } from './paintEntry';
+import { getToBuyQuantity, type ReviewRow } from './paintReview';
 import type { InventoryEdit } from '../inventory/applyEdit';
 import { MAX_QUANTITY, type Stock } from '../inventory/stock';
 import { getListedPaintIds } from '../lists/paintListSource';
@@ -11,13 +11,16 @@ import { type Ownership, type PaintKey, selectOwnership } from '../ownership/own
 
 export interface ImportCounts {
   addedCount: number;
+  /** Of the added paints, those that become owned and those that go to To-buy. */
+  ownedCount: number;
+  toBuyCount: number;
   /** The number of paints that the destination holds already. */
   existingCount: number;
 }
 
 interface ResolvedRow {
   paint: PaintKey;
-  entry: PaintEntry;
+  stock: EntryStock;
 }
 
 const EMPTY_STOCK: Stock = { quantity: 0, isLowStock: false, storageLocation: null };
@@ -25,13 +28,12 @@ const EMPTY_STOCK: Stock = { quantity: 0, isLowStock: false, storageLocation: nu
 /** Reuses a custom paint instead of adding a duplicate. */
 function resolveRows(rows: readonly ReviewRow[], resolver: CustomPaintResolver): ResolvedRow[] {
   const resolvedRows: ResolvedRow[] = [];
-  for (const { row, outcome } of rows) {
-    const { entry } = row;
+  for (const { entry, stock, outcome } of rows) {
     if (outcome.status === 'custom') {
-      const id = resolver.resolveId(row.customPaint);
-      resolvedRows.push({ entry, paint: { id, variantGroupId: id } });
+      const id = resolver.resolveId(entry.customPaint);
+      resolvedRows.push({ stock, paint: { id, variantGroupId: id } });
     } else if (outcome.status === 'matched') {
-      resolvedRows.push({ entry, paint: outcome.paint });
+      resolvedRows.push({ stock, paint: outcome.paint });
     }
   }
   return resolvedRows;
@@ -59,19 +61,19 @@ function selectNewRows(
   }
   const { isOwned, isOnToBuy, isFavorite } = selectOwnership(catalog, inventory);
   return {
-    owned: rows.filter(row => isOwnedEntry(row.entry) && !isOwned(row.paint)),
-    toBuy: rows.filter(row => row.entry.toBuy && !isOnToBuy(row.paint)),
-    favorite: rows.filter(row => row.entry.favorite && !isFavorite(row.paint)),
+    owned: rows.filter(row => row.stock.owned && !isOwned(row.paint)),
+    toBuy: rows.filter(row => row.stock.toBuy && !isOnToBuy(row.paint)),
+    favorite: rows.filter(row => row.stock.favorite && !isFavorite(row.paint)),
     list: [],
   };
 }
 
 /** Rows of one paint add up, because Scalemates lists each bottle separately. */
-function addToStock(stock: Stock, entry: PaintEntry): Stock {
+function addToStock(stock: Stock, added: EntryStock): Stock {
   return {
-    quantity: Math.min(stock.quantity + entry.quantity, MAX_QUANTITY),
-    isLowStock: stock.isLowStock || entry.isLowStock,
-    storageLocation: stock.storageLocation ?? entry.storageLocation,
+    quantity: Math.min(stock.quantity + added.quantity, MAX_QUANTITY),
+    isLowStock: stock.isLowStock || added.isLowStock,
+    storageLocation: stock.storageLocation ?? added.storageLocation,
   };
 }
 
@@ -80,7 +82,7 @@ function getChangedStocks(rows: ResolvedRow[], ownership: Ownership): Record<str
   const changedStocks: Record<string, Stock> = {};
   for (const paintRows of Object.values(groupBy(rows, row => row.paint.id))) {
     const { paint } = paintRows[0]!;
-    const stock = paintRows.map(row => row.entry).reduce(addToStock, EMPTY_STOCK);
+    const stock = paintRows.map(row => row.stock).reduce(addToStock, EMPTY_STOCK);
     const { quantity, storageLocation } = ownership.getVariantStates(paint)[0]!;
     if (
       stock.isLowStock ||
@@ -103,7 +105,12 @@ export function countImportedPaints(
   const resolvedRows = resolveRows(rows, resolver);
   const { owned, toBuy, favorite, list } = selectNewRows(resolvedRows, target);
   const addedCount = countPaints(owned.concat(toBuy, favorite, list));
-  return { addedCount, existingCount: countPaints(resolvedRows) - addedCount };
+  return {
+    addedCount,
+    ownedCount: countPaints(owned),
+    toBuyCount: countPaints(toBuy),
+    existingCount: countPaints(resolvedRows) - addedCount,
+  };
 }
 
 /**
@@ -125,19 +132,31 @@ export function planPaintImport(
       { type: 'addPaintsToList', listId: destination.listId, paintIds: getPaintIds(list) },
     ];
   }
+  const ownership = selectOwnership(catalog, inventory);
+  // setPaintsOwned clears toBuy, also for a paint whose row sets both flags.
+  const toBuyRows = toBuy.concat(owned.filter(row => row.stock.toBuy));
+  const rowsByToBuyQuantity = groupBy(toBuyRows, row => getToBuyQuantity(row.stock, destination));
+  const notedRows = owned
+    .concat(toBuy, favorite)
+    .filter(({ paint, stock }) => stock.note !== '' && ownership.getGroupState(paint).note === '');
   return [
     saveEdit,
     { type: 'setPaintsOwned', paintIds: getPaintIds(owned), owned: true },
-    {
-      type: 'setPaintStocks',
-      stockByPaintId: getChangedStocks(owned, selectOwnership(catalog, inventory)),
-    },
-    // setPaintsOwned clears toBuy, also for a paint whose row sets both flags.
-    {
+    { type: 'setPaintStocks', stockByPaintId: getChangedStocks(owned, ownership) },
+    ...Object.entries(rowsByToBuyQuantity).map(([quantity, quantityRows]): InventoryEdit => ({
       type: 'setPaintsToBuy',
-      paintIds: getPaintIds(toBuy.concat(owned.filter(row => row.entry.toBuy))),
+      paintIds: getPaintIds(quantityRows),
       toBuy: true,
-    },
+      quantity: Number(quantity),
+    })),
     { type: 'setPaintsFavorite', paintIds: getPaintIds(favorite), favorite: true },
+    ...uniqBy(notedRows, row => row.paint.variantGroupId).map(
+      ({ paint, stock }): InventoryEdit => ({
+        type: 'setPaintNote',
+        paintId: paint.id,
+        note: stock.note,
+        previousNote: '',
+      }),
+    ),
   ];
 }

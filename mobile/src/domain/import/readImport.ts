@@ -1,54 +1,80 @@
-import type { PaintMatcher } from './matching/createPaintMatcher';
-import { matchPaintEntries } from './matchPaintEntries';
-import type { PaintImportRow } from './matchPaintEntries';
-import { hasRequiredColumns, type TableLayout } from './parsing/columns';
-import { assertByteCount, ImportError } from './parsing/ImportError';
-import { parseLooseList } from './parsing/parseLooseList';
-import { parseTable } from './parsing/parseTable';
-import type { Row } from './parsing/parseTable';
-import { readModelEntries } from './parsing/readModelEntries';
-import type { ModelEntry } from './parsing/readModelEntries';
-import { readPaintEntries } from './parsing/readPaintEntries';
-import { suggestLayout } from './parsing/suggestLayout';
+import { findImportLayout, hasRequiredColumns, type ImportLayout } from './importLayout';
+import type { PaintEntry } from './paintEntry';
+import { type ModelEntry, readModelEntries } from './readModelEntries';
+import { type PaintEntries, readPaintEntries } from './readPaintEntries';
+import type { PaintResolver } from '../paintText/createPaintResolver';
+import { isKitMaker } from '../paintText/kitMakers';
+import { assertByteCount, InputError } from '../paintText/layout/InputError';
+import { type Sheet, splitRows } from '../paintText/layout/splitRows';
+import { isIdentified } from '../paintText/resolution';
+import { hasColorWord } from '../paintText/vocabulary';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
-export interface ImportTable {
-  rows: readonly Row[];
-  layout: TableLayout;
+export interface PaintImport extends PaintEntries {
+  kind: 'paints';
+  layout: ImportLayout;
 }
 
 export type ImportContent =
-  /** table is null for a loose list. */
-  | { kind: 'paints'; rows: PaintImportRow[]; table: ImportTable | null }
-  | { kind: 'models'; entries: ModelEntry[]; table: ImportTable }
-  /** No usable header was found, so table.layout is a suggestion that the user has to confirm. */
-  | { kind: 'unassignedTable'; table: ImportTable };
+  | PaintImport
+  | { kind: 'models'; layout: ImportLayout; entries: ModelEntry[] }
+  /** layout is a suggestion that the user has to confirm. */
+  | { kind: 'columns'; layout: ImportLayout };
 
 const BACKUP_FILE_START = /^\s*\{\s*"formatVersion"/;
+const MIN_PAINT_SHARE = 0.25;
+/** A few rows that resemble no paint can still be the user's own mixes. */
+const MIN_JUDGED_ENTRY_COUNT = 5;
+const MAX_JUDGED_ENTRY_COUNT = 300;
 
-export function* readTable(table: ImportTable, matcher: PaintMatcher): SlicedTask<ImportContent> {
-  const { rows, layout } = table;
-  if (layout.kind === 'models') {
-    return { kind: 'models', entries: yield* readModelEntries(rows, layout), table };
-  }
-  const entries = yield* readPaintEntries(rows, layout);
-  return { kind: 'paints', rows: yield* matchPaintEntries(entries, matcher), table };
+function resemblesPaint({ resolution, isText, cells, customPaint }: PaintEntry): boolean {
+  if (isText) return false;
+  const isWholeMatch =
+    (resolution.hasCode || resolution.hasName) && resolution.otherSpans.length === 0;
+  return (
+    isIdentified(resolution) ||
+    isWholeMatch ||
+    Boolean(cells.volumeMl || customPaint.hex || customPaint.appearanceCategory) ||
+    hasColorWord(customPaint.name)
+  );
 }
 
-/** Parses and matches a file's text or pasted text. Throws ImportError for unusable input. */
-export function* readImport(rawText: string, matcher: PaintMatcher): SlicedTask<ImportContent> {
-  assertByteCount(rawText.length);
-  if (BACKUP_FILE_START.test(rawText)) throw new ImportError('backupFile');
-  const text = rawText.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
-  const table = yield* parseTable(text);
-  if (!table) {
-    const entries = yield* parseLooseList(text, matcher);
-    return { kind: 'paints', rows: yield* matchPaintEntries(entries, matcher), table: null };
+/** Reads the rows with the roles that layout gives their columns. */
+export function* readLayout(
+  layout: ImportLayout,
+  resolver: PaintResolver,
+): SlicedTask<ImportContent> {
+  const content =
+    layout.kind === 'models'
+      ? { kind: layout.kind, layout, entries: yield* readModelEntries(layout.tables) }
+      : { kind: layout.kind, layout, ...(yield* readPaintEntries(layout.tables, resolver)) };
+  if (content.entries.length === 0) throw new InputError('empty');
+  return content;
+}
+
+/** Reads a file's content or pasted text. Throws InputError for unusable input. */
+export function* readImport(
+  source: string | Sheet[],
+  resolver: PaintResolver,
+): SlicedTask<ImportContent> {
+  if (typeof source === 'string') {
+    assertByteCount(source.length);
+    if (BACKUP_FILE_START.test(source)) throw new InputError('backupFile');
+    if (source.includes('\0')) throw new InputError('unsupportedFormat');
+    return yield* readImport([yield* splitRows(source)], resolver);
   }
-  const { rows, layout } = table;
-  if (layout && hasRequiredColumns(layout)) return yield* readTable({ rows, layout }, matcher);
-  return {
-    kind: 'unassignedTable',
-    table: { rows, layout: layout ?? suggestLayout(rows, matcher.isBrand) },
-  };
+  const layout = yield* findImportLayout(source, resolver);
+  if (!hasRequiredColumns(layout)) return { kind: 'columns', layout };
+  const content = yield* readLayout(layout, resolver);
+  if (content.kind !== 'paints') return content;
+
+  const entries = content.entries.slice(0, MAX_JUDGED_ENTRY_COUNT);
+  if (entries.filter(resemblesPaint).length < entries.length * MIN_PAINT_SHARE) {
+    const kitCount = entries.filter(entry => isKitMaker(entry.cells.brand ?? '')).length;
+    if (kitCount >= 2 && kitCount * 2 > entries.length)
+      return { kind: 'columns', layout: { ...layout, kind: 'models' } };
+    if (entries.length >= MIN_JUDGED_ENTRY_COUNT || entries.every(entry => entry.isText))
+      throw new InputError('notPaints');
+  }
+  return layout.tables.every(table => table.isCertain) ? content : { kind: 'columns', layout };
 }

@@ -1,71 +1,79 @@
-import { isSubset, takeWhile } from 'es-toolkit';
+import { isSubset, upperFirst } from 'es-toolkit';
 
-import type { Paint } from '../catalog/paint';
-import { compactText, normalizeText, splitWords } from '../paintText/normalize';
-import { isColorWord, isFinishWord } from '../paintText/vocabulary';
+import type { CallOut } from './selectCallOuts';
+import { getAllPaintNames } from '../catalog/paintNames';
+import { MAX_USAGE_LENGTH } from '../inventory/paintRequirement';
+import type { Span } from '../paintText/labelSpans';
+import type { Phrase } from '../paintText/line/readPhrases';
+import { getCanonicalWords } from '../paintText/parseName';
+import { isIdentified } from '../paintText/resolution';
+import { isPaintDescriptor, joinText } from '../paintText/tokenize';
+import { FINISH_WORDS, hasColorWord } from '../paintText/vocabulary';
 
-const MODIFIER_WORDS = new Set(splitWords('light medium dark'));
-const JAPANESE_TEXT = /[\u3040-\u9fff]/;
-
-/** Whether words, which all belong to color names, are a complete name rather than its start. */
-function isCompleteName(words: string[], paintNames: string[][]): boolean {
+/** Sheets print a color's name beside its codes, often in several languages. */
+function isColorName(spans: readonly Span[], paintNames: readonly string[][]): boolean {
+  const words = spans.flatMap(span => span.words);
   return (
-    words.some(isColorWord) || paintNames.some(name => name.length > 0 && isSubset(words, name))
+    hasColorWord(words.at(-1) ?? '') ||
+    words.some(word => FINISH_WORDS.has(word)) ||
+    paintNames.some(
+      name =>
+        isSubset(name, words) &&
+        isSubset(
+          words,
+          name.filter(word => !FINISH_WORDS.has(word)),
+        ),
+    )
   );
 }
 
-/** "Cockpit green walls" becomes "walls"; "cockpit walls" is unchanged. */
-function removeLeadingColorName(segment: string, paintNames: string[][]): string {
-  const isNameWord = (word: string): boolean =>
-    isFinishWord(word) ||
-    isColorWord(word) ||
-    MODIFIER_WORDS.has(word) ||
-    paintNames.some(name => name.includes(word));
-
-  const terms = segment.split(' ');
-  // A repeated word starts the usage, as in "Cockpit green cockpit walls".
-  const nameTerms = takeWhile(
-    terms.map(normalizeText),
-    (term, index, allTerms) =>
-      allTerms.indexOf(term) === index && splitWords(term).every(isNameWord),
+/** The words of a call-out that are not its paint's name: "walls" in "XF-71 Cockpit green walls". */
+function getOwnUsageSpans({ spans, resolution, kind }: CallOut): Span[] {
+  const words = spans.filter(
+    span => span.kind === 'word' || (resolution.otherSpans.includes(span) && span.kind === 'range'),
   );
-  const hasName = isCompleteName(splitWords(nameTerms.join(' ')), paintNames);
-  return hasName ? terms.slice(nameTerms.length).join(' ') : segment;
+  if (kind === 'standard' || (kind === 'code' && !resolution.hasName)) return words;
+  const isRepeated = (span: Span): boolean =>
+    kind === 'code' && words.find(other => other.key === span.key) !== span;
+  return kind === 'code' || isIdentified(resolution)
+    ? words.filter(span => resolution.otherSpans.includes(span) || isRepeated(span))
+    : [];
 }
 
-/** Sheets repeat a color name in several languages: "Black / Schwarz / Noir". */
-function isTranslatedName(segment: string, paintNames: string[][]): boolean {
-  return segment.split(' / ').some(text => removeLeadingColorName(text, paintNames) === '');
-}
-
-/** "Model Air" in "Vallejo Model Air 71.057" names the paint's range. */
-function isRangeName(segment: string, paints: readonly Paint[]): boolean {
-  const compactSegment = compactText(segment);
-  return paints.some(({ brand, type }) =>
-    [`${brand.name} ${type?.name}`, type?.name ?? ''].some(
-      name => compactText(name) === compactSegment,
-    ),
-  );
-}
-
-/** "RAF" in "Dark green 2 (RAF)" belongs to the paint's name. */
-function isNameSuffix(segment: string, paints: readonly Paint[]): boolean {
-  return paints.some(({ name }) => name.toLowerCase().includes(`(${segment.toLowerCase()})`));
-}
-
-/** Returns the text segments of an instruction line without the color names of its paints. */
-export function extractUsage(textSegments: readonly string[], paints: readonly Paint[]): string {
-  const paintNames = paints.map(({ name }) => splitWords(name).filter(word => !isFinishWord(word)));
-  const nameIndex = textSegments.findIndex(segment => isTranslatedName(segment, paintNames));
+/** Returns the text of phrases, which are a part of line, without their paints and color names. */
+export function extractUsage(
+  line: string,
+  phrases: readonly Phrase[],
+  callOuts: readonly CallOut[],
+): string | null {
+  const paintNames = callOuts
+    .flatMap(callOut => callOut.resolution.paints.slice(0, 1))
+    .flatMap(getAllPaintNames)
+    .map(getCanonicalWords);
+  let usage = '';
+  let previousEnd: number | null = null;
+  for (const phrase of phrases) {
+    const callOut = callOuts.find(other => other.start === phrase.start);
+    const spans = callOut ? getOwnUsageSpans(callOut) : phrase.spans.filter(isPaintDescriptor);
+    if (
+      spans.length === 0 ||
+      isColorName(spans, paintNames) ||
+      (phrase.link === 'slash' && !callOut && hasColorWord(phrase.text))
+    ) {
+      previousEnd = null;
+      continue;
+    }
+    const end = spans.at(-1)!.start + spans.at(-1)!.text.length;
+    // Neighboring phrases keep the words between them, as in "wings and tail".
+    const gap = previousEnd === null || callOut ? '' : line.slice(previousEnd, spans[0]!.start);
+    const separator = /^[^\t()[\]:|-]+$/.test(gap) ? gap : ', ';
+    usage += (usage && separator) + (callOut ? joinText(spans) : line.slice(spans[0]!.start, end));
+    previousEnd = spans.at(-1) === phrase.spans.at(-1) ? end : null;
+  }
   return (
-    textSegments
-      // Japanese sheets print the Japanese color name before the English one.
-      .filter((segment, index) => index >= nameIndex || !JAPANESE_TEXT.test(segment))
-      .filter(segment => !isTranslatedName(segment, paintNames) && !isRangeName(segment, paints))
-      .filter(segment => !isNameSuffix(segment, paints))
-      .map(segment => removeLeadingColorName(segment, paintNames))
-      // A finish marks a color name that differs from the catalog's, such as "Anthrazit, matt".
-      .filter(segment => segment !== '' && !splitWords(segment).some(isFinishWord))
-      .join(', ')
+    upperFirst(usage.replaceAll('\t', ', ').replace(/\([^)]*$/, '$&)')).slice(
+      0,
+      MAX_USAGE_LENGTH,
+    ) || null
   );
 }

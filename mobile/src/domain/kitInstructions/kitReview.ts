@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit';
+import { isEqual, keyBy, partition } from 'es-toolkit';
 
 import type { Paint } from '../catalog/paint';
 import type { PaintRequirement } from '../inventory/paintRequirement';
@@ -41,14 +41,14 @@ export function replaceMatchedRequirements(
   return { ...review, requirements };
 }
 
-/** A null paintId removes the question's line. */
+/** A paint answers every question about the same text. A null paintId removes the question's line. */
 export function answerQuestion(
   review: KitReview,
   question: PaintQuestion,
   paintId: string | null,
 ): KitReview {
   const { requirements, questions } = review;
-  const { requirementId, componentIndex } = question;
+  const { requirementId } = question;
   if (paintId === null) {
     return {
       ...review,
@@ -56,15 +56,19 @@ export function answerQuestion(
       questions: questions.filter(other => other.requirementId !== requirementId),
     };
   }
+  const [answeredQuestions, openQuestions] = partition(
+    questions,
+    other => other.query === question.query && isEqual(other.suggestions, question.suggestions),
+  );
   const setPaint = (requirement: PaintRequirement): PaintRequirement => ({
     ...requirement,
     components: requirement.components.map((component, index) =>
-      index === componentIndex ? { ...component, paintIds: [paintId] } : component,
+      answeredQuestions.some(
+        other => other.requirementId === requirement.id && other.componentIndex === index,
+      )
+        ? { ...component, paintIds: [paintId] }
+        : component,
     ),
   });
-  return {
-    ...review,
-    requirements: requirements.map(other => (other.id === requirementId ? setPaint(other) : other)),
-    questions: questions.filter(other => other !== question),
-  };
+  return { ...review, requirements: requirements.map(setPaint), questions: openQuestions };
 }

@@ -6,6 +6,8 @@ import { getImpliedTypes } from './labelSpans';
 import type { PaintQuery } from './parseQuery';
 import type { AmbiguityReason } from './resolution';
 import { findCompleteName, keepBestEvidence } from './selectCandidates';
+import { tokenize } from './tokenize';
+import { isAppearanceWord } from './vocabulary';
 import type { Catalog } from '../catalog/catalog';
 import { isMainBrand } from '../catalog/isMainBrand';
 
@@ -33,7 +35,7 @@ function checkNumber(best: Candidate, query: PaintQuery): AmbiguityReason | null
   const isStated = isBrandStated(best, query);
   const hasBrand = isStated || isInContext(best, query);
   const isUnique =
-    span.key.length >= MIN_UNIQUE_NUMBER_LENGTH && best.codeMatch > CODE_MATCH.number;
+    span.key.length >= MIN_UNIQUE_NUMBER_LENGTH && best.codeMatch > CODE_MATCH.otherPadding;
   const hasOtherText = best.otherTerms.length > 0;
   if (hasName(best)) {
     const isAlone = !hasOtherText && !query.context.brandIds?.length;
@@ -59,9 +61,17 @@ function checkCode(best: Candidate, query: PaintQuery, catalog: Catalog): Ambigu
   return mayBeOtherBrand ? 'missingBrand' : null;
 }
 
+/** "Gray" is not RLM02 Gray, although the brand has no other paint of that name. */
+function omitsStandard({ paint }: Candidate, { terms }: PaintQuery): boolean {
+  return (
+    terms.every(({ span }) => span.kind === 'brand' || span.words.every(isAppearanceWord)) &&
+    tokenize(paint.name).some(token => token.kind === 'standard')
+  );
+}
+
 /** A name needs a brand, or must be unique among model paints. A standard always needs a brand. */
 function checkName(best: Candidate, query: PaintQuery, set: CandidateSet): AmbiguityReason | null {
-  if (isPartOfLongerName(best, query)) return 'similarName';
+  if (isPartOfLongerName(best, query) || omitsStandard(best, query)) return 'similarName';
   if (isBrandStated(best, query) || isInContext(best, query)) return null;
   const isUnique =
     !set.isTruncated &&

@@ -14,16 +14,23 @@ import type { Resolution } from './resolution';
 import { resolveBrand } from './resolveBrand';
 import type { BrandResolution } from './resolveBrand';
 import { addRenamedPaints, addSimilarNames } from './similarPaints';
+import type { Catalog } from '../catalog/catalog';
 import type { IndexedCatalog } from '../search/searchIndex';
 
 export interface PaintResolver {
+  catalog: Catalog;
   labelSpans(text: string): Span[];
+  /** Whether text names a brand, optionally with one of its ranges, and nothing else. */
+  isBrand(text: string): boolean;
   /** Returns null unless text names a brand of the catalog, or a range of only one brand. */
   resolveBrand(text: string): BrandResolution | null;
   /** Resolves the text of one paint. Quantities, prices and ratios in it are ignored. */
   resolveText(text: string, context?: PaintContext): Resolution;
-  /** Like resolveText, for the part of a line's spans that concerns one paint. */
-  resolveSpans(spans: readonly Span[], context?: PaintContext): Resolution;
+  /**
+   * Like resolveText for a part of a line's spans, but never searches for similar names. codeSpan is
+   * a number that the caller knows to be a code.
+   */
+  resolveSpans(spans: readonly Span[], context?: PaintContext, codeSpan?: Span): Resolution;
   /** A brand cell that resolveBrand rejects makes the row unknown, unless its barcode is known. */
   resolveCells(cells: PaintCells, context?: PaintContext): Resolution;
 }
@@ -35,6 +42,7 @@ interface ResolverOptions {
 
 /** A longer text is prose or a list. The limit bounds the time of one resolution. */
 const MAX_TERM_COUNT = 40;
+const MAX_BRAND_LENGTH = 60;
 
 /** The resolver caches what it has compared, so create one for each import or screen. */
 export function createPaintResolver(
@@ -60,7 +68,7 @@ export function createPaintResolver(
   }
 
   /** Tries the stated brands, then the context's, then the whole catalog. */
-  function resolveQuery(query: PaintQuery): Resolution {
+  function resolveQuery(query: PaintQuery, searchesNames = includesSimilarNames): Resolution {
     if (query.terms.length === 0 || query.terms.length > MAX_TERM_COUNT) return UNKNOWN_RESOLUTION;
     const brandScopes = [query.brandIds, query.context.brandIds ?? []].filter(
       ids => ids.length > 0,
@@ -72,9 +80,7 @@ export function createPaintResolver(
       resolutions.push(resolution);
     }
     const resolution = resolutions.find(({ status }) => status !== 'unknown') ?? UNKNOWN_RESOLUTION;
-    return includesSimilarNames
-      ? addSimilarNames(resolution, query, indexedCatalog, lookup)
-      : resolution;
+    return searchesNames ? addSimilarNames(resolution, query, indexedCatalog, lookup) : resolution;
   }
 
   /** In "Golden Yellow" the art brand Golden is the first word of a model paint's name. */
@@ -90,8 +96,20 @@ export function createPaintResolver(
     );
   }
 
-  function resolveSpans(spans: readonly Span[], context: PaintContext = {}): Resolution {
-    return resolveQuery(parseQuery(unlabelBrandsInNames(spans), context));
+  function resolveSpans(
+    spans: readonly Span[],
+    context: PaintContext = {},
+    codeSpan?: Span,
+  ): Resolution {
+    return resolveQuery(parseQuery(unlabelBrandsInNames(spans), context, { codeSpan }), false);
+  }
+
+  function isBrand(text: string): boolean {
+    const brand = text.length <= MAX_BRAND_LENGTH ? resolveBrandText(text) : null;
+    if (!brand || brand.isImplied || brand.hasOtherText) return false;
+    // "Vallejo Gold" is a paint, although a range is called Liquid Gold.
+    const spans = labelText(text);
+    return spans.every(span => span.kind !== 'word') || !resolveSpans(spans).hasName;
   }
 
   function resolveCells(cells: PaintCells, context: PaintContext = {}): Resolution {
@@ -115,9 +133,11 @@ export function createPaintResolver(
   }
 
   return {
+    catalog,
     labelSpans: labelText,
+    isBrand: memoize(isBrand),
     resolveBrand: resolveBrandText,
-    resolveText: (text, context) => resolveSpans(labelText(text), context),
+    resolveText: (text, context) => resolveCells({ name: text }, context),
     resolveSpans,
     resolveCells,
   };

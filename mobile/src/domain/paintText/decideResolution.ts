@@ -54,11 +54,23 @@ function findConflictingPaints(
   candidates: Candidate[],
   query: PaintQuery,
 ): Candidate[] {
+  const namedPaints = findOtherNamedPaints(best, candidates).concat(
+    best.otherTerms.length > 0 ? findPaintsWithOtherCode(best, candidates) : [],
+  );
   return [
-    ...findOtherNamedPaints(best, candidates),
-    ...(best.otherTerms.length > 0 ? findPaintsWithOtherCode(best, candidates) : []),
+    ...namedPaints.filter(other => !hasFormerName(best, other)),
     ...findPaintsWithTypedCode(best, candidates, query),
   ];
+}
+
+/** 70.863 was Gunmetal Grey and is now Gunmetal, while another range still uses the longer name. */
+function hasFormerName(best: Candidate, other: Candidate): boolean {
+  return (
+    best.codeMatch > CODE_MATCH.number &&
+    best.paint.binder === other.paint.binder &&
+    best.paint.type !== other.paint.type &&
+    other.nameTerms.some(term => !best.otherTerms.includes(term))
+  );
 }
 
 function checkCount(selected: Candidate[]): AmbiguityReason | null {

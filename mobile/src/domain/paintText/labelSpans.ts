@@ -79,11 +79,15 @@ function matchSpan(tokens: readonly Token[], start: number, lookup: CatalogLooku
 
 /** `x2` is a quantity beside a paint, as in "XF-1 x2" and "x2 XF-66", and otherwise Tamiya's X-2. */
 function isQuantity(span: Span, previous: Span | undefined, next: Span | undefined): boolean {
+  // Someone who writes XF-63 with its hyphen would write X-2 with one too.
+  const followsFullCode =
+    previous?.kind === 'code' && /[.-]/.test(previous.text) && span.separator === ' ';
+  if (followsFullCode && /^x\d\d?$/i.test(span.text)) return true;
   if (span.kind !== 'code' || !MULTIPLIER_PATTERN.test(span.text)) return false;
   const isOtherCode = (other: Span | undefined): boolean =>
     (other?.kind === 'code' || other?.kind === 'number') && !MULTIPLIER_PATTERN.test(other.text);
   const followsPaint =
-    (isOtherCode(previous) || previous?.kind === 'word') &&
+    (isOtherCode(previous) || previous?.kind === 'word' || previous?.kind === 'range') &&
     !LIST_SEPARATOR_PATTERN.test(span.separator);
   return followsPaint || (isOtherCode(next) && next?.separator === ' ');
 }

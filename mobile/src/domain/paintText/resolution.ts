@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import type { Span } from './labelSpans';
 import type { Paint } from '../catalog/paint';
 
@@ -52,4 +54,16 @@ export function createMatch(paint: Paint): Resolution {
 /** Whether the text certainly means one of resolution.paints. */
 export function isIdentified({ status, reason }: Resolution): boolean {
   return status === 'matched' || reason === 'binder' || reason === 'severalPaints';
+}
+
+/** Whether the paints are one paint, or one code of one brand in several binders. */
+export function isCertain({ status, reason }: Resolution): boolean {
+  return status === 'matched' || reason === 'binder';
+}
+
+/** Offers the paints of resolutions, for a text whose surroundings leave a doubt. */
+export function createQuestion(resolutions: readonly Resolution[]): Resolution {
+  const paints = uniq(resolutions.flatMap(resolution => resolution.paints));
+  if (paints.length === 0) return UNKNOWN_RESOLUTION;
+  return { ...resolutions[0]!, status: 'ambiguous', reason: 'conflict', paints };
 }

@@ -1,4 +1,5 @@
-import { compactText } from './normalize';
+import { compactText, splitWords } from './normalize';
+import { BINDERS } from '../catalog/paint';
 
 /** A brand that a nickname stands for, and optionally one of its ranges. */
 interface Nickname {
@@ -8,7 +9,7 @@ interface Nickname {
   isCodePrefix?: boolean;
 }
 
-function parseWordList(text: string): string[] {
+export function parseWordList(text: string): string[] {
   return text.split(' ').map(compactText);
 }
 
@@ -23,17 +24,19 @@ const SYNONYMS_BY_CANONICAL_WORD = {
   yellow: 'gelb jaune amarillo イエロー 黄',
   brown: 'brn braun brun marrón ブラウン 茶',
   silver: 'silber argent plata シルバー 銀',
-  dark: 'dk drk',
-  light: 'lt',
+  dark: 'dk drk dunkel foncé oscuro',
+  light: 'lt clair claro',
   medium: 'med',
   matt: 'flat mat mate フラット つや消し',
   satin: 'semigloss semimatt silk silky seidenmatt satiné satinado 半光沢',
   gloss: 'glossy glänzend brillant brillante 光沢',
+  metallic: 'métallique métallisé metalizado metálico',
   acrylic: 'acryl acrylique acrílico acrílica アクリル 水性',
   enamel: 'email emaille esmalte エナメル',
   lacquer: 'lack laque laca ラッカー',
   spray: 'aerosol bombe スプレー',
-  air: 'airbrush',
+  air: 'airbrush aérographe aerógrafo エアブラシ',
+  marker: 'marqueur rotulador マーカー',
   primer: 'prime',
   wash: 'washes',
   fluorescent: 'fluo fluor',
@@ -86,7 +89,9 @@ export const PREPOSITION_WORDS = new Set(parseWordList(PREPOSITIONS));
 
 /** Words that neither identify a paint nor contradict one. */
 export const STOP_WORDS = new Set(
-  parseWordList(`${NUMBER_LABELS} ${PREPOSITIONS} and or by the paint color`),
+  parseWordList(
+    `${NUMBER_LABELS} ${PREPOSITIONS} and or by the paint color farben peinture pintura 用`,
+  ),
 );
 
 /** Whether the canonical word is a basic color, a shade or a finish. */
@@ -106,10 +111,20 @@ export function getCanonicalWord(word: string): string {
   );
 }
 
-export function isColorWord(word: string): boolean {
-  return COLOR_WORDS.has(replaceSynonym(word));
+/** German and Japanese end a compound with its color: Hellgrau, ダークグリーン. */
+const COLOR_SUFFIX_PATTERN = new RegExp(
+  `(${parseWordList('schwarz weiß grau rot grün blau gelb braun ブラック ホワイト グレー グレイ レッド グリーン ブルー イエロー ブラウン').join('|')})$`,
+);
+
+export function hasColorWord(text: string): boolean {
+  return splitWords(text).some(
+    word => COLOR_WORDS.has(replaceSynonym(word)) || COLOR_SUFFIX_PATTERN.test(word),
+  );
 }
 
-export function isFinishWord(word: string): boolean {
-  return word === 'semi' || FINISH_WORDS.has(replaceSynonym(word));
+/** Whether the canonical word is a binder, a finish or an applicator. */
+export function isProductWord(word: string): boolean {
+  return (
+    BINDERS.some(binder => binder === word) || FINISH_WORDS.has(word) || APPLICATOR_WORDS.has(word)
+  );
 }

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
-import { useDispatchEdit } from './useDispatchEdit';
+import { type EditOptions, useDispatchEdit } from './useDispatchEdit';
 import type { InventoryEdit } from '../../domain/inventory/applyEdit';
-import type { DispatchOptions } from '../../services/inventory/inventoryService';
 
 interface EditCommit {
   /** Disable the controls while true: a repeated edit would replace Undo with an empty one. */
@@ -11,7 +10,7 @@ interface EditCommit {
 }
 
 /** For the edit that closes a screen. isCommitting stays true once the edit is stored. */
-export function useCommitEdit(onStored: () => void, options?: DispatchOptions): EditCommit {
+export function useCommitEdit(onStored: () => void, options?: EditOptions): EditCommit {
   const dispatchEdit = useDispatchEdit();
   const [isCommitting, setIsCommitting] = useState(false);
 

@@ -1,4 +1,5 @@
 import FileInput from 'lucide-react-native/icons/file-input';
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import PaintBucket from 'lucide-react-native/icons/paint-bucket';
 import Plane from 'lucide-react-native/icons/plane';
@@ -25,6 +26,11 @@ export function AddMenu(): ReactNode {
       icon: Search,
       label: t('home.addMenu.searchPaints'),
       onPress: () => navigate('Search', { isStashFirst: false }),
+    },
+    {
+      icon: Keyboard,
+      label: t('importing.source.typeCodes'),
+      onPress: () => navigate('Import', { isForTyping: true }),
     },
     {
       icon: ScanBarcode,

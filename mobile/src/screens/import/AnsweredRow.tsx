@@ -5,16 +5,34 @@ import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRowLayout } from '../../components/paint/PaintRowLayout';
 import { ListRow } from '../../components/primitives';
 import { convertCustomPaint } from '../../domain/catalog/convertCustomPaint';
-import type { ReviewRow } from '../../domain/import/paintReview';
+import {
+  getToBuyQuantity,
+  type ImportDestination,
+  type ReviewRow,
+} from '../../domain/import/paintReview';
+
+interface AnsweredRowProps {
+  row: ReviewRow;
+  destination: ImportDestination;
+  onPress: () => void;
+}
 
 export function AnsweredRow({
-  row,
-  outcome,
+  row: { entry, stock, outcome },
+  destination,
   onPress,
-}: Pick<ReviewRow, 'row' | 'outcome'> & { onPress: () => void }): ReactNode {
+}: AnsweredRowProps): ReactNode {
   const { t } = useTranslation();
-  const { sourceText, quantity } = row.entry;
-  const quantityText = quantity > 1 && t('importing.review.quantity', { quantity });
+  const { sourceText, customPaint } = entry;
+  const isOwned = destination.kind === 'stash' && stock.owned;
+  const isToBuy = destination.kind === 'stash' ? stock.toBuy : destination.kind === 'toBuy';
+  const formatQuantity = (quantity: number): string => t('importing.review.quantity', { quantity });
+  const stockTexts = [
+    isOwned && `${t('lists.stash')} ${formatQuantity(stock.quantity)}`,
+    isOwned && stock.isLowStock && t('importing.columns.field.isLowStock'),
+    isToBuy && `${t('lists.toBuy')} ${formatQuantity(getToBuyQuantity(stock, destination))}`,
+    destination.kind === 'stash' && stock.favorite && t('importing.columns.field.favorite'),
+  ];
 
   switch (outcome.status) {
     case 'matched':
@@ -22,7 +40,7 @@ export function AnsweredRow({
         <PaintRowLayout
           paint={outcome.paint}
           note={joinMetadata([
-            quantityText,
+            ...stockTexts,
             t('importing.review.sourceText', { text: sourceText }),
           ])}
           hasChevron
@@ -32,10 +50,10 @@ export function AnsweredRow({
     case 'custom':
       return (
         <PaintRowLayout
-          paint={convertCustomPaint({ ...row.customPaint, id: '' })}
+          paint={convertCustomPaint({ ...customPaint, id: '' })}
           note={joinMetadata([
-            quantityText,
-            row.customPaint.hex === null && t('importing.review.addColorLater'),
+            ...stockTexts,
+            customPaint.hex === null && t('importing.review.addColorLater'),
           ])}
           hasChevron
           onPress={onPress}
@@ -46,7 +64,9 @@ export function AnsweredRow({
         <ListRow
           label={sourceText}
           description={t(`importing.review.skipReason.${outcome.reason}`)}
-          onPress={outcome.reason === 'byUser' ? onPress : undefined}
+          onPress={
+            outcome.reason === 'byUser' || outcome.reason === 'noPaint' ? onPress : undefined
+          }
         />
       );
     default:

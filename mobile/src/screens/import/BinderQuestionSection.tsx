@@ -17,17 +17,17 @@ interface BinderQuestionSectionProps {
 const MAX_EXAMPLE_COUNT = 5;
 
 export function BinderQuestionSection({
-  question: { brand, binders, rows },
+  question: { brand, binders, entries },
   answer,
   onAnswer,
 }: BinderQuestionSectionProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const getAttributeLabel = useAttributeLabel();
-  const codes = rows
+  const codes = entries
     .slice(0, MAX_EXAMPLE_COUNT)
-    .map(row => formatShortPaintTitle(row.candidates[0]!, language))
-    .concat(rows.length > MAX_EXAMPLE_COUNT ? '…' : [])
+    .map(entry => formatShortPaintTitle(entry.resolution.paints[0]!, language))
+    .concat(entries.length > MAX_EXAMPLE_COUNT ? '…' : [])
     .join(', ');
 
   return (
@@ -37,14 +37,16 @@ export function BinderQuestionSection({
           <OptionRow
             key={binder}
             label={getAttributeLabel(`binder.${binder}`)}
-            description={rows[0]?.candidates.find(paint => paint.binder === binder)?.type?.name}
+            description={
+              entries[0]?.resolution.paints.find(paint => paint.binder === binder)?.type?.name
+            }
             isSelected={binder === answer}
             onPress={() => onAnswer(binder)}
           />
         ))}
       </RowGroup>
       <Text variant="metadata" color="tertiaryText">
-        {t('importing.review.binderHint', { count: rows.length, codes })}
+        {t('importing.review.binderHint', { count: entries.length, codes })}
       </Text>
     </Section>
   );

@@ -3,51 +3,57 @@ import { useTranslation } from 'react-i18next';
 
 import { joinMetadata } from '../../components/joinMetadata';
 import { Badge, ListRow, OptionSheet } from '../../components/primitives';
-import { ASSIGNABLE_FIELDS, type AssignableField } from '../../domain/import/parsing/columns';
-import type { ImportTable } from '../../domain/import/readImport';
+import {
+  ASSIGNABLE_ROLES,
+  type AssignableRole,
+  type ImportKind,
+} from '../../domain/import/importLayout';
+import type { Table } from '../../domain/paintText/layout/findColumnRoles';
 
 interface ColumnRowProps {
-  table: ImportTable;
+  kind: ImportKind;
+  table: Table;
   columnIndex: number;
-  onChangeField: (field: AssignableField | null) => void;
+  onChangeRole: (role: AssignableRole | null) => void;
 }
 
 const PREVIEW_ROW_COUNT = 3;
 const MAX_PREVIEW_CELL_LENGTH = 30;
 
 export function ColumnRow({
-  table: { rows, layout },
+  kind,
+  table: { header, rows, roles },
   columnIndex,
-  onChangeField,
+  onChangeRole,
 }: ColumnRowProps): ReactNode {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const fields = ASSIGNABLE_FIELDS[layout.kind];
-  const field = fields.find(candidate => layout.columns[candidate] === columnIndex) ?? null;
+  const role = ASSIGNABLE_ROLES[kind].find(candidate => candidate === roles[columnIndex]) ?? null;
   const title =
-    rows[layout.headerRowIndex]?.[columnIndex] ||
-    t('importing.columns.columnTitle', { number: columnIndex + 1 });
-  const firstDataIndex = layout.headerRowIndex + 1;
+    header?.[columnIndex] || t('importing.columns.columnTitle', { number: columnIndex + 1 });
   const previewCells = rows
-    .slice(firstDataIndex, firstDataIndex + PREVIEW_ROW_COUNT)
-    .map(row => row[columnIndex]?.trim().slice(0, MAX_PREVIEW_CELL_LENGTH));
-  const getFieldLabel = (value: AssignableField | null): string =>
-    t(value ? `importing.columns.field.${value}` : `importing.columns.unassigned.${layout.kind}`);
+    .slice(0, PREVIEW_ROW_COUNT)
+    .map(row => row[columnIndex]?.slice(0, MAX_PREVIEW_CELL_LENGTH));
+  const getRoleLabel = (value: AssignableRole | null): string =>
+    t(value ? `importing.columns.field.${value}` : `importing.columns.unassigned.${kind}`);
 
   return (
     <>
       <ListRow
         label={title}
         description={joinMetadata(previewCells)}
-        accessory={<Badge label={getFieldLabel(field)} tone={field ? 'primary' : 'neutral'} />}
+        accessory={<Badge label={getRoleLabel(role)} tone={role ? 'primary' : 'neutral'} />}
         onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet
         isVisible={isSheetVisible}
         title={title}
-        options={[null, ...fields].map(value => ({ value, label: getFieldLabel(value) }))}
-        value={field}
-        onChange={onChangeField}
+        options={[null, ...ASSIGNABLE_ROLES[kind]].map(value => ({
+          value,
+          label: getRoleLabel(value),
+        }))}
+        value={role}
+        onChange={onChangeRole}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

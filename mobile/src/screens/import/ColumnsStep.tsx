@@ -1,42 +1,33 @@
-import { range } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ColumnRow } from './ColumnRow';
+import { TableColumns } from './TableColumns';
 import {
   ActionBar,
   Button,
   ChipRow,
   ChoiceChips,
   InlineMessage,
-  RowGroup,
   ScrollContent,
-  SwitchRow,
   Text,
 } from '../../components/primitives';
 import {
-  assignColumn,
   hasRequiredColumns,
   type ImportKind,
-} from '../../domain/import/parsing/columns';
-import { countColumns } from '../../domain/import/parsing/suggestLayout';
-import type { ImportTable } from '../../domain/import/readImport';
+  type ImportLayout,
+} from '../../domain/import/importLayout';
 
 interface ColumnsStepProps {
-  table: ImportTable;
-  onConfirm: (table: ImportTable) => void;
+  initialLayout: ImportLayout;
+  onConfirm: (layout: ImportLayout) => void;
 }
 
 const KINDS: ImportKind[] = ['paints', 'models'];
 
-export function ColumnsStep({
-  table: { rows, layout: initialLayout },
-  onConfirm,
-}: ColumnsStepProps): ReactNode {
+export function ColumnsStep({ initialLayout, onConfirm }: ColumnsStepProps): ReactNode {
   const { t } = useTranslation();
   const [layout, setLayout] = useState(initialLayout);
   const isComplete = hasRequiredColumns(layout);
-  const headerRowIndex = Math.max(0, initialLayout.headerRowIndex);
 
   return (
     <>
@@ -52,27 +43,19 @@ export function ColumnsStep({
             onChange={kind => setLayout({ ...layout, kind })}
           />
         </ChipRow>
-        <RowGroup>
-          {range(countColumns(rows)).map(columnIndex => (
-            <ColumnRow
-              key={columnIndex}
-              table={{ rows, layout }}
-              columnIndex={columnIndex}
-              onChangeField={field =>
-                setLayout({ ...layout, columns: assignColumn(layout.columns, columnIndex, field) })
-              }
-            />
-          ))}
-        </RowGroup>
-        <RowGroup>
-          <SwitchRow
-            label={t('importing.columns.hasHeader')}
-            value={layout.headerRowIndex >= 0}
-            onChange={hasHeader =>
-              setLayout({ ...layout, headerRowIndex: hasHeader ? headerRowIndex : -1 })
+        {layout.tables.map((table, index) => (
+          <TableColumns
+            key={index}
+            kind={layout.kind}
+            table={table}
+            onChange={changed =>
+              setLayout({
+                ...layout,
+                tables: layout.tables.map(other => (other === table ? changed : other)),
+              })
             }
           />
-        </RowGroup>
+        ))}
       </ScrollContent>
       <ActionBar>
         {!isComplete && (
@@ -81,7 +64,7 @@ export function ColumnsStep({
         <Button
           label={t('importing.columns.confirm')}
           isDisabled={!isComplete}
-          onPress={() => onConfirm({ rows, layout })}
+          onPress={() => onConfirm(layout)}
         />
       </ActionBar>
     </>

@@ -66,7 +66,7 @@ it('lists an omitted row with its reason', async () => {
 });
 
 it('reads a column as the field that the user assigns', async () => {
-  const { getInventory } = await chooseFile('paints.csv', 'H11;Top drawer\nH12;Desk');
+  const { getInventory } = await chooseFile('paints.csv', 'H11;Top drawer;1\nH12;Desk;1');
 
   await pressControl(/Column 2/);
   await pressControl('Location', 'radio');
@@ -99,8 +99,18 @@ it('does not count its own models as recorded while it stores them', async () =>
   expect(screen.getByLabelText('Already recorded, 0')).toBeOnTheScreen();
 });
 
-it('explains how to save a workbook', async () => {
-  await chooseFile('paints.xlsx', 'PK');
+it('explains how to save a file of another format', async () => {
+  await chooseFile('paints.ods', 'PK');
 
-  expect(await screen.findByText(/This is a workbook.*CSV UTF-8/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Save it as an Excel workbook/)).toBeOnTheScreen();
+});
+
+it('names both lists on its button once a status is explained', async () => {
+  await chooseFile('paints.csv', 'Code,Status\nH11,have\nH12,ordered');
+
+  await pressControl('I want to buy it', 'radio');
+
+  expect(
+    screen.getByRole('button', { name: 'Add 1 to my stash and 1 to To-buy' }),
+  ).toBeOnTheScreen();
 });

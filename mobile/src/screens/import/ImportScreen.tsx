@@ -17,7 +17,7 @@ import type { ScreenProps } from '../../routes/appRoutes';
 const TITLE_KEY_BY_STEP = {
   source: 'importing.title',
   reading: 'importing.title',
-  unassignedTable: 'importing.columns.title',
+  columns: 'importing.columns.title',
   paints: 'importing.review.title',
   models: 'importing.review.title',
 } as const;
@@ -34,7 +34,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
   const [pastedText, setPastedText] = useState('');
   const [hasAnswers, setHasAnswers] = useState(false);
   const [isImported, setIsImported] = useState(false);
-  const reviewedTable = (step.kind === 'paints' || step.kind === 'models') && step.table;
+  const reviewedLayout = step.kind === 'paints' || step.kind === 'models' ? step.layout : null;
   // With answers given, Back leaves the screen, so that UnsavedChangesGuard asks first.
   const canShowSource = step.kind !== 'source' && !hasAnswers;
   useBackHandler(flow.showSource, canShowSource);
@@ -62,12 +62,12 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
         title={t(TITLE_KEY_BY_STEP[step.kind])}
         onBack={canShowSource ? flow.showSource : undefined}
         actions={
-          reviewedTable &&
+          reviewedLayout?.tables.some(table => table.roles.length > 0) &&
           !hasAnswers && (
             <IconButton
               icon={Columns3}
               label={t('importing.columns.change')}
-              onPress={() => flow.showColumns(reviewedTable)}
+              onPress={() => flow.showColumns(reviewedLayout)}
             />
           )
         }
@@ -75,6 +75,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
       {step.kind === 'source' && (
         <SourceStep
           isForModels={route.params.isForModels ?? false}
+          isForTyping={route.params.isForTyping ?? false}
           error={step.error}
           destination={destination}
           text={pastedText}
@@ -87,12 +88,13 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
       {step.kind === 'reading' && (
         <ReadingStep progress={flow.progress} onCancel={flow.showSource} />
       )}
-      {step.kind === 'unassignedTable' && (
-        <ColumnsStep table={step.table} onConfirm={flow.readAssignedTable} />
+      {step.kind === 'columns' && (
+        <ColumnsStep initialLayout={step.layout} onConfirm={flow.readConfirmedLayout} />
       )}
       {step.kind === 'paints' && (
         <PaintReviewStep
-          rows={step.rows}
+          content={step}
+          fileName={flow.fileName}
           destination={destination}
           onAnswer={() => setHasAnswers(true)}
           onImported={() => setIsImported(true)}

@@ -1,20 +1,26 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinMetadata } from '../../components/joinMetadata';
 import { formatKit } from '../../components/model/formatKit';
-import { ListRow, OptionRow } from '../../components/primitives';
-import type { ModelOutcome } from '../../domain/import/modelReview';
-import type { ModelEntry } from '../../domain/import/parsing/readModelEntries';
+import { Badge, ListRow, OptionRow, OptionSheet } from '../../components/primitives';
+import type { ModelOutcome, ModelRow } from '../../domain/import/modelReview';
 
 interface ModelEntryRowProps {
-  entry: ModelEntry;
-  outcome: ModelOutcome | undefined;
-  onToggle: () => void;
+  row: ModelRow;
+  onChange: (outcome: ModelOutcome) => void;
 }
 
-export function ModelEntryRow({ entry, outcome, onToggle }: ModelEntryRowProps): ReactNode {
+const MOVED_KIT_OUTCOMES = ['updated', 'new', 'existing'] as const;
+
+export function ModelEntryRow({
+  row: { entry, status, model, outcome },
+  onChange,
+}: ModelEntryRowProps): ReactNode {
   const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { name } = entry.fields;
+  const statusLabel = t(`models.status.${status}`);
   if (outcome === 'noName') {
     return (
       <ListRow
@@ -24,16 +30,49 @@ export function ModelEntryRow({ entry, outcome, onToggle }: ModelEntryRowProps):
       />
     );
   }
+  if (!model || model.status === status || outcome === 'excluded') {
+    const deselectedOutcome = model ? 'existing' : 'excluded';
+    return (
+      <OptionRow
+        role="checkbox"
+        label={name}
+        description={joinMetadata([
+          outcome === 'existing' && t('importing.models.existing'),
+          statusLabel,
+          formatKit(entry.fields),
+        ])}
+        isSelected={outcome === 'new'}
+        onPress={() => onChange(outcome === 'new' ? deselectedOutcome : 'new')}
+      />
+    );
+  }
   return (
-    <OptionRow
-      role="checkbox"
-      label={entry.fields.name}
-      description={joinMetadata([
-        outcome === 'existing' && t('importing.models.existing'),
-        formatKit(entry.fields),
-      ])}
-      isSelected={outcome === 'new'}
-      onPress={onToggle}
-    />
+    <>
+      <ListRow
+        label={name}
+        description={joinMetadata([
+          `${t(`models.status.${model.status}`)} → ${statusLabel}`,
+          formatKit(entry.fields),
+        ])}
+        accessory={
+          <Badge
+            label={t(`importing.models.${outcome}`)}
+            tone={outcome === 'existing' ? 'neutral' : 'accent'}
+          />
+        }
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <OptionSheet
+        isVisible={isSheetVisible}
+        title={name}
+        options={MOVED_KIT_OUTCOMES.map(value => ({
+          value,
+          label: t(`importing.models.choice.${value}`, { status: statusLabel }),
+        }))}
+        value={outcome}
+        onChange={onChange}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
   );
 }

@@ -10,8 +10,8 @@ import {
   Text,
 } from '../../components/primitives';
 import { findAmbiguousDateEntry, type ModelAnswers } from '../../domain/import/modelReview';
-import type { DateOrder } from '../../domain/import/parsing/parseDate';
-import type { ModelEntry } from '../../domain/import/parsing/readModelEntries';
+import type { DateOrder } from '../../domain/import/parseDate';
+import type { ModelEntry } from '../../domain/import/readModelEntries';
 import { MODEL_STATUSES } from '../../domain/inventory/model';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 

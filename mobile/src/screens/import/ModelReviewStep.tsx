@@ -1,9 +1,11 @@
+import { countBy } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ModelEntryRow } from './ModelEntryRow';
 import { ModelQuestions } from './ModelQuestions';
+import { useCommitImport } from './useCommitImport';
 import {
   ActionBar,
   Button,
@@ -13,11 +15,14 @@ import {
   SectionHeader,
   useContentStyle,
 } from '../../components/primitives';
-import { getInitialModelAnswers, getModelOutcomes } from '../../domain/import/modelReview';
-import type { ModelEntry } from '../../domain/import/parsing/readModelEntries';
+import {
+  getInitialModelAnswers,
+  getModelRows,
+  type ModelOutcome,
+} from '../../domain/import/modelReview';
 import { planModelImport } from '../../domain/import/planModelImport';
+import type { ModelEntry } from '../../domain/import/readModelEntries';
 import { getModels } from '../../domain/inventory/selectors';
-import { useCommitEdit } from '../../hooks/inventory/useCommitEdit';
 import { useInitialInventory } from '../../hooks/inventory/useInitialInventory';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import { useAdapters, useInventoryStore, useShopStore } from '../../store/services';
@@ -40,42 +45,46 @@ export function ModelReviewStep({
   const contentStyle = useContentStyle();
   const inventory = useInventoryStore(state => state.inventory);
   const shopsById = useShopStore(state => state.shopsById);
-  const { isCommitting, commitEdit } = useCommitEdit(onImported, { isImport: true });
+  const { isCommitting, commitEdit } = useCommitImport(fileName, onImported);
   const [answers, setAnswers] = useState(() => getInitialModelAnswers(entries, fileName));
   // The review stays on screen after its commit, and must not then count its own models.
   const existingModels = getModels(useInitialInventory());
-  const outcomes = useMemo(
-    () => getModelOutcomes(entries, answers, existingModels),
+  const rows = useMemo(
+    () => getModelRows(entries, answers, existingModels),
     [entries, answers, existingModels],
   );
-  const newEntries = entries.filter(entry => outcomes[entry.index] === 'new');
-  const newCount = newEntries.length;
-  const existingCount = outcomes.filter(outcome => outcome === 'existing').length;
+  const {
+    new: newCount = 0,
+    updated: updatedCount = 0,
+    existing: existingCount = 0,
+  } = countBy(rows, row => row.outcome);
+  const changeCount = newCount + updatedCount;
 
-  function toggleEntry(index: number): void {
-    const isSelectedByIndex = { ...answers.isSelectedByIndex, [index]: outcomes[index] !== 'new' };
-    setAnswers({ ...answers, isSelectedByIndex });
+  function setOutcome(index: number, outcome: ModelOutcome): void {
+    setAnswers({ ...answers, outcomeByIndex: { ...answers.outcomeByIndex, [index]: outcome } });
   }
 
   function addModels(): void {
     void commitEdit(
-      planModelImport(newEntries, answers, { inventory, shopsById }, device.createUuid),
-      t('importing.models.imported', { count: newCount }),
+      planModelImport(rows, answers, { inventory, shopsById }, device.createUuid),
+      t('importing.models.imported', { count: changeCount }),
     );
   }
 
   function getButtonLabel(): string {
-    if (newCount === 0) return t('importing.review.nothingNew');
-    return answers.dateOrder
-      ? t('importing.models.add', { count: newCount })
-      : t('importing.models.answerFirst');
+    if (changeCount === 0) return t('importing.review.nothingNew');
+    if (!answers.dateOrder) return t('importing.models.answerFirst');
+    if (updatedCount === 0) return t('importing.models.add', { count: newCount });
+    return newCount === 0
+      ? t('importing.models.update', { count: updatedCount })
+      : t('importing.models.addAndUpdate', { newCount, updatedCount });
   }
 
   return (
     <>
       <FlatList
-        data={entries}
-        keyExtractor={entry => String(entry.index)}
+        data={rows}
+        keyExtractor={row => String(row.entry.index)}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <View style={styles.summary}>
@@ -83,10 +92,13 @@ export function ModelReviewStep({
               <CountTiles
                 tiles={[
                   { label: t('importing.models.new'), value: formatNumber(newCount) },
-                  { label: t('importing.models.existing'), value: formatNumber(existingCount) },
+                  {
+                    label: t('importing.models.existing'),
+                    value: formatNumber(existingCount + updatedCount),
+                  },
                   {
                     label: t('importing.review.section.skipped'),
-                    value: formatNumber(entries.length - newCount - existingCount),
+                    value: formatNumber(entries.length - changeCount - existingCount),
                   },
                 ]}
               />
@@ -95,20 +107,16 @@ export function ModelReviewStep({
             <SectionHeader title={t('importing.models.kits')} />
           </View>
         }
-        renderItem={({ item: entry, index }) => (
+        renderItem={({ item: row, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
-            <ModelEntryRow
-              entry={entry}
-              outcome={outcomes[index]}
-              onToggle={() => toggleEntry(index)}
-            />
+            <ModelEntryRow row={row} onChange={outcome => setOutcome(index, outcome)} />
           </CardSegment>
         )}
       />
       <ActionBar>
         <Button
           label={getButtonLabel()}
-          isDisabled={newCount === 0 || answers.dateOrder === null}
+          isDisabled={changeCount === 0 || answers.dateOrder === null}
           isBusy={isCommitting}
           onPress={addModels}
         />

@@ -5,31 +5,41 @@ import { SectionList, StyleSheet, type SectionListRenderItemInfo } from 'react-n
 import { AnsweredRow } from './AnsweredRow';
 import { PaintReviewSummary } from './PaintReviewSummary';
 import { QuestionSection } from './QuestionSection';
+import { StatusQuestionSection } from './StatusQuestionSection';
 import type { PaintReview } from './usePaintReview';
-import { CardSegment, SectionHeader, useContentStyle } from '../../components/primitives';
-import type { PaintImportRow } from '../../domain/import/matchPaintEntries';
-import type { ReviewRow } from '../../domain/import/paintReview';
+import { joinMetadata } from '../../components/joinMetadata';
+import { CardSegment, SectionHeader, Text, useContentStyle } from '../../components/primitives';
+import type { ReviewRow, StatusQuestion } from '../../domain/import/paintReview';
 import { spacing } from '../../theme/tokens.generated';
 
 interface PaintReviewListProps {
   review: PaintReview;
-  onPressRow: (row: PaintImportRow) => void;
+  ignoredColumns: string[];
+  headingTexts: string[];
+  onPressRow: (row: ReviewRow) => void;
 }
+
+type ReviewItem = ReviewRow | StatusQuestion;
 
 interface ReviewSection {
   key: 'ambiguous' | 'custom' | 'skipped' | 'matched';
-  data: readonly ReviewRow[];
+  data: readonly ReviewItem[];
 }
 
 const COLLAPSED_MATCH_COUNT = 10;
 
-export function PaintReviewList({ review, onPressRow }: PaintReviewListProps): ReactNode {
+export function PaintReviewList({
+  review,
+  ignoredColumns,
+  headingTexts,
+  onPressRow,
+}: PaintReviewListProps): ReactNode {
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
   const [maxMatchCount, setMaxMatchCount] = useState(COLLAPSED_MATCH_COUNT);
   const { ambiguous = [], custom = [], skipped = [], matched = [] } = review.groups;
   const sections: ReviewSection[] = [
-    { key: 'ambiguous', data: ambiguous },
+    { key: 'ambiguous', data: [...review.statusQuestions, ...ambiguous] },
     { key: 'custom', data: custom },
     { key: 'skipped', data: skipped },
     { key: 'matched', data: matched.slice(0, maxMatchCount) },
@@ -59,33 +69,51 @@ export function PaintReviewList({ review, onPressRow }: PaintReviewListProps): R
     item,
     index,
     section,
-  }: SectionListRenderItemInfo<ReviewRow, ReviewSection>): ReactElement {
+  }: SectionListRenderItemInfo<ReviewItem, ReviewSection>): ReactElement {
+    if ('entries' in item) {
+      return (
+        <StatusQuestionSection
+          question={item}
+          answer={review.answers.statusByText.get(item.text)}
+          onAnswer={status => review.answerStatus(item.text, status)}
+        />
+      );
+    }
     return section.key === 'ambiguous' ? (
       <QuestionSection
-        {...item}
-        onChoosePaint={paint => review.answerRow(item.row, { status: 'matched', paint })}
-        onShowOtherAnswers={() => onPressRow(item.row)}
+        row={item}
+        destination={review.destination}
+        onChoosePaint={paint => review.answerRow(item, { status: 'matched', paint })}
+        onShowOtherAnswers={() => onPressRow(item)}
       />
     ) : (
       <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
-        <AnsweredRow {...item} onPress={() => onPressRow(item.row)} />
+        <AnsweredRow row={item} destination={review.destination} onPress={() => onPressRow(item)} />
       </CardSegment>
     );
   }
 
   return (
-    <SectionList<ReviewRow, ReviewSection>
+    <SectionList<ReviewItem, ReviewSection>
       sections={sections.filter(section => section.data.length > 0)}
-      keyExtractor={({ row }) => String(row.index)}
+      keyExtractor={item => ('entries' in item ? `status:${item.text}` : String(item.index))}
       renderItem={renderItem}
       renderSectionHeader={renderSectionHeader}
       stickySectionHeadersEnabled={false}
-      ListHeaderComponent={<PaintReviewSummary review={review} />}
+      ListHeaderComponent={<PaintReviewSummary review={review} ignoredColumns={ignoredColumns} />}
+      ListFooterComponent={
+        headingTexts.length > 0 ? (
+          <Text variant="metadata" color="tertiaryText" style={styles.headings}>
+            {t('importing.review.headings', { texts: joinMetadata(headingTexts) })}
+          </Text>
+        ) : null
+      }
       contentContainerStyle={contentStyle}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  headings: { marginTop: spacing.lg },
   sectionHeader: { marginTop: spacing.lg + spacing.xs, marginBottom: 10 },
 });

@@ -1,34 +1,38 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PaintReviewList } from './PaintReviewList';
 import { RowAnswerSheets } from './RowAnswerSheets';
+import { useCommitImport } from './useCommitImport';
 import { usePaintReview } from './usePaintReview';
 import { ActionBar, Button, ConfirmDialog } from '../../components/primitives';
-import type { PaintImportRow } from '../../domain/import/matchPaintEntries';
-import type { ImportDestination } from '../../domain/import/paintReview';
-import { useCommitEdit } from '../../hooks/inventory/useCommitEdit';
+import { getIgnoredColumns } from '../../domain/import/importLayout';
+import type { ImportDestination, ReviewRow } from '../../domain/import/paintReview';
+import type { PaintImport } from '../../domain/import/readImport';
 
 interface PaintReviewStepProps {
-  rows: readonly PaintImportRow[];
+  content: PaintImport;
+  fileName: string;
   destination: ImportDestination;
   onAnswer: () => void;
   onImported: () => void;
 }
 
 export function PaintReviewStep({
-  rows,
+  content: { entries, headingTexts, layout },
+  fileName,
   destination,
   onAnswer,
   onImported,
 }: PaintReviewStepProps): ReactNode {
   const { t } = useTranslation();
-  const review = usePaintReview(rows, destination, onAnswer);
-  const { isCommitting, commitEdit } = useCommitEdit(onImported, { isImport: true });
-  const [pressedRow, setPressedRow] = useState<PaintImportRow | null>(null);
+  const review = usePaintReview(entries, destination, onAnswer);
+  const { isCommitting, commitEdit } = useCommitImport(fileName, onImported);
+  const ignoredColumns = useMemo(() => getIgnoredColumns(layout), [layout]);
+  const [pressedRow, setPressedRow] = useState<ReviewRow | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { addedCount, unansweredCount } = review;
+  const { addedCount, ownedCount, toBuyCount, unansweredCount } = review;
 
   function addPaints(): void {
     setIsConfirming(false);
@@ -36,13 +40,21 @@ export function PaintReviewStep({
   }
 
   function getButtonLabel(): string {
+    if (ownedCount > 0 && toBuyCount > 0)
+      return t('importing.review.add.both', { ownedCount, toBuyCount });
+    if (toBuyCount > 0) return t('importing.review.add.toBuy', { count: toBuyCount });
     if (addedCount > 0) return t(`importing.review.add.${destination.kind}`, { count: addedCount });
     return t(unansweredCount > 0 ? 'importing.review.answerFirst' : 'importing.review.nothingNew');
   }
 
   return (
     <>
-      <PaintReviewList review={review} onPressRow={setPressedRow} />
+      <PaintReviewList
+        review={review}
+        ignoredColumns={ignoredColumns}
+        headingTexts={headingTexts}
+        onPressRow={setPressedRow}
+      />
       <ActionBar>
         <Button
           label={getButtonLabel()}

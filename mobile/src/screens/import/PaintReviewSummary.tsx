@@ -5,10 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { BinderQuestionSection } from './BinderQuestionSection';
 import type { PaintReview } from './usePaintReview';
 import { Card, CountTiles, InlineMessage } from '../../components/primitives';
+import { LocationField } from '../../components/stock/LocationField';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 import { spacing } from '../../theme/tokens.generated';
 
-export function PaintReviewSummary({ review }: { review: PaintReview }): ReactNode {
+interface PaintReviewSummaryProps {
+  review: PaintReview;
+  ignoredColumns: string[];
+}
+
+export function PaintReviewSummary({ review, ignoredColumns }: PaintReviewSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { foundCount, unansweredCount, customCount, existingCount } = review;
@@ -31,6 +37,19 @@ export function PaintReviewSummary({ review }: { review: PaintReview }): ReactNo
         <InlineMessage
           tone="neutral"
           message={t('importing.review.existing', { count: existingCount })}
+        />
+      )}
+      {ignoredColumns.length > 0 && (
+        <InlineMessage
+          tone="neutral"
+          message={t('importing.review.ignoredColumns', { columns: ignoredColumns.join(', ') })}
+        />
+      )}
+      {review.destination.kind === 'stash' && (
+        <LocationField
+          label={t('stock.location')}
+          value={review.answers.storageLocation}
+          onChange={review.setLocation}
         />
       )}
       {review.binderQuestions.map(question => (

@@ -6,37 +6,43 @@ import { AnsweredRow } from './AnsweredRow';
 import { PaintRowLayout } from '../../components/paint/PaintRowLayout';
 import { ListRow, RowGroup, Section, Text } from '../../components/primitives';
 import type { Paint } from '../../domain/catalog/paint';
-import type { ReviewRow } from '../../domain/import/paintReview';
+import type { ImportDestination, ReviewRow } from '../../domain/import/paintReview';
 import { spacing } from '../../theme/tokens.generated';
 
-interface QuestionSectionProps extends ReviewRow {
+interface QuestionSectionProps {
+  row: ReviewRow;
+  destination: ImportDestination;
   onChoosePaint: (paint: Paint) => void;
   onShowOtherAnswers: () => void;
 }
 
+const MAX_CANDIDATE_COUNT = 6;
+
 export function QuestionSection({
   row,
-  outcome,
+  destination,
   onChoosePaint,
   onShowOtherAnswers,
 }: QuestionSectionProps): ReactNode {
   const { t } = useTranslation();
+  const { entry, outcome } = row;
+  const candidates = entry.resolution.paints.slice(0, MAX_CANDIDATE_COUNT);
   const isChosen = (paint: Paint): boolean =>
     outcome.status === 'matched' && outcome.paint.id === paint.id;
-  const hasOtherAnswer = outcome.status !== 'ambiguous' && !row.candidates.some(isChosen);
+  const hasOtherAnswer = outcome.status !== 'ambiguous' && !candidates.some(isChosen);
 
   return (
     <Section
       title={t(
-        row.candidates.length > 1 ? 'importing.review.question' : 'importing.review.singleQuestion',
+        candidates.length > 1 ? 'importing.review.question' : 'importing.review.singleQuestion',
       )}
       style={styles.section}
     >
       <Text color="secondaryText" numberOfLines={4} style={styles.sourceText}>
-        {t('importing.review.sourceText', { text: row.entry.sourceText })}
+        {t('importing.review.sourceText', { text: entry.sourceText })}
       </Text>
       <RowGroup>
-        {row.candidates.map(paint => (
+        {candidates.map(paint => (
           <PaintRowLayout
             key={paint.id}
             paint={paint}
@@ -46,7 +52,7 @@ export function QuestionSection({
           />
         ))}
         {hasOtherAnswer ? (
-          <AnsweredRow row={row} outcome={outcome} onPress={onShowOtherAnswers} />
+          <AnsweredRow row={row} destination={destination} onPress={onShowOtherAnswers} />
         ) : (
           <ListRow label={t('importing.review.otherAnswer')} onPress={onShowOtherAnswers} />
         )}

@@ -6,19 +6,18 @@ import { useTranslation } from 'react-i18next';
 
 import { PaintPickerSheet } from '../../components/catalog/PaintPickerSheet';
 import { ActionSheet } from '../../components/primitives';
-import type { PaintImportRow } from '../../domain/import/matchPaintEntries';
-import type { RowAnswer } from '../../domain/import/paintReview';
+import type { ReviewRow, RowAnswer } from '../../domain/import/paintReview';
 
 interface RowAnswerSheetsProps {
   /** The row whose actions are shown; null hides them. */
-  row: PaintImportRow | null;
-  onAnswer: (row: PaintImportRow, answer: RowAnswer) => void;
+  row: ReviewRow | null;
+  onAnswer: (row: ReviewRow, answer: RowAnswer) => void;
   onClose: () => void;
 }
 
 export function RowAnswerSheets({ row, onAnswer, onClose }: RowAnswerSheetsProps): ReactNode {
   const { t } = useTranslation();
-  const [searchedRow, setSearchedRow] = useState<PaintImportRow | null>(null);
+  const [searchedRow, setSearchedRow] = useState<ReviewRow | null>(null);
   return (
     <>
       {row && (
@@ -50,7 +49,7 @@ export function RowAnswerSheets({ row, onAnswer, onClose }: RowAnswerSheetsProps
           isVisible
           isSingle
           title={t('importing.review.question')}
-          initialQuery={searchedRow.customPaint.name}
+          initialQuery={searchedRow.entry.customPaint.name}
           onSelect={([paint]) => paint && onAnswer(searchedRow, { status: 'matched', paint })}
           onClose={() => setSearchedRow(null)}
         />

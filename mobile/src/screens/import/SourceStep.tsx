@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DestinationField } from './DestinationField';
+import { LastImportCard } from './LastImportCard';
 import {
   ActionBar,
   Button,
@@ -16,13 +17,15 @@ import {
   TextField,
 } from '../../components/primitives';
 import type { ImportDestination } from '../../domain/import/paintReview';
-import { IMPORT_LIMITS, type ImportError } from '../../domain/import/parsing/ImportError';
+import { INPUT_LIMITS, type InputError } from '../../domain/paintText/layout/InputError';
 import { spacing } from '../../theme/tokens.generated';
 
 interface SourceStepProps {
   /** Hides the fields that apply to paints only. */
   isForModels: boolean;
-  error: ImportError | undefined;
+  /** Puts the text field first and opens the keyboard. */
+  isForTyping: boolean;
+  error: InputError | undefined;
   destination: ImportDestination;
   text: string;
   onChangeDestination: (destination: ImportDestination) => void;
@@ -33,6 +36,7 @@ interface SourceStepProps {
 
 export function SourceStep({
   isForModels,
+  isForTyping,
   error,
   destination,
   text,
@@ -43,6 +47,22 @@ export function SourceStep({
 }: SourceStepProps): ReactNode {
   const { t } = useTranslation();
   const hasText = text.trim() !== '';
+  const textCard = (
+    <Card>
+      <TextField
+        multiline
+        autoFocus={isForTyping}
+        autoCapitalize="none"
+        autoCorrect={false}
+        label={t(isForTyping ? 'importing.source.typeCodes' : 'importing.source.pasteLabel')}
+        placeholder={t('importing.source.pastePlaceholder')}
+        hint={t('importing.source.pasteHint')}
+        value={text}
+        onChangeText={onChangeText}
+      />
+    </Card>
+  );
+
   return (
     <>
       <FormContent>
@@ -51,8 +71,8 @@ export function SourceStep({
             tone="error"
             title={t('importing.error.title')}
             message={t(`importing.error.${error.reason}`, {
-              ...IMPORT_LIMITS,
-              lineNumber: error.lineNumber,
+              ...INPUT_LIMITS,
+              ...error.details,
             })}
           />
         )}
@@ -61,7 +81,7 @@ export function SourceStep({
             icon={FileSpreadsheet}
             tone="accent"
             title={t('models.list.importKits')}
-            message={t('importing.source.kitOrigins', IMPORT_LIMITS)}
+            message={t('importing.source.kitOrigins', INPUT_LIMITS)}
             action={{ label: t('importing.source.chooseFile'), onPress: onChooseFile }}
           />
         ) : (
@@ -69,11 +89,12 @@ export function SourceStep({
             <Card>
               <DestinationField value={destination} onChange={onChangeDestination} />
             </Card>
+            {isForTyping && textCard}
             <Card>
               <View style={styles.fileDescription}>
                 <IconTile icon={FileSpreadsheet} tone="accent" size={48} />
                 <View style={styles.fileTexts}>
-                  <Text variant="bodyStrong">{t('importing.source.fileKinds', IMPORT_LIMITS)}</Text>
+                  <Text variant="bodyStrong">{t('importing.source.fileKinds', INPUT_LIMITS)}</Text>
                   <Text variant="metadata" color="tertiaryText">
                     {t('importing.source.fileOrigins')}
                   </Text>
@@ -85,21 +106,10 @@ export function SourceStep({
                 onPress={onChooseFile}
               />
             </Card>
-
-            <Card>
-              <TextField
-                multiline
-                autoCapitalize="none"
-                autoCorrect={false}
-                label={t('importing.source.pasteLabel')}
-                placeholder={t('importing.source.pastePlaceholder')}
-                hint={t('importing.source.pasteHint')}
-                value={text}
-                onChangeText={onChangeText}
-              />
-            </Card>
+            {!isForTyping && textCard}
           </>
         )}
+        <LastImportCard />
       </FormContent>
 
       {hasText && (

@@ -2,18 +2,19 @@ import { round } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
 import type { Logger } from '../../adapters/Logger';
-import type { PaintMatcher } from '../../domain/import/matching/createPaintMatcher';
-import { decodeImportFile } from '../../domain/import/parsing/decodeImportFile';
-import { assertByteCount, ImportError } from '../../domain/import/parsing/ImportError';
-import { readImport, readTable } from '../../domain/import/readImport';
-import type { ImportContent, ImportTable } from '../../domain/import/readImport';
+import type { ImportLayout } from '../../domain/import/importLayout';
+import { type ImportContent, readImport, readLayout } from '../../domain/import/readImport';
+import { readImportFile } from '../../domain/import/readImportFile';
+import type { PaintResolver } from '../../domain/paintText/createPaintResolver';
+import { assertByteCount, InputError } from '../../domain/paintText/layout/InputError';
+import type { Sheet } from '../../domain/paintText/layout/splitRows';
 import { runInTimeSlices, type SlicedTask } from '../../domain/scheduling/runInTimeSlices';
-import { usePaintMatcher } from '../../hooks/catalog/usePaintMatcher';
+import { usePaintResolver } from '../../hooks/catalog/usePaintResolver';
 import { useAccountServices, useAdapters } from '../../store/services';
 
 type ImportStep =
-  | { kind: 'source'; error?: ImportError }
-  | { kind: 'reading'; createTask: (matcher: PaintMatcher) => SlicedTask<ImportContent> }
+  | { kind: 'source'; error?: InputError }
+  | { kind: 'reading'; createTask: (resolver: PaintResolver) => SlicedTask<ImportContent> }
   | ImportContent;
 
 interface ImportFlow {
@@ -24,41 +25,41 @@ interface ImportFlow {
   fileName: string;
   readFile: () => Promise<void>;
   readPastedText: (text: string) => void;
-  readAssignedTable: (table: ImportTable) => void;
-  showColumns: (table: ImportTable) => void;
+  readConfirmedLayout: (layout: ImportLayout) => void;
+  showColumns: (layout: ImportLayout) => void;
   showSource: () => void;
 }
 
 function createErrorStep(error: unknown, logger: Logger): ImportStep {
-  if (error instanceof ImportError) return { kind: 'source', error };
+  if (error instanceof InputError) return { kind: 'source', error };
   logger.logError('readImport', error);
-  return { kind: 'source', error: new ImportError('unreadable') };
+  return { kind: 'source', error: new InputError('unreadable') };
 }
 
 /** The steps from the source to the review. None of them changes the inventory. */
 export function useImportFlow(): ImportFlow {
   const { documentPicker, logger } = useAdapters();
   const { requireEditAccess } = useAccountServices().entitlement;
-  const matcher = usePaintMatcher();
+  const resolver = usePaintResolver();
   const [step, setStep] = useState<ImportStep>({ kind: 'source' });
   const [progress, setProgress] = useState(0);
   const [fileName, setFileName] = useState('');
 
   useEffect(() => {
-    if (step.kind !== 'reading' || !matcher) return;
+    if (step.kind !== 'reading' || !resolver) return;
     const controller = new AbortController();
     // Rounding avoids a render after most slices.
     const onProgress = (fraction: number): void => setProgress(round(fraction, 2));
-    runInTimeSlices(step.createTask(matcher), { signal: controller.signal, onProgress })
+    runInTimeSlices(step.createTask(resolver), { signal: controller.signal, onProgress })
       .then(content => content && setStep(content))
       .catch(error => setStep(createErrorStep(error, logger)));
     return () => controller.abort();
-  }, [step, matcher, logger]);
+  }, [step, resolver, logger]);
 
-  function readText(text: string, sourceFileName: string): void {
+  function readSource(source: string | Sheet[], sourceFileName: string): void {
     setFileName(sourceFileName);
     setProgress(0);
-    setStep({ kind: 'reading', createTask: paintMatcher => readImport(text, paintMatcher) });
+    setStep({ kind: 'reading', createTask: paintResolver => readImport(source, paintResolver) });
   }
 
   async function readFile(): Promise<void> {
@@ -68,7 +69,7 @@ export function useImportFlow(): ImportFlow {
       if (!document) return;
       assertByteCount(document.byteCount);
       const bytes = await documentPicker.readBytes(document);
-      readText(decodeImportFile(document.fileName, bytes), document.fileName);
+      readSource(await readImportFile(document.fileName, bytes), document.fileName);
     } catch (error) {
       setStep(createErrorStep(error, logger));
     }
@@ -79,10 +80,10 @@ export function useImportFlow(): ImportFlow {
     progress,
     fileName,
     readFile,
-    readPastedText: text => requireEditAccess() && readText(text, ''),
-    readAssignedTable: table =>
-      setStep({ kind: 'reading', createTask: paintMatcher => readTable(table, paintMatcher) }),
-    showColumns: table => setStep({ kind: 'unassignedTable', table }),
+    readPastedText: text => requireEditAccess() && readSource(text, ''),
+    readConfirmedLayout: layout =>
+      setStep({ kind: 'reading', createTask: paintResolver => readLayout(layout, paintResolver) }),
+    showColumns: layout => setStep({ kind: 'columns', layout }),
     showSource: () => setStep({ kind: 'source' }),
   };
 }

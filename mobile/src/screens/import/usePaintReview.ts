@@ -3,8 +3,13 @@ import { useMemo, useState } from 'react';
 
 import type { Binder } from '../../domain/catalog/paint';
 import { getInitialAnswers } from '../../domain/import/existingPaints';
-import type { PaintImportRow } from '../../domain/import/matchPaintEntries';
-import { getBinderQuestions, getReviewRows } from '../../domain/import/paintReview';
+import type { PaintEntry } from '../../domain/import/paintEntry';
+import {
+  answerRow,
+  getBinderQuestions,
+  getReviewRows,
+  getStatusQuestions,
+} from '../../domain/import/paintReview';
 import type {
   BinderQuestion,
   ImportDestination,
@@ -12,6 +17,8 @@ import type {
   ReviewRow,
   RowAnswer,
   RowOutcome,
+  StatusAnswer,
+  StatusQuestion,
 } from '../../domain/import/paintReview';
 import {
   countImportedPaints,
@@ -24,19 +31,23 @@ import { useInitialInventory } from '../../hooks/inventory/useInitialInventory';
 import { useAccountServices, useAdapters } from '../../store/services';
 
 export interface PaintReview extends ImportCounts {
+  destination: ImportDestination;
   answers: PaintAnswers;
+  statusQuestions: StatusQuestion[];
   binderQuestions: BinderQuestion[];
   groups: Partial<Record<RowOutcome['status'], ReviewRow[]>>;
   foundCount: number;
   unansweredCount: number;
   customCount: number;
   planImport: () => InventoryEdit[];
-  answerRow: (row: PaintImportRow, answer: RowAnswer) => void;
+  answerRow: (row: ReviewRow, answer: RowAnswer) => void;
   answerBinder: (brandId: string, binder: Binder) => void;
+  setLocation: (storageLocation: string | null) => void;
+  answerStatus: (text: string, status: StatusAnswer) => void;
 }
 
 export function usePaintReview(
-  rows: readonly PaintImportRow[],
+  entries: readonly PaintEntry[],
   destination: ImportDestination,
   onAnswer: () => void,
 ): PaintReview {
@@ -49,11 +60,15 @@ export function usePaintReview(
     () => ({ destination, inventory, catalog }),
     [destination, inventory, catalog],
   );
-  const [answers, setAnswers] = useState(() => getInitialAnswers(rows, target));
-  const binderQuestions = useMemo(() => getBinderQuestions(rows, destination), [rows, destination]);
+  const [answers, setAnswers] = useState(() => getInitialAnswers(entries, target));
   const reviewRows = useMemo(
-    () => getReviewRows(rows, destination, answers),
-    [rows, destination, answers],
+    () => getReviewRows(entries, destination, answers),
+    [entries, destination, answers],
+  );
+  const binderQuestions = useMemo(() => getBinderQuestions(reviewRows), [reviewRows]);
+  const statusQuestions = useMemo(
+    () => getStatusQuestions(entries, destination),
+    [entries, destination],
   );
   const groups = useMemo(() => groupBy(reviewRows, row => row.section), [reviewRows]);
   const counts = useMemo(() => countImportedPaints(reviewRows, target), [reviewRows, target]);
@@ -62,6 +77,7 @@ export function usePaintReview(
     custom = 0,
     ambiguous = 0,
     needsBinder = 0,
+    needsStatus = 0,
   } = useMemo(() => countBy(reviewRows, ({ outcome }) => outcome.status), [reviewRows]);
 
   function planImport(): InventoryEdit[] {
@@ -75,16 +91,20 @@ export function usePaintReview(
   }
 
   return {
+    destination,
     answers,
+    statusQuestions,
     binderQuestions,
     groups,
     foundCount: matched,
-    unansweredCount: ambiguous + needsBinder,
+    unansweredCount: ambiguous + needsBinder + needsStatus,
     customCount: custom,
     ...counts,
     planImport,
-    answerRow: (row, answer) =>
-      changeAnswers({ answerByRowIndex: { ...answers.answerByRowIndex, [row.index]: answer } }),
+    answerRow: (row, answer) => changeAnswers(answerRow(answers, row, answer)),
+    setLocation: storageLocation => changeAnswers({ storageLocation }),
+    answerStatus: (text, status) =>
+      changeAnswers({ statusByText: new Map(answers.statusByText).set(text, status) }),
     answerBinder: (brandId, binder) =>
       changeAnswers({ binderByBrandId: { ...answers.binderByBrandId, [brandId]: binder } }),
   };

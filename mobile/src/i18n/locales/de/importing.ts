@@ -5,11 +5,12 @@ export const importing = {
   },
   source: {
     chooseFile: 'Datei wählen',
-    fileKinds: 'CSV, TSV oder Text, bis {{maxMegabytes}} MB',
+    fileKinds: 'Excel, CSV oder Text, bis {{maxMegabytes}} MB',
     fileOrigins:
       'Farben aus paintRack, Farben und Bausätze aus Scalemates oder deine eigene Tabelle',
     kitOrigins:
-      'Wähle einen Export aus Scalemates oder deine eigene Tabelle mit einem Bausatz pro Zeile, als CSV oder TSV bis {{maxMegabytes}} MB.',
+      'Wähle einen Export aus Scalemates oder deine eigene Tabelle mit einem Bausatz pro Zeile, als Excel oder CSV bis {{maxMegabytes}} MB.',
+    typeCodes: 'Nummern eintippen oder einfügen',
     pasteLabel: 'Oder Liste einfügen',
     pastePlaceholder: 'Tamiya XF-1, XF-2\nVallejo 70.950\nCitadel Abaddon Black',
     pasteHint:
@@ -18,15 +19,19 @@ export const importing = {
   },
   error: {
     title: 'Import nicht möglich',
-    workbook:
-      'Das ist eine Arbeitsmappe. Speichere sie in deiner Tabellen-App als „CSV UTF-8“ und wähle diese Datei.',
-    notUtf8:
-      'Diese Datei ist kein UTF-8-Text. Speichere sie in deiner Tabellen-App als „CSV UTF-8“ und wähle diese Datei.',
+    unsupportedFormat:
+      'Diesen Dateityp kann Tinlet nicht lesen. Speichere die Liste als Excel-Arbeitsmappe (.xlsx) oder als CSV und wähle diese Datei.',
     tooLarge:
       'Die Liste ist größer als {{maxMegabytes}} MB. Teile sie auf und importiere die Teile einzeln.',
+    tooLargeExpanded:
+      'Diese Arbeitsmappe enthält mehr als {{maxExpandedMegabytes}} MB Daten. Speichere das Blatt mit deinen Farben als CSV und wähle diese Datei.',
+    lineTooLong:
+      'Die Zeile oder Zelle, die mit „{{excerpt}}“ beginnt, hat mehr als {{maxLineLength, number}} Zeichen. Schreibe jede Farbe in eine eigene Zeile.',
     tooManyRows:
       'Die Liste hat mehr als {{maxRowCount, number}} Zeilen. Teile sie auf und importiere die Teile einzeln.',
     empty: 'Darin stehen keine Farben oder Bausätze. Prüfe, ob es die richtige Liste ist.',
+    notPaints:
+      'Darin sieht kaum etwas nach Farben oder Bausätzen aus. Prüfe, ob es die richtige Liste ist.',
     unclosedQuote:
       'Ein Anführungszeichen in Zeile {{lineNumber}} ist nicht richtig geschlossen. Entferne es und versuche es erneut.',
     backupFile:
@@ -61,8 +66,7 @@ export const importing = {
       brand: 'Marke',
       code: 'Nummer',
       name: 'Name',
-      range: 'Farbserie',
-      type: 'Farbart',
+      range: 'Serie oder Farbart',
       size: 'Größe',
       quantity: 'Menge',
       storageLocation: 'Lagerort',
@@ -96,7 +100,7 @@ export const importing = {
     },
     addColorLater: 'Farbton später ergänzen',
     skipReason: {
-      noPaint: 'Weder Name noch Nummer in dieser Zeile',
+      noPaint: 'Nicht als Farbe gelesen',
       notOwned: 'Laut deiner Datei hast du sie nicht',
       notToBuy: 'In deiner Datei nicht zum Kauf markiert',
       byUser: 'Von dir ausgelassen',
@@ -107,11 +111,16 @@ export const importing = {
     binderQuestion: 'Welche Farben von {{brand}} sind das?',
     binderHint_one: 'Die Farbe {{codes}} gibt es in mehreren Arten.',
     binderHint_other: 'Deine Antwort gilt für alle {{count, number}}: {{codes}}',
+    statusQuestion: 'Was bedeutet „{{text}}“?',
+    statusAnswer: { owned: 'Habe ich', toBuy: 'Will ich kaufen', notOwned: 'Auslassen' },
+    ignoredColumns: 'Nicht importierte Spalten: {{columns}}',
+    headings: 'Als Überschriften gelesen: {{texts}}',
     keepCustom: 'Als eigene Farbe übernehmen',
     leaveOut: 'Auslassen',
     existing_one: '{{count, number}} Farbe ist schon vorhanden und bleibt unverändert.',
     existing_other: '{{count, number}} Farben sind schon vorhanden und bleiben unverändert.',
     add: {
+      both: '{{ownedCount, number}} in den Bestand, {{toBuyCount, number}} auf die Einkaufsliste',
       stash_one: '{{count, number}} Farbe in den Bestand',
       stash_other: '{{count, number}} Farben in den Bestand',
       toBuy_one: '{{count, number}} Farbe auf die Einkaufsliste',
@@ -131,14 +140,29 @@ export const importing = {
     imported_one: '{{count, number}} Farbe importiert',
     imported_other: '{{count, number}} Farben importiert',
   },
+  undo: {
+    label: 'Letzten Import zurücknehmen',
+    message: 'Was der Import hinzugefügt hat, wird entfernt. Was du seitdem geändert hast, bleibt.',
+    confirm: 'Zurücknehmen',
+    done: 'Import zurückgenommen',
+  },
   models: {
     new: 'Neu',
     existing: 'Schon erfasst',
+    updated: 'Neuer Status',
+    choice: {
+      updated: 'Status auf „{{status}}“ ändern',
+      new: 'Als weiteren Bausatz hinzufügen',
+      existing: 'Unverändert lassen',
+    },
     noName: 'Kein Name in dieser Zeile',
     statusQuestion: 'Status dieser Bausätze',
     dateQuestion: 'Wann hast du diesen Bausatz gekauft?',
     dateHint: 'Deine Antwort gilt für alle Datumsangaben in der Datei.',
     answerFirst: 'Wähle oben das Datum',
+    addAndUpdate: '{{newCount, number}} hinzufügen, {{updatedCount, number}} aktualisieren',
+    update_one: '{{count, number}} Modell aktualisieren',
+    update_other: '{{count, number}} Modelle aktualisieren',
     kits: 'Bausätze',
     add_one: '{{count, number}} Modell hinzufügen',
     add_other: '{{count, number}} Modelle hinzufügen',

@@ -9,6 +9,8 @@ export const kitInstructions = {
   submit: 'Mit Bestand abgleichen',
   errors: {
     empty: 'Gib mindestens eine Farbe ein.',
+    lineTooLong:
+      'Eine Zeile hat mehr als {{maxLineLength, number}} Zeichen. Schreibe jede Farbe in eine eigene Zeile.',
     tooLong: 'Das ist zu lang für einen Bausatz. Füge höchstens {{maxLength, number}} Zeichen ein.',
   },
   review: {

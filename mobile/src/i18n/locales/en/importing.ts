@@ -3,10 +3,11 @@ export const importing = {
   destination: { label: 'Add paints to' },
   source: {
     chooseFile: 'Choose a file',
-    fileKinds: 'CSV, TSV or text, up to {{maxMegabytes}} MB',
+    fileKinds: 'Excel, CSV or text, up to {{maxMegabytes}} MB',
     fileOrigins: 'Paints from paintRack, paints and kits from Scalemates, or your own spreadsheet',
     kitOrigins:
-      'Choose a Scalemates export, or your own spreadsheet with one kit a row, as CSV or TSV of up to {{maxMegabytes}} MB.',
+      'Choose a Scalemates export, or your own spreadsheet with one kit a row, as Excel or CSV of up to {{maxMegabytes}} MB.',
+    typeCodes: 'Type or paste codes',
     pasteLabel: 'Or paste a list',
     pastePlaceholder: 'Tamiya XF-1, XF-2\nVallejo 70.950\nCitadel Abaddon Black',
     pasteHint: 'Codes or names, in any order. You check everything before it is added.',
@@ -14,14 +15,18 @@ export const importing = {
   },
   error: {
     title: 'That couldn’t be imported',
-    workbook:
-      'This is a workbook. In your spreadsheet app, save it as “CSV UTF-8” and choose that file.',
-    notUtf8:
-      'This file isn’t UTF-8 text. In your spreadsheet app, save it as “CSV UTF-8” and choose that file.',
+    unsupportedFormat:
+      'Tinlet can’t read this kind of file. Save it as an Excel workbook (.xlsx) or as CSV and choose that file.',
     tooLarge: 'It is larger than {{maxMegabytes}} MB. Split it and import the parts one by one.',
+    tooLargeExpanded:
+      'This workbook holds more than {{maxExpandedMegabytes}} MB of data. Save the sheet with your paints as CSV and choose that file.',
+    lineTooLong:
+      'The line or cell that starts with “{{excerpt}}” has more than {{maxLineLength, number}} characters. Put each paint on its own line.',
     tooManyRows:
       'It has more than {{maxRowCount, number}} rows. Split it and import the parts one by one.',
     empty: 'There are no paints or kits in it. Check that it is the right list.',
+    notPaints:
+      'Hardly anything in it looks like a paint or a kit. Check that it is the right list.',
     unclosedQuote:
       'A quotation mark in line {{lineNumber}} isn’t closed properly. Remove it and try again.',
     backupFile: 'This is a Tinlet backup. To restore it, open Export in Settings.',
@@ -48,8 +53,7 @@ export const importing = {
       brand: 'Brand',
       code: 'Code or number',
       name: 'Name',
-      range: 'Range',
-      type: 'Paint type',
+      range: 'Range or type',
       size: 'Size',
       quantity: 'Quantity',
       storageLocation: 'Location',
@@ -79,7 +83,7 @@ export const importing = {
     section: { custom: 'Kept as your own paint', skipped: 'Left out', matched: 'Found' },
     addColorLater: 'Add its color later',
     skipReason: {
-      noPaint: 'No name or code in this row',
+      noPaint: 'Not read as a paint',
       notOwned: 'Your file says you don’t own it',
       notToBuy: 'Not marked to buy in your file',
       byUser: 'You left it out',
@@ -90,11 +94,16 @@ export const importing = {
     binderQuestion: 'Which {{brand}} paints are these?',
     binderHint_one: 'Paint {{codes}} comes in more than one kind.',
     binderHint_other: 'Your answer applies to all {{count, number}}: {{codes}}',
+    statusQuestion: 'What does “{{text}}” mean?',
+    statusAnswer: { owned: 'I own it', toBuy: 'I want to buy it', notOwned: 'Leave it out' },
+    ignoredColumns: 'Columns not imported: {{columns}}',
+    headings: 'Read as headings: {{texts}}',
     keepCustom: 'Keep as my own paint',
     leaveOut: 'Leave out',
     existing_one: '{{count, number}} paint is there already and stays as it is.',
     existing_other: '{{count, number}} paints are there already and stay as they are.',
     add: {
+      both: 'Add {{ownedCount, number}} to my stash and {{toBuyCount, number}} to To-buy',
       stash_one: 'Add {{count, number}} paint to my stash',
       stash_other: 'Add {{count, number}} paints to my stash',
       toBuy_one: 'Add {{count, number}} paint to To-buy',
@@ -114,14 +123,29 @@ export const importing = {
     imported_one: 'Imported {{count, number}} paint',
     imported_other: 'Imported {{count, number}} paints',
   },
+  undo: {
+    label: 'Undo the last import',
+    message: 'This removes what the import added. Anything you have changed since stays.',
+    confirm: 'Undo import',
+    done: 'Import undone',
+  },
   models: {
     new: 'New',
     existing: 'Already recorded',
+    updated: 'New status',
+    choice: {
+      updated: 'Change its status to {{status}}',
+      new: 'Add it as another box',
+      existing: 'Leave it as it is',
+    },
     noName: 'No name in this row',
     statusQuestion: 'Status of these kits',
     dateQuestion: 'When did you buy this kit?',
     dateHint: 'Your answer applies to all dates in the file.',
     answerFirst: 'Choose the date above',
+    addAndUpdate: 'Add {{newCount, number}} and update {{updatedCount, number}}',
+    update_one: 'Update {{count, number}} model',
+    update_other: 'Update {{count, number}} models',
     kits: 'Kits',
     add_one: 'Add {{count, number}} model',
     add_other: 'Add {{count, number}} models',

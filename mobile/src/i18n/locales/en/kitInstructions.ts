@@ -9,6 +9,8 @@ export const kitInstructions = {
   submit: 'Check my stash',
   errors: {
     empty: 'Enter at least one paint.',
+    lineTooLong:
+      'A line has more than {{maxLineLength, number}} characters. Put each paint on its own line.',
     tooLong: 'That’s too long for one kit. Paste up to {{maxLength, number}} characters.',
   },
   review: {

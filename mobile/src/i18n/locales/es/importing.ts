@@ -5,10 +5,11 @@ export const importing = {
   },
   source: {
     chooseFile: 'Elegir un archivo',
-    fileKinds: 'CSV, TSV o texto, hasta {{maxMegabytes}} MB',
+    fileKinds: 'Excel, CSV o texto, hasta {{maxMegabytes}} MB',
     fileOrigins: 'Pinturas de paintRack, pinturas y kits de Scalemates o tu propia hoja de cálculo',
     kitOrigins:
-      'Elige una exportación de Scalemates o tu propia hoja de cálculo con un kit por fila, en CSV o TSV de hasta {{maxMegabytes}} MB.',
+      'Elige una exportación de Scalemates o tu propia hoja de cálculo con un kit por fila, en Excel o CSV de hasta {{maxMegabytes}} MB.',
+    typeCodes: 'Escribir o pegar referencias',
     pasteLabel: 'O pega una lista',
     pastePlaceholder: 'Tamiya XF-1, XF-2\nVallejo 70.950\nCitadel Abaddon Black',
     pasteHint: 'Referencias o nombres, en cualquier orden. Lo revisas todo antes de añadirlo.',
@@ -16,14 +17,17 @@ export const importing = {
   },
   error: {
     title: 'No se pudo importar',
-    workbook:
-      'Es un libro de cálculo. Guárdalo como «CSV UTF-8» en tu app de hojas de cálculo y elige ese archivo.',
-    notUtf8:
-      'El archivo no es texto UTF-8. Guárdalo como «CSV UTF-8» en tu app de hojas de cálculo y elige ese archivo.',
+    unsupportedFormat:
+      'Tinlet no puede leer este tipo de archivo. Guarda la lista como libro de Excel (.xlsx) o como CSV y elige ese archivo.',
     tooLarge: 'Ocupa más de {{maxMegabytes}} MB. Divide la lista e importa las partes una a una.',
+    tooLargeExpanded:
+      'Este libro contiene más de {{maxExpandedMegabytes}} MB de datos. Guarda la hoja de tus pinturas como CSV y elige ese archivo.',
+    lineTooLong:
+      'La línea o celda que empieza por «{{excerpt}}» tiene más de {{maxLineLength, number}} caracteres. Pon cada pintura en su propia línea.',
     tooManyRows:
       'Tiene más de {{maxRowCount, number}} filas. Divide la lista e importa las partes una a una.',
     empty: 'No contiene pinturas ni kits. Comprueba que sea la lista correcta.',
+    notPaints: 'Casi nada parece una pintura o un kit. Comprueba que sea la lista correcta.',
     unclosedQuote:
       'Hay unas comillas mal cerradas en la línea {{lineNumber}}. Quítalas y vuelve a intentarlo.',
     backupFile: 'Es una copia de seguridad de Tinlet. Para restaurarla, abre Exportar en Ajustes.',
@@ -56,8 +60,7 @@ export const importing = {
       brand: 'Marca',
       code: 'Referencia',
       name: 'Nombre',
-      range: 'Gama',
-      type: 'Tipo de pintura',
+      range: 'Gama o tipo',
       size: 'Tamaño',
       quantity: 'Cantidad',
       storageLocation: 'Ubicación',
@@ -91,7 +94,7 @@ export const importing = {
     },
     addColorLater: 'Añade su color más tarde',
     skipReason: {
-      noPaint: 'Fila sin nombre ni referencia',
+      noPaint: 'No se leyó como pintura',
       notOwned: 'Según tu archivo, no la tienes',
       notToBuy: 'No figura por comprar en tu archivo',
       byUser: 'La has omitido',
@@ -103,12 +106,17 @@ export const importing = {
     binderHint_one: 'La pintura {{codes}} existe en varios tipos.',
     binderHint_many: 'Tu respuesta se aplica a las {{count, number}}: {{codes}}',
     binderHint_other: 'Tu respuesta se aplica a las {{count, number}}: {{codes}}',
+    statusQuestion: '¿Qué significa «{{text}}»?',
+    statusAnswer: { owned: 'La tengo', toBuy: 'Quiero comprarla', notOwned: 'Omitirla' },
+    ignoredColumns: 'Columnas no importadas: {{columns}}',
+    headings: 'Leídos como títulos: {{texts}}',
     keepCustom: 'Guardar como pintura propia',
     leaveOut: 'Omitir',
     existing_one: '{{count, number}} pintura ya está y se queda igual.',
     existing_many: '{{count, number}} de pinturas ya están y se quedan igual.',
     existing_other: '{{count, number}} pinturas ya están y se quedan igual.',
     add: {
+      both: 'Añadir {{ownedCount, number}} al inventario y {{toBuyCount, number}} por comprar',
       stash_one: 'Añadir {{count, number}} pintura al inventario',
       stash_many: 'Añadir {{count, number}} de pinturas al inventario',
       stash_other: 'Añadir {{count, number}} pinturas al inventario',
@@ -133,14 +141,30 @@ export const importing = {
     imported_many: '{{count, number}} de pinturas importadas',
     imported_other: '{{count, number}} pinturas importadas',
   },
+  undo: {
+    label: 'Deshacer la última importación',
+    message: 'Se quita lo que añadió la importación. Lo que hayas cambiado después se queda.',
+    confirm: 'Deshacer',
+    done: 'Importación deshecha',
+  },
   models: {
     new: 'Nuevos',
     existing: 'Ya en Tinlet',
+    updated: 'Nuevo estado',
+    choice: {
+      updated: 'Cambiar su estado a «{{status}}»',
+      new: 'Añadirla como otra caja',
+      existing: 'Dejarla como está',
+    },
     noName: 'Fila sin nombre',
     statusQuestion: 'Estado de estos kits',
     dateQuestion: '¿Cuándo compraste este kit?',
     dateHint: 'Tu respuesta se aplica a todas las fechas del archivo.',
     answerFirst: 'Elige arriba la fecha',
+    addAndUpdate: 'Añadir {{newCount, number}} y actualizar {{updatedCount, number}}',
+    update_one: 'Actualizar {{count, number}} maqueta',
+    update_many: 'Actualizar {{count, number}} de maquetas',
+    update_other: 'Actualizar {{count, number}} maquetas',
     kits: 'Kits',
     add_one: 'Añadir {{count, number}} maqueta',
     add_many: 'Añadir {{count, number}} de maquetas',

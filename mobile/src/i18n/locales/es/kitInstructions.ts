@@ -8,6 +8,8 @@ export const kitInstructions = {
   submit: 'Comprobar mi inventario',
   errors: {
     empty: 'Escribe al menos una pintura.',
+    lineTooLong:
+      'Una línea tiene más de {{maxLineLength, number}} caracteres. Pon cada pintura en su propia línea.',
     tooLong: 'Es demasiado largo para un kit. Pega como máximo {{maxLength, number}} caracteres.',
   },
   review: {

@@ -5,10 +5,11 @@ export const importing = {
   },
   source: {
     chooseFile: 'Choisir un fichier',
-    fileKinds: 'CSV, TSV ou texte, jusqu’à {{maxMegabytes}} Mo',
+    fileKinds: 'Excel, CSV ou texte, jusqu’à {{maxMegabytes}} Mo',
     fileOrigins: 'Peintures de paintRack, peintures et kits de Scalemates, ou votre propre tableur',
     kitOrigins:
-      'Choisissez un export de Scalemates ou votre propre tableur avec un kit par ligne, en CSV ou TSV de {{maxMegabytes}} Mo au plus.',
+      'Choisissez un export de Scalemates ou votre propre tableur avec un kit par ligne, en Excel ou CSV de {{maxMegabytes}} Mo au plus.',
+    typeCodes: 'Saisir ou coller des références',
     pasteLabel: 'Ou collez une liste',
     pastePlaceholder: 'Tamiya XF-1, XF-2\nVallejo 70.950\nCitadel Abaddon Black',
     pasteHint: 'Références ou noms, dans n’importe quel ordre. Vous vérifiez tout avant l’ajout.',
@@ -16,14 +17,18 @@ export const importing = {
   },
   error: {
     title: 'Import impossible',
-    workbook:
-      'Ce fichier est un classeur. Dans votre tableur, enregistrez-le en « CSV UTF-8 » et choisissez ce fichier.',
-    notUtf8:
-      'Ce fichier n’est pas du texte UTF-8. Dans votre tableur, enregistrez-le en « CSV UTF-8 » et choisissez ce fichier.',
+    unsupportedFormat:
+      'Tinlet ne lit pas ce type de fichier. Enregistrez la liste en classeur Excel (.xlsx) ou en CSV et choisissez ce fichier.',
     tooLarge: 'La liste dépasse {{maxMegabytes}} Mo. Divisez-la et importez les parties une à une.',
+    tooLargeExpanded:
+      'Ce classeur contient plus de {{maxExpandedMegabytes}} Mo de données. Enregistrez la feuille de vos peintures en CSV et choisissez ce fichier.',
+    lineTooLong:
+      'La ligne ou cellule qui commence par « {{excerpt}} » dépasse {{maxLineLength, number}} caractères. Mettez une peinture par ligne.',
     tooManyRows:
       'La liste compte plus de {{maxRowCount, number}} lignes. Divisez-la et importez les parties une à une.',
     empty: 'Aucune peinture ni aucun kit n’y figure. Vérifiez que c’est la bonne liste.',
+    notPaints:
+      'Presque rien n’y ressemble à une peinture ou à un kit. Vérifiez que c’est la bonne liste.',
     unclosedQuote:
       'Un guillemet n’est pas correctement fermé à la ligne {{lineNumber}}. Supprimez-le et réessayez.',
     backupFile: 'C’est une sauvegarde Tinlet. Pour la restaurer, ouvrez Exporter dans Réglages.',
@@ -57,8 +62,7 @@ export const importing = {
       brand: 'Marque',
       code: 'Référence',
       name: 'Nom',
-      range: 'Gamme',
-      type: 'Type de peinture',
+      range: 'Gamme ou type',
       size: 'Format',
       quantity: 'Quantité',
       storageLocation: 'Emplacement',
@@ -92,7 +96,7 @@ export const importing = {
     },
     addColorLater: 'Teinte à ajouter plus tard',
     skipReason: {
-      noPaint: 'Ni nom ni référence sur cette ligne',
+      noPaint: 'Non lu comme une peinture',
       notOwned: 'D’après votre fichier, vous ne l’avez pas',
       notToBuy: 'Non marquée à acheter dans votre fichier',
       byUser: 'Vous l’avez ignorée',
@@ -104,12 +108,17 @@ export const importing = {
     binderHint_one: 'La peinture {{codes}} existe en plusieurs types.',
     binderHint_many: 'Votre réponse vaut pour les {{count, number}} : {{codes}}',
     binderHint_other: 'Votre réponse vaut pour les {{count, number}} : {{codes}}',
+    statusQuestion: 'Que signifie « {{text}} » ?',
+    statusAnswer: { owned: 'Je l’ai', toBuy: 'Je veux l’acheter', notOwned: 'L’ignorer' },
+    ignoredColumns: 'Colonnes non importées : {{columns}}',
+    headings: 'Lus comme des titres : {{texts}}',
     keepCustom: 'Garder comme peinture perso',
     leaveOut: 'Ignorer',
     existing_one: '{{count, number}} peinture y figure déjà et reste inchangée.',
     existing_many: '{{count, number}} de peintures y figurent déjà et restent inchangées.',
     existing_other: '{{count, number}} peintures y figurent déjà et restent inchangées.',
     add: {
+      both: 'Ajouter {{ownedCount, number}} au stock et {{toBuyCount, number}} à acheter',
       stash_one: 'Ajouter {{count, number}} peinture au stock',
       stash_many: 'Ajouter {{count, number}} de peintures au stock',
       stash_other: 'Ajouter {{count, number}} peintures au stock',
@@ -134,14 +143,30 @@ export const importing = {
     imported_many: '{{count, number}} de peintures importées',
     imported_other: '{{count, number}} peintures importées',
   },
+  undo: {
+    label: 'Annuler le dernier import',
+    message: 'Ce que l’import a ajouté est retiré. Ce que vous avez modifié depuis reste.',
+    confirm: 'Retirer',
+    done: 'Import annulé',
+  },
   models: {
     new: 'Nouveaux',
     existing: 'Déjà dans Tinlet',
+    updated: 'Nouveau statut',
+    choice: {
+      updated: 'Passer son statut à « {{status}} »',
+      new: 'L’ajouter comme autre boîte',
+      existing: 'Ne rien changer',
+    },
     noName: 'Aucun nom sur cette ligne',
     statusQuestion: 'Statut de ces kits',
     dateQuestion: 'Quand avez-vous acheté ce kit ?',
     dateHint: 'Votre réponse vaut pour toutes les dates du fichier.',
     answerFirst: 'Choisissez la date ci-dessus',
+    addAndUpdate: 'En ajouter {{newCount, number}} et en actualiser {{updatedCount, number}}',
+    update_one: 'Actualiser {{count, number}} maquette',
+    update_many: 'Actualiser {{count, number}} de maquettes',
+    update_other: 'Actualiser {{count, number}} maquettes',
     kits: 'Kits',
     add_one: 'Ajouter {{count, number}} maquette',
     add_many: 'Ajouter {{count, number}} de maquettes',

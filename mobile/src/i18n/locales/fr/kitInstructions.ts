@@ -9,6 +9,8 @@ export const kitInstructions = {
   submit: 'Comparer à mon stock',
   errors: {
     empty: 'Saisissez au moins une peinture.',
+    lineTooLong:
+      'Une ligne dépasse {{maxLineLength, number}} caractères. Mettez une peinture par ligne.',
     tooLong:
       'C’est trop long pour un seul kit. Collez {{maxLength, number}} caractères au maximum.',
   },

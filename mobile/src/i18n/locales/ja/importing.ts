@@ -5,10 +5,11 @@ export const importing = {
   },
   source: {
     chooseFile: 'ファイルを選ぶ',
-    fileKinds: 'CSV、TSV、テキスト（{{maxMegabytes}}MBまで）',
+    fileKinds: 'Excel、CSV、テキスト（{{maxMegabytes}}MBまで）',
     fileOrigins: 'paintRackの塗料、Scalematesの塗料とキット、自作の表に対応',
     kitOrigins:
-      'Scalematesのエクスポート、または1行に1キットの表を選んでください。CSVかTSVで{{maxMegabytes}}MBまでです。',
+      'Scalematesのエクスポート、または1行に1キットの表を選んでください。ExcelかCSVで{{maxMegabytes}}MBまでです。',
+    typeCodes: '品番を入力・貼り付け',
     pasteLabel: 'またはリストを貼り付け',
     pastePlaceholder: 'Tamiya XF-1, XF-2\nVallejo 70.950\nCitadel Abaddon Black',
     pasteHint: '品番や名前を順不同で入力できます。追加する前にすべて確認できます。',
@@ -16,13 +17,16 @@ export const importing = {
   },
   error: {
     title: 'インポートできませんでした',
-    workbook:
-      'これはブック形式のファイルです。表計算アプリで「CSV UTF-8」として保存し、そのファイルを選んでください。',
-    notUtf8:
-      'UTF-8のテキストではありません。表計算アプリで「CSV UTF-8」として保存し、そのファイルを選んでください。',
+    unsupportedFormat:
+      'この形式のファイルは読み込めません。Excelブック（.xlsx）かCSVとして保存し、そのファイルを選んでください。',
     tooLarge: '{{maxMegabytes}} MBを超えています。分割して1つずつインポートしてください。',
+    tooLargeExpanded:
+      'このブックのデータは{{maxExpandedMegabytes}} MBを超えています。塗料のシートをCSVとして保存し、そのファイルを選んでください。',
+    lineTooLong:
+      '「{{excerpt}}」で始まる行またはセルが{{maxLineLength, number}}文字を超えています。1行に1色ずつ入力してください。',
     tooManyRows: '{{maxRowCount, number}}行を超えています。分割して1つずつインポートしてください。',
     empty: '塗料もキットも含まれていません。正しいリストか確認してください。',
+    notPaints: '塗料やキットらしい内容がほとんどありません。正しいリストか確認してください。',
     unclosedQuote:
       '{{lineNumber}}行目の引用符が正しく閉じられていません。削除して、もう一度お試しください。',
     backupFile:
@@ -56,8 +60,7 @@ export const importing = {
       brand: 'ブランド',
       code: '品番・番号',
       name: '名前',
-      range: 'シリーズ',
-      type: '塗料の種類',
+      range: 'シリーズ・種類',
       size: '容量',
       quantity: '数量',
       storageLocation: '保管場所',
@@ -91,7 +94,7 @@ export const importing = {
     },
     addColorLater: '色はあとで設定できます',
     skipReason: {
-      noPaint: 'この行には名前も品番もありません',
+      noPaint: '塗料として読み取れませんでした',
       notOwned: 'ファイルでは未所持になっています',
       notToBuy: 'ファイルでは購入予定になっていません',
       byUser: '手動で除外しました',
@@ -101,10 +104,15 @@ export const importing = {
     otherAnswer: 'その他',
     binderQuestion: '{{brand}}のどの種類の塗料ですか？',
     binderHint_other: '回答は次の{{count, number}}色に適用されます：{{codes}}',
+    statusQuestion: '「{{text}}」の意味は？',
+    statusAnswer: { owned: '持っている', toBuy: '買いたい', notOwned: '除外する' },
+    ignoredColumns: '取り込まない列：{{columns}}',
+    headings: '見出しとして読んだ行：{{texts}}',
     keepCustom: 'カスタム塗料にする',
     leaveOut: '除外する',
     existing_other: '{{count, number}}色は登録済みのため、変更されません。',
     add: {
+      both: '手持ちに{{ownedCount, number}}色、買い物リストに{{toBuyCount, number}}色を追加',
       stash_other: '{{count, number}}色を手持ちに追加',
       toBuy_other: '{{count, number}}色を買い物リストに追加',
       list_other: '{{count, number}}色をリストに追加',
@@ -119,14 +127,28 @@ export const importing = {
     },
     imported_other: '{{count, number}}色をインポートしました',
   },
+  undo: {
+    label: '前回のインポートを取り消す',
+    message: 'インポートで追加した内容を削除します。その後に変更した内容は残ります。',
+    confirm: '取り消す',
+    done: 'インポートを取り消しました',
+  },
   models: {
     new: '新規',
     existing: '登録済み',
+    updated: '状態を更新',
+    choice: {
+      updated: '状態を「{{status}}」に変更',
+      new: '別の箱として追加',
+      existing: 'そのままにする',
+    },
     noName: 'この行には名前がありません',
     statusQuestion: 'キットのステータス',
     dateQuestion: 'このキットを買ったのはいつですか？',
     dateHint: '回答はファイル内のすべての日付に適用されます。',
     answerFirst: '上で日付を選んでください',
+    addAndUpdate: '{{newCount, number}}件を追加、{{updatedCount, number}}件を更新',
+    update_other: '模型を{{count, number}}件更新',
     kits: 'キット',
     add_other: '模型を{{count, number}}件追加',
     imported_other: '模型を{{count, number}}件インポートしました',

@@ -9,6 +9,8 @@ export const kitInstructions = {
   submit: '手持ちと照合',
   errors: {
     empty: '塗料を1つ以上入力してください。',
+    lineTooLong:
+      '{{maxLineLength, number}}文字を超える行があります。1行に1色ずつ入力してください。',
     tooLong: '1つのキットには長すぎます。{{maxLength, number}}文字以内で貼り付けてください。',
   },
   review: {

@@ -16,9 +16,9 @@ import {
   MAX_INSTRUCTIONS_LENGTH,
 } from '../../../domain/kitInstructions/matchKitInstructions';
 import type { StashIndex } from '../../../domain/models/stashIndex';
+import { INPUT_LIMITS } from '../../../domain/paintText/layout/InputError';
 import { runInTimeSlices } from '../../../domain/scheduling/runInTimeSlices';
-import { useCatalog } from '../../../hooks/catalog/useCatalog';
-import { usePaintMatcher } from '../../../hooks/catalog/usePaintMatcher';
+import { usePaintResolver } from '../../../hooks/catalog/usePaintResolver';
 import { useAdapters } from '../../../store/services';
 
 interface InstructionsInputProps {
@@ -38,17 +38,18 @@ export function InstructionsInput({
 }: InstructionsInputProps): ReactNode {
   const { t } = useTranslation();
   const { createUuid } = useAdapters().device;
-  const { brands } = useCatalog();
-  const matcher = usePaintMatcher();
+  const resolver = usePaintResolver();
   const [isMatching, setIsMatching] = useState(false);
-  const [error, setError] = useState<'empty' | 'tooLong'>();
+  const [error, setError] = useState<'empty' | 'tooLong' | 'lineTooLong'>();
 
   async function matchText(): Promise<void> {
     if (text.length > MAX_INSTRUCTIONS_LENGTH) return setError('tooLong');
-    if (!matcher) return;
+    if (text.split('\n').some(line => line.length > INPUT_LIMITS.maxLineLength))
+      return setError('lineTooLong');
+    if (!resolver) return;
     setIsMatching(true);
     const review = await runInTimeSlices(
-      matchKitInstructions(text, { brands, matcher, stash, kitMaker, createUuid }),
+      matchKitInstructions(text, { resolver, stash, kitMaker, createUuid }),
     );
     setIsMatching(false);
     if (review && review.requirements.length > 0) onMatch(review);
@@ -75,7 +76,11 @@ export function InstructionsInput({
             hint={t('kitInstructions.hint')}
             value={text}
             error={
-              error && t(`kitInstructions.errors.${error}`, { maxLength: MAX_INSTRUCTIONS_LENGTH })
+              error &&
+              t(`kitInstructions.errors.${error}`, {
+                ...INPUT_LIMITS,
+                maxLength: MAX_INSTRUCTIONS_LENGTH,
+              })
             }
             onChangeText={changeText}
           />
@@ -84,7 +89,7 @@ export function InstructionsInput({
       <ActionBar>
         <Button
           label={t('kitInstructions.submit')}
-          isBusy={isMatching || !matcher}
+          isBusy={isMatching || !resolver}
           onPress={matchText}
         />
       </ActionBar>

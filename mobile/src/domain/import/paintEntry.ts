@@ -1,0 +1,90 @@
+import type { CustomPaint } from '../inventory/customPaint';
+import type { PaintCells, PaintContext } from '../paintText/parseQuery';
+import { parseStockStatus, type StockStatus } from '../paintText/parseStockStatus';
+import type { Resolution } from '../paintText/resolution';
+
+export type CustomPaintFields = Omit<CustomPaint, 'id'>;
+
+/** What the input states about the user's stock of a paint. */
+export interface EntryStock {
+  quantity: number;
+  owned: boolean;
+  /** null if the input has no such column or remark. */
+  toBuy: boolean | null;
+  toBuyQuantity: number;
+  /** Only our own export has a paint's note. */
+  note: string;
+  favorite: boolean;
+  isLowStock: boolean;
+  storageLocation: string | null;
+  /** A text such as "ordered", which leaves owned and toBuy open until the user explains it. */
+  unknownStatus: string | null;
+}
+
+/** What the headings above a row state. */
+export interface Heading {
+  /** A brand, or a text that may be a brand that the catalog lacks. Empty if there is none. */
+  brandText: string;
+  /** Empty unless the catalog has the brand. */
+  context: PaintContext;
+  stock: EntryStock;
+  /** A heading such as "To buy" within one brand, which may or may not apply to the next brand. */
+  nestedStatusText?: string;
+}
+
+/** One row of a table, or one item of a line. */
+export interface PaintEntry {
+  /** The entry as the review shows it. */
+  sourceText: string;
+  cells: PaintCells;
+  heading: Heading;
+  resolution: Resolution;
+  stock: EntryStock;
+  /** What the entry becomes when it is kept as a custom paint. */
+  customPaint: CustomPaintFields;
+  /** Whether the entry is prose or has no name, so that it is left out unless the user objects. */
+  isText: boolean;
+}
+
+/** The `Tinlet ID` under which the export lists a custom paint. */
+export const CUSTOM_PAINT_MARKER = 'custom';
+
+const DOUBT_WORD_PATTERN =
+  /^(order|bestellt|commandé|pedido|注文|kein)|^(not|left|nicht|pas)$|n't$/i;
+
+const ONE_POT: EntryStock = {
+  quantity: 1,
+  owned: true,
+  toBuy: null,
+  toBuyQuantity: 1,
+  note: '',
+  favorite: false,
+  isLowStock: false,
+  storageLocation: null,
+  unknownStatus: null,
+};
+
+export const NO_HEADING: Heading = { brandText: '', context: {}, stock: ONE_POT };
+
+const CHANGES_BY_STATUS: Record<StockStatus, Partial<EntryStock>> = {
+  yes: { owned: true },
+  owned: { owned: true },
+  low: { owned: true, isLowStock: true },
+  no: { owned: false },
+  notOwned: { owned: false },
+  toBuy: { owned: false, toBuy: true },
+};
+
+export function createStock(status: StockStatus): EntryStock {
+  return { ...ONE_POT, ...CHANGES_BY_STATUS[status] };
+}
+
+/** A remark is a status, such as "almost empty", or a question if it only has a word such as "buy". */
+export function applyRemarks(stock: EntryStock, remarks: readonly string[]): EntryStock {
+  const status = remarks.map(parseStockStatus).find(Boolean);
+  if (status) return { ...stock, ...CHANGES_BY_STATUS[status] };
+  const isDoubt = (word: string): boolean =>
+    /toBuy|notOwned/.test(parseStockStatus(word) ?? '') || DOUBT_WORD_PATTERN.test(word);
+  const unknownStatus = remarks.find(remark => remark.split(' ').some(isDoubt));
+  return unknownStatus ? { ...stock, unknownStatus } : stock;
+}

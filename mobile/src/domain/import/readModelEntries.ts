@@ -1,0 +1,108 @@
+import { unescapeFormula } from './formulaEscape';
+import { parseScaleCell } from './parseCellValues';
+import { parseDate } from './parseDate';
+import type { DateOrder } from './parseDate';
+import { parseModelStatus } from './parseModelStatus';
+import { getRowValues, isTotalRow } from './readTableRow';
+import { parseRequiredPaints, type RequiredPaints } from './requiredPaintsCell';
+import { MAX_NOTES_LENGTH } from '../inventory/fields';
+import { MAX_MODEL_NAME_LENGTH } from '../inventory/model';
+import type { ModelFields, ModelStatus } from '../inventory/model';
+import type { ColumnRole } from '../paintText/layout/columnHeaders';
+import type { Table } from '../paintText/layout/findColumnRoles';
+import { assertRowCount } from '../paintText/layout/InputError';
+import { hasContent, type Row } from '../paintText/layout/splitRows';
+import { parseStockStatus } from '../paintText/parseStockStatus';
+import { parseCurrencyCode, parsePrice } from '../parseNumbers';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
+
+export interface ModelEntry {
+  index: number;
+  sourceText: string;
+  /** name is empty for a row that names no kit. */
+  fields: Omit<ModelFields, 'status' | 'shop' | 'purchaseDate' | 'coverAttachmentId'> & {
+    notes: string;
+  };
+  shopId: string | null;
+  requiredPaints: RequiredPaints | null;
+  status: ModelStatus | null;
+  /** Day-first and month-first order give different dates for a cell such as 01/03/2026. */
+  purchaseDateByOrder: Record<DateOrder, string | null>;
+}
+
+/** Scalemates writes 0000-00-00 for no date and 0 for no price. */
+const ZEROS = /^[0./ -]+$/;
+
+function readModelEntry(row: Row, table: Table): Omit<ModelEntry, 'index'> & { boxCount: number } {
+  const { header, roles } = table;
+  const values = getRowValues(row, table);
+  const storedRoles = new Set<ColumnRole | null | undefined>(['notes']);
+  function readValue<Value>(role: ColumnRole, parse: (cell: string) => Value | null): Value | null {
+    const value = values[role] ? parse(values[role]) : null;
+    if (value !== null) storedRoles.add(role);
+    return value;
+  }
+  const readText = (role: ColumnRole): string | null => readValue(role, cell => cell);
+
+  const price = readValue('price', parsePrice);
+  const currency = readValue('currency', parseCurrencyCode);
+  const hasPrice = price !== null && (price.amount > 0 || (currency ?? price.currency) !== null);
+  const fields = {
+    name:
+      readValue('name', cell => (cell.length <= MAX_MODEL_NAME_LENGTH ? cell : null)) ??
+      (values.name ?? '').slice(0, MAX_MODEL_NAME_LENGTH),
+    maker: readText('brand'),
+    kitNumber: readText('code'),
+    scaleDenominator: readValue('scale', parseScaleCell),
+    purchaseSource: readText('purchaseSource'),
+    price: hasPrice ? price.amount : null,
+    currency: currency ?? price?.currency ?? null,
+  };
+  const boxCount = readValue('quantity', cell => (/^[1-9]$/.test(cell) ? Number(cell) : null)) ?? 1;
+  const shopId = readText('shopId');
+  const requiredPaints = readValue('requiredPaints', parseRequiredPaints);
+  const status = readValue('status', parseModelStatus);
+  const purchaseDateByOrder = {
+    dayFirst: readValue('purchaseDate', cell => parseDate(cell, 'dayFirst')),
+    monthFirst: readValue('purchaseDate', cell => parseDate(cell, 'monthFirst')),
+  };
+
+  // A cell that no field holds goes to the notes, so that the import loses nothing.
+  const otherLines = row.flatMap((cell, index) => {
+    const isEmpty = cell === '' || parseStockStatus(cell) === 'no' || ZEROS.test(cell);
+    if (isEmpty || storedRoles.has(roles[index])) return [];
+    return header?.[index] ? `${header[index]}: ${cell}` : cell;
+  });
+  const notes = [values.notes, ...otherLines].filter(Boolean).join('\n').slice(0, MAX_NOTES_LENGTH);
+  const sourceText = row.filter(Boolean).join(' ');
+  return {
+    boxCount,
+    sourceText,
+    fields: { ...fields, notes },
+    shopId,
+    requiredPaints,
+    status,
+    purchaseDateByOrder,
+  };
+}
+
+/** A sheet's name, or a word such as "Finished" alone in a row, is the status of the kits below. */
+export function* readModelEntries(tables: readonly Table[]): SlicedTask<ModelEntry[]> {
+  const entries: ModelEntry[] = [];
+  for (const table of tables.filter(({ roles }) => roles.length > 0)) {
+    let headingStatus = parseModelStatus(table.sheet.name);
+    for (const [rowIndex, row] of table.rows.entries()) {
+      const cells = row.filter(hasContent);
+      const status =
+        cells.length === 1 && /^\D{1,14}$/.test(cells[0]!) && parseModelStatus(cells[0]!);
+      if (status) headingStatus = status;
+      if (status || cells.length === 0 || isTotalRow(row)) continue;
+      const { boxCount, ...entry } = readModelEntry(row, table);
+      for (let boxIndex = 0; boxIndex < boxCount; boxIndex++)
+        entries.push({ ...entry, index: entries.length, status: entry.status ?? headingStatus });
+      yield rowIndex / table.rows.length;
+    }
+  }
+  assertRowCount(entries.length);
+  return entries;
+}

@@ -1,0 +1,137 @@
+import type { KitLine } from './splitKitLines';
+import type { PaintResolver } from '../paintText/createPaintResolver';
+import { getPaintBrandOfKitMaker } from '../paintText/kitMakers';
+import { getStatedBrandIds } from '../paintText/labelSpans';
+import { inferContext, resolveBrandInitial } from '../paintText/line/listContext';
+import {
+  createPhrase,
+  isBareNumber,
+  type Phrase,
+  readPhrases,
+} from '../paintText/line/readPhrases';
+import type { PaintContext } from '../paintText/parseQuery';
+import { isCertain, isIdentified } from '../paintText/resolution';
+import { isAppearanceWord, STOP_WORDS } from '../paintText/vocabulary';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
+
+export interface PhrasedLine extends KitLine {
+  phrases: Phrase[];
+}
+
+/** Other brands use codes such as X-1 and C33 too, but an instruction sheet means these. */
+const USUAL_BRANDS = 'Tamiya, Mr Hobby, Italeri';
+const SCALE_PATTERN = /\b1[:/]\d{2,4}\b(?![:/])/g;
+
+/** Returns the context of a line that holds only brands, such as "Humbrol paints:". */
+function parseBrandHeading(text: string, resolver: PaintResolver): PaintContext | null {
+  if (resolver.isBrand(text)) return resolver.resolveBrand(text);
+  const spans = resolver.labelSpans(text);
+  const brandIds = getStatedBrandIds(spans);
+  const isHeading = spans.every(
+    span =>
+      span.kind === 'brand' ||
+      span.kind === 'range' ||
+      STOP_WORDS.has(span.words[0]!) ||
+      (span.kind === 'word' && text.endsWith(':')),
+  );
+  return isHeading && brandIds.length > 0 ? { brandIds } : null;
+}
+
+/** A coined name such as Macragge Blue needs no punctuation to set it off from its sentence. */
+function resolveNameInProse(phrase: Phrase, resolver: PaintResolver): Phrase {
+  const {
+    spans,
+    context,
+    resolution: { paints, otherSpans },
+  } = phrase;
+  const nameSpans = spans.filter(span => !otherSpans.includes(span));
+  const mayContinueName = otherSpans.some(
+    span => span.kind === 'number' || span.words.some(isAppearanceWord),
+  );
+  const isCoined = paints[0]!.code === null && paints[0]!.name.includes(' ');
+  if (!isCoined || mayContinueName || isIdentified(resolver.resolveSpans(otherSpans, context)))
+    return phrase;
+  return { ...phrase, resolution: { ...resolver.resolveSpans(nameSpans, context), otherSpans } };
+}
+
+/** Resolves an uncertain phrase again with what its line and the whole list suggest. */
+function refinePhrase(
+  phrase: Phrase,
+  phrases: readonly Phrase[],
+  listContext: PaintContext,
+  resolver: PaintResolver,
+): Phrase {
+  const { spans, context, resolution } = phrase;
+  const otherCodes = phrases.filter(other => other !== phrase && other.kind === 'code');
+  const hasCode = spans.some(span => span.kind === 'code');
+  if (hasCode && (otherCodes.length === 0 || !/\bH ?\d/.test(phrase.text))) {
+    const withInitial = resolveBrandInitial(phrase, resolver);
+    if (withInitial !== phrase) return withInitial;
+  }
+  // "H12 33" pairs the aqueous color with Mr Color.
+  const isNumber = phrase.kind === 'code' && !hasCode && spans[0]!.kind !== 'brand';
+  if (isNumber && !context.brandIds && otherCodes.some(other => /^H ?\d/.test(other.text)))
+    return createPhrase(phrase, spans, resolver.resolveBrand('Mr Color') ?? {}, resolver);
+  if (isCertain(resolution) || phrase.kind === 'text') return phrase;
+
+  function resolveAgain(): Phrase {
+    // One name stands for the codes of several brands, which each call their paint differently.
+    if (
+      resolution.reason === 'conflict' &&
+      otherCodes.length > 0 &&
+      phrase.link !== 'comma' &&
+      phrase.start > 0
+    )
+      return {
+        ...phrase,
+        resolution: resolver.resolveSpans(
+          spans.filter(span => span.kind !== 'word'),
+          context,
+        ),
+      };
+    if (hasCode && (otherCodes.length === 0 || spans[0]!.kind === 'code'))
+      return createPhrase(phrase, spans, parseBrandHeading(USUAL_BRANDS, resolver) ?? {}, resolver);
+    if (resolution.reason === 'similarName') return resolveNameInProse(phrase, resolver);
+    // Two ranges can translate one English name differently.
+    if (resolution.reason === 'severalPaints' && !resolution.hasCode && context.typeIds?.length)
+      return { ...phrase, resolution: resolver.resolveText(resolution.paints[0]!.name, context) };
+    const brandIds =
+      context.brandIds ??
+      (isBareNumber(phrase) || otherCodes.length > 0 ? [] : listContext.brandIds);
+    return createPhrase(phrase, spans, { brandIds, typeIds: listContext.typeIds }, resolver);
+  }
+  const refined = resolveAgain();
+  return isCertain(refined.resolution) ? refined : phrase;
+}
+
+/** Omits the headings, whose brand replaces the kit maker's for the lines below. */
+export function* readKitPhrases(
+  lines: readonly KitLine[],
+  kitMaker: string,
+  resolver: PaintResolver,
+): SlicedTask<PhrasedLine[]> {
+  let context: PaintContext = resolver.resolveBrand(getPaintBrandOfKitMaker(kitMaker)) ?? {};
+  const firstLines: PhrasedLine[] = [];
+  for (const line of lines) {
+    const heading = parseBrandHeading(line.text, resolver);
+    const text = line.text.replace(SCALE_PATTERN, '');
+    if (heading) context = heading;
+    else firstLines.push({ ...line, text, phrases: yield* readPhrases(text, context, resolver) });
+  }
+
+  const resolutions = firstLines
+    .flatMap(line => line.phrases)
+    .filter(phrase => phrase.kind === 'code' || phrase.spans.length > 1)
+    .map(phrase => phrase.resolution);
+  const listContext = inferContext(resolutions.filter(isCertain).map(({ paints }) => paints));
+  const phrasedLines: PhrasedLine[] = [];
+  for (const line of firstLines) {
+    const phrases: Phrase[] = [];
+    for (const phrase of line.phrases) {
+      phrases.push(refinePhrase(phrase, line.phrases, listContext, resolver));
+      yield 0;
+    }
+    phrasedLines.push({ ...line, phrases });
+  }
+  return phrasedLines;
+}

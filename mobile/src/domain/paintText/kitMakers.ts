@@ -1,0 +1,18 @@
+/** The paint brand or range whose numbers and names a maker prints without naming it. */
+const PAINT_BRANDS: [kitMakerPattern: RegExp, paintBrand: string][] = [
+  [/airfix/i, 'Humbrol'],
+  [
+    /hasegawa|trumpeter|hobby ?boss|fujimi|aoshima|fine ?molds|dragon|bandai|kotobukiya|eduard|ハセガワ|フジミ|アオシマ|バンダイ|コトブキヤ/i,
+    'Mr Color',
+  ],
+];
+const OTHER_KIT_MAKER_PATTERN =
+  /tamiya|タミヤ|revell|italeri|heller|zvezda|\bicm\b|\bmeng\b|mini ?art|academy|takom|rye ?field/i;
+
+export function getPaintBrandOfKitMaker(kitMaker: string): string {
+  return PAINT_BRANDS.find(([pattern]) => pattern.test(kitMaker))?.[1] ?? kitMaker;
+}
+
+export function isKitMaker(name: string): boolean {
+  return getPaintBrandOfKitMaker(name) !== name || OTHER_KIT_MAKER_PATTERN.test(name);
+}

@@ -1,0 +1,101 @@
+import { memoize, range, uniq } from 'es-toolkit';
+
+import { classifyCell } from './classifyColumn';
+import { isIdentityHeader, matchHeader } from './columnHeaders';
+import { hasContent, LEADING_ROW_COUNT, type Row, type Sheet } from './splitRows';
+import type { SlicedTask } from '../../scheduling/runInTimeSlices';
+import type { PaintResolver } from '../createPaintResolver';
+import { parseStockStatus } from '../parseStockStatus';
+import { hasColorWord } from '../vocabulary';
+
+/** The rows below one header, or above the first. */
+export interface Block {
+  /** A heading applies to the following blocks of the same sheet. */
+  sheet: Sheet;
+  header: Row | null;
+  rows: Row[];
+}
+
+/** Whether row is the header of columns that each belong to a brand. */
+function isBrandHeader(row: Row, resolver: PaintResolver): boolean {
+  const cells = row.filter(hasContent);
+  if (cells.length < 2 || cells.some(cell => /\d/.test(cell) && !resolver.isBrand(cell)))
+    return false;
+  const brands = cells.filter(resolver.isBrand);
+  const otherCells = cells.filter(cell => !brands.includes(cell) && !matchHeader(cell)?.isExact);
+  if (otherCells.length === 0) return brands.length > 0;
+  const brandCount = uniq(brands.map(cell => resolver.resolveBrand(cell)!.brandIds[0])).length;
+  return brandCount >= 2 && !otherCells.some(hasColorWord);
+}
+
+/** Eduard continues its table below a second header: "Mr.METAL COLOR, METALLICS". */
+function hasOnlyRanges(row: Row, resolver: PaintResolver): boolean {
+  const isRange = (cell: string): boolean => /brand|range/.test(classifyCell(cell, resolver) ?? '');
+  return !/\d/.test(row.join()) && row.filter(hasContent).every(isRange);
+}
+
+/** A row of data can have words such as "Paint" too, so a header within a table needs them all. */
+function isRoleHeader(row: Row, isWithinTable: boolean): boolean {
+  const cells = row.filter(hasContent);
+  if (cells.some(cell => /^\d|^[a-z.-]+\d+$/i.test(cell) || hasColorWord(cell))) return false;
+  const matchCount = cells.filter(matchHeader).length;
+  return matchCount >= 2 && (!isWithinTable || matchCount === cells.length);
+}
+
+/** Returns the first column of each of the tables below row: brands, "Have, Want" or repeated headers. */
+function findTableStarts(row: Row, resolver: PaintResolver): number[] {
+  const indexes = range(row.length);
+  if (isBrandHeader(row, resolver)) return indexes.filter(index => resolver.isBrand(row[index]!));
+  const listStarts = indexes.filter(index =>
+    /owned|toBuy/.test(parseStockStatus(row[index]!) ?? ''),
+  );
+  if (listStarts.length > 1 && listStarts.length === row.filter(hasContent).length)
+    return listStarts;
+  const firstHeader = row.find(hasContent);
+  return isRoleHeader(row, false) ? indexes.filter(index => row[index] === firstHeader) : [];
+}
+
+/** Returns one sheet for each of the tables, or brands' columns, that stand side by side. */
+export function* splitSideBySide(sheet: Sheet, resolver: PaintResolver): SlicedTask<Sheet[]> {
+  for (const header of sheet.rows.slice(0, LEADING_ROW_COUNT)) {
+    const starts = findTableStarts(header, resolver);
+    if (starts.length === 1) break;
+    if (starts.length > 1) {
+      return [0, ...starts.slice(1)].map((start, index, allStarts) => ({
+        ...sheet,
+        rows: sheet.rows.map(row => row.slice(start, allStarts[index + 1])),
+      }));
+    }
+    yield 0;
+  }
+  return [sheet];
+}
+
+export function* splitBlocks(sheet: Sheet, resolver: PaintResolver): SlicedTask<Block[]> {
+  const blocks: Block[] = [{ sheet, header: null, rows: [] }];
+  const isIdentityCell = memoize(isIdentityHeader);
+  let tableRowCount = 0;
+
+  function isHeader(row: Row, { header, rows }: Block): boolean {
+    const isNearStart = header === null && rows.length < LEADING_ROW_COUNT;
+    const mayBeFirst = isNearStart || tableRowCount === 0;
+    if (mayBeFirst && isBrandHeader(row, resolver)) return true;
+    if (header?.some(resolver.isBrand) && hasOnlyRanges(row, resolver)) return true;
+    if (header === null && tableRowCount === 0) {
+      return isRoleHeader(row, false) && !row.some(resolver.isBrand);
+    }
+    const hasIdentity = row.slice(0, mayBeFirst ? undefined : 1).some(isIdentityCell);
+    return hasIdentity && isRoleHeader(row, !mayBeFirst);
+  }
+
+  for (const row of sheet.rows) {
+    const block = blocks.at(-1)!;
+    const hasCells = row.filter(Boolean).length > 1;
+    if (block.header?.every((header, index) => header === row[index])) continue;
+    if (hasCells && isHeader(row, block)) blocks.push({ sheet, header: row, rows: [] });
+    else block.rows.push(row);
+    tableRowCount = hasCells ? tableRowCount + 1 : 0;
+    yield 0;
+  }
+  return blocks.filter(block => block.rows.some(row => row.some(hasContent)));
+}
