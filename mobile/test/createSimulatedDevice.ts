@@ -75,7 +75,11 @@ export function createSimulatedDevice(
     fileStore: { ...fileStore, ...pauseOperations(pick(fileStore, ['writeText', 'removeFile'])) },
   };
   const snapshotApi = pauseOperations(server.snapshotApi, { canLoseResult: true });
-  const fileApi = pauseOperations(createFakeFileApi(server, adapters), { canLoseResult: true });
+  const { getRateLimitDelayMs, ...fileRequests } = createFakeFileApi(server, adapters);
+  const fileApi = {
+    ...pauseOperations(fileRequests, { canLoseResult: true }),
+    getRateLimitDelayMs,
+  };
 
   function completeAllOperations() {
     isPaused = false;

@@ -10,6 +10,9 @@ import { isRollbackCopy } from '../inventory/recoveryCopies';
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 100);
 const TIMEOUT_PER_SCHEDULE_MS = 1500;
 
+// A frozen clock keeps time slices from ending at random points, so a schedule can be replayed.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+
 function getEditTypes(schema): string[] {
   return schema.options ? schema.options.flatMap(getEditTypes) : [schema.shape.type.value];
 }
