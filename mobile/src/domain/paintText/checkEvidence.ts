@@ -31,11 +31,12 @@ function hasTextBeforeCode({ codeTerm, otherTerms }: Candidate, { terms }: Paint
 }
 
 function checkNumber(best: Candidate, query: PaintQuery): AmbiguityReason | null {
-  const { span, isCode } = best.codeTerm!;
+  const { span, unpaddedKey, isCode } = best.codeTerm!;
   const isStated = isBrandStated(best, query);
   const hasBrand = isStated || isInContext(best, query);
-  const isUnique =
-    span.key.length >= MIN_UNIQUE_NUMBER_LENGTH && best.codeMatch > CODE_MATCH.otherPadding;
+  // The kit number 05093 is not the paint 5093, but a barcode may have a zero more or less.
+  const key = best.codeMatch === CODE_MATCH.otherPadding ? unpaddedKey : span.key;
+  const isUnique = key.length >= MIN_UNIQUE_NUMBER_LENGTH && best.codeMatch > CODE_MATCH.number;
   const hasOtherText = best.otherTerms.length > 0;
   if (hasName(best)) {
     const isAlone = !hasOtherText && !query.context.brandIds?.length;
