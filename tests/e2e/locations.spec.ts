@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { getCheckbox, openList, saveSheetText, selectAllPaints } from '../support/listSteps';
-import { scanBarcode } from '../support/transferSteps';
+import { buildTextFile, scanBarcode } from '../support/transferSteps';
 
 const BLACK_BARCODE = '8429551709507';
 const UNKNOWN_BARCODE = '4006381333931';
@@ -30,6 +30,19 @@ test('location: a selection gets one, and "Do I have…?" shows it', async ({ ap
   await app.getButton('Do I have…?').click();
   await app.getField('Do I have…?').fill('tamiya xf-60');
   await expect(app.getText('Rack A')).toBeVisible();
+});
+
+test('location: an import gives it to its paints', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await app.openSettingsPage('Import');
+  await app.chooseFiles('Choose a file', buildTextFile('paints.txt', '70.950'));
+
+  await app.getButton(/^Location/).click();
+  await saveSheetText(app, 'Rack A');
+  await app.getButton('Add 1 paint to my stash').click();
+
+  await page.getByRole('radio', { name: 'By location' }).click();
+  await expect(app.getButton('Rename or merge “Rack A”')).toBeVisible();
 });
 
 test('location: two are merged in one step', async ({ app }) => {
