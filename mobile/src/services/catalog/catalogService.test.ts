@@ -32,8 +32,8 @@ function serveCatalog({
     .reply(({ params }) => [
       200,
       params.cursor
-        ? { items: paintSets.slice(1), removedIds: removedSetIds, nextCursor: null }
-        : { items: paintSets.slice(0, 1), removedIds: [], nextCursor: '1' },
+        ? { items: [buildPaintSet({ id: 'second' })], removedIds: [], nextCursor: null }
+        : { items: [buildPaintSet({ id: 'first' })], removedIds: [], nextCursor: '1' },
     ]);
   api
     .onGet('/paints', { params: expect.objectContaining({ cursor: failingCursor }) })
