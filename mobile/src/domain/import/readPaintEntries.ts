@@ -1,5 +1,6 @@
 import { sumBy, uniq } from 'es-toolkit';
 
+import { expandPaintSets } from './expandPaintSets';
 import { type Heading, NO_HEADING, type PaintEntry } from './paintEntry';
 import { parseHeading } from './parseHeading';
 import { readListLine } from './readListLine';
@@ -105,9 +106,13 @@ function* readRows(tables: readonly Table[], resolver: PaintResolver): SlicedTas
       }
 
       if (isLine) assertLineLength(getLine(row));
-      const rowEntries = isLine
+      const readEntries = isLine
         ? yield* readListLine(getLine(row), heading, resolver)
         : yield* readCells(row, table, heading, resolver);
+      // Our own export lists only single paints.
+      const rowEntries = roles.includes('paintId')
+        ? readEntries
+        : expandPaintSets(readEntries, resolver);
       const unknownStatus = findUnclearMark(row, hasCheckMarks);
       const isTitle = isAboveHeader && !rowEntries.some(entry => isIdentified(entry.resolution));
       if (isTitle || rowEntries.length === 0) headingTexts.push(cells.join(' '));
