@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PaletteStrip } from '../../components/paint/PaletteStrip';
-import { StashEmptyState } from '../../components/paint/StashEmptyState';
+import { GettingStarted } from './GettingStarted';
 import { Card, CountTiles, useIsWideLayout } from '../../components/primitives';
 import { useIsCollectionLoading } from '../../components/sync/useIsCollectionLoading';
 import { getLists } from '../../domain/inventory/selectors';
@@ -57,16 +57,13 @@ export function SummaryCard(): ReactNode {
   ];
 
   return (
-    <Card style={isStashEmpty && styles.emptyCard}>
-      {isStashEmpty ? (
-        <StashEmptyState />
-      ) : (
+<>{isStashEmpty && <GettingStarted />}<Card>{!isStashEmpty && (
         <View style={styles.palette}>
           <StashPalette />
         </View>
       )}
       <CountTiles tiles={tiles} />
-    </Card>
+    </Card></>
   );
 }
 
@@ -76,5 +73,4 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     borderRadius: radii.field,
     backgroundColor: colors.surfaceVariant,
   },
-  emptyCard: { gap: 0, paddingHorizontal: 0 },
 }));

@@ -15,8 +15,7 @@ import { PaintSetSuggestions } from '../../../components/paintSet/PaintSetSugges
 import { Button, Card, EmptyState, ToolTile, ToolTileRow } from '../../../components/primitives';
 import { isWishlistKit, type Model } from '../../../domain/inventory/model';
 import type { PaintRequirement } from '../../../domain/inventory/paintRequirement';
-import { hasMissingPaint } from '../../../domain/models/readiness';
-import { getMissingPaints, getReadiness } from '../../../domain/models/readiness';
+import { getMissingPaints, getReadiness, hasMissingPaint } from '../../../domain/models/readiness';
 import { createRequirementEdits } from '../../../domain/models/requirementList';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { isPlan } from '../../../domain/plan/planParts';

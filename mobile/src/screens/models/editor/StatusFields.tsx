@@ -26,16 +26,17 @@ export function StatusFields({ control }: ModelFormProps): ReactNode {
   }).field;
   const { field: finishDate, fieldState } = useController({ control, name: 'finishDate' });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  // Each change starts from these, so that returning to the saved status restores its dates.
-  const [savedFields] = useState({
+  const currentFields = {
     status: status.value,
     isOnWishlist: wishlist.value,
     startDate: startDate.value,
     finishDate: finishDate.value,
-  });
+  };
+  const [savedFields] = useState(currentFields);
 
   function selectStatus(selectedStatus: ModelStatus): void {
-    const fields = changeStatus(savedFields, selectedStatus, today);
+    // Returning to the saved status restores its dates.
+    const fields = selectedStatus === savedFields.status ? savedFields : changeStatus(currentFields, selectedStatus, today);
     status.onChange(fields.status);
     wishlist.onChange(fields.isOnWishlist);
     startDate.onChange(fields.startDate);
