@@ -10,7 +10,7 @@ import {
   type ReviewRow,
 } from '@tinlet/mobile/src/domain/import/paintReview';
 import { type ImportContent, readLayout } from '@tinlet/mobile/src/domain/import/readImport';
-import type { ModelStatus } from '@tinlet/mobile/src/domain/inventory/model';
+import type { DisplayStatus } from '@tinlet/mobile/src/domain/inventory/model';
 import type { PaintResolver } from '@tinlet/mobile/src/domain/paintText/createPaintResolver';
 import { runToCompletion } from '@tinlet/mobile/src/domain/scheduling/runToCompletion';
 
@@ -22,7 +22,7 @@ interface RowDescription {
   quantity: number;
   owned: boolean;
   toBuy: boolean;
-  kitStatus?: ModelStatus;
+  kitStatus?: DisplayStatus;
 }
 
 function describePaintRow({ entry, stock, outcome: { status } }: ReviewRow): RowDescription {

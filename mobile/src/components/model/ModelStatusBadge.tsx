@@ -19,6 +19,6 @@ export function ModelStatusBadge({
 }): ReactNode {
   const { t } = useTranslation();
   const { status } = model;
-  if (isWishlistKit(model)) return <Badge icon={Heart} label={t('models.wishlist.title')} />;
+  if (isWishlistKit(model)) return <Badge icon={Heart} label={t('models.status.wishlist')} />;
   return <Badge label={t(`models.status.${status}`)} tone={TONE_BY_STATUS[status]} />;
 }

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { formatModelsCsv } from './formatModelsCsv';
 import { formatPaintsCsv } from './formatPaintsCsv';
 import { buildInventory, buildModel } from '../../../test/buildInventory';
+import { buildRequirement } from '../../../test/buildRequirement';
 import { buildShop } from '../../../test/buildShop';
 import { IMPORT_PAINTS, importCatalog } from '../../../test/importCatalog';
 import { PROPERTY_TEST_OPTIONS } from '../../../test/propertyTestOptions';
@@ -165,4 +166,22 @@ describe('the custom paint of an exported model', () => {
 
     expect(inventory.stashPaintIds).toEqual([getRequiredPaintId(inventory)]);
   });
+});
+
+it.each([
+  { status: 'planned', isOnWishlist: true },
+  { status: 'finished', startDate: '2026-03-01', finishDate: '2026-04-25' },
+  {
+    requirements: [
+      {
+        ...buildRequirement({ standard: 'RLM 02' }),
+        part: 'Cockpit',
+        technique: 'brush',
+        note: 'Two coats',
+        completedDate: '2026-03-02',
+      },
+    ],
+  },
+])('imports an exported model with %j back', fields => {
+  expect(getModels(importModels(exportModels([buildModel(fields)])))).toMatchObject([fields]);
 });

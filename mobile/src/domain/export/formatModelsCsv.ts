@@ -2,7 +2,7 @@ import { formatCsv } from './formatCsv';
 import type { CsvColumns } from './formatCsv';
 import { formatRequiredPaints } from '../import/requiredPaintsCell';
 import type { Inventory } from '../inventory/inventory';
-import type { Model } from '../inventory/model';
+import { getDisplayStatus, type Model } from '../inventory/model';
 import { getModels } from '../inventory/selectors';
 
 const COLUMNS: CsvColumns<Model> = {
@@ -11,7 +11,7 @@ const COLUMNS: CsvColumns<Model> = {
   'Kit number': model => model.kitNumber,
   // A spreadsheet would convert 1:35 to a time and 1/24 to a date.
   'Scale (1:n)': model => model.scaleDenominator,
-  Status: model => model.status,
+  Status: getDisplayStatus,
   // The import reads three decimals as a thousands group.
   Price: model => model.price?.toFixed(2),
   Currency: model => model.currency,
@@ -26,6 +26,8 @@ export function formatModelsCsv(inventory: Inventory): string {
     ...COLUMNS,
     'Tinlet required paints': model =>
       formatRequiredPaints(model.requirements, inventory.customPaints),
+    'Started on': model => model.startDate,
+    'Finished on': model => model.finishDate,
   };
   return formatCsv(columns, getModels(inventory));
 }

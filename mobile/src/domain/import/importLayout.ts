@@ -47,6 +47,8 @@ export const ASSIGNABLE_ROLES: Record<ImportKind, readonly AssignableRole[]> = {
     'currency',
     'purchaseDate',
     'purchaseSource',
+    'startDate',
+    'finishDate',
     'notes',
   ],
 };

@@ -31,6 +31,20 @@ describe('a Scalemates kit export', () => {
     expect(getModels(importModels(sampleText, { fileName: name }))[0].status).toBe(expectedStatus);
   });
 
+  it('named My-Wishlist.csv puts its kits on the wishlist', () => {
+    const [model] = getModels(importModels(sampleText, { fileName: 'My-Wishlist.csv' }));
+
+    expect(model.isOnWishlist).toBe(true);
+  });
+
+  it('takes a kit off the wishlist when the stash lists it', () => {
+    const inventory = importModels(sampleText, { fileName: 'My-Wishlist.csv' });
+
+    const models = getModels(importModels(sampleText, { fileName: 'My-Stash.csv', inventory }));
+
+    expect(models.map(model => model.isOnWishlist)).toEqual([false, false, false, false]);
+  });
+
   it('adds nothing when it is imported again', () => {
     const inventory = importModels(sampleText, { fileName });
 
@@ -105,3 +119,15 @@ describe('the date order', () => {
     expect(getInitialModelAnswers(entries, '').dateOrder).toBe(expectedOrder);
   });
 });
+
+it.each(['Started,Completed', 'Start date,Finish date', 'Baubeginn,Fertig am'])(
+  'reads build dates below the headers %s',
+  headers => {
+    const text = `Kit name,Scale,${headers}\nTiger,1/35,01/03/2026,25/04/2026\nPanther,1/35,02/05/2026,`;
+
+    expect(getModels(importModels(text))).toMatchObject([
+      { status: 'finished', purchaseDate: null, startDate: '2026-03-01', finishDate: '2026-04-25' },
+      { status: 'building', purchaseDate: null, startDate: '2026-05-02', finishDate: null },
+    ]);
+  },
+);

@@ -2,14 +2,20 @@ import { groupBy, pull } from 'es-toolkit';
 
 import type { DateOrder } from './parseDate';
 import { parseModelStatus } from './parseModelStatus';
-import type { ModelEntry } from './readModelEntries';
-import { type Model, MODEL_STATUSES, type ModelFields, type ModelStatus } from '../inventory/model';
+import type { DateByOrder, ModelEntry } from './readModelEntries';
+import {
+  getDisplayStatus,
+  type Model,
+  DISPLAY_STATUSES,
+  type ModelFields,
+  type DisplayStatus,
+} from '../inventory/model';
 
 export interface ModelAnswers {
   /** The status in the file name, which is where a Scalemates export states it. */
-  fileStatus: ModelStatus | null;
+  fileStatus: DisplayStatus | null;
   /** The status of the rows that state none. */
-  defaultStatus: ModelStatus;
+  defaultStatus: DisplayStatus;
   /** null until the file or the user has settled it. */
   dateOrder: DateOrder | null;
   outcomeByIndex: Readonly<Record<number, ModelOutcome>>;
@@ -20,7 +26,7 @@ export type ModelOutcome = 'new' | 'updated' | 'existing' | 'excluded' | 'noName
 
 export interface ModelRow {
   entry: ModelEntry;
-  status: ModelStatus;
+  status: DisplayStatus;
   /** The recorded model of the same kit. */
   model: Model | undefined;
   outcome: ModelOutcome;
@@ -28,20 +34,27 @@ export interface ModelRow {
 
 type KitFields = Pick<ModelFields, 'name' | 'maker' | 'kitNumber' | 'scaleDenominator'>;
 
-/** Returns an entry whose date can be read day first as well as month first. */
-export function findAmbiguousDateEntry(entries: readonly ModelEntry[]): ModelEntry | undefined {
-  return entries.find(
-    ({ purchaseDateByOrder: { dayFirst, monthFirst } }) =>
-      dayFirst && monthFirst && dayFirst !== monthFirst,
-  );
+function isAmbiguous({ dayFirst, monthFirst }: DateByOrder): boolean {
+  return dayFirst !== null && monthFirst !== null && dayFirst !== monthFirst;
 }
 
-/** One date such as 25/03/2026 shows the order of the whole column. */
+/** Returns a date that can be read day first as well as month first, and the name of its kit. */
+export function findAmbiguousDate(
+  entries: readonly ModelEntry[],
+): (DateByOrder & { kitName: string }) | undefined {
+  for (const { dates, fields } of entries) {
+    const date = Object.values(dates).find(isAmbiguous);
+    if (date) return { ...date, kitName: fields.name };
+  }
+  return undefined;
+}
+
+/** One date such as 25/03/2026 shows the order of all dates. */
 function detectDateOrder(entries: readonly ModelEntry[]): DateOrder | null {
-  const countDates = (order: DateOrder): number =>
-    entries.filter(entry => entry.purchaseDateByOrder[order]).length;
+  const dates = entries.flatMap(entry => Object.values(entry.dates));
+  const countDates = (order: DateOrder): number => dates.filter(date => date[order]).length;
   const difference = countDates('dayFirst') - countDates('monthFirst');
-  if (difference === 0 && findAmbiguousDateEntry(entries)) return null;
+  if (difference === 0 && dates.some(isAmbiguous)) return null;
   return difference >= 0 ? 'dayFirst' : 'monthFirst';
 }
 
@@ -62,8 +75,8 @@ function getKitKey(kit: KitFields): string {
   return [kit.name, kit.maker, kit.kitNumber, kit.scaleDenominator].join('|').toLowerCase();
 }
 
-function isLaterStatus(status: ModelStatus, other: ModelStatus): boolean {
-  return MODEL_STATUSES.indexOf(status) > MODEL_STATUSES.indexOf(other);
+function isLaterStatus(status: DisplayStatus, other: DisplayStatus): boolean {
+  return DISPLAY_STATUSES.indexOf(status) > DISPLAY_STATUSES.indexOf(other);
 }
 
 /** Each recorded model accounts for one entry, so a second box of a kit is still added. */
@@ -84,8 +97,10 @@ function pairWithModels(
     }
   }
 
-  pairEntries((entry, model) => model.status === (entry.status ?? defaultStatus));
-  pairEntries((entry, model) => isLaterStatus(entry.status ?? defaultStatus, model.status));
+  pairEntries((entry, model) => getDisplayStatus(model) === (entry.status ?? defaultStatus));
+  pairEntries((entry, model) =>
+    isLaterStatus(entry.status ?? defaultStatus, getDisplayStatus(model)),
+  );
   // One kit can be in the completed file and in the stash file. An earlier status means a second box
   // only if the input states it and the model has not been edited since its creation.
   pairEntries(
@@ -101,7 +116,7 @@ function getDefaultOutcome(
 ): ModelOutcome {
   if (entry.fields.name === '') return 'noName';
   if (!model) return 'new';
-  return isLaterStatus(entry.status ?? answers.defaultStatus, model.status)
+  return isLaterStatus(entry.status ?? answers.defaultStatus, getDisplayStatus(model))
     ? 'updated'
     : 'existing';
 }

@@ -1,15 +1,16 @@
 import { findKey } from 'es-toolkit';
 
-import type { ModelStatus } from '../inventory/model';
+import type { DisplayStatus } from '../inventory/model';
 import { normalizeText } from '../paintText/normalize';
 
 const NOT = '(?:not |not yet |un|in|nicht |non |pas |pas encore |no |sin )';
 
 /** In order of precedence, because a negation contains the word of a later status. */
-const PATTERN_BY_STATUS: Record<ModelStatus, RegExp> = {
+const PATTERN_BY_STATUS: Record<DisplayStatus, RegExp> = {
+  wishlist: /wish ?list|wunschliste|envies|deseos|ほしい|欲しい/,
   planned: new RegExp(
     `\\b(?:${NOT}|to |to be |a |por )(?:buil[td]|start|begun|gebaut|begonnen|mont|construi|commenc|empez)|` +
-      '^owned$|planned|stash|backlog|wishlist|geplant|prevu|pendiente|予定|積み|未[組着製開]',
+      '^owned$|planned|stash|backlog|geplant|prevu|pendiente|予定|積み|未[組着製開]',
   ),
   building: new RegExp(
     `\\b${NOT}(?:finished|complete|done|fertig|termin|fini|achev|acaba)|\\b(?:half|part|partly|partially|almost|nearly|halb\\w*|fast|presque|casi)\\b|` +
@@ -22,7 +23,7 @@ const PATTERN_BY_STATUS: Record<ModelStatus, RegExp> = {
 const NEGATION_PATTERN = /\b(?:not|never|nicht|pas|non|no)\b|未/;
 
 /** Reads a status cell, or a file name such as My-Started.csv. */
-export function parseModelStatus(text: string): ModelStatus | null {
+export function parseModelStatus(text: string): DisplayStatus | null {
   const normalizedText = normalizeText(text);
   const status = findKey(PATTERN_BY_STATUS, pattern => pattern.test(normalizedText)) ?? null;
   // "Not sold" leaves the status open.

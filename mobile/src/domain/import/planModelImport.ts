@@ -1,8 +1,14 @@
+import { mapValues } from 'es-toolkit';
+
 import { createCustomPaintResolver, type CustomPaintResolver } from './createCustomPaintResolver';
 import type { ModelAnswers, ModelRow } from './modelReview';
+import type { DateOrder } from './parseDate';
+import type { ModelEntry } from './readModelEntries';
 import type { RequiredPaints } from './requiredPaintsCell';
 import type { InventoryEdit } from '../inventory/applyEdit';
+import { findFieldChanges } from '../inventory/fieldChanges';
 import type { Inventory } from '../inventory/inventory';
+import { ABSENT_MODEL_FIELDS, type DisplayStatus, type ModelFields } from '../inventory/model';
 import { mapComponents, type PaintRequirement } from '../inventory/paintRequirement';
 import type { Shop } from '../shops/shop';
 
@@ -27,16 +33,34 @@ function resolveRequirements(
   }));
 }
 
-function planStatusUpdate({ model, status, outcome }: ModelRow): InventoryEdit[] {
+function resolveDates(
+  { dates }: ModelEntry,
+  dateOrder: DateOrder | null,
+): Record<keyof typeof dates, string | null> {
+  return mapValues(
+    dates,
+    date => (dateOrder && date[dateOrder]) ?? date.dayFirst ?? date.monthFirst,
+  );
+}
+
+function getStatusFields(status: DisplayStatus): Pick<ModelFields, 'status' | 'isOnWishlist'> {
+  return status === 'wishlist'
+    ? { status: 'planned', isOnWishlist: true }
+    : { status, isOnWishlist: false };
+}
+
+/** The entry's dates fill in only those that the recorded model lacks. */
+function planStatusUpdate(
+  { entry, model, status, outcome }: ModelRow,
+  dateOrder: DateOrder | null,
+): InventoryEdit[] {
   if (outcome !== 'updated' || !model) return [];
-  return [
-    {
-      type: 'updateModel',
-      modelId: model.id,
-      changes: { status },
-      previous: { status: model.status },
-    },
-  ];
+  const dates = mapValues(resolveDates(entry, dateOrder), (date, field) => model[field] ?? date);
+  const fieldChanges = findFieldChanges(
+    { ...ABSENT_MODEL_FIELDS, ...model },
+    { ...getStatusFields(status), ...dates },
+  );
+  return fieldChanges ? [{ type: 'updateModel', modelId: model.id, ...fieldChanges }] : [];
 }
 
 /** Returns edits that are to be dispatched together, so that one Undo reverts them. */
@@ -49,22 +73,22 @@ export function planModelImport(
   const resolver = createCustomPaintResolver(inventory, createId);
   const newRows = rows.filter(row => row.outcome === 'new');
   const models = newRows.map(({ entry, status }) => {
-    const { fields, requiredPaints, purchaseDateByOrder: dates } = entry;
+    const { fields, requiredPaints } = entry;
     const shop = shopsById[entry.shopId ?? ''] ?? null;
     return {
       ...fields,
       id: createId(),
-      status,
+      ...getStatusFields(status),
+      ...resolveDates(entry, dateOrder),
       shop,
       // The export writes the name of a listed shop into the same column.
       purchaseSource: fields.purchaseSource === shop?.name ? null : fields.purchaseSource,
-      purchaseDate: (dateOrder && dates[dateOrder]) ?? dates.dayFirst ?? dates.monthFirst,
       requirements: requiredPaints ? resolveRequirements(requiredPaints, resolver) : [],
     };
   });
   return [
     { type: 'saveCustomPaints', paints: resolver.newPaints },
     { type: 'createModels', models },
-    ...rows.flatMap(planStatusUpdate),
+    ...rows.flatMap(row => planStatusUpdate(row, dateOrder)),
   ];
 }

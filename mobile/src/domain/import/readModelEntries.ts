@@ -7,7 +7,7 @@ import { getRowValues, isTotalRow } from './readTableRow';
 import { parseRequiredPaints, type RequiredPaints } from './requiredPaintsCell';
 import { MAX_NOTES_LENGTH } from '../inventory/fields';
 import { MAX_MODEL_NAME_LENGTH } from '../inventory/model';
-import type { ModelFields, ModelStatus } from '../inventory/model';
+import type { ModelFields, DisplayStatus } from '../inventory/model';
 import type { ColumnRole } from '../paintText/layout/columnHeaders';
 import type { Table } from '../paintText/layout/findColumnRoles';
 import { assertRowCount } from '../paintText/layout/InputError';
@@ -16,22 +16,30 @@ import { parseStockStatus } from '../paintText/parseStockStatus';
 import { parseCurrencyCode, parsePrice } from '../parseNumbers';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
+type DateField = 'purchaseDate' | 'startDate' | 'finishDate';
+/** Day-first and month-first order give different dates for a cell such as 01/03/2026. */
+export type DateByOrder = Record<DateOrder, string | null>;
+
 export interface ModelEntry {
   index: number;
   sourceText: string;
   /** name is empty for a row that names no kit. */
-  fields: Omit<ModelFields, 'status' | 'shop' | 'purchaseDate' | 'coverAttachmentId'> & {
+  fields: Omit<ModelFields, 'status' | 'shop' | DateField | 'coverAttachmentId'> & {
     notes: string;
   };
   shopId: string | null;
   requiredPaints: RequiredPaints | null;
-  status: ModelStatus | null;
-  /** Day-first and month-first order give different dates for a cell such as 01/03/2026. */
-  purchaseDateByOrder: Record<DateOrder, string | null>;
+  status: DisplayStatus | null;
+  dates: Record<DateField, DateByOrder>;
 }
 
 /** Scalemates writes 0000-00-00 for no date and 0 for no price. */
 const ZEROS = /^[0./ -]+$/;
+
+function inferStatus({ startDate, finishDate }: ModelEntry['dates']): DisplayStatus | null {
+  if (finishDate.dayFirst ?? finishDate.monthFirst) return 'finished';
+  return (startDate.dayFirst ?? startDate.monthFirst) ? 'building' : null;
+}
 
 function readModelEntry(row: Row, table: Table): Omit<ModelEntry, 'index'> & { boxCount: number } {
   const { header, roles } = table;
@@ -43,6 +51,10 @@ function readModelEntry(row: Row, table: Table): Omit<ModelEntry, 'index'> & { b
     return value;
   }
   const readText = (role: ColumnRole): string | null => readValue(role, cell => cell);
+  const readDate = (role: DateField): DateByOrder => ({
+    dayFirst: readValue(role, cell => parseDate(cell, 'dayFirst')),
+    monthFirst: readValue(role, cell => parseDate(cell, 'monthFirst')),
+  });
 
   const price = readValue('price', parsePrice);
   const currency = readValue('currency', parseCurrencyCode);
@@ -61,11 +73,12 @@ function readModelEntry(row: Row, table: Table): Omit<ModelEntry, 'index'> & { b
   const boxCount = readValue('quantity', cell => (/^[1-9]$/.test(cell) ? Number(cell) : null)) ?? 1;
   const shopId = readText('shopId');
   const requiredPaints = readValue('requiredPaints', parseRequiredPaints);
-  const status = readValue('status', parseModelStatus);
-  const purchaseDateByOrder = {
-    dayFirst: readValue('purchaseDate', cell => parseDate(cell, 'dayFirst')),
-    monthFirst: readValue('purchaseDate', cell => parseDate(cell, 'monthFirst')),
+  const dates = {
+    purchaseDate: readDate('purchaseDate'),
+    startDate: readDate('startDate'),
+    finishDate: readDate('finishDate'),
   };
+  const status = readValue('status', parseModelStatus) ?? inferStatus(dates);
 
   // A cell that no field holds goes to the notes, so that the import loses nothing.
   const otherLines = row.flatMap((cell, index) => {
@@ -82,7 +95,7 @@ function readModelEntry(row: Row, table: Table): Omit<ModelEntry, 'index'> & { b
     shopId,
     requiredPaints,
     status,
-    purchaseDateByOrder,
+    dates,
   };
 }
 

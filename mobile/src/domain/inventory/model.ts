@@ -61,3 +61,13 @@ export const ABSENT_MODEL_FIELDS = { isOnWishlist: false, startDate: null, finis
 export function isWishlistKit(model: Pick<ModelFields, 'status' | 'isOnWishlist'>): boolean {
   return model.status === 'planned' && model.isOnWishlist === true;
 }
+
+/** The statuses in the order of a kit's life, with the wishlist set apart from planned. */
+export const DISPLAY_STATUSES = ['wishlist', ...MODEL_STATUSES] as const;
+export type DisplayStatus = (typeof DISPLAY_STATUSES)[number];
+
+export function getDisplayStatus(
+  model: Pick<ModelFields, 'status' | 'isOnWishlist'>,
+): DisplayStatus {
+  return isWishlistKit(model) ? 'wishlist' : model.status;
+}

@@ -9,7 +9,7 @@ import {
 } from './modelContent';
 import { hasMissingPaint, isActiveModel } from './readiness';
 import type { StashIndex } from './stashIndex';
-import { isWishlistKit, type Model, type ModelStatus } from '../inventory/model';
+import { type DisplayStatus, isWishlistKit, type Model } from '../inventory/model';
 import type { SavedSearch } from '../inventory/savedSearch';
 import { memoizeByReference } from '../memoizeByReference';
 import { compactText, splitWords } from '../paintText/normalize';
@@ -27,7 +27,7 @@ export const EMPTY_MODEL_FILTER: ModelFilter = {
 };
 
 interface FieldContext {
-  statusLabels: Record<ModelStatus, string>;
+  statusLabels: Record<DisplayStatus, string>;
   shopsById: Record<string, Shop>;
 }
 
@@ -108,6 +108,7 @@ function createFieldMatcher(
   );
   return ({ model, text }) =>
     matchesStatus[model.status] ||
+    (matchesStatus.wishlist && isWishlistKit(model)) ||
     text.includes(term) ||
     (model.shop !== null && getShopText(shopsById[model.shop.id] ?? model.shop).includes(term));
 }

@@ -17,16 +17,39 @@ export function GettingStarted(): ReactNode {
   const guardEdit = useEditGuard();
   const isLoading = useIsCollectionLoading();
   const actions = [
-    { icon: ScanBarcode, label: t('home.start.scan'), description: t('home.start.scanDescription'), onPress: () => navigate('Scan', { mode: 'add' }) },
-    { icon: Keyboard, label: t('importing.source.typeCodes'), description: t('home.start.typeDescription'), onPress: () => navigate('Import', { isForTyping: true }) },
-    { icon: FileInput, label: t('lists.importList'), description: t('home.start.importDescription'), onPress: () => navigate('Import', { destination: { kind: 'stash' } }) },
+    {
+      icon: ScanBarcode,
+      label: t('home.start.scan'),
+      description: t('home.start.scanDescription'),
+      onPress: () => navigate('Scan', { mode: 'add' }),
+    },
+    {
+      icon: Keyboard,
+      label: t('importing.source.typeCodes'),
+      description: t('home.start.typeDescription'),
+      onPress: () => navigate('Import', { isForTyping: true }),
+    },
+    {
+      icon: FileInput,
+      label: t('lists.importList'),
+      description: t('home.start.importDescription'),
+      onPress: () => navigate('Import', { destination: { kind: 'stash' } }),
+    },
   ];
   return (
     <RowGroup>
-      <CollectionEmptyState title={t('lists.empty.stash.title')} message={t('lists.empty.stash.message')} />
+      <CollectionEmptyState
+        title={t('lists.empty.stash.title')}
+        message={t('lists.empty.stash.message')}
+      />
       {!isLoading &&
         actions.map(({ icon, onPress, ...texts }) => (
-          <ListRow key={texts.label} {...texts} leading={<IconTile icon={icon} tone="accent" />} onPress={guardEdit(onPress)} />
+          <ListRow
+            key={texts.label}
+            {...texts}
+            leading={<IconTile icon={icon} tone="accent" />}
+            onPress={guardEdit(onPress)}
+          />
         ))}
     </RowGroup>
   );

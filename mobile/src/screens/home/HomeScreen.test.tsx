@@ -18,6 +18,13 @@ describe('HomeScreen', () => {
     expect(screen.getByText('Mark paints as owned to build your stash.')).toBeOnTheScreen();
   });
 
+  it('offers a new user scanning, typing and importing', async () => {
+    await renderScreen('Home');
+
+    const name = /^(Scan your pots|Type or paste codes|Import a list)/;
+    expect(screen.getAllByRole('button', { name })).toHaveLength(3);
+  });
+
   it('renders while the search index is still being read', async () => {
     const adapters = createFakeAdapters();
     const { readText } = adapters.fileStore;

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { GettingStarted } from './GettingStarted';
+import { PaletteStrip } from '../../components/paint/PaletteStrip';
 import { Card, CountTiles, useIsWideLayout } from '../../components/primitives';
 import { useIsCollectionLoading } from '../../components/sync/useIsCollectionLoading';
 import { getLists } from '../../domain/inventory/selectors';
@@ -57,13 +57,17 @@ export function SummaryCard(): ReactNode {
   ];
 
   return (
-<>{isStashEmpty && <GettingStarted />}<Card>{!isStashEmpty && (
-        <View style={styles.palette}>
-          <StashPalette />
-        </View>
-      )}
-      <CountTiles tiles={tiles} />
-    </Card></>
+    <>
+      {isStashEmpty && <GettingStarted />}
+      <Card>
+        {!isStashEmpty && (
+          <View style={styles.palette}>
+            <StashPalette />
+          </View>
+        )}
+        <CountTiles tiles={tiles} />
+      </Card>
+    </>
   );
 }
 

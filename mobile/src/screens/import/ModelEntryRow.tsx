@@ -5,6 +5,7 @@ import { joinMetadata } from '../../components/joinMetadata';
 import { formatKit } from '../../components/model/formatKit';
 import { Badge, ListRow, OptionRow, OptionSheet } from '../../components/primitives';
 import type { ModelOutcome, ModelRow } from '../../domain/import/modelReview';
+import { getDisplayStatus } from '../../domain/inventory/model';
 
 interface ModelEntryRowProps {
   row: ModelRow;
@@ -30,7 +31,7 @@ export function ModelEntryRow({
       />
     );
   }
-  if (!model || model.status === status || outcome === 'excluded') {
+  if (!model || getDisplayStatus(model) === status || outcome === 'excluded') {
     const deselectedOutcome = model ? 'existing' : 'excluded';
     return (
       <OptionRow
@@ -51,7 +52,7 @@ export function ModelEntryRow({
       <ListRow
         label={name}
         description={joinMetadata([
-          `${t(`models.status.${model.status}`)} → ${statusLabel}`,
+          `${t(`models.status.${getDisplayStatus(model)}`)} → ${statusLabel}`,
           formatKit(entry.fields),
         ])}
         accessory={

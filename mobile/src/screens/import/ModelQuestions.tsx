@@ -9,10 +9,10 @@ import {
   Section,
   Text,
 } from '../../components/primitives';
-import { findAmbiguousDateEntry, type ModelAnswers } from '../../domain/import/modelReview';
+import { findAmbiguousDate, type ModelAnswers } from '../../domain/import/modelReview';
 import type { DateOrder } from '../../domain/import/parseDate';
 import type { ModelEntry } from '../../domain/import/readModelEntries';
-import { MODEL_STATUSES } from '../../domain/inventory/model';
+import { DISPLAY_STATUSES } from '../../domain/inventory/model';
 import { useFormatters } from '../../hooks/localization/useFormatters';
 
 interface ModelQuestionsProps {
@@ -26,14 +26,14 @@ const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
 export function ModelQuestions({ entries, answers, onChange }: ModelQuestionsProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const dateEntry = useMemo(() => findAmbiguousDateEntry(entries), [entries]);
+  const ambiguousDate = useMemo(() => findAmbiguousDate(entries), [entries]);
   return (
     <>
       {entries.some(entry => entry.status === null) && (
         <Section title={t('importing.models.statusQuestion')}>
           <ChipRow isWrapping>
             <ChoiceChips
-              options={MODEL_STATUSES.map(status => ({
+              options={DISPLAY_STATUSES.map(status => ({
                 value: status,
                 label: t(`models.status.${status}`),
               }))}
@@ -43,13 +43,13 @@ export function ModelQuestions({ entries, answers, onChange }: ModelQuestionsPro
           </ChipRow>
         </Section>
       )}
-      {dateEntry && (
-        <Section title={t('importing.models.dateQuestion')} detail={dateEntry.fields.name}>
+      {ambiguousDate && (
+        <Section title={t('importing.models.dateQuestion')} detail={ambiguousDate.kitName}>
           <RowGroup>
             {DATE_ORDERS.map(dateOrder => (
               <OptionRow
                 key={dateOrder}
-                label={formatDate(dateEntry.purchaseDateByOrder[dateOrder]!)}
+                label={formatDate(ambiguousDate[dateOrder]!)}
                 isSelected={dateOrder === answers.dateOrder}
                 onPress={() => onChange({ ...answers, dateOrder })}
               />

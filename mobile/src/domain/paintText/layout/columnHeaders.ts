@@ -2,10 +2,11 @@ import { compactText, splitWords } from '../normalize';
 
 /** Headers of a column that can hold codes, counts or row numbers. */
 const NUMBER_HEADERS = 'number|nummer|numéro|番号|no|nr|n°|num|id';
+const FINISHED_HEADERS = 'built|finished|completed|gebaut|fertig|terminé|terminado|完成';
 /** Headers that are themselves a status, which a mark in the column gives to its row. */
 const FLAG_HEADERS =
   'empty|not owned|missing|out of stock|ordered|on order|leer|bestellt|vide|vacío|' +
-  'built|finished|completed|gebaut|fertig|terminé|terminado|完成';
+  FINISHED_HEADERS;
 const SCALE_HEADERS = 'scale|maßstab|échelle|escala|スケール|縮尺';
 const KIT_HEADERS = `${SCALE_HEADERS}|kit name|kit number|kit no|kit maker|model name|bausatz|maquette|maqueta|キット名`;
 
@@ -45,6 +46,12 @@ const HEADERS_BY_ROLE = {
   scale: SCALE_HEADERS,
   status: `status|state|zustand|statut|état|estado|状態|ステータス|${FLAG_HEADERS}`,
   currency: 'currency|währung|devise|moneda|通貨',
+  startDate:
+    'started on|start date|date started|started|baubeginn|begonnen am|date de début|fecha de inicio|' +
+    '製作開始日|開始日',
+  finishDate:
+    'finished on|completed on|finish date|completion date|date finished|date completed|finished date|' +
+    'completed date|fertig am|fertiggestellt am|date de fin|fecha de fin|完成日',
   purchaseDate:
     "bought on|purchase date|purchased|kaufdatum|gekauft am|date d'achat|fecha de compra|購入日|" +
     'date|datum|fecha|日付',
@@ -89,6 +96,7 @@ const MATCH_BY_KEY = new Map(
 );
 const KIT_HEADER_KEYS = new Set(KIT_HEADERS.split('|').map(compactText));
 const FLAG_HEADER_KEYS = new Set(FLAG_HEADERS.split('|').map(compactText));
+const FINISHED_HEADER_KEYS = new Set(FINISHED_HEADERS.split('|').map(compactText));
 const NUMBER_HEADER_KEYS = new Set(NUMBER_HEADERS.split('|').map(compactText));
 
 /** Ignores a unit or remark in parentheses, as in `Size (ml)`. */
@@ -127,4 +135,8 @@ export function isNumberHeader(header: string): boolean {
 
 export function isFlagHeader(header: string): boolean {
   return FLAG_HEADER_KEYS.has(getHeaderKey(header));
+}
+
+export function isFinishedHeader(header: string): boolean {
+  return FINISHED_HEADER_KEYS.has(getHeaderKey(header));
 }

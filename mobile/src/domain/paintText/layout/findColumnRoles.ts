@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { classifyCell, classifyColumn } from './classifyColumn';
-import { type ColumnRole, isNumberHeader, matchHeader } from './columnHeaders';
+import { type ColumnRole, isFinishedHeader, isNumberHeader, matchHeader } from './columnHeaders';
 import type { Block } from './splitBlocks';
 import { hasContent, isRegular, type Row } from './splitRows';
 import type { SlicedTask } from '../../scheduling/runInTimeSlices';
@@ -105,6 +105,9 @@ function combineRoles(
   const brandHeaderRole = headerRoles[valueRoles.indexOf('brand')];
   const isShifted = brandHeaderRole === 'name' || brandHeaderRole === 'code';
   const roles = headerRoles.map((role, index) => {
+    // "Finished" can head dates instead of marks.
+    if (valueRoles[index] === 'purchaseDate' && isFinishedHeader(header[index] ?? ''))
+      return 'finishDate';
     // "Number" and the French "Nombre" can head counts, and "Color" can head hex values.
     const isVague = role === 'name' || isNumberHeader(header[index] ?? '');
     const isCount = valueRoles[index] === 'quantity' && !headerRoles.includes('quantity');

@@ -80,6 +80,8 @@ export const importing = {
       status: 'Status',
       price: 'Preis',
       currency: 'Währung',
+      startDate: 'Baubeginn',
+      finishDate: 'Fertig am',
       purchaseDate: 'Gekauft am',
       purchaseSource: 'Gekauft bei',
       notes: 'Notizen',

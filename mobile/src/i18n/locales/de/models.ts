@@ -2,6 +2,7 @@ export const models = {
   title: 'Modelle',
   add: 'Modell hinzufügen',
   status: {
+    wishlist: 'Wunschliste',
     planned: 'Geplant',
     building: 'Im Bau',
     finished: 'Fertig',
@@ -120,7 +121,6 @@ export const models = {
     usedOn: 'Verwendet für',
   },
   wishlist: {
-    title: 'Wunschliste',
     switch: 'Auf meiner Wunschliste',
     description: 'Diesen Bausatz habe ich noch nicht',
     count: '{{kitCount, number}} auf der Wunschliste',

@@ -67,6 +67,8 @@ export const importing = {
       status: 'Status',
       price: 'Price',
       currency: 'Currency',
+      startDate: 'Started on',
+      finishDate: 'Finished on',
       purchaseDate: 'Bought on',
       purchaseSource: 'Bought at',
       notes: 'Notes',

@@ -2,6 +2,7 @@ export const models = {
   title: 'Models',
   add: 'Add a model',
   status: {
+    wishlist: 'Wishlist',
     planned: 'Planned',
     building: 'Building',
     finished: 'Finished',
@@ -113,7 +114,6 @@ export const models = {
     usedOn: 'Used on',
   },
   wishlist: {
-    title: 'Wishlist',
     switch: 'On my wishlist',
     description: 'I don’t own this kit yet',
     count: '{{kitCount, number}} on the wishlist',

@@ -74,6 +74,8 @@ export const importing = {
       status: 'Estado',
       price: 'Precio',
       currency: 'Moneda',
+      startDate: 'Fecha de inicio',
+      finishDate: 'Fecha de fin',
       purchaseDate: 'Fecha de compra',
       purchaseSource: 'Lugar de compra',
       notes: 'Notas',

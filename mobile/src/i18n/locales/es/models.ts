@@ -2,6 +2,7 @@ export const models = {
   title: 'Maquetas',
   add: 'Añadir una maqueta',
   status: {
+    wishlist: 'Lista de deseos',
     planned: 'Pendiente',
     building: 'En montaje',
     finished: 'Terminada',
@@ -122,7 +123,6 @@ export const models = {
     usedOn: 'Usada en',
   },
   wishlist: {
-    title: 'Lista de deseos',
     switch: 'En mi lista de deseos',
     description: 'Aún no tengo este kit',
     count: '{{kitCount, number}} en la lista de deseos',

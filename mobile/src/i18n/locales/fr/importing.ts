@@ -76,6 +76,8 @@ export const importing = {
       status: 'Statut',
       price: 'Prix',
       currency: 'Devise',
+      startDate: 'Date de début',
+      finishDate: 'Date de fin',
       purchaseDate: 'Date d’achat',
       purchaseSource: 'Lieu d’achat',
       notes: 'Notes',

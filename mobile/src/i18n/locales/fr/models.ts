@@ -2,6 +2,7 @@ export const models = {
   title: 'Maquettes',
   add: 'Ajouter une maquette',
   status: {
+    wishlist: 'Liste d’envies',
     planned: 'Prévue',
     building: 'En cours',
     finished: 'Terminée',
@@ -123,7 +124,6 @@ export const models = {
     usedOn: 'Utilisée sur',
   },
   wishlist: {
-    title: 'Liste d’envies',
     switch: 'Dans ma liste d’envies',
     description: 'Je n’ai pas encore ce kit',
     count: '{{kitCount, number}} dans la liste d’envies',

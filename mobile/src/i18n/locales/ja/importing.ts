@@ -74,6 +74,8 @@ export const importing = {
       status: 'ステータス',
       price: '価格',
       currency: '通貨',
+      startDate: '製作開始日',
+      finishDate: '完成日',
       purchaseDate: '購入日',
       purchaseSource: '購入先',
       notes: 'メモ',

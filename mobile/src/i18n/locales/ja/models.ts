@@ -2,6 +2,7 @@ export const models = {
   title: '模型',
   add: '模型を追加',
   status: {
+    wishlist: 'ほしい物',
     planned: '製作予定',
     building: '製作中',
     finished: '完成',
@@ -115,7 +116,6 @@ export const models = {
     usedOn: 'この塗料を使った模型',
   },
   wishlist: {
-    title: 'ほしい物',
     switch: 'ほしい物リストに入れる',
     description: 'まだ持っていないキット',
     count: 'ほしい物{{kitCount, number}}件',

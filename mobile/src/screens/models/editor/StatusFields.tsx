@@ -36,7 +36,10 @@ export function StatusFields({ control }: ModelFormProps): ReactNode {
 
   function selectStatus(selectedStatus: ModelStatus): void {
     // Returning to the saved status restores its dates.
-    const fields = selectedStatus === savedFields.status ? savedFields : changeStatus(currentFields, selectedStatus, today);
+    const fields =
+      selectedStatus === savedFields.status
+        ? savedFields
+        : changeStatus(currentFields, selectedStatus, today);
     status.onChange(fields.status);
     wishlist.onChange(fields.isOnWishlist);
     startDate.onChange(fields.startDate);

@@ -35,7 +35,7 @@ export function ModelFilterFields({ filter, onChange }: ModelFilterProps): React
           onPress={() => onChange({ ...filter, isReadyOnly: !filter.isReadyOnly })}
         />
         <Chip
-          label={t('models.wishlist.title')}
+          label={t('models.status.wishlist')}
           isSelected={filter.isWishlistOnly === true}
           onPress={() => onChange({ ...filter, isWishlistOnly: !filter.isWishlistOnly })}
         />

@@ -56,7 +56,7 @@ export function QuickFilters({ filter, onChange }: ModelFilterProps): ReactNode 
       />
       {(hasWishlist || isWishlistOnly) && (
         <Chip
-          label={t('models.wishlist.title')}
+          label={t('models.status.wishlist')}
           isSelected={isWishlistOnly}
           onPress={() => replaceCriteria({ isWishlistOnly: true })}
         />
