@@ -25,6 +25,8 @@ export interface Evidence {
   hasUnsharedColor: boolean;
   /** It represents another color of a system that the reference is in, as RLM 75 beside RLM 74. */
   isOtherKnownColor: boolean;
+  /** It has a named color, and the reference has another one or an unrelated name. */
+  isOtherNamedColor: boolean;
   /** The largest share of the peers that have one of its standards or its named color. */
   peerColorShare: number;
   hasSameName: boolean;
@@ -50,6 +52,17 @@ const FINISH_KEYS = ['finish.matte', 'finish.satin', 'finish.gloss'];
 const getPairedNameVector = memoizeByReferencePair((catalog: EquivalentsCatalog, paint: Paint) =>
   buildNameVector([paint, ...getPairedPaints(paint, catalog)].map(({ name }) => name)),
 );
+
+function getPeerNameSimilarity(
+  { peerNameVector }: Target,
+  paint: Paint,
+  catalog: EquivalentsCatalog,
+): number {
+  // Most paints are in no chart, and need no cached vector.
+  return Object.keys(paint.chartPairs).length === 0
+    ? getNameSimilarity(peerNameVector, paint.name)
+    : getVectorSimilarity(peerNameVector, getPairedNameVector(catalog, paint));
+}
 
 function getFinishDistance(first: ProductTraits, second: ProductTraits): number | null {
   if (!first.finishKey || !second.finishKey) return null;
@@ -109,6 +122,7 @@ export function collectEvidence(
   const nameSimilarities = target.nameVectors.map(vector =>
     getNameSimilarity(vector, product.name),
   );
+  const nameSimilarity = Math.max(0, ...nameSimilarities);
   return {
     isSameMakerColor: target.sameColorIds.includes(variantGroupId),
     chartBrandName: target.chartBrandNameById.get(variantGroupId),
@@ -119,13 +133,14 @@ export function collectEvidence(
     hasSameStandard: standards.some(standard => target.standards.includes(standard)),
     hasUnsharedColor: !sharedColorName && (standards.length > 0 || namedColor !== null),
     isOtherKnownColor: !sharedColorName && isOtherKnownColor(target, paint),
+    isOtherNamedColor:
+      !sharedColorName &&
+      namedColor !== null &&
+      (target.namedColor !== null || nameSimilarity === 0),
     peerColorShare: getPeerColorShare(target, paint),
     hasSameName: (nameSimilarities[0] ?? 0) >= MIN_SAME_NAME_SIMILARITY,
-    nameSimilarity: Math.max(0, ...nameSimilarities),
-    peerNameSimilarity: getVectorSimilarity(
-      target.peerNameVector,
-      getPairedNameVector(catalog, product),
-    ),
+    nameSimilarity,
+    peerNameSimilarity: getPeerNameSimilarity(target, product, catalog),
     finishDistance: getFinishDistance(referenceTraits, traits),
     hasOtherContainer: referenceTraits.isSpray !== traits.isSpray,
     deltaE: target.lab && lab && getSwatchDeltaE(target.lab, lab, target.use),

@@ -150,6 +150,15 @@ describe('grade', () => {
     expect(result.grade).toBe('similar');
   });
 
+  it('is only similar for a listed paint that is another named color', () => {
+    const result = ratePair(
+      { namedColor: 'Dunkelgelb', chartPairs: { vallejo: ['candidate'] } },
+      { namedColor: 'RAF Middle Stone' },
+    );
+
+    expect(result.grade).toBe('similar');
+  });
+
   it('is similar for the tint and the pot color of a wash', () => {
     expect(ratePair({ ...WASH, hex: '#B79CC9' }, { ...WASH, hex: '#4F3A61' }).grade).toBe(
       'similar',

@@ -3,7 +3,7 @@ import { compact, uniqBy } from 'es-toolkit';
 import { createCandidateFilter } from './candidateFilter';
 import { hasComparableUse } from './comparableUse';
 import type { Equivalent, EquivalentReference, RankedPaint } from './equivalent';
-import { collectEvidence } from './evidence';
+import { collectEvidence, type Evidence } from './evidence';
 import type { EquivalentsCatalog } from './linkedPaints';
 import { getProductTraits } from './productTraits';
 import { findReason } from './reason';
@@ -22,9 +22,11 @@ function getDifferenceKeys(target: Target, paint: Paint): string[] {
   ]);
 }
 
-function getGrade(reason: RankedPaint['reason']): RankedPaint['grade'] {
+/** A maker that lacks a color lists its nearest paint, such as Russian 4BO for RAF Dark Green. */
+function getGrade(reason: RankedPaint['reason'], evidence: Evidence): RankedPaint['grade'] {
   if (reason === null) return 'none';
-  return reason.kind === 'similarColor' ? 'similar' : 'equivalent';
+  const isOnlyNearest = reason.kind === 'chart' && evidence.isOtherNamedColor;
+  return isOnlyNearest || reason.kind === 'similarColor' ? 'similar' : 'equivalent';
 }
 
 function ratePaint(target: Target, paint: Paint, catalog: EquivalentsCatalog): RankedPaint {
@@ -32,7 +34,7 @@ function ratePaint(target: Target, paint: Paint, catalog: EquivalentsCatalog): R
   const score = computeScore(evidence);
   const reason = findReason(target, paint, evidence, score);
   const differenceKeys = reason ? getDifferenceKeys(target, paint) : [];
-  return { paint, grade: getGrade(reason), reason, score, differenceKeys };
+  return { paint, grade: getGrade(reason, evidence), reason, score, differenceKeys };
 }
 
 function compareRankedPaints(first: RankedPaint, second: RankedPaint): number {
