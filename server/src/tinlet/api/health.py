@@ -1,4 +1,6 @@
-from anyio import CapacityLimiter, to_thread
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+
 from fastapi import APIRouter
 from sqlalchemy import select
 
@@ -9,7 +11,7 @@ from tinlet.services.readiness import check_readiness
 router = APIRouter(tags=["health"])
 
 # The check needs no token and waits for the storage, so it gets one thread.
-readiness_thread_limiter = CapacityLimiter(1)
+readiness_executor = ThreadPoolExecutor(max_workers=1)
 
 
 @router.get("/health")
@@ -27,5 +29,5 @@ async def get_readiness(context: ContextDependency) -> Health:
     Errors: 503 `database_unavailable`, `database_not_migrated`, `storage_unavailable` or
     `worker_unavailable`.
     """
-    await to_thread.run_sync(check_readiness, context, limiter=readiness_thread_limiter)
+    await asyncio.wrap_future(readiness_executor.submit(check_readiness, context))
     return Health(status="ok")

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Depends, Query
 from pydantic import AwareDatetime
 
 from tinlet.api.authentication import authenticate_request
-from tinlet.api.dependencies import ContextDependency
+from tinlet.api.dependencies import AutocommitDatabase
 from tinlet.schemas.shops import ShopChanges
 from tinlet.services import shops
 
@@ -13,9 +13,9 @@ router = APIRouter(tags=["shops"], dependencies=[Depends(authenticate_request)])
 
 @router.get("/shops")
 def list_shops(
-    context: ContextDependency,
+    database: AutocommitDatabase,
     updated_since: Annotated[AwareDatetime | None, Query(alias="updatedSince")] = None,
 ) -> ShopChanges:
     """Returns the shops that were published, corrected or removed after updatedSince."""
-    with context.autocommit_database.begin() as session:
+    with database.begin() as session:
         return shops.list_shop_changes(session, updated_since=updated_since)

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Path, Query, Request, Response
 
 from tinlet.api.authentication import CurrentAccount
 from tinlet.api.compressed_response import build_compressed_response
-from tinlet.api.dependencies import ContextDependency, DatabaseDependency
+from tinlet.api.dependencies import AutocommitDatabase, DatabaseDependency
 from tinlet.models.snapshot import SnapshotVersionKind
 from tinlet.schemas.snapshots import PatchList, SnapshotContent, SnapshotVersionSummary
 from tinlet.services.accounts import lock_account
@@ -28,12 +28,12 @@ VersionId = Annotated[UUID, Path(alias="versionId")]
 
 @router.get("")
 def list_snapshot_versions(
-    context: ContextDependency,
+    database: AutocommitDatabase,
     account: CurrentAccount,
     all_kinds: Annotated[bool, Query(alias="allKinds")] = False,
 ) -> list[SnapshotVersionSummary]:
     """Lists the `daily` and `beforeRestore` versions, or those of all kinds, newest first."""
-    with context.autocommit_database.begin() as session:
+    with database.begin() as session:
         versions = list_versions(session, account.id)
     return [
         SnapshotVersionSummary.model_validate(version)

@@ -1,13 +1,14 @@
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from http import HTTPStatus
 from typing import Annotated, Any
 
-from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, Header, Request, Response
 from fastapi.concurrency import run_in_threadpool
 
 from tinlet.api.authentication import CurrentAccount
 from tinlet.api.compressed_response import build_compressed_response
-from tinlet.api.dependencies import ContextDependency, DatabaseDependency
+from tinlet.api.dependencies import AutocommitDatabase, ContextDependency, DatabaseDependency
 from tinlet.api.snapshot_uploads import (
     PATCH_REQUEST_BODY,
     SNAPSHOT_REQUEST_BODY,
@@ -27,7 +28,7 @@ READ_RESPONSES: dict[int | str, dict[str, Any]] = {200: ETAG_RESPONSE, 304: ETAG
 OptionalHeader = Annotated[str | None, Header()]
 
 # Bounds the memory of a process, because a small gzip body can expand to the snapshot limit.
-snapshot_thread_limiter = CapacityLimiter(2)
+snapshot_executor = ThreadPoolExecutor(max_workers=2)
 
 
 @router.get("", response_model=SnapshotContent, responses=READ_RESPONSES)
@@ -81,12 +82,12 @@ async def put_snapshot(
         upload = parse_snapshot_body(request, body, context.settings)
         return snapshots.replace_snapshot(context, account.id, upload, expected_hash=expected_hash)
 
-    response.headers["ETag"] = await to_thread.run_sync(store_body, limiter=snapshot_thread_limiter)
+    response.headers["ETag"] = await asyncio.wrap_future(snapshot_executor.submit(store_body))
 
 
 @router.get("/patches", response_model=SnapshotChanges, responses=READ_RESPONSES)
 def list_snapshot_patches(
-    context: ContextDependency,
+    database: AutocommitDatabase,
     account: CurrentAccount,
     response: Response,
     if_none_match: OptionalHeader = None,
@@ -96,7 +97,7 @@ def list_snapshot_patches(
     Errors: 404 `snapshot_not_found`.
     """
     known_hash = parse_etag(if_none_match) if if_none_match else None
-    with context.autocommit_database.begin() as session:
+    with database.begin() as session:
         state_hash, changes = snapshot_patches.get_changes(
             session, account.id, known_hash=known_hash
         )
