@@ -58,7 +58,8 @@ def record_receipt(context: AppContext, account_id: UUID, receipt: Receipt) -> N
         owner_id = subscription.account_id if subscription else purchase.buyer_account_id
         is_named_buyer = purchase.buyer_account_id == account_id and not purchase.is_buyer_assumed
         # The purchase of a deleted account is transferred to the next account that sends it.
-        if owner_id != account_id and not is_named_buyer and session.get(Account, owner_id):
+        has_other_owner = owner_id != account_id and session.get(Account, owner_id) is not None
+        if has_other_owner and not is_named_buyer:
             raise ConflictError("receipt_in_use", "the purchase belongs to another account")
         if subscription is None:
             subscription = Subscription(

@@ -1,6 +1,7 @@
 from collections.abc import AsyncIterator, Iterator
 from contextlib import closing, contextmanager
 from pathlib import Path
+from typing import TYPE_CHECKING
 
 import boto3
 from anyio import to_thread
@@ -9,6 +10,9 @@ from botocore.exceptions import BotoCoreError, ClientError
 
 from tinlet.settings import S3Settings
 from tinlet.storage.file_storage import CHUNK_BYTES, StorageUnavailableError
+
+if TYPE_CHECKING:
+    from types_boto3_s3 import S3Client
 
 # The response to HEAD has no body, so its error code is the HTTP status.
 MISSING_KEY_CODES = {"NoSuchKey", "404"}
@@ -31,7 +35,7 @@ class S3Storage:
     def __init__(self, settings: S3Settings) -> None:
         endpoint_url, self._bucket = str(settings.s3_url).removesuffix("/").rsplit("/", 1)
         # Explicit credentials keep boto3 from querying an instance metadata service.
-        self._client = boto3.client(
+        self._client: S3Client = boto3.client(
             "s3",
             endpoint_url=endpoint_url,
             region_name=settings.s3_region,
