@@ -88,8 +88,14 @@ async function tourModels(tour: Tour) {
   const { app, t, onScreen } = tour;
   await app.getTab(t('tabs.Models')).click();
   await onScreen('models');
+  await app.getButton(t('yearSummary.title')).click();
+  await onScreen('year');
+  await goBack(tour);
   await app.getButton(/Spitfire Mk.Vb/).click();
   await onScreen('model');
+  await app.getButton(t('shareBuild.title')).click();
+  await onScreen('share-build');
+  await goBack(tour);
   await app.getButton(t('models.editor.editTitle')).click();
   await onScreen('model-editor');
   await app.getButton(t('common.close')).click();
