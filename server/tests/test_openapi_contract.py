@@ -17,6 +17,7 @@ from schemathesis.specs.openapi.checks import (
 from tests.accounts import build_bearer_header
 from tests.api_requests import put_snapshot
 from tests.small_catalog import import_small_catalog
+from tinlet.services.readiness import record_job_run
 
 CHECKS = [
     not_a_server_error,
@@ -30,8 +31,9 @@ schema = schemathesis.openapi.from_path(Path(__file__).parents[1] / "openapi.jso
 
 
 @pytest.fixture(autouse=True)
-def seed_database(client, database):
-    import_small_catalog(database)
+def seed_database(client, context):
+    import_small_catalog(context.database)
+    record_job_run(context, "send_queued_mails")
     put_snapshot(client, "stash")
     client.post("/snapshot/versions")
 
@@ -41,6 +43,8 @@ def seed_database(client, database):
     max_examples=25, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck)
 )
 def test_response_matches_openapi(case, app, issuer):
+    # The checks send requests of their own, which would otherwise use the network.
+    case.operation.schema.app = case.operation.app = app
     # An identity token stays valid after the operations that delete a session or the account.
     response = case.call(app=app, headers=build_bearer_header(issuer.issue_token("alice")))
 
