@@ -97,6 +97,7 @@ test('paint detail and custom paints', async ({ app, page }) => {
   for (const [name, code] of Object.entries({
     standard: 'RC859',
     metallic: 'X-12',
+    white: 'XF-2',
     discontinued: 'WP1101',
     'no-color': 'ALC-112',
     owned: 'XF-60',
@@ -135,4 +136,22 @@ test('paint detail and custom paints', async ({ app, page }) => {
   await app.saveScreenshots('catalog/brands-with-custom-paints');
   await app.getButton(/^Custom paints/).click();
   await app.saveScreenshots('catalog/custom-paints');
+});
+
+test('a custom paint that the catalog already has', async ({ app }) => {
+  await app.launchSignedIn();
+  await app.getButton('Add').click();
+  await app.getButton('A paint of your own').click();
+  await app.getField('Brand').fill('Tamiya');
+  await app.getField('Name').fill('Flat black');
+  await app.saveScreenshots('paint/custom-exists');
+});
+
+test('a grid of paints without codes', async ({ app }) => {
+  await app.launchSignedIn('demo');
+  await app.getTab('Catalog').click();
+  await app.getButton(/^Citadel/).click();
+  await app.getButton(/^Base/).click();
+  await app.getButton('Show as grid').click();
+  await app.saveScreenshots('catalog/type-grid-without-codes');
 });

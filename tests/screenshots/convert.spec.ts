@@ -7,6 +7,7 @@ const KIT_LIST = [
   'XF-81 Dark green 2 - camouflage',
   'XF-21 Sky - spinner',
   'XF-2 75% + XF-19 25% underside',
+  'XF-1 90% + C1 10% + a drop of XF-7 tires',
   'X-31 - exhausts',
   'RLM 02 wheel wells',
 ];
@@ -15,10 +16,14 @@ test('convert a kit', async ({ app, page }) => {
   await app.launchSignedIn('demo');
   await pasteKitList(app, 'Typhoon', KIT_LIST);
   await addKitList(app);
+  await app.scrollToCenter(app.getText(/A trace/));
+  await app.saveScreenshots('convert/mixes');
   await reviewConversion(app, 'Vallejo Model Air');
   await app.saveScreenshots('convert/review');
   await app.getButton(/X-31/).scrollIntoViewIfNeeded();
   await app.saveScreenshots('convert/no-match');
+  await app.scrollToCenter(app.getText('Already covered'));
+  await app.saveScreenshots('convert/already-covered');
   await app.getButton(/XF-81/).click();
   await app.saveScreenshots('convert/options');
   await app.getButton('Close').click();
@@ -32,9 +37,7 @@ test('convert a kit', async ({ app, page }) => {
   await app.saveScreenshots('convert/mix');
   await app.getButton('Save to Typhoon').first().click();
   await app.getButton('Back').click();
-  await app
-    .getText(/^Mix for XF-81/)
-    .evaluate(caption => caption.scrollIntoView({ block: 'center' }));
+  await app.scrollToCenter(app.getText(/^Mix for XF-81/));
   await app.saveScreenshots('convert/model');
 
   await page.setViewportSize({ width: 320, height: 693 });

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, type FileChooser, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 
 import { runAxe } from './accessibility';
 import { API_PORT, API_URL } from './environment';
@@ -74,6 +74,10 @@ export class TinletApp {
 
   getField(label: string | RegExp) {
     return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
+  }
+
+  async scrollToCenter(locator: Locator) {
+    await locator.evaluate(element => element.scrollIntoView({ block: 'center' }));
   }
 
   async openSettingsPage(name: string) {

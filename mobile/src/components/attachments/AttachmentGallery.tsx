@@ -8,7 +8,6 @@ import { StyleSheet, View } from 'react-native';
 import { AttachmentMenu } from './AttachmentMenu';
 import { FileRow } from './FileRow';
 import { FileSourceSheet } from './FileSourceSheet';
-import { PermissionDeniedMessage } from './PermissionDeniedMessage';
 import { PhotoGrid } from './PhotoGrid';
 import { type FileSource, MAX_PICKED_PHOTO_COUNT, useFilePicker } from './useFilePicker';
 import { useOpenAttachment } from './useOpenAttachment';
@@ -38,7 +37,7 @@ export function AttachmentGallery(props: AttachmentGalleryProps): ReactNode {
   const { t } = useTranslation();
   const { device } = useAdapters();
   const { requireEditAccess } = useAccountServices().entitlement;
-  const { phase, deniedSource, pickFiles } = useFilePicker();
+  const { phase, pickFiles } = useFilePicker();
   const { openingId, openAttachment } = useOpenAttachment();
   const [openSheet, setOpenSheet] = useState<'menu' | 'source' | null>(null);
   const [selected, setSelected] = useState<AttachmentDraft | null>(null);
@@ -72,9 +71,8 @@ export function AttachmentGallery(props: AttachmentGalleryProps): ReactNode {
 
   return (
     <View style={styles.gallery}>
-      {/* The key closes the viewer after a denial, because it would cover the message. */}
       {photos.length > 0 && (
-        <PhotoGrid key={deniedSource} photos={photos} coverId={coverId} onShowMenu={showMenu} />
+        <PhotoGrid photos={photos} coverId={coverId} onShowMenu={showMenu} />
       )}
       {files.length > 0 && (
         <RowGroup>
@@ -89,7 +87,6 @@ export function AttachmentGallery(props: AttachmentGalleryProps): ReactNode {
           ))}
         </RowGroup>
       )}
-      {deniedSource && <PermissionDeniedMessage source={deniedSource} />}
       {hasEmptyState && attachments.length === 0 ? (
         <EmptyState
           icon={Images}

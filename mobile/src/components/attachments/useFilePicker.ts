@@ -15,7 +15,6 @@ export type FileSource = PhotoSource | 'document';
 
 interface FilePicker {
   phase: 'idle' | 'picking' | 'importing';
-  deniedSource: PhotoSource | null;
   /** Resolves with the files that were imported, after reporting the others to the user. */
   pickFiles: (source: FileSource, maxFileCount: number) => Promise<ImportedFile[]>;
 }
@@ -30,11 +29,10 @@ function createPhotoName(timeMs: number, index: number): string {
 export function useFilePicker(): FilePicker {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
-  const { device, documentPicker, photoPicker } = useAdapters();
+  const { device, documentPicker, links, photoPicker } = useAdapters();
   const reportError = useReportError();
   const { importFile, importPhoto } = useAccountServices().attachments;
   const [phase, setPhase] = useState<FilePicker['phase']>('idle');
-  const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
 
   async function openPicker(source: FileSource, maxFileCount: number): Promise<PickedFile[]> {
     if (source === 'document') {
@@ -42,7 +40,12 @@ export function useFilePicker(): FilePicker {
       return document ? [document] : [];
     }
     const result = await photoPicker.pickPhotos(source, maxFileCount);
-    if (result.status === 'denied') setDeniedSource(source);
+    if (result.status === 'denied') {
+      showToast(t(`attachments.denied.${source}.title`), {
+        isError: true,
+        action: { label: t('common.openSettings'), onPress: links.openAppSettings },
+      });
+    }
     if (result.status === 'unavailable')
       showToast(t('attachments.cameraUnavailable'), { isError: true });
     if (result.status !== 'picked') return [];
@@ -80,7 +83,6 @@ export function useFilePicker(): FilePicker {
   }
 
   async function pickFiles(source: FileSource, maxFileCount: number): Promise<ImportedFile[]> {
-    setDeniedSource(null);
     setPhase('picking');
     try {
       const pickedFiles = await openPicker(source, maxFileCount);
@@ -94,5 +96,5 @@ export function useFilePicker(): FilePicker {
     }
   }
 
-  return { phase, deniedSource, pickFiles };
+  return { phase, pickFiles };
 }

@@ -4,6 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_LIST_NAME_LENGTH } from '../../domain/inventory/colorList';
+import { isNameTaken } from '../../domain/inventory/isNameTaken';
+import { getLists } from '../../domain/inventory/selectors';
+import { useInventoryStore } from '../../store/services';
 import { PromptDialog } from '../primitives';
 
 interface ListNameDialogProps {
@@ -18,13 +21,16 @@ const ICONS = { create: ListPlus, rename: Pencil };
 
 export function ListNameDialog({ mode, ...dialogProps }: ListNameDialogProps): ReactNode {
   const { t } = useTranslation();
+  const lists = useInventoryStore(state => getLists(state.inventory));
+  const otherLists =
+    mode === 'rename' ? lists.filter(list => list.name !== dialogProps.initialValue) : lists;
 
   function validateName(name: string): string | undefined {
     if (name === '') return t('lists.nameDialog.required');
     if (name.length > MAX_LIST_NAME_LENGTH) {
       return t('forms.tooLong', { maxLength: MAX_LIST_NAME_LENGTH });
     }
-    return undefined;
+    return isNameTaken(name, otherLists) ? t('forms.nameTaken') : undefined;
   }
 
   return (

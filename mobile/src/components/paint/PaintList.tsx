@@ -74,6 +74,7 @@ export function PaintList({
   const { selectedIds, togglePaint } = selection ?? {};
   const listRef = useRef<FlatList<Paint>>(null);
   const windowProps = useTypingWindow(scrollResetKey);
+  const hasBrandNames = isGrid && paints.some(paint => paint.brand.id !== paints[0]?.brand.id);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -87,12 +88,12 @@ export function PaintList({
         onToggleSelection: togglePaint,
       };
       return isGrid ? (
-        <PaintTile {...props} width={tileWidth} hasOwnedMark={hasOwnedMarks} />
+        <PaintTile {...props} width={tileWidth} hasOwnedMark={hasOwnedMarks} hasBrandName={hasBrandNames} />
       ) : (
         <RowComponent {...props} />
       );
     },
-    [RowComponent, hasOwnedMarks, isGrid, selectedIds, tileWidth, togglePaint],
+    [RowComponent, hasBrandNames, hasOwnedMarks, isGrid, selectedIds, tileWidth, togglePaint],
   );
 
   return (

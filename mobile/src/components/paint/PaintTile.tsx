@@ -21,11 +21,13 @@ interface PaintTileProps extends SelectablePaintProps {
   width: number;
   /** false where every paint is owned. */
   hasOwnedMark?: boolean;
+  /** false where every paint has the same brand. */
+  hasBrandName?: boolean;
 }
 
 /** A paint in a grid or carousel, marked when it is owned or on To-buy. */
 export const PaintTile = memo(function PaintTile(props: PaintTileProps): ReactNode {
-  const { paint, width, isSelected, hasOwnedMark = true } = props;
+  const { paint, width, isSelected, hasOwnedMark = true, hasBrandName = true } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
@@ -33,6 +35,8 @@ export const PaintTile = memo(function PaintTile(props: PaintTileProps): ReactNo
   const pressHandlers = usePaintPressHandlers(props);
   const isSelecting = isSelected !== undefined;
   const description = joinMetadata(describePaintBriefly(paint, useAttributeLabel()));
+  const brandName = hasBrandName ? paint.brand.name : '';
+  const subtitle = paint.code === null ? brandName : getPaintName(paint, language);
   const label = [
     formatPaintTitle(paint, language),
     description,
@@ -67,12 +71,14 @@ export const PaintTile = memo(function PaintTile(props: PaintTileProps): ReactNo
           </View>
         )}
       </View>
-      <Text variant="metadata" weight={600} numberOfLines={1}>
+      <Text variant="metadata" weight={600} numberOfLines={3}>
         {formatShortPaintTitle(paint, language)}
       </Text>
-      <Text variant="caption" color="tertiaryText" numberOfLines={1}>
-        {paint.code === null ? paint.brand.name : getPaintName(paint, language)}
-      </Text>
+      {subtitle !== '' && (
+        <Text variant="caption" color="tertiaryText" numberOfLines={3}>
+          {subtitle}
+        </Text>
+      )}
       {description !== '' && (
         <Text variant="caption" color="secondaryText" numberOfLines={2}>
           {description}

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAddDiaryPhotos } from './useAddDiaryPhotos';
 import { FileSourceSheet } from '../../components/attachments/FileSourceSheet';
-import { PermissionDeniedMessage } from '../../components/attachments/PermissionDeniedMessage';
 import { joinMetadata } from '../../components/joinMetadata';
 import { formatKit } from '../../components/model/formatKit';
 import { formatReadiness } from '../../components/model/formatReadiness';
@@ -71,7 +70,7 @@ export const BenchCard = memo(function BenchCard({ model, stash }: BenchCardProp
   const { navigate } = useAppNavigation();
   const guardEdit = useEditGuard();
   const isNarrow = useIsNarrowLayout();
-  const { isBusy, deniedSource, addPhotos } = useAddDiaryPhotos(model.id);
+  const { isBusy, addPhotos } = useAddDiaryPhotos(model.id);
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   const nextStep = findNextStep(model.requirements);
   const openModel = (): void => navigate('Model', { modelId: model.id });
@@ -112,7 +111,6 @@ export const BenchCard = memo(function BenchCard({ model, stash }: BenchCardProp
           />
         )}
       </RowGroup>
-      {deniedSource && <PermissionDeniedMessage source={deniedSource} />}
       <FileSourceSheet
         isPhotoOnly
         isVisible={isChoosingSource}

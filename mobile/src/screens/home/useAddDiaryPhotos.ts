@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import type { PhotoSource } from '../../adapters/PhotoPicker';
 import {
   type FileSource,
   MAX_PICKED_PHOTO_COUNT,
@@ -14,7 +13,6 @@ import { useAdapters, useInventoryStore } from '../../store/services';
 
 interface DiaryPhotoPicker {
   isBusy: boolean;
-  deniedSource: PhotoSource | null;
   addPhotos: (source: FileSource) => Promise<void>;
 }
 
@@ -23,7 +21,7 @@ export function useAddDiaryPhotos(modelId: string): DiaryPhotoPicker {
   const { t } = useTranslation();
   const { device } = useAdapters();
   const dispatchEdit = useDispatchEdit();
-  const { phase, deniedSource, pickFiles } = useFilePicker();
+  const { phase, pickFiles } = useFilePicker();
   const date = useToday();
   const existingEntry = useInventoryStore(state =>
     getDiaryEntries(state.inventory, modelId).find(entry => entry.date === date),
@@ -53,5 +51,5 @@ export function useAddDiaryPhotos(modelId: string): DiaryPhotoPicker {
     });
   }
 
-  return { isBusy: phase !== 'idle', deniedSource, addPhotos };
+  return { isBusy: phase !== 'idle', addPhotos };
 }

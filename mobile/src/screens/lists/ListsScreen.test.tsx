@@ -18,6 +18,16 @@ describe('ListsScreen', () => {
     expect(await screen.findByRole('heading', { name: 'RAF' })).toBeOnTheScreen();
   });
 
+  it('rejects the name of another list, ignoring case', async () => {
+    await renderScreen('Lists');
+    await submitListName('RAF');
+    await pressControl('Back');
+
+    await submitListName('raf');
+
+    expect(screen.getByText('You already use this name. Choose another.')).toBeOnTheScreen();
+  });
+
   it.each([
     ['blank', '   ', 'Give the list a name.'],
     ['61 characters long', 'a'.repeat(61), 'Use 60 characters or fewer.'],

@@ -53,6 +53,7 @@ export function DriveBlockedScreen({ onRetry }: DriveBlockedScreenProps): ReactN
   const { platform } = useAdapters().device;
   return (
     <IntroLayout
+      isFooterDocked
       illustration={<IconTile icon={CloudOff} tone="accent" size={72} isRound />}
       title={t(`onboarding.drive.${platform}.title`)}
       message={t(`onboarding.drive.${platform}.message`)}

@@ -18,6 +18,7 @@ export function TrialIntroScreen(): ReactNode {
 
   return (
     <IntroLayout
+      isFooterDocked
       illustration={<PaintLidRow />}
       title={t('onboarding.trial.title', { dayCount: entitlement.trialDaysLeft })}
       footer={

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AdjustedColorCard } from './AdjustedColorCard';
 import { OwnershipBar } from './OwnershipBar';
 import { PaintFacts } from './PaintFacts';
 import { PaintHeader } from './PaintHeader';
+import { CARD_OVERLAP, PaintHero } from './PaintHero';
 import { PaintNote } from './PaintNote';
 import { PaintSummaryCard } from './PaintSummaryCard';
 import { PaintTools } from './PaintTools';
@@ -14,7 +14,6 @@ import { ReplacementSection } from './ReplacementSection';
 import { NotInCatalog } from '../../components/catalog/NotInCatalog';
 import { OwnedEquivalents } from '../../components/color/OwnedEquivalents';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
-import { Swatch } from '../../components/paint/Swatch';
 import { SetsWithPaint } from '../../components/paintSet/SetsWithPaint';
 import {
   InlineMessage,
@@ -28,14 +27,11 @@ import { usePaint } from '../../hooks/catalog/usePaints';
 import type { ScreenProps } from '../../routes/appRoutes';
 import { spacing } from '../../theme/tokens.generated';
 
-const HERO_HEIGHT = 224;
-const CARD_OVERLAP = 44;
 /** The scroll offset at which the card reaches the header's buttons. */
 const HEADER_COLLAPSE_OFFSET = 120;
 
 export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactNode {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
   const [isOverHero, setIsOverHero] = useState(true);
   const paint = usePaint(route.params.paintId);
   if (!paint) return <NotInCatalog />;
@@ -50,7 +46,7 @@ export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactN
           setIsOverHero(nativeEvent.contentOffset.y < HEADER_COLLAPSE_OFFSET)
         }
       >
-        <Swatch paint={paint} radius={0} style={{ width: '100%', height: HERO_HEIGHT + top }} />
+        <PaintHero paint={paint} />
         <View style={styles.sections}>
           <PaintSummaryCard paint={paint} />
           <DeletedNotice

@@ -21,6 +21,7 @@ export function RenewalCheck(): ReactNode {
 
   return (
     <IntroLayout
+      isFooterDocked
       leading="close"
       illustration={<IconTile icon={CloudOff} tone="accent" size={64} isRound />}
       title={t('subscription.renewalCheckTitle')}

@@ -1,6 +1,7 @@
 export const forms = {
   required: 'Rellena este campo.',
   tooLong: 'Usa como máximo {{maxLength, number}} caracteres.',
+  nameTaken: 'Ya usas este nombre. Elige otro.',
   chooseDate: 'Elegir una fecha',
   clearDate: 'Borrar',
   discardTitle: '¿Descartar los cambios?',

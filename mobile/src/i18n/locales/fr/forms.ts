@@ -1,6 +1,7 @@
 export const forms = {
   required: 'Remplissez ce champ.',
   tooLong: 'Utilisez {{maxLength, number}} caractères au maximum.',
+  nameTaken: 'Vous utilisez déjà ce nom. Choisissez-en un autre.',
   chooseDate: 'Choisir une date',
   clearDate: 'Effacer',
   discardTitle: 'Abandonner les modifications ?',

@@ -1,3 +1,4 @@
+import { intersection } from 'es-toolkit';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +10,8 @@ import { MapSheet } from './MapSheet';
 import { useMapCamera } from './useMapCamera';
 import type { MapContent } from './useMapContent';
 import { ZoomControls } from './ZoomControls';
-import { type Cluster, clusterPaints, stackClusters } from '../../../domain/color/colorMap';
+import type { ColoredPaint } from '../../../domain/color/coloredPaint';
+import { clusterPaints, stackClusters } from '../../../domain/color/colorMap';
 import type { Size } from '../../../domain/color/geometry';
 import { findTappedCluster } from '../../../domain/color/mapViewport';
 
@@ -24,9 +26,11 @@ export function ColorMap({ content, availableSize, legend }: ColorMapProps): Rea
   const frame = useMemo(() => createMapFrame(availableSize), [availableSize]);
   const camera = useMapCamera();
   const { viewport } = camera;
-  const [selectedPaints, setSelectedPaints] = useState<Cluster['paints']>();
+  const [tappedPaints, setTappedPaints] = useState<readonly ColoredPaint[]>([]);
   const [legendHeight, setLegendHeight] = useState(0);
 
+  const selectedPaints = useMemo(() => intersection(tappedPaints, paints), [paints, tappedPaints]);
+  const [highlightedPaint] = selectedPaints;
   const discRadiusPt = frame.radius * viewport.zoom;
   const clusters = useMemo(
     () => stackClusters(clusterPaints(paints, discRadiusPt), markedIds, focusPaint),
@@ -47,28 +51,28 @@ export function ColorMap({ content, availableSize, legend }: ColorMapProps): Rea
           frame={frame}
           camera={camera}
           onTap={point =>
-            setSelectedPaints(findTappedCluster(clusters, point, discRadiusPt)?.paints)
+            setTappedPaints(findTappedCluster(clusters, point, discRadiusPt)?.paints ?? [])
           }
         >
           {/* In a view of their own, the dots need no new layout when the ring moves. */}
           <View collapsable={false} style={StyleSheet.absoluteFill}>
             <MapDots frame={frame} viewport={viewport} clusters={clusters} />
           </View>
-          {selectedPaints && <HighlightRing paint={selectedPaints[0]} />}
+          {highlightedPaint && <HighlightRing paint={highlightedPaint} />}
         </MapCanvas>
         <ZoomControls
           frame={frame}
           camera={camera}
           paints={paints}
-          anchorPaint={selectedPaints?.[0] ?? focusPaint}
+          anchorPaint={highlightedPaint ?? focusPaint}
         />
       </View>
       <View onLayout={event => setLegendHeight(event.nativeEvent.layout.height)}>{legend}</View>
       <MapSheet
-        paints={selectedPaints ?? visiblePaints}
-        reference={selectedPaints ? undefined : focusPaint}
+        paints={highlightedPaint ? selectedPaints : visiblePaints}
+        reference={highlightedPaint ? undefined : focusPaint}
         collapsedHeight={availableSize.height - frame.height - legendHeight}
-        onClearSelection={selectedPaints && (() => setSelectedPaints(undefined))}
+        onClearSelection={highlightedPaint && (() => setTappedPaints([]))}
       />
     </>
   );

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildOwnEdit } from '../../../../test/buildInventory';
 import { buildPaint } from '../../../../test/buildPaint';
@@ -25,8 +26,8 @@ const edits = [
 ];
 const typeSource = { kind: 'type', typeId: 'tamiya/acrylics' };
 
-async function renderMap(source) {
-  await renderScreen('ColorMap', { params: { source }, edits, api: mockApi({ paints }) });
+async function renderMap(source, options = { edits, api: mockApi({ paints }) }) {
+  await renderScreen('ColorMap', { params: { source }, ...options });
   fireEvent(screen.getByTestId('color-map'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 700 } },
   });
@@ -74,4 +75,19 @@ it('marks a dot when its paint is toggled to owned', async () => {
 
   await screen.findByText('Owned 2');
   expect(screen.getAllByTestId('owned-dot')).toHaveLength(2);
+});
+
+it('clears the selection when its last paint leaves the stash', async () => {
+  const grey = buildPaint({ id: 'grey', code: null, name: 'grey', hex: '#808080' });
+  await renderMap(
+    { kind: 'stash' },
+    { edits: [buildOwnEdit('red', 'grey')], api: mockApi({ paints: [...paints, grey] }) },
+  );
+  const mapCenter = { x: 195, y: 195 };
+  await act(async () => fireGestureHandler(getByGestureTestId('mapTap'), [mapCenter, mapCenter]));
+  await screen.findByText('1 paint here');
+
+  await pressControl('Owned: grey', 'checkbox');
+
+  expect(await screen.findByText('1 paint in view')).toBeVisible();
 });

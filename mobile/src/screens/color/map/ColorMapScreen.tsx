@@ -2,6 +2,7 @@ import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MapArea } from './MapArea';
+import { MapSkeleton } from './MapSkeleton';
 import { Header, Screen } from '../../../components/primitives';
 import { formatPaintTitle } from '../../../domain/lists/formatPaint';
 import { useCatalog } from '../../../hooks/catalog/useCatalog';
@@ -41,7 +42,7 @@ export function ColorMapScreen({ route }: ScreenProps<'ColorMap'>): ReactNode {
   return (
     <Screen>
       <Header title={sourceName ?? t('color.map.title')} isWide />
-      {isMapMounted && <MapArea source={source} />}
+      {isMapMounted ? <MapArea source={source} /> : <MapSkeleton />}
     </Screen>
   );
 }

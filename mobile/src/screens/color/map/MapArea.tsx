@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ColorMap } from './ColorMap';
 import { MapLegend } from './MapLegend';
+import { MapSkeleton } from './MapSkeleton';
 import { useMapContent } from './useMapContent';
 import { useBrowseCatalogAction } from '../../../components/catalog/useBrowseCatalogAction';
 import { ScrollContent } from '../../../components/primitives';
@@ -39,12 +40,14 @@ export function MapArea({ source }: { source: ColorMapSource }): ReactNode {
       style={styles.fill}
       onLayout={event => setAvailableSize(event.nativeEvent.layout)}
     >
-      {availableSize && (
+      {availableSize ? (
         <ColorMap
           content={content}
           availableSize={availableSize}
           legend={<MapLegend content={content} isStash={source.kind === 'stash'} />}
         />
+      ) : (
+        <MapSkeleton />
       )}
     </View>
   );

@@ -54,6 +54,7 @@ function createMapGesture(
       animateViewport(liveViewport, viewport.zoom < MAX_ZOOM ? zoomedViewport : FULL_VIEWPORT);
     });
   const tap = Gesture.Tap()
+    .withTestId('mapTap')
     .maxDistance(MAX_TAP_MOVEMENT_PT)
     .onStart(touch => {
       scheduleOnRN(onTap, convertViewToDisc(liveViewport.get(), convertTouchToView(frame, touch)));

@@ -39,6 +39,18 @@ it('lets the user choose a target from To-buy', async () => {
   expect(await screen.findByText('3 : 1')).toBeVisible();
 });
 
+it('keeps the target when the user goes back from the chooser', async () => {
+  await renderScreen('Home', { edits: [buildOwnEdit('white', 'black')], api: mockApi({ paints }) });
+  await pressControl('Mix');
+  await pressControl(/^Any color/);
+  await pressControl('Find mixes');
+  await pressControl('Change');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Picked color')).toBeVisible();
+});
+
 it('saves a recipe to the model as one requirement with parts', async () => {
   const { getInventory } = await renderMix({ target, modelId: 'tiger' });
 

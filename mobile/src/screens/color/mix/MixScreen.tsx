@@ -1,3 +1,4 @@
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,19 +16,28 @@ import {
   Screen,
   ScrollContent,
 } from '../../../components/primitives';
-import type { ScreenProps } from '../../../routes/appRoutes';
+import type { MixTarget, ScreenProps } from '../../../routes/appRoutes';
 
 export function MixScreen({ route }: ScreenProps<'Mix'>): ReactNode {
   const { t } = useTranslation();
   const { modelId } = route.params;
   const [target, setTarget] = useState(route.params.target);
+  const [isChangingTarget, setIsChangingTarget] = useState(false);
   const color = useTargetColor(target);
 
-  if (!color) {
+  // Back leaves the chooser for the current target, not the screen.
+  usePreventRemove(useIsFocused() && isChangingTarget, () => setIsChangingTarget(false));
+
+  function chooseTarget(chosenTarget: MixTarget): void {
+    setTarget(chosenTarget);
+    setIsChangingTarget(false);
+  }
+
+  if (!color || isChangingTarget) {
     return (
       <Screen>
         <Header title={t('color.mix.title')} />
-        <TargetChooser modelId={modelId} onChoose={setTarget} />
+        <TargetChooser modelId={modelId} onChoose={chooseTarget} />
       </Screen>
     );
   }
@@ -45,7 +55,7 @@ export function MixScreen({ route }: ScreenProps<'Mix'>): ReactNode {
                 icon={Pencil}
                 variant="tonal"
                 label={t('color.mix.changeTarget')}
-                onPress={() => setTarget(undefined)}
+                onPress={() => setIsChangingTarget(true)}
               />
             }
           />

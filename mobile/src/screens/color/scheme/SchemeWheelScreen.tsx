@@ -54,8 +54,10 @@ export function SchemeWheelScreen({ route }: ScreenProps<'SchemeWheel'>): ReactN
         actions={
           <SaveSchemeButton mode={mode} paintIds={getSchemePaintIds(matchedScheme, basePaint)} />
         }
-      >
-        <ChipRow>
+      />
+
+      <ScrollContent>
+        <ChipRow isWrapping>
           <ChoiceChips
             options={SCHEME_MODES.map(value => ({
               value,
@@ -65,9 +67,6 @@ export function SchemeWheelScreen({ route }: ScreenProps<'SchemeWheel'>): ReactN
             onChange={setMode}
           />
         </ChipRow>
-      </Header>
-
-      <ScrollContent>
         <SchemeEditor scheme={scheme} base={base} initialBase={initialBase} onChange={setBase} />
         {base.chroma < MIN_HUED_CHROMA && (
           <InlineMessage tone="neutral" message={t('color.scheme.neutralBase')} />

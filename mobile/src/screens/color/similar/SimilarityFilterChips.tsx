@@ -5,6 +5,7 @@ import { BrandFilterSheet } from './BrandFilterSheet';
 import type { SimilarityTab } from './useMatchSections';
 import { Chip, ChipRow } from '../../../components/primitives';
 import type { SimilarityFilters } from '../../../domain/color/similarPaints';
+import { useCatalog } from '../../../hooks/catalog/useCatalog';
 import { useSimilarityFilters } from '../../../store/viewStores';
 
 type FilterFlag = Exclude<keyof SimilarityFilters, 'brandIds'>;
@@ -21,12 +22,20 @@ function getVisibleFlags(filters: SimilarityFilters, tab: SimilarityTab): Filter
 
 export function SimilarityFilterChips({ tab }: { tab: SimilarityTab }): ReactNode {
   const { t } = useTranslation();
+  const catalog = useCatalog();
   const [filters, updateFilters] = useSimilarityFilters();
   const [isChoosingBrands, setIsChoosingBrands] = useState(false);
   const brandCount = filters.brandIds.length;
+
+  function formatBrands(): string {
+    if (brandCount === 0) return t('color.similar.brands');
+    const [firstBrand] = filters.brandIds.map(brandId => catalog.getBrand(brandId));
+    return brandCount === 1 && firstBrand ? firstBrand.name : t('color.similar.brandCount', { count: brandCount });
+  }
+
   return (
     <>
-      <ChipRow>
+      <ChipRow isWrapping isPadded>
         {getVisibleFlags(filters, tab).map(flag => (
           <Chip
             key={flag}
@@ -37,11 +46,7 @@ export function SimilarityFilterChips({ tab }: { tab: SimilarityTab }): ReactNod
         ))}
         <Chip
           role="button"
-          label={
-            brandCount === 0
-              ? t('color.similar.brands')
-              : t('color.similar.brandCount', { count: brandCount })
-          }
+          label={formatBrands()}
           isSelected={brandCount > 0}
           onPress={() => setIsChoosingBrands(true)}
         />

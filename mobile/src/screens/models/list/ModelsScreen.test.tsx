@@ -61,6 +61,16 @@ describe('saved searches', () => {
     ]);
   });
 
+  it('rejects the name of another saved search', async () => {
+    await renderWithSavedSearch();
+    await pressControl('Save this search');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Ships');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('You already use this name. Choose another.')).toBeOnTheScreen();
+  });
+
   it('filters the list by the chosen search', async () => {
     await renderWithSavedSearch();
 

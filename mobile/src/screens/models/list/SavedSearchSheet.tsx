@@ -5,11 +5,14 @@ import { ModelFilterFields } from './ModelFilterFields';
 import { Button, Sheet, TextField } from '../../../components/primitives';
 import type { InventoryEdit } from '../../../domain/inventory/applyEdit';
 import { findFieldChanges } from '../../../domain/inventory/fieldChanges';
+import { isNameTaken } from '../../../domain/inventory/isNameTaken';
 import { MAX_SEARCH_NAME_LENGTH, type SavedSearch } from '../../../domain/inventory/savedSearch';
+import { getSavedSearches } from '../../../domain/inventory/selectors';
 import { getSavedFilter, type ModelFilter } from '../../../domain/models/modelSearch';
 import { useDispatchEdit } from '../../../hooks/inventory/useDispatchEdit';
 import { useInitialInventory } from '../../../hooks/inventory/useInitialInventory';
 import { useTextValidator } from '../../../hooks/localization/useTextValidator';
+import { useInventoryStore } from '../../../store/services';
 
 interface SavedSearchFormProps {
   initialSearch: SavedSearch;
@@ -32,10 +35,12 @@ function SavedSearchForm({ initialSearch, onSaved, onClose }: SavedSearchFormPro
   const dispatchEdit = useDispatchEdit();
   const validateName = useTextValidator({ maxLength: MAX_SEARCH_NAME_LENGTH });
   const initialRecord = useInitialInventory().savedSearches[initialSearch.id];
+  const savedSearches = useInventoryStore(state => getSavedSearches(state.inventory));
+  const otherSearches = savedSearches.filter(({ id }) => id !== initialSearch.id);
   const [search, setSearch] = useState(initialSearch);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const name = search.name.trim();
-  const nameError = validateName(name);
+  const nameError = isNameTaken(name, otherSearches) ? t('forms.nameTaken') : validateName(name);
 
   function updateSearch(changes: Partial<SavedSearch>): void {
     setSearch({ ...search, ...changes });
