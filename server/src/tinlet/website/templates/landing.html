@@ -54,7 +54,7 @@
         {{ palette_strip(["#F6D9C0", "#E1A679", "#E2739B", "#B32868", "#803A70", "#44306A", "#138DA0"]) }}
       </div>
       <h2>More than 50,000 paints</h2>
-      <p>Find any pot by name, code or barcode, and mark it as owned or to buy with one tap. Already keep a list? Import it.</p>
+      <p>Find a pot or a boxed set by name, code or barcode, mark it as owned or to buy, and note where you keep it. Already have a list? Import it.</p>
     </article>
     <article class="card">
       <div class="illustration" aria-hidden="true">
@@ -66,8 +66,8 @@
           {% call paint_row(color, code, name, metadata) %}<span class="badge accent">RAL 7028</span>{% endcall %}
         {% endfor %}
       </div>
-      <h2>A substitute in seconds</h2>
-      <p>Match across brands by FS, RAL and RLM number or by color difference, and see what you already own.</p>
+      <h2>Equivalents, with the reason</h2>
+      <p>Match across brands by makers’ charts and FS, RAL or RLM number. Convert a whole kit to the paints you own and the range you buy.</p>
     </article>
     <article class="card">
       <div class="illustration" aria-hidden="true">
@@ -79,12 +79,12 @@
         </div>
       </div>
       <h2>Every build, ready to paint</h2>
-      <p>List the paints a kit needs and send the missing ones to your shopping list. Keep photos, notes and a diary with it.</p>
+      <p>Paste a kit’s paint list and see what is missing. Tick off a painting plan, keep photos and a diary, and share the finished build.</p>
     </article>
     <article class="card">
       <div class="illustration" aria-hidden="true">{{ color_map() }}</div>
       <h2>See your colors at a glance</h2>
-      <p>Spot the gaps in your stash on the color map, and plan a scheme with the paints you have.</p>
+      <p>Spot the gaps in your stash on the color map, match a color in a photo, and plan a scheme or a mix with the paints you have.</p>
     </article>
   </section>
 
