@@ -122,7 +122,7 @@ test('color tools with an empty stash', async ({ app }) => {
 
 test('an adjusted color and its owned equivalents', async ({ app }) => {
   await app.launchSignedIn('demo');
-  await openPaint(app, 'XF-88', /XF-88 /);
+  await openPaint(app, 'XF-61', /XF-61 /);
   await app.getText('Maker’s swatch').scrollIntoViewIfNeeded();
   await app.saveScreenshots('color/adjusted-color');
 });

@@ -34,7 +34,7 @@ export function IntroLayout(props: IntroLayoutProps): ReactNode {
   return (
     <Screen background="surface">
       <Header leading={leading} />
-      <ScrollContent contentContainerStyle={styles.content}>
+      <ScrollContent tabIndex={0} contentContainerStyle={styles.content}>
         {!isNarrow && illustration}
         <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
           {title}

@@ -24,6 +24,8 @@ interface ComparisonRowProps {
 export const ComparisonRow = memo(function ComparisonRow(props: ComparisonRowProps): ReactNode {
   const { reference, paint, deltaE, warning, trailing, onPress } = props;
   const { t } = useTranslation();
+  const hasControls = trailing !== false;
+  const difference = deltaE !== null && <DeltaEValue deltaE={deltaE} isInline={hasControls} />;
 
   function getCategoryWarning(): string | undefined {
     const referenceCategory = reference.appearanceCategory ?? 'opaque';
@@ -40,7 +42,8 @@ export const ComparisonRow = memo(function ComparisonRow(props: ComparisonRowPro
       paint={paint}
       leading={<ComparisonSwatch reference={reference} paint={paint} />}
       warning={joinMetadata([getCategoryWarning(), warning])}
-      footer={deltaE !== null && <DeltaEValue deltaE={deltaE} isInline />}
+      footer={hasControls && difference}
+      accessory={!hasControls && difference}
       trailing={trailing}
       onPress={onPress}
     />

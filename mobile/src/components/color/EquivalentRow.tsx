@@ -27,10 +27,9 @@ export const EquivalentRow = memo(function EquivalentRow(props: EquivalentRowPro
       leading={<ComparisonSwatch reference={reference} paint={paint} />}
       warning={isLowStock ? t('stock.runningLow') : undefined}
       footer={
-        <>
-          <ReasonLine equivalent={equivalent} />
-          <LocationBadge paint={paint} />
-        </>
+        <ReasonLine equivalent={equivalent}>
+          <LocationBadge paint={paint} isInline />
+        </ReasonLine>
       }
     />
   );

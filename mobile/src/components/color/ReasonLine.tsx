@@ -10,7 +10,13 @@ import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { useLanguage } from '../../hooks/localization/useLanguage';
 import { spacing } from '../../theme/tokens.generated';
 import { joinMetadata } from '../joinMetadata';
-import { Icon, Text } from '../primitives';
+import { Icon, Text, wrappingLineStyle } from '../primitives';
+
+interface ReasonLineProps {
+  equivalent: Equivalent;
+  /** Continues the line. */
+  children?: ReactNode;
+}
 
 /** The differences that name another version of one maker's color, in order of preference. */
 const VERSIONS = [
@@ -21,7 +27,7 @@ const VERSIONS = [
 ] as const;
 
 /** Why a paint is offered, and its binder or finish where that differs. */
-export function ReasonLine({ equivalent }: { equivalent: Equivalent }): ReactNode {
+export function ReasonLine({ equivalent, children }: ReasonLineProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const getAttributeLabel = useAttributeLabel();
@@ -55,7 +61,7 @@ export function ReasonLine({ equivalent }: { equivalent: Equivalent }): ReactNod
 
   const color = grade === 'equivalent' ? 'successText' : 'accentText';
   return (
-    <>
+    <View style={wrappingLineStyle}>
       <View style={styles.line}>
         <View style={styles.icon}>
           <Icon
@@ -75,12 +81,13 @@ export function ReasonLine({ equivalent }: { equivalent: Equivalent }): ReactNod
           })}
         </Text>
       )}
-    </>
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: spacing.xs, paddingTop: 1 },
+  line: { flexShrink: 1, flexDirection: 'row', gap: spacing.xs },
   // Centers the icon on the first line of the text.
   icon: { paddingTop: 2 },
   text: { flexShrink: 1 },

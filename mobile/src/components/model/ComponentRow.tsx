@@ -17,7 +17,6 @@ import { joinMetadata } from '../joinMetadata';
 import { PaintRowLayout } from '../paint/PaintRowLayout';
 import { ComparisonSwatch, Swatch } from '../paint/Swatch';
 import { Badge, Icon, ListRow, Text, useIsNarrowLayout } from '../primitives';
-import { LocationBadge } from '../stock/LocationBadge';
 
 interface StatusBadgeProps {
   resolved: ResolvedComponent;
@@ -99,6 +98,7 @@ export function ComponentRow({ component, stash, detail, onPress }: ComponentRow
       accessory={!isNarrow && badge}
       onPress={onPress}
       note={joinMetadata([detail, ...callOutNotes])}
+      showsLocation
       footer={
         <>
           {(isCallOutOwned || isSubstituteOwned) && (
@@ -111,7 +111,6 @@ export function ComponentRow({ component, stash, detail, onPress }: ComponentRow
               </Text>
             </View>
           )}
-          <LocationBadge paint={paint} />
           {isNarrow && <View style={styles.badgeLine}>{badge}</View>}
         </>
       }

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { describePaint } from '../../domain/catalog/describePaint';
 import type { Paint } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { joinMetadata } from '../joinMetadata';
-import { Text } from '../primitives';
+import { Text, wrappingLineStyle } from '../primitives';
+import { LocationBadge } from '../stock/LocationBadge';
 
 export interface PaintMetadataProps {
   paint: Paint;
@@ -13,6 +15,8 @@ export interface PaintMetadataProps {
   note?: string;
   /** Highlighted before note. */
   warning?: string;
+  /** Adds the storage location of an owned paint after note. */
+  showsLocation?: boolean;
 }
 
 interface MetadataLineProps {
@@ -37,16 +41,24 @@ function MetadataLine({ warning = '', text = '', numberOfLines }: MetadataLinePr
 }
 
 /** The lines below a paint's name. The description is never cut, since it identifies the product. */
-export function PaintMetadata({ paint, note, warning }: PaintMetadataProps): ReactNode {
+export function PaintMetadata({ paint, note, warning, showsLocation }: PaintMetadataProps): ReactNode {
   const { t } = useTranslation();
   const description = describePaint(paint, useAttributeLabel());
+  const noteLine = <MetadataLine warning={warning} text={note} numberOfLines={2} />;
   return (
     <>
       <MetadataLine
         warning={paint.isDiscontinued ? t('paint.discontinued') : undefined}
         text={joinMetadata([...description, paint.type === null && t('catalog.customPaint.badge')])}
       />
-      <MetadataLine warning={warning} text={note} numberOfLines={2} />
+      {showsLocation ? (
+        <View style={wrappingLineStyle}>
+          {noteLine}
+          <LocationBadge paint={paint} isInline />
+        </View>
+      ) : (
+        noteLine
+      )}
     </>
   );
 }

@@ -30,6 +30,7 @@ export function PaintRowLayout({
   leading,
   note,
   warning,
+  showsLocation,
   footer,
   accessory,
   hasChevron = false,
@@ -45,7 +46,7 @@ export function PaintRowLayout({
       {leading ?? <Swatch paint={paint} />}
       <AccessoryLayout accessory={accessory}>
         <PaintTitle paint={paint} />
-        <PaintMetadata paint={paint} note={note} warning={warning} />
+        <PaintMetadata paint={paint} note={note} warning={warning} showsLocation={showsLocation} />
         {footer}
       </AccessoryLayout>
       {hasChevron && <Icon icon={ChevronRight} size={18} color="neutral" />}

@@ -108,11 +108,13 @@ export function StepRow({
       </Touchable>
       <Touchable onPress={onPress} style={styles.main}>
         <Swatch paint={color} size={sizes.touchTarget} />
-        <AccessoryLayout accessory={!isNarrow && badge}>
+<View style={styles.texts}>
           <Text color={textColor}>
             {prefix !== null && <Text variant="bodyStrong" color={textColor}>{`${prefix} `}</Text>}
             {name}
           </Text>
+<View style={styles.details}>
+<AccessoryLayout accessory={!isNarrow && badge}>
           {details.some(Boolean) && (
             <Text variant="metadata" color="tertiaryText">
               {joinMetadata(details)}
@@ -124,7 +126,7 @@ export function StepRow({
             </Text>
           )}
           {isNarrow && <View style={styles.badgeLine}>{badge}</View>}
-        </AccessoryLayout>
+        </AccessoryLayout></View></View>
       </Touchable>
     </View>
   );
@@ -141,5 +143,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingVertical: 10,
   },
+  texts: { flex: 1 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   badgeLine: { flexDirection: 'row', paddingTop: 2 },
 });

@@ -29,6 +29,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

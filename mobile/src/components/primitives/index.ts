@@ -25,6 +25,7 @@ export {
   useIsNarrowLayout,
   useIsWideLayout,
   useTextScale,
+  wrappingLineStyle,
 } from './layout';
 export { ListRow } from './ListRow';
 export type { Option } from './option';

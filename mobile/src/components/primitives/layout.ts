@@ -23,6 +23,13 @@ export const readableWidthStyle: ViewStyle = {
   alignSelf: 'center',
 };
 
+/** Puts short texts on one line for as long as they fit. */
+export const wrappingLineStyle: ViewStyle = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  columnGap: spacing.sm,
+};
+
 export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= sizes.wideLayoutWidth;
 }

@@ -4,18 +4,30 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Paint } from '../../domain/catalog/paint';
 import { useGroupState } from '../../hooks/inventory/useOwnership';
-import { spacing } from '../../theme/tokens.generated';
-import { Badge } from '../primitives';
+import { Badge, Icon, Text } from '../primitives';
+
+interface LocationBadgeProps {
+  paint: Paint;
+  /** Leaves out the background, to fit a line of metadata. */
+  isInline?: boolean;
+}
 
 /** Where to fetch paint. Renders nothing unless it is owned and has a location. */
-export function LocationBadge({ paint }: { paint: Paint }): ReactNode {
+export function LocationBadge({ paint, isInline = false }: LocationBadgeProps): ReactNode {
   const { storageLocation } = useGroupState(paint);
   if (storageLocation === null) return null;
+  if (!isInline) return <Badge icon={MapPin} label={storageLocation} />;
   return (
-    <View style={styles.line}>
-      <Badge icon={MapPin} label={storageLocation} />
+    <View style={styles.inline}>
+      <Icon icon={MapPin} size={13} color="secondaryText" />
+      <Text variant="label" color="secondaryText" style={styles.label}>
+        {storageLocation}
+      </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ line: { flexDirection: 'row', paddingTop: spacing.xs } });
+const styles = StyleSheet.create({
+  inline: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  label: { flexShrink: 1 },
+});

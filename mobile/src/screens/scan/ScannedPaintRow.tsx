@@ -6,7 +6,6 @@ import { joinMetadata } from '../../components/joinMetadata';
 import { PaintRow } from '../../components/paint/PaintRow';
 import { OwnedToggle } from '../../components/paint/PaintToggles';
 import { Button, Text, useAnnouncement } from '../../components/primitives';
-import { LocationBadge } from '../../components/stock/LocationBadge';
 import { QuantityStepper } from '../../components/stock/QuantityStepper';
 import type { ScanOutcome } from '../../domain/barcode/scanOutcome';
 import type { Paint } from '../../domain/catalog/paint';
@@ -46,7 +45,7 @@ export function ScannedPaintRow({
     <>
       <PaintRow
         paint={paint}
-        footer={<LocationBadge paint={paint} />}
+        showsLocation
         trailing={
           owned ? <QuantityStepper paint={paint} canEmptyStock /> : <OwnedToggle paint={paint} />
         }

@@ -18,7 +18,6 @@ import {
   Touchable,
   useAnnouncement,
 } from '../../components/primitives';
-import { LocationBadge } from '../../components/stock/LocationBadge';
 import { useIsCollectionLoading } from '../../components/sync/useIsCollectionLoading';
 import type { Paint } from '../../domain/catalog/paint';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
@@ -67,8 +66,7 @@ function SinglePaintAnswer({ paint }: { paint: Paint }): ReactNode {
             {answer}
           </Text>
           <PaintTitle paint={paint} />
-          <PaintMetadata paint={paint} {...stockNote} />
-          <LocationBadge paint={paint} />
+          <PaintMetadata paint={paint} {...stockNote} showsLocation />
         </View>
       </Touchable>
       <View style={styles.actions}>
@@ -97,7 +95,7 @@ function SinglePaintAnswer({ paint }: { paint: Paint }): ReactNode {
 
 function AnswerRow({ paint }: { paint: Paint }): ReactNode {
   return (
-    <PaintRow paint={paint} {...useStockNote(paint)} footer={<LocationBadge paint={paint} />} />
+    <PaintRow paint={paint} {...useStockNote(paint)} showsLocation />
   );
 }
 

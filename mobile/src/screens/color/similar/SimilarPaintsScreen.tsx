@@ -15,7 +15,7 @@ export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): Re
   const { t } = useTranslation();
   const paint = usePaint(route.params.paintId);
   const isNarrow = useIsNarrowLayout();
-  const firstStandard = paint?.standards[0];
+  const unnamedStandard = paint?.standards.find(standard => !paint.name.includes(standard));
   const [tab, setTab] = useState<'equivalents' | SimilarityTab>('equivalents');
 
   if (!paint) return <NotInCatalog />;
@@ -24,7 +24,7 @@ export function SimilarPaintsScreen({ route }: ScreenProps<'SimilarPaints'>): Re
       <Header title={t('color.similar.title')}>
         <PaintRowLayout
           paint={paint}
-          accessory={!isNarrow && firstStandard && <Badge label={firstStandard} />}
+          accessory={!isNarrow && unnamedStandard && <Badge label={unnamedStandard} />}
         />
         <Tabs<typeof tab>
           options={[

@@ -63,7 +63,7 @@ export function PictureTab({ model }: { model: Model }): ReactNode {
 
   return (
     <>
-      <ScrollContent>
+      <ScrollContent tabIndex={0}>
         <View style={styles.frame}>
           <ThemeProvider colorScheme={colorScheme}>
             <BuildCard

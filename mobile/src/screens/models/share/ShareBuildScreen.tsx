@@ -37,7 +37,7 @@ function TextTab({ model }: { model: Model }): ReactNode {
 
   return (
     <>
-      <ScrollContent>
+      <ScrollContent tabIndex={0}>
         <Card>
           <Text selectable>{text}</Text>
         </Card>
