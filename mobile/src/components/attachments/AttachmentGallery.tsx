@@ -71,9 +71,7 @@ export function AttachmentGallery(props: AttachmentGalleryProps): ReactNode {
 
   return (
     <View style={styles.gallery}>
-      {photos.length > 0 && (
-        <PhotoGrid photos={photos} coverId={coverId} onShowMenu={showMenu} />
-      )}
+      {photos.length > 0 && <PhotoGrid photos={photos} coverId={coverId} onShowMenu={showMenu} />}
       {files.length > 0 && (
         <RowGroup>
           {files.map(file => (

@@ -57,12 +57,13 @@ export function SubstituteOptions({
             key={paint.id}
             paint={paint}
             leading={<ComparisonSwatch reference={color} paint={paint} />}
-            note={t(
-              stash.isOwned(paint)
-                ? 'requiredPaints.substitutes.owned'
-                : 'requiredPaints.substitutes.notOwned',
-            )}
-            footer={<SubstituteReason substitute={substitute} />}
+            footer={
+              <SubstituteReason substitute={substitute}>
+                <Text variant="metadata" color="secondaryText">
+                  {t(`requiredPaints.substitutes.${stash.isOwned(paint) ? 'owned' : 'notOwned'}`)}
+                </Text>
+              </SubstituteReason>
+            }
             isSelected={isSelected}
             onPress={() => onChange(isSelected ? null : paint)}
           />

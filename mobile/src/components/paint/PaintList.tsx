@@ -88,7 +88,12 @@ export function PaintList({
         onToggleSelection: togglePaint,
       };
       return isGrid ? (
-        <PaintTile {...props} width={tileWidth} hasOwnedMark={hasOwnedMarks} hasBrandName={hasBrandNames} />
+        <PaintTile
+          {...props}
+          width={tileWidth}
+          hasOwnedMark={hasOwnedMarks}
+          hasBrandName={hasBrandNames}
+        />
       ) : (
         <RowComponent {...props} />
       );

@@ -41,7 +41,12 @@ function MetadataLine({ warning = '', text = '', numberOfLines }: MetadataLinePr
 }
 
 /** The lines below a paint's name. The description is never cut, since it identifies the product. */
-export function PaintMetadata({ paint, note, warning, showsLocation }: PaintMetadataProps): ReactNode {
+export function PaintMetadata({
+  paint,
+  note,
+  warning,
+  showsLocation,
+}: PaintMetadataProps): ReactNode {
   const { t } = useTranslation();
   const description = describePaint(paint, useAttributeLabel());
   const noteLine = <MetadataLine warning={warning} text={note} numberOfLines={2} />;

@@ -73,7 +73,7 @@ export function ComparisonSwatch({
       radius={radius}
       style={[{ width: size * COMPARISON_ASPECT_RATIO, height: size }, style]}
     >
-      <SwatchFill paint={reference} flex={2} />
+      {reference !== paint && <SwatchFill paint={reference} flex={2} />}
       <SwatchFill paint={paint} flex={3} />
     </SwatchFrame>
   );

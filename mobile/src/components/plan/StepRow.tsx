@@ -108,25 +108,27 @@ export function StepRow({
       </Touchable>
       <Touchable onPress={onPress} style={styles.main}>
         <Swatch paint={color} size={sizes.touchTarget} />
-<View style={styles.texts}>
+        <View style={styles.texts}>
           <Text color={textColor}>
             {prefix !== null && <Text variant="bodyStrong" color={textColor}>{`${prefix} `}</Text>}
             {name}
           </Text>
-<View style={styles.details}>
-<AccessoryLayout accessory={!isNarrow && badge}>
-          {details.some(Boolean) && (
-            <Text variant="metadata" color="tertiaryText">
-              {joinMetadata(details)}
-            </Text>
-          )}
-          {Boolean(step.note) && (
-            <Text variant="metadata" color={isCompleted ? 'tertiaryText' : 'accentText'}>
-              {step.note}
-            </Text>
-          )}
-          {isNarrow && <View style={styles.badgeLine}>{badge}</View>}
-        </AccessoryLayout></View></View>
+          <View style={styles.details}>
+            <AccessoryLayout accessory={!isNarrow && badge}>
+              {details.some(Boolean) && (
+                <Text variant="metadata" color="tertiaryText">
+                  {joinMetadata(details)}
+                </Text>
+              )}
+              {Boolean(step.note) && (
+                <Text variant="metadata" color={isCompleted ? 'tertiaryText' : 'accentText'}>
+                  {step.note}
+                </Text>
+              )}
+              {isNarrow && <View style={styles.badgeLine}>{badge}</View>}
+            </AccessoryLayout>
+          </View>
+        </View>
       </Touchable>
     </View>
   );

@@ -1,6 +1,14 @@
 import { clamp } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
-import { createContext, type ReactNode, use, useCallback, useEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { type LayoutRectangle, ScrollView, View } from 'react-native';
 import { ScrollView as GestureScrollView } from 'react-native-gesture-handler';
 

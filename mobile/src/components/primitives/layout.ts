@@ -25,6 +25,7 @@ export const readableWidthStyle: ViewStyle = {
 
 /** Puts short texts on one line for as long as they fit. */
 export const wrappingLineStyle: ViewStyle = {
+  flexShrink: 1,
   flexDirection: 'row',
   flexWrap: 'wrap',
   columnGap: spacing.sm,

@@ -9,7 +9,13 @@ import { OwnedEquivalents } from '../../components/color/OwnedEquivalents';
 import { joinMetadata } from '../../components/joinMetadata';
 import { ModelsUsingPaint } from '../../components/model/ModelsUsingPaint';
 import { PaintRow } from '../../components/paint/PaintRow';
-import { IconTile, RowGroup, Text, useAnnouncement, wrappingLineStyle } from '../../components/primitives';
+import {
+  IconTile,
+  RowGroup,
+  Text,
+  useAnnouncement,
+  wrappingLineStyle,
+} from '../../components/primitives';
 import { LocationBadge } from '../../components/stock/LocationBadge';
 import type { Paint } from '../../domain/catalog/paint';
 import { getPaintName } from '../../domain/catalog/paintNames';
@@ -44,13 +50,14 @@ export function OwnershipVerdict({ paint }: { paint: Paint }): ReactNode {
           <IconTile {...ICON_TILE_BY_VERDICT[verdict]} size={48} isRound />
           <View style={styles.texts}>
             <Text variant="subtitle">{verdictText}</Text>
-<View style={wrappingLineStyle}>
-            {details !== '' && (
-              <Text variant="metadata" color="secondaryText">
-                {details}
-              </Text>
-            )}
-            <LocationBadge paint={paint} isInline /></View>
+            <View style={wrappingLineStyle}>
+              {details !== '' && (
+                <Text variant="metadata" color="secondaryText">
+                  {details}
+                </Text>
+              )}
+              <LocationBadge paint={paint} isInline />
+            </View>
           </View>
         </View>
         <PaintRow paint={paint} />

@@ -94,9 +94,7 @@ function SinglePaintAnswer({ paint }: { paint: Paint }): ReactNode {
 }
 
 function AnswerRow({ paint }: { paint: Paint }): ReactNode {
-  return (
-    <PaintRow paint={paint} {...useStockNote(paint)} showsLocation />
-  );
+  return <PaintRow paint={paint} {...useStockNote(paint)} showsLocation />;
 }
 
 function MultiplePaintAnswer({ paints }: { paints: readonly Paint[] }): ReactNode {

@@ -52,7 +52,12 @@ export const ColorMatches = memo(function ColorMatches({
   );
   return (
     <>
-      <MatchSection title={t('color.closestInStash')} reference={{ hex }} matches={stashMatches} trailing={false} />
+      <MatchSection
+        title={t('color.closestInStash')}
+        reference={{ hex }}
+        matches={stashMatches}
+        trailing={false}
+      />
       <MatchSection
         title={t('color.photo.closestInCatalog')}
         reference={{ hex }}

@@ -30,7 +30,9 @@ export function SimilarityFilterChips({ tab }: { tab: SimilarityTab }): ReactNod
   function formatBrands(): string {
     if (brandCount === 0) return t('color.similar.brands');
     const [firstBrand] = filters.brandIds.map(brandId => catalog.getBrand(brandId));
-    return brandCount === 1 && firstBrand ? firstBrand.name : t('color.similar.brandCount', { count: brandCount });
+    return brandCount === 1 && firstBrand
+      ? firstBrand.name
+      : t('color.similar.brandCount', { count: brandCount });
   }
 
   return (
