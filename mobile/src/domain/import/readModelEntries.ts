@@ -1,4 +1,3 @@
-import { unescapeFormula } from './formulaEscape';
 import { parseScaleCell } from './parseCellValues';
 import { parseDate } from './parseDate';
 import type { DateOrder } from './parseDate';
