@@ -71,6 +71,7 @@ test('search', async ({ app }) => {
   await app.saveScreenshots('search/intro');
   for (const [name, query, expectedText] of [
     ['in-stash', '70.950', 'In your stash'],
+    ['location', 'tamiya xf-1 acrylic', 'Desk rack'],
     ['not-in-stash', 'xf-82', 'Not in your stash'],
     ['several-paints', 'xf-1', /^You own/],
     ['no-answer', 'dark yellow', 'Can’t find your paint?'],

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { getPaintName } from '../../domain/catalog/paintNames';
 import type { Equivalent } from '../../domain/equivalents/equivalent';
+import { formatInlineLabel } from '../../domain/lists/formatPaint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { useLanguage } from '../../hooks/localization/useLanguage';
 import { spacing } from '../../theme/tokens.generated';
-import { joinMetadata } from '../joinMetadata';
 import { Icon, Text, wrappingLineStyle } from '../primitives';
 
 interface ReasonLineProps {
@@ -77,7 +77,7 @@ export function ReasonLine({ equivalent, children }: ReasonLineProps): ReactNode
       {differences.length > 0 && (
         <Text variant="metadata" color="secondaryText">
           {t('equivalents.differences', {
-            attributes: joinMetadata(differences.map(getAttributeLabel)),
+            attributes: formatInlineLabel(differences.map(getAttributeLabel).join(', '), language),
           })}
         </Text>
       )}

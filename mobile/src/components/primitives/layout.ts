@@ -28,7 +28,7 @@ export const wrappingLineStyle: ViewStyle = {
   flexShrink: 1,
   flexDirection: 'row',
   flexWrap: 'wrap',
-  columnGap: spacing.sm,
+  columnGap: 6,
 };
 
 export function useIsWideLayout(): boolean {

@@ -29,6 +29,11 @@ export function hasBareNumber({ code }: Paint): boolean {
   return /^\d{1,3}$/.test(code ?? '');
 }
 
+/** Lowercases an attribute's label for use inside a phrase. German capitalizes nouns. */
+export function formatInlineLabel(label: string, language: Language): string {
+  return language === 'de' ? label : label.toLowerCase();
+}
+
 /** One line for each paint, such as "Tamiya – XF-63 – German grey (enamel)". */
 export function formatShareText(
   paints: readonly Paint[],
@@ -36,9 +41,7 @@ export function formatShareText(
   getAttributeLabel: GetAttributeLabel,
 ): string {
   function getInlineLabel(attributeKey: string): string {
-    const label = getAttributeLabel(attributeKey);
-    // German capitalizes nouns.
-    return language === 'de' ? label : label.toLowerCase();
+    return formatInlineLabel(getAttributeLabel(attributeKey), language);
   }
 
   function formatLine(paint: Paint): string {

@@ -16,7 +16,7 @@ export const equivalents = {
     lacquer: 'Die Lack-Version',
     spray: 'Die Spray-Version',
   },
-  differences: 'Abweichend: {{attributes}}',
+  differences: 'aber {{attributes}}',
   owned_one: 'Du hast {{count, number}} Entsprechung',
   owned_other: 'Du hast {{count, number}} Entsprechungen',
   ownedSimilar: 'Ähnlich in deinem Bestand',

@@ -46,7 +46,7 @@ export const lists = {
   },
   shopping: {
     markBought: 'Gekauft: {{paint}}',
-    equivalentOwned: 'Ersatz im Bestand: {{paint}}',
+    equivalentOwned: 'Ersatz im Bestand:\n{{paint}}',
     alternative: 'Oder {{paint}}',
     ifSoldOut: 'Falls ausverkauft',
     use: 'Nehmen',

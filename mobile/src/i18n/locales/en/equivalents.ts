@@ -16,7 +16,7 @@ export const equivalents = {
     lacquer: 'Its lacquer version',
     spray: 'Its spray version',
   },
-  differences: 'Differs: {{attributes}}',
+  differences: 'but {{attributes}}',
   owned_one: 'You own {{count, number}} equivalent',
   owned_other: 'You own {{count, number}} equivalents',
   ownedSimilar: 'Similar in your stash',

@@ -46,7 +46,7 @@ export const lists = {
   },
   shopping: {
     markBought: 'Bought: {{paint}}',
-    equivalentOwned: 'You own an equivalent: {{paint}}',
+    equivalentOwned: 'You own an equivalent:\n{{paint}}',
     alternative: 'Or {{paint}}',
     ifSoldOut: 'If it’s sold out',
     use: 'Use',

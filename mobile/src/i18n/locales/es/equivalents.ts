@@ -16,7 +16,7 @@ export const equivalents = {
     lacquer: 'Su versión en laca',
     spray: 'Su versión en espray',
   },
-  differences: 'Difiere: {{attributes}}',
+  differences: 'pero {{attributes}}',
   owned_one: 'Tienes {{count, number}} equivalente',
   owned_many: 'Tienes {{count, number}} de equivalentes',
   owned_other: 'Tienes {{count, number}} equivalentes',

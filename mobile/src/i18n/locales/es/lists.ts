@@ -47,7 +47,7 @@ export const lists = {
   },
   shopping: {
     markBought: 'Comprada: {{paint}}',
-    equivalentOwned: 'Tienes un equivalente: {{paint}}',
+    equivalentOwned: 'Tienes un equivalente:\n{{paint}}',
     alternative: 'O {{paint}}',
     ifSoldOut: 'Si está agotada',
     use: 'Usar',

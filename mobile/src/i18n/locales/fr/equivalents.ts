@@ -16,7 +16,7 @@ export const equivalents = {
     lacquer: 'Sa version laque',
     spray: 'Sa version en bombe',
   },
-  differences: 'Diffère : {{attributes}}',
+  differences: 'mais {{attributes}}',
   owned_one: 'Vous avez {{count, number}} équivalent',
   owned_many: 'Vous avez {{count, number}} d’équivalents',
   owned_other: 'Vous avez {{count, number}} équivalents',

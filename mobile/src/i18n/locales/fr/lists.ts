@@ -47,7 +47,7 @@ export const lists = {
   },
   shopping: {
     markBought: 'Achetée : {{paint}}',
-    equivalentOwned: 'Équivalent en stock : {{paint}}',
+    equivalentOwned: 'Équivalent en stock :\n{{paint}}',
     alternative: 'Ou {{paint}}',
     ifSoldOut: 'En cas de rupture',
     use: 'Utiliser',

@@ -16,7 +16,7 @@ export const equivalents = {
     lacquer: '同じ色のラッカー版',
     spray: '同じ色のスプレー版',
   },
-  differences: '相違点：{{attributes}}',
+  differences: 'ただし{{attributes}}',
   owned_other: '手持ちに相当色が{{count, number}}色あります',
   ownedSimilar: '手持ちの近い色',
   noneOwned: '手持ちに代用できる塗料はありません。',

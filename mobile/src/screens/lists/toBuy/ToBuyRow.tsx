@@ -12,7 +12,7 @@ import { joinMetadata } from '../../../components/joinMetadata';
 import { PaintRow } from '../../../components/paint/PaintRow';
 import { Swatch } from '../../../components/paint/Swatch';
 import type { SelectablePaintProps } from '../../../components/paint/usePaintPressHandlers';
-import { Badge, Text } from '../../../components/primitives';
+import { Badge, Text, wrappingLineStyle } from '../../../components/primitives';
 import { describePaintBriefly } from '../../../domain/catalog/describePaint';
 import type { Paint } from '../../../domain/catalog/paint';
 import type { Equivalent } from '../../../domain/equivalents/equivalent';
@@ -55,6 +55,7 @@ function SwatchWithQuantity({ paint, quantity }: { paint: Paint; quantity: numbe
   );
 }
 
+/** An owned equivalent, or else what to buy if the paint is sold out. */
 function OptionLines({ owned: [ownedEquivalent], alternatives }: PurchaseOptions): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -69,22 +70,22 @@ function OptionLines({ owned: [ownedEquivalent], alternatives }: PurchaseOptions
     );
   }
 
-  const alternativeNames = uniq(alternatives.map(formatOption));
+  if (ownedEquivalent) {
+    return (
+      <Text variant="label" color="successText">
+        {t('lists.shopping.equivalentOwned', { paint: formatOption(ownedEquivalent) })}
+      </Text>
+    );
+  }
+  const names = uniq(alternatives.map(formatOption)).slice(0, NAMED_ALTERNATIVE_COUNT);
   return (
-    <>
-      {ownedEquivalent && (
-        <Text variant="label" color="successText">
-          {t('lists.shopping.equivalentOwned', {
-            paint: formatOption(ownedEquivalent),
-          })}
-        </Text>
-      )}
-      {alternativeNames.slice(0, NAMED_ALTERNATIVE_COUNT).map(name => (
+    <View style={wrappingLineStyle}>
+      {names.map(name => (
         <Text key={name} variant="metadata" color="secondaryText">
           {t('lists.shopping.alternative', { paint: name })}
         </Text>
       ))}
-    </>
+    </View>
   );
 }
 
