@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ColorMatches } from './ColorMatches';
 import { HexField } from './HexField';
+import { PermissionDeniedMessage } from './PermissionDeniedMessage';
 import { PhotoSampler } from './PhotoSampler';
 import { type PhotoRequest, useReferencePhoto } from './useReferencePhoto';
-import { PermissionDeniedMessage } from '../../../components/attachments/PermissionDeniedMessage';
 import {
   Card,
   EmptyState,

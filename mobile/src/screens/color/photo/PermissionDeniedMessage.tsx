@@ -3,9 +3,9 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PhotoSource } from '../../adapters/PhotoPicker';
-import { useAdapters } from '../../store/services';
-import { InlineMessage } from '../primitives';
+import type { PhotoSource } from '../../../adapters/PhotoPicker';
+import { InlineMessage } from '../../../components/primitives';
+import { useAdapters } from '../../../store/services';
 
 const SOURCE_ICONS = { camera: CameraOff, library: ImageOff };
 
