@@ -10,14 +10,16 @@ import { createMatch, isCertain, type Resolution } from '../paintText/resolution
 
 /** "brand – code – name", whose middle part can be empty or absent. */
 const SHARE_LINE_PATTERN = /^([^–]+) – (?:([^–]*?) ?– )?(.+)$/;
-const QUALIFIED_NAME_PATTERN = /^(.+) \([^(]+\)$/;
+const QUALIFIED_NAME_PATTERN = /^(.+) \(([^(]+)\)$/;
 
 /** A line that ends in a qualifier, such as "(enamel)", is the one that the app writes for a paint. */
 function resolveShareLine(line: string, cells: PaintCells, resolver: PaintResolver): Resolution {
   const { catalog } = resolver;
   const resolution = resolver.resolveCells(cells);
-  const [, name] = QUALIFIED_NAME_PATTERN.exec(cells.name!) ?? [];
-  const qualifiedPaints = name ? resolver.resolveCells({ ...cells, name }).paints : [];
+  const [, name, qualifier] = QUALIFIED_NAME_PATTERN.exec(cells.name!) ?? [];
+  const qualifiedPaints = (name ? ['', qualifier] : []).flatMap(
+    range => resolver.resolveCells({ ...cells, name, range }).paints,
+  );
   const paints = union(resolution.paints, qualifiedPaints).filter(paint =>
     LANGUAGES.some(
       language =>

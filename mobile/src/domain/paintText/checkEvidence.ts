@@ -64,8 +64,10 @@ function checkCode(best: Candidate, query: PaintQuery, catalog: Catalog): Ambigu
 
 /** "Gray" is not RLM02 Gray, although the brand has no other paint of that name. */
 function omitsStandard({ paint }: Candidate, { terms }: PaintQuery): boolean {
+  const words = terms.flatMap(({ span }) => (span.kind === 'brand' ? [] : span.words));
   return (
-    terms.every(({ span }) => span.kind === 'brand' || span.words.every(isAppearanceWord)) &&
+    words.length === 1 &&
+    isAppearanceWord(words[0]!) &&
     tokenize(paint.name).some(token => token.kind === 'standard')
   );
 }
