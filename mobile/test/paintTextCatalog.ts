@@ -77,6 +77,7 @@ export const paintTextCatalog = buildIndexedCatalog(
     buildPaintsOfType(hataka, 'Paints', 'acrylic', [
       ['a041', 'HTK-A041', 'Night Black', { codeAliases: ['A041'] }],
       ['c041', 'HTK-C041', 'Night Black', { codeAliases: ['C041'] }],
+      ['htk-c316', 'HTK-C316', 'Sea Blue', { codeAliases: ['C316'] }],
     ]),
     buildPaintsOfType(colourcoats, 'Enamels', 'enamel', [
       ['c01', 'C01', 'White'],

@@ -40,7 +40,10 @@ function findPaintsWithTypedCode(
   candidates: Candidate[],
   query: PaintQuery,
 ): Candidate[] {
-  if (best.codeMatch !== CODE_MATCH.otherPadding || isBrandStated(best, query)) return [];
+  const isWeakMatch =
+    best.codeMatch === CODE_MATCH.otherPadding ||
+    (best.codeMatch === CODE_MATCH.alias && !hasName(best) && best.otherTerms.length > 0);
+  if (!isWeakMatch || isBrandStated(best, query)) return [];
   return candidates.filter(
     other =>
       other.codeTerm?.span.kind === 'code' &&

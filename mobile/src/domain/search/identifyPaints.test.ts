@@ -64,9 +64,12 @@ it('lists the paints of a code and a name that contradict each other', () => {
   expect(getIds(runSearch('XF-56 Flat Aluminum').paints)).toEqual(['xf56', 'xf16']);
 });
 
-it('does not prefer the padded code of a minor brand to a typed code with the wrong name', () => {
-  expect(runSearch('C68 Teak').exactPaints).toEqual([]);
-});
+it.each(['C68 Teak', 'C316 Phthalo Blue'])(
+  'does not take %s for the code of a minor brand',
+  query => {
+    expect(runSearch(query).exactPaints).toEqual([]);
+  },
+);
 
 it('finds a paint by the start of a former name', () => {
   expect(getIds(runSearch('monz').paints)).toEqual(['c68']);
