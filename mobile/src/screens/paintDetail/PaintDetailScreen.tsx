@@ -61,8 +61,8 @@ export function PaintDetailScreen({ route }: ScreenProps<'PaintDetail'>): ReactN
           )}
           <ReplacementSection paint={paint} />
           <StockSection paint={paint} />
-          <PaintNote paint={paint} />
           <OwnedEquivalents paint={paint} />
+          <PaintNote paint={paint} />
           <AdjustedColorCard paint={paint} />
           <ModelsUsingPaint paint={paint} />
           <SetsWithPaint paint={paint} />
