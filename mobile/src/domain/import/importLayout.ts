@@ -3,6 +3,7 @@ import { uniq } from 'es-toolkit';
 import type { PaintResolver } from '../paintText/createPaintResolver';
 import { type ColumnRole, isKitHeader } from '../paintText/layout/columnHeaders';
 import { findColumnRoles, type Table } from '../paintText/layout/findColumnRoles';
+import { assertCellCount } from '../paintText/layout/InputError';
 import { splitBlocks, splitSideBySide } from '../paintText/layout/splitBlocks';
 import { hasContent, type Sheet } from '../paintText/layout/splitRows';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
@@ -89,6 +90,7 @@ export function* findImportLayout(
 ): SlicedTask<ImportLayout> {
   const tables: Table[] = [];
   for (const sheet of sheets) {
+    sheet.rows.forEach(assertCellCount);
     for (const side of yield* splitSideBySide(sheet, resolver)) {
       for (const block of yield* splitBlocks(side, resolver)) {
         tables.push(addBrandHeading(yield* findColumnRoles(block, resolver), resolver));

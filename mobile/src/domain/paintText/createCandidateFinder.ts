@@ -85,14 +85,17 @@ export function createCandidateFinder(catalog: Catalog, lookup: CatalogLookup): 
     ].filter(paintIndexes => paintIndexes.length > 0);
   }
 
-  function comparePaints(query: PaintQuery, paintIndexes: number[]): Candidate[] {
-    return uniq(paintIndexes)
-      .sort((first, second) => first - second)
-      .map(paintIndex => comparePaint(query, getPaintKeys(paintIndex)))
-      .filter(candidate => isRelevant(candidate, query));
-  }
-
   return function findCandidates(query, brandIds) {
+    const getCandidate = memoize((paintIndex: number) =>
+      comparePaint(query, getPaintKeys(paintIndex)),
+    );
+    function comparePaints(paintIndexes: number[]): Candidate[] {
+      return uniq(paintIndexes)
+        .sort((first, second) => first - second)
+        .map(getCandidate)
+        .filter(candidate => isRelevant(candidate, query));
+    }
+
     const hasBrand = brandIds.length > 0;
     const scopes = hasBrand
       ? brandIds.map(brandId => lookup.getBrandRange(brandId))
@@ -100,7 +103,7 @@ export function createCandidateFinder(catalog: Catalog, lookup: CatalogLookup): 
           .flatMap(term => getImpliedTypes(term.span))
           .map(type => catalog.getIndexRangeOfType(type.id));
     const codeIndexes = findByCodes(query, scopes, hasBrand);
-    const candidates = comparePaints(query, codeIndexes);
+    const candidates = comparePaints(codeIndexes);
     if (candidates.some(isConclusive)) return { candidates, isTruncated: false };
 
     const indexLists = findByNames(query, hasBrand ? scopes : [...scopes, wholeCatalog]);
@@ -108,7 +111,6 @@ export function createCandidateFinder(catalog: Catalog, lookup: CatalogLookup): 
     const isTruncated = (indexLists[0]?.length ?? 0) > maxCount;
     const compareNames = (lists: number[][]): Candidate[] =>
       comparePaints(
-        query,
         codeIndexes.concat(lists.flatMap(list => list.slice(0, maxCount)).slice(0, maxCount)),
       );
     // If the longest name leaves no other text, the many paints with a shorter name are irrelevant.

@@ -52,9 +52,15 @@ export function createPaintResolver(
   const { catalog } = indexedCatalog;
   const lookup = createCatalogLookup(indexedCatalog);
   const findCandidates = createCandidateFinder(catalog, lookup);
-  const resolveBrandText = memoize((text: string) => resolveBrand(text, lookup));
+  const resolveBrandText = memoize((text: string) => resolveBrand(labelText(text), lookup));
   const getRangeWords = memoize(getCanonicalWords);
-  const labelText = (text = ''): Span[] => (text === '' ? [] : labelSpans(text, lookup));
+  let lastLabelled: { text: string; spans: Span[] } = { text: '', spans: [] };
+
+  /** Caches the last result, because a line is read in turn as a heading, a paint and a set. */
+  function labelText(text = ''): Span[] {
+    if (text !== lastLabelled.text) lastLabelled = { text, spans: labelSpans(text, lookup) };
+    return lastLabelled.spans;
+  }
 
   /** An empty brandIds stands for the whole catalog. */
   function resolveInBrands(query: PaintQuery, brandIds: readonly string[]): Resolution {
@@ -120,7 +126,7 @@ export function createPaintResolver(
     const paint = brand && findVerbatimPaint(cells, brand.brandIds, catalog, lookup);
     if (paint) return createMatch(paint);
 
-    const codeSpans = labelText(cells.code);
+    const codeSpans = cells.code ? labelSpans(cells.code, lookup) : [];
     const spans = unlabelBrandsInNames(codeSpans.concat(labelText(cells.name)));
     return resolveQuery(
       parseQuery(brand ? [brand.span, ...spans] : spans, context, {

@@ -1,6 +1,6 @@
 import { getBrandIds } from './catalogLookup';
 import type { CatalogLookup } from './catalogLookup';
-import { getImpliedRangeWords, labelSpans } from './labelSpans';
+import { getImpliedRangeWords } from './labelSpans';
 import type { Span } from './labelSpans';
 import { getTypeWords } from './paintKeys';
 import { findTypoCorrections } from './typos';
@@ -64,9 +64,8 @@ function findBrand(
   };
 }
 
-/** Resolves text by a brand's name or alias, that name with one typo, or the name of a range. */
-export function resolveBrand(text: string, lookup: CatalogLookup): BrandResolution | null {
-  const spans = labelSpans(text, lookup);
+/** Resolves spans by a brand's name or alias, that name with one typo, or the name of a range. */
+export function resolveBrand(spans: Span[], lookup: CatalogLookup): BrandResolution | null {
   const { brandSpans, types } = findBrand(spans, lookup);
   if (types.length === 0) return null;
 

@@ -77,9 +77,10 @@ export function addSimilarNames(
   const text = joinText(
     terms.filter(term => term.clauseIndex === terms[0]!.clauseIndex).map(term => term.span),
   );
-  const scope = brandIds
+  const indexLists = brandIds
     .map(brandId => lookup.getBrandRange(brandId))
-    .flatMap(({ start, end }) => range(start, end));
+    .map(({ start, end }) => range(start, end));
+  const scope = ([] as number[]).concat(...indexLists);
   const { paintIndexes } = queryIndex(index, text, scope.length > 0 ? { scope } : {});
   if (paintIndexes.length === 0) return resolution;
   const similarPaints = paintIndexes.slice(0, MAX_SUGGESTION_COUNT).map(catalog.getPaintAt);

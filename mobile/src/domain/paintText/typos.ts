@@ -24,6 +24,7 @@ export function findTypoCorrections(
     candidates.add(head + tail);
     candidates.add(transposeLetters(word, position));
     for (const letter of LETTERS) {
+      if (!isKnownPrefix(head + letter)) continue;
       candidates.add(head + letter + tail);
       candidates.add(head + letter + character + tail);
     }

@@ -37,8 +37,20 @@ export function assertRowCount(rowCount: number): void {
   if (rowCount > INPUT_LIMITS.maxRowCount) throw new InputError('tooManyRows');
 }
 
+export function createLineLengthError(line: string): InputError {
+  return new InputError('lineTooLong', { excerpt: line.slice(0, EXCERPT_LENGTH) });
+}
+
 export function assertLineLength(text: string): void {
-  if (text.length > INPUT_LIMITS.maxLineLength) {
-    throw new InputError('lineTooLong', { excerpt: text.slice(0, EXCERPT_LENGTH) });
+  if (text.length > INPUT_LIMITS.maxLineLength) throw createLineLengthError(text);
+}
+
+/** A line within maxLineLength cannot list more, because each item needs a separator. */
+export const MAX_LINE_ITEM_COUNT = INPUT_LIMITS.maxLineLength / 2;
+
+/** Empty cells do not count, because a spreadsheet can append thousands of them to each row. */
+export function assertCellCount(row: readonly string[]): void {
+  if (row.length > MAX_LINE_ITEM_COUNT && row.filter(Boolean).length > MAX_LINE_ITEM_COUNT) {
+    throw createLineLengthError(row.filter(Boolean).join(' '));
   }
 }

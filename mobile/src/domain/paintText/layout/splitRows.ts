@@ -21,6 +21,7 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 export const LEADING_ROW_COUNT = 30;
 const MAX_SAMPLE_LENGTH = 6000;
 const BATCH_ROW_COUNT = 200;
+const INITIAL_BATCH_LENGTH = 40_000;
 // fastMode splits all remaining text into lines for each batch.
 const PARSER_OPTIONS = { newline: '\n', fastMode: false } as const;
 const MIN_REGULAR_ROW_SHARE = 0.6;
@@ -60,6 +61,19 @@ function* findDelimiter(text: string): SlicedTask<string | undefined> {
   return text.includes('\t') ? '\t' : best?.delimiter;
 }
 
+/** Papa scans all of its input for each batch, so it gets only as much text as the batch needs. */
+function parseBatch(
+  text: string,
+  offset: number,
+  delimiter: string,
+  length = INITIAL_BATCH_LENGTH,
+): Papa.ParseResult<Row> {
+  const options = { ...PARSER_OPTIONS, delimiter, preview: BATCH_ROW_COUNT };
+  const result = Papa.parse<Row>(text.slice(offset, offset + length), options);
+  const isComplete = result.meta.truncated || offset + length >= text.length;
+  return isComplete ? result : parseBatch(text, offset, delimiter, length * 2);
+}
+
 /** Parses in batches; Papa reports the offset at which each batch ended. */
 function* parseRows(text: string, delimiter: string): SlicedTask<Row[]> {
   const rows: Row[] = [];
@@ -67,11 +81,7 @@ function* parseRows(text: string, delimiter: string): SlicedTask<Row[]> {
   const keepsSpaces = /^.*,"Tinlet /.test(text.slice(0, MAX_SAMPLE_LENGTH));
   let filledRowCount = 0;
   for (let offset = 0, isTruncated = true; isTruncated;) {
-    const { data, errors, meta } = Papa.parse<Row>(text.slice(offset), {
-      ...PARSER_OPTIONS,
-      delimiter,
-      preview: BATCH_ROW_COUNT,
-    });
+    const { data, errors, meta } = parseBatch(text, offset, delimiter);
     // After a quote error the parser reads the following rows into one cell, which drops them.
     const quoteError = errors.find(error => error.type === 'Quotes');
     if (quoteError) {
