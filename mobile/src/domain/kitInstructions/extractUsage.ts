@@ -47,6 +47,7 @@ export function extractUsage(
   callOuts: readonly CallOut[],
 ): string | null {
   const paintNames = callOuts
+    .filter(callOut => phrases.some(phrase => phrase.start === callOut.start))
     .flatMap(callOut => callOut.resolution.paints.slice(0, 1))
     .flatMap(getAllPaintNames)
     .map(getCanonicalWords);

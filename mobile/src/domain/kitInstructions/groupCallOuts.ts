@@ -39,33 +39,40 @@ export function getStandardKey(callOuts: readonly CallOut[]): string | undefined
   return callOuts.flatMap(({ spans }) => spans).find(span => span.kind === 'standard')?.key;
 }
 
+function getCodePrefix({ code }: Paint): string {
+  return code?.replace(/\d+$/, '') ?? '';
+}
+
+/** Whether both start with the same prefix or brand, or both are only a number. */
+function haveSameForm(first: CallOut, second: CallOut): boolean {
+  return (
+    first.spans[0]!.words[0] === second.spans[0]!.words[0] ||
+    (isBareNumber(first) && isBareNumber(second))
+  );
+}
+
 /** Paints of one range are different colors, and a comma can also separate two brands' paints. */
-function isAlternative(alternatives: readonly CallOut[], callOut: CallOut): boolean {
+function canSubstitute(callOut: CallOut, earlier: CallOut): boolean {
   const { link, kind, resolution } = callOut;
-  if (link === 'or') return true;
-  if (link === 'and' || link === 'then') return false;
-  return alternatives.every(other => {
-    if (kind === 'standard' || other.kind === 'standard')
-      return kind === other.kind
-        ? getStandardKey([callOut]) === getStandardKey([other])
-        : link !== 'comma';
-    if (!isCertain(resolution) || !isCertain(other.resolution)) {
-      const haveOneForm =
-        callOut.spans[0]!.words[0] === other.spans[0]!.words[0] ||
-        (isBareNumber(callOut) && isBareNumber(other));
-      return link !== 'comma' && (callOut.cellIndex !== other.cellIndex || !haveOneForm);
-    }
-    const [paint, otherPaint] = [resolution.paints[0]!, other.resolution.paints[0]!];
-    const getPrefix = ({ code }: Paint): string => code?.replace(/\d+$/, '') ?? '';
-    if (paint.type === otherPaint.type)
-      return (
-        paint === otherPaint ||
-        (paint.name === otherPaint.name && getPrefix(paint) !== getPrefix(otherPaint))
-      );
-    if (kind === 'name' && paint.brand === otherPaint.brand) return false;
-    const isLoose = link === 'comma' || (link === 'space' && other.spans.at(-1)!.kind === 'word');
-    return !isLoose || haveSameColor(callOut, other);
-  });
+  if (kind === 'standard' && earlier.kind === 'standard')
+    return getStandardKey([callOut]) === getStandardKey([earlier]);
+  if (kind === 'standard' || earlier.kind === 'standard') return link !== 'comma';
+  if (!isCertain(resolution) || !isCertain(earlier.resolution))
+    return link !== 'comma' && (callOut.cellIndex !== earlier.cellIndex || !haveSameForm(callOut, earlier));
+
+  const [paint, earlierPaint] = [resolution.paints[0]!, earlier.resolution.paints[0]!];
+  if (paint === earlierPaint) return true;
+  if (paint.type === earlierPaint.type)
+    return paint.name === earlierPaint.name && getCodePrefix(paint) !== getCodePrefix(earlierPaint);
+  if (kind === 'name' && paint.brand === earlierPaint.brand) return false;
+  const mayBeEnumeration = link === 'comma' || (link === 'space' && earlier.spans.at(-1)!.kind === 'word');
+  return !mayBeEnumeration || haveSameColor(callOut, earlier);
+}
+
+function isAlternative(alternatives: readonly CallOut[], callOut: CallOut): boolean {
+  if (callOut.link === 'or') return true;
+  if (callOut.link === 'and' || callOut.link === 'then') return false;
+  return alternatives.every(earlier => canSubstitute(callOut, earlier));
 }
 
 function hasRatio({ spans }: CallOut): boolean {
@@ -75,14 +82,9 @@ function hasRatio({ spans }: CallOut): boolean {
 function continuesMix(mix: CallOutMix, callOut: CallOut, isMixLine: boolean): boolean {
   const { link } = callOut;
   if (link === 'plus' || link === 'or') return link === 'plus';
-  const isOpen =
-    getPercentTotal(
-      mix
-        .flat()
-        .map(other => other.text)
-        .join(' '),
-    ) < 100 || callOut.text.includes(' 0%');
-  if (hasRatio(callOut) && mix.at(-1)!.some(hasRatio)) return isOpen;
+  const mixText = mix.flat().map(other => other.text).join(' ');
+  const isTrace = callOut.text.includes(' 0%');
+  if (hasRatio(callOut) && mix.at(-1)!.some(hasRatio)) return isTrace || getPercentTotal(mixText) < 100;
   return (
     isMixLine &&
     link !== 'comma' &&
@@ -134,7 +136,7 @@ function checkBareNumber(callOut: CallOut, callOuts: readonly CallOut[]): CallOu
   const isBeside = (other: CallOut, otherIndex: number): boolean =>
     other.cellIndex !== callOut.cellIndex ||
     (other.spans.some(span => span.kind === 'code') &&
-      /space|slash|aside/.test(callOuts[Math.max(index, otherIndex)]!.link));
+      ['space', 'slash', 'aside'].includes(callOuts[Math.max(index, otherIndex)]!.link));
   const others = callOuts.filter(
     (other, otherIndex) =>
       other !== callOut && other.kind !== 'standard' && isBeside(other, otherIndex),

@@ -56,11 +56,11 @@ export function* matchKitInstructions(text: string, context: MatchContext): Slic
   const mixByLabel = new Map<string, KitMix>();
 
   for (const [index, line] of lines.entries()) {
-    const { mixes, unusedTexts, isDoubtful } =
+    const { mixes, unusedTexts, mayBeTitle } =
       readLabelMix(line.text, mixByLabel, resolver) ?? readKitLine(line, resolver);
     // A title with a number stands above the paints, and a section's title has none.
     const isTitle =
-      isDoubtful &&
+      mayBeTitle &&
       (index < firstPaintIndex ||
         (firstPaintIndex >= 0 && line.phrases.length === 1 && !/\d/.test(line.text)));
     if (mixes.length === 0 || isTitle) {

@@ -2,14 +2,14 @@ import { sumBy, uniq, upperFirst } from 'es-toolkit';
 
 import { extractUsage } from './extractUsage';
 import { type CallOutMix, getStandardKey, groupCallOuts } from './groupCallOuts';
-import { isAmountSpan, readMixAmounts } from './mixAmounts';
+import { getAmounts, isAmountSpan, type MixRatio, readMixAmounts } from './mixAmounts';
 import type { PhrasedLine } from './readKitPhrases';
 import { type CallOut, selectCallOuts } from './selectCallOuts';
 import { isMainBrand } from '../catalog/isMainBrand';
 import type { Paint } from '../catalog/paint';
 import { MAX_USAGE_LENGTH, type Mix } from '../inventory/paintRequirement';
 import type { PaintResolver } from '../paintText/createPaintResolver';
-import { type Phrase, startsItem } from '../paintText/line/readPhrases';
+import { isBareNumber, type Phrase, startsItem } from '../paintText/line/readPhrases';
 import { normalizeCode } from '../paintText/normalize';
 import { isCertain, isIdentified } from '../paintText/resolution';
 import { isPaintDescriptor, joinText } from '../paintText/tokenize';
@@ -27,7 +27,7 @@ export interface KitComponent {
 
 export interface KitMix {
   usage: string | null;
-  mixUnit: Mix['mixUnit'];
+  mixUnit?: Mix['mixUnit'];
   components: KitComponent[];
 }
 
@@ -36,11 +36,12 @@ export interface LineReading {
   /** The codes and amounts that no mix holds. */
   unusedTexts: string[];
   /** Whether the line may as well be a title, such as "Tiger 131" or "Cockpit". */
-  isDoubtful: boolean;
+  mayBeTitle: boolean;
 }
 
-const MIX_WORD_PATTERN =
-  /\b(mix|mixed|mixture|mischen|mischung|gemischt|mélanger?|mezclar?)\b|\d:\d|混色/i;
+const MIX_WORD_PATTERN = /\b(mix|mixed|mixture|mischen|mischung|gemischt|mélanger?|mezclar?)\b|混色/i;
+/** "3:1", "50% 50%" and "with 20%". */
+const MIX_AMOUNT_PATTERN = /\d:\d|\d% \d+%|\b(with|mit|avec|con) +\d+ ?%/i;
 const THINNER_PATTERN = /thin|verdünn|dilu/i;
 const MAX_COMPONENT_COUNT = 8;
 
@@ -61,6 +62,14 @@ function mayBeTitle({ kind, resolution, spans, text }: CallOut): boolean {
   return !hasPaintSigns && spans.some(span => span.kind === 'word');
 }
 
+/** A code in another brand's column shows that the cells of its row are shifted. */
+function isInOtherBrandColumn({ spans, resolution }: CallOut, resolver: PaintResolver): boolean {
+  const [brand, code] = spans;
+  if (brand?.kind !== 'brand' || code?.kind !== 'code' || isCertain(resolution)) return false;
+  const { paints } = resolver.resolveSpans([code]);
+  return paints.some(paint => !brand.types.includes(paint.type!) && isMainBrand(paint.brand));
+}
+
 function createKitComponent(
   alternatives: readonly CallOut[],
   resolver: PaintResolver,
@@ -69,16 +78,7 @@ function createKitComponent(
   const standard =
     standardKey &&
     resolver.catalog.standards.find(({ code }) => normalizeCode(code) === standardKey)?.code;
-  // A code in another brand's column shows that the row is shifted.
-  const isShifted = alternatives.some(
-    ({ spans: [brand, code], resolution }) =>
-      brand!.kind === 'brand' &&
-      code?.kind === 'code' &&
-      !isCertain(resolution) &&
-      resolver
-        .resolveSpans([code])
-        .paints.some(paint => !brand!.types.includes(paint.type!) && isMainBrand(paint.brand)),
-  );
+  const isShifted = alternatives.some(callOut => isInOtherBrandColumn(callOut, resolver));
   const paints = isShifted
     ? []
     : uniq(alternatives.filter(isPaint).flatMap(({ resolution }) => resolution.paints));
@@ -96,7 +96,13 @@ function createKitComponent(
   };
 }
 
-/** Returns the phrases from the item in which mix starts to the item in which nextMix starts. */
+/** Returns the uncertain alternatives of a component that raises no question about them. */
+function getUnusedQueries(alternatives: readonly CallOut[], { paints, standard }: KitComponent): string[] {
+  if (paints.length === 0 && !standard) return [];
+  return alternatives.filter(callOut => callOut.kind !== 'standard' && !isPaint(callOut)).map(getQuery);
+}
+
+/** Returns the phrases from the item in which mixes[mixIndex] starts to that of the next mix. */
 function getPhrasesOfMix(
   phrases: readonly Phrase[],
   mixes: readonly CallOutMix[],
@@ -113,49 +119,59 @@ function getPhrasesOfMix(
   return phrases.filter(phrase => phrase.start >= start && phrase.start < end);
 }
 
-export function readKitLine({ text, phrases }: PhrasedLine, resolver: PaintResolver): LineReading {
+/** Whether phrase has a number that is no paint, and so may be an amount in an unknown notation. */
+function hasUnreadAmount(phrase: Phrase, mix: CallOutMix): boolean {
+  const isComponent = mix.some(alternatives => alternatives.length === 1 && alternatives[0]!.start === phrase.start);
+  const isUnassignedNumber = isBareNumber(phrase) && !isCertain(phrase.resolution) && !isComponent;
+  return isUnassignedNumber || phrase.spans.some(span => span.kind === 'volume');
+}
+
+/** Returns null rather than a ratio that phrases, which surround mix, may contradict. */
+function readRatio(mix: CallOutMix, phrases: readonly Phrase[]): MixRatio | null {
+  const componentSpans = mix.map(
+    alternatives => alternatives.find(({ spans }) => spans.some(isAmountSpan))?.spans ?? [],
+  );
+  const otherSpans = phrases
+    .filter(phrase => !mix.flat().some(({ start }) => start === phrase.start))
+    .flatMap(phrase => phrase.spans);
+  const amountCount = getAmounts(otherSpans.concat(...componentSpans)).length;
+  if (amountCount < mix.length && phrases.some(phrase => hasUnreadAmount(phrase, mix))) return null;
+  return readMixAmounts(componentSpans, otherSpans);
+}
+
+export function readKitLine(
+  { text, sourceText, phrases }: PhrasedLine,
+  resolver: PaintResolver,
+): LineReading {
   const callOuts = selectCallOuts(phrases);
-  const isMixLine = MIX_WORD_PATTERN.test(text) && !THINNER_PATTERN.test(text);
+  const isMixLine =
+    (MIX_WORD_PATTERN.test(text) || MIX_AMOUNT_PATTERN.test(text)) && !THINNER_PATTERN.test(text);
   const groups = groupCallOuts(callOuts, isMixLine);
   const unusedTexts = groups.unused.map(callOut => callOut.text);
-  const mixes = groups.mixes.flatMap((mix, mixIndex): KitMix[] => {
+  const mixes: KitMix[] = [];
+  for (const [mixIndex, mix] of groups.mixes.entries()) {
     const mixPhrases = getPhrasesOfMix(phrases, groups.mixes, mixIndex);
-    const otherSpans = mixPhrases
-      .filter(phrase => !callOuts.some(({ start }) => start === phrase.start))
-      .flatMap(phrase => phrase.spans);
-    const componentSpans = mix.map(
-      alternatives => alternatives.find(({ spans }) => spans.some(isAmountSpan))?.spans ?? [],
-    );
-    const ratio = mix.length > 1 ? readMixAmounts(componentSpans, otherSpans) : undefined;
-    if (ratio === null)
-      unusedTexts.push(
-        otherSpans
-          .concat(...componentSpans)
-          .filter(isAmountSpan)
-          .map(span => span.text)
-          .join(' '),
-      );
-    const components = mix.map((alternatives, index) => {
-      const component = createKitComponent(alternatives, resolver);
-      const unused = alternatives.filter(
-        callOut => callOut.kind !== 'standard' && !isPaint(callOut),
-      );
-      if (component.paints.length > 0 || component.standard)
-        unusedTexts.push(...unused.map(getQuery));
-      return { ...component, ...ratio?.amounts[index] };
-    });
     const usage = extractUsage(text, mixPhrases, callOuts);
-    // The paints of a mix whose amounts do not add up are still needed, but no ratio is invented.
-    const componentLists = ratio === null ? components.map(component => [component]) : [components];
-    return componentLists.map(list => ({ usage, mixUnit: ratio?.mixUnit, components: list }));
-  });
-  const isDoubtful = callOuts.every(mayBeTitle);
-  // In "Leather: Dryad Bark, then Agrax Earthshade", the usage is that of both.
+    const ratio = mix.length > 1 ? readRatio(mix, mixPhrases) : null;
+    const components = mix.map((alternatives, index) => ({
+      ...createKitComponent(alternatives, resolver),
+      ...ratio?.amounts[index],
+    }));
+    if (ratio) {
+      mixes.push({ usage, mixUnit: ratio.mixUnit, components });
+    } else {
+      // The paints of a mix with unclear amounts are still needed, but no ratio is invented.
+      mixes.push(...components.map(component => ({ usage, components: [component] })));
+      if (mix.length > 1) unusedTexts.push(sourceText);
+    }
+    unusedTexts.push(...components.flatMap((component, index) => getUnusedQueries(mix[index]!, component)));
+  }
+    // In "Leather: Dryad Bark, then Agrax Earthshade", the usage is that of both.
   const sharedUsage = phrases[0]?.start === callOuts[0]?.start ? null : mixes[0]?.usage;
   return {
     mixes: mixes.map(mix => ({ ...mix, usage: mix.usage ?? sharedUsage ?? null })),
     unusedTexts,
-    isDoubtful,
+    mayBeTitle: callOuts.every(mayBeTitle),
   };
 }
 
@@ -191,5 +207,5 @@ export function readLabelMix(
     mixUnit: ratio.mixUnit,
     components,
   };
-  return { mixes: [mix], unusedTexts: [], isDoubtful: false };
+  return { mixes: [mix], unusedTexts: [], mayBeTitle: false };
 }

@@ -1,3 +1,4 @@
+import { PART_NUMBER_PATTERN } from './selectCallOuts';
 import type { KitLine } from './splitKitLines';
 import type { PaintResolver } from '../paintText/createPaintResolver';
 import { getPaintBrandOfKitMaker } from '../paintText/kitMakers';
@@ -10,7 +11,7 @@ import {
   readPhrases,
 } from '../paintText/line/readPhrases';
 import type { PaintContext } from '../paintText/parseQuery';
-import { isCertain, isIdentified } from '../paintText/resolution';
+import { createQuestion, isCertain, isIdentified } from '../paintText/resolution';
 import { isAppearanceWord, STOP_WORDS } from '../paintText/vocabulary';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
@@ -21,6 +22,10 @@ export interface PhrasedLine extends KitLine {
 /** Other brands use codes such as X-1 and C33 too, but an instruction sheet means these. */
 const USUAL_BRANDS = 'Tamiya, Mr Hobby, Italeri';
 const SCALE_PATTERN = /\b1[:/]\d{2,4}\b(?![:/])/g;
+
+function hasCodeSpan({ spans }: Phrase): boolean {
+  return spans.some(span => span.kind === 'code');
+}
 
 /** Returns the context of a line that holds only brands, such as "Humbrol paints:". */
 function parseBrandHeading(text: string, resolver: PaintResolver): PaintContext | null {
@@ -54,54 +59,59 @@ function resolveNameInProse(phrase: Phrase, resolver: PaintResolver): Phrase {
   return { ...phrase, resolution: { ...resolver.resolveSpans(nameSpans, context), otherSpans } };
 }
 
-/** Resolves an uncertain phrase again with what its line and the whole list suggest. */
-function refinePhrase(
+/** Resolves an uncertain phrase in the context that its line, or else the whole list, suggests. */
+function resolveInContext(
   phrase: Phrase,
-  phrases: readonly Phrase[],
+  hasOtherCodes: boolean,
   listContext: PaintContext,
   resolver: PaintResolver,
 ): Phrase {
   const { spans, context, resolution } = phrase;
-  const otherCodes = phrases.filter(other => other !== phrase && other.kind === 'code');
-  const hasCode = spans.some(span => span.kind === 'code');
-  if (hasCode && (otherCodes.length === 0 || !/\bH ?\d/.test(phrase.text))) {
+  // One name stands for the codes of several brands, which each call their paint differently.
+  const hasSharedName = hasOtherCodes && phrase.link !== 'comma' && phrase.start > 0;
+  if (resolution.reason === 'conflict' && hasSharedName) {
+    const codeSpans = spans.filter(span => span.kind !== 'word');
+    return { ...phrase, resolution: resolver.resolveSpans(codeSpans, context) };
+  }
+  if (hasCodeSpan(phrase) && (!hasOtherCodes || spans[0]!.kind === 'code'))
+    return createPhrase(phrase, spans, parseBrandHeading(USUAL_BRANDS, resolver) ?? {}, resolver);
+  if (resolution.reason === 'similarName') return resolveNameInProse(phrase, resolver);
+  // Two ranges can translate one English name differently.
+  if (resolution.reason === 'severalPaints' && !resolution.hasCode && context.typeIds?.length)
+    return { ...phrase, resolution: resolver.resolveText(resolution.paints[0]!.name, context) };
+  const listBrandIds = isBareNumber(phrase) || hasOtherCodes ? [] : listContext.brandIds;
+  const brandIds = context.brandIds ?? listBrandIds;
+  return createPhrase(phrase, spans, { brandIds, typeIds: listContext.typeIds }, resolver);
+}
+
+/** Returns phrase, or a more certain reading of it. linePhrases includes phrase. */
+function refinePhrase(
+  phrase: Phrase,
+  linePhrases: readonly Phrase[],
+  listContext: PaintContext,
+  resolver: PaintResolver,
+): Phrase {
+  const { spans, context, resolution } = phrase;
+  const otherCodes = linePhrases.filter(other => other !== phrase && other.kind === 'code');
+  if (hasCodeSpan(phrase) && (otherCodes.length === 0 || !/\bH ?\d/.test(phrase.text))) {
     const withInitial = resolveBrandInitial(phrase, resolver);
     if (withInitial !== phrase) return withInitial;
   }
   // "H12 33" pairs the aqueous color with Mr Color.
-  const isNumber = phrase.kind === 'code' && !hasCode && spans[0]!.kind !== 'brand';
+  const isNumber = phrase.kind === 'code' && !hasCodeSpan(phrase) && spans[0]!.kind !== 'brand';
   if (isNumber && !context.brandIds && otherCodes.some(other => /^H ?\d/.test(other.text)))
     return createPhrase(phrase, spans, resolver.resolveBrand('Mr Color') ?? {}, resolver);
   if (isCertain(resolution) || phrase.kind === 'text') return phrase;
-
-  function resolveAgain(): Phrase {
-    // One name stands for the codes of several brands, which each call their paint differently.
-    if (
-      resolution.reason === 'conflict' &&
-      otherCodes.length > 0 &&
-      phrase.link !== 'comma' &&
-      phrase.start > 0
-    )
-      return {
-        ...phrase,
-        resolution: resolver.resolveSpans(
-          spans.filter(span => span.kind !== 'word'),
-          context,
-        ),
-      };
-    if (hasCode && (otherCodes.length === 0 || spans[0]!.kind === 'code'))
-      return createPhrase(phrase, spans, parseBrandHeading(USUAL_BRANDS, resolver) ?? {}, resolver);
-    if (resolution.reason === 'similarName') return resolveNameInProse(phrase, resolver);
-    // Two ranges can translate one English name differently.
-    if (resolution.reason === 'severalPaints' && !resolution.hasCode && context.typeIds?.length)
-      return { ...phrase, resolution: resolver.resolveText(resolution.paints[0]!.name, context) };
-    const brandIds =
-      context.brandIds ??
-      (isBareNumber(phrase) || otherCodes.length > 0 ? [] : listContext.brandIds);
-    return createPhrase(phrase, spans, { brandIds, typeIds: listContext.typeIds }, resolver);
-  }
-  const refined = resolveAgain();
+  const refined = resolveInContext(phrase, otherCodes.length > 0, listContext, resolver);
   return isCertain(refined.resolution) ? refined : phrase;
+}
+
+/** Among part numbers such as A3 and B12, as a PDF's drawings give them, C5 may be one too. */
+function checkPartNumbers(lines: PhrasedLine[]): PhrasedLine[] {
+  const partLines = lines.filter(line => PART_NUMBER_PATTERN.test(line.text));
+  if (partLines.every(line => line.phrases.every(phrase => isCertain(phrase.resolution)))) return lines;
+  const convertToQuestion = (phrase: Phrase): Phrase => ({ ...phrase, resolution: createQuestion([phrase.resolution]) });
+  return lines.map(line => (partLines.includes(line) ? { ...line, phrases: line.phrases.map(convertToQuestion) } : line));
 }
 
 /** Omits the headings, whose brand replaces the kit maker's for the lines below. */
@@ -133,5 +143,5 @@ export function* readKitPhrases(
     }
     phrasedLines.push({ ...line, phrases });
   }
-  return phrasedLines;
+  return checkPartNumbers(phrasedLines);
 }

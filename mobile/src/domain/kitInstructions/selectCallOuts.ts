@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 
 import { isAmountSpan } from './mixAmounts';
 import {
@@ -16,8 +16,18 @@ export interface CallOut extends Phrase {
   cellIndex: number;
 }
 
+/** A sprue's letter and a number. H and X are the prefixes of Mr Hobby's and Tamiya's paints. */
+export const PART_NUMBER_PATTERN = /^[a-gi-wyz]\d\d?$/i;
 const COUNTED_WORD_PATTERN =
   /\b(steps?|stage|level|parts?|coat|fig|page|mk|scheme|version|option|decals?|schritt|teile?|étape|paso)\W*\d/i;
+
+function hasAmount({ spans }: Phrase): boolean {
+  return spans.some(isAmountSpan);
+}
+
+function isMixComponent(phrase: Phrase, next: Phrase | undefined): boolean {
+  return phrase.link === 'plus' || next?.link === 'plus' || hasAmount(phrase);
+}
 
 /** "Step 3" and "No. 19 Squadron" count something, whereas "Propeller 33" may name a paint. */
 function mayBePaintNumber({ kind, spans, text }: Phrase): boolean {
@@ -30,11 +40,11 @@ function mayBePaintNumber({ kind, spans, text }: Phrase): boolean {
 function isPartNumber(phrase: Phrase, earlierPhrases: readonly Phrase[]): boolean {
   const previous = earlierPhrases.at(-1);
   const code = phrase.spans.find(span => span.kind === 'code');
-  if (!code || !/^[a-gi-wyz]\d\d?$/.test(code.key) || phrase.resolution.hasName) return false;
+  if (!code || !PART_NUMBER_PATTERN.test(code.key) || phrase.resolution.hasName) return false;
   const followsWord =
     phrase.link === 'space' && previous?.resolution.otherSpans.includes(previous.spans.at(-1)!);
   const followsPart =
-    /comma|and/.test(phrase.link) &&
+    ['comma', 'and'].includes(phrase.link) &&
     earlierPhrases.some(other => /\b(parts|teile)\b/i.test(other.text)) &&
     /\b[a-z]\d+$/i.test(previous!.text);
   return followsWord || followsPart || !isIdentified(phrase.resolution);
@@ -42,15 +52,10 @@ function isPartNumber(phrase: Phrase, earlierPhrases: readonly Phrase[]): boolea
 
 function isCodeCallOut(phrase: Phrase, index: number, phrases: readonly Phrase[]): boolean {
   const [previous, next] = [phrases[index - 1], phrases[index + 1]];
-  const isInMix =
-    phrase.link === 'plus' || next?.link === 'plus' || phrase.spans.some(isAmountSpan);
+  const isInMix = isMixComponent(phrase, next);
   const hasOtherPaint = phrases.some(other => other !== phrase && isIdentified(other.resolution));
   if (phrase.kind === 'number') {
-    const isListed =
-      phrase.link === 'and' ||
-      phrase.link === 'comma' ||
-      next?.link === 'and' ||
-      next?.link === 'comma';
+    const isListed = [phrase, next].some(other => other && ['and', 'or', 'comma'].includes(other.link));
     return mayBePaintNumber(phrase) && (isInMix || isListed || !hasOtherPaint);
   }
   if (phrase.kind !== 'code') return phrase.kind === 'standard';
@@ -63,7 +68,7 @@ function isCodeCallOut(phrase: Phrase, index: number, phrases: readonly Phrase[]
   const isCounted =
     previous?.kind === 'number' &&
     !mayBePaintNumber(previous) &&
-    !/colon|cell|aside/.test(phrase.link);
+    !['colon', 'cell', 'aside'].includes(phrase.link);
   const endsCount = phrase.link === 'then' && previous?.spans.at(-1)!.kind === 'number';
   return !isStep && !isCounted && !endsCount;
 }
@@ -74,7 +79,7 @@ function selectName(item: readonly Phrase[]): Phrase | undefined {
     phrase =>
       phrase.kind === 'name' ||
       (phrase.kind === 'text' &&
-        phrase.spans.some(isAmountSpan) &&
+        hasAmount(phrase) &&
         phrase.spans.some(span => span.kind === 'word' && span.key.length > 3)),
   );
   const colonIndex = item.findIndex(phrase => phrase.link === 'colon');
@@ -82,47 +87,52 @@ function selectName(item: readonly Phrase[]): Phrase | undefined {
     colonIndex >= 0 && item.indexOf(phrase) >= colonIndex;
   const isDistinct = (phrase: Phrase): boolean =>
     isIdentified(phrase.resolution) && !isGenericName(phrase);
-  const hasAmount = (phrase: Phrase): boolean => phrase.spans.some(isAmountSpan);
-  const best = maxBy(
-    names,
-    name =>
-      8 * Number(hasAmount(name)) +
-      4 * Number(isDistinct(name)) +
-      2 * Number(isAfterColon(name)) +
-      Number(isIdentified(name.resolution)),
-  );
+  const isKnown = (phrase: Phrase): boolean => isIdentified(phrase.resolution);
+  const [best] = orderBy(names, [hasAmount, isDistinct, isAfterColon, isKnown], ['desc']);
   if (!best || hasAmount(best) || isAfterColon(best)) return best;
-  const rivals = names.filter(
+  const otherCandidates = names.filter(
     name =>
       name !== best &&
       (isDistinct(name) || (name.start > best.start && isIdentified(name.resolution))),
   );
-  if (rivals.length === 0) return best;
-  return { ...best, resolution: createQuestion([best, ...rivals].map(name => name.resolution)) };
+  if (otherCandidates.length === 0) return best;
+  return { ...best, resolution: createQuestion([best, ...otherCandidates].map(name => name.resolution)) };
+}
+
+/** Whether phrase is a name that is unlikely to be a usage: one of several words, or a coined one. */
+function isDistinctiveName(phrase: Phrase): boolean {
+  const { kind, spans, resolution } = phrase;
+  if (kind !== 'name' || !isIdentified(resolution) || isGenericName(phrase)) return false;
+  return isCoinedName(phrase) || (spans.length > 1 && isCertain(resolution));
+}
+
+/** A range without codes, such as Citadel's, coins its names. */
+function isCoinedName({ resolution }: Phrase): boolean {
+  return resolution.paints[0]?.code === null;
+}
+
+/** Whether phrase is the next paint of a recipe such as "Leadbelcher > Nuln Oil". */
+function isNextName(item: readonly Phrase[], phrase: Phrase): boolean {
+  const previous = item.find(isDistinctiveName);
+  if (!previous || !isDistinctiveName(phrase)) return false;
+  const { separator } = phrase.spans[0]!;
+  // In "Black Legion: Abaddon Black", the first name is a label, unless the colon is a ratio's.
+  if (separator.includes(':')) return hasAmount(previous) || hasAmount(phrase);
+  return /[\t/>→]/.test(separator) || (isCoinedName(previous) && isCoinedName(phrase));
 }
 
 function splitItems(phrases: readonly Phrase[]): Phrase[][] {
   const items: Phrase[][] = [];
-  for (const [index, phrase] of phrases.entries()) {
-    // Names of two words, side by side in a recipe's columns, are no usages.
-    const isNextName =
-      /[\t/>→]/.test(phrase.spans[0]!.separator) &&
-      [phrase, phrases[index - 1]].every(
-        other =>
-          other?.kind === 'name' &&
-          other.spans.length > 1 &&
-          isCertain(other.resolution) &&
-          !isGenericName(other),
-      );
-    if (index === 0 || startsItem(phrase) || isNextName) items.push([phrase]);
-    else items.at(-1)!.push(phrase);
+  for (const phrase of phrases) {
+    const item = items.at(-1);
+    if (!item || startsItem(phrase) || isNextName(item, phrase)) items.push([phrase]);
+    else item.push(phrase);
   }
   return items;
 }
 
 function isUsageWord(phrase: Phrase, next: Phrase | undefined): boolean {
-  const isInMix =
-    phrase.link === 'plus' || next?.link === 'plus' || phrase.spans.some(isAmountSpan);
+  const isInMix = isMixComponent(phrase, next);
   const isWholeName =
     phrase.spans.length > 1 &&
     phrase.resolution.hasName &&
@@ -138,21 +148,28 @@ export function selectCallOuts(phrases: readonly Phrase[]): CallOut[] {
   const cellStarts = phrases.filter(({ spans }) => spans[0]!.separator.includes('\t'));
   const getCellIndex = ({ start }: Phrase): number =>
     cellStarts.filter(other => other.start <= start).length;
-  const selected = splitItems(phrases).flatMap((item, index, items) => {
-    const itemCodes = item.filter(phrase => codes.includes(phrase));
-    const name = itemCodes.length === 0 ? selectName(item) : undefined;
-    const isInMix = item[0]!.link === 'plus' || items[index + 1]?.[0]!.link === 'plus';
+
+  /** Whether name, on a line that also has codes, is a paint of its own. */
+  function isPaintBesideCodes(name: Phrase, isInMix: boolean): boolean {
     // A column of names describes the codes in the other columns.
     const isCaption =
-      name?.resolution.paints[0]?.code !== null &&
-      name?.spans[0]!.kind !== 'brand' &&
-      codes.every(code => getCellIndex(code) !== getCellIndex(name ?? code));
-    const isSure =
-      name &&
-      !isCaption &&
-      (name.spans.some(isAmountSpan) ||
-        (isIdentified(name.resolution) && (isInMix || !isGenericName(name))));
-    const paints = name && (codes.length === 0 || isSure) ? [name] : itemCodes;
+      !isCoinedName(name) &&
+      name.spans[0]!.kind !== 'brand' &&
+      codes.every(code => getCellIndex(code) !== getCellIndex(name));
+    if (isCaption) return false;
+    return hasAmount(name) || (isIdentified(name.resolution) && (isInMix || !isGenericName(name)));
+  }
+
+  function selectPaints(item: readonly Phrase[], isInMix: boolean): Phrase[] {
+    const itemCodes = item.filter(phrase => codes.includes(phrase));
+    if (itemCodes.length > 0) return itemCodes;
+    const name = selectName(item);
+    return name && (codes.length === 0 || isPaintBesideCodes(name, isInMix)) ? [name] : [];
+  }
+
+  const selected = splitItems(phrases).flatMap((item, index, items) => {
+    const isInMix = item[0]!.link === 'plus' || items[index + 1]?.[0]!.link === 'plus';
+    const paints = selectPaints(item, isInMix);
     return paints.map((phrase, paintIndex) => ({
       ...phrase,
       link: paintIndex === 0 ? item[0]!.link : phrase.link,

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 
-import { getPercentTotal, normalizeAmounts } from './mixAmounts';
+import { getPercentTotal } from './mixAmounts';
+import { normalizeAmounts } from './normalizeAmounts';
 import type { PaintResolver } from '../paintText/createPaintResolver';
 import { isNumberHeader, matchHeader } from '../paintText/layout/columnHeaders';
 import {
@@ -27,7 +28,10 @@ export interface KitLine {
 const LABEL_PATTERN = /^[([]?([A-Z])(?: ?[:=)\]] ?|[.] | [-–] |\t|$)/;
 const BARE_LABEL_PATTERN = /^([A-Z]) (?!\+)/;
 /** The other letters also start codes, as in "C 33", or are words. */
-const SURE_LABEL_PATTERN = /^[([]?[BDEFG]([\s:=)\]]|$)|^A [A-Z\d]|^[A-Z] \d+ ?%/;
+const UNAMBIGUOUS_LABEL_PATTERN = /^[([]?[BDEFG]([\s:=)\]]|$)|^A [A-Z\d]|^[A-Z] \d+ ?%/;
+/** A first line that holds only a label, or a label and its percentages. */
+const LONE_LABEL_PATTERN = /^\W*[A-Z][^a-z\d\n]*(\d+ ?%[ +]*)*(\n|$)/i;
+const ONLY_AMOUNTS_PATTERN = /^\(?(\d+( ?%| parts)[\s+:/)]*)+$|^\(?\d(:\d)+\)?$/;
 const MAX_JOINED_LENGTH = 600;
 
 /** Gives a cell the header of its column: "Humbrol 53", "FS 36375", "Step 3". */
@@ -69,11 +73,13 @@ function formatRows(table: Table, resolver: PaintResolver): string[] {
 /** A mix can run over several lines, and Revell prints a label and its percentages above the paints. */
 function continuesLine({ label, text, sourceText }: KitLine, nextText: string): boolean {
   if (text.length > MAX_JOINED_LENGTH) return false;
-  const isBelowLabel = label !== '' && /^\W*[A-Z][^a-z\d\n]*(\d+ ?%[ +]*)*(\n|$)/i.test(sourceText);
+  const isBelowLabel = label !== '' && LONE_LABEL_PATTERN.test(sourceText);
   const total = getPercentTotal(text);
   const nextTotal = getPercentTotal(nextText);
   const isMixOpen = total > 0 && nextTotal > 0 && total + nextTotal <= 100;
-  const hasOnlyAmounts = /^(\d+ ?%[\s+]*)+$/.test(text);
+  const hasOnlyAmounts =
+    ONLY_AMOUNTS_PATTERN.test(text) ||
+    (text.includes('+') && total === 0 && ONLY_AMOUNTS_PATTERN.test(nextText));
   return (
     isBelowLabel || isMixOpen || hasOnlyAmounts || text.endsWith('+') || nextText.startsWith('+')
   );
@@ -81,7 +87,7 @@ function continuesLine({ label, text, sourceText }: KitLine, nextText: string): 
 
 function joinLines(sourceTexts: readonly string[]): KitLine[] {
   const isPlusBullet = sourceTexts[0]?.startsWith('+');
-  const hasLabels = sourceTexts.some(text => SURE_LABEL_PATTERN.test(text));
+  const hasLabels = sourceTexts.some(text => UNAMBIGUOUS_LABEL_PATTERN.test(text));
   const lines: KitLine[] = [];
   for (const sourceText of sourceTexts) {
     const line =

@@ -174,9 +174,12 @@ export function* readPhrases(
 
   function addPhrase(phrase: Phrase): void {
     const merged = mergePhrases(phrases.at(-1), phrase);
-    if (!merged) return void phrases.push(phrase);
-    phrases.pop();
-    addPhrase(merged);
+    if (merged) {
+      phrases.pop();
+      addPhrase(merged);
+    } else {
+      phrases.push(phrase);
+    }
   }
 
   for (const range of splitPhrases(lineSpans)) {
