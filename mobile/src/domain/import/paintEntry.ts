@@ -1,6 +1,7 @@
+import { parseStockRemark } from './parseStockRemark';
 import type { CustomPaint } from '../inventory/customPaint';
 import type { PaintCells, PaintContext } from '../paintText/parseQuery';
-import { parseStockStatus, type StockStatus } from '../paintText/parseStockStatus';
+import type { StockStatus } from '../paintText/parseStockStatus';
 import type { Resolution } from '../paintText/resolution';
 
 export type CustomPaintFields = Omit<CustomPaint, 'id'>;
@@ -49,9 +50,6 @@ export interface PaintEntry {
 /** The `Tinlet ID` under which the export lists a custom paint. */
 export const CUSTOM_PAINT_MARKER = 'custom';
 
-const DOUBT_WORD_PATTERN =
-  /^(order|bestellt|commandé|pedido|注文|kein)|^(not|left|nicht|pas)$|n't$/i;
-
 const ONE_POT: EntryStock = {
   quantity: 1,
   owned: true,
@@ -79,12 +77,15 @@ export function createStock(status: StockStatus): EntryStock {
   return { ...ONE_POT, ...CHANGES_BY_STATUS[status] };
 }
 
-/** A remark is a status, such as "almost empty", or a question if it only has a word such as "buy". */
+/** Returns stock itself if none of remarks concerns the stock. */
 export function applyRemarks(stock: EntryStock, remarks: readonly string[]): EntryStock {
-  const status = remarks.map(parseStockStatus).find(Boolean);
-  if (status) return { ...stock, ...CHANGES_BY_STATUS[status] };
-  const isDoubt = (word: string): boolean =>
-    /toBuy|notOwned/.test(parseStockStatus(word) ?? '') || DOUBT_WORD_PATTERN.test(word);
-  const unknownStatus = remarks.find(remark => remark.split(' ').some(isDoubt));
-  return unknownStatus ? { ...stock, unknownStatus } : stock;
+  let result = stock;
+  for (const remark of remarks) {
+    const status = parseStockRemark(remark);
+    if (status === 'unclear') result = { ...result, unknownStatus: remark };
+    // In "running low, buy", the paint is still owned.
+    else if (status === 'toBuy' && result.isLowStock) result = { ...result, toBuy: true };
+    else if (status) result = { ...result, ...CHANGES_BY_STATUS[status] };
+  }
+  return result;
 }

@@ -1,10 +1,11 @@
-import { createStock, type Heading, NO_HEADING } from './paintEntry';
+import { createStock, type EntryStock, type Heading, NO_HEADING } from './paintEntry';
+import { parseStockRemark, type RemarkStatus } from './parseStockRemark';
 import type { PaintResolver } from '../paintText/createPaintResolver';
+import type { Span } from '../paintText/labelSpans';
 import { matchHeader } from '../paintText/layout/columnHeaders';
 import { removeListMarker } from '../paintText/line/readPhrases';
 import { normalizeWidth } from '../paintText/normalize';
 import { isCodeOrNumber } from '../paintText/parseQuery';
-import { parseStockStatus } from '../paintText/parseStockStatus';
 import { isIdentified } from '../paintText/resolution';
 import { joinText } from '../paintText/tokenize';
 import { hasColorWord, isAppearanceWord, isProductWord } from '../paintText/vocabulary';
@@ -14,6 +15,8 @@ export interface HeadingCandidate {
   nextLine: string;
   /** Whether the position marks a heading: after an empty line, or alone in a row of a table. */
   isSetApart: boolean;
+  /** Whether a paint stands between the previous heading and line. */
+  followsPaint: boolean;
 }
 
 const TITLE_WORD =
@@ -21,8 +24,9 @@ const TITLE_WORD =
   'farben|\\w*liste|\\w*bestand|peintures|inventaire|pinturas|inventario|lista|sheet|tabelle|' +
   'feuil|hoja|sep';
 const TITLE_PATTERN = new RegExp(`^(${TITLE_WORD})\\b|(\\b(${TITLE_WORD})|リスト|一覧|合計)$`, 'i');
-/** A date, the number of a sheet, or a count in parentheses. */
-const COUNTER_PATTERN = /\S*\b20\d\d\b\S*|(?<=[a-z]{4})\d$|\(\d+\)$/gi;
+/** A date, a kit's scale, the number of a sheet, or a count in parentheses. */
+const COUNTER_PATTERN =
+  /(?:stand |as of )?\S*\b20\d\d\b\S*|\b1[:/]\d{2,3}\b|(?<=[a-z]{4})\d$|\(\d+\)$/gi;
 const MARKED_HEADING_PATTERN = /^#+ |^【|^=|:\**$/;
 const MAX_HEADING_LENGTH = 80;
 
@@ -57,9 +61,26 @@ function parseRange(
   return isHeading ? { ...heading, brandText, context } : null;
 }
 
+/** Only a line that is known to be a heading can be unclear, because "Dried Blood" is a paint. */
+function parseHeadingStatus(spans: readonly Span[], isKnownHeading: boolean): RemarkStatus | null {
+  const status = parseStockRemark(joinText(spans.filter(span => span.kind !== 'brand')));
+  if (status === 'yes' || status === 'no') return null;
+  return status !== 'unclear' || isKnownHeading ? status : null;
+}
+
+function createHeadingStock(status: RemarkStatus, text: string): EntryStock {
+  return status === 'unclear' ? { ...NO_HEADING.stock, unknownStatus: text } : createStock(status);
+}
+
+/** After the paints of a section such as "To buy", a title may start another list or continue it. */
+function getStockBelowTitle(text: string, { stock }: Heading, followsPaint: boolean): EntryStock {
+  const isOwnedSection = stock.owned && !stock.isLowStock && !stock.unknownStatus;
+  return isOwnedSection || !followsPaint ? stock : createHeadingStock('unclear', text);
+}
+
 /** Returns the heading that applies below line, or null if line is no heading or title. */
 export function parseHeading(
-  { line, nextLine, isSetApart }: HeadingCandidate,
+  { line, nextLine, isSetApart, followsPaint }: HeadingCandidate,
   heading: Heading,
   resolver: PaintResolver,
 ): Heading | null {
@@ -75,26 +96,24 @@ export function parseHeading(
   const hasNumber = spans.some(isCodeOrNumber) || (!isTitle && /20\d\d/.test(label));
   if (spans.length === 0 || (hasNumber && !isMarked)) return null;
 
-  const brandSpans = spans.filter(span => span.kind === 'brand');
-  const stockStatus = parseStockStatus(joinText(spans.filter(span => span.kind !== 'brand')));
-  const status = stockStatus === 'yes' || stockStatus === 'no' ? null : stockStatus;
-  if (resolver.isBrand(text) || (brandSpans.length > 0 && (isMarked || isTitle || status))) {
+  const hasBrand = spans.some(span => span.kind === 'brand');
+  const status = parseHeadingStatus(spans, isMarked || isTitle);
+  if (resolver.isBrand(text) || (hasBrand && (isMarked || isTitle || status))) {
     const context = resolver.resolveBrand(text)!;
     const { nestedStatusText } = heading;
-    const stock = nestedStatusText
-      ? { ...NO_HEADING.stock, unknownStatus: `${nestedStatusText} › ${text}` }
+    const inheritedStock = nestedStatusText
+      ? createHeadingStock('unclear', `${nestedStatusText} › ${text}`)
       : heading.stock;
-    return { brandText: context.span.text, context, stock: status ? createStock(status) : stock };
+    const stock = status ? createHeadingStock(status, text) : inheritedStock;
+    return { brandText: context.span.text, context, stock };
   }
   if (status) {
     const isNested = status !== 'owned' && heading.brandText !== '' && !resolver.isBrand(nextLine);
-    return {
-      ...heading,
-      stock: createStock(status),
-      nestedStatusText: isNested ? text : undefined,
-    };
+    const stock = createHeadingStock(status, text);
+    return { ...heading, stock, nestedStatusText: isNested ? text : undefined };
   }
-  if (isTitle) return heading;
+  const stock = getStockBelowTitle(text, heading, followsPaint);
+  if (isTitle) return { ...heading, stock };
   const rangeHeading = parseRange(text, isMarked ? '' : nextLine, heading, resolver);
   if (rangeHeading) return rangeHeading;
   // "Greys" and "Metallics:" divide the paints of one brand.
@@ -106,6 +125,17 @@ export function parseHeading(
     !hasColorWord(text) &&
     !isIdentified(resolver.resolveSpans(spans, heading.context));
   const isHeading = isMarked || (isSetApart && nextLine !== '' && isUnknownName());
+  if (!isHeading) return null;
   // Such a heading can be a brand that the catalog lacks, so the previous brand ends.
-  return isHeading ? { ...NO_HEADING, brandText: text, stock: heading.stock } : null;
+  return applyProse(text, { ...NO_HEADING, brandText: text, stock }, false);
+}
+
+/** A line without a paint, such as "Things to pick up for the Tiger", can also start a list. */
+export function applyProse(text: string, heading: Heading, followsPaint: boolean): Heading {
+  // In "Masking tape - need more", the remark concerns only its own line.
+  const [subject = ''] = removeListMarker(text).split(/ [-–] |\(/);
+  const stock = parseStockRemark(subject)
+    ? createHeadingStock('unclear', text)
+    : getStockBelowTitle(text, heading, followsPaint);
+  return { ...heading, stock };
 }

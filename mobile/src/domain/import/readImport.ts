@@ -1,4 +1,5 @@
 import { findImportLayout, hasRequiredColumns, type ImportLayout } from './importLayout';
+import { isOrderDetail } from './lineCounts';
 import type { PaintEntry } from './paintEntry';
 import { type ModelEntry, readModelEntries } from './readModelEntries';
 import { type PaintEntries, readPaintEntries } from './readPaintEntries';
@@ -69,7 +70,8 @@ export function* readImport(
   if (content.kind !== 'paints') return content;
 
   const entries = content.entries.slice(0, MAX_JUDGED_ENTRY_COUNT);
-  if (entries.filter(resemblesPaint).length < entries.length * MIN_PAINT_SHARE) {
+  const itemCount = Math.max(entries.filter(entry => !isOrderDetail(entry)).length, 1);
+  if (entries.filter(resemblesPaint).length < itemCount * MIN_PAINT_SHARE) {
     const kitCount = entries.filter(entry => isKitMaker(entry.cells.brand ?? '')).length;
     if (kitCount >= 2 && kitCount * 2 > entries.length)
       return { kind: 'columns', layout: { ...layout, kind: 'models' } };

@@ -1,121 +1,35 @@
 import { expandCodeRanges } from './expandCodeRanges';
-import { applyRemarks, type CustomPaintFields, type Heading, type PaintEntry } from './paintEntry';
+import { groupLineItems, type LineItem } from './groupLineItems';
+import { normalizeCounts } from './lineCounts';
+import type { CustomPaintFields, EntryStock, Heading, PaintEntry } from './paintEntry';
 import { parseCode } from './parseCellValues';
+import { readItemStocks } from './readItemStocks';
 import { readShareLine } from './readShareLine';
 import { checkHeading } from './resolveEntry';
 import type { PaintResolver } from '../paintText/createPaintResolver';
 import type { Span } from '../paintText/labelSpans';
 import { resolveBrandInitial } from '../paintText/line/listContext';
-import {
-  isBareNumber,
-  isGenericName,
-  type Phrase,
-  readPhrases,
-  removeListMarker,
-  startsItem,
-} from '../paintText/line/readPhrases';
+import { type Phrase, readPhrases, removeListMarker } from '../paintText/line/readPhrases';
 import { normalizeWidth } from '../paintText/normalize';
 import { isCodeOrNumber } from '../paintText/parseQuery';
-import { parseStockStatus } from '../paintText/parseStockStatus';
 import { createQuestion, isIdentified } from '../paintText/resolution';
 import { isPaintDescriptor, joinText } from '../paintText/tokenize';
-import { STOP_WORDS } from '../paintText/vocabulary';
+import { hasColorWord, STOP_WORDS } from '../paintText/vocabulary';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
-/** The phrase that names a paint, with the counts and remarks around it. */
-interface Item {
-  paint: Phrase;
-  phrases: Phrase[];
-  /** Whether the paint may only be mentioned, as in "XF-1 (same as H12)". */
-  isDoubtful: boolean;
+interface LineContext {
+  line: string;
+  heading: Heading;
+  resolver: PaintResolver;
 }
 
 const MAX_CUSTOM_NAME_WORD_COUNT = 4;
 const KIT_SCALE_PATTERN = /\b1[:/]\d{2,4}\b/;
+/** The lines of a shop's order that are no product. */
+const RECEIPT_LINE_PATTERN =
+  /^(order|invoice|shipping|postage|delivery|subtotal|tax|vat|discount|bestellung|rechnung|versand\w*|mwst|zwischensumme|commande|facture|livraison|tva|pedido|factura|envío|iva)\b|^(送料|小計|消費税)/i;
 /** A spreadsheet stores Vallejo's 70.950 as the number 70.95. */
 const TRUNCATED_CODE_PATTERN = /^(69|7\d)[.,]\d\d?\b(?![.,]\d)/;
-
-function isDigit({ text }: Phrase): boolean {
-  return /^\d$/.test(text);
-}
-
-/** Higher for a phrase that is more likely the paint of its item. */
-function getEvidence(phrase: Phrase): number {
-  const isRange = phrase.spans.every(span => span.kind === 'range');
-  if (phrase.kind === 'text' || isRange || parseStockStatus(phrase.text)) return 0;
-  if (isDigit(phrase)) return 2;
-  if (phrase.kind === 'code') return 4;
-  return isIdentified(phrase.resolution) ? 3 : 1;
-}
-
-/** Whether phrase, which no comma separates from item, names a second paint. */
-function isSecondPaint(item: Item, phrase: Phrase): boolean {
-  const isNumber =
-    item.paint.kind === 'code' &&
-    item.paint.spans.every(span => span.kind !== 'code' && span.kind !== 'word');
-  if (isNumber && isBareNumber(phrase)) return phrase.link !== 'aside' || !isDigit(phrase);
-  if (getEvidence(item.paint) < 3 || getEvidence(phrase) < 3) return false;
-  if (phrase.kind === 'code') return item.paint.kind === 'code' || isIdentified(phrase.resolution);
-  return phrase.link === 'slash' || phrase.link === 'cell' || !isGenericName(phrase);
-}
-
-function groupItems(phrases: readonly Phrase[]): Item[] {
-  const items: Item[] = [];
-  for (const phrase of phrases) {
-    const item = items.at(-1);
-    const previous = item?.phrases.at(-1);
-    const isInRemark =
-      previous !== item?.paint &&
-      phrase.kind !== 'code' &&
-      !phrase.spans[0]!.separator.includes(')');
-    const isRemark =
-      (phrase.kind === 'standard' && item?.paint.kind !== 'standard') ||
-      parseStockStatus(phrase.text) !== null ||
-      ((isInRemark || phrase.link === 'then') && getEvidence(phrase) < 2);
-    if (!item || (startsItem(phrase) ? !isRemark : isSecondPaint(item, phrase))) {
-      const isAside = phrase.link === 'aside' || phrase.link === 'colon' || phrase.link === 'or';
-      const mayBeCount = phrases.length === 2 && isDigit(phrase) && phrase.link === 'space';
-      const isDoubtful = item !== undefined && (isAside || isInRemark || mayBeCount);
-      items.push({ paint: phrase, phrases: [phrase], isDoubtful });
-    } else {
-      item.phrases.push(phrase);
-      if (getEvidence(phrase) <= getEvidence(item.paint)) continue;
-      // In "Wraithbon (white)", the color describes a paint that was not found.
-      item.isDoubtful ||=
-        phrase.kind === 'name' && (item.paint.kind === 'name' || isGenericName(phrase));
-      item.paint = phrase;
-    }
-  }
-  return items;
-}
-
-function findQuantity({ paint, phrases }: Item): number {
-  const span = phrases.flatMap(phrase => phrase.spans).find(({ kind }) => kind === 'quantity');
-  const text = span?.text ?? phrases.find(phrase => phrase !== paint && isDigit(phrase))?.text;
-  return text === undefined ? 1 : Number(/\d+/.exec(text)![0]);
-}
-
-function getRemarks(phrases: readonly Phrase[], paint: Phrase): string[] {
-  return phrases
-    .map(phrase => (phrase === paint ? joinText(paint.resolution.otherSpans) : phrase.text))
-    .filter(Boolean);
-}
-
-/** The words before the first paint, as in "Need: XF-1, XF-2", apply to the whole line. */
-function getLineHeading([item]: readonly Item[], heading: Heading): Heading {
-  if (!item) return heading;
-  const { paint, phrases } = item;
-  const startsWithRemark = paint.resolution.otherSpans[0] === paint.spans[0];
-  const leadingPhrases = phrases.slice(
-    0,
-    phrases.indexOf(paint) + Number(startsWithRemark || paint.kind === 'text'),
-  );
-  const remarks =
-    paint.kind === 'text'
-      ? leadingPhrases.map(({ text }) => text)
-      : getRemarks(leadingPhrases, paint);
-  return { ...heading, stock: applyRemarks(heading.stock, remarks) };
-}
 
 function describeCustomPaint({ spans, text }: Phrase, heading: Heading): CustomPaintFields {
   const brand = spans.find(span => span.kind === 'brand');
@@ -132,57 +46,55 @@ function describeCustomPaint({ spans, text }: Phrase, heading: Heading): CustomP
 }
 
 /** A paint that the catalog lacks has a code, or a short name with a color or below a heading. */
-function isProse({ kind, spans, resolution }: Phrase, line: string, heading: Heading): boolean {
-  if (
-    KIT_SCALE_PATTERN.test(line) &&
-    !resolution.hasName &&
-    spans.every(span => span.kind !== 'code')
-  )
-    return true;
-  if (kind === 'code' || isIdentified(resolution)) return false;
+function isProse({ paint, phrases }: LineItem, line: string, heading: Heading): boolean {
+  const { kind, spans, resolution, text } = paint;
+  const hasCodeOrName = resolution.hasName || spans.some(span => span.kind === 'code');
+  if (!hasCodeOrName && KIT_SCALE_PATTERN.test(line)) return true;
+  if (isIdentified(resolution)) return false;
+  if (RECEIPT_LINE_PATTERN.test(line) && !hasCodeOrName && !hasColorWord(text)) return true;
+  if (kind === 'code') return false;
+
   const wordCount = spans.filter(span => span.kind === 'word').length;
-  const isSentence = wordCount > MAX_CUSTOM_NAME_WORD_COUNT || /[.!?。]$/.test(line);
-  if (isSentence)
-    return (
-      !resolution.hasName ||
-      spans.filter(span => !resolution.otherSpans.includes(span) && !STOP_WORDS.has(span.key))
-        .length < 2
+  const isSentence =
+    wordCount > MAX_CUSTOM_NAME_WORD_COUNT ||
+    /[.!?。]$/.test(line) ||
+    (kind === 'text' && phrases.some(phrase => phrase.link === 'then'));
+  if (isSentence) {
+    const nameSpans = spans.filter(
+      span => !resolution.otherSpans.includes(span) && !STOP_WORDS.has(span.key),
     );
+    return !resolution.hasName || nameSpans.length < 2;
+  }
   const hasBrand = heading.brandText !== '' || spans.some(span => span.kind === 'brand');
   return !spans.some(isPaintDescriptor) || (kind === 'text' && !hasBrand);
 }
 
 function createEntry(
-  item: Item,
-  line: string,
-  lineHeading: Heading,
-  resolver: PaintResolver,
+  item: LineItem,
+  stock: EntryStock,
+  { line, heading: lineHeading, resolver }: LineContext,
 ): PaintEntry {
-  const phrase = resolveBrandInitial(item.paint, resolver);
-  const { text, context, spans } = phrase;
-  const heading = context === lineHeading.context ? lineHeading : { ...lineHeading, context };
-  const isText = isProse(phrase, line, heading);
+  const paint = resolveBrandInitial(item.paint, resolver);
+  const { text, context, spans } = paint;
+  const heading = { ...lineHeading, context };
   const mayBeMisspelled =
-    phrase.kind !== 'code' &&
-    !isIdentified(phrase.resolution) &&
+    paint.kind !== 'code' &&
+    !isIdentified(paint.resolution) &&
     spans.length <= 2 * MAX_CUSTOM_NAME_WORD_COUNT;
-  const resolution = mayBeMisspelled ? resolver.resolveText(text, context) : phrase.resolution;
-  const stock = applyRemarks(heading.stock, getRemarks(item.phrases, item.paint));
-  const quantity = findQuantity(item);
+  const resolution = mayBeMisspelled ? resolver.resolveText(text, context) : paint.resolution;
+  const isMisspelledName =
+    text === line && resolution.reason === 'similarName' && !RECEIPT_LINE_PATTERN.test(text);
+  const hasBrand = spans.some(span => span.kind === 'brand');
   return {
-    sourceText: item.phrases.map(other => other.text).join(' '),
+    sourceText: item.phrases.map(phrase => phrase.text).join(' '),
     cells: { name: text },
     heading,
-    resolution: item.isDoubtful
+    resolution: item.isUncertain
       ? createQuestion([resolution])
-      : checkHeading(
-          resolution,
-          spans.some(span => span.kind === 'brand'),
-          heading,
-        ),
-    stock: quantity === 1 ? stock : { ...stock, quantity, owned: stock.owned && quantity > 0 },
-    customPaint: describeCustomPaint(phrase, heading),
-    isText: isText && !(text === line && resolution.reason === 'similarName'),
+      : checkHeading(resolution, hasBrand, heading),
+    stock,
+    customPaint: describeCustomPaint(paint, heading),
+    isText: !isMisspelledName && isProse({ ...item, paint }, line, heading),
   };
 }
 
@@ -196,14 +108,13 @@ export function* readListLine(
   if (shareEntry) return [shareEntry];
   const line = removeListMarker(normalizeWidth(sourceLine)).trim();
   const mayBeVallejo = heading.context.brandIds?.includes('vallejo') ?? true;
-  const text = expandCodeRanges(
-    mayBeVallejo ? line.replace(TRUNCATED_CODE_PATTERN, parseCode) : line,
-  );
-  const items = groupItems(yield* readPhrases(text, heading.context, resolver));
-  const lineHeading = getLineHeading(items, heading);
+  const restoredLine = mayBeVallejo ? line.replace(TRUNCATED_CODE_PATTERN, parseCode) : line;
+  const text = normalizeCounts(expandCodeRanges(restoredLine, resolver));
+  const items = groupLineItems(yield* readPhrases(text, heading.context, resolver));
+  const stocks = readItemStocks(items, text, heading.stock);
   const entries: PaintEntry[] = [];
-  for (const item of items) {
-    const entry = createEntry(item, line, lineHeading, resolver);
+  for (const [index, item] of items.entries()) {
+    const entry = createEntry(item, stocks[index]!, { line, heading, resolver });
     entries.push(
       items.length === 1 ? { ...entry, sourceText: line.replace(/\*\*|\t+/g, ' ').trim() } : entry,
     );

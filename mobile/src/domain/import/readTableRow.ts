@@ -2,6 +2,7 @@ import { unescapeFormula } from './formulaEscape';
 import { applyRemarks, createStock, CUSTOM_PAINT_MARKER } from './paintEntry';
 import type { EntryStock, Heading, PaintEntry } from './paintEntry';
 import { parseCode, parseHex, parseQuantity, parseVolumeMl } from './parseCellValues';
+import { parseStockRemark } from './parseStockRemark';
 import { resolveEntry } from './resolveEntry';
 import { APPEARANCE_CATEGORIES } from '../catalog/paint';
 import { MAX_NOTES_LENGTH } from '../inventory/fields';
@@ -44,6 +45,9 @@ function parseStatusCell(cell: string | undefined): StockStatus | null {
   if (!cell) return null;
   const quantity = parseQuantity(cell);
   if (quantity === null) return parseStockStatus(cell);
+  // "need 2" and "1 (empty)" count no owned pots.
+  const remarkStatus = /\D/.test(cell) && parseStockRemark(cell.replace(/[\d.,]+/, ''));
+  if (remarkStatus) return remarkStatus === 'unclear' ? null : remarkStatus;
   return quantity > 0 ? 'yes' : 'no';
 }
 
@@ -68,7 +72,7 @@ function readStock(values: RowValues, heading: Heading): EntryStock {
     isLowStock:
       stock.isLowStock ||
       statuses.includes('low') ||
-      /yes|low/.test(parseStatusCell(values.isLowStock) ?? ''),
+      ['yes', 'low'].includes(parseStatusCell(values.isLowStock) ?? ''),
     storageLocation: values.storageLocation || null,
     unknownStatus: unknownRole ? values[unknownRole]! : stock.unknownStatus,
   };

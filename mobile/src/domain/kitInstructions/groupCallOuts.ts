@@ -58,14 +58,18 @@ function canSubstitute(callOut: CallOut, earlier: CallOut): boolean {
     return getStandardKey([callOut]) === getStandardKey([earlier]);
   if (kind === 'standard' || earlier.kind === 'standard') return link !== 'comma';
   if (!isCertain(resolution) || !isCertain(earlier.resolution))
-    return link !== 'comma' && (callOut.cellIndex !== earlier.cellIndex || !haveSameForm(callOut, earlier));
+    return (
+      link !== 'comma' &&
+      (callOut.cellIndex !== earlier.cellIndex || !haveSameForm(callOut, earlier))
+    );
 
   const [paint, earlierPaint] = [resolution.paints[0]!, earlier.resolution.paints[0]!];
   if (paint === earlierPaint) return true;
   if (paint.type === earlierPaint.type)
     return paint.name === earlierPaint.name && getCodePrefix(paint) !== getCodePrefix(earlierPaint);
   if (kind === 'name' && paint.brand === earlierPaint.brand) return false;
-  const mayBeEnumeration = link === 'comma' || (link === 'space' && earlier.spans.at(-1)!.kind === 'word');
+  const mayBeEnumeration =
+    link === 'comma' || (link === 'space' && earlier.spans.at(-1)!.kind === 'word');
   return !mayBeEnumeration || haveSameColor(callOut, earlier);
 }
 
@@ -82,9 +86,13 @@ function hasRatio({ spans }: CallOut): boolean {
 function continuesMix(mix: CallOutMix, callOut: CallOut, isMixLine: boolean): boolean {
   const { link } = callOut;
   if (link === 'plus' || link === 'or') return link === 'plus';
-  const mixText = mix.flat().map(other => other.text).join(' ');
+  const mixText = mix
+    .flat()
+    .map(other => other.text)
+    .join(' ');
   const isTrace = callOut.text.includes(' 0%');
-  if (hasRatio(callOut) && mix.at(-1)!.some(hasRatio)) return isTrace || getPercentTotal(mixText) < 100;
+  if (hasRatio(callOut) && mix.at(-1)!.some(hasRatio))
+    return isTrace || getPercentTotal(mixText) < 100;
   return (
     isMixLine &&
     link !== 'comma' &&

@@ -16,9 +16,15 @@ const REPLACEMENTS: [RegExp, string][] = [
   // 7 : 3
   [/(?<![\w.-])(\d\d?) : (?=\d)/g, '$1:'],
   // A 50/50 mix
-  [/(?<![\d/])(50\/50|60\/40|40\/60|70\/30|30\/70|75\/25|25\/75|80\/20|20\/80|90\/10)(?![\w/])/g, '$1%'],
+  [
+    /(?<![\d/])(50\/50|60\/40|40\/60|70\/30|30\/70|75\/25|25\/75|80\/20|20\/80|90\/10)(?![\w/])/g,
+    '$1%',
+  ],
   [/\b(\d\d)\/(\d\d) ?%/g, '$1% $2%'],
-  [/\b(?:in )?equal (?:parts|amounts)(?: of)?|zu gleichen teilen|[àa] part(?:e?s) (?:égales|iguales)/gi, '1:1'],
+  [
+    /\b(?:in )?equal (?:parts|amounts)(?: of)?|zu gleichen teilen|[àa] part(?:e?s) (?:égales|iguales)/gi,
+    '1:1',
+  ],
   [/\b(\d\d?) (?:drops?|tropfen|gouttes?|gotas?|partes?|volumes?)\b/gi, '$1 parts'],
   [/(%|parts?) (?:of|de) /gi, '$1 '],
   [/\ban? (?=\d+[%:])/g, ''],
@@ -32,7 +38,8 @@ const FRACTION_PATTERN = /\b([1-7])\/([2-8]) /g;
 const CLOSING_RATIO_PATTERN =
   /(?<=\(|[,=] |ratio |(?:[a-z]-?\d{1,3}|\d\.\d{3}) )\d\d?(?:(?:[:/-]| to | zu )\d\d?)+(?=\)|$)/i;
 /** Japanese names that are each followed by their parts: レッド5:ホワイト1. */
-const NAMES_WITH_PARTS_PATTERN = /(?:[ァ-ヺー色] ?\d\d? ?[:+] ?[ァ-ヺー一-鿿]*)+[ァ-ヺー色] ?\d\d?$/;
+const NAMES_WITH_PARTS_PATTERN =
+  /(?:[ァ-ヺー色] ?\d\d? ?[:+] ?[ァ-ヺー一-鿿]*)+[ァ-ヺー色] ?\d\d?$/;
 /** A larger number, as in 1/48, is more likely a scale. */
 const MAX_PART_COUNT = 20;
 

@@ -27,11 +27,14 @@ describe('the amounts of a mix', () => {
 });
 
 describe('a recipe', () => {
-  it.each([' / ', ' -> ', ' - ', ' (base) / ', ' followed by '])('has each name that %j separates', separator => {
-    const names = ['Leadbelcher', 'Nuln Oil', 'Calgar Blue'];
+  it.each([' / ', ' -> ', ' - ', ' (base) / ', ' followed by '])(
+    'has each name that %j separates',
+    separator => {
+      const names = ['Leadbelcher', 'Nuln Oil', 'Calgar Blue'];
 
-    expect(summarizeKitList(names.join(separator), 'Games Workshop')).toEqual(names);
-  });
+      expect(summarizeKitList(names.join(separator), 'Games Workshop')).toEqual(names);
+    },
+  );
 
   it.each([
     ['2:1 Lahmian Medium : Nuln Oil', 'Lahmian Medium:2 + Nuln Oil:1'],

@@ -39,7 +39,8 @@ export interface LineReading {
   mayBeTitle: boolean;
 }
 
-const MIX_WORD_PATTERN = /\b(mix|mixed|mixture|mischen|mischung|gemischt|mélanger?|mezclar?)\b|混色/i;
+const MIX_WORD_PATTERN =
+  /\b(mix|mixed|mixture|mischen|mischung|gemischt|mélanger?|mezclar?)\b|混色/i;
 /** "3:1", "50% 50%" and "with 20%". */
 const MIX_AMOUNT_PATTERN = /\d:\d|\d% \d+%|\b(with|mit|avec|con) +\d+ ?%/i;
 const THINNER_PATTERN = /thin|verdünn|dilu/i;
@@ -97,9 +98,14 @@ function createKitComponent(
 }
 
 /** Returns the uncertain alternatives of a component that raises no question about them. */
-function getUnusedQueries(alternatives: readonly CallOut[], { paints, standard }: KitComponent): string[] {
+function getUnusedQueries(
+  alternatives: readonly CallOut[],
+  { paints, standard }: KitComponent,
+): string[] {
   if (paints.length === 0 && !standard) return [];
-  return alternatives.filter(callOut => callOut.kind !== 'standard' && !isPaint(callOut)).map(getQuery);
+  return alternatives
+    .filter(callOut => callOut.kind !== 'standard' && !isPaint(callOut))
+    .map(getQuery);
 }
 
 /** Returns the phrases from the item in which mixes[mixIndex] starts to that of the next mix. */
@@ -121,7 +127,9 @@ function getPhrasesOfMix(
 
 /** Whether phrase has a number that is no paint, and so may be an amount in an unknown notation. */
 function hasUnreadAmount(phrase: Phrase, mix: CallOutMix): boolean {
-  const isComponent = mix.some(alternatives => alternatives.length === 1 && alternatives[0]!.start === phrase.start);
+  const isComponent = mix.some(
+    alternatives => alternatives.length === 1 && alternatives[0]!.start === phrase.start,
+  );
   const isUnassignedNumber = isBareNumber(phrase) && !isCertain(phrase.resolution) && !isComponent;
   return isUnassignedNumber || phrase.spans.some(span => span.kind === 'volume');
 }
@@ -164,9 +172,11 @@ export function readKitLine(
       mixes.push(...components.map(component => ({ usage, components: [component] })));
       if (mix.length > 1) unusedTexts.push(sourceText);
     }
-    unusedTexts.push(...components.flatMap((component, index) => getUnusedQueries(mix[index]!, component)));
+    unusedTexts.push(
+      ...components.flatMap((component, index) => getUnusedQueries(mix[index]!, component)),
+    );
   }
-    // In "Leather: Dryad Bark, then Agrax Earthshade", the usage is that of both.
+  // In "Leather: Dryad Bark, then Agrax Earthshade", the usage is that of both.
   const sharedUsage = phrases[0]?.start === callOuts[0]?.start ? null : mixes[0]?.usage;
   return {
     mixes: mixes.map(mix => ({ ...mix, usage: mix.usage ?? sharedUsage ?? null })),

@@ -109,9 +109,15 @@ function refinePhrase(
 /** Among part numbers such as A3 and B12, as a PDF's drawings give them, C5 may be one too. */
 function checkPartNumbers(lines: PhrasedLine[]): PhrasedLine[] {
   const partLines = lines.filter(line => PART_NUMBER_PATTERN.test(line.text));
-  if (partLines.every(line => line.phrases.every(phrase => isCertain(phrase.resolution)))) return lines;
-  const convertToQuestion = (phrase: Phrase): Phrase => ({ ...phrase, resolution: createQuestion([phrase.resolution]) });
-  return lines.map(line => (partLines.includes(line) ? { ...line, phrases: line.phrases.map(convertToQuestion) } : line));
+  if (partLines.every(line => line.phrases.every(phrase => isCertain(phrase.resolution))))
+    return lines;
+  const convertToQuestion = (phrase: Phrase): Phrase => ({
+    ...phrase,
+    resolution: createQuestion([phrase.resolution]),
+  });
+  return lines.map(line =>
+    partLines.includes(line) ? { ...line, phrases: line.phrases.map(convertToQuestion) } : line,
+  );
 }
 
 /** Omits the headings, whose brand replaces the kit maker's for the lines below. */

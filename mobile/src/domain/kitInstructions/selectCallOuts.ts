@@ -55,7 +55,9 @@ function isCodeCallOut(phrase: Phrase, index: number, phrases: readonly Phrase[]
   const isInMix = isMixComponent(phrase, next);
   const hasOtherPaint = phrases.some(other => other !== phrase && isIdentified(other.resolution));
   if (phrase.kind === 'number') {
-    const isListed = [phrase, next].some(other => other && ['and', 'or', 'comma'].includes(other.link));
+    const isListed = [phrase, next].some(
+      other => other && ['and', 'or', 'comma'].includes(other.link),
+    );
     return mayBePaintNumber(phrase) && (isInMix || isListed || !hasOtherPaint);
   }
   if (phrase.kind !== 'code') return phrase.kind === 'standard';
@@ -96,7 +98,10 @@ function selectName(item: readonly Phrase[]): Phrase | undefined {
       (isDistinct(name) || (name.start > best.start && isIdentified(name.resolution))),
   );
   if (otherCandidates.length === 0) return best;
-  return { ...best, resolution: createQuestion([best, ...otherCandidates].map(name => name.resolution)) };
+  return {
+    ...best,
+    resolution: createQuestion([best, ...otherCandidates].map(name => name.resolution)),
+  };
 }
 
 /** Whether phrase is a name that is unlikely to be a usage: one of several words, or a coined one. */

@@ -19,6 +19,10 @@ function isCodePrefix(token: Token | undefined): boolean {
 /** A code may be typed with spaces, as in `XF 1` and `70 950`, or with a decimal comma. */
 function canContinueCode(previous: Token, token: Token): boolean {
   if (!isPaintDescriptor(token)) return false;
+  // `XF-1-4` is not XF-14, whereas `21-25` is a code.
+  const isNumberPair = previous.kind === 'number' && token.kind === 'number';
+  if (isNumberPair && token.separator === '-' && previous.key.length === 1 && token.key.length <= 2)
+    return false;
   // `Mk.1` is a label and a number, whereas `MK-01` is a code.
   if (isAttached(token)) return token.separator !== '.' || !STOP_WORDS.has(previous.key);
   if (previous.kind === 'word') return token.separator === ' ' && isCodePrefix(previous);

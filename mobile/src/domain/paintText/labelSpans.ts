@@ -82,7 +82,7 @@ function isQuantity(span: Span, previous: Span | undefined, next: Span | undefin
   // Someone who writes XF-63 with its hyphen would write X-2 with one too.
   const followsFullCode =
     previous?.kind === 'code' && /[.-]/.test(previous.text) && span.separator === ' ';
-  if (followsFullCode && /^x\d\d?$/i.test(span.text)) return true;
+  if (followsFullCode && /^x ?\d\d?$/i.test(span.text)) return true;
   if (span.kind !== 'code' || !MULTIPLIER_PATTERN.test(span.text)) return false;
   const isOtherCode = (other: Span | undefined): boolean =>
     (other?.kind === 'code' || other?.kind === 'number') && !MULTIPLIER_PATTERN.test(other.text);

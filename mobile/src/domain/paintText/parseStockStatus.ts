@@ -9,6 +9,7 @@ const PHRASES_BY_STATUS: Record<StockStatus, string> = {
   no: 'no|n|none|false|not yet|nein|noch nicht|falsch|non|pas encore|faux|falso|いいえ',
   owned:
     'have|have it|got|got it|own|owned|in stock|stash|full|new|open|opened|unopened|sealed|in use|' +
+    "on hand|plenty|j'ai|持っている|手持ち|" +
     'vorhanden|habe|im besitz|auf lager|voll|neu|angebrochen|possédé|en stock|plein|neuf|entamé|' +
     'tengo|lo tengo|lleno|nuevo|abierto|所持|所有|あり|有|有り|在庫あり|購入済|購入済み|未開封|使用中',
   notOwned:
@@ -22,6 +23,8 @@ const PHRASES_BY_STATUS: Record<StockStatus, string> = {
     'want|wanted|wish|wishlist|wish list|need|needed|buy|to buy|need to buy|want to buy|to order|' +
     'to get|reorder|restock|shopping list|kaufen|zu kaufen|nachkaufen|bestellen|wunsch|wunschliste|' +
     "einkaufsliste|acheter|à acheter|à racheter|à commander|liste d'achats|comprar|por comprar|" +
+    'need to get|need to order|to purchase|brauche|einkaufszettel|liste de courses|necesito|' +
+    'lista de deseos|' +
     'para comprar|lista de compra|lista de la compra|購入予定|要購入|欲しい|買う|買い物リスト',
 };
 

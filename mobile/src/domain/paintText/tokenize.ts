@@ -3,6 +3,8 @@ import { compactText, normalizeWidth, normalizeWord, removeLeadingZeros } from '
 const DECIMAL = String.raw`\d{1,5}(?:[.,]\d{1,2})?`;
 /** Excludes the digits of a code, as in `XF-66:3`. */
 const NOT_IN_CODE = String.raw`(?<![a-z\d][.-]?)`;
+const COUNT_UNIT =
+  'pots?|tins|jars?|bottles?|cans|tubes|pcs|stück|stk|dosen|flaschen?|flacons?|botes?|uds|unidades';
 const LETTER = String.raw`a-zÀ-ÖØ-öø-\u024f\u0370-\u04ff`;
 
 /** The first pattern that matches at a position gives the token's kind. */
@@ -13,7 +15,7 @@ const PATTERN_BY_KIND = {
   price: String.raw`[$€£¥] ?${DECIMAL}|${NOT_IN_CODE}${DECIMAL} ?(?:[€円]|eur\b|usd\b)(?! ?\d)`,
   volume: String.raw`${DECIMAL} ?(?:ml|oz)\b`,
   ratio: String.raw`${NOT_IN_CODE}(?:${DECIMAL} ?%|\d\d?(?::\d\d?)+(?![\d.])|\d\d? (?:parts?|teile?)\b)`,
-  quantity: String.raw`× ?\d\d?(?![\d.])|${NOT_IN_CODE}\d\d?(?:[x×](?![a-z\d-])| [x×](?= \D| \d\d)| ?(?:pots?|tins|jars?|bottles?|pcs)\b|[本個])`,
+  quantity: String.raw`× ?\d\d?(?![\d.])|${NOT_IN_CODE}\d\d?(?:[x×](?![a-z\d-])| [x×](?= \D| \d\d)| ?(?:${COUNT_UNIT})\b|[本個瓶])`,
   number: String.raw`\d+`,
 };
 

@@ -5,7 +5,7 @@ const NUMBER_HEADERS = 'number|nummer|numéro|番号|no|nr|n°|num|id';
 const FINISHED_HEADERS = 'built|finished|completed|gebaut|fertig|terminé|terminado|完成';
 /** Headers that are themselves a status, which a mark in the column gives to its row. */
 const FLAG_HEADERS =
-  'empty|not owned|missing|out of stock|ordered|on order|leer|bestellt|vide|vacío|' +
+  'empty|not owned|missing|out of stock|gone|used up|dried out|ordered|on order|leer|bestellt|vide|vacío|' +
   FINISHED_HEADERS;
 const SCALE_HEADERS = 'scale|maßstab|échelle|escala|スケール|縮尺';
 const KIT_HEADERS = `${SCALE_HEADERS}|kit name|kit number|kit no|kit maker|model name|bausatz|maquette|maqueta|キット名`;
@@ -23,7 +23,7 @@ const HEADERS_BY_ROLE = {
   toBuy:
     'to buy|buy|want|wanted|need|needed|wishlist|wish|to order|reorder|restock|kaufen|zu kaufen|' +
     'nachkaufen|bestellen|wunsch|wunschliste|à acheter|acheter|racheter|commander|comprar|pedir|' +
-    'quiero|購入予定|要購入|欲しい|買う',
+    'shopping|shopping list|get|to get|einkaufsliste|quiero|購入予定|要購入|欲しい|買う',
   owned:
     'owned|own|have|got|in stock|vorhanden|besitz|habe|possédé|en stock|tengo|所有|所持|所持数',
   favorite: 'favorite|favourite|favorit|favori|favorito|お気に入り',
@@ -59,7 +59,8 @@ const HEADERS_BY_ROLE = {
     'bought at|shop|store|source|gekauft bei|händler|magasin|boutique|tienda|購入店|購入先',
   notes:
     'notes|note|comments|comment|notizen|bemerkung|remarques|notas|メモ|備考|usage|use|part|step|' +
-    'area|teil|bauteil|verwendung|schritt|pièce|étape|pieza|paso|部位|箇所|equivalent|alternative',
+    'area|teil|bauteil|verwendung|schritt|pièce|étape|pieza|paso|部位|箇所|equivalent|alternative|' +
+    'equiv|match|entspricht|equivalente|近似色',
   code:
     'code|codes|sku|kit number|kit no|paint number|paint no|color number|color no|item number|item no|' +
     'part number|part no|cat no|ref|reference|farbnummer|farbnr|farbcode|artikelnummer|artikelnr|' +

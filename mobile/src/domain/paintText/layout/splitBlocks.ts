@@ -16,13 +16,19 @@ export interface Block {
   rows: Row[];
 }
 
+const STOCK_ROLES = ['owned', 'toBuy', 'status', 'quantity'] as const;
+
 /** Whether row is the header of columns that each belong to a brand. */
 function isBrandHeader(row: Row, resolver: PaintResolver): boolean {
   const cells = row.filter(hasContent);
   if (cells.length < 2 || cells.some(cell => /\d/.test(cell) && !resolver.isBrand(cell)))
     return false;
   const brands = cells.filter(resolver.isBrand);
-  const otherCells = cells.filter(cell => !brands.includes(cell) && !matchHeader(cell)?.isExact);
+  const otherCells = cells.filter(cell => {
+    const match = matchHeader(cell);
+    // "Vallejo equivalent" heads a column of notes.
+    return !brands.includes(cell) && !match?.isExact && match?.role !== 'notes';
+  });
   if (otherCells.length === 0) return brands.length > 0;
   const brandCount = uniq(brands.map(cell => resolver.resolveBrand(cell)!.brandIds[0])).length;
   return brandCount >= 2 && !otherCells.some(hasColorWord);
@@ -55,16 +61,31 @@ function findTableStarts(row: Row, resolver: PaintResolver): number[] {
   return isRoleHeader(row, false) ? indexes.filter(index => row[index] === firstHeader) : [];
 }
 
+/** In "Tamiya, Vallejo, Owned", the stock column describes the paints of both brands. */
+function findSharedColumns(header: Row, starts: readonly number[]): number[] {
+  const stockIndexes = range(header.length).filter(index =>
+    STOCK_ROLES.some(role => role === matchHeader(header[index]!)?.role),
+  );
+  const areAdjacent = starts.at(-1)! - starts[0]! === starts.length - 1;
+  return areAdjacent ? stockIndexes.filter(index => !starts.includes(index)) : [];
+}
+
 /** Returns one sheet for each of the tables, or brands' columns, that stand side by side. */
 export function* splitSideBySide(sheet: Sheet, resolver: PaintResolver): SlicedTask<Sheet[]> {
   for (const header of sheet.rows.slice(0, LEADING_ROW_COUNT)) {
     const starts = findTableStarts(header, resolver);
     if (starts.length === 1) break;
     if (starts.length > 1) {
-      return [0, ...starts.slice(1)].map((start, index, allStarts) => ({
-        ...sheet,
-        rows: sheet.rows.map(row => row.slice(start, allStarts[index + 1])),
-      }));
+      const sharedIndexes = findSharedColumns(header, starts);
+      return [0, ...starts.slice(1)].map((start, tableIndex) => {
+        const end = starts[tableIndex + 1] ?? Infinity;
+        const isInTable = (index: number): boolean =>
+          (index >= start && index < end) || sharedIndexes.includes(index);
+        return {
+          ...sheet,
+          rows: sheet.rows.map(row => row.filter((_, index) => isInTable(index))),
+        };
+      });
     }
     yield 0;
   }

@@ -31,7 +31,9 @@ const LINK_WORDS: [Link, Set<string>][] = [
     'then',
     new Set([
       ...PREPOSITION_WORDS,
-      ...parseWordList('to but using followed except dann außer puis sauf de en luego excepto は を で'),
+      ...parseWordList(
+        'to but using followed except dann außer puis sauf de en luego excepto は を で',
+      ),
     ]),
   ],
 ];

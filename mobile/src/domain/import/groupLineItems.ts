@@ -1,0 +1,96 @@
+import {
+  isBareNumber,
+  isGenericName,
+  type Phrase,
+  startsItem,
+} from '../paintText/line/readPhrases';
+import { parseStockStatus } from '../paintText/parseStockStatus';
+import { isIdentified } from '../paintText/resolution';
+
+/** The phrase that names a paint, with the counts and remarks around it. */
+export interface LineItem {
+  paint: Phrase;
+  phrases: Phrase[];
+  /** Whether the paint may only be mentioned, as in "XF-1 (same as H12)". */
+  isUncertain: boolean;
+}
+
+/** Higher for a phrase that is more likely the paint of its item. */
+const EVIDENCE = { none: 0, unknownName: 1, digit: 2, knownName: 3, code: 4 };
+
+export function isDigit({ text }: Phrase): boolean {
+  return /^\d$/.test(text);
+}
+
+function getEvidence(phrase: Phrase): number {
+  const isRange = phrase.spans.every(span => span.kind === 'range');
+  if (phrase.kind === 'text' || isRange || parseStockStatus(phrase.text)) return EVIDENCE.none;
+  if (isDigit(phrase)) return EVIDENCE.digit;
+  if (phrase.kind === 'code') return EVIDENCE.code;
+  return isIdentified(phrase.resolution) ? EVIDENCE.knownName : EVIDENCE.unknownName;
+}
+
+function namesPaint(phrase: Phrase): boolean {
+  return getEvidence(phrase) >= EVIDENCE.knownName;
+}
+
+/** Whether phrase, which no comma separates from item, names a second paint. */
+function isSecondPaint({ paint }: LineItem, phrase: Phrase): boolean {
+  const isNumber =
+    paint.kind === 'code' &&
+    paint.spans.every(span => span.kind !== 'code' && span.kind !== 'word');
+  if (isNumber && isBareNumber(phrase)) return phrase.link !== 'aside' || !isDigit(phrase);
+  if (!namesPaint(paint) || !namesPaint(phrase)) return false;
+  if (phrase.kind === 'code') return paint.kind === 'code' || isIdentified(phrase.resolution);
+  return phrase.link === 'slash' || phrase.link === 'cell' || !isGenericName(phrase);
+}
+
+/** Whether phrase continues a remark that follows the paint of item. */
+function continuesRemark({ paint, phrases }: LineItem, phrase: Phrase): boolean {
+  const followsParenthesis = phrase.spans[0]!.separator.includes(')');
+  return phrases.at(-1) !== paint && phrase.kind !== 'code' && !followsParenthesis;
+}
+
+function startsNextItem(item: LineItem, phrase: Phrase): boolean {
+  if (!startsItem(phrase)) return isSecondPaint(item, phrase);
+  if (phrase.kind === 'standard' && item.paint.kind !== 'standard') return false;
+  if (parseStockStatus(phrase.text)) return false;
+  const isOnlyCount = phrase.spans.every(span => span.kind === 'quantity');
+  const mayBeRemark = isOnlyCount || phrase.link === 'then' || continuesRemark(item, phrase);
+  return !mayBeRemark || getEvidence(phrase) >= EVIDENCE.digit;
+}
+
+/** Whether phrase may only compare the paint of item with another, as in "XF-1 instead of H12". */
+function mayBeMention(item: LineItem, phrase: Phrase): boolean {
+  const { link, spans } = phrase;
+  const followsPreposition = link === 'then' && !/[,;.!?。]/.test(spans[0]!.separator);
+  return (
+    ['aside', 'colon', 'or'].includes(link) ||
+    (followsPreposition && namesPaint(item.paint)) ||
+    continuesRemark(item, phrase)
+  );
+}
+
+function addPhrase(item: LineItem, phrase: Phrase): void {
+  item.phrases.push(phrase);
+  if (getEvidence(phrase) <= getEvidence(item.paint)) return;
+  // In "Wraithbon (white)", the color describes a paint that was not found.
+  item.isUncertain ||=
+    phrase.kind === 'name' && (item.paint.kind === 'name' || isGenericName(phrase));
+  item.paint = phrase;
+}
+
+export function groupLineItems(phrases: readonly Phrase[]): LineItem[] {
+  const items: LineItem[] = [];
+  for (const phrase of phrases) {
+    const item = items.at(-1);
+    if (item && !startsNextItem(item, phrase)) {
+      addPhrase(item, phrase);
+      continue;
+    }
+    const mayBeCount = phrases.length === 2 && isDigit(phrase) && phrase.link === 'space';
+    const isUncertain = item !== undefined && (mayBeCount || mayBeMention(item, phrase));
+    items.push({ paint: phrase, phrases: [phrase], isUncertain });
+  }
+  return items;
+}

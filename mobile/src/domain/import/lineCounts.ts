@@ -1,0 +1,67 @@
+import type { PaintEntry } from './paintEntry';
+import { replaceNumberWords } from '../paintText/replaceNumberWords';
+import { isIdentified } from '../paintText/resolution';
+
+const LABELLED_COUNT = String.raw`(?:\b(?:qty|quantity|anzahl|menge|qté|quantité|cantidad)|数量|個数)[\s:.]*(\d\d?)(?![.,]?\d)`;
+const LABELLED_COUNT_PATTERN = new RegExp(LABELLED_COUNT, 'gi');
+const COUNT_LINE_PATTERN = new RegExp(`^${LABELLED_COUNT}`, 'i');
+/** "XF-1 - have 2" and "XF-1 (need 2)". */
+const COUNTED_STATUS_PATTERN = /^(\D*\d.*[-–(] ?(?:have|got|need|buy)) (\d)\b/i;
+const CODE_LINE_PATTERN = /^(sku|item|ref|ean|product code|art(ikel)?\W*n\w*|品番|商品コード)\W/i;
+
+/** Rewrites "Qty: 2" and "two bottles" in a notation that the tokenizer labels as a quantity. */
+export function normalizeCounts(line: string): string {
+  return replaceNumberWords(line)
+    .replace(LABELLED_COUNT_PATTERN, '×$1')
+    .replace(COUNTED_STATUS_PATTERN, '$1 ×$2');
+}
+
+function isCountLine({ isText, sourceText }: PaintEntry): boolean {
+  return isText && COUNT_LINE_PATTERN.test(sourceText);
+}
+
+/** Whether entry is a count, a repeated code or an amount of money, as a shop's order has many. */
+export function isOrderDetail({ isText, sourceText }: PaintEntry): boolean {
+  return (
+    isText &&
+    [COUNT_LINE_PATTERN, CODE_LINE_PATTERN, /[$€£¥円]/].some(pattern => pattern.test(sourceText))
+  );
+}
+
+/** Whether entry is a line such as "SKU: 81719" below the title of the same paint. */
+function repeatsProduct(entry: PaintEntry, previous: PaintEntry | undefined): boolean {
+  return (
+    CODE_LINE_PATTERN.test(entry.sourceText) &&
+    entry.resolution.paints.some(paint => previous?.resolution.paints.includes(paint))
+  );
+}
+
+function isProduct({ isText, resolution }: PaintEntry): boolean {
+  return !isText && (isIdentified(resolution) || resolution.hasName);
+}
+
+/** The counts stand either all below or all above their products. */
+function applyCountLines(entries: PaintEntry[]): PaintEntry[] {
+  if (!entries.some(isCountLine)) return entries;
+  const orderLines = entries.filter(entry => isCountLine(entry) || isProduct(entry));
+  const countOffset = isCountLine(orderLines[0]!) && !isCountLine(orderLines.at(-1)!) ? -1 : 1;
+  // The paints of one boxed set share their cells.
+  const quantityByCells = new Map<PaintEntry['cells'], number>();
+  for (const [index, { cells }] of orderLines.entries()) {
+    const neighbor = orderLines[index + countOffset];
+    if (neighbor && isCountLine(neighbor)) quantityByCells.set(cells, neighbor.stock.quantity);
+  }
+  return entries.map(entry => {
+    const quantity = quantityByCells.get(entry.cells);
+    return quantity ? { ...entry, stock: { ...entry.stock, quantity } } : entry;
+  });
+}
+
+/** A shop's order gives each product several lines: a title, a code and "Qty: 2". */
+export function mergeOrderLines(entries: readonly PaintEntry[]): PaintEntry[] {
+  return applyCountLines(
+    entries.map((entry, index) =>
+      repeatsProduct(entry, entries[index - 1]) ? { ...entry, isText: true } : entry,
+    ),
+  );
+}

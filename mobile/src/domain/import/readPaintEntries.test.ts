@@ -1,0 +1,144 @@
+import { summarizeImport } from '../../../test/summarizeLists';
+
+describe('a heading', () => {
+  it.each([
+    'Paints I still need',
+    'Need to get:',
+    'Brauche ich noch',
+    'Liste de courses',
+    'Lista de deseos',
+    '■買うもの',
+  ])('starts the To-buy list with %j', heading => {
+    expect(summarizeImport(`XF-1\n${heading}\nXF-2`)).toEqual(['XF-1', 'XF-2 to buy']);
+  });
+
+  it.each(['Already have', 'Habe ich schon:', 'Déjà en stock', 'Ya tengo'])(
+    'ends the To-buy list with %j',
+    heading => {
+      expect(summarizeImport(`To buy\nXF-1\n${heading}\nXF-2`)).toEqual(['XF-1 to buy', 'XF-2']);
+    },
+  );
+
+  it.each([
+    'Me faltan:',
+    'Fehlende Farben',
+    'For sale',
+    'To pick up for the Spitfire 1/48',
+    '購入リスト',
+  ])('raises a question about the status with %j', heading => {
+    expect(summarizeImport(`${heading}\nXF-1`).at(-1)).toBe('?');
+  });
+
+  it.each(['My paints', 'On the top shelf'])('may end the To-buy list with %j', heading => {
+    expect(summarizeImport(`To buy\nXF-1\n\n${heading}\nXF-2`).at(-1)).toBe('?');
+  });
+
+  it.each(['Order #1042', 'Thank you for your order!'])('has no status in %j', title => {
+    expect(summarizeImport(`${title}\nXF-1`)).toEqual(['skipped', 'XF-1']);
+  });
+});
+
+describe('a status within a line', () => {
+  it('applies to the paints after it', () => {
+    expect(summarizeImport('Need XF-1, XF-2; have XF-4, XF-7')).toEqual([
+      'XF-1 to buy',
+      'XF-2 to buy',
+      'XF-4',
+      'XF-7',
+    ]);
+  });
+
+  it('may apply to the paints before it', () => {
+    expect(summarizeImport('XF-1, XF-2 - to buy')).toEqual(['?', 'XF-2 to buy']);
+  });
+
+  it('applies to one paint if it is in parentheses', () => {
+    expect(summarizeImport('XF-1, XF-2 (to buy)')).toEqual(['XF-1', 'XF-2 to buy']);
+  });
+
+  it('does not apply to the next line', () => {
+    expect(summarizeImport('Masking tape - need more\nXF-1')).toEqual(['skipped', 'XF-1']);
+  });
+
+  it('keeps a paint that is running low owned when it is also to buy', () => {
+    expect(summarizeImport('XF-1 - running low, buy')).toEqual(['XF-1 owned and to buy']);
+  });
+
+  it.each([
+    'XF-1 lent to Dave',
+    'Il me manque XF-1',
+    'XF-1は持っていない',
+    'XF-1 ❌',
+    'XF-1 ?',
+    'XF-1 - no',
+  ])('is a question in %j', line => {
+    expect(summarizeImport(line)).toEqual(['?']);
+  });
+});
+
+describe('a quantity', () => {
+  it.each([
+    'XF-1, qty: 3',
+    'XF-1 3 Stück',
+    '3 flacons XF-1',
+    'XF-1 three bottles',
+    'XF-1 - have 3',
+  ])('is 3 in %j', line => {
+    expect(summarizeImport(line)).toEqual(['XF-1 ×3']);
+  });
+
+  it.each([
+    ['below', 'XF-1\nQty: 2\nSpitfire 1/48\nQty: 4\nXF-2\nQty: 3'],
+    ['above', 'Qty: 2\nXF-1\nQty: 4\nSpitfire 1/48\nQty: 3\nXF-2'],
+  ])('is read from the line %s its product', (_, text) => {
+    expect(summarizeImport(text).filter(row => row !== 'skipped')).toEqual(['XF-1 ×2', 'XF-2 ×3']);
+  });
+
+  it('does not grow by a line that repeats the code of its product', () => {
+    expect(summarizeImport('Tamiya Flat black\nSKU: XF-1')).toEqual(['XF-1', 'skipped']);
+  });
+
+  it.each([
+    ['need 2', 'XF-1 ×2 to buy'],
+    ['2 ordered', '?'],
+    ['3 (1 empty)', '?'],
+  ])('counts no owned pots in the cell %j', (cell, expectedRow) => {
+    expect(summarizeImport(`Code,Qty\nXF-1,${cell}`)).toEqual([expectedRow]);
+  });
+});
+
+describe("a shop's order", () => {
+  it('is read although most of its lines are no paints', () => {
+    const text = 'XF-1\nQty: 2\n£4.20\nSubtotal £4.20\nShipping £2.99';
+
+    expect(summarizeImport(text)).toEqual(['XF-1 ×2', 'skipped', 'skipped', 'skipped', 'skipped']);
+  });
+});
+
+describe('a typed line', () => {
+  it.each(['Humbrol 28-30', 'Humbrol: 28-30'])('has three paints in the range %j', line => {
+    expect(summarizeImport(line)).toEqual(['Humbrol 28', 'Humbrol 29', 'Humbrol 30']);
+  });
+
+  it('does not join two numbers into one code', () => {
+    expect(summarizeImport('XF-1-5')).not.toContain('XF-15');
+  });
+
+  it('asks about a paint that follows another after a preposition', () => {
+    expect(summarizeImport('XF-1 instead of Vallejo 70.950')).toEqual(['XF-1', '?']);
+  });
+
+  it('is no custom paint if it is a sentence below a brand', () => {
+    expect(summarizeImport('Vallejo\n950\nRemember to shake well')).toEqual(['70.950', 'skipped']);
+  });
+});
+
+describe("a table with brands' columns", () => {
+  it('applies one Owned column to all brands', () => {
+    expect(summarizeImport('Tamiya,Vallejo,Owned\nXF-1,70.950,no')).toEqual(['skipped', 'skipped']);
+  });
+
+  it('ignores a column of equivalents', () => {
+    expect(summarizeImport('Tamiya,Vallejo equivalent,Qty\nXF-1,70.950,2')).toEqual(['XF-1 ×2']);
+  });
+});
