@@ -31,7 +31,7 @@ test('empty Home and lists', async ({ app, page }) => {
   await app.saveScreenshots('picker/empty-stash');
 });
 
-test('Home and lists of the demo account', async ({ app, page }) => {
+test('Home and To-buy of the demo account', async ({ app, page }) => {
   await app.launchSignedIn('demo');
   await app.getButton('See all').waitFor();
   await app.saveScreenshots('home/filled');
@@ -48,7 +48,10 @@ test('Home and lists of the demo account', async ({ app, page }) => {
   await page.getByRole('radio', { name: 'By model' }).click();
   await getCheckbox(app, 'Bought: X-8').click();
   await app.saveScreenshots('lists/to-buy-by-model');
+});
 
+test('Stash', async ({ app, page }) => {
+  await app.launchSignedIn('demo');
   await openList(app, 'Stash');
   await app.saveScreenshots('lists/stash');
   await page.getByRole('radio', { name: 'By location' }).click();
@@ -63,7 +66,10 @@ test('Home and lists of the demo account', async ({ app, page }) => {
   await app.getButton('Close').click();
   await page.getByRole('searchbox').fill('unobtainium');
   await app.saveScreenshots('lists/stash-no-match');
+});
 
+test('the actions of a custom list', async ({ app }) => {
+  await app.launchSignedIn('demo');
   await openList(app, 'RAF day fighters');
   await app.getButton('More options').click();
   await app.saveScreenshots('lists/custom-menu');

@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  mainBeforeControls: { paddingRight: spacing.xs },
+  mainBeforeControls: { paddingRight: 0 },
   controls: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
 });

@@ -11,7 +11,7 @@ export function PaintTitle({ paint }: { paint: Paint }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const name = getPaintName(paint, useLanguage());
   return (
-    <Text numberOfLines={Math.ceil(fontScale) + 1}>
+    <Text numberOfLines={Math.ceil(fontScale) + 2}>
       {paint.code !== null && <Text variant="bodyStrong">{paint.code}</Text>}
       {paint.code === null ? name : ` ${name}`}
     </Text>
