@@ -4,7 +4,7 @@ import type { PaintResolver } from '../paintText/createPaintResolver';
 import type { Span } from '../paintText/labelSpans';
 import { matchHeader } from '../paintText/layout/columnHeaders';
 import { removeListMarker } from '../paintText/line/readPhrases';
-import { normalizeWidth } from '../paintText/normalize';
+import { normalizeWidth, splitWords } from '../paintText/normalize';
 import { isCodeOrNumber } from '../paintText/parseQuery';
 import { isIdentified } from '../paintText/resolution';
 import { joinText } from '../paintText/tokenize';
@@ -134,7 +134,11 @@ export function parseHeading(
 export function applyProse(text: string, heading: Heading, followsPaint: boolean): Heading {
   // In "Masking tape - need more", the remark concerns only its own line.
   const [subject = ''] = removeListMarker(text).split(/ [-–] |\(/);
-  const stock = parseStockRemark(subject)
+  // A whole sentence has words such as "not" and "still" for many other reasons.
+  const concernsStock = /[.!?]$/.test(subject)
+    ? splitWords(subject).some(word => parseStockRemark(word) === 'toBuy')
+    : parseStockRemark(subject) !== null;
+  const stock = concernsStock
     ? createHeadingStock('unclear', text)
     : getStockBelowTitle(text, heading, followsPaint);
   return { ...heading, stock };

@@ -18,7 +18,9 @@ const JAPANESE_FILLER_PATTERN = /^[をはが]|の?(?:もの|物|塗料|リスト
 
 const STOCK_WORDS = new Set(
   parseWordList(
-    'not dont havent without left get buying looking shopping except finished sale sell gave lent ' +
+    'still yet soon todo pending incoming required find source noch demnächst ersetzen ' +
+      'trocken encore prochains sec séché aún todavía pendiente pendientes reponer seco ' +
+      'not dont havent without left get buying looking shopping except finished sale sell gave lent ' +
       'borrowed lost binned threw replace refill order ordered longer nicht alle verkauft verschenkt außer pas ' +
       'faut besoin sauf courses commandé vendu fini deseos quiero busco compra compras pedir pedido vendido acabó excepto',
   ),
@@ -27,10 +29,13 @@ const STOCK_WORDS = new Set(
 const STOCK_STEMS = (
   'no more|pick up|used up|kein|fehl|brauch|benötig|besorg|bestellt|' +
   'kaufen|einkauf|wunsch|manqu|acheter|achats|necesit|falta|comprar|注文|買う|買い|未購入|購入リスト|' +
-  '欲し|ほしい|不足|切れ|ていない|てない|予定'
+  '欲し|ほしい|不足|切れ|ていない|てない|予定|次回|補充|必要'
 )
   .split('|')
   .map(normalizeText);
+/** A task in the infinitive, such as "à prendre", "zu holen" or "por conseguir", without its accents. */
+const TASK_PATTERN = /(?:^a|\bpor) [a-z]{3,}(?:ar|er|ir|re)$|\bzu [a-z]{3,}en$/;
+
 /** The text of a receipt, such as "Order 1042" or "Thank you for your order", is no status. */
 const RECEIPT_PATTERN =
   /\b(?:your|thanks?|ihre?n?|votre|gracias) |^(?:order|commande|pedido) (?:\d|no?\b|num|summary|confirm|date|detail|total)|注文(?:番号|内容|日)/;
@@ -40,7 +45,11 @@ function concernsStock(words: readonly string[]): boolean {
   if (RECEIPT_PATTERN.test(text)) return false;
   const isStockWord = (word: string): boolean =>
     STOCK_WORDS.has(word) || ['toBuy', 'notOwned'].includes(parseStockStatus(word) ?? '');
-  return words.some(isStockWord) || STOCK_STEMS.some(stem => text.includes(stem));
+  return (
+    words.some(isStockWord) ||
+    TASK_PATTERN.test(text) ||
+    STOCK_STEMS.some(stem => text.includes(stem))
+  );
 }
 
 /** Reads a heading or a note in free text. Returns null if it does not concern the stock. */

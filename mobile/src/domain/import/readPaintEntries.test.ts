@@ -23,6 +23,11 @@ describe('a heading', () => {
     'Me faltan:',
     'Fehlende Farben',
     'For sale',
+    'I need these for the Tiger.',
+    'Still to find:',
+    'À prendre :',
+    'Por conseguir:',
+    '次回購入',
     'To pick up for the Spitfire 1/48',
     '購入リスト',
   ])('raises a question about the status with %j', heading => {
@@ -33,9 +38,12 @@ describe('a heading', () => {
     expect(summarizeImport(`To buy\nXF-1\n\n${heading}\nXF-2`).at(-1)).toBe('?');
   });
 
-  it.each(['Order #1042', 'Thank you for your order!'])('has no status in %j', title => {
-    expect(summarizeImport(`${title}\nXF-1`)).toEqual(['skipped', 'XF-1']);
-  });
+  it.each(['Order #1042', 'Thank you for your order', 'I am not good at this yet.'])(
+    'has no status in %j',
+    title => {
+      expect(summarizeImport(`${title}\nXF-1`)).toEqual(['skipped', 'XF-1']);
+    },
+  );
 });
 
 describe('a status within a line', () => {
