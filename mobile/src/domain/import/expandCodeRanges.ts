@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import type { PaintResolver } from '../paintText/createPaintResolver';
+import { createLineLengthError, MAX_LINE_ITEM_COUNT } from '../paintText/layout/InputError';
 
 const MAX_RANGE_LENGTH = 200;
 const THROUGH = String.raw`(?: ?(?:[-–~〜]|\.{2,3}) ?| (?:to|through|thru|bis|à|al?|hasta) )`;
@@ -34,10 +35,12 @@ function expandBrandRange(line: string, resolver: PaintResolver): string {
   });
 }
 
-/** "71.001-71.003" becomes "71.001, 71.002, 71.003". */
+/** "71.001-71.003" becomes "71.001, 71.002, 71.003". Throws InputError for too many codes. */
 export function expandCodeRanges(line: string, resolver: PaintResolver): string {
-  return RANGE_PATTERNS.reduce(
+  const expandedLine = RANGE_PATTERNS.reduce(
     (text, pattern) => text.replace(pattern, expandRange),
     expandBrandRange(line, resolver),
   );
+  if (expandedLine.split(', ').length > MAX_LINE_ITEM_COUNT) throw createLineLengthError(line);
+  return expandedLine;
 }

@@ -81,7 +81,7 @@ function createEntry(
     paint.kind !== 'code' &&
     !isIdentified(paint.resolution) &&
     spans.length <= 2 * MAX_CUSTOM_NAME_WORD_COUNT;
-  const resolution = mayBeMisspelled ? resolver.resolveText(text, context) : paint.resolution;
+  const resolution = mayBeMisspelled ? resolver.searchSimilarNames(paint) : paint.resolution;
   const isMisspelledName =
     text === line && resolution.reason === 'similarName' && !RECEIPT_LINE_PATTERN.test(text);
   const hasBrand = spans.some(span => span.kind === 'brand');

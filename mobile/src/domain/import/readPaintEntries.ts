@@ -154,6 +154,7 @@ function* readRows(tables: readonly Table[], resolver: PaintResolver): SlicedTas
       .some(row => CHECKED_PATTERN.test(row[0] ?? '') || row.some(isCheckMark));
 
     for (const [rowIndex, row] of rows.entries()) {
+      yield Math.min(entries.length / rowCount, 1);
       const cells = row.filter(hasContent);
       if (cells.length === 0) continue;
       const candidate = getHeadingCandidate(table, rowIndex, followsPaint);
@@ -180,7 +181,6 @@ function* readRows(tables: readonly Table[], resolver: PaintResolver): SlicedTas
           : applyBrandCell(row, table, heading, resolver);
       followsPaint ||= hasPaint;
       assertRowCount(entries.length);
-      yield Math.min(entries.length / rowCount, 1);
     }
   }
   return { entries: mergeOrderLines(entries), headingTexts: uniq(headingTexts) };

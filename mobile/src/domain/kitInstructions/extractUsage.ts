@@ -44,17 +44,16 @@ function getOwnUsageSpans({ spans, resolution, kind }: CallOut): Span[] {
 export function extractUsage(
   line: string,
   phrases: readonly Phrase[],
-  callOuts: readonly CallOut[],
+  callOutByStart: Readonly<Record<number, CallOut>>,
 ): string | null {
-  const paintNames = callOuts
-    .filter(callOut => phrases.some(phrase => phrase.start === callOut.start))
-    .flatMap(callOut => callOut.resolution.paints.slice(0, 1))
+  const paintNames = phrases
+    .flatMap(phrase => callOutByStart[phrase.start]?.resolution.paints[0] ?? [])
     .flatMap(getAllPaintNames)
     .map(getCanonicalWords);
   let usage = '';
   let previousEnd: number | null = null;
   for (const phrase of phrases) {
-    const callOut = callOuts.find(other => other.start === phrase.start);
+    const callOut = callOutByStart[phrase.start];
     const spans = callOut ? getOwnUsageSpans(callOut) : phrase.spans.filter(isPaintDescriptor);
     if (
       spans.length === 0 ||

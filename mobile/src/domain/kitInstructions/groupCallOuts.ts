@@ -1,12 +1,14 @@
-import { groupBy, isEqual } from 'es-toolkit';
+import { groupBy, partition, sumBy } from 'es-toolkit';
 
 import { getPercentTotal } from './mixAmounts';
 import type { CallOut } from './selectCallOuts';
 import type { Paint } from '../catalog/paint';
 import { getDeltaE } from '../color/deltaE';
+import { memoizeByReference } from '../memoizeByReference';
 import { isBareNumber } from '../paintText/line/readPhrases';
 import { getCanonicalWords, getNameKey } from '../paintText/parseName';
 import { createQuestion, isCertain } from '../paintText/resolution';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 /** The components of one requirement, each with its alternatives. */
 export type CallOutMix = CallOut[][];
@@ -20,11 +22,13 @@ export interface CallOutGroups {
 /** Makers' swatches of one color differ by up to about this much. */
 const MAX_ALTERNATIVE_DELTA_E = 15;
 
+const getPaintNameKey = memoizeByReference(({ name }: Paint) =>
+  getNameKey(getCanonicalWords(name)),
+);
+
 function isSameColor(first: Paint, second: Paint): boolean {
-  const [firstKey, secondKey] = [first, second].map(({ name }) =>
-    getNameKey(getCanonicalWords(name)),
-  );
-  if (firstKey === secondKey || first.sameColorIds.includes(second.id)) return true;
+  if (getPaintNameKey(first) === getPaintNameKey(second)) return true;
+  if (first.sameColorIds.includes(second.id)) return true;
   if (!first.lab || !second.lab || first.appearanceCategory !== second.appearanceCategory)
     return false;
   return getDeltaE(first.lab, second.lab) <= MAX_ALTERNATIVE_DELTA_E;
@@ -79,6 +83,8 @@ function isAlternative(alternatives: readonly CallOut[], callOut: CallOut): bool
   return alternatives.every(earlier => canSubstitute(callOut, earlier));
 }
 
+const getCallOutPercent = memoizeByReference(({ text }: CallOut) => getPercentTotal(text));
+
 function hasRatio({ spans }: CallOut): boolean {
   return spans.some(span => span.kind === 'ratio');
 }
@@ -86,13 +92,10 @@ function hasRatio({ spans }: CallOut): boolean {
 function continuesMix(mix: CallOutMix, callOut: CallOut, isMixLine: boolean): boolean {
   const { link } = callOut;
   if (link === 'plus' || link === 'or') return link === 'plus';
-  const mixText = mix
-    .flat()
-    .map(other => other.text)
-    .join(' ');
-  const isTrace = callOut.text.includes(' 0%');
-  if (hasRatio(callOut) && mix.at(-1)!.some(hasRatio))
-    return isTrace || getPercentTotal(mixText) < 100;
+  if (hasRatio(callOut) && mix.at(-1)!.some(hasRatio)) {
+    const isTrace = callOut.text.includes(' 0%');
+    return isTrace || sumBy(mix.flat(), getCallOutPercent) < 100;
+  }
   return (
     isMixLine &&
     link !== 'comma' &&
@@ -101,28 +104,30 @@ function continuesMix(mix: CallOutMix, callOut: CallOut, isMixLine: boolean): bo
   );
 }
 
-function groupCell(callOuts: readonly CallOut[], isMixLine: boolean): CallOutMix[] {
+function* groupCell(callOuts: readonly CallOut[], isMixLine: boolean): SlicedTask<CallOutMix[]> {
   const mixes: CallOutMix[] = [];
   for (const callOut of callOuts) {
     const mix = mixes.at(-1);
     if (mix && continuesMix(mix, callOut, isMixLine)) mix.push([callOut]);
     else if (mix && isAlternative(mix.at(-1)!, callOut)) mix.at(-1)!.push(callOut);
     else mixes.push([[callOut]]);
+    yield 0;
   }
   return mixes;
 }
 
 /** A column that repeats the shape of the ones before it holds their alternatives. */
 function addCell({ mixes, unused }: CallOutGroups, cellMixes: CallOutMix[]): CallOutGroups {
-  const getShape = (others: CallOutMix[]): number[] => others.map(mix => mix.length);
   if (
     mixes.length === 0 ||
     !isAlternative(mixes[0]![0]!, { ...cellMixes[0]![0]![0]!, link: 'cell' })
   ) {
     return { mixes: mixes.concat(cellMixes), unused };
   }
-  if (!isEqual(getShape(mixes), getShape(cellMixes)))
-    return { mixes, unused: unused.concat(cellMixes.flat(2)) };
+  const haveSameShape =
+    mixes.length === cellMixes.length &&
+    mixes.every((mix, index) => mix.length === cellMixes[index]!.length);
+  if (!haveSameShape) return { mixes, unused: unused.concat(cellMixes.flat(2)) };
   return {
     mixes: mixes.map((mix, mixIndex) =>
       mix.map((alternatives, index) => alternatives.concat(cellMixes[mixIndex]![index]!)),
@@ -131,36 +136,51 @@ function addCell({ mixes, unused }: CallOutGroups, cellMixes: CallOutMix[]): Cal
   };
 }
 
+/** Whether other is in another cell than number, or is a code that no list punctuation sets off. */
+function isBeside(number: CallOut, other: CallOut): boolean {
+  if (other.cellIndex !== number.cellIndex) return true;
+  const { link } = other.start > number.start ? other : number;
+  return (
+    ['space', 'slash', 'aside'].includes(link) && other.spans.some(span => span.kind === 'code')
+  );
+}
+
 /** A number without a brand can be from any maker's column, so the paint beside it has to confirm it. */
-function checkBareNumber(callOut: CallOut, callOuts: readonly CallOut[]): CallOut {
-  const hasBrand = callOuts.some(
-    other =>
-      other.cellIndex === callOut.cellIndex &&
-      other.start < callOut.start &&
-      other.spans[0]!.kind === 'brand',
-  );
-  if (hasBrand || !isBareNumber(callOut) || callOut.text.length > 4) return callOut;
-  const index = callOuts.indexOf(callOut);
-  const isBeside = (other: CallOut, otherIndex: number): boolean =>
-    other.cellIndex !== callOut.cellIndex ||
-    (other.spans.some(span => span.kind === 'code') &&
-      ['space', 'slash', 'aside'].includes(callOuts[Math.max(index, otherIndex)]!.link));
-  const others = callOuts.filter(
-    (other, otherIndex) =>
-      other !== callOut && other.kind !== 'standard' && isBeside(other, otherIndex),
-  );
-  const isConfirmed =
-    others.length === 0 ||
-    others.some(
-      other => !isBareNumber(other) && isCertain(other.resolution) && haveSameColor(callOut, other),
+function* checkBareNumbers(callOuts: readonly CallOut[]): SlicedTask<CallOut[]> {
+  const [numbers, others] = partition(callOuts, isBareNumber);
+  const areInOneCell = numbers.every(({ cellIndex }) => cellIndex === numbers[0]!.cellIndex);
+
+  function isConfirmed(number: CallOut): boolean {
+    const hasBrand = others.some(
+      ({ cellIndex, start, spans }) =>
+        cellIndex === number.cellIndex && start < number.start && spans[0]!.kind === 'brand',
     );
-  return isConfirmed ? callOut : { ...callOut, resolution: createQuestion([callOut.resolution]) };
+    if (hasBrand || number.text.length > 4) return true;
+    const neighbors = others.filter(other => other.kind !== 'standard' && isBeside(number, other));
+    if (neighbors.length === 0) return areInOneCell;
+    return neighbors.some(other => isCertain(other.resolution) && haveSameColor(number, other));
+  }
+
+  const checkedCallOuts: CallOut[] = [];
+  for (const callOut of callOuts) {
+    const isQuestion = isBareNumber(callOut) && !isConfirmed(callOut);
+    checkedCallOuts.push(
+      isQuestion ? { ...callOut, resolution: createQuestion([callOut.resolution]) } : callOut,
+    );
+    yield 0;
+  }
+  return checkedCallOuts;
 }
 
 /** isMixLine tells that the line has a ratio or the word "mix", which join paints without a plus. */
-export function groupCallOuts(callOuts: readonly CallOut[], isMixLine: boolean): CallOutGroups {
-  const checkedCallOuts = callOuts.map(callOut => checkBareNumber(callOut, callOuts));
-  return Object.values(groupBy(checkedCallOuts, callOut => callOut.cellIndex))
-    .map(cellCallOuts => groupCell(cellCallOuts, isMixLine))
-    .reduce(addCell, { mixes: [], unused: [] });
+export function* groupCallOuts(
+  callOuts: readonly CallOut[],
+  isMixLine: boolean,
+): SlicedTask<CallOutGroups> {
+  const callOutsByCell = groupBy(yield* checkBareNumbers(callOuts), callOut => callOut.cellIndex);
+  let groups: CallOutGroups = { mixes: [], unused: [] };
+  for (const cellCallOuts of Object.values(callOutsByCell)) {
+    groups = addCell(groups, yield* groupCell(cellCallOuts, isMixLine));
+  }
+  return groups;
 }

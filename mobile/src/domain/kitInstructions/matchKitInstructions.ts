@@ -57,7 +57,7 @@ export function* matchKitInstructions(text: string, context: MatchContext): Slic
 
   for (const [index, line] of lines.entries()) {
     const { mixes, unusedTexts, mayBeTitle } =
-      readLabelMix(line.text, mixByLabel, resolver) ?? readKitLine(line, resolver);
+      readLabelMix(line.text, mixByLabel, resolver) ?? (yield* readKitLine(line, resolver));
     // A title with a number stands above the paints, and a section's title has none.
     const isTitle =
       mayBeTitle &&

@@ -1,19 +1,22 @@
-import { sumBy, uniq, upperFirst } from 'es-toolkit';
+import { groupBy, keyBy, sumBy, uniq, upperFirst } from 'es-toolkit';
 
 import { extractUsage } from './extractUsage';
 import { type CallOutMix, getStandardKey, groupCallOuts } from './groupCallOuts';
 import { getAmounts, isAmountSpan, type MixRatio, readMixAmounts } from './mixAmounts';
 import type { PhrasedLine } from './readKitPhrases';
 import { type CallOut, selectCallOuts } from './selectCallOuts';
+import type { Catalog } from '../catalog/catalog';
 import { isMainBrand } from '../catalog/isMainBrand';
 import type { Paint } from '../catalog/paint';
 import { MAX_USAGE_LENGTH, type Mix } from '../inventory/paintRequirement';
+import { memoizeByReference } from '../memoizeByReference';
 import type { PaintResolver } from '../paintText/createPaintResolver';
 import { isBareNumber, type Phrase, startsItem } from '../paintText/line/readPhrases';
 import { normalizeCode } from '../paintText/normalize';
 import { isCertain, isIdentified } from '../paintText/resolution';
 import { isPaintDescriptor, joinText } from '../paintText/tokenize';
 import { hasColorWord } from '../paintText/vocabulary';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 export interface KitComponent {
   /** The certain alternatives. Without them and a standard, the component is a question. */
@@ -46,6 +49,10 @@ const MIX_AMOUNT_PATTERN = /\d:\d|\d% \d+%|\b(with|mit|avec|con) +\d+ ?%/i;
 const THINNER_PATTERN = /thin|verdünn|dilu/i;
 const MAX_COMPONENT_COUNT = 8;
 
+const groupStandardsByKey = memoizeByReference(({ standards }: Catalog) =>
+  groupBy(standards, ({ code }) => normalizeCode(code)),
+);
+
 function getQuery({ spans }: CallOut): string {
   return joinText(spans.filter(isPaintDescriptor));
 }
@@ -76,17 +83,15 @@ function createKitComponent(
   resolver: PaintResolver,
 ): KitComponent {
   const standardKey = getStandardKey(alternatives);
-  const standard =
-    standardKey &&
-    resolver.catalog.standards.find(({ code }) => normalizeCode(code) === standardKey)?.code;
+  const standard = standardKey && groupStandardsByKey(resolver.catalog)[standardKey]?.[0]!.code;
   const isShifted = alternatives.some(callOut => isInOtherBrandColumn(callOut, resolver));
   const paints = isShifted
     ? []
     : uniq(alternatives.filter(isPaint).flatMap(({ resolution }) => resolution.paints));
-  const suggest = ({ resolution, text, context }: CallOut): Paint[] =>
-    resolution.hasCode || resolution.reason === 'conflict'
-      ? resolution.paints
-      : resolver.resolveText(text, context).paints;
+  const suggest = (callOut: CallOut): Paint[] =>
+    callOut.resolution.reason === 'conflict'
+      ? callOut.resolution.paints
+      : resolver.searchSimilarNames(callOut).paints;
   return {
     paints,
     standard:
@@ -108,21 +113,20 @@ function getUnusedQueries(
     .map(getQuery);
 }
 
-/** Returns the phrases from the item in which mixes[mixIndex] starts to that of the next mix. */
-function getPhrasesOfMix(
-  phrases: readonly Phrase[],
-  mixes: readonly CallOutMix[],
-  mixIndex: number,
-): Phrase[] {
-  const [start = 0, end = Infinity] = [mixIndex, mixIndex + 1].map(index => {
-    const [previous, first] = [mixes[index - 1]?.flat().at(-1), mixes[index]?.[0]![0]];
-    if (!previous || !first) return undefined;
-    const between = phrases.filter(
-      phrase => phrase.start > previous.start && phrase.start <= first.start,
-    );
-    return (between.find(startsItem) ?? first).start;
-  });
-  return phrases.filter(phrase => phrase.start >= start && phrase.start < end);
+/** The phrases of a mix start with the first item after the previous mix, or else with its paint. */
+function splitPhrasesByMix(phrases: readonly Phrase[], mixes: readonly CallOutMix[]): Phrase[][] {
+  const phraseLists: Phrase[][] = [[]];
+  for (const phrase of phrases) {
+    const lastCallOut = mixes[phraseLists.length - 1]?.at(-1)!.at(-1);
+    const nextCallOut = mixes[phraseLists.length]?.[0]![0];
+    const startsNextMix =
+      nextCallOut &&
+      (phrase.start === nextCallOut.start ||
+        (phrase.start > lastCallOut!.start && startsItem(phrase)));
+    if (startsNextMix) phraseLists.push([]);
+    phraseLists.at(-1)!.push(phrase);
+  }
+  return phraseLists;
 }
 
 /** Whether phrase has a number that is no paint, and so may be an amount in an unknown notation. */
@@ -139,32 +143,36 @@ function readRatio(mix: CallOutMix, phrases: readonly Phrase[]): MixRatio | null
   const componentSpans = mix.map(
     alternatives => alternatives.find(({ spans }) => spans.some(isAmountSpan))?.spans ?? [],
   );
+  const callOutStarts = new Set(mix.flat().map(callOut => callOut.start));
   const otherSpans = phrases
-    .filter(phrase => !mix.flat().some(({ start }) => start === phrase.start))
+    .filter(phrase => !callOutStarts.has(phrase.start))
     .flatMap(phrase => phrase.spans);
   const amountCount = getAmounts(otherSpans.concat(...componentSpans)).length;
   if (amountCount < mix.length && phrases.some(phrase => hasUnreadAmount(phrase, mix))) return null;
   return readMixAmounts(componentSpans, otherSpans);
 }
 
-export function readKitLine(
+export function* readKitLine(
   { text, sourceText, phrases }: PhrasedLine,
   resolver: PaintResolver,
-): LineReading {
+): SlicedTask<LineReading> {
   const callOuts = selectCallOuts(phrases);
+  const callOutByStart = keyBy(callOuts, callOut => callOut.start);
   const isMixLine =
     (MIX_WORD_PATTERN.test(text) || MIX_AMOUNT_PATTERN.test(text)) && !THINNER_PATTERN.test(text);
-  const groups = groupCallOuts(callOuts, isMixLine);
+  const groups = yield* groupCallOuts(callOuts, isMixLine);
+  const phraseLists = splitPhrasesByMix(phrases, groups.mixes);
   const unusedTexts = groups.unused.map(callOut => callOut.text);
   const mixes: KitMix[] = [];
   for (const [mixIndex, mix] of groups.mixes.entries()) {
-    const mixPhrases = getPhrasesOfMix(phrases, groups.mixes, mixIndex);
-    const usage = extractUsage(text, mixPhrases, callOuts);
+    const mixPhrases = phraseLists[mixIndex]!;
+    const usage = extractUsage(text, mixPhrases, callOutByStart);
     const ratio = mix.length > 1 ? readRatio(mix, mixPhrases) : null;
-    const components = mix.map((alternatives, index) => ({
-      ...createKitComponent(alternatives, resolver),
-      ...ratio?.amounts[index],
-    }));
+    const components: KitComponent[] = [];
+    for (const [index, alternatives] of mix.entries()) {
+      components.push({ ...createKitComponent(alternatives, resolver), ...ratio?.amounts[index] });
+      yield 0;
+    }
     if (ratio) {
       mixes.push({ usage, mixUnit: ratio.mixUnit, components });
     } else {

@@ -19,6 +19,12 @@ export interface PhrasedLine extends KitLine {
   phrases: Phrase[];
 }
 
+/** The phrases of one line that are codes, and those among them that have the form of H12. */
+interface LineCodes {
+  codes: Phrase[];
+  aqueousCodes: Phrase[];
+}
+
 /** Other brands use codes such as X-1 and C33 too, but an instruction sheet means these. */
 const USUAL_BRANDS = 'Tamiya, Mr Hobby, Italeri';
 const SCALE_PATTERN = /\b1[:/]\d{2,4}\b(?![:/])/g;
@@ -84,25 +90,25 @@ function resolveInContext(
   return createPhrase(phrase, spans, { brandIds, typeIds: listContext.typeIds }, resolver);
 }
 
-/** Returns phrase, or a more certain reading of it. linePhrases includes phrase. */
+/** Returns phrase, or a more certain reading of it. */
 function refinePhrase(
   phrase: Phrase,
-  linePhrases: readonly Phrase[],
+  { codes, aqueousCodes }: LineCodes,
   listContext: PaintContext,
   resolver: PaintResolver,
 ): Phrase {
   const { spans, context, resolution } = phrase;
-  const otherCodes = linePhrases.filter(other => other !== phrase && other.kind === 'code');
-  if (hasCodeSpan(phrase) && (otherCodes.length === 0 || !/\bH ?\d/.test(phrase.text))) {
+  const hasOtherCodes = codes.some(other => other !== phrase);
+  if (hasCodeSpan(phrase) && (!hasOtherCodes || !/\bH ?\d/.test(phrase.text))) {
     const withInitial = resolveBrandInitial(phrase, resolver);
     if (withInitial !== phrase) return withInitial;
   }
   // "H12 33" pairs the aqueous color with Mr Color.
   const isNumber = phrase.kind === 'code' && !hasCodeSpan(phrase) && spans[0]!.kind !== 'brand';
-  if (isNumber && !context.brandIds && otherCodes.some(other => /^H ?\d/.test(other.text)))
+  if (isNumber && !context.brandIds && aqueousCodes.some(other => other !== phrase))
     return createPhrase(phrase, spans, resolver.resolveBrand('Mr Color') ?? {}, resolver);
   if (isCertain(resolution) || phrase.kind === 'text') return phrase;
-  const refined = resolveInContext(phrase, otherCodes.length > 0, listContext, resolver);
+  const refined = resolveInContext(phrase, hasOtherCodes, listContext, resolver);
   return isCertain(refined.resolution) ? refined : phrase;
 }
 
@@ -133,6 +139,7 @@ export function* readKitPhrases(
     const text = line.text.replace(SCALE_PATTERN, '');
     if (heading) context = heading;
     else firstLines.push({ ...line, text, phrases: yield* readPhrases(text, context, resolver) });
+    yield 0;
   }
 
   const resolutions = firstLines
@@ -142,9 +149,11 @@ export function* readKitPhrases(
   const listContext = inferContext(resolutions.filter(isCertain).map(({ paints }) => paints));
   const phrasedLines: PhrasedLine[] = [];
   for (const line of firstLines) {
+    const codes = line.phrases.filter(phrase => phrase.kind === 'code');
+    const aqueousCodes = codes.filter(code => /^H ?\d/.test(code.text));
     const phrases: Phrase[] = [];
     for (const phrase of line.phrases) {
-      phrases.push(refinePhrase(phrase, line.phrases, listContext, resolver));
+      phrases.push(refinePhrase(phrase, { codes, aqueousCodes }, listContext, resolver));
       yield 0;
     }
     phrasedLines.push({ ...line, phrases });

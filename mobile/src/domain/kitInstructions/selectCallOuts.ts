@@ -16,8 +16,16 @@ export interface CallOut extends Phrase {
   cellIndex: number;
 }
 
+interface LineSummary {
+  phrases: readonly Phrase[];
+  identifiedPhrases: Phrase[];
+  /** The start of the first phrase with the word "parts", or Infinity. */
+  partsStart: number;
+}
+
 /** A sprue's letter and a number. H and X are the prefixes of Mr Hobby's and Tamiya's paints. */
 export const PART_NUMBER_PATTERN = /^[a-gi-wyz]\d\d?$/i;
+const PARTS_WORD_PATTERN = /\b(parts|teile)\b/i;
 const COUNTED_WORD_PATTERN =
   /\b(steps?|stage|level|parts?|coat|fig|page|mk|scheme|version|option|decals?|schritt|teile?|étape|paso)\W*\d/i;
 
@@ -37,23 +45,26 @@ function mayBePaintNumber({ kind, spans, text }: Phrase): boolean {
 }
 
 /** Whether phrase has the form of a kit part such as B12, and nothing else makes it a paint. */
-function isPartNumber(phrase: Phrase, earlierPhrases: readonly Phrase[]): boolean {
-  const previous = earlierPhrases.at(-1);
+function isPartNumber(phrase: Phrase, previous: Phrase | undefined, partsStart: number): boolean {
   const code = phrase.spans.find(span => span.kind === 'code');
   if (!code || !PART_NUMBER_PATTERN.test(code.key) || phrase.resolution.hasName) return false;
   const followsWord =
     phrase.link === 'space' && previous?.resolution.otherSpans.includes(previous.spans.at(-1)!);
   const followsPart =
     ['comma', 'and'].includes(phrase.link) &&
-    earlierPhrases.some(other => /\b(parts|teile)\b/i.test(other.text)) &&
+    phrase.start > partsStart &&
     /\b[a-z]\d+$/i.test(previous!.text);
   return followsWord || followsPart || !isIdentified(phrase.resolution);
 }
 
-function isCodeCallOut(phrase: Phrase, index: number, phrases: readonly Phrase[]): boolean {
+function isCodeCallOut(
+  phrase: Phrase,
+  index: number,
+  { phrases, identifiedPhrases, partsStart }: LineSummary,
+): boolean {
   const [previous, next] = [phrases[index - 1], phrases[index + 1]];
   const isInMix = isMixComponent(phrase, next);
-  const hasOtherPaint = phrases.some(other => other !== phrase && isIdentified(other.resolution));
+  const hasOtherPaint = identifiedPhrases.some(other => other !== phrase);
   if (phrase.kind === 'number') {
     const isListed = [phrase, next].some(
       other => other && ['and', 'or', 'comma'].includes(other.link),
@@ -62,8 +73,7 @@ function isCodeCallOut(phrase: Phrase, index: number, phrases: readonly Phrase[]
   }
   if (phrase.kind !== 'code') return phrase.kind === 'standard';
   if (isInMix) return true;
-  if (!isBareNumber(phrase))
-    return !(hasOtherPaint && isPartNumber(phrase, phrases.slice(0, index)));
+  if (!isBareNumber(phrase)) return !(hasOtherPaint && isPartNumber(phrase, previous, partsStart));
   // The number of a step precedes its text, and "1 to 4" and "parts 3, 4" go on counting.
   const isStep =
     index === 0 && next !== undefined && !startsItem(next) && next.kind !== 'code' && hasOtherPaint;
@@ -147,12 +157,27 @@ function isUsageWord(phrase: Phrase, next: Phrase | undefined): boolean {
   return phrase.kind === 'name' && !mayBePaint;
 }
 
+/** Maps the start of each phrase to the index of its cell. */
+function indexCells(phrases: readonly Phrase[]): Map<number, number> {
+  const cellIndexByStart = new Map<number, number>();
+  let cellIndex = 0;
+  for (const { start, spans } of phrases) {
+    if (spans[0]!.separator.includes('\t')) cellIndex++;
+    cellIndexByStart.set(start, cellIndex);
+  }
+  return cellIndexByStart;
+}
+
 /** Separates the paints of a line from its usage, its step number and the names of its codes. */
 export function selectCallOuts(phrases: readonly Phrase[]): CallOut[] {
-  const codes = phrases.filter(isCodeCallOut);
-  const cellStarts = phrases.filter(({ spans }) => spans[0]!.separator.includes('\t'));
-  const getCellIndex = ({ start }: Phrase): number =>
-    cellStarts.filter(other => other.start <= start).length;
+  const identifiedPhrases = phrases.filter(phrase => isIdentified(phrase.resolution));
+  const partsStart =
+    phrases.find(phrase => PARTS_WORD_PATTERN.test(phrase.text))?.start ?? Infinity;
+  const line = { phrases, identifiedPhrases, partsStart };
+  const codes = new Set(phrases.filter((phrase, index) => isCodeCallOut(phrase, index, line)));
+  const cellIndexByStart = indexCells(phrases);
+  const getCellIndex = ({ start }: Phrase): number => cellIndexByStart.get(start)!;
+  const codeCellIndexes = new Set(Array.from(codes, getCellIndex));
 
   /** Whether name, on a line that also has codes, is a paint of its own. */
   function isPaintBesideCodes(name: Phrase, isInMix: boolean): boolean {
@@ -160,16 +185,16 @@ export function selectCallOuts(phrases: readonly Phrase[]): CallOut[] {
     const isCaption =
       !isCoinedName(name) &&
       name.spans[0]!.kind !== 'brand' &&
-      codes.every(code => getCellIndex(code) !== getCellIndex(name));
+      !codeCellIndexes.has(getCellIndex(name));
     if (isCaption) return false;
     return hasAmount(name) || (isIdentified(name.resolution) && (isInMix || !isGenericName(name)));
   }
 
   function selectPaints(item: readonly Phrase[], isInMix: boolean): Phrase[] {
-    const itemCodes = item.filter(phrase => codes.includes(phrase));
+    const itemCodes = item.filter(phrase => codes.has(phrase));
     if (itemCodes.length > 0) return itemCodes;
     const name = selectName(item);
-    return name && (codes.length === 0 || isPaintBesideCodes(name, isInMix)) ? [name] : [];
+    return name && (codes.size === 0 || isPaintBesideCodes(name, isInMix)) ? [name] : [];
   }
 
   const selected = splitItems(phrases).flatMap((item, index, items) => {

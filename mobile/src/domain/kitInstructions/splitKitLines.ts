@@ -85,16 +85,17 @@ function continuesLine({ label, text, sourceText }: KitLine, nextText: string): 
   );
 }
 
-function joinLines(sourceTexts: readonly string[]): KitLine[] {
+function* joinLines(sourceTexts: readonly string[]): SlicedTask<KitLine[]> {
   const isPlusBullet = sourceTexts[0]?.startsWith('+');
   const hasLabels = sourceTexts.some(text => UNAMBIGUOUS_LABEL_PATTERN.test(text));
   const lines: KitLine[] = [];
+  const labels = new Set<string>();
   for (const sourceText of sourceTexts) {
     const line =
       sourceText.startsWith('+') && !isPlusBullet ? sourceText : removeListMarker(sourceText);
     const match = LABEL_PATTERN.exec(line) ?? (hasLabels ? BARE_LABEL_PATTERN.exec(line) : null);
     // In "A 75% + B 25%", A refers to an earlier line.
-    const isReference = line.includes('+') && lines.some(({ label }) => label === match?.[1]);
+    const isReference = match !== null && line.includes('+') && labels.has(match[1]!);
     const [labelText = '', label = ''] = isReference ? [] : (match ?? []);
     const text = normalizeAmounts(line.slice(labelText.length)).trim();
     const previous = lines.at(-1);
@@ -103,7 +104,9 @@ function joinLines(sourceTexts: readonly string[]): KitLine[] {
       previous.sourceText += `\n${sourceText}`;
     } else {
       lines.push({ label, text, sourceText });
+      labels.add(label);
     }
+    yield 0;
   }
   return lines;
 }
@@ -119,5 +122,5 @@ export function* splitKitLines(sourceText: string, resolver: PaintResolver): Sli
   for (const block of yield* splitBlocks(yield* splitRows(text), resolver)) {
     rowTexts.push(...formatRows(yield* findColumnRoles(block, resolver), resolver));
   }
-  return joinLines(compact(rowTexts));
+  return yield* joinLines(compact(rowTexts));
 }

@@ -17,6 +17,12 @@ import { addRenamedPaints, addSimilarNames } from './similarPaints';
 import type { Catalog } from '../catalog/catalog';
 import type { IndexedCatalog } from '../search/searchIndex';
 
+interface ResolvedSpans {
+  spans: readonly Span[];
+  context: PaintContext;
+  resolution: Resolution;
+}
+
 export interface PaintResolver {
   catalog: Catalog;
   labelSpans(text: string): Span[];
@@ -31,6 +37,8 @@ export interface PaintResolver {
    * a number that the caller knows to be a code.
    */
   resolveSpans(spans: readonly Span[], context?: PaintContext, codeSpan?: Span): Resolution;
+  /** Completes a result of resolveSpans with the search for similar names that resolveText makes. */
+  searchSimilarNames(resolved: ResolvedSpans): Resolution;
   /** A brand cell that resolveBrand rejects makes the row unknown, unless its barcode is known. */
   resolveCells(cells: PaintCells, context?: PaintContext): Resolution;
 }
@@ -74,7 +82,7 @@ export function createPaintResolver(
   }
 
   /** Tries the stated brands, then the context's, then the whole catalog. */
-  function resolveQuery(query: PaintQuery, searchesNames = includesSimilarNames): Resolution {
+  function resolveQuery(query: PaintQuery): Resolution {
     if (query.terms.length === 0 || query.terms.length > MAX_TERM_COUNT) return UNKNOWN_RESOLUTION;
     const brandScopes = [query.brandIds, query.context.brandIds ?? []].filter(
       ids => ids.length > 0,
@@ -85,8 +93,13 @@ export function createPaintResolver(
       if (isIdentified(resolution)) return addRenamedPaints(resolution, query, catalog, lookup);
       resolutions.push(resolution);
     }
-    const resolution = resolutions.find(({ status }) => status !== 'unknown') ?? UNKNOWN_RESOLUTION;
-    return searchesNames ? addSimilarNames(resolution, query, indexedCatalog, lookup) : resolution;
+    return resolutions.find(({ status }) => status !== 'unknown') ?? UNKNOWN_RESOLUTION;
+  }
+
+  function completeResolution(resolution: Resolution, query: PaintQuery): Resolution {
+    const needsSearch =
+      includesSimilarNames && !isIdentified(resolution) && query.terms.length <= MAX_TERM_COUNT;
+    return needsSearch ? addSimilarNames(resolution, query, indexedCatalog, lookup) : resolution;
   }
 
   /** In "Golden Yellow" the art brand Golden is the first word of a model paint's name. */
@@ -107,7 +120,7 @@ export function createPaintResolver(
     context: PaintContext = {},
     codeSpan?: Span,
   ): Resolution {
-    return resolveQuery(parseQuery(unlabelBrandsInNames(spans), context, { codeSpan }), false);
+    return resolveQuery(parseQuery(unlabelBrandsInNames(spans), context, { codeSpan }));
   }
 
   function isBrand(text: string): boolean {
@@ -128,14 +141,13 @@ export function createPaintResolver(
 
     const codeSpans = cells.code ? labelSpans(cells.code, lookup) : [];
     const spans = unlabelBrandsInNames(codeSpans.concat(labelText(cells.name)));
-    return resolveQuery(
-      parseQuery(brand ? [brand.span, ...spans] : spans, context, {
-        codeSpan:
-          codeSpans.length === 1 && codeSpans[0]!.kind === 'number' ? codeSpans[0] : undefined,
-        rangeWords: getRangeWords(cells.range ?? '').concat(brand?.rangeWords ?? []),
-        volumeMl: cells.volumeMl,
-      }),
-    );
+    const query = parseQuery(brand ? [brand.span, ...spans] : spans, context, {
+      codeSpan:
+        codeSpans.length === 1 && codeSpans[0]!.kind === 'number' ? codeSpans[0] : undefined,
+      rangeWords: getRangeWords(cells.range ?? '').concat(brand?.rangeWords ?? []),
+      volumeMl: cells.volumeMl,
+    });
+    return completeResolution(resolveQuery(query), query);
   }
 
   return {
@@ -145,6 +157,8 @@ export function createPaintResolver(
     resolveBrand: resolveBrandText,
     resolveText: (text, context) => resolveCells({ name: text }, context),
     resolveSpans,
+    searchSimilarNames: ({ spans, context, resolution }) =>
+      completeResolution(resolution, parseQuery(unlabelBrandsInNames(spans), context)),
     resolveCells,
   };
 }

@@ -70,23 +70,35 @@ function findSharedColumns(header: Row, starts: readonly number[]): number[] {
   return areAdjacent ? stockIndexes.filter(index => !starts.includes(index)) : [];
 }
 
+function* splitColumns(sheet: Sheet, header: Row, starts: readonly number[]): SlicedTask<Sheet[]> {
+  const sharedIndexes = findSharedColumns(header, starts);
+  const sheets: Sheet[] = [];
+  let remainingRows = sheet.rows;
+  for (const [tableIndex, start] of [0, ...starts.slice(1)].entries()) {
+    const end = starts[tableIndex + 1] ?? Infinity;
+    const leadingIndexes = sharedIndexes.filter(index => index < start);
+    const trailingIndexes = sharedIndexes.filter(index => index >= end);
+    // Keeps one of consecutive rows that end before start, so the time is linear in the cell count.
+    remainingRows = remainingRows.filter(
+      (row, index, rows) => index === 0 || row.length > start || rows[index - 1]!.length > start,
+    );
+    const rows: Row[] = [];
+    for (const row of remainingRows) {
+      const getCells = (indexes: number[]): string[] => indexes.flatMap(index => row[index] ?? []);
+      rows.push(getCells(leadingIndexes).concat(row.slice(start, end), getCells(trailingIndexes)));
+      yield 0;
+    }
+    sheets.push({ ...sheet, rows });
+  }
+  return sheets;
+}
+
 /** Returns one sheet for each of the tables, or brands' columns, that stand side by side. */
 export function* splitSideBySide(sheet: Sheet, resolver: PaintResolver): SlicedTask<Sheet[]> {
   for (const header of sheet.rows.slice(0, LEADING_ROW_COUNT)) {
     const starts = findTableStarts(header, resolver);
     if (starts.length === 1) break;
-    if (starts.length > 1) {
-      const sharedIndexes = findSharedColumns(header, starts);
-      return [0, ...starts.slice(1)].map((start, tableIndex) => {
-        const end = starts[tableIndex + 1] ?? Infinity;
-        const isInTable = (index: number): boolean =>
-          (index >= start && index < end) || sharedIndexes.includes(index);
-        return {
-          ...sheet,
-          rows: sheet.rows.map(row => row.filter((_, index) => isInTable(index))),
-        };
-      });
-    }
+    if (starts.length > 1) return yield* splitColumns(sheet, header, starts);
     yield 0;
   }
   return [sheet];
@@ -95,13 +107,14 @@ export function* splitSideBySide(sheet: Sheet, resolver: PaintResolver): SlicedT
 export function* splitBlocks(sheet: Sheet, resolver: PaintResolver): SlicedTask<Block[]> {
   const blocks: Block[] = [{ sheet, header: null, rows: [] }];
   const isIdentityCell = memoize(isIdentityHeader);
+  const hasBrandCell = memoize((header: Row) => header.some(resolver.isBrand));
   let tableRowCount = 0;
 
   function isHeader(row: Row, { header, rows }: Block): boolean {
     const isNearStart = header === null && rows.length < LEADING_ROW_COUNT;
     const mayBeFirst = isNearStart || tableRowCount === 0;
     if (mayBeFirst && isBrandHeader(row, resolver)) return true;
-    if (header?.some(resolver.isBrand) && hasOnlyRanges(row, resolver)) return true;
+    if (header && hasBrandCell(header) && hasOnlyRanges(row, resolver)) return true;
     if (header === null && tableRowCount === 0) {
       return isRoleHeader(row, false) && !row.some(resolver.isBrand);
     }
