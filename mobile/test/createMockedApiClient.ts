@@ -6,11 +6,12 @@ import { createApiClient } from '../src/services/api/apiClient';
 /** An API client whose requests reach api, which has no handlers yet. */
 export function createMockedApiClient(token = 'token-1') {
   const api = new MockAdapter(axios);
+  const getToken = jest.fn(() => token);
   const reportUnauthorized = jest.fn();
   const apiClient = createApiClient({
     baseUrl: 'https://tinlet.example',
-    getToken: () => token,
+    getToken,
     reportUnauthorized,
   });
-  return { apiClient, api, reportUnauthorized };
+  return { apiClient, api, getToken, reportUnauthorized };
 }

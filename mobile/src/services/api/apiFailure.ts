@@ -11,7 +11,7 @@ export type ApiFailure = 'offline' | 'unauthorized' | 'server' | 'refused' | 'un
 
 export class SignedOutError extends Error {
   constructor() {
-    super('request not sent: the account is not signed in');
+    super('operation refused: the account is not signed in');
   }
 }
 

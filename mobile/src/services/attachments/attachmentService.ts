@@ -31,7 +31,8 @@ interface Dependencies extends Omit<AttachmentContext, 'deviceFiles'> {
 }
 
 export function createAttachmentService(dependencies: Dependencies): AttachmentService {
-  const deviceFiles = createDeviceFiles(dependencies.adapters, dependencies.accountId);
+  const { accountId, adapters, connection } = dependencies;
+  const deviceFiles = createDeviceFiles(adapters, accountId, connection);
   const context = { ...dependencies, deviceFiles };
   const obtainFile = createFileDownloader(context);
 

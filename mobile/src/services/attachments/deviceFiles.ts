@@ -20,6 +20,8 @@ import { parseStoredJson } from '../../domain/parseStoredJson';
 import { getAccountPath, readEntries } from '../accountStorage';
 import { runExclusive } from '../runExclusive';
 import type { TemporaryFile } from './withTemporaryFile';
+import type { ApiConnection } from '../api/apiClient';
+import { SignedOutError } from '../api/apiFailure';
 
 /** The account's file records and local copies on this device. */
 export interface DeviceFiles {
@@ -39,7 +41,11 @@ export interface DeviceFiles {
   excludeCopyFromBackup(file: FileReference): Promise<void>;
 }
 
-export function createDeviceFiles(adapters: Adapters, accountId: string): DeviceFiles {
+export function createDeviceFiles(
+  adapters: Adapters,
+  accountId: string,
+  connection: ApiConnection,
+): DeviceFiles {
   const { blobStore, device, fileStore, keyValueStore, logger } = adapters;
   const accountPath = getAccountPath(accountId);
   const recordsPath = `${accountPath}/fileRecords`;
@@ -52,8 +58,14 @@ export function createDeviceFiles(adapters: Adapters, accountId: string): Device
     logger.logError('parseFileRecord', error);
   }
 
-  function writeRecord(record: FileRecord): Promise<void> {
-    return keyValueStore.setItem(`${recordsPath}/${getFileKey(record)}`, JSON.stringify(record));
+  /** A transfer can outlast the account's deletion, and must not write to the erased storage. */
+  function assertSignedIn(): void {
+    if (connection.getToken() === null) throw new SignedOutError();
+  }
+
+  async function writeRecord(record: FileRecord): Promise<void> {
+    assertSignedIn();
+    await keyValueStore.setItem(`${recordsPath}/${getFileKey(record)}`, JSON.stringify(record));
   }
 
   async function migrateUploadRecords(): Promise<void> {
@@ -127,6 +139,7 @@ export function createDeviceFiles(adapters: Adapters, accountId: string): Device
         { drivePath, contentHash },
         { ...FIRST_ATTEMPT, isExcludedFromBackup: false },
       );
+      assertSignedIn();
       await blobStore.storeFile(uri, `${copiesPath}/${contentHash}`);
       publishCopy({ contentHash, byteCount, storedAtMs: device.getTimeMs(), isInUse: true });
     },

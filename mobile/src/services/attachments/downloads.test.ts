@@ -3,6 +3,7 @@ import {
   createSyncedDevice,
   settleFiles,
 } from '../../../test/fileScenarios';
+import { eraseAccountStorage } from '../accountStorage';
 
 async function createFileOnOtherDevice() {
   const { server, file } = await createDeviceWithCopiedFile();
@@ -74,5 +75,30 @@ describe('obtainFile on a new device', () => {
     await settleFiles(tablet);
 
     expect(tablet.adapters.blobStore.files.size).toBe(0);
+  });
+});
+
+describe('a download that ends after the deletion of the account', () => {
+  async function deleteAccountDuringDownload() {
+    const { tablet, file, download } = await createFileOnOtherDevice();
+    download.mockImplementation(async () => {
+      tablet.connection.getToken = () => null;
+      await eraseAccountStorage(tablet.adapters, tablet.accountId);
+      return tablet.adapters.blobStore.createTemporaryFile('plan content');
+    });
+    await tablet.attachments.obtainFile(file);
+    return tablet.adapters;
+  }
+
+  it('leaves no file', async () => {
+    const { blobStore } = await deleteAccountDuringDownload();
+
+    expect(blobStore.files.size).toBe(0);
+  });
+
+  it('leaves no record', async () => {
+    const { keyValueStore } = await deleteAccountDuringDownload();
+
+    expect(await keyValueStore.getAllKeys()).not.toContainEqual(expect.stringMatching(/^accounts/));
   });
 });
