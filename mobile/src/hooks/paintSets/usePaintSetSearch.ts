@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 
 import type { PaintSet } from '../../domain/catalog/paintSet';
-import { filterPaintSets, hasSetTerm } from '../../domain/paintSets/filterPaintSets';
+import { hasSetTerm } from '../../domain/paintSets/filterPaintSets';
 import { identifyPaintSet } from '../../domain/paintSets/identifyPaintSet';
 import { compactText } from '../../domain/paintText/normalize';
 import type { SearchResult } from '../../domain/search/searchPaints';
 import { useCatalog } from '../catalog/useCatalog';
+import { searchPaintSets } from '../../domain/paintSets/searchPaintSets';
 
 interface PaintSetSearch {
   paintSets: readonly PaintSet[];
@@ -28,9 +29,7 @@ export function usePaintSetSearch(
     }
     const { paints, exactPaints, isCorrected } = paintResult;
     const exactSet = identifyPaintSet(catalog, query);
-    const paintSets = exactSet
-      ? [exactSet]
-      : filterPaintSets(catalog, catalog.getPaintSets(), query);
+    const paintSets = exactSet ? [exactSet] : searchPaintSets(catalog, query);
     if (paintSets.length === 0 || exactPaints.length > 0) return { paintSets, areSetsFirst: false };
     const isSetQuery = exactSet !== undefined || hasSetTerm(query);
     const lacksPaints = isCorrected || (paints.length === 0 && !hasFilter);

@@ -1,0 +1,23 @@
+import { searchPaintSets } from './searchPaintSets';
+import { buildCatalogWithSets, buildPaintSet } from '../../../test/buildCatalog';
+import { buildBrand, buildPaintsOfType } from '../../../test/buildPaint';
+
+const vallejo = buildBrand({ id: 'vallejo', name: 'Vallejo' });
+const catalog = buildCatalogWithSets(
+  [
+    ...buildPaintsOfType(vallejo, 'Model Air', 'acrylic', [['air', '71.057', 'Black']]),
+    ...buildPaintsOfType(vallejo, 'Model Color', 'acrylic', [['color', '70.950', 'Black']]),
+  ],
+  ['air', 'color'].map(id =>
+    buildPaintSet({ id, brandId: 'vallejo', name: 'RAF fighters', paintIds: [id] }),
+  ),
+);
+
+it.each([
+  ['vallejo raf set', ['air', 'color']],
+  ['vallejo model air raf set', ['air']],
+  ['vallejo model air luftwaffe set', []],
+  ['vallejo model air', []],
+])('finds for %s the sets %j', (query, expectedIds) => {
+  expect(searchPaintSets(catalog, query).map(({ id }) => id)).toEqual(expectedIds);
+});
