@@ -14,6 +14,14 @@ describe('groupPaints', () => {
     ]);
   });
 
+  it('orders the numbers in group names by value', () => {
+    const racks = ['Rack 10', 'rack 2'].map(name => ({ id: name, name }));
+
+    const sections = groupPaints([RED], () => racks);
+
+    expect(sections.map(({ group }) => group.name)).toEqual(['rack 2', 'Rack 10']);
+  });
+
   it('puts the paints without a group last', () => {
     const sections = groupPaints([RED, BLUE], paint => (paint === BLUE ? [YAMATO] : []));
 

@@ -1,7 +1,8 @@
 import { memoize, sortBy } from 'es-toolkit';
 
 import type { Paint } from '../catalog/paint';
-import { normalizeText } from '../paintText/normalize';
+import { foldText } from '../foldText';
+import { padNumbers } from '../padNumbers';
 
 interface PaintGroup {
   id: string;
@@ -30,7 +31,7 @@ export function groupPaints(
       else sectionByGroupId.set(group.id, { group, paints: [paint] });
     }
   }
-  const getSortKey = memoize(normalizeText);
+  const getSortKey = memoize((name: string) => padNumbers(foldText(name)));
   const sections = sortBy(Array.from(sectionByGroupId.values()), [
     ({ group }) => getSortKey(group.name),
   ]);

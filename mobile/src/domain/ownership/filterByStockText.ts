@@ -1,13 +1,9 @@
-import { deburr, escapeRegExp, memoize } from 'es-toolkit';
+import { escapeRegExp, memoize } from 'es-toolkit';
 
 import type { Ownership } from './ownership';
 import type { Paint } from '../catalog/paint';
 import { memoizeByReferencePair } from '../memoizeByReference';
-
-/** Unlike normalizeText, this keeps every script, since users write in their own. */
-function foldText(text: string): string {
-  return deburr(text.normalize('NFKC')).toLowerCase();
-}
+import { foldText } from '../foldText';
 
 /** Matches the start of a word. A number must be whole, so that "rack 1" does not find rack 12. */
 function createWordPattern(word: string): RegExp {
