@@ -132,6 +132,19 @@ it('imports exported paints back unchanged', () => {
   );
 });
 
+it('imports an exported paint that has only a note back', () => {
+  const csv = exportPaints(
+    buildInventory({
+      type: 'setPaintNote',
+      paintId: 'hu33',
+      note: '-Never dries',
+      previousNote: '',
+    }),
+  );
+
+  expect(importPaints(csv).paintStates.hu33).toMatchObject({ owned: false, note: '-Never dries' });
+});
+
 it('imports exported models back unchanged', () => {
   fc.assert(
     fc.property(fc.array(modelArbitrary, { minLength: 1 }), models => {

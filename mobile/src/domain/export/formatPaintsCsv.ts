@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, pickBy } from 'es-toolkit';
 
 import { formatCsv } from './formatCsv';
 import type { CsvColumns } from './formatCsv';
@@ -41,10 +41,11 @@ const COLUMNS: CsvColumns<PaintRow> = {
 
 const EXPORTED_LIST_KINDS = ['stash', 'toBuy', 'favorites'] as const;
 
-/** One paint for each variant group that is owned, on To-buy or a favorite. */
+/** One paint for each variant group that is owned, on To-buy or a favorite, or has a note. */
 export function getExportedPaints(inventory: Inventory, getPaint: PaintLookup): Paint[] {
-  const paintIds = EXPORTED_LIST_KINDS.flatMap(kind => getListedPaintIds(inventory, { kind }));
-  return uniqByGroup(compact(paintIds.map(getPaint)));
+  const listedIds = EXPORTED_LIST_KINDS.flatMap(kind => getListedPaintIds(inventory, { kind }));
+  const notedIds = Object.keys(pickBy(inventory.paintStates, state => Boolean(state.note)));
+  return uniqByGroup(compact(listedIds.concat(notedIds).map(getPaint)));
 }
 
 /** A paint that is owned in several variants has a row with the stock of each. */

@@ -47,23 +47,24 @@ function countPaints(rows: ResolvedRow[]): number {
   return new Set(rows.map(row => row.paint.variantGroupId)).size;
 }
 
-/** Returns the rows that set each flag. Only an import into the stash follows the flag columns. */
+/** Returns the rows that set each flag or a note. Only an import into the stash follows those columns. */
 function selectNewRows(
   rows: ResolvedRow[],
   { destination, inventory, catalog }: ImportTarget,
-): Record<'owned' | 'toBuy' | 'favorite' | 'list', ResolvedRow[]> {
+): Record<'owned' | 'toBuy' | 'favorite' | 'noted' | 'list', ResolvedRow[]> {
   if (destination.kind !== 'stash') {
     const listedIds = new Set(getListedPaintIds(inventory, destination));
     const newRows = rows.filter(
       ({ paint }) => !catalog.getVariantIds(paint.variantGroupId).some(id => listedIds.has(id)),
     );
-    return { owned: [], toBuy: [], favorite: [], list: [], [destination.kind]: newRows };
+    return { owned: [], toBuy: [], favorite: [], noted: [], list: [], [destination.kind]: newRows };
   }
-  const { isOwned, isOnToBuy, isFavorite } = selectOwnership(catalog, inventory);
+  const { isOwned, isOnToBuy, isFavorite, getNote } = selectOwnership(catalog, inventory);
   return {
     owned: rows.filter(row => row.stock.owned && !isOwned(row.paint)),
     toBuy: rows.filter(row => row.stock.toBuy && !isOnToBuy(row.paint)),
     favorite: rows.filter(row => row.stock.favorite && !isFavorite(row.paint)),
+    noted: rows.filter(row => row.stock.note !== '' && getNote(row.paint) === ''),
     list: [],
   };
 }
@@ -103,8 +104,8 @@ export function countImportedPaints(
   let idCount = 0;
   const resolver = createCustomPaintResolver(target.inventory, () => String(++idCount));
   const resolvedRows = resolveRows(rows, resolver);
-  const { owned, toBuy, favorite, list } = selectNewRows(resolvedRows, target);
-  const addedCount = countPaints(owned.concat(toBuy, favorite, list));
+  const { owned, toBuy, favorite, noted, list } = selectNewRows(resolvedRows, target);
+  const addedCount = countPaints(owned.concat(toBuy, favorite, noted, list));
   return {
     addedCount,
     ownedCount: countPaints(owned),
@@ -124,7 +125,10 @@ export function planPaintImport(
 ): InventoryEdit[] {
   const { destination, inventory, catalog } = target;
   const resolver = createCustomPaintResolver(inventory, createId);
-  const { owned, toBuy, favorite, list } = selectNewRows(resolveRows(rows, resolver), target);
+  const { owned, toBuy, favorite, noted, list } = selectNewRows(
+    resolveRows(rows, resolver),
+    target,
+  );
   const saveEdit: InventoryEdit = { type: 'saveCustomPaints', paints: resolver.newPaints };
   if (destination.kind === 'list') {
     return [
@@ -136,9 +140,6 @@ export function planPaintImport(
   // setPaintsOwned clears toBuy, also for a paint whose row sets both flags.
   const toBuyRows = toBuy.concat(owned.filter(row => row.stock.toBuy));
   const rowsByToBuyQuantity = groupBy(toBuyRows, row => getToBuyQuantity(row.stock, destination));
-  const notedRows = owned
-    .concat(toBuy, favorite)
-    .filter(({ paint, stock }) => stock.note !== '' && ownership.getGroupState(paint).note === '');
   return [
     saveEdit,
     { type: 'setPaintsOwned', paintIds: getPaintIds(owned), owned: true },
@@ -150,13 +151,11 @@ export function planPaintImport(
       quantity: Number(quantity),
     })),
     { type: 'setPaintsFavorite', paintIds: getPaintIds(favorite), favorite: true },
-    ...uniqBy(notedRows, row => row.paint.variantGroupId).map(
-      ({ paint, stock }): InventoryEdit => ({
-        type: 'setPaintNote',
-        paintId: paint.id,
-        note: stock.note,
-        previousNote: '',
-      }),
-    ),
+    ...uniqBy(noted, row => row.paint.variantGroupId).map(({ paint, stock }): InventoryEdit => ({
+      type: 'setPaintNote',
+      paintId: paint.id,
+      note: stock.note,
+      previousNote: '',
+    })),
   ];
 }
