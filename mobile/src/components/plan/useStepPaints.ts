@@ -11,7 +11,13 @@ import { formatShortPaintTitle } from '../../domain/lists/formatPaint';
 import { getCallOut } from '../../domain/models/callOut';
 import { resolveComponent } from '../../domain/models/readiness';
 import type { StashIndex } from '../../domain/models/stashIndex';
-import { getPortions, getStepMix, type Portion, predictMixHex } from '../../domain/plan/stepMix';
+import {
+  getPortions,
+  getStepMix,
+  type Portion,
+  predictMixHex,
+  type StepMix,
+} from '../../domain/plan/stepMix';
 import { useLanguage } from '../../hooks/localization/useLanguage';
 import { useFormatAmount } from '../model/useFormatAmount';
 
@@ -46,15 +52,21 @@ export function useStepPaints(step: PaintRequirement, stash: StashIndex): StepPa
     return standard ?? t('requiredPaints.unknownPaint');
   }
 
-  function formatIngredient(component: RequirementComponent): string {
-    const code = formatCode(component, resolveComponent(component, stash).paint);
-    const isPercent = mix.mixUnit === 'percent' && !component.isTrace;
-    const amount = formatAmount(component, mix);
+  function formatIngredient(component: RequirementComponent, recipe: StepMix): string {
+    const code = component.substituteMix
+      ? `[${formatRecipe(component.substituteMix)}]`
+      : formatCode(component, resolveComponent(component, stash).paint);
+    const isPercent = recipe.mixUnit === 'percent' && !component.isTrace;
+    const amount = formatAmount(component, recipe);
     return isPercent ? `${code} ${amount}` : `${code} (${amount})`;
   }
 
+  function formatRecipe(recipe: StepMix): string {
+    return recipe.components.map(component => formatIngredient(component, recipe)).join(' + ');
+  }
+
   function formatName(): string {
-    if (isMix) return mix.components.map(formatIngredient).join(' + ');
+    if (isMix) return formatRecipe(mix);
     return paint ? getPaintName(paint, language) : formatCode(firstComponent, undefined);
   }
 

@@ -49,12 +49,17 @@ function updateRequirement(
   stored: PaintRequirement,
   { changes, previous }: Extract<RequirementEdit, { type: 'updateRequirement' }>,
 ): PaintRequirement {
-  if (changes.note === undefined) return { ...stored, ...changes };
+  const updated = { ...stored, ...changes };
+  // The amounts keep the unit in which they were typed, even if another device changed mixUnit.
+  if (changes.components && previous && previous.mixUnit !== stored.mixUnit) {
+    updated.mixUnit = changes.mixUnit ?? previous.mixUnit ?? 'parts';
+  }
+  if (changes.note === undefined) return updated;
   const note = mergeText(
     { storedText: stored.note ?? '', previousText: previous?.note ?? '', editedText: changes.note },
     INLINE_SEPARATOR,
   );
-  return { ...stored, ...changes, note };
+  return { ...updated, note };
 }
 
 /** Changes nothing if another device removed the requirement with beforeId. */

@@ -47,6 +47,18 @@ describe('steps on two devices', () => {
     expect(step).toMatchObject({ completedDate: '2027-01-02', technique: 'wash' });
   });
 
+  it('keeps the unit of the later amounts', () => {
+    const buildComponents = (...amounts) =>
+      buildRequirement(...amounts.map(parts => ({ paintIds: ['a'], parts }))).components;
+
+    const [step] = mergeSteps(
+      saveFirstStep({ mixUnit: 'percent', components: buildComponents(80, 20) }),
+      saveFirstStep({ components: buildComponents(3, 1) }),
+    );
+
+    expect(step).toMatchObject({ mixUnit: 'parts', components: [{ parts: 3 }, { parts: 1 }] });
+  });
+
   it('keeps both notes', () => {
     const [step] = mergeSteps(
       saveFirstStep({ note: '18 psi' }),

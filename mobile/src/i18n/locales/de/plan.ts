@@ -50,6 +50,7 @@ export const plan = {
     invalid: 'Gib für jede Farbe eine Menge ein. Mindestens eine muss mehr als eine Spur sein.',
     invalidAmount: 'Gib eine Zahl über 0 bis 1.000 ein.',
     volume: 'Gesamtmenge',
+    underOneDrop: 'unter 1 Tropfen',
     milliliters: '{{value, number}} ml',
     drops_one: '{{count, number}} Tropfen',
     drops_other: '{{count, number}} Tropfen',

@@ -50,6 +50,7 @@ export const plan = {
     invalid: 'Enter an amount for each paint. At least one must be more than a trace.',
     invalidAmount: 'Enter a number above 0, up to 1,000.',
     volume: 'Amount to mix',
+    underOneDrop: 'under 1 drop',
     milliliters: '{{value, number}} ml',
     drops_one: '{{count, number}} drop',
     drops_other: '{{count, number}} drops',

@@ -52,6 +52,7 @@ export const plan = {
     invalid: 'Indica una cantidad para cada pintura. Al menos una debe ir medida.',
     invalidAmount: 'Escribe un número mayor que 0, hasta 1000.',
     volume: 'Cantidad total',
+    underOneDrop: 'menos de 1 gota',
     milliliters: '{{value, number}} ml',
     drops_one: '{{count, number}} gota',
     drops_many: '{{count, number}} gotas',

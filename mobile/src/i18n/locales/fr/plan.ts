@@ -52,6 +52,7 @@ export const plan = {
     invalid: 'Indiquez une quantité pour chaque peinture. Au moins une doit être dosée.',
     invalidAmount: 'Saisissez un nombre supérieur à 0, jusqu’à 1 000.',
     volume: 'Quantité à préparer',
+    underOneDrop: 'moins d’une goutte',
     milliliters: '{{value, number}} ml',
     drops_one: '{{count, number}} goutte',
     drops_many: '{{count, number}} gouttes',

@@ -48,6 +48,7 @@ export const plan = {
     invalid: '各塗料の量を入力してください。少なくとも1色は量の指定が必要です。',
     invalidAmount: '0より大きく1,000以下の数を入力してください。',
     volume: '作る量',
+    underOneDrop: '1滴未満',
     milliliters: '{{value, number}} ml',
     drops_other: '{{count, number}}滴',
     total: '合計が{{value, number}}%のため、比率に合わせて計算しています。',

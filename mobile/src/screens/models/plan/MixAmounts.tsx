@@ -1,5 +1,6 @@
 import { round } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,6 +31,16 @@ interface MixAmountsProps {
 
 const DEFAULT_VOLUME_ML = 2;
 
+/** portionMl is 0 for a trace. */
+function formatVolume(portionMl: number, t: TFunction): string {
+  if (portionMl === 0) return t('requiredPaints.trace');
+  const dropCount = Math.round(portionMl * DROPS_PER_ML);
+  return joinMetadata([
+    t('plan.mix.milliliters', { value: round(portionMl, dropCount === 0 ? 3 : 2) }),
+    dropCount === 0 ? t('plan.mix.underOneDrop') : t('plan.mix.drops', { count: dropCount }),
+  ]);
+}
+
 function PortionRow({
   portion,
   volumeMl,
@@ -43,22 +54,14 @@ function PortionRow({
   const { t } = useTranslation();
   const language = useLanguage();
   const formatCallOut = useFormatCallOut();
-  const portionMl = share * volumeMl;
-  const dropCount = Math.round(portionMl * DROPS_PER_ML);
-  const amount =
-    dropCount === 0
-      ? t('requiredPaints.trace')
-      : joinMetadata([
-          t('plan.mix.milliliters', { value: round(portionMl, 2) }),
-          t('plan.mix.drops', { count: dropCount }),
-        ]);
+
   return (
     <View accessible style={styles.row}>
       <Swatch paint={paint ?? { hex: null }} size={20} radius={radii.full} />
       <AccessoryLayout
         accessory={
           <Text variant="control" align="right" isTabular>
-            {amount}
+            {formatVolume(share * volumeMl, t)}
           </Text>
         }
       >
