@@ -8,6 +8,8 @@ import { getMissingPaints, getReadiness } from '../../domain/models/readiness';
 import type { StashIndex } from '../../domain/models/stashIndex';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { InlineMessage } from '../primitives';
+import { planToBuyEdits } from '../../domain/ownership/ownershipEdits';
+import { useGetOwnership } from '../../hooks/inventory/useOwnership';
 
 interface MissingPaintsBannerProps {
   requirements: readonly PaintRequirement[];
@@ -17,19 +19,18 @@ interface MissingPaintsBannerProps {
 export function MissingPaintsBanner({ requirements, stash }: MissingPaintsBannerProps): ReactNode {
   const { t } = useTranslation();
   const dispatchEdit = useDispatchEdit();
+  const getOwnership = useGetOwnership();
   const readiness = getReadiness(requirements, stash);
-  const totalCount = readiness.components.length;
+  const { ownedCount, totalCount } = readiness;
   const missingCount = readiness.missingComponents.length;
-  const counts = { ownedCount: totalCount - missingCount, totalCount };
   const missingPaints = getMissingPaints(readiness);
-  const paintIds = missingPaints.filter(paint => !stash.isOnToBuy(paint)).map(paint => paint.id);
-  const isRestOnToBuy = paintIds.length === 0 && missingPaints.length === missingCount;
+  const unlistedPaints = missingPaints.filter(paint => !stash.isOnToBuy(paint));
+  const isRestOnToBuy = unlistedPaints.length === 0 && missingPaints.length === missingCount;
 
   function addMissingToBuy(): void {
-    void dispatchEdit(
-      { type: 'setPaintsToBuy', paintIds, toBuy: true },
-      { undoMessage: t('catalog.selection.markedToBuy', { count: paintIds.length }) },
-    );
+    void dispatchEdit(planToBuyEdits(getOwnership(), unlistedPaints, true), {
+      undoMessage: t('catalog.selection.markedToBuy', { count: unlistedPaints.length }),
+    });
   }
 
   if (totalCount === 0) return null;
@@ -43,10 +44,10 @@ export function MissingPaintsBanner({ requirements, stash }: MissingPaintsBanner
       title={formatReadiness(readiness, t)}
       message={t(
         isRestOnToBuy ? 'requiredPaints.ownedShareAllListed' : 'requiredPaints.ownedShare',
-        counts,
+        { ownedCount, totalCount },
       )}
       action={
-        paintIds.length > 0
+        unlistedPaints.length > 0
           ? { label: t('requiredPaints.addToBuy'), onPress: addMissingToBuy }
           : undefined
       }

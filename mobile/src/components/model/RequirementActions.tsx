@@ -6,7 +6,7 @@ import type { Paint } from '../../domain/catalog/paint';
 import { getComponentKey, type PaintRequirement } from '../../domain/inventory/paintRequirement';
 import { formatPaintTitle } from '../../domain/lists/formatPaint';
 import type { StashIndex } from '../../domain/models/stashIndex';
-import { setSubstitute } from '../../domain/models/substituteChoice';
+import { setSubstituteFromStep } from '../../domain/models/substituteChoice';
 import { useLanguage } from '../../hooks/localization/useLanguage';
 
 export interface RequirementListProps {
@@ -47,9 +47,13 @@ export function RequirementActions({
     onChange(changedRequirements, undoMessage);
   }
 
-  function changeSubstitute(componentKey: string, paint: Paint | null): void {
+  function changeSubstitute(
+    step: PaintRequirement,
+    componentKey: string,
+    paint: Paint | null,
+  ): void {
     submitChange(
-      setSubstitute(requirements, componentKey, paint, stash.getPaint),
+      setSubstituteFromStep(requirements, step, componentKey, paint, stash.getPaint),
       paint
         ? t('requiredPaints.using', { paint: formatPaintTitle(paint, language) })
         : t('requiredPaints.callOutRestored'),
@@ -63,7 +67,9 @@ export function RequirementActions({
       requirement={selected}
       component={selectedComponent}
       stash={stash}
-      onSubstituteChange={paint => changeSubstitute(getComponentKey(selectedComponent), paint)}
+      onSubstituteChange={paint =>
+        changeSubstitute(selected, getComponentKey(selectedComponent), paint)
+      }
       onUsageChange={usage =>
         submitChange(requirements.map(other => (other === selected ? { ...other, usage } : other)))
       }

@@ -71,3 +71,8 @@ export function getDisplayStatus(
 ): DisplayStatus {
   return isWishlistKit(model) ? 'wishlist' : model.status;
 }
+
+/** null for a planned or building model, which has a finishDate after conflicting status changes. */
+export function getFinishDate({ status, finishDate = null }: Model): string | null {
+  return status === 'finished' || status === 'disposed' ? finishDate : null;
+}

@@ -60,6 +60,10 @@ describe('planConversion', () => {
     expect([row.section, row.substitute?.paint.id]).toEqual([expectedSection, expectedPaintId]);
   });
 
+  it('omits the call-out of a completed step', () => {
+    expect(planRows({ requirements: [{ ...cockpit, completedDate: '2027-01-02' }] })).toEqual([]);
+  });
+
   it('lists a call-out of several requirements once', () => {
     expect(planRows({ requirements: [cockpit, { ...cockpit, id: 'wheel-wells' }] })).toHaveLength(
       1,

@@ -15,6 +15,7 @@ import type { Paint, PaintType } from '../catalog/paint';
 import type { Model } from '../inventory/model';
 import { getComponentKey, type PaintRequirement } from '../inventory/paintRequirement';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
+import { getOpenSteps } from '../plan/planParts';
 
 export const CONVERSION_OUTCOMES = ['stash', 'toBuy', 'noMatch'] as const;
 type ConversionOutcome = (typeof CONVERSION_OUTCOMES)[number];
@@ -78,21 +79,22 @@ function getChoiceOutcome(
 }
 
 /**
- * Proposes a paint for each call-out that has no substitute mix: the user's previous choice, else an
- * owned equivalent, else one of the range. A similar color is proposed but not accepted.
+ * Proposes a paint for each call-out of an open step that has no substitute mix: the user's previous
+ * choice, else an owned equivalent, else one of the range. A similar color is proposed but not accepted.
  */
 export function* planConversion(
   requirements: readonly PaintRequirement[],
   sources: ConversionSources,
 ): SlicedTask<ConversionRow[]> {
   const { stash, rangePaints } = sources;
+  const openSteps = getOpenSteps(requirements);
   const components = uniqBy(
-    requirements
+    openSteps
       .flatMap(requirement => requirement.components)
       .filter(({ substituteMix }) => !substituteMix),
     getComponentKey,
   );
-  const ingredientKeys = requirements
+  const ingredientKeys = openSteps
     .filter(requirement => requirement.components.length > 1)
     .flatMap(mix => mix.components.map(getComponentKey));
   // The ingredients of a kit's mix come from one range, so that they are compatible.

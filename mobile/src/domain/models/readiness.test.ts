@@ -117,6 +117,26 @@ describe('substitutes', () => {
   });
 });
 
+describe('completed steps', () => {
+  const primed = { ...buildRequirement(black), id: 'primed', completedDate: '2027-01-02' };
+
+  it('does not report their paints', () => {
+    expect(getMissingIds([primed, buildRequirement(gray)], {})).toEqual(['gray']);
+  });
+
+  it('reports a paint that an open step also uses', () => {
+    expect(getMissingIds([primed, buildRequirement(black)], {})).toEqual(['black']);
+  });
+
+  it('counts their used-up paints neither as owned nor in the total', () => {
+    const steps = [primed, buildRequirement(white), buildRequirement(gray)];
+
+    const readiness = getReadiness(steps, buildStashIndex(PAINTS, { owned: [white] }));
+
+    expect(readiness).toMatchObject({ ownedCount: 1, totalCount: 2 });
+  });
+});
+
 describe('substituteCount', () => {
   it.each([
     ['another paint', { paintIds: ['black'], substitutePaintId: 'gray' }, 1],

@@ -10,6 +10,7 @@ import {
   type PaintRequirement,
   type RequirementComponent,
 } from '../inventory/paintRequirement';
+import { getOpenSteps } from '../plan/planParts';
 
 export interface ResolvedComponent {
   component: RequirementComponent;
@@ -24,12 +25,15 @@ export interface Readiness {
   /** A paint that several requirements use appears once. */
   components: ResolvedComponent[];
   missingComponents: ResolvedComponent[];
+  ownedCount: number;
+  /** The owned and the missing paints, without a used-up paint whose steps are all completed. */
+  totalCount: number;
   /** The number of call-outs that another paint or a mix replaces. */
   substituteCount: number;
 }
 
 /** Finished and disposed models need no more paint. */
-export function isActiveModel(model: Model): boolean {
+export function isActiveModel(model: Pick<Model, 'status'>): boolean {
   return model.status === 'planned' || model.status === 'building';
 }
 
@@ -74,14 +78,14 @@ function getPaintKey({ paint, component }: ResolvedComponent): string {
   return paint?.variantGroupId ?? getComponentKey(component);
 }
 
-/** A paint that several requirements use appears once. */
+/** A paint that several steps use appears once, and a completed step lacks no paint. */
 export function getMissingComponents(
   requirements: readonly PaintRequirement[],
   stash: StashIndex,
 ): ResolvedComponent[] {
   const missingComponents: ResolvedComponent[] = [];
   const missingKeys: string[] = [];
-  for (const entry of lookUpComponents(requirements, stash.getPaint)) {
+  for (const entry of lookUpComponents(getOpenSteps(requirements), stash.getPaint)) {
     const resolved = resolveEntry(entry, stash);
     if (resolved.status !== 'missing') continue;
     const key = getPaintKey(resolved);
@@ -96,7 +100,7 @@ export function hasMissingPaint(
   requirements: readonly PaintRequirement[],
   stash: StashIndex,
 ): boolean {
-  return lookUpComponents(requirements, stash.getPaint).some(
+  return lookUpComponents(getOpenSteps(requirements), stash.getPaint).some(
     entry => resolveEntry(entry, stash).status === 'missing',
   );
 }
@@ -115,12 +119,17 @@ export function getReadiness(
   requirements: readonly PaintRequirement[],
   stash: StashIndex,
 ): Readiness {
-  const components = lookUpComponents(requirements, stash.getPaint).map(entry =>
-    resolveEntry(entry, stash),
+  const components = uniqBy(
+    lookUpComponents(requirements, stash.getPaint).map(entry => resolveEntry(entry, stash)),
+    getPaintKey,
   );
+  const missingComponents = getMissingComponents(requirements, stash);
+  const ownedCount = components.filter(({ status }) => status === 'owned').length;
   return {
-    components: uniqBy(components, getPaintKey),
-    missingComponents: getMissingComponents(requirements, stash),
+    components,
+    missingComponents,
+    ownedCount,
+    totalCount: ownedCount + missingComponents.length,
     substituteCount: countSubstitutes(requirements, stash),
   };
 }

@@ -1,4 +1,9 @@
-import { planAlternativeEdits, setSubstitute, substituteOrAppend } from './substituteChoice';
+import {
+  planAlternativeEdits,
+  setSubstitute,
+  setSubstituteFromStep,
+  substituteOrAppend,
+} from './substituteChoice';
 import { buildModel } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
 import { buildRequirement, buildStashIndex } from '../../../test/buildRequirement';
@@ -10,7 +15,25 @@ const largeGray = buildPaint({ id: 'large-gray', variantGroupId: 'gray' });
 const PAINTS = [white, black, gray, slate, largeGray];
 const { getPaint } = buildStashIndex(PAINTS);
 const hull = { ...buildRequirement(gray), usage: 'Hull' };
+const paintedTurret = { ...hull, id: 'turret', completedDate: '2027-01-02' };
 const mix = buildRequirement(white, black);
+
+describe('setSubstituteFromStep', () => {
+  it.each([
+    ['an open step leaves a completed step unchanged', hull, [null, 'slate']],
+    ['a completed step changes only that step', paintedTurret, ['slate', null]],
+  ])('on %s', (_description, selectedStep, expectedIds) => {
+    const steps = setSubstituteFromStep(
+      [paintedTurret, hull],
+      selectedStep,
+      'gray',
+      slate,
+      getPaint,
+    );
+
+    expect(steps.map(step => step.components[0].substitutePaintId)).toEqual(expectedIds);
+  });
+});
 
 describe('setSubstitute', () => {
   it('sets the substitute on each component with the call-out', () => {
@@ -58,6 +81,13 @@ describe('substituteOrAppend', () => {
     ]);
   });
 
+  it('appends a mix for a paint that only a completed step has', () => {
+    expect(substituteOrAppend([paintedTurret], mix, 'gray', getPaint)).toEqual([
+      paintedTurret,
+      mix,
+    ]);
+  });
+
   it.each(['slate', undefined])('appends a mix for %s, which is not required', replacedKey => {
     expect(substituteOrAppend([hull], mix, replacedKey, getPaint)).toEqual([hull, mix]);
   });
@@ -80,6 +110,12 @@ describe('planAlternativeEdits', () => {
     expect(planSlateForGray({ requirements: [buildRequirement(component)] })).toMatchObject([
       { changes: { components: [{ ...component, substitutePaintId: 'slate' }] } },
     ]);
+  });
+
+  it('leaves a completed step unchanged', () => {
+    const edits = planSlateForGray({ requirements: [paintedTurret, { ...hull, id: 'hull' }] });
+
+    expect(edits).toMatchObject([{ requirementId: 'hull' }]);
   });
 
   it('leaves a finished model unchanged', () => {

@@ -14,6 +14,7 @@ import {
   type RequirementComponent,
   setSubstitutePaint,
 } from '../inventory/paintRequirement';
+import { getOpenSteps, isStepCompleted } from '../plan/planParts';
 
 /** Choosing the only paint of the call-out restores the call-out, as null does. */
 function choosePaint(
@@ -26,26 +27,57 @@ function choosePaint(
   return setSubstitutePaint(component, isRestored ? null : paint.id);
 }
 
-/** Sets the substitute in every requirement that has the call-out, including the kit's mixes. */
+function chooseStepPaint(
+  step: PaintRequirement,
+  componentKey: string,
+  paint: Paint | null,
+  getPaint: PaintLookup,
+): PaintRequirement {
+  const components = step.components.map(component =>
+    getComponentKey(component) === componentKey
+      ? choosePaint(component, paint, getPaint)
+      : component,
+  );
+  return { ...step, components };
+}
+
+/** Skips the completed steps, which record the paints that went on the model. */
+function mapOpenSteps(
+  steps: readonly PaintRequirement[],
+  mapStep: (step: PaintRequirement) => PaintRequirement,
+): PaintRequirement[] {
+  return steps.map(step => (isStepCompleted(step) ? step : mapStep(step)));
+}
+
+/** Sets the substitute in every open step that has the call-out, including the kit's mixes. */
 export function setSubstitute(
   requirements: readonly PaintRequirement[],
   componentKey: string,
   paint: Paint | null,
   getPaint: PaintLookup,
 ): PaintRequirement[] {
-  return requirements.map(requirement => ({
-    ...requirement,
-    components: requirement.components.map(component =>
-      getComponentKey(component) === componentKey
-        ? choosePaint(component, paint, getPaint)
-        : component,
-    ),
-  }));
+  return mapOpenSteps(requirements, step => chooseStepPaint(step, componentKey, paint, getPaint));
+}
+
+/** Equals setSubstitute, except that a choice made on a completed selectedStep corrects only it. */
+export function setSubstituteFromStep(
+  requirements: readonly PaintRequirement[],
+  selectedStep: PaintRequirement,
+  componentKey: string,
+  paint: Paint | null,
+  getPaint: PaintLookup,
+): PaintRequirement[] {
+  if (!isStepCompleted(selectedStep)) {
+    return setSubstitute(requirements, componentKey, paint, getPaint);
+  }
+  return requirements.map(step =>
+    step === selectedStep ? chooseStepPaint(step, componentKey, paint, getPaint) : step,
+  );
 }
 
 /**
  * Makes addition the substitute mix of each component whose call-out or substitute is replacedKey,
- * a variant group id or a standard. Appends addition if there is no such component.
+ * a variant group id or a standard. Appends addition if no open step has such a component.
  */
 export function substituteOrAppend(
   requirements: readonly PaintRequirement[],
@@ -58,13 +90,13 @@ export function substituteOrAppend(
     const keys = [...getCallOutKeys(entry), component.standard, entry.substitute?.variantGroupId];
     return replacedKey !== undefined && keys.includes(replacedKey);
   }
-  if (!requirements.some(({ components }) => components.some(isReplaced))) {
+  if (!getOpenSteps(requirements).some(({ components }) => components.some(isReplaced))) {
     return [...requirements, addition];
   }
   const substituteMix = pick(addition, ['mixUnit', 'components']);
-  return requirements.map(requirement => ({
-    ...requirement,
-    components: requirement.components.map(component =>
+  return mapOpenSteps(requirements, step => ({
+    ...step,
+    components: step.components.map(component =>
       isReplaced(component) ? { ...component, substitutePaintId: null, substituteMix } : component,
     ),
   }));
@@ -93,12 +125,13 @@ export function planAlternativeEdits(
   stash: StashIndex,
 ): InventoryEdit[] {
   return findModelsMissingPaint(models, missingPaint, stash).flatMap(({ id, requirements }) => {
-    const changedRequirements = mapComponents(requirements, component => {
+    const openSteps = getOpenSteps(requirements);
+    const changedSteps = mapComponents(openSteps, component => {
       const { paint } = resolveComponent(component, stash);
       return !component.substituteMix && paint?.variantGroupId === missingPaint.variantGroupId
         ? choosePaint(component, alternative, stash.getPaint)
         : component;
     });
-    return createRequirementEdits(id, requirements, changedRequirements);
+    return createRequirementEdits(id, openSteps, changedSteps);
   });
 }

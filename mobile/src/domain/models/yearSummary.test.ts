@@ -82,7 +82,7 @@ describe('findMostUsedPaints', () => {
   it('counts a paint once for each model', () => {
     const requirements = [buildRequirement(black), buildRequirement(black, white)];
 
-    expect(countUses({ finishDate: '2026-05-01', requirements })).toEqual([
+    expect(countUses({ status: 'finished', finishDate: '2026-05-01', requirements })).toEqual([
       ['black', 1],
       ['white', 1],
     ]);
@@ -97,9 +97,17 @@ describe('findMostUsedPaints', () => {
     expect(countUses({ requirements })).toEqual([['black', 1]]);
   });
 
+  it('ignores the finishDate of a model that is being built', () => {
+    const requirements = [buildRequirement(black)];
+
+    expect(countUses({ status: 'building', finishDate: '2026-05-01', requirements })).toEqual([]);
+  });
+
   it('counts a substitute instead of its call-out', () => {
     const requirements = [buildRequirement({ paintIds: ['black'], substitutePaintId: 'white' })];
 
-    expect(countUses({ finishDate: '2026-05-01', requirements })).toEqual([['white', 1]]);
+    expect(countUses({ status: 'finished', finishDate: '2026-05-01', requirements })).toEqual([
+      ['white', 1],
+    ]);
   });
 });

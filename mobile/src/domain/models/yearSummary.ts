@@ -3,7 +3,7 @@ import { orderBy, range, uniq } from 'es-toolkit';
 import { getIngredientPaints, isActiveModel } from './readiness';
 import type { StashIndex } from './stashIndex';
 import type { Paint } from '../catalog/paint';
-import { isWishlistKit, type Model } from '../inventory/model';
+import { getFinishDate, isWishlistKit, type Model } from '../inventory/model';
 import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 /** A year as YYYY, or null for all time. */
@@ -85,9 +85,7 @@ export function summarizeYear(
   today: string,
 ): YearSummary {
   const kits = models.filter(model => !isWishlistKit(model));
-  const finishedModels = kits.filter(
-    kit => !isActiveModel(kit) && isInPeriod(kit.finishDate, period),
-  );
+  const finishedModels = kits.filter(kit => isInPeriod(getFinishDate(kit), period));
   const boughtKits = kits.filter(model => isInPeriod(model.purchaseDate, period));
   return {
     finishedModels: orderBy(finishedModels, ['finishDate'], ['desc']),
@@ -107,7 +105,9 @@ export function* findMostUsedPaints(
   maxResultCount: number,
 ): SlicedTask<PaintUse[]> {
   const useByGroupId = new Map<string, { paint: Paint; modelIds: Set<string> }>();
-  for (const [index, { id, requirements, finishDate }] of models.entries()) {
+  for (const [index, model] of models.entries()) {
+    const { id, requirements } = model;
+    const finishDate = getFinishDate(model);
     const steps = requirements.filter(step => isInPeriod(step.completedDate ?? finishDate, period));
     if (steps.length === 0) continue;
     for (const paint of steps.flatMap(step => getIngredientPaints(step, stash))) {

@@ -1,4 +1,5 @@
 import type { PaintRequirement } from '../inventory/paintRequirement';
+import { memoizeByReference } from '../memoizeByReference';
 
 export interface PlanPart {
   /** null for the steps that name no part. */
@@ -9,6 +10,11 @@ export interface PlanPart {
 export function isStepCompleted(step: PaintRequirement): boolean {
   return Boolean(step.completedDate);
 }
+
+/** The steps that still need their paints. Cached, so that lookUpComponents gets a stable input. */
+export const getOpenSteps = memoizeByReference((steps: readonly PaintRequirement[]) =>
+  steps.some(isStepCompleted) ? steps.filter(step => !isStepCompleted(step)) : steps,
+);
 
 /** False for a plain list of paints, whose order says nothing about the painting. */
 export function isPlan(steps: readonly PaintRequirement[]): boolean {

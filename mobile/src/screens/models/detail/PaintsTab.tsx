@@ -15,7 +15,12 @@ import { PaintSetSuggestions } from '../../../components/paintSet/PaintSetSugges
 import { Button, Card, EmptyState, ToolTile, ToolTileRow } from '../../../components/primitives';
 import { isWishlistKit, type Model } from '../../../domain/inventory/model';
 import type { PaintRequirement } from '../../../domain/inventory/paintRequirement';
-import { getMissingPaints, getReadiness, hasMissingPaint } from '../../../domain/models/readiness';
+import {
+  getMissingPaints,
+  getReadiness,
+  hasMissingPaint,
+  isActiveModel,
+} from '../../../domain/models/readiness';
 import { createRequirementEdits } from '../../../domain/models/requirementList';
 import type { StashIndex } from '../../../domain/models/stashIndex';
 import { isPlan } from '../../../domain/plan/planParts';
@@ -70,7 +75,7 @@ export function PaintsTab({ model, stash }: PaintsTabProps): ReactNode {
   const dispatchEdit = useDispatchEdit();
   const guardEdit = useEditGuard();
   const { id: modelId, requirements } = model;
-  const isDisposed = model.status === 'disposed';
+  const isActive = isActiveModel(model);
   // Once shown, the plan stays while the tab is open, even if its only tick is removed.
   const [isPlanShown, setIsPlanShown] = useState(false);
   if (!isPlanShown && isPlan(requirements)) setIsPlanShown(true);
@@ -94,8 +99,8 @@ export function PaintsTab({ model, stash }: PaintsTabProps): ReactNode {
           message={t('requiredPaints.emptyMessage')}
         />
       )}
-      {!isDisposed && <MissingPaintsBanner requirements={requirements} stash={stash} />}
-      {!isDisposed && hasMissingPaint(requirements, stash) && (
+      {isActive && <MissingPaintsBanner requirements={requirements} stash={stash} />}
+      {isActive && hasMissingPaint(requirements, stash) && (
         <ConvertButton
           onPress={guardEdit(() => navigation.navigate('ConvertPaints', { modelId }))}
         />
@@ -121,7 +126,7 @@ export function PaintsTab({ model, stash }: PaintsTabProps): ReactNode {
           style={styles.button}
         />
       </View>
-      {!isDisposed && !isWishlistKit(model) && <PaintSetSuggestions neededPaints={missingPaints} />}
+      {isActive && !isWishlistKit(model) && <PaintSetSuggestions neededPaints={missingPaints} />}
       <ModelTools model={model} />
     </>
   );

@@ -8,6 +8,7 @@ import { MissingPaintsBanner } from '../../../components/model/MissingPaintsBann
 import { RequirementList } from '../../../components/model/RequirementList';
 import { Section } from '../../../components/primitives';
 import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
+import { isActiveModel } from '../../../domain/models/readiness';
 
 export const RequiredPaintsField = memo(function RequiredPaintsField({
   control,
@@ -15,10 +16,12 @@ export const RequiredPaintsField = memo(function RequiredPaintsField({
   const { t } = useTranslation();
   const stash = useStashIndex();
   const { value: requirements, onChange } = useController({ control, name: 'requirements' }).field;
-  const isDisposed = useWatch({ control, name: 'status' }) === 'disposed';
+  const status = useWatch({ control, name: 'status' });
   return (
     <Section title={t('requiredPaints.title')}>
-      {!isDisposed && <MissingPaintsBanner requirements={requirements} stash={stash} />}
+      {isActiveModel({ status }) && (
+        <MissingPaintsBanner requirements={requirements} stash={stash} />
+      )}
       <RequirementList requirements={requirements} stash={stash} onChange={onChange} />
       <AddPaintsButton requirements={requirements} onChange={onChange} />
     </Section>

@@ -28,11 +28,10 @@ export interface ModelCardProps {
 }
 
 function ReadinessBar(readiness: Readiness): ReactNode {
-  const { components, missingComponents } = readiness;
+  const { missingComponents, ownedCount, totalCount } = readiness;
   const { t } = useTranslation();
   const missingCount = missingComponents.length;
-  const counts = { ownedCount: components.length - missingCount, totalCount: components.length };
-  const label = t('models.list.ownedPaints', counts);
+  const label = t('models.list.ownedPaints', { ownedCount, totalCount });
   return (
     <View style={styles.readiness}>
       <View style={styles.readinessLabels}>
@@ -43,7 +42,7 @@ function ReadinessBar(readiness: Readiness): ReactNode {
           {formatReadiness(readiness, t)}
         </Text>
       </View>
-      <ProgressBar label={label} fraction={counts.ownedCount / counts.totalCount} />
+      <ProgressBar label={label} fraction={ownedCount / totalCount} />
     </View>
   );
 }
@@ -81,7 +80,7 @@ export const ModelCard = memo(function ModelCard({
           {matchingLine && <MatchingLine line={matchingLine} />}
         </AccessoryLayout>
       </View>
-      {isActiveModel(model) && readiness.components.length > 0 && <ReadinessBar {...readiness} />}
+      {isActiveModel(model) && readiness.totalCount > 0 && <ReadinessBar {...readiness} />}
     </Card>
   );
 });

@@ -28,10 +28,30 @@ it('counts a paint of several steps once as missing', async () => {
   expect(screen.getByText('1 paint missing')).toBeOnTheScreen();
 });
 
-it('has no missing-paints banner on a disposed model', async () => {
-  await renderModel({ requirements: STEPS, status: 'disposed' });
+it.each(['finished', 'disposed'])('has no missing-paints banner on a %s model', async status => {
+  await renderModel({ requirements: STEPS, status });
 
   expect(screen.queryByText('1 paint missing')).toBeNull();
+});
+
+it('names the substitute mix of an ingredient in the recipe', async () => {
+  const substituteMix = buildRequirement(buildPaint(), { standard: 'RLM 21', parts: 2 });
+  const mix = buildRequirement({ standard: 'RLM 75', substituteMix }, { standard: 'RLM 02' });
+
+  await renderModel({ requirements: [{ ...mix, part: 'Hull' }] });
+
+  expect(
+    screen.getByText('Mix [XF-1 (1 part) + RLM 21 (2 parts)] (1 part) + RLM 02 (1 part)'),
+  ).toBeOnTheScreen();
+});
+
+it('measures an ingredient of less than a drop in ml', async () => {
+  const mix = buildRequirement({ standard: 'RLM 21', parts: 99 }, buildPaint());
+  await renderModel({ requirements: [{ ...mix, part: 'Hull' }] });
+
+  await pressControl(/^Mix RLM 21/);
+
+  expect(await screen.findByText('0.02 ml · under 1 drop')).toBeOnTheScreen();
 });
 
 it('turns a paint into a step of a part', async () => {
