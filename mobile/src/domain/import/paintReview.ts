@@ -135,7 +135,7 @@ function getStockOutcome(stock: EntryStock, { kind }: ImportDestination): RowOut
   if (stock.unknownStatus) return { status: 'needsStatus' };
   if (kind === 'toBuy')
     return stock.toBuy === false ? { status: 'skipped', reason: 'notToBuy' } : null;
-  return stock.owned || stock.toBuy || stock.favorite
+  return stock.owned || stock.toBuy || stock.favorite || stock.note !== ''
     ? null
     : { status: 'skipped', reason: 'notOwned' };
 }
