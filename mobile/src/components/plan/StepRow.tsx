@@ -24,6 +24,7 @@ import {
   useIsNarrowLayout,
 } from '../primitives';
 import { LocationBadge } from '../stock/LocationBadge';
+import { useFreezeRows } from '../../hooks/inventory/useRowFreeze';
 
 interface StepRowProps {
   modelId: string;
@@ -34,16 +35,8 @@ interface StepRowProps {
   onPress: () => void;
 }
 
-/** Says that a paint is missing, or else where the paint of an open step is stored. */
-function StepBadge({
-  portions,
-  stash,
-  isCompleted,
-}: {
-  portions: Portion[];
-  stash: StashIndex;
-  isCompleted: boolean;
-}): ReactNode {
+/** Says that a paint is missing, or else where it is stored. */
+function StepBadge({ portions, stash }: { portions: Portion[]; stash: StashIndex }): ReactNode {
   const { t } = useTranslation();
   const missingPortions = portions.filter(({ status }) => status === 'missing');
   if (missingPortions.length > 0) {
@@ -54,7 +47,7 @@ function StepBadge({
     );
   }
   const onlyPaint = portions.length === 1 ? portions[0]?.paint : undefined;
-  return onlyPaint && !isCompleted && <LocationBadge paint={onlyPaint} />;
+  return onlyPaint && <LocationBadge paint={onlyPaint} />;
 }
 
 export function StepRow({
@@ -67,6 +60,7 @@ export function StepRow({
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const dispatchEdit = useDispatchEdit();
+  const freezeRows = useFreezeRows();
   const today = useToday();
   const isNarrow = useIsNarrowLayout();
   const { portions, paint, color, prefix, name, title, replacedCallOut } = useStepPaints(
@@ -75,7 +69,7 @@ export function StepRow({
   );
   const isCompleted = isStepCompleted(step);
   const textColor = isCompleted ? 'tertiaryText' : 'text';
-  const badge = <StepBadge portions={portions} stash={stash} isCompleted={isCompleted} />;
+  const badge = !isCompleted && <StepBadge portions={portions} stash={stash} />;
   const details = isNextStep
     ? [t('plan.next'), step.part ?? step.usage]
     : [
@@ -86,6 +80,11 @@ export function StepRow({
       ];
 
   function toggleStep(): void {
+    if (isNextStep) {
+      // The completed step stays for a moment, so that a double tap completes only one.
+      if (isCompleted) return;
+      freezeRows();
+    }
     haptics.playLightImpact();
     void dispatchEdit(
       createStepUpdateEdits(modelId, step, { completedDate: isCompleted ? null : today }),

@@ -28,6 +28,7 @@ import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useToday } from '../../hooks/device/useToday';
 import { useAppNavigation } from '../../routes/appRoutes';
 import { sizes, spacing } from '../../theme/tokens.generated';
+import { useFreezableValue } from '../../hooks/inventory/useRowFreeze';
 
 interface BenchCardProps {
   model: Model;
@@ -72,7 +73,8 @@ export const BenchCard = memo(function BenchCard({ model, stash }: BenchCardProp
   const isNarrow = useIsNarrowLayout();
   const { isBusy, addPhotos } = useAddDiaryPhotos(model.id);
   const [isChoosingSource, setIsChoosingSource] = useState(false);
-  const nextStep = findNextStep(model.requirements);
+  const nextStepId = useFreezableValue(findNextStep(model.requirements)?.id);
+  const nextStep = model.requirements.find(({ id }) => id === nextStepId);
   const openModel = (): void => navigate('Model', { modelId: model.id });
 
   return (

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 
 import { buildOwnEdit } from '../../../test/buildInventory';
@@ -7,6 +7,7 @@ import { createFakeAdapters } from '../../../test/createFakeAdapters';
 import { buildEntitlement } from '../../../test/mockApi';
 import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
+import { buildRequirement } from '../../../test/buildRequirement';
 
 const PAINT = buildPaint();
 const OWNED_EDIT = buildOwnEdit(PAINT.id);
@@ -63,6 +64,17 @@ describe('HomeScreen', () => {
     await pressControl('Lists, 0');
 
     expect(screen.getByRole('tab', { name: 'Lists' })).toBeSelected();
+  });
+
+  it('completes one step on a double tap', async () => {
+    const requirements = ['Hull', 'Turret'].map(part => ({ ...buildRequirement(PAINT), id: part, part }));
+    const model = { id: 'tiger', name: 'Tiger', status: 'building', requirements };
+    await renderScreen('Home', { edits: [{ type: 'createModels', models: [model] }] });
+
+    await act(async () => fireEvent.press(screen.getByRole('checkbox')));
+    await act(async () => fireEvent.press(screen.getByRole('checkbox')));
+
+    expect(screen.getByText('1 of 2 steps')).toBeOnTheScreen();
   });
 
   it('shows a favorite paint', async () => {

@@ -28,6 +28,12 @@ it('counts a paint of several steps once as missing', async () => {
   expect(screen.getByText('1 paint missing')).toBeOnTheScreen();
 });
 
+it('does not call the paint of a completed step missing', async () => {
+  await renderModel({ requirements: [{ ...PLAIN_STEP, completedDate: '2027-01-02' }] });
+
+  expect(screen.queryByText(/missing/i)).toBeNull();
+});
+
 it.each(['finished', 'disposed'])('has no missing-paints banner on a %s model', async status => {
   await renderModel({ requirements: STEPS, status });
 
