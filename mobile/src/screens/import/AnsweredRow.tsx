@@ -32,6 +32,7 @@ export function AnsweredRow({
     isOwned && stock.isLowStock && t('importing.columns.field.isLowStock'),
     isToBuy && `${t('lists.toBuy')} ${formatQuantity(getToBuyQuantity(stock, destination))}`,
     destination.kind === 'stash' && stock.favorite && t('importing.columns.field.favorite'),
+    destination.kind === 'stash' && stock.note !== '' && t('importing.columns.field.notes'),
   ];
 
   switch (outcome.status) {
