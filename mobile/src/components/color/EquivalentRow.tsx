@@ -6,7 +6,7 @@ import type { Equivalent } from '../../domain/equivalents/equivalent';
 import { useGroupState } from '../../hooks/inventory/useOwnership';
 import { PaintRow } from '../paint/PaintRow';
 import { ComparisonSwatch } from '../paint/Swatch';
-import { LocationBadge } from '../stock/LocationBadge';
+import { LocationLabel } from '../stock/LocationLabel';
 
 interface EquivalentRowProps extends Pick<ComponentProps<typeof PaintRow>, 'trailing' | 'onPress'> {
   /** A Paint, or `{ hex }` for a standard. */
@@ -28,7 +28,7 @@ export const EquivalentRow = memo(function EquivalentRow(props: EquivalentRowPro
       warning={isLowStock ? t('stock.runningLow') : undefined}
       footer={
         <ReasonLine equivalent={equivalent}>
-          <LocationBadge paint={paint} isInline />
+          <LocationLabel paint={paint} />
         </ReasonLine>
       }
     />

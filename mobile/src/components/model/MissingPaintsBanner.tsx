@@ -6,10 +6,10 @@ import { formatReadiness } from './formatReadiness';
 import type { PaintRequirement } from '../../domain/inventory/paintRequirement';
 import { getMissingPaints, getReadiness } from '../../domain/models/readiness';
 import type { StashIndex } from '../../domain/models/stashIndex';
-import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
-import { InlineMessage } from '../primitives';
 import { planToBuyEdits } from '../../domain/ownership/ownershipEdits';
+import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
 import { useGetOwnership } from '../../hooks/inventory/useOwnership';
+import { InlineMessage } from '../primitives';
 
 interface MissingPaintsBannerProps {
   requirements: readonly PaintRequirement[];

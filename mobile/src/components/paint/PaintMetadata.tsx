@@ -7,7 +7,7 @@ import type { Paint } from '../../domain/catalog/paint';
 import { useAttributeLabel } from '../../hooks/catalog/useAttributeLabel';
 import { joinMetadata } from '../joinMetadata';
 import { Text, wrappingLineStyle } from '../primitives';
-import { LocationBadge } from '../stock/LocationBadge';
+import { LocationLabel } from '../stock/LocationLabel';
 
 export interface PaintMetadataProps {
   paint: Paint;
@@ -59,7 +59,7 @@ export function PaintMetadata({
       {showsLocation ? (
         <View style={wrappingLineStyle}>
           {noteLine}
-          <LocationBadge paint={paint} isInline />
+          <LocationLabel paint={paint} />
         </View>
       ) : (
         noteLine

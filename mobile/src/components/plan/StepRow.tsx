@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +13,8 @@ import { createStepUpdateEdits } from '../../domain/plan/stepEdits';
 import type { Portion } from '../../domain/plan/stepMix';
 import { useToday } from '../../hooks/device/useToday';
 import { useDispatchEdit } from '../../hooks/inventory/useDispatchEdit';
+import { useOwnershipSelector } from '../../hooks/inventory/useOwnership';
+import { useFreezeRows } from '../../hooks/inventory/useRowFreeze';
 import { useAdapters } from '../../store/services';
 import { sizes, spacing } from '../../theme/tokens.generated';
 import { joinMetadata } from '../joinMetadata';
@@ -23,8 +27,6 @@ import {
   Touchable,
   useIsNarrowLayout,
 } from '../primitives';
-import { LocationBadge } from '../stock/LocationBadge';
-import { useFreezeRows } from '../../hooks/inventory/useRowFreeze';
 
 interface StepRowProps {
   modelId: string;
@@ -35,9 +37,12 @@ interface StepRowProps {
   onPress: () => void;
 }
 
-/** Says that a paint is missing, or else where it is stored. */
+/** Says that a paint is missing, or else where the paints are stored. */
 function StepBadge({ portions, stash }: { portions: Portion[]; stash: StashIndex }): ReactNode {
   const { t } = useTranslation();
+  const locations = useOwnershipSelector(({ getLocations }) =>
+    uniq(portions.flatMap(({ paint }) => (paint ? getLocations(paint) : []))),
+  );
   const missingPortions = portions.filter(({ status }) => status === 'missing');
   if (missingPortions.length > 0) {
     return missingPortions.every(({ paint }) => paint && stash.isOnToBuy(paint)) ? (
@@ -46,8 +51,7 @@ function StepBadge({ portions, stash }: { portions: Portion[]; stash: StashIndex
       <Badge tone="warning" label={t('requiredPaints.missing')} />
     );
   }
-  const onlyPaint = portions.length === 1 ? portions[0]?.paint : undefined;
-  return onlyPaint && <LocationBadge paint={onlyPaint} />;
+  return locations.length > 0 && <Badge icon={MapPin} label={locations.join(', ')} />;
 }
 
 export function StepRow({

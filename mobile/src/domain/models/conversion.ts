@@ -14,8 +14,8 @@ import {
 import type { Paint, PaintType } from '../catalog/paint';
 import type { Model } from '../inventory/model';
 import { getComponentKey, type PaintRequirement } from '../inventory/paintRequirement';
-import type { SlicedTask } from '../scheduling/runInTimeSlices';
 import { getOpenSteps } from '../plan/planParts';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 export const CONVERSION_OUTCOMES = ['stash', 'toBuy', 'noMatch'] as const;
 type ConversionOutcome = (typeof CONVERSION_OUTCOMES)[number];

@@ -1,12 +1,12 @@
 import { differenceBy, uniqBy } from 'es-toolkit';
 
 import type { InventoryEdit } from '../inventory/applyEdit';
-import { findFieldChanges } from '../inventory/fieldChanges';
 import {
   getComponentKey,
   type PaintRequirement,
   type RequirementComponent,
 } from '../inventory/paintRequirement';
+import { createStepUpdateEdits } from '../plan/stepEdits';
 
 function getRecipeKey(components: readonly RequirementComponent[]): string {
   return components
@@ -71,9 +71,7 @@ export function createRequirementEdits(
   }
   for (const { id, ...fields } of requirements) {
     const previous = previousById.get(id);
-    const changes = previous && findFieldChanges(previous, fields)?.changes;
-    if (!changes) continue;
-    edits.push({ type: 'updateRequirement', modelId, requirementId: id, changes, previous });
+    if (previous) edits.push(...createStepUpdateEdits(modelId, previous, fields));
   }
   return edits;
 }

@@ -2,8 +2,8 @@ import { escapeRegExp, memoize } from 'es-toolkit';
 
 import type { Ownership } from './ownership';
 import type { Paint } from '../catalog/paint';
-import { memoizeByReferencePair } from '../memoizeByReference';
 import { foldText } from '../foldText';
+import { memoizeByReferencePair } from '../memoizeByReference';
 
 /** Matches the start of a word. A number must be whole, so that "rack 1" does not find rack 12. */
 function createWordPattern(word: string): RegExp {

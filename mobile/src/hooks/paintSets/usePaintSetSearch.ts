@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import type { PaintSet } from '../../domain/catalog/paintSet';
 import { hasSetTerm } from '../../domain/paintSets/filterPaintSets';
 import { identifyPaintSet } from '../../domain/paintSets/identifyPaintSet';
+import { searchPaintSets } from '../../domain/paintSets/searchPaintSets';
 import { compactText } from '../../domain/paintText/normalize';
 import type { SearchResult } from '../../domain/search/searchPaints';
 import { useCatalog } from '../catalog/useCatalog';
-import { searchPaintSets } from '../../domain/paintSets/searchPaintSets';
 
 interface PaintSetSearch {
   paintSets: readonly PaintSet[];

@@ -26,9 +26,9 @@ import type { StashIndex } from '../../domain/models/stashIndex';
 import { countSteps, findNextStep, isPlan } from '../../domain/plan/planParts';
 import { useEditGuard } from '../../hooks/account/useEditGuard';
 import { useToday } from '../../hooks/device/useToday';
+import { useFreezableValue } from '../../hooks/inventory/useRowFreeze';
 import { useAppNavigation } from '../../routes/appRoutes';
 import { sizes, spacing } from '../../theme/tokens.generated';
-import { useFreezableValue } from '../../hooks/inventory/useRowFreeze';
 
 interface BenchCardProps {
   model: Model;

@@ -3,11 +3,11 @@ import { noop } from 'es-toolkit';
 
 import { buildOwnEdit } from '../../../test/buildInventory';
 import { buildPaint } from '../../../test/buildPaint';
+import { buildRequirement } from '../../../test/buildRequirement';
 import { createFakeAdapters } from '../../../test/createFakeAdapters';
 import { buildEntitlement } from '../../../test/mockApi';
 import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderApp';
-import { buildRequirement } from '../../../test/buildRequirement';
 
 const PAINT = buildPaint();
 const OWNED_EDIT = buildOwnEdit(PAINT.id);
@@ -67,7 +67,11 @@ describe('HomeScreen', () => {
   });
 
   it('completes one step on a double tap', async () => {
-    const requirements = ['Hull', 'Turret'].map(part => ({ ...buildRequirement(PAINT), id: part, part }));
+    const requirements = ['Hull', 'Turret'].map(part => ({
+      ...buildRequirement(PAINT),
+      id: part,
+      part,
+    }));
     const model = { id: 'tiger', name: 'Tiger', status: 'building', requirements };
     await renderScreen('Home', { edits: [{ type: 'createModels', models: [model] }] });
 

@@ -16,7 +16,7 @@ import {
   useAnnouncement,
   wrappingLineStyle,
 } from '../../components/primitives';
-import { LocationBadge } from '../../components/stock/LocationBadge';
+import { LocationLabel } from '../../components/stock/LocationLabel';
 import type { Paint } from '../../domain/catalog/paint';
 import { getPaintName } from '../../domain/catalog/paintNames';
 import { useGroupState } from '../../hooks/inventory/useOwnership';
@@ -56,7 +56,7 @@ export function OwnershipVerdict({ paint }: { paint: Paint }): ReactNode {
                   {details}
                 </Text>
               )}
-              <LocationBadge paint={paint} isInline />
+              <LocationLabel paint={paint} />
             </View>
           </View>
         </View>

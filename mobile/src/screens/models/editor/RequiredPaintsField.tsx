@@ -7,8 +7,8 @@ import { AddPaintsButton } from '../../../components/model/AddPaintsButton';
 import { MissingPaintsBanner } from '../../../components/model/MissingPaintsBanner';
 import { RequirementList } from '../../../components/model/RequirementList';
 import { Section } from '../../../components/primitives';
-import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
 import { isActiveModel } from '../../../domain/models/readiness';
+import { useStashIndex } from '../../../hooks/inventory/useStashIndex';
 
 export const RequiredPaintsField = memo(function RequiredPaintsField({
   control,

@@ -1,6 +1,6 @@
 import { round } from 'es-toolkit';
-import { type ReactNode, useState } from 'react';
 import type { TFunction } from 'i18next';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

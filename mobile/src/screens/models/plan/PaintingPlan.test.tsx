@@ -9,10 +9,13 @@ import { renderScreen } from '../../../../test/renderApp';
 const PLAIN_STEP = buildRequirement(buildPaint());
 const STEPS = ['Hull', 'Turret'].map(part => ({ ...PLAIN_STEP, id: part, part }));
 
-function renderModel(fields) {
+function renderModel(fields, edits = []) {
   return renderScreen('Model', {
     params: { modelId: 'tiger' },
-    edits: [{ type: 'createModels', models: [{ id: 'tiger', name: 'Tiger', ...fields }] }],
+    edits: [
+      { type: 'createModels', models: [{ id: 'tiger', name: 'Tiger', ...fields }] },
+      ...edits,
+    ],
   });
 }
 
@@ -49,6 +52,21 @@ it('names the substitute mix of an ingredient in the recipe', async () => {
   expect(
     screen.getByText('Mix [XF-1 (1 part) + RLM 21 (2 parts)] (1 part) + RLM 02 (1 part)'),
   ).toBeOnTheScreen();
+});
+
+it('shows the location of the paints of a mix', async () => {
+  const paintIds = [buildPaint().id];
+  const mix = buildRequirement(
+    { paintIds },
+    { standard: 'RLM 22', substitutePaintId: paintIds[0] },
+  );
+
+  await renderModel({ requirements: [{ ...mix, part: 'Hull' }] }, [
+    { type: 'setPaintsOwned', paintIds, owned: true },
+    { type: 'updatePaintStock', paintIds, changes: { storageLocation: 'Rack 2' } },
+  ]);
+
+  expect(screen.getByText('Rack 2')).toBeOnTheScreen();
 });
 
 it('measures an ingredient of less than a drop in ml', async () => {

@@ -4,19 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Paint } from '../../domain/catalog/paint';
 import { useGroupState } from '../../hooks/inventory/useOwnership';
-import { Badge, Icon, Text } from '../primitives';
-
-interface LocationBadgeProps {
-  paint: Paint;
-  /** Leaves out the background, to fit a line of metadata. */
-  isInline?: boolean;
-}
+import { Icon, Text } from '../primitives';
 
 /** Where to fetch paint. Renders nothing unless it is owned and has a location. */
-export function LocationBadge({ paint, isInline = false }: LocationBadgeProps): ReactNode {
+export function LocationLabel({ paint }: { paint: Paint }): ReactNode {
   const { storageLocation } = useGroupState(paint);
   if (storageLocation === null) return null;
-  if (!isInline) return <Badge icon={MapPin} label={storageLocation} />;
   return (
     <View style={styles.inline}>
       <Icon icon={MapPin} size={13} color="secondaryText" />
