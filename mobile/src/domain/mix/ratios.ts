@@ -1,13 +1,15 @@
 import { range, sum } from 'es-toolkit';
 
-import { getGreatestCommonDivisor } from './reduceParts';
-
 /** The whole parts of each paint in a mix, the lightest paint first. */
 export type Ratio = readonly [number, number] | readonly [number, number, number];
 
 const MAX_PAIR_PARTS = 10;
 const MAX_TRIPLE_PARTS = 6;
 const PART_COUNTS = range(1, MAX_PAIR_PARTS);
+
+function getGreatestCommonDivisor(first: number, second: number): number {
+  return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
+}
 
 function isInLowestTerms(ratio: Ratio): boolean {
   return ratio.reduce(getGreatestCommonDivisor) === 1;
