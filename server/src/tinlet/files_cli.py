@@ -11,6 +11,7 @@ from tinlet.context import open_file_storage
 from tinlet.database import open_database
 from tinlet.services import file_maintenance
 from tinlet.services.file_maintenance import FAULT_STATUSES, FileResults, FileStatus
+from tinlet.services.readiness import check_store_content
 from tinlet.settings import S3Settings, StorageSettings, load_settings
 from tinlet.storage.file_storage import FileStorage
 from tinlet.storage.local_storage import LocalStorage
@@ -26,11 +27,14 @@ class TargetS3Settings(S3Settings):
 @files_cli.command("verify")
 def verify_files(
     sizes_only: Annotated[bool, typer.Option(help="Compare sizes and read no content.")] = False,
+    force: Annotated[bool, typer.Option(help="Run even if the store seems to be empty.")] = False,
 ) -> None:
     """Report missing and damaged files, and mark them so that a device sends them again."""
     settings = load_settings(StorageSettings)
     database = open_database(settings)
     storage = open_file_storage(settings)
+    if not force:
+        check_store_content(database, storage)
     results = file_maintenance.verify_files(database, storage, sizes_only=sizes_only)
     asyncio.run(report_results(results, file_count=file_maintenance.count_files(database)))
 

@@ -1,4 +1,5 @@
 import os
+from unittest.mock import Mock
 
 import pytest
 
@@ -67,6 +68,19 @@ def test_purge_keeps_file_that_later_snapshot_references(client, context):
     purge_deleted_files(context)
 
     assert client.get(PHOTO_URL).content == PHOTO
+
+
+def test_failed_purge_keeps_no_row_of_removed_file(client, context, monkeypatch):
+    put_file(client, PHOTO)
+    put_file(client, b"plan")
+    set_days_ago(context.database, StoredFile.deleted_at, 31)
+    remove_file = Mock(side_effect=[None, PermissionError])
+    monkeypatch.setattr(context.file_storage, "remove_file", remove_file)
+
+    with pytest.raises(PermissionError):
+        purge_deleted_files(context)
+
+    assert count_rows(context.database, StoredFile) == 1
 
 
 def test_purge_removes_only_abandoned_staged_files(context, settings):

@@ -1,9 +1,14 @@
+import errno
+from unittest.mock import Mock
+
 import pytest
 from typer.testing import CliRunner
 
 from tests.api_requests import get_file_url, hash_content, put_file
 from tinlet.cli import cli
-from tinlet.storage.file_storage import get_file_key
+from tinlet.errors import ServiceUnavailableError
+from tinlet.services.readiness import check_startup
+from tinlet.storage.file_storage import StorageUnavailableError, get_file_key
 
 PHOTO = b"photo"
 PHOTO_HASH = hash_content(PHOTO)
@@ -130,3 +135,67 @@ def test_copy_skips_damaged_file(photo_key, save_content, target_directory):
 
 def test_copy_names_missing_target_credential(s3_endpoint_url):
     assert "TARGET_S3_ACCESS_KEY_ID" in run_command("copy", f"{s3_endpoint_url}/bucket").output
+
+
+@pytest.fixture
+def remove_ten_files(client, storage):
+    for index in range(9):
+        put_file(client, b"photo %d" % index).raise_for_status()
+    storage.remove_directory(f"files/{client.account_id}")
+
+
+@pytest.mark.usefixtures("remove_ten_files")
+def test_verify_refuses_store_without_any_known_file():
+    with pytest.raises(ServiceUnavailableError, match="none of 10 sampled files"):
+        run_command("verify")
+
+
+@pytest.mark.usefixtures("remove_ten_files")
+def test_startup_refuses_store_without_any_known_file(context):
+    with pytest.raises(ServiceUnavailableError, match="check STORAGE_DIRECTORY and S3_URL"):
+        check_startup(context)
+
+
+@pytest.mark.usefixtures("remove_ten_files")
+def test_forced_verify_accepts_loss_of_all_files():
+    run_command("verify", "--sizes-only", "--force")
+
+    assert run_command("verify").stdout.endswith("Files: 10 missing.\n")
+
+
+def test_verify_marks_nothing_while_store_is_unreachable(client, storage, monkeypatch):
+    monkeypatch.setattr(type(storage), "read_file", Mock(side_effect=StorageUnavailableError))
+
+    with pytest.raises(StorageUnavailableError):
+        run_command("verify")
+
+    assert client.get("/files").json() == [PHOTO_HASH]
+
+
+def test_verify_reports_file_with_read_error_as_damaged(storage, photo_key, monkeypatch):
+    read_error = OSError(errno.EIO, "Input/output error")
+    monkeypatch.setattr(type(storage), "read_file", Mock(side_effect=read_error))
+
+    assert run_command("verify").stdout == f"damaged: {photo_key}\nFiles: 1 damaged.\n"
+
+
+def test_account_deletion_during_copy_is_no_fault(client, storage, target_directory, monkeypatch):
+    read_file = storage.read_file
+
+    def delete_account_and_read_file(_, key):
+        client.delete("/account")
+        return read_file(key)
+
+    monkeypatch.setattr(type(storage), "read_file", delete_account_and_read_file)
+
+    result = run_command("copy", target_directory)
+
+    assert (result.exit_code, result.stdout) == (0, "Files: 1 deleted during the run.\n")
+
+
+def test_marked_file_is_excluded_from_usage(client, storage, photo_key):
+    storage.remove_file(photo_key)
+
+    run_command("verify")
+
+    assert client.get("/usage").json()["usedBytes"] == 0

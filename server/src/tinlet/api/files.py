@@ -5,7 +5,6 @@ from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import APIRouter, Header, Path, Request, Response
-from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import JSONResponse, StreamingResponse
 
 from tinlet.api.authentication import CurrentAccount
@@ -20,7 +19,7 @@ from tinlet.api.uploads import (
 from tinlet.errors import ForbiddenError, InsufficientStorageError, InvalidInputError
 from tinlet.schemas.files import ContentHash, FileSummary, Usage
 from tinlet.services import file_uploads, files
-from tinlet.storage.file_storage import get_file_key
+from tinlet.storage.file_storage import get_file_key, run_in_storage_thread
 from tinlet.storage.staging import stage_file
 
 logger = logging.getLogger(__name__)
@@ -60,7 +59,7 @@ async def put_file(
     503 `storage_unavailable`, 507 `storage_full`.
     """
     try:
-        limit = await run_in_threadpool(
+        limit = await run_in_storage_thread(
             file_uploads.authorize_upload, context, account, content_hash
         )
     except (file_uploads.FileAlreadyStoredError, ForbiddenError):
@@ -76,7 +75,7 @@ async def put_file(
                     "content_hash_mismatch",
                     f"contentHash mismatch: expected {content_hash}, received {actual_hash}",
                 )
-            await run_in_threadpool(file_uploads.store_file, context, account.id, staged_file)
+            await run_in_storage_thread(file_uploads.store_file, context, account.id, staged_file)
     except OSError as error:
         if error.errno not in {errno.ENOSPC, errno.EDQUOT}:
             raise
@@ -90,21 +89,25 @@ async def put_file(
     response_class=StreamingResponse,
     responses={200: {"content": {BINARY_MEDIA_TYPE: {"schema": BINARY_SCHEMA}}}},
 )
-def get_file(
+async def get_file(
     context: ContextDependency, account: CurrentAccount, content_hash: ContentHashParameter
 ) -> StreamingResponse:
     """Returns the bytes of a file. Errors: 404 `file_not_found`."""
-    byte_count = files.get_intact_file_size(context, account.id, content_hash)
+    byte_count = await run_in_storage_thread(
+        files.get_intact_file_size, context, account.id, content_hash
+    )
     chunks = context.file_storage.read_file(get_file_key(account.id, content_hash))
     return StreamingResponse(chunks, headers=build_file_headers(byte_count))
 
 
 @router.head("/files/{contentHash}", response_class=Response)
-def check_file(
+async def check_file(
     context: ContextDependency, account: CurrentAccount, content_hash: ContentHashParameter
 ) -> Response:
     """Answers 200 if the file is stored, intact and not deleted, and otherwise 404."""
-    byte_count = files.get_intact_file_size(context, account.id, content_hash)
+    byte_count = await run_in_storage_thread(
+        files.get_intact_file_size, context, account.id, content_hash
+    )
     return Response(headers=build_file_headers(byte_count))
 
 
@@ -119,7 +122,7 @@ def delete_file(
 
 @router.get("/usage")
 def get_usage(context: ContextDependency, account: CurrentAccount) -> Usage:
-    """Returns the size of the account's files, excluding deleted ones."""
+    """Returns the size of the account's files, excluding deleted and damaged ones."""
     quota_bytes = context.settings.account_quota_bytes
     with context.autocommit_database.begin() as session:
         return files.get_usage(session, account.id, quota_bytes=quota_bytes)

@@ -1,23 +1,25 @@
 """Verifies and copies the stored files. Both can run while the server does."""
 
 import asyncio
+import errno
 import hashlib
 from collections.abc import AsyncIterator, Awaitable, Callable, Iterator, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 from pathlib import Path
 
-from anyio import to_thread
-from sqlalchemy import func, select, update
+from sqlalchemy import func, select
 
 from tinlet.database import Database
 from tinlet.models.account import Account
 from tinlet.models.stored_file import StoredFile
+from tinlet.services.files import set_damage_flag
 from tinlet.storage.file_storage import (
     DELETION_LOG_DIRECTORY,
     FileStorage,
     get_account_directory,
     get_file_key,
+    run_in_storage_thread,
 )
 from tinlet.storage.staging import stage_file
 
@@ -28,6 +30,7 @@ class FileStatus(StrEnum):
     INTACT = "intact"
     COPIED = "copied"
     SKIPPED = "already copied"
+    DELETED = "deleted during the run"
     MISSING = "missing"
     DAMAGED = "damaged"
 
@@ -49,6 +52,12 @@ class ListedFile:
 FileResults = AsyncIterator[tuple[ListedFile, FileStatus]]
 
 
+class UnreadableFileError(Exception):
+    def __init__(self, status: FileStatus) -> None:
+        super().__init__(f"the file is {status}")
+        self.status = status
+
+
 def count_files(database: Database) -> int:
     with database.begin() as session:
         return session.scalars(select(func.count()).select_from(StoredFile)).one()
@@ -68,14 +77,34 @@ def list_batches(database: Database, storage: FileStorage) -> Iterator[Sequence[
             yield files[start_index : start_index + CONCURRENT_FILE_COUNT]
 
 
-async def process_batches(
-    batches: Iterator[Sequence[ListedFile]],
+def is_row_deleted(database: Database, row: StoredFile) -> bool:
+    with database.begin() as session:
+        return session.get(StoredFile, (row.account_id, row.content_hash)) is None
+
+
+async def process_files(
+    database: Database,
+    listed_storage: FileStorage,
     process_file: Callable[[ListedFile], Awaitable[FileStatus]],
 ) -> FileResults:
-    for files in batches:
+    for files in list_batches(database, listed_storage):
         statuses = await asyncio.gather(*map(process_file, files))
-        for result in zip(files, statuses, strict=True):
-            yield result
+        for file, status in zip(files, statuses, strict=True):
+            is_deleted = status == FileStatus.MISSING and is_row_deleted(database, file.row)
+            yield file, FileStatus.DELETED if is_deleted else status
+
+
+async def read_listed_file(storage: FileStorage, file: ListedFile) -> AsyncIterator[bytes]:
+    """Raises UnreadableFileError for a fault of this file. A fault of storage ends the run."""
+    try:
+        async for chunk in storage.read_file(file.key):
+            yield chunk
+    except FileNotFoundError as error:
+        raise UnreadableFileError(FileStatus.MISSING) from error
+    except OSError as error:
+        if error.errno != errno.EIO:
+            raise
+        raise UnreadableFileError(FileStatus.DAMAGED) from error
 
 
 def check_size(file: ListedFile) -> FileStatus:
@@ -89,20 +118,11 @@ def check_size(file: ListedFile) -> FileStatus:
 async def check_hash(storage: FileStorage, file: ListedFile) -> FileStatus:
     digest = hashlib.sha256()
     try:
-        async for chunk in storage.read_file(file.key):
+        async for chunk in read_listed_file(storage, file):
             digest.update(chunk)
-    except FileNotFoundError:
-        return FileStatus.MISSING
+    except UnreadableFileError as error:
+        return error.status
     return FileStatus.INTACT if digest.hexdigest() == file.row.content_hash else FileStatus.DAMAGED
-
-
-def set_damage_flag(database: Database, row: StoredFile, *, is_damaged: bool) -> None:
-    with database.begin() as session:
-        session.execute(
-            update(StoredFile)
-            .filter_by(account_id=row.account_id, content_hash=row.content_hash)
-            .values(is_damaged=is_damaged)
-        )
 
 
 def verify_files(database: Database, storage: FileStorage, *, sizes_only: bool) -> FileResults:
@@ -115,7 +135,7 @@ def verify_files(database: Database, storage: FileStorage, *, sizes_only: bool) 
             set_damage_flag(database, file.row, is_damaged=is_damaged)
         return status
 
-    return process_batches(list_batches(database, storage), verify_file)
+    return process_files(database, storage, verify_file)
 
 
 def copy_files(
@@ -126,15 +146,16 @@ def copy_files(
     async def copy_file(file: ListedFile) -> FileStatus:
         if file.listed_bytes == file.row.byte_count:
             return FileStatus.SKIPPED
-        if await to_thread.run_sync(source.get_file_size, file.key) is None:
-            return FileStatus.MISSING
-        async with stage_file(storage_directory, source.read_file(file.key)) as staged_file:
-            if staged_file.content_hash != file.row.content_hash:
-                return FileStatus.DAMAGED
-            await to_thread.run_sync(target.save_file, file.key, staged_file.path)
+        try:
+            async with stage_file(storage_directory, read_listed_file(source, file)) as staged_file:
+                if staged_file.content_hash != file.row.content_hash:
+                    return FileStatus.DAMAGED
+                await run_in_storage_thread(target.save_file, file.key, staged_file.path)
+        except UnreadableFileError as error:
+            return error.status
         return FileStatus.COPIED
 
-    return process_batches(list_batches(database, target), copy_file)
+    return process_files(database, target, copy_file)
 
 
 def copy_deletion_log(source: FileStorage, target: FileStorage) -> None:

@@ -12,7 +12,7 @@ from tinlet.models.account import Account
 from tinlet.models.stored_file import StoredFile
 from tinlet.services.accounts import lock_account
 from tinlet.services.entitlements import check_upload_entitlement
-from tinlet.services.files import get_usage, is_file_intact
+from tinlet.services.files import get_usage, is_file_intact, set_damage_flag
 from tinlet.settings import Settings
 from tinlet.storage.file_storage import StorageUnavailableError, get_file_key
 from tinlet.storage.staging import StagedFile
@@ -64,15 +64,15 @@ def authorize_upload(context: AppContext, account: Account, content_hash: str) -
             check_upload_entitlement(session, account)
             quota_limit = get_quota_limit(session, account.id, context.settings)
             return min(file_size_limit, quota_limit, key=lambda limit: limit.max_bytes)
-        if is_file_intact(context, row):
-            raise FileAlreadyStoredError(content_hash)
-        # The row already counts toward the quota, so its repair is always accepted.
-        row.is_damaged = True
-        return file_size_limit
+    if is_file_intact(context, row):
+        raise FileAlreadyStoredError(content_hash)
+    # The file was accepted before, so its repair needs neither quota nor entitlement.
+    set_damage_flag(context.database, row, is_damaged=True)
+    return file_size_limit
 
 
 def store_file(context: AppContext, account_id: UUID, staged_file: StagedFile) -> None:
-    """Save the file, then its row. A slow store thus holds no connection and no account lock."""
+    """Save the file, then its row. A slow transfer thus holds no connection and no account lock."""
     key = get_file_key(account_id, staged_file.content_hash)
     context.file_storage.save_file(key, staged_file.path)
     try:

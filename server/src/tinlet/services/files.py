@@ -1,14 +1,16 @@
 """File copies. A deleted file keeps its bytes for RETENTION_PERIOD and can be undeleted."""
 
+from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.orm import Session
 
 from tinlet.clock import get_current_time
 from tinlet.context import AppContext
-from tinlet.errors import NotFoundError
+from tinlet.database import Database
+from tinlet.errors import AccountDeletedError, NotFoundError
 from tinlet.models.snapshot import Snapshot
 from tinlet.models.stored_file import StoredFile
 from tinlet.schemas.files import Usage
@@ -18,12 +20,15 @@ from tinlet.storage.staging import remove_staged_files
 
 RETENTION_PERIOD = timedelta(days=30)
 STAGED_FILE_LIFETIME = timedelta(hours=1)
+# Bounds the memory and duration of one run of the hourly job.
+MAX_PURGE_COUNT = 50_000
 
-USAGE_QUERY = select(func.coalesce(func.sum(StoredFile.byte_count), 0), func.count()).where(
-    StoredFile.account_id == bindparam("account_id"), StoredFile.deleted_at.is_(None)
-)
 CONTENT_HASHES_QUERY = select(StoredFile.content_hash).filter_by(
     account_id=bindparam("account_id"), deleted_at=None, is_damaged=False
+)
+# Omits damaged files too, because the app sends a large file again only if the quota has room.
+USAGE_QUERY = CONTENT_HASHES_QUERY.with_only_columns(
+    func.coalesce(func.sum(StoredFile.byte_count), 0), func.count()
 )
 DELETED_FILES_QUERY = select(StoredFile).where(
     StoredFile.account_id == bindparam("account_id"), StoredFile.deleted_at.is_not(None)
@@ -39,6 +44,15 @@ def is_file_intact(context: AppContext, row: StoredFile) -> bool:
     """Detects a missing or truncated file. Only `tinlet files verify` compares the hash."""
     key = get_file_key(row.account_id, row.content_hash)
     return not row.is_damaged and context.file_storage.get_file_size(key) == row.byte_count
+
+
+def set_damage_flag(database: Database, row: StoredFile, *, is_damaged: bool) -> None:
+    with database.begin() as session:
+        session.execute(
+            update(StoredFile)
+            .filter_by(account_id=row.account_id, content_hash=row.content_hash)
+            .values(is_damaged=is_damaged)
+        )
 
 
 def get_intact_file_size(context: AppContext, account_id: UUID, content_hash: str) -> int:
@@ -79,14 +93,24 @@ def undelete_files(session: Session, account_id: UUID, content_hashes: set[str])
 def purge_deleted_files(context: AppContext) -> None:
     is_due = StoredFile.deleted_at < get_current_time() - RETENTION_PERIOD
     with context.database.begin() as session:
-        account_ids = session.scalars(select(StoredFile.account_id).where(is_due).distinct()).all()
-    for account_id in account_ids:
-        with context.database.begin() as session:
-            account = lock_account(session, account_id)
-            statement = delete(StoredFile).where(StoredFile.account_id == account_id, is_due)
-            for row in session.scalars(statement.returning(StoredFile)):
-                context.file_storage.remove_file(get_file_key(account_id, row.content_hash))
-                account.stored_bytes -= row.byte_count
+        due_rows = session.scalars(select(StoredFile).where(is_due).limit(MAX_PURGE_COUNT)).all()
+    for due_row in due_rows:
+        # The deletion of an account removes its files itself.
+        with suppress(AccountDeletedError):
+            purge_file(context, due_row)
+
+
+def purge_file(context: AppContext, due_row: StoredFile) -> None:
+    """One transaction a file, so that a failure restores no row of a file that is already gone."""
+    with context.database.begin() as session:
+        account = lock_account(session, due_row.account_id)
+        row = session.get(StoredFile, (account.id, due_row.content_hash))
+        # An upload or a snapshot can have undeleted the file since due_row was read.
+        if row is None or row.deleted_at != due_row.deleted_at:
+            return
+        context.file_storage.remove_file(get_file_key(account.id, row.content_hash))
+        account.stored_bytes -= row.byte_count
+        session.delete(row)
 
 
 def purge_staged_files(context: AppContext) -> None:

@@ -9,19 +9,24 @@ from sqlalchemy.dialects.postgresql import insert
 
 from tinlet.clock import get_current_time
 from tinlet.context import AppContext
-from tinlet.database import get_current_revision, get_head_revision
+from tinlet.database import Database, get_current_revision, get_head_revision
 from tinlet.errors import ServiceUnavailableError
 from tinlet.models.job_run import JobRun
+from tinlet.models.stored_file import StoredFile
 from tinlet.services.account_deletion import count_restored_deleted_accounts
-from tinlet.storage.file_storage import StorageUnavailableError
+from tinlet.storage.file_storage import FileStorage, StorageUnavailableError, get_file_key
 from tinlet.storage.staging import STAGING_DIRECTORY
 
 MAX_WORKER_IDLE_MINUTES = 5
+# Fewer missing files can be an ordinary loss.
+MIN_SAMPLED_FILE_COUNT = 10
+MAX_SAMPLED_FILE_COUNT = 1000
 
 
 def check_startup(context: AppContext) -> None:
     check_schema(context)
     check_storage(context)
+    check_store_content(context.database, context.file_storage)
     if account_count := count_restored_deleted_accounts(context):
         raise ServiceUnavailableError(
             "deletions_not_reapplied",
@@ -58,6 +63,21 @@ def check_storage(context: AppContext) -> None:
         context.file_storage.remove_file(probe_key)
     except OSError as error:
         raise StorageUnavailableError from error
+
+
+def check_store_content(database: Database, storage: FileStorage) -> None:
+    """Detect an unmounted directory or a wrong bucket, in which every file would seem lost."""
+    query = select(StoredFile).filter_by(is_damaged=False).limit(MAX_SAMPLED_FILE_COUNT)
+    with database.begin() as session:
+        keys = [get_file_key(row.account_id, row.content_hash) for row in session.scalars(query)]
+    if len(keys) < MIN_SAMPLED_FILE_COUNT:
+        return
+    if all(storage.get_file_size(key) is None for key in keys):
+        raise ServiceUnavailableError(
+            "store_lacks_files",
+            f"the store holds none of {len(keys)} sampled files; check STORAGE_DIRECTORY and"
+            " S3_URL, or run `tinlet files verify --sizes-only --force` if the files are lost",
+        )
 
 
 def check_worker(context: AppContext) -> None:

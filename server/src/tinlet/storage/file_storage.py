@@ -1,15 +1,24 @@
 """The interface of the file stores, and the keys of the files in them."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
+from functools import partial
 from pathlib import Path
-from typing import Protocol
+from typing import ParamSpec, Protocol, TypeVar
 from uuid import UUID
+
+from anyio import CapacityLimiter, to_thread
 
 from tinlet.errors import ServiceUnavailableError
 
 CHUNK_BYTES = 256 * 1024
 # Holds one empty file for each deleted account, named by its id.
 DELETION_LOG_DIRECTORY = "deletions"
+STORAGE_THREAD_COUNT = 40
+
+Parameters = ParamSpec("Parameters")
+Result = TypeVar("Result")
+
+storage_thread_limiter = CapacityLimiter(STORAGE_THREAD_COUNT)
 
 
 class StorageUnavailableError(ServiceUnavailableError):
@@ -44,6 +53,14 @@ class FileStorage(Protocol):
 
     def remove_directory(self, directory: str) -> None:
         """Do nothing if directory does not exist."""
+
+
+async def run_in_storage_thread(
+    function: Callable[Parameters, Result], *args: Parameters.args, **kwargs: Parameters.kwargs
+) -> Result:
+    """Uses a separate thread limit, so that a stalled store blocks only the file requests."""
+    call = partial(function, *args, **kwargs)
+    return await to_thread.run_sync(call, limiter=storage_thread_limiter)
 
 
 def get_account_directory(account_id: UUID) -> str:

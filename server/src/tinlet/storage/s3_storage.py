@@ -4,12 +4,16 @@ from pathlib import Path
 from typing import TYPE_CHECKING
 
 import boto3
-from anyio import to_thread
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
 
 from tinlet.settings import S3Settings
-from tinlet.storage.file_storage import CHUNK_BYTES, StorageUnavailableError
+from tinlet.storage.file_storage import (
+    CHUNK_BYTES,
+    STORAGE_THREAD_COUNT,
+    StorageUnavailableError,
+    run_in_storage_thread,
+)
 
 if TYPE_CHECKING:
     from types_boto3_s3 import S3Client
@@ -20,8 +24,7 @@ CLIENT_CONFIGURATION = Config(
     connect_timeout=3,
     read_timeout=30,
     retries={"mode": "standard", "total_max_attempts": 2},
-    # One for each thread of a process.
-    max_pool_connections=40,
+    max_pool_connections=STORAGE_THREAD_COUNT,
     # S3-compatible stores differ in their support of bucket subdomains and checksum trailers.
     s3={"addressing_style": "path"},
     request_checksum_calculation="when_required",
@@ -54,11 +57,11 @@ class S3Storage:
 
     async def read_file(self, key: str) -> AsyncIterator[bytes]:
         with translate_errors():
-            response = await to_thread.run_sync(
-                lambda: self._client.get_object(Bucket=self._bucket, Key=key)
+            response = await run_in_storage_thread(
+                self._client.get_object, Bucket=self._bucket, Key=key
             )
             with closing(response["Body"]) as body:
-                while chunk := await to_thread.run_sync(body.read, CHUNK_BYTES):
+                while chunk := await run_in_storage_thread(body.read, CHUNK_BYTES):
                     yield chunk
 
     def get_file_size(self, key: str) -> int | None:
