@@ -1,4 +1,5 @@
 import gzip
+import json
 import tracemalloc
 from random import Random
 
@@ -36,6 +37,14 @@ def list_version_indexes(client):
     version_ids = [version["id"] for version in client.get("/snapshot/versions").json()]
     responses = [client.get(f"/snapshot/versions/{version_id}") for version_id in version_ids]
     return [int(response.json()["content"].split()[0]) for response in responses]
+
+
+def measure_peak_bytes(client, method, path, **options):
+    tracemalloc.start()
+    client.request(method, path, **options)
+    _, peak_bytes = tracemalloc.get_traced_memory()
+    tracemalloc.stop()
+    return peak_bytes
 
 
 def test_oldest_versions_over_size_limit_are_deleted(client):
@@ -86,12 +95,19 @@ def test_large_json_array_is_not_parsed(client, method, path, media_type, field_
     content = gzip.compress(body) if media_type == "application/gzip" else body
     headers = {"If-Match": '"etag"', "Content-Type": media_type}
 
-    tracemalloc.start()
-    client.request(method, path, content=content, headers=headers)
-    _, peak_bytes = tracemalloc.get_traced_memory()
-    tracemalloc.stop()
+    peak_bytes = measure_peak_bytes(client, method, path, content=content, headers=headers)
 
     assert peak_bytes < 20 * MEGABYTE
+
+
+def test_emoji_does_not_multiply_memory_of_large_snapshot(client):
+    content = "\N{ARTIST PALETTE}" + "a" * 10 * MEGABYTE
+    body = gzip.compress(json.dumps({"content": content, "referencedHashes": []}).encode())
+    headers = {"If-None-Match": "*", "Content-Type": "application/gzip"}
+
+    peak_bytes = measure_peak_bytes(client, "PUT", "/snapshot", content=body, headers=headers)
+
+    assert peak_bytes < 30 * MEGABYTE
 
 
 @pytest.mark.parametrize(
@@ -101,6 +117,8 @@ def test_large_json_array_is_not_parsed(client, method, path, media_type, field_
         pytest.param(b'{"content": "\xff", "referencedHashes": []}', id="invalid UTF-8"),
         pytest.param(rb'{"content": "\udc00", "referencedHashes": []}', id="lone surrogate"),
         pytest.param(b"[]", id="array"),
+        pytest.param(b'{"content": 123, "referencedHashes": []}', id="numeric content"),
+        pytest.param(b'{"referencedHashes": []}', id="missing content"),
     ],
 )
 def test_malformed_body_returns_422(client, body):

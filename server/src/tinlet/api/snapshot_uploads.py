@@ -1,6 +1,8 @@
 """Reads the bodies of snapshot writes. FastAPI would read a declared body before authentication."""
 
 import zlib
+from collections.abc import Iterator
+from contextlib import contextmanager
 from typing import TypedDict, TypeVar, cast
 
 import msgspec
@@ -15,9 +17,11 @@ from tinlet.schemas.snapshots import (
     MAX_PATCH_LENGTH,
     MAX_REFERENCED_HASH_COUNT,
     PatchUpload,
+    SnapshotMetadata,
     SnapshotUpload,
     SnapshotWrite,
 )
+from tinlet.services.snapshot_content import CompressedContent, compress_content
 from tinlet.services.snapshots import SnapshotTooLargeError
 from tinlet.settings import Settings
 
@@ -63,18 +67,28 @@ async def read_snapshot_body(request: Request, settings: Settings) -> bytes:
     return await request.body()
 
 
-def parse_snapshot_body(request: Request, body: bytes, settings: Settings) -> SnapshotUpload:
+def parse_snapshot_body(
+    request: Request, body: bytes, settings: Settings
+) -> tuple[CompressedContent, SnapshotMetadata]:
     if request.headers.get("Content-Type") == GZIP_MEDIA_TYPE:
         body = decompress_body(body, settings)
-    return parse_upload(SnapshotUpload, body)
+    with translate_parse_errors():
+        fields = split_fields(body)
+        content = compress_content(fields.pop("content", msgspec.Raw()))
+        return content, validate_fields(SnapshotMetadata, fields)
 
 
-async def read_patch_upload(request: Request) -> PatchUpload:
+async def read_patch_body(request: Request) -> bytes:
     error = ContentTooLargeError(
         "patch_too_large", f"the body exceeds the limit of {MAX_PATCH_BODY_BYTES} bytes"
     )
     set_body_limit(request, max_bytes=MAX_PATCH_BODY_BYTES, error=error)
-    return parse_upload(PatchUpload, await request.body())
+    return await request.body()
+
+
+def parse_patch_body(body: bytes) -> PatchUpload:
+    with translate_parse_errors():
+        return validate_fields(PatchUpload, split_fields(body))
 
 
 def decompress_body(body: bytes, settings: Settings) -> bytes:
@@ -101,14 +115,20 @@ def parse_field(name: str, value: msgspec.Raw) -> object:
     return msgspec.json.decode(value, type=list[str] | str | None)
 
 
-def parse_upload(schema: type[UploadT], body: bytes) -> UploadT:
+def split_fields(body: bytes) -> dict[str, msgspec.Raw]:
     """Pydantic's own parser first builds every JSON value, at up to 40 times the body's size."""
+    return cast(dict[str, msgspec.Raw], msgspec.json.decode(body, type=UnparsedFields))
+
+
+def validate_fields(schema: type[UploadT], fields: dict[str, msgspec.Raw]) -> UploadT:
+    return schema.model_validate({name: parse_field(name, value) for name, value in fields.items()})
+
+
+@contextmanager
+def translate_parse_errors() -> Iterator[None]:
     try:
-        values = cast(dict[str, msgspec.Raw], msgspec.json.decode(body, type=UnparsedFields))
-        fields = {name: parse_field(name, value) for name, value in values.items()}
-    except (msgspec.DecodeError, RecursionError, ValueError) as error:
-        raise InvalidInputError("invalid_request", f"body: {error}") from error
-    try:
-        return schema.model_validate(fields)
+        yield
     except ValidationError as error:
         raise RequestValidationError(error.errors(include_input=False)) from error
+    except (msgspec.DecodeError, RecursionError, ValueError) as error:
+        raise InvalidInputError("invalid_request", f"body: {error}") from error

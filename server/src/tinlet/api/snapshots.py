@@ -12,8 +12,9 @@ from tinlet.api.dependencies import AutocommitDatabase, ContextDependency, Datab
 from tinlet.api.snapshot_uploads import (
     PATCH_REQUEST_BODY,
     SNAPSHOT_REQUEST_BODY,
+    parse_patch_body,
     parse_snapshot_body,
-    read_patch_upload,
+    read_patch_body,
     read_snapshot_body,
 )
 from tinlet.errors import PreconditionRequiredError
@@ -79,8 +80,10 @@ async def put_snapshot(
     expected_hash = parse_etag(if_match) if if_match else None
 
     def store_body() -> str:
-        upload = parse_snapshot_body(request, body, context.settings)
-        return snapshots.replace_snapshot(context, account.id, upload, expected_hash=expected_hash)
+        content, metadata = parse_snapshot_body(request, body, context.settings)
+        return snapshots.replace_snapshot(
+            context, account.id, content, metadata, expected_hash=expected_hash
+        )
 
     response.headers["ETag"] = await asyncio.wrap_future(snapshot_executor.submit(store_body))
 
@@ -127,11 +130,16 @@ async def create_snapshot_patch(
     """
     if not if_match:
         raise PreconditionRequiredError("precondition_required", "send If-Match")
-    upload = await read_patch_upload(request)
+    body = await read_patch_body(request)
     expected_hash = parse_etag(if_match)
-    response.headers["ETag"] = await run_in_threadpool(
-        snapshot_patches.append_patch, context, account.id, upload, expected_hash=expected_hash
-    )
+
+    def store_body() -> str:
+        upload = parse_patch_body(body)
+        return snapshot_patches.append_patch(
+            context, account.id, upload, expected_hash=expected_hash
+        )
+
+    response.headers["ETag"] = await run_in_threadpool(store_body)
 
 
 def parse_etag(header_value: str) -> str:

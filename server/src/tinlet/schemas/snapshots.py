@@ -29,10 +29,14 @@ class SnapshotWrite(Schema):
     )
 
 
-class SnapshotUpload(SnapshotWrite, SnapshotContent):
+class SnapshotMetadata(SnapshotWrite):
     referenced_hashes: ContentHashes = Field(
         description="The files that content references. The server never purges these."
     )
+
+
+class SnapshotUpload(SnapshotMetadata, SnapshotContent):
+    pass
 
 
 class PatchUpload(SnapshotWrite):

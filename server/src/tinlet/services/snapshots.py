@@ -1,10 +1,7 @@
 """The current snapshot, and the steps that a full upload and a patch share."""
 
-import gzip
-import hashlib
 from uuid import UUID
 
-from pydantic_core import to_json
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
@@ -13,10 +10,11 @@ from tinlet.context import AppContext
 from tinlet.errors import ContentTooLargeError, NotFoundError, PreconditionFailedError
 from tinlet.models.snapshot import FullSnapshot, Snapshot
 from tinlet.schemas.changes import Topic
-from tinlet.schemas.snapshots import MAX_REFERENCED_HASH_COUNT, SnapshotContent, SnapshotUpload
+from tinlet.schemas.snapshots import MAX_REFERENCED_HASH_COUNT, SnapshotMetadata
 from tinlet.services.accounts import lock_account
 from tinlet.services.changes import announce_change
 from tinlet.services.files import undelete_files
+from tinlet.services.snapshot_content import CompressedContent
 from tinlet.services.snapshot_versions import (
     delete_excess_versions,
     delete_unused_full_snapshots,
@@ -99,33 +97,37 @@ def set_referenced_files(session: Session, snapshot: Snapshot, content_hashes: s
 
 
 def replace_snapshot(
-    context: AppContext, account_id: UUID, upload: SnapshotUpload, *, expected_hash: str | None
+    context: AppContext,
+    account_id: UUID,
+    content: CompressedContent,
+    metadata: SnapshotMetadata,
+    *,
+    expected_hash: str | None,
 ) -> str:
-    """Store upload as the full snapshot, without patches, and return the new ETag."""
-    content = upload.content.encode()
-    if len(content) > context.settings.max_expanded_snapshot_bytes:
+    """Store content as the full snapshot, without patches, and return the new ETag."""
+    if (
+        content.byte_count > context.settings.max_expanded_snapshot_bytes
+        or len(content.compressed_json) > context.settings.max_snapshot_bytes
+    ):
         raise SnapshotTooLargeError(context.settings)
-    content_json = to_json(SnapshotContent(content=upload.content))
     full_snapshot = FullSnapshot(
         account_id=account_id,
-        content_hash=hashlib.sha256(content).hexdigest(),
-        compressed_content=gzip.compress(content_json, compresslevel=1),
+        content_hash=content.content_hash,
+        compressed_content=content.compressed_json,
     )
-    if len(full_snapshot.compressed_content) > context.settings.max_snapshot_bytes:
-        raise SnapshotTooLargeError(context.settings)
 
     with context.database.begin() as session:
         snapshot = lock_snapshot(session, account_id, expected_hash=expected_hash)
         if expected_hash is not None:
-            save_replaced_state(session, snapshot, upload)
+            save_replaced_state(session, snapshot, metadata)
         session.add(full_snapshot)
         session.flush()
-        set_referenced_files(session, snapshot, set(upload.referenced_hashes))
+        set_referenced_files(session, snapshot, set(metadata.referenced_hashes))
         snapshot.full_snapshot_id = full_snapshot.id
         snapshot.patch_count = 0
         snapshot.patch_bytes = 0
         snapshot.state_hash = full_snapshot.content_hash
-        snapshot.byte_count = len(content)
+        snapshot.byte_count = content.byte_count
         etag = publish_snapshot(session, snapshot)
         max_version_bytes = context.settings.account_version_bytes
         delete_excess_versions(session, account_id, max_bytes=max_version_bytes)
