@@ -2,6 +2,7 @@ import { stallRequests } from './apiRoutes';
 import { expect, test } from './fixtures';
 import { API_URL } from '../support/environment';
 import { openList } from '../support/listSteps';
+import { openModel } from '../support/modelSteps';
 
 const KIT_INSTRUCTIONS = [
   'PAINTS REQUIRED',
@@ -33,7 +34,7 @@ test('model list', async ({ app }) => {
   await app.saveScreenshots('models/no-match');
 });
 
-test('model screen', async ({ app, page }) => {
+test('the paints of a model', async ({ app, page }) => {
   await app.launchSignedIn('demo', { regionCode: 'DE' });
   await app.getTab('Models').click();
   await app.getButton(/Spitfire Mk.Vb.*missing/).click();
@@ -61,6 +62,14 @@ test('model screen', async ({ app, page }) => {
   await app.saveScreenshots('model/instructions-review');
   await app.getButton(/^Add \d+ paints to the model/).click();
 
+  await page.setViewportSize({ width: 320, height: 693 });
+  await app.getTab('Paints').click();
+  await app.saveScreenshots('model/narrow');
+});
+
+test('the diary, files and details of a model', async ({ app, page }) => {
+  await app.launchSignedIn('demo', { regionCode: 'DE' });
+  await openModel(app, 'Spitfire');
   await app.getTab('Diary').click();
   await app.getButton('Options for Mask the canopy').click();
   await app.saveScreenshots('model/todo-menu');
@@ -88,11 +97,6 @@ test('model screen', async ({ app, page }) => {
   await app.getButton('Cancel').click();
   await app.getButton('Edit notes').click();
   await app.saveScreenshots('model/notes');
-  await app.getButton('Close').click();
-
-  await page.setViewportSize({ width: 320, height: 693 });
-  await app.getTab('Paints').click();
-  await app.saveScreenshots('model/narrow');
 });
 
 test('model editor', async ({ app }) => {

@@ -45,7 +45,7 @@ export const lists = {
   },
   shopping: {
     markBought: '購入済み：{{paint}}',
-    equivalentOwned: '手持ちの代用色：{{paint}}',
+    equivalentOwned: '手持ちの代用色：\n{{paint}}',
     alternative: 'または {{paint}}',
     ifSoldOut: '売り切れのときは',
     use: '使う',

@@ -2,7 +2,7 @@ export const yearSummary = {
   title: '1年のまとめ',
   allTime: '全期間',
   buildsFinished_other: '作品が完成',
-  bought: '購入したキット',
+  bought: '購入キット',
   spent: 'キット代',
   unbuilt: '未完成',
   colors: 'この年によく使った色',
