@@ -7,6 +7,7 @@ import type { PaintResolver } from '../paintText/createPaintResolver';
 import { splitWords } from '../paintText/normalize';
 import { createMatch, isIdentified } from '../paintText/resolution';
 import { isPaintDescriptor, joinText } from '../paintText/tokenize';
+import type { SlicedTask } from '../scheduling/runInTimeSlices';
 
 function findPaintSet(entry: PaintEntry, resolver: PaintResolver): PaintSet | undefined {
   const { cells, heading, resolution, sourceText } = entry;
@@ -33,17 +34,22 @@ function isPartOfName({ sourceText }: PaintEntry, { name }: PaintSet): boolean {
 }
 
 /** Replaces each of one row's entries that names a boxed set with the paints of that set. */
-export function expandPaintSets(
+export function* expandPaintSets(
   rowEntries: readonly PaintEntry[],
   resolver: PaintResolver,
-): PaintEntry[] {
-  const paintSets = rowEntries.map(entry => findPaintSet(entry, resolver));
+): SlicedTask<PaintEntry[]> {
+  const paintSets: (PaintSet | undefined)[] = [];
+  for (const entry of rowEntries) {
+    paintSets.push(findPaintSet(entry, resolver));
+    yield 0;
+  }
+  const rowSets = uniq(compact(paintSets));
   return rowEntries.flatMap((entry, index) => {
     const paintSet = paintSets[index];
     if (paintSet) {
       const paints = resolver.catalog.getPaintsOfSet(paintSet);
       return paints.map(paint => ({ ...entry, resolution: createMatch(paint), isText: false }));
     }
-    return compact(paintSets).some(rowSet => isPartOfName(entry, rowSet)) ? [] : entry;
+    return rowSets.some(rowSet => isPartOfName(entry, rowSet)) ? [] : entry;
   });
 }

@@ -87,11 +87,11 @@ function* readRow(
   if (isTypedLine(row, table)) {
     const line = joinCells(row, table);
     assertLineLength(line);
-    return expandPaintSets(yield* readListLine(line, heading, resolver), resolver);
+    return yield* expandPaintSets(yield* readListLine(line, heading, resolver), resolver);
   }
   const entries = yield* readCells(row, table, heading, resolver);
   // Our own export lists only single paints.
-  return table.roles.includes('paintId') ? entries : expandPaintSets(entries, resolver);
+  return table.roles.includes('paintId') ? entries : yield* expandPaintSets(entries, resolver);
 }
 
 function mayBePaint({ resolution, customPaint, isText }: PaintEntry): boolean {
@@ -191,6 +191,7 @@ export function* readPaintEntries(
   resolver: PaintResolver,
 ): SlicedTask<PaintEntries> {
   const { entries: firstEntries, headingTexts } = yield* readRows(tables, resolver);
+  yield 1;
   const listContext = inferContext(
     firstEntries.filter(entry => isCertain(entry.resolution)).map(entry => entry.resolution.paints),
   );

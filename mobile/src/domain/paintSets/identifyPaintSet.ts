@@ -14,8 +14,10 @@ import { compactText, normalizeCode, splitWords } from '../paintText/normalize';
 /** Consecutive words that may spell a code, as `a`, `mig` and `7144` do. */
 interface CodeCandidate {
   key: string;
-  codeWords: string[];
-  otherWords: string[];
+  /** All words of the text. Those from start to end, exclusive, spell key. */
+  words: string[];
+  start: number;
+  end: number;
 }
 
 const MAX_CODE_WORD_COUNT = 4;
@@ -35,9 +37,7 @@ function listCodeCandidates(words: string[]): CodeCandidate[] {
   for (let start = 0; start < words.length; start++) {
     const maxEnd = Math.min(start + MAX_CODE_WORD_COUNT, words.length);
     for (let end = start + 1; end <= maxEnd; end++) {
-      const codeWords = words.slice(start, end);
-      const otherWords = words.slice(0, start).concat(words.slice(end));
-      candidates.push({ key: codeWords.join(''), codeWords, otherWords });
+      candidates.push({ key: words.slice(start, end).join(''), words, start, end });
     }
   }
   return candidates.filter(({ key }) => key.length >= MIN_KEY_LENGTH);
@@ -53,8 +53,10 @@ function findBrandWords(catalog: Catalog, paintSet: PaintSet, words: string[]): 
 
 function matchesCode(catalog: Catalog, paintSet: PaintSet, candidate: CodeCandidate): boolean {
   const { code, name, searchText } = paintSet;
-  const { key, codeWords, otherWords } = candidate;
+  const { key, words, start, end } = candidate;
   if (code === null || !searchText.includes(key)) return false;
+  const codeWords = words.slice(start, end);
+  const otherWords = words.slice(0, start).concat(words.slice(end));
   if (findBrandWords(catalog, paintSet, [...otherWords, ...codeWords]).length > 0) {
     return key === compactText(code) || key === compactText(code.replace(BRAND_PREFIX_PATTERN, ''));
   }
