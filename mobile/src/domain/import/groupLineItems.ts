@@ -71,7 +71,14 @@ function mayBeMention(item: LineItem, phrase: Phrase): boolean {
   );
 }
 
+/** The last digit of "XF-1-4" can be a count or the end of a range. */
+function mayEndRange({ phrases }: LineItem, phrase: Phrase): boolean {
+  const followsDigit = /\d$/.test(phrases.at(-1)!.text);
+  return followsDigit && isDigit(phrase) && /^[-–~〜]$/.test(phrase.spans[0]!.separator);
+}
+
 function addPhrase(item: LineItem, phrase: Phrase): void {
+  item.isUncertain ||= mayEndRange(item, phrase);
   item.phrases.push(phrase);
   if (getEvidence(phrase) <= getEvidence(item.paint)) return;
   // In "Wraithbon (white)", the color describes a paint that was not found.

@@ -150,3 +150,7 @@ describe("a table with brands' columns", () => {
     expect(summarizeImport('Tamiya,Vallejo equivalent,Qty\nXF-1,70.950,2')).toEqual(['XF-1 ×2']);
   });
 });
+
+it('asks about a digit that can be a count or the end of a range', () => {
+  expect(summarizeImport('XF-1-4')).toEqual(['?']);
+});

@@ -262,3 +262,18 @@ describe('a list', () => {
     ]);
   });
 });
+
+describe('a paint that the text excludes', () => {
+  it.each(['Do not use XF-1', 'Nicht XF-1 verwenden', 'XF-1は使わない'])(
+    'is asked about in %j',
+    text => {
+      expect(readKitList(text).questions).toHaveLength(1);
+    },
+  );
+
+  it('leaves the paint before the exclusion certain', () => {
+    const { questions } = readKitList('XF-2 instead of XF-1');
+
+    expect(questions.map(question => question.suggestions[0].code)).toEqual(['XF-1']);
+  });
+});

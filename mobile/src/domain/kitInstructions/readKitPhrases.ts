@@ -28,6 +28,9 @@ interface LineCodes {
 /** Other brands use codes such as X-1 and C33 too, but an instruction sheet means these. */
 const USUAL_BRANDS = 'Tamiya, Mr Hobby, Italeri';
 const SCALE_PATTERN = /\b1[:/]\d{2,4}\b(?![:/])/g;
+/** A Japanese negation follows its paint, so that alternative matches from the start of the line. */
+const EXCLUSION_PATTERN =
+  /\b(?:not|don['’]t|never|avoid|except|instead of|rather than|nicht|kein|(?:an)?statt|außer|pas|sauf|au lieu d[eu]|no us[ae]r?|excepto|en (?:vez|lugar) de)\b|^.*(?:使わない|使用しない|ではなく|代わり)/i;
 
 function hasCodeSpan({ spans }: Phrase): boolean {
   return spans.some(span => span.kind === 'code');
@@ -112,15 +115,28 @@ function refinePhrase(
   return isCertain(refined.resolution) ? refined : phrase;
 }
 
+function convertToQuestion(phrase: Phrase): Phrase {
+  return { ...phrase, resolution: createQuestion([phrase.resolution]) };
+}
+
+/** A paint after "do not use" or "instead of" may not be needed. */
+function checkExclusions(line: PhrasedLine): PhrasedLine {
+  const exclusionIndex = line.text.search(EXCLUSION_PATTERN);
+  if (exclusionIndex < 0) return line;
+  const isExcluded = ({ resolution, spans }: Phrase): boolean =>
+    isCertain(resolution) &&
+    spans.some(span => span.start >= exclusionIndex && !resolution.otherSpans.includes(span));
+  const phrases = line.phrases.map(phrase =>
+    isExcluded(phrase) ? convertToQuestion(phrase) : phrase,
+  );
+  return { ...line, phrases };
+}
+
 /** Among part numbers such as A3 and B12, as a PDF's drawings give them, C5 may be one too. */
 function checkPartNumbers(lines: PhrasedLine[]): PhrasedLine[] {
   const partLines = lines.filter(line => PART_NUMBER_PATTERN.test(line.text));
   if (partLines.every(line => line.phrases.every(phrase => isCertain(phrase.resolution))))
     return lines;
-  const convertToQuestion = (phrase: Phrase): Phrase => ({
-    ...phrase,
-    resolution: createQuestion([phrase.resolution]),
-  });
   return lines.map(line =>
     partLines.includes(line) ? { ...line, phrases: line.phrases.map(convertToQuestion) } : line,
   );
@@ -158,5 +174,5 @@ export function* readKitPhrases(
     }
     phrasedLines.push({ ...line, phrases });
   }
-  return checkPartNumbers(phrasedLines);
+  return checkPartNumbers(phrasedLines.map(checkExclusions));
 }
