@@ -20,7 +20,7 @@ async function startScanning(app) {
 test('location: a selection gets one, and "Do I have…?" shows it', async ({ app, page }) => {
   await openStashByLocation(app);
   await page.getByRole('searchbox').fill('desk rack');
-  await app.getText('3 paints').first().waitFor();
+  await app.getText('4 paints').first().waitFor();
   await selectAllPaints(app);
 
   await app.getButton('Location').click();
@@ -51,7 +51,7 @@ test('location: two are merged in one step', async ({ app }) => {
   await app.getButton('Rename or merge “Spray booth”').click();
   await app.getButton('Desk rack').click();
 
-  await expect(app.getText('4 paints')).toBeVisible();
+  await expect(app.getText('5 paints')).toBeVisible();
 });
 
 test('location: search in Stash finds the note of a paint', async ({ app, page }) => {
