@@ -1,12 +1,15 @@
 import { act, render, screen } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
 
-import { buildOwnEdit } from '../../../test/buildInventory';
-import { buildPaint } from '../../../test/buildPaint';
-import { createFakeAdapters } from '../../../test/createFakeAdapters';
-import { mockApi, SESSION } from '../../../test/mockApi';
-import { pressControl } from '../../../test/pressControl';
-import { App } from '../../App';
-import { createServices } from '../../services/createServices';
+import { buildOwnEdit } from '../../test/buildInventory';
+import { buildPaint } from '../../test/buildPaint';
+import { createFakeAdapters } from '../../test/createFakeAdapters';
+import { mockApi, SESSION } from '../../test/mockApi';
+import { pressControl } from '../../test/pressControl';
+import { App } from '../App';
+import { createServices } from '../services/createServices';
+
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 
 const SERVER_URL = 'https://tinlet.example';
 const CATALOG_PATH = 'catalog/catalog.json';
@@ -36,33 +39,54 @@ async function launchWithPendingRead() {
   adapters.fileStore.readText = path => (path === CATALOG_PATH ? pendingRead : readText(path));
 
   render(<App services={createServices(adapters, SERVER_URL)} />);
-  await screen.findAllByRole('tab');
+  await act(async () => {});
   return { finishRead: (text = catalogText) => act(async () => resolveRead(text)) };
 }
 
-describe('while the cached catalog is being read', () => {
-  it("shows Home's counts", async () => {
-    await launchWithPendingRead();
+beforeEach(() => SplashScreen.hide.mockClear());
 
-    expect(screen.getByRole('button', { name: 'Stash, 1' })).toBeOnTheScreen();
+it('keeps the splash screen up while the cached catalog is read', async () => {
+  await launchWithPendingRead();
+
+  expect(SplashScreen.hide).not.toHaveBeenCalled();
+});
+
+describe('once the cached catalog is read', () => {
+  it('hides the splash screen', async () => {
+    const { finishRead } = await launchWithPendingRead();
+
+    await finishRead();
+
+    expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
+  });
+
+  it("shows Home's counts", async () => {
+    const { finishRead } = await launchWithPendingRead();
+
+    await finishRead();
+
+    expect(await screen.findByRole('button', { name: 'Stash, 1' })).toBeOnTheScreen();
   });
 
   it('shows no sync indicator for a collection that is synced', async () => {
-    await launchWithPendingRead();
+    const { finishRead } = await launchWithPendingRead();
+
+    await finishRead();
+    await screen.findAllByRole('tab');
 
     expect(screen.queryByRole('button', { name: /sync/i })).not.toBeOnTheScreen();
   });
 
-  it('opens a screen, which shows its paints after the read', async () => {
+  it('opens a screen with its paints', async () => {
     const { finishRead } = await launchWithPendingRead();
-
-    await pressControl('Stash, 1');
     await finishRead();
 
-    expect(await screen.findByRole('checkbox', { name: 'Owned: XF-1 Flat black' })).toBeChecked();
+    await pressControl('Stash, 1');
+
+    expect(screen.getByRole('checkbox', { name: 'Owned: XF-1 Flat black' })).toBeChecked();
   });
 
-  it('replaces Home with the download when the cache is corrupt', async () => {
+  it('shows the download when the cache is corrupt', async () => {
     const { finishRead } = await launchWithPendingRead();
 
     await finishRead('{');
