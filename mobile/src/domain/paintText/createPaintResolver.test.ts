@@ -3,7 +3,7 @@ import { paintTextCatalog } from '../../../test/paintTextCatalog';
 
 const resolver = createPaintResolver(paintTextCatalog);
 
-function summarize({ status, reason, paints }) {
+function summarizeResolution({ status, reason, paints }) {
   return [reason ?? status, ...paints.map(paint => paint.id)].join(' ');
 }
 
@@ -29,7 +29,7 @@ describe('resolveText', () => {
     ['a name after a preposition', 'Wash with Agrax Earthshade', 'agrax'],
     ['a name with a quantity and a price', 'Leadbelcher x2 (~$4)', 'leadbelcher'],
   ])('matches %s', (_, text, expectedId) => {
-    expect(summarize(resolver.resolveText(text))).toBe(`matched ${expectedId}`);
+    expect(summarizeResolution(resolver.resolveText(text))).toBe(`matched ${expectedId}`);
   });
 
   it.each([
@@ -48,13 +48,13 @@ describe('resolveText', () => {
     ['No. 85 Squadron', 'numberInText hu85'],
     ['Vallejo Red, dark', 'similarName v926 v957'],
   ])('gives the reason why %s is ambiguous', (text, expectedSummary) => {
-    expect(summarize(resolver.resolveText(text))).toBe(expectedSummary);
+    expect(summarizeResolution(resolver.resolveText(text))).toBe(expectedSummary);
   });
 
   it.each(['XF-999', 'Paints required', '', 'red '.repeat(500)])(
     'finds no paint for text %#',
     text => {
-      expect(summarize(resolver.resolveText(text))).toBe('unknown');
+      expect(summarizeResolution(resolver.resolveText(text))).toBe('unknown');
     },
   );
 
@@ -75,7 +75,7 @@ describe('resolveText with a context', () => {
     ['does not yield to the name of another brand', 'Humbrol', 'Slimy Grime', 'missingBrand fx822'],
     ['does not make a paint of a title', 'Humbrol', 'Skill level 21', 'numberInText hu21'],
   ])('%s', (_, heading, text, expectedSummary) => {
-    expect(summarize(resolver.resolveText(text, resolver.resolveBrand(heading)))).toBe(
+    expect(summarizeResolution(resolver.resolveText(text, resolver.resolveBrand(heading)))).toBe(
       expectedSummary,
     );
   });
@@ -105,6 +105,6 @@ describe('resolveCells', () => {
     ],
     ['finds no paint of an unknown brand', { brand: 'Agama', code: 'H12' }, 'unknown'],
   ])('%s', (_, cells, expectedSummary) => {
-    expect(summarize(resolver.resolveCells(cells))).toBe(expectedSummary);
+    expect(summarizeResolution(resolver.resolveCells(cells))).toBe(expectedSummary);
   });
 });
