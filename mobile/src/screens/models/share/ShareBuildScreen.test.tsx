@@ -9,7 +9,15 @@ function renderShareScreen() {
     edits: [
       {
         type: 'createModels',
-        models: [{ id: 'tiger', name: 'Tiger', startDate: '2026-03-01', finishDate: '2026-04-10' }],
+        models: [
+          {
+            id: 'tiger',
+            name: 'Tiger',
+            status: 'finished',
+            startDate: '2026-03-01',
+            finishDate: '2026-04-10',
+          },
+        ],
       },
     ],
   });
