@@ -105,6 +105,10 @@ test('recently deleted: a device that never had a photo restores it', async ({
 test('recently deleted: an item leaves after 30 days', async ({ app }) => {
   await createList(app, 'RAF');
   await chooseListAction(app, 'Delete list');
+  // A deletion that syncs only after the clock has moved would start its 30 days then.
+  await app.openSettingsPage('Storage');
+  await expect(app.getText('Your collection is synced')).toBeVisible();
+  await app.getButton('Back').click();
   await app.openSettingsPage('Recently deleted');
   await expect(app.getText(/30 days left/)).toBeVisible();
 
