@@ -1,4 +1,4 @@
-import { compact, pickBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import { formatCsv } from './formatCsv';
 import type { CsvColumns } from './formatCsv';
@@ -7,6 +7,7 @@ import { uniqByGroup } from '../catalog/collapseVariants';
 import type { Paint } from '../catalog/paint';
 import { CUSTOM_PAINT_MARKER } from '../import/paintEntry';
 import type { Inventory } from '../inventory/inventory';
+import { getPaintIdsWithNote } from '../inventory/selectors';
 import { getListedPaintIds } from '../lists/paintListSource';
 import type { PaintLookup } from '../models/stashIndex';
 import { type GroupState, type Ownership, selectOwnership } from '../ownership/ownership';
@@ -44,8 +45,7 @@ const EXPORTED_LIST_KINDS = ['stash', 'toBuy', 'favorites'] as const;
 /** One paint for each variant group that is owned, on To-buy or a favorite, or has a note. */
 export function getExportedPaints(inventory: Inventory, getPaint: PaintLookup): Paint[] {
   const listedIds = EXPORTED_LIST_KINDS.flatMap(kind => getListedPaintIds(inventory, { kind }));
-  const notedIds = Object.keys(pickBy(inventory.paintStates, state => Boolean(state.note)));
-  return uniqByGroup(compact(listedIds.concat(notedIds).map(getPaint)));
+  return uniqByGroup(compact(listedIds.concat(getPaintIdsWithNote(inventory)).map(getPaint)));
 }
 
 /** A paint that is owned in several variants has a row with the stock of each. */

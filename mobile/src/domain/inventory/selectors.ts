@@ -72,6 +72,10 @@ export function getLowStockPaintIds(inventory: Inventory): readonly string[] {
   return filterLowStockIds(inventory.paintStates);
 }
 
+export function getPaintIdsWithNote({ paintStates }: Inventory): string[] {
+  return Object.keys(paintStates).filter(paintId => paintStates[paintId]?.note);
+}
+
 export const getDiaryEntries = createModelRecordSelector<
   DiaryEntry,
   Pick<Inventory, 'diaryEntries'>
