@@ -1,4 +1,5 @@
 import { HttpStatusCode } from 'axios';
+import { once } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type ConflictNoticeService, createConflictNoticeService } from './conflictNoticeService';
@@ -108,7 +109,7 @@ export function createSyncService(dependencies: Dependencies): SyncService {
     store,
     conflictNotices,
     onSyncEnd: endEmitter.subscribe,
-    loadLastSyncTime,
+    loadLastSyncTime: once(loadLastSyncTime),
     syncInventory,
     async syncAnnouncedSnapshot(etag) {
       // The announcement of a write can arrive before its response.
